@@ -1,0 +1,63 @@
+import {z} from 'zod';
+import type {EndpointGroup} from '../common/endpoint.ts';
+import {DomainError} from '../errors/DomainError.ts';
+import {companySchema} from './company.ts';
+import {
+  emailSchema,
+  MAX_PASSWORD_LENGTH,
+  userSchema,
+  type User,
+} from './user.ts';
+
+export const credentialsSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
+export type Credentials = z.output<typeof credentialsSchema>;
+
+const sessionSchema = z
+  .object({
+    accessToken: z.string(),
+    refreshToken: z.string(),
+    user: userSchema,
+    company: companySchema,
+  })
+  .meta({id: 'Session'});
+export type Session = z.output<typeof sessionSchema>;
+
+const refreshTokenBodySchema = z.object({
+  refreshToken: z.string().min(1).max(2000),
+});
+
+export const authEndpoints = {
+  login: {
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Sign in with email and password',
+    permission: 'public',
+    body: credentialsSchema,
+    response: sessionSchema,
+  },
+  refresh: {
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for new tokens',
+    permission: 'public',
+    body: refreshTokenBodySchema,
+    response: sessionSchema,
+  },
+  logout: {
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'Revoke a refresh token and its family',
+    permission: 'public',
+    body: refreshTokenBodySchema,
+    status: 204,
+  },
+} as const satisfies EndpointGroup;
+
+export function assertUserIsActive(user: User): void {
+  if (!user.active) {
+    throw new DomainError('account_disabled', `User ${user.id} is disabled`);
+  }
+}

@@ -1,0 +1,13 @@
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/**
+ * Returns the `YYYY-MM-DD` date of `instant` in `timeZone`.
+ * For the server only: time zone support in Hermes differs between platforms.
+ */
+export function getLocalDate(instant: Date, timeZone: string): string {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('sv-SE', {timeZone});
+  formatsByTimeZone.set(timeZone, format);
+  return format.format(instant);
+}

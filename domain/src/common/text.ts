@@ -1,0 +1,15 @@
+/** Removes accents and letter case, for comparison and search. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Parses a number with a decimal point or comma and no digit grouping. Returns NaN for other text. */
+export function parseDecimal(text: string): number {
+  const normalizedText = text.trim().replace(',', '.');
+  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)
+    ? Number(normalizedText)
+    : NaN;
+}

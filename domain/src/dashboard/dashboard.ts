@@ -1,0 +1,38 @@
+import {z} from 'zod';
+import type {EndpointGroup} from '../common/endpoint.ts';
+import {dateSchema, idSchema, timestampSchema} from '../common/schemas.ts';
+import {ROUTE_STATES, routeSummarySchema} from '../routes/route.ts';
+import {SHIPMENT_STATES} from '../shipments/shipment.ts';
+import {receivingProgressSchema} from '../warehouse/warehouseEndpoints.ts';
+
+const failedDeliverySchema = z.object({
+  shipmentId: idSchema,
+  trackingCode: z.string(),
+  recipientName: z.string(),
+  driverName: z.string(),
+  reason: z.string(),
+  at: timestampSchema,
+});
+export type FailedDelivery = z.output<typeof failedDeliverySchema>;
+
+const dashboardSchema = z
+  .object({
+    date: dateSchema,
+    shipmentCounts: z.record(z.enum(SHIPMENT_STATES), z.int()),
+    routeCounts: z.record(z.enum(ROUTE_STATES), z.int()),
+    routes: z.array(routeSummarySchema),
+    receiving: receivingProgressSchema,
+    failedDeliveries: z.array(failedDeliverySchema),
+  })
+  .meta({id: 'Dashboard'});
+export type Dashboard = z.output<typeof dashboardSchema>;
+
+export const dashboardEndpoints = {
+  get: {
+    method: 'get',
+    path: '/dashboard',
+    summary: "Read today's counts, routes and failed deliveries",
+    permission: 'runOperations',
+    response: dashboardSchema,
+  },
+} as const satisfies EndpointGroup;

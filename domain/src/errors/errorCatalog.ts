@@ -1,0 +1,26 @@
+import {ACCOUNT_ERRORS} from '../accounts/accountErrors.ts';
+import {IMPORT_ERRORS} from '../imports/importErrors.ts';
+import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
+import {ROUTE_ERRORS} from '../routes/routeErrors.ts';
+import {SHIPMENT_ERRORS} from '../shipments/shipmentErrors.ts';
+import {WAREHOUSE_ERRORS} from '../warehouse/warehouseErrors.ts';
+
+/** Every error code of the API with its HTTP status. The app's catalogs must translate each code. */
+export const ERROR_CATALOG = {
+  invalid_request: 400,
+  invalid_token: 401,
+  forbidden: 403,
+  not_found: 404,
+  idempotency_conflict: 409,
+  request_too_large: 413,
+  file_too_large: 413,
+  internal_error: 500,
+  ...ACCOUNT_ERRORS,
+  ...IMPORT_ERRORS,
+  ...PROOF_ERRORS,
+  ...ROUTE_ERRORS,
+  ...SHIPMENT_ERRORS,
+  ...WAREHOUSE_ERRORS,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_CATALOG;

@@ -1,0 +1,3 @@
+export * from './DomainError.ts';
+export * from './errorCatalog.ts';
+export * from './validation.ts';

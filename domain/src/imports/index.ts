@@ -1,0 +1,2 @@
+export * from './importBatch.ts';
+export * from './validateImportRows.ts';

@@ -1,0 +1,3 @@
+export * from './media.ts';
+export * from './proof.ts';
+export * from './proofRules.ts';

@@ -1,0 +1,75 @@
+import {z} from 'zod';
+import {latLngSchema} from '../common/geography.ts';
+import {dateSchema, idSchema} from '../common/schemas.ts';
+import {proofRulesSchema} from '../proofs/proofRules.ts';
+import {
+  SHIPMENT_TYPES,
+  shipmentWithBoxesSchema,
+} from '../shipments/shipment.ts';
+
+export const ROUTE_STATES = [
+  'draft',
+  'loading',
+  'dispatched',
+  'closed',
+] as const;
+export type RouteState = (typeof ROUTE_STATES)[number];
+
+export const stopSchema = z
+  .object({
+    id: idSchema,
+    routeId: idSchema,
+    shipmentId: idSchema,
+    seq: z.int(),
+    /** The stop's number on the route that it was transferred from. */
+    formerSeq: z.int().nullable(),
+    state: z.enum(['pending', 'done', 'failed', 'transferred', 'canceled']),
+    instructionLabel: z.string().nullable(),
+    /** The rules that follow from the current settings. */
+    proofRules: proofRulesSchema,
+    /** The rules as they were at dispatch; null before it. */
+    dispatchedProofRules: proofRulesSchema.nullable(),
+    shipment: shipmentWithBoxesSchema,
+  })
+  .meta({id: 'Stop'});
+export type Stop = z.output<typeof stopSchema>;
+
+/** Where a shipment is currently routed. */
+export interface PendingStop {
+  id: string;
+  seq: number;
+  routeId: string;
+  routeNumber: number;
+  driverId: string;
+  driverName: string;
+}
+
+/** The counts and the weight leave out transferred and canceled stops. */
+export const routeSummarySchema = z
+  .object({
+    id: idSchema,
+    number: z.int(),
+    driverId: idSchema,
+    driverName: z.string(),
+    /** The zone that most of the stops are in. */
+    zoneName: z.string().nullable(),
+    date: dateSchema,
+    type: z.enum(SHIPMENT_TYPES),
+    state: z.enum(ROUTE_STATES),
+    startStopId: idSchema.nullable(),
+    /** The driver's return point, or else the depot. */
+    endPoint: latLngSchema,
+    stopCount: z.int(),
+    doneStopCount: z.int(),
+    failedStopCount: z.int(),
+    totalBoxCount: z.int(),
+    loadedBoxCount: z.int(),
+    weightLb: z.number(),
+  })
+  .meta({id: 'RouteSummary'});
+export type RouteSummary = z.output<typeof routeSummarySchema>;
+
+export const routeSchema = routeSummarySchema
+  .extend({stops: z.array(stopSchema)})
+  .meta({id: 'Route'});
+export type Route = z.output<typeof routeSchema>;

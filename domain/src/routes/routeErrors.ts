@@ -1,0 +1,9 @@
+export const ROUTE_ERRORS = {
+  invalid_route_state: 409,
+  route_empty: 409,
+  route_not_fully_loaded: 409,
+  route_stops_changed: 409,
+  shipment_not_routable: 409,
+  driver_not_available: 422,
+  too_many_stops: 422,
+} as const;

@@ -1,0 +1,125 @@
+import type {User} from '../accounts/user.ts';
+import {DomainError} from '../errors/DomainError.ts';
+import type {ShipmentType, ShipmentWithBoxes} from '../shipments/shipment.ts';
+import type {Route, RouteState, RouteSummary, Stop} from './route.ts';
+
+export const MAX_PENDING_STOP_COUNT = 150;
+
+/** The state in which a shipment of each type waits for a route. */
+export const ROUTABLE_STATES = {
+  delivery: 'received',
+  pickup: 'manifested',
+} as const;
+
+export function getPendingStops(route: Route): Stop[] {
+  return route.stops.filter(stop => stop.state === 'pending');
+}
+
+export function isRouteUndispatched({
+  state,
+}: Pick<RouteSummary, 'state'>): boolean {
+  return state === 'draft' || state === 'loading';
+}
+
+/** A pickup route departs empty, so it has no box to load. */
+export function countUnloadedBoxes(route: RouteSummary): number {
+  return route.type === 'delivery'
+    ? route.totalBoxCount - route.loadedBoxCount
+    : 0;
+}
+
+export function assertRouteState(
+  {id, state}: Pick<RouteSummary, 'id' | 'state'>,
+  allowedStates: RouteState[],
+): void {
+  if (!allowedStates.includes(state)) {
+    throw new DomainError(
+      'invalid_route_state',
+      `Route ${id} has state=${state}, allowedStates=[${allowedStates.join(', ')}]`,
+      {state},
+    );
+  }
+}
+
+export function assertUserCanDrive({id, name, role, active}: User): void {
+  if (role !== 'driver' || !active) {
+    throw new DomainError(
+      'driver_not_available',
+      `User ${id} is not an active driver: role=${role}, active=${active}`,
+      {name},
+    );
+  }
+}
+
+export function assertStopCountIsAllowed(pendingStopCount: number): void {
+  if (pendingStopCount > MAX_PENDING_STOP_COUNT) {
+    throw new DomainError(
+      'too_many_stops',
+      `pendingStopCount=${pendingStopCount} exceeds limit=${MAX_PENDING_STOP_COUNT}`,
+      {limit: MAX_PENDING_STOP_COUNT},
+    );
+  }
+}
+
+export function assertShipmentsAreRoutable(
+  shipments: ShipmentWithBoxes[],
+  routeType: ShipmentType,
+  maxAttempts: number,
+): void {
+  for (const {
+    id,
+    trackingCode,
+    type,
+    state,
+    attempts,
+    extraAttempts,
+    boxes,
+  } of shipments) {
+    const isRoutable =
+      type === routeType &&
+      state === ROUTABLE_STATES[type] &&
+      attempts < maxAttempts + extraAttempts &&
+      boxes.every(box => box.state !== 'missing');
+    if (!isRoutable) {
+      throw new DomainError(
+        'shipment_not_routable',
+        `Cannot add shipment ${id} to a ${routeType} route: type=${type}, state=${state}, attempts=${attempts}`,
+        {shipmentId: id, trackingCode},
+      );
+    }
+  }
+}
+
+/** Stop numbers freeze at the first load scan, so only a draft can be reordered. */
+export function assertRouteCanReorder(route: Route, stopIds: string[]): void {
+  assertRouteState(route, ['draft']);
+  const pendingStops = getPendingStops(route);
+  if (
+    stopIds.length !== pendingStops.length ||
+    !pendingStops.every(stop => stopIds.includes(stop.id))
+  ) {
+    throw new DomainError(
+      'route_stops_changed',
+      `stopIds must list exactly the ${pendingStops.length} pending stops of route ${route.id}`,
+    );
+  }
+}
+
+export function assertRouteCanDispatch(route: RouteSummary): void {
+  const {id, stopCount, loadedBoxCount, totalBoxCount} = route;
+  assertRouteState(route, ['draft', 'loading']);
+  if (stopCount === 0) {
+    throw new DomainError(
+      'route_empty',
+      `Cannot dispatch route ${id}: stopCount=0`,
+    );
+  }
+  const unloadedBoxCount = countUnloadedBoxes(route);
+  if (unloadedBoxCount > 0) {
+    throw new DomainError(
+      'route_not_fully_loaded',
+      `Cannot dispatch route ${id}: loadedBoxCount=${loadedBoxCount}, totalBoxCount=${totalBoxCount}`,
+      {loadedBoxCount, totalBoxCount, count: unloadedBoxCount},
+    );
+  }
+}

@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import type {Locale} from '../accounts/company.ts';
+import type {EndpointGroup} from '../common/endpoint.ts';
+import {
+  createPageSchema,
+  idSchema,
+  nameSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
+
+export const DEFAULT_FAILURE_REASONS: Record<Locale, string[]> = {
+  en: [
+    'Nobody home',
+    'Wrong address',
+    'Refused by the recipient',
+    'Business closed',
+    'No access',
+    'Damaged package',
+  ],
+  es: [
+    'No hay nadie',
+    'Dirección incorrecta',
+    'Rechazado por el destinatario',
+    'Negocio cerrado',
+    'Sin acceso',
+    'Paquete dañado',
+  ],
+};
+
+const failureReasonSchema = z
+  .object({id: idSchema, label: nameSchema, active: z.boolean()})
+  .meta({id: 'FailureReason'});
+export type FailureReason = z.output<typeof failureReasonSchema>;
+
+export const failureReasonEndpoints = {
+  list: {
+    method: 'get',
+    path: '/failure-reasons',
+    summary: 'List failure reasons, oldest first',
+    permission: 'readRoutes',
+    query: pageQuerySchema,
+    response: createPageSchema(failureReasonSchema),
+  },
+} as const satisfies EndpointGroup;

@@ -1,0 +1,4 @@
+export * from './client.ts';
+export * from './failureReason.ts';
+export * from './instruction.ts';
+export * from './zone.ts';

@@ -1,0 +1,46 @@
+import {z} from 'zod';
+import type {EndpointGroup} from '../common/endpoint.ts';
+import {
+  createPageSchema,
+  idSchema,
+  nameSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
+
+const instructionSchema = z
+  .object({
+    id: idSchema,
+    label: nameSchema,
+    requirePhoto: z.boolean(),
+    requireSignature: z.boolean(),
+    active: z.boolean(),
+  })
+  .meta({id: 'Instruction'});
+export type Instruction = z.output<typeof instructionSchema>;
+
+export const newInstructionSchema = z.object({
+  label: nameSchema,
+  requirePhoto: z.boolean().default(false),
+  requireSignature: z.boolean().default(false),
+});
+export type NewInstruction = z.output<typeof newInstructionSchema>;
+
+export const instructionEndpoints = {
+  list: {
+    method: 'get',
+    path: '/instructions',
+    summary: 'List delivery instructions by label',
+    permission: 'readSettings',
+    query: pageQuerySchema,
+    response: createPageSchema(instructionSchema),
+  },
+  create: {
+    method: 'post',
+    path: '/instructions',
+    summary: 'Create a delivery instruction',
+    permission: 'editSettings',
+    body: newInstructionSchema,
+    status: 201,
+    response: instructionSchema,
+  },
+} as const satisfies EndpointGroup;

@@ -1,0 +1,5 @@
+export * from './barcodes.ts';
+export * from './shipment.ts';
+export * from './shipmentEndpoints.ts';
+export * from './shipmentEvent.ts';
+export * from './shipmentTransitions.ts';

@@ -1,0 +1,145 @@
+import {z} from 'zod';
+import {latitudeSchema, longitudeSchema} from '../common/geography.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  phoneSchema,
+  timestampSchema,
+} from '../common/schemas.ts';
+import {postalCodeSchema} from '../settings/zone.ts';
+
+export const SHIPMENT_TYPES = ['delivery', 'pickup'] as const;
+export type ShipmentType = (typeof SHIPMENT_TYPES)[number];
+
+export const SHIPMENT_STATES = [
+  'manifested',
+  'received',
+  'routed',
+  'loaded',
+  'out',
+  'delivered',
+  'failed',
+  'returned',
+  'picked',
+  'canceled',
+] as const;
+export type ShipmentState = (typeof SHIPMENT_STATES)[number];
+
+export const PRECISIONS = [
+  'exact',
+  'street',
+  'manual',
+  'area',
+  'approximate',
+  'none',
+] as const;
+export type Precision = (typeof PRECISIONS)[number];
+
+const MAX_BOX_COUNT = 999;
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+export const barcodeSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(60)
+  .regex(PRINTABLE_ASCII);
+
+export const boxSchema = z
+  .object({
+    id: idSchema,
+    shipmentId: idSchema,
+    /** The 1-based position within the shipment: the 2 of "box 2 of 3". */
+    number: z.int(),
+    barcode: barcodeSchema,
+    /** A code on the box that the driver bound to it during a pickup. */
+    boundCode: z.string().nullable(),
+    state: z.enum([
+      'expected',
+      'in_warehouse',
+      'on_vehicle',
+      'delivered',
+      'missing',
+    ]),
+    receivedAt: timestampSchema.nullable(),
+    loadedAt: timestampSchema.nullable(),
+    labelPrinted: z.boolean(),
+  })
+  .meta({id: 'Box'});
+export type Box = z.output<typeof boxSchema>;
+
+/** The fields that a user or a client's file supplies. */
+export const shipmentFields = {
+  type: z.enum(SHIPMENT_TYPES),
+  trackingCode: barcodeSchema.max(40),
+  recipientName: createTextSchema(200),
+  phone: phoneSchema,
+  addressText: createTextSchema(300).min(1),
+  postalCode: postalCodeSchema,
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+  weightLb: z.number().min(0).max(100_000),
+  volumeFt3: z.number().min(0).max(100_000),
+  boxCount: z.int().min(1).max(MAX_BOX_COUNT),
+  instructionId: idSchema.nullable(),
+  zoneId: idSchema.nullable(),
+  notes: noteSchema,
+  serviceDate: dateSchema,
+};
+
+export const shipmentSchema = z
+  .object({
+    id: idSchema,
+    clientId: idSchema,
+    clientName: z.string(),
+    ...shipmentFields,
+    zoneName: z.string().nullable(),
+    precision: z.enum(PRECISIONS),
+    state: z.enum(SHIPMENT_STATES),
+    attempts: z.int(),
+    /** Attempts that a manager granted beyond the company's maximum. */
+    extraAttempts: z.int(),
+    createdAt: timestampSchema,
+  })
+  .meta({id: 'Shipment'});
+export type Shipment = z.output<typeof shipmentSchema>;
+
+export const shipmentWithBoxesSchema = shipmentSchema.extend({
+  boxes: z.array(boxSchema),
+});
+export type ShipmentWithBoxes = z.output<typeof shipmentWithBoxesSchema>;
+
+export const newShipmentSchema = z
+  .object({
+    clientId: idSchema,
+    type: shipmentFields.type.default('delivery'),
+    trackingCode: shipmentFields.trackingCode,
+    recipientName: shipmentFields.recipientName.default(''),
+    phone: shipmentFields.phone.default(''),
+    addressText: shipmentFields.addressText,
+    postalCode: shipmentFields.postalCode.default(''),
+    lat: shipmentFields.lat.default(null),
+    lng: shipmentFields.lng.default(null),
+    weightLb: shipmentFields.weightLb.default(0),
+    volumeFt3: shipmentFields.volumeFt3.default(0),
+    boxCount: shipmentFields.boxCount.default(1),
+    instructionId: shipmentFields.instructionId.default(null),
+    zoneId: shipmentFields.zoneId.default(null),
+    notes: shipmentFields.notes.default(''),
+    /** Defaults to the company's current date. */
+    serviceDate: shipmentFields.serviceDate.optional(),
+    barcodes: z.array(barcodeSchema).max(MAX_BOX_COUNT).optional(),
+  })
+  .refine(({barcodes, boxCount}) => !barcodes || barcodes.length === boxCount, {
+    path: ['barcodes'],
+    error: 'Expected one barcode per box',
+  })
+  .refine(({lat, lng}) => (lat === null) === (lng === null), {
+    path: ['lng'],
+    error: 'Expected both lat and lng, or neither',
+  });
+export type NewShipment = z.output<typeof newShipmentSchema>;
+
+export type ShipmentLocation = Pick<Shipment, 'lat' | 'lng' | 'precision'>;

@@ -1,0 +1,4 @@
+export const SHIPMENT_ERRORS = {
+  code_in_use: 409,
+  invalid_shipment_state: 409,
+} as const;

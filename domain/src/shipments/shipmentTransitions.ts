@@ -1,0 +1,50 @@
+import {DomainError} from '../errors/DomainError.ts';
+import type {Shipment, ShipmentState, ShipmentType} from './shipment.ts';
+
+/**
+ * The states that can follow each state; the first is the usual one. The successful state is
+ * reachable from most others, because a proof saved offline can arrive at any later time.
+ */
+const NEXT_STATES: Record<
+  ShipmentType,
+  Partial<Record<ShipmentState, ShipmentState[]>>
+> = {
+  delivery: {
+    manifested: ['received', 'canceled'],
+    received: ['routed', 'manifested', 'delivered', 'canceled'],
+    routed: ['loaded', 'received', 'delivered', 'canceled'],
+    loaded: ['out', 'routed', 'received', 'delivered', 'canceled'],
+    out: ['delivered', 'failed', 'canceled'],
+    failed: ['returned', 'delivered', 'canceled'],
+    returned: ['received', 'delivered', 'canceled'],
+    delivered: ['returned'],
+    canceled: ['delivered'],
+  },
+  pickup: {
+    manifested: ['routed', 'picked', 'received', 'canceled'],
+    routed: ['out', 'manifested', 'picked', 'received', 'canceled'],
+    out: ['picked', 'failed', 'received', 'canceled'],
+    failed: ['manifested', 'picked', 'received', 'canceled'],
+    picked: ['received', 'manifested', 'canceled'],
+    received: ['manifested'],
+    canceled: ['picked'],
+  },
+};
+
+export type ShipmentStatus = Pick<
+  Shipment,
+  'id' | 'trackingCode' | 'type' | 'state'
+>;
+
+export function assertShipmentTransition(
+  {id, trackingCode, type, state}: ShipmentStatus,
+  nextState: ShipmentState,
+): void {
+  if (!NEXT_STATES[type][state]?.includes(nextState)) {
+    throw new DomainError(
+      'invalid_shipment_state',
+      `Cannot change ${type} ${id} from state=${state} to state=${nextState}`,
+      {trackingCode, state},
+    );
+  }
+}

@@ -1,0 +1,84 @@
+import {DomainError} from '../errors/DomainError.ts';
+import type {PendingStop, RouteSummary} from '../routes/route.ts';
+import {assertRouteState} from '../routes/routeRules.ts';
+import type {Box} from '../shipments/shipment.ts';
+import type {ScanMatch} from './scanMatching.ts';
+import type {LoadScanResult} from './warehouseEndpoints.ts';
+
+interface LoadScan {
+  route: RouteSummary;
+  match: ScanMatch;
+  /** The matched shipment's pending stop, on any route. */
+  pendingStop: PendingStop | undefined;
+  now: Date;
+}
+
+export function assertRouteCanLoad(route: RouteSummary): void {
+  assertRouteState(
+    route,
+    route.type === 'delivery' ? ['draft', 'loading'] : [],
+  );
+}
+
+/** Returns the outcome of a load scan, with the box and the shipment as they are afterwards. */
+export function applyLoadScan({
+  route,
+  match: {shipment, box},
+  pendingStop,
+  now,
+}: LoadScan): LoadScanResult {
+  if (!pendingStop) {
+    throw new DomainError(
+      'box_not_on_route',
+      `Shipment ${shipment.id} has no pending stop: state=${shipment.state}`,
+    );
+  }
+  const {seq, routeId, routeNumber, driverName} = pendingStop;
+  if (routeId !== route.id) {
+    throw new DomainError(
+      'box_on_other_route',
+      `Shipment ${shipment.id} is on routeNumber=${routeNumber}, driverName=${driverName}`,
+      {routeId, routeNumber, driverName},
+    );
+  }
+  if (!box) {
+    throw new DomainError(
+      'box_barcode_required',
+      `trackingCode=${shipment.trackingCode} identifies boxCount=${shipment.boxCount} boxes`,
+      {boxCount: shipment.boxCount},
+    );
+  }
+
+  const {loadedBoxCount, totalBoxCount} = route;
+  if (box.state === 'on_vehicle') {
+    return {
+      outcome: 'already_loaded',
+      seq,
+      box,
+      shipment,
+      loadedBoxCount,
+      totalBoxCount,
+    };
+  }
+  const loadedBox: Box = {
+    ...box,
+    state: 'on_vehicle',
+    loadedAt: now.toISOString(),
+  };
+  const boxes = shipment.boxes.map(other =>
+    other.id === box.id ? loadedBox : other,
+  );
+  const isComplete = boxes.every(({state}) => state === 'on_vehicle');
+  return {
+    outcome: 'loaded',
+    seq,
+    box: loadedBox,
+    shipment: {
+      ...shipment,
+      boxes,
+      state: isComplete ? 'loaded' : shipment.state,
+    },
+    loadedBoxCount: loadedBoxCount + 1,
+    totalBoxCount,
+  };
+}
