@@ -1,0 +1,74 @@
+CREATE TABLE shipments (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  creation_order bigint GENERATED ALWAYS AS IDENTITY,
+  client_id uuid NOT NULL,
+  type text NOT NULL CHECK (type IN ('delivery', 'pickup')),
+  tracking_code text NOT NULL CHECK (tracking_code <> ''),
+  recipient_name text NOT NULL,
+  phone text NOT NULL,
+  address_text text NOT NULL CHECK (address_text <> ''),
+  postal_code text NOT NULL,
+  lat double precision CHECK (lat BETWEEN -90 AND 90),
+  lng double precision CHECK (lng BETWEEN -180 AND 180),
+  precision text NOT NULL CHECK (precision IN ('exact', 'street', 'area', 'approximate', 'manual', 'none')),
+  weight_lb numeric(10, 3) NOT NULL CHECK (weight_lb >= 0),
+  volume_ft3 numeric(10, 3) NOT NULL CHECK (volume_ft3 >= 0),
+  box_count integer NOT NULL CHECK (box_count >= 1),
+  instruction_id uuid,
+  zone_id uuid,
+  notes text NOT NULL,
+  service_date date NOT NULL,
+  state text NOT NULL DEFAULT 'manifested' CHECK (state IN (
+    'manifested', 'received', 'routed', 'loaded', 'out', 'delivered', 'failed', 'picked', 'returned', 'canceled'
+  )),
+  is_open boolean NOT NULL GENERATED ALWAYS AS (
+    state NOT IN ('delivered', 'canceled') AND NOT (type = 'pickup' AND state = 'received')
+  ) STORED,
+  attempts integer NOT NULL DEFAULT 0 CHECK (attempts >= 0),
+  extra_attempts integer NOT NULL DEFAULT 0 CHECK (extra_attempts >= 0),
+  created_at timestamptz NOT NULL,
+  state_changed_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, client_id) REFERENCES clients,
+  FOREIGN KEY (company_id, instruction_id) REFERENCES instructions,
+  FOREIGN KEY (company_id, zone_id) REFERENCES zones,
+  CHECK ((precision = 'none') = (lat IS NULL) AND (lat IS NULL) = (lng IS NULL))
+);
+CREATE UNIQUE INDEX shipments_tracking_code_key ON shipments (company_id, upper(tracking_code));
+CREATE INDEX ON shipments (company_id, creation_order);
+CREATE INDEX ON shipments (company_id, service_date) WHERE is_open;
+CREATE INDEX ON shipments (company_id, state_changed_at) WHERE NOT is_open;
+
+CREATE TABLE boxes (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  shipment_id uuid NOT NULL,
+  number integer NOT NULL CHECK (number >= 1),
+  barcode text NOT NULL CHECK (barcode <> ''),
+  bound_code text,
+  state text NOT NULL DEFAULT 'expected' CHECK (state IN ('expected', 'in_warehouse', 'on_vehicle', 'delivered', 'missing')),
+  received_at timestamptz,
+  loaded_at timestamptz,
+  label_printed boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, shipment_id) REFERENCES shipments,
+  UNIQUE (company_id, shipment_id, number)
+);
+CREATE UNIQUE INDEX boxes_barcode_key ON boxes (company_id, upper(barcode));
+
+CREATE TABLE shipment_events (
+  company_id uuid NOT NULL,
+  shipment_id uuid NOT NULL,
+  creation_order bigint GENERATED ALWAYS AS IDENTITY,
+  type text NOT NULL,
+  user_id uuid NOT NULL,
+  -- Not a foreign key: the history outlives a deleted route.
+  route_id uuid,
+  route_number integer,
+  details jsonb NOT NULL,
+  at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, shipment_id, creation_order),
+  FOREIGN KEY (company_id, shipment_id) REFERENCES shipments,
+  FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id)
+);

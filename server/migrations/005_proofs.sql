@@ -1,0 +1,47 @@
+CREATE TABLE media (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  uploader_id uuid NOT NULL,
+  media_type text NOT NULL CHECK (media_type IN ('image/jpeg', 'image/png')),
+  -- Names the file in the media directory.
+  sha256 text NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, uploader_id) REFERENCES users (company_id, id)
+);
+
+CREATE TABLE proofs (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  creation_order bigint GENERATED ALWAYS AS IDENTITY,
+  stop_id uuid NOT NULL,
+  shipment_id uuid NOT NULL,
+  author_id uuid NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('delivered', 'failed', 'picked')),
+  status text NOT NULL CHECK (status IN ('applied', 'pending_review', 'rejected', 'voided')),
+  receiver_name text,
+  photo_id uuid,
+  signature_id uuid,
+  lat double precision CHECK (lat BETWEEN -90 AND 90),
+  lng double precision CHECK (lng BETWEEN -180 AND 180),
+  accuracy_m double precision,
+  distance_m integer,
+  overridden boolean NOT NULL,
+  reason text,
+  note text,
+  -- The phone's clock, as sent.
+  at timestamptz NOT NULL,
+  uploaded_at timestamptz NOT NULL,
+  -- Distinguishes a retry from another proof that reuses the id.
+  request_hash text NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, stop_id) REFERENCES stops,
+  FOREIGN KEY (company_id, shipment_id) REFERENCES shipments,
+  FOREIGN KEY (company_id, author_id) REFERENCES users (company_id, id),
+  FOREIGN KEY (company_id, photo_id) REFERENCES media,
+  FOREIGN KEY (company_id, signature_id) REFERENCES media
+);
+CREATE UNIQUE INDEX proofs_one_applied_success ON proofs (company_id, shipment_id)
+  WHERE status = 'applied' AND kind <> 'failed';
+CREATE INDEX ON proofs (company_id, shipment_id);
+CREATE INDEX ON proofs (company_id, stop_id);

@@ -1,0 +1,34 @@
+import {authRouter} from './auth/authRouter.ts';
+import {clientRouter} from './clients/clientRouter.ts';
+import {companyRouter} from './companies/companyRouter.ts';
+import {dashboardRouter} from './dashboard/dashboardRouter.ts';
+import {failureReasonRouter} from './failure-reasons/failureReasonRouter.ts';
+import type {EndpointHandler} from './http/endpointHandler.ts';
+import {importRouter} from './imports/importRouter.ts';
+import {instructionRouter} from './instructions/instructionRouter.ts';
+import {mediaRouter} from './media/mediaRouter.ts';
+import {proofRouter} from './proofs/proofRouter.ts';
+import {routeRouter} from './routes/routeRouter.ts';
+import {shipmentRouter} from './shipments/shipmentRouter.ts';
+import {systemRouter} from './system/systemRouter.ts';
+import {userRouter} from './users/userRouter.ts';
+import {warehouseRouter} from './warehouse/warehouseRouter.ts';
+import {zoneRouter} from './zones/zoneRouter.ts';
+
+export const apiRouter: EndpointHandler[] = [
+  ...authRouter,
+  ...clientRouter,
+  ...companyRouter,
+  ...dashboardRouter,
+  ...failureReasonRouter,
+  ...importRouter,
+  ...instructionRouter,
+  ...mediaRouter,
+  ...proofRouter,
+  ...routeRouter,
+  ...shipmentRouter,
+  ...systemRouter,
+  ...userRouter,
+  ...warehouseRouter,
+  ...zoneRouter,
+];

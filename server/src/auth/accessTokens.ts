@@ -1,0 +1,41 @@
+import {DomainError} from '@tramo/domain';
+import {jwtVerify, SignJWT} from 'jose';
+import type {ServerDependencies} from '../context.ts';
+
+const ALGORITHM = 'HS256';
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
+
+type TokenDependencies = Pick<ServerDependencies, 'tokenSecret' | 'clock'>;
+
+export function signAccessToken(
+  {tokenSecret, clock}: TokenDependencies,
+  userId: string,
+): Promise<string> {
+  return new SignJWT()
+    .setProtectedHeader({alg: ALGORITHM})
+    .setSubject(userId)
+    .setExpirationTime(
+      new Date(clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS),
+    )
+    .sign(Buffer.from(tokenSecret));
+}
+
+/** Returns the id of the token's user. */
+export async function verifyAccessToken(
+  {tokenSecret, clock}: TokenDependencies,
+  accessToken: string,
+): Promise<string> {
+  try {
+    const {payload} = await jwtVerify<{sub: string}>(
+      accessToken,
+      Buffer.from(tokenSecret),
+      {algorithms: [ALGORITHM], currentDate: clock.now()},
+    );
+    return payload.sub;
+  } catch {
+    throw new DomainError(
+      'invalid_token',
+      'The access token is missing, invalid or expired',
+    );
+  }
+}

@@ -1,0 +1,71 @@
+import {requireRecord, type Box} from '@tramo/domain';
+import type {CompanyScope} from '../context.ts';
+import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
+
+const SELECT_BOXES = `
+  SELECT id, shipment_id, number, barcode, bound_code, state, received_at, loaded_at, label_printed
+  FROM boxes`;
+
+export function listBoxesOfShipments(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<Box[]> {
+  return queryRows(
+    db,
+    `${SELECT_BOXES} WHERE company_id = $1 AND shipment_id = ANY($2) ORDER BY number`,
+    [companyId, shipmentIds],
+  );
+}
+
+/** Returns the boxes in the order of `boxIds`, or throws `not_found` for the first absent one. */
+export async function getBoxes(
+  {db, companyId}: CompanyScope,
+  boxIds: string[],
+): Promise<Box[]> {
+  const boxes = await queryRows<Box>(
+    db,
+    `${SELECT_BOXES} WHERE company_id = $1 AND id = ANY($2)`,
+    [companyId, boxIds],
+  );
+  const boxesById = new Map(boxes.map(box => [box.id, box]));
+  return boxIds.map(id => requireRecord(boxesById.get(id), 'box', id));
+}
+
+export function insertBoxes(
+  {db, companyId}: CompanyScope,
+  boxes: Pick<Box, 'shipmentId' | 'number' | 'barcode'>[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO boxes (company_id, shipment_id, number, barcode)
+     SELECT $1, * FROM unnest($2::uuid[], $3::int[], $4::text[])`,
+    [companyId, ...extractColumns(boxes, ['shipmentId', 'number', 'barcode'])],
+  );
+}
+
+/** Writes the mutable fields of `boxes`. */
+export function updateBoxes(
+  {db, companyId}: CompanyScope,
+  boxes: Box[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes
+     SET state = input.state, bound_code = input.bound_code, received_at = input.received_at,
+         loaded_at = input.loaded_at, label_printed = input.label_printed
+     FROM unnest($2::uuid[], $3::text[], $4::text[], $5::timestamptz[], $6::timestamptz[], $7::boolean[])
+       AS input (id, state, bound_code, received_at, loaded_at, label_printed)
+     WHERE boxes.company_id = $1 AND boxes.id = input.id`,
+    [
+      companyId,
+      ...extractColumns(boxes, [
+        'id',
+        'state',
+        'boundCode',
+        'receivedAt',
+        'loadedAt',
+        'labelPrinted',
+      ]),
+    ],
+  );
+}

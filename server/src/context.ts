@@ -1,0 +1,48 @@
+import type {ChangeMessage, Company, User} from '@tramo/domain';
+import type pg from 'pg';
+import type {Logger} from 'pino';
+import type {Database} from './db/query.ts';
+import type {Geocoder} from './geocoding/createGeocoder.ts';
+import type {MediaStore} from './media/createMediaStore.ts';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  pool: pg.Pool;
+  mediaStore: MediaStore;
+  geocoder: Geocoder;
+  clock: Clock;
+  logger: Logger;
+  tokenSecret: string;
+  /** Browser origins that may call the API. The phone app needs none. */
+  allowedOrigins?: string[];
+}
+
+/** What every query takes: a connection, and the company whose rows it may touch. */
+export interface CompanyScope {
+  db: Database;
+  companyId: string;
+}
+
+export interface IdempotencyKey {
+  key: string;
+  requestHash: string;
+}
+
+/** One authenticated request. */
+export interface RequestContext extends CompanyScope {
+  dependencies: ServerDependencies;
+  user: User;
+  company: Company;
+  now: Date;
+  idempotencyKey: IdempotencyKey | null;
+}
+
+/** A request inside `runCommand`: `db` is the transaction that holds the company's lock. */
+export interface CommandContext extends RequestContext {
+  /** Queues a message that is sent after the commit. */
+  publishChange: (message: ChangeMessage) => void;
+}

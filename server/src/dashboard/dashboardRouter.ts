@@ -1,0 +1,32 @@
+import {createRecord, dashboardEndpoints, ROUTE_STATES} from '@tramo/domain';
+import {handleEndpoint} from '../http/endpointHandler.ts';
+import {getReceivingProgress} from '../warehouse/getReceivingProgress.ts';
+import {
+  countShipmentsByState,
+  listFailedDeliveries,
+  listRoutesOfToday,
+} from './dashboardQueries.ts';
+
+export const dashboardRouter = [
+  handleEndpoint(dashboardEndpoints.get, async context => {
+    const [shipmentCounts, routes, receiving, failedDeliveries] =
+      await Promise.all([
+        countShipmentsByState(context),
+        listRoutesOfToday(context),
+        getReceivingProgress(context),
+        listFailedDeliveries(context),
+      ]);
+    const routeCounts = createRecord(
+      ROUTE_STATES,
+      state => routes.filter(route => route.state === state).length,
+    );
+    return {
+      date: context.company.today,
+      shipmentCounts,
+      routeCounts,
+      routes,
+      receiving,
+      failedDeliveries,
+    };
+  }),
+];

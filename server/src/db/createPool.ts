@@ -1,0 +1,33 @@
+import {userInfo} from 'node:os';
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+/** Makes rows match the API's JSON. Select money as `amount::text`, so that it never becomes a float. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const {builtins} = pg.types;
+  const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (
+    text: string,
+  ) => Date;
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(builtins.INT8, Number);
+  parsers.setTypeParser(builtins.NUMERIC, Number);
+  parsers.setTypeParser(builtins.DATE, text => text);
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, text =>
+    parseTimestamp(text).toISOString(),
+  );
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  // pg reads its default user from USER, which containers leave unset.
+  pg.defaults.user ??= userInfo().username;
+
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types: createTypeParsers(),
+  });
+  pool.on('error', error =>
+    logger.warn({err: error}, 'Idle database connection failed'),
+  );
+  return pool;
+}

@@ -1,0 +1,67 @@
+import {DomainError, type ChangeMessage} from '@tramo/domain';
+import type {CommandContext, RequestContext} from '../context.ts';
+import {notifyChanges} from '../live/notifyChanges.ts';
+import {executeStatement, queryOptionalRow} from './query.ts';
+import {runTransaction} from './runTransaction.ts';
+
+type Command<Result> = (context: CommandContext) => Promise<Result>;
+
+/**
+ * Runs `command` in one transaction under the company's advisory lock, so that it sees no concurrent
+ * change. Keep slow work, such as parsing, geocoding and hashing, outside.
+ */
+export async function runCommand<Result>(
+  context: RequestContext,
+  command: Command<Result>,
+): Promise<Result> {
+  const changes: ChangeMessage[] = [];
+  const result = await runTransaction(context.dependencies.pool, async db => {
+    await executeStatement(
+      db,
+      'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
+      [context.companyId],
+    );
+    return runIdempotently(
+      {...context, db, publishChange: change => changes.push(change)},
+      command,
+    );
+  });
+  await notifyChanges(context, changes);
+  return result;
+}
+
+/** Stores the result in the command's own transaction, so that a key exists only for a committed command. */
+async function runIdempotently<Result>(
+  context: CommandContext,
+  command: Command<Result>,
+): Promise<Result> {
+  const {db, user, now, idempotencyKey} = context;
+  if (!idempotencyKey) {
+    return command(context);
+  }
+
+  const {key, requestHash} = idempotencyKey;
+  const stored = await queryOptionalRow<{requestHash: string; result: Result}>(
+    db,
+    'SELECT request_hash, result FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+    [user.id, key],
+  );
+  if (stored && stored.requestHash !== requestHash) {
+    throw new DomainError(
+      'idempotency_conflict',
+      `Idempotency-Key=${key} was already used for a different request`,
+    );
+  }
+  if (stored) {
+    return stored.result;
+  }
+
+  const result = await command(context);
+  await executeStatement(
+    db,
+    `INSERT INTO idempotency_keys (user_id, key, request_hash, result, created_at)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [user.id, key, requestHash, JSON.stringify(result), now],
+  );
+  return result;
+}

@@ -1,0 +1,18 @@
+import {z} from 'zod';
+
+const requiredTextSchema = z.string({error: 'is not set'}).min(1, 'is empty');
+
+export const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: requiredTextSchema,
+});
+
+export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
+  TOKEN_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
+  MEDIA_DIRECTORY: requiredTextSchema,
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z
+    .string()
+    .regex(/^\d{1,5}$/, 'must be a port number')
+    .transform(Number)
+    .default(3000),
+});

@@ -1,0 +1,29 @@
+import type {Endpoint, EndpointResponse} from '@tramo/domain';
+import type {Response} from 'express';
+
+export interface FileResult {
+  name: string;
+  mediaType: string;
+  bytes: Uint8Array;
+}
+
+export type EndpointResult<E extends Endpoint> = EndpointResponse<
+  E,
+  FileResult
+>;
+
+export function sendResult(
+  endpoint: Endpoint,
+  response: Response,
+  result: unknown,
+): void {
+  response.status(endpoint.status ?? 200).set('Cache-Control', 'no-store');
+  if (endpoint.responseMediaType) {
+    const {name, mediaType, bytes} = result as FileResult;
+    response.attachment(name).type(mediaType).send(bytes);
+  } else if (endpoint.response) {
+    response.json(result);
+  } else {
+    response.end();
+  }
+}

@@ -1,0 +1,59 @@
+import {
+  requireRecord,
+  type Instruction,
+  type NewInstruction,
+  type Page,
+  type PageQuery,
+} from '@tramo/domain';
+import type {CompanyScope} from '../context.ts';
+import {
+  createPage,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../db/query.ts';
+
+const INSTRUCTION_COLUMNS =
+  'id, label, require_photo, require_signature, active';
+
+export async function getInstruction(
+  {db, companyId}: CompanyScope,
+  instructionId: string,
+): Promise<Instruction> {
+  const instruction = await queryOptionalRow<Instruction>(
+    db,
+    `SELECT ${INSTRUCTION_COLUMNS} FROM instructions WHERE company_id = $1 AND id = $2`,
+    [companyId, instructionId],
+  );
+  return requireRecord(instruction, 'instruction', instructionId);
+}
+
+export async function listInstructions(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Instruction>> {
+  const rows = await queryRows<Instruction>(
+    db,
+    `SELECT ${INSTRUCTION_COLUMNS}
+     FROM instructions
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR (label, id) > (SELECT label, id FROM instructions WHERE company_id = $1 AND id = $2))
+     ORDER BY label, id
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function insertInstruction(
+  {db, companyId}: CompanyScope,
+  {label, requirePhoto, requireSignature}: NewInstruction,
+): Promise<Instruction> {
+  return queryRow(
+    db,
+    `INSERT INTO instructions (company_id, label, require_photo, require_signature)
+     VALUES ($1, $2, $3, $4)
+     RETURNING ${INSTRUCTION_COLUMNS}`,
+    [companyId, label, requirePhoto, requireSignature],
+  );
+}

@@ -1,0 +1,15 @@
+import {DomainError} from '@tramo/domain';
+import {fileTypeFromBuffer} from 'file-type';
+
+/** Returns the media type of JPEG or PNG content, and refuses any other. */
+export async function detectImageType(bytes: Uint8Array): Promise<string> {
+  const mediaType = (await fileTypeFromBuffer(bytes))?.mime;
+  if (mediaType !== 'image/jpeg' && mediaType !== 'image/png') {
+    throw new DomainError(
+      'unsupported_media_type',
+      `file must be JPEG or PNG: detected mediaType=${mediaType}`,
+      {fields: ['file']},
+    );
+  }
+  return mediaType;
+}

@@ -1,0 +1,78 @@
+import {randomUUID} from 'node:crypto';
+import {
+  getBoxBarcodes,
+  type NewShipment,
+  type ShipmentLocation,
+} from '@tramo/domain';
+import {insertBoxes} from '../boxes/boxQueries.ts';
+import type {CommandContext} from '../context.ts';
+import {executeStatement, extractColumns} from '../db/query.ts';
+import {findZoneId} from '../zones/findZoneId.ts';
+import {listActiveZonesByAge} from '../zones/zoneQueries.ts';
+import {appendShipmentEvents} from './shipmentEvents.ts';
+
+export type LocatedShipment = NewShipment & ShipmentLocation;
+
+/** Creates manifested shipments with their zones, boxes and first event. Returns their ids, in order. */
+export async function insertShipments(
+  context: CommandContext,
+  shipments: LocatedShipment[],
+): Promise<string[]> {
+  const zones = await listActiveZonesByAge(context);
+  const rows = shipments.map(shipment => ({
+    ...shipment,
+    id: randomUUID(),
+    zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
+    serviceDate: shipment.serviceDate ?? context.company.today,
+  }));
+
+  await executeStatement(
+    context.db,
+    `INSERT INTO shipments (
+       company_id, created_at, state_changed_at, id, client_id, type, tracking_code, recipient_name, phone,
+       address_text, postal_code, lat, lng, precision, weight_lb, volume_ft3, box_count, instruction_id,
+       zone_id, notes, service_date)
+     SELECT $1, $2, $2, * FROM unnest(
+       $3::uuid[], $4::uuid[], $5::text[], $6::text[], $7::text[], $8::text[],
+       $9::text[], $10::text[], $11::float8[], $12::float8[], $13::text[], $14::numeric[], $15::numeric[], $16::int[], $17::uuid[],
+       $18::uuid[], $19::text[], $20::date[])`,
+    [
+      context.companyId,
+      context.now,
+      ...extractColumns(rows, [
+        'id',
+        'clientId',
+        'type',
+        'trackingCode',
+        'recipientName',
+        'phone',
+        'addressText',
+        'postalCode',
+        'lat',
+        'lng',
+        'precision',
+        'weightLb',
+        'volumeFt3',
+        'boxCount',
+        'instructionId',
+        'zoneId',
+        'notes',
+        'serviceDate',
+      ]),
+    ],
+  );
+  await insertBoxes(
+    context,
+    rows.flatMap(row =>
+      getBoxBarcodes(row).map((barcode, index) => ({
+        shipmentId: row.id,
+        number: index + 1,
+        barcode,
+      })),
+    ),
+  );
+
+  const shipmentIds = rows.map(row => row.id);
+  await appendShipmentEvents(context, shipmentIds, {type: 'manifested'});
+  return shipmentIds;
+}

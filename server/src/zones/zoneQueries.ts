@@ -1,0 +1,76 @@
+import {
+  requireRecord,
+  type NewZone,
+  type Page,
+  type PageQuery,
+  type Zone,
+} from '@tramo/domain';
+import type {CompanyScope} from '../context.ts';
+import {
+  createPage,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../db/query.ts';
+
+const ZONE_COLUMNS =
+  'id, name, postal_codes, polygon, default_driver_id, active';
+
+export async function getZone(
+  {db, companyId}: CompanyScope,
+  zoneId: string,
+): Promise<Zone> {
+  const zone = await queryOptionalRow<Zone>(
+    db,
+    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND id = $2`,
+    [companyId, zoneId],
+  );
+  return requireRecord(zone, 'zone', zoneId);
+}
+
+export async function listZones(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Zone>> {
+  const rows = await queryRows<Zone>(
+    db,
+    `SELECT ${ZONE_COLUMNS}
+     FROM zones
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR (name, id) > (SELECT name, id FROM zones WHERE company_id = $1 AND id = $2))
+     ORDER BY name, id
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function listActiveZonesByAge({
+  db,
+  companyId,
+}: CompanyScope): Promise<Zone[]> {
+  return queryRows(
+    db,
+    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND active ORDER BY creation_order`,
+    [companyId],
+  );
+}
+
+export function insertZone(
+  {db, companyId}: CompanyScope,
+  {name, postalCodes, polygon, defaultDriverId}: NewZone,
+): Promise<Zone> {
+  return queryRow(
+    db,
+    `INSERT INTO zones (company_id, name, postal_codes, polygon, default_driver_id)
+     VALUES ($1, $2, $3, $4, $5)
+     RETURNING ${ZONE_COLUMNS}`,
+    [
+      companyId,
+      name,
+      postalCodes,
+      polygon && JSON.stringify(polygon),
+      defaultDriverId,
+    ],
+  );
+}
