@@ -1,0 +1,86 @@
+import type {DrawerContentComponentProps} from '@react-navigation/drawer';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {useSession} from '@/shared/services/SessionContext';
+import {createStyleHook} from '@/shared/theme/themeHooks';
+import {MIN_HEIGHT, RADIUS, SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+import {Logo} from '@/shared/ui/Logo';
+import {Touchable} from '@/shared/ui/Touchable';
+import type {MenuItem} from './navigators';
+
+export function MenuContent({
+  state,
+  navigation,
+  menuItems,
+}: DrawerContentComponentProps & {menuItems: MenuItem[]}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {user} = useSession();
+  const company = useCompany();
+
+  return (
+    <Column fill style={{paddingBottom: insets.bottom}}>
+      <Row
+        gap="md"
+        style={[styles.header, {paddingTop: insets.top + SPACING.xl}]}>
+        <Logo size={48} />
+        <Column fill>
+          <AppText size="title" weight="bold" color="onHeader">
+            {user.name}
+          </AppText>
+          <AppText size="small" color="onHeader">
+            {joinDetails(t(`role.${user.role}`), company.name)}
+          </AppText>
+        </Column>
+      </Row>
+      <ScrollView role="menu" contentContainerStyle={styles.items}>
+        {menuItems.map(({name, icon, Badge}) => {
+          const isCurrent = state.routes[state.index]?.name === name;
+          return (
+            <Touchable
+              key={name}
+              role="menuitem"
+              aria-label={t(`menu.${name}`)}
+              aria-selected={isCurrent}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.item, isCurrent && styles.current]}>
+              <Icon name={icon} color={isCurrent ? 'brand' : 'muted'} />
+              <Column fill>
+                <AppText weight="medium" color={isCurrent ? 'brand' : 'text'}>
+                  {t(`menu.${name}`)}
+                </AppText>
+              </Column>
+              {Badge && <Badge />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  header: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xl,
+    backgroundColor: palette.header,
+  },
+  items: {padding: SPACING.md},
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    minHeight: MIN_HEIGHT.primaryAction,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+  },
+  current: {backgroundColor: palette.soft.brand},
+}));

@@ -1,0 +1,37 @@
+import {hasPermission} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {useSession} from '@/shared/services/SessionContext';
+import {MenuContent} from './MenuContent';
+import {Drawer} from './navigators';
+import {SCREEN_GROUPS} from './screenGroups';
+
+const MENU_WIDTH_RATIO = 0.86;
+const MAX_MENU_WIDTH = 340;
+
+export function MenuNavigator(): ReactElement {
+  const {t} = useTranslation();
+  const {user} = useSession();
+  const {width} = useWindowDimensions();
+  const menuItems = SCREEN_GROUPS.flatMap(group => group.menuItems).filter(
+    item => hasPermission(user.role, item.permission),
+  );
+
+  return (
+    <Drawer.Navigator
+      drawerContent={props => <MenuContent {...props} menuItems={menuItems} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'front',
+        drawerStyle: {
+          width: Math.min(width * MENU_WIDTH_RATIO, MAX_MENU_WIDTH),
+        },
+        overlayAccessibilityLabel: t('common.close'),
+      }}>
+      {menuItems.map(({name, Screen}) => (
+        <Drawer.Screen key={name} name={name} component={Screen} />
+      ))}
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,15 @@
+import {LoadAuditScreen} from '@/features/load-audit/ui/LoadAuditScreen';
+import {ReceivingScreen} from '@/features/receiving/ui/ReceivingScreen';
+import {Stack, type ScreenGroup} from '../navigators';
+
+export const warehouseScreens: ScreenGroup = {
+  menuItems: [
+    {
+      name: 'Receiving',
+      icon: 'barcode-scan',
+      permission: 'runOperations',
+      Screen: ReceivingScreen,
+    },
+  ],
+  stackScreens: <Stack.Screen name="LoadAudit" component={LoadAuditScreen} />,
+};

@@ -1,0 +1,37 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {useStore} from 'zustand';
+import {
+  AppServicesContext,
+  type AppServices,
+} from '@/shared/services/AppServices';
+import {SessionContext} from '@/shared/services/SessionContext';
+import {connectServices, restoreAppState} from '../appLifecycle';
+
+/** Renders `children` once the stored state is restored, and keeps the services running while mounted. */
+export function ServicesProvider({
+  services,
+  children,
+}: {
+  services: AppServices;
+  children: ReactNode;
+}): ReactElement {
+  const [isRestored, setIsRestored] = useState(false);
+  const session = useStore(services.sessionStore, state => state.session);
+
+  useEffect(() => {
+    void restoreAppState(services).then(() => setIsRestored(true));
+    return connectServices(services);
+  }, [services]);
+
+  // The key discards every screen and open sheet when the user changes.
+  return (
+    <AppServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>
+        <SessionContext key={session?.user.id} value={session}>
+          {isRestored && children}
+        </SessionContext>
+      </QueryClientProvider>
+    </AppServicesContext>
+  );
+}

@@ -1,0 +1,45 @@
+import {countUnloadedBoxes, type RouteSummary} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Badge} from '@/shared/ui/Badge';
+import {Card} from '@/shared/ui/Card';
+import {Row} from '@/shared/ui/layout';
+import {Metric} from '@/shared/ui/Metric';
+import {ProgressBar} from '@/shared/ui/ProgressBar';
+
+export function LoadProgressCard({route}: {route: RouteSummary}): ReactElement {
+  const {t} = useTranslation();
+  const missingBoxCount = countUnloadedBoxes(route);
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Metric
+          size="total"
+          value={t('loadAudit.progress', {
+            loaded: route.loadedBoxCount,
+            total: route.totalBoxCount,
+          })}
+          label={t('loadAudit.loaded')}
+        />
+        {missingBoxCount > 0 ? (
+          <Badge
+            tone="warning"
+            icon="package-variant-closed"
+            label={t('loadAudit.missing', {count: missingBoxCount})}
+          />
+        ) : (
+          <Badge
+            tone="success"
+            icon="check-circle"
+            label={t('loadAudit.complete')}
+          />
+        )}
+      </Row>
+      <ProgressBar
+        label={t('loadAudit.title')}
+        value={route.loadedBoxCount}
+        max={route.totalBoxCount}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,126 @@
+import type {LatLng} from '@tramo/domain';
+import {useImperativeHandle, useRef, type ReactElement} from 'react';
+import {Platform, StyleSheet} from 'react-native';
+import NativeMapView, {
+  Marker,
+  Polygon,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng as Coordinate,
+  type Provider,
+  type Region,
+} from 'react-native-maps';
+import type {
+  MapComponents,
+  MapMarkerProps,
+  MapPolygonProps,
+  MapShapeProps,
+  MapViewProps,
+} from '@/shared/device/map';
+import {getMapBounds} from '@/shared/lib/getMapBounds';
+
+function convertToCoordinate({lat, lng}: LatLng): Coordinate {
+  return {latitude: lat, longitude: lng};
+}
+
+function convertToPoint({latitude, longitude}: Coordinate): LatLng {
+  return {lat: latitude, lng: longitude};
+}
+
+function getRegion(points: LatLng[]): Region {
+  const {center, latSpan, lngSpan} = getMapBounds(points);
+  return {
+    ...convertToCoordinate(center),
+    latitudeDelta: latSpan,
+    longitudeDelta: lngSpan,
+  };
+}
+
+function MapView({
+  ref,
+  provider,
+  accessibilityLabel,
+  initialPoints,
+  colorScheme,
+  onPress,
+  children,
+}: MapViewProps & {provider: Provider}): ReactElement {
+  const mapRef = useRef<NativeMapView>(null);
+  useImperativeHandle(ref, () => ({
+    fitToPoints: points => mapRef.current?.animateToRegion(getRegion(points)),
+  }));
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      provider={provider}
+      accessibilityLabel={accessibilityLabel}
+      initialRegion={getRegion(initialPoints)}
+      userInterfaceStyle={colorScheme}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onPress={({nativeEvent}) =>
+        nativeEvent.action !== 'marker-press' &&
+        onPress?.(convertToPoint(nativeEvent.coordinate))
+      }>
+      {children}
+    </NativeMapView>
+  );
+}
+
+function MapMarker({
+  point,
+  anchor,
+  onDragEnd,
+  ...markerProps
+}: MapMarkerProps): ReactElement {
+  return (
+    <Marker
+      {...markerProps}
+      coordinate={convertToCoordinate(point)}
+      anchor={{x: 0.5, y: anchor === 'bottom' ? 1 : 0.5}}
+      draggable={Boolean(onDragEnd)}
+      onDragEnd={event =>
+        onDragEnd?.(convertToPoint(event.nativeEvent.coordinate))
+      }
+    />
+  );
+}
+
+function MapPolyline({points, color}: MapShapeProps): ReactElement {
+  return (
+    <Polyline
+      coordinates={points.map(convertToCoordinate)}
+      strokeColor={color}
+      strokeWidth={3}
+    />
+  );
+}
+
+function MapPolygon({points, color, fillColor}: MapPolygonProps): ReactElement {
+  return (
+    <Polygon
+      coordinates={points.map(convertToCoordinate)}
+      strokeColor={color}
+      fillColor={fillColor}
+      strokeWidth={2}
+    />
+  );
+}
+
+/** A Google map without a key is a native crash, so iOS then uses Apple Maps and Android has no map. */
+export function createMapComponents(
+  hasGoogleMapsKey: boolean,
+): MapComponents | null {
+  if (!hasGoogleMapsKey && Platform.OS === 'android') {
+    return null;
+  }
+  const provider = hasGoogleMapsKey ? PROVIDER_GOOGLE : undefined;
+  return {
+    View: props => <MapView {...props} provider={provider} />,
+    Marker: MapMarker,
+    Polyline: MapPolyline,
+    Polygon: MapPolygon,
+  };
+}

@@ -1,0 +1,51 @@
+import {getLocales} from 'expo-localization';
+import {uuid} from 'expo-modules-core';
+import type {DeviceServices} from '@/shared/device/DeviceServices';
+import {BarcodeCamera} from './BarcodeCamera';
+import {connectivity} from './connectivity';
+import {createMapComponents} from './createMapComponents';
+import {createSoundPlayer} from './createSoundPlayer';
+import {documentPicker} from './documentPicker';
+import {files} from './files';
+import {keepAwake} from './keepAwake';
+import {links} from './links';
+import {location} from './location';
+import {PdfViewer} from './PdfViewer';
+import {permissions} from './permissions';
+import {photoCapture} from './photoCapture';
+import {printer} from './printer';
+import {sharing} from './sharing';
+import {SignaturePad} from './SignaturePad';
+import {storage} from './storage';
+import {tokenStorage} from './tokenStorage';
+
+export function createNativeDevice({
+  hasGoogleMapsKey,
+}: {
+  hasGoogleMapsKey: boolean;
+}): DeviceServices {
+  return {
+    tokenStorage,
+    storage,
+    files,
+    connectivity,
+    // Expo's fetch cannot upload a file by its URI.
+    httpAdapter: 'xhr',
+    permissions,
+    location,
+    photoCapture,
+    documentPicker,
+    printer,
+    sharing,
+    sound: createSoundPlayer(),
+    links,
+    keepAwake,
+    generateId: () => uuid.v4(),
+    getLanguageCodes: () =>
+      getLocales().flatMap(locale => locale.languageCode ?? []),
+    BarcodeCamera,
+    SignaturePad,
+    PdfViewer,
+    map: createMapComponents(hasGoogleMapsKey),
+  };
+}

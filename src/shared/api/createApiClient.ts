@@ -1,0 +1,87 @@
+import {
+  authEndpoints,
+  type Endpoint,
+  type EndpointResponse,
+  type Session,
+} from '@tramo/domain';
+import type {SessionStore} from '@/shared/store/sessionStore';
+import {ApiError, hasErrorCode} from './ApiError';
+import type {RequestInput, RequestOptions, Transport} from './createTransport';
+
+export interface ApiClient {
+  /** Calls `endpoint` as the signed-in user. A rejected access token is refreshed once. */
+  request<E extends Endpoint>(
+    endpoint: E,
+    input: RequestInput<E>,
+    options?: RequestOptions,
+  ): Promise<EndpointResponse<E>>;
+}
+
+export function isSessionRejected(error: unknown): boolean {
+  return hasErrorCode(error, 'invalid_token', 'account_disabled');
+}
+
+export function createApiClient(
+  sendRequest: Transport,
+  sessionStore: SessionStore,
+): ApiClient {
+  let pendingRefresh: Promise<void> | null = null;
+
+  /** A sign-out during the call wins: the result applies only while `session` is still the current one. */
+  async function refreshSession(session: Session): Promise<void> {
+    try {
+      const nextSession = await sendRequest(authEndpoints.refresh, {
+        body: {refreshToken: session.refreshToken},
+      });
+      if (sessionStore.getState().session === session) {
+        await sessionStore.getState().saveSession(nextSession);
+      }
+    } catch (error) {
+      if (
+        isSessionRejected(error) &&
+        sessionStore.getState().session === session
+      ) {
+        await sessionStore.getState().clearSession();
+      }
+      throw error;
+    }
+  }
+
+  /** Returns a newer access token of the same user. Concurrent callers share one refresh. */
+  async function renewAccessToken(rejectedSession: Session): Promise<string> {
+    if (sessionStore.getState().session === rejectedSession) {
+      pendingRefresh ??= refreshSession(rejectedSession).finally(() => {
+        pendingRefresh = null;
+      });
+      await pendingRefresh;
+    }
+    const {session} = sessionStore.getState();
+    if (session?.user.id !== rejectedSession.user.id) {
+      throw new ApiError('invalid_token', 401);
+    }
+    return session.accessToken;
+  }
+
+  return {
+    async request(endpoint, input, options) {
+      const {session} = sessionStore.getState();
+      if (!session || endpoint.permission === 'public') {
+        return sendRequest(endpoint, input, options);
+      }
+      try {
+        return await sendRequest(endpoint, input, {
+          ...options,
+          accessToken: session.accessToken,
+        });
+      } catch (error) {
+        if (!isSessionRejected(error)) {
+          throw error;
+        }
+        return sendRequest(endpoint, input, {
+          ...options,
+          accessToken: await renewAccessToken(session),
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type {Endpoint} from '@tramo/domain';
+import type {LocalFile} from '@/shared/device/files';
+import type {AppServices} from '@/shared/services/AppServices';
+import type {RequestInput} from './createTransport';
+
+/** Saves a file response in the cache directory, to view, print or share. The PDF viewer needs an ASCII name. */
+export async function downloadFile<
+  E extends Endpoint & {responseMediaType: string},
+>(
+  {api, device}: Pick<AppServices, 'api' | 'device'>,
+  endpoint: E,
+  input: RequestInput<E>,
+  fileName: string,
+): Promise<LocalFile> {
+  const name = fileName.replace(/[^\w.-]+/g, '-');
+  const uri = device.files.getUri('cache', name);
+  await device.files.writeFile(uri, await api.request(endpoint, input));
+  return {uri, name, mediaType: endpoint.responseMediaType};
+}

@@ -1,0 +1,121 @@
+import {useIsFocused} from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  MAX_PAGE_SIZE,
+  type Endpoint,
+  type EndpointResponse,
+  type Page,
+} from '@tramo/domain';
+import {useServices} from '@/shared/services/AppServices';
+import type {ApiClient} from './createApiClient';
+import type {RequestInput} from './createTransport';
+
+// Each hook subscribes only while its screen is focused. A hidden screen therefore sends no
+// requests, and a screen refetches when the user returns to it.
+
+export type PageItem<E extends Endpoint> =
+  EndpointResponse<E> extends Page<infer Item> ? Item : never;
+
+interface QueryOptions {
+  enabled?: boolean;
+  staleTime?: number;
+}
+
+export function getQueryKey<E extends Endpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+): QueryKey {
+  return [endpoint.path, input];
+}
+
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  options?: QueryOptions,
+): UseQueryResult<EndpointResponse<E>> {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: getQueryKey(endpoint, input),
+    queryFn: () => api.request(endpoint, input),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+function fetchPage<E extends Endpoint>(
+  api: ApiClient,
+  endpoint: E,
+  input: RequestInput<E>,
+  page: {cursor?: string; limit?: number},
+): Promise<Page<PageItem<E>>> {
+  const {query} = input as {query: object};
+  return api.request(endpoint, {
+    ...input,
+    query: {...query, ...page},
+  }) as Promise<Page<PageItem<E>>>;
+}
+
+function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
+  return pages.flatMap(page => page.items);
+}
+
+/** Reads a list endpoint one page at a time, for `PagedList`. */
+export function usePagedQuery<E extends Endpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  options?: QueryOptions,
+): UseInfiniteQueryResult<PageItem<E>[]> {
+  const {api} = useServices();
+  return useInfiniteQuery({
+    queryKey: [...getQueryKey(endpoint, input), 'paged'],
+    queryFn: ({pageParam}) =>
+      fetchPage(api, endpoint, input, {cursor: pageParam}),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+export async function fetchAllItems<E extends Endpoint>(
+  api: ApiClient,
+  endpoint: E,
+  input: RequestInput<E>,
+): Promise<PageItem<E>[]> {
+  const items: PageItem<E>[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(api, endpoint, input, {
+      cursor,
+      limit: MAX_PAGE_SIZE,
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}
+
+/** Reads every page of a short list, such as the clients or the drivers. */
+export function useListQuery<E extends Endpoint>(
+  endpoint: E,
+  input: RequestInput<E>,
+  options?: QueryOptions,
+): UseQueryResult<PageItem<E>[]> {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: [...getQueryKey(endpoint, input), 'all'],
+    queryFn: () => fetchAllItems(api, endpoint, input),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}

@@ -1,0 +1,60 @@
+import dayjs from 'dayjs';
+
+/** Each date parameter is a `YYYY-MM-DD` date or an ISO timestamp. Times show in the phone's time zone. */
+export interface Formatters {
+  /** A BCP 47 tag for other uses of `Intl`. */
+  localeTag: string;
+  formatNumber: (value: number) => string;
+  formatWeight: (weightLb: number) => string;
+  formatDistance: (distanceM: number) => string;
+  formatTime: (timestamp: string) => string;
+  /** "Jan 7" */
+  formatShortDate: (date: string) => string;
+  /** "Thursday, January 7" */
+  formatLongDate: (date: string) => string;
+  /** "Jan 7, 11:51 AM" */
+  formatDateTime: (timestamp: string) => string;
+  formatDateParts: (
+    date: string,
+    options: Intl.DateTimeFormatOptions,
+  ) => string;
+}
+
+export function createFormatters(localeTag: string): Formatters {
+  const numberFormat = new Intl.NumberFormat(localeTag, {
+    maximumFractionDigits: 2,
+  });
+
+  function createDateFormatter(
+    options: Intl.DateTimeFormatOptions,
+  ): (date: string) => string {
+    const dateFormat = new Intl.DateTimeFormat(localeTag, options);
+    // dayjs reads a date without a time as local; `new Date` would read it as UTC.
+    return date => dateFormat.format(dayjs(date).toDate());
+  }
+
+  return {
+    localeTag,
+    formatNumber: value => numberFormat.format(value),
+    formatWeight: weightLb =>
+      `${numberFormat.format(weightLb >= 100 ? Math.round(weightLb) : weightLb)} lb`,
+    formatDistance: distanceM =>
+      distanceM < 1000
+        ? `${Math.round(distanceM)} m`
+        : `${numberFormat.format(Math.round(distanceM / 100) / 10)} km`,
+    formatTime: createDateFormatter({hour: 'numeric', minute: '2-digit'}),
+    formatShortDate: createDateFormatter({month: 'short', day: 'numeric'}),
+    formatLongDate: createDateFormatter({
+      weekday: 'long',
+      month: 'long',
+      day: 'numeric',
+    }),
+    formatDateTime: createDateFormatter({
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+    formatDateParts: (date, options) => createDateFormatter(options)(date),
+  };
+}

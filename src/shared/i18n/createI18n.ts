@@ -1,0 +1,21 @@
+import type {Locale} from '@tramo/domain';
+import {createInstance, type i18n} from 'i18next';
+import {en} from './locales/en';
+import {es} from './locales/es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export function createI18n(language: Locale): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: {en: {translation: en}, es: {translation: es}},
+    initAsync: false,
+    interpolation: {escapeValue: false},
+  });
+  return instance;
+}

@@ -1,0 +1,31 @@
+import type {en} from '../en';
+import {accounts} from './accounts';
+import {common} from './common';
+import {dashboard} from './dashboard';
+import {driver} from './driver';
+import {imports} from './imports';
+import {proofs} from './proofs';
+import {routes} from './routes';
+import {shipments} from './shipments';
+import {warehouse} from './warehouse';
+
+export const es: typeof en = {
+  ...accounts,
+  ...common,
+  ...dashboard,
+  ...driver,
+  ...imports,
+  ...proofs,
+  ...routes,
+  ...shipments,
+  ...warehouse,
+  errors: {
+    ...accounts.errors,
+    ...common.errors,
+    ...imports.errors,
+    ...proofs.errors,
+    ...routes.errors,
+    ...shipments.errors,
+    ...warehouse.errors,
+  },
+};

@@ -1,0 +1,12 @@
+import {createContext, useContext} from 'react';
+import type {Formatters} from './createFormatters';
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+export function useFormatters(): Formatters {
+  const formatters = useContext(FormattersContext);
+  if (!formatters) {
+    throw new Error('useFormatters requires a FormattersContext provider');
+  }
+  return formatters;
+}

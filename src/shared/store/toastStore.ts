@@ -1,0 +1,19 @@
+import {createStore, type StoreApi} from 'zustand';
+
+type ToastTone = 'success' | 'danger';
+
+export interface ToastState {
+  toast: {message: string; tone: ToastTone} | null;
+  showToast: (message: string, tone?: ToastTone) => void;
+  hideToast: () => void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  return createStore(set => ({
+    toast: null,
+    showToast: (message, tone = 'success') => set({toast: {message, tone}}),
+    hideToast: () => set({toast: null}),
+  }));
+}
