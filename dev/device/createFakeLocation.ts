@@ -1,0 +1,28 @@
+import type {LocationService} from '@/shared/device/location';
+import type {FakePhone} from './fakePhone';
+
+const FIX_INTERVAL_MS = 5000;
+const ACCURACY_M = 8;
+
+export function createFakeLocation(phone: FakePhone): LocationService {
+  return {
+    watchPosition(onFix, onFailure) {
+      function reportPosition(): void {
+        const {position, isLocationServiceOn} = phone.getState();
+        if (!isLocationServiceOn) {
+          onFailure('services_off');
+        } else if (position) {
+          onFix({...position, accuracyM: ACCURACY_M, timestamp: Date.now()});
+        }
+      }
+
+      reportPosition();
+      const timer = setInterval(reportPosition, FIX_INTERVAL_MS);
+      const unsubscribe = phone.subscribe(reportPosition);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import {
+  useImperativeHandle,
+  useRef,
+  type PointerEvent,
+  type ReactElement,
+} from 'react';
+import type {SignaturePadProps} from '@/shared/device/capture';
+
+export function CanvasSignaturePad({
+  ref,
+  accessibilityLabel,
+  inkColor,
+  paperColor,
+  onDrawingChange,
+  onChange,
+}: SignaturePadProps): ReactElement {
+  const contextRef = useRef<CanvasRenderingContext2D>(null);
+  useImperativeHandle(ref, () => ({
+    clearSignature() {
+      contextRef.current?.reset();
+      contextRef.current = null;
+    },
+  }));
+
+  function prepareCanvas(
+    canvas: HTMLCanvasElement,
+  ): CanvasRenderingContext2D | null {
+    canvas.width = canvas.clientWidth;
+    canvas.height = canvas.clientHeight;
+    const context = canvas.getContext('2d');
+    if (context) {
+      Object.assign(context, {
+        fillStyle: paperColor,
+        strokeStyle: inkColor,
+        lineWidth: 2.5,
+        lineCap: 'round',
+        lineJoin: 'round',
+      });
+      context.fillRect(0, 0, canvas.width, canvas.height);
+    }
+    return context;
+  }
+
+  function startStroke({
+    currentTarget: canvas,
+    pointerId,
+  }: PointerEvent<HTMLCanvasElement>): void {
+    canvas.setPointerCapture(pointerId);
+    contextRef.current ??= prepareCanvas(canvas);
+    contextRef.current?.beginPath();
+    onDrawingChange(true);
+  }
+
+  function extendStroke({
+    currentTarget: canvas,
+    pointerId,
+    nativeEvent,
+  }: PointerEvent<HTMLCanvasElement>): void {
+    if (canvas.hasPointerCapture(pointerId)) {
+      contextRef.current?.lineTo(nativeEvent.offsetX, nativeEvent.offsetY);
+      contextRef.current?.stroke();
+    }
+  }
+
+  function finishStroke({
+    currentTarget: canvas,
+  }: PointerEvent<HTMLCanvasElement>): void {
+    onDrawingChange(false);
+    canvas.toBlob(
+      blob =>
+        void blob
+          ?.arrayBuffer()
+          .then(buffer => onChange(new Uint8Array(buffer))),
+    );
+  }
+
+  return (
+    <canvas
+      aria-label={accessibilityLabel}
+      style={{
+        width: '100%',
+        height: '100%',
+        background: paperColor,
+        touchAction: 'none',
+      }}
+      onPointerDown={startStroke}
+      onPointerMove={extendStroke}
+      onLostPointerCapture={finishStroke}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import {queryRow} from '@tramo/server/db/query.ts';
+import {TEST_LOGINS} from '../../sample/testLogins.ts';
+import {hasDatabase, prepareDatabase, runWithPool} from '../databaseAdmin.ts';
+import type {DevSettings} from '../devSettings.ts';
+import {startLocalServer} from '../startLocalServer.ts';
+import {seedAddressPoints} from './seedAddressPoints.ts';
+import {seedCompany} from './seedCompany.ts';
+import {seedMorning} from './seedMorning.ts';
+
+/** A `foreign` database holds other users' data, so it gets no test logins and is never dropped. */
+export async function inspectDatabase(
+  databaseUrl: string,
+): Promise<'empty' | 'sample' | 'foreign'> {
+  if (!(await hasDatabase(databaseUrl))) {
+    return 'empty';
+  }
+  return runWithPool(databaseUrl, async pool => {
+    const {tableNames} = await queryRow<{tableNames: string[]}>(
+      pool,
+      "SELECT ARRAY(SELECT tablename::text FROM pg_tables WHERE schemaname = 'public') AS table_names",
+      [],
+    );
+    if (!tableNames.includes('users')) {
+      return tableNames.every(name => name === 'migrations')
+        ? 'empty'
+        : 'foreign';
+    }
+    const {hasSampleAdmin} = await queryRow<{hasSampleAdmin: boolean | null}>(
+      pool,
+      'SELECT bool_or(email = $1) AS has_sample_admin FROM users',
+      [TEST_LOGINS.admin.email],
+    );
+    if (hasSampleAdmin === null) {
+      return 'empty';
+    }
+    return hasSampleAdmin ? 'sample' : 'foreign';
+  });
+}
+
+/** Creates and migrates the database, and seeds it through the real API when it is empty. */
+export async function prepareSampleDatabase({
+  DATABASE_URL,
+  MEDIA_DIRECTORY,
+}: DevSettings): Promise<void> {
+  await prepareDatabase(DATABASE_URL);
+  if ((await inspectDatabase(DATABASE_URL)) !== 'empty') {
+    return;
+  }
+
+  console.log('Creating the sample company...');
+  const server = await startLocalServer({
+    databaseUrl: DATABASE_URL,
+    mediaDirectory: MEDIA_DIRECTORY,
+  });
+  try {
+    await seedAddressPoints(server.dependencies.pool);
+    const company = await seedCompany(server);
+    await seedMorning(company);
+  } finally {
+    await server.stopServer();
+  }
+}

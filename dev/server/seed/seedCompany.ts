@@ -1,0 +1,136 @@
+import {
+  clientEndpoints,
+  createSeededRandom,
+  instructionEndpoints,
+  requireRecord,
+  userEndpoints,
+  zoneEndpoints,
+  type Client,
+} from '@tramo/domain';
+import {signAccessToken} from '@tramo/server/auth/accessTokens.ts';
+import {createCompany} from '@tramo/server/companies/createCompany.ts';
+import {
+  createHttpClient,
+  type HttpClient,
+} from '../../http/createHttpClient.ts';
+import {NEIGHBORHOODS, SAMPLE_DEPOT} from '../../sample/streetGrid.ts';
+import {
+  TEST_LOGINS,
+  TEST_PASSWORD,
+  type LoginName,
+} from '../../sample/testLogins.ts';
+import type {LocalServer} from '../startLocalServer.ts';
+import {
+  createSampleClock,
+  SAMPLE_TIME_ZONE,
+  type SampleClock,
+} from './sampleClock.ts';
+
+/** The default driver of each of `NEIGHBORHOODS`. */
+export const ZONE_DRIVERS: LoginName[] = [
+  'luis',
+  'marisol',
+  'javier',
+  'nilda',
+  'nilda',
+];
+
+export interface SampleClient extends Client {
+  codePrefix: string;
+}
+
+/** What each seeding step works with. */
+export interface SampleCompany {
+  clock: SampleClock;
+  clients: SampleClient[];
+  getRandom: () => number;
+  getUserId: (login: LoginName) => string;
+  getApi: (login: LoginName) => HttpClient;
+}
+
+async function seedClients(api: HttpClient): Promise<SampleClient[]> {
+  const photo = await api.request(instructionEndpoints.create, {
+    body: {label: 'Foto en la puerta', requirePhoto: true},
+  });
+  const signature = await api.request(instructionEndpoints.create, {
+    body: {label: 'Foto y firma', requirePhoto: true, requireSignature: true},
+  });
+  const clients = [
+    {name: 'Casa Almendro', codePrefix: 'CA', defaultInstructionId: photo.id},
+    {
+      name: 'Farmacia Yagrumo',
+      codePrefix: 'FY',
+      defaultInstructionId: signature.id,
+    },
+    {name: 'Librería Coquí', codePrefix: 'LC'},
+    {
+      name: 'Tecno Caribe',
+      codePrefix: 'TC',
+      defaultInstructionId: signature.id,
+    },
+  ];
+  return Promise.all(
+    clients.map(async ({codePrefix, ...body}) => ({
+      ...(await api.request(clientEndpoints.create, {body})),
+      codePrefix,
+    })),
+  );
+}
+
+/** Creates the company with its users, zones, instructions and clients. */
+export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
+  const {admin, ...otherLogins} = TEST_LOGINS;
+  const adminUser = await createCompany(
+    server.dependencies.pool,
+    {
+      name: 'Reparto Ceiba',
+      homeDepot: SAMPLE_DEPOT,
+      timeZone: SAMPLE_TIME_ZONE,
+      country: 'US',
+      locale: 'es',
+    },
+    {...admin, password: TEST_PASSWORD},
+  );
+  const userIds = new Map([['admin', adminUser.id]]);
+
+  function getUserId(login: LoginName): string {
+    return requireRecord(userIds.get(login), 'login', login);
+  }
+
+  // A token is signed per request, because the sample's clock jumps past a token's lifetime.
+  function getApi(login: LoginName): HttpClient {
+    return createHttpClient(server.url, () =>
+      signAccessToken(server.dependencies, getUserId(login)),
+    );
+  }
+
+  const api = getApi('admin');
+  for (const [login, user] of Object.entries(otherLogins)) {
+    const {id} = await api.request(userEndpoints.create, {
+      body: {
+        ...user,
+        password: TEST_PASSWORD,
+        phone: `787-555-019${userIds.size}`,
+      },
+    });
+    userIds.set(login, id);
+  }
+  for (const [index, {name, postalCode}] of NEIGHBORHOODS.entries()) {
+    const driver = ZONE_DRIVERS[index];
+    await api.request(zoneEndpoints.create, {
+      body: {
+        name,
+        postalCodes: [postalCode],
+        defaultDriverId: driver && getUserId(driver),
+      },
+    });
+  }
+
+  return {
+    clock: createSampleClock(server),
+    clients: await seedClients(api),
+    getRandom: createSeededRandom(7),
+    getUserId,
+    getApi,
+  };
+}
