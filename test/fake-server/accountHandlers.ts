@@ -1,0 +1,104 @@
+import {randomUUID} from 'node:crypto';
+import {
+  assertUserIsActive,
+  authEndpoints,
+  clientEndpoints,
+  companyEndpoints,
+  DomainError,
+  failureReasonEndpoints,
+  instructionEndpoints,
+  newUserSchema,
+  userEndpoints,
+  zoneEndpoints,
+} from '@tramo/domain';
+import {createFilteredPage} from './store.ts';
+
+export function addAccount({accounts, store}, fields) {
+  const {password, ...userFields} = newUserSchema.parse(fields);
+  const user = store.users.saveRecord({
+    ...userFields,
+    companyId: store.company.id,
+  });
+  accounts.push({user, password, store, tokens: new Set()});
+  return user;
+}
+
+export function findAccountByToken(accounts, token) {
+  const account = accounts.find(({tokens}) => tokens.has(token));
+  if (!account) {
+    throw new DomainError('invalid_token', 'The token is unknown');
+  }
+  assertUserIsActive(account.user);
+  return account;
+}
+
+function issueSession({user, store, tokens}) {
+  assertUserIsActive(user);
+  const session = {
+    accessToken: randomUUID(),
+    refreshToken: randomUUID(),
+    user,
+    company: store.company,
+  };
+  tokens.add(session.accessToken).add(session.refreshToken);
+  return session;
+}
+
+function signIn({accounts}, {body}) {
+  const account = accounts.find(
+    ({user, password}) =>
+      user.email === body.email && password === body.password,
+  );
+  if (!account) {
+    throw new DomainError(
+      'invalid_credentials',
+      'The email or the password is incorrect',
+    );
+  }
+  return issueSession(account);
+}
+
+function createSettingHandlers(endpoints, tableName) {
+  return [
+    [
+      endpoints.list,
+      ({store}) => createFilteredPage(store[tableName].listRecords()),
+    ],
+    [
+      endpoints.create,
+      ({store}, {body}) => store[tableName].saveRecord({active: true, ...body}),
+    ],
+  ];
+}
+
+export const accountHandlers = [
+  [authEndpoints.login, signIn],
+  [
+    authEndpoints.refresh,
+    ({accounts}, {body}) =>
+      issueSession(findAccountByToken(accounts, body.refreshToken)),
+  ],
+  [
+    authEndpoints.logout,
+    ({accounts}, {body}) =>
+      accounts.forEach(({tokens}) => tokens.delete(body.refreshToken)),
+  ],
+  [companyEndpoints.get, ({store}) => store.company],
+  [
+    companyEndpoints.update,
+    ({store}, {body}) => Object.assign(store.company, body),
+  ],
+  [
+    userEndpoints.list,
+    ({store}, {query: {role}}) =>
+      createFilteredPage(store.users.listRecords(), {role}),
+  ],
+  [userEndpoints.create, (context, {body}) => addAccount(context, body)],
+  [
+    failureReasonEndpoints.list,
+    ({store}) => createFilteredPage(store.failureReasons.listRecords()),
+  ],
+  ...createSettingHandlers(clientEndpoints, 'clients'),
+  ...createSettingHandlers(instructionEndpoints, 'instructions'),
+  ...createSettingHandlers(zoneEndpoints, 'zones'),
+];

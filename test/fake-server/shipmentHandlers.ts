@@ -1,0 +1,89 @@
+import {randomUUID} from 'node:crypto';
+import {
+  assertCodesAreAvailable,
+  assertShipmentTransition,
+  getBoxBarcodes,
+  getCoordinates,
+  getReservedCodes,
+  shipmentEndpoints,
+} from '@tramo/domain';
+import {findZoneId} from '@tramo/server/zones/findZoneId.ts';
+import {createFilteredPage} from './store.ts';
+
+export function getUsedCodes(store) {
+  return new Set(
+    store.shipments.listRecords().flatMap(shipment =>
+      getReservedCodes({
+        ...shipment,
+        barcodes: shipment.boxes.map(box => box.barcode),
+      }),
+    ),
+  );
+}
+
+/** This server has no address data, so a shipment is located only by its own coordinates. */
+export function addShipment(store, fields) {
+  const id = randomUUID();
+  const zoneId = fields.zoneId ?? findZoneId(store.zones.listRecords(), fields);
+  return store.shipments.saveRecord({
+    ...fields,
+    id,
+    clientName: store.clients.getRecord(fields.clientId).name,
+    zoneId,
+    zoneName: store.zones.findRecord(zoneId)?.name ?? null,
+    serviceDate: fields.serviceDate ?? store.company.today,
+    precision: getCoordinates(fields) ? 'exact' : 'none',
+    state: 'manifested',
+    attempts: 0,
+    extraAttempts: 0,
+    createdAt: new Date().toISOString(),
+    boxes: getBoxBarcodes(fields).map((barcode, index) => ({
+      id: randomUUID(),
+      shipmentId: id,
+      number: index + 1,
+      barcode,
+      boundCode: null,
+      state: 'expected',
+      receivedAt: null,
+      loadedAt: null,
+      labelPrinted: false,
+    })),
+  });
+}
+
+export function transitionShipment(store, shipmentId, state) {
+  const shipment = store.shipments.getRecord(shipmentId);
+  assertShipmentTransition(shipment, state);
+  shipment.state = state;
+}
+
+export function getShipmentDetail(store, id) {
+  return {
+    ...store.shipments.getRecord(id),
+    events: [],
+    proofs: store.proofs.listRecords().filter(proof => proof.shipmentId === id),
+  };
+}
+
+function createShipment({store}, {body}) {
+  assertCodesAreAvailable(body, getUsedCodes(store));
+  return getShipmentDetail(store, addShipment(store, body).id);
+}
+
+export const shipmentHandlers = [
+  [
+    shipmentEndpoints.list,
+    ({store}, {query: {state, type, clientId, zoneId}}) =>
+      createFilteredPage(store.shipments.listRecords().reverse(), {
+        state,
+        type,
+        clientId,
+        zoneId,
+      }),
+  ],
+  [
+    shipmentEndpoints.get,
+    ({store}, {params}) => getShipmentDetail(store, params.id),
+  ],
+  [shipmentEndpoints.create, createShipment],
+];

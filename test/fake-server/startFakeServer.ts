@@ -1,0 +1,70 @@
+import http from 'node:http';
+import {assertPermission} from '@tramo/domain';
+import {
+  rejectUnknownPath,
+  sendError,
+} from '@tramo/server/http/errorMiddleware.ts';
+import {readBearerToken, readRequest} from '@tramo/server/http/readRequest.ts';
+import {sendResult} from '@tramo/server/http/sendResult.ts';
+import {startListening} from '@tramo/server/http/startListening.ts';
+import express from 'express';
+import {
+  accountHandlers,
+  addAccount,
+  findAccountByToken,
+} from './accountHandlers.ts';
+import {dashboardHandlers} from './dashboardHandlers.ts';
+import {importHandlers} from './importHandlers.ts';
+import {proofHandlers} from './proofHandlers.ts';
+import {routeHandlers} from './routeHandlers.ts';
+import {shipmentHandlers} from './shipmentHandlers.ts';
+import {createCompanyStore} from './store.ts';
+import {warehouseHandlers} from './warehouseHandlers.ts';
+
+/** Pairs of an endpoint and its `(context, request)` implementation. */
+const HANDLERS = [
+  ...accountHandlers,
+  ...dashboardHandlers,
+  ...importHandlers,
+  ...proofHandlers,
+  ...routeHandlers,
+  ...shipmentHandlers,
+  ...warehouseHandlers,
+];
+
+/** Serves the API from maps. Every rule comes from the domain and the real server's parsers. */
+export async function startFakeServer() {
+  const accounts = [];
+  const app = express();
+
+  for (const [endpoint, implementation] of HANDLERS) {
+    app[endpoint.method](endpoint.path, async (request, response) => {
+      const account =
+        endpoint.permission === 'public'
+          ? null
+          : findAccountByToken(accounts, readBearerToken(request));
+      if (account) {
+        assertPermission(account.user.role, endpoint.permission);
+      }
+      const context = {accounts, store: account?.store, user: account?.user};
+      sendResult(
+        endpoint,
+        response,
+        await implementation(
+          context,
+          await readRequest(endpoint, request, response),
+        ),
+      );
+    });
+  }
+  app.use(rejectUnknownPath, sendError);
+
+  return {
+    url: `http://127.0.0.1:${await startListening(http.createServer(app), '127.0.0.1', 0)}`,
+    createCompany: (settings, admin) =>
+      addAccount(
+        {accounts, store: createCompanyStore(settings)},
+        {...admin, role: 'admin'},
+      ),
+  };
+}

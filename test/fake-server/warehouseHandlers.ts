@@ -1,0 +1,79 @@
+import {
+  applyLoadScan,
+  applyReceivingScan,
+  assertRouteCanLoad,
+  requireRecord,
+  requireScanMatch,
+  warehouseEndpoints,
+} from '@tramo/domain';
+import {renderLabels} from '@tramo/server/labels/renderLabels.ts';
+import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
+import {buildRoute, findPendingStop} from './routeViews.ts';
+
+function listBoxes(store) {
+  return store.shipments.listRecords().flatMap(shipment => shipment.boxes);
+}
+
+function getBox(store, id) {
+  return requireRecord(
+    listBoxes(store).find(box => box.id === id),
+    'box',
+    id,
+  );
+}
+
+export function getReceivingProgress({store}) {
+  const boxes = listBoxes(store);
+  return {
+    receivedBoxCount: boxes.filter(box => box.receivedAt).length,
+    totalBoxCount: boxes.length,
+  };
+}
+
+function receiveBox({store}, {body}) {
+  const result = applyReceivingScan(
+    requireScanMatch(body.code, store.shipments.listRecords()),
+    body.confirmed,
+    new Date(),
+  );
+  store.shipments.saveRecord(result.shipment);
+  return result;
+}
+
+function loadBox({store, user}, {params, body}) {
+  const route = buildRoute(store, params.id);
+  assertRouteIsVisible(user, route);
+  assertRouteCanLoad(route);
+  const match = requireScanMatch(body.code, store.shipments.listRecords());
+  const result = applyLoadScan({
+    route,
+    match,
+    pendingStop: findPendingStop(store, match.shipment.id),
+    now: new Date(),
+  });
+  store.shipments.saveRecord(result.shipment);
+  store.routes.getRecord(route.id).state = 'loading';
+  return result;
+}
+
+function renderBoxLabels({store}, {body}) {
+  const boxes = body.boxIds.map(id => getBox(store, id));
+  return renderLabels(
+    store.company,
+    boxes.map(box => ({
+      box,
+      shipment: store.shipments.getRecord(box.shipmentId),
+    })),
+  );
+}
+
+export const warehouseHandlers = [
+  [warehouseEndpoints.receiveBox, receiveBox],
+  [warehouseEndpoints.getProgress, getReceivingProgress],
+  [warehouseEndpoints.renderLabels, renderBoxLabels],
+  [
+    warehouseEndpoints.updateBox,
+    ({store}, {params, body}) => Object.assign(getBox(store, params.id), body),
+  ],
+  [warehouseEndpoints.loadBox, loadBox],
+];

@@ -1,0 +1,47 @@
+import {once} from 'node:events';
+import http from 'node:http';
+import {startListening} from '@tramo/server/http/startListening.ts';
+import express from 'express';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../../dev/server/databaseAdmin.ts';
+import {startFakeServer} from '../../fake-server/startFakeServer.ts';
+import {startRealServer} from '../startRealServer.ts';
+
+// Hosts both servers outside Jest's module system. The API cannot create a company, so a control server does.
+
+const databaseUrl = await createTemporaryDatabase();
+const servers = {
+  real: await startRealServer({databaseUrl}),
+  'in-memory': await startFakeServer(),
+};
+
+const controlApp = express().post(
+  '/:serverName/companies',
+  express.json(),
+  async (request, response) => {
+    await servers[request.params.serverName].createCompany(
+      request.body.company,
+      request.body.admin,
+    );
+    response.end();
+  },
+);
+const controlPort = await startListening(
+  http.createServer(controlApp),
+  '127.0.0.1',
+  0,
+);
+process.send(
+  JSON.stringify({
+    real: servers.real.url,
+    'in-memory': servers['in-memory'].url,
+    control: `http://127.0.0.1:${controlPort}`,
+  }),
+);
+
+await once(process, 'disconnect');
+await servers.real.stopServer();
+await dropDatabase(databaseUrl);
+process.exit();

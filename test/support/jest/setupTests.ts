@@ -1,0 +1,28 @@
+import {format} from 'node:util';
+import {configure} from '@testing-library/react-native';
+
+/** The drawer and sheet libraries give these warnings only under Jest. */
+const LIBRARY_WARNINGS = [
+  /^InteractionManager has been deprecated/,
+  /^Couldn't find the scrollable node handle id/,
+];
+
+configure({asyncUtilTimeout: 20_000});
+
+const consoleMessages = [];
+console.warn = console.error = (...values) =>
+  consoleMessages.push(format(...values));
+
+// Responses from a real server update the screens between a test's steps, outside any act() scope.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(() => {
+  const unexpectedMessages = consoleMessages
+    .splice(0)
+    .filter(
+      message => !LIBRARY_WARNINGS.some(pattern => pattern.test(message)),
+    );
+  expect(unexpectedMessages).toEqual([]);
+});

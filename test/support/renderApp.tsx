@@ -1,0 +1,87 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {createApp} from '@/app/createApp';
+import {createQueryClient} from '@/shared/api/createQueryClient';
+import {createFakeDevice} from '../../dev/device/createFakeDevice';
+import {readSampleImage} from './builders';
+
+export function createTestDevice(disk = new Map()) {
+  return createFakeDevice({
+    disk,
+    photoJpeg: readSampleImage('doorstep.jpg'),
+    signaturePng: readSampleImage('signature.png'),
+  });
+}
+
+/** Starts the whole app, and returns the actions of a user. Each press counts as one tap. */
+export function renderApp(server, device = createTestDevice()) {
+  // A finite gcTime leaves timers that keep Jest from exiting.
+  const App = createApp({
+    apiUrl: server.url,
+    device,
+    queryClient: createQueryClient(Infinity),
+  });
+  const {unmount} = render(<App />);
+  let tapCount = 0;
+
+  function pressElement(element) {
+    tapCount++;
+    fireEvent.press(element);
+  }
+
+  /** Waits for an enabled control. While a sheet is open, only the top sheet can be pressed. */
+  async function pressControl(role, name) {
+    const control = await waitFor(() => {
+      const openSheet = screen.queryAllByTestId('open-sheet').at(-1);
+      return (openSheet ? within(openSheet) : screen).getByRole(role, {
+        name,
+        disabled: false,
+      });
+    });
+    pressElement(control);
+  }
+
+  return {
+    device,
+    phone: device.phone,
+    stopApp: unmount,
+    getTapCount: () => tapCount,
+    resetTapCount: () => (tapCount = 0),
+    pressControl,
+    pressButton: name => pressControl('button', name),
+    async openMenuItem(name) {
+      await pressControl('button', /^(Open menu|Abrir menú)$/);
+      // Jest does not run the drawer's animation, so the menu stays hidden.
+      const elements = screen.getAllByLabelText(name, {
+        includeHiddenElements: true,
+      });
+      pressElement(elements.find(element => element.props.role === 'menuitem'));
+    },
+    async selectOption(fieldName, optionName) {
+      await pressControl('button', fieldName);
+      await pressControl('radio', optionName);
+    },
+    async fillField(label, text) {
+      fireEvent.changeText(await screen.findByLabelText(label), text);
+    },
+    /** Submits `code` as a keyboard-wedge scanner does. */
+    async scanCode(code) {
+      fireEvent(
+        await screen.findByLabelText('Scan or type a code'),
+        'submitEditing',
+        {nativeEvent: {text: code}},
+      );
+    },
+  };
+}
+
+/** Starts the app on a phone where `actor` is already signed in. */
+export async function renderAppAs(actor, device = createTestDevice()) {
+  await device.tokenStorage.writeValue(JSON.stringify(actor.session));
+  return renderApp(actor.server, device);
+}

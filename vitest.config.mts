@@ -1,0 +1,15 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      '{domain,server,scripts,bench}/**/*.test.ts',
+      'test/api/**/*.test.ts',
+    ],
+    globalSetup: 'test/support/vitestGlobalSetup.ts',
+    // No module keeps state, so test files can share one import of the server.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
