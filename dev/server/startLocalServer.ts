@@ -6,6 +6,7 @@ import {createGeocoder} from '@tramo/server/geocoding/createGeocoder.ts';
 import {startListening} from '@tramo/server/http/startListening.ts';
 import {createLogger} from '@tramo/server/lib/createLogger.ts';
 import {createMediaStore} from '@tramo/server/media/createMediaStore.ts';
+import {createWorkerPool} from '@tramo/server/workers/createWorkerPool.ts';
 
 const DEV_TOKEN_SECRET = 'development-only-token-secret-000';
 
@@ -40,6 +41,7 @@ export async function startLocalServer({
     logger,
     mediaStore: createMediaStore(mediaDirectory),
     geocoder: createGeocoder(pool),
+    workerPool: createWorkerPool(),
     clock: {now: () => fixedTime ?? new Date()},
     tokenSecret: DEV_TOKEN_SECRET,
     ...overrides,
@@ -54,6 +56,7 @@ export async function startLocalServer({
     },
     async stopServer() {
       await promisify(server.close.bind(server))();
+      await dependencies.workerPool.stopWorkers();
       await pool.end();
     },
   };

@@ -17,6 +17,8 @@ CREATE TABLE shipments (
   box_count integer NOT NULL CHECK (box_count >= 1),
   instruction_id uuid,
   zone_id uuid,
+  -- True when a user or a file named the zone, so that it is not derived from the location.
+  has_chosen_zone boolean NOT NULL DEFAULT false,
   notes text NOT NULL,
   service_date date NOT NULL,
   state text NOT NULL DEFAULT 'manifested' CHECK (state IN (

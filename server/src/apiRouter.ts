@@ -6,9 +6,13 @@ import {failureReasonRouter} from './failure-reasons/failureReasonRouter.ts';
 import type {EndpointHandler} from './http/endpointHandler.ts';
 import {importRouter} from './imports/importRouter.ts';
 import {instructionRouter} from './instructions/instructionRouter.ts';
+import {locationRouter} from './locations/locationRouter.ts';
 import {mediaRouter} from './media/mediaRouter.ts';
 import {proofRouter} from './proofs/proofRouter.ts';
+import {rateRouter} from './rates/rateRouter.ts';
+import {reviewRouter} from './review/reviewRouter.ts';
 import {routeRouter} from './routes/routeRouter.ts';
+import {settlementRouter} from './settlements/settlementRouter.ts';
 import {shipmentRouter} from './shipments/shipmentRouter.ts';
 import {systemRouter} from './system/systemRouter.ts';
 import {userRouter} from './users/userRouter.ts';
@@ -23,9 +27,13 @@ export const apiRouter: EndpointHandler[] = [
   ...failureReasonRouter,
   ...importRouter,
   ...instructionRouter,
+  ...locationRouter,
   ...mediaRouter,
   ...proofRouter,
+  ...rateRouter,
+  ...reviewRouter,
   ...routeRouter,
+  ...settlementRouter,
   ...shipmentRouter,
   ...systemRouter,
   ...userRouter,

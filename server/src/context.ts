@@ -4,6 +4,7 @@ import type {Logger} from 'pino';
 import type {Database} from './db/query.ts';
 import type {Geocoder} from './geocoding/createGeocoder.ts';
 import type {MediaStore} from './media/createMediaStore.ts';
+import type {WorkerPool} from './workers/createWorkerPool.ts';
 
 export interface Clock {
   now(): Date;
@@ -14,6 +15,7 @@ export interface ServerDependencies {
   pool: pg.Pool;
   mediaStore: MediaStore;
   geocoder: Geocoder;
+  workerPool: WorkerPool;
   clock: Clock;
   logger: Logger;
   tokenSecret: string;

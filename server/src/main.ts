@@ -7,6 +7,7 @@ import {createGeocoder} from './geocoding/createGeocoder.ts';
 import {startListening} from './http/startListening.ts';
 import {createLogger} from './lib/createLogger.ts';
 import {createMediaStore} from './media/createMediaStore.ts';
+import {createWorkerPool} from './workers/createWorkerPool.ts';
 
 runScript(async () => {
   const {DATABASE_URL, TOKEN_SECRET, MEDIA_DIRECTORY, HOST, PORT} =
@@ -20,6 +21,7 @@ runScript(async () => {
     logger,
     mediaStore: createMediaStore(MEDIA_DIRECTORY),
     geocoder: createGeocoder(pool),
+    workerPool: createWorkerPool(),
     clock: {now: () => new Date()},
     tokenSecret: TOKEN_SECRET,
   });

@@ -17,6 +17,7 @@ import {dashboardHandlers} from './dashboardHandlers.ts';
 import {importHandlers} from './importHandlers.ts';
 import {proofHandlers} from './proofHandlers.ts';
 import {routeHandlers} from './routeHandlers.ts';
+import {settlementHandlers} from './settlementHandlers.ts';
 import {shipmentHandlers} from './shipmentHandlers.ts';
 import {createCompanyStore} from './store.ts';
 import {warehouseHandlers} from './warehouseHandlers.ts';
@@ -28,6 +29,7 @@ const HANDLERS = [
   ...importHandlers,
   ...proofHandlers,
   ...routeHandlers,
+  ...settlementHandlers,
   ...shipmentHandlers,
   ...warehouseHandlers,
 ];

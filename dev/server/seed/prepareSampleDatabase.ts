@@ -5,7 +5,10 @@ import type {DevSettings} from '../devSettings.ts';
 import {startLocalServer} from '../startLocalServer.ts';
 import {seedAddressPoints} from './seedAddressPoints.ts';
 import {seedCompany} from './seedCompany.ts';
+import {seedExceptions} from './seedExceptions.ts';
 import {seedMorning} from './seedMorning.ts';
+import {seedPastWork} from './seedPastWork.ts';
+import {seedPickups} from './seedPickups.ts';
 
 /** A `foreign` database holds other users' data, so it gets no test logins and is never dropped. */
 export async function inspectDatabase(
@@ -55,7 +58,10 @@ export async function prepareSampleDatabase({
   try {
     await seedAddressPoints(server.dependencies.pool);
     const company = await seedCompany(server);
+    await seedPastWork(company);
+    await seedExceptions(company);
     await seedMorning(company);
+    await seedPickups(company);
   } finally {
     await server.stopServer();
   }

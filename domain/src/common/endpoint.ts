@@ -20,6 +20,8 @@ export interface Endpoint {
   maxFileBytes?: number;
   /** The success status, when it is not 200. */
   status?: 201 | 204;
+  /** Returns true for a response that is stored but awaits a decision; its status is 202. */
+  isDeferred?(response: unknown): boolean;
   response?: z.ZodType;
   /** Set instead of `response` when the response is a file. */
   responseMediaType?: string;

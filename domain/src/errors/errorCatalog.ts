@@ -2,6 +2,7 @@ import {ACCOUNT_ERRORS} from '../accounts/accountErrors.ts';
 import {IMPORT_ERRORS} from '../imports/importErrors.ts';
 import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
 import {ROUTE_ERRORS} from '../routes/routeErrors.ts';
+import {SETTLEMENT_ERRORS} from '../settlements/settlementErrors.ts';
 import {SHIPMENT_ERRORS} from '../shipments/shipmentErrors.ts';
 import {WAREHOUSE_ERRORS} from '../warehouse/warehouseErrors.ts';
 
@@ -19,6 +20,7 @@ export const ERROR_CATALOG = {
   ...IMPORT_ERRORS,
   ...PROOF_ERRORS,
   ...ROUTE_ERRORS,
+  ...SETTLEMENT_ERRORS,
   ...SHIPMENT_ERRORS,
   ...WAREHOUSE_ERRORS,
 } as const;

@@ -1,4 +1,5 @@
 export * from './barcodes.ts';
+export * from './getAddressKey.ts';
 export * from './shipment.ts';
 export * from './shipmentEndpoints.ts';
 export * from './shipmentEvent.ts';

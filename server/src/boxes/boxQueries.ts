@@ -69,3 +69,16 @@ export function updateBoxes(
     ],
   );
 }
+
+/** Clears the load scans of the shipments' boxes, so that the next load audit needs its own. */
+export function unloadBoxes(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes SET state = 'in_warehouse', loaded_at = NULL
+     WHERE company_id = $1 AND shipment_id = ANY($2) AND state = 'on_vehicle'`,
+    [companyId, shipmentIds],
+  );
+}

@@ -17,7 +17,8 @@ export function sendResult(
   response: Response,
   result: unknown,
 ): void {
-  response.status(endpoint.status ?? 200).set('Cache-Control', 'no-store');
+  const status = endpoint.isDeferred?.(result) ? 202 : (endpoint.status ?? 200);
+  response.status(status).set('Cache-Control', 'no-store');
   if (endpoint.responseMediaType) {
     const {name, mediaType, bytes} = result as FileResult;
     response.attachment(name).type(mediaType).send(bytes);

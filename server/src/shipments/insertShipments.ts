@@ -23,6 +23,7 @@ export async function insertShipments(
     ...shipment,
     id: randomUUID(),
     zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
+    hasChosenZone: shipment.zoneId !== null,
     serviceDate: shipment.serviceDate ?? context.company.today,
   }));
 
@@ -31,11 +32,11 @@ export async function insertShipments(
     `INSERT INTO shipments (
        company_id, created_at, state_changed_at, id, client_id, type, tracking_code, recipient_name, phone,
        address_text, postal_code, lat, lng, precision, weight_lb, volume_ft3, box_count, instruction_id,
-       zone_id, notes, service_date)
+       zone_id, notes, service_date, has_chosen_zone)
      SELECT $1, $2, $2, * FROM unnest(
        $3::uuid[], $4::uuid[], $5::text[], $6::text[], $7::text[], $8::text[],
        $9::text[], $10::text[], $11::float8[], $12::float8[], $13::text[], $14::numeric[], $15::numeric[], $16::int[], $17::uuid[],
-       $18::uuid[], $19::text[], $20::date[])`,
+       $18::uuid[], $19::text[], $20::date[], $21::boolean[])`,
     [
       context.companyId,
       context.now,
@@ -58,6 +59,7 @@ export async function insertShipments(
         'zoneId',
         'notes',
         'serviceDate',
+        'hasChosenZone',
       ]),
     ],
   );

@@ -1,8 +1,10 @@
 import {dashboardScreens} from './groups/dashboardScreens';
 import {driverScreens} from './groups/driverScreens';
 import {importScreens} from './groups/importScreens';
+import {reviewScreens} from './groups/reviewScreens';
 import {routeScreens} from './groups/routeScreens';
 import {settingsScreens} from './groups/settingsScreens';
+import {settlementScreens} from './groups/settlementScreens';
 import {shipmentScreens} from './groups/shipmentScreens';
 import {warehouseScreens} from './groups/warehouseScreens';
 
@@ -14,5 +16,7 @@ export const SCREEN_GROUPS = [
   importScreens,
   warehouseScreens,
   routeScreens,
+  reviewScreens,
+  settlementScreens,
   settingsScreens,
 ];

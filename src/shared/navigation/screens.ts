@@ -4,26 +4,42 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {ShipmentFilter} from '@tramo/domain';
+import type {RouteState, ShipmentFilter} from '@tramo/domain';
+import type {DriverParams} from './driverParams';
+import type {ImportParams} from './importParams';
+import type {ReviewParams} from './reviewParams';
+import type {RouteParams} from './routeParams';
+import type {SettingsParams} from './settingsParams';
+import type {SettlementParams} from './settlementParams';
+import type {ShipmentParams} from './shipmentParams';
+import type {WarehouseParams} from './warehouseParams';
 
 export type DrawerParams = {
   Dashboard: undefined;
   Shipments: {filter: ShipmentFilter} | undefined;
   Import: undefined;
   Receiving: undefined;
-  Routes: undefined;
+  /** With `routeFilter`, it opens on the list of routes. */
+  Routes: {routeFilter: {state?: RouteState; scope?: 'today'}} | undefined;
+  Review: undefined;
+  Settlements: undefined;
   MyRoute: undefined;
+  Uploads: undefined;
+  MyStatements: undefined;
   Settings: undefined;
 };
 
 export type StackParams = {
   SignIn: undefined;
   Main: NavigatorScreenParams<DrawerParams> | undefined;
-  ImportReview: {batchId: string};
-  RouteDetail: {routeId: string};
-  LoadAudit: {routeId: string};
-  StopProof: {stopId: string};
-};
+} & DriverParams &
+  ImportParams &
+  ReviewParams &
+  RouteParams &
+  SettingsParams &
+  SettlementParams &
+  ShipmentParams &
+  WarehouseParams;
 
 type ScreenParams = DrawerParams & StackParams;
 

@@ -5,12 +5,18 @@ import type {KeyValueStorage} from '@/shared/device/storage';
 
 const STORAGE_KEY = 'preferences';
 
+export const THEMES = ['system', 'light', 'dark'] as const;
+export const LABEL_MODES = ['each', 'batch', 'none'] as const;
+export const MAP_APPS = ['system', 'google', 'waze'] as const;
+
 /** Each `catch` gives the default, also for a value that another version of the app stored. */
 const preferencesSchema = z.object({
   /** Null follows the company's language, or the phone's before sign-in. */
   language: z.enum(LOCALES).nullable().catch(null),
-  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  theme: z.enum(THEMES).catch('system'),
   isSoundOn: z.boolean().catch(true),
+  labelMode: z.enum(LABEL_MODES).catch('each'),
+  mapApp: z.enum(MAP_APPS).catch('system'),
 });
 
 /** Choices that belong to the phone rather than to a user. */

@@ -1,5 +1,6 @@
+import {DocumentScreen} from '@/features/document/ui/DocumentScreen';
 import {ShipmentListScreen} from '@/features/shipment-list/ui/ShipmentListScreen';
-import type {ScreenGroup} from '../navigators';
+import {Stack, type ScreenGroup} from '../navigators';
 
 export const shipmentScreens: ScreenGroup = {
   menuItems: [
@@ -10,4 +11,5 @@ export const shipmentScreens: ScreenGroup = {
       Screen: ShipmentListScreen,
     },
   ],
+  stackScreens: <Stack.Screen name="Document" component={DocumentScreen} />,
 };

@@ -8,7 +8,7 @@ import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
-import {FormTextField} from '@/shared/ui/FormTextField';
+import {FormTextField} from '@/shared/ui/formFields';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column} from '@/shared/ui/layout';
 import {Logo} from '@/shared/ui/Logo';

@@ -1,4 +1,5 @@
 export const proofs = {
+  proof: {photo: 'Photo', signature: 'Signature'},
   errors: {
     stop_not_open: 'This stop no longer takes a proof.',
     distance_exceeded:

@@ -6,6 +6,7 @@ import {driver} from './driver';
 import {imports} from './imports';
 import {proofs} from './proofs';
 import {routes} from './routes';
+import {settlements} from './settlements';
 import {shipments} from './shipments';
 import {warehouse} from './warehouse';
 
@@ -17,6 +18,7 @@ export const es: typeof en = {
   ...imports,
   ...proofs,
   ...routes,
+  ...settlements,
   ...shipments,
   ...warehouse,
   errors: {
@@ -25,6 +27,7 @@ export const es: typeof en = {
     ...imports.errors,
     ...proofs.errors,
     ...routes.errors,
+    ...settlements.errors,
     ...shipments.errors,
     ...warehouse.errors,
   },

@@ -1,6 +1,7 @@
 import type * as en from '../en/proofs';
 
 export const proofs: typeof en.proofs = {
+  proof: {photo: 'Foto', signature: 'Firma'},
   errors: {
     stop_not_open: 'Esta parada ya no admite una prueba.',
     distance_exceeded:

@@ -1,0 +1,1 @@
+export const SETTLEMENT_ERRORS = {settlement_period_overlap: 409} as const;

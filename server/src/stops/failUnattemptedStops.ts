@@ -1,0 +1,25 @@
+import type {RouteSummary, Stop} from '@tramo/domain';
+import type {CommandContext} from '../context.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {transitionShipments} from '../shipments/transitionShipments.ts';
+import {updateStopStates} from './stopQueries.ts';
+
+/** Fails pending stops of a dispatched route. They have no proof, so they count no attempt. */
+export async function failUnattemptedStops(
+  context: CommandContext,
+  route: Pick<RouteSummary, 'id' | 'number' | 'driverId'>,
+  stops: Pick<Stop, 'id' | 'shipment'>[],
+): Promise<void> {
+  await updateStopStates(
+    context,
+    stops.map(stop => stop.id),
+    'failed',
+  );
+  await transitionShipments(
+    context,
+    stops.map(stop => stop.shipment),
+    'failed',
+    {type: 'not_attempted', route},
+  );
+  publishRouteChange(context, route);
+}

@@ -1,0 +1,31 @@
+import {ROUTABLE_STATES, type RouteSummary, type Stop} from '@tramo/domain';
+import {unloadBoxes} from '../boxes/boxQueries.ts';
+import type {CommandContext} from '../context.ts';
+import {executeStatement} from '../db/query.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {transitionShipments} from '../shipments/transitionShipments.ts';
+
+/** Deletes pending stops of an undispatched route, and makes their shipments routable again. */
+export async function removeStops(
+  context: CommandContext,
+  route: RouteSummary,
+  stops: Stop[],
+  eventType: 'unrouted' | 'left_behind',
+): Promise<void> {
+  await executeStatement(
+    context.db,
+    'DELETE FROM stops WHERE company_id = $1 AND id = ANY($2)',
+    [context.companyId, stops.map(stop => stop.id)],
+  );
+  await unloadBoxes(
+    context,
+    stops.map(stop => stop.shipmentId),
+  );
+  await transitionShipments(
+    context,
+    stops.map(stop => stop.shipment),
+    ROUTABLE_STATES[route.type],
+    {type: eventType, route},
+  );
+  publishRouteChange(context, route);
+}

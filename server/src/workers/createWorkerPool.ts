@@ -1,0 +1,42 @@
+import {DomainError} from '@tramo/domain';
+import {Piscina} from 'piscina';
+import type {WorkerRequest, WorkerResponse, WorkerTask} from './workerTask.ts';
+
+/** Runs parsing and rendering off the main thread, so that scans never wait for them. */
+export interface WorkerPool {
+  runTask<Input, Output>(
+    task: WorkerTask<Input, Output>,
+    input: Input,
+  ): Promise<Output>;
+  stopWorkers(): Promise<void>;
+}
+
+export function createWorkerPool(): WorkerPool {
+  const piscina = new Piscina<WorkerRequest, WorkerResponse>({
+    filename: new URL('worker.js', import.meta.url).href,
+    execArgv: [],
+    // Starting a worker takes over a second, so one stays ready.
+    minThreads: 1,
+    maxThreads: 2,
+    idleTimeout: 60_000,
+  });
+
+  return {
+    async runTask<Input, Output>(
+      {moduleUrl, implementation}: WorkerTask<Input, Output>,
+      input: Input,
+    ) {
+      const response = await piscina.run({
+        moduleUrl,
+        exportName: implementation.name,
+        input,
+      });
+      if ('refusal' in response) {
+        const {code, message, details} = response.refusal;
+        throw new DomainError(code, message, details);
+      }
+      return response.output as Output;
+    },
+    stopWorkers: () => piscina.destroy(),
+  };
+}

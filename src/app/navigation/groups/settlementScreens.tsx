@@ -1,0 +1,3 @@
+import type {ScreenGroup} from '../navigators';
+
+export const settlementScreens: ScreenGroup = {menuItems: []};

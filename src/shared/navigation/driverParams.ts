@@ -1,0 +1,1 @@
+export type DriverParams = {StopProof: {stopId: string}};

@@ -1,0 +1,1 @@
+export type ImportParams = {ImportReview: {batchId: string}};

@@ -1,0 +1,1 @@
+export type ReviewParams = {OfficeProof: {shipmentId: string}};

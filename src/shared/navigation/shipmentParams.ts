@@ -1,0 +1,6 @@
+import type {LocalFile} from '@/shared/device/files';
+
+export type ShipmentParams = {
+  ShipmentDetail: {shipmentId: string};
+  Document: {title: string; subtitle?: string; file: LocalFile};
+};

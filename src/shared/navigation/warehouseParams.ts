@@ -1,0 +1,1 @@
+export type WarehouseParams = {LoadAudit: {routeId: string}};
