@@ -2,6 +2,7 @@ import {createRequire} from 'node:module';
 import type {Company, Shipment, ShipmentLocation} from '@tramo/domain';
 import type pg from 'pg';
 import {findAddressPoints} from './addressPoints.ts';
+import {findLocationCorrections} from './locationCorrections.ts';
 
 export type Address = Pick<Shipment, 'addressText' | 'postalCode'>;
 
@@ -21,7 +22,11 @@ export function createGeocoder(pool: pg.Pool): Geocoder {
   >;
 
   return {
-    async locateAddresses({country}, addresses) {
+    async locateAddresses({id, country}, addresses) {
+      const corrections = await findLocationCorrections(
+        {db: pool, companyId: id},
+        addresses,
+      );
       const streetAddresses = addresses.map(({addressText, postalCode}) => {
         const [, houseNumber = '', street = ''] =
           /^(\S+)\s+([^,]+)/.exec(addressText) ?? [];
@@ -30,6 +35,10 @@ export function createGeocoder(pool: pg.Pool): Geocoder {
       const points = await findAddressPoints(pool, country, streetAddresses);
 
       return addresses.map(({postalCode}, index) => {
+        const correction = corrections[index];
+        if (correction) {
+          return {...correction, precision: 'manual'};
+        }
         const point = points[index];
         if (point) {
           return {...point, precision: 'exact'};
