@@ -18,6 +18,7 @@ CREATE INDEX ON routes (company_id, state) WHERE state <> 'closed';
 CREATE TABLE stops (
   company_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
+  creation_order bigint GENERATED ALWAYS AS IDENTITY,
   route_id uuid NOT NULL,
   shipment_id uuid NOT NULL,
   seq integer NOT NULL CHECK (seq >= 1),

@@ -1,6 +1,6 @@
 import type {LatLng} from '@tramo/domain';
-import {useImperativeHandle, useRef, type ReactElement} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {useImperativeHandle, useRef, useState, type ReactElement} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
 import NativeMapView, {
   Marker,
   Polygon,
@@ -73,18 +73,29 @@ function MapMarker({
   point,
   anchor,
   onDragEnd,
+  children,
   ...markerProps
 }: MapMarkerProps): ReactElement {
+  const [height, setHeight] = useState(0);
   return (
     <Marker
       {...markerProps}
       coordinate={convertToCoordinate(point)}
+      // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
       anchor={{x: 0.5, y: anchor === 'bottom' ? 1 : 0.5}}
+      centerOffset={{x: 0, y: anchor === 'bottom' ? -height / 2 : 0}}
+      // Android stops redrawing by itself; iOS would rasterize each marker on every frame.
+      tracksViewChanges={Platform.OS === 'android' || height === 0}
       draggable={Boolean(onDragEnd)}
       onDragEnd={event =>
         onDragEnd?.(convertToPoint(event.nativeEvent.coordinate))
-      }
-    />
+      }>
+      <View
+        collapsable={false}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+        {children}
+      </View>
+    </Marker>
   );
 }
 

@@ -1,16 +1,42 @@
 import {
+  assertRouteCanClose,
   assertRouteCanDispatch,
   assertRouteCanReorder,
   assertShipmentsAreRoutable,
   assertStopCountIsAllowed,
+  assertTransferTarget,
   assertUserCanDrive,
   getPendingStops,
+  getShipmentsToReturn,
+  getTransferDate,
+  groupBy,
+  omitReceivedPickups,
+  RETURN_STATES,
   routeEndpoints,
 } from '@tramo/domain';
 import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
 import {buildRoute, listRoutes} from './routeViews.ts';
 import {transitionShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
+
+function insertRoute(store, fields) {
+  return store.routes.saveRecord({
+    ...fields,
+    number: store.routes.listRecords().length + 1,
+    startStopId: null,
+  });
+}
+
+function appendStop(store, routeId, fields) {
+  store.stops.saveRecord({
+    routeId,
+    seq: (buildRoute(store, routeId).stops.at(-1)?.seq ?? 0) + 1,
+    formerSeq: null,
+    state: 'pending',
+    dispatchedProofRules: null,
+    ...fields,
+  });
+}
 
 function createRoute({store}, {body: {shipmentIds, ...fields}}) {
   assertStopCountIsAllowed(shipmentIds.length);
@@ -21,23 +47,11 @@ function createRoute({store}, {body: {shipmentIds, ...fields}}) {
     store.company.maxAttempts,
   );
 
-  const route = store.routes.saveRecord({
-    ...fields,
-    number: store.routes.listRecords().length + 1,
-    state: 'draft',
-    startStopId: null,
-  });
-  shipmentIds.forEach((shipmentId, index) => {
-    store.stops.saveRecord({
-      routeId: route.id,
-      shipmentId,
-      seq: index + 1,
-      formerSeq: null,
-      state: 'pending',
-      dispatchedProofRules: null,
-    });
+  const route = insertRoute(store, {...fields, state: 'draft'});
+  for (const shipmentId of shipmentIds) {
+    appendStop(store, route.id, {shipmentId});
     transitionShipment(store, shipmentId, 'routed');
-  });
+  }
   return buildRoute(store, route.id);
 }
 
@@ -62,8 +76,72 @@ function dispatchRoute({store}, {params}) {
   store.routes.getRecord(route.id).state = 'dispatched';
   for (const stop of getPendingStops(route)) {
     store.stops.getRecord(stop.id).dispatchedProofRules = stop.proofRules;
+  }
+  for (const stop of omitReceivedPickups(getPendingStops(route))) {
     transitionShipment(store, stop.shipmentId, 'out');
   }
+  return buildRoute(store, route.id);
+}
+
+function transferStops(
+  {store},
+  {params, body: {driverId, stopIds, targetRouteId}},
+) {
+  const source = buildRoute(store, params.id);
+  const stops = selectStopsToTransfer(source, stopIds);
+  const existingTarget = targetRouteId
+    ? buildRoute(store, targetRouteId)
+    : null;
+  assertTransferTarget({
+    source,
+    driver: store.users.getRecord(driverId),
+    target: existingTarget,
+    stopCount: stops.length,
+  });
+
+  const target =
+    existingTarget ??
+    insertRoute(store, {
+      driverId,
+      type: source.type,
+      date: getTransferDate(source, store.company.today),
+      state: 'dispatched',
+    });
+  for (const {id, shipmentId, seq, proofRules} of stops) {
+    store.stops.getRecord(id).state = 'transferred';
+    appendStop(store, target.id, {
+      shipmentId,
+      formerSeq: seq,
+      dispatchedProofRules: proofRules,
+    });
+  }
+  return buildRoute(store, target.id);
+}
+
+function listSupersededStopIds(store) {
+  return [
+    ...groupBy(store.stops.listRecords(), stop => stop.shipmentId).values(),
+  ].flatMap(stops => stops.slice(0, -1).map(stop => stop.id));
+}
+
+function closeRoute({store}, {params, body}) {
+  const route = buildRoute(store, params.id);
+  assertRouteCanClose(route, body.failPendingStops);
+
+  const pendingStops = getPendingStops(route);
+  for (const stop of pendingStops) {
+    store.stops.getRecord(stop.id).state = 'failed';
+  }
+  for (const stop of omitReceivedPickups(pendingStops)) {
+    transitionShipment(store, stop.shipmentId, 'failed');
+  }
+  for (const shipment of getShipmentsToReturn(
+    buildRoute(store, route.id),
+    listSupersededStopIds(store),
+  )) {
+    transitionShipment(store, shipment.id, RETURN_STATES[route.type]);
+  }
+  store.routes.getRecord(route.id).state = 'closed';
   return buildRoute(store, route.id);
 }
 
@@ -89,4 +167,6 @@ export const routeHandlers = [
   [routeEndpoints.get, getRoute],
   [routeEndpoints.reorder, reorderRoute],
   [routeEndpoints.dispatch, dispatchRoute],
+  [routeEndpoints.transfer, transferStops],
+  [routeEndpoints.close, closeRoute],
 ];

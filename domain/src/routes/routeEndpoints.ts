@@ -8,7 +8,12 @@ import {
   pageQuerySchema,
 } from '../common/schemas.ts';
 import {SHIPMENT_TYPES} from '../shipments/shipment.ts';
-import {ROUTE_STATES, routeSchema, routeSummarySchema} from './route.ts';
+import {
+  ROUTE_STATES,
+  routeSchema,
+  routeSummarySchema,
+  stopSchema,
+} from './route.ts';
 
 const uniqueIdsSchema = z
   .array(idSchema)
@@ -27,8 +32,30 @@ const routeQuerySchema = pageQuerySchema.extend({
   date: dateSchema.optional(),
   state: z.enum(ROUTE_STATES).optional(),
   driverId: idSchema.optional(),
+  /** `today` selects today's routes, and earlier ones that are still open. */
+  scope: z.enum(['today']).optional(),
 });
 export type RouteQuery = z.output<typeof routeQuerySchema>;
+
+const routeChangesSchema = newRouteSchema
+  .pick({driverId: true, date: true})
+  .partial();
+export type RouteChanges = z.output<typeof routeChangesSchema>;
+
+const transferSchema = z.object({
+  driverId: idSchema,
+  /** Defaults to every stop that can be transferred. */
+  stopIds: uniqueIdsSchema.min(1).nullish(),
+  /** Defaults to a new route. */
+  targetRouteId: idSchema.nullish(),
+});
+export type Transfer = z.output<typeof transferSchema>;
+
+const stopQuerySchema = pageQuerySchema.extend({
+  routeId: idSchema.optional(),
+  shipmentId: idSchema.optional(),
+});
+export type StopQuery = z.output<typeof stopQuerySchema>;
 
 export const routeEndpoints = {
   list: {
@@ -63,6 +90,48 @@ export const routeEndpoints = {
     params: idParamsSchema,
     response: routeSchema,
   },
+  update: {
+    method: 'patch',
+    path: '/routes/:id',
+    summary: 'Change the driver or the date of an undispatched route',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: routeChangesSchema,
+    response: routeSchema,
+  },
+  delete: {
+    method: 'delete',
+    path: '/routes/:id',
+    summary: 'Delete an undispatched route; its shipments become routable',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    status: 204,
+  },
+  listStops: {
+    method: 'get',
+    path: '/stops',
+    summary: 'List stops by route and stop number; a driver gets their own',
+    permission: 'readRoutes',
+    query: stopQuerySchema,
+    response: createPageSchema(stopSchema),
+  },
+  addStops: {
+    method: 'post',
+    path: '/routes/:id/stops',
+    summary: 'Append one stop per shipment to an undispatched route',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({shipmentIds: uniqueIdsSchema.min(1)}),
+    response: routeSchema,
+  },
+  removeStop: {
+    method: 'delete',
+    path: '/routes/:id/stops/:stopId',
+    summary: 'Remove a pending stop from an undispatched route',
+    permission: 'runOperations',
+    params: idParamsSchema.extend({stopId: idSchema}),
+    response: routeSchema,
+  },
   reorder: {
     method: 'put',
     path: '/routes/:id/order',
@@ -72,12 +141,38 @@ export const routeEndpoints = {
     body: z.object({stopIds: uniqueIdsSchema}),
     response: routeSchema,
   },
+  restartLoading: {
+    method: 'post',
+    path: '/routes/:id/restart-loading',
+    summary: 'Clear the load scans, which makes the route a draft again',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    response: routeSchema,
+  },
   dispatch: {
     method: 'post',
     path: '/routes/:id/dispatch',
     summary: 'Dispatch a fully loaded route',
     permission: 'runOperations',
     params: idParamsSchema,
+    response: routeSchema,
+  },
+  transfer: {
+    method: 'post',
+    path: '/routes/:id/transfer',
+    summary: 'Move pending stops to another driver; returns the target route',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: transferSchema,
+    response: routeSchema,
+  },
+  close: {
+    method: 'post',
+    path: '/routes/:id/close',
+    summary: 'Close a dispatched route and return its failed shipments',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({failPendingStops: z.boolean().default(false)}),
     response: routeSchema,
   },
 } as const satisfies EndpointGroup;

@@ -15,6 +15,22 @@ export function getPendingStops(route: Route): Stop[] {
   return route.stops.filter(stop => stop.state === 'pending');
 }
 
+export function countPendingStops(route: RouteSummary): number {
+  return route.stopCount - route.doneStopCount - route.failedStopCount;
+}
+
+/**
+ * A pickup's boxes can reach Receiving before its proof uploads. Its stop is then still pending,
+ * but the shipment is in its final state, which no route command may change.
+ */
+export function omitReceivedPickups<Item extends Pick<Stop, 'shipment'>>(
+  stops: Item[],
+): Item[] {
+  return stops.filter(
+    ({shipment}) => shipment.type !== 'pickup' || shipment.state !== 'received',
+  );
+}
+
 export function isRouteUndispatched({
   state,
 }: Pick<RouteSummary, 'state'>): boolean {
@@ -39,6 +55,10 @@ export function assertRouteState(
       {state},
     );
   }
+}
+
+export function assertRouteIsUndispatched(route: RouteSummary): void {
+  assertRouteState(route, ['draft', 'loading']);
 }
 
 export function assertUserCanDrive({id, name, role, active}: User): void {
@@ -107,7 +127,7 @@ export function assertRouteCanReorder(route: Route, stopIds: string[]): void {
 
 export function assertRouteCanDispatch(route: RouteSummary): void {
   const {id, stopCount, loadedBoxCount, totalBoxCount} = route;
-  assertRouteState(route, ['draft', 'loading']);
+  assertRouteIsUndispatched(route);
   if (stopCount === 0) {
     throw new DomainError(
       'route_empty',
@@ -122,4 +142,22 @@ export function assertRouteCanDispatch(route: RouteSummary): void {
       {loadedBoxCount, totalBoxCount, count: unloadedBoxCount},
     );
   }
+}
+
+export interface DispatchWarnings {
+  unlocatedStops: Stop[];
+  /** Stops whose pin can be so far from the door that the distance rule would block their proof. */
+  impreciseStops: Stop[];
+}
+
+export function getDispatchWarnings(route: Route): DispatchWarnings {
+  const stops = getPendingStops(route);
+  return {
+    unlocatedStops: stops.filter(({shipment}) => shipment.precision === 'none'),
+    impreciseStops: stops.filter(
+      ({shipment: {precision}, proofRules}) =>
+        proofRules.distanceMode === 'block' &&
+        (precision === 'area' || precision === 'approximate'),
+    ),
+  };
 }

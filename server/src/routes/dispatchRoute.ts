@@ -1,6 +1,7 @@
 import {
   assertRouteCanDispatch,
   getPendingStops,
+  omitReceivedPickups,
   type Route,
 } from '@tramo/domain';
 import type {CommandContext} from '../context.ts';
@@ -21,7 +22,7 @@ export async function dispatchRoute(
   await markStopsDispatched(context, stops);
   await transitionShipments(
     context,
-    stops.map(stop => stop.shipment),
+    omitReceivedPickups(stops).map(stop => stop.shipment),
     'out',
     {route},
   );

@@ -42,6 +42,9 @@ export const SELECT_ROUTE_SUMMARIES = `
   ) totals
   WHERE routes.company_id = $1`;
 
+/** Matches the routes of the date $2, and earlier ones that are still open. */
+export const IS_ROUTE_OF_TODAY = `(routes.date = $2::date OR (routes.date < $2::date AND routes.state <> 'closed'))`;
+
 export async function getRouteSummary(
   {db, companyId}: CompanyScope,
   routeId: string,
@@ -65,19 +68,20 @@ export async function getRoute(
 }
 
 export async function listRoutes(
-  {db, companyId}: CompanyScope,
-  {date, state, driverId, cursor, limit}: RouteQuery,
+  {db, company}: RequestContext,
+  {scope, date, state, driverId, cursor, limit}: RouteQuery,
 ): Promise<Page<RouteSummary>> {
   const rows = await queryRows<RouteSummary>(
     db,
     `${SELECT_ROUTE_SUMMARIES}
-       AND ($2::date IS NULL OR date = $2)
-       AND ($3::text IS NULL OR routes.state = $3)
-       AND ($4::uuid IS NULL OR driver_id = $4)
-       AND ($5::uuid IS NULL OR (date, number) < (SELECT date, number FROM routes WHERE company_id = $1 AND id = $5))
+       AND ($3::text IS NULL OR ${IS_ROUTE_OF_TODAY})
+       AND ($4::date IS NULL OR date = $4)
+       AND ($5::text IS NULL OR routes.state = $5)
+       AND ($6::uuid IS NULL OR driver_id = $6)
+       AND ($7::uuid IS NULL OR (date, number) < (SELECT date, number FROM routes WHERE company_id = $1 AND id = $7))
      ORDER BY date DESC, number DESC
-     LIMIT $6 + 1`,
-    [companyId, date, state, driverId, cursor, limit],
+     LIMIT $8 + 1`,
+    [company.id, company.today, scope, date, state, driverId, cursor, limit],
   );
   return createPage(rows, limit);
 }
@@ -140,5 +144,16 @@ export function updateStartStop(
     db,
     'UPDATE routes SET start_stop_id = $3 WHERE company_id = $1 AND id = $2',
     [companyId, routeId, startStopId],
+  );
+}
+
+export function updateRouteAssignment(
+  {db, companyId}: CompanyScope,
+  {id, driverId, date}: Pick<RouteSummary, 'id' | 'driverId' | 'date'>,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE routes SET driver_id = $3, date = $4 WHERE company_id = $1 AND id = $2',
+    [companyId, id, driverId, date],
   );
 }

@@ -1,10 +1,18 @@
 import {routeEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
+import {listStops} from '../stops/stopQueries.ts';
+import {addRouteStops} from './addRouteStops.ts';
+import {closeRoute} from './closeRoute.ts';
 import {createRoute} from './createRoute.ts';
+import {deleteRoute} from './deleteRoute.ts';
 import {dispatchRoute} from './dispatchRoute.ts';
+import {removeRouteStop} from './removeRouteStop.ts';
 import {reorderRoute} from './reorderRoute.ts';
+import {restartLoading} from './restartLoading.ts';
 import {assertRouteIsVisible} from './routeAccess.ts';
 import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
+import {transferStops} from './transferStops.ts';
+import {updateRoute} from './updateRoute.ts';
 
 export const routeRouter = [
   handleEndpoint(routeEndpoints.list, (context, {query}) => {
@@ -25,8 +33,32 @@ export const routeRouter = [
     return route;
   }),
 
+  handleEndpoint(routeEndpoints.listStops, (context, {query}) =>
+    listStops(context, query),
+  ),
+
   handleCommand(routeEndpoints.create, (context, {body}) =>
     createRoute(context, body),
+  ),
+
+  handleCommand(routeEndpoints.update, (context, {params, body}) =>
+    updateRoute(context, params.id, body),
+  ),
+
+  handleCommand(routeEndpoints.delete, (context, {params}) =>
+    deleteRoute(context, params.id),
+  ),
+
+  handleCommand(routeEndpoints.addStops, (context, {params, body}) =>
+    addRouteStops(context, params.id, body.shipmentIds),
+  ),
+
+  handleCommand(routeEndpoints.removeStop, (context, {params}) =>
+    removeRouteStop(context, params.id, params.stopId),
+  ),
+
+  handleCommand(routeEndpoints.restartLoading, (context, {params}) =>
+    restartLoading(context, params.id),
   ),
 
   handleCommand(routeEndpoints.reorder, (context, {params, body}) =>
@@ -35,5 +67,13 @@ export const routeRouter = [
 
   handleCommand(routeEndpoints.dispatch, (context, {params}) =>
     dispatchRoute(context, params.id),
+  ),
+
+  handleCommand(routeEndpoints.transfer, (context, {params, body}) =>
+    transferStops(context, params.id, body),
+  ),
+
+  handleCommand(routeEndpoints.close, (context, {params, body}) =>
+    closeRoute(context, params.id, body.failPendingStops),
   ),
 ];

@@ -1,4 +1,4 @@
-import type {RouteSummary, Stop} from '@tramo/domain';
+import {omitReceivedPickups, type RouteSummary, type Stop} from '@tramo/domain';
 import type {CommandContext} from '../context.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {transitionShipments} from '../shipments/transitionShipments.ts';
@@ -17,7 +17,7 @@ export async function failUnattemptedStops(
   );
   await transitionShipments(
     context,
-    stops.map(stop => stop.shipment),
+    omitReceivedPickups(stops).map(stop => stop.shipment),
     'failed',
     {type: 'not_attempted', route},
   );

@@ -1,4 +1,9 @@
-import {ROUTABLE_STATES, type RouteSummary, type Stop} from '@tramo/domain';
+import {
+  omitReceivedPickups,
+  ROUTABLE_STATES,
+  type RouteSummary,
+  type Stop,
+} from '@tramo/domain';
 import {unloadBoxes} from '../boxes/boxQueries.ts';
 import type {CommandContext} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
@@ -23,7 +28,7 @@ export async function removeStops(
   );
   await transitionShipments(
     context,
-    stops.map(stop => stop.shipment),
+    omitReceivedPickups(stops).map(stop => stop.shipment),
     ROUTABLE_STATES[route.type],
     {type: eventType, route},
   );

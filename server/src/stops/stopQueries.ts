@@ -3,11 +3,14 @@ import {
   getProofRules,
   requireRecord,
   type Instruction,
+  type Page,
   type PendingStop,
   type Stop,
+  type StopQuery,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../context.ts';
 import {
+  createPage,
   executeStatement,
   extractColumns,
   queryOptionalRow,
@@ -64,6 +67,45 @@ export async function listStopsOfRoutes(
   return attachShipments(context, rows);
 }
 
+/** A driver gets only the stops of their own routes. */
+export async function listStops(
+  context: RequestContext,
+  {routeId, shipmentId, cursor, limit}: StopQuery,
+): Promise<Page<Stop>> {
+  const {db, companyId, user} = context;
+  const driverId = user.role === 'driver' ? user.id : null;
+  const rows = await queryRows<StopRow>(
+    db,
+    `${SELECT_STOPS}
+       AND ($2::uuid IS NULL OR route_id = $2)
+       AND ($3::uuid IS NULL OR shipment_id = $3)
+       AND ($4::uuid IS NULL OR route_id = ANY(ARRAY(SELECT id FROM routes WHERE company_id = $1 AND driver_id = $4)))
+       AND ($5::uuid IS NULL OR (route_id, seq) > (SELECT route_id, seq FROM stops WHERE company_id = $1 AND id = $5))
+     ORDER BY route_id, seq
+     LIMIT $6 + 1`,
+    [companyId, routeId, shipmentId, driverId, cursor, limit],
+  );
+  return createPage(await attachShipments(context, rows), limit);
+}
+
+/** Returns the ids of the route's stops whose shipment has a later stop. */
+export async function listSupersededStopIds(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{id: string}>(
+    db,
+    `SELECT id
+     FROM stops
+     WHERE company_id = $1 AND route_id = $2 AND EXISTS (
+       SELECT FROM stops later
+       WHERE later.company_id = $1 AND later.shipment_id = stops.shipment_id
+         AND later.creation_order > stops.creation_order)`,
+    [companyId, routeId],
+  );
+  return rows.map(row => row.id);
+}
+
 export async function getStop(
   context: RequestContext,
   stopId: string,
@@ -92,31 +134,39 @@ export function findPendingStop(
   );
 }
 
-/** Appends one pending stop per shipment, after the route's highest stop number. */
+/** Appends pending stops after the route's highest stop number. */
 export function appendStops(
   {db, companyId}: CompanyScope,
   routeId: string,
-  shipmentIds: string[],
+  stops: Pick<Stop, 'shipmentId' | 'formerSeq'>[],
 ): Promise<void> {
   return executeStatement(
     db,
-    `INSERT INTO stops (company_id, route_id, shipment_id, seq)
-     SELECT $1, $2, shipment_id,
+    `INSERT INTO stops (company_id, route_id, shipment_id, former_seq, seq)
+     SELECT $1, $2, shipment_id, former_seq,
             index + (SELECT coalesce(max(seq), 0) FROM stops WHERE company_id = $1 AND route_id = $2)
-     FROM unnest($3::uuid[]) WITH ORDINALITY AS input (shipment_id, index)`,
-    [companyId, routeId, shipmentIds],
+     FROM unnest($3::uuid[], $4::int[]) WITH ORDINALITY AS input (shipment_id, former_seq, index)`,
+    [companyId, routeId, ...extractColumns(stops, ['shipmentId', 'formerSeq'])],
   );
 }
 
-/** Numbers the stops from 1 in the order of `stopIds`. */
+/** Numbers the route's stops from 1: `firstStopIds` in that order, then the other pending stops, then the rest. */
 export function renumberStops(
   {db, companyId}: CompanyScope,
-  stopIds: string[],
+  routeId: string,
+  firstStopIds: string[] = [],
 ): Promise<void> {
   return executeStatement(
     db,
-    'UPDATE stops SET seq = array_position($2::uuid[], id) WHERE company_id = $1 AND id = ANY($2)',
-    [companyId, stopIds],
+    `UPDATE stops
+     SET seq = numbered.seq
+     FROM (
+       SELECT id, row_number() OVER (ORDER BY array_position($3::uuid[], id), state <> 'pending', seq) AS seq
+       FROM stops
+       WHERE company_id = $1 AND route_id = $2
+     ) numbered
+     WHERE stops.company_id = $1 AND stops.id = numbered.id`,
+    [companyId, routeId, firstStopIds],
   );
 }
 

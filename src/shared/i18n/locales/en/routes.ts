@@ -20,6 +20,26 @@ export const routes = {
     map: 'Route map',
     fitMap: 'Show all stops',
     returnPoint: 'Return point',
+    dispatchWarningTitle: 'Check these stops first',
+    unlocatedWarning_one: '{{count}} stop has no location',
+    unlocatedWarning_other: '{{count}} stops have no location',
+    unlocatedConsequence: 'The driver will have only the written address.',
+    impreciseWarning_one: '{{count}} stop has an imprecise location',
+    impreciseWarning_other: '{{count}} stops have an imprecise location',
+    impreciseConsequence:
+      'The pin can be 1 to 3 km off, so the distance rule may block the driver at the right door.',
+    correctLocations: 'Correct locations',
+    dispatchAnyway: 'Dispatch anyway',
+  },
+  pointEditor: {
+    map: 'Location map',
+    pin: 'Pin',
+    placeHint: 'Tap the map to place the pin',
+    dragHint: 'Tap the map, or hold and drag the pin',
+    coordinates: 'Coordinates',
+    hint: 'Type or paste coordinates or a map link.',
+    invalid:
+      'No coordinates found. Write them like 18.4505, -66.0703. A shortened link has none.',
   },
   routesBoard: {
     tabs: {
@@ -46,6 +66,11 @@ export const routes = {
     unlocatedStops: 'Correct the stops without a location before optimizing.',
   },
   errors: {
+    route_has_pending_stops: '{{count}} stops are still pending.',
+    route_has_pending_stops_one: '1 stop is still pending.',
+    no_stops_to_transfer: 'The route has no stops left to transfer.',
+    invalid_transfer_target:
+      'These stops cannot go to that driver or route. Choose another.',
     invalid_route_state: 'The route has changed and no longer allows this.',
     route_empty: 'The route has no stops.',
     route_not_fully_loaded: '{{count}} boxes are not loaded yet.',

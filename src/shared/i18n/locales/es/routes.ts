@@ -22,6 +22,26 @@ export const routes: typeof en.routes = {
     map: 'Mapa de la ruta',
     fitMap: 'Ver todas las paradas',
     returnPoint: 'Punto de regreso',
+    dispatchWarningTitle: 'Revisa estas paradas',
+    unlocatedWarning_one: '{{count}} parada no tiene ubicación',
+    unlocatedWarning_other: '{{count}} paradas no tienen ubicación',
+    unlocatedConsequence: 'El chofer solo tendrá la dirección escrita.',
+    impreciseWarning_one: '{{count}} parada tiene ubicación imprecisa',
+    impreciseWarning_other: '{{count}} paradas tienen ubicación imprecisa',
+    impreciseConsequence:
+      'El pin puede estar a entre 1 y 3 km, y el control de distancia podría bloquear al chofer en la puerta correcta.',
+    correctLocations: 'Corregir ubicaciones',
+    dispatchAnyway: 'Despachar de todos modos',
+  },
+  pointEditor: {
+    map: 'Mapa de la ubicación',
+    pin: 'Pin',
+    placeHint: 'Toca el mapa para poner el pin',
+    dragHint: 'Toca el mapa, o mantén y arrastra el pin',
+    coordinates: 'Coordenadas',
+    hint: 'Escribe o pega coordenadas o un enlace de mapa.',
+    invalid:
+      'No hay coordenadas. Escríbelas así: 18.4505, -66.0703. Un enlace acortado no las incluye.',
   },
   routesBoard: {
     tabs: {
@@ -48,6 +68,11 @@ export const routes: typeof en.routes = {
     unlocatedStops: 'Corrige las paradas sin ubicación antes de optimizar.',
   },
   errors: {
+    route_has_pending_stops: 'Quedan {{count}} paradas pendientes.',
+    route_has_pending_stops_one: 'Queda 1 parada pendiente.',
+    no_stops_to_transfer: 'La ruta ya no tiene paradas por transferir.',
+    invalid_transfer_target:
+      'Estas paradas no pueden pasar a ese chofer o ruta. Elige otro.',
     invalid_route_state: 'La ruta cambió y ya no permite hacer esto.',
     route_empty: 'La ruta no tiene paradas.',
     route_not_fully_loaded: 'Faltan cargar {{count}} cajas.',

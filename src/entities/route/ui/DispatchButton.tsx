@@ -1,0 +1,93 @@
+import {getDispatchWarnings, routeEndpoints, type Route} from '@tramo/domain';
+import type {ComponentType, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {useToast} from '@/shared/services/storeHooks';
+import {Banner} from '@/shared/ui/Banner';
+import {Button, type ButtonProps} from '@/shared/ui/Button';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+
+interface DispatchButtonProps {
+  route: Route;
+  onDispatched?: () => void;
+  /** Draws the button. */
+  Control?: ComponentType<ButtonProps>;
+}
+
+/** Dispatches the route, after a confirmation when a stop's location would hinder the driver. */
+export function DispatchButton({
+  route,
+  onDispatched,
+  Control = Button,
+}: DispatchButtonProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const sheet = useDisclosure();
+  const {unlocatedStops, impreciseStops} = getDispatchWarnings(route);
+  const shipmentIds = [...unlocatedStops, ...impreciseStops].map(
+    stop => stop.shipmentId,
+  );
+  const mutation = useApiMutation(routeEndpoints.dispatch, {
+    onSuccess({driverName}) {
+      sheet.close();
+      showToast(t('route.dispatched', {driverName}));
+      onDispatched?.();
+    },
+  });
+
+  function dispatchRoute(): void {
+    mutation.mutate({params: {id: route.id}});
+  }
+
+  function correctLocations(): void {
+    sheet.close();
+    navigation.navigate('CorrectLocation', {shipmentIds, routeId: route.id});
+  }
+
+  return (
+    <>
+      <Control
+        icon="truck-outline"
+        label={t('route.dispatch')}
+        isBusy={mutation.isPending}
+        onPress={shipmentIds.length > 0 ? sheet.open : dispatchRoute}
+      />
+      <ConfirmSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('route.dispatchWarningTitle')}
+        confirmButton={{
+          icon: 'truck-outline',
+          label: t('route.dispatchAnyway'),
+          isBusy: mutation.isPending,
+          onPress: dispatchRoute,
+        }}>
+        {unlocatedStops.length > 0 && (
+          <Banner
+            tone="warning"
+            icon="map-marker-off"
+            title={t('route.unlocatedWarning', {count: unlocatedStops.length})}
+            message={t('route.unlocatedConsequence')}
+          />
+        )}
+        {impreciseStops.length > 0 && (
+          <Banner
+            tone="warning"
+            icon="approximately-equal"
+            title={t('route.impreciseWarning', {count: impreciseStops.length})}
+            message={t('route.impreciseConsequence')}
+          />
+        )}
+        <Button
+          variant="soft"
+          icon="map-marker-radius-outline"
+          label={t('route.correctLocations')}
+          onPress={correctLocations}
+        />
+      </ConfirmSheet>
+    </>
+  );
+}
