@@ -13,6 +13,7 @@ import {
   omitReceivedPickups,
   RETURN_STATES,
   routeEndpoints,
+  selectStopsToTransfer,
 } from '@tramo/domain';
 import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
 import {buildRoute, listRoutes} from './routeViews.ts';

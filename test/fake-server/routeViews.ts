@@ -11,6 +11,11 @@ export function buildStop(store, stop) {
   return {
     ...stop,
     shipment,
+    hasProofInReview: store.proofs
+      .listRecords()
+      .some(
+        proof => proof.stopId === stop.id && proof.status === 'pending_review',
+      ),
     instructionLabel: instruction?.label ?? null,
     proofRules: getProofRules(shipment, instruction, store.company),
   };

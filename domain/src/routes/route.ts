@@ -24,6 +24,8 @@ export const stopSchema = z
     /** The stop's number on the route that it was transferred from. */
     formerSeq: z.int().nullable(),
     state: z.enum(['pending', 'done', 'failed', 'transferred', 'canceled']),
+    /** A proof of this stop awaits a manager's decision. */
+    hasProofInReview: z.boolean(),
     instructionLabel: z.string().nullable(),
     /** The rules that follow from the current settings. */
     proofRules: proofRulesSchema,

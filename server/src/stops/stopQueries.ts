@@ -24,6 +24,9 @@ type StopRow = Omit<Stop, 'proofRules' | 'shipment'> &
 /** The shipment's instruction applies, or else its client's default. */
 const SELECT_STOPS = `
   SELECT stops.id, route_id, shipment_id, seq, former_seq, stops.state, dispatched_proof_rules,
+         EXISTS (
+           SELECT FROM proofs WHERE proofs.company_id = $1 AND stop_id = stops.id AND status = 'pending_review'
+         ) AS has_proof_in_review,
          instructions.label AS instruction_label,
          require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature
   FROM stops
