@@ -30,12 +30,38 @@ export function getReceivingProgress({store}) {
   };
 }
 
+function countAttempts(store, shipmentId) {
+  const stopIds = store.proofs
+    .listRecords()
+    .filter(
+      proof =>
+        proof.shipmentId === shipmentId &&
+        proof.kind === 'failed' &&
+        proof.status === 'applied',
+    )
+    .map(proof => proof.stopId);
+  return new Set(stopIds).size;
+}
+
+function saveReturn(store, shipment) {
+  const pendingStop = findPendingStop(store, shipment.id);
+  if (pendingStop) {
+    store.stops.getRecord(pendingStop.id).state = 'failed';
+  }
+  if (shipment.state === 'received') {
+    shipment.attempts = countAttempts(store, shipment.id);
+  }
+}
+
 function receiveBox({store}, {body}) {
   const result = applyReceivingScan(
     requireScanMatch(body.code, store.shipments.listRecords()),
     body.confirmed,
     new Date(),
   );
+  if (result.outcome === 'received' && result.kind === 'return') {
+    saveReturn(store, result.shipment);
+  }
   store.shipments.saveRecord(result.shipment);
   return result;
 }

@@ -2,8 +2,9 @@ import {DomainError} from '../errors/DomainError.ts';
 import type {PendingStop, RouteSummary} from '../routes/route.ts';
 import {assertRouteState} from '../routes/routeRules.ts';
 import type {Box} from '../shipments/shipment.ts';
+import {replaceBox} from './replaceBox.ts';
 import type {ScanMatch} from './scanMatching.ts';
-import type {LoadScanResult} from './warehouseEndpoints.ts';
+import type {LoadScanResult} from './scanSchemas.ts';
 
 interface LoadScan {
   route: RouteSummary;
@@ -65,9 +66,7 @@ export function applyLoadScan({
     state: 'on_vehicle',
     loadedAt: now.toISOString(),
   };
-  const boxes = shipment.boxes.map(other =>
-    other.id === box.id ? loadedBox : other,
-  );
+  const {boxes} = replaceBox(shipment, loadedBox);
   const isComplete = boxes.every(({state}) => state === 'on_vehicle');
   return {
     outcome: 'loaded',

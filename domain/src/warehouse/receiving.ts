@@ -1,8 +1,51 @@
 import {getElement} from '../common/collections.ts';
-import {DomainError} from '../errors/DomainError.ts';
-import type {Box} from '../shipments/shipment.ts';
+import type {
+  Box,
+  Shipment,
+  ShipmentState,
+  ShipmentWithBoxes,
+} from '../shipments/shipment.ts';
+import {replaceBox} from './replaceBox.ts';
 import type {ScanMatch} from './scanMatching.ts';
-import type {ReceivingResult} from './warehouseEndpoints.ts';
+import type {ReceivingKind, ReceivingResult} from './scanSchemas.ts';
+
+const FINISHED_STATES: ShipmentState[] = ['delivered', 'canceled'];
+const RETURNING_STATES: ShipmentState[] = ['out', 'failed', 'returned'];
+
+/** Proposes the box that a scan of the bare tracking code most likely is. */
+function findNextBox({boxes}: ShipmentWithBoxes): Box {
+  return (
+    boxes.find(({state}) => state === 'on_vehicle') ??
+    boxes.find(({state}) => state !== 'in_warehouse') ??
+    getElement(boxes, 0)
+  );
+}
+
+function getReceivingKind(shipment: Shipment, box: Box): ReceivingKind {
+  if (shipment.type === 'pickup') {
+    return 'pickup';
+  }
+  if (RETURNING_STATES.includes(shipment.state)) {
+    return 'return';
+  }
+  return box.state === 'missing' ? 'found' : 'inbound';
+}
+
+function getStateAfterReceipt(
+  {state, boxes}: ShipmentWithBoxes,
+  kind: ReceivingKind,
+): ShipmentState {
+  // Once a pickup has its proof, only the boxes that the driver collected are awaited.
+  const hasAwaitedBox = boxes.some(box =>
+    state === 'picked'
+      ? box.state === 'on_vehicle'
+      : box.state !== 'in_warehouse',
+  );
+  if (!hasAwaitedBox) {
+    return 'received';
+  }
+  return kind === 'return' ? 'returned' : state;
+}
 
 /** Returns the outcome of a receiving scan, with the box and the shipment as they are afterwards. */
 export function applyReceivingScan(
@@ -11,40 +54,39 @@ export function applyReceivingScan(
   now: Date,
 ): ReceivingResult {
   const {shipment} = match;
-  const box =
-    match.box ??
-    shipment.boxes.find(({state}) => state === 'expected') ??
-    getElement(shipment.boxes, 0);
+  const box = match.box ?? findNextBox(shipment);
+  const kind = getReceivingKind(shipment, box);
 
-  if (box.state === 'in_warehouse') {
-    return {outcome: 'already_received', box, shipment};
+  if (FINISHED_STATES.includes(shipment.state)) {
+    return {outcome: 'set_aside', kind, box, shipment};
   }
-  if (box.state !== 'expected' || shipment.state !== 'manifested') {
-    throw new DomainError(
-      'box_not_receivable',
-      `Cannot receive box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}`,
-    );
+  const isAwaitingDispatch = kind === 'inbound' && box.state === 'on_vehicle';
+  if (box.state === 'in_warehouse' || isAwaitingDispatch) {
+    return {outcome: 'already_received', kind, box, shipment};
   }
-  if (!match.box && !confirmed) {
-    return {outcome: 'confirmation_required', box, shipment};
+  if (!confirmed && (!match.box || isOutForDelivery(shipment))) {
+    return {outcome: 'confirmation_required', kind, box, shipment};
   }
 
   const receivedBox: Box = {
     ...box,
     state: 'in_warehouse',
     receivedAt: now.toISOString(),
+    loadedAt: null,
   };
-  const boxes = shipment.boxes.map(other =>
-    other.id === box.id ? receivedBox : other,
-  );
-  const isComplete = boxes.every(({state}) => state === 'in_warehouse');
+  const updatedShipment = replaceBox(shipment, receivedBox);
   return {
     outcome: 'received',
+    kind,
     box: receivedBox,
     shipment: {
-      ...shipment,
-      boxes,
-      state: isComplete ? 'received' : shipment.state,
+      ...updatedShipment,
+      state: getStateAfterReceipt(updatedShipment, kind),
     },
   };
+}
+
+/** Receiving a box of such a shipment fails its pending stop, so the scan asks first. */
+export function isOutForDelivery({type, state}: Shipment): boolean {
+  return type === 'delivery' && state === 'out';
 }

@@ -1,38 +1,19 @@
 import {z} from 'zod';
 import {PDF_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
-import {createTextSchema, idParamsSchema, idSchema} from '../common/schemas.ts';
-import {boxSchema, shipmentWithBoxesSchema} from '../shipments/shipment.ts';
-
-export const scannedCodeSchema = createTextSchema(2000).min(1);
-
-const receivingScanSchema = z.object({
-  code: scannedCodeSchema,
-  confirmed: z.boolean().default(false),
-});
-export type ReceivingScan = z.output<typeof receivingScanSchema>;
-
-const receivingResultSchema = z.object({
-  outcome: z.enum(['received', 'already_received', 'confirmation_required']),
-  box: boxSchema,
-  shipment: shipmentWithBoxesSchema,
-});
-export type ReceivingResult = z.output<typeof receivingResultSchema>;
+import {idParamsSchema, idSchema} from '../common/schemas.ts';
+import {boxSchema} from '../shipments/shipment.ts';
+import {
+  loadScanResultSchema,
+  receivingResultSchema,
+  receivingScanSchema,
+  scannedCodeSchema,
+} from './scanSchemas.ts';
 
 export const receivingProgressSchema = z.object({
   receivedBoxCount: z.int(),
   totalBoxCount: z.int(),
 });
 export type ReceivingProgress = z.output<typeof receivingProgressSchema>;
-
-const loadScanResultSchema = z.object({
-  outcome: z.enum(['loaded', 'already_loaded']),
-  seq: z.int(),
-  loadedBoxCount: z.int(),
-  totalBoxCount: z.int(),
-  box: boxSchema,
-  shipment: shipmentWithBoxesSchema,
-});
-export type LoadScanResult = z.output<typeof loadScanResultSchema>;
 
 export const warehouseEndpoints = {
   receiveBox: {

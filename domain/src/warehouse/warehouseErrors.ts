@@ -1,6 +1,5 @@
 export const WAREHOUSE_ERRORS = {
   unknown_code: 404,
-  box_not_receivable: 409,
   box_on_other_route: 409,
   box_not_on_route: 409,
   box_barcode_required: 422,

@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {
   getBoxBarcodes,
+  getReservedCodes,
   type NewShipment,
   type ShipmentLocation,
 } from '@tramo/domain';
 import {insertBoxes} from '../boxes/boxQueries.ts';
+import {getBarcodeAliases, insertScanAliases} from '../boxes/scanAliases.ts';
 import type {CommandContext} from '../context.ts';
 import {executeStatement, extractColumns} from '../db/query.ts';
 import {findZoneId} from '../zones/findZoneId.ts';
@@ -71,6 +73,12 @@ export async function insertShipments(
         number: index + 1,
         barcode,
       })),
+    ),
+  );
+  await insertScanAliases(
+    context,
+    rows.flatMap(row =>
+      getReservedCodes(row).flatMap(code => getBarcodeAliases(row.id, code)),
     ),
   );
 

@@ -3,13 +3,18 @@ import {getBoxes, updateBoxes} from '../boxes/boxQueries.ts';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
 import {renderLabels} from '../labels/renderLabels.ts';
 import {getShipments} from '../shipments/shipmentQueries.ts';
+import {findScanMatch} from './findScanMatch.ts';
 import {getReceivingProgress} from './getReceivingProgress.ts';
 import {loadBox} from './loadBox.ts';
 import {receiveBox} from './receiveBox.ts';
 
 export const warehouseRouter = [
-  handleCommand(warehouseEndpoints.receiveBox, (context, {body}) =>
-    receiveBox(context, body),
+  handleCommand(warehouseEndpoints.receiveBox, async (context, {body}) =>
+    receiveBox(
+      context,
+      await findScanMatch(context, body.code),
+      body.confirmed,
+    ),
   ),
 
   handleEndpoint(warehouseEndpoints.getProgress, getReceivingProgress),

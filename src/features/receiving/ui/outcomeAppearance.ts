@@ -8,4 +8,5 @@ export const OUTCOME_APPEARANCE: Record<
   received: {tone: 'success', icon: 'check-circle'},
   already_received: {tone: 'warning', icon: 'repeat'},
   confirmation_required: {tone: 'brand', icon: 'help-circle'},
+  set_aside: {tone: 'danger', icon: 'hand-back-right'},
 };

@@ -18,6 +18,7 @@ export const warehouse = {
       received: 'Box received',
       already_received: 'Already received',
       confirmation_required: 'Is this the box?',
+      set_aside: 'Set this box aside',
     },
     zone: 'Zone',
     confirmBox: 'Yes, receive it',
@@ -50,8 +51,6 @@ export const warehouse = {
   },
   errors: {
     unknown_code: 'It is not on any manifest. Nothing changed.',
-    box_not_receivable:
-      'This box is not expected at the warehouse. Set it aside.',
     box_on_other_route:
       'This box goes on route {{routeNumber}}, with {{driverName}}.',
     box_not_on_route: 'This box is not on any route.',

@@ -20,6 +20,7 @@ export const warehouse: typeof en.warehouse = {
       received: 'Caja recibida',
       already_received: 'Ya recibida',
       confirmation_required: '¿Es esta caja?',
+      set_aside: 'Pon esta caja aparte',
     },
     zone: 'Zona',
     confirmBox: 'Sí, recibirla',
@@ -52,7 +53,6 @@ export const warehouse: typeof en.warehouse = {
   },
   errors: {
     unknown_code: 'No está en ningún manifiesto. No cambió nada.',
-    box_not_receivable: 'Esta caja no se espera en el almacén. Ponla aparte.',
     box_on_other_route:
       'Esta caja va en la ruta {{routeNumber}}, con {{driverName}}.',
     box_not_on_route: 'Esta caja no está en ninguna ruta.',

@@ -1,0 +1,68 @@
+import {normalizeCode} from '../shipments/barcodes.ts';
+
+const WHITESPACE_AND_CONTROL_CHARACTERS = /[\s\p{Cc}]/gu;
+/** The symbology identifier that some scanners prepend, such as `]C1`. */
+const AIM_PREFIX = /^\][A-Z]\d/;
+const URL_PATH_AND_QUERY = /^HTTPS?:\/\/[^/?#]*([^?#]*)\??([^#]*)/;
+
+/** Each pattern matches a whole barcode and captures the number that the carrier tracks it by. */
+const CARRIER_PATTERNS = [
+  // USPS: 420, then a ZIP or a ZIP+4
+  /^420\d{5}(\d{20}|\d{22}|\d{26})$/,
+  /^420\d{9}(\d{20}|\d{22}|\d{26})$/,
+  // FedEx, 34 digits
+  /^(?!420)\d{22}(\d{12})$/,
+  /^(?!420)\d{20}(\d{14})$/,
+  // FedEx, 32 digits
+  /^(?!420)\d{16}(\d{12})\d{4}$/,
+  // FedEx Ground 96
+  /^96\d{5}(\d{15})$/,
+  // GS1 SSCC, after its application identifier
+  /^(?:00|\(00\))(\d{18})$/,
+  // UPC-A, which iOS reads as EAN-13
+  /^0(\d{12})$/,
+];
+
+/** Removes what scanners and spreadsheets add to a code: spaces, separators and the AIM prefix. */
+export function compactCode(code: string): string {
+  return normalizeCode(code)
+    .replace(WHITESPACE_AND_CONTROL_CHARACTERS, '')
+    .replace(AIM_PREFIX, '');
+}
+
+function isUrl(code: string): boolean {
+  return URL_PATH_AND_QUERY.test(compactCode(code));
+}
+
+function extractUrlValues(code: string): string[] {
+  const [, path = '', query = ''] = URL_PATH_AND_QUERY.exec(code) ?? [];
+  return [
+    ...path.split('/'),
+    ...query.split('&').map(parameter => parameter.replace(/^[^=]*=/, '')),
+  ];
+}
+
+/** Returns the forms in which the number on a label can appear in a scan or in a client's file. */
+export function getCodeCandidates(code: string): string[] {
+  const compactedCode = compactCode(code);
+  const candidates = [
+    compactedCode,
+    // A US-layout scanner's hyphen key is the apostrophe of a Spanish keyboard.
+    compactedCode.replaceAll("'", '-'),
+    ...CARRIER_PATTERNS.map(pattern => pattern.exec(compactedCode)?.[1] ?? ''),
+    ...extractUrlValues(compactedCode),
+  ];
+  return [...new Set(candidates)].filter(candidate => candidate !== '');
+}
+
+/** Returns a predicate for the codes that share a candidate with `scannedCode`. */
+export function createCandidateMatcher(
+  scannedCode: string,
+): (code: string) => boolean {
+  const candidates = new Set(getCodeCandidates(scannedCode));
+  const isUrlScan = isUrl(scannedCode);
+  return code =>
+    // The URLs of two different boxes share segments such as `track`.
+    !(isUrlScan && isUrl(code)) &&
+    getCodeCandidates(code).some(candidate => candidates.has(candidate));
+}

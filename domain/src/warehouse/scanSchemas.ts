@@ -1,0 +1,39 @@
+import {z} from 'zod';
+import {createTextSchema} from '../common/schemas.ts';
+import {boxSchema, shipmentWithBoxesSchema} from '../shipments/shipment.ts';
+
+export const scannedCodeSchema = createTextSchema(2000).min(1);
+
+export const receivingScanSchema = z.object({
+  code: scannedCodeSchema,
+  confirmed: z.boolean().default(false),
+});
+export type ReceivingScan = z.output<typeof receivingScanSchema>;
+
+/** Where a box comes from: its client, a failed delivery, a pickup, or the list of boxes left behind. */
+const receivingKindSchema = z.enum(['inbound', 'return', 'pickup', 'found']);
+export type ReceivingKind = z.output<typeof receivingKindSchema>;
+
+export const receivingResultSchema = z.object({
+  /** `set_aside` is a box of a delivered or canceled shipment: only the history records the scan. */
+  outcome: z.enum([
+    'received',
+    'already_received',
+    'confirmation_required',
+    'set_aside',
+  ]),
+  kind: receivingKindSchema,
+  box: boxSchema,
+  shipment: shipmentWithBoxesSchema,
+});
+export type ReceivingResult = z.output<typeof receivingResultSchema>;
+
+export const loadScanResultSchema = z.object({
+  outcome: z.enum(['loaded', 'already_loaded']),
+  seq: z.int(),
+  loadedBoxCount: z.int(),
+  totalBoxCount: z.int(),
+  box: boxSchema,
+  shipment: shipmentWithBoxesSchema,
+});
+export type LoadScanResult = z.output<typeof loadScanResultSchema>;
