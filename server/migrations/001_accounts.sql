@@ -9,6 +9,8 @@ CREATE TABLE companies (
   name text NOT NULL,
   depot_lat double precision NOT NULL CHECK (depot_lat BETWEEN -90 AND 90),
   depot_lng double precision NOT NULL CHECK (depot_lng BETWEEN -180 AND 180),
+  -- Set once an admin has saved the depot, which starts as coordinates typed on the command line.
+  is_depot_confirmed boolean NOT NULL DEFAULT false,
   time_zone text NOT NULL,
   country text NOT NULL CHECK (country ~ '^[A-Z]{2}$'),
   currency text NOT NULL DEFAULT 'USD' CHECK (currency ~ '^[A-Z]{3}$'),
@@ -47,7 +49,17 @@ CREATE TABLE refresh_tokens (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON refresh_tokens (family_id);
-CREATE INDEX ON refresh_tokens (user_id);
+CREATE INDEX ON refresh_tokens (user_id, expires_at);
+
+-- The recent wrong passwords, for the rate limit. The email need not belong to a user.
+CREATE TABLE sign_in_failures (
+  email_hash text NOT NULL,
+  client_address text NOT NULL,
+  at timestamptz NOT NULL
+);
+CREATE INDEX ON sign_in_failures (email_hash);
+CREATE INDEX ON sign_in_failures (client_address);
+CREATE INDEX ON sign_in_failures (at);
 
 CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

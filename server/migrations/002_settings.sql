@@ -5,7 +5,8 @@ CREATE TABLE instructions (
   require_photo boolean NOT NULL,
   require_signature boolean NOT NULL,
   active boolean NOT NULL DEFAULT true,
-  PRIMARY KEY (company_id, id)
+  PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, label)
 );
 
 CREATE TABLE failure_reasons (
@@ -14,7 +15,8 @@ CREATE TABLE failure_reasons (
   creation_order bigint GENERATED ALWAYS AS IDENTITY,
   label text NOT NULL,
   active boolean NOT NULL DEFAULT true,
-  PRIMARY KEY (company_id, id)
+  PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, label)
 );
 
 CREATE TABLE clients (
@@ -24,6 +26,7 @@ CREATE TABLE clients (
   default_instruction_id uuid,
   active boolean NOT NULL DEFAULT true,
   PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, name),
   FOREIGN KEY (company_id, default_instruction_id) REFERENCES instructions
 );
 
@@ -37,5 +40,6 @@ CREATE TABLE zones (
   default_driver_id uuid,
   active boolean NOT NULL DEFAULT true,
   PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, name),
   FOREIGN KEY (company_id, default_driver_id) REFERENCES users (company_id, id)
 );

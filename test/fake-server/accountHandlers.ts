@@ -8,6 +8,7 @@ import {
   failureReasonEndpoints,
   instructionEndpoints,
   newUserSchema,
+  summarizeSetup,
   userEndpoints,
   zoneEndpoints,
 } from '@tramo/domain';
@@ -58,16 +59,29 @@ function signIn({accounts}, {body}) {
   return issueSession(account);
 }
 
+function updateCompany({store}, {body}) {
+  store.isDepotConfirmed ||= 'homeDepot' in body;
+  return Object.assign(store.company, body);
+}
+
+function getSetup({store}) {
+  return summarizeSetup({
+    depot: Boolean(store.isDepotConfirmed),
+    client: store.clients.listRecords().length > 0,
+    zone: store.zones.listRecords().length > 0,
+    driver: store.users.listRecords().some(user => user.role === 'driver'),
+    import: store.shipments.listRecords().length > 0,
+    hasRoute: store.routes.listRecords().length > 0,
+  });
+}
+
 function createSettingHandlers(endpoints, tableName) {
   return [
     [
       endpoints.list,
       ({store}) => createFilteredPage(store[tableName].listRecords()),
     ],
-    [
-      endpoints.create,
-      ({store}, {body}) => store[tableName].saveRecord({active: true, ...body}),
-    ],
+    [endpoints.create, ({store}, {body}) => store[tableName].saveRecord(body)],
   ];
 }
 
@@ -84,10 +98,8 @@ export const accountHandlers = [
       accounts.forEach(({tokens}) => tokens.delete(body.refreshToken)),
   ],
   [companyEndpoints.get, ({store}) => store.company],
-  [
-    companyEndpoints.update,
-    ({store}, {body}) => Object.assign(store.company, body),
-  ],
+  [companyEndpoints.update, updateCompany],
+  [companyEndpoints.getSetup, getSetup],
   [
     userEndpoints.list,
     ({store}, {query: {role}}) =>

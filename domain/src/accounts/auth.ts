@@ -5,6 +5,7 @@ import {companySchema} from './company.ts';
 import {
   emailSchema,
   MAX_PASSWORD_LENGTH,
+  passwordSchema,
   userSchema,
   type User,
 } from './user.ts';
@@ -25,9 +26,16 @@ const sessionSchema = z
   .meta({id: 'Session'});
 export type Session = z.output<typeof sessionSchema>;
 
-const refreshTokenBodySchema = z.object({
-  refreshToken: z.string().min(1).max(2000),
+const refreshTokenSchema = z.string().min(1).max(2000);
+const refreshTokenBodySchema = z.object({refreshToken: refreshTokenSchema});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: credentialsSchema.shape.password,
+  newPassword: passwordSchema,
+  /** Identifies the session that stays signed in. */
+  refreshToken: refreshTokenSchema.optional(),
 });
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
 export const authEndpoints = {
   login: {
@@ -53,6 +61,15 @@ export const authEndpoints = {
     permission: 'public',
     body: refreshTokenBodySchema,
     status: 204,
+  },
+  changePassword: {
+    method: 'post',
+    path: '/auth/change-password',
+    summary:
+      "Change the caller's password and revoke their other refresh tokens",
+    permission: 'useAccount',
+    body: passwordChangeSchema,
+    response: userSchema,
   },
 } as const satisfies EndpointGroup;
 

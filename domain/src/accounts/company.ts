@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {latLngSchema} from '../common/geography.ts';
 import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
+import {companySetupSchema} from './companySetup.ts';
 
 export const LOCALES = ['es', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
@@ -45,6 +46,20 @@ export const companySchema = companySettingsSchema
   .meta({id: 'Company'});
 export type Company = z.output<typeof companySchema>;
 
+const regionalOptionSchema = z.object({
+  value: z.string(),
+  label: z.string(),
+  description: z.string().optional(),
+});
+export type RegionalOption = z.output<typeof regionalOptionSchema>;
+
+const regionalOptionsSchema = z.object({
+  timeZones: z.array(regionalOptionSchema),
+  countries: z.array(regionalOptionSchema),
+  currencies: z.array(regionalOptionSchema),
+});
+export type RegionalOptions = z.output<typeof regionalOptionsSchema>;
+
 export const companyEndpoints = {
   get: {
     method: 'get',
@@ -60,5 +75,20 @@ export const companyEndpoints = {
     permission: 'editSettings',
     body: companySettingsSchema.partial(),
     response: companySchema,
+  },
+  getSetup: {
+    method: 'get',
+    path: '/company/setup',
+    summary: 'Read which set-up steps are done',
+    permission: 'readSettings',
+    response: companySetupSchema,
+  },
+  getRegionalOptions: {
+    method: 'get',
+    path: '/company/regional-options',
+    summary: 'List the time zones, countries and currencies with their names',
+    permission: 'readSettings',
+    query: z.object({locale: z.enum(LOCALES).default('en')}),
+    response: regionalOptionsSchema,
   },
 } as const satisfies EndpointGroup;

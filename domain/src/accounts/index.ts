@@ -1,4 +1,5 @@
 export * from './auth.ts';
 export * from './company.ts';
+export * from './companySetup.ts';
 export * from './permissions.ts';
 export * from './user.ts';

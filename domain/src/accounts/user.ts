@@ -3,17 +3,24 @@ import type {EndpointGroup} from '../common/endpoint.ts';
 import {latLngSchema} from '../common/geography.ts';
 import {
   createPageSchema,
+  idParamsSchema,
   idSchema,
   nameSchema,
   pageQuerySchema,
   phoneSchema,
 } from '../common/schemas.ts';
+import {DomainError} from '../errors/DomainError.ts';
+import {createRecordEndpoints} from '../settings/createRecordEndpoints.ts';
 import {ROLES} from './permissions.ts';
 
+export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
 
 export const emailSchema = z.string().trim().max(254).check(z.email());
-export const passwordSchema = z.string().min(10).max(MAX_PASSWORD_LENGTH);
+export const passwordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH)
+  .max(MAX_PASSWORD_LENGTH);
 
 export const userSchema = z
   .object({
@@ -39,6 +46,14 @@ export const newUserSchema = userSchema
   });
 export type NewUser = z.output<typeof newUserSchema>;
 
+const userChangesSchema = userSchema
+  .omit({id: true, companyId: true})
+  .extend({password: passwordSchema})
+  .partial();
+
+const workloadSchema = z.object({openRouteCount: z.int()});
+export type Workload = z.output<typeof workloadSchema>;
+
 const userQuerySchema = pageQuerySchema.extend({
   role: z.enum(ROLES).optional(),
 });
@@ -62,4 +77,39 @@ export const userEndpoints = {
     status: 201,
     response: userSchema,
   },
+  ...createRecordEndpoints('/users/:id', 'user', userSchema, userChangesSchema),
+  getWorkload: {
+    method: 'get',
+    path: '/users/:id/workload',
+    summary: "Count a user's routes that are not closed",
+    permission: 'readSettings',
+    params: idParamsSchema,
+    response: workloadSchema,
+  },
+  resetPassword: {
+    method: 'post',
+    path: '/users/:id/reset-password',
+    summary:
+      "Set a user's password and revoke their refresh tokens; a manager may do so only for a driver",
+    permission: 'resetPassword',
+    params: idParamsSchema,
+    body: z.object({password: passwordSchema}),
+    response: userSchema,
+  },
 } as const satisfies EndpointGroup;
+
+export function canResetPassword(actor: User, target: User): boolean {
+  return (
+    actor.role === 'admin' ||
+    (actor.role === 'manager' && target.role === 'driver')
+  );
+}
+
+export function assertCanResetPassword(actor: User, target: User): void {
+  if (!canResetPassword(actor, target)) {
+    throw new DomainError(
+      'forbidden',
+      `role=${actor.role} cannot reset the password of a user with role=${target.role}`,
+    );
+  }
+}

@@ -6,6 +6,7 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
 const clientSchema = z
   .object({
@@ -21,8 +22,8 @@ export type Client = z.output<typeof clientSchema>;
 export const newClientSchema = z.object({
   name: nameSchema,
   defaultInstructionId: idSchema.nullable().default(null),
+  active: z.boolean().default(true),
 });
-export type NewClient = z.output<typeof newClientSchema>;
 
 export const clientEndpoints = {
   list: {
@@ -42,4 +43,10 @@ export const clientEndpoints = {
     status: 201,
     response: clientSchema,
   },
+  ...createRecordEndpoints(
+    '/clients/:id',
+    'client',
+    clientSchema,
+    clientSchema.omit({id: true, companyId: true}).partial(),
+  ),
 } as const satisfies EndpointGroup;

@@ -7,6 +7,7 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
 export const DEFAULT_FAILURE_REASONS: Record<Locale, string[]> = {
   en: [
@@ -32,6 +33,11 @@ const failureReasonSchema = z
   .meta({id: 'FailureReason'});
 export type FailureReason = z.output<typeof failureReasonSchema>;
 
+const newFailureReasonSchema = z.object({
+  label: nameSchema,
+  active: z.boolean().default(true),
+});
+
 export const failureReasonEndpoints = {
   list: {
     method: 'get',
@@ -41,4 +47,19 @@ export const failureReasonEndpoints = {
     query: pageQuerySchema,
     response: createPageSchema(failureReasonSchema),
   },
+  create: {
+    method: 'post',
+    path: '/failure-reasons',
+    summary: 'Create a failure reason',
+    permission: 'editSettings',
+    body: newFailureReasonSchema,
+    status: 201,
+    response: failureReasonSchema,
+  },
+  ...createRecordEndpoints(
+    '/failure-reasons/:id',
+    'failure reason',
+    failureReasonSchema,
+    failureReasonSchema.omit({id: true}).partial(),
+  ),
 } as const satisfies EndpointGroup;

@@ -1,4 +1,6 @@
 export * from './client.ts';
+export type * from './createRecordEndpoints.ts';
 export * from './failureReason.ts';
 export * from './instruction.ts';
+export * from './postalCodes.ts';
 export * from './zone.ts';

@@ -6,6 +6,7 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
 const instructionSchema = z
   .object({
@@ -22,8 +23,8 @@ export const newInstructionSchema = z.object({
   label: nameSchema,
   requirePhoto: z.boolean().default(false),
   requireSignature: z.boolean().default(false),
+  active: z.boolean().default(true),
 });
-export type NewInstruction = z.output<typeof newInstructionSchema>;
 
 export const instructionEndpoints = {
   list: {
@@ -43,4 +44,10 @@ export const instructionEndpoints = {
     status: 201,
     response: instructionSchema,
   },
+  ...createRecordEndpoints(
+    '/instructions/:id',
+    'delivery instruction',
+    instructionSchema,
+    instructionSchema.omit({id: true}).partial(),
+  ),
 } as const satisfies EndpointGroup;

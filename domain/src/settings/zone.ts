@@ -8,6 +8,7 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
 export const postalCodeSchema = createTextSchema(12);
 
@@ -35,8 +36,8 @@ export const newZoneSchema = z.object({
   postalCodes: postalCodesSchema.default([]),
   polygon: polygonSchema.nullable().default(null),
   defaultDriverId: idSchema.nullable().default(null),
+  active: z.boolean().default(true),
 });
-export type NewZone = z.output<typeof newZoneSchema>;
 
 export const zoneEndpoints = {
   list: {
@@ -56,4 +57,10 @@ export const zoneEndpoints = {
     status: 201,
     response: zoneSchema,
   },
+  ...createRecordEndpoints(
+    '/zones/:id',
+    'zone',
+    zoneSchema,
+    zoneSchema.omit({id: true}).partial(),
+  ),
 } as const satisfies EndpointGroup;

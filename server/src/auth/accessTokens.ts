@@ -1,3 +1,4 @@
+import {subtle, type webcrypto} from 'node:crypto';
 import {DomainError} from '@tramo/domain';
 import {jwtVerify, SignJWT} from 'jose';
 import type {ServerDependencies} from '../context.ts';
@@ -7,7 +8,24 @@ const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 
 type TokenDependencies = Pick<ServerDependencies, 'tokenSecret' | 'clock'>;
 
-export function signAccessToken(
+// Given the secret's bytes, jose would import the key again for every token.
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+function getSigningKey(tokenSecret: string): Promise<webcrypto.CryptoKey> {
+  const key =
+    keysBySecret.get(tokenSecret) ??
+    subtle.importKey(
+      'raw',
+      Buffer.from(tokenSecret),
+      {name: 'HMAC', hash: 'SHA-256'},
+      false,
+      ['sign', 'verify'],
+    );
+  keysBySecret.set(tokenSecret, key);
+  return key;
+}
+
+export async function signAccessToken(
   {tokenSecret, clock}: TokenDependencies,
   userId: string,
 ): Promise<string> {
@@ -17,7 +35,7 @@ export function signAccessToken(
     .setExpirationTime(
       new Date(clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS),
     )
-    .sign(Buffer.from(tokenSecret));
+    .sign(await getSigningKey(tokenSecret));
 }
 
 /** Returns the id of the token's user. */
@@ -28,7 +46,7 @@ export async function verifyAccessToken(
   try {
     const {payload} = await jwtVerify<{sub: string}>(
       accessToken,
-      Buffer.from(tokenSecret),
+      await getSigningKey(tokenSecret),
       {algorithms: [ALGORITHM], currentDate: clock.now()},
     );
     return payload.sub;

@@ -1,20 +1,28 @@
 import {authEndpoints} from '@tramo/domain';
-import {handlePublicEndpoint} from '../http/endpointHandler.ts';
-import {computeSha256} from '../lib/computeSha256.ts';
-import {deleteRefreshTokenFamily} from './authQueries.ts';
+import {handleEndpoint, handlePublicEndpoint} from '../http/endpointHandler.ts';
+import {changePassword} from './changePassword.ts';
 import {refreshSession} from './refreshSession.ts';
 import {signIn} from './signIn.ts';
+import {signOut} from './signOut.ts';
 
 export const authRouter = [
-  handlePublicEndpoint(authEndpoints.login, (dependencies, {body}) =>
-    signIn(dependencies, body),
+  handlePublicEndpoint(
+    authEndpoints.login,
+    (dependencies, {body, clientAddress}) =>
+      signIn(dependencies, body, clientAddress),
   ),
 
   handlePublicEndpoint(authEndpoints.refresh, (dependencies, {body}) =>
     refreshSession(dependencies, body.refreshToken),
   ),
 
-  handlePublicEndpoint(authEndpoints.logout, ({pool}, {body}) =>
-    deleteRefreshTokenFamily(pool, computeSha256(body.refreshToken)),
+  handlePublicEndpoint(authEndpoints.logout, (dependencies, {body}) =>
+    signOut(dependencies, body.refreshToken),
+  ),
+
+  handleEndpoint(
+    authEndpoints.changePassword,
+    (context, {body, clientAddress}) =>
+      changePassword(context, body, clientAddress),
   ),
 ];

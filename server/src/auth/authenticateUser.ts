@@ -1,34 +1,30 @@
-import {
-  assertUserIsActive,
-  DomainError,
-  type Company,
-  type User,
-} from '@tramo/domain';
-import {getCompany} from '../companies/companyQueries.ts';
+import {assertUserIsActive, DomainError} from '@tramo/domain';
 import type {ServerDependencies} from '../context.ts';
+import type {Database} from '../db/query.ts';
 import {verifyAccessToken} from './accessTokens.ts';
-import {findUserById} from './authQueries.ts';
+import {findAccount, type Account} from './accountQueries.ts';
 
-/** Reads the user on every request, so that a new role or a deactivation applies at once. */
-export async function authenticateUser(
-  dependencies: ServerDependencies,
-  accessToken: string,
-): Promise<{user: User; company: Company}> {
-  const {pool, clock} = dependencies;
-  const userId = await verifyAccessToken(dependencies, accessToken);
-  const user = await findUserById(pool, userId);
-  if (!user) {
+export async function getActiveAccount(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<Account> {
+  const account = await findAccount(db, userId, now);
+  if (!account) {
     throw new DomainError(
       'invalid_token',
       `The token's user no longer exists: userId=${userId}`,
     );
   }
-  assertUserIsActive(user);
-  return {
-    user,
-    company: await getCompany(
-      {db: pool, companyId: user.companyId},
-      clock.now(),
-    ),
-  };
+  assertUserIsActive(account.user);
+  return account;
+}
+
+/** Reads the user on every request, so that a new role or a deactivation applies at once. */
+export async function authenticateUser(
+  dependencies: ServerDependencies,
+  accessToken: string,
+): Promise<Account> {
+  const userId = await verifyAccessToken(dependencies, accessToken);
+  return getActiveAccount(dependencies.pool, userId, dependencies.clock.now());
 }

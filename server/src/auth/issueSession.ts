@@ -1,40 +1,46 @@
 import {randomBytes, randomUUID} from 'node:crypto';
-import {assertUserIsActive, type Session, type User} from '@tramo/domain';
-import {getCompany} from '../companies/companyQueries.ts';
+import type {Session} from '@tramo/domain';
 import type {ServerDependencies} from '../context.ts';
+import type {Database} from '../db/query.ts';
 import {computeSha256} from '../lib/computeSha256.ts';
 import {signAccessToken} from './accessTokens.ts';
-import {insertRefreshToken, type RefreshTokenRecord} from './authQueries.ts';
+import {getActiveAccount} from './authenticateUser.ts';
+import {
+  deleteExpiredRefreshTokens,
+  insertRefreshToken,
+  type RefreshTokenRecord,
+} from './refreshTokenQueries.ts';
 
 const REFRESH_TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
-/** Issues new tokens. Without `parentToken`, the refresh token starts a new family. */
+/**
+ * Issues new tokens in `db`, a transaction that has locked the user's row.
+ * Without `parentToken`, the refresh token starts a new family.
+ */
 export async function issueSession(
   dependencies: ServerDependencies,
-  user: User,
+  db: Database,
+  userId: string,
   parentToken?: RefreshTokenRecord,
 ): Promise<Session> {
-  assertUserIsActive(user);
+  const now = dependencies.clock.now();
+  const account = await getActiveAccount(db, userId, now);
 
-  const {pool, clock} = dependencies;
   const refreshToken = randomBytes(32).toString('base64url');
+  await deleteExpiredRefreshTokens(db, userId, now);
   await insertRefreshToken(
-    pool,
+    db,
     {
       tokenHash: computeSha256(refreshToken),
-      userId: user.id,
+      userId,
       familyId: parentToken?.familyId ?? randomUUID(),
       parentHash: parentToken?.tokenHash ?? null,
     },
-    new Date(clock.now().getTime() + REFRESH_TOKEN_LIFETIME_MS),
+    new Date(now.getTime() + REFRESH_TOKEN_LIFETIME_MS),
   );
   return {
-    accessToken: await signAccessToken(dependencies, user.id),
+    accessToken: await signAccessToken(dependencies, userId),
     refreshToken,
-    user,
-    company: await getCompany(
-      {db: pool, companyId: user.companyId},
-      clock.now(),
-    ),
+    ...account,
   };
 }

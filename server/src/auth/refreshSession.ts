@@ -1,13 +1,13 @@
 import {DomainError, type Session} from '@tramo/domain';
 import type {ServerDependencies} from '../context.ts';
+import {runTransaction} from '../db/runTransaction.ts';
 import {computeSha256} from '../lib/computeSha256.ts';
+import {issueSession} from './issueSession.ts';
 import {
   deleteRefreshTokenFamily,
-  findRefreshToken,
-  findUserById,
+  lockRefreshToken,
   supersedeRefreshToken,
-} from './authQueries.ts';
-import {issueSession} from './issueSession.ts';
+} from './refreshTokenQueries.ts';
 
 /**
  * A token stays valid until one of its successors is used, so a lost response signs nobody out.
@@ -18,28 +18,29 @@ export async function refreshSession(
   refreshToken: string,
 ): Promise<Session> {
   const {pool, clock} = dependencies;
-  const token = await findRefreshToken(
-    pool,
-    computeSha256(refreshToken),
-    clock.now(),
-  );
-  const user = token && (await findUserById(pool, token.userId));
-  if (!token || !user) {
+  const tokenHash = computeSha256(refreshToken);
+
+  // A refusal returns null instead of throwing, so that the revocation commits.
+  const session = await runTransaction(pool, async db => {
+    const token = await lockRefreshToken(db, tokenHash, clock.now());
+    if (!token) {
+      return null;
+    }
+    if (token.superseded) {
+      await deleteRefreshTokenFamily(db, token.familyId);
+      return null;
+    }
+    if (token.parentHash) {
+      await supersedeRefreshToken(db, token.parentHash);
+    }
+    return issueSession(dependencies, db, token.userId, token);
+  });
+
+  if (!session) {
     throw new DomainError(
       'invalid_token',
       'refreshToken is unknown, revoked or expired',
     );
   }
-  if (token.superseded) {
-    await deleteRefreshTokenFamily(pool, token.tokenHash);
-    throw new DomainError(
-      'invalid_token',
-      'refreshToken was reused after its successor; its family is revoked',
-    );
-  }
-
-  if (token.parentHash) {
-    await supersedeRefreshToken(pool, token.parentHash);
-  }
-  return issueSession(dependencies, user, token);
+  return session;
 }

@@ -1,22 +1,27 @@
 import {DomainError, type Credentials, type Session} from '@tramo/domain';
 import type {ServerDependencies} from '../context.ts';
-import {findCredentials} from './authQueries.ts';
+import {runTransaction} from '../db/runTransaction.ts';
+import {lockCredentials} from './accountQueries.ts';
 import {issueSession} from './issueSession.ts';
-import {verifyPassword} from './passwords.ts';
+import {verifyCredentials} from './verifyCredentials.ts';
 
 export async function signIn(
   dependencies: ServerDependencies,
-  {email, password}: Credentials,
+  credentials: Credentials,
+  clientAddress: string,
 ): Promise<Session> {
-  const credentials = await findCredentials(dependencies.pool, email);
-  if (
-    !credentials ||
-    !(await verifyPassword(credentials.passwordHash, password))
-  ) {
-    throw new DomainError(
-      'invalid_credentials',
-      'The email or the password is incorrect',
-    );
-  }
-  return issueSession(dependencies, credentials.user);
+  const match = await verifyCredentials(
+    dependencies,
+    credentials,
+    clientAddress,
+  );
+  return runTransaction(dependencies.pool, async db => {
+    if (!match || !(await lockCredentials(db, match))) {
+      throw new DomainError(
+        'invalid_credentials',
+        'The email or the password is incorrect',
+      );
+    }
+    return issueSession(dependencies, db, match.id);
+  });
 }

@@ -1,7 +1,6 @@
 import {
   requireRecord,
   type Client,
-  type NewClient,
   type Page,
   type PageQuery,
 } from '@tramo/domain';
@@ -44,15 +43,16 @@ export async function listClients(
   return createPage(rows, limit);
 }
 
-export function insertClient(
+export function upsertClient(
   {db, companyId}: CompanyScope,
-  {name, defaultInstructionId}: NewClient,
+  {id, name, defaultInstructionId, active}: Omit<Client, 'companyId'>,
 ): Promise<Client> {
   return queryRow(
     db,
-    `INSERT INTO clients (company_id, name, default_instruction_id)
-     VALUES ($1, $2, $3)
+    `INSERT INTO clients (company_id, id, name, default_instruction_id, active)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (company_id, id) DO UPDATE SET name = $3, default_instruction_id = $4, active = $5
      RETURNING ${CLIENT_COLUMNS}`,
-    [companyId, name, defaultInstructionId],
+    [companyId, id, name, defaultInstructionId, active],
   );
 }

@@ -1,17 +1,30 @@
+import {randomUUID} from 'node:crypto';
 import {clientEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {getInstruction} from '../instructions/instructionQueries.ts';
-import {insertClient, listClients} from './clientQueries.ts';
+import {removeRecord} from '../settings/removeRecord.ts';
+import {getClient, listClients} from './clientQueries.ts';
+import {saveClient} from './saveClient.ts';
 
 export const clientRouter = [
   handleEndpoint(clientEndpoints.list, (context, {query}) =>
     listClients(context, query),
   ),
 
-  handleCommand(clientEndpoints.create, async (context, {body}) => {
-    if (body.defaultInstructionId) {
-      await getInstruction(context, body.defaultInstructionId);
-    }
-    return insertClient(context, body);
+  handleEndpoint(clientEndpoints.get, (context, {params}) =>
+    getClient(context, params.id),
+  ),
+
+  handleCommand(clientEndpoints.create, (context, {body}) =>
+    saveClient(context, {...body, id: randomUUID()}),
+  ),
+
+  handleCommand(clientEndpoints.update, async (context, {params, body}) => {
+    const client = await getClient(context, params.id);
+    return saveClient(context, {...client, ...body});
+  }),
+
+  handleCommand(clientEndpoints.remove, async (context, {params}) => {
+    const client = await getClient(context, params.id);
+    return removeRecord(context, 'clients', client, saveClient);
   }),
 ];

@@ -1,4 +1,9 @@
-import {getLocalDate, type Company, type CompanySettings} from '@tramo/domain';
+import {
+  getLocalDate,
+  type Company,
+  type CompanySettings,
+  type SetupFacts,
+} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {executeStatement, queryRow, type Database} from '../db/query.ts';
 
@@ -7,19 +12,46 @@ export type NewCompany = Pick<
   'name' | 'homeDepot' | 'timeZone' | 'country' | 'locale'
 >;
 
+export type StoredCompany = Omit<Company, 'today'>;
+
+/** One JSON column, so that a query on another table can embed the company. */
+export const COMPANY_JSON = `json_build_object(
+  'id', id, 'name', name, 'homeDepot', to_lat_lng(depot_lat, depot_lng), 'timeZone', time_zone,
+  'country', country, 'currency', currency, 'locale', locale, 'maxAttempts', max_attempts,
+  'distanceMode', distance_mode, 'distanceLimitM', distance_limit_m)`;
+
+export function addLocalDate(company: StoredCompany, now: Date): Company {
+  return {...company, today: getLocalDate(now, company.timeZone)};
+}
+
 export async function getCompany(
   {db, companyId}: CompanyScope,
   now: Date,
 ): Promise<Company> {
-  const company = await queryRow<Omit<Company, 'today'>>(
+  const {company} = await queryRow<{company: StoredCompany}>(
     db,
-    `SELECT id, name, to_lat_lng(depot_lat, depot_lng) AS home_depot, time_zone, country,
-            currency, locale, max_attempts, distance_mode, distance_limit_m
+    `SELECT ${COMPANY_JSON} AS company FROM companies WHERE id = $1`,
+    [companyId],
+  );
+  return addLocalDate(company, now);
+}
+
+export function getSetupFacts({
+  db,
+  companyId,
+}: CompanyScope): Promise<SetupFacts> {
+  return queryRow(
+    db,
+    `SELECT is_depot_confirmed AS depot,
+            EXISTS (SELECT FROM clients WHERE company_id = $1 AND active) AS client,
+            EXISTS (SELECT FROM zones WHERE company_id = $1 AND active) AS zone,
+            EXISTS (SELECT FROM users WHERE company_id = $1 AND active AND role = 'driver') AS driver,
+            EXISTS (SELECT FROM shipments WHERE company_id = $1) AS import,
+            last_route_number > 0 AS has_route
      FROM companies
      WHERE id = $1`,
     [companyId],
   );
-  return {...company, today: getLocalDate(now, company.timeZone)};
 }
 
 export async function insertCompany(
@@ -59,5 +91,13 @@ export function updateCompany(
       settings.distanceMode,
       settings.distanceLimitM,
     ],
+  );
+}
+
+export function confirmDepot({db, companyId}: CompanyScope): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE companies SET is_depot_confirmed = true WHERE id = $1',
+    [companyId],
   );
 }

@@ -1,6 +1,12 @@
-import {companyEndpoints} from '@tramo/domain';
+import {companyEndpoints, summarizeSetup} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {getCompany, updateCompany} from './companyQueries.ts';
+import {
+  confirmDepot,
+  getCompany,
+  getSetupFacts,
+  updateCompany,
+} from './companyQueries.ts';
+import {getRegionalOptions} from './getRegionalOptions.ts';
 
 export const companyRouter = [
   handleEndpoint(companyEndpoints.get, ({company}) => Promise.resolve(company)),
@@ -10,6 +16,18 @@ export const companyRouter = [
       ...(await getCompany(context, context.now)),
       ...body,
     });
+    if (body.homeDepot) {
+      await confirmDepot(context);
+    }
+    context.publishChange({type: 'settings_changed'});
     return getCompany(context, context.now);
   }),
+
+  handleEndpoint(companyEndpoints.getSetup, async context =>
+    summarizeSetup(await getSetupFacts(context)),
+  ),
+
+  handleEndpoint(companyEndpoints.getRegionalOptions, (_context, {query}) =>
+    Promise.resolve(getRegionalOptions(query.locale)),
+  ),
 ];

@@ -1,6 +1,31 @@
-import type {FailureReason, Page, PageQuery} from '@tramo/domain';
+import {
+  requireRecord,
+  type FailureReason,
+  type Page,
+  type PageQuery,
+} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {createPage, executeStatement, queryRows} from '../db/query.ts';
+import {
+  createPage,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../db/query.ts';
+
+const REASON_COLUMNS = 'id, label, active';
+
+export async function getFailureReason(
+  {db, companyId}: CompanyScope,
+  reasonId: string,
+): Promise<FailureReason> {
+  const reason = await queryOptionalRow<FailureReason>(
+    db,
+    `SELECT ${REASON_COLUMNS} FROM failure_reasons WHERE company_id = $1 AND id = $2`,
+    [companyId, reasonId],
+  );
+  return requireRecord(reason, 'failure reason', reasonId);
+}
 
 export async function listFailureReasons(
   {db, companyId}: CompanyScope,
@@ -8,7 +33,7 @@ export async function listFailureReasons(
 ): Promise<Page<FailureReason>> {
   const rows = await queryRows<FailureReason>(
     db,
-    `SELECT id, label, active
+    `SELECT ${REASON_COLUMNS}
      FROM failure_reasons
      WHERE company_id = $1
        AND ($2::uuid IS NULL
@@ -29,4 +54,30 @@ export function insertFailureReasons(
     'INSERT INTO failure_reasons (company_id, label) SELECT $1, unnest($2::text[])',
     [companyId, labels],
   );
+}
+
+export function upsertFailureReason(
+  {db, companyId}: CompanyScope,
+  {id, label, active}: FailureReason,
+): Promise<FailureReason> {
+  return queryRow(
+    db,
+    `INSERT INTO failure_reasons (company_id, id, label, active)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, active = $4
+     RETURNING ${REASON_COLUMNS}`,
+    [companyId, id, label, active],
+  );
+}
+
+export async function hasActiveFailureReason({
+  db,
+  companyId,
+}: CompanyScope): Promise<boolean> {
+  const {exists} = await queryRow<{exists: boolean}>(
+    db,
+    'SELECT EXISTS (SELECT FROM failure_reasons WHERE company_id = $1 AND active)',
+    [companyId],
+  );
+  return exists;
 }

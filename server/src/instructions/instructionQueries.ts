@@ -1,7 +1,6 @@
 import {
   requireRecord,
   type Instruction,
-  type NewInstruction,
   type Page,
   type PageQuery,
 } from '@tramo/domain';
@@ -45,15 +44,16 @@ export async function listInstructions(
   return createPage(rows, limit);
 }
 
-export function insertInstruction(
+export function upsertInstruction(
   {db, companyId}: CompanyScope,
-  {label, requirePhoto, requireSignature}: NewInstruction,
+  {id, label, requirePhoto, requireSignature, active}: Instruction,
 ): Promise<Instruction> {
   return queryRow(
     db,
-    `INSERT INTO instructions (company_id, label, require_photo, require_signature)
-     VALUES ($1, $2, $3, $4)
+    `INSERT INTO instructions (company_id, id, label, require_photo, require_signature, active)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, require_photo = $4, require_signature = $5, active = $6
      RETURNING ${INSTRUCTION_COLUMNS}`,
-    [companyId, label, requirePhoto, requireSignature],
+    [companyId, id, label, requirePhoto, requireSignature, active],
   );
 }

@@ -1,13 +1,33 @@
+import {randomUUID} from 'node:crypto';
 import {instructionEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {insertInstruction, listInstructions} from './instructionQueries.ts';
+import {removeRecord} from '../settings/removeRecord.ts';
+import {getInstruction, listInstructions} from './instructionQueries.ts';
+import {saveInstruction} from './saveInstruction.ts';
 
 export const instructionRouter = [
   handleEndpoint(instructionEndpoints.list, (context, {query}) =>
     listInstructions(context, query),
   ),
 
-  handleCommand(instructionEndpoints.create, (context, {body}) =>
-    insertInstruction(context, body),
+  handleEndpoint(instructionEndpoints.get, (context, {params}) =>
+    getInstruction(context, params.id),
   ),
+
+  handleCommand(instructionEndpoints.create, (context, {body}) =>
+    saveInstruction(context, {...body, id: randomUUID()}),
+  ),
+
+  handleCommand(
+    instructionEndpoints.update,
+    async (context, {params, body}) => {
+      const instruction = await getInstruction(context, params.id);
+      return saveInstruction(context, {...instruction, ...body});
+    },
+  ),
+
+  handleCommand(instructionEndpoints.remove, async (context, {params}) => {
+    const instruction = await getInstruction(context, params.id);
+    return removeRecord(context, 'instructions', instruction, saveInstruction);
+  }),
 ];

@@ -1,25 +1,45 @@
 import {
   getCoordinates,
   getElement,
+  getPostalCodeKey,
   type LatLng,
   type Shipment,
   type Zone,
 } from '@tramo/domain';
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 
-function containsPoint({polygon}: Zone, point: LatLng): boolean {
-  if (!polygon) {
-    return false;
-  }
-  // Turf takes [lng, lat] and a closed ring.
-  const ring = [...polygon, getElement(polygon, 0)].map(([lat, lng]) => [
-    lng,
-    lat,
-  ]);
-  return booleanPointInPolygon([point.lng, point.lat], {
-    type: 'Polygon',
-    coordinates: [ring],
-  });
+interface ZoneArea {
+  /** A closed ring of `[lng, lat]`, as Turf takes it. */
+  ring: number[][] | null;
+  postalCodeKeys: Set<string>;
+}
+
+// An import matches thousands of shipments against the same zone objects.
+const areasByZone = new WeakMap<Zone, ZoneArea>();
+
+function buildArea({polygon, postalCodes}: Zone): ZoneArea {
+  return {
+    ring:
+      polygon &&
+      [...polygon, getElement(polygon, 0)].map(([lat, lng]) => [lng, lat]),
+    postalCodeKeys: new Set(postalCodes.map(getPostalCodeKey).filter(Boolean)),
+  };
+}
+
+function getArea(zone: Zone): ZoneArea {
+  const area = areasByZone.get(zone) ?? buildArea(zone);
+  areasByZone.set(zone, area);
+  return area;
+}
+
+function containsPoint({ring}: ZoneArea, point: LatLng): boolean {
+  return (
+    ring !== null &&
+    booleanPointInPolygon([point.lng, point.lat], {
+      type: 'Polygon',
+      coordinates: [ring],
+    })
+  );
 }
 
 /** A polygon takes precedence over a postal code; after that, the oldest zone does. */
@@ -28,8 +48,9 @@ export function findZoneId(
   shipment: Pick<Shipment, 'lat' | 'lng' | 'postalCode'>,
 ): string | null {
   const point = getCoordinates(shipment);
+  const postalCodeKey = getPostalCodeKey(shipment.postalCode);
   const matchingZone =
-    zonesByAge.find(zone => point && containsPoint(zone, point)) ??
-    zonesByAge.find(zone => zone.postalCodes.includes(shipment.postalCode));
+    zonesByAge.find(zone => point && containsPoint(getArea(zone), point)) ??
+    zonesByAge.find(zone => getArea(zone).postalCodeKeys.has(postalCodeKey));
   return matchingZone?.id ?? null;
 }

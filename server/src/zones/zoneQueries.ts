@@ -1,6 +1,5 @@
 import {
   requireRecord,
-  type NewZone,
   type Page,
   type PageQuery,
   type Zone,
@@ -8,6 +7,7 @@ import {
 import type {CompanyScope} from '../context.ts';
 import {
   createPage,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -56,21 +56,29 @@ export function listActiveZonesByAge({
   );
 }
 
-export function insertZone(
+export function upsertZone(
   {db, companyId}: CompanyScope,
-  {name, postalCodes, polygon, defaultDriverId}: NewZone,
+  {id, name, postalCodes, polygon, defaultDriverId, active}: Zone,
 ): Promise<Zone> {
+  const polygonJson = polygon && JSON.stringify(polygon);
   return queryRow(
     db,
-    `INSERT INTO zones (company_id, name, postal_codes, polygon, default_driver_id)
-     VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO zones (company_id, id, name, postal_codes, polygon, default_driver_id, active)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (company_id, id) DO UPDATE
+       SET name = $3, postal_codes = $4, polygon = $5, default_driver_id = $6, active = $7
      RETURNING ${ZONE_COLUMNS}`,
-    [
-      companyId,
-      name,
-      postalCodes,
-      polygon && JSON.stringify(polygon),
-      defaultDriverId,
-    ],
+    [companyId, id, name, postalCodes, polygonJson, defaultDriverId, active],
+  );
+}
+
+export function clearDefaultDriver(
+  {db, companyId}: CompanyScope,
+  driverId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE zones SET default_driver_id = NULL WHERE company_id = $1 AND default_driver_id = $2',
+    [companyId, driverId],
   );
 }

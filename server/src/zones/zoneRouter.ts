@@ -1,17 +1,30 @@
-import {assertUserCanDrive, zoneEndpoints} from '@tramo/domain';
+import {randomUUID} from 'node:crypto';
+import {zoneEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {getUser} from '../users/userQueries.ts';
-import {insertZone, listZones} from './zoneQueries.ts';
+import {removeRecord} from '../settings/removeRecord.ts';
+import {getZone, listZones} from './zoneQueries.ts';
+import {saveZone} from './saveZone.ts';
 
 export const zoneRouter = [
   handleEndpoint(zoneEndpoints.list, (context, {query}) =>
     listZones(context, query),
   ),
 
-  handleCommand(zoneEndpoints.create, async (context, {body}) => {
-    if (body.defaultDriverId) {
-      assertUserCanDrive(await getUser(context, body.defaultDriverId));
-    }
-    return insertZone(context, body);
+  handleEndpoint(zoneEndpoints.get, (context, {params}) =>
+    getZone(context, params.id),
+  ),
+
+  handleCommand(zoneEndpoints.create, (context, {body}) =>
+    saveZone(context, {...body, id: randomUUID()}),
+  ),
+
+  handleCommand(zoneEndpoints.update, async (context, {params, body}) => {
+    const zone = await getZone(context, params.id);
+    return saveZone(context, {...zone, ...body});
+  }),
+
+  handleCommand(zoneEndpoints.remove, async (context, {params}) => {
+    const zone = await getZone(context, params.id);
+    return removeRecord(context, 'zones', zone, saveZone);
   }),
 ];

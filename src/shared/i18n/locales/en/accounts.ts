@@ -24,6 +24,24 @@ export const accounts = {
     forgotPassword: 'Forgot your password? Ask your administrator.',
     switchLanguage: 'Cambiar a español',
   },
+  setup: {
+    title: 'Set up your company',
+    done: 'Done',
+    steps: {
+      depot: 'Confirm the depot',
+      client: 'Add a client',
+      zone: 'Add a zone',
+      driver: 'Add a driver',
+      import: 'Import your first file',
+    },
+    hints: {
+      depot: 'Check its pin on the map and save.',
+      client: 'A business whose packages you carry.',
+      zone: 'Groups packages into routes.',
+      driver: 'Signs in to this app to deliver.',
+      import: 'Excel, CSV or JSON, as your client sends it.',
+    },
+  },
   settings: {
     preferences: 'On this phone',
     language: 'Language',
@@ -43,5 +61,11 @@ export const accounts = {
     invalid_credentials: 'The email or the password is incorrect.',
     account_disabled: 'Account disabled',
     email_in_use: 'Another user already has this email.',
+    name_in_use: '“{{name}}” already exists. Use another name.',
+    last_admin: 'The company needs at least one active administrator.',
+    last_failure_reason: 'Drivers need at least one active reason.',
+    incorrect_password: 'This is not your current password.',
+    too_many_attempts:
+      'Too many failed attempts. Wait {{windowMinutes}} minutes, or ask your administrator for a new password.',
   },
 };

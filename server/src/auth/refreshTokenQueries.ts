@@ -1,12 +1,11 @@
-import type {User} from '@tramo/domain';
 import {
   executeStatement,
   queryOptionalRow,
   type Database,
 } from '../db/query.ts';
-import {USER_COLUMNS} from '../users/userQueries.ts';
 
-// These queries run before a company is known, so they take no company scope.
+// A transaction that writes a user's tokens first locks the user's row. Without that lock, a
+// revocation would miss the successor that a concurrent refresh is inserting.
 
 export interface RefreshTokenRecord {
   tokenHash: string;
@@ -15,38 +14,19 @@ export interface RefreshTokenRecord {
   parentHash: string | null;
 }
 
-export function findUserById(
-  db: Database,
-  userId: string,
-): Promise<User | undefined> {
-  return queryOptionalRow(
-    db,
-    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
-    [userId],
-  );
-}
-
-export async function findCredentials(
-  db: Database,
-  email: string,
-): Promise<{user: User; passwordHash: string} | undefined> {
-  const row = await queryOptionalRow<User & {passwordHash: string}>(
-    db,
-    `SELECT ${USER_COLUMNS}, password_hash FROM users WHERE lower(email) = lower($1)`,
-    [email],
-  );
-  if (!row) {
-    return undefined;
-  }
-  const {passwordHash, ...user} = row;
-  return {user, passwordHash};
-}
-
-export function findRefreshToken(
+/** Locks the token's user, then reads the token. */
+export async function lockRefreshToken(
   db: Database,
   tokenHash: string,
   now: Date,
 ): Promise<(RefreshTokenRecord & {superseded: boolean}) | undefined> {
+  await executeStatement(
+    db,
+    `SELECT id FROM users
+     WHERE id = (SELECT user_id FROM refresh_tokens WHERE token_hash = $1)
+     FOR NO KEY UPDATE`,
+    [tokenHash],
+  );
   return queryOptionalRow(
     db,
     `SELECT token_hash, user_id, family_id, parent_hash, superseded
@@ -82,12 +62,38 @@ export function supersedeRefreshToken(
 
 export function deleteRefreshTokenFamily(
   db: Database,
-  tokenHash: string,
+  familyId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM refresh_tokens WHERE family_id = $1',
+    [familyId],
+  );
+}
+
+/** Deletes the user's tokens, except the family of `keptTokenHash`. */
+export function deleteUserRefreshTokens(
+  db: Database,
+  userId: string,
+  keptTokenHash: string | undefined,
 ): Promise<void> {
   return executeStatement(
     db,
     `DELETE FROM refresh_tokens
-     WHERE family_id = (SELECT family_id FROM refresh_tokens WHERE token_hash = $1)`,
-    [tokenHash],
+     WHERE user_id = $1
+       AND family_id IS DISTINCT FROM (SELECT family_id FROM refresh_tokens WHERE token_hash = $2)`,
+    [userId, keptTokenHash],
+  );
+}
+
+export function deleteExpiredRefreshTokens(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM refresh_tokens WHERE user_id = $1 AND expires_at <= $2',
+    [userId, now],
   );
 }

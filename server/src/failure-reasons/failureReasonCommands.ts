@@ -1,0 +1,51 @@
+import {
+  DomainError,
+  type FailureReason,
+  type RemovalResult,
+} from '@tramo/domain';
+import type {CommandContext} from '../context.ts';
+import {assertNameIsUnique} from '../settings/assertNameIsUnique.ts';
+import {removeRecord} from '../settings/removeRecord.ts';
+import {
+  getFailureReason,
+  hasActiveFailureReason,
+  upsertFailureReason,
+} from './failureReasonQueries.ts';
+
+/** A driver cannot fail a stop without a reason to pick. The error rolls the command's write back. */
+async function assertActiveReasonRemains(
+  context: CommandContext,
+): Promise<void> {
+  if (!(await hasActiveFailureReason(context))) {
+    throw new DomainError(
+      'last_failure_reason',
+      `Company ${context.companyId} must keep one active failure reason`,
+    );
+  }
+}
+
+export async function saveFailureReason(
+  context: CommandContext,
+  reason: FailureReason,
+): Promise<FailureReason> {
+  await assertNameIsUnique(context, 'failure_reasons', reason.id, reason.label);
+
+  const savedReason = await upsertFailureReason(context, reason);
+  await assertActiveReasonRemains(context);
+  context.publishChange({type: 'settings_changed'});
+  return savedReason;
+}
+
+export async function removeFailureReason(
+  context: CommandContext,
+  reasonId: string,
+): Promise<RemovalResult<FailureReason>> {
+  const result = await removeRecord(
+    context,
+    'failure_reasons',
+    await getFailureReason(context, reasonId),
+    saveFailureReason,
+  );
+  await assertActiveReasonRemains(context);
+  return result;
+}

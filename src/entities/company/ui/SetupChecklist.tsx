@@ -1,0 +1,80 @@
+import {companyEndpoints, SETUP_STEPS, type SetupStep} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useApiQuery} from '@/shared/api/queryHooks';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {usePermission} from '@/shared/services/storeHooks';
+import {SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {RowCard} from '@/shared/ui/Card';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+import {ListRow} from '@/shared/ui/ListRow';
+import {ProgressBar} from '@/shared/ui/ProgressBar';
+
+/** Guides an admin through a new company. Renders nothing until the server reports that set-up is incomplete. */
+export function SetupChecklist(): ReactElement | null {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canEdit = usePermission('editSettings');
+  const {data: setup} = useApiQuery(
+    companyEndpoints.getSetup,
+    {},
+    {enabled: canEdit},
+  );
+  if (!canEdit || !setup || setup.isComplete) {
+    return null;
+  }
+
+  const actionsByStep: Record<SetupStep, () => void> = {
+    depot: () => navigation.navigate('CompanyForm'),
+    client: () => navigation.navigate('ClientList'),
+    zone: () => navigation.navigate('ZoneList'),
+    driver: () => navigation.navigate('UserList'),
+    import: () => navigation.popTo('Main', {screen: 'Import'}),
+  };
+  const doneCount = SETUP_STEPS.filter(step => setup.steps[step]).length;
+
+  return (
+    <RowCard>
+      <Column gap="sm" style={styles.header}>
+        <Row justify="space-between">
+          <AppText role="heading" size="subtitle" weight="bold">
+            {t('setup.title')}
+          </AppText>
+          <AppText size="small" color="muted">
+            {doneCount} {t('common.ofTotal', {total: SETUP_STEPS.length})}
+          </AppText>
+        </Row>
+        <ProgressBar
+          label={t('setup.title')}
+          tone="success"
+          value={doneCount}
+          max={SETUP_STEPS.length}
+        />
+      </Column>
+      {SETUP_STEPS.map(step => {
+        const isDone = setup.steps[step];
+        return (
+          <ListRow
+            key={step}
+            leading={
+              isDone ? (
+                <Icon name="check-circle" color="success" />
+              ) : (
+                <Icon name="circle-outline" />
+              )
+            }
+            title={t(`setup.steps.${step}`)}
+            subtitle={isDone ? undefined : t(`setup.hints.${step}`)}
+            trailing={isDone ? t('setup.done') : <Icon name="chevron-right" />}
+            onPress={actionsByStep[step]}
+          />
+        );
+      })}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({header: {padding: SPACING.lg}});
