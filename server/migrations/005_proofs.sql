@@ -19,6 +19,8 @@ CREATE TABLE proofs (
   author_id uuid NOT NULL,
   kind text NOT NULL CHECK (kind IN ('delivered', 'failed', 'picked')),
   status text NOT NULL CHECK (status IN ('applied', 'pending_review', 'rejected', 'voided')),
+  review_reason text,
+  is_office_proof boolean NOT NULL DEFAULT false,
   receiver_name text,
   photo_id uuid,
   signature_id uuid,
@@ -26,14 +28,19 @@ CREATE TABLE proofs (
   lng double precision CHECK (lng BETWEEN -180 AND 180),
   accuracy_m double precision,
   distance_m integer,
+  distance_limit_m integer,
   overridden boolean NOT NULL,
   reason text,
   note text,
+  picked_boxes jsonb,
+  expected_box_count integer,
+  -- True from a pickup with another box count until a manager corrects it.
+  needs_box_review boolean NOT NULL DEFAULT false,
   -- The phone's clock, as sent.
   at timestamptz NOT NULL,
   uploaded_at timestamptz NOT NULL,
-  -- Distinguishes a retry from another proof that reuses the id.
-  request_hash text NOT NULL,
+  -- Distinguishes a driver's retry from another proof that reuses the id.
+  request_hash text CHECK ((request_hash IS NULL) = is_office_proof),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, stop_id) REFERENCES stops,
   FOREIGN KEY (company_id, shipment_id) REFERENCES shipments,
@@ -45,3 +52,6 @@ CREATE UNIQUE INDEX proofs_one_applied_success ON proofs (company_id, shipment_i
   WHERE status = 'applied' AND kind <> 'failed';
 CREATE INDEX ON proofs (company_id, shipment_id);
 CREATE INDEX ON proofs (company_id, stop_id);
+CREATE INDEX ON proofs (company_id, creation_order);
+CREATE INDEX proofs_in_review ON proofs (company_id)
+  WHERE status = 'pending_review' OR (status = 'applied' AND needs_box_review);

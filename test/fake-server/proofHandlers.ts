@@ -1,14 +1,16 @@
 import {
+  decideProofOutcome,
   getMediaUrl,
-  getStopStateAfterProof,
+  getProofEffects,
+  isAppliedSuccess,
   mediaEndpoints,
   proofEndpoints,
-  validateProof,
 } from '@tramo/domain';
 import {detectImageType} from '@tramo/server/media/detectImageType.ts';
 import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
-import {buildStop} from './routeViews.ts';
-import {transitionShipment} from './shipmentHandlers.ts';
+import {buildStop, findPendingStop} from './routeViews.ts';
+import {getShipmentDetail, transitionShipment} from './shipmentHandlers.ts';
+import {createFilteredPage} from './store.ts';
 
 async function uploadMedia({store}, {body: {id}, file}) {
   store.media.saveRecord({
@@ -19,29 +21,55 @@ async function uploadMedia({store}, {body: {id}, file}) {
   return {id, url: getMediaUrl(id)};
 }
 
-function applyProof({store, user}, proof) {
-  const stop = store.stops.getRecord(proof.stopId);
-  assertRouteIsVisible(user, store.routes.getRecord(stop.routeId));
-  const {distanceM} = validateProof(proof, buildStop(store, stop));
+function applyProof(store, proof, stop) {
+  const shipment = store.shipments.getRecord(stop.shipmentId);
+  const effects = getProofEffects(proof, stop.state, shipment);
+  stop.state = effects.stopState;
+  shipment.boxes = effects.boxes;
+  if (effects.shipmentState !== shipment.state) {
+    transitionShipment(store, shipment.id, effects.shipmentState);
+  }
+  const pendingStop = findPendingStop(store, shipment.id);
+  if (pendingStop && isAppliedSuccess(proof)) {
+    store.stops.getRecord(pendingStop.id).state = 'canceled';
+  }
+}
 
-  transitionShipment(store, stop.shipmentId, proof.kind);
-  stop.state = getStopStateAfterProof(proof.kind);
-  return store.proofs.saveRecord({
-    ...proof,
+function storeProof({store, user}, newProof) {
+  const stop = store.stops.getRecord(newProof.stopId);
+  const route = store.routes.getRecord(stop.routeId);
+  assertRouteIsVisible(user, route);
+  const {proofs, boxes} = getShipmentDetail(store, stop.shipmentId);
+  const proof = store.proofs.saveRecord({
+    ...newProof,
+    ...decideProofOutcome(newProof, buildStop(store, stop), {
+      hasAppliedSuccess: proofs.some(isAppliedSuccess),
+      hasReceiptAfterDispatch: boxes.some(box => box.state === 'in_warehouse'),
+    }),
     shipmentId: stop.shipmentId,
+    routeId: route.id,
+    routeNumber: route.number,
     authorName: user.name,
-    status: 'applied',
-    distanceM,
+    isOfficeProof: false,
     uploadedAt: new Date().toISOString(),
   });
+  if (proof.status === 'applied') {
+    applyProof(store, proof, stop);
+  }
+  return proof;
 }
 
 export const proofHandlers = [
   [mediaEndpoints.upload, uploadMedia],
   [mediaEndpoints.get, ({store}, {params}) => store.media.getRecord(params.id)],
   [
+    proofEndpoints.list,
+    ({store}, {query: {shipmentId, routeId}}) =>
+      createFilteredPage(store.proofs.listRecords(), {shipmentId, routeId}),
+  ],
+  [
     proofEndpoints.create,
     (context, {body}) =>
-      context.store.proofs.findRecord(body.id) ?? applyProof(context, body),
+      context.store.proofs.findRecord(body.id) ?? storeProof(context, body),
   ],
 ];

@@ -6,10 +6,9 @@ import {
   measureDistanceM,
   type LatLng,
 } from '../common/geography.ts';
-import {DomainError} from '../errors/DomainError.ts';
-import type {Stop} from '../routes/route.ts';
 import type {Instruction} from '../settings/instruction.ts';
 import type {Shipment} from '../shipments/shipment.ts';
+import {hasBoxCountMismatch} from './pickedBoxes.ts';
 import type {NewProof} from './proof.ts';
 
 export const proofRulesSchema = z
@@ -19,6 +18,8 @@ export const proofRulesSchema = z
     distanceMode: z.enum(DISTANCE_MODES),
     distanceLimitM: z.number(),
     destination: latLngSchema.nullable(),
+    /** A pickup that collects another number of boxes needs a note. */
+    boxCount: z.int(),
   })
   .meta({id: 'ProofRules'});
 export type ProofRules = z.output<typeof proofRulesSchema>;
@@ -28,11 +29,12 @@ export type ProofEvidence = Pick<
   NewProof,
   'kind' | 'lat' | 'lng' | 'receiverName' | 'reason'
 > &
+  Partial<Pick<NewProof, 'note' | 'pickedBoxes'>> &
   Record<'photoUrl' | 'signatureUrl', string | object | null>;
 export type ProofField = Exclude<keyof ProofEvidence, 'kind'>;
 
 export function getProofRules(
-  shipment: Pick<Shipment, 'type' | 'lat' | 'lng'>,
+  shipment: Pick<Shipment, 'type' | 'lat' | 'lng' | 'boxCount'>,
   instruction: Pick<Instruction, 'requirePhoto' | 'requireSignature'> | null,
   {
     distanceMode,
@@ -46,6 +48,7 @@ export function getProofRules(
     distanceMode,
     distanceLimitM,
     destination: getCoordinates(shipment),
+    boxCount: shipment.boxCount,
   };
 }
 
@@ -63,9 +66,17 @@ export function findMissingProofFields(
   if (rules.requireSignature) {
     requiredFields.push('signatureUrl');
   }
-  return requiredFields.filter(
-    field => evidence[field] === null || evidence[field] === '',
+  const pickedBoxes =
+    evidence.kind === 'picked' ? (evidence.pickedBoxes ?? null) : null;
+  if (hasBoxCountMismatch(pickedBoxes, rules.boxCount)) {
+    requiredFields.push('note');
+  }
+  const missingFields = requiredFields.filter(
+    field => (evidence[field] ?? '') === '',
   );
+  return pickedBoxes?.length === 0
+    ? [...missingFields, 'pickedBoxes']
+    : missingFields;
 }
 
 export interface DistanceCheck {
@@ -86,60 +97,4 @@ export function checkProofDistance(
     distanceM,
     exceedsLimit: distanceM !== null && distanceM > distanceLimitM,
   };
-}
-
-function findRuleViolation(
-  proof: NewProof,
-  rules: ProofRules,
-): DomainError | null {
-  const fields = findMissingProofFields(proof, rules);
-  if (fields.length > 0) {
-    return new DomainError(
-      'proof_incomplete',
-      `Proof ${proof.id} lacks fields=[${fields.join(', ')}]`,
-      {fields},
-    );
-  }
-  const {distanceMode, distanceLimitM} = rules;
-  const {distanceM, exceedsLimit} = checkProofDistance(
-    getCoordinates(proof),
-    rules,
-  );
-  const isConfirmed = distanceMode === 'warn' && proof.overridden;
-  if (proof.kind !== 'failed' && exceedsLimit && !isConfirmed) {
-    return new DomainError(
-      'distance_exceeded',
-      `Proof ${proof.id} has distanceM=${distanceM}, distanceLimitM=${distanceLimitM}, distanceMode=${distanceMode}`,
-      {distanceM, distanceLimitM, distanceMode},
-    );
-  }
-  return null;
-}
-
-/**
- * Throws unless `proof` meets the stop's current rules or those copied at dispatch, since the phone
- * may have been offline when the rules changed. Returns the distance under the rules that it met.
- */
-export function validateProof(proof: NewProof, stop: Stop): DistanceCheck {
-  if (
-    !stop.dispatchedProofRules ||
-    (stop.state !== 'pending' && stop.state !== 'failed')
-  ) {
-    throw new DomainError(
-      'stop_not_open',
-      `Stop ${stop.id} is undispatched or finished: state=${stop.state}`,
-    );
-  }
-  const violation = findRuleViolation(proof, stop.proofRules);
-  if (violation && findRuleViolation(proof, stop.dispatchedProofRules)) {
-    throw violation;
-  }
-  return checkProofDistance(
-    getCoordinates(proof),
-    violation ? stop.dispatchedProofRules : stop.proofRules,
-  );
-}
-
-export function getStopStateAfterProof(kind: NewProof['kind']): Stop['state'] {
-  return kind === 'failed' ? 'failed' : 'done';
 }

@@ -1,4 +1,4 @@
-import {requireRecord} from '@tramo/domain';
+import {getMediaId, requireRecord} from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../context.ts';
 import {executeStatement, queryOptionalRow} from '../db/query.ts';
 
@@ -23,6 +23,16 @@ export async function getMedia(
     [companyId, mediaId, uploaderId],
   );
   return requireRecord(media, 'media', mediaId);
+}
+
+/** A proof may cite only its author's uploads. */
+export async function assertUserUploadedMedia(
+  context: RequestContext,
+  mediaUrl: string | null,
+): Promise<void> {
+  if (mediaUrl) {
+    await getMedia(context, getMediaId(mediaUrl), context.user.id);
+  }
 }
 
 /** Leaves an existing record with the same id unchanged. */

@@ -1,13 +1,30 @@
-import {getMediaId, requireRecord, type Proof} from '@tramo/domain';
+import {
+  getMediaId,
+  requireRecord,
+  type Page,
+  type Proof,
+  type ProofConflicts,
+  type ProofQuery,
+} from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../context.ts';
-import {executeStatement, queryOptionalRow, queryRows} from '../db/query.ts';
+import {
+  createPage,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../db/query.ts';
 
 const SELECT_PROOFS = `
-  SELECT proofs.id, stop_id, shipment_id, users.name AS author_name, kind, status, receiver_name,
+  SELECT proofs.id, stop_id, proofs.shipment_id, route_id, routes.number AS route_number,
+         users.name AS author_name, is_office_proof, kind, status, review_reason, receiver_name,
          '/media/' || photo_id AS photo_url, '/media/' || signature_id AS signature_url,
-         lat, lng, accuracy_m, distance_m, overridden, reason, note, at, uploaded_at
+         lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note,
+         picked_boxes, expected_box_count, at, uploaded_at
   FROM proofs
   JOIN users ON users.id = author_id
+  JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
+  JOIN routes ON routes.company_id = $1 AND routes.id = route_id
   WHERE proofs.company_id = $1`;
 
 export async function getProof(
@@ -22,23 +39,50 @@ export async function getProof(
   return requireRecord(proof, 'proof', proofId);
 }
 
-/** Returns the proofs in order of arrival. */
-export function listProofsOfShipment(
+export async function listProofs(
   {db, companyId}: CompanyScope,
-  shipmentId: string,
+  {shipmentId, routeId, cursor, limit}: ProofQuery,
+  authorId?: string,
+): Promise<Page<Proof>> {
+  const rows = await queryRows<Proof>(
+    db,
+    `${SELECT_PROOFS}
+       AND ($2::uuid IS NULL OR proofs.shipment_id = $2)
+       AND ($3::uuid IS NULL OR route_id = $3)
+       AND ($4::uuid IS NULL OR author_id = $4)
+       AND ($5::uuid IS NULL
+            OR proofs.creation_order > (SELECT creation_order FROM proofs WHERE company_id = $1 AND id = $5))
+     ORDER BY proofs.creation_order
+     LIMIT $6 + 1`,
+    [companyId, shipmentId, routeId, authorId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+/** Returns the proofs in order of arrival. */
+export function listProofsOfShipments(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
 ): Promise<Proof[]> {
   return queryRows(
     db,
-    `${SELECT_PROOFS} AND shipment_id = $2 ORDER BY creation_order`,
-    [companyId, shipmentId],
+    `${SELECT_PROOFS} AND proofs.shipment_id = ANY($2) ORDER BY proofs.creation_order`,
+    [companyId, shipmentIds],
   );
+}
+
+export function listProofsOfShipment(
+  scope: CompanyScope,
+  shipmentId: string,
+): Promise<Proof[]> {
+  return listProofsOfShipments(scope, [shipmentId]);
 }
 
 export async function findProofRequestHash(
   {db, companyId}: CompanyScope,
   proofId: string,
-): Promise<string | undefined> {
-  const row = await queryOptionalRow<{requestHash: string}>(
+): Promise<string | null | undefined> {
+  const row = await queryOptionalRow<{requestHash: string | null}>(
     db,
     'SELECT request_hash FROM proofs WHERE company_id = $1 AND id = $2',
     [companyId, proofId],
@@ -46,17 +90,51 @@ export async function findProofRequestHash(
   return row?.requestHash;
 }
 
+export function getProofConflicts(
+  {db, companyId}: CompanyScope,
+  stopId: string,
+): Promise<ProofConflicts> {
+  return queryRow(
+    db,
+    `SELECT EXISTS (
+              SELECT FROM proofs
+              WHERE company_id = $1 AND shipment_id = stops.shipment_id AND status = 'applied' AND kind <> 'failed'
+            ) AS has_applied_success,
+            EXISTS (
+              SELECT FROM boxes
+              WHERE company_id = $1 AND shipment_id = stops.shipment_id AND received_at > stops.dispatched_at
+            ) AS has_receipt_after_dispatch
+     FROM stops
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, stopId],
+  );
+}
+
+/** An office proof has no `requestHash`. */
 export function insertProof(
   {db, companyId, user, now}: RequestContext,
-  proof: Omit<Proof, 'authorName' | 'uploadedAt'>,
-  requestHash: string,
+  proof: Pick<
+    Proof,
+    | 'id'
+    | 'stopId'
+    | 'shipmentId'
+    | 'kind'
+    | 'status'
+    | 'at'
+    | 'isOfficeProof'
+    | 'overridden'
+  > &
+    Partial<Proof>,
+  requestHash: string | null,
 ): Promise<void> {
   return executeStatement(
     db,
     `INSERT INTO proofs (
-       company_id, author_id, uploaded_at, request_hash, id, stop_id, shipment_id, kind, status, receiver_name,
-       photo_id, signature_id, lat, lng, accuracy_m, distance_m, overridden, reason, note, at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20)`,
+       company_id, author_id, uploaded_at, request_hash, id, stop_id, shipment_id, kind, status, review_reason,
+       is_office_proof, receiver_name, photo_id, signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m,
+       overridden, reason, note, picked_boxes, expected_box_count, at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20,
+             $21, $22, $23, $24, $25)`,
     [
       companyId,
       user.id,
@@ -67,6 +145,8 @@ export function insertProof(
       proof.shipmentId,
       proof.kind,
       proof.status,
+      proof.reviewReason,
+      proof.isOfficeProof,
       proof.receiverName,
       proof.photoUrl && getMediaId(proof.photoUrl),
       proof.signatureUrl && getMediaId(proof.signatureUrl),
@@ -74,10 +154,37 @@ export function insertProof(
       proof.lng,
       proof.accuracyM,
       proof.distanceM,
+      proof.distanceLimitM,
       proof.overridden,
       proof.reason,
       proof.note,
+      proof.pickedBoxes && JSON.stringify(proof.pickedBoxes),
+      proof.expectedBoxCount,
       new Date(proof.at),
     ],
+  );
+}
+
+export function updateProofStatus(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+  status: Proof['status'],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE proofs SET status = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, proofId, status],
+  );
+}
+
+export function updateBoxReview(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+  needsBoxReview: boolean,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE proofs SET needs_box_review = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, proofId, needsBoxReview],
   );
 }

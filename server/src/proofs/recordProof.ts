@@ -1,77 +1,79 @@
 import {
+  decideProofOutcome,
   DomainError,
-  getMediaId,
-  getStopStateAfterProof,
-  validateProof,
   type NewProof,
   type Proof,
 } from '@tramo/domain';
-import {updateBoxes} from '../boxes/boxQueries.ts';
 import type {CommandContext} from '../context.ts';
 import {computeSha256} from '../lib/computeSha256.ts';
-import {getMedia} from '../media/mediaQueries.ts';
+import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {assertRouteIsVisible} from '../routes/routeAccess.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
-import {transitionShipments} from '../shipments/transitionShipments.ts';
-import {getStop, updateStopStates} from '../stops/stopQueries.ts';
-import {findProofRequestHash, getProof, insertProof} from './proofQueries.ts';
+import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
+import {getStop} from '../stops/stopQueries.ts';
+import {applyProof} from './applyProof.ts';
+import {
+  findProofRequestHash,
+  getProof,
+  getProofConflicts,
+  insertProof,
+} from './proofQueries.ts';
 
+/** Stores a driver's proof once. A retry returns the stored proof with its current status. */
 export async function recordProof(
   context: CommandContext,
-  proof: NewProof,
+  newProof: NewProof,
 ): Promise<Proof> {
-  const requestHash = computeSha256(JSON.stringify([context.user.id, proof]));
-  const storedRequestHash = await findProofRequestHash(context, proof.id);
+  const requestHash = computeSha256(
+    JSON.stringify([context.user.id, newProof]),
+  );
+  const storedRequestHash = await findProofRequestHash(context, newProof.id);
   if (storedRequestHash === undefined) {
-    await applyProof(context, proof, requestHash);
+    await storeProof(context, newProof, requestHash);
   } else if (storedRequestHash !== requestHash) {
     throw new DomainError(
       'idempotency_conflict',
-      `Proof id=${proof.id} already names a different proof`,
+      `Proof id=${newProof.id} already names a different proof`,
     );
   }
-  return getProof(context, proof.id);
+  return getProof(context, newProof.id);
 }
 
-async function applyProof(
+async function storeProof(
   context: CommandContext,
-  proof: NewProof,
+  newProof: NewProof,
   requestHash: string,
 ): Promise<void> {
-  const stop = await getStop(context, proof.stopId);
+  const stop = await getStop(context, newProof.stopId);
   const route = await getRouteSummary(context, stop.routeId);
   assertRouteIsVisible(context.user, route);
-  const {distanceM, exceedsLimit} = validateProof(proof, stop);
-  for (const mediaUrl of [proof.photoUrl, proof.signatureUrl]) {
-    if (mediaUrl) {
-      await getMedia(context, getMediaId(mediaUrl), context.user.id);
-    }
-  }
+  const conflicts = await getProofConflicts(context, stop.id);
+  const proof = {
+    ...newProof,
+    ...decideProofOutcome(newProof, stop, conflicts),
+    shipmentId: stop.shipmentId,
+    isOfficeProof: false,
+  };
+  await assertUserUploadedMedia(context, proof.photoUrl);
+  await assertUserUploadedMedia(context, proof.signatureUrl);
+  await insertProof(context, proof, requestHash);
 
-  const {shipment} = stop;
-  await insertProof(
-    context,
-    {
-      ...proof,
-      shipmentId: shipment.id,
-      status: 'applied',
-      distanceM,
-      overridden: proof.overridden && exceedsLimit,
-    },
-    requestHash,
-  );
-  await updateStopStates(
-    context,
-    [stop.id],
-    getStopStateAfterProof(proof.kind),
-  );
-  await transitionShipments(context, [shipment], proof.kind, {route});
-  if (proof.kind === 'delivered') {
-    await updateBoxes(
-      context,
-      shipment.boxes.map(box => ({...box, state: 'delivered'})),
-    );
+  if (proof.status === 'pending_review') {
+    await appendShipmentEvents(context, [stop.shipmentId], {
+      type: 'proof_sent_for_review',
+      route,
+    });
+    publishRouteChange(context, route);
+    return;
   }
-  publishRouteChange(context, route);
+  const isRetryOfFailedStop =
+    stop.state === 'failed' && route.state === 'dispatched';
+  if (stop.state !== 'pending' && !isRetryOfFailedStop) {
+    await appendShipmentEvents(context, [stop.shipmentId], {
+      type: 'late_proof',
+      route,
+    });
+  }
+  await applyProof(context, proof, stop, route);
 }

@@ -3,7 +3,16 @@ import type * as en from '../en/proofs';
 export const proofs: typeof en.proofs = {
   proof: {photo: 'Foto', signature: 'Firma'},
   errors: {
-    stop_not_open: 'Esta parada ya no admite una prueba.',
+    stop_not_open: 'La ruta de esta parada no se ha despachado.',
+    invalid_proof_status: 'Alguien ya decidió sobre esta prueba.',
+    office_proof_not_allowed:
+      'Una prueba de oficina requiere un envío despachado que no esté completado ni cancelado.',
+    review_item_resolved: 'Este caso ya está resuelto.',
+    delivery_not_allowed:
+      'Esta recogida aún no se ha recibido, o ya tiene su entrega.',
+    proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
+    box_count_below_received:
+      'El almacén ya recibió {{receivedBoxCount}} cajas de esta recogida.',
     distance_exceeded:
       'La ubicación está a {{distanceM}} m del destino; el límite es {{distanceLimitM}} m.',
     proof_incomplete: 'A la prueba le falta algo que esta parada exige.',

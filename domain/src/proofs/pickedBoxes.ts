@@ -1,0 +1,47 @@
+import {z} from 'zod';
+import {createTextSchema, idSchema} from '../common/schemas.ts';
+import {shipmentFields, type Box} from '../shipments/shipment.ts';
+
+export const pickedBoxSchema = z.object({
+  /** Null for a box that was not expected. */
+  boxId: idSchema.nullable().default(null),
+  /** Null for a box that was ticked by hand. */
+  code: createTextSchema(2000).min(1).nullable().default(null),
+});
+export type PickedBox = z.output<typeof pickedBoxSchema>;
+
+export const pickedBoxesSchema = z
+  .array(pickedBoxSchema)
+  .max(shipmentFields.boxCount.maxValue ?? 0)
+  .refine(pickedBoxes => {
+    const boxIds = pickedBoxes.flatMap(({boxId}) => boxId ?? []);
+    return new Set(boxIds).size === boxIds.length;
+  }, 'Expected each boxId once');
+
+/**
+ * Gives each collected box one of the shipment's `boxes`; without a list, all of them were collected.
+ * An extra box, or one that the office has deleted since, takes the first box that the list omits.
+ */
+export function assignPickedBoxes(
+  boxes: Box[],
+  pickedBoxes: PickedBox[] | null,
+): {boxId: string; code: string | null}[] {
+  if (!pickedBoxes?.length) {
+    return boxes.map(box => ({boxId: box.id, code: null}));
+  }
+  const extraBoxes = pickedBoxes.filter(
+    ({boxId}) => !boxes.some(box => box.id === boxId),
+  );
+  return boxes.flatMap(box => {
+    const pickedBox =
+      pickedBoxes.find(({boxId}) => boxId === box.id) ?? extraBoxes.shift();
+    return pickedBox ? [{boxId: box.id, code: pickedBox.code}] : [];
+  });
+}
+
+export function hasBoxCountMismatch(
+  pickedBoxes: PickedBox[] | null,
+  expectedBoxCount: number,
+): boolean {
+  return pickedBoxes !== null && pickedBoxes.length !== expectedBoxCount;
+}

@@ -1,0 +1,90 @@
+import type {Stop} from '../routes/route.ts';
+import type {
+  Box,
+  ShipmentState,
+  ShipmentWithBoxes,
+} from '../shipments/shipment.ts';
+import {assignPickedBoxes} from './pickedBoxes.ts';
+import type {Proof} from './proof.ts';
+
+/** A stop, its shipment and the shipment's boxes as they are after a proof is applied. */
+interface ProofEffects {
+  stopState: Stop['state'];
+  shipmentState: ShipmentState;
+  boxes: Box[];
+}
+
+/** Only collected boxes are awaited. A box that Receiving has already scanned stays in the warehouse. */
+export function collectBoxes(
+  boxes: Box[],
+  pickedBoxes: Proof['pickedBoxes'],
+): Box[] {
+  const collectedBoxIds = new Set(
+    assignPickedBoxes(boxes, pickedBoxes).map(({boxId}) => boxId),
+  );
+  return boxes.map(box =>
+    box.state === 'in_warehouse'
+      ? box
+      : {
+          ...box,
+          state: collectedBoxIds.has(box.id) ? 'on_vehicle' : 'expected',
+        },
+  );
+}
+
+export function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
+  return kind === 'failed' ? 'failed' : 'done';
+}
+
+/** A success completes its stop in any state; a failure changes only a pending one. */
+export function getProofEffects(
+  {kind, pickedBoxes}: Pick<Proof, 'kind' | 'pickedBoxes'>,
+  currentStopState: Stop['state'],
+  {state, boxes}: Pick<ShipmentWithBoxes, 'state' | 'boxes'>,
+): ProofEffects {
+  const stopState = getStopStateAfterProof(kind);
+  switch (kind) {
+    case 'delivered':
+      return {
+        stopState,
+        shipmentState: 'delivered',
+        boxes: boxes.map(box => ({...box, state: 'delivered'})),
+      };
+    case 'picked':
+      return {
+        stopState,
+        shipmentState: state === 'received' ? state : 'picked',
+        boxes: collectBoxes(boxes, pickedBoxes),
+      };
+    case 'failed':
+      return currentStopState === 'pending'
+        ? {stopState, shipmentState: state === 'out' ? 'failed' : state, boxes}
+        : {stopState: currentStopState, shipmentState: state, boxes};
+  }
+}
+
+/** A voided delivery awaits its return scan, and a voided pickup is still to be collected. */
+export function getVoidEffects({
+  type,
+  state,
+  boxes,
+}: ShipmentWithBoxes): ProofEffects {
+  if (state === 'canceled') {
+    return {stopState: 'canceled', shipmentState: state, boxes};
+  }
+  return type === 'delivery'
+    ? {
+        stopState: 'failed',
+        shipmentState: 'returned',
+        boxes: boxes.map(box => ({...box, state: 'on_vehicle'})),
+      }
+    : {
+        stopState: 'failed',
+        shipmentState: 'manifested',
+        boxes: boxes.map(box => ({
+          ...box,
+          state: 'expected',
+          receivedAt: null,
+        })),
+      };
+}

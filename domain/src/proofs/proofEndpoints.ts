@@ -1,0 +1,96 @@
+import {z} from 'zod';
+import {LOCALES} from '../accounts/company.ts';
+import {PDF_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
+import {
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
+import {
+  newProofSchema,
+  proofReasonSchema,
+  proofSchema,
+  receiverNameSchema,
+  type Proof,
+} from './proof.ts';
+
+const proofQuerySchema = pageQuerySchema.extend({
+  shipmentId: idSchema.optional(),
+  routeId: idSchema.optional(),
+});
+export type ProofQuery = z.output<typeof proofQuerySchema>;
+
+export const voidProofSchema = z.object({reason: proofReasonSchema.min(1)});
+
+export const officeProofSchema = z.object({
+  receiverName: receiverNameSchema.min(1),
+  reason: proofReasonSchema.min(1),
+  photoUrl: newProofSchema.shape.photoUrl,
+});
+export type OfficeProof = z.output<typeof officeProofSchema>;
+
+export const proofEndpoints = {
+  list: {
+    method: 'get',
+    path: '/proofs',
+    summary: 'List proofs in order of arrival; a driver gets their own',
+    permission: 'readRoutes',
+    query: proofQuerySchema,
+    response: createPageSchema(proofSchema),
+  },
+  create: {
+    method: 'post',
+    path: '/proofs',
+    summary: "Record a proof for one of the driver's stops",
+    permission: 'recordProof',
+    body: newProofSchema,
+    status: 201,
+    isDeferred: (proof: Proof) => proof.status === 'pending_review',
+    response: proofSchema,
+  },
+  createOfficeProof: {
+    method: 'post',
+    path: '/shipments/:id/office-proof',
+    summary: "Complete a shipment's latest dispatched stop from the office",
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    body: officeProofSchema,
+    status: 201,
+    response: proofSchema,
+  },
+  accept: {
+    method: 'post',
+    path: '/proofs/:id/accept',
+    summary: 'Apply a proof pending review, and void the one that it replaces',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: proofSchema,
+  },
+  reject: {
+    method: 'post',
+    path: '/proofs/:id/reject',
+    summary: 'Reject a proof pending review',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: proofSchema,
+  },
+  void: {
+    method: 'post',
+    path: '/proofs/:id/void',
+    summary: 'Void the applied proof of a delivery or a pickup',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    body: voidProofSchema,
+    response: proofSchema,
+  },
+  getPdf: {
+    method: 'get',
+    path: '/proofs/:id/pdf',
+    summary: "Render a proof, by default in the company's language",
+    permission: 'runOperations',
+    params: idParamsSchema,
+    query: z.object({locale: z.enum(LOCALES).optional()}),
+    responseMediaType: PDF_MEDIA_TYPE,
+  },
+} as const satisfies EndpointGroup;
