@@ -2,10 +2,13 @@ import {registerRootComponent} from 'expo';
 import {createApp} from '@/app/createApp';
 import {createNativeDevice} from '@/native/createNativeDevice';
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
 registerRootComponent(
   createApp({
-    apiUrl: process.env.EXPO_PUBLIC_API_URL,
+    apiUrl,
     device: createNativeDevice({
+      apiUrl,
       hasGoogleMapsKey: Boolean(process.env.EXPO_PUBLIC_GOOGLE_MAPS_API_KEY),
     }),
   }),

@@ -2,6 +2,7 @@ import iconFont from '@react-native-vector-icons/material-design-icons/fonts/Mat
 import {registerRootComponent} from 'expo';
 import {loadAsync} from 'expo-font';
 import {createApp} from '@/app/createApp';
+import {createSocketPushGateway} from '@/shared/live/createSocketPushGateway';
 import robotoBold from '../assets/fonts/Roboto-Bold.ttf';
 import robotoMedium from '../assets/fonts/Roboto-Medium.ttf';
 import robotoRegular from '../assets/fonts/Roboto-Regular.ttf';
@@ -18,7 +19,11 @@ async function main(): Promise<void> {
 
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   const device = await createPreviewDevice();
-  const App = createApp({apiUrl, device});
+  // A browser has WebSocket too, so the preview gets the real live updates.
+  const App = createApp({
+    apiUrl,
+    device: {...device, push: createSocketPushGateway(apiUrl)},
+  });
 
   registerRootComponent(() => (
     <PreviewPage apiUrl={apiUrl} device={device}>

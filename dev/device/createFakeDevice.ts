@@ -12,6 +12,12 @@ import {
   type FakePhone,
 } from './fakePhone';
 import {
+  createFakeLocalAlerts,
+  createFakePushGateway,
+  type FakeLocalAlerts,
+  type FakePushGateway,
+} from './fakePush';
+import {
   createFakeBarcodeCamera,
   createFakeSignaturePad,
   FakePdfViewer,
@@ -20,6 +26,8 @@ import {fakeMap} from './map/fakeMap';
 
 export interface FakeDevice extends DeviceServices {
   phone: FakePhone;
+  push: FakePushGateway;
+  alerts: FakeLocalAlerts;
 }
 
 interface FakeDeviceOptions {
@@ -117,6 +125,8 @@ export function createFakeDevice({
           }));
       },
     },
+    push: createFakePushGateway(),
+    alerts: createFakeLocalAlerts(phone),
     generateId: () => crypto.randomUUID(),
     getLanguageCodes: () => phone.getState().languageCodes,
     BarcodeCamera: createFakeBarcodeCamera(phone),

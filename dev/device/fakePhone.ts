@@ -1,6 +1,7 @@
 import type {LatLng} from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {LocationPermission} from '@/shared/device/location';
+import type {LocalAlert} from '@/shared/device/push';
 import type {SoundName} from '@/shared/device/system';
 import {SAMPLE_DEPOT} from '../sample/streetGrid';
 
@@ -35,6 +36,7 @@ interface PhoneOutputs {
   vibrations: SoundName[];
   openedUrls: string[];
   keepAwakeTags: string[];
+  shownAlerts: LocalAlert[];
 }
 
 /** The state behind the fake device. Tests and the preview's panel set its inputs and read its outputs. */
@@ -58,6 +60,7 @@ export function createFakePhone(): FakePhone {
     vibrations: [],
     openedUrls: [],
     keepAwakeTags: [],
+    shownAlerts: [],
   }));
 }
 

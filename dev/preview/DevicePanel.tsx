@@ -138,6 +138,14 @@ export function DevicePanel({apiUrl, device}: DevicePanelProps): ReactElement {
             : 'none'}
         </p>
       </fieldset>
+      <fieldset>
+        <legend>Alerts</legend>
+        {state.shownAlerts.map(({title}, index) => (
+          <button key={index} onClick={() => device.alerts.pressAlert()}>
+            {title}
+          </button>
+        ))}
+      </fieldset>
       <OutputList title="Printed" files={state.printedFiles} />
       <OutputList
         title="Shared and opened"

@@ -1,12 +1,10 @@
-import {promisify} from 'node:util';
 import type {ServerDependencies} from '@tramo/server/context.ts';
+import {
+  closeDependencies,
+  createDependencies,
+} from '@tramo/server/createDependencies.ts';
 import {createServer} from '@tramo/server/createServer.ts';
-import {createPool} from '@tramo/server/db/createPool.ts';
-import {createGeocoder} from '@tramo/server/geocoding/createGeocoder.ts';
-import {startListening} from '@tramo/server/http/startListening.ts';
 import {createLogger} from '@tramo/server/lib/createLogger.ts';
-import {createMediaStore} from '@tramo/server/media/createMediaStore.ts';
-import {createWorkerPool} from '@tramo/server/workers/createWorkerPool.ts';
 
 const DEV_TOKEN_SECRET = 'development-only-token-secret-000';
 
@@ -35,29 +33,27 @@ export async function startLocalServer({
   ...overrides
 }: LocalServerOptions): Promise<LocalServer> {
   let fixedTime: Date | null = null;
-  const pool = createPool(databaseUrl, logger);
   const dependencies: ServerDependencies = {
-    pool,
-    logger,
-    mediaStore: createMediaStore(mediaDirectory),
-    geocoder: createGeocoder(pool),
-    workerPool: createWorkerPool(),
+    ...createDependencies({
+      databaseUrl,
+      mediaDirectory,
+      logger,
+      tokenSecret: DEV_TOKEN_SECRET,
+    }),
     clock: {now: () => fixedTime ?? new Date()},
-    tokenSecret: DEV_TOKEN_SECRET,
     ...overrides,
   };
   const server = createServer(dependencies);
 
   return {
-    url: `http://127.0.0.1:${await startListening(server, host, port)}`,
+    url: `http://127.0.0.1:${await server.startListening(host, port)}`,
     dependencies,
     setTime(time) {
       fixedTime = time;
     },
     async stopServer() {
-      await promisify(server.close.bind(server))();
-      await dependencies.workerPool.stopWorkers();
-      await pool.end();
+      await server.stopListening();
+      await closeDependencies(dependencies);
     },
   };
 }

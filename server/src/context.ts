@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Database} from './db/query.ts';
 import type {Geocoder} from './geocoding/createGeocoder.ts';
+import type {ChangePublisher} from './live/createChangePublisher.ts';
 import type {MediaStore} from './media/createMediaStore.ts';
 import type {WorkerPool} from './workers/createWorkerPool.ts';
 
@@ -16,6 +17,7 @@ export interface ServerDependencies {
   mediaStore: MediaStore;
   geocoder: Geocoder;
   workerPool: WorkerPool;
+  changePublisher: ChangePublisher;
   clock: Clock;
   logger: Logger;
   tokenSecret: string;

@@ -1,13 +1,23 @@
 import http from 'node:http';
+import {promisify} from 'node:util';
 import cors from 'cors';
-import express from 'express';
+import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {apiRouter} from './apiRouter.ts';
 import type {ServerDependencies} from './context.ts';
 import {createRequestLogger} from './http/createRequestLogger.ts';
 import {rejectUnknownPath, sendError} from './http/errorMiddleware.ts';
+import {startListening} from './http/startListening.ts';
+import {serveLiveUpdates} from './live/serveLiveUpdates.ts';
 
-export function createServer(dependencies: ServerDependencies): http.Server {
+export interface ApiServer {
+  /** Resolves with the bound port. */
+  startListening(host: string, port: number): Promise<number>;
+  /** Resolves when the requests in flight have finished. */
+  stopListening(): Promise<void>;
+}
+
+function createExpressApp(dependencies: ServerDependencies): Express {
   const {logger, allowedOrigins} = dependencies;
   const app = express();
   app.disable('etag');
@@ -22,6 +32,18 @@ export function createServer(dependencies: ServerDependencies): http.Server {
     );
   }
 
-  app.use(rejectUnknownPath, sendError);
-  return http.createServer(app);
+  return app.use(rejectUnknownPath, sendError);
+}
+
+export function createServer(dependencies: ServerDependencies): ApiServer {
+  const server = http.createServer(createExpressApp(dependencies));
+  const stopLiveUpdates = serveLiveUpdates(server, dependencies);
+
+  return {
+    startListening: (host, port) => startListening(server, host, port),
+    stopListening() {
+      stopLiveUpdates();
+      return promisify(server.close.bind(server))();
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import {focusManager} from '@tanstack/react-query';
 import {LOCALES} from '@tramo/domain';
 import {AppState} from 'react-native';
+import {startLiveUpdates} from '@/shared/live/startLiveUpdates';
 import type {AppServices} from '@/shared/services/AppServices';
 
 /** Loads what the phone has stored. A part that cannot be read starts from its default. */
@@ -65,6 +66,7 @@ export function connectServices(services: AppServices): () => void {
       connectivityStore.setState({isOnline});
     }),
     offline.startSync(),
+    startLiveUpdates(services),
   ];
   return () => cleanups.forEach(runCleanup => runCleanup());
 }

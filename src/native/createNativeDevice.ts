@@ -1,8 +1,10 @@
 import {getLocales} from 'expo-localization';
 import {uuid} from 'expo-modules-core';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
+import {createSocketPushGateway} from '@/shared/live/createSocketPushGateway';
 import {BarcodeCamera} from './BarcodeCamera';
 import {connectivity} from './connectivity';
+import {createLocalAlerts} from './createLocalAlerts';
 import {createMapComponents} from './createMapComponents';
 import {createSoundPlayer} from './createSoundPlayer';
 import {documentPicker} from './documentPicker';
@@ -20,8 +22,10 @@ import {storage} from './storage';
 import {tokenStorage} from './tokenStorage';
 
 export function createNativeDevice({
+  apiUrl,
   hasGoogleMapsKey,
 }: {
+  apiUrl: string;
   hasGoogleMapsKey: boolean;
 }): DeviceServices {
   return {
@@ -40,6 +44,8 @@ export function createNativeDevice({
     sound: createSoundPlayer(),
     links,
     keepAwake,
+    push: createSocketPushGateway(apiUrl),
+    alerts: createLocalAlerts(),
     generateId: () => uuid.v4(),
     getLanguageCodes: () =>
       getLocales().flatMap(locale => locale.languageCode ?? []),

@@ -1,28 +1,38 @@
-import {z} from 'zod';
-import {idSchema} from '../common/schemas.ts';
+import {hasPermission} from '../accounts/permissions.ts';
+import type {User} from '../accounts/user.ts';
 
-const routeChangeSchema = z.object({
-  type: z.enum([
-    'route_changed',
-    'route_dispatched',
-    'stops_transferred_in',
-    'stops_transferred_out',
-    'stop_canceled',
-  ]),
-  routeId: idSchema,
-  driverId: idSchema,
-});
-export type RouteChangeType = z.output<typeof routeChangeSchema>['type'];
+export const LIVE_PATH = '/live';
+export const LIVE_HEARTBEAT_INTERVAL_MS = 25_000;
+export const LIVE_CLOSE_CODES = {reconnect: 1012, tokenRejected: 4401};
+
+export type RouteChangeType =
+  | 'route_changed'
+  | 'route_dispatched'
+  | 'stops_transferred_in'
+  | 'stops_transferred_out'
+  | 'stop_canceled';
 
 /** Announces a committed change. It carries ids only; a receiver reads the data through the API. */
-export const changeMessageSchema = z.union([
-  routeChangeSchema,
-  z.object({
-    type: z.enum([
-      'shipments_changed',
-      'settings_changed',
-      'settlements_changed',
-    ]),
-  }),
-]);
-export type ChangeMessage = z.output<typeof changeMessageSchema>;
+export type ChangeMessage =
+  | {type: RouteChangeType; routeId: string; driverId: string}
+  | {type: 'shipments_changed' | 'settings_changed' | 'settlements_changed'};
+
+/** What the server sends over the WebSocket. */
+export type LiveMessage =
+  ChangeMessage | {type: 'connected'} | {type: 'heartbeat'};
+
+export function canReceiveChange(
+  {id, role}: Pick<User, 'id' | 'role'>,
+  message: ChangeMessage,
+): boolean {
+  switch (message.type) {
+    case 'settings_changed':
+      return true;
+    case 'settlements_changed':
+      return hasPermission(role, 'editBilling');
+    case 'shipments_changed':
+      return hasPermission(role, 'runOperations');
+    default:
+      return hasPermission(role, 'runOperations') || message.driverId === id;
+  }
+}

@@ -29,5 +29,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   pool.on('error', error =>
     logger.warn({err: error}, 'Idle database connection failed'),
   );
+  // A borrowed connection's failure already rejects its query; without a listener it would also end the process.
+  pool.on('connect', client => client.on('error', () => undefined));
   return pool;
 }

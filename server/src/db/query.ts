@@ -1,3 +1,4 @@
+import {hash} from 'node:crypto';
 import {getElement, type Page} from '@tramo/domain';
 import type pg from 'pg';
 
@@ -9,22 +10,40 @@ function convertToCamelCase(columnName: string): string {
   );
 }
 
-/** Runs a statement and returns its rows with camelCase keys. */
-export async function queryRows<Row>(
+async function sendQuery<Row>(
+  db: Database,
+  query: pg.QueryConfig,
+): Promise<Row[]> {
+  const {fields, rows} = await db.query<unknown[]>({
+    ...query,
+    rowMode: 'array',
+  });
+  const keys = fields.map(field => convertToCamelCase(field.name));
+  return rows.map(values => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, index) => {
+      row[key] = values[index];
+    });
+    return row as Row;
+  });
+}
+
+/** Runs a statement and returns its rows with camelCase keys. Each connection prepares a given `text` once. */
+export function queryRows<Row>(
   db: Database,
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
-  const {fields, rows} = await db.query<unknown[]>({
-    text,
-    values,
-    rowMode: 'array',
-  });
-  const keys = fields.map(field => convertToCamelCase(field.name));
-  return rows.map(
-    row =>
-      Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row,
-  );
+  return sendQuery(db, {name: hash('sha1', text), text, values});
+}
+
+/** Like `queryRows`, for a statement whose best plan depends on its values, such as a search. */
+export function queryRowsUnprepared<Row>(
+  db: Database,
+  text: string,
+  values: unknown[],
+): Promise<Row[]> {
+  return sendQuery(db, {text, values});
 }
 
 export async function queryOptionalRow<Row>(

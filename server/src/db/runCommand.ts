@@ -1,6 +1,5 @@
 import {DomainError, type ChangeMessage} from '@tramo/domain';
 import type {CommandContext, RequestContext} from '../context.ts';
-import {notifyChanges} from '../live/notifyChanges.ts';
 import {executeStatement, queryOptionalRow} from './query.ts';
 import {runTransaction} from './runTransaction.ts';
 
@@ -15,18 +14,19 @@ export async function runCommand<Result>(
   command: Command<Result>,
 ): Promise<Result> {
   const changes: ChangeMessage[] = [];
-  const result = await runTransaction(context.dependencies.pool, async db => {
-    await executeStatement(
-      db,
-      'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-      [context.companyId],
-    );
-    return runIdempotently(
-      {...context, db, publishChange: change => changes.push(change)},
-      command,
-    );
-  });
-  await notifyChanges(context, changes);
+  const {companyId, dependencies} = context;
+  const result = await runTransaction(
+    dependencies.pool,
+    db =>
+      runIdempotently(
+        {...context, db, publishChange: change => changes.push(change)},
+        command,
+      ),
+    companyId,
+  );
+  changes.forEach(message =>
+    dependencies.changePublisher.publishChange({companyId, message}),
+  );
   return result;
 }
 

@@ -6,6 +6,7 @@ import {useSession} from '@/shared/services/SessionContext';
 import {MenuContent} from './MenuContent';
 import {Drawer} from './navigators';
 import {SCREEN_GROUPS} from './screenGroups';
+import {useDriverAlerts} from './useDriverAlerts';
 
 const MENU_WIDTH_RATIO = 0.86;
 const MAX_MENU_WIDTH = 340;
@@ -14,6 +15,7 @@ export function MenuNavigator(): ReactElement {
   const {t} = useTranslation();
   const {user} = useSession();
   const {width} = useWindowDimensions();
+  useDriverAlerts();
   const menuItems = SCREEN_GROUPS.flatMap(group => group.menuItems).filter(
     item => hasPermission(user.role, item.permission),
   );

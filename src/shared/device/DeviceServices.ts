@@ -14,6 +14,7 @@ import type {
 } from './files';
 import type {LocationService, Permissions} from './location';
 import type {MapComponents} from './map';
+import type {LocalAlerts, PushGateway} from './push';
 import type {KeyValueStorage, TokenStorage} from './storage';
 import type {Connectivity, KeepAwake, Links, SoundPlayer} from './system';
 
@@ -33,6 +34,8 @@ export interface DeviceServices {
   sound: SoundPlayer;
   links: Links;
   keepAwake: KeepAwake;
+  push: PushGateway;
+  alerts: LocalAlerts;
   /** Returns a random UUID. */
   generateId: () => string;
   /** Returns the ISO 639-1 codes of the phone's preferred languages, in order. */

@@ -1,5 +1,6 @@
 export const common = {
   common: {
+    all: 'All',
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
@@ -52,6 +53,25 @@ export const common = {
     Uploads: 'Uploads',
     MyStatements: 'My statements',
     Settings: 'Settings',
+  },
+  alerts: {
+    channelName: 'Route changes',
+    route_dispatched: {
+      title: 'You have a new route',
+      body: 'Tap to see your stops.',
+    },
+    stops_transferred_in: {
+      title: 'Stops were transferred to you',
+      body: 'Tap to see your route.',
+    },
+    stops_transferred_out: {
+      title: 'Stops moved to another driver',
+      body: 'Tap to see the ones that remain.',
+    },
+    stop_canceled: {
+      title: 'A stop was canceled',
+      body: 'Check your route before you go on.',
+    },
   },
   validation: {
     required: 'This is required.',

@@ -2,6 +2,7 @@ import type * as en from '../en/common';
 
 export const common: typeof en.common = {
   common: {
+    all: 'Todos',
     back: 'Volver',
     cancel: 'Cancelar',
     clear: 'Borrar',
@@ -54,6 +55,25 @@ export const common: typeof en.common = {
     Uploads: 'Por subir',
     MyStatements: 'Mis liquidaciones',
     Settings: 'Ajustes',
+  },
+  alerts: {
+    channelName: 'Cambios de ruta',
+    route_dispatched: {
+      title: 'Tienes una ruta nueva',
+      body: 'Toca para ver tus paradas.',
+    },
+    stops_transferred_in: {
+      title: 'Te transfirieron paradas',
+      body: 'Toca para ver tu ruta.',
+    },
+    stops_transferred_out: {
+      title: 'Pasaron paradas a otro chofer',
+      body: 'Toca para ver las que te quedan.',
+    },
+    stop_canceled: {
+      title: 'Se canceló una parada',
+      body: 'Revisa tu ruta antes de seguir.',
+    },
   },
   validation: {
     required: 'Este dato es obligatorio.',

@@ -1,0 +1,43 @@
+import type {Logger} from 'pino';
+import type {ServerDependencies} from './context.ts';
+import {createPool} from './db/createPool.ts';
+import {createGeocoder} from './geocoding/createGeocoder.ts';
+import {createChangePublisher} from './live/createChangePublisher.ts';
+import {createMediaStore} from './media/createMediaStore.ts';
+import {createWorkerPool} from './workers/createWorkerPool.ts';
+
+interface DependencySettings {
+  databaseUrl: string;
+  mediaDirectory: string;
+  tokenSecret: string;
+  logger: Logger;
+}
+
+export function createDependencies({
+  databaseUrl,
+  mediaDirectory,
+  tokenSecret,
+  logger,
+}: DependencySettings): ServerDependencies {
+  const pool = createPool(databaseUrl, logger);
+  return {
+    pool,
+    logger,
+    tokenSecret,
+    mediaStore: createMediaStore(mediaDirectory),
+    geocoder: createGeocoder(pool),
+    workerPool: createWorkerPool(),
+    changePublisher: createChangePublisher(pool, logger),
+    clock: {now: () => new Date()},
+  };
+}
+
+export async function closeDependencies({
+  changePublisher,
+  workerPool,
+  pool,
+}: ServerDependencies): Promise<void> {
+  await changePublisher.flushChanges();
+  await workerPool.stopWorkers();
+  await pool.end();
+}

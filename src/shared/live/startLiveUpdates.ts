@@ -1,0 +1,91 @@
+import {companyEndpoints} from '@tramo/domain';
+import {AppState} from 'react-native';
+import type {PushMessage} from '@/shared/device/push';
+import type {AppServices} from '@/shared/services/AppServices';
+import {createQueryRefresher} from './createQueryRefresher';
+
+function alertDriver(
+  {device, i18n, sessionStore}: AppServices,
+  message: PushMessage,
+): void {
+  if (
+    !('driverId' in message) ||
+    message.type === 'route_changed' ||
+    message.driverId !== sessionStore.getState().session?.user.id
+  ) {
+    return;
+  }
+  const alert = {
+    title: i18n.t(`alerts.${message.type}.title`),
+    body: i18n.t(`alerts.${message.type}.body`),
+    channelName: i18n.t('alerts.channelName'),
+  };
+  // Without the alert, My Route still refreshes.
+  device.alerts.showAlert(alert).catch(() => undefined);
+}
+
+/** Registers the current access token with the gateway while the phone is online. Returns a function that stops. */
+function maintainRegistration({
+  device,
+  sessionStore,
+  connectivityStore,
+}: AppServices): () => void {
+  let unregister: (() => void) | undefined;
+
+  function registerAgain(): void {
+    unregister?.();
+    const {session} = sessionStore.getState();
+    unregister =
+      session && connectivityStore.getState().isOnline
+        ? device.push.register(session.accessToken)
+        : undefined;
+  }
+
+  registerAgain();
+  // The socket stays open in the background for alerts, but the system may have dropped it silently.
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    state => state === 'active' && registerAgain(),
+  );
+  const unsubscribeFromSession = sessionStore.subscribe(
+    ({session}, previous) =>
+      session?.accessToken !== previous.session?.accessToken && registerAgain(),
+  );
+  const unsubscribeFromConnectivity =
+    connectivityStore.subscribe(registerAgain);
+
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFromSession();
+    unsubscribeFromConnectivity();
+    unregister?.();
+  };
+}
+
+/** Refreshes the open screen and alerts a driver when the server announces a change. Returns a function that stops. */
+export function startLiveUpdates(services: AppServices): () => void {
+  const {requestRefresh, stopRefreshing} = createQueryRefresher(
+    services.queryClient,
+  );
+
+  function handleMessage(message: PushMessage): void {
+    if (message.type === 'token_rejected') {
+      // Any request renews the token, which registers again, or else signs the user out.
+      services.api.request(companyEndpoints.get, {}).catch(() => undefined);
+      return;
+    }
+    requestRefresh(
+      message.type === 'shipments_changed' || 'routeId' in message
+        ? 'operations'
+        : 'all',
+    );
+    alertDriver(services, message);
+  }
+
+  const cleanups = [
+    services.device.push.onMessage(handleMessage),
+    maintainRegistration(services),
+    stopRefreshing,
+  ];
+  return () => cleanups.forEach(runCleanup => runCleanup());
+}
