@@ -38,7 +38,12 @@ CREATE TABLE shipments (
   CHECK ((precision = 'none') = (lat IS NULL) AND (lat IS NULL) = (lng IS NULL))
 );
 CREATE UNIQUE INDEX shipments_tracking_code_key ON shipments (company_id, upper(tracking_code));
-CREATE INDEX ON shipments (company_id, creation_order);
+CREATE UNIQUE INDEX ON shipments (company_id, creation_order);
+CREATE INDEX ON shipments (state, company_id, creation_order);
+CREATE INDEX ON shipments (service_date, company_id, creation_order);
+CREATE INDEX ON shipments (client_id, creation_order);
+CREATE INDEX ON shipments (zone_id, creation_order);
+CREATE INDEX ON shipments (company_id, creation_order) WHERE type = 'pickup';
 CREATE INDEX ON shipments (company_id, service_date) WHERE is_open;
 CREATE INDEX ON shipments (company_id, state_changed_at) WHERE NOT is_open;
 
@@ -58,6 +63,7 @@ CREATE TABLE boxes (
   UNIQUE (company_id, shipment_id, number)
 );
 CREATE UNIQUE INDEX boxes_barcode_key ON boxes (company_id, upper(barcode));
+CREATE INDEX ON boxes (company_id, received_at) WHERE received_at IS NOT NULL;
 
 CREATE TABLE shipment_events (
   company_id uuid NOT NULL,
@@ -74,3 +80,18 @@ CREATE TABLE shipment_events (
   FOREIGN KEY (company_id, shipment_id) REFERENCES shipments,
   FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id)
 );
+
+-- Removes accents, letter case, and the punctuation that people type differently in codes, phones and names.
+CREATE FUNCTION fold_search_text(text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
+  SELECT lower(regexp_replace(normalize($1, NFD), '[\u0300-\u036f().''’-]', '', 'g'))
+$$;
+
+-- A table of its own, so that a shipment's many state changes do not rewrite the trigram index.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE TABLE shipment_search (
+  company_id uuid NOT NULL,
+  creation_order bigint NOT NULL,
+  text text NOT NULL,
+  PRIMARY KEY (company_id, creation_order)
+);
+CREATE INDEX shipment_search_text_index ON shipment_search USING gin (text gin_trgm_ops);

@@ -61,6 +61,8 @@ export function getShipmentDetail(store, id) {
   return {
     ...store.shipments.getRecord(id),
     events: [],
+    route: null,
+    isSettled: false,
     proofs: store.proofs.listRecords().filter(proof => proof.shipmentId === id),
   };
 }

@@ -1,7 +1,10 @@
 import {z} from 'zod';
-import type {EndpointGroup} from '../common/endpoint.ts';
+import {LOCALES} from '../accounts/company.ts';
+import {XLSX_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
+  createTextSchema,
+  dateSchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
@@ -14,18 +17,37 @@ import {
   shipmentSchema,
   shipmentWithBoxesSchema,
 } from './shipment.ts';
+import {cancellationSchema} from './shipmentCancellation.ts';
+import {editableShipmentSchema} from './shipmentEditing.ts';
 import {shipmentEventSchema} from './shipmentEvent.ts';
 
 const shipmentDetailSchema = shipmentWithBoxesSchema
-  .extend({events: z.array(shipmentEventSchema), proofs: z.array(proofSchema)})
+  .extend({
+    events: z.array(shipmentEventSchema),
+    proofs: z.array(proofSchema),
+    /** The route of the pending stop, else of the completed one, else the latest. */
+    route: z
+      .object({
+        id: idSchema,
+        number: z.int(),
+        date: dateSchema,
+        driverName: z.string(),
+        seq: z.int(),
+      })
+      .nullable(),
+    isSettled: z.boolean(),
+  })
   .meta({id: 'ShipmentDetail'});
 export type ShipmentDetail = z.output<typeof shipmentDetailSchema>;
 
 const shipmentFilterSchema = z.object({
+  /** A scanned label, or words that all occur in a code, the name, the phone or the address. */
+  search: createTextSchema(500).optional(),
   state: z.enum(SHIPMENT_STATES).optional(),
   type: z.enum(SHIPMENT_TYPES).optional(),
   clientId: idSchema.optional(),
   zoneId: idSchema.optional(),
+  serviceDate: dateSchema.optional(),
   /** `today` selects what the dashboard counts: open shipments that are due, and those finished today. */
   scope: z.enum(['today']).optional(),
 });
@@ -43,6 +65,14 @@ export const shipmentEndpoints = {
     query: shipmentQuerySchema,
     response: createPageSchema(shipmentSchema),
   },
+  export: {
+    method: 'get',
+    path: '/shipment-export',
+    summary: 'Export the filtered shipments as a workbook',
+    permission: 'runOperations',
+    query: shipmentFilterSchema.extend({locale: z.enum(LOCALES).optional()}),
+    responseMediaType: XLSX_MEDIA_TYPE,
+  },
   create: {
     method: 'post',
     path: '/shipments',
@@ -58,6 +88,24 @@ export const shipmentEndpoints = {
     summary: 'Read a shipment with its boxes, events and proofs',
     permission: 'runOperations',
     params: idParamsSchema,
+    response: shipmentDetailSchema,
+  },
+  update: {
+    method: 'patch',
+    path: '/shipments/:id',
+    summary: 'Edit a shipment; a new address is geocoded and zoned again',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: editableShipmentSchema.partial(),
+    response: shipmentDetailSchema,
+  },
+  cancel: {
+    method: 'post',
+    path: '/shipments/:id/cancel',
+    summary: 'Cancel a shipment and its pending stop',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: cancellationSchema,
     response: shipmentDetailSchema,
   },
 } as const satisfies EndpointGroup;

@@ -36,11 +36,18 @@ export type ShipmentStatus = Pick<
   'id' | 'trackingCode' | 'type' | 'state'
 >;
 
+export function canTransitionShipment(
+  {type, state}: Pick<Shipment, 'type' | 'state'>,
+  nextState: ShipmentState,
+): boolean {
+  return NEXT_STATES[type][state]?.includes(nextState) ?? false;
+}
+
 export function assertShipmentTransition(
   {id, trackingCode, type, state}: ShipmentStatus,
   nextState: ShipmentState,
 ): void {
-  if (!NEXT_STATES[type][state]?.includes(nextState)) {
+  if (!canTransitionShipment({type, state}, nextState)) {
     throw new DomainError(
       'invalid_shipment_state',
       `Cannot change ${type} ${id} from state=${state} to state=${nextState}`,

@@ -1,7 +1,10 @@
 import {getElement, shipmentEndpoints} from '@tramo/domain';
 import {runCommand} from '../db/runCommand.ts';
-import {handleEndpoint} from '../http/endpointHandler.ts';
+import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
+import {cancelShipment} from './cancelShipment.ts';
 import {createShipment} from './createShipment.ts';
+import {editShipment, locateChangedAddress} from './editShipment.ts';
+import {exportShipments} from './exportShipments.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
 import {listShipments} from './listShipments.ts';
 import {locateShipments} from './locateShipments.ts';
@@ -24,4 +27,21 @@ export const shipmentRouter = [
       ),
     );
   }),
+
+  handleEndpoint(shipmentEndpoints.update, async (context, {params, body}) => {
+    const changes = await locateChangedAddress(context, params.id, body);
+    return runCommand(context, async commandContext => {
+      await editShipment(commandContext, params.id, changes);
+      return getShipmentDetail(commandContext, params.id);
+    });
+  }),
+
+  handleCommand(shipmentEndpoints.cancel, async (context, {params, body}) => {
+    await cancelShipment(context, params.id, body);
+    return getShipmentDetail(context, params.id);
+  }),
+
+  handleEndpoint(shipmentEndpoints.export, (context, {query}) =>
+    exportShipments(context, query, query.locale ?? context.company.locale),
+  ),
 ];

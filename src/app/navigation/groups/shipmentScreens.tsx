@@ -1,4 +1,6 @@
 import {DocumentScreen} from '@/features/document/ui/DocumentScreen';
+import {EditShipmentScreen} from '@/features/shipment-form/ui/EditShipmentScreen';
+import {NewShipmentScreen} from '@/features/shipment-form/ui/NewShipmentScreen';
 import {ShipmentListScreen} from '@/features/shipment-list/ui/ShipmentListScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
@@ -11,5 +13,11 @@ export const shipmentScreens: ScreenGroup = {
       Screen: ShipmentListScreen,
     },
   ],
-  stackScreens: <Stack.Screen name="Document" component={DocumentScreen} />,
+  stackScreens: (
+    <>
+      <Stack.Screen name="NewShipment" component={NewShipmentScreen} />
+      <Stack.Screen name="EditShipment" component={EditShipmentScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
+    </>
+  ),
 };

@@ -1,31 +1,55 @@
-import {
-  useNavigation,
-  useRoute,
-  type NavigationProp,
-} from '@react-navigation/native';
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import {
-  shipmentEndpoints,
-  type Shipment,
-  type ShipmentFilter,
-} from '@tramo/domain';
-import {usePagedQuery} from '@/shared/api/queryHooks';
-import type {DrawerParams, ScreenProps} from '@/shared/navigation/screens';
+import {useRoute} from '@react-navigation/native';
+import {shipmentEndpoints, type ShipmentFilter} from '@tramo/domain';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {downloadFile} from '@/shared/api/downloadFile';
+import {useAction} from '@/shared/api/mutationHooks';
+import {useLocale} from '@/shared/i18n/useLocale';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {useServices} from '@/shared/services/AppServices';
 
-interface ShipmentList {
-  query: UseInfiniteQueryResult<Shipment[]>;
+interface ShipmentListModel {
   filter: ShipmentFilter;
   setFilter: (filter: ShipmentFilter) => void;
+  exportShipments: () => void;
+  isExporting: boolean;
 }
 
-/** The filter lives in the screen's params, so that another screen can open the list filtered. */
-export function useShipmentList(): ShipmentList {
-  const navigation = useNavigation<NavigationProp<DrawerParams, 'Shipments'>>();
+/** Starts from the filter in the screen's params, again whenever another screen passes a new one. */
+function useFilterState(): [ShipmentFilter, (filter: ShipmentFilter) => void] {
+  const initialFilter =
+    useRoute<ScreenProps<'Shipments'>['route']>().params?.filter;
+  const [edit, setEdit] = useState({initialFilter, filter: initialFilter});
   const filter =
-    useRoute<ScreenProps<'Shipments'>['route']>().params?.filter ?? {};
+    edit.initialFilter === initialFilter ? edit.filter : initialFilter;
+  return [
+    filter ?? {},
+    nextFilter => setEdit({initialFilter, filter: nextFilter}),
+  ];
+}
+
+export function useShipmentList(): ShipmentListModel {
+  const {t} = useTranslation();
+  const services = useServices();
+  const locale = useLocale();
+  const {today} = useCompany();
+  const [filter, setFilter] = useFilterState();
+
+  const exportAction = useAction(async () => {
+    const file = await downloadFile(
+      services,
+      shipmentEndpoints.export,
+      {query: {...filter, locale}},
+      `${t('shipmentList.exportFileName')}-${today}.xlsx`,
+    );
+    await services.device.sharing.shareFile(file);
+  });
+
   return {
-    query: usePagedQuery(shipmentEndpoints.list, {query: filter}),
     filter,
-    setFilter: nextFilter => navigation.setParams({filter: nextFilter}),
+    setFilter,
+    exportShipments: exportAction.mutate,
+    isExporting: exportAction.isPending,
   };
 }

@@ -1,56 +1,76 @@
-import {SHIPMENT_STATES} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {ShipmentStateBadge} from '@/entities/shipment/ui/ShipmentBadges';
+import {ShipmentList} from '@/entities/shipment/ui/ShipmentList';
+import {ShipmentSearchField} from '@/entities/shipment/ui/ShipmentSearchField';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
-import {ListRow} from '@/shared/ui/ListRow';
-import {PagedList} from '@/shared/ui/PagedList';
+import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
-import {Tabs} from '@/shared/ui/Tabs';
 import {useShipmentList} from '../model/useShipmentList';
+import {ShipmentFilterBar} from './ShipmentFilterBar';
 
 export function ShipmentListScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {query, filter, setFilter} = useShipmentList();
+  const {filter, setFilter, exportShipments, isExporting} = useShipmentList();
+  const hasFilter = Object.values(filter).some(Boolean);
 
   return (
     <Screen
       title={t('menu.Shipments')}
-      subtitle={filter.scope && t('common.today')}>
-      <Tabs
-        tabs={[
-          {value: 'all' as const, label: t('shipmentList.allStates')},
-          ...SHIPMENT_STATES.map(value => ({
-            value,
-            label: t(`shipmentState.${value}`),
-          })),
-        ]}
-        value={filter.state ?? 'all'}
-        onChange={state => setFilter(state === 'all' ? {} : {state})}
+      headerRight={
+        <>
+          <IconButton
+            variant="header"
+            icon="tray-arrow-down"
+            label={t('shipmentList.export')}
+            isBusy={isExporting}
+            onPress={exportShipments}
+          />
+          <IconButton
+            variant="header"
+            icon="plus"
+            label={t('shipmentForm.createTitle')}
+            onPress={() => navigation.navigate('NewShipment')}
+          />
+        </>
+      }
+      headerBottom={
+        <ShipmentSearchField
+          value={filter.search ?? ''}
+          onChange={search => setFilter({...filter, search})}
+        />
+      }>
+      <ShipmentFilterBar
+        filter={filter}
+        onChange={changes => setFilter({...filter, ...changes})}
       />
-      <PagedList
-        query={query}
-        renderItem={shipment => (
-          <ListRow
-            title={getShipmentTitle(shipment)}
-            subtitle={`${shipment.trackingCode}\n${shipment.addressText}`}
-            trailing={<ShipmentStateBadge state={shipment.state} />}
-          />
-        )}
+      <ShipmentList
+        filter={filter}
         emptyState={
-          <EmptyState
-            icon="package-variant"
-            title={t('shipmentList.emptyTitle')}
-            message={t('shipmentList.emptyMessage')}
-            action={{
-              label: t('import.title'),
-              icon: 'file-upload-outline',
-              onPress: () => navigation.popTo('Main', {screen: 'Import'}),
-            }}
-          />
+          hasFilter ? (
+            <EmptyState
+              icon="magnify"
+              title={t('shipmentSearch.emptyTitle')}
+              message={t('shipmentSearch.emptyMessage')}
+              action={{
+                label: t('shipmentList.clearFilters'),
+                icon: 'filter-off-outline',
+                onPress: () => setFilter({}),
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon="package-variant"
+              title={t('shipmentList.emptyTitle')}
+              message={t('shipmentList.emptyMessage')}
+              action={{
+                label: t('import.title'),
+                icon: 'file-upload-outline',
+                onPress: () => navigation.popTo('Main', {screen: 'Import'}),
+              }}
+            />
+          )
         }
       />
     </Screen>

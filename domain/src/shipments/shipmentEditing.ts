@@ -1,0 +1,99 @@
+import {z} from 'zod';
+import {DomainError} from '../errors/DomainError.ts';
+import {
+  shipmentFields,
+  type Shipment,
+  type ShipmentState,
+  type ShipmentWithBoxes,
+} from './shipment.ts';
+
+export const editableShipmentSchema = z.object(shipmentFields).pick({
+  recipientName: true,
+  phone: true,
+  addressText: true,
+  postalCode: true,
+  notes: true,
+  instructionId: true,
+  serviceDate: true,
+  boxCount: true,
+  weightLb: true,
+  volumeFt3: true,
+});
+
+export type ShipmentChanges = Partial<z.output<typeof editableShipmentSchema>>;
+export type EditableShipmentField = keyof ShipmentChanges;
+
+type EditableShipment = Pick<Shipment, 'id' | 'type' | 'state'> & {
+  isSettled: boolean;
+};
+
+/** Returns true until the shipment is delivered, collected or canceled. */
+export function isAwaitingVisit({
+  type,
+  state,
+}: Pick<Shipment, 'type' | 'state'>): boolean {
+  const finishedStates: ShipmentState[] =
+    type === 'pickup'
+      ? ['picked', 'received', 'canceled']
+      : ['delivered', 'canceled'];
+  return !finishedStates.includes(state);
+}
+
+export function isShipmentUnrouted({
+  type,
+  state,
+}: Pick<Shipment, 'type' | 'state'>): boolean {
+  return (
+    state === 'manifested' || (state === 'received' && type === 'delivery')
+  );
+}
+
+export function canEditShipmentField(
+  shipment: EditableShipment,
+  field: EditableShipmentField,
+): boolean {
+  switch (field) {
+    case 'weightLb':
+    case 'volumeFt3':
+      return !shipment.isSettled;
+    case 'boxCount':
+      return isShipmentUnrouted(shipment);
+    default:
+      return isAwaitingVisit(shipment);
+  }
+}
+
+export function listChangedFields(
+  shipment: Shipment,
+  changes: ShipmentChanges,
+): EditableShipmentField[] {
+  return editableShipmentSchema
+    .keyof()
+    .options.filter(
+      field =>
+        changes[field] !== undefined && changes[field] !== shipment[field],
+    );
+}
+
+export function assertFieldsAreEditable(
+  shipment: EditableShipment,
+  changedFields: EditableShipmentField[],
+): void {
+  const fields = changedFields.filter(
+    field => !canEditShipmentField(shipment, field),
+  );
+  if (fields.length > 0) {
+    throw new DomainError(
+      'shipment_field_locked',
+      `Cannot edit fields=[${fields.join(', ')}] of shipment ${shipment.id}: state=${shipment.state}, isSettled=${shipment.isSettled}`,
+      {fields},
+    );
+  }
+}
+
+/** Returns the state of an unrouted shipment after its box count has changed. */
+export function getStateFromBoxes({boxes}: ShipmentWithBoxes): ShipmentState {
+  return boxes.some(box => box.state === 'expected')
+    ? 'manifested'
+    : 'received';
+}

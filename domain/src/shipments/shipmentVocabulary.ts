@@ -1,0 +1,71 @@
+import type {Locale} from '../accounts/company.ts';
+
+const ENGLISH_VOCABULARY = {
+  shipmentField: {
+    trackingCode: 'Tracking code',
+    clientName: 'Client',
+    type: 'Type',
+    state: 'State',
+    serviceDate: 'Service date',
+    recipientName: 'Recipient',
+    phone: 'Phone',
+    addressText: 'Address',
+    postalCode: 'Postal code',
+    zoneName: 'Zone',
+    boxCount: 'Boxes',
+    weightLb: 'Weight (lb)',
+    volumeFt3: 'Volume (ft³)',
+    attempts: 'Attempts',
+    notes: 'Notes',
+  },
+  shipmentType: {delivery: 'Delivery', pickup: 'Pickup'},
+  shipmentState: {
+    manifested: 'Manifested',
+    received: 'Received',
+    routed: 'Routed',
+    loaded: 'Loaded',
+    out: 'Out',
+    delivered: 'Delivered',
+    failed: 'Failed',
+    returned: 'Returned',
+    picked: 'Picked up',
+    canceled: 'Canceled',
+  },
+};
+
+/** The names that the app's screens and the server's exports share. */
+export const SHIPMENT_VOCABULARY: Record<Locale, typeof ENGLISH_VOCABULARY> = {
+  en: ENGLISH_VOCABULARY,
+  es: {
+    shipmentField: {
+      trackingCode: 'Número de rastreo',
+      clientName: 'Cliente',
+      type: 'Tipo',
+      state: 'Estado',
+      serviceDate: 'Fecha de servicio',
+      recipientName: 'Destinatario',
+      phone: 'Teléfono',
+      addressText: 'Dirección',
+      postalCode: 'Código postal',
+      zoneName: 'Zona',
+      boxCount: 'Cajas',
+      weightLb: 'Peso (lb)',
+      volumeFt3: 'Volumen (ft³)',
+      attempts: 'Intentos',
+      notes: 'Notas',
+    },
+    shipmentType: {delivery: 'Entrega', pickup: 'Recogida'},
+    shipmentState: {
+      manifested: 'Registrado',
+      received: 'Recibido',
+      routed: 'Asignado',
+      loaded: 'Cargado',
+      out: 'En ruta',
+      delivered: 'Entregado',
+      failed: 'Fallido',
+      returned: 'Devuelto',
+      picked: 'Recogido',
+      canceled: 'Cancelado',
+    },
+  },
+};

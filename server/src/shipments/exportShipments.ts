@@ -1,0 +1,56 @@
+import {
+  DomainError,
+  SHIPMENT_VOCABULARY,
+  XLSX_MEDIA_TYPE,
+  type Locale,
+  type ShipmentFilter,
+} from '@tramo/domain';
+import type {RequestContext} from '../context.ts';
+import type {FileResult} from '../http/sendResult.ts';
+import {renderXlsxTask} from '../lib/renderXlsx.ts';
+import {listShipments} from './listShipments.ts';
+
+const MAX_EXPORT_ROW_COUNT = 20_000;
+
+const WORKSHEET_NAMES: Record<Locale, string> = {en: 'Shipments', es: 'Envíos'};
+
+export async function exportShipments(
+  context: RequestContext,
+  filter: ShipmentFilter,
+  locale: Locale,
+): Promise<FileResult> {
+  const {items, nextCursor} = await listShipments(context, {
+    ...filter,
+    limit: MAX_EXPORT_ROW_COUNT,
+  });
+  if (nextCursor) {
+    throw new DomainError(
+      'export_too_large',
+      `The filter matches more than limit=${MAX_EXPORT_ROW_COUNT} shipments`,
+      {limit: MAX_EXPORT_ROW_COUNT},
+    );
+  }
+
+  const {shipmentField, shipmentType, shipmentState} =
+    SHIPMENT_VOCABULARY[locale];
+  const fields = Object.keys(shipmentField) as (keyof typeof shipmentField)[];
+  const rows = items.map(shipment => {
+    const cells = {
+      ...shipment,
+      type: shipmentType[shipment.type],
+      state: shipmentState[shipment.state],
+    };
+    return fields.map(field => cells[field]);
+  });
+  const bytes = await context.dependencies.workerPool.runTask(renderXlsxTask, [
+    {
+      name: WORKSHEET_NAMES[locale],
+      rows: [Object.values(shipmentField), ...rows],
+    },
+  ]);
+  return {
+    name: `shipments-${context.company.today}.xlsx`,
+    mediaType: XLSX_MEDIA_TYPE,
+    bytes,
+  };
+}

@@ -1,0 +1,69 @@
+import {
+  canEditShipmentField,
+  shipmentEndpoints,
+  type ShipmentDetail,
+} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useApiQuery} from '@/shared/api/queryHooks';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {FormScreen} from '@/shared/ui/FormScreen';
+import {QueryScreen} from '@/shared/ui/QueryScreen';
+import {useShipmentEditForm} from '../model/shipmentForms';
+import {ShipmentFields} from './ShipmentFields';
+
+function ShipmentEditForm({
+  shipment,
+}: {
+  shipment: ShipmentDetail;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {form, submitForm, isSaving} = useShipmentEditForm(shipment);
+
+  return (
+    <FormScreen
+      title={t('shipmentForm.editTitle')}
+      subtitle={shipment.trackingCode}
+      isDirty={form.formState.isDirty}
+      isSaving={isSaving}
+      footer={
+        <Button
+          icon="check"
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }>
+      <FormProvider {...form}>
+        <ShipmentFields
+          canEditField={field => canEditShipmentField(shipment, field)}
+        />
+      </FormProvider>
+      {!canEditShipmentField(shipment, 'boxCount') && (
+        <Banner
+          tone="neutral"
+          icon="lock-outline"
+          title={t('shipmentForm.lockedTitle')}
+          message={t('shipmentForm.lockedMessage')}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function EditShipmentScreen({
+  route,
+}: ScreenProps<'EditShipment'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useApiQuery(shipmentEndpoints.get, {
+    params: {id: route.params.shipmentId},
+  });
+  return (
+    <QueryScreen title={t('shipmentForm.editTitle')} query={query}>
+      {shipment => <ShipmentEditForm shipment={shipment} />}
+    </QueryScreen>
+  );
+}
