@@ -4,7 +4,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {RouteState, ShipmentFilter} from '@tramo/domain';
+import type {ReceivingResult, RouteState, ShipmentFilter} from '@tramo/domain';
 import type {DriverParams} from './driverParams';
 import type {ImportParams} from './importParams';
 import type {ReviewParams} from './reviewParams';
@@ -18,7 +18,8 @@ export type DrawerParams = {
   Dashboard: undefined;
   Shipments: {filter: ShipmentFilter} | undefined;
   Import: undefined;
-  Receiving: undefined;
+  /** `createdPackage` is the result that the form of an unmanifested package returns with. */
+  Receiving: {createdPackage: ReceivingResult} | undefined;
   /** With `routeFilter`, it opens on the list of routes. */
   Routes: {routeFilter: {state?: RouteState; scope?: 'today'}} | undefined;
   Review: undefined;
