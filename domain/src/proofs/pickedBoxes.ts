@@ -1,6 +1,11 @@
 import {z} from 'zod';
 import {createTextSchema, idSchema} from '../common/schemas.ts';
-import {shipmentFields, type Box} from '../shipments/shipment.ts';
+import {normalizeCode} from '../shipments/barcodes.ts';
+import {
+  shipmentFields,
+  type Box,
+  type ShipmentWithBoxes,
+} from '../shipments/shipment.ts';
 
 export const pickedBoxSchema = z.object({
   /** Null for a box that was not expected. */
@@ -37,6 +42,19 @@ export function assignPickedBoxes(
       pickedBoxes.find(({boxId}) => boxId === box.id) ?? extraBoxes.shift();
     return pickedBox ? [{boxId: box.id, code: pickedBox.code}] : [];
   });
+}
+
+/** Returns the scanned codes that Receiving would not recognize as the shipment's own. */
+export function listCodeBindings(
+  {trackingCode, boxes}: Pick<ShipmentWithBoxes, 'trackingCode' | 'boxes'>,
+  pickedBoxes: PickedBox[] | null,
+): {boxId: string; code: string}[] {
+  const ownCodes = new Set(
+    [trackingCode, ...boxes.map(box => box.barcode)].map(normalizeCode),
+  );
+  return assignPickedBoxes(boxes, pickedBoxes).flatMap(({boxId, code}) =>
+    code === null || ownCodes.has(normalizeCode(code)) ? [] : [{boxId, code}],
+  );
 }
 
 export function hasBoxCountMismatch(

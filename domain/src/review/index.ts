@@ -1,1 +1,2 @@
-export {};
+export * from './reviewEndpoints.ts';
+export * from './reviewRules.ts';

@@ -1,6 +1,6 @@
 import {getMediaUrl, mediaEndpoints} from '@tramo/domain';
 import {handleEndpoint} from '../http/endpointHandler.ts';
-import {getMedia} from './mediaQueries.ts';
+import {readMediaFile} from './readMediaFile.ts';
 import {storeMedia} from './storeMedia.ts';
 
 export const mediaRouter = [
@@ -9,17 +9,7 @@ export const mediaRouter = [
     return {id: body.id, url: getMediaUrl(body.id)};
   }),
 
-  handleEndpoint(mediaEndpoints.get, async (context, {params}) => {
-    const {user, companyId, dependencies} = context;
-    const {id, mediaType, sha256} = await getMedia(
-      context,
-      params.id,
-      user.role === 'driver' ? user.id : undefined,
-    );
-    return {
-      name: id,
-      mediaType,
-      bytes: await dependencies.mediaStore.readMedia(companyId, sha256),
-    };
-  }),
+  handleEndpoint(mediaEndpoints.get, (context, {params}) =>
+    readMediaFile(context, params.id),
+  ),
 ];

@@ -1,31 +1,79 @@
 import {
   getProofEffects,
+  hasBoxCountMismatch,
+  listCodeBindings,
   type Proof,
   type RouteSummary,
   type Stop,
 } from '@tramo/domain';
+import {bindBoxCodes} from '../boxes/bindBoxCodes.ts';
 import {updateBoxes} from '../boxes/boxQueries.ts';
 import type {CommandContext} from '../context.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {recountAttempts} from '../shipments/recountAttempts.ts';
 import {transitionShipments} from '../shipments/transitionShipments.ts';
 import {cancelPendingStop} from '../stops/cancelPendingStop.ts';
 import {updateStopStates} from '../stops/stopQueries.ts';
+import {addExtraBoxes, receiveCompletePickup} from './pickupBoxes.ts';
+import {updateBoxReview} from './proofQueries.ts';
+
+type AppliedProof = Pick<Proof, 'id' | 'kind' | 'pickedBoxes'>;
 
 /** Brings the stop, its shipment and the boxes in line with a proof whose status is `applied`. */
 export async function applyProof(
   context: CommandContext,
-  proof: Pick<Proof, 'id' | 'kind' | 'pickedBoxes'>,
+  proof: AppliedProof,
   stop: Stop,
   route: RouteSummary,
 ): Promise<void> {
-  const {shipment} = stop;
+  if (proof.kind === 'picked') {
+    await applyPickup(context, proof, stop, route);
+  } else {
+    await saveProofEffects(context, proof, stop, route);
+  }
+  if (proof.kind === 'failed' && isReturnComplete(stop)) {
+    await recountAttempts(context, [stop.shipmentId]);
+  }
+  publishRouteChange(context, route);
+}
+
+/** The return counted the attempts without a failed proof that arrives after it. */
+function isReturnComplete({state, shipment}: Stop): boolean {
+  return (
+    state === 'failed' &&
+    shipment.state !== 'failed' &&
+    shipment.state !== 'returned'
+  );
+}
+
+async function applyPickup(
+  context: CommandContext,
+  proof: AppliedProof,
+  stop: Stop,
+  route: RouteSummary,
+): Promise<void> {
+  const {id, pickedBoxes} = proof;
+  if (hasBoxCountMismatch(pickedBoxes, stop.shipment.boxCount)) {
+    await updateBoxReview(context, id, true);
+  }
+  const shipment = await addExtraBoxes(context, stop.shipment, pickedBoxes);
+  await saveProofEffects(context, proof, {...stop, shipment}, route);
+  await bindBoxCodes(context, listCodeBindings(shipment, pickedBoxes));
+  await receiveCompletePickup(context, shipment.id);
+}
+
+async function saveProofEffects(
+  context: CommandContext,
+  proof: AppliedProof,
+  {id, state, shipment}: Stop,
+  route: RouteSummary,
+): Promise<void> {
   const {stopState, shipmentState, boxes} = getProofEffects(
     proof,
-    stop.state,
+    state,
     shipment,
   );
-
-  await updateStopStates(context, [stop.id], stopState);
+  await updateStopStates(context, [id], stopState);
   if (proof.kind !== 'failed') {
     await cancelPendingStop(context, shipment.id);
     await updateBoxes(context, boxes);
@@ -33,5 +81,4 @@ export async function applyProof(
   if (shipmentState !== shipment.state) {
     await transitionShipments(context, [shipment], shipmentState, {route});
   }
-  publishRouteChange(context, route);
 }

@@ -1,1 +1,39 @@
-export const reviewRouter = [];
+import {getElement, reviewEndpoints} from '@tramo/domain';
+import {runCommand} from '../db/runCommand.ts';
+import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
+import {locateShipments} from '../shipments/locateShipments.ts';
+import {correctPickup} from './correctPickup.ts';
+import {createPickupDelivery} from './createPickupDelivery.ts';
+import {grantAttempt} from './grantAttempt.ts';
+import {countReviewItems, listReviewItems} from './reviewQueries.ts';
+
+export const reviewRouter = [
+  handleEndpoint(reviewEndpoints.list, (context, {query}) =>
+    listReviewItems(context, query),
+  ),
+
+  handleEndpoint(reviewEndpoints.count, async context => ({
+    count: await countReviewItems(context),
+  })),
+
+  handleCommand(reviewEndpoints.grantAttempt, (context, {params}) =>
+    grantAttempt(context, params.id),
+  ),
+
+  handleCommand(reviewEndpoints.correctPickup, (context, {params, body}) =>
+    correctPickup(context, params.id, body),
+  ),
+
+  handleEndpoint(
+    reviewEndpoints.createDelivery,
+    async (context, {params, body}) => {
+      const destination = getElement(
+        await locateShipments(context, [{...body, lat: null, lng: null}]),
+        0,
+      );
+      return runCommand(context, commandContext =>
+        createPickupDelivery(commandContext, params.id, destination),
+      );
+    },
+  ),
+];

@@ -1,1 +1,5 @@
-export type ReviewParams = {OfficeProof: {shipmentId: string}};
+export type ReviewParams = {
+  ReviewItem: {itemId: string; shipmentId: string};
+  OfficeProof: {shipmentId: string};
+  CreateDelivery: {shipmentId: string};
+};

@@ -1,5 +1,42 @@
 export const proofs = {
-  proof: {photo: 'Photo', signature: 'Signature'},
+  proof: {
+    photo: 'Photo',
+    signature: 'Signature',
+    title: {
+      delivered: 'Proof of delivery',
+      picked: 'Proof of pickup',
+      failed: 'Failed attempt',
+    },
+    status: {
+      pending_review: 'Pending review',
+      rejected: 'Rejected',
+      voided: 'Voided',
+    },
+    subject: {
+      delivered: 'Received by',
+      picked: 'Handed over by',
+      failed: 'Reason:',
+    },
+    notGiven: '(not given)',
+    office: 'Office proof',
+    route: 'Route {{number}}',
+    pickedBoxes: 'Boxes collected: {{count}} of {{expectedCount}} expected',
+    distance: '{{distance}} from the destination',
+    limit: 'Limit {{distance}}',
+    overridden: 'The driver confirmed the distance.',
+    noPosition: 'No GPS position',
+    noDestination: 'The address has no location to compare with',
+  },
+  voidProof: {
+    action: 'Void proof',
+    title: 'Void this proof?',
+    deliveryMessage:
+      'The delivery is no longer billed or paid, and its boxes are awaited at the warehouse. This cannot be undone.',
+    pickupMessage:
+      'The pickup is no longer billed or paid, and waits for a route again. This cannot be undone.',
+    reason: 'Reason',
+    done: 'Proof voided',
+  },
   errors: {
     stop_not_open: 'The route of this stop has not been dispatched.',
     invalid_proof_status: 'Someone has already decided on this proof.',

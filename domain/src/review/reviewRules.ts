@@ -1,0 +1,82 @@
+import {DomainError} from '../errors/DomainError.ts';
+import {isAppliedSuccess, type Proof} from '../proofs/proof.ts';
+import type {Box, Shipment} from '../shipments/shipment.ts';
+import type {ShipmentEvent} from '../shipments/shipmentEvent.ts';
+
+const DELIVERY_CODE_SUFFIX = '-D';
+const MAX_DELIVERY_CODE_PREFIX_LENGTH = 38;
+
+interface ShipmentHistory extends Pick<Shipment, 'type' | 'state'> {
+  events: Pick<ShipmentEvent, 'type'>[];
+  proofs: Pick<Proof, 'kind' | 'status'>[];
+}
+
+/** An office proof completes a dispatched stop, whose route gives the work its driver and its date. */
+export function canRecordOfficeProof({
+  state,
+  events,
+  proofs,
+}: ShipmentHistory): boolean {
+  return (
+    state !== 'canceled' &&
+    events.some(event => event.type === 'out') &&
+    !proofs.some(isAppliedSuccess)
+  );
+}
+
+export function canCreateDelivery({
+  type,
+  state,
+  events,
+}: ShipmentHistory): boolean {
+  return (
+    type === 'pickup' &&
+    state === 'received' &&
+    !events.some(event => event.type === 'delivery_created')
+  );
+}
+
+export function getDeliveryTrackingCode({
+  trackingCode,
+}: Pick<Shipment, 'trackingCode'>): string {
+  return (
+    trackingCode.slice(0, MAX_DELIVERY_CODE_PREFIX_LENGTH) +
+    DELIVERY_CODE_SUFFIX
+  );
+}
+
+export function assertProofAwaitsReview({id, status}: Proof): void {
+  if (status !== 'pending_review') {
+    throw new DomainError(
+      'invalid_proof_status',
+      `Proof ${id} is not pending review: status=${status}`,
+    );
+  }
+}
+
+export function assertProofCanBeVoided(proof: Proof): void {
+  if (!isAppliedSuccess(proof)) {
+    throw new DomainError(
+      'invalid_proof_status',
+      `Cannot void proof ${proof.id}: kind=${proof.kind}, status=${proof.status}`,
+    );
+  }
+}
+
+export function countReceivedBoxes(boxes: Box[]): number {
+  return boxes.filter(box => box.state === 'in_warehouse').length;
+}
+
+export function assertReceivedBoxesRemain(
+  boxes: Box[],
+  boxCount: number,
+): void {
+  const receivedBoxCount = countReceivedBoxes(boxes);
+  if (boxCount < receivedBoxCount) {
+    throw new DomainError(
+      'box_count_below_received',
+      `boxCount=${boxCount} is below receivedBoxCount=${receivedBoxCount}`,
+      {receivedBoxCount, fields: ['boxCount']},
+    );
+  }
+}

@@ -1,0 +1,21 @@
+import type {RequestContext} from '../context.ts';
+import type {FileResult} from '../http/sendResult.ts';
+import {getMedia} from './mediaQueries.ts';
+
+/** The office reads all of the company's media, and a driver only their own uploads. */
+export async function readMediaFile(
+  context: RequestContext,
+  mediaId: string,
+): Promise<FileResult> {
+  const {user, companyId, dependencies} = context;
+  const {mediaType, sha256} = await getMedia(
+    context,
+    mediaId,
+    user.role === 'driver' ? user.id : undefined,
+  );
+  return {
+    name: mediaId,
+    mediaType,
+    bytes: await dependencies.mediaStore.readMedia(companyId, sha256),
+  };
+}

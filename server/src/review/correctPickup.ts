@@ -1,0 +1,89 @@
+import {
+  assertFieldsAreEditable,
+  assertReceivedBoxesRemain,
+  collectBoxes,
+  listChangedFields,
+  type PickupCorrection,
+  type ShipmentWithBoxes,
+} from '@tramo/domain';
+import {listBoxesOfShipments, updateBoxes} from '../boxes/boxQueries.ts';
+import {resizeShipmentBoxes} from '../boxes/resizeShipmentBoxes.ts';
+import type {CommandContext, CompanyScope} from '../context.ts';
+import {executeStatement} from '../db/query.ts';
+import {receiveCompletePickup} from '../proofs/pickupBoxes.ts';
+import {updateBoxReview} from '../proofs/proofQueries.ts';
+import {isShipmentSettled} from '../settlements/isShipmentSettled.ts';
+import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
+import {getShipment} from '../shipments/shipmentQueries.ts';
+import {getReviewItemId} from './reviewQueries.ts';
+
+/** Numbers the received boxes first and the uncollected ones last, where a resize deletes them. */
+async function renumberBoxesByState(
+  {db, companyId}: CompanyScope,
+  {id, boxCount}: ShipmentWithBoxes,
+): Promise<void> {
+  // Uniqueness is checked per row, so the numbers pass through an unused range.
+  await executeStatement(
+    db,
+    'UPDATE boxes SET number = number + $3 WHERE company_id = $1 AND shipment_id = $2',
+    [companyId, id, boxCount],
+  );
+  await executeStatement(
+    db,
+    `UPDATE boxes SET number = sorted.number
+     FROM (
+       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', number) AS number
+       FROM boxes
+       WHERE company_id = $1 AND shipment_id = $2
+     ) sorted
+     WHERE company_id = $1 AND boxes.id = sorted.id`,
+    [companyId, id],
+  );
+}
+
+/** Leaves the pickup with `boxCount` boxes, each either received or awaited. */
+async function correctBoxes(
+  scope: CompanyScope,
+  shipment: ShipmentWithBoxes,
+  boxCount: number,
+): Promise<void> {
+  assertReceivedBoxesRemain(shipment.boxes, boxCount);
+  if (boxCount < shipment.boxCount) {
+    await renumberBoxesByState(scope, shipment);
+  }
+  await resizeShipmentBoxes(scope, shipment, boxCount);
+  const boxes = await listBoxesOfShipments(scope, [shipment.id]);
+  await updateBoxes(scope, collectBoxes(boxes, null));
+}
+
+export async function correctPickup(
+  context: CommandContext,
+  shipmentId: string,
+  correction: PickupCorrection,
+): Promise<ShipmentWithBoxes> {
+  const {boxCount, weightLb, volumeFt3} = correction;
+  const shipment = await getShipment(context, shipmentId);
+  const proofId = await getReviewItemId(
+    context,
+    shipmentId,
+    'box_count_mismatch',
+  );
+  assertFieldsAreEditable(
+    {...shipment, isSettled: await isShipmentSettled(context, shipmentId)},
+    listChangedFields(shipment, {weightLb, volumeFt3}),
+  );
+
+  await correctBoxes(context, shipment, boxCount);
+  await executeStatement(
+    context.db,
+    'UPDATE shipments SET weight_lb = $3, volume_ft3 = $4 WHERE company_id = $1 AND id = $2',
+    [context.companyId, shipmentId, weightLb, volumeFt3],
+  );
+  await updateBoxReview(context, proofId, false);
+  await appendShipmentEvents(context, [shipmentId], {
+    type: 'pickup_corrected',
+    details: correction,
+  });
+  await receiveCompletePickup(context, shipmentId);
+  return getShipment(context, shipmentId);
+}
