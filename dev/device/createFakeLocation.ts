@@ -6,6 +6,7 @@ const ACCURACY_M = 8;
 
 export function createFakeLocation(phone: FakePhone): LocationService {
   return {
+    checkPermission: () => Promise.resolve(phone.getState().locationPermission),
     watchPosition(onFix, onFailure) {
       function reportPosition(): void {
         const {position, isLocationServiceOn} = phone.getState();

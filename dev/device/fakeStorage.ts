@@ -7,8 +7,8 @@ export function createFakeStorage(disk: Map<string, string>): KeyValueStorage {
     getItem: key => Promise.resolve(disk.get(key) ?? null),
     setItem: (key, value) => Promise.resolve(void disk.set(key, value)),
     removeItem: key => Promise.resolve(void disk.delete(key)),
-    listEntries: prefix =>
-      Promise.resolve([...disk].filter(([key]) => key.startsWith(prefix))),
+    listKeys: prefix =>
+      Promise.resolve([...disk.keys()].filter(key => key.startsWith(prefix))),
   };
 }
 

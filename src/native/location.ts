@@ -2,19 +2,24 @@ import Geolocation, {
   type GeolocationError,
 } from '@react-native-community/geolocation';
 import type {LocationFailure, LocationService} from '@/shared/device/location';
+import {checkLocationPermission} from './permissions';
 
-function classifyFailure(error: GeolocationError): LocationFailure {
-  switch (error.code) {
-    case error.PERMISSION_DENIED:
-      return 'denied';
-    case error.POSITION_UNAVAILABLE:
-      return 'services_off';
-    default:
-      return 'no_fix';
+/**
+ * POSITION_UNAVAILABLE also reports a weak signal, so only Android's message shows that location is off.
+ * iOS reports that as a denied permission.
+ */
+const SERVICES_OFF_MESSAGE =
+  /FusedLocationProvider\/settings|No location provider available/;
+
+function classifyFailure(error: GeolocationError): LocationFailure | null {
+  if (error.code === error.PERMISSION_DENIED) {
+    return 'denied';
   }
+  return SERVICES_OFF_MESSAGE.test(error.message) ? 'services_off' : null;
 }
 
 export const location: LocationService = {
+  checkPermission: checkLocationPermission,
   watchPosition(onFix, onFailure) {
     Geolocation.setRNConfiguration({
       skipPermissionRequests: true,
@@ -29,7 +34,12 @@ export const location: LocationService = {
           accuracyM: coords.accuracy,
           timestamp,
         }),
-      error => onFailure(classifyFailure(error)),
+      error => {
+        const failure = classifyFailure(error);
+        if (failure) {
+          onFailure(failure);
+        }
+      },
       // Android's defaults accept a cached, low-accuracy fix, such as the previous stop's.
       {
         enableHighAccuracy: true,

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import {
   checkLocationAccuracy,
+  checkMultiple,
   openSettings,
   PERMISSIONS,
   request,
@@ -8,9 +9,11 @@ import {
 } from 'react-native-permissions';
 import type {LocationPermission, Permissions} from '@/shared/device/location';
 
-async function requestAndroidLocation(): Promise<LocationPermission> {
+async function readAndroidLocation(
+  getStatuses: typeof checkMultiple,
+): Promise<LocationPermission> {
   const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} = PERMISSIONS.ANDROID;
-  const statuses = await requestMultiple([
+  const statuses = await getStatuses([
     ACCESS_FINE_LOCATION,
     ACCESS_COARSE_LOCATION,
   ]);
@@ -22,11 +25,22 @@ async function requestAndroidLocation(): Promise<LocationPermission> {
     : 'denied';
 }
 
-async function requestIosLocation(): Promise<LocationPermission> {
-  if ((await request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE)) !== 'granted') {
+async function readIosLocation(
+  getStatuses: typeof checkMultiple,
+): Promise<LocationPermission> {
+  const {LOCATION_WHEN_IN_USE} = PERMISSIONS.IOS;
+  const statuses = await getStatuses([LOCATION_WHEN_IN_USE]);
+  if (statuses[LOCATION_WHEN_IN_USE] !== 'granted') {
     return 'denied';
   }
   return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
+}
+
+const readLocationPermission =
+  Platform.OS === 'ios' ? readIosLocation : readAndroidLocation;
+
+export function checkLocationPermission(): Promise<LocationPermission> {
+  return readLocationPermission(checkMultiple);
 }
 
 export const permissions: Permissions = {
@@ -38,7 +52,6 @@ export const permissions: Permissions = {
     );
     return status === 'granted' ? 'granted' : 'denied';
   },
-  requestLocation:
-    Platform.OS === 'ios' ? requestIosLocation : requestAndroidLocation,
+  requestLocation: () => readLocationPermission(requestMultiple),
   openSettings: () => openSettings('application'),
 };

@@ -5,13 +5,6 @@ export const storage: KeyValueStorage = {
   getItem: key => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   removeItem: key => AsyncStorage.removeItem(key),
-  async listEntries(prefix) {
-    const keys = await AsyncStorage.getAllKeys();
-    const entries = await AsyncStorage.multiGet(
-      keys.filter(key => key.startsWith(prefix)),
-    );
-    return entries.filter(
-      (entry): entry is [string, string] => entry[1] !== null,
-    );
-  },
+  listKeys: async prefix =>
+    (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix)),
 };

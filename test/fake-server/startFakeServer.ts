@@ -1,5 +1,5 @@
 import http from 'node:http';
-import {assertPermission} from '@tramo/domain';
+import {assertPermission, systemEndpoints} from '@tramo/domain';
 import {
   rejectUnknownPath,
   sendError,
@@ -24,6 +24,7 @@ import {warehouseHandlers} from './warehouseHandlers.ts';
 
 /** Pairs of an endpoint and its `(context, request)` implementation. */
 const HANDLERS = [
+  [systemEndpoints.getHealth, () => ({status: 'ok'})],
   ...accountHandlers,
   ...dashboardHandlers,
   ...importHandlers,

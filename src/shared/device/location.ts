@@ -14,9 +14,11 @@ export interface PositionFix extends LatLng {
   timestamp: number;
 }
 
-export type LocationFailure = 'denied' | 'services_off' | 'no_fix';
+export type LocationFailure = 'denied' | 'services_off';
 
 export interface LocationService {
+  /** Unlike `requestLocation`, it shows no prompt and never sends an Android app to the background. */
+  checkPermission(): Promise<LocationPermission>;
   /** Reports fixes until the returned function is called. A failure does not end the watch. */
   watchPosition(
     onFix: (fix: PositionFix) => void,

@@ -9,6 +9,5 @@ export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-  /** Returns the `[key, value]` pairs whose key starts with `prefix`. */
-  listEntries(prefix: string): Promise<[string, string][]>;
+  listKeys(prefix: string): Promise<string[]>;
 }

@@ -1,1 +1,6 @@
-export type DriverParams = {StopProof: {stopId: string}};
+import type {NewProof} from '@tramo/domain';
+
+export type DriverParams = {
+  /** `stopIds` are the stops of one door, which take one capture. */
+  StopProof: {stopIds: string[]; kind: NewProof['kind']};
+};

@@ -1,12 +1,16 @@
 import {AppState} from 'react-native';
 import type {AppServices} from '@/shared/services/AppServices';
+import {createDraftStorage, type DraftStorage} from './createDraftStorage';
 import {createProofQueue, type ProofQueue} from './createProofQueue';
-import {createProofUploader} from './createProofUploader';
-import {uploadProof} from './uploadProof';
+import {createProofUploader, type ProofUploader} from './createProofUploader';
+import {createRouteCache, type RouteCache} from './createRouteCache';
 
 /** What lets a driver work without a connection. */
 export interface OfflineServices {
   proofQueue: ProofQueue;
+  uploader: ProofUploader;
+  routeCache: RouteCache;
+  draftStorage: DraftStorage;
   /** Loads the stored state; the app shows no screen before it. */
   restoreState(): Promise<void>;
   /** Starts uploading in the background. Returns a function that stops it. */
@@ -15,44 +19,69 @@ export interface OfflineServices {
 
 type OfflineDependencies = Pick<
   AppServices,
-  'api' | 'device' | 'queryClient' | 'sessionStore' | 'connectivityStore'
->;
+  'api' | 'device' | 'sessionStore' | 'connectivityStore'
+> &
+  Partial<Pick<AppServices, 'queryClient'>>;
 
 export function createOfflineServices({
   api,
   device,
-  queryClient,
   sessionStore,
   connectivityStore,
 }: OfflineDependencies): OfflineServices {
   const proofQueue = createProofQueue(device);
+  const routeCache = createRouteCache(api, device.storage);
+  const draftStorage = createDraftStorage(device);
+  const uploader = createProofUploader({
+    api,
+    files: device.files,
+    queue: proofQueue,
+    getUserId: () => sessionStore.getState().session?.user.id,
+    onConfirmed: routeCache.recordProof,
+  });
+
+  async function restoreState(): Promise<void> {
+    await Promise.allSettled([
+      routeCache.restoreCache(),
+      draftStorage.restoreDraft(),
+    ]);
+    // Restored items start to upload at once, and each upload writes to the route cache.
+    await proofQueue.restoreItems();
+  }
+
+  function startSync(): () => void {
+    const appStateSubscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        uploader.requestUpload();
+      }
+    });
+    const cleanups = [
+      () => appStateSubscription.remove(),
+      connectivityStore.subscribe(({isOnline}) => {
+        if (isOnline) {
+          uploader.requestUpload();
+        }
+      }),
+      sessionStore.subscribe(({session}, previous) => {
+        if (session?.user.id === previous.session?.user.id) {
+          return;
+        }
+        if (previous.session) {
+          void routeCache.clearCache();
+        }
+        uploader.requestUpload();
+      }),
+      uploader.startUploading(),
+    ];
+    return () => cleanups.forEach(runCleanup => runCleanup());
+  }
 
   return {
     proofQueue,
-    restoreState: () => proofQueue.restoreItems(),
-    startSync() {
-      const {requestUpload, stopUploading} = createProofUploader({
-        queue: proofQueue,
-        getUserId: () => sessionStore.getState().session?.user.id,
-        async uploadItem(item) {
-          await uploadProof(api, device.files, item);
-          // The route must show the stop as finished before its item leaves the queue.
-          await queryClient.invalidateQueries();
-        },
-      });
-      const appStateSubscription = AppState.addEventListener(
-        'change',
-        requestUpload,
-      );
-      const cleanups = [
-        proofQueue.store.subscribe(requestUpload),
-        sessionStore.subscribe(requestUpload),
-        connectivityStore.subscribe(requestUpload),
-        () => appStateSubscription.remove(),
-        stopUploading,
-      ];
-      requestUpload();
-      return () => cleanups.forEach(runCleanup => runCleanup());
-    },
+    uploader,
+    routeCache,
+    draftStorage,
+    restoreState,
+    startSync,
   };
 }

@@ -1,24 +1,43 @@
+import {parseRequestPart, type Stop} from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
-import type {ProofFields, QueuedMedia, QueuedProof} from './queuedProof';
+import {
+  MEDIA_FORMATS,
+  MEDIA_KINDS,
+  proofFieldsSchema,
+  queuedProofSchema,
+  type MediaKind,
+  type ProofFields,
+  type QueuedMedia,
+  type QueuedProof,
+} from './queuedProof';
 
 const STORAGE_KEY_PREFIX = 'proof-queue/';
 
-export interface ProofCapture {
+/** What a driver records at one door: a proof per stop, each with its own copy of the media. */
+export interface ProofCapture extends Record<MediaKind, Uint8Array | null> {
   authorId: string;
-  fields: ProofFields;
-  photoUri: string | null;
-  signaturePng: Uint8Array | null;
+  proofs: {stop: Stop; fields: Omit<ProofFields, 'id' | 'stopId'>}[];
 }
 
-/** The proofs of every user of this phone that the server has not confirmed, oldest first. */
+interface QueueState {
+  /** The proofs of every user of this phone, oldest first. */
+  items: QueuedProof[];
+  /** Stored items that could not be read. They stay in storage, with their files. */
+  unreadableCount: number;
+}
+
 export interface ProofQueue {
-  store: StoreApi<{items: QueuedProof[]}>;
+  store: StoreApi<QueueState>;
   restoreItems(): Promise<void>;
-  /** Resolves once the media files and the item are in durable storage. */
-  addProof(capture: ProofCapture): Promise<void>;
-  saveItem(item: QueuedProof): Promise<void>;
+  /** Resolves once every file and item is in durable storage. After a rejection, nothing is queued. */
+  addCapture(capture: ProofCapture): Promise<void>;
+  replaceItem(item: QueuedProof): Promise<void>;
   removeItem(item: QueuedProof): Promise<void>;
+}
+
+function getStorageKey({fields}: QueuedProof): string {
+  return STORAGE_KEY_PREFIX + fields.id;
 }
 
 export function createProofQueue({
@@ -26,73 +45,109 @@ export function createProofQueue({
   files,
   generateId,
 }: Pick<DeviceServices, 'storage' | 'files' | 'generateId'>): ProofQueue {
-  const store = createStore<{items: QueuedProof[]}>(() => ({items: []}));
+  const store = createStore<QueueState>(() => ({
+    items: [],
+    unreadableCount: 0,
+  }));
 
-  function setItems(items: QueuedProof[]): void {
-    store.setState({
-      items: items.sort(
-        (first, second) => first.sequenceNumber - second.sequenceNumber,
-      ),
-    });
-  }
-
-  function getOtherItems({fields}: QueuedProof): QueuedProof[] {
-    return store.getState().items.filter(item => item.fields.id !== fields.id);
-  }
-
-  async function saveItem(item: QueuedProof): Promise<void> {
-    await storage.setItem(
-      STORAGE_KEY_PREFIX + item.fields.id,
-      JSON.stringify(item),
+  async function readItem(key: string): Promise<QueuedProof> {
+    return queuedProofSchema.parse(
+      JSON.parse((await storage.getItem(key)) ?? 'null'),
     );
-    setItems([...getOtherItems(item), item]);
   }
 
-  async function saveMedia(
-    format: 'jpeg' | 'png',
-    writeFile: (uri: string) => Promise<void>,
-  ): Promise<QueuedMedia> {
+  function writeItem(item: QueuedProof): Promise<void> {
+    return storage.setItem(getStorageKey(item), JSON.stringify(item));
+  }
+
+  async function writeMedia(
+    item: QueuedProof,
+    capture: ProofCapture,
+  ): Promise<void> {
+    for (const kind of MEDIA_KINDS) {
+      const [media, bytes] = [item[kind], capture[kind]];
+      if (media && bytes) {
+        await files.writeFile(files.getUri('documents', media.fileName), bytes);
+      }
+    }
+  }
+
+  async function deleteMedia({photo, signature}: QueuedProof): Promise<void> {
+    for (const media of [photo, signature]) {
+      if (media) {
+        await files.deleteFile(files.getUri('documents', media.fileName));
+      }
+    }
+  }
+
+  /** The key goes before the files, so that a stored item always has its media. */
+  async function removeItem(item: QueuedProof): Promise<void> {
+    await storage.removeItem(getStorageKey(item));
+    store.setState(({items}) => ({
+      items: items.filter(({fields}) => fields.id !== item.fields.id),
+    }));
+    await deleteMedia(item);
+  }
+
+  function createMedia(kind: MediaKind): QueuedMedia {
     const id = generateId();
-    const fileName = `${id}.${format}`;
-    await writeFile(files.getUri('documents', fileName));
-    return {id, fileName, mediaType: `image/${format}`};
+    return {id, fileName: `${id}.${MEDIA_FORMATS[kind].extension}`};
+  }
+
+  function createItems(capture: ProofCapture): QueuedProof[] {
+    const lastSequenceNumber =
+      store.getState().items.at(-1)?.sequenceNumber ?? 0;
+    return capture.proofs.map(({stop: {id, seq, shipment}, fields}, index) => ({
+      schemaVersion: 1,
+      sequenceNumber: lastSequenceNumber + index + 1,
+      authorId: capture.authorId,
+      stop: {
+        seq,
+        addressText: shipment.addressText,
+        trackingCode: shipment.trackingCode,
+      },
+      fields: parseRequestPart(
+        proofFieldsSchema,
+        {...fields, id: generateId(), stopId: id},
+        'fields',
+      ),
+      photo: capture.photo && createMedia('photo'),
+      signature: capture.signature && createMedia('signature'),
+      refusal: null,
+    }));
   }
 
   return {
     store,
-    saveItem,
+    removeItem,
     async restoreItems() {
-      const entries = await storage.listEntries(STORAGE_KEY_PREFIX);
-      setItems(entries.map(([, value]) => JSON.parse(value) as QueuedProof));
+      const keys = await storage.listKeys(STORAGE_KEY_PREFIX);
+      const items = (await Promise.allSettled(keys.map(readItem)))
+        .filter(result => result.status === 'fulfilled')
+        .map(result => result.value)
+        .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+      store.setState({items, unreadableCount: keys.length - items.length});
     },
-    async addProof({authorId, fields, photoUri, signaturePng}) {
-      const photo =
-        photoUri === null
-          ? null
-          : await saveMedia('jpeg', uri => files.copyFile(photoUri, uri));
-      const signature =
-        signaturePng &&
-        (await saveMedia('png', uri => files.writeFile(uri, signaturePng)));
-      const sequenceNumber =
-        (store.getState().items.at(-1)?.sequenceNumber ?? 0) + 1;
-      await saveItem({
-        schemaVersion: 1,
-        sequenceNumber,
-        authorId,
-        fields,
-        photo,
-        signature,
-        refusal: null,
-      });
-    },
-    async removeItem(item) {
-      await storage.removeItem(STORAGE_KEY_PREFIX + item.fields.id);
-      setItems(getOtherItems(item));
-      for (const media of [item.photo, item.signature]) {
-        if (media) {
-          await files.deleteFile(files.getUri('documents', media.fileName));
+    async addCapture(capture) {
+      const newItems = createItems(capture);
+      try {
+        for (const item of newItems) {
+          await writeMedia(item, capture);
+          await writeItem(item);
         }
+      } catch (error) {
+        await Promise.allSettled(newItems.map(removeItem));
+        throw error;
       }
+      store.setState(({items}) => ({items: [...items, ...newItems]}));
+    },
+    async replaceItem(item) {
+      await writeItem(item);
+      store.setState(({items}) => ({
+        items: items.map(other =>
+          other.fields.id === item.fields.id ? item : other,
+        ),
+      }));
     },
   };
 }

@@ -1,82 +1,143 @@
-import {ApiError, isTransientError} from '@/shared/api/ApiError';
-import {isSessionRejected} from '@/shared/api/createApiClient';
-import {createSerialQueue} from '@/shared/lib/createSerialQueue';
+import {systemEndpoints, type Proof} from '@tramo/domain';
+import {createStore, type StoreApi} from 'zustand';
+import {ApiError} from '@/shared/api/ApiError';
 import type {ProofQueue} from './createProofQueue';
+import {createProofSender, type ProofSenderOptions} from './createProofSender';
 import type {QueuedProof} from './queuedProof';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const JITTER_RATIO = 0.25;
 
-interface ProofUploaderOptions {
+interface ProofUploaderOptions extends ProofSenderOptions {
   queue: ProofQueue;
-  getUserId: () => string | undefined;
-  uploadItem: (item: QueuedProof) => Promise<void>;
+  /** Runs after the server confirms a proof and before its item leaves the queue. */
+  onConfirmed: (proof: Proof) => Promise<void>;
+}
+
+interface UploaderState {
+  isUploading: boolean;
+  /** True from a pass that failed until one that succeeds. */
+  isRetrying: boolean;
 }
 
 export interface ProofUploader {
-  /** Uploads the signed-in user's items, after any pass that is still running. */
+  store: StoreApi<UploaderState>;
+  /** Uploads now, and whenever an item becomes ready, until the returned function is called. */
+  startUploading: () => () => void;
+  /** Starts a pass without waiting for the retry timer. A running pass finishes first. */
   requestUpload: () => void;
-  stopUploading: () => void;
-}
-
-function isRefusal(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    !isTransientError(error) &&
-    !isSessionRejected(error)
-  );
 }
 
 export function createProofUploader({
   queue,
-  getUserId,
-  uploadItem,
+  onConfirmed,
+  ...senderOptions
 }: ProofUploaderOptions): ProofUploader {
-  const enqueuePass = createSerialQueue();
+  const {api, getUserId} = senderOptions;
+  const sendProof = createProofSender(senderOptions);
+  const store = createStore<UploaderState>(() => ({
+    isUploading: false,
+    isRetrying: false,
+  }));
+  let isStarted = false;
+  let isPassRequested = false;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
 
-  async function processItem(item: QueuedProof): Promise<void> {
-    try {
-      await uploadItem(item);
-      await queue.removeItem(item);
-    } catch (error) {
-      if (!isRefusal(error)) {
-        throw error;
-      }
-      await queue.saveItem({
-        ...item,
-        refusal: {code: error.code, details: error.details},
-      });
-    }
+  function isReady({authorId, refusal}: QueuedProof): boolean {
+    return isStarted && authorId === getUserId() && !refusal;
   }
 
-  async function runPass(): Promise<void> {
-    clearTimeout(retryTimer);
-    for (const item of queue.store.getState().items) {
-      if (!isStopped && item.authorId === getUserId() && !item.refusal) {
-        await processItem(item);
-      }
+  async function uploadItem(item: QueuedProof): Promise<void> {
+    const result = await sendProof(item);
+    if ('refusal' in result) {
+      await queue.replaceItem({...item, refusal: result.refusal});
+      return;
     }
+    await onConfirmed(result.proof);
+    await queue.removeItem(item);
     retryDelayMs = MIN_RETRY_DELAY_MS;
   }
 
+  /** Distinguishes the failure of one item, which must not delay the others, from one that affects every item. */
+  async function canContinueAfter(error: unknown): Promise<boolean> {
+    if (error instanceof ApiError && error.status === 429) {
+      return false;
+    }
+    return api.request(systemEndpoints.getHealth, {}).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /** Tries each ready item once, oldest first. */
+  async function runPass(): Promise<{needsRetry: boolean}> {
+    let needsRetry = false;
+    for (const item of queue.store.getState().items) {
+      if (!isReady(item)) {
+        continue;
+      }
+      try {
+        await uploadItem(item);
+      } catch (error) {
+        needsRetry = true;
+        if (!(await canContinueAfter(error))) {
+          break;
+        }
+      }
+    }
+    return {needsRetry};
+  }
+
   function scheduleRetry(): void {
-    if (!isStopped) {
-      retryTimer = setTimeout(requestUpload, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    const jitterMs = retryDelayMs * JITTER_RATIO * Math.random();
+    retryTimer = setTimeout(requestPass, retryDelayMs - jitterMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  async function runRequestedPasses(): Promise<void> {
+    clearTimeout(retryTimer);
+    store.setState({isUploading: true});
+    while (isPassRequested) {
+      isPassRequested = false;
+      const {needsRetry} = await runPass();
+      store.setState({isRetrying: needsRetry});
+    }
+    if (isStarted && store.getState().isRetrying) {
+      scheduleRetry();
+    }
+    store.setState({isUploading: false});
+  }
+
+  function requestPass(): void {
+    isPassRequested = queue.store.getState().items.some(isReady);
+    if (isPassRequested && !store.getState().isUploading) {
+      void runRequestedPasses();
     }
   }
 
   function requestUpload(): void {
-    enqueuePass(runPass).catch(scheduleRetry);
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+    requestPass();
   }
 
-  function stopUploading(): void {
-    isStopped = true;
-    clearTimeout(retryTimer);
+  function startUploading(): () => void {
+    isStarted = true;
+    const unsubscribe = queue.store.subscribe(({items}, previous) => {
+      if (
+        items.filter(isReady).length > previous.items.filter(isReady).length
+      ) {
+        requestUpload();
+      }
+    });
+    requestUpload();
+    return () => {
+      isStarted = false;
+      clearTimeout(retryTimer);
+      unsubscribe();
+    };
   }
 
-  return {requestUpload, stopUploading};
+  return {store, startUploading, requestUpload};
 }

@@ -1,23 +1,53 @@
-import type {NewProof} from '@tramo/domain';
+import {idSchema, newProofSchema} from '@tramo/domain';
+import {z} from 'zod';
 import type {ApiErrorCode} from '@/shared/api/ApiError';
 
-export interface QueuedMedia {
-  id: string;
-  /** Relative to the documents directory. */
-  fileName: string;
-  mediaType: string;
-}
+export const MEDIA_KINDS = ['photo', 'signature'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-export type ProofFields = Omit<NewProof, 'photoUrl' | 'signatureUrl'>;
+export const MEDIA_FORMATS = {
+  photo: {extension: 'jpg', mediaType: 'image/jpeg'},
+  signature: {extension: 'png', mediaType: 'image/png'},
+} as const;
 
-/** The stored form of a proof that the server has not confirmed. */
-export interface QueuedProof {
-  schemaVersion: 1;
-  sequenceNumber: number;
-  authorId: string;
-  fields: ProofFields;
-  photo: QueuedMedia | null;
-  signature: QueuedMedia | null;
-  /** Set when the server refused the proof, which then needs attention instead of a retry. */
-  refusal: {code: ApiErrorCode; details: Record<string, unknown>} | null;
-}
+const queuedMediaSchema = z.object({
+  id: idSchema,
+  /** Relative to the documents directory, which moves when iOS updates the app. */
+  fileName: z.string(),
+});
+export type QueuedMedia = z.output<typeof queuedMediaSchema>;
+
+export const proofFieldsSchema = newProofSchema.omit({
+  photoUrl: true,
+  signatureUrl: true,
+});
+export type ProofFields = z.output<typeof proofFieldsSchema>;
+
+const refusalSchema = z.object({
+  code: z.custom<ApiErrorCode | 'media_missing'>(
+    code => typeof code === 'string',
+  ),
+  details: z.record(z.string(), z.unknown()),
+  /** The file that is missing or that the server does not accept. */
+  unusableMedia: z.enum(MEDIA_KINDS).nullable(),
+});
+export type Refusal = z.output<typeof refusalSchema>;
+
+/** The stored form of a proof that the server has not confirmed. See docs/offline.md before changing it. */
+export const queuedProofSchema = z.object({
+  schemaVersion: z.literal(1),
+  sequenceNumber: z.int(),
+  authorId: idSchema,
+  /** Names the stop in Uploads, also after its route has left the phone. */
+  stop: z.object({
+    seq: z.int(),
+    addressText: z.string(),
+    trackingCode: z.string(),
+  }),
+  fields: proofFieldsSchema,
+  photo: queuedMediaSchema.nullable(),
+  signature: queuedMediaSchema.nullable(),
+  /** Set when a retry cannot succeed, so that the item needs the driver's attention. */
+  refusal: refusalSchema.nullable(),
+});
+export type QueuedProof = z.output<typeof queuedProofSchema>;

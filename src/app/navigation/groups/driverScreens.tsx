@@ -1,5 +1,7 @@
 import {MyRouteScreen} from '@/features/my-route/ui/MyRouteScreen';
 import {StopProofScreen} from '@/features/stop-proof/ui/StopProofScreen';
+import {UploadCountBadge} from '@/features/uploads/ui/UploadCountBadge';
+import {UploadsScreen} from '@/features/uploads/ui/UploadsScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const driverScreens: ScreenGroup = {
@@ -9,6 +11,13 @@ export const driverScreens: ScreenGroup = {
       icon: 'truck-outline',
       permission: 'recordProof',
       Screen: MyRouteScreen,
+    },
+    {
+      name: 'Uploads',
+      icon: 'cloud-upload-outline',
+      permission: 'recordProof',
+      Screen: UploadsScreen,
+      Badge: UploadCountBadge,
     },
   ],
   // Swiping back is off, because it would compete with a signature stroke.

@@ -1,50 +1,45 @@
-import {
-  getStopStateAfterProof,
-  routeEndpoints,
-  type Route,
-} from '@tramo/domain';
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import {routeEndpoints, type Route} from '@tramo/domain';
+import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import {useApiQuery} from '@/shared/api/queryHooks';
-import type {QueuedProof} from '@/shared/offline/queuedProof';
+import {getQueryKey} from '@/shared/api/queryHooks';
 import {useServices} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
 import type {QueryState} from '@/shared/ui/QueryView';
+import {applyProofOutcomes} from './applyProofOutcomes';
+import {useQueuedProofs} from './useQueuedProofs';
 
-/** Returns the signed-in driver's proofs that the server has not confirmed. */
-export function useQueuedProofs(): QueuedProof[] {
-  const {user} = useSession();
-  return useStore(
-    useServices().offline.proofQueue.store,
-    state => state.items,
-  ).filter(item => item.authorId === user.id);
-}
-
-function applyQueuedProofs(route: Route, queuedProofs: QueuedProof[]): Route {
-  const statesByStopId = new Map(
-    queuedProofs
-      .filter(item => !item.refusal)
-      .map(({fields}) => [fields.stopId, getStopStateAfterProof(fields.kind)]),
-  );
-  return {
-    ...route,
-    stops: route.stops.map(stop => ({
-      ...stop,
-      state: statesByStopId.get(stop.id) ?? stop.state,
-    })),
-  };
-}
-
-/** Returns the driver's open routes, in which a stop with a queued proof is already finished. */
+/** Returns the driver's open routes from the phone's copy, in which a stop with a saved proof is already finished. */
 export function useAssignedRoutes(): QueryState<Route[]> {
-  const {data, error, isFetching, refetch} = useApiQuery(
-    routeEndpoints.listAssigned,
-    {},
-  );
+  const {routeCache, uploader} = useServices().offline;
+  const {user} = useSession();
+  const {snapshot, confirmedOutcomes} = useStore(routeCache.store);
+  const isUploading = useStore(uploader.store, state => state.isUploading);
   const queuedProofs = useQueuedProofs();
-  return {
-    data: data?.items.map(route => applyQueuedProofs(route, queuedProofs)),
-    error,
-    isFetching,
-    refetch,
-  };
+  const cachedRoutes = snapshot?.userId === user.id ? snapshot.routes : null;
+
+  const {error, isFetching, refetch} = useQuery({
+    queryKey: getQueryKey(routeEndpoints.listAssigned, {}),
+    queryFn: () => routeCache.refreshSnapshot(user.id).then(() => null),
+    // The server announces each uploaded proof as a change. One request after the last upload covers them all.
+    enabled: !isUploading || !cachedRoutes,
+    subscribed: useIsFocused(),
+  });
+
+  const data = useMemo(() => {
+    const queuedOutcomes = queuedProofs.map(({fields}) => ({
+      stopId: fields.stopId,
+      kind: fields.kind,
+      isInReview: fields.requestReview ?? false,
+    }));
+    return cachedRoutes
+      ? applyProofOutcomes(cachedRoutes, [
+          ...confirmedOutcomes,
+          ...queuedOutcomes,
+        ])
+      : undefined;
+  }, [cachedRoutes, confirmedOutcomes, queuedProofs]);
+
+  return {data, error, isFetching, refetch};
 }

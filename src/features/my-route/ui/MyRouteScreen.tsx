@@ -1,25 +1,27 @@
-import {getPendingStops} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAssignedRoutes} from '@/entities/assigned-route/model/useAssignedRoutes';
+import {UploadBanner} from '@/entities/assigned-route/ui/UploadBanner';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {useDevice} from '@/shared/services/AppServices';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {IconButton} from '@/shared/ui/IconButton';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
-import {DriverStopList} from './DriverStopList';
+import {useMyRoute} from '../model/useMyRoute';
+import {RouteTabs} from './RouteTabs';
+import {VisitList} from './VisitList';
 
 export function MyRouteScreen(): ReactElement {
   const {t} = useTranslation();
   const {formatLongDate} = useFormatters();
-  const query = useAssignedRoutes();
-  const dispatchedRoutes = (query.data ?? []).filter(
-    ({state}) => state === 'dispatched',
-  );
-  const route =
-    dispatchedRoutes.find(candidate => getPendingStops(candidate).length > 0) ??
-    dispatchedRoutes.at(-1);
+  const navigation = useAppNavigation();
+  const {map} = useDevice();
+  const {query, route, selectRoute} = useMyRoute();
+  const mapPanel = useDisclosure();
 
   return (
     <Screen
@@ -27,11 +29,41 @@ export function MyRouteScreen(): ReactElement {
       subtitle={
         route &&
         joinDetails(getRouteTitle(t, route), formatLongDate(route.date))
+      }
+      headerRight={
+        route &&
+        map && (
+          <IconButton
+            variant="header"
+            icon={mapPanel.isOpen ? 'format-list-numbered' : 'map-outline'}
+            label={t(mapPanel.isOpen ? 'myRoute.hideMap' : 'myRoute.showMap')}
+            onPress={mapPanel.isOpen ? mapPanel.close : mapPanel.open}
+          />
+        )
+      }
+      banner={
+        <UploadBanner
+          onPress={() => navigation.popTo('Main', {screen: 'Uploads'})}
+        />
       }>
       <QueryView query={query}>
-        {() =>
+        {routes =>
           route ? (
-            <DriverStopList route={route} onRefresh={query.refetch} />
+            <>
+              {routes.length > 1 && (
+                <RouteTabs
+                  routes={routes}
+                  value={route.id}
+                  onChange={selectRoute}
+                />
+              )}
+              <VisitList
+                key={route.id}
+                route={route}
+                isMapOpen={mapPanel.isOpen}
+                onRefresh={query.refetch}
+              />
+            </>
           ) : (
             <EmptyState
               icon="truck-outline"

@@ -1,123 +1,81 @@
-import {
-  checkProofDistance,
-  findMissingProofFields,
-  type DistanceCheck,
-  type ProofField,
-  type Stop,
-} from '@tramo/domain';
+import type {Stop} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAction} from '@/shared/api/mutationHooks';
-import {translateErrorCode} from '@/shared/i18n/translateError';
-import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useServices} from '@/shared/services/AppServices';
-import {useSession} from '@/shared/services/SessionContext';
+import {useStore} from 'zustand';
+import type {DriverParams} from '@/shared/navigation/driverParams';
 import {useToast} from '@/shared/services/storeHooks';
-import {usePositionWatch, type PositionState} from './usePositionWatch';
+import type {Position} from './createPositionWatch';
+import {
+  findMissingInputs,
+  measureDistance,
+  type Distance,
+  type ProofInput,
+  type SaveMode,
+} from './draftRules';
+import {usePhotoCapture, type PhotoCaptureState} from './usePhotoCapture';
+import {usePositionWatch} from './usePositionWatch';
+import {useProofDraft, type DraftEditor} from './useProofDraft';
+import {useProofSave, type ProofSave} from './useProofSave';
 
-interface ProofDraft {
-  receiverName: string;
-  photoUri: string | null;
-  signaturePng: Uint8Array | null;
-}
-
-interface StopProof {
-  draft: ProofDraft;
-  updateDraft: (changes: Partial<ProofDraft>) => void;
-  position: PositionState;
-  distance: DistanceCheck;
-  /** Empty until the first attempt to save. */
-  missingFields: ProofField[];
-  distanceWarning: Disclosure;
+export interface StopProof extends DraftEditor, Omit<ProofSave, 'saveProof'> {
+  camera: PhotoCaptureState;
+  position: Position;
+  distance: Distance;
+  /** Returns nothing until the first attempt to save. */
+  getInputError: (input: ProofInput) => string | undefined;
   submitProof: () => void;
-  saveDespiteDistance: () => void;
-  isSaving: boolean;
+  confirmWarning: () => void;
+  measureAgain: () => void;
 }
 
-export function useStopProof({id: stopId, proofRules}: Stop): StopProof {
+export function useStopProof(
+  params: DriverParams['StopProof'],
+  stops: Stop[],
+): StopProof {
   const {t} = useTranslation();
-  const {device, offline} = useServices();
-  const {user} = useSession();
-  const navigation = useAppNavigation();
   const showToast = useToast();
-  const position = usePositionWatch();
-  const distanceWarning = useDisclosure();
-  const [draft, setDraft] = useState<ProofDraft>({
-    receiverName: '',
-    photoUri: null,
-    signaturePng: null,
-  });
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const editor = useProofDraft(params);
+  const camera = usePhotoCapture(editor);
+  const watch = usePositionWatch();
+  const position = useStore(watch.store);
+  const {saveProof, ...save} = useProofSave(stops, watch);
+  const {draft} = editor;
+  const [submittedKind, setSubmittedKind] = useState<typeof draft.kind>();
+  const missingInputs =
+    submittedKind === draft.kind ? findMissingInputs(draft, stops) : [];
 
-  const {photoUri, signaturePng} = draft;
-  const {lat = null, lng = null, accuracyM = null} = position.fix ?? {};
-  const evidence = {
-    kind: 'delivered',
-    receiverName: draft.receiverName.trim(),
-    lat,
-    lng,
-    reason: null,
-  } as const;
-  const missingFields = findMissingProofFields(
-    {...evidence, photoUrl: photoUri, signatureUrl: signaturePng},
-    proofRules,
-  );
-  const distance = checkProofDistance(position.fix, proofRules);
-
-  const saveAction = useAction(async () => {
-    const fields = {
-      ...evidence,
-      id: device.generateId(),
-      stopId,
-      at: new Date().toISOString(),
-      accuracyM,
-      note: null,
-      overridden: distance.exceedsLimit,
-    };
-    await offline.proofQueue.addProof({
-      authorId: user.id,
-      fields,
-      photoUri,
-      signaturePng,
-    });
-    showToast(t('stopProof.saved'));
-    navigation.goBack();
-  });
-
-  function submitProof(): void {
-    setHasSubmitted(true);
-    if (position.status !== 'ready') {
-      showToast(t(`gps.${position.status}.title`), 'danger');
-    }
-    if (missingFields.length > 0) {
-      return;
-    }
-    if (!distance.exceedsLimit) {
-      saveAction.mutate();
-    } else if (proofRules.distanceMode === 'warn') {
-      distanceWarning.open();
+  function submitProof(confirmedMode?: SaveMode): void {
+    const currentDraft = editor.getDraft();
+    setSubmittedKind(currentDraft.kind);
+    const inputNames = findMissingInputs(currentDraft, stops).map(input =>
+      t(`stopProof.input.${input}.name`),
+    );
+    if (inputNames.length === 0) {
+      saveProof(currentDraft, confirmedMode);
     } else {
+      // The marked input can be scrolled out of view.
       showToast(
-        translateErrorCode(t, {
-          code: 'distance_exceeded',
-          details: {...distance, ...proofRules},
-        }),
+        t('stopProof.incomplete', {inputs: inputNames.join(', ')}),
         'danger',
       );
     }
   }
 
   return {
-    draft,
-    updateDraft: changes =>
-      setDraft(previousDraft => ({...previousDraft, ...changes})),
+    ...editor,
+    ...save,
+    camera,
     position,
-    distance,
-    missingFields: hasSubmitted ? missingFields : [],
-    distanceWarning,
+    distance: measureDistance(position.fix, stops),
+    getInputError: input =>
+      missingInputs.includes(input)
+        ? t(`stopProof.input.${input}.missing`)
+        : undefined,
     submitProof,
-    saveDespiteDistance: saveAction.mutate,
-    isSaving: saveAction.isPending,
+    confirmWarning: () => submitProof(save.warning?.saveMode),
+    measureAgain() {
+      watch.startWatch();
+      submitProof();
+    },
   };
 }

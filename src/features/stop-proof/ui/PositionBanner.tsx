@@ -1,37 +1,25 @@
-import type {DistanceCheck} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {joinDetails} from '@/shared/lib/joinDetails';
 import {Banner} from '@/shared/ui/Banner';
+import {Icon} from '@/shared/ui/Icon';
 import {OpenSettingsButton} from '@/shared/ui/OpenSettingsButton';
-import type {PositionState} from '../model/usePositionWatch';
+import {isLocationProblem, type Position} from '../model/createPositionWatch';
+import type {Distance} from '../model/draftRules';
 
 interface PositionBannerProps {
-  position: PositionState;
-  distance: DistanceCheck;
-  distanceLimitM: number;
+  position: Position;
+  distance: Distance;
 }
 
 export function PositionBanner({
   position: {status},
-  distance: {distanceM, exceedsLimit},
-  distanceLimitM,
+  distance: {distanceM, distanceLimitM, exceedsLimit},
 }: PositionBannerProps): ReactElement {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
 
-  if (status === 'no_fix') {
-    return (
-      <Banner
-        tone="neutral"
-        icon="crosshairs"
-        title={t('gps.no_fix.title')}
-        message={t('gps.no_fix.message')}
-      />
-    );
-  }
-  if (status !== 'ready') {
+  if (isLocationProblem(status)) {
     return (
       <Banner
         tone="danger"
@@ -42,26 +30,44 @@ export function PositionBanner({
       </Banner>
     );
   }
+  if (status !== 'ready') {
+    const noFixStatus = status === 'timed_out' ? status : 'searching';
+    return (
+      <Banner
+        tone={status === 'timed_out' ? 'warning' : 'neutral'}
+        icon="crosshairs-question"
+        title={t(`gps.${noFixStatus}.title`)}
+        message={t(`gps.${noFixStatus}.message`)}
+      />
+    );
+  }
   if (distanceM === null) {
     return (
       <Banner
         tone="success"
         icon="crosshairs-gps"
-        title={t('stopProof.gpsReady')}
+        title={t('gps.ready')}
+        message={t('gps.noDestination')}
       />
     );
   }
+
+  const tone = exceedsLimit ? 'warning' : 'success';
   return (
     <Banner
-      tone={exceedsLimit ? 'warning' : 'success'}
+      tone={tone}
       icon="crosshairs-gps"
-      title={t('stopProof.distance', {distance: formatDistance(distanceM)})}
-      message={joinDetails(
-        t('stopProof.gpsReady'),
-        t(exceedsLimit ? 'stopProof.beyondLimit' : 'stopProof.withinLimit', {
-          limit: formatDistance(distanceLimitM),
-        }),
-      )}
+      title={t('gps.distance', {distance: formatDistance(distanceM)})}
+      message={t(exceedsLimit ? 'gps.beyondLimit' : 'gps.withinLimit', {
+        limit: formatDistance(distanceLimitM),
+      })}
+      trailing={
+        <Icon
+          name={exceedsLimit ? 'alert' : 'check-circle'}
+          size={20}
+          color={tone}
+        />
+      }
     />
   );
 }

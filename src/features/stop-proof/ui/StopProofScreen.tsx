@@ -1,35 +1,27 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAssignedRoutes} from '@/entities/assigned-route/model/useAssignedRoutes';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
-import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
-import {DeliveryProofForm} from './DeliveryProofForm';
+import {useProofVisit} from '../model/useProofVisit';
+import {ProofForm} from './ProofForm';
 
 export function StopProofScreen({
   route: {params},
 }: ScreenProps<'StopProof'>): ReactElement {
   const {t} = useTranslation();
-  const query = useAssignedRoutes();
-  const stop = query.data
-    ?.flatMap(route => route.stops)
-    .find(({id}) => id === params.stopId);
+  const visit = useProofVisit(params.stopIds);
 
-  if (stop) {
-    return <DeliveryProofForm stop={stop} />;
+  if (visit) {
+    return <ProofForm visit={visit} params={params} />;
   }
   return (
-    <Screen title={t('stopProof.title')}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="map-marker-off"
-            title={t('common.loadFailed')}
-            message={t('errors.stop_not_open')}
-          />
-        )}
-      </QueryView>
+    <Screen title={t(`stopProof.title.${params.kind}`)}>
+      <EmptyState
+        icon="map-marker-off"
+        title={t('stopProof.removedTitle')}
+        message={t('stopProof.removedMessage')}
+      />
     </Screen>
   );
 }

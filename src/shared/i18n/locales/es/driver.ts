@@ -4,23 +4,61 @@ export const driver: typeof en.driver = {
   myRoute: {
     progress_one: 'de {{count}} parada',
     progress_other: 'de {{count}} paradas',
-    nextStop: 'Próxima parada',
-    laterStops: 'Después',
-    navigate: 'Navegar',
-    call: 'Llamar',
-    deliver: 'Entregar',
-    needsAttention: 'La oficina no recibió esta prueba',
+    doneCount: {
+      delivery_one: '{{count}} entregada',
+      delivery_other: '{{count}} entregadas',
+      pickup_one: '{{count}} recogida',
+      pickup_other: '{{count}} recogidas',
+    },
+    failedCount_one: '{{count}} fallida',
+    failedCount_other: '{{count}} fallidas',
+    reviewCount: '{{count}} en revisión',
+    section: {planned: 'Paradas', later: 'Después', finished: 'Terminadas'},
+    showMap: 'Mostrar el mapa',
+    hideMap: 'Ocultar el mapa',
     finishedTitle: 'Ruta terminada',
-    finishedMessage: 'Completaste todas las paradas.',
+    finishedMessage: 'No quedan paradas.',
+    returnMessage:
+      'Lleva al almacén las cajas sin entregar, o toca una parada fallida para intentarla otra vez.',
+    undispatchedTitle: 'Aún sin despachar',
+    undispatchedMessage: 'Podrás empezar cuando la oficina despache esta ruta.',
+    loadMessage: 'Escanea cada caja al cargarla para que la ruta pueda salir.',
+    loadedBoxes_one: 'de {{count}} caja cargada',
+    loadedBoxes_other: 'de {{count}} cajas cargadas',
     emptyTitle: 'Aún no tienes ruta',
-    emptyMessage: 'Tu ruta aparecerá aquí cuando la oficina la despache.',
+    emptyMessage: 'Tu ruta aparecerá aquí cuando la oficina te la asigne.',
     refresh: 'Volver a buscar',
   },
+  visit: {
+    next: 'Próxima parada',
+    selected: 'Parada elegida',
+    retry: 'Nuevo intento',
+    formerSeq: 'era la parada {{seq}}',
+    inReview: 'En revisión',
+    navigate: 'Navegar',
+    navigateToAddress: 'Navegar por dirección',
+    call: 'Llamar',
+    sendOnMyWay: 'Avisar que voy en camino',
+    onMyWay: {
+      delivery:
+        'Hola, soy {{driver}}, de {{company}}. Voy en camino a {{address}} con tu entrega.',
+      pickup:
+        'Hola, soy {{driver}}, de {{company}}. Voy en camino a {{address}} para tu recogida.',
+    },
+    noApp: 'Este teléfono no tiene una app para eso.',
+    success: {delivery: 'Entregar', pickup: 'Recoger'},
+    failure: {delivery: 'No entregado', pickup: 'No recogido'},
+  },
   stopProof: {
-    title: 'Prueba de entrega',
-    receiver: '¿Quién recibe?',
+    title: {
+      delivered: 'Prueba de entrega',
+      picked: 'Recogida',
+      failed: 'Parada fallida',
+    },
+    receiver: {delivery: '¿Quién recibe?', pickup: '¿Quién entrega?'},
     otherPerson: 'Otra persona',
-    receiverName: 'Nombre de quien recibe',
+    personName: 'Nombre de la persona',
+    reason: '¿Qué pasó?',
     photo: 'Foto',
     takePhoto: 'Tomar foto',
     retakePhoto: 'Repetir',
@@ -28,27 +66,69 @@ export const driver: typeof en.driver = {
     cameraDenied: 'Permite la cámara para tomar la foto',
     signature: 'Firma',
     signHere: 'Firma con el dedo',
+    signedBy: 'Firma de {{name}}',
+    note: 'Nota',
+    notePlaceholder: 'Algo que la oficina deba saber',
     required: 'Obligatoria',
     optional: 'Opcional',
-    missing: {
-      receiverName: 'Elige quién recibe.',
-      photoUrl: 'Esta entrega necesita una foto.',
-      signatureUrl: 'Esta entrega necesita una firma.',
+    input: {
+      receiverName: {
+        name: 'nombre',
+        missing: 'Elige o escribe el nombre de la persona.',
+      },
+      photoUrl: {name: 'foto', missing: 'Esta parada necesita una foto.'},
+      signatureUrl: {name: 'firma', missing: 'Esta parada necesita una firma.'},
+      reason: {name: 'motivo', missing: 'Elige un motivo.'},
+      note: {
+        name: 'nota',
+        missing: 'Explica por qué hay menos o más cajas de las esperadas.',
+      },
+      pickedBoxes: {
+        name: 'cajas',
+        missing:
+          'Escanea o marca una caja. Si no hay ninguna, toca No recogido.',
+      },
     },
-    distance: 'Estás a {{distance}} del destino',
-    gpsReady: 'GPS listo',
-    withinLimit: 'dentro del límite de {{limit}}',
-    beyondLimit: 'fuera del límite de {{limit}}',
-    farTitle: 'Estás lejos del destino',
-    farMessage:
-      'Si guardas aquí, la entrega quedará marcada como fuera del límite y la oficina verá la distancia.',
+    incomplete: 'Todavía falta: {{inputs}}.',
     saveAnyway: 'Guardar de todos modos',
+    sendForReview: 'Enviar a revisión',
     saved: 'Guardado',
+    savedForReview: 'Guardado para que lo revise la oficina',
+    storageFailed:
+      'No se guardó. Libera espacio en el teléfono y toca Guardar otra vez.',
+    removedTitle: 'Esta parada ya no está en tu ruta',
+    removedMessage: 'Vuelve atrás para ver tus paradas actuales.',
+  },
+  pickupStop: {
+    progress: '{{collectedCount}} de {{total}}',
+    boxes: 'Cajas',
+    tickHint: '¿Sin etiqueta? Márcala a mano',
+    allCollected: 'Todas recogidas',
+    boxNumber: 'Caja {{number}}',
+    unlabeled: 'Marcada a mano',
+    extraBox: 'Caja adicional',
+    addExtraBox: 'Agregar una caja adicional',
+    notice: {
+      repeated: 'Esa caja ya está recogida',
+      invalid: 'Ese código no es de una caja',
+    },
+    assignTitle: '¿Qué caja es esta?',
+    unexpectedCode: '{{code}} no es uno de los códigos esperados.',
+    sharedCode: '{{code}} es el código de todo el envío.',
   },
   gps: {
-    no_fix: {
+    ready: 'GPS listo',
+    noDestination: 'Esta parada no tiene ubicación para medir.',
+    distance: 'Estás a {{distance}} del destino',
+    withinLimit: 'Dentro del límite de {{limit}}',
+    beyondLimit: 'Fuera del límite de {{limit}}',
+    searching: {
       title: 'Buscando tu ubicación',
-      message: 'Es más rápido al aire libre.',
+      message: 'Mientras, puedes llenar la prueba.',
+    },
+    timed_out: {
+      title: 'Sin señal de GPS',
+      message: 'Sal al aire libre o guarda sin ella.',
     },
     denied: {
       title: 'La ubicación no está permitida',
@@ -62,7 +142,56 @@ export const driver: typeof en.driver = {
     },
     services_off: {
       title: 'La ubicación del teléfono está apagada',
-      message: 'Actívala en los ajustes del teléfono para guardar la prueba.',
+      message:
+        'Activa la ubicación en los ajustes del teléfono para guardar la prueba.',
     },
+  },
+  positionWarning: {
+    warn: {
+      title: 'Estás lejos del destino',
+      message:
+        'Si guardas aquí, la prueba quedará marcada como fuera del límite y la oficina verá la distancia.',
+    },
+    block: {
+      title: 'Muy lejos para guardar',
+      message:
+        'Acércate y mide otra vez. Si el punto del mapa está mal, envía la prueba a revisión.',
+    },
+    no_fix: {
+      title: 'No se sabe dónde estás',
+      message:
+        'Sal al aire libre y mide otra vez, o envía la prueba sin ubicación para que la revise la oficina.',
+    },
+    excess: '{{distance}} sobre el límite',
+    destination: 'Destino',
+    limit: 'Límite {{limit}}',
+    driver: 'Tú',
+    measureAgain: 'Medir otra vez',
+  },
+  uploads: {
+    pending_one: '{{count}} prueba por subir',
+    pending_other: '{{count}} pruebas por subir',
+    offlineEmpty: 'Sigue trabajando. Todo queda en el teléfono.',
+    offlineQueued: 'Todo subirá cuando vuelva la señal.',
+    retryingMessage: 'Nada se pierde. Tramo sigue intentando.',
+    refused_one: '{{count}} prueba necesita atención',
+    refused_other: '{{count}} pruebas necesitan atención',
+    refusedMessage: 'En este teléfono, pero aún no en la oficina.',
+    missing: {
+      photo: 'La foto ya no está en este teléfono.',
+      signature: 'La firma ya no está en este teléfono.',
+    },
+    advice: {
+      review: 'Envía la prueba como está y un gerente decidirá.',
+      retry:
+        'Avisa a la oficina y vuelve a intentarlo. La prueba sigue en este teléfono.',
+    },
+    unreadable_one: 'No se puede leer {{count}} prueba guardada',
+    unreadable_other: 'No se pueden leer {{count}} pruebas guardadas',
+    unreadableMessage:
+      'Actualiza y reinicia Tramo, pero no lo desinstales. Si sigue igual, avisa a la oficina.',
+    uploadNow: 'Subir ahora',
+    emptyTitle: 'Todo está subido',
+    emptyMessage: 'Aquí esperan las pruebas que guardes sin señal.',
   },
 };

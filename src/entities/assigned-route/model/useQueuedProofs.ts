@@ -1,0 +1,15 @@
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+import type {QueuedProof} from '@/shared/offline/queuedProof';
+import {useServices} from '@/shared/services/AppServices';
+import {useSession} from '@/shared/services/SessionContext';
+
+/** Returns the signed-in driver's proofs that the server has not confirmed, oldest first. */
+export function useQueuedProofs(): QueuedProof[] {
+  const {user} = useSession();
+  const {items} = useStore(useServices().offline.proofQueue.store);
+  return useMemo(
+    () => items.filter(item => item.authorId === user.id),
+    [items, user.id],
+  );
+}

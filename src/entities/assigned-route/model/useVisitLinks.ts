@@ -1,0 +1,52 @@
+import {getCoordinates, type LatLng} from '@tramo/domain';
+import {useTranslation} from 'react-i18next';
+import {useDevice} from '@/shared/services/AppServices';
+import {useSession} from '@/shared/services/SessionContext';
+import {usePreference, useToast} from '@/shared/services/storeHooks';
+import {buildCallUrl, buildDirectionsUrl, buildMessageUrl} from './visitLinks';
+import type {Visit} from './visits';
+
+interface VisitLinks {
+  /** Prefers the coordinates, because the address would lose a manual correction. */
+  navigateToPin: () => void;
+  navigateToAddress: () => void;
+  callRecipient: () => void;
+  messageRecipient: () => void;
+}
+
+/** Returns the actions that open the phone's map, dialer and messaging apps. */
+export function useVisitLinks({
+  firstStop: {shipment},
+  phone,
+}: Visit): VisitLinks {
+  const {t} = useTranslation();
+  const {links} = useDevice();
+  const {user, company} = useSession();
+  const [mapApp] = usePreference('mapApp');
+  const showToast = useToast();
+  const address = `${shipment.addressText} ${shipment.postalCode}`.trim();
+
+  function openUrl(url: string): void {
+    links.openUrl(url).catch(() => showToast(t('visit.noApp'), 'danger'));
+  }
+
+  function openDirections(destination: LatLng | string): void {
+    links
+      .openUrl(buildDirectionsUrl(mapApp, destination))
+      .catch(() => openUrl(buildDirectionsUrl('google', destination)));
+  }
+
+  return {
+    navigateToPin: () => openDirections(getCoordinates(shipment) ?? address),
+    navigateToAddress: () => openDirections(address),
+    callRecipient: () => openUrl(buildCallUrl(phone)),
+    messageRecipient() {
+      const text = t(`visit.onMyWay.${shipment.type}`, {
+        driver: user.name,
+        company: company.name,
+        address: shipment.addressText,
+      });
+      openUrl(buildMessageUrl(phone, text));
+    },
+  };
+}

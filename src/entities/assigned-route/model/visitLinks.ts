@@ -1,0 +1,38 @@
+import type {LatLng} from '@tramo/domain';
+import {Platform} from 'react-native';
+import type {Preferences} from '@/shared/store/preferenceStore';
+
+function removePhonePunctuation(phone: string): string {
+  return phone.replace(/[^\d+]/g, '');
+}
+
+export function buildCallUrl(phone: string): string {
+  return `tel:${removePhonePunctuation(phone)}`;
+}
+
+export function buildMessageUrl(phone: string, text: string): string {
+  const separator = Platform.OS === 'ios' ? '&' : '?';
+  return `sms:${removePhonePunctuation(phone)}${separator}body=${encodeURIComponent(text)}`;
+}
+
+/** `destination` is a point or an address. Each HTTPS link opens its app when that is installed, and else the browser. */
+export function buildDirectionsUrl(
+  mapApp: Preferences['mapApp'],
+  destination: LatLng | string,
+): string {
+  const isAddress = typeof destination === 'string';
+  const target = isAddress
+    ? encodeURIComponent(destination)
+    : `${destination.lat.toFixed(6)},${destination.lng.toFixed(6)}`;
+
+  switch (mapApp) {
+    case 'google':
+      return `https://www.google.com/maps/dir/?api=1&destination=${target}&travelmode=driving`;
+    case 'waze':
+      return `https://waze.com/ul?${isAddress ? 'q' : 'll'}=${target}&navigate=yes`;
+    case 'system':
+      return Platform.OS === 'android'
+        ? `geo:0,0?q=${target}`
+        : `https://maps.apple.com/?daddr=${target}&dirflg=d`;
+  }
+}

@@ -1,0 +1,87 @@
+import {isRouteUndispatched, sumBy, type Route} from '@tramo/domain';
+import {useMemo, useState} from 'react';
+import {
+  groupIntoVisits,
+  type Visit,
+} from '@/entities/assigned-route/model/visits';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import type {ProofFields} from '@/shared/offline/queuedProof';
+
+type SectionName = 'planned' | 'later' | 'finished';
+
+export type VisitListRow = {key: string} & (
+  | {type: 'heading'; section: SectionName; stopCount: number}
+  | {type: 'visit'; visit: Visit; isFirst: boolean; isLast: boolean}
+);
+
+interface VisitList {
+  /** The visit on the large card: the selected one, or else the next. */
+  activeVisit: Visit | undefined;
+  isNextVisitActive: boolean;
+  rows: VisitListRow[];
+  selectVisit: (visit: Visit) => void;
+  openProof: (visit: Visit, kind: ProofFields['kind']) => void;
+}
+
+function createSection(section: SectionName, visits: Visit[]): VisitListRow[] {
+  if (visits.length === 0) {
+    return [];
+  }
+  const stopCount = sumBy(visits, visit => visit.stops.length);
+  return [
+    {key: section, type: 'heading', section, stopCount},
+    ...visits.map((visit, index): VisitListRow => ({
+      key: visit.firstStop.id,
+      type: 'visit',
+      visit,
+      isFirst: index === 0,
+      isLast: index === visits.length - 1,
+    })),
+  ];
+}
+
+function isPending({state}: Visit): boolean {
+  return state === 'pending';
+}
+
+export function useVisitList(route: Route): VisitList {
+  const navigation = useAppNavigation();
+  const [selection, selectVisit] = useState<Visit>();
+  const visits = useMemo(() => groupIntoVisits(route.stops), [route.stops]);
+
+  const isUndispatched = isRouteUndispatched(route);
+  const nextVisit = isUndispatched ? undefined : visits.find(isPending);
+  // A proof changes the visit's state, which ends its selection.
+  const activeVisit =
+    visits.find(
+      ({firstStop, state}) =>
+        firstStop.id === selection?.firstStop.id && state === selection.state,
+    ) ?? nextVisit;
+  const otherVisits = visits.filter(visit => visit !== activeVisit);
+
+  return {
+    activeVisit,
+    isNextVisitActive: activeVisit === nextVisit,
+    rows: [
+      ...createSection(
+        isUndispatched ? 'planned' : 'later',
+        otherVisits.filter(isPending),
+      ),
+      ...createSection(
+        'finished',
+        otherVisits.filter(visit => !isPending(visit)),
+      ),
+    ],
+    selectVisit,
+    openProof({stops, state}, kind) {
+      // A second failure leaves the state as it is.
+      if (state === 'failed') {
+        selectVisit(undefined);
+      }
+      navigation.navigate('StopProof', {
+        stopIds: stops.map(stop => stop.id),
+        kind,
+      });
+    },
+  };
+}

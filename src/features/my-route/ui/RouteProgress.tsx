@@ -1,0 +1,55 @@
+import type {Route} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {countStops} from '@/entities/assigned-route/model/visits';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {AppText} from '@/shared/ui/AppText';
+import {Banner} from '@/shared/ui/Banner';
+import {Column, Row} from '@/shared/ui/layout';
+import {Metric} from '@/shared/ui/Metric';
+import {ProgressBar} from '@/shared/ui/ProgressBar';
+
+export function RouteProgress({route}: {route: Route}): ReactElement {
+  const {t} = useTranslation();
+  const doneCount = countStops(route, 'done');
+  const failedCount = countStops(route, 'failed');
+  const reviewCount = countStops(route, 'in_review');
+  const hasReturns = route.type === 'delivery' && failedCount > 0;
+
+  return (
+    <>
+      <Column gap="sm">
+        <Row wrap align="baseline" justify="space-between">
+          <Metric
+            value={doneCount + failedCount + reviewCount}
+            label={t('myRoute.progress', {count: route.stops.length})}
+          />
+          <AppText size="small" color="muted">
+            {joinDetails(
+              t(`myRoute.doneCount.${route.type}`, {count: doneCount}),
+              failedCount > 0 && t('myRoute.failedCount', {count: failedCount}),
+              reviewCount > 0 && t('myRoute.reviewCount', {count: reviewCount}),
+            )}
+          </AppText>
+        </Row>
+        <ProgressBar
+          label={t('menu.MyRoute')}
+          tone="success"
+          value={doneCount + reviewCount}
+          failedValue={failedCount}
+          max={route.stops.length}
+        />
+      </Column>
+      {countStops(route, 'pending') === 0 && (
+        <Banner
+          tone="success"
+          icon="flag-checkered"
+          title={t('myRoute.finishedTitle')}
+          message={t(
+            hasReturns ? 'myRoute.returnMessage' : 'myRoute.finishedMessage',
+          )}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import {getSuccessKind} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  listVisitTexts,
+  type Visit,
+} from '@/entities/assigned-route/model/visits';
+import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
+import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import type {ProofFields} from '@/shared/offline/queuedProof';
+import {createStyleHook} from '@/shared/theme/themeHooks';
+import {SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Badge} from '@/shared/ui/Badge';
+import {Button} from '@/shared/ui/Button';
+import {Card} from '@/shared/ui/Card';
+import {Column, Row} from '@/shared/ui/layout';
+import {VisitLinkButtons} from './VisitLinkButtons';
+
+interface VisitCardProps {
+  visit: Visit;
+  isNext: boolean;
+  onOpenProof: (kind: ProofFields['kind']) => void;
+}
+
+export function VisitCard({
+  visit,
+  isNext,
+  onOpenProof,
+}: VisitCardProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatWeight} = useFormatters();
+  const {seq, shipment} = visit.firstStop;
+  const selectionTitle = t(
+    visit.state === 'failed' ? 'visit.retry' : 'visit.selected',
+  );
+
+  return (
+    <Card flush style={styles.card}>
+      <Row style={styles.header}>
+        <Badge solid tone="brand" label={String(seq)} />
+        <AppText
+          role="heading"
+          size="caption"
+          weight="bold"
+          color="brand"
+          style={styles.title}>
+          {isNext ? t('visit.next') : selectionTitle}
+        </AppText>
+        <AppText size="small" weight="medium" color="brand">
+          {joinDetails(
+            t('counts.boxes', {count: visit.boxCount}),
+            visit.weightLb > 0 && formatWeight(visit.weightLb),
+          )}
+        </AppText>
+      </Row>
+      <Column gap="sm" style={styles.body}>
+        <Column>
+          <AppText size="heading" weight="bold">
+            {shipment.addressText}
+          </AppText>
+          <AppText>
+            {joinDetails(shipment.recipientName, shipment.postalCode)}
+          </AppText>
+          {visit.stops.map(stop => (
+            <AppText key={stop.id} size="small" color="muted">
+              {joinDetails(
+                visit.stops.length > 1 &&
+                  t('route.stopNumber', {seq: stop.seq}),
+                stop.shipment.trackingCode,
+                stop.formerSeq !== null &&
+                  t('visit.formerSeq', {seq: stop.formerSeq}),
+              )}
+            </AppText>
+          ))}
+        </Column>
+        <Row wrap>
+          <PrecisionBadge precision={shipment.precision} />
+          {listVisitTexts(visit, stop => stop.instructionLabel).map(label => (
+            <Badge key={label} icon="draw" label={label} />
+          ))}
+        </Row>
+        <VisitNotes visit={visit} />
+        <VisitLinkButtons visit={visit} />
+        <Button
+          icon="package-variant-closed-check"
+          label={t(`visit.success.${shipment.type}`)}
+          onPress={() => onOpenProof(getSuccessKind(shipment.type))}
+        />
+        <Button
+          variant="outline"
+          icon="package-variant-closed-remove"
+          label={t(`visit.failure.${shipment.type}`)}
+          onPress={() => onOpenProof('failed')}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  card: {borderWidth: 2, borderColor: palette.brand},
+  header: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    backgroundColor: palette.soft.brand,
+  },
+  title: {flex: 1, letterSpacing: 0.5, textTransform: 'uppercase'},
+  body: {padding: SPACING.lg, paddingTop: SPACING.md},
+}));

@@ -1,0 +1,101 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {isRouteUndispatched, type Route} from '@tramo/domain';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {canTakeProof, type Visit} from '@/entities/assigned-route/model/visits';
+import {RouteMap} from '@/entities/route/ui/RouteMap';
+import {SPACING} from '@/shared/theme/tokens';
+import {CardSegment} from '@/shared/ui/Card';
+import {Section} from '@/shared/ui/Section';
+import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
+import {VirtualList} from '@/shared/ui/VirtualList';
+import {useVisitList, type VisitListRow} from '../model/useVisitList';
+import {RouteProgress} from './RouteProgress';
+import {UndispatchedNotice} from './UndispatchedNotice';
+import {VisitCard} from './VisitCard';
+import {VisitRow} from './VisitRow';
+
+const MAP_HEIGHT_RATIO = 0.38;
+
+interface VisitListProps {
+  route: Route;
+  isMapOpen: boolean;
+  onRefresh: RefreshHandler;
+}
+
+export function VisitList({
+  route,
+  isMapOpen,
+  onRefresh,
+}: VisitListProps): ReactElement {
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const {activeVisit, ...list} = useVisitList(route);
+  const listRef = useRef<FlashListRef<VisitListRow>>(null);
+  const isUndispatched = isRouteUndispatched(route);
+
+  function showVisit(visit: Visit): void {
+    list.selectVisit(visit);
+    listRef.current?.scrollToOffset({offset: 0, animated: true});
+  }
+
+  function renderRow(row: VisitListRow, index: number): ReactElement {
+    if (row.type === 'heading') {
+      return (
+        <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+          <Section
+            title={t(`myRoute.section.${row.section}`)}
+            detail={t('counts.stops', {count: row.stopCount})}
+          />
+        </View>
+      );
+    }
+    const canSelect = !isUndispatched && canTakeProof(row.visit.firstStop);
+    return (
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+        <VisitRow
+          visit={row.visit}
+          onPress={canSelect ? () => showVisit(row.visit) : undefined}
+        />
+      </CardSegment>
+    );
+  }
+
+  return (
+    <>
+      {isMapOpen && (
+        <RouteMap route={route} height={height * MAP_HEIGHT_RATIO} />
+      )}
+      <VirtualList
+        ref={listRef}
+        items={list.rows}
+        getKey={row => row.key}
+        getItemType={row => row.type}
+        renderItem={renderRow}
+        onRefresh={onRefresh}
+        header={
+          <>
+            {isUndispatched ? (
+              <UndispatchedNotice route={route} />
+            ) : (
+              <RouteProgress route={route} />
+            )}
+            {activeVisit && (
+              <VisitCard
+                visit={activeVisit}
+                isNext={list.isNextVisitActive}
+                onOpenProof={kind => list.openProof(activeVisit, kind)}
+              />
+            )}
+          </>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: SPACING.xs, paddingBottom: SPACING.sm},
+  laterHeading: {paddingTop: SPACING.lg},
+});

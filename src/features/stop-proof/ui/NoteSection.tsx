@@ -1,0 +1,25 @@
+import {noteSchema} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextField} from '@/shared/ui/TextField';
+import type {StopProof} from '../model/useStopProof';
+import {ProofSection} from './ProofSection';
+
+export function NoteSection({proof}: {proof: StopProof}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ProofSection
+      title={t('stopProof.note')}
+      error={proof.getInputError('note')}>
+      <TextField
+        hideLabel
+        multiline
+        label={t('stopProof.note')}
+        placeholder={t('stopProof.notePlaceholder')}
+        maxLength={noteSchema.maxLength ?? undefined}
+        value={proof.draft.note}
+        onChangeText={note => proof.updateDraft({note})}
+      />
+    </ProofSection>
+  );
+}

@@ -1,0 +1,35 @@
+import {getSuccessKind} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@/shared/ui/Button';
+import {Row} from '@/shared/ui/layout';
+import type {ProofPartProps} from './ProofSection';
+
+export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
+  const {t} = useTranslation();
+  const {type} = visit.firstStop.shipment;
+  const isFailure = proof.draft.kind === 'failed';
+  const isBusy = proof.status !== 'editing';
+
+  return (
+    <Row align="stretch">
+      <Button
+        fill
+        variant="outline"
+        icon={`package-variant-closed-${isFailure ? 'check' : 'remove'}`}
+        label={t(`visit.${isFailure ? 'success' : 'failure'}.${type}`)}
+        disabled={isBusy}
+        onPress={() =>
+          proof.updateDraft({kind: isFailure ? getSuccessKind(type) : 'failed'})
+        }
+      />
+      <Button
+        fill
+        icon="check"
+        label={t('common.save')}
+        isBusy={isBusy}
+        onPress={proof.submitProof}
+      />
+    </Row>
+  );
+}

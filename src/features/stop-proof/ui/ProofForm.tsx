@@ -1,0 +1,80 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useVisitLinks} from '@/entities/assigned-route/model/useVisitLinks';
+import type {Visit} from '@/entities/assigned-route/model/visits';
+import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import type {DriverParams} from '@/shared/navigation/driverParams';
+import {DiscardGuard} from '@/shared/ui/FormScreen';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Screen} from '@/shared/ui/Screen';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {hasDraftContent} from '../model/draftRules';
+import {useStopProof} from '../model/useStopProof';
+import {NoteSection} from './NoteSection';
+import {PhotoSection} from './PhotoSection';
+import {PickupSection} from './PickupSection';
+import {PositionBanner} from './PositionBanner';
+import {PositionSheet} from './PositionSheet';
+import {ProofFooter} from './ProofFooter';
+import {ReasonSection} from './ReasonSection';
+import {ReceiverSection} from './ReceiverSection';
+import {SignatureSection} from './SignatureSection';
+
+interface ProofFormProps {
+  visit: Visit;
+  params: DriverParams['StopProof'];
+}
+
+export function ProofForm({visit, params}: ProofFormProps): ReactElement {
+  const {t} = useTranslation();
+  const proof = useStopProof(params, visit.stops);
+  const {callRecipient} = useVisitLinks(visit);
+  const [isSigning, setIsSigning] = useState(false);
+  const {seq, shipment} = visit.firstStop;
+  const {kind} = proof.draft;
+
+  return (
+    <Screen
+      title={t(`stopProof.title.${kind}`)}
+      subtitle={joinDetails(t('route.stopNumber', {seq}), shipment.addressText)}
+      headerRight={
+        visit.phone !== '' && (
+          <IconButton
+            variant="header"
+            icon="phone-outline"
+            label={t('visit.call')}
+            onPress={callRecipient}
+          />
+        )
+      }
+      // Saving needs no connection, so there is nothing to warn about.
+      banner={null}
+      footer={<ProofFooter visit={visit} proof={proof} />}>
+      <ScrollBody key={kind} scrollEnabled={!isSigning}>
+        <PositionBanner position={proof.position} distance={proof.distance} />
+        <VisitNotes visit={visit} />
+        {kind === 'picked' && <PickupSection visit={visit} proof={proof} />}
+        {kind === 'failed' ? (
+          <ReasonSection proof={proof} />
+        ) : (
+          <ReceiverSection visit={visit} proof={proof} />
+        )}
+        <PhotoSection visit={visit} proof={proof} />
+        {kind !== 'failed' && (
+          <SignatureSection
+            visit={visit}
+            proof={proof}
+            onDrawingChange={setIsSigning}
+          />
+        )}
+        <NoteSection proof={proof} />
+      </ScrollBody>
+      <PositionSheet visit={visit} proof={proof} />
+      <DiscardGuard
+        isDirty={hasDraftContent(proof.draft)}
+        isSaving={proof.status === 'saved'}
+      />
+    </Screen>
+  );
+}

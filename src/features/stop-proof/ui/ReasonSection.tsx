@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {RowCard} from '@/shared/ui/Card';
+import {ListRow} from '@/shared/ui/ListRow';
+import {useFailureReasons} from '../model/useFailureReasons';
+import type {StopProof} from '../model/useStopProof';
+import {ProofSection} from './ProofSection';
+
+export function ReasonSection({proof}: {proof: StopProof}): ReactElement {
+  const {t} = useTranslation();
+  const reasons = useFailureReasons();
+  return (
+    <ProofSection
+      title={t('stopProof.reason')}
+      error={proof.getInputError('reason')}>
+      <RowCard>
+        {reasons.map(reason => (
+          <ListRow
+            key={reason}
+            title={reason}
+            selection={{
+              role: 'radio',
+              isChecked: reason === proof.draft.reason,
+            }}
+            onPress={() => proof.updateDraft({reason})}
+          />
+        ))}
+      </RowCard>
+    </ProofSection>
+  );
+}

@@ -1,0 +1,71 @@
+import {receiverNameSchema} from '@tramo/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {Chip} from '@/shared/ui/Chip';
+import {Row} from '@/shared/ui/layout';
+import {TextField} from '@/shared/ui/TextField';
+import {ProofSection, type ProofPartProps} from './ProofSection';
+
+export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
+  const {t} = useTranslation();
+  const {recipientName, trackingCode, type} = visit.firstStop.shipment;
+  const {receiverName} = proof.draft;
+  const hasRecipient = recipientName !== '';
+  const [isOtherPerson, setIsOtherPerson] = useState(
+    receiverName !== '' && receiverName !== recipientName,
+  );
+
+  function selectRecipient(): void {
+    setIsOtherPerson(false);
+    proof.updateDraft({receiverName: recipientName});
+  }
+
+  function selectOtherPerson(): void {
+    if (!isOtherPerson) {
+      setIsOtherPerson(true);
+      proof.updateDraft({receiverName: ''});
+    }
+  }
+
+  return (
+    <ProofSection
+      title={t(`stopProof.receiver.${type}`)}
+      detail={joinDetails(
+        visit.stops.length > 1
+          ? t('counts.shipments', {count: visit.stops.length})
+          : trackingCode,
+        type === 'delivery' && t('counts.boxes', {count: visit.boxCount}),
+      )}
+      error={proof.getInputError('receiverName')}>
+      {hasRecipient && (
+        <Row wrap>
+          <Chip
+            icon="account-outline"
+            label={recipientName}
+            isSelected={!isOtherPerson && receiverName === recipientName}
+            onPress={selectRecipient}
+          />
+          <Chip
+            icon="account-edit-outline"
+            label={t('stopProof.otherPerson')}
+            isSelected={isOtherPerson}
+            onPress={selectOtherPerson}
+          />
+        </Row>
+      )}
+      {(isOtherPerson || !hasRecipient) && (
+        <TextField
+          label={t('stopProof.personName')}
+          icon="account-outline"
+          value={receiverName}
+          onChangeText={name => proof.updateDraft({receiverName: name})}
+          maxLength={receiverNameSchema.maxLength ?? undefined}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus={hasRecipient && receiverName === ''}
+        />
+      )}
+    </ProofSection>
+  );
+}

@@ -1,0 +1,39 @@
+import {useAction} from '@/shared/api/mutationHooks';
+import type {QueuedProof, Refusal} from '@/shared/offline/queuedProof';
+import {useServices} from '@/shared/services/AppServices';
+
+interface RefusalRecovery {
+  /** A manager can accept a proof that breaks a rule or lacks a file. Any other refusal needs a change at the office. */
+  remedy: 'review' | 'retry';
+  resendProof: () => void;
+  isResending: boolean;
+}
+
+export function useRefusalRecovery(
+  item: QueuedProof,
+  {code, unusableMedia}: Refusal,
+): RefusalRecovery {
+  const {proofQueue} = useServices().offline;
+  const isReviewable =
+    unusableMedia !== null ||
+    code === 'distance_exceeded' ||
+    code === 'proof_incomplete';
+
+  const resendAction = useAction(() =>
+    proofQueue.replaceItem({
+      ...item,
+      ...(unusableMedia && {[unusableMedia]: null}),
+      fields: {
+        ...item.fields,
+        requestReview: item.fields.requestReview || isReviewable,
+      },
+      refusal: null,
+    }),
+  );
+
+  return {
+    remedy: isReviewable ? 'review' : 'retry',
+    resendProof: resendAction.mutate,
+    isResending: resendAction.isPending,
+  };
+}

@@ -1,0 +1,29 @@
+import {useStore} from 'zustand';
+import {useQueuedProofs} from '@/entities/assigned-route/model/useQueuedProofs';
+import type {QueuedProof} from '@/shared/offline/queuedProof';
+import {useServices} from '@/shared/services/AppServices';
+
+interface Uploads {
+  /** Those that need attention come first. */
+  items: QueuedProof[];
+  waitingCount: number;
+  unreadableCount: number;
+  isUploading: boolean;
+  requestUpload: () => void;
+}
+
+export function useUploads(): Uploads {
+  const {proofQueue, uploader} = useServices().offline;
+  const {unreadableCount} = useStore(proofQueue.store);
+  const {isUploading} = useStore(uploader.store);
+  const items = useQueuedProofs();
+  const waitingItems = items.filter(item => !item.refusal);
+
+  return {
+    items: [...items.filter(item => item.refusal), ...waitingItems],
+    waitingCount: waitingItems.length,
+    unreadableCount,
+    isUploading,
+    requestUpload: uploader.requestUpload,
+  };
+}

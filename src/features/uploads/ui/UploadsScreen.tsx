@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {UploadBanner} from '@/entities/assigned-route/ui/UploadBanner';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {Screen} from '@/shared/ui/Screen';
+import {CardList} from '@/shared/ui/VirtualList';
+import {useUploads} from '../model/useUploads';
+import {QueuedProofRow} from './QueuedProofRow';
+
+export function UploadsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const uploads = useUploads();
+  const hasUnreadableItems = uploads.unreadableCount > 0;
+
+  return (
+    <Screen
+      title={t('menu.Uploads')}
+      banner={<UploadBanner />}
+      footer={
+        uploads.waitingCount > 0 && (
+          <Button
+            icon="cloud-upload-outline"
+            label={t('uploads.uploadNow')}
+            isBusy={uploads.isUploading}
+            onPress={uploads.requestUpload}
+          />
+        )
+      }>
+      <CardList
+        items={uploads.items}
+        getKey={item => item.fields.id}
+        renderItem={item => <QueuedProofRow item={item} />}
+        header={
+          hasUnreadableItems && (
+            <Banner
+              tone="danger"
+              icon="file-alert-outline"
+              title={t('uploads.unreadable', {count: uploads.unreadableCount})}
+              message={t('uploads.unreadableMessage')}
+            />
+          )
+        }
+        emptyState={
+          hasUnreadableItems ? undefined : (
+            <EmptyState
+              tone="success"
+              icon="cloud-check-outline"
+              title={t('uploads.emptyTitle')}
+              message={t('uploads.emptyMessage')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  failureReasonEndpoints,
+  routeEndpoints,
+  type FailureReason,
+  type Proof,
+  type Route,
+} from '@tramo/domain';
+import {createStore, type StoreApi} from 'zustand';
+import type {ApiClient} from '@/shared/api/createApiClient';
+import {fetchAllItems} from '@/shared/api/queryHooks';
+import type {KeyValueStorage} from '@/shared/device/storage';
+
+const SNAPSHOT_KEY = 'route-cache/1/snapshot';
+const OUTCOMES_KEY = 'route-cache/1/outcomes';
+
+interface RouteSnapshot {
+  userId: string;
+  routes: Route[];
+  failureReasons: FailureReason[];
+}
+
+/** What a proof means for its stop. */
+export interface ProofOutcome extends Pick<Proof, 'stopId' | 'kind'> {
+  isInReview: boolean;
+}
+
+interface RouteCacheState {
+  snapshot: RouteSnapshot | null;
+  /** Those of the proofs that have left the queue since `snapshot` was requested. */
+  confirmedOutcomes: ProofOutcome[];
+}
+
+/** The phone's copy of what a driver needs from the server. */
+export interface RouteCache {
+  store: StoreApi<RouteCacheState>;
+  restoreCache: () => Promise<void>;
+  refreshSnapshot: (userId: string) => Promise<void>;
+  recordProof: (proof: Proof) => Promise<void>;
+  clearCache: () => Promise<void>;
+}
+
+/** With full storage the copy in memory still serves, and uploads must continue, since they free space. */
+function ignoreStorageError(): void {}
+
+export function createRouteCache(
+  api: ApiClient,
+  storage: KeyValueStorage,
+): RouteCache {
+  const store = createStore<RouteCacheState>(() => ({
+    snapshot: null,
+    confirmedOutcomes: [],
+  }));
+  // A newer refresh and a sign-out both make a response that is still on its way obsolete.
+  let generation = 0;
+
+  function writeOutcomes(): Promise<void> {
+    return storage.setItem(
+      OUTCOMES_KEY,
+      JSON.stringify(store.getState().confirmedOutcomes),
+    );
+  }
+
+  return {
+    store,
+    async restoreCache() {
+      const snapshot = (await storage.getItem(SNAPSHOT_KEY)) ?? 'null';
+      const outcomes = (await storage.getItem(OUTCOMES_KEY)) ?? '[]';
+      store.setState({
+        snapshot: JSON.parse(snapshot) as RouteSnapshot | null,
+        confirmedOutcomes: JSON.parse(outcomes) as ProofOutcome[],
+      });
+    },
+    async refreshSnapshot(userId) {
+      const requestGeneration = ++generation;
+      // Only a proof that was confirmed before the request is certain to show in the response.
+      const includedOutcomes = new Set(store.getState().confirmedOutcomes);
+      const [{items: routes}, failureReasons] = await Promise.all([
+        api.request(routeEndpoints.listAssigned, {}),
+        fetchAllItems(api, failureReasonEndpoints.list, {query: {}}),
+      ]);
+      if (requestGeneration !== generation) {
+        return;
+      }
+
+      const snapshot = {userId, routes, failureReasons};
+      const confirmedOutcomes = store
+        .getState()
+        .confirmedOutcomes.filter(outcome => !includedOutcomes.has(outcome));
+      store.setState({snapshot, confirmedOutcomes});
+      await storage
+        .setItem(SNAPSHOT_KEY, JSON.stringify(snapshot))
+        .then(writeOutcomes)
+        .catch(ignoreStorageError);
+    },
+    async recordProof({stopId, kind, status}) {
+      const outcome = {stopId, kind, isInReview: status === 'pending_review'};
+      store.setState(({confirmedOutcomes}) => ({
+        confirmedOutcomes: [...confirmedOutcomes, outcome],
+      }));
+      await writeOutcomes().catch(ignoreStorageError);
+    },
+    async clearCache() {
+      generation++;
+      store.setState(store.getInitialState());
+      await Promise.allSettled([
+        storage.removeItem(SNAPSHOT_KEY),
+        storage.removeItem(OUTCOMES_KEY),
+      ]);
+    },
+  };
+}
