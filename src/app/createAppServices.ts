@@ -39,7 +39,6 @@ export function createAppServices({
     offline: createOfflineServices({
       api,
       device,
-      queryClient,
       sessionStore,
       connectivityStore,
     }),

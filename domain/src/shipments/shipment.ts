@@ -37,7 +37,7 @@ export const PRECISIONS = [
 ] as const;
 export type Precision = (typeof PRECISIONS)[number];
 
-const MAX_BOX_COUNT = 999;
+export const MAX_BOX_COUNT = 999;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 export const barcodeSchema = z
