@@ -3,13 +3,32 @@ import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {createCredentials} from '../support/testCompany.ts';
 
+const DAY_MS = 24 * 60 * 60_000;
+
 function refreshSession({anonymous}, refreshToken) {
   return anonymous.send(authEndpoints.refresh, {body: {refreshToken}});
 }
 
+function signIn({anonymous}, credentials) {
+  return anonymous.send(authEndpoints.login, {body: credentials});
+}
+
+function guessPasswords(company, {email}, guessCount) {
+  return Promise.all(
+    Array.from({length: guessCount}, () =>
+      signIn(company, {email, password: 'incorrect'}),
+    ),
+  );
+}
+
+function updateUser({admin}, {user}, body) {
+  return admin.request(userEndpoints.update, {params: user, body});
+}
+
 test('rejects a wrong password with 401', async ({company}) => {
-  const response = await company.anonymous.send(authEndpoints.login, {
-    body: {...company.driver.credentials, password: 'incorrect'},
+  const response = await signIn(company, {
+    ...company.driver.credentials,
+    password: 'incorrect',
   });
 
   expect(response).toMatchObject({
@@ -24,9 +43,7 @@ test('rejects a disabled user with 403', async ({company}) => {
     body: {name: 'Former', role: 'driver', active: false, ...credentials},
   });
 
-  const response = await company.anonymous.send(authEndpoints.login, {
-    body: credentials,
-  });
+  const response = await signIn(company, credentials);
 
   expect(response).toMatchObject({
     status: 403,
@@ -69,4 +86,142 @@ test('signing out revokes the refresh token', async ({company}) => {
   await company.anonymous.request(authEndpoints.logout, {body: {refreshToken}});
 
   expect((await refreshSession(company, refreshToken)).status).toBe(401);
+});
+
+test('an unknown email gets the same answer as a wrong password', async ({
+  company,
+}) => {
+  const [wrongPassword] = await guessPasswords(company, company.driver.user, 1);
+
+  const unknownEmail = await signIn(company, createCredentials());
+
+  expect(unknownEmail.body).toEqual(wrongPassword.body);
+});
+
+test('a wrong password does not reveal that the account is disabled', async ({
+  company,
+}) => {
+  await updateUser(company, company.driver, {active: false});
+
+  const [response] = await guessPasswords(company, company.driver.user, 1);
+
+  expect(response.body.error.code).toBe('invalid_credentials');
+});
+
+test('ten wrong passwords block the correct one, in any letter case of the email', async ({
+  company,
+}) => {
+  const {email, password} = company.driver.credentials;
+  await guessPasswords(company, {email: email.toUpperCase()}, 10);
+
+  expect(await signIn(company, {email, password})).toMatchObject({
+    status: 429,
+    body: {error: {code: 'too_many_attempts'}},
+  });
+});
+
+test('a parallel burst of guesses passes the limit by one at most', async ({
+  company,
+}) => {
+  const responses = await guessPasswords(company, company.driver.user, 30);
+
+  const checkedGuesses = responses.filter(({status}) => status === 401);
+  expect(checkedGuesses.length).toBeLessThanOrEqual(11);
+});
+
+test('a blocked account does not block others on the same address', async ({
+  company,
+}) => {
+  await guessPasswords(company, company.driver.user, 10);
+
+  expect((await signIn(company, company.dispatcher.credentials)).status).toBe(
+    200,
+  );
+});
+
+test('the block ends after 15 minutes', async ({server, company}) => {
+  await guessPasswords(company, company.driver.user, 10);
+
+  server.setTime(new Date(Date.now() + 15 * 60_000));
+
+  expect((await signIn(company, company.driver.credentials)).status).toBe(200);
+});
+
+test('50 simultaneous sign-ins from one address succeed', async ({company}) => {
+  const responses = await Promise.all(
+    Array.from({length: 50}, () => signIn(company, company.driver.credentials)),
+  );
+
+  expect(responses.filter(({status}) => status === 200)).toHaveLength(50);
+});
+
+test('a deactivation applies to an access token at once', async ({company}) => {
+  await updateUser(company, company.driver, {active: false});
+
+  const response = await company.driver.send(companyEndpoints.get);
+
+  expect(response.body.error.code).toBe('account_disabled');
+});
+
+test('a new role applies to an access token at once', async ({company}) => {
+  await updateUser(company, company.dispatcher, {role: 'driver'});
+
+  expect((await company.dispatcher.send(userEndpoints.list)).status).toBe(403);
+});
+
+test("a disabled user's refresh gets account_disabled", async ({company}) => {
+  await updateUser(company, company.driver, {active: false});
+
+  const response = await refreshSession(
+    company,
+    company.driver.session.refreshToken,
+  );
+
+  expect(response.body.error.code).toBe('account_disabled');
+});
+
+test('a refresh token expires after 30 idle days', async ({
+  server,
+  company,
+}) => {
+  const {refreshToken} = company.driver.session;
+
+  server.setTime(new Date(Date.now() + 30 * DAY_MS));
+
+  expect((await refreshSession(company, refreshToken)).status).toBe(401);
+});
+
+test('concurrent refreshes with one token all succeed', async ({company}) => {
+  const {refreshToken} = company.driver.session;
+
+  const responses = await Promise.all(
+    Array.from({length: 20}, () => refreshSession(company, refreshToken)),
+  );
+
+  expect(responses.filter(({status}) => status === 200)).toHaveLength(20);
+});
+
+test('no successor survives a sign-out that races with refreshes', async ({
+  server,
+  company,
+}) => {
+  const {refreshToken, user} = company.driver.session;
+  const endpoints = [
+    authEndpoints.refresh,
+    authEndpoints.refresh,
+    authEndpoints.logout,
+    authEndpoints.refresh,
+  ];
+
+  await Promise.all(
+    endpoints.map(endpoint =>
+      company.anonymous.send(endpoint, {body: {refreshToken}}),
+    ),
+  );
+
+  const {rows} = await server.dependencies.pool.query(
+    'SELECT token_hash FROM refresh_tokens WHERE user_id = $1',
+    [user.id],
+  );
+  expect(rows).toEqual([]);
 });

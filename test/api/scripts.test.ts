@@ -4,6 +4,10 @@ import {test} from '../support/apiTest.ts';
 import {createCredentials} from '../support/testCompany.ts';
 import {runNpmScript} from '../support/runNpmScript.ts';
 
+function readPrintedPassword(stdout) {
+  return /: (\S+)\n$/.exec(stdout)[1];
+}
+
 test('server:start names a missing variable', async () => {
   const {exitCode, stderr} = await runNpmScript('server:start', [], {
     MEDIA_DIRECTORY: 'media',
@@ -33,10 +37,39 @@ test('company:create prints a password with which the admin signs in', async ({
   ]);
 
   const session = await company.anonymous.request(authEndpoints.login, {
-    body: {email, password: /: (\S+)\n$/.exec(stdout)[1]},
+    body: {email, password: readPrintedPassword(stdout)},
   });
   expect(session).toMatchObject({
     user: {role: 'admin'},
     company: {name: 'Envíos Sol', homeDepot: {lat: 18.4, lng: -66.1}},
+  });
+});
+
+test('user:reset-password prints a password with which the user signs in', async ({
+  company,
+}) => {
+  const {email} = company.admin.user;
+
+  const {stdout} = await runNpmScript('user:reset-password', [
+    '--email',
+    email,
+  ]);
+
+  const response = await company.anonymous.send(authEndpoints.login, {
+    body: {email, password: readPrintedPassword(stdout)},
+  });
+  expect(response.status).toBe(200);
+});
+
+test('user:reset-password names an unknown email', async () => {
+  const result = await runNpmScript('user:reset-password', [
+    '--email',
+    'nobody@test.example',
+  ]);
+
+  expect(result).toEqual({
+    exitCode: 1,
+    stdout: '',
+    stderr: 'No user has email=nobody@test.example\n',
   });
 });

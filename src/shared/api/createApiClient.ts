@@ -25,34 +25,43 @@ export function createApiClient(
   sendRequest: Transport,
   sessionStore: SessionStore,
 ): ApiClient {
-  let pendingRefresh: Promise<void> | null = null;
+  const pendingRefreshesByToken = new Map<string, Promise<void>>();
 
-  /** A sign-out during the call wins: the result applies only while `session` is still the current one. */
-  async function refreshSession(session: Session): Promise<void> {
+  function isCurrentToken(refreshToken: string): boolean {
+    return sessionStore.getState().session?.refreshToken === refreshToken;
+  }
+
+  /** A sign-out during the call wins: the result applies only while `refreshToken` is still the current one. */
+  async function refreshSession(refreshToken: string): Promise<void> {
     try {
       const nextSession = await sendRequest(authEndpoints.refresh, {
-        body: {refreshToken: session.refreshToken},
+        body: {refreshToken},
       });
-      if (sessionStore.getState().session === session) {
+      if (isCurrentToken(refreshToken)) {
         await sessionStore.getState().saveSession(nextSession);
       }
     } catch (error) {
       if (
+        error instanceof ApiError &&
         isSessionRejected(error) &&
-        sessionStore.getState().session === session
+        isCurrentToken(refreshToken)
       ) {
-        await sessionStore.getState().clearSession();
+        await sessionStore.getState().clearSession(error);
       }
       throw error;
+    } finally {
+      pendingRefreshesByToken.delete(refreshToken);
     }
   }
 
   /** Returns a newer access token of the same user. Concurrent callers share one refresh. */
   async function renewAccessToken(rejectedSession: Session): Promise<string> {
-    if (sessionStore.getState().session === rejectedSession) {
-      pendingRefresh ??= refreshSession(rejectedSession).finally(() => {
-        pendingRefresh = null;
-      });
+    const {refreshToken} = rejectedSession;
+    if (isCurrentToken(refreshToken)) {
+      const pendingRefresh =
+        pendingRefreshesByToken.get(refreshToken) ??
+        refreshSession(refreshToken);
+      pendingRefreshesByToken.set(refreshToken, pendingRefresh);
       await pendingRefresh;
     }
     const {session} = sessionStore.getState();

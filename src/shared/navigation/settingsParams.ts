@@ -1,18 +1,24 @@
-/** Without `id`, the form creates a record. */
-type RecordFormParams = {id?: string};
+import type {
+  Client,
+  FailureReason,
+  Instruction,
+  User,
+  Zone,
+} from '@tramo/domain';
 
+/** A form starts from the record that its list shows. Without one, it creates a record. */
 export type SettingsParams = {
   CompanyForm: undefined;
   DistanceRuleForm: undefined;
   ClientList: undefined;
-  ClientForm: RecordFormParams;
+  ClientForm: {client?: Client};
   ZoneList: undefined;
-  ZoneForm: RecordFormParams;
+  ZoneForm: {zone?: Zone};
   UserList: undefined;
-  UserForm: RecordFormParams;
+  UserForm: {user?: User};
   InstructionList: undefined;
-  InstructionForm: RecordFormParams;
+  InstructionForm: {instruction?: Instruction};
   FailureReasonList: undefined;
-  FailureReasonForm: RecordFormParams;
+  FailureReasonForm: {reason?: FailureReason};
   ChangePassword: undefined;
 };

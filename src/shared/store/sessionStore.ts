@@ -1,19 +1,31 @@
 import type {Session} from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
+import type {ApiError} from '@/shared/api/ApiError';
 import type {TokenStorage} from '@/shared/device/storage';
+import {createSerialQueue} from '@/shared/lib/createSerialQueue';
 
 interface SessionState {
   session: Session | null;
+  /** The server's refusal that ended the last session; null when the user signed out. */
+  signOutReason: ApiError | null;
   restoreSession: () => Promise<void>;
   saveSession: (session: Session) => Promise<void>;
-  clearSession: () => Promise<void>;
+  /** Replaces the session's copy of the user or the company after an edit. */
+  updateSession: (
+    changes: Partial<Pick<Session, 'user' | 'company'>>,
+  ) => Promise<void>;
+  clearSession: (reason?: ApiError) => Promise<void>;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
-  return createStore(set => ({
+  // In call order, so that a slow write cannot restore a session after its sign-out.
+  const enqueueStorageTask = createSerialQueue();
+
+  return createStore((set, get) => ({
     session: null,
+    signOutReason: null,
     async restoreSession() {
       const storedSession = await tokenStorage.readValue();
       set({
@@ -21,12 +33,20 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
       });
     },
     async saveSession(session) {
-      set({session});
-      await tokenStorage.writeValue(JSON.stringify(session));
+      set({session, signOutReason: null});
+      await enqueueStorageTask(() =>
+        tokenStorage.writeValue(JSON.stringify(session)),
+      );
     },
-    async clearSession() {
-      set({session: null});
-      await tokenStorage.deleteValue();
+    async updateSession(changes) {
+      const {session, saveSession} = get();
+      if (session) {
+        await saveSession({...session, ...changes});
+      }
+    },
+    async clearSession(reason) {
+      set({session: null, signOutReason: reason ?? null});
+      await enqueueStorageTask(() => tokenStorage.deleteValue());
     },
   }));
 }

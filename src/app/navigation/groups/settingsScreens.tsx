@@ -1,5 +1,20 @@
+import {ChangePasswordScreen} from '@/features/settings/ui/ChangePasswordScreen';
 import {SettingsScreen} from '@/features/settings/ui/SettingsScreen';
-import type {ScreenGroup} from '../navigators';
+import {ClientFormScreen} from '@/features/settings-company/ui/ClientFormScreen';
+import {CompanyFormScreen} from '@/features/settings-company/ui/CompanyFormScreen';
+import {DistanceRuleFormScreen} from '@/features/settings-company/ui/DistanceRuleFormScreen';
+import {FailureReasonFormScreen} from '@/features/settings-company/ui/FailureReasonFormScreen';
+import {InstructionFormScreen} from '@/features/settings-company/ui/InstructionFormScreen';
+import {
+  ClientListScreen,
+  FailureReasonListScreen,
+  InstructionListScreen,
+  UserListScreen,
+  ZoneListScreen,
+} from '@/features/settings-company/ui/recordListScreens';
+import {UserFormScreen} from '@/features/settings-company/ui/UserFormScreen';
+import {ZoneFormScreen} from '@/features/settings-company/ui/ZoneFormScreen';
+import {Stack, type ScreenGroup} from '../navigators';
 
 export const settingsScreens: ScreenGroup = {
   menuItems: [
@@ -10,4 +25,30 @@ export const settingsScreens: ScreenGroup = {
       Screen: SettingsScreen,
     },
   ],
+  stackScreens: (
+    <>
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="CompanyForm" component={CompanyFormScreen} />
+      <Stack.Screen
+        name="DistanceRuleForm"
+        component={DistanceRuleFormScreen}
+      />
+      <Stack.Screen name="UserList" component={UserListScreen} />
+      <Stack.Screen name="UserForm" component={UserFormScreen} />
+      <Stack.Screen name="ClientList" component={ClientListScreen} />
+      <Stack.Screen name="ClientForm" component={ClientFormScreen} />
+      <Stack.Screen name="ZoneList" component={ZoneListScreen} />
+      <Stack.Screen name="ZoneForm" component={ZoneFormScreen} />
+      <Stack.Screen name="InstructionList" component={InstructionListScreen} />
+      <Stack.Screen name="InstructionForm" component={InstructionFormScreen} />
+      <Stack.Screen
+        name="FailureReasonList"
+        component={FailureReasonListScreen}
+      />
+      <Stack.Screen
+        name="FailureReasonForm"
+        component={FailureReasonFormScreen}
+      />
+    </>
+  ),
 };

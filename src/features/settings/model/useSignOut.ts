@@ -1,10 +1,23 @@
 import {authEndpoints} from '@tramo/domain';
+import {useStore} from 'zustand';
 import {useServices} from '@/shared/services/AppServices';
+import {useSession} from '@/shared/services/SessionContext';
 
-export function useSignOut(): () => void {
-  const {api, sessionStore} = useServices();
+interface SignOut {
+  /** The user's proofs that have not uploaded. They stay on the phone after a sign-out. */
+  queuedProofCount: number;
+  signOut: () => void;
+}
 
-  return () => {
+export function useSignOut(): SignOut {
+  const {api, offline, sessionStore} = useServices();
+  const {user} = useSession();
+  const queuedProofCount = useStore(
+    offline.proofQueue.store,
+    ({items}) => items.filter(item => item.authorId === user.id).length,
+  );
+
+  function signOut(): void {
     const {session, clearSession} = sessionStore.getState();
     void clearSession();
     if (session) {
@@ -15,5 +28,7 @@ export function useSignOut(): () => void {
         })
         .catch(() => undefined);
     }
-  };
+  }
+
+  return {queuedProofCount, signOut};
 }

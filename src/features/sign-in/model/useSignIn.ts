@@ -3,8 +3,10 @@ import {
   credentialsSchema,
   type Credentials,
 } from '@tramo/domain';
+import {useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 import {translateError} from '@/shared/i18n/translateError';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
 import {useServices} from '@/shared/services/AppServices';
@@ -14,17 +16,28 @@ interface SignIn {
   control: Control<Credentials, unknown, Credentials>;
   errorMessage: string | undefined;
   isSubmitting: boolean;
+  /** The proofs of every user of this phone that have not uploaded. */
+  queuedProofCount: number;
+  focusPassword: () => void;
   submitForm: () => void;
   switchLanguage: () => void;
 }
 
 export function useSignIn(): SignIn {
   const {t, i18n} = useTranslation();
-  const {api, sessionStore} = useServices();
+  const {api, offline, sessionStore} = useServices();
+  const queuedProofCount = useStore(
+    offline.proofQueue.store,
+    state => state.items.length,
+  );
+  const [failure, setFailure] = useState<unknown>(
+    sessionStore.getState().signOutReason,
+  );
   const [, setLanguage] = usePreference('language');
   const form = useSchemaForm(credentialsSchema, {email: '', password: ''});
 
   async function signIn(credentials: Credentials): Promise<void> {
+    setFailure(null);
     try {
       await sessionStore
         .getState()
@@ -32,14 +45,16 @@ export function useSignIn(): SignIn {
           await api.request(authEndpoints.login, {body: credentials}),
         );
     } catch (error) {
-      form.setError('root', {message: translateError(t, error)});
+      setFailure(error);
     }
   }
 
   return {
     control: form.control,
-    errorMessage: form.formState.errors.root?.message,
+    errorMessage: failure ? translateError(t, failure) : undefined,
     isSubmitting: form.formState.isSubmitting,
+    queuedProofCount,
+    focusPassword: () => form.setFocus('password'),
     submitForm: () => void form.handleSubmit(signIn)(),
     switchLanguage: () => setLanguage(i18n.language === 'es' ? 'en' : 'es'),
   };

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {FormTextField} from '@/shared/ui/formFields';
-import {IconButton} from '@/shared/ui/IconButton';
+import {FormPasswordField} from '@/shared/ui/FormPasswordField';
 import {Column} from '@/shared/ui/layout';
 import {Logo} from '@/shared/ui/Logo';
 import {ScreenFrame} from '@/shared/ui/Screen';
@@ -19,9 +19,15 @@ export function SignInScreen(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {control, errorMessage, isSubmitting, submitForm, switchLanguage} =
-    useSignIn();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const {
+    control,
+    errorMessage,
+    isSubmitting,
+    queuedProofCount,
+    focusPassword,
+    submitForm,
+    switchLanguage,
+  } = useSignIn();
 
   return (
     <ScreenFrame
@@ -44,6 +50,14 @@ export function SignInScreen(): ReactElement {
           <AppText color="onHeader">{t('signIn.tagline')}</AppText>
         </Column>
         <Column gap="sm" style={styles.form}>
+          {queuedProofCount > 0 && (
+            <Banner
+              tone="warning"
+              icon="cloud-upload-outline"
+              title={t('signIn.queuedProofs', {count: queuedProofCount})}
+              message={t('signIn.queuedProofsMessage')}
+            />
+          )}
           <Card style={styles.card}>
             <Column gap="xs">
               <AppText role="heading" size="heading" weight="bold">
@@ -63,28 +77,17 @@ export function SignInScreen(): ReactElement {
               autoComplete="email"
               autoCapitalize="none"
               autoCorrect={false}
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={focusPassword}
             />
-            <FormTextField
+            <FormPasswordField
               control={control}
               name="password"
               label={t('signIn.password')}
-              icon="lock-outline"
               autoComplete="current-password"
-              autoCapitalize="none"
-              secureTextEntry={!isPasswordVisible}
               returnKeyType="go"
               onSubmitEditing={submitForm}
-              trailing={
-                <IconButton
-                  icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-                  label={t(
-                    isPasswordVisible
-                      ? 'signIn.hidePassword'
-                      : 'signIn.showPassword',
-                  )}
-                  onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-                />
-              }
             />
             <AppText size="small" color="muted">
               {t('signIn.forgotPassword')}

@@ -1,4 +1,7 @@
+import {companySettings} from './companySettings';
+
 export const accounts = {
+  ...companySettings,
   role: {
     admin: 'Administrator',
     manager: 'Manager',
@@ -19,10 +22,27 @@ export const accounts = {
     subtitle: 'Use your company account.',
     email: 'Email',
     password: 'Password',
-    showPassword: 'Show password',
-    hidePassword: 'Hide password',
     forgotPassword: 'Forgot your password? Ask your administrator.',
     switchLanguage: 'Cambiar a español',
+    queuedProofs_one: '{{count}} proof is waiting on this phone',
+    queuedProofs_other: '{{count}} proofs are waiting on this phone',
+    queuedProofsMessage:
+      'Each proof uploads when the driver who saved it signs in.',
+  },
+  password: {
+    show: 'Show password',
+    hide: 'Hide password',
+    change: 'Change password',
+    current: 'Current password',
+    new: 'New password',
+    repeat: 'Repeat the new password',
+    mismatch: 'The two passwords are different.',
+    changeEffect:
+      'You stay signed in on this phone. Your other phones will ask for the new password.',
+    changed: 'Password changed',
+    reset: 'Reset password',
+    resetEffect:
+      '{{name}} will have to sign in again, with the password that you set here.',
   },
   setup: {
     title: 'Set up your company',
@@ -55,7 +75,21 @@ export const accounts = {
       light: 'Light',
       dark: 'Dark',
     },
+    mapApp: 'Map app',
+    mapApps: {
+      system: 'The phone’s default',
+      google: 'Google Maps',
+      waze: 'Waze',
+    },
+    operation: 'Operation',
+    rates: 'Rates',
+    version: 'Tramo {{version}}',
     signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutMessage:
+      'You will need your password and a connection to sign in again.',
+    proofsStay_one: 'It stays here and uploads when you sign in again.',
+    proofsStay_other: 'They stay here and upload when you sign in again.',
   },
   errors: {
     invalid_credentials: 'The email or the password is incorrect.',

@@ -1,6 +1,8 @@
 import type * as en from '../en/accounts';
+import {companySettings} from './companySettings';
 
 export const accounts: typeof en.accounts = {
+  ...companySettings,
   role: {
     admin: 'Administrador',
     manager: 'Gerente',
@@ -19,10 +21,27 @@ export const accounts: typeof en.accounts = {
     subtitle: 'Usa la cuenta de tu empresa.',
     email: 'Correo electrónico',
     password: 'Contraseña',
-    showPassword: 'Mostrar contraseña',
-    hidePassword: 'Ocultar contraseña',
     forgotPassword: '¿Olvidaste tu contraseña? Habla con tu administrador.',
     switchLanguage: 'Switch to English',
+    queuedProofs_one: '{{count}} prueba espera en este teléfono',
+    queuedProofs_other: '{{count}} pruebas esperan en este teléfono',
+    queuedProofsMessage:
+      'Cada prueba se sube cuando inicia sesión el chofer que la guardó.',
+  },
+  password: {
+    show: 'Mostrar contraseña',
+    hide: 'Ocultar contraseña',
+    change: 'Cambiar contraseña',
+    current: 'Contraseña actual',
+    new: 'Contraseña nueva',
+    repeat: 'Repite la contraseña nueva',
+    mismatch: 'Las dos contraseñas no coinciden.',
+    changeEffect:
+      'Tu sesión sigue abierta en este teléfono. Los demás te pedirán la contraseña nueva.',
+    changed: 'Contraseña cambiada',
+    reset: 'Restablecer contraseña',
+    resetEffect:
+      '{{name}} tendrá que iniciar sesión de nuevo, con la contraseña que pongas aquí.',
   },
   setup: {
     title: 'Configura tu empresa',
@@ -55,7 +74,17 @@ export const accounts: typeof en.accounts = {
       light: 'Claro',
       dark: 'Oscuro',
     },
+    mapApp: 'App de mapas',
+    mapApps: {system: 'La del teléfono', google: 'Google Maps', waze: 'Waze'},
+    operation: 'Operación',
+    rates: 'Tarifas',
+    version: 'Tramo {{version}}',
     signOut: 'Cerrar sesión',
+    signOutTitle: '¿Cerrar sesión?',
+    signOutMessage:
+      'Necesitarás tu contraseña y conexión para volver a entrar.',
+    proofsStay_one: 'Se queda aquí y se sube cuando vuelvas a entrar.',
+    proofsStay_other: 'Se quedan aquí y se suben cuando vuelvas a entrar.',
   },
   errors: {
     invalid_credentials: 'El correo o la contraseña no son correctos.',

@@ -1,0 +1,95 @@
+import {
+  getPostalCodeKey,
+  newZoneSchema,
+  parsePostalCodes,
+  zoneEndpoints,
+  type Zone,
+} from '@tramo/domain';
+import type {TFunction} from 'i18next';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useListQuery} from '@/shared/api/queryHooks';
+import {
+  formatVertices,
+  getZoneVertices,
+  parseVertices,
+} from './polygonVertices';
+import {useRecordForm, type RecordForm} from './useRecordForm';
+
+type ZoneBody = z.output<typeof newZoneSchema>;
+
+/** The form holds the postal codes and the polygon as the text that the user edits. */
+type ZoneValues = Omit<
+  z.input<typeof newZoneSchema>,
+  'postalCodes' | 'polygon'
+> & {
+  postalCodes: string;
+  polygon: string;
+};
+
+interface ZoneForm extends RecordForm<ZoneValues, ZoneBody> {
+  postalCodeCount: number;
+  otherZones: Zone[];
+  /** The other active zones that list one of this zone's postal codes. */
+  overlappingZones: Zone[];
+}
+
+function parsePolygon(text: string): Zone['polygon'] {
+  const {vertices} = parseVertices(text);
+  return vertices.length > 0 ? vertices.map(({lat, lng}) => [lat, lng]) : null;
+}
+
+function createZoneFormSchema(t: TFunction): z.ZodType<ZoneBody, ZoneValues> {
+  const {shape} = newZoneSchema;
+  return newZoneSchema.extend({
+    postalCodes: z
+      .string()
+      .transform(parsePostalCodes)
+      .refine(
+        codes => shape.postalCodes.safeParse(codes).success,
+        t('records.zone.invalidPostalCodes'),
+      ),
+    polygon: z
+      .string()
+      .refine(
+        text => !parseVertices(text).hasInvalidLine,
+        t('polygonEditor.invalidLine'),
+      )
+      .transform(parsePolygon)
+      .refine(
+        polygon => shape.polygon.safeParse(polygon).success,
+        t('polygonEditor.invalidCount'),
+      ),
+  });
+}
+
+export function useZoneForm(zone: Zone | undefined): ZoneForm {
+  const {t} = useTranslation();
+  const zones = useListQuery(zoneEndpoints.list, {query: {}}).data ?? [];
+  const form = useRecordForm({
+    endpoints: zoneEndpoints,
+    recordId: zone?.id,
+    schema: createZoneFormSchema(t),
+    defaultValues: {
+      ...(zone ?? {name: '', defaultDriverId: null}),
+      postalCodes: zone?.postalCodes.join(', ') ?? '',
+      polygon: formatVertices(getZoneVertices(zone)),
+    },
+  });
+
+  const postalCodeText = useWatch({control: form.control, name: 'postalCodes'});
+  const postalCodeKeys = new Set(
+    parsePostalCodes(postalCodeText).map(getPostalCodeKey),
+  );
+  const otherZones = zones.filter(({id, active}) => active && id !== zone?.id);
+
+  return {
+    ...form,
+    postalCodeCount: postalCodeKeys.size,
+    otherZones,
+    overlappingZones: otherZones.filter(({postalCodes}) =>
+      postalCodes.some(code => postalCodeKeys.has(getPostalCodeKey(code))),
+    ),
+  };
+}

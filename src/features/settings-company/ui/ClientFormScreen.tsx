@@ -1,0 +1,70 @@
+import {clientEndpoints} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {InstructionField} from '@/entities/company/ui/InstructionField';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {FormCard} from '@/shared/ui/FormCard';
+import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {useInstructionLabelLookup} from '../model/recordNames';
+import {useRecordForm} from '../model/useRecordForm';
+import {FormSwitch} from './FormSwitch';
+import {RecordFormScreen} from './RecordFormScreen';
+import {ReadOnlyField} from './SettingsFormScreen';
+
+export function ClientFormScreen({
+  route,
+}: ScreenProps<'ClientForm'>): ReactElement {
+  const {t} = useTranslation();
+  const {client} = route.params;
+  const getInstructionLabel = useInstructionLabelLookup();
+  const form = useRecordForm({
+    endpoints: clientEndpoints,
+    recordId: client?.id,
+    schema: clientEndpoints.create.body,
+    defaultValues: client ?? {name: '', defaultInstructionId: null},
+  });
+
+  return (
+    <RecordFormScreen
+      kind="client"
+      recordName={client?.name}
+      form={form}
+      readOnlyContent={
+        client && (
+          <>
+            <ReadOnlyField label={t('records.name')} value={client.name} />
+            <ReadOnlyField
+              label={t('records.client.instruction')}
+              value={getInstructionLabel(client.defaultInstructionId)}
+            />
+          </>
+        )
+      }>
+      <FormCard>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t('records.name')}
+          autoCapitalize="words"
+        />
+        <FormField control={form.control} name="defaultInstructionId">
+          {field => (
+            <InstructionField
+              {...field}
+              label={t('records.client.instruction')}
+              hint={t('records.client.instructionHint')}
+            />
+          )}
+        </FormField>
+        {client && (
+          <FormSwitch
+            control={form.control}
+            name="active"
+            label={t('records.client.active')}
+            hint={t('records.client.activeHint')}
+          />
+        )}
+      </FormCard>
+    </RecordFormScreen>
+  );
+}

@@ -1,0 +1,144 @@
+import {companySettingsSchema, latLngSchema, LOCALES} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {PointEditor} from '@/entities/location/ui/PointEditor';
+import {FormCard} from '@/shared/ui/FormCard';
+import {
+  FormField,
+  FormNumberField,
+  FormTextField,
+} from '@/shared/ui/formFields';
+import {QueryView} from '@/shared/ui/QueryView';
+import {Section} from '@/shared/ui/Section';
+import {SelectField} from '@/shared/ui/SelectField';
+import {formatVertices} from '../model/polygonVertices';
+import {useCompanyForm} from '../model/useCompanyForm';
+import {getOptionLabel, useRegionalOptions} from '../model/useRegionalOptions';
+import {ReadOnlyField, SettingsFormScreen} from './SettingsFormScreen';
+
+const companyFormSchema = companySettingsSchema
+  .omit({distanceMode: true, distanceLimitM: true})
+  .extend({
+    // The editor holds null while its text is not a point.
+    homeDepot: latLngSchema.nullable().pipe(latLngSchema),
+    // Only the server validates the time zone, because Hermes knows fewer of them.
+    timeZone: z.string(),
+  });
+
+const REGIONAL_FIELDS = [
+  {name: 'country', listName: 'countries', icon: 'earth'},
+  {name: 'timeZone', listName: 'timeZones', icon: 'clock-outline'},
+  {name: 'currency', listName: 'currencies', icon: 'cash'},
+] as const;
+
+function CompanyDetails(): ReactElement {
+  const {t} = useTranslation();
+  const company = useCompany();
+  const {data: options} = useRegionalOptions();
+  return (
+    <>
+      <ReadOnlyField label={t('records.name')} value={company.name} />
+      <ReadOnlyField
+        label={t('companyForm.depot')}
+        value={formatVertices([company.homeDepot])}
+      />
+      {REGIONAL_FIELDS.map(({name, listName}) => (
+        <ReadOnlyField
+          key={name}
+          label={t(`companyForm.${name}`)}
+          value={getOptionLabel(options?.[listName], company[name])}
+        />
+      ))}
+      <ReadOnlyField
+        label={t('companyForm.locale')}
+        value={t(`settings.languages.${company.locale}`)}
+      />
+      <ReadOnlyField
+        label={t('companyForm.maxAttempts')}
+        value={String(company.maxAttempts)}
+      />
+    </>
+  );
+}
+
+export function CompanyFormScreen(): ReactElement {
+  const {t} = useTranslation();
+  const company = useCompany();
+  const optionsQuery = useRegionalOptions();
+  const form = useCompanyForm({
+    schema: companyFormSchema,
+    defaultValues: company,
+  });
+  const {control} = form;
+
+  return (
+    <SettingsFormScreen
+      title={t('companyForm.title')}
+      form={form}
+      readOnlyContent={<CompanyDetails />}>
+      <FormCard>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('records.name')}
+          autoCapitalize="words"
+        />
+      </FormCard>
+      <Section title={t('companyForm.depot')}>
+        <FormField control={control} name="homeDepot">
+          {field => (
+            <PointEditor {...field} fallbackCenter={company.homeDepot} />
+          )}
+        </FormField>
+      </Section>
+      <Section title={t('companyForm.region')}>
+        <FormCard>
+          <QueryView query={optionsQuery}>
+            {options =>
+              REGIONAL_FIELDS.map(({name, listName, icon}) => (
+                <FormField key={name} control={control} name={name}>
+                  {field => (
+                    <SelectField
+                      {...field}
+                      label={t(`companyForm.${name}`)}
+                      hint={t(`companyForm.hints.${name}`)}
+                      icon={icon}
+                      placeholder={field.value}
+                      options={options[listName]}
+                    />
+                  )}
+                </FormField>
+              ))
+            }
+          </QueryView>
+          <FormField control={control} name="locale">
+            {field => (
+              <SelectField
+                {...field}
+                label={t('companyForm.locale')}
+                hint={t('companyForm.hints.locale')}
+                icon="translate"
+                options={LOCALES.map(value => ({
+                  value,
+                  label: t(`settings.languages.${value}`),
+                }))}
+              />
+            )}
+          </FormField>
+        </FormCard>
+      </Section>
+      <FormCard>
+        <FormNumberField
+          control={control}
+          name="maxAttempts"
+          label={t('companyForm.maxAttempts')}
+          hint={t('companyForm.hints.maxAttempts')}
+          icon="repeat"
+          inputMode="numeric"
+        />
+      </FormCard>
+    </SettingsFormScreen>
+  );
+}

@@ -1,0 +1,159 @@
+import {MIN_PASSWORD_LENGTH, ROLES, type User} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {PointEditor} from '@/entities/location/ui/PointEditor';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {Banner} from '@/shared/ui/Banner';
+import {FormCard} from '@/shared/ui/FormCard';
+import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {FormPasswordField} from '@/shared/ui/FormPasswordField';
+import {Section} from '@/shared/ui/Section';
+import {SelectField} from '@/shared/ui/SelectField';
+import {formatVertices} from '../model/polygonVertices';
+import {useUserForm, type UserForm} from '../model/useUserForm';
+import {FormSwitch} from './FormSwitch';
+import {RecordFormScreen} from './RecordFormScreen';
+import {ResetPasswordButton} from './ResetPasswordButton';
+import {ReadOnlyField} from './SettingsFormScreen';
+
+function UserDetails({user}: {user: User}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <ReadOnlyField
+        label={t('records.user.role')}
+        value={t(`role.${user.role}`)}
+      />
+      <ReadOnlyField label={t('signIn.email')} value={user.email} />
+      <ReadOnlyField label={t('records.user.phone')} value={user.phone} />
+      {user.role === 'driver' && (
+        <ReadOnlyField
+          label={t('records.user.returnPoint')}
+          value={
+            user.returnPoint
+              ? formatVertices([user.returnPoint])
+              : t('companyForm.depot')
+          }
+        />
+      )}
+      <ResetPasswordButton user={user} />
+    </>
+  );
+}
+
+function ReturnPointSection({form}: {form: UserForm}): ReactElement {
+  const {t} = useTranslation();
+  const {homeDepot} = useCompany();
+  return (
+    <Section title={t('records.user.returnPoint')}>
+      <FormCard>
+        <FormSwitch
+          control={form.control}
+          name="endsAtDepot"
+          label={t('records.user.endsAtDepot')}
+          hint={t('records.user.returnPointHint')}
+        />
+        {!form.endsAtDepot && (
+          <FormField control={form.control} name="returnPoint">
+            {field => (
+              <PointEditor
+                {...field}
+                value={field.value ?? null}
+                fallbackCenter={homeDepot}
+              />
+            )}
+          </FormField>
+        )}
+      </FormCard>
+    </Section>
+  );
+}
+
+export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
+  const {t} = useTranslation();
+  const {user} = route.params;
+  const form = useUserForm(user);
+  const {control, isDriver, isActive, openRouteCount} = form;
+  const openRouteWarning = openRouteCount > 0 && (
+    <Banner
+      tone="warning"
+      icon="alert-outline"
+      title={t('records.user.openRoutes', {count: openRouteCount})}
+      message={t('records.user.openRoutesMessage')}
+    />
+  );
+
+  return (
+    <RecordFormScreen
+      kind="user"
+      recordName={user?.name}
+      form={form}
+      removalWarning={openRouteWarning}
+      readOnlyContent={user && <UserDetails user={user} />}>
+      <FormCard>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('records.name')}
+          autoCapitalize="words"
+        />
+        <FormField control={control} name="role">
+          {field => (
+            <SelectField
+              {...field}
+              label={t('records.user.role')}
+              options={ROLES.map(role => ({
+                value: role,
+                label: t(`role.${role}`),
+                description: t(`records.user.roleHints.${role}`),
+              }))}
+            />
+          )}
+        </FormField>
+        {user && (
+          <FormSwitch
+            control={control}
+            name="active"
+            label={t('records.user.active')}
+            hint={t('records.user.activeHint')}
+          />
+        )}
+        {!(isDriver && isActive) && openRouteWarning}
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('records.user.phone')}
+          icon="phone-outline"
+          inputMode="tel"
+        />
+      </FormCard>
+      <Section title={t('records.user.credentials')}>
+        <FormCard>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('signIn.email')}
+            icon="email-outline"
+            inputMode="email"
+            autoComplete="off"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          {user ? (
+            <ResetPasswordButton user={user} />
+          ) : (
+            <FormPasswordField
+              control={control}
+              name="password"
+              label={t('signIn.password')}
+              hint={t('validation.too_short', {limit: MIN_PASSWORD_LENGTH})}
+              autoComplete="off"
+            />
+          )}
+        </FormCard>
+      </Section>
+      {isDriver && <ReturnPointSection form={form} />}
+    </RecordFormScreen>
+  );
+}
