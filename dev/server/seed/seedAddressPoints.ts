@@ -2,10 +2,14 @@ import {insertAddressPoints} from '@tramo/server/geocoding/addressPoints.ts';
 import type pg from 'pg';
 import {listGridAddresses, NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 
-export function seedAddressPoints(pool: pg.Pool): Promise<void> {
-  return insertAddressPoints(
+export async function seedAddressPoints(pool: pg.Pool): Promise<void> {
+  await insertAddressPoints(
     pool,
     'US',
-    NEIGHBORHOODS.flatMap(listGridAddresses),
+    NEIGHBORHOODS.flatMap(listGridAddresses).map(address => ({
+      ...address,
+      city: 'San Juan',
+      region: 'PR',
+    })),
   );
 }

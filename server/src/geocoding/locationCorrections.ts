@@ -2,6 +2,18 @@ import {getAddressKey, type LatLng} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {executeStatement, queryRows} from '../db/query.ts';
 import type {Address} from './createGeocoder.ts';
+import {
+  expandAbbreviations,
+  STREET_TYPE_TRANSLATIONS,
+} from './parsing/vocabulary.ts';
+
+/** Identifies a door, also across abbreviations and with or without a ZIP+4 extension. */
+function createCorrectionKey(address: Address): string {
+  const key = getAddressKey(address).replace(/(?<=\b\d{5})-\d{4}\b/g, '');
+  return expandAbbreviations(key.split(' '))
+    .map(word => STREET_TYPE_TRANSLATIONS.get(word) ?? word)
+    .join(' ');
+}
 
 /** Stores `point` as the location of the company's later shipments to `address`. */
 export function saveLocationCorrection(
@@ -13,7 +25,7 @@ export function saveLocationCorrection(
     db,
     `INSERT INTO location_corrections (company_id, address_key, lat, lng) VALUES ($1, $2, $3, $4)
      ON CONFLICT (company_id, address_key) DO UPDATE SET lat = excluded.lat, lng = excluded.lng`,
-    [companyId, getAddressKey(address), point.lat, point.lng],
+    [companyId, createCorrectionKey(address), point.lat, point.lng],
   );
 }
 
@@ -22,7 +34,7 @@ export async function findLocationCorrections(
   {db, companyId}: CompanyScope,
   addresses: Address[],
 ): Promise<(LatLng | null)[]> {
-  const addressKeys = addresses.map(getAddressKey);
+  const addressKeys = addresses.map(createCorrectionKey);
   const rows = await queryRows<{addressKey: string; point: LatLng}>(
     db,
     `SELECT address_key, to_lat_lng(lat, lng) AS point FROM location_corrections

@@ -5,17 +5,27 @@ import {
   type ShipmentLocation,
 } from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
+import {extractPostalCode} from '../geocoding/parsing/postalCodes.ts';
 
 type Locatable = Pick<
   NewShipment,
   'addressText' | 'postalCode' | 'lat' | 'lng'
 >;
 
-/** Geocodes `shipments`. Coordinates that came with a shipment yield only to the company's manual correction. */
+/**
+ * Geocodes `inputs`. Coordinates that came with a shipment yield only to the company's manual correction.
+ * A blank postal code is filled from the address text, because zones match on it.
+ */
 export async function locateShipments<Input extends Locatable>(
   {dependencies, company}: RequestContext,
-  shipments: Input[],
+  inputs: Input[],
 ): Promise<(Input & ShipmentLocation)[]> {
+  const shipments = inputs.map(input => ({
+    ...input,
+    postalCode:
+      input.postalCode ||
+      extractPostalCode(input.addressText, company.country).postalCode,
+  }));
   const locations = await dependencies.geocoder.locateAddresses(
     company,
     shipments,

@@ -1,0 +1,123 @@
+import type {Candidate} from './findCandidates.ts';
+import type {StreetName} from './parsing/parseStreetName.ts';
+import {createUrbanizationKey, isUrbanization} from './parsing/segments.ts';
+
+/** In shorter names, one or two edits give another real name: Elm and Elk, Maple and Apple. */
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+
+type Part = 'streetType' | 'directional' | 'city' | 'cityType';
+
+/** A part is omitted when only one side has it, and in conflict when the two sides differ. */
+export type Difference =
+  | `${Part}Omitted`
+  | `${Part}Conflict`
+  | 'urbanizationUnconfirmed'
+  | 'urbanizationConflict'
+  | 'postalCodeConflict'
+  | 'nearbyLocality'
+  | 'wording'
+  | 'oneTypo'
+  | 'twoTypos'
+  | 'otherName'
+  | 'partialLine';
+
+function comparePart(
+  part: Part,
+  first: string,
+  second: string,
+): Difference | null {
+  if (first === second) {
+    return null;
+  }
+  return first && second ? `${part}Conflict` : `${part}Omitted`;
+}
+
+function extractNumbers({baseName}: StreetName): string | undefined {
+  return baseName.match(/\d+([a-z]$)?/g)?.join();
+}
+
+function hasSameLetters(first: string, second: string): boolean {
+  return [...first].sort().join('') === [...second].sort().join('');
+}
+
+function compareNames(candidate: Candidate): Difference | null {
+  const {street} = candidate.hypothesis.line;
+  if (candidate.editDistance === 0) {
+    return street.fullName === candidate.fullName ? null : 'wording';
+  }
+
+  const nameLength = Math.max(
+    street.baseName.length,
+    candidate.baseName.length,
+  );
+  // Levenshtein distance counts two swapped letters as two edits.
+  const isTransposition =
+    hasSameLetters(street.baseName, candidate.baseName) ||
+    hasSameLetters(street.fullName, candidate.fullName);
+  if (extractNumbers(street) !== extractNumbers(candidate)) {
+    return 'otherName';
+  }
+  if (
+    isTransposition ||
+    (candidate.editDistance === 1 && nameLength >= MIN_LENGTH_FOR_ONE_EDIT)
+  ) {
+    return 'oneTypo';
+  }
+  return nameLength >= MIN_LENGTH_FOR_TWO_EDITS ? 'twoTypos' : 'otherName';
+}
+
+function compareUrbanizations({
+  hypothesis,
+  urbanization,
+}: Candidate): Difference | null {
+  const segments = hypothesis.split.streetSegments;
+  // People often write the urbanization's name without "Urb".
+  if (
+    urbanization &&
+    segments.map(createUrbanizationKey).includes(urbanization)
+  ) {
+    return null;
+  }
+  return urbanization && segments.some(isUrbanization)
+    ? 'urbanizationConflict'
+    : 'urbanizationUnconfirmed';
+}
+
+/** A postal code without address points, such as one for PO boxes, says nothing against a candidate. */
+function comparePostalCodes({
+  hypothesis: {postalArea},
+  postalCode,
+}: Candidate): Difference | null {
+  return postalArea.localities.length > 0 &&
+    postalCode &&
+    postalCode !== postalArea.postalCode
+    ? 'postalCodeConflict'
+    : null;
+}
+
+function compareLocalities(candidate: Candidate): (Difference | null)[] {
+  const {split, isNearbySearch} = candidate.hypothesis;
+  if (isNearbySearch) {
+    return ['nearbyLocality'];
+  }
+  return [
+    comparePart('city', split.city, candidate.city) ??
+      comparePart('cityType', split.cityType, candidate.cityType),
+    comparePostalCodes(candidate),
+  ];
+}
+
+/** Lists the ways in which a stored street differs from the address, apart from the house number. */
+export function compareCandidate(candidate: Candidate): Difference[] {
+  const {street, isPartial} = candidate.hypothesis.line;
+  const differences: (Difference | null)[] = [
+    compareNames(candidate),
+    comparePart('streetType', street.streetType, candidate.streetType),
+    comparePart('directional', street.directional, candidate.directional),
+    ...compareLocalities(candidate),
+    compareUrbanizations(candidate),
+    isPartial ? 'partialLine' : null,
+  ];
+  return differences.filter(difference => difference !== null);
+}

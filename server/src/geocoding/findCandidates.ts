@@ -1,0 +1,90 @@
+import {getElement, type LatLng} from '@tramo/domain';
+import {extractColumns, queryRows, type Database} from '../db/query.ts';
+import type {Locality} from './localityQueries.ts';
+import type {HouseNumber} from './parsing/houseNumbers.ts';
+import type {StreetName} from './parsing/parseStreetName.ts';
+import type {Hypothesis} from './planSearches.ts';
+
+const MAX_EDIT_DISTANCE = 2;
+/** On each side of an absent house number. It is enough to include both sides of the street. */
+const NEIGHBOR_COUNT = 3;
+
+// The full name finds a misspelled type or directional, which the parser leaves in the base name.
+const EDIT_DISTANCE_SQL = `least(
+  levenshtein_less_equal(streets.base_name, input.base_name, ${MAX_EDIT_DISTANCE}),
+  levenshtein_less_equal(streets.full_name, input.full_name, ${MAX_EDIT_DISTANCE}))`;
+
+const NAME_CONDITIONS = {
+  equal: 'streets.base_name = input.base_name',
+  similar: `streets.base_name <> input.base_name AND ${EDIT_DISTANCE_SQL} <= ${MAX_EDIT_DISTANCE}`,
+};
+
+export type NameComparison = keyof typeof NAME_CONDITIONS;
+
+const STREET_POINTS_SQL = `
+  SELECT number_value AS "numberValue", number_suffix AS "numberSuffix", lat, lng FROM address_points
+  WHERE street_id = streets.id AND number_prefix = input.number_prefix`;
+
+const MATCHING_POINTS_SQL = `${STREET_POINTS_SQL} AND number_value = input.number_value`;
+const NEIGHBOR_POINTS_SQL = `
+  (${STREET_POINTS_SQL} AND number_value < input.number_value ORDER BY number_value DESC LIMIT ${NEIGHBOR_COUNT})
+  UNION ALL
+  (${STREET_POINTS_SQL} AND number_value > input.number_value ORDER BY number_value LIMIT ${NEIGHBOR_COUNT})`;
+const MEDIAN_POINT_SQL = `
+  ${STREET_POINTS_SQL} ORDER BY number_value
+  OFFSET (SELECT count(*) / 2 FROM (${STREET_POINTS_SQL}) points) LIMIT 1`;
+
+export type NumberedPoint = LatLng & Omit<HouseNumber, 'numberPrefix'>;
+
+/** A stored street that can be the street of a hypothesis. */
+export interface Candidate
+  extends StreetName, Pick<Locality, 'postalCode' | 'city' | 'cityType'> {
+  hypothesis: Hypothesis;
+  urbanization: string;
+  editDistance: number;
+  /** The points with the house number's value, or else its neighbors. Without a house number, the median point. */
+  points: NumberedPoint[] | null;
+}
+
+export async function findCandidates(
+  db: Database,
+  hypotheses: Hypothesis[],
+  comparison: NameComparison,
+): Promise<Candidate[]> {
+  if (hypotheses.every(({localities}) => localities.length === 0)) {
+    return [];
+  }
+  const rows = await queryRows<Omit<Candidate, 'hypothesis'> & {index: number}>(
+    db,
+    `SELECT input.ordinal - 1 AS index, streets.full_name, streets.base_name, street_type, directional, urbanization,
+            postal_code, city, city_type, ${EDIT_DISTANCE_SQL} AS edit_distance,
+            CASE WHEN input.number_value IS NULL THEN (SELECT json_agg(points) FROM (${MEDIAN_POINT_SQL}) points)
+                 ELSE coalesce((SELECT json_agg(points) FROM (${MATCHING_POINTS_SQL}) points),
+                               (SELECT json_agg(points) FROM (${NEIGHBOR_POINTS_SQL}) points))
+            END AS points
+     FROM unnest($1::text[], $2::text[], $3::text[], $4::text[], $5::int[])
+       WITH ORDINALITY AS input (locality_ids, base_name, full_name, number_prefix, number_value, ordinal)
+     -- OFFSET 0 keeps one index lookup per hypothesis, where a join would read every street of a common name.
+     CROSS JOIN LATERAL (
+       SELECT * FROM streets
+       WHERE locality_id = ANY(input.locality_ids::int[]) AND ${NAME_CONDITIONS[comparison]} OFFSET 0
+     ) streets
+     JOIN localities ON localities.id = locality_id
+     ORDER BY input.ordinal, streets.id`,
+    [
+      hypotheses.map(
+        ({localities}) => `{${localities.map(({id}) => id).join()}}`,
+      ),
+      ...extractColumns(
+        hypotheses.map(({line}) => line.street),
+        ['baseName', 'fullName'],
+      ),
+      hypotheses.map(({line}) => line.houseNumber?.numberPrefix ?? ''),
+      hypotheses.map(({line}) => line.houseNumber?.numberValue),
+    ],
+  );
+  return rows.map(row => ({
+    hypothesis: getElement(hypotheses, row.index),
+    ...row,
+  }));
+}

@@ -1,0 +1,144 @@
+import {foldText} from '@tramo/domain';
+import {createNameKey, LEADING_STREET_TYPES} from './vocabulary.ts';
+
+/** The words of one part of an address, such as its street line, its urbanization or its city. */
+export type Segment = string[];
+
+type RewriteRule = [pattern: RegExp, replacement: string];
+
+const LANDMARK_MARKERS =
+  'urb|urbanizacion|cond|condominio|res|residencial|edif|edificio|bo|barrio|sector|esq|esquina';
+const STREET_MARKERS =
+  'calle|callejon|camino|paseo|ave|avenida|carr|carretera|route|rte';
+const UNIT_MARKERS =
+  'apt|apto|apartment|apartamento|unit|suite|ste|floor|fl|piso|planta|puerta|pta|local|oficina|ofic|room|rm|bldg|building|lot|pmb|(?:po )?box';
+const UNIT_IDENTIFIER =
+  '(?:[a-z]{0,2}\\d[\\w-]*(?: [a-z](?= *(?:,|$)))?|[a-z])';
+
+const LANDMARK_PATTERN = new RegExp(`^(${LANDMARK_MARKERS})$`);
+
+const PUNCTUATION_RULES: RewriteRule[] = [
+  // O'Neil
+  [/['’`´]/g, ''],
+  // U.S., P.R., K.M.
+  [/\b([a-z])\.([a-z])\b(?:\.([a-z])\b)?/g, '$1$2$3'],
+  [/\bc\//g, 'calle '],
+  [/[;()\n]| - /g, ','],
+  // A-17, 12-B
+  [/\b([a-z]{1,2})-(?=\d)|(\d)-(?=[a-z]\b)/g, '$1$2'],
+  // A hyphen or a slash is kept only between digits: 12-5, 1/2.
+  [/(?<!\d)[-/]|[-/](?!\d)/g, ' '],
+  [/\.?[ª°º]/g, 'º'],
+  [/[^\p{L}\d,#/-]+/gu, ' '],
+];
+
+const NUMBER_RULES: RewriteRule[] = [
+  // Route 12S is Route 12 South, whereas Route 12A is another road.
+  [/(\b(?:route|rte|rt|highway|hwy) \d+)(?=[nsew]\b)/g, '$1 '],
+  // No. 69, Nº 5, Casa A17
+  [/ ?(?:#|\b(?:nº|no|num|numero|nro|casa)(?![a-z])) ?(?=[a-z]{0,2}\d)/g, ' #'],
+  // Bloque 12 #5
+  [/\b(?:bloque|blq) (\d+) #?(?=\d)/g, '$1-'],
+  [/\b(?:bloque|blq) ([a-z]{1,2}) #?(?=\d)/g, '$1'],
+  [/(?<=\d) 1\/2\b/g, '½'],
+];
+
+/** Each rule replaces a detail that address points do not have with a segment boundary. */
+const DETAIL_RULES: RewriteRule[] = [
+  // Km 14.4, Km 3 Hm 2
+  [/\b(?:km|hm) ?\d+(?:[ ,]\d+\b)?/g, ','],
+  // "Sin número" and "final" stand in for a house number.
+  [/\b(?:s n|sin numero|final)(?= *(?:,|$))/g, ','],
+  // 2nd floor, 4to piso
+  [/\b\d+(?:st|nd|rd|th|er|do|ro|to|º) (?:floor|fl|piso|planta)\b/g, ','],
+  // Apt 3B, Suite #200
+  [
+    new RegExp(
+      `\\b(?:${UNIT_MARKERS})(?: #? ?|(?=\\d))${UNIT_IDENTIFIER}\\bº?`,
+      'g',
+    ),
+    ',',
+  ],
+  // The floor and door after a house number: 16, 2º B
+  [
+    /(?<=\d[a-z]?[, ]+)(?:\d+º(?: ?(?:\d+º|(?:[a-z]|izq\w*|dcha|derecha)\b))?|(?:bajos?|altos)\b)/g,
+    ',',
+  ],
+  // After a house number and a street, # marks a unit: 34 Oak St #3B
+  [
+    new RegExp(
+      `(?<=(?:^|,)[ #]*[a-z]?\\d[^ ,]* [^,#]+)(?<!\\b(?:${STREET_MARKERS}) )# ?[\\w-]+`,
+      'g',
+    ),
+    ',',
+  ],
+  [
+    /\b(?:usa?|united states|ee ?uu|espana|spain)(?<!(?:calle|avenida|plaza|de) espana)[ ,]*$/g,
+    ',',
+  ],
+];
+
+const LANDMARK_RULES: RewriteRule[] = [
+  // A landmark starts a segment, unless it is part of a street's name: Calle Barrio Nuevo
+  [
+    new RegExp(
+      ` (?=(?:${LANDMARK_MARKERS}) )(?<!\\b(?:${STREET_MARKERS}|del?|el|la) )`,
+      'g',
+    ),
+    ',',
+  ],
+  // It ends where a street starts: Urb Las Flores 150 Calle A
+  [
+    new RegExp(
+      `((?:^|,) ?(?:${LANDMARK_MARKERS}) [^,]+?) (?=(?:#?[a-z]{0,2}\\d\\S* )?(?:${STREET_MARKERS}) )`,
+      'g',
+    ),
+    '$1,',
+  ],
+];
+
+const STREET_RULES = [...PUNCTUATION_RULES, ...NUMBER_RULES, ...LANDMARK_RULES];
+const ADDRESS_RULES = [
+  ...PUNCTUATION_RULES,
+  ...NUMBER_RULES,
+  ...DETAIL_RULES,
+  ...LANDMARK_RULES,
+];
+
+function splitSegments(text: string, rules: RewriteRule[]): Segment[] {
+  return rules
+    .reduce(
+      (result, [pattern, replacement]) => result.replace(pattern, replacement),
+      foldText(text),
+    )
+    .split(',')
+    .map(segment => segment.split(/[ #º]+/).filter(Boolean))
+    .filter(segment => segment.length > 0);
+}
+
+export function splitWords(text: string): string[] {
+  return splitSegments(text, PUNCTUATION_RULES).flat();
+}
+
+/** Splits the street of an address point, which can include an urbanization. */
+export function splitStreetText(street: string): Segment[] {
+  return splitSegments(street, STREET_RULES);
+}
+
+/** Splits an address as a person typed it, and drops its unit, kilometer and country. */
+export function splitAddressText(addressText: string): Segment[] {
+  return splitSegments(addressText, ADDRESS_RULES);
+}
+
+/** A landmark is a named urbanization, building, ward or corner. */
+export function isLandmark([firstWord = '']: Segment): boolean {
+  return LANDMARK_PATTERN.test(firstWord);
+}
+
+export function isUrbanization([firstWord = '']: Segment): boolean {
+  return LEADING_STREET_TYPES.get(firstWord) === 'urbanizacion';
+}
+
+export function createUrbanizationKey(segment: Segment): string {
+  return createNameKey(isUrbanization(segment) ? segment.slice(1) : segment);
+}
