@@ -21,7 +21,7 @@ const DEVICE_LIBRARY_IMPORTS = {
   message: 'Only src/native imports device libraries; use DeviceServices.',
 };
 const CROSS_SLICE_IMPORTS = {
-  regex: '^\\.\\./\\.\\./',
+  regex: '^\\.\\./\\.\\./(?!\\.\\./package\\.json$)',
   message: 'Import from another slice or layer through the @/ alias.',
 };
 
