@@ -2,6 +2,9 @@ import {
   applyLoadScan,
   applyReceivingScan,
   assertRouteCanLoad,
+  getPendingStops,
+  loadAuditSchema,
+  PDF_MEDIA_TYPE,
   requireRecord,
   requireScanMatch,
   warehouseEndpoints,
@@ -82,24 +85,41 @@ function loadBox({store, user}, {params, body}) {
   return result;
 }
 
-function renderBoxLabels({store}, {body}) {
-  const boxes = body.boxIds.map(id => getBox(store, id));
-  return renderLabels(
-    store.company,
-    boxes.map(box => ({
-      box,
-      shipment: store.shipments.getRecord(box.shipmentId),
-    })),
-  );
+function getLoadAudit({store, user}, {params}) {
+  const route = buildRoute(store, params.id);
+  assertRouteIsVisible(user, route);
+  const missingBoxes = getPendingStops(route)
+    .reverse()
+    .flatMap(({id: stopId, seq, shipment}) =>
+      shipment.boxes
+        .filter(box => !box.loadedAt)
+        .map(box => ({...shipment, ...box, stopId, seq})),
+    );
+  return loadAuditSchema.parse({...route, missingBoxes});
+}
+
+async function renderBoxLabels({store}, {body}) {
+  const labels = body.boxIds
+    .map(id => getBox(store, id))
+    .map(box => ({box, shipment: store.shipments.getRecord(box.shipmentId)}));
+  return {
+    name: 'labels.pdf',
+    mediaType: PDF_MEDIA_TYPE,
+    bytes: await renderLabels({locale: store.company.locale, labels}),
+  };
+}
+
+function markLabelsPrinted({store}, {body}) {
+  for (const id of body.boxIds) {
+    getBox(store, id).labelPrinted = true;
+  }
 }
 
 export const warehouseHandlers = [
   [warehouseEndpoints.receiveBox, receiveBox],
   [warehouseEndpoints.getProgress, getReceivingProgress],
   [warehouseEndpoints.renderLabels, renderBoxLabels],
-  [
-    warehouseEndpoints.updateBox,
-    ({store}, {params, body}) => Object.assign(getBox(store, params.id), body),
-  ],
+  [warehouseEndpoints.markLabelsPrinted, markLabelsPrinted],
+  [warehouseEndpoints.getLoadAudit, getLoadAudit],
   [warehouseEndpoints.loadBox, loadBox],
 ];

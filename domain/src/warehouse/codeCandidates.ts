@@ -1,4 +1,5 @@
 import {normalizeCode} from '../shipments/barcodes.ts';
+import {shipmentFields} from '../shipments/shipment.ts';
 
 const WHITESPACE_AND_CONTROL_CHARACTERS = /[\s\p{Cc}]/gu;
 /** The symbology identifier that some scanners prepend, such as `]C1`. */
@@ -24,7 +25,7 @@ const CARRIER_PATTERNS = [
 ];
 
 /** Removes what scanners and spreadsheets add to a code: spaces, separators and the AIM prefix. */
-export function compactCode(code: string): string {
+function compactCode(code: string): string {
   return normalizeCode(code)
     .replace(WHITESPACE_AND_CONTROL_CHARACTERS, '')
     .replace(AIM_PREFIX, '');
@@ -53,6 +54,13 @@ export function getCodeCandidates(code: string): string[] {
     ...extractUrlValues(compactedCode),
   ];
   return [...new Set(candidates)].filter(candidate => candidate !== '');
+}
+
+/** Returns the tracking code to propose for a box that is on no manifest, or '' when its label has none. */
+export function suggestTrackingCode(scannedCode: string): string {
+  return shipmentFields.trackingCode
+    .catch('')
+    .parse(isUrl(scannedCode) ? '' : compactCode(scannedCode));
 }
 
 /** Returns a predicate for the codes that share a candidate with `scannedCode`. */

@@ -1,5 +1,5 @@
 import {DomainError} from '../errors/DomainError.ts';
-import type {PendingStop, RouteSummary} from '../routes/route.ts';
+import type {PendingStop, RouteSummary, Stop} from '../routes/route.ts';
 import {assertRouteState} from '../routes/routeRules.ts';
 import type {Box} from '../shipments/shipment.ts';
 import {replaceBox} from './replaceBox.ts';
@@ -80,4 +80,16 @@ export function applyLoadScan({
     loadedBoxCount: loadedBoxCount + 1,
     totalBoxCount,
   };
+}
+
+/** Returns the stop's unloaded boxes, as they are once the stop is left behind. */
+export function markUnloadedBoxesMissing({id, shipment}: Stop): Box[] {
+  const unloadedBoxes = shipment.boxes.filter(box => box.loadedAt === null);
+  if (unloadedBoxes.length === 0) {
+    throw new DomainError(
+      'stop_fully_loaded',
+      `Cannot leave stop ${id} behind: all of boxCount=${shipment.boxCount} are loaded`,
+    );
+  }
+  return unloadedBoxes.map(box => ({...box, state: 'missing'}));
 }

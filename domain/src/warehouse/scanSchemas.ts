@@ -1,6 +1,10 @@
 import {z} from 'zod';
-import {createTextSchema} from '../common/schemas.ts';
-import {boxSchema, shipmentWithBoxesSchema} from '../shipments/shipment.ts';
+import {createTextSchema, idSchema} from '../common/schemas.ts';
+import {
+  boxSchema,
+  shipmentFields,
+  shipmentWithBoxesSchema,
+} from '../shipments/shipment.ts';
 
 export const scannedCodeSchema = createTextSchema(2000).min(1);
 
@@ -37,3 +41,15 @@ export const loadScanResultSchema = z.object({
   shipment: shipmentWithBoxesSchema,
 });
 export type LoadScanResult = z.output<typeof loadScanResultSchema>;
+
+export const unmanifestedPackageSchema = z.object({
+  /** Bound to the box when it does not match `trackingCode`, so that the same label finds the box again. */
+  scannedCode: scannedCodeSchema,
+  clientId: idSchema,
+  trackingCode: shipmentFields.trackingCode,
+  addressText: shipmentFields.addressText,
+  postalCode: shipmentFields.postalCode.default(''),
+  recipientName: shipmentFields.recipientName.default(''),
+  phone: shipmentFields.phone.default(''),
+});
+export type UnmanifestedPackage = z.output<typeof unmanifestedPackageSchema>;

@@ -1,19 +1,38 @@
 import {z} from 'zod';
 import {PDF_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
-import {idParamsSchema, idSchema} from '../common/schemas.ts';
+import {
+  createPageSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
 import {boxSchema} from '../shipments/shipment.ts';
+import {loadAuditSchema, receivingSummarySchema} from './missingBoxSchemas.ts';
 import {
   loadScanResultSchema,
   receivingResultSchema,
   receivingScanSchema,
   scannedCodeSchema,
+  unmanifestedPackageSchema,
 } from './scanSchemas.ts';
+
+export const MAX_LABEL_COUNT = 200;
+
+const labelBatchSchema = z.object({
+  boxIds: z.array(idSchema).min(1).max(MAX_LABEL_COUNT),
+});
 
 export const receivingProgressSchema = z.object({
   receivedBoxCount: z.int(),
   totalBoxCount: z.int(),
 });
 export type ReceivingProgress = z.output<typeof receivingProgressSchema>;
+
+const boxQuerySchema = pageQuerySchema.extend({
+  shipmentId: idSchema.optional(),
+  routeId: idSchema.optional(),
+});
+export type BoxQuery = z.output<typeof boxQuerySchema>;
 
 export const warehouseEndpoints = {
   receiveBox: {
@@ -24,6 +43,15 @@ export const warehouseEndpoints = {
     body: receivingScanSchema,
     response: receivingResultSchema,
   },
+  receiveUnmanifestedPackage: {
+    method: 'post',
+    path: '/receiving/unmanifested-packages',
+    summary: 'Create and receive a one-box delivery that is on no manifest',
+    permission: 'runOperations',
+    body: unmanifestedPackageSchema,
+    status: 201,
+    response: receivingResultSchema,
+  },
   getProgress: {
     method: 'get',
     path: '/receiving/progress',
@@ -31,13 +59,36 @@ export const warehouseEndpoints = {
     permission: 'runOperations',
     response: receivingProgressSchema,
   },
+  getSummary: {
+    method: 'get',
+    path: '/receiving/summary',
+    summary: 'List the boxes that are still missing, per client and per driver',
+    permission: 'runOperations',
+    response: receivingSummarySchema,
+  },
   renderLabels: {
     method: 'post',
     path: '/labels',
     summary: 'Render one 4x6 label per box',
     permission: 'runOperations',
-    body: z.object({boxIds: z.array(idSchema).min(1).max(200)}),
+    body: labelBatchSchema,
     responseMediaType: PDF_MEDIA_TYPE,
+  },
+  markLabelsPrinted: {
+    method: 'post',
+    path: '/labels/printed',
+    summary: 'Record that the labels of several boxes are printed',
+    permission: 'runOperations',
+    body: labelBatchSchema,
+    status: 204,
+  },
+  listBoxes: {
+    method: 'get',
+    path: '/boxes',
+    summary: 'List boxes, grouped by shipment',
+    permission: 'runOperations',
+    query: boxQuerySchema,
+    response: createPageSchema(boxSchema),
   },
   updateBox: {
     method: 'patch',
@@ -48,6 +99,22 @@ export const warehouseEndpoints = {
     body: boxSchema.pick({labelPrinted: true}),
     response: boxSchema,
   },
+  undoReceipt: {
+    method: 'post',
+    path: '/boxes/:id/undo-receipt',
+    summary: 'Undo the mistaken first receipt of a box',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    response: boxSchema,
+  },
+  getLoadAudit: {
+    method: 'get',
+    path: '/routes/:id/load-audit',
+    summary: "Read a route's totals and the boxes that are not loaded",
+    permission: 'auditLoad',
+    params: idParamsSchema,
+    response: loadAuditSchema,
+  },
   loadBox: {
     method: 'post',
     path: '/routes/:id/load-scans',
@@ -56,5 +123,15 @@ export const warehouseEndpoints = {
     params: idParamsSchema,
     body: z.object({code: scannedCodeSchema}),
     response: loadScanResultSchema,
+  },
+  leaveStopBehind: {
+    method: 'post',
+    path: '/routes/:id/leave-behind',
+    summary:
+      'Remove a stop from a route, and mark its unloaded boxes as missing',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({stopId: idSchema}),
+    response: loadAuditSchema,
   },
 } as const satisfies EndpointGroup;

@@ -1,6 +1,8 @@
 export const WAREHOUSE_ERRORS = {
   unknown_code: 404,
+  receipt_not_reversible: 409,
   box_on_other_route: 409,
   box_not_on_route: 409,
+  stop_fully_loaded: 409,
   box_barcode_required: 422,
 } as const;

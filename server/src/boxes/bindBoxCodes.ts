@@ -1,5 +1,6 @@
 import type {CompanyScope} from '../context.ts';
 import {extractColumns, queryRows} from '../db/query.ts';
+import {updateSearchText} from '../shipments/shipmentSearch.ts';
 import {getCodeAliases, insertScanAliases} from './scanAliases.ts';
 
 /** Records the codes that a driver scanned on picked-up boxes, so that Receiving recognizes them. */
@@ -18,5 +19,9 @@ export async function bindBoxCodes(
   await insertScanAliases(
     scope,
     boxes.flatMap(box => getCodeAliases(box.shipmentId, box.boundCode)),
+  );
+  await updateSearchText(
+    scope,
+    boxes.map(box => box.shipmentId),
   );
 }

@@ -1,10 +1,20 @@
-import {requireRecord, type Box} from '@tramo/domain';
+import {requireRecord, type Box, type BoxQuery, type Page} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
+import {
+  createPage,
+  executeStatement,
+  extractColumns,
+  queryRows,
+  queryRowsUnprepared,
+} from '../db/query.ts';
 
 const SELECT_BOXES = `
   SELECT id, shipment_id, number, barcode, bound_code, state, received_at, loaded_at, label_printed
   FROM boxes`;
+
+/** The columns of a `MissingBox`, from `boxes` joined with `shipments`. */
+export const MISSING_BOX_COLUMNS = `
+  boxes.id, boxes.shipment_id, boxes.number, barcode, shipments.type, tracking_code, recipient_name, box_count`;
 
 export function listBoxesOfShipments(
   {db, companyId}: CompanyScope,
@@ -15,6 +25,26 @@ export function listBoxesOfShipments(
     `${SELECT_BOXES} WHERE company_id = $1 AND shipment_id = ANY($2) ORDER BY number`,
     [companyId, shipmentIds],
   );
+}
+
+export async function listBoxes(
+  {db, companyId}: CompanyScope,
+  {shipmentId, routeId, cursor, limit}: BoxQuery,
+): Promise<Page<Box>> {
+  const rows = await queryRowsUnprepared<Box>(
+    db,
+    `${SELECT_BOXES}
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR shipment_id = $2)
+       AND ($3::uuid IS NULL
+            OR shipment_id = ANY(ARRAY(SELECT shipment_id FROM stops WHERE company_id = $1 AND route_id = $3)))
+       AND ($4::uuid IS NULL
+            OR (shipment_id, number) > (SELECT shipment_id, number FROM boxes WHERE company_id = $1 AND id = $4))
+     ORDER BY shipment_id, number
+     LIMIT $5 + 1`,
+    [companyId, shipmentId, routeId, cursor, limit],
+  );
+  return createPage(rows, limit);
 }
 
 /** Returns the boxes in the order of `boxIds`, or throws `not_found` for the first absent one. */

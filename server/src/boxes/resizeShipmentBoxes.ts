@@ -1,38 +1,49 @@
-import {
-  DomainError,
-  getBoxBarcodes,
-  normalizeCode,
-  type Shipment,
-} from '@tramo/domain';
+import {normalizeCode, type Shipment} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
 import {findUsedCodes} from '../shipments/shipmentQueries.ts';
+import {updateSearchText} from '../shipments/shipmentSearch.ts';
 import {insertBoxes} from './boxQueries.ts';
 import {getBarcodeAliases, insertScanAliases} from './scanAliases.ts';
 
 type ResizedShipment = Pick<Shipment, 'id' | 'trackingCode' | 'boxCount'>;
 
-async function appendBoxes(
+/** Continues the series `CODE-1`, `CODE-2`, ..., skipping the codes that are in use. */
+async function findUnusedBarcodes(
   scope: CompanyScope,
-  {id, trackingCode, boxCount: currentBoxCount}: ResizedShipment,
-  boxCount: number,
-): Promise<void> {
-  const barcodes = getBoxBarcodes({trackingCode, boxCount}).slice(
-    currentBoxCount,
-  );
-  const [code] = await findUsedCodes(scope, barcodes.map(normalizeCode));
-  if (code !== undefined) {
-    throw new DomainError(
-      'code_in_use',
-      `Cannot add a box to shipment ${id}: code=${code} is already in use`,
-      {code},
+  {trackingCode, boxCount}: ResizedShipment,
+  barcodeCount: number,
+): Promise<string[]> {
+  const barcodes: string[] = [];
+  for (
+    let suffix = boxCount + 1;
+    barcodes.length < barcodeCount;
+    suffix += barcodeCount
+  ) {
+    const candidates = Array.from(
+      {length: barcodeCount},
+      (_, index) => `${trackingCode}-${suffix + index}`,
+    );
+    const usedCodes = await findUsedCodes(scope, candidates.map(normalizeCode));
+    barcodes.push(
+      ...candidates.filter(code => !usedCodes.has(normalizeCode(code))),
     );
   }
+  return barcodes.slice(0, barcodeCount);
+}
+
+async function appendBoxes(
+  scope: CompanyScope,
+  shipment: ResizedShipment,
+  addedBoxCount: number,
+): Promise<void> {
+  const {id, boxCount} = shipment;
+  const barcodes = await findUnusedBarcodes(scope, shipment, addedBoxCount);
   await insertBoxes(
     scope,
     barcodes.map((barcode, index) => ({
       shipmentId: id,
-      number: currentBoxCount + index + 1,
+      number: boxCount + index + 1,
       barcode,
     })),
   );
@@ -52,7 +63,7 @@ export async function resizeShipmentBoxes(
   boxCount: number,
 ): Promise<void> {
   if (boxCount > shipment.boxCount) {
-    await appendBoxes(scope, shipment, boxCount);
+    await appendBoxes(scope, shipment, boxCount - shipment.boxCount);
   }
   await executeStatement(
     scope.db,
@@ -60,4 +71,5 @@ export async function resizeShipmentBoxes(
      UPDATE shipments SET box_count = $3 WHERE company_id = $1 AND id = $2`,
     [scope.companyId, shipment.id, boxCount],
   );
+  await updateSearchText(scope, [shipment.id]);
 }

@@ -1,85 +1,170 @@
-import {
-  PDF_MEDIA_TYPE,
-  type Box,
-  type Company,
-  type Shipment,
-} from '@tramo/domain';
-import type {Content} from 'pdfmake/interfaces.js';
-import type {FileResult} from '../http/sendResult.ts';
+import type {Box, Company, Shipment} from '@tramo/domain';
+import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
 import {renderPdf} from '../lib/renderPdf.ts';
+import {defineWorkerTask} from '../workers/workerTask.ts';
 import {drawCode128} from './drawCode128.ts';
 
-/** 4 x 6 inches, in points. */
+// Lengths are in points.
+
+/** 4 x 6 inches. */
 const PAGE_SIZE = {width: 288, height: 432};
+const MARGIN = 14;
+const CONTENT_WIDTH = PAGE_SIZE.width - 2 * MARGIN;
+const QR_SIZE = 100;
+/** Each section has a fixed position, so that no text can move a barcode or start a second page. */
+const SECTION_TOP = {zone: 12, recipient: 84, box: 202, barcode: 326};
+
+/** Roboto's line height, and the width of its wider bold capitals, per point of font size. */
+const LINE_HEIGHT_RATIO = 1.18;
+const CAPITAL_WIDTH_RATIO = 0.7;
 
 const LABEL_TEXT = {
-  en: {noZone: 'No zone', box: 'Box', of: 'of'},
-  es: {noZone: 'Sin zona', box: 'Caja', of: 'de'},
+  en: {noZone: 'No zone', pickup: 'Pickup', box: 'Box', of: 'of'},
+  es: {noZone: 'Sin zona', pickup: 'Recogida', box: 'Caja', of: 'de'},
 };
+type LabelText = (typeof LABEL_TEXT)['en'];
 
 interface Label {
   box: Box;
   shipment: Shipment;
 }
 
-function buildLabelContent(
-  {locale}: Pick<Company, 'locale'>,
-  {box, shipment}: Label,
-): Content[] {
-  const text = LABEL_TEXT[locale];
+/** pdfmake drops the lines that exceed `maxHeight`, an option that its type declarations omit. */
+function buildClippedText(
+  text: string,
+  maxLineCount: number,
+  style: Style & {fontSize: number},
+): ContentText & {maxHeight: number} {
+  return {
+    ...style,
+    text: text.normalize().replace(/\s+/g, ' '),
+    maxHeight: maxLineCount * style.fontSize * LINE_HEIGHT_RATIO,
+  };
+}
+
+/** One line as large as fits, or two smaller ones. */
+function buildZoneSection(
+  {type, zoneName}: Shipment,
+  text: LabelText,
+): Content {
+  const title = type === 'pickup' ? text.pickup : (zoneName ?? text.noZone);
+  const oneLineFontSize = Math.min(
+    54,
+    CONTENT_WIDTH / (title.length * CAPITAL_WIDTH_RATIO),
+  );
+  const style: Style = {bold: true, alignment: 'center'};
+  if (oneLineFontSize < 24) {
+    return buildClippedText(title.toUpperCase(), 2, {
+      ...style,
+      fontSize: 24,
+      marginTop: 4,
+    });
+  }
+  return buildClippedText(title.toUpperCase(), 1, {
+    ...style,
+    fontSize: oneLineFontSize,
+    noWrap: true,
+    marginTop: ((54 - oneLineFontSize) * LINE_HEIGHT_RATIO) / 2,
+  });
+}
+
+function buildRecipientSection({
+  recipientName,
+  addressText,
+  postalCode,
+}: Shipment): Content {
+  const address = addressText.includes(postalCode)
+    ? addressText
+    : `${addressText} ${postalCode}`;
+  return {
+    marginTop: 6,
+    stack: [
+      recipientName.length > 20
+        ? buildClippedText(recipientName, 2, {fontSize: 13, bold: true})
+        : buildClippedText(recipientName, 1, {fontSize: 19, bold: true}),
+      address.length > 90
+        ? buildClippedText(address, 7, {fontSize: 9.5})
+        : buildClippedText(address, 4, {fontSize: 16}),
+    ],
+  };
+}
+
+function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
+  const boxOfTotal = `${text.box} ${box.number} ${text.of} ${shipment.boxCount}`;
+  return {
+    marginTop: 14,
+    columnGap: 12,
+    columns: [
+      {
+        width: CONTENT_WIDTH - QR_SIZE - 12,
+        stack: [
+          buildClippedText(boxOfTotal, 1, {fontSize: 19, bold: true}),
+          buildClippedText(`${shipment.weightLb} lb`, 1, {fontSize: 12}),
+          buildClippedText(shipment.clientName, 2, {
+            fontSize: 11,
+            marginTop: 4,
+          }),
+          buildClippedText(shipment.trackingCode, 3, {
+            fontSize: 10,
+            bold: true,
+          }),
+        ],
+      },
+      {qr: box.barcode, fit: QR_SIZE, eccLevel: 'M', alignment: 'right'},
+    ],
+  };
+}
+
+function buildLabelContent(label: Label, text: LabelText): Content[] {
+  const {barcode} = label.box;
+  const {zone, recipient, box, barcode: barcodeTop} = SECTION_TOP;
+  const sections: [top: number, content: Content][] = [
+    [zone, buildZoneSection(label.shipment, text)],
+    [recipient, buildRecipientSection(label.shipment)],
+    [box, buildBoxSection(label, text)],
+    [
+      barcodeTop + 72,
+      buildClippedText(barcode, 2, {
+        fontSize: barcode.length > 40 ? 9 : 11,
+        alignment: 'center',
+      }),
+    ],
+  ];
   return [
     {
-      text: (shipment.zoneName ?? text.noZone).toUpperCase().slice(0, 24),
-      fontSize: 30,
-      bold: true,
+      canvas: [recipient, box, barcodeTop].map(y => ({
+        type: 'rect',
+        x: MARGIN,
+        y,
+        w: CONTENT_WIDTH,
+        h: 1.5,
+        color: 'black',
+      })),
+      absolutePosition: {x: 0, y: 0},
     },
     {
-      text: shipment.recipientName.slice(0, 60),
-      fontSize: 14,
-      bold: true,
-      marginTop: 6,
+      canvas: drawCode128(barcode, PAGE_SIZE.width, 58),
+      absolutePosition: {x: 0, y: barcodeTop + 11},
     },
-    {
-      text: `${shipment.addressText.slice(0, 140)} ${shipment.postalCode}`,
-      fontSize: 12,
-    },
-    {
-      stack: [
-        {
-          text: `${text.box} ${box.number} ${text.of} ${shipment.boxCount}`,
-          fontSize: 20,
-          bold: true,
-        },
-        `${shipment.weightLb} lb`,
-        shipment.clientName.slice(0, 26),
-      ],
-      absolutePosition: {x: 14, y: 236},
-    },
-    {qr: box.barcode, fit: 90, absolutePosition: {x: 186, y: 228}},
-    {
-      canvas: drawCode128(box.barcode, PAGE_SIZE.width, 64),
-      absolutePosition: {x: 0, y: 330},
-    },
-    {
-      text: box.barcode,
-      fontSize: 10,
-      alignment: 'center',
-      absolutePosition: {x: 14, y: 398},
-    },
+    ...sections.map(([y, content]) => ({
+      stack: [content],
+      absolutePosition: {x: MARGIN, y},
+    })),
   ];
 }
 
-export async function renderLabels(
-  company: Pick<Company, 'locale'>,
-  labels: Label[],
-): Promise<FileResult> {
-  const bytes = await renderPdf({
+export function renderLabels({
+  locale,
+  labels,
+}: Pick<Company, 'locale'> & {labels: Label[]}): Promise<Uint8Array> {
+  return renderPdf({
     pageSize: PAGE_SIZE,
-    pageMargins: 14,
+    pageMargins: [MARGIN, 0],
     content: labels.map((label, index) => ({
-      stack: buildLabelContent(company, label),
+      stack: buildLabelContent(label, LABEL_TEXT[locale]),
       pageBreak: index > 0 ? 'before' : undefined,
     })),
   });
-  return {name: 'labels.pdf', mediaType: PDF_MEDIA_TYPE, bytes};
 }
+
+export const renderLabelsTask = defineWorkerTask(import.meta.url, renderLabels);

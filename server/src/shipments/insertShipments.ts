@@ -12,6 +12,7 @@ import {executeStatement, extractColumns} from '../db/query.ts';
 import {findZoneId} from '../zones/findZoneId.ts';
 import {listActiveZonesByAge} from '../zones/zoneQueries.ts';
 import {appendShipmentEvents} from './shipmentEvents.ts';
+import {updateSearchText} from './shipmentSearch.ts';
 
 export type LocatedShipment = NewShipment & ShipmentLocation;
 
@@ -83,6 +84,7 @@ export async function insertShipments(
   );
 
   const shipmentIds = rows.map(row => row.id);
+  await updateSearchText(context, shipmentIds);
   await appendShipmentEvents(context, shipmentIds, {type: 'manifested'});
   return shipmentIds;
 }

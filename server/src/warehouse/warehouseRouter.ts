@@ -1,12 +1,17 @@
 import {getElement, warehouseEndpoints} from '@tramo/domain';
-import {getBoxes, updateBoxes} from '../boxes/boxQueries.ts';
+import {listBoxes} from '../boxes/boxQueries.ts';
+import {setLabelsPrinted} from '../boxes/setLabelsPrinted.ts';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {renderLabels} from '../labels/renderLabels.ts';
-import {getShipments} from '../shipments/shipmentQueries.ts';
+import {createLabelFile} from '../labels/createLabelFile.ts';
 import {findScanMatch} from './findScanMatch.ts';
+import {getLoadAudit} from './getLoadAudit.ts';
 import {getReceivingProgress} from './getReceivingProgress.ts';
+import {getReceivingSummary} from './getReceivingSummary.ts';
+import {leaveStopBehind} from './leaveStopBehind.ts';
 import {loadBox} from './loadBox.ts';
 import {receiveBox} from './receiveBox.ts';
+import {receiveUnmanifestedPackage} from './receiveUnmanifestedPackage.ts';
+import {undoReceipt} from './undoReceipt.ts';
 
 export const warehouseRouter = [
   handleCommand(warehouseEndpoints.receiveBox, async (context, {body}) =>
@@ -17,36 +22,54 @@ export const warehouseRouter = [
     ),
   ),
 
+  handleEndpoint(
+    warehouseEndpoints.receiveUnmanifestedPackage,
+    (context, {body}) => receiveUnmanifestedPackage(context, body),
+  ),
+
   handleEndpoint(warehouseEndpoints.getProgress, getReceivingProgress),
 
-  handleEndpoint(warehouseEndpoints.renderLabels, async (context, {body}) => {
-    const boxes = await getBoxes(context, body.boxIds);
-    const shipments = await getShipments(
-      context,
-      boxes.map(box => box.shipmentId),
-    );
-    return renderLabels(
-      context.company,
-      boxes.map((box, index) => ({
-        box,
-        shipment: getElement(shipments, index),
-      })),
-    );
-  }),
+  handleEndpoint(warehouseEndpoints.getSummary, getReceivingSummary),
+
+  handleEndpoint(warehouseEndpoints.renderLabels, (context, {body}) =>
+    createLabelFile(context, body.boxIds),
+  ),
 
   handleCommand(
-    warehouseEndpoints.updateBox,
-    async (context, {params, body}) => {
-      const box = {
-        ...getElement(await getBoxes(context, [params.id]), 0),
-        ...body,
-      };
-      await updateBoxes(context, [box]);
-      return box;
+    warehouseEndpoints.markLabelsPrinted,
+    async (context, {body}) => {
+      await setLabelsPrinted(context, body.boxIds, true);
     },
+  ),
+
+  handleEndpoint(warehouseEndpoints.listBoxes, (context, {query}) =>
+    listBoxes(context, query),
+  ),
+
+  handleCommand(warehouseEndpoints.updateBox, async (context, {params, body}) =>
+    getElement(
+      await setLabelsPrinted(context, [params.id], body.labelPrinted),
+      0,
+    ),
+  ),
+
+  handleCommand(warehouseEndpoints.undoReceipt, (context, {params}) =>
+    undoReceipt(context, params.id),
+  ),
+
+  handleEndpoint(warehouseEndpoints.getLoadAudit, (context, {params}) =>
+    getLoadAudit(context, params.id),
   ),
 
   handleCommand(warehouseEndpoints.loadBox, (context, {params, body}) =>
     loadBox(context, params.id, body.code),
+  ),
+
+  handleCommand(
+    warehouseEndpoints.leaveStopBehind,
+    async (context, {params, body}) => {
+      await leaveStopBehind(context, params.id, body.stopId);
+      return getLoadAudit(context, params.id);
+    },
   ),
 ];

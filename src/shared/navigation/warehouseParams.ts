@@ -1,1 +1,5 @@
-export type WarehouseParams = {LoadAudit: {routeId: string}};
+export type WarehouseParams = {
+  LoadAudit: {routeId: string};
+  ReceivingSummary: undefined;
+  UnmanifestedPackage: {scannedCode: string};
+};

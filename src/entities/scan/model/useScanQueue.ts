@@ -1,68 +1,118 @@
 import {useState} from 'react';
+import {isTransientError} from '@/shared/api/ApiError';
 import type {SoundName} from '@/shared/device/system';
 import {createSerialQueue} from '@/shared/lib/createSerialQueue';
-import {useServices} from '@/shared/services/AppServices';
-import {usePreference} from '@/shared/services/storeHooks';
+import {useDevice} from '@/shared/services/AppServices';
+import {useScanFeedback} from './useScanFeedback';
 
 const MAX_RECENT_SCAN_COUNT = 20;
 
-export interface Scan<Result> {
+export interface ScanRequest {
+  /** Also the request's idempotency key, so that a retry cannot count a box twice. */
   id: string;
   code: string;
+  /** True when the user answered the question that an earlier scan of the box raised. */
+  confirmed: boolean;
   scannedAt: string;
+}
+
+export interface Scan<Result> extends ScanRequest {
   /** Absent when the scan failed with `error`. */
   result?: Result;
   error?: unknown;
 }
 
 interface ScanQueueOptions<Result> {
-  /** `scanId` serves as the request's idempotency key. */
-  sendScan: (code: string, scanId: string) => Promise<Result>;
-  isRepeat: (result: Result) => boolean;
+  sendScan: (request: ScanRequest) => Promise<Result>;
+  getSoundName: (result: Result) => SoundName;
 }
 
 export interface ScanQueue<Result> {
-  /** Finished scans, newest first. */
-  scans: Scan<Result>[];
-  submitCode: (code: string) => void;
+  /** The latest scans that the server answered, newest first. */
+  recentScans: Scan<Result>[];
+  /** The last scan, or the recent scan that the user selected since. */
+  selectedScan: Scan<Result> | undefined;
+  /** Scans that the server did not answer, oldest first. They stay until they are retried. */
+  unsentScans: ScanRequest[];
+  pendingScanCount: number;
+  submitCode: (code: string, confirmed?: boolean) => void;
+  retryUnsentScans: () => void;
+  /** Lists a result that another request produced, as if `code` had been scanned. */
+  addResult: (code: string, result: Result) => void;
+  selectScan: (scanId: string | null) => void;
+  removeScans: (predicate: (scan: Scan<Result>) => boolean) => void;
 }
 
 /** Sends scans in order without blocking the next one, and plays each outcome's sound. */
 export function useScanQueue<Result>({
   sendScan,
-  isRepeat,
+  getSoundName,
 }: ScanQueueOptions<Result>): ScanQueue<Result> {
-  const {device, queryClient} = useServices();
-  const [isSoundOn] = usePreference('isSoundOn');
+  const {generateId} = useDevice();
+  const playFeedback = useScanFeedback();
   const [enqueueTask] = useState(createSerialQueue);
-  const [scans, setScans] = useState<Scan<Result>[]>([]);
+  const [recentScans, setRecentScans] = useState<Scan<Result>[]>([]);
+  const [unsentScans, setUnsentScans] = useState<ScanRequest[]>([]);
+  const [selectedScanId, setSelectedScanId] = useState<string | null>(null);
+  const [pendingScanCount, setPendingScanCount] = useState(0);
 
-  function finishScan(scan: Scan<Result>, soundName: SoundName): void {
-    setScans(previousScans =>
-      [scan, ...previousScans].slice(0, MAX_RECENT_SCAN_COUNT),
-    );
-    device.sound.playVibration(soundName);
-    if (isSoundOn) {
-      device.sound.playSound(soundName);
-    }
-    void queryClient.invalidateQueries();
-  }
-
-  function submitCode(code: string): void {
-    const scan = {
-      id: device.generateId(),
+  function createRequest(code: string, confirmed = false): ScanRequest {
+    return {
+      id: generateId(),
       code,
+      confirmed,
       scannedAt: new Date().toISOString(),
     };
-    enqueueTask(() => sendScan(code, scan.id)).then(
-      result =>
-        finishScan(
-          {...scan, result},
-          isRepeat(result) ? 'repeated' : 'accepted',
-        ),
-      (error: unknown) => finishScan({...scan, error}, 'rejected'),
-    );
   }
 
-  return {scans, submitCode};
+  function addRecentScan(scan: Scan<Result>): void {
+    setRecentScans(scans => [scan, ...scans].slice(0, MAX_RECENT_SCAN_COUNT));
+    setSelectedScanId(scan.id);
+    playFeedback(scan.result ? getSoundName(scan.result) : 'rejected');
+  }
+
+  function addUnsentScan(request: ScanRequest): void {
+    setUnsentScans(requests => [...requests, request]);
+    setSelectedScanId(null);
+    playFeedback('rejected');
+  }
+
+  async function processScan(request: ScanRequest): Promise<void> {
+    setPendingScanCount(count => count + 1);
+    try {
+      addRecentScan({
+        ...request,
+        result: await enqueueTask(() => sendScan(request)),
+      });
+    } catch (error) {
+      if (isTransientError(error)) {
+        addUnsentScan(request);
+      } else {
+        addRecentScan({...request, error});
+      }
+    }
+    setPendingScanCount(count => count - 1);
+  }
+
+  function retryUnsentScans(): void {
+    setUnsentScans(requests =>
+      requests.filter(request => !unsentScans.includes(request)),
+    );
+    unsentScans.forEach(request => void processScan(request));
+  }
+
+  return {
+    recentScans,
+    selectedScan: recentScans.find(scan => scan.id === selectedScanId),
+    unsentScans,
+    pendingScanCount,
+    submitCode: (code, confirmed) =>
+      void processScan(createRequest(code, confirmed)),
+    retryUnsentScans,
+    addResult: (code, result) =>
+      addRecentScan({...createRequest(code), result}),
+    selectScan: setSelectedScanId,
+    removeScans: predicate =>
+      setRecentScans(scans => scans.filter(scan => !predicate(scan))),
+  };
 }

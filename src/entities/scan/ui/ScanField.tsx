@@ -1,101 +1,67 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useId, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {TextInput} from 'react-native';
 import {useIsScreenActive} from '@/shared/lib/useIsScreenActive';
 import {useDevice} from '@/shared/services/AppServices';
-import {Banner} from '@/shared/ui/Banner';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/layout';
-import {OpenSettingsButton} from '@/shared/ui/OpenSettingsButton';
-import {TextField} from '@/shared/ui/TextField';
-import {ScanCamera} from './ScanCamera';
+import {useScanCamera} from '../model/useScanCamera';
+import {ScanCameraPanel} from './ScanCameraPanel';
+import {ScanInput} from './ScanInput';
 
 interface ScanFieldProps {
   placeholder?: string;
+  /** True while a sheet or a system dialog covers the screen. The field takes the focus back afterwards. */
+  isCovered?: boolean;
   onScan: (code: string) => void;
 }
 
-/** Takes codes from a keyboard-wedge scanner, the keyboard or the camera. */
-export function ScanField({placeholder, onScan}: ScanFieldProps): ReactElement {
+/** Takes codes from a keyboard-wedge scanner, the keyboard or the camera, and keeps the screen awake. */
+export function ScanField({
+  placeholder,
+  isCovered = false,
+  onScan,
+}: ScanFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {permissions} = useDevice();
+  const {keepAwake} = useDevice();
+  const camera = useScanCamera();
   const isScreenActive = useIsScreenActive();
-  const inputRef = useRef<TextInput>(null);
-  const [cameraState, setCameraState] = useState<
-    'closed' | 'open' | 'unavailable'
-  >('closed');
+  const lockTag = useId();
 
-  useEffect(() => {
-    if (isScreenActive) {
-      inputRef.current?.focus();
-    }
-  }, [isScreenActive]);
-
-  // The input is uncontrolled, because React state lags behind a scanner's keystrokes.
-  function submitText(text: string): void {
-    inputRef.current?.clear();
-    if (text.trim()) {
-      onScan(text.trim());
-    }
-  }
-
-  async function openCamera(): Promise<void> {
-    setCameraState(
-      (await permissions.requestCamera()) === 'granted'
-        ? 'open'
-        : 'unavailable',
-    );
-  }
+  useEffect(
+    () => (isScreenActive ? keepAwake.acquireLock(lockTag) : undefined),
+    [isScreenActive, keepAwake, lockTag],
+  );
 
   return (
     <Column gap="md">
       <Row>
         <Column fill>
-          <TextField
-            ref={inputRef}
-            label={t('scan.placeholder')}
-            hideLabel
-            placeholder={placeholder ?? t('scan.placeholder')}
-            icon="barcode-scan"
-            autoCapitalize="none"
-            autoCorrect={false}
-            spellCheck={false}
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            onSubmitEditing={event => submitText(event.nativeEvent.text)}
+          <ScanInput
+            placeholder={placeholder}
+            isActive={isScreenActive && !isCovered}
+            onScan={onScan}
           />
         </Column>
-        {cameraState === 'open' ? (
+        {camera.status === 'open' ? (
           <IconButton
             variant="solid"
             icon="camera-off-outline"
             label={t('scan.closeCamera')}
-            onPress={() => setCameraState('closed')}
+            onPress={camera.closeCamera}
           />
         ) : (
           <IconButton
             variant="outline"
             icon="camera-outline"
             label={t('scan.openCamera')}
-            onPress={() => void openCamera()}
+            onPress={camera.openCamera}
           />
         )}
       </Row>
-      {cameraState === 'open' && isScreenActive && (
-        <ScanCamera
-          onScan={onScan}
-          onError={() => setCameraState('unavailable')}
-        />
-      )}
-      {cameraState === 'unavailable' && (
-        <Banner
-          tone="warning"
-          icon="camera-off-outline"
-          title={t('scan.cameraUnavailable')}
-          message={t('scan.cameraUnavailableMessage')}>
-          <OpenSettingsButton />
-        </Banner>
-      )}
+      <ScanCameraPanel
+        camera={camera}
+        onScan={code => !isCovered && onScan(code)}
+      />
     </Column>
   );
 }

@@ -1,12 +1,9 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScanCamera} from '@/entities/scan/ui/ScanCamera';
-import {useIsScreenActive} from '@/shared/lib/useIsScreenActive';
-import {useDevice} from '@/shared/services/AppServices';
-import {Banner} from '@/shared/ui/Banner';
+import {useScanCamera} from '@/entities/scan/model/useScanCamera';
+import {ScanCameraPanel} from '@/entities/scan/ui/ScanCameraPanel';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column} from '@/shared/ui/layout';
-import {OpenSettingsButton} from '@/shared/ui/OpenSettingsButton';
 import {SearchField} from '@/shared/ui/SearchField';
 
 interface ShipmentSearchFieldProps {
@@ -19,14 +16,10 @@ export function ShipmentSearchField({
   onChange,
 }: ShipmentSearchFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {permissions} = useDevice();
-  const isScreenActive = useIsScreenActive();
-  const [cameraState, setCameraState] = useState<
-    'closed' | 'granted' | 'denied'
-  >('closed');
+  const camera = useScanCamera();
 
   function searchForCode(code: string): void {
-    setCameraState('closed');
+    camera.closeCamera();
     onChange(code);
   }
 
@@ -37,40 +30,24 @@ export function ShipmentSearchField({
         value={value}
         onChange={searchForCode}
         trailing={
-          cameraState === 'closed' ? (
-            <IconButton
-              icon="barcode-scan"
-              color="brand"
-              label={t('shipmentSearch.scan')}
-              onPress={() =>
-                void permissions.requestCamera().then(setCameraState)
-              }
-            />
-          ) : (
+          camera.status === 'open' ? (
             <IconButton
               icon="camera-off-outline"
               color="brand"
               label={t('scan.closeCamera')}
-              onPress={() => setCameraState('closed')}
+              onPress={camera.closeCamera}
+            />
+          ) : (
+            <IconButton
+              icon="barcode-scan"
+              color="brand"
+              label={t('shipmentSearch.scan')}
+              onPress={camera.openCamera}
             />
           )
         }
       />
-      {cameraState === 'granted' && isScreenActive && (
-        <ScanCamera
-          onScan={searchForCode}
-          onError={() => setCameraState('denied')}
-        />
-      )}
-      {cameraState === 'denied' && (
-        <Banner
-          tone="warning"
-          icon="camera-off-outline"
-          title={t('scan.cameraUnavailable')}
-          message={t('scan.cameraUnavailableMessage')}>
-          <OpenSettingsButton />
-        </Banner>
-      )}
+      <ScanCameraPanel camera={camera} onScan={searchForCode} />
     </Column>
   );
 }

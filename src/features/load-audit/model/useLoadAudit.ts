@@ -1,66 +1,68 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
-  getPendingStops,
-  routeEndpoints,
+  countUnloadedBoxes,
   warehouseEndpoints,
-  type Box,
+  type LoadAudit,
   type LoadScanResult,
-  type Route,
-  type Stop,
 } from '@tramo/domain';
 import {
-  useRouteDispatch,
-  type RouteDispatch,
-} from '@/entities/route/model/useRouteDispatch';
-import {useScanQueue, type Scan} from '@/entities/scan/model/useScanQueue';
-import {useApiQuery} from '@/shared/api/queryHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
+  useScanQueue,
+  type ScanQueue,
+  type ScanRequest,
+} from '@/entities/scan/model/useScanQueue';
+import {getQueryKey, useApiQuery} from '@/shared/api/queryHooks';
 import {useServices} from '@/shared/services/AppServices';
 
-interface MissingBox {
-  box: Box;
-  stop: Stop;
+interface LoadAuditModel {
+  query: UseQueryResult<LoadAudit>;
+  scanQueue: ScanQueue<LoadScanResult>;
 }
 
-interface LoadAudit extends RouteDispatch {
-  query: UseQueryResult<Route>;
-  /** Last stop first, which is the order of loading a van. */
-  missingBoxes: MissingBox[];
-  lastScan: Scan<LoadScanResult> | undefined;
-  scanBox: (code: string) => void;
+function applyScanResult(
+  audit: LoadAudit,
+  {box, loadedBoxCount, totalBoxCount}: LoadScanResult,
+): LoadAudit {
+  return {
+    ...audit,
+    loadedBoxCount,
+    totalBoxCount,
+    missingBoxes: audit.missingBoxes.filter(({id}) => id !== box.id),
+  };
 }
 
-function listMissingBoxes(route: Route): MissingBox[] {
-  return getPendingStops(route)
-    .reverse()
-    .flatMap(stop =>
-      stop.shipment.boxes
-        .filter(box => !box.loadedAt)
-        .map(box => ({box, stop})),
-    );
-}
-
-export function useLoadAudit(routeId: string): LoadAudit {
-  const {api} = useServices();
-  const navigation = useAppNavigation();
+export function useLoadAudit(routeId: string): LoadAuditModel {
+  const {api, queryClient} = useServices();
   const params = {id: routeId};
-  const query = useApiQuery(routeEndpoints.get, {params});
-  const dispatch = useRouteDispatch(routeId, () => navigation.goBack());
-  const {scans, submitCode} = useScanQueue({
-    sendScan: (code: string, idempotencyKey: string) =>
-      api.request(
-        warehouseEndpoints.loadBox,
-        {params, body: {code}},
-        {idempotencyKey},
-      ),
-    isRepeat: result => result.outcome === 'already_loaded',
+  const queryKey = getQueryKey(warehouseEndpoints.getLoadAudit, {params});
+  const query = useApiQuery(warehouseEndpoints.getLoadAudit, {params});
+
+  /** Updates the audit from the scan's own response, and refetches only when another phone has changed it too. */
+  async function updateAudit(result: LoadScanResult): Promise<void> {
+    await queryClient.cancelQueries({queryKey});
+    const audit = queryClient.setQueryData<LoadAudit>(
+      queryKey,
+      cachedAudit => cachedAudit && applyScanResult(cachedAudit, result),
+    );
+    if (!audit || audit.missingBoxes.length !== countUnloadedBoxes(audit)) {
+      void queryClient.invalidateQueries({queryKey});
+    }
+  }
+
+  async function sendScan({id, code}: ScanRequest): Promise<LoadScanResult> {
+    const result = await api.request(
+      warehouseEndpoints.loadBox,
+      {params, body: {code}},
+      {idempotencyKey: id},
+    );
+    await updateAudit(result);
+    return result;
+  }
+
+  const scanQueue = useScanQueue({
+    sendScan,
+    getSoundName: ({outcome}) =>
+      outcome === 'loaded' ? 'accepted' : 'repeated',
   });
 
-  return {
-    ...dispatch,
-    query,
-    missingBoxes: query.data ? listMissingBoxes(query.data) : [],
-    lastScan: scans[0],
-    scanBox: submitCode,
-  };
+  return {query, scanQueue};
 }

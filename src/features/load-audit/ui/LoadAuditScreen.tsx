@@ -1,20 +1,26 @@
-import type {ReactElement} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import type {UnloadedBox} from '@tramo/domain';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
+import {MissingBoxRow} from '@/entities/scan/ui/MissingBoxRow';
 import {ScanErrorCard} from '@/entities/scan/ui/ScanErrorCard';
 import {ScanField} from '@/entities/scan/ui/ScanField';
+import {ScanQueueStatus} from '@/entities/scan/ui/ScanQueueStatus';
 import {SoundToggle} from '@/entities/scan/ui/SoundToggle';
-import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
+import {usePermission} from '@/shared/services/storeHooks';
+import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
-import {Button} from '@/shared/ui/Button';
-import {ListRow} from '@/shared/ui/ListRow';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {CardList} from '@/shared/ui/VirtualList';
+import {useLeaveBehind} from '../model/useLeaveBehind';
 import {useLoadAudit} from '../model/useLoadAudit';
+import {LeaveBehindSheet} from './LeaveBehindSheet';
+import {LoadAuditFooter} from './LoadAuditFooter';
 import {LoadProgressCard} from './LoadProgressCard';
 import {LoadResultCard} from './LoadResultCard';
 
@@ -22,9 +28,16 @@ export function LoadAuditScreen({
   route: {params},
 }: ScreenProps<'LoadAudit'>): ReactElement {
   const {t} = useTranslation();
-  const {query, missingBoxes, lastScan, scanBox, dispatchRoute, isDispatching} =
-    useLoadAudit(params.routeId);
-  const isComplete = missingBoxes.length === 0;
+  const {query, scanQueue} = useLoadAudit(params.routeId);
+  const leaveBehind = useLeaveBehind(params.routeId);
+  const canLeaveBehind = usePermission('runOperations');
+  const listRef = useRef<FlashListRef<UnloadedBox>>(null);
+  const {selectedScan} = scanQueue;
+
+  function submitCode(code: string): void {
+    listRef.current?.scrollToTop();
+    scanQueue.submitCode(code);
+  }
 
   return (
     <Screen
@@ -34,41 +47,33 @@ export function LoadAuditScreen({
         joinDetails(getRouteTitle(t, query.data), query.data.driverName)
       }
       headerRight={<SoundToggle />}
-      footer={
-        query.data && (
-          <Button
-            icon={isComplete ? 'truck-outline' : 'lock-outline'}
-            label={
-              isComplete
-                ? t('route.dispatch')
-                : t('loadAudit.dispatchBlocked', {count: missingBoxes.length})
-            }
-            disabled={!isComplete}
-            isBusy={isDispatching}
-            onPress={dispatchRoute}
-          />
-        )
-      }>
+      footer={query.data && <LoadAuditFooter route={query.data} />}>
       <QueryView query={query}>
-        {route => (
+        {audit => (
           <CardList
-            items={missingBoxes}
-            getKey={({box}) => box.id}
+            ref={listRef}
+            items={audit.missingBoxes}
+            getKey={box => box.id}
             onRefresh={query.refetch}
             header={
               <>
                 <ScanField
                   placeholder={t('loadAudit.placeholder')}
-                  onScan={scanBox}
+                  isCovered={leaveBehind.sheet.isOpen}
+                  onScan={submitCode}
                 />
-                {lastScan?.result && (
-                  <LoadResultCard result={lastScan.result} />
+                {selectedScan?.result && (
+                  <LoadResultCard result={selectedScan.result} />
                 )}
-                {lastScan && !lastScan.result && (
-                  <ScanErrorCard scan={lastScan} />
+                {selectedScan && !selectedScan.result && (
+                  <ScanErrorCard
+                    scan={selectedScan}
+                    onDismiss={() => scanQueue.selectScan(null)}
+                  />
                 )}
-                <LoadProgressCard route={route} />
-                {!isComplete && (
+                <ScanQueueStatus queue={scanQueue} />
+                <LoadProgressCard route={audit} />
+                {audit.missingBoxes.length > 0 && (
                   <Section
                     title={t('loadAudit.missingBoxes')}
                     detail={t('loadAudit.lastStopFirst')}
@@ -76,20 +81,30 @@ export function LoadAuditScreen({
                 )}
               </>
             }
-            renderItem={({box, stop: {seq, shipment}}) => (
-              <ListRow
-                leading={<Badge tone="brand" label={String(seq)} />}
-                title={getShipmentTitle(shipment)}
-                subtitle={box.barcode}
-                trailing={t('shipment.boxOfTotal', {
-                  number: box.number,
-                  total: shipment.boxCount,
-                })}
+            footer={
+              canLeaveBehind &&
+              audit.missingBoxes.length > 0 && (
+                <AppText size="small" color="muted" align="center">
+                  {t('loadAudit.leaveBehindHint')}
+                </AppText>
+              )
+            }
+            renderItem={box => (
+              <MissingBoxRow
+                box={box}
+                leading={<Badge tone="brand" label={String(box.seq)} />}
+                onPress={
+                  canLeaveBehind ? () => leaveBehind.selectBox(box) : undefined
+                }
               />
             )}
           />
         )}
       </QueryView>
+      <LeaveBehindSheet
+        leaveBehind={leaveBehind}
+        missingBoxes={query.data?.missingBoxes ?? []}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import {countUnloadedBoxes, type RouteSummary} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge} from '@/shared/ui/Badge';
+import {MissingCountBadge} from '@/entities/scan/ui/MissingCountBadge';
 import {Card} from '@/shared/ui/Card';
 import {Row} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
@@ -9,7 +9,6 @@ import {ProgressBar} from '@/shared/ui/ProgressBar';
 
 export function LoadProgressCard({route}: {route: RouteSummary}): ReactElement {
   const {t} = useTranslation();
-  const missingBoxCount = countUnloadedBoxes(route);
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -21,19 +20,7 @@ export function LoadProgressCard({route}: {route: RouteSummary}): ReactElement {
           })}
           label={t('loadAudit.loaded')}
         />
-        {missingBoxCount > 0 ? (
-          <Badge
-            tone="warning"
-            icon="package-variant-closed"
-            label={t('loadAudit.missing', {count: missingBoxCount})}
-          />
-        ) : (
-          <Badge
-            tone="success"
-            icon="check-circle"
-            label={t('loadAudit.complete')}
-          />
-        )}
+        <MissingCountBadge count={countUnloadedBoxes(route)} />
       </Row>
       <ProgressBar
         label={t('loadAudit.title')}

@@ -1,8 +1,9 @@
-import type {Box, ReceivingResult} from '@tramo/domain';
+import {isAwaitingFirstRoute, type ReceivingResult} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -10,22 +11,63 @@ import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
-import {OUTCOME_APPEARANCE} from './outcomeAppearance';
+import type {Receiving} from '../model/useReceiving';
+import {getOutcomeAppearance, getOutcomeTitle} from './outcomeAppearance';
+import {SortingPanel} from './SortingPanel';
 
-interface ReceivingResultCardProps {
+interface ResultProps {
   result: ReceivingResult;
-  onConfirm: (box: Box) => void;
-  onReprint: (box: Box) => void;
+  receiving: Receiving;
+}
+
+function ResultActions({
+  result: {outcome, kind, box, shipment},
+  receiving: {printer, isUndoing, confirmReceipt, undoReceipt},
+}: ResultProps): ReactElement | null {
+  const {t} = useTranslation();
+  if (outcome === 'set_aside') {
+    return null;
+  }
+  if (outcome === 'confirmation_required') {
+    return (
+      <Button
+        icon="check"
+        label={t('receiving.confirmBox')}
+        onPress={() => confirmReceipt(box)}
+      />
+    );
+  }
+  return (
+    <Row>
+      {kind === 'inbound' && isAwaitingFirstRoute(shipment) && (
+        <Button
+          fill
+          variant="outline"
+          icon="undo"
+          label={t('receiving.undo')}
+          isBusy={isUndoing}
+          onPress={() => undoReceipt(box)}
+        />
+      )}
+      <Button
+        fill
+        variant="outline"
+        icon="printer-outline"
+        label={t('labels.reprint')}
+        onPress={() => printer.printLabels([box])}
+      />
+    </Row>
+  );
 }
 
 export function ReceivingResultCard({
-  result: {outcome, box, shipment},
-  onConfirm,
-  onReprint,
-}: ReceivingResultCardProps): ReactElement {
+  result,
+  receiving,
+}: ResultProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {tone, icon} = OUTCOME_APPEARANCE[outcome];
+  const {box, shipment} = result;
+  const {tone, icon} = getOutcomeAppearance(result);
 
   return (
     <Card flush aria-live="polite" style={{borderColor: palette[tone]}}>
@@ -35,68 +77,33 @@ export function ReceivingResultCard({
         style={[styles.band, {backgroundColor: palette[tone]}]}>
         <Row>
           <Icon name={icon} color="onSolid" />
-          <AppText size="subtitle" weight="bold" color="onSolid">
-            {t(`receiving.outcomes.${outcome}`)}
+          <AppText role="heading" size="subtitle" weight="bold" color="onSolid">
+            {getOutcomeTitle(t, result)}
           </AppText>
         </Row>
-        <AppText weight="medium" color="onSolid">
+        <AppText size="small" weight="medium" color="onSolid">
           {box.barcode}
         </AppText>
       </Row>
-      <Column
-        align="center"
-        style={[styles.band, {backgroundColor: palette.soft[tone]}]}>
-        <AppText
-          size="caption"
-          weight="bold"
-          color={tone}
-          style={styles.uppercase}>
-          {t('receiving.zone')}
-        </AppText>
-        <AppText
-          size="display"
-          weight="bold"
-          align="center"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-          style={styles.uppercase}>
-          {shipment.zoneName ?? t('shipment.noZone')}
-        </AppText>
-        <AppText size="heading" weight="bold" color={tone}>
-          {t('shipment.boxOfTotal', {
-            number: box.number,
-            total: shipment.boxCount,
-          })}
-        </AppText>
-      </Column>
-      <Row style={styles.band}>
-        <Column fill>
-          <AppText weight="medium">{getShipmentTitle(shipment)}</AppText>
+      <SortingPanel result={result} />
+      <Column gap="sm" style={styles.band}>
+        <Column>
+          <AppText weight="medium" numberOfLines={2}>
+            {getShipmentTitle(shipment)}
+          </AppText>
           <AppText size="small" color="muted">
-            {shipment.clientName}
+            {joinDetails(
+              shipment.clientName,
+              receiving.printer.isLabelPrinted(box) && t('labels.printed'),
+            )}
           </AppText>
         </Column>
-        {outcome === 'confirmation_required' ? (
-          <Button
-            variant="soft"
-            icon="check"
-            label={t('receiving.confirmBox')}
-            onPress={() => onConfirm(box)}
-          />
-        ) : (
-          <Button
-            variant="outline"
-            icon="printer-outline"
-            label={t('receiving.reprint')}
-            onPress={() => onReprint(box)}
-          />
-        )}
-      </Row>
+        <ResultActions result={result} receiving={receiving} />
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   band: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  uppercase: {textTransform: 'uppercase'},
 });

@@ -2,6 +2,7 @@ import type {ReceivingResult} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Scan} from '@/entities/scan/model/useScanQueue';
+import {hasErrorCode} from '@/shared/api/ApiError';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Badge} from '@/shared/ui/Badge';
@@ -9,13 +10,21 @@ import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
-import {OUTCOME_APPEARANCE} from './outcomeAppearance';
+import {
+  getOutcomeAppearance,
+  getOutcomeTitle,
+  getSortingTitle,
+} from './outcomeAppearance';
+
+interface RecentScanRowProps {
+  scan: Scan<ReceivingResult>;
+  onPress: () => void;
+}
 
 function RecentScanRow({
-  scan: {code, scannedAt, result},
-}: {
-  scan: Scan<ReceivingResult>;
-}): ReactElement {
+  scan: {code, scannedAt, result, error},
+  onPress,
+}: RecentScanRowProps): ReactElement {
   const {t} = useTranslation();
   const time = useFormatters().formatTime(scannedAt);
   if (!result) {
@@ -24,43 +33,52 @@ function RecentScanRow({
         leading={<Icon name="alert-circle" color="danger" />}
         title={code}
         subtitle={joinDetails(t('receiving.notReceived'), time)}
+        trailing={
+          hasErrorCode(error, 'unknown_code') && (
+            <Badge tone="danger" label={t('receiving.unknown')} />
+          )
+        }
+        onPress={onPress}
       />
     );
   }
 
-  const {box, shipment, outcome} = result;
+  const {box, shipment, outcome, kind} = result;
+  const {icon, tone} = getOutcomeAppearance(result);
+  const description =
+    outcome === 'received' && kind === 'inbound'
+      ? t('shipment.boxOfTotal', {number: box.number, total: shipment.boxCount})
+      : getOutcomeTitle(t, result);
   return (
     <ListRow
-      leading={
-        <Icon
-          name={OUTCOME_APPEARANCE[outcome].icon}
-          color={OUTCOME_APPEARANCE[outcome].tone}
-        />
-      }
+      leading={<Icon name={icon} color={tone} />}
       title={box.barcode}
-      subtitle={joinDetails(
-        t('shipment.boxOfTotal', {
-          number: box.number,
-          total: shipment.boxCount,
-        }),
-        time,
-      )}
-      trailing={<Badge label={shipment.zoneName ?? t('shipment.noZone')} />}
+      subtitle={joinDetails(description, time)}
+      trailing={<Badge label={getSortingTitle(t, result)} />}
+      onPress={onPress}
     />
   );
 }
 
+interface RecentScansSectionProps {
+  scans: Scan<ReceivingResult>[];
+  onSelect: (scanId: string) => void;
+}
+
 export function RecentScansSection({
   scans,
-}: {
-  scans: Scan<ReceivingResult>[];
-}): ReactElement {
+  onSelect,
+}: RecentScansSectionProps): ReactElement {
   const {t} = useTranslation();
   return (
     <Section title={t('receiving.recentScans')}>
       <RowCard>
         {scans.map(scan => (
-          <RecentScanRow key={scan.id} scan={scan} />
+          <RecentScanRow
+            key={scan.id}
+            scan={scan}
+            onPress={() => onSelect(scan.id)}
+          />
         ))}
       </RowCard>
     </Section>

@@ -1,0 +1,85 @@
+import {
+  countUnloadedBoxes,
+  isRouteUndispatched,
+  routeEndpoints,
+  type RouteSummary,
+} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DispatchButton} from '@/entities/route/ui/DispatchButton';
+import {useApiQuery} from '@/shared/api/queryHooks';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {usePermission} from '@/shared/services/storeHooks';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+
+/** The dispatch warnings need every stop, so the whole route is read only once it is loaded. */
+function LoadedRouteDispatch({routeId}: {routeId: string}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const query = useApiQuery(routeEndpoints.get, {params: {id: routeId}});
+
+  return query.data ? (
+    <DispatchButton
+      route={query.data}
+      onDispatched={() => navigation.goBack()}
+    />
+  ) : (
+    <Button
+      icon="refresh"
+      label={t(query.isFetching ? 'common.loading' : 'common.retry')}
+      isBusy={query.isFetching}
+      onPress={() => void query.refetch()}
+    />
+  );
+}
+
+export function LoadAuditFooter({route}: {route: RouteSummary}): ReactElement {
+  const {t} = useTranslation();
+  const canDispatch = usePermission('runOperations');
+  const missingBoxCount = countUnloadedBoxes(route);
+
+  if (!isRouteUndispatched(route)) {
+    return (
+      <Banner
+        tone="brand"
+        icon="truck-outline"
+        title={t('loadAudit.dispatched')}
+      />
+    );
+  }
+  if (route.stopCount === 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="map-marker-off"
+        title={t('errors.route_empty')}
+      />
+    );
+  }
+  if (!canDispatch) {
+    return missingBoxCount > 0 ? (
+      <Banner
+        tone="neutral"
+        icon="information-outline"
+        title={t('loadAudit.driverHint')}
+      />
+    ) : (
+      <Banner
+        tone="success"
+        icon="check-circle"
+        title={t('loadAudit.awaitingDispatch')}
+      />
+    );
+  }
+  return missingBoxCount > 0 ? (
+    <Button
+      icon="lock-outline"
+      label={t('loadAudit.dispatchBlocked', {count: missingBoxCount})}
+      disabled
+      onPress={() => undefined}
+    />
+  ) : (
+    <LoadedRouteDispatch routeId={route.id} />
+  );
+}

@@ -1,0 +1,76 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ClientField} from '@/entities/party/ui/PartyFields';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {Button} from '@/shared/ui/Button';
+import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {FormScreen} from '@/shared/ui/FormScreen';
+import {useUnmanifestedPackage} from '../model/useUnmanifestedPackage';
+
+export function UnmanifestedPackageScreen({
+  route: {params},
+}: ScreenProps<'UnmanifestedPackage'>): ReactElement {
+  const {t} = useTranslation();
+  const {form, isSaving, savePackage} = useUnmanifestedPackage(
+    params.scannedCode,
+  );
+  const {control, formState} = form;
+
+  return (
+    <FormScreen
+      title={t('unmanifested.title')}
+      isDirty={formState.isDirty}
+      isSaving={isSaving}
+      footer={
+        <Button
+          icon="check"
+          label={t('unmanifested.save')}
+          isBusy={isSaving}
+          onPress={savePackage}
+        />
+      }>
+      <FormTextField
+        control={control}
+        name="trackingCode"
+        label={t('shipmentField.trackingCode')}
+        icon="barcode"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField control={control} name="clientId">
+        {fieldProps => <ClientField {...fieldProps} />}
+      </FormField>
+      <FormTextField
+        control={control}
+        name="addressText"
+        label={t('shipmentField.addressText')}
+        icon="map-marker-outline"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="postalCode"
+        label={t('shipmentField.postalCode')}
+        placeholder={t('unmanifested.optional')}
+        icon="mailbox-outline"
+        autoCapitalize="characters"
+      />
+      <FormTextField
+        control={control}
+        name="recipientName"
+        label={t('shipmentField.recipientName')}
+        placeholder={t('unmanifested.optional')}
+        icon="account-outline"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('shipmentField.phone')}
+        placeholder={t('unmanifested.optional')}
+        icon="phone-outline"
+        keyboardType="phone-pad"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import {useEffect, useState} from 'react';
+import type {LabeledBox} from '@/entities/label/model/useLabelPrinter';
+import {useDevice} from '@/shared/services/AppServices';
+import {useSession} from '@/shared/services/SessionContext';
+
+export interface LabelBatch {
+  /** In scan order, which is the order of the boxes on the floor. */
+  boxes: LabeledBox[];
+  addBoxes: (boxes: LabeledBox[]) => void;
+  removeBoxes: (boxIds: string[]) => void;
+  clearBoxes: () => void;
+}
+
+function removeDuplicates(boxes: LabeledBox[]): LabeledBox[] {
+  return [
+    ...new Map(boxes.map(({id, barcode}) => [id, {id, barcode}])).values(),
+  ];
+}
+
+/** Holds the boxes whose labels wait for one print job. The list survives a restart of the app. */
+export function useLabelBatch(): LabelBatch {
+  const {storage} = useDevice();
+  const storageKey = `label-batch:${useSession().user.id}`;
+  const [boxes, setBoxes] = useState<LabeledBox[]>([]);
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void storage.getItem(storageKey).then(json => {
+      const storedBoxes = JSON.parse(json ?? '[]') as LabeledBox[];
+      setBoxes(currentBoxes =>
+        removeDuplicates([...storedBoxes, ...currentBoxes]),
+      );
+      setIsRestored(true);
+    });
+  }, [storage, storageKey]);
+
+  useEffect(() => {
+    if (isRestored) {
+      // With full storage the batch still lasts until the app restarts.
+      storage.setItem(storageKey, JSON.stringify(boxes)).catch(() => undefined);
+    }
+  }, [storage, storageKey, boxes, isRestored]);
+
+  return {
+    boxes,
+    addBoxes: addedBoxes =>
+      setBoxes(currentBoxes =>
+        removeDuplicates([...currentBoxes, ...addedBoxes]),
+      ),
+    removeBoxes: boxIds =>
+      setBoxes(currentBoxes =>
+        currentBoxes.filter(box => !boxIds.includes(box.id)),
+      ),
+    clearBoxes: () => setBoxes([]),
+  };
+}

@@ -1,0 +1,120 @@
+import {isOutForDelivery, type ReceivingResult} from '@tramo/domain';
+import type {TFunction} from 'i18next';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {usePalette} from '@/shared/theme/themeHooks';
+import {SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+import {getOutcomeAppearance, getSortingTitle} from './outcomeAppearance';
+
+const MAX_BOX_ICON_COUNT = 6;
+/** A longer word does not fit a small phone at the `display` size. */
+const LONG_WORD = /\S{10}/;
+
+function getNotice(
+  t: TFunction,
+  {outcome, kind, shipment}: ReceivingResult,
+  maxAttempts: number,
+): string | null {
+  const {attempts, extraAttempts, state} = shipment;
+  if (outcome === 'set_aside') {
+    return t('receiving.setAsideNotice');
+  }
+  if (isOutForDelivery(shipment)) {
+    return t('receiving.outNotice');
+  }
+  if (kind !== 'return' || state !== 'received' || attempts === 0) {
+    return null;
+  }
+  const limit = maxAttempts + extraAttempts;
+  return attempts < limit
+    ? t('receiving.attemptNotice', {attempts, limit})
+    : t('receiving.lastAttemptNotice');
+}
+
+/** The part of a result that reads from afar: where the box goes, and which of its shipment's boxes it is. */
+export function SortingPanel({
+  result,
+}: {
+  result: ReceivingResult;
+}): ReactElement {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const {maxAttempts} = useCompany();
+  const {outcome, box, shipment} = result;
+  const {tone} = getOutcomeAppearance(result);
+  const title = getSortingTitle(t, result);
+  const notice = getNotice(t, result, maxAttempts);
+  const isSorted = outcome !== 'set_aside';
+  const hasSeveralBoxes = shipment.boxCount > 1;
+  const isBoxInQuestion =
+    outcome === 'confirmation_required' && hasSeveralBoxes;
+
+  return (
+    <Column
+      align="center"
+      style={[styles.panel, {backgroundColor: palette.soft[tone]}]}>
+      {isSorted && shipment.type === 'delivery' && (
+        <AppText
+          size="caption"
+          weight="bold"
+          color={tone}
+          style={styles.uppercase}>
+          {t('receiving.zone')}
+        </AppText>
+      )}
+      <AppText
+        size={LONG_WORD.test(title) ? 'total' : 'display'}
+        weight="bold"
+        align="center"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.uppercase}>
+        {title}
+      </AppText>
+      <Row wrap justify="center">
+        <AppText size="heading" weight="bold" color={tone}>
+          {t(
+            isBoxInQuestion ? 'receiving.boxQuestion' : 'shipment.boxOfTotal',
+            {
+              number: box.number,
+              total: shipment.boxCount,
+            },
+          )}
+        </AppText>
+        {isSorted &&
+          hasSeveralBoxes &&
+          shipment.boxCount <= MAX_BOX_ICON_COUNT && (
+            <Row gap="xs">
+              {shipment.boxes.map(({id, state}) => (
+                <Icon
+                  key={id}
+                  name={
+                    state === 'in_warehouse'
+                      ? 'checkbox-marked'
+                      : 'checkbox-blank-outline'
+                  }
+                  color={tone}
+                />
+              ))}
+            </Row>
+          )}
+      </Row>
+      {notice && (
+        <AppText weight="medium" align="center" style={styles.notice}>
+          {notice}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {padding: SPACING.md},
+  uppercase: {textTransform: 'uppercase'},
+  notice: {marginTop: SPACING.sm},
+});
