@@ -1,1 +1,170 @@
-export const settlementHandlers = [];
+import {
+  assertRateIsValid,
+  assertSettlementCanClose,
+  computeSettlement,
+  formatSettlementNumber,
+  getDefaultPeriod,
+  PDF_MEDIA_TYPE,
+  rateEndpoints,
+  settlementEndpoints,
+} from '@tramo/domain';
+import {renderSettlementPdf} from '@tramo/server/settlements/documents/renderSettlementPdf.ts';
+import {createFilteredPage} from './store.ts';
+
+// These handlers cover a party's first settlement. Late and voided work need the real server.
+
+function listParties({users, clients}) {
+  const drivers = users.listRecords().filter(user => user.role === 'driver');
+  return Object.entries({
+    driver: drivers,
+    client: clients.listRecords(),
+  }).flatMap(([partyType, records]) =>
+    records.map(({id, name}) => ({partyType, partyId: id, partyName: name})),
+  );
+}
+
+function listPartyRates(store, partyId) {
+  return store.rates.listRecords().filter(rate => rate.partyId === partyId);
+}
+
+function listPartyWork(store, partyId) {
+  return store.proofs
+    .listRecords()
+    .filter(proof => proof.status === 'applied' && proof.kind !== 'failed')
+    .map(proof => ({
+      route: store.routes.getRecord(
+        store.stops.getRecord(proof.stopId).routeId,
+      ),
+      shipment: store.shipments.getRecord(proof.shipmentId),
+    }))
+    .filter(({route, shipment}) =>
+      [route.driverId, shipment.clientId].includes(partyId),
+    )
+    .map(({route, shipment}) => ({
+      date: route.date,
+      routeId: route.id,
+      stopCount: 1,
+      boxCount: shipment.boxCount,
+      weightLb: String(shipment.weightLb),
+      volumeFt3: String(shipment.volumeFt3),
+      addresses: [shipment],
+      reversedNumber: null,
+    }));
+}
+
+function computeDraft(store, draft) {
+  const {name, currency, locale} = store.company;
+  const {lines, total, unratedStopCount} = computeSettlement(
+    {
+      rates: listPartyRates(store, draft.partyId),
+      work: listPartyWork(store, draft.partyId).filter(
+        ({date}) => date >= draft.periodFrom && date <= draft.periodTo,
+      ),
+      remainingWork: [],
+      numbersByUnitKey: new Map(),
+      linesByNumber: new Map(),
+    },
+    {...draft, adjustments: [], locale},
+  );
+  return {
+    ...listParties(store).find(party => party.partyId === draft.partyId),
+    ...draft,
+    companyName: name,
+    currency,
+    lines,
+    total,
+    unratedStopCount,
+    warnings: [],
+    overlappedSettlement: null,
+  };
+}
+
+function getSettlement(store, id) {
+  const settlement = store.settlements.getRecord(id);
+  return settlement.state === 'closed'
+    ? settlement
+    : computeDraft(store, settlement);
+}
+
+function listBalances({store}, {query}) {
+  const items = listParties(store).map(party => {
+    const [firstUnsettledDate = null] = listPartyWork(store, party.partyId)
+      .map(work => work.date)
+      .sort();
+    const period = getDefaultPeriod(
+      {settledThrough: null, firstUnsettledDate, hasLateWork: false},
+      query.periodTo ?? store.company.today,
+    );
+    return computeDraft(store, {...party, ...period, ...query, draftId: null});
+  });
+  return {items};
+}
+
+function createRate({store}, {body}) {
+  const rate = {currency: store.company.currency, ...body};
+  const otherRates = listPartyRates(store, rate.partyId);
+  assertRateIsValid(rate, otherRates, otherRates[0]?.currency ?? null);
+  return store.rates.saveRecord(rate);
+}
+
+function createDraft({store}, {body}) {
+  return computeDraft(
+    store,
+    store.settlements.saveRecord({
+      ...body,
+      state: 'draft',
+      number: null,
+      closedOn: null,
+    }),
+  );
+}
+
+function closeSettlement({store}, {params, body}) {
+  const draft = getSettlement(store, params.id);
+  assertSettlementCanClose(draft, body.expectedTotal);
+  const {today} = store.company;
+  const closedSettlements = store.settlements
+    .listRecords()
+    .filter(({state}) => state === 'closed');
+  return store.settlements.saveRecord({
+    ...draft,
+    state: 'closed',
+    number: formatSettlementNumber(
+      today.slice(0, 4),
+      closedSettlements.length + 1,
+    ),
+    closedOn: today,
+  });
+}
+
+async function getPdf({store}, {params, query}) {
+  const {locale, country} = store.company;
+  const settlement = getSettlement(store, params.id);
+  return {
+    name: 'settlement.pdf',
+    mediaType: PDF_MEDIA_TYPE,
+    bytes: await renderSettlementPdf({
+      settlement,
+      days: [],
+      locale,
+      country,
+      ...query,
+    }),
+  };
+}
+
+export const settlementHandlers = [
+  [
+    rateEndpoints.list,
+    ({store}) => createFilteredPage(store.rates.listRecords()),
+  ],
+  [rateEndpoints.create, createRate],
+  [settlementEndpoints.listBalances, listBalances],
+  [settlementEndpoints.create, createDraft],
+  [
+    settlementEndpoints.get,
+    ({store}, {params}) => getSettlement(store, params.id),
+  ],
+  [settlementEndpoints.close, closeSettlement],
+  [settlementEndpoints.getPdf, getPdf],
+];

@@ -1,1 +1,11 @@
-export {};
+export * from './computeSettlement.ts';
+export * from './describeLine.ts';
+export * from './ledger.ts';
+export * from './money.ts';
+export * from './party.ts';
+export * from './period.ts';
+export * from './rate.ts';
+export * from './rateRules.ts';
+export * from './settlement.ts';
+export * from './settlementEndpoints.ts';
+export * from './settlementRules.ts';

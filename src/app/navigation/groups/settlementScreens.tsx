@@ -1,3 +1,39 @@
-import type {ScreenGroup} from '../navigators';
+import {MyStatementsScreen} from '@/features/my-statements/ui/MyStatementsScreen';
+import {RateCopyScreen} from '@/features/rate-copy/ui/RateCopyScreen';
+import {RateFormScreen} from '@/features/rate-form/ui/RateFormScreen';
+import {PartyRatesScreen} from '@/features/rates/ui/PartyRatesScreen';
+import {RatesScreen} from '@/features/rates/ui/RatesScreen';
+import {SettlementDetailScreen} from '@/features/settlement-detail/ui/SettlementDetailScreen';
+import {SettlementStopsScreen} from '@/features/settlement-stops/ui/SettlementStopsScreen';
+import {SettlementsScreen} from '@/features/settlements/ui/SettlementsScreen';
+import {Stack, type ScreenGroup} from '../navigators';
 
-export const settlementScreens: ScreenGroup = {menuItems: []};
+export const settlementScreens: ScreenGroup = {
+  menuItems: [
+    {
+      name: 'Settlements',
+      icon: 'cash-multiple',
+      permission: 'editBilling',
+      Screen: SettlementsScreen,
+    },
+    {
+      name: 'MyStatements',
+      icon: 'file-document-outline',
+      permission: 'recordProof',
+      Screen: MyStatementsScreen,
+    },
+  ],
+  stackScreens: (
+    <>
+      <Stack.Screen name="Rates" component={RatesScreen} />
+      <Stack.Screen name="PartyRates" component={PartyRatesScreen} />
+      <Stack.Screen name="RateForm" component={RateFormScreen} />
+      <Stack.Screen name="RateCopy" component={RateCopyScreen} />
+      <Stack.Screen
+        name="SettlementDetail"
+        component={SettlementDetailScreen}
+      />
+      <Stack.Screen name="SettlementStops" component={SettlementStopsScreen} />
+    </>
+  ),
+};

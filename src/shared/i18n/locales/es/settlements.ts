@@ -1,8 +1,203 @@
 import type * as en from '../en/settlements';
 
 export const settlements: typeof en.settlements = {
+  rateUnit: {
+    package: {
+      name: 'Por paquete',
+      line: 'Paquetes',
+      explanation: 'Cada envío, sin importar sus cajas.',
+    },
+    stop: {
+      name: 'Por parada',
+      line: 'Paradas',
+      explanation: 'Cada parada hecha: una por envío.',
+    },
+    box: {
+      name: 'Por caja',
+      line: 'Cajas',
+      explanation: 'Cada caja entregada o recogida.',
+    },
+    address: {
+      name: 'Por dirección',
+      line: 'Direcciones',
+      explanation: 'Cada puerta, una vez por ruta.',
+    },
+    lb: {
+      name: 'Por libra',
+      line: 'Peso',
+      explanation: 'Cada libra entregada o recogida.',
+    },
+    ft3: {
+      name: 'Por pie cúbico',
+      line: 'Volumen',
+      explanation: 'Cada pie cúbico entregado o recogido.',
+    },
+    route: {
+      name: 'Por ruta',
+      line: 'Rutas',
+      explanation: 'Cada ruta con alguna parada hecha.',
+    },
+    day: {
+      name: 'Por día',
+      line: 'Días trabajados',
+      explanation: 'Cada día con alguna parada hecha.',
+    },
+  },
+  rates: {
+    title: 'Tarifas',
+    subtitle: {driver: 'Lo que pagas', client: 'Lo que cobras'},
+    status: {current: 'Vigentes', upcoming: 'Próximas', ended: 'Terminadas'},
+    none: 'Sin tarifa',
+    inactive: 'Inactivo',
+    allUnsettledWork: 'Todo el trabajo sin liquidar',
+    fromDate: 'Desde el {{date}}',
+    untilDate: 'Hasta el {{date}}',
+    emptyTitle: 'Aún no hay tarifas',
+    emptyMessage:
+      'El trabajo necesita una tarifa para liquidarse. Las tarifas se suman: por parada más por día, por ejemplo.',
+    deleteTitle: '¿Eliminar esta tarifa?',
+    deleteMessage:
+      'No se aplicará a ningún trabajo sin liquidar. Las liquidaciones cerradas no cambian.',
+  },
+  rateForm: {
+    title: {
+      create: 'Añadir tarifa',
+      change: 'Cambiar desde una fecha',
+      end: 'Terminar tarifa',
+      correct: 'Corregir tarifa',
+    },
+    effect: {
+      change: 'El trabajo anterior conserva el importe actual.',
+      end: 'No se aplica después de su último día.',
+      correct: 'Recalcula su trabajo sin liquidar.',
+    },
+    unit: 'Unidad',
+    amount: 'Importe',
+    amountHint: 'Hasta 4 decimales. Usa 0 para trabajo sin cargo.',
+    amountInvalid: 'Escribe un importe con hasta 4 decimales, como 2.50.',
+    currency: 'Moneda',
+    currencyHint: 'Tres letras, como USD. Sus demás tarifas usan la misma.',
+    firstDay: 'Primer día',
+    lastDay: 'Último día',
+    noEnd: 'Sin fecha final',
+  },
+  rateCopy: {
+    title: 'Copiar tarifas',
+    open: {
+      driver: 'Copiar a otros choferes',
+      client: 'Copiar a otros clientes',
+    },
+    confirm: {
+      driver_one: 'Copiar a {{count}} chofer',
+      driver_other: 'Copiar a {{count}} choferes',
+      client_one: 'Copiar a {{count}} cliente',
+      client_other: 'Copiar a {{count}} clientes',
+    },
+    dateHint: 'Desde entonces, estas tarifas reemplazan las que tengan.',
+    selectAll: 'Seleccionar todos',
+    done: 'Tarifas copiadas',
+    emptyTitle: 'No hay a quién copiarlas',
+    emptyMessage: {
+      driver: 'No hay otros choferes activos.',
+      client: 'No hay otros clientes activos.',
+    },
+  },
+  period: {
+    label: 'Período',
+    preset: {
+      untilToday: 'Hasta hoy',
+      untilYesterday: 'Hasta ayer',
+      lastWeek: 'Semana pasada',
+      lastHalfMonth: 'Quincena pasada',
+      lastMonth: 'Mes pasado',
+    },
+    sinceLastClose: 'Desde el último cierre',
+    lastCloseUntil: 'Último cierre – {{date}}',
+    chooseDates: 'Elegir fechas',
+    calendarHint: 'Toca el primer día y luego el último.',
+    apply: 'Usar {{period}}',
+  },
+  settlements: {
+    tab: {driver: 'Choferes', client: 'Clientes', closed: 'Cerradas'},
+    settled: 'Liquidado',
+    overlaps: 'Se solapa',
+    earlierWork: 'Atrasado',
+    noParties: 'Aún no hay nadie',
+    noClosedTitle: 'No hay liquidaciones cerradas',
+    noClosedMessage: 'Elige un chofer o un cliente para cerrar la primera.',
+  },
+  settlement: {
+    title: 'Liquidación',
+    numbered: 'Liquidación {{number}}',
+    state: {draft: 'Borrador', closed: 'Cerrada'},
+    document: {driver: 'Estado de cuenta', client: 'Prefactura'},
+    view: {driver: 'Ver estado de cuenta', client: 'Ver prefactura'},
+    total: {driver: 'Total a pagar', client: 'Total a facturar'},
+    section: {
+      period: 'Conceptos',
+      prior: 'Períodos anteriores',
+      reversal: 'Pruebas anuladas',
+      adjustment: 'Ajustes',
+    },
+    quantityTimesRate: 'Cantidad × tarifa',
+    subtotal: 'Subtotal',
+    noWork: 'No hay paradas por liquidar en este período.',
+    noStops: 'Este concepto ya no tiene paradas.',
+    overlapHint: 'Elige fechas que aún no estén cerradas.',
+    unrated_one: '{{count}} parada no tiene tarifa',
+    unrated_other: '{{count}} paradas no tienen tarifa',
+    unratedHint:
+      'Para cerrar, cada día trabajado necesita una tarifa, aunque sea de 0.',
+    warningTitle: 'Antes de cerrar',
+    warning: {
+      earlier_work_unsettled:
+        'Hay trabajo sin liquidar anterior a este período, y no se incluye.',
+      open_routes_one: '{{count}} ruta sigue abierta.',
+      open_routes_other: '{{count}} rutas siguen abiertas.',
+      proofs_pending_review_one: '{{count}} prueba espera revisión.',
+      proofs_pending_review_other: '{{count}} pruebas esperan revisión.',
+      period_not_ended:
+        'El período no ha terminado. El trabajo posterior irá a la próxima liquidación.',
+    },
+    editRates: 'Editar tarifas',
+    preview: 'Vista previa del PDF',
+    viewInLanguage: {en: 'Ver el PDF en inglés', es: 'Ver el PDF en español'},
+    exportXlsx: 'Exportar a Excel',
+    exportXlsxHint: 'Los conceptos y todas las paradas.',
+    close: 'Cerrar liquidación',
+    closeHint: 'Al cerrarla recibe un número y se bloquea.',
+    adminOnly: 'Solo un administrador puede cerrarla.',
+    closeTitle: '¿Cerrar esta liquidación?',
+    closeMessage:
+      '{{name}}, {{period}}. Después no se podrá cambiar ni reabrir.',
+  },
+  adjustment: {
+    add: 'Añadir ajuste',
+    sign: {plus: 'Sumar', minus: 'Descontar'},
+    amount: 'Importe',
+    amountInvalid: 'Escribe un importe mayor que 0, como 14.50.',
+    description: 'Descripción',
+    descriptionHint: 'Aparece en el documento.',
+    deleteTitle: '¿Eliminar este ajuste?',
+    deleteMessage: '“{{description}}” dejará de contar en el total.',
+  },
+  myStatements: {
+    emptyTitle: 'Aún no tienes estados de cuenta',
+    emptyMessage: 'Aparecen aquí cuando la oficina cierra tu liquidación.',
+  },
   errors: {
+    rate_overlap:
+      'Otra tarifa de esta unidad ya cubre algunas de estas fechas. Cámbiala o termínala.',
+    rate_currency_mismatch: 'Este cliente o chofer se liquida en {{currency}}.',
+    rate_change_out_of_range:
+      'Elige una fecha dentro de esta tarifa, después de su primer día, o usa Corregir tarifa.',
+    invalid_date_range: 'El último día no puede ser anterior al primero.',
+    settlement_closed: 'Esta liquidación ya se cerró con el número {{number}}.',
     settlement_period_overlap:
       'La liquidación {{number}} ya cubre parte de este período.',
+    settlement_total_changed: 'El total cambió. Revísalo antes de cerrar.',
+    settlement_has_unrated_work:
+      'Algunas paradas no tienen tarifa en su fecha.',
+    too_many_adjustments: 'Una liquidación admite hasta {{limit}} ajustes.',
   },
 };

@@ -1,0 +1,59 @@
+import {queryRows, type Database} from '@tramo/server/db/query.ts';
+
+/** Each statement returns one `violation` per record that breaks an invariant. */
+const CHECKS = [
+  // Settled and unsettled together, less reversals, an applied proof counts once per party and any other never.
+  `SELECT format('Proof %s counts %s times too many for party %s', proof_id, sum(sign), party_id) AS violation
+   FROM (
+     SELECT proof_id, party_id, CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END AS sign FROM settled_work
+     UNION ALL
+     SELECT proof_id, party_id, CASE WHEN is_reversal THEN -1 ELSE 1 END FROM unsettled_work
+     UNION ALL
+     SELECT proofs.id, unnest(ARRAY[client_id, driver_id]), -1
+     FROM proofs
+     JOIN shipments ON (shipments.company_id, shipments.id) = (proofs.company_id, proofs.shipment_id)
+     JOIN stops ON (stops.company_id, stops.id) = (proofs.company_id, proofs.stop_id)
+     JOIN routes ON (routes.company_id, routes.id) = (stops.company_id, stops.route_id)
+     WHERE proofs.status = 'applied' AND proofs.kind <> 'failed'
+   ) AS entry
+   GROUP BY proof_id, party_id
+   HAVING sum(sign) <> 0`,
+
+  `SELECT format('Settlement %s has total=%s, which is not the sum of its lines', id, total) AS violation
+   FROM settlements
+   WHERE total <> (SELECT coalesce(sum(amount), 0) FROM jsonb_to_recordset(lines) AS line (amount numeric))`,
+
+  `SELECT format('Line %s of settlement %s has qty=%s, but its stops have %s', line.id, settlements.id, qty, work_qty)
+            AS violation
+   FROM settlements,
+     jsonb_to_recordset(lines)
+       AS line (id text, unit text, qty numeric, "dateFrom" date, "dateTo" date, "reversedNumber" text),
+     LATERAL (
+       SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3 ELSE 1 END)
+       FROM settled_work
+       WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo"
+         AND reversed_number IS NOT DISTINCT FROM "reversedNumber"
+     ) AS work (work_qty)
+   WHERE unit IN ('package', 'stop', 'box', 'lb', 'ft3') AND abs(qty) IS DISTINCT FROM work_qty`,
+
+  `SELECT format('Party %s is charged qty=%s of unit=%s, more than it worked', party_id, sum(qty), unit) AS violation
+   FROM settlements, jsonb_to_recordset(lines) AS line (unit text, qty numeric)
+   WHERE unit IN ('day', 'route')
+   GROUP BY party_id, unit
+   HAVING sum(qty) > (
+     SELECT CASE unit WHEN 'day' THEN count(DISTINCT date) ELSE count(DISTINCT route_id) END
+     FROM settled_work WHERE party_id = settlements.party_id
+   )`,
+];
+
+/** Describes all work, in any company, that is billed or paid twice or not at all. A sound database gives none. */
+export async function findSettlementViolations(
+  db: Database,
+): Promise<string[]> {
+  const rows = await queryRows<{violation: string}>(
+    db,
+    CHECKS.join(' UNION ALL '),
+    [],
+  );
+  return rows.map(row => row.violation);
+}

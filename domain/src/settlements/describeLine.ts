@@ -1,0 +1,52 @@
+import type {Locale} from '../accounts/company.ts';
+import type {RateUnit} from './rate.ts';
+import type {WorkLine} from './settlement.ts';
+
+export const LINE_TEXT: Record<
+  Locale,
+  Record<RateUnit | 'prior' | 'reversal', string>
+> = {
+  en: {
+    package: 'Packages',
+    stop: 'Stops',
+    box: 'Boxes',
+    address: 'Addresses',
+    lb: 'Weight (lb)',
+    ft3: 'Volume (ft³)',
+    route: 'Routes',
+    day: 'Days',
+    prior: 'prior period',
+    reversal: 'voided from',
+  },
+  es: {
+    package: 'Paquetes',
+    stop: 'Paradas',
+    box: 'Cajas',
+    address: 'Direcciones',
+    lb: 'Peso (lb)',
+    ft3: 'Volumen (ft³)',
+    route: 'Rutas',
+    day: 'Días',
+    prior: 'período anterior',
+    reversal: 'anulación de',
+  },
+};
+
+export function describeLine(
+  {
+    kind,
+    unit,
+    reversedNumber,
+  }: Pick<WorkLine, 'kind' | 'unit' | 'reversedNumber'>,
+  locale: Locale,
+): string {
+  const text = LINE_TEXT[locale];
+  switch (kind) {
+    case 'period':
+      return text[unit];
+    case 'prior':
+      return `${text[unit]}, ${text.prior}`;
+    case 'reversal':
+      return `${text[unit]}, ${text.reversal} ${reversedNumber}`;
+  }
+}

@@ -1,0 +1,66 @@
+import {z} from 'zod';
+import {dateSchema} from '../common/schemas.ts';
+import {DomainError} from '../errors/DomainError.ts';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** A company that starts to settle after months of work is not offered all of it as one period. */
+const MAX_FIRST_PERIOD_DAYS = 31;
+
+/** Both dates are inclusive. */
+export const periodSchema = z.object({
+  periodFrom: dateSchema,
+  periodTo: dateSchema,
+});
+export type Period = z.output<typeof periodSchema>;
+
+export interface PartyProgress {
+  settledThrough: string | null;
+  firstUnsettledDate: string | null;
+  /** True when work arrived or was voided after its period closed. */
+  hasLateWork: boolean;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** A null date is unbounded. */
+export function assertDateOrder(
+  firstDate: string | null,
+  lastDate: string | null,
+): void {
+  if (firstDate && lastDate && lastDate < firstDate) {
+    throw new DomainError(
+      'invalid_date_range',
+      `The range ends before it starts: firstDate=${firstDate}, lastDate=${lastDate}`,
+    );
+  }
+}
+
+/** Returns the period from the day after the party's last close until `periodTo`. */
+export function getDefaultPeriod(
+  {settledThrough, firstUnsettledDate, hasLateWork}: PartyProgress,
+  periodTo: string,
+): Period {
+  if (settledThrough === null) {
+    const earliestDate = addDays(periodTo, 1 - MAX_FIRST_PERIOD_DAYS);
+    const firstDate =
+      firstUnsettledDate && firstUnsettledDate < periodTo
+        ? firstUnsettledDate
+        : periodTo;
+    return {
+      periodFrom: firstDate > earliestDate ? firstDate : earliestDate,
+      periodTo,
+    };
+  }
+  const nextDate = addDays(settledThrough, 1);
+  if (nextDate <= periodTo) {
+    return {periodFrom: nextDate, periodTo};
+  }
+  // periodTo is already closed, so only late work calls for a further period.
+  const date = hasLateWork ? nextDate : periodTo;
+  return {periodFrom: date, periodTo: date};
+}

@@ -1,0 +1,102 @@
+import {z} from 'zod';
+import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
+import {moneySchema, rateAmountSchema} from './money.ts';
+import {partyKeySchema} from './party.ts';
+import {periodSchema} from './period.ts';
+import {RATE_UNITS} from './rate.ts';
+
+/** Work of the period, work that arrived after its own period closed, and settled work that was voided. */
+export const WORK_KINDS = ['period', 'prior', 'reversal'] as const;
+export type WorkKind = (typeof WORK_KINDS)[number];
+
+const workLineSchema = z.object({
+  id: z.string(),
+  kind: z.enum(WORK_KINDS),
+  desc: z.string(),
+  qty: z.number(),
+  unit: z.enum(RATE_UNITS),
+  rate: rateAmountSchema,
+  amount: moneySchema,
+  /** The dates of the first and the last work of the line. */
+  dateFrom: dateSchema,
+  dateTo: dateSchema,
+  /** Set on a reversal: the number of the settlement that held the voided proofs. */
+  reversedNumber: z.string().nullable(),
+});
+export type WorkLine = z.output<typeof workLineSchema>;
+
+export const newAdjustmentSchema = z.object({
+  desc: nameSchema,
+  amount: moneySchema.max(13).refine(amount => Number(amount) !== 0),
+});
+export type NewAdjustment = z.output<typeof newAdjustmentSchema>;
+export type Adjustment = NewAdjustment & {id: string};
+
+const adjustmentLineSchema = z.object({
+  id: idSchema,
+  kind: z.literal('adjustment'),
+  desc: z.string(),
+  qty: z.literal(1),
+  unit: z.literal('adjustment'),
+  amount: moneySchema,
+});
+export type AdjustmentLine = z.output<typeof adjustmentLineSchema>;
+export type SettlementLine = WorkLine | AdjustmentLine;
+
+const settlementWarningSchema = z.object({
+  code: z.enum([
+    'open_routes',
+    'proofs_pending_review',
+    'period_not_ended',
+    'earlier_work_unsettled',
+  ]),
+  count: z.int().optional(),
+});
+export type SettlementWarning = z.output<typeof settlementWarningSchema>;
+
+/** What a party's period amounts to, whether or not a settlement stores it. */
+const settlementPreviewSchema = partyKeySchema.extend({
+  ...periodSchema.shape,
+  partyName: nameSchema,
+  companyName: nameSchema,
+  currency: z.string(),
+  lines: z.array(z.union([workLineSchema, adjustmentLineSchema])),
+  total: moneySchema,
+  /** Warnings never block a close; the two fields after them do. */
+  warnings: z.array(settlementWarningSchema),
+  unratedStopCount: z.int(),
+  overlappedSettlement: z.object({id: idSchema, number: z.string()}).nullable(),
+});
+export type SettlementPreview = z.output<typeof settlementPreviewSchema>;
+
+export const settlementSchema = settlementPreviewSchema
+  .extend({
+    id: idSchema,
+    state: z.enum(['draft', 'closed']),
+    number: z.string().nullable(),
+    closedOn: dateSchema.nullable(),
+  })
+  .meta({id: 'Settlement'});
+export type Settlement = z.output<typeof settlementSchema>;
+
+export const partyBalanceSchema = settlementPreviewSchema.extend({
+  /** The party's latest draft, whose adjustments the balance includes. */
+  draftId: idSchema.nullable(),
+});
+export type PartyBalance = z.output<typeof partyBalanceSchema>;
+
+export const settlementStopSchema = z.object({
+  /** The id of the proof. */
+  id: idSchema,
+  kind: z.enum(WORK_KINDS),
+  date: dateSchema,
+  routeNumber: z.int(),
+  shipmentId: idSchema,
+  trackingCode: z.string(),
+  recipientName: z.string(),
+  addressText: z.string(),
+  boxCount: z.int(),
+  weightLb: z.number(),
+  volumeFt3: z.number(),
+});
+export type SettlementStop = z.output<typeof settlementStopSchema>;

@@ -1,0 +1,156 @@
+import {z} from 'zod';
+import {LOCALES} from '../accounts/company.ts';
+import {
+  PDF_MEDIA_TYPE,
+  XLSX_MEDIA_TYPE,
+  type EndpointGroup,
+} from '../common/endpoint.ts';
+import {
+  createPageSchema,
+  createTextSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
+import {partyKeySchema} from './party.ts';
+import {periodSchema} from './period.ts';
+import {
+  newAdjustmentSchema,
+  partyBalanceSchema,
+  settlementSchema,
+  settlementStopSchema,
+  WORK_KINDS,
+} from './settlement.ts';
+
+const newSettlementSchema = partyKeySchema.extend(periodSchema.shape);
+export type NewSettlement = z.output<typeof newSettlementSchema>;
+
+const settlementQuerySchema = pageQuerySchema.extend(
+  settlementSchema.pick({partyType: true, partyId: true, state: true}).partial()
+    .shape,
+);
+export type SettlementQuery = z.output<typeof settlementQuerySchema>;
+
+/** Its fields are those of a line, and select the stops behind that line. */
+const stopFilterSchema = z
+  .object({
+    kind: z.enum(WORK_KINDS),
+    dateFrom: dateSchema,
+    dateTo: dateSchema,
+    reversedNumber: createTextSchema(20),
+  })
+  .partial();
+export type SettlementStopFilter = z.output<typeof stopFilterSchema>;
+
+/** `locale` defaults to the company's. */
+const documentQuerySchema = z.object({locale: z.enum(LOCALES).optional()});
+
+export const settlementEndpoints = {
+  listBalances: {
+    method: 'get',
+    path: '/settlement-balances',
+    summary:
+      "List each party's unsettled amount, by default from its last close until today",
+    permission: 'editBilling',
+    query: periodSchema.partial(),
+    response: z.object({items: z.array(partyBalanceSchema)}),
+  },
+  list: {
+    method: 'get',
+    path: '/settlements',
+    summary:
+      'List settlements, latest period first; a driver gets their own closed ones',
+    permission: 'readSettlements',
+    query: settlementQuerySchema,
+    response: createPageSchema(settlementSchema),
+  },
+  create: {
+    method: 'post',
+    path: '/settlements',
+    summary: 'Create a draft settlement',
+    permission: 'editBilling',
+    body: newSettlementSchema,
+    status: 201,
+    response: settlementSchema,
+  },
+  get: {
+    method: 'get',
+    path: '/settlements/:id',
+    summary: 'Read a settlement; a draft is recomputed',
+    permission: 'readSettlements',
+    params: idParamsSchema,
+    response: settlementSchema,
+  },
+  update: {
+    method: 'patch',
+    path: '/settlements/:id',
+    summary: 'Change the period of a draft',
+    permission: 'editBilling',
+    params: idParamsSchema,
+    body: periodSchema.partial(),
+    response: settlementSchema,
+  },
+  delete: {
+    method: 'delete',
+    path: '/settlements/:id',
+    summary: 'Delete a draft with its adjustments',
+    permission: 'editBilling',
+    params: idParamsSchema,
+    status: 204,
+  },
+  addAdjustment: {
+    method: 'post',
+    path: '/settlements/:id/adjustments',
+    summary: 'Add a signed adjustment line to a draft',
+    permission: 'editBilling',
+    params: idParamsSchema,
+    body: newAdjustmentSchema,
+    status: 201,
+    response: settlementSchema,
+  },
+  deleteAdjustment: {
+    method: 'delete',
+    path: '/settlements/:id/adjustments/:adjustmentId',
+    summary: 'Remove an adjustment line from a draft',
+    permission: 'editBilling',
+    params: idParamsSchema.extend({adjustmentId: idSchema}),
+    response: settlementSchema,
+  },
+  close: {
+    method: 'post',
+    path: '/settlements/:id/close',
+    summary: 'Number and lock a draft whose total is still expectedTotal',
+    permission: 'closeSettlement',
+    params: idParamsSchema,
+    body: z.object({expectedTotal: settlementSchema.shape.total}),
+    response: settlementSchema,
+  },
+  listStops: {
+    method: 'get',
+    path: '/settlements/:id/stops',
+    summary: 'List the stops of a settlement or of one line, by date',
+    permission: 'readSettlements',
+    params: idParamsSchema,
+    query: pageQuerySchema.extend(stopFilterSchema.shape),
+    response: createPageSchema(settlementStopSchema),
+  },
+  getPdf: {
+    method: 'get',
+    path: '/settlements/:id/pdf',
+    summary: 'Render the driver statement or the client pre-invoice',
+    permission: 'readSettlements',
+    params: idParamsSchema,
+    query: documentQuerySchema,
+    responseMediaType: PDF_MEDIA_TYPE,
+  },
+  getXlsx: {
+    method: 'get',
+    path: '/settlements/:id/xlsx',
+    summary: 'Export the lines and every stop as a workbook',
+    permission: 'readSettlements',
+    params: idParamsSchema,
+    query: documentQuerySchema,
+    responseMediaType: XLSX_MEDIA_TYPE,
+  },
+} as const satisfies EndpointGroup;

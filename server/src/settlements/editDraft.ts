@@ -1,0 +1,94 @@
+import {randomUUID} from 'node:crypto';
+import {
+  assertAdjustmentLimit,
+  assertDateOrder,
+  assertSettlementIsDraft,
+  requireRecord,
+  type NewAdjustment,
+  type NewSettlement,
+  type Settlement,
+} from '@tramo/domain';
+import type {CommandContext, RequestContext} from '../context.ts';
+import {runCommand} from '../db/runCommand.ts';
+import {getParty} from '../rates/partyQueries.ts';
+import {getSettlement} from './readSettlements.ts';
+import {
+  deleteDraftRow,
+  getSettlementRow,
+  insertDraft,
+  updateDraftRow,
+  type DraftTerms,
+} from './settlementQueries.ts';
+
+/** Runs a command that returns a draft's id, then computes the draft outside the company's lock. */
+async function runDraftCommand(
+  context: RequestContext,
+  command: (context: CommandContext) => Promise<string>,
+): Promise<Settlement> {
+  const settlementId = await runCommand(context, commandContext => {
+    commandContext.publishChange({type: 'settlements_changed'});
+    return command(commandContext);
+  });
+  return getSettlement(context, settlementId);
+}
+
+export function createDraft(
+  requestContext: RequestContext,
+  draft: NewSettlement,
+): Promise<Settlement> {
+  return runDraftCommand(requestContext, async context => {
+    await getParty(context, draft);
+    assertDateOrder(draft.periodFrom, draft.periodTo);
+    return (await insertDraft(context, draft)).id;
+  });
+}
+
+export function updateDraft(
+  requestContext: RequestContext,
+  settlementId: string,
+  getChanges: (draft: DraftTerms) => Partial<DraftTerms>,
+): Promise<Settlement> {
+  return runDraftCommand(requestContext, async context => {
+    const row = await getSettlementRow(context, settlementId);
+    assertSettlementIsDraft(row);
+    const draft = {...row, ...getChanges(row)};
+    assertDateOrder(draft.periodFrom, draft.periodTo);
+    assertAdjustmentLimit(draft.adjustments);
+    await updateDraftRow(context, draft);
+    return settlementId;
+  });
+}
+
+export function addAdjustment(
+  context: RequestContext,
+  settlementId: string,
+  adjustment: NewAdjustment,
+): Promise<Settlement> {
+  return updateDraft(context, settlementId, ({adjustments}) => ({
+    adjustments: [...adjustments, {...adjustment, id: randomUUID()}],
+  }));
+}
+
+export function deleteAdjustment(
+  context: RequestContext,
+  settlementId: string,
+  adjustmentId: string,
+): Promise<Settlement> {
+  return updateDraft(context, settlementId, ({adjustments}) => {
+    const adjustment = requireRecord(
+      adjustments.find(({id}) => id === adjustmentId),
+      'adjustment',
+      adjustmentId,
+    );
+    return {adjustments: adjustments.filter(other => other !== adjustment)};
+  });
+}
+
+export async function deleteDraft(
+  context: CommandContext,
+  settlementId: string,
+): Promise<void> {
+  assertSettlementIsDraft(await getSettlementRow(context, settlementId));
+  await deleteDraftRow(context, settlementId);
+  context.publishChange({type: 'settlements_changed'});
+}

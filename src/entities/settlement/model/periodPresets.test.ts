@@ -1,0 +1,11 @@
+import {listPeriodPresets} from './periodPresets';
+
+test.each([
+  ['lastWeek', '2027-01-08', '2026-12-28', '2027-01-03'],
+  ['lastWeek', '2027-01-10', '2026-12-28', '2027-01-03'],
+  ['lastHalfMonth', '2028-03-15', '2028-02-16', '2028-02-29'],
+  ['lastHalfMonth', '2028-03-16', '2028-03-01', '2028-03-15'],
+  ['lastMonth', '2027-01-31', '2026-12-01', '2026-12-31'],
+])('%s on %s runs from %s to %s', (name, today, periodFrom, periodTo) => {
+  expect(listPeriodPresets(today)).toContainEqual({name, periodFrom, periodTo});
+});

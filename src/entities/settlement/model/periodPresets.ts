@@ -1,0 +1,42 @@
+import {addDays} from '@tramo/domain';
+import dayjs from 'dayjs';
+
+/** Without `periodFrom`, the period keeps its start: by default, the day after the party's last close. */
+export interface PeriodChoice {
+  periodFrom?: string;
+  periodTo: string;
+}
+
+interface PeriodPreset extends PeriodChoice {
+  name:
+    | 'untilToday'
+    | 'untilYesterday'
+    | 'lastWeek'
+    | 'lastHalfMonth'
+    | 'lastMonth';
+}
+
+/** A week runs from Monday to Sunday, and a month's first half ends on the 15th. */
+export function listPeriodPresets(today: string): PeriodPreset[] {
+  const lastSunday = addDays(today, -(dayjs(today).day() || 7));
+  const lastMonthEnd = addDays(today, -dayjs(today).date());
+  const lastMonthStart = addDays(lastMonthEnd, 1 - dayjs(lastMonthEnd).date());
+  const lastHalfMonth =
+    dayjs(today).date() > 15
+      ? {
+          periodFrom: addDays(lastMonthEnd, 1),
+          periodTo: addDays(lastMonthEnd, 15),
+        }
+      : {periodFrom: addDays(lastMonthStart, 15), periodTo: lastMonthEnd};
+  return [
+    {name: 'untilToday', periodTo: today},
+    {name: 'untilYesterday', periodTo: addDays(today, -1)},
+    {
+      name: 'lastWeek',
+      periodFrom: addDays(lastSunday, -6),
+      periodTo: lastSunday,
+    },
+    {name: 'lastHalfMonth', ...lastHalfMonth},
+    {name: 'lastMonth', periodFrom: lastMonthStart, periodTo: lastMonthEnd},
+  ];
+}

@@ -1,0 +1,44 @@
+import {formatMoney} from '@tramo/domain';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+
+interface SettlementFormatters {
+  formatAmount: (amount: string, currency: string) => string;
+  /** Keeps the three decimals of a weight or a volume, so that quantity times rate can be checked. */
+  formatQuantity: (quantity: number) => string;
+  /** "Jan 3, 2027" */
+  formatDate: (date: string) => string;
+  /** "Dec 28, 2026 – Jan 3, 2027" */
+  formatPeriod: (firstDate: string, lastDate: string) => string;
+  /** "Dec 28 – Jan 3" */
+  formatShortPeriod: (firstDate: string, lastDate: string) => string;
+}
+
+function createRangeFormatter(
+  formatDate: (date: string) => string,
+): SettlementFormatters['formatPeriod'] {
+  return (firstDate, lastDate) =>
+    firstDate === lastDate
+      ? formatDate(firstDate)
+      : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+}
+
+export function useSettlementFormatters(): SettlementFormatters {
+  const {localeTag, formatDateParts, formatShortDate} = useFormatters();
+
+  function formatDate(date: string): string {
+    return formatDateParts(date, {
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+    });
+  }
+
+  return {
+    formatAmount: (amount, currency) =>
+      formatMoney(amount, currency, localeTag),
+    formatQuantity: quantity => quantity.toLocaleString(localeTag),
+    formatDate,
+    formatPeriod: createRangeFormatter(formatDate),
+    formatShortPeriod: createRangeFormatter(formatShortDate),
+  };
+}

@@ -1,0 +1,141 @@
+import type {Period} from '@tramo/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {Button} from '@/shared/ui/Button';
+import {RowCard} from '@/shared/ui/Card';
+import {ListRow} from '@/shared/ui/ListRow';
+import {MonthCalendar} from '@/shared/ui/MonthCalendar';
+import {PickerField} from '@/shared/ui/PickerField';
+import {Sheet} from '@/shared/ui/Sheet';
+import {listPeriodPresets, type PeriodChoice} from '../model/periodPresets';
+import {useSettlementFormatters} from '../model/useSettlementFormatters';
+
+interface PeriodFieldProps {
+  value: PeriodChoice;
+  onChange: (choice: PeriodChoice) => void;
+}
+
+/** The first tap starts a range and the second completes it, in either direction. */
+function RangePicker({value, onChange}: PeriodFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatShortPeriod} = useSettlementFormatters();
+  const [anchorDate, setAnchorDate] = useState<string | null>(null);
+  const [range, setRange] = useState<Period>({
+    periodFrom: value.periodFrom ?? value.periodTo,
+    periodTo: value.periodTo,
+  });
+
+  function selectDate(date: string): void {
+    const otherDate = anchorDate ?? date;
+    setRange(
+      date < otherDate
+        ? {periodFrom: date, periodTo: otherDate}
+        : {periodFrom: otherDate, periodTo: date},
+    );
+    setAnchorDate(anchorDate ? null : date);
+  }
+
+  return (
+    <>
+      <MonthCalendar
+        firstDate={range.periodFrom}
+        lastDate={range.periodTo}
+        onSelect={selectDate}
+      />
+      <Button
+        icon="check"
+        label={t('period.apply', {
+          period: formatShortPeriod(range.periodFrom, range.periodTo),
+        })}
+        onPress={() => onChange(range)}
+      />
+    </>
+  );
+}
+
+export function PeriodField({
+  value,
+  onChange,
+  startDate,
+}: PeriodFieldProps & {
+  /** The start of the presets that only set an end. */
+  startDate?: string;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {today} = useCompany();
+  const {formatPeriod, formatShortPeriod} = useSettlementFormatters();
+  const presetSheet = useDisclosure();
+  const calendarSheet = useDisclosure();
+  const presets = listPeriodPresets(today)
+    .map(preset => ({periodFrom: startDate, ...preset}))
+    .filter(({periodFrom, periodTo}) => !periodFrom || periodFrom <= periodTo);
+
+  function selectPeriod(choice: PeriodChoice): void {
+    presetSheet.close();
+    calendarSheet.close();
+    onChange(choice);
+  }
+
+  function openCalendar(): void {
+    presetSheet.close();
+    calendarSheet.open();
+  }
+
+  return (
+    <>
+      <PickerField
+        hideLabel
+        label={t('period.label')}
+        icon="calendar-month-outline"
+        valueText={
+          value.periodFrom
+            ? formatPeriod(value.periodFrom, value.periodTo)
+            : t('period.lastCloseUntil', {
+                date: formatShortPeriod(value.periodTo, value.periodTo),
+              })
+        }
+        onPress={presetSheet.open}
+      />
+      <Sheet
+        isOpen={presetSheet.isOpen}
+        onClose={presetSheet.close}
+        title={t('period.label')}>
+        <RowCard>
+          {presets.map(({name, periodFrom, periodTo}) => (
+            <ListRow
+              key={name}
+              title={t(`period.preset.${name}`)}
+              subtitle={
+                periodFrom
+                  ? formatShortPeriod(periodFrom, periodTo)
+                  : t('period.sinceLastClose')
+              }
+              selection={{
+                role: 'radio',
+                isChecked:
+                  periodFrom === value.periodFrom &&
+                  periodTo === value.periodTo,
+              }}
+              onPress={() => selectPeriod({periodFrom, periodTo})}
+            />
+          ))}
+        </RowCard>
+        <Button
+          variant="outline"
+          icon="calendar-range"
+          label={t('period.chooseDates')}
+          onPress={openCalendar}
+        />
+      </Sheet>
+      <Sheet
+        isOpen={calendarSheet.isOpen}
+        onClose={calendarSheet.close}
+        title={t('period.chooseDates')}
+        message={t('period.calendarHint')}>
+        <RangePicker value={value} onChange={selectPeriod} />
+      </Sheet>
+    </>
+  );
+}

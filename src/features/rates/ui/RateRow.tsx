@@ -1,0 +1,89 @@
+import {rateEndpoints, type Party, type Rate} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {AmountText} from '@/entities/settlement/ui/amounts';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {ActionSheet} from '@/shared/ui/ActionSheet';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {ListRow} from '@/shared/ui/ListRow';
+
+const EDIT_ACTIONS = [
+  {mode: 'change', icon: 'calendar-edit'},
+  {mode: 'end', icon: 'calendar-remove-outline'},
+  {mode: 'correct', icon: 'pencil-outline'},
+] as const;
+
+export function RateRow({
+  party,
+  rate,
+}: {
+  party: Party;
+  rate: Rate;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {formatDate, formatPeriod} = useSettlementFormatters();
+  const actionSheet = useDisclosure();
+  const deleteSheet = useDisclosure();
+  const deletion = useApiMutation(rateEndpoints.delete, {
+    onSuccess: deleteSheet.close,
+  });
+  const {id, unit, effectiveFrom, effectiveTo} = rate;
+
+  function formatValidity(): string {
+    if (!effectiveFrom) {
+      return effectiveTo
+        ? t('rates.untilDate', {date: formatDate(effectiveTo)})
+        : t('rates.allUnsettledWork');
+    }
+    return effectiveTo
+      ? formatPeriod(effectiveFrom, effectiveTo)
+      : t('rates.fromDate', {date: formatDate(effectiveFrom)});
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t(`rateUnit.${unit}.name`)}
+        subtitle={formatValidity()}
+        trailing={<AmountText amount={rate.amount} currency={rate.currency} />}
+        onPress={actionSheet.open}
+      />
+      <ActionSheet
+        isOpen={actionSheet.isOpen}
+        onClose={actionSheet.close}
+        title={t(`rateUnit.${unit}.name`)}
+        message={t(`rateUnit.${unit}.explanation`)}
+        actions={[
+          ...EDIT_ACTIONS.map(({mode, icon}) => ({
+            icon,
+            label: t(`rateForm.title.${mode}`),
+            description: t(`rateForm.effect.${mode}`),
+            onPress: () => navigation.navigate('RateForm', {party, mode, rate}),
+          })),
+          {
+            icon: 'delete-outline',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: deleteSheet.open,
+          },
+        ]}
+      />
+      <ConfirmSheet
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        title={t('rates.deleteTitle')}
+        message={t('rates.deleteMessage')}
+        confirmButton={{
+          variant: 'danger',
+          label: t('common.delete'),
+          isBusy: deletion.isPending,
+          onPress: () => deletion.mutate({params: {id}}),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {settlementEndpoints, type Settlement} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {PartyAvatar} from '@/entities/settlement/ui/PartyAvatar';
+import {PeriodField} from '@/entities/settlement/ui/PeriodField';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {usePalette} from '@/shared/theme/themeHooks';
+import {AppText} from '@/shared/ui/AppText';
+import {Badge, type Appearance} from '@/shared/ui/Badge';
+import {Card} from '@/shared/ui/Card';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+
+const STATE_APPEARANCE: Record<Settlement['state'], Appearance> = {
+  draft: {tone: 'neutral', icon: 'file-edit-outline'},
+  closed: {tone: 'success', icon: 'lock-outline'},
+};
+
+export function PartyCard({
+  settlement,
+}: {
+  settlement: Settlement;
+}): ReactElement {
+  const {t} = useTranslation();
+  const palette = usePalette();
+  const {formatPeriod} = useSettlementFormatters();
+  const update = useApiMutation(settlementEndpoints.update);
+  const {id, state, partyType, partyName, periodFrom, periodTo} = settlement;
+
+  return (
+    <Card>
+      <Row gap="md">
+        <PartyAvatar name={partyName} />
+        <Column fill>
+          <AppText size="subtitle" weight="bold">
+            {partyName}
+          </AppText>
+          <AppText size="small" color="muted">
+            {t(`party.${partyType}`)}
+          </AppText>
+        </Column>
+        {update.isPending && <ActivityIndicator color={palette.brand} />}
+        <Badge
+          {...STATE_APPEARANCE[state]}
+          label={t(`settlement.state.${state}`)}
+        />
+      </Row>
+      {state === 'draft' ? (
+        <PeriodField
+          value={settlement}
+          startDate={periodFrom}
+          onChange={body => update.mutate({params: {id}, body})}
+        />
+      ) : (
+        <Row>
+          <Icon name="calendar-month-outline" size={22} />
+          <AppText>{formatPeriod(periodFrom, periodTo)}</AppText>
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import {settlementEndpoints} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TotalCard} from '@/entities/settlement/ui/amounts';
+import {useApiQuery} from '@/shared/api/queryHooks';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {QueryScreen} from '@/shared/ui/QueryScreen';
+import {Screen} from '@/shared/ui/Screen';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {AdjustmentSection} from './AdjustmentSection';
+import {PartyCard} from './PartyCard';
+import {SettlementFooter} from './SettlementFooter';
+import {SettlementMenu} from './SettlementMenu';
+import {CloseBlockers, SettlementWarnings} from './settlementNotices';
+import {WorkSections} from './WorkSections';
+
+export function SettlementDetailScreen({
+  route: {params},
+}: ScreenProps<'SettlementDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useApiQuery(settlementEndpoints.get, {
+    params: {id: params.settlementId},
+  });
+
+  return (
+    <QueryScreen title={t('settlement.title')} query={query}>
+      {settlement => (
+        <Screen
+          title={
+            settlement.number
+              ? t('settlement.numbered', {number: settlement.number})
+              : t('settlement.title')
+          }
+          subtitle={t(`settlement.document.${settlement.partyType}`)}
+          headerRight={<SettlementMenu settlement={settlement} />}
+          footer={<SettlementFooter settlement={settlement} />}>
+          <ScrollBody onRefresh={query.refetch}>
+            <PartyCard settlement={settlement} />
+            <CloseBlockers settlement={settlement} />
+            <WorkSections settlement={settlement} />
+            <AdjustmentSection settlement={settlement} />
+            <TotalCard
+              partyType={settlement.partyType}
+              amount={settlement.total}
+              currency={settlement.currency}
+            />
+            <SettlementWarnings settlement={settlement} />
+          </ScrollBody>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import {
+  groupBy,
+  sumAmounts,
+  type RateUnit,
+  type Settlement,
+  type WorkLine,
+} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {AmountText} from '@/entities/settlement/ui/amounts';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {Banner} from '@/shared/ui/Banner';
+import {RowCard} from '@/shared/ui/Card';
+import {ListRow} from '@/shared/ui/ListRow';
+import {Section} from '@/shared/ui/Section';
+
+const UNIT_SUFFIXES: Partial<Record<RateUnit, string>> = {
+  lb: ' lb',
+  ft3: ' ft³',
+};
+
+export function WorkSections({
+  settlement,
+}: {
+  settlement: Settlement;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {formatAmount, formatQuantity, formatShortPeriod} =
+    useSettlementFormatters();
+  const {id: settlementId, currency, unratedStopCount} = settlement;
+  const workLines = settlement.lines.filter(line => line.kind !== 'adjustment');
+
+  function formatCalculation(line: WorkLine): string {
+    const needsDates =
+      line.kind !== 'period' ||
+      workLines.some(
+        other =>
+          other !== line && other.kind === 'period' && other.unit === line.unit,
+      );
+    return joinDetails(
+      `${formatQuantity(line.qty)}${UNIT_SUFFIXES[line.unit] ?? ''} × ${formatAmount(line.rate, currency)}`,
+      needsDates && formatShortPeriod(line.dateFrom, line.dateTo),
+      line.reversedNumber,
+    );
+  }
+
+  if (workLines.length === 0 && unratedStopCount === 0) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="information-outline"
+        title={t('settlement.noWork')}
+      />
+    );
+  }
+  return (
+    <>
+      {[...groupBy(workLines, line => line.kind)].map(([kind, lines]) => (
+        <Section
+          key={kind}
+          title={t(`settlement.section.${kind}`)}
+          detail={t('settlement.quantityTimesRate')}>
+          <RowCard>
+            {lines.map(line => (
+              <ListRow
+                key={line.id}
+                title={t(`rateUnit.${line.unit}.line`)}
+                subtitle={formatCalculation(line)}
+                trailing={
+                  <AmountText amount={line.amount} currency={currency} />
+                }
+                onPress={() =>
+                  navigation.navigate('SettlementStops', {settlementId, line})
+                }
+              />
+            ))}
+            {lines.length > 1 && lines.length < settlement.lines.length && (
+              <ListRow
+                title={t('settlement.subtotal')}
+                trailing={
+                  <AmountText amount={sumAmounts(lines)} currency={currency} />
+                }
+              />
+            )}
+          </RowCard>
+        </Section>
+      ))}
+    </>
+  );
+}

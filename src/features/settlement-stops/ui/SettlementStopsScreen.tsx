@@ -1,0 +1,82 @@
+import {settlementEndpoints, type SettlementStop} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {usePagedQuery} from '@/shared/api/queryHooks';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
+import {usePermission} from '@/shared/services/storeHooks';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {ListRow} from '@/shared/ui/ListRow';
+import {PagedList} from '@/shared/ui/PagedList';
+import {Screen} from '@/shared/ui/Screen';
+
+export function SettlementStopsScreen({
+  route: {params},
+}: ScreenProps<'SettlementStops'>): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpenShipments = usePermission('runOperations');
+  const {formatShortDate} = useFormatters();
+  const {formatQuantity, formatShortPeriod} = useSettlementFormatters();
+  const {kind, unit, dateFrom, dateTo, reversedNumber} = params.line;
+  const query = usePagedQuery(settlementEndpoints.listStops, {
+    params: {id: params.settlementId},
+    query: {
+      kind,
+      dateFrom,
+      dateTo,
+      reversedNumber: reversedNumber ?? undefined,
+    },
+  });
+
+  function formatMeasure(stop: SettlementStop): string {
+    switch (unit) {
+      case 'lb':
+        return `${formatQuantity(stop.weightLb)} lb`;
+      case 'ft3':
+        return `${formatQuantity(stop.volumeFt3)} ft³`;
+      default:
+        return t('counts.boxes', {count: stop.boxCount});
+    }
+  }
+
+  function openShipment({shipmentId}: SettlementStop): void {
+    navigation.navigate('ShipmentDetail', {shipmentId});
+  }
+
+  return (
+    <Screen
+      title={t(`rateUnit.${unit}.line`)}
+      subtitle={joinDetails(
+        kind !== 'period' && t(`settlement.section.${kind}`),
+        formatShortPeriod(dateFrom, dateTo),
+      )}>
+      <PagedList
+        query={query}
+        renderItem={stop => (
+          <ListRow
+            title={stop.trackingCode}
+            subtitle={[
+              joinDetails(
+                formatShortDate(stop.date),
+                t('route.number', {number: stop.routeNumber}),
+              ),
+              joinDetails(stop.recipientName, stop.addressText),
+            ].join('\n')}
+            trailing={formatMeasure(stop)}
+            onPress={canOpenShipments ? () => openShipment(stop) : undefined}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="map-marker-off-outline"
+            title={t('common.noResults')}
+            message={t('settlement.noStops')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

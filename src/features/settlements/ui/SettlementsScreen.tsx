@@ -1,0 +1,59 @@
+import {PARTY_TYPES, type PartyType} from '@tramo/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useCompany} from '@/entities/company/model/useCompany';
+import type {PeriodChoice} from '@/entities/settlement/model/periodPresets';
+import {PeriodField} from '@/entities/settlement/ui/PeriodField';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {SPACING} from '@/shared/theme/tokens';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Screen} from '@/shared/ui/Screen';
+import {Tabs} from '@/shared/ui/Tabs';
+import {BalanceList} from './BalanceList';
+import {ClosedSettlementList} from './ClosedSettlementList';
+
+export function SettlementsScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {today} = useCompany();
+  const [tab, setTab] = useState<PartyType | 'closed'>('driver');
+  const [chosenPeriod, setChosenPeriod] = useState<PeriodChoice>();
+  const period = chosenPeriod ?? {periodTo: today};
+
+  return (
+    <Screen
+      title={t('menu.Settlements')}
+      headerRight={
+        <IconButton
+          variant="header"
+          icon="tag-outline"
+          label={t('rates.title')}
+          onPress={() => navigation.navigate('Rates')}
+        />
+      }>
+      <Tabs
+        tabs={[...PARTY_TYPES, 'closed' as const].map(value => ({
+          value,
+          label: t(`settlements.tab.${value}`),
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'closed' ? (
+        <ClosedSettlementList />
+      ) : (
+        <>
+          <View style={styles.periodBar}>
+            <PeriodField value={period} onChange={setChosenPeriod} />
+          </View>
+          <BalanceList partyType={tab} period={period} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  periodBar: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.md},
+});
