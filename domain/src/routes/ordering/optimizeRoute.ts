@@ -1,8 +1,11 @@
-import {getElement} from '../../common/collections.ts';
-import {measureDistanceM, type LatLng} from '../../common/geography.ts';
+import {getElement, groupBy} from '../../common/collections.ts';
+import type {LatLng} from '../../common/geography.ts';
+import {createGraph} from './createGraph.ts';
 import {findNearestIndex} from './findNearestIndex.ts';
+import {searchShortestPath} from './searchShortestPath.ts';
 
-const MIN_GAIN_M = 0.001;
+/** A count and not a time limit, so that every phone computes the same order. */
+export const ROUTE_SEARCH_ITERATION_COUNT = 600;
 
 export interface RouteProblem {
   stops: LatLng[];
@@ -10,61 +13,47 @@ export interface RouteProblem {
   returnPoint: LatLng;
 }
 
-/** Returns stop indices. The first is `startIndex`; the last is the other stop nearest `returnPoint`. */
-export function optimizeRoute({
-  stops,
-  startIndex,
-  returnPoint,
-}: RouteProblem): number[] {
-  if (stops.length <= 1) {
-    return stops.map((_, index) => index);
-  }
-  const endIndex = findNearestIndex(stops, returnPoint, [startIndex]);
-  const order = buildNearestNeighborOrder(stops, startIndex, endIndex);
-  improveWithTwoOpt(stops, order);
-  return order;
-}
-
-function buildNearestNeighborOrder(
+/** Groups the indices of stops with equal coordinates. `startIndex` comes first overall, and `endIndex` last. */
+function groupStopsByLocation(
   stops: LatLng[],
   startIndex: number,
   endIndex: number,
-): number[] {
-  const order = [startIndex];
-  while (order.length < stops.length - 1) {
-    const lastStop = getElement(stops, getElement(order, order.length - 1));
-    order.push(findNearestIndex(stops, lastStop, [...order, endIndex]));
+): number[][] {
+  function getLocationKey(index: number): string {
+    const {lat, lng} = getElement(stops, index);
+    return `${lat},${lng}`;
   }
-  return [...order, endIndex];
+
+  const groups = groupBy(
+    [...stops.keys()].filter(
+      index => index !== startIndex && index !== endIndex,
+    ),
+    getLocationKey,
+  );
+  function removeGroupAt(index: number): number[] {
+    const group = groups.get(getLocationKey(index)) ?? [];
+    groups.delete(getLocationKey(index));
+    return group;
+  }
+
+  const firstGroup = [startIndex, ...removeGroupAt(startIndex)];
+  const lastGroup = [...removeGroupAt(endIndex), endIndex];
+  return [firstGroup, ...groups.values(), lastGroup];
 }
 
-/** Reverses inner segments of `order` in place until no reversal shortens the path. */
-function improveWithTwoOpt(stops: LatLng[], order: number[]): void {
-  function measureEdgeM(from: number, to: number): number {
-    return measureDistanceM(
-      getElement(stops, getElement(order, from)),
-      getElement(stops, getElement(order, to)),
-    );
+/** Returns stop indices. The first is `startIndex`; the last is the other stop nearest `returnPoint`. */
+export function optimizeRoute(
+  {stops, startIndex, returnPoint}: RouteProblem,
+  iterationCount = ROUTE_SEARCH_ITERATION_COUNT,
+): number[] {
+  if (stops.length <= 1) {
+    return [...stops.keys()];
   }
-
-  let hasImproved = true;
-  while (hasImproved) {
-    hasImproved = false;
-    for (let first = 1; first < order.length - 2; first++) {
-      for (let last = first + 1; last < order.length - 1; last++) {
-        const removedM =
-          measureEdgeM(first - 1, first) + measureEdgeM(last, last + 1);
-        const addedM =
-          measureEdgeM(first - 1, last) + measureEdgeM(first, last + 1);
-        if (removedM - addedM > MIN_GAIN_M) {
-          order.splice(
-            first,
-            last - first + 1,
-            ...order.slice(first, last + 1).reverse(),
-          );
-          hasImproved = true;
-        }
-      }
-    }
-  }
+  const endIndex = findNearestIndex(stops, returnPoint, [startIndex]);
+  const groups = groupStopsByLocation(stops, startIndex, endIndex);
+  const graph = createGraph(
+    groups.map(group => getElement(stops, getElement(group, 0))),
+  );
+  const {nodes} = searchShortestPath(graph, iterationCount);
+  return [...nodes].flatMap(node => getElement(groups, node));
 }
