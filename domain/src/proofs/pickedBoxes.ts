@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {createTextSchema, idSchema} from '../common/schemas.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
 import {
-  shipmentFields,
+  MAX_BOX_COUNT,
   type Box,
   type ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
@@ -17,7 +17,7 @@ export type PickedBox = z.output<typeof pickedBoxSchema>;
 
 export const pickedBoxesSchema = z
   .array(pickedBoxSchema)
-  .max(shipmentFields.boxCount.maxValue ?? 0)
+  .max(MAX_BOX_COUNT)
   .refine(pickedBoxes => {
     const boxIds = pickedBoxes.flatMap(({boxId}) => boxId ?? []);
     return new Set(boxIds).size === boxIds.length;

@@ -26,7 +26,6 @@ export const voidProofSchema = z.object({reason: proofReasonSchema.min(1)});
 export const officeProofSchema = z.object({
   receiverName: receiverNameSchema.min(1),
   reason: proofReasonSchema.min(1),
-  photoUrl: newProofSchema.shape.photoUrl,
 });
 export type OfficeProof = z.output<typeof officeProofSchema>;
 

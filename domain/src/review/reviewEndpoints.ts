@@ -82,8 +82,7 @@ export const reviewEndpoints = {
   correctPickup: {
     method: 'post',
     path: '/shipments/:id/correct-pickup',
-    summary:
-      'Set the boxes, weight and volume of a pickup with another box count',
+    summary: 'Set the boxes, weight and volume of a pickup in review',
     permission: 'resolveReview',
     params: idParamsSchema,
     body: pickupCorrectionSchema,

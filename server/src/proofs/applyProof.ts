@@ -52,9 +52,9 @@ async function applyPickup(
   stop: Stop,
   route: RouteSummary,
 ): Promise<void> {
-  const {id, pickedBoxes} = proof;
+  const {pickedBoxes} = proof;
   if (hasBoxCountMismatch(pickedBoxes, stop.shipment.boxCount)) {
-    await updateBoxReview(context, id, true);
+    await updateBoxReview(context, stop.shipmentId, true);
   }
   const shipment = await addExtraBoxes(context, stop.shipment, pickedBoxes);
   await saveProofEffects(context, proof, {...stop, shipment}, route);

@@ -13,6 +13,7 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
+  queryRowsUnprepared,
 } from '../db/query.ts';
 
 const SELECT_PROOFS = `
@@ -44,7 +45,7 @@ export async function listProofs(
   {shipmentId, routeId, cursor, limit}: ProofQuery,
   authorId?: string,
 ): Promise<Page<Proof>> {
-  const rows = await queryRows<Proof>(
+  const rows = await queryRowsUnprepared<Proof>(
     db,
     `${SELECT_PROOFS}
        AND ($2::uuid IS NULL OR proofs.shipment_id = $2)
@@ -179,12 +180,13 @@ export function updateProofStatus(
 
 export function updateBoxReview(
   {db, companyId}: CompanyScope,
-  proofId: string,
+  shipmentId: string,
   needsBoxReview: boolean,
 ): Promise<void> {
   return executeStatement(
     db,
-    'UPDATE proofs SET needs_box_review = $3 WHERE company_id = $1 AND id = $2',
-    [companyId, proofId, needsBoxReview],
+    `UPDATE proofs SET needs_box_review = $3
+     WHERE company_id = $1 AND shipment_id = $2 AND kind = 'picked' AND status = 'applied'`,
+    [companyId, shipmentId, needsBoxReview],
   );
 }

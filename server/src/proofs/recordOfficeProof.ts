@@ -9,7 +9,6 @@ import {
 } from '@tramo/domain';
 import type {CommandContext, RequestContext} from '../context.ts';
 import {queryRow} from '../db/query.ts';
-import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
 import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
@@ -44,7 +43,6 @@ export async function recordOfficeProof(
       `Shipment ${shipmentId} is undispatched, completed or canceled: state=${shipment.state}`,
     );
   }
-  await assertUserUploadedMedia(context, officeProof.photoUrl);
 
   const stop = await getLatestDispatchedStop(context, shipmentId);
   const route = await getRouteSummary(context, stop.routeId);

@@ -15,7 +15,7 @@ import {updateBoxReview} from '../proofs/proofQueries.ts';
 import {isShipmentSettled} from '../settlements/isShipmentSettled.ts';
 import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
 import {getShipment} from '../shipments/shipmentQueries.ts';
-import {getReviewItemId} from './reviewQueries.ts';
+import {assertShipmentIsInReview} from './reviewQueries.ts';
 
 /** Numbers the received boxes first and the uncollected ones last, where a resize deletes them. */
 async function renumberBoxesByState(
@@ -63,11 +63,10 @@ export async function correctPickup(
 ): Promise<ShipmentWithBoxes> {
   const {boxCount, weightLb, volumeFt3} = correction;
   const shipment = await getShipment(context, shipmentId);
-  const proofId = await getReviewItemId(
-    context,
-    shipmentId,
+  await assertShipmentIsInReview(context, shipmentId, [
     'box_count_mismatch',
-  );
+    'pickup_not_scanned',
+  ]);
   assertFieldsAreEditable(
     {...shipment, isSettled: await isShipmentSettled(context, shipmentId)},
     listChangedFields(shipment, {weightLb, volumeFt3}),
@@ -79,7 +78,7 @@ export async function correctPickup(
     'UPDATE shipments SET weight_lb = $3, volume_ft3 = $4 WHERE company_id = $1 AND id = $2',
     [context.companyId, shipmentId, weightLb, volumeFt3],
   );
-  await updateBoxReview(context, proofId, false);
+  await updateBoxReview(context, shipmentId, false);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'pickup_corrected',
     details: correction,

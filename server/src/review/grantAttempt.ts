@@ -3,7 +3,7 @@ import type {CommandContext} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
 import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
 import {getShipment} from '../shipments/shipmentQueries.ts';
-import {getReviewItemId} from './reviewQueries.ts';
+import {assertShipmentIsInReview} from './reviewQueries.ts';
 
 /** Leaves exactly one attempt, also when the company has lowered `maxAttempts` since the last one. */
 export async function grantAttempt(
@@ -11,7 +11,7 @@ export async function grantAttempt(
   shipmentId: string,
 ): Promise<ShipmentWithBoxes> {
   const shipment = await getShipment(context, shipmentId);
-  await getReviewItemId(context, shipmentId, 'max_attempts');
+  await assertShipmentIsInReview(context, shipmentId, ['max_attempts']);
 
   const extraAttempts = shipment.attempts + 1 - context.company.maxAttempts;
   await executeStatement(

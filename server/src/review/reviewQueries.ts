@@ -95,22 +95,21 @@ export async function listReviewItems(
   );
 }
 
-/** Throws `review_item_resolved` when the shipment has no item of `type`, as after another manager's decision. */
-export async function getReviewItemId(
+/** Throws when the shipment has no item of any of `types`, as after another manager's decision. */
+export async function assertShipmentIsInReview(
   context: RequestContext,
   shipmentId: string,
-  type: ReviewItem['type'],
-): Promise<string> {
-  const item = await queryOptionalRow<{id: string}>(
+  types: ReviewItem['type'][],
+): Promise<void> {
+  const item = await queryOptionalRow(
     context.db,
-    `SELECT id FROM ${REVIEW_ITEMS} WHERE shipment_id = $4 AND type = $5`,
-    [...getReviewParameters(context), shipmentId, type],
+    `SELECT id FROM ${REVIEW_ITEMS} WHERE shipment_id = $4 AND type = ANY($5)`,
+    [...getReviewParameters(context), shipmentId, types],
   );
   if (!item) {
     throw new DomainError(
       'review_item_resolved',
-      `Shipment ${shipmentId} has no review item of type=${type}`,
+      `Shipment ${shipmentId} has no review item of types=[${types.join(', ')}]`,
     );
   }
-  return item.id;
 }

@@ -37,6 +37,100 @@ export const proofs = {
     reason: 'Reason',
     done: 'Proof voided',
   },
+  officeProof: {
+    title: 'Record office proof',
+    heading: {
+      delivery: 'Marks the shipment as delivered',
+      pickup: 'Marks the shipment as picked up',
+    },
+    message:
+      'The client is billed, and the driver of its latest route is paid. The proof has no position and shows that the office recorded it.',
+    reason: 'Why there is no proof from the driver',
+    done: 'Office proof recorded',
+  },
+  createDelivery: {
+    title: 'Create delivery',
+    destination: 'Destination',
+    trackingCodeHint: 'The delivery is a new shipment with its own labels.',
+    createdTitle: 'Delivery {{trackingCode}} created',
+    createdMessage:
+      'It is received and ready for a route. Put the new labels over the old ones.',
+    printLabels_one: 'Print label',
+    printLabels_other: 'Print {{count}} labels',
+    open: 'Open delivery',
+  },
+  review: {
+    itemCount_one: '{{count}} item needs a decision',
+    itemCount_other: '{{count}} items need a decision',
+    emptyTitle: 'Nothing to review',
+    emptyMessage:
+      'Doubtful proofs, missing boxes and shipments without attempts show up here.',
+    resolvedTitle: 'Resolved',
+    resolvedMessage: 'This item no longer needs a decision.',
+    readOnly: 'A manager or an administrator decides on this item.',
+    type: {
+      proof_pending_review: 'Proof to review',
+      box_count_mismatch: 'Different box count',
+      box_left_behind: 'Box left behind',
+      max_attempts: 'No attempts left',
+      return_not_scanned: 'Return not scanned',
+      pickup_not_scanned: 'Pickup not scanned',
+    },
+    cause: {
+      already_completed: 'Another proof already completed the shipment.',
+      shipment_canceled: 'The shipment was canceled before the proof arrived.',
+      box_scanned_back: 'A box was scanned back at the warehouse.',
+      proof_incomplete: 'It lacks evidence that the stop requires.',
+      distance_exceeded: 'It was taken too far from the destination.',
+      requested: 'The driver asked for a review.',
+      box_count_mismatch:
+        'The driver did not collect the expected number of boxes.',
+      box_left_behind: 'A box was not found at loading.',
+      max_attempts: 'Every allowed attempt has failed.',
+      return_not_scanned: 'Not back at the warehouse after 24 hours.',
+      pickup_not_scanned: 'Not at the warehouse after 24 hours.',
+    },
+    awaitedBoxes: 'Boxes to find',
+    comparison: {
+      title: 'Compare the proofs',
+      pending: 'To review',
+      applied: 'Applied',
+      author: 'Recorded by',
+      distance: 'Distance to the destination',
+      note: 'Note',
+    },
+    otherActions: 'Other options',
+    action: {
+      accept: 'Accept',
+      reject: 'Reject',
+      grantAttempt: 'Grant another attempt',
+      returnToClient: 'Return to the client',
+      cancel: 'Cancel the shipment',
+      reportLost: 'Cancel as lost',
+      correctPickup: 'Correct the pickup',
+      officeProof: 'Record office proof',
+      voidProof: 'Void the proof',
+      receive: 'Scan in Receiving',
+    },
+    accept: {
+      title: 'Accept this proof?',
+      message:
+        'It counts like any other proof of {{authorName}}, for billing and pay too.',
+      replacementMessage:
+        'It replaces the proof of {{authorName}}, which is voided. The client is billed only once.',
+      done: 'Proof accepted',
+    },
+    reject: {
+      title: 'Reject this proof?',
+      message:
+        'It is neither billed nor paid, and stays in the history. If the stop is still open, {{authorName}} gets it back.',
+      done: 'Proof rejected',
+    },
+    attemptGranted: 'The shipment can be routed once more',
+    correctionMessage:
+      'The client is billed for these amounts, and the warehouse awaits this many boxes.',
+    pickupCorrected: 'Pickup corrected',
+  },
   errors: {
     stop_not_open: 'The route of this stop has not been dispatched.',
     invalid_proof_status: 'Someone has already decided on this proof.',

@@ -1,0 +1,102 @@
+import type {CompanyScope} from '@tramo/server/context.ts';
+import {queryRows} from '@tramo/server/db/query.ts';
+
+const IS_APPLIED_SUCCESS =
+  "proofs.status = 'applied' AND proofs.kind <> 'failed'";
+
+/** Returns a condition on `shipments`: one of its rows in `table` meets `condition`. */
+function hasRow(
+  table: 'boxes' | 'stops' | 'proofs',
+  condition: string,
+): string {
+  return `EXISTS (SELECT FROM ${table} WHERE company_id = $1 AND shipment_id = shipments.id AND ${condition})`;
+}
+
+function selectShipments(condition: string): string {
+  return `SELECT id FROM shipments WHERE company_id = $1 AND (${condition})`;
+}
+
+/** Each statement selects the ids of the records of company $1 that break its invariant. */
+const VIOLATION_QUERIES = {
+  'a shipment has at most one pending stop': `
+    SELECT shipment_id FROM stops WHERE company_id = $1 AND state = 'pending' GROUP BY shipment_id HAVING count(*) > 1`,
+
+  // Receiving can finish a pickup before its proof completes the stop.
+  'a shipment has a pending stop exactly while it is on a route':
+    selectShipments(`
+    NOT (type = 'pickup' AND state = 'received')
+    AND (state IN ('routed', 'loaded', 'out')) <> ${hasRow('stops', "state = 'pending'")}`),
+
+  'a closed route has no pending stop': `
+    SELECT stops.id FROM stops
+    JOIN routes ON routes.company_id = $1 AND routes.id = route_id
+    WHERE stops.company_id = $1 AND stops.state = 'pending' AND routes.state = 'closed'`,
+
+  'an acknowledged proof is stored': `
+    SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM proofs WHERE company_id = $1`,
+
+  'a stop is done exactly when it has an applied success': `
+    SELECT id FROM stops
+    WHERE company_id = $1 AND (state = 'done') <> EXISTS (
+      SELECT FROM proofs WHERE company_id = $1 AND stop_id = stops.id AND ${IS_APPLIED_SUCCESS})`,
+
+  'a shipment is completed exactly when it has an applied success':
+    selectShipments(`
+    (type = 'delivery' OR is_open)
+    AND (state IN ('delivered', 'picked')) <> ${hasRow('proofs', IS_APPLIED_SUCCESS)}`),
+
+  'only completed work is billed to its client and paid to its driver, and only once': `
+    SELECT proofs.id FROM proofs
+    JOIN shipments ON shipments.company_id = $1 AND shipments.id = proofs.shipment_id
+    JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
+    JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
+    CROSS JOIN LATERAL (VALUES (shipments.client_id), (routes.driver_id)) AS party (id)
+    WHERE proofs.company_id = $1 AND (${IS_APPLIED_SUCCESS})::int <> (
+      SELECT coalesce(sum(CASE WHEN is_reversal THEN -1 ELSE 1 END), 0)
+      FROM (
+        SELECT company_id, proof_id, party_id, is_reversal FROM unsettled_work
+        UNION ALL
+        SELECT company_id, proof_id, party_id, reversed_number IS NOT NULL FROM settled_work
+      ) work
+      WHERE company_id = $1 AND proof_id = proofs.id AND party_id = party.id)`,
+
+  'a failed shipment has an open route, whose close returns it':
+    selectShipments(`
+    state = 'failed' AND NOT ${hasRow(
+      'stops',
+      "state = 'failed' AND route_id IN (SELECT id FROM routes WHERE company_id = $1 AND state = 'dispatched')",
+    )}`),
+
+  'a shipment that awaits a scan has a box to scan': selectShipments(`
+    (state IN ('returned', 'picked') AND NOT ${hasRow('boxes', "state = 'on_vehicle'")})
+    OR (state = 'manifested' AND NOT ${hasRow('boxes', "state = 'expected'")})`),
+
+  'boxes are delivered exactly when their shipment is': selectShipments(
+    hasRow('boxes', "(state = 'delivered') <> (shipments.state = 'delivered')"),
+  ),
+
+  'boxes are numbered from 1 to the box count': selectShipments(`
+    (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
+};
+
+export interface InvariantViolation {
+  invariant: keyof typeof VIOLATION_QUERIES;
+  id: string;
+}
+
+/**
+ * Returns the company's records that break an invariant. It is one statement, so it sees a
+ * consistent snapshot while commands are running.
+ */
+export function checkInvariants(
+  {db, companyId}: CompanyScope,
+  acknowledgedProofIds: string[] = [],
+): Promise<InvariantViolation[]> {
+  const statement = Object.entries(VIOLATION_QUERIES)
+    .map(
+      ([invariant, query]) =>
+        `SELECT '${invariant}' AS invariant, id FROM (${query}) AS violation (id)`,
+    )
+    .join(' UNION ALL ');
+  return queryRows(db, statement, [companyId, acknowledgedProofIds]);
+}

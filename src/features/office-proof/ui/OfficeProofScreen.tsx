@@ -1,0 +1,67 @@
+import {getSuccessKind, shipmentEndpoints, type Shipment} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ShipmentSummaryCard} from '@/entities/shipment/ui/ShipmentSummaryCard';
+import {useApiQuery} from '@/shared/api/queryHooks';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {FormTextField} from '@/shared/ui/formFields';
+import {FormScreen} from '@/shared/ui/FormScreen';
+import {QueryScreen} from '@/shared/ui/QueryScreen';
+import {useOfficeProofForm} from '../model/useOfficeProofForm';
+
+function OfficeProofForm({shipment}: {shipment: Shipment}): ReactElement {
+  const {t} = useTranslation();
+  const {control, isDirty, isSaving, submitForm} = useOfficeProofForm(shipment);
+
+  return (
+    <FormScreen
+      title={t('officeProof.title')}
+      subtitle={shipment.trackingCode}
+      isDirty={isDirty}
+      isSaving={isSaving}
+      footer={
+        <Button
+          icon="check"
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }>
+      <ShipmentSummaryCard shipment={shipment} />
+      <FormTextField
+        control={control}
+        name="receiverName"
+        label={t(`proof.subject.${getSuccessKind(shipment.type)}`)}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('officeProof.reason')}
+        multiline
+      />
+      <Banner
+        tone="brand"
+        icon="information-outline"
+        title={t(`officeProof.heading.${shipment.type}`)}
+        message={t('officeProof.message')}
+      />
+    </FormScreen>
+  );
+}
+
+export function OfficeProofScreen({
+  route,
+}: ScreenProps<'OfficeProof'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useApiQuery(shipmentEndpoints.get, {
+    params: {id: route.params.shipmentId},
+  });
+  return (
+    <QueryScreen title={t('officeProof.title')} query={query}>
+      {shipment => <OfficeProofForm shipment={shipment} />}
+    </QueryScreen>
+  );
+}

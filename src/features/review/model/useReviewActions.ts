@@ -1,0 +1,93 @@
+import {reviewEndpoints, type ReviewItem} from '@tramo/domain';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {usePermission, useToast} from '@/shared/services/storeHooks';
+import type {SheetAction} from '@/shared/ui/ActionSheet';
+import type {IconName} from '@/shared/ui/Icon';
+
+const ACTION_ICONS = {
+  accept: 'check',
+  reject: 'close',
+  grantAttempt: 'repeat',
+  returnToClient: 'keyboard-return',
+  cancel: 'cancel',
+  reportLost: 'help-circle-outline',
+  correctPickup: 'pencil-outline',
+  officeProof: 'office-building-outline',
+  voidProof: 'file-cancel-outline',
+  receive: 'barcode-scan',
+} satisfies Record<string, IconName>;
+export type ReviewActionName = keyof typeof ACTION_ICONS;
+
+/** The usual action comes first. */
+const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
+  proof_pending_review: ['accept', 'reject'],
+  box_count_mismatch: ['correctPickup', 'voidProof'],
+  box_left_behind: ['receive', 'reportLost'],
+  max_attempts: ['grantAttempt', 'returnToClient', 'officeProof', 'cancel'],
+  return_not_scanned: [
+    'receive',
+    'officeProof',
+    'returnToClient',
+    'reportLost',
+  ],
+  pickup_not_scanned: ['receive', 'correctPickup', 'voidProof', 'reportLost'],
+};
+
+interface ReviewActions {
+  /** The actions that the user's role allows. */
+  actions: SheetAction[];
+  canResolve: boolean;
+  isBusy: boolean;
+  /** The action whose sheet is open. */
+  sheetName: ReviewActionName | null;
+  closeSheet: () => void;
+  closeItem: () => void;
+}
+
+export function useReviewActions({
+  type,
+  shipmentId,
+}: ReviewItem): ReviewActions {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const canResolve = usePermission('resolveReview');
+  const [sheetName, setSheetName] = useState<ReviewActionName | null>(null);
+  const grantMutation = useApiMutation(reviewEndpoints.grantAttempt, {
+    onSuccess() {
+      showToast(t('review.attemptGranted'));
+      navigation.goBack();
+    },
+  });
+
+  function startAction(name: ReviewActionName): void {
+    switch (name) {
+      case 'receive':
+        return navigation.popTo('Main', {screen: 'Receiving'});
+      case 'officeProof':
+        return navigation.navigate('OfficeProof', {shipmentId});
+      case 'grantAttempt':
+        return grantMutation.mutate({params: {id: shipmentId}});
+      default:
+        return setSheetName(name);
+    }
+  }
+
+  return {
+    actions: ACTIONS_BY_TYPE[type]
+      .filter(name => canResolve || name === 'receive')
+      .map(name => ({
+        label: t(`review.action.${name}`),
+        icon: ACTION_ICONS[name],
+        onPress: () => startAction(name),
+      })),
+    canResolve,
+    isBusy: grantMutation.isPending,
+    sheetName,
+    closeSheet: () => setSheetName(null),
+    closeItem: () => navigation.goBack(),
+  };
+}

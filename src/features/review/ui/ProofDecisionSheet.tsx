@@ -1,0 +1,57 @@
+import {proofEndpoints, type ReviewItem} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useToast} from '@/shared/services/storeHooks';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {findConflictingProof, findItemProof} from '../model/reviewItems';
+
+interface ProofDecisionSheetProps {
+  item: ReviewItem;
+  decision: 'accept' | 'reject';
+  isOpen: boolean;
+  onClose: () => void;
+  onDecided: () => void;
+}
+
+export function ProofDecisionSheet({
+  item,
+  decision,
+  isOpen,
+  onClose,
+  onDecided,
+}: ProofDecisionSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const mutation = useApiMutation(proofEndpoints[decision], {
+    onSuccess() {
+      onClose();
+      showToast(t(`review.${decision}.done`));
+      onDecided();
+    },
+  });
+  const replacedProof = decision === 'accept' && findConflictingProof(item);
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`review.${decision}.title`)}
+      message={
+        replacedProof
+          ? t('review.accept.replacementMessage', {
+              authorName: replacedProof.authorName,
+            })
+          : t(`review.${decision}.message`, {
+              authorName: findItemProof(item)?.authorName,
+            })
+      }
+      confirmButton={{
+        variant: decision === 'accept' ? 'primary' : 'danger',
+        label: t(`review.action.${decision}`),
+        isBusy: mutation.isPending,
+        onPress: () => mutation.mutate({params: {id: item.id}}),
+      }}
+    />
+  );
+}

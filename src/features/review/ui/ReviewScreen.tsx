@@ -1,0 +1,34 @@
+import {reviewEndpoints} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {usePagedQuery} from '@/shared/api/queryHooks';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {PagedList} from '@/shared/ui/PagedList';
+import {Screen} from '@/shared/ui/Screen';
+import {useReviewCount} from '../model/useReviewCount';
+import {ReviewRow} from './ReviewRow';
+
+export function ReviewScreen(): ReactElement {
+  const {t} = useTranslation();
+  const query = usePagedQuery(reviewEndpoints.list, {query: {}});
+  const count = useReviewCount();
+
+  return (
+    <Screen
+      title={t('menu.Review')}
+      subtitle={count > 0 ? t('review.itemCount', {count}) : undefined}>
+      <PagedList
+        query={query}
+        renderItem={item => <ReviewRow item={item} />}
+        emptyState={
+          <EmptyState
+            tone="success"
+            icon="check-all"
+            title={t('review.emptyTitle')}
+            message={t('review.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
