@@ -1,54 +1,97 @@
 import {
   assertImportHasNoErrors,
   assertImportIsInReview,
-  flagDuplicateRows,
+  checkImportRows,
+  getReservedCodes,
   importEndpoints,
-  parseImportRows,
+  normalizeCode,
   summarizeImportRows,
 } from '@tramo/domain';
-import {readManifest} from '@tramo/server/imports/readManifest.ts';
-import {addShipment, getUsedCodes} from './shipmentHandlers.ts';
+import {parseManifest} from '@tramo/server/imports/parseManifest.ts';
+import {addShipment} from './shipmentHandlers.ts';
+import {createFilteredPage} from './store.ts';
 
-function checkRows(store, {clientId, cellsByRow}) {
-  return flagDuplicateRows(
-    parseImportRows(clientId, cellsByRow),
-    getUsedCodes(store),
+function listCodeOwners(store) {
+  return store.shipments.listRecords().flatMap(shipment =>
+    getReservedCodes({
+      ...shipment,
+      barcodes: shipment.boxes.map(box => box.barcode),
+    }).map(code => ({
+      ...shipment,
+      code,
+      trackingCode: normalizeCode(shipment.trackingCode),
+    })),
   );
 }
 
-function createImport({store}, {body: {clientId}, file}) {
-  const batch = {
-    clientId,
-    clientName: store.clients.getRecord(clientId).name,
+function reviewRows(store, batch) {
+  return checkImportRows(batch.parsedRows, batch, {
+    codeOwners: listCodeOwners(store),
+    namedRecords: [
+      ...store.zones.listRecords().map(zone => ({...zone, field: 'zone'})),
+      ...store.instructions
+        .listRecords()
+        .map(({id, label}) => ({id, name: label, field: 'instruction'})),
+    ],
+  });
+}
+
+function getImportBatch(store, id) {
+  const batch = store.imports.getRecord(id);
+  return batch.state === 'review'
+    ? {...batch, ...summarizeImportRows(reviewRows(store, batch))}
+    : batch;
+}
+
+async function createImport({store}, {body, file}) {
+  const {layout, rows} = await parseManifest({
+    file,
+    clientId: body.clientId,
+    company: store.company,
+  });
+  const {id} = store.imports.saveRecord({
+    defaultType: 'delivery',
+    serviceDate: store.company.today,
+    sheetName: null,
+    ...body,
+    ...layout,
+    clientName: store.clients.getRecord(body.clientId).name,
     fileName: file.name,
     state: 'review',
+    rows: rows.length,
     savedCount: 0,
-    cellsByRow: readManifest(file.bytes),
-  };
-  return store.imports.saveRecord({
-    ...batch,
-    ...summarizeImportRows(checkRows(store, batch)),
+    createdAt: new Date().toISOString(),
+    parsedRows: rows,
   });
+  return getImportBatch(store, id);
 }
 
 function saveImport({store}, {params, body}) {
   const batch = store.imports.getRecord(params.id);
   assertImportIsInReview(batch);
-  const rows = checkRows(store, batch);
+  const rows = reviewRows(store, batch);
+  const summary = summarizeImportRows(rows);
   if (!body.skipInvalid) {
-    assertImportHasNoErrors(rows.flatMap(row => row.errors));
+    assertImportHasNoErrors(summary.errors);
   }
-  const shipments = rows
+  rows
     .flatMap(row => row.shipment ?? [])
-    .map(fields => addShipment(store, fields));
-  return Object.assign(batch, {state: 'saved', savedCount: shipments.length});
+    .forEach(fields => addShipment(store, fields));
+  return Object.assign(batch, summary, {
+    state: 'saved',
+    savedCount: summary.validRowCount,
+  });
 }
 
 export const importHandlers = [
+  [
+    importEndpoints.list,
+    ({store}) => createFilteredPage(store.imports.listRecords().reverse()),
+  ],
   [importEndpoints.create, createImport],
   [
     importEndpoints.get,
-    ({store}, {params}) => store.imports.getRecord(params.id),
+    ({store}, {params}) => getImportBatch(store, params.id),
   ],
   [importEndpoints.save, saveImport],
 ];

@@ -1,102 +1,131 @@
 import {z} from 'zod';
-import type {EndpointGroup} from '../common/endpoint.ts';
-import {idParamsSchema, idSchema} from '../common/schemas.ts';
+import {createRecord} from '../common/collections.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  timestampSchema,
+} from '../common/schemas.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {VALIDATION_CODES} from '../errors/validation.ts';
+import {
+  PRECISIONS,
+  shipmentFields,
+  shipmentSchema,
+} from '../shipments/shipment.ts';
+import {columnMappingSchema, IMPORT_FIELDS} from './importFields.ts';
 
-export const MAX_IMPORT_ROW_COUNT = 5000;
-const MAX_IMPORT_FILE_BYTES = 10 * 1024 * 1024;
+/** Fits a barcode for every box of the largest shipment. */
+const MAX_CELL_LENGTH = 65_000;
 
-export const IMPORT_FIELDS = [
-  'trackingCode',
-  'recipientName',
-  'phone',
-  'addressText',
-  'postalCode',
-  'weightLb',
-  'volumeFt3',
-  'boxCount',
-  'notes',
+const IMPORT_ROW_ERROR_CODES = [
+  'duplicate_in_file',
+  'already_imported',
+  'code_in_use',
+  'damaged_number',
+  'ambiguous_number',
+  'spreadsheet_error',
+  'misaligned_row',
+  'invalid_characters',
+  'invalid_postal_code',
+  'invalid_type',
+  'barcode_count',
+  'far_from_depot',
+  'unknown_name',
 ] as const;
-export type ImportField = (typeof IMPORT_FIELDS)[number];
-
-/** The text of one data row's cells. */
-export type ImportCells = Record<ImportField, string>;
 
 const importErrorSchema = z.object({
   /** Counts data rows from 1, without the header. */
   row: z.int(),
   field: z.enum(IMPORT_FIELDS),
-  code: z.enum([...VALIDATION_CODES, 'duplicate_in_file', 'already_imported']),
+  code: z.enum([...VALIDATION_CODES, ...IMPORT_ROW_ERROR_CODES]),
   message: z.string(),
   value: z.string(),
+  recipientName: z.string(),
   limit: z.number().optional(),
+  /** For `duplicate_in_file`: the first row that has the code. */
   firstRow: z.int().optional(),
+  /** For `code_in_use`: the client whose shipment has the code. */
+  clientName: z.string().optional(),
 });
 export type ImportError = z.output<typeof importErrorSchema>;
 
-const importBatchSchema = z
+const importCellsSchema = z.object(
+  createRecord(IMPORT_FIELDS, () =>
+    z.union([createTextSchema(MAX_CELL_LENGTH), z.number()]).optional(),
+  ),
+);
+
+export const importEditsSchema = importCellsSchema.extend({
+  /** Accepts a row that has more cells than the header. */
+  confirmed: z.boolean().optional(),
+});
+export type ImportEdits = z.output<typeof importEditsSchema>;
+
+const shipmentPreviewSchema = z.object({
+  ...shipmentFields,
+  clientId: idSchema,
+  precision: shipmentSchema.shape.precision,
+  barcodes: z.array(z.string()).optional(),
+});
+export type ShipmentPreview = z.output<typeof shipmentPreviewSchema>;
+
+export const importRowSchema = z
   .object({
-    id: idSchema,
-    clientId: idSchema,
-    clientName: z.string(),
-    fileName: z.string(),
-    state: z.enum(['review', 'saved', 'discarded']),
-    /** The number of data rows in the file. */
-    rows: z.int(),
-    validRowCount: z.int(),
-    savedCount: z.int(),
+    row: z.int(),
+    cells: importCellsSchema,
+    /** Every cell of a row that has more cells than the header. Null for other rows. */
+    misalignedText: z.string().nullable(),
+    /** What Save creates. Null when the row has errors. */
+    shipment: shipmentPreviewSchema.nullable(),
     errors: z.array(importErrorSchema),
-    previewRows: z.array(
-      z.object({
-        row: z.int(),
-        trackingCode: z.string(),
-        recipientName: z.string(),
-        addressText: z.string(),
-        boxCount: z.int(),
-      }),
-    ),
   })
+  .meta({id: 'ImportRow'});
+export type ImportRow = z.output<typeof importRowSchema>;
+
+export const importOptionsSchema = z.object({
+  /** The type of the rows that name none. */
+  defaultType: shipmentFields.type,
+  serviceDate: dateSchema,
+});
+export type ImportOptions = z.output<typeof importOptionsSchema>;
+
+export const importListItemSchema = importOptionsSchema.extend({
+  id: idSchema,
+  clientId: idSchema,
+  clientName: z.string(),
+  fileName: z.string(),
+  sheetName: z.string().nullable(),
+  state: z.enum(['review', 'saved', 'discarded']),
+  /** The number of data rows in the file. */
+  rows: z.int(),
+  savedCount: z.int(),
+  createdAt: timestampSchema,
+});
+export type ImportListItem = z.output<typeof importListItemSchema>;
+
+const importLayoutSchema = z.object({
+  columns: z.array(z.object({header: z.string(), sample: z.string()})),
+  columnMapping: columnMappingSchema,
+  /** The first titles and totals that were not read as rows. */
+  omittedLines: z.array(z.string()),
+});
+export type ImportLayout = z.output<typeof importLayoutSchema>;
+
+const importSummarySchema = z.object({
+  validRowCount: z.int(),
+  /** Counts the valid rows. */
+  precisionCounts: z.record(z.enum(PRECISIONS), z.int()),
+  errors: z.array(importErrorSchema),
+  /** The first valid rows. */
+  previewRows: z.array(shipmentPreviewSchema.extend({row: z.int()})),
+});
+export type ImportSummary = z.output<typeof importSummarySchema>;
+
+export const importBatchSchema = importListItemSchema
+  .extend({...importLayoutSchema.shape, ...importSummarySchema.shape})
   .meta({id: 'ImportBatch'});
 export type ImportBatch = z.output<typeof importBatchSchema>;
-
-export const importEndpoints = {
-  create: {
-    method: 'post',
-    path: '/imports',
-    summary: "Upload a client's file for review",
-    permission: 'runOperations',
-    body: z.object({clientId: idSchema}),
-    maxFileBytes: MAX_IMPORT_FILE_BYTES,
-    status: 201,
-    response: importBatchSchema,
-  },
-  get: {
-    method: 'get',
-    path: '/imports/:id',
-    summary: 'Read an import batch',
-    permission: 'runOperations',
-    params: idParamsSchema,
-    response: importBatchSchema,
-  },
-  save: {
-    method: 'post',
-    path: '/imports/:id/save',
-    summary: 'Create shipments from the valid rows',
-    permission: 'runOperations',
-    params: idParamsSchema,
-    body: z.object({skipInvalid: z.boolean().default(false)}),
-    response: importBatchSchema,
-  },
-  discard: {
-    method: 'post',
-    path: '/imports/:id/discard',
-    summary: 'Discard an import batch',
-    permission: 'runOperations',
-    params: idParamsSchema,
-    response: importBatchSchema,
-  },
-} as const satisfies EndpointGroup;
 
 export function assertImportIsInReview({
   id,

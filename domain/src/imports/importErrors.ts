@@ -1,7 +1,16 @@
 export const IMPORT_ERRORS = {
   import_not_in_review: 409,
+  import_changed: 409,
   too_many_rows: 413,
+  too_many_columns: 413,
+  too_many_boxes_in_file: 413,
+  workbook_too_large: 413,
   file_empty: 422,
+  file_corrupt: 422,
+  file_password_protected: 422,
+  file_unsupported: 422,
+  file_invalid_json: 422,
   file_unclosed_quote: 422,
+  file_several_sheets: 422,
   import_has_errors: 422,
 } as const;

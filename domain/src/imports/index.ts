@@ -1,2 +1,7 @@
+export * from './cellText.ts';
+export * from './checkImportRows.ts';
 export * from './importBatch.ts';
-export * from './validateImportRows.ts';
+export * from './importEndpoints.ts';
+export * from './importFields.ts';
+export * from './importLimits.ts';
+export type {RowProblem} from './rowErrors.ts';

@@ -1,34 +1,40 @@
-import {
-  parseImportRows,
-  summarizeImportRows,
-  type ImportBatch,
-} from '@tramo/domain';
+import type {ImportBatch, NewImport} from '@tramo/domain';
 import {getClient} from '../clients/clientQueries.ts';
 import type {RequestContext} from '../context.ts';
 import {runCommand} from '../db/runCommand.ts';
 import type {UploadedFile} from '../http/readRequest.ts';
-import {checkImportRows} from './checkImportRows.ts';
-import {getImportBatch, insertImportBatch} from './importQueries.ts';
-import {readManifest} from './readManifest.ts';
+import {findSavedMapping, insertImportBatch} from './importQueries.ts';
+import {insertImportRows} from './importRowQueries.ts';
+import {locateImportRows} from './locateImportRows.ts';
+import {parseManifestTask} from './parseManifest.ts';
+import {getImportBatch} from './reviewImport.ts';
 
 export async function createImport(
   context: RequestContext,
-  clientId: string,
+  newImport: NewImport,
   file: UploadedFile,
 ): Promise<ImportBatch> {
-  const cellsByRow = readManifest(file.bytes);
-  const summary = summarizeImportRows(
-    await checkImportRows(context, parseImportRows(clientId, cellsByRow)),
+  const {clientId, sheetName} = newImport;
+  const manifest = await context.dependencies.workerPool.runTask(
+    parseManifestTask,
+    {
+      file: {...file, sheetName},
+      clientId,
+      company: context.company,
+      savedMapping: await findSavedMapping(context, clientId),
+    },
   );
+  const rows = await locateImportRows(context, manifest.rows);
 
   return runCommand(context, async commandContext => {
     await getClient(commandContext, clientId);
-    const batchId = await insertImportBatch(commandContext, {
-      clientId,
-      fileName: file.name,
-      cellsByRow,
-      summary,
-    });
+    const batchId = await insertImportBatch(
+      commandContext,
+      newImport,
+      file,
+      manifest,
+    );
+    await insertImportRows(commandContext, batchId, rows);
     return getImportBatch(commandContext, batchId);
   });
 }

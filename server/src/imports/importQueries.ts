@@ -1,70 +1,175 @@
 import {
+  assertImportIsInReview,
   requireRecord,
-  type ImportBatch,
-  type ImportCells,
+  type ImportLayout,
+  type ImportListItem,
+  type ImportOptions,
   type ImportSummary,
+  type NewImport,
+  type Page,
+  type PageQuery,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../context.ts';
-import {executeStatement, queryOptionalRow, queryRow} from '../db/query.ts';
+import {
+  createPage,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../db/query.ts';
+import type {UploadedFile} from '../http/readRequest.ts';
+import type {Manifest} from './parseManifest.ts';
+import type {SavedMapping} from './parsing/columnMapping.ts';
 
-export async function getImportBatch(
-  {db, companyId}: CompanyScope,
-  batchId: string,
-): Promise<ImportBatch> {
-  const row = await queryOptionalRow<
-    Omit<ImportBatch, keyof ImportSummary> & {summary: ImportSummary}
-  >(
-    db,
-    `SELECT import_batches.id, client_id, clients.name AS client_name, file_name, state, saved_count, summary
-     FROM import_batches
-     JOIN clients ON clients.company_id = $1 AND clients.id = client_id
-     WHERE import_batches.company_id = $1 AND import_batches.id = $2`,
-    [companyId, batchId],
-  );
-  const {summary, ...batch} = requireRecord(row, 'import', batchId);
-  return {...batch, ...summary};
+const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type, service_date, row_count AS rows,
+  saved_count, created_at, (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name`;
+
+interface StoredBatch extends ImportListItem {
+  layout: ImportLayout;
+  /** Null during the review. */
+  finalSummary: ImportSummary | null;
 }
 
-export async function getImportCells(
+export async function getStoredBatch(
   {db, companyId}: CompanyScope,
   batchId: string,
-): Promise<ImportCells[]> {
-  const {cellsByRow} = await queryRow<{cellsByRow: ImportCells[]}>(
+): Promise<StoredBatch> {
+  const batch = await queryOptionalRow<StoredBatch>(
     db,
-    'SELECT cells_by_row FROM import_batches WHERE company_id = $1 AND id = $2',
+    `SELECT ${BATCH_COLUMNS}, layout, final_summary FROM import_batches WHERE company_id = $1 AND id = $2`,
     [companyId, batchId],
   );
-  return cellsByRow;
+  return requireRecord(batch, 'import', batchId);
 }
 
-interface NewImportBatch {
-  clientId: string;
-  fileName: string;
-  cellsByRow: ImportCells[];
-  summary: ImportSummary;
+export async function getBatchInReview(
+  scope: CompanyScope,
+  batchId: string,
+): Promise<StoredBatch> {
+  const batch = await getStoredBatch(scope, batchId);
+  assertImportIsInReview(batch);
+  return batch;
+}
+
+export async function getImportFileBytes(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+): Promise<Buffer> {
+  const batch = await queryOptionalRow<{fileBytes: Buffer}>(
+    db,
+    "SELECT file_bytes FROM import_batches WHERE company_id = $1 AND id = $2 AND state = 'review'",
+    [companyId, batchId],
+  );
+  return requireRecord(batch, 'import file', batchId).fileBytes;
+}
+
+export async function listImportBatches(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<ImportListItem>> {
+  const batches = await queryRows<ImportListItem>(
+    db,
+    `SELECT ${BATCH_COLUMNS} FROM import_batches
+     WHERE company_id = $1 AND state <> 'discarded'
+       AND ($2::uuid IS NULL
+            OR creation_order < (SELECT creation_order FROM import_batches WHERE company_id = $1 AND id = $2))
+     ORDER BY creation_order DESC
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(batches, limit);
 }
 
 export async function insertImportBatch(
-  {db, companyId, now}: RequestContext,
-  {clientId, fileName, cellsByRow, summary}: NewImportBatch,
+  {db, company, now}: RequestContext,
+  {
+    clientId,
+    sheetName,
+    defaultType = 'delivery',
+    serviceDate = company.today,
+  }: NewImport,
+  file: UploadedFile,
+  {layout, rows}: Manifest,
 ): Promise<string> {
   const {id} = await queryRow<{id: string}>(
     db,
-    `INSERT INTO import_batches (company_id, client_id, file_name, cells_by_row, summary, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO import_batches (
+       company_id, client_id, file_name, file_bytes, sheet_name, default_type, service_date, layout, row_count, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      RETURNING id`,
-    [companyId, clientId, fileName, JSON.stringify(cellsByRow), summary, now],
+    [
+      company.id,
+      clientId,
+      file.name,
+      file.bytes,
+      sheetName,
+      defaultType,
+      serviceDate,
+      layout,
+      rows.length,
+      now,
+    ],
   );
   return id;
 }
 
-export function finishImportBatch(
+export function updateImportBatch(
   {db, companyId}: CompanyScope,
-  {id, state, savedCount}: Pick<ImportBatch, 'id' | 'state' | 'savedCount'>,
+  batchId: string,
+  {
+    defaultType,
+    serviceDate,
+    layout,
+  }: Partial<ImportOptions & {layout: ImportLayout}>,
 ): Promise<void> {
   return executeStatement(
     db,
-    'UPDATE import_batches SET state = $3, saved_count = $4 WHERE company_id = $1 AND id = $2',
-    [companyId, id, state, savedCount],
+    `UPDATE import_batches
+     SET default_type = coalesce($3, default_type), service_date = coalesce($4, service_date), layout = coalesce($5, layout)
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, batchId, defaultType, serviceDate, layout],
+  );
+}
+
+/** Ends the review, and deletes the file and its rows. */
+export function finishImportBatch(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  state: 'saved' | 'discarded',
+  summary: ImportSummary,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `WITH deleted_rows AS (DELETE FROM import_rows WHERE company_id = $1 AND batch_id = $2)
+     UPDATE import_batches SET state = $3, final_summary = $4, saved_count = $5, file_bytes = NULL
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, batchId, state, summary, summary.validRowCount],
+  );
+}
+
+export async function findSavedMapping(
+  {db, companyId}: CompanyScope,
+  clientId: string,
+): Promise<SavedMapping | undefined> {
+  const row = await queryOptionalRow<{savedMapping: SavedMapping}>(
+    db,
+    'SELECT saved_mapping FROM import_column_mappings WHERE company_id = $1 AND client_id = $2',
+    [companyId, clientId],
+  );
+  return row?.savedMapping;
+}
+
+/** Keeps the client's choices for other headers, since a client can have several layouts. */
+export function mergeSavedMapping(
+  {db, companyId}: CompanyScope,
+  clientId: string,
+  savedMapping: SavedMapping,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO import_column_mappings (company_id, client_id, saved_mapping) VALUES ($1, $2, $3)
+     ON CONFLICT (company_id, client_id)
+     DO UPDATE SET saved_mapping = import_column_mappings.saved_mapping || excluded.saved_mapping`,
+    [companyId, clientId, savedMapping],
   );
 }

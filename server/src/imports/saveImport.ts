@@ -1,55 +1,33 @@
-import {
-  assertImportHasNoErrors,
-  assertImportIsInReview,
-  parseImportRows,
-  type ImportBatch,
-} from '@tramo/domain';
-import type {RequestContext} from '../context.ts';
-import {runCommand} from '../db/runCommand.ts';
+import {assertImportHasNoErrors, summarizeImportRows} from '@tramo/domain';
+import type {CommandContext} from '../context.ts';
+import {findLocationCorrections} from '../geocoding/locationCorrections.ts';
 import {insertShipments} from '../shipments/insertShipments.ts';
-import {locateShipments} from '../shipments/locateShipments.ts';
-import {checkImportRows} from './checkImportRows.ts';
-import {
-  finishImportBatch,
-  getImportBatch,
-  getImportCells,
-} from './importQueries.ts';
+import {finishImportBatch, getBatchInReview} from './importQueries.ts';
+import {reviewImportRows} from './reviewImport.ts';
 
+/** Creates the shipments at the locations of the preview, except where a user has since corrected an address's pin. */
 export async function saveImport(
-  context: RequestContext,
+  context: CommandContext,
   batchId: string,
   skipInvalid: boolean,
-): Promise<ImportBatch> {
-  const {clientId} = await getImportBatch(context, batchId);
-  const rows = parseImportRows(
-    clientId,
-    await getImportCells(context, batchId),
-  );
-  const shipments = await locateShipments(
+): Promise<void> {
+  const rows = await reviewImportRows(
     context,
-    rows.flatMap(({row, shipment}) => (shipment ? [{...shipment, row}] : [])),
+    await getBatchInReview(context, batchId),
   );
+  const summary = summarizeImportRows(rows);
+  if (!skipInvalid) {
+    assertImportHasNoErrors(summary.errors);
+  }
 
-  return runCommand(context, async commandContext => {
-    assertImportIsInReview(await getImportBatch(commandContext, batchId));
-    // Duplicates are checked again under the lock, since another file may have been saved meanwhile.
-    const errors = (await checkImportRows(commandContext, rows)).flatMap(
-      row => row.errors,
-    );
-    if (!skipInvalid) {
-      assertImportHasNoErrors(errors);
-    }
-
-    const invalidRows = new Set(errors.map(error => error.row));
-    const shipmentIds = await insertShipments(
-      commandContext,
-      shipments.filter(({row}) => !invalidRows.has(row)),
-    );
-    await finishImportBatch(commandContext, {
-      id: batchId,
-      state: 'saved',
-      savedCount: shipmentIds.length,
-    });
-    return getImportBatch(commandContext, batchId);
-  });
+  const shipments = rows.flatMap(row => row.shipment ?? []);
+  const corrections = await findLocationCorrections(context, shipments);
+  await insertShipments(
+    context,
+    shipments.map((shipment, index) => {
+      const point = corrections[index];
+      return point ? {...shipment, ...point, precision: 'manual'} : shipment;
+    }),
+  );
+  await finishImportBatch(context, batchId, 'saved', summary);
 }

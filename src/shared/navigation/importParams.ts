@@ -1,1 +1,5 @@
-export type ImportParams = {ImportReview: {batchId: string}};
+export type ImportParams = {
+  ImportReview: {batchId: string};
+  ImportColumns: {batchId: string};
+  ImportRow: {batchId: string; row: number};
+};

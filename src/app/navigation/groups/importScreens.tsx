@@ -1,4 +1,6 @@
+import {ImportColumnsScreen} from '@/features/import-columns/ui/ImportColumnsScreen';
 import {ImportReviewScreen} from '@/features/import-review/ui/ImportReviewScreen';
+import {ImportRowScreen} from '@/features/import-review/ui/ImportRowScreen';
 import {ImportScreen} from '@/features/import/ui/ImportScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
@@ -12,6 +14,10 @@ export const importScreens: ScreenGroup = {
     },
   ],
   stackScreens: (
-    <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
+    <>
+      <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
+      <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
+      <Stack.Screen name="ImportRow" component={ImportRowScreen} />
+    </>
   ),
 };

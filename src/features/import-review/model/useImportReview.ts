@@ -1,13 +1,23 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {importEndpoints, type ImportBatch} from '@tramo/domain';
+import {
+  importEndpoints,
+  type ImportBatch,
+  type ImportOptions,
+} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useToast} from '@/shared/services/storeHooks';
+import {useCellCorrections, type CellCorrections} from './useCellCorrections';
 
-interface ImportReview {
+export interface ImportReview {
   query: UseQueryResult<ImportBatch>;
+  corrections: CellCorrections;
+  updateOptions: (options: Partial<ImportOptions>) => void;
+  isUpdatingOptions: boolean;
+  openColumns: () => void;
+  openRow: (row: number) => void;
   saveImport: (options: {skipInvalid: boolean}) => void;
   isSaving: boolean;
   discardImport: () => void;
@@ -18,13 +28,20 @@ export function useImportReview(batchId: string): ImportReview {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const corrections = useCellCorrections(batchId);
   const params = {id: batchId};
 
+  const optionsMutation = useApiMutation(importEndpoints.update);
   const saveMutation = useApiMutation(importEndpoints.save, {
     onSuccess({savedCount}) {
       showToast(t('importReview.saved', {count: savedCount}));
       navigation.popTo('Main', {screen: 'Shipments', params: {filter: {}}});
     },
+  });
+  // A press on the footer leaves a field focused, so its correction may not have been sent.
+  const saveAction = useAction(async (body: {skipInvalid: boolean}) => {
+    await corrections.submitAllDrafts();
+    saveMutation.mutate({params, body});
   });
   const discardMutation = useApiMutation(importEndpoints.discard, {
     onSuccess: () => navigation.goBack(),
@@ -32,8 +49,13 @@ export function useImportReview(batchId: string): ImportReview {
 
   return {
     query: useApiQuery(importEndpoints.get, {params}),
-    saveImport: body => saveMutation.mutate({params, body}),
-    isSaving: saveMutation.isPending,
+    corrections,
+    updateOptions: body => optionsMutation.mutate({params, body}),
+    isUpdatingOptions: optionsMutation.isPending,
+    openColumns: () => navigation.navigate('ImportColumns', {batchId}),
+    openRow: row => navigation.navigate('ImportRow', {batchId, row}),
+    saveImport: saveAction.mutate,
+    isSaving: saveAction.isPending || saveMutation.isPending,
     discardImport: () => discardMutation.mutate({params}),
     isDiscarding: discardMutation.isPending,
   };

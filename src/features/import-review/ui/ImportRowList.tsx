@@ -1,123 +1,105 @@
-import type {ImportBatch, ImportError} from '@tramo/domain';
+import type {ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {joinDetails} from '@/shared/lib/joinDetails';
-import {SPACING} from '@/shared/theme/tokens';
-import {AppText} from '@/shared/ui/AppText';
-import {Card, RowCard} from '@/shared/ui/Card';
-import {FieldError} from '@/shared/ui/Field';
-import {Row} from '@/shared/ui/layout';
-import {ListRow} from '@/shared/ui/ListRow';
-import {Metric} from '@/shared/ui/Metric';
-import {ProgressBar} from '@/shared/ui/ProgressBar';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {CardSegment} from '@/shared/ui/Card';
+import {QueryView} from '@/shared/ui/QueryView';
 import {Section} from '@/shared/ui/Section';
 import {VirtualList} from '@/shared/ui/VirtualList';
+import type {ImportReview} from '../model/useImportReview';
+import {useReviewItems, type ReviewItem} from '../model/useReviewItems';
+import {ImportCountsCard} from './ImportCountsCard';
+import {ImportErrorCard} from './ImportErrorCard';
+import {ImportOptionsSection} from './ImportOptionsSection';
+import {PreviewRow, PreviewToggle} from './PreviewRows';
+import {ResentRowsBanner} from './ResentRowsBanner';
 
-function ImportCountsCard({
-  batch: {rows, validRowCount},
+export function ImportRowList({
+  batch,
+  review,
 }: {
   batch: ImportBatch;
+  review: ImportReview;
 }): ReactElement {
   const {t} = useTranslation();
-  const invalidRowCount = rows - validRowCount;
-  return (
-    <Card>
-      <Row align="baseline">
-        <Row gap="lg" fill wrap>
-          <Metric
-            size="total"
-            color="success"
-            value={validRowCount}
-            label={t('importReview.valid', {count: validRowCount})}
+  const list = useReviewItems(batch);
+
+  function renderItem(item: ReviewItem, index: number): ReactElement {
+    const isLast = index === list.items.length - 1;
+    switch (item.type) {
+      case 'error':
+        // The key keeps a focused input from being recycled for another row.
+        return (
+          <ImportErrorCard
+            key={item.key}
+            error={item.error}
+            corrections={review.corrections}
+            onOpenRow={() => review.openRow(item.error.row)}
           />
-          {invalidRowCount > 0 && (
-            <Metric
-              size="total"
-              color="danger"
-              value={invalidRowCount}
-              label={t('importReview.invalid', {count: invalidRowCount})}
+        );
+      case 'options':
+        return <ImportOptionsSection batch={batch} review={review} />;
+      case 'previewToggle':
+        return (
+          <CardSegment isFirst isLast={isLast}>
+            <PreviewToggle
+              rowCount={batch.validRowCount}
+              isOpen={list.isPreviewOpen}
+              onPress={list.togglePreview}
             />
-          )}
-        </Row>
-        <AppText size="small" color="muted">
-          {t('importReview.rows', {count: rows})}
-        </AppText>
-      </Row>
-      <ProgressBar
-        label={t('importReview.validRows')}
-        tone="success"
-        value={validRowCount}
-        failedValue={invalidRowCount}
-        max={rows}
-      />
-    </Card>
-  );
-}
+          </CardSegment>
+        );
+      case 'preview':
+        return (
+          <CardSegment isFirst={false} isLast={isLast}>
+            <PreviewRow
+              row={item.row}
+              shipment={item.shipment}
+              onPress={() => review.openRow(item.row)}
+            />
+          </CardSegment>
+        );
+    }
+  }
 
-function ImportErrorCard({
-  error: {row, field, code, value, limit, firstRow},
-}: {
-  error: ImportError;
-}): ReactElement {
-  const {t} = useTranslation();
-  const isDuplicate =
-    code === 'duplicate_in_file' || code === 'already_imported';
-  return (
-    <Card style={styles.errorCard}>
-      <AppText weight="bold">
-        {joinDetails(t('importReview.row', {row}), t(`shipmentField.${field}`))}
-      </AppText>
-      {value ? <AppText numberOfLines={2}>{value}</AppText> : null}
-      <FieldError
-        message={
-          isDuplicate
-            ? t(`importReview.rowErrors.${code}`, {firstRow})
-            : t(`validation.${code}`, {limit})
-        }
-      />
-    </Card>
-  );
-}
-
-export function ImportRowList({batch}: {batch: ImportBatch}): ReactElement {
-  const {t} = useTranslation();
   return (
     <VirtualList
-      items={batch.errors}
-      getKey={({row, field}) => `${row}-${field}`}
-      renderItem={error => <ImportErrorCard error={error} />}
+      items={list.items}
+      getKey={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+      onRefresh={review.query.refetch}
+      onEndReached={list.loadMoreRows}
       header={
         <>
           <ImportCountsCard batch={batch} />
-          {batch.errors.length > 0 && (
+          <ResentRowsBanner batch={batch} />
+          {list.needsMapping && (
+            <Banner
+              tone="warning"
+              icon="table-question"
+              title={t('importReview.needsMapping')}>
+              <Button
+                variant="outline"
+                label={t('importReview.chooseColumns')}
+                onPress={review.openColumns}
+              />
+            </Banner>
+          )}
+          {list.hasErrorItems && (
             <Section
-              title={t('importReview.invalidRows')}
+              title={t('importReview.fixRows')}
               detail={t('importReview.nothingSaved')}
             />
           )}
         </>
       }
       footer={
-        batch.validRowCount > 0 && (
-          <Section
-            title={t('importReview.validRows')}
-            detail={`${batch.previewRows.length} ${t('common.ofTotal', {total: batch.validRowCount})}`}>
-            <RowCard>
-              {batch.previewRows.map(row => (
-                <ListRow
-                  key={row.row}
-                  title={joinDetails(row.trackingCode, row.recipientName)}
-                  subtitle={row.addressText}
-                  trailing={t('counts.boxes', {count: row.boxCount})}
-                />
-              ))}
-            </RowCard>
-          </Section>
+        list.isPreviewOpen && (
+          <QueryView query={list.previewQuery}>{() => null}</QueryView>
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({errorCard: {marginBottom: SPACING.sm}});

@@ -1,41 +1,78 @@
+import {importEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClientField} from '@/entities/party/ui/PartyFields';
-import {Banner} from '@/shared/ui/Banner';
+import {usePagedQuery} from '@/shared/api/queryHooks';
 import {Button} from '@/shared/ui/Button';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import {OptionSheet} from '@/shared/ui/OptionSheet';
+import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
-import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {Section} from '@/shared/ui/Section';
 import {useImportUpload} from '../model/useImportUpload';
+import {useTemplateSharing} from '../model/useTemplateSharing';
+import {ImportBatchRow} from './ImportBatchRow';
+import {UploadStatus} from './UploadStatus';
 
 export function ImportScreen(): ReactElement {
   const {t} = useTranslation();
-  const {clientId, setClientId, chooseFile, isUploading} = useImportUpload();
+  const upload = useImportUpload();
+  const {shareTemplate, isSharing} = useTemplateSharing();
+  const batchesQuery = usePagedQuery(importEndpoints.list, {query: {}});
 
   return (
     <Screen
       title={t('import.title')}
       footer={
-        <Button
-          icon="file-upload-outline"
-          label={t('import.chooseFile')}
-          disabled={!clientId}
-          isBusy={isUploading}
-          onPress={chooseFile}
-        />
+        <>
+          <UploadStatus upload={upload} />
+          <Button
+            icon="file-upload-outline"
+            label={t('import.chooseFile')}
+            disabled={!upload.clientId}
+            isBusy={upload.isUploading}
+            onPress={upload.chooseFile}
+          />
+        </>
       }>
-      <ScrollBody>
-        <ClientField
-          placeholder={t('import.chooseClient')}
-          value={clientId}
-          onChange={setClientId}
-        />
-        <Banner
-          tone="brand"
-          icon="file-check-outline"
-          title={t('import.explanationTitle')}
-          message={t('import.explanation')}
-        />
-      </ScrollBody>
+      <PagedList
+        query={batchesQuery}
+        renderItem={batch => <ImportBatchRow batch={batch} />}
+        header={
+          <>
+            <ClientField
+              placeholder={t('import.chooseClient')}
+              hint={t('import.explanation')}
+              value={upload.clientId}
+              onChange={upload.chooseClient}
+            />
+            <Button
+              variant="outline"
+              icon="share-variant"
+              label={t('import.shareTemplate')}
+              isBusy={isSharing}
+              onPress={shareTemplate}
+            />
+            <Section title={t('import.recent')} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon="file-table-outline"
+            title={t('import.emptyTitle')}
+            message={t('import.emptyMessage')}
+          />
+        }
+      />
+      <OptionSheet
+        isOpen={upload.sheetChoice.isOpen}
+        onClose={upload.sheetChoice.close}
+        title={t('import.chooseSheet')}
+        message={t('errors.file_several_sheets')}
+        options={upload.sheetNames.map(name => ({value: name, label: name}))}
+        value={null}
+        onChange={upload.chooseSheet}
+      />
     </Screen>
   );
 }

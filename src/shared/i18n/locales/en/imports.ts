@@ -1,11 +1,63 @@
+import {shipments} from './shipments';
+
 export const imports = {
   import: {
     title: 'Import shipments',
     chooseClient: 'Choose a client',
     chooseFile: 'Choose a file',
-    explanationTitle: 'You review it first',
+    chooseSheet: 'Choose a sheet',
     explanation:
-      'Each row needs a tracking code and an address. Nothing is saved until you have seen the result.',
+      'Excel, CSV or JSON, as the client sends it. Each row needs a tracking code and an address.',
+    uploading: 'Uploading: {{percent}}%',
+    reading: 'Reading rows and locating addresses',
+    shareTemplate: 'Share a template',
+    templateFileName: 'shipments-template.xlsx',
+    recent: 'Recent imports',
+    inReview: 'In review',
+    emptyTitle: 'No imports yet',
+    emptyMessage:
+      'Choose a client and a file. You review the rows before anything is saved.',
+  },
+  importField: {
+    ...shipments.shipmentField,
+    type: 'Type',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    barcodes: 'Box barcodes',
+    instruction: 'Instruction',
+    zone: 'Zone',
+    lastName: 'Last name',
+    houseNumber: 'House number',
+    addressDetail: 'Address line 2',
+    urbanization: 'Urbanization',
+    city: 'City',
+    state: 'State',
+    weightUnit: 'Weight unit',
+  },
+  importColumns: {
+    title: 'Columns',
+    unnamed: 'Column {{number}}',
+    ignored: 'Not used',
+    missing: 'Choose a column for: {{fields}}',
+    tapToChange: 'Tap a column to change it',
+    remembered:
+      'Your choices also apply to the next files from {{clientName}}.',
+    omittedLines: 'Titles and totals left out',
+    apply: 'Use these columns',
+  },
+  importRow: {
+    title: 'Row {{row}}',
+    addressPlaceholder: 'Street, number and city',
+    apply: 'Apply correction',
+    stillInvalid: 'The row still has an error.',
+    misalignedTitle: 'Check every value',
+    misalignedMessage:
+      'An extra separator may have moved values into the wrong fields.',
+    blankChoice: {
+      type: 'Same as the file',
+      zone: 'By address',
+      instruction: "The client's usual one",
+    },
   },
   importReview: {
     title: 'Review import',
@@ -15,28 +67,82 @@ export const imports = {
     invalid_other: 'invalid',
     rows_one: '{{count}} row',
     rows_other: '{{count}} rows',
-    invalidRows: 'Rows with errors',
-    validRows: 'Valid rows',
+    validRows_one: '{{count}} valid row',
+    validRows_other: '{{count}} valid rows',
+    resentRows: '{{clientName}} already sent {{count}} of these shipments',
+    fixRows: 'Fix these rows',
     nothingSaved: 'Nothing is saved yet',
-    row: 'Row {{row}}',
+    editRow: 'Edit row {{row}}',
+    needsMapping: 'The tracking code or address column was not recognized',
+    chooseColumns: 'Choose columns',
+    defaultType: 'Type when blank',
+    serviceDate: 'Service date',
+    located_one: '{{count}} of {{total}} located precisely',
+    located_other: '{{count}} of {{total}} located precisely',
+    roughlyLocated_one: '{{count}} approximate',
+    roughlyLocated_other: '{{count}} approximate',
+    notLocated: '{{count}} without a location',
+    usedColumns_one: '{{count}} column used',
+    usedColumns_other: '{{count}} columns used',
+    ignoredColumns: 'Not used: {{headers}}',
     skipInvalid: 'Skip invalid rows',
     saveValid: 'Save valid rows',
     saved_one: '{{count}} shipment saved',
     saved_other: '{{count}} shipments saved',
+    skippedRows: 'Skipped rows',
     discard: 'Discard import',
     discardMessage: 'No shipment from this file will be saved.',
+    discarded: 'This import was discarded',
+    missingValue: {
+      trackingCode: 'The tracking code is missing.',
+      addressText: 'The address is missing.',
+    },
     rowErrors: {
-      duplicate_in_file: 'Row {{firstRow}} has the same tracking code.',
-      already_imported: 'A shipment already has this tracking code.',
+      duplicate_in_file: 'Row {{firstRow}} has the same code.',
+      already_imported: 'This client already sent this shipment.',
+      code_in_use: 'A shipment of {{clientName}} already uses this code.',
+      damaged_number:
+        'The spreadsheet turned this into a number and may have lost digits. Type it, or ask the client to export the column as Text.',
+      ambiguous_number:
+        'Thousands or decimals? Remove the separator (1234) or add a zero (1.2340).',
+      spreadsheet_error:
+        'The formula in this cell has no result. Type the value.',
+      misaligned_row: 'This row has more cells than the header.',
+      invalid_characters:
+        'Use a single code, without accents or special symbols.',
+      invalid_postal_code: 'A ZIP code has 5 digits, or 5 + 4.',
+      invalid_type: 'Must be delivery or pickup.',
+      barcode_count:
+        'Each box needs its own barcode. Separate them with commas.',
+      far_from_depot:
+        'Over {{limit}} km from the depot. Latitude and longitude may be swapped.',
+      unknown_name: 'Your company has none with this name.',
     },
   },
   errors: {
     import_not_in_review: 'This import was already saved or discarded.',
+    import_changed: 'Someone else just changed this import. Try again.',
+    import_has_errors: 'Some rows still have errors.',
     too_many_rows:
       'The file has more than {{limit}} rows. Split it and import each part.',
+    too_many_columns:
+      'The file has more than {{limit}} columns. Remove the ones you do not need.',
+    too_many_boxes_in_file:
+      'The file has more than {{limit}} boxes. Check the boxes column, or split the file.',
+    workbook_too_large:
+      'The workbook holds more than {{limit}} MB of data. Save only the sheet of shipments.',
     file_empty: 'The file has no rows.',
+    file_corrupt:
+      'The file is damaged or incomplete. Ask the client to send it again.',
+    file_password_protected:
+      'The file is protected by a password. Ask the client for a copy without one.',
+    file_unsupported:
+      'This is not an Excel, CSV or JSON file. Ask the client to save it as .xlsx.',
+    file_invalid_json:
+      'The file is not valid JSON. Ask the client to export it again.',
     file_unclosed_quote:
-      'Row {{row}} opens a quotation mark and does not close it.',
-    import_has_errors: 'Some rows still have errors.',
+      'On line {{line}}, a cell starts with a quotation mark and does not end with one.',
+    file_several_sheets:
+      'The file has several sheets with data. Import them one at a time.',
   },
 };

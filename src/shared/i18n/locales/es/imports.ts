@@ -1,13 +1,64 @@
 import type * as en from '../en/imports';
+import {shipments} from './shipments';
 
 export const imports: typeof en.imports = {
   import: {
     title: 'Importar envíos',
     chooseClient: 'Elige un cliente',
     chooseFile: 'Elegir archivo',
-    explanationTitle: 'Primero lo revisas',
+    chooseSheet: 'Elige una hoja',
     explanation:
-      'Cada fila necesita un número de rastreo y una dirección. Nada se guarda hasta que veas el resultado.',
+      'Excel, CSV o JSON, tal como lo manda el cliente. Cada fila necesita un número de rastreo y una dirección.',
+    uploading: 'Subiendo: {{percent}}%',
+    reading: 'Leyendo filas y ubicando direcciones',
+    shareTemplate: 'Compartir plantilla',
+    templateFileName: 'plantilla-envios.xlsx',
+    recent: 'Importaciones recientes',
+    inReview: 'En revisión',
+    emptyTitle: 'Aún no hay importaciones',
+    emptyMessage:
+      'Elige un cliente y un archivo. Revisas las filas antes de guardar.',
+  },
+  importField: {
+    ...shipments.shipmentField,
+    type: 'Tipo',
+    lat: 'Latitud',
+    lng: 'Longitud',
+    barcodes: 'Códigos de cajas',
+    instruction: 'Instrucción',
+    zone: 'Zona',
+    lastName: 'Apellidos',
+    houseNumber: 'Número de casa',
+    addressDetail: 'Dirección, línea 2',
+    urbanization: 'Urbanización',
+    city: 'Ciudad',
+    state: 'Estado o provincia',
+    weightUnit: 'Unidad de peso',
+  },
+  importColumns: {
+    title: 'Columnas',
+    unnamed: 'Columna {{number}}',
+    ignored: 'Sin usar',
+    missing: 'Elige la columna de: {{fields}}',
+    tapToChange: 'Toca una columna para cambiarla',
+    remembered:
+      'Lo que elijas también se aplica a los próximos archivos de {{clientName}}.',
+    omittedLines: 'Títulos y totales omitidos',
+    apply: 'Usar estas columnas',
+  },
+  importRow: {
+    title: 'Fila {{row}}',
+    addressPlaceholder: 'Calle, número y ciudad',
+    apply: 'Aplicar corrección',
+    stillInvalid: 'La fila todavía tiene un error.',
+    misalignedTitle: 'Revisa cada dato',
+    misalignedMessage:
+      'Un separador de más pudo correr los datos a otros campos.',
+    blankChoice: {
+      type: 'Igual que el archivo',
+      zone: 'Según la dirección',
+      instruction: 'La habitual del cliente',
+    },
   },
   importReview: {
     title: 'Revisar importación',
@@ -17,28 +68,83 @@ export const imports: typeof en.imports = {
     invalid_other: 'con error',
     rows_one: '{{count}} fila',
     rows_other: '{{count}} filas',
-    invalidRows: 'Filas con errores',
-    validRows: 'Filas válidas',
-    nothingSaved: 'Aún no se ha guardado',
-    row: 'Fila {{row}}',
+    validRows_one: '{{count}} fila válida',
+    validRows_other: '{{count}} filas válidas',
+    resentRows: '{{clientName}} ya había mandado {{count}} de estos envíos',
+    fixRows: 'Corrige estas filas',
+    nothingSaved: 'Aún sin guardar',
+    editRow: 'Editar fila {{row}}',
+    needsMapping: 'No se reconoció la columna de rastreo o de dirección',
+    chooseColumns: 'Elegir columnas',
+    defaultType: 'Tipo si falta',
+    serviceDate: 'Fecha de servicio',
+    located_one: '{{count}} de {{total}} ubicada con precisión',
+    located_other: '{{count}} de {{total}} ubicadas con precisión',
+    roughlyLocated_one: '{{count}} aproximada',
+    roughlyLocated_other: '{{count}} aproximadas',
+    notLocated: '{{count}} sin ubicación',
+    usedColumns_one: '{{count}} columna en uso',
+    usedColumns_other: '{{count}} columnas en uso',
+    ignoredColumns: 'Sin usar: {{headers}}',
     skipInvalid: 'Omitir filas con errores',
     saveValid: 'Guardar filas válidas',
     saved_one: '{{count}} envío guardado',
     saved_other: '{{count}} envíos guardados',
+    skippedRows: 'Filas omitidas',
     discard: 'Descartar importación',
     discardMessage: 'No se guardará ningún envío de este archivo.',
+    discarded: 'Esta importación se descartó',
+    missingValue: {
+      trackingCode: 'Falta el número de rastreo.',
+      addressText: 'Falta la dirección.',
+    },
     rowErrors: {
-      duplicate_in_file:
-        'La fila {{firstRow}} tiene el mismo número de rastreo.',
-      already_imported: 'Ya hay un envío con este número de rastreo.',
+      duplicate_in_file: 'La fila {{firstRow}} tiene el mismo código.',
+      already_imported: 'Este cliente ya había mandado este envío.',
+      code_in_use: 'Un envío de {{clientName}} ya usa este código.',
+      damaged_number:
+        'La hoja de cálculo lo convirtió en número y pudo perder dígitos. Escríbelo, o pide al cliente que exporte la columna como Texto.',
+      ambiguous_number:
+        '¿Miles o decimales? Quita el separador (1234) o agrega un cero (1.2340).',
+      spreadsheet_error:
+        'La fórmula de esta celda no tiene resultado. Escribe el valor.',
+      misaligned_row: 'Esta fila tiene más celdas que el encabezado.',
+      invalid_characters:
+        'Usa un solo código, sin acentos ni símbolos especiales.',
+      invalid_postal_code: 'El código postal tiene 5 dígitos, o 5 + 4.',
+      invalid_type: 'Debe ser entrega o recogida.',
+      barcode_count:
+        'Cada caja necesita su propio código. Sepáralos con comas.',
+      far_from_depot:
+        'Queda a más de {{limit}} km del almacén. La latitud y la longitud pueden estar invertidas.',
+      unknown_name: 'Tu empresa no tiene ninguna con este nombre.',
     },
   },
   errors: {
     import_not_in_review: 'Esta importación ya se guardó o se descartó.',
+    import_changed:
+      'Otra persona acaba de cambiar esta importación. Inténtalo de nuevo.',
+    import_has_errors: 'Todavía hay filas con errores.',
     too_many_rows:
       'El archivo tiene más de {{limit}} filas. Divídelo e importa cada parte.',
+    too_many_columns:
+      'El archivo tiene más de {{limit}} columnas. Quita las que no necesitas.',
+    too_many_boxes_in_file:
+      'El archivo tiene más de {{limit}} cajas. Revisa la columna de cajas o divide el archivo.',
+    workbook_too_large:
+      'El libro tiene más de {{limit}} MB de datos. Guarda solo la hoja de envíos.',
     file_empty: 'El archivo no tiene filas.',
-    file_unclosed_quote: 'La fila {{row}} abre unas comillas y no las cierra.',
-    import_has_errors: 'Todavía hay filas con errores.',
+    file_corrupt:
+      'El archivo está dañado o incompleto. Pide al cliente que lo mande de nuevo.',
+    file_password_protected:
+      'El archivo tiene contraseña. Pide al cliente una copia sin contraseña.',
+    file_unsupported:
+      'No es un archivo Excel, CSV ni JSON. Pide al cliente que lo guarde como .xlsx.',
+    file_invalid_json:
+      'El archivo no es un JSON válido. Pide al cliente que lo exporte de nuevo.',
+    file_unclosed_quote:
+      'En la línea {{line}}, una celda empieza con comillas y no termina con ellas.',
+    file_several_sheets:
+      'El archivo tiene varias hojas con datos. Impórtalas una por una.',
   },
 };

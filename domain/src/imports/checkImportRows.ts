@@ -1,0 +1,185 @@
+import {createRecord, sumBy} from '../common/collections.ts';
+import {getReservedCodes, normalizeCode} from '../shipments/barcodes.ts';
+import {
+  PRECISIONS,
+  type NewShipment,
+  type ShipmentLocation,
+} from '../shipments/shipment.ts';
+import {formatCell, getComparisonKey} from './cellText.ts';
+import type {
+  ImportEdits,
+  ImportOptions,
+  ImportRow,
+  ImportSummary,
+} from './importBatch.ts';
+import type {ImportCells} from './importFields.ts';
+import {assertImportLimit} from './importLimits.ts';
+import {createRowErrors, type RowProblem} from './rowErrors.ts';
+
+const PREVIEW_ROW_COUNT = 50;
+const NAMED_FIELDS = ['instruction', 'zone'] as const;
+type NamedField = (typeof NAMED_FIELDS)[number];
+
+export interface SourceRow {
+  row: number;
+  cells: ImportCells;
+  /** The user's corrections, kept apart so that they outlast a change of the column mapping. */
+  edits: ImportEdits;
+  misalignedText: ImportRow['misalignedText'];
+}
+
+/** A row after the validation that needs only its own cells. */
+export interface ParsedRow extends SourceRow {
+  /** Blank when the row's code is not valid. */
+  trackingCode: string;
+  /** Null when the row has problems. */
+  shipment: (NewShipment & ShipmentLocation) | null;
+  problems: RowProblem[];
+}
+
+/** An existing shipment that reserves `code`. Both codes are normalized. */
+export interface CodeOwner {
+  code: string;
+  trackingCode: string;
+  clientId: string;
+  clientName: string;
+}
+
+/** The company's records that rows can name or conflict with. */
+export interface ImportReferences {
+  codeOwners: CodeOwner[];
+  namedRecords: {field: NamedField; id: string; name: string}[];
+}
+
+export function assertImportBoxLimit(rows: ParsedRow[]): void {
+  assertImportLimit(
+    'boxCount',
+    sumBy(rows, row => row.shipment?.boxCount ?? 0),
+  );
+}
+
+/** Returns the normalized codes that a row reserves, starting with its tracking code. */
+export function getRowCodes({shipment, trackingCode}: ParsedRow): string[] {
+  if (shipment) {
+    return getReservedCodes(shipment);
+  }
+  return trackingCode ? [normalizeCode(trackingCode)] : [];
+}
+
+function findCodeProblem(
+  row: ParsedRow,
+  clientId: string,
+  firstRowsByCode: Map<string, number>,
+  ownersByCode: Map<string, CodeOwner>,
+): RowProblem | undefined {
+  for (const [index, code] of getRowCodes(row).entries()) {
+    const field =
+      index > 0 && row.shipment?.barcodes ? 'barcodes' : 'trackingCode';
+    const firstRow = firstRowsByCode.get(code);
+    if (firstRow !== row.row) {
+      return {field, code: 'duplicate_in_file', firstRow};
+    }
+    const owner = ownersByCode.get(code);
+    if (owner) {
+      const isResent =
+        owner.clientId === clientId &&
+        owner.trackingCode === normalizeCode(row.trackingCode);
+      return isResent
+        ? {field, code: 'already_imported'}
+        : {field, code: 'code_in_use', clientName: owner.clientName};
+    }
+  }
+  return undefined;
+}
+
+/** Applies the batch's options, and the rules whose result can change while the batch is in review. */
+export function checkImportRows(
+  rows: ParsedRow[],
+  {clientId, defaultType, serviceDate}: ImportOptions & {clientId: string},
+  {codeOwners, namedRecords}: ImportReferences,
+): ImportRow[] {
+  const ownersByCode = new Map(codeOwners.map(owner => [owner.code, owner]));
+  const firstRowsByCode = new Map(
+    rows
+      .flatMap(row => getRowCodes(row).map(code => [code, row.row] as const))
+      .reverse(),
+  );
+  const idsByName = new Map(
+    namedRecords.map(({field, name, id}) => [
+      `${field}:${getComparisonKey(name)}`,
+      id,
+    ]),
+  );
+
+  /** Returns null for a blank cell, and undefined for an unknown name. */
+  function findRecordId(
+    cells: ImportCells,
+    field: NamedField,
+  ): string | null | undefined {
+    const name = formatCell(cells[field]);
+    return name ? idsByName.get(`${field}:${getComparisonKey(name)}`) : null;
+  }
+
+  function listProblems(row: ParsedRow): RowProblem[] {
+    const codeProblem = findCodeProblem(
+      row,
+      clientId,
+      firstRowsByCode,
+      ownersByCode,
+    );
+    // A resent row is never saved, so its other problems need no correction.
+    if (codeProblem?.code === 'already_imported') {
+      return [codeProblem];
+    }
+    const nameProblems = NAMED_FIELDS.filter(
+      field => findRecordId(row.cells, field) === undefined,
+    ).map((field): RowProblem => ({field, code: 'unknown_name'}));
+    return row.problems.concat(codeProblem ?? [], nameProblems);
+  }
+
+  return rows.map(parsedRow => {
+    const {row, cells, misalignedText, shipment} = parsedRow;
+    const problems = listProblems(parsedRow);
+    if (!shipment || problems.length > 0) {
+      return {
+        row,
+        cells,
+        misalignedText,
+        shipment: null,
+        errors: createRowErrors(row, cells, problems),
+      };
+    }
+    return {
+      row,
+      cells,
+      misalignedText,
+      shipment: {
+        ...shipment,
+        type: cells.type ? shipment.type : defaultType,
+        serviceDate,
+        instructionId: findRecordId(cells, 'instruction') ?? null,
+        zoneId: findRecordId(cells, 'zone') ?? null,
+      },
+      errors: [],
+    };
+  });
+}
+
+export function summarizeImportRows(rows: ImportRow[]): ImportSummary {
+  const validRows = rows.flatMap(({row, shipment}) =>
+    shipment ? [{row, shipment}] : [],
+  );
+  return {
+    validRowCount: validRows.length,
+    precisionCounts: createRecord(
+      PRECISIONS,
+      precision =>
+        validRows.filter(({shipment}) => shipment.precision === precision)
+          .length,
+    ),
+    errors: rows.flatMap(row => row.errors),
+    previewRows: validRows
+      .slice(0, PREVIEW_ROW_COUNT)
+      .map(({row, shipment}) => ({row, ...shipment})),
+  };
+}

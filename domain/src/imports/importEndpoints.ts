@@ -1,0 +1,136 @@
+import {z} from 'zod';
+import {XLSX_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
+import {
+  createPageSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
+import {
+  importBatchSchema,
+  importEditsSchema,
+  importListItemSchema,
+  importOptionsSchema,
+  importRowSchema,
+} from './importBatch.ts';
+import {columnMappingSchema} from './importFields.ts';
+import {IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES} from './importLimits.ts';
+
+const rowNumberSchema = z.coerce
+  .number<number>()
+  .int()
+  .min(1)
+  .max(IMPORT_LIMITS.rowCount.limit);
+const rowParamsSchema = idParamsSchema.extend({row: rowNumberSchema});
+
+const importRowQuerySchema = pageQuerySchema.extend({
+  cursor: rowNumberSchema.optional(),
+  status: z.enum(['valid', 'invalid']).optional(),
+});
+export type ImportRowQuery = z.output<typeof importRowQuerySchema>;
+
+const newImportSchema = importOptionsSchema.partial().extend({
+  clientId: idSchema,
+  /** One of the `details.sheetNames` of a `file_several_sheets` error. */
+  sheetName: createTextSchema(200).optional(),
+});
+export type NewImport = z.output<typeof newImportSchema>;
+
+export const importEndpoints = {
+  list: {
+    method: 'get',
+    path: '/imports',
+    summary: 'List the import batches that were not discarded, newest first',
+    permission: 'runOperations',
+    query: pageQuerySchema,
+    response: createPageSchema(importListItemSchema),
+  },
+  create: {
+    method: 'post',
+    path: '/imports',
+    summary: "Upload a client's file for review",
+    permission: 'runOperations',
+    body: newImportSchema,
+    maxFileBytes: MAX_IMPORT_FILE_BYTES,
+    status: 201,
+    response: importBatchSchema,
+  },
+  get: {
+    method: 'get',
+    path: '/imports/:id',
+    summary: 'Read an import batch',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    response: importBatchSchema,
+  },
+  update: {
+    method: 'patch',
+    path: '/imports/:id',
+    summary: "Change a batch's default type or service date",
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: importOptionsSchema.partial(),
+    response: importBatchSchema,
+  },
+  listRows: {
+    method: 'get',
+    path: '/imports/:id/rows',
+    summary: 'List the rows of a batch in review',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    query: importRowQuerySchema,
+    response: createPageSchema(importRowSchema),
+  },
+  getRow: {
+    method: 'get',
+    path: '/imports/:id/rows/:row',
+    summary: 'Read one row of a batch in review',
+    permission: 'runOperations',
+    params: rowParamsSchema,
+    response: importRowSchema,
+  },
+  updateRow: {
+    method: 'patch',
+    path: '/imports/:id/rows/:row',
+    summary: 'Correct a row and validate the batch again',
+    permission: 'runOperations',
+    params: rowParamsSchema,
+    body: importEditsSchema,
+    response: importBatchSchema,
+  },
+  setColumnMapping: {
+    method: 'put',
+    path: '/imports/:id/column-mapping',
+    summary: 'Read the file with another mapping, and store it for the client',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({columnMapping: columnMappingSchema}),
+    response: importBatchSchema,
+  },
+  save: {
+    method: 'post',
+    path: '/imports/:id/save',
+    summary: 'Create shipments from the valid rows',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({skipInvalid: z.boolean().default(false)}),
+    response: importBatchSchema,
+  },
+  discard: {
+    method: 'post',
+    path: '/imports/:id/discard',
+    summary: 'Discard an import batch',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    response: importBatchSchema,
+  },
+  getTemplate: {
+    method: 'get',
+    path: '/import-template',
+    summary:
+      "Download an empty workbook with headers in the company's language",
+    permission: 'runOperations',
+    responseMediaType: XLSX_MEDIA_TYPE,
+  },
+} as const satisfies EndpointGroup;

@@ -1,0 +1,111 @@
+import {
+  DomainError,
+  type CodeOwner,
+  type ImportReferences,
+  type ParsedRow,
+} from '@tramo/domain';
+import type {CompanyScope} from '../context.ts';
+import {executeStatement, queryRows} from '../db/query.ts';
+
+interface StoredRow {
+  /** Counts the row's changes. */
+  revision: number;
+  content: ParsedRow;
+}
+
+/** Returns the batch's rows in order or, with `rowNumber`, only that one. */
+export function listStoredRows(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  rowNumber?: number,
+): Promise<StoredRow[]> {
+  return queryRows(
+    db,
+    `SELECT revision, content FROM import_rows
+     WHERE company_id = $1 AND batch_id = $2 AND ($3::int IS NULL OR number = $3)
+     ORDER BY number`,
+    [companyId, batchId, rowNumber],
+  );
+}
+
+export function insertImportRows(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  rows: ParsedRow[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO import_rows (company_id, batch_id, content, number)
+     SELECT $1, $2, * FROM json_array_elements($3) WITH ORDINALITY`,
+    [companyId, batchId, JSON.stringify(rows)],
+  );
+}
+
+/**
+ * Replaces each of `storedRows` with the element of `rows` at its index. Rows are parsed and geocoded
+ * outside the lock, so this throws when another request has changed one of them since it was read.
+ */
+export async function replaceImportRows(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  storedRows: StoredRow[],
+  rows: ParsedRow[],
+): Promise<void> {
+  const updatedRows = await queryRows(
+    db,
+    `INSERT INTO import_rows (company_id, batch_id, number, revision, content)
+     SELECT $1, $2, * FROM ROWS FROM (unnest($3::int[]), unnest($4::int[]), json_array_elements($5))
+     ON CONFLICT (company_id, batch_id, number)
+     DO UPDATE SET revision = excluded.revision, content = excluded.content
+     WHERE excluded.revision = import_rows.revision + 1
+     RETURNING number`,
+    [
+      companyId,
+      batchId,
+      rows.map(({row}) => row),
+      storedRows.map(({revision}) => revision + 1),
+      JSON.stringify(rows),
+    ],
+  );
+  if (updatedRows.length !== rows.length) {
+    throw new DomainError(
+      'import_changed',
+      `Another request changed import ${batchId}: changedRowCount=${rows.length - updatedRows.length}`,
+    );
+  }
+}
+
+/** Returns the shipment that has each of the normalized `codes` as its tracking code or as a barcode. */
+export function listCodeOwners(
+  {db, companyId}: CompanyScope,
+  codes: string[],
+): Promise<CodeOwner[]> {
+  // Each LIMIT keeps the plan at one index lookup per code, also with the stale statistics that follow a large save.
+  return queryRows(
+    db,
+    `SELECT code, upper(tracking_code) AS tracking_code, client_id,
+            (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name
+     FROM unnest($2::text[]) AS code,
+     LATERAL (
+       SELECT id AS shipment_id FROM shipments WHERE company_id = $1 AND upper(tracking_code) = code
+       UNION ALL
+       SELECT shipment_id FROM boxes WHERE company_id = $1 AND upper(barcode) = code
+       LIMIT 1
+     ) matches,
+     LATERAL (SELECT tracking_code, client_id FROM shipments WHERE company_id = $1 AND id = shipment_id LIMIT 1) owners`,
+    [companyId, codes],
+  );
+}
+
+export function listNamedRecords({
+  db,
+  companyId,
+}: CompanyScope): Promise<ImportReferences['namedRecords']> {
+  return queryRows(
+    db,
+    `SELECT 'zone' AS field, id, name FROM zones WHERE company_id = $1 AND active
+     UNION ALL
+     SELECT 'instruction', id, label FROM instructions WHERE company_id = $1 AND active`,
+    [companyId],
+  );
+}

@@ -1,0 +1,159 @@
+import {
+  classifyIssue,
+  cleanCellText,
+  formatCell,
+  IMPORT_FIELDS,
+  measureDistanceM,
+  newShipmentSchema,
+  normalizeCode,
+  type Cell,
+  type Company,
+  type ImportCells,
+  type ImportField,
+  type LatLng,
+  type ParsedRow,
+  type RowProblem,
+  type SourceRow,
+} from '@tramo/domain';
+import type {z} from 'zod';
+import {isAmbiguousNumber, parseQuantity} from './parseQuantity.ts';
+import {readShipmentFields, type ShipmentInput} from './readShipmentFields.ts';
+import {hasUnits} from './units.ts';
+
+const MAX_DEPOT_DISTANCE_KM = 500;
+
+const SPREADSHEET_ERROR =
+  /(^|\s)#(N\/[AD]\b|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|DIV\/0|NUM|NULL|NULO|ERROR|SPILL)[!?]|#{3,}$)/;
+/** Digits that a spreadsheet wrote with an exponent or with thousands separators. */
+const DAMAGED_NUMBER = /^\d([.,]\d+E\+?|E\+)\d+$|^\d{1,3}(,\d{3}){2,}$/i;
+const US_POSTAL_CODE = /^(\d{5}(-\d{4})?)?$/;
+
+export interface RowContext {
+  clientId: string;
+  company: Pick<Company, 'country' | 'homeDepot'>;
+}
+
+function readTypedText(field: ImportField, typedText: string): Cell {
+  const text = cleanCellText(typedText);
+  // The review shows a converted quantity as `5.512`, so a typed point is a decimal point.
+  return hasUnits(field) && !text.includes(',')
+    ? parseQuantity(field, text, {decimalSeparator: '.'})
+    : text;
+}
+
+function applyEdits({cells, edits}: SourceRow): ImportCells {
+  const editedCells = {...cells};
+  for (const field of IMPORT_FIELDS) {
+    const edit = edits[field];
+    if (edit !== undefined) {
+      editedCells[field] =
+        typeof edit === 'string' ? readTypedText(field, edit) : edit;
+    }
+  }
+  return editedCells;
+}
+
+function findDamagedCells(cells: ImportCells): RowProblem[] {
+  return [
+    ...IMPORT_FIELDS.filter(field =>
+      SPREADSHEET_ERROR.test(formatCell(cells[field])),
+    ).map((field): RowProblem => ({field, code: 'spreadsheet_error'})),
+    ...(['trackingCode', 'phone', 'barcodes'] as const)
+      .filter(field => DAMAGED_NUMBER.test(formatCell(cells[field])))
+      .map((field): RowProblem => ({field, code: 'damaged_number'})),
+  ];
+}
+
+/** Finds values that the shipment schema accepts, but that come from a misplaced or overfilled cell. */
+function findImplausibleValues(
+  cells: ImportCells,
+  {addressText, postalCode, barcodes, boxCount}: ShipmentInput,
+  country: string,
+): RowProblem[] {
+  const problems: RowProblem[] = [];
+  if (formatCell(cells.trackingCode).includes('\n')) {
+    problems.push({field: 'trackingCode', code: 'invalid_characters'});
+  }
+  if (addressText && !/\p{L}/u.test(addressText)) {
+    problems.push({field: 'addressText', code: 'invalid'});
+  }
+  if (country === 'US' && !US_POSTAL_CODE.test(postalCode)) {
+    problems.push({field: 'postalCode', code: 'invalid_postal_code'});
+  }
+  if (
+    barcodes &&
+    (barcodes.length !== boxCount ||
+      new Set(barcodes.map(normalizeCode)).size !== boxCount)
+  ) {
+    problems.push({field: 'barcodes', code: 'barcode_count'});
+  }
+  return problems;
+}
+
+function findCoordinateProblems(
+  {lat, lng}: ShipmentInput,
+  homeDepot: LatLng,
+): RowProblem[] {
+  if (lat === undefined || lng === undefined) {
+    return lat === lng
+      ? []
+      : [{field: lat === undefined ? 'lat' : 'lng', code: 'required'}];
+  }
+  return measureDistanceM(homeDepot, {lat, lng}) > MAX_DEPOT_DISTANCE_KM * 1000
+    ? [{field: 'lat', code: 'far_from_depot', limit: MAX_DEPOT_DISTANCE_KM}]
+    : [];
+}
+
+function convertIssue(issue: z.core.$ZodIssue): RowProblem {
+  const field = issue.path[0] as ImportField;
+  const problem = classifyIssue(issue);
+  if (field === 'type') {
+    return {field, code: 'invalid_type'};
+  }
+  if (issue.code === 'invalid_format') {
+    return {field, code: 'invalid_characters'};
+  }
+  const isAmbiguous =
+    problem.code === 'not_a_number' &&
+    typeof issue.input === 'string' &&
+    isAmbiguousNumber(issue.input);
+  return isAmbiguous ? {field, code: 'ambiguous_number'} : {field, ...problem};
+}
+
+/** Applies the row's edits, then the rules that depend on no other row or record. */
+export function parseImportRow(
+  sourceRow: SourceRow,
+  {clientId, company: {country, homeDepot}}: RowContext,
+): ParsedRow {
+  const {row, edits, misalignedText} = sourceRow;
+  const cells = applyEdits(sourceRow);
+  const input = readShipmentFields(cells, country);
+  const {data, error} = newShipmentSchema.safeParse(
+    {...input, clientId},
+    {reportInput: true},
+  );
+  // The other problems of a misaligned row are symptoms of the shift.
+  const problems: RowProblem[] =
+    misalignedText && !edits.confirmed
+      ? [{field: 'addressText', code: 'misaligned_row'}]
+      : [
+          ...findDamagedCells(cells),
+          ...findImplausibleValues(cells, input, country),
+          ...findCoordinateProblems(input, homeDepot),
+          // The checks above report the schema's two custom rules with a more specific field or code.
+          ...(error?.issues ?? [])
+            .filter(issue => issue.code !== 'custom')
+            .map(convertIssue),
+        ];
+  const hasValidCode = problems.every(({field}) => field !== 'trackingCode');
+  return {
+    row,
+    cells,
+    edits,
+    misalignedText,
+    trackingCode: hasValidCode ? input.trackingCode : '',
+    shipment:
+      data && problems.length === 0 ? {...data, precision: 'none'} : null,
+    problems,
+  };
+}

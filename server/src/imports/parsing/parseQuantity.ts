@@ -1,0 +1,96 @@
+import {type Cell} from '@tramo/domain';
+import {findUnitFactor, isUnitName, type QuantityField} from './units.ts';
+
+type DecimalSeparator = '.' | ',';
+
+export interface QuantityFormat {
+  /** Decides a value such as `1,234`. */
+  decimalSeparator?: DecimalSeparator;
+  /** Applies to a value that names no unit. */
+  unitName?: string;
+}
+
+const MAX_QUANTITY_LENGTH = 50;
+const QUANTITY = /^([-+]?[\d., ]*\d[.,]?(?:e[-+]?\d+)?) ?([a-z].*)?$/i;
+const NUMBER_PATTERNS = {
+  '.': /^[-+]?(\d*|[1-9]\d{0,2}([, ]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
+  ',': /^[-+]?(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
+};
+const GROUP_SEPARATORS = {'.': /[, ]/g, ',': /[. ]/g};
+
+function splitQuantity(text: string): {digits?: string; unitName?: string} {
+  const match =
+    text.length > MAX_QUANTITY_LENGTH
+      ? null
+      : QUANTITY.exec(text.normalize('NFKC').replace('−', '-'));
+  return {digits: match?.[1], unitName: match?.[2]};
+}
+
+function parseDigits(digits: string, separator: DecimalSeparator): number {
+  return Number(
+    digits.replace(GROUP_SEPARATORS[separator], '').replace(',', '.'),
+  );
+}
+
+/** Returns the decimal separators under which `digits` is a well-formed number. */
+function listPossibleSeparators(digits?: string): DecimalSeparator[] {
+  return (['.', ','] as const).filter(
+    separator => digits && NUMBER_PATTERNS[separator].test(digits),
+  );
+}
+
+export function isQuantityText(text: string): boolean {
+  const {digits, unitName} = splitQuantity(text);
+  return digits !== undefined && (!unitName || isUnitName(unitName));
+}
+
+export function isAmbiguousNumber(text: string): boolean {
+  const {digits = ''} = splitQuantity(text);
+  return /[.,]/.test(digits) && listPossibleSeparators(digits).length > 1;
+}
+
+/** Returns the separator that the unambiguous values of `cells` agree on. */
+export function detectDecimalSeparator(
+  cells: Cell[],
+): DecimalSeparator | undefined {
+  const separators = new Set(
+    cells.flatMap(cell => {
+      const candidates =
+        typeof cell === 'string'
+          ? listPossibleSeparators(splitQuantity(cell).digits)
+          : [];
+      return candidates.length === 1 ? candidates : [];
+    }),
+  );
+  return separators.size === 1 ? [...separators][0] : undefined;
+}
+
+/**
+ * Returns the number that `cell` holds, in the unit of `field`. A cell without one certain value is
+ * returned as text that includes its unit, so that a correction of the digits keeps the unit.
+ */
+export function parseQuantity(
+  field: QuantityField,
+  cell: Cell,
+  format: QuantityFormat = {},
+): Cell {
+  const {digits, unitName = format.unitName} = splitQuantity(String(cell));
+  if (digits === undefined) {
+    return cell;
+  }
+  const knownSeparator =
+    typeof cell === 'number' ? '.' : format.decimalSeparator;
+  const separator = isAmbiguousNumber(digits)
+    ? knownSeparator
+    : listPossibleSeparators(digits)[0];
+  const factor = unitName ? findUnitFactor(field, unitName) : 1;
+  if (factor === undefined) {
+    return `${digits} (${unitName})`;
+  }
+  if (separator === undefined) {
+    return unitName ? `${digits} ${unitName}` : digits;
+  }
+  const value = parseDigits(digits, separator) * factor;
+  // Weight and volume are stored with 3 decimals.
+  return field === 'boxCount' ? value : Number(value.toFixed(3));
+}

@@ -1,0 +1,104 @@
+import {
+  formatCell,
+  getComparisonKey,
+  parseDecimal,
+  type Cell,
+  type ImportCells,
+} from '@tramo/domain';
+import {parseQuantity} from './parseQuantity.ts';
+import type {QuantityField} from './units.ts';
+
+const DELIVERY_NAMES =
+  /^(delivery|deliver|dropoff|entrega|entregar|envio|reparto)$/;
+const PICKUP_NAMES =
+  /^(pickup|collection|recogida|recogido|recoger|recoleccion|retiro)$/;
+const FIVE_DIGIT_POSTAL_COUNTRIES = ['US', 'ES', 'MX'];
+
+/** A value that could not be converted stays text, for the schema to report. */
+export interface ShipmentInput {
+  trackingCode: string;
+  recipientName: string;
+  phone: string;
+  addressText: string;
+  postalCode: string;
+  notes: string;
+  type?: string;
+  weightLb?: Cell;
+  volumeFt3?: Cell;
+  boxCount?: Cell;
+  lat?: number;
+  lng?: number;
+  barcodes?: string[];
+}
+
+function readLine(cell?: Cell): string {
+  return formatCell(cell)
+    .replace(/\n/g, ' ')
+    .replace(/^n\/a$/i, '');
+}
+
+/** Undoes a word processor's dashes, and the `.0` of digits that were stored as a float. */
+function readCode(cell?: Cell): string {
+  return readLine(cell)
+    .normalize('NFKC')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+/** Restores the leading zeros that a spreadsheet drops. */
+function readPostalCode(cell: Cell | undefined, country: string): string {
+  const text = readCode(cell);
+  const match = /^(\d{3,5})(?:[- ]?(\d{4}))?$/.exec(
+    text.replace(/^(\d{1,2})[., ](\d{3})$/, '$1$2'),
+  );
+  if (!match || !FIVE_DIGIT_POSTAL_COUNTRIES.includes(country)) {
+    return text;
+  }
+  const [, code = '', extension] = match;
+  return code.padStart(5, '0') + (extension ? `-${extension}` : '');
+}
+
+function readQuantity(field: QuantityField, cell: Cell = ''): Cell | undefined {
+  return cell === '' ? undefined : parseQuantity(field, cell);
+}
+
+function readType(cell?: Cell): string | undefined {
+  const text = formatCell(cell);
+  const key = getComparisonKey(text);
+  if (DELIVERY_NAMES.test(key)) {
+    return 'delivery';
+  }
+  return PICKUP_NAMES.test(key) ? 'pickup' : text || undefined;
+}
+
+function readCoordinates(cells: ImportCells): {lat?: number; lng?: number} {
+  const [lat, lng] = [cells.lat, cells.lng]
+    .map(readCode)
+    .map(text => (text ? parseDecimal(text.replace(/°$/, '')) : undefined));
+  return lat === 0 && lng === 0 ? {} : {lat, lng};
+}
+
+export function readShipmentFields(
+  cells: ImportCells,
+  country: string,
+): ShipmentInput {
+  const codes = formatCell(cells.barcodes)
+    .split(/[,;|\n]/)
+    .map(code => readCode(code.trim()))
+    .filter(Boolean);
+  const barcodes = codes.length > 0 ? codes : undefined;
+  return {
+    trackingCode: readCode(cells.trackingCode),
+    recipientName: readLine(cells.recipientName),
+    phone: readCode(cells.phone),
+    addressText: formatCell(cells.addressText).replace(/,?\n/g, ', '),
+    postalCode: readPostalCode(cells.postalCode, country),
+    notes: formatCell(cells.notes),
+    type: readType(cells.type),
+    weightLb: readQuantity('weightLb', cells.weightLb),
+    volumeFt3: readQuantity('volumeFt3', cells.volumeFt3),
+    boxCount: readQuantity('boxCount', cells.boxCount) ?? barcodes?.length,
+    barcodes,
+    ...readCoordinates(cells),
+  };
+}

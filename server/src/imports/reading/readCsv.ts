@@ -1,0 +1,77 @@
+import {cleanCellText, DomainError, IMPORT_LIMITS} from '@tramo/domain';
+import Papa from 'papaparse';
+import {countRecognizedFields} from '../parsing/columnMapping.ts';
+import {
+  assertSheetSize,
+  hasContent,
+  HEADER_SEARCH_ROW_COUNT,
+  type Sheet,
+} from './sheet.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 100_000;
+/** Excel's declaration of the delimiter. */
+const SEPARATOR_LINE = /^"?sep=([,;\t|]).*/i;
+
+/** Prefers the delimiter that reveals a header, since titles and decimal commas mislead a count of delimiters. */
+function detectDelimiter(text: string): string {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const fieldCounts = DELIMITERS.map(delimiter => {
+    const {data} = Papa.parse<string[]>(sample, {
+      delimiter,
+      skipEmptyLines: 'greedy',
+    });
+    return Math.max(
+      ...data
+        .slice(0, HEADER_SEARCH_ROW_COUNT)
+        .map(row =>
+          countRecognizedFields(row.slice(0, IMPORT_LIMITS.columnCount.limit)),
+        ),
+    );
+  });
+  return (
+    DELIMITERS[fieldCounts.indexOf(Math.max(2, ...fieldCounts))] ??
+    Papa.parse(sample, {
+      delimitersToGuess: DELIMITERS,
+      skipEmptyLines: 'greedy',
+    }).meta.delimiter
+  );
+}
+
+/** Papa Parse takes a quotation mark that follows a space as text. */
+function trimQuotedCells(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(
+    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,1000}") *(?=[${delimiter}]|$)`,
+    'gm',
+  );
+  return text.replace(quotedCell, '$1$2');
+}
+
+export function readCsv(fileText: string): Sheet {
+  const lines = fileText.replace(/\r\n?/g, '\n');
+  const delimiter = SEPARATOR_LINE.exec(lines)?.[1] ?? detectDelimiter(lines);
+  const text = trimQuotedCells(lines.replace(SEPARATOR_LINE, ''), delimiter);
+
+  const rows: string[][] = [];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+    step({data, errors: [error]}) {
+      if (error) {
+        const line = text.slice(0, error.index).split('\n').length;
+        throw new DomainError(
+          'file_unclosed_quote',
+          `A quoted cell does not end with a quotation mark: line=${line}`,
+          {line},
+        );
+      }
+      assertSheetSize(rows.length, data.length);
+      const row = data.map(cleanCellText);
+      if (hasContent(row)) {
+        rows.push(row);
+      }
+    },
+  });
+  return {name: '', rows};
+}

@@ -1,0 +1,57 @@
+import {DomainError, type ColumnMapping, type ImportBatch} from '@tramo/domain';
+import type {RequestContext} from '../context.ts';
+import {runCommand} from '../db/runCommand.ts';
+import {
+  getBatchInReview,
+  getImportFileBytes,
+  mergeSavedMapping,
+  updateImportBatch,
+} from './importQueries.ts';
+import {listStoredRows, replaceImportRows} from './importRowQueries.ts';
+import {locateImportRows} from './locateImportRows.ts';
+import {parseManifestTask} from './parseManifest.ts';
+import {createSavedMapping} from './parsing/columnMapping.ts';
+import {getImportBatch} from './reviewImport.ts';
+
+/** Reads the batch's file again with `columnMapping`, which also applies to the client's later files. */
+export async function setColumnMapping(
+  context: RequestContext,
+  batchId: string,
+  columnMapping: ColumnMapping,
+): Promise<ImportBatch> {
+  const {clientId, fileName, sheetName, layout} = await getBatchInReview(
+    context,
+    batchId,
+  );
+  const headers = layout.columns.map(column => column.header);
+  if (columnMapping.length !== headers.length) {
+    throw new DomainError(
+      'invalid_request',
+      `Expected one entry per column: columnMapping.length=${columnMapping.length}, columnCount=${headers.length}`,
+      {fields: ['columnMapping']},
+    );
+  }
+
+  const savedMapping = createSavedMapping(headers, columnMapping);
+  const storedRows = await listStoredRows(context, batchId);
+  const bytes = await getImportFileBytes(context, batchId);
+  const manifest = await context.dependencies.workerPool.runTask(
+    parseManifestTask,
+    {
+      file: {name: fileName, bytes, sheetName},
+      clientId,
+      company: context.company,
+      savedMapping,
+      editsByRow: storedRows.map(row => row.content.edits),
+    },
+  );
+  const rows = await locateImportRows(context, manifest.rows);
+
+  return runCommand(context, async commandContext => {
+    await getBatchInReview(commandContext, batchId);
+    await replaceImportRows(commandContext, batchId, storedRows, rows);
+    await updateImportBatch(commandContext, batchId, {layout: manifest.layout});
+    await mergeSavedMapping(commandContext, clientId, savedMapping);
+    return getImportBatch(commandContext, batchId);
+  });
+}

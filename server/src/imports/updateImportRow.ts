@@ -1,0 +1,35 @@
+import {requireRecord, type ImportBatch, type ImportEdits} from '@tramo/domain';
+import type {RequestContext} from '../context.ts';
+import {runCommand} from '../db/runCommand.ts';
+import {getBatchInReview} from './importQueries.ts';
+import {listStoredRows, replaceImportRows} from './importRowQueries.ts';
+import {locateImportRows} from './locateImportRows.ts';
+import {parseImportRow} from './parsing/parseImportRow.ts';
+import {getImportBatch} from './reviewImport.ts';
+
+export async function updateImportRow(
+  context: RequestContext,
+  batchId: string,
+  rowNumber: number,
+  edits: ImportEdits,
+): Promise<ImportBatch> {
+  const {clientId} = await getBatchInReview(context, batchId);
+  const storedRows = await listStoredRows(context, batchId, rowNumber);
+  const {content} = requireRecord(
+    storedRows[0],
+    'import row',
+    String(rowNumber),
+  );
+  const rows = await locateImportRows(context, [
+    parseImportRow(
+      {...content, edits: {...content.edits, ...edits}},
+      {clientId, company: context.company},
+    ),
+  ]);
+
+  return runCommand(context, async commandContext => {
+    await getBatchInReview(commandContext, batchId);
+    await replaceImportRows(commandContext, batchId, storedRows, rows);
+    return getImportBatch(commandContext, batchId);
+  });
+}

@@ -1,0 +1,123 @@
+import {
+  instructionEndpoints,
+  SHIPMENT_TYPES,
+  zoneEndpoints,
+  type ImportField,
+} from '@tramo/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInputProps} from 'react-native';
+import {useListQuery} from '@/shared/api/queryHooks';
+import type {FieldProps} from '@/shared/ui/Field';
+import type {Option} from '@/shared/ui/OptionSheet';
+import {SelectField} from '@/shared/ui/SelectField';
+import {TextField} from '@/shared/ui/TextField';
+
+type ChoiceField = 'type' | 'zone' | 'instruction';
+
+/** Has letters and a minus sign, for units and coordinates. */
+const NUMBER_INPUT: TextInputProps = {
+  keyboardType: 'numbers-and-punctuation',
+  autoCapitalize: 'none',
+};
+
+const INPUT_PROPS: Record<Exclude<ImportField, ChoiceField>, TextInputProps> = {
+  trackingCode: {autoCapitalize: 'characters'},
+  recipientName: {autoCapitalize: 'words'},
+  phone: {keyboardType: 'phone-pad'},
+  addressText: {autoCapitalize: 'words'},
+  postalCode: NUMBER_INPUT,
+  weightLb: NUMBER_INPUT,
+  volumeFt3: NUMBER_INPUT,
+  boxCount: {keyboardType: 'number-pad'},
+  notes: {multiline: true},
+  lat: NUMBER_INPUT,
+  lng: NUMBER_INPUT,
+  barcodes: {autoCapitalize: 'characters', multiline: true},
+};
+
+interface CellFieldProps extends FieldProps {
+  field: ImportField;
+  value: string;
+  onChange: (value: string) => void;
+  /** Called when the user leaves the text field or picks an option. */
+  onCommit?: (value: string) => void;
+  trailing?: ReactNode;
+}
+
+function useChoices(field: ChoiceField): Option<string>[] {
+  const {t} = useTranslation();
+  const zones = useListQuery(
+    zoneEndpoints.list,
+    {query: {}},
+    {enabled: field === 'zone'},
+  );
+  const instructions = useListQuery(
+    instructionEndpoints.list,
+    {query: {}},
+    {enabled: field === 'instruction'},
+  );
+  if (field === 'type') {
+    return SHIPMENT_TYPES.map(type => ({
+      value: type,
+      label: t(`shipmentType.${type}`),
+    }));
+  }
+  const names =
+    field === 'zone'
+      ? zones.data?.filter(({active}) => active).map(({name}) => name)
+      : instructions.data?.filter(({active}) => active).map(({label}) => label);
+  return [...new Set(names)].map(name => ({value: name, label: name}));
+}
+
+function ChoiceCellField({
+  field,
+  ...selectProps
+}: Omit<CellFieldProps, 'onCommit' | 'trailing'> & {
+  field: ChoiceField;
+}): ReactElement {
+  const {t} = useTranslation();
+  const choices = useChoices(field);
+  return (
+    <SelectField
+      {...selectProps}
+      placeholder={selectProps.value}
+      options={[
+        {value: '', label: t(`importRow.blankChoice.${field}`)},
+        ...choices,
+      ]}
+    />
+  );
+}
+
+export function CellField({
+  field,
+  onChange,
+  onCommit,
+  trailing,
+  ...fieldProps
+}: CellFieldProps): ReactElement {
+  const {t} = useTranslation();
+
+  function selectChoice(value: string): void {
+    onChange(value);
+    onCommit?.(value);
+  }
+
+  return field === 'type' || field === 'zone' || field === 'instruction' ? (
+    <ChoiceCellField {...fieldProps} field={field} onChange={selectChoice} />
+  ) : (
+    <TextField
+      {...fieldProps}
+      {...INPUT_PROPS[field]}
+      autoCorrect={false}
+      returnKeyType="done"
+      placeholder={
+        field === 'addressText' ? t('importRow.addressPlaceholder') : undefined
+      }
+      trailing={trailing}
+      onChangeText={onChange}
+      onBlur={() => onCommit?.(fieldProps.value)}
+    />
+  );
+}

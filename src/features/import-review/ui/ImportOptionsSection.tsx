@@ -1,0 +1,114 @@
+import {SHIPMENT_TYPES, type ImportBatch} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {DateField} from '@/entities/company/ui/DateField';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {SPACING} from '@/shared/theme/tokens';
+import {RowCard} from '@/shared/ui/Card';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+import {ListRow} from '@/shared/ui/ListRow';
+import {SelectField} from '@/shared/ui/SelectField';
+import type {ImportReview} from '../model/useImportReview';
+
+function LocationRow({batch}: {batch: ImportBatch}): ReactElement {
+  const {t} = useTranslation();
+  const {exact, street, manual, area, approximate, none} =
+    batch.precisionCounts;
+  const preciseCount = exact + street + manual;
+  const roughCount = area + approximate;
+  return (
+    <ListRow
+      leading={
+        preciseCount === batch.validRowCount ? (
+          <Icon name="map-marker-check" color="success" />
+        ) : (
+          <Icon name="map-marker-alert" color="warning" />
+        )
+      }
+      title={t('importReview.located', {
+        count: preciseCount,
+        total: batch.validRowCount,
+      })}
+      subtitle={joinDetails(
+        roughCount > 0 && t('importReview.roughlyLocated', {count: roughCount}),
+        none > 0 && t('importReview.notLocated', {count: none}),
+      )}
+    />
+  );
+}
+
+function ColumnsRow({
+  batch: {columns, columnMapping},
+  onPress,
+}: {
+  batch: ImportBatch;
+  onPress: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const headers = columns
+    .flatMap(({header, sample}, index) =>
+      sample && !columnMapping[index]
+        ? header || t('importColumns.unnamed', {number: index + 1})
+        : [],
+    )
+    .join(', ');
+  return (
+    <ListRow
+      leading={<Icon name="table-edit" color="brand" />}
+      title={t('importReview.usedColumns', {
+        count: columnMapping.filter(Boolean).length,
+      })}
+      subtitle={headers && t('importReview.ignoredColumns', {headers})}
+      trailing={<Icon name="chevron-right" />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ImportOptionsSection({
+  batch,
+  review,
+}: {
+  batch: ImportBatch;
+  review: ImportReview;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Column gap="md" style={styles.section}>
+      <Row align="flex-end">
+        <Column fill>
+          <SelectField
+            label={t(
+              batch.columnMapping.includes('type')
+                ? 'importReview.defaultType'
+                : 'importField.type',
+            )}
+            options={SHIPMENT_TYPES.map(type => ({
+              value: type,
+              label: t(`shipmentType.${type}`),
+            }))}
+            value={batch.defaultType}
+            onChange={defaultType => review.updateOptions({defaultType})}
+          />
+        </Column>
+        <Column fill>
+          <DateField
+            label={t('importReview.serviceDate')}
+            value={batch.serviceDate}
+            onChange={serviceDate => review.updateOptions({serviceDate})}
+          />
+        </Column>
+      </Row>
+      <RowCard>
+        {batch.validRowCount > 0 && <LocationRow batch={batch} />}
+        <ColumnsRow batch={batch} onPress={review.openColumns} />
+      </RowCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+});

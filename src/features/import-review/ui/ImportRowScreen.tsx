@@ -1,0 +1,62 @@
+import {IMPORT_FIELDS} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScreenProps} from '@/shared/navigation/screens';
+import {AppText} from '@/shared/ui/AppText';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {FormScreen} from '@/shared/ui/FormScreen';
+import {QueryView} from '@/shared/ui/QueryView';
+import {useRowEditor} from '../model/useRowEditor';
+import {CellField} from './CellField';
+
+export function ImportRowScreen({
+  route,
+}: ScreenProps<'ImportRow'>): ReactElement {
+  const {t} = useTranslation();
+  const {batchId, row} = route.params;
+  const editor = useRowEditor(batchId, row);
+
+  return (
+    <FormScreen
+      title={t('importRow.title', {row})}
+      isDirty={editor.isDirty}
+      isSaving={editor.isApplying}
+      footer={
+        editor.query.data && (
+          <Button
+            icon="check"
+            label={t('importRow.apply')}
+            isBusy={editor.isApplying}
+            onPress={editor.applyEdits}
+          />
+        )
+      }>
+      {editor.isMisaligned && (
+        <Banner
+          tone="warning"
+          icon="table-alert"
+          title={t('importRow.misalignedTitle')}
+          message={t('importRow.misalignedMessage')}>
+          <AppText size="small" selectable>
+            {editor.query.data?.misalignedText}
+          </AppText>
+        </Banner>
+      )}
+      <QueryView query={editor.query}>
+        {() =>
+          IMPORT_FIELDS.map(field => (
+            <CellField
+              key={field}
+              field={field}
+              label={t(`importField.${field}`)}
+              value={editor.getValue(field)}
+              error={editor.getError(field)}
+              onChange={value => editor.setValue(field, value)}
+            />
+          ))
+        }
+      </QueryView>
+    </FormScreen>
+  );
+}

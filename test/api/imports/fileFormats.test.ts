@@ -1,0 +1,321 @@
+import {CFB} from '@e965/xlsx';
+import {describe, expect, test} from 'vitest';
+import {readManifestFixture, readSampleImage} from '../../support/builders.ts';
+import {
+  ADDRESS,
+  buildCsv,
+  buildJson,
+  buildTextFile,
+} from '../../support/manifestFiles.ts';
+import {buildWorkbook, parseFile} from '../../support/manifestParsing.ts';
+
+const EXPECTED = JSON.parse(readManifestFixture('expected.json').bytes);
+const HEADER = 'Tracking,Address,Weight';
+const FIRST_ROW = `A1,${ADDRESS},2`;
+const SECOND_ROW = `A2,${ADDRESS},3`;
+const SHEET_HEADER = HEADER.split(',');
+
+function buildContainer(fileType, entries) {
+  const container = CFB.utils.cfb_new();
+  Object.entries(entries).forEach(([name, bytes]) =>
+    CFB.utils.cfb_add(container, name, bytes),
+  );
+  return {
+    name: 'orders.xlsx',
+    bytes: CFB.write(container, {type: 'buffer', fileType}),
+  };
+}
+
+describe('sample files', () => {
+  test.each(EXPECTED.validFiles)(
+    '%s gives the expected shipments',
+    async name => {
+      const {shipments} = await parseFile(readManifestFixture(name));
+
+      expect(shipments).toMatchObject(EXPECTED.shipments);
+    },
+  );
+
+  test.each(Object.entries(EXPECTED.errorsByFile))(
+    '%s flags the expected cells',
+    async (name, expectedErrors) => {
+      const {errors} = await parseFile(readManifestFixture(name));
+
+      expect(errors.map(([row, field]) => ({row, field}))).toEqual(
+        expectedErrors,
+      );
+    },
+  );
+});
+
+describe('CSV', () => {
+  test.each([
+    [
+      'export details',
+      ['Client:,Acme', 'Phone:,555', '', HEADER, FIRST_ROW, SECOND_ROW],
+    ],
+    [
+      'a repeated header',
+      [HEADER, FIRST_ROW, HEADER.toUpperCase(), SECOND_ROW],
+    ],
+    [
+      'totals',
+      [HEADER, FIRST_ROW, ',Subtotal,2', SECOND_ROW, 'TOTAL:,2 envíos,5 lb'],
+    ],
+    ['a rule of dashes', [HEADER, '---,---,---', FIRST_ROW, SECOND_ROW]],
+    ['mixed line ends', [`${HEADER}\r`, `${FIRST_ROW}\r${SECOND_ROW}`]],
+    [
+      'a delimiter after each data row',
+      [HEADER, `${FIRST_ROW},`, `${SECOND_ROW},`],
+    ],
+    [
+      'spaces around quoted cells',
+      [HEADER, 'A1, "1 Sol, Ponce" , 2', SECOND_ROW],
+    ],
+    [
+      'pipes',
+      [HEADER, FIRST_ROW, SECOND_ROW].map(line => line.replaceAll(',', '|')),
+    ],
+  ])('reads exactly the shipments of a file with %s', async (_name, lines) => {
+    const {trackingCodes} = await parseFile(buildCsv(...lines));
+
+    expect(trackingCodes).toEqual(['A1', 'A2']);
+  });
+
+  test('reports the titles and totals that it leaves out', async () => {
+    const {omittedLines} = await parseFile(
+      buildCsv('January 7', HEADER, FIRST_ROW, 'Total,,2'),
+    );
+
+    expect(omittedLines).toEqual(['January 7', 'Total 2']);
+  });
+
+  test('keeps a shipment to a recipient named Total', async () => {
+    const {trackingCodes} = await parseFile(
+      buildCsv('Name,Tracking,Address', `Total,1001,${ADDRESS}`),
+    );
+
+    expect(trackingCodes).toEqual(['1001']);
+  });
+
+  test('keeps a shipment that a sort moved above the header', async () => {
+    const {trackingCodes} = await parseFile(
+      buildCsv(FIRST_ROW, HEADER, SECOND_ROW),
+    );
+
+    expect(trackingCodes).toEqual(['A1', 'A2']);
+  });
+
+  test('keeps the first row of a file without a header', async () => {
+    const {columns} = await parseFile(buildCsv(FIRST_ROW, SECOND_ROW));
+
+    expect(columns[0]).toEqual({header: '', sample: 'A1'});
+  });
+
+  test('flags a row that an unquoted delimiter shifts into a blank column', async () => {
+    const {errors} = await parseFile(
+      buildCsv(
+        'Tracking,Address,Notes',
+        `A1,${ADDRESS},`,
+        `A2,${ADDRESS}, Ponce,`,
+      ),
+    );
+
+    expect(errors).toEqual([[2, 'addressText', 'misaligned_row']]);
+  });
+
+  test('rejects an unclosed quotation mark with its line', async () => {
+    const file = buildCsv(HEADER, '', 'A1,"1 Sol,2', 'A2,"2 Sol",3');
+
+    await expect(parseFile(file)).rejects.toMatchObject({
+      code: 'file_unclosed_quote',
+      details: {line: 3},
+    });
+  });
+});
+
+describe('JSON', () => {
+  test('reads nested objects', async () => {
+    const order = {
+      name: '#1001',
+      trackingNumber: 'A1',
+      billing_address: {name: 'Accounts', address1: '1 Main St'},
+      shipping_address: {
+        name: 'Ana',
+        address1: ADDRESS,
+        city: 'Ponce',
+        zip: 716,
+      },
+      weight: {value: 32, units: 'ounces'},
+    };
+
+    const {shipments} = await parseFile(buildJson({data: {orders: [order]}}));
+
+    expect(shipments).toMatchObject([
+      {
+        recipientName: 'Ana',
+        addressText: `${ADDRESS}, Ponce`,
+        postalCode: '00716',
+        weightLb: 2,
+      },
+    ]);
+  });
+
+  test('reads a document that is one shipment', async () => {
+    const {trackingCodes} = await parseFile(
+      buildJson({tracking: 'A1', address: ADDRESS, items: [{barcode: 'X'}]}),
+    );
+
+    expect(trackingCodes).toEqual(['A1']);
+  });
+
+  test('flags a numeric tracking code that has lost digits', async () => {
+    const {errors} = await parseFile(
+      buildJson([{tracking: 2 ** 60, address: ADDRESS}]),
+    );
+
+    expect(errors).toEqual([[1, 'trackingCode', 'damaged_number']]);
+  });
+});
+
+describe('workbooks', () => {
+  const twoSheets = buildWorkbook({
+    Notes: [['Read me'], ['Call first']],
+    Monday: [SHEET_HEADER, ['A1', ADDRESS]],
+    Tuesday: [SHEET_HEADER, ['A2', ADDRESS]],
+  });
+
+  test('names the sheets when several hold shipments', async () => {
+    await expect(parseFile(twoSheets)).rejects.toMatchObject({
+      code: 'file_several_sheets',
+      details: {sheetNames: ['Monday', 'Tuesday']},
+    });
+  });
+
+  test('reads the chosen sheet', async () => {
+    const {trackingCodes} = await parseFile({
+      ...twoSheets,
+      sheetName: 'Tuesday',
+    });
+
+    expect(trackingCodes).toEqual(['A2']);
+  });
+
+  test.each([
+    ['an error cell', {t: 'e', v: 7}, 'spreadsheet_error'],
+    ['a formula without a result', {t: 'n', f: '1+1'}, 'spreadsheet_error'],
+    [
+      'a number that became a date',
+      {t: 'n', v: 46_144, z: 'd-mmm'},
+      'not_a_number',
+    ],
+  ])('flags %s', async (_name, cell, code) => {
+    const {errors} = await parseFile(
+      buildWorkbook({Orders: [SHEET_HEADER, ['A1', ADDRESS, cell]]}),
+    );
+
+    expect(errors).toEqual([[1, 'weightLb', code]]);
+  });
+
+  test('repeats a merged address and counts a merged weight once', async () => {
+    const merges = [1, 2].map(column => ({
+      s: {r: 1, c: column},
+      e: {r: 2, c: column},
+    }));
+
+    const {shipments} = await parseFile(
+      buildWorkbook(
+        {Orders: [SHEET_HEADER, ['A1', ADDRESS, '9 lb'], ['A2']]},
+        {'!merges': merges},
+      ),
+    );
+
+    expect(shipments).toMatchObject([
+      {addressText: ADDRESS, weightLb: 9},
+      {addressText: ADDRESS, weightLb: 0},
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  const workbook = buildWorkbook({Orders: [SHEET_HEADER, ['A1', ADDRESS]]});
+
+  test.each([
+    ['no bytes', 'file_empty', () => buildCsv()],
+    ['only a header', 'file_empty', () => buildCsv(HEADER)],
+    ['an empty list', 'file_empty', () => buildJson([])],
+    [
+      'truncated JSON',
+      'file_invalid_json',
+      () => buildTextFile('orders.json', ['[{"tracking": ']),
+    ],
+    [
+      'a truncated workbook',
+      'file_corrupt',
+      () => ({...workbook, bytes: workbook.bytes.subarray(0, 900)}),
+    ],
+    [
+      'plain text named as a workbook',
+      'file_corrupt',
+      () => buildTextFile('orders.xlsx', ['Not found']),
+    ],
+    [
+      'an encrypted workbook',
+      'file_password_protected',
+      () =>
+        buildContainer('cfb', {
+          EncryptionInfo: Buffer.alloc(64),
+          EncryptedPackage: Buffer.alloc(64),
+        }),
+    ],
+    [
+      'a Word document',
+      'file_unsupported',
+      () => buildContainer('zip', {'word/document.xml': Buffer.alloc(8)}),
+    ],
+    [
+      'a photo',
+      'file_unsupported',
+      () => ({name: 'a.jpg', bytes: readSampleImage('doorstep.jpg')}),
+    ],
+    [
+      'an archive of 33 MB',
+      'workbook_too_large',
+      () => buildContainer('zip', {'xl/sheet.xml': Buffer.alloc(33 * 2 ** 20)}),
+    ],
+    [
+      'one long string in many cells',
+      'workbook_too_large',
+      () => buildWorkbook({Orders: Array(1200).fill(['x'.repeat(30_000)])}),
+    ],
+    [
+      '301 columns',
+      'too_many_columns',
+      () => buildCsv(HEADER + ',Extra'.repeat(298), FIRST_ROW),
+    ],
+    [
+      'over 20,000 boxes',
+      'too_many_boxes_in_file',
+      () =>
+        buildCsv(
+          'Tracking,Address,Boxes',
+          ...Array(21).fill(`A1,${ADDRESS},999`),
+        ),
+    ],
+  ])('refuses %s as %s', async (_name, code, buildFile) => {
+    await expect(parseFile(buildFile())).rejects.toMatchObject({code});
+  });
+
+  test('does not count a title or a total toward the 5,000 rows', async () => {
+    const {trackingCodes} = await parseFile(
+      buildCsv(
+        'Orders',
+        HEADER,
+        ...Array(5000).fill(FIRST_ROW),
+        'Total,,10000',
+      ),
+    );
+
+    expect(trackingCodes).toHaveLength(5000);
+  });
+});

@@ -1,0 +1,143 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createShipment, readManifestFixture} from '../support/builders';
+import {
+  ADDRESS,
+  buildCsv,
+  buildJson,
+  buildManifest,
+  uploadFile,
+} from '../support/manifestFiles';
+import {renderAppAs} from '../support/renderApp';
+import {realServer} from '../support/screenServers';
+import {createTestCompany} from '../support/testCompany';
+
+const MISSING_ADDRESS_FILE = buildCsv(
+  'Tracking,Address',
+  `A1,${ADDRESS}`,
+  'A2,',
+);
+
+let company;
+
+beforeEach(async () => {
+  company = await createTestCompany(realServer);
+});
+
+async function openImport() {
+  const app = await renderAppAs(company.dispatcher);
+  await app.openMenuItem('Import');
+  app.resetTapCount();
+  return app;
+}
+
+async function chooseFile(pickedFile) {
+  const app = await openImport();
+  app.phone.setState({pickedFile});
+  await app.selectOption('Client', 'Acme');
+  await app.pressButton('Choose a file');
+  return app;
+}
+
+test("imports a client's usual file in 4 taps", async () => {
+  const app = await chooseFile(
+    readManifestFixture('title-and-number-formats.xlsx'),
+  );
+
+  await app.pressButton('Save valid rows');
+
+  expect(await screen.findByText('5 shipments saved')).toBeOnTheScreen();
+  expect(app.getTapCount()).toBe(4);
+});
+
+test('enables Save once the last error is corrected in place', async () => {
+  const app = await chooseFile(MISSING_ADDRESS_FILE);
+
+  await app.fillField('Row 2 · Address', '9 Calle Sol');
+  fireEvent(screen.getByLabelText('Row 2 · Address'), 'blur');
+
+  expect(await screen.findByText('9 Calle Sol')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Save valid rows'})).toBeEnabled();
+});
+
+test('does not skip a row whose correction is still being typed', async () => {
+  const app = await chooseFile(MISSING_ADDRESS_FILE);
+  await app.fillField('Row 2 · Address', '9 Calle Sol');
+
+  await app.pressButton('Skip invalid rows');
+
+  expect(await screen.findByText('2 shipments saved')).toBeOnTheScreen();
+});
+
+test('corrects a shifted row in the row editor', async () => {
+  const app = await chooseFile(
+    buildCsv('Tracking,Address', 'A1,9 Calle Sol, Ponce'),
+  );
+
+  await app.pressButton('Edit row 1');
+  await app.fillField('Address', '9 Calle Sol, Ponce');
+  await app.pressButton('Apply correction');
+
+  expect(await screen.findByText('1 valid row')).toBeOnTheScreen();
+});
+
+test('opens on the columns when a required header is unknown', async () => {
+  const app = await chooseFile(buildCsv('Folio,Address', `A1,${ADDRESS}`));
+
+  await app.selectOption('Folio', 'Tracking code');
+  await app.pressButton('Use these columns');
+
+  expect(await screen.findByText('1 valid row')).toBeOnTheScreen();
+});
+
+test('reports resent rows as one group', async () => {
+  await createShipment(company, {trackingCode: 'A1'});
+  await createShipment(company, {trackingCode: 'A2'});
+
+  await chooseFile(buildManifest('A1', 'A2', 'A3'));
+
+  expect(
+    await screen.findByText('Acme already sent 2 of these shipments'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Fix these rows')).toBeNull();
+});
+
+test('asks which sheet to import', async () => {
+  const order = {tracking: 'A1', address: ADDRESS};
+  const app = await chooseFile(buildJson({Monday: [order], Tuesday: [order]}));
+
+  await app.pressControl('radio', 'Tuesday');
+
+  expect(
+    await screen.findByText('Acme · orders.json · Tuesday'),
+  ).toBeOnTheScreen();
+});
+
+test('names the cause when a file is refused', async () => {
+  await chooseFile(buildManifest());
+
+  expect(await screen.findByText('The file has no rows.')).toBeOnTheScreen();
+});
+
+test('discards a reopened review', async () => {
+  await uploadFile(company, MISSING_ADDRESS_FILE);
+  const app = await openImport();
+
+  await app.pressButton('In review');
+  await app.pressButton('Discard import');
+  await screen.findByText('No shipment from this file will be saved.');
+  await app.pressButton('Discard import');
+
+  expect(await screen.findByText('No imports yet')).toBeOnTheScreen();
+});
+
+test('shares the template', async () => {
+  const app = await openImport();
+
+  await app.pressButton('Share a template');
+
+  await waitFor(() =>
+    expect(app.phone.getState().sharedFiles).toMatchObject([
+      {name: 'shipments-template.xlsx'},
+    ]),
+  );
+});
