@@ -28,6 +28,8 @@ function getDashboard({store}) {
     routeCounts: countByState(routes, ROUTE_STATES),
     routes,
     receiving: getReceivingProgress({store}),
+    scansByHour: [],
+    reviewCount: 0,
     failedDeliveries: failedProofs.map(proof => ({
       ...store.shipments.getRecord(proof.shipmentId),
       ...proof,

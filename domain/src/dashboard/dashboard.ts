@@ -10,7 +10,8 @@ const failedDeliverySchema = z.object({
   trackingCode: z.string(),
   recipientName: z.string(),
   driverName: z.string(),
-  reason: z.string(),
+  /** Null for a stop that was not attempted. */
+  reason: z.string().nullable(),
   at: timestampSchema,
 });
 export type FailedDelivery = z.output<typeof failedDeliverySchema>;
@@ -22,6 +23,8 @@ const dashboardSchema = z
     routeCounts: z.record(z.enum(ROUTE_STATES), z.int()),
     routes: z.array(routeSummarySchema),
     receiving: receivingProgressSchema,
+    scansByHour: z.array(z.object({hour: timestampSchema, scanCount: z.int()})),
+    reviewCount: z.int(),
     failedDeliveries: z.array(failedDeliverySchema),
   })
   .meta({id: 'Dashboard'});

@@ -1,16 +1,21 @@
 import {
   createRecord,
   SHIPMENT_STATES,
+  type Dashboard,
   type FailedDelivery,
   type RouteSummary,
   type ShipmentState,
 } from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import {queryRows} from '../db/query.ts';
-import {SELECT_ROUTE_SUMMARIES} from '../routes/routeQueries.ts';
+import {
+  IS_ROUTE_OF_TODAY,
+  SELECT_ROUTE_SUMMARIES,
+} from '../routes/routeQueries.ts';
 import {
   getTodayParameters,
   IS_SHIPMENT_OF_TODAY,
+  START_OF_TODAY,
 } from '../shipments/todayScope.ts';
 
 export async function countShipmentsByState({
@@ -28,38 +33,60 @@ export async function countShipmentsByState({
   );
 }
 
-/** Returns today's routes, and earlier ones that are still open. */
 export function listRoutesOfToday({
   db,
   company,
 }: RequestContext): Promise<RouteSummary[]> {
   return queryRows(
     db,
-    `${SELECT_ROUTE_SUMMARIES} AND (date = $2 OR (date < $2 AND routes.state <> 'closed'))
-     ORDER BY date, number`,
+    `${SELECT_ROUTE_SUMMARIES} AND ${IS_ROUTE_OF_TODAY} ORDER BY routes.state = 'closed', date, number`,
     [company.id, company.today],
   );
 }
 
-/** Returns the latest failed proof of each shipment that is failed or returned. */
+/** Counts each box in the hour of its latest receiving scan, from today's first hour with a scan to the last. */
+export function countScansByHour({
+  db,
+  company,
+}: RequestContext): Promise<Dashboard['scansByHour']> {
+  return queryRows(
+    db,
+    `WITH counts AS (
+       SELECT date_bin('1 hour', received_at, ${START_OF_TODAY}) AS hour, count(*)
+       FROM boxes
+       WHERE company_id = $1 AND received_at >= ${START_OF_TODAY}
+       GROUP BY hour
+     )
+     SELECT hour, coalesce(count, 0) AS scan_count
+     FROM generate_series((SELECT min(hour) FROM counts), (SELECT max(hour) FROM counts), '1 hour') AS hour
+     LEFT JOIN counts USING (hour)
+     ORDER BY hour`,
+    getTodayParameters(company),
+  );
+}
+
+/** Returns the latest failed stop of each shipment that is failed or returned, newest first. */
 export function listFailedDeliveries({
   db,
   companyId,
 }: RequestContext): Promise<FailedDelivery[]> {
   return queryRows(
     db,
-    `SELECT shipments.id AS shipment_id, tracking_code, recipient_name, users.name AS driver_name, reason, at
+    `SELECT shipments.id AS shipment_id, tracking_code, recipient_name, driver_name, reason,
+            coalesce(at, state_changed_at) AS at
      FROM shipments
      CROSS JOIN LATERAL (
-       SELECT author_id, reason, at, creation_order
-       FROM proofs
-       WHERE company_id = $1 AND shipment_id = shipments.id AND kind = 'failed'
-       ORDER BY creation_order DESC
+       SELECT users.name AS driver_name, reason, at, uploaded_at
+       FROM stops
+       JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
+       JOIN users ON users.id = driver_id
+       LEFT JOIN proofs ON proofs.company_id = $1 AND stop_id = stops.id AND kind = 'failed'
+       WHERE stops.company_id = $1 AND stops.shipment_id = shipments.id AND stops.state = 'failed'
+       ORDER BY stops.dispatched_at DESC, proofs.creation_order DESC
        LIMIT 1
-     ) proof
-     JOIN users ON users.id = author_id
-     WHERE shipments.company_id = $1 AND is_open AND state IN ('failed', 'returned')
-     ORDER BY proof.creation_order DESC`,
+     ) failure
+     WHERE shipments.company_id = $1 AND state IN ('failed', 'returned')
+     ORDER BY coalesce(uploaded_at, state_changed_at) DESC`,
     [companyId],
   );
 }

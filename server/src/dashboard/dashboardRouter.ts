@@ -1,7 +1,9 @@
 import {createRecord, dashboardEndpoints, ROUTE_STATES} from '@tramo/domain';
 import {handleEndpoint} from '../http/endpointHandler.ts';
+import {countReviewItems} from '../review/reviewQueries.ts';
 import {getReceivingProgress} from '../warehouse/getReceivingProgress.ts';
 import {
+  countScansByHour,
   countShipmentsByState,
   listFailedDeliveries,
   listRoutesOfToday,
@@ -9,13 +11,21 @@ import {
 
 export const dashboardRouter = [
   handleEndpoint(dashboardEndpoints.get, async context => {
-    const [shipmentCounts, routes, receiving, failedDeliveries] =
-      await Promise.all([
-        countShipmentsByState(context),
-        listRoutesOfToday(context),
-        getReceivingProgress(context),
-        listFailedDeliveries(context),
-      ]);
+    const [
+      shipmentCounts,
+      routes,
+      receiving,
+      scansByHour,
+      reviewCount,
+      failedDeliveries,
+    ] = await Promise.all([
+      countShipmentsByState(context),
+      listRoutesOfToday(context),
+      getReceivingProgress(context),
+      countScansByHour(context),
+      countReviewItems(context),
+      listFailedDeliveries(context),
+    ]);
     const routeCounts = createRecord(
       ROUTE_STATES,
       state => routes.filter(route => route.state === state).length,
@@ -26,6 +36,8 @@ export const dashboardRouter = [
       routeCounts,
       routes,
       receiving,
+      scansByHour,
+      reviewCount,
       failedDeliveries,
     };
   }),

@@ -1,29 +1,15 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {
-  dashboardEndpoints,
-  type Dashboard,
-  type ShipmentState,
-} from '@tramo/domain';
+import {dashboardEndpoints, type Dashboard} from '@tramo/domain';
+import {useState} from 'react';
 import {useApiQuery} from '@/shared/api/queryHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
 
 interface DashboardModel {
   query: UseQueryResult<Dashboard>;
-  openShipments: (state: ShipmentState) => void;
-  openRoute: (routeId: string) => void;
-  openImport: () => void;
+  search: string;
+  setSearch: (search: string) => void;
 }
 
 export function useDashboard(): DashboardModel {
-  const navigation = useAppNavigation();
-  return {
-    query: useApiQuery(dashboardEndpoints.get, {}),
-    openShipments: state =>
-      navigation.popTo('Main', {
-        screen: 'Shipments',
-        params: {filter: {state, scope: 'today'}},
-      }),
-    openRoute: routeId => navigation.navigate('RouteDetail', {routeId}),
-    openImport: () => navigation.popTo('Main', {screen: 'Import'}),
-  };
+  const [search, setSearch] = useState('');
+  return {query: useApiQuery(dashboardEndpoints.get, {}), search, setSearch};
 }

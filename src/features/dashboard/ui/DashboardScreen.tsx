@@ -1,57 +1,56 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ShipmentList} from '@/entities/shipment/ui/ShipmentList';
+import {ShipmentSearchField} from '@/entities/shipment/ui/ShipmentSearchField';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {EmptyState} from '@/shared/ui/EmptyState';
+import {SPACING} from '@/shared/theme/tokens';
+import {Badge} from '@/shared/ui/Badge';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
-import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {Touchable} from '@/shared/ui/Touchable';
 import {useDashboard} from '../model/useDashboard';
-import {DayProgressCard} from './DayProgressCard';
-import {FailedDeliveriesSection} from './FailedDeliveriesSection';
-import {RoutesSection} from './RoutesSection';
-import {ShipmentCountsSection} from './ShipmentCountsSection';
+import {useDashboardLinks} from '../model/useDashboardLinks';
+import {DayOverview} from './DayOverview';
+
+function ReviewCountButton({count}: {count: number}): ReactElement | null {
+  const {t} = useTranslation();
+  const {openReview} = useDashboardLinks();
+  return count === 0 ? null : (
+    <Touchable onPress={openReview} style={styles.reviewButton}>
+      <Badge
+        tone="warning"
+        icon="flag"
+        label={t('dashboard.toReview', {count})}
+      />
+    </Touchable>
+  );
+}
 
 export function DashboardScreen(): ReactElement {
   const {t} = useTranslation();
   const {formatLongDate} = useFormatters();
-  const {query, openShipments, openRoute, openImport} = useDashboard();
+  const {query, search, setSearch} = useDashboard();
 
   return (
     <Screen
       title={t('menu.Dashboard')}
-      subtitle={query.data && formatLongDate(query.data.date)}>
-      <ScrollBody onRefresh={query.refetch}>
+      subtitle={query.data && formatLongDate(query.data.date)}
+      headerRight={<ReviewCountButton count={query.data?.reviewCount ?? 0} />}
+      headerBottom={
+        <ShipmentSearchField value={search} onChange={setSearch} />
+      }>
+      {search.trim() ? (
+        <ShipmentList filter={{search}} />
+      ) : (
         <QueryView query={query}>
-          {dashboard =>
-            Object.values(dashboard.shipmentCounts).every(
-              count => count === 0,
-            ) ? (
-              <EmptyState
-                icon="weather-sunset-up"
-                title={t('dashboard.emptyTitle')}
-                message={t('dashboard.emptyMessage')}
-                action={{
-                  label: t('import.title'),
-                  icon: 'file-upload-outline',
-                  onPress: openImport,
-                }}
-              />
-            ) : (
-              <>
-                <DayProgressCard dashboard={dashboard} />
-                <ShipmentCountsSection
-                  counts={dashboard.shipmentCounts}
-                  onOpenState={openShipments}
-                />
-                <RoutesSection dashboard={dashboard} onOpenRoute={openRoute} />
-                <FailedDeliveriesSection
-                  failures={dashboard.failedDeliveries}
-                />
-              </>
-            )
-          }
+          {dashboard => (
+            <DayOverview dashboard={dashboard} onRefresh={query.refetch} />
+          )}
         </QueryView>
-      </ScrollBody>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({reviewButton: {padding: SPACING.md}});

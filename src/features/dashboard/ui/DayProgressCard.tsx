@@ -2,20 +2,27 @@ import type {Dashboard} from '@tramo/domain';
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Card} from '@/shared/ui/Card';
-import {Column, Divider} from '@/shared/ui/layout';
+import {Divider} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
+import {Touchable} from '@/shared/ui/Touchable';
+import {useDashboardLinks} from '../model/useDashboardLinks';
 
 function ProgressColumn({
   caption,
+  onPress,
   ...progress
-}: ComponentProps<typeof ProgressBar> & {caption: string}): ReactElement {
+}: ComponentProps<typeof ProgressBar> & {
+  caption: string;
+  onPress: () => void;
+}): ReactElement {
   const {t} = useTranslation();
   return (
-    <Column gap="xs" fill accessible style={styles.column}>
+    <Touchable onPress={onPress} style={styles.column}>
       <AppText size="small" weight="medium">
         {progress.label}
       </AppText>
@@ -28,7 +35,7 @@ function ProgressColumn({
       <AppText size="caption" color="muted">
         {caption}
       </AppText>
-    </Column>
+    </Touchable>
   );
 }
 
@@ -38,6 +45,7 @@ export function DayProgressCard({
   dashboard: Dashboard;
 }): ReactElement {
   const {t} = useTranslation();
+  const {openShipments, openReceivingSummary} = useDashboardLinks();
   const {delivered, out, failed} = dashboard.shipmentCounts;
   const {receivedBoxCount, totalBoxCount} = dashboard.receiving;
   const percent = Math.floor(
@@ -52,7 +60,11 @@ export function DayProgressCard({
         value={delivered}
         failedValue={failed}
         max={delivered + out + failed}
-        caption={t('dashboard.outAndFailed', {out, failed})}
+        caption={joinDetails(
+          t('dashboard.outCount', {count: out}),
+          t('dashboard.failedCount', {count: failed}),
+        )}
+        onPress={() => openShipments('delivered')}
       />
       <Divider vertical />
       <ProgressColumn
@@ -60,6 +72,7 @@ export function DayProgressCard({
         value={receivedBoxCount}
         max={totalBoxCount}
         caption={t('dashboard.percentOfExpected', {percent})}
+        onPress={openReceivingSummary}
       />
     </Card>
   );
@@ -67,5 +80,10 @@ export function DayProgressCard({
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row'},
-  column: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  column: {
+    flex: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

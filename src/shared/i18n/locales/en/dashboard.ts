@@ -1,10 +1,14 @@
 export const dashboard = {
   dashboard: {
+    toReview: '{{count}} to review',
     deliveredToday: 'Delivered today',
-    outAndFailed: '{{out}} out · {{failed}} failed',
+    outCount: '{{count}} out',
+    failedCount_one: '{{count}} failed',
+    failedCount_other: '{{count}} failed',
     boxesReceived: 'Boxes received',
     percentOfExpected: '{{percent}}% of expected',
     countToday: '{{total}} today',
+    scansPerHour: 'Scans per hour',
     failedDeliveries: 'Failed deliveries',
     emptyTitle: 'Nothing for today yet',
     emptyMessage: "Import a client's file to start the day.",

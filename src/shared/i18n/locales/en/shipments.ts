@@ -42,7 +42,7 @@ export const shipments = {
     printLabels: 'Print labels',
     receiveBox: 'Receive',
     openRoute: 'Open route',
-    route: 'Route',
+    showAllBoxes: 'Show all boxes',
     timeline: 'Timeline',
     shareStatus: 'Share status',
     receivedBy: 'Received by {{name}}',

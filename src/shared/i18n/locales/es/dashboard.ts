@@ -2,11 +2,15 @@ import type * as en from '../en/dashboard';
 
 export const dashboard: typeof en.dashboard = {
   dashboard: {
+    toReview: '{{count}} por revisar',
     deliveredToday: 'Entregados hoy',
-    outAndFailed: '{{out}} en ruta · {{failed}} sin entregar',
+    outCount: '{{count}} en ruta',
+    failedCount_one: '{{count}} fallido',
+    failedCount_other: '{{count}} fallidos',
     boxesReceived: 'Cajas recibidas',
     percentOfExpected: '{{percent}}% de lo esperado',
     countToday: '{{total}} hoy',
+    scansPerHour: 'Escaneos por hora',
     failedDeliveries: 'Entregas fallidas',
     emptyTitle: 'Aún no hay nada para hoy',
     emptyMessage: 'Importa el archivo de un cliente para empezar el día.',

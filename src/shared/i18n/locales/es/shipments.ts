@@ -44,7 +44,7 @@ export const shipments: typeof en.shipments = {
     printLabels: 'Imprimir etiquetas',
     receiveBox: 'Recibir',
     openRoute: 'Abrir ruta',
-    route: 'Ruta',
+    showAllBoxes: 'Ver todas las cajas',
     timeline: 'Historial',
     shareStatus: 'Compartir estado',
     receivedBy: 'Recibido por {{name}}',

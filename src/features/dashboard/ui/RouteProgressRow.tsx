@@ -1,34 +1,44 @@
-import {ROUTE_STATES, type Dashboard, type RouteSummary} from '@tramo/domain';
+import type {RouteSummary} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
-import {RowCard} from '@/shared/ui/Card';
 import {Row} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
-import {Section} from '@/shared/ui/Section';
 import {Touchable} from '@/shared/ui/Touchable';
+import {useDashboardLinks} from '../model/useDashboardLinks';
 
-function RouteProgressRow({
+export function RouteProgressRow({
   route,
-  onPress,
+  today,
 }: {
   route: RouteSummary;
-  onPress: () => void;
+  today: string;
 }): ReactElement {
   const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  const {openRoute} = useDashboardLinks();
+  const details = joinDetails(
+    getRouteTitle(t, route),
+    route.type === 'pickup' && t('shipmentType.pickup'),
+    route.state !== 'dispatched' && t(`routeState.${route.state}`),
+    route.date !== today && formatShortDate(route.date),
+  );
+
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={() => openRoute(route.id)} style={styles.row}>
       <Row>
-        <Row fill>
+        <Row fill wrap style={styles.names}>
           <AppText weight="medium" numberOfLines={1}>
             {route.driverName}
           </AppText>
           <AppText size="small" color="muted" numberOfLines={1}>
-            {getRouteTitle(t, route)}
+            {details}
           </AppText>
         </Row>
         <Metric
@@ -48,47 +58,11 @@ function RouteProgressRow({
   );
 }
 
-interface RoutesSectionProps {
-  dashboard: Dashboard;
-  onOpenRoute: (routeId: string) => void;
-}
-
-export function RoutesSection({
-  dashboard: {routes, routeCounts},
-  onOpenRoute,
-}: RoutesSectionProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Section
-      title={t('menu.Routes')}
-      detail={t('dashboard.countToday', {total: routes.length})}>
-      <RowCard>
-        <Row wrap justify="space-between" style={styles.row}>
-          {ROUTE_STATES.map(state => (
-            <Metric
-              key={state}
-              size="subtitle"
-              value={routeCounts[state]}
-              label={t(`routeState.${state}`)}
-            />
-          ))}
-        </Row>
-        {routes.map(route => (
-          <RouteProgressRow
-            key={route.id}
-            route={route}
-            onPress={() => onOpenRoute(route.id)}
-          />
-        ))}
-      </RowCard>
-    </Section>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm + 2,
   },
+  names: {rowGap: 0},
 });

@@ -1,0 +1,37 @@
+import type {FailedDelivery} from '@tramo/domain';
+import dayjs from 'dayjs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {Icon} from '@/shared/ui/Icon';
+import {ListRow} from '@/shared/ui/ListRow';
+import {useDashboardLinks} from '../model/useDashboardLinks';
+
+export function FailedDeliveryRow({
+  failure,
+}: {
+  failure: FailedDelivery;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {formatTime, formatShortDate} = useFormatters();
+  const {openShipment} = useDashboardLinks();
+
+  return (
+    <ListRow
+      leading={<Icon name="alert-circle" color="danger" />}
+      title={getShipmentTitle(failure)}
+      subtitle={joinDetails(
+        failure.reason ?? t('shipmentEvent.not_attempted'),
+        failure.driverName,
+      )}
+      trailing={
+        dayjs().isSame(failure.at, 'day')
+          ? formatTime(failure.at)
+          : formatShortDate(failure.at)
+      }
+      onPress={() => openShipment(failure.shipmentId)}
+    />
+  );
+}

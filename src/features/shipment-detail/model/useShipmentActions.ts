@@ -1,0 +1,86 @@
+import {
+  canTransitionShipment,
+  getCancellationPermission,
+  isAwaitingVisit,
+  type ShipmentDetail,
+} from '@tramo/domain';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
+import {useAction} from '@/shared/api/mutationHooks';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {useDevice} from '@/shared/services/AppServices';
+import {usePermission} from '@/shared/services/storeHooks';
+import type {SheetAction} from '@/shared/ui/ActionSheet';
+import {buildStatusText} from './buildStatusText';
+
+interface ShipmentActions {
+  /** The actions that the shipment's state and the user's role allow. */
+  actions: (SheetAction | false)[];
+  cancelSheet: Disclosure;
+}
+
+export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const {sharing} = useDevice();
+  const {printLabels} = useLabelPrinter();
+  const cancelSheet = useDisclosure();
+  const canResolveReview = usePermission('resolveReview');
+  const canCancel = usePermission(
+    getCancellationPermission(shipment, useCompany().maxAttempts),
+  );
+  const shareAction = useAction(() =>
+    sharing.shareText(buildStatusText(t, formatters, shipment)),
+  );
+  const shipmentId = shipment.id;
+
+  return {
+    cancelSheet,
+    actions: [
+      {
+        icon: 'share-variant',
+        label: t('shipmentDetail.shareStatus'),
+        onPress: shareAction.mutate,
+      },
+      (isAwaitingVisit(shipment) || !shipment.isSettled) && {
+        icon: 'pencil-outline',
+        label: t('shipmentForm.editTitle'),
+        onPress: () => navigation.navigate('EditShipment', {shipmentId}),
+      },
+      isAwaitingVisit(shipment) && {
+        icon: 'map-marker-radius-outline',
+        label: t('shipmentDetail.correctLocation'),
+        onPress: () =>
+          navigation.navigate('CorrectLocation', {shipmentIds: [shipmentId]}),
+      },
+      {
+        icon: 'printer-outline',
+        label: t('shipmentDetail.printLabels'),
+        onPress: () => printLabels(shipment.boxes),
+      },
+      shipment.type === 'pickup' &&
+        shipment.state === 'received' && {
+          icon: 'package-variant-closed-plus',
+          label: t('shipmentDetail.createDelivery'),
+          onPress: () => navigation.navigate('CreateDelivery', {shipmentId}),
+        },
+      canResolveReview &&
+        canRecordOfficeProof(shipment) && {
+          icon: 'clipboard-check-outline',
+          label: t('shipmentDetail.officeProof'),
+          onPress: () => navigation.navigate('OfficeProof', {shipmentId}),
+        },
+      canCancel &&
+        canTransitionShipment(shipment, 'canceled') && {
+          icon: 'cancel',
+          label: t('cancellation.confirm'),
+          isDestructive: true,
+          onPress: cancelSheet.open,
+        },
+    ],
+  };
+}

@@ -1,0 +1,91 @@
+import {warehouseEndpoints, type Box, type ShipmentDetail} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import type {Tone} from '@/shared/theme/palettes';
+import {Badge} from '@/shared/ui/Badge';
+import {Button} from '@/shared/ui/Button';
+import {RowCard} from '@/shared/ui/Card';
+import {ListRow} from '@/shared/ui/ListRow';
+import {Section} from '@/shared/ui/Section';
+
+const INITIAL_BOX_COUNT = 10;
+
+const BOX_STATE_TONES: Record<Box['state'], Tone> = {
+  expected: 'neutral',
+  in_warehouse: 'violet',
+  on_vehicle: 'brand',
+  delivered: 'success',
+  missing: 'danger',
+};
+
+/** A collected box can arrive with no label to scan, so it is received here and gets one. */
+function ReceiveBoxButton({box}: {box: Box}): ReactElement {
+  const {t} = useTranslation();
+  const {printLabels} = useLabelPrinter();
+  const mutation = useApiMutation(warehouseEndpoints.receiveBox, {
+    onSuccess: () => printLabels([box]),
+  });
+  return (
+    <Button
+      variant="soft"
+      label={t('shipmentDetail.receiveBox')}
+      isBusy={mutation.isPending}
+      onPress={() =>
+        mutation.mutate({body: {code: box.barcode, confirmed: true}})
+      }
+    />
+  );
+}
+
+export function BoxesSection({
+  shipment: {type, boxes, boxCount, volumeFt3},
+}: {
+  shipment: ShipmentDetail;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
+  const fullList = useDisclosure();
+  const visibleBoxes = fullList.isOpen
+    ? boxes
+    : boxes.slice(0, INITIAL_BOX_COUNT);
+
+  return (
+    <Section
+      title={t('shipmentField.boxCount')}
+      detail={volumeFt3 > 0 ? `${formatNumber(volumeFt3)} ft³` : undefined}>
+      <RowCard>
+        {visibleBoxes.map(box => (
+          <ListRow
+            key={box.id}
+            title={box.barcode}
+            subtitle={t('shipment.boxOfTotal', {
+              number: box.number,
+              total: boxCount,
+            })}
+            trailing={
+              type === 'pickup' && box.state === 'on_vehicle' ? (
+                <ReceiveBoxButton box={box} />
+              ) : (
+                <Badge
+                  tone={BOX_STATE_TONES[box.state]}
+                  label={t(`boxState.${box.state}`)}
+                />
+              )
+            }
+          />
+        ))}
+        {visibleBoxes.length < boxes.length && (
+          <Button
+            variant="text"
+            label={t('shipmentDetail.showAllBoxes')}
+            onPress={fullList.open}
+          />
+        )}
+      </RowCard>
+    </Section>
+  );
+}

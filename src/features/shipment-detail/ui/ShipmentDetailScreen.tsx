@@ -1,0 +1,90 @@
+import {shipmentEndpoints, type ShipmentDetail} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
+import {useApiQuery} from '@/shared/api/queryHooks';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
+import {HeaderMenu} from '@/shared/ui/ActionSheet';
+import {Button} from '@/shared/ui/Button';
+import {QueryScreen} from '@/shared/ui/QueryScreen';
+import {Screen} from '@/shared/ui/Screen';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
+import {useShipmentActions} from '../model/useShipmentActions';
+import {BoxesSection} from './BoxesSection';
+import {ProofSection} from './ProofSection';
+import {ShipmentSummaryCard} from './ShipmentSummaryCard';
+import {TimelineSection} from './TimelineSection';
+
+function ShipmentDetailContent({
+  shipment,
+  onRefresh,
+}: {
+  shipment: ShipmentDetail;
+  onRefresh: RefreshHandler;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {actions, cancelSheet} = useShipmentActions(shipment);
+  const {trackingCode, route} = shipment;
+
+  return (
+    <Screen
+      title={trackingCode}
+      subtitle={joinDetails(
+        t(`shipmentType.${shipment.type}`),
+        shipment.clientName,
+      )}
+      headerRight={<HeaderMenu title={trackingCode} actions={actions} />}
+      footer={
+        route && (
+          <Button
+            icon="map-marker-path"
+            label={t('shipmentDetail.openRoute')}
+            onPress={() =>
+              navigation.navigate(
+                'RouteDetail',
+                {routeId: route.id},
+                {pop: true},
+              )
+            }
+          />
+        )
+      }>
+      <ScrollBody onRefresh={onRefresh}>
+        <ShipmentSummaryCard shipment={shipment} />
+        {[...shipment.proofs].reverse().map(proof => (
+          <ProofSection
+            key={proof.id}
+            proof={proof}
+            trackingCode={trackingCode}
+          />
+        ))}
+        <BoxesSection shipment={shipment} />
+        <TimelineSection events={shipment.events} />
+      </ScrollBody>
+      <CancelShipmentSheet
+        shipment={shipment}
+        isOpen={cancelSheet.isOpen}
+        onClose={cancelSheet.close}
+      />
+    </Screen>
+  );
+}
+
+export function ShipmentDetailScreen({
+  route,
+}: ScreenProps<'ShipmentDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useApiQuery(shipmentEndpoints.get, {
+    params: {id: route.params.shipmentId},
+  });
+  return (
+    <QueryScreen title={t('shipmentDetail.title')} query={query}>
+      {shipment => (
+        <ShipmentDetailContent shipment={shipment} onRefresh={query.refetch} />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import type {ShipmentDetail} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
+import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {
+  PrecisionBadge,
+  ShipmentStateBadge,
+} from '@/entities/shipment/ui/ShipmentBadges';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {RowCard} from '@/shared/ui/Card';
+import {ListRow} from '@/shared/ui/ListRow';
+
+export function ShipmentSummaryCard({
+  shipment,
+}: {
+  shipment: ShipmentDetail;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {formatWeight} = useFormatters();
+  const formatRelativeDate = useRelativeDateFormatter();
+  const {route, attempts} = shipment;
+
+  return (
+    <RowCard>
+      <ListRow
+        title={getShipmentTitle(shipment)}
+        subtitle={joinDetails(
+          t('counts.boxes', {count: shipment.boxCount}),
+          formatWeight(shipment.weightLb),
+          shipment.phone,
+        )}
+        trailing={<ShipmentStateBadge state={shipment.state} />}
+      />
+      <ListRow
+        title={shipment.addressText}
+        subtitle={joinDetails(
+          shipment.zoneName ?? t('shipment.noZone'),
+          shipment.postalCode,
+        )}
+        trailing={<PrecisionBadge precision={shipment.precision} />}
+      />
+      <ListRow
+        title={route ? route.driverName : t('shipmentField.serviceDate')}
+        subtitle={joinDetails(
+          route && t('route.number', {number: route.number}),
+          route && t('route.stopNumber', {seq: route.seq}),
+          attempts > 0 && t('shipmentDetail.attempts', {count: attempts}),
+        )}
+        trailing={formatRelativeDate(route?.date ?? shipment.serviceDate)}
+      />
+      {shipment.notes ? (
+        <ListRow title={t('shipmentField.notes')} subtitle={shipment.notes} />
+      ) : null}
+    </RowCard>
+  );
+}

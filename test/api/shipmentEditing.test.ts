@@ -1,0 +1,164 @@
+import {shipmentEndpoints, zoneEndpoints} from '@tramo/domain';
+import {describe, expect} from 'vitest';
+import {test} from '../support/apiTest.ts';
+import {
+  createDispatchedRoute,
+  createDraftRoute,
+  createReceivedShipment,
+  createShipment,
+  DESTINATION,
+  getRoute,
+  receiveBoxes,
+  recordProof,
+} from '../support/builders.ts';
+
+function editShipment({dispatcher}, shipment, body) {
+  return dispatcher.send(shipmentEndpoints.update, {params: shipment, body});
+}
+
+function cancelShipment(actor, shipment, body = {reason: 'withdrawn'}) {
+  return actor.send(shipmentEndpoints.cancel, {params: shipment, body});
+}
+
+test("rejects a tracking code that equals another shipment's box barcode", async ({
+  company,
+}) => {
+  await createShipment(company, {trackingCode: 'AB', boxCount: 2});
+
+  await expect(
+    createShipment(company, {trackingCode: ' ab-2'}),
+  ).rejects.toThrow('code_in_use');
+});
+
+describe('editing', () => {
+  test('a new address is geocoded and zoned again', async ({company}) => {
+    await company.admin.request(zoneEndpoints.create, {
+      body: {name: 'Mayagüez', postalCodes: ['00680']},
+    });
+    const shipment = await createShipment(company);
+
+    const {body} = await editShipment(company, shipment, {
+      addressText: '68 Calle Inexistente',
+      postalCode: '00680',
+    });
+
+    expect(body).toMatchObject({precision: 'area', zoneName: 'Mayagüez'});
+  });
+
+  test('a respelled address keeps its location', async ({company}) => {
+    const shipment = await createShipment(company, {
+      addressText: '1510 AVE PONCE DE LEON',
+    });
+
+    const {body} = await editShipment(company, shipment, {
+      addressText: '1510 Ave. Ponce de León',
+    });
+
+    expect(body).toMatchObject({
+      ...DESTINATION,
+      addressText: '1510 Ave. Ponce de León',
+    });
+  });
+
+  test('an added box makes a received shipment wait for it', async ({
+    company,
+  }) => {
+    const {body} = await editShipment(
+      company,
+      await createReceivedShipment(company),
+      {boxCount: 2},
+    );
+
+    expect(body).toMatchObject({
+      state: 'manifested',
+      boxes: [{state: 'in_warehouse'}, {state: 'expected'}],
+    });
+  });
+
+  test('removing the only awaited box completes the receipt', async ({
+    company,
+  }) => {
+    const shipment = await createShipment(company, {boxCount: 2});
+    await receiveBoxes(company, shipment.boxes.slice(0, 1));
+
+    expect(
+      (await editShipment(company, shipment, {boxCount: 1})).body.state,
+    ).toBe('received');
+  });
+
+  test('the box count is locked once routed', async ({company}) => {
+    const [{shipment}] = (await createDraftRoute(company)).stops;
+
+    const {body} = await editShipment(company, shipment, {boxCount: 2});
+
+    expect(body.error).toMatchObject({
+      code: 'shipment_field_locked',
+      details: {fields: ['boxCount']},
+    });
+  });
+
+  test('delivery locks the address but not the weight', async ({company}) => {
+    const [stop] = (await createDispatchedRoute(company)).stops;
+    await recordProof(company.driver, stop);
+
+    const {body} = await editShipment(company, stop.shipment, {
+      addressText: '1 Calle Sol',
+      weightLb: 9,
+    });
+
+    expect(body.error.details.fields).toEqual(['addressText']);
+  });
+
+  test('the state cannot be set', async ({company}) => {
+    const {body} = await editShipment(company, await createShipment(company), {
+      state: 'delivered',
+      notes: 'Ring twice',
+    });
+
+    expect(body).toMatchObject({state: 'manifested', notes: 'Ring twice'});
+  });
+});
+
+describe('canceling', () => {
+  test('records the reason in the history', async ({company}) => {
+    const {body} = await cancelShipment(
+      company.dispatcher,
+      await createShipment(company),
+      {reason: 'lost'},
+    );
+
+    expect(body.events.at(-1)).toMatchObject({
+      type: 'canceled',
+      userName: 'Dora Dispatcher',
+      details: {reason: 'lost'},
+    });
+  });
+
+  test("a return to the client needs the receiver's name", async ({
+    company,
+  }) => {
+    const {body} = await cancelShipment(
+      company.admin,
+      await createShipment(company),
+      {reason: 'returned_to_client'},
+    );
+
+    expect(body.error.details.fields).toEqual(['receiverName']);
+  });
+
+  test('a dispatcher cannot cancel a routed shipment', async ({company}) => {
+    const [{shipment}] = (await createDraftRoute(company)).stops;
+
+    expect((await cancelShipment(company.dispatcher, shipment)).status).toBe(
+      403,
+    );
+  });
+
+  test('cancels the pending stop', async ({company}) => {
+    const route = await createDispatchedRoute(company);
+
+    await cancelShipment(company.admin, route.stops[0].shipment);
+
+    expect((await getRoute(company, route)).stops[0].state).toBe('canceled');
+  });
+});
