@@ -1,4 +1,5 @@
 import {DocumentScreen} from '@/features/document/ui/DocumentScreen';
+import {ShipmentDetailScreen} from '@/features/shipment-detail/ui/ShipmentDetailScreen';
 import {EditShipmentScreen} from '@/features/shipment-form/ui/EditShipmentScreen';
 import {NewShipmentScreen} from '@/features/shipment-form/ui/NewShipmentScreen';
 import {ShipmentListScreen} from '@/features/shipment-list/ui/ShipmentListScreen';
@@ -15,7 +16,8 @@ export const shipmentScreens: ScreenGroup = {
   ],
   stackScreens: (
     <>
-      <Stack.Screen name="NewShipment" component={NewShipmentScreen} />
+      <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
+<Stack.Screen name="NewShipment" component={NewShipmentScreen} />
       <Stack.Screen name="EditShipment" component={EditShipmentScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />
     </>

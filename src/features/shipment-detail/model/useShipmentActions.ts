@@ -1,5 +1,5 @@
 import {
-  canTransitionShipment,
+  canCreateDelivery, canRecordOfficeProof, canTransitionShipment,
   getCancellationPermission,
   isAwaitingVisit,
   type ShipmentDetail,
@@ -62,16 +62,15 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         label: t('shipmentDetail.printLabels'),
         onPress: () => printLabels(shipment.boxes),
       },
-      shipment.type === 'pickup' &&
-        shipment.state === 'received' && {
+      canCreateDelivery(shipment) && {
           icon: 'package-variant-closed-plus',
-          label: t('shipmentDetail.createDelivery'),
+          label: t('createDelivery.title'),
           onPress: () => navigation.navigate('CreateDelivery', {shipmentId}),
         },
       canResolveReview &&
         canRecordOfficeProof(shipment) && {
           icon: 'clipboard-check-outline',
-          label: t('shipmentDetail.officeProof'),
+          label: t('officeProof.title'),
           onPress: () => navigation.navigate('OfficeProof', {shipmentId}),
         },
       canCancel &&

@@ -5,7 +5,6 @@ import {ProofCard} from '@/entities/proof/ui/ProofCard';
 import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
 import {downloadFile} from '@/shared/api/downloadFile';
 import {useAction} from '@/shared/api/mutationHooks';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useLocale} from '@/shared/i18n/useLocale';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -13,7 +12,6 @@ import {useServices} from '@/shared/services/AppServices';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
-import {Section} from '@/shared/ui/Section';
 
 export function ProofSection({
   proof,
@@ -26,7 +24,6 @@ export function ProofSection({
   const services = useServices();
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const {formatDateTime} = useFormatters();
   const voidSheet = useDisclosure();
   const canVoid = usePermission('resolveReview') && isAppliedSuccess(proof);
   const title = t(`proof.title.${proof.kind}`);
@@ -37,7 +34,7 @@ export function ProofSection({
         services,
         proofEndpoints.getPdf,
         {params: {id: proof.id}, query: {locale}},
-        `${t('shipmentDetail.proofs')}-${trackingCode}.pdf`,
+        `${t('shipmentDetail.proofFileName')}-${trackingCode}.pdf`,
       ),
     {
       onSuccess: file =>
@@ -46,8 +43,7 @@ export function ProofSection({
   );
 
   return (
-    <Section title={title} detail={formatDateTime(proof.at)}>
-      <ProofCard proof={proof} />
+    <ProofCard proof={proof}>
       <Row align="stretch">
         <Button
           fill
@@ -62,7 +58,7 @@ export function ProofSection({
             fill
             variant="outline"
             icon="cancel"
-            label={t('shipmentDetail.voidProof')}
+            label={t('voidProof.action')}
             onPress={voidSheet.open}
           />
         )}
@@ -72,6 +68,6 @@ export function ProofSection({
         isOpen={voidSheet.isOpen}
         onClose={voidSheet.close}
       />
-    </Section>
+    </ProofCard>
   );
 }
