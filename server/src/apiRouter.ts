@@ -14,12 +14,12 @@ import {reviewRouter} from './review/reviewRouter.ts';
 import {routeRouter} from './routes/routeRouter.ts';
 import {settlementRouter} from './settlements/settlementRouter.ts';
 import {shipmentRouter} from './shipments/shipmentRouter.ts';
-import {systemRouter} from './system/systemRouter.ts';
+import {createSystemRouter} from './system/systemRouter.ts';
 import {userRouter} from './users/userRouter.ts';
 import {warehouseRouter} from './warehouse/warehouseRouter.ts';
 import {zoneRouter} from './zones/zoneRouter.ts';
 
-export const apiRouter: EndpointHandler[] = [
+const resourceHandlers: EndpointHandler[] = [
   ...authRouter,
   ...clientRouter,
   ...companyRouter,
@@ -35,8 +35,12 @@ export const apiRouter: EndpointHandler[] = [
   ...routeRouter,
   ...settlementRouter,
   ...shipmentRouter,
-  ...systemRouter,
   ...userRouter,
   ...warehouseRouter,
   ...zoneRouter,
+];
+
+export const apiRouter = [
+  ...resourceHandlers,
+  ...createSystemRouter(resourceHandlers.map(handler => handler.endpoint)),
 ];

@@ -23,6 +23,8 @@ export interface ServerDependencies {
   tokenSecret: string;
   /** Browser origins that may call the API. The phone app needs none. */
   allowedOrigins?: string[];
+  /** The number of reverse proxies whose X-Forwarded-For entries give the client's address. */
+  trustedProxyCount?: number;
 }
 
 /** What every query takes: a connection, and the company whose rows it may touch. */

@@ -6,6 +6,15 @@ import {createChangePublisher} from './live/createChangePublisher.ts';
 import {createMediaStore} from './media/createMediaStore.ts';
 import {createWorkerPool} from './workers/createWorkerPool.ts';
 
+/** Times are in milliseconds. A request that exceeds one gets 503. */
+const REQUEST_POOL_LIMITS = {
+  max: 16,
+  connectionTimeoutMillis: 10_000,
+  statement_timeout: 30_000,
+  lock_timeout: 10_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
+
 interface DependencySettings {
   databaseUrl: string;
   mediaDirectory: string;
@@ -19,7 +28,7 @@ export function createDependencies({
   tokenSecret,
   logger,
 }: DependencySettings): ServerDependencies {
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, REQUEST_POOL_LIMITS);
   return {
     pool,
     logger,

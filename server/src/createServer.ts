@@ -1,14 +1,23 @@
 import http from 'node:http';
-import {promisify} from 'node:util';
+import compression from 'compression';
 import cors from 'cors';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {apiRouter} from './apiRouter.ts';
 import type {ServerDependencies} from './context.ts';
+import {closeGracefully} from './http/closeGracefully.ts';
 import {createRequestLogger} from './http/createRequestLogger.ts';
 import {rejectUnknownPath, sendError} from './http/errorMiddleware.ts';
 import {startListening} from './http/startListening.ts';
 import {serveLiveUpdates} from './live/serveLiveUpdates.ts';
+
+const HTTP_TIMEOUTS_MS = {
+  headersTimeout: 20_000,
+  // Enough to receive a 10 MB file over a slow mobile connection.
+  requestTimeout: 180_000,
+  // Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
+  keepAliveTimeout: 65_000,
+};
 
 export interface ApiServer {
   /** Resolves with the bound port. */
@@ -18,10 +27,15 @@ export interface ApiServer {
 }
 
 function createExpressApp(dependencies: ServerDependencies): Express {
-  const {logger, allowedOrigins} = dependencies;
+  const {logger, allowedOrigins, trustedProxyCount = 0} = dependencies;
   const app = express();
   app.disable('etag');
-  app.use(createRequestLogger(logger), helmet());
+  app.set('trust proxy', trustedProxyCount);
+  app.use(
+    createRequestLogger(logger),
+    helmet(),
+    compression({threshold: '4kb'}),
+  );
   if (allowedOrigins) {
     app.use(cors({origin: allowedOrigins}));
   }
@@ -36,14 +50,17 @@ function createExpressApp(dependencies: ServerDependencies): Express {
 }
 
 export function createServer(dependencies: ServerDependencies): ApiServer {
-  const server = http.createServer(createExpressApp(dependencies));
+  const server = http.createServer(
+    HTTP_TIMEOUTS_MS,
+    createExpressApp(dependencies),
+  );
   const stopLiveUpdates = serveLiveUpdates(server, dependencies);
 
   return {
     startListening: (host, port) => startListening(server, host, port),
     stopListening() {
       stopLiveUpdates();
-      return promisify(server.close.bind(server))();
+      return closeGracefully(server);
     },
   };
 }

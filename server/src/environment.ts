@@ -15,4 +15,9 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .regex(/^\d{1,5}$/, 'must be a port number')
     .transform(Number)
     .default(3000),
+  TRUSTED_PROXY_COUNT: z
+    .string()
+    .regex(/^\d$/, 'must be a number from 0 to 9')
+    .transform(Number)
+    .default(0),
 });

@@ -1,22 +1,38 @@
-import {parseSettings, runScript} from './cli/script.ts';
-import {createDependencies} from './createDependencies.ts';
+import {once} from 'node:events';
+import {parseSettings, runScript, runWithDatabase} from './cli/script.ts';
+import {closeDependencies, createDependencies} from './createDependencies.ts';
 import {createServer} from './createServer.ts';
-import {applyMigrations} from './db/applyMigrations.ts';
 import {serverEnvironmentSchema} from './environment.ts';
 import {createLogger} from './lib/createLogger.ts';
+import {scheduleCleanup} from './system/deleteExpiredRecords.ts';
 
 runScript(async () => {
-  const {DATABASE_URL, TOKEN_SECRET, MEDIA_DIRECTORY, HOST, PORT} =
-    parseSettings(serverEnvironmentSchema, process.env);
+  const environment = parseSettings(serverEnvironmentSchema, process.env);
+  // Migrations get a connection of their own, without the timeouts of a request.
+  await runWithDatabase(() => Promise.resolve());
+
   const logger = createLogger('info');
   const dependencies = createDependencies({
-    databaseUrl: DATABASE_URL,
-    mediaDirectory: MEDIA_DIRECTORY,
-    tokenSecret: TOKEN_SECRET,
+    databaseUrl: environment.DATABASE_URL,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
+    tokenSecret: environment.TOKEN_SECRET,
     logger,
   });
-  await applyMigrations(dependencies.pool);
+  const server = createServer({
+    ...dependencies,
+    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+  });
+  const shutdownSignal = Promise.race([
+    once(process, 'SIGTERM'),
+    once(process, 'SIGINT'),
+  ]);
+  const port = await server.startListening(environment.HOST, environment.PORT);
+  logger.info({host: environment.HOST, port}, 'Tramo API is listening');
+  const stopCleanup = scheduleCleanup(dependencies);
 
-  const port = await createServer(dependencies).startListening(HOST, PORT);
-  logger.info({host: HOST, port}, 'Tramo API is listening');
+  await shutdownSignal;
+  logger.info('Shutting down');
+  stopCleanup();
+  await server.stopListening();
+  await closeDependencies(dependencies);
 });

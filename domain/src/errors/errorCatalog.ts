@@ -16,6 +16,7 @@ export const ERROR_CATALOG = {
   request_too_large: 413,
   file_too_large: 413,
   internal_error: 500,
+  service_unavailable: 503,
   ...ACCOUNT_ERRORS,
   ...IMPORT_ERRORS,
   ...PROOF_ERRORS,

@@ -9,4 +9,11 @@ export const systemEndpoints = {
     permission: 'public',
     response: z.object({status: z.literal('ok')}),
   },
+  getOpenApiDocument: {
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'Describe this API',
+    permission: 'public',
+    response: z.object({openapi: z.string()}),
+  },
 } as const satisfies EndpointGroup;

@@ -18,13 +18,21 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  limits: pg.PoolConfig = {},
+): pg.Pool {
   // pg reads its default user from USER, which containers leave unset.
   pg.defaults.user ??= userInfo().username;
 
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: createTypeParsers(),
+    keepAlive: true,
+    // Compiling a plan takes longer than any of these statements runs.
+    options: '-c jit=off',
+    ...limits,
   });
   pool.on('error', error =>
     logger.warn({err: error}, 'Idle database connection failed'),

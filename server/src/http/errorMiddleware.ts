@@ -1,5 +1,6 @@
 import {DomainError, ERROR_CATALOG} from '@tramo/domain';
 import type {NextFunction, Request, Response} from 'express';
+import {isDatabaseUnavailable} from '../db/isDatabaseUnavailable.ts';
 
 export function rejectUnknownPath(request: Request): never {
   throw new DomainError(
@@ -8,9 +9,15 @@ export function rejectUnknownPath(request: Request): never {
   );
 }
 
-function convertToDomainError(error: unknown): DomainError {
+function convertToDomainError(error: Error): DomainError {
   if (error instanceof DomainError) {
     return error;
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new DomainError(
+      'service_unavailable',
+      'The database is unreachable or busy; retry the request',
+    );
   }
   if (error instanceof URIError) {
     return new DomainError(
@@ -36,7 +43,7 @@ export function sendError(
     return;
   }
   const {code, message, details} = convertToDomainError(error);
-  if (code === 'internal_error') {
+  if (ERROR_CATALOG[code] >= 500) {
     // pino-http writes this property to the request's log line.
     response.err = error;
   }

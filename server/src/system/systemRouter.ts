@@ -1,9 +1,27 @@
-import {systemEndpoints} from '@tramo/domain';
-import {handlePublicEndpoint} from '../http/endpointHandler.ts';
+import {systemEndpoints, type Endpoint} from '@tramo/domain';
+import {
+  handlePublicEndpoint,
+  type EndpointHandler,
+} from '../http/endpointHandler.ts';
+import {buildOpenApiDocument} from './buildOpenApiDocument.ts';
 
-export const systemRouter = [
-  handlePublicEndpoint(systemEndpoints.getHealth, async ({pool}) => {
-    await pool.query('SELECT 1');
-    return {status: 'ok' as const};
-  }),
-];
+export function createSystemRouter(
+  resourceEndpoints: Endpoint[],
+): EndpointHandler[] {
+  let openApiDocument: {openapi: string} | undefined;
+
+  return [
+    handlePublicEndpoint(systemEndpoints.getHealth, async ({pool}) => {
+      await pool.query('SELECT 1');
+      return {status: 'ok' as const};
+    }),
+
+    handlePublicEndpoint(systemEndpoints.getOpenApiDocument, () => {
+      openApiDocument ??= buildOpenApiDocument([
+        ...resourceEndpoints,
+        ...Object.values(systemEndpoints),
+      ]);
+      return Promise.resolve(openApiDocument);
+    }),
+  ];
+}

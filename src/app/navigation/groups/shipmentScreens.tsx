@@ -17,7 +17,7 @@ export const shipmentScreens: ScreenGroup = {
   stackScreens: (
     <>
       <Stack.Screen name="ShipmentDetail" component={ShipmentDetailScreen} />
-<Stack.Screen name="NewShipment" component={NewShipmentScreen} />
+      <Stack.Screen name="NewShipment" component={NewShipmentScreen} />
       <Stack.Screen name="EditShipment" component={EditShipmentScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />
     </>

@@ -1,5 +1,7 @@
 import {
-  canCreateDelivery, canRecordOfficeProof, canTransitionShipment,
+  canCreateDelivery,
+  canRecordOfficeProof,
+  canTransitionShipment,
   getCancellationPermission,
   isAwaitingVisit,
   type ShipmentDetail,
@@ -63,10 +65,10 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         onPress: () => printLabels(shipment.boxes),
       },
       canCreateDelivery(shipment) && {
-          icon: 'package-variant-closed-plus',
-          label: t('createDelivery.title'),
-          onPress: () => navigation.navigate('CreateDelivery', {shipmentId}),
-        },
+        icon: 'package-variant-closed-plus',
+        label: t('createDelivery.title'),
+        onPress: () => navigation.navigate('CreateDelivery', {shipmentId}),
+      },
       canResolveReview &&
         canRecordOfficeProof(shipment) && {
           icon: 'clipboard-check-outline',

@@ -90,6 +90,7 @@ export const common = {
       'The server is not answering properly. Try again in a moment.',
     unexpected: 'Something went wrong. Try again.',
     internal_error: 'The server had a problem. Try again.',
+    service_unavailable: 'The server is busy. Try again in a moment.',
     invalid_request: 'Some of the information is not valid.',
     invalid_token: 'Your session has ended. Sign in again.',
     forbidden: 'Your role does not allow this.',

@@ -91,6 +91,7 @@ export const common: typeof en.common = {
     invalid_response: 'El servidor no responde bien. Inténtalo en un momento.',
     unexpected: 'Algo salió mal. Inténtalo de nuevo.',
     internal_error: 'El servidor tuvo un problema. Inténtalo de nuevo.',
+    service_unavailable: 'El servidor está ocupado. Inténtalo en un momento.',
     invalid_request: 'Algunos datos no son válidos.',
     invalid_token: 'Tu sesión terminó. Vuelve a iniciar sesión.',
     forbidden: 'Tu rol no permite hacer esto.',

@@ -1,0 +1,15 @@
+/** SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, statement timeout); a lock timeout; socket errors. */
+const UNAVAILABLE_CODE =
+  /^(08|53|57|55P03|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/;
+
+/** pg reports a lost connection and an exhausted pool without a code. */
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+
+/** Returns true for a failure that says nothing about the request, which can succeed when it is sent again. */
+export function isDatabaseUnavailable({
+  code = '',
+  message,
+}: Error & {code?: string}): boolean {
+  return UNAVAILABLE_CODE.test(code) || UNAVAILABLE_MESSAGE.test(message);
+}
