@@ -15,8 +15,6 @@ const HTTP_TIMEOUTS_MS = {
   headersTimeout: 20_000,
   // Enough to receive a 10 MB file over a slow mobile connection.
   requestTimeout: 180_000,
-  // Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first.
-  keepAliveTimeout: 65_000,
 };
 
 export interface ApiServer {
