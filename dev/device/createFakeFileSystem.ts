@@ -26,8 +26,6 @@ export function createFakeFileSystem(disk: Map<string, string>): FileSystem {
     hasFile: uri => Promise.resolve(uri.startsWith('data:') || disk.has(uri)),
     readFile,
     writeFile,
-    copyFile: async (sourceUri, targetUri) =>
-      writeFile(targetUri, await readFile(sourceUri)),
     deleteFile: uri => Promise.resolve(void disk.delete(uri)),
     createUploadPart: ({uri, name, mediaType}) =>
       new File([new Uint8Array(readBytes(uri))], name, {type: mediaType}),

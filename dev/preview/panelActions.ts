@@ -1,10 +1,5 @@
-import {
-  authEndpoints,
-  getPendingStops,
-  getStopPoints,
-  routeEndpoints,
-  type Session,
-} from '@tramo/domain';
+import {authEndpoints, getStopPoints, type Stop} from '@tramo/domain';
+import {createAppServices} from '@/app/createAppServices';
 import type {FakeDevice} from '../device/createFakeDevice';
 import {createHttpClient} from '../http/createHttpClient';
 import {TEST_PASSWORD} from '../sample/testLogins';
@@ -33,27 +28,40 @@ export function showCodeToCamera(
   setTimeout(() => phone.setState({visibleCode: null}), LABEL_VISIBLE_MS);
 }
 
-/** Moves the GPS to `distanceM` north of the signed-in driver's next stop. */
+/** Reads the phone's storage through services that are never started, so it also works offline. */
+async function readOpenStops(
+  apiUrl: string,
+  device: FakeDevice,
+): Promise<Stop[]> {
+  const {offline} = createAppServices({apiUrl, device});
+  await offline.restoreState();
+  const {snapshot, confirmedOutcomes} = offline.routeCache.store.getState();
+  const {items} = offline.proofQueue.store.getState();
+  const {draft} = offline.draftStorage.store.getState();
+  const provenStopIds = [
+    ...confirmedOutcomes,
+    ...items.map(item => item.fields),
+  ].map(({stopId}) => stopId);
+
+  return (snapshot?.routes ?? [])
+    .filter(route => route.state === 'dispatched')
+    .flatMap(route => route.stops)
+    .filter(({id, state, hasProofInReview}) =>
+      draft
+        ? draft.stopIds.includes(id)
+        : state === 'pending' &&
+          !hasProofInReview &&
+          !provenStopIds.includes(id),
+    );
+}
+
+/** Moves the GPS to `distanceM` north of the draft's stop, or else of the next stop that the phone shows. */
 export async function moveNearNextStop(
   apiUrl: string,
   device: FakeDevice,
   distanceM: number,
 ): Promise<void> {
-  const session = JSON.parse(
-    (await device.tokenStorage.readValue()) ?? 'null',
-  ) as Session | null;
-  if (session?.user.role !== 'driver') {
-    return;
-  }
-  const {items: routes} = await createHttpClient(
-    apiUrl,
-    () => session.accessToken,
-  ).request(routeEndpoints.listAssigned, {});
-  const [point] = getStopPoints(
-    routes
-      .filter(route => route.state === 'dispatched')
-      .flatMap(getPendingStops),
-  );
+  const [point] = getStopPoints(await readOpenStops(apiUrl, device));
   if (point) {
     device.phone.setState({
       position: {

@@ -1,6 +1,5 @@
 import {
   CachesDirectoryPath,
-  copyFile,
   DocumentDirectoryPath,
   exists,
   readFile,
@@ -16,7 +15,6 @@ export const files: FileSystem = {
   hasFile: exists,
   readFile: async uri => toByteArray(await readFile(uri, 'base64')),
   writeFile: (uri, bytes) => writeFile(uri, fromByteArray(bytes), 'base64'),
-  copyFile,
   async deleteFile(uri) {
     if (await exists(uri)) {
       await unlink(uri);

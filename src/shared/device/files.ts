@@ -13,7 +13,6 @@ export interface FileSystem {
   hasFile(uri: string): Promise<boolean>;
   readFile(uri: string): Promise<Uint8Array>;
   writeFile(uri: string, bytes: Uint8Array): Promise<void>;
-  copyFile(sourceUri: string, targetUri: string): Promise<void>;
   /** Also succeeds when the file is absent. */
   deleteFile(uri: string): Promise<void>;
   /** Returns the value that this platform's `FormData` takes for `file`. */

@@ -20,8 +20,7 @@ export interface OfflineServices {
 type OfflineDependencies = Pick<
   AppServices,
   'api' | 'device' | 'sessionStore' | 'connectivityStore'
-> &
-  Partial<Pick<AppServices, 'queryClient'>>;
+>;
 
 export function createOfflineServices({
   api,

@@ -80,8 +80,11 @@ export function VisitCard({
         <Row wrap>
           <PrecisionBadge precision={shipment.precision} />
           {listVisitTexts(visit, stop => stop.instructionLabel).map(label => (
-            <Badge key={label} icon="draw" label={label} />
+            <Badge key={label} icon="clipboard-text-outline" label={label} />
           ))}
+          {shipment.type === 'pickup' && (
+            <Badge icon="draw" label={t('visit.pickupRequirements')} />
+          )}
         </Row>
         <VisitNotes visit={visit} />
         <VisitLinkButtons visit={visit} />

@@ -4,19 +4,16 @@ import {
   listVisitTexts,
   type Visit,
 } from '@/entities/assigned-route/model/visits';
-import {StopStateBadge} from '@/entities/route/ui/RouteBadges';
+import {STOP_STATE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
-import {Badge} from '@/shared/ui/Badge';
+import {Badge, type Appearance} from '@/shared/ui/Badge';
+import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 
-function VisitStateBadge({state}: Pick<Visit, 'state'>): ReactElement {
-  const {t} = useTranslation();
-  return state === 'in_review' ? (
-    <Badge tone="warning" icon="eye-outline" label={t('visit.inReview')} />
-  ) : (
-    <StopStateBadge state={state} />
-  );
-}
+const VISIT_STATE_APPEARANCE: Record<Visit['state'], Appearance> = {
+  ...STOP_STATE_APPEARANCE,
+  in_review: {tone: 'warning', icon: 'eye-outline'},
+};
 
 interface VisitRowProps {
   visit: Visit;
@@ -28,6 +25,10 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
   const {seq, shipment} = visit.firstStop;
   const shipmentCount = visit.stops.length;
   const isPending = visit.state === 'pending';
+  const {tone, icon} = VISIT_STATE_APPEARANCE[visit.state];
+  const stateName = t(
+    visit.state === 'in_review' ? 'visit.inReview' : `stopState.${visit.state}`,
+  );
   const instructions = [
     ...listVisitTexts(visit, stop => stop.instructionLabel),
     ...listVisitTexts(visit, stop => stop.shipment.notes),
@@ -42,13 +43,13 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
       subtitle={joinDetails(
         shipment.recipientName,
         shipmentCount > 1 && t('counts.shipments', {count: shipmentCount}),
-        ...(isPending ? instructions : []),
+        ...(isPending ? instructions : [stateName]),
       )}
       trailing={
         isPending ? (
           t('counts.boxes', {count: visit.boxCount})
         ) : (
-          <VisitStateBadge state={visit.state} />
+          <Icon name={icon} color={tone} />
         )
       }
       onPress={onPress}

@@ -29,10 +29,15 @@ export interface ProofSave {
   isWarningOpen: boolean;
   closeWarning: () => void;
   /** Waits for the GPS, then queues the proofs and leaves the screen, or opens the warning. */
-  saveProof: (draft: ProofDraft, confirmedMode?: SaveMode) => void;
+  saveProof: (confirmedMode?: SaveMode) => void;
 }
 
-export function useProofSave(stops: Stop[], watch: PositionWatch): ProofSave {
+/** `validateDraft` returns the current draft, or reports what it lacks and returns null. */
+export function useProofSave(
+  stops: Stop[],
+  watch: PositionWatch,
+  validateDraft: () => ProofDraft | null,
+): ProofSave {
   const {t} = useTranslation();
   const {proofQueue} = useServices().offline;
   const {user} = useSession();
@@ -51,10 +56,7 @@ export function useProofSave(stops: Stop[], watch: PositionWatch): ProofSave {
     }
   }, [status, navigation]);
 
-  async function queueDraft(
-    draft: ProofDraft,
-    confirmedMode: SaveMode,
-  ): Promise<boolean> {
+  async function queueDraft(confirmedMode: SaveMode): Promise<boolean> {
     const {status: positionStatus, fix} = await watch.waitForPosition();
     if (positionStatus === 'stopped') {
       return false;
@@ -62,6 +64,11 @@ export function useProofSave(stops: Stop[], watch: PositionWatch): ProofSave {
     if (isLocationProblem(positionStatus)) {
       warningSheet.close();
       showToast(t(`gps.${positionStatus}.message`), 'danger');
+      return false;
+    }
+    // The form stays editable during the wait.
+    const draft = validateDraft();
+    if (!draft) {
       return false;
     }
     const saveMode = getSaveMode(draft, stops, fix);
@@ -92,18 +99,13 @@ export function useProofSave(stops: Stop[], watch: PositionWatch): ProofSave {
     return false;
   }
 
-  async function saveProof(
-    draft: ProofDraft,
-    confirmedMode: SaveMode = 'normal',
-  ): Promise<void> {
-    if (isSaveStarted.current) {
+  async function saveProof(confirmedMode: SaveMode = 'normal'): Promise<void> {
+    if (isSaveStarted.current || !validateDraft()) {
       return;
     }
     isSaveStarted.current = true;
     setStatus('saving');
-    const isQueued = await queueDraft(draft, confirmedMode).catch(
-      reportSaveError,
-    );
+    const isQueued = await queueDraft(confirmedMode).catch(reportSaveError);
     isSaveStarted.current = isQueued;
     setStatus(isQueued ? 'saved' : 'editing');
   }
@@ -113,6 +115,6 @@ export function useProofSave(stops: Stop[], watch: PositionWatch): ProofSave {
     warning,
     isWarningOpen: warningSheet.isOpen,
     closeWarning: warningSheet.close,
-    saveProof: (draft, confirmedMode) => void saveProof(draft, confirmedMode),
+    saveProof: confirmedMode => void saveProof(confirmedMode),
   };
 }

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import type {DriverParams} from '@/shared/navigation/driverParams';
+import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 import {useToast} from '@/shared/services/storeHooks';
 import type {Position} from './createPositionWatch';
 import {
@@ -10,20 +11,18 @@ import {
   measureDistance,
   type Distance,
   type ProofInput,
-  type SaveMode,
 } from './draftRules';
 import {usePhotoCapture, type PhotoCaptureState} from './usePhotoCapture';
 import {usePositionWatch} from './usePositionWatch';
 import {useProofDraft, type DraftEditor} from './useProofDraft';
 import {useProofSave, type ProofSave} from './useProofSave';
 
-export interface StopProof extends DraftEditor, Omit<ProofSave, 'saveProof'> {
+export interface StopProof extends DraftEditor, ProofSave {
   camera: PhotoCaptureState;
   position: Position;
   distance: Distance;
   /** Returns nothing until the first attempt to save. */
   getInputError: (input: ProofInput) => string | undefined;
-  submitProof: () => void;
   confirmWarning: () => void;
   measureAgain: () => void;
 }
@@ -38,28 +37,29 @@ export function useStopProof(
   const camera = usePhotoCapture(editor);
   const watch = usePositionWatch();
   const position = useStore(watch.store);
-  const {saveProof, ...save} = useProofSave(stops, watch);
   const {draft} = editor;
-  const [submittedKind, setSubmittedKind] = useState<typeof draft.kind>();
+  const [submittedKind, setSubmittedKind] = useState<ProofDraft['kind']>();
   const missingInputs =
     submittedKind === draft.kind ? findMissingInputs(draft, stops) : [];
 
-  function submitProof(confirmedMode?: SaveMode): void {
+  function validateDraft(): ProofDraft | null {
     const currentDraft = editor.getDraft();
     setSubmittedKind(currentDraft.kind);
     const inputNames = findMissingInputs(currentDraft, stops).map(input =>
       t(`stopProof.input.${input}.name`),
     );
     if (inputNames.length === 0) {
-      saveProof(currentDraft, confirmedMode);
-    } else {
-      // The marked input can be scrolled out of view.
-      showToast(
-        t('stopProof.incomplete', {inputs: inputNames.join(', ')}),
-        'danger',
-      );
+      return currentDraft;
     }
+    // The marked input can be scrolled out of view.
+    showToast(
+      t('stopProof.incomplete', {inputs: inputNames.join(', ')}),
+      'danger',
+    );
+    return null;
   }
+
+  const save = useProofSave(stops, watch, validateDraft);
 
   return {
     ...editor,
@@ -71,11 +71,10 @@ export function useStopProof(
       missingInputs.includes(input)
         ? t(`stopProof.input.${input}.missing`)
         : undefined,
-    submitProof,
-    confirmWarning: () => submitProof(save.warning?.saveMode),
+    confirmWarning: () => save.saveProof(save.warning?.saveMode),
     measureAgain() {
       watch.startWatch();
-      submitProof();
+      save.saveProof();
     },
   };
 }

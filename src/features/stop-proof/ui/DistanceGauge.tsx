@@ -26,11 +26,7 @@ export function DistanceGauge({
   const palette = usePalette();
   const backgroundColor = palette[tone];
   const excessM = distanceM - limitM;
-  const labels = [
-    t('positionWarning.destination'),
-    t('positionWarning.limit', {limit: formatDistance(limitM)}),
-    t('positionWarning.driver'),
-  ];
+  const labelProps = {size: 'small', weight: 'medium', color: tone} as const;
 
   return (
     <Column
@@ -46,23 +42,21 @@ export function DistanceGauge({
       </Row>
       <Row gap="xs">
         <Icon name="home-map-marker" color={tone} />
-        <View style={[styles.line, {backgroundColor, flexGrow: limitM}]} />
+        <View style={[styles.line, {backgroundColor}]} />
         <View style={[styles.limitMark, {backgroundColor}]} />
-        <View
-          style={[
-            styles.line,
-            styles.excess,
-            {backgroundColor, flexGrow: excessM},
-          ]}
-        />
+        <View style={[styles.line, styles.excess, {backgroundColor}]} />
         <Icon name="truck" color={tone} />
       </Row>
-      <Row justify="space-between">
-        {labels.map(label => (
-          <AppText key={label} size="small" weight="medium" color={tone}>
-            {label}
-          </AppText>
-        ))}
+      <Row>
+        <AppText {...labelProps} style={styles.endLabel}>
+          {t('positionWarning.destination')}
+        </AppText>
+        <AppText {...labelProps}>
+          {t('positionWarning.limit', {limit: formatDistance(limitM)})}
+        </AppText>
+        <AppText {...labelProps} align="right" style={styles.endLabel}>
+          {t('positionWarning.driver')}
+        </AppText>
       </Row>
     </Column>
   );
@@ -70,7 +64,8 @@ export function DistanceGauge({
 
 const styles = StyleSheet.create({
   panel: {padding: SPACING.lg, borderRadius: RADIUS.card},
-  line: {height: 4, borderRadius: RADIUS.pill},
+  line: {flex: 1, height: 4, borderRadius: RADIUS.pill},
   excess: {opacity: 0.35},
+  endLabel: {flex: 1},
   limitMark: {width: 2, height: 20},
 });

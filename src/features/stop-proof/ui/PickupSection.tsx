@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScanField} from '@/entities/scan/ui/ScanField';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
 import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
 import {usePickupBoxes} from '../model/usePickupBoxes';
 import {BoxAssignmentSheet} from './BoxAssignmentSheet';
@@ -16,6 +17,10 @@ export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
   const pickup = usePickupBoxes(visit.stops, proof);
   const collectedCount = proof.draft.collectedBoxes.length;
   const isComplete = collectedCount === visit.boxCount;
+  // The scan field closes for a photo, which needs its camera. It stays closed, because it would take the focus and scroll the form.
+  const {photo} = proof.draft;
+  const [photoAtScanStart, setPhotoAtScanStart] = useState(photo);
+  const isScanning = !proof.camera.isCapturing && photo === photoAtScanStart;
 
   return (
     <>
@@ -32,8 +37,16 @@ export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
           })}
         />
       </Row>
-      {/* The barcode camera must be released before the photo camera opens. */}
-      {!proof.camera.isCapturing && <ScanField onScan={pickup.scanCode} />}
+      {isScanning ? (
+        <ScanField isCovered={pickup.isAssigning} onScan={pickup.scanCode} />
+      ) : (
+        <Button
+          variant="outline"
+          icon="barcode-scan"
+          label={t('pickupStop.resumeScanning')}
+          onPress={() => setPhotoAtScanStart(photo)}
+        />
+      )}
       {pickup.scanNotice && (
         <Banner
           tone="warning"

@@ -28,7 +28,7 @@ export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
         icon="check"
         label={t('common.save')}
         isBusy={isBusy}
-        onPress={proof.submitProof}
+        onPress={proof.saveProof}
       />
     </Row>
   );

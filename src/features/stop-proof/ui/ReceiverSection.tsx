@@ -1,6 +1,7 @@
 import {receiverNameSchema} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Chip} from '@/shared/ui/Chip';
 import {Row} from '@/shared/ui/layout';
@@ -40,18 +41,21 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
       error={proof.getInputError('receiverName')}>
       {hasRecipient && (
         <Row wrap>
-          <Chip
-            icon="account-outline"
-            label={recipientName}
-            isSelected={!isOtherPerson && receiverName === recipientName}
-            onPress={selectRecipient}
-          />
-          <Chip
-            icon="account-edit-outline"
-            label={t('stopProof.otherPerson')}
-            isSelected={isOtherPerson}
-            onPress={selectOtherPerson}
-          />
+          <View style={styles.choice}>
+            <Chip
+              icon="account-outline"
+              label={recipientName}
+              isSelected={!isOtherPerson && receiverName === recipientName}
+              onPress={selectRecipient}
+            />
+          </View>
+          <View style={styles.choice}>
+            <Chip
+              label={t('stopProof.otherPerson')}
+              isSelected={isOtherPerson}
+              onPress={selectOtherPerson}
+            />
+          </View>
         </Row>
       )}
       {(isOtherPerson || !hasRecipient) && (
@@ -69,3 +73,5 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
     </ProofSection>
   );
 }
+
+const styles = StyleSheet.create({choice: {flexGrow: 1, maxWidth: '100%'}});

@@ -33,6 +33,7 @@ export const driver = {
     retry: 'New attempt',
     formerSeq: 'was stop {{seq}}',
     inReview: 'In review',
+    pickupRequirements: 'Photo and signature',
     navigate: 'Navigate',
     navigateToAddress: 'Navigate by address',
     call: 'Call',
@@ -102,6 +103,7 @@ export const driver = {
   pickupStop: {
     progress: '{{collectedCount}} of {{total}}',
     boxes: 'Boxes',
+    resumeScanning: 'Scan more boxes',
     tickHint: 'No label? Tick it by hand',
     allCollected: 'All collected',
     boxNumber: 'Box {{number}}',

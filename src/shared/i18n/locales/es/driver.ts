@@ -35,6 +35,7 @@ export const driver: typeof en.driver = {
     retry: 'Nuevo intento',
     formerSeq: 'era la parada {{seq}}',
     inReview: 'En revisión',
+    pickupRequirements: 'Foto y firma',
     navigate: 'Navegar',
     navigateToAddress: 'Navegar por dirección',
     call: 'Llamar',
@@ -102,6 +103,7 @@ export const driver: typeof en.driver = {
   pickupStop: {
     progress: '{{collectedCount}} de {{total}}',
     boxes: 'Cajas',
+    resumeScanning: 'Escanear más cajas',
     tickHint: '¿Sin etiqueta? Márcala a mano',
     allCollected: 'Todas recogidas',
     boxNumber: 'Caja {{number}}',

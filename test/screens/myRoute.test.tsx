@@ -1,0 +1,178 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {failureReasonEndpoints} from '@tramo/domain';
+import {createDraftRoute} from '../support/builders';
+import {
+  deliverToRecipient,
+  failStop,
+  startDriverApp,
+  takePhoto,
+} from '../support/driverApp';
+import {renderAppAs} from '../support/renderApp';
+import {realServer} from '../support/screenServers';
+import {createTestCompany} from '../support/testCompany';
+
+const TWO_DOORS = [{addressText: '1 Calle Sol'}, {addressText: '2 Calle Luna'}];
+
+let company;
+beforeAll(async () => {
+  company = await createTestCompany(realServer);
+});
+
+function interceptRequests(interceptRequest) {
+  return device => ({
+    ...device,
+    httpAdapter: config =>
+      interceptRequest(config.url, () => device.httpAdapter(config)),
+  });
+}
+
+function waitForEmptyQueue({device}) {
+  return waitFor(async () =>
+    expect(await device.storage.listKeys('proof-queue/')).toEqual([]),
+  );
+}
+
+test.each([
+  ['system', 'https://maps.apple.com/?daddr=18.450000,-66.070000&dirflg=d'],
+  ['waze', 'https://waze.com/ul?ll=18.450000,-66.070000&navigate=yes'],
+])(
+  '1 tap opens the %s map app at the next stop',
+  async (mapApp, expectedUrl) => {
+    const {app} = await startDriverApp(company, {
+      adaptDevice(device) {
+        device.storage.setItem('preferences', JSON.stringify({mapApp}));
+        return device;
+      },
+    });
+
+    await app.pressButton('Navigate');
+
+    expect(app.phone.getState().openedUrls).toEqual([expectedUrl]);
+    expect(app.getTapCount()).toBe(1);
+  },
+);
+
+test('the on-my-way message opens prefilled in the messaging app', async () => {
+  const {app} = await startDriverApp(company, {
+    shipments: [{phone: '(787) 555-0142', addressText: 'Sol & Luna #4'}],
+  });
+
+  await app.pressButton('Text that I am on my way');
+
+  const [recipient, body] = app.phone.getState().openedUrls[0].split('&');
+  expect(recipient).toBe('sms:7875550142');
+  expect(decodeURIComponent(body)).toMatch(/Luis Driver.*Sol & Luna #4/);
+});
+
+test('a later stop can be delivered first', async () => {
+  const {app, route, waitForProofs} = await startDriverApp(company, {
+    shipments: TWO_DOORS,
+  });
+
+  await app.pressButton(/2 Calle Luna/);
+  await deliverToRecipient(app);
+
+  expect(await waitForProofs()).toMatchObject([{stopId: route.stops[1].id}]);
+});
+
+test('a failed stop can be delivered later', async () => {
+  const {app, waitForProofs} = await startDriverApp(company);
+  await failStop(app);
+
+  await app.pressButton(/254 Calle Luna/);
+  await deliverToRecipient(app);
+
+  expect(await waitForProofs(2)).toContainEqual(
+    expect.objectContaining({kind: 'delivered', status: 'applied'}),
+  );
+});
+
+test('an undispatched route offers its load audit instead of Deliver', async () => {
+  const route = await createDraftRoute(company);
+  const app = await renderAppAs(company.driver);
+  await screen.findByText('Not dispatched yet');
+  expect(screen.queryByText('Deliver')).toBeNull();
+
+  await app.pressButton('Load audit');
+  await app.scanCode(route.stops[0].shipment.trackingCode);
+
+  expect(await screen.findByLabelText('Loaded for stop 1')).toBeOnTheScreen();
+});
+
+test("a cold start offline has the route and the company's failure reasons", async () => {
+  await company.admin.request(failureReasonEndpoints.create, {
+    body: {label: 'Flooded road'},
+  });
+  const {restartApp} = await startDriverApp(company);
+  await screen.findByText('Next stop');
+
+  const app = await restartApp({isOnline: false});
+  await app.pressButton('Failed');
+  await app.pressControl('radio', 'Flooded road');
+  await app.pressButton('Save');
+
+  expect(await screen.findByText('0 delivered · 1 failed')).toBeOnTheScreen();
+});
+
+test('an uploaded stop stays done after a restart, before any new route response', async () => {
+  let routeRequestCount = 0;
+  const {app, restartApp, waitForProofs} = await startDriverApp(company, {
+    adaptDevice: interceptRequests((url, sendRequest) =>
+      url === '/assigned-routes' && ++routeRequestCount > 1
+        ? Promise.reject(new Error('Injected connection loss'))
+        : sendRequest(),
+    ),
+  });
+  await deliverToRecipient(app);
+  await waitForProofs();
+  await waitForEmptyQueue(app);
+
+  await restartApp({isOnline: false});
+
+  expect(await screen.findByText('Route finished')).toBeOnTheScreen();
+});
+
+test('the changes that a batch of uploads announces cause no route request before its end', async () => {
+  const urls = [];
+  const {app, route} = await startDriverApp(company, {
+    shipments: Array(5).fill({}),
+    adaptDevice: interceptRequests(async (url, sendRequest) => {
+      urls.push(url);
+      const response = await sendRequest();
+      if (url === '/proofs') {
+        app.device.push.emitMessage({
+          type: 'route_changed',
+          routeId: route.id,
+          driverId: route.driverId,
+        });
+      }
+      return response;
+    }),
+  });
+
+  await deliverToRecipient(app);
+  await screen.findByText('Route finished');
+  await waitForEmptyQueue(app);
+
+  expect(
+    urls.slice(urls.indexOf('/proofs'), urls.lastIndexOf('/proofs') + 1),
+  ).toEqual(Array(5).fill('/proofs'));
+});
+
+test('Uploads explains a lost photo, and sends the proof for review without it', async () => {
+  const {app, waitForProofs} = await startDriverApp(company);
+  app.device.files.hasFile = () => Promise.resolve(false);
+  await app.pressButton('Deliver');
+  await app.pressControl('radio', 'Rita Recipient');
+  await takePhoto(app);
+  await app.pressButton('Save');
+
+  await app.pressButton('1 proof needs attention');
+  await screen.findByText('The photo is no longer on this phone.');
+  await app.pressButton('Send for review');
+
+  expect(await waitForProofs()).toMatchObject([
+    {status: 'pending_review', photoUrl: null},
+  ]);
+  expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+});
