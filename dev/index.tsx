@@ -1,6 +1,7 @@
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import {registerRootComponent} from 'expo';
 import {loadAsync} from 'expo-font';
+import {TextInput} from 'react-native';
 import {createApp} from '@/app/createApp';
 import {createSocketPushGateway} from '@/shared/live/createSocketPushGateway';
 import robotoBold from '../assets/fonts/Roboto-Bold.ttf';
@@ -15,6 +16,11 @@ async function main(): Promise<void> {
     'Roboto-Regular': robotoRegular,
     'Roboto-Medium': robotoMedium,
     'Roboto-Bold': robotoBold,
+  });
+
+  // A sheet's text input calls this function, which react-native-web lacks.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.activeElement,
   });
 
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
