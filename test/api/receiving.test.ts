@@ -210,3 +210,26 @@ describe('an unmanifested package', () => {
     expect(body.error.code).toBe('code_in_use');
   });
 });
+
+test("the summary counts a client's boxes that are due, and names the missing ones", async ({
+  company,
+}) => {
+  await createShipment(company, {trackingCode: 'A1', boxCount: 2});
+  await createShipment(company, {serviceDate: '2999-01-01'});
+  await scanAtReceiving(company, 'A1-1');
+
+  const {clients} = await company.dispatcher.request(
+    warehouseEndpoints.getSummary,
+    {},
+  );
+
+  expect(clients).toMatchObject([
+    {
+      name: 'Acme',
+      expectedBoxCount: 2,
+      receivedBoxCount: 1,
+      missingBoxCount: 1,
+      missingBoxes: [{barcode: 'A1-2'}],
+    },
+  ]);
+});

@@ -2,7 +2,7 @@ import type {Box, Company, Shipment} from '@tramo/domain';
 import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
 import {renderPdf} from '../lib/renderPdf.ts';
 import {defineWorkerTask} from '../workers/workerTask.ts';
-import {drawCode128} from './drawCode128.ts';
+import {drawCode128, drawQrCode} from './drawBarcodes.ts';
 
 // Lengths are in points.
 
@@ -10,7 +10,7 @@ import {drawCode128} from './drawCode128.ts';
 const PAGE_SIZE = {width: 288, height: 432};
 const MARGIN = 14;
 const CONTENT_WIDTH = PAGE_SIZE.width - 2 * MARGIN;
-const QR_SIZE = 100;
+const QR_SIZE = 96;
 /** Each section has a fixed position, so that no text can move a barcode or start a second page. */
 const SECTION_TOP = {zone: 12, recipient: 84, box: 202, barcode: 326};
 
@@ -110,7 +110,7 @@ function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
           }),
         ],
       },
-      {qr: box.barcode, fit: QR_SIZE, eccLevel: 'M', alignment: 'right'},
+      {canvas: drawQrCode(box.barcode, QR_SIZE), alignment: 'right'},
     ],
   };
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import type {ScanQueue} from '../model/useScanQueue';
@@ -11,6 +12,8 @@ export function ScanQueueStatus<Result>({
   queue: ScanQueue<Result>;
 }): ReactElement {
   const {t} = useTranslation();
+  // On a slow network the previous box's result would otherwise pass for the new one's.
+  const isSlow = useDebouncedValue(pendingScanCount > 0);
   return (
     <>
       {unsentScans.length > 0 && (
@@ -27,7 +30,7 @@ export function ScanQueueStatus<Result>({
           />
         </Banner>
       )}
-      {pendingScanCount > 1 && (
+      {isSlow && pendingScanCount > 0 && (
         <Banner
           tone="brand"
           icon="cloud-upload-outline"

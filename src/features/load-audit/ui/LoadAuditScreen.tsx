@@ -62,6 +62,7 @@ export function LoadAuditScreen({
                   isCovered={leaveBehind.sheet.isOpen}
                   onScan={submitCode}
                 />
+                <ScanQueueStatus queue={scanQueue} />
                 {selectedScan?.result && (
                   <LoadResultCard result={selectedScan.result} />
                 )}
@@ -71,7 +72,6 @@ export function LoadAuditScreen({
                     onDismiss={() => scanQueue.selectScan(null)}
                   />
                 )}
-                <ScanQueueStatus queue={scanQueue} />
                 <LoadProgressCard route={audit} />
                 {audit.missingBoxes.length > 0 && (
                   <Section

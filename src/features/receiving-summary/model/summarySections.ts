@@ -22,10 +22,10 @@ export function buildSummarySections(
       title: t('receivingSummary.clients'),
       groups: clients.map(client => ({
         ...client,
-        description: joinDetails(
-          t('receivingSummary.expected', {count: client.expectedBoxCount}),
-          t('receivingSummary.received', {count: client.receivedBoxCount}),
-        ),
+        description: t('receivingSummary.received', {
+          received: client.receivedBoxCount,
+          expected: client.expectedBoxCount,
+        }),
       })),
     },
     {

@@ -55,6 +55,7 @@ export function ReceivingScreen(): ReactElement {
           isCovered={labelSheet.isOpen || printer.isDialogOpen}
           onScan={scanQueue.submitCode}
         />
+        <ScanQueueStatus queue={scanQueue} />
         {selectedScan?.result && (
           <ReceivingResultCard
             result={selectedScan.result}
@@ -67,7 +68,6 @@ export function ReceivingScreen(): ReactElement {
             onDismiss={() => scanQueue.selectScan(null)}
           />
         )}
-        <ScanQueueStatus queue={scanQueue} />
         {progressQuery.data && (
           <ReceivingProgressCard progress={progressQuery.data} />
         )}

@@ -50,9 +50,12 @@ export function SortingPanel({
   const title = getSortingTitle(t, result);
   const notice = getNotice(t, result, maxAttempts);
   const isSorted = outcome !== 'set_aside';
-  const hasSeveralBoxes = shipment.boxCount > 1;
+  const hasBoxIcons =
+    isSorted &&
+    shipment.boxCount > 1 &&
+    shipment.boxCount <= MAX_BOX_ICON_COUNT;
   const isBoxInQuestion =
-    outcome === 'confirmation_required' && hasSeveralBoxes;
+    outcome === 'confirmation_required' && !isOutForDelivery(shipment);
 
   return (
     <Column
@@ -86,23 +89,21 @@ export function SortingPanel({
             },
           )}
         </AppText>
-        {isSorted &&
-          hasSeveralBoxes &&
-          shipment.boxCount <= MAX_BOX_ICON_COUNT && (
-            <Row gap="xs">
-              {shipment.boxes.map(({id, state}) => (
-                <Icon
-                  key={id}
-                  name={
-                    state === 'in_warehouse'
-                      ? 'checkbox-marked'
-                      : 'checkbox-blank-outline'
-                  }
-                  color={tone}
-                />
-              ))}
-            </Row>
-          )}
+        {hasBoxIcons && (
+          <Row gap="xs">
+            {shipment.boxes.map(({id, state}) => (
+              <Icon
+                key={id}
+                name={
+                  state === 'in_warehouse'
+                    ? 'checkbox-marked'
+                    : 'checkbox-blank-outline'
+                }
+                color={tone}
+              />
+            ))}
+          </Row>
+        )}
       </Row>
       {notice && (
         <AppText weight="medium" align="center" style={styles.notice}>

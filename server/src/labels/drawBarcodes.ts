@@ -49,3 +49,29 @@ export function drawCode128(
   });
   return bars;
 }
+
+/**
+ * Returns a QR code of at most `sizePt`, as one rectangle per horizontal run of dark modules.
+ * pdfmake's own `qr` node is unreadable when a code fills its symbol exactly, as 34 digits do.
+ */
+export function drawQrCode(code: string, sizePt: number): CanvasRect[] {
+  // `pixs` holds a 1 for each dark module, in rows of `pixx`.
+  const {pixs, pixx} = getElement(
+    bwipjs.raw('qrcode', code, 'eclevel=M') as {pixs: number[]; pixx: number}[],
+    0,
+  );
+  const modulePt = Math.floor(sizePt / pixx / DOT_PT) * DOT_PT;
+  const rows = Array.from({length: pixx}, (_, index) =>
+    pixs.slice(index * pixx, (index + 1) * pixx).join(''),
+  );
+  return rows.flatMap((row, rowIndex) =>
+    [...row.matchAll(/1+/g)].map(run => ({
+      type: 'rect',
+      x: run.index * modulePt,
+      y: rowIndex * modulePt,
+      w: run[0].length * modulePt,
+      h: modulePt,
+      color: 'black',
+    })),
+  );
+}
