@@ -14,7 +14,7 @@ export const companySetupSchema = z.object({
   steps: z.record(z.enum(SETUP_STEPS), z.boolean()),
   isComplete: z.boolean(),
 });
-export type CompanySetup = z.output<typeof companySetupSchema>;
+type CompanySetup = z.output<typeof companySetupSchema>;
 
 export type SetupFacts = Record<SetupStep | 'hasRoute', boolean>;
 

@@ -19,7 +19,7 @@ const clientSchema = z
   .meta({id: 'Client'});
 export type Client = z.output<typeof clientSchema>;
 
-export const newClientSchema = z.object({
+const newClientSchema = z.object({
   name: nameSchema,
   defaultInstructionId: idSchema.nullable().default(null),
   active: z.boolean().default(true),

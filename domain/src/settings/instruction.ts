@@ -19,7 +19,7 @@ const instructionSchema = z
   .meta({id: 'Instruction'});
 export type Instruction = z.output<typeof instructionSchema>;
 
-export const newInstructionSchema = z.object({
+const newInstructionSchema = z.object({
   label: nameSchema,
   requirePhoto: z.boolean().default(false),
   requireSignature: z.boolean().default(false),

@@ -36,6 +36,9 @@ export function parseVertices(text: string): {
 
 /** Inserts `point` into the edge that it lengthens least, so that corners can be tapped in any order. */
 export function insertVertex(vertices: LatLng[], point: LatLng): LatLng[] {
+  if (vertices.length < MIN_VERTEX_COUNT) {
+    return [...vertices, point];
+  }
   const detoursM = vertices.map((start, index) => {
     const end = getElement(vertices, (index + 1) % vertices.length);
     return (
@@ -44,7 +47,7 @@ export function insertVertex(vertices: LatLng[], point: LatLng): LatLng[] {
       measureDistanceM(start, end)
     );
   });
-  const insertionIndex = detoursM.lastIndexOf(Math.min(...detoursM)) + 1;
+  const insertionIndex = detoursM.indexOf(Math.min(...detoursM)) + 1;
   return [
     ...vertices.slice(0, insertionIndex),
     point,

@@ -3,8 +3,7 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useToast} from '@/shared/services/storeHooks';
+import {useFormExit} from '@/shared/navigation/useFormExit';
 import {
   useSettingsForm,
   type FormDefinition,
@@ -28,7 +27,7 @@ interface RecordFormOptions<
 > extends FormDefinition<Input, Output> {
   endpoints: RecordEndpoints<Item> & {create: SaveEndpoint<Item>};
   /** Undefined for a new record. */
-  recordId: string | undefined;
+  record: Item | undefined;
   onSaved?: (record: Item) => void;
 }
 
@@ -44,38 +43,49 @@ export type RecordForm<Input extends FieldValues, Output> = SettingsForm<
 > &
   RecordRemoval;
 
-/** A form that creates a record, or changes or removes the one with `recordId`. */
+/** An update sends only these, so that it keeps what another admin changed while the form was open. */
+function selectChangedFields(
+  record: FieldValues,
+  values: FieldValues,
+): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(record[name]),
+    ),
+  );
+}
+
+/** A form that creates a record, or changes or removes `record`. */
 export function useRecordForm<
   Item extends SettingsRecord,
   Input extends FieldValues,
-  Output,
+  Output extends FieldValues,
 >({
   endpoints,
-  recordId,
+  record,
   ...formOptions
 }: RecordFormOptions<Item, Input, Output>): RecordForm<Input, Output> {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   const form = useSettingsForm<Input, Output, SaveEndpoint<Item>>({
     ...formOptions,
-    endpoint: recordId ? endpoints.update : endpoints.create,
-    buildRequest: body => ({params: {id: recordId}, body}),
+    endpoint: record ? endpoints.update : endpoints.create,
+    buildRequest: values => ({
+      params: {id: record?.id},
+      body: record ? selectChangedFields(record, values) : values,
+    }),
   });
   const removal = useApiMutation(endpoints.remove, {
     onSuccess({deleted}) {
-      showToast(t(deleted ? 'records.deleted' : 'records.deactivated'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      exitForm(t(deleted ? 'records.deleted' : 'records.deactivated'));
     },
   });
 
   return {
     ...form,
     isRemoving: removal.isPending,
-    removeRecord: recordId
-      ? () => removal.mutate({params: {id: recordId}})
+    removeRecord: record
+      ? () => removal.mutate({params: {id: record.id}})
       : null,
   };
 }

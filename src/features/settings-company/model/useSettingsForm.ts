@@ -6,8 +6,7 @@ import type {RequestInput} from '@/shared/api/createTransport';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useFormErrorHandler} from '@/shared/lib/useFormErrorHandler';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useToast} from '@/shared/services/storeHooks';
+import {useFormExit} from '@/shared/navigation/useFormExit';
 import type {DiscardGuardProps} from '@/shared/ui/FormScreen';
 
 export interface FormDefinition<Input extends FieldValues, Output> {
@@ -26,6 +25,7 @@ interface SettingsFormOptions<
 }
 
 export interface FormSubmission extends DiscardGuardProps {
+  hasErrors: boolean;
   submitForm: () => void;
 }
 
@@ -49,16 +49,11 @@ export function useSettingsForm<
   onSaved,
 }: SettingsFormOptions<Input, Output, E>): SettingsForm<Input, Output> {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   const form = useSchemaForm(schema, defaultValues);
   const save = useApiMutation(endpoint, {
     onSuccess(response) {
-      showToast(t('records.saved'));
-      // The user can leave while the request is in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      exitForm(t('records.saved'));
       onSaved?.(response);
     },
     onError: useFormErrorHandler(form),
@@ -68,6 +63,7 @@ export function useSettingsForm<
     control: form.control,
     isDirty: form.formState.isDirty,
     isSaving: save.isPending,
+    hasErrors: Object.keys(form.formState.errors).length > 0,
     submitForm: () =>
       void form.handleSubmit(values => save.mutate(buildRequest(values)))(),
   };

@@ -40,7 +40,7 @@ export function useUserForm(user: User | undefined): UserForm {
 
   const form = useRecordForm({
     endpoints: userEndpoints,
-    recordId: user?.id,
+    record: user,
     schema: userValuesSchema
       .refine(
         ({role, endsAtDepot, returnPoint}) =>

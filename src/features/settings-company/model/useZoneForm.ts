@@ -69,7 +69,7 @@ export function useZoneForm(zone: Zone | undefined): ZoneForm {
   const zones = useListQuery(zoneEndpoints.list, {query: {}}).data ?? [];
   const form = useRecordForm({
     endpoints: zoneEndpoints,
-    recordId: zone?.id,
+    record: zone,
     schema: createZoneFormSchema(t),
     defaultValues: {
       ...(zone ?? {name: '', defaultDriverId: null}),

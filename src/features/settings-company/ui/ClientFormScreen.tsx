@@ -19,7 +19,7 @@ export function ClientFormScreen({
   const getInstructionLabel = useInstructionLabelLookup();
   const form = useRecordForm({
     endpoints: clientEndpoints,
-    recordId: client?.id,
+    record: client,
     schema: clientEndpoints.create.body,
     defaultValues: client ?? {name: '', defaultInstructionId: null},
   });

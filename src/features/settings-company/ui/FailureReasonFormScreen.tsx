@@ -16,7 +16,7 @@ export function FailureReasonFormScreen({
   const {reason} = route.params;
   const form = useRecordForm({
     endpoints: failureReasonEndpoints,
-    recordId: reason?.id,
+    record: reason,
     schema: failureReasonEndpoints.create.body,
     defaultValues: reason ?? {label: ''},
   });

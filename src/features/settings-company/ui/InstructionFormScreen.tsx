@@ -17,7 +17,7 @@ export function InstructionFormScreen({
   const {instruction} = route.params;
   const form = useRecordForm({
     endpoints: instructionEndpoints,
-    recordId: instruction?.id,
+    record: instruction,
     schema: instructionEndpoints.create.body,
     defaultValues: instruction ?? {
       label: '',

@@ -4,7 +4,7 @@ import {usePermission} from '@/shared/services/storeHooks';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
-import {Field} from '@/shared/ui/Field';
+import {Field, FieldError} from '@/shared/ui/Field';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {Screen} from '@/shared/ui/Screen';
@@ -45,7 +45,7 @@ export function SettingsFormScreen({
 }: SettingsFormScreenProps): ReactElement {
   const {t} = useTranslation();
   const canEdit = usePermission('editSettings');
-  const {isDirty, isSaving, isRemoving = false, submitForm} = form;
+  const {isDirty, isSaving, isRemoving = false, hasErrors, submitForm} = form;
 
   if (!canEdit) {
     return (
@@ -67,11 +67,14 @@ export function SettingsFormScreen({
       isDirty={isDirty}
       isSaving={isSaving || isRemoving}
       footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
+        <>
+          {hasErrors && <FieldError message={t('records.checkFields')} />}
+          <Button
+            label={t('common.save')}
+            isBusy={isSaving}
+            onPress={submitForm}
+          />
+        </>
       }
     />
   );

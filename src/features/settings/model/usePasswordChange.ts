@@ -9,9 +9,8 @@ import {z} from 'zod';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useFormErrorHandler} from '@/shared/lib/useFormErrorHandler';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import {useFormExit} from '@/shared/navigation/useFormExit';
 import {useServices} from '@/shared/services/AppServices';
-import {useToast} from '@/shared/services/storeHooks';
 import type {DiscardGuardProps} from '@/shared/ui/FormScreen';
 
 type PasswordValues = PasswordChange & {repeatedPassword: string};
@@ -24,8 +23,7 @@ interface PasswordChangeForm extends DiscardGuardProps {
 export function usePasswordChange(): PasswordChangeForm {
   const {t} = useTranslation();
   const {sessionStore} = useServices();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
+  const exitForm = useFormExit();
   const form = useSchemaForm(
     passwordChangeSchema
       .extend({repeatedPassword: z.string()})
@@ -37,8 +35,7 @@ export function usePasswordChange(): PasswordChangeForm {
   );
   const change = useApiMutation(authEndpoints.changePassword, {
     onSuccess() {
-      showToast(t('password.changed'));
-      navigation.goBack();
+      exitForm(t('password.changed'));
     },
     onError: useFormErrorHandler(form),
   });

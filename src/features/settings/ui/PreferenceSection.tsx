@@ -1,6 +1,7 @@
 import {LOCALES} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLocale} from '@/shared/i18n/useLocale';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {usePermission, usePreference} from '@/shared/services/storeHooks';
 import {MAP_APPS, THEMES} from '@/shared/store/preferenceStore';
@@ -38,7 +39,8 @@ function PreferenceRow<Value extends string>({
 }
 
 export function PreferenceSection(): ReactElement {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const locale = useLocale();
   const [, setLanguage] = usePreference('language');
   const [theme, setTheme] = usePreference('theme');
   const [mapApp, setMapApp] = usePreference('mapApp');
@@ -54,7 +56,7 @@ export function PreferenceSection(): ReactElement {
             value,
             label: t(`settings.languages.${value}`),
           }))}
-          value={LOCALES.find(locale => locale === i18n.language)}
+          value={locale}
           onChange={setLanguage}
         />
         <PreferenceRow

@@ -59,7 +59,7 @@ export const accounts = {
       client: 'A business whose packages you carry.',
       zone: 'Groups packages into routes.',
       driver: 'Signs in to this app to deliver.',
-      import: 'Excel, CSV or JSON, as your client sends it.',
+      import: 'Your client’s Excel, CSV or JSON.',
     },
   },
   settings: {

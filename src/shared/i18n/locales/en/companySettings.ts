@@ -34,6 +34,7 @@ export const companySettings = {
     notSet: 'Not set',
     readOnly: 'Only an administrator can change this.',
     noResultsMessage: 'Check the spelling or try another word.',
+    checkFields: 'Check the marked fields.',
     saved: 'Saved',
     deleted: 'Deleted',
     deactivated: 'It is in use, so it was deactivated instead.',

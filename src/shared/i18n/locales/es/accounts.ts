@@ -58,7 +58,7 @@ export const accounts: typeof en.accounts = {
       client: 'Un negocio cuyos paquetes llevas.',
       zone: 'Agrupa los paquetes en rutas.',
       driver: 'Entra a esta app para entregar.',
-      import: 'Excel, CSV o JSON, tal como lo envía tu cliente.',
+      import: 'El Excel, CSV o JSON de tu cliente.',
     },
   },
   settings: {

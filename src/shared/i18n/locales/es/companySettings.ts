@@ -36,6 +36,7 @@ export const companySettings: typeof en.companySettings = {
     notSet: 'Sin definir',
     readOnly: 'Solo un administrador puede cambiar esto.',
     noResultsMessage: 'Revisa lo que escribiste o prueba otra palabra.',
+    checkFields: 'Revisa los campos marcados.',
     saved: 'Guardado',
     deleted: 'Se eliminó',
     deactivated: 'Está en uso, así que se desactivó.',
