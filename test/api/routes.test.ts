@@ -9,6 +9,7 @@ import {
   listBoxes,
   loadBoxes,
 } from '../support/builders.ts';
+import {closeRoute} from '../support/routeCommands.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 function sendNewRoute({dispatcher, driver, today}, shipment) {
@@ -82,4 +83,49 @@ test('hides a route from another driver', async ({company}) => {
   expect(
     (await otherDriver.send(routeEndpoints.get, {params: route})).status,
   ).toBe(404);
+});
+
+test("scope=today lists today's routes and earlier open ones", async ({
+  company,
+}) => {
+  const todayRoute = await createDraftRoute(company);
+  const openRoute = await createDispatchedRoute(company, {date: '2020-01-01'});
+  await closeRoute(
+    company,
+    await createDispatchedRoute(company, {date: '2020-01-01'}),
+    {failPendingStops: true},
+  );
+  await createDraftRoute(company, {date: '2099-01-01'});
+
+  const {items} = await company.dispatcher.request(routeEndpoints.list, {
+    query: {scope: 'today'},
+  });
+
+  expect(items.map(route => route.id)).toEqual([todayRoute.id, openRoute.id]);
+});
+
+test("pages through a route's stops in order", async ({company}) => {
+  await createDraftRoute(company);
+  const {id, stops} = await createDraftRoute(company, {
+    shipments: [{}, {}, {}],
+  });
+
+  const page = await company.dispatcher.request(routeEndpoints.listStops, {
+    query: {routeId: id, cursor: stops[0].id, limit: 1},
+  });
+
+  expect(page).toEqual({items: [stops[1]], nextCursor: stops[1].id});
+});
+
+test("lists only a driver's own stops", async ({company}) => {
+  const route = await createDraftRoute(company);
+  await createDraftRoute(company, {
+    driver: await company.createActor('driver'),
+  });
+
+  const {items} = await company.driver.request(routeEndpoints.listStops, {
+    query: {},
+  });
+
+  expect(items).toEqual(route.stops);
 });

@@ -1,4 +1,5 @@
 import {
+  assertLocationIsCorrectable,
   assertRouteCanClose,
   assertRouteCanDispatch,
   assertRouteCanReorder,
@@ -10,6 +11,7 @@ import {
   getShipmentsToReturn,
   getTransferDate,
   groupBy,
+  locationEndpoints,
   omitReceivedPickups,
   RETURN_STATES,
   routeEndpoints,
@@ -146,6 +148,12 @@ function closeRoute({store}, {params, body}) {
   return buildRoute(store, route.id);
 }
 
+function correctLocation({store}, {params, body}) {
+  const shipment = store.shipments.getRecord(params.id);
+  assertLocationIsCorrectable(shipment);
+  return Object.assign(shipment, body, {precision: 'manual'});
+}
+
 export const routeHandlers = [
   [
     routeEndpoints.list,
@@ -170,4 +178,5 @@ export const routeHandlers = [
   [routeEndpoints.dispatch, dispatchRoute],
   [routeEndpoints.transfer, transferStops],
   [routeEndpoints.close, closeRoute],
+  [locationEndpoints.correct, correctLocation],
 ];

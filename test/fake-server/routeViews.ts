@@ -1,4 +1,4 @@
-import {getProofRules, sumBy} from '@tramo/domain';
+import {getActiveStops, getProofRules, sumBy} from '@tramo/domain';
 
 // The equivalents of the real server's joins.
 
@@ -29,9 +29,7 @@ export function buildRoute(store, routeId) {
     .filter(stop => stop.routeId === routeId)
     .sort((first, second) => first.seq - second.seq)
     .map(stop => buildStop(store, stop));
-  const shipments = stops
-    .filter(({state}) => state !== 'transferred' && state !== 'canceled')
-    .map(stop => stop.shipment);
+  const shipments = getActiveStops({stops}).map(stop => stop.shipment);
   const boxes = shipments.flatMap(shipment => shipment.boxes);
   return {
     ...route,

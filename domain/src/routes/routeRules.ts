@@ -15,6 +15,19 @@ export function getPendingStops(route: Route): Stop[] {
   return route.stops.filter(stop => stop.state === 'pending');
 }
 
+/** Returns the stops that the route's totals count. */
+export function getActiveStops(route: Route): Stop[] {
+  return route.stops.filter(
+    ({state}) => state !== 'transferred' && state !== 'canceled',
+  );
+}
+
+export function getUnlocatedStops(route: Route): Stop[] {
+  return getPendingStops(route).filter(
+    stop => stop.shipment.precision === 'none',
+  );
+}
+
 export function countPendingStops(route: RouteSummary): number {
   return route.stopCount - route.doneStopCount - route.failedStopCount;
 }
@@ -144,17 +157,16 @@ export function assertRouteCanDispatch(route: RouteSummary): void {
   }
 }
 
-export interface DispatchWarnings {
+interface DispatchWarnings {
   unlocatedStops: Stop[];
   /** Stops whose pin can be so far from the door that the distance rule would block their proof. */
   impreciseStops: Stop[];
 }
 
 export function getDispatchWarnings(route: Route): DispatchWarnings {
-  const stops = getPendingStops(route);
   return {
-    unlocatedStops: stops.filter(({shipment}) => shipment.precision === 'none'),
-    impreciseStops: stops.filter(
+    unlocatedStops: getUnlocatedStops(route),
+    impreciseStops: getPendingStops(route).filter(
       ({shipment: {precision}, proofRules}) =>
         proofRules.distanceMode === 'block' &&
         (precision === 'area' || precision === 'approximate'),

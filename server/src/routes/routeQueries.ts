@@ -15,6 +15,7 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
+  queryRowsUnprepared,
 } from '../db/query.ts';
 import {listStopsOfRoutes} from '../stops/stopQueries.ts';
 
@@ -71,7 +72,7 @@ export async function listRoutes(
   {db, company}: RequestContext,
   {scope, date, state, driverId, cursor, limit}: RouteQuery,
 ): Promise<Page<RouteSummary>> {
-  const rows = await queryRows<RouteSummary>(
+  const rows = await queryRowsUnprepared<RouteSummary>(
     db,
     `${SELECT_ROUTE_SUMMARIES}
        AND ($3::text IS NULL OR ${IS_ROUTE_OF_TODAY})

@@ -1,4 +1,8 @@
-import {routeEndpoints} from '@tramo/domain';
+import {
+  routeBoardEndpoints,
+  routeEndpoints,
+  splitIntoParts,
+} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
 import {listStops} from '../stops/stopQueries.ts';
 import {addRouteStops} from './addRouteStops.ts';
@@ -10,11 +14,30 @@ import {removeRouteStop} from './removeRouteStop.ts';
 import {reorderRoute} from './reorderRoute.ts';
 import {restartLoading} from './restartLoading.ts';
 import {assertRouteIsVisible} from './routeAccess.ts';
+import {
+  countReturnedShipments,
+  listBoardZones,
+  listDueShipments,
+  listRoutableShipments,
+} from './routeBoardQueries.ts';
 import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
 import {transferStops} from './transferStops.ts';
 import {updateRoute} from './updateRoute.ts';
 
 export const routeRouter = [
+  handleEndpoint(routeBoardEndpoints.get, async (context, {query}) => ({
+    zones: await listBoardZones(context, query.date),
+    returnedCount: await countReturnedShipments(context),
+  })),
+
+  handleEndpoint(routeBoardEndpoints.listShipments, (context, {query}) =>
+    listRoutableShipments(context, query),
+  ),
+
+  handleEndpoint(routeBoardEndpoints.splitZone, async (context, {query}) => ({
+    parts: splitIntoParts(await listDueShipments(context, query, query.date)),
+  })),
+
   handleEndpoint(routeEndpoints.list, (context, {query}) => {
     const {id, role} = context.user;
     return listRoutes(

@@ -15,6 +15,7 @@ import {
   extractColumns,
   queryOptionalRow,
   queryRows,
+  queryRowsUnprepared,
 } from '../db/query.ts';
 import {getShipments} from '../shipments/shipmentQueries.ts';
 
@@ -77,7 +78,7 @@ export async function listStops(
 ): Promise<Page<Stop>> {
   const {db, companyId, user} = context;
   const driverId = user.role === 'driver' ? user.id : null;
-  const rows = await queryRows<StopRow>(
+  const rows = await queryRowsUnprepared<StopRow>(
     db,
     `${SELECT_STOPS}
        AND ($2::uuid IS NULL OR route_id = $2)

@@ -1,3 +1,5 @@
+import {CorrectLocationScreen} from '@/features/correct-location/ui/CorrectLocationScreen';
+import {PlanRoutesScreen} from '@/features/plan-routes/ui/PlanRoutesScreen';
 import {RouteDetailScreen} from '@/features/route-detail/ui/RouteDetailScreen';
 import {RoutesBoardScreen} from '@/features/routes-board/ui/RoutesBoardScreen';
 import {Stack, type ScreenGroup} from '../navigators';
@@ -12,6 +14,10 @@ export const routeScreens: ScreenGroup = {
     },
   ],
   stackScreens: (
-    <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+    <>
+      <Stack.Screen name="PlanRoutes" component={PlanRoutesScreen} />
+      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="CorrectLocation" component={CorrectLocationScreen} />
+    </>
   ),
 };

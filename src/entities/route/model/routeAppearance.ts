@@ -1,5 +1,6 @@
 import type {RouteState, RouteSummary, Stop} from '@tramo/domain';
 import type {TFunction} from 'i18next';
+import {PRECISION_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
 import type {Appearance} from '@/shared/ui/Badge';
 
 export const ROUTE_STATE_APPEARANCE: Record<RouteState, Appearance> = {
@@ -22,4 +23,20 @@ export function getRouteTitle(
   {zoneName, number}: Pick<RouteSummary, 'zoneName' | 'number'>,
 ): string {
   return zoneName ?? t('route.number', {number});
+}
+
+export function formatStopCount(
+  t: TFunction,
+  {type, stopCount}: RouteSummary,
+): string {
+  return t(type === 'pickup' ? 'route.pickupCount' : 'counts.stops', {
+    count: stopCount,
+  });
+}
+
+/** A color stands for a pending stop's precision, so any other stop is grey, with the icon of its state. */
+export function getStopAppearance({state, shipment}: Stop): Appearance {
+  return state === 'pending'
+    ? PRECISION_APPEARANCE[shipment.precision]
+    : {...STOP_STATE_APPEARANCE[state], tone: 'neutral'};
 }

@@ -1,105 +1,120 @@
 import {
-  getCoordinates,
+  getActiveStops,
   getStopPoints,
+  measureDistanceM,
+  type LatLng,
   type Route,
-  type Stop,
 } from '@tramo/domain';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {PRECISION_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
-import type {MapComponents, MapViewHandle} from '@/shared/device/map';
+import {StyleSheet} from 'react-native';
+import {useCompany} from '@/entities/company/model/useCompany';
+import type {MapViewHandle} from '@/shared/device/map';
+import {getMapBounds} from '@/shared/lib/getMapBounds';
 import {useDevice} from '@/shared/services/AppServices';
-import {createStyleHook, usePalette} from '@/shared/theme/themeHooks';
-import {RADIUS, SPACING} from '@/shared/theme/tokens';
-import {Badge} from '@/shared/ui/Badge';
-import {Icon} from '@/shared/ui/Icon';
+import {usePalette} from '@/shared/theme/themeHooks';
+import {SPACING} from '@/shared/theme/tokens';
 import {IconButton} from '@/shared/ui/IconButton';
+import {Column} from '@/shared/ui/layout';
+import {SiteMarker, StopMarker} from './RouteMarkers';
 
-function StopMarker({
-  map,
-  stop: {seq, shipment},
-}: {
-  map: MapComponents;
-  stop: Stop;
-}): ReactElement | null {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const point = getCoordinates(shipment);
-  return (
-    point && (
-      <map.Marker
-        key={`${seq}-${shipment.precision}`}
-        point={point}
-        accessibilityLabel={t('route.stopNumber', {seq})}>
-        <View collapsable={false} style={styles.marker}>
-          <Badge
-            solid
-            {...PRECISION_APPEARANCE[shipment.precision]}
-            label={String(seq)}
-          />
-        </View>
-      </map.Marker>
-    )
-  );
+const CONTROLS_OFFSET_RATIO = 0.55;
+
+/** Adds a point east of the others, so that a fitted view has no marker under the buttons. */
+function addControlsMargin(points: LatLng[]): LatLng[] {
+  const {center, lngSpan} = getMapBounds(points);
+  return [
+    ...points,
+    {...center, lng: center.lng + lngSpan * CONTROLS_OFFSET_RATIO},
+  ];
+}
+
+interface RouteMapProps {
+  route: Route;
+  /** Without it, the map takes the parent's remaining space. */
+  height?: number;
+  selectedStopId?: string | null;
+  /** Pass a stable function: a new one renders every marker again. */
+  onSelectStop?: (stopId: string) => void;
 }
 
 /** Renders nothing in a build without a map provider. */
 export function RouteMap({
   route,
   height,
-}: {
-  route: Route;
-  height: number;
-}): ReactElement | null {
+  selectedStopId,
+  onSelectStop,
+}: RouteMapProps): ReactElement | null {
   const {t} = useTranslation();
-  const styles = useStyles();
   const palette = usePalette();
+  const {homeDepot} = useCompany();
   const {map} = useDevice();
   const mapRef = useRef<MapViewHandle>(null);
   if (!map) {
     return null;
   }
 
-  const stopPoints = getStopPoints(route.stops);
-  const visiblePoints = stopPoints.length > 0 ? stopPoints : [route.endPoint];
+  const {endPoint} = route;
+  const stops = getActiveStops(route);
+  const stopPoints = getStopPoints(stops);
+  const tripPoints = [homeDepot, ...stopPoints, endPoint];
+  const initialPoints = addControlsMargin(
+    stopPoints.length > 0 ? stopPoints : tripPoints,
+  );
   return (
-    <View style={{height}}>
+    <Column fill={height === undefined} style={{height}}>
       <map.View
         ref={mapRef}
         accessibilityLabel={t('route.map')}
-        initialPoints={visiblePoints}
+        initialPoints={initialPoints}
         colorScheme={palette.colorScheme}>
+        <map.Polyline points={tripPoints.slice(0, 2)} color={palette.muted} />
+        <map.Polyline points={tripPoints.slice(-2)} color={palette.muted} />
         <map.Polyline points={stopPoints} color={palette.brand} />
-        <map.Marker
-          point={route.endPoint}
-          accessibilityLabel={t('route.returnPoint')}>
-          <View collapsable={false} style={[styles.marker, styles.returnPoint]}>
-            <Icon name="flag-checkered" size={18} color="card" />
-          </View>
-        </map.Marker>
-        {route.stops.map(stop => (
-          <StopMarker key={stop.id} map={map} stop={stop} />
+        <SiteMarker
+          map={map}
+          point={homeDepot}
+          icon="warehouse"
+          label={t('route.depot')}
+        />
+        {measureDistanceM(homeDepot, endPoint) > 0 && (
+          <SiteMarker
+            map={map}
+            point={endPoint}
+            icon="flag-checkered"
+            label={t('route.returnPoint')}
+          />
+        )}
+        {stops.map(stop => (
+          <StopMarker
+            key={stop.id}
+            map={map}
+            stop={stop}
+            isSelected={stop.id === selectedStopId}
+            onSelect={onSelectStop}
+          />
         ))}
       </map.View>
-      <View style={styles.controls}>
+      <Column gap="sm" style={styles.controls}>
+        <IconButton
+          variant="outline"
+          icon="warehouse"
+          label={t('route.showDepot')}
+          onPress={() =>
+            mapRef.current?.fitToPoints(addControlsMargin(tripPoints))
+          }
+        />
         <IconButton
           variant="outline"
           icon="fit-to-screen-outline"
           label={t('route.fitMap')}
-          onPress={() => mapRef.current?.fitToPoints(visiblePoints)}
+          onPress={() => mapRef.current?.fitToPoints(initialPoints)}
         />
-      </View>
-    </View>
+      </Column>
+    </Column>
   );
 }
 
-const useStyles = createStyleHook(palette => ({
-  marker: {
-    borderWidth: 2,
-    borderColor: palette.card,
-    borderRadius: RADIUS.pill,
-  },
-  returnPoint: {padding: SPACING.xs, backgroundColor: palette.text},
-  controls: {position: 'absolute', right: SPACING.lg, bottom: SPACING.md},
-}));
+const styles = StyleSheet.create({
+  controls: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm},
+});

@@ -7,60 +7,74 @@ import {
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
 import {getQueryKey} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
 
 interface StopOrdering {
-  chooseStartStop: (stopId: string) => void;
-  optimizeOrder: () => void;
+  /** The stop at `targetIndex` 0 becomes the start stop. */
+  moveStop: (stopId: string, targetIndex: number) => void;
+  /** Calls `onRefused` when a stop has no location. */
+  optimizeOrder: (onRefused: () => void) => void;
   isSaving: boolean;
 }
 
 export function useStopOrdering(route: Route): StopOrdering {
   const {t} = useTranslation();
-  const {queryClient} = useServices();
+  const {api, queryClient} = useServices();
   const {formatDistance} = useFormatters();
   const showToast = useToast();
   const {homeDepot} = useCompany();
   const params = {id: route.id};
-  const stops = getPendingStops(route);
-  const mutation = useApiMutation(routeEndpoints.reorder, {
-    onSuccess: savedRoute =>
-      queryClient.setQueryData(
-        getQueryKey(routeEndpoints.get, {params}),
-        savedRoute,
-      ),
-  });
 
-  function chooseStartStop(startStopId: string): void {
-    const otherStopIds = stops
-      .map(stop => stop.id)
-      .filter(id => id !== startStopId);
-    mutation.mutate({params, body: {stopIds: [startStopId, ...otherStopIds]}});
+  function showRoute(currentRoute: Route): void {
+    queryClient.setQueryData(
+      getQueryKey(routeEndpoints.get, {params}),
+      currentRoute,
+    );
   }
 
-  function optimizeOrder(): void {
+  const reordering = useApiMutation(routeEndpoints.reorder, {
+    onSuccess: showRoute,
+  });
+
+  const optimization = useAction(async (onRefused: () => void) => {
+    // Right after a location is corrected, the screen can still hold the former coordinates.
+    const currentRoute = await api.request(routeEndpoints.get, {params});
+    const stops = getPendingStops(currentRoute);
     const orderedStops = optimizeStopOrder(stops, {
-      startStopId: route.startStopId,
+      startStopId: currentRoute.startStopId,
       depot: homeDepot,
-      returnPoint: route.endPoint,
+      returnPoint: currentRoute.endPoint,
     });
     if (!orderedStops) {
-      showToast(t('routeDetail.unlocatedStops'), 'danger');
+      showRoute(currentRoute);
+      onRefused();
       return;
     }
     const distances = {
       before: formatDistance(measureStopsLengthM(stops)),
       after: formatDistance(measureStopsLengthM(orderedStops)),
     };
-    mutation.mutate(
+    reordering.mutate(
       {params, body: {stopIds: orderedStops.map(stop => stop.id)}},
       {onSuccess: () => showToast(t('routeDetail.optimized', distances))},
     );
+  });
+
+  function moveStop(stopId: string, targetIndex: number): void {
+    const stopIds = getPendingStops(route)
+      .map(stop => stop.id)
+      .filter(id => id !== stopId);
+    stopIds.splice(targetIndex, 0, stopId);
+    reordering.mutate({params, body: {stopIds}});
   }
 
-  return {chooseStartStop, optimizeOrder, isSaving: mutation.isPending};
+  return {
+    moveStop,
+    optimizeOrder: optimization.mutate,
+    isSaving: optimization.isPending || reordering.isPending,
+  };
 }

@@ -1,44 +1,70 @@
-import {isRouteUndispatched, routeEndpoints} from '@tramo/domain';
-import type {ReactElement} from 'react';
+import {isRouteUndispatched, routeEndpoints, type Route} from '@tramo/domain';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
-import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
-import {RouteActions} from './RouteActions';
-import {StopList} from './StopList';
-
-const MAP_HEIGHT_RATIO = 0.3;
+import {useTransferSelection} from '../model/useTransferSelection';
+import {DepartureButton} from './DepartureButton';
+import {DispatchedActions} from './DispatchedActions';
+import {DraftActions} from './DraftActions';
+import {RouteMenu} from './RouteMenu';
+import {RouteStops} from './RouteStops';
 
 export function RouteDetailScreen({
   route: {params},
 }: ScreenProps<'RouteDetail'>): ReactElement {
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
   const formatRelativeDate = useRelativeDateFormatter();
   const query = useApiQuery(routeEndpoints.get, {params: {id: params.routeId}});
   const route = query.data;
+  const transferSelection = useTransferSelection(route);
+
+  function renderActions(loadedRoute: Route): ReactNode {
+    const hasStops = loadedRoute.stopCount > 0;
+    switch (loadedRoute.state) {
+      case 'draft':
+        return hasStops && <DraftActions route={loadedRoute} />;
+      case 'loading':
+        return hasStops && <DepartureButton route={loadedRoute} />;
+      case 'dispatched':
+        return (
+          <DispatchedActions
+            route={loadedRoute}
+            selection={transferSelection}
+          />
+        );
+      case 'closed':
+        return null;
+    }
+  }
 
   return (
     <Screen
       title={route ? getRouteTitle(t, route) : t('routeDetail.title')}
       subtitle={
-        route && joinDetails(route.driverName, formatRelativeDate(route.date))
+        route &&
+        joinDetails(
+          route.driverName,
+          formatRelativeDate(route.date),
+          route.zoneName && t('route.number', {number: route.number}),
+        )
       }
-      footer={
-        route && isRouteUndispatched(route) && <RouteActions route={route} />
-      }>
+      headerRight={
+        route && isRouteUndispatched(route) && <RouteMenu route={route} />
+      }
+      footer={route && renderActions(route)}>
       <QueryView query={query}>
         {loadedRoute => (
-          <>
-            <RouteMap route={loadedRoute} height={height * MAP_HEIGHT_RATIO} />
-            <StopList route={loadedRoute} onRefresh={query.refetch} />
-          </>
+          <RouteStops
+            route={loadedRoute}
+            transferSelection={transferSelection}
+            onRefresh={query.refetch}
+          />
         )}
       </QueryView>
     </Screen>

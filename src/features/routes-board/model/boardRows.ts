@@ -1,54 +1,32 @@
-import {groupBy, sumBy, type Shipment} from '@tramo/domain';
-
-export interface ZoneGroup {
-  /** The zone's id, or `none`. */
-  key: string;
-  zoneName: string | null;
-  shipments: Shipment[];
-}
+import type {BoardZone, Shipment} from '@tramo/domain';
 
 export type BoardRow =
-  | {type: 'zone'; key: string; group: ZoneGroup}
-  | {type: 'shipment'; key: string; shipment: Shipment};
+  | {type: 'zone'; key: string; zone: BoardZone}
+  | {type: 'shipment'; key: string; shipment: Shipment}
+  | {type: 'more'; key: string};
 
-export function sumShipments(
-  shipments: Shipment[],
-): Pick<Shipment, 'boxCount' | 'weightLb'> {
-  return {
-    boxCount: sumBy(shipments, shipment => shipment.boxCount),
-    weightLb: sumBy(shipments, shipment => shipment.weightLb),
-  };
+export interface ZoneExpansion {
+  zoneId: string | null;
+  shipments: Shipment[];
+  isComplete: boolean;
 }
 
-function compareZoneGroups(
-  {zoneName: first}: ZoneGroup,
-  {zoneName: second}: ZoneGroup,
-): number {
-  return first === null || second === null
-    ? Number(first === null) - Number(second === null)
-    : first.localeCompare(second);
-}
-
-/** Returns a row per zone, by name with "No zone" last, each followed by its shipments when expanded. */
+/** Returns a row per zone, with the expanded zone's shipments after it. */
 export function buildBoardRows(
-  shipments: Shipment[],
-  expandedKey: string | null,
+  zones: BoardZone[],
+  expansion: ZoneExpansion | null,
 ): BoardRow[] {
-  return [...groupBy(shipments, shipment => shipment.zoneId ?? 'none')]
-    .map(([key, members]): ZoneGroup => ({
-      key,
-      zoneName: members[0]?.zoneName ?? null,
-      shipments: members,
-    }))
-    .sort(compareZoneGroups)
-    .flatMap((group): BoardRow[] => [
-      {type: 'zone', key: group.key, group},
-      ...(group.key === expandedKey ? group.shipments : []).map(
-        (shipment): BoardRow => ({
-          type: 'shipment',
-          key: shipment.id,
-          shipment,
-        }),
-      ),
-    ]);
+  const rows: BoardRow[] = [];
+  for (const zone of zones) {
+    rows.push({type: 'zone', key: String(zone.zoneId), zone});
+    if (zone.zoneId === expansion?.zoneId) {
+      for (const shipment of expansion.shipments) {
+        rows.push({type: 'shipment', key: shipment.id, shipment});
+      }
+      if (!expansion.isComplete) {
+        rows.push({type: 'more', key: 'more'});
+      }
+    }
+  }
+  return rows;
 }

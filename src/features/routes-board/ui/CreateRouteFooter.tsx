@@ -1,59 +1,118 @@
+import {
+  MAX_PENDING_STOP_COUNT,
+  type BoardZone,
+  type ShipmentType,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {DateField} from '@/entities/company/ui/DateField';
 import {DriverField} from '@/entities/party/ui/PartyFields';
-import {useFormatters} from '@/shared/i18n/useFormatters';
-import {joinDetails} from '@/shared/lib/joinDetails';
+import {getRouteTitle} from '@/entities/route/model/routeAppearance';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
-import {Row} from '@/shared/ui/layout';
-import {sumShipments} from '../model/boardRows';
+import {FieldError} from '@/shared/ui/Field';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Column, Row} from '@/shared/ui/layout';
+import {OptionSheet} from '@/shared/ui/OptionSheet';
+import type {BoardSelection} from '../model/useBoardSelection';
 import {useRouteCreation} from '../model/useRouteCreation';
-import type {RoutesBoard} from '../model/useRoutesBoard';
+import {useRouteDescriber} from '../model/useRouteDescriber';
+import {CargoTotals} from './CargoTotals';
 
-export function CreateRouteFooter({board}: {board: RoutesBoard}): ReactElement {
+interface CreateRouteFooterProps {
+  type: ShipmentType;
+  zones: BoardZone[];
+  selection: BoardSelection;
+}
+
+export function CreateRouteFooter({
+  type,
+  zones,
+  selection,
+}: CreateRouteFooterProps): ReactElement {
   const {t} = useTranslation();
-  const {formatWeight} = useFormatters();
-  const {driverId, setDriverId, date, setDate, createRoute, isCreating} =
-    useRouteCreation(board);
-  const {boxCount, weightLb} = sumShipments(board.selectedShipments);
+  const describeRoute = useRouteDescriber();
+  const routeSheet = useDisclosure();
+  const creation = useRouteCreation(type, zones, selection);
+  const exceedsLimit = selection.shipments.length > MAX_PENDING_STOP_COUNT;
 
   return (
     <>
-      <Row justify="space-between">
-        <AppText weight="bold">
-          {t('routesBoard.selected', {count: board.selectedShipments.length})}
-        </AppText>
-        <AppText size="small" color="muted">
-          {joinDetails(
-            t('counts.boxes', {count: boxCount}),
-            formatWeight(weightLb),
-          )}
-        </AppText>
+      <Row gap="xs" style={styles.summary}>
+        <IconButton
+          icon="close"
+          label={t('routesBoard.clearSelection')}
+          onPress={selection.clearSelection}
+        />
+        <Column fill>
+          <AppText weight="bold">
+            {t('counts.shipments', {count: selection.shipments.length})}
+          </AppText>
+          <CargoTotals items={selection.shipments} />
+        </Column>
+        {creation.undispatchedRoutes.length > 0 && (
+          <Button
+            variant="soft"
+            label={t('route.addToRoute')}
+            disabled={exceedsLimit}
+            isBusy={creation.isAdding}
+            onPress={routeSheet.open}
+          />
+        )}
       </Row>
+      {exceedsLimit && (
+        <FieldError
+          message={t('errors.too_many_stops', {limit: MAX_PENDING_STOP_COUNT})}
+        />
+      )}
       <Row>
         <View style={styles.driver}>
-          <DriverField hideLabel value={driverId} onChange={setDriverId} />
+          <DriverField
+            icon={undefined}
+            hideLabel
+            value={creation.driverId}
+            onChange={creation.setDriverId}
+          />
         </View>
         <View style={styles.date}>
           <DateField
-            label={t('routesBoard.date')}
+            label={t('route.date')}
             hideLabel
-            value={date}
-            onChange={setDate}
+            value={creation.date}
+            onChange={creation.setDate}
           />
         </View>
       </Row>
       <Button
         icon="plus"
         label={t('routesBoard.createRoute')}
-        disabled={!driverId}
-        isBusy={isCreating}
-        onPress={createRoute}
+        disabled={!creation.driverId || exceedsLimit}
+        isBusy={creation.isCreating}
+        onPress={creation.createRoute}
+      />
+      <OptionSheet
+        isOpen={routeSheet.isOpen}
+        onClose={routeSheet.close}
+        title={t('route.addToRoute')}
+        message={t('routesBoard.addToRouteMessage')}
+        options={creation.undispatchedRoutes.map(route => ({
+          value: route.id,
+          label: getRouteTitle(t, route),
+          description: describeRoute(route),
+          trailing: t(`routeState.${route.state}`),
+        }))}
+        value={null}
+        onChange={creation.addToRoute}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({driver: {flex: 6}, date: {flex: 5}});
+const styles = StyleSheet.create({
+  summary: {marginLeft: -SPACING.md},
+  driver: {flex: 6},
+  date: {flex: 5},
+});

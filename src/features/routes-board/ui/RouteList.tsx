@@ -1,37 +1,40 @@
 import {routeEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
-import {getRouteTitle} from '@/entities/route/model/routeAppearance';
 import {RouteStateBadge} from '@/entities/route/ui/RouteBadges';
 import {usePagedQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import type {RouteFilter} from '@/shared/navigation/routeParams';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
+import {useRouteDescriber} from '../model/useRouteDescriber';
+
+interface RouteListProps {
+  filter: RouteFilter;
+  onCreateRoute: () => void;
+}
 
 export function RouteList({
+  filter,
   onCreateRoute,
-}: {
-  onCreateRoute: () => void;
-}): ReactElement {
+}: RouteListProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const formatRelativeDate = useRelativeDateFormatter();
-  const query = usePagedQuery(routeEndpoints.list, {query: {}});
+  const describeRoute = useRouteDescriber();
+  const query = usePagedQuery(routeEndpoints.list, {query: filter});
 
   return (
     <PagedList
       query={query}
       renderItem={route => (
         <ListRow
-          title={getRouteTitle(t, route)}
-          subtitle={joinDetails(
-            route.driverName,
-            formatRelativeDate(route.date),
-            t('counts.stops', {count: route.stopCount}),
+          title={joinDetails(
+            route.zoneName,
+            t('route.number', {number: route.number}),
           )}
+          subtitle={describeRoute(route)}
           trailing={<RouteStateBadge state={route.state} />}
           onPress={() =>
             navigation.navigate('RouteDetail', {routeId: route.id})

@@ -1,110 +1,103 @@
-import type {Shipment} from '@tramo/domain';
-import {useState, type ReactElement} from 'react';
+import type {BoardZone, ShipmentType} from '@tramo/domain';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {useFormatters} from '@/shared/i18n/useFormatters';
-import {joinDetails} from '@/shared/lib/joinDetails';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {useAppNavigation} from '@/shared/navigation/screens';
-import {createStyleHook} from '@/shared/theme/themeHooks';
-import {SPACING} from '@/shared/theme/tokens';
+import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
-import {IconButton} from '@/shared/ui/IconButton';
-import {Column, Row} from '@/shared/ui/layout';
-import {ListRow} from '@/shared/ui/ListRow';
+import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {CardList} from '@/shared/ui/VirtualList';
-import {buildBoardRows, sumShipments, type ZoneGroup} from '../model/boardRows';
-import type {RoutesBoard} from '../model/useRoutesBoard';
+import {buildBoardRows, type BoardRow} from '../model/boardRows';
+import type {BoardSelection} from '../model/useBoardSelection';
+import {useZoneExpansion} from '../model/useZoneExpansion';
+import {ZoneListHeader} from './ZoneListHeader';
+import {ShipmentRow, ZoneRow} from './ZoneListRows';
+
+/** The screen that brings shipments of each type to the board. */
+const SOURCES = {
+  delivery: {screen: 'Receiving', icon: 'barcode-scan'},
+  pickup: {screen: 'Import', icon: 'file-import-outline'},
+} as const;
+
+interface ZoneListProps {
+  type: ShipmentType;
+  zones: BoardZone[];
+  returnedCount: number;
+  selection: BoardSelection;
+  onRefresh: RefreshHandler;
+}
 
 export function ZoneList({
-  shipments,
-  board,
-}: {
-  shipments: Shipment[];
-  board: RoutesBoard;
-}): ReactElement {
+  type,
+  zones,
+  returnedCount,
+  selection,
+  onRefresh,
+}: ZoneListProps): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useAppNavigation();
-  const {formatWeight} = useFormatters();
-  const [expandedKey, setExpandedKey] = useState<string | null>(null);
+  const {today} = useCompany();
+  const {expansion, toggleExpansion, loadMore, isLoading, hasFailed} =
+    useZoneExpansion(type);
 
-  function renderZone(group: ZoneGroup): ReactElement {
-    const zoneName = group.zoneName ?? t('shipment.noZone');
-    const {boxCount, weightLb} = sumShipments(group.shipments);
-    const isChecked = board.areSelected(group.shipments);
-    const isExpanded = group.key === expandedKey;
-    return (
-      <Row style={[styles.zone, isChecked && styles.selected]}>
-        <Column fill>
-          <ListRow
-            title={zoneName}
-            subtitle={joinDetails(
-              t('counts.shipments', {count: group.shipments.length}),
-              t('counts.boxes', {count: boxCount}),
-            )}
-            trailing={formatWeight(weightLb)}
-            selection={{role: 'checkbox', isChecked}}
-            onPress={() => board.toggleSelection(group.shipments)}
+  function renderRow(row: BoardRow): ReactElement {
+    switch (row.type) {
+      case 'zone':
+        return (
+          <ZoneRow
+            zone={row.zone}
+            selection={selection}
+            isExpanded={row.zone.zoneId === expansion?.zoneId}
+            onToggleExpansion={() => toggleExpansion(row.zone)}
           />
-        </Column>
-        <IconButton
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          label={t('routesBoard.showShipments', {zone: zoneName})}
-          onPress={() => setExpandedKey(isExpanded ? null : group.key)}
-        />
-      </Row>
-    );
-  }
-
-  function renderShipment(shipment: Shipment): ReactElement {
-    return (
-      <Column style={styles.shipment}>
-        <ListRow
-          title={getShipmentTitle(shipment)}
-          subtitle={joinDetails(
-            shipment.addressText,
-            t('counts.boxes', {count: shipment.boxCount}),
-          )}
-          trailing={formatWeight(shipment.weightLb)}
-          selection={{
-            role: 'checkbox',
-            isChecked: board.areSelected([shipment]),
-          }}
-          onPress={() => board.toggleSelection([shipment])}
-        />
-      </Column>
-    );
+        );
+      case 'shipment':
+        return (
+          <ShipmentRow
+            shipment={row.shipment}
+            selection={selection}
+            today={today}
+          />
+        );
+      case 'more':
+        return (
+          <Button
+            variant="text"
+            label={t(hasFailed ? 'common.retry' : 'routesBoard.showMore')}
+            isBusy={isLoading}
+            onPress={loadMore}
+          />
+        );
+    }
   }
 
   return (
     <CardList
-      items={buildBoardRows(shipments, expandedKey)}
+      items={buildBoardRows(zones, expansion)}
       getKey={row => row.key}
       getItemType={row => row.type}
-      renderItem={row =>
-        row.type === 'zone'
-          ? renderZone(row.group)
-          : renderShipment(row.shipment)
+      renderItem={renderRow}
+      onRefresh={onRefresh}
+      header={
+        <ZoneListHeader
+          type={type}
+          zones={zones}
+          returnedCount={returnedCount}
+        />
       }
-      onRefresh={board.query.refetch}
       emptyState={
         <EmptyState
           icon="map-marker-path"
           title={t('routesBoard.emptyTitle')}
-          message={t('routesBoard.emptyMessage')}
+          message={t(`routesBoard.emptyMessage.${type}`)}
           action={{
-            label: t('routesBoard.receiveBoxes'),
-            icon: 'barcode-scan',
-            onPress: () => navigation.popTo('Main', {screen: 'Receiving'}),
+            label: t(`routesBoard.emptyAction.${type}`),
+            icon: SOURCES[type].icon,
+            onPress: () =>
+              navigation.popTo('Main', {screen: SOURCES[type].screen}),
           }}
         />
       }
     />
   );
 }
-
-const useStyles = createStyleHook(palette => ({
-  zone: {gap: 0},
-  selected: {backgroundColor: palette.soft.brand},
-  shipment: {paddingLeft: SPACING.lg},
-}));

@@ -1,0 +1,25 @@
+import {expect, test} from 'vitest';
+import {PRECISIONS} from '../shipments/shipment.ts';
+import {getDispatchWarnings} from './routeRules.ts';
+
+test.each([
+  ['warn', ['none']],
+  ['block', ['none', 'area', 'approximate']],
+])(
+  'in %s mode, dispatch warns about the precisions %j',
+  (distanceMode, expectedPrecisions) => {
+    const stops = PRECISIONS.map(precision => ({
+      state: 'pending',
+      shipment: {precision},
+      proofRules: {distanceMode},
+    }));
+
+    const {unlocatedStops, impreciseStops} = getDispatchWarnings({stops});
+
+    expect(
+      [...unlocatedStops, ...impreciseStops].map(
+        stop => stop.shipment.precision,
+      ),
+    ).toEqual(expectedPrecisions);
+  },
+);

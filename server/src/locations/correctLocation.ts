@@ -1,0 +1,39 @@
+import {
+  assertLocationIsCorrectable,
+  type LatLng,
+  type ShipmentWithBoxes,
+} from '@tramo/domain';
+import type {CommandContext} from '../context.ts';
+import {executeStatement} from '../db/query.ts';
+import {saveLocationCorrection} from '../geocoding/locationCorrections.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
+import {getShipment} from '../shipments/shipmentQueries.ts';
+import {findPendingStop} from '../stops/stopQueries.ts';
+import {rezoneShipments} from '../zones/rezoneShipments.ts';
+
+export async function correctLocation(
+  context: CommandContext,
+  shipmentId: string,
+  point: LatLng,
+): Promise<ShipmentWithBoxes> {
+  const shipment = await getShipment(context, shipmentId);
+  assertLocationIsCorrectable(shipment);
+
+  await executeStatement(
+    context.db,
+    "UPDATE shipments SET lat = $3, lng = $4, precision = 'manual' WHERE company_id = $1 AND id = $2",
+    [context.companyId, shipmentId, point.lat, point.lng],
+  );
+  await saveLocationCorrection(context, shipment, point);
+  await rezoneShipments(context, [shipmentId]);
+  await appendShipmentEvents(context, [shipmentId], {
+    type: 'location_corrected',
+  });
+
+  const stop = await findPendingStop(context, shipmentId);
+  if (stop) {
+    publishRouteChange(context, {id: stop.routeId, driverId: stop.driverId});
+  }
+  return getShipment(context, shipmentId);
+}

@@ -1,0 +1,69 @@
+import {countPendingStops, routeEndpoints, type Route} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useToast} from '@/shared/services/storeHooks';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import type {SheetProps} from '@/shared/ui/Sheet';
+
+interface CloseRouteSheetProps extends SheetProps {
+  route: Route;
+  /** Absent when no stop can be transferred. */
+  onTransfer?: () => void;
+}
+
+export function CloseRouteSheet({
+  route,
+  onTransfer,
+  ...sheetProps
+}: CloseRouteSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const pendingStopCount = countPendingStops(route);
+  const failPendingStops = pendingStopCount > 0;
+  const mutation = useApiMutation(routeEndpoints.close, {
+    onSuccess() {
+      sheetProps.onClose();
+      showToast(t('closeRoute.done'));
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('closeRoute.title')}
+      message={t(
+        route.doneStopCount === route.stopCount
+          ? 'closeRoute.allDone'
+          : `closeRoute.returns.${route.type}`,
+      )}
+      confirmButton={{
+        variant: failPendingStops ? 'danger' : 'primary',
+        label: t(
+          failPendingStops ? 'closeRoute.closeAnyway' : 'closeRoute.action',
+        ),
+        isBusy: mutation.isPending,
+        onPress: () =>
+          mutation.mutate({params: {id: route.id}, body: {failPendingStops}}),
+      }}>
+      {failPendingStops && (
+        <Banner
+          tone="warning"
+          icon="clock-outline"
+          title={t('closeRoute.pendingStops', {count: pendingStopCount})}
+          message={t('closeRoute.pendingConsequence')}
+        />
+      )}
+      {onTransfer && (
+        <Button
+          variant="soft"
+          icon="swap-horizontal"
+          label={t('transfer.action')}
+          onPress={onTransfer}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import {routeEndpoints, type Route} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDriverOptions} from '@/entities/party/model/useDriverOptions';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useSheetGroup} from '@/shared/lib/useSheetGroup';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {useToast} from '@/shared/services/storeHooks';
+import {HeaderMenu} from '@/shared/ui/ActionSheet';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {DateSheet} from '@/shared/ui/DateSheet';
+import {OptionSheet} from '@/shared/ui/OptionSheet';
+import {UnloadBanner} from './UnloadBanner';
+
+/** The less frequent actions of an undispatched route. */
+export function RouteMenu({route}: {route: Route}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const {openSheet, closeSheet, getSheetProps} = useSheetGroup<
+    'driver' | 'date' | 'restart' | 'delete'
+  >();
+  const driverOptions = useDriverOptions(getSheetProps('driver').isOpen);
+  const params = {id: route.id};
+  const update = useApiMutation(routeEndpoints.update);
+  const restart = useApiMutation(routeEndpoints.restartLoading, {
+    onSuccess: closeSheet,
+  });
+  const deletion = useApiMutation(routeEndpoints.delete);
+
+  function leaveDeletedRoute(): void {
+    closeSheet();
+    showToast(t('routeDetail.deleted'));
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <HeaderMenu
+        title={t('route.number', {number: route.number})}
+        isBusy={update.isPending}
+        actions={[
+          {
+            icon: 'account-switch-outline',
+            label: t('routeDetail.changeDriver'),
+            onPress: () => openSheet('driver'),
+          },
+          {
+            icon: 'calendar',
+            label: t('routeDetail.changeDate'),
+            onPress: () => openSheet('date'),
+          },
+          route.state === 'loading' && {
+            icon: 'restart',
+            label: t('routeDetail.restartLoading'),
+            description: t('routeDetail.restartPurpose'),
+            onPress: () => openSheet('restart'),
+          },
+          {
+            icon: 'trash-can-outline',
+            label: t('routeDetail.delete'),
+            isDestructive: true,
+            onPress: () => openSheet('delete'),
+          },
+        ]}
+      />
+      <OptionSheet
+        {...getSheetProps('driver')}
+        {...driverOptions}
+        title={t('routeDetail.changeDriver')}
+        value={route.driverId}
+        onChange={driverId => update.mutate({params, body: {driverId}})}
+      />
+      <DateSheet
+        {...getSheetProps('date')}
+        title={t('routeDetail.changeDate')}
+        value={route.date}
+        onChange={date => update.mutate({params, body: {date}})}
+      />
+      <ConfirmSheet
+        {...getSheetProps('restart')}
+        title={t('routeDetail.restartTitle')}
+        message={t('routeDetail.restartConsequence')}
+        confirmButton={{
+          variant: 'danger',
+          label: t('routeDetail.restartLoading'),
+          isBusy: restart.isPending,
+          onPress: () => restart.mutate({params}),
+        }}
+      />
+      <ConfirmSheet
+        {...getSheetProps('delete')}
+        title={t('routeDetail.deleteTitle')}
+        message={t('routeDetail.deleteConsequence')}
+        confirmButton={{
+          variant: 'danger',
+          label: t('routeDetail.delete'),
+          isBusy: deletion.isPending,
+          onPress: () =>
+            deletion.mutate({params}, {onSuccess: leaveDeletedRoute}),
+        }}>
+        <UnloadBanner loadedBoxCount={route.loadedBoxCount} />
+      </ConfirmSheet>
+    </>
+  );
+}

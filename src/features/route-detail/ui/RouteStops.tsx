@@ -1,0 +1,110 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import type {Route, Stop} from '@tramo/domain';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {RouteMap} from '@/entities/route/ui/RouteMap';
+import {useSheetGroup} from '@/shared/lib/useSheetGroup';
+import {useAppNavigation} from '@/shared/navigation/screens';
+import {EmptyState} from '@/shared/ui/EmptyState';
+import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
+import {CardList} from '@/shared/ui/VirtualList';
+import type {TransferSelection} from '../model/useTransferSelection';
+import {RouteTotals} from './RouteTotals';
+import {StopRow} from './StopRow';
+import {StopSheets, type StopSheetName} from './StopSheets';
+
+const MAP_HEIGHT_RATIO = 0.29;
+
+interface RouteStopsProps {
+  route: Route;
+  transferSelection: TransferSelection;
+  onRefresh: RefreshHandler;
+}
+
+/** The map above the stop list. Both highlight the selected stop. */
+export function RouteStops({
+  route,
+  transferSelection,
+  onRefresh,
+}: RouteStopsProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {height} = useWindowDimensions();
+  const listRef = useRef<FlashListRef<Stop>>(null);
+  const sheets = useSheetGroup<StopSheetName>();
+  const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
+  const selectedStop = route.stops.find(stop => stop.id === selectedStopId);
+  const {isChoosing} = transferSelection;
+  const listedStops = isChoosing
+    ? transferSelection.transferableStops
+    : route.stops;
+
+  const revealStop = useCallback(
+    (stopId: string) => {
+      setSelectedStopId(stopId);
+      const item = listedStops.find(stop => stop.id === stopId);
+      if (item) {
+        listRef.current?.scrollToItem({item, animated: true});
+      }
+    },
+    [listedStops],
+  );
+
+  function openStopActions(stop: Stop): void {
+    setSelectedStopId(stop.id);
+    sheets.openSheet('actions');
+  }
+
+  function renderStop(stop: Stop): ReactElement {
+    return isChoosing ? (
+      <StopRow
+        stop={stop}
+        isCheckbox
+        isSelected={transferSelection.stops.includes(stop)}
+        onPress={() => transferSelection.toggleStop(stop.id)}
+      />
+    ) : (
+      <StopRow
+        stop={stop}
+        isStart={stop.id === route.startStopId && stop.state === 'pending'}
+        isSelected={stop === selectedStop}
+        onPress={() => openStopActions(stop)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RouteMap
+        route={route}
+        height={height * MAP_HEIGHT_RATIO}
+        selectedStopId={selectedStopId}
+        onSelectStop={revealStop}
+      />
+      <CardList
+        ref={listRef}
+        items={listedStops}
+        getKey={stop => String(stop.seq)}
+        onRefresh={onRefresh}
+        header={<RouteTotals route={route} />}
+        renderItem={renderStop}
+        emptyState={
+          <EmptyState
+            icon="map-marker-path"
+            title={t('routeDetail.emptyTitle')}
+            message={t('routeDetail.emptyMessage')}
+            action={{
+              icon: 'plus',
+              label: t('routeDetail.addStops'),
+              onPress: () => navigation.popTo('Main', {screen: 'Routes'}),
+            }}
+          />
+        }
+      />
+      {selectedStop && (
+        <StopSheets route={route} stop={selectedStop} sheets={sheets} />
+      )}
+    </>
+  );
+}

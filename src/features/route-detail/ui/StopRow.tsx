@@ -1,0 +1,92 @@
+import type {Stop} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getStopAppearance} from '@/entities/route/model/routeAppearance';
+import {StopStateBadge} from '@/entities/route/ui/RouteBadges';
+import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {createStyleHook} from '@/shared/theme/themeHooks';
+import {SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Badge} from '@/shared/ui/Badge';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+import {Touchable} from '@/shared/ui/Touchable';
+
+function StopBadge({stop}: {stop: Stop}): ReactElement {
+  const {t} = useTranslation();
+  if (stop.hasProofInReview) {
+    return (
+      <Badge tone="warning" icon="flag" label={t('routeDetail.inReview')} />
+    );
+  }
+  return stop.state === 'pending' ? (
+    <PrecisionBadge precision={stop.shipment.precision} />
+  ) : (
+    <StopStateBadge state={stop.state} />
+  );
+}
+
+interface StopRowProps {
+  stop: Stop;
+  isStart?: boolean;
+  isSelected: boolean;
+  isCheckbox?: boolean;
+  onPress: () => void;
+}
+
+export function StopRow({
+  stop,
+  isStart,
+  isSelected,
+  isCheckbox,
+  onPress,
+}: StopRowProps): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {seq, formerSeq, shipment} = stop;
+  return (
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isCheckbox && isSelected}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}>
+      <Badge solid tone={getStopAppearance(stop).tone} label={String(seq)} />
+      <Column fill>
+        <Row justify="space-between">
+          <AppText weight="medium" numberOfLines={2}>
+            {joinDetails(
+              getShipmentTitle(shipment),
+              isStart && t('routeDetail.start'),
+            )}
+          </AppText>
+          {!isCheckbox && <StopBadge stop={stop} />}
+        </Row>
+        <AppText size="small" color="muted" numberOfLines={1}>
+          {joinDetails(
+            formerSeq !== null && t('routeDetail.formerSeq', {seq: formerSeq}),
+            shipment.addressText,
+          )}
+        </AppText>
+      </Column>
+      {isCheckbox && (
+        <Icon
+          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={isSelected ? 'brand' : 'muted'}
+        />
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
+  selected: {backgroundColor: palette.soft.brand},
+}));

@@ -1,0 +1,154 @@
+import {routeEndpoints, sumBy, type Route, type Stop} from '@tramo/domain';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useToast} from '@/shared/services/storeHooks';
+import {createStyleHook} from '@/shared/theme/themeHooks';
+import {RADIUS, SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Button} from '@/shared/ui/Button';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {Icon} from '@/shared/ui/Icon';
+import {Divider, Row} from '@/shared/ui/layout';
+import {Metric} from '@/shared/ui/Metric';
+import {OptionList} from '@/shared/ui/OptionSheet';
+import {Section} from '@/shared/ui/Section';
+import type {SheetProps} from '@/shared/ui/Sheet';
+import type {TransferSelection} from '../model/useTransferSelection';
+import {useTransferTargets} from '../model/useTransferTargets';
+
+function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const boxCount = sumBy(stops, stop => stop.shipment.boxCount);
+  return (
+    <Row justify="space-evenly" style={styles.totals}>
+      <Metric
+        value={stops.length}
+        label={t('transfer.stopUnit', {count: stops.length})}
+      />
+      <Divider vertical />
+      <Metric
+        value={boxCount}
+        label={t('transfer.boxUnit', {count: boxCount})}
+      />
+      <Divider vertical />
+      <Metric
+        value={Math.round(sumBy(stops, stop => stop.shipment.weightLb))}
+        label="lb"
+      />
+    </Row>
+  );
+}
+
+interface TransferSheetProps extends SheetProps {
+  route: Route;
+  selection: TransferSelection;
+}
+
+export function TransferSheet({
+  route,
+  selection,
+  ...sheetProps
+}: TransferSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const {stops} = selection;
+  const {targets, emptyMessage} = useTransferTargets(
+    route,
+    stops.length,
+    sheetProps.isOpen,
+  );
+  const [targetValue, setTargetValue] = useState<string | null>(null);
+  const target = targets.find(({value}) => value === targetValue);
+  const mutation = useApiMutation(routeEndpoints.transfer, {
+    onSuccess({driverName}) {
+      sheetProps.onClose();
+      selection.stopChoosing();
+      setTargetValue(null);
+      showToast(t('transfer.done', {driverName}));
+    },
+  });
+
+  function transferStops(): void {
+    if (target) {
+      const {driverId, targetRouteId} = target;
+      // Without stopIds, the server skips a stop that the driver has just finished.
+      const stopIds = selection.isChoosing
+        ? stops.map(stop => stop.id)
+        : undefined;
+      mutation.mutate({
+        params: {id: route.id},
+        body: {driverId, targetRouteId, stopIds},
+      });
+    }
+  }
+
+  function chooseStops(): void {
+    sheetProps.onClose();
+    selection.startChoosing();
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      title={t('transfer.title')}
+      message={t('transfer.progress', {
+        driverName: route.driverName,
+        finishedCount: route.doneStopCount + route.failedStopCount,
+        count: route.stopCount,
+      })}
+      confirmButton={{
+        icon: 'swap-horizontal',
+        label: t('transfer.confirm', {count: stops.length}),
+        disabled: !target,
+        isBusy: mutation.isPending,
+        onPress: transferStops,
+      }}>
+      <TransferTotals stops={stops} />
+      {selection.transferableStops.length > 1 && (
+        <Button
+          variant="soft"
+          icon="checkbox-multiple-marked-outline"
+          label={t('transfer.chooseStops')}
+          onPress={chooseStops}
+        />
+      )}
+      <Section title={t('transfer.target')}>
+        {/* The list collapses to the choice, so that the confirmation needs no scrolling. */}
+        <OptionList
+          options={
+            target
+              ? [{...target, trailing: t('transfer.changeTarget')}]
+              : targets
+          }
+          emptyMessage={emptyMessage}
+          value={targetValue}
+          onChange={value => setTargetValue(target ? null : value)}
+        />
+      </Section>
+      {target && (
+        <Row>
+          <Icon name="information-outline" size={20} />
+          <AppText size="small" color="muted">
+            {t(
+              target.targetRouteId
+                ? 'transfer.toExistingRoute'
+                : 'transfer.toNewRoute',
+              {driverName: target.label},
+            )}
+            {route.type === 'delivery' && ` ${t('transfer.boxesStayLoaded')}`}
+          </AppText>
+        </Row>
+      )}
+    </ConfirmSheet>
+  );
+}
+
+const useStyles = createStyleHook(palette => ({
+  totals: {
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.inset,
+  },
+}));
