@@ -2,7 +2,7 @@ import type {Locale} from '../accounts/company.ts';
 import {getElement, groupBy, sumBy} from '../common/collections.ts';
 import {describeLine} from './describeLine.ts';
 import {diffSharedUnits} from './diffSharedUnits.ts';
-import type {Ledger, RouteWork, SharedUnitChanges} from './ledger.ts';
+import type {Ledger, SharedUnitChanges} from './ledger.ts';
 import {listCharges, type Charge} from './listCharges.ts';
 import {computeLineAmount, sumAmounts, sumDecimals} from './money.ts';
 import {RATE_UNITS} from './rate.ts';
@@ -31,7 +31,7 @@ export interface SettlementAmounts {
   unitChanges: SharedUnitChanges;
 }
 
-function getWorkKind(work: RouteWork, periodFrom: string): WorkKind {
+function getWorkKind(work: Charge['work'], periodFrom: string): WorkKind {
   if (work.reversedNumber) {
     return 'reversal';
   }

@@ -1,4 +1,6 @@
-import type {Ledger, RouteWork, SharedUnitChanges} from './ledger.ts';
+import {getElement, groupBy} from '../common/collections.ts';
+import type {Ledger, RouteWork, SharedUnit, SharedUnitChanges} from './ledger.ts';
+import {sumDecimals} from './money.ts';
 import type {RateUnit} from './rate.ts';
 import {isRateEffective} from './rateRules.ts';
 import type {WorkLine} from './settlement.ts';
@@ -15,7 +17,7 @@ const ADDITIVE_UNITS = [
 interface Quantity {
   unit: RateUnit;
   quantity: string | number;
-  work: RouteWork;
+  work: Pick<RouteWork, 'date' | 'reversedNumber'>;
 }
 
 /** A signed quantity with the rate that applies to it. */
@@ -23,6 +25,25 @@ export interface Charge extends Quantity {
   rate: string;
   /** Identifies the version of the rate, or the settled line that is reversed. */
   sourceId: string;
+}
+
+function sumByDate(work: RouteWork[]): Quantity[] {
+  const groups = groupBy(work, item => `${item.date} ${item.reversedNumber}`);
+  return [...groups.values()].flatMap(group =>
+    ADDITIVE_UNITS.map(([unit, totalName]) => ({
+      unit,
+      quantity: sumDecimals(group.map(item => item[totalName])),
+      work: getElement(group, 0),
+    })),
+  );
+}
+
+function countByDate(units: SharedUnit[]): Quantity[] {
+  const groups = groupBy(units, ({unit, work}) => `${work.date} ${unit}`);
+  return [...groups.values()].map(group => ({
+    ...getElement(group, 0),
+    quantity: group.length,
+  }));
 }
 
 function createCharge({rates}: Ledger, quantity: Quantity): Charge | undefined {
@@ -66,17 +87,12 @@ export function listCharges(
   {addedUnits, reversedUnits}: SharedUnitChanges,
 ): Charge[] {
   return [
-    ...ledger.work.flatMap(work =>
-      ADDITIVE_UNITS.map(([unit, totalName]) => {
-        const quantity = {unit, quantity: work[totalName], work};
-        return work.reversedNumber
-          ? createReversal(ledger, quantity, work.reversedNumber)
-          : createCharge(ledger, quantity);
-      }),
+    ...sumByDate(ledger.work).map(quantity =>
+      quantity.work.reversedNumber
+        ? createReversal(ledger, quantity, quantity.work.reversedNumber)
+        : createCharge(ledger, quantity),
     ),
-    ...addedUnits.map(({unit, work}) =>
-      createCharge(ledger, {unit, quantity: 1, work}),
-    ),
+    ...countByDate(addedUnits).map(quantity => createCharge(ledger, quantity)),
     ...reversedUnits.map(({unit, key, work}) =>
       createReversal(
         ledger,
