@@ -119,20 +119,25 @@ CREATE TABLE settled_units (
 CREATE UNIQUE INDEX settled_units_once ON settled_units (party_id, date, md5(key));
 
 -- unsettled_work with the columns of settled_work. A reversal has the values that were settled.
+-- LIMIT forces one key lookup per row: for a company that the statistics do not have yet, a plain
+-- join scans all of its shipments for each row.
 CREATE VIEW unsettled_work_details AS
   SELECT work.company_id, work.proof_id, work.party_id, work.date, work.route_id, work.shipment_id, work.is_late,
-         NULL AS reversed_number,
-         tracking_code, recipient_name, address_text, postal_code, box_count, weight_lb, volume_ft3
+         NULL AS reversed_number, shipment.*
   FROM unsettled_work work
-  JOIN shipments ON (shipments.company_id, shipments.id) = (work.company_id, work.shipment_id)
+  CROSS JOIN LATERAL (
+    SELECT tracking_code, recipient_name, address_text, postal_code, box_count, weight_lb, volume_ft3
+    FROM shipments WHERE company_id = work.company_id AND id = work.shipment_id LIMIT 1
+  ) AS shipment
   WHERE NOT work.is_reversal
   UNION ALL
   SELECT work.company_id, work.proof_id, work.party_id, work.date, work.route_id, work.shipment_id, work.is_late,
-         settlements.number,
+         (SELECT number FROM settlements WHERE company_id = work.company_id AND id = settlement_id),
          tracking_code, recipient_name, address_text, postal_code, box_count, weight_lb, volume_ft3
   FROM unsettled_work work
-  JOIN settled_work USING (company_id, proof_id, party_id)
-  JOIN settlements ON (settlements.company_id, settlements.id) = (work.company_id, settlement_id)
+  CROSS JOIN LATERAL (
+    SELECT * FROM settled_work WHERE proof_id = work.proof_id AND party_id = work.party_id LIMIT 1
+  ) AS settled
   WHERE work.is_reversal AND work.is_late;
 
 -- A plan cached while the tables are small would scan them once they have grown.

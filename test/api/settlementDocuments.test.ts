@@ -21,20 +21,31 @@ async function exportWorksheets(company, shipments) {
   return read(bytes).Sheets;
 }
 
-test('a statement shows the company, the driver, the number, the lines and the total', async ({company}) => {
+test('a statement shows the company, the driver, the number, the lines and the total', async ({
+  company,
+}) => {
   await createRate(company, {amount: '1.005'});
   await deliverRoute(company, {date: '2026-03-03'});
-  const settlement = await createClosedSettlement(company, {periodFrom: '2026-03-02', periodTo: '2026-03-08'});
+  const settlement = await createClosedSettlement(company, {
+    periodFrom: '2026-03-02',
+    periodTo: '2026-03-08',
+  });
 
-  const pdf = await company.driver.request(settlementEndpoints.getPdf, {params: settlement});
+  const pdf = await company.driver.request(settlementEndpoints.getPdf, {
+    params: settlement,
+  });
 
   const text = await extractPdfText(pdf);
   expect(text).toContain(`Test Courier Driver statement ${settlement.number}`);
   expect(text).toContain('Diego Driver PERIOD Mar 2 – 8, 2026');
-  expect(text).toContain('Stops Mar 3, 2026 1 $1.005 $1.01 Total to pay (USD) $1.01');
+  expect(text).toContain(
+    'Stops Mar 3, 2026 1 $1.005 $1.01 Total to pay (USD) $1.01',
+  );
 });
 
-test('a draft pre-invoice is marked as a draft in the requested language', async ({company}) => {
+test('a draft pre-invoice is marked as a draft in the requested language', async ({
+  company,
+}) => {
   const pdf = await company.admin.request(settlementEndpoints.getPdf, {
     params: await createDraft(company, getClientParty(company.client)),
     query: {locale: 'es'},
@@ -43,7 +54,9 @@ test('a draft pre-invoice is marked as a draft in the requested language', async
   expect(await extractPdfText(pdf)).toContain('Prefactura Borrador');
 });
 
-test('a second page repeats the table header and has its page number', async ({company}) => {
+test('a second page repeats the table header and has its page number', async ({
+  company,
+}) => {
   const days = Array.from({length: 40}, (_, index) => ({
     kind: 'period',
     date: addDays(company.today, index),
@@ -54,12 +67,21 @@ test('a second page repeats the table header and has its page number', async ({c
     volumeFt3: 1,
   }));
 
-  const pdf = await renderSettlementPdf({settlement: await createDraft(company), days, locale: 'en', country: 'US'});
+  const pdf = await renderSettlementPdf({
+    settlement: await createDraft(company),
+    days,
+    locale: 'en',
+    country: 'US',
+  });
 
-  expect(await extractPdfText(pdf, 2)).toMatch(/^Date Routes Stops .* Page 2 of 2/);
+  expect(await extractPdfText(pdf, 2)).toMatch(
+    /^Date Routes Stops .* Page 2 of 2/,
+  );
 });
 
-test('the workbook has the lines as numbers and one row per stop', async ({company}) => {
+test('the workbook has the lines as numbers and one row per stop', async ({
+  company,
+}) => {
   const worksheets = await exportWorksheets(company, [
     {trackingCode: '007', weightLb: 1.5},
     {trackingCode: 'B2', boxCount: 2},

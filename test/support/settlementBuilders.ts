@@ -82,3 +82,10 @@ export async function createClosedSettlement(company, fields = {}) {
   const draft = await createDraft(company, fields);
   return company.admin.request(settlementEndpoints.close, buildClose(draft));
 }
+
+export function addAdjustment(company, {id}, amount) {
+  return company.admin.request(settlementEndpoints.addAdjustment, {
+    params: {id},
+    body: {desc: 'Advance', amount},
+  });
+}

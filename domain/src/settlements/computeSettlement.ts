@@ -23,7 +23,7 @@ interface SettlementTerms {
   locale: Locale;
 }
 
-export interface SettlementAmounts {
+interface SettlementAmounts {
   lines: SettlementLine[];
   total: string;
   unratedStopCount: number;

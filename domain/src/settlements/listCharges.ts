@@ -1,5 +1,10 @@
 import {getElement, groupBy} from '../common/collections.ts';
-import type {Ledger, RouteWork, SharedUnit, SharedUnitChanges} from './ledger.ts';
+import type {
+  Ledger,
+  RouteWork,
+  SharedUnit,
+  SharedUnitChanges,
+} from './ledger.ts';
 import {sumDecimals} from './money.ts';
 import type {RateUnit} from './rate.ts';
 import {isRateEffective} from './rateRules.ts';

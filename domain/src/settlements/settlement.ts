@@ -80,7 +80,7 @@ export const settlementSchema = settlementPreviewSchema
 export type Settlement = z.output<typeof settlementSchema>;
 
 export const partyBalanceSchema = settlementPreviewSchema.extend({
-  /** The party's latest draft, whose adjustments the balance includes. */
+  /** The party's draft, whose adjustments the balance includes. */
   draftId: idSchema.nullable(),
 });
 export type PartyBalance = z.output<typeof partyBalanceSchema>;

@@ -38,12 +38,14 @@ function listDraftStatuses(
        WHERE company_id = $1 AND state <> 'closed' AND date <= ANY($4::date[])
      ),
      pending_proof AS MATERIALIZED (
-       SELECT routes.date, ARRAY[routes.driver_id, shipments.client_id] AS party_ids
-       FROM proofs
-       JOIN shipments ON shipments.company_id = $1 AND shipments.id = proofs.shipment_id
-       JOIN stops ON stops.company_id = $1 AND stops.id = proofs.stop_id
-       JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
-       WHERE proofs.company_id = $1 AND proofs.status = 'pending_review'
+       SELECT date,
+              ARRAY[driver_id, (SELECT client_id FROM shipments WHERE company_id = $1 AND id = shipment_id)] AS party_ids
+       FROM proofs, LATERAL (
+         SELECT date, driver_id FROM routes
+         WHERE company_id = $1 AND id = (SELECT route_id FROM stops WHERE company_id = $1 AND id = proofs.stop_id)
+         LIMIT 1
+       ) AS route
+       WHERE company_id = $1 AND status = 'pending_review'
      )
      SELECT party.party_name, party.currency,
        (SELECT count(*) FROM open_route

@@ -65,7 +65,7 @@ function listRemainingWork(
      JOIN settlements ON settlements.company_id = $1 AND settlements.party_id = work_date.party_id
        AND period_to >= work_date.date
      JOIN settled_work work ON settlement_id = settlements.id AND work.date = work_date.date
-     JOIN proofs ON proofs.company_id = $1 AND proofs.id = proof_id AND proofs.status = 'applied'
+     WHERE (SELECT status FROM proofs WHERE company_id = $1 AND id = proof_id) = 'applied'
      GROUP BY index, route_id, work.party_id, work.date, reversed_number`,
     getWorkDateValues(companyId, voidedWork),
   );

@@ -23,7 +23,7 @@ const en = {
   adjustment: 'Adjustment',
   summary: 'Summary',
   detailByDay: 'Detail by day',
-  periodTotal: 'Total of the period',
+  periodTotal: 'Period total',
   date: 'Date',
   note: 'Note',
   route: 'Route',

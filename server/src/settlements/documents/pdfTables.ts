@@ -102,7 +102,10 @@ export function buildDayTable(
           formatDay(day.date),
           text.kind[day.kind],
           ...DAY_COLUMNS.map(([, key]) =>
-            formatQuantity(getSignedQuantity(day.kind, day[key])),
+            // A late or a voided stop does not add or remove its whole route.
+            key === 'routeCount' && day.kind !== 'period'
+              ? ''
+              : formatQuantity(getSignedQuantity(day.kind, day[key])),
           ),
         ]),
       ),

@@ -66,21 +66,20 @@ export function PeriodField({
   const {t} = useTranslation();
   const {today} = useCompany();
   const {formatPeriod, formatShortPeriod} = useSettlementFormatters();
-  const presetSheet = useDisclosure();
-  const calendarSheet = useDisclosure();
+  const sheet = useDisclosure();
+  const [showsCalendar, setShowsCalendar] = useState(false);
   const presets = listPeriodPresets(today)
     .map(preset => ({periodFrom: startDate, ...preset}))
     .filter(({periodFrom, periodTo}) => !periodFrom || periodFrom <= periodTo);
 
   function selectPeriod(choice: PeriodChoice): void {
-    presetSheet.close();
-    calendarSheet.close();
+    sheet.close();
     onChange(choice);
   }
 
-  function openCalendar(): void {
-    presetSheet.close();
-    calendarSheet.open();
+  function openSheet(): void {
+    setShowsCalendar(false);
+    sheet.open();
   }
 
   return (
@@ -96,45 +95,45 @@ export function PeriodField({
                 date: formatShortPeriod(value.periodTo, value.periodTo),
               })
         }
-        onPress={presetSheet.open}
+        onPress={openSheet}
       />
       <Sheet
-        isOpen={presetSheet.isOpen}
-        onClose={presetSheet.close}
-        title={t('period.label')}>
-        <RowCard>
-          {presets.map(({name, periodFrom, periodTo}) => (
-            <ListRow
-              key={name}
-              title={t(`period.preset.${name}`)}
-              subtitle={
-                periodFrom
-                  ? formatShortPeriod(periodFrom, periodTo)
-                  : t('period.sinceLastClose')
-              }
-              selection={{
-                role: 'radio',
-                isChecked:
-                  periodFrom === value.periodFrom &&
-                  periodTo === value.periodTo,
-              }}
-              onPress={() => selectPeriod({periodFrom, periodTo})}
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t(showsCalendar ? 'period.chooseDates' : 'period.label')}
+        message={showsCalendar ? t('period.calendarHint') : undefined}>
+        {showsCalendar ? (
+          <RangePicker value={value} onChange={selectPeriod} />
+        ) : (
+          <>
+            <RowCard>
+              {presets.map(({name, periodFrom, periodTo}) => (
+                <ListRow
+                  key={name}
+                  title={t(`period.preset.${name}`)}
+                  subtitle={
+                    periodFrom
+                      ? formatShortPeriod(periodFrom, periodTo)
+                      : t('period.sinceLastClose')
+                  }
+                  selection={{
+                    role: 'radio',
+                    isChecked:
+                      periodFrom === value.periodFrom &&
+                      periodTo === value.periodTo,
+                  }}
+                  onPress={() => selectPeriod({periodFrom, periodTo})}
+                />
+              ))}
+            </RowCard>
+            <Button
+              variant="outline"
+              icon="calendar-range"
+              label={t('period.chooseDates')}
+              onPress={() => setShowsCalendar(true)}
             />
-          ))}
-        </RowCard>
-        <Button
-          variant="outline"
-          icon="calendar-range"
-          label={t('period.chooseDates')}
-          onPress={openCalendar}
-        />
-      </Sheet>
-      <Sheet
-        isOpen={calendarSheet.isOpen}
-        onClose={calendarSheet.close}
-        title={t('period.chooseDates')}
-        message={t('period.calendarHint')}>
-        <RangePicker value={value} onChange={selectPeriod} />
+          </>
+        )}
       </Sheet>
     </>
   );

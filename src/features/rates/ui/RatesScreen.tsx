@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {NoPartiesState} from '@/entities/settlement/ui/NoPartiesState';
-import {PartyAvatar} from '@/entities/settlement/ui/PartyAvatar';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -61,7 +61,7 @@ export function RatesScreen(): ReactElement {
               );
               return (
                 <ListRow
-                  leading={<PartyAvatar name={partyName} />}
+                  leading={<Avatar name={partyName} />}
                   title={partyName}
                   subtitle={joinDetails(
                     !active && t('rates.inactive'),

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {PartyAvatar} from '@/entities/settlement/ui/PartyAvatar';
 import {PeriodField} from '@/entities/settlement/ui/PeriodField';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {AppText} from '@/shared/ui/AppText';
+import {Avatar} from '@/shared/ui/Avatar';
 import {Badge, type Appearance} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
@@ -32,7 +32,7 @@ export function PartyCard({
   return (
     <Card>
       <Row gap="md">
-        <PartyAvatar name={partyName} />
+        <Avatar name={partyName} />
         <Column fill>
           <AppText size="subtitle" weight="bold">
             {partyName}

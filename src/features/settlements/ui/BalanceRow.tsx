@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/amounts';
-import {PartyAvatar} from '@/entities/settlement/ui/PartyAvatar';
 import {usePalette} from '@/shared/theme/themeHooks';
+import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Column} from '@/shared/ui/layout';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -57,7 +57,7 @@ export function BalanceRow({balance}: BalanceProps): ReactElement {
 
   return (
     <ListRow
-      leading={<PartyAvatar name={balance.partyName} />}
+      leading={<Avatar name={balance.partyName} />}
       title={balance.partyName}
       subtitle={
         closedSettlement

@@ -182,8 +182,8 @@ export const settlements: typeof en.settlements = {
     deleteMessage: '“{{description}}” dejará de contar en el total.',
   },
   myStatements: {
-    emptyTitle: 'Aún no tienes estados de cuenta',
-    emptyMessage: 'Aparecen aquí cuando la oficina cierra tu liquidación.',
+    emptyTitle: 'Aún no tienes liquidaciones',
+    emptyMessage: 'Aparecen aquí cuando la oficina las cierra.',
   },
   errors: {
     rate_overlap:
