@@ -12,7 +12,6 @@ export const receivingScanSchema = z.object({
   code: scannedCodeSchema,
   confirmed: z.boolean().default(false),
 });
-export type ReceivingScan = z.output<typeof receivingScanSchema>;
 
 /** Where a box comes from: its client, a failed delivery, a pickup, or the list of boxes left behind. */
 const receivingKindSchema = z.enum(['inbound', 'return', 'pickup', 'found']);

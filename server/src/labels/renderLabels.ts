@@ -52,7 +52,7 @@ function buildZoneSection(
     54,
     CONTENT_WIDTH / (title.length * CAPITAL_WIDTH_RATIO),
   );
-  const style: Style = {bold: true, alignment: 'center'};
+  const style: Style = {alignment: 'center'};
   if (oneLineFontSize < 24) {
     return buildClippedText(title.toUpperCase(), 2, {
       ...style,
@@ -80,8 +80,8 @@ function buildRecipientSection({
     marginTop: 6,
     stack: [
       recipientName.length > 20
-        ? buildClippedText(recipientName, 2, {fontSize: 13, bold: true})
-        : buildClippedText(recipientName, 1, {fontSize: 19, bold: true}),
+        ? buildClippedText(recipientName, 2, {fontSize: 13})
+        : buildClippedText(recipientName, 1, {fontSize: 19}),
       address.length > 90
         ? buildClippedText(address, 7, {fontSize: 9.5})
         : buildClippedText(address, 4, {fontSize: 16}),
@@ -98,7 +98,7 @@ function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
       {
         width: CONTENT_WIDTH - QR_SIZE - 12,
         stack: [
-          buildClippedText(boxOfTotal, 1, {fontSize: 19, bold: true}),
+          buildClippedText(boxOfTotal, 1, {fontSize: 19}),
           buildClippedText(`${shipment.weightLb} lb`, 1, {fontSize: 12}),
           buildClippedText(shipment.clientName, 2, {
             fontSize: 11,
@@ -106,7 +106,6 @@ function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
           }),
           buildClippedText(shipment.trackingCode, 3, {
             fontSize: 10,
-            bold: true,
           }),
         ],
       },
@@ -160,6 +159,8 @@ export function renderLabels({
   return renderPdf({
     pageSize: PAGE_SIZE,
     pageMargins: [MARGIN, 0],
+    // One weight only: most of a single label's time goes to loading each font.
+    defaultStyle: {bold: true},
     content: labels.map((label, index) => ({
       stack: buildLabelContent(label, LABEL_TEXT[locale]),
       pageBreak: index > 0 ? 'before' : undefined,

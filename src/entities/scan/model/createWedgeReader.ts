@@ -1,4 +1,4 @@
-export interface WedgeReader {
+interface WedgeReader {
   observeText: (text: string) => void;
   /** Returns the part of the submitted `text` that belongs to the latest scan. */
   readCode: (text: string) => string;
