@@ -87,7 +87,7 @@ function compareUrbanizations({
 /** A postal code without address points, such as one for PO boxes, says nothing against a candidate. */
 function comparePostalCodes({
   hypothesis: {postalArea},
-  postalCode,
+  locality: {postalCode},
 }: Candidate): Difference | null {
   return postalArea.localities.length > 0 &&
     postalCode &&
@@ -102,8 +102,8 @@ function compareLocalities(candidate: Candidate): (Difference | null)[] {
     return ['nearbyLocality'];
   }
   return [
-    comparePart('city', split.city, candidate.city) ??
-      comparePart('cityType', split.cityType, candidate.cityType),
+    comparePart('city', split.city, candidate.locality.city) ??
+      comparePart('cityType', split.cityType, candidate.locality.cityType),
     comparePostalCodes(candidate),
   ];
 }

@@ -1,5 +1,5 @@
 import {getElement, type LatLng} from '@tramo/domain';
-import {extractColumns, queryRows, type Database} from '../db/query.ts';
+import {queryRows, type Database} from '../db/query.ts';
 import type {Locality} from './localityQueries.ts';
 import type {HouseNumber} from './parsing/houseNumbers.ts';
 import type {StreetName} from './parsing/parseStreetName.ts';
@@ -14,9 +14,16 @@ const EDIT_DISTANCE_SQL = `least(
   levenshtein_less_equal(streets.base_name, input.base_name, ${MAX_EDIT_DISTANCE}),
   levenshtein_less_equal(streets.full_name, input.full_name, ${MAX_EDIT_DISTANCE}))`;
 
+/** Compares the lengths first, which rules out most names at a fraction of the cost. */
+function createSimilarityCondition(column: 'base_name' | 'full_name'): string {
+  return `abs(octet_length(streets.${column}) - octet_length(input.${column})) <= ${MAX_EDIT_DISTANCE}
+    AND levenshtein_less_equal(streets.${column}, input.${column}, ${MAX_EDIT_DISTANCE}) <= ${MAX_EDIT_DISTANCE}`;
+}
+
 const NAME_CONDITIONS = {
   equal: 'streets.base_name = input.base_name',
-  similar: `streets.base_name <> input.base_name AND ${EDIT_DISTANCE_SQL} <= ${MAX_EDIT_DISTANCE}`,
+  similar: `streets.base_name <> input.base_name
+    AND (${createSimilarityCondition('base_name')} OR ${createSimilarityCondition('full_name')})`,
 };
 
 export type NameComparison = keyof typeof NAME_CONDITIONS;
@@ -37,14 +44,19 @@ const MEDIAN_POINT_SQL = `
 export type NumberedPoint = LatLng & Omit<HouseNumber, 'numberPrefix'>;
 
 /** A stored street that can be the street of a hypothesis. */
-export interface Candidate
-  extends StreetName, Pick<Locality, 'postalCode' | 'city' | 'cityType'> {
+export interface Candidate extends StreetName {
   hypothesis: Hypothesis;
+  locality: Locality;
   urbanization: string;
   editDistance: number;
   /** The points with the house number's value, or else its neighbors. Without a house number, the median point. */
   points: NumberedPoint[] | null;
 }
+
+type CandidateRow = Omit<Candidate, 'hypothesis' | 'locality'> & {
+  hypothesisIndex: number;
+  localityIndex: number;
+};
 
 export async function findCandidates(
   db: Database,
@@ -54,37 +66,38 @@ export async function findCandidates(
   if (hypotheses.every(({localities}) => localities.length === 0)) {
     return [];
   }
-  const rows = await queryRows<Omit<Candidate, 'hypothesis'> & {index: number}>(
+  const rows = await queryRows<CandidateRow>(
     db,
-    `SELECT input.ordinal - 1 AS index, streets.full_name, streets.base_name, street_type, directional, urbanization,
-            postal_code, city, city_type, ${EDIT_DISTANCE_SQL} AS edit_distance,
+    `SELECT input.ordinal - 1 AS hypothesis_index, locality.ordinal - 1 AS locality_index,
+            streets.full_name, streets.base_name, street_type, directional, urbanization,
+            ${EDIT_DISTANCE_SQL} AS edit_distance,
             CASE WHEN input.number_value IS NULL THEN (SELECT json_agg(points) FROM (${MEDIAN_POINT_SQL}) points)
                  ELSE coalesce((SELECT json_agg(points) FROM (${MATCHING_POINTS_SQL}) points),
                                (SELECT json_agg(points) FROM (${NEIGHBOR_POINTS_SQL}) points))
             END AS points
      FROM unnest($1::text[], $2::text[], $3::text[], $4::text[], $5::int[])
        WITH ORDINALITY AS input (locality_ids, base_name, full_name, number_prefix, number_value, ordinal)
-     -- OFFSET 0 keeps one index lookup per hypothesis, where a join would read every street of a common name.
+     CROSS JOIN unnest(input.locality_ids::int[]) WITH ORDINALITY AS locality (id, ordinal)
+     -- OFFSET 0 keeps one index lookup per locality, where a join would read every street of a common name.
      CROSS JOIN LATERAL (
        SELECT * FROM streets
-       WHERE locality_id = ANY(input.locality_ids::int[]) AND ${NAME_CONDITIONS[comparison]} OFFSET 0
+       WHERE locality_id = locality.id AND ${NAME_CONDITIONS[comparison]} OFFSET 0
      ) streets
-     JOIN localities ON localities.id = locality_id
      ORDER BY input.ordinal, streets.id`,
     [
+      // Array literals, because the rows of a two-dimensional array must have equal lengths.
       hypotheses.map(
         ({localities}) => `{${localities.map(({id}) => id).join()}}`,
       ),
-      ...extractColumns(
-        hypotheses.map(({line}) => line.street),
-        ['baseName', 'fullName'],
-      ),
+      hypotheses.map(({line}) => line.street.baseName),
+      hypotheses.map(({line}) => line.street.fullName),
       hypotheses.map(({line}) => line.houseNumber?.numberPrefix ?? ''),
       hypotheses.map(({line}) => line.houseNumber?.numberValue),
     ],
   );
-  return rows.map(row => ({
-    hypothesis: getElement(hypotheses, row.index),
-    ...row,
-  }));
+  return rows.map(row => {
+    const hypothesis = getElement(hypotheses, row.hypothesisIndex);
+    const locality = getElement(hypothesis.localities, row.localityIndex);
+    return {hypothesis, locality, ...row};
+  });
 }

@@ -89,9 +89,12 @@ function listHypotheses(
   cityLocalities: Locality[],
   postalArea: PostalArea,
 ): Hypothesis[] {
-  const localities = [...cityLocalities, ...postalArea.localities].filter(
-    locality => isInRegion(locality, split),
-  );
+  const localities = [
+    ...cityLocalities.filter(
+      ({id}) => !postalArea.localities.some(locality => locality.id === id),
+    ),
+    ...postalArea.localities,
+  ].filter(locality => isInRegion(locality, split));
   return listStreetLines(split.streetSegments).map(line => ({
     line,
     split,

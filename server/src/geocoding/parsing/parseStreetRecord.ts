@@ -39,10 +39,10 @@ function getDistrictUrbanization(
   city: string,
   region: string,
 ): string[] {
-  const words = splitWords(district);
-  return isUrbanization(words) ||
-    (region === 'pr' && parseCityName(words).city !== city)
-    ? words
+  const segment = splitWords(district);
+  return isUrbanization(segment) ||
+    (region === 'pr' && parseCityName(segment).city !== city)
+    ? segment
     : [];
 }
 
