@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import {
   useImperativeHandle,
   useRef,
@@ -66,12 +67,9 @@ export function CanvasSignaturePad({
     currentTarget: canvas,
   }: PointerEvent<HTMLCanvasElement>): void {
     onDrawingChange(false);
-    canvas.toBlob(
-      blob =>
-        void blob
-          ?.arrayBuffer()
-          .then(buffer => onChange(new Uint8Array(buffer))),
-    );
+    // toBlob waits for idle time, so a quick Save would miss the stroke.
+    const dataUrl = canvas.toDataURL();
+    onChange(toByteArray(dataUrl.slice(dataUrl.indexOf(',') + 1)));
   }
 
   return (

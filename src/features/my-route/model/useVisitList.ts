@@ -1,6 +1,8 @@
+import type {FlashListRef} from '@shopify/flash-list';
 import {isRouteUndispatched, sumBy, type Route} from '@tramo/domain';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useRef, useState, type Ref} from 'react';
 import {
+  canTakeProof,
   groupIntoVisits,
   type Visit,
 } from '@/entities/assigned-route/model/visits';
@@ -19,7 +21,9 @@ interface VisitList {
   activeVisit: Visit | undefined;
   isNextVisitActive: boolean;
   rows: VisitListRow[];
-  selectVisit: (visit: Visit) => void;
+  listRef: Ref<FlashListRef<VisitListRow>>;
+  /** Moves the stop's visit to the card, if it can take a proof. */
+  selectStop: (stopId: string) => void;
   openProof: (visit: Visit, kind: ProofFields['kind']) => void;
 }
 
@@ -46,7 +50,8 @@ function isPending({state}: Visit): boolean {
 
 export function useVisitList(route: Route): VisitList {
   const navigation = useAppNavigation();
-  const [selection, selectVisit] = useState<Visit>();
+  const [selection, setSelection] = useState<Visit>();
+  const listRef = useRef<FlashListRef<VisitListRow>>(null);
   const visits = useMemo(() => groupIntoVisits(route.stops), [route.stops]);
 
   const isUndispatched = isRouteUndispatched(route);
@@ -58,6 +63,19 @@ export function useVisitList(route: Route): VisitList {
         firstStop.id === selection?.firstStop.id && state === selection.state,
     ) ?? nextVisit;
   const otherVisits = visits.filter(visit => visit !== activeVisit);
+
+  const selectStop = useCallback(
+    (stopId: string) => {
+      const visit = visits.find(({stops}) =>
+        stops.some(({id}) => id === stopId),
+      );
+      if (visit && !isUndispatched && canTakeProof(visit.firstStop)) {
+        setSelection(visit);
+        listRef.current?.scrollToOffset({offset: 0, animated: true});
+      }
+    },
+    [visits, isUndispatched],
+  );
 
   return {
     activeVisit,
@@ -72,11 +90,12 @@ export function useVisitList(route: Route): VisitList {
         otherVisits.filter(visit => !isPending(visit)),
       ),
     ],
-    selectVisit,
+    listRef,
+    selectStop,
     openProof({stops, state}, kind) {
       // A second failure leaves the state as it is.
       if (state === 'failed') {
-        selectVisit(undefined);
+        setSelection(undefined);
       }
       navigation.navigate('StopProof', {
         stopIds: stops.map(stop => stop.id),

@@ -1,9 +1,8 @@
-import type {FlashListRef} from '@shopify/flash-list';
 import {isRouteUndispatched, type Route} from '@tramo/domain';
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {canTakeProof, type Visit} from '@/entities/assigned-route/model/visits';
+import {canTakeProof} from '@/entities/assigned-route/model/visits';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {SPACING} from '@/shared/theme/tokens';
 import {CardSegment} from '@/shared/ui/Card';
@@ -31,14 +30,8 @@ export function VisitList({
 }: VisitListProps): ReactElement {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const {activeVisit, ...list} = useVisitList(route);
-  const listRef = useRef<FlashListRef<VisitListRow>>(null);
+  const {activeVisit, listRef, ...list} = useVisitList(route);
   const isUndispatched = isRouteUndispatched(route);
-
-  function showVisit(visit: Visit): void {
-    list.selectVisit(visit);
-    listRef.current?.scrollToOffset({offset: 0, animated: true});
-  }
 
   function renderRow(row: VisitListRow, index: number): ReactElement {
     if (row.type === 'heading') {
@@ -51,12 +44,13 @@ export function VisitList({
         </View>
       );
     }
-    const canSelect = !isUndispatched && canTakeProof(row.visit.firstStop);
+    const {firstStop} = row.visit;
+    const canSelect = !isUndispatched && canTakeProof(firstStop);
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         <VisitRow
           visit={row.visit}
-          onPress={canSelect ? () => showVisit(row.visit) : undefined}
+          onPress={canSelect ? () => list.selectStop(firstStop.id) : undefined}
         />
       </CardSegment>
     );
@@ -65,7 +59,12 @@ export function VisitList({
   return (
     <>
       {isMapOpen && (
-        <RouteMap route={route} height={height * MAP_HEIGHT_RATIO} />
+        <RouteMap
+          route={route}
+          height={height * MAP_HEIGHT_RATIO}
+          selectedStopId={activeVisit?.firstStop.id}
+          onSelectStop={list.selectStop}
+        />
       )}
       <VirtualList
         ref={listRef}

@@ -178,7 +178,7 @@ export const driver: typeof en.driver = {
     retryingMessage: 'Nada se pierde. Tramo sigue intentando.',
     refused_one: '{{count}} prueba necesita atención',
     refused_other: '{{count}} pruebas necesitan atención',
-    refusedMessage: 'En este teléfono, pero aún no en la oficina.',
+    refusedMessage: 'Todo sigue guardado en el teléfono.',
     missing: {
       photo: 'La foto ya no está en este teléfono.',
       signature: 'La firma ya no está en este teléfono.',
