@@ -4,11 +4,11 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import type {ReceivingResult, RouteState, ShipmentFilter} from '@tramo/domain';
+import type {ReceivingResult, ShipmentFilter} from '@tramo/domain';
 import type {DriverParams} from './driverParams';
 import type {ImportParams} from './importParams';
 import type {ReviewParams} from './reviewParams';
-import type {RouteParams} from './routeParams';
+import type {RouteFilter, RouteParams} from './routeParams';
 import type {SettingsParams} from './settingsParams';
 import type {SettlementParams} from './settlementParams';
 import type {ShipmentParams} from './shipmentParams';
@@ -21,7 +21,7 @@ export type DrawerParams = {
   /** `createdPackage` is the result that the form of an unmanifested package returns with. */
   Receiving: {createdPackage: ReceivingResult} | undefined;
   /** With `routeFilter`, it opens on the list of routes. */
-  Routes: {routeFilter: {state?: RouteState; scope?: 'today'}} | undefined;
+  Routes: {routeFilter?: RouteFilter} | undefined;
   Review: undefined;
   Settlements: undefined;
   MyRoute: undefined;

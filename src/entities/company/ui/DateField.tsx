@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {DateSheet} from '@/shared/ui/DateSheet';
 import type {FieldProps} from '@/shared/ui/Field';
-import {MonthCalendar} from '@/shared/ui/MonthCalendar';
 import {PickerField} from '@/shared/ui/PickerField';
-import {Sheet} from '@/shared/ui/Sheet';
 import {useRelativeDateFormatter} from '../model/useRelativeDateFormatter';
 
 interface DateFieldProps extends FieldProps {
@@ -19,11 +18,6 @@ export function DateField({
   const sheet = useDisclosure();
   const formatRelativeDate = useRelativeDateFormatter();
 
-  function selectDate(date: string): void {
-    sheet.close();
-    onChange(date);
-  }
-
   return (
     <>
       <PickerField
@@ -32,16 +26,13 @@ export function DateField({
         valueText={formatRelativeDate(value)}
         onPress={sheet.open}
       />
-      <Sheet
+      <DateSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        title={fieldProps.label}>
-        <MonthCalendar
-          firstDate={value}
-          lastDate={value}
-          onSelect={selectDate}
-        />
-      </Sheet>
+        title={fieldProps.label}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }
