@@ -1,0 +1,295 @@
+import {randomUUID} from 'node:crypto';
+import {apiRouter} from '@tramo/server/apiRouter.ts';
+import {TEST_PASSWORD} from '../../dev/sample/testLogins.ts';
+import {DESTINATION, readManifestFixture, readSampleImage} from './builders.ts';
+
+export const PUBLIC = null;
+const ADMIN = ['admin'];
+const MANAGERS = ['admin', 'manager'];
+const OFFICE = ['admin', 'manager', 'dispatcher'];
+const DRIVER = ['driver'];
+const MANAGERS_AND_DRIVER = [...MANAGERS, ...DRIVER];
+const EVERYONE = [...OFFICE, ...DRIVER];
+
+const PARTY = {partyType: 'driver', partyId: '{driver}'};
+const PERIOD = {periodFrom: '2099-01-01', periodTo: '2099-01-07'};
+const ADDRESS = {addressText: '254 Calle Luna'};
+
+/**
+ * Each row holds an endpoint, the roles that may call it, and a well-formed request.
+ * `{name}` stands for that record of `createRecords`, and `{unique}` for a new UUID.
+ */
+const ROWS = [
+  ['GET /health', PUBLIC],
+  ['GET /openapi.json', PUBLIC],
+  ['POST /auth/login', PUBLIC, {email: '{unique}@test.example', password: 'x'}],
+  ['POST /auth/refresh', PUBLIC, {refreshToken: 'x'}],
+  ['POST /auth/logout', PUBLIC, {refreshToken: 'x'}],
+  [
+    'POST /auth/change-password',
+    EVERYONE,
+    {currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD},
+  ],
+
+  ['GET /company', EVERYONE],
+  ['PATCH /company', ADMIN],
+  ['GET /company/setup', OFFICE],
+  ['GET /company/regional-options', OFFICE],
+  ['GET /users', OFFICE],
+  [
+    'POST /users',
+    ADMIN,
+    {
+      name: 'U',
+      email: '{unique}@test.example',
+      role: 'driver',
+      password: TEST_PASSWORD,
+    },
+  ],
+  ['GET /users/{spareDriver}', OFFICE],
+  ['PATCH /users/{spareDriver}', ADMIN],
+  ['GET /users/{driver}/workload', OFFICE],
+  [
+    'POST /users/{spareDriver}/reset-password',
+    MANAGERS,
+    {password: TEST_PASSWORD},
+  ],
+  ['DELETE /users/{spareDriver}', ADMIN],
+  ['GET /clients', OFFICE],
+  [
+    'POST /clients',
+    ADMIN,
+    {name: '{unique}', defaultInstructionId: '{instruction}'},
+  ],
+  ['GET /clients/{client}', OFFICE],
+  ['PATCH /clients/{client}', ADMIN, {defaultInstructionId: '{instruction}'}],
+  ['DELETE /clients/{client}', ADMIN],
+  ['GET /zones', OFFICE],
+  ['POST /zones', ADMIN, {name: '{unique}', defaultDriverId: '{driver}'}],
+  ['GET /zones/{zone}', OFFICE],
+  ['PATCH /zones/{zone}', ADMIN, {defaultDriverId: '{driver}'}],
+  ['DELETE /zones/{zone}', ADMIN],
+  ['GET /instructions', OFFICE],
+  ['POST /instructions', ADMIN, {label: '{unique}'}],
+  ['GET /instructions/{instruction}', OFFICE],
+  ['PATCH /instructions/{instruction}', ADMIN],
+  ['DELETE /instructions/{instruction}', ADMIN],
+  ['GET /failure-reasons', EVERYONE],
+  ['POST /failure-reasons', ADMIN, {label: '{unique}'}],
+  ['GET /failure-reasons/{failureReason}', OFFICE],
+  ['PATCH /failure-reasons/{failureReason}', ADMIN],
+  ['DELETE /failure-reasons/{failureReason}', ADMIN],
+
+  ['GET /import-template', OFFICE],
+  ['GET /imports', OFFICE],
+  [
+    'POST /imports',
+    OFFICE,
+    {clientId: '{client}'},
+    readManifestFixture('clean.csv'),
+  ],
+  ['GET /imports/{batch}', OFFICE],
+  ['PATCH /imports/{batch}', OFFICE],
+  ['GET /imports/{batch}/rows', OFFICE],
+  ['GET /imports/{batch}/rows/1', OFFICE],
+  ['PATCH /imports/{batch}/rows/1', OFFICE],
+  [
+    'PUT /imports/{batch}/column-mapping',
+    OFFICE,
+    {
+      columnMapping: [
+        'trackingCode',
+        null,
+        null,
+        'addressText',
+        null,
+        null,
+        null,
+        null,
+      ],
+    },
+  ],
+  ['POST /imports/{batch}/save', OFFICE],
+  ['POST /imports/{batch}/discard', OFFICE],
+
+  ['GET /dashboard', OFFICE],
+  ['GET /shipments', OFFICE],
+  ['GET /shipment-export', OFFICE],
+  [
+    'POST /shipments',
+    OFFICE,
+    {
+      ...ADDRESS,
+      trackingCode: '{unique}',
+      clientId: '{client}',
+      instructionId: '{instruction}',
+      zoneId: '{zone}',
+    },
+  ],
+  ['GET /shipments/{shipment}', OFFICE],
+  ['PATCH /shipments/{shipment}', OFFICE, {instructionId: '{instruction}'}],
+  ['PUT /shipments/{shipment}/location', OFFICE, DESTINATION],
+  ['GET /shipments/{shipment}/proof-position', OFFICE],
+  ['POST /shipments/{pickup}/delivery', OFFICE, ADDRESS],
+
+  ['POST /receiving/scans', OFFICE, {code: '{barcode}'}],
+  [
+    'POST /receiving/unmanifested-packages',
+    OFFICE,
+    {
+      ...ADDRESS,
+      scannedCode: '{unique}',
+      trackingCode: '{unique}',
+      clientId: '{client}',
+    },
+  ],
+  ['GET /receiving/progress', OFFICE],
+  ['GET /receiving/summary', OFFICE],
+  ['POST /labels', OFFICE, {boxIds: ['{box}']}],
+  ['POST /labels/printed', OFFICE, {boxIds: ['{box}']}],
+  ['GET /boxes', OFFICE],
+  ['PATCH /boxes/{box}', OFFICE, {labelPrinted: true}],
+  ['POST /boxes/{box}/undo-receipt', OFFICE],
+
+  ['GET /route-board', OFFICE],
+  ['GET /route-board/shipments', OFFICE, {type: 'delivery'}],
+  ['GET /route-board/parts', OFFICE, {type: 'delivery'}],
+  ['GET /routes', EVERYONE],
+  ['GET /stops', EVERYONE],
+  ['GET /assigned-routes', DRIVER],
+  [
+    'POST /routes',
+    OFFICE,
+    {driverId: '{driver}', date: '2099-01-01', shipmentIds: ['{shipment}']},
+  ],
+  ['GET /routes/{route}', EVERYONE],
+  ['PATCH /routes/{draft}', OFFICE, {driverId: '{driver}'}],
+  ['PUT /routes/{draft}/order', OFFICE, {stopIds: ['{draftStop}']}],
+  ['POST /routes/{draft}/stops', OFFICE, {shipmentIds: ['{shipment}']}],
+  ['GET /routes/{draft}/load-audit', EVERYONE],
+  ['POST /routes/{draft}/load-scans', EVERYONE, {code: '{barcode}'}],
+  ['POST /routes/{draft}/restart-loading', OFFICE],
+  ['POST /routes/{draft}/leave-behind', OFFICE, {stopId: '{draftStop}'}],
+  ['POST /routes/{draft}/dispatch', OFFICE],
+  ['DELETE /routes/{draft}/stops/{draftStop}', OFFICE],
+  ['DELETE /routes/{draft}', OFFICE],
+  [
+    'POST /routes/{route}/transfer',
+    OFFICE,
+    {
+      driverId: '{spareDriver}',
+      stopIds: ['{stop}'],
+      targetRouteId: '{spareRoute}',
+    },
+  ],
+  ['POST /routes/{route}/close', OFFICE],
+
+  [
+    'POST /media',
+    MANAGERS_AND_DRIVER,
+    {id: '{unique}'},
+    {name: 'photo.jpg', bytes: readSampleImage('doorstep.jpg')},
+  ],
+  ['GET /media/{media}', EVERYONE],
+  ['GET /proofs', EVERYONE],
+  [
+    'POST /proofs',
+    DRIVER,
+    {
+      ...DESTINATION,
+      id: '{unique}',
+      stopId: '{stop}',
+      kind: 'delivered',
+      at: '2027-01-01T12:00:00Z',
+      receiverName: 'R',
+      photoUrl: '/media/{media}',
+    },
+  ],
+  ['GET /proofs/{proof}/pdf', OFFICE],
+  ['POST /proofs/{proof}/accept', MANAGERS],
+  ['POST /proofs/{proof}/reject', MANAGERS],
+  ['POST /proofs/{proof}/void', MANAGERS, {reason: 'Wrong door'}],
+  ['GET /review-items', OFFICE],
+  ['GET /review-items/count', OFFICE],
+  [
+    'POST /shipments/{shipment}/office-proof',
+    MANAGERS,
+    {receiverName: 'R', reason: 'Phone lost'},
+  ],
+  ['POST /shipments/{shipment}/grant-attempt', MANAGERS],
+  [
+    'POST /shipments/{pickup}/correct-pickup',
+    MANAGERS,
+    {boxCount: 1, weightLb: 1, volumeFt3: 1},
+  ],
+  ['POST /shipments/{shipment}/cancel', OFFICE, {reason: 'lost'}],
+
+  ['GET /parties', MANAGERS],
+  ['GET /rates', MANAGERS],
+  ['POST /rates', MANAGERS, {...PARTY, unit: 'lb', amount: '0.05'}],
+  ['POST /rates/copy', MANAGERS, {...PARTY, targetPartyIds: ['{spareDriver}']}],
+  ['GET /rates/{rate}', MANAGERS],
+  ['PATCH /rates/{rate}', MANAGERS],
+  [
+    'POST /rates/{rate}/versions',
+    MANAGERS,
+    {amount: '3', effectiveFrom: '2099-01-01'},
+  ],
+  ['DELETE /rates/{rate}', MANAGERS],
+  ['GET /settlement-balances', MANAGERS],
+  ['GET /settlements', MANAGERS_AND_DRIVER],
+  ['GET /settlements/{statement}', MANAGERS_AND_DRIVER],
+  ['GET /settlements/{statement}/stops', MANAGERS_AND_DRIVER],
+  ['GET /settlements/{statement}/pdf', MANAGERS_AND_DRIVER],
+  ['GET /settlements/{statement}/xlsx', MANAGERS_AND_DRIVER],
+  ['POST /settlements', MANAGERS, {...PARTY, ...PERIOD}],
+  ['PATCH /settlements/{settlement}', MANAGERS, PERIOD],
+  [
+    'POST /settlements/{settlement}/adjustments',
+    MANAGERS,
+    {desc: 'Toll', amount: '1.50'},
+  ],
+  ['POST /settlements/{settlement}/close', ADMIN, {expectedTotal: '0.00'}],
+  ['DELETE /settlements/{settlement}/adjustments/{adjustment}', MANAGERS],
+  ['DELETE /settlements/{settlement}', MANAGERS],
+];
+
+const PLACEHOLDER = /{(\w+)}/g;
+
+function matchPath(endpoint, path) {
+  return new RegExp(
+    `^${endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`,
+  ).exec(path);
+}
+
+export const ENDPOINT_TABLE = ROWS.map(([title, roles, fields = {}, file]) => {
+  const [method, path] = title.split(' ');
+  const {endpoint} = apiRouter.find(
+    handler =>
+      handler.endpoint.method === method.toLowerCase() &&
+      matchPath(handler.endpoint, path),
+  );
+  const template = JSON.stringify({
+    params: matchPath(endpoint, path).groups,
+    [method === 'GET' ? 'query' : 'body']: fields,
+  });
+
+  return {
+    title,
+    endpoint,
+    roles,
+    recordNames: [...template.matchAll(PLACEHOLDER)]
+      .map(([, name]) => name)
+      .filter(name => name !== 'unique'),
+    /** A name that `records` lacks becomes a new UUID. */
+    buildRequest: (records = {}) => ({
+      ...JSON.parse(
+        template.replace(
+          PLACEHOLDER,
+          (_, name) => records[name] ?? randomUUID(),
+        ),
+      ),
+      file,
+    }),
+  };
+});
