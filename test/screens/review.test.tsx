@@ -1,5 +1,10 @@
-import {screen} from '@testing-library/react-native';
-import {getShipment, recordProof} from '../support/builders';
+import {screen, waitFor} from '@testing-library/react-native';
+import {
+  createShipment,
+  getShipment,
+  receiveBoxes,
+  recordProof,
+} from '../support/builders';
 import {
   allowOneAttempt,
   createConflictingProofs,
@@ -107,4 +112,27 @@ test('a correction starts from the number of collected boxes', async () => {
     boxCount: 2,
     weightLb: 4.5,
   });
+});
+
+test('a delivery created from a received pickup prints its own label', async () => {
+  const pickup = await createShipment(company, {
+    type: 'pickup',
+    trackingCode: 'P1',
+  });
+  await receiveBoxes(company, pickup.boxes);
+  const app = await renderAppAs(company.dispatcher);
+  await app.openMenuItem('Shipments');
+  await app.pressButton(/Rita Recipient/);
+  await app.pressButton('More actions');
+  await app.pressButton(/Create delivery/);
+
+  await app.fillField('Address', '12 Calle Sol, San Juan');
+  await app.pressButton('Create delivery');
+  await app.pressButton('Print label');
+
+  await waitFor(() =>
+    expect(app.phone.getState().printedFiles).toMatchObject([
+      {name: 'P1-D.pdf'},
+    ]),
+  );
 });

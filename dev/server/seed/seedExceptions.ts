@@ -65,12 +65,12 @@ async function closeRoute(
   });
 }
 
-/** Sends the shipments out on a route on which every visit fails, and closes it. */
+/** Sends the shipments out on a route on which every visit fails. */
 async function failShipments(
   company: SampleCompany,
   shipments: ShipmentWithBoxes[],
   note: string,
-): Promise<void> {
+): Promise<Route> {
   const route = await dispatchShipments(company, 'javier', shipments);
   for (const stop of route.stops) {
     await recordSampleProof(company, 'javier', stop, {
@@ -79,7 +79,7 @@ async function failShipments(
       note,
     });
   }
-  await closeRoute(company, route);
+  return route;
 }
 
 async function seedExhaustedAttempts(company: SampleCompany): Promise<void> {
@@ -91,20 +91,23 @@ async function seedExhaustedAttempts(company: SampleCompany): Promise<void> {
     ['09:00', 1, 'Un vecino dice que está de viaje'],
   ] as const) {
     company.clock.setLocalTime(time, daysAgo);
-    await failShipments(company, shipments, note);
+    await closeRoute(company, await failShipments(company, shipments, note));
     await receiveShipments(company, shipments);
   }
 }
 
-/** The older return is overdue; yesterday's still just awaits its scan. */
+/** Each route is closed just before midnight, so only the older return is overdue. */
 async function seedUnscannedReturns(company: SampleCompany): Promise<void> {
   for (const daysAgo of [2, 1]) {
     company.clock.setLocalTime('18:30', daysAgo);
-    await failShipments(
+    const shipments = await createReceivedShipments(company, 1);
+    const route = await failShipments(
       company,
-      await createReceivedShipments(company, 1),
+      shipments,
       'El portón estaba cerrado',
     );
+    company.clock.setLocalTime('23:14', daysAgo);
+    await closeRoute(company, route);
   }
 }
 

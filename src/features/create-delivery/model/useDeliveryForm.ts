@@ -6,13 +6,13 @@ import {
   type Shipment,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import type {Control} from 'react-hook-form';
+import type {UseFormReturn} from 'react-hook-form';
 import type {z} from 'zod';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
 
 interface DeliveryForm {
-  control: Control<
+  form: UseFormReturn<
     z.input<typeof pickupDeliverySchema>,
     unknown,
     PickupDelivery
@@ -25,25 +25,22 @@ interface DeliveryForm {
 }
 
 export function useDeliveryForm(pickup: Shipment): DeliveryForm {
-  const {control, formState, handleSubmit} = useSchemaForm(
-    pickupDeliverySchema,
-    {
-      trackingCode: getDeliveryTrackingCode(pickup),
-      recipientName: '',
-      phone: '',
-      addressText: '',
-      postalCode: '',
-      notes: '',
-    },
-  );
+  const form = useSchemaForm(pickupDeliverySchema, {
+    trackingCode: getDeliveryTrackingCode(pickup),
+    recipientName: '',
+    phone: '',
+    addressText: '',
+    postalCode: '',
+    notes: '',
+  });
   const mutation = useApiMutation(reviewEndpoints.createDelivery);
 
   return {
-    control,
-    isDirty: formState.isDirty,
+    form,
+    isDirty: form.formState.isDirty,
     isSaving: mutation.isPending,
     submitForm: () =>
-      void handleSubmit(body =>
+      void form.handleSubmit(body =>
         mutation.mutate({params: {id: pickup.id}, body}),
       )(),
     delivery: mutation.data,

@@ -4,11 +4,14 @@ import {
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
+import {Card} from '@/shared/ui/Card';
 import {FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
@@ -18,7 +21,7 @@ import {DeliveryCreatedScreen} from './DeliveryCreatedScreen';
 
 function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
   const {t} = useTranslation();
-  const {control, isDirty, isSaving, submitForm, delivery} =
+  const {form, isDirty, isSaving, submitForm, delivery} =
     useDeliveryForm(pickup);
 
   if (delivery) {
@@ -41,39 +44,21 @@ function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
           onPress={submitForm}
         />
       }>
-      <Section title={t('createDelivery.destination')} />
+      <Section title={t('shipmentForm.destination')}>
+        <Card>
+          <FormProvider {...form}>
+            <DestinationFields />
+          </FormProvider>
+          <FormTextField
+            control={form.control}
+            name="notes"
+            label={t('shipmentField.notes')}
+            multiline
+          />
+        </Card>
+      </Section>
       <FormTextField
-        control={control}
-        name="recipientName"
-        label={t('shipmentField.recipientName')}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="addressText"
-        label={t('shipmentField.addressText')}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="postalCode"
-        label={t('shipmentField.postalCode')}
-        autoCapitalize="characters"
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t('shipmentField.phone')}
-        inputMode="tel"
-      />
-      <FormTextField
-        control={control}
-        name="notes"
-        label={t('shipmentField.notes')}
-        multiline
-      />
-      <FormTextField
-        control={control}
+        control={form.control}
         name="trackingCode"
         label={t('shipmentField.trackingCode')}
         hint={t('createDelivery.trackingCodeHint')}

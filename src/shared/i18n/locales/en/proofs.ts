@@ -50,7 +50,6 @@ export const proofs = {
   },
   createDelivery: {
     title: 'Create delivery',
-    destination: 'Destination',
     trackingCodeHint: 'The delivery is a new shipment with its own labels.',
     createdTitle: 'Delivery {{trackingCode}} created',
     createdMessage:

@@ -52,7 +52,6 @@ export const proofs: typeof en.proofs = {
   },
   createDelivery: {
     title: 'Crear entrega',
-    destination: 'Destino',
     trackingCodeHint: 'La entrega es un envío nuevo con sus propias etiquetas.',
     createdTitle: 'Entrega {{trackingCode}} creada',
     createdMessage:

@@ -1,0 +1,52 @@
+import type {Shipment} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {FormTextField} from '@/shared/ui/formFields';
+import {Column, Row} from '@/shared/ui/layout';
+
+type Destination = Pick<
+  Shipment,
+  'recipientName' | 'addressText' | 'postalCode' | 'phone'
+>;
+
+/** Requires a `FormProvider` whose form has these fields. */
+export function DestinationFields(): ReactElement {
+  const {t} = useTranslation();
+  const {control} = useFormContext<Destination>();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="recipientName"
+        label={t('shipmentField.recipientName')}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="addressText"
+        label={t('shipmentField.addressText')}
+        placeholder={t('shipmentForm.addressHint')}
+        autoCapitalize="words"
+      />
+      <Row align="flex-start">
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="postalCode"
+            label={t('shipmentField.postalCode')}
+            autoCapitalize="characters"
+          />
+        </Column>
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="phone"
+            label={t('shipmentField.phone')}
+            inputMode="tel"
+          />
+        </Column>
+      </Row>
+    </>
+  );
+}
