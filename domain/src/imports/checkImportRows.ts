@@ -131,6 +131,9 @@ export function checkImportRows(
     if (codeProblem?.code === 'already_imported') {
       return [codeProblem];
     }
+    if (row.problems.some(({code}) => code === 'misaligned_row')) {
+ return row.problems;
+}
     const nameProblems = NAMED_FIELDS.filter(
       field => findRecordId(row.cells, field) === undefined,
     ).map((field): RowProblem => ({field, code: 'unknown_name'}));

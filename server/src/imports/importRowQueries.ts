@@ -5,7 +5,7 @@ import {
   type ParsedRow,
 } from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {executeStatement, queryRows} from '../db/query.ts';
+import {executeStatement, queryRows, queryRowsUnprepared} from '../db/query.ts';
 
 interface StoredRow {
   /** Counts the row's changes. */
@@ -81,7 +81,7 @@ export function listCodeOwners(
   codes: string[],
 ): Promise<CodeOwner[]> {
   // Each LIMIT keeps the plan at one index lookup per code, also with the stale statistics that follow a large save.
-  return queryRows(
+  return queryRowsUnprepared(
     db,
     `SELECT code, upper(tracking_code) AS tracking_code, client_id,
             (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name

@@ -202,6 +202,7 @@ describe('workbooks', () => {
   });
 
   test.each([
+    ['a formula that was never calculated', {t: 'n', f: '1+1', v: 0}, 'spreadsheet_error'],
     ['an error cell', {t: 'e', v: 7}, 'spreadsheet_error'],
     ['a formula without a result', {t: 'n', f: '1+1'}, 'spreadsheet_error'],
     [

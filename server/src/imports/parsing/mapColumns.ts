@@ -19,6 +19,8 @@ import {findUnitFactor, QUANTITY_FIELDS, type QuantityField} from './units.ts';
 
 type ColumnCells = Record<ColumnField, Cell>;
 
+const BLANK_CELLS: ColumnCells = createRecord(COLUMN_FIELDS, () => '');
+
 /** What exports write in place of an absent value. */
 const NULL_MARKER = /^(null|\\N|[-–—]+)$/i;
 /** `="00901"` and `'00901` keep a spreadsheet from reading text as a number. */
@@ -36,9 +38,15 @@ function joinCells(cells: Cell[], separator: string): string {
   return cells.map(formatCell).filter(Boolean).join(separator);
 }
 
-function readColumns(row: Cell[], columnIndices: number[]): Cell {
-  const cells = columnIndices.map(index => removeMarkers(row[index]));
-  return cells.length > 1 ? joinCells(cells, '\n') : (cells[0] ?? '');
+function readColumns(row: Cell[], mapping: ColumnMapping): ColumnCells {
+  const cells = {...BLANK_CELLS};
+  mapping.forEach((field, index) => {
+    if (field) {
+      const cell = removeMarkers(row[index]);
+      cells[field] = cells[field] === '' ? cell : joinCells([cells[field], cell], '\n');
+    }
+  });
+  return cells;
 }
 
 function joinName({recipientName, lastName}: ColumnCells): string {
@@ -97,16 +105,7 @@ export function mapColumns(
   mapping: ColumnMapping,
   country: string,
 ): ImportCells[] {
-  const columnIndices = createRecord(COLUMN_FIELDS, field =>
-    mapping.flatMap((mappedField, index) =>
-      mappedField === field ? [index] : [],
-    ),
-  );
-  const columnRows = rows.map(row =>
-    createRecord(COLUMN_FIELDS, field =>
-      readColumns(row, columnIndices[field]),
-    ),
-  );
+  const columnRows = rows.map(row => readColumns(row, mapping));
   const formats = createRecord(QUANTITY_FIELDS, field =>
     detectQuantityFormat(
       field,

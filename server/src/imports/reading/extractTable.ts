@@ -77,6 +77,7 @@ function isUnitsRow(row: Cell[]): boolean {
   );
 }
 
+/** A totals row has a label, and then only quantities, counts and formula errors. */
 function isTotalsRow(row: Cell[]): boolean {
   const labelIndex = row.findIndex(
     cell => cell !== '' && !isQuantityText(String(cell)),
@@ -84,7 +85,7 @@ function isTotalsRow(row: Cell[]): boolean {
   return (
     TOTAL_LABEL.test(foldText(String(row[labelIndex]))) &&
     listFilledCells(row.slice(labelIndex + 1)).every(
-      cell => isQuantityText(cell) || COUNT_TEXT.test(foldText(cell)),
+      cell => isQuantityText(cell) || cell.startsWith('#') || COUNT_TEXT.test(foldText(cell)),
     )
   );
 }

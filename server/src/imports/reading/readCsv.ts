@@ -56,6 +56,8 @@ export function readCsv(fileText: string): Sheet {
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
+    // Fast mode splits the whole text first, and Excel can export a million blank rows.
+    fastMode: false,
     skipEmptyLines: 'greedy',
     step({data, errors: [error]}) {
       if (error) {

@@ -77,6 +77,8 @@ function parseWorkbook(bytes: Buffer): WorkBook {
     return read(bytes, {
       dense: true,
       cellNF: true,
+      // Keeps a formula that has no stored result.
+      sheetStubs: true,
       cellText: false,
       cellHTML: false,
     });
@@ -85,8 +87,13 @@ function parseWorkbook(bytes: Buffer): WorkBook {
   }
 }
 
-function convertCell(cell?: CellObject): Cell {
-  if (cell?.t === 'e' || (cell?.f && cell.v === undefined)) {
+/** A program that writes a workbook leaves its formulas without results, which SheetJS reads as 0. */
+function hasFormulaResults(rows: CellObject[][]): boolean {
+  return rows.some(row => Object.values(row).some(({f: formula, v: value = 0}) => formula && value !== 0));
+}
+
+function convertCell(cell: CellObject | undefined, isCalculated: boolean): Cell {
+  if (cell?.t === 'e' || (cell?.f && !isCalculated)) {
     return '#ERROR!';
   }
   if (typeof cell?.v !== 'number') {
@@ -124,17 +131,20 @@ function fillMergedText({
 function convertRows(sparseRows: CellObject[][]): Cell[][] {
   const rows = Object.values(sparseRows);
   const usedIndices = new Set<number>();
-  rows.forEach(row =>
-    Object.keys(row).forEach(key => usedIndices.add(Number(key))),
-  );
+  for (const row of rows) {
+    Object.entries(row)
+      .filter(([, cell]) => cell.t !== 'z' || cell.f)
+      .forEach(([index]) => usedIndices.add(Number(index)));
+  }
   assertImportLimit('columnCount', usedIndices.size);
   const columnIndices = [...usedIndices].sort(
     (first, second) => first - second,
   );
 
+  const isCalculated = hasFormulaResults(rows);
   const convertedRows: Cell[][] = [];
   for (const row of rows) {
-    const cells = columnIndices.map(index => convertCell(row[index]));
+    const cells = columnIndices.map(index => convertCell(row[index], isCalculated));
     if (hasContent(cells)) {
       convertedRows.push(cells);
     }
