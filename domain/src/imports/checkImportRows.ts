@@ -132,8 +132,8 @@ export function checkImportRows(
       return [codeProblem];
     }
     if (row.problems.some(({code}) => code === 'misaligned_row')) {
- return row.problems;
-}
+      return row.problems;
+    }
     const nameProblems = NAMED_FIELDS.filter(
       field => findRecordId(row.cells, field) === undefined,
     ).map((field): RowProblem => ({field, code: 'unknown_name'}));

@@ -1,13 +1,13 @@
 import {
   importEndpoints,
   instructionEndpoints,
-  locationEndpoints,
   shipmentEndpoints,
   zoneEndpoints,
 } from '@tramo/domain';
+import {saveLocationCorrection} from '@tramo/server/geocoding/locationCorrections.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {createShipment, readManifestFixture} from '../../support/builders.ts';
+import {readManifestFixture} from '../../support/builders.ts';
 import {
   ADDRESS,
   buildCsv,
@@ -114,17 +114,21 @@ test('finds a zone and an instruction that were created after the upload', async
   ]);
 });
 
-test('uses a pin that was corrected after the upload', async ({company}) => {
+test('uses a pin that was corrected after the upload', async ({
+  server,
+  company,
+}) => {
   const batch = await uploadFile(company, buildManifest('A1'));
   const point = {lat: 18.41, lng: -66.02};
-  await company.dispatcher.request(locationEndpoints.correct, {
-    params: await createShipment(company, {addressText: ADDRESS}),
-    body: point,
-  });
+  await saveLocationCorrection(
+    {db: server.dependencies.pool, companyId: company.id},
+    {addressText: ADDRESS, postalCode: ''},
+    point,
+  );
 
   await sendSave(company, batch);
 
-  expect((await listShipments(company))[1]).toMatchObject({
+  expect((await listShipments(company))[0]).toMatchObject({
     ...point,
     precision: 'manual',
   });

@@ -43,7 +43,8 @@ function readColumns(row: Cell[], mapping: ColumnMapping): ColumnCells {
   mapping.forEach((field, index) => {
     if (field) {
       const cell = removeMarkers(row[index]);
-      cells[field] = cells[field] === '' ? cell : joinCells([cells[field], cell], '\n');
+      cells[field] =
+        cells[field] === '' ? cell : joinCells([cells[field], cell], '\n');
     }
   });
   return cells;

@@ -3,8 +3,10 @@ import {
   formatCell,
   getComparisonKey,
   getElement,
+  listMissingFields,
   truncateText,
   type Cell,
+  type ColumnMapping,
 } from '@tramo/domain';
 import {
   countRecognizedFields,
@@ -28,7 +30,7 @@ export interface Table {
   rows: Cell[][];
   /** The number of cells of a row whose values are under their headers. */
   alignedLength: number;
-  /** Titles and totals. */
+  /** Titles, totals and unfilled rows. */
   omittedRows: Cell[][];
 }
 
@@ -57,15 +59,25 @@ function findTableStart(rows: Cell[][]): {index: number; hasHeader: boolean} {
 }
 
 /** Tells a title from a shipment that sorting moved above the header. */
-function isShipmentRow(row: Cell[], headerRow: Cell[]): boolean {
-  const mapping = detectColumnMapping(headerRow.map(String));
+function isShipmentRow(row: Cell[], mapping: ColumnMapping): boolean {
   const trackingCode = formatCell(row[mapping.indexOf('trackingCode')]);
   const addressText = formatCell(row[mapping.indexOf('addressText')]);
   return (
     /\d/.test(trackingCode) &&
     !trackingCode.includes(' ') &&
     addressText.includes(' ') &&
-    listFilledCells(row).length > listFilledCells(headerRow).length / 2
+    listFilledCells(row).length > mapping.filter(Boolean).length / 2
+  );
+}
+
+/** Returns true for a row of a form that has only its preprinted value, such as a line number. */
+function isUnfilledRow(row: Cell[], mapping: ColumnMapping): boolean {
+  return (
+    listFilledCells(row).length === 1 &&
+    listMissingFields(mapping).length === 0 &&
+    mapping[row.findIndex(cell => cell !== '')] === null &&
+    // A shipment that uses another delimiter is also one cell.
+    !/[,;| ]/.test(row.join(''))
   );
 }
 
@@ -85,7 +97,10 @@ function isTotalsRow(row: Cell[]): boolean {
   return (
     TOTAL_LABEL.test(foldText(String(row[labelIndex]))) &&
     listFilledCells(row.slice(labelIndex + 1)).every(
-      cell => isQuantityText(cell) || cell.startsWith('#') || COUNT_TEXT.test(foldText(cell)),
+      cell =>
+        isQuantityText(cell) ||
+        cell.startsWith('#') ||
+        COUNT_TEXT.test(foldText(cell)),
     )
   );
 }
@@ -119,14 +134,17 @@ export function extractTable(sheetRows: Cell[][]): Table {
   const headerRow = hasHeader ? getElement(sheetRows, index) : [];
   const bodyRows = sheetRows.slice(hasHeader ? index + 1 : index);
   const unitsRow = bodyRows.slice(0, 1).find(isUnitsRow);
-  const totalsRows = new Set(bodyRows.filter(isTotalsRow));
+  const mapping = detectColumnMapping(headerRow.map(String));
+  const omittedBodyRows = new Set(
+    bodyRows.filter(row => isTotalsRow(row) || isUnfilledRow(row, mapping)),
+  );
   const headerKeys = headerRow.map(cell => getComparisonKey(String(cell)));
   const upperRows = sheetRows.slice(0, index);
-  const displacedRows = upperRows.filter(row => isShipmentRow(row, headerRow));
+  const displacedRows = upperRows.filter(row => isShipmentRow(row, mapping));
   const rows = [...displacedRows, ...bodyRows].filter(
     row =>
       row !== unitsRow &&
-      !totalsRows.has(row) &&
+      !omittedBodyRows.has(row) &&
       !repeatsHeader(row, headerKeys),
   );
 
@@ -147,7 +165,7 @@ export function extractTable(sheetRows: Cell[][]): Table {
     alignedLength,
     omittedRows: [
       ...upperRows.filter(row => !displacedRows.includes(row)),
-      ...totalsRows,
+      ...omittedBodyRows,
     ],
   };
 }

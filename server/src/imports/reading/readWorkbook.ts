@@ -87,13 +87,25 @@ function parseWorkbook(bytes: Buffer): WorkBook {
   }
 }
 
-/** A program that writes a workbook leaves its formulas without results, which SheetJS reads as 0. */
-function hasFormulaResults(rows: CellObject[][]): boolean {
-  return rows.some(row => Object.values(row).some(({f: formula, v: value = 0}) => formula && value !== 0));
+function isFilledCell({t: type, f: formula}: CellObject): boolean {
+  return type !== 'z' || formula !== undefined;
 }
 
-function convertCell(cell: CellObject | undefined, isCalculated: boolean): Cell {
-  if (cell?.t === 'e' || (cell?.f && !isCalculated)) {
+/** A program that writes a workbook leaves its formulas without results, which SheetJS reads as 0. */
+function hasFormulaResults(rows: CellObject[][]): boolean {
+  return rows.some(row =>
+    Object.values(row).some(
+      ({f: formula, v: value = 0}) => formula && value !== 0,
+    ),
+  );
+}
+
+function convertCell(
+  cell: CellObject | undefined,
+  isCalculated: boolean,
+): Cell {
+  const lacksResult = cell?.f && (!isCalculated || cell.t === 'z');
+  if (cell?.t === 'e' || lacksResult) {
     return '#ERROR!';
   }
   if (typeof cell?.v !== 'number') {
@@ -122,7 +134,10 @@ function fillMergedText({
       !isQuantityText(String(cell.v)) &&
       end.r - start.r < MAX_MERGED_ROW_COUNT
     ) {
-      rows.slice(start.r + 1, end.r + 1).forEach(row => (row[start.c] = cell));
+      rows
+        .slice(start.r + 1, end.r + 1)
+        .filter(row => Object.values(row).some(isFilledCell))
+        .forEach(row => (row[start.c] = cell));
     }
   }
 }
@@ -133,7 +148,7 @@ function convertRows(sparseRows: CellObject[][]): Cell[][] {
   const usedIndices = new Set<number>();
   for (const row of rows) {
     Object.entries(row)
-      .filter(([, cell]) => cell.t !== 'z' || cell.f)
+      .filter(([, cell]) => isFilledCell(cell))
       .forEach(([index]) => usedIndices.add(Number(index)));
   }
   assertImportLimit('columnCount', usedIndices.size);
@@ -144,7 +159,9 @@ function convertRows(sparseRows: CellObject[][]): Cell[][] {
   const isCalculated = hasFormulaResults(rows);
   const convertedRows: Cell[][] = [];
   for (const row of rows) {
-    const cells = columnIndices.map(index => convertCell(row[index], isCalculated));
+    const cells = columnIndices.map(index =>
+      convertCell(row[index], isCalculated),
+    );
     if (hasContent(cells)) {
       convertedRows.push(cells);
     }
