@@ -40,6 +40,21 @@ const US_POINTS = {
   route127: createPoint('900', 'Vermont Route 127', BURLINGTON, 44.5, -73.23),
   thirdAvenue: createPoint('8', 'Third Avenue', BURLINGTON, 44.49, -73.22),
   farrell: createPoint('514', 'Farrell Street', SOUTH_BURLINGTON, 44.45, -73.2),
+  lowerPine: createPoint(
+    '131',
+    'Lower Pine Street',
+    BURLINGTON,
+    44.465,
+    -73.22,
+  ),
+  lake186: createPoint(
+    '186',
+    'Lake Road',
+    {...BURLINGTON, city: 'Colchester'},
+    44.52,
+    -73.25,
+  ),
+  lake120: createPoint('120', 'Lake Road', BURLINGTON, 44.51, -73.25),
   villaFontana: createPoint(
     'A17',
     'URB Villa Fontana Calle 1',
@@ -135,6 +150,26 @@ describe('an exact match', () => {
       createLocation(POINTS[pointName], 'exact'),
     );
   });
+});
+
+describe('a name that people use instead of the official one', () => {
+  test.for([
+    ['a shortened street name', '131 Pine St, Burlington', 'lowerPine'],
+    ['an extended street name', '10 Adams Plaza Drive, Burlington', 'adams10'],
+    ['Main Street for a numbered route', '900 Main St, Burlington', 'route127'],
+    [
+      "the post office's town for its neighbor",
+      '186 Lake Rd, Burlington',
+      'lake186',
+    ],
+  ])(
+    '%s gives the house as a best guess',
+    async ([, addressText, pointName]) => {
+      expect(await locateAddress(addressText, '05401')).toEqual(
+        createLocation(POINTS[pointName], 'approximate'),
+      );
+    },
+  );
 });
 
 describe('street precision', () => {

@@ -15,10 +15,12 @@ export type Difference =
   | 'urbanizationUnconfirmed'
   | 'urbanizationConflict'
   | 'postalCodeConflict'
+  | 'mailingCity'
   | 'nearbyLocality'
   | 'wording'
   | 'oneTypo'
   | 'twoTypos'
+  | 'relatedName'
   | 'otherName'
   | 'partialLine';
 
@@ -96,10 +98,25 @@ function comparePostalCodes({
     : null;
 }
 
+/** One post office can serve several towns, whose mail then carries the name of the office's town. */
+function isServedByNamedCity({
+  hypothesis: {split, postalArea},
+  locality,
+}: Candidate): boolean {
+  return (
+    locality.city !== split.city &&
+    locality.postalCode === postalArea.postalCode &&
+    postalArea.localities.some(({city}) => city && city === split.city)
+  );
+}
+
 function compareLocalities(candidate: Candidate): (Difference | null)[] {
   const {split, isNearbySearch} = candidate.hypothesis;
   if (isNearbySearch) {
     return ['nearbyLocality'];
+  }
+  if (candidate.locality.city && isServedByNamedCity(candidate)) {
+    return ['mailingCity'];
   }
   return [
     comparePart('city', split.city, candidate.locality.city) ??
@@ -108,13 +125,23 @@ function compareLocalities(candidate: Candidate): (Difference | null)[] {
   ];
 }
 
-/** Lists the ways in which a stored street differs from the address, apart from the house number. */
-export function compareCandidate(candidate: Candidate): Difference[] {
-  const {street, isPartial} = candidate.hypothesis.line;
-  const differences: (Difference | null)[] = [
+function compareStreets(candidate: Candidate): (Difference | null)[] {
+  const {street} = candidate.hypothesis.line;
+  if (candidate.comparison === 'related') {
+    return ['relatedName'];
+  }
+  return [
     compareNames(candidate),
     comparePart('streetType', street.streetType, candidate.streetType),
     comparePart('directional', street.directional, candidate.directional),
+  ];
+}
+
+/** Lists the ways in which a stored street differs from the address, apart from the house number. */
+export function compareCandidate(candidate: Candidate): Difference[] {
+  const {isPartial} = candidate.hypothesis.line;
+  const differences: (Difference | null)[] = [
+    ...compareStreets(candidate),
     ...compareLocalities(candidate),
     compareUrbanizations(candidate),
     isPartial ? 'partialLine' : null,

@@ -20,10 +20,27 @@ function createSimilarityCondition(column: 'base_name' | 'full_name'): string {
     AND levenshtein_less_equal(streets.${column}, input.${column}, ${MAX_EDIT_DISTANCE}) <= ${MAX_EDIT_DISTANCE}`;
 }
 
+/** A name shorter than this occurs within unrelated names. */
+const MIN_CONTAINED_NAME_LENGTH = 4;
+
+function createContainmentCondition(
+  outerName: string,
+  innerName: string,
+): string {
+  return `(length(${innerName}) >= ${MIN_CONTAINED_NAME_LENGTH}
+    AND ${innerName} IN (left(${outerName}, length(${innerName})), right(${outerName}, length(${innerName})))
+    AND ${outerName} !~ '[0-9]')`;
+}
+
 const NAME_CONDITIONS = {
   equal: 'streets.base_name = input.base_name',
   similar: `streets.base_name <> input.base_name
     AND (${createSimilarityCondition('base_name')} OR ${createSimilarityCondition('full_name')})`,
+  // One name extends the other ("Lower Main"), or a village calls its numbered route Main Street.
+  related: `streets.base_name <> input.base_name
+    AND (${createContainmentCondition('streets.base_name', 'input.base_name')}
+      OR ${createContainmentCondition('input.base_name', 'streets.base_name')}
+      OR (input.base_name = 'main' AND streets.street_type = 'route'))`,
 };
 
 export type NameComparison = keyof typeof NAME_CONDITIONS;
@@ -48,12 +65,16 @@ export interface Candidate extends StreetName {
   hypothesis: Hypothesis;
   locality: Locality;
   urbanization: string;
+  comparison: NameComparison;
   editDistance: number;
   /** The points with the house number's value, or else its neighbors. Without a house number, the median point. */
   points: NumberedPoint[] | null;
 }
 
-type CandidateRow = Omit<Candidate, 'hypothesis' | 'locality'> & {
+type CandidateRow = Omit<
+  Candidate,
+  'hypothesis' | 'locality' | 'comparison'
+> & {
   hypothesisIndex: number;
   localityIndex: number;
 };
@@ -98,6 +119,6 @@ export async function findCandidates(
   return rows.map(row => {
     const hypothesis = getElement(hypotheses, row.hypothesisIndex);
     const locality = getElement(hypothesis.localities, row.localityIndex);
-    return {hypothesis, locality, ...row};
+    return {hypothesis, locality, comparison, ...row};
   });
 }

@@ -105,6 +105,11 @@ export async function geocodeAddresses(
 
   await addCandidates(scope.db, searches, 'equal');
   await addCandidates(scope.db, searches.filter(isUnresolved), 'similar');
+  await addCandidates(
+    scope.db,
+    searches.filter(({match}) => !match),
+    'related',
+  );
   await addNearbyCandidates(scope, searches.filter(isUnresolved));
 
   return searches.map(search => search.match ?? getCentroidLocation(search));

@@ -30,9 +30,11 @@ const FINDINGS: Record<
   oneTypo: {penalty: 9, precision: 'street'},
   twoTypos: {penalty: 15, precision: 'street'},
 
+  mailingCity: {penalty: 7, precision: 'approximate'},
+  relatedName: {penalty: 11, precision: 'approximate'},
   cityTypeConflict: {penalty: 9, precision: 'approximate'},
   cityConflict: {penalty: 12, precision: 'approximate'},
-  streetTypeConflict: {penalty: 12, precision: 'approximate'},
+  streetTypeConflict: {penalty: 11, precision: 'approximate'},
   numberDistant: {penalty: 14, precision: 'approximate'},
   numberOmitted: {penalty: 14, precision: 'approximate'},
   directionalConflict: {penalty: 16, precision: 'approximate'},
