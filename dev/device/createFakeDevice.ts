@@ -127,6 +127,9 @@ export function createFakeDevice({
     },
     push: createFakePushGateway(),
     alerts: createFakeLocalAlerts(phone),
+    crashReporter: {
+      reportError: error => recordOutput(phone, 'reportedErrors', error),
+    },
     generateId: () => crypto.randomUUID(),
     getLanguageCodes: () => phone.getState().languageCodes,
     BarcodeCamera: createFakeBarcodeCamera(phone),

@@ -37,6 +37,7 @@ interface PhoneOutputs {
   openedUrls: string[];
   keepAwakeTags: string[];
   shownAlerts: LocalAlert[];
+  reportedErrors: unknown[];
 }
 
 /** The state behind the fake device. Tests and the preview's panel set its inputs and read its outputs. */
@@ -61,6 +62,7 @@ export function createFakePhone(): FakePhone {
     openedUrls: [],
     keepAwakeTags: [],
     shownAlerts: [],
+    reportedErrors: [],
   }));
 }
 

@@ -8,21 +8,21 @@ export function BarcodeCamera({
   isTorchOn,
   onCode,
   onError,
-}: BarcodeCameraProps): ReactElement | null {
-  const device = useCameraDevice('back');
+}: BarcodeCameraProps): ReactElement {
+  const hasTorch = useCameraDevice('back')?.hasTorch;
   const output = useBarcodeOutput({onCode, onError});
-  if (!device) {
-    return null;
-  }
-
   const torchMode = isTorchOn ? 'on' : 'off';
+
   return (
     <Camera
       style={StyleSheet.absoluteFill}
-      device={device}
+      // Given a position, a phone without that camera reports it to onError.
+      device="back"
       outputs={[output]}
       isActive
-      torchMode={device.hasTorch ? torchMode : undefined}
+      torchMode={hasTorch ? torchMode : undefined}
+      // Android's default SurfaceView supports neither rounded corners nor views above it.
+      implementationMode="compatible"
       allowHapticsAndSystemSoundsPlayback
       onError={onError}
     />

@@ -34,6 +34,8 @@ export function SignaturePad({
       <SignatureCanvas
         ref={canvasRef}
         webStyle={WEB_STYLE}
+        // Keeps Android's ScrollView from taking a stroke before onBegin reaches JavaScript.
+        nestedScrollEnabled
         penColor={inkColor}
         backgroundColor={paperColor}
         onBegin={() => onDrawingChange(true)}

@@ -19,6 +19,9 @@ import type {
 } from '@/shared/device/map';
 import {getMapBounds} from '@/shared/lib/getMapBounds';
 
+/** Fewer points draw nothing, and the library passes even an empty list to the map SDK. */
+const MIN_SHAPE_POINT_COUNT = 2;
+
 function convertToCoordinate({lat, lng}: LatLng): Coordinate {
   return {latitude: lat, longitude: lng};
 }
@@ -52,6 +55,8 @@ function MapView({
 
   return (
     <NativeMapView
+      // Android reads userInterfaceStyle only when it creates the map.
+      key={colorScheme}
       ref={mapRef}
       style={StyleSheet.absoluteFill}
       provider={provider}
@@ -99,7 +104,10 @@ function MapMarker({
   );
 }
 
-function MapPolyline({points, color}: MapShapeProps): ReactElement {
+function MapPolyline({points, color}: MapShapeProps): ReactElement | null {
+  if (points.length < MIN_SHAPE_POINT_COUNT) {
+    return null;
+  }
   return (
     <Polyline
       coordinates={points.map(convertToCoordinate)}
@@ -109,7 +117,14 @@ function MapPolyline({points, color}: MapShapeProps): ReactElement {
   );
 }
 
-function MapPolygon({points, color, fillColor}: MapPolygonProps): ReactElement {
+function MapPolygon({
+  points,
+  color,
+  fillColor,
+}: MapPolygonProps): ReactElement | null {
+  if (points.length < MIN_SHAPE_POINT_COUNT) {
+    return null;
+  }
   return (
     <Polygon
       coordinates={points.map(convertToCoordinate)}

@@ -3,7 +3,8 @@ import {uuid} from 'expo-modules-core';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import {createSocketPushGateway} from '@/shared/live/createSocketPushGateway';
 import {BarcodeCamera} from './BarcodeCamera';
-import {connectivity} from './connectivity';
+import {createConnectivity} from './createConnectivity';
+import {createCrashReporter} from './createCrashReporter';
 import {createLocalAlerts} from './createLocalAlerts';
 import {createMapComponents} from './createMapComponents';
 import {createSoundPlayer} from './createSoundPlayer';
@@ -29,10 +30,11 @@ export function createNativeDevice({
   hasGoogleMapsKey: boolean;
 }): DeviceServices {
   return {
+    crashReporter: createCrashReporter(),
     tokenStorage,
     storage,
     files,
-    connectivity,
+    connectivity: createConnectivity(),
     // Expo's fetch cannot upload a file by its URI.
     httpAdapter: 'xhr',
     permissions,

@@ -1,12 +1,15 @@
-import {Vibration} from 'react-native';
+import {Platform, Vibration} from 'react-native';
 import Sound from 'react-native-sound';
 import type {SoundName, SoundPlayer} from '@/shared/device/system';
 
-/** Alternating pauses and pulses, in milliseconds. */
-const VIBRATION_PATTERNS: Record<SoundName, number[]> = {
-  accepted: [0, 40],
-  repeated: [0, 60, 80, 60],
-  rejected: [0, 250, 100, 250, 100, 250],
+/** In milliseconds. Android alternates pauses and pulses; iOS lists the delay before each 400 ms pulse. */
+const VIBRATION_PATTERNS: Record<
+  SoundName,
+  {android: number[]; ios: number[]}
+> = {
+  accepted: {android: [0, 40], ios: [0]},
+  repeated: {android: [0, 60, 80, 60], ios: [0, 550]},
+  rejected: {android: [0, 250, 100, 250, 100, 250], ios: [0, 550, 550]},
 };
 
 export function createSoundPlayer(): SoundPlayer {
@@ -23,6 +26,10 @@ export function createSoundPlayer(): SoundPlayer {
       // Android ignores play() while the same sound is playing.
       sounds[name].stop(() => sounds[name].play());
     },
-    playVibration: name => Vibration.vibrate(VIBRATION_PATTERNS[name]),
+    playVibration(name) {
+      // iOS ignores vibrate() while another pattern is running.
+      Vibration.cancel();
+      Vibration.vibrate(Platform.select(VIBRATION_PATTERNS[name]));
+    },
   };
 }

@@ -1,9 +1,23 @@
 import {
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
 import type {DocumentPicker} from '@/shared/device/files';
+
+/** React Native cannot measure a `content://` stream from a cloud drive, so uploading one fails. */
+async function copyToCache(uri: string): Promise<string> {
+  // The library puts each copy in a new directory.
+  const [copy] = await keepLocalCopy({
+    files: [{uri, fileName: 'document'}],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
 
 export const documentPicker: DocumentPicker = {
   async pickDocument() {
@@ -11,7 +25,7 @@ export const documentPicker: DocumentPicker = {
       // No type filter: Android providers report CSV under many types. The server detects the format.
       const [{uri, name, type}] = await pick();
       return {
-        uri,
+        uri: await copyToCache(uri),
         name: name ?? 'file',
         mediaType: type ?? 'application/octet-stream',
       };

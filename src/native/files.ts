@@ -2,22 +2,38 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
+  mkdir,
   readFile,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'base64-js';
-import type {FileSystem} from '@/shared/device/files';
+import type {FileDirectory, FileSystem} from '@/shared/device/files';
+import {convertUriToPath} from './convertUriToPath';
+
+const DIRECTORY_PATHS: Record<FileDirectory, string> = {
+  documents: `${DocumentDirectoryPath}/tramo`,
+  cache: `${CachesDirectoryPath}/tramo`,
+};
 
 export const files: FileSystem = {
   getUri: (directory, fileName) =>
-    `file://${directory === 'cache' ? CachesDirectoryPath : DocumentDirectoryPath}/${fileName}`,
-  hasFile: exists,
-  readFile: async uri => toByteArray(await readFile(uri, 'base64')),
-  writeFile: (uri, bytes) => writeFile(uri, fromByteArray(bytes), 'base64'),
+    encodeURI(`file://${DIRECTORY_PATHS[directory]}/${fileName}`),
+  hasFile: uri => exists(convertUriToPath(uri)),
+  readFile: async uri =>
+    toByteArray(await readFile(convertUriToPath(uri), 'base64')),
+  async writeFile(uri, bytes) {
+    const path = convertUriToPath(uri);
+    // Without this attribute, iOS would copy queued photos and signatures to iCloud.
+    await mkdir(path.slice(0, path.lastIndexOf('/')), {
+      NSURLIsExcludedFromBackupKey: true,
+    });
+    await writeFile(path, fromByteArray(bytes), 'base64');
+  },
   async deleteFile(uri) {
-    if (await exists(uri)) {
-      await unlink(uri);
+    const path = convertUriToPath(uri);
+    if (await exists(path)) {
+      await unlink(path);
     }
   },
   // React Native's FormData streams a file from this descriptor.

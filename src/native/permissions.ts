@@ -36,8 +36,13 @@ async function readIosLocation(
   return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
 }
 
-const readLocationPermission =
-  Platform.OS === 'ios' ? readIosLocation : readAndroidLocation;
+function readLocationPermission(
+  getStatuses: typeof checkMultiple,
+): Promise<LocationPermission> {
+  return Platform.OS === 'ios'
+    ? readIosLocation(getStatuses)
+    : readAndroidLocation(getStatuses);
+}
 
 export function checkLocationPermission(): Promise<LocationPermission> {
   return readLocationPermission(checkMultiple);

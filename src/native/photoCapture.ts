@@ -1,30 +1,29 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {launchCamera} from 'react-native-image-picker';
 import type {PhotoCapture} from '@/shared/device/capture';
+import {files} from './files';
 
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.6;
 
-async function resizePhoto(
-  uri: string,
-  width: number,
-  height: number,
-): Promise<string> {
+/** Returns the URI of an upright, smaller copy without EXIF data. */
+async function resizePhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_SIDE_PX) {
-    // Passing both sides would distort the image.
-    context.resize(
-      width > height ? {width: MAX_SIDE_PX} : {height: MAX_SIDE_PX},
-    );
+  // Unlike the picker's dimensions, the decoded image's reflect every EXIF orientation.
+  const original = await context.renderAsync();
+  const scale = MAX_SIDE_PX / Math.max(original.width, original.height);
+  if (scale < 1) {
+    context.resize({width: Math.round(original.width * scale)});
   }
-  const image = await context.renderAsync();
+  const resized = await context.renderAsync();
   try {
-    return (
-      await image.saveAsync({format: SaveFormat.JPEG, compress: JPEG_QUALITY})
-    ).uri;
+    const file = await resized.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
+    return file.uri;
   } finally {
-    image.release();
-    context.release();
+    [original, resized, context].forEach(object => object.release());
   }
 }
 
@@ -36,10 +35,14 @@ export const photoCapture: PhotoCapture = {
     if (didCancel) {
       return null;
     }
-    const {uri, width = 0, height = 0} = assets?.[0] ?? {};
-    if (!uri) {
+    const originalUri = assets?.[0]?.uri;
+    if (!originalUri) {
       throw new Error(`launchCamera returned no photo: errorCode=${errorCode}`);
     }
-    return resizePhoto(uri, width, height);
+    try {
+      return await resizePhoto(originalUri);
+    } finally {
+      await files.deleteFile(originalUri);
+    }
   },
 };

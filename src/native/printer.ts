@@ -1,13 +1,13 @@
-import {Platform} from 'react-native';
 import RNPrint from 'react-native-print';
 import type {Printer} from '@/shared/device/files';
+import {convertUriToPath} from './convertUriToPath';
 
 export const printer: Printer = {
   async printPdf({uri, name}) {
     const jobName: unknown = await RNPrint.print({
-      filePath: uri.replace('file://', ''),
+      filePath: convertUriToPath(uri),
       jobName: name,
     });
-    return Platform.OS === 'ios' && !jobName ? 'canceled' : 'printed';
+    return jobName ? 'printed' : 'canceled';
   },
 };

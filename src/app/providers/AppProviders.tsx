@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import type {AppServices} from '@/shared/services/AppServices';
 import {ToastHost} from '@/shared/ui/ToastHost';
+import {ErrorBoundary} from './ErrorBoundary';
 import {LocaleProvider} from './LocaleProvider';
 import {ServicesProvider} from './ServicesProvider';
 import {ThemedNavigationContainer, ThemeProvider} from './ThemeProvider';
@@ -30,10 +31,14 @@ export function AppProviders({
         <ServicesProvider services={services}>
           <LocaleProvider>
             <ThemeProvider>
-              <ThemedNavigationContainer>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-              </ThemedNavigationContainer>
-              <ToastHost />
+              <ErrorBoundary services={services}>
+                <ThemedNavigationContainer>
+                  <BottomSheetModalProvider>
+                    {children}
+                  </BottomSheetModalProvider>
+                </ThemedNavigationContainer>
+                <ToastHost />
+              </ErrorBoundary>
             </ThemeProvider>
           </LocaleProvider>
         </ServicesProvider>

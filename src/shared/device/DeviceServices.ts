@@ -16,7 +16,13 @@ import type {LocationService, Permissions} from './location';
 import type {MapComponents} from './map';
 import type {LocalAlerts, PushGateway} from './push';
 import type {KeyValueStorage, TokenStorage} from './storage';
-import type {Connectivity, KeepAwake, Links, SoundPlayer} from './system';
+import type {
+  Connectivity,
+  CrashReporter,
+  KeepAwake,
+  Links,
+  SoundPlayer,
+} from './system';
 
 /** Everything the app needs from the phone. An entry point hands one implementation to `createApp`. */
 export interface DeviceServices {
@@ -36,6 +42,7 @@ export interface DeviceServices {
   keepAwake: KeepAwake;
   push: PushGateway;
   alerts: LocalAlerts;
+  crashReporter: CrashReporter;
   /** Returns a random UUID. */
   generateId: () => string;
   /** Returns the ISO 639-1 codes of the phone's preferred languages, in order. */

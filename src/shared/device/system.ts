@@ -20,3 +20,8 @@ export interface KeepAwake {
   /** Keeps the screen on until the returned function is called. */
   acquireLock(tag: string): () => void;
 }
+
+export interface CrashReporter {
+  /** Records an error from which the app recovered. It neither throws nor waits for the network. */
+  reportError(error: unknown): void;
+}

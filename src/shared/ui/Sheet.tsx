@@ -4,7 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -62,19 +68,22 @@ export function Sheet({
     isPresented.current = isOpen;
   }, [isOpen]);
 
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  // The newest listener gets the press, so subscribing only on opening makes Back close the top sheet.
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
+      handleBackPress,
     );
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isOpen]);
 
   function handleDismiss(): void {
     if (isPresented.current) {

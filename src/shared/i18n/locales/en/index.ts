@@ -5,6 +5,7 @@ import {dashboard} from './dashboard';
 import {driver} from './driver';
 import {imports} from './imports';
 import {proofs} from './proofs';
+import {recovery} from './recovery';
 import {routes} from './routes';
 import {settlements} from './settlements';
 import {shipments} from './shipments';
@@ -17,6 +18,7 @@ export const en = {
   ...driver,
   ...imports,
   ...proofs,
+  ...recovery,
   ...routes,
   ...settlements,
   ...shipments,
