@@ -25,6 +25,19 @@ const CROSS_SLICE_IMPORTS = {
   message: 'Import from another slice or layer through the @/ alias.',
 };
 
+/** TypeScript's `lib` setting rejects the other built-ins that Hermes lacks. */
+const BUILT_INS_MISSING_FROM_HERMES = [
+  {object: 'Intl', property: 'DisplayNames'},
+  {object: 'Intl', property: 'ListFormat'},
+  {object: 'Intl', property: 'Locale'},
+  {object: 'Intl', property: 'PluralRules'},
+  {object: 'Intl', property: 'RelativeTimeFormat'},
+  {property: 'formatToParts'},
+].map(builtIn => ({
+  ...builtIn,
+  message: 'Hermes does not implement it on both platforms.',
+}));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -97,6 +110,13 @@ export default defineConfig(
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    files: ['{src,domain}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': ['error', ...BUILT_INS_MISSING_FROM_HERMES],
+    },
   },
   restrictLayerImports('app', ['app', 'features', 'entities', 'shared']),
   restrictLayerImports('features', ['entities', 'shared']),

@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
 import {runScript} from '@tramo/server/cli/script.ts';
@@ -21,6 +22,15 @@ function findLanAddress(): string {
     throw new Error('--lan requires a network interface with an IPv4 address');
   }
   return lanInterface.address;
+}
+
+/** The JavaScript of a debug build must see the key that its native build contains. */
+function readGoogleMapsApiKey(): string {
+  return execFileSync(
+    process.execPath,
+    ['scripts/printBuildSetting.cjs', 'googleMapsApiKey'],
+    {encoding: 'utf8'},
+  );
 }
 
 runScript(async () => {
@@ -56,7 +66,11 @@ runScript(async () => {
       {
         name: 'metro',
         command: `expo start dev --web --port ${settings.METRO_PORT} ${lan ? '--lan' : '--localhost'}`,
-        env: {...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl},
+        env: {
+          ...OFFLINE_EXPO_ENVIRONMENT,
+          EXPO_PUBLIC_API_URL: apiUrl,
+          EXPO_PUBLIC_GOOGLE_MAPS_API_KEY: readGoogleMapsApiKey(),
+        },
       },
     ],
     {killOthersOn: ['failure', 'success']},

@@ -1,4 +1,5 @@
-<?xml version="1.0" encoding="UTF-8" standalone="yes"?>
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
+    <color name="brand">#17488F</color>
+    <color name="control">@color/brand</color>
+    <color name="page">#F3F6FA</color>
 </resources>

@@ -1,0 +1,9 @@
+<!-- Android 7 has no adaptive icons. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item>
+        <shape android:shape="oval">
+            <solid android:color="@color/brand" />
+        </shape>
+    </item>
+    <item android:drawable="@drawable/logo_mark" />
+</layer-list>
