@@ -52,11 +52,11 @@ const VIOLATION_QUERIES = {
     JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
     CROSS JOIN LATERAL (VALUES (shipments.client_id), (routes.driver_id)) AS party (id)
     WHERE proofs.company_id = $1 AND (${IS_APPLIED_SUCCESS})::int <> (
-      SELECT coalesce(sum(CASE WHEN is_reversal THEN -1 ELSE 1 END), 0)
+      SELECT coalesce(sum(CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END), 0)
       FROM (
-        SELECT company_id, proof_id, party_id, is_reversal FROM unsettled_work
+        SELECT company_id, proof_id, party_id, reversed_number FROM unsettled_work
         UNION ALL
-        SELECT company_id, proof_id, party_id, reversed_number IS NOT NULL FROM settled_work
+        SELECT company_id, proof_id, party_id, reversed_number FROM settled_work
       ) work
       WHERE company_id = $1 AND proof_id = proofs.id AND party_id = party.id)`,
 
@@ -77,6 +77,10 @@ const VIOLATION_QUERIES = {
 
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
+
+  'a shipment counts its received and loaded boxes': selectShipments(`
+    (received_box_count, loaded_box_count) <> (
+      SELECT count(received_at), count(loaded_at) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 };
 
 export interface InvariantViolation {

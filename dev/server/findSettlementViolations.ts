@@ -7,7 +7,7 @@ const CHECKS = [
    FROM (
      SELECT proof_id, party_id, CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END AS sign FROM settled_work
      UNION ALL
-     SELECT proof_id, party_id, CASE WHEN is_reversal THEN -1 ELSE 1 END FROM unsettled_work
+     SELECT proof_id, party_id, CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END FROM unsettled_work
      UNION ALL
      SELECT proofs.id, unnest(ARRAY[client_id, driver_id]), -1
      FROM proofs

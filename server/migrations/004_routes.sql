@@ -1,6 +1,6 @@
 CREATE TABLE routes (
   company_id uuid NOT NULL,
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  id uuid NOT NULL DEFAULT generate_ordered_id(),
   number integer NOT NULL,
   driver_id uuid NOT NULL,
   date date NOT NULL,
@@ -17,7 +17,7 @@ CREATE INDEX ON routes (company_id, state) WHERE state <> 'closed';
 
 CREATE TABLE stops (
   company_id uuid NOT NULL,
-  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  id uuid NOT NULL DEFAULT generate_ordered_id(),
   creation_order bigint GENERATED ALWAYS AS IDENTITY,
   route_id uuid NOT NULL,
   shipment_id uuid NOT NULL,
@@ -33,8 +33,9 @@ CREATE TABLE stops (
   UNIQUE (company_id, route_id, seq) DEFERRABLE,
   CHECK ((dispatched_proof_rules IS NULL) = (dispatched_at IS NULL))
 );
-CREATE UNIQUE INDEX stops_one_pending_per_shipment ON stops (company_id, shipment_id) WHERE state = 'pending';
-CREATE INDEX ON stops (company_id, shipment_id);
+-- NULLs never conflict, so only pending stops do. The planner would take a partial index for empty after
+-- a night's ANALYZE, and read every pending stop of the company to find one route's.
+CREATE UNIQUE INDEX stops_one_pending_per_shipment ON stops (company_id, shipment_id, nullif(state = 'pending', false));
 
 ALTER TABLE routes ADD FOREIGN KEY (company_id, start_stop_id) REFERENCES stops ON DELETE SET NULL (start_stop_id);
 CREATE INDEX ON routes (company_id, start_stop_id);

@@ -10,12 +10,25 @@ function convertToCamelCase(columnName: string): string {
   );
 }
 
+/**
+ * PostgreSQL estimates one row for a company that its statistics have not seen. It then reads the company
+ * through any index and joins quadratically. It cannot see the value of a subquery, so it plans for the
+ * largest company instead, and that plan serves every company.
+ */
+function hideCompanyFromPlanner(text: string): string {
+  return text.replace(
+    /\bcompany_id = (?<parameter>\$\d+)/g,
+    'company_id = (SELECT $<parameter>::uuid)',
+  );
+}
+
 async function sendQuery<Row>(
   db: Database,
   query: pg.QueryConfig,
 ): Promise<Row[]> {
   const {fields, rows} = await db.query<unknown[]>({
     ...query,
+    text: hideCompanyFromPlanner(query.text),
     rowMode: 'array',
   });
   const keys = fields.map(field => convertToCamelCase(field.name));

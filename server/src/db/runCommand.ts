@@ -1,5 +1,6 @@
 import {DomainError, type ChangeMessage} from '@tramo/domain';
 import type {CommandContext, RequestContext} from '../context.ts';
+import {enqueueCommand} from './enqueueCommand.ts';
 import {executeStatement, queryOptionalRow} from './query.ts';
 import {runTransaction} from './runTransaction.ts';
 
@@ -15,14 +16,16 @@ export async function runCommand<Result>(
 ): Promise<Result> {
   const changes: ChangeMessage[] = [];
   const {companyId, dependencies} = context;
-  const result = await runTransaction(
-    dependencies.pool,
-    db =>
-      runIdempotently(
-        {...context, db, publishChange: change => changes.push(change)},
-        command,
-      ),
-    companyId,
+  const result = await enqueueCommand(companyId, () =>
+    runTransaction(
+      dependencies.pool,
+      db =>
+        runIdempotently(
+          {...context, db, publishChange: change => changes.push(change)},
+          command,
+        ),
+      companyId,
+    ),
   );
   changes.forEach(message =>
     dependencies.changePublisher.publishChange({companyId, message}),

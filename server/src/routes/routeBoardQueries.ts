@@ -50,7 +50,7 @@ export async function countReturnedShipments({
 }: CompanyScope): Promise<number> {
   const {count} = await queryRow<{count: number}>(
     db,
-    "SELECT count(*) FROM shipments WHERE company_id = $1 AND is_open AND state = 'returned'",
+    "SELECT count(*) FROM shipments WHERE company_id = $1 AND state = 'returned'",
     [companyId],
   );
   return count;

@@ -32,9 +32,7 @@ export const SELECT_ROUTE_SUMMARIES = `
            count(*) FILTER (WHERE stops.state = 'done') AS done_stop_count,
            count(*) FILTER (WHERE stops.state = 'failed') AS failed_stop_count,
            coalesce(sum(box_count), 0) AS total_box_count,
-           coalesce(sum((
-             SELECT count(loaded_at) FROM boxes WHERE boxes.company_id = $1 AND boxes.shipment_id = stops.shipment_id
-           )), 0) AS loaded_box_count,
+           coalesce(sum(loaded_box_count), 0) AS loaded_box_count,
            coalesce(sum(weight_lb), 0) AS weight_lb
     FROM stops
     JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id

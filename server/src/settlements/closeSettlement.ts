@@ -61,18 +61,13 @@ async function recordSettledWork(
   {db, companyId}: CompanyScope,
   {id, partyId, periodFrom, periodTo}: Settlement,
 ): Promise<void> {
-  const condition = buildDraftWorkCondition('$2', '$3', '$4');
-  const values = [companyId, partyId, periodFrom, periodTo];
   await queryRowsUnprepared(
     db,
-    `INSERT INTO settled_work (settlement_id, ${COPIED_WORK_COLUMNS})
-     SELECT $5, ${COPIED_WORK_COLUMNS} FROM unsettled_work_details WHERE ${condition}`,
-    [...values, id],
-  );
-  await queryRowsUnprepared(
-    db,
-    `DELETE FROM unsettled_work WHERE ${condition}`,
-    values,
+    `WITH work AS (
+       DELETE FROM unsettled_work WHERE ${buildDraftWorkCondition('$2', '$3', '$4')} RETURNING ${COPIED_WORK_COLUMNS}
+     )
+     INSERT INTO settled_work (settlement_id, ${COPIED_WORK_COLUMNS}) SELECT $5, * FROM work`,
+    [companyId, partyId, periodFrom, periodTo, id],
   );
 }
 

@@ -46,7 +46,7 @@ function listUnsettledWork(
     `SELECT draft.index, route_work.*
      FROM ${DRAFTS}, LATERAL (
        SELECT ${buildRouteWorkColumns('party_id = ANY($5) OR reversed_number IS NOT NULL')}, is_late
-       FROM unsettled_work_details work
+       FROM unsettled_work work
        WHERE ${buildDraftWorkCondition('draft.party_id', 'period_from', 'period_to')}
        GROUP BY route_id, party_id, date, reversed_number, is_late
      ) AS route_work`,

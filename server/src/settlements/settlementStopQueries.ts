@@ -26,7 +26,7 @@ function buildWorkSource(
 ): {source: string; values: unknown[]} {
   const isDraft = state === 'draft';
   const rows = isDraft
-    ? `unsettled_work_details WHERE ${buildDraftWorkCondition('$2', '$3', '$4')}`
+    ? `unsettled_work WHERE ${buildDraftWorkCondition('$2', '$3', '$4')}`
     : 'settled_work WHERE company_id = $1 AND party_id = $2 AND settlement_id = $4';
   return {
     source: `(

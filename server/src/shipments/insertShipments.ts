@@ -1,6 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import {
   getBoxBarcodes,
+  getElement,
   getReservedCodes,
   type NewShipment,
   type ShipmentLocation,
@@ -8,7 +8,8 @@ import {
 import {insertBoxes} from '../boxes/boxQueries.ts';
 import {getBarcodeAliases, insertScanAliases} from '../boxes/scanAliases.ts';
 import type {CommandContext} from '../context.ts';
-import {executeStatement, extractColumns} from '../db/query.ts';
+import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
+import {analyzeInsertedRows} from '../db/refreshStatistics.ts';
 import {findZoneId} from '../zones/findZoneId.ts';
 import {listActiveZonesByAge} from '../zones/zoneQueries.ts';
 import {appendShipmentEvents} from './shipmentEvents.ts';
@@ -22,9 +23,14 @@ export async function insertShipments(
   shipments: LocatedShipment[],
 ): Promise<string[]> {
   const zones = await listActiveZonesByAge(context);
-  const rows = shipments.map(shipment => ({
+  const newIds = await queryRows<{id: string}>(
+    context.db,
+    'SELECT generate_ordered_id() AS id FROM generate_series(1, $1::int)',
+    [shipments.length],
+  );
+  const rows = shipments.map((shipment, index) => ({
     ...shipment,
-    id: randomUUID(),
+    id: getElement(newIds, index).id,
     zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
     hasChosenZone: shipment.zoneId !== null,
     serviceDate: shipment.serviceDate ?? context.company.today,
@@ -66,6 +72,7 @@ export async function insertShipments(
       ]),
     ],
   );
+  await analyzeInsertedRows(context.db, rows.length);
   await insertBoxes(
     context,
     rows.flatMap(row =>
@@ -76,6 +83,7 @@ export async function insertShipments(
       })),
     ),
   );
+  await analyzeInsertedRows(context.db, rows.length);
   await insertScanAliases(
     context,
     rows.flatMap(row =>

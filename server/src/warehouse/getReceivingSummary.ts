@@ -10,7 +10,7 @@ import {MISSING_BOX_COLUMNS} from '../boxes/boxQueries.ts';
 import type {RequestContext} from '../context.ts';
 import {queryRows} from '../db/query.ts';
 import {getTodayParameters} from '../shipments/todayScope.ts';
-import {FROM_INBOUND_BOXES} from './getReceivingProgress.ts';
+import {IS_INBOUND_SHIPMENT} from './getReceivingProgress.ts';
 
 type ClientSummary = ReceivingSummary['clients'][number];
 
@@ -31,19 +31,31 @@ async function summarizeClients({
 }: RequestContext): Promise<ClientSummary[]> {
   const clients = await queryRows<Omit<ClientSummary, 'missingBoxes'>>(
     db,
-    `SELECT client_id AS id, clients.name, count(*) AS expected_box_count, count(received_at) AS received_box_count,
-            count(*) - count(received_at) AS missing_box_count
-     ${FROM_INBOUND_BOXES}
-     GROUP BY client_id, clients.name
-     ORDER BY clients.name`,
+    `SELECT totals.*, name, expected_box_count - received_box_count AS missing_box_count
+     FROM (
+       SELECT client_id AS id, sum(box_count) AS expected_box_count, sum(received_box_count) AS received_box_count
+       FROM shipments
+       WHERE ${IS_INBOUND_SHIPMENT}
+       GROUP BY client_id
+     ) totals
+     JOIN clients ON clients.company_id = $1 AND clients.id = totals.id
+     ORDER BY name`,
     getTodayParameters(company),
   );
   const rows = await queryRows<MissingBoxRow>(
     db,
     `SELECT ${MISSING_BOX_COLUMNS}, json_build_object('id', client_id, 'name', clients.name) AS party
-     ${FROM_INBOUND_BOXES} AND received_at IS NULL
+     FROM (
+       SELECT id, client_id, type, tracking_code, recipient_name, box_count,
+              row_number() OVER (PARTITION BY client_id ORDER BY tracking_code) AS position
+       FROM shipments
+       WHERE ${IS_INBOUND_SHIPMENT} AND received_box_count < box_count
+     ) shipments
+     JOIN boxes ON boxes.company_id = $1 AND boxes.shipment_id = shipments.id
+     JOIN clients ON clients.company_id = $1 AND clients.id = client_id
+     WHERE position <= $4 AND received_at IS NULL
      ORDER BY tracking_code, boxes.number`,
-    getTodayParameters(company),
+    [...getTodayParameters(company), MAX_LISTED_BOX_COUNT],
   );
   const rowsByClientId = groupBy(rows, row => row.party.id);
   return clients.map(client => ({
@@ -71,7 +83,7 @@ async function summarizeDrivers({
        ORDER BY stops.dispatched_at DESC NULLS LAST, routes.number DESC
        LIMIT 1
      ) driver
-     WHERE shipments.company_id = $1 AND is_open AND shipments.state IN ('failed', 'returned', 'picked')
+     WHERE shipments.company_id = $1 AND shipments.state IN ('failed', 'returned', 'picked')
        AND boxes.state = 'on_vehicle'
      ORDER BY driver.name, tracking_code, boxes.number`,
     [companyId],

@@ -1,0 +1,109 @@
+import {importEndpoints} from '@tramo/domain';
+import {runTransaction} from '@tramo/server/db/runTransaction.ts';
+import {saveImport} from '@tramo/server/imports/saveImport.ts';
+import {findScanMatch} from '@tramo/server/warehouse/findScanMatch.ts';
+import {afterEach, beforeEach, expect, test} from 'vitest';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../dev/server/databaseAdmin.ts';
+import {buildManifest, uploadFile} from '../support/manifestFiles.ts';
+import {startRealServer} from '../support/startRealServer.ts';
+import {createTestCompany} from '../support/testCompany.ts';
+
+// Plans depend on the statistics of the whole database, so each test has a database of its own.
+let databaseUrl;
+let server;
+let company;
+
+beforeEach(async () => {
+  databaseUrl = await createTemporaryDatabase();
+  server = await startRealServer({databaseUrl});
+  company = await createTestCompany(server);
+});
+
+afterEach(async () => {
+  await server.stopServer();
+  await dropDatabase(databaseUrl);
+});
+
+function uploadRows(owner, codePrefix, rowCount) {
+  const codes = Array.from(
+    {length: rowCount},
+    (_, index) => `${codePrefix}${index}`,
+  );
+  return uploadFile(owner, buildManifest(...codes));
+}
+
+async function importRows(owner, codePrefix, rowCount) {
+  const {id} = await uploadRows(owner, codePrefix, rowCount);
+  await owner.admin.request(importEndpoints.save, {params: {id}, body: {}});
+}
+
+function runInTransaction(operation) {
+  return runTransaction(server.dependencies.pool, db =>
+    operation({
+      db,
+      company,
+      companyId: company.id,
+      user: company.admin.user,
+      now: new Date(),
+      publishChange: () => undefined,
+    }),
+  );
+}
+
+/** Returns the number of rows and index entries that `operation` reads in the transaction of `db`. */
+async function countRowsRead({db}, operation) {
+  const statement = `SELECT sum(pg_stat_get_xact_tuples_returned(oid)) FROM pg_class
+                     WHERE relnamespace = 'public'::regnamespace`;
+  const before = await db.query(statement);
+  await operation();
+  const after = await db.query(statement);
+  return after.rows[0].sum - before.rows[0].sum;
+}
+
+test('a scan reads only a few rows of a company that the statistics have not seen', async () => {
+  await importRows(await createTestCompany(server), 'OLD', 1500);
+  await server.dependencies.pool.query('ANALYZE');
+  await importRows(company, 'NEW', 500);
+
+  const rowCount = await runInTransaction(context =>
+    countRowsRead(context, () => findScanMatch(context, 'NEW250')),
+  );
+
+  expect(rowCount).toBeLessThan(20);
+});
+
+test('a large import does not reuse the plans that were made for nearly empty tables', async () => {
+  await importRows(company, 'FIRST', 1);
+  const smallBatch = await uploadRows(company, 'SMALL', 10);
+  const largeBatch = await uploadRows(company, 'LARGE', 1000);
+  await server.dependencies.pool.query('ANALYZE');
+
+  const rowCount = await runInTransaction(async context => {
+    await saveImport(context, smallBatch.id, false);
+    return countRowsRead(context, () =>
+      saveImport(context, largeBatch.id, false),
+    );
+  });
+
+  expect(rowCount / largeBatch.rows).toBeLessThan(50);
+});
+
+test('the server analyzes a table that has outgrown its statistics', async () => {
+  const {pool} = server.dependencies;
+
+  await pool.query(
+    `INSERT INTO zones (company_id, name, postal_codes) SELECT id, generate_series(1, 100), '{}' FROM companies;
+     SELECT pg_stat_force_next_flush()`,
+  );
+
+  await expect
+    .poll(
+      () =>
+        pool.query("SELECT reltuples FROM pg_class WHERE relname = 'zones'"),
+      {timeout: 10_000},
+    )
+    .toMatchObject({rows: [{reltuples: 100}]});
+});
