@@ -45,6 +45,21 @@ describe('editing', () => {
     expect(body).toMatchObject({precision: 'area', zoneName: 'Mayagüez'});
   });
 
+  test('a new address moves a delivery that is still on its route to that zone', async ({
+    company,
+  }) => {
+    await company.admin.request(zoneEndpoints.create, {
+      body: {name: 'Mayagüez', postalCodes: ['00680']},
+    });
+    const [stop] = (await createDispatchedRoute(company)).stops;
+
+    const {body} = await editShipment(company, stop.shipment, {
+      postalCode: '00680',
+    });
+
+    expect(body.zoneName).toBe('Mayagüez');
+  });
+
   test('a respelled address keeps its location', async ({company}) => {
     const shipment = await createShipment(company, {
       addressText: '1510 AVE PONCE DE LEON',

@@ -1,11 +1,15 @@
 import type {Shipment} from '@tramo/domain';
 import type {CommandContext} from '../context.ts';
-import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
+import {
+  executeStatement,
+  extractColumns,
+  queryRowsUnprepared,
+} from '../db/query.ts';
 import {findZoneId} from './findZoneId.ts';
 import {listActiveZonesByAge} from './zoneQueries.ts';
 
 /**
- * Assigns zones again to the unrouted shipments, or to those of them in `shipmentIds`.
+ * Assigns zones again to the shipments of `shipmentIds`, or else to all unrouted ones.
  * A zone that a user or a file chose stays while it is active.
  */
 export async function rezoneShipments(
@@ -14,14 +18,14 @@ export async function rezoneShipments(
 ): Promise<void> {
   const {db, companyId} = context;
   const zones = await listActiveZonesByAge(context);
-  const shipments = await queryRows<
+  const shipments = await queryRowsUnprepared<
     Pick<Shipment, 'id' | 'lat' | 'lng' | 'postalCode'>
   >(
     db,
     `SELECT id, lat, lng, postal_code
      FROM shipments
-     WHERE company_id = $1 AND is_open AND state IN ('manifested', 'received', 'returned')
-       AND ($2::uuid[] IS NULL OR id = ANY($2))
+     WHERE company_id = $1 AND is_open
+       AND (id = ANY($2) OR ($2 IS NULL AND state IN ('manifested', 'received', 'returned')))
        AND (has_chosen_zone AND zone_id = ANY($3)) IS NOT TRUE`,
     [companyId, shipmentIds, zones.map(zone => zone.id)],
   );
