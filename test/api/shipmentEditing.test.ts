@@ -101,6 +101,23 @@ describe('editing', () => {
     ).toBe('received');
   });
 
+  test('a lower box count keeps the box that was received', async ({
+    company,
+  }) => {
+    const shipment = await createShipment(company, {
+      trackingCode: 'A1',
+      boxCount: 2,
+    });
+    await receiveBoxes(company, shipment.boxes.slice(1));
+
+    const {body} = await editShipment(company, shipment, {boxCount: 1});
+
+    expect(body).toMatchObject({
+      state: 'received',
+      boxes: [{number: 1, barcode: 'A1-2'}],
+    });
+  });
+
   test('the box count is locked once routed', async ({company}) => {
     const [{shipment}] = (await createDraftRoute(company)).stops;
 

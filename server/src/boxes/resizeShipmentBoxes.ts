@@ -53,9 +53,33 @@ async function appendBoxes(
   );
 }
 
+/** Numbers the received boxes first and the expected ones last. */
+async function renumberBoxesByState(
+  {db, companyId}: CompanyScope,
+  {id, boxCount}: ResizedShipment,
+): Promise<void> {
+  // Uniqueness is checked per row, so the numbers pass through an unused range.
+  await executeStatement(
+    db,
+    'UPDATE boxes SET number = number + $3 WHERE company_id = $1 AND shipment_id = $2',
+    [companyId, id, boxCount],
+  );
+  await executeStatement(
+    db,
+    `UPDATE boxes SET number = sorted.number
+     FROM (
+       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', number) AS number
+       FROM boxes
+       WHERE company_id = $1 AND shipment_id = $2
+     ) sorted
+     WHERE company_id = $1 AND boxes.id = sorted.id`,
+    [companyId, id],
+  );
+}
+
 /**
- * Adds `expected` boxes or deletes the last ones. The other boxes keep their barcodes, which may be
- * printed already. The caller changes the shipment's state where the new boxes require it.
+ * Adds `expected` boxes, or deletes boxes, the received ones last. The others keep their barcodes, which
+ * may be printed already. The caller changes the shipment's state where the new boxes require it.
  */
 export async function resizeShipmentBoxes(
   scope: CompanyScope,
@@ -64,6 +88,8 @@ export async function resizeShipmentBoxes(
 ): Promise<void> {
   if (boxCount > shipment.boxCount) {
     await appendBoxes(scope, shipment, boxCount - shipment.boxCount);
+  } else if (boxCount < shipment.boxCount) {
+    await renumberBoxesByState(scope, shipment);
   }
   await executeStatement(
     scope.db,

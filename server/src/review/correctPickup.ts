@@ -17,30 +17,6 @@ import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
 import {getShipment} from '../shipments/shipmentQueries.ts';
 import {assertShipmentIsInReview} from './reviewQueries.ts';
 
-/** Numbers the received boxes first and the uncollected ones last, where a resize deletes them. */
-async function renumberBoxesByState(
-  {db, companyId}: CompanyScope,
-  {id, boxCount}: ShipmentWithBoxes,
-): Promise<void> {
-  // Uniqueness is checked per row, so the numbers pass through an unused range.
-  await executeStatement(
-    db,
-    'UPDATE boxes SET number = number + $3 WHERE company_id = $1 AND shipment_id = $2',
-    [companyId, id, boxCount],
-  );
-  await executeStatement(
-    db,
-    `UPDATE boxes SET number = sorted.number
-     FROM (
-       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', number) AS number
-       FROM boxes
-       WHERE company_id = $1 AND shipment_id = $2
-     ) sorted
-     WHERE company_id = $1 AND boxes.id = sorted.id`,
-    [companyId, id],
-  );
-}
-
 /** Leaves the pickup with `boxCount` boxes, each either received or awaited. */
 async function correctBoxes(
   scope: CompanyScope,
@@ -48,9 +24,7 @@ async function correctBoxes(
   boxCount: number,
 ): Promise<void> {
   assertReceivedBoxesRemain(shipment.boxes, boxCount);
-  if (boxCount < shipment.boxCount) {
-    await renumberBoxesByState(scope, shipment);
-  }
+
   await resizeShipmentBoxes(scope, shipment, boxCount);
   const boxes = await listBoxesOfShipments(scope, [shipment.id]);
   await updateBoxes(scope, collectBoxes(boxes, null));
