@@ -140,6 +140,16 @@ describe('leaving a stop behind', () => {
     expect([kind, boxes[1].state]).toEqual(['found', 'in_warehouse']);
   });
 
+  test('closes the gap in the stop numbers before the first load scan', async ({
+    company,
+  }) => {
+    const route = await createDraftRoute(company, TWO_STOPS);
+
+    await sendLeaveBehind(company.dispatcher, route, 0);
+
+    expect((await getRoute(company, route)).stops).toMatchObject([{seq: 1}]);
+  });
+
   test('is refused once all its boxes are loaded', async ({company}) => {
     const route = await createDraftRoute(company);
     await loadBoxes(company, route);

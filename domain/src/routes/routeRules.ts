@@ -1,5 +1,5 @@
 import type {User} from '../accounts/user.ts';
-import {DomainError} from '../errors/DomainError.ts';
+import {DomainError, requireRecord} from '../errors/DomainError.ts';
 import type {ShipmentType, ShipmentWithBoxes} from '../shipments/shipment.ts';
 import type {Route, RouteState, RouteSummary, Stop} from './route.ts';
 
@@ -13,6 +13,14 @@ export const ROUTABLE_STATES = {
 
 export function getPendingStops(route: Route): Stop[] {
   return route.stops.filter(stop => stop.state === 'pending');
+}
+
+export function getPendingStop(route: Route, stopId: string): Stop {
+  return requireRecord(
+    getPendingStops(route).find(({id}) => id === stopId),
+    'pending stop',
+    stopId,
+  );
 }
 
 /** Returns the stops that the route's totals count. */

@@ -9,6 +9,7 @@ import type {CommandContext} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {transitionShipments} from '../shipments/transitionShipments.ts';
+import {renumberStops} from './stopQueries.ts';
 
 /** Deletes pending stops of an undispatched route, and makes their shipments routable again. */
 export async function removeStops(
@@ -22,6 +23,10 @@ export async function removeStops(
     'DELETE FROM stops WHERE company_id = $1 AND id = ANY($2)',
     [context.companyId, stops.map(stop => stop.id)],
   );
+  // Stop numbers freeze at the first load scan, so only a draft closes the gap.
+  if (route.state === 'draft') {
+    await renumberStops(context, route.id);
+  }
   await unloadBoxes(
     context,
     stops.map(stop => stop.shipmentId),
