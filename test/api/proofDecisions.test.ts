@@ -1,4 +1,4 @@
-import {proofEndpoints} from '@tramo/domain';
+import {proofEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
@@ -11,6 +11,7 @@ import {
   closeRouteOfStop,
   createConflictingProofs,
   createDispatchedStop,
+  createReturnedStop,
   getStop,
   recordPickup,
   transferStop,
@@ -61,6 +62,21 @@ test('accepting a proof voids the applied one', async ({company}) => {
 test('accepting a proof delivers a canceled shipment', async ({company}) => {
   const stop = await createDispatchedStop(company);
   await cancelShipmentOfStop(company, stop);
+  const proof = await recordProof(company.driver, stop);
+
+  await company.admin.request(proofEndpoints.accept, {params: proof});
+
+  expect((await getShipment(company, stop.shipment)).state).toBe('delivered');
+});
+
+test('accepting a proof delivers a returned shipment that awaits an added box', async ({
+  company,
+}) => {
+  const stop = await createReturnedStop(company);
+  await company.dispatcher.request(shipmentEndpoints.update, {
+    params: stop.shipment,
+    body: {boxCount: 2},
+  });
   const proof = await recordProof(company.driver, stop);
 
   await company.admin.request(proofEndpoints.accept, {params: proof});

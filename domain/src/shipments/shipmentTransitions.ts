@@ -10,7 +10,7 @@ const NEXT_STATES: Record<
   Partial<Record<ShipmentState, ShipmentState[]>>
 > = {
   delivery: {
-    manifested: ['received', 'canceled'],
+    manifested: ['received', 'delivered', 'canceled'],
     received: ['routed', 'manifested', 'delivered', 'canceled'],
     routed: ['loaded', 'received', 'delivered', 'canceled'],
     loaded: ['out', 'routed', 'received', 'delivered', 'canceled'],
