@@ -64,3 +64,14 @@ test('gives an added box the next barcode that is not in use', async ({
 
   expect(boxes.map(box => box.barcode)).toEqual(['A1', 'A1-3', 'A1-4']);
 });
+
+test('creates one box per barcode when the box count is omitted', async ({
+  company,
+}) => {
+  const shipment = await createShipment(company, {barcodes: ['X1', 'X2']});
+
+  expect(shipment).toMatchObject({
+    boxCount: 2,
+    boxes: [{barcode: 'X1'}, {barcode: 'X2'}],
+  });
+});

@@ -40,12 +40,7 @@ export type Precision = (typeof PRECISIONS)[number];
 export const MAX_BOX_COUNT = 999;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
-export const barcodeSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .max(60)
-  .regex(PRINTABLE_ASCII);
+const barcodeSchema = z.string().trim().min(1).max(60).regex(PRINTABLE_ASCII);
 
 export const boxSchema = z
   .object({
@@ -124,22 +119,31 @@ export const newShipmentSchema = z
     lng: shipmentFields.lng.default(null),
     weightLb: shipmentFields.weightLb.default(0),
     volumeFt3: shipmentFields.volumeFt3.default(0),
-    boxCount: shipmentFields.boxCount.default(1),
+    /** Defaults to the number of `barcodes`, or else to 1. */
+    boxCount: shipmentFields.boxCount.optional(),
     instructionId: shipmentFields.instructionId.default(null),
     zoneId: shipmentFields.zoneId.default(null),
     notes: shipmentFields.notes.default(''),
     /** Defaults to the company's current date. */
     serviceDate: shipmentFields.serviceDate.optional(),
-    barcodes: z.array(barcodeSchema).max(MAX_BOX_COUNT).optional(),
+    barcodes: z.array(barcodeSchema).min(1).max(MAX_BOX_COUNT).optional(),
   })
-  .refine(({barcodes, boxCount}) => !barcodes || barcodes.length === boxCount, {
-    path: ['barcodes'],
-    error: 'Expected one barcode per box',
-  })
+  .refine(
+    ({barcodes, boxCount}) =>
+      !barcodes || !boxCount || barcodes.length === boxCount,
+    {
+      path: ['barcodes'],
+      error: 'Expected one barcode per box',
+    },
+  )
   .refine(({lat, lng}) => (lat === null) === (lng === null), {
     path: ['lng'],
     error: 'Expected both lat and lng, or neither',
-  });
+  })
+  .transform(shipment => ({
+    ...shipment,
+    boxCount: shipment.boxCount ?? shipment.barcodes?.length ?? 1,
+  }));
 export type NewShipment = z.output<typeof newShipmentSchema>;
 
 export type ShipmentLocation = Pick<Shipment, 'lat' | 'lng' | 'precision'>;
