@@ -173,3 +173,13 @@ test("rejects a copy to another company's driver", async ({
 
   expect((await sendCopy(company, driver)).status).toBe(404);
 });
+
+test('a deletion answers with the deleted rate', async ({company}) => {
+  const rate = await createRate(company);
+
+  const response = await company.admin.send(rateEndpoints.delete, {
+    params: rate,
+  });
+
+  expect(response).toMatchObject({status: 200, body: rate});
+});

@@ -202,6 +202,16 @@ describe('deleting a route', () => {
     });
   });
 
+  test('answers with the deleted route', async ({company}) => {
+    const route = await createDraftRoute(company);
+
+    const response = await company.dispatcher.send(routeEndpoints.delete, {
+      params: route,
+    });
+
+    expect(response).toMatchObject({status: 200, body: route});
+  });
+
   test('succeeds when its start stop is canceled', async ({company}) => {
     const route = await createDraftRoute(company);
     await company.dispatcher.request(routeEndpoints.reorder, {

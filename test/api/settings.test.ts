@@ -72,7 +72,7 @@ describe.for([...NAMED_RESOURCES, USER_RESOURCE])('$resource', definition => {
   test('an unreferenced record is deleted', async ({company}) => {
     const {body: record} = await createRecord(company, definition, 'Unused');
 
-    await company.admin.request(endpoints.remove, {params: record});
+    await company.admin.request(endpoints.delete, {params: record});
 
     const response = await company.admin.send(endpoints.get, {params: record});
     expect(response.status).toBe(404);
@@ -99,7 +99,7 @@ test('deleting a client with shipments deactivates the client', async ({
   const {admin, client} = company;
   await createShipment(company);
 
-  await admin.request(clientEndpoints.remove, {params: client});
+  await admin.request(clientEndpoints.delete, {params: client});
 
   expect(await admin.request(clientEndpoints.get, {params: client})).toEqual({
     ...client,
@@ -131,10 +131,10 @@ test('the last active failure reason cannot be deleted', async ({
   const {items} = await admin.request(failureReasonEndpoints.list);
   const [lastReason, ...otherReasons] = items;
   for (const reason of otherReasons) {
-    await admin.request(failureReasonEndpoints.remove, {params: reason});
+    await admin.request(failureReasonEndpoints.delete, {params: reason});
   }
 
-  const response = await admin.send(failureReasonEndpoints.remove, {
+  const response = await admin.send(failureReasonEndpoints.delete, {
     params: lastReason,
   });
 

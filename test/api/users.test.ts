@@ -7,7 +7,7 @@ import {createTestCompany} from '../support/testCompany.ts';
 test.for([
   ['deactivated', userEndpoints.update, {active: false}],
   ['demoted', userEndpoints.update, {role: 'manager'}],
-  ['deleted', userEndpoints.remove, undefined],
+  ['deleted', userEndpoints.delete, undefined],
 ])(
   'the last active admin cannot be %s',
   async ([, endpoint, body], {company: {admin}}) => {
@@ -26,8 +26,8 @@ test('only one of two admins who delete each other succeeds', async ({
   const secondAdmin = await company.createActor('admin');
 
   const responses = await Promise.all([
-    company.admin.send(userEndpoints.remove, {params: secondAdmin.user}),
-    secondAdmin.send(userEndpoints.remove, {params: company.admin.user}),
+    company.admin.send(userEndpoints.delete, {params: secondAdmin.user}),
+    secondAdmin.send(userEndpoints.delete, {params: company.admin.user}),
   ]);
 
   expect(responses.filter(({status}) => status === 200)).toHaveLength(1);
@@ -36,7 +36,7 @@ test('only one of two admins who delete each other succeeds', async ({
 test("deleting one's own account deactivates it", async ({company}) => {
   const secondAdmin = await company.createActor('admin');
 
-  const result = await secondAdmin.request(userEndpoints.remove, {
+  const result = await secondAdmin.request(userEndpoints.delete, {
     params: secondAdmin.user,
     headers: {'Idempotency-Key': 'delete-self'},
   });
@@ -49,7 +49,7 @@ test('deleting a driver with a route deactivates the driver', async ({
 }) => {
   await createDraftRoute(company);
 
-  const result = await company.admin.request(userEndpoints.remove, {
+  const result = await company.admin.request(userEndpoints.delete, {
     params: company.driver.user,
   });
 

@@ -40,7 +40,7 @@ test("a removed zone's shipments move to the next zone that covers them", async 
   const newerZone = await createZone(company, {name: 'Metro'});
   const shipment = await createShipment(company, {postalCode: '00901'});
 
-  await company.admin.request(zoneEndpoints.remove, {params: olderZone});
+  await company.admin.request(zoneEndpoints.delete, {params: olderZone});
 
   expect((await getShipment(company, shipment)).zoneId).toBe(newerZone.id);
 });

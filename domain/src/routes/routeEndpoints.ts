@@ -105,7 +105,7 @@ export const routeEndpoints = {
     summary: 'Delete an undispatched route; its shipments become routable',
     permission: 'runOperations',
     params: idParamsSchema,
-    status: 204,
+    response: routeSchema,
   },
   listStops: {
     method: 'get',

@@ -4,7 +4,7 @@ import type {Endpoint} from '../common/endpoint.ts';
 import {idParamsSchema} from '../common/schemas.ts';
 
 /** `deleted` is false when other records refer to this one, so that it was deactivated instead. */
-export type RemovalResult<Item> = Item & {deleted: boolean};
+export type DeletionResult<Item> = Item & {deleted: boolean};
 
 interface RecordEndpoint<Response> extends Pick<
   Endpoint,
@@ -18,7 +18,8 @@ interface RecordEndpoint<Response> extends Pick<
 export interface RecordEndpoints<Item, Changes extends z.ZodType = z.ZodType> {
   get: RecordEndpoint<Item>;
   update: RecordEndpoint<Item> & {body: Changes};
-  remove: RecordEndpoint<RemovalResult<Item>>;
+  delete: RecordEndpoint<DeletionResult<Item>>;
+  remove: RecordEndpoint<DeletionResult<Item>>;
 }
 
 /** Declares GET, PATCH and DELETE on `path` for one kind of settings record. */
@@ -44,6 +45,13 @@ export function createRecordEndpoints<Item, Changes extends z.ZodType>(
       permission: 'editSettings',
       body: changesSchema,
       response: itemSchema,
+    },
+    delete: {
+      ...target,
+      method: 'delete',
+      summary: `Delete one ${resource}, or deactivate it when other records refer to it`,
+      permission: 'editSettings',
+      response: itemSchema.and(z.object({deleted: z.boolean()})),
     },
     remove: {
       ...target,

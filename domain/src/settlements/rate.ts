@@ -138,6 +138,6 @@ export const rateEndpoints = {
     summary: 'Delete a rate; closed settlements do not change',
     permission: 'editBilling',
     params: idParamsSchema,
-    status: 204,
+    response: rateSchema,
   },
 } as const satisfies EndpointGroup;

@@ -97,7 +97,7 @@ export const settlementEndpoints = {
     summary: 'Delete a draft with its adjustments',
     permission: 'editBilling',
     params: idParamsSchema,
-    status: 204,
+    response: settlementSchema,
   },
   addAdjustment: {
     method: 'post',

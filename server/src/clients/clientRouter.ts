@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {clientEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {removeRecord} from '../settings/removeRecord.ts';
+import {deleteRecord} from '../settings/deleteRecord.ts';
 import {getClient, listClients} from './clientQueries.ts';
 import {saveClient} from './saveClient.ts';
 
@@ -23,8 +23,8 @@ export const clientRouter = [
     return saveClient(context, {...client, ...body});
   }),
 
-  handleCommand(clientEndpoints.remove, async (context, {params}) => {
+  handleCommand(clientEndpoints.delete, async (context, {params}) => {
     const client = await getClient(context, params.id);
-    return removeRecord(context, 'clients', client, saveClient);
+    return deleteRecord(context, 'clients', client, saveClient);
   }),
 ];

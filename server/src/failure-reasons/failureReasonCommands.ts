@@ -1,11 +1,11 @@
 import {
   DomainError,
   type FailureReason,
-  type RemovalResult,
+  type DeletionResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../context.ts';
 import {assertNameIsUnique} from '../settings/assertNameIsUnique.ts';
-import {removeRecord} from '../settings/removeRecord.ts';
+import {deleteRecord} from '../settings/deleteRecord.ts';
 import {
   getFailureReason,
   hasActiveFailureReason,
@@ -36,11 +36,11 @@ export async function saveFailureReason(
   return savedReason;
 }
 
-export async function removeFailureReason(
+export async function deleteFailureReason(
   context: CommandContext,
   reasonId: string,
-): Promise<RemovalResult<FailureReason>> {
-  const result = await removeRecord(
+): Promise<DeletionResult<FailureReason>> {
+  const result = await deleteRecord(
     context,
     'failure_reasons',
     await getFailureReason(context, reasonId),

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {failureReasonEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
 import {
-  removeFailureReason,
+  deleteFailureReason,
   saveFailureReason,
 } from './failureReasonCommands.ts';
 import {getFailureReason, listFailureReasons} from './failureReasonQueries.ts';
@@ -28,7 +28,7 @@ export const failureReasonRouter = [
     },
   ),
 
-  handleCommand(failureReasonEndpoints.remove, (context, {params}) =>
-    removeFailureReason(context, params.id),
+  handleCommand(failureReasonEndpoints.delete, (context, {params}) =>
+    deleteFailureReason(context, params.id),
   ),
 ];

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {instructionEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {removeRecord} from '../settings/removeRecord.ts';
+import {deleteRecord} from '../settings/deleteRecord.ts';
 import {getInstruction, listInstructions} from './instructionQueries.ts';
 import {saveInstruction} from './saveInstruction.ts';
 
@@ -26,8 +26,8 @@ export const instructionRouter = [
     },
   ),
 
-  handleCommand(instructionEndpoints.remove, async (context, {params}) => {
+  handleCommand(instructionEndpoints.delete, async (context, {params}) => {
     const instruction = await getInstruction(context, params.id);
-    return removeRecord(context, 'instructions', instruction, saveInstruction);
+    return deleteRecord(context, 'instructions', instruction, saveInstruction);
   }),
 ];

@@ -34,8 +34,8 @@ export const rateRouter = [
     addRateVersion(context, params.id, body),
   ),
 
-  handleCommand(rateEndpoints.delete, async (context, {params}) => {
-    await deleteRate(context, params.id);
+  handleCommand(rateEndpoints.delete, (context, {params}) => {
     context.publishChange({type: 'settlements_changed'});
+    return deleteRate(context, params.id);
   }),
 ];

@@ -87,8 +87,11 @@ export function deleteAdjustment(
 export async function deleteDraft(
   context: CommandContext,
   settlementId: string,
-): Promise<void> {
-  assertSettlementIsDraft(await getSettlementRow(context, settlementId));
+): Promise<Settlement> {
+  const settlement = await getSettlement(context, settlementId);
+  assertSettlementIsDraft(settlement);
+
   await deleteDraftRow(context, settlementId);
   context.publishChange({type: 'settlements_changed'});
+  return settlement;
 }

@@ -1,6 +1,6 @@
-import {DomainError, type RemovalResult, type User} from '@tramo/domain';
+import {DomainError, type DeletionResult, type User} from '@tramo/domain';
 import type {CommandContext} from '../context.ts';
-import {removeRecord} from '../settings/removeRecord.ts';
+import {deleteRecord} from '../settings/deleteRecord.ts';
 import {clearDefaultDriver} from '../zones/zoneQueries.ts';
 import {getUser, hasActiveAdmin, updateUser} from './userQueries.ts';
 
@@ -29,17 +29,17 @@ export async function saveUser(
   return savedUser;
 }
 
-export async function removeUser(
+export async function deleteUser(
   context: CommandContext,
   userId: string,
-): Promise<RemovalResult<User>> {
+): Promise<DeletionResult<User>> {
   const user = await getUser(context, userId);
   // The command's idempotency key refers to the caller, whose row must therefore stay.
   if (user.id === context.user.id) {
     const inactiveUser = await saveUser(context, {...user, active: false});
     return {...inactiveUser, deleted: false};
   }
-  const result = await removeRecord(context, 'users', user, saveUser);
+  const result = await deleteRecord(context, 'users', user, saveUser);
   await assertActiveAdminRemains(context);
   return result;
 }

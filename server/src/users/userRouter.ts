@@ -3,7 +3,7 @@ import {hashPassword} from '../auth/passwords.ts';
 import {replacePassword} from '../auth/replacePassword.ts';
 import {runCommand} from '../db/runCommand.ts';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {removeUser, saveUser} from './userCommands.ts';
+import {deleteUser, saveUser} from './userCommands.ts';
 import {getUser, getWorkload, insertUser, listUsers} from './userQueries.ts';
 
 export const userRouter = [
@@ -55,7 +55,7 @@ export const userRouter = [
     },
   ),
 
-  handleCommand(userEndpoints.remove, (context, {params}) =>
-    removeUser(context, params.id),
+  handleCommand(userEndpoints.delete, (context, {params}) =>
+    deleteUser(context, params.id),
   ),
 ];

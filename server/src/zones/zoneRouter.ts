@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {zoneEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {removeRecord} from '../settings/removeRecord.ts';
+import {deleteRecord} from '../settings/deleteRecord.ts';
 import {getZone, listZones} from './zoneQueries.ts';
 import {saveZone} from './saveZone.ts';
 
@@ -23,8 +23,8 @@ export const zoneRouter = [
     return saveZone(context, {...zone, ...body});
   }),
 
-  handleCommand(zoneEndpoints.remove, async (context, {params}) => {
+  handleCommand(zoneEndpoints.delete, async (context, {params}) => {
     const zone = await getZone(context, params.id);
-    return removeRecord(context, 'zones', zone, saveZone);
+    return deleteRecord(context, 'zones', zone, saveZone);
   }),
 ];

@@ -1,4 +1,4 @@
-import type {RemovalResult} from '@tramo/domain';
+import type {DeletionResult} from '@tramo/domain';
 import pg from 'pg';
 import type {CommandContext} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
@@ -35,12 +35,12 @@ async function deleteIfUnreferenced(
 }
 
 /** Deletes `record`, or deactivates it through `saveRecord` when other rows refer to it. */
-export async function removeRecord<Item extends {id: string; active: boolean}>(
+export async function deleteRecord<Item extends {id: string; active: boolean}>(
   context: CommandContext,
   table: SettingsTable,
   record: Item,
   saveRecord: (context: CommandContext, record: Item) => Promise<Item>,
-): Promise<RemovalResult<Item>> {
+): Promise<DeletionResult<Item>> {
   const inactiveRecord = {...record, active: false};
   if (await deleteIfUnreferenced(context, table, record.id)) {
     context.publishChange({type: 'settings_changed'});
