@@ -106,10 +106,7 @@ export const accountHandlers = [
       createFilteredPage(store.users.listRecords(), {role}),
   ],
   [userEndpoints.create, (context, {body}) => addAccount(context, body)],
-  [
-    failureReasonEndpoints.list,
-    ({store}) => createFilteredPage(store.failureReasons.listRecords()),
-  ],
+  ...createSettingHandlers(failureReasonEndpoints, 'failureReasons'),
   ...createSettingHandlers(clientEndpoints, 'clients'),
   ...createSettingHandlers(instructionEndpoints, 'instructions'),
   ...createSettingHandlers(zoneEndpoints, 'zones'),

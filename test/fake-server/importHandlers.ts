@@ -2,27 +2,12 @@ import {
   assertImportHasNoErrors,
   assertImportIsInReview,
   checkImportRows,
-  getReservedCodes,
   importEndpoints,
-  normalizeCode,
   summarizeImportRows,
 } from '@tramo/domain';
 import {parseManifest} from '@tramo/server/imports/parseManifest.ts';
-import {addShipment} from './shipmentHandlers.ts';
+import {addShipment, listCodeOwners} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
-
-function listCodeOwners(store) {
-  return store.shipments.listRecords().flatMap(shipment =>
-    getReservedCodes({
-      ...shipment,
-      barcodes: shipment.boxes.map(box => box.barcode),
-    }).map(code => ({
-      ...shipment,
-      code,
-      trackingCode: normalizeCode(shipment.trackingCode),
-    })),
-  );
-}
 
 function reviewRows(store, batch) {
   return checkImportRows(batch.parsedRows, batch, {

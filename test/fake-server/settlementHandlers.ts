@@ -4,6 +4,7 @@ import {
   computeSettlement,
   formatSettlementNumber,
   getDefaultPeriod,
+  isAppliedSuccess,
   PDF_MEDIA_TYPE,
   rateEndpoints,
   settlementEndpoints,
@@ -30,7 +31,7 @@ function listPartyRates(store, partyId) {
 function listPartyWork(store, partyId) {
   return store.proofs
     .listRecords()
-    .filter(proof => proof.status === 'applied' && proof.kind !== 'failed')
+    .filter(isAppliedSuccess)
     .map(proof => ({
       route: store.routes.getRecord(
         store.stops.getRecord(proof.stopId).routeId,

@@ -5,19 +5,22 @@ import {
   getBoxBarcodes,
   getCoordinates,
   getReservedCodes,
+  normalizeCode,
   shipmentEndpoints,
 } from '@tramo/domain';
 import {findZoneId} from '@tramo/server/zones/findZoneId.ts';
 import {createFilteredPage} from './store.ts';
 
-export function getUsedCodes(store) {
-  return new Set(
-    store.shipments.listRecords().flatMap(shipment =>
-      getReservedCodes({
-        ...shipment,
-        barcodes: shipment.boxes.map(box => box.barcode),
-      }),
-    ),
+export function listCodeOwners(store) {
+  return store.shipments.listRecords().flatMap(shipment =>
+    getReservedCodes({
+      ...shipment,
+      barcodes: shipment.boxes.map(box => box.barcode),
+    }).map(code => ({
+      ...shipment,
+      code,
+      trackingCode: normalizeCode(shipment.trackingCode),
+    })),
   );
 }
 
@@ -68,7 +71,8 @@ export function getShipmentDetail(store, id) {
 }
 
 function createShipment({store}, {body}) {
-  assertCodesAreAvailable(body, getUsedCodes(store));
+  const usedCodes = new Set(listCodeOwners(store).map(owner => owner.code));
+  assertCodesAreAvailable(body, usedCodes);
   return getShipmentDetail(store, addShipment(store, body).id);
 }
 

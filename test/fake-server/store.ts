@@ -6,13 +6,13 @@ import {
 } from '@tramo/domain';
 
 /** Returns a map of records by id. */
-export function createTable(resource) {
+function createTable(resource) {
   const records = new Map();
   return {
     listRecords: () => [...records.values()],
     findRecord: id => records.get(id),
     getRecord: id => requireRecord(records.get(id), resource, id),
-    deleteRecord: id => records.delete(id),
+
     /** Inserts or replaces a record, and generates its id when it has none. */
     saveRecord(fields) {
       const record = {id: randomUUID(), ...fields};

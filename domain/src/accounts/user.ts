@@ -113,3 +113,8 @@ export function assertCanResetPassword(actor: User, target: User): void {
     );
   }
 }
+
+/** Returns the id to which a driver's reads are limited, and undefined for the office, which reads all records. */
+export function getDriverScope({id, role}: User): string | undefined {
+  return role === 'driver' ? id : undefined;
+}

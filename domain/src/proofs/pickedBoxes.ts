@@ -1,17 +1,18 @@
 import {z} from 'zod';
-import {createTextSchema, idSchema} from '../common/schemas.ts';
+import {idSchema} from '../common/schemas.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
 import {
   MAX_BOX_COUNT,
   type Box,
   type ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
+import {scannedCodeSchema} from '../warehouse/scanSchemas.ts';
 
 export const pickedBoxSchema = z.object({
   /** Null for a box that was not expected. */
   boxId: idSchema.nullable().default(null),
   /** Null for a box that was ticked by hand. */
-  code: createTextSchema(2000).min(1).nullable().default(null),
+  code: scannedCodeSchema.nullable().default(null),
 });
 export type PickedBox = z.output<typeof pickedBoxSchema>;
 

@@ -9,6 +9,7 @@ import {
 } from '../common/schemas.ts';
 import {proofSchema} from '../proofs/proof.ts';
 import {
+  destinationFields,
   shipmentFields,
   shipmentWithBoxesSchema,
 } from '../shipments/shipment.ts';
@@ -47,10 +48,7 @@ export type PickupCorrection = z.output<typeof pickupCorrectionSchema>;
 export const pickupDeliverySchema = z.object({
   /** Defaults to `getDeliveryTrackingCode` of the pickup. */
   trackingCode: shipmentFields.trackingCode.optional(),
-  recipientName: shipmentFields.recipientName.default(''),
-  phone: shipmentFields.phone.default(''),
-  addressText: shipmentFields.addressText,
-  postalCode: shipmentFields.postalCode.default(''),
+  ...destinationFields,
   notes: shipmentFields.notes.default(''),
 });
 export type PickupDelivery = z.output<typeof pickupDeliverySchema>;

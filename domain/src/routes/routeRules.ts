@@ -1,9 +1,12 @@
 import type {User} from '../accounts/user.ts';
 import {DomainError, requireRecord} from '../errors/DomainError.ts';
 import type {ShipmentType, ShipmentWithBoxes} from '../shipments/shipment.ts';
+import {isShipmentOnHold} from '../shipments/shipmentHolds.ts';
 import type {Route, RouteState, RouteSummary, Stop} from './route.ts';
 
 export const MAX_PENDING_STOP_COUNT = 150;
+
+export const UNDISPATCHED_STATES: RouteState[] = ['draft', 'loading'];
 
 /** The state in which a shipment of each type waits for a route. */
 export const ROUTABLE_STATES = {
@@ -55,7 +58,7 @@ export function omitReceivedPickups<Item extends Pick<Stop, 'shipment'>>(
 export function isRouteUndispatched({
   state,
 }: Pick<RouteSummary, 'state'>): boolean {
-  return state === 'draft' || state === 'loading';
+  return UNDISPATCHED_STATES.includes(state);
 }
 
 /** A pickup route departs empty, so it has no box to load. */
@@ -79,7 +82,7 @@ export function assertRouteState(
 }
 
 export function assertRouteIsUndispatched(route: RouteSummary): void {
-  assertRouteState(route, ['draft', 'loading']);
+  assertRouteState(route, UNDISPATCHED_STATES);
 }
 
 export function assertUserCanDrive({id, name, role, active}: User): void {
@@ -107,20 +110,12 @@ export function assertShipmentsAreRoutable(
   routeType: ShipmentType,
   maxAttempts: number,
 ): void {
-  for (const {
-    id,
-    trackingCode,
-    type,
-    state,
-    attempts,
-    extraAttempts,
-    boxes,
-  } of shipments) {
+  for (const shipment of shipments) {
+    const {id, trackingCode, type, state, attempts} = shipment;
     const isRoutable =
       type === routeType &&
       state === ROUTABLE_STATES[type] &&
-      attempts < maxAttempts + extraAttempts &&
-      boxes.every(box => box.state !== 'missing');
+      !isShipmentOnHold(shipment, maxAttempts);
     if (!isRoutable) {
       throw new DomainError(
         'shipment_not_routable',

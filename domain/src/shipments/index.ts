@@ -5,5 +5,6 @@ export * from './shipmentCancellation.ts';
 export * from './shipmentEditing.ts';
 export * from './shipmentEndpoints.ts';
 export * from './shipmentEvent.ts';
+export * from './shipmentHolds.ts';
 export * from './shipmentTransitions.ts';
 export * from './shipmentVocabulary.ts';

@@ -84,6 +84,14 @@ export const shipmentFields = {
   serviceDate: dateSchema,
 };
 
+/** The address and contact of a new shipment. Only `addressText` is required. */
+export const destinationFields = {
+  recipientName: shipmentFields.recipientName.default(''),
+  phone: shipmentFields.phone.default(''),
+  addressText: shipmentFields.addressText,
+  postalCode: shipmentFields.postalCode.default(''),
+};
+
 export const shipmentSchema = z
   .object({
     id: idSchema,
@@ -111,10 +119,7 @@ export const newShipmentSchema = z
     clientId: idSchema,
     type: shipmentFields.type.default('delivery'),
     trackingCode: shipmentFields.trackingCode,
-    recipientName: shipmentFields.recipientName.default(''),
-    phone: shipmentFields.phone.default(''),
-    addressText: shipmentFields.addressText,
-    postalCode: shipmentFields.postalCode.default(''),
+    ...destinationFields,
     lat: shipmentFields.lat.default(null),
     lng: shipmentFields.lng.default(null),
     weightLb: shipmentFields.weightLb.default(0),

@@ -3,6 +3,7 @@ import type {Permission} from '../accounts/permissions.ts';
 import {createTextSchema} from '../common/schemas.ts';
 import type {ShipmentWithBoxes} from './shipment.ts';
 import {isShipmentUnrouted} from './shipmentEditing.ts';
+import {isShipmentOnHold} from './shipmentHolds.ts';
 
 export const CANCELLATION_REASONS = [
   'withdrawn',
@@ -33,10 +34,8 @@ export function getCancellationPermission(
   shipment: ShipmentWithBoxes,
   maxAttempts: number,
 ): Permission {
-  const isInReview =
-    shipment.attempts >= maxAttempts + shipment.extraAttempts ||
-    shipment.boxes.some(box => box.state === 'missing');
-  return isShipmentUnrouted(shipment) && !isInReview
+  return isShipmentUnrouted(shipment) &&
+    !isShipmentOnHold(shipment, maxAttempts)
     ? 'runOperations'
     : 'resolveReview';
 }

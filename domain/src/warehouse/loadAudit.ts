@@ -1,6 +1,6 @@
 import {DomainError} from '../errors/DomainError.ts';
 import type {PendingStop, RouteSummary, Stop} from '../routes/route.ts';
-import {assertRouteState} from '../routes/routeRules.ts';
+import {assertRouteState, UNDISPATCHED_STATES} from '../routes/routeRules.ts';
 import type {Box} from '../shipments/shipment.ts';
 import {replaceBox} from './replaceBox.ts';
 import type {ScanMatch} from './scanMatching.ts';
@@ -15,10 +15,7 @@ interface LoadScan {
 }
 
 export function assertRouteCanLoad(route: RouteSummary): void {
-  assertRouteState(
-    route,
-    route.type === 'delivery' ? ['draft', 'loading'] : [],
-  );
+  assertRouteState(route, route.type === 'delivery' ? UNDISPATCHED_STATES : []);
 }
 
 /** Returns the outcome of a load scan, with the box and the shipment as they are afterwards. */

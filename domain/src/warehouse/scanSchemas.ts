@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {createTextSchema, idSchema} from '../common/schemas.ts';
 import {
   boxSchema,
+  destinationFields,
   shipmentFields,
   shipmentWithBoxesSchema,
 } from '../shipments/shipment.ts';
@@ -46,9 +47,6 @@ export const unmanifestedPackageSchema = z.object({
   scannedCode: scannedCodeSchema,
   clientId: idSchema,
   trackingCode: shipmentFields.trackingCode,
-  addressText: shipmentFields.addressText,
-  postalCode: shipmentFields.postalCode.default(''),
-  recipientName: shipmentFields.recipientName.default(''),
-  phone: shipmentFields.phone.default(''),
+  ...destinationFields,
 });
 export type UnmanifestedPackage = z.output<typeof unmanifestedPackageSchema>;

@@ -6,10 +6,9 @@ import {
 import type {CommandContext} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
 import {saveLocationCorrection} from '../geocoding/locationCorrections.ts';
-import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {appendShipmentEvents} from '../shipments/shipmentEvents.ts';
 import {getShipment} from '../shipments/shipmentQueries.ts';
-import {findPendingStop} from '../stops/stopQueries.ts';
+import {publishPendingStopChange} from '../stops/publishPendingStopChange.ts';
 import {rezoneShipments} from '../zones/rezoneShipments.ts';
 
 export async function correctLocation(
@@ -31,9 +30,6 @@ export async function correctLocation(
     type: 'location_corrected',
   });
 
-  const stop = await findPendingStop(context, shipmentId);
-  if (stop) {
-    publishRouteChange(context, {id: stop.routeId, driverId: stop.driverId});
-  }
+  await publishPendingStopChange(context, shipmentId);
   return getShipment(context, shipmentId);
 }

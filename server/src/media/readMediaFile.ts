@@ -1,3 +1,4 @@
+import {getDriverScope} from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import type {FileResult} from '../http/sendResult.ts';
 import {getMedia} from './mediaQueries.ts';
@@ -11,7 +12,7 @@ export async function readMediaFile(
   const {mediaType, sha256} = await getMedia(
     context,
     mediaId,
-    user.role === 'driver' ? user.id : undefined,
+    getDriverScope(user),
   );
   return {
     name: mediaId,

@@ -1,4 +1,4 @@
-import {proofEndpoints} from '@tramo/domain';
+import {getDriverScope, proofEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
@@ -8,10 +8,9 @@ import {recordProof} from './recordProof.ts';
 import {voidProof} from './voidProof.ts';
 
 export const proofRouter = [
-  handleEndpoint(proofEndpoints.list, (context, {query}) => {
-    const {id, role} = context.user;
-    return listProofs(context, query, role === 'driver' ? id : undefined);
-  }),
+  handleEndpoint(proofEndpoints.list, (context, {query}) =>
+    listProofs(context, query, getDriverScope(context.user)),
+  ),
 
   handleEndpoint(proofEndpoints.getPdf, (context, {params, query}) =>
     createProofFile(context, params.id, query.locale ?? context.company.locale),

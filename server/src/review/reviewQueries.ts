@@ -14,6 +14,10 @@ import {
   queryRows,
 } from '../db/query.ts';
 import {listProofsOfShipments} from '../proofs/proofQueries.ts';
+import {
+  HAS_MISSING_BOX,
+  HAS_NO_ATTEMPT_LEFT,
+} from '../shipments/holdConditions.ts';
 import {getShipments} from '../shipments/shipmentQueries.ts';
 
 /**
@@ -29,9 +33,8 @@ const REVIEW_ITEMS = `(
   SELECT * FROM (
     SELECT id, id AS shipment_id, state_changed_at,
            CASE
-             WHEN id = ANY(ARRAY(SELECT shipment_id FROM boxes WHERE company_id = $1 AND state = 'missing'))
-               THEN 'box_left_behind'
-             WHEN state IN ('manifested', 'received') AND attempts >= $2 + extra_attempts
+             WHEN ${HAS_MISSING_BOX} THEN 'box_left_behind'
+             WHEN state IN ('manifested', 'received') AND ${HAS_NO_ATTEMPT_LEFT}
                THEN 'max_attempts'
              WHEN state_changed_at <= $3::timestamptz - interval '24 hours'
                THEN CASE state WHEN 'returned' THEN 'return_not_scanned' WHEN 'picked' THEN 'pickup_not_scanned' END

@@ -1,4 +1,5 @@
 import {
+  getDriverScope,
   routeBoardEndpoints,
   routeEndpoints,
   splitIntoParts,
@@ -38,13 +39,12 @@ export const routeRouter = [
     parts: splitIntoParts(await listDueShipments(context, query, query.date)),
   })),
 
-  handleEndpoint(routeEndpoints.list, (context, {query}) => {
-    const {id, role} = context.user;
-    return listRoutes(
-      context,
-      role === 'driver' ? {...query, driverId: id} : query,
-    );
-  }),
+  handleEndpoint(routeEndpoints.list, (context, {query}) =>
+    listRoutes(context, {
+      ...query,
+      driverId: getDriverScope(context.user) ?? query.driverId,
+    }),
+  ),
 
   handleEndpoint(routeEndpoints.listAssigned, async context => ({
     items: await listAssignedRoutes(context),

@@ -13,9 +13,8 @@ import {resizeShipmentBoxes} from '../boxes/resizeShipmentBoxes.ts';
 import type {CommandContext, CompanyScope, RequestContext} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
 import {getInstruction} from '../instructions/instructionQueries.ts';
-import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {isShipmentSettled} from '../settlements/isShipmentSettled.ts';
-import {findPendingStop} from '../stops/stopQueries.ts';
+import {publishPendingStopChange} from '../stops/publishPendingStopChange.ts';
 import {rezoneShipments} from '../zones/rezoneShipments.ts';
 import {locateShipments} from './locateShipments.ts';
 import {appendShipmentEvents} from './shipmentEvents.ts';
@@ -76,13 +75,7 @@ export async function editShipment(
   }
   await updateSearchText(context, [shipmentId]);
 
-  const pendingStop = await findPendingStop(context, shipmentId);
-  if (pendingStop) {
-    publishRouteChange(context, {
-      id: pendingStop.routeId,
-      driverId: pendingStop.driverId,
-    });
-  }
+  await publishPendingStopChange(context, shipmentId);
 }
 
 async function changeBoxCount(

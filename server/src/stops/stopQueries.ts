@@ -1,4 +1,5 @@
 import {
+  getDriverScope,
   getElement,
   getProofRules,
   requireRecord,
@@ -77,7 +78,7 @@ export async function listStops(
   {routeId, shipmentId, cursor, limit}: StopQuery,
 ): Promise<Page<Stop>> {
   const {db, companyId, user} = context;
-  const driverId = user.role === 'driver' ? user.id : null;
+  const driverId = getDriverScope(user);
   const rows = await queryRowsUnprepared<StopRow>(
     db,
     `${SELECT_STOPS}
