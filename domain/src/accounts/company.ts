@@ -7,6 +7,9 @@ import {companySetupSchema} from './companySetup.ts';
 export const LOCALES = ['es', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
 
+/** `locale` defaults to the company's. */
+export const localeQuerySchema = z.object({locale: z.enum(LOCALES).optional()});
+
 export const DISTANCE_MODES = ['warn', 'block'] as const;
 
 function isTimeZone(timeZone: string): boolean {
@@ -88,7 +91,7 @@ export const companyEndpoints = {
     path: '/company/regional-options',
     summary: 'List the time zones, countries and currencies with their names',
     permission: 'readSettings',
-    query: z.object({locale: z.enum(LOCALES).default('en')}),
+    query: localeQuerySchema,
     response: regionalOptionsSchema,
   },
 } as const satisfies EndpointGroup;

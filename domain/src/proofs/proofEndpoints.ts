@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {LOCALES} from '../accounts/company.ts';
+import {localeQuerySchema} from '../accounts/company.ts';
 import {PDF_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -89,7 +89,7 @@ export const proofEndpoints = {
     summary: "Render a proof, by default in the company's language",
     permission: 'runOperations',
     params: idParamsSchema,
-    query: z.object({locale: z.enum(LOCALES).optional()}),
+    query: localeQuerySchema,
     responseMediaType: PDF_MEDIA_TYPE,
   },
 } as const satisfies EndpointGroup;

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {LOCALES} from '../accounts/company.ts';
+import {localeQuerySchema} from '../accounts/company.ts';
 import {
   PDF_MEDIA_TYPE,
   XLSX_MEDIA_TYPE,
@@ -42,9 +42,6 @@ const stopFilterSchema = z
   })
   .partial();
 export type SettlementStopFilter = z.output<typeof stopFilterSchema>;
-
-/** `locale` defaults to the company's. */
-const documentQuerySchema = z.object({locale: z.enum(LOCALES).optional()});
 
 export const settlementEndpoints = {
   listBalances: {
@@ -141,7 +138,7 @@ export const settlementEndpoints = {
     summary: 'Render the driver statement or the client pre-invoice',
     permission: 'readSettlements',
     params: idParamsSchema,
-    query: documentQuerySchema,
+    query: localeQuerySchema,
     responseMediaType: PDF_MEDIA_TYPE,
   },
   getXlsx: {
@@ -150,7 +147,7 @@ export const settlementEndpoints = {
     summary: 'Export the lines and every stop as a workbook',
     permission: 'readSettlements',
     params: idParamsSchema,
-    query: documentQuerySchema,
+    query: localeQuerySchema,
     responseMediaType: XLSX_MEDIA_TYPE,
   },
 } as const satisfies EndpointGroup;

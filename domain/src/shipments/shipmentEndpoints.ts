@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {LOCALES} from '../accounts/company.ts';
+import {localeQuerySchema} from '../accounts/company.ts';
 import {XLSX_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -70,7 +70,7 @@ export const shipmentEndpoints = {
     path: '/shipment-export',
     summary: 'Export the filtered shipments as a workbook',
     permission: 'runOperations',
-    query: shipmentFilterSchema.extend({locale: z.enum(LOCALES).optional()}),
+    query: shipmentFilterSchema.extend(localeQuerySchema.shape),
     responseMediaType: XLSX_MEDIA_TYPE,
   },
   create: {

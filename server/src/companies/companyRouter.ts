@@ -27,7 +27,7 @@ export const companyRouter = [
     summarizeSetup(await getSetupFacts(context)),
   ),
 
-  handleEndpoint(companyEndpoints.getRegionalOptions, (_context, {query}) =>
-    Promise.resolve(getRegionalOptions(query.locale)),
+  handleEndpoint(companyEndpoints.getRegionalOptions, ({company}, {query}) =>
+    Promise.resolve(getRegionalOptions(query.locale ?? company.locale)),
   ),
 ];

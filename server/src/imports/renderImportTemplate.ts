@@ -1,7 +1,7 @@
-import {SHIPMENT_VOCABULARY, XLSX_MEDIA_TYPE} from '@tramo/domain';
+import {SHIPMENT_VOCABULARY} from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import type {FileResult} from '../http/sendResult.ts';
-import {renderXlsxTask} from '../lib/renderXlsx.ts';
+import {createXlsxFile} from '../lib/createXlsxFile.ts';
 
 const TEMPLATE_FIELDS = [
   'trackingCode',
@@ -15,17 +15,12 @@ const TEMPLATE_FIELDS = [
   'notes',
 ] as const;
 
-export async function renderImportTemplate({
-  company,
-  dependencies,
-}: RequestContext): Promise<FileResult> {
-  const {shipmentField} = SHIPMENT_VOCABULARY[company.locale];
+export function renderImportTemplate(
+  context: RequestContext,
+): Promise<FileResult> {
+  const {shipmentField} = SHIPMENT_VOCABULARY[context.company.locale];
   const headers = TEMPLATE_FIELDS.map(field => shipmentField[field]);
-  return {
-    name: 'template.xlsx',
-    mediaType: XLSX_MEDIA_TYPE,
-    bytes: await dependencies.workerPool.runTask(renderXlsxTask, [
-      {name: 'Tramo', rows: [headers]},
-    ]),
-  };
+  return createXlsxFile(context, 'template', [
+    {name: 'Tramo', rows: [headers]},
+  ]);
 }

@@ -13,7 +13,7 @@ export const proofRouter = [
   ),
 
   handleEndpoint(proofEndpoints.getPdf, (context, {params, query}) =>
-    createProofFile(context, params.id, query.locale ?? context.company.locale),
+    createProofFile(context, params.id, query.locale),
   ),
 
   handleCommand(proofEndpoints.create, (context, {body}) =>

@@ -1,13 +1,12 @@
 import {
   DomainError,
   SHIPMENT_VOCABULARY,
-  XLSX_MEDIA_TYPE,
   type Locale,
   type ShipmentFilter,
 } from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import type {FileResult} from '../http/sendResult.ts';
-import {renderXlsxTask} from '../lib/renderXlsx.ts';
+import {createXlsxFile} from '../lib/createXlsxFile.ts';
 import {listShipments} from './listShipments.ts';
 
 const MAX_EXPORT_ROW_COUNT = 20_000;
@@ -17,7 +16,7 @@ const WORKSHEET_NAMES: Record<Locale, string> = {en: 'Shipments', es: 'Envíos'}
 export async function exportShipments(
   context: RequestContext,
   filter: ShipmentFilter,
-  locale: Locale,
+  locale = context.company.locale,
 ): Promise<FileResult> {
   const {items, nextCursor} = await listShipments(context, {
     ...filter,
@@ -42,15 +41,10 @@ export async function exportShipments(
     };
     return fields.map(field => cells[field]);
   });
-  const bytes = await context.dependencies.workerPool.runTask(renderXlsxTask, [
+  return createXlsxFile(context, `shipments-${context.company.today}`, [
     {
       name: WORKSHEET_NAMES[locale],
       rows: [Object.values(shipmentField), ...rows],
     },
   ]);
-  return {
-    name: `shipments-${context.company.today}.xlsx`,
-    mediaType: XLSX_MEDIA_TYPE,
-    bytes,
-  };
 }

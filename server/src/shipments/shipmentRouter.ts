@@ -42,6 +42,6 @@ export const shipmentRouter = [
   }),
 
   handleEndpoint(shipmentEndpoints.export, (context, {query}) =>
-    exportShipments(context, query, query.locale ?? context.company.locale),
+    exportShipments(context, query, query.locale),
   ),
 ];

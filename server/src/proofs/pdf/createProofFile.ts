@@ -1,4 +1,4 @@
-import {getMediaId, PDF_MEDIA_TYPE, type Locale} from '@tramo/domain';
+import {getMediaId, PDF_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../../context.ts';
 import type {FileResult} from '../../http/sendResult.ts';
 import {readMediaFile} from '../../media/readMediaFile.ts';
@@ -9,7 +9,7 @@ import {renderProofPdfTask} from './renderProofPdf.ts';
 export async function createProofFile(
   context: RequestContext,
   proofId: string,
-  locale: Locale,
+  locale = context.company.locale,
 ): Promise<FileResult> {
   async function readImage(url: string | null): Promise<FileResult | null> {
     return url ? readMediaFile(context, getMediaId(url)) : null;

@@ -1,7 +1,6 @@
 import type {Locale} from '@tramo/domain';
 
 const ENGLISH_TEXT = {
-  localeTag: 'en-US',
   title: {
     delivered: 'Proof of delivery',
     picked: 'Proof of pickup',
@@ -39,7 +38,6 @@ export type ProofPdfText = typeof ENGLISH_TEXT;
 export const PROOF_PDF_TEXT: Record<Locale, ProofPdfText> = {
   en: ENGLISH_TEXT,
   es: {
-    localeTag: 'es-419',
     title: {
       delivered: 'Prueba de entrega',
       picked: 'Prueba de recogida',

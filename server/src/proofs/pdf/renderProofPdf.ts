@@ -1,6 +1,7 @@
 import type {Company, Locale, Proof, Shipment} from '@tramo/domain';
 import type {Content, CustomTableLayout} from 'pdfmake/interfaces.js';
 import type {FileResult} from '../../http/sendResult.ts';
+import {getLocaleTag, PDF_COLORS} from '../../lib/pdfStyle.ts';
 import {renderPdf} from '../../lib/renderPdf.ts';
 import {defineWorkerTask} from '../../workers/workerTask.ts';
 import {createImageDataUrl} from './createImageDataUrl.ts';
@@ -8,17 +9,10 @@ import {PROOF_PDF_TEXT, type ProofPdfText} from './proofPdfText.ts';
 
 const PAGE_MARGIN = 48;
 const IMAGE_SIZE: [number, number] = [250, 230];
-const COLORS = {
-  brand: '#17488F',
-  text: '#1C2A36',
-  muted: '#566470',
-  border: '#D9E1EB',
-  danger: '#B3172B',
-};
 
 const DETAIL_LAYOUT: CustomTableLayout = {
   hLineWidth: () => 0.5,
-  hLineColor: () => COLORS.border,
+  hLineColor: () => PDF_COLORS.border,
   vLineWidth: () => 0,
   paddingLeft: () => 0,
   paddingTop: () => 5,
@@ -39,7 +33,7 @@ function formatTimestamp(
   {locale, company}: ProofDocument,
 ): string {
   return (
-    new Intl.DateTimeFormat(PROOF_PDF_TEXT[locale].localeTag, {
+    new Intl.DateTimeFormat(getLocaleTag(locale, company.country), {
       dateStyle: 'long',
       timeStyle: 'long',
       timeZone: company.timeZone,
@@ -63,12 +57,12 @@ function buildHeading(
   text: ProofPdfText,
 ): Content {
   return [
-    {text: company.name, fontSize: 13, bold: true, color: COLORS.muted},
+    {text: company.name, fontSize: 13, bold: true, color: PDF_COLORS.muted},
     {
       text: text.title[proof.kind],
       fontSize: 24,
       bold: true,
-      color: COLORS.brand,
+      color: PDF_COLORS.brand,
     },
     {text: shipment.trackingCode, fontSize: 16, bold: true},
     proof.status === 'applied'
@@ -77,7 +71,7 @@ function buildHeading(
           text: text.status[proof.status],
           fontSize: 14,
           bold: true,
-          color: COLORS.danger,
+          color: PDF_COLORS.danger,
           marginTop: 8,
         },
   ];
@@ -105,7 +99,7 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     table: {
       widths: [140, 364],
       body: rows.flatMap(([label, value]) =>
-        value ? [[{text: label, color: COLORS.muted}, {text: value}]] : [],
+        value ? [[{text: label, color: PDF_COLORS.muted}, {text: value}]] : [],
       ),
     },
     layout: DETAIL_LAYOUT,
@@ -124,7 +118,7 @@ async function buildImageColumns(
   const dataUrl = await createImageDataUrl(image);
   return [
     [
-      {text: label, color: COLORS.muted, marginBottom: 6},
+      {text: label, color: PDF_COLORS.muted, marginBottom: 6},
       dataUrl
         ? {image: dataUrl, fit: IMAGE_SIZE}
         : {text: text.unreadableImage, italics: true},
@@ -132,6 +126,7 @@ async function buildImageColumns(
   ];
 }
 
+/** @public The worker imports it by name. */
 export async function renderProofPdf(
   document: ProofDocument,
 ): Promise<Uint8Array> {
@@ -142,7 +137,7 @@ export async function renderProofPdf(
     language: locale,
     pageSize: 'LETTER',
     pageMargins: PAGE_MARGIN,
-    defaultStyle: {fontSize: 11, color: COLORS.text},
+    defaultStyle: {fontSize: 11, color: PDF_COLORS.text},
     content: [
       buildHeading(document, text),
       buildDetails(document, text),
@@ -158,7 +153,7 @@ export async function renderProofPdf(
     footer: {
       text: `${proof.id} · ${text.uploadedAt}: ${formatTimestamp(proof.uploadedAt, document)}`,
       fontSize: 8,
-      color: COLORS.muted,
+      color: PDF_COLORS.muted,
       margin: [PAGE_MARGIN, 12],
     },
   });

@@ -1,4 +1,5 @@
 import {formatMoney, type Locale} from '@tramo/domain';
+import {getLocaleTag} from '../../lib/pdfStyle.ts';
 import {DOCUMENT_TEXT, type DocumentText} from './documentText.ts';
 
 /** The words and the number formats of one document. */
@@ -16,7 +17,7 @@ export function createDocumentFormat(
   country: string,
   currency: string,
 ): DocumentFormat {
-  const localeTag = `${locale}-${country}`;
+  const localeTag = getLocaleTag(locale, country);
   // `new Date` reads a date without a time as UTC.
   const dateOptions = {
     year: 'numeric',

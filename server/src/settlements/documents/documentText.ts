@@ -1,6 +1,6 @@
 import type {Locale} from '@tramo/domain';
 
-const en = {
+const ENGLISH_TEXT = {
   title: {driver: 'Driver statement', client: 'Pre-invoice'},
   party: {driver: 'Driver', client: 'Bill to'},
   total: {driver: 'Total to pay', client: 'Total to bill'},
@@ -34,41 +34,42 @@ const en = {
   of: 'of',
 };
 
-const es: typeof en = {
-  title: {driver: 'Estado de cuenta', client: 'Prefactura'},
-  party: {driver: 'Chofer', client: 'Facturar a'},
-  total: {driver: 'Total a pagar', client: 'Total a facturar'},
-  kind: {period: '', prior: 'Período anterior', reversal: 'Anulado'},
-  draft: 'Borrador',
-  draftNotice:
-    'Esto es un borrador. Sus importes pueden cambiar hasta que se cierre.',
-  preInvoiceNotice: 'Esta prefactura no es un comprobante fiscal.',
-  company: 'Empresa',
-  number: 'Número',
-  period: 'Período',
-  closedOn: 'Emisión',
-  currency: 'Moneda',
-  description: 'Concepto',
-  dates: 'Fechas',
-  dateFrom: 'Desde',
-  dateTo: 'Hasta',
-  quantity: 'Cantidad',
-  rate: 'Tarifa',
-  amount: 'Importe',
-  adjustment: 'Ajuste',
-  summary: 'Resumen',
-  detailByDay: 'Detalle por día',
-  periodTotal: 'Total del período',
-  date: 'Fecha',
-  note: 'Nota',
-  route: 'Ruta',
-  trackingCode: 'Número de rastreo',
-  recipient: 'Destinatario',
-  address: 'Dirección',
-  page: 'Página',
-  of: 'de',
+export type DocumentText = typeof ENGLISH_TEXT;
+
+export const DOCUMENT_TEXT: Record<Locale, DocumentText> = {
+  en: ENGLISH_TEXT,
+  es: {
+    title: {driver: 'Estado de cuenta', client: 'Prefactura'},
+    party: {driver: 'Chofer', client: 'Facturar a'},
+    total: {driver: 'Total a pagar', client: 'Total a facturar'},
+    kind: {period: '', prior: 'Período anterior', reversal: 'Anulado'},
+    draft: 'Borrador',
+    draftNotice:
+      'Esto es un borrador. Sus importes pueden cambiar hasta que se cierre.',
+    preInvoiceNotice: 'Esta prefactura no es un comprobante fiscal.',
+    company: 'Empresa',
+    number: 'Número',
+    period: 'Período',
+    closedOn: 'Emisión',
+    currency: 'Moneda',
+    description: 'Concepto',
+    dates: 'Fechas',
+    dateFrom: 'Desde',
+    dateTo: 'Hasta',
+    quantity: 'Cantidad',
+    rate: 'Tarifa',
+    amount: 'Importe',
+    adjustment: 'Ajuste',
+    summary: 'Resumen',
+    detailByDay: 'Detalle por día',
+    periodTotal: 'Total del período',
+    date: 'Fecha',
+    note: 'Nota',
+    route: 'Ruta',
+    trackingCode: 'Número de rastreo',
+    recipient: 'Destinatario',
+    address: 'Dirección',
+    page: 'Página',
+    of: 'de',
+  },
 };
-
-export type DocumentText = typeof en;
-
-export const DOCUMENT_TEXT: Record<Locale, DocumentText> = {en, es};

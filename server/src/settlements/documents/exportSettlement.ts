@@ -1,12 +1,7 @@
-import {
-  PDF_MEDIA_TYPE,
-  XLSX_MEDIA_TYPE,
-  type Locale,
-  type Settlement,
-} from '@tramo/domain';
+import {PDF_MEDIA_TYPE, type Locale, type Settlement} from '@tramo/domain';
 import type {RequestContext} from '../../context.ts';
 import type {FileResult} from '../../http/sendResult.ts';
-import {renderXlsxTask} from '../../lib/renderXlsx.ts';
+import {createXlsxFile} from '../../lib/createXlsxFile.ts';
 import {getSettlement} from '../readSettlements.ts';
 import {
   listSettlementDays,
@@ -45,12 +40,8 @@ export async function exportSettlementXlsx(
 ): Promise<FileResult> {
   const settlement = await getSettlement(context, settlementId);
   const stops = await listSettlementStops(context, settlement);
-  return {
-    name: `${getBaseName(settlement, locale)}.xlsx`,
-    mediaType: XLSX_MEDIA_TYPE,
-    bytes: await context.dependencies.workerPool.runTask(renderXlsxTask, [
-      buildSummaryWorksheet(settlement, locale),
-      buildStopWorksheet(stops, locale),
-    ]),
-  };
+  return createXlsxFile(context, getBaseName(settlement, locale), [
+    buildSummaryWorksheet(settlement, locale),
+    buildStopWorksheet(stops, locale),
+  ]);
 }

@@ -5,17 +5,10 @@ import {
   type SettlementLine,
 } from '@tramo/domain';
 import type {Content, CustomTableLayout, Size} from 'pdfmake/interfaces.js';
+import {PDF_COLORS} from '../../lib/pdfStyle.ts';
 import type {SettlementDay} from '../settlementStopQueries.ts';
 import type {DocumentFormat} from './createDocumentFormat.ts';
 import {getSignedQuantity} from './getSignedQuantity.ts';
-
-export const PDF_COLORS = {
-  text: '#1C2A36',
-  muted: '#566470',
-  border: '#D9E1EB',
-  brand: '#17488F',
-  softBrand: '#E4ECF9',
-};
 
 /** The columns after these hold numbers. */
 const TEXT_COLUMN_COUNT = 2;

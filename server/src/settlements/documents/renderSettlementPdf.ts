@@ -1,5 +1,6 @@
 import type {Locale, Settlement} from '@tramo/domain';
 import type {Column, Content} from 'pdfmake/interfaces.js';
+import {PDF_COLORS} from '../../lib/pdfStyle.ts';
 import {renderPdf} from '../../lib/renderPdf.ts';
 import {defineWorkerTask} from '../../workers/workerTask.ts';
 import type {SettlementDay} from '../settlementStopQueries.ts';
@@ -7,7 +8,7 @@ import {
   createDocumentFormat,
   type DocumentFormat,
 } from './createDocumentFormat.ts';
-import {buildDayTable, buildLineTable, PDF_COLORS} from './pdfTables.ts';
+import {buildDayTable, buildLineTable} from './pdfTables.ts';
 
 const PAGE_MARGIN = 44;
 
