@@ -1,29 +1,20 @@
-import {
-  requireRecord,
-  type Client,
-  type Page,
-  type PageQuery,
-} from '@tramo/domain';
+import type {Client, Page, PageQuery} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {
-  createPage,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-} from '../db/query.ts';
+import {createPage, queryRow, queryRows} from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 const CLIENT_COLUMNS = 'id, company_id, name, default_instruction_id, active';
 
-export async function getClient(
-  {db, companyId}: CompanyScope,
+export function getClient(
+  scope: CompanyScope,
   clientId: string,
 ): Promise<Client> {
-  const client = await queryOptionalRow<Client>(
-    db,
+  return queryRecord(
+    scope,
+    'client',
+    clientId,
     `SELECT ${CLIENT_COLUMNS} FROM clients WHERE company_id = $1 AND id = $2`,
-    [companyId, clientId],
   );
-  return requireRecord(client, 'client', clientId);
 }
 
 export async function listClients(

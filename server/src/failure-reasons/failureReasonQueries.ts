@@ -1,30 +1,25 @@
-import {
-  requireRecord,
-  type FailureReason,
-  type Page,
-  type PageQuery,
-} from '@tramo/domain';
+import type {FailureReason, Page, PageQuery} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {
   createPage,
   executeStatement,
-  queryOptionalRow,
   queryRow,
   queryRows,
 } from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 const REASON_COLUMNS = 'id, label, active';
 
-export async function getFailureReason(
-  {db, companyId}: CompanyScope,
+export function getFailureReason(
+  scope: CompanyScope,
   reasonId: string,
 ): Promise<FailureReason> {
-  const reason = await queryOptionalRow<FailureReason>(
-    db,
+  return queryRecord(
+    scope,
+    'failure reason',
+    reasonId,
     `SELECT ${REASON_COLUMNS} FROM failure_reasons WHERE company_id = $1 AND id = $2`,
-    [companyId, reasonId],
   );
-  return requireRecord(reason, 'failure reason', reasonId);
 }
 
 export async function listFailureReasons(

@@ -17,6 +17,7 @@ import {
   queryRow,
   queryRows,
 } from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 import type {UploadedFile} from '../http/readRequest.ts';
 import type {Manifest} from './parseManifest.ts';
 import type {SavedMapping} from './parsing/columnMapping.ts';
@@ -30,16 +31,16 @@ interface StoredBatch extends ImportListItem {
   finalSummary: ImportSummary | null;
 }
 
-export async function getStoredBatch(
-  {db, companyId}: CompanyScope,
+export function getStoredBatch(
+  scope: CompanyScope,
   batchId: string,
 ): Promise<StoredBatch> {
-  const batch = await queryOptionalRow<StoredBatch>(
-    db,
+  return queryRecord(
+    scope,
+    'import',
+    batchId,
     `SELECT ${BATCH_COLUMNS}, layout, final_summary FROM import_batches WHERE company_id = $1 AND id = $2`,
-    [companyId, batchId],
   );
-  return requireRecord(batch, 'import', batchId);
 }
 
 export async function getBatchInReview(

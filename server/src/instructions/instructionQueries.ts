@@ -1,30 +1,21 @@
-import {
-  requireRecord,
-  type Instruction,
-  type Page,
-  type PageQuery,
-} from '@tramo/domain';
+import type {Instruction, Page, PageQuery} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {
-  createPage,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-} from '../db/query.ts';
+import {createPage, queryRow, queryRows} from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 const INSTRUCTION_COLUMNS =
   'id, label, require_photo, require_signature, active';
 
-export async function getInstruction(
-  {db, companyId}: CompanyScope,
+export function getInstruction(
+  scope: CompanyScope,
   instructionId: string,
 ): Promise<Instruction> {
-  const instruction = await queryOptionalRow<Instruction>(
-    db,
+  return queryRecord(
+    scope,
+    'instruction',
+    instructionId,
     `SELECT ${INSTRUCTION_COLUMNS} FROM instructions WHERE company_id = $1 AND id = $2`,
-    [companyId, instructionId],
   );
-  return requireRecord(instruction, 'instruction', instructionId);
 }
 
 export async function listInstructions(

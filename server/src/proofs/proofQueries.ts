@@ -1,6 +1,5 @@
 import {
   getMediaId,
-  requireRecord,
   type Page,
   type Proof,
   type ProofConflicts,
@@ -15,6 +14,7 @@ import {
   queryRows,
   queryRowsUnprepared,
 } from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 const SELECT_PROOFS = `
   SELECT proofs.id, stop_id, proofs.shipment_id, route_id, routes.number AS route_number,
@@ -28,16 +28,13 @@ const SELECT_PROOFS = `
   JOIN routes ON routes.company_id = $1 AND routes.id = route_id
   WHERE proofs.company_id = $1`;
 
-export async function getProof(
-  {db, companyId}: CompanyScope,
-  proofId: string,
-): Promise<Proof> {
-  const proof = await queryOptionalRow<Proof>(
-    db,
+export function getProof(scope: CompanyScope, proofId: string): Promise<Proof> {
+  return queryRecord(
+    scope,
+    'proof',
+    proofId,
     `${SELECT_PROOFS} AND proofs.id = $2`,
-    [companyId, proofId],
   );
-  return requireRecord(proof, 'proof', proofId);
 }
 
 export async function listProofs(

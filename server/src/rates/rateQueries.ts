@@ -1,32 +1,20 @@
-import {
-  requireRecord,
-  type Page,
-  type Rate,
-  type RateQuery,
-} from '@tramo/domain';
+import type {Page, Rate, RateQuery} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {
-  createPage,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-} from '../db/query.ts';
+import {createPage, queryRow, queryRows} from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 /** An amount has two decimals, or as many more as it needs. */
 export const RATE_COLUMNS = `
   id, party_type, party_id, unit, round(amount, greatest(2, min_scale(amount)))::text AS amount,
   currency, effective_from, effective_to`;
 
-export async function getRate(
-  {db, companyId}: CompanyScope,
-  rateId: string,
-): Promise<Rate> {
-  const rate = await queryOptionalRow<Rate>(
-    db,
+export function getRate(scope: CompanyScope, rateId: string): Promise<Rate> {
+  return queryRecord(
+    scope,
+    'rate',
+    rateId,
     `SELECT ${RATE_COLUMNS} FROM rates WHERE company_id = $1 AND id = $2`,
-    [companyId, rateId],
   );
-  return requireRecord(rate, 'rate', rateId);
 }
 
 export async function listRates(
@@ -82,14 +70,11 @@ export function insertRate(
   );
 }
 
-export async function deleteRate(
-  {db, companyId}: CompanyScope,
-  rateId: string,
-): Promise<Rate> {
-  const rate = await queryOptionalRow<Rate>(
-    db,
+export function deleteRate(scope: CompanyScope, rateId: string): Promise<Rate> {
+  return queryRecord(
+    scope,
+    'rate',
+    rateId,
     `DELETE FROM rates WHERE company_id = $1 AND id = $2 RETURNING ${RATE_COLUMNS}`,
-    [companyId, rateId],
   );
-  return requireRecord(rate, 'rate', rateId);
 }

@@ -1,19 +1,18 @@
-import {
-  requireRecord,
-  type Adjustment,
-  type NewSettlement,
-  type Page,
-  type Settlement,
-  type SettlementQuery,
+import type {
+  Adjustment,
+  NewSettlement,
+  Page,
+  Settlement,
+  SettlementQuery,
 } from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {
   createPage,
   executeStatement,
-  queryOptionalRow,
   queryRow,
   queryRows,
 } from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 /** What the user chose for a draft. Everything else about it is computed. */
 export interface DraftTerms extends NewSettlement {
@@ -28,16 +27,16 @@ const SETTLEMENT_COLUMNS = `
   id, party_type, party_id, period_from, period_to, state, adjustments,
   number, lines, total::text, currency, party_name, company_name, closed_on`;
 
-export async function getSettlementRow(
-  {db, companyId}: CompanyScope,
+export function getSettlementRow(
+  scope: CompanyScope,
   settlementId: string,
 ): Promise<SettlementRow> {
-  const row = await queryOptionalRow<SettlementRow>(
-    db,
+  return queryRecord(
+    scope,
+    'settlement',
+    settlementId,
     `SELECT ${SETTLEMENT_COLUMNS} FROM settlements WHERE company_id = $1 AND id = $2`,
-    [companyId, settlementId],
   );
-  return requireRecord(row, 'settlement', settlementId);
 }
 
 export async function listSettlementRows(

@@ -1,6 +1,5 @@
 import {
   DomainError,
-  requireRecord,
   type NewUser,
   type Page,
   type User,
@@ -9,27 +8,20 @@ import {
 } from '@tramo/domain';
 import pg from 'pg';
 import type {CompanyScope} from '../context.ts';
-import {
-  createPage,
-  queryOptionalRow,
-  queryRow,
-  queryRows,
-} from '../db/query.ts';
+import {createPage, queryRow, queryRows} from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 export const USER_COLUMNS = `
   id, company_id, name, email, role, phone, active,
   to_lat_lng(return_lat, return_lng) AS return_point`;
 
-export async function getUser(
-  {db, companyId}: CompanyScope,
-  userId: string,
-): Promise<User> {
-  const user = await queryOptionalRow<User>(
-    db,
+export function getUser(scope: CompanyScope, userId: string): Promise<User> {
+  return queryRecord(
+    scope,
+    'user',
+    userId,
     `SELECT ${USER_COLUMNS} FROM users WHERE company_id = $1 AND id = $2`,
-    [companyId, userId],
   );
-  return requireRecord(user, 'user', userId);
 }
 
 export async function listUsers(
@@ -50,18 +42,18 @@ export async function listUsers(
   return createPage(rows, limit);
 }
 
-export async function getWorkload(
-  {db, companyId}: CompanyScope,
+export function getWorkload(
+  scope: CompanyScope,
   userId: string,
 ): Promise<Workload> {
-  const workload = await queryOptionalRow<Workload>(
-    db,
+  return queryRecord(
+    scope,
+    'user',
+    userId,
     `SELECT (SELECT count(*) FROM routes WHERE company_id = $1 AND driver_id = $2 AND state <> 'closed') AS open_route_count
      FROM users
      WHERE company_id = $1 AND id = $2`,
-    [companyId, userId],
   );
-  return requireRecord(workload, 'user', userId);
 }
 
 export async function hasActiveAdmin({

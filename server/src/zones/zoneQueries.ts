@@ -1,31 +1,23 @@
-import {
-  requireRecord,
-  type Page,
-  type PageQuery,
-  type Zone,
-} from '@tramo/domain';
+import type {Page, PageQuery, Zone} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {
   createPage,
   executeStatement,
-  queryOptionalRow,
   queryRow,
   queryRows,
 } from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 
 const ZONE_COLUMNS =
   'id, name, postal_codes, polygon, default_driver_id, active';
 
-export async function getZone(
-  {db, companyId}: CompanyScope,
-  zoneId: string,
-): Promise<Zone> {
-  const zone = await queryOptionalRow<Zone>(
-    db,
+export function getZone(scope: CompanyScope, zoneId: string): Promise<Zone> {
+  return queryRecord(
+    scope,
+    'zone',
+    zoneId,
     `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND id = $2`,
-    [companyId, zoneId],
   );
-  return requireRecord(zone, 'zone', zoneId);
 }
 
 export async function listZones(
