@@ -50,6 +50,7 @@ const userChangesSchema = userSchema
   .omit({id: true, companyId: true})
   .extend({password: passwordSchema})
   .partial();
+export type UserChanges = z.output<typeof userChangesSchema>;
 
 const workloadSchema = z.object({openRouteCount: z.int()});
 export type Workload = z.output<typeof workloadSchema>;

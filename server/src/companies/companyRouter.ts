@@ -1,27 +1,15 @@
 import {companyEndpoints, summarizeSetup} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {
-  confirmDepot,
-  getCompany,
-  getSetupFacts,
-  updateCompany,
-} from './companyQueries.ts';
+import {getSetupFacts} from './companyQueries.ts';
+import {editCompany} from './editCompany.ts';
 import {getRegionalOptions} from './getRegionalOptions.ts';
 
 export const companyRouter = [
   handleEndpoint(companyEndpoints.get, ({company}) => Promise.resolve(company)),
 
-  handleCommand(companyEndpoints.update, async (context, {body}) => {
-    await updateCompany(context, {
-      ...(await getCompany(context, context.now)),
-      ...body,
-    });
-    if (body.homeDepot) {
-      await confirmDepot(context);
-    }
-    context.publishChange({type: 'settings_changed'});
-    return getCompany(context, context.now);
-  }),
+  handleCommand(companyEndpoints.update, (context, {body}) =>
+    editCompany(context, body),
+  ),
 
   handleEndpoint(companyEndpoints.getSetup, async context =>
     summarizeSetup(await getSetupFacts(context)),

@@ -1,7 +1,7 @@
-import {getElement, reviewEndpoints} from '@tramo/domain';
+import {reviewEndpoints} from '@tramo/domain';
 import {runCommand} from '../db/runCommand.ts';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {locateShipments} from '../shipments/locateShipments.ts';
+import {locateShipment} from '../shipments/locateShipments.ts';
 import {correctPickup} from './correctPickup.ts';
 import {createPickupDelivery} from './createPickupDelivery.ts';
 import {grantAttempt} from './grantAttempt.ts';
@@ -27,10 +27,11 @@ export const reviewRouter = [
   handleEndpoint(
     reviewEndpoints.createDelivery,
     async (context, {params, body}) => {
-      const destination = getElement(
-        await locateShipments(context, [{...body, lat: null, lng: null}]),
-        0,
-      );
+      const destination = await locateShipment(context, {
+        ...body,
+        lat: null,
+        lng: null,
+      });
       return runCommand(context, commandContext =>
         createPickupDelivery(commandContext, params.id, destination),
       );

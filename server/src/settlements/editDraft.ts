@@ -33,28 +33,28 @@ async function runDraftCommand(
 }
 
 export function createDraft(
-  requestContext: RequestContext,
+  context: RequestContext,
   draft: NewSettlement,
 ): Promise<Settlement> {
-  return runDraftCommand(requestContext, async context => {
-    await getParty(context, draft);
+  return runDraftCommand(context, async commandContext => {
+    await getParty(commandContext, draft);
     assertDateOrder(draft.periodFrom, draft.periodTo);
-    return (await insertDraft(context, draft)).id;
+    return (await insertDraft(commandContext, draft)).id;
   });
 }
 
 export function updateDraft(
-  requestContext: RequestContext,
+  context: RequestContext,
   settlementId: string,
   getChanges: (draft: DraftTerms) => Partial<DraftTerms>,
 ): Promise<Settlement> {
-  return runDraftCommand(requestContext, async context => {
-    const row = await getSettlementRow(context, settlementId);
+  return runDraftCommand(context, async commandContext => {
+    const row = await getSettlementRow(commandContext, settlementId);
     assertSettlementIsDraft(row);
     const draft = {...row, ...getChanges(row)};
     assertDateOrder(draft.periodFrom, draft.periodTo);
     assertAdjustmentLimit(draft.adjustments);
-    await updateDraftRow(context, draft);
+    await updateDraftRow(commandContext, draft);
     return settlementId;
   });
 }

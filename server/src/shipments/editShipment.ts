@@ -1,7 +1,6 @@
 import {
   assertFieldsAreEditable,
   getAddressKey,
-  getElement,
   getStateFromBoxes,
   listChangedFields,
   type Shipment,
@@ -16,7 +15,7 @@ import {getInstruction} from '../instructions/instructionQueries.ts';
 import {isShipmentSettled} from '../settlements/isShipmentSettled.ts';
 import {publishPendingStopChange} from '../stops/publishPendingStopChange.ts';
 import {rezoneShipments} from '../zones/rezoneShipments.ts';
-import {locateShipments} from './locateShipments.ts';
+import {locateShipment} from './locateShipments.ts';
 import {appendShipmentEvents} from './shipmentEvents.ts';
 import {getShipment} from './shipmentQueries.ts';
 import {updateSearchText} from './shipmentSearch.ts';
@@ -35,12 +34,13 @@ export async function locateChangedAddress(
   if (getAddressKey({addressText, postalCode}) === getAddressKey(shipment)) {
     return changes;
   }
-  return getElement(
-    await locateShipments(context, [
-      {...changes, addressText, postalCode, lat: null, lng: null},
-    ]),
-    0,
-  );
+  return locateShipment(context, {
+    ...changes,
+    addressText,
+    postalCode,
+    lat: null,
+    lng: null,
+  });
 }
 
 export async function editShipment(

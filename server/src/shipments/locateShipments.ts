@@ -37,3 +37,10 @@ export async function locateShipments<Input extends Locatable>(
       : {...shipment, ...location};
   });
 }
+
+export async function locateShipment<Input extends Locatable>(
+  context: RequestContext,
+  input: Input,
+): Promise<Input & ShipmentLocation> {
+  return getElement(await locateShipments(context, [input]), 0);
+}

@@ -1,4 +1,4 @@
-import {getElement, shipmentEndpoints} from '@tramo/domain';
+import {shipmentEndpoints} from '@tramo/domain';
 import {runCommand} from '../db/runCommand.ts';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
 import {cancelShipment} from './cancelShipment.ts';
@@ -7,7 +7,7 @@ import {editShipment, locateChangedAddress} from './editShipment.ts';
 import {exportShipments} from './exportShipments.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
 import {listShipments} from './listShipments.ts';
-import {locateShipments} from './locateShipments.ts';
+import {locateShipment} from './locateShipments.ts';
 
 export const shipmentRouter = [
   handleEndpoint(shipmentEndpoints.list, (context, {query}) =>
@@ -19,7 +19,7 @@ export const shipmentRouter = [
   ),
 
   handleEndpoint(shipmentEndpoints.create, async (context, {body}) => {
-    const shipment = getElement(await locateShipments(context, [body]), 0);
+    const shipment = await locateShipment(context, body);
     return runCommand(context, async commandContext =>
       getShipmentDetail(
         commandContext,

@@ -1,8 +1,23 @@
-import {DomainError, type DeletionResult, type User} from '@tramo/domain';
-import type {CommandContext} from '../context.ts';
+import {
+  assertCanResetPassword,
+  DomainError,
+  type DeletionResult,
+  type NewUser,
+  type User,
+  type UserChanges,
+} from '@tramo/domain';
+import {hashPassword} from '../auth/passwords.ts';
+import {replacePassword} from '../auth/replacePassword.ts';
+import type {CommandContext, RequestContext} from '../context.ts';
+import {runCommand} from '../db/runCommand.ts';
 import {deleteRecord} from '../settings/deleteRecord.ts';
 import {clearDefaultDriver} from '../zones/zoneQueries.ts';
-import {getUser, hasActiveAdmin, updateUser} from './userQueries.ts';
+import {
+  getUser,
+  hasActiveAdmin,
+  insertUser,
+  updateUser,
+} from './userQueries.ts';
 
 /** The error rolls the command's write back. */
 async function assertActiveAdminRemains(
@@ -16,10 +31,7 @@ async function assertActiveAdminRemains(
   }
 }
 
-export async function saveUser(
-  context: CommandContext,
-  user: User,
-): Promise<User> {
+async function saveUser(context: CommandContext, user: User): Promise<User> {
   const savedUser = await updateUser(context, user);
   await assertActiveAdminRemains(context);
   if (user.role !== 'driver' || !user.active) {
@@ -27,6 +39,46 @@ export async function saveUser(
   }
   context.publishChange({type: 'settings_changed'});
   return savedUser;
+}
+
+export async function createUser(
+  context: RequestContext,
+  {password, ...fields}: NewUser,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  return runCommand(context, commandContext => {
+    commandContext.publishChange({type: 'settings_changed'});
+    return insertUser(commandContext, fields, passwordHash);
+  });
+}
+
+export async function editUser(
+  context: RequestContext,
+  userId: string,
+  {password, ...changes}: UserChanges,
+): Promise<User> {
+  const passwordHash = password && (await hashPassword(password));
+  return runCommand(context, async commandContext => {
+    const user = {...(await getUser(commandContext, userId)), ...changes};
+    if (passwordHash) {
+      await replacePassword(commandContext.db, user, passwordHash);
+    }
+    return saveUser(commandContext, user);
+  });
+}
+
+export async function resetUserPassword(
+  context: RequestContext,
+  userId: string,
+  password: string,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  return runCommand(context, async commandContext => {
+    const user = await getUser(commandContext, userId);
+    assertCanResetPassword(context.user, user);
+    await replacePassword(commandContext.db, user, passwordHash);
+    return user;
+  });
 }
 
 export async function deleteUser(

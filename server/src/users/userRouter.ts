@@ -1,10 +1,12 @@
-import {assertCanResetPassword, userEndpoints} from '@tramo/domain';
-import {hashPassword} from '../auth/passwords.ts';
-import {replacePassword} from '../auth/replacePassword.ts';
-import {runCommand} from '../db/runCommand.ts';
+import {userEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
-import {deleteUser, saveUser} from './userCommands.ts';
-import {getUser, getWorkload, insertUser, listUsers} from './userQueries.ts';
+import {
+  createUser,
+  deleteUser,
+  editUser,
+  resetUserPassword,
+} from './userCommands.ts';
+import {getUser, getWorkload, listUsers} from './userQueries.ts';
 
 export const userRouter = [
   handleEndpoint(userEndpoints.list, (context, {query}) =>
@@ -19,42 +21,15 @@ export const userRouter = [
     getWorkload(context, params.id),
   ),
 
-  handleEndpoint(userEndpoints.create, async (requestContext, {body}) => {
-    const passwordHash = await hashPassword(body.password);
-    return runCommand(requestContext, context => {
-      context.publishChange({type: 'settings_changed'});
-      return insertUser(context, body, passwordHash);
-    });
-  }),
-
-  handleEndpoint(
-    userEndpoints.update,
-    async (requestContext, {params, body}) => {
-      const {password, ...changes} = body;
-      const passwordHash = password && (await hashPassword(password));
-      return runCommand(requestContext, async context => {
-        const user = {...(await getUser(context, params.id)), ...changes};
-        if (passwordHash) {
-          await replacePassword(context.db, user, passwordHash);
-        }
-        return saveUser(context, user);
-      });
-    },
+  handleEndpoint(userEndpoints.create, (context, {body}) =>
+    createUser(context, body),
   ),
-
-  handleEndpoint(
-    userEndpoints.resetPassword,
-    async (requestContext, {params, body}) => {
-      const passwordHash = await hashPassword(body.password);
-      return runCommand(requestContext, async context => {
-        const user = await getUser(context, params.id);
-        assertCanResetPassword(context.user, user);
-        await replacePassword(context.db, user, passwordHash);
-        return user;
-      });
-    },
+  handleEndpoint(userEndpoints.update, (context, {params, body}) =>
+    editUser(context, params.id, body),
   ),
-
+  handleEndpoint(userEndpoints.resetPassword, (context, {params, body}) =>
+    resetUserPassword(context, params.id, body.password),
+  ),
   handleCommand(userEndpoints.delete, (context, {params}) =>
     deleteUser(context, params.id),
   ),

@@ -10,32 +10,32 @@ import {listBoxesOfShipments} from '../boxes/boxQueries.ts';
 import type {RequestContext} from '../context.ts';
 import {runCommand} from '../db/runCommand.ts';
 import {createShipment} from '../shipments/createShipment.ts';
-import {locateShipments} from '../shipments/locateShipments.ts';
+import {locateShipment} from '../shipments/locateShipments.ts';
 import {getShipment} from '../shipments/shipmentQueries.ts';
 import {receiveBox} from './receiveBox.ts';
 
 export async function receiveUnmanifestedPackage(
-  requestContext: RequestContext,
+  context: RequestContext,
   {scannedCode, ...fields}: UnmanifestedPackage,
 ): Promise<ReceivingResult> {
-  const newShipment = getElement(
-    await locateShipments(requestContext, [newShipmentSchema.parse(fields)]),
-    0,
+  const newShipment = await locateShipment(
+    context,
+    newShipmentSchema.parse(fields),
   );
   const matchesScannedCode = createCandidateMatcher(scannedCode);
 
-  return runCommand(requestContext, async context => {
-    const shipmentId = await createShipment(context, newShipment);
+  return runCommand(context, async commandContext => {
+    const shipmentId = await createShipment(commandContext, newShipment);
     if (!matchesScannedCode(fields.trackingCode)) {
-      const boxes = await listBoxesOfShipments(context, [shipmentId]);
+      const boxes = await listBoxesOfShipments(commandContext, [shipmentId]);
       await bindBoxCodes(
-        context,
+        commandContext,
         boxes.map(box => ({boxId: box.id, code: scannedCode})),
       );
     }
-    const shipment = await getShipment(context, shipmentId);
+    const shipment = await getShipment(commandContext, shipmentId);
     return receiveBox(
-      context,
+      commandContext,
       {shipment, box: getElement(shipment.boxes, 0)},
       true,
     );
