@@ -16,7 +16,7 @@ interface RequestParts extends RequestExtras {
   body?: Record<string, string>;
 }
 
-export interface HttpResponse {
+interface HttpResponse {
   status: number;
   headers: Headers;
   /** Parsed JSON, or the bytes of any other content. */

@@ -8,7 +8,7 @@ import {createLogger} from '@tramo/server/lib/createLogger.ts';
 
 const DEV_TOKEN_SECRET = 'development-only-token-secret-000';
 
-export interface LocalServerOptions extends Partial<ServerDependencies> {
+interface LocalServerOptions extends Partial<ServerDependencies> {
   databaseUrl: string;
   mediaDirectory: string;
   host?: string;

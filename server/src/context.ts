@@ -7,7 +7,7 @@ import type {ChangePublisher} from './live/createChangePublisher.ts';
 import type {MediaStore} from './media/createMediaStore.ts';
 import type {WorkerPool} from './workers/createWorkerPool.ts';
 
-export interface Clock {
+interface Clock {
   now(): Date;
 }
 

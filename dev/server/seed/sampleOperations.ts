@@ -86,6 +86,17 @@ export async function loadAndDispatchRoute(
     .request(routeEndpoints.dispatch, {params: {id: route.id}});
 }
 
+export async function dispatchShipments(
+  company: SampleCompany,
+  driver: LoginName,
+  shipments: ShipmentWithBoxes[],
+): Promise<Route> {
+  return loadAndDispatchRoute(
+    company,
+    await planRoute(company, driver, shipments),
+  );
+}
+
 async function uploadSampleImage(
   api: HttpClient,
   name: string,

@@ -35,7 +35,7 @@ export const ZONE_DRIVERS: LoginName[] = [
   'nilda',
 ];
 
-export interface SampleClient extends Client {
+interface SampleClient extends Client {
   codePrefix: string;
 }
 

@@ -7,7 +7,7 @@ import {
 import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import type {LoginName} from '../../sample/testLogins.ts';
 import {
-  loadAndDispatchRoute,
+  dispatchShipments,
   loadStops,
   planRoute,
   receiveShipments,
@@ -71,13 +71,15 @@ export async function seedMorning(company: SampleCompany): Promise<void> {
   );
 
   company.clock.setLocalTime('08:10');
-  const santurceRoute = await loadAndDispatchRoute(
+  const santurceRoute = await dispatchShipments(
     company,
-    await planRoute(company, 'luis', santurce.slice(0, 24)),
+    'luis',
+    santurce.slice(0, 24),
   );
-  const condadoRoute = await loadAndDispatchRoute(
+  const condadoRoute = await dispatchShipments(
     company,
-    await planRoute(company, 'marisol', condado.slice(0, 28)),
+    'marisol',
+    condado.slice(0, 28),
   );
   await visitStops(company, 'luis', santurceRoute, 11);
   await visitStops(company, 'marisol', condadoRoute, 19);

@@ -11,8 +11,7 @@ import {
 import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import type {LoginName} from '../../sample/testLogins.ts';
 import {
-  loadAndDispatchRoute,
-  planRoute,
+  dispatchShipments,
   receiveShipments,
   recordSampleProof,
 } from './sampleOperations.ts';
@@ -120,10 +119,7 @@ async function completeRoutes(
       stopCount,
     );
     await receiveShipments(company, shipments);
-    const {id, stops} = await loadAndDispatchRoute(
-      company,
-      await planRoute(company, driver, shipments),
-    );
+    const {id, stops} = await dispatchShipments(company, driver, shipments);
     for (const stop of stops) {
       await recordSampleProof(company, driver, stop);
     }

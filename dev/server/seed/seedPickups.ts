@@ -5,11 +5,7 @@ import {
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
-import {
-  loadAndDispatchRoute,
-  planRoute,
-  receiveShipments,
-} from './sampleOperations.ts';
+import {dispatchShipments, receiveShipments} from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
@@ -108,10 +104,7 @@ export async function seedPickups(company: SampleCompany): Promise<void> {
       }),
     );
   }
-  await loadAndDispatchRoute(
-    company,
-    await planRoute(company, 'marisol', pickups),
-  );
+  await dispatchShipments(company, 'marisol', pickups);
 
   await seedImpreciseDeliveries(company);
 }

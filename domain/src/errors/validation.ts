@@ -16,7 +16,7 @@ export const VALIDATION_CODES = [
 ] as const;
 export type ValidationCode = (typeof VALIDATION_CODES)[number];
 
-export interface ValidationProblem {
+interface ValidationProblem {
   code: ValidationCode;
   limit?: number;
 }

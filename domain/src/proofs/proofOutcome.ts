@@ -20,7 +20,7 @@ export interface ProofConflicts {
 }
 
 /** The fields of a stored proof that the server decides. */
-export type ProofOutcome = Pick<
+type ProofOutcome = Pick<
   Proof,
   | 'status'
   | 'reviewReason'

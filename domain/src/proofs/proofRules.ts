@@ -25,7 +25,7 @@ export const proofRulesSchema = z
 export type ProofRules = z.output<typeof proofRulesSchema>;
 
 /** The fields that the rules inspect. Media has no URL until it is uploaded, so any non-null value counts as present. */
-export type ProofEvidence = Pick<
+type ProofEvidence = Pick<
   NewProof,
   'kind' | 'lat' | 'lng' | 'receiverName' | 'reason'
 > &

@@ -18,7 +18,7 @@ interface Subscription {
 }
 
 /** The authenticated sockets of this process. */
-export interface Subscriptions {
+interface Subscriptions {
   addSocket(socket: WebSocket, accessToken: string): Promise<void>;
   deliverChange(change: CompanyChange): void;
   sendHeartbeats(): void;

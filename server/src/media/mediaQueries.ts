@@ -2,7 +2,7 @@ import {getMediaId, requireRecord} from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../context.ts';
 import {executeStatement, queryOptionalRow} from '../db/query.ts';
 
-export interface MediaRecord {
+interface MediaRecord {
   id: string;
   uploaderId: string;
   mediaType: string;
