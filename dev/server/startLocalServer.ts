@@ -18,7 +18,7 @@ interface LocalServerOptions extends Partial<ServerDependencies> {
 export interface LocalServer {
   url: string;
   dependencies: ServerDependencies;
-  /** Fixes the server's clock; null returns it to the system time. */
+  /** Fixes the server's clock; null lets it run again. */
   setTime: (time: Date | null) => void;
   stopServer: () => Promise<void>;
 }
@@ -30,6 +30,7 @@ export async function startLocalServer({
   host = '127.0.0.1',
   port = 0,
   logger = createLogger('error'),
+  clock = {now: () => new Date()},
   ...overrides
 }: LocalServerOptions): Promise<LocalServer> {
   let fixedTime: Date | null = null;
@@ -40,7 +41,7 @@ export async function startLocalServer({
       logger,
       tokenSecret: DEV_TOKEN_SECRET,
     }),
-    clock: {now: () => fixedTime ?? new Date()},
+    clock: {now: () => fixedTime ?? clock.now()},
     ...overrides,
   };
   const server = createServer(dependencies);

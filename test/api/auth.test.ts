@@ -1,9 +1,8 @@
 import {authEndpoints, companyEndpoints, userEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
+import {DAY_MS, MINUTE_MS} from '../support/testClock.ts';
 import {createCredentials} from '../support/testCompany.ts';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 function refreshSession({anonymous}, refreshToken) {
   return anonymous.send(authEndpoints.refresh, {body: {refreshToken}});
@@ -52,7 +51,7 @@ test('rejects a disabled user with 403', async ({company}) => {
 });
 
 test('an access token expires after 15 minutes', async ({server, company}) => {
-  server.setTime(new Date(Date.now() + 15 * 60_000));
+  server.advanceTime(15 * MINUTE_MS);
 
   expect((await company.driver.send(companyEndpoints.get)).status).toBe(401);
 });
@@ -142,7 +141,7 @@ test('a blocked account does not block others on the same address', async ({
 test('the block ends after 15 minutes', async ({server, company}) => {
   await guessPasswords(company, company.driver.user, 10);
 
-  server.setTime(new Date(Date.now() + 15 * 60_000));
+  server.advanceTime(15 * MINUTE_MS);
 
   expect((await signIn(company, company.driver.credentials)).status).toBe(200);
 });
@@ -186,7 +185,7 @@ test('a refresh token expires after 30 idle days', async ({
 }) => {
   const {refreshToken} = company.driver.session;
 
-  server.setTime(new Date(Date.now() + 30 * DAY_MS));
+  server.advanceTime(30 * DAY_MS);
 
   expect((await refreshSession(company, refreshToken)).status).toBe(401);
 });

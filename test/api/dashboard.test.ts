@@ -9,8 +9,7 @@ import {
   createShipment,
   recordProof,
 } from '../support/builders.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import {DAY_MS} from '../support/testClock.ts';
 
 /** Signs a new token, because a test may have moved the clock past the session's. */
 function getDashboard({dispatcher: {server, user}}) {
@@ -50,7 +49,7 @@ test("the next day keeps open work and drops yesterday's deliveries", async ({
   const {stops} = await createDispatchedRoute(company, {shipments: [{}, {}]});
   await recordProof(company.driver, stops[0]);
 
-  server.setTime(new Date(Date.now() + DAY_MS));
+  server.advanceTime(DAY_MS);
 
   expect(await getDashboard(company)).toMatchObject({
     shipmentCounts: {out: 1, delivered: 0},

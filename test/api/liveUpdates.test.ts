@@ -1,11 +1,11 @@
 import {once} from 'node:events';
 import {LIVE_CLOSE_CODES, LIVE_PATH, userEndpoints} from '@tramo/domain';
-import {signAccessToken} from '@tramo/server/auth/accessTokens.ts';
 import {expect, inject, onTestFinished} from 'vitest';
 import {WebSocket} from 'ws';
 import {test} from '../support/apiTest.ts';
 import {createDispatchedRoute, createShipment} from '../support/builders.ts';
 import {startRealServer} from '../support/startRealServer.ts';
+import {MINUTE_MS} from '../support/testClock.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 /** Resolves once the server has accepted or rejected the token. */
@@ -95,18 +95,14 @@ test('a token that has expired is disconnected instead of notified', async ({
   server,
   company,
 }) => {
-  const tenMinutesMs = 10 * 60_000;
-  const olderToken = await signAccessToken(
-    {
-      ...server.dependencies,
-      clock: {now: () => new Date(Date.now() - tenMinutesMs)},
-    },
-    company.admin.user.id,
+  const connection = await connectSocket(
+    server,
+    company.admin.session.accessToken,
   );
-  const connection = await connectSocket(server, olderToken);
+  server.advanceTime(20 * MINUTE_MS);
+  const dispatcher = await company.createActor('dispatcher');
 
-  server.setTime(new Date(Date.now() + tenMinutesMs));
-  await createShipment(company);
+  await createShipment({...company, dispatcher});
 
   await expect
     .poll(() => connection.closeCode)

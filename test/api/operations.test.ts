@@ -21,6 +21,7 @@ import {
 } from '../../dev/server/databaseAdmin.ts';
 import {readManifestFixture} from '../support/builders.ts';
 import {startRealServer} from '../support/startRealServer.ts';
+import {DAY_MS, testClock} from '../support/testClock.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 // These tests cut connections and delete rows of every company, so they have a database of their own.
@@ -144,7 +145,9 @@ describe('the cleanup', () => {
 
     await deleteExpiredRecords({
       ...server.dependencies,
-      clock: {now: () => new Date(Date.now() + dayCount * 24 * 60 * 60 * 1000)},
+      clock: {
+        now: () => new Date(testClock.now().getTime() + dayCount * DAY_MS),
+      },
     });
 
     return {

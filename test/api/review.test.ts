@@ -21,13 +21,12 @@ import {
   listReviewTypes,
   recordPickup,
 } from '../support/proofBuilders.ts';
+import {HOUR_MS} from '../support/testClock.ts';
 import {createTestCompany} from '../support/testCompany.ts';
-
-const HOUR_MS = 3_600_000;
 
 /** Also signs the office in again, since its access tokens expire meanwhile. */
 async function advanceHours(server, company, hourCount) {
-  server.setTime(new Date(Date.now() + hourCount * HOUR_MS));
+  server.advanceTime(hourCount * HOUR_MS);
   for (const {session, credentials} of [company.admin, company.dispatcher]) {
     Object.assign(
       session,

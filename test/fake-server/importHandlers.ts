@@ -6,6 +6,7 @@ import {
   summarizeImportRows,
 } from '@tramo/domain';
 import {parseManifest} from '@tramo/server/imports/parseManifest.ts';
+import {testClock} from '../support/testClock.ts';
 import {addShipment, listCodeOwners} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
 
@@ -45,7 +46,7 @@ async function createImport({store}, {body, file}) {
     state: 'review',
     rows: rows.length,
     savedCount: 0,
-    createdAt: new Date().toISOString(),
+    createdAt: testClock.now().toISOString(),
     parsedRows: rows,
   });
   return getImportBatch(store, id);

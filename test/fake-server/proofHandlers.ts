@@ -8,6 +8,7 @@ import {
 } from '@tramo/domain';
 import {detectImageType} from '@tramo/server/media/detectImageType.ts';
 import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
+import {testClock} from '../support/testClock.ts';
 import {buildStop, findPendingStop} from './routeViews.ts';
 import {getShipmentDetail, transitionShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
@@ -51,7 +52,7 @@ function storeProof({store, user}, newProof) {
     routeNumber: route.number,
     authorName: user.name,
     isOfficeProof: false,
-    uploadedAt: new Date().toISOString(),
+    uploadedAt: testClock.now().toISOString(),
   });
   if (proof.status === 'applied') {
     applyProof(store, proof, stop);

@@ -9,6 +9,7 @@ import {
   shipmentEndpoints,
 } from '@tramo/domain';
 import {findZoneId} from '@tramo/server/zones/findZoneId.ts';
+import {testClock} from '../support/testClock.ts';
 import {createFilteredPage} from './store.ts';
 
 export function listCodeOwners(store) {
@@ -39,7 +40,7 @@ export function addShipment(store, fields) {
     state: 'manifested',
     attempts: 0,
     extraAttempts: 0,
-    createdAt: new Date().toISOString(),
+    createdAt: testClock.now().toISOString(),
     boxes: getBoxBarcodes(fields).map((barcode, index) => ({
       id: randomUUID(),
       shipmentId: id,

@@ -69,5 +69,11 @@ export async function startFakeServer() {
         {accounts, store: createCompanyStore(settings)},
         {...admin, role: 'admin'},
       ),
+    createUser(companyId, user) {
+      const {store} = accounts.find(
+        account => account.user.companyId === companyId,
+      );
+      return addAccount({accounts, store}, user);
+    },
   };
 }

@@ -4,6 +4,7 @@ import {
   getLocalDate,
   requireRecord,
 } from '@tramo/domain';
+import {testClock} from '../support/testClock.ts';
 
 /** Returns a map of records by id. */
 function createTable(resource) {
@@ -47,7 +48,7 @@ export function createCompanyStore(settings) {
       maxAttempts: 3,
       distanceMode: 'warn',
       distanceLimitM: 200,
-      today: getLocalDate(new Date(), settings.timeZone),
+      today: getLocalDate(testClock.now(), settings.timeZone),
       ...settings,
     },
     ...Object.fromEntries(TABLE_NAMES.map(name => [name, createTable(name)])),

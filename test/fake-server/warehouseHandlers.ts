@@ -11,6 +11,7 @@ import {
 } from '@tramo/domain';
 import {renderLabels} from '@tramo/server/labels/renderLabels.ts';
 import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
+import {testClock} from '../support/testClock.ts';
 import {buildRoute, findPendingStop} from './routeViews.ts';
 
 function listBoxes(store) {
@@ -60,7 +61,7 @@ function receiveBox({store}, {body}) {
   const result = applyReceivingScan(
     requireScanMatch(body.code, store.shipments.listRecords()),
     body.confirmed,
-    new Date(),
+    testClock.now(),
   );
   if (result.outcome === 'received' && result.kind === 'return') {
     saveReturn(store, result.shipment);
@@ -78,7 +79,7 @@ function loadBox({store, user}, {params, body}) {
     route,
     match,
     pendingStop: findPendingStop(store, match.shipment.id),
-    now: new Date(),
+    now: testClock.now(),
   });
   store.shipments.saveRecord(result.shipment);
   store.routes.getRecord(route.id).state = 'loading';

@@ -1,14 +1,21 @@
 function connectToServer(name) {
   const urls = JSON.parse(process.env.TEST_SERVER_URLS);
+
+  function sendControlRequest(resource, body) {
+    return fetch(`${urls.control}/${name}/${resource}`, {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify(body),
+    });
+  }
+
   return {
     name,
     url: urls[name],
     createCompany: (company, admin) =>
-      fetch(`${urls.control}/${name}/companies`, {
-        method: 'POST',
-        headers: {'Content-Type': 'application/json'},
-        body: JSON.stringify({company, admin}),
-      }),
+      sendControlRequest('companies', {company, admin}),
+    createUser: (companyId, user) =>
+      sendControlRequest('users', {companyId, user}),
   };
 }
 

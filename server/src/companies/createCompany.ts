@@ -6,13 +6,13 @@ import {insertFailureReasons} from '../failure-reasons/failureReasonQueries.ts';
 import {insertUser} from '../users/userQueries.ts';
 import {insertCompany, type NewCompany} from './companyQueries.ts';
 
-/** Creates a company with its default failure reasons, and returns its first admin. */
-export async function createCompany(
+/** Stores a company with its default failure reasons, and returns its first admin. */
+export function storeCompany(
   pool: pg.Pool,
   company: NewCompany,
-  {name, email, password}: Pick<NewUser, 'name' | 'email' | 'password'>,
+  {name, email}: Pick<NewUser, 'name' | 'email'>,
+  passwordHash: string,
 ): Promise<User> {
-  const passwordHash = await hashPassword(password);
   return runTransaction(pool, async db => {
     const scope = {db, companyId: await insertCompany(db, company)};
     await insertFailureReasons(scope, DEFAULT_FAILURE_REASONS[company.locale]);
@@ -22,4 +22,12 @@ export async function createCompany(
       passwordHash,
     );
   });
+}
+
+export async function createCompany(
+  pool: pg.Pool,
+  company: NewCompany,
+  admin: Pick<NewUser, 'name' | 'email' | 'password'>,
+): Promise<User> {
+  return storeCompany(pool, company, admin, await hashPassword(admin.password));
 }
