@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {createRate, deliverRoute} from '../support/builders';
 import {renderAppAs} from '../support/renderApp';
 import {BOTH_SERVERS} from '../support/screenServers';
-import {createRate, deliverRoute} from '../support/settlementBuilders';
 import {createTestCompany} from '../support/testCompany';
 
 describe.each(BOTH_SERVERS)('on the $name server', server => {

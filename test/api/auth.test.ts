@@ -1,31 +1,28 @@
 import {authEndpoints, companyEndpoints, userEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
+import {updateUser} from '../support/builders.ts';
 import {DAY_MS, MINUTE_MS} from '../support/testClock.ts';
 import {createCredentials} from '../support/testCompany.ts';
 
-function refreshSession({anonymous}, refreshToken) {
+function sendRefresh({anonymous}, refreshToken) {
   return anonymous.send(authEndpoints.refresh, {body: {refreshToken}});
 }
 
-function signIn({anonymous}, credentials) {
+function sendLogin({anonymous}, credentials) {
   return anonymous.send(authEndpoints.login, {body: credentials});
 }
 
 function guessPasswords(company, {email}, guessCount) {
   return Promise.all(
     Array.from({length: guessCount}, () =>
-      signIn(company, {email, password: 'incorrect'}),
+      sendLogin(company, {email, password: 'incorrect'}),
     ),
   );
 }
 
-function updateUser({admin}, {user}, body) {
-  return admin.request(userEndpoints.update, {params: user, body});
-}
-
 test('rejects a wrong password with 401', async ({company}) => {
-  const response = await signIn(company, {
+  const response = await sendLogin(company, {
     ...company.driver.credentials,
     password: 'incorrect',
   });
@@ -42,7 +39,7 @@ test('rejects a disabled user with 403', async ({company}) => {
     body: {name: 'Former', role: 'driver', active: false, ...credentials},
   });
 
-  const response = await signIn(company, credentials);
+  const response = await sendLogin(company, credentials);
 
   expect(response).toMatchObject({
     status: 403,
@@ -60,23 +57,23 @@ test('a refresh token stays valid when its response was lost', async ({
   company,
 }) => {
   const {refreshToken} = company.driver.session;
-  await refreshSession(company, refreshToken);
+  await sendRefresh(company, refreshToken);
 
-  expect((await refreshSession(company, refreshToken)).status).toBe(200);
+  expect((await sendRefresh(company, refreshToken)).status).toBe(200);
 });
 
 test('reusing a refresh token after its successor revokes the family', async ({
   company,
 }) => {
   const firstToken = company.driver.session.refreshToken;
-  const secondToken = (await refreshSession(company, firstToken)).body
+  const secondToken = (await sendRefresh(company, firstToken)).body
     .refreshToken;
-  const thirdToken = (await refreshSession(company, secondToken)).body
+  const thirdToken = (await sendRefresh(company, secondToken)).body
     .refreshToken;
 
-  await refreshSession(company, firstToken);
+  await sendRefresh(company, firstToken);
 
-  expect((await refreshSession(company, thirdToken)).status).toBe(401);
+  expect((await sendRefresh(company, thirdToken)).status).toBe(401);
 });
 
 test('signing out revokes the refresh token', async ({company}) => {
@@ -84,7 +81,7 @@ test('signing out revokes the refresh token', async ({company}) => {
 
   await company.anonymous.request(authEndpoints.logout, {body: {refreshToken}});
 
-  expect((await refreshSession(company, refreshToken)).status).toBe(401);
+  expect((await sendRefresh(company, refreshToken)).status).toBe(401);
 });
 
 test('an unknown email gets the same answer as a wrong password', async ({
@@ -92,7 +89,7 @@ test('an unknown email gets the same answer as a wrong password', async ({
 }) => {
   const [wrongPassword] = await guessPasswords(company, company.driver.user, 1);
 
-  const unknownEmail = await signIn(company, createCredentials());
+  const unknownEmail = await sendLogin(company, createCredentials());
 
   expect(unknownEmail.body).toEqual(wrongPassword.body);
 });
@@ -113,7 +110,7 @@ test('ten wrong passwords block the correct one, in any letter case of the email
   const {email, password} = company.driver.credentials;
   await guessPasswords(company, {email: email.toUpperCase()}, 10);
 
-  expect(await signIn(company, {email, password})).toMatchObject({
+  expect(await sendLogin(company, {email, password})).toMatchObject({
     status: 429,
     body: {error: {code: 'too_many_attempts'}},
   });
@@ -133,9 +130,9 @@ test('a blocked account does not block others on the same address', async ({
 }) => {
   await guessPasswords(company, company.driver.user, 10);
 
-  expect((await signIn(company, company.dispatcher.credentials)).status).toBe(
-    200,
-  );
+  expect(
+    (await sendLogin(company, company.dispatcher.credentials)).status,
+  ).toBe(200);
 });
 
 test('the block ends after 15 minutes', async ({server, company}) => {
@@ -143,12 +140,16 @@ test('the block ends after 15 minutes', async ({server, company}) => {
 
   server.advanceTime(15 * MINUTE_MS);
 
-  expect((await signIn(company, company.driver.credentials)).status).toBe(200);
+  expect((await sendLogin(company, company.driver.credentials)).status).toBe(
+    200,
+  );
 });
 
 test('50 simultaneous sign-ins from one address succeed', async ({company}) => {
   const responses = await Promise.all(
-    Array.from({length: 50}, () => signIn(company, company.driver.credentials)),
+    Array.from({length: 50}, () =>
+      sendLogin(company, company.driver.credentials),
+    ),
   );
 
   expect(responses.filter(({status}) => status === 200)).toHaveLength(50);
@@ -171,7 +172,7 @@ test('a new role applies to an access token at once', async ({company}) => {
 test("a disabled user's refresh gets account_disabled", async ({company}) => {
   await updateUser(company, company.driver, {active: false});
 
-  const response = await refreshSession(
+  const response = await sendRefresh(
     company,
     company.driver.session.refreshToken,
   );
@@ -187,14 +188,14 @@ test('a refresh token expires after 30 idle days', async ({
 
   server.advanceTime(30 * DAY_MS);
 
-  expect((await refreshSession(company, refreshToken)).status).toBe(401);
+  expect((await sendRefresh(company, refreshToken)).status).toBe(401);
 });
 
 test('concurrent refreshes with one token all succeed', async ({company}) => {
   const {refreshToken} = company.driver.session;
 
   const responses = await Promise.all(
-    Array.from({length: 20}, () => refreshSession(company, refreshToken)),
+    Array.from({length: 20}, () => sendRefresh(company, refreshToken)),
   );
 
   expect(responses.filter(({status}) => status === 200)).toHaveLength(20);

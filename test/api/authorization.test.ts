@@ -1,7 +1,8 @@
-import {ROLES, userEndpoints} from '@tramo/domain';
+import {ROLES} from '@tramo/domain';
 import {apiRouter} from '@tramo/server/apiRouter.ts';
 import {describe, expect} from 'vitest';
 import {test as apiTest} from '../support/apiTest.ts';
+import {updateUser} from '../support/builders.ts';
 import {createRecords} from '../support/createRecords.ts';
 import {ENDPOINT_TABLE, PUBLIC} from '../support/endpointTable.ts';
 import {createTestCompany} from '../support/testCompany.ts';
@@ -17,10 +18,7 @@ const DRIVER_RECORD_NAMES = ['route', 'draft', 'stop', 'proof', 'statement'];
 async function createPopulatedCompany(server) {
   const company = await createTestCompany(server);
   const disabledAdmin = await company.createActor('admin');
-  await company.admin.request(userEndpoints.update, {
-    params: disabledAdmin.user,
-    body: {active: false},
-  });
+  await updateUser(company, disabledAdmin, {active: false});
   return {
     ...company,
     disabledAdmin,

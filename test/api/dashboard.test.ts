@@ -5,8 +5,10 @@ import {createHttpClient} from '../../dev/http/createHttpClient.ts';
 import {test} from '../support/apiTest.ts';
 import {
   createDispatchedRoute,
+  createDispatchedStop,
   createReceivedShipment,
   createShipment,
+  recordFailure,
   recordProof,
 } from '../support/builders.ts';
 import {DAY_MS} from '../support/testClock.ts';
@@ -60,12 +62,9 @@ test("the next day keeps open work and drops yesterday's deliveries", async ({
 test('lists a failed delivery with its reason and driver', async ({
   company,
 }) => {
-  const [stop] = (await createDispatchedRoute(company)).stops;
+  const stop = await createDispatchedStop(company);
 
-  await recordProof(company.driver, stop, {
-    kind: 'failed',
-    reason: 'Nobody home',
-  });
+  await recordFailure(company.driver, stop);
 
   expect((await getDashboard(company)).failedDeliveries).toMatchObject([
     {

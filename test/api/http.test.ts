@@ -48,7 +48,7 @@ describe('a malformed request', () => {
 });
 
 describe('Idempotency-Key', () => {
-  function createClient({admin}, name) {
+  function sendNewClient({admin}, name) {
     return admin.send(clientEndpoints.create, {
       body: {name},
       headers: {'Idempotency-Key': 'key-1'},
@@ -57,17 +57,17 @@ describe('Idempotency-Key', () => {
 
   test('runs concurrent repeats of a command once', async ({company}) => {
     const responses = await Promise.all([
-      createClient(company, 'Globex'),
-      createClient(company, 'Globex'),
+      sendNewClient(company, 'Globex'),
+      sendNewClient(company, 'Globex'),
     ]);
 
     expect(responses[1]).toMatchObject({status: 201, body: responses[0].body});
   });
 
   test('is refused with another body', async ({company}) => {
-    await createClient(company, 'Globex');
+    await sendNewClient(company, 'Globex');
 
-    expect(await createClient(company, 'Initech')).toMatchObject({
+    expect(await sendNewClient(company, 'Initech')).toMatchObject({
       status: 409,
       body: {error: {code: 'idempotency_conflict'}},
     });

@@ -5,7 +5,7 @@ import {
   allowOneAttempt,
   createDispatchedStop,
   listReviewTypes,
-} from '../support/proofBuilders.ts';
+} from '../support/builders.ts';
 import {createRandomOperations} from '../support/randomOperations.ts';
 
 const OPERATION_COUNT = 100;

@@ -1,16 +1,18 @@
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {getShipment, receiveBoxes, recordProof} from '../support/builders.ts';
 import {
-  cancelShipmentOfStop,
+  cancelShipment,
   closeRouteOfStop,
   createConflictingProofs,
   createDispatchedStop,
   createReturnedStop,
-  FAILURE,
+  getShipment,
   getStop,
+  receiveBoxes,
+  recordFailure,
+  recordProof,
   transferStop,
-} from '../support/proofBuilders.ts';
+} from '../support/builders.ts';
 
 const DELIVERED_STOP = {
   state: 'done',
@@ -19,7 +21,7 @@ const DELIVERED_STOP = {
 
 test('a success completes a stop that failed earlier', async ({company}) => {
   const stop = await createDispatchedStop(company);
-  await recordProof(company.driver, stop, FAILURE);
+  await recordFailure(company.driver, stop);
 
   await recordProof(company.driver, stop);
 
@@ -58,7 +60,7 @@ test('the second success to arrive awaits review', async ({company}) => {
 
 test('a success for a canceled shipment awaits review', async ({company}) => {
   const stop = await createDispatchedStop(company);
-  await cancelShipmentOfStop(company, stop);
+  await cancelShipment(company, stop.shipment);
 
   const proof = await recordProof(company.driver, stop);
 
@@ -85,7 +87,7 @@ test('a failure on a transferred stop changes no state', async ({company}) => {
   const stop = await createDispatchedStop(company);
   await transferStop(company, stop);
 
-  await recordProof(company.driver, stop, FAILURE);
+  await recordFailure(company.driver, stop);
 
   expect(await getStop(company, stop)).toMatchObject({
     state: 'transferred',
@@ -99,7 +101,7 @@ test('a failure that arrives after the success changes no state', async ({
   const stop = await createDispatchedStop(company);
   await recordProof(company.driver, stop);
 
-  await recordProof(company.driver, stop, FAILURE);
+  await recordFailure(company.driver, stop);
 
   expect(await getStop(company, stop)).toMatchObject(DELIVERED_STOP);
 });
@@ -111,7 +113,7 @@ test('a failure that arrives after the return scan counts its attempt', async ({
   await closeRouteOfStop(company, stop);
   await receiveBoxes(company, stop.shipment.boxes);
 
-  await recordProof(company.driver, stop, FAILURE);
+  await recordFailure(company.driver, stop);
 
   expect(await getShipment(company, stop.shipment)).toMatchObject({
     state: 'received',

@@ -1,9 +1,13 @@
 import {once} from 'node:events';
-import {LIVE_CLOSE_CODES, LIVE_PATH, userEndpoints} from '@tramo/domain';
+import {LIVE_CLOSE_CODES, LIVE_PATH} from '@tramo/domain';
 import {expect, inject, onTestFinished} from 'vitest';
 import {WebSocket} from 'ws';
 import {test} from '../support/apiTest.ts';
-import {createDispatchedRoute, createShipment} from '../support/builders.ts';
+import {
+  createDispatchedRoute,
+  createShipment,
+  updateUser,
+} from '../support/builders.ts';
 import {startRealServer} from '../support/startRealServer.ts';
 import {MINUTE_MS} from '../support/testClock.ts';
 import {createTestCompany} from '../support/testCompany.ts';
@@ -116,10 +120,7 @@ test('a disabled user is disconnected', async ({server, company}) => {
     company.driver.session.accessToken,
   );
 
-  await company.admin.request(userEndpoints.update, {
-    params: company.driver.user,
-    body: {active: false},
-  });
+  await updateUser(company, company.driver, {active: false});
 
   await expect
     .poll(() => connection.closeCode)

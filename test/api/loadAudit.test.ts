@@ -4,11 +4,12 @@ import {test} from '../support/apiTest.ts';
 import {
   createDispatchedRoute,
   createDraftRoute,
+  getRoute,
   getShipment,
   listBoxes,
   loadBoxes,
+  scanAtReceiving,
 } from '../support/builders.ts';
-import {scanAtReceiving} from '../support/warehouseBuilders.ts';
 
 const TWO_STOPS = {
   shipments: [{trackingCode: 'A1'}, {trackingCode: 'B2', boxCount: 2}],

@@ -1,15 +1,16 @@
-import {locationEndpoints, zoneEndpoints} from '@tramo/domain';
+import {locationEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
-  createDispatchedRoute,
+  createDispatchedStop,
   createShipment,
+  createZone,
   DESTINATION,
   getShipment,
   offsetNorth,
+  recordFailure,
   recordProof,
 } from '../support/builders.ts';
-import {failStop} from '../support/routeCommands.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 const POINT = {lat: 18.2, lng: -66.5};
@@ -51,15 +52,13 @@ describe('a correction', () => {
   });
 
   test('moves the shipment to the zone of the new point', async ({company}) => {
-    await company.admin.request(zoneEndpoints.create, {
-      body: {
-        name: 'Montaña',
-        polygon: [
-          [18.1, -66.6],
-          [18.3, -66.6],
-          [18.2, -66.4],
-        ],
-      },
+    await createZone(company, {
+      name: 'Montaña',
+      polygon: [
+        [18.1, -66.6],
+        [18.3, -66.6],
+        [18.2, -66.4],
+      ],
     });
 
     const {body} = await sendCorrection(company, await createShipment(company));
@@ -68,7 +67,7 @@ describe('a correction', () => {
   });
 
   test('is refused after delivery', async ({company}) => {
-    const [stop] = (await createDispatchedRoute(company)).stops;
+    const stop = await createDispatchedStop(company);
     await recordProof(company.driver, stop);
 
     expect((await sendCorrection(company, stop.shipment)).body.error.code).toBe(
@@ -97,11 +96,6 @@ describe('a correction', () => {
 });
 
 describe('the position of an earlier proof', () => {
-  async function createStopAt(company, addressText) {
-    return (await createDispatchedRoute(company, {shipments: [{addressText}]}))
-      .stops[0];
-  }
-
   async function getProofPosition(company, addressText) {
     const params = await createShipment(company, {addressText});
     return (
@@ -117,7 +111,7 @@ describe('the position of an earlier proof', () => {
     const point = offsetNorth(DESTINATION, 80);
     await recordProof(
       company.driver,
-      await createStopAt(company, '12 Calle Loíza'),
+      await createDispatchedStop(company, {addressText: '12 Calle Loíza'}),
       point,
     );
 
@@ -129,14 +123,17 @@ describe('the position of an earlier proof', () => {
   test('does not come from another address', async ({company}) => {
     await recordProof(
       company.driver,
-      await createStopAt(company, '12 Calle Sol'),
+      await createDispatchedStop(company, {addressText: '12 Calle Sol'}),
     );
 
     expect(await getProofPosition(company, '14 Calle Sol')).toBeNull();
   });
 
   test('does not come from a failed visit', async ({company}) => {
-    await failStop(company.driver, await createStopAt(company, '12 Calle Sol'));
+    await recordFailure(
+      company.driver,
+      await createDispatchedStop(company, {addressText: '12 Calle Sol'}),
+    );
 
     expect(await getProofPosition(company, '12 Calle Sol')).toBeNull();
   });
@@ -144,7 +141,7 @@ describe('the position of an earlier proof', () => {
   test('does not come from another company', async ({server, company}) => {
     await recordProof(
       company.driver,
-      await createStopAt(company, '12 Calle Sol'),
+      await createDispatchedStop(company, {addressText: '12 Calle Sol'}),
     );
 
     expect(

@@ -2,8 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {getMediaId, mediaEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {readSampleImage, uploadImage} from '../support/builders.ts';
-import {createDispatchedStop, sendProof} from '../support/proofBuilders.ts';
+import {
+  createDispatchedStop,
+  readSampleImage,
+  sendProof,
+  uploadImage,
+} from '../support/builders.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 const PHOTO = readSampleImage('doorstep.jpg');

@@ -15,7 +15,7 @@ async function getRefreshStatus({send}, {refreshToken}) {
   return (await send(authEndpoints.refresh, {body: {refreshToken}})).status;
 }
 
-function changePassword({send, credentials, session}, fields = {}) {
+function sendPasswordChange({send, credentials, session}, fields = {}) {
   return send(authEndpoints.changePassword, {
     body: {
       currentPassword: credentials.password,
@@ -26,7 +26,7 @@ function changePassword({send, credentials, session}, fields = {}) {
   });
 }
 
-function resetPassword(actor, {user}) {
+function sendPasswordReset(actor, {user}) {
   return actor.send(userEndpoints.resetPassword, {
     params: user,
     body: {password: NEW_PASSWORD},
@@ -36,7 +36,7 @@ function resetPassword(actor, {user}) {
 test('a password change replaces the old password', async ({
   company: {driver},
 }) => {
-  await changePassword(driver);
+  await sendPasswordChange(driver);
 
   expect(await getSignInStatus(driver, NEW_PASSWORD)).toBe(200);
   expect(await getSignInStatus(driver, driver.credentials.password)).toBe(401);
@@ -49,14 +49,14 @@ test('a password change revokes only the other sessions', async ({
     body: driver.credentials,
   });
 
-  await changePassword(driver);
+  await sendPasswordChange(driver);
 
   expect(await getRefreshStatus(driver, otherSession)).toBe(401);
   expect(await getRefreshStatus(driver, driver.session)).toBe(200);
 });
 
 test('a password change needs the current password', async ({company}) => {
-  const response = await changePassword(company.driver, {
+  const response = await sendPasswordChange(company.driver, {
     currentPassword: 'incorrect',
   });
 
@@ -67,7 +67,7 @@ test('a password change needs the current password', async ({company}) => {
 });
 
 test('rejects a new password of 9 characters', async ({company}) => {
-  const response = await changePassword(company.driver, {
+  const response = await sendPasswordChange(company.driver, {
     newPassword: '123456789',
   });
 
@@ -77,7 +77,7 @@ test('rejects a new password of 9 characters', async ({company}) => {
 test("a reset revokes the user's sessions", async ({
   company: {admin, driver},
 }) => {
-  await resetPassword(admin, driver);
+  await sendPasswordReset(admin, driver);
 
   expect(await getRefreshStatus(driver, driver.session)).toBe(401);
 });
@@ -89,7 +89,7 @@ test('a reset lets a rate-limited user sign in', async ({
     Array.from({length: 10}, () => getSignInStatus(driver, 'incorrect')),
   );
 
-  await resetPassword(admin, driver);
+  await sendPasswordReset(admin, driver);
 
   expect(await getSignInStatus(driver, NEW_PASSWORD)).toBe(200);
 });
@@ -103,7 +103,7 @@ test.for([
   async ([role, expectedStatus], {company}) => {
     const manager = await company.createActor('manager');
 
-    const response = await resetPassword(manager, company[role]);
+    const response = await sendPasswordReset(manager, company[role]);
 
     expect(response.status).toBe(expectedStatus);
   },

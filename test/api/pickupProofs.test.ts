@@ -2,18 +2,16 @@ import {reviewEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
-  createShipment,
-  getShipment,
-  receiveBoxes,
-} from '../support/builders.ts';
-import {
   buildPickedBoxes,
   closeRouteOfStop,
   createDispatchedStop,
+  createShipment,
+  getShipment,
   getStop,
   listReviewTypes,
+  receiveBoxes,
   recordPickup,
-} from '../support/proofBuilders.ts';
+} from '../support/builders.ts';
 
 const DELIVERY_ADDRESS = {addressText: '12 Calle Sol, San Juan'};
 
@@ -25,14 +23,14 @@ function createPickupStop(company, fields = {}) {
   });
 }
 
-function correctPickup(company, {shipment}, boxCount) {
+function sendCorrection(company, {shipment}, boxCount) {
   return company.admin.send(reviewEndpoints.correctPickup, {
     params: shipment,
     body: {boxCount, weightLb: 7, volumeFt3: 1.5},
   });
 }
 
-function createDelivery(company, {shipment}) {
+function sendNewDelivery(company, {shipment}) {
   return company.dispatcher.send(reviewEndpoints.createDelivery, {
     params: shipment,
     body: DELIVERY_ADDRESS,
@@ -155,7 +153,7 @@ test('a correction removes the uncollected box and resolves the item', async ({
   const collectedBox = stop.shipment.boxes[1];
   await recordPickup(company.driver, stop, buildPickedBoxes([collectedBox]));
 
-  const response = await correctPickup(company, stop, 1);
+  const response = await sendCorrection(company, stop, 1);
 
   expect(response.body).toMatchObject({
     boxCount: 1,
@@ -171,7 +169,7 @@ test('a correction cannot remove a received box', async ({company}) => {
   await recordPickup(company.driver, stop, [{}]);
   await receiveBoxes(company, stop.shipment.boxes);
 
-  const response = await correctPickup(company, stop, 1);
+  const response = await sendCorrection(company, stop, 1);
 
   expect(response.body.error.code).toBe('box_count_below_received');
 });
@@ -185,7 +183,7 @@ test("a received pickup's delivery is received, with its own barcodes", async ({
   });
   await receiveBoxes(company, stop.shipment.boxes);
 
-  const response = await createDelivery(company, stop);
+  const response = await sendNewDelivery(company, stop);
 
   expect(response.body).toMatchObject({
     ...DELIVERY_ADDRESS,
@@ -202,15 +200,15 @@ test("a received pickup's delivery is received, with its own barcodes", async ({
 test('a pickup gets only one delivery', async ({company}) => {
   const stop = await createPickupStop(company);
   await receiveBoxes(company, stop.shipment.boxes);
-  await createDelivery(company, stop);
+  await sendNewDelivery(company, stop);
 
-  const response = await createDelivery(company, stop);
+  const response = await sendNewDelivery(company, stop);
 
   expect(response.body.error.code).toBe('delivery_not_allowed');
 });
 
 test('a pickup gets no delivery before it is received', async ({company}) => {
-  const response = await createDelivery(
+  const response = await sendNewDelivery(
     company,
     await createPickupStop(company),
   );

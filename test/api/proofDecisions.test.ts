@@ -2,28 +2,20 @@ import {proofEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
-  createReceivedShipment,
-  getShipment,
-  recordProof,
-} from '../support/builders.ts';
-import {
-  cancelShipmentOfStop,
+  cancelShipment,
   closeRouteOfStop,
   createConflictingProofs,
   createDispatchedStop,
+  createReceivedShipment,
   createReturnedStop,
+  getShipment,
   getStop,
   recordPickup,
+  recordProof,
   transferStop,
-} from '../support/proofBuilders.ts';
+  voidProof,
+} from '../support/builders.ts';
 import {createTestCompany} from '../support/testCompany.ts';
-
-function voidProof(company, proof) {
-  return company.admin.request(proofEndpoints.void, {
-    params: proof,
-    body: {reason: 'Wrong door'},
-  });
-}
 
 function sendOfficeProof(company, shipment) {
   return company.admin.send(proofEndpoints.createOfficeProof, {
@@ -61,7 +53,7 @@ test('accepting a proof voids the applied one', async ({company}) => {
 
 test('accepting a proof delivers a canceled shipment', async ({company}) => {
   const stop = await createDispatchedStop(company);
-  await cancelShipmentOfStop(company, stop);
+  await cancelShipment(company, stop.shipment);
   const proof = await recordProof(company.driver, stop);
 
   await company.admin.request(proofEndpoints.accept, {params: proof});

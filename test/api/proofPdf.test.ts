@@ -2,9 +2,13 @@ import {randomUUID} from 'node:crypto';
 import {mediaEndpoints, proofEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {readSampleImage, recordProof} from '../support/builders.ts';
+import {
+  createDispatchedStop,
+  readSampleImage,
+  recordPickup,
+  recordProof,
+} from '../support/builders.ts';
 import {extractPdfText} from '../support/extractPdfText.ts';
-import {createDispatchedStop, recordPickup} from '../support/proofBuilders.ts';
 
 const SIGNATURE = readSampleImage('signature.png');
 const UNREADABLE_NOTICE = 'The image could not be read.';

@@ -1,5 +1,4 @@
 import {
-  companyEndpoints,
   dashboardEndpoints,
   instructionEndpoints,
   proofEndpoints,
@@ -9,17 +8,16 @@ import {test} from '../support/apiTest.ts';
 import {
   buildProof,
   createDispatchedRoute,
+  createDispatchedStop,
   createDraftRoute,
   DESTINATION,
   getShipment,
+  getStop,
   offsetNorth,
   recordProof,
-} from '../support/builders.ts';
-import {
-  createDispatchedStop,
-  getStop,
   sendProof,
-} from '../support/proofBuilders.ts';
+  updateCompany,
+} from '../support/builders.ts';
 
 const FAR_POSITION = offsetNorth(DESTINATION, 500);
 
@@ -102,9 +100,7 @@ test('accepts a proof that met the distance limit at dispatch', async ({
   company,
 }) => {
   const stop = await createDispatchedStop(company);
-  await company.admin.request(companyEndpoints.update, {
-    body: {distanceMode: 'block', distanceLimitM: 50},
-  });
+  await updateCompany(company, {distanceMode: 'block', distanceLimitM: 50});
 
   const proof = await recordProof(
     company.driver,

@@ -1,11 +1,7 @@
 import {rateEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {
-  buildRate,
-  createRate,
-  getDriverParty,
-} from '../support/settlementBuilders.ts';
+import {buildRate, createRate, getDriverParty} from '../support/builders.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 function sendRate(company, fields, actor = company.admin) {

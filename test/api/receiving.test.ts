@@ -3,6 +3,7 @@ import {describe, expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
   createDispatchedRoute,
+  createDispatchedStop,
   createDraftRoute,
   createReceivedShipment,
   createShipment,
@@ -10,9 +11,9 @@ import {
   listBoxes,
   loadBoxes,
   recordProof,
+  scanAtReceiving,
 } from '../support/builders.ts';
 import {createTestCompany} from '../support/testCompany.ts';
-import {scanAtReceiving} from '../support/warehouseBuilders.ts';
 
 describe('a receiving scan', () => {
   test('leaves a shipment manifested until its last box', async ({company}) => {
@@ -104,9 +105,7 @@ describe('a receiving scan', () => {
   });
 
   test('of a delivered box only adds to its history', async ({company}) => {
-    const {
-      stops: [stop],
-    } = await createDispatchedRoute(company);
+    const stop = await createDispatchedStop(company);
     await recordProof(company.driver, stop);
 
     const {outcome} = await scanAtReceiving(

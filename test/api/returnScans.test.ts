@@ -1,51 +1,42 @@
-import {
-  proofEndpoints,
-  routeEndpoints,
-  warehouseEndpoints,
-} from '@tramo/domain';
+import {warehouseEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
+  closeRoute,
   createDispatchedRoute,
+  createDispatchedStop,
   createDraftRoute,
+  createFailedRoute,
   getRoute,
   getShipment,
+  recordPickup,
   recordProof,
-  uploadImage,
-} from '../support/builders.ts';
-import {
-  createFailedDelivery,
   scanAtReceiving,
-} from '../support/warehouseBuilders.ts';
+  voidProof,
+} from '../support/builders.ts';
 
 const PICKUP_ROUTE = {type: 'pickup', shipments: [{trackingCode: 'P1'}]};
 
 /** Picks up the first of the two boxes of P1, with `code` as its label. */
 async function pickUpFirstBox(company, code = 'P1-1') {
-  const {
-    stops: [stop],
-  } = await createDispatchedRoute(company, {
+  const stop = await createDispatchedStop(company, {
     type: 'pickup',
-    shipments: [{trackingCode: 'P1', boxCount: 2}],
+    trackingCode: 'P1',
+    boxCount: 2,
   });
-  await recordProof(company.driver, stop, {
-    kind: 'picked',
-    photoUrl: await uploadImage(company.driver),
-    signatureUrl: await uploadImage(company.driver, 'signature.png'),
-    pickedBoxes: [{boxId: stop.shipment.boxes[0].id, code}],
-    note: 'The second box was not ready',
-  });
+  await recordPickup(company.driver, stop, [
+    {boxId: stop.shipment.boxes[0].id, code},
+  ]);
 }
 
 describe('a return scan', () => {
   test('after the route closes makes the delivery received, unloaded, with one attempt', async ({
     company,
   }) => {
-    const route = await createFailedDelivery(company, {trackingCode: 'A1'});
-    await company.dispatcher.request(routeEndpoints.close, {
-      params: route,
-      body: {},
+    const route = await createFailedRoute(company, {
+      shipments: [{trackingCode: 'A1'}],
     });
+    await closeRoute(company, route);
 
     expect(await scanAtReceiving(company, 'A1')).toMatchObject({
       kind: 'return',
@@ -56,7 +47,9 @@ describe('a return scan', () => {
   test('before the route closes counts one attempt, at the last box', async ({
     company,
   }) => {
-    await createFailedDelivery(company, {trackingCode: 'A1', boxCount: 2});
+    await createFailedRoute(company, {
+      shipments: [{trackingCode: 'A1', boxCount: 2}],
+    });
 
     const results = [
       await scanAtReceiving(company, 'A1-1'),
@@ -95,16 +88,9 @@ describe('a return scan', () => {
   });
 
   test('receives a delivery whose proof was voided', async ({company}) => {
-    const {
-      stops: [stop],
-    } = await createDispatchedRoute(company, {
-      shipments: [{trackingCode: 'A1'}],
-    });
+    const stop = await createDispatchedStop(company, {trackingCode: 'A1'});
     const proof = await recordProof(company.driver, stop);
-    await company.admin.request(proofEndpoints.void, {
-      params: proof,
-      body: {reason: 'Wrong stop'},
-    });
+    await voidProof(company, proof);
 
     expect((await scanAtReceiving(company, 'A1')).shipment).toMatchObject({
       state: 'received',
@@ -164,7 +150,9 @@ describe('a pickup scan', () => {
 test('the summary lists the returns and pickups that a driver has not brought back', async ({
   company,
 }) => {
-  await createFailedDelivery(company, {trackingCode: 'A1', boxCount: 2});
+  await createFailedRoute(company, {
+    shipments: [{trackingCode: 'A1', boxCount: 2}],
+  });
   await pickUpFirstBox(company);
   await scanAtReceiving(company, 'A1-1');
 

@@ -3,24 +3,22 @@ import {
   proofEndpoints,
   reviewEndpoints,
   routeEndpoints,
-  warehouseEndpoints,
 } from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
-  createDraftRoute,
-  receiveBoxes,
-  recordProof,
-} from '../support/builders.ts';
-import {
   allowOneAttempt,
-  cancelShipmentOfStop,
+  cancelShipment,
   closeRouteOfStop,
   createDispatchedStop,
+  createDraftRoute,
   createReturnedStop,
+  leaveStopBehind,
   listReviewTypes,
+  receiveBoxes,
   recordPickup,
-} from '../support/proofBuilders.ts';
+  recordProof,
+} from '../support/builders.ts';
 import {HOUR_MS} from '../support/testClock.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
@@ -85,7 +83,7 @@ test('canceling a shipment without attempts resolves its item', async ({
   await allowOneAttempt(company);
   const stop = await createReturnedStop(company);
 
-  await cancelShipmentOfStop(company, stop);
+  await cancelShipment(company, stop.shipment);
 
   expect(await listReviewTypes(company)).toEqual([]);
 });
@@ -94,10 +92,7 @@ test('a box left behind is listed until Receiving scans it', async ({
   company,
 }) => {
   const [stop] = (await createDraftRoute(company)).stops;
-  await company.dispatcher.request(warehouseEndpoints.leaveStopBehind, {
-    params: {id: stop.routeId},
-    body: {stopId: stop.id},
-  });
+  await leaveStopBehind(company, stop);
   expect(await listReviewTypes(company)).toEqual(['box_left_behind']);
 
   await receiveBoxes(company, stop.shipment.boxes);

@@ -1,21 +1,18 @@
-import {
-  companyEndpoints,
-  routeBoardEndpoints,
-  userEndpoints,
-  warehouseEndpoints,
-  zoneEndpoints,
-} from '@tramo/domain';
+import {routeBoardEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
+  allowOneAttempt,
+  closeRoute,
   createDispatchedRoute,
   createDraftRoute,
   createReceivedShipment,
+  createReturnedStop,
   createShipment,
-  listBoxes,
-  receiveBoxes,
+  createZone,
+  leaveStopBehind,
+  updateUser,
 } from '../support/builders.ts';
-import {closeRoute, failStop} from '../support/routeCommands.ts';
 
 const LATER_DATE = '2099-01-01';
 
@@ -23,20 +20,17 @@ function getBoard({dispatcher}, query = {}) {
   return dispatcher.request(routeBoardEndpoints.get, {query});
 }
 
-function createZone({admin, driver}) {
-  return admin.request(zoneEndpoints.create, {
-    body: {
-      name: 'Centro',
-      postalCodes: ['00901'],
-      defaultDriverId: driver.user.id,
-    },
+function createDriverZone(company) {
+  return createZone(company, {
+    name: 'Centro',
+    defaultDriverId: company.driver.user.id,
   });
 }
 
 test('totals the routable shipments by zone and type, with no zone last', async ({
   company,
 }) => {
-  await createZone(company);
+  await createDriverZone(company);
   await createShipment(company, {type: 'pickup'});
   await createShipment(company, {postalCode: '00901'});
   await createReceivedShipment(company, {
@@ -60,12 +54,9 @@ test('totals the routable shipments by zone and type, with no zone last', async 
 });
 
 test('proposes no default driver who is inactive', async ({company}) => {
-  await createZone(company);
+  await createDriverZone(company);
   await createReceivedShipment(company, {postalCode: '00901'});
-  await company.admin.request(userEndpoints.update, {
-    params: company.driver.user,
-    body: {active: false},
-  });
+  await updateUser(company, company.driver, {active: false});
 
   expect((await getBoard(company)).zones).toMatchObject([
     {defaultDriverId: null},
@@ -84,7 +75,7 @@ test('counts a shipment from its service date', async ({company}) => {
 });
 
 test("a zone's parts hold only its own due shipments", async ({company}) => {
-  const zone = await createZone(company);
+  const zone = await createDriverZone(company);
   const {id} = await createReceivedShipment(company, {postalCode: '00901'});
   await createReceivedShipment(company, {
     postalCode: '00901',
@@ -101,22 +92,16 @@ test("a zone's parts hold only its own due shipments", async ({company}) => {
 });
 
 test('omits a shipment at its maximum attempts', async ({company}) => {
-  await company.admin.request(companyEndpoints.update, {
-    body: {maxAttempts: 1},
-  });
-  const route = await createDispatchedRoute(company);
-  await failStop(company.driver, route.stops[0]);
-  await receiveBoxes(company, listBoxes(route));
+  await allowOneAttempt(company);
+
+  await createReturnedStop(company);
 
   expect((await getBoard(company)).zones).toEqual([]);
 });
 
 test('omits a shipment with a missing box', async ({company}) => {
   const route = await createDraftRoute(company);
-  await company.dispatcher.request(warehouseEndpoints.leaveStopBehind, {
-    params: route,
-    body: {stopId: route.stops[0].id},
-  });
+  await leaveStopBehind(company, route.stops[0]);
 
   expect((await getBoard(company)).zones).toEqual([]);
 });

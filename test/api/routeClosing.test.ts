@@ -2,24 +2,18 @@ import {routeEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
+  cancelShipment,
+  closeRoute,
   createDispatchedRoute,
   createDraftRoute,
+  createFailedRoute,
   getShipment,
   listBoxes,
+  loadAndDispatchRoute,
   receiveBoxes,
+  recordFailure,
+  routeShipments,
 } from '../support/builders.ts';
-import {
-  cancelStop,
-  closeRoute,
-  failStop,
-  redispatchShipment,
-} from '../support/routeCommands.ts';
-
-async function createFailedRoute(company, type = 'delivery') {
-  const route = await createDispatchedRoute(company, {type});
-  await failStop(company.driver, route.stops[0]);
-  return route;
-}
 
 test('returns a failed delivery', async ({company}) => {
   const route = await closeRoute(company, await createFailedRoute(company));
@@ -35,7 +29,7 @@ test('reschedules a failed pickup and counts the attempt', async ({
 }) => {
   const route = await closeRoute(
     company,
-    await createFailedRoute(company, 'pickup'),
+    await createFailedRoute(company, {type: 'pickup'}),
   );
 
   const {state, attempts, events} = await getShipment(
@@ -102,7 +96,7 @@ describe('does not touch', () => {
 
   test('a canceled shipment', async ({company}) => {
     const route = await createFailedRoute(company);
-    await cancelStop(company, route.stops[0]);
+    await cancelShipment(company, route.stops[0].shipment);
 
     expect((await closeRoute(company, route)).stops[0].shipment.state).toBe(
       'canceled',
@@ -112,11 +106,11 @@ describe('does not touch', () => {
   test('a delivery that failed again on a later route', async ({company}) => {
     const route = await createFailedRoute(company);
     await receiveBoxes(company, listBoxes(route));
-    const laterRoute = await redispatchShipment(
+    const laterRoute = await loadAndDispatchRoute(
       company,
-      route.stops[0].shipment,
+      await routeShipments(company, [route.stops[0].shipment]),
     );
-    await failStop(company.driver, laterRoute.stops[0]);
+    await recordFailure(company.driver, laterRoute.stops[0]);
 
     expect((await closeRoute(company, route)).stops[0].shipment.state).toBe(
       'failed',

@@ -2,6 +2,7 @@ import {routeEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
+  cancelShipment,
   createDispatchedRoute,
   createDraftRoute,
   createReceivedShipment,
@@ -11,7 +12,6 @@ import {
   loadBoxes,
   receiveBoxes,
 } from '../support/builders.ts';
-import {cancelStop} from '../support/routeCommands.ts';
 
 async function createLoadedRoute(company, shipments = [{}]) {
   const route = await createDraftRoute(company, {shipments});
@@ -176,7 +176,7 @@ test('a new order numbers a canceled stop after the pending ones', async ({
 }) => {
   const route = await createDraftRoute(company, {shipments: [{}, {}, {}]});
   const [first, second, third] = route.stops;
-  await cancelStop(company, first);
+  await cancelShipment(company, first.shipment);
 
   const {stops} = await company.dispatcher.request(routeEndpoints.reorder, {
     params: route,
@@ -218,7 +218,7 @@ describe('deleting a route', () => {
       params: route,
       body: {stopIds: [route.stops[0].id]},
     });
-    await cancelStop(company, route.stops[0]);
+    await cancelShipment(company, route.stops[0].shipment);
 
     await company.dispatcher.request(routeEndpoints.delete, {params: route});
 

@@ -1,15 +1,16 @@
-import {routeEndpoints, userEndpoints} from '@tramo/domain';
+import {routeEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
+  closeRoute,
   createDispatchedRoute,
   createDraftRoute,
   createReceivedShipment,
   createShipment,
   listBoxes,
   loadBoxes,
+  updateUser,
 } from '../support/builders.ts';
-import {closeRoute} from '../support/routeCommands.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 function sendNewRoute({dispatcher, driver, today}, shipment) {
@@ -71,10 +72,7 @@ test('rejects dispatch to a driver who has been deactivated', async ({
   company,
 }) => {
   const route = await createDraftRoute(company, {type: 'pickup'});
-  await company.admin.request(userEndpoints.update, {
-    params: company.driver.user,
-    body: {active: false},
-  });
+  await updateUser(company, company.driver, {active: false});
 
   const response = await company.dispatcher.send(routeEndpoints.dispatch, {
     params: route,

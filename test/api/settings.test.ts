@@ -47,7 +47,7 @@ const USER_RESOURCE = {
   }),
 };
 
-function createRecord({admin}, {endpoints, nameField, buildFields}, name) {
+function sendNewRecord({admin}, {endpoints, nameField, buildFields}, name) {
   return admin.send(endpoints.create, {
     body: {[nameField]: name, ...buildFields?.()},
   });
@@ -57,7 +57,7 @@ describe.for([...NAMED_RESOURCES, USER_RESOURCE])('$resource', definition => {
   const {endpoints, nameField} = definition;
 
   test('an update changes only the fields that it names', async ({company}) => {
-    const {body: record} = await createRecord(company, definition, 'Original');
+    const {body: record} = await sendNewRecord(company, definition, 'Original');
 
     await company.admin.request(endpoints.update, {
       params: record,
@@ -70,7 +70,7 @@ describe.for([...NAMED_RESOURCES, USER_RESOURCE])('$resource', definition => {
   });
 
   test('an unreferenced record is deleted', async ({company}) => {
-    const {body: record} = await createRecord(company, definition, 'Unused');
+    const {body: record} = await sendNewRecord(company, definition, 'Unused');
 
     await company.admin.request(endpoints.delete, {params: record});
 
@@ -82,9 +82,9 @@ describe.for([...NAMED_RESOURCES, USER_RESOURCE])('$resource', definition => {
 test.for(NAMED_RESOURCES)(
   'a $resource name is unique without regard to case or accents',
   async (definition, {company}) => {
-    await createRecord(company, definition, 'Río Piedras');
+    await sendNewRecord(company, definition, 'Río Piedras');
 
-    const response = await createRecord(company, definition, 'RIO PIEDRAS');
+    const response = await sendNewRecord(company, definition, 'RIO PIEDRAS');
 
     expect(response.body.error).toMatchObject({
       code: 'name_in_use',

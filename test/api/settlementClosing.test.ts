@@ -12,7 +12,7 @@ import {test} from '../support/apiTest.ts';
 import {
   buildClose,
   createClosedSettlement,
-  createDraft,
+  createDraftSettlement,
   createRate,
   deliverRoute,
   getClientParty,
@@ -20,7 +20,7 @@ import {
   getPastPeriod,
   getSettlement,
   voidProof,
-} from '../support/settlementBuilders.ts';
+} from '../support/builders.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 function sendClose(company, draft, actor = company.admin) {
@@ -32,7 +32,7 @@ test('a manager cannot close', async ({company}) => {
 
   const response = await sendClose(
     company,
-    await createDraft(company),
+    await createDraftSettlement(company),
     manager,
   );
 
@@ -43,7 +43,7 @@ test('refuses a total that changed after the admin saw it', async ({
   company,
 }) => {
   await createRate(company);
-  const draft = await createDraft(company);
+  const draft = await createDraftSettlement(company);
   await deliverRoute(company);
 
   const response = await sendClose(company, draft);
@@ -58,7 +58,10 @@ test('refuses work that has no rate on its date', async ({company}) => {
   await createRate(company, {effectiveFrom: company.today});
   await deliverRoute(company, {date: getPastDate(company, 1)});
 
-  const response = await sendClose(company, await createDraft(company));
+  const response = await sendClose(
+    company,
+    await createDraftSettlement(company),
+  );
 
   expect(response.body.error.code).toBe('settlement_has_unrated_work');
 });
@@ -83,7 +86,7 @@ test('refuses an overlapping period with the number that it overlaps', async ({
 
   const response = await sendClose(
     company,
-    await createDraft(company, getPastPeriod(company, 6, 0)),
+    await createDraftSettlement(company, getPastPeriod(company, 6, 0)),
   );
 
   expect(response).toMatchObject({
@@ -119,7 +122,7 @@ test('concurrent closes leave no gap or repeat in the numbers', async ({
 }) => {
   const drafts = await Promise.all(
     [1, 1, 2, 2, 3, 4].map(daysAgo =>
-      createDraft(company, getPastPeriod(company, daysAgo, daysAgo)),
+      createDraftSettlement(company, getPastPeriod(company, daysAgo, daysAgo)),
     ),
   );
 
@@ -141,7 +144,7 @@ test('a rolled-back close leaves its number and its work to the next close', asy
 }) => {
   await createRate(company);
   await deliverRoute(company);
-  const draft = await createDraft(company);
+  const draft = await createDraftSettlement(company);
   const {dependencies} = server;
   const context = {
     dependencies,
@@ -235,7 +238,7 @@ test('closing locks the weight of its shipments', async ({company}) => {
 test('a driver lists only their own closed settlements', async ({company}) => {
   const statement = await createClosedSettlement(company);
   await createClosedSettlement(company, getClientParty(company.client));
-  await createDraft(company);
+  await createDraftSettlement(company);
 
   const {items} = await company.driver.request(settlementEndpoints.list, {});
 
@@ -246,7 +249,7 @@ test.for(['get', 'listStops', 'getPdf', 'getXlsx'])(
   "%s hides a draft and another party's settlement from a driver",
   async (endpointName, {company}) => {
     const settlements = [
-      await createDraft(company),
+      await createDraftSettlement(company),
       await createClosedSettlement(company, getClientParty(company.client)),
     ];
 
@@ -266,7 +269,11 @@ test("another company's admin cannot close a draft", async ({
 }) => {
   const {admin} = await createTestCompany(server);
 
-  const response = await sendClose(company, await createDraft(company), admin);
+  const response = await sendClose(
+    company,
+    await createDraftSettlement(company),
+    admin,
+  );
 
   expect(response.status).toBe(404);
 });

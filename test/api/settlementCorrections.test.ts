@@ -2,15 +2,16 @@ import {proofEndpoints, rateEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {findSettlementViolations} from '../../dev/server/findSettlementViolations.ts';
 import {test} from '../support/apiTest.ts';
-import {createDispatchedRoute, recordProof} from '../support/builders.ts';
 import {
   createClosedSettlement,
+  createDispatchedRoute,
   createRate,
   getClientParty,
   getPastDate,
   getPastPeriod,
+  recordProof,
   voidProof,
-} from '../support/settlementBuilders.ts';
+} from '../support/builders.ts';
 
 const WORK_DAYS_AGO = 10;
 

@@ -3,14 +3,14 @@ import {addDays, settlementEndpoints} from '@tramo/domain';
 import {renderSettlementPdf} from '@tramo/server/settlements/documents/renderSettlementPdf.ts';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {extractPdfText} from '../support/extractPdfText.ts';
 import {
   createClosedSettlement,
-  createDraft,
+  createDraftSettlement,
   createRate,
   deliverRoute,
   getClientParty,
-} from '../support/settlementBuilders.ts';
+} from '../support/builders.ts';
+import {extractPdfText} from '../support/extractPdfText.ts';
 
 async function exportWorksheets(company, shipments) {
   await createRate(company);
@@ -47,7 +47,10 @@ test('a draft pre-invoice is marked as a draft in the requested language', async
   company,
 }) => {
   const pdf = await company.admin.request(settlementEndpoints.getPdf, {
-    params: await createDraft(company, getClientParty(company.client)),
+    params: await createDraftSettlement(
+      company,
+      getClientParty(company.client),
+    ),
     query: {locale: 'es'},
   });
 
@@ -68,7 +71,7 @@ test('a second page repeats the table header and has its page number', async ({
   }));
 
   const pdf = await renderSettlementPdf({
-    settlement: await createDraft(company),
+    settlement: await createDraftSettlement(company),
     days,
     locale: 'en',
     country: 'US',

@@ -2,16 +2,10 @@ import {RATE_UNITS, routeEndpoints, settlementEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
-  createDispatchedRoute,
-  listBoxes,
-  receiveBoxes,
-  recordProof,
-  uploadImage,
-} from '../support/builders.ts';
-import {
   addAdjustment,
   createClosedSettlement,
-  createDraft,
+  createDispatchedRoute,
+  createDraftSettlement,
   createRate,
   deliverRoute,
   getClientParty,
@@ -19,7 +13,12 @@ import {
   getPastDate,
   getPastPeriod,
   getSettlement,
-} from '../support/settlementBuilders.ts';
+  listBoxes,
+  receiveBoxes,
+  recordFailure,
+  recordPickup,
+  recordProof,
+} from '../support/builders.ts';
 
 test("computes each unit's quantity", async ({company}) => {
   for (const unit of RATE_UNITS) {
@@ -40,7 +39,7 @@ test("computes each unit's quantity", async ({company}) => {
   await deliverRoute(company, {shipments: [{addressText: '10 Calle Loíza'}]});
   await deliverRoute(company, {date: getPastDate(company, 1)});
 
-  const {lines} = await createDraft(company);
+  const {lines} = await createDraftSettlement(company);
 
   expect(Object.fromEntries(lines.map(({unit, qty}) => [unit, qty]))).toEqual({
     package: 5,
@@ -62,7 +61,10 @@ test('includes the first and the last date of the period, and no other', async (
     await deliverRoute(company, {date: getPastDate(company, daysAgo)});
   }
 
-  const draft = await createDraft(company, getPastPeriod(company, 3, 2));
+  const draft = await createDraftSettlement(
+    company,
+    getPastPeriod(company, 3, 2),
+  );
 
   expect(draft.lines).toMatchObject([
     {qty: 2, dateFrom: draft.periodFrom, dateTo: draft.periodTo},
@@ -78,7 +80,7 @@ test('a rate change inside the period gives one line per version', async ({
   await deliverRoute(company, {date: yesterday, shipments: [{}, {}]});
   await deliverRoute(company);
 
-  expect(await createDraft(company)).toMatchObject({
+  expect(await createDraftSettlement(company)).toMatchObject({
     lines: [
       {desc: 'Stops', qty: 2, rate: '2.00', amount: '4.00'},
       {desc: 'Stops', qty: 1, rate: '2.50', amount: '2.50'},
@@ -92,18 +94,18 @@ test('the total is the sum of the rounded lines', async ({company}) => {
   await createRate(company, {unit: 'day', amount: '1.005'});
   await deliverRoute(company);
 
-  expect((await createDraft(company)).total).toBe('2.02');
+  expect((await createDraftSettlement(company)).total).toBe('2.02');
 });
 
 test('pays nothing for a failed or a pending stop', async ({company}) => {
   await createRate(company, {unit: 'day'});
   const route = await createDispatchedRoute(company, {shipments: [{}, {}]});
-  await recordProof(company.driver, route.stops[0], {
-    kind: 'failed',
-    reason: 'Nobody home',
-  });
+  await recordFailure(company.driver, route.stops[0]);
 
-  expect(await createDraft(company)).toMatchObject({lines: [], total: '0.00'});
+  expect(await createDraftSettlement(company)).toMatchObject({
+    lines: [],
+    total: '0.00',
+  });
 });
 
 test('pays a transferred stop to the driver who completed it', async ({
@@ -123,10 +125,10 @@ test('pays a transferred stop to the driver who completed it', async ({
     await recordProof(relief, stop);
   }
 
-  expect((await createDraft(company)).total).toBe('2.00');
-  expect((await createDraft(company, getDriverParty(relief))).total).toBe(
-    '4.00',
-  );
+  expect((await createDraftSettlement(company)).total).toBe('2.00');
+  expect(
+    (await createDraftSettlement(company, getDriverParty(relief))).total,
+  ).toBe('4.00');
 });
 
 test('bills a picked stop after its shipment is received', async ({
@@ -135,19 +137,15 @@ test('bills a picked stop after its shipment is received', async ({
   const party = getClientParty(company.client);
   await createRate(company, party);
   const route = await createDispatchedRoute(company, {type: 'pickup'});
-  await recordProof(company.driver, route.stops[0], {
-    kind: 'picked',
-    photoUrl: await uploadImage(company.driver),
-    signatureUrl: await uploadImage(company.driver, 'signature.png'),
-  });
+  await recordPickup(company.driver, route.stops[0]);
 
   await receiveBoxes(company, listBoxes(route));
 
-  expect((await createDraft(company, party)).total).toBe('2.00');
+  expect((await createDraftSettlement(company, party)).total).toBe('2.00');
 });
 
 test('recomputes a draft on each read', async ({company}) => {
-  const draft = await createDraft(company);
+  const draft = await createDraftSettlement(company);
 
   await createRate(company);
   await deliverRoute(company);
@@ -161,7 +159,7 @@ test('adds a signed adjustment to the total', async ({company}) => {
 
   const draft = await addAdjustment(
     company,
-    await createDraft(company),
+    await createDraftSettlement(company),
     '-2.5',
   );
 
@@ -174,7 +172,7 @@ test('adds a signed adjustment to the total', async ({company}) => {
 test('deletes only the named adjustment', async ({company}) => {
   const {id, lines} = await addAdjustment(
     company,
-    await createDraft(company),
+    await createDraftSettlement(company),
     '1',
   );
   await addAdjustment(company, {id}, '2');
@@ -202,22 +200,26 @@ test('warns both parties of an open route, a proof in review and a running perio
     {code: 'period_not_ended'},
   ];
 
-  expect((await createDraft(company)).warnings).toEqual(expected);
+  expect((await createDraftSettlement(company)).warnings).toEqual(expected);
   expect(
-    (await createDraft(company, getClientParty(company.client))).warnings,
+    (await createDraftSettlement(company, getClientParty(company.client)))
+      .warnings,
   ).toEqual(expected);
 });
 
 test('warns of unsettled work before the period', async ({company}) => {
   await deliverRoute(company, {date: getPastDate(company, 8)});
 
-  const draft = await createDraft(company, getPastPeriod(company, 7, 1));
+  const draft = await createDraftSettlement(
+    company,
+    getPastPeriod(company, 7, 1),
+  );
 
   expect(draft.warnings).toEqual([{code: 'earlier_work_unsettled'}]);
 });
 
 test.for([
-  ['draft', createDraft],
+  ['draft', createDraftSettlement],
   ['closed', createClosedSettlement],
 ])(
   'pages through the stops behind one line of a %s settlement',

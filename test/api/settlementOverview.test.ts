@@ -1,17 +1,18 @@
-import {settlementEndpoints, userEndpoints} from '@tramo/domain';
+import {settlementEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
   addAdjustment,
   createClosedSettlement,
-  createDraft,
+  createDraftSettlement,
   createRate,
   deliverRoute,
   getClientParty,
   getDriverParty,
   getPastDate,
   getPastPeriod,
-} from '../support/settlementBuilders.ts';
+  updateUser,
+} from '../support/builders.ts';
 
 async function getBalance(company, {partyId} = getDriverParty(company.driver)) {
   const {items} = await company.admin.request(
@@ -49,7 +50,7 @@ test("the overview includes the adjustments of a party's draft", async ({
 }) => {
   const draft = await addAdjustment(
     company,
-    await createDraft(company),
+    await createDraftSettlement(company),
     '14.50',
   );
 
@@ -65,10 +66,7 @@ test('the overview keeps a deactivated driver who has unpaid work', async ({
   await createRate(company);
   await deliverRoute(company);
 
-  await company.admin.request(userEndpoints.update, {
-    params: company.driver.user,
-    body: {active: false},
-  });
+  await updateUser(company, company.driver, {active: false});
 
   expect((await getBalance(company)).total).toBe('2.00');
 });

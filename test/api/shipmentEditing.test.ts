@@ -1,22 +1,24 @@
-import {shipmentEndpoints, zoneEndpoints} from '@tramo/domain';
+import {shipmentEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
 import {
   createDispatchedRoute,
+  createDispatchedStop,
   createDraftRoute,
   createReceivedShipment,
   createShipment,
+  createZone,
   DESTINATION,
   getRoute,
   receiveBoxes,
   recordProof,
 } from '../support/builders.ts';
 
-function editShipment({dispatcher}, shipment, body) {
+function sendEdit({dispatcher}, shipment, body) {
   return dispatcher.send(shipmentEndpoints.update, {params: shipment, body});
 }
 
-function cancelShipment(actor, shipment, body = {reason: 'withdrawn'}) {
+function sendCancellation(actor, shipment, body = {reason: 'withdrawn'}) {
   return actor.send(shipmentEndpoints.cancel, {params: shipment, body});
 }
 
@@ -32,12 +34,10 @@ test("rejects a tracking code that equals another shipment's box barcode", async
 
 describe('editing', () => {
   test('a new address is geocoded and zoned again', async ({company}) => {
-    await company.admin.request(zoneEndpoints.create, {
-      body: {name: 'Mayagüez', postalCodes: ['00680']},
-    });
+    await createZone(company, {name: 'Mayagüez', postalCodes: ['00680']});
     const shipment = await createShipment(company);
 
-    const {body} = await editShipment(company, shipment, {
+    const {body} = await sendEdit(company, shipment, {
       addressText: '68 Calle Inexistente',
       postalCode: '00680',
     });
@@ -48,12 +48,10 @@ describe('editing', () => {
   test('a new address moves a delivery that is still on its route to that zone', async ({
     company,
   }) => {
-    await company.admin.request(zoneEndpoints.create, {
-      body: {name: 'Mayagüez', postalCodes: ['00680']},
-    });
-    const [stop] = (await createDispatchedRoute(company)).stops;
+    await createZone(company, {name: 'Mayagüez', postalCodes: ['00680']});
+    const stop = await createDispatchedStop(company);
 
-    const {body} = await editShipment(company, stop.shipment, {
+    const {body} = await sendEdit(company, stop.shipment, {
       postalCode: '00680',
     });
 
@@ -65,7 +63,7 @@ describe('editing', () => {
       addressText: '1510 AVE PONCE DE LEON',
     });
 
-    const {body} = await editShipment(company, shipment, {
+    const {body} = await sendEdit(company, shipment, {
       addressText: '1510 Ave. Ponce de León',
     });
 
@@ -78,7 +76,7 @@ describe('editing', () => {
   test('an added box makes a received shipment wait for it', async ({
     company,
   }) => {
-    const {body} = await editShipment(
+    const {body} = await sendEdit(
       company,
       await createReceivedShipment(company),
       {boxCount: 2},
@@ -96,9 +94,9 @@ describe('editing', () => {
     const shipment = await createShipment(company, {boxCount: 2});
     await receiveBoxes(company, shipment.boxes.slice(0, 1));
 
-    expect(
-      (await editShipment(company, shipment, {boxCount: 1})).body.state,
-    ).toBe('received');
+    expect((await sendEdit(company, shipment, {boxCount: 1})).body.state).toBe(
+      'received',
+    );
   });
 
   test('a lower box count keeps the box that was received', async ({
@@ -110,7 +108,7 @@ describe('editing', () => {
     });
     await receiveBoxes(company, shipment.boxes.slice(1));
 
-    const {body} = await editShipment(company, shipment, {boxCount: 1});
+    const {body} = await sendEdit(company, shipment, {boxCount: 1});
 
     expect(body).toMatchObject({
       state: 'received',
@@ -121,7 +119,7 @@ describe('editing', () => {
   test('the box count is locked once routed', async ({company}) => {
     const [{shipment}] = (await createDraftRoute(company)).stops;
 
-    const {body} = await editShipment(company, shipment, {boxCount: 2});
+    const {body} = await sendEdit(company, shipment, {boxCount: 2});
 
     expect(body.error).toMatchObject({
       code: 'shipment_field_locked',
@@ -130,10 +128,10 @@ describe('editing', () => {
   });
 
   test('delivery locks the address but not the weight', async ({company}) => {
-    const [stop] = (await createDispatchedRoute(company)).stops;
+    const stop = await createDispatchedStop(company);
     await recordProof(company.driver, stop);
 
-    const {body} = await editShipment(company, stop.shipment, {
+    const {body} = await sendEdit(company, stop.shipment, {
       addressText: '1 Calle Sol',
       weightLb: 9,
     });
@@ -142,7 +140,7 @@ describe('editing', () => {
   });
 
   test('the state cannot be set', async ({company}) => {
-    const {body} = await editShipment(company, await createShipment(company), {
+    const {body} = await sendEdit(company, await createShipment(company), {
       state: 'delivered',
       notes: 'Ring twice',
     });
@@ -153,7 +151,7 @@ describe('editing', () => {
 
 describe('canceling', () => {
   test('records the reason in the history', async ({company}) => {
-    const {body} = await cancelShipment(
+    const {body} = await sendCancellation(
       company.dispatcher,
       await createShipment(company),
       {reason: 'lost'},
@@ -169,7 +167,7 @@ describe('canceling', () => {
   test("a return to the client needs the receiver's name", async ({
     company,
   }) => {
-    const {body} = await cancelShipment(
+    const {body} = await sendCancellation(
       company.admin,
       await createShipment(company),
       {reason: 'returned_to_client'},
@@ -181,7 +179,7 @@ describe('canceling', () => {
   test('a dispatcher cannot cancel a routed shipment', async ({company}) => {
     const [{shipment}] = (await createDraftRoute(company)).stops;
 
-    expect((await cancelShipment(company.dispatcher, shipment)).status).toBe(
+    expect((await sendCancellation(company.dispatcher, shipment)).status).toBe(
       403,
     );
   });
@@ -189,7 +187,7 @@ describe('canceling', () => {
   test('cancels the pending stop', async ({company}) => {
     const route = await createDispatchedRoute(company);
 
-    await cancelShipment(company.admin, route.stops[0].shipment);
+    await sendCancellation(company.admin, route.stops[0].shipment);
 
     expect((await getRoute(company, route)).stops[0].state).toBe('canceled');
   });

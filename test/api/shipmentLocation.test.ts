@@ -1,8 +1,7 @@
-import {zoneEndpoints} from '@tramo/domain';
 import {saveLocationCorrection} from '@tramo/server/geocoding/locationCorrections.ts';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {createShipment} from '../support/builders.ts';
+import {createShipment, createZone} from '../support/builders.ts';
 import {createTestCompany} from '../support/testCompany.ts';
 
 const ADDRESS = {addressText: '7 Ave. Álamo, Vieques', postalCode: '00765'};
@@ -20,8 +19,9 @@ function saveCorrection(server, company, point = CORRECTED_POINT) {
 test('a postal code in the address text gives the shipment its zone', async ({
   company,
 }) => {
-  const zone = await company.admin.request(zoneEndpoints.create, {
-    body: {name: 'Vieques', postalCodes: ['00765']},
+  const zone = await createZone(company, {
+    name: 'Vieques',
+    postalCodes: ['00765'],
   });
 
   const shipment = await createShipment(company, {

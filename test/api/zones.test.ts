@@ -1,13 +1,7 @@
 import {zoneEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../support/apiTest.ts';
-import {createShipment, getShipment} from '../support/builders.ts';
-
-function createZone({admin}, fields) {
-  return admin.request(zoneEndpoints.create, {
-    body: {name: 'Old San Juan', postalCodes: ['00901'], ...fields},
-  });
-}
+import {createShipment, createZone, getShipment} from '../support/builders.ts';
 
 test('a new zone takes the unrouted shipments that it covers', async ({
   company,

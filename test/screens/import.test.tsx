@@ -1,12 +1,13 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {createShipment, readManifestFixture} from '../support/builders';
 import {
   ADDRESS,
   buildCsv,
   buildJson,
   buildManifest,
+  createShipment,
+  readManifestFixture,
   uploadFile,
-} from '../support/manifestFiles';
+} from '../support/builders';
 import {renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';

@@ -1,17 +1,15 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
-  createShipment,
-  getShipment,
-  receiveBoxes,
-  recordProof,
-} from '../support/builders';
-import {
   allowOneAttempt,
   createConflictingProofs,
   createDispatchedStop,
   createReturnedStop,
+  createShipment,
+  getShipment,
+  receiveBoxes,
   recordPickup,
-} from '../support/proofBuilders';
+  recordProof,
+} from '../support/builders';
 import {renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';

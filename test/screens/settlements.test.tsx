@@ -1,8 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {rateEndpoints} from '@tramo/domain';
 import {createFormatters} from '@/shared/i18n/createFormatters';
-import {renderAppAs} from '../support/renderApp';
-import {realServer} from '../support/screenServers';
 import {
   createClosedSettlement,
   createRate,
@@ -10,7 +8,9 @@ import {
   getDriverParty,
   getPastDate,
   getPastPeriod,
-} from '../support/settlementBuilders';
+} from '../support/builders';
+import {renderAppAs} from '../support/renderApp';
+import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
 async function createCompanyWithWork(options = {}) {

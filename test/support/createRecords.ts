@@ -1,26 +1,24 @@
 import {
   failureReasonEndpoints,
   getMediaId,
-  importEndpoints,
   instructionEndpoints,
-  settlementEndpoints,
-  zoneEndpoints,
 } from '@tramo/domain';
 import {
+  addAdjustment,
+  createClosedSettlement,
   createDispatchedRoute,
   createDraftRoute,
+  createDraftSettlement,
+  createRate,
   createReceivedShipment,
+  createZone,
+  getClientParty,
   listBoxes,
   readManifestFixture,
   recordProof,
+  uploadFile,
   uploadImage,
 } from './builders.ts';
-import {
-  createClosedSettlement,
-  createDraft,
-  createRate,
-  getClientParty,
-} from './settlementBuilders.ts';
 
 /** Gives `company` one record of every kind, and returns their ids by the names that the endpoint table uses. */
 export async function createRecords(company) {
@@ -29,25 +27,22 @@ export async function createRecords(company) {
   const shipment = await createReceivedShipment(company);
   const draft = await createDraftRoute(company);
   const route = await createDispatchedRoute(company, {shipments: [{}, {}]});
-  const settlement = await createDraft(company, getClientParty(client));
-  const {lines} = await admin.request(settlementEndpoints.addAdjustment, {
-    params: settlement,
-    body: {desc: 'Toll', amount: '1.50'},
-  });
+  const settlement = await createDraftSettlement(
+    company,
+    getClientParty(client),
+  );
+  const {lines} = await addAdjustment(company, settlement, '1.50');
 
   const records = {
     client,
     driver: driver.user,
     spareDriver: spareDriver.user,
-    zone: await admin.request(zoneEndpoints.create, {body: {name: 'Zone'}}),
+    zone: await createZone(company),
     instruction: await admin.request(instructionEndpoints.create, {
       body: {label: 'Instruction'},
     }),
     failureReason: (await admin.request(failureReasonEndpoints.list)).items[0],
-    batch: await admin.request(importEndpoints.create, {
-      body: {clientId: client.id},
-      file: readManifestFixture('clean.csv'),
-    }),
+    batch: await uploadFile(company, readManifestFixture('clean.csv')),
     shipment,
     box: shipment.boxes[0],
     pickup: await createReceivedShipment(company, {type: 'pickup'}),

@@ -10,17 +10,17 @@ import {
   warehouseEndpoints,
 } from '@tramo/domain';
 import {
+  buildPickedBoxes,
+  closeRoute,
   createShipment,
+  FAILURE,
   getRoute,
   getShipment,
   receiveBoxes,
   recordProof,
-} from './builders.ts';
-import {
-  buildPickedBoxes,
-  FAILURE,
   uploadPickupEvidence,
-} from './proofBuilders.ts';
+  voidProof,
+} from './builders.ts';
 
 const MAX_OPEN_SHIPMENT_COUNT = 4;
 
@@ -176,10 +176,7 @@ export async function createRandomOperations(company, seed) {
         await sendCommand(routeEndpoints.transfer, route, {driverId: user.id}),
       );
     } else if (route) {
-      await admin.request(routeEndpoints.close, {
-        params: route,
-        body: {failPendingStops: true},
-      });
+      await closeRoute(company, route, {failPendingStops: true});
     }
   }
 
@@ -226,10 +223,7 @@ export async function createRandomOperations(company, seed) {
       listedShipment && (await getShipment(company, listedShipment));
     const proof = shipment?.proofs.find(isAppliedSuccess);
     if (proof) {
-      await admin.request(proofEndpoints.void, {
-        params: proof,
-        body: {reason: 'Disputed'},
-      });
+      await voidProof(company, proof);
     } else if (shipment && getRandom() < 0.6) {
       await sendCommand(proofEndpoints.createOfficeProof, shipment, {
         receiverName: 'Rita',
@@ -263,10 +257,7 @@ export async function createRandomOperations(company, seed) {
       for (const route of await listItems(routeEndpoints.list, {
         state: 'dispatched',
       })) {
-        await admin.request(routeEndpoints.close, {
-          params: route,
-          body: {failPendingStops: true},
-        });
+        await closeRoute(company, route, {failPendingStops: true});
       }
       for (const shipment of await listOpenShipments()) {
         await sendCommand(shipmentEndpoints.cancel, shipment, {reason: 'lost'});

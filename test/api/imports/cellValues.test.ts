@@ -1,6 +1,6 @@
 import {detectColumnMapping} from '@tramo/server/imports/parsing/columnMapping.ts';
 import {describe, expect, test} from 'vitest';
-import {ADDRESS, buildCsv} from '../../support/manifestFiles.ts';
+import {ADDRESS, buildCsv} from '../../support/builders.ts';
 import {parseFile} from '../../support/manifestParsing.ts';
 
 /** Parses otherwise valid rows. `headers` and each of `rows` are separated by semicolons. */

@@ -1,6 +1,10 @@
 import {describe, expect, test} from 'vitest';
-import {readManifestFixture} from '../../support/builders.ts';
-import {ADDRESS, buildCsv, buildJson} from '../../support/manifestFiles.ts';
+import {
+  ADDRESS,
+  buildCsv,
+  buildJson,
+  readManifestFixture,
+} from '../../support/builders.ts';
 import {buildWorkbook, parseFile} from '../../support/manifestParsing.ts';
 
 const EXPECTED = JSON.parse(readManifestFixture('expected.json').bytes);

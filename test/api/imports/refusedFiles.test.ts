@@ -1,12 +1,12 @@
 import {CFB} from '@e965/xlsx';
 import {expect, test} from 'vitest';
-import {readSampleImage} from '../../support/builders.ts';
 import {
   ADDRESS,
   buildCsv,
   buildJson,
   buildTextFile,
-} from '../../support/manifestFiles.ts';
+  readSampleImage,
+} from '../../support/builders.ts';
 import {buildWorkbook, parseFile} from '../../support/manifestParsing.ts';
 
 const HEADER = 'Tracking,Address,Weight';

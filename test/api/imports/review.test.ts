@@ -3,13 +3,14 @@ import {detectColumnMapping} from '@tramo/server/imports/parsing/columnMapping.t
 import {readWorkbook} from '@tramo/server/imports/reading/readWorkbook.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {createShipment, readManifestFixture} from '../../support/builders.ts';
 import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  createShipment,
+  readManifestFixture,
   uploadFile,
-} from '../../support/manifestFiles.ts';
+} from '../../support/builders.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 const UNKNOWN_HEADERS_FILE = buildCsv('Folio,Lugar', `A1,${ADDRESS}`);

@@ -2,18 +2,18 @@ import {
   importEndpoints,
   instructionEndpoints,
   shipmentEndpoints,
-  zoneEndpoints,
 } from '@tramo/domain';
 import {saveLocationCorrection} from '@tramo/server/geocoding/locationCorrections.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {readManifestFixture} from '../../support/builders.ts';
 import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  createZone,
+  readManifestFixture,
   uploadFile,
-} from '../../support/manifestFiles.ts';
+} from '../../support/builders.ts';
 
 function sendSave({dispatcher}, batch, body = {}) {
   return dispatcher.send(importEndpoints.save, {params: batch, body});
@@ -100,8 +100,9 @@ test('finds a zone and an instruction that were created after the upload', async
       `A1,${ADDRESS},rio piedras,FRAGIL`,
     ),
   );
-  const zone = await company.admin.request(zoneEndpoints.create, {
-    body: {name: 'Río Piedras', postalCodes: ['00925']},
+  const zone = await createZone(company, {
+    name: 'Río Piedras',
+    postalCodes: ['00925'],
   });
   const instruction = await company.admin.request(instructionEndpoints.create, {
     body: {label: 'Frágil'},

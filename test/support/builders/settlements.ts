@@ -1,10 +1,4 @@
-import {
-  addDays,
-  proofEndpoints,
-  rateEndpoints,
-  settlementEndpoints,
-} from '@tramo/domain';
-import {createDispatchedRoute, recordProof} from './builders.ts';
+import {addDays, rateEndpoints, settlementEndpoints} from '@tramo/domain';
 
 // Unless its fields name another party, each builder acts on the company's driver.
 
@@ -42,25 +36,8 @@ export function createRate(company, fields = {}) {
   });
 }
 
-/** Delivers every stop of a new route, and returns the proofs. */
-export async function deliverRoute(company, options = {}) {
-  const route = await createDispatchedRoute(company, options);
-  const proofs = [];
-  for (const stop of route.stops) {
-    proofs.push(await recordProof(options.driver ?? company.driver, stop));
-  }
-  return proofs;
-}
-
-export function voidProof(company, {id}) {
-  return company.admin.request(proofEndpoints.void, {
-    params: {id},
-    body: {reason: 'Wrong door'},
-  });
-}
-
 /** The period defaults to the seven days that end today. */
-export function createDraft(company, fields = {}) {
+export function createDraftSettlement(company, fields = {}) {
   return company.admin.request(settlementEndpoints.create, {
     body: {
       ...getDriverParty(company.driver),
@@ -79,7 +56,7 @@ export function buildClose({id, total}) {
 }
 
 export async function createClosedSettlement(company, fields = {}) {
-  const draft = await createDraft(company, fields);
+  const draft = await createDraftSettlement(company, fields);
   return company.admin.request(settlementEndpoints.close, buildClose(draft));
 }
 
