@@ -1,0 +1,98 @@
+import {userEndpoints, zoneEndpoints} from '@tramo/domain';
+import {expect} from 'vitest';
+import {test} from '../../support/apiTest.ts';
+import {createDraftRoute} from '../../support/builders.ts';
+import {createTestCompany} from '../../support/testCompany.ts';
+
+test.for([
+  ['deactivated', userEndpoints.update, {active: false}],
+  ['demoted', userEndpoints.update, {role: 'manager'}],
+  ['deleted', userEndpoints.delete, undefined],
+])(
+  'the last active admin cannot be %s',
+  async ([, endpoint, body], {company: {admin}}) => {
+    const response = await admin.send(endpoint, {params: admin.user, body});
+
+    expect(response.body.error.code).toBe('last_admin');
+    expect(
+      await admin.request(userEndpoints.get, {params: admin.user}),
+    ).toEqual(admin.user);
+  },
+);
+
+test('only one of two admins who delete each other succeeds', async ({
+  company,
+}) => {
+  const secondAdmin = await company.createActor('admin');
+
+  const responses = await Promise.all([
+    company.admin.send(userEndpoints.delete, {params: secondAdmin.user}),
+    secondAdmin.send(userEndpoints.delete, {params: company.admin.user}),
+  ]);
+
+  expect(responses.filter(({status}) => status === 200)).toHaveLength(1);
+});
+
+test("deleting one's own account deactivates it", async ({company}) => {
+  const secondAdmin = await company.createActor('admin');
+
+  const result = await secondAdmin.request(userEndpoints.delete, {
+    params: secondAdmin.user,
+    headers: {'Idempotency-Key': 'delete-self'},
+  });
+
+  expect(result).toMatchObject({active: false, deleted: false});
+});
+
+test('deleting a driver with a route deactivates the driver', async ({
+  company,
+}) => {
+  await createDraftRoute(company);
+
+  const result = await company.admin.request(userEndpoints.delete, {
+    params: company.driver.user,
+  });
+
+  expect(result).toMatchObject({active: false, deleted: false});
+});
+
+test("rejects the email of another company's user in any letter case", async ({
+  server,
+  company,
+}) => {
+  const otherCompany = await createTestCompany(server);
+
+  const response = await company.admin.send(userEndpoints.update, {
+    params: company.driver.user,
+    body: {email: otherCompany.driver.user.email.toUpperCase()},
+  });
+
+  expect(response.body.error.code).toBe('email_in_use');
+});
+
+test("counts a driver's open routes", async ({company}) => {
+  await createDraftRoute(company);
+
+  const workload = await company.admin.request(userEndpoints.getWorkload, {
+    params: company.driver.user,
+  });
+
+  expect(workload).toEqual({openRouteCount: 1});
+});
+
+test("a deactivated driver is no longer a zone's default", async ({
+  company: {admin, driver},
+}) => {
+  const zone = await admin.request(zoneEndpoints.create, {
+    body: {name: 'North', defaultDriverId: driver.user.id},
+  });
+
+  await admin.request(userEndpoints.update, {
+    params: driver.user,
+    body: {active: false},
+  });
+
+  expect(await admin.request(zoneEndpoints.get, {params: zone})).toMatchObject({
+    defaultDriverId: null,
+  });
+});

@@ -1,0 +1,108 @@
+import {read, utils} from '@e965/xlsx';
+import {shipmentEndpoints} from '@tramo/domain';
+import {expect} from 'vitest';
+import {test} from '../../support/apiTest.ts';
+import {
+  createReceivedShipment,
+  createShipment,
+} from '../../support/builders.ts';
+
+async function listTrackingCodes({dispatcher}, query) {
+  const {items} = await dispatcher.request(shipmentEndpoints.list, {query});
+  return items.map(shipment => shipment.trackingCode);
+}
+
+test.for([
+  ['the last digits of its code', '2697'],
+  ['a box barcode', 'box-77'],
+  ['a scanned carrier label', '1001921334250001000300779017972697'],
+  ['a name without accents, in any order', "o'neil jose"],
+  ['a phone number in another format', '+1 (787) 555 0102'],
+  ['the end of a phone number', '555-0102'],
+  ['a street', 'PONCE DE LEON'],
+])('finds a shipment by %s', async ([, search], {company}) => {
+  await createShipment(company, {trackingCode: 'OTHER'});
+  await createShipment(company, {
+    trackingCode: '779017972697',
+    barcodes: ['BOX-77'],
+    recipientName: 'José O’Neil',
+    phone: '787-555-0102',
+    addressText: '1510 Ave. Ponce de León',
+  });
+
+  expect(await listTrackingCodes(company, {search})).toEqual(['779017972697']);
+});
+
+test.for(['%', '_', '\\'])(
+  'treats %s in a search as text',
+  async (search, {company}) => {
+    await createShipment(company);
+
+    expect(await listTrackingCodes(company, {search})).toEqual([]);
+  },
+);
+
+test('finds a shipment by its edited name', async ({company}) => {
+  const shipment = await createShipment(company);
+
+  await company.dispatcher.request(shipmentEndpoints.update, {
+    params: shipment,
+    body: {recipientName: 'Noemí Pagán'},
+  });
+
+  expect(await listTrackingCodes(company, {search: 'pagan'})).toEqual([
+    shipment.trackingCode,
+  ]);
+});
+
+test.for([
+  [{state: 'received'}, ['RECEIVED']],
+  [{type: 'pickup'}, ['PICKUP']],
+  [{serviceDate: '2099-01-01'}, ['FUTURE']],
+  [{scope: 'today'}, ['PICKUP', 'RECEIVED']],
+])('filters by %j', async ([query, expectedCodes], {company}) => {
+  await createReceivedShipment(company, {trackingCode: 'RECEIVED'});
+  await createShipment(company, {trackingCode: 'PICKUP', type: 'pickup'});
+  await createShipment(company, {
+    trackingCode: 'FUTURE',
+    serviceDate: '2099-01-01',
+  });
+
+  expect(await listTrackingCodes(company, query)).toEqual(expectedCodes);
+});
+
+test('a cursor continues after the previous page', async ({company}) => {
+  for (const trackingCode of ['A', 'B', 'C']) {
+    await createShipment(company, {trackingCode});
+  }
+
+  const {nextCursor} = await company.dispatcher.request(
+    shipmentEndpoints.list,
+    {query: {limit: 2}},
+  );
+
+  expect(await listTrackingCodes(company, {cursor: nextCursor})).toEqual(['A']);
+});
+
+test('the export keeps codes and formula-like names as text', async ({
+  company,
+}) => {
+  await createShipment(company, {
+    trackingCode: '0000012345',
+    recipientName: '=1+1',
+    weightLb: 2.5,
+  });
+
+  const bytes = await company.dispatcher.request(shipmentEndpoints.export, {
+    query: {locale: 'es'},
+  });
+
+  expect(utils.sheet_to_json(read(bytes).Sheets['Envíos'])).toMatchObject([
+    {
+      'Número de rastreo': '0000012345',
+      Destinatario: '=1+1',
+      Estado: 'Registrado',
+      'Peso (lb)': 2.5,
+    },
+  ]);
+});

@@ -1,0 +1,131 @@
+import {ROLES} from '@tramo/domain';
+import {apiRouter} from '@tramo/server/apiRouter.ts';
+import {describe, expect} from 'vitest';
+import {test as apiTest} from '../../support/apiTest.ts';
+import {updateUser} from '../../support/builders.ts';
+import {createRecords} from '../../support/createRecords.ts';
+import {ENDPOINT_TABLE, PUBLIC} from '../../support/endpointTable.ts';
+import {createTestCompany} from '../../support/testCompany.ts';
+
+/** A list of stops that the route does not hold is refused without saying whether they exist. */
+const ABSENT_RECORD_CODES = [
+  'not_found',
+  'unknown_code',
+  'route_stops_changed',
+];
+const DRIVER_RECORD_NAMES = ['route', 'draft', 'stop', 'proof', 'statement'];
+
+async function createPopulatedCompany(server) {
+  const company = await createTestCompany(server);
+  const disabledAdmin = await company.createActor('admin');
+  await updateUser(company, disabledAdmin, {active: false});
+  return {
+    ...company,
+    disabledAdmin,
+    manager: await company.createActor('manager'),
+    otherDriver: await company.createActor('driver'),
+    records: await createRecords(company),
+  };
+}
+
+// Every request that names an existing record is refused, so all tests can share two companies.
+const test = apiTest
+  .extend('own', {scope: 'file'}, ({sharedServer}) =>
+    createPopulatedCompany(sharedServer),
+  )
+  .extend('foreign', {scope: 'file'}, ({sharedServer}) =>
+    createPopulatedCompany(sharedServer),
+  );
+
+test('the table holds every endpoint that the server mounts', () => {
+  const missingEndpoints = apiRouter
+    .map(handler => handler.endpoint)
+    .filter(endpoint => !ENDPOINT_TABLE.some(row => row.endpoint === endpoint));
+
+  expect(missingEndpoints.map(({method, path}) => `${method} ${path}`)).toEqual(
+    [],
+  );
+});
+
+describe.each(ENDPOINT_TABLE.filter(row => row.roles !== PUBLIC))(
+  '$title',
+  ({endpoint, roles, recordNames, buildRequest}) => {
+    async function getErrorCode(actor, records) {
+      return (
+        (await actor.send(endpoint, buildRequest(records))).body.error?.code ??
+        'none'
+      );
+    }
+
+    async function findLeakedIds(actor, ids) {
+      const responseText = JSON.stringify(
+        await actor.request(endpoint, buildRequest()),
+      );
+      return ids.filter(id => responseText.includes(id));
+    }
+
+    test('needs a token', async ({own}) => {
+      expect(await getErrorCode(own.anonymous, own.records)).toBe(
+        'invalid_token',
+      );
+    });
+
+    test('refuses a disabled user', async ({own}) => {
+      expect(await getErrorCode(own.disabledAdmin, own.records)).toBe(
+        'account_disabled',
+      );
+    });
+
+    test(`admits only: ${roles.join(', ')}`, async ({own}) => {
+      const errorCodes = await Promise.all(
+        ROLES.map(role => getErrorCode(own[role])),
+      );
+
+      expect(errorCodes).toEqual(
+        ROLES.map(role =>
+          roles.includes(role)
+            ? expect.toBeOneOf(['none', ...ABSENT_RECORD_CODES])
+            : 'forbidden',
+        ),
+      );
+    });
+
+    for (const name of recordNames) {
+      test(`refuses another company's ${name}`, async ({own, foreign}) => {
+        const records = {...own.records, [name]: foreign.records[name]};
+
+        expect(await getErrorCode(own[roles[0]], records)).toBeOneOf(
+          ABSENT_RECORD_CODES,
+        );
+      });
+    }
+
+    if (recordNames.length === 0) {
+      test('returns nothing of another company', async ({own, foreign}) => {
+        expect(
+          await findLeakedIds(own[roles[0]], Object.values(foreign.records)),
+        ).toEqual([]);
+      });
+    }
+
+    if (roles.includes('driver') && recordNames.length > 0) {
+      test('refuses another driver', async ({own}) => {
+        expect(await getErrorCode(own.otherDriver, own.records)).toBe(
+          'not_found',
+        );
+      });
+    }
+
+    if (roles.includes('driver') && recordNames.length === 0) {
+      test('returns nothing of another driver', async ({own}) => {
+        const driverRecordIds = DRIVER_RECORD_NAMES.map(
+          name => own.records[name],
+        );
+
+        expect(await findLeakedIds(own.otherDriver, driverRecordIds)).toEqual(
+          [],
+        );
+      });
+    }
+  },
+);
