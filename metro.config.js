@@ -3,6 +3,9 @@ const {getDefaultConfig} = require('expo/metro-config');
 // dev/ inherits this file. Its __dirname makes Metro serve index.js, not dev/index.tsx, to a phone.
 const config = getDefaultConfig(__dirname);
 
+// Expo adds .env files to a debug bundle, where the release address would override that of `npm run dev`.
+config.resolver.blockList.push(/[\\/]\.env(\.\w+)*$/);
+
 // Gradle and Xcode run this command for a release build.
 if (process.argv.includes('export:embed')) {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';

@@ -23,3 +23,12 @@ test("the server address is part of a release's cache key", async () => {
     'https://new.example',
   );
 });
+
+test('a debug bundle cannot include the .env file', async () => {
+  const output = await runTool(process.execPath, [
+    '--print',
+    'require("./metro.config.js").resolver.blockList.some(pattern => pattern.test("/tramo/.env"))',
+  ]);
+
+  expect(output).toContain('true');
+});
