@@ -11,6 +11,10 @@
   overflow: clip;
   contain: paint;
 }
+/* react-native-web ignores thumbColor while a switch is on. */
+.phone div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
 .panel {
   display: grid;
   gap: 16px;

@@ -8,14 +8,31 @@ const BLOCK_DEGREES = 0.0014;
 const BLOCK_COUNT = 8;
 const NUMBERS_PER_BLOCK = 20;
 
-export interface Neighborhood {
-  name: string;
-  postalCode: string;
+interface StreetGrid {
   northWest: LatLng;
-  firstHouseNumber: number;
   /** West-to-east streets, from north to south. */
   streets: string[];
 }
+
+export interface Neighborhood extends StreetGrid {
+  name: string;
+  postalCode: string;
+  firstHouseNumber: number;
+}
+
+/** The streets around `SAMPLE_DEPOT`, which have no addresses. */
+export const DEPOT_GRID: StreetGrid = {
+  northWest: {lat: 18.4396, lng: -66.0843},
+  streets: [
+    'Calle Muelle',
+    'Calle Aduana',
+    'Calle Matadero',
+    'Ave. Kennedy',
+    'Calle Segarra',
+    'Calle Bechara',
+    'Calle Escorial',
+  ],
+};
 
 export const NEIGHBORHOODS: Neighborhood[] = [
   {
@@ -89,7 +106,7 @@ export const NEIGHBORHOODS: Neighborhood[] = [
 ];
 
 function getGridPoint(
-  {northWest}: Neighborhood,
+  {northWest}: StreetGrid,
   streetIndex: number,
   blockOffset: number,
 ): LatLng {
@@ -123,18 +140,18 @@ export interface GridStreet {
   to: LatLng;
 }
 
-export function listGridStreets(neighborhood: Neighborhood): GridStreet[] {
-  const {streets} = neighborhood;
+export function listGridStreets(grid: StreetGrid): GridStreet[] {
+  const {streets} = grid;
   return [
     ...Array.from({length: BLOCK_COUNT + 1}, (_, index) => ({
       name: null,
-      from: getGridPoint(neighborhood, 0, index),
-      to: getGridPoint(neighborhood, streets.length - 1, index),
+      from: getGridPoint(grid, 0, index),
+      to: getGridPoint(grid, streets.length - 1, index),
     })),
     ...streets.map((name, index) => ({
       name,
-      from: getGridPoint(neighborhood, index, 0),
-      to: getGridPoint(neighborhood, index, BLOCK_COUNT),
+      from: getGridPoint(grid, index, 0),
+      to: getGridPoint(grid, index, BLOCK_COUNT),
     })),
   ];
 }

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {PALETTES, type Palette} from '@/shared/theme/palettes';
 import {FONT_FAMILY} from '@/shared/theme/tokens';
-import {listGridStreets, NEIGHBORHOODS} from '../../sample/streetGrid';
+import {DEPOT_GRID, listGridStreets, NEIGHBORHOODS} from '../../sample/streetGrid';
 import {ProjectionContext} from './projection';
 
 const MIN_LABELED_LENGTH_PX = 240;
@@ -14,7 +14,7 @@ export function StreetLayer({
 }: Pick<Palette, 'colorScheme'>): ReactElement {
   const {projectPoint} = useContext(ProjectionContext);
   const palette = PALETTES[colorScheme];
-  const streets = NEIGHBORHOODS.flatMap(listGridStreets).map(
+  const streets = [DEPOT_GRID, ...NEIGHBORHOODS].flatMap(listGridStreets).map(
     ({name, from, to}) => ({
       name,
       from: projectPoint(from),
