@@ -3,7 +3,11 @@ import {StyleSheet} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {PALETTES, type Palette} from '@/shared/theme/palettes';
 import {FONT_FAMILY} from '@/shared/theme/tokens';
-import {DEPOT_GRID, listGridStreets, NEIGHBORHOODS} from '../../sample/streetGrid';
+import {
+  DEPOT_GRID,
+  listGridStreets,
+  NEIGHBORHOODS,
+} from '../../sample/streetGrid';
 import {ProjectionContext} from './projection';
 
 const MIN_LABELED_LENGTH_PX = 240;
@@ -14,13 +18,13 @@ export function StreetLayer({
 }: Pick<Palette, 'colorScheme'>): ReactElement {
   const {projectPoint} = useContext(ProjectionContext);
   const palette = PALETTES[colorScheme];
-  const streets = [DEPOT_GRID, ...NEIGHBORHOODS].flatMap(listGridStreets).map(
-    ({name, from, to}) => ({
+  const streets = [DEPOT_GRID, ...NEIGHBORHOODS]
+    .flatMap(listGridStreets)
+    .map(({name, from, to}) => ({
       name,
       from: projectPoint(from),
       to: projectPoint(to),
-    }),
-  );
+    }));
   const labeledStreets = streets.filter(
     ({from, to}) => to.x - from.x > MIN_LABELED_LENGTH_PX,
   );
