@@ -9,6 +9,7 @@ import {
   type ColumnMapping,
   type ImportCells,
 } from '@tramo/domain';
+import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
 import {matchHeader} from './matchHeader.ts';
 import {
   detectDecimalSeparator,
@@ -64,7 +65,9 @@ function joinAddress(cells: ColumnCells, country: string): string {
     return '';
   }
   const street = joinCells(
-    country === 'US' ? [houseNumber, addressText] : [addressText, houseNumber],
+    usesZipCodes(country)
+      ? [houseNumber, addressText]
+      : [addressText, houseNumber],
     ' ',
   );
   const urbanization = formatCell(cells.urbanization);

@@ -16,6 +16,7 @@ import {
   type SourceRow,
 } from '@tramo/domain';
 import type {z} from 'zod';
+import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
 import {isAmbiguousNumber, parseQuantity} from './parseQuantity.ts';
 import {readShipmentFields, type ShipmentInput} from './readShipmentFields.ts';
 import {hasUnits} from './units.ts';
@@ -77,7 +78,7 @@ function findImplausibleValues(
   if (addressText && !/\p{L}/u.test(addressText)) {
     problems.push({field: 'addressText', code: 'invalid'});
   }
-  if (country === 'US' && !US_POSTAL_CODE.test(postalCode)) {
+  if (usesZipCodes(country) && !US_POSTAL_CODE.test(postalCode)) {
     problems.push({field: 'postalCode', code: 'invalid_postal_code'});
   }
   if (

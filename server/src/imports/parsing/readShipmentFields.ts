@@ -12,7 +12,7 @@ const DELIVERY_NAMES =
   /^(delivery|deliver|dropoff|entrega|entregar|envio|reparto)$/;
 const PICKUP_NAMES =
   /^(pickup|collection|recogida|recogido|recoger|recoleccion|retiro)$/;
-const FIVE_DIGIT_POSTAL_COUNTRIES = ['US', 'ES', 'MX'];
+const FIVE_DIGIT_POSTAL_COUNTRIES = ['US', 'PR', 'ES', 'MX'];
 
 /** A value that could not be converted stays text, for the schema to report. */
 export interface ShipmentInput {
