@@ -128,6 +128,31 @@ describe('Route detail', () => {
     );
   });
 
+  test('deleting the route returns to the previous screen', async () => {
+    await createDraftRoute(company);
+    const app = await openRoute();
+
+    await app.pressButton('More actions');
+    await app.pressButton('Delete route');
+    await screen.findByText('Delete this route?');
+    await app.pressButton('Delete route');
+
+    expect(await screen.findByText('1 Received')).toBeOnTheScreen();
+    expect(await listRoutes()).toEqual([]);
+  });
+
+  test('offers no action once another user deletes the route', async () => {
+    const route = await createDraftRoute(company);
+    const app = await openRoute();
+    await screen.findByText('Optimize');
+
+    await company.admin.request(routeEndpoints.delete, {params: route});
+    app.device.push.emitMessage({type: 'shipments_changed'});
+
+    await screen.findByText('This item no longer exists.');
+    expect(screen.queryByText('Optimize')).toBeNull();
+  });
+
   test('selecting a stop renders no other marker', async () => {
     await createDraftRoute(company, {shipments: createNamedShipments('ABC')});
     const device = createTestDevice();

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {hasErrorCode} from '@/shared/api/ApiError';
 import {translateError} from '@/shared/i18n/translateError';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
@@ -11,6 +12,14 @@ export interface QueryState<Data> {
   error: Error | null;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
+}
+
+/** Returns the latest data, which outlives a failed refresh unless its record has been deleted. */
+export function getExistingData<Data>({
+  data,
+  error,
+}: QueryState<Data>): Data | undefined {
+  return hasErrorCode(error, 'not_found') ? undefined : data;
 }
 
 export function LoadingState(): ReactElement {
@@ -34,8 +43,9 @@ export function QueryView<Data>({
   children: (data: Data) => ReactNode;
 }): ReactNode {
   const {t} = useTranslation();
-  if (query.data !== undefined) {
-    return children(query.data);
+  const data = getExistingData(query);
+  if (data !== undefined) {
+    return children(data);
   }
   if (!query.error) {
     return <LoadingState />;

@@ -1,13 +1,13 @@
-import {isRouteUndispatched, routeEndpoints, type Route} from '@tramo/domain';
+import {isRouteUndispatched, type Route} from '@tramo/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
-import {QueryView} from '@/shared/ui/QueryView';
+import {getExistingData, QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
+import {useRouteDetail} from '../model/useRouteDetail';
 import {useTransferSelection} from '../model/useTransferSelection';
 import {DepartureButton} from './DepartureButton';
 import {DispatchedActions} from './DispatchedActions';
@@ -20,8 +20,8 @@ export function RouteDetailScreen({
 }: ScreenProps<'RouteDetail'>): ReactElement {
   const {t} = useTranslation();
   const formatRelativeDate = useRelativeDateFormatter();
-  const query = useApiQuery(routeEndpoints.get, {params: {id: params.routeId}});
-  const route = query.data;
+  const {query, deletion} = useRouteDetail(params.routeId);
+  const route = getExistingData(query);
   const transferSelection = useTransferSelection(route);
 
   function renderActions(loadedRoute: Route): ReactNode {
@@ -55,7 +55,10 @@ export function RouteDetailScreen({
         )
       }
       headerRight={
-        route && isRouteUndispatched(route) && <RouteMenu route={route} />
+        route &&
+        isRouteUndispatched(route) && (
+          <RouteMenu route={route} deletion={deletion} />
+        )
       }
       footer={route && renderActions(route)}>
       <QueryView query={query}>

@@ -10,10 +10,16 @@ import {HeaderMenu} from '@/shared/ui/ActionSheet';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
+import type {RouteDeletion} from '../model/useRouteDetail';
 import {UnloadBanner} from './UnloadBanner';
 
+interface RouteMenuProps {
+  route: Route;
+  deletion: RouteDeletion;
+}
+
 /** The less frequent actions of an undispatched route. */
-export function RouteMenu({route}: {route: Route}): ReactElement {
+export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -26,7 +32,6 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
   const restart = useApiMutation(routeEndpoints.restartLoading, {
     onSuccess: closeSheet,
   });
-  const deletion = useApiMutation(routeEndpoints.delete);
 
   function leaveDeletedRoute(): void {
     closeSheet();
@@ -95,9 +100,8 @@ export function RouteMenu({route}: {route: Route}): ReactElement {
         confirmButton={{
           variant: 'danger',
           label: t('routeDetail.delete'),
-          isBusy: deletion.isPending,
-          onPress: () =>
-            deletion.mutate({params}, {onSuccess: leaveDeletedRoute}),
+          isBusy: deletion.isDeleting,
+          onPress: () => deletion.deleteRoute(leaveDeletedRoute),
         }}>
         <UnloadBanner loadedBoxCount={route.loadedBoxCount} />
       </ConfirmSheet>
