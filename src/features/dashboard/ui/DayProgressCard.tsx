@@ -10,6 +10,7 @@ import {Divider} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 import {Touchable} from '@/shared/ui/Touchable';
+import {getDeliveryProgress} from '../model/getDeliveryProgress';
 import {useDashboardLinks} from '../model/useDashboardLinks';
 
 function ProgressColumn({
@@ -46,7 +47,7 @@ export function DayProgressCard({
 }): ReactElement {
   const {t} = useTranslation();
   const {openShipments, openReceivingSummary} = useDashboardLinks();
-  const {delivered, out, failed} = dashboard.shipmentCounts;
+  const {delivered, out, failed} = getDeliveryProgress(dashboard);
   const {receivedBoxCount, totalBoxCount} = dashboard.receiving;
   const percent = Math.floor(
     (100 * receivedBoxCount) / Math.max(totalBoxCount, 1),
