@@ -201,6 +201,17 @@ test('the checklist opens the company form, where the currency is picked by name
   });
 });
 
+test('a zone saved from the checklist marks its step as done', async () => {
+  const app = await renderAppAs(company.admin);
+  await app.pressButton(/Add a zone/);
+  await app.fillField('Name', 'Santurce');
+  await app.fillField('Postal codes', '00909');
+
+  await saveForm(app);
+
+  expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+});
+
 test('leaving a changed distance rule asks before discarding it', async () => {
   const app = await openSettings(company.admin, [/Distance rule/]);
   await app.fillField('Limit (meters)', '350');

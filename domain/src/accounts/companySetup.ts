@@ -3,8 +3,8 @@ import {z} from 'zod';
 export const SETUP_STEPS = [
   'depot',
   'client',
-  'zone',
   'driver',
+  'zone',
   'import',
 ] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];

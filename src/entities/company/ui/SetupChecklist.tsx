@@ -29,9 +29,9 @@ export function SetupChecklist(): ReactElement | null {
 
   const actionsByStep: Record<SetupStep, () => void> = {
     depot: () => navigation.navigate('CompanyForm'),
-    client: () => navigation.navigate('ClientList'),
-    zone: () => navigation.navigate('ZoneList'),
-    driver: () => navigation.navigate('UserList'),
+    client: () => navigation.navigate('ClientForm', {}),
+    driver: () => navigation.navigate('UserForm', {}),
+    zone: () => navigation.navigate('ZoneForm', {}),
     import: () => navigation.popTo('Main', {screen: 'Import'}),
   };
   const doneCount = SETUP_STEPS.filter(step => setup.steps[step]).length;
