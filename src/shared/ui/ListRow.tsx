@@ -32,6 +32,7 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  // A row that opens nothing is the only way to read its text, so it is not truncated.
   const content = (
     <>
       {selection && (
@@ -46,11 +47,11 @@ export function ListRow({
       )}
       {leading}
       <Column fill>
-        <AppText weight="medium" numberOfLines={2}>
+        <AppText weight="medium" numberOfLines={onPress && 2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText size="small" color="muted" numberOfLines={3}>
+          <AppText size="small" color="muted" numberOfLines={onPress && 3}>
             {subtitle}
           </AppText>
         ) : null}
