@@ -18,10 +18,17 @@ async function main(): Promise<void> {
     'Roboto-Bold': robotoBold,
   });
 
-  // A sheet's text input calls this function, which react-native-web lacks.
+  // A sheet's text input calls these functions, which react-native-web lacks.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.activeElement,
   });
+  for (const {prototype} of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getNativeScrollRef(this: HTMLElement) {
+        return this;
+      },
+    });
+  }
 
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   const device = await createPreviewDevice();
