@@ -7,7 +7,7 @@ export interface Pixel {
   y: number;
 }
 
-export interface Projection {
+interface Projection {
   projectPoint: (point: LatLng) => Pixel;
   unprojectPixel: (pixel: Pixel) => LatLng;
 }

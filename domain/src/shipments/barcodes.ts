@@ -50,7 +50,12 @@ export function assertCodesAreAvailable(
     throw new DomainError(
       'code_in_use',
       `Tracking code or barcode is already in use: code=${code}`,
-      {code},
+      {
+        code,
+        fields: shipment.barcodes
+          ? ['trackingCode', 'barcodes']
+          : ['trackingCode'],
+      },
     );
   }
 }

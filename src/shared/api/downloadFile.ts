@@ -1,12 +1,12 @@
 import type {Endpoint} from '@tramo/domain';
-import type {LocalFile} from '@/shared/device/files';
-import type {AppServices} from '@/shared/services/AppServices';
+import type {LocalFile} from '../device/files';
+import type {AppServices} from '../services/AppServices';
 import type {RequestInput} from './createTransport';
 
+export type FileEndpoint = Endpoint & {responseMediaType: string};
+
 /** Saves a file response in the cache directory, to view, print or share. The PDF viewer needs an ASCII name. */
-export async function downloadFile<
-  E extends Endpoint & {responseMediaType: string},
->(
+export async function downloadFile<E extends FileEndpoint>(
   {api, device}: Pick<AppServices, 'api' | 'device'>,
   endpoint: E,
   input: RequestInput<E>,

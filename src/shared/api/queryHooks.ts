@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -14,14 +15,14 @@ import {
   type EndpointResponse,
   type Page,
 } from '@tramo/domain';
-import {useServices} from '@/shared/services/AppServices';
+import {useServices} from '../services/AppServices';
 import type {ApiClient} from './createApiClient';
 import type {RequestInput} from './createTransport';
 
 // Each hook subscribes only while its screen is focused. A hidden screen therefore sends no
 // requests, and a screen refetches when the user returns to it.
 
-export type PageItem<E extends Endpoint> =
+type PageItem<E extends Endpoint> =
   EndpointResponse<E> extends Page<infer Item> ? Item : never;
 
 interface QueryOptions {
@@ -34,6 +35,19 @@ export function getQueryKey<E extends Endpoint>(
   input: RequestInput<E>,
 ): QueryKey {
   return [endpoint.path, input];
+}
+
+/** Stores a command's response as the result of a query, so that its screen needs no request first. */
+export function cacheResponse<E extends Endpoint>(
+  queryClient: QueryClient,
+  endpoint: E,
+  input: RequestInput<E>,
+  response: EndpointResponse<E>,
+): void {
+  queryClient.setQueryData<EndpointResponse<E>>(
+    getQueryKey(endpoint, input),
+    response,
+  );
 }
 
 export function useApiQuery<E extends Endpoint>(

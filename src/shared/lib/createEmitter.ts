@@ -1,4 +1,4 @@
-export interface Emitter<Event> {
+interface Emitter<Event> {
   emitEvent: (event: Event) => void;
   /** Returns a function that removes `listener`. */
   addListener: (listener: (event: Event) => void) => () => void;

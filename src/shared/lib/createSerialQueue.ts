@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(
+type SerialQueue = <Result>(
   task: () => Promise<Result>,
 ) => Promise<Result>;
 

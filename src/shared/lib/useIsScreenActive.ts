@@ -1,11 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import {subscribeToAppState} from './subscribeToAppState';
 
 /** Returns true while the screen is focused and the app is in the foreground. */
 export function useIsScreenActive(): boolean {

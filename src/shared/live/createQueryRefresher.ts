@@ -6,7 +6,7 @@ const MIN_REFRESH_INTERVAL_MS = 600;
 const NON_OPERATIONAL_PATH =
   /^\/(company|users|clients|zones|instructions|failure-reasons|imports|rates|settlement)/;
 
-export interface QueryRefresher {
+interface QueryRefresher {
   requestRefresh: (scope: 'operations' | 'all') => void;
   stopRefreshing: () => void;
 }

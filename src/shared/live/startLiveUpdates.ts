@@ -1,7 +1,7 @@
 import {companyEndpoints} from '@tramo/domain';
-import {AppState} from 'react-native';
-import type {PushMessage} from '@/shared/device/push';
-import type {AppServices} from '@/shared/services/AppServices';
+import type {PushMessage} from '../device/push';
+import {subscribeToAppState} from '../lib/subscribeToAppState';
+import type {AppServices} from '../services/AppServices';
 import {createQueryRefresher} from './createQueryRefresher';
 
 function alertDriver(
@@ -43,8 +43,7 @@ function maintainRegistration({
 
   registerAgain();
   // The socket stays open in the background for alerts, but the system may have dropped it silently.
-  const appStateSubscription = AppState.addEventListener(
-    'change',
+  const unsubscribeFromAppState = subscribeToAppState(
     state => state === 'active' && registerAgain(),
   );
   const unsubscribeFromSession = sessionStore.subscribe(
@@ -55,7 +54,7 @@ function maintainRegistration({
     connectivityStore.subscribe(registerAgain);
 
   return () => {
-    appStateSubscription.remove();
+    unsubscribeFromAppState();
     unsubscribeFromSession();
     unsubscribeFromConnectivity();
     unregister?.();

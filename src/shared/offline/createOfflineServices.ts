@@ -1,5 +1,5 @@
-import {AppState} from 'react-native';
-import type {AppServices} from '@/shared/services/AppServices';
+import {subscribeToAppState} from '../lib/subscribeToAppState';
+import type {AppServices} from '../services/AppServices';
 import {createDraftStorage, type DraftStorage} from './createDraftStorage';
 import {createProofQueue, type ProofQueue} from './createProofQueue';
 import {createProofUploader, type ProofUploader} from './createProofUploader';
@@ -49,13 +49,12 @@ export function createOfflineServices({
   }
 
   function startSync(): () => void {
-    const appStateSubscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        uploader.requestUpload();
-      }
-    });
     const cleanups = [
-      () => appStateSubscription.remove(),
+      subscribeToAppState(state => {
+        if (state === 'active') {
+          uploader.requestUpload();
+        }
+      }),
       connectivityStore.subscribe(({isOnline}) => {
         if (isOnline) {
           uploader.requestUpload();

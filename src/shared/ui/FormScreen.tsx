@@ -1,59 +1,44 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from './ConfirmSheet';
-import {Screen, type ScreenLayoutProps} from './Screen';
+import type {FormSubmission} from '../api/useApiForm';
+import {Button, type ButtonProps} from './Button';
+import {DiscardGuard} from './DiscardGuard';
+import {FieldError} from './Field';
+import {Screen} from './Screen';
+import type {ScreenHeaderProps} from './ScreenHeader';
 import {ScrollBody} from './ScrollBody';
 
-export interface DiscardGuardProps {
-  isDirty: boolean;
-  /** True while a save or a delete is in flight, whose success leaves the screen without a question. */
-  isSaving: boolean;
+export interface FormScreenProps extends ScreenHeaderProps {
+  form: FormSubmission;
+  /** Overrides the props of the Save button. */
+  submitButton?: Partial<ButtonProps>;
+  children: ReactNode;
 }
 
-/** Asks before the user leaves a screen with unsaved changes. */
-export function DiscardGuard({
-  isDirty,
-  isSaving,
-}: DiscardGuardProps): ReactElement {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
-  usePreventRemove(isDirty && !isSaving, ({data}) =>
-    setBlockedAction(data.action),
-  );
-
-  return (
-    <ConfirmSheet
-      isOpen={blockedAction !== null}
-      onClose={() => setBlockedAction(null)}
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      cancelLabel={t('common.keepEditing')}
-      confirmButton={{
-        variant: 'danger',
-        label: t('common.discard'),
-        onPress: () => blockedAction && navigation.dispatch(blockedAction),
-      }}
-    />
-  );
-}
-
-/** A screen whose children are scrolling form fields. */
+/** A screen of scrolling form fields above a Save button. */
 export function FormScreen({
-  isDirty,
-  isSaving,
+  form: {isDirty, isSaving, hasErrors, submitForm},
+  submitButton,
   children,
-  ...screenProps
-}: ScreenLayoutProps & DiscardGuardProps): ReactElement {
+  ...headerProps
+}: FormScreenProps): ReactElement {
+  const {t} = useTranslation();
+
   return (
-    <Screen {...screenProps}>
+    <Screen
+      {...headerProps}
+      footer={
+        <>
+          {hasErrors && <FieldError message={t('common.checkFields')} />}
+          <Button
+            icon="check"
+            label={t('common.save')}
+            isBusy={isSaving}
+            onPress={submitForm}
+            {...submitButton}
+          />
+        </>
+      }>
       <ScrollBody>{children}</ScrollBody>
       <DiscardGuard isDirty={isDirty} isSaving={isSaving} />
     </Screen>

@@ -1,6 +1,6 @@
-import {foldText} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {matchesSearch} from '../lib/matchesSearch';
 import {AppText} from './AppText';
 import {RowCard} from './Card';
 import {ListRow} from './ListRow';
@@ -33,8 +33,8 @@ export function OptionList<Value extends string | null>({
 }: OptionListProps<Value>): ReactElement {
   const {t} = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({label, description = ''}) =>
-    foldText(`${label} ${description}`).includes(foldText(searchText.trim())),
+  const matches = options.filter(({label, description}) =>
+    matchesSearch([label, description], searchText),
   );
 
   return (

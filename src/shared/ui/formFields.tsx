@@ -7,6 +7,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {NumberField, type NumberFieldProps} from './NumberField';
+import {SwitchRow} from './SwitchRow';
 import {TextField, type TextFieldProps} from './TextField';
 
 interface FormBinding<
@@ -87,6 +88,26 @@ export function FormNumberField<Values extends FieldValues, Output>({
           onChange={field.onChange}
           onBlur={field.onBlur}
           error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+}
+
+export function FormSwitch<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: FormBinding<Values, Output> & {label: string; hint?: string}): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({field}) => (
+        <SwitchRow
+          {...rowProps}
+          value={Boolean(field.value)}
+          onChange={field.onChange}
         />
       )}
     />

@@ -9,7 +9,7 @@ import {
 import {startFakeServer} from '../../fake-server/startFakeServer.ts';
 import {startRealServer} from '../startRealServer.ts';
 
-// Hosts both servers outside Jest's module system. The API cannot create a company, so a control server does.
+// Hosts both servers outside Jest's module system. A control server creates their companies and users.
 
 const databaseUrl = await createTemporaryDatabase();
 const servers = {
@@ -17,17 +17,21 @@ const servers = {
   'in-memory': await startFakeServer(),
 };
 
-const controlApp = express().post(
-  '/:serverName/companies',
-  express.json(),
-  async (request, response) => {
+const controlApp = express()
+  .post('/:serverName/companies', express.json(), async (request, response) => {
     await servers[request.params.serverName].createCompany(
       request.body.company,
       request.body.admin,
     );
     response.end();
-  },
-);
+  })
+  .post('/:serverName/users', express.json(), async (request, response) => {
+    await servers[request.params.serverName].createUser(
+      request.body.companyId,
+      request.body.user,
+    );
+    response.end();
+  });
 const controlPort = await startListening(
   http.createServer(controlApp),
   '127.0.0.1',

@@ -2,7 +2,8 @@ import {getCoordinates, type LatLng} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
-import {usePreference, useToast} from '@/shared/services/storeHooks';
+import {usePreference} from '@/shared/services/storeHooks';
+import {useUrlOpener} from '@/shared/services/useUrlOpener';
 import {buildCallUrl, buildDirectionsUrl, buildMessageUrl} from './visitLinks';
 import type {Visit} from './visits';
 
@@ -23,12 +24,8 @@ export function useVisitLinks({
   const {links} = useDevice();
   const {user, company} = useSession();
   const [mapApp] = usePreference('mapApp');
-  const showToast = useToast();
+  const openUrl = useUrlOpener();
   const address = `${shipment.addressText} ${shipment.postalCode}`.trim();
-
-  function openUrl(url: string): void {
-    links.openUrl(url).catch(() => showToast(t('visit.noApp'), 'danger'));
-  }
 
   function openDirections(destination: LatLng | string): void {
     links

@@ -8,7 +8,7 @@ export function describeRequirements(
 ): string {
   return joinDetails(
     t('records.instruction.receiverName'),
-    requirePhoto && t('records.instruction.photo'),
-    requireSignature && t('records.instruction.signature'),
+    requirePhoto && t('mediaKind.photo'),
+    requireSignature && t('mediaKind.signature'),
   );
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {translateError} from '@/shared/i18n/translateError';
+import {getPendingMessage} from '@/shared/lib/getPendingMessage';
 import type {Option} from '@/shared/ui/OptionSheet';
 import type {PickerFieldProps} from '@/shared/ui/PickerField';
 import type {QueryState} from '@/shared/ui/QueryView';
@@ -11,6 +11,7 @@ export interface RecordFieldProps extends Partial<PickerFieldProps> {
   onChange: (recordId: string) => void;
   /** Adds an option that selects no record. */
   onClear?: () => void;
+  clearLabel?: string;
 }
 
 interface RecordSource<Item> {
@@ -22,27 +23,27 @@ interface RecordSource<Item> {
 
 /** Picks one of the active settings records. An inactive record is listed only while it is the value. */
 export function RecordField<Item extends {id: string; active: boolean}>({
-  query: {data: records, error},
+  query,
   describeRecord,
   emptyMessage,
   onChange,
   onClear,
+  clearLabel,
   ...fieldProps
 }: RecordFieldProps & RecordSource<Item>): ReactElement {
   const {t} = useTranslation();
-  const options: Option<string | null>[] = (records ?? [])
+  const options: Option<string | null>[] = (query.data ?? [])
     .filter(record => record.active || record.id === fieldProps.value)
     .map(record => ({value: record.id, ...describeRecord(record)}));
-  if (records && onClear) {
-    options.unshift({value: null, label: t('records.notSet')});
+  if (query.data && onClear) {
+    options.unshift({value: null, label: clearLabel ?? t('records.notSet')});
   }
-  const pendingMessage = error ? translateError(t, error) : t('common.loading');
 
   return (
     <SelectField
       {...fieldProps}
       options={options}
-      emptyMessage={records ? emptyMessage : pendingMessage}
+      emptyMessage={getPendingMessage(t, query) ?? emptyMessage}
       onChange={recordId => (recordId ? onChange(recordId) : onClear?.())}
     />
   );

@@ -4,15 +4,12 @@ import {useTranslation} from 'react-i18next';
 import type {FieldProps} from '@/shared/ui/Field';
 import {IconButton} from '@/shared/ui/IconButton';
 import {TextField} from '@/shared/ui/TextField';
+import {formatCoordinates} from '../model/formatCoordinates';
 
 export interface CoordinatesFieldProps extends Partial<FieldProps> {
   value: LatLng | null;
   /** Receives null while the text is empty or holds no coordinates. */
   onChange: (point: LatLng | null) => void;
-}
-
-function formatPoint(point: LatLng | null): string {
-  return point ? `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}` : '';
 }
 
 export function CoordinatesField({
@@ -25,8 +22,8 @@ export function CoordinatesField({
   const [typedText, setTypedText] = useState('');
   // The text stays as typed until `value` changes by other means, such as a drag of the pin.
   const isTypedTextCurrent =
-    formatPoint(parseCoordinates(typedText)) === formatPoint(value);
-  const text = isTypedTextCurrent ? typedText : formatPoint(value);
+    formatCoordinates(parseCoordinates(typedText)) === formatCoordinates(value);
+  const text = isTypedTextCurrent ? typedText : formatCoordinates(value);
 
   function changeText(nextText: string): void {
     setTypedText(nextText);

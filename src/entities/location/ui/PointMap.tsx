@@ -79,7 +79,7 @@ export function PointMap({
       <Row gap="xs" style={styles.hint}>
         <Icon name="cursor-move" size={16} color="card" />
         <AppText size="small" weight="medium" color="card">
-          {t(value ? 'pointEditor.dragHint' : 'pointEditor.placeHint')}
+          {t(value ? 'pointEditor.dragHint' : 'pointEditor.tapHint')}
         </AppText>
       </Row>
     </View>

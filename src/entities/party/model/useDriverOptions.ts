@@ -1,7 +1,7 @@
 import {userEndpoints} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useListQuery} from '@/shared/api/queryHooks';
-import {translateError} from '@/shared/i18n/translateError';
+import {getPendingMessage} from '@/shared/lib/getPendingMessage';
 import type {Option} from '@/shared/ui/OptionSheet';
 
 /** Returns the active drivers as the props of an `OptionSheet`. */
@@ -10,16 +10,15 @@ export function useDriverOptions(enabled = true): {
   emptyMessage: string;
 } {
   const {t} = useTranslation();
-  const {data: drivers, error} = useListQuery(
+  const query = useListQuery(
     userEndpoints.list,
     {query: {role: 'driver'}},
     {enabled},
   );
-  const pendingMessage = error ? translateError(t, error) : t('common.loading');
   return {
-    options: (drivers ?? [])
+    options: (query.data ?? [])
       .filter(driver => driver.active)
       .map(driver => ({value: driver.id, label: driver.name})),
-    emptyMessage: drivers ? t('party.noDrivers') : pendingMessage,
+    emptyMessage: getPendingMessage(t, query) ?? t('party.noDrivers'),
   };
 }

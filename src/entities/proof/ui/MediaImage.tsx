@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
 import {createDataUri} from '@/shared/lib/createDataUri';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {MEDIA_FORMATS, type MediaKind} from '@/shared/offline/queuedProof';
 import {useServices} from '@/shared/services/AppServices';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS} from '@/shared/theme/tokens';
@@ -15,7 +16,7 @@ import {Touchable} from '@/shared/ui/Touchable';
 
 interface MediaImageProps {
   url: string;
-  kind: 'photo' | 'signature';
+  kind: MediaKind;
 }
 
 /** A thumbnail that opens larger. It loads through the API client, since `Image` cannot refresh a token. */
@@ -24,7 +25,7 @@ export function MediaImage({url, kind}: MediaImageProps): ReactElement {
   const styles = useStyles();
   const {api} = useServices();
   const sheet = useDisclosure();
-  const label = t(`proof.${kind}`);
+  const label = t(`mediaKind.${kind}`);
   const {
     data: uri,
     isError,
@@ -33,7 +34,7 @@ export function MediaImage({url, kind}: MediaImageProps): ReactElement {
     queryKey: [url],
     queryFn: async () =>
       createDataUri(
-        kind === 'photo' ? 'image/jpeg' : 'image/png',
+        MEDIA_FORMATS[kind].mediaType,
         await api.request(mediaEndpoints.get, {params: {id: getMediaId(url)}}),
       ),
     // Media never changes, so not even an invalidation refetches it.

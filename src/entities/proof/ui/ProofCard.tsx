@@ -69,7 +69,7 @@ export function ProofCard({
           <AppText size="small" color="muted">
             {joinDetails(
               proof.authorName,
-              t('proof.route', {number: proof.routeNumber}),
+              t('route.number', {number: proof.routeNumber}),
             )}
           </AppText>
         </Column>

@@ -1,16 +1,14 @@
 import {proofEndpoints, voidProofSchema, type Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
+import {useApiForm} from '@/shared/api/useApiForm';
 import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormTextField} from '@/shared/ui/formFields';
+import type {SheetProps} from '@/shared/ui/Sheet';
 
-interface VoidProofSheetProps {
+interface VoidProofSheetProps extends SheetProps {
   proof: Proof;
-  isOpen: boolean;
-  onClose: () => void;
   onVoided?: () => void;
 }
 
@@ -22,17 +20,17 @@ export function VoidProofSheet({
 }: VoidProofSheetProps): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {control, handleSubmit} = useSchemaForm(voidProofSchema, {reason: ''});
-  const mutation = useApiMutation(proofEndpoints.void, {
+  const {control, isSaving, submitForm} = useApiForm({
+    schema: voidProofSchema,
+    defaultValues: {reason: ''},
+    endpoint: proofEndpoints.void,
+    buildRequest: body => ({params: {id}, body}),
     onSuccess() {
       onClose();
       showToast(t('voidProof.done'));
       onVoided?.();
     },
   });
-  const submitForm = handleSubmit(body =>
-    mutation.mutate({params: {id}, body}),
-  );
 
   return (
     <ConfirmSheet
@@ -47,8 +45,8 @@ export function VoidProofSheet({
       confirmButton={{
         variant: 'danger',
         label: t('voidProof.action'),
-        isBusy: mutation.isPending,
-        onPress: () => void submitForm(),
+        isBusy: isSaving,
+        onPress: submitForm,
       }}>
       <FormTextField
         control={control}

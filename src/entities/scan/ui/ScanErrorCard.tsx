@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -16,13 +17,15 @@ interface ScanErrorCardProps {
   onDismiss: () => void;
 }
 
-function getTitleKey(
-  error: unknown,
-): 'unknownCode' | 'otherRoute' | 'rejected' {
+function getErrorTitle(t: TFunction, error: unknown): string {
   if (hasErrorCode(error, 'unknown_code')) {
-    return 'unknownCode';
+    return t('scan.unknownCode');
   }
-  return hasErrorCode(error, 'box_on_other_route') ? 'otherRoute' : 'rejected';
+  return t(
+    hasErrorCode(error, 'box_on_other_route')
+      ? 'scan.otherRoute'
+      : 'scan.rejected',
+  );
 }
 
 export function ScanErrorCard({
@@ -46,7 +49,7 @@ export function ScanErrorCard({
             weight="bold"
             color="onSolid"
             style={styles.title}>
-            {t(`scan.${getTitleKey(error)}`)}
+            {getErrorTitle(t, error)}
           </AppText>
           <AppText size="title" weight="bold" color="onSolid" numberOfLines={2}>
             {code}

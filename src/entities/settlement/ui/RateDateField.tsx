@@ -2,14 +2,13 @@ import type {ReactElement} from 'react';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
+import {DateSheet} from '@/shared/ui/DateSheet';
 import type {FieldProps} from '@/shared/ui/Field';
-import {MonthCalendar} from '@/shared/ui/MonthCalendar';
 import {PickerField} from '@/shared/ui/PickerField';
-import {Sheet} from '@/shared/ui/Sheet';
 import {useSettlementFormatters} from '../model/useSettlementFormatters';
 
 interface RateDateFieldProps extends FieldProps {
-  value: string | null;
+  value: string | null | undefined;
   onChange: (date: string | null) => void;
   /** Names the choice of no date. Without it, the date is required. */
   noDateLabel?: string;
@@ -25,9 +24,9 @@ export function RateDateField({
   const {formatDate} = useSettlementFormatters();
   const sheet = useDisclosure();
 
-  function selectDate(date: string | null): void {
+  function clearDate(): void {
     sheet.close();
-    onChange(date);
+    onChange(null);
   }
 
   return (
@@ -38,23 +37,16 @@ export function RateDateField({
         valueText={value ? formatDate(value) : noDateLabel}
         onPress={sheet.open}
       />
-      <Sheet
+      <DateSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        title={fieldProps.label}>
-        <MonthCalendar
-          firstDate={value ?? today}
-          lastDate={value ?? today}
-          onSelect={selectDate}
-        />
+        title={fieldProps.label}
+        value={value ?? today}
+        onChange={onChange}>
         {noDateLabel ? (
-          <Button
-            variant="outline"
-            label={noDateLabel}
-            onPress={() => selectDate(null)}
-          />
+          <Button variant="outline" label={noDateLabel} onPress={clearDate} />
         ) : null}
-      </Sheet>
+      </DateSheet>
     </>
   );
 }

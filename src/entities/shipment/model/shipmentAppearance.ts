@@ -1,5 +1,13 @@
-import type {Precision, Shipment, ShipmentState} from '@tramo/domain';
+import {
+  SHIPMENT_TYPES,
+  type Precision,
+  type Shipment,
+  type ShipmentState,
+  type ShipmentType,
+} from '@tramo/domain';
+import type {TFunction} from 'i18next';
 import type {Appearance} from '@/shared/ui/Badge';
+import type {Option} from '@/shared/ui/OptionSheet';
 
 export const SHIPMENT_STATE_APPEARANCE: Record<ShipmentState, Appearance> = {
   manifested: {tone: 'neutral', icon: 'file-document-outline'},
@@ -29,4 +37,11 @@ export function getShipmentTitle({
   trackingCode,
 }: Pick<Shipment, 'recipientName' | 'trackingCode'>): string {
   return recipientName || trackingCode;
+}
+
+export function listShipmentTypeOptions(t: TFunction): Option<ShipmentType>[] {
+  return SHIPMENT_TYPES.map(type => ({
+    value: type,
+    label: t(`shipmentType.${type}`),
+  }));
 }

@@ -8,18 +8,16 @@ import {
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
+import {useApiForm} from '@/shared/api/useApiForm';
 import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {OptionList} from '@/shared/ui/OptionSheet';
+import type {SheetProps} from '@/shared/ui/Sheet';
 
-interface CancelShipmentSheetProps {
+interface CancelShipmentSheetProps extends SheetProps {
   shipment: Pick<Shipment, 'id' | 'trackingCode'>;
   initialReason?: Cancellation['reason'];
-  isOpen: boolean;
-  onClose: () => void;
   onCanceled?: () => void;
 }
 
@@ -32,21 +30,18 @@ export function CancelShipmentSheet({
 }: CancelShipmentSheetProps): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {control, handleSubmit} = useSchemaForm(cancellationSchema, {
-    reason: initialReason,
-    receiverName: '',
-  });
-  const reason = useWatch({control, name: 'reason'});
-  const mutation = useApiMutation(shipmentEndpoints.cancel, {
+  const {control, isSaving, submitForm} = useApiForm({
+    schema: cancellationSchema,
+    defaultValues: {reason: initialReason, receiverName: ''},
+    endpoint: shipmentEndpoints.cancel,
+    buildRequest: body => ({params: {id}, body}),
     onSuccess() {
       onClose();
       showToast(t('cancellation.done'));
       onCanceled?.();
     },
   });
-  const submitForm = handleSubmit(body =>
-    mutation.mutate({params: {id}, body}),
-  );
+  const reason = useWatch({control, name: 'reason'});
 
   return (
     <ConfirmSheet
@@ -58,8 +53,8 @@ export function CancelShipmentSheet({
       confirmButton={{
         variant: 'danger',
         label: t('cancellation.confirm'),
-        isBusy: mutation.isPending,
-        onPress: () => void submitForm(),
+        isBusy: isSaving,
+        onPress: submitForm,
       }}>
       <FormField control={control} name="reason">
         {({value, onChange}) => (

@@ -1,11 +1,9 @@
 import type {Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useFormatters} from '@/shared/i18n/useFormatters';
-import {joinDetails} from '@/shared/lib/joinDetails';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {getShipmentTitle} from '../model/shipmentAppearance';
+import {useCargoFormatter} from '../model/useCargoFormatter';
 import {ShipmentStateBadge} from './ShipmentBadges';
 
 interface ShipmentSummaryCardProps {
@@ -18,17 +16,12 @@ export function ShipmentSummaryCard({
   shipment,
   onPress,
 }: ShipmentSummaryCardProps): ReactElement {
-  const {t} = useTranslation();
-  const {formatWeight} = useFormatters();
-  const cargo = joinDetails(
-    t('counts.boxes', {count: shipment.boxCount}),
-    shipment.weightLb > 0 && formatWeight(shipment.weightLb),
-  );
+  const formatCargo = useCargoFormatter();
   return (
     <RowCard>
       <ListRow
         title={getShipmentTitle(shipment)}
-        subtitle={`${shipment.addressText}\n${cargo}`}
+        subtitle={`${shipment.addressText}\n${formatCargo(shipment)}`}
         trailing={<ShipmentStateBadge state={shipment.state} />}
         onPress={onPress}
       />

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {buildCallUrl} from '@/entities/assigned-route/model/visitLinks';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {useAction} from '@/shared/api/mutationHooks';
-import {useDevice} from '@/shared/services/AppServices';
+import {useUrlOpener} from '@/shared/services/useUrlOpener';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -14,8 +13,7 @@ import {Column, Row} from '@/shared/ui/layout';
 export function AddressBar({shipment}: {shipment: Shipment}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {links} = useDevice();
-  const call = useAction(() => links.openUrl(buildCallUrl(shipment.phone)));
+  const openUrl = useUrlOpener();
   return (
     <Row style={styles.bar}>
       <Column fill>
@@ -30,8 +28,8 @@ export function AddressBar({shipment}: {shipment: Shipment}): ReactElement {
         <IconButton
           variant="outline"
           icon="phone-outline"
-          label={t('correctLocation.call')}
-          onPress={call.mutate}
+          label={t('common.call')}
+          onPress={() => openUrl(buildCallUrl(shipment.phone))}
         />
       )}
     </Row>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
-import {DiscardGuard} from '@/shared/ui/FormScreen';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/layout';
 import {QueryView} from '@/shared/ui/QueryView';
@@ -37,7 +37,7 @@ export function CorrectLocationScreen({
           <IconButton
             variant="header"
             icon="undo"
-            label={t('correctLocation.undo')}
+            label={t('common.undo')}
             onPress={correction.undoChange}
           />
         )

@@ -6,43 +6,25 @@ import {
   type Shipment,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import type {UseFormReturn} from 'react-hook-form';
 import type {z} from 'zod';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
+import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 
-interface DeliveryForm {
-  form: UseFormReturn<
-    z.input<typeof pickupDeliverySchema>,
-    unknown,
-    PickupDelivery
-  >;
-  isDirty: boolean;
-  isSaving: boolean;
-  submitForm: () => void;
-  /** Set once the server has created the delivery. */
-  delivery: ShipmentWithBoxes | undefined;
-}
-
-export function useDeliveryForm(pickup: Shipment): DeliveryForm {
-  const form = useSchemaForm(pickupDeliverySchema, {
-    trackingCode: getDeliveryTrackingCode(pickup),
-    recipientName: '',
-    phone: '',
-    addressText: '',
-    postalCode: '',
-    notes: '',
+export function useDeliveryForm(
+  pickup: Shipment,
+  onCreated: (delivery: ShipmentWithBoxes) => void,
+): ApiForm<z.input<typeof pickupDeliverySchema>, PickupDelivery> {
+  return useApiForm({
+    schema: pickupDeliverySchema,
+    defaultValues: {
+      trackingCode: getDeliveryTrackingCode(pickup),
+      recipientName: '',
+      phone: '',
+      addressText: '',
+      postalCode: '',
+      notes: '',
+    },
+    endpoint: reviewEndpoints.createDelivery,
+    buildRequest: body => ({params: {id: pickup.id}, body}),
+    onSuccess: onCreated,
   });
-  const mutation = useApiMutation(reviewEndpoints.createDelivery);
-
-  return {
-    form,
-    isDirty: form.formState.isDirty,
-    isSaving: mutation.isPending,
-    submitForm: () =>
-      void form.handleSubmit(body =>
-        mutation.mutate({params: {id: pickup.id}, body}),
-      )(),
-    delivery: mutation.data,
-  };
 }

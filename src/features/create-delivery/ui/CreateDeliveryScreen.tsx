@@ -3,15 +3,14 @@ import {
   shipmentEndpoints,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
-import {Button} from '@/shared/ui/Button';
-import {Card} from '@/shared/ui/Card';
+import {FormCard} from '@/shared/ui/FormCard';
 import {FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
@@ -21,8 +20,8 @@ import {DeliveryCreatedScreen} from './DeliveryCreatedScreen';
 
 function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
   const {t} = useTranslation();
-  const {form, isDirty, isSaving, submitForm, delivery} =
-    useDeliveryForm(pickup);
+  const [delivery, setDelivery] = useState<ShipmentWithBoxes>();
+  const form = useDeliveryForm(pickup, setDelivery);
 
   if (delivery) {
     return <DeliveryCreatedScreen delivery={delivery} />;
@@ -34,18 +33,13 @@ function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
         pickup.trackingCode,
         t('counts.boxes', {count: countReceivedBoxes(pickup.boxes)}),
       )}
-      isDirty={isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          icon="truck-plus-outline"
-          label={t('createDelivery.title')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }>
+      form={form}
+      submitButton={{
+        icon: 'truck-plus-outline',
+        label: t('createDelivery.title'),
+      }}>
       <Section title={t('shipmentForm.destination')}>
-        <Card>
+        <FormCard>
           <FormProvider {...form}>
             <DestinationFields />
           </FormProvider>
@@ -55,7 +49,7 @@ function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
             label={t('shipmentField.notes')}
             multiline
           />
-        </Card>
+        </FormCard>
       </Section>
       <FormTextField
         control={form.control}

@@ -1,4 +1,4 @@
-import type {Dashboard, FailedDelivery, RouteSummary} from '@tramo/domain';
+import type {Dashboard} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,42 +9,13 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {Section} from '@/shared/ui/Section';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {VirtualList} from '@/shared/ui/VirtualList';
+import {buildOverviewRows, type OverviewRow} from '../model/overviewRows';
 import {useDashboardLinks} from '../model/useDashboardLinks';
 import {DayProgressCard} from './DayProgressCard';
 import {FailedDeliveryRow} from './FailedDeliveryRow';
 import {RouteProgressRow} from './RouteProgressRow';
 import {ScanRateChart} from './ScanRateChart';
 import {RouteCounts, ShipmentCountsSection} from './StateCounts';
-
-type OverviewRow = {key: string} & (
-  | {type: 'routeCounts' | 'failureHeading'}
-  | {type: 'route'; route: RouteSummary}
-  | {type: 'failure'; failure: FailedDelivery}
-);
-
-function buildOverviewRows({
-  routes,
-  failedDeliveries,
-}: Dashboard): OverviewRow[] {
-  const failureHeading: OverviewRow[] =
-    failedDeliveries.length > 0
-      ? [{type: 'failureHeading', key: 'failureHeading'}]
-      : [];
-  return [
-    {type: 'routeCounts', key: 'routeCounts'},
-    ...routes.map((route): OverviewRow => ({
-      type: 'route',
-      key: route.id,
-      route,
-    })),
-    ...failureHeading,
-    ...failedDeliveries.map((failure): OverviewRow => ({
-      type: 'failure',
-      key: failure.shipmentId,
-      failure,
-    })),
-  ];
-}
 
 export function DayOverview({
   dashboard,

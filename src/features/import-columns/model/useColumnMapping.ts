@@ -9,7 +9,7 @@ import {
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {getQueryKey, useApiQuery} from '@/shared/api/queryHooks';
+import {cacheResponse, useApiQuery} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useServices} from '@/shared/services/AppServices';
 
@@ -34,12 +34,11 @@ export function useColumnMapping(batchId: string): ColumnMappingEditor {
 
   const mutation = useApiMutation(importEndpoints.setColumnMapping, {
     onSuccess(batch) {
-      queryClient.setQueryData(
-        getQueryKey(importEndpoints.get, {params}),
-        batch,
-      );
-      // When the upload opened on this screen, popTo replaces it with the review.
-      navigation.popTo('ImportReview', {batchId});
+      cacheResponse(queryClient, importEndpoints.get, {params}, batch);
+      if (navigation.isFocused()) {
+        // When the upload opened on this screen, popTo replaces it with the review.
+        navigation.popTo('ImportReview', {batchId});
+      }
     },
   });
 

@@ -7,7 +7,7 @@ import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
-import {DiscardGuard} from '@/shared/ui/FormScreen';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';

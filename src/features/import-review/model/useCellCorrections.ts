@@ -1,7 +1,7 @@
 import {importEndpoints, type ImportError} from '@tramo/domain';
 import {useState} from 'react';
 import {useAction} from '@/shared/api/mutationHooks';
-import {getQueryKey} from '@/shared/api/queryHooks';
+import {cacheResponse} from '@/shared/api/queryHooks';
 import {createSerialQueue} from '@/shared/lib/createSerialQueue';
 import {useServices} from '@/shared/services/AppServices';
 
@@ -36,8 +36,10 @@ export function useCellCorrections(batchId: string): CellCorrections {
         body: {[field]: value},
       }),
     );
-    queryClient.setQueryData(
-      getQueryKey(importEndpoints.get, {params: {id: batchId}}),
+    cacheResponse(
+      queryClient,
+      importEndpoints.get,
+      {params: {id: batchId}},
       batch,
     );
     void queryClient.invalidateQueries();

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
 import {useCellCorrections, type CellCorrections} from './useCellCorrections';
 
@@ -27,6 +28,7 @@ export interface ImportReview {
 export function useImportReview(batchId: string): ImportReview {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const exitScreen = useScreenExit();
   const showToast = useToast();
   const corrections = useCellCorrections(batchId);
   const params = {id: batchId};
@@ -44,7 +46,7 @@ export function useImportReview(batchId: string): ImportReview {
     saveMutation.mutate({params, body});
   });
   const discardMutation = useApiMutation(importEndpoints.discard, {
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => exitScreen(),
   });
 
   return {

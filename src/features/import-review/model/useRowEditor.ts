@@ -10,32 +10,30 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import type {FormSubmission} from '@/shared/api/useApiForm';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
 import {translateRowError} from './rowErrors';
 
-interface RowEditor {
+interface RowEditor extends FormSubmission {
   query: UseQueryResult<ImportRow>;
   isMisaligned: boolean;
   getValue: (field: ImportField) => string;
   getError: (field: ImportField) => string | undefined;
   setValue: (field: ImportField, value: string) => void;
-  isDirty: boolean;
-  applyEdits: () => void;
-  isApplying: boolean;
 }
 
 /** The server validates the values, with the rules that it applies to a file's cells. */
 export function useRowEditor(batchId: string, row: number): RowEditor {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const exitScreen = useScreenExit();
   const showToast = useToast();
   const params = {id: batchId, row};
   const query = useApiQuery(importEndpoints.getRow, {params});
   const [edits, setEdits] = useState<ImportCells>({});
   const [isDirty, setIsDirty] = useState(false);
   const errors = query.data?.errors ?? [];
-  const isMisaligned = errors.some(({code}) => code === 'misaligned_row');
+  const fieldErrors = errors.filter(({code}) => code !== 'misaligned_row');
 
   const mutation = useApiMutation(importEndpoints.updateRow, {
     onSuccess(batch) {
@@ -43,19 +41,17 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
       if (batch.errors.some(error => error.row === row)) {
         showToast(t('importRow.stillInvalid'), 'danger');
       } else {
-        navigation.goBack();
+        exitScreen();
       }
     },
   });
 
   return {
     query,
-    isMisaligned,
+    isMisaligned: fieldErrors.length < errors.length,
     getValue: field => formatCell(edits[field] ?? query.data?.cells[field]),
     getError(field) {
-      const fieldError = errors.find(
-        error => error.field === field && error.code !== 'misaligned_row',
-      );
+      const fieldError = fieldErrors.find(error => error.field === field);
       return fieldError && translateRowError(t, fieldError);
     },
     setValue(field, value) {
@@ -63,8 +59,9 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
       setIsDirty(true);
     },
     isDirty,
-    applyEdits: () =>
+    hasErrors: fieldErrors.length > 0,
+    submitForm: () =>
       mutation.mutate({params, body: {...edits, confirmed: true}}),
-    isApplying: mutation.isPending,
+    isSaving: mutation.isPending,
   };
 }

@@ -1,12 +1,12 @@
 import {
   instructionEndpoints,
-  SHIPMENT_TYPES,
   zoneEndpoints,
   type ImportField,
 } from '@tramo/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
+import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {useListQuery} from '@/shared/api/queryHooks';
 import type {FieldProps} from '@/shared/ui/Field';
 import type {Option} from '@/shared/ui/OptionSheet';
@@ -58,10 +58,7 @@ function useChoices(field: ChoiceField): Option<string>[] {
     {enabled: field === 'instruction'},
   );
   if (field === 'type') {
-    return SHIPMENT_TYPES.map(type => ({
-      value: type,
-      label: t(`shipmentType.${type}`),
-    }));
+    return listShipmentTypeOptions(t);
   }
   const names =
     field === 'zone'
@@ -113,7 +110,7 @@ export function CellField({
       autoCorrect={false}
       returnKeyType="done"
       placeholder={
-        field === 'addressText' ? t('importRow.addressPlaceholder') : undefined
+        field === 'addressText' ? t('shipmentForm.addressHint') : undefined
       }
       trailing={trailing}
       onChangeText={onChange}

@@ -1,8 +1,9 @@
-import {SHIPMENT_TYPES, type ImportBatch} from '@tramo/domain';
+import type {ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DateField} from '@/entities/company/ui/DateField';
+import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
 import {RowCard} from '@/shared/ui/Card';
@@ -17,7 +18,7 @@ function LocationRow({batch}: {batch: ImportBatch}): ReactElement {
   const {exact, street, manual, area, approximate, none} =
     batch.precisionCounts;
   const preciseCount = exact + street + manual;
-  const roughCount = area + approximate;
+  const impreciseCount = area + approximate;
   return (
     <ListRow
       leading={
@@ -32,7 +33,8 @@ function LocationRow({batch}: {batch: ImportBatch}): ReactElement {
         total: batch.validRowCount,
       })}
       subtitle={joinDetails(
-        roughCount > 0 && t('importReview.roughlyLocated', {count: roughCount}),
+        impreciseCount > 0 &&
+          t('importReview.approximateCount', {count: impreciseCount}),
         none > 0 && t('importReview.notLocated', {count: none}),
       )}
     />
@@ -85,17 +87,14 @@ export function ImportOptionsSection({
                 ? 'importReview.defaultType'
                 : 'importField.type',
             )}
-            options={SHIPMENT_TYPES.map(type => ({
-              value: type,
-              label: t(`shipmentType.${type}`),
-            }))}
+            options={listShipmentTypeOptions(t)}
             value={batch.defaultType}
             onChange={defaultType => review.updateOptions({defaultType})}
           />
         </Column>
         <Column fill>
           <DateField
-            label={t('importReview.serviceDate')}
+            label={t('shipmentField.serviceDate')}
             value={batch.serviceDate}
             onChange={serviceDate => review.updateOptions({serviceDate})}
           />

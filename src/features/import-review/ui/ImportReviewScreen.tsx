@@ -7,7 +7,7 @@ import {useIsKeyboardVisible} from '@/shared/lib/useIsKeyboardVisible';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
-import {DiscardGuard} from '@/shared/ui/FormScreen';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {IconButton} from '@/shared/ui/IconButton';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';

@@ -8,7 +8,7 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Section} from '@/shared/ui/Section';
 import {VirtualList} from '@/shared/ui/VirtualList';
 import type {ImportReview} from '../model/useImportReview';
-import {useReviewItems, type ReviewItem} from '../model/useReviewItems';
+import {useReviewList, type ReviewListItem} from '../model/useReviewList';
 import {ImportCountsCard} from './ImportCountsCard';
 import {ImportErrorCard} from './ImportErrorCard';
 import {ImportOptionsSection} from './ImportOptionsSection';
@@ -23,9 +23,9 @@ export function ImportRowList({
   review: ImportReview;
 }): ReactElement {
   const {t} = useTranslation();
-  const list = useReviewItems(batch);
+  const list = useReviewList(batch);
 
-  function renderItem(item: ReviewItem, index: number): ReactElement {
+  function renderItem(item: ReviewListItem, index: number): ReactElement {
     const isLast = index === list.items.length - 1;
     switch (item.type) {
       case 'error':

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
-import {Button} from '@/shared/ui/Button';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useRowEditor} from '../model/useRowEditor';
@@ -20,18 +19,11 @@ export function ImportRowScreen({
   return (
     <FormScreen
       title={t('importRow.title', {row})}
-      isDirty={editor.isDirty}
-      isSaving={editor.isApplying}
-      footer={
-        editor.query.data && (
-          <Button
-            icon="check"
-            label={t('importRow.apply')}
-            isBusy={editor.isApplying}
-            onPress={editor.applyEdits}
-          />
-        )
-      }>
+      form={editor}
+      submitButton={{
+        label: t('importRow.apply'),
+        disabled: !editor.query.data,
+      }}>
       {editor.isMisaligned && (
         <Banner
           tone="warning"

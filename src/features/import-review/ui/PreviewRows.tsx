@@ -2,6 +2,7 @@ import type {ShipmentPreview} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -46,7 +47,8 @@ export function PreviewRow({
   onPress,
 }: PreviewRowProps): ReactElement {
   const {t} = useTranslation();
-  const {formatWeight, formatNumber} = useFormatters();
+  const {formatNumber} = useFormatters();
+  const formatCargo = useCargoFormatter();
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Row>
@@ -64,8 +66,7 @@ export function PreviewRow({
         {joinDetails(
           t('importRow.title', {row}),
           shipment.type === 'pickup' && t('shipmentType.pickup'),
-          t('counts.boxes', {count: shipment.boxCount}),
-          formatWeight(shipment.weightLb),
+          formatCargo(shipment),
           shipment.volumeFt3 > 0 && `${formatNumber(shipment.volumeFt3)} ft³`,
         )}
       </AppText>

@@ -1,9 +1,9 @@
 import {importEndpoints, listMissingFields} from '@tramo/domain';
 import {useState} from 'react';
-import {ApiError} from '@/shared/api/ApiError';
+import {hasErrorCode} from '@/shared/api/ApiError';
 import type {RequestInput} from '@/shared/api/createTransport';
 import {useAction} from '@/shared/api/mutationHooks';
-import {getQueryKey} from '@/shared/api/queryHooks';
+import {cacheResponse} from '@/shared/api/queryHooks';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useServices} from '@/shared/services/AppServices';
@@ -34,10 +34,7 @@ export function useImportUpload(): ImportUpload {
   const sheetChoice = useDisclosure();
 
   function handleUploadError(uploadError: Error): void {
-    if (
-      uploadError instanceof ApiError &&
-      uploadError.code === 'file_several_sheets'
-    ) {
+    if (hasErrorCode(uploadError, 'file_several_sheets')) {
       setSheetNames(uploadError.details.sheetNames as string[]);
       sheetChoice.open();
     } else {
@@ -55,8 +52,10 @@ export function useImportUpload(): ImportUpload {
     },
     {
       onSuccess(batch) {
-        queryClient.setQueryData(
-          getQueryKey(importEndpoints.get, {params: {id: batch.id}}),
+        cacheResponse(
+          queryClient,
+          importEndpoints.get,
+          {params: {id: batch.id}},
           batch,
         );
         const needsMapping = listMissingFields(batch.columnMapping).length > 0;

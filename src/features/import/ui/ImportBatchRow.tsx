@@ -17,7 +17,7 @@ export function ImportBatchRow({batch}: {batch: ImportListItem}): ReactElement {
       subtitle={`${joinDetails(batch.fileName, batch.sheetName)}\n${formatDateTime(batch.createdAt)}`}
       trailing={
         batch.state === 'review' ? (
-          <Badge tone="warning" icon="pencil" label={t('import.inReview')} />
+          <Badge tone="warning" icon="pencil" label={t('common.inReview')} />
         ) : (
           <Badge
             tone="success"

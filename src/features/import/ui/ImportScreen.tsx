@@ -2,6 +2,7 @@ import {importEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClientField} from '@/entities/party/ui/PartyFields';
+import {useFileSharing} from '@/shared/api/fileHooks';
 import {usePagedQuery} from '@/shared/api/queryHooks';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -10,14 +11,13 @@ import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {useImportUpload} from '../model/useImportUpload';
-import {useTemplateSharing} from '../model/useTemplateSharing';
 import {ImportBatchRow} from './ImportBatchRow';
 import {UploadStatus} from './UploadStatus';
 
 export function ImportScreen(): ReactElement {
   const {t} = useTranslation();
   const upload = useImportUpload();
-  const {shareTemplate, isSharing} = useTemplateSharing();
+  const {shareFile, isSharing} = useFileSharing(importEndpoints.getTemplate);
   const batchesQuery = usePagedQuery(importEndpoints.list, {query: {}});
 
   return (
@@ -51,7 +51,9 @@ export function ImportScreen(): ReactElement {
               icon="share-variant"
               label={t('import.shareTemplate')}
               isBusy={isSharing}
-              onPress={shareTemplate}
+              onPress={() =>
+                shareFile({input: {}, fileName: t('import.templateFileName')})
+              }
             />
             <Section title={t('import.recent')} />
           </>

@@ -8,7 +8,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DispatchButton} from '@/entities/route/ui/DispatchButton';
 import {useApiQuery} from '@/shared/api/queryHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -16,14 +16,11 @@ import {Button} from '@/shared/ui/Button';
 /** The dispatch warnings need every stop, so the whole route is read only once it is loaded. */
 function LoadedRouteDispatch({routeId}: {routeId: string}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const exitScreen = useScreenExit();
   const query = useApiQuery(routeEndpoints.get, {params: {id: routeId}});
 
   return query.data ? (
-    <DispatchButton
-      route={query.data}
-      onDispatched={() => navigation.goBack()}
-    />
+    <DispatchButton route={query.data} onDispatched={exitScreen} />
   ) : (
     <Button
       icon="refresh"

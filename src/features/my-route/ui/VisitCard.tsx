@@ -6,8 +6,8 @@ import {
   type Visit,
 } from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
+import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ProofFields} from '@/shared/offline/queuedProof';
 import {createStyleHook} from '@/shared/theme/themeHooks';
@@ -32,7 +32,7 @@ export function VisitCard({
 }: VisitCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatWeight} = useFormatters();
+  const formatCargo = useCargoFormatter();
   const {seq, shipment} = visit.firstStop;
   const selectionTitle = t(
     visit.state === 'failed' ? 'visit.retry' : 'visit.selected',
@@ -51,10 +51,7 @@ export function VisitCard({
           {isNext ? t('visit.next') : selectionTitle}
         </AppText>
         <AppText size="small" weight="medium" color="brand">
-          {joinDetails(
-            t('counts.boxes', {count: visit.boxCount}),
-            visit.weightLb > 0 && formatWeight(visit.weightLb),
-          )}
+          {formatCargo(visit)}
         </AppText>
       </Row>
       <Column gap="sm" style={styles.body}>

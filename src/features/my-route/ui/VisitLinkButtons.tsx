@@ -27,7 +27,7 @@ export function VisitLinkButtons({visit}: {visit: Visit}): ReactElement {
               fill
               variant="soft"
               icon="phone"
-              label={t('visit.call')}
+              label={t('common.call')}
               onPress={links.callRecipient}
             />
             <IconButton

@@ -27,7 +27,9 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
   const isPending = visit.state === 'pending';
   const {tone, icon} = VISIT_STATE_APPEARANCE[visit.state];
   const stateName = t(
-    visit.state === 'in_review' ? 'visit.inReview' : `stopState.${visit.state}`,
+    visit.state === 'in_review'
+      ? 'common.inReview'
+      : `stopState.${visit.state}`,
   );
   const instructions = [
     ...listVisitTexts(visit, stop => stop.instructionLabel),

@@ -2,7 +2,7 @@ import {settlementEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {AmountText} from '@/entities/settlement/ui/amounts';
+import {AmountText} from '@/entities/settlement/ui/AmountText';
 import {usePagedQuery} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';

@@ -4,43 +4,22 @@ import {
   type OfficeProof,
   type Shipment,
 } from '@tramo/domain';
-import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useToast} from '@/shared/services/storeHooks';
-
-interface OfficeProofForm {
-  control: Control<OfficeProof>;
-  isDirty: boolean;
-  isSaving: boolean;
-  submitForm: () => void;
-}
+import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
 export function useOfficeProofForm({
   id,
   recipientName,
-}: Shipment): OfficeProofForm {
+}: Shipment): ApiForm<OfficeProof> {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const {control, formState, handleSubmit} = useSchemaForm(officeProofSchema, {
-    receiverName: recipientName,
-    reason: '',
-  });
-  const mutation = useApiMutation(proofEndpoints.createOfficeProof, {
-    onSuccess() {
-      showToast(t('officeProof.done'));
-      navigation.goBack();
-    },
-  });
+  const exitScreen = useScreenExit();
 
-  return {
-    control,
-    isDirty: formState.isDirty,
-    isSaving: mutation.isPending,
-    submitForm: () =>
-      void handleSubmit(body => mutation.mutate({params: {id}, body}))(),
-  };
+  return useApiForm({
+    schema: officeProofSchema,
+    defaultValues: {receiverName: recipientName, reason: ''},
+    endpoint: proofEndpoints.createOfficeProof,
+    buildRequest: body => ({params: {id}, body}),
+    onSuccess: () => exitScreen(t('officeProof.done')),
+  });
 }

@@ -5,7 +5,6 @@ import {ShipmentSummaryCard} from '@/entities/shipment/ui/ShipmentSummaryCard';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
-import {Button} from '@/shared/ui/Button';
 import {FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
@@ -13,31 +12,22 @@ import {useOfficeProofForm} from '../model/useOfficeProofForm';
 
 function OfficeProofForm({shipment}: {shipment: Shipment}): ReactElement {
   const {t} = useTranslation();
-  const {control, isDirty, isSaving, submitForm} = useOfficeProofForm(shipment);
+  const form = useOfficeProofForm(shipment);
 
   return (
     <FormScreen
       title={t('officeProof.title')}
       subtitle={shipment.trackingCode}
-      isDirty={isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }>
+      form={form}>
       <ShipmentSummaryCard shipment={shipment} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="receiverName"
         label={t(`proof.subject.${getSuccessKind(shipment.type)}`)}
         autoCapitalize="words"
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="reason"
         label={t('officeProof.reason')}
         multiline

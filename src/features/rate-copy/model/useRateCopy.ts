@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useToast} from '@/shared/services/storeHooks';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import type {QueryState} from '@/shared/ui/QueryView';
 
 interface RateCopyForm {
@@ -23,17 +22,13 @@ interface RateCopyForm {
 
 export function useRateCopy({partyType, partyId}: Party): RateCopyForm {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
+  const exitScreen = useScreenExit();
   const {today} = useCompany();
   const query = useApiQuery(rateEndpoints.listParties, {});
   const [targetIds, setTargetIds] = useState<string[]>([]);
   const [chosenDate, setChosenDate] = useState<string | null>();
   const copying = useApiMutation(rateEndpoints.copy, {
-    onSuccess() {
-      showToast(t('rateCopy.done'));
-      navigation.goBack();
-    },
+    onSuccess: () => exitScreen(t('rateCopy.done')),
   });
 
   const candidates = (query.data?.items ?? []).filter(

@@ -1,11 +1,10 @@
 import {newRateSchema, rateEndpoints, type Company} from '@tramo/domain';
-import type {UseFormReturn} from 'react-hook-form';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {typedAmountSchema} from '@/entities/settlement/model/typedAmountSchema';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {useAppNavigation, type StackParams} from '@/shared/navigation/screens';
+import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
+import type {StackParams} from '@/shared/navigation/screens';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
 const rateFormSchema = newRateSchema.extend({
   amount: typedAmountSchema.pipe(newRateSchema.shape.amount),
@@ -13,11 +12,12 @@ const rateFormSchema = newRateSchema.extend({
 type RateFormInput = z.input<typeof rateFormSchema>;
 type RateFormOutput = z.output<typeof rateFormSchema>;
 
-interface RateForm {
-  form: UseFormReturn<RateFormInput, unknown, RateFormOutput>;
-  saveRate: () => void;
-  isSaving: boolean;
-}
+const ENDPOINTS_BY_MODE = {
+  create: rateEndpoints.create,
+  change: rateEndpoints.addVersion,
+  end: rateEndpoints.update,
+  correct: rateEndpoints.update,
+};
 
 function getInitialValues(
   params: StackParams['RateForm'],
@@ -44,34 +44,17 @@ function getInitialValues(
   }
 }
 
-export function useRateForm(params: StackParams['RateForm']): RateForm {
-  const navigation = useAppNavigation();
-  const form = useSchemaForm(
-    rateFormSchema,
-    getInitialValues(params, useCompany()),
-  );
-  const options = {onSuccess: () => navigation.goBack()};
-  const creation = useApiMutation(rateEndpoints.create, options);
-  const versioning = useApiMutation(rateEndpoints.addVersion, options);
-  const update = useApiMutation(rateEndpoints.update, options);
+export function useRateForm(
+  params: StackParams['RateForm'],
+): ApiForm<RateFormInput, RateFormOutput> {
+  const exitScreen = useScreenExit();
 
-  function sendRate(body: RateFormOutput): void {
-    const {amount, effectiveFrom} = body;
-    if (params.mode === 'create') {
-      creation.mutate({body});
-    } else if (params.mode === 'change' && effectiveFrom) {
-      versioning.mutate({
-        params: {id: params.rate.id},
-        body: {amount, effectiveFrom},
-      });
-    } else {
-      update.mutate({params: {id: params.rate.id}, body});
-    }
-  }
-
-  return {
-    form,
-    saveRate: () => void form.handleSubmit(sendRate)(),
-    isSaving: creation.isPending || versioning.isPending || update.isPending,
-  };
+  return useApiForm({
+    schema: rateFormSchema,
+    defaultValues: getInitialValues(params, useCompany()),
+    endpoint: ENDPOINTS_BY_MODE[params.mode],
+    buildRequest: body =>
+      params.mode === 'create' ? {body} : {params: {id: params.rate.id}, body},
+    onSuccess: () => exitScreen(),
+  });
 }

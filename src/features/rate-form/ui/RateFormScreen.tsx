@@ -2,15 +2,14 @@ import {RATE_UNITS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {AmountField} from '@/entities/settlement/ui/AmountField';
 import {RateDateField} from '@/entities/settlement/ui/RateDateField';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
-import {Button} from '@/shared/ui/Button';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {SelectField} from '@/shared/ui/SelectField';
-import {TextField} from '@/shared/ui/TextField';
 import {useRateForm} from '../model/useRateForm';
 
 export function RateFormScreen({
@@ -18,24 +17,15 @@ export function RateFormScreen({
 }: ScreenProps<'RateForm'>): ReactElement {
   const {t} = useTranslation();
   const {formatAmount} = useSettlementFormatters();
-  const {form, saveRate, isSaving} = useRateForm(params);
-  const {control, formState} = form;
+  const form = useRateForm(params);
+  const {control} = form;
   const {party, mode} = params;
 
   return (
     <FormScreen
       title={t(`rateForm.title.${mode}`)}
       subtitle={party.partyName}
-      isDirty={formState.isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={saveRate}
-        />
-      }>
+      form={form}>
       {params.mode !== 'create' ? (
         <Banner
           tone="brand"
@@ -65,15 +55,12 @@ export function RateFormScreen({
       {mode !== 'end' && (
         <>
           <FormField control={control} name="amount">
-            {({value, onChange, error}) => (
-              <TextField
+            {field => (
+              <AmountField
+                {...field}
                 label={t('rateForm.amount')}
                 hint={t('rateForm.amountHint')}
-                inputMode="decimal"
-                selectTextOnFocus
-                value={value}
-                onChangeText={onChange}
-                error={error && t('rateForm.amountInvalid')}
+                error={field.error && t('rateForm.amountInvalid')}
               />
             )}
           </FormField>
@@ -89,14 +76,13 @@ export function RateFormScreen({
             />
           )}
           <FormField control={control} name="effectiveFrom">
-            {({value = null, onChange}) => (
+            {field => (
               <RateDateField
+                {...field}
                 label={t('rateForm.firstDay')}
                 noDateLabel={
                   mode === 'change' ? undefined : t('rates.allUnsettledWork')
                 }
-                value={value}
-                onChange={onChange}
               />
             )}
           </FormField>
@@ -104,12 +90,11 @@ export function RateFormScreen({
       )}
       {mode !== 'change' && (
         <FormField control={control} name="effectiveTo">
-          {({value = null, onChange}) => (
+          {field => (
             <RateDateField
+              {...field}
               label={t('rateForm.lastDay')}
               noDateLabel={t('rateForm.noEnd')}
-              value={value}
-              onChange={onChange}
             />
           )}
         </FormField>

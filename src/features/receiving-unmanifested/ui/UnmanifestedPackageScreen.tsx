@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClientField} from '@/entities/party/ui/PartyFields';
 import type {ScreenProps} from '@/shared/navigation/screens';
-import {Button} from '@/shared/ui/Button';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {useUnmanifestedPackage} from '../model/useUnmanifestedPackage';
@@ -11,24 +10,14 @@ export function UnmanifestedPackageScreen({
   route: {params},
 }: ScreenProps<'UnmanifestedPackage'>): ReactElement {
   const {t} = useTranslation();
-  const {form, isSaving, savePackage} = useUnmanifestedPackage(
-    params.scannedCode,
-  );
-  const {control, formState} = form;
+  const form = useUnmanifestedPackage(params.scannedCode);
+  const {control} = form;
 
   return (
     <FormScreen
       title={t('unmanifested.title')}
-      isDirty={formState.isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          icon="check"
-          label={t('unmanifested.save')}
-          isBusy={isSaving}
-          onPress={savePackage}
-        />
-      }>
+      form={form}
+      submitButton={{label: t('unmanifested.save')}}>
       <FormTextField
         control={control}
         name="trackingCode"
@@ -38,7 +27,7 @@ export function UnmanifestedPackageScreen({
         autoCorrect={false}
       />
       <FormField control={control} name="clientId">
-        {fieldProps => <ClientField {...fieldProps} />}
+        {field => <ClientField {...field} />}
       </FormField>
       <FormTextField
         control={control}
@@ -51,7 +40,7 @@ export function UnmanifestedPackageScreen({
         control={control}
         name="postalCode"
         label={t('shipmentField.postalCode')}
-        placeholder={t('unmanifested.optional')}
+        placeholder={t('common.optional')}
         icon="mailbox-outline"
         autoCapitalize="characters"
       />
@@ -59,7 +48,7 @@ export function UnmanifestedPackageScreen({
         control={control}
         name="recipientName"
         label={t('shipmentField.recipientName')}
-        placeholder={t('unmanifested.optional')}
+        placeholder={t('common.optional')}
         icon="account-outline"
         autoCapitalize="words"
       />
@@ -67,7 +56,7 @@ export function UnmanifestedPackageScreen({
         control={control}
         name="phone"
         label={t('shipmentField.phone')}
-        placeholder={t('unmanifested.optional')}
+        placeholder={t('common.optional')}
         icon="phone-outline"
         keyboardType="phone-pad"
       />

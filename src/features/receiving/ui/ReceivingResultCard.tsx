@@ -11,8 +11,11 @@ import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
+import {
+  getOutcomeAppearance,
+  getOutcomeTitle,
+} from '../model/outcomeAppearance';
 import type {Receiving} from '../model/useReceiving';
-import {getOutcomeAppearance, getOutcomeTitle} from './outcomeAppearance';
 import {SortingPanel} from './SortingPanel';
 
 interface ResultProps {
@@ -44,7 +47,7 @@ function ResultActions({
           fill
           variant="outline"
           icon="undo"
-          label={t('receiving.undo')}
+          label={t('common.undo')}
           isBusy={isUndoing}
           onPress={() => undoReceipt(box)}
         />

@@ -14,7 +14,7 @@ import {
   getOutcomeAppearance,
   getOutcomeTitle,
   getSortingTitle,
-} from './outcomeAppearance';
+} from '../model/outcomeAppearance';
 
 interface RecentScanRowProps {
   scan: Scan<ReceivingResult>;

@@ -1,5 +1,4 @@
 import {isOutForDelivery, type ReceivingResult} from '@tramo/domain';
-import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -9,32 +8,15 @@ import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
-import {getOutcomeAppearance, getSortingTitle} from './outcomeAppearance';
+import {
+  getOutcomeAppearance,
+  getSortingNotice,
+  getSortingTitle,
+} from '../model/outcomeAppearance';
 
 const MAX_BOX_ICON_COUNT = 6;
 /** A longer word does not fit a small phone at the `display` size. */
 const LONG_WORD = /\S{10}/;
-
-function getNotice(
-  t: TFunction,
-  {outcome, kind, shipment}: ReceivingResult,
-  maxAttempts: number,
-): string | null {
-  const {attempts, extraAttempts, state} = shipment;
-  if (outcome === 'set_aside') {
-    return t('receiving.setAsideNotice');
-  }
-  if (isOutForDelivery(shipment)) {
-    return t('receiving.outNotice');
-  }
-  if (kind !== 'return' || state !== 'received' || attempts === 0) {
-    return null;
-  }
-  const limit = maxAttempts + extraAttempts;
-  return attempts < limit
-    ? t('receiving.attemptNotice', {attempts, limit})
-    : t('receiving.lastAttemptNotice');
-}
 
 /** The part of a result that reads from afar: where the box goes, and which of its shipment's boxes it is. */
 export function SortingPanel({
@@ -48,7 +30,7 @@ export function SortingPanel({
   const {outcome, box, shipment} = result;
   const {tone} = getOutcomeAppearance(result);
   const title = getSortingTitle(t, result);
-  const notice = getNotice(t, result, maxAttempts);
+  const notice = getSortingNotice(t, result, maxAttempts);
   const isSorted = outcome !== 'set_aside';
   const hasBoxIcons =
     isSorted &&

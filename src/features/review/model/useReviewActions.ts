@@ -1,9 +1,10 @@
 import {reviewEndpoints, type ReviewItem} from '@tramo/domain';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useSheetGroup, type SheetGroup} from '@/shared/lib/useSheetGroup';
 import {useAppNavigation} from '@/shared/navigation/screens';
-import {usePermission, useToast} from '@/shared/services/storeHooks';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {usePermission} from '@/shared/services/storeHooks';
 import type {SheetAction} from '@/shared/ui/ActionSheet';
 import type {IconName} from '@/shared/ui/Icon';
 
@@ -41,10 +42,7 @@ interface ReviewActions {
   actions: SheetAction[];
   canResolve: boolean;
   isBusy: boolean;
-  /** The action whose sheet is open. */
-  sheetName: ReviewActionName | null;
-  closeSheet: () => void;
-  closeItem: () => void;
+  sheets: SheetGroup<ReviewActionName>;
 }
 
 export function useReviewActions({
@@ -53,14 +51,11 @@ export function useReviewActions({
 }: ReviewItem): ReviewActions {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const showToast = useToast();
+  const exitScreen = useScreenExit();
   const canResolve = usePermission('resolveReview');
-  const [sheetName, setSheetName] = useState<ReviewActionName | null>(null);
+  const sheets = useSheetGroup<ReviewActionName>();
   const grantMutation = useApiMutation(reviewEndpoints.grantAttempt, {
-    onSuccess() {
-      showToast(t('review.attemptGranted'));
-      navigation.goBack();
-    },
+    onSuccess: () => exitScreen(t('review.attemptGranted')),
   });
 
   function startAction(name: ReviewActionName): void {
@@ -72,7 +67,7 @@ export function useReviewActions({
       case 'grantAttempt':
         return grantMutation.mutate({params: {id: shipmentId}});
       default:
-        return setSheetName(name);
+        return sheets.openSheet(name);
     }
   }
 
@@ -86,8 +81,6 @@ export function useReviewActions({
       })),
     canResolve,
     isBusy: grantMutation.isPending,
-    sheetName,
-    closeSheet: () => setSheetName(null),
-    closeItem: () => navigation.goBack(),
+    sheets,
   };
 }

@@ -5,16 +5,14 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
+import {useApiForm} from '@/shared/api/useApiForm';
 import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormNumberField} from '@/shared/ui/formFields';
+import type {SheetProps} from '@/shared/ui/Sheet';
 
-interface PickupCorrectionSheetProps {
+interface PickupCorrectionSheetProps extends SheetProps {
   shipment: ShipmentWithBoxes;
-  isOpen: boolean;
-  onClose: () => void;
   onCorrected: () => void;
 }
 
@@ -26,21 +24,21 @@ export function PickupCorrectionSheet({
 }: PickupCorrectionSheetProps): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {control, handleSubmit} = useSchemaForm(pickupCorrectionSchema, {
-    boxCount: boxes.filter(box => box.state !== 'expected').length,
-    weightLb,
-    volumeFt3,
-  });
-  const mutation = useApiMutation(reviewEndpoints.correctPickup, {
+  const {control, isSaving, submitForm} = useApiForm({
+    schema: pickupCorrectionSchema,
+    defaultValues: {
+      boxCount: boxes.filter(box => box.state !== 'expected').length,
+      weightLb,
+      volumeFt3,
+    },
+    endpoint: reviewEndpoints.correctPickup,
+    buildRequest: body => ({params: {id}, body}),
     onSuccess() {
       onClose();
       showToast(t('review.pickupCorrected'));
       onCorrected();
     },
   });
-  const submitForm = handleSubmit(body =>
-    mutation.mutate({params: {id}, body}),
-  );
 
   return (
     <ConfirmSheet
@@ -50,8 +48,8 @@ export function PickupCorrectionSheet({
       message={t('review.correctionMessage')}
       confirmButton={{
         label: t('common.save'),
-        isBusy: mutation.isPending,
-        onPress: () => void submitForm(),
+        isBusy: isSaving,
+        onPress: submitForm,
       }}>
       <FormNumberField
         control={control}

@@ -98,14 +98,14 @@ export function ProofComparison({
           values={proofs.map(({note, reason}) => note ?? reason)}
         />
         <ComparisonRow
-          label={t('proof.photo')}
+          label={t('mediaKind.photo')}
           values={proofs.map(
             ({id, photoUrl}) =>
               photoUrl && <MediaImage key={id} kind="photo" url={photoUrl} />,
           )}
         />
         <ComparisonRow
-          label={t('proof.signature')}
+          label={t('mediaKind.signature')}
           values={proofs.map(
             ({id, signatureUrl}) =>
               signatureUrl && (

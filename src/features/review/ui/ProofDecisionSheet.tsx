@@ -4,13 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import type {SheetProps} from '@/shared/ui/Sheet';
 import {findConflictingProof, findItemProof} from '../model/reviewItems';
 
-interface ProofDecisionSheetProps {
+interface ProofDecisionSheetProps extends SheetProps {
   item: ReviewItem;
   decision: 'accept' | 'reject';
-  isOpen: boolean;
-  onClose: () => void;
   onDecided: () => void;
 }
 

@@ -12,8 +12,7 @@ import {ReviewSheets} from './ReviewSheets';
 export function ReviewActions({item}: {item: ReviewItem}): ReactElement {
   const {t} = useTranslation();
   const menu = useDisclosure();
-  const {actions, canResolve, isBusy, sheetName, closeSheet, closeItem} =
-    useReviewActions(item);
+  const {actions, canResolve, isBusy, sheets} = useReviewActions(item);
   const [primaryAction, ...otherActions] = actions;
   const secondaryAction =
     otherActions.length > 1
@@ -35,12 +34,7 @@ export function ReviewActions({item}: {item: ReviewItem}): ReactElement {
         title={t('review.otherActions')}
         actions={otherActions}
       />
-      <ReviewSheets
-        item={item}
-        sheetName={sheetName}
-        onClose={closeSheet}
-        onResolved={closeItem}
-      />
+      <ReviewSheets item={item} sheets={sheets} />
     </>
   );
 }

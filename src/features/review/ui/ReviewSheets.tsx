@@ -2,6 +2,8 @@ import {isAppliedSuccess, type ReviewItem} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
+import type {SheetGroup} from '@/shared/lib/useSheetGroup';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import type {ReviewActionName} from '../model/useReviewActions';
 import {PickupCorrectionSheet} from './PickupCorrectionSheet';
 import {ProofDecisionSheet} from './ProofDecisionSheet';
@@ -15,17 +17,14 @@ const CANCELLATIONS = [
 
 interface ReviewSheetsProps {
   item: ReviewItem;
-  sheetName: ReviewActionName | null;
-  onClose: () => void;
-  onResolved: () => void;
+  sheets: SheetGroup<ReviewActionName>;
 }
 
 export function ReviewSheets({
   item,
-  sheetName,
-  onClose,
-  onResolved,
+  sheets: {getSheetProps},
 }: ReviewSheetsProps): ReactElement {
+  const exitScreen = useScreenExit();
   const appliedProof = item.proofs.find(isAppliedSuccess);
   return (
     <>
@@ -34,9 +33,8 @@ export function ReviewSheets({
           key={decision}
           item={item}
           decision={decision}
-          isOpen={sheetName === decision}
-          onClose={onClose}
-          onDecided={onResolved}
+          {...getSheetProps(decision)}
+          onDecided={exitScreen}
         />
       ))}
       {CANCELLATIONS.map(({name, reason}) => (
@@ -44,23 +42,20 @@ export function ReviewSheets({
           key={name}
           shipment={item.shipment}
           initialReason={reason}
-          isOpen={sheetName === name}
-          onClose={onClose}
-          onCanceled={onResolved}
+          {...getSheetProps(name)}
+          onCanceled={exitScreen}
         />
       ))}
       <PickupCorrectionSheet
         shipment={item.shipment}
-        isOpen={sheetName === 'correctPickup'}
-        onClose={onClose}
-        onCorrected={onResolved}
+        {...getSheetProps('correctPickup')}
+        onCorrected={exitScreen}
       />
       {appliedProof && (
         <VoidProofSheet
           proof={appliedProof}
-          isOpen={sheetName === 'voidProof'}
-          onClose={onClose}
-          onVoided={onResolved}
+          {...getSheetProps('voidProof')}
+          onVoided={exitScreen}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
-import {getQueryKey} from '@/shared/api/queryHooks';
+import {cacheResponse} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
@@ -30,10 +30,7 @@ export function useStopOrdering(route: Route): StopOrdering {
   const params = {id: route.id};
 
   function showRoute(currentRoute: Route): void {
-    queryClient.setQueryData(
-      getQueryKey(routeEndpoints.get, {params}),
-      currentRoute,
-    );
+    cacheResponse(queryClient, routeEndpoints.get, {params}, currentRoute);
   }
 
   const reordering = useApiMutation(routeEndpoints.reorder, {

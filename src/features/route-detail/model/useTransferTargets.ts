@@ -14,7 +14,7 @@ import {useListQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {Option} from '@/shared/ui/OptionSheet';
 
-type TransferTarget = Option<string> &
+export type TransferTarget = Option<string> &
   Pick<Transfer, 'driverId' | 'targetRouteId'>;
 
 /** Returns, for each other driver, the dispatched routes with room for `stopCount` more stops, and a new route. */

@@ -1,7 +1,6 @@
 import {
   getPendingStops,
   getUnlocatedStops,
-  PRECISIONS,
   type Route,
   type Stop,
 } from '@tramo/domain';
@@ -12,18 +11,11 @@ import {useAppNavigation} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Row} from '@/shared/ui/layout';
+import {sortLeastPreciseFirst} from '../model/sortLeastPreciseFirst';
 import {useStopOrdering} from '../model/useStopOrdering';
 import {ActionTile} from './ActionTile';
 import {DepartureButton} from './DepartureButton';
 import {StopPickerSheet} from './StopPickerSheet';
-
-function sortLeastPreciseFirst(stops: Stop[]): Stop[] {
-  return [...stops].sort(
-    (first, second) =>
-      PRECISIONS.indexOf(second.shipment.precision) -
-      PRECISIONS.indexOf(first.shipment.precision),
-  );
-}
 
 export function DraftActions({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useDriverOptions} from '@/entities/party/model/useDriverOptions';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useToast} from '@/shared/services/storeHooks';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {DateSheet} from '@/shared/ui/DateSheet';
@@ -21,8 +20,7 @@ interface RouteMenuProps {
 /** The less frequent actions of an undispatched route. */
 export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
+  const exitScreen = useScreenExit();
   const {openSheet, closeSheet, getSheetProps} = useSheetGroup<
     'driver' | 'date' | 'restart' | 'delete'
   >();
@@ -35,8 +33,7 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
 
   function leaveDeletedRoute(): void {
     closeSheet();
-    showToast(t('routeDetail.deleted'));
-    navigation.goBack();
+    exitScreen(t('routeDetail.deleted'));
   }
 
   return (

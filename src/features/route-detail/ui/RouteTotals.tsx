@@ -14,6 +14,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatStopCount} from '@/entities/route/model/routeAppearance';
 import {RouteStateBadge} from '@/entities/route/ui/RouteBadges';
 import {PRECISION_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
+import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {usePalette} from '@/shared/theme/themeHooks';
@@ -94,7 +95,8 @@ function RouteProgress({route}: {route: Route}): ReactElement {
 
 export function RouteTotals({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
-  const {formatDistance, formatWeight} = useFormatters();
+  const {formatDistance} = useFormatters();
+  const formatCargo = useCargoFormatter();
   return (
     <Column gap="sm">
       <PrecisionLegend stops={getPendingStops(route)} />
@@ -106,8 +108,10 @@ export function RouteTotals({route}: {route: Route}): ReactElement {
           <AppText size="small" color="muted">
             {joinDetails(
               formatStopCount(t, route),
-              t('counts.boxes', {count: route.totalBoxCount}),
-              formatWeight(route.weightLb),
+              formatCargo({
+                boxCount: route.totalBoxCount,
+                weightLb: route.weightLb,
+              }),
             )}
           </AppText>
         </Column>

@@ -17,9 +17,7 @@ import {Touchable} from '@/shared/ui/Touchable';
 function StopBadge({stop}: {stop: Stop}): ReactElement {
   const {t} = useTranslation();
   if (stop.hasProofInReview) {
-    return (
-      <Badge tone="warning" icon="flag" label={t('routeDetail.inReview')} />
-    );
+    return <Badge tone="warning" icon="flag" label={t('common.inReview')} />;
   }
   return stop.state === 'pending' ? (
     <PrecisionBadge precision={stop.shipment.precision} />

@@ -1,8 +1,6 @@
-import {routeEndpoints, sumBy, type Route, type Stop} from '@tramo/domain';
-import {useState, type ReactElement} from 'react';
+import {sumBy, type Route, type Stop} from '@tramo/domain';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useToast} from '@/shared/services/storeHooks';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -14,8 +12,8 @@ import {Metric} from '@/shared/ui/Metric';
 import {OptionList} from '@/shared/ui/OptionSheet';
 import {Section} from '@/shared/ui/Section';
 import type {SheetProps} from '@/shared/ui/Sheet';
+import {useTransfer} from '../model/useTransfer';
 import type {TransferSelection} from '../model/useTransferSelection';
-import {useTransferTargets} from '../model/useTransferTargets';
 
 function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
   const {t} = useTranslation();
@@ -52,37 +50,8 @@ export function TransferSheet({
   ...sheetProps
 }: TransferSheetProps): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
   const {stops} = selection;
-  const {targets, emptyMessage} = useTransferTargets(
-    route,
-    stops.length,
-    sheetProps.isOpen,
-  );
-  const [targetValue, setTargetValue] = useState<string | null>(null);
-  const target = targets.find(({value}) => value === targetValue);
-  const mutation = useApiMutation(routeEndpoints.transfer, {
-    onSuccess({driverName}) {
-      sheetProps.onClose();
-      selection.stopChoosing();
-      setTargetValue(null);
-      showToast(t('transfer.done', {driverName}));
-    },
-  });
-
-  function transferStops(): void {
-    if (target) {
-      const {driverId, targetRouteId} = target;
-      // Without stopIds, the server skips a stop that the driver has just finished.
-      const stopIds = selection.isChoosing
-        ? stops.map(stop => stop.id)
-        : undefined;
-      mutation.mutate({
-        params: {id: route.id},
-        body: {driverId, targetRouteId, stopIds},
-      });
-    }
-  }
+  const {target, ...transfer} = useTransfer(route, selection, sheetProps);
 
   function chooseStops(): void {
     sheetProps.onClose();
@@ -102,8 +71,8 @@ export function TransferSheet({
         icon: 'swap-horizontal',
         label: t('transfer.confirm', {count: stops.length}),
         disabled: !target,
-        isBusy: mutation.isPending,
-        onPress: transferStops,
+        isBusy: transfer.isTransferring,
+        onPress: transfer.transferStops,
       }}>
       <TransferTotals stops={stops} />
       {selection.transferableStops.length > 1 && (
@@ -120,11 +89,11 @@ export function TransferSheet({
           options={
             target
               ? [{...target, trailing: t('transfer.changeTarget')}]
-              : targets
+              : transfer.targets
           }
-          emptyMessage={emptyMessage}
-          value={targetValue}
-          onChange={value => setTargetValue(target ? null : value)}
+          emptyMessage={transfer.emptyMessage}
+          value={target?.value}
+          onChange={value => transfer.selectTarget(target ? null : value)}
         />
       </Section>
       {target && (

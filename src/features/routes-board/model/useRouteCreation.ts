@@ -32,7 +32,8 @@ export function useRouteCreation(
 ): RouteCreation {
   const navigation = useAppNavigation();
   const [pickedDriverId, setDriverId] = useState<string | null>(null);
-  const [date, setDate] = useState(useCompany().today);
+  const {today} = useCompany();
+  const [pickedDate, setDate] = useState<string | null>(null);
   const {data: draftRoutes = []} = useListQuery(routeEndpoints.list, {
     query: {state: 'draft'},
   });
@@ -53,6 +54,7 @@ export function useRouteCreation(
   });
   const shipmentIds = shipments.map(shipment => shipment.id);
   const firstZone = zones.find(zone => zone.zoneId === shipments[0]?.zoneId);
+  const date = pickedDate ?? today;
   const driverId = pickedDriverId ?? firstZone?.defaultDriverId ?? null;
 
   function createRoute(): void {

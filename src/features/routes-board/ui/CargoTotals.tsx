@@ -1,8 +1,6 @@
 import {sumBy, type Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useFormatters} from '@/shared/i18n/useFormatters';
-import {joinDetails} from '@/shared/lib/joinDetails';
+import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {AppText} from '@/shared/ui/AppText';
 
 export function CargoTotals({
@@ -10,14 +8,13 @@ export function CargoTotals({
 }: {
   items: Pick<Shipment, 'boxCount' | 'weightLb'>[];
 }): ReactElement {
-  const {t} = useTranslation();
-  const {formatWeight} = useFormatters();
+  const formatCargo = useCargoFormatter();
   return (
     <AppText size="small" color="muted">
-      {joinDetails(
-        t('counts.boxes', {count: sumBy(items, item => item.boxCount)}),
-        formatWeight(sumBy(items, item => item.weightLb)),
-      )}
+      {formatCargo({
+        boxCount: sumBy(items, item => item.boxCount),
+        weightLb: sumBy(items, item => item.weightLb),
+      })}
     </AppText>
   );
 }

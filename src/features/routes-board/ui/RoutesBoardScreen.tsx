@@ -1,24 +1,10 @@
-import {
-  useNavigation,
-  useRoute,
-  type NavigationProp,
-} from '@react-navigation/native';
-import {
-  routeBoardEndpoints,
-  SHIPMENT_TYPES,
-  sumBy,
-  type BoardZone,
-  type ShipmentType,
-} from '@tramo/domain';
-import {useState, type ReactElement} from 'react';
+import {SHIPMENT_TYPES, sumBy, type ShipmentType} from '@tramo/domain';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiQuery} from '@/shared/api/queryHooks';
-import type {RouteFilter} from '@/shared/navigation/routeParams';
-import type {DrawerParams, ScreenProps} from '@/shared/navigation/screens';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {Tabs} from '@/shared/ui/Tabs';
-import {useBoardSelection} from '../model/useBoardSelection';
+import {useRoutesBoard} from '../model/useRoutesBoard';
 import {CreateRouteFooter} from './CreateRouteFooter';
 import {RouteFilterBar} from './RouteFilterBar';
 import {RouteList} from './RouteList';
@@ -26,30 +12,8 @@ import {ZoneList} from './ZoneList';
 
 export function RoutesBoardScreen(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation<NavigationProp<DrawerParams, 'Routes'>>();
-  const {params} = useRoute<ScreenProps<'Routes'>['route']>();
-  const [type, setType] = useState<ShipmentType>('delivery');
-  const query = useApiQuery(routeBoardEndpoints.get, {query: {}});
-  // A route holds one type, so each tab has its own selection.
-  const selections = {
-    delivery: useBoardSelection(),
-    pickup: useBoardSelection(),
-  };
-  const selection = selections[type];
-  const routeFilter = params?.routeFilter;
-
-  function getZones(zoneType: ShipmentType): BoardZone[] {
-    return query.data?.zones.filter(zone => zone.type === zoneType) ?? [];
-  }
-
-  function showRoutes(nextFilter: RouteFilter): void {
-    navigation.setParams({routeFilter: nextFilter});
-  }
-
-  function showZones(nextType: ShipmentType): void {
-    setType(nextType);
-    navigation.setParams({routeFilter: undefined});
-  }
+  const {query, type, selection, routeFilter, getZones, showRoutes, showZones} =
+    useRoutesBoard();
 
   return (
     <Screen

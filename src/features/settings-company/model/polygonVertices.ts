@@ -5,9 +5,7 @@ import {
   type LatLng,
   type Zone,
 } from '@tramo/domain';
-
-/** Six decimals are about 10 cm. */
-const COORDINATE_DECIMALS = 6;
+import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 
 export const MIN_VERTEX_COUNT = 3;
 
@@ -17,12 +15,7 @@ export function getZoneVertices(zone: Zone | undefined): LatLng[] {
 
 /** Returns one `lat, lng` line per vertex. */
 export function formatVertices(vertices: LatLng[]): string {
-  return vertices
-    .map(
-      ({lat, lng}) =>
-        `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`,
-    )
-    .join('\n');
+  return vertices.map(formatCoordinates).join('\n');
 }
 
 export function parseVertices(text: string): {

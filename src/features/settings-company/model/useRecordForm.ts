@@ -3,12 +3,13 @@ import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useFormExit} from '@/shared/navigation/useFormExit';
 import {
-  useSettingsForm,
+  useApiForm,
+  type ApiForm,
   type FormDefinition,
-  type SettingsForm,
-} from './useSettingsForm';
+} from '@/shared/api/useApiForm';
+import {selectChangedFields} from '@/shared/lib/selectChangedFields';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
 export interface SettingsRecord {
   id: string;
@@ -32,28 +33,15 @@ interface RecordFormOptions<
 }
 
 export interface RecordRemoval {
-  isRemoving: boolean;
   /** Null for a new record. */
   removeRecord: (() => void) | null;
 }
 
-export type RecordForm<Input extends FieldValues, Output> = SettingsForm<
+export type RecordForm<Input extends FieldValues, Output> = ApiForm<
   Input,
   Output
 > &
   RecordRemoval;
-
-/** An update sends only these, so that it keeps what another admin changed while the form was open. */
-function selectChangedFields(
-  record: FieldValues,
-  values: FieldValues,
-): FieldValues {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(record[name]),
-    ),
-  );
-}
 
 /** A form that creates a record, or changes or removes `record`. */
 export function useRecordForm<
@@ -63,27 +51,32 @@ export function useRecordForm<
 >({
   endpoints,
   record,
-  ...formOptions
+  onSaved,
+  ...definition
 }: RecordFormOptions<Item, Input, Output>): RecordForm<Input, Output> {
   const {t} = useTranslation();
-  const exitForm = useFormExit();
-  const form = useSettingsForm<Input, Output, SaveEndpoint<Item>>({
-    ...formOptions,
+  const exitScreen = useScreenExit();
+  const form = useApiForm<Input, Output, SaveEndpoint<Item>>({
+    ...definition,
     endpoint: record ? endpoints.update : endpoints.create,
     buildRequest: values => ({
       params: {id: record?.id},
       body: record ? selectChangedFields(record, values) : values,
     }),
+    onSuccess(savedRecord) {
+      exitScreen(t('common.saved'));
+      onSaved?.(savedRecord);
+    },
   });
   const removal = useApiMutation(endpoints.remove, {
     onSuccess({deleted}) {
-      exitForm(t(deleted ? 'records.deleted' : 'records.deactivated'));
+      exitScreen(t(deleted ? 'records.deleted' : 'records.deactivated'));
     },
   });
 
   return {
     ...form,
-    isRemoving: removal.isPending,
+    isSaving: form.isSaving || removal.isPending,
     removeRecord: record
       ? () => removal.mutate({params: {id: record.id}})
       : null,

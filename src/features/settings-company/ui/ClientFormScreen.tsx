@@ -4,12 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {InstructionField} from '@/entities/company/ui/InstructionField';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {useInstructionLabelLookup} from '../model/recordNames';
 import {useRecordForm} from '../model/useRecordForm';
-import {FormSwitch} from './FormSwitch';
+import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
-import {ReadOnlyField} from './SettingsFormScreen';
 
 export function ClientFormScreen({
   route,

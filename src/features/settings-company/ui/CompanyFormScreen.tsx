@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
 import {FormCard} from '@/shared/ui/FormCard';
 import {
@@ -13,10 +14,10 @@ import {
 import {QueryView} from '@/shared/ui/QueryView';
 import {Section} from '@/shared/ui/Section';
 import {SelectField} from '@/shared/ui/SelectField';
-import {formatVertices} from '../model/polygonVertices';
 import {useCompanyForm} from '../model/useCompanyForm';
 import {getOptionLabel, useRegionalOptions} from '../model/useRegionalOptions';
-import {ReadOnlyField, SettingsFormScreen} from './SettingsFormScreen';
+import {ReadOnlyField} from './ReadOnlyField';
+import {SettingsFormScreen} from './SettingsFormScreen';
 
 const companyFormSchema = companySettingsSchema
   .omit({distanceMode: true, distanceLimitM: true})
@@ -42,7 +43,7 @@ function CompanyDetails(): ReactElement {
       <ReadOnlyField label={t('records.name')} value={company.name} />
       <ReadOnlyField
         label={t('companyForm.depot')}
-        value={formatVertices([company.homeDepot])}
+        value={formatCoordinates(company.homeDepot)}
       />
       {REGIONAL_FIELDS.map(({name, listName}) => (
         <ReadOnlyField

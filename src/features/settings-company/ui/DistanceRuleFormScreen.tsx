@@ -12,7 +12,8 @@ import {FormField, FormNumberField} from '@/shared/ui/formFields';
 import {OptionList} from '@/shared/ui/OptionSheet';
 import {Section} from '@/shared/ui/Section';
 import {useCompanyForm} from '../model/useCompanyForm';
-import {ReadOnlyField, SettingsFormScreen} from './SettingsFormScreen';
+import {ReadOnlyField} from './ReadOnlyField';
+import {SettingsFormScreen} from './SettingsFormScreen';
 
 const distanceRuleSchema = companySettingsSchema.pick({
   distanceMode: true,

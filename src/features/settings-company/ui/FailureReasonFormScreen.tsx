@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormTextField} from '@/shared/ui/formFields';
+import {FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {useRecordForm} from '../model/useRecordForm';
-import {FormSwitch} from './FormSwitch';
+import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
-import {ReadOnlyField} from './SettingsFormScreen';
 
 export function FailureReasonFormScreen({
   route,

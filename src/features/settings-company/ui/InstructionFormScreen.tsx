@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {describeRequirements} from '@/entities/company/model/describeRequirements';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormTextField} from '@/shared/ui/formFields';
+import {FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {useRecordForm} from '../model/useRecordForm';
-import {FormSwitch} from './FormSwitch';
+import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
-import {ReadOnlyField} from './SettingsFormScreen';
 
 export function InstructionFormScreen({
   route,

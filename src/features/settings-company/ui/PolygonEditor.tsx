@@ -61,7 +61,7 @@ function EditorToolbar({editor}: {editor: PolygonEditorState}): ReactElement {
         fill
         variant="outline"
         icon="undo"
-        label={t('polygonEditor.undo')}
+        label={t('common.undo')}
         disabled={!editor.canUndo}
         onPress={editor.undoEdit}
       />

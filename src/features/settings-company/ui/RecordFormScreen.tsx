@@ -1,11 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RecordKind} from '@/entities/company/model/recordIcons';
+import type {FormSubmission} from '@/shared/api/useApiForm';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';
 import type {RecordRemoval} from '../model/useRecordForm';
-import type {FormSubmission} from '../model/useSettingsForm';
 import {
   SettingsFormScreen,
   type SettingsFormScreenProps,
@@ -60,7 +60,7 @@ export function RecordFormScreen({
           confirmButton={{
             variant: 'danger',
             label: t('common.delete'),
-            isBusy: form.isRemoving,
+            isBusy: form.isSaving,
             onPress: form.removeRecord,
           }}>
           {removalWarning}

@@ -1,10 +1,10 @@
-import {foldText} from '@tramo/domain';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   RECORD_ICONS,
   type RecordKind,
 } from '@/entities/company/model/recordIcons';
+import {matchesSearch} from '@/shared/lib/matchesSearch';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
@@ -52,9 +52,7 @@ export function RecordListScreen<Item extends SettingsRecord>({
   function selectVisibleRecords(records: Item[]): Item[] {
     const matches = records.filter(record => {
       const {title, subtitle, keywords} = getRow(record);
-      return foldText([title, subtitle, keywords].join(' ')).includes(
-        foldText(searchText.trim()),
-      );
+      return matchesSearch([title, subtitle, keywords], searchText);
     });
     return [
       ...matches.filter(record => record.active),

@@ -1,6 +1,7 @@
 import {canResetPassword, MIN_PASSWORD_LENGTH, type User} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useSession} from '@/shared/services/SessionContext';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
@@ -11,7 +12,8 @@ import {usePasswordReset} from '../model/usePasswordReset';
 export function ResetPasswordButton({user}: {user: User}): ReactElement | null {
   const {t} = useTranslation();
   const session = useSession();
-  const {sheet, control, isSaving, submitForm} = usePasswordReset(user);
+  const sheet = useDisclosure();
+  const {control, isSaving, submitForm} = usePasswordReset(user, sheet.close);
   if (user.id === session.user.id || !canResetPassword(session.user, user)) {
     return null;
   }

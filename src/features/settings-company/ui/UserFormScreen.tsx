@@ -2,20 +2,19 @@ import {MIN_PASSWORD_LENGTH, ROLES, type User} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {FormPasswordField} from '@/shared/ui/FormPasswordField';
 import {Section} from '@/shared/ui/Section';
 import {SelectField} from '@/shared/ui/SelectField';
-import {formatVertices} from '../model/polygonVertices';
 import {useUserForm, type UserForm} from '../model/useUserForm';
-import {FormSwitch} from './FormSwitch';
+import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
 import {ResetPasswordButton} from './ResetPasswordButton';
-import {ReadOnlyField} from './SettingsFormScreen';
 
 function UserDetails({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
@@ -29,10 +28,10 @@ function UserDetails({user}: {user: User}): ReactElement {
       <ReadOnlyField label={t('records.user.phone')} value={user.phone} />
       {user.role === 'driver' && (
         <ReadOnlyField
-          label={t('records.user.returnPoint')}
+          label={t('route.returnPoint')}
           value={
             user.returnPoint
-              ? formatVertices([user.returnPoint])
+              ? formatCoordinates(user.returnPoint)
               : t('companyForm.depot')
           }
         />
@@ -46,7 +45,7 @@ function ReturnPointSection({form}: {form: UserForm}): ReactElement {
   const {t} = useTranslation();
   const {homeDepot} = useCompany();
   return (
-    <Section title={t('records.user.returnPoint')}>
+    <Section title={t('route.returnPoint')}>
       <FormCard>
         <FormSwitch
           control={form.control}

@@ -5,15 +5,14 @@ import {DriverField} from '@/entities/party/ui/PartyFields';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {Section} from '@/shared/ui/Section';
 import {getZoneVertices} from '../model/polygonVertices';
 import {useDriverNameLookup} from '../model/recordNames';
 import {useZoneForm} from '../model/useZoneForm';
-import {FormSwitch} from './FormSwitch';
 import {PolygonEditor} from './PolygonEditor';
+import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
-import {ReadOnlyField} from './SettingsFormScreen';
 import {ZoneMap} from './ZoneMap';
 
 function ZoneDetails({
@@ -110,9 +109,7 @@ export function ZoneFormScreen({route}: ScreenProps<'ZoneForm'>): ReactElement {
           />
         )}
       </FormCard>
-      <Section
-        title={t('records.zone.area')}
-        detail={t('records.zone.optional')}>
+      <Section title={t('records.zone.area')} detail={t('common.optional')}>
         <FormField control={control} name="polygon">
           {field => <PolygonEditor {...field} otherZones={otherZones} />}
         </FormField>

@@ -3,55 +3,32 @@ import {
   passwordChangeSchema,
   type PasswordChange,
 } from '@tramo/domain';
-import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useFormErrorHandler} from '@/shared/lib/useFormErrorHandler';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {useFormExit} from '@/shared/navigation/useFormExit';
+import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useServices} from '@/shared/services/AppServices';
-import type {DiscardGuardProps} from '@/shared/ui/FormScreen';
 
 type PasswordValues = PasswordChange & {repeatedPassword: string};
 
-interface PasswordChangeForm extends DiscardGuardProps {
-  control: Control<PasswordValues, unknown, PasswordValues>;
-  submitForm: () => void;
-}
-
-export function usePasswordChange(): PasswordChangeForm {
+export function usePasswordChange(): ApiForm<PasswordValues> {
   const {t} = useTranslation();
   const {sessionStore} = useServices();
-  const exitForm = useFormExit();
-  const form = useSchemaForm(
-    passwordChangeSchema
+  const exitScreen = useScreenExit();
+
+  return useApiForm({
+    schema: passwordChangeSchema
       .extend({repeatedPassword: z.string()})
       .refine(values => values.repeatedPassword === values.newPassword, {
         path: ['repeatedPassword'],
         message: t('password.mismatch'),
       }),
-    {currentPassword: '', newPassword: '', repeatedPassword: ''},
-  );
-  const change = useApiMutation(authEndpoints.changePassword, {
-    onSuccess() {
-      exitForm(t('password.changed'));
+    defaultValues: {currentPassword: '', newPassword: '', repeatedPassword: ''},
+    endpoint: authEndpoints.changePassword,
+    buildRequest({currentPassword, newPassword}) {
+      const refreshToken = sessionStore.getState().session?.refreshToken;
+      return {body: {currentPassword, newPassword, refreshToken}};
     },
-    onError: useFormErrorHandler(form),
+    onSuccess: () => exitScreen(t('password.changed')),
   });
-
-  function changePassword({
-    currentPassword,
-    newPassword,
-  }: PasswordValues): void {
-    const refreshToken = sessionStore.getState().session?.refreshToken;
-    change.mutate({body: {currentPassword, newPassword, refreshToken}});
-  }
-
-  return {
-    control: form.control,
-    isDirty: form.formState.isDirty,
-    isSaving: change.isPending,
-    submitForm: () => void form.handleSubmit(changePassword)(),
-  };
 }

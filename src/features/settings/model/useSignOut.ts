@@ -1,7 +1,6 @@
 import {authEndpoints} from '@tramo/domain';
-import {useStore} from 'zustand';
+import {useQueuedProofs} from '@/entities/assigned-route/model/useQueuedProofs';
 import {useServices} from '@/shared/services/AppServices';
-import {useSession} from '@/shared/services/SessionContext';
 
 interface SignOut {
   /** The user's proofs that have not uploaded. They stay on the phone after a sign-out. */
@@ -10,12 +9,8 @@ interface SignOut {
 }
 
 export function useSignOut(): SignOut {
-  const {api, offline, sessionStore} = useServices();
-  const {user} = useSession();
-  const queuedProofCount = useStore(
-    offline.proofQueue.store,
-    ({items}) => items.filter(item => item.authorId === user.id).length,
-  );
+  const {api, sessionStore} = useServices();
+  const queuedProofCount = useQueuedProofs().length;
 
   function signOut(): void {
     const {session, clearSession} = sessionStore.getState();

@@ -2,7 +2,6 @@ import {MIN_PASSWORD_LENGTH} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/shared/ui/AppText';
-import {Button} from '@/shared/ui/Button';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormPasswordField} from '@/shared/ui/FormPasswordField';
 import {FormScreen} from '@/shared/ui/FormScreen';
@@ -10,20 +9,11 @@ import {usePasswordChange} from '../model/usePasswordChange';
 
 export function ChangePasswordScreen(): ReactElement {
   const {t} = useTranslation();
-  const {control, isDirty, isSaving, submitForm} = usePasswordChange();
+  const form = usePasswordChange();
+  const {control, submitForm} = form;
 
   return (
-    <FormScreen
-      title={t('password.change')}
-      isDirty={isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }>
+    <FormScreen title={t('password.change')} form={form}>
       <FormCard>
         <FormPasswordField
           control={control}

@@ -54,7 +54,7 @@ export function CompanySection(): ReactElement {
         {canEditBilling && (
           <SettingsRow
             icon="cash-multiple"
-            title={t('settings.rates')}
+            title={t('rates.title')}
             onPress={() => navigation.navigate('Rates')}
           />
         )}

@@ -5,18 +5,9 @@ import {
   type Settlement,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {downloadFile} from '@/shared/api/downloadFile';
-import {useAction} from '@/shared/api/mutationHooks';
-import type {LocalFile} from '@/shared/device/files';
+import {useDocumentViewer, useFileSharing} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
 import {joinDetails} from '@/shared/lib/joinDetails';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useServices} from '@/shared/services/AppServices';
-
-const ENDPOINTS = {
-  pdf: settlementEndpoints.getPdf,
-  xlsx: settlementEndpoints.getXlsx,
-};
 
 interface PdfRequest {
   settlement: Settlement;
@@ -36,50 +27,32 @@ interface SettlementDocuments {
 
 export function useSettlementDocuments(): SettlementDocuments {
   const {t} = useTranslation();
-  const services = useServices();
-  const navigation = useAppNavigation();
   const appLocale = useLocale();
+  const {openDocument, isOpening} = useDocumentViewer(
+    settlementEndpoints.getPdf,
+  );
+  const {shareFile, isSharing} = useFileSharing(settlementEndpoints.getXlsx);
 
   function getReference({number, partyName}: Settlement): string {
     return joinDetails(number ?? t('settlement.state.draft'), partyName);
   }
 
-  function downloadDocument(
-    settlement: Settlement,
-    extension: keyof typeof ENDPOINTS,
-    locale = appLocale,
-  ): Promise<LocalFile> {
-    return downloadFile(
-      services,
-      ENDPOINTS[extension],
-      {params: {id: settlement.id}, query: {locale}},
-      `${foldText(getReference(settlement))}.${extension}`,
-    );
-  }
-
-  const pdfAction = useAction(
-    async ({settlement, locale, replacesScreen}: PdfRequest) => {
-      const params = {
-        title: t(`settlement.document.${settlement.partyType}`),
-        subtitle: getReference(settlement),
-        file: await downloadDocument(settlement, 'pdf', locale),
-      };
-      if (navigation.isFocused()) {
-        navigation[replacesScreen ? 'replace' : 'push']('Document', params);
-      }
-    },
-  );
-  const xlsxAction = useAction(async (settlement: Settlement) =>
-    services.device.sharing.shareFile(
-      await downloadDocument(settlement, 'xlsx'),
-    ),
-  );
-
   return {
     otherLocale: appLocale === 'es' ? 'en' : 'es',
-    openPdf: pdfAction.mutate,
-    shareXlsx: xlsxAction.mutate,
-    isOpeningPdf: pdfAction.isPending,
-    isSharingXlsx: xlsxAction.isPending,
+    openPdf: ({settlement, locale = appLocale, replacesScreen}) =>
+      openDocument({
+        input: {params: {id: settlement.id}, query: {locale}},
+        fileName: `${foldText(getReference(settlement))}.pdf`,
+        title: t(`settlement.document.${settlement.partyType}`),
+        subtitle: getReference(settlement),
+        replacesScreen,
+      }),
+    shareXlsx: settlement =>
+      shareFile({
+        input: {params: {id: settlement.id}, query: {locale: appLocale}},
+        fileName: `${foldText(getReference(settlement))}.xlsx`,
+      }),
+    isOpeningPdf: isOpening,
+    isSharingXlsx: isSharing,
   };
 }

@@ -5,7 +5,7 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AmountText} from '@/entities/settlement/ui/amounts';
+import {AmountText} from '@/entities/settlement/ui/AmountText';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';

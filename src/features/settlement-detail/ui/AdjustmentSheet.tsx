@@ -1,46 +1,20 @@
-import {newAdjustmentSchema, settlementEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
-import {typedAmountSchema} from '@/entities/settlement/model/typedAmountSchema';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {Chip} from '@/shared/ui/Chip';
+import {AmountField} from '@/entities/settlement/ui/AmountField';
+import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
-import {Row} from '@/shared/ui/layout';
 import type {SheetProps} from '@/shared/ui/Sheet';
-import {TextField} from '@/shared/ui/TextField';
-
-const SIGNS = ['plus', 'minus'] as const;
-
-// The sign is a field of its own, because the decimal keypad of iOS has no minus.
-const adjustmentFormSchema = newAdjustmentSchema.extend({
-  sign: z.enum(SIGNS),
-  amount: typedAmountSchema.pipe(newAdjustmentSchema.shape.amount),
-});
+import {ADJUSTMENT_SIGNS, useAdjustmentForm} from '../model/useAdjustmentForm';
 
 export function AdjustmentSheet({
   settlementId,
   ...sheetProps
 }: SheetProps & {settlementId: string}): ReactElement {
   const {t} = useTranslation();
-  const {control, handleSubmit, reset} = useSchemaForm(adjustmentFormSchema, {
-    sign: 'plus',
-    amount: '',
-    desc: '',
-  });
-  const addition = useApiMutation(settlementEndpoints.addAdjustment, {
-    onSuccess() {
-      sheetProps.onClose();
-      reset();
-    },
-  });
-  const submitForm = handleSubmit(({sign, amount, desc}) =>
-    addition.mutate({
-      params: {id: settlementId},
-      body: {desc, amount: sign === 'minus' ? `-${amount}` : amount},
-    }),
+  const {control, isSaving, submitForm} = useAdjustmentForm(
+    settlementId,
+    sheetProps.onClose,
   );
 
   return (
@@ -49,32 +23,27 @@ export function AdjustmentSheet({
       title={t('adjustment.add')}
       confirmButton={{
         label: t('common.save'),
-        isBusy: addition.isPending,
-        onPress: () => void submitForm(),
+        isBusy: isSaving,
+        onPress: submitForm,
       }}>
       <FormField control={control} name="sign">
-        {({value, onChange}) => (
-          <Row wrap>
-            {SIGNS.map(sign => (
-              <Chip
-                key={sign}
-                icon={sign}
-                label={t(`adjustment.sign.${sign}`)}
-                isSelected={sign === value}
-                onPress={() => onChange(sign)}
-              />
-            ))}
-          </Row>
+        {field => (
+          <ChipGroup
+            {...field}
+            options={ADJUSTMENT_SIGNS.map(sign => ({
+              value: sign,
+              icon: sign,
+              label: t(`adjustment.sign.${sign}`),
+            }))}
+          />
         )}
       </FormField>
       <FormField control={control} name="amount">
-        {({value, onChange, error}) => (
-          <TextField
+        {field => (
+          <AmountField
+            {...field}
             label={t('adjustment.amount')}
-            inputMode="decimal"
-            value={value}
-            onChangeText={onChange}
-            error={error && t('adjustment.amountInvalid')}
+            error={field.error && t('adjustment.amountInvalid')}
           />
         )}
       </FormField>

@@ -1,7 +1,7 @@
 import {settlementEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TotalCard} from '@/entities/settlement/ui/amounts';
+import {TotalCard} from '@/entities/settlement/ui/TotalCard';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
@@ -11,7 +11,7 @@ import {AdjustmentSection} from './AdjustmentSection';
 import {PartyCard} from './PartyCard';
 import {SettlementFooter} from './SettlementFooter';
 import {SettlementMenu} from './SettlementMenu';
-import {CloseBlockers, SettlementWarnings} from './settlementNotices';
+import {CloseBlockers, SettlementWarnings} from './SettlementNotices';
 import {WorkSections} from './WorkSections';
 
 export function SettlementDetailScreen({

@@ -2,7 +2,7 @@ import {settlementEndpoints, type Settlement} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {TotalCard} from '@/entities/settlement/ui/amounts';
+import {TotalCard} from '@/entities/settlement/ui/TotalCard';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {usePermission} from '@/shared/services/storeHooks';
@@ -10,7 +10,7 @@ import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {useSettlementDocuments} from '../model/useSettlementDocuments';
-import {SettlementWarnings} from './settlementNotices';
+import {SettlementWarnings} from './SettlementNotices';
 
 export function SettlementFooter({
   settlement,

@@ -32,7 +32,7 @@ export function SettlementMenu({
           onPress: () => openPdf({settlement, locale: otherLocale}),
         },
         {
-          label: t('settlement.exportXlsx'),
+          label: t('common.exportXlsx'),
           description: t('settlement.exportXlsxHint'),
           icon: 'file-table-outline',
           onPress: () => shareXlsx(settlement),

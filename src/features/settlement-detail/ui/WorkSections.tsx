@@ -8,7 +8,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {AmountText} from '@/entities/settlement/ui/amounts';
+import {AmountText} from '@/entities/settlement/ui/AmountText';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';

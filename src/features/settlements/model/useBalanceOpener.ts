@@ -4,7 +4,7 @@ import {
   type Settlement,
 } from '@tramo/domain';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {getQueryKey} from '@/shared/api/queryHooks';
+import {cacheResponse} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useServices} from '@/shared/services/AppServices';
 
@@ -26,8 +26,10 @@ export function useBalanceOpener(balance: PartyBalance): BalanceOpener {
   const closedSettlement = hasWork ? null : balance.overlappedSettlement;
 
   function showDraft(draft: Settlement): void {
-    queryClient.setQueryData(
-      getQueryKey(settlementEndpoints.get, {params: {id: draft.id}}),
+    cacheResponse(
+      queryClient,
+      settlementEndpoints.get,
+      {params: {id: draft.id}},
       draft,
     );
     navigation.navigate('SettlementDetail', {settlementId: draft.id});

@@ -7,8 +7,8 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import type {PeriodChoice} from '@/entities/settlement/model/periodPresets';
-import {TotalCard} from '@/entities/settlement/ui/amounts';
 import {NoPartiesState} from '@/entities/settlement/ui/NoPartiesState';
+import {TotalCard} from '@/entities/settlement/ui/TotalCard';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {QueryView} from '@/shared/ui/QueryView';
 import {CardList} from '@/shared/ui/VirtualList';

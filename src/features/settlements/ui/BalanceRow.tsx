@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {AmountText} from '@/entities/settlement/ui/amounts';
+import {AmountText} from '@/entities/settlement/ui/AmountText';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';

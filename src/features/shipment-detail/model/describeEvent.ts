@@ -22,13 +22,12 @@ export function describeEvent(
       .map(field =>
         t(
           field === 'instructionId'
-            ? 'shipmentForm.instruction'
+            ? 'records.instruction.label'
             : `shipmentField.${field}`,
         ),
       )
       .join(', '),
-    boxNumber !== undefined &&
-      t('shipmentDetail.boxNumber', {number: boxNumber}),
+    boxNumber !== undefined && t('shipment.boxNumber', {number: boxNumber}),
     cancellationReason
       ? t(`cancellation.reasons.${cancellationReason}`)
       : reason?.toString(),

@@ -55,7 +55,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
       },
       isAwaitingVisit(shipment) && {
         icon: 'map-marker-radius-outline',
-        label: t('shipmentDetail.correctLocation'),
+        label: t('correctLocation.title'),
         onPress: () =>
           navigation.navigate('CorrectLocation', {shipmentIds: [shipmentId]}),
       },

@@ -3,12 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ProofCard} from '@/entities/proof/ui/ProofCard';
 import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
-import {downloadFile} from '@/shared/api/downloadFile';
-import {useAction} from '@/shared/api/mutationHooks';
+import {useDocumentViewer} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {useAppNavigation} from '@/shared/navigation/screens';
-import {useServices} from '@/shared/services/AppServices';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
@@ -21,26 +18,19 @@ export function ProofSection({
   trackingCode: string;
 }): ReactElement {
   const {t} = useTranslation();
-  const services = useServices();
-  const navigation = useAppNavigation();
   const locale = useLocale();
   const voidSheet = useDisclosure();
   const canVoid = usePermission('resolveReview') && isAppliedSuccess(proof);
-  const title = t(`proof.title.${proof.kind}`);
+  const {openDocument, isOpening} = useDocumentViewer(proofEndpoints.getPdf);
 
-  const download = useAction(
-    () =>
-      downloadFile(
-        services,
-        proofEndpoints.getPdf,
-        {params: {id: proof.id}, query: {locale}},
-        `${t('shipmentDetail.proofFileName')}-${trackingCode}.pdf`,
-      ),
-    {
-      onSuccess: file =>
-        navigation.navigate('Document', {title, subtitle: trackingCode, file}),
-    },
-  );
+  function openPdf(): void {
+    openDocument({
+      input: {params: {id: proof.id}, query: {locale}},
+      fileName: `${t('shipmentDetail.proofFileName')}-${trackingCode}.pdf`,
+      title: t(`proof.title.${proof.kind}`),
+      subtitle: trackingCode,
+    });
+  }
 
   return (
     <ProofCard proof={proof}>
@@ -50,8 +40,8 @@ export function ProofSection({
           variant="outline"
           icon="file-pdf-box"
           label={t('shipmentDetail.viewProof')}
-          isBusy={download.isPending}
-          onPress={download.mutate}
+          isBusy={isOpening}
+          onPress={openPdf}
         />
         {canVoid && (
           <Button

@@ -14,7 +14,7 @@ import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {useShipmentActions} from '../model/useShipmentActions';
 import {BoxesSection} from './BoxesSection';
 import {ProofSection} from './ProofSection';
-import {ShipmentSummaryCard} from './ShipmentSummaryCard';
+import {ShipmentOverviewCard} from './ShipmentOverviewCard';
 import {TimelineSection} from './TimelineSection';
 
 function ShipmentDetailContent({
@@ -53,7 +53,7 @@ function ShipmentDetailContent({
         )
       }>
       <ScrollBody onRefresh={onRefresh}>
-        <ShipmentSummaryCard shipment={shipment} />
+        <ShipmentOverviewCard shipment={shipment} />
         {[...shipment.proofs].reverse().map(proof => (
           <ProofSection
             key={proof.id}

@@ -1,18 +1,13 @@
-import {
-  canEditShipmentField,
-  shipmentEndpoints,
-  type ShipmentDetail,
-} from '@tramo/domain';
+import {shipmentEndpoints, type ShipmentDetail} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
-import {Button} from '@/shared/ui/Button';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
-import {useShipmentEditForm} from '../model/shipmentForms';
+import {useShipmentEditForm} from '../model/useShipmentEditForm';
 import {ShipmentFields} from './ShipmentFields';
 
 function ShipmentEditForm({
@@ -21,28 +16,17 @@ function ShipmentEditForm({
   shipment: ShipmentDetail;
 }): ReactElement {
   const {t} = useTranslation();
-  const {form, submitForm, isSaving} = useShipmentEditForm(shipment);
+  const form = useShipmentEditForm(shipment);
 
   return (
     <FormScreen
       title={t('shipmentForm.editTitle')}
       subtitle={shipment.trackingCode}
-      isDirty={form.formState.isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }>
+      form={form}>
       <FormProvider {...form}>
-        <ShipmentFields
-          canEditField={field => canEditShipmentField(shipment, field)}
-        />
+        <ShipmentFields canEditField={form.canEditField} />
       </FormProvider>
-      {!canEditShipmentField(shipment, 'boxCount') && (
+      {!form.canEditField('boxCount') && (
         <Banner
           tone="neutral"
           icon="lock-outline"

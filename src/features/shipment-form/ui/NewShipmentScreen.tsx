@@ -1,52 +1,28 @@
-import {SHIPMENT_TYPES} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ClientField} from '@/entities/party/ui/PartyFields';
-import {Button} from '@/shared/ui/Button';
-import {Card} from '@/shared/ui/Card';
-import {Chip} from '@/shared/ui/Chip';
+import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
+import {ChipGroup} from '@/shared/ui/ChipGroup';
+import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
-import {Row} from '@/shared/ui/layout';
-import {useNewShipmentForm} from '../model/shipmentForms';
+import {useNewShipmentForm} from '../model/useNewShipmentForm';
 import {ShipmentFields} from './ShipmentFields';
 
 export function NewShipmentScreen(): ReactElement {
   const {t} = useTranslation();
-  const {form, submitForm, isSaving} = useNewShipmentForm();
+  const form = useNewShipmentForm();
   const {control} = form;
 
   return (
-    <FormScreen
-      title={t('shipmentForm.createTitle')}
-      isDirty={form.formState.isDirty}
-      isSaving={isSaving}
-      footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }>
+    <FormScreen title={t('shipmentForm.createTitle')} form={form}>
       <FormField control={control} name="type">
-        {({value, onChange}) => (
-          <Row wrap>
-            {SHIPMENT_TYPES.map(type => (
-              <Chip
-                key={type}
-                label={t(`shipmentType.${type}`)}
-                isSelected={type === value}
-                onPress={() => onChange(type)}
-              />
-            ))}
-          </Row>
-        )}
+        {field => <ChipGroup {...field} options={listShipmentTypeOptions(t)} />}
       </FormField>
-      <Card>
+      <FormCard>
         <FormField control={control} name="clientId">
-          {boundProps => <ClientField {...boundProps} />}
+          {field => <ClientField {...field} />}
         </FormField>
         <FormTextField
           control={control}
@@ -56,7 +32,7 @@ export function NewShipmentScreen(): ReactElement {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </Card>
+      </FormCard>
       <FormProvider {...form}>
         <ShipmentFields canEditField={() => true} />
       </FormProvider>

@@ -1,10 +1,11 @@
-import {instructionEndpoints, type EditableShipmentField} from '@tramo/domain';
+import type {EditableShipmentField} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DateField} from '@/entities/company/ui/DateField';
-import {useListQuery} from '@/shared/api/queryHooks';
-import {Card} from '@/shared/ui/Card';
+import {InstructionField} from '@/entities/company/ui/InstructionField';
+import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
+import {FormCard} from '@/shared/ui/FormCard';
 import {
   FormField,
   FormNumberField,
@@ -12,68 +13,28 @@ import {
 } from '@/shared/ui/formFields';
 import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
-import {SelectField} from '@/shared/ui/SelectField';
-import type {ShipmentValues} from '../model/shipmentForms';
+import type {ShipmentValues} from '../model/useShipmentEditForm';
 
 const CARGO_FIELDS = ['boxCount', 'weightLb', 'volumeFt3'] as const;
 
 function VisitFields(): ReactElement {
   const {t} = useTranslation();
   const {control} = useFormContext<ShipmentValues>();
-  const {data: instructions = []} = useListQuery(instructionEndpoints.list, {
-    query: {},
-  });
 
   return (
     <Section title={t('shipmentForm.destination')}>
-      <Card>
-        <FormTextField
-          control={control}
-          name="recipientName"
-          label={t('shipmentField.recipientName')}
-          autoCapitalize="words"
-        />
-        <FormTextField
-          control={control}
-          name="addressText"
-          label={t('shipmentField.addressText')}
-          placeholder={t('shipmentForm.addressHint')}
-          autoCapitalize="words"
-        />
-        <Row align="flex-start">
-          <Column fill>
-            <FormTextField
-              control={control}
-              name="postalCode"
-              label={t('shipmentField.postalCode')}
-              autoCapitalize="characters"
-            />
-          </Column>
-          <Column fill>
-            <FormTextField
-              control={control}
-              name="phone"
-              label={t('shipmentField.phone')}
-              inputMode="tel"
-            />
-          </Column>
-        </Row>
+      <FormCard>
+        <DestinationFields />
         <FormField control={control} name="serviceDate">
-          {boundProps => (
-            <DateField label={t('shipmentField.serviceDate')} {...boundProps} />
+          {field => (
+            <DateField label={t('shipmentField.serviceDate')} {...field} />
           )}
         </FormField>
         <FormField control={control} name="instructionId">
-          {boundProps => (
-            <SelectField
-              label={t('shipmentForm.instruction')}
-              options={[
-                {value: null, label: t('shipmentForm.clientDefault')},
-                ...instructions
-                  .filter(({id, active}) => active || id === boundProps.value)
-                  .map(({id, label}) => ({value: id, label})),
-              ]}
-              {...boundProps}
+          {field => (
+            <InstructionField
+              {...field}
+              clearLabel={t('shipmentForm.clientDefault')}
             />
           )}
         </FormField>
@@ -83,7 +44,7 @@ function VisitFields(): ReactElement {
           label={t('shipmentField.notes')}
           multiline
         />
-      </Card>
+      </FormCard>
     </Section>
   );
 }
@@ -101,7 +62,7 @@ export function ShipmentFields({
     <>
       {canEditField('addressText') && <VisitFields />}
       <Section title={t('shipmentForm.cargo')}>
-        <Card>
+        <FormCard>
           <Row align="flex-start">
             {CARGO_FIELDS.filter(canEditField).map(name => (
               <Column key={name} fill>
@@ -114,7 +75,7 @@ export function ShipmentFields({
               </Column>
             ))}
           </Row>
-        </Card>
+        </FormCard>
       </Section>
     </>
   );

@@ -3,11 +3,9 @@ import {shipmentEndpoints, type ShipmentFilter} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {downloadFile} from '@/shared/api/downloadFile';
-import {useAction} from '@/shared/api/mutationHooks';
+import {useFileSharing} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
 import type {ScreenProps} from '@/shared/navigation/screens';
-import {useServices} from '@/shared/services/AppServices';
 
 interface ShipmentListModel {
   filter: ShipmentFilter;
@@ -31,25 +29,20 @@ function useFilterState(): [ShipmentFilter, (filter: ShipmentFilter) => void] {
 
 export function useShipmentList(): ShipmentListModel {
   const {t} = useTranslation();
-  const services = useServices();
   const locale = useLocale();
   const {today} = useCompany();
   const [filter, setFilter] = useFilterState();
 
-  const exportAction = useAction(async () => {
-    const file = await downloadFile(
-      services,
-      shipmentEndpoints.export,
-      {query: {...filter, locale}},
-      `${t('shipmentList.exportFileName')}-${today}.xlsx`,
-    );
-    await services.device.sharing.shareFile(file);
-  });
+  const {shareFile, isSharing} = useFileSharing(shipmentEndpoints.export);
 
   return {
     filter,
     setFilter,
-    exportShipments: exportAction.mutate,
-    isExporting: exportAction.isPending,
+    exportShipments: () =>
+      shareFile({
+        input: {query: {...filter, locale}},
+        fileName: `${t('shipmentList.exportFileName')}-${today}.xlsx`,
+      }),
+    isExporting: isSharing,
   };
 }

@@ -1,7 +1,6 @@
 import {
   clientEndpoints,
   SHIPMENT_STATES,
-  SHIPMENT_TYPES,
   zoneEndpoints,
   type ShipmentFilter,
 } from '@tramo/domain';
@@ -9,13 +8,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
+import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {useListQuery} from '@/shared/api/queryHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
+import {DateSheet} from '@/shared/ui/DateSheet';
 import {FilterBar, FilterChip, OptionFilter} from '@/shared/ui/FilterBar';
 import {Row} from '@/shared/ui/layout';
-import {MonthCalendar} from '@/shared/ui/MonthCalendar';
-import {Sheet} from '@/shared/ui/Sheet';
 
 interface ShipmentFilterBarProps {
   filter: ShipmentFilter;
@@ -50,12 +49,12 @@ function DateFilter({
         }
         onPress={sheet.open}
       />
-      <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={label}>
-        <MonthCalendar
-          firstDate={serviceDate ?? today}
-          lastDate={serviceDate ?? today}
-          onSelect={date => selectDates({serviceDate: date})}
-        />
+      <DateSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={label}
+        value={serviceDate ?? today}
+        onChange={date => selectDates({serviceDate: date})}>
         <Row align="stretch">
           <Button
             fill
@@ -70,7 +69,7 @@ function DateFilter({
             onPress={() => selectDates({scope: 'today'})}
           />
         </Row>
-      </Sheet>
+      </DateSheet>
     </>
   );
 }
@@ -109,10 +108,7 @@ export function ShipmentFilterBar({
       />
       <OptionFilter
         label={t('shipmentField.type')}
-        options={SHIPMENT_TYPES.map(value => ({
-          value,
-          label: t(`shipmentType.${value}`),
-        }))}
+        options={listShipmentTypeOptions(t)}
         value={filter.type}
         onChange={type => onChange({type})}
       />

@@ -23,7 +23,7 @@ export function ShipmentListScreen(): ReactElement {
           <IconButton
             variant="header"
             icon="tray-arrow-down"
-            label={t('shipmentList.export')}
+            label={t('common.exportXlsx')}
             isBusy={isExporting}
             onPress={exportShipments}
           />

@@ -8,6 +8,7 @@ import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {translateError} from '@/shared/i18n/translateError';
+import {useLocale} from '@/shared/i18n/useLocale';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
 import {useServices} from '@/shared/services/AppServices';
 import {usePreference} from '@/shared/services/storeHooks';
@@ -24,7 +25,8 @@ interface SignIn {
 }
 
 export function useSignIn(): SignIn {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const locale = useLocale();
   const {api, offline, sessionStore} = useServices();
   const queuedProofCount = useStore(
     offline.proofQueue.store,
@@ -56,6 +58,6 @@ export function useSignIn(): SignIn {
     queuedProofCount,
     focusPassword: () => form.setFocus('password'),
     submitForm: () => void form.handleSubmit(signIn)(),
-    switchLanguage: () => setLanguage(i18n.language === 'es' ? 'en' : 'es'),
+    switchLanguage: () => setLanguage(locale === 'es' ? 'en' : 'es'),
   };
 }

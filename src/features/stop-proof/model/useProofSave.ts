@@ -84,7 +84,7 @@ export function useProofSave(
     });
     warningSheet.close();
     showToast(
-      t(saveMode === 'review' ? 'stopProof.savedForReview' : 'stopProof.saved'),
+      t(saveMode === 'review' ? 'stopProof.savedForReview' : 'common.saved'),
     );
     return true;
   }

@@ -41,7 +41,7 @@ export function BoxChecklist({
                 : undefined
             }
             trailing={joinDetails(
-              t('pickupStop.boxNumber', {number: box.number}),
+              t('shipment.boxNumber', {number: box.number}),
               collectedBox && formatTime(collectedBox.collectedAt),
             )}
             selection={{role: 'checkbox', isChecked: Boolean(collectedBox)}}

@@ -21,6 +21,6 @@ export function DraftImage({
     [kind, bytes],
   );
   return (
-    <Image source={source} aria-label={t(`stopProof.${kind}`)} style={style} />
+    <Image source={source} aria-label={t(`mediaKind.${kind}`)} style={style} />
   );
 }

@@ -3,12 +3,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextField} from '@/shared/ui/TextField';
 import type {StopProof} from '../model/useStopProof';
-import {ProofSection} from './ProofSection';
+import {InputSection} from './InputSection';
 
 export function NoteSection({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
   return (
-    <ProofSection
+    <InputSection
       title={t('stopProof.note')}
       error={proof.getInputError('note')}>
       <TextField
@@ -20,6 +20,6 @@ export function NoteSection({proof}: {proof: StopProof}): ReactElement {
         value={proof.draft.note}
         onChangeText={note => proof.updateDraft({note})}
       />
-    </ProofSection>
+    </InputSection>
   );
 }

@@ -11,7 +11,7 @@ import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {OpenSettingsButton} from '@/shared/ui/OpenSettingsButton';
 import {DraftImage} from './DraftImage';
-import {ProofSection, type ProofPartProps} from './ProofSection';
+import {InputSection, type ProofPartProps} from './InputSection';
 
 export function PhotoSection({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();
@@ -30,9 +30,9 @@ export function PhotoSection({visit, proof}: ProofPartProps): ReactElement {
   );
 
   return (
-    <ProofSection
-      title={t('stopProof.photo')}
-      detail={t(isRequired ? 'stopProof.required' : 'stopProof.optional')}
+    <InputSection
+      title={t('mediaKind.photo')}
+      detail={t(isRequired ? 'stopProof.required' : 'common.optional')}
       error={proof.getInputError('photoUrl')}>
       {proof.camera.isCameraDenied && (
         <Banner
@@ -65,7 +65,7 @@ export function PhotoSection({visit, proof}: ProofPartProps): ReactElement {
       ) : (
         cameraButton
       )}
-    </ProofSection>
+    </InputSection>
   );
 }
 

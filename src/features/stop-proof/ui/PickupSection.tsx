@@ -10,7 +10,7 @@ import {Row} from '@/shared/ui/layout';
 import {usePickupBoxes} from '../model/usePickupBoxes';
 import {BoxAssignmentSheet} from './BoxAssignmentSheet';
 import {BoxChecklist} from './BoxChecklist';
-import {ProofSection, type ProofPartProps} from './ProofSection';
+import {InputSection, type ProofPartProps} from './InputSection';
 
 export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();
@@ -54,7 +54,7 @@ export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
           title={t(`pickupStop.notice.${pickup.scanNotice}`)}
         />
       )}
-      <ProofSection
+      <InputSection
         title={t('pickupStop.boxes')}
         detail={t(
           isComplete ? 'pickupStop.allCollected' : 'pickupStop.tickHint',
@@ -68,7 +68,7 @@ export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
             pickup={pickup}
           />
         ))}
-      </ProofSection>
+      </InputSection>
       <BoxAssignmentSheet pickup={pickup} />
     </>
   );

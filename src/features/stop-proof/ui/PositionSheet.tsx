@@ -11,7 +11,7 @@ import {Column, Row} from '@/shared/ui/layout';
 import {Sheet} from '@/shared/ui/Sheet';
 import type {PositionWarning} from '../model/useProofSave';
 import {DistanceGauge} from './DistanceGauge';
-import type {ProofPartProps} from './ProofSection';
+import type {ProofPartProps} from './InputSection';
 
 const APPEARANCE = {
   warn: {tone: 'warning', icon: 'map-marker-alert'},

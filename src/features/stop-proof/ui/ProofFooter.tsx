@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
-import type {ProofPartProps} from './ProofSection';
+import type {ProofPartProps} from './InputSection';
 
 export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();

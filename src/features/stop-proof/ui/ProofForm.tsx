@@ -5,7 +5,7 @@ import type {Visit} from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {DriverParams} from '@/shared/navigation/driverParams';
-import {DiscardGuard} from '@/shared/ui/FormScreen';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
@@ -43,7 +43,7 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
           <IconButton
             variant="header"
             icon="phone-outline"
-            label={t('visit.call')}
+            label={t('common.call')}
             onPress={callRecipient}
           />
         )

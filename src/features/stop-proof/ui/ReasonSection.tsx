@@ -4,13 +4,13 @@ import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {useFailureReasons} from '../model/useFailureReasons';
 import type {StopProof} from '../model/useStopProof';
-import {ProofSection} from './ProofSection';
+import {InputSection} from './InputSection';
 
 export function ReasonSection({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
   const reasons = useFailureReasons();
   return (
-    <ProofSection
+    <InputSection
       title={t('stopProof.reason')}
       error={proof.getInputError('reason')}>
       <RowCard>
@@ -26,6 +26,6 @@ export function ReasonSection({proof}: {proof: StopProof}): ReactElement {
           />
         ))}
       </RowCard>
-    </ProofSection>
+    </InputSection>
   );
 }

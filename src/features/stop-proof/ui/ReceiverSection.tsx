@@ -6,7 +6,7 @@ import {joinDetails} from '@/shared/lib/joinDetails';
 import {Chip} from '@/shared/ui/Chip';
 import {Row} from '@/shared/ui/layout';
 import {TextField} from '@/shared/ui/TextField';
-import {ProofSection, type ProofPartProps} from './ProofSection';
+import {InputSection, type ProofPartProps} from './InputSection';
 
 export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
   }
 
   return (
-    <ProofSection
+    <InputSection
       title={t(`stopProof.receiver.${type}`)}
       detail={joinDetails(
         visit.stops.length > 1
@@ -70,7 +70,7 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
           autoFocus={hasRecipient && receiverName === ''}
         />
       )}
-    </ProofSection>
+    </InputSection>
   );
 }
 

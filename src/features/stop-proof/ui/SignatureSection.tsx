@@ -10,7 +10,7 @@ import {Button} from '@/shared/ui/Button';
 import {RowCard} from '@/shared/ui/Card';
 import {Row} from '@/shared/ui/layout';
 import {DraftImage} from './DraftImage';
-import {ProofSection, type ProofPartProps} from './ProofSection';
+import {InputSection, type ProofPartProps} from './InputSection';
 
 export function SignatureSection({
   visit,
@@ -36,9 +36,9 @@ export function SignatureSection({
   }
 
   return (
-    <ProofSection
-      title={t('stopProof.signature')}
-      detail={t(isRequired ? 'stopProof.required' : 'stopProof.optional')}
+    <InputSection
+      title={t('mediaKind.signature')}
+      detail={t(isRequired ? 'stopProof.required' : 'common.optional')}
       error={proof.getInputError('signatureUrl')}>
       <RowCard>
         {earlierSignature ? (
@@ -73,7 +73,7 @@ export function SignatureSection({
           />
         </Row>
       </RowCard>
-    </ProofSection>
+    </InputSection>
   );
 }
 

@@ -82,7 +82,6 @@ export const accounts = {
       waze: 'Waze',
     },
     operation: 'Operation',
-    rates: 'Rates',
     version: 'Tramo {{version}}',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',

@@ -34,8 +34,6 @@ export const companySettings = {
     notSet: 'Not set',
     readOnly: 'Only an administrator can change this.',
     noResultsMessage: 'Check the spelling or try another word.',
-    checkFields: 'Check the marked fields.',
-    saved: 'Saved',
     deleted: 'Deleted',
     deactivated: 'It is in use, so it was deactivated instead.',
     deleteTitle: 'Delete “{{name}}”?',
@@ -59,7 +57,6 @@ export const companySettings = {
       },
       phone: 'Phone',
       credentials: 'Sign-in',
-      returnPoint: 'Return point',
       endsAtDepot: 'Returns to the depot',
       returnPointHint: 'Routes are ordered to end near the return point.',
       openRoutes_one: 'This driver has {{count}} open route',
@@ -100,7 +97,6 @@ export const companySettings = {
       overlapTitle: 'Shares postal codes with {{names}}',
       overlapMessage: 'Those shipments go to the zone that was created first.',
       area: 'Area on the map',
-      optional: 'Optional',
     },
     instruction: {
       listTitle: 'Instructions',
@@ -119,8 +115,6 @@ export const companySettings = {
       requireSignature: 'Require a signature',
       requirements: 'Required at delivery',
       receiverName: 'Name',
-      photo: 'Photo',
-      signature: 'Signature',
     },
     failureReason: {
       listTitle: 'Failure reasons',
@@ -145,7 +139,6 @@ export const companySettings = {
     corners: 'Corners',
     cornersHint:
       'One latitude and longitude a line, in order around the area: 18.4655, -66.1057',
-    undo: 'Undo',
     clear: 'Clear area',
     removeCorner: 'Remove corner',
     editAsText: 'Edit as coordinates',

@@ -32,11 +32,9 @@ export const driver = {
     selected: 'Selected stop',
     retry: 'New attempt',
     formerSeq: 'was stop {{seq}}',
-    inReview: 'In review',
     pickupRequirements: 'Photo and signature',
     navigate: 'Navigate',
     navigateToAddress: 'Navigate by address',
-    call: 'Call',
     sendOnMyWay: 'Text that I am on my way',
     onMyWay: {
       delivery:
@@ -44,7 +42,6 @@ export const driver = {
       pickup:
         'Hello, this is {{driver}} from {{company}}. I am on my way to {{address}} for your pickup.',
     },
-    noApp: 'This phone has no app for that.',
     success: {delivery: 'Deliver', pickup: 'Pick up'},
     failure: {delivery: 'Failed', pickup: 'Failed'},
   },
@@ -58,18 +55,15 @@ export const driver = {
     otherPerson: 'Someone else',
     personName: "Person's name",
     reason: 'What happened?',
-    photo: 'Photo',
     takePhoto: 'Take photo',
     retakePhoto: 'Retake',
     photoReady: 'Photo ready',
     cameraDenied: 'Allow the camera to take the photo',
-    signature: 'Signature',
     signHere: 'Sign with a finger',
     signedBy: 'Signed by {{name}}',
     note: 'Note',
     notePlaceholder: 'Anything the office should know',
     required: 'Required',
-    optional: 'Optional',
     input: {
       receiverName: {
         name: 'name',
@@ -93,7 +87,6 @@ export const driver = {
     incomplete: 'Still missing: {{inputs}}.',
     saveAnyway: 'Save anyway',
     sendForReview: 'Send for review',
-    saved: 'Saved',
     savedForReview: 'Saved for the office to review',
     storageFailed:
       'Not saved. Free up space on the phone, then tap Save again.',
@@ -106,7 +99,6 @@ export const driver = {
     resumeScanning: 'Scan more boxes',
     tickHint: 'No label? Tick it by hand',
     allCollected: 'All collected',
-    boxNumber: 'Box {{number}}',
     unlabeled: 'Ticked by hand',
     extraBox: 'Extra box',
     addExtraBox: 'Add an extra box',

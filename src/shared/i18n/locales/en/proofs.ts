@@ -1,7 +1,6 @@
 export const proofs = {
+  mediaKind: {photo: 'Photo', signature: 'Signature'},
   proof: {
-    photo: 'Photo',
-    signature: 'Signature',
     title: {
       delivered: 'Proof of delivery',
       picked: 'Proof of pickup',

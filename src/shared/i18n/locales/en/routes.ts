@@ -40,7 +40,7 @@ export const routes = {
   pointEditor: {
     map: 'Location map',
     pin: 'Pin',
-    placeHint: 'Tap the map to place the pin',
+    tapHint: 'Tap the map to place the pin',
     dragHint: 'Tap the map, or hold and drag the pin',
     coordinates: 'Coordinates',
     hint: 'Type or paste coordinates or a map link.',
@@ -106,7 +106,6 @@ export const routes = {
   routeDetail: {
     title: 'Route',
     start: 'Start',
-    inReview: 'In review',
     formerSeq: 'Was stop {{seq}}',
     loadProgress_one: '{{loadedBoxCount}} of {{count}} box loaded',
     loadProgress_other: '{{loadedBoxCount}} of {{count}} boxes loaded',
@@ -193,8 +192,6 @@ export const routes = {
     precision: 'Precision',
     moved: 'Moved {{distance}}',
     previous: 'Previous',
-    call: 'Call',
-    undo: 'Undo',
     useProofPosition: 'Use the position of the {{date}} visit',
     farFromDepot: 'This is {{distance}} from the depot',
     farFromDepotAdvice:

@@ -159,7 +159,6 @@ export const settlements = {
       en: 'View the PDF in English',
       es: 'View the PDF in Spanish',
     },
-    exportXlsx: 'Export to Excel',
     exportXlsxHint: 'The lines and every stop.',
     close: 'Close settlement',
     closeHint: 'Closing assigns a number and locks the settlement.',

@@ -12,6 +12,7 @@ export const shipments = {
   },
   shipment: {
     noZone: 'No zone',
+    boxNumber: 'Box {{number}}',
     boxOfTotal: 'Box {{number}} of {{total}}',
   },
   shipmentSearch: {
@@ -24,7 +25,6 @@ export const shipments = {
     anyDate: 'Any date',
     todayScope: "Today's work",
     clearFilters: 'Clear filters',
-    export: 'Export to Excel',
     exportFileName: 'shipments',
     emptyTitle: 'No shipments yet',
     emptyMessage: "Import a client's file, or add one by hand.",
@@ -35,7 +35,6 @@ export const shipments = {
     attempts_other: '{{count}} attempts',
     proofFileName: 'Proof',
     viewProof: 'View PDF',
-    correctLocation: 'Correct location',
     printLabels: 'Print labels',
     receiveBox: 'Receive',
     openRoute: 'Open route',
@@ -45,7 +44,6 @@ export const shipments = {
     receivedBy: 'Received by {{name}}',
     handedOverBy: 'Handed over by {{name}}',
     failureReason: 'Reason: {{reason}}',
-    boxNumber: 'Box {{number}}',
   },
   boxState: {
     expected: 'Expected',
@@ -91,7 +89,6 @@ export const shipments = {
     editTitle: 'Edit shipment',
     destination: 'Who and where',
     cargo: 'Cargo',
-    instruction: 'Instruction',
     clientDefault: "The client's default",
     addressHint: 'Street, number and city',
     lockedTitle: 'Some details are locked',

@@ -46,7 +46,6 @@ export const warehouse = {
     lastAttemptNotice:
       'No attempts left. Hold it until a manager decides in Review.',
     confirmBox: 'Yes, receive it',
-    undo: 'Undo',
     undone: '{{barcode}} is no longer received.',
     progress: 'of {{total}} boxes received',
     remaining_one: '{{count}} left',
@@ -84,7 +83,6 @@ export const warehouse = {
   unmanifested: {
     create: 'Create unmanifested package',
     title: 'Unmanifested package',
-    optional: 'Optional',
     save: 'Save and receive',
   },
   receivingSummary: {

@@ -77,7 +77,6 @@ export const accounts: typeof en.accounts = {
     mapApp: 'App de mapas',
     mapApps: {system: 'La del teléfono', google: 'Google Maps', waze: 'Waze'},
     operation: 'Operación',
-    rates: 'Tarifas',
     version: 'Tramo {{version}}',
     signOut: 'Cerrar sesión',
     signOutTitle: '¿Cerrar sesión?',

@@ -36,8 +36,6 @@ export const companySettings: typeof en.companySettings = {
     notSet: 'Sin definir',
     readOnly: 'Solo un administrador puede cambiar esto.',
     noResultsMessage: 'Revisa lo que escribiste o prueba otra palabra.',
-    checkFields: 'Revisa los campos marcados.',
-    saved: 'Guardado',
     deleted: 'Se eliminó',
     deactivated: 'Está en uso, así que se desactivó.',
     deleteTitle: '¿Eliminar “{{name}}”?',
@@ -61,7 +59,6 @@ export const companySettings: typeof en.companySettings = {
       },
       phone: 'Teléfono',
       credentials: 'Acceso',
-      returnPoint: 'Punto de regreso',
       endsAtDepot: 'Regresa al almacén',
       returnPointHint:
         'Las rutas se ordenan para terminar cerca del punto de regreso.',
@@ -103,7 +100,6 @@ export const companySettings: typeof en.companySettings = {
       overlapTitle: 'Comparte códigos postales con {{names}}',
       overlapMessage: 'Esos envíos van a la zona que se creó primero.',
       area: 'Área en el mapa',
-      optional: 'Opcional',
     },
     instruction: {
       listTitle: 'Instrucciones',
@@ -122,8 +118,6 @@ export const companySettings: typeof en.companySettings = {
       requireSignature: 'Exigir firma',
       requirements: 'Se exige al entregar',
       receiverName: 'Nombre',
-      photo: 'Foto',
-      signature: 'Firma',
     },
     failureReason: {
       listTitle: 'Motivos de no entrega',
@@ -148,7 +142,6 @@ export const companySettings: typeof en.companySettings = {
     corners: 'Esquinas',
     cornersHint:
       'Una latitud y longitud por línea, en orden alrededor del área: 18.4655, -66.1057',
-    undo: 'Deshacer',
     clear: 'Borrar área',
     removeCorner: 'Quitar esquina',
     editAsText: 'Editar como coordenadas',

@@ -34,11 +34,9 @@ export const driver: typeof en.driver = {
     selected: 'Parada elegida',
     retry: 'Nuevo intento',
     formerSeq: 'era la parada {{seq}}',
-    inReview: 'En revisión',
     pickupRequirements: 'Foto y firma',
     navigate: 'Navegar',
     navigateToAddress: 'Navegar por dirección',
-    call: 'Llamar',
     sendOnMyWay: 'Avisar que voy en camino',
     onMyWay: {
       delivery:
@@ -46,7 +44,6 @@ export const driver: typeof en.driver = {
       pickup:
         'Hola, soy {{driver}}, de {{company}}. Voy en camino a {{address}} para tu recogida.',
     },
-    noApp: 'Este teléfono no tiene una app para eso.',
     success: {delivery: 'Entregar', pickup: 'Recoger'},
     failure: {delivery: 'No entregado', pickup: 'No recogido'},
   },
@@ -60,18 +57,15 @@ export const driver: typeof en.driver = {
     otherPerson: 'Otra persona',
     personName: 'Nombre de la persona',
     reason: '¿Qué pasó?',
-    photo: 'Foto',
     takePhoto: 'Tomar foto',
     retakePhoto: 'Repetir',
     photoReady: 'Foto lista',
     cameraDenied: 'Permite la cámara para tomar la foto',
-    signature: 'Firma',
     signHere: 'Firma con el dedo',
     signedBy: 'Firma de {{name}}',
     note: 'Nota',
     notePlaceholder: 'Algo que la oficina deba saber',
     required: 'Obligatoria',
-    optional: 'Opcional',
     input: {
       receiverName: {
         name: 'nombre',
@@ -93,7 +87,6 @@ export const driver: typeof en.driver = {
     incomplete: 'Todavía falta: {{inputs}}.',
     saveAnyway: 'Guardar de todos modos',
     sendForReview: 'Enviar a revisión',
-    saved: 'Guardado',
     savedForReview: 'Guardado para que lo revise la oficina',
     storageFailed:
       'No se guardó. Libera espacio en el teléfono y toca Guardar otra vez.',
@@ -106,7 +99,6 @@ export const driver: typeof en.driver = {
     resumeScanning: 'Escanear más cajas',
     tickHint: '¿Sin etiqueta? Márcala a mano',
     allCollected: 'Todas recogidas',
-    boxNumber: 'Caja {{number}}',
     unlabeled: 'Marcada a mano',
     extraBox: 'Caja adicional',
     addExtraBox: 'Agregar una caja adicional',

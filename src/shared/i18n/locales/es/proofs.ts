@@ -1,9 +1,8 @@
 import type * as en from '../en/proofs';
 
 export const proofs: typeof en.proofs = {
+  mediaKind: {photo: 'Foto', signature: 'Firma'},
   proof: {
-    photo: 'Foto',
-    signature: 'Firma',
     title: {
       delivered: 'Prueba de entrega',
       picked: 'Prueba de recogida',

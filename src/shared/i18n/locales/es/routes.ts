@@ -42,7 +42,7 @@ export const routes: typeof en.routes = {
   pointEditor: {
     map: 'Mapa de la ubicación',
     pin: 'Pin',
-    placeHint: 'Toca el mapa para poner el pin',
+    tapHint: 'Toca el mapa para poner el pin',
     dragHint: 'Toca el mapa, o mantén y arrastra el pin',
     coordinates: 'Coordenadas',
     hint: 'Escribe o pega coordenadas o un enlace de mapa.',
@@ -108,7 +108,6 @@ export const routes: typeof en.routes = {
   routeDetail: {
     title: 'Ruta',
     start: 'Inicio',
-    inReview: 'En revisión',
     formerSeq: 'Era la parada {{seq}}',
     loadProgress_one: '{{loadedBoxCount}} de {{count}} caja cargada',
     loadProgress_other: '{{loadedBoxCount}} de {{count}} cajas cargadas',
@@ -197,8 +196,6 @@ export const routes: typeof en.routes = {
     precision: 'Precisión',
     moved: 'Movido {{distance}}',
     previous: 'Anterior',
-    call: 'Llamar',
-    undo: 'Deshacer',
     useProofPosition: 'Usar el punto de la visita del {{date}}',
     farFromDepot: 'Está a {{distance}} del almacén',
     farFromDepotAdvice: 'Revisa el signo menos y que la latitud vaya primero.',

@@ -162,7 +162,6 @@ export const settlements: typeof en.settlements = {
     editRates: 'Editar tarifas',
     preview: 'Vista previa del PDF',
     viewInLanguage: {en: 'Ver el PDF en inglés', es: 'Ver el PDF en español'},
-    exportXlsx: 'Exportar a Excel',
     exportXlsxHint: 'Los conceptos y todas las paradas.',
     close: 'Cerrar liquidación',
     closeHint: 'Al cerrarla recibe un número y se bloquea.',

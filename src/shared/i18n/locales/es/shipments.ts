@@ -13,6 +13,7 @@ export const shipments: typeof en.shipments = {
   },
   shipment: {
     noZone: 'Sin zona',
+    boxNumber: 'Caja {{number}}',
     boxOfTotal: 'Caja {{number}} de {{total}}',
   },
   shipmentSearch: {
@@ -26,7 +27,6 @@ export const shipments: typeof en.shipments = {
     anyDate: 'Cualquier fecha',
     todayScope: 'Trabajo de hoy',
     clearFilters: 'Quitar filtros',
-    export: 'Exportar a Excel',
     exportFileName: 'envios',
     emptyTitle: 'Aún no hay envíos',
     emptyMessage: 'Importa el archivo de un cliente o añade uno a mano.',
@@ -37,7 +37,6 @@ export const shipments: typeof en.shipments = {
     attempts_other: '{{count}} intentos',
     proofFileName: 'Prueba',
     viewProof: 'Ver PDF',
-    correctLocation: 'Corregir ubicación',
     printLabels: 'Imprimir etiquetas',
     receiveBox: 'Recibir',
     openRoute: 'Abrir ruta',
@@ -47,7 +46,6 @@ export const shipments: typeof en.shipments = {
     receivedBy: 'Recibido por {{name}}',
     handedOverBy: 'Entregado por {{name}}',
     failureReason: 'Motivo: {{reason}}',
-    boxNumber: 'Caja {{number}}',
   },
   boxState: {
     expected: 'Por llegar',
@@ -93,7 +91,6 @@ export const shipments: typeof en.shipments = {
     editTitle: 'Editar envío',
     destination: 'Quién y dónde',
     cargo: 'Carga',
-    instruction: 'Instrucción',
     clientDefault: 'La predeterminada del cliente',
     addressHint: 'Calle, número y ciudad',
     lockedTitle: 'Algunos datos ya no se pueden cambiar',

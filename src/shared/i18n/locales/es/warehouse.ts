@@ -48,7 +48,6 @@ export const warehouse: typeof en.warehouse = {
     lastAttemptNotice:
       'No quedan intentos. Guárdala hasta que un gerente decida en Revisión.',
     confirmBox: 'Sí, recibirla',
-    undo: 'Deshacer',
     undone: '{{barcode}} ya no figura como recibida.',
     progress: 'de {{total}} cajas recibidas',
     remaining_one: 'Falta {{count}}',
@@ -86,7 +85,6 @@ export const warehouse: typeof en.warehouse = {
   unmanifested: {
     create: 'Crear paquete sin manifiesto',
     title: 'Paquete sin manifiesto',
-    optional: 'Opcional',
     save: 'Guardar y recibir',
   },
   receivingSummary: {

@@ -3,22 +3,22 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {
   PrecisionBadge,
   ShipmentStateBadge,
 } from '@/entities/shipment/ui/ShipmentBadges';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 
-export function ShipmentSummaryCard({
+export function ShipmentOverviewCard({
   shipment,
 }: {
   shipment: ShipmentDetail;
 }): ReactElement {
   const {t} = useTranslation();
-  const {formatWeight} = useFormatters();
+  const formatCargo = useCargoFormatter();
   const formatRelativeDate = useRelativeDateFormatter();
   const {route, attempts} = shipment;
 
@@ -26,11 +26,7 @@ export function ShipmentSummaryCard({
     <RowCard>
       <ListRow
         title={getShipmentTitle(shipment)}
-        subtitle={joinDetails(
-          t('counts.boxes', {count: shipment.boxCount}),
-          formatWeight(shipment.weightLb),
-          shipment.phone,
-        )}
+        subtitle={joinDetails(formatCargo(shipment), shipment.phone)}
         trailing={<ShipmentStateBadge state={shipment.state} />}
       />
       <ListRow

@@ -6,20 +6,7 @@ import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Row} from '@/shared/ui/layout';
 import {useSettlementFormatters} from '../model/useSettlementFormatters';
-
-interface AmountProps {
-  amount: string;
-  currency: string;
-}
-
-export function AmountText({amount, currency}: AmountProps): ReactElement {
-  const {formatAmount} = useSettlementFormatters();
-  return (
-    <AppText weight="bold" align="right">
-      {formatAmount(amount, currency)}
-    </AppText>
-  );
-}
+import type {AmountProps} from './AmountText';
 
 export function TotalCard({
   partyType,

@@ -9,18 +9,18 @@ export interface ProofPartProps {
   proof: StopProof;
 }
 
-interface ProofSectionProps {
+interface InputSectionProps {
   title: string;
   detail?: string;
   error: string | undefined;
   children: ReactNode;
 }
 
-export function ProofSection({
+export function InputSection({
   error,
   children,
   ...sectionProps
-}: ProofSectionProps): ReactElement {
+}: InputSectionProps): ReactElement {
   return (
     <Section {...sectionProps}>
       {error ? <FieldError message={error} /> : null}

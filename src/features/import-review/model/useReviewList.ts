@@ -11,15 +11,15 @@ import {usePagedQuery} from '@/shared/api/queryHooks';
 import type {QueryState} from '@/shared/ui/QueryView';
 import {isResentRow} from './rowErrors';
 
-export type ReviewItem = {key: string} & (
+export type ReviewListItem = {key: string} & (
   | {type: 'error'; error: ImportError}
   | {type: 'options'}
   | {type: 'previewToggle'}
   | {type: 'preview'; row: number; shipment: ShipmentPreview}
 );
 
-interface ReviewItems {
-  items: ReviewItem[];
+interface ReviewList {
+  items: ReviewListItem[];
   needsMapping: boolean;
   hasErrorItems: boolean;
   isPreviewOpen: boolean;
@@ -29,18 +29,18 @@ interface ReviewItems {
 }
 
 /** Lays out the review as one list: the errors, the file's options, then the valid rows. */
-export function useReviewItems({
+export function useReviewList({
   id,
   errors,
   columnMapping,
   validRowCount,
-}: ImportBatch): ReviewItems {
+}: ImportBatch): ReviewList {
   const needsMapping = listMissingFields(columnMapping).length > 0;
   const errorItems = useMemo(
     () =>
       (needsMapping ? [] : errors)
         .filter(error => !isResentRow(error))
-        .map((error): ReviewItem => ({
+        .map((error): ReviewListItem => ({
           type: 'error',
           key: `${error.row}-${error.field}`,
           error,
@@ -60,7 +60,7 @@ export function useReviewItems({
 
   const items = useMemo(() => {
     const previewItems = (previewRows ?? []).flatMap(
-      ({row, shipment}): ReviewItem[] =>
+      ({row, shipment}): ReviewListItem[] =>
         shipment ? [{type: 'preview', key: String(row), row, shipment}] : [],
     );
     return errorItems.concat(

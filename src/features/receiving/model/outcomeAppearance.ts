@@ -1,4 +1,8 @@
-import type {ReceivingKind, ReceivingResult} from '@tramo/domain';
+import {
+  isOutForDelivery,
+  type ReceivingKind,
+  type ReceivingResult,
+} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {Appearance} from '@/shared/ui/Badge';
 
@@ -44,4 +48,25 @@ export function getSortingTitle(
   return shipment.type === 'pickup'
     ? t('shipmentType.pickup')
     : (shipment.zoneName ?? t('shipment.noZone'));
+}
+
+export function getSortingNotice(
+  t: TFunction,
+  {outcome, kind, shipment}: ReceivingResult,
+  maxAttempts: number,
+): string | null {
+  const {attempts, extraAttempts, state} = shipment;
+  if (outcome === 'set_aside') {
+    return t('receiving.setAsideNotice');
+  }
+  if (isOutForDelivery(shipment)) {
+    return t('receiving.outNotice');
+  }
+  if (kind !== 'return' || state !== 'received' || attempts === 0) {
+    return null;
+  }
+  const limit = maxAttempts + extraAttempts;
+  return attempts < limit
+    ? t('receiving.attemptNotice', {attempts, limit})
+    : t('receiving.lastAttemptNotice');
 }

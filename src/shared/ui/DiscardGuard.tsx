@@ -1,0 +1,44 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from './ConfirmSheet';
+
+interface DiscardGuardProps {
+  isDirty: boolean;
+  /** True while a save or a delete is in flight, whose success leaves the screen without a question. */
+  isSaving: boolean;
+}
+
+/** Asks before the user leaves a screen with unsaved changes. */
+export function DiscardGuard({
+  isDirty,
+  isSaving,
+}: DiscardGuardProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  usePreventRemove(isDirty && !isSaving, ({data}) =>
+    setBlockedAction(data.action),
+  );
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      title={t('common.discardTitle')}
+      message={t('common.discardMessage')}
+      cancelLabel={t('common.keepEditing')}
+      confirmButton={{
+        variant: 'danger',
+        label: t('common.discard'),
+        onPress: () => blockedAction && navigation.dispatch(blockedAction),
+      }}
+    />
+  );
+}
