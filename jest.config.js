@@ -10,6 +10,15 @@ module.exports = {
     '@shopify/flash-list/jestSetup.js',
   ],
   setupFilesAfterEnv: ['./test/support/jest/setupTests.ts'],
+  moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
+  // Babel takes minutes on a cold cache, so it gets only the files that need it:
+  // Flow source, libraries with worklets, and tests, whose jest.mock() calls it hoists.
+  transform: {
+    'node_modules/(@?react-native|@gorhom/bottom-sheet|react-native-drawer-layout)/.+\\.(js|tsx?)$':
+      'babel-jest',
+    '\\.test\\.tsx?$': 'babel-jest',
+    '\\.(js|tsx?)$': './test/support/jest/esbuildTransformer.cjs',
+  },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|standard-navigation))',
   ],

@@ -18,14 +18,6 @@ beforeAll(async () => {
   company = await createTestCompany(realServer);
 });
 
-function interceptRequests(interceptRequest) {
-  return device => ({
-    ...device,
-    httpAdapter: config =>
-      interceptRequest(config.url, () => device.httpAdapter(config)),
-  });
-}
-
 function waitForEmptyQueue({device}) {
   return waitFor(async () =>
     expect(await device.storage.listKeys('proof-queue/')).toEqual([]),
@@ -117,11 +109,12 @@ test("a cold start offline has the route and the company's failure reasons", asy
 test('an uploaded stop stays done after a restart, before any new route response', async () => {
   let routeRequestCount = 0;
   const {app, restartApp, waitForProofs} = await startDriverApp(company, {
-    adaptDevice: interceptRequests((url, sendRequest) =>
-      url === '/assigned-routes' && ++routeRequestCount > 1
-        ? Promise.reject(new Error('Injected connection loss'))
-        : sendRequest(),
-    ),
+    adaptDevice: device =>
+      interceptRequests(device, ({url}, sendRequest) =>
+        url === '/assigned-routes' && ++routeRequestCount > 1
+          ? Promise.reject(new Error('Injected connection loss'))
+          : sendRequest(),
+      ),
   });
   await deliverToRecipient(app);
   await waitForProofs();
@@ -136,18 +129,19 @@ test('the changes that a batch of uploads announces cause no route request befor
   const urls = [];
   const {app, route} = await startDriverApp(company, {
     shipments: Array(5).fill({}),
-    adaptDevice: interceptRequests(async (url, sendRequest) => {
-      urls.push(url);
-      const response = await sendRequest();
-      if (url === '/proofs') {
-        app.device.push.emitMessage({
-          type: 'route_changed',
-          routeId: route.id,
-          driverId: route.driverId,
-        });
-      }
-      return response;
-    }),
+    adaptDevice: device =>
+      interceptRequests(device, async ({url}, sendRequest) => {
+        urls.push(url);
+        const response = await sendRequest();
+        if (url === '/proofs') {
+          app.device.push.emitMessage({
+            type: 'route_changed',
+            routeId: route.id,
+            driverId: route.driverId,
+          });
+        }
+        return response;
+      }),
   });
 
   await deliverToRecipient(app);

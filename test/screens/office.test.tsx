@@ -7,7 +7,11 @@ import {
   recordProof,
   uploadImage,
 } from '../support/builders';
-import {renderAppAs} from '../support/renderApp';
+import {
+  createTestDevice,
+  interceptRequests,
+  renderAppAs,
+} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
@@ -16,8 +20,8 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openShipment({trackingCode}) {
-  const app = await renderAppAs(company.dispatcher);
+async function openShipment({trackingCode}, device) {
+  const app = await renderAppAs(company.dispatcher, device);
   await app.fillField('Tracking code, name or address', trackingCode.slice(-5));
   await app.pressButton(new RegExp(trackingCode));
   return app;
@@ -34,6 +38,16 @@ async function createDeliveredShipment() {
     photoUrl: await uploadImage(company.driver),
   });
   return stop.shipment;
+}
+
+async function createShipmentByHand(trackingCode) {
+  const app = await renderAppAs(company.dispatcher);
+  await app.openMenuItem('Shipments');
+  await app.pressButton('New shipment');
+  await app.selectOption('Client', 'Acme');
+  await app.fillField('Tracking code', trackingCode);
+  await app.fillField('Address', '254 Calle Luna, San Juan');
+  await app.pressButton('Save');
 }
 
 describe('live updates', () => {
@@ -172,6 +186,57 @@ describe("a shipment's actions", () => {
     });
   });
 
+  test('a field that locks during an edit shows the refusal', async () => {
+    const shipment = await createShipment(company, {type: 'pickup'});
+    const app = await openShipment(shipment);
+    await app.pressButton('More actions');
+    await app.pressButton('Edit shipment');
+    await app.fillField('Boxes', '3');
+    await company.admin.request(shipmentEndpoints.cancel, {
+      params: shipment,
+      body: {reason: 'withdrawn'},
+    });
+    app.device.push.emitMessage({type: 'shipments_changed'});
+
+    await app.pressButton('Save');
+
+    await screen.findByText(/that detail can no longer change/);
+    expect(screen.getByLabelText('Boxes')).toHaveDisplayValue('3');
+  });
+
+  test('a save that ends after the user has gone back closes no other screen', async () => {
+    let releaseSave;
+    const saveRelease = new Promise(resolve => (releaseSave = resolve));
+    const shipment = await createShipment(company);
+    const app = await openShipment(
+      shipment,
+      interceptRequests(createTestDevice(), ({method}, sendRequest) =>
+        method === 'patch' ? saveRelease.then(sendRequest) : sendRequest(),
+      ),
+    );
+    await app.pressButton('More actions');
+    await app.pressButton('Edit shipment');
+    await app.pressButton('Save');
+    await screen.findByRole('button', {name: 'Save', busy: true});
+
+    await app.pressButton('Back');
+    releaseSave();
+
+    await screen.findByText('Shipment saved');
+    expect(
+      screen.getByRole('heading', {name: shipment.trackingCode}),
+    ).toBeOnTheScreen();
+  });
+
+  test('a tracking code that is in use is refused at its field', async () => {
+    await createShipment(company, {trackingCode: 'HAND-1'});
+
+    await createShipmentByHand('HAND-1');
+
+    await screen.findByText('Another shipment already uses the code HAND-1.');
+    expect(screen.getByText('Check the marked fields.')).toBeOnTheScreen();
+  });
+
   test('canceling shows the reason in the timeline', async () => {
     const app = await openShipment(await createShipment(company));
 
@@ -183,14 +248,7 @@ describe("a shipment's actions", () => {
   });
 
   test('a shipment created by hand opens its detail', async () => {
-    const app = await renderAppAs(company.dispatcher);
-    await app.openMenuItem('Shipments');
-    await app.pressButton('New shipment');
-
-    await app.selectOption('Client', 'Acme');
-    await app.fillField('Tracking code', 'HAND-1');
-    await app.fillField('Address', '254 Calle Luna, San Juan');
-    await app.pressButton('Save');
+    await createShipmentByHand('HAND-1');
 
     expect(
       await screen.findByRole('heading', {name: 'HAND-1'}),

@@ -23,17 +23,11 @@ async function openReceiving(device = createTestDevice()) {
 
 /** Returns a device whose receiving scans go through `interceptScan(sendRequest, code)`. */
 function createInterceptingDevice(interceptScan) {
-  const device = createTestDevice();
-  return {
-    ...device,
-    httpAdapter: config =>
-      config.url === '/receiving/scans'
-        ? interceptScan(
-            () => device.httpAdapter(config),
-            JSON.parse(config.data).code,
-          )
-        : device.httpAdapter(config),
-  };
+  return interceptRequests(createTestDevice(), ({url, data}, sendRequest) =>
+    url === '/receiving/scans'
+      ? interceptScan(sendRequest, JSON.parse(data).code)
+      : sendRequest(),
+  );
 }
 
 function waitForPrintedFiles(app, fileNames) {

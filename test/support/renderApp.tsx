@@ -18,6 +18,14 @@ export function createTestDevice(disk = new Map()) {
   });
 }
 
+function appendVisibleTexts(error) {
+  const texts = screen
+    .queryAllByText(/\w/)
+    .map(element => [element.props.children].flat().join(''));
+  error.message += `\nVisible texts: ${texts.join(' | ')}`;
+  return error;
+}
+
 /** Starts the whole app, and returns the actions of a user. Each press counts as one tap. */
 export function renderApp(server, device = createTestDevice()) {
   // A finite gcTime leaves timers that keep Jest from exiting.
@@ -36,13 +44,22 @@ export function renderApp(server, device = createTestDevice()) {
 
   /** Waits for an enabled control. While a sheet is open, only the top sheet can be pressed. */
   async function pressControl(role, name) {
-    const control = await waitFor(() => {
-      const openSheet = screen.queryAllByTestId('open-sheet').at(-1);
-      return (openSheet ? within(openSheet) : screen).getByRole(role, {
-        name,
-        disabled: false,
-      });
-    });
+    const control = await waitFor(
+      () => {
+        const openSheet = screen.queryAllByTestId('open-sheet').at(-1);
+        // getByRole would format the whole element tree for each failed attempt.
+        const controls = (
+          openSheet ? within(openSheet) : screen
+        ).queryAllByRole(role, {name, disabled: false});
+        if (controls.length !== 1) {
+          throw new Error(
+            `Expected 1 enabled control, found ${controls.length}: role=${role}, name=${name}`,
+          );
+        }
+        return controls[0];
+      },
+      {onTimeout: appendVisibleTexts},
+    );
     pressElement(control);
   }
 
@@ -77,6 +94,15 @@ export function renderApp(server, device = createTestDevice()) {
         {nativeEvent: {text: code}},
       );
     },
+  };
+}
+
+/** Returns a copy of `device` whose requests go through `interceptRequest(config, sendRequest)`. */
+export function interceptRequests(device, interceptRequest) {
+  return {
+    ...device,
+    httpAdapter: config =>
+      interceptRequest(config, () => device.httpAdapter(config)),
   };
 }
 

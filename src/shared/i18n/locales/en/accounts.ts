@@ -1,7 +1,4 @@
-import {companySettings} from './companySettings';
-
 export const accounts = {
-  ...companySettings,
   role: {
     admin: 'Administrator',
     manager: 'Manager',

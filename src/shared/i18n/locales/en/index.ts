@@ -1,6 +1,7 @@
 import type {ApiErrorCode} from '@/shared/api/ApiError';
 import {accounts} from './accounts';
 import {common} from './common';
+import {companySettings} from './companySettings';
 import {dashboard} from './dashboard';
 import {driver} from './driver';
 import {imports} from './imports';
@@ -14,6 +15,7 @@ import {warehouse} from './warehouse';
 export const en = {
   ...accounts,
   ...common,
+  ...companySettings,
   ...dashboard,
   ...driver,
   ...imports,

@@ -1,8 +1,6 @@
 import type * as en from '../en/accounts';
-import {companySettings} from './companySettings';
 
 export const accounts: typeof en.accounts = {
-  ...companySettings,
   role: {
     admin: 'Administrador',
     manager: 'Gerente',
