@@ -1,6 +1,4 @@
-type SerialQueue = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs its tasks one at a time, in call order. A failed task does not stop later ones. */
 export function createSerialQueue(): SerialQueue {

@@ -19,18 +19,20 @@ const servers = {
 
 const controlApp = express()
   .post('/:serverName/companies', express.json(), async (request, response) => {
-    await servers[request.params.serverName].createCompany(
-      request.body.company,
-      request.body.admin,
+    response.json(
+      await servers[request.params.serverName].createCompany(
+        request.body.company,
+        request.body.admin,
+      ),
     );
-    response.end();
   })
   .post('/:serverName/users', express.json(), async (request, response) => {
-    await servers[request.params.serverName].createUser(
-      request.body.companyId,
-      request.body.user,
+    response.json(
+      await servers[request.params.serverName].createUser(
+        request.body.companyId,
+        request.body.user,
+      ),
     );
-    response.end();
   });
 const controlPort = await startListening(
   http.createServer(controlApp),

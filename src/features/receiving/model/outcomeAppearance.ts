@@ -1,4 +1,5 @@
 import {
+  getAttemptLimit,
   isOutForDelivery,
   type ReceivingKind,
   type ReceivingResult,
@@ -55,7 +56,7 @@ export function getSortingNotice(
   {outcome, kind, shipment}: ReceivingResult,
   maxAttempts: number,
 ): string | null {
-  const {attempts, extraAttempts, state} = shipment;
+  const {attempts, state} = shipment;
   if (outcome === 'set_aside') {
     return t('receiving.setAsideNotice');
   }
@@ -65,7 +66,7 @@ export function getSortingNotice(
   if (kind !== 'return' || state !== 'received' || attempts === 0) {
     return null;
   }
-  const limit = maxAttempts + extraAttempts;
+  const limit = getAttemptLimit(shipment, maxAttempts);
   return attempts < limit
     ? t('receiving.attemptNotice', {attempts, limit})
     : t('receiving.lastAttemptNotice');

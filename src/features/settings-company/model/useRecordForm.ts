@@ -32,16 +32,16 @@ interface RecordFormOptions<
   onSaved?: (record: Item) => void;
 }
 
-export interface RecordRemoval {
+export interface RecordDeletion {
   /** Null for a new record. */
-  removeRecord: (() => void) | null;
+  deleteRecord: (() => void) | null;
 }
 
 export type RecordForm<Input extends FieldValues, Output> = ApiForm<
   Input,
   Output
 > &
-  RecordRemoval;
+  RecordDeletion;
 
 /** A form that creates a record, or changes or removes `record`. */
 export function useRecordForm<
@@ -68,7 +68,7 @@ export function useRecordForm<
       onSaved?.(savedRecord);
     },
   });
-  const removal = useApiMutation(endpoints.remove, {
+  const deletion = useApiMutation(endpoints.delete, {
     onSuccess({deleted}) {
       exitScreen(t(deleted ? 'records.deleted' : 'records.deactivated'));
     },
@@ -76,9 +76,9 @@ export function useRecordForm<
 
   return {
     ...form,
-    isSaving: form.isSaving || removal.isPending,
-    removeRecord: record
-      ? () => removal.mutate({params: {id: record.id}})
+    isSaving: form.isSaving || deletion.isPending,
+    deleteRecord: record
+      ? () => deletion.mutate({params: {id: record.id}})
       : null,
   };
 }

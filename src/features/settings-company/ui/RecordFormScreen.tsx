@@ -5,7 +5,7 @@ import type {FormSubmission} from '@/shared/api/useApiForm';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';
-import type {RecordRemoval} from '../model/useRecordForm';
+import type {RecordDeletion} from '../model/useRecordForm';
 import {
   SettingsFormScreen,
   type SettingsFormScreenProps,
@@ -18,8 +18,8 @@ interface RecordFormScreenProps extends Pick<
   kind: RecordKind;
   /** Undefined for a new record. */
   recordName: string | undefined;
-  form: FormSubmission & RecordRemoval;
-  removalWarning?: ReactNode;
+  form: FormSubmission & RecordDeletion;
+  deletionWarning?: ReactNode;
 }
 
 /** The form of one settings record, with Delete in its header. */
@@ -27,7 +27,7 @@ export function RecordFormScreen({
   kind,
   recordName,
   form,
-  removalWarning,
+  deletionWarning,
   readOnlyContent,
   children,
 }: RecordFormScreenProps): ReactElement {
@@ -41,7 +41,7 @@ export function RecordFormScreen({
       form={form}
       readOnlyContent={readOnlyContent}
       headerRight={
-        form.removeRecord && (
+        form.deleteRecord && (
           <IconButton
             variant="header"
             icon="trash-can-outline"
@@ -51,7 +51,7 @@ export function RecordFormScreen({
         )
       }>
       {children}
-      {form.removeRecord && (
+      {form.deleteRecord && (
         <ConfirmSheet
           isOpen={sheet.isOpen}
           onClose={sheet.close}
@@ -61,9 +61,9 @@ export function RecordFormScreen({
             variant: 'danger',
             label: t('common.delete'),
             isBusy: form.isSaving,
-            onPress: form.removeRecord,
+            onPress: form.deleteRecord,
           }}>
-          {removalWarning}
+          {deletionWarning}
         </ConfirmSheet>
       )}
     </SettingsFormScreen>

@@ -88,7 +88,7 @@ export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
       kind="user"
       recordName={user?.name}
       form={form}
-      removalWarning={openRouteWarning}
+      deletionWarning={openRouteWarning}
       readOnlyContent={user && <UserDetails user={user} />}>
       <FormCard>
         <FormTextField

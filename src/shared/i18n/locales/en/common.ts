@@ -6,7 +6,6 @@ export const common = {
     clear: 'Clear',
     close: 'Close',
     save: 'Save',
-    edit: 'Edit',
     delete: 'Delete',
     print: 'Print',
     share: 'Share',

@@ -18,7 +18,6 @@ export const proofs = {
     },
     notGiven: '(not given)',
     office: 'Office proof',
-    route: 'Route {{number}}',
     pickedBoxes: 'Boxes collected: {{count}} of {{expectedCount}} expected',
     distance: '{{distance}} from the destination',
     limit: 'Limit {{distance}}',

@@ -8,7 +8,6 @@ export const common: typeof en.common = {
     clear: 'Borrar',
     close: 'Cerrar',
     save: 'Guardar',
-    edit: 'Editar',
     delete: 'Eliminar',
     print: 'Imprimir',
     share: 'Compartir',

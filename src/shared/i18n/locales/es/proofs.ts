@@ -20,7 +20,6 @@ export const proofs: typeof en.proofs = {
     },
     notGiven: '(sin indicar)',
     office: 'Prueba de oficina',
-    route: 'Ruta {{number}}',
     pickedBoxes: 'Cajas recogidas: {{count}} de {{expectedCount}}',
     distance: 'A {{distance}} del destino',
     limit: 'Límite {{distance}}',
