@@ -81,9 +81,17 @@ const VIOLATION_QUERIES = {
   'a shipment counts its received and loaded boxes': selectShipments(`
     (received_box_count, loaded_box_count) <> (
       SELECT count(received_at), count(loaded_at) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
+
+  'a stop has the current values of its shipment': selectShipments(
+    hasRow(
+      'stops',
+      `(shipment_client_id, shipment_zone_id, shipment_box_count, shipment_loaded_box_count, shipment_weight_lb)
+       IS DISTINCT FROM (client_id, zone_id, box_count, loaded_box_count, weight_lb)`,
+    ),
+  ),
 };
 
-export interface InvariantViolation {
+interface InvariantViolation {
   invariant: keyof typeof VIOLATION_QUERIES;
   id: string;
 }

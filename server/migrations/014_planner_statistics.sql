@@ -14,3 +14,9 @@ BEGIN
   END LOOP;
 END
 $$;
+
+-- No statement filters on these columns, and an import can wait for ANALYZE.
+ALTER TABLE shipments
+  ALTER tracking_code SET STATISTICS 0, ALTER recipient_name SET STATISTICS 0, ALTER phone SET STATISTICS 0,
+  ALTER address_text SET STATISTICS 0, ALTER notes SET STATISTICS 0, ALTER lat SET STATISTICS 0,
+  ALTER lng SET STATISTICS 0, ALTER weight_lb SET STATISTICS 0, ALTER volume_ft3 SET STATISTICS 0;

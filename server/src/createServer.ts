@@ -18,7 +18,7 @@ const HTTP_TIMEOUTS_MS = {
   requestTimeout: 180_000,
 };
 
-export interface ApiServer {
+interface ApiServer {
   /** Resolves with the bound port. */
   startListening(host: string, port: number): Promise<number>;
   /** Resolves when the requests in flight have finished. */

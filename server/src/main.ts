@@ -3,8 +3,10 @@ import {parseSettings, runScript, runWithDatabase} from './cli/script.ts';
 import {closeDependencies, createDependencies} from './createDependencies.ts';
 import {createServer} from './createServer.ts';
 import {serverEnvironmentSchema} from './environment.ts';
+import {parseManifestTask} from './imports/parseManifest.ts';
 import {createLogger} from './lib/createLogger.ts';
 import {scheduleCleanup} from './system/deleteExpiredRecords.ts';
+import {preloadTask} from './workers/preloadTask.ts';
 
 runScript(async () => {
   const environment = parseSettings(serverEnvironmentSchema, process.env);
@@ -18,6 +20,7 @@ runScript(async () => {
     tokenSecret: environment.TOKEN_SECRET,
     logger,
   });
+  await preloadTask(dependencies.workerPool, parseManifestTask);
   const server = createServer({
     ...dependencies,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,

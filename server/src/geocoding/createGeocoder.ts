@@ -1,7 +1,6 @@
 import type {Company, Shipment, ShipmentLocation} from '@tramo/domain';
 import pLimit from 'p-limit';
 import type pg from 'pg';
-import {runTransaction} from '../db/runTransaction.ts';
 import {geocodeAddresses} from './geocodeAddresses.ts';
 import {findLocationCorrections} from './locationCorrections.ts';
 
@@ -21,23 +20,16 @@ export interface Geocoder {
   ): Promise<ShipmentLocation[]>;
 }
 
-function locateBatch(
-  pool: pg.Pool,
+async function locateBatch(
+  db: pg.Pool,
   {id: companyId, country}: GeocodedCompany,
   addresses: Address[],
 ): Promise<ShipmentLocation[]> {
-  return runTransaction(pool, async db => {
-    // Compiling these statements takes PostgreSQL longer than running them.
-    await db.query('SET LOCAL jit = off');
-    const corrections = await findLocationCorrections(
-      {db, companyId},
-      addresses,
-    );
-    const locations = await geocodeAddresses({db, country}, addresses);
-    return locations.map((location, index) => {
-      const correction = corrections[index];
-      return correction ? {...correction, precision: 'manual'} : location;
-    });
+  const corrections = await findLocationCorrections({db, companyId}, addresses);
+  const locations = await geocodeAddresses({db, country}, addresses);
+  return locations.map((location, index) => {
+    const correction = corrections[index];
+    return correction ? {...correction, precision: 'manual'} : location;
   });
 }
 

@@ -9,15 +9,17 @@ import {
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../context.ts';
 import {createPage, queryRow, queryRows} from '../db/query.ts';
+import {
+  HAS_MISSING_BOX,
+  HAS_NO_ATTEMPT_LEFT,
+} from '../shipments/holdConditions.ts';
 import {SELECT_SHIPMENTS} from '../shipments/shipmentQueries.ts';
 
 /** Matches what `assertShipmentsAreRoutable` accepts, for company $1 with maxAttempts $2. */
 const IS_ROUTABLE = `
   shipments.company_id = $1 AND is_open
   AND ((type = 'delivery' AND state = '${ROUTABLE_STATES.delivery}') OR (type = 'pickup' AND state = '${ROUTABLE_STATES.pickup}'))
-  AND attempts < $2 + extra_attempts
-  AND NOT EXISTS (
-    SELECT FROM boxes WHERE boxes.company_id = $1 AND shipment_id = shipments.id AND boxes.state = 'missing')`;
+  AND NOT ${HAS_NO_ATTEMPT_LEFT} AND NOT ${HAS_MISSING_BOX}`;
 
 /** Returns the zones by name, with the shipments that have no zone last. */
 export function listBoardZones(

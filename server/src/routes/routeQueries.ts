@@ -1,6 +1,5 @@
 import {
   groupBy,
-  requireRecord,
   type NewRoute,
   type Page,
   type Route,
@@ -12,11 +11,11 @@ import type {CompanyScope, RequestContext} from '../context.ts';
 import {
   createPage,
   executeStatement,
-  queryOptionalRow,
   queryRow,
   queryRows,
   queryRowsUnprepared,
 } from '../db/query.ts';
+import {queryRecord} from '../db/queryRecord.ts';
 import {listStopsOfRoutes} from '../stops/stopQueries.ts';
 
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
@@ -31,12 +30,11 @@ export const SELECT_ROUTE_SUMMARIES = `
            count(*) AS stop_count,
            count(*) FILTER (WHERE stops.state = 'done') AS done_stop_count,
            count(*) FILTER (WHERE stops.state = 'failed') AS failed_stop_count,
-           coalesce(sum(box_count), 0) AS total_box_count,
-           coalesce(sum(loaded_box_count), 0) AS loaded_box_count,
-           coalesce(sum(weight_lb), 0) AS weight_lb
+           coalesce(sum(shipment_box_count), 0) AS total_box_count,
+           coalesce(sum(shipment_loaded_box_count), 0) AS loaded_box_count,
+           coalesce(sum(shipment_weight_lb), 0) AS weight_lb
     FROM stops
-    JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
-    LEFT JOIN zones ON zones.company_id = $1 AND zones.id = zone_id
+    LEFT JOIN zones ON zones.company_id = $1 AND zones.id = shipment_zone_id
     WHERE stops.company_id = $1 AND route_id = routes.id AND stops.state NOT IN ('transferred', 'canceled')
   ) totals
   WHERE routes.company_id = $1`;
@@ -44,16 +42,16 @@ export const SELECT_ROUTE_SUMMARIES = `
 /** Matches the routes of the date $2, and earlier ones that are still open. */
 export const IS_ROUTE_OF_TODAY = `(routes.date = $2::date OR (routes.date < $2::date AND routes.state <> 'closed'))`;
 
-export async function getRouteSummary(
-  {db, companyId}: CompanyScope,
+export function getRouteSummary(
+  scope: CompanyScope,
   routeId: string,
 ): Promise<RouteSummary> {
-  const route = await queryOptionalRow<RouteSummary>(
-    db,
+  return queryRecord(
+    scope,
+    'route',
+    routeId,
     `${SELECT_ROUTE_SUMMARIES} AND routes.id = $2`,
-    [companyId, routeId],
   );
-  return requireRecord(route, 'route', routeId);
 }
 
 export async function getRoute(

@@ -31,8 +31,7 @@ function listDraftStatuses(
     db,
     `WITH open_route AS MATERIALIZED (
        SELECT date, driver_id || ARRAY(
-         SELECT DISTINCT (SELECT client_id FROM shipments WHERE company_id = $1 AND id = shipment_id)
-         FROM stops WHERE company_id = $1 AND route_id = routes.id
+         SELECT DISTINCT shipment_client_id FROM stops WHERE company_id = $1 AND route_id = routes.id
        ) AS party_ids
        FROM routes
        WHERE company_id = $1 AND state <> 'closed' AND date <= ANY($4::date[])

@@ -2,7 +2,7 @@ import {foldText} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {executeStatement} from '../db/query.ts';
 
-const MAX_SEARCH_WORD_COUNT = 8;
+const MAX_SEARCH_TERM_COUNT = 8;
 const PHONE_NUMBER = /^\+?[\d\s().-]{10,}$/;
 const NATIONAL_NUMBER_LENGTH = 10;
 
@@ -14,15 +14,15 @@ export function buildSearchPatterns(search: string): string[] {
     PHONE_NUMBER.test(search) &&
     digits.length >= NATIONAL_NUMBER_LENGTH &&
     /^[+(]|^\d{1,3}\D/.test(search);
-  const words = isPhoneNumber
+  const terms = isPhoneNumber
     ? [digits.slice(-NATIONAL_NUMBER_LENGTH)]
     : foldText(search)
         .split(/[\s,]+/)
         .filter(Boolean);
-  return words
-    .slice(0, MAX_SEARCH_WORD_COUNT)
+  return terms
+    .slice(0, MAX_SEARCH_TERM_COUNT)
     .map(
-      word => `%${word.replace(/[().'’-]/g, '').replace(/[\\%_]/g, '\\$&')}%`,
+      term => `%${term.replace(/[().'’-]/g, '').replace(/[\\%_]/g, '\\$&')}%`,
     );
 }
 

@@ -2,7 +2,7 @@ import {clientEndpoints} from '@tramo/domain';
 import {runCommand} from '@tramo/server/db/runCommand.ts';
 import {runTransaction} from '@tramo/server/db/runTransaction.ts';
 import {expect} from 'vitest';
-import {test} from '../support/apiTest.ts';
+import {test} from '../../support/apiTest.ts';
 
 test("commands that wait for one company's lock leave connections for another company", async ({
   server: {dependencies},

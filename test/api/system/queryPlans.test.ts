@@ -6,10 +6,10 @@ import {afterEach, beforeEach, expect, test} from 'vitest';
 import {
   createTemporaryDatabase,
   dropDatabase,
-} from '../../dev/server/databaseAdmin.ts';
-import {buildManifest, uploadFile} from '../support/manifestFiles.ts';
-import {startRealServer} from '../support/startRealServer.ts';
-import {createTestCompany} from '../support/testCompany.ts';
+} from '../../../dev/server/databaseAdmin.ts';
+import {buildManifest, uploadFile} from '../../support/builders.ts';
+import {startRealServer} from '../../support/startRealServer.ts';
+import {createTestCompany} from '../../support/testCompany.ts';
 
 // Plans depend on the statistics of the whole database, so each test has a database of its own.
 let databaseUrl;
