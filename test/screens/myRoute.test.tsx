@@ -7,7 +7,7 @@ import {
   startDriverApp,
   takePhoto,
 } from '../support/driverApp';
-import {renderAppAs} from '../support/renderApp';
+import {interceptRequests, renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 

@@ -4,7 +4,11 @@ import {
   createShipment,
   getShipment,
 } from '../support/builders';
-import {createTestDevice, renderAppAs} from '../support/renderApp';
+import {
+  createTestDevice,
+  interceptRequests,
+  renderAppAs,
+} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
