@@ -1,6 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {LOCALES} from '@tramo/domain';
-import {AppState} from 'react-native';
+import {subscribeToAppState} from '@/shared/lib/subscribeToAppState';
 import {startLiveUpdates} from '@/shared/live/startLiveUpdates';
 import type {AppServices} from '@/shared/services/AppServices';
 
@@ -47,11 +47,8 @@ export function connectServices(services: AppServices): () => void {
   } = services;
   applyLanguage(services);
 
-  const appStateSubscription = AppState.addEventListener('change', state =>
-    focusManager.setFocused(state === 'active'),
-  );
   const cleanups = [
-    () => appStateSubscription.remove(),
+    subscribeToAppState(state => focusManager.setFocused(state === 'active')),
     preferenceStore.subscribe(() => applyLanguage(services)),
     sessionStore.subscribe(({session}, previous) => {
       applyLanguage(services);

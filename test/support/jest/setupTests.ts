@@ -9,6 +9,11 @@ const LIBRARY_WARNINGS = [
 
 configure({asyncUtilTimeout: 20_000});
 
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+// The preset's version is a mock that records each of the React scheduler's calls.
+performance.now = Date.now;
+
 const consoleMessages = [];
 console.warn = console.error = (...values) =>
   consoleMessages.push(format(...values));
