@@ -4,7 +4,7 @@ import {routeSummarySchema} from '../routes/route.ts';
 import {boxSchema, shipmentSchema} from '../shipments/shipment.ts';
 
 /** The receiving summary counts every missing box, and names this many per client or driver. */
-export const MAX_LISTED_BOX_COUNT = 200;
+export const MAX_LISTED_BOX_COUNT = 50;
 
 /** A box that awaits a scan, with what it takes to look for it. */
 export const missingBoxSchema = z.object({
