@@ -152,6 +152,17 @@ describe('values', () => {
     expect(shipments[0].addressText).toBe('Calle Castillo 12');
   });
 
+  test('reads a Puerto Rico address as a US one', async () => {
+    const {shipments} = await parseFile(
+      buildCsv('Guía,Calle,Número,CP', 'A1,Calle Sol,12,901'),
+      {country: 'PR'},
+    );
+
+    expect(shipments).toMatchObject([
+      {addressText: '12 Calle Sol', postalCode: '00901'},
+    ]);
+  });
+
   test("flags a tracking code that equals another row's box barcode", async () => {
     const {errors} = await parseFile(
       buildCsv('Tracking,Address,Boxes', `A,${ADDRESS},2`, `a-2,${ADDRESS},1`),

@@ -1,4 +1,5 @@
 import {
+  clientEndpoints,
   dashboardEndpoints,
   instructionEndpoints,
   proofEndpoints,
@@ -94,6 +95,23 @@ test("names what the shipment's instruction requires and the proof lacks", async
     code: 'proof_incomplete',
     details: {fields: ['signatureUrl']},
   });
+});
+
+test("applies the client's default instruction to a shipment without one", async ({
+  company,
+}) => {
+  const {admin, client, driver} = company;
+  const instruction = await admin.request(instructionEndpoints.create, {
+    body: {label: 'Photo', requirePhoto: true},
+  });
+  await admin.request(clientEndpoints.update, {
+    params: client,
+    body: {defaultInstructionId: instruction.id},
+  });
+
+  const response = await sendProof(driver, await createDispatchedStop(company));
+
+  expect(response.body.error.details.fields).toEqual(['photoUrl']);
 });
 
 test('accepts a proof that met the distance limit at dispatch', async ({

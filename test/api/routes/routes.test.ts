@@ -2,10 +2,12 @@ import {routeEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
+  allowOneAttempt,
   closeRoute,
   createDispatchedRoute,
   createDraftRoute,
   createReceivedShipment,
+  createReturnedStop,
   createShipment,
   listBoxes,
   loadBoxes,
@@ -21,6 +23,15 @@ function sendNewRoute({dispatcher, driver, today}, shipment) {
 
 test('rejects a delivery that is not received', async ({company}) => {
   const response = await sendNewRoute(company, await createShipment(company));
+
+  expect(response.body.error.code).toBe('shipment_not_routable');
+});
+
+test('rejects a delivery that has no attempt left', async ({company}) => {
+  await allowOneAttempt(company);
+  const {shipment} = await createReturnedStop(company);
+
+  const response = await sendNewRoute(company, shipment);
 
   expect(response.body.error.code).toBe('shipment_not_routable');
 });
@@ -55,6 +66,16 @@ test('rejects an order that omits a stop', async ({company}) => {
   });
 
   expect(response.body.error.code).toBe('route_stops_changed');
+});
+
+test('rejects dispatch of an empty route', async ({company}) => {
+  const route = await createDraftRoute(company, {shipments: []});
+
+  const response = await company.dispatcher.send(routeEndpoints.dispatch, {
+    params: route,
+  });
+
+  expect(response.body.error.code).toBe('route_empty');
 });
 
 test('rejects dispatch while a box is not loaded', async ({company}) => {

@@ -2,10 +2,12 @@ import {shipmentEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
+  allowOneAttempt,
   createDispatchedRoute,
   createDispatchedStop,
   createDraftRoute,
   createReceivedShipment,
+  createReturnedStop,
   createShipment,
   createZone,
   DESTINATION,
@@ -182,6 +184,17 @@ describe('canceling', () => {
     expect((await sendCancellation(company.dispatcher, shipment)).status).toBe(
       403,
     );
+  });
+
+  test('a dispatcher cannot cancel a shipment that has no attempt left', async ({
+    company,
+  }) => {
+    await allowOneAttempt(company);
+    const {shipment} = await createReturnedStop(company);
+
+    const response = await sendCancellation(company.dispatcher, shipment);
+
+    expect(response.status).toBe(403);
   });
 
   test('cancels the pending stop', async ({company}) => {
