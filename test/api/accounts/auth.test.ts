@@ -21,7 +21,7 @@ function guessPasswords(company, {email}, guessCount) {
   );
 }
 
-test('rejects a wrong password with 401', async ({company}) => {
+test('refuses a wrong password with 401', async ({company}) => {
   const response = await sendLogin(company, {
     ...company.driver.credentials,
     password: 'incorrect',
@@ -33,7 +33,7 @@ test('rejects a wrong password with 401', async ({company}) => {
   });
 });
 
-test('rejects a disabled user with 403', async ({company}) => {
+test('refuses a disabled user with 403', async ({company}) => {
   const credentials = createCredentials();
   await company.admin.request(userEndpoints.create, {
     body: {name: 'Former', role: 'driver', active: false, ...credentials},

@@ -66,7 +66,7 @@ test('a password change needs the current password', async ({company}) => {
   });
 });
 
-test('rejects a new password of 9 characters', async ({company}) => {
+test('refuses a new password of 9 characters', async ({company}) => {
   const response = await sendPasswordChange(company.driver, {
     newPassword: '123456789',
   });

@@ -56,7 +56,7 @@ test('deleting a driver with a route deactivates the driver', async ({
   expect(result).toMatchObject({active: false, deleted: false});
 });
 
-test("rejects the email of another company's user in any letter case", async ({
+test("refuses the email of another company's user in any letter case", async ({
   server,
   company,
 }) => {

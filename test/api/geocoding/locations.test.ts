@@ -75,7 +75,7 @@ describe('a correction', () => {
     );
   });
 
-  test('rejects a latitude out of range', async ({company}) => {
+  test('refuses a latitude out of range', async ({company}) => {
     const response = await sendCorrection(
       company,
       await createShipment(company),

@@ -115,7 +115,7 @@ describe('CSV', () => {
     expect(errors).toEqual([[2, 'addressText', 'misaligned_row']]);
   });
 
-  test('rejects an unclosed quotation mark with its line', async () => {
+  test('refuses an unclosed quotation mark with its line', async () => {
     const file = buildCsv(HEADER, '', 'A1,"1 Sol,2', 'A2,"2 Sol",3');
 
     await expect(parseFile(file)).rejects.toMatchObject({

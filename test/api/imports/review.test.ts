@@ -185,7 +185,7 @@ test('remembers a mapping for its client only', async ({company}) => {
 test.for([
   ['too few columns', ['trackingCode']],
   ['a field in two columns', ['trackingCode', 'trackingCode']],
-])('rejects a mapping with %s', async ([, mapping], {company}) => {
+])('refuses a mapping with %s', async ([, mapping], {company}) => {
   const batch = await uploadFile(company, UNKNOWN_HEADERS_FILE);
 
   expect((await sendMapping(company, batch, mapping)).status).toBe(400);

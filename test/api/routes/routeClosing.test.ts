@@ -43,7 +43,7 @@ test('reschedules a failed pickup and counts the attempt', async ({
   ]);
 });
 
-test('rejects a route that is not dispatched', async ({company}) => {
+test('refuses a route that is not dispatched', async ({company}) => {
   const response = await company.dispatcher.send(routeEndpoints.close, {
     params: await createDraftRoute(company),
   });

@@ -45,7 +45,7 @@ describe('driver and date', () => {
     ).toMatchObject(body);
   });
 
-  test('reject a user who is not a driver', async ({company}) => {
+  test('refuse a user who is not a driver', async ({company}) => {
     const response = await company.dispatcher.send(routeEndpoints.update, {
       params: await createDraftRoute(company),
       body: {driverId: company.admin.user.id},
@@ -56,7 +56,7 @@ describe('driver and date', () => {
 });
 
 test.for(['update', 'delete', 'addStops', 'removeStop', 'restartLoading'])(
-  'rejects %s after dispatch',
+  'refuses %s after dispatch',
   async (name, {company}) => {
     const route = await createDispatchedRoute(company);
     const shipment = await createReceivedShipment(company);
@@ -84,7 +84,7 @@ describe('adding stops', () => {
     expect(listStopNumbers(result)).toEqual([2, 3]);
   });
 
-  test('rejects a pickup on a delivery route', async ({company}) => {
+  test('refuses a pickup on a delivery route', async ({company}) => {
     const pickup = await createShipment(company, {type: 'pickup'});
 
     const response = await company.dispatcher.send(routeEndpoints.addStops, {
@@ -140,7 +140,7 @@ describe('removing a stop', () => {
   });
 });
 
-test('rejects a new order after the first load scan', async ({company}) => {
+test('refuses a new order after the first load scan', async ({company}) => {
   const route = await createLoadedRoute(company);
 
   const response = await company.dispatcher.send(routeEndpoints.reorder, {

@@ -125,7 +125,7 @@ test.for([
       createDispatchedRoute(company, {driver, type: 'pickup'}),
   ],
   ["another driver's route", company => createDispatchedRoute(company)],
-])('rejects %s as the target', async ([, createTarget], {company, driver}) => {
+])('refuses %s as the target', async ([, createTarget], {company, driver}) => {
   const source = await createDispatchedRoute(company);
   const target = await createTarget(company, driver);
 
@@ -136,7 +136,7 @@ test.for([
   expect(body.error.code).toBe('invalid_transfer_target');
 });
 
-test("rejects the source's own driver", async ({company}) => {
+test("refuses the source's own driver", async ({company}) => {
   const {body} = await sendTransfer(
     company,
     await createDispatchedRoute(company),
@@ -158,7 +158,7 @@ test("reports another company's driver as absent", async ({
   ).toBe(404);
 });
 
-test('rejects a selection that holds a finished stop', async ({
+test('refuses a selection that holds a finished stop', async ({
   company,
   driver,
 }) => {

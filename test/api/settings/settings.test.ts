@@ -110,7 +110,7 @@ test('deleting a client with shipments deactivates the client', async ({
   });
 });
 
-test("rejects another company's instruction as a client's default", async ({
+test("refuses another company's instruction as a client's default", async ({
   server,
   company,
 }) => {

@@ -43,7 +43,7 @@ test("a removed zone's shipments move to the next zone that covers them", async 
   expect((await getShipment(company, shipment)).zoneId).toBe(newerZone.id);
 });
 
-test('rejects a default driver who is not a driver', async ({company}) => {
+test('refuses a default driver who is not a driver', async ({company}) => {
   const response = await company.admin.send(zoneEndpoints.create, {
     body: {name: 'Metro', defaultDriverId: company.dispatcher.user.id},
   });

@@ -56,13 +56,13 @@ test.for([
 );
 
 test.for(['-1', '0.00001', '1e3', '1234567890'])(
-  'rejects the amount %s',
+  'refuses the amount %s',
   async (amount, {company}) => {
     expect((await sendRate(company, {amount})).status).toBe(400);
   },
 );
 
-test("rejects a rate for another company's driver", async ({
+test("refuses a rate for another company's driver", async ({
   server,
   company,
 }) => {
@@ -71,7 +71,7 @@ test("rejects a rate for another company's driver", async ({
   expect((await sendRate(company, getDriverParty(driver))).status).toBe(404);
 });
 
-test('rejects a rate that shares a date with another of its unit', async ({
+test('refuses a rate that shares a date with another of its unit', async ({
   company,
 }) => {
   await createRate(company, {effectiveTo: '2027-01-10'});
@@ -81,7 +81,7 @@ test('rejects a rate that shares a date with another of its unit', async ({
   expect(response.body.error.code).toBe('rate_overlap');
 });
 
-test('rejects a second currency for a party', async ({company}) => {
+test('refuses a second currency for a party', async ({company}) => {
   await createRate(company, {currency: 'MXN'});
 
   const response = await sendRate(company, {unit: 'day', currency: 'USD'});
@@ -119,7 +119,7 @@ test('a change from a date ends the previous version the day before', async ({
   ]);
 });
 
-test('rejects a change from a date after the rate has ended', async ({
+test('refuses a change from a date after the rate has ended', async ({
   company,
 }) => {
   const rate = await createRate(company, {effectiveTo: '2026-06-30'});
@@ -160,7 +160,7 @@ test("a copy from a date keeps the target's rates before it", async ({
   ]);
 });
 
-test("rejects a copy to another company's driver", async ({
+test("refuses a copy to another company's driver", async ({
   server,
   company,
 }) => {

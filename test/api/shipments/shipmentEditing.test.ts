@@ -24,7 +24,7 @@ function sendCancellation(actor, shipment, body = {reason: 'withdrawn'}) {
   return actor.send(shipmentEndpoints.cancel, {params: shipment, body});
 }
 
-test("rejects a tracking code that equals another shipment's box barcode", async ({
+test("refuses a tracking code that equals another shipment's box barcode", async ({
   company,
 }) => {
   await createShipment(company, {trackingCode: 'AB', boxCount: 2});
