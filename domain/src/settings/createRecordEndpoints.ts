@@ -19,7 +19,6 @@ export interface RecordEndpoints<Item, Changes extends z.ZodType = z.ZodType> {
   get: RecordEndpoint<Item>;
   update: RecordEndpoint<Item> & {body: Changes};
   delete: RecordEndpoint<DeletionResult<Item>>;
-  remove: RecordEndpoint<DeletionResult<Item>>;
 }
 
 /** Declares GET, PATCH and DELETE on `path` for one kind of settings record. */
@@ -47,13 +46,6 @@ export function createRecordEndpoints<Item, Changes extends z.ZodType>(
       response: itemSchema,
     },
     delete: {
-      ...target,
-      method: 'delete',
-      summary: `Delete one ${resource}, or deactivate it when other records refer to it`,
-      permission: 'editSettings',
-      response: itemSchema.and(z.object({deleted: z.boolean()})),
-    },
-    remove: {
       ...target,
       method: 'delete',
       summary: `Delete one ${resource}, or deactivate it when other records refer to it`,
