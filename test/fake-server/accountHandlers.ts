@@ -20,8 +20,9 @@ export function addAccount({accounts, store}, fields) {
     ...userFields,
     companyId: store.company.id,
   });
-  accounts.push({user, password, store, tokens: new Set()});
-  return user;
+  const account = {user, password, store, tokens: new Set()};
+  accounts.push(account);
+  return account;
 }
 
 export function findAccountByToken(accounts, token) {
@@ -33,7 +34,7 @@ export function findAccountByToken(accounts, token) {
   return account;
 }
 
-function issueSession({user, store, tokens}) {
+export function issueSession({user, store, tokens}) {
   assertUserIsActive(user);
   const session = {
     accessToken: randomUUID(),
@@ -105,7 +106,7 @@ export const accountHandlers = [
     ({store}, {query: {role}}) =>
       createFilteredPage(store.users.listRecords(), {role}),
   ],
-  [userEndpoints.create, (context, {body}) => addAccount(context, body)],
+  [userEndpoints.create, (context, {body}) => addAccount(context, body).user],
   ...createSettingHandlers(failureReasonEndpoints, 'failureReasons'),
   ...createSettingHandlers(clientEndpoints, 'clients'),
   ...createSettingHandlers(instructionEndpoints, 'instructions'),

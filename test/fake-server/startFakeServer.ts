@@ -12,6 +12,7 @@ import {
   accountHandlers,
   addAccount,
   findAccountByToken,
+  issueSession,
 } from './accountHandlers.ts';
 import {dashboardHandlers} from './dashboardHandlers.ts';
 import {importHandlers} from './importHandlers.ts';
@@ -64,16 +65,17 @@ export async function startFakeServer() {
 
   return {
     url: `http://127.0.0.1:${await startListening(http.createServer(app), '127.0.0.1', 0)}`,
-    createCompany: (settings, admin) =>
-      addAccount(
-        {accounts, store: createCompanyStore(settings)},
-        {...admin, role: 'admin'},
-      ),
+    createCompany(settings, admin) {
+      const store = createCompanyStore(settings);
+      return issueSession(
+        addAccount({accounts, store}, {...admin, role: 'admin'}),
+      );
+    },
     createUser(companyId, user) {
       const {store} = accounts.find(
         account => account.user.companyId === companyId,
       );
-      return addAccount({accounts, store}, user);
+      return issueSession(addAccount({accounts, store}, user));
     },
   };
 }

@@ -1,12 +1,13 @@
 function connectToServer(name) {
   const urls = JSON.parse(process.env.TEST_SERVER_URLS);
 
-  function sendControlRequest(resource, body) {
-    return fetch(`${urls.control}/${name}/${resource}`, {
+  async function sendControlRequest(resource, body) {
+    const response = await fetch(`${urls.control}/${name}/${resource}`, {
       method: 'POST',
       headers: {'Content-Type': 'application/json'},
       body: JSON.stringify(body),
     });
+    return response.json();
   }
 
   return {

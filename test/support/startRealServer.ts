@@ -3,6 +3,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {hashSync} from '@node-rs/argon2';
 import {newUserSchema} from '@tramo/domain';
+import {issueSession} from '@tramo/server/auth/issueSession.ts';
 import {storeCompany} from '@tramo/server/companies/createCompany.ts';
 import {insertUser} from '@tramo/server/users/userQueries.ts';
 import {startLocalServer} from '../../dev/server/startLocalServer.ts';
@@ -21,17 +22,25 @@ export async function startRealServer(options) {
     clock: testClock,
     ...options,
   });
-  const {pool, clock} = server.dependencies;
+  const {dependencies} = server;
+  const {pool, clock} = dependencies;
   return {
     ...server,
-    createCompany: (company, admin) =>
-      storeCompany(pool, company, admin, hashAtMinimumCost(admin.password)),
-    createUser: (companyId, user) =>
-      insertUser(
+    /** Returns the admin's session. */
+    async createCompany(company, admin) {
+      const passwordHash = hashAtMinimumCost(admin.password);
+      const {id} = await storeCompany(pool, company, admin, passwordHash);
+      return issueSession(dependencies, pool, id);
+    },
+    /** Returns the user's session. */
+    async createUser(companyId, user) {
+      const {id} = await insertUser(
         {db: pool, companyId},
         newUserSchema.parse(user),
         hashAtMinimumCost(user.password),
-      ),
+      );
+      return issueSession(dependencies, pool, id);
+    },
     advanceTime: durationMs =>
       server.setTime(new Date(clock.now().getTime() + durationMs)),
     async stopServer() {

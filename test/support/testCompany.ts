@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {authEndpoints, clientEndpoints, userEndpoints} from '@tramo/domain';
+import {clientEndpoints} from '@tramo/domain';
 import {createHttpClient} from '../../dev/http/createHttpClient.ts';
 import {SAMPLE_DEPOT} from '../../dev/sample/streetGrid.ts';
 import {TEST_PASSWORD} from '../../dev/sample/testLogins.ts';
@@ -8,12 +8,8 @@ export function createCredentials() {
   return {email: `${randomUUID()}@test.example`, password: TEST_PASSWORD};
 }
 
-/** Returns an actor: an HTTP client that acts as the user, with the user's session and credentials. */
-async function signInActor(server, credentials) {
-  const session = await createHttpClient(server.url).request(
-    authEndpoints.login,
-    {body: credentials},
-  );
+/** An actor is an HTTP client that acts as a user, with the user's session and credentials. */
+function buildActor(server, credentials, session) {
   return {
     ...createHttpClient(server.url, () => session.accessToken),
     server,
@@ -26,7 +22,7 @@ async function signInActor(server, credentials) {
 /** Creates a company with one client, and an admin, a dispatcher and a driver who are signed in. */
 export async function createTestCompany(server, settings = {}) {
   const adminCredentials = createCredentials();
-  await server.createCompany(
+  const adminSession = await server.createCompany(
     {
       name: 'Test Courier',
       homeDepot: SAMPLE_DEPOT,
@@ -37,14 +33,17 @@ export async function createTestCompany(server, settings = {}) {
     },
     {name: 'Alma Admin', ...adminCredentials},
   );
-  const admin = await signInActor(server, adminCredentials);
+  const admin = buildActor(server, adminCredentials, adminSession);
 
   async function createActor(role, fields = {}) {
     const credentials = createCredentials();
-    await admin.request(userEndpoints.create, {
-      body: {name: `Test ${role}`, role, ...credentials, ...fields},
+    const session = await server.createUser(admin.user.companyId, {
+      name: `Test ${role}`,
+      role,
+      ...credentials,
+      ...fields,
     });
-    return signInActor(server, credentials);
+    return buildActor(server, credentials, session);
   }
 
   const [dispatcher, driver, client] = await Promise.all([

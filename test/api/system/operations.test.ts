@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {tmpdir} from 'node:os';
 import {
+  authEndpoints,
   clientEndpoints,
   importEndpoints,
   LIVE_CLOSE_CODES,
@@ -14,6 +15,7 @@ import {deleteExpiredRecords} from '@tramo/server/system/deleteExpiredRecords.ts
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {WebSocket} from 'ws';
 import {startServerProcess} from '../../../bench/support/startServerProcess.ts';
+import {createHttpClient} from '../../../dev/http/createHttpClient.ts';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -105,13 +107,18 @@ test('SIGTERM lets a request in flight finish', async () => {
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: tmpdir(),
   });
-  const company = await createTestCompany({...server, url: serverProcess.url});
+  const company = await createTestCompany(server);
+  const {accessToken} = await createHttpClient(serverProcess.url).request(
+    authEndpoints.login,
+    {body: company.admin.credentials},
+  );
+  const admin = createHttpClient(serverProcess.url, () => accessToken);
 
   // Holding the company's lock keeps the request in flight until the server has stopped listening.
   const {response, exit} = await runTransaction(
     server.dependencies.pool,
     async () => {
-      const pendingResponse = company.admin.send(clientEndpoints.create, {
+      const pendingResponse = admin.send(clientEndpoints.create, {
         body: {name: 'Globex'},
       });
       await expect
