@@ -6,16 +6,15 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {ROUTE_STATE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {SHIPMENT_STATE_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import type {ColorName} from '@/shared/theme/palettes';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import type {Appearance} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
-import {Row} from '@/shared/ui/layout';
-import {Metric} from '@/shared/ui/Metric';
 import {Section} from '@/shared/ui/Section';
 import {Touchable} from '@/shared/ui/Touchable';
 import {useDashboardLinks} from '../model/useDashboardLinks';
@@ -25,6 +24,38 @@ function getCountColor(count: number, {tone}: Appearance): ColorName {
     return 'muted';
   }
   return tone === 'neutral' ? 'text' : tone;
+}
+
+interface CountCellProps {
+  count: number;
+  label: string;
+  appearance: Appearance;
+  columnCount: number;
+  onPress: () => void;
+}
+
+function CountCell({
+  count,
+  label,
+  appearance,
+  columnCount,
+  onPress,
+}: CountCellProps): ReactElement {
+  const {formatNumber} = useFormatters();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.cell, {width: `${Math.floor(100 / columnCount)}%`}]}>
+      <AppText
+        size="subtitle"
+        weight="bold"
+        align="center"
+        color={getCountColor(count, appearance)}>
+        {formatNumber(count)}
+        <AppText size="caption" color="muted">{`\n${label}`}</AppText>
+      </AppText>
+    </Touchable>
+  );
 }
 
 export function ShipmentCountsSection({
@@ -47,20 +78,14 @@ export function ShipmentCountsSection({
       onDetailPress={openShipments}>
       <Card flush style={styles.grid}>
         {states.map(state => (
-          <Touchable
+          <CountCell
             key={state}
+            count={counts[state]}
+            label={t(`shipmentState.${state}`)}
+            appearance={SHIPMENT_STATE_APPEARANCE[state]}
+            columnCount={3}
             onPress={() => openShipments(state)}
-            style={styles.shipmentCell}>
-            <Metric
-              size="subtitle"
-              value={counts[state]}
-              label={t(`shipmentState.${state}`)}
-              color={getCountColor(
-                counts[state],
-                SHIPMENT_STATE_APPEARANCE[state],
-              )}
-            />
-          </Touchable>
+          />
         ))}
       </Card>
     </Section>
@@ -76,30 +101,22 @@ export function RouteCounts({
   const {openRoutes} = useDashboardLinks();
 
   return (
-    <Row gap="xs" align="stretch">
+    <View style={styles.grid}>
       {ROUTE_STATES.map(state => (
-        <Touchable
+        <CountCell
           key={state}
-          aria-label={`${counts[state]} ${t(`routeState.${state}`)}`}
+          count={counts[state]}
+          label={t(`routeState.${state}`)}
+          appearance={ROUTE_STATE_APPEARANCE[state]}
+          columnCount={ROUTE_STATES.length}
           onPress={() => openRoutes(state)}
-          style={styles.routeCell}>
-          <AppText
-            size="subtitle"
-            weight="bold"
-            color={getCountColor(counts[state], ROUTE_STATE_APPEARANCE[state])}>
-            {counts[state]}
-          </AppText>
-          <AppText size="caption" color="muted" align="center">
-            {t(`routeState.${state}`)}
-          </AppText>
-        </Touchable>
+        />
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', paddingLeft: SPACING.lg},
-  shipmentCell: {width: '33.3%', minHeight: 44, justifyContent: 'center'},
-  routeCell: {flex: 1, alignItems: 'center', paddingVertical: SPACING.sm},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.xs},
+  cell: {paddingVertical: SPACING.xs},
 });
