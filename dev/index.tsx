@@ -20,7 +20,8 @@ async function main(): Promise<void> {
 
   // A sheet's text input calls these functions, which react-native-web lacks.
   Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.activeElement,
+    currentlyFocusedInput: () =>
+      document.querySelector('input:focus, textarea:focus'),
   });
   for (const {prototype} of [HTMLInputElement, HTMLTextAreaElement]) {
     Object.assign(prototype, {
