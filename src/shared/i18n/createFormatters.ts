@@ -37,11 +37,11 @@ export function createFormatters(localeTag: string): Formatters {
     localeTag,
     formatNumber: value => numberFormat.format(value),
     formatWeight: weightLb =>
-      `${numberFormat.format(weightLb >= 100 ? Math.round(weightLb) : weightLb)} lb`,
+      `${numberFormat.format(weightLb >= 100 ? Math.round(weightLb) : weightLb)}\u00a0lb`,
     formatDistance: distanceM =>
       distanceM < 1000
-        ? `${Math.round(distanceM)} m`
-        : `${numberFormat.format(Math.round(distanceM / 100) / 10)} km`,
+        ? `${Math.round(distanceM)}\u00a0m`
+        : `${numberFormat.format(Math.round(distanceM / 100) / 10)}\u00a0km`,
     formatTime: createDateFormatter({hour: 'numeric', minute: '2-digit'}),
     formatShortDate: createDateFormatter({month: 'short', day: 'numeric'}),
     formatLongDate: createDateFormatter({

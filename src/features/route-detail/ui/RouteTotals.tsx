@@ -77,6 +77,7 @@ function RouteProgress({route}: {route: Route}): ReactElement {
           failedStopCount > 0 &&
             t('routeDetail.failedCount', {count: failedStopCount}),
         ),
+        tone: 'success' as const,
         value: doneStopCount,
         failedValue: failedStopCount,
         max: stopCount,

@@ -4,8 +4,6 @@ import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDate
 import {formatStopCount} from '@/entities/route/model/routeAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** Returns a function that gives the detail line of a route: "Luis Ortega · Today · 24 stops". */
 export function useRouteDescriber(): (route: RouteSummary) => string {
   const {t} = useTranslation();
@@ -14,6 +12,6 @@ export function useRouteDescriber(): (route: RouteSummary) => string {
     joinDetails(
       route.driverName,
       formatRelativeDate(route.date),
-      formatStopCount(t, route).replace(' ', NO_BREAK_SPACE),
+      formatStopCount(t, route),
     );
 }

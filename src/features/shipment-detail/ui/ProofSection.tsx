@@ -47,7 +47,6 @@ export function ProofSection({
           <Button
             fill
             variant="outline"
-            icon="cancel"
             label={t('voidProof.action')}
             onPress={voidSheet.open}
           />

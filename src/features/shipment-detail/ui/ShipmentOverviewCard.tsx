@@ -26,7 +26,7 @@ export function ShipmentOverviewCard({
     <RowCard>
       <ListRow
         title={getShipmentTitle(shipment)}
-        subtitle={joinDetails(formatCargo(shipment), shipment.phone)}
+        subtitle={`${formatCargo(shipment)}\n${shipment.phone}`.trim()}
         trailing={<ShipmentStateBadge state={shipment.state} />}
       />
       <ListRow

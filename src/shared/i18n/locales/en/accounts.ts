@@ -56,7 +56,7 @@ export const accounts = {
       client: 'A business whose packages you carry.',
       zone: 'Groups packages into routes.',
       driver: 'Signs in to this app to deliver.',
-      import: 'Your client’s Excel, CSV or JSON.',
+      import: "Your client's Excel, CSV or JSON.",
     },
   },
   settings: {
@@ -74,7 +74,7 @@ export const accounts = {
     },
     mapApp: 'Map app',
     mapApps: {
-      system: 'The phone’s default',
+      system: "The phone's default",
       google: 'Google Maps',
       waze: 'Waze',
     },

@@ -40,13 +40,14 @@ export const common = {
     nextMonth: 'Next month',
     ofTotal: 'of {{total}}',
   },
+  // A no-break space keeps each number on the same line as its noun.
   counts: {
-    shipments_one: '{{count}} shipment',
-    shipments_other: '{{count}} shipments',
-    boxes_one: '{{count}} box',
-    boxes_other: '{{count}} boxes',
-    stops_one: '{{count}} stop',
-    stops_other: '{{count}} stops',
+    shipments_one: '{{count}}\u00a0shipment',
+    shipments_other: '{{count}}\u00a0shipments',
+    boxes_one: '{{count}}\u00a0box',
+    boxes_other: '{{count}}\u00a0boxes',
+    stops_one: '{{count}}\u00a0stop',
+    stops_other: '{{count}}\u00a0stops',
   },
   menu: {
     Dashboard: 'Dashboard',

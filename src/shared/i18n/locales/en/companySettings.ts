@@ -23,11 +23,11 @@ export const companySettings = {
     limit: 'Limit (meters)',
     effectTitle: 'What the driver sees',
     effects: {
-      warn: 'More than {{limit}} m from the destination, the app shows the distance and asks to confirm. The delivery is saved and marked as out of range.',
+      warn: 'More than {{limit}} m from the destination, the app shows the distance and asks to confirm. The delivery is saved and marked as beyond the limit.',
       block:
         'More than {{limit}} m from the destination, the app shows the distance and does not save. The driver can move closer or send the delivery for review.',
     },
-    note: 'A failed stop is never blocked. The distance is measured to the stop’s pin, so correct imprecise pins before dispatch.',
+    note: "A failed stop is never blocked. The distance is measured to the stop's pin, so correct imprecise pins before dispatch.",
   },
   records: {
     name: 'Name',

@@ -54,7 +54,7 @@ export const imports = {
     blankChoice: {
       type: 'Same as the file',
       zone: 'By address',
-      instruction: "The client's usual one",
+      instruction: "The client's default",
     },
   },
   importReview: {

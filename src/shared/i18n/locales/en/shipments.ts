@@ -31,8 +31,8 @@ export const shipments = {
   },
   shipmentDetail: {
     title: 'Shipment',
-    attempts_one: '{{count}} attempt',
-    attempts_other: '{{count}} attempts',
+    attempts_one: '{{count}} failed attempt',
+    attempts_other: '{{count}} failed attempts',
     proofFileName: 'Proof',
     viewProof: 'View PDF',
     printLabels: 'Print labels',

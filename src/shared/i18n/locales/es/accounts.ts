@@ -52,7 +52,7 @@ export const accounts: typeof en.accounts = {
       import: 'Importa tu primer archivo',
     },
     hints: {
-      depot: 'Revisa su punto en el mapa y guarda.',
+      depot: 'Revisa su pin en el mapa y guarda.',
       client: 'Un negocio cuyos paquetes llevas.',
       zone: 'Agrupa los paquetes en rutas.',
       driver: 'Entra a esta app para entregar.',

@@ -43,12 +43,12 @@ export const common: typeof en.common = {
     ofTotal: 'de {{total}}',
   },
   counts: {
-    shipments_one: '{{count}} envío',
-    shipments_other: '{{count}} envíos',
-    boxes_one: '{{count}} caja',
-    boxes_other: '{{count}} cajas',
-    stops_one: '{{count}} parada',
-    stops_other: '{{count}} paradas',
+    shipments_one: '{{count}}\u00a0envío',
+    shipments_other: '{{count}}\u00a0envíos',
+    boxes_one: '{{count}}\u00a0caja',
+    boxes_other: '{{count}}\u00a0cajas',
+    stops_one: '{{count}}\u00a0parada',
+    stops_other: '{{count}}\u00a0paradas',
   },
   menu: {
     Dashboard: 'Panel',

@@ -25,11 +25,11 @@ export const companySettings: typeof en.companySettings = {
     limit: 'Límite (metros)',
     effectTitle: 'Lo que ve el chofer',
     effects: {
-      warn: 'A más de {{limit}} m del destino, la app muestra la distancia y pide confirmar. La entrega se guarda marcada como fuera de rango.',
+      warn: 'A más de {{limit}} m del destino, la app muestra la distancia y pide confirmar. La entrega se guarda marcada como fuera del límite.',
       block:
         'A más de {{limit}} m del destino, la app muestra la distancia y no guarda. El chofer puede acercarse o enviar la entrega a revisión.',
     },
-    note: 'Una parada fallida nunca se bloquea. La distancia se mide hasta el punto de la parada: corrige los puntos imprecisos antes de despachar.',
+    note: 'Una parada fallida nunca se bloquea. La distancia se mide hasta el pin de la parada: corrige las ubicaciones imprecisas antes de despachar.',
   },
   records: {
     name: 'Nombre',
@@ -55,7 +55,7 @@ export const companySettings: typeof en.companySettings = {
         admin: 'Todo, incluidos los ajustes y el cierre de liquidaciones',
         manager: 'Operación, revisión, tarifas y borradores de liquidación',
         dispatcher: 'Importación, recepción y rutas',
-        driver: 'Solo sus rutas y sus estados de cuenta',
+        driver: 'Solo sus rutas y sus liquidaciones',
       },
       phone: 'Teléfono',
       credentials: 'Acceso',

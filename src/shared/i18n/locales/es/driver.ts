@@ -101,7 +101,7 @@ export const driver: typeof en.driver = {
     allCollected: 'Todas recogidas',
     unlabeled: 'Marcada a mano',
     extraBox: 'Caja adicional',
-    addExtraBox: 'Agregar una caja adicional',
+    addExtraBox: 'Añadir una caja adicional',
     notice: {
       repeated: 'Esa caja ya está recogida',
       invalid: 'Ese código no es de una caja',
@@ -149,7 +149,7 @@ export const driver: typeof en.driver = {
     block: {
       title: 'Muy lejos para guardar',
       message:
-        'Acércate y mide otra vez. Si el punto del mapa está mal, envía la prueba a revisión.',
+        'Acércate y mide otra vez. Si el pin está mal, envía la prueba a revisión.',
     },
     no_fix: {
       title: 'No se sabe dónde estás',

@@ -55,7 +55,7 @@ export const imports: typeof en.imports = {
     blankChoice: {
       type: 'Igual que el archivo',
       zone: 'Según la dirección',
-      instruction: 'La habitual del cliente',
+      instruction: 'La predeterminada del cliente',
     },
   },
   importReview: {
@@ -102,7 +102,7 @@ export const imports: typeof en.imports = {
       damaged_number:
         'La hoja de cálculo lo convirtió en número y pudo perder dígitos. Escríbelo, o pide al cliente que exporte la columna como Texto.',
       ambiguous_number:
-        '¿Miles o decimales? Quita el separador (1234) o agrega un cero (1.2340).',
+        '¿Miles o decimales? Quita el separador (1234) o añade un cero (1.2340).',
       spreadsheet_error:
         'La fórmula de esta celda no tiene resultado. Escribe el valor.',
       misaligned_row: 'Esta fila tiene más celdas que el encabezado.',

@@ -33,8 +33,8 @@ export const shipments: typeof en.shipments = {
   },
   shipmentDetail: {
     title: 'Envío',
-    attempts_one: '{{count}} intento',
-    attempts_other: '{{count}} intentos',
+    attempts_one: '{{count}} intento fallido',
+    attempts_other: '{{count}} intentos fallidos',
     proofFileName: 'Prueba',
     viewProof: 'Ver PDF',
     printLabels: 'Imprimir etiquetas',

@@ -41,7 +41,7 @@ export const warehouse: typeof en.warehouse = {
     zone: 'Zona',
     boxQuestion: '¿Caja {{number}} de {{total}}?',
     outNotice:
-      'Este envío está en ruta. Si recibes la caja, su parada queda como no visitada.',
+      'Este envío está en ruta. Si recibes la caja, su parada queda como no intentada.',
     setAsideNotice:
       'Esta caja no debería estar aquí. Avisa a un gerente; el escaneo quedó en su historial.',
     attemptNotice: 'Lleva {{attempts}} de {{limit}} intentos',
