@@ -36,6 +36,10 @@ export function createPreviewPhone(page) {
     async signOut() {
       await openMenuItem('Settings');
       await pressControl('button', 'Sign out');
+      await screen
+        .getByRole('dialog')
+        .getByRole('button', {name: 'Sign out'})
+        .click();
     },
     /** Types into the focused element, as a keyboard-wedge scanner does. */
     async scanCodes(codes) {
