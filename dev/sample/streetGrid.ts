@@ -116,7 +116,7 @@ function getGridPoint(
   };
 }
 
-export interface GridAddress extends LatLng {
+interface GridAddress extends LatLng {
   houseNumber: string;
   street: string;
   postalCode: string;
@@ -134,7 +134,7 @@ export function listGridAddresses(neighborhood: Neighborhood): GridAddress[] {
   );
 }
 
-export interface GridStreet {
+interface GridStreet {
   name: string | null;
   from: LatLng;
   to: LatLng;
