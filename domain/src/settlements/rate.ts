@@ -76,9 +76,11 @@ export const rateEndpoints = {
   listParties: {
     method: 'get',
     path: '/parties',
-    summary: 'List the clients and drivers that can have rates, by name',
+    summary: 'List the clients and drivers by name, each with its rates',
     permission: 'editBilling',
-    response: z.object({items: z.array(partySchema)}),
+    response: z.object({
+      items: z.array(partySchema.extend({rates: z.array(rateSchema)})),
+    }),
   },
   list: {
     method: 'get',

@@ -1,13 +1,13 @@
 import {rateEndpoints} from '@tramo/domain';
 import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
 import {copyRates} from './copyRates.ts';
-import {listParties} from './partyQueries.ts';
+import {listRatedParties} from './listRatedParties.ts';
 import {deleteRate, getRate, listRates} from './rateQueries.ts';
 import {addRateVersion, createRate, updateRate} from './saveRate.ts';
 
 export const rateRouter = [
   handleEndpoint(rateEndpoints.listParties, async context => ({
-    items: await listParties(context),
+    items: await listRatedParties(context),
   })),
 
   handleEndpoint(rateEndpoints.list, (context, {query}) =>

@@ -1,11 +1,5 @@
-import {
-  groupBy,
-  RATE_UNITS,
-  rateEndpoints,
-  type Party,
-  type Rate,
-} from '@tramo/domain';
-import {useApiQuery, useListQuery} from '@/shared/api/queryHooks';
+import {RATE_UNITS, rateEndpoints, type Party, type Rate} from '@tramo/domain';
+import {useApiQuery} from '@/shared/api/queryHooks';
 import type {QueryState} from '@/shared/ui/QueryView';
 
 interface RatedParty {
@@ -21,25 +15,18 @@ function compareRates(first: Rate, second: Rate): number {
   );
 }
 
-function attachRates(parties: Party[], rates: Rate[]): RatedParty[] {
-  const ratesByPartyId = groupBy(
-    [...rates].sort(compareRates),
-    rate => rate.partyId,
-  );
-  return parties.map(party => ({
-    party,
-    rates: ratesByPartyId.get(party.partyId) ?? [],
-  }));
-}
-
 export function useRatedParties(): QueryState<RatedParty[]> {
-  const parties = useApiQuery(rateEndpoints.listParties, {});
-  const rates = useListQuery(rateEndpoints.list, {query: {}});
+  const {data, error, isFetching, refetch} = useApiQuery(
+    rateEndpoints.listParties,
+    {},
+  );
   return {
-    data:
-      parties.data && rates.data && attachRates(parties.data.items, rates.data),
-    error: parties.error ?? rates.error,
-    isFetching: parties.isFetching || rates.isFetching,
-    refetch: () => Promise.all([parties.refetch(), rates.refetch()]),
+    data: data?.items.map(({rates, ...party}) => ({
+      party,
+      rates: [...rates].sort(compareRates),
+    })),
+    error,
+    isFetching,
+    refetch,
   };
 }
