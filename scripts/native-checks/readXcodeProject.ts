@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {project, type ProjectObject} from 'xcode';
 
-export interface XcodeProject {
+interface XcodeProject {
   /** The source files, resources and build scripts that the project references. */
   filePaths: string[];
   /** The names of the files that the build copies into the app. */

@@ -1,6 +1,7 @@
 import type {WorkerPool} from './createWorkerPool.ts';
 import {defineWorkerTask} from './workerTask.ts';
 
+/** @public The worker imports it by name. */
 export async function loadModule(moduleUrl: string): Promise<void> {
   await import(moduleUrl);
 }

@@ -53,7 +53,7 @@ function OfflineBanner(): ReactElement | null {
   );
 }
 
-export interface ScreenLayoutProps extends ScreenHeaderProps, ScreenFrameProps {
+interface ScreenLayoutProps extends ScreenHeaderProps, ScreenFrameProps {
   /** Replaces the offline banner below the header. */
   banner?: ReactNode;
 }
