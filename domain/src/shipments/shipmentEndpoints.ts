@@ -35,6 +35,8 @@ const shipmentDetailSchema = shipmentWithBoxesSchema
         seq: z.int(),
       })
       .nullable(),
+    /** The shipment's instruction, or else its client's default. */
+    instructionLabel: z.string().nullable(),
     isSettled: z.boolean(),
   })
   .meta({id: 'ShipmentDetail'});

@@ -1,4 +1,4 @@
-import type {ShipmentDetail} from '@tramo/domain';
+import type {Shipment, ShipmentDetail} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
 import {queryOptionalRow} from '../db/query.ts';
 import {listProofsOfShipment} from '../proofs/proofQueries.ts';
@@ -23,12 +23,28 @@ function findCurrentRoute(
   );
 }
 
+async function findInstructionLabel(
+  {db, companyId}: CompanyScope,
+  {instructionId, clientId}: Shipment,
+): Promise<string | null> {
+  const instruction = await queryOptionalRow<{label: string}>(
+    db,
+    `SELECT label FROM instructions
+     WHERE company_id = $1
+       AND id = coalesce($2, (SELECT default_instruction_id FROM clients WHERE company_id = $1 AND id = $3))`,
+    [companyId, instructionId, clientId],
+  );
+  return instruction?.label ?? null;
+}
+
 export async function getShipmentDetail(
   scope: CompanyScope,
   shipmentId: string,
 ): Promise<ShipmentDetail> {
+  const shipment = await getShipment(scope, shipmentId);
   return {
-    ...(await getShipment(scope, shipmentId)),
+    ...shipment,
+    instructionLabel: await findInstructionLabel(scope, shipment),
     events: await listShipmentEvents(scope, shipmentId),
     proofs: await listProofsOfShipment(scope, shipmentId),
     route: (await findCurrentRoute(scope, shipmentId)) ?? null,

@@ -1,4 +1,8 @@
-import {shipmentEndpoints} from '@tramo/domain';
+import {
+  clientEndpoints,
+  instructionEndpoints,
+  shipmentEndpoints,
+} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -32,6 +36,22 @@ test("refuses a tracking code that equals another shipment's box barcode", async
   await expect(
     createShipment(company, {trackingCode: ' ab-2'}),
   ).rejects.toThrow('code_in_use');
+});
+
+test("a shipment without an instruction shows its client's default", async ({
+  company,
+}) => {
+  const {id} = await company.admin.request(instructionEndpoints.create, {
+    body: {label: 'Photo at the door'},
+  });
+  await company.admin.request(clientEndpoints.update, {
+    params: company.client,
+    body: {defaultInstructionId: id},
+  });
+
+  expect((await createShipment(company)).instructionLabel).toBe(
+    'Photo at the door',
+  );
 });
 
 describe('editing', () => {

@@ -60,7 +60,11 @@ export function VisitCard({
             {shipment.addressText}
           </AppText>
           <AppText>
-            {joinDetails(shipment.recipientName, shipment.postalCode)}
+            {joinDetails(
+              shipment.recipientName,
+              !shipment.addressText.includes(shipment.postalCode) &&
+                shipment.postalCode,
+            )}
           </AppText>
           {visit.stops.map(stop => (
             <AppText key={stop.id} size="small" color="muted">

@@ -46,6 +46,12 @@ export function ShipmentOverviewCard({
         )}
         trailing={formatRelativeDate(route?.date ?? shipment.serviceDate)}
       />
+      {shipment.instructionLabel ? (
+        <ListRow
+          title={t('records.instruction.label')}
+          subtitle={shipment.instructionLabel}
+        />
+      ) : null}
       {shipment.notes ? (
         <ListRow title={t('shipmentField.notes')} subtitle={shipment.notes} />
       ) : null}
