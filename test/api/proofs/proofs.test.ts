@@ -191,3 +191,11 @@ test("a driver lists no other driver's proofs", async ({company}) => {
 
   expect((await otherDriver.request(proofEndpoints.list)).items).toEqual([]);
 });
+
+test('a delivery takes no pickup proof', async ({company}) => {
+  const stop = await createDispatchedStop(company);
+
+  const {body} = await sendProof(company.driver, stop, {kind: 'picked'});
+
+  expect(body.error.code).toBe('proof_kind_mismatch');
+});

@@ -12,7 +12,14 @@ import {apiRouter} from '@tramo/server/apiRouter.ts';
 import {runTransaction} from '@tramo/server/db/runTransaction.ts';
 import {createLogger} from '@tramo/server/lib/createLogger.ts';
 import {deleteExpiredRecords} from '@tramo/server/system/deleteExpiredRecords.ts';
-import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {WebSocket} from 'ws';
 import {startServerProcess} from '../../../bench/support/startServerProcess.ts';
 import {createHttpClient} from '../../../dev/http/createHttpClient.ts';
@@ -176,4 +183,28 @@ describe('the cleanup', () => {
   ])('after %i days leaves %j', async (dayCount, expectedCounts) => {
     expect(await countRowsAfterCleanup(dayCount)).toEqual(expectedCounts);
   });
+});
+
+test('an unreachable database gives 503 without its error text', async () => {
+  const stoppedServer = await startRealServer({databaseUrl});
+  await stoppedServer.stopServer();
+  const unreachableUrl = `postgres://${new URL(stoppedServer.url).host}/tramo`;
+  const {url, stopServer} = await startRealServer({
+    databaseUrl: unreachableUrl,
+    logger: createLogger('silent'),
+  });
+  onTestFinished(stopServer);
+
+  const response = await fetch(`${url}/health`);
+
+  expect([response.status, await response.json()]).toEqual([
+    503,
+    {
+      error: {
+        code: 'service_unavailable',
+        message: expect.not.stringContaining('ECONNREFUSED'),
+        details: {},
+      },
+    },
+  ]);
 });

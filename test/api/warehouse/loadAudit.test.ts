@@ -4,6 +4,7 @@ import {test} from '../../support/apiTest.ts';
 import {
   createDispatchedRoute,
   createDraftRoute,
+  createReceivedShipment,
   getRoute,
   getShipment,
   listBoxes,
@@ -169,4 +170,15 @@ describe('leaving a stop behind', () => {
 
     expect(body.error.code).toBe('invalid_route_state');
   });
+});
+
+test('a received box that is on no route cannot be loaded', async ({
+  company,
+}) => {
+  const route = await createDraftRoute(company);
+  const {trackingCode} = await createReceivedShipment(company);
+
+  const {body} = await sendLoadScan(company.dispatcher, route, trackingCode);
+
+  expect(body.error.code).toBe('box_not_on_route');
 });
