@@ -10,7 +10,6 @@ module.exports = {
     '@shopify/flash-list/jestSetup.js',
   ],
   setupFilesAfterEnv: ['./test/support/jest/setupTests.ts'],
-  moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
   // Babel takes minutes on a cold cache, so it gets only the files that need it:
   // Flow source, libraries with worklets, and tests, whose jest.mock() calls it hoists.
   transform: {

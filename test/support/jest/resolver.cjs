@@ -1,5 +1,15 @@
+const {join} = require('node:path');
 const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveWorklets = require('react-native-worklets/jest/resolver');
+
+const SOURCE_DIRECTORY = join(__dirname, '../../../src');
+
+/** Expands the `@/` path alias of tsconfig.json. */
+function expandAlias(request) {
+  return request.startsWith('@/')
+    ? join(SOURCE_DIRECTORY, request.slice(2))
+    : request;
+}
 
 // bottom-sheet's CommonJS build touches every React Native export on import, so Jest reads its source as Metro does.
 function selectPackageEntry(manifest) {
@@ -9,7 +19,7 @@ function selectPackageEntry(manifest) {
 }
 
 module.exports = (request, options) =>
-  resolveWorklets(request, {
+  resolveWorklets(expandAlias(request), {
     ...options,
     defaultResolver: (path, workletOptions) =>
       resolveReactNative(path, {

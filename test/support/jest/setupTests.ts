@@ -31,3 +31,8 @@ afterEach(() => {
     );
   expect(unexpectedMessages).toEqual([]);
 });
+
+// A Reanimated animation keeps requesting frames after its view unmounts, which keeps the worker from exiting.
+afterAll(() => {
+  globalThis.requestAnimationFrame = () => 0;
+});
