@@ -24,7 +24,10 @@ export async function closeRoute(
   if (failPendingStops) {
     await failUnattemptedStops(context, route, getPendingStops(route));
   }
-  await returnFailedShipments(context, await getRoute(context, routeId));
+  await returnFailedShipments(
+    context,
+    failPendingStops ? await getRoute(context, routeId) : route,
+  );
   await updateRouteState(context, routeId, 'closed');
   publishRouteChange(context, route);
   return getRoute(context, routeId);
