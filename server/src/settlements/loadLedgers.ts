@@ -116,9 +116,16 @@ export async function loadLedgers(
   );
   const lateWork = work.filter(item => item.isLate);
   const voidedWork = lateWork.filter(item => item.reversedNumber);
-  const settledUnits = await listSettledUnits(scope, lateWork);
-  const remainingWork = await listRemainingWork(scope, voidedWork);
-  const settledLines = await listSettledLines(scope, voidedWork);
+  const hasLateWork = lateWork.length > 0;
+  const settledUnits = hasLateWork
+    ? await listSettledUnits(scope, lateWork)
+    : [];
+  const remainingWork = hasLateWork
+    ? await listRemainingWork(scope, voidedWork)
+    : [];
+  const settledLines = hasLateWork
+    ? await listSettledLines(scope, voidedWork)
+    : [];
 
   const ratesByPartyId = groupBy(rates, rate => rate.partyId);
   const workByIndex = groupBy(work, item => item.index);

@@ -1,7 +1,6 @@
 import {
   getElement,
   requireRecord,
-  settlementSchema,
   type Page,
   type Settlement,
   type SettlementQuery,
@@ -21,16 +20,15 @@ async function buildSettlements(
 ): Promise<Settlement[]> {
   const drafts = rows.filter(row => row.state === 'draft');
   const computedDrafts = await computeDrafts(context, drafts);
-  return rows.map(row =>
-    // Parsing drops the fields of the row that the API does not have.
-    settlementSchema.parse({
-      ...row,
-      warnings: [],
-      unratedStopCount: 0,
-      overlappedSettlement: null,
-      ...computedDrafts[drafts.indexOf(row)]?.preview,
-    }),
-  );
+  return rows.map(row => ({
+    warnings: [],
+    unratedStopCount: 0,
+    overlappedSettlement: null,
+    ...row,
+    ...computedDrafts[drafts.indexOf(row)]?.preview,
+    // The API has adjustments only as lines.
+    adjustments: undefined,
+  }));
 }
 
 /** To a driver, every settlement but their own closed ones is absent. */
