@@ -13,6 +13,7 @@ export function ClientField(props: RecordFieldProps): ReactElement {
   return (
     <RecordField
       label={t('party.client')}
+      placeholder={t('party.chooseClient')}
       icon="domain"
       emptyMessage={t('party.noClients')}
       query={query}

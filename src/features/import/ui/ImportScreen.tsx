@@ -41,7 +41,6 @@ export function ImportScreen(): ReactElement {
         header={
           <>
             <ClientField
-              placeholder={t('import.chooseClient')}
               hint={t('import.explanation')}
               value={upload.clientId}
               onChange={upload.chooseClient}

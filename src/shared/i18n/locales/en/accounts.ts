@@ -8,6 +8,7 @@ export const accounts = {
   party: {
     client: 'Client',
     driver: 'Driver',
+    chooseClient: 'Choose a client',
     noClients:
       'There are no clients yet. An administrator adds them in Settings.',
     noDrivers:

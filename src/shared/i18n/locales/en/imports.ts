@@ -3,7 +3,6 @@ import {shipments} from './shipments';
 export const imports = {
   import: {
     title: 'Import shipments',
-    chooseClient: 'Choose a client',
     chooseFile: 'Choose a file',
     chooseSheet: 'Choose a sheet',
     explanation:

@@ -61,7 +61,7 @@ export const proofs = {
     itemCount_other: '{{count}} items need a decision',
     emptyTitle: 'Nothing to review',
     emptyMessage:
-      'Doubtful proofs, missing boxes and shipments without attempts show up here.',
+      'Doubtful proofs, missing boxes and shipments with no attempts left show up here.',
     resolvedTitle: 'Resolved',
     resolvedMessage: 'This item no longer needs a decision.',
     readOnly: 'A manager or an administrator decides on this item.',

@@ -107,7 +107,7 @@ export const settlements = {
       lastMonth: 'Last month',
     },
     sinceLastClose: 'Since the last close',
-    lastCloseUntil: 'Last close – {{date}}',
+    lastCloseUntil: 'From the last close to {{date}}',
     chooseDates: 'Choose dates',
     calendarHint: 'Tap the first day, then the last.',
     apply: 'Use {{period}}',

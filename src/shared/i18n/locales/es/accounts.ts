@@ -10,6 +10,7 @@ export const accounts: typeof en.accounts = {
   party: {
     client: 'Cliente',
     driver: 'Chofer',
+    chooseClient: 'Elige un cliente',
     noClients: 'Aún no hay clientes. Un administrador los añade en Ajustes.',
     noDrivers: 'Aún no hay choferes. Un administrador los añade en Ajustes.',
   },

@@ -152,7 +152,7 @@ export const driver: typeof en.driver = {
         'Acércate y mide otra vez. Si el pin está mal, envía la prueba a revisión.',
     },
     no_fix: {
-      title: 'No se sabe dónde estás',
+      title: 'No se encontró tu ubicación',
       message:
         'Sal al aire libre y mide otra vez, o envía la prueba sin ubicación para que la revise la oficina.',
     },
@@ -165,7 +165,7 @@ export const driver: typeof en.driver = {
   uploads: {
     pending_one: '{{count}} prueba por subir',
     pending_other: '{{count}} pruebas por subir',
-    offlineEmpty: 'Sigue trabajando. Todo queda en el teléfono.',
+    offlineEmpty: 'Sigue trabajando. Nada se pierde.',
     offlineQueued: 'Todo subirá cuando vuelva la señal.',
     retryingMessage: 'Nada se pierde. Tramo sigue intentando.',
     refused_one: '{{count}} prueba necesita atención',

@@ -4,7 +4,6 @@ import {shipments} from './shipments';
 export const imports: typeof en.imports = {
   import: {
     title: 'Importar envíos',
-    chooseClient: 'Elige un cliente',
     chooseFile: 'Elegir archivo',
     chooseSheet: 'Elige una hoja',
     explanation:
@@ -55,7 +54,7 @@ export const imports: typeof en.imports = {
     blankChoice: {
       type: 'Igual que el archivo',
       zone: 'Según la dirección',
-      instruction: 'La predeterminada del cliente',
+      instruction: 'La del cliente',
     },
   },
   importReview: {

@@ -63,7 +63,7 @@ export const proofs: typeof en.proofs = {
     itemCount_other: '{{count}} casos por decidir',
     emptyTitle: 'Nada por revisar',
     emptyMessage:
-      'Aquí aparecen las pruebas dudosas, las cajas que faltan y los envíos sin intentos.',
+      'Aquí aparecen las pruebas dudosas, las cajas que faltan y los envíos que agotaron sus intentos.',
     resolvedTitle: 'Resuelto',
     resolvedMessage: 'Este caso ya no necesita una decisión.',
     readOnly: 'Este caso lo decide un gerente o un administrador.',

@@ -35,7 +35,7 @@ export const routes: typeof en.routes = {
     impreciseWarning_one: '{{count}} parada tiene ubicación imprecisa',
     impreciseWarning_other: '{{count}} paradas tienen ubicación imprecisa',
     impreciseConsequence:
-      'El pin puede estar a entre 1 y 3 km, y la regla de distancia podría bloquear al chofer en la puerta correcta.',
+      'El pin puede desviarse de 1 a 3 km, y la regla de distancia podría bloquear al chofer en la puerta correcta.',
     correctLocations: 'Corregir ubicaciones',
     dispatchAnyway: 'Despachar de todos modos',
   },

@@ -112,7 +112,7 @@ export const settlements: typeof en.settlements = {
       lastMonth: 'Mes pasado',
     },
     sinceLastClose: 'Desde el último cierre',
-    lastCloseUntil: 'Último cierre – {{date}}',
+    lastCloseUntil: 'Del último cierre al {{date}}',
     chooseDates: 'Elegir fechas',
     calendarHint: 'Toca el primer día y luego el último.',
     apply: 'Usar {{period}}',

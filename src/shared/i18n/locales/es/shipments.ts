@@ -91,7 +91,7 @@ export const shipments: typeof en.shipments = {
     editTitle: 'Editar envío',
     destination: 'Quién y dónde',
     cargo: 'Carga',
-    clientDefault: 'La predeterminada del cliente',
+    clientDefault: 'La del cliente',
     addressHint: 'Calle, número y ciudad',
     lockedTitle: 'Algunos datos ya no se pueden cambiar',
     lockedMessage:
