@@ -11,6 +11,7 @@ import {
   isResentRow,
   translateRowError,
 } from '../model/rowErrors';
+import {ImportCountsCard} from './ImportCountsCard';
 import {ResentRowsBanner} from './ResentRowsBanner';
 
 /** Shows a saved or discarded batch, with the rows that its client must send again. */
@@ -46,6 +47,7 @@ export function FinishedImport({batch}: {batch: ImportBatch}): ReactElement {
               title={t('importReview.discarded')}
             />
           )}
+          {batch.state === 'saved' && <ImportCountsCard batch={batch} />}
           <ResentRowsBanner batch={batch} />
           {errors.length > 0 && (
             <Section title={t('importReview.skippedRows')} />
