@@ -51,14 +51,16 @@ function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
           />
         </FormCard>
       </Section>
-      <FormTextField
-        control={form.control}
-        name="trackingCode"
-        label={t('shipmentField.trackingCode')}
-        hint={t('createDelivery.trackingCodeHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <FormCard>
+        <FormTextField
+          control={form.control}
+          name="trackingCode"
+          label={t('shipmentField.trackingCode')}
+          hint={t('createDelivery.trackingCodeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FormCard>
     </FormScreen>
   );
 }

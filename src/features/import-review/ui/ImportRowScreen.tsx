@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
+import {FormCard} from '@/shared/ui/FormCard';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useRowEditor} from '../model/useRowEditor';
@@ -36,18 +37,20 @@ export function ImportRowScreen({
         </Banner>
       )}
       <QueryView query={editor.query}>
-        {() =>
-          IMPORT_FIELDS.map(field => (
-            <CellField
-              key={field}
-              field={field}
-              label={t(`importField.${field}`)}
-              value={editor.getValue(field)}
-              error={editor.getError(field)}
-              onChange={value => editor.setValue(field, value)}
-            />
-          ))
-        }
+        {() => (
+          <FormCard>
+            {IMPORT_FIELDS.map(field => (
+              <CellField
+                key={field}
+                field={field}
+                label={t(`importField.${field}`)}
+                value={editor.getValue(field)}
+                error={editor.getError(field)}
+                onChange={value => editor.setValue(field, value)}
+              />
+            ))}
+          </FormCard>
+        )}
       </QueryView>
     </FormScreen>
   );

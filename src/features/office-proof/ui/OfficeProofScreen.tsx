@@ -5,6 +5,7 @@ import {ShipmentSummaryCard} from '@/entities/shipment/ui/ShipmentSummaryCard';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
+import {FormCard} from '@/shared/ui/FormCard';
 import {FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
@@ -20,18 +21,20 @@ function OfficeProofForm({shipment}: {shipment: Shipment}): ReactElement {
       subtitle={shipment.trackingCode}
       form={form}>
       <ShipmentSummaryCard shipment={shipment} />
-      <FormTextField
-        control={form.control}
-        name="receiverName"
-        label={t(`proof.subject.${getSuccessKind(shipment.type)}`)}
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('officeProof.reason')}
-        multiline
-      />
+      <FormCard>
+        <FormTextField
+          control={form.control}
+          name="receiverName"
+          label={t(`proof.subject.${getSuccessKind(shipment.type)}`)}
+          autoCapitalize="words"
+        />
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label={t('officeProof.reason')}
+          multiline
+        />
+      </FormCard>
       <Banner
         tone="brand"
         icon="information-outline"

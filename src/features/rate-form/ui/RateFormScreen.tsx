@@ -7,6 +7,7 @@ import {RateDateField} from '@/entities/settlement/ui/RateDateField';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
+import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {SelectField} from '@/shared/ui/SelectField';
@@ -26,7 +27,7 @@ export function RateFormScreen({
       title={t(`rateForm.title.${mode}`)}
       subtitle={party.partyName}
       form={form}>
-      {params.mode !== 'create' ? (
+      {params.mode !== 'create' && (
         <Banner
           tone="brand"
           icon="tag-outline"
@@ -36,69 +37,72 @@ export function RateFormScreen({
           )}
           message={t(`rateForm.effect.${params.mode}`)}
         />
-      ) : (
-        <FormField control={control} name="unit">
-          {field => (
-            <SelectField
-              {...field}
-              label={t('rateForm.unit')}
-              hint={t(`rateUnit.${field.value}.explanation`)}
-              options={RATE_UNITS.map(unit => ({
-                value: unit,
-                label: t(`rateUnit.${unit}.name`),
-                description: t(`rateUnit.${unit}.explanation`),
-              }))}
-            />
-          )}
-        </FormField>
       )}
-      {mode !== 'end' && (
-        <>
-          <FormField control={control} name="amount">
+      <FormCard>
+        {mode === 'create' && (
+          <FormField control={control} name="unit">
             {field => (
-              <AmountField
+              <SelectField
                 {...field}
-                label={t('rateForm.amount')}
-                hint={t('rateForm.amountHint')}
-                error={field.error && t('rateForm.amountInvalid')}
+                label={t('rateForm.unit')}
+                hint={t(`rateUnit.${field.value}.explanation`)}
+                options={RATE_UNITS.map(unit => ({
+                  value: unit,
+                  label: t(`rateUnit.${unit}.name`),
+                  description: t(`rateUnit.${unit}.explanation`),
+                }))}
               />
             )}
           </FormField>
-          {party.currency === null && (
-            <FormTextField
-              control={control}
-              name="currency"
-              label={t('rateForm.currency')}
-              hint={t('rateForm.currencyHint')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              maxLength={3}
-            />
-          )}
-          <FormField control={control} name="effectiveFrom">
+        )}
+        {mode !== 'end' && (
+          <>
+            <FormField control={control} name="amount">
+              {field => (
+                <AmountField
+                  {...field}
+                  label={t('rateForm.amount')}
+                  hint={t('rateForm.amountHint')}
+                  error={field.error && t('rateForm.amountInvalid')}
+                />
+              )}
+            </FormField>
+            {party.currency === null && (
+              <FormTextField
+                control={control}
+                name="currency"
+                label={t('rateForm.currency')}
+                hint={t('rateForm.currencyHint')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                maxLength={3}
+              />
+            )}
+            <FormField control={control} name="effectiveFrom">
+              {field => (
+                <RateDateField
+                  {...field}
+                  label={t('rateForm.firstDay')}
+                  noDateLabel={
+                    mode === 'change' ? undefined : t('rates.allUnsettledWork')
+                  }
+                />
+              )}
+            </FormField>
+          </>
+        )}
+        {mode !== 'change' && (
+          <FormField control={control} name="effectiveTo">
             {field => (
               <RateDateField
                 {...field}
-                label={t('rateForm.firstDay')}
-                noDateLabel={
-                  mode === 'change' ? undefined : t('rates.allUnsettledWork')
-                }
+                label={t('rateForm.lastDay')}
+                noDateLabel={t('rateForm.noEnd')}
               />
             )}
           </FormField>
-        </>
-      )}
-      {mode !== 'change' && (
-        <FormField control={control} name="effectiveTo">
-          {field => (
-            <RateDateField
-              {...field}
-              label={t('rateForm.lastDay')}
-              noDateLabel={t('rateForm.noEnd')}
-            />
-          )}
-        </FormField>
-      )}
+        )}
+      </FormCard>
     </FormScreen>
   );
 }
