@@ -50,18 +50,19 @@ export function QueryView<Data>({
   if (!query.error) {
     return <LoadingState />;
   }
+  const retryButton = {
+    label: t('common.retry'),
+    icon: 'refresh',
+    isBusy: query.isFetching,
+    onPress: () => void query.refetch(),
+  } as const;
   return (
     <EmptyState
       tone="danger"
       icon="alert-circle-outline"
       title={t('common.loadFailed')}
       message={translateError(t, query.error)}
-      action={{
-        label: t('common.retry'),
-        icon: 'refresh',
-        isBusy: query.isFetching,
-        onPress: () => void query.refetch(),
-      }}
+      action={hasErrorCode(query.error, 'not_found') ? undefined : retryButton}
     />
   );
 }
