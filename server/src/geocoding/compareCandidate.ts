@@ -21,6 +21,7 @@ export type Difference =
   | 'oneTypo'
   | 'twoTypos'
   | 'relatedName'
+  | 'unmatchedWord'
   | 'otherName'
   | 'partialLine';
 
@@ -43,6 +44,18 @@ function hasSameLetters(first: string, second: string): boolean {
   return [...first].sort().join('') === [...second].sort().join('');
 }
 
+function collapseDoubleLetters(name: string): string {
+  return name.replace(/(.)\1/g, '$1');
+}
+
+/** Levenshtein distance counts two edits for swapped letters, and for doubling the wrong letter. */
+function isTransposition(first: string, second: string): boolean {
+  return (
+    hasSameLetters(first, second) ||
+    collapseDoubleLetters(first) === collapseDoubleLetters(second)
+  );
+}
+
 function compareNames(candidate: Candidate): Difference | null {
   const {street} = candidate.hypothesis.line;
   if (candidate.editDistance === 0) {
@@ -53,15 +66,12 @@ function compareNames(candidate: Candidate): Difference | null {
     street.baseName.length,
     candidate.baseName.length,
   );
-  // Levenshtein distance counts two swapped letters as two edits.
-  const isTransposition =
-    hasSameLetters(street.baseName, candidate.baseName) ||
-    hasSameLetters(street.fullName, candidate.fullName);
   if (extractNumbers(street) !== extractNumbers(candidate)) {
     return 'otherName';
   }
   if (
-    isTransposition ||
+    isTransposition(street.baseName, candidate.baseName) ||
+    isTransposition(street.fullName, candidate.fullName) ||
     (candidate.editDistance === 1 && nameLength >= MIN_LENGTH_FOR_ONE_EDIT)
   ) {
     return 'oneTypo';
@@ -125,10 +135,21 @@ function compareLocalities(candidate: Candidate): (Difference | null)[] {
   ];
 }
 
+function listUnmatchedWords(
+  street: StreetName,
+  candidate: StreetName,
+): Difference[] {
+  const candidateWords = candidate.fullName.split(' ');
+  return street.fullName
+    .split(' ')
+    .filter(word => !candidateWords.includes(word))
+    .map(() => 'unmatchedWord');
+}
+
 function compareStreets(candidate: Candidate): (Difference | null)[] {
   const {street} = candidate.hypothesis.line;
   if (candidate.comparison === 'related') {
-    return ['relatedName'];
+    return ['relatedName', ...listUnmatchedWords(street, candidate)];
   }
   return [
     compareNames(candidate),

@@ -36,10 +36,12 @@ const NAME_CONDITIONS = {
   equal: 'streets.base_name = input.base_name',
   similar: `streets.base_name <> input.base_name
     AND (${createSimilarityCondition('base_name')} OR ${createSimilarityCondition('full_name')})`,
-  // One name extends the other ("Lower Main"), or a village calls its numbered route Main Street.
+  // One name extends the other ("Lower Main"), the typed street type is part of the stored name ("Shopping Plaza
+  // Road"), or a village calls its numbered route Main Street.
   related: `streets.base_name <> input.base_name
     AND (${createContainmentCondition('streets.base_name', 'input.base_name')}
       OR ${createContainmentCondition('input.base_name', 'streets.base_name')}
+      OR ${createContainmentCondition("replace(input.full_name, ' ', '')", 'streets.base_name')}
       OR (input.base_name = 'main' AND streets.street_type = 'route'))`,
 };
 

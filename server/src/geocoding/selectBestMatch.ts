@@ -30,13 +30,14 @@ const FINDINGS: Record<
   oneTypo: {penalty: 9, precision: 'street'},
   twoTypos: {penalty: 15, precision: 'street'},
 
+  unmatchedWord: {penalty: 1, precision: 'approximate'},
   mailingCity: {penalty: 7, precision: 'approximate'},
-  relatedName: {penalty: 11, precision: 'approximate'},
+  relatedName: {penalty: 9, precision: 'approximate'},
   cityTypeConflict: {penalty: 9, precision: 'approximate'},
   cityConflict: {penalty: 12, precision: 'approximate'},
   streetTypeConflict: {penalty: 11, precision: 'approximate'},
   numberDistant: {penalty: 14, precision: 'approximate'},
-  numberOmitted: {penalty: 14, precision: 'approximate'},
+  numberOmitted: {penalty: 13, precision: 'approximate'},
   directionalConflict: {penalty: 16, precision: 'approximate'},
   nearbyLocality: {penalty: 20, precision: 'approximate'},
 

@@ -5,80 +5,7 @@ import {createPool} from '@tramo/server/db/createPool.ts';
 import {createLogger} from '@tramo/server/lib/createLogger.ts';
 import fc from 'fast-check';
 import {afterAll, beforeAll, describe, expect, inject, test} from 'vitest';
-
-const BURLINGTON = {city: 'Burlington', region: 'VT', postalCode: '05401'};
-const SOUTH_BURLINGTON = {
-  city: 'South Burlington',
-  region: 'VT',
-  postalCode: '05403',
-};
-const CAROLINA = {city: 'Carolina', region: 'PR', postalCode: '00983'};
-const SAN_JUAN = {city: 'San Juan', region: 'PR', postalCode: '00917'};
-const GUIMAR = {
-  city: 'Güímar',
-  region: 'Santa Cruz de Tenerife',
-  postalCode: '38500',
-};
-
-function createPoint(houseNumber, street, locality, lat, lng) {
-  return {houseNumber, street, ...locality, lat, lng};
-}
-
-const US_POINTS = {
-  adams10: createPoint('10', 'Adams Court', BURLINGTON, 44.46, -73.2),
-  adams15: createPoint('15', 'Adams Court', BURLINGTON, 44.461, -73.203),
-  adams30: createPoint('30', 'Adams Court', BURLINGTON, 44.462, -73.2),
-  northUnion: createPoint('5', 'North Union Street', BURLINGTON, 44.48, -73.21),
-  southUnion: createPoint('5', 'South Union Street', BURLINGTON, 44.47, -73.21),
-  saintPaul: createPoint(
-    '12 1/2',
-    'SAINT PAUL ST',
-    BURLINGTON,
-    44.475,
-    -73.215,
-  ),
-  route127: createPoint('900', 'Vermont Route 127', BURLINGTON, 44.5, -73.23),
-  thirdAvenue: createPoint('8', 'Third Avenue', BURLINGTON, 44.49, -73.22),
-  farrell: createPoint('514', 'Farrell Street', SOUTH_BURLINGTON, 44.45, -73.2),
-  lowerPine: createPoint(
-    '131',
-    'Lower Pine Street',
-    BURLINGTON,
-    44.465,
-    -73.22,
-  ),
-  lake186: createPoint(
-    '186',
-    'Lake Road',
-    {...BURLINGTON, city: 'Colchester'},
-    44.52,
-    -73.25,
-  ),
-  lake120: createPoint('120', 'Lake Road', BURLINGTON, 44.51, -73.25),
-  villaFontana: createPoint(
-    'A17',
-    'URB Villa Fontana Calle 1',
-    CAROLINA,
-    18.4,
-    -65.97,
-  ),
-  countryClub: createPoint(
-    'A17',
-    'Calle 1',
-    {...CAROLINA, district: 'Country Club'},
-    18.42,
-    -65.99,
-  ),
-  calle2: createPoint('6', 'Calle 2', CAROLINA, 18.41, -65.98),
-  calle24: createPoint('12-5', 'Calle 24', CAROLINA, 18.43, -65.98),
-  barbosa: createPoint('427', 'Avenida Barbosa', SAN_JUAN, 18.417, -66.043),
-  calleCarolina: createPoint('9', 'Calle Carolina', SAN_JUAN, 18.42, -66.05),
-};
-const SPANISH_POINTS = {
-  hoya2A: createPoint('2A', 'Calle La Hoya', GUIMAR, 28.31, -16.41),
-  lasEras: createPoint('199', 'Urbanización Las Eras', GUIMAR, 28.33, -16.43),
-};
-const POINTS = {...US_POINTS, ...SPANISH_POINTS};
+import {POINTS, SPANISH_POINTS, US_POINTS} from './addressPoints.ts';
 
 const pool = createPool(inject('databaseUrl'), createLogger('silent'));
 
@@ -156,6 +83,22 @@ describe('a name that people use instead of the official one', () => {
   test.for([
     ['a shortened street name', '131 Pine St, Burlington', 'lowerPine'],
     ['an extended street name', '10 Adams Plaza Drive, Burlington', 'adams10'],
+    [
+      'the name with the most words in common',
+      '40 Elmwood Shopping Plz, Burlington',
+      'shoppingPlaza',
+    ],
+    ['a park beside its street', 'Elmwood Park, Burlington', 'elmwood'],
+    [
+      'a route before its local name',
+      'Route 127 Beltline Rd, Burlington',
+      'route127',
+    ],
+    [
+      'a route after its local name',
+      'Beltline Rd Route 127, Burlington',
+      'route127',
+    ],
     ['Main Street for a numbered route', '900 Main St, Burlington', 'route127'],
     [
       "the post office's town for its neighbor",
@@ -187,6 +130,12 @@ describe('street precision', () => {
       );
     },
   );
+
+  test('doubling the wrong letter counts as one typo', async () => {
+    expect(await locateAddress('514 Ffarrel St', '05403')).toEqual(
+      createLocation(POINTS.farrell, 'street'),
+    );
+  });
 
   test('a match in another postal code of the city is not exact', async () => {
     expect(await locateAddress('10 Adams Ct, Burlington', '05403')).toEqual(

@@ -13,6 +13,8 @@ import {
 
 /** Bounds the work for a text with many numbers. A real address has two or three street lines. */
 const MAX_STREET_LINE_COUNT = 8;
+/** A public space usually shares its name with a street beside it. */
+const PUBLIC_SPACE_PATTERN = / (?:commons?|green|mall|park)$/;
 
 /** One way to read a house number and a street from an address. */
 export interface StreetLine {
@@ -116,7 +118,7 @@ function listNumberLastSpans(words: Segment): Span[] {
   });
 }
 
-/** "Calle Luna" and "Carr 2". */
+/** "Calle Luna", "Carr 2" and "Currier Park". */
 function listUnnumberedSpans(words: Segment): Span[] {
   if (isHouseNumber(words[0])) {
     return [];
@@ -124,7 +126,7 @@ function listUnnumberedSpans(words: Segment): Span[] {
   const street = parseStreetName(words);
   const isStreet = words.some(word => isHouseNumber(word))
     ? street.streetType === 'route'
-    : street.streetType !== '';
+    : street.streetType !== '' || PUBLIC_SPACE_PATTERN.test(street.fullName);
   return isStreet
     ? [{numberText: '', street, endIndex: words.length, isPartial: false}]
     : [];

@@ -1,5 +1,9 @@
 import {foldText} from '@tramo/domain';
-import {createNameKey, LEADING_STREET_TYPES} from './vocabulary.ts';
+import {
+  createNameKey,
+  LEADING_STREET_TYPES,
+  TRAILING_STREET_TYPES,
+} from './vocabulary.ts';
 
 /** The words of one part of an address, such as its street line, its urbanization or its city. */
 export type Segment = string[];
@@ -14,6 +18,9 @@ const UNIT_MARKERS =
   'apt|apto|apartment|apartamento|unit|suite|ste|floor|fl|piso|planta|puerta|pta|local|oficina|ofic|room|rm|bldg|building|lot|pmb|(?:po )?box';
 const UNIT_IDENTIFIER =
   '(?:[a-z]{0,2}\\d[\\w-]*(?: [a-z](?= *(?:,|$)))?|[a-z])';
+
+const NUMBERED_ROUTE = '(?:route|rte|rt|highway|hwy) \\d+';
+const TRAILING_TYPES = [...TRAILING_STREET_TYPES.keys()].join('|');
 
 const LANDMARK_PATTERN = new RegExp(`^(${LANDMARK_MARKERS})$`);
 
@@ -34,7 +41,7 @@ const PUNCTUATION_RULES: RewriteRule[] = [
 
 const NUMBER_RULES: RewriteRule[] = [
   // Route 12S is Route 12 South, whereas Route 12A is another road.
-  [/(\b(?:route|rte|rt|highway|hwy) \d+)(?=[nsew]\b)/g, '$1 '],
+  [new RegExp(`\\b${NUMBERED_ROUTE}(?=[nsew]\\b)`, 'g'), '$& '],
   // No. 69, Nº 5, Casa A17
   [/ ?(?:#|\b(?:nº|no|num|numero|nro|casa)(?![a-z])) ?(?=[a-z]{0,2}\d)/g, ' #'],
   // Bloque 12 #5
@@ -97,11 +104,27 @@ const LANDMARK_RULES: RewriteRule[] = [
   ],
 ];
 
+/** People give a road both of its names: Route 14 Main St, Main St Route 30 */
+const ROUTE_ALIAS_RULES: RewriteRule[] = [
+  [
+    new RegExp(
+      `(?<=(?:^|,) ?${NUMBERED_ROUTE}) (?=[a-z]+ (?:${TRAILING_TYPES})\\b)`,
+      'g',
+    ),
+    ',',
+  ],
+  [
+    new RegExp(`(?<=[a-z] (?:${TRAILING_TYPES})) (?=${NUMBERED_ROUTE})`, 'g'),
+    ',',
+  ],
+];
+
 const STREET_RULES = [...PUNCTUATION_RULES, ...NUMBER_RULES, ...LANDMARK_RULES];
 const ADDRESS_RULES = [
   ...PUNCTUATION_RULES,
   ...NUMBER_RULES,
   ...DETAIL_RULES,
+  ...ROUTE_ALIAS_RULES,
   ...LANDMARK_RULES,
 ];
 
