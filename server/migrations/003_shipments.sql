@@ -1,7 +1,7 @@
 -- A version 7 UUID. It starts with the time, so a day's rows share a few index pages however long the history is.
 CREATE FUNCTION generate_ordered_id() RETURNS uuid LANGUAGE sql AS $$
   SELECT (
-    lpad(to_hex((extract(epoch FROM clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || substr(gen_random_uuid()::text, 16)
+    lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0') || '7' || substr(gen_random_uuid()::text, 16)
   )::uuid
 $$;
 
@@ -40,6 +40,8 @@ CREATE TABLE shipments (
   attempts integer NOT NULL DEFAULT 0 CHECK (attempts >= 0),
   extra_attempts integer NOT NULL DEFAULT 0 CHECK (extra_attempts >= 0),
   created_at timestamptz NOT NULL,
+  -- Not a foreign key: users are never deleted, and an import would repeat one check for every row.
+  created_by uuid NOT NULL,
   state_changed_at timestamptz NOT NULL,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, client_id) REFERENCES clients,
@@ -76,6 +78,8 @@ CREATE TABLE boxes (
 );
 CREATE UNIQUE INDEX boxes_barcode_key ON boxes (company_id, upper(barcode));
 CREATE INDEX ON boxes (company_id, received_at) WHERE received_at IS NOT NULL;
+-- Review lists the shipments whose boxes were left behind.
+CREATE INDEX boxes_left_behind ON boxes (company_id, shipment_id) WHERE state = 'missing';
 
 -- The Dashboard sums these counts instead of reading every box of the day.
 -- Trigger functions force a generic plan, which does not depend on the company's statistics.
@@ -119,6 +123,9 @@ CREATE TABLE shipment_events (
 CREATE FUNCTION fold_search_text(text) RETURNS text LANGUAGE sql IMMUTABLE AS $$
   SELECT lower(regexp_replace(normalize($1, NFD), '[\u0300-\u036f().''’-]', '', 'g'))
 $$;
+
+-- Finds the earlier visits to an address. Open shipments are left out, so that imports and scans do not write to it.
+CREATE INDEX ON shipments (company_id, fold_search_text(address_text)) WHERE NOT is_open;
 
 -- A table of its own, so that a shipment's many state changes do not rewrite the trigram index.
 CREATE EXTENSION IF NOT EXISTS pg_trgm;

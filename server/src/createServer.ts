@@ -5,7 +5,7 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 import {apiRouter} from './apiRouter.ts';
 import type {ServerDependencies} from './context.ts';
-import {scheduleStatisticsRefresh} from './db/refreshStatistics.ts';
+import {scheduleMaintenance} from './db/scheduleMaintenance.ts';
 import {closeGracefully} from './http/closeGracefully.ts';
 import {createRequestLogger} from './http/createRequestLogger.ts';
 import {rejectUnknownPath, sendError} from './http/errorMiddleware.ts';
@@ -54,13 +54,13 @@ export function createServer(dependencies: ServerDependencies): ApiServer {
     createExpressApp(dependencies),
   );
   const stopLiveUpdates = serveLiveUpdates(server, dependencies);
-  const stopStatisticsRefresh = scheduleStatisticsRefresh(dependencies);
+  const stopMaintenance = scheduleMaintenance(dependencies);
 
   return {
     startListening: (host, port) => startListening(server, host, port),
     stopListening() {
       stopLiveUpdates();
-      stopStatisticsRefresh();
+      stopMaintenance();
       return closeGracefully(server);
     },
   };

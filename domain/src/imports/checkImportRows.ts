@@ -1,5 +1,4 @@
 import {createRecord, sumBy} from '../common/collections.ts';
-import {getReservedCodes, normalizeCode} from '../shipments/barcodes.ts';
 import {
   PRECISIONS,
   type NewShipment,
@@ -30,10 +29,10 @@ export interface SourceRow {
 
 /** A row after the validation that needs only its own cells. */
 export interface ParsedRow extends SourceRow {
-  /** Blank when the row's code is not valid. */
-  trackingCode: string;
+  /** The normalized codes that the row reserves, starting with its tracking code. Empty when that is not valid. */
+  codes: string[];
   /** Null when the row has problems. */
-  shipment: (NewShipment & ShipmentLocation) | null;
+  shipment: (Omit<NewShipment, 'serviceDate'> & ShipmentLocation) | null;
   problems: RowProblem[];
 }
 
@@ -58,12 +57,14 @@ export function assertImportBoxLimit(rows: ParsedRow[]): void {
   );
 }
 
-/** Returns the normalized codes that a row reserves, starting with its tracking code. */
-export function getRowCodes({shipment, trackingCode}: ParsedRow): string[] {
-  if (shipment) {
-    return getReservedCodes(shipment);
+function indexFirstRowsByCode(rows: ParsedRow[]): Map<string, number> {
+  const firstRowsByCode = new Map<string, number>();
+  for (const {row, codes} of rows) {
+    for (const code of codes) {
+      firstRowsByCode.set(code, firstRowsByCode.get(code) ?? row);
+    }
   }
-  return trackingCode ? [normalizeCode(trackingCode)] : [];
+  return firstRowsByCode;
 }
 
 function findCodeProblem(
@@ -72,7 +73,7 @@ function findCodeProblem(
   firstRowsByCode: Map<string, number>,
   ownersByCode: Map<string, CodeOwner>,
 ): RowProblem | undefined {
-  for (const [index, code] of getRowCodes(row).entries()) {
+  for (const [index, code] of row.codes.entries()) {
     const field =
       index > 0 && row.shipment?.barcodes ? 'barcodes' : 'trackingCode';
     const firstRow = firstRowsByCode.get(code);
@@ -82,8 +83,7 @@ function findCodeProblem(
     const owner = ownersByCode.get(code);
     if (owner) {
       const isResent =
-        owner.clientId === clientId &&
-        owner.trackingCode === normalizeCode(row.trackingCode);
+        owner.clientId === clientId && owner.trackingCode === row.codes[0];
       return isResent
         ? {field, code: 'already_imported'}
         : {field, code: 'code_in_use', clientName: owner.clientName};
@@ -99,11 +99,7 @@ export function checkImportRows(
   {codeOwners, namedRecords}: ImportReferences,
 ): ImportRow[] {
   const ownersByCode = new Map(codeOwners.map(owner => [owner.code, owner]));
-  const firstRowsByCode = new Map(
-    rows
-      .flatMap(row => getRowCodes(row).map(code => [code, row.row] as const))
-      .reverse(),
-  );
+  const firstRowsByCode = indexFirstRowsByCode(rows);
   const idsByName = new Map(
     namedRecords.map(({field, name, id}) => [
       `${field}:${getComparisonKey(name)}`,
@@ -157,9 +153,9 @@ export function checkImportRows(
       cells,
       misalignedText,
       shipment: {
+        serviceDate,
         ...shipment,
         type: cells.type ? shipment.type : defaultType,
-        serviceDate,
         instructionId: findRecordId(cells, 'instruction') ?? null,
         zoneId: findRecordId(cells, 'zone') ?? null,
       },

@@ -2,6 +2,13 @@ import {userInfo} from 'node:os';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
+const SESSION_SETTINGS = [
+  // Compiling a plan takes longer than any of these statements runs.
+  'jit=off',
+  // Holds the search entries of a whole import, which scheduleMaintenance merges after the request.
+  'gin_pending_list_limit=32MB',
+];
+
 /** Makes rows match the API's JSON. Select money as `amount::text`, so that it never becomes a float. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const {builtins} = pg.types;
@@ -30,8 +37,7 @@ export function createPool(
     connectionString: databaseUrl,
     types: createTypeParsers(),
     keepAlive: true,
-    // Compiling a plan takes longer than any of these statements runs.
-    options: '-c jit=off',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     ...limits,
   });
   pool.on('error', error =>

@@ -1,12 +1,10 @@
 import pg from 'pg';
-import type {ServerDependencies} from '../context.ts';
 import {queryRows, type Database} from './query.ts';
 
 // A connection keeps the plans of prepared statements and foreign key checks until their table is analyzed,
 // and a plan made for a nearly empty table reads every row. Autovacuum looks only once a minute, while one
 // import can grow a table a thousandfold. So the server analyzes a table that has had more changes than rows.
 
-const CHECK_INTERVAL_MS = 1000;
 const MIN_CHANGE_COUNT = 50;
 
 /** `changeCountSql` is an expression on pg_class. */
@@ -36,15 +34,7 @@ export async function analyzeInsertedRows(
   }
 }
 
-/** Follows the committed changes of every process. Returns a function that stops it. */
-export function scheduleStatisticsRefresh({
-  pool,
-  logger,
-}: ServerDependencies): () => void {
-  const timer = setTimeout(() => {
-    void analyzeOutgrownTables(pool, 'pg_stat_get_mod_since_analyze(oid)')
-      .catch((error: unknown) => logger.warn({err: error}, 'ANALYZE failed'))
-      .finally(() => timer.refresh());
-  }, CHECK_INTERVAL_MS);
-  return () => clearTimeout(timer);
+/** Follows the committed changes of every process. */
+export function analyzeChangedTables(db: Database): Promise<void> {
+  return analyzeOutgrownTables(db, 'pg_stat_get_mod_since_analyze(oid)');
 }

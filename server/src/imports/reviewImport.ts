@@ -1,7 +1,6 @@
 import {
   assertImportBoxLimit,
   checkImportRows,
-  getRowCodes,
   requireRecord,
   summarizeImportRows,
   type ImportBatch,
@@ -26,7 +25,10 @@ export async function reviewImportRows(
   const rows = (await listStoredRows(scope, batch.id)).map(row => row.content);
   assertImportBoxLimit(rows);
   return checkImportRows(rows, batch, {
-    codeOwners: await listCodeOwners(scope, rows.flatMap(getRowCodes)),
+    codeOwners: await listCodeOwners(
+      scope,
+      rows.flatMap(row => row.codes),
+    ),
     namedRecords: await listNamedRecords(scope),
   });
 }

@@ -12,12 +12,11 @@ import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
 import {analyzeInsertedRows} from '../db/refreshStatistics.ts';
 import {findZoneId} from '../zones/findZoneId.ts';
 import {listActiveZonesByAge} from '../zones/zoneQueries.ts';
-import {appendShipmentEvents} from './shipmentEvents.ts';
 import {updateSearchText} from './shipmentSearch.ts';
 
 export type LocatedShipment = NewShipment & ShipmentLocation;
 
-/** Creates manifested shipments with their zones, boxes and first event. Returns their ids, in order. */
+/** Creates manifested shipments with their zones and boxes. Returns their ids, in order. */
 export async function insertShipments(
   context: CommandContext,
   shipments: LocatedShipment[],
@@ -29,26 +28,27 @@ export async function insertShipments(
     [shipments.length],
   );
   const rows = shipments.map((shipment, index) => ({
-    ...shipment,
     id: getElement(newIds, index).id,
-    zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
     hasChosenZone: shipment.zoneId !== null,
+    ...shipment,
+    zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
     serviceDate: shipment.serviceDate ?? context.company.today,
   }));
 
   await executeStatement(
     context.db,
     `INSERT INTO shipments (
-       company_id, created_at, state_changed_at, id, client_id, type, tracking_code, recipient_name, phone,
+       company_id, created_at, state_changed_at, created_by, id, client_id, type, tracking_code, recipient_name, phone,
        address_text, postal_code, lat, lng, precision, weight_lb, volume_ft3, box_count, instruction_id,
        zone_id, notes, service_date, has_chosen_zone)
-     SELECT $1, $2, $2, * FROM unnest(
-       $3::uuid[], $4::uuid[], $5::text[], $6::text[], $7::text[], $8::text[],
-       $9::text[], $10::text[], $11::float8[], $12::float8[], $13::text[], $14::numeric[], $15::numeric[], $16::int[], $17::uuid[],
-       $18::uuid[], $19::text[], $20::date[], $21::boolean[])`,
+     SELECT $1, $2, $2, $3, * FROM unnest(
+       $4::uuid[], $5::uuid[], $6::text[], $7::text[], $8::text[], $9::text[],
+       $10::text[], $11::text[], $12::float8[], $13::float8[], $14::text[], $15::numeric[], $16::numeric[], $17::int[], $18::uuid[],
+       $19::uuid[], $20::text[], $21::date[], $22::boolean[])`,
     [
       context.companyId,
       context.now,
+      context.user.id,
       ...extractColumns(rows, [
         'id',
         'clientId',
@@ -93,6 +93,6 @@ export async function insertShipments(
 
   const shipmentIds = rows.map(row => row.id);
   await updateSearchText(context, shipmentIds);
-  await appendShipmentEvents(context, shipmentIds, {type: 'manifested'});
+  context.publishChange({type: 'shipments_changed'});
   return shipmentIds;
 }

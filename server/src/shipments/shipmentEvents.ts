@@ -36,7 +36,7 @@ export async function appendShipmentEvents(
   context.publishChange({type: 'shipments_changed'});
 }
 
-/** Returns the history, oldest first. */
+/** Returns the history, oldest first. The first event comes from the shipment's own row, which spares an import a row per shipment. */
 export function listShipmentEvents(
   {db, companyId}: CompanyScope,
   shipmentId: string,
@@ -44,9 +44,14 @@ export function listShipmentEvents(
   return queryRows(
     db,
     `SELECT type, user_id, users.name AS user_name, route_id, route_number, details, at
-     FROM shipment_events
+     FROM (
+       SELECT creation_order, type, user_id, route_id, route_number, details, at
+       FROM shipment_events WHERE company_id = $1 AND shipment_id = $2
+       UNION ALL
+       SELECT 0, 'manifested', created_by, NULL, NULL, '{}', created_at
+       FROM shipments WHERE company_id = $1 AND id = $2
+     ) events
      JOIN users ON users.id = user_id
-     WHERE shipment_events.company_id = $1 AND shipment_id = $2
      ORDER BY creation_order`,
     [companyId, shipmentId],
   );

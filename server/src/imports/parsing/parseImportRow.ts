@@ -2,6 +2,7 @@ import {
   classifyIssue,
   cleanCellText,
   formatCell,
+  getReservedCodes,
   IMPORT_FIELDS,
   measureDistanceM,
   newShipmentSchema,
@@ -147,14 +148,18 @@ export function parseImportRow(
             .map(convertIssue),
         ];
   const hasValidCode = problems.every(({field}) => field !== 'trackingCode');
+  const shipment = problems.length === 0 ? data : undefined;
   return {
     row,
     cells,
     edits,
     misalignedText,
-    trackingCode: hasValidCode ? input.trackingCode : '',
-    shipment:
-      data && problems.length === 0 ? {...data, precision: 'none'} : null,
+    codes: hasValidCode
+      ? getReservedCodes(
+          shipment ?? {trackingCode: input.trackingCode, boxCount: 1},
+        )
+      : [],
+    shipment: shipment ? {precision: 'none', ...shipment} : null,
     problems,
   };
 }
