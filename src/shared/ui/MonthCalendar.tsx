@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
+import dayjs, {type Dayjs} from 'dayjs';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Calendar, type DateData} from 'react-native-calendars';
+import {View} from 'react-native';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS} from '@/shared/theme/tokens';
@@ -10,22 +10,15 @@ import {IconButton} from './IconButton';
 import {Column, Row} from './layout';
 import {Touchable} from './Touchable';
 
-const CALENDAR_THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 0,
-};
 const WEEKDAY_INDICES = [0, 1, 2, 3, 4, 5, 6];
+/** Every month gets six weeks, so that the sheet keeps its height. */
+const WEEK_INDICES = [0, 1, 2, 3, 4, 5];
 
 interface MonthCalendarProps {
   /** The selected range, inclusive. For one date, both are that date. */
   firstDate: string;
   lastDate: string;
   onSelect: (date: string) => void;
-}
-
-/** The library's header reads month names from a global locale, so this component draws its own. */
-function HiddenHeader(): null {
-  return null;
 }
 
 export function MonthCalendar({
@@ -36,27 +29,19 @@ export function MonthCalendar({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDateParts, formatLongDate} = useFormatters();
-  const [month, setMonth] = useState(dayjs(firstDate));
+  const [month, setMonth] = useState(dayjs(firstDate).startOf('month'));
 
-  function renderDay({
-    date,
-    state,
-  }: {
-    date?: DateData;
-    state?: string;
-  }): ReactElement | null {
-    if (!date) {
-      return null;
-    }
-    const {dateString, day} = date;
-    const isBoundary = dateString === firstDate || dateString === lastDate;
-    const isSelected = dateString >= firstDate && dateString <= lastDate;
-    const unselectedColor = state === 'disabled' ? 'muted' : 'text';
+  function renderDay(day: Dayjs): ReactElement {
+    const date = day.format('YYYY-MM-DD');
+    const isBoundary = date === firstDate || date === lastDate;
+    const isSelected = date >= firstDate && date <= lastDate;
+    const unselectedColor = day.isSame(month, 'month') ? 'text' : 'muted';
     return (
       <Touchable
-        aria-label={formatLongDate(dateString)}
+        key={date}
+        aria-label={formatLongDate(date)}
         aria-selected={isSelected}
-        onPress={() => onSelect(dateString)}
+        onPress={() => onSelect(date)}
         style={[
           styles.day,
           isSelected && styles.selected,
@@ -65,7 +50,7 @@ export function MonthCalendar({
         <AppText
           weight={isBoundary ? 'bold' : 'regular'}
           color={isBoundary ? 'onSolid' : unselectedColor}>
-          {day}
+          {day.date()}
         </AppText>
       </Touchable>
     );
@@ -88,7 +73,7 @@ export function MonthCalendar({
           onPress={() => setMonth(month.add(1, 'month'))}
         />
       </Row>
-      <Row justify="space-around" style={styles.weekdays}>
+      <View style={styles.week}>
         {WEEKDAY_INDICES.map(index => (
           <AppText
             key={index}
@@ -99,14 +84,16 @@ export function MonthCalendar({
             {formatDateParts(month.day(index).format(), {weekday: 'short'})}
           </AppText>
         ))}
-      </Row>
-      <Calendar
-        initialDate={month.format('YYYY-MM-DD')}
-        showSixWeeks
-        customHeader={HiddenHeader}
-        dayComponent={renderDay}
-        theme={CALENDAR_THEME}
-      />
+      </View>
+      <View>
+        {WEEK_INDICES.map(weekIndex => (
+          <View key={weekIndex} style={styles.week}>
+            {WEEKDAY_INDICES.map(index =>
+              renderDay(month.add(weekIndex, 'week').day(index)),
+            )}
+          </View>
+        ))}
+      </View>
     </Column>
   );
 }
@@ -114,7 +101,7 @@ export function MonthCalendar({
 const DAY_SIZE = 44;
 
 const useStyles = createStyleHook(palette => ({
-  weekdays: {gap: 0, paddingHorizontal: 5},
+  week: {flexDirection: 'row', justifyContent: 'space-around'},
   weekday: {width: DAY_SIZE},
   day: {
     width: DAY_SIZE,
