@@ -81,6 +81,10 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {ignoreRestSiblings: true},
+      ],
     },
   },
   {

@@ -60,6 +60,17 @@ const VIOLATION_QUERIES = {
       ) work
       WHERE company_id = $1 AND proof_id = proofs.id AND party_id = party.id)`,
 
+  'the unsettled totals are the sums of the unsettled work': `
+    SELECT party_id FROM (
+      SELECT party_id, date, route_id, is_late, reversed_number, stop_count, box_count, weight_lb, volume_ft3
+      FROM unsettled_totals WHERE company_id = $1
+      UNION ALL
+      SELECT party_id, date, route_id, is_late, reversed_number, -1, -box_count, -weight_lb, -volume_ft3
+      FROM unsettled_work WHERE company_id = $1
+    ) work
+    GROUP BY party_id, date, route_id, is_late, reversed_number
+    HAVING (sum(stop_count), sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (0, 0, 0, 0) OR max(stop_count) = 0`,
+
   'a failed shipment has an open route, whose close returns it':
     selectShipments(`
     state = 'failed' AND NOT ${hasRow(

@@ -65,7 +65,7 @@ CREATE TABLE settlement_counters (
 );
 
 -- One row per completed stop and party, until a close moves it to settled_work. Drafts read only this
--- table, so their cost does not grow with the settled history.
+-- table and its totals, so their cost does not grow with the settled history.
 CREATE TABLE unsettled_work (
   company_id uuid NOT NULL,
   proof_id uuid NOT NULL,
@@ -88,7 +88,7 @@ CREATE TABLE unsettled_work (
   PRIMARY KEY (company_id, proof_id, party_id),
   FOREIGN KEY (company_id, proof_id) REFERENCES proofs
 );
-CREATE INDEX ON unsettled_work (company_id, party_id, date);
+CREATE INDEX ON unsettled_work (company_id, party_id, date, route_id);
 CREATE INDEX ON unsettled_work (company_id, party_id) WHERE is_late;
 
 -- Never updated: each row copies the shipment as it was settled.

@@ -16,16 +16,8 @@ interface DraftWork extends RouteWork {
   partyId: string;
 }
 
-function buildRouteWorkColumns(addressCondition: string): string {
-  return `
-    work.party_id, work.date, route_id, reversed_number, count(*) AS stop_count, sum(box_count) AS box_count,
-    sum(weight_lb)::text AS weight_lb, sum(volume_ft3)::text AS volume_ft3,
-    coalesce(
-      json_agg(json_build_object('addressText', address_text, 'postalCode', postal_code))
-        FILTER (WHERE ${addressCondition}),
-      '[]'
-    ) AS addresses`;
-}
+const ADDRESSES_SQL =
+  "json_agg(json_build_object('addressText', address_text, 'postalCode', postal_code))";
 
 /** The distinct dates of some work, per draft. Its parameters are `getWorkDateValues`. */
 const WORK_DATES = `(
@@ -43,13 +35,17 @@ function listUnsettledWork(
 ): Promise<(DraftWork & {isLate: boolean})[]> {
   return queryRowsUnprepared(
     db,
-    `SELECT draft.index, route_work.*
+    `SELECT index, totals.party_id, date, route_id, is_late, reversed_number, stop_count, box_count,
+            weight_lb::text, volume_ft3::text,
+            CASE WHEN totals.party_id = ANY($5) OR reversed_number IS NOT NULL THEN (
+              SELECT ${ADDRESSES_SQL} FROM unsettled_work
+              WHERE company_id = $1 AND reversed_number IS NOT DISTINCT FROM totals.reversed_number
+                AND (party_id, date, route_id, is_late) = (totals.party_id, totals.date, totals.route_id, totals.is_late)
+            ) ELSE '[]' END AS addresses
      FROM ${DRAFTS}, LATERAL (
-       SELECT ${buildRouteWorkColumns('party_id = ANY($5) OR reversed_number IS NOT NULL')}, is_late
-       FROM unsettled_work work
+       SELECT * FROM unsettled_totals
        WHERE ${buildDraftWorkCondition('draft.party_id', 'period_from', 'period_to')}
-       GROUP BY route_id, party_id, date, reversed_number, is_late
-     ) AS route_work`,
+     ) AS totals`,
     [...getDraftValues(companyId, drafts), addressRatedPartyIds],
   );
 }
@@ -60,7 +56,8 @@ function listRemainingWork(
 ): Promise<DraftWork[]> {
   return queryRowsUnprepared(
     db,
-    `SELECT index, ${buildRouteWorkColumns('true')}
+    `SELECT index, work.party_id, work.date, route_id, reversed_number, count(*) AS stop_count, sum(box_count) AS box_count,
+            sum(weight_lb)::text AS weight_lb, sum(volume_ft3)::text AS volume_ft3, ${ADDRESSES_SQL} AS addresses
      FROM ${WORK_DATES}
      JOIN settlements ON settlements.company_id = $1 AND settlements.party_id = work_date.party_id
        AND period_to >= work_date.date

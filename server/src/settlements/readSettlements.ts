@@ -20,14 +20,13 @@ async function buildSettlements(
 ): Promise<Settlement[]> {
   const drafts = rows.filter(row => row.state === 'draft');
   const computedDrafts = await computeDrafts(context, drafts);
-  return rows.map(row => ({
+  // The API has adjustments only as lines.
+  return rows.map(({adjustments, ...row}) => ({
     warnings: [],
     unratedStopCount: 0,
     overlappedSettlement: null,
     ...row,
-    ...computedDrafts[drafts.indexOf(row)]?.preview,
-    // The API has adjustments only as lines.
-    adjustments: undefined,
+    ...computedDrafts[drafts.findIndex(({id}) => id === row.id)]?.preview,
   }));
 }
 
