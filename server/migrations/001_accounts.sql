@@ -28,6 +28,8 @@ CREATE TABLE users (
   name text NOT NULL,
   email text NOT NULL,
   password_hash text NOT NULL,
+  -- Counts the password's changes. An access token is valid only for the version that it names.
+  password_version integer NOT NULL DEFAULT 0,
   role text NOT NULL CHECK (role IN ('admin', 'manager', 'dispatcher', 'driver')),
   phone text NOT NULL,
   active boolean NOT NULL,

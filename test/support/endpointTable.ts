@@ -28,7 +28,8 @@ const ROWS = [
   [
     'POST /auth/change-password',
     EVERYONE,
-    {currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD},
+    // The correct password would end the session that the other rows share.
+    {currentPassword: 'incorrect', newPassword: TEST_PASSWORD},
   ],
 
   ['GET /company', EVERYONE],

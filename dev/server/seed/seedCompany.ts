@@ -100,7 +100,10 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
   // A token is signed per request, because the sample's clock jumps past a token's lifetime.
   function getApi(login: LoginName): HttpClient {
     return createHttpClient(server.url, () =>
-      signAccessToken(server.dependencies, getUserId(login)),
+      signAccessToken(server.dependencies, {
+        userId: getUserId(login),
+        passwordVersion: 0,
+      }),
     );
   }
 

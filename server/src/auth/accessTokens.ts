@@ -8,6 +8,11 @@ const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 
 type TokenDependencies = Pick<ServerDependencies, 'tokenSecret' | 'clock'>;
 
+interface AccessClaims {
+  userId: string;
+  passwordVersion: number;
+}
+
 // Given the secret's bytes, jose would import the key again for every token.
 const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
 
@@ -27,9 +32,9 @@ function getSigningKey(tokenSecret: string): Promise<webcrypto.CryptoKey> {
 
 export async function signAccessToken(
   {tokenSecret, clock}: TokenDependencies,
-  userId: string,
+  {userId, passwordVersion}: AccessClaims,
 ): Promise<string> {
-  return new SignJWT()
+  return new SignJWT({passwordVersion})
     .setProtectedHeader({alg: ALGORITHM})
     .setSubject(userId)
     .setExpirationTime(
@@ -38,18 +43,17 @@ export async function signAccessToken(
     .sign(await getSigningKey(tokenSecret));
 }
 
-/** Returns the id of the token's user. */
 export async function verifyAccessToken(
   {tokenSecret, clock}: TokenDependencies,
   accessToken: string,
-): Promise<string> {
+): Promise<AccessClaims> {
   try {
-    const {payload} = await jwtVerify<{sub: string}>(
+    const {payload} = await jwtVerify<{sub: string; passwordVersion: number}>(
       accessToken,
       await getSigningKey(tokenSecret),
       {algorithms: [ALGORITHM], currentDate: clock.now()},
     );
-    return payload.sub;
+    return {userId: payload.sub, passwordVersion: payload.passwordVersion};
   } catch {
     throw new DomainError(
       'invalid_token',

@@ -16,6 +16,7 @@ import {USER_COLUMNS} from '../users/userQueries.ts';
 export interface Account {
   user: User;
   company: Company;
+  passwordVersion: number;
 }
 
 export interface StoredCredentials extends Pick<
@@ -30,9 +31,12 @@ export async function findAccount(
   userId: string,
   now: Date,
 ): Promise<Account | undefined> {
-  const row = await queryOptionalRow<User & {company: StoredCompany}>(
+  const row = await queryOptionalRow<
+    User & {company: StoredCompany; passwordVersion: number}
+  >(
     db,
-    `SELECT ${USER_COLUMNS}, (SELECT ${COMPANY_JSON} FROM companies WHERE id = users.company_id) AS company
+    `SELECT ${USER_COLUMNS}, password_version,
+            (SELECT ${COMPANY_JSON} FROM companies WHERE id = users.company_id) AS company
      FROM users
      WHERE id = $1`,
     [userId],
@@ -40,8 +44,8 @@ export async function findAccount(
   if (!row) {
     return undefined;
   }
-  const {company, ...user} = row;
-  return {user, company: addLocalDate(company, now)};
+  const {company, passwordVersion, ...user} = row;
+  return {user, company: addLocalDate(company, now), passwordVersion};
 }
 
 export function findCredentials(
@@ -75,7 +79,7 @@ export function updatePasswordHash(
 ): Promise<void> {
   return executeStatement(
     db,
-    'UPDATE users SET password_hash = $2 WHERE id = $1',
+    'UPDATE users SET password_hash = $2, password_version = password_version + 1 WHERE id = $1',
     [userId, passwordHash],
   );
 }

@@ -20,11 +20,22 @@ export async function getActiveAccount(
   return account;
 }
 
-/** Reads the user on every request, so that a new role or a deactivation applies at once. */
+/** Reads the user on every request, so that a new role, a new password or a deactivation applies at once. */
 export async function authenticateUser(
   dependencies: ServerDependencies,
   accessToken: string,
 ): Promise<Account> {
-  const userId = await verifyAccessToken(dependencies, accessToken);
-  return getActiveAccount(dependencies.pool, userId, dependencies.clock.now());
+  const {pool, clock} = dependencies;
+  const {userId, passwordVersion} = await verifyAccessToken(
+    dependencies,
+    accessToken,
+  );
+  const account = await getActiveAccount(pool, userId, clock.now());
+  if (passwordVersion !== account.passwordVersion) {
+    throw new DomainError(
+      'invalid_token',
+      `The password changed after the access token was issued: userId=${userId}`,
+    );
+  }
+  return account;
 }

@@ -24,7 +24,11 @@ export async function issueSession(
   parentToken?: RefreshTokenRecord,
 ): Promise<Session> {
   const now = dependencies.clock.now();
-  const account = await getActiveAccount(db, userId, now);
+  const {user, company, passwordVersion} = await getActiveAccount(
+    db,
+    userId,
+    now,
+  );
 
   const refreshToken = randomBytes(32).toString('base64url');
   await deleteExpiredRefreshTokens(db, userId, now);
@@ -39,8 +43,9 @@ export async function issueSession(
     new Date(now.getTime() + REFRESH_TOKEN_LIFETIME_MS),
   );
   return {
-    accessToken: await signAccessToken(dependencies, userId),
+    accessToken: await signAccessToken(dependencies, {userId, passwordVersion}),
     refreshToken,
-    ...account,
+    user,
+    company,
   };
 }

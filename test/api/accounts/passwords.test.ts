@@ -1,4 +1,4 @@
-import {authEndpoints, userEndpoints} from '@tramo/domain';
+import {authEndpoints, companyEndpoints, userEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 
@@ -80,6 +80,14 @@ test("a reset revokes the user's sessions", async ({
   await sendPasswordReset(admin, driver);
 
   expect(await getRefreshStatus(driver, driver.session)).toBe(401);
+});
+
+test("a reset invalidates the user's access token at once", async ({
+  company: {admin, driver},
+}) => {
+  await sendPasswordReset(admin, driver);
+
+  expect((await driver.send(companyEndpoints.get)).status).toBe(401);
 });
 
 test('a reset lets a rate-limited user sign in', async ({

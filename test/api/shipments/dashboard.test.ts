@@ -16,7 +16,7 @@ import {DAY_MS} from '../../support/testClock.ts';
 /** Signs a new token, because a test may have moved the clock past the session's. */
 function getDashboard({dispatcher: {server, user}}) {
   return createHttpClient(server.url, () =>
-    signAccessToken(server.dependencies, user.id),
+    signAccessToken(server.dependencies, {userId: user.id, passwordVersion: 0}),
   ).request(dashboardEndpoints.get);
 }
 

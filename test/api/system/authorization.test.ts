@@ -13,6 +13,7 @@ const ABSENT_RECORD_CODES = [
   'unknown_code',
   'route_stops_changed',
 ];
+const ADMITTED_CODES = ['none', 'incorrect_password'];
 const DRIVER_RECORD_NAMES = ['route', 'draft', 'stop', 'proof', 'statement'];
 
 async function createPopulatedCompany(server) {
@@ -58,9 +59,9 @@ describe.each(ENDPOINT_TABLE.filter(row => row.roles !== PUBLIC))(
     }
 
     async function findLeakedIds(actor, ids) {
-      const responseText = JSON.stringify(
-        await actor.request(endpoint, buildRequest()),
-      );
+      const {body} = await actor.send(endpoint, buildRequest());
+      expect(body.error?.code ?? 'none').toBeOneOf(ADMITTED_CODES);
+      const responseText = JSON.stringify(body);
       return ids.filter(id => responseText.includes(id));
     }
 
@@ -84,7 +85,7 @@ describe.each(ENDPOINT_TABLE.filter(row => row.roles !== PUBLIC))(
       expect(errorCodes).toEqual(
         ROLES.map(role =>
           roles.includes(role)
-            ? expect.toBeOneOf(['none', ...ABSENT_RECORD_CODES])
+            ? expect.toBeOneOf([...ADMITTED_CODES, ...ABSENT_RECORD_CODES])
             : 'forbidden',
         ),
       );

@@ -94,7 +94,8 @@ test.for(ROWS)(
         endpoint,
         request,
       );
-      if (status >= 500) {
+      // An ended session would keep every value from reaching its handler.
+      if (status >= 500 || (roles && status === 401)) {
         failures.push(`${part}.${name}=${JSON.stringify(value).slice(0, 40)}`);
       }
     }
