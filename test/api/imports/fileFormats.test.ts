@@ -115,6 +115,21 @@ describe('CSV', () => {
     expect(errors).toEqual([[2, 'addressText', 'misaligned_row']]);
   });
 
+  test('flags the rows when every one has an unquoted comma', async () => {
+    const {errors} = await parseFile(
+      buildCsv(
+        'Tracking,Address,Recipient,Notes',
+        `A1,${ADDRESS}, Ponce,Ana,`,
+        `A2,${ADDRESS}, Ponce,Luis,`,
+      ),
+    );
+
+    expect(errors).toEqual([
+      [1, 'addressText', 'misaligned_row'],
+      [2, 'addressText', 'misaligned_row'],
+    ]);
+  });
+
   test('refuses an unclosed quotation mark with its line', async () => {
     const file = buildCsv(HEADER, '', 'A1,"1 Sol,2', 'A2,"2 Sol",3');
 

@@ -14,7 +14,7 @@ import {
 } from '../parsing/columnMapping.ts';
 import {isQuantityText} from '../parsing/parseQuantity.ts';
 import {isUnitName} from '../parsing/units.ts';
-import {HEADER_SEARCH_ROW_COUNT, listFilledCells} from './sheet.ts';
+import {HEADER_SEARCH_ROW_COUNT, listFilledCells, type Sheet} from './sheet.ts';
 
 const MAX_HEADER_LENGTH = 200;
 const COUNTED_NOUN =
@@ -114,7 +114,11 @@ function repeatsHeader(row: Cell[], headerKeys: string[]): boolean {
   );
 }
 
-function measureAlignedLength(headerRow: Cell[], rows: Cell[][]): number {
+function measureAlignedLength(
+  headerRow: Cell[],
+  rows: Cell[][],
+  {hasUnquotedDelimiters}: Sheet,
+): number {
   const lengths = rows
     .map(row => row.length)
     .sort((first, second) => first - second);
@@ -123,23 +127,24 @@ function measureAlignedLength(headerRow: Cell[], rows: Cell[][]): number {
   }
   // Some exports end every row, except the header, with a delimiter.
   const hasTrailingDelimiter =
+    !hasUnquotedDelimiters &&
     rows.length > 1 &&
     rows.every(row => row.length > headerRow.length && row.at(-1) === '');
   return headerRow.length + (hasTrailingDelimiter ? 1 : 0);
 }
 
 /** Separates a sheet's shipments from its titles, headers, units and totals. */
-export function extractTable(sheetRows: Cell[][]): Table {
-  const {index, hasHeader} = findTableStart(sheetRows);
-  const headerRow = hasHeader ? getElement(sheetRows, index) : [];
-  const bodyRows = sheetRows.slice(hasHeader ? index + 1 : index);
+export function extractTable(sheet: Sheet): Table {
+  const {index, hasHeader} = findTableStart(sheet.rows);
+  const headerRow = hasHeader ? getElement(sheet.rows, index) : [];
+  const bodyRows = sheet.rows.slice(hasHeader ? index + 1 : index);
   const unitsRow = bodyRows.slice(0, 1).find(isUnitsRow);
   const mapping = detectColumnMapping(headerRow.map(String));
   const omittedBodyRows = new Set(
     bodyRows.filter(row => isTotalsRow(row) || isUnfilledRow(row, mapping)),
   );
   const headerKeys = headerRow.map(cell => getComparisonKey(String(cell)));
-  const upperRows = sheetRows.slice(0, index);
+  const upperRows = sheet.rows.slice(0, index);
   const displacedRows = upperRows.filter(row => isShipmentRow(row, mapping));
   const rows = [...displacedRows, ...bodyRows].filter(
     row =>
@@ -148,7 +153,7 @@ export function extractTable(sheetRows: Cell[][]): Table {
       !repeatsHeader(row, headerKeys),
   );
 
-  const alignedLength = measureAlignedLength(headerRow, rows);
+  const alignedLength = measureAlignedLength(headerRow, rows, sheet);
   const headers = Array.from(
     {length: headerRow.length || alignedLength},
     (_, column) =>

@@ -47,12 +47,21 @@ function trimQuotedCells(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
+/** A person types a space after a comma, whereas a program spaces all of its delimiters or none. */
+function hasUnquotedDelimiter([, ...cells]: string[]): boolean {
+  return (
+    cells.some(cell => /^ \S/.test(cell)) &&
+    cells.some(cell => /^\S/.test(cell))
+  );
+}
+
 export function readCsv(fileText: string): Sheet {
   const lines = fileText.replace(/\r\n?/g, '\n');
   const delimiter = SEPARATOR_LINE.exec(lines)?.[1] ?? detectDelimiter(lines);
   const text = trimQuotedCells(lines.replace(SEPARATOR_LINE, ''), delimiter);
 
   const rows: string[][] = [];
+  let splitRowCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
@@ -72,8 +81,13 @@ export function readCsv(fileText: string): Sheet {
       const row = data.map(cleanCellText);
       if (hasContent(row)) {
         rows.push(row);
+        splitRowCount += hasUnquotedDelimiter(data) ? 1 : 0;
       }
     },
   });
-  return {name: '', rows};
+  return {
+    name: '',
+    rows,
+    hasUnquotedDelimiters: splitRowCount > rows.length / 2,
+  };
 }

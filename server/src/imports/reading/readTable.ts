@@ -99,7 +99,7 @@ export async function readTable({
       sheet =>
         sheet.rows.length > 0 && (!sheetName || sheet.name === sheetName),
     )
-    .map(sheet => ({...extractTable(sheet.rows), sheet}));
+    .map(sheet => ({...extractTable(sheet), sheet}));
   const recognizedTables = tables.filter(hasRequiredColumn);
   const candidates = (
     recognizedTables.length > 0 ? recognizedTables : tables

@@ -12,6 +12,8 @@ export const MAX_SHEET_ROW_COUNT =
 export interface Sheet {
   name: string;
   rows: Cell[][];
+  /** Most rows have a delimiter that looks like punctuation within a value. */
+  hasUnquotedDelimiters?: boolean;
 }
 
 /** A row of only punctuation, such as a rule of dashes, has no content. */
