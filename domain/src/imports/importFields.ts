@@ -1,7 +1,6 @@
 import {z} from 'zod';
 
-/** The values of a row that are validated, and that a user can correct. */
-export const IMPORT_FIELDS = [
+export const TEMPLATE_FIELDS = [
   'trackingCode',
   'recipientName',
   'phone',
@@ -11,6 +10,11 @@ export const IMPORT_FIELDS = [
   'volumeFt3',
   'boxCount',
   'notes',
+] as const;
+
+/** The values of a row that are validated, and that a user can correct. */
+export const IMPORT_FIELDS = [
+  ...TEMPLATE_FIELDS,
   'type',
   'lat',
   'lng',

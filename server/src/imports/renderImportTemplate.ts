@@ -1,26 +1,28 @@
-import {SHIPMENT_VOCABULARY} from '@tramo/domain';
+import {
+  IMPORT_LIMITS,
+  SHIPMENT_VOCABULARY,
+  TEMPLATE_FIELDS,
+  type ImportField,
+} from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import type {FileResult} from '../http/sendResult.ts';
 import {createXlsxFile} from '../lib/createXlsxFile.ts';
+import {BLANK_TEXT_CELL} from '../lib/renderXlsx.ts';
 
-const TEMPLATE_FIELDS = [
-  'trackingCode',
-  'recipientName',
-  'phone',
-  'addressText',
-  'postalCode',
-  'weightLb',
-  'volumeFt3',
-  'boxCount',
-  'notes',
-] as const;
+/** A spreadsheet would store these as numbers, and lose digits. */
+const CODE_FIELDS: ImportField[] = ['trackingCode', 'phone', 'postalCode'];
 
 export function renderImportTemplate(
   context: RequestContext,
 ): Promise<FileResult> {
   const {shipmentField} = SHIPMENT_VOCABULARY[context.company.locale];
   const headers = TEMPLATE_FIELDS.map(field => shipmentField[field]);
+  const blankRows = Array.from({length: IMPORT_LIMITS.rowCount.limit}, () =>
+    TEMPLATE_FIELDS.map(field =>
+      CODE_FIELDS.includes(field) ? BLANK_TEXT_CELL : null,
+    ),
+  );
   return createXlsxFile(context, 'template', [
-    {name: 'Tramo', rows: [headers]},
+    {name: 'Tramo', rows: [headers, ...blankRows]},
   ]);
 }

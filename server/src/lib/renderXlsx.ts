@@ -1,13 +1,22 @@
-import {utils, write} from '@e965/xlsx';
+import {utils, write, type CellObject} from '@e965/xlsx';
 import {defineWorkerTask} from '../workers/workerTask.ts';
 
 const MAX_COLUMN_WIDTH = 50;
 const SAMPLED_ROW_COUNT = 200;
 
+/** An empty cell that keeps what is typed into it, including leading zeros and more than 15 digits. */
+export const BLANK_TEXT_CELL: CellObject = {t: 'z', z: '@'};
+
+type WorksheetCell = string | number | CellObject | null;
+
 export interface Worksheet {
   name: string;
   /** The first row is the header. A string becomes a text cell, so a spreadsheet never evaluates it as a formula. */
-  rows: (string | number | null)[][];
+  rows: WorksheetCell[][];
+}
+
+function measureCellWidth(cell: WorksheetCell = null): number {
+  return typeof cell === 'object' ? 0 : String(cell).length;
 }
 
 function measureColumnWidths({rows}: Worksheet): {wch: number}[] {
@@ -15,7 +24,7 @@ function measureColumnWidths({rows}: Worksheet): {wch: number}[] {
   return (rows[0] ?? []).map((_, index) => ({
     wch: Math.min(
       MAX_COLUMN_WIDTH,
-      2 + Math.max(...sampledRows.map(row => String(row[index] ?? '').length)),
+      2 + Math.max(...sampledRows.map(row => measureCellWidth(row[index]))),
     ),
   }));
 }

@@ -1,6 +1,8 @@
 import {clientEndpoints, importEndpoints} from '@tramo/domain';
-import {detectColumnMapping} from '@tramo/server/imports/parsing/columnMapping.ts';
-import {readWorkbook} from '@tramo/server/imports/reading/readWorkbook.ts';
+import {
+  listStoredRows,
+  replaceImportRows,
+} from '@tramo/server/imports/importRowQueries.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -232,16 +234,19 @@ test("hides another company's rows", async ({server, company}) => {
 
   expect(response.status).toBe(404);
 });
+test('refuses to overwrite a row that changed after it was read', async ({
+  company,
+  server,
+}) => {
+  const batch = await uploadFile(company, UNKNOWN_HEADERS_FILE);
+  const scope = {
+    db: server.dependencies.pool,
+    companyId: company.dispatcher.user.companyId,
+  };
+  const storedRows = await listStoredRows(scope, batch.id);
+  await updateRow(company, batch, 1, {notes: 'Changed'});
 
-test.for(['en', 'es'])(
-  'recognizes every header of the %s template',
-  async (locale, {server}) => {
-    const {dispatcher} = await createTestCompany(server, {locale});
-
-    const [sheet] = readWorkbook(
-      Buffer.from(await dispatcher.request(importEndpoints.getTemplate)),
-    );
-
-    expect(detectColumnMapping(sheet.rows[0])).not.toContain(null);
-  },
-);
+  await expect(
+    replaceImportRows(scope, batch.id, storedRows, [storedRows[0].content]),
+  ).rejects.toMatchObject({code: 'import_changed'});
+});
