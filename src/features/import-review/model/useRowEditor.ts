@@ -15,7 +15,7 @@ import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
 import {translateRowError} from './rowErrors';
 
-interface RowEditor extends FormSubmission {
+export interface RowEditor extends FormSubmission {
   query: UseQueryResult<ImportRow>;
   isMisaligned: boolean;
   getValue: (field: ImportField) => string;

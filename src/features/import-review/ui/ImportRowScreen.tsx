@@ -1,14 +1,12 @@
-import {IMPORT_FIELDS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
-import {FormCard} from '@/shared/ui/FormCard';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useRowEditor} from '../model/useRowEditor';
-import {CellField} from './CellField';
+import {RowFields} from './RowFields';
 
 export function ImportRowScreen({
   route,
@@ -37,20 +35,7 @@ export function ImportRowScreen({
         </Banner>
       )}
       <QueryView query={editor.query}>
-        {() => (
-          <FormCard>
-            {IMPORT_FIELDS.map(field => (
-              <CellField
-                key={field}
-                field={field}
-                label={t(`importField.${field}`)}
-                value={editor.getValue(field)}
-                error={editor.getError(field)}
-                onChange={value => editor.setValue(field, value)}
-              />
-            ))}
-          </FormCard>
-        )}
+        {() => <RowFields editor={editor} />}
       </QueryView>
     </FormScreen>
   );
