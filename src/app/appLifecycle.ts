@@ -1,5 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {LOCALES} from '@tramo/domain';
+import {combineCleanups} from '@/shared/lib/combineCleanups';
 import {subscribeToAppState} from '@/shared/lib/subscribeToAppState';
 import {startLiveUpdates} from '@/shared/live/startLiveUpdates';
 import type {AppServices} from '@/shared/services/AppServices';
@@ -47,7 +48,7 @@ export function connectServices(services: AppServices): () => void {
   } = services;
   applyLanguage(services);
 
-  const cleanups = [
+  return combineCleanups([
     subscribeToAppState(state => focusManager.setFocused(state === 'active')),
     preferenceStore.subscribe(() => applyLanguage(services)),
     sessionStore.subscribe(({session}, previous) => {
@@ -64,6 +65,5 @@ export function connectServices(services: AppServices): () => void {
     }),
     offline.startSync(),
     startLiveUpdates(services),
-  ];
-  return () => cleanups.forEach(runCleanup => runCleanup());
+  ]);
 }

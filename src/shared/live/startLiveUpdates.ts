@@ -1,5 +1,6 @@
 import {companyEndpoints} from '@tramo/domain';
 import type {PushMessage} from '../device/push';
+import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
 import type {AppServices} from '../services/AppServices';
 import {createQueryRefresher} from './createQueryRefresher';
@@ -81,10 +82,9 @@ export function startLiveUpdates(services: AppServices): () => void {
     alertDriver(services, message);
   }
 
-  const cleanups = [
+  return combineCleanups([
     services.device.push.onMessage(handleMessage),
     maintainRegistration(services),
     stopRefreshing,
-  ];
-  return () => cleanups.forEach(runCleanup => runCleanup());
+  ]);
 }

@@ -1,3 +1,4 @@
+import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
 import type {AppServices} from '../services/AppServices';
 import {createDraftStorage, type DraftStorage} from './createDraftStorage';
@@ -49,7 +50,7 @@ export function createOfflineServices({
   }
 
   function startSync(): () => void {
-    const cleanups = [
+    return combineCleanups([
       subscribeToAppState(state => {
         if (state === 'active') {
           uploader.requestUpload();
@@ -70,8 +71,7 @@ export function createOfflineServices({
         uploader.requestUpload();
       }),
       uploader.startUploading(),
-    ];
-    return () => cleanups.forEach(runCleanup => runCleanup());
+    ]);
   }
 
   return {

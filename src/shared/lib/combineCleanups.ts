@@ -1,0 +1,3 @@
+export function combineCleanups(cleanups: (() => void)[]): () => void {
+  return () => cleanups.forEach(runCleanup => runCleanup());
+}
