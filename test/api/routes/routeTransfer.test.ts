@@ -38,6 +38,15 @@ test('moves the pending stops, loaded, to a new dispatched route', async ({
   });
 });
 
+test('refuses a route without a pending stop', async ({company, driver}) => {
+  const source = await createDispatchedRoute(company);
+  await recordProof(company.driver, source.stops[0]);
+
+  const {body} = await sendTransfer(company, source, driver);
+
+  expect(body.error.code).toBe('no_stops_to_transfer');
+});
+
 test('moves only the selected stops, in the order of the source', async ({
   company,
   driver,

@@ -106,3 +106,21 @@ test('the export keeps codes and formula-like names as text', async ({
     },
   ]);
 });
+
+test('the export refuses more than 20,000 shipments', async ({
+  company,
+  server,
+}) => {
+  const {id} = await createShipment(company);
+  const columns = `company_id, client_id, type, recipient_name, phone, address_text, postal_code, lat, lng, precision,
+    weight_lb, volume_ft3, box_count, notes, service_date, created_at, created_by, state_changed_at`;
+  await server.dependencies.pool.query(
+    `INSERT INTO shipments (tracking_code, ${columns})
+     SELECT 'COPY' || generate_series(1, 20000), ${columns} FROM shipments WHERE id = $1`,
+    [id],
+  );
+
+  const {body} = await company.dispatcher.send(shipmentEndpoints.export);
+
+  expect(body.error.code).toBe('export_too_large');
+});
