@@ -35,7 +35,10 @@ export function createAppServices({
     connectivityStore,
     preferenceStore: createPreferenceStore(device.storage),
     toastStore: createToastStore(),
-    i18n: createI18n('en'),
+    i18n: createI18n(
+      'en',
+      () => sessionStore.getState().session?.company.country,
+    ),
     offline: createOfflineServices({
       api,
       device,

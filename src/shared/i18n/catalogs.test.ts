@@ -1,5 +1,6 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {createI18n} from './createI18n';
 import {en} from './locales/en';
 import {es} from './locales/es';
 
@@ -58,4 +59,22 @@ test('merging the catalog files drops and overwrites no text', () => {
 
 test('each Spanish text has the placeholders of its English text', () => {
   expect(getPlaceholdersByKey(es)).toEqual(getPlaceholdersByKey(en));
+});
+
+test('every count, total and limit is formatted as a number', () => {
+  const unformattedEntries = listEntries(en).filter(([, text]) =>
+    /{{\w*(count|total|limit)}}/i.test(text),
+  );
+
+  expect(unformattedEntries).toEqual([]);
+});
+
+test.each([
+  ['en', 'US', '15,000 shipments'],
+  ['es', 'US', '15,000 envíos'],
+  ['es', 'ES', '15.000 envíos'],
+])('a count in %s follows the country %s', (language, country, expected) => {
+  const {t} = createI18n(language, () => country);
+
+  expect(t('counts.shipments', {count: 15_000})).toBe(expected);
 });

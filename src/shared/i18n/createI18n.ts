@@ -1,5 +1,6 @@
 import type {Locale} from '@tramo/domain';
 import {createInstance, type i18n} from 'i18next';
+import {getFormatters} from './formatters';
 import {en} from './locales/en';
 import {es} from './locales/es';
 
@@ -9,7 +10,10 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Locale): i18n {
+export function createI18n(
+  language: Locale,
+  getCountry: () => string | undefined,
+): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -17,5 +21,9 @@ export function createI18n(language: Locale): i18n {
     initAsync: false,
     interpolation: {escapeValue: false},
   });
+  // The built-in format knows only the language, and Spanish groups digits differently by country.
+  instance.services.formatter?.add('number', (value: number) =>
+    getFormatters(instance.language, getCountry()).formatNumber(value),
+  );
   return instance;
 }

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import type {Formatters} from './createFormatters';
+import type {Formatters} from './formatters';
 
 export const FormattersContext = createContext<Formatters | null>(null);
 

@@ -8,7 +8,7 @@ import {SearchField} from './SearchField';
 import {Sheet, type SheetProps} from './Sheet';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
-const MAX_VISIBLE_OPTION_COUNT = 50;
+const MAX_VISIBLE_OPTION_COUNT = 30;
 
 export interface Option<Value> {
   value: Value;

@@ -4,7 +4,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
@@ -26,14 +25,13 @@ function RuleExplanation({
   rule: z.output<typeof distanceRuleSchema>;
 }): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
   return (
     <Banner
       tone="brand"
       icon="cellphone-information"
       title={t('distanceRule.effectTitle')}
       message={t(`distanceRule.effects.${rule.distanceMode}`, {
-        limit: formatNumber(rule.distanceLimitM),
+        limit: rule.distanceLimitM,
       })}
     />
   );

@@ -1,6 +1,6 @@
 import {isAppliedSuccess, type Proof, type ShipmentDetail} from '@tramo/domain';
 import type {TFunction} from 'i18next';
-import type {Formatters} from '@/shared/i18n/createFormatters';
+import type {Formatters} from '@/shared/i18n/formatters';
 
 /** Returns the proof that put the shipment in its current state, if one did. */
 function findDecidingProof({

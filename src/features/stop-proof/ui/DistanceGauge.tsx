@@ -52,7 +52,7 @@ export function DistanceGauge({
           {t('positionWarning.destination')}
         </AppText>
         <AppText {...labelProps}>
-          {t('positionWarning.limit', {limit: formatDistance(limitM)})}
+          {t('positionWarning.limit', {maxDistance: formatDistance(limitM)})}
         </AppText>
         <AppText {...labelProps} align="right" style={styles.endLabel}>
           {t('positionWarning.driver')}

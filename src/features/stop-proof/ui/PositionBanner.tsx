@@ -59,7 +59,7 @@ export function PositionBanner({
       icon="crosshairs-gps"
       title={t('gps.distance', {distance: formatDistance(distanceM)})}
       message={t(exceedsLimit ? 'gps.beyondLimit' : 'gps.withinLimit', {
-        limit: formatDistance(distanceLimitM),
+        maxDistance: formatDistance(distanceLimitM),
       })}
       trailing={
         <Icon

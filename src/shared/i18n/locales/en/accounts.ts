@@ -22,8 +22,8 @@ export const accounts = {
     password: 'Password',
     forgotPassword: 'Forgot your password? Ask your administrator.',
     switchLanguage: 'Cambiar a español',
-    queuedProofs_one: '{{count}} proof is waiting on this phone',
-    queuedProofs_other: '{{count}} proofs are waiting on this phone',
+    queuedProofs_one: '{{count, number}} proof is waiting on this phone',
+    queuedProofs_other: '{{count, number}} proofs are waiting on this phone',
     queuedProofsMessage:
       'Each proof uploads when the driver who saved it signs in.',
   },

@@ -23,9 +23,9 @@ export const companySettings = {
     limit: 'Limit (meters)',
     effectTitle: 'What the driver sees',
     effects: {
-      warn: 'More than {{limit}} m from the destination, the app shows the distance and asks to confirm. The delivery is saved and marked as beyond the limit.',
+      warn: 'More than {{limit, number}} m from the destination, the app shows the distance and asks to confirm. The delivery is saved and marked as beyond the limit.',
       block:
-        'More than {{limit}} m from the destination, the app shows the distance and does not save. The driver can move closer or send the delivery for review.',
+        'More than {{limit, number}} m from the destination, the app shows the distance and does not save. The driver can move closer or send the delivery for review.',
     },
     note: "A failed stop is never blocked. The distance is measured to the stop's pin, so correct imprecise pins before dispatch.",
   },
@@ -59,8 +59,8 @@ export const companySettings = {
       credentials: 'Sign-in',
       endsAtDepot: 'Returns to the depot',
       returnPointHint: 'Routes are ordered to end near the return point.',
-      openRoutes_one: 'This driver has {{count}} open route',
-      openRoutes_other: 'This driver has {{count}} open routes',
+      openRoutes_one: 'This driver has {{count, number}} open route',
+      openRoutes_other: 'This driver has {{count, number}} open routes',
       openRoutesMessage:
         'They will lose access to their stops, and proofs still on their phone will not upload. Transfer the stops or close the routes first.',
     },
@@ -90,8 +90,8 @@ export const companySettings = {
       driver: 'Default driver',
       postalCodes: 'Postal codes',
       postalCodesHint: 'Paste a list, with commas or one code a line.',
-      postalCodeCount_one: '{{count}} postal code',
-      postalCodeCount_other: '{{count}} postal codes',
+      postalCodeCount_one: '{{count, number}} postal code',
+      postalCodeCount_other: '{{count, number}} postal codes',
       invalidPostalCodes:
         'Separate the codes with commas: up to 2,000, each of 12 characters at most.',
       overlapTitle: 'Shares postal codes with {{names}}',
@@ -135,7 +135,7 @@ export const companySettings = {
       'Tap the map to add a corner. Hold and drag a corner to move it, or tap it to select it. An area takes precedence over postal codes.',
     noMapHint: 'An area takes precedence over postal codes.',
     corner: 'Corner {{number}}',
-    cornerCount: '{{count}} corners',
+    cornerCount: '{{count, number}} corners',
     corners: 'Corners',
     cornersHint:
       'One latitude and longitude a line, in order around the area: 18.4655, -66.1057',

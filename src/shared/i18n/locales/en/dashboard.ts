@@ -1,13 +1,13 @@
 export const dashboard = {
   dashboard: {
-    toReview: '{{count}} to review',
+    toReview: '{{count, number}} to review',
     deliveredToday: 'Delivered today',
-    outCount: '{{count}} out',
-    failedCount_one: '{{count}} failed',
-    failedCount_other: '{{count}} failed',
+    outCount: '{{count, number}} out',
+    failedCount_one: '{{count, number}} failed',
+    failedCount_other: '{{count, number}} failed',
     boxesReceived: 'Boxes received',
     percentOfExpected: '{{percent}}% of expected',
-    countToday: '{{total}} today',
+    countToday: '{{total, number}} today',
     scansPerHour: 'Scans per hour',
     failedDeliveries: 'Failed deliveries',
     emptyTitle: 'Nothing for today yet',

@@ -18,7 +18,8 @@ export const proofs = {
     },
     notGiven: '(not given)',
     office: 'Office proof',
-    pickedBoxes: 'Boxes collected: {{count}} of {{expectedCount}} expected',
+    pickedBoxes:
+      'Boxes collected: {{count, number}} of {{expectedCount, number}} expected',
     distance: '{{distance}} from the destination',
     limit: 'Limit {{distance}}',
     overridden: 'The driver confirmed the distance.',
@@ -53,12 +54,12 @@ export const proofs = {
     createdMessage:
       'It is received and ready for a route. Put the new labels over the old ones.',
     printLabels_one: 'Print label',
-    printLabels_other: 'Print {{count}} labels',
+    printLabels_other: 'Print {{count, number}} labels',
     open: 'Open delivery',
   },
   review: {
-    itemCount_one: '{{count}} item needs a decision',
-    itemCount_other: '{{count}} items need a decision',
+    itemCount_one: '{{count, number}} item needs a decision',
+    itemCount_other: '{{count, number}} items need a decision',
     emptyTitle: 'Nothing to review',
     emptyMessage:
       'Doubtful proofs, missing boxes and shipments with no attempts left show up here.',
@@ -138,9 +139,9 @@ export const proofs = {
       'This pickup is not received yet, or already has its delivery.',
     proof_kind_mismatch: 'The proof does not match the type of the shipment.',
     box_count_below_received:
-      'The warehouse has already received {{receivedBoxCount}} boxes of this pickup.',
+      'The warehouse has already received {{receivedBoxCount, number}} boxes of this pickup.',
     distance_exceeded:
-      'The position is {{distanceM}} m from the destination; the limit is {{distanceLimitM}} m.',
+      'The position is {{distanceM, number}} m from the destination; the limit is {{distanceLimitM, number}} m.',
     proof_incomplete: 'The proof lacks something that this stop requires.',
     unsupported_media_type: 'The image is not a JPEG or a PNG.',
   },

@@ -83,10 +83,10 @@ export const settlements = {
     title: 'Copy rates',
     open: {driver: 'Copy to other drivers', client: 'Copy to other clients'},
     confirm: {
-      driver_one: 'Copy to {{count}} driver',
-      driver_other: 'Copy to {{count}} drivers',
-      client_one: 'Copy to {{count}} client',
-      client_other: 'Copy to {{count}} clients',
+      driver_one: 'Copy to {{count, number}} driver',
+      driver_other: 'Copy to {{count, number}} drivers',
+      client_one: 'Copy to {{count, number}} client',
+      client_other: 'Copy to {{count, number}} clients',
     },
     dateHint: 'From then on, these rates replace the ones they have.',
     selectAll: 'Select all',
@@ -139,17 +139,17 @@ export const settlements = {
     noWork: 'No stops to settle in this period.',
     noStops: 'This line no longer has stops.',
     overlapHint: 'Choose dates that are not closed yet.',
-    unrated_one: '{{count}} stop has no rate',
-    unrated_other: '{{count}} stops have no rate',
+    unrated_one: '{{count, number}} stop has no rate',
+    unrated_other: '{{count, number}} stops have no rate',
     unratedHint: 'To close, every day worked needs a rate, even a rate of 0.',
     warningTitle: 'Before you close',
     warning: {
       earlier_work_unsettled:
         'Work from before this period is unsettled, and is not included.',
-      open_routes_one: '{{count}} route is still open.',
-      open_routes_other: '{{count}} routes are still open.',
-      proofs_pending_review_one: '{{count}} proof awaits review.',
-      proofs_pending_review_other: '{{count}} proofs await review.',
+      open_routes_one: '{{count, number}} route is still open.',
+      open_routes_other: '{{count, number}} routes are still open.',
+      proofs_pending_review_one: '{{count, number}} proof awaits review.',
+      proofs_pending_review_other: '{{count, number}} proofs await review.',
       period_not_ended:
         'The period has not ended. Later work joins the next settlement.',
     },
@@ -194,6 +194,7 @@ export const settlements = {
     settlement_total_changed:
       'The total has changed. Check it before you close.',
     settlement_has_unrated_work: 'Some stops have no rate on their date.',
-    too_many_adjustments: 'A settlement takes at most {{limit}} adjustments.',
+    too_many_adjustments:
+      'A settlement takes at most {{limit, number}} adjustments.',
   },
 };

@@ -13,7 +13,7 @@ export const shipments = {
   shipment: {
     noZone: 'No zone',
     boxNumber: 'Box {{number}}',
-    boxOfTotal: 'Box {{number}} of {{total}}',
+    boxOfTotal: 'Box {{number}} of {{total, number}}',
   },
   shipmentSearch: {
     placeholder: 'Tracking code, name or address',
@@ -31,8 +31,8 @@ export const shipments = {
   },
   shipmentDetail: {
     title: 'Shipment',
-    attempts_one: '{{count}} failed attempt',
-    attempts_other: '{{count}} failed attempts',
+    attempts_one: '{{count, number}} failed attempt',
+    attempts_other: '{{count, number}} failed attempts',
     proofFileName: 'Proof',
     viewProof: 'View PDF',
     printLabels: 'Print labels',
@@ -116,6 +116,6 @@ export const shipments = {
     shipment_field_locked:
       'The shipment has moved on, and that detail can no longer change.',
     export_too_large:
-      'An export holds up to {{limit}} shipments. Narrow the filters.',
+      'An export holds up to {{limit, number}} shipments. Narrow the filters.',
   },
 };

@@ -22,8 +22,8 @@ export const accounts: typeof en.accounts = {
     password: 'Contraseña',
     forgotPassword: '¿Olvidaste tu contraseña? Habla con tu administrador.',
     switchLanguage: 'Switch to English',
-    queuedProofs_one: '{{count}} prueba espera en este teléfono',
-    queuedProofs_other: '{{count}} pruebas esperan en este teléfono',
+    queuedProofs_one: '{{count, number}} prueba espera en este teléfono',
+    queuedProofs_other: '{{count, number}} pruebas esperan en este teléfono',
     queuedProofsMessage:
       'Cada prueba se sube cuando inicia sesión el chofer que la guardó.',
   },

@@ -25,9 +25,9 @@ export const companySettings: typeof en.companySettings = {
     limit: 'Límite (metros)',
     effectTitle: 'Lo que ve el chofer',
     effects: {
-      warn: 'A más de {{limit}} m del destino, la app muestra la distancia y pide confirmar. La entrega se guarda marcada como fuera del límite.',
+      warn: 'A más de {{limit, number}} m del destino, la app muestra la distancia y pide confirmar. La entrega se guarda marcada como fuera del límite.',
       block:
-        'A más de {{limit}} m del destino, la app muestra la distancia y no guarda. El chofer puede acercarse o enviar la entrega a revisión.',
+        'A más de {{limit, number}} m del destino, la app muestra la distancia y no guarda. El chofer puede acercarse o enviar la entrega a revisión.',
     },
     note: 'Una parada fallida nunca se bloquea. La distancia se mide hasta el pin de la parada: corrige las ubicaciones imprecisas antes de despachar.',
   },
@@ -62,8 +62,8 @@ export const companySettings: typeof en.companySettings = {
       endsAtDepot: 'Regresa al almacén',
       returnPointHint:
         'Las rutas se ordenan para terminar cerca del punto de regreso.',
-      openRoutes_one: 'Este chofer tiene {{count}} ruta abierta',
-      openRoutes_other: 'Este chofer tiene {{count}} rutas abiertas',
+      openRoutes_one: 'Este chofer tiene {{count, number}} ruta abierta',
+      openRoutes_other: 'Este chofer tiene {{count, number}} rutas abiertas',
       openRoutesMessage:
         'Perderá el acceso a sus paradas y no se subirán las pruebas que queden en su teléfono. Primero transfiere las paradas o cierra las rutas.',
     },
@@ -93,8 +93,8 @@ export const companySettings: typeof en.companySettings = {
       driver: 'Chofer habitual',
       postalCodes: 'Códigos postales',
       postalCodesHint: 'Pega una lista, con comas o un código por línea.',
-      postalCodeCount_one: '{{count}} código postal',
-      postalCodeCount_other: '{{count}} códigos postales',
+      postalCodeCount_one: '{{count, number}} código postal',
+      postalCodeCount_other: '{{count, number}} códigos postales',
       invalidPostalCodes:
         'Separa los códigos con comas: hasta 2000, de 12 caracteres como máximo.',
       overlapTitle: 'Comparte códigos postales con {{names}}',
@@ -138,7 +138,7 @@ export const companySettings: typeof en.companySettings = {
       'Toca el mapa para añadir una esquina. Mantenla presionada para moverla o tócala para seleccionarla. El área tiene prioridad sobre los códigos postales.',
     noMapHint: 'El área tiene prioridad sobre los códigos postales.',
     corner: 'Esquina {{number}}',
-    cornerCount: '{{count}} esquinas',
+    cornerCount: '{{count, number}} esquinas',
     corners: 'Esquinas',
     cornersHint:
       'Una latitud y longitud por línea, en orden alrededor del área: 18.4655, -66.1057',

@@ -2,14 +2,14 @@ import type * as en from '../en/dashboard';
 
 export const dashboard: typeof en.dashboard = {
   dashboard: {
-    toReview: '{{count}} por revisar',
+    toReview: '{{count, number}} por revisar',
     deliveredToday: 'Entregados hoy',
-    outCount: '{{count}} en ruta',
-    failedCount_one: '{{count}} fallido',
-    failedCount_other: '{{count}} fallidos',
+    outCount: '{{count, number}} en ruta',
+    failedCount_one: '{{count, number}} fallido',
+    failedCount_other: '{{count, number}} fallidos',
     boxesReceived: 'Cajas recibidas',
     percentOfExpected: '{{percent}}% de lo esperado',
-    countToday: '{{total}} hoy',
+    countToday: '{{total, number}} hoy',
     scansPerHour: 'Escaneos por hora',
     failedDeliveries: 'Entregas fallidas',
     emptyTitle: 'Aún no hay nada para hoy',

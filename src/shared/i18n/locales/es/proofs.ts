@@ -20,7 +20,8 @@ export const proofs: typeof en.proofs = {
     },
     notGiven: '(sin indicar)',
     office: 'Prueba de oficina',
-    pickedBoxes: 'Cajas recogidas: {{count}} de {{expectedCount}}',
+    pickedBoxes:
+      'Cajas recogidas: {{count, number}} de {{expectedCount, number}}',
     distance: 'A {{distance}} del destino',
     limit: 'Límite {{distance}}',
     overridden: 'El chofer confirmó la distancia.',
@@ -55,12 +56,12 @@ export const proofs: typeof en.proofs = {
     createdMessage:
       'Está recibida y lista para una ruta. Pega las etiquetas nuevas sobre las anteriores.',
     printLabels_one: 'Imprimir etiqueta',
-    printLabels_other: 'Imprimir {{count}} etiquetas',
+    printLabels_other: 'Imprimir {{count, number}} etiquetas',
     open: 'Abrir entrega',
   },
   review: {
-    itemCount_one: '{{count}} caso por decidir',
-    itemCount_other: '{{count}} casos por decidir',
+    itemCount_one: '{{count, number}} caso por decidir',
+    itemCount_other: '{{count, number}} casos por decidir',
     emptyTitle: 'Nada por revisar',
     emptyMessage:
       'Aquí aparecen las pruebas dudosas, las cajas que faltan y los envíos que agotaron sus intentos.',
@@ -139,9 +140,9 @@ export const proofs: typeof en.proofs = {
       'Esta recogida aún no se ha recibido, o ya tiene su entrega.',
     proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
     box_count_below_received:
-      'El almacén ya recibió {{receivedBoxCount}} cajas de esta recogida.',
+      'El almacén ya recibió {{receivedBoxCount, number}} cajas de esta recogida.',
     distance_exceeded:
-      'La ubicación está a {{distanceM}} m del destino; el límite es {{distanceLimitM}} m.',
+      'La ubicación está a {{distanceM, number}} m del destino; el límite es {{distanceLimitM, number}} m.',
     proof_incomplete: 'A la prueba le falta algo que esta parada exige.',
     unsupported_media_type: 'La imagen no es JPEG ni PNG.',
   },

@@ -88,10 +88,10 @@ export const settlements: typeof en.settlements = {
       client: 'Copiar a otros clientes',
     },
     confirm: {
-      driver_one: 'Copiar a {{count}} chofer',
-      driver_other: 'Copiar a {{count}} choferes',
-      client_one: 'Copiar a {{count}} cliente',
-      client_other: 'Copiar a {{count}} clientes',
+      driver_one: 'Copiar a {{count, number}} chofer',
+      driver_other: 'Copiar a {{count, number}} choferes',
+      client_one: 'Copiar a {{count, number}} cliente',
+      client_other: 'Copiar a {{count, number}} clientes',
     },
     dateHint: 'Desde entonces, estas tarifas reemplazan las que tengan.',
     selectAll: 'Seleccionar todos',
@@ -144,18 +144,19 @@ export const settlements: typeof en.settlements = {
     noWork: 'No hay paradas por liquidar en este período.',
     noStops: 'Este concepto ya no tiene paradas.',
     overlapHint: 'Elige fechas que aún no estén cerradas.',
-    unrated_one: '{{count}} parada no tiene tarifa',
-    unrated_other: '{{count}} paradas no tienen tarifa',
+    unrated_one: '{{count, number}} parada no tiene tarifa',
+    unrated_other: '{{count, number}} paradas no tienen tarifa',
     unratedHint:
       'Para cerrar, cada día trabajado necesita una tarifa, aunque sea de 0.',
     warningTitle: 'Antes de cerrar',
     warning: {
       earlier_work_unsettled:
         'Hay trabajo sin liquidar anterior a este período, y no se incluye.',
-      open_routes_one: '{{count}} ruta sigue abierta.',
-      open_routes_other: '{{count}} rutas siguen abiertas.',
-      proofs_pending_review_one: '{{count}} prueba espera revisión.',
-      proofs_pending_review_other: '{{count}} pruebas esperan revisión.',
+      open_routes_one: '{{count, number}} ruta sigue abierta.',
+      open_routes_other: '{{count, number}} rutas siguen abiertas.',
+      proofs_pending_review_one: '{{count, number}} prueba espera revisión.',
+      proofs_pending_review_other:
+        '{{count, number}} pruebas esperan revisión.',
       period_not_ended:
         'El período no ha terminado. El trabajo posterior irá a la próxima liquidación.',
     },
@@ -197,6 +198,7 @@ export const settlements: typeof en.settlements = {
     settlement_total_changed: 'El total cambió. Revísalo antes de cerrar.',
     settlement_has_unrated_work:
       'Algunas paradas no tienen tarifa en su fecha.',
-    too_many_adjustments: 'Una liquidación admite hasta {{limit}} ajustes.',
+    too_many_adjustments:
+      'Una liquidación admite hasta {{limit, number}} ajustes.',
   },
 };

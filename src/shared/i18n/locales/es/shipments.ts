@@ -14,7 +14,7 @@ export const shipments: typeof en.shipments = {
   shipment: {
     noZone: 'Sin zona',
     boxNumber: 'Caja {{number}}',
-    boxOfTotal: 'Caja {{number}} de {{total}}',
+    boxOfTotal: 'Caja {{number}} de {{total, number}}',
   },
   shipmentSearch: {
     placeholder: 'Código, nombre o dirección',
@@ -33,8 +33,8 @@ export const shipments: typeof en.shipments = {
   },
   shipmentDetail: {
     title: 'Envío',
-    attempts_one: '{{count}} intento fallido',
-    attempts_other: '{{count}} intentos fallidos',
+    attempts_one: '{{count, number}} intento fallido',
+    attempts_other: '{{count, number}} intentos fallidos',
     proofFileName: 'Prueba',
     viewProof: 'Ver PDF',
     printLabels: 'Imprimir etiquetas',
@@ -117,6 +117,6 @@ export const shipments: typeof en.shipments = {
       'El envío {{trackingCode}} cambió y ya no permite hacer esto.',
     shipment_field_locked: 'El envío avanzó y ese dato ya no se puede cambiar.',
     export_too_large:
-      'Puedes exportar hasta {{limit}} envíos. Ajusta los filtros.',
+      'Puedes exportar hasta {{limit, number}} envíos. Ajusta los filtros.',
   },
 };

@@ -20,7 +20,7 @@ export interface Formatters {
   ) => string;
 }
 
-export function createFormatters(localeTag: string): Formatters {
+function createFormatters(localeTag: string): Formatters {
   const numberFormat = new Intl.NumberFormat(localeTag, {
     maximumFractionDigits: 2,
   });
@@ -57,4 +57,16 @@ export function createFormatters(localeTag: string): Formatters {
     }),
     formatDateParts: (date, options) => createDateFormatter(options)(date),
   };
+}
+
+// Creating an Intl formatter is slow on Hermes.
+const formattersByLocaleTag = new Map<string, Formatters>();
+
+/** Formats follow the user's language as it is written in the company's country. */
+export function getFormatters(language: string, country?: string): Formatters {
+  const localeTag = country ? `${language}-${country}` : language;
+  const formatters =
+    formattersByLocaleTag.get(localeTag) ?? createFormatters(localeTag);
+  formattersByLocaleTag.set(localeTag, formatters);
+  return formatters;
 }
