@@ -1,3 +1,6 @@
+-- Sorts names as people do, whatever the database's locale: Ángel before Zoe, and Zone 2 before Zone 10.
+CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn');
+
 -- Returns the API's {lat, lng} object, or NULL when a coordinate is NULL.
 CREATE FUNCTION to_lat_lng(lat double precision, lng double precision) RETURNS json
 LANGUAGE sql STABLE AS $$
@@ -25,7 +28,7 @@ CREATE TABLE companies (
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   company_id uuid NOT NULL REFERENCES companies,
-  name text NOT NULL,
+  name text COLLATE natural_order NOT NULL,
   email text NOT NULL,
   password_hash text NOT NULL,
   -- Counts the password's changes. An access token is valid only for the version that it names.

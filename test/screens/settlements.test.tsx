@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {rateEndpoints} from '@tramo/domain';
-import {createFormatters} from '@/shared/i18n/createFormatters';
+import {createFormatters} from '@/shared/i18n/formatters';
 import {
   createClosedSettlement,
   createRate,

@@ -50,3 +50,16 @@ test('refuses a default driver who is not a driver', async ({company}) => {
 
   expect(response.body.error.code).toBe('driver_not_available');
 });
+
+test('zones are listed by letter and number, without regard to accents or case', async ({
+  company,
+}) => {
+  const expectedNames = ['Ángeles', 'bayamón', 'Zone 2', 'Zone 10'];
+  for (const name of expectedNames.toReversed()) {
+    await createZone(company, {name});
+  }
+
+  const {items} = await company.admin.request(zoneEndpoints.list);
+
+  expect(items.map(zone => zone.name)).toEqual(expectedNames);
+});
