@@ -10,6 +10,11 @@ interface MetricProps {
   color?: ColorName;
 }
 
+/** Keeps a number on the line of the word before it. */
+function bindNumbers(text: string): string {
+  return text.replace(/ (?=\d)/g, '\u00a0');
+}
+
 /** A bold figure followed by its muted label: "118 of 240 boxes". */
 export function Metric({
   value,
@@ -24,7 +29,7 @@ export function Metric({
       <AppText
         size={size === 'subtitle' ? 'small' : 'body'}
         color="muted"
-        style={{lineHeight: undefined}}>{` ${label}`}</AppText>
+        style={{lineHeight: undefined}}>{` ${bindNumbers(label)}`}</AppText>
     </AppText>
   );
 }
