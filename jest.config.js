@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'test'],
@@ -21,5 +23,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|standard-navigation))',
   ],
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
 };

@@ -1,18 +1,11 @@
-import {execFileSync} from 'node:child_process';
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
 import {runScript} from '@tramo/server/cli/script.ts';
 import concurrently from 'concurrently';
 import {TEST_LOGINS, TEST_PASSWORD} from '../sample/testLogins.ts';
 import {readDevSettings} from './devSettings.ts';
+import {getMetroCommand} from './getMetroCommand.ts';
 import {prepareSampleDatabase} from './seed/prepareSampleDatabase.ts';
-
-const OFFLINE_EXPO_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  BROWSER: 'none',
-};
 
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -22,15 +15,6 @@ function findLanAddress(): string {
     throw new Error('--lan requires a network interface with an IPv4 address');
   }
   return lanInterface.address;
-}
-
-/** The JavaScript of a debug build must see the key that its native build contains. */
-function readGoogleMapsApiKey(): string {
-  return execFileSync(
-    process.execPath,
-    ['scripts/printBuildSetting.cjs', 'googleMapsApiKey'],
-    {encoding: 'utf8'},
-  );
 }
 
 runScript(async () => {
@@ -63,15 +47,7 @@ runScript(async () => {
         command: 'tsx watch --clear-screen=false dev/server/startApi.ts',
         env: {API_HOST: lan ? '0.0.0.0' : host},
       },
-      {
-        name: 'metro',
-        command: `expo start dev --web --port ${settings.METRO_PORT} ${lan ? '--lan' : '--localhost'}`,
-        env: {
-          ...OFFLINE_EXPO_ENVIRONMENT,
-          EXPO_PUBLIC_API_URL: apiUrl,
-          EXPO_PUBLIC_GOOGLE_MAPS_API_KEY: readGoogleMapsApiKey(),
-        },
-      },
+      getMetroCommand({port: settings.METRO_PORT, apiUrl, lan}),
     ],
     {killOthersOn: ['failure', 'success']},
   );

@@ -2,28 +2,21 @@ import {fileURLToPath} from 'node:url';
 import {chromium, type Browser, type Locator} from '@playwright/test';
 import type {Locale} from '@tramo/domain';
 import {runScript} from '@tramo/server/cli/script.ts';
-import {
-  TEST_LOGINS,
-  TEST_PASSWORD,
-  type LoginName,
-} from '../sample/testLogins.ts';
+import {TEST_LOGINS, type LoginName} from '../sample/testLogins.ts';
 import {readDevSettings} from './devSettings.ts';
 import {getChromiumOptions} from './getChromiumOptions.ts';
+import {
+  BUNDLE_TIMEOUT_MS,
+  fillCredentials,
+  openMenuItem,
+  PHONE_VIEWPORT,
+  pressButton,
+} from './previewActions.ts';
 
 // Retakes the documentation's pictures from a running `npm run dev`.
 
 const OUTPUT_DIRECTORY = new URL('../../docs/screenshots/', import.meta.url);
-const BUNDLE_TIMEOUT_MS = 240_000;
 const ANIMATION_DURATION_MS = 1500;
-
-function pressButton(screen: Locator, name: string | RegExp): Promise<void> {
-  return screen.getByRole('button', {name, exact: true}).first().click();
-}
-
-async function openMenuItem(screen: Locator, name: string): Promise<void> {
-  await pressButton(screen, 'Open menu');
-  await screen.getByRole('menuitem', {name}).click();
-}
 
 /** Signs in on a new tab, and returns its phone screen. */
 async function openPhone(
@@ -32,7 +25,7 @@ async function openPhone(
   locale: Locale,
 ): Promise<Locator> {
   const page = await browser.newPage({
-    viewport: {width: 390, height: 844},
+    viewport: PHONE_VIEWPORT,
     locale: 'en-US',
     timezoneId: 'America/Puerto_Rico',
   });
@@ -40,8 +33,7 @@ async function openPhone(
     timeout: BUNDLE_TIMEOUT_MS,
   });
   const screen = page.getByTestId('phone');
-  await screen.getByLabel('Email').fill(TEST_LOGINS[loginName].email);
-  await screen.getByLabel('Password', {exact: true}).fill(TEST_PASSWORD);
+  await fillCredentials(screen, TEST_LOGINS[loginName].email);
   // Only an explicit choice of language overrides the sample company's.
   await pressButton(screen, 'Cambiar a español');
   if (locale === 'en') {
