@@ -12,30 +12,17 @@ import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
 import {analyzeInsertedRows} from '../db/refreshStatistics.ts';
 import {findZoneId} from '../zones/findZoneId.ts';
 import {listActiveZonesByAge} from '../zones/zoneQueries.ts';
-import {updateSearchText} from './shipmentSearch.ts';
+import {buildSearchEntry, saveSearchEntries} from './shipmentSearch.ts';
 
 export type LocatedShipment = NewShipment & ShipmentLocation;
 
-/** Creates manifested shipments with their zones and boxes. Returns their ids, in order. */
-export async function insertShipments(
-  context: CommandContext,
-  shipments: LocatedShipment[],
-): Promise<string[]> {
-  const zones = await listActiveZonesByAge(context);
-  const newIds = await queryRows<{id: string}>(
-    context.db,
-    'SELECT generate_ordered_id() AS id FROM generate_series(1, $1::int)',
-    [shipments.length],
-  );
-  const rows = shipments.map((shipment, index) => ({
-    id: getElement(newIds, index).id,
-    hasChosenZone: shipment.zoneId !== null,
-    ...shipment,
-    zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
-    serviceDate: shipment.serviceDate ?? context.company.today,
-  }));
+type ShipmentRow = LocatedShipment & {id: string; hasChosenZone: boolean};
 
-  await executeStatement(
+function insertShipmentRows(
+  context: CommandContext,
+  rows: ShipmentRow[],
+): Promise<void> {
+  return executeStatement(
     context.db,
     `INSERT INTO shipments (
        company_id, created_at, state_changed_at, created_by, id, client_id, type, tracking_code, recipient_name, phone,
@@ -72,27 +59,49 @@ export async function insertShipments(
       ]),
     ],
   );
-  await analyzeInsertedRows(context.db, rows.length);
-  await insertBoxes(
-    context,
-    rows.flatMap(row =>
-      getBoxBarcodes(row).map((barcode, index) => ({
-        shipmentId: row.id,
-        number: index + 1,
-        barcode,
-      })),
-    ),
-  );
-  await analyzeInsertedRows(context.db, rows.length);
-  await insertScanAliases(
-    context,
-    rows.flatMap(row =>
-      getReservedCodes(row).flatMap(code => getBarcodeAliases(row.id, code)),
-    ),
-  );
+}
 
-  const shipmentIds = rows.map(row => row.id);
-  await updateSearchText(context, shipmentIds);
+/** Creates manifested shipments with their zones and boxes. Returns their ids, in order. */
+export async function insertShipments(
+  context: CommandContext,
+  shipments: LocatedShipment[],
+): Promise<string[]> {
+  const zones = await listActiveZonesByAge(context);
+  const newIds = await queryRows<{id: string}>(
+    context.db,
+    'SELECT generate_ordered_id() AS id FROM generate_series(1, $1::int)',
+    [shipments.length],
+  );
+  const rows = shipments.map((shipment, index) => ({
+    id: getElement(newIds, index).id,
+    hasChosenZone: shipment.zoneId !== null,
+    ...shipment,
+    zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
+    serviceDate: shipment.serviceDate ?? context.company.today,
+  }));
+
+  // The dependent rows are built while PostgreSQL inserts the shipments.
+  const insertion = insertShipmentRows(context, rows);
+  const boxes = rows.flatMap(row =>
+    getBoxBarcodes(row).map((barcode, index) => ({
+      shipmentId: row.id,
+      number: index + 1,
+      barcode,
+    })),
+  );
+  const aliases = rows.flatMap(row =>
+    getReservedCodes(row).flatMap(code => getBarcodeAliases(row.id, code)),
+  );
+  const searchEntries = rows.map(row =>
+    buildSearchEntry(row, getBoxBarcodes(row)),
+  );
+  await insertion;
+
+  await analyzeInsertedRows(context.db, rows.length);
+  await insertBoxes(context, boxes);
+  await analyzeInsertedRows(context.db, rows.length);
+  await insertScanAliases(context, aliases);
+  await saveSearchEntries(context, searchEntries);
   context.publishChange({type: 'shipments_changed'});
-  return shipmentIds;
+  return rows.map(row => row.id);
 }

@@ -1,10 +1,28 @@
-import {foldText} from '@tramo/domain';
+import {foldText, type Shipment} from '@tramo/domain';
 import type {CompanyScope} from '../context.ts';
-import {executeStatement} from '../db/query.ts';
+import {executeStatement, extractColumns} from '../db/query.ts';
+import {getShipments} from './shipmentQueries.ts';
 
 const MAX_SEARCH_TERM_COUNT = 8;
 const PHONE_NUMBER = /^\+?[\d\s().-]{10,}$/;
 const NATIONAL_NUMBER_LENGTH = 10;
+/** People type it differently in codes, phones and names. */
+const IGNORED_PUNCTUATION = /[().'’-]/g;
+
+type SearchedShipment = Pick<
+  Shipment,
+  | 'id'
+  | 'trackingCode'
+  | 'recipientName'
+  | 'phone'
+  | 'addressText'
+  | 'postalCode'
+>;
+
+interface SearchEntry {
+  id: string;
+  text: string;
+}
 
 /** Returns the LIKE patterns that a shipment's search text must all match. */
 export function buildSearchPatterns(search: string): string[] {
@@ -22,25 +40,60 @@ export function buildSearchPatterns(search: string): string[] {
   return terms
     .slice(0, MAX_SEARCH_TERM_COUNT)
     .map(
-      term => `%${term.replace(/[().'’-]/g, '').replace(/[\\%_]/g, '\\$&')}%`,
+      term =>
+        `%${term.replace(IGNORED_PUNCTUATION, '').replace(/[\\%_]/g, '\\$&')}%`,
     );
 }
 
-/** Call it after changing a shipment's codes, name, phone or address. */
-export function updateSearchText(
+export function buildSearchEntry(
+  shipment: SearchedShipment,
+  boxCodes: string[],
+): SearchEntry {
+  const {id, trackingCode, recipientName, phone, addressText, postalCode} =
+    shipment;
+  const values = [
+    trackingCode.replaceAll(' ', ''),
+    recipientName,
+    phone.replaceAll(' ', ''),
+    addressText,
+    postalCode,
+    ...boxCodes.filter(code => code !== trackingCode),
+  ];
+  return {
+    id,
+    text: foldText(values.join(' ')).replace(IGNORED_PUNCTUATION, ''),
+  };
+}
+
+export function saveSearchEntries(
   {db, companyId}: CompanyScope,
-  shipmentIds: string[],
+  entries: SearchEntry[],
 ): Promise<void> {
   return executeStatement(
     db,
     `INSERT INTO shipment_search (company_id, creation_order, text)
-     SELECT company_id, creation_order, fold_search_text(concat_ws(' ',
-              replace(tracking_code, ' ', ''), recipient_name, replace(phone, ' ', ''), address_text, postal_code,
-              (SELECT string_agg(concat_ws(' ', nullif(barcode, tracking_code), bound_code), ' ')
-               FROM boxes WHERE boxes.company_id = $1 AND shipment_id = shipments.id)))
-     FROM shipments
-     WHERE company_id = $1 AND id = ANY($2)
+     SELECT $1::uuid, (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = entry.id), text
+     FROM unnest($2::uuid[], $3::text[]) AS entry (id, text)
      ON CONFLICT (company_id, creation_order) DO UPDATE SET text = excluded.text`,
-    [companyId, shipmentIds],
+    [companyId, ...extractColumns(entries, ['id', 'text'])],
+  );
+}
+
+/** Call it after changing a shipment's codes, name, phone or address. */
+export async function updateSearchText(
+  scope: CompanyScope,
+  shipmentIds: string[],
+): Promise<void> {
+  const shipments = await getShipments(scope, [...new Set(shipmentIds)]);
+  await saveSearchEntries(
+    scope,
+    shipments.map(shipment =>
+      buildSearchEntry(
+        shipment,
+        shipment.boxes.flatMap(({barcode, boundCode}) =>
+          boundCode ? [barcode, boundCode] : barcode,
+        ),
+      ),
+    ),
   );
 }
