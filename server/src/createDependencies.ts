@@ -9,6 +9,8 @@ import {createWorkerPool} from './workers/createWorkerPool.ts';
 /** Times are in milliseconds. A request that exceeds one gets 503. */
 const REQUEST_POOL_LIMITS = {
   max: 16,
+  // A new connection must load its catalog and prepare every statement again.
+  idleTimeoutMillis: 600_000,
   connectionTimeoutMillis: 10_000,
   statement_timeout: 30_000,
   lock_timeout: 10_000,
