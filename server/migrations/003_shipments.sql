@@ -58,7 +58,7 @@ CREATE INDEX ON shipments (service_date, company_id, creation_order);
 CREATE INDEX ON shipments (client_id, creation_order);
 CREATE INDEX ON shipments (zone_id, creation_order);
 CREATE INDEX ON shipments (company_id, creation_order) WHERE type = 'pickup';
-CREATE INDEX ON shipments (company_id, service_date) WHERE is_open;
+CREATE INDEX ON shipments (company_id, creation_order, service_date) WHERE is_open;
 CREATE INDEX ON shipments (company_id, state_changed_at) WHERE NOT is_open;
 
 CREATE TABLE boxes (

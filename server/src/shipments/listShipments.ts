@@ -9,7 +9,11 @@ import {createPage, queryRowsUnprepared} from '../db/query.ts';
 import {findScanMatch} from '../warehouse/findScanMatch.ts';
 import {SELECT_SHIPMENTS} from './shipmentQueries.ts';
 import {buildSearchPatterns} from './shipmentSearch.ts';
-import {getTodayParameters, IS_SHIPMENT_OF_TODAY} from './todayScope.ts';
+import {
+  getTodayParameters,
+  IS_SHIPMENT_OF_TODAY,
+  TODAY_CONDITIONS,
+} from './todayScope.ts';
 
 function queryShipments(
   context: RequestContext,
@@ -44,11 +48,12 @@ function queryShipments(
     JOIN shipment_search ON shipment_search.company_id = $1 AND shipment_search.creation_order = shipments.creation_order
       ${patterns.map((_, index) => `AND text LIKE $${values.length + index + 1}`).join(' ')}`;
 
-  return queryRowsUnprepared(
-    context.db,
-    `${SELECT_SHIPMENTS} ${patterns.length > 0 ? searchJoin : ''}
+  // Apart, each of today's conditions can follow its own index and stop at the limit.
+  const pages = (scope ? TODAY_CONDITIONS : [IS_SHIPMENT_OF_TODAY]).map(
+    condition => `(
+     SELECT shipments.creation_order FROM shipments ${patterns.length > 0 ? searchJoin : ''}
      WHERE shipments.company_id = $1
-       AND ($4::text IS NULL OR ${IS_SHIPMENT_OF_TODAY})
+       AND ($4::text IS NULL OR ${condition})
        AND ($5::text IS NULL OR state = $5)
        AND ($6::text IS NULL OR type = $6)
        AND ($7::uuid IS NULL OR client_id = $7)
@@ -57,6 +62,14 @@ function queryShipments(
        AND ($10::uuid IS NULL OR shipments.id = $10)
        AND ($11::uuid IS NULL
             OR shipments.creation_order < (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = $11))
+     ORDER BY shipments.creation_order DESC
+     LIMIT $12 + 1)`,
+  );
+
+  return queryRowsUnprepared(
+    context.db,
+    `${SELECT_SHIPMENTS}
+     WHERE shipments.company_id = $1 AND shipments.creation_order = ANY(ARRAY(${pages.join(' UNION ALL ')}))
      ORDER BY shipments.creation_order DESC
      LIMIT $12 + 1`,
     [...values, ...patterns],
