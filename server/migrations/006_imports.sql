@@ -13,6 +13,7 @@ CREATE TABLE import_batches (
   saved_count integer NOT NULL DEFAULT 0,
   -- The file and its rows are kept during the review only; the summary then replaces them.
   file_bytes bytea CHECK ((file_bytes IS NOT NULL) = (state = 'review')),
+  last_review json,
   final_summary json CHECK ((final_summary IS NULL) = (state = 'review')),
   created_at timestamptz NOT NULL,
   PRIMARY KEY (company_id, id),

@@ -7,7 +7,7 @@ import {findSavedMapping, insertImportBatch} from './importQueries.ts';
 import {insertImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import {parseManifestTask} from './parseManifest.ts';
-import {getImportBatch} from './reviewImport.ts';
+import {reviewChangedBatch} from './reviewImport.ts';
 
 export async function createImport(
   context: RequestContext,
@@ -35,6 +35,6 @@ export async function createImport(
       manifest,
     );
     await insertImportRows(commandContext, batchId, rows);
-    return getImportBatch(commandContext, batchId);
+    return reviewChangedBatch(commandContext, batchId);
   });
 }

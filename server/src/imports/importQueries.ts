@@ -142,7 +142,7 @@ export function finishImportBatch(
   return executeStatement(
     db,
     `WITH deleted_rows AS (DELETE FROM import_rows WHERE company_id = $1 AND batch_id = $2)
-     UPDATE import_batches SET state = $3, final_summary = $4, saved_count = $5, file_bytes = NULL
+     UPDATE import_batches SET state = $3, final_summary = $4, saved_count = $5, file_bytes = NULL, last_review = NULL
      WHERE company_id = $1 AND id = $2`,
     [companyId, batchId, state, summary, summary.validRowCount],
   );

@@ -8,7 +8,12 @@ import {
   updateImportBatch,
 } from './importQueries.ts';
 import {renderImportTemplate} from './renderImportTemplate.ts';
-import {getImportBatch, getImportRow, listImportRows} from './reviewImport.ts';
+import {
+  getImportBatch,
+  getImportRow,
+  listImportRows,
+  reviewChangedBatch,
+} from './reviewImport.ts';
 import {saveImport} from './saveImport.ts';
 import {setColumnMapping} from './setColumnMapping.ts';
 import {updateImportRow} from './updateImportRow.ts';
@@ -29,7 +34,7 @@ export const importRouter = [
   handleCommand(importEndpoints.update, async (context, {params, body}) => {
     await getBatchInReview(context, params.id);
     await updateImportBatch(context, params.id, body);
-    return getImportBatch(context, params.id);
+    return reviewChangedBatch(context, params.id);
   }),
 
   handleEndpoint(importEndpoints.listRows, (context, {params, query}) =>

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  IMPORT_LIMITS,
   type CodeOwner,
   type ImportReferences,
   type ParsedRow,
@@ -13,18 +14,19 @@ interface StoredRow {
   content: ParsedRow;
 }
 
-/** Returns the batch's rows in order or, with `rowNumber`, only that one. */
+/** Returns the batch's rows from `firstRow` to `lastRow`, in order. */
 export function listStoredRows(
   {db, companyId}: CompanyScope,
   batchId: string,
-  rowNumber?: number,
+  firstRow = 1,
+  lastRow: number = IMPORT_LIMITS.rowCount.limit,
 ): Promise<StoredRow[]> {
   return queryRows(
     db,
     `SELECT revision, content FROM import_rows
-     WHERE company_id = $1 AND batch_id = $2 AND ($3::int IS NULL OR number = $3)
+     WHERE company_id = $1 AND batch_id = $2 AND number BETWEEN $3 AND $4::bigint
      ORDER BY number`,
-    [companyId, batchId, rowNumber],
+    [companyId, batchId, firstRow, lastRow],
   );
 }
 

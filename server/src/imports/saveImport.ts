@@ -1,4 +1,4 @@
-import {assertImportHasNoErrors, summarizeImportRows} from '@tramo/domain';
+import {assertImportHasNoErrors} from '@tramo/domain';
 import type {CommandContext} from '../context.ts';
 import {findLocationCorrections} from '../geocoding/locationCorrections.ts';
 import {insertShipments} from '../shipments/insertShipments.ts';
@@ -11,11 +11,10 @@ export async function saveImport(
   batchId: string,
   skipInvalid: boolean,
 ): Promise<void> {
-  const rows = await reviewImportRows(
+  const {rows, summary} = await reviewImportRows(
     context,
     await getBatchInReview(context, batchId),
   );
-  const summary = summarizeImportRows(rows);
   if (!skipInvalid) {
     assertImportHasNoErrors(summary.errors);
   }

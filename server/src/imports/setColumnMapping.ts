@@ -11,7 +11,7 @@ import {listStoredRows, replaceImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import {parseManifestTask} from './parseManifest.ts';
 import {createSavedMapping} from './parsing/columnMapping.ts';
-import {getImportBatch} from './reviewImport.ts';
+import {reviewChangedBatch} from './reviewImport.ts';
 
 /** Reads the batch's file again with `columnMapping`, which also applies to the client's later files. */
 export async function setColumnMapping(
@@ -52,6 +52,6 @@ export async function setColumnMapping(
     await replaceImportRows(commandContext, batchId, storedRows, rows);
     await updateImportBatch(commandContext, batchId, {layout: manifest.layout});
     await mergeSavedMapping(commandContext, clientId, savedMapping);
-    return getImportBatch(commandContext, batchId);
+    return reviewChangedBatch(commandContext, batchId);
   });
 }

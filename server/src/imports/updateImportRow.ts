@@ -5,7 +5,7 @@ import {getBatchInReview} from './importQueries.ts';
 import {listStoredRows, replaceImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import {parseImportRow} from './parsing/parseImportRow.ts';
-import {getImportBatch} from './reviewImport.ts';
+import {reviewChangedBatch} from './reviewImport.ts';
 
 export async function updateImportRow(
   context: RequestContext,
@@ -14,7 +14,12 @@ export async function updateImportRow(
   edits: ImportEdits,
 ): Promise<ImportBatch> {
   const {clientId} = await getBatchInReview(context, batchId);
-  const storedRows = await listStoredRows(context, batchId, rowNumber);
+  const storedRows = await listStoredRows(
+    context,
+    batchId,
+    rowNumber,
+    rowNumber,
+  );
   const {content} = requireRecord(
     storedRows[0],
     'import row',
@@ -30,6 +35,6 @@ export async function updateImportRow(
   return runCommand(context, async commandContext => {
     await getBatchInReview(commandContext, batchId);
     await replaceImportRows(commandContext, batchId, storedRows, rows);
-    return getImportBatch(commandContext, batchId);
+    return reviewChangedBatch(commandContext, batchId);
   });
 }

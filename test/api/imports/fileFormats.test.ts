@@ -141,6 +141,17 @@ describe('CSV', () => {
 });
 
 describe('JSON', () => {
+  test('reads an array of rows', async () => {
+    const {trackingCodes} = await parseFile(
+      buildJson([
+        ['Tracking', 'Address'],
+        ['A1', ADDRESS],
+      ]),
+    );
+
+    expect(trackingCodes).toEqual(['A1']);
+  });
+
   test('reads nested objects', async () => {
     const order = {
       name: '#1001',

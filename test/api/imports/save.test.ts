@@ -10,6 +10,7 @@ import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  createShipment,
   createZone,
   readManifestFixture,
   uploadFile,
@@ -173,4 +174,31 @@ test('refuses to save a discarded batch', async ({company}) => {
   expect((await sendSave(company, batch)).body.error.code).toBe(
     'import_not_in_review',
   );
+});
+
+test('a review shows a code that was taken after the upload', async ({
+  company,
+}) => {
+  const batch = await uploadFile(company, buildManifest('A1', 'A2'));
+  await createShipment(company, {trackingCode: 'A2'});
+
+  const {errors} = await company.dispatcher.request(importEndpoints.get, {
+    params: batch,
+  });
+
+  expect(errors).toMatchObject([{row: 2, field: 'trackingCode'}]);
+});
+
+test('a page finds an invalid row far down the file', async ({company}) => {
+  const batch = await uploadFile(
+    company,
+    buildManifest('A1', 'A2', 'A3', 'A1'),
+  );
+
+  const {items} = await company.dispatcher.request(importEndpoints.listRows, {
+    params: batch,
+    query: {status: 'invalid', limit: 1},
+  });
+
+  expect(items).toMatchObject([{row: 4}]);
 });
