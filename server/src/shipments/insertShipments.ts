@@ -1,7 +1,9 @@
+import {setImmediate} from 'node:timers/promises';
 import {
   getBoxBarcodes,
   getElement,
   getReservedCodes,
+  type Box,
   type NewShipment,
   type ShipmentLocation,
 } from '@tramo/domain';
@@ -61,6 +63,16 @@ function insertShipmentRows(
   );
 }
 
+function listNewBoxes(
+  row: ShipmentRow,
+): Pick<Box, 'shipmentId' | 'number' | 'barcode'>[] {
+  return getBoxBarcodes(row).map((barcode, index) => ({
+    shipmentId: row.id,
+    number: index + 1,
+    barcode,
+  }));
+}
+
 /** Creates manifested shipments with their zones and boxes. Returns their ids, in order. */
 export async function insertShipments(
   context: CommandContext,
@@ -80,25 +92,22 @@ export async function insertShipments(
     serviceDate: shipment.serviceDate ?? context.company.today,
   }));
 
-  // The dependent rows are built while PostgreSQL inserts the shipments.
-  const insertion = insertShipmentRows(context, rows);
-  const boxes = rows.flatMap(row =>
-    getBoxBarcodes(row).map((barcode, index) => ({
-      shipmentId: row.id,
-      number: index + 1,
-      barcode,
-    })),
-  );
-  const aliases = rows.flatMap(row =>
-    getReservedCodes(row).flatMap(code => getBarcodeAliases(row.id, code)),
-  );
-  const searchEntries = rows.map(row =>
-    buildSearchEntry(row, getBoxBarcodes(row)),
-  );
-  await insertion;
-
+  const [, searchEntries] = await Promise.all([
+    insertShipmentRows(context, rows),
+    // Node builds these while PostgreSQL inserts, after other requests have had a turn.
+    setImmediate().then(() =>
+      rows.map(row => buildSearchEntry(row, getBoxBarcodes(row))),
+    ),
+  ]);
   await analyzeInsertedRows(context.db, rows.length);
-  await insertBoxes(context, boxes);
+  const [, aliases] = await Promise.all([
+    insertBoxes(context, rows.flatMap(listNewBoxes)),
+    setImmediate().then(() =>
+      rows.flatMap(row =>
+        getReservedCodes(row).flatMap(code => getBarcodeAliases(row.id, code)),
+      ),
+    ),
+  ]);
   await analyzeInsertedRows(context.db, rows.length);
   await insertScanAliases(context, aliases);
   await saveSearchEntries(context, searchEntries);
