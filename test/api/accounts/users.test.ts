@@ -96,3 +96,24 @@ test("a deactivated driver is no longer a zone's default", async ({
     defaultDriverId: null,
   });
 });
+
+test("a user cannot take another user's email", async ({
+  company: {admin, driver},
+}) => {
+  const {body} = await admin.send(userEndpoints.update, {
+    params: driver.user,
+    body: {email: admin.user.email.toUpperCase()},
+  });
+
+  expect(body.error.code).toBe('email_in_use');
+});
+
+test("a deleted user's token is refused", async ({
+  company: {admin, dispatcher},
+}) => {
+  await admin.request(userEndpoints.delete, {params: dispatcher.user});
+
+  const {body} = await dispatcher.send(userEndpoints.list);
+
+  expect(body.error.code).toBe('invalid_token');
+});

@@ -176,6 +176,7 @@ describe('area precision', () => {
   test.for([
     ['another route number', '900 Route 128', '05401'],
     ['another street number', 'Calle 3 #6', '00983'],
+    ['a short name with two typos', '10 Edems Ct', '05401'],
     ['another ordinal', '8 Fourth Avenue', '05401'],
     ['another urbanization', 'Urb. Vistamar, A17 Calle 1', '00983'],
     [

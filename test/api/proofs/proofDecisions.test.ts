@@ -190,3 +190,35 @@ test('refuses an office proof for a completed shipment', async ({company}) => {
 
   expect(response.body.error.code).toBe('office_proof_not_allowed');
 });
+
+test('voiding the proof of a canceled pickup leaves it canceled', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {type: 'pickup'});
+  const proof = await recordPickup(company.driver, stop);
+  await cancelShipment(company, stop.shipment);
+
+  await voidProof(company, proof);
+
+  expect(await getShipment(company, stop.shipment)).toMatchObject({
+    state: 'canceled',
+    proofs: [{status: 'voided'}],
+  });
+});
+
+test.for(['accept', 'reject'])(
+  'refuses to %s a proof that is already applied',
+  async (action, {company}) => {
+    const proof = await recordProof(
+      company.driver,
+      await createDispatchedStop(company),
+    );
+
+    const {body} = await company.admin.send(proofEndpoints[action], {
+      params: proof,
+      body: {reason: 'Wrong door'},
+    });
+
+    expect(body.error.code).toBe('invalid_proof_status');
+  },
+);

@@ -212,3 +212,17 @@ test('lists each country once, without its withdrawn codes', async ({
     {value: 'DE', label: 'Germany'},
   ]);
 });
+
+test.for([
+  ['Atlantic/Canary', 200],
+  ['Atlantic/Atlantis', 400],
+])(
+  'setting the time zone %s gives status %i',
+  async ([timeZone, expectedStatus], {company}) => {
+    const {status} = await company.admin.send(companyEndpoints.update, {
+      body: {timeZone},
+    });
+
+    expect(status).toBe(expectedStatus);
+  },
+);

@@ -250,3 +250,24 @@ test.for([
     ).toEqual([['A1', 'B2'], ['C3']]);
   },
 );
+
+test('a deleted draft takes its adjustments with it', async ({company}) => {
+  const draft = await createDraftSettlement(company);
+  await addAdjustment(company, draft, '5.00');
+
+  await company.admin.request(settlementEndpoints.delete, {params: draft});
+
+  expect((await createDraftSettlement(company)).total).toBe('0.00');
+});
+
+test('a draft can change its period', async ({company}) => {
+  const draft = await createDraftSettlement(company);
+  const period = getPastPeriod(company, 9, 3);
+
+  await company.admin.request(settlementEndpoints.update, {
+    params: draft,
+    body: period,
+  });
+
+  expect(await getSettlement(company, draft)).toMatchObject(period);
+});

@@ -1,6 +1,6 @@
 import {clientEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {createLogger} from '@tramo/server/lib/createLogger.ts';
-import {describe, expect, inject} from 'vitest';
+import {describe, expect, inject, vi} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {createShipment} from '../../support/builders.ts';
 import {startRealServer} from '../../support/startRealServer.ts';
@@ -91,4 +91,35 @@ test('the log holds neither tokens nor recipient data', async () => {
   expect(log).toContain('"path":"/shipments"');
   expect(log).not.toContain('Confidencia');
   expect(log).not.toContain(company.dispatcher.session.accessToken);
+});
+
+test('an unexpected error reveals neither its message nor its stack', async ({
+  onTestFinished,
+}) => {
+  const server = await startRealServer({
+    databaseUrl: inject('databaseUrl'),
+    logger: createLogger('silent'),
+  });
+  onTestFinished(server.stopServer);
+  const company = await createTestCompany(server);
+  vi.spyOn(
+    server.dependencies.geocoder,
+    'locateAddresses',
+  ).mockRejectedValueOnce(new Error('syntax error in SELECT'));
+
+  const {body} = await company.dispatcher.send(shipmentEndpoints.create, {
+    body: {
+      clientId: company.client.id,
+      trackingCode: 'A1',
+      addressText: '1 Calle Sol',
+    },
+  });
+
+  expect(body).toEqual({
+    error: {
+      code: 'internal_error',
+      message: 'The server could not complete the request',
+      details: {},
+    },
+  });
 });
