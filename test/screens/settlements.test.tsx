@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {rateEndpoints} from '@tramo/domain';
-import {createFormatters} from '@/shared/i18n/formatters';
+import {getFormatters} from '@/shared/i18n/formatters';
 import {
   createClosedSettlement,
   createRate,
@@ -94,7 +94,7 @@ test('a calendar range that is already closed names its settlement', async () =>
     getPastPeriod(company, 40, 1),
   );
   const app = await openDriverDraft(company.admin);
-  const {formatLongDate} = createFormatters('en-US');
+  const {formatLongDate} = getFormatters('en', 'US');
 
   await app.pressButton('Period');
   await app.pressButton('Choose dates');

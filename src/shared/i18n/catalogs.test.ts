@@ -70,9 +70,9 @@ test('every count, total and limit is formatted as a number', () => {
 });
 
 test.each([
-  ['en', 'US', '15,000 shipments'],
-  ['es', 'US', '15,000 envíos'],
-  ['es', 'ES', '15.000 envíos'],
+  ['en', 'US', '15,000\u00a0shipments'],
+  ['es', 'US', '15,000\u00a0envíos'],
+  ['es', 'ES', '15.000\u00a0envíos'],
 ])('a count in %s follows the country %s', (language, country, expected) => {
   const {t} = createI18n(language, () => country);
 
