@@ -75,7 +75,9 @@ async function captureReceiving(screen: Locator): Promise<void> {
     .pressSequentially(`${barcode}\n`);
   await saveScreenshot(screen, 'receiving', 'Label printed');
   await pressButton(screen, 'Undo');
-  await screen.getByText('is no longer received').waitFor();
+  const toast = screen.getByText('is no longer received');
+  await toast.waitFor();
+  await toast.waitFor({state: 'hidden'});
 }
 
 async function captureScreens(browser: Browser): Promise<void> {
