@@ -40,13 +40,13 @@ CREATE TABLE shipments (
   attempts integer NOT NULL DEFAULT 0 CHECK (attempts >= 0),
   extra_attempts integer NOT NULL DEFAULT 0 CHECK (extra_attempts >= 0),
   created_at timestamptz NOT NULL,
-  -- Not a foreign key: users are never deleted, and an import would repeat one check for every row.
   created_by uuid NOT NULL,
   state_changed_at timestamptz NOT NULL,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, client_id) REFERENCES clients,
   FOREIGN KEY (company_id, instruction_id) REFERENCES instructions,
   FOREIGN KEY (company_id, zone_id) REFERENCES zones,
+  FOREIGN KEY (company_id, created_by) REFERENCES users (company_id, id),
   CHECK ((precision = 'none') = (lat IS NULL) AND (lat IS NULL) = (lng IS NULL))
 );
 -- Free space in each page lets PostgreSQL update a box count without writing to the indexes.

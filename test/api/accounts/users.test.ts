@@ -1,7 +1,11 @@
 import {userEndpoints, zoneEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {createDraftRoute} from '../../support/builders.ts';
+import {
+  createDraftRoute,
+  createShipment,
+  getShipment,
+} from '../../support/builders.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 test.for([
@@ -116,4 +120,16 @@ test("a deleted user's token is refused", async ({
   const {body} = await dispatcher.send(userEndpoints.list);
 
   expect(body.error.code).toBe('invalid_token');
+});
+
+test("deleting a shipment's creator keeps its history", async ({company}) => {
+  const {admin, dispatcher} = company;
+  const shipment = await createShipment(company);
+
+  await admin.request(userEndpoints.delete, {params: dispatcher.user});
+
+  const {events} = await getShipment({dispatcher: admin}, shipment);
+  expect(events).toMatchObject([
+    {type: 'manifested', userId: dispatcher.user.id},
+  ]);
 });
