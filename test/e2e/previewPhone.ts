@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {TEST_PASSWORD} from '../../dev/sample/testLogins.ts';
+import {fillCredentials} from '../../dev/server/previewActions.ts';
 
 /** Returns the actions of a user on the preview's phone, in English. */
 export function createPreviewPhone(page) {
@@ -29,8 +29,7 @@ export function createPreviewPhone(page) {
       await pressControl('radio', optionName);
     },
     async signIn({email}) {
-      await screen.getByLabel('Email').fill(email);
-      await screen.getByLabel('Password', {exact: true}).fill(TEST_PASSWORD);
+      await fillCredentials(screen, email);
       await pressControl('button', 'Sign in');
     },
     async signOut() {

@@ -1,4 +1,3 @@
-import {hash} from 'node:crypto';
 import {
   assertImportBoxLimit,
   checkImportRows,
@@ -13,6 +12,7 @@ import {
   type Page,
 } from '@tramo/domain';
 import type {CommandContext, CompanyScope} from '../context.ts';
+import {computeSha256} from '../lib/computeSha256.ts';
 import {getBatchInReview, getStoredBatch} from './importQueries.ts';
 import {
   listCodeOwners,
@@ -36,7 +36,7 @@ async function loadReferences(
 }
 
 function hashReferences(references: ImportReferences): string {
-  return hash('sha256', JSON.stringify(references));
+  return computeSha256(JSON.stringify(references));
 }
 
 /**
