@@ -1,5 +1,5 @@
 import {mkdirSync, rmSync} from 'node:fs';
-import {runScript} from '@tramo/server/cli/script.ts';
+import {runScript} from '@tramo/server/app/cli/script.ts';
 import {checkAndroidProject} from './native-checks/checkAndroidProject.ts';
 import {checkAutolinking} from './native-checks/checkAutolinking.ts';
 import {checkCodegen} from './native-checks/checkCodegen.ts';

@@ -1,5 +1,5 @@
-import type {CompanyScope} from '@tramo/server/context.ts';
-import {queryRows} from '@tramo/server/db/query.ts';
+import type {CompanyScope} from '@tramo/server/platform/context.ts';
+import {queryRows} from '@tramo/server/platform/db/query.ts';
 
 const IS_APPLIED_SUCCESS =
   "proofs.status = 'applied' AND proofs.kind <> 'failed'";

@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import {describeError} from '@tramo/server/cli/script.ts';
-import {applyMigrations} from '@tramo/server/db/applyMigrations.ts';
-import {createPool} from '@tramo/server/db/createPool.ts';
-import {createLogger} from '@tramo/server/lib/createLogger.ts';
+import {describeError} from '@tramo/server/app/cli/script.ts';
+import {createLogger} from '@tramo/server/platform/createLogger.ts';
+import {applyMigrations} from '@tramo/server/platform/db/applyMigrations.ts';
+import {createPool} from '@tramo/server/platform/db/createPool.ts';
 import pg from 'pg';
 import {readDevSettings} from './devSettings.ts';
 

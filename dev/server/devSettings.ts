@@ -1,5 +1,5 @@
 import {fileURLToPath} from 'node:url';
-import {parseSettings} from '@tramo/server/cli/script.ts';
+import {parseSettings} from '@tramo/server/app/cli/script.ts';
 import {z} from 'zod';
 
 const devSettingsSchema = z.object({

@@ -1,4 +1,4 @@
-import {queryRows, type Database} from '@tramo/server/db/query.ts';
+import {queryRows, type Database} from '@tramo/server/platform/db/query.ts';
 
 /** Each statement returns one `violation` per record that breaks an invariant. */
 const CHECKS = [

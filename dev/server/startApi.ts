@@ -1,4 +1,4 @@
-import {runScript} from '@tramo/server/cli/script.ts';
+import {runScript} from '@tramo/server/app/cli/script.ts';
 import {readDevSettings} from './devSettings.ts';
 import {startLocalServer} from './startLocalServer.ts';
 

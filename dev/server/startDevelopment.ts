@@ -1,6 +1,6 @@
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
-import {runScript} from '@tramo/server/cli/script.ts';
+import {runScript} from '@tramo/server/app/cli/script.ts';
 import concurrently from 'concurrently';
 import {TEST_LOGINS, TEST_PASSWORD} from '../sample/testLogins.ts';
 import {readDevSettings} from './devSettings.ts';

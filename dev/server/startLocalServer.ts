@@ -1,10 +1,10 @@
-import type {ServerDependencies} from '@tramo/server/context.ts';
 import {
   closeDependencies,
   createDependencies,
-} from '@tramo/server/createDependencies.ts';
-import {createServer} from '@tramo/server/createServer.ts';
-import {createLogger} from '@tramo/server/lib/createLogger.ts';
+} from '@tramo/server/app/createDependencies.ts';
+import {createServer} from '@tramo/server/app/createServer.ts';
+import type {ServerDependencies} from '@tramo/server/platform/context.ts';
+import {createLogger} from '@tramo/server/platform/createLogger.ts';
 
 const DEV_TOKEN_SECRET = 'development-only-token-secret-000';
 

@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {chromium, type Browser, type Locator} from '@playwright/test';
 import type {Locale} from '@tramo/domain';
-import {runScript} from '@tramo/server/cli/script.ts';
+import {runScript} from '@tramo/server/app/cli/script.ts';
 import {TEST_LOGINS, type LoginName} from '../sample/testLogins.ts';
 import {readDevSettings} from './devSettings.ts';
 import {getChromiumOptions} from './getChromiumOptions.ts';

@@ -1,12 +1,15 @@
 import {once} from 'node:events';
-import {parseSettings, runScript, runWithDatabase} from './cli/script.ts';
-import {closeDependencies, createDependencies} from './createDependencies.ts';
-import {createServer} from './createServer.ts';
-import {serverEnvironmentSchema} from './environment.ts';
+import {parseSettings, runScript, runWithDatabase} from './app/cli/script.ts';
+import {
+  closeDependencies,
+  createDependencies,
+} from './app/createDependencies.ts';
+import {createServer} from './app/createServer.ts';
+import {scheduleCleanup} from './app/deleteExpiredRecords.ts';
+import {serverEnvironmentSchema} from './app/environment.ts';
 import {parseManifestTask} from './imports/parseManifest.ts';
-import {createLogger} from './lib/createLogger.ts';
-import {scheduleCleanup} from './system/deleteExpiredRecords.ts';
-import {preloadTask} from './workers/preloadTask.ts';
+import {createLogger} from './platform/createLogger.ts';
+import {preloadTask} from './platform/workers/preloadTask.ts';
 
 runScript(async () => {
   const environment = parseSettings(serverEnvironmentSchema, process.env);

@@ -6,8 +6,8 @@ import {
   mediaEndpoints,
   proofEndpoints,
 } from '@tramo/domain';
-import {detectImageType} from '@tramo/server/media/detectImageType.ts';
-import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
+import {detectImageType} from '@tramo/server/operations/media/detectImageType.ts';
+import {assertRouteIsVisible} from '@tramo/server/operations/routes/routeAccess.ts';
 import {testClock} from '../support/testClock.ts';
 import {buildStop, findPendingStop} from './routeViews.ts';
 import {getShipmentDetail, transitionShipment} from './shipmentHandlers.ts';

@@ -17,7 +17,7 @@ import {
   routeEndpoints,
   selectStopsToTransfer,
 } from '@tramo/domain';
-import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
+import {assertRouteIsVisible} from '@tramo/server/operations/routes/routeAccess.ts';
 import {buildRoute, listRoutes} from './routeViews.ts';
 import {transitionShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';

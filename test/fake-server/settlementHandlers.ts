@@ -9,7 +9,7 @@ import {
   rateEndpoints,
   settlementEndpoints,
 } from '@tramo/domain';
-import {renderSettlementPdf} from '@tramo/server/settlements/documents/renderSettlementPdf.ts';
+import {renderSettlementPdf} from '@tramo/server/billing/settlements/documents/renderSettlementPdf.ts';
 import {createFilteredPage} from './store.ts';
 
 // These handlers cover a party's first settlement. Late and voided work need the real server.

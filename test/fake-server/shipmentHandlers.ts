@@ -8,7 +8,7 @@ import {
   normalizeCode,
   shipmentEndpoints,
 } from '@tramo/domain';
-import {findZoneId} from '@tramo/server/zones/findZoneId.ts';
+import {findZoneId} from '@tramo/server/settings/zones/findZoneId.ts';
 import {testClock} from '../support/testClock.ts';
 import {createFilteredPage} from './store.ts';
 

@@ -3,10 +3,13 @@ import {assertPermission, systemEndpoints} from '@tramo/domain';
 import {
   rejectUnknownPath,
   sendError,
-} from '@tramo/server/http/errorMiddleware.ts';
-import {readBearerToken, readRequest} from '@tramo/server/http/readRequest.ts';
-import {sendResult} from '@tramo/server/http/sendResult.ts';
-import {startListening} from '@tramo/server/http/startListening.ts';
+} from '@tramo/server/platform/http/errorMiddleware.ts';
+import {
+  readBearerToken,
+  readRequest,
+} from '@tramo/server/platform/http/readRequest.ts';
+import {sendResult} from '@tramo/server/platform/http/sendResult.ts';
+import {startListening} from '@tramo/server/platform/http/startListening.ts';
 import express from 'express';
 import {
   accountHandlers,

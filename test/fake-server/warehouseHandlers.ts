@@ -9,8 +9,8 @@ import {
   requireScanMatch,
   warehouseEndpoints,
 } from '@tramo/domain';
-import {renderLabels} from '@tramo/server/labels/renderLabels.ts';
-import {assertRouteIsVisible} from '@tramo/server/routes/routeAccess.ts';
+import {renderLabels} from '@tramo/server/operations/labels/renderLabels.ts';
+import {assertRouteIsVisible} from '@tramo/server/operations/routes/routeAccess.ts';
 import {testClock} from '../support/testClock.ts';
 import {buildRoute, findPendingStop} from './routeViews.ts';
 

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {apiRouter} from '@tramo/server/apiRouter.ts';
+import {apiRouter} from '@tramo/server/app/apiRouter.ts';
 import {TEST_PASSWORD} from '../../dev/sample/testLogins.ts';
 import {DESTINATION, readManifestFixture, readSampleImage} from './builders.ts';
 

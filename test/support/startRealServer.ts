@@ -3,9 +3,9 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {hashSync} from '@node-rs/argon2';
 import {newUserSchema} from '@tramo/domain';
-import {issueSession} from '@tramo/server/auth/issueSession.ts';
-import {storeCompany} from '@tramo/server/companies/createCompany.ts';
-import {insertUser} from '@tramo/server/users/userQueries.ts';
+import {issueSession} from '@tramo/server/accounts/sessions/issueSession.ts';
+import {insertUser} from '@tramo/server/accounts/users/userQueries.ts';
+import {storeCompany} from '@tramo/server/settings/createCompany.ts';
 import {startLocalServer} from '../../dev/server/startLocalServer.ts';
 import {testClock} from './testClock.ts';
 

@@ -1,4 +1,4 @@
-import {queryRow} from '@tramo/server/db/query.ts';
+import {queryRow} from '@tramo/server/platform/db/query.ts';
 import {TEST_LOGINS} from '../../sample/testLogins.ts';
 import {hasDatabase, prepareDatabase, runWithPool} from '../databaseAdmin.ts';
 import type {DevSettings} from '../devSettings.ts';

@@ -7,8 +7,8 @@ import {
   zoneEndpoints,
   type Client,
 } from '@tramo/domain';
-import {signAccessToken} from '@tramo/server/auth/accessTokens.ts';
-import {createCompany} from '@tramo/server/companies/createCompany.ts';
+import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
+import {createCompany} from '@tramo/server/settings/createCompany.ts';
 import {
   createHttpClient,
   type HttpClient,

@@ -1,8 +1,8 @@
 import {ACCOUNT_ERRORS} from '../accounts/accountErrors.ts';
+import {SETTLEMENT_ERRORS} from '../billing/settlementErrors.ts';
 import {IMPORT_ERRORS} from '../imports/importErrors.ts';
 import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
 import {ROUTE_ERRORS} from '../routes/routeErrors.ts';
-import {SETTLEMENT_ERRORS} from '../settlements/settlementErrors.ts';
 import {SHIPMENT_ERRORS} from '../shipments/shipmentErrors.ts';
 import {WAREHOUSE_ERRORS} from '../warehouse/warehouseErrors.ts';
 

@@ -4,7 +4,7 @@ import {
   extractColumns,
   queryRows,
   type Database,
-} from '../db/query.ts';
+} from '../platform/db/query.ts';
 import {parseHouseNumber, type HouseNumber} from './parsing/houseNumbers.ts';
 import {
   parseStreetRecord,

@@ -1,5 +1,5 @@
 import {getElement, type LatLng} from '@tramo/domain';
-import {queryRows, type Database} from '../db/query.ts';
+import {queryRows, type Database} from '../platform/db/query.ts';
 import type {Locality} from './localityQueries.ts';
 import type {HouseNumber} from './parsing/houseNumbers.ts';
 import type {StreetName} from './parsing/parseStreetName.ts';

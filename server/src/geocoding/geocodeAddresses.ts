@@ -1,5 +1,5 @@
 import {getElement, groupBy, type ShipmentLocation} from '@tramo/domain';
-import type {Database} from '../db/query.ts';
+import type {Database} from '../platform/db/query.ts';
 import type {Address} from './createGeocoder.ts';
 import {
   findCandidates,

@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import {runTransaction} from '../db/runTransaction.ts';
+import {runTransaction} from '../platform/db/runTransaction.ts';
 import {insertAddressPoints} from './addressPoints.ts';
 import {readAddressFile} from './readAddressFile.ts';
 

@@ -1,6 +1,6 @@
 import {getAddressKey, type LatLng} from '@tramo/domain';
-import type {CompanyScope} from '../context.ts';
-import {executeStatement, queryRows} from '../db/query.ts';
+import type {CompanyScope} from '../platform/context.ts';
+import {executeStatement, queryRows} from '../platform/db/query.ts';
 import type {Address} from './createGeocoder.ts';
 import {
   expandAbbreviations,

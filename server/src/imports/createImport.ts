@@ -1,8 +1,8 @@
 import type {ImportBatch, NewImport} from '@tramo/domain';
-import {getClient} from '../clients/clientQueries.ts';
-import type {RequestContext} from '../context.ts';
-import {runCommand} from '../db/runCommand.ts';
-import type {UploadedFile} from '../http/readRequest.ts';
+import type {RequestContext} from '../platform/context.ts';
+import {runCommand} from '../platform/db/runCommand.ts';
+import type {UploadedFile} from '../platform/http/readRequest.ts';
+import {getClient} from '../settings/clients/clientQueries.ts';
 import {findSavedMapping, insertImportBatch} from './importQueries.ts';
 import {insertImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';

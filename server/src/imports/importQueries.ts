@@ -9,16 +9,16 @@ import {
   type Page,
   type PageQuery,
 } from '@tramo/domain';
-import type {CompanyScope, RequestContext} from '../context.ts';
+import type {CompanyScope, RequestContext} from '../platform/context.ts';
 import {
   createPage,
   executeStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
-} from '../db/query.ts';
-import {queryRecord} from '../db/queryRecord.ts';
-import type {UploadedFile} from '../http/readRequest.ts';
+} from '../platform/db/query.ts';
+import {queryRecord} from '../platform/db/queryRecord.ts';
+import type {UploadedFile} from '../platform/http/readRequest.ts';
 import type {Manifest} from './parseManifest.ts';
 import type {SavedMapping} from './parsing/columnMapping.ts';
 

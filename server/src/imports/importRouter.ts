@@ -1,5 +1,8 @@
 import {importEndpoints, summarizeImportRows} from '@tramo/domain';
-import {handleCommand, handleEndpoint} from '../http/endpointHandler.ts';
+import {
+  handleCommand,
+  handleEndpoint,
+} from '../platform/http/endpointHandler.ts';
 import {createImport} from './createImport.ts';
 import {
   finishImportBatch,

@@ -5,8 +5,12 @@ import {
   type ImportReferences,
   type ParsedRow,
 } from '@tramo/domain';
-import type {CompanyScope} from '../context.ts';
-import {executeStatement, queryRows, queryRowsUnprepared} from '../db/query.ts';
+import type {CompanyScope} from '../platform/context.ts';
+import {
+  executeStatement,
+  queryRows,
+  queryRowsUnprepared,
+} from '../platform/db/query.ts';
 
 interface StoredRow {
   /** Counts the row's changes. */

@@ -1,6 +1,6 @@
 import type {ImportSummary} from '@tramo/domain';
-import type {CompanyScope} from '../context.ts';
-import {executeStatement, queryOptionalRow} from '../db/query.ts';
+import type {CompanyScope} from '../platform/context.ts';
+import {executeStatement, queryOptionalRow} from '../platform/db/query.ts';
 
 /** The result of validating a batch's current rows and options. */
 export interface Review {

@@ -1,5 +1,5 @@
 import type {ParsedRow} from '@tramo/domain';
-import type {RequestContext} from '../context.ts';
+import type {RequestContext} from '../platform/context.ts';
 import {locateShipments} from '../shipments/locateShipments.ts';
 
 export async function locateImportRows(

@@ -7,7 +7,7 @@ import {
   type ImportLayout,
   type ParsedRow,
 } from '@tramo/domain';
-import {defineWorkerTask} from '../workers/workerTask.ts';
+import {defineWorkerTask} from '../platform/workers/workerTask.ts';
 import {
   detectColumnMapping,
   type SavedMapping,

@@ -4,10 +4,10 @@ import {
   TEMPLATE_FIELDS,
   type ImportField,
 } from '@tramo/domain';
-import type {RequestContext} from '../context.ts';
-import type {FileResult} from '../http/sendResult.ts';
-import {createXlsxFile} from '../lib/createXlsxFile.ts';
-import {BLANK_TEXT_CELL} from '../lib/renderXlsx.ts';
+import type {RequestContext} from '../platform/context.ts';
+import {createXlsxFile} from '../platform/documents/createXlsxFile.ts';
+import {BLANK_TEXT_CELL} from '../platform/documents/renderXlsx.ts';
+import type {FileResult} from '../platform/http/sendResult.ts';
 
 /** A spreadsheet would store these as numbers, and lose digits. */
 const CODE_FIELDS: ImportField[] = ['trackingCode', 'phone', 'postalCode'];

@@ -11,8 +11,8 @@ import {
   type ImportSummary,
   type Page,
 } from '@tramo/domain';
-import type {CommandContext, CompanyScope} from '../context.ts';
-import {computeSha256} from '../lib/computeSha256.ts';
+import {computeSha256} from '../platform/computeSha256.ts';
+import type {CommandContext, CompanyScope} from '../platform/context.ts';
 import {getBatchInReview, getStoredBatch} from './importQueries.ts';
 import {
   listCodeOwners,

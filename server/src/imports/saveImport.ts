@@ -1,6 +1,6 @@
 import {assertImportHasNoErrors} from '@tramo/domain';
-import type {CommandContext} from '../context.ts';
 import {findLocationCorrections} from '../geocoding/locationCorrections.ts';
+import type {CommandContext} from '../platform/context.ts';
 import {insertShipments} from '../shipments/insertShipments.ts';
 import {finishImportBatch, getBatchInReview} from './importQueries.ts';
 import {reviewImportRows} from './reviewImport.ts';

@@ -1,6 +1,6 @@
 import {DomainError, type ColumnMapping, type ImportBatch} from '@tramo/domain';
-import type {RequestContext} from '../context.ts';
-import {runCommand} from '../db/runCommand.ts';
+import type {RequestContext} from '../platform/context.ts';
+import {runCommand} from '../platform/db/runCommand.ts';
 import {
   getBatchInReview,
   getImportFileBytes,

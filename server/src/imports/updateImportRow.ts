@@ -1,6 +1,6 @@
 import {requireRecord, type ImportBatch, type ImportEdits} from '@tramo/domain';
-import type {RequestContext} from '../context.ts';
-import {runCommand} from '../db/runCommand.ts';
+import type {RequestContext} from '../platform/context.ts';
+import {runCommand} from '../platform/db/runCommand.ts';
 import {getBatchInReview} from './importQueries.ts';
 import {listStoredRows, replaceImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';

@@ -1,6 +1,6 @@
 import {DomainError, foldText} from '@tramo/domain';
-import type {CommandContext} from '../context.ts';
-import {queryRows} from '../db/query.ts';
+import type {CommandContext} from '../platform/context.ts';
+import {queryRows} from '../platform/db/query.ts';
 
 const NAME_COLUMNS = {
   clients: 'name',

@@ -1,7 +1,7 @@
 import type {DeletionResult} from '@tramo/domain';
 import pg from 'pg';
-import type {CommandContext} from '../context.ts';
-import {executeStatement} from '../db/query.ts';
+import type {CommandContext} from '../platform/context.ts';
+import {executeStatement} from '../platform/db/query.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 

@@ -3,10 +3,10 @@ import {
   getElement,
   getReservedCodes,
 } from '@tramo/domain';
-import {getClient} from '../clients/clientQueries.ts';
-import type {CommandContext} from '../context.ts';
-import {getInstruction} from '../instructions/instructionQueries.ts';
-import {getZone} from '../zones/zoneQueries.ts';
+import type {CommandContext} from '../platform/context.ts';
+import {getClient} from '../settings/clients/clientQueries.ts';
+import {getInstruction} from '../settings/instructions/instructionQueries.ts';
+import {getZone} from '../settings/zones/zoneQueries.ts';
 import {insertShipments, type LocatedShipment} from './insertShipments.ts';
 import {findUsedCodes} from './shipmentQueries.ts';
 

@@ -7,14 +7,18 @@ import {
   type NewShipment,
   type ShipmentLocation,
 } from '@tramo/domain';
-import {insertBoxes} from '../boxes/boxQueries.ts';
-import {getBarcodeAliases, insertScanAliases} from '../boxes/scanAliases.ts';
-import type {CommandContext} from '../context.ts';
-import {executeStatement, extractColumns, queryRows} from '../db/query.ts';
-import {analyzeInsertedRows} from '../db/refreshStatistics.ts';
-import {findZoneId} from '../zones/findZoneId.ts';
-import {listActiveZonesByAge} from '../zones/zoneQueries.ts';
-import {buildSearchEntry, saveSearchEntries} from './shipmentSearch.ts';
+import type {CommandContext} from '../platform/context.ts';
+import {
+  executeStatement,
+  extractColumns,
+  queryRows,
+} from '../platform/db/query.ts';
+import {analyzeInsertedRows} from '../platform/db/refreshStatistics.ts';
+import {findZoneId} from '../settings/zones/findZoneId.ts';
+import {listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
+import {insertBoxes} from './boxes/boxQueries.ts';
+import {getBarcodeAliases, insertScanAliases} from './scans/scanAliases.ts';
+import {buildSearchEntry, saveSearchEntries} from './search/shipmentSearch.ts';
 
 export type LocatedShipment = NewShipment & ShipmentLocation;
 

@@ -4,8 +4,8 @@ import {
   type NewShipment,
   type ShipmentLocation,
 } from '@tramo/domain';
-import type {RequestContext} from '../context.ts';
 import {extractPostalCode} from '../geocoding/parsing/postalCodes.ts';
+import type {RequestContext} from '../platform/context.ts';
 
 type Locatable = Pick<
   NewShipment,

@@ -1,5 +1,5 @@
-import type {CompanyScope} from '../context.ts';
-import {executeStatement} from '../db/query.ts';
+import type {CompanyScope} from '../platform/context.ts';
+import {executeStatement} from '../platform/db/query.ts';
 
 /**
  * Sets `attempts` to the number of failed stops that a driver visited. It runs when a delivery is

@@ -3,8 +3,8 @@ import type {
   ShipmentEvent,
   ShipmentEventType,
 } from '@tramo/domain';
-import type {CommandContext, CompanyScope} from '../context.ts';
-import {executeStatement, queryRows} from '../db/query.ts';
+import type {CommandContext, CompanyScope} from '../platform/context.ts';
+import {executeStatement, queryRows} from '../platform/db/query.ts';
 
 export interface NewShipmentEvent {
   type: ShipmentEventType;

@@ -5,9 +5,9 @@ import {
   type Shipment,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import {listBoxesOfShipments} from '../boxes/boxQueries.ts';
-import type {CompanyScope} from '../context.ts';
-import {queryRows} from '../db/query.ts';
+import type {CompanyScope} from '../platform/context.ts';
+import {queryRows} from '../platform/db/query.ts';
+import {listBoxesOfShipments} from './boxes/boxQueries.ts';
 
 /** Selects `Shipment` rows from `shipments`; append the conditions. */
 export const SELECT_SHIPMENTS = `

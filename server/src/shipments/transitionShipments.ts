@@ -3,8 +3,8 @@ import {
   type ShipmentState,
   type ShipmentStatus,
 } from '@tramo/domain';
-import type {CommandContext} from '../context.ts';
-import {executeStatement} from '../db/query.ts';
+import type {CommandContext} from '../platform/context.ts';
+import {executeStatement} from '../platform/db/query.ts';
 import {appendShipmentEvents, type NewShipmentEvent} from './shipmentEvents.ts';
 
 /** The only writer of `shipments.state`. The event's type defaults to `nextState`. */

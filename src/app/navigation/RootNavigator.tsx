@@ -1,5 +1,5 @@
 import {useContext, type ReactElement} from 'react';
-import {SignInScreen} from '@/features/sign-in/ui/SignInScreen';
+import {SignInScreen} from '@/features/accounts/sign-in/ui/SignInScreen';
 import {SessionContext} from '@/shared/services/SessionContext';
 import {MenuNavigator} from './MenuNavigator';
 import {Stack} from './navigators';

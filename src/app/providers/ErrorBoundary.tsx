@@ -1,5 +1,5 @@
 import {Component, type ReactNode} from 'react';
-import {RecoveryScreen} from '@/features/recovery/ui/RecoveryScreen';
+import {RecoveryScreen} from '@/features/system/recovery/ui/RecoveryScreen';
 import type {AppServices} from '@/shared/services/AppServices';
 
 interface ErrorBoundaryProps {

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {insertAddressPoints} from '@tramo/server/geocoding/addressPoints.ts';
 import {createGeocoder} from '@tramo/server/geocoding/createGeocoder.ts';
-import {createPool} from '@tramo/server/db/createPool.ts';
-import {createLogger} from '@tramo/server/lib/createLogger.ts';
+import {createLogger} from '@tramo/server/platform/createLogger.ts';
+import {createPool} from '@tramo/server/platform/db/createPool.ts';
 import fc from 'fast-check';
 import {afterAll, beforeAll, describe, expect, inject, test} from 'vitest';
 import {POINTS, SPANISH_POINTS, US_POINTS} from './addressPoints.ts';

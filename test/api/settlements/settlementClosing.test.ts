@@ -5,8 +5,8 @@ import {
   shipmentEndpoints,
   userEndpoints,
 } from '@tramo/domain';
-import {runCommand} from '@tramo/server/db/runCommand.ts';
-import {closeSettlement} from '@tramo/server/settlements/closeSettlement.ts';
+import {closeSettlement} from '@tramo/server/billing/settlements/closeSettlement.ts';
+import {runCommand} from '@tramo/server/platform/db/runCommand.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {

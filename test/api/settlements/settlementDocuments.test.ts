@@ -1,6 +1,6 @@
 import {read, utils} from '@e965/xlsx';
 import {addDays, settlementEndpoints} from '@tramo/domain';
-import {renderSettlementPdf} from '@tramo/server/settlements/documents/renderSettlementPdf.ts';
+import {renderSettlementPdf} from '@tramo/server/billing/settlements/documents/renderSettlementPdf.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {

@@ -1,5 +1,5 @@
 import {dashboardEndpoints, shipmentEndpoints} from '@tramo/domain';
-import {signAccessToken} from '@tramo/server/auth/accessTokens.ts';
+import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
 import {expect} from 'vitest';
 import {createHttpClient} from '../../../dev/http/createHttpClient.ts';
 import {test} from '../../support/apiTest.ts';

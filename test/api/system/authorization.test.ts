@@ -1,5 +1,5 @@
 import {ROLES} from '@tramo/domain';
-import {apiRouter} from '@tramo/server/apiRouter.ts';
+import {apiRouter} from '@tramo/server/app/apiRouter.ts';
 import {describe, expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
 import {updateUser} from '../../support/builders.ts';

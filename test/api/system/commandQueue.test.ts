@@ -1,6 +1,6 @@
 import {clientEndpoints} from '@tramo/domain';
-import {runCommand} from '@tramo/server/db/runCommand.ts';
-import {runTransaction} from '@tramo/server/db/runTransaction.ts';
+import {runCommand} from '@tramo/server/platform/db/runCommand.ts';
+import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 

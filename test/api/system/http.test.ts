@@ -1,5 +1,5 @@
 import {clientEndpoints, shipmentEndpoints} from '@tramo/domain';
-import {createLogger} from '@tramo/server/lib/createLogger.ts';
+import {createLogger} from '@tramo/server/platform/createLogger.ts';
 import {describe, expect, inject, vi} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {createShipment} from '../../support/builders.ts';

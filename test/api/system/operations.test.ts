@@ -8,10 +8,10 @@ import {
   LIVE_PATH,
   systemEndpoints,
 } from '@tramo/domain';
-import {apiRouter} from '@tramo/server/apiRouter.ts';
-import {runTransaction} from '@tramo/server/db/runTransaction.ts';
-import {createLogger} from '@tramo/server/lib/createLogger.ts';
-import {deleteExpiredRecords} from '@tramo/server/system/deleteExpiredRecords.ts';
+import {apiRouter} from '@tramo/server/app/apiRouter.ts';
+import {deleteExpiredRecords} from '@tramo/server/app/deleteExpiredRecords.ts';
+import {createLogger} from '@tramo/server/platform/createLogger.ts';
+import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
 import {
   afterAll,
   beforeAll,

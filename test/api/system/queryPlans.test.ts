@@ -1,7 +1,7 @@
 import {importEndpoints} from '@tramo/domain';
-import {runTransaction} from '@tramo/server/db/runTransaction.ts';
 import {saveImport} from '@tramo/server/imports/saveImport.ts';
-import {findScanMatch} from '@tramo/server/warehouse/findScanMatch.ts';
+import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
+import {findScanMatch} from '@tramo/server/shipments/scans/findScanMatch.ts';
 import {afterEach, beforeEach, expect, test} from 'vitest';
 import {
   createTemporaryDatabase,

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import http from 'node:http';
-import {startListening} from '@tramo/server/http/startListening.ts';
+import {startListening} from '@tramo/server/platform/http/startListening.ts';
 import express from 'express';
 import {
   createTemporaryDatabase,

@@ -1,4 +1,4 @@
-import {DashboardScreen} from '@/features/dashboard/ui/DashboardScreen';
+import {DashboardScreen} from '@/features/reports/dashboard/ui/DashboardScreen';
 import type {ScreenGroup} from '../navigators';
 
 export const dashboardScreens: ScreenGroup = {

@@ -1,7 +1,7 @@
-import {MyRouteScreen} from '@/features/my-route/ui/MyRouteScreen';
-import {StopProofScreen} from '@/features/stop-proof/ui/StopProofScreen';
-import {UploadCountBadge} from '@/features/uploads/ui/UploadCountBadge';
-import {UploadsScreen} from '@/features/uploads/ui/UploadsScreen';
+import {MyRouteScreen} from '@/features/driver/my-route/ui/MyRouteScreen';
+import {StopProofScreen} from '@/features/driver/stop-proof/ui/StopProofScreen';
+import {UploadCountBadge} from '@/features/driver/uploads/ui/UploadCountBadge';
+import {UploadsScreen} from '@/features/driver/uploads/ui/UploadsScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const driverScreens: ScreenGroup = {

@@ -1,7 +1,7 @@
-import {ImportColumnsScreen} from '@/features/import-columns/ui/ImportColumnsScreen';
-import {ImportReviewScreen} from '@/features/import-review/ui/ImportReviewScreen';
-import {ImportRowScreen} from '@/features/import-review/ui/ImportRowScreen';
-import {ImportScreen} from '@/features/import/ui/ImportScreen';
+import {ImportColumnsScreen} from '@/features/imports/columns/ui/ImportColumnsScreen';
+import {ImportReviewScreen} from '@/features/imports/preview/ui/ImportReviewScreen';
+import {ImportRowScreen} from '@/features/imports/preview/ui/ImportRowScreen';
+import {ImportScreen} from '@/features/imports/upload/ui/ImportScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const importScreens: ScreenGroup = {

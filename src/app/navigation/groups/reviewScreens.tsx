@@ -1,8 +1,8 @@
-import {CreateDeliveryScreen} from '@/features/create-delivery/ui/CreateDeliveryScreen';
-import {OfficeProofScreen} from '@/features/office-proof/ui/OfficeProofScreen';
-import {ReviewCountBadge} from '@/features/review/ui/ReviewCountBadge';
-import {ReviewItemScreen} from '@/features/review/ui/ReviewItemScreen';
-import {ReviewScreen} from '@/features/review/ui/ReviewScreen';
+import {OfficeProofScreen} from '@/features/review/office-proof/ui/OfficeProofScreen';
+import {ReviewCountBadge} from '@/features/review/queue/ui/ReviewCountBadge';
+import {ReviewItemScreen} from '@/features/review/queue/ui/ReviewItemScreen';
+import {ReviewScreen} from '@/features/review/queue/ui/ReviewScreen';
+import {CreateDeliveryScreen} from '@/features/shipments/create-delivery/ui/CreateDeliveryScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const reviewScreens: ScreenGroup = {

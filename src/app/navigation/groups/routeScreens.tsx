@@ -1,7 +1,7 @@
-import {CorrectLocationScreen} from '@/features/correct-location/ui/CorrectLocationScreen';
-import {PlanRoutesScreen} from '@/features/plan-routes/ui/PlanRoutesScreen';
-import {RouteDetailScreen} from '@/features/route-detail/ui/RouteDetailScreen';
-import {RoutesBoardScreen} from '@/features/routes-board/ui/RoutesBoardScreen';
+import {RoutesBoardScreen} from '@/features/routes/board/ui/RoutesBoardScreen';
+import {RouteDetailScreen} from '@/features/routes/detail/ui/RouteDetailScreen';
+import {PlanRoutesScreen} from '@/features/routes/planning/ui/PlanRoutesScreen';
+import {CorrectLocationScreen} from '@/features/shipments/correct-location/ui/CorrectLocationScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const routeScreens: ScreenGroup = {

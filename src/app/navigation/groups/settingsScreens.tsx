@@ -1,19 +1,19 @@
-import {ChangePasswordScreen} from '@/features/settings/ui/ChangePasswordScreen';
-import {SettingsScreen} from '@/features/settings/ui/SettingsScreen';
-import {ClientFormScreen} from '@/features/settings-company/ui/ClientFormScreen';
-import {CompanyFormScreen} from '@/features/settings-company/ui/CompanyFormScreen';
-import {DistanceRuleFormScreen} from '@/features/settings-company/ui/DistanceRuleFormScreen';
-import {FailureReasonFormScreen} from '@/features/settings-company/ui/FailureReasonFormScreen';
-import {InstructionFormScreen} from '@/features/settings-company/ui/InstructionFormScreen';
+import {ClientFormScreen} from '@/features/settings/company/ui/ClientFormScreen';
+import {CompanyFormScreen} from '@/features/settings/company/ui/CompanyFormScreen';
+import {DistanceRuleFormScreen} from '@/features/settings/company/ui/DistanceRuleFormScreen';
+import {FailureReasonFormScreen} from '@/features/settings/company/ui/FailureReasonFormScreen';
+import {InstructionFormScreen} from '@/features/settings/company/ui/InstructionFormScreen';
 import {
   ClientListScreen,
   FailureReasonListScreen,
   InstructionListScreen,
   UserListScreen,
   ZoneListScreen,
-} from '@/features/settings-company/ui/recordListScreens';
-import {UserFormScreen} from '@/features/settings-company/ui/UserFormScreen';
-import {ZoneFormScreen} from '@/features/settings-company/ui/ZoneFormScreen';
+} from '@/features/settings/company/ui/recordListScreens';
+import {UserFormScreen} from '@/features/settings/company/ui/UserFormScreen';
+import {ZoneFormScreen} from '@/features/settings/company/ui/ZoneFormScreen';
+import {ChangePasswordScreen} from '@/features/settings/personal/ui/ChangePasswordScreen';
+import {SettingsScreen} from '@/features/settings/personal/ui/SettingsScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const settingsScreens: ScreenGroup = {

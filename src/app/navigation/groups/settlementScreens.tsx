@@ -1,11 +1,11 @@
-import {MyStatementsScreen} from '@/features/my-statements/ui/MyStatementsScreen';
-import {RateCopyScreen} from '@/features/rate-copy/ui/RateCopyScreen';
-import {RateFormScreen} from '@/features/rate-form/ui/RateFormScreen';
-import {PartyRatesScreen} from '@/features/rates/ui/PartyRatesScreen';
-import {RatesScreen} from '@/features/rates/ui/RatesScreen';
-import {SettlementDetailScreen} from '@/features/settlement-detail/ui/SettlementDetailScreen';
-import {SettlementStopsScreen} from '@/features/settlement-stops/ui/SettlementStopsScreen';
-import {SettlementsScreen} from '@/features/settlements/ui/SettlementsScreen';
+import {MyStatementsScreen} from '@/features/billing/my-statements/ui/MyStatementsScreen';
+import {RateCopyScreen} from '@/features/billing/rate-copy/ui/RateCopyScreen';
+import {RateFormScreen} from '@/features/billing/rate-form/ui/RateFormScreen';
+import {PartyRatesScreen} from '@/features/billing/rates/ui/PartyRatesScreen';
+import {RatesScreen} from '@/features/billing/rates/ui/RatesScreen';
+import {SettlementDetailScreen} from '@/features/billing/settlement-detail/ui/SettlementDetailScreen';
+import {SettlementStopsScreen} from '@/features/billing/settlement-stops/ui/SettlementStopsScreen';
+import {SettlementsScreen} from '@/features/billing/settlements/ui/SettlementsScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const settlementScreens: ScreenGroup = {

@@ -1,8 +1,8 @@
-import {DocumentScreen} from '@/features/document/ui/DocumentScreen';
-import {ShipmentDetailScreen} from '@/features/shipment-detail/ui/ShipmentDetailScreen';
-import {EditShipmentScreen} from '@/features/shipment-form/ui/EditShipmentScreen';
-import {NewShipmentScreen} from '@/features/shipment-form/ui/NewShipmentScreen';
-import {ShipmentListScreen} from '@/features/shipment-list/ui/ShipmentListScreen';
+import {ShipmentDetailScreen} from '@/features/shipments/detail/ui/ShipmentDetailScreen';
+import {EditShipmentScreen} from '@/features/shipments/form/ui/EditShipmentScreen';
+import {NewShipmentScreen} from '@/features/shipments/form/ui/NewShipmentScreen';
+import {ShipmentListScreen} from '@/features/shipments/list/ui/ShipmentListScreen';
+import {DocumentScreen} from '@/features/system/document/ui/DocumentScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const shipmentScreens: ScreenGroup = {

@@ -1,7 +1,7 @@
-import {LoadAuditScreen} from '@/features/load-audit/ui/LoadAuditScreen';
-import {ReceivingScreen} from '@/features/receiving/ui/ReceivingScreen';
-import {ReceivingSummaryScreen} from '@/features/receiving-summary/ui/ReceivingSummaryScreen';
-import {UnmanifestedPackageScreen} from '@/features/receiving-unmanifested/ui/UnmanifestedPackageScreen';
+import {LoadAuditScreen} from '@/features/warehouse/load-audit/ui/LoadAuditScreen';
+import {ReceivingSummaryScreen} from '@/features/warehouse/receiving-summary/ui/ReceivingSummaryScreen';
+import {ReceivingScreen} from '@/features/warehouse/receiving/ui/ReceivingScreen';
+import {UnmanifestedPackageScreen} from '@/features/warehouse/unmanifested-package/ui/UnmanifestedPackageScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const warehouseScreens: ScreenGroup = {

@@ -1,0 +1,107 @@
+import {
+  getLocalDate,
+  type Company,
+  type CompanySettings,
+  type SetupFacts,
+} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {
+  executeStatement,
+  queryRow,
+  type Database,
+} from '../../platform/db/query.ts';
+
+export type NewCompany = Pick<
+  CompanySettings,
+  'name' | 'homeDepot' | 'timeZone' | 'country' | 'locale'
+>;
+
+export type StoredCompany = Omit<Company, 'today'>;
+
+/** One JSON column, so that a query on another table can embed the company. */
+export const COMPANY_JSON = `json_build_object(
+  'id', id, 'name', name, 'homeDepot', to_lat_lng(depot_lat, depot_lng), 'timeZone', time_zone,
+  'country', country, 'currency', currency, 'locale', locale, 'maxAttempts', max_attempts,
+  'distanceMode', distance_mode, 'distanceLimitM', distance_limit_m)`;
+
+export function addLocalDate(company: StoredCompany, now: Date): Company {
+  return {...company, today: getLocalDate(now, company.timeZone)};
+}
+
+export async function getCompany(
+  {db, companyId}: CompanyScope,
+  now: Date,
+): Promise<Company> {
+  const {company} = await queryRow<{company: StoredCompany}>(
+    db,
+    `SELECT ${COMPANY_JSON} AS company FROM companies WHERE id = $1`,
+    [companyId],
+  );
+  return addLocalDate(company, now);
+}
+
+export function getSetupFacts({
+  db,
+  companyId,
+}: CompanyScope): Promise<SetupFacts> {
+  return queryRow(
+    db,
+    `SELECT is_depot_confirmed AS depot,
+            EXISTS (SELECT FROM clients WHERE company_id = $1 AND active) AS client,
+            EXISTS (SELECT FROM zones WHERE company_id = $1 AND active) AS zone,
+            EXISTS (SELECT FROM users WHERE company_id = $1 AND active AND role = 'driver') AS driver,
+            EXISTS (SELECT FROM shipments WHERE company_id = $1) AS import,
+            last_route_number > 0 AS has_route
+     FROM companies
+     WHERE id = $1`,
+    [companyId],
+  );
+}
+
+export async function insertCompany(
+  db: Database,
+  {name, homeDepot, timeZone, country, locale}: NewCompany,
+): Promise<string> {
+  const {id} = await queryRow<{id: string}>(
+    db,
+    `INSERT INTO companies (name, depot_lat, depot_lng, time_zone, country, locale)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     RETURNING id`,
+    [name, homeDepot.lat, homeDepot.lng, timeZone, country, locale],
+  );
+  return id;
+}
+
+export function updateCompany(
+  {db, companyId}: CompanyScope,
+  settings: CompanySettings,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE companies
+     SET name = $2, depot_lat = $3, depot_lng = $4, time_zone = $5, country = $6, currency = $7,
+         locale = $8, max_attempts = $9, distance_mode = $10, distance_limit_m = $11
+     WHERE id = $1`,
+    [
+      companyId,
+      settings.name,
+      settings.homeDepot.lat,
+      settings.homeDepot.lng,
+      settings.timeZone,
+      settings.country,
+      settings.currency,
+      settings.locale,
+      settings.maxAttempts,
+      settings.distanceMode,
+      settings.distanceLimitM,
+    ],
+  );
+}
+
+export function confirmDepot({db, companyId}: CompanyScope): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE companies SET is_depot_confirmed = true WHERE id = $1',
+    [companyId],
+  );
+}

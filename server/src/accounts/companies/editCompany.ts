@@ -1,0 +1,17 @@
+import type {Company, CompanySettings} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {confirmDepot, getCompany, updateCompany} from './companyQueries.ts';
+
+export async function editCompany(
+  context: CommandContext,
+  changes: Partial<CompanySettings>,
+): Promise<Company> {
+  // `context.company` was read before the lock, so it can lack a concurrent change.
+  const company = await getCompany(context, context.now);
+  await updateCompany(context, {...company, ...changes});
+  if (changes.homeDepot) {
+    await confirmDepot(context);
+  }
+  context.publishChange({type: 'settings_changed'});
+  return getCompany(context, context.now);
+}

@@ -1,0 +1,34 @@
+import {DomainError, type PasswordChange, type User} from '@tramo/domain';
+import type {RequestContext} from '../../platform/context.ts';
+import {runCommand} from '../../platform/db/runCommand.ts';
+import {lockCredentials} from './accountQueries.ts';
+import {hashPassword} from './passwords.ts';
+import {replacePassword} from './replacePassword.ts';
+import {verifyCredentials} from './verifyCredentials.ts';
+
+export async function changePassword(
+  context: RequestContext,
+  {currentPassword, newPassword, refreshToken}: PasswordChange,
+  clientAddress: string,
+): Promise<User> {
+  const {dependencies, user} = context;
+  const match = await verifyCredentials(
+    dependencies,
+    {email: user.email, password: currentPassword},
+    clientAddress,
+  );
+  const passwordHash = await hashPassword(newPassword);
+
+  // The refusal is inside the command, so that the retry of a committed change gets its stored result.
+  return runCommand(context, async ({db}) => {
+    if (!match || !(await lockCredentials(db, match))) {
+      throw new DomainError(
+        'incorrect_password',
+        `currentPassword is incorrect for user ${user.id}`,
+        {fields: ['currentPassword']},
+      );
+    }
+    await replacePassword(db, user, passwordHash, refreshToken);
+    return user;
+  });
+}

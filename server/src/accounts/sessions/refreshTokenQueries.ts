@@ -1,0 +1,99 @@
+import {
+  executeStatement,
+  queryOptionalRow,
+  type Database,
+} from '../../platform/db/query.ts';
+
+// A transaction that writes a user's tokens first locks the user's row. Without that lock, a
+// revocation would miss the successor that a concurrent refresh is inserting.
+
+export interface RefreshTokenRecord {
+  tokenHash: string;
+  userId: string;
+  familyId: string;
+  parentHash: string | null;
+}
+
+/** Locks the token's user, then reads the token. */
+export async function lockRefreshToken(
+  db: Database,
+  tokenHash: string,
+  now: Date,
+): Promise<(RefreshTokenRecord & {superseded: boolean}) | undefined> {
+  await executeStatement(
+    db,
+    `SELECT id FROM users
+     WHERE id = (SELECT user_id FROM refresh_tokens WHERE token_hash = $1)
+     FOR NO KEY UPDATE`,
+    [tokenHash],
+  );
+  return queryOptionalRow(
+    db,
+    `SELECT token_hash, user_id, family_id, parent_hash, superseded
+     FROM refresh_tokens
+     WHERE token_hash = $1 AND expires_at > $2`,
+    [tokenHash, now],
+  );
+}
+
+export function insertRefreshToken(
+  db: Database,
+  {tokenHash, userId, familyId, parentHash}: RefreshTokenRecord,
+  expiresAt: Date,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO refresh_tokens (token_hash, user_id, family_id, parent_hash, expires_at)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [tokenHash, userId, familyId, parentHash, expiresAt],
+  );
+}
+
+export function supersedeRefreshToken(
+  db: Database,
+  tokenHash: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE refresh_tokens SET superseded = true WHERE token_hash = $1',
+    [tokenHash],
+  );
+}
+
+export function deleteRefreshTokenFamily(
+  db: Database,
+  familyId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM refresh_tokens WHERE family_id = $1',
+    [familyId],
+  );
+}
+
+/** Deletes the user's tokens, except the family of `keptTokenHash`. */
+export function deleteUserRefreshTokens(
+  db: Database,
+  userId: string,
+  keptTokenHash: string | undefined,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `DELETE FROM refresh_tokens
+     WHERE user_id = $1
+       AND family_id IS DISTINCT FROM (SELECT family_id FROM refresh_tokens WHERE token_hash = $2)`,
+    [userId, keptTokenHash],
+  );
+}
+
+export function deleteExpiredRefreshTokens(
+  db: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM refresh_tokens WHERE user_id = $1 AND expires_at <= $2',
+    [userId, now],
+  );
+}

@@ -1,0 +1,25 @@
+import type {User} from '@tramo/domain';
+import {computeSha256} from '../../platform/computeSha256.ts';
+import type {Database} from '../../platform/db/query.ts';
+import {updatePasswordHash} from './accountQueries.ts';
+import {deleteUserRefreshTokens} from './refreshTokenQueries.ts';
+import {clearSignInFailures} from './signInFailures.ts';
+
+/**
+ * Stores a password, lifts the user's rate limit, and revokes every session but that of
+ * `keptRefreshToken`. `db` must be a transaction, in which the update locks the user's row.
+ */
+export async function replacePassword(
+  db: Database,
+  {id, email}: Pick<User, 'id' | 'email'>,
+  passwordHash: string,
+  keptRefreshToken?: string,
+): Promise<void> {
+  await updatePasswordHash(db, id, passwordHash);
+  await deleteUserRefreshTokens(
+    db,
+    id,
+    keptRefreshToken && computeSha256(keptRefreshToken),
+  );
+  await clearSignInFailures(db, email);
+}

@@ -1,0 +1,34 @@
+import type {Credentials} from '@tramo/domain';
+import pLimit from 'p-limit';
+import type {ServerDependencies} from '../../platform/context.ts';
+import {findCredentials, type StoredCredentials} from './accountQueries.ts';
+import {MAX_CONCURRENT_HASH_COUNT, verifyPassword} from './passwords.ts';
+import {
+  assertAttemptIsAllowed,
+  clearSignInFailures,
+  recordSignInFailure,
+} from './signInFailures.ts';
+
+// Attempts queue before the rate limit check. Otherwise a parallel burst of guesses would all
+// pass the check before the first failure is recorded.
+const limitAttempts = pLimit(MAX_CONCURRENT_HASH_COUNT);
+
+/** Checks a password under the rate limit. Returns undefined for an unknown email or a wrong password. */
+export function verifyCredentials(
+  {pool, clock}: ServerDependencies,
+  {email, password}: Credentials,
+  clientAddress: string,
+): Promise<StoredCredentials | undefined> {
+  return limitAttempts(async () => {
+    const attempt = {email, clientAddress, at: clock.now()};
+    await assertAttemptIsAllowed(pool, attempt);
+
+    const credentials = await findCredentials(pool, email);
+    if (!(await verifyPassword(credentials?.passwordHash, password))) {
+      await recordSignInFailure(pool, attempt);
+      return undefined;
+    }
+    await clearSignInFailures(pool, email, clientAddress);
+    return credentials;
+  });
+}

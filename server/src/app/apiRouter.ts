@@ -1,0 +1,46 @@
+import {companyRouter} from '../accounts/companies/companyRouter.ts';
+import {authRouter} from '../accounts/sessions/authRouter.ts';
+import {rateRouter} from '../billing/rates/rateRouter.ts';
+import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
+import {importRouter} from '../imports/importRouter.ts';
+import {mediaRouter} from '../operations/media/mediaRouter.ts';
+import {proofRouter} from '../operations/proofs/proofRouter.ts';
+import {reviewRouter} from '../operations/review/reviewRouter.ts';
+import {routeRouter} from '../operations/routes/routeRouter.ts';
+import {locationRouter} from '../operations/shipments/locationRouter.ts';
+import {shipmentRouter} from '../operations/shipments/shipmentRouter.ts';
+import {warehouseRouter} from '../operations/warehouse/warehouseRouter.ts';
+import {zoneRouter} from '../operations/zones/zoneRouter.ts';
+import type {EndpointHandler} from '../platform/http/endpointHandler.ts';
+import {dashboardRouter} from '../reports/dashboardRouter.ts';
+import {clientRouter} from '../settings/clients/clientRouter.ts';
+import {failureReasonRouter} from '../settings/failure-reasons/failureReasonRouter.ts';
+import {instructionRouter} from '../settings/instructions/instructionRouter.ts';
+import {userRouter} from '../settings/users/userRouter.ts';
+import {createSystemRouter} from './systemRouter.ts';
+
+const resourceHandlers: EndpointHandler[] = [
+  ...authRouter,
+  ...clientRouter,
+  ...companyRouter,
+  ...dashboardRouter,
+  ...failureReasonRouter,
+  ...importRouter,
+  ...instructionRouter,
+  ...locationRouter,
+  ...mediaRouter,
+  ...proofRouter,
+  ...rateRouter,
+  ...reviewRouter,
+  ...routeRouter,
+  ...settlementRouter,
+  ...shipmentRouter,
+  ...userRouter,
+  ...warehouseRouter,
+  ...zoneRouter,
+];
+
+export const apiRouter = [
+  ...resourceHandlers,
+  ...createSystemRouter(resourceHandlers.map(handler => handler.endpoint)),
+];

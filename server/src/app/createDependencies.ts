@@ -1,0 +1,54 @@
+import type {Logger} from 'pino';
+import {createGeocoder} from '../geocoding/createGeocoder.ts';
+import type {ServerDependencies} from '../platform/context.ts';
+import {createMediaStore} from '../platform/createMediaStore.ts';
+import {createChangePublisher} from '../platform/db/createChangePublisher.ts';
+import {createPool} from '../platform/db/createPool.ts';
+import {createWorkerPool} from '../platform/workers/createWorkerPool.ts';
+
+/** Times are in milliseconds. A request that exceeds one gets 503. */
+const REQUEST_POOL_LIMITS = {
+  max: 16,
+  // A new connection must load its catalog and prepare every statement again.
+  idleTimeoutMillis: 600_000,
+  connectionTimeoutMillis: 10_000,
+  statement_timeout: 30_000,
+  lock_timeout: 10_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
+
+interface DependencySettings {
+  databaseUrl: string;
+  mediaDirectory: string;
+  tokenSecret: string;
+  logger: Logger;
+}
+
+export function createDependencies({
+  databaseUrl,
+  mediaDirectory,
+  tokenSecret,
+  logger,
+}: DependencySettings): ServerDependencies {
+  const pool = createPool(databaseUrl, logger, REQUEST_POOL_LIMITS);
+  return {
+    pool,
+    logger,
+    tokenSecret,
+    mediaStore: createMediaStore(mediaDirectory),
+    geocoder: createGeocoder(pool),
+    workerPool: createWorkerPool(),
+    changePublisher: createChangePublisher(pool, logger),
+    clock: {now: () => new Date()},
+  };
+}
+
+export async function closeDependencies({
+  changePublisher,
+  workerPool,
+  pool,
+}: ServerDependencies): Promise<void> {
+  await changePublisher.flushChanges();
+  await workerPool.stopWorkers();
+  await pool.end();
+}

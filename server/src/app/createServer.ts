@@ -1,0 +1,70 @@
+import http from 'node:http';
+import compression from 'compression';
+import cors from 'cors';
+import express, {type Express} from 'express';
+import helmet from 'helmet';
+import type {ServerDependencies} from '../platform/context.ts';
+import {scheduleMaintenance} from '../platform/db/scheduleMaintenance.ts';
+import {closeGracefully} from '../platform/http/closeGracefully.ts';
+import {createRequestLogger} from '../platform/http/createRequestLogger.ts';
+import {
+  rejectUnknownPath,
+  sendError,
+} from '../platform/http/errorMiddleware.ts';
+import {startListening} from '../platform/http/startListening.ts';
+import {apiRouter} from './apiRouter.ts';
+import {serveLiveUpdates} from './live/serveLiveUpdates.ts';
+
+const HTTP_TIMEOUTS_MS = {
+  headersTimeout: 20_000,
+  // Enough to receive a 10 MB file over a slow mobile connection.
+  requestTimeout: 180_000,
+};
+
+interface ApiServer {
+  /** Resolves with the bound port. */
+  startListening(host: string, port: number): Promise<number>;
+  /** Resolves when the requests in flight have finished. */
+  stopListening(): Promise<void>;
+}
+
+function createExpressApp(dependencies: ServerDependencies): Express {
+  const {logger, allowedOrigins, trustedProxyCount = 0} = dependencies;
+  const app = express();
+  app.disable('etag');
+  app.set('trust proxy', trustedProxyCount);
+  app.use(
+    createRequestLogger(logger),
+    helmet(),
+    compression({threshold: '4kb'}),
+  );
+  if (allowedOrigins) {
+    app.use(cors({origin: allowedOrigins}));
+  }
+
+  for (const handler of apiRouter) {
+    app[handler.endpoint.method](handler.endpoint.path, (request, response) =>
+      handler.handleRequest(dependencies, request, response),
+    );
+  }
+
+  return app.use(rejectUnknownPath, sendError);
+}
+
+export function createServer(dependencies: ServerDependencies): ApiServer {
+  const server = http.createServer(
+    HTTP_TIMEOUTS_MS,
+    createExpressApp(dependencies),
+  );
+  const stopLiveUpdates = serveLiveUpdates(server, dependencies);
+  const stopMaintenance = scheduleMaintenance(dependencies);
+
+  return {
+    startListening: (host, port) => startListening(server, host, port),
+    stopListening() {
+      stopLiveUpdates();
+      stopMaintenance();
+      return closeGracefully(server);
+    },
+  };
+}

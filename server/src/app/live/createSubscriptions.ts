@@ -1,0 +1,96 @@
+import {
+  canReceiveChange,
+  DomainError,
+  LIVE_CLOSE_CODES,
+  type LiveMessage,
+  type User,
+} from '@tramo/domain';
+import {decodeJwt} from 'jose';
+import type {WebSocket} from 'ws';
+import {authenticateUser} from '../../accounts/sessions/authenticateUser.ts';
+import type {ServerDependencies} from '../../platform/context.ts';
+import type {CompanyChange} from '../../platform/db/createChangePublisher.ts';
+
+interface Subscription {
+  accessToken: string;
+  expiresAtMs: number;
+  user: User;
+}
+
+/** The authenticated sockets of this process. */
+interface Subscriptions {
+  addSocket(socket: WebSocket, accessToken: string): Promise<void>;
+  deliverChange(change: CompanyChange): void;
+  sendHeartbeats(): void;
+}
+
+export function createSubscriptions(
+  dependencies: ServerDependencies,
+): Subscriptions {
+  const subscriptions = new Map<WebSocket, Subscription>();
+
+  async function authenticateSocket(
+    socket: WebSocket,
+    accessToken: string,
+  ): Promise<void> {
+    try {
+      const {user} = await authenticateUser(dependencies, accessToken);
+      if (socket.readyState === socket.OPEN) {
+        subscriptions.set(socket, {
+          accessToken,
+          user,
+          expiresAtMs: (decodeJwt(accessToken).exp ?? 0) * 1000,
+        });
+      }
+    } catch (error) {
+      socket.close(
+        error instanceof DomainError
+          ? LIVE_CLOSE_CODES.tokenRejected
+          : LIVE_CLOSE_CODES.reconnect,
+      );
+    }
+  }
+
+  function sendMessage(socket: WebSocket, message: LiveMessage): void {
+    const expiresAtMs = subscriptions.get(socket)?.expiresAtMs ?? 0;
+    if (dependencies.clock.now().getTime() < expiresAtMs) {
+      socket.send(JSON.stringify(message));
+    } else {
+      socket.close(LIVE_CLOSE_CODES.tokenRejected);
+    }
+  }
+
+  async function authenticateAndSend(
+    socket: WebSocket,
+    accessToken: string,
+    message: LiveMessage,
+  ): Promise<void> {
+    await authenticateSocket(socket, accessToken);
+    sendMessage(socket, message);
+  }
+
+  return {
+    addSocket(socket, accessToken) {
+      socket.once('close', () => subscriptions.delete(socket));
+      return authenticateAndSend(socket, accessToken, {type: 'connected'});
+    },
+    deliverChange({companyId, message}) {
+      for (const [socket, {user, accessToken}] of subscriptions) {
+        if (user.companyId !== companyId) {
+          continue;
+        }
+        if (message.type === 'settings_changed') {
+          // The change may have disabled this user or given them another role.
+          void authenticateAndSend(socket, accessToken, message);
+        } else if (canReceiveChange(user, message)) {
+          sendMessage(socket, message);
+        }
+      }
+    },
+    sendHeartbeats() {
+      subscriptions.forEach((_, socket) =>
+        sendMessage(socket, {type: 'heartbeat'}),
+      );
+    },
+  };
+}

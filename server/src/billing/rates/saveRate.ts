@@ -1,0 +1,59 @@
+import {randomUUID} from 'node:crypto';
+import {
+  assertRateIsValid,
+  getSupersededRateEnd,
+  type NewRate,
+  type Rate,
+  type RateChanges,
+  type RateVersion,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {getParty} from './partyQueries.ts';
+import {
+  deleteRate,
+  getRate,
+  insertRate,
+  listPartyRates,
+} from './rateQueries.ts';
+
+export async function createRate(
+  context: CommandContext,
+  fields: NewRate,
+  id: string = randomUUID(),
+): Promise<Rate> {
+  const party = await getParty(context, fields);
+  const rate = {
+    ...fields,
+    id,
+    currency: fields.currency ?? party.currency ?? context.company.currency,
+  };
+  assertRateIsValid(
+    rate,
+    await listPartyRates(context, [party.partyId]),
+    party.currency,
+  );
+  context.publishChange({type: 'settlements_changed'});
+  return insertRate(context, rate);
+}
+
+/** Replaces the row, so that the rate is validated against the party's other rates only. */
+export async function updateRate(
+  context: CommandContext,
+  rateId: string,
+  changes: RateChanges,
+): Promise<Rate> {
+  const rate = await deleteRate(context, rateId);
+  return createRate(context, {...rate, ...changes}, rateId);
+}
+
+export async function addRateVersion(
+  context: CommandContext,
+  rateId: string,
+  version: RateVersion,
+): Promise<Rate> {
+  const rate = await getRate(context, rateId);
+  await updateRate(context, rateId, {
+    effectiveTo: getSupersededRateEnd(rate, version),
+  });
+  return createRate(context, {...rate, ...version});
+}

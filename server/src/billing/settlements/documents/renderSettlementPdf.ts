@@ -1,0 +1,153 @@
+import type {Locale, Settlement} from '@tramo/domain';
+import type {Column, Content} from 'pdfmake/interfaces.js';
+import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
+import {renderPdf} from '../../../platform/documents/renderPdf.ts';
+import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
+import type {SettlementDay} from '../settlementStopQueries.ts';
+import {
+  createDocumentFormat,
+  type DocumentFormat,
+} from './createDocumentFormat.ts';
+import {buildDayTable, buildLineTable} from './pdfTables.ts';
+
+const PAGE_MARGIN = 44;
+
+/** Below this fraction of a page, the detail's heading would be parted from its first rows. */
+const MAX_HEADING_POSITION = 0.85;
+
+interface SettlementPdfInput {
+  settlement: Settlement;
+  days: SettlementDay[];
+  locale: Locale;
+  country: string;
+}
+
+function buildLetterhead(
+  {companyName, partyType, number}: Settlement,
+  {text}: DocumentFormat,
+): Content {
+  return {
+    columns: [
+      {text: companyName, width: 330, fontSize: 22, color: PDF_COLORS.brand},
+      {
+        stack: [
+          {text: text.title[partyType], fontSize: 16},
+          {text: number ?? text.draft, fontSize: 13, color: PDF_COLORS.muted},
+        ],
+        alignment: 'right',
+      },
+    ],
+    bold: true,
+  };
+}
+
+function buildFact(label: string, value: string, width: number): Column {
+  return {
+    width,
+    stack: [
+      {text: label.toUpperCase(), style: 'note', marginBottom: 3},
+      {text: value, fontSize: 11, bold: true},
+    ],
+  };
+}
+
+function buildFacts(
+  {partyType, partyName, periodFrom, periodTo, closedOn}: Settlement,
+  {text, formatDates}: DocumentFormat,
+): Content {
+  return {
+    columns: [
+      buildFact(text.party[partyType], partyName, 220),
+      buildFact(text.period, formatDates(periodFrom, periodTo), 180),
+      closedOn ? buildFact(text.closedOn, formatDates(closedOn), 100) : '',
+    ],
+    columnGap: 12,
+    margin: [0, 24],
+  };
+}
+
+function buildTotal(
+  {partyType, state, total, currency}: Settlement,
+  {text, formatAmount}: DocumentFormat,
+): Content {
+  const notices = [
+    state === 'draft' && text.draftNotice,
+    partyType === 'client' && text.preInvoiceNotice,
+  ];
+  return {
+    stack: [
+      {text: `${text.total[partyType]} (${currency})`, bold: true},
+      {
+        text: formatAmount(total),
+        fontSize: 22,
+        bold: true,
+        color: PDF_COLORS.brand,
+      },
+      {text: notices.filter(Boolean).join(' '), style: 'note', marginTop: 4},
+    ],
+    alignment: 'right',
+    unbreakable: true,
+    margin: [8, 14],
+  };
+}
+
+function buildDetail(days: SettlementDay[], format: DocumentFormat): Content {
+  return [
+    {
+      text: format.text.detailByDay,
+      headlineLevel: 1,
+      fontSize: 13,
+      bold: true,
+      marginBottom: 8,
+    },
+    buildDayTable(days, format),
+  ];
+}
+
+export function renderSettlementPdf({
+  settlement,
+  days,
+  locale,
+  country,
+}: SettlementPdfInput): Promise<Uint8Array> {
+  const format = createDocumentFormat(locale, country, settlement.currency);
+  const {text} = format;
+  const title = `${text.title[settlement.partyType]} · ${settlement.number ?? text.draft}`;
+  return renderPdf({
+    info: {title, author: settlement.companyName},
+    language: locale,
+    pageSize: 'LETTER',
+    pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 56],
+    defaultStyle: {fontSize: 9.5, color: PDF_COLORS.text},
+    styles: {
+      note: {fontSize: 8, color: PDF_COLORS.muted},
+      tableHeader: {bold: true, color: PDF_COLORS.brand},
+      tableTotal: {bold: true},
+    },
+    content: [
+      buildLetterhead(settlement, format),
+      buildFacts(settlement, format),
+      buildLineTable(settlement.lines, format),
+      buildTotal(settlement, format),
+      days.length > 0 ? buildDetail(days, format) : [],
+    ],
+    pageBreakBefore: ({headlineLevel, startPosition}) =>
+      headlineLevel === 1 && startPosition.verticalRatio > MAX_HEADING_POSITION,
+    footer: (pageNumber, pageCount) => ({
+      columns: [
+        title,
+        {
+          text: `${text.page} ${pageNumber} ${text.of} ${pageCount}`,
+          alignment: 'right',
+        },
+      ],
+      style: 'note',
+      margin: [PAGE_MARGIN, 16],
+    }),
+  });
+}
+
+export const renderSettlementPdfTask = defineWorkerTask(
+  import.meta.url,
+  renderSettlementPdf,
+);

@@ -1,0 +1,56 @@
+import {
+  getElement,
+  requireRecord,
+  type Page,
+  type Settlement,
+  type SettlementQuery,
+} from '@tramo/domain';
+import type {RequestContext} from '../../platform/context.ts';
+import {computeDrafts} from './computeDrafts.ts';
+import {
+  getSettlementRow,
+  listSettlementRows,
+  type SettlementRow,
+} from './settlementQueries.ts';
+
+/** Returns a closed settlement as it was stored, and a draft as it stands now. */
+async function buildSettlements(
+  context: RequestContext,
+  rows: SettlementRow[],
+): Promise<Settlement[]> {
+  const drafts = rows.filter(row => row.state === 'draft');
+  const computedDrafts = await computeDrafts(context, drafts);
+  // The API has adjustments only as lines.
+  return rows.map(({adjustments, ...row}) => ({
+    warnings: [],
+    unratedStopCount: 0,
+    overlappedSettlement: null,
+    ...row,
+    ...computedDrafts[drafts.findIndex(({id}) => id === row.id)]?.preview,
+  }));
+}
+
+/** To a driver, every settlement but their own closed ones is absent. */
+export async function getSettlement(
+  context: RequestContext,
+  settlementId: string,
+): Promise<Settlement> {
+  const {id, role} = context.user;
+  const row = await getSettlementRow(context, settlementId);
+  const isVisible =
+    role !== 'driver' || (row.partyId === id && row.state === 'closed');
+  requireRecord(isVisible ? row : undefined, 'settlement', settlementId);
+  return getElement(await buildSettlements(context, [row]), 0);
+}
+
+export async function listSettlements(
+  context: RequestContext,
+  query: SettlementQuery,
+): Promise<Page<Settlement>> {
+  const {id, role} = context.user;
+  const {items, nextCursor} = await listSettlementRows(
+    context,
+    role === 'driver' ? {...query, partyId: id, state: 'closed'} : query,
+  );
+  return {items: await buildSettlements(context, items), nextCursor};
+}

@@ -1,0 +1,96 @@
+import type {
+  Adjustment,
+  NewSettlement,
+  Page,
+  Settlement,
+  SettlementQuery,
+} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  queryRow,
+  queryRows,
+} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+
+/** What the user chose for a draft. Everything else about it is computed. */
+export interface DraftTerms extends NewSettlement {
+  adjustments: Adjustment[];
+}
+
+/** In a draft, the fields that closing stores are null. */
+export type SettlementRow = DraftTerms &
+  Omit<Settlement, 'warnings' | 'unratedStopCount' | 'overlappedSettlement'>;
+
+const SETTLEMENT_COLUMNS = `
+  id, party_type, party_id, period_from, period_to, state, adjustments,
+  number, lines, total::text, currency, party_name, company_name, closed_on`;
+
+export function getSettlementRow(
+  scope: CompanyScope,
+  settlementId: string,
+): Promise<SettlementRow> {
+  return queryRecord(
+    scope,
+    'settlement',
+    settlementId,
+    `SELECT ${SETTLEMENT_COLUMNS} FROM settlements WHERE company_id = $1 AND id = $2`,
+  );
+}
+
+export async function listSettlementRows(
+  {db, companyId}: CompanyScope,
+  {partyType, partyId, state, cursor, limit}: SettlementQuery,
+): Promise<Page<SettlementRow>> {
+  const rows = await queryRows<SettlementRow>(
+    db,
+    `SELECT ${SETTLEMENT_COLUMNS}
+     FROM settlements
+     WHERE company_id = $1
+       AND ($2::text IS NULL OR party_type = $2)
+       AND ($3::uuid IS NULL OR party_id = $3)
+       AND ($4::text IS NULL OR state = $4)
+       AND ($5::uuid IS NULL OR (period_to, creation_order) <
+         (SELECT period_to, creation_order FROM settlements WHERE company_id = $1 AND id = $5))
+     ORDER BY period_to DESC, creation_order DESC
+     LIMIT $6 + 1`,
+    [companyId, partyType, partyId, state, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function insertDraft(
+  {db, companyId}: CompanyScope,
+  {partyType, partyId, periodFrom, periodTo}: NewSettlement,
+): Promise<SettlementRow> {
+  return queryRow(
+    db,
+    `INSERT INTO settlements (company_id, party_type, party_id, period_from, period_to)
+     VALUES ($1, $2, $3, $4, $5)
+     RETURNING ${SETTLEMENT_COLUMNS}`,
+    [companyId, partyType, partyId, periodFrom, periodTo],
+  );
+}
+
+export function updateDraftRow(
+  {db, companyId}: CompanyScope,
+  {id, periodFrom, periodTo, adjustments}: SettlementRow,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE settlements SET period_from = $3, period_to = $4, adjustments = $5 WHERE company_id = $1 AND id = $2',
+    [companyId, id, periodFrom, periodTo, JSON.stringify(adjustments)],
+  );
+}
+
+export function deleteDraftRow(
+  {db, companyId}: CompanyScope,
+  settlementId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM settlements WHERE company_id = $1 AND id = $2',
+    [companyId, settlementId],
+  );
+}

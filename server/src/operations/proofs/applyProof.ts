@@ -1,0 +1,84 @@
+import {
+  getProofEffects,
+  hasBoxCountMismatch,
+  listCodeBindings,
+  type Proof,
+  type RouteSummary,
+  type Stop,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {recountAttempts} from '../../shipments/recountAttempts.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
+import {updateStopStates} from '../routes/stops/stopQueries.ts';
+import {addExtraBoxes, receiveCompletePickup} from './pickupBoxes.ts';
+import {updateBoxReview} from './proofQueries.ts';
+
+type AppliedProof = Pick<Proof, 'id' | 'kind' | 'pickedBoxes'>;
+
+/** Brings the stop, its shipment and the boxes in line with a proof whose status is `applied`. */
+export async function applyProof(
+  context: CommandContext,
+  proof: AppliedProof,
+  stop: Stop,
+  route: RouteSummary,
+): Promise<void> {
+  if (proof.kind === 'picked') {
+    await applyPickup(context, proof, stop, route);
+  } else {
+    await saveProofEffects(context, proof, stop, route);
+  }
+  if (proof.kind === 'failed' && isReturnComplete(stop)) {
+    await recountAttempts(context, [stop.shipmentId]);
+  }
+  publishRouteChange(context, route);
+}
+
+/** The return counted the attempts without a failed proof that arrives after it. */
+function isReturnComplete({state, shipment}: Stop): boolean {
+  return (
+    state === 'failed' &&
+    shipment.state !== 'failed' &&
+    shipment.state !== 'returned'
+  );
+}
+
+async function applyPickup(
+  context: CommandContext,
+  proof: AppliedProof,
+  stop: Stop,
+  route: RouteSummary,
+): Promise<void> {
+  const {pickedBoxes} = proof;
+  if (hasBoxCountMismatch(pickedBoxes, stop.shipment.boxCount)) {
+    await updateBoxReview(context, stop.shipmentId, true);
+  }
+  const shipment = await addExtraBoxes(context, stop.shipment, pickedBoxes);
+  await saveProofEffects(context, proof, {...stop, shipment}, route);
+  await bindBoxCodes(context, listCodeBindings(shipment, pickedBoxes));
+  await receiveCompletePickup(context, shipment.id);
+}
+
+async function saveProofEffects(
+  context: CommandContext,
+  proof: AppliedProof,
+  {id, state, shipment}: Stop,
+  route: RouteSummary,
+): Promise<void> {
+  const {stopState, shipmentState, boxes} = getProofEffects(
+    proof,
+    state,
+    shipment,
+  );
+  await updateStopStates(context, [id], stopState);
+  if (proof.kind !== 'failed') {
+    await cancelPendingStop(context, shipment.id);
+    await updateBoxes(context, boxes);
+  }
+  if (shipmentState !== shipment.state) {
+    await transitionShipments(context, [shipment], shipmentState, {route});
+  }
+}

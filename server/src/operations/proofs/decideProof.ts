@@ -1,0 +1,74 @@
+import {
+  assertProofAwaitsReview,
+  isAppliedSuccess,
+  type Proof,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';
+import {applyProof} from './applyProof.ts';
+import {
+  getProof,
+  listProofsOfShipment,
+  updateProofStatus,
+} from './proofQueries.ts';
+
+/** Unlike `voidProof`, it leaves the shipment completed, because another proof takes over. */
+async function voidReplacedProof(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<void> {
+  const proofs = await listProofsOfShipment(context, shipmentId);
+  const proof = proofs.find(isAppliedSuccess);
+  if (!proof) {
+    return;
+  }
+  const route = await getRouteSummary(context, proof.routeId);
+  await updateProofStatus(context, proof.id, 'voided');
+  await updateStopStates(context, [proof.stopId], 'canceled');
+  await appendShipmentEvents(context, [shipmentId], {
+    type: 'proof_voided',
+    route,
+  });
+  publishRouteChange(context, route);
+}
+
+export async function acceptProof(
+  context: CommandContext,
+  proofId: string,
+): Promise<Proof> {
+  const proof = await getProof(context, proofId);
+  assertProofAwaitsReview(proof);
+  if (proof.kind !== 'failed') {
+    await voidReplacedProof(context, proof.shipmentId);
+  }
+
+  const route = await getRouteSummary(context, proof.routeId);
+  await updateProofStatus(context, proofId, 'applied');
+  await appendShipmentEvents(context, [proof.shipmentId], {
+    type: 'proof_accepted',
+    route,
+  });
+  await applyProof(context, proof, await getStop(context, proof.stopId), route);
+  return getProof(context, proofId);
+}
+
+/** Changes no other state, so a stop that is still pending returns to its driver. */
+export async function rejectProof(
+  context: CommandContext,
+  proofId: string,
+): Promise<Proof> {
+  const proof = await getProof(context, proofId);
+  assertProofAwaitsReview(proof);
+
+  const route = await getRouteSummary(context, proof.routeId);
+  await updateProofStatus(context, proofId, 'rejected');
+  await appendShipmentEvents(context, [proof.shipmentId], {
+    type: 'proof_rejected',
+    route,
+  });
+  publishRouteChange(context, route);
+  return getProof(context, proofId);
+}

@@ -1,0 +1,189 @@
+import {
+  getMediaId,
+  type Page,
+  type Proof,
+  type ProofConflicts,
+  type ProofQuery,
+} from '@tramo/domain';
+import type {CompanyScope, RequestContext} from '../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  queryRowsUnprepared,
+} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+
+const SELECT_PROOFS = `
+  SELECT proofs.id, stop_id, proofs.shipment_id, route_id, routes.number AS route_number,
+         users.name AS author_name, is_office_proof, kind, status, review_reason, receiver_name,
+         '/media/' || photo_id AS photo_url, '/media/' || signature_id AS signature_url,
+         lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note,
+         picked_boxes, expected_box_count, at, uploaded_at
+  FROM proofs
+  JOIN users ON users.id = author_id
+  JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
+  JOIN routes ON routes.company_id = $1 AND routes.id = route_id
+  WHERE proofs.company_id = $1`;
+
+export function getProof(scope: CompanyScope, proofId: string): Promise<Proof> {
+  return queryRecord(
+    scope,
+    'proof',
+    proofId,
+    `${SELECT_PROOFS} AND proofs.id = $2`,
+  );
+}
+
+export async function listProofs(
+  {db, companyId}: CompanyScope,
+  {shipmentId, routeId, cursor, limit}: ProofQuery,
+  authorId?: string,
+): Promise<Page<Proof>> {
+  const rows = await queryRowsUnprepared<Proof>(
+    db,
+    `${SELECT_PROOFS}
+       AND ($2::uuid IS NULL OR proofs.shipment_id = $2)
+       AND ($3::uuid IS NULL OR route_id = $3)
+       AND ($4::uuid IS NULL OR author_id = $4)
+       AND ($5::uuid IS NULL
+            OR proofs.creation_order > (SELECT creation_order FROM proofs WHERE company_id = $1 AND id = $5))
+     ORDER BY proofs.creation_order
+     LIMIT $6 + 1`,
+    [companyId, shipmentId, routeId, authorId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+/** Returns the proofs in order of arrival. */
+export function listProofsOfShipments(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<Proof[]> {
+  return queryRows(
+    db,
+    `${SELECT_PROOFS} AND proofs.shipment_id = ANY($2) ORDER BY proofs.creation_order`,
+    [companyId, shipmentIds],
+  );
+}
+
+export function listProofsOfShipment(
+  scope: CompanyScope,
+  shipmentId: string,
+): Promise<Proof[]> {
+  return listProofsOfShipments(scope, [shipmentId]);
+}
+
+export async function findProofRequestHash(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+): Promise<string | null | undefined> {
+  const row = await queryOptionalRow<{requestHash: string | null}>(
+    db,
+    'SELECT request_hash FROM proofs WHERE company_id = $1 AND id = $2',
+    [companyId, proofId],
+  );
+  return row?.requestHash;
+}
+
+export function getProofConflicts(
+  {db, companyId}: CompanyScope,
+  stopId: string,
+): Promise<ProofConflicts> {
+  return queryRow(
+    db,
+    `SELECT EXISTS (
+              SELECT FROM proofs
+              WHERE company_id = $1 AND shipment_id = stops.shipment_id AND status = 'applied' AND kind <> 'failed'
+            ) AS has_applied_success,
+            EXISTS (
+              SELECT FROM boxes
+              WHERE company_id = $1 AND shipment_id = stops.shipment_id AND received_at > stops.dispatched_at
+            ) AS has_receipt_after_dispatch
+     FROM stops
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, stopId],
+  );
+}
+
+/** An office proof has no `requestHash`. */
+export function insertProof(
+  {db, companyId, user, now}: RequestContext,
+  proof: Pick<
+    Proof,
+    | 'id'
+    | 'stopId'
+    | 'shipmentId'
+    | 'kind'
+    | 'status'
+    | 'at'
+    | 'isOfficeProof'
+    | 'overridden'
+  > &
+    Partial<Proof>,
+  requestHash: string | null,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO proofs (
+       company_id, author_id, uploaded_at, request_hash, id, stop_id, shipment_id, kind, status, review_reason,
+       is_office_proof, receiver_name, photo_id, signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m,
+       overridden, reason, note, picked_boxes, expected_box_count, at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20,
+             $21, $22, $23, $24, $25)`,
+    [
+      companyId,
+      user.id,
+      now,
+      requestHash,
+      proof.id,
+      proof.stopId,
+      proof.shipmentId,
+      proof.kind,
+      proof.status,
+      proof.reviewReason,
+      proof.isOfficeProof,
+      proof.receiverName,
+      proof.photoUrl && getMediaId(proof.photoUrl),
+      proof.signatureUrl && getMediaId(proof.signatureUrl),
+      proof.lat,
+      proof.lng,
+      proof.accuracyM,
+      proof.distanceM,
+      proof.distanceLimitM,
+      proof.overridden,
+      proof.reason,
+      proof.note,
+      proof.pickedBoxes && JSON.stringify(proof.pickedBoxes),
+      proof.expectedBoxCount,
+      new Date(proof.at),
+    ],
+  );
+}
+
+export function updateProofStatus(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+  status: Proof['status'],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE proofs SET status = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, proofId, status],
+  );
+}
+
+export function updateBoxReview(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+  needsBoxReview: boolean,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE proofs SET needs_box_review = $3
+     WHERE company_id = $1 AND shipment_id = $2 AND kind = 'picked' AND status = 'applied'`,
+    [companyId, shipmentId, needsBoxReview],
+  );
+}

@@ -1,0 +1,41 @@
+import {getDriverScope, proofEndpoints} from '@tramo/domain';
+import {
+  handleCommand,
+  handleEndpoint,
+} from '../../platform/http/endpointHandler.ts';
+import {acceptProof, rejectProof} from './decideProof.ts';
+import {createProofFile} from './pdf/createProofFile.ts';
+import {listProofs} from './proofQueries.ts';
+import {recordOfficeProof} from './recordOfficeProof.ts';
+import {recordProof} from './recordProof.ts';
+import {voidProof} from './voidProof.ts';
+
+export const proofRouter = [
+  handleEndpoint(proofEndpoints.list, (context, {query}) =>
+    listProofs(context, query, getDriverScope(context.user)),
+  ),
+
+  handleEndpoint(proofEndpoints.getPdf, (context, {params, query}) =>
+    createProofFile(context, params.id, query.locale),
+  ),
+
+  handleCommand(proofEndpoints.create, (context, {body}) =>
+    recordProof(context, body),
+  ),
+
+  handleCommand(proofEndpoints.createOfficeProof, (context, {params, body}) =>
+    recordOfficeProof(context, params.id, body),
+  ),
+
+  handleCommand(proofEndpoints.accept, (context, {params}) =>
+    acceptProof(context, params.id),
+  ),
+
+  handleCommand(proofEndpoints.reject, (context, {params}) =>
+    rejectProof(context, params.id),
+  ),
+
+  handleCommand(proofEndpoints.void, (context, {params, body}) =>
+    voidProof(context, params.id, body.reason),
+  ),
+];

@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+import {
+  canRecordOfficeProof,
+  DomainError,
+  getSuccessKind,
+  type OfficeProof,
+  type Proof,
+  type Stop,
+} from '@tramo/domain';
+import type {CommandContext, RequestContext} from '../../platform/context.ts';
+import {queryRow} from '../../platform/db/query.ts';
+import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+import {getStop} from '../routes/stops/stopQueries.ts';
+import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
+import {applyProof} from './applyProof.ts';
+import {getProof, insertProof} from './proofQueries.ts';
+
+async function getLatestDispatchedStop(
+  context: RequestContext,
+  shipmentId: string,
+): Promise<Stop> {
+  const {id} = await queryRow<{id: string}>(
+    context.db,
+    `SELECT id FROM stops
+     WHERE company_id = $1 AND shipment_id = $2 AND dispatched_at IS NOT NULL
+     ORDER BY state = 'pending' DESC, dispatched_at DESC
+     LIMIT 1`,
+    [context.companyId, shipmentId],
+  );
+  return getStop(context, id);
+}
+
+export async function recordOfficeProof(
+  context: CommandContext,
+  shipmentId: string,
+  officeProof: OfficeProof,
+): Promise<Proof> {
+  const shipment = await getShipmentDetail(context, shipmentId);
+  if (!canRecordOfficeProof(shipment)) {
+    throw new DomainError(
+      'office_proof_not_allowed',
+      `Shipment ${shipmentId} is undispatched, completed or canceled: state=${shipment.state}`,
+    );
+  }
+
+  const stop = await getLatestDispatchedStop(context, shipmentId);
+  const route = await getRouteSummary(context, stop.routeId);
+  const proof = {
+    ...officeProof,
+    id: randomUUID(),
+    stopId: stop.id,
+    shipmentId,
+    kind: getSuccessKind(shipment.type),
+    status: 'applied' as const,
+    isOfficeProof: true,
+    overridden: false,
+    pickedBoxes: null,
+    at: context.now.toISOString(),
+  };
+  await insertProof(context, proof, null);
+  await appendShipmentEvents(context, [shipmentId], {
+    type: 'office_proof',
+    route,
+    details: {reason: officeProof.reason},
+  });
+  await applyProof(context, proof, stop, route);
+  return getProof(context, proof.id);
+}

@@ -1,0 +1,79 @@
+import {
+  decideProofOutcome,
+  DomainError,
+  type NewProof,
+  type Proof,
+} from '@tramo/domain';
+import {computeSha256} from '../../platform/computeSha256.ts';
+import type {CommandContext} from '../../platform/context.ts';
+import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {assertRouteIsVisible} from '../routes/routeAccess.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+import {getStop} from '../routes/stops/stopQueries.ts';
+import {applyProof} from './applyProof.ts';
+import {
+  findProofRequestHash,
+  getProof,
+  getProofConflicts,
+  insertProof,
+} from './proofQueries.ts';
+
+/** Stores a driver's proof once. A retry returns the stored proof with its current status. */
+export async function recordProof(
+  context: CommandContext,
+  newProof: NewProof,
+): Promise<Proof> {
+  const requestHash = computeSha256(
+    JSON.stringify([context.user.id, newProof]),
+  );
+  const storedRequestHash = await findProofRequestHash(context, newProof.id);
+  if (storedRequestHash === undefined) {
+    await storeProof(context, newProof, requestHash);
+  } else if (storedRequestHash !== requestHash) {
+    throw new DomainError(
+      'idempotency_conflict',
+      `Proof id=${newProof.id} already names a different proof`,
+    );
+  }
+  return getProof(context, newProof.id);
+}
+
+async function storeProof(
+  context: CommandContext,
+  newProof: NewProof,
+  requestHash: string,
+): Promise<void> {
+  const stop = await getStop(context, newProof.stopId);
+  const route = await getRouteSummary(context, stop.routeId);
+  assertRouteIsVisible(context.user, route);
+  const conflicts = await getProofConflicts(context, stop.id);
+  const proof = {
+    ...newProof,
+    ...decideProofOutcome(newProof, stop, conflicts),
+    shipmentId: stop.shipmentId,
+    isOfficeProof: false,
+  };
+  await assertUserUploadedMedia(context, proof.photoUrl);
+  await assertUserUploadedMedia(context, proof.signatureUrl);
+  await insertProof(context, proof, requestHash);
+
+  if (proof.status === 'pending_review') {
+    await appendShipmentEvents(context, [stop.shipmentId], {
+      type: 'proof_sent_for_review',
+      route,
+    });
+    publishRouteChange(context, route);
+    return;
+  }
+  const isRetryOfFailedStop =
+    stop.state === 'failed' && route.state === 'dispatched';
+  if (stop.state !== 'pending' && !isRetryOfFailedStop) {
+    await appendShipmentEvents(context, [stop.shipmentId], {
+      type: 'late_proof',
+      route,
+    });
+  }
+  await applyProof(context, proof, stop, route);
+}

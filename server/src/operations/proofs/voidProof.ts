@@ -1,0 +1,45 @@
+import {
+  assertProofCanBeVoided,
+  getVoidEffects,
+  type Proof,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {
+  appendShipmentEvents,
+  type NewShipmentEvent,
+} from '../../shipments/shipmentEvents.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+import {updateStopStates} from '../routes/stops/stopQueries.ts';
+import {getProof, updateProofStatus} from './proofQueries.ts';
+
+export async function voidProof(
+  context: CommandContext,
+  proofId: string,
+  reason: string,
+): Promise<Proof> {
+  const proof = await getProof(context, proofId);
+  assertProofCanBeVoided(proof);
+  const route = await getRouteSummary(context, proof.routeId);
+  const shipment = await getShipment(context, proof.shipmentId);
+  const {stopState, shipmentState, boxes} = getVoidEffects(shipment);
+
+  await updateProofStatus(context, proofId, 'voided');
+  await updateStopStates(context, [proof.stopId], stopState);
+  await updateBoxes(context, boxes);
+  const event: NewShipmentEvent = {
+    type: 'proof_voided',
+    route,
+    details: {reason},
+  };
+  if (shipmentState === shipment.state) {
+    await appendShipmentEvents(context, [shipment.id], event);
+  } else {
+    await transitionShipments(context, [shipment], shipmentState, event);
+  }
+  publishRouteChange(context, route);
+  return getProof(context, proofId);
+}

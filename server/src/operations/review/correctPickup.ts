@@ -1,0 +1,65 @@
+import {
+  assertFieldsAreEditable,
+  assertReceivedBoxesRemain,
+  collectBoxes,
+  listChangedFields,
+  type PickupCorrection,
+  type ShipmentWithBoxes,
+} from '@tramo/domain';
+import {isShipmentSettled} from '../../billing/settlements/isShipmentSettled.ts';
+import type {CommandContext, CompanyScope} from '../../platform/context.ts';
+import {executeStatement} from '../../platform/db/query.ts';
+import {
+  listBoxesOfShipments,
+  updateBoxes,
+} from '../../shipments/boxes/boxQueries.ts';
+import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
+import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {receiveCompletePickup} from '../proofs/pickupBoxes.ts';
+import {updateBoxReview} from '../proofs/proofQueries.ts';
+import {assertShipmentIsInReview} from './reviewQueries.ts';
+
+/** Leaves the pickup with `boxCount` boxes, each either received or awaited. */
+async function correctBoxes(
+  scope: CompanyScope,
+  shipment: ShipmentWithBoxes,
+  boxCount: number,
+): Promise<void> {
+  assertReceivedBoxesRemain(shipment.boxes, boxCount);
+
+  await resizeShipmentBoxes(scope, shipment, boxCount);
+  const boxes = await listBoxesOfShipments(scope, [shipment.id]);
+  await updateBoxes(scope, collectBoxes(boxes, null));
+}
+
+export async function correctPickup(
+  context: CommandContext,
+  shipmentId: string,
+  correction: PickupCorrection,
+): Promise<ShipmentWithBoxes> {
+  const {boxCount, weightLb, volumeFt3} = correction;
+  const shipment = await getShipment(context, shipmentId);
+  await assertShipmentIsInReview(context, shipmentId, [
+    'box_count_mismatch',
+    'pickup_not_scanned',
+  ]);
+  assertFieldsAreEditable(
+    {...shipment, isSettled: await isShipmentSettled(context, shipmentId)},
+    listChangedFields(shipment, {weightLb, volumeFt3}),
+  );
+
+  await correctBoxes(context, shipment, boxCount);
+  await executeStatement(
+    context.db,
+    'UPDATE shipments SET weight_lb = $3, volume_ft3 = $4 WHERE company_id = $1 AND id = $2',
+    [context.companyId, shipmentId, weightLb, volumeFt3],
+  );
+  await updateBoxReview(context, shipmentId, false);
+  await appendShipmentEvents(context, [shipmentId], {
+    type: 'pickup_corrected',
+    details: correction,
+  });
+  await receiveCompletePickup(context, shipmentId);
+  return getShipment(context, shipmentId);
+}

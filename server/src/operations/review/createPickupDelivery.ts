@@ -1,0 +1,58 @@
+import {
+  canCreateDelivery,
+  countReceivedBoxes,
+  DomainError,
+  getDeliveryTrackingCode,
+  type PickupDelivery,
+  type ShipmentLocation,
+  type ShipmentWithBoxes,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {createShipment} from '../../shipments/createShipment.ts';
+import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
+
+/** The delivery takes the pickup's client, weight and volume, and the boxes that are in the warehouse. */
+export async function createPickupDelivery(
+  context: CommandContext,
+  pickupId: string,
+  destination: PickupDelivery & ShipmentLocation,
+): Promise<ShipmentWithBoxes> {
+  const pickup = await getShipmentDetail(context, pickupId);
+  if (!canCreateDelivery(pickup)) {
+    throw new DomainError(
+      'delivery_not_allowed',
+      `Shipment ${pickupId} is not a received pickup without a delivery: type=${pickup.type}, state=${pickup.state}`,
+    );
+  }
+
+  const deliveryId = await createShipment(context, {
+    ...destination,
+    type: 'delivery',
+    trackingCode: destination.trackingCode ?? getDeliveryTrackingCode(pickup),
+    clientId: pickup.clientId,
+    boxCount: countReceivedBoxes(pickup.boxes),
+    weightLb: pickup.weightLb,
+    volumeFt3: pickup.volumeFt3,
+    instructionId: null,
+    zoneId: null,
+  });
+  const delivery = await getShipment(context, deliveryId);
+  await updateBoxes(
+    context,
+    delivery.boxes.map(box => ({
+      ...box,
+      state: 'in_warehouse',
+      receivedAt: context.now.toISOString(),
+    })),
+  );
+  await transitionShipments(context, [delivery], 'received');
+  await appendShipmentEvents(context, [pickupId], {
+    type: 'delivery_created',
+    details: {trackingCode: delivery.trackingCode},
+  });
+  return getShipment(context, deliveryId);
+}

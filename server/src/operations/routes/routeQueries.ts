@@ -1,0 +1,156 @@
+import {
+  groupBy,
+  type NewRoute,
+  type Page,
+  type Route,
+  type RouteQuery,
+  type RouteState,
+  type RouteSummary,
+} from '@tramo/domain';
+import type {CompanyScope, RequestContext} from '../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  queryRow,
+  queryRows,
+  queryRowsUnprepared,
+} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {listStopsOfRoutes} from './stops/stopQueries.ts';
+
+/** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
+export const SELECT_ROUTE_SUMMARIES = `
+  SELECT routes.id, number, driver_id, users.name AS driver_name, date, type, routes.state, start_stop_id,
+         to_lat_lng(coalesce(return_lat, depot_lat), coalesce(return_lng, depot_lng)) AS end_point, totals.*
+  FROM routes
+  JOIN users ON users.id = driver_id
+  JOIN companies ON companies.id = $1
+  CROSS JOIN LATERAL (
+    SELECT mode() WITHIN GROUP (ORDER BY zones.name) AS zone_name,
+           count(*) AS stop_count,
+           count(*) FILTER (WHERE stops.state = 'done') AS done_stop_count,
+           count(*) FILTER (WHERE stops.state = 'failed') AS failed_stop_count,
+           coalesce(sum(shipment_box_count), 0) AS total_box_count,
+           coalesce(sum(shipment_loaded_box_count), 0) AS loaded_box_count,
+           coalesce(sum(shipment_weight_lb), 0) AS weight_lb
+    FROM stops
+    LEFT JOIN zones ON zones.company_id = $1 AND zones.id = shipment_zone_id
+    WHERE stops.company_id = $1 AND route_id = routes.id AND stops.state NOT IN ('transferred', 'canceled')
+  ) totals
+  WHERE routes.company_id = $1`;
+
+/** Matches the routes of the date $2, and earlier ones that are still open. */
+export const IS_ROUTE_OF_TODAY = `(routes.date = $2::date OR (routes.date < $2::date AND routes.state <> 'closed'))`;
+
+export function getRouteSummary(
+  scope: CompanyScope,
+  routeId: string,
+): Promise<RouteSummary> {
+  return queryRecord(
+    scope,
+    'route',
+    routeId,
+    `${SELECT_ROUTE_SUMMARIES} AND routes.id = $2`,
+  );
+}
+
+export async function getRoute(
+  context: RequestContext,
+  routeId: string,
+): Promise<Route> {
+  return {
+    ...(await getRouteSummary(context, routeId)),
+    stops: await listStopsOfRoutes(context, [routeId]),
+  };
+}
+
+export async function listRoutes(
+  {db, company}: RequestContext,
+  {scope, date, state, driverId, cursor, limit}: RouteQuery,
+): Promise<Page<RouteSummary>> {
+  const rows = await queryRowsUnprepared<RouteSummary>(
+    db,
+    `${SELECT_ROUTE_SUMMARIES}
+       AND ($3::text IS NULL OR ${IS_ROUTE_OF_TODAY})
+       AND ($4::date IS NULL OR date = $4)
+       AND ($5::text IS NULL OR routes.state = $5)
+       AND ($6::uuid IS NULL OR driver_id = $6)
+       AND ($7::uuid IS NULL OR (date, number) < (SELECT date, number FROM routes WHERE company_id = $1 AND id = $7))
+     ORDER BY date DESC, number DESC
+     LIMIT $8 + 1`,
+    [company.id, company.today, scope, date, state, driverId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+/** Returns the caller's routes that are not closed, oldest first. */
+export async function listAssignedRoutes(
+  context: RequestContext,
+): Promise<Route[]> {
+  const routes = await queryRows<RouteSummary>(
+    context.db,
+    `${SELECT_ROUTE_SUMMARIES} AND driver_id = $2 AND routes.state <> 'closed' ORDER BY date, number`,
+    [context.companyId, context.user.id],
+  );
+  const stops = await listStopsOfRoutes(
+    context,
+    routes.map(route => route.id),
+  );
+  const stopsByRouteId = groupBy(stops, stop => stop.routeId);
+  return routes.map(route => ({
+    ...route,
+    stops: stopsByRouteId.get(route.id) ?? [],
+  }));
+}
+
+/** Creates an empty draft with the company's next route number. */
+export function insertRoute(
+  {db, companyId}: CompanyScope,
+  {driverId, date, type}: Omit<NewRoute, 'shipmentIds'>,
+): Promise<Pick<RouteSummary, 'id' | 'number' | 'driverId'>> {
+  return queryRow(
+    db,
+    `WITH counter AS (
+       UPDATE companies SET last_route_number = last_route_number + 1 WHERE id = $1 RETURNING last_route_number
+     )
+     INSERT INTO routes (company_id, number, driver_id, date, type)
+     SELECT $1, last_route_number, $2, $3, $4 FROM counter
+     RETURNING id, number, driver_id`,
+    [companyId, driverId, date, type],
+  );
+}
+
+export function updateRouteState(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+  state: RouteState,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE routes SET state = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, routeId, state],
+  );
+}
+
+export function updateStartStop(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+  startStopId: string | null,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE routes SET start_stop_id = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, routeId, startStopId],
+  );
+}
+
+export function updateRouteAssignment(
+  {db, companyId}: CompanyScope,
+  {id, driverId, date}: Pick<RouteSummary, 'id' | 'driverId' | 'date'>,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE routes SET driver_id = $3, date = $4 WHERE company_id = $1 AND id = $2',
+    [companyId, id, driverId, date],
+  );
+}

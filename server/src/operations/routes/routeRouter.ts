@@ -1,0 +1,105 @@
+import {
+  getDriverScope,
+  routeBoardEndpoints,
+  routeEndpoints,
+  splitIntoParts,
+} from '@tramo/domain';
+import {
+  handleCommand,
+  handleEndpoint,
+} from '../../platform/http/endpointHandler.ts';
+import {addRouteStops} from './addRouteStops.ts';
+import {closeRoute} from './closeRoute.ts';
+import {createRoute} from './createRoute.ts';
+import {deleteRoute} from './deleteRoute.ts';
+import {dispatchRoute} from './dispatchRoute.ts';
+import {removeRouteStop} from './removeRouteStop.ts';
+import {reorderRoute} from './reorderRoute.ts';
+import {restartLoading} from './restartLoading.ts';
+import {assertRouteIsVisible} from './routeAccess.ts';
+import {
+  countReturnedShipments,
+  listBoardZones,
+  listDueShipments,
+  listRoutableShipments,
+} from './routeBoardQueries.ts';
+import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
+import {listStops} from './stops/stopQueries.ts';
+import {transferStops} from './transferStops.ts';
+import {updateRoute} from './updateRoute.ts';
+
+export const routeRouter = [
+  handleEndpoint(routeBoardEndpoints.get, async (context, {query}) => ({
+    zones: await listBoardZones(context, query.date),
+    returnedCount: await countReturnedShipments(context),
+  })),
+
+  handleEndpoint(routeBoardEndpoints.listShipments, (context, {query}) =>
+    listRoutableShipments(context, query),
+  ),
+
+  handleEndpoint(routeBoardEndpoints.splitZone, async (context, {query}) => ({
+    parts: splitIntoParts(await listDueShipments(context, query, query.date)),
+  })),
+
+  handleEndpoint(routeEndpoints.list, (context, {query}) =>
+    listRoutes(context, {
+      ...query,
+      driverId: getDriverScope(context.user) ?? query.driverId,
+    }),
+  ),
+
+  handleEndpoint(routeEndpoints.listAssigned, async context => ({
+    items: await listAssignedRoutes(context),
+  })),
+
+  handleEndpoint(routeEndpoints.get, async (context, {params}) => {
+    const route = await getRoute(context, params.id);
+    assertRouteIsVisible(context.user, route);
+    return route;
+  }),
+
+  handleEndpoint(routeEndpoints.listStops, (context, {query}) =>
+    listStops(context, query),
+  ),
+
+  handleCommand(routeEndpoints.create, (context, {body}) =>
+    createRoute(context, body),
+  ),
+
+  handleCommand(routeEndpoints.update, (context, {params, body}) =>
+    updateRoute(context, params.id, body),
+  ),
+
+  handleCommand(routeEndpoints.delete, (context, {params}) =>
+    deleteRoute(context, params.id),
+  ),
+
+  handleCommand(routeEndpoints.addStops, (context, {params, body}) =>
+    addRouteStops(context, params.id, body.shipmentIds),
+  ),
+
+  handleCommand(routeEndpoints.removeStop, (context, {params}) =>
+    removeRouteStop(context, params.id, params.stopId),
+  ),
+
+  handleCommand(routeEndpoints.restartLoading, (context, {params}) =>
+    restartLoading(context, params.id),
+  ),
+
+  handleCommand(routeEndpoints.reorder, (context, {params, body}) =>
+    reorderRoute(context, params.id, body.stopIds),
+  ),
+
+  handleCommand(routeEndpoints.dispatch, (context, {params}) =>
+    dispatchRoute(context, params.id),
+  ),
+
+  handleCommand(routeEndpoints.transfer, (context, {params, body}) =>
+    transferStops(context, params.id, body),
+  ),
+
+  handleCommand(routeEndpoints.close, (context, {params, body}) =>
+    closeRoute(context, params.id, body.failPendingStops),
+  ),
+];

@@ -1,0 +1,203 @@
+import {
+  getDriverScope,
+  getElement,
+  getProofRules,
+  requireRecord,
+  type Instruction,
+  type Page,
+  type PendingStop,
+  type Stop,
+  type StopQuery,
+} from '@tramo/domain';
+import type {CompanyScope, RequestContext} from '../../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  extractColumns,
+  queryOptionalRow,
+  queryRows,
+  queryRowsUnprepared,
+} from '../../../platform/db/query.ts';
+import {getShipments} from '../../../shipments/shipmentQueries.ts';
+
+type StopRow = Omit<Stop, 'proofRules' | 'shipment'> &
+  Pick<Instruction, 'requirePhoto' | 'requireSignature'>;
+
+/** The shipment's instruction applies, or else its client's default. */
+const SELECT_STOPS = `
+  SELECT stops.id, route_id, shipment_id, seq, former_seq, stops.state, dispatched_proof_rules,
+         EXISTS (
+           SELECT FROM proofs WHERE proofs.company_id = $1 AND stop_id = stops.id AND status = 'pending_review'
+         ) AS has_proof_in_review,
+         instructions.label AS instruction_label,
+         require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature
+  FROM stops
+  JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
+  JOIN clients ON clients.company_id = $1 AND clients.id = client_id
+  LEFT JOIN instructions
+    ON instructions.company_id = $1 AND instructions.id = coalesce(instruction_id, default_instruction_id)
+  WHERE stops.company_id = $1`;
+
+async function attachShipments(
+  context: RequestContext,
+  rows: StopRow[],
+): Promise<Stop[]> {
+  const shipments = await getShipments(
+    context,
+    rows.map(row => row.shipmentId),
+  );
+  return rows.map(({requirePhoto, requireSignature, ...stop}, index) => {
+    const shipment = getElement(shipments, index);
+    return {
+      ...stop,
+      shipment,
+      proofRules: getProofRules(
+        shipment,
+        {requirePhoto, requireSignature},
+        context.company,
+      ),
+    };
+  });
+}
+
+export async function listStopsOfRoutes(
+  context: RequestContext,
+  routeIds: string[],
+): Promise<Stop[]> {
+  const rows = await queryRows<StopRow>(
+    context.db,
+    `${SELECT_STOPS} AND route_id = ANY($2) ORDER BY seq`,
+    [context.companyId, routeIds],
+  );
+  return attachShipments(context, rows);
+}
+
+/** A driver gets only the stops of their own routes. */
+export async function listStops(
+  context: RequestContext,
+  {routeId, shipmentId, cursor, limit}: StopQuery,
+): Promise<Page<Stop>> {
+  const {db, companyId, user} = context;
+  const driverId = getDriverScope(user);
+  const rows = await queryRowsUnprepared<StopRow>(
+    db,
+    `${SELECT_STOPS}
+       AND ($2::uuid IS NULL OR route_id = $2)
+       AND ($3::uuid IS NULL OR shipment_id = $3)
+       AND ($4::uuid IS NULL OR route_id = ANY(ARRAY(SELECT id FROM routes WHERE company_id = $1 AND driver_id = $4)))
+       AND ($5::uuid IS NULL OR (route_id, seq) > (SELECT route_id, seq FROM stops WHERE company_id = $1 AND id = $5))
+     ORDER BY route_id, seq
+     LIMIT $6 + 1`,
+    [companyId, routeId, shipmentId, driverId, cursor, limit],
+  );
+  return createPage(await attachShipments(context, rows), limit);
+}
+
+/** Returns the ids of the route's stops whose shipment has a later stop. */
+export async function listSupersededStopIds(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{id: string}>(
+    db,
+    `SELECT id
+     FROM stops
+     WHERE company_id = $1 AND route_id = $2 AND EXISTS (
+       SELECT FROM stops later
+       WHERE later.company_id = $1 AND later.shipment_id = stops.shipment_id
+         AND later.creation_order > stops.creation_order)`,
+    [companyId, routeId],
+  );
+  return rows.map(row => row.id);
+}
+
+export async function getStop(
+  context: RequestContext,
+  stopId: string,
+): Promise<Stop> {
+  const rows = await queryRows<StopRow>(
+    context.db,
+    `${SELECT_STOPS} AND stops.id = $2`,
+    [context.companyId, stopId],
+  );
+  const [stop] = await attachShipments(context, rows);
+  return requireRecord(stop, 'stop', stopId);
+}
+
+export function findPendingStop(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+): Promise<PendingStop | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT stops.id, seq, route_id, routes.number AS route_number, driver_id, users.name AS driver_name
+     FROM stops
+     JOIN routes ON routes.company_id = $1 AND routes.id = route_id
+     JOIN users ON users.id = driver_id
+     WHERE stops.company_id = $1 AND shipment_id = $2 AND stops.state = 'pending'`,
+    [companyId, shipmentId],
+  );
+}
+
+/** Appends pending stops after the route's highest stop number. */
+export function appendStops(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+  stops: Pick<Stop, 'shipmentId' | 'formerSeq'>[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO stops (company_id, route_id, shipment_id, former_seq, seq)
+     SELECT $1, $2, shipment_id, former_seq,
+            index + (SELECT coalesce(max(seq), 0) FROM stops WHERE company_id = $1 AND route_id = $2)
+     FROM unnest($3::uuid[], $4::int[]) WITH ORDINALITY AS input (shipment_id, former_seq, index)`,
+    [companyId, routeId, ...extractColumns(stops, ['shipmentId', 'formerSeq'])],
+  );
+}
+
+/** Numbers the route's stops from 1: `firstStopIds` in that order, then the other pending stops, then the rest. */
+export function renumberStops(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+  firstStopIds: string[] = [],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE stops
+     SET seq = numbered.seq
+     FROM (
+       SELECT id, row_number() OVER (ORDER BY array_position($3::uuid[], id), state <> 'pending', seq) AS seq
+       FROM stops
+       WHERE company_id = $1 AND route_id = $2
+     ) numbered
+     WHERE stops.company_id = $1 AND stops.id = numbered.id`,
+    [companyId, routeId, firstStopIds],
+  );
+}
+
+export function updateStopStates(
+  {db, companyId}: CompanyScope,
+  stopIds: string[],
+  state: Stop['state'],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE stops SET state = $3 WHERE company_id = $1 AND id = ANY($2)',
+    [companyId, stopIds, state],
+  );
+}
+
+/** Copies each stop's current proof rules, which stay valid for a phone that goes offline. */
+export function markStopsDispatched(
+  {db, companyId, now}: RequestContext,
+  stops: Stop[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE stops
+     SET dispatched_at = $2, dispatched_proof_rules = input.proof_rules
+     FROM unnest($3::uuid[], $4::jsonb[]) AS input (id, proof_rules)
+     WHERE stops.company_id = $1 AND stops.id = input.id`,
+    [companyId, now, ...extractColumns(stops, ['id', 'proofRules'])],
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  assertTransferTarget,
+  getPendingStops,
+  getTransferDate,
+  selectStopsToTransfer,
+  type Route,
+  type Transfer,
+} from '@tramo/domain';
+import {getUser} from '../../accounts/users/userQueries.ts';
+import type {CommandContext} from '../../platform/context.ts';
+import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {publishRouteChange} from './publishRouteChange.ts';
+import {
+  getRoute,
+  getRouteSummary,
+  insertRoute,
+  updateRouteState,
+} from './routeQueries.ts';
+import {
+  appendStops,
+  markStopsDispatched,
+  updateStopStates,
+} from './stops/stopQueries.ts';
+
+/** Returns the target route. The shipments stay `out`, and their boxes loaded. */
+export async function transferStops(
+  context: CommandContext,
+  sourceRouteId: string,
+  {driverId, stopIds, targetRouteId}: Transfer,
+): Promise<Route> {
+  const source = await getRoute(context, sourceRouteId);
+  const stops = selectStopsToTransfer(source, stopIds);
+  const driver = await getUser(context, driverId);
+  const existingTarget = targetRouteId
+    ? await getRouteSummary(context, targetRouteId)
+    : null;
+  assertTransferTarget({
+    source,
+    driver,
+    target: existingTarget,
+    stopCount: stops.length,
+  });
+
+  const target =
+    existingTarget ??
+    (await insertRoute(context, {
+      driverId,
+      type: source.type,
+      date: getTransferDate(source, context.company.today),
+    }));
+  await updateRouteState(context, target.id, 'dispatched');
+  await updateStopStates(
+    context,
+    stops.map(stop => stop.id),
+    'transferred',
+  );
+  await appendStops(
+    context,
+    target.id,
+    stops.map(({shipmentId, seq}) => ({shipmentId, formerSeq: seq})),
+  );
+  const targetStops = getPendingStops(await getRoute(context, target.id));
+  await markStopsDispatched(
+    context,
+    targetStops.filter(stop => !stop.dispatchedProofRules),
+  );
+
+  await appendShipmentEvents(
+    context,
+    stops.map(stop => stop.shipmentId),
+    {type: 'transferred', route: target, details: {driverName: driver.name}},
+  );
+  publishRouteChange(context, source, 'stops_transferred_out');
+  publishRouteChange(context, target, 'stops_transferred_in');
+  return getRoute(context, target.id);
+}

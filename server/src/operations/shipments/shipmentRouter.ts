@@ -1,0 +1,50 @@
+import {shipmentEndpoints} from '@tramo/domain';
+import {runCommand} from '../../platform/db/runCommand.ts';
+import {
+  handleCommand,
+  handleEndpoint,
+} from '../../platform/http/endpointHandler.ts';
+import {createShipment} from '../../shipments/createShipment.ts';
+import {locateShipment} from '../../shipments/locateShipments.ts';
+import {exportShipments} from '../../shipments/search/exportShipments.ts';
+import {listShipments} from '../../shipments/search/listShipments.ts';
+import {cancelShipment} from './cancelShipment.ts';
+import {editShipment, locateChangedAddress} from './editShipment.ts';
+import {getShipmentDetail} from './getShipmentDetail.ts';
+
+export const shipmentRouter = [
+  handleEndpoint(shipmentEndpoints.list, (context, {query}) =>
+    listShipments(context, query),
+  ),
+
+  handleEndpoint(shipmentEndpoints.get, (context, {params}) =>
+    getShipmentDetail(context, params.id),
+  ),
+
+  handleEndpoint(shipmentEndpoints.create, async (context, {body}) => {
+    const shipment = await locateShipment(context, body);
+    return runCommand(context, async commandContext =>
+      getShipmentDetail(
+        commandContext,
+        await createShipment(commandContext, shipment),
+      ),
+    );
+  }),
+
+  handleEndpoint(shipmentEndpoints.update, async (context, {params, body}) => {
+    const changes = await locateChangedAddress(context, params.id, body);
+    return runCommand(context, async commandContext => {
+      await editShipment(commandContext, params.id, changes);
+      return getShipmentDetail(commandContext, params.id);
+    });
+  }),
+
+  handleCommand(shipmentEndpoints.cancel, async (context, {params, body}) => {
+    await cancelShipment(context, params.id, body);
+    return getShipmentDetail(context, params.id);
+  }),
+
+  handleEndpoint(shipmentEndpoints.export, (context, {query}) =>
+    exportShipments(context, query, query.locale),
+  ),
+];

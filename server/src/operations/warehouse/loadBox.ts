@@ -1,0 +1,45 @@
+import {
+  applyLoadScan,
+  assertRouteCanLoad,
+  type LoadScanResult,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {findScanMatch} from '../../shipments/scans/findScanMatch.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {assertRouteIsVisible} from '../routes/routeAccess.ts';
+import {getRouteSummary, updateRouteState} from '../routes/routeQueries.ts';
+import {findPendingStop} from '../routes/stops/stopQueries.ts';
+
+export async function loadBox(
+  context: CommandContext,
+  routeId: string,
+  code: string,
+): Promise<LoadScanResult> {
+  const route = await getRouteSummary(context, routeId);
+  assertRouteIsVisible(context.user, route);
+  assertRouteCanLoad(route);
+
+  const match = await findScanMatch(context, code);
+  const pendingStop = await findPendingStop(context, match.shipment.id);
+  const result = applyLoadScan({route, match, pendingStop, now: context.now});
+  if (result.outcome !== 'loaded') {
+    return result;
+  }
+
+  await updateBoxes(context, [result.box]);
+  if (route.state === 'draft') {
+    await updateRouteState(context, routeId, 'loading');
+  }
+  if (result.shipment.state !== match.shipment.state) {
+    await transitionShipments(
+      context,
+      [match.shipment],
+      result.shipment.state,
+      {route},
+    );
+  }
+  publishRouteChange(context, route);
+  return result;
+}

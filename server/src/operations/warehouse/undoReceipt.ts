@@ -1,0 +1,36 @@
+import {getElement, revertReceipt, type Box} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {queryRow} from '../../platform/db/query.ts';
+import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {
+  appendShipmentEvents,
+  type NewShipmentEvent,
+} from '../../shipments/shipmentEvents.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+
+export async function undoReceipt(
+  context: CommandContext,
+  boxId: string,
+): Promise<Box> {
+  const box = getElement(await getBoxes(context, [boxId]), 0);
+  const shipment = await getShipment(context, box.shipmentId);
+  const {hasStop} = await queryRow<{hasStop: boolean}>(
+    context.db,
+    'SELECT EXISTS (SELECT FROM stops WHERE company_id = $1 AND shipment_id = $2) AS has_stop',
+    [context.companyId, shipment.id],
+  );
+  const expectedBox = revertReceipt(box, shipment, hasStop);
+
+  await updateBoxes(context, [expectedBox]);
+  const event: NewShipmentEvent = {
+    type: 'receipt_undone',
+    details: {boxNumber: box.number},
+  };
+  if (shipment.state === 'received') {
+    await transitionShipments(context, [shipment], 'manifested', event);
+  } else {
+    await appendShipmentEvents(context, [shipment.id], event);
+  }
+  return expectedBox;
+}

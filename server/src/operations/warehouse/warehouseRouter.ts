@@ -1,0 +1,78 @@
+import {getElement, warehouseEndpoints} from '@tramo/domain';
+import {
+  handleCommand,
+  handleEndpoint,
+} from '../../platform/http/endpointHandler.ts';
+import {listBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {setLabelsPrinted} from '../../shipments/boxes/setLabelsPrinted.ts';
+import {findScanMatch} from '../../shipments/scans/findScanMatch.ts';
+import {createLabelFile} from '../labels/createLabelFile.ts';
+import {getLoadAudit} from './getLoadAudit.ts';
+import {getReceivingProgress} from './getReceivingProgress.ts';
+import {getReceivingSummary} from './getReceivingSummary.ts';
+import {leaveStopBehind} from './leaveStopBehind.ts';
+import {loadBox} from './loadBox.ts';
+import {receiveBox} from './receiveBox.ts';
+import {receiveUnmanifestedPackage} from './receiveUnmanifestedPackage.ts';
+import {undoReceipt} from './undoReceipt.ts';
+
+export const warehouseRouter = [
+  handleCommand(warehouseEndpoints.receiveBox, async (context, {body}) =>
+    receiveBox(
+      context,
+      await findScanMatch(context, body.code),
+      body.confirmed,
+    ),
+  ),
+
+  handleEndpoint(
+    warehouseEndpoints.receiveUnmanifestedPackage,
+    (context, {body}) => receiveUnmanifestedPackage(context, body),
+  ),
+
+  handleEndpoint(warehouseEndpoints.getProgress, getReceivingProgress),
+
+  handleEndpoint(warehouseEndpoints.getSummary, getReceivingSummary),
+
+  handleEndpoint(warehouseEndpoints.renderLabels, (context, {body}) =>
+    createLabelFile(context, body.boxIds),
+  ),
+
+  handleCommand(
+    warehouseEndpoints.markLabelsPrinted,
+    async (context, {body}) => {
+      await setLabelsPrinted(context, body.boxIds, true);
+    },
+  ),
+
+  handleEndpoint(warehouseEndpoints.listBoxes, (context, {query}) =>
+    listBoxes(context, query),
+  ),
+
+  handleCommand(warehouseEndpoints.updateBox, async (context, {params, body}) =>
+    getElement(
+      await setLabelsPrinted(context, [params.id], body.labelPrinted),
+      0,
+    ),
+  ),
+
+  handleCommand(warehouseEndpoints.undoReceipt, (context, {params}) =>
+    undoReceipt(context, params.id),
+  ),
+
+  handleEndpoint(warehouseEndpoints.getLoadAudit, (context, {params}) =>
+    getLoadAudit(context, params.id),
+  ),
+
+  handleCommand(warehouseEndpoints.loadBox, (context, {params, body}) =>
+    loadBox(context, params.id, body.code),
+  ),
+
+  handleCommand(
+    warehouseEndpoints.leaveStopBehind,
+    async (context, {params, body}) => {
+      await leaveStopBehind(context, params.id, body.stopId);
+      return getLoadAudit(context, params.id);
+    },
+  ),
+];

@@ -1,0 +1,33 @@
+import {randomUUID} from 'node:crypto';
+import {zoneEndpoints} from '@tramo/domain';
+import {
+  handleCommand,
+  handleEndpoint,
+} from '../../platform/http/endpointHandler.ts';
+import {deleteRecord} from '../../settings/deleteRecord.ts';
+import {getZone, listZones} from '../../settings/zones/zoneQueries.ts';
+import {saveZone} from './saveZone.ts';
+
+export const zoneRouter = [
+  handleEndpoint(zoneEndpoints.list, (context, {query}) =>
+    listZones(context, query),
+  ),
+
+  handleEndpoint(zoneEndpoints.get, (context, {params}) =>
+    getZone(context, params.id),
+  ),
+
+  handleCommand(zoneEndpoints.create, (context, {body}) =>
+    saveZone(context, {...body, id: randomUUID()}),
+  ),
+
+  handleCommand(zoneEndpoints.update, async (context, {params, body}) => {
+    const zone = await getZone(context, params.id);
+    return saveZone(context, {...zone, ...body});
+  }),
+
+  handleCommand(zoneEndpoints.delete, async (context, {params}) => {
+    const zone = await getZone(context, params.id);
+    return deleteRecord(context, 'zones', zone, saveZone);
+  }),
+];

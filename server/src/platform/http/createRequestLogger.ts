@@ -1,0 +1,41 @@
+import {randomUUID} from 'node:crypto';
+import type {IncomingMessage, ServerResponse} from 'node:http';
+import type {RequestHandler} from 'express';
+import type {Logger} from 'pino';
+import {pinoHttp} from 'pino-http';
+import {serializeError} from '../createLogger.ts';
+
+const REQUEST_ID_HEADER = 'x-request-id';
+
+/** Keeps a proxy's id, so that one id finds the request in both logs. */
+function assignRequestId(
+  request: IncomingMessage,
+  response: ServerResponse,
+): string {
+  const receivedId = String(request.headers[REQUEST_ID_HEADER] ?? '');
+  const requestId = /^[\w-]{1,64}$/.test(receivedId)
+    ? receivedId
+    : randomUUID();
+  response.setHeader(REQUEST_ID_HEADER, requestId);
+  return requestId;
+}
+
+/** Logs no other header, no query string and no body: they hold tokens and recipient data. */
+export function createRequestLogger(logger: Logger): RequestHandler {
+  return pinoHttp({
+    logger,
+    genReqId: assignRequestId,
+    wrapSerializers: false,
+    customLogLevel: (_request, response) =>
+      response.statusCode >= 500 ? 'error' : 'info',
+    serializers: {
+      req: ({id, method, url}: IncomingMessage) => ({
+        id,
+        method,
+        path: url?.split('?')[0],
+      }),
+      res: ({statusCode}: ServerResponse) => ({statusCode}),
+      err: serializeError,
+    },
+  });
+}

@@ -1,0 +1,131 @@
+import {createHmac} from 'node:crypto';
+import {
+  assertPermission,
+  parseRequestPart,
+  type Endpoint,
+  type Permission,
+} from '@tramo/domain';
+import type {Request, Response} from 'express';
+import {z} from 'zod';
+import {authenticateUser} from '../../accounts/sessions/authenticateUser.ts';
+import type {
+  CommandContext,
+  IdempotencyKey,
+  RequestContext,
+  ServerDependencies,
+} from '../context.ts';
+import {runCommand} from '../db/runCommand.ts';
+import {
+  readBearerToken,
+  readRequest,
+  type ParsedRequest,
+  type UploadedFile,
+} from './readRequest.ts';
+import {sendResult, type EndpointResult} from './sendResult.ts';
+
+const idempotencyKeySchema = z.string().min(1).max(200).optional();
+
+/** An endpoint with its implementation. A router is an array of these. */
+export interface EndpointHandler {
+  endpoint: Endpoint;
+  handleRequest(
+    dependencies: ServerDependencies,
+    request: Request,
+    response: Response,
+  ): Promise<void>;
+}
+
+type ProtectedEndpoint = Endpoint & {permission: Permission};
+type Implementation<Context, E extends Endpoint> = (
+  context: Context,
+  request: ParsedRequest<E>,
+) => Promise<EndpointResult<E>>;
+
+export function handlePublicEndpoint<
+  E extends Endpoint & {permission: 'public'},
+>(
+  endpoint: E,
+  implementation: Implementation<ServerDependencies, E>,
+): EndpointHandler {
+  return {
+    endpoint,
+    async handleRequest(dependencies, request, response) {
+      const parsedRequest = await readRequest(endpoint, request, response);
+      sendResult(
+        endpoint,
+        response,
+        await implementation(dependencies, parsedRequest),
+      );
+    },
+  };
+}
+
+/** Authenticates, checks the role and validates the request, in that order, before `implementation`. */
+export function handleEndpoint<E extends ProtectedEndpoint>(
+  endpoint: E,
+  implementation: Implementation<RequestContext, E>,
+): EndpointHandler {
+  return {
+    endpoint,
+    async handleRequest(dependencies, request, response) {
+      const {user, company} = await authenticateUser(
+        dependencies,
+        readBearerToken(request),
+      );
+      assertPermission(user.role, endpoint.permission);
+
+      const parsedRequest = await readRequest(endpoint, request, response);
+      const context: RequestContext = {
+        dependencies,
+        db: dependencies.pool,
+        companyId: company.id,
+        company,
+        user,
+        now: dependencies.clock.now(),
+        idempotencyKey: readIdempotencyKey(
+          request,
+          parsedRequest,
+          dependencies.tokenSecret,
+        ),
+      };
+      sendResult(
+        endpoint,
+        response,
+        await implementation(context, parsedRequest),
+      );
+    },
+  };
+}
+
+/** Like `handleEndpoint`, with the whole of `implementation` inside `runCommand`. */
+export function handleCommand<E extends ProtectedEndpoint>(
+  endpoint: E,
+  implementation: Implementation<CommandContext, E>,
+): EndpointHandler {
+  return handleEndpoint(endpoint, (context, request) =>
+    runCommand(context, commandContext =>
+      implementation(commandContext, request),
+    ),
+  );
+}
+
+/** The hash is keyed with `secret`, because a body can hold a password. */
+function readIdempotencyKey(
+  request: Request,
+  {body, file}: {body?: unknown; file?: UploadedFile},
+  secret: string,
+): IdempotencyKey | null {
+  const key = parseRequestPart(
+    idempotencyKeySchema,
+    request.get('Idempotency-Key'),
+    'Idempotency-Key',
+  );
+  if (key === undefined) {
+    return null;
+  }
+  const requestHash = createHmac('sha256', secret)
+    .update(JSON.stringify([request.method, request.originalUrl, body]))
+    .update(file?.bytes ?? '')
+    .digest('hex');
+  return {key, requestHash};
+}

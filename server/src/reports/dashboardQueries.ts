@@ -1,0 +1,92 @@
+import {
+  createRecord,
+  SHIPMENT_STATES,
+  type Dashboard,
+  type FailedDelivery,
+  type RouteSummary,
+  type ShipmentState,
+} from '@tramo/domain';
+import {
+  IS_ROUTE_OF_TODAY,
+  SELECT_ROUTE_SUMMARIES,
+} from '../operations/routes/routeQueries.ts';
+import type {RequestContext} from '../platform/context.ts';
+import {queryRows} from '../platform/db/query.ts';
+import {
+  getTodayParameters,
+  IS_SHIPMENT_OF_TODAY,
+  START_OF_TODAY,
+} from '../shipments/todayScope.ts';
+
+export async function countShipmentsByState({
+  db,
+  company,
+}: RequestContext): Promise<Record<ShipmentState, number>> {
+  const rows = await queryRows<{state: ShipmentState; count: number}>(
+    db,
+    `SELECT state, count(*) FROM shipments WHERE company_id = $1 AND ${IS_SHIPMENT_OF_TODAY} GROUP BY state`,
+    getTodayParameters(company),
+  );
+  return createRecord(
+    SHIPMENT_STATES,
+    state => rows.find(row => row.state === state)?.count ?? 0,
+  );
+}
+
+export function listRoutesOfToday({
+  db,
+  company,
+}: RequestContext): Promise<RouteSummary[]> {
+  return queryRows(
+    db,
+    `${SELECT_ROUTE_SUMMARIES} AND ${IS_ROUTE_OF_TODAY} ORDER BY routes.state = 'closed', date, number`,
+    [company.id, company.today],
+  );
+}
+
+/** Counts each box in the hour of its latest receiving scan, from today's first hour with a scan to the last. */
+export function countScansByHour({
+  db,
+  company,
+}: RequestContext): Promise<Dashboard['scansByHour']> {
+  return queryRows(
+    db,
+    `WITH counts AS (
+       SELECT date_bin('1 hour', received_at, ${START_OF_TODAY}) AS hour, count(*)
+       FROM boxes
+       WHERE company_id = $1 AND received_at >= ${START_OF_TODAY}
+       GROUP BY hour
+     )
+     SELECT hour, coalesce(count, 0) AS scan_count
+     FROM generate_series((SELECT min(hour) FROM counts), (SELECT max(hour) FROM counts), '1 hour') AS hour
+     LEFT JOIN counts USING (hour)
+     ORDER BY hour`,
+    getTodayParameters(company),
+  );
+}
+
+/** Returns the latest failed stop of each shipment that is failed or returned, newest first. */
+export function listFailedDeliveries({
+  db,
+  companyId,
+}: RequestContext): Promise<FailedDelivery[]> {
+  return queryRows(
+    db,
+    `SELECT shipments.id AS shipment_id, tracking_code, recipient_name, driver_name, reason,
+            coalesce(at, state_changed_at) AS at
+     FROM shipments
+     CROSS JOIN LATERAL (
+       SELECT users.name AS driver_name, reason, at, uploaded_at
+       FROM stops
+       JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
+       JOIN users ON users.id = driver_id
+       LEFT JOIN proofs ON proofs.company_id = $1 AND stop_id = stops.id AND kind = 'failed'
+       WHERE stops.company_id = $1 AND stops.shipment_id = shipments.id AND stops.state = 'failed'
+       ORDER BY stops.dispatched_at DESC, proofs.creation_order DESC
+       LIMIT 1
+     ) failure
+     WHERE shipments.company_id = $1 AND state IN ('failed', 'returned')
+     ORDER BY coalesce(uploaded_at, state_changed_at) DESC`,
+    [companyId],
+  );
+}

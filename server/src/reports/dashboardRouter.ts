@@ -1,0 +1,44 @@
+import {createRecord, dashboardEndpoints, ROUTE_STATES} from '@tramo/domain';
+import {countReviewItems} from '../operations/review/reviewQueries.ts';
+import {getReceivingProgress} from '../operations/warehouse/getReceivingProgress.ts';
+import {handleEndpoint} from '../platform/http/endpointHandler.ts';
+import {
+  countScansByHour,
+  countShipmentsByState,
+  listFailedDeliveries,
+  listRoutesOfToday,
+} from './dashboardQueries.ts';
+
+export const dashboardRouter = [
+  handleEndpoint(dashboardEndpoints.get, async context => {
+    const [
+      shipmentCounts,
+      routes,
+      receiving,
+      scansByHour,
+      reviewCount,
+      failedDeliveries,
+    ] = await Promise.all([
+      countShipmentsByState(context),
+      listRoutesOfToday(context),
+      getReceivingProgress(context),
+      countScansByHour(context),
+      countReviewItems(context),
+      listFailedDeliveries(context),
+    ]);
+    const routeCounts = createRecord(
+      ROUTE_STATES,
+      state => routes.filter(route => route.state === state).length,
+    );
+    return {
+      date: context.company.today,
+      shipmentCounts,
+      routeCounts,
+      routes,
+      receiving,
+      scansByHour,
+      reviewCount,
+      failedDeliveries,
+    };
+  }),
+];

@@ -1,0 +1,49 @@
+import type {Client, Page, PageQuery} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+
+const CLIENT_COLUMNS = 'id, company_id, name, default_instruction_id, active';
+
+export function getClient(
+  scope: CompanyScope,
+  clientId: string,
+): Promise<Client> {
+  return queryRecord(
+    scope,
+    'client',
+    clientId,
+    `SELECT ${CLIENT_COLUMNS} FROM clients WHERE company_id = $1 AND id = $2`,
+  );
+}
+
+export async function listClients(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Client>> {
+  const rows = await queryRows<Client>(
+    db,
+    `SELECT ${CLIENT_COLUMNS}
+     FROM clients
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR (name, id) > (SELECT name, id FROM clients WHERE company_id = $1 AND id = $2))
+     ORDER BY name, id
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function upsertClient(
+  {db, companyId}: CompanyScope,
+  {id, name, defaultInstructionId, active}: Omit<Client, 'companyId'>,
+): Promise<Client> {
+  return queryRow(
+    db,
+    `INSERT INTO clients (company_id, id, name, default_instruction_id, active)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (company_id, id) DO UPDATE SET name = $3, default_instruction_id = $4, active = $5
+     RETURNING ${CLIENT_COLUMNS}`,
+    [companyId, id, name, defaultInstructionId, active],
+  );
+}

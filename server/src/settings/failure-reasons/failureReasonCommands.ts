@@ -1,0 +1,51 @@
+import {
+  DomainError,
+  type DeletionResult,
+  type FailureReason,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {assertNameIsUnique} from '../assertNameIsUnique.ts';
+import {deleteRecord} from '../deleteRecord.ts';
+import {
+  getFailureReason,
+  hasActiveFailureReason,
+  upsertFailureReason,
+} from './failureReasonQueries.ts';
+
+/** A driver cannot fail a stop without a reason to pick. The error rolls the command's write back. */
+async function assertActiveReasonRemains(
+  context: CommandContext,
+): Promise<void> {
+  if (!(await hasActiveFailureReason(context))) {
+    throw new DomainError(
+      'last_failure_reason',
+      `Company ${context.companyId} must keep one active failure reason`,
+    );
+  }
+}
+
+export async function saveFailureReason(
+  context: CommandContext,
+  reason: FailureReason,
+): Promise<FailureReason> {
+  await assertNameIsUnique(context, 'failure_reasons', reason.id, reason.label);
+
+  const savedReason = await upsertFailureReason(context, reason);
+  await assertActiveReasonRemains(context);
+  context.publishChange({type: 'settings_changed'});
+  return savedReason;
+}
+
+export async function deleteFailureReason(
+  context: CommandContext,
+  reasonId: string,
+): Promise<DeletionResult<FailureReason>> {
+  const result = await deleteRecord(
+    context,
+    'failure_reasons',
+    await getFailureReason(context, reasonId),
+    saveFailureReason,
+  );
+  await assertActiveReasonRemains(context);
+  return result;
+}

@@ -1,0 +1,78 @@
+import type {FailureReason, Page, PageQuery} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  queryRow,
+  queryRows,
+} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+
+const REASON_COLUMNS = 'id, label, active';
+
+export function getFailureReason(
+  scope: CompanyScope,
+  reasonId: string,
+): Promise<FailureReason> {
+  return queryRecord(
+    scope,
+    'failure reason',
+    reasonId,
+    `SELECT ${REASON_COLUMNS} FROM failure_reasons WHERE company_id = $1 AND id = $2`,
+  );
+}
+
+export async function listFailureReasons(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<FailureReason>> {
+  const rows = await queryRows<FailureReason>(
+    db,
+    `SELECT ${REASON_COLUMNS}
+     FROM failure_reasons
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL
+            OR creation_order > (SELECT creation_order FROM failure_reasons WHERE company_id = $1 AND id = $2))
+     ORDER BY creation_order
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function insertFailureReasons(
+  {db, companyId}: CompanyScope,
+  labels: string[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'INSERT INTO failure_reasons (company_id, label) SELECT $1, unnest($2::text[])',
+    [companyId, labels],
+  );
+}
+
+export function upsertFailureReason(
+  {db, companyId}: CompanyScope,
+  {id, label, active}: FailureReason,
+): Promise<FailureReason> {
+  return queryRow(
+    db,
+    `INSERT INTO failure_reasons (company_id, id, label, active)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, active = $4
+     RETURNING ${REASON_COLUMNS}`,
+    [companyId, id, label, active],
+  );
+}
+
+export async function hasActiveFailureReason({
+  db,
+  companyId,
+}: CompanyScope): Promise<boolean> {
+  const {exists} = await queryRow<{exists: boolean}>(
+    db,
+    'SELECT EXISTS (SELECT FROM failure_reasons WHERE company_id = $1 AND active)',
+    [companyId],
+  );
+  return exists;
+}

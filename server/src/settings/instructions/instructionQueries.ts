@@ -1,0 +1,50 @@
+import type {Instruction, Page, PageQuery} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+
+const INSTRUCTION_COLUMNS =
+  'id, label, require_photo, require_signature, active';
+
+export function getInstruction(
+  scope: CompanyScope,
+  instructionId: string,
+): Promise<Instruction> {
+  return queryRecord(
+    scope,
+    'instruction',
+    instructionId,
+    `SELECT ${INSTRUCTION_COLUMNS} FROM instructions WHERE company_id = $1 AND id = $2`,
+  );
+}
+
+export async function listInstructions(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Instruction>> {
+  const rows = await queryRows<Instruction>(
+    db,
+    `SELECT ${INSTRUCTION_COLUMNS}
+     FROM instructions
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR (label, id) > (SELECT label, id FROM instructions WHERE company_id = $1 AND id = $2))
+     ORDER BY label, id
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function upsertInstruction(
+  {db, companyId}: CompanyScope,
+  {id, label, requirePhoto, requireSignature, active}: Instruction,
+): Promise<Instruction> {
+  return queryRow(
+    db,
+    `INSERT INTO instructions (company_id, id, label, require_photo, require_signature, active)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, require_photo = $4, require_signature = $5, active = $6
+     RETURNING ${INSTRUCTION_COLUMNS}`,
+    [companyId, id, label, requirePhoto, requireSignature, active],
+  );
+}

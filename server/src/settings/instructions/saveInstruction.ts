@@ -1,0 +1,15 @@
+import type {Instruction} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {assertNameIsUnique} from '../assertNameIsUnique.ts';
+import {upsertInstruction} from './instructionQueries.ts';
+
+export async function saveInstruction(
+  context: CommandContext,
+  instruction: Instruction,
+): Promise<Instruction> {
+  const {id, label} = instruction;
+  await assertNameIsUnique(context, 'instructions', id, label);
+
+  context.publishChange({type: 'settings_changed'});
+  return upsertInstruction(context, instruction);
+}

@@ -1,0 +1,97 @@
+import {
+  assertCanResetPassword,
+  DomainError,
+  type DeletionResult,
+  type NewUser,
+  type User,
+  type UserChanges,
+} from '@tramo/domain';
+import {hashPassword} from '../../accounts/sessions/passwords.ts';
+import {replacePassword} from '../../accounts/sessions/replacePassword.ts';
+import {
+  getUser,
+  hasActiveAdmin,
+  insertUser,
+  updateUser,
+} from '../../accounts/users/userQueries.ts';
+import type {CommandContext, RequestContext} from '../../platform/context.ts';
+import {runCommand} from '../../platform/db/runCommand.ts';
+import {deleteRecord} from '../deleteRecord.ts';
+import {clearDefaultDriver} from '../zones/zoneQueries.ts';
+
+/** The error rolls the command's write back. */
+async function assertActiveAdminRemains(
+  context: CommandContext,
+): Promise<void> {
+  if (!(await hasActiveAdmin(context))) {
+    throw new DomainError(
+      'last_admin',
+      `Company ${context.companyId} must keep one active admin`,
+    );
+  }
+}
+
+async function saveUser(context: CommandContext, user: User): Promise<User> {
+  const savedUser = await updateUser(context, user);
+  await assertActiveAdminRemains(context);
+  if (user.role !== 'driver' || !user.active) {
+    await clearDefaultDriver(context, user.id);
+  }
+  context.publishChange({type: 'settings_changed'});
+  return savedUser;
+}
+
+export async function createUser(
+  context: RequestContext,
+  {password, ...fields}: NewUser,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  return runCommand(context, commandContext => {
+    commandContext.publishChange({type: 'settings_changed'});
+    return insertUser(commandContext, fields, passwordHash);
+  });
+}
+
+export async function editUser(
+  context: RequestContext,
+  userId: string,
+  {password, ...changes}: UserChanges,
+): Promise<User> {
+  const passwordHash = password && (await hashPassword(password));
+  return runCommand(context, async commandContext => {
+    const user = {...(await getUser(commandContext, userId)), ...changes};
+    if (passwordHash) {
+      await replacePassword(commandContext.db, user, passwordHash);
+    }
+    return saveUser(commandContext, user);
+  });
+}
+
+export async function resetUserPassword(
+  context: RequestContext,
+  userId: string,
+  password: string,
+): Promise<User> {
+  const passwordHash = await hashPassword(password);
+  return runCommand(context, async commandContext => {
+    const user = await getUser(commandContext, userId);
+    assertCanResetPassword(context.user, user);
+    await replacePassword(commandContext.db, user, passwordHash);
+    return user;
+  });
+}
+
+export async function deleteUser(
+  context: CommandContext,
+  userId: string,
+): Promise<DeletionResult<User>> {
+  const user = await getUser(context, userId);
+  // The command's idempotency key refers to the caller, whose row must therefore stay.
+  if (user.id === context.user.id) {
+    const inactiveUser = await saveUser(context, {...user, active: false});
+    return {...inactiveUser, deleted: false};
+  }
+  const result = await deleteRecord(context, 'users', user, saveUser);
+  await assertActiveAdminRemains(context);
+  return result;
+}

@@ -1,0 +1,76 @@
+import type {Page, PageQuery, Zone} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  queryRow,
+  queryRows,
+} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
+
+const ZONE_COLUMNS =
+  'id, name, postal_codes, polygon, default_driver_id, active';
+
+export function getZone(scope: CompanyScope, zoneId: string): Promise<Zone> {
+  return queryRecord(
+    scope,
+    'zone',
+    zoneId,
+    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND id = $2`,
+  );
+}
+
+export async function listZones(
+  {db, companyId}: CompanyScope,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Zone>> {
+  const rows = await queryRows<Zone>(
+    db,
+    `SELECT ${ZONE_COLUMNS}
+     FROM zones
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR (name, id) > (SELECT name, id FROM zones WHERE company_id = $1 AND id = $2))
+     ORDER BY name, id
+     LIMIT $3 + 1`,
+    [companyId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+export function listActiveZonesByAge({
+  db,
+  companyId,
+}: CompanyScope): Promise<Zone[]> {
+  return queryRows(
+    db,
+    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND active ORDER BY creation_order`,
+    [companyId],
+  );
+}
+
+export function upsertZone(
+  {db, companyId}: CompanyScope,
+  {id, name, postalCodes, polygon, defaultDriverId, active}: Zone,
+): Promise<Zone> {
+  const polygonJson = polygon && JSON.stringify(polygon);
+  return queryRow(
+    db,
+    `INSERT INTO zones (company_id, id, name, postal_codes, polygon, default_driver_id, active)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (company_id, id) DO UPDATE
+       SET name = $3, postal_codes = $4, polygon = $5, default_driver_id = $6, active = $7
+     RETURNING ${ZONE_COLUMNS}`,
+    [companyId, id, name, postalCodes, polygonJson, defaultDriverId, active],
+  );
+}
+
+export function clearDefaultDriver(
+  {db, companyId}: CompanyScope,
+  driverId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE zones SET default_driver_id = NULL WHERE company_id = $1 AND default_driver_id = $2',
+    [companyId, driverId],
+  );
+}

@@ -1,0 +1,114 @@
+import {requireRecord, type Box, type BoxQuery, type Page} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {
+  createPage,
+  executeStatement,
+  extractColumns,
+  queryRows,
+  queryRowsUnprepared,
+} from '../../platform/db/query.ts';
+
+const SELECT_BOXES = `
+  SELECT id, shipment_id, number, barcode, bound_code, state, received_at, loaded_at, label_printed
+  FROM boxes`;
+
+/** The columns of a `MissingBox`, from `boxes` joined with `shipments`. */
+export const MISSING_BOX_COLUMNS = `
+  boxes.id, boxes.shipment_id, boxes.number, barcode, shipments.type, tracking_code, recipient_name, box_count`;
+
+export function listBoxesOfShipments(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<Box[]> {
+  return queryRows(
+    db,
+    `${SELECT_BOXES} WHERE company_id = $1 AND shipment_id = ANY($2) ORDER BY number`,
+    [companyId, shipmentIds],
+  );
+}
+
+export async function listBoxes(
+  {db, companyId}: CompanyScope,
+  {shipmentId, routeId, cursor, limit}: BoxQuery,
+): Promise<Page<Box>> {
+  const rows = await queryRowsUnprepared<Box>(
+    db,
+    `${SELECT_BOXES}
+     WHERE company_id = $1
+       AND ($2::uuid IS NULL OR shipment_id = $2)
+       AND ($3::uuid IS NULL
+            OR shipment_id = ANY(ARRAY(SELECT shipment_id FROM stops WHERE company_id = $1 AND route_id = $3)))
+       AND ($4::uuid IS NULL
+            OR (shipment_id, number) > (SELECT shipment_id, number FROM boxes WHERE company_id = $1 AND id = $4))
+     ORDER BY shipment_id, number
+     LIMIT $5 + 1`,
+    [companyId, shipmentId, routeId, cursor, limit],
+  );
+  return createPage(rows, limit);
+}
+
+/** Returns the boxes in the order of `boxIds`, or throws `not_found` for the first absent one. */
+export async function getBoxes(
+  {db, companyId}: CompanyScope,
+  boxIds: string[],
+): Promise<Box[]> {
+  const boxes = await queryRows<Box>(
+    db,
+    `${SELECT_BOXES} WHERE company_id = $1 AND id = ANY($2)`,
+    [companyId, boxIds],
+  );
+  const boxesById = new Map(boxes.map(box => [box.id, box]));
+  return boxIds.map(id => requireRecord(boxesById.get(id), 'box', id));
+}
+
+export function insertBoxes(
+  {db, companyId}: CompanyScope,
+  boxes: Pick<Box, 'shipmentId' | 'number' | 'barcode'>[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `INSERT INTO boxes (company_id, shipment_id, number, barcode)
+     SELECT $1, * FROM unnest($2::uuid[], $3::int[], $4::text[])`,
+    [companyId, ...extractColumns(boxes, ['shipmentId', 'number', 'barcode'])],
+  );
+}
+
+/** Writes the mutable fields of `boxes`. */
+export function updateBoxes(
+  {db, companyId}: CompanyScope,
+  boxes: Box[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes
+     SET state = input.state, bound_code = input.bound_code, received_at = input.received_at,
+         loaded_at = input.loaded_at, label_printed = input.label_printed
+     FROM unnest($2::uuid[], $3::text[], $4::text[], $5::timestamptz[], $6::timestamptz[], $7::boolean[])
+       AS input (id, state, bound_code, received_at, loaded_at, label_printed)
+     WHERE boxes.company_id = $1 AND boxes.id = input.id`,
+    [
+      companyId,
+      ...extractColumns(boxes, [
+        'id',
+        'state',
+        'boundCode',
+        'receivedAt',
+        'loadedAt',
+        'labelPrinted',
+      ]),
+    ],
+  );
+}
+
+/** Clears the load scans of the shipments' boxes, so that the next load audit needs its own. */
+export function unloadBoxes(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes SET state = 'in_warehouse', loaded_at = NULL
+     WHERE company_id = $1 AND shipment_id = ANY($2) AND state = 'on_vehicle'`,
+    [companyId, shipmentIds],
+  );
+}

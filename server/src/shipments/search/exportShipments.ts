@@ -1,0 +1,50 @@
+import {
+  DomainError,
+  SHIPMENT_VOCABULARY,
+  type Locale,
+  type ShipmentFilter,
+} from '@tramo/domain';
+import type {RequestContext} from '../../platform/context.ts';
+import {createXlsxFile} from '../../platform/documents/createXlsxFile.ts';
+import type {FileResult} from '../../platform/http/sendResult.ts';
+import {listShipments} from './listShipments.ts';
+
+const MAX_EXPORT_ROW_COUNT = 20_000;
+
+const WORKSHEET_NAMES: Record<Locale, string> = {en: 'Shipments', es: 'Envíos'};
+
+export async function exportShipments(
+  context: RequestContext,
+  filter: ShipmentFilter,
+  locale = context.company.locale,
+): Promise<FileResult> {
+  const {items, nextCursor} = await listShipments(context, {
+    ...filter,
+    limit: MAX_EXPORT_ROW_COUNT,
+  });
+  if (nextCursor) {
+    throw new DomainError(
+      'export_too_large',
+      `The filter matches more than limit=${MAX_EXPORT_ROW_COUNT} shipments`,
+      {limit: MAX_EXPORT_ROW_COUNT},
+    );
+  }
+
+  const {shipmentField, shipmentType, shipmentState} =
+    SHIPMENT_VOCABULARY[locale];
+  const fields = Object.keys(shipmentField) as (keyof typeof shipmentField)[];
+  const rows = items.map(shipment => {
+    const cells = {
+      ...shipment,
+      type: shipmentType[shipment.type],
+      state: shipmentState[shipment.state],
+    };
+    return fields.map(field => cells[field]);
+  });
+  return createXlsxFile(context, `shipments-${context.company.today}`, [
+    {
+      name: WORKSHEET_NAMES[locale],
+      rows: [Object.values(shipmentField), ...rows],
+    },
+  ]);
+}
