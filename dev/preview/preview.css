@@ -11,6 +11,10 @@
   overflow: clip;
   contain: paint;
 }
+/* A phone draws no focus ring inside a field's frame. */
+.phone :is(input, textarea) {
+  outline: none;
+}
 /* react-native-web ignores thumbColor while a switch is on. */
 .phone div:has(+ input[role='switch']) {
   background-color: #fff !important;

@@ -81,8 +81,6 @@ const useStyles = createStyleHook(palette => ({
     minWidth: 0,
     minHeight: MIN_HEIGHT.control - 2,
     padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: FONT_FAMILY.regular,
     fontSize: TEXT_SIZE.body.fontSize,
     color: palette.text,

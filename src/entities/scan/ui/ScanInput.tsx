@@ -53,7 +53,6 @@ export function ScanInput({
       spellCheck={false}
       showSoftInputOnFocus={isKeyboardOn}
       submitBehavior="submit"
-      blurOnSubmit={false}
       onPressIn={() => setIsKeyboardOn(true)}
       onChangeText={wedgeReader.observeText}
       onSubmitEditing={event => submitText(event.nativeEvent.text)}
