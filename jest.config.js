@@ -21,7 +21,7 @@ module.exports = {
     '\\.(js|tsx?)$': './test/support/jest/esbuildTransformer.cjs',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|standard-navigation|p-limit|yocto-queue))',
   ],
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: Math.min(availableParallelism(), 4),

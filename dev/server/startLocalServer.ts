@@ -2,9 +2,14 @@ import {
   closeDependencies,
   createDependencies,
 } from '@tramo/server/app/createDependencies.ts';
-import {createServer} from '@tramo/server/app/createServer.ts';
+import {
+  createExpressApp,
+  createServer,
+} from '@tramo/server/app/createServer.ts';
 import type {ServerDependencies} from '@tramo/server/platform/context.ts';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
+import cors from 'cors';
+import express from 'express';
 
 const DEV_TOKEN_SECRET = 'development-only-token-secret-000';
 
@@ -13,6 +18,9 @@ interface LocalServerOptions extends Partial<ServerDependencies> {
   mediaDirectory: string;
   host?: string;
   port?: number;
+  /** The origins of the browser preview. */
+  allowedOrigins?: string[];
+  trustedProxyCount?: number;
 }
 
 export interface LocalServer {
@@ -29,6 +37,8 @@ export async function startLocalServer({
   mediaDirectory,
   host = '127.0.0.1',
   port = 0,
+  allowedOrigins,
+  trustedProxyCount = 0,
   logger = createLogger('error'),
   clock = {now: () => new Date()},
   ...overrides
@@ -44,7 +54,11 @@ export async function startLocalServer({
     clock: {now: () => fixedTime ?? clock.now()},
     ...overrides,
   };
-  const server = createServer(dependencies);
+  const app = createExpressApp(dependencies, trustedProxyCount);
+  const server = createServer(
+    dependencies,
+    allowedOrigins ? express().use(cors({origin: allowedOrigins}), app) : app,
+  );
 
   return {
     url: `http://127.0.0.1:${await server.startListening(host, port)}`,

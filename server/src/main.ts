@@ -4,12 +4,12 @@ import {
   closeDependencies,
   createDependencies,
 } from './app/createDependencies.ts';
-import {createServer} from './app/createServer.ts';
-import {scheduleCleanup} from './app/deleteExpiredRecords.ts';
+import {createExpressApp, createServer} from './app/createServer.ts';
 import {serverEnvironmentSchema} from './app/environment.ts';
-import {parseManifestTask} from './imports/parseManifest.ts';
+import {scheduleCleanup} from './app/removeExpiredRecords.ts';
+import parseManifestTask from './imports/parseManifest.ts';
 import {createLogger} from './platform/createLogger.ts';
-import {preloadTask} from './platform/workers/preloadTask.ts';
+import preloadTask from './platform/workers/preloadTask.ts';
 
 runScript(async () => {
   const environment = parseSettings(serverEnvironmentSchema, process.env);
@@ -23,11 +23,12 @@ runScript(async () => {
     tokenSecret: environment.TOKEN_SECRET,
     logger,
   });
-  await preloadTask(dependencies.workerPool, parseManifestTask);
-  const server = createServer({
-    ...dependencies,
-    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
-  });
+  await dependencies.workerPool.runTask(
+    preloadTask,
+    parseManifestTask.moduleUrl,
+  );
+  const app = createExpressApp(dependencies, environment.TRUSTED_PROXY_COUNT);
+  const server = createServer(dependencies, app);
   const shutdownSignal = Promise.race([
     once(process, 'SIGTERM'),
     once(process, 'SIGINT'),

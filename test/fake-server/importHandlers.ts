@@ -1,6 +1,6 @@
 import {
   assertImportHasNoErrors,
-  assertImportIsInReview,
+  assertImportIsOpen,
   checkImportRows,
   importEndpoints,
   summarizeImportRows,
@@ -10,7 +10,7 @@ import {testClock} from '../support/testClock.ts';
 import {addShipment, listCodeOwners} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
 
-function reviewRows(store, batch) {
+function validateRows(store, batch) {
   return checkImportRows(batch.parsedRows, batch, {
     codeOwners: listCodeOwners(store),
     namedRecords: [
@@ -25,7 +25,7 @@ function reviewRows(store, batch) {
 function getImportBatch(store, id) {
   const batch = store.imports.getRecord(id);
   return batch.state === 'review'
-    ? {...batch, ...summarizeImportRows(reviewRows(store, batch))}
+    ? {...batch, ...summarizeImportRows(validateRows(store, batch))}
     : batch;
 }
 
@@ -54,8 +54,8 @@ async function createImport({store}, {body, file}) {
 
 function saveImport({store}, {params, body}) {
   const batch = store.imports.getRecord(params.id);
-  assertImportIsInReview(batch);
-  const rows = reviewRows(store, batch);
+  assertImportIsOpen(batch);
+  const rows = validateRows(store, batch);
   const summary = summarizeImportRows(rows);
   if (!body.skipInvalid) {
     assertImportHasNoErrors(summary.errors);

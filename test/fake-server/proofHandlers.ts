@@ -1,5 +1,7 @@
 import {
+  assertRouteIsVisible,
   decideProofOutcome,
+  getAccessScope,
   getMediaUrl,
   getProofEffects,
   isAppliedSuccess,
@@ -7,7 +9,6 @@ import {
   proofEndpoints,
 } from '@tramo/domain';
 import {detectImageType} from '@tramo/server/operations/media/detectImageType.ts';
-import {assertRouteIsVisible} from '@tramo/server/operations/routes/routeAccess.ts';
 import {testClock} from '../support/testClock.ts';
 import {buildStop, findPendingStop} from './routeViews.ts';
 import {getShipmentDetail, transitionShipment} from './shipmentHandlers.ts';
@@ -39,7 +40,7 @@ function applyProof(store, proof, stop) {
 function storeProof({store, user}, newProof) {
   const stop = store.stops.getRecord(newProof.stopId);
   const route = store.routes.getRecord(stop.routeId);
-  assertRouteIsVisible(user, route);
+  assertRouteIsVisible(getAccessScope(user), route);
   const {proofs, boxes} = getShipmentDetail(store, stop.shipmentId);
   const proof = store.proofs.saveRecord({
     ...newProof,

@@ -3,10 +3,12 @@ import {
   assertRouteCanClose,
   assertRouteCanDispatch,
   assertRouteCanReorder,
+  assertRouteIsVisible,
   assertShipmentsAreRoutable,
   assertStopCountIsAllowed,
   assertTransferTarget,
   assertUserCanDrive,
+  getAccessScope,
   getPendingStops,
   getShipmentsToReturn,
   getTransferDate,
@@ -17,7 +19,6 @@ import {
   routeEndpoints,
   selectStopsToTransfer,
 } from '@tramo/domain';
-import {assertRouteIsVisible} from '@tramo/server/operations/routes/routeAccess.ts';
 import {buildRoute, listRoutes} from './routeViews.ts';
 import {transitionShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
@@ -60,7 +61,7 @@ function createRoute({store}, {body: {shipmentIds, ...fields}}) {
 
 function getRoute({store, user}, {params}) {
   const route = buildRoute(store, params.id);
-  assertRouteIsVisible(user, route);
+  assertRouteIsVisible(getAccessScope(user), route);
   return route;
 }
 

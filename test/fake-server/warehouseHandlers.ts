@@ -2,6 +2,8 @@ import {
   applyLoadScan,
   applyReceivingScan,
   assertRouteCanLoad,
+  assertRouteIsVisible,
+  getAccessScope,
   getPendingStops,
   loadAuditSchema,
   PDF_MEDIA_TYPE,
@@ -10,7 +12,6 @@ import {
   warehouseEndpoints,
 } from '@tramo/domain';
 import {renderLabels} from '@tramo/server/operations/labels/renderLabels.ts';
-import {assertRouteIsVisible} from '@tramo/server/operations/routes/routeAccess.ts';
 import {testClock} from '../support/testClock.ts';
 import {buildRoute, findPendingStop} from './routeViews.ts';
 
@@ -72,7 +73,7 @@ function receiveBox({store}, {body}) {
 
 function loadBox({store, user}, {params, body}) {
   const route = buildRoute(store, params.id);
-  assertRouteIsVisible(user, route);
+  assertRouteIsVisible(getAccessScope(user), route);
   assertRouteCanLoad(route);
   const match = requireScanMatch(body.code, store.shipments.listRecords());
   const result = applyLoadScan({
@@ -88,7 +89,7 @@ function loadBox({store, user}, {params, body}) {
 
 function getLoadAudit({store, user}, {params}) {
   const route = buildRoute(store, params.id);
-  assertRouteIsVisible(user, route);
+  assertRouteIsVisible(getAccessScope(user), route);
   const missingBoxes = getPendingStops(route)
     .reverse()
     .flatMap(({id: stopId, seq, shipment}) =>

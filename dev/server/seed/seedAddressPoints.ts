@@ -1,4 +1,4 @@
-import {insertAddressPoints} from '@tramo/server/geocoding/addressPoints.ts';
+import {insertAddressPoints} from '@tramo/server/geocoding/addressPointQueries.ts';
 import type pg from 'pg';
 import {listGridAddresses, NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 

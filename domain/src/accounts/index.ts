@@ -1,3 +1,4 @@
+export * from './accessScope.ts';
 export * from './auth.ts';
 export * from './company.ts';
 export * from './companySetup.ts';

@@ -3,18 +3,18 @@ import {DomainError} from '../errors/DomainError.ts';
 export const ROLES = ['admin', 'manager', 'dispatcher', 'driver'] as const;
 export type Role = (typeof ROLES)[number];
 
-/** Where a permission includes drivers, the queries also limit a driver to their own records. */
+/** A role has only the permissions that name it. Its `AccessScope` then limits the records. */
 const ROLES_BY_PERMISSION = {
-  useAccount: ROLES,
+  useAccount: ['admin', 'manager', 'dispatcher', 'driver'],
   readSettings: ['admin', 'manager', 'dispatcher'],
   editSettings: ['admin'],
   resetPassword: ['admin', 'manager'],
   runOperations: ['admin', 'manager', 'dispatcher'],
-  readRoutes: ROLES,
-  auditLoad: ROLES,
+  readRoutes: ['admin', 'manager', 'dispatcher', 'driver'],
+  auditLoad: ['admin', 'manager', 'dispatcher', 'driver'],
   recordProof: ['driver'],
   uploadMedia: ['admin', 'manager', 'driver'],
-  readMedia: ROLES,
+  readMedia: ['admin', 'manager', 'dispatcher', 'driver'],
   resolveReview: ['admin', 'manager'],
   editBilling: ['admin', 'manager'],
   closeSettlement: ['admin'],

@@ -99,23 +99,24 @@ export const userEndpoints = {
   },
 } as const satisfies EndpointGroup;
 
-export function canResetPassword(actor: User, target: User): boolean {
+export function canResetPassword(
+  actor: Pick<User, 'role'>,
+  target: User,
+): boolean {
   return (
     actor.role === 'admin' ||
     (actor.role === 'manager' && target.role === 'driver')
   );
 }
 
-export function assertCanResetPassword(actor: User, target: User): void {
+export function assertCanResetPassword(
+  actor: Pick<User, 'role'>,
+  target: User,
+): void {
   if (!canResetPassword(actor, target)) {
     throw new DomainError(
       'forbidden',
       `role=${actor.role} cannot reset the password of a user with role=${target.role}`,
     );
   }
-}
-
-/** Returns the id to which a driver's reads are limited, and undefined for the office, which reads all records. */
-export function getDriverScope({id, role}: User): string | undefined {
-  return role === 'driver' ? id : undefined;
 }

@@ -27,21 +27,17 @@ export function isSameAmount(first: string, second: string): boolean {
   return new Big(first).eq(second);
 }
 
-/** Formats `amount` with exactly the digits that it has. */
+/** Formats `amount` with the decimals that it has. Intl on Hermes takes a float, which is exact up to 15 digits. */
 export function formatMoney(
   amount: string,
   currency: string,
   localeTag: string,
 ): string {
   const decimalCount = amount.split('.')[1]?.length ?? 0;
-  const digits = [...amount.replace(/\D/g, '')];
-  // Intl on Hermes takes only floats, so it lays out a placeholder whose digits are then replaced.
   return new Intl.NumberFormat(localeTag, {
     style: 'currency',
     currency,
     minimumFractionDigits: decimalCount,
     maximumFractionDigits: decimalCount,
-  })
-    .format(Number(amount.replace(/\d/g, '1')))
-    .replace(/\d/g, () => digits.shift() ?? '');
+  }).format(Number(amount));
 }

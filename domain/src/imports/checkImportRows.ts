@@ -92,7 +92,7 @@ function findCodeProblem(
   return undefined;
 }
 
-/** Applies the batch's options, and the rules whose result can change while the batch is in review. */
+/** Applies the batch's options, and the rules whose result can change while the batch is open. */
 export function checkImportRows(
   rows: ParsedRow[],
   {clientId, defaultType, serviceDate}: ImportOptions & {clientId: string},

@@ -127,14 +127,14 @@ export const importBatchSchema = importListItemSchema
   .meta({id: 'ImportBatch'});
 export type ImportBatch = z.output<typeof importBatchSchema>;
 
-export function assertImportIsInReview({
+export function assertImportIsOpen({
   id,
   state,
 }: Pick<ImportBatch, 'id' | 'state'>): void {
   if (state !== 'review') {
     throw new DomainError(
       'import_not_in_review',
-      `Import ${id} is not in review: state=${state}`,
+      `Import ${id} is not open: state=${state}`,
       {state},
     );
   }

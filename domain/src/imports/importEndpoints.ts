@@ -49,7 +49,7 @@ export const importEndpoints = {
   create: {
     method: 'post',
     path: '/imports',
-    summary: "Upload a client's file for review",
+    summary: "Upload a client's file for validation",
     permission: 'runOperations',
     body: newImportSchema,
     maxFileBytes: MAX_IMPORT_FILE_BYTES,
@@ -76,7 +76,7 @@ export const importEndpoints = {
   listRows: {
     method: 'get',
     path: '/imports/:id/rows',
-    summary: 'List the rows of a batch in review',
+    summary: 'List the rows of an open batch',
     permission: 'runOperations',
     params: idParamsSchema,
     query: importRowQuerySchema,
@@ -85,7 +85,7 @@ export const importEndpoints = {
   getRow: {
     method: 'get',
     path: '/imports/:id/rows/:row',
-    summary: 'Read one row of a batch in review',
+    summary: 'Read one row of an open batch',
     permission: 'runOperations',
     params: rowParamsSchema,
     response: importRowSchema,

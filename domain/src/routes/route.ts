@@ -44,6 +44,7 @@ export interface PendingStop {
   routeNumber: number;
   driverId: string;
   driverName: string;
+  isDispatched: boolean;
 }
 
 /** The counts and the weight leave out transferred and canceled stops. */

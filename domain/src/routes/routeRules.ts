@@ -1,3 +1,4 @@
+import {getScopedDriverId, type AccessScope} from '../accounts/accessScope.ts';
 import type {User} from '../accounts/user.ts';
 import {DomainError, requireRecord} from '../errors/DomainError.ts';
 import type {ShipmentType, ShipmentWithBoxes} from '../shipments/shipment.ts';
@@ -68,6 +69,16 @@ export function countUnloadedBoxes(route: RouteSummary): number {
     : 0;
 }
 
+/** Reports a route outside `accessScope` as absent, like a route of another company. */
+export function assertRouteIsVisible(
+  accessScope: AccessScope,
+  route: Pick<RouteSummary, 'id' | 'driverId'>,
+): void {
+  const driverId = getScopedDriverId(accessScope);
+  const isVisible = driverId === null || driverId === route.driverId;
+  requireRecord(isVisible ? route : undefined, 'route', route.id);
+}
+
 export function assertRouteState(
   {id, state}: Pick<RouteSummary, 'id' | 'state'>,
   allowedStates: RouteState[],
@@ -105,6 +116,16 @@ export function assertStopCountIsAllowed(pendingStopCount: number): void {
   }
 }
 
+export function isShipmentRoutable(
+  shipment: ShipmentWithBoxes,
+  maxAttempts: number,
+): boolean {
+  return (
+    shipment.state === ROUTABLE_STATES[shipment.type] &&
+    !isShipmentOnHold(shipment, maxAttempts)
+  );
+}
+
 export function assertShipmentsAreRoutable(
   shipments: ShipmentWithBoxes[],
   routeType: ShipmentType,
@@ -112,11 +133,7 @@ export function assertShipmentsAreRoutable(
 ): void {
   for (const shipment of shipments) {
     const {id, trackingCode, type, state, attempts} = shipment;
-    const isRoutable =
-      type === routeType &&
-      state === ROUTABLE_STATES[type] &&
-      !isShipmentOnHold(shipment, maxAttempts);
-    if (!isRoutable) {
+    if (type !== routeType || !isShipmentRoutable(shipment, maxAttempts)) {
       throw new DomainError(
         'shipment_not_routable',
         `Cannot add shipment ${id} to a ${routeType} route: type=${type}, state=${state}, attempts=${attempts}`,

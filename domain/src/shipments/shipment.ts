@@ -152,3 +152,5 @@ export const newShipmentSchema = z
 export type NewShipment = z.output<typeof newShipmentSchema>;
 
 export type ShipmentLocation = Pick<Shipment, 'lat' | 'lng' | 'precision'>;
+
+export type LocatedShipment = NewShipment & ShipmentLocation;

@@ -1,42 +1,94 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
 import {SHIPMENT_STATES} from './shipment.ts';
+import {cancellationSchema} from './shipmentCancellation.ts';
 
-/** A step forward is recorded under the name of the new state. */
-const SHIPMENT_EVENT_TYPES = [
-  ...SHIPMENT_STATES,
-  'edited',
-  'location_corrected',
-  'box_received',
-  'box_set_aside',
-  'receipt_undone',
-  'unrouted',
-  'left_behind',
-  'loading_restarted',
-  'transferred',
-  'not_attempted',
-  'pickup_rescheduled',
-  'late_proof',
-  'office_proof',
-  'proof_sent_for_review',
-  'proof_accepted',
-  'proof_rejected',
-  'proof_voided',
-  'attempt_granted',
-  'pickup_corrected',
-  'delivery_created',
-] as const;
-export type ShipmentEventType = (typeof SHIPMENT_EVENT_TYPES)[number];
+const eventFields = {
+  id: idSchema,
+  userId: idSchema,
+  userName: z.string(),
+  routeId: idSchema.nullable(),
+  routeNumber: z.int().nullable(),
+  at: timestampSchema,
+};
+
+/** What happened. A step forward is recorded under the name of the new state. */
+const eventContentSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.enum(SHIPMENT_STATES),
+    /** Only `canceled` has details. */
+    details: z.object(cancellationSchema.shape).partial(),
+  }),
+  z.object({
+    type: z.enum([
+      'location_corrected',
+      'unrouted',
+      'left_behind',
+      'loading_restarted',
+      'not_attempted',
+      'pickup_rescheduled',
+      'late_proof',
+      'proof_sent_for_review',
+      'proof_accepted',
+      'proof_rejected',
+      'attempt_granted',
+    ]),
+    details: z.object({}),
+  }),
+  z.object({
+    type: z.literal('edited'),
+    /** `fields` holds the names of the changed fields, separated by commas. */
+    details: z.object({fields: z.string()}),
+  }),
+  z.object({
+    type: z.literal('zone_changed'),
+    /** `zoneName` is absent when the shipment is left without a zone. */
+    details: z.object({zoneName: z.string().optional()}),
+  }),
+  z.object({
+    type: z.enum(['box_received', 'box_set_aside', 'receipt_undone']),
+    details: z.object({boxNumber: z.int()}),
+  }),
+  z.object({
+    type: z.literal('transferred'),
+    details: z.object({driverName: z.string()}),
+  }),
+  z.object({
+    type: z.enum(['office_proof', 'proof_voided']),
+    /** A proof that an accepted one replaces is voided without a `reason`. */
+    details: z.object({reason: z.string().optional()}),
+  }),
+  z.object({
+    type: z.literal('pickup_corrected'),
+    details: z.object({
+      boxCount: z.int(),
+      weightLb: z.number(),
+      volumeFt3: z.number(),
+    }),
+  }),
+  z.object({
+    type: z.literal('delivery_created'),
+    details: z.object({trackingCode: z.string()}),
+  }),
+]);
 
 export const shipmentEventSchema = z
-  .object({
-    type: z.enum(SHIPMENT_EVENT_TYPES),
-    userId: idSchema,
-    userName: z.string(),
-    routeId: idSchema.nullable(),
-    routeNumber: z.int().nullable(),
-    details: z.record(z.string(), z.union([z.string(), z.number()])),
-    at: timestampSchema,
-  })
+  .object(eventFields)
+  .and(eventContentSchema)
   .meta({id: 'ShipmentEvent'});
 export type ShipmentEvent = z.output<typeof shipmentEventSchema>;
+
+/** Makes `details` optional for the types that require none. */
+type WithOptionalDetails<Content> = Content extends {
+  type: infer Type;
+  details: infer Details;
+}
+  ? Record<string, never> extends Details
+    ? {type: Type; details?: Details}
+    : Content
+  : never;
+
+/** What a command states about an event. The server adds the id, the actor and the time. */
+export type NewShipmentEvent = WithOptionalDetails<
+  z.output<typeof eventContentSchema>
+> & {route?: {id: string; number: number}};

@@ -1,4 +1,5 @@
 import type {Logger} from 'pino';
+import {authenticateUser} from '../accounts/sessions/authenticateUser.ts';
 import {createGeocoder} from '../geocoding/createGeocoder.ts';
 import type {ServerDependencies} from '../platform/context.ts';
 import {createMediaStore} from '../platform/createMediaStore.ts';
@@ -35,6 +36,7 @@ export function createDependencies({
     pool,
     logger,
     tokenSecret,
+    authenticateUser,
     mediaStore: createMediaStore(mediaDirectory),
     geocoder: createGeocoder(pool),
     workerPool: createWorkerPool(),

@@ -1,10 +1,8 @@
 import http from 'node:http';
 import compression from 'compression';
-import cors from 'cors';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
 import type {ServerDependencies} from '../platform/context.ts';
-import {scheduleMaintenance} from '../platform/db/scheduleMaintenance.ts';
 import {closeGracefully} from '../platform/http/closeGracefully.ts';
 import {createRequestLogger} from '../platform/http/createRequestLogger.ts';
 import {
@@ -28,19 +26,19 @@ interface ApiServer {
   stopListening(): Promise<void>;
 }
 
-function createExpressApp(dependencies: ServerDependencies): Express {
-  const {logger, allowedOrigins, trustedProxyCount = 0} = dependencies;
+/** `trustedProxyCount` is the number of reverse proxies whose X-Forwarded-For entries give the client's address. */
+export function createExpressApp(
+  dependencies: ServerDependencies,
+  trustedProxyCount: number,
+): Express {
   const app = express();
   app.disable('etag');
   app.set('trust proxy', trustedProxyCount);
   app.use(
-    createRequestLogger(logger),
+    createRequestLogger(dependencies.logger),
     helmet(),
     compression({threshold: '4kb'}),
   );
-  if (allowedOrigins) {
-    app.use(cors({origin: allowedOrigins}));
-  }
 
   for (const handler of apiRouter) {
     app[handler.endpoint.method](handler.endpoint.path, (request, response) =>
@@ -51,19 +49,17 @@ function createExpressApp(dependencies: ServerDependencies): Express {
   return app.use(rejectUnknownPath, sendError);
 }
 
-export function createServer(dependencies: ServerDependencies): ApiServer {
-  const server = http.createServer(
-    HTTP_TIMEOUTS_MS,
-    createExpressApp(dependencies),
-  );
+export function createServer(
+  dependencies: ServerDependencies,
+  app: Express,
+): ApiServer {
+  const server = http.createServer(HTTP_TIMEOUTS_MS, app);
   const stopLiveUpdates = serveLiveUpdates(server, dependencies);
-  const stopMaintenance = scheduleMaintenance(dependencies);
 
   return {
     startListening: (host, port) => startListening(server, host, port),
     stopListening() {
       stopLiveUpdates();
-      stopMaintenance();
       return closeGracefully(server);
     },
   };

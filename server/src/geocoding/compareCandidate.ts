@@ -1,4 +1,4 @@
-import type {Candidate} from './findCandidates.ts';
+import type {Candidate} from './candidateQueries.ts';
 import type {StreetName} from './parsing/parseStreetName.ts';
 import {createUrbanizationKey, isUrbanization} from './parsing/segments.ts';
 

@@ -1,28 +1,18 @@
-import type {Company, Shipment, ShipmentLocation} from '@tramo/domain';
+import type {Address, Company, ShipmentLocation} from '@tramo/domain';
 import pLimit from 'p-limit';
 import type pg from 'pg';
+import type {Geocoder} from '../platform/context.ts';
 import {geocodeAddresses} from './geocodeAddresses.ts';
-import {findLocationCorrections} from './locationCorrections.ts';
+import {findLocationCorrections} from './locationCorrectionQueries.ts';
 
 /** Bounds the memory of a batch, and the time for which it occupies the event loop. */
 const BATCH_SIZE = 250;
 /** Node parses one batch while PostgreSQL searches for the others. */
 const CONCURRENT_BATCH_COUNT = 3;
 
-export type Address = Pick<Shipment, 'addressText' | 'postalCode'>;
-type GeocodedCompany = Pick<Company, 'id' | 'country'>;
-
-export interface Geocoder {
-  /** Returns one location per address, in order. */
-  locateAddresses(
-    company: GeocodedCompany,
-    addresses: Address[],
-  ): Promise<ShipmentLocation[]>;
-}
-
 async function locateBatch(
   db: pg.Pool,
-  {id: companyId, country}: GeocodedCompany,
+  {id: companyId, country}: Pick<Company, 'id' | 'country'>,
   addresses: Address[],
 ): Promise<ShipmentLocation[]> {
   const corrections = await findLocationCorrections({db, companyId}, addresses);

@@ -1,11 +1,15 @@
-import {getElement, groupBy, type ShipmentLocation} from '@tramo/domain';
+import {
+  getElement,
+  groupBy,
+  type Address,
+  type ShipmentLocation,
+} from '@tramo/domain';
 import type {Database} from '../platform/db/query.ts';
-import type {Address} from './createGeocoder.ts';
 import {
   findCandidates,
   type Candidate,
   type NameComparison,
-} from './findCandidates.ts';
+} from './candidateQueries.ts';
 import {findNearbyLocalities, type CountryScope} from './localityQueries.ts';
 import {normalizeAddress} from './parsing/postalCodes.ts';
 import {

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import {runTransaction} from '../platform/db/runTransaction.ts';
-import {insertAddressPoints} from './addressPoints.ts';
+import {insertAddressPoints} from './addressPointQueries.ts';
 import {readAddressFile} from './readAddressFile.ts';
 
 interface AddressImportTotals {

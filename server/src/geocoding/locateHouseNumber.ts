@@ -1,5 +1,5 @@
 import {getElement, measureDistanceM, type LatLng} from '@tramo/domain';
-import type {NumberedPoint} from './findCandidates.ts';
+import type {NumberedPoint} from './candidateQueries.ts';
 import type {HouseNumber} from './parsing/houseNumbers.ts';
 
 /** Neighbors farther apart than this can be on two streets of the same name. */

@@ -1,6 +1,5 @@
 import {createRequire} from 'node:module';
-import {measureDistanceM, type LatLng} from '@tramo/domain';
-import type {Address} from './createGeocoder.ts';
+import {measureDistanceM, type Address, type LatLng} from '@tramo/domain';
 import {
   computeCentroid,
   findLocalities,

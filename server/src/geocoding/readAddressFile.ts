@@ -4,7 +4,7 @@ import {createGunzip} from 'node:zlib';
 import {latitudeSchema, longitudeSchema, parseDecimal} from '@tramo/domain';
 import Papa from 'papaparse';
 import {z} from 'zod';
-import type {AddressPoint} from './addressPoints.ts';
+import type {AddressPoint} from './addressPointQueries.ts';
 
 const CHUNK_BYTES = 256 * 1024;
 const REQUIRED_COLUMNS = ['LON', 'LAT', 'NUMBER', 'STREET'];

@@ -1,6 +1,6 @@
 import {getElement, measureDistanceM, sumBy, type LatLng} from '@tramo/domain';
 import {compareCandidate, type Difference} from './compareCandidate.ts';
-import type {Candidate} from './findCandidates.ts';
+import type {Candidate} from './candidateQueries.ts';
 import {locateHouseNumber, type HouseLocation} from './locateHouseNumber.ts';
 
 /** Equally good positions farther apart than this make an address ambiguous. */

@@ -6,8 +6,8 @@ import {getClient} from '../settings/clients/clientQueries.ts';
 import {findSavedMapping, insertImportBatch} from './importQueries.ts';
 import {insertImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
-import {parseManifestTask} from './parseManifest.ts';
-import {reviewChangedBatch} from './reviewImport.ts';
+import parseManifestTask from './parseManifest.ts';
+import {getImportBatch} from './validateImport.ts';
 
 export async function createImport(
   context: RequestContext,
@@ -35,6 +35,6 @@ export async function createImport(
       manifest,
     );
     await insertImportRows(commandContext, batchId, rows);
-    return reviewChangedBatch(commandContext, batchId);
+    return getImportBatch(commandContext, batchId);
   });
 }

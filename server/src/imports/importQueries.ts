@@ -1,5 +1,5 @@
 import {
-  assertImportIsInReview,
+  assertImportIsOpen,
   requireRecord,
   type ImportLayout,
   type ImportListItem,
@@ -16,6 +16,7 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
+  type Database,
 } from '../platform/db/query.ts';
 import {queryRecord} from '../platform/db/queryRecord.ts';
 import type {UploadedFile} from '../platform/http/readRequest.ts';
@@ -27,7 +28,7 @@ const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type
 
 interface StoredBatch extends ImportListItem {
   layout: ImportLayout;
-  /** Null during the review. */
+  /** Null while the batch is open. */
   finalSummary: ImportSummary | null;
 }
 
@@ -43,12 +44,12 @@ export function getStoredBatch(
   );
 }
 
-export async function getBatchInReview(
+export async function getOpenBatch(
   scope: CompanyScope,
   batchId: string,
 ): Promise<StoredBatch> {
   const batch = await getStoredBatch(scope, batchId);
-  assertImportIsInReview(batch);
+  assertImportIsOpen(batch);
   return batch;
 }
 
@@ -132,8 +133,8 @@ export function updateImportBatch(
   );
 }
 
-/** Ends the review, and deletes the file and its rows. */
-export function finishImportBatch(
+/** Stores the final state and summary, and deletes the file and its rows. */
+export function updateImportState(
   {db, companyId}: CompanyScope,
   batchId: string,
   state: 'saved' | 'discarded',
@@ -142,7 +143,7 @@ export function finishImportBatch(
   return executeStatement(
     db,
     `WITH deleted_rows AS (DELETE FROM import_rows WHERE company_id = $1 AND batch_id = $2)
-     UPDATE import_batches SET state = $3, final_summary = $4, saved_count = $5, file_bytes = NULL, last_review = NULL
+     UPDATE import_batches SET state = $3, final_summary = $4, saved_count = $5, file_bytes = NULL
      WHERE company_id = $1 AND id = $2`,
     [companyId, batchId, state, summary, summary.validRowCount],
   );
@@ -161,7 +162,7 @@ export async function findSavedMapping(
 }
 
 /** Keeps the client's choices for other headers, since a client can have several layouts. */
-export function mergeSavedMapping(
+export function upsertSavedMapping(
   {db, companyId}: CompanyScope,
   clientId: string,
   savedMapping: SavedMapping,
@@ -172,5 +173,14 @@ export function mergeSavedMapping(
      ON CONFLICT (company_id, client_id)
      DO UPDATE SET saved_mapping = import_column_mappings.saved_mapping || excluded.saved_mapping`,
     [companyId, clientId, savedMapping],
+  );
+}
+
+/** Deletes the batches that have been open for a week. The foreign key deletes their rows. */
+export function deleteExpiredImports(db: Database, now: Date): Promise<void> {
+  return executeStatement(
+    db,
+    "DELETE FROM import_batches WHERE state = 'review' AND created_at < $1::timestamptz - interval '7 days'",
+    [now],
   );
 }

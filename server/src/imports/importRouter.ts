@@ -4,22 +4,21 @@ import {
   handleEndpoint,
 } from '../platform/http/endpointHandler.ts';
 import {createImport} from './createImport.ts';
+import {editImportRow} from './editImportRow.ts';
 import {
-  finishImportBatch,
-  getBatchInReview,
+  getOpenBatch,
   listImportBatches,
   updateImportBatch,
+  updateImportState,
 } from './importQueries.ts';
 import {renderImportTemplate} from './renderImportTemplate.ts';
+import {saveImport} from './saveImport.ts';
+import {setColumnMapping} from './setColumnMapping.ts';
 import {
   getImportBatch,
   getImportRow,
   listImportRows,
-  reviewChangedBatch,
-} from './reviewImport.ts';
-import {saveImport} from './saveImport.ts';
-import {setColumnMapping} from './setColumnMapping.ts';
-import {updateImportRow} from './updateImportRow.ts';
+} from './validateImport.ts';
 
 export const importRouter = [
   handleEndpoint(importEndpoints.list, (context, {query}) =>
@@ -35,9 +34,9 @@ export const importRouter = [
   ),
 
   handleCommand(importEndpoints.update, async (context, {params, body}) => {
-    await getBatchInReview(context, params.id);
+    await getOpenBatch(context, params.id);
     await updateImportBatch(context, params.id, body);
-    return reviewChangedBatch(context, params.id);
+    return getImportBatch(context, params.id);
   }),
 
   handleEndpoint(importEndpoints.listRows, (context, {params, query}) =>
@@ -49,21 +48,20 @@ export const importRouter = [
   ),
 
   handleEndpoint(importEndpoints.updateRow, (context, {params, body}) =>
-    updateImportRow(context, params.id, params.row, body),
+    editImportRow(context, params.id, params.row, body),
   ),
 
   handleEndpoint(importEndpoints.setColumnMapping, (context, {params, body}) =>
     setColumnMapping(context, params.id, body.columnMapping),
   ),
 
-  handleCommand(importEndpoints.save, async (context, {params, body}) => {
-    await saveImport(context, params.id, body.skipInvalid);
-    return getImportBatch(context, params.id);
-  }),
+  handleEndpoint(importEndpoints.save, (context, {params, body}) =>
+    saveImport(context, params.id, body.skipInvalid),
+  ),
 
   handleCommand(importEndpoints.discard, async (context, {params}) => {
-    await getBatchInReview(context, params.id);
-    await finishImportBatch(
+    await getOpenBatch(context, params.id);
+    await updateImportState(
       context,
       params.id,
       'discarded',

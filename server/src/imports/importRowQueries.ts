@@ -9,7 +9,7 @@ import type {CompanyScope} from '../platform/context.ts';
 import {
   executeStatement,
   queryRows,
-  queryRowsUnprepared,
+  queryFilteredRows,
 } from '../platform/db/query.ts';
 
 interface StoredRow {
@@ -51,7 +51,7 @@ export function insertImportRows(
  * Replaces each of `storedRows` with the element of `rows` at its index. Rows are parsed and geocoded
  * outside the lock, so this throws when another request has changed one of them since it was read.
  */
-export async function replaceImportRows(
+export async function updateImportRows(
   {db, companyId}: CompanyScope,
   batchId: string,
   storedRows: StoredRow[],
@@ -87,7 +87,7 @@ export function listCodeOwners(
   codes: string[],
 ): Promise<CodeOwner[]> {
   // Each LIMIT keeps the plan at one index lookup per code, also with the stale statistics that follow a large save.
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT code, upper(tracking_code) AS tracking_code, client_id,
             (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name

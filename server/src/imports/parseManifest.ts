@@ -88,7 +88,4 @@ export async function parseManifest({
   };
 }
 
-export const parseManifestTask = defineWorkerTask(
-  import.meta.url,
-  parseManifest,
-);
+export default defineWorkerTask(import.meta.url, parseManifest);

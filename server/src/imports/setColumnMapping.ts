@@ -2,16 +2,16 @@ import {DomainError, type ColumnMapping, type ImportBatch} from '@tramo/domain';
 import type {RequestContext} from '../platform/context.ts';
 import {runCommand} from '../platform/db/runCommand.ts';
 import {
-  getBatchInReview,
   getImportFileBytes,
-  mergeSavedMapping,
+  getOpenBatch,
   updateImportBatch,
+  upsertSavedMapping,
 } from './importQueries.ts';
-import {listStoredRows, replaceImportRows} from './importRowQueries.ts';
+import {listStoredRows, updateImportRows} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
-import {parseManifestTask} from './parseManifest.ts';
+import parseManifestTask from './parseManifest.ts';
 import {createSavedMapping} from './parsing/columnMapping.ts';
-import {reviewChangedBatch} from './reviewImport.ts';
+import {getImportBatch} from './validateImport.ts';
 
 /** Reads the batch's file again with `columnMapping`, which also applies to the client's later files. */
 export async function setColumnMapping(
@@ -19,7 +19,7 @@ export async function setColumnMapping(
   batchId: string,
   columnMapping: ColumnMapping,
 ): Promise<ImportBatch> {
-  const {clientId, fileName, sheetName, layout} = await getBatchInReview(
+  const {clientId, fileName, sheetName, layout} = await getOpenBatch(
     context,
     batchId,
   );
@@ -48,10 +48,10 @@ export async function setColumnMapping(
   const rows = await locateImportRows(context, manifest.rows);
 
   return runCommand(context, async commandContext => {
-    await getBatchInReview(commandContext, batchId);
-    await replaceImportRows(commandContext, batchId, storedRows, rows);
+    await getOpenBatch(commandContext, batchId);
+    await updateImportRows(commandContext, batchId, storedRows, rows);
     await updateImportBatch(commandContext, batchId, {layout: manifest.layout});
-    await mergeSavedMapping(commandContext, clientId, savedMapping);
-    return reviewChangedBatch(commandContext, batchId);
+    await upsertSavedMapping(commandContext, clientId, savedMapping);
+    return getImportBatch(commandContext, batchId);
   });
 }

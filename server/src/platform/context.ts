@@ -1,7 +1,14 @@
-import type {ChangeMessage, Company, User} from '@tramo/domain';
+import type {
+  AccessScope,
+  Actor,
+  Address,
+  ChangeMessage,
+  Company,
+  ShipmentLocation,
+  User,
+} from '@tramo/domain';
 import type pg from 'pg';
 import type {Logger} from 'pino';
-import type {Geocoder} from '../geocoding/createGeocoder.ts';
 import type {MediaStore} from './createMediaStore.ts';
 import type {ChangePublisher} from './db/createChangePublisher.ts';
 import type {Database} from './db/query.ts';
@@ -9,6 +16,14 @@ import type {WorkerPool} from './workers/createWorkerPool.ts';
 
 interface Clock {
   now(): Date;
+}
+
+export interface Geocoder {
+  /** Returns one location per address, in order. */
+  locateAddresses(
+    company: Pick<Company, 'id' | 'country'>,
+    addresses: Address[],
+  ): Promise<ShipmentLocation[]>;
 }
 
 /** What an entry point hands to `createServer`. */
@@ -21,13 +36,14 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   tokenSecret: string;
-  /** Browser origins that may call the API. The phone app needs none. */
-  allowedOrigins?: string[];
-  /** The number of reverse proxies whose X-Forwarded-For entries give the client's address. */
-  trustedProxyCount?: number;
+  /** Rejects an access token that is not valid. */
+  authenticateUser(
+    dependencies: ServerDependencies,
+    accessToken: string,
+  ): Promise<{user: User; company: Company}>;
 }
 
-/** What every query takes: a connection, and the company whose rows it may touch. */
+/** What every query takes: a connection, and the company whose rows it may touch, which is $1 of its statement. */
 export interface CompanyScope {
   db: Database;
   companyId: string;
@@ -41,7 +57,10 @@ export interface IdempotencyKey {
 /** One authenticated request. */
 export interface RequestContext extends CompanyScope {
   dependencies: ServerDependencies;
-  user: User;
+  /** Writes are attributed to the actor. */
+  actor: Actor;
+  /** Reads are limited to this scope. */
+  accessScope: AccessScope;
   company: Company;
   now: Date;
   idempotencyKey: IdempotencyKey | null;

@@ -7,16 +7,15 @@ import {
   type ShipmentState,
 } from '@tramo/domain';
 import {
-  IS_ROUTE_OF_TODAY,
+  buildRouteOfTodayCondition,
   SELECT_ROUTE_SUMMARIES,
 } from '../operations/routes/routeQueries.ts';
 import type {RequestContext} from '../platform/context.ts';
 import {queryRows} from '../platform/db/query.ts';
 import {
-  getTodayParameters,
-  IS_SHIPMENT_OF_TODAY,
-  START_OF_TODAY,
-} from '../shipments/todayScope.ts';
+  buildStartOfDay,
+  buildTodayCondition,
+} from '../shipments/shipmentConditions.ts';
 
 export async function countShipmentsByState({
   db,
@@ -24,8 +23,8 @@ export async function countShipmentsByState({
 }: RequestContext): Promise<Record<ShipmentState, number>> {
   const rows = await queryRows<{state: ShipmentState; count: number}>(
     db,
-    `SELECT state, count(*) FROM shipments WHERE company_id = $1 AND ${IS_SHIPMENT_OF_TODAY} GROUP BY state`,
-    getTodayParameters(company),
+    `SELECT state, count(*) FROM shipments WHERE company_id = $1 AND ${buildTodayCondition('$2', '$3')} GROUP BY state`,
+    [company.id, company.today, company.timeZone],
   );
   return createRecord(
     SHIPMENT_STATES,
@@ -39,7 +38,7 @@ export function listRoutesOfToday({
 }: RequestContext): Promise<RouteSummary[]> {
   return queryRows(
     db,
-    `${SELECT_ROUTE_SUMMARIES} AND ${IS_ROUTE_OF_TODAY} ORDER BY routes.state = 'closed', date, number`,
+    `${SELECT_ROUTE_SUMMARIES} AND ${buildRouteOfTodayCondition('$2')} ORDER BY routes.state = 'closed', date, number`,
     [company.id, company.today],
   );
 }
@@ -52,16 +51,16 @@ export function countScansByHour({
   return queryRows(
     db,
     `WITH counts AS (
-       SELECT date_bin('1 hour', received_at, ${START_OF_TODAY}) AS hour, count(*)
+       SELECT date_bin('1 hour', received_at, ${buildStartOfDay('$2', '$3')}) AS hour, count(*)
        FROM boxes
-       WHERE company_id = $1 AND received_at >= ${START_OF_TODAY}
+       WHERE company_id = $1 AND received_at >= ${buildStartOfDay('$2', '$3')}
        GROUP BY hour
      )
      SELECT hour, coalesce(count, 0) AS scan_count
      FROM generate_series((SELECT min(hour) FROM counts), (SELECT max(hour) FROM counts), '1 hour') AS hour
      LEFT JOIN counts USING (hour)
      ORDER BY hour`,
-    getTodayParameters(company),
+    [company.id, company.today, company.timeZone],
   );
 }
 

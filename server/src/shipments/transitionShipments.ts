@@ -1,18 +1,19 @@
 import {
   assertShipmentTransition,
+  type NewShipmentEvent,
   type ShipmentState,
   type ShipmentStatus,
 } from '@tramo/domain';
 import type {CommandContext} from '../platform/context.ts';
-import {executeStatement} from '../platform/db/query.ts';
-import {appendShipmentEvents, type NewShipmentEvent} from './shipmentEvents.ts';
+import {appendShipmentEvents} from './eventQueries.ts';
+import {updateShipmentStates} from './shipmentQueries.ts';
 
-/** The only writer of `shipments.state`. The event's type defaults to `nextState`. */
+/** Every change of state goes through here, so that it is checked and has an event. */
 export async function transitionShipments(
   context: CommandContext,
   shipments: ShipmentStatus[],
   nextState: ShipmentState,
-  event: Partial<NewShipmentEvent> = {},
+  event: NewShipmentEvent | Pick<NewShipmentEvent, 'route'> = {},
 ): Promise<void> {
   if (shipments.length === 0) {
     return;
@@ -20,10 +21,6 @@ export async function transitionShipments(
   shipments.forEach(shipment => assertShipmentTransition(shipment, nextState));
 
   const shipmentIds = shipments.map(shipment => shipment.id);
-  await executeStatement(
-    context.db,
-    'UPDATE shipments SET state = $3, state_changed_at = $4 WHERE company_id = $1 AND id = ANY($2)',
-    [context.companyId, shipmentIds, nextState, context.now],
-  );
+  await updateShipmentStates(context, shipmentIds, nextState);
   await appendShipmentEvents(context, shipmentIds, {type: nextState, ...event});
 }

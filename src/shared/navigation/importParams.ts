@@ -1,5 +1,5 @@
 export type ImportParams = {
-  ImportReview: {batchId: string};
+  ImportValidation: {batchId: string};
   ImportColumns: {batchId: string};
   ImportRow: {batchId: string; row: number};
 };

@@ -1,7 +1,7 @@
 import type {PickedBox} from '@tramo/domain';
+import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
-import {createSerialQueue} from '@/shared/lib/createSerialQueue';
 import {
   MEDIA_FORMATS,
   MEDIA_KINDS,
@@ -40,7 +40,7 @@ export function createDraftStorage({
   files,
 }: Pick<DeviceServices, 'storage' | 'files'>): DraftStorage {
   const store = createStore<{draft: ProofDraft | null}>(() => ({draft: null}));
-  const enqueueWrite = createSerialQueue();
+  const enqueueWrite = pLimit(1);
   // Spares each keystroke a rewrite of the photo. An absent entry means that the file's content is unknown.
   const writtenMedia = new Map<MediaKind, Uint8Array | null>();
 

@@ -1,10 +1,9 @@
-import {parseRequestPart, type Stop} from '@tramo/domain';
+import {newProofSchema, parseRequestPart, type Stop} from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import {
   MEDIA_FORMATS,
   MEDIA_KINDS,
-  proofFieldsSchema,
   queuedProofSchema,
   type MediaKind,
   type ProofFields,
@@ -14,7 +13,12 @@ import {
 
 const STORAGE_KEY_PREFIX = 'proof-queue/';
 
-/** What a driver records at one door: a proof per stop, each with its own copy of the media. */
+const capturedFieldsSchema = newProofSchema.omit({
+  photoUrl: true,
+  signatureUrl: true,
+});
+
+/** What a driver records at one address: a proof per stop, each with its own copy of the media. */
 export interface ProofCapture extends Record<MediaKind, Uint8Array | null> {
   authorId: string;
   proofs: {stop: Stop; fields: Omit<ProofFields, 'id' | 'stopId'>}[];
@@ -107,7 +111,7 @@ export function createProofQueue({
         trackingCode: shipment.trackingCode,
       },
       fields: parseRequestPart(
-        proofFieldsSchema,
+        capturedFieldsSchema,
         {...fields, id: generateId(), stopId: id},
         'fields',
       ),

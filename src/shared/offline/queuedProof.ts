@@ -1,4 +1,3 @@
-import {idSchema, newProofSchema} from '@tramo/domain';
 import {z} from 'zod';
 import type {ApiErrorCode} from '@/shared/api/ApiError';
 
@@ -11,15 +10,30 @@ export const MEDIA_FORMATS = {
 } as const;
 
 const queuedMediaSchema = z.object({
-  id: idSchema,
+  id: z.string(),
   /** Relative to the documents directory, which moves when iOS updates the app. */
   fileName: z.string(),
 });
 export type QueuedMedia = z.output<typeof queuedMediaSchema>;
 
-export const proofFieldsSchema = newProofSchema.omit({
-  photoUrl: true,
-  signatureUrl: true,
+const proofFieldsSchema = z.object({
+  id: z.string(),
+  stopId: z.string(),
+  kind: z.enum(['delivered', 'failed', 'picked']),
+  at: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  receiverName: z.string().nullable(),
+  reason: z.string().nullable(),
+  note: z.string().nullable(),
+  overridden: z.boolean(),
+  requestReview: z.boolean().optional(),
+  pickedBoxes: z
+    .array(
+      z.object({boxId: z.string().nullable(), code: z.string().nullable()}),
+    )
+    .nullish(),
 });
 export type ProofFields = z.output<typeof proofFieldsSchema>;
 
@@ -33,11 +47,14 @@ const refusalSchema = z.object({
 });
 export type Refusal = z.output<typeof refusalSchema>;
 
-/** The stored form of a proof that the server has not confirmed. See docs/offline.md before changing it. */
+/**
+ * The stored form of a proof that the server has not confirmed. Phones hold such items across upgrades,
+ * so it shares no schema with the API. See docs/offline.md before changing it.
+ */
 export const queuedProofSchema = z.object({
   schemaVersion: z.literal(1),
   sequenceNumber: z.int(),
-  authorId: idSchema,
+  authorId: z.string(),
   /** Names the stop in Uploads, also after its route has left the phone. */
   stop: z.object({
     seq: z.int(),

@@ -1,8 +1,8 @@
 import type {Session} from '@tramo/domain';
+import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import type {ApiError} from '@/shared/api/ApiError';
 import type {TokenStorage} from '@/shared/device/storage';
-import {createSerialQueue} from '@/shared/lib/createSerialQueue';
 
 interface SessionState {
   session: Session | null;
@@ -21,7 +21,7 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
   // In call order, so that a slow write cannot restore a session after its sign-out.
-  const enqueueStorageTask = createSerialQueue();
+  const enqueueStorageTask = pLimit(1);
 
   return createStore((set, get) => ({
     session: null,

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {insertAddressPoints} from '@tramo/server/geocoding/addressPoints.ts';
+import {insertAddressPoints} from '@tramo/server/geocoding/addressPointQueries.ts';
 import {createGeocoder} from '@tramo/server/geocoding/createGeocoder.ts';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
 import {createPool} from '@tramo/server/platform/db/createPool.ts';

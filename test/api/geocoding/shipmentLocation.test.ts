@@ -1,4 +1,4 @@
-import {saveLocationCorrection} from '@tramo/server/geocoding/locationCorrections.ts';
+import {upsertLocationCorrection} from '@tramo/server/geocoding/locationCorrectionQueries.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {createShipment, createZone} from '../../support/builders.ts';
@@ -9,7 +9,7 @@ const NO_COORDINATES = {lat: null, lng: null};
 const CORRECTED_POINT = {lat: 18.15, lng: -65.44};
 
 function saveCorrection(server, company, point = CORRECTED_POINT) {
-  return saveLocationCorrection(
+  return upsertLocationCorrection(
     {db: server.dependencies.pool, companyId: company.id},
     ADDRESS,
     point,

@@ -3,7 +3,7 @@ import {
   instructionEndpoints,
   shipmentEndpoints,
 } from '@tramo/domain';
-import {saveLocationCorrection} from '@tramo/server/geocoding/locationCorrections.ts';
+import {upsertLocationCorrection} from '@tramo/server/geocoding/locationCorrectionQueries.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -122,7 +122,7 @@ test('uses a pin that was corrected after the upload', async ({
 }) => {
   const batch = await uploadFile(company, buildManifest('A1'));
   const point = {lat: 18.41, lng: -66.02};
-  await saveLocationCorrection(
+  await upsertLocationCorrection(
     {db: server.dependencies.pool, companyId: company.id},
     {addressText: ADDRESS, postalCode: ''},
     point,

@@ -21,6 +21,7 @@ import {
   getSettlement,
   voidProof,
 } from '../../support/builders.ts';
+import {createRequestContext} from '../../support/createRequestContext.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 function sendClose(company, draft, actor = company.admin) {
@@ -145,14 +146,7 @@ test('a rolled-back close leaves its number and its work to the next close', asy
   await createRate(company);
   await deliverRoute(company);
   const draft = await createDraftSettlement(company);
-  const {dependencies} = server;
-  const context = {
-    dependencies,
-    company,
-    companyId: company.id,
-    user: company.admin.user,
-    idempotencyKey: null,
-  };
+  const context = createRequestContext(server, company);
   await expect(
     runCommand(context, async commandContext => {
       await closeSettlement(commandContext, draft.id, draft.total);

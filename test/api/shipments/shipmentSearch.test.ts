@@ -113,7 +113,7 @@ test('the export refuses more than 20,000 shipments', async ({
 }) => {
   const {id} = await createShipment(company);
   const columns = `company_id, client_id, type, recipient_name, phone, address_text, postal_code, lat, lng, precision,
-    weight_lb, volume_ft3, box_count, notes, service_date, created_at, created_by, state_changed_at`;
+    weight_lb, volume_ft3, box_count, notes, service_date, created_at,  state_changed_at`;
   await server.dependencies.pool.query(
     `INSERT INTO shipments (tracking_code, ${columns})
      SELECT 'COPY' || generate_series(1, 20000), ${columns} FROM shipments WHERE id = $1`,

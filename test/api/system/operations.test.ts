@@ -9,7 +9,7 @@ import {
   systemEndpoints,
 } from '@tramo/domain';
 import {apiRouter} from '@tramo/server/app/apiRouter.ts';
-import {deleteExpiredRecords} from '@tramo/server/app/deleteExpiredRecords.ts';
+import {removeExpiredRecords} from '@tramo/server/app/removeExpiredRecords.ts';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
 import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
 import {
@@ -157,7 +157,7 @@ describe('the cleanup', () => {
       headers: {'Idempotency-Key': 'key-1'},
     });
 
-    await deleteExpiredRecords({
+    await removeExpiredRecords({
       ...server.dependencies,
       clock: {
         now: () => new Date(testClock.now().getTime() + dayCount * DAY_MS),

@@ -98,10 +98,23 @@ export function updateCompany(
   );
 }
 
-export function confirmDepot({db, companyId}: CompanyScope): Promise<void> {
+export function updateDepotConfirmation({
+  db,
+  companyId,
+}: CompanyScope): Promise<void> {
   return executeStatement(
     db,
     'UPDATE companies SET is_depot_confirmed = true WHERE id = $1',
     [companyId],
   );
+}
+
+/** Increments the counter, and returns the new route number. */
+export async function updateRouteCounter(scope: CompanyScope): Promise<number> {
+  const {lastRouteNumber} = await queryRow<{lastRouteNumber: number}>(
+    scope.db,
+    'UPDATE companies SET last_route_number = last_route_number + 1 WHERE id = $1 RETURNING last_route_number',
+    [scope.companyId],
+  );
+  return lastRouteNumber;
 }

@@ -1,6 +1,10 @@
 import type {Company, CompanySettings} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {confirmDepot, getCompany, updateCompany} from './companyQueries.ts';
+import {
+  updateDepotConfirmation,
+  getCompany,
+  updateCompany,
+} from './companyQueries.ts';
 
 export async function editCompany(
   context: CommandContext,
@@ -10,7 +14,7 @@ export async function editCompany(
   const company = await getCompany(context, context.now);
   await updateCompany(context, {...company, ...changes});
   if (changes.homeDepot) {
-    await confirmDepot(context);
+    await updateDepotConfirmation(context);
   }
   context.publishChange({type: 'settings_changed'});
   return getCompany(context, context.now);

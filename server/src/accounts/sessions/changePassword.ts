@@ -1,6 +1,7 @@
 import {DomainError, type PasswordChange, type User} from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import {runCommand} from '../../platform/db/runCommand.ts';
+import {getUser} from '../users/userQueries.ts';
 import {lockCredentials} from './accountQueries.ts';
 import {hashPassword} from './passwords.ts';
 import {replacePassword} from './replacePassword.ts';
@@ -11,9 +12,9 @@ export async function changePassword(
   {currentPassword, newPassword, refreshToken}: PasswordChange,
   clientAddress: string,
 ): Promise<User> {
-  const {dependencies, user} = context;
+  const user = await getUser(context, context.actor.id);
   const match = await verifyCredentials(
-    dependencies,
+    context.dependencies,
     {email: user.email, password: currentPassword},
     clientAddress,
   );

@@ -6,7 +6,6 @@ import type {Database} from '../../platform/db/query.ts';
 import {signAccessToken} from './accessTokens.ts';
 import {getActiveAccount} from './authenticateUser.ts';
 import {
-  deleteExpiredRefreshTokens,
   insertRefreshToken,
   type RefreshTokenRecord,
 } from './refreshTokenQueries.ts';
@@ -31,7 +30,6 @@ export async function issueSession(
   );
 
   const refreshToken = randomBytes(32).toString('base64url');
-  await deleteExpiredRefreshTokens(db, userId, now);
   await insertRefreshToken(
     db,
     {

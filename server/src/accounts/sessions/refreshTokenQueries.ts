@@ -88,12 +88,11 @@ export function deleteUserRefreshTokens(
 
 export function deleteExpiredRefreshTokens(
   db: Database,
-  userId: string,
   now: Date,
 ): Promise<void> {
   return executeStatement(
     db,
-    'DELETE FROM refresh_tokens WHERE user_id = $1 AND expires_at <= $2',
-    [userId, now],
+    'DELETE FROM refresh_tokens WHERE expires_at <= $1',
+    [now],
   );
 }

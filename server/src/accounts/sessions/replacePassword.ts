@@ -3,7 +3,7 @@ import {computeSha256} from '../../platform/computeSha256.ts';
 import type {Database} from '../../platform/db/query.ts';
 import {updatePasswordHash} from './accountQueries.ts';
 import {deleteUserRefreshTokens} from './refreshTokenQueries.ts';
-import {clearSignInFailures} from './signInFailures.ts';
+import {deleteSignInFailures} from './signInFailureQueries.ts';
 
 /**
  * Stores a password, lifts the user's rate limit, and revokes every session but that of
@@ -21,5 +21,5 @@ export async function replacePassword(
     id,
     keptRefreshToken && computeSha256(keptRefreshToken),
   );
-  await clearSignInFailures(db, email);
+  await deleteSignInFailures(db, email);
 }

@@ -5,9 +5,9 @@ import {findCredentials, type StoredCredentials} from './accountQueries.ts';
 import {MAX_CONCURRENT_HASH_COUNT, verifyPassword} from './passwords.ts';
 import {
   assertAttemptIsAllowed,
-  clearSignInFailures,
-  recordSignInFailure,
-} from './signInFailures.ts';
+  deleteSignInFailures,
+  insertSignInFailure,
+} from './signInFailureQueries.ts';
 
 // Attempts queue before the rate limit check. Otherwise a parallel burst of guesses would all
 // pass the check before the first failure is recorded.
@@ -25,10 +25,10 @@ export function verifyCredentials(
 
     const credentials = await findCredentials(pool, email);
     if (!(await verifyPassword(credentials?.passwordHash, password))) {
-      await recordSignInFailure(pool, attempt);
+      await insertSignInFailure(pool, attempt);
       return undefined;
     }
-    await clearSignInFailures(pool, email, clientAddress);
+    await deleteSignInFailures(pool, email, clientAddress);
     return credentials;
   });
 }

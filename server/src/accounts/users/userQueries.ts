@@ -9,7 +9,10 @@ import {
 import pg from 'pg';
 import type {CompanyScope} from '../../platform/context.ts';
 import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
-import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {
+  deleteIfUnreferenced,
+  queryRecord,
+} from '../../platform/db/queryRecord.ts';
 
 export const USER_COLUMNS = `
   id, company_id, name, email, role, phone, active,
@@ -114,4 +117,8 @@ export function updateUser(
      RETURNING ${USER_COLUMNS}`,
     [companyId, user.id, ...listColumnValues(user)],
   ).catch((error: unknown) => rethrowEmailConflict(error, user.email));
+}
+
+export function deleteUser(scope: CompanyScope, id: string): Promise<boolean> {
+  return deleteIfUnreferenced(scope, 'users', id);
 }

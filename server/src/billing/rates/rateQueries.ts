@@ -1,10 +1,15 @@
-import type {Page, Rate, RateQuery} from '@tramo/domain';
+import type {Page, Rate, RateCopy, RateQuery} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
+import {
+  createPage,
+  executeStatement,
+  queryRow,
+  queryRows,
+} from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 
 /** An amount has two decimals, or as many more as it needs. */
-export const RATE_COLUMNS = `
+const RATE_COLUMNS = `
   id, party_type, party_id, unit, round(amount, greatest(2, min_scale(amount)))::text AS amount,
   currency, effective_from, effective_to`;
 
@@ -76,5 +81,39 @@ export function deleteRate(scope: CompanyScope, rateId: string): Promise<Rate> {
     'rate',
     rateId,
     `DELETE FROM rates WHERE company_id = $1 AND id = $2 RETURNING ${RATE_COLUMNS}`,
+  );
+}
+
+/** Removes the part of the targets' rates that applies from `effectiveFrom`; without that date, all of it. */
+export async function deleteTargetRates(
+  {db, companyId}: CompanyScope,
+  {targetPartyIds, effectiveFrom}: RateCopy,
+): Promise<void> {
+  const values = [companyId, targetPartyIds, effectiveFrom];
+  await executeStatement(
+    db,
+    'DELETE FROM rates WHERE company_id = $1 AND party_id = ANY($2) AND ($3::date IS NULL OR effective_from >= $3)',
+    values,
+  );
+  await executeStatement(
+    db,
+    'UPDATE rates SET effective_to = least(effective_to, $3::date - 1) WHERE company_id = $1 AND party_id = ANY($2)',
+    values,
+  );
+}
+
+export function insertRateCopies(
+  {db, companyId}: CompanyScope,
+  {partyId, targetPartyIds, effectiveFrom}: RateCopy,
+): Promise<Rate[]> {
+  return queryRows(
+    db,
+    `INSERT INTO rates (company_id, party_type, party_id, unit, amount, currency, effective_from, effective_to)
+     SELECT DISTINCT company_id, party_type, target_id, unit, amount, currency,
+            greatest(effective_from, $4::date), effective_to
+     FROM rates, unnest($3::uuid[]) AS target_id
+     WHERE company_id = $1 AND party_id = $2 AND (effective_to < $4) IS NOT TRUE
+     RETURNING ${RATE_COLUMNS}`,
+    [companyId, partyId, targetPartyIds, effectiveFrom],
   );
 }

@@ -6,7 +6,7 @@ import {
 import {copyRates} from './copyRates.ts';
 import {listRatedParties} from './listRatedParties.ts';
 import {deleteRate, getRate, listRates} from './rateQueries.ts';
-import {addRateVersion, createRate, updateRate} from './saveRate.ts';
+import {addRateVersion, createRate, editRate} from './saveRate.ts';
 
 export const rateRouter = [
   handleEndpoint(rateEndpoints.listParties, async context => ({
@@ -30,7 +30,7 @@ export const rateRouter = [
   })),
 
   handleCommand(rateEndpoints.update, (context, {params, body}) =>
-    updateRate(context, params.id, body),
+    editRate(context, params.id, body),
   ),
 
   handleCommand(rateEndpoints.addVersion, (context, {params, body}) =>

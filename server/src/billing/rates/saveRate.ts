@@ -37,7 +37,7 @@ export async function createRate(
 }
 
 /** Replaces the row, so that the rate is validated against the party's other rates only. */
-export async function updateRate(
+export async function editRate(
   context: CommandContext,
   rateId: string,
   changes: RateChanges,
@@ -52,7 +52,7 @@ export async function addRateVersion(
   version: RateVersion,
 ): Promise<Rate> {
   const rate = await getRate(context, rateId);
-  await updateRate(context, rateId, {
+  await editRate(context, rateId, {
     effectiveTo: getSupersededRateEnd(rate, version),
   });
   return createRate(context, {...rate, ...version});

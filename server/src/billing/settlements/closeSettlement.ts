@@ -10,7 +10,7 @@ import type {CommandContext, CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
   queryRow,
-  queryRowsUnprepared,
+  queryFilteredRows,
 } from '../../platform/db/query.ts';
 import {computeDrafts} from './computeDrafts.ts';
 import {buildDraftWorkCondition} from './draftSql.ts';
@@ -65,7 +65,7 @@ async function recordSettledWork(
   {db, companyId}: CompanyScope,
   {id, partyId, periodFrom, periodTo}: Settlement,
 ): Promise<void> {
-  await queryRowsUnprepared(
+  await queryFilteredRows(
     db,
     `WITH work AS (
        DELETE FROM unsettled_work WHERE ${buildDraftWorkCondition('$2', '$3', '$4')} RETURNING ${COPIED_WORK_COLUMNS}
@@ -84,13 +84,13 @@ async function recordSettledUnits(
   {id, partyId}: Settlement,
   {addedUnits, reversedUnits}: SharedUnitChanges,
 ): Promise<void> {
-  await queryRowsUnprepared(
+  await queryFilteredRows(
     db,
     `DELETE FROM settled_units
      WHERE company_id = $1 AND party_id = $2 AND (date, key) IN (SELECT * FROM unnest($3::date[], $4::text[]))`,
     [companyId, partyId, ...getUnitColumns(reversedUnits)],
   );
-  await queryRowsUnprepared(
+  await queryFilteredRows(
     db,
     `INSERT INTO settled_units (company_id, settlement_id, party_id, date, key)
      SELECT $1, $2, $3, * FROM unnest($4::date[], $5::text[])`,

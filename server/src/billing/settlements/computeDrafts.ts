@@ -8,7 +8,7 @@ import {
   type SharedUnitChanges,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
-import {queryRowsUnprepared} from '../../platform/db/query.ts';
+import {queryFilteredRows} from '../../platform/db/query.ts';
 import {SELECT_PARTIES} from '../rates/partyQueries.ts';
 import {DRAFTS, getDraftValues} from './draftSql.ts';
 import {loadLedgers} from './loadLedgers.ts';
@@ -27,7 +27,7 @@ function listDraftStatuses(
   {db, companyId}: CompanyScope,
   drafts: DraftTerms[],
 ): Promise<DraftStatus[]> {
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `WITH open_route AS MATERIALIZED (
        SELECT date, driver_id || ARRAY(

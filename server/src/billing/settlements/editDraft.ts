@@ -13,10 +13,10 @@ import {runCommand} from '../../platform/db/runCommand.ts';
 import {getParty} from '../rates/partyQueries.ts';
 import {getSettlement} from './readSettlements.ts';
 import {
-  deleteDraftRow,
+  deleteDraft,
   getSettlementRow,
   insertDraft,
-  updateDraftRow,
+  updateDraft,
   type DraftTerms,
 } from './settlementQueries.ts';
 
@@ -43,7 +43,7 @@ export function createDraft(
   });
 }
 
-export function updateDraft(
+export function editDraft(
   context: RequestContext,
   settlementId: string,
   getChanges: (draft: DraftTerms) => Partial<DraftTerms>,
@@ -54,7 +54,7 @@ export function updateDraft(
     const draft = {...row, ...getChanges(row)};
     assertDateOrder(draft.periodFrom, draft.periodTo);
     assertAdjustmentLimit(draft.adjustments);
-    await updateDraftRow(commandContext, draft);
+    await updateDraft(commandContext, draft);
     return settlementId;
   });
 }
@@ -64,17 +64,17 @@ export function addAdjustment(
   settlementId: string,
   adjustment: NewAdjustment,
 ): Promise<Settlement> {
-  return updateDraft(context, settlementId, ({adjustments}) => ({
+  return editDraft(context, settlementId, ({adjustments}) => ({
     adjustments: [...adjustments, {...adjustment, id: randomUUID()}],
   }));
 }
 
-export function deleteAdjustment(
+export function removeAdjustment(
   context: RequestContext,
   settlementId: string,
   adjustmentId: string,
 ): Promise<Settlement> {
-  return updateDraft(context, settlementId, ({adjustments}) => {
+  return editDraft(context, settlementId, ({adjustments}) => {
     const adjustment = requireRecord(
       adjustments.find(({id}) => id === adjustmentId),
       'adjustment',
@@ -84,14 +84,14 @@ export function deleteAdjustment(
   });
 }
 
-export async function deleteDraft(
+export async function removeDraft(
   context: CommandContext,
   settlementId: string,
 ): Promise<Settlement> {
   const settlement = await getSettlement(context, settlementId);
   assertSettlementIsDraft(settlement);
 
-  await deleteDraftRow(context, settlementId);
+  await deleteDraft(context, settlementId);
   context.publishChange({type: 'settlements_changed'});
   return settlement;
 }

@@ -9,7 +9,7 @@ import {
   type Period,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
-import {queryRowsUnprepared} from '../../platform/db/query.ts';
+import {queryFilteredRows} from '../../platform/db/query.ts';
 import {SELECT_PARTIES} from '../rates/partyQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
 
@@ -20,7 +20,7 @@ interface OpenParty extends PartyKey, PartyProgress {
 
 /** An inactive party is listed for as long as it has something to settle. */
 function listOpenParties({db, companyId}: CompanyScope): Promise<OpenParty[]> {
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT party.*, first_unsettled_date, draft.id AS draft_id, coalesce(adjustments, '[]') AS adjustments,
             EXISTS (

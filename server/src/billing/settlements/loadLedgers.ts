@@ -6,7 +6,7 @@ import {
   type SettlementLine,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {extractColumns, queryRowsUnprepared} from '../../platform/db/query.ts';
+import {extractColumns, queryFilteredRows} from '../../platform/db/query.ts';
 import {listPartyRates} from '../rates/rateQueries.ts';
 import {buildDraftWorkCondition, DRAFTS, getDraftValues} from './draftSql.ts';
 
@@ -33,7 +33,7 @@ function listUnsettledWork(
   drafts: NewSettlement[],
   addressRatedPartyIds: string[],
 ): Promise<(DraftWork & {isLate: boolean})[]> {
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT index, totals.party_id, date, route_id, is_late, reversed_number, stop_count, box_count,
             weight_lb::text, volume_ft3::text,
@@ -54,7 +54,7 @@ function listRemainingWork(
   {db, companyId}: CompanyScope,
   voidedWork: DraftWork[],
 ): Promise<DraftWork[]> {
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT index, work.party_id, work.date, route_id, reversed_number, count(*) AS stop_count, sum(box_count) AS box_count,
             sum(weight_lb)::text AS weight_lb, sum(volume_ft3)::text AS volume_ft3, ${ADDRESSES_SQL} AS addresses
@@ -72,7 +72,7 @@ function listSettledUnits(
   {db, companyId}: CompanyScope,
   lateWork: DraftWork[],
 ): Promise<{index: number; key: string; number: string}[]> {
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT index, key, number
      FROM ${WORK_DATES}
@@ -87,7 +87,7 @@ function listSettledLines(
   {db, companyId}: CompanyScope,
   voidedWork: DraftWork[],
 ): Promise<{number: string; lines: SettlementLine[]}[]> {
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT number, lines
      FROM settlements

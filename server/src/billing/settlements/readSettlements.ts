@@ -1,5 +1,6 @@
 import {
   getElement,
+  getScopedDriverId,
   requireRecord,
   type Page,
   type Settlement,
@@ -35,10 +36,10 @@ export async function getSettlement(
   context: RequestContext,
   settlementId: string,
 ): Promise<Settlement> {
-  const {id, role} = context.user;
+  const driverId = getScopedDriverId(context.accessScope);
   const row = await getSettlementRow(context, settlementId);
   const isVisible =
-    role !== 'driver' || (row.partyId === id && row.state === 'closed');
+    driverId === null || (row.partyId === driverId && row.state === 'closed');
   requireRecord(isVisible ? row : undefined, 'settlement', settlementId);
   return getElement(await buildSettlements(context, [row]), 0);
 }
@@ -47,10 +48,10 @@ export async function listSettlements(
   context: RequestContext,
   query: SettlementQuery,
 ): Promise<Page<Settlement>> {
-  const {id, role} = context.user;
+  const driverId = getScopedDriverId(context.accessScope);
   const {items, nextCursor} = await listSettlementRows(
     context,
-    role === 'driver' ? {...query, partyId: id, state: 'closed'} : query,
+    driverId ? {...query, partyId: driverId, state: 'closed'} : query,
   );
   return {items: await buildSettlements(context, items), nextCursor};
 }

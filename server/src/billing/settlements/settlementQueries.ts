@@ -73,7 +73,7 @@ export function insertDraft(
   );
 }
 
-export function updateDraftRow(
+export function updateDraft(
   {db, companyId}: CompanyScope,
   {id, periodFrom, periodTo, adjustments}: SettlementRow,
 ): Promise<void> {
@@ -84,7 +84,7 @@ export function updateDraftRow(
   );
 }
 
-export function deleteDraftRow(
+export function deleteDraft(
   {db, companyId}: CompanyScope,
   settlementId: string,
 ): Promise<void> {

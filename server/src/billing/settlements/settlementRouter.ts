@@ -12,9 +12,9 @@ import {
 import {
   addAdjustment,
   createDraft,
-  deleteAdjustment,
-  deleteDraft,
-  updateDraft,
+  removeAdjustment,
+  removeDraft,
+  editDraft,
 } from './editDraft.ts';
 import {listPartyBalances} from './listPartyBalances.ts';
 import {getSettlement, listSettlements} from './readSettlements.ts';
@@ -60,7 +60,7 @@ export const settlementRouter = [
   ),
 
   handleEndpoint(settlementEndpoints.update, (context, {params, body}) =>
-    updateDraft(context, params.id, () => body),
+    editDraft(context, params.id, () => body),
   ),
 
   handleEndpoint(settlementEndpoints.addAdjustment, (context, {params, body}) =>
@@ -68,11 +68,11 @@ export const settlementRouter = [
   ),
 
   handleEndpoint(settlementEndpoints.deleteAdjustment, (context, {params}) =>
-    deleteAdjustment(context, params.id, params.adjustmentId),
+    removeAdjustment(context, params.id, params.adjustmentId),
   ),
 
   handleCommand(settlementEndpoints.delete, (context, {params}) =>
-    deleteDraft(context, params.id),
+    removeDraft(context, params.id),
   ),
 
   handleCommand(settlementEndpoints.close, (context, {params, body}) =>

@@ -6,7 +6,7 @@ import type {
   WorkKind,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {queryRowsUnprepared} from '../../platform/db/query.ts';
+import {queryFilteredRows} from '../../platform/db/query.ts';
 import {buildDraftWorkCondition} from './draftSql.ts';
 
 export interface SettlementDay {
@@ -45,7 +45,7 @@ export function listSettlementStops(
 ): Promise<SettlementStop[]> {
   const {source, values} = buildWorkSource(companyId, settlement);
   const {kind, dateFrom, dateTo, reversedNumber, cursor, limit} = query;
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT proof_id AS id, kind, date, shipment_id, tracking_code, recipient_name, address_text,
             box_count, weight_lb, volume_ft3,
@@ -68,7 +68,7 @@ export function listSettlementDays(
   settlement: Settlement,
 ): Promise<SettlementDay[]> {
   const {source, values} = buildWorkSource(companyId, settlement);
-  return queryRowsUnprepared(
+  return queryFilteredRows(
     db,
     `SELECT kind, date, count(DISTINCT route_id) AS route_count, count(*) AS stop_count,
             sum(box_count) AS box_count, sum(weight_lb) AS weight_lb, sum(volume_ft3) AS volume_ft3

@@ -1,5 +1,4 @@
-import {foldText} from '@tramo/domain';
-import type {Address} from '../createGeocoder.ts';
+import {foldText, type Address} from '@tramo/domain';
 
 const POSTAL_CODE_LENGTH = 5;
 const FIVE_DIGIT_PATTERN = /(?:\bc\.?p\.?:? ?)?\b(\d{5})(?:-\d{4})?\b/g;

@@ -3,7 +3,7 @@ import type {RequestContext} from '../../platform/context.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
 import {getBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
-import {renderLabelsTask} from './renderLabels.ts';
+import renderLabelsTask from './renderLabels.ts';
 
 /** Returns a PDF with one page per box, in the order of `boxIds`. */
 export async function createLabelFile(

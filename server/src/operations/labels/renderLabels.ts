@@ -168,4 +168,4 @@ export function renderLabels({
   });
 }
 
-export const renderLabelsTask = defineWorkerTask(import.meta.url, renderLabels);
+export default defineWorkerTask(import.meta.url, renderLabels);

@@ -13,7 +13,7 @@ interface MediaRecord {
 export async function getMedia(
   {db, companyId}: CompanyScope,
   mediaId: string,
-  uploaderId?: string,
+  uploaderId: string | null,
 ): Promise<MediaRecord> {
   const media = await queryOptionalRow<MediaRecord>(
     db,
@@ -31,7 +31,7 @@ export async function assertUserUploadedMedia(
   mediaUrl: string | null,
 ): Promise<void> {
   if (mediaUrl) {
-    await getMedia(context, getMediaId(mediaUrl), context.user.id);
+    await getMedia(context, getMediaId(mediaUrl), context.actor.id);
   }
 }
 

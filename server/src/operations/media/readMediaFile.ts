@@ -1,4 +1,4 @@
-import {getDriverScope} from '@tramo/domain';
+import {getScopedDriverId} from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
 import {getMedia} from './mediaQueries.ts';
@@ -8,11 +8,11 @@ export async function readMediaFile(
   context: RequestContext,
   mediaId: string,
 ): Promise<FileResult> {
-  const {user, companyId, dependencies} = context;
+  const {accessScope, companyId, dependencies} = context;
   const {mediaType, sha256} = await getMedia(
     context,
     mediaId,
-    getDriverScope(user),
+    getScopedDriverId(accessScope),
   );
   return {
     name: mediaId,

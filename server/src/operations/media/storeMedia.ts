@@ -12,7 +12,7 @@ export async function storeMedia(
 ): Promise<void> {
   const media = {
     id: mediaId,
-    uploaderId: context.user.id,
+    uploaderId: context.actor.id,
     mediaType: await detectImageType(bytes),
     sha256: computeSha256(bytes),
   };
@@ -23,7 +23,7 @@ export async function storeMedia(
   );
   await insertMedia(context, media);
 
-  const storedMedia = await getMedia(context, mediaId);
+  const storedMedia = await getMedia(context, mediaId, null);
   if (
     storedMedia.sha256 !== media.sha256 ||
     storedMedia.uploaderId !== media.uploaderId

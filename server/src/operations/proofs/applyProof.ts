@@ -9,7 +9,7 @@ import {
 import type {CommandContext} from '../../platform/context.ts';
 import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {recountAttempts} from '../../shipments/recountAttempts.ts';
+import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
@@ -32,7 +32,7 @@ export async function applyProof(
     await saveProofEffects(context, proof, stop, route);
   }
   if (proof.kind === 'failed' && isReturnComplete(stop)) {
-    await recountAttempts(context, [stop.shipmentId]);
+    await updateAttemptCounts(context, [stop.shipmentId]);
   }
   publishRouteChange(context, route);
 }
@@ -58,7 +58,11 @@ async function applyPickup(
   }
   const shipment = await addExtraBoxes(context, stop.shipment, pickedBoxes);
   await saveProofEffects(context, proof, {...stop, shipment}, route);
-  await bindBoxCodes(context, listCodeBindings(shipment, pickedBoxes));
+  await bindBoxCodes(
+    context,
+    shipment.id,
+    listCodeBindings(shipment, pickedBoxes),
+  );
   await receiveCompletePickup(context, shipment.id);
 }
 

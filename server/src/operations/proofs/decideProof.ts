@@ -4,7 +4,7 @@ import {
   type Proof,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';

@@ -1,8 +1,11 @@
 import {
   getMediaId,
+  getScopedDriverId,
+  type Address,
   type Page,
   type Proof,
   type ProofConflicts,
+  type ProofPosition,
   type ProofQuery,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
@@ -12,7 +15,7 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
-  queryRowsUnprepared,
+  queryFilteredRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 
@@ -38,11 +41,11 @@ export function getProof(scope: CompanyScope, proofId: string): Promise<Proof> {
 }
 
 export async function listProofs(
-  {db, companyId}: CompanyScope,
+  {db, companyId, accessScope}: RequestContext,
   {shipmentId, routeId, cursor, limit}: ProofQuery,
-  authorId?: string,
 ): Promise<Page<Proof>> {
-  const rows = await queryRowsUnprepared<Proof>(
+  const authorId = getScopedDriverId(accessScope);
+  const rows = await queryFilteredRows<Proof>(
     db,
     `${SELECT_PROOFS}
        AND ($2::uuid IS NULL OR proofs.shipment_id = $2)
@@ -108,9 +111,28 @@ export function getProofConflicts(
   );
 }
 
+/** Returns where a driver last completed a stop at the address. A failure can be recorded from anywhere, so it does not count. */
+export function findProofPosition(
+  {db, companyId}: CompanyScope,
+  {addressText, postalCode}: Address,
+): Promise<ProofPosition | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT to_lat_lng(proofs.lat, proofs.lng) AS point, at
+     FROM shipments
+     JOIN proofs ON proofs.company_id = $1 AND shipment_id = shipments.id
+     WHERE shipments.company_id = $1 AND NOT is_open
+       AND get_address_key(address_text, postal_code) = get_address_key($2, $3)
+       AND status = 'applied' AND kind <> 'failed' AND proofs.lat IS NOT NULL
+     ORDER BY uploaded_at DESC
+     LIMIT 1`,
+    [companyId, addressText, postalCode],
+  );
+}
+
 /** An office proof has no `requestHash`. */
 export function insertProof(
-  {db, companyId, user, now}: RequestContext,
+  {db, companyId, actor, now}: RequestContext,
   proof: Pick<
     Proof,
     | 'id'
@@ -135,7 +157,7 @@ export function insertProof(
              $21, $22, $23, $24, $25)`,
     [
       companyId,
-      user.id,
+      actor.id,
       now,
       requestHash,
       proof.id,

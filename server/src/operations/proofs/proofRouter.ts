@@ -1,4 +1,4 @@
-import {getDriverScope, proofEndpoints} from '@tramo/domain';
+import {proofEndpoints} from '@tramo/domain';
 import {
   handleCommand,
   handleEndpoint,
@@ -12,7 +12,7 @@ import {voidProof} from './voidProof.ts';
 
 export const proofRouter = [
   handleEndpoint(proofEndpoints.list, (context, {query}) =>
-    listProofs(context, query, getDriverScope(context.user)),
+    listProofs(context, query),
   ),
 
   handleEndpoint(proofEndpoints.getPdf, (context, {params, query}) =>

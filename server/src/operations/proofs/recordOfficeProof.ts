@@ -5,31 +5,14 @@ import {
   getSuccessKind,
   type OfficeProof,
   type Proof,
-  type Stop,
 } from '@tramo/domain';
-import type {CommandContext, RequestContext} from '../../platform/context.ts';
-import {queryRow} from '../../platform/db/query.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import type {CommandContext} from '../../platform/context.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
-import {getStop} from '../routes/stops/stopQueries.ts';
+import {getLatestDispatchedStop} from '../routes/stops/stopQueries.ts';
 import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
 import {applyProof} from './applyProof.ts';
 import {getProof, insertProof} from './proofQueries.ts';
-
-async function getLatestDispatchedStop(
-  context: RequestContext,
-  shipmentId: string,
-): Promise<Stop> {
-  const {id} = await queryRow<{id: string}>(
-    context.db,
-    `SELECT id FROM stops
-     WHERE company_id = $1 AND shipment_id = $2 AND dispatched_at IS NOT NULL
-     ORDER BY state = 'pending' DESC, dispatched_at DESC
-     LIMIT 1`,
-    [context.companyId, shipmentId],
-  );
-  return getStop(context, id);
-}
 
 export async function recordOfficeProof(
   context: CommandContext,

@@ -1,4 +1,6 @@
 import {
+  assertRouteIsVisible,
+  createRecord,
   decideProofOutcome,
   DomainError,
   type NewProof,
@@ -6,10 +8,9 @@ import {
 } from '@tramo/domain';
 import {computeSha256} from '../../platform/computeSha256.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
-import {assertRouteIsVisible} from '../routes/routeAccess.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop} from '../routes/stops/stopQueries.ts';
 import {applyProof} from './applyProof.ts';
@@ -20,14 +21,32 @@ import {
   insertProof,
 } from './proofQueries.ts';
 
+/** Stored hashes cover these fields in this order. Append a new field only if it is optional and has no default. */
+const HASHED_FIELDS: (keyof NewProof)[] = [
+  'id',
+  'stopId',
+  'kind',
+  'at',
+  'lat',
+  'lng',
+  'accuracyM',
+  'receiverName',
+  'photoUrl',
+  'signatureUrl',
+  'reason',
+  'note',
+  'overridden',
+  'requestReview',
+  'pickedBoxes',
+];
+
 /** Stores a driver's proof once. A retry returns the stored proof with its current status. */
 export async function recordProof(
   context: CommandContext,
   newProof: NewProof,
 ): Promise<Proof> {
-  const requestHash = computeSha256(
-    JSON.stringify([context.user.id, newProof]),
-  );
+  const fields = createRecord(HASHED_FIELDS, name => newProof[name]);
+  const requestHash = computeSha256(JSON.stringify([context.actor.id, fields]));
   const storedRequestHash = await findProofRequestHash(context, newProof.id);
   if (storedRequestHash === undefined) {
     await storeProof(context, newProof, requestHash);
@@ -47,7 +66,7 @@ async function storeProof(
 ): Promise<void> {
   const stop = await getStop(context, newProof.stopId);
   const route = await getRouteSummary(context, stop.routeId);
-  assertRouteIsVisible(context.user, route);
+  assertRouteIsVisible(context.accessScope, route);
   const conflicts = await getProofConflicts(context, stop.id);
   const proof = {
     ...newProof,

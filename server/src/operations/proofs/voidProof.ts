@@ -1,14 +1,12 @@
 import {
   assertProofCanBeVoided,
   getVoidEffects,
+  type NewShipmentEvent,
   type Proof,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {
-  appendShipmentEvents,
-  type NewShipmentEvent,
-} from '../../shipments/shipmentEvents.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';

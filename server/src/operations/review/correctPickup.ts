@@ -8,13 +8,12 @@ import {
 } from '@tramo/domain';
 import {isShipmentSettled} from '../../billing/settlements/isShipmentSettled.ts';
 import type {CommandContext, CompanyScope} from '../../platform/context.ts';
-import {executeStatement} from '../../platform/db/query.ts';
 import {
   listBoxesOfShipments,
   updateBoxes,
 } from '../../shipments/boxes/boxQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {receiveCompletePickup} from '../proofs/pickupBoxes.ts';
 import {updateBoxReview} from '../proofs/proofQueries.ts';
@@ -49,12 +48,7 @@ export async function correctPickup(
     listChangedFields(shipment, {weightLb, volumeFt3}),
   );
 
-  await correctBoxes(context, shipment, boxCount);
-  await executeStatement(
-    context.db,
-    'UPDATE shipments SET weight_lb = $3, volume_ft3 = $4 WHERE company_id = $1 AND id = $2',
-    [context.companyId, shipmentId, weightLb, volumeFt3],
-  );
+  await correctBoxes(context, {...shipment, weightLb, volumeFt3}, boxCount);
   await updateBoxReview(context, shipmentId, false);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'pickup_corrected',

@@ -9,8 +9,8 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {createShipment} from '../../shipments/createShipment.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {createShipment} from '../../shipments/createShipments.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';

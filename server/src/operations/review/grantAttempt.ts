@@ -1,8 +1,7 @@
 import type {ShipmentWithBoxes} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {executeStatement} from '../../platform/db/query.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
 import {assertShipmentIsInReview} from './reviewQueries.ts';
 
 /** Leaves exactly one attempt, also when the company has lowered `maxAttempts` since the last one. */
@@ -14,11 +13,7 @@ export async function grantAttempt(
   await assertShipmentIsInReview(context, shipmentId, ['max_attempts']);
 
   const extraAttempts = shipment.attempts + 1 - context.company.maxAttempts;
-  await executeStatement(
-    context.db,
-    'UPDATE shipments SET extra_attempts = $3 WHERE company_id = $1 AND id = $2',
-    [context.companyId, shipmentId, extraAttempts],
-  );
+  await updateShipment(context, {...shipment, extraAttempts});
   await appendShipmentEvents(context, [shipmentId], {type: 'attempt_granted'});
   return {...shipment, extraAttempts};
 }

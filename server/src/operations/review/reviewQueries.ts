@@ -14,17 +14,18 @@ import {
   queryRows,
 } from '../../platform/db/query.ts';
 import {
-  HAS_MISSING_BOX,
-  HAS_NO_ATTEMPT_LEFT,
-} from '../../shipments/holdConditions.ts';
+  buildNoAttemptLeftCondition,
+  MISSING_BOX_CONDITION,
+} from '../../shipments/shipmentConditions.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {listProofsOfShipments} from '../proofs/proofQueries.ts';
 
 /**
  * Items are derived from current states, so whichever command resolves one also removes it. Both
- * branches read partial indexes, which finished work is not in.
+ * branches read partial indexes, which finished work is not in. Each argument is an SQL expression.
  */
-const REVIEW_ITEMS = `(
+function buildReviewItems(maxAttempts: string, now: string): string {
+  return `(
   SELECT id, shipment_id, uploaded_at AS since,
          CASE status WHEN 'pending_review' THEN 'proof_pending_review' ELSE 'box_count_mismatch' END AS type
   FROM proofs
@@ -33,10 +34,10 @@ const REVIEW_ITEMS = `(
   SELECT * FROM (
     SELECT id, id AS shipment_id, state_changed_at,
            CASE
-             WHEN ${HAS_MISSING_BOX} THEN 'box_left_behind'
-             WHEN state IN ('manifested', 'received') AND ${HAS_NO_ATTEMPT_LEFT}
+             WHEN ${MISSING_BOX_CONDITION} THEN 'box_left_behind'
+             WHEN state IN ('manifested', 'received') AND ${buildNoAttemptLeftCondition(maxAttempts)}
                THEN 'max_attempts'
-             WHEN state_changed_at <= $3::timestamptz - interval '24 hours'
+             WHEN state_changed_at <= ${now}::timestamptz - interval '24 hours'
                THEN CASE state WHEN 'returned' THEN 'return_not_scanned' WHEN 'picked' THEN 'pickup_not_scanned' END
            END AS type
     FROM shipments
@@ -44,22 +45,17 @@ const REVIEW_ITEMS = `(
   ) open_shipments
   WHERE type IS NOT NULL
 ) items`;
-
-function getReviewParameters({
-  companyId,
-  company,
-  now,
-}: RequestContext): unknown[] {
-  return [companyId, company.maxAttempts, now];
 }
 
-export async function countReviewItems(
-  context: RequestContext,
-): Promise<number> {
+export async function countReviewItems({
+  db,
+  company,
+  now,
+}: RequestContext): Promise<number> {
   const {count} = await queryRow<{count: number}>(
-    context.db,
-    `SELECT count(*) FROM ${REVIEW_ITEMS}`,
-    getReviewParameters(context),
+    db,
+    `SELECT count(*) FROM ${buildReviewItems('$2', '$3')}`,
+    [company.id, company.maxAttempts, now],
   );
   return count;
 }
@@ -68,11 +64,12 @@ export async function listReviewItems(
   context: RequestContext,
   {shipmentId, cursor, limit}: ReviewQuery,
 ): Promise<Page<ReviewItem>> {
+  const {db, company, now} = context;
   // The cursor is looked up in the tables, so that it stays valid after its item is resolved.
   const rows = await queryRows<Omit<ReviewItem, 'shipment' | 'proofs'>>(
-    context.db,
+    db,
     `SELECT items.*
-     FROM ${REVIEW_ITEMS}
+     FROM ${buildReviewItems('$2', '$3')}
      JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
      WHERE ($4::uuid IS NULL OR shipment_id = $4)
        AND ($5::uuid IS NULL OR (creation_order, items.id) > (
@@ -80,7 +77,7 @@ export async function listReviewItems(
          WHERE company_id = $1 AND id = coalesce((SELECT shipment_id FROM proofs WHERE company_id = $1 AND id = $5), $5)))
      ORDER BY creation_order, items.id
      LIMIT $6 + 1`,
-    [...getReviewParameters(context), shipmentId, cursor, limit],
+    [company.id, company.maxAttempts, now, shipmentId, cursor, limit],
   );
   const shipmentIds = rows.map(row => row.shipmentId);
   const shipments = await getShipments(context, shipmentIds);
@@ -100,14 +97,14 @@ export async function listReviewItems(
 
 /** Throws when the shipment has no item of any of `types`, as after another manager's decision. */
 export async function assertShipmentIsInReview(
-  context: RequestContext,
+  {db, company, now}: RequestContext,
   shipmentId: string,
   types: ReviewItem['type'][],
 ): Promise<void> {
   const item = await queryOptionalRow(
-    context.db,
-    `SELECT id FROM ${REVIEW_ITEMS} WHERE shipment_id = $4 AND type = ANY($5)`,
-    [...getReviewParameters(context), shipmentId, types],
+    db,
+    `SELECT id FROM ${buildReviewItems('$2', '$3')} WHERE shipment_id = $4 AND type = ANY($5)`,
+    [company.id, company.maxAttempts, now, shipmentId, types],
   );
   if (!item) {
     throw new DomainError(

@@ -10,7 +10,7 @@ import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, getRouteSummary} from './routeQueries.ts';
-import {appendStops} from './stops/stopQueries.ts';
+import {insertStops} from './stops/stopQueries.ts';
 
 export async function addRouteStops(
   context: CommandContext,
@@ -27,7 +27,7 @@ export async function addRouteStops(
     context.company.maxAttempts,
   );
 
-  await appendStops(
+  await insertStops(
     context,
     routeId,
     shipmentIds.map(shipmentId => ({shipmentId, formerSeq: null})),

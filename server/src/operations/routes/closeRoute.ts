@@ -6,7 +6,7 @@ import {
   type Route,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {recountAttempts} from '../../shipments/recountAttempts.ts';
+import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, updateRouteState} from './routeQueries.ts';
@@ -48,7 +48,7 @@ async function returnFailedShipments(
   });
   // A delivery's attempt is counted at its return scan, which a pickup does not have.
   if (isPickup) {
-    await recountAttempts(
+    await updateAttemptCounts(
       context,
       shipments.map(shipment => shipment.id),
     );

@@ -1,10 +1,10 @@
 import {assertRouteState, getPendingStops, type Route} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {unloadBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {deleteLoadScans} from '../../shipments/boxes/boxQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, updateRouteState} from './routeQueries.ts';
-import {renumberStops} from './stops/stopQueries.ts';
+import {updateStopNumbers} from './stops/stopQueries.ts';
 
 export async function restartLoading(
   context: CommandContext,
@@ -14,7 +14,7 @@ export async function restartLoading(
   assertRouteState(route, ['loading']);
 
   const shipments = getPendingStops(route).map(stop => stop.shipment);
-  await unloadBoxes(
+  await deleteLoadScans(
     context,
     shipments.map(shipment => shipment.id),
   );
@@ -24,7 +24,7 @@ export async function restartLoading(
     'routed',
     {type: 'loading_restarted', route},
   );
-  await renumberStops(context, routeId);
+  await updateStopNumbers(context, routeId);
   await updateRouteState(context, routeId, 'draft');
   publishRouteChange(context, route);
   return getRoute(context, routeId);

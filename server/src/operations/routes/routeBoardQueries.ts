@@ -1,25 +1,15 @@
-import {
-  ROUTABLE_STATES,
-  type BoardZone,
-  type BoardZoneQuery,
-  type Page,
-  type PageQuery,
-  type PartShipment,
-  type Shipment,
+import type {
+  BoardZone,
+  BoardZoneQuery,
+  Page,
+  PageQuery,
+  PartShipment,
+  Shipment,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
-import {
-  HAS_MISSING_BOX,
-  HAS_NO_ATTEMPT_LEFT,
-} from '../../shipments/holdConditions.ts';
+import {buildRoutableCondition} from '../../shipments/shipmentConditions.ts';
 import {SELECT_SHIPMENTS} from '../../shipments/shipmentQueries.ts';
-
-/** Matches what `assertShipmentsAreRoutable` accepts, for company $1 with maxAttempts $2. */
-const IS_ROUTABLE = `
-  shipments.company_id = $1 AND is_open
-  AND ((type = 'delivery' AND state = '${ROUTABLE_STATES.delivery}') OR (type = 'pickup' AND state = '${ROUTABLE_STATES.pickup}'))
-  AND NOT ${HAS_NO_ATTEMPT_LEFT} AND NOT ${HAS_MISSING_BOX}`;
 
 /** Returns the zones by name, with the shipments that have no zone last. */
 export function listBoardZones(
@@ -36,7 +26,7 @@ export function listBoardZones(
               coalesce(sum(weight_lb) FILTER (WHERE service_date <= $3), 0) AS weight_lb,
               count(*) FILTER (WHERE service_date > $3) AS not_due_count
        FROM shipments
-       WHERE ${IS_ROUTABLE}
+       WHERE company_id = $1 AND ${buildRoutableCondition('$2')}
        GROUP BY type, zone_id
      ) totals
      LEFT JOIN zones ON zones.company_id = $1 AND zones.id = zone_id
@@ -65,7 +55,8 @@ export async function listRoutableShipments(
   const rows = await queryRows<Shipment>(
     db,
     `${SELECT_SHIPMENTS}
-     WHERE ${IS_ROUTABLE} AND type = $3 AND zone_id IS NOT DISTINCT FROM $4
+     WHERE shipments.company_id = $1 AND ${buildRoutableCondition('$2')}
+       AND type = $3 AND zone_id IS NOT DISTINCT FROM $4
        AND ($5::uuid IS NULL OR (service_date, shipments.creation_order) >
             (SELECT service_date, creation_order FROM shipments WHERE company_id = $1 AND id = $5))
      ORDER BY service_date, shipments.creation_order
@@ -84,7 +75,8 @@ export function listDueShipments(
     db,
     `SELECT id, zone_id, lat, lng, box_count, weight_lb
      FROM shipments
-     WHERE ${IS_ROUTABLE} AND type = $3 AND zone_id IS NOT DISTINCT FROM $4 AND service_date <= $5
+     WHERE shipments.company_id = $1 AND ${buildRoutableCondition('$2')}
+       AND type = $3 AND zone_id IS NOT DISTINCT FROM $4 AND service_date <= $5
      ORDER BY service_date, creation_order`,
     [company.id, company.maxAttempts, type, zoneId, date],
   );

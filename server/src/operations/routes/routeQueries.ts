@@ -1,4 +1,5 @@
 import {
+  getScopedDriverId,
   groupBy,
   type NewRoute,
   type Page,
@@ -7,13 +8,14 @@ import {
   type RouteState,
   type RouteSummary,
 } from '@tramo/domain';
+import {updateRouteCounter} from '../../accounts/companies/companyQueries.ts';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
   queryRow,
   queryRows,
-  queryRowsUnprepared,
+  queryFilteredRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 import {listStopsOfRoutes} from './stops/stopQueries.ts';
@@ -39,8 +41,10 @@ export const SELECT_ROUTE_SUMMARIES = `
   ) totals
   WHERE routes.company_id = $1`;
 
-/** Matches the routes of the date $2, and earlier ones that are still open. */
-export const IS_ROUTE_OF_TODAY = `(routes.date = $2::date OR (routes.date < $2::date AND routes.state <> 'closed'))`;
+/** Matches the routes of `today`, an SQL expression, and earlier ones that are still open. */
+export function buildRouteOfTodayCondition(today: string): string {
+  return `(routes.date = ${today}::date OR (routes.date < ${today}::date AND routes.state <> 'closed'))`;
+}
 
 export function getRouteSummary(
   scope: CompanyScope,
@@ -65,13 +69,15 @@ export async function getRoute(
 }
 
 export async function listRoutes(
-  {db, company}: RequestContext,
-  {scope, date, state, driverId, cursor, limit}: RouteQuery,
+  {db, company, accessScope}: RequestContext,
+  query: RouteQuery,
 ): Promise<Page<RouteSummary>> {
-  const rows = await queryRowsUnprepared<RouteSummary>(
+  const {scope, date, state, cursor, limit} = query;
+  const driverId = getScopedDriverId(accessScope) ?? query.driverId;
+  const rows = await queryFilteredRows<RouteSummary>(
     db,
     `${SELECT_ROUTE_SUMMARIES}
-       AND ($3::text IS NULL OR ${IS_ROUTE_OF_TODAY})
+       AND ($3::text IS NULL OR ${buildRouteOfTodayCondition('$2')})
        AND ($4::date IS NULL OR date = $4)
        AND ($5::text IS NULL OR routes.state = $5)
        AND ($6::uuid IS NULL OR driver_id = $6)
@@ -90,7 +96,7 @@ export async function listAssignedRoutes(
   const routes = await queryRows<RouteSummary>(
     context.db,
     `${SELECT_ROUTE_SUMMARIES} AND driver_id = $2 AND routes.state <> 'closed' ORDER BY date, number`,
-    [context.companyId, context.user.id],
+    [context.companyId, context.actor.id],
   );
   const stops = await listStopsOfRoutes(
     context,
@@ -104,19 +110,14 @@ export async function listAssignedRoutes(
 }
 
 /** Creates an empty draft with the company's next route number. */
-export function insertRoute(
-  {db, companyId}: CompanyScope,
+export async function insertRoute(
+  scope: CompanyScope,
   {driverId, date, type}: Omit<NewRoute, 'shipmentIds'>,
 ): Promise<Pick<RouteSummary, 'id' | 'number' | 'driverId'>> {
   return queryRow(
-    db,
-    `WITH counter AS (
-       UPDATE companies SET last_route_number = last_route_number + 1 WHERE id = $1 RETURNING last_route_number
-     )
-     INSERT INTO routes (company_id, number, driver_id, date, type)
-     SELECT $1, last_route_number, $2, $3, $4 FROM counter
-     RETURNING id, number, driver_id`,
-    [companyId, driverId, date, type],
+    scope.db,
+    'INSERT INTO routes (company_id, number, driver_id, date, type) VALUES ($1, $2, $3, $4, $5) RETURNING id, number, driver_id',
+    [scope.companyId, await updateRouteCounter(scope), driverId, date, type],
   );
 }
 
@@ -152,5 +153,17 @@ export function updateRouteAssignment(
     db,
     'UPDATE routes SET driver_id = $3, date = $4 WHERE company_id = $1 AND id = $2',
     [companyId, id, driverId, date],
+  );
+}
+
+/** The foreign key also deletes the route's stops. */
+export function deleteRoute(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM routes WHERE company_id = $1 AND id = $2',
+    [companyId, routeId],
   );
 }

@@ -1,5 +1,5 @@
 import {
-  getDriverScope,
+  assertRouteIsVisible,
   routeBoardEndpoints,
   routeEndpoints,
   splitIntoParts,
@@ -11,12 +11,12 @@ import {
 import {addRouteStops} from './addRouteStops.ts';
 import {closeRoute} from './closeRoute.ts';
 import {createRoute} from './createRoute.ts';
-import {deleteRoute} from './deleteRoute.ts';
 import {dispatchRoute} from './dispatchRoute.ts';
+import {editRoute} from './editRoute.ts';
+import {removeRoute} from './removeRoute.ts';
 import {removeRouteStop} from './removeRouteStop.ts';
 import {reorderRoute} from './reorderRoute.ts';
 import {restartLoading} from './restartLoading.ts';
-import {assertRouteIsVisible} from './routeAccess.ts';
 import {
   countReturnedShipments,
   listBoardZones,
@@ -26,7 +26,6 @@ import {
 import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
 import {listStops} from './stops/stopQueries.ts';
 import {transferStops} from './transferStops.ts';
-import {updateRoute} from './updateRoute.ts';
 
 export const routeRouter = [
   handleEndpoint(routeBoardEndpoints.get, async (context, {query}) => ({
@@ -43,10 +42,7 @@ export const routeRouter = [
   })),
 
   handleEndpoint(routeEndpoints.list, (context, {query}) =>
-    listRoutes(context, {
-      ...query,
-      driverId: getDriverScope(context.user) ?? query.driverId,
-    }),
+    listRoutes(context, query),
   ),
 
   handleEndpoint(routeEndpoints.listAssigned, async context => ({
@@ -55,7 +51,7 @@ export const routeRouter = [
 
   handleEndpoint(routeEndpoints.get, async (context, {params}) => {
     const route = await getRoute(context, params.id);
-    assertRouteIsVisible(context.user, route);
+    assertRouteIsVisible(context.accessScope, route);
     return route;
   }),
 
@@ -68,11 +64,11 @@ export const routeRouter = [
   ),
 
   handleCommand(routeEndpoints.update, (context, {params, body}) =>
-    updateRoute(context, params.id, body),
+    editRoute(context, params.id, body),
   ),
 
   handleCommand(routeEndpoints.delete, (context, {params}) =>
-    deleteRoute(context, params.id),
+    removeRoute(context, params.id),
   ),
 
   handleCommand(routeEndpoints.addStops, (context, {params, body}) =>

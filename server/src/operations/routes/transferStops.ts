@@ -8,7 +8,7 @@ import {
 } from '@tramo/domain';
 import {getUser} from '../../accounts/users/userQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {
   getRoute,
@@ -17,8 +17,8 @@ import {
   updateRouteState,
 } from './routeQueries.ts';
 import {
-  appendStops,
-  markStopsDispatched,
+  insertStops,
+  updateStopDispatch,
   updateStopStates,
 } from './stops/stopQueries.ts';
 
@@ -54,13 +54,13 @@ export async function transferStops(
     stops.map(stop => stop.id),
     'transferred',
   );
-  await appendStops(
+  await insertStops(
     context,
     target.id,
     stops.map(({shipmentId, seq}) => ({shipmentId, formerSeq: seq})),
   );
   const targetStops = getPendingStops(await getRoute(context, target.id));
-  await markStopsDispatched(
+  await updateStopDispatch(
     context,
     targetStops.filter(stop => !stop.dispatchedProofRules),
   );

@@ -17,12 +17,13 @@ export async function cancelShipment(
   const shipment = await getShipment(context, shipmentId);
   assertShipmentTransition(shipment, 'canceled');
   assertPermission(
-    context.user.role,
+    context.actor.role,
     getCancellationPermission(shipment, context.company.maxAttempts),
   );
 
   await cancelPendingStop(context, shipmentId);
   await transitionShipments(context, [shipment], 'canceled', {
+    type: 'canceled',
     details: cancellation,
   });
 }

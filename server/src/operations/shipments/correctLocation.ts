@@ -3,12 +3,11 @@ import {
   type LatLng,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import {saveLocationCorrection} from '../../geocoding/locationCorrections.ts';
+import {upsertLocationCorrection} from '../../geocoding/locationCorrectionQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {executeStatement} from '../../platform/db/query.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 
 export async function correctLocation(
@@ -19,16 +18,12 @@ export async function correctLocation(
   const shipment = await getShipment(context, shipmentId);
   assertLocationIsCorrectable(shipment);
 
-  await executeStatement(
-    context.db,
-    "UPDATE shipments SET lat = $3, lng = $4, precision = 'manual' WHERE company_id = $1 AND id = $2",
-    [context.companyId, shipmentId, point.lat, point.lng],
-  );
-  await saveLocationCorrection(context, shipment, point);
-  await rezoneShipments(context, [shipmentId]);
+  await updateShipment(context, {...shipment, ...point, precision: 'manual'});
+  await upsertLocationCorrection(context, shipment, point);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'location_corrected',
   });
+  await rezoneShipments(context, [shipmentId]);
 
   await publishPendingStopChange(context, shipmentId);
   return getShipment(context, shipmentId);

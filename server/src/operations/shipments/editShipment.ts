@@ -3,25 +3,19 @@ import {
   getAddressKey,
   getStateFromBoxes,
   listChangedFields,
-  type Shipment,
   type ShipmentChanges,
   type ShipmentLocation,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import {isShipmentSettled} from '../../billing/settlements/isShipmentSettled.ts';
-import type {
-  CommandContext,
-  CompanyScope,
-  RequestContext,
-} from '../../platform/context.ts';
-import {executeStatement} from '../../platform/db/query.ts';
+import type {CommandContext, RequestContext} from '../../platform/context.ts';
 import {getInstruction} from '../../settings/instructions/instructionQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
-import {updateSearchText} from '../../shipments/search/shipmentSearch.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {refreshSearchText} from '../../shipments/search/searchText.ts';
+import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 
@@ -66,18 +60,22 @@ export async function editShipment(
   }
 
   const editedShipment = {...shipment, ...changes};
-  await updateShipmentFields(context, editedShipment);
+  await updateShipment(context, editedShipment);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'edited',
     details: {fields: changedFields.join(',')},
   });
   if (changedFields.includes('boxCount')) {
-    await changeBoxCount(context, shipment, editedShipment.boxCount);
+    await changeBoxCount(
+      context,
+      {...editedShipment, boxCount: shipment.boxCount},
+      editedShipment.boxCount,
+    );
   }
   if (changes.precision) {
     await rezoneShipments(context, [shipmentId]);
   }
-  await updateSearchText(context, [shipmentId]);
+  await refreshSearchText(context, shipmentId);
 
   await publishPendingStopChange(context, shipmentId);
 }
@@ -92,33 +90,4 @@ async function changeBoxCount(
   if (nextState !== shipment.state) {
     await transitionShipments(context, [shipment], nextState);
   }
-}
-
-function updateShipmentFields(
-  {db, companyId}: CompanyScope,
-  shipment: Shipment,
-): Promise<void> {
-  return executeStatement(
-    db,
-    `UPDATE shipments
-     SET recipient_name = $3, phone = $4, address_text = $5, postal_code = $6, lat = $7, lng = $8, precision = $9,
-         notes = $10, instruction_id = $11, service_date = $12, weight_lb = $13, volume_ft3 = $14
-     WHERE company_id = $1 AND id = $2`,
-    [
-      companyId,
-      shipment.id,
-      shipment.recipientName,
-      shipment.phone,
-      shipment.addressText,
-      shipment.postalCode,
-      shipment.lat,
-      shipment.lng,
-      shipment.precision,
-      shipment.notes,
-      shipment.instructionId,
-      shipment.serviceDate,
-      shipment.weightLb,
-      shipment.volumeFt3,
-    ],
-  );
 }

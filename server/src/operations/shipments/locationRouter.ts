@@ -4,8 +4,8 @@ import {
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {findProofPosition} from '../proofs/proofQueries.ts';
 import {correctLocation} from './correctLocation.ts';
-import {findProofPosition} from './findProofPosition.ts';
 
 export const locationRouter = [
   handleCommand(locationEndpoints.correct, (context, {params, body}) =>

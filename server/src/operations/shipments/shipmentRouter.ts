@@ -4,7 +4,7 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
-import {createShipment} from '../../shipments/createShipment.ts';
+import {createShipment} from '../../shipments/createShipments.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {exportShipments} from '../../shipments/search/exportShipments.ts';
 import {listShipments} from '../../shipments/search/listShipments.ts';

@@ -1,14 +1,14 @@
 import {
   applyLoadScan,
   assertRouteCanLoad,
+  assertRouteIsVisible,
   type LoadScanResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {findScanMatch} from '../../shipments/scans/findScanMatch.ts';
+import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
-import {assertRouteIsVisible} from '../routes/routeAccess.ts';
 import {getRouteSummary, updateRouteState} from '../routes/routeQueries.ts';
 import {findPendingStop} from '../routes/stops/stopQueries.ts';
 
@@ -18,7 +18,7 @@ export async function loadBox(
   code: string,
 ): Promise<LoadScanResult> {
   const route = await getRouteSummary(context, routeId);
-  assertRouteIsVisible(context.user, route);
+  assertRouteIsVisible(context.accessScope, route);
   assertRouteCanLoad(route);
 
   const match = await findScanMatch(context, code);

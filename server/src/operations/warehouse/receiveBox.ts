@@ -6,9 +6,11 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {recountAttempts} from '../../shipments/recountAttempts.ts';
-import {appendShipmentEvents} from '../../shipments/shipmentEvents.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {
+  getShipment,
+  updateAttemptCounts,
+} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {failUnattemptedStops} from '../routes/stops/failUnattemptedStops.ts';
@@ -65,7 +67,7 @@ async function saveReturn(
   }
   await saveReceipt(context, {...shipment, state: 'returned'}, result);
   if (result.shipment.state === 'received') {
-    await recountAttempts(context, [shipment.id]);
+    await updateAttemptCounts(context, [shipment.id]);
   }
   return {...result, shipment: await getShipment(context, shipment.id)};
 }

@@ -9,7 +9,7 @@ import type {RequestContext} from '../../platform/context.ts';
 import {runCommand} from '../../platform/db/runCommand.ts';
 import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
 import {listBoxesOfShipments} from '../../shipments/boxes/boxQueries.ts';
-import {createShipment} from '../../shipments/createShipment.ts';
+import {createShipment} from '../../shipments/createShipments.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {receiveBox} from './receiveBox.ts';
@@ -30,6 +30,7 @@ export async function receiveUnmanifestedPackage(
       const boxes = await listBoxesOfShipments(commandContext, [shipmentId]);
       await bindBoxCodes(
         commandContext,
+        shipmentId,
         boxes.map(box => ({boxId: box.id, code: scannedCode})),
       );
     }

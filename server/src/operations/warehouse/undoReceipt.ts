@@ -1,11 +1,13 @@
-import {getElement, revertReceipt, type Box} from '@tramo/domain';
+import {
+  getElement,
+  revertReceipt,
+  type Box,
+  type NewShipmentEvent,
+} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {queryRow} from '../../platform/db/query.ts';
 import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {
-  appendShipmentEvents,
-  type NewShipmentEvent,
-} from '../../shipments/shipmentEvents.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 

@@ -5,15 +5,14 @@ import {
 } from '../../platform/http/endpointHandler.ts';
 import {listBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {setLabelsPrinted} from '../../shipments/boxes/setLabelsPrinted.ts';
-import {findScanMatch} from '../../shipments/scans/findScanMatch.ts';
+import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {createLabelFile} from '../labels/createLabelFile.ts';
-import {getLoadAudit} from './getLoadAudit.ts';
-import {getReceivingProgress} from './getReceivingProgress.ts';
-import {getReceivingSummary} from './getReceivingSummary.ts';
 import {leaveStopBehind} from './leaveStopBehind.ts';
+import {getLoadAudit} from './loadAuditQueries.ts';
 import {loadBox} from './loadBox.ts';
 import {receiveBox} from './receiveBox.ts';
 import {receiveUnmanifestedPackage} from './receiveUnmanifestedPackage.ts';
+import {getReceivingProgress, getReceivingSummary} from './receivingQueries.ts';
 import {undoReceipt} from './undoReceipt.ts';
 
 export const warehouseRouter = [

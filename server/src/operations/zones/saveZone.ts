@@ -1,7 +1,7 @@
 import {assertUserCanDrive, type Zone} from '@tramo/domain';
 import {getUser} from '../../accounts/users/userQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {assertNameIsUnique} from '../../settings/assertNameIsUnique.ts';
+import {assertNameIsUnique} from '../../settings/recordNameQueries.ts';
 import {upsertZone} from '../../settings/zones/zoneQueries.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 

@@ -4,8 +4,12 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
-import {deleteRecord} from '../../settings/deleteRecord.ts';
-import {getZone, listZones} from '../../settings/zones/zoneQueries.ts';
+import {removeRecord} from '../../settings/removeRecord.ts';
+import {
+  deleteZone,
+  getZone,
+  listZones,
+} from '../../settings/zones/zoneQueries.ts';
 import {saveZone} from './saveZone.ts';
 
 export const zoneRouter = [
@@ -28,6 +32,6 @@ export const zoneRouter = [
 
   handleCommand(zoneEndpoints.delete, async (context, {params}) => {
     const zone = await getZone(context, params.id);
-    return deleteRecord(context, 'zones', zone, saveZone);
+    return removeRecord(context, deleteZone, zone, saveZone);
   }),
 ];

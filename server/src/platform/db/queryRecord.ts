@@ -1,6 +1,7 @@
 import {requireRecord} from '@tramo/domain';
+import pg from 'pg';
 import type {CompanyScope} from '../context.ts';
-import {queryOptionalRow} from './query.ts';
+import {executeStatement, queryOptionalRow} from './query.ts';
 
 /** Runs a statement that takes the company as $1 and `id` as $2. Throws `not_found` when it returns no row. */
 export async function queryRecord<Row>(
@@ -14,4 +15,32 @@ export async function queryRecord<Row>(
     resource,
     id,
   );
+}
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+/** The foreign keys decide what is referenced, so a new table needs no change here. */
+export async function deleteIfUnreferenced(
+  {db, companyId}: CompanyScope,
+  table: string,
+  id: string,
+): Promise<boolean> {
+  await executeStatement(db, 'SAVEPOINT before_delete', []);
+  try {
+    await executeStatement(
+      db,
+      `DELETE FROM ${table} WHERE company_id = $1 AND id = $2`,
+      [companyId, id],
+    );
+    return true;
+  } catch (error) {
+    if (
+      error instanceof pg.DatabaseError &&
+      error.code === FOREIGN_KEY_VIOLATION
+    ) {
+      await executeStatement(db, 'ROLLBACK TO SAVEPOINT before_delete', []);
+      return false;
+    }
+    throw error;
+  }
 }

@@ -1,7 +1,10 @@
 import {DomainError, type ChangeMessage} from '@tramo/domain';
 import type {CommandContext, RequestContext} from '../context.ts';
 import {enqueueCommand} from './enqueueCommand.ts';
-import {executeStatement, queryOptionalRow} from './query.ts';
+import {
+  findStoredResult,
+  insertIdempotencyKey,
+} from './idempotencyKeyQueries.ts';
 import {runTransaction} from './runTransaction.ts';
 
 type Command<Result> = (context: CommandContext) => Promise<Result>;
@@ -38,17 +41,13 @@ async function runIdempotently<Result>(
   context: CommandContext,
   command: Command<Result>,
 ): Promise<Result> {
-  const {db, user, now, idempotencyKey} = context;
+  const {idempotencyKey} = context;
   if (!idempotencyKey) {
     return command(context);
   }
 
   const {key, requestHash} = idempotencyKey;
-  const stored = await queryOptionalRow<{requestHash: string; result: Result}>(
-    db,
-    'SELECT request_hash, result FROM idempotency_keys WHERE user_id = $1 AND key = $2',
-    [user.id, key],
-  );
+  const stored = await findStoredResult<Result>(context, key);
   if (stored && stored.requestHash !== requestHash) {
     throw new DomainError(
       'idempotency_conflict',
@@ -60,11 +59,6 @@ async function runIdempotently<Result>(
   }
 
   const result = await command(context);
-  await executeStatement(
-    db,
-    `INSERT INTO idempotency_keys (user_id, key, request_hash, result, created_at)
-     VALUES ($1, $2, $3, $4, $5)`,
-    [user.id, key, requestHash, JSON.stringify(result), now],
-  );
+  await insertIdempotencyKey(context, idempotencyKey, result);
   return result;
 }

@@ -1,7 +1,7 @@
 import {XLSX_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import type {FileResult} from '../http/sendResult.ts';
-import {renderXlsxTask, type Worksheet} from './renderXlsx.ts';
+import renderXlsxTask, {type Worksheet} from './renderXlsx.ts';
 
 export async function createXlsxFile(
   {dependencies}: RequestContext,

@@ -49,4 +49,4 @@ export function renderXlsx(worksheets: Worksheet[]): Uint8Array {
   }) as Buffer;
 }
 
-export const renderXlsxTask = defineWorkerTask(import.meta.url, renderXlsx);
+export default defineWorkerTask(import.meta.url, renderXlsx);

@@ -1,13 +1,13 @@
 import {createHmac} from 'node:crypto';
 import {
   assertPermission,
+  getAccessScope,
   parseRequestPart,
   type Endpoint,
   type Permission,
 } from '@tramo/domain';
 import type {Request, Response} from 'express';
 import {z} from 'zod';
-import {authenticateUser} from '../../accounts/sessions/authenticateUser.ts';
 import type {
   CommandContext,
   IdempotencyKey,
@@ -68,7 +68,7 @@ export function handleEndpoint<E extends ProtectedEndpoint>(
   return {
     endpoint,
     async handleRequest(dependencies, request, response) {
-      const {user, company} = await authenticateUser(
+      const {user, company} = await dependencies.authenticateUser(
         dependencies,
         readBearerToken(request),
       );
@@ -80,7 +80,8 @@ export function handleEndpoint<E extends ProtectedEndpoint>(
         db: dependencies.pool,
         companyId: company.id,
         company,
-        user,
+        actor: {id: user.id, role: user.role},
+        accessScope: getAccessScope(user),
         now: dependencies.clock.now(),
         idempotencyKey: readIdempotencyKey(
           request,

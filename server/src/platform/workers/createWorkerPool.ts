@@ -25,14 +25,10 @@ export function createWorkerPool(): WorkerPool {
 
   return {
     async runTask<Input, Output>(
-      {moduleUrl, implementation}: WorkerTask<Input, Output>,
+      {moduleUrl}: WorkerTask<Input, Output>,
       input: Input,
     ) {
-      const response = await piscina.run({
-        moduleUrl,
-        exportName: implementation.name,
-        input,
-      });
+      const response = await piscina.run({moduleUrl, input});
       if ('refusal' in response) {
         const {code, message, details} = response.refusal;
         throw new DomainError(code, message, details);

@@ -1,31 +1,19 @@
 import {DomainError} from '@tramo/domain';
-import type {WorkerRequest, WorkerResponse} from './workerTask.ts';
+import type {WorkerRequest, WorkerResponse, WorkerTask} from './workerTask.ts';
 
 export async function runWorkerRequest({
   moduleUrl,
-  exportName,
   input,
 }: WorkerRequest): Promise<WorkerResponse> {
-  const taskModule = (await import(moduleUrl)) as Record<
-    string,
-    (input: unknown) => unknown
-  >;
-  const implementation = taskModule[exportName];
-  if (!implementation) {
-    throw new Error(`moduleUrl=${moduleUrl} has no exportName=${exportName}`);
-  }
-
+  const {default: task} = (await import(moduleUrl)) as {
+    default: WorkerTask<unknown, unknown>;
+  };
   try {
-    return {output: await implementation(input)};
+    return {output: await task.implementation(input)};
   } catch (error) {
     if (error instanceof DomainError) {
-      return {
-        refusal: {
-          code: error.code,
-          message: error.message,
-          details: error.details,
-        },
-      };
+      const {code, message, details} = error;
+      return {refusal: {code, message, details}};
     }
     throw error;
   }

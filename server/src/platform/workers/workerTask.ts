@@ -6,7 +6,7 @@ export interface WorkerTask<Input, Output> {
   implementation: (input: Input) => Output | Promise<Output>;
 }
 
-/** Pass the `import.meta.url` of the module that exports `implementation` under its own name. */
+/** A task is the default export of its module, whose `import.meta.url` is `moduleUrl`. */
 export function defineWorkerTask<Input, Output>(
   moduleUrl: string,
   implementation: (input: Input) => Output | Promise<Output>,
@@ -16,7 +16,6 @@ export function defineWorkerTask<Input, Output>(
 
 export interface WorkerRequest {
   moduleUrl: string;
-  exportName: string;
   input: unknown;
 }
 

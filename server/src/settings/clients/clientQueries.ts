@@ -1,7 +1,10 @@
 import type {Client, Page, PageQuery} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
-import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {
+  deleteIfUnreferenced,
+  queryRecord,
+} from '../../platform/db/queryRecord.ts';
 
 const CLIENT_COLUMNS = 'id, company_id, name, default_instruction_id, active';
 
@@ -46,4 +49,11 @@ export function upsertClient(
      RETURNING ${CLIENT_COLUMNS}`,
     [companyId, id, name, defaultInstructionId, active],
   );
+}
+
+export function deleteClient(
+  scope: CompanyScope,
+  id: string,
+): Promise<boolean> {
+  return deleteIfUnreferenced(scope, 'clients', id);
 }

@@ -4,8 +4,8 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
-import {deleteRecord} from '../deleteRecord.ts';
-import {getClient, listClients} from './clientQueries.ts';
+import {removeRecord} from '../removeRecord.ts';
+import {deleteClient, getClient, listClients} from './clientQueries.ts';
 import {saveClient} from './saveClient.ts';
 
 export const clientRouter = [
@@ -28,6 +28,6 @@ export const clientRouter = [
 
   handleCommand(clientEndpoints.delete, async (context, {params}) => {
     const client = await getClient(context, params.id);
-    return deleteRecord(context, 'clients', client, saveClient);
+    return removeRecord(context, deleteClient, client, saveClient);
   }),
 ];

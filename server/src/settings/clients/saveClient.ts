@@ -1,7 +1,7 @@
 import type {Client} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {assertNameIsUnique} from '../assertNameIsUnique.ts';
 import {getInstruction} from '../instructions/instructionQueries.ts';
+import {assertNameIsUnique} from '../recordNameQueries.ts';
 import {upsertClient} from './clientQueries.ts';
 
 export async function saveClient(

@@ -4,9 +4,10 @@ import {
   type FailureReason,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {assertNameIsUnique} from '../assertNameIsUnique.ts';
-import {deleteRecord} from '../deleteRecord.ts';
+import {assertNameIsUnique} from '../recordNameQueries.ts';
+import {removeRecord} from '../removeRecord.ts';
 import {
+  deleteFailureReason,
   getFailureReason,
   hasActiveFailureReason,
   upsertFailureReason,
@@ -36,13 +37,13 @@ export async function saveFailureReason(
   return savedReason;
 }
 
-export async function deleteFailureReason(
+export async function removeFailureReason(
   context: CommandContext,
   reasonId: string,
 ): Promise<DeletionResult<FailureReason>> {
-  const result = await deleteRecord(
+  const result = await removeRecord(
     context,
-    'failure_reasons',
+    deleteFailureReason,
     await getFailureReason(context, reasonId),
     saveFailureReason,
   );

@@ -6,7 +6,10 @@ import {
   queryRow,
   queryRows,
 } from '../../platform/db/query.ts';
-import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {
+  deleteIfUnreferenced,
+  queryRecord,
+} from '../../platform/db/queryRecord.ts';
 
 const REASON_COLUMNS = 'id, label, active';
 
@@ -75,4 +78,11 @@ export async function hasActiveFailureReason({
     [companyId],
   );
   return exists;
+}
+
+export function deleteFailureReason(
+  scope: CompanyScope,
+  id: string,
+): Promise<boolean> {
+  return deleteIfUnreferenced(scope, 'failure_reasons', id);
 }

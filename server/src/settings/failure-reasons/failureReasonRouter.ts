@@ -5,7 +5,7 @@ import {
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
 import {
-  deleteFailureReason,
+  removeFailureReason,
   saveFailureReason,
 } from './failureReasonCommands.ts';
 import {getFailureReason, listFailureReasons} from './failureReasonQueries.ts';
@@ -32,6 +32,6 @@ export const failureReasonRouter = [
   ),
 
   handleCommand(failureReasonEndpoints.delete, (context, {params}) =>
-    deleteFailureReason(context, params.id),
+    removeFailureReason(context, params.id),
   ),
 ];

@@ -1,7 +1,15 @@
-import type {Instruction, Page, PageQuery} from '@tramo/domain';
+import type {Instruction, Page, PageQuery, Shipment} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
-import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {
+  createPage,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../../platform/db/query.ts';
+import {
+  deleteIfUnreferenced,
+  queryRecord,
+} from '../../platform/db/queryRecord.ts';
 
 const INSTRUCTION_COLUMNS =
   'id, label, require_photo, require_signature, active';
@@ -35,6 +43,21 @@ export async function listInstructions(
   return createPage(rows, limit);
 }
 
+/** The shipment's instruction applies, or else its client's default. */
+export async function findInstructionLabel(
+  {db, companyId}: CompanyScope,
+  {instructionId, clientId}: Shipment,
+): Promise<string | null> {
+  const instruction = await queryOptionalRow<{label: string}>(
+    db,
+    `SELECT label FROM instructions
+     WHERE company_id = $1
+       AND id = coalesce($2, (SELECT default_instruction_id FROM clients WHERE company_id = $1 AND id = $3))`,
+    [companyId, instructionId, clientId],
+  );
+  return instruction?.label ?? null;
+}
+
 export function upsertInstruction(
   {db, companyId}: CompanyScope,
   {id, label, requirePhoto, requireSignature, active}: Instruction,
@@ -47,4 +70,11 @@ export function upsertInstruction(
      RETURNING ${INSTRUCTION_COLUMNS}`,
     [companyId, id, label, requirePhoto, requireSignature, active],
   );
+}
+
+export function deleteInstruction(
+  scope: CompanyScope,
+  id: string,
+): Promise<boolean> {
+  return deleteIfUnreferenced(scope, 'instructions', id);
 }

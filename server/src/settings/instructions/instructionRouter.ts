@@ -4,8 +4,12 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
-import {deleteRecord} from '../deleteRecord.ts';
-import {getInstruction, listInstructions} from './instructionQueries.ts';
+import {removeRecord} from '../removeRecord.ts';
+import {
+  deleteInstruction,
+  getInstruction,
+  listInstructions,
+} from './instructionQueries.ts';
 import {saveInstruction} from './saveInstruction.ts';
 
 export const instructionRouter = [
@@ -31,6 +35,11 @@ export const instructionRouter = [
 
   handleCommand(instructionEndpoints.delete, async (context, {params}) => {
     const instruction = await getInstruction(context, params.id);
-    return deleteRecord(context, 'instructions', instruction, saveInstruction);
+    return removeRecord(
+      context,
+      deleteInstruction,
+      instruction,
+      saveInstruction,
+    );
   }),
 ];

@@ -1,6 +1,6 @@
 import type {Instruction} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {assertNameIsUnique} from '../assertNameIsUnique.ts';
+import {assertNameIsUnique} from '../recordNameQueries.ts';
 import {upsertInstruction} from './instructionQueries.ts';
 
 export async function saveInstruction(

@@ -9,6 +9,7 @@ import {
 import {hashPassword} from '../../accounts/sessions/passwords.ts';
 import {replacePassword} from '../../accounts/sessions/replacePassword.ts';
 import {
+  deleteUser,
   getUser,
   hasActiveAdmin,
   insertUser,
@@ -16,8 +17,8 @@ import {
 } from '../../accounts/users/userQueries.ts';
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
 import {runCommand} from '../../platform/db/runCommand.ts';
-import {deleteRecord} from '../deleteRecord.ts';
-import {clearDefaultDriver} from '../zones/zoneQueries.ts';
+import {removeRecord} from '../removeRecord.ts';
+import {deleteDefaultDriver} from '../zones/zoneQueries.ts';
 
 /** The error rolls the command's write back. */
 async function assertActiveAdminRemains(
@@ -35,7 +36,7 @@ async function saveUser(context: CommandContext, user: User): Promise<User> {
   const savedUser = await updateUser(context, user);
   await assertActiveAdminRemains(context);
   if (user.role !== 'driver' || !user.active) {
-    await clearDefaultDriver(context, user.id);
+    await deleteDefaultDriver(context, user.id);
   }
   context.publishChange({type: 'settings_changed'});
   return savedUser;
@@ -75,23 +76,23 @@ export async function resetUserPassword(
   const passwordHash = await hashPassword(password);
   return runCommand(context, async commandContext => {
     const user = await getUser(commandContext, userId);
-    assertCanResetPassword(context.user, user);
+    assertCanResetPassword(context.actor, user);
     await replacePassword(commandContext.db, user, passwordHash);
     return user;
   });
 }
 
-export async function deleteUser(
+export async function removeUser(
   context: CommandContext,
   userId: string,
 ): Promise<DeletionResult<User>> {
   const user = await getUser(context, userId);
   // The command's idempotency key refers to the caller, whose row must therefore stay.
-  if (user.id === context.user.id) {
+  if (user.id === context.actor.id) {
     const inactiveUser = await saveUser(context, {...user, active: false});
     return {...inactiveUser, deleted: false};
   }
-  const result = await deleteRecord(context, 'users', user, saveUser);
+  const result = await removeRecord(context, deleteUser, user, saveUser);
   await assertActiveAdminRemains(context);
   return result;
 }

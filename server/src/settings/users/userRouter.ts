@@ -10,7 +10,7 @@ import {
 } from '../../platform/http/endpointHandler.ts';
 import {
   createUser,
-  deleteUser,
+  removeUser,
   editUser,
   resetUserPassword,
 } from './userCommands.ts';
@@ -38,6 +38,6 @@ export const userRouter = [
     resetUserPassword(context, params.id, body.password),
   ),
   handleCommand(userEndpoints.delete, (context, {params}) =>
-    deleteUser(context, params.id),
+    removeUser(context, params.id),
   ),
 ];

@@ -6,7 +6,10 @@ import {
   queryRow,
   queryRows,
 } from '../../platform/db/query.ts';
-import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {
+  deleteIfUnreferenced,
+  queryRecord,
+} from '../../platform/db/queryRecord.ts';
 
 const ZONE_COLUMNS =
   'id, name, postal_codes, polygon, default_driver_id, active';
@@ -64,7 +67,7 @@ export function upsertZone(
   );
 }
 
-export function clearDefaultDriver(
+export function deleteDefaultDriver(
   {db, companyId}: CompanyScope,
   driverId: string,
 ): Promise<void> {
@@ -73,4 +76,8 @@ export function clearDefaultDriver(
     'UPDATE zones SET default_driver_id = NULL WHERE company_id = $1 AND default_driver_id = $2',
     [companyId, driverId],
   );
+}
+
+export function deleteZone(scope: CompanyScope, id: string): Promise<boolean> {
+  return deleteIfUnreferenced(scope, 'zones', id);
 }

@@ -1,11 +1,17 @@
-import {requireRecord, type Box, type BoxQuery, type Page} from '@tramo/domain';
+import {
+  requireRecord,
+  type Box,
+  type BoxQuery,
+  type Page,
+  type Shipment,
+} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
   extractColumns,
   queryRows,
-  queryRowsUnprepared,
+  queryFilteredRows,
 } from '../../platform/db/query.ts';
 
 const SELECT_BOXES = `
@@ -31,7 +37,7 @@ export async function listBoxes(
   {db, companyId}: CompanyScope,
   {shipmentId, routeId, cursor, limit}: BoxQuery,
 ): Promise<Page<Box>> {
-  const rows = await queryRowsUnprepared<Box>(
+  const rows = await queryFilteredRows<Box>(
     db,
     `${SELECT_BOXES}
      WHERE company_id = $1
@@ -101,7 +107,7 @@ export function updateBoxes(
 }
 
 /** Clears the load scans of the shipments' boxes, so that the next load audit needs its own. */
-export function unloadBoxes(
+export function deleteLoadScans(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],
 ): Promise<void> {
@@ -110,5 +116,45 @@ export function unloadBoxes(
     `UPDATE boxes SET state = 'in_warehouse', loaded_at = NULL
      WHERE company_id = $1 AND shipment_id = ANY($2) AND state = 'on_vehicle'`,
     [companyId, shipmentIds],
+  );
+}
+
+export function updateBoundCodes(
+  {db, companyId}: CompanyScope,
+  bindings: {boxId: string; code: string}[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes SET bound_code = input.code
+     FROM unnest($2::uuid[], $3::text[]) AS input (id, code)
+     WHERE boxes.company_id = $1 AND boxes.id = input.id`,
+    [companyId, ...extractColumns(bindings, ['boxId', 'code'])],
+  );
+}
+
+/** Leaves `keptBoxCount` boxes, numbered from 1. It deletes the expected boxes first and the received ones last. */
+export async function deleteSurplusBoxes(
+  {db, companyId}: CompanyScope,
+  {id, boxCount}: Shipment,
+  keptBoxCount: number,
+): Promise<void> {
+  // Uniqueness is checked per row, so the numbers pass through an unused range.
+  await executeStatement(
+    db,
+    'UPDATE boxes SET number = number + $3 WHERE company_id = $1 AND shipment_id = $2',
+    [companyId, id, boxCount],
+  );
+  await executeStatement(
+    db,
+    `WITH sorted AS (
+       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', number) AS number
+       FROM boxes
+       WHERE company_id = $1 AND shipment_id = $2
+     ),
+     deleted AS (DELETE FROM boxes WHERE company_id = $1 AND id IN (SELECT id FROM sorted WHERE number > $3))
+     UPDATE boxes SET number = sorted.number
+     FROM sorted
+     WHERE company_id = $1 AND boxes.id = sorted.id AND sorted.number <= $3`,
+    [companyId, id, keptBoxCount],
   );
 }

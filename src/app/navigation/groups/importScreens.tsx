@@ -1,6 +1,6 @@
 import {ImportColumnsScreen} from '@/features/imports/columns/ui/ImportColumnsScreen';
-import {ImportReviewScreen} from '@/features/imports/preview/ui/ImportReviewScreen';
-import {ImportRowScreen} from '@/features/imports/preview/ui/ImportRowScreen';
+import {ImportValidationScreen} from '@/features/imports/validation/ui/ImportValidationScreen';
+import {ImportRowScreen} from '@/features/imports/validation/ui/ImportRowScreen';
 import {ImportScreen} from '@/features/imports/upload/ui/ImportScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
@@ -15,7 +15,10 @@ export const importScreens: ScreenGroup = {
   ],
   stackScreens: (
     <>
-      <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
+      <Stack.Screen
+        name="ImportValidation"
+        component={ImportValidationScreen}
+      />
       <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
       <Stack.Screen name="ImportRow" component={ImportRowScreen} />
     </>

@@ -4,12 +4,12 @@ import {
   warehouseEndpoints,
   type Box,
 } from '@tramo/domain';
+import pLimit from 'p-limit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {downloadFile} from '@/shared/api/downloadFile';
 import {useAction} from '@/shared/api/mutationHooks';
 import {translateError} from '@/shared/i18n/translateError';
-import {createSerialQueue} from '@/shared/lib/createSerialQueue';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
 
@@ -35,7 +35,7 @@ export function useLabelPrinter({
   const {t} = useTranslation();
   const services = useServices();
   const showToast = useToast();
-  const [enqueueJob] = useState(createSerialQueue);
+  const [enqueueJob] = useState(() => pLimit(1));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function printDocument(

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit';
 import {useState} from 'react';
 import {isTransientError} from '@/shared/api/ApiError';
 import type {SoundName} from '@/shared/device/system';
-import {createSerialQueue} from '@/shared/lib/createSerialQueue';
 import {useDevice} from '@/shared/services/AppServices';
 import {useScanFeedback} from './useScanFeedback';
 
@@ -50,7 +50,7 @@ export function useScanQueue<Result>({
 }: ScanQueueOptions<Result>): ScanQueue<Result> {
   const {generateId} = useDevice();
   const playFeedback = useScanFeedback();
-  const [enqueueTask] = useState(createSerialQueue);
+  const [enqueueTask] = useState(() => pLimit(1));
   const [recentScans, setRecentScans] = useState<Scan<Result>[]>([]);
   const [unsentScans, setUnsentScans] = useState<ScanRequest[]>([]);
   const [selectedScanId, setSelectedScanId] = useState<string | null>(null);

@@ -9,7 +9,7 @@ import {
 } from '../settlementStopQueries.ts';
 import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
-import {renderSettlementPdfTask} from './renderSettlementPdf.ts';
+import renderSettlementPdfTask from './renderSettlementPdf.ts';
 
 function getBaseName({partyType, number}: Settlement, locale: Locale): string {
   const text = DOCUMENT_TEXT[locale];

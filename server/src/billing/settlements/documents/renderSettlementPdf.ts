@@ -147,7 +147,4 @@ export function renderSettlementPdf({
   });
 }
 
-export const renderSettlementPdfTask = defineWorkerTask(
-  import.meta.url,
-  renderSettlementPdf,
-);
+export default defineWorkerTask(import.meta.url, renderSettlementPdf);

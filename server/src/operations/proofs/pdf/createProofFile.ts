@@ -4,7 +4,7 @@ import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {getShipment} from '../../../shipments/shipmentQueries.ts';
 import {readMediaFile} from '../../media/readMediaFile.ts';
 import {getProof} from '../proofQueries.ts';
-import {renderProofPdfTask} from './renderProofPdf.ts';
+import renderProofPdfTask from './renderProofPdf.ts';
 
 export async function createProofFile(
   context: RequestContext,

@@ -162,7 +162,4 @@ export async function renderProofPdf(
   });
 }
 
-export const renderProofPdfTask = defineWorkerTask(
-  import.meta.url,
-  renderProofPdf,
-);
+export default defineWorkerTask(import.meta.url, renderProofPdf);

@@ -5,11 +5,10 @@ import {
   type Stop,
 } from '@tramo/domain';
 import type {CommandContext} from '../../../platform/context.ts';
-import {executeStatement} from '../../../platform/db/query.ts';
-import {unloadBoxes} from '../../../shipments/boxes/boxQueries.ts';
+import {deleteLoadScans} from '../../../shipments/boxes/boxQueries.ts';
 import {transitionShipments} from '../../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../publishRouteChange.ts';
-import {renumberStops} from './stopQueries.ts';
+import {deleteStops, updateStopNumbers} from './stopQueries.ts';
 
 /** Deletes pending stops of an undispatched route, and makes their shipments routable again. */
 export async function removeStops(
@@ -18,16 +17,12 @@ export async function removeStops(
   stops: Stop[],
   eventType: 'unrouted' | 'left_behind',
 ): Promise<void> {
-  await executeStatement(
-    context.db,
-    'DELETE FROM stops WHERE company_id = $1 AND id = ANY($2)',
-    [context.companyId, stops.map(stop => stop.id)],
-  );
+  await deleteStops(context, stops);
   // Stop numbers freeze at the first load scan, so only a draft closes the gap.
   if (route.state === 'draft') {
-    await renumberStops(context, route.id);
+    await updateStopNumbers(context, route.id);
   }
-  await unloadBoxes(
+  await deleteLoadScans(
     context,
     stops.map(stop => stop.shipmentId),
   );

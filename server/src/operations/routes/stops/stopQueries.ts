@@ -1,11 +1,12 @@
 import {
-  getDriverScope,
   getElement,
   getProofRules,
+  getScopedDriverId,
   requireRecord,
   type Instruction,
   type Page,
   type PendingStop,
+  type ShipmentDetail,
   type Stop,
   type StopQuery,
 } from '@tramo/domain';
@@ -16,7 +17,7 @@ import {
   extractColumns,
   queryOptionalRow,
   queryRows,
-  queryRowsUnprepared,
+  queryFilteredRows,
 } from '../../../platform/db/query.ts';
 import {getShipments} from '../../../shipments/shipmentQueries.ts';
 
@@ -77,9 +78,9 @@ export async function listStops(
   context: RequestContext,
   {routeId, shipmentId, cursor, limit}: StopQuery,
 ): Promise<Page<Stop>> {
-  const {db, companyId, user} = context;
-  const driverId = getDriverScope(user);
-  const rows = await queryRowsUnprepared<StopRow>(
+  const {db, companyId, accessScope} = context;
+  const driverId = getScopedDriverId(accessScope);
+  const rows = await queryFilteredRows<StopRow>(
     db,
     `${SELECT_STOPS}
        AND ($2::uuid IS NULL OR route_id = $2)
@@ -130,7 +131,8 @@ export function findPendingStop(
 ): Promise<PendingStop | undefined> {
   return queryOptionalRow(
     db,
-    `SELECT stops.id, seq, route_id, routes.number AS route_number, driver_id, users.name AS driver_name
+    `SELECT stops.id, seq, route_id, routes.number AS route_number, driver_id, users.name AS driver_name,
+            dispatched_at IS NOT NULL AS is_dispatched
      FROM stops
      JOIN routes ON routes.company_id = $1 AND routes.id = route_id
      JOIN users ON users.id = driver_id
@@ -139,8 +141,40 @@ export function findPendingStop(
   );
 }
 
+export function findCurrentRoute(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+): Promise<ShipmentDetail['route'] | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT routes.id, number, date, users.name AS driver_name, seq
+     FROM stops
+     JOIN routes ON routes.company_id = $1 AND routes.id = route_id
+     JOIN users ON users.id = driver_id
+     WHERE stops.company_id = $1 AND shipment_id = $2 AND stops.state IN ('pending', 'done', 'failed')
+     ORDER BY stops.state = 'pending' DESC, stops.state = 'done' DESC, number DESC
+     LIMIT 1`,
+    [companyId, shipmentId],
+  );
+}
+
+/** Returns the shipment's pending stop if it is dispatched, or else the stop that was dispatched last. */
+export async function getLatestDispatchedStop(
+  context: RequestContext,
+  shipmentId: string,
+): Promise<Stop> {
+  const rows = await queryRows<StopRow>(
+    context.db,
+    `${SELECT_STOPS} AND shipment_id = $2 AND dispatched_at IS NOT NULL
+     ORDER BY stops.state = 'pending' DESC, dispatched_at DESC
+     LIMIT 1`,
+    [context.companyId, shipmentId],
+  );
+  return getElement(await attachShipments(context, rows), 0);
+}
+
 /** Appends pending stops after the route's highest stop number. */
-export function appendStops(
+export function insertStops(
   {db, companyId}: CompanyScope,
   routeId: string,
   stops: Pick<Stop, 'shipmentId' | 'formerSeq'>[],
@@ -156,7 +190,7 @@ export function appendStops(
 }
 
 /** Numbers the route's stops from 1: `firstStopIds` in that order, then the other pending stops, then the rest. */
-export function renumberStops(
+export function updateStopNumbers(
   {db, companyId}: CompanyScope,
   routeId: string,
   firstStopIds: string[] = [],
@@ -188,7 +222,7 @@ export function updateStopStates(
 }
 
 /** Copies each stop's current proof rules, which stay valid for a phone that goes offline. */
-export function markStopsDispatched(
+export function updateStopDispatch(
   {db, companyId, now}: RequestContext,
   stops: Stop[],
 ): Promise<void> {
@@ -199,5 +233,16 @@ export function markStopsDispatched(
      FROM unnest($3::uuid[], $4::jsonb[]) AS input (id, proof_rules)
      WHERE stops.company_id = $1 AND stops.id = input.id`,
     [companyId, now, ...extractColumns(stops, ['id', 'proofRules'])],
+  );
+}
+
+export function deleteStops(
+  {db, companyId}: CompanyScope,
+  stops: Stop[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM stops WHERE company_id = $1 AND id = ANY($2)',
+    [companyId, stops.map(stop => stop.id)],
   );
 }

@@ -37,7 +37,7 @@ export function useColumnMapping(batchId: string): ColumnMappingEditor {
       cacheResponse(queryClient, importEndpoints.get, {params}, batch);
       if (navigation.isFocused()) {
         // When the upload opened on this screen, popTo replaces it with the review.
-        navigation.popTo('ImportReview', {batchId});
+        navigation.popTo('ImportValidation', {batchId});
       }
     },
   });

@@ -59,9 +59,12 @@ export function useImportUpload(): ImportUpload {
           batch,
         );
         const needsMapping = listMissingFields(batch.columnMapping).length > 0;
-        navigation.navigate(needsMapping ? 'ImportColumns' : 'ImportReview', {
-          batchId: batch.id,
-        });
+        navigation.navigate(
+          needsMapping ? 'ImportColumns' : 'ImportValidation',
+          {
+            batchId: batch.id,
+          },
+        );
       },
       onError: handleUploadError,
     },

@@ -26,7 +26,9 @@ export function ImportBatchRow({batch}: {batch: ImportListItem}): ReactElement {
           />
         )
       }
-      onPress={() => navigation.navigate('ImportReview', {batchId: batch.id})}
+      onPress={() =>
+        navigation.navigate('ImportValidation', {batchId: batch.id})
+      }
     />
   );
 }

@@ -1,39 +1,55 @@
-import {
-  CANCELLATION_REASONS,
-  editableShipmentSchema,
-  type ShipmentEvent,
-} from '@tramo/domain';
+import {editableShipmentSchema, type ShipmentEvent} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import {joinDetails} from '@/shared/lib/joinDetails';
 
-/** Returns the detail line of a timeline entry. */
-export function describeEvent(
-  t: TFunction,
-  {details, routeNumber, userName}: ShipmentEvent,
-): string {
-  const {boxNumber, driverName, receiverName, reason, fields = ''} = details;
-  const cancellationReason = CANCELLATION_REASONS.find(code => code === reason);
-  const editedFields = editableShipmentSchema
+function describeEditedFields(t: TFunction, fieldNames: string): string {
+  return editableShipmentSchema
     .keyof()
-    .options.filter(field => String(fields).split(',').includes(field));
+    .options.filter(field => fieldNames.split(',').includes(field))
+    .map(field =>
+      t(
+        field === 'instructionId'
+          ? 'records.instruction.label'
+          : `shipmentField.${field}`,
+      ),
+    )
+    .join(', ');
+}
 
+function describeDetails(
+  t: TFunction,
+  {type, details}: ShipmentEvent,
+): string | undefined {
+  switch (type) {
+    case 'edited':
+      return describeEditedFields(t, details.fields);
+    case 'zone_changed':
+      return details.zoneName ?? t('shipment.noZone');
+    case 'box_received':
+    case 'box_set_aside':
+    case 'receipt_undone':
+      return t('shipment.boxNumber', {number: details.boxNumber});
+    case 'canceled':
+      return joinDetails(
+        details.reason && t(`cancellation.reasons.${details.reason}`),
+        details.receiverName,
+      );
+    case 'office_proof':
+    case 'proof_voided':
+      return details.reason;
+    case 'transferred':
+      return details.driverName;
+    default:
+      return undefined;
+  }
+}
+
+/** Returns the detail line of a timeline entry. */
+export function describeEvent(t: TFunction, event: ShipmentEvent): string {
+  const {routeNumber, userName} = event;
   return joinDetails(
-    editedFields
-      .map(field =>
-        t(
-          field === 'instructionId'
-            ? 'records.instruction.label'
-            : `shipmentField.${field}`,
-        ),
-      )
-      .join(', '),
-    boxNumber !== undefined && t('shipment.boxNumber', {number: boxNumber}),
-    cancellationReason
-      ? t(`cancellation.reasons.${cancellationReason}`)
-      : reason?.toString(),
-    receiverName?.toString(),
+    describeDetails(t, event),
     routeNumber !== null && t('route.number', {number: routeNumber}),
-    driverName?.toString(),
     userName,
   );
 }

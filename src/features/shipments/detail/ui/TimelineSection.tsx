@@ -25,7 +25,7 @@ export function TimelineSection({
     <Section title={t('shipmentDetail.timeline')}>
       <Card style={styles.card}>
         {[...events].reverse().map((event, index) => (
-          <Row key={index} accessible gap="md" align="stretch">
+          <Row key={event.id} accessible gap="md" align="stretch">
             <Column align="center" style={styles.rail}>
               <Icon
                 name={index === 0 ? 'circle' : 'circle-outline'}

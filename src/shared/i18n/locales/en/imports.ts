@@ -56,7 +56,7 @@ export const imports = {
       instruction: "The client's default",
     },
   },
-  importReview: {
+  importValidation: {
     title: 'Review import',
     valid_one: 'valid',
     valid_other: 'valid',

@@ -64,6 +64,7 @@ export const shipments = {
     picked: 'Picked up',
     canceled: 'Canceled',
     edited: 'Edited',
+    zone_changed: 'Zone changed',
     location_corrected: 'Location corrected',
     box_received: 'Box received',
     box_set_aside: 'Box set aside',

@@ -57,7 +57,7 @@ export const imports: typeof en.imports = {
       instruction: 'La del cliente',
     },
   },
-  importReview: {
+  importValidation: {
     title: 'Revisar importación',
     valid_one: 'válida',
     valid_other: 'válidas',

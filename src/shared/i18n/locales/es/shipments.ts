@@ -66,6 +66,7 @@ export const shipments: typeof en.shipments = {
     picked: 'Recogido',
     canceled: 'Cancelado',
     edited: 'Editado',
+    zone_changed: 'Cambio de zona',
     location_corrected: 'Ubicación corregida',
     box_received: 'Caja recibida',
     box_set_aside: 'Caja apartada',

@@ -1,0 +1,84 @@
+import {
+  assertCodesAreAvailable,
+  getBoxBarcodes,
+  getElement,
+  getReservedCodes,
+  type LocatedShipment,
+} from '@tramo/domain';
+import type {CommandContext} from '../platform/context.ts';
+import {getClient} from '../settings/clients/clientQueries.ts';
+import {getInstruction} from '../settings/instructions/instructionQueries.ts';
+import {findZoneId} from '../settings/zones/findZoneId.ts';
+import {getZone, listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
+import {insertBoxes} from './boxes/boxQueries.ts';
+import {appendShipmentEvents} from './eventQueries.ts';
+import {getBarcodeAliases, insertScanAliases} from './scans/scanQueries.ts';
+import {upsertSearchEntries} from './search/searchQueries.ts';
+import {buildSearchEntry} from './search/searchText.ts';
+import {findUsedCodes, insertShipments} from './shipmentQueries.ts';
+
+/** Creates manifested shipments with their zones, boxes and first events. Returns their ids, in order. */
+export async function createShipments(
+  context: CommandContext,
+  newShipments: LocatedShipment[],
+): Promise<string[]> {
+  const zones = await listActiveZonesByAge(context);
+  const shipmentIds = await insertShipments(
+    context,
+    newShipments.map(shipment => ({
+      ...shipment,
+      hasChosenZone: shipment.zoneId !== null,
+      zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
+      serviceDate: shipment.serviceDate ?? context.company.today,
+    })),
+  );
+  const shipments = newShipments.map((shipment, index) => ({
+    ...shipment,
+    id: getElement(shipmentIds, index),
+  }));
+
+  await insertBoxes(
+    context,
+    shipments.flatMap(shipment =>
+      getBoxBarcodes(shipment).map((barcode, index) => ({
+        shipmentId: shipment.id,
+        number: index + 1,
+        barcode,
+      })),
+    ),
+  );
+  await insertScanAliases(
+    context,
+    shipments.flatMap(shipment =>
+      getBarcodeAliases(shipment.id, getReservedCodes(shipment)),
+    ),
+  );
+  await upsertSearchEntries(
+    context,
+    shipments.map(shipment =>
+      buildSearchEntry(shipment, getBoxBarcodes(shipment)),
+    ),
+  );
+  await appendShipmentEvents(context, shipmentIds, {type: 'manifested'});
+  return shipmentIds;
+}
+
+/** Checks the references and codes of one shipment, creates it and returns its id. */
+export async function createShipment(
+  context: CommandContext,
+  shipment: LocatedShipment,
+): Promise<string> {
+  await getClient(context, shipment.clientId);
+  if (shipment.instructionId) {
+    await getInstruction(context, shipment.instructionId);
+  }
+  if (shipment.zoneId) {
+    await getZone(context, shipment.zoneId);
+  }
+  assertCodesAreAvailable(
+    shipment,
+    await findUsedCodes(context, getReservedCodes(shipment)),
+  );
+
+  return getElement(await createShipments(context, [shipment]), 0);
+}

@@ -1,0 +1,43 @@
+import type {NewShipmentEvent, ShipmentEvent} from '@tramo/domain';
+import type {CommandContext, CompanyScope} from '../platform/context.ts';
+import {executeStatement, queryRows} from '../platform/db/query.ts';
+
+export async function appendShipmentEvents(
+  context: CommandContext,
+  shipmentIds: string[],
+  {type, route, details = {}}: NewShipmentEvent,
+): Promise<void> {
+  const {db, companyId, actor, now} = context;
+  await executeStatement(
+    db,
+    `INSERT INTO shipment_events (company_id, shipment_id, type, user_id, route_id, route_number, details, at)
+     SELECT $1, unnest($2::uuid[]), $3, $4, $5, $6, $7, $8`,
+    [
+      companyId,
+      shipmentIds,
+      type,
+      actor.id,
+      route?.id,
+      route?.number,
+      details,
+      now,
+    ],
+  );
+  context.publishChange({type: 'shipments_changed'});
+}
+
+/** Returns the history, oldest first. */
+export function listShipmentEvents(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+): Promise<ShipmentEvent[]> {
+  return queryRows(
+    db,
+    `SELECT shipment_events.id, type, user_id, users.name AS user_name, route_id, route_number, details, at
+     FROM shipment_events
+     JOIN users ON users.id = user_id
+     WHERE shipment_events.company_id = $1 AND shipment_id = $2
+     ORDER BY creation_order`,
+    [companyId, shipmentId],
+  );
+}

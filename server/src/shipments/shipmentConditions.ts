@@ -1,0 +1,28 @@
+import {ROUTABLE_STATES} from '@tramo/domain';
+
+// Domain rules as conditions on `shipments`, for lists. Each argument is an SQL expression, such as '$2'.
+
+/** With `buildNoAttemptLeftCondition`, the equivalent of `isShipmentOnHold`. */
+export const MISSING_BOX_CONDITION = `(
+  shipments.id = ANY(ARRAY(SELECT shipment_id FROM boxes WHERE company_id = $1 AND state = 'missing')))`;
+
+export function buildNoAttemptLeftCondition(maxAttempts: string): string {
+  return `(attempts >= ${maxAttempts} + extra_attempts)`;
+}
+
+/** The equivalent of `isShipmentRoutable`. */
+export function buildRoutableCondition(maxAttempts: string): string {
+  return `(is_open
+    AND ((type = 'delivery' AND state = '${ROUTABLE_STATES.delivery}') OR (type = 'pickup' AND state = '${ROUTABLE_STATES.pickup}'))
+    AND NOT ${buildNoAttemptLeftCondition(maxAttempts)} AND NOT ${MISSING_BOX_CONDITION})`;
+}
+
+export function buildStartOfDay(date: string, timeZone: string): string {
+  return `(${date}::date::timestamp AT TIME ZONE ${timeZone})`;
+}
+
+/** Today's shipments are open and due, or were finished today. */
+export function buildTodayCondition(today: string, timeZone: string): string {
+  return `((shipments.is_open AND shipments.service_date <= ${today}::date)
+    OR (NOT shipments.is_open AND shipments.state_changed_at >= ${buildStartOfDay(today, timeZone)}))`;
+}

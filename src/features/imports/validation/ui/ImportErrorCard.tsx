@@ -1,0 +1,96 @@
+import type {ImportError} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Button} from '@/shared/ui/Button';
+import {Card} from '@/shared/ui/Card';
+import {FieldError} from '@/shared/ui/Field';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Column, Row} from '@/shared/ui/layout';
+import {
+  getErrorTitle,
+  spansSeveralFields,
+  translateRowError,
+} from '../model/rowErrors';
+import type {CellCorrections} from '../model/useCellCorrections';
+import {CellField} from './CellField';
+
+interface ImportErrorCardProps {
+  error: ImportError;
+  corrections: CellCorrections;
+  onOpenRow: () => void;
+}
+
+export function ImportErrorCard({
+  error,
+  corrections,
+  onOpenRow,
+}: ImportErrorCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {row, field} = error;
+  const title = getErrorTitle(t, error);
+  const message = translateRowError(t, error);
+  const editLabel = t('importValidation.editRow', {row});
+  const currentValue = corrections.getValue(error);
+
+  function submitValue(value: string): void {
+    if (value !== error.value) {
+      corrections.submitDraft({row, field, value});
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <AppText weight="bold">{title}</AppText>
+        <Column fill>
+          <AppText size="small" color="muted" align="right" numberOfLines={1}>
+            {error.recipientName}
+          </AppText>
+        </Column>
+      </Row>
+      {spansSeveralFields(error) ? (
+        <>
+          <FieldError message={message} />
+          <Button
+            variant="outline"
+            icon="pencil-outline"
+            label={editLabel}
+            onPress={onOpenRow}
+          />
+        </>
+      ) : (
+        <CellField
+          hideLabel
+          label={title}
+          field={field}
+          value={currentValue}
+          error={message}
+          onChange={value => corrections.setValue(error, value)}
+          onCommit={submitValue}
+          trailing={
+            currentValue === error.value ? (
+              <IconButton
+                icon="pencil-outline"
+                label={editLabel}
+                onPress={onOpenRow}
+              />
+            ) : (
+              <IconButton
+                icon="check-bold"
+                color="brand"
+                label={t('importRow.apply')}
+                isBusy={corrections.isSubmitting(error)}
+                onPress={() => submitValue(currentValue)}
+              />
+            )
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {marginBottom: SPACING.sm}});

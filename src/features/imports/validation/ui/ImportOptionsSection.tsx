@@ -1,0 +1,113 @@
+import type {ImportBatch} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {DateField} from '@/entities/company/ui/DateField';
+import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {SPACING} from '@/shared/theme/tokens';
+import {RowCard} from '@/shared/ui/Card';
+import {Icon} from '@/shared/ui/Icon';
+import {Column, Row} from '@/shared/ui/layout';
+import {ListRow} from '@/shared/ui/ListRow';
+import {SelectField} from '@/shared/ui/SelectField';
+import type {ImportValidation} from '../model/useImportValidation';
+
+function LocationRow({batch}: {batch: ImportBatch}): ReactElement {
+  const {t} = useTranslation();
+  const {exact, street, manual, area, approximate, none} =
+    batch.precisionCounts;
+  const preciseCount = exact + street + manual;
+  const impreciseCount = area + approximate;
+  return (
+    <ListRow
+      leading={
+        preciseCount === batch.validRowCount ? (
+          <Icon name="map-marker-check" color="success" />
+        ) : (
+          <Icon name="map-marker-alert" color="warning" />
+        )
+      }
+      title={t('importValidation.located', {
+        count: preciseCount,
+        total: batch.validRowCount,
+      })}
+      subtitle={joinDetails(
+        impreciseCount > 0 &&
+          t('importValidation.approximateCount', {count: impreciseCount}),
+        none > 0 && t('importValidation.notLocated', {count: none}),
+      )}
+    />
+  );
+}
+
+function ColumnsRow({
+  batch: {columns, columnMapping},
+  onPress,
+}: {
+  batch: ImportBatch;
+  onPress: () => void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const headers = columns
+    .flatMap(({header, sample}, index) =>
+      sample && !columnMapping[index]
+        ? header || t('importColumns.unnamed', {number: index + 1})
+        : [],
+    )
+    .join(', ');
+  return (
+    <ListRow
+      leading={<Icon name="table-edit" color="brand" />}
+      title={t('importValidation.usedColumns', {
+        count: columnMapping.filter(Boolean).length,
+      })}
+      subtitle={headers && t('importValidation.ignoredColumns', {headers})}
+      trailing={<Icon name="chevron-right" />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ImportOptionsSection({
+  batch,
+  review,
+}: {
+  batch: ImportBatch;
+  review: ImportValidation;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Column gap="md" style={styles.section}>
+      <Row align="flex-end">
+        <Column fill>
+          <SelectField
+            label={t(
+              batch.columnMapping.includes('type')
+                ? 'importValidation.defaultType'
+                : 'importField.type',
+            )}
+            options={listShipmentTypeOptions(t)}
+            value={batch.defaultType}
+            onChange={defaultType => review.updateOptions({defaultType})}
+          />
+        </Column>
+        <Column fill>
+          <DateField
+            label={t('shipmentField.serviceDate')}
+            value={batch.serviceDate}
+            onChange={serviceDate => review.updateOptions({serviceDate})}
+          />
+        </Column>
+      </Row>
+      <RowCard>
+        {batch.validRowCount > 0 && <LocationRow batch={batch} />}
+        <ColumnsRow batch={batch} onPress={review.openColumns} />
+      </RowCard>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+});

@@ -1,0 +1,105 @@
+import type {ImportBatch} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
+import {CardSegment} from '@/shared/ui/Card';
+import {QueryView} from '@/shared/ui/QueryView';
+import {Section} from '@/shared/ui/Section';
+import {VirtualList} from '@/shared/ui/VirtualList';
+import type {ImportValidation} from '../model/useImportValidation';
+import {useImportRowList, type RowListItem} from '../model/useImportRowList';
+import {ImportCountsCard} from './ImportCountsCard';
+import {ImportErrorCard} from './ImportErrorCard';
+import {ImportOptionsSection} from './ImportOptionsSection';
+import {PreviewRow, PreviewToggle} from './PreviewRows';
+import {ResentRowsBanner} from './ResentRowsBanner';
+
+export function ImportRowList({
+  batch,
+  review,
+}: {
+  batch: ImportBatch;
+  review: ImportValidation;
+}): ReactElement {
+  const {t} = useTranslation();
+  const list = useImportRowList(batch);
+
+  function renderItem(item: RowListItem, index: number): ReactElement {
+    const isLast = index === list.items.length - 1;
+    switch (item.type) {
+      case 'error':
+        // The key keeps a focused input from being recycled for another row.
+        return (
+          <ImportErrorCard
+            key={item.key}
+            error={item.error}
+            corrections={review.corrections}
+            onOpenRow={() => review.openRow(item.error.row)}
+          />
+        );
+      case 'options':
+        return <ImportOptionsSection batch={batch} review={review} />;
+      case 'previewToggle':
+        return (
+          <CardSegment isFirst isLast={isLast}>
+            <PreviewToggle
+              rowCount={batch.validRowCount}
+              isOpen={list.isPreviewOpen}
+              onPress={list.togglePreview}
+            />
+          </CardSegment>
+        );
+      case 'preview':
+        return (
+          <CardSegment isFirst={false} isLast={isLast}>
+            <PreviewRow
+              row={item.row}
+              shipment={item.shipment}
+              onPress={() => review.openRow(item.row)}
+            />
+          </CardSegment>
+        );
+    }
+  }
+
+  return (
+    <VirtualList
+      items={list.items}
+      getKey={item => item.key}
+      getItemType={item => item.type}
+      renderItem={renderItem}
+      onRefresh={review.query.refetch}
+      onEndReached={list.loadMoreRows}
+      header={
+        <>
+          <ImportCountsCard batch={batch} />
+          <ResentRowsBanner batch={batch} />
+          {list.needsMapping && (
+            <Banner
+              tone="warning"
+              icon="table-question"
+              title={t('importValidation.needsMapping')}>
+              <Button
+                variant="outline"
+                label={t('importValidation.chooseColumns')}
+                onPress={review.openColumns}
+              />
+            </Banner>
+          )}
+          {list.hasErrorItems && (
+            <Section
+              title={t('importValidation.fixRows')}
+              detail={t('importValidation.nothingSaved')}
+            />
+          )}
+        </>
+      }
+      footer={
+        list.isPreviewOpen && (
+          <QueryView query={list.previewQuery}>{() => null}</QueryView>
+        )
+      }
+    />
+  );
+}
