@@ -52,24 +52,14 @@ const VIOLATION_QUERIES = {
     JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
     CROSS JOIN LATERAL (VALUES (shipments.client_id), (routes.driver_id)) AS party (id)
     WHERE proofs.company_id = $1 AND (${IS_APPLIED_SUCCESS})::int <> (
-      SELECT coalesce(sum(CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END), 0)
-      FROM (
-        SELECT company_id, proof_id, party_id, reversed_number FROM unsettled_work
-        UNION ALL
-        SELECT company_id, proof_id, party_id, reversed_number FROM settled_work
-      ) work
-      WHERE company_id = $1 AND proof_id = proofs.id AND party_id = party.id)`,
+      SELECT coalesce(sum(stop_count), 0) FROM work_entries
+      WHERE company_id = $1 AND shipment_id = shipments.id AND proof_id = proofs.id AND party_id = party.id)`,
 
-  'the unsettled totals are the sums of the unsettled work': `
-    SELECT party_id FROM (
-      SELECT party_id, date, route_id, is_late, reversed_number, stop_count, box_count, weight_lb, volume_ft3
-      FROM unsettled_totals WHERE company_id = $1
-      UNION ALL
-      SELECT party_id, date, route_id, is_late, reversed_number, -1, -box_count, -weight_lb, -volume_ft3
-      FROM unsettled_work WHERE company_id = $1
-    ) work
-    GROUP BY party_id, date, route_id, is_late, reversed_number
-    HAVING (sum(stop_count), sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (0, 0, 0, 0) OR max(stop_count) = 0`,
+  'recorded work has the quantities of its shipment': selectShipments(`EXISTS (
+    SELECT FROM work_entries WHERE company_id = $1 AND shipment_id = shipments.id
+    GROUP BY proof_id, party_id
+    HAVING (sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (
+      sum(stop_count) * shipments.box_count, sum(stop_count) * shipments.weight_lb, sum(stop_count) * shipments.volume_ft3))`),
 
   'a failed shipment has an open route, whose close returns it':
     selectShipments(`
@@ -89,17 +79,9 @@ const VIOLATION_QUERIES = {
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 
-  'a shipment counts its received and loaded boxes': selectShipments(`
-    (received_box_count, loaded_box_count) <> (
-      SELECT count(received_at), count(loaded_at) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
-
-  'a stop has the current values of its shipment': selectShipments(
-    hasRow(
-      'stops',
-      `(shipment_client_id, shipment_zone_id, shipment_box_count, shipment_loaded_box_count, shipment_weight_lb)
-       IS DISTINCT FROM (client_id, zone_id, box_count, loaded_box_count, weight_lb)`,
-    ),
-  ),
+  'the first event of a shipment is its creation': selectShipments(`
+    (SELECT type FROM shipment_events WHERE company_id = $1 AND shipment_id = shipments.id ORDER BY creation_order LIMIT 1)
+      IS DISTINCT FROM 'manifested'`),
 };
 
 interface InvariantViolation {

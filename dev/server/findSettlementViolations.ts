@@ -5,9 +5,7 @@ const CHECKS = [
   // Settled and unsettled together, less reversals, an applied proof counts once per party and any other never.
   `SELECT format('Proof %s counts %s times too many for party %s', proof_id, sum(sign), party_id) AS violation
    FROM (
-     SELECT proof_id, party_id, CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END AS sign FROM settled_work
-     UNION ALL
-     SELECT proof_id, party_id, CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END FROM unsettled_work
+     SELECT proof_id, party_id, stop_count AS sign FROM work_entries
      UNION ALL
      SELECT proofs.id, unnest(ARRAY[client_id, driver_id]), -1
      FROM proofs
@@ -29,12 +27,12 @@ const CHECKS = [
      jsonb_to_recordset(lines)
        AS line (id text, unit text, qty numeric, "dateFrom" date, "dateTo" date, "reversedNumber" text),
      LATERAL (
-       SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3 ELSE 1 END)
-       FROM settled_work
+       SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3 ELSE stop_count END)
+       FROM work_entries
        WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo"
          AND reversed_number IS NOT DISTINCT FROM "reversedNumber"
      ) AS work (work_qty)
-   WHERE unit IN ('package', 'stop', 'box', 'lb', 'ft3') AND abs(qty) IS DISTINCT FROM work_qty`,
+   WHERE unit IN ('package', 'stop', 'box', 'lb', 'ft3') AND qty IS DISTINCT FROM work_qty`,
 
   `SELECT format('Party %s is charged qty=%s of unit=%s, more than it worked', party_id, sum(qty), unit) AS violation
    FROM settlements, jsonb_to_recordset(lines) AS line (unit text, qty numeric)
@@ -42,7 +40,7 @@ const CHECKS = [
    GROUP BY party_id, unit
    HAVING sum(qty) > (
      SELECT CASE unit WHEN 'day' THEN count(DISTINCT date) ELSE count(DISTINCT route_id) END
-     FROM settled_work WHERE party_id = settlements.party_id
+     FROM work_entries WHERE party_id = settlements.party_id AND settlement_id IS NOT NULL
    )`,
 ];
 

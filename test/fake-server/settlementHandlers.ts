@@ -3,7 +3,9 @@ import {
   assertSettlementCanClose,
   computeSettlement,
   formatSettlementNumber,
+  getAddressKey,
   getDefaultPeriod,
+  getWorkQuantities,
   isAppliedSuccess,
   PDF_MEDIA_TYPE,
   rateEndpoints,
@@ -44,11 +46,8 @@ function listPartyWork(store, partyId) {
     .map(({route, shipment}) => ({
       date: route.date,
       routeId: route.id,
-      stopCount: 1,
-      boxCount: shipment.boxCount,
-      weightLb: String(shipment.weightLb),
-      volumeFt3: String(shipment.volumeFt3),
-      addresses: [shipment],
+      ...getWorkQuantities(shipment),
+      addresses: [{addressKey: getAddressKey(shipment), stopCount: 1}],
       reversedNumber: null,
     }));
 }
@@ -61,8 +60,7 @@ function computeDraft(store, draft) {
       work: listPartyWork(store, draft.partyId).filter(
         ({date}) => date >= draft.periodFrom && date <= draft.periodTo,
       ),
-      remainingWork: [],
-      numbersByUnitKey: new Map(),
+      settledWork: [],
       linesByNumber: new Map(),
     },
     {...draft, adjustments: [], locale},

@@ -8,7 +8,7 @@ import {RATE_UNITS} from './rate.ts';
 const stopArbitrary = fc.record({
   day: fc.integer({min: 1, max: 9}),
   route: fc.nat(2),
-  door: fc.nat(3),
+  houseNumber: fc.nat(3),
   boxCount: fc.integer({min: 1, max: 9}),
   weight: fc.nat(999_999),
   volume: fc.nat(99_999),
@@ -44,7 +44,9 @@ function getExpectedCents(unit, stops, rate) {
     ft3: sumField('volume'),
     day: countDistinct(({day}) => day),
     route: countDistinct(({day, route}) => [day, route].join()),
-    address: countDistinct(({day, route, door}) => [day, route, door].join()),
+    address: countDistinct(({day, route, houseNumber}) =>
+      [day, route, houseNumber].join(),
+    ),
   }[unit];
   return (BigInt(quantity) * BigInt(rate) + 50_000n) / 100_000n;
 }
@@ -86,18 +88,19 @@ function buildLedger(stops, prices) {
         effectiveTo: null,
       },
     ]),
-    work: stops.map(({day, route, door, boxCount, weight, volume}) => ({
+    work: stops.map(({day, route, houseNumber, boxCount, weight, volume}) => ({
       date: formatDay(day),
       routeId: `${day}-${route}`,
       stopCount: 1,
       boxCount,
       weightLb: formatScaled(weight, 3),
       volumeFt3: formatScaled(volume, 3),
-      addresses: [{addressText: `${door} Calle Luna`, postalCode: '00901'}],
+      addresses: [
+        {addressKey: `${houseNumber} calle luna 00901`, stopCount: 1},
+      ],
       reversedNumber: null,
     })),
-    remainingWork: [],
-    numbersByUnitKey: new Map(),
+    settledWork: [],
     linesByNumber: new Map(),
   };
 }

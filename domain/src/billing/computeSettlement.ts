@@ -1,8 +1,7 @@
 import type {Locale} from '../accounts/company.ts';
 import {getElement, groupBy, sumBy} from '../common/collections.ts';
 import {describeLine} from './describeLine.ts';
-import {diffSharedUnits} from './diffSharedUnits.ts';
-import type {Ledger, SharedUnitChanges} from './ledger.ts';
+import {getWorkKind, type Ledger} from './ledger.ts';
 import {listCharges, type Charge} from './listCharges.ts';
 import {computeLineAmount, sumAmounts, sumDecimals} from './money.ts';
 import {RATE_UNITS} from './rate.ts';
@@ -12,7 +11,6 @@ import {
   type Adjustment,
   type AdjustmentLine,
   type SettlementLine,
-  type WorkKind,
   type WorkLine,
 } from './settlement.ts';
 
@@ -27,15 +25,6 @@ interface SettlementAmounts {
   lines: SettlementLine[];
   total: string;
   unratedStopCount: number;
-  /** What closing must record, beside the work itself. */
-  unitChanges: SharedUnitChanges;
-}
-
-function getWorkKind(work: Charge['work'], periodFrom: string): WorkKind {
-  if (work.reversedNumber) {
-    return 'reversal';
-  }
-  return work.date < periodFrom ? 'prior' : 'period';
 }
 
 function buildWorkLine(
@@ -95,9 +84,8 @@ export function computeSettlement(
   ledger: Ledger,
   terms: SettlementTerms,
 ): SettlementAmounts {
-  const unitChanges = diffSharedUnits(ledger);
   const chargesByLineId = groupBy(
-    listCharges(ledger, unitChanges),
+    listCharges(ledger),
     ({work, sourceId}) => `${getWorkKind(work, terms.periodFrom)}:${sourceId}`,
   );
   const lines = [
@@ -110,6 +98,5 @@ export function computeSettlement(
     lines,
     total: sumAmounts(lines),
     unratedStopCount: countUnratedStops(ledger),
-    unitChanges,
   };
 }

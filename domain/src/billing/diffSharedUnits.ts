@@ -1,47 +1,85 @@
-import {getAddressKey} from '../shipments/getAddressKey.ts';
-import type {
-  Ledger,
-  RouteWork,
-  SharedUnit,
-  SharedUnitChanges,
-} from './ledger.ts';
+import {groupBy, sumBy} from '../common/collections.ts';
+import type {Ledger, RouteWork, SettledWork} from './ledger.ts';
+
+/** Stops of a day, a route or an address: a unit that several stops share, and that is charged once. */
+export interface SharedUnit {
+  unit: 'day' | 'route' | 'address';
+  key: string;
+  stopCount: number;
+  work: RouteWork;
+}
+
+interface SettledUnit extends SharedUnit {
+  /** The settlement that charged the unit. */
+  settlementNumber: string;
+}
 
 function listSharedUnits(work: RouteWork): SharedUnit[] {
+  const {date, routeId, stopCount} = work;
   return [
-    {unit: 'day', key: `day ${work.date}`, work},
-    {unit: 'route', key: `route ${work.routeId}`, work},
+    {unit: 'day', key: `day ${date}`, stopCount, work},
+    {unit: 'route', key: `route ${routeId}`, stopCount, work},
     ...work.addresses.map((address): SharedUnit => ({
       unit: 'address',
-      key: `address ${work.routeId} ${getAddressKey(address)}`,
+      key: `address ${routeId} ${address.addressKey}`,
+      stopCount: address.stopCount,
       work,
     })),
   ];
 }
 
-function indexSharedUnits(work: RouteWork[]): Map<string, SharedUnit> {
-  return new Map(work.flatMap(listSharedUnits).map(unit => [unit.key, unit]));
+/** Returns each unit once, with its net stop count and with work of the same sign. */
+function sumSharedUnits(work: RouteWork[]): SharedUnit[] {
+  const unitsByKey = groupBy(work.flatMap(listSharedUnits), unit => unit.key);
+  return [...unitsByKey.values()].flatMap(units => {
+    const stopCount = sumBy(units, unit => unit.stopCount);
+    const isReversal = stopCount < 0;
+    const unit = units.find(
+      other => Boolean(other.work.reversedNumber) === isReversal,
+    );
+    return unit && stopCount !== 0 ? {...unit, stopCount} : [];
+  });
 }
 
-/** A shared unit is added by its first stop, and reversed when its last stop is voided. */
-export function diffSharedUnits({
-  work,
-  remainingWork,
-  numbersByUnitKey,
-}: Ledger): SharedUnitChanges {
-  const newUnits = indexSharedUnits(work.filter(item => !item.reversedNumber));
-  const voidedUnits = indexSharedUnits(
-    work.filter(item => item.reversedNumber),
-  );
-  const remainingUnits = indexSharedUnits(remainingWork);
+/** Returns the units that are charged after all of `settledWork`, by key. */
+function indexSettledUnits(
+  settledWork: SettledWork[],
+): Map<string, SettledUnit> {
+  const unitsByKey = new Map<string, SettledUnit>();
+  const workByNumber = groupBy(settledWork, work => work.settlementNumber);
+  for (const [settlementNumber, work] of workByNumber) {
+    for (const unit of sumSharedUnits(work)) {
+      const chargedUnit = unitsByKey.get(unit.key);
+      const stopCount = (chargedUnit?.stopCount ?? 0) + unit.stopCount;
+      if (stopCount === 0) {
+        unitsByKey.delete(unit.key);
+      } else {
+        unitsByKey.set(unit.key, {
+          ...unit,
+          settlementNumber,
+          ...chargedUnit,
+          stopCount,
+        });
+      }
+    }
+  }
+  return unitsByKey;
+}
+
+/** A shared unit is added by its first stop, and reversed with its last. */
+export function diffSharedUnits({work, settledWork}: Ledger): {
+  addedUnits: SharedUnit[];
+  reversedUnits: SettledUnit[];
+} {
+  const settledUnitsByKey = indexSettledUnits(settledWork);
+  const units = sumSharedUnits(work);
   return {
-    addedUnits: [...newUnits.values()].filter(
-      ({key}) => !numbersByUnitKey.has(key),
-    ),
-    reversedUnits: [...voidedUnits.values()].filter(
-      ({key}) =>
-        numbersByUnitKey.has(key) &&
-        !newUnits.has(key) &&
-        !remainingUnits.has(key),
-    ),
+    addedUnits: units.filter(({key}) => !settledUnitsByKey.has(key)),
+    reversedUnits: units.flatMap(unit => {
+      const settledUnit = settledUnitsByKey.get(unit.key);
+      return settledUnit?.stopCount === -unit.stopCount
+        ? {...settledUnit, ...unit}
+        : [];
+    }),
   };
 }

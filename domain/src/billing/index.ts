@@ -9,3 +9,4 @@ export * from './rateRules.ts';
 export * from './settlement.ts';
 export * from './settlementEndpoints.ts';
 export * from './settlementRules.ts';
+export * from './workEntry.ts';

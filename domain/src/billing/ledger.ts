@@ -1,42 +1,51 @@
-import type {Shipment} from '../shipments/shipment.ts';
+import type {Period} from './period.ts';
 import type {Rate} from './rate.ts';
-import type {SettlementLine} from './settlement.ts';
+import type {SettlementLine, WorkKind} from './settlement.ts';
+import type {WorkEntry, WorkQuantities} from './workEntry.ts';
 
-/** The totals of a party's completed stops on one route. */
-export interface RouteWork {
-  date: string;
-  routeId: string;
-  stopCount: number;
-  boxCount: number;
-  weightLb: string;
-  volumeFt3: string;
-  /** May be left empty for new work of a party that has no `address` rate. */
-  addresses: Pick<Shipment, 'addressText' | 'postalCode'>[];
-  /** Set on voided work: the number of the settlement that holds it. */
-  reversedNumber: string | null;
+/** The sum of a party's entries for one route and one `reversedNumber`. */
+export interface RouteWork
+  extends
+    WorkQuantities,
+    Pick<WorkEntry, 'date' | 'routeId' | 'reversedNumber'> {
+  /** The address and `stopCount` of each entry. May be empty when no `address` rate can apply. */
+  addresses: Pick<WorkEntry, 'addressKey' | 'stopCount'>[];
+}
+
+export interface UnsettledWork extends RouteWork {
+  /** True when a closed period covers `date`. */
+  isLate: boolean;
+}
+
+export interface SettledWork extends RouteWork {
+  settlementNumber: string;
 }
 
 /** Everything that the amounts of one draft depend on. */
 export interface Ledger {
   rates: Rate[];
-  /** The unsettled work of the period, with the late and the voided work of closed periods before it. */
+  /** The unsettled work that the draft takes. */
   work: RouteWork[];
-  /** The settled work that is not voided, on the dates that have voided work. */
-  remainingWork: RouteWork[];
-  /** The number of the settlement that holds each settled day, route and address. */
-  numbersByUnitKey: Map<string, string>;
+  /** The settled work of the dates that have late work, in order of closing. */
+  settledWork: SettledWork[];
   /** The lines of the closed settlements that a reversal takes its rates from. */
   linesByNumber: Map<string, SettlementLine[]>;
 }
 
-/** A day, a route or an address: a unit that several stops share, and that is charged once. */
-export interface SharedUnit {
-  unit: 'day' | 'route' | 'address';
-  key: string;
-  work: RouteWork;
+/** A draft takes the work of its period, and the late work of the closed periods before it. */
+export function isWorkInDraft(
+  {date, isLate}: UnsettledWork,
+  {periodFrom, periodTo}: Period,
+): boolean {
+  return date < periodFrom ? isLate : date <= periodTo;
 }
 
-export interface SharedUnitChanges {
-  addedUnits: SharedUnit[];
-  reversedUnits: SharedUnit[];
+export function getWorkKind(
+  {date, reversedNumber}: Pick<RouteWork, 'date' | 'reversedNumber'>,
+  periodFrom: string,
+): WorkKind {
+  if (reversedNumber) {
+    return 'reversal';
+  }
+  return date < periodFrom ? 'prior' : 'period';
 }

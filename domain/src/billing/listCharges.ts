@@ -1,10 +1,6 @@
 import {getElement, groupBy} from '../common/collections.ts';
-import type {
-  Ledger,
-  RouteWork,
-  SharedUnit,
-  SharedUnitChanges,
-} from './ledger.ts';
+import {diffSharedUnits, type SharedUnit} from './diffSharedUnits.ts';
+import type {Ledger, RouteWork} from './ledger.ts';
 import {sumDecimals} from './money.ts';
 import type {RateUnit} from './rate.ts';
 import {isRateEffective} from './rateRules.ts';
@@ -34,13 +30,15 @@ export interface Charge extends Quantity {
 
 function sumByDate(work: RouteWork[]): Quantity[] {
   const groups = groupBy(work, item => `${item.date} ${item.reversedNumber}`);
-  return [...groups.values()].flatMap(group =>
-    ADDITIVE_UNITS.map(([unit, totalName]) => ({
-      unit,
-      quantity: sumDecimals(group.map(item => item[totalName])),
-      work: getElement(group, 0),
-    })),
-  );
+  return [...groups.values()]
+    .flatMap(group =>
+      ADDITIVE_UNITS.map(([unit, totalName]) => ({
+        unit,
+        quantity: sumDecimals(group.map(item => item[totalName])),
+        work: getElement(group, 0),
+      })),
+    )
+    .filter(({quantity}) => quantity !== '0');
 }
 
 function countByDate(units: SharedUnit[]): Quantity[] {
@@ -60,11 +58,11 @@ function createCharge({rates}: Ledger, quantity: Quantity): Charge | undefined {
   return rate && {...quantity, rate: rate.amount, sourceId: rate.id};
 }
 
-/** Takes `quantity` back at the rate of the closed settlement, whatever the rates are now. */
+/** Prices `quantity` at the rate of the closed settlement, whatever the rates are now. */
 function createReversal(
   {linesByNumber}: Ledger,
   {unit, quantity, work}: Quantity,
-  settlementNumber = '',
+  settlementNumber: string,
 ): Charge | undefined {
   const settledLine = linesByNumber
     .get(settlementNumber)
@@ -78,7 +76,7 @@ function createReversal(
   return (
     settledLine && {
       unit,
-      quantity: `-${quantity}`,
+      quantity,
       work,
       rate: settledLine.rate,
       sourceId: `${work.reversedNumber}:${settlementNumber}:${settledLine.id}`,
@@ -87,10 +85,8 @@ function createReversal(
 }
 
 /** Returns a charge for each quantity of the ledger that has a rate. */
-export function listCharges(
-  ledger: Ledger,
-  {addedUnits, reversedUnits}: SharedUnitChanges,
-): Charge[] {
+export function listCharges(ledger: Ledger): Charge[] {
+  const {addedUnits, reversedUnits} = diffSharedUnits(ledger);
   return [
     ...sumByDate(ledger.work).map(quantity =>
       quantity.work.reversedNumber
@@ -98,12 +94,8 @@ export function listCharges(
         : createCharge(ledger, quantity),
     ),
     ...countByDate(addedUnits).map(quantity => createCharge(ledger, quantity)),
-    ...reversedUnits.map(({unit, key, work}) =>
-      createReversal(
-        ledger,
-        {unit, quantity: 1, work},
-        ledger.numbersByUnitKey.get(key),
-      ),
+    ...reversedUnits.map(({unit, work, settlementNumber}) =>
+      createReversal(ledger, {unit, quantity: -1, work}, settlementNumber),
     ),
   ].filter(charge => charge !== undefined);
 }

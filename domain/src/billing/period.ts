@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {dateSchema} from '../common/schemas.ts';
 import {DomainError} from '../errors/DomainError.ts';
+import type {Party} from './party.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -14,7 +15,7 @@ export const periodSchema = z.object({
 });
 export type Period = z.output<typeof periodSchema>;
 
-export interface PartyProgress {
+interface PartyProgress {
   settledThrough: string | null;
   firstUnsettledDate: string | null;
   /** True when work arrived or was voided after its period closed. */
@@ -38,6 +39,17 @@ export function assertDateOrder(
       `The range ends before it starts: firstDate=${firstDate}, lastDate=${lastDate}`,
     );
   }
+}
+
+export function getPartyProgress(
+  {settledThrough}: Party,
+  unsettledWork: {date: string; isLate: boolean}[],
+): PartyProgress {
+  return {
+    settledThrough,
+    firstUnsettledDate: unsettledWork.map(work => work.date).sort()[0] ?? null,
+    hasLateWork: unsettledWork.some(work => work.isLate),
+  };
 }
 
 /** Returns the period from the day after the party's last close until `periodTo`. */

@@ -7,10 +7,7 @@ export async function listRatedParties(
   scope: CompanyScope,
 ): Promise<(Party & {rates: Rate[]})[]> {
   const parties = await listParties(scope);
-  const rates = await listPartyRates(
-    scope,
-    parties.map(party => party.partyId),
-  );
+  const rates = await listPartyRates(scope, parties);
   const ratesByPartyId = groupBy(rates, rate => rate.partyId);
   return parties.map(party => ({
     ...party,

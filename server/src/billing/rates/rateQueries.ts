@@ -1,4 +1,4 @@
-import type {Page, Rate, RateCopy, RateQuery} from '@tramo/domain';
+import type {Page, PartyKey, Rate, RateCopy, RateQuery} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
@@ -43,12 +43,12 @@ export async function listRates(
 
 export function listPartyRates(
   {db, companyId}: CompanyScope,
-  partyIds: string[],
+  parties: PartyKey[],
 ): Promise<Rate[]> {
   return queryRows(
     db,
     `SELECT ${RATE_COLUMNS} FROM rates WHERE company_id = $1 AND party_id = ANY($2)`,
-    [companyId, partyIds],
+    [companyId, parties.map(party => party.partyId)],
   );
 }
 

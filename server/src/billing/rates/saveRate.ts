@@ -29,7 +29,7 @@ export async function createRate(
   };
   assertRateIsValid(
     rate,
-    await listPartyRates(context, [party.partyId]),
+    await listPartyRates(context, [party]),
     party.currency,
   );
   context.publishChange({type: 'settlements_changed'});

@@ -7,6 +7,7 @@ import {
   type SettlementQuery,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
+import {listUnsettledWork} from '../work/workQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
 import {
   getSettlementRow,
@@ -20,14 +21,15 @@ async function buildSettlements(
   rows: SettlementRow[],
 ): Promise<Settlement[]> {
   const drafts = rows.filter(row => row.state === 'draft');
-  const computedDrafts = await computeDrafts(context, drafts);
+  const work = await listUnsettledWork(context, drafts);
+  const previews = await computeDrafts(context, drafts, work);
   // The API has adjustments only as lines.
   return rows.map(({adjustments, ...row}) => ({
     warnings: [],
     unratedStopCount: 0,
     overlappedSettlement: null,
     ...row,
-    ...computedDrafts[drafts.findIndex(({id}) => id === row.id)]?.preview,
+    ...previews[drafts.findIndex(({id}) => id === row.id)],
   }));
 }
 

@@ -1,11 +1,14 @@
-import type {
-  Adjustment,
-  NewSettlement,
-  Page,
-  Settlement,
-  SettlementQuery,
+import {
+  formatSettlementNumber,
+  type Adjustment,
+  type Ledger,
+  type NewSettlement,
+  type Page,
+  type Settlement,
+  type SettlementLine,
+  type SettlementQuery,
 } from '@tramo/domain';
-import type {CompanyScope} from '../../platform/context.ts';
+import type {CommandContext, CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
@@ -60,6 +63,18 @@ export async function listSettlementRows(
   return createPage(rows, limit);
 }
 
+export async function getLinesByNumber(
+  {db, companyId}: CompanyScope,
+  numbers: string[],
+): Promise<Ledger['linesByNumber']> {
+  const rows = await queryRows<{number: string; lines: SettlementLine[]}>(
+    db,
+    'SELECT number, lines FROM settlements WHERE company_id = $1 AND number = ANY($2)',
+    [companyId, numbers],
+  );
+  return new Map(rows.map(({number, lines}) => [number, lines]));
+}
+
 export function insertDraft(
   {db, companyId}: CompanyScope,
   {partyType, partyId, periodFrom, periodTo}: NewSettlement,
@@ -92,5 +107,46 @@ export function deleteDraft(
     db,
     'DELETE FROM settlements WHERE company_id = $1 AND id = $2',
     [companyId, settlementId],
+  );
+}
+
+/** Increments the counter of the current year, and returns the new settlement number. */
+export async function updateSettlementCounter({
+  db,
+  companyId,
+  company,
+}: CommandContext): Promise<string> {
+  const year = company.today.slice(0, 4);
+  const {lastNumber} = await queryRow<{lastNumber: number}>(
+    db,
+    `INSERT INTO settlement_counters (company_id, year, last_number) VALUES ($1, $2, 1)
+     ON CONFLICT (company_id, year) DO UPDATE SET last_number = settlement_counters.last_number + 1
+     RETURNING last_number`,
+    [companyId, year],
+  );
+  return formatSettlementNumber(year, lastNumber);
+}
+
+export function updateClosedSettlement(
+  {db, companyId}: CompanyScope,
+  settlement: Settlement,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE settlements
+     SET state = 'closed', number = $3, lines = $4, total = $5, currency = $6, party_name = $7,
+         company_name = $8, closed_on = $9
+     WHERE company_id = $1 AND id = $2`,
+    [
+      companyId,
+      settlement.id,
+      settlement.number,
+      JSON.stringify(settlement.lines),
+      settlement.total,
+      settlement.currency,
+      settlement.partyName,
+      settlement.companyName,
+      settlement.closedOn,
+    ],
   );
 }

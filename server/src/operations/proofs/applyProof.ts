@@ -6,6 +6,7 @@ import {
   type RouteSummary,
   type Stop,
 } from '@tramo/domain';
+import {recordWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
@@ -19,7 +20,7 @@ import {updateBoxReview} from './proofQueries.ts';
 
 type AppliedProof = Pick<Proof, 'id' | 'kind' | 'pickedBoxes'>;
 
-/** Brings the stop, its shipment and the boxes in line with a proof whose status is `applied`. */
+/** Brings the stop, its shipment, the boxes and the ledger in line with a proof whose status is `applied`. */
 export async function applyProof(
   context: CommandContext,
   proof: AppliedProof,
@@ -81,6 +82,7 @@ async function saveProofEffects(
   if (proof.kind !== 'failed') {
     await cancelPendingStop(context, shipment.id);
     await updateBoxes(context, boxes);
+    await recordWork(context, proof.id, shipment, route);
   }
   if (shipmentState !== shipment.state) {
     await transitionShipments(context, [shipment], shipmentState, {route});

@@ -3,6 +3,7 @@ import {
   isAppliedSuccess,
   type Proof,
 } from '@tramo/domain';
+import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
@@ -28,6 +29,7 @@ async function voidReplacedProof(
   const route = await getRouteSummary(context, proof.routeId);
   await updateProofStatus(context, proof.id, 'voided');
   await updateStopStates(context, [proof.stopId], 'canceled');
+  await reverseWork(context, shipmentId);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'proof_voided',
     route,

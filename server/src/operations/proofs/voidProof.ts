@@ -4,6 +4,7 @@ import {
   type NewShipmentEvent,
   type Proof,
 } from '@tramo/domain';
+import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
@@ -28,6 +29,7 @@ export async function voidProof(
   await updateProofStatus(context, proofId, 'voided');
   await updateStopStates(context, [proof.stopId], stopState);
   await updateBoxes(context, boxes);
+  await reverseWork(context, shipment.id);
   const event: NewShipmentEvent = {
     type: 'proof_voided',
     route,

@@ -6,7 +6,8 @@ import {
   type PickupCorrection,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import {isShipmentSettled} from '../../billing/settlements/isShipmentSettled.ts';
+import {correctWork} from '../../billing/work/workCommands.ts';
+import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CommandContext, CompanyScope} from '../../platform/context.ts';
 import {
   listBoxesOfShipments,
@@ -49,6 +50,7 @@ export async function correctPickup(
   );
 
   await correctBoxes(context, {...shipment, weightLb, volumeFt3}, boxCount);
+  await correctWork(context, shipmentId);
   await updateBoxReview(context, shipmentId, false);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'pickup_corrected',

@@ -22,7 +22,7 @@ import {listStopsOfRoutes} from './stops/stopQueries.ts';
 
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
 export const SELECT_ROUTE_SUMMARIES = `
-  SELECT routes.id, number, driver_id, users.name AS driver_name, date, type, routes.state, start_stop_id,
+  SELECT routes.id, number, driver_id, users.name AS driver_name, date, routes.type, routes.state, start_stop_id,
          to_lat_lng(coalesce(return_lat, depot_lat), coalesce(return_lng, depot_lng)) AS end_point, totals.*
   FROM routes
   JOIN users ON users.id = driver_id
@@ -32,11 +32,14 @@ export const SELECT_ROUTE_SUMMARIES = `
            count(*) AS stop_count,
            count(*) FILTER (WHERE stops.state = 'done') AS done_stop_count,
            count(*) FILTER (WHERE stops.state = 'failed') AS failed_stop_count,
-           coalesce(sum(shipment_box_count), 0) AS total_box_count,
-           coalesce(sum(shipment_loaded_box_count), 0) AS loaded_box_count,
-           coalesce(sum(shipment_weight_lb), 0) AS weight_lb
+           coalesce(sum(box_count), 0) AS total_box_count,
+           coalesce(sum(
+             (SELECT count(loaded_at) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)
+           ), 0) AS loaded_box_count,
+           coalesce(sum(weight_lb), 0) AS weight_lb
     FROM stops
-    LEFT JOIN zones ON zones.company_id = $1 AND zones.id = shipment_zone_id
+    JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
+    LEFT JOIN zones ON zones.company_id = $1 AND zones.id = zone_id
     WHERE stops.company_id = $1 AND route_id = routes.id AND stops.state NOT IN ('transferred', 'canceled')
   ) totals
   WHERE routes.company_id = $1`;

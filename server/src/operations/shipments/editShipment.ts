@@ -7,7 +7,8 @@ import {
   type ShipmentLocation,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import {isShipmentSettled} from '../../billing/settlements/isShipmentSettled.ts';
+import {correctWork} from '../../billing/work/workCommands.ts';
+import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
 import {getInstruction} from '../../settings/instructions/instructionQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
@@ -75,6 +76,7 @@ export async function editShipment(
   if (changes.precision) {
     await rezoneShipments(context, [shipmentId]);
   }
+  await correctWork(context, shipmentId);
   await refreshSearchText(context, shipmentId);
 
   await publishPendingStopChange(context, shipmentId);

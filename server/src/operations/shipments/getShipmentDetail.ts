@@ -1,5 +1,5 @@
 import type {ShipmentDetail} from '@tramo/domain';
-import {isShipmentSettled} from '../../billing/settlements/isShipmentSettled.ts';
+import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CompanyScope} from '../../platform/context.ts';
 import {findInstructionLabel} from '../../settings/instructions/instructionQueries.ts';
 import {listShipmentEvents} from '../../shipments/eventQueries.ts';

@@ -18,9 +18,13 @@ interface MissingBoxRow extends MissingBox {
   party: {id: string; name: string};
 }
 
-/** Matches today's deliveries. Each argument is an SQL expression. */
-function buildInboundCondition(today: string, timeZone: string): string {
-  return `${buildTodayCondition(today, timeZone)} AND shipments.type = 'delivery' AND shipments.state <> 'canceled'`;
+/** Returns the FROM and WHERE clauses for the boxes of today's deliveries. Each argument is an SQL expression. */
+function buildInboundBoxes(today: string, timeZone: string): string {
+  return `FROM shipments
+    JOIN boxes ON boxes.company_id = $1 AND shipment_id = shipments.id
+    JOIN clients ON clients.company_id = $1 AND clients.id = client_id
+    WHERE shipments.company_id = $1 AND ${buildTodayCondition(today, timeZone)}
+      AND shipments.type = 'delivery' AND shipments.state <> 'canceled'`;
 }
 
 export function getReceivingProgress({
@@ -29,9 +33,7 @@ export function getReceivingProgress({
 }: RequestContext): Promise<ReceivingProgress> {
   return queryRow(
     db,
-    `SELECT coalesce(sum(received_box_count), 0) AS received_box_count, coalesce(sum(box_count), 0) AS total_box_count
-     FROM shipments
-     WHERE shipments.company_id = $1 AND ${buildInboundCondition('$2', '$3')}`,
+    `SELECT count(received_at) AS received_box_count, count(*) AS total_box_count ${buildInboundBoxes('$2', '$3')}`,
     [company.id, company.today, company.timeZone],
   );
 }
@@ -49,30 +51,22 @@ async function summarizeClients({
 }: RequestContext): Promise<ClientSummary[]> {
   const clients = await queryRows<Omit<ClientSummary, 'missingBoxes'>>(
     db,
-    `SELECT totals.*, name, expected_box_count - received_box_count AS missing_box_count
-     FROM (
-       SELECT client_id AS id, sum(box_count) AS expected_box_count, sum(received_box_count) AS received_box_count
-       FROM shipments
-       WHERE shipments.company_id = $1 AND ${buildInboundCondition('$2', '$3')}
-       GROUP BY client_id
-     ) totals
-     JOIN clients ON clients.company_id = $1 AND clients.id = totals.id
+    `SELECT clients.id, name, count(*) AS expected_box_count, count(received_at) AS received_box_count,
+            count(*) - count(received_at) AS missing_box_count
+     ${buildInboundBoxes('$2', '$3')}
+     GROUP BY clients.id, name
      ORDER BY name`,
     [company.id, company.today, company.timeZone],
   );
   const rows = await queryRows<MissingBoxRow>(
     db,
-    `SELECT ${MISSING_BOX_COLUMNS}, json_build_object('id', client_id, 'name', clients.name) AS party
-     FROM (
-       SELECT id, client_id, type, tracking_code, recipient_name, box_count,
-              row_number() OVER (PARTITION BY client_id ORDER BY tracking_code) AS position
-       FROM shipments
-       WHERE shipments.company_id = $1 AND ${buildInboundCondition('$2', '$3')} AND received_box_count < box_count
-     ) shipments
-     JOIN boxes ON boxes.company_id = $1 AND boxes.shipment_id = shipments.id
-     JOIN clients ON clients.company_id = $1 AND clients.id = client_id
-     WHERE position <= $4 AND received_at IS NULL
-     ORDER BY tracking_code, boxes.number`,
+    `SELECT * FROM (
+       SELECT ${MISSING_BOX_COLUMNS}, json_build_object('id', client_id, 'name', name) AS party,
+              row_number() OVER (PARTITION BY client_id ORDER BY tracking_code, boxes.number) AS position
+       ${buildInboundBoxes('$2', '$3')} AND received_at IS NULL
+     ) missing_boxes
+     WHERE position <= $4
+     ORDER BY position`,
     [company.id, company.today, company.timeZone, MAX_LISTED_BOX_COUNT],
   );
   const rowsByClientId = groupBy(rows, row => row.party.id);

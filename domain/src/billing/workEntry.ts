@@ -1,0 +1,69 @@
+import Big from 'big.js';
+import type {Shipment} from '../shipments/shipment.ts';
+
+/** Each is signed. The decimals are strings, so that their sums are exact. */
+export interface WorkQuantities {
+  stopCount: number;
+  boxCount: number;
+  weightLb: string;
+  volumeFt3: string;
+}
+
+/** One row of the ledger: what a client is billed for, or a driver is paid for, because of a proof. */
+export interface WorkEntry
+  extends
+    WorkQuantities,
+    Pick<
+      Shipment,
+      'clientId' | 'zoneId' | 'trackingCode' | 'recipientName' | 'addressText'
+    > {
+  partyId: string;
+  proofId: string;
+  shipmentId: string;
+  routeId: string;
+  date: string;
+  outcome: 'delivered' | 'picked';
+  addressKey: string;
+  /** Set when the entry changes settled work: the number of that settlement, whose rates apply. */
+  reversedNumber: string | null;
+}
+
+export const NO_WORK: WorkQuantities = {
+  stopCount: 0,
+  boxCount: 0,
+  weightLb: '0',
+  volumeFt3: '0',
+};
+
+export function getWorkQuantities(shipment: Shipment): WorkQuantities {
+  return {
+    stopCount: 1,
+    boxCount: shipment.boxCount,
+    weightLb: String(shipment.weightLb),
+    volumeFt3: String(shipment.volumeFt3),
+  };
+}
+
+/** Returns the quantities of the entry that takes `recorded` to `target`. */
+export function subtractQuantities(
+  target: WorkQuantities,
+  recorded: WorkQuantities,
+): WorkQuantities {
+  return {
+    stopCount: target.stopCount - recorded.stopCount,
+    boxCount: target.boxCount - recorded.boxCount,
+    weightLb: new Big(target.weightLb).minus(recorded.weightLb).toFixed(),
+    volumeFt3: new Big(target.volumeFt3).minus(recorded.volumeFt3).toFixed(),
+  };
+}
+
+export function hasQuantity({
+  stopCount,
+  boxCount,
+  weightLb,
+  volumeFt3,
+}: WorkQuantities): boolean {
+  return [stopCount, boxCount, weightLb, volumeFt3].some(
+    quantity => Number(quantity) !== 0,
+  );
+}
