@@ -1,4 +1,6 @@
 import js from '@eslint/js';
+
+import {createNodeResolver, importX} from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
@@ -24,6 +26,36 @@ const CROSS_SLICE_IMPORTS = {
   regex: '^\\.\\./\\.\\./(?!\\.\\./package\\.json$)',
   message: 'Import from another slice or layer through the @/ alias.',
 };
+
+const API_HOOK_IMPORTS = {
+  regex:
+    '^@/shared/api/(fileHooks|mutationHooks|queryHooks|useApiForm)$|^@tanstack/',
+  allowTypeImports: true,
+  message: 'Call the API from a hook in model/.',
+};
+const APP_IMPORTS = {
+  regex: '^@/|^(\\.\\./)+(src|domain)/',
+  message: 'The server shares code with the app only through @tramo/domain.',
+};
+const QUERY_IMPORTS = {
+  regex: '/query(Record)?\\.ts$',
+  importNamePattern: '^(query|execute|delete)',
+  message: "SQL belongs in its module's *Queries.ts.",
+};
+
+/** Each module imports only from those after it. */
+const SERVER_MODULES = [
+  'app',
+  'reports',
+  'imports',
+  'operations',
+  'billing',
+  'shipments',
+  'settings',
+  'accounts',
+  'geocoding',
+  'platform',
+];
 
 /** TypeScript's `lib` setting rejects the other built-ins that Hermes lacks. */
 const BUILT_INS_MISSING_FROM_HERMES = [
@@ -52,18 +84,31 @@ function restrictImports(files, patterns) {
 }
 
 function restrictLayerImports(layer, allowedLayers) {
-  return restrictImports(
-    [`src/${layer}/**`],
-    [
-      {
-        regex: `^@/(?!(${allowedLayers.join('|')})/)`,
-        message: `src/${layer} may import only from: ${allowedLayers.join(', ')}.`,
-      },
-      SERVER_IMPORTS,
-      CROSS_SLICE_IMPORTS,
-      ...(layer === 'native' ? [] : [DEVICE_LIBRARY_IMPORTS]),
-    ],
-  );
+  const patterns = [
+    {
+      regex: `^@/(?!(${allowedLayers.join('|')})/)`,
+      message: `src/${layer} may import only from: ${allowedLayers.join(', ')}.`,
+    },
+    SERVER_IMPORTS,
+    CROSS_SLICE_IMPORTS,
+    ...(layer === 'native' ? [] : [DEVICE_LIBRARY_IMPORTS]),
+  ];
+  return [
+    restrictImports([`src/${layer}/**`], patterns),
+    restrictImports([`src/${layer}/**/ui/**`], [...patterns, API_HOOK_IMPORTS]),
+  ];
+}
+
+function restrictModuleImports(name, index) {
+  const higherModuleImports = SERVER_MODULES.slice(0, index).map(other => ({
+    regex: `^(\\.\\./)+${other}/`,
+    message: `server/src/${name} is below ${other}, and must not import it.`,
+  }));
+  const patterns = [APP_IMPORTS, ...higherModuleImports];
+  return [
+    restrictImports([`server/src/${name}/**`], [...patterns, QUERY_IMPORTS]),
+    restrictImports([`server/src/${name}/**/{*Queries.ts,db/*}`], patterns),
+  ];
 }
 
 export default defineConfig(
@@ -128,16 +173,43 @@ export default defineConfig(
   restrictLayerImports('shared', ['shared']),
   restrictLayerImports('native', ['shared']),
   restrictImports(['index.js'], []),
-  restrictImports(
-    ['server/**'],
-    [
-      {
-        regex: '^@/|^(\\.\\./)+(src|domain)/',
-        message:
-          'The server shares code with the app only through @tramo/domain.',
-      },
-    ],
-  ),
+  restrictImports(['server/**'], [APP_IMPORTS]),
+  SERVER_MODULES.map(restrictModuleImports),
+  {
+    files: ['server/src/**'],
+    ignores: [...TEST_FILES, '**/*Queries.ts', '**/db/*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'FunctionDeclaration[id.name=/^(insert|update|upsert|delete)[A-Z]/]',
+          message:
+            'These verbs name SQL statements. A command creates, edits or removes.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{src,domain,server}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    plugins: {'import-x': importX},
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createNodeResolver({
+          extensions: ['.ts', '.tsx'],
+          alias: {'@': [`${import.meta.dirname}/src`]},
+        }),
+      ],
+    },
+    rules: {
+      'import-x/no-cycle': [
+        'error',
+        {includeTypes: true, ignoreExternal: true},
+      ],
+    },
+  },
   restrictImports(
     ['domain/**'],
     [

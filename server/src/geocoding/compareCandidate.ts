@@ -96,7 +96,7 @@ function compareUrbanizations({
     : 'urbanizationUnconfirmed';
 }
 
-/** A postal code without address points, such as one for PO boxes, says nothing against a candidate. */
+/** A postal code without address points, such as one for PO boxes, adds no penalty to a candidate. */
 function comparePostalCodes({
   hypothesis: {postalArea},
   locality: {postalCode},

@@ -6,7 +6,7 @@ import {
   STREET_TYPE_TRANSLATIONS,
 } from './parsing/vocabulary.ts';
 
-/** Identifies a door, also across abbreviations and with or without a ZIP+4 extension. */
+/** Extends `getAddressKey` to match across abbreviations, and with or without a ZIP+4 extension. */
 function createCorrectionKey(address: Address): string {
   const key = getAddressKey(address).replace(/(?<=\b\d{5})-\d{4}\b/g, '');
   return expandAbbreviations(key.split(' '))

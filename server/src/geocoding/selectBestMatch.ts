@@ -10,7 +10,7 @@ const MAX_COMPARED_POSITION_COUNT = 20;
 
 type MatchPrecision = 'exact' | 'street' | 'approximate';
 
-/** The candidate with the lowest sum of penalties wins, and gets the worst precision among its findings. */
+/** The candidate with the lowest sum of penalties is selected, and gets the worst precision among its findings. */
 const FINDINGS: Record<
   Difference | HouseLocation['method'],
   {penalty: number; precision: MatchPrecision}
@@ -45,7 +45,7 @@ const FINDINGS: Record<
   otherName: {penalty: Infinity, precision: 'approximate'},
 };
 
-/** Above this, a candidate is a worse guess than a centroid. */
+/** Above this, a candidate is less reliable than a centroid. */
 const MAX_PENALTY = 25;
 
 export interface Match extends LatLng {
@@ -94,10 +94,10 @@ export function selectBestMatch(candidates: Candidate[]): Match | null {
     return null;
   }
 
-  const winners = scoredCandidates.filter(
+  const bestCandidates = scoredCandidates.filter(
     ({penalty}) => penalty === minPenalty,
   );
-  const positions = winners.flatMap(winner => winner.positions);
+  const positions = bestCandidates.flatMap(candidate => candidate.positions);
   const {lat, lng} = findCentralPosition(
     positions.slice(0, MAX_COMPARED_POSITION_COUNT),
   );
@@ -105,7 +105,7 @@ export function selectBestMatch(candidates: Candidate[]): Match | null {
     position =>
       measureDistanceM(position, {lat, lng}) > MAX_EQUIVALENT_DISTANCE_M,
   );
-  const precisions = winners.flatMap(winner => winner.precisions);
+  const precisions = bestCandidates.flatMap(candidate => candidate.precisions);
   if (isAmbiguous || precisions.includes('approximate')) {
     return {lat, lng, precision: 'approximate'};
   }

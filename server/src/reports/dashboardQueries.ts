@@ -11,7 +11,7 @@ import {
   SELECT_ROUTE_SUMMARIES,
 } from '../operations/routes/routeQueries.ts';
 import type {RequestContext} from '../platform/context.ts';
-import {queryRows} from '../platform/db/query.ts';
+import {queryFilteredRows} from '../platform/db/query.ts';
 import {
   buildStartOfDay,
   buildTodayCondition,
@@ -21,7 +21,7 @@ export async function countShipmentsByState({
   db,
   company,
 }: RequestContext): Promise<Record<ShipmentState, number>> {
-  const rows = await queryRows<{state: ShipmentState; count: number}>(
+  const rows = await queryFilteredRows<{state: ShipmentState; count: number}>(
     db,
     `SELECT state, count(*) FROM shipments WHERE company_id = $1 AND ${buildTodayCondition('$2', '$3')} GROUP BY state`,
     [company.id, company.today, company.timeZone],
@@ -36,7 +36,7 @@ export function listRoutesOfToday({
   db,
   company,
 }: RequestContext): Promise<RouteSummary[]> {
-  return queryRows(
+  return queryFilteredRows(
     db,
     `${SELECT_ROUTE_SUMMARIES} AND ${buildRouteOfTodayCondition('$2')} ORDER BY routes.state = 'closed', date, number`,
     [company.id, company.today],
@@ -48,7 +48,7 @@ export function countScansByHour({
   db,
   company,
 }: RequestContext): Promise<Dashboard['scansByHour']> {
-  return queryRows(
+  return queryFilteredRows(
     db,
     `WITH counts AS (
        SELECT date_bin('1 hour', received_at, ${buildStartOfDay('$2', '$3')}) AS hour, count(*)
@@ -69,7 +69,7 @@ export function listFailedDeliveries({
   db,
   companyId,
 }: RequestContext): Promise<FailedDelivery[]> {
-  return queryRows(
+  return queryFilteredRows(
     db,
     `SELECT shipments.id AS shipment_id, tracking_code, recipient_name, driver_name, reason,
             coalesce(at, state_changed_at) AS at

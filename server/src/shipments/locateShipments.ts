@@ -13,7 +13,7 @@ type Locatable = Pick<
 >;
 
 /**
- * Geocodes `inputs`. Coordinates that came with a shipment yield only to the company's manual correction.
+ * Geocodes `inputs`. Coordinates that came with a shipment are overridden only by the company's manual correction.
  * A blank postal code is filled from the address text, because zones match on it.
  */
 export async function locateShipments<Input extends Locatable>(

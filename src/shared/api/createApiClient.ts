@@ -31,7 +31,7 @@ export function createApiClient(
     return sessionStore.getState().session?.refreshToken === refreshToken;
   }
 
-  /** A sign-out during the call wins: the result applies only while `refreshToken` is still the current one. */
+  /** A sign-out during the call takes precedence: the result applies only while `refreshToken` is still the current one. */
   async function refreshSession(refreshToken: string): Promise<void> {
     try {
       const nextSession = await sendRequest(authEndpoints.refresh, {

@@ -9,21 +9,13 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {
-  MAX_PAGE_SIZE,
-  type Endpoint,
-  type EndpointResponse,
-  type Page,
-} from '@tramo/domain';
+import type {Endpoint, EndpointResponse, Page} from '@tramo/domain';
 import {useServices} from '../services/AppServices';
-import type {ApiClient} from './createApiClient';
 import type {RequestInput} from './createTransport';
+import {fetchAllItems, fetchPage, type PageItem} from './fetchPages';
 
 // Each hook subscribes only while its screen is focused. A hidden screen therefore sends no
 // requests, and a screen refetches when the user returns to it.
-
-type PageItem<E extends Endpoint> =
-  EndpointResponse<E> extends Page<infer Item> ? Item : never;
 
 interface QueryOptions {
   enabled?: boolean;
@@ -64,19 +56,6 @@ export function useApiQuery<E extends Endpoint>(
   });
 }
 
-function fetchPage<E extends Endpoint>(
-  api: ApiClient,
-  endpoint: E,
-  input: RequestInput<E>,
-  page: {cursor?: string; limit?: number},
-): Promise<Page<PageItem<E>>> {
-  const {query} = input as {query: object};
-  return api.request(endpoint, {
-    ...input,
-    query: {...query, ...page},
-  }) as Promise<Page<PageItem<E>>>;
-}
-
 function flattenPages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap(page => page.items);
 }
@@ -99,24 +78,6 @@ export function usePagedQuery<E extends Endpoint>(
     subscribed: useIsFocused(),
     ...options,
   });
-}
-
-export async function fetchAllItems<E extends Endpoint>(
-  api: ApiClient,
-  endpoint: E,
-  input: RequestInput<E>,
-): Promise<PageItem<E>[]> {
-  const items: PageItem<E>[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(api, endpoint, input, {
-      cursor,
-      limit: MAX_PAGE_SIZE,
-    });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
 }
 
 /** Reads every page of a short list, such as the clients or the drivers. */

@@ -11,7 +11,7 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** A phone can lose a socket without an event, so two missed heartbeats count as a closed one. */
-const SILENCE_TIMEOUT_MS = 2.5 * LIVE_HEARTBEAT_INTERVAL_MS;
+const HEARTBEAT_TIMEOUT_MS = 2.5 * LIVE_HEARTBEAT_INTERVAL_MS;
 
 /** Keeps a socket open until the returned function is called. */
 function maintainConnection(
@@ -38,7 +38,7 @@ function maintainConnection(
 
   function handleMessage(message: LiveMessage): void {
     reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-    scheduleReconnect(SILENCE_TIMEOUT_MS);
+    scheduleReconnect(HEARTBEAT_TIMEOUT_MS);
     if (message.type !== 'heartbeat') {
       onMessage(message);
     }
@@ -55,7 +55,7 @@ function maintainConnection(
 
   function openSocket(): void {
     closeSocket();
-    scheduleReconnect(SILENCE_TIMEOUT_MS);
+    scheduleReconnect(HEARTBEAT_TIMEOUT_MS);
     socket = new WebSocket(url);
     socket.onopen = () => socket?.send(token);
     socket.onmessage = event =>

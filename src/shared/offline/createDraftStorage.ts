@@ -41,7 +41,7 @@ export function createDraftStorage({
 }: Pick<DeviceServices, 'storage' | 'files'>): DraftStorage {
   const store = createStore<{draft: ProofDraft | null}>(() => ({draft: null}));
   const enqueueWrite = pLimit(1);
-  // Spares each keystroke a rewrite of the photo. An absent entry means that the file's content is unknown.
+  // Avoids rewriting the photo on each keystroke. An absent entry means that the file's content is unknown.
   const writtenMedia = new Map<MediaKind, Uint8Array | null>();
 
   function getMediaUri(kind: MediaKind): string {

@@ -1,6 +1,9 @@
+import type {ApiClient} from '@/shared/api/createApiClient';
+import type {DeviceServices} from '@/shared/device/DeviceServices';
+import type {ConnectivityStore} from '@/shared/store/connectivityStore';
+import type {SessionStore} from '@/shared/store/sessionStore';
 import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
-import type {AppServices} from '../services/AppServices';
 import {createDraftStorage, type DraftStorage} from './createDraftStorage';
 import {createProofQueue, type ProofQueue} from './createProofQueue';
 import {createProofUploader, type ProofUploader} from './createProofUploader';
@@ -18,10 +21,12 @@ export interface OfflineServices {
   startSync(): () => void;
 }
 
-type OfflineDependencies = Pick<
-  AppServices,
-  'api' | 'device' | 'sessionStore' | 'connectivityStore'
->;
+interface OfflineDependencies {
+  api: ApiClient;
+  device: DeviceServices;
+  sessionStore: SessionStore;
+  connectivityStore: ConnectivityStore;
+}
 
 export function createOfflineServices({
   api,

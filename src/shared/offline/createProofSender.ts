@@ -21,7 +21,7 @@ type SendResult = {proof: Proof} | {refusal: Refusal};
 /** Sends an item's media, then its proof. Rejects when a later attempt can succeed. */
 type ProofSender = (item: QueuedProof) => Promise<SendResult>;
 
-/** Rethrows an error that is no verdict on the item. */
+/** Rethrows an error that is not a refusal of the item. */
 function convertToRefusal(
   error: unknown,
   unusableMedia: MediaKind | null,
@@ -47,7 +47,7 @@ export function createProofSender({
   files,
   getUserId,
 }: ProofSenderOptions): ProofSender {
-  // Spares a retry the media that already arrived. After a restart it is sent again, which is idempotent.
+  // A retry skips the media that is already uploaded. After a restart it is sent again, which is idempotent.
   const urlsByMediaId = new Map<string, string>();
 
   /** `api` uses the session that is current at the call, so no `await` may separate this check from a request. */

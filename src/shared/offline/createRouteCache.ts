@@ -7,7 +7,7 @@ import {
 } from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {ApiClient} from '@/shared/api/createApiClient';
-import {fetchAllItems} from '@/shared/api/queryHooks';
+import {fetchAllItems} from '@/shared/api/fetchPages';
 import type {KeyValueStorage} from '@/shared/device/storage';
 
 const SNAPSHOT_KEY = 'route-cache/1/snapshot';
@@ -50,7 +50,7 @@ export function createRouteCache(
     snapshot: null,
     confirmedOutcomes: [],
   }));
-  // A newer refresh and a sign-out both make a response that is still on its way obsolete.
+  // A newer refresh and a sign-out both make a response that is still pending obsolete.
   let generation = 0;
 
   function writeOutcomes(): Promise<void> {

@@ -8,7 +8,7 @@ import {
 
 const WINDOW_MINUTES = 15;
 
-/** The tight limit is per pair, so that one person's failures lock out nobody else on a shared network. */
+/** The lowest limit is per pair, so that one person's failures lock out nobody else on a shared network. */
 const MAX_FAILURE_COUNTS = {emailAndAddress: 10, email: 100, address: 1000};
 
 interface SignInAttempt {

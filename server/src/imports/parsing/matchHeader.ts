@@ -58,7 +58,7 @@ const SHIPPING_PRIORITY = 100;
 
 export interface HeaderMatch {
   field: ColumnField;
-  /** Among the columns of one field, the highest wins. */
+  /** Among the columns of one field, the highest is selected. */
   priority: number;
   unitName?: string;
 }
@@ -95,7 +95,7 @@ function matchQualifiedName(name: string): HeaderMatch | undefined {
   if (!shippingMatch) {
     return matchKey(key);
   }
-  // A "delivery order" is still an order number, which yields to a tracking number.
+  // A "delivery order" is still an order number, which ranks below a tracking number.
   return shippingMatch.field === 'trackingCode'
     ? shippingMatch
     : {...shippingMatch, priority: shippingMatch.priority + SHIPPING_PRIORITY};

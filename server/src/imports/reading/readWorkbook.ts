@@ -142,7 +142,7 @@ function fillMergedText({
   }
 }
 
-/** The arrays are sparse, and a stray cell can be a million rows away: visit only the cells that exist. */
+/** The arrays are sparse, and one cell can have a row index of a million, so iterate over only the cells that exist. */
 function convertRows(sparseRows: CellObject[][]): Cell[][] {
   const rows = Object.values(sparseRows);
   const usedIndices = new Set<number>();

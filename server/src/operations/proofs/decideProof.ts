@@ -16,7 +16,7 @@ import {
   updateProofStatus,
 } from './proofQueries.ts';
 
-/** Unlike `voidProof`, it leaves the shipment completed, because another proof takes over. */
+/** Unlike `voidProof`, it leaves the shipment completed, because another proof replaces it. */
 async function voidReplacedProof(
   context: CommandContext,
   shipmentId: string,

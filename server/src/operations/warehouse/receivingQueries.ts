@@ -8,7 +8,7 @@ import {
   type ReceivingSummary,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
-import {queryRow, queryRows} from '../../platform/db/query.ts';
+import {queryFilteredRows, queryRows} from '../../platform/db/query.ts';
 import {MISSING_BOX_COLUMNS} from '../../shipments/boxes/boxQueries.ts';
 import {buildTodayCondition} from '../../shipments/shipmentConditions.ts';
 
@@ -27,15 +27,16 @@ function buildInboundBoxes(today: string, timeZone: string): string {
       AND shipments.type = 'delivery' AND shipments.state <> 'canceled'`;
 }
 
-export function getReceivingProgress({
+export async function getReceivingProgress({
   db,
   company,
 }: RequestContext): Promise<ReceivingProgress> {
-  return queryRow(
+  const rows = await queryFilteredRows<ReceivingProgress>(
     db,
     `SELECT count(received_at) AS received_box_count, count(*) AS total_box_count ${buildInboundBoxes('$2', '$3')}`,
     [company.id, company.today, company.timeZone],
   );
+  return getElement(rows, 0);
 }
 
 /** Parsing drops `party`. */
@@ -49,7 +50,7 @@ async function summarizeClients({
   db,
   company,
 }: RequestContext): Promise<ClientSummary[]> {
-  const clients = await queryRows<Omit<ClientSummary, 'missingBoxes'>>(
+  const clients = await queryFilteredRows<Omit<ClientSummary, 'missingBoxes'>>(
     db,
     `SELECT clients.id, name, count(*) AS expected_box_count, count(received_at) AS received_box_count,
             count(*) - count(received_at) AS missing_box_count
@@ -58,7 +59,7 @@ async function summarizeClients({
      ORDER BY name`,
     [company.id, company.today, company.timeZone],
   );
-  const rows = await queryRows<MissingBoxRow>(
+  const rows = await queryFilteredRows<MissingBoxRow>(
     db,
     `SELECT * FROM (
        SELECT ${MISSING_BOX_COLUMNS}, json_build_object('id', client_id, 'name', name) AS party,

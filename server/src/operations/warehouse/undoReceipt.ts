@@ -5,11 +5,11 @@ import {
   type NewShipmentEvent,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {queryRow} from '../../platform/db/query.ts';
 import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {listStops} from '../routes/stops/stopQueries.ts';
 
 export async function undoReceipt(
   context: CommandContext,
@@ -17,12 +17,8 @@ export async function undoReceipt(
 ): Promise<Box> {
   const box = getElement(await getBoxes(context, [boxId]), 0);
   const shipment = await getShipment(context, box.shipmentId);
-  const {hasStop} = await queryRow<{hasStop: boolean}>(
-    context.db,
-    'SELECT EXISTS (SELECT FROM stops WHERE company_id = $1 AND shipment_id = $2) AS has_stop',
-    [context.companyId, shipment.id],
-  );
-  const expectedBox = revertReceipt(box, shipment, hasStop);
+  const stops = await listStops(context, {shipmentId: shipment.id, limit: 1});
+  const expectedBox = revertReceipt(box, shipment, stops.items.length > 0);
 
   await updateBoxes(context, [expectedBox]);
   const event: NewShipmentEvent = {

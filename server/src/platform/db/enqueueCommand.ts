@@ -1,7 +1,7 @@
 import {DomainError} from '@tramo/domain';
 import pLimit, {type LimitFunction} from 'p-limit';
 
-/** One command holds the company's lock, and one waits in the database to take it over without a pause. */
+/** One command holds the company's lock, and one waits in the database to acquire it next. */
 const CONNECTIONS_PER_COMPANY = 2;
 const QUEUE_TIMEOUT_MS = 10_000;
 

@@ -6,7 +6,7 @@ const UNAVAILABLE_CODE =
 const UNAVAILABLE_MESSAGE =
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
-/** Returns true for a failure that says nothing about the request, which can succeed when it is sent again. */
+/** Returns true for a failure that is independent of the request, so that a retry can succeed. */
 export function isDatabaseUnavailable({
   code = '',
   message,

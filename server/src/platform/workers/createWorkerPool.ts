@@ -19,7 +19,7 @@ export function createWorkerPool(): WorkerPool {
     minThreads: 1,
     maxThreads: 2,
     idleTimeout: 60_000,
-    // Without a limit, V8 lets the garbage of a few large workbooks double the process's memory.
+    // Without a limit, V8 lets the unreachable objects of a few large workbooks double the process's memory.
     resourceLimits: {maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 8},
   });
 

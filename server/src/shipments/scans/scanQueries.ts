@@ -61,7 +61,7 @@ export async function insertScanAliases(
 }
 
 /**
- * Reads the few shipments that share a lookup key with `scannedCode`, and lets the domain choose.
+ * Reads the few shipments that share a lookup key with `scannedCode`, and applies the domain's matching.
  * Throws `unknown_code` unless exactly one box or shipment of the company matches.
  */
 export async function findScanMatch(

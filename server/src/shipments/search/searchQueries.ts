@@ -33,7 +33,8 @@ export function findShipments(
     db,
     `${SELECT_SHIPMENTS} ${patterns.length > 0 ? searchJoin : ''}
      WHERE shipments.company_id = $1
-       AND ($4::text IS NULL OR ${buildTodayCondition('$2', '$3')})
+       AND ($4::text IS NULL OR shipments.creation_order = ANY(ARRAY(
+              SELECT creation_order FROM shipments WHERE company_id = $1 AND ${buildTodayCondition('$2', '$3')})))
        AND ($5::text IS NULL OR state = $5)
        AND ($6::text IS NULL OR type = $6)
        AND ($7::uuid IS NULL OR client_id = $7)

@@ -8,7 +8,7 @@ import {
   type Stop,
 } from '@tramo/domain';
 
-/** The stops of one recipient at one door that are in the same state. They share a card and a capture. */
+/** The stops of one recipient at one address that are in the same state. They share a card and a capture. */
 export interface Visit {
   /** Supplies the address, the recipient and the pin. */
   firstStop: Stop;

@@ -4,7 +4,7 @@ import {useSession} from '@/shared/services/SessionContext';
 
 const STALE_TIME_MS = 60_000;
 
-/** Returns the current company, or the session's copy until the server answers. */
+/** Returns the current company, or the session's copy until the server responds. */
 export function useCompany(): Company {
   const session = useSession();
   return (

@@ -1,9 +1,8 @@
-import {instructionEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useListQuery} from '@/shared/api/queryHooks';
 import {describeRequirements} from '../model/describeRequirements';
 import {RECORD_ICONS} from '../model/recordIcons';
+import {useInstructions} from '../model/settingsLists';
 import {RecordField, type RecordFieldProps} from './RecordField';
 
 interface InstructionFieldProps extends Omit<RecordFieldProps, 'onClear'> {
@@ -12,7 +11,7 @@ interface InstructionFieldProps extends Omit<RecordFieldProps, 'onClear'> {
 
 export function InstructionField(props: InstructionFieldProps): ReactElement {
   const {t} = useTranslation();
-  const query = useListQuery(instructionEndpoints.list, {query: {}});
+  const query = useInstructions();
   return (
     <RecordField
       label={t('records.instruction.label')}

@@ -1,10 +1,8 @@
-import {companyEndpoints, SETUP_STEPS, type SetupStep} from '@tramo/domain';
+import {SETUP_STEPS, type SetupStep} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
-import {usePermission} from '@/shared/services/storeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {RowCard} from '@/shared/ui/Card';
@@ -12,18 +10,14 @@ import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {ListRow} from '@/shared/ui/ListRow';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
+import {useSetupSteps} from '../model/useSetupSteps';
 
 /** Guides an admin through a new company. Renders nothing until the server reports that set-up is incomplete. */
 export function SetupChecklist(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const canEdit = usePermission('editSettings');
-  const {data: setup} = useApiQuery(
-    companyEndpoints.getSetup,
-    {},
-    {enabled: canEdit},
-  );
-  if (!canEdit || !setup || setup.isComplete) {
+  const steps = useSetupSteps();
+  if (!steps) {
     return null;
   }
 
@@ -34,7 +28,7 @@ export function SetupChecklist(): ReactElement | null {
     zone: () => navigation.navigate('ZoneForm', {}),
     import: () => navigation.popTo('Main', {screen: 'Import'}),
   };
-  const doneCount = SETUP_STEPS.filter(step => setup.steps[step]).length;
+  const doneCount = SETUP_STEPS.filter(step => steps[step]).length;
 
   return (
     <RowCard>
@@ -55,7 +49,7 @@ export function SetupChecklist(): ReactElement | null {
         />
       </Column>
       {SETUP_STEPS.map(step => {
-        const isDone = setup.steps[step];
+        const isDone = steps[step];
         return (
           <ListRow
             key={step}

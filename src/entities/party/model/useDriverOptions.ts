@@ -1,6 +1,5 @@
-import {userEndpoints} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useListQuery} from '@/shared/api/queryHooks';
+import {useDrivers} from '@/entities/company/model/settingsLists';
 import {getPendingMessage} from '@/shared/lib/getPendingMessage';
 import type {Option} from '@/shared/ui/OptionSheet';
 
@@ -10,11 +9,7 @@ export function useDriverOptions(enabled = true): {
   emptyMessage: string;
 } {
   const {t} = useTranslation();
-  const query = useListQuery(
-    userEndpoints.list,
-    {query: {role: 'driver'}},
-    {enabled},
-  );
+  const query = useDrivers(enabled);
   return {
     options: (query.data ?? [])
       .filter(driver => driver.active)

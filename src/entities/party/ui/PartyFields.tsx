@@ -1,15 +1,14 @@
-import {clientEndpoints, userEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useClients, useDrivers} from '@/entities/company/model/settingsLists';
 import {
   RecordField,
   type RecordFieldProps,
 } from '@/entities/company/ui/RecordField';
-import {useListQuery} from '@/shared/api/queryHooks';
 
 export function ClientField(props: RecordFieldProps): ReactElement {
   const {t} = useTranslation();
-  const query = useListQuery(clientEndpoints.list, {query: {}});
+  const query = useClients();
   return (
     <RecordField
       label={t('party.client')}
@@ -25,7 +24,7 @@ export function ClientField(props: RecordFieldProps): ReactElement {
 
 export function DriverField(props: RecordFieldProps): ReactElement {
   const {t} = useTranslation();
-  const query = useListQuery(userEndpoints.list, {query: {role: 'driver'}});
+  const query = useDrivers();
   return (
     <RecordField
       label={t('party.driver')}

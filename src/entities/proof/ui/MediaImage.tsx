@@ -1,45 +1,28 @@
-import {useQuery} from '@tanstack/react-query';
-import {getMediaId, mediaEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, View} from 'react-native';
-import {createDataUri} from '@/shared/lib/createDataUri';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {MEDIA_FORMATS, type MediaKind} from '@/shared/offline/queuedProof';
-import {useServices} from '@/shared/services/AppServices';
+import type {MediaKind} from '@/shared/offline/queuedProof';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {LoadingState} from '@/shared/ui/QueryView';
 import {Sheet} from '@/shared/ui/Sheet';
 import {Touchable} from '@/shared/ui/Touchable';
+import {useMediaUri} from '../model/useMediaUri';
 
 interface MediaImageProps {
   url: string;
   kind: MediaKind;
 }
 
-/** A thumbnail that opens larger. It loads through the API client, since `Image` cannot refresh a token. */
+/** A thumbnail that opens larger. */
 export function MediaImage({url, kind}: MediaImageProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {api} = useServices();
   const sheet = useDisclosure();
   const label = t(`mediaKind.${kind}`);
-  const {
-    data: uri,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: [url],
-    queryFn: async () =>
-      createDataUri(
-        MEDIA_FORMATS[kind].mediaType,
-        await api.request(mediaEndpoints.get, {params: {id: getMediaId(url)}}),
-      ),
-    // Media never changes, so not even an invalidation refetches it.
-    staleTime: 'static',
-  });
+  const {data: uri, isError, refetch} = useMediaUri(url, kind);
 
   if (!uri) {
     return (

@@ -1,11 +1,10 @@
-import {proofEndpoints, voidProofSchema, type Proof} from '@tramo/domain';
+import type {Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiForm} from '@/shared/api/useApiForm';
-import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormTextField} from '@/shared/ui/formFields';
 import type {SheetProps} from '@/shared/ui/Sheet';
+import {useVoidProofForm} from '../model/useVoidProofForm';
 
 interface VoidProofSheetProps extends SheetProps {
   proof: Proof;
@@ -19,17 +18,9 @@ export function VoidProofSheet({
   onVoided,
 }: VoidProofSheetProps): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
-  const {control, isSaving, submitForm} = useApiForm({
-    schema: voidProofSchema,
-    defaultValues: {reason: ''},
-    endpoint: proofEndpoints.void,
-    buildRequest: body => ({params: {id}, body}),
-    onSuccess() {
-      onClose();
-      showToast(t('voidProof.done'));
-      onVoided?.();
-    },
+  const {control, isSaving, submitForm} = useVoidProofForm(id, () => {
+    onClose();
+    onVoided?.();
   });
 
   return (

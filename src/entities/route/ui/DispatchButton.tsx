@@ -1,13 +1,12 @@
-import {getDispatchWarnings, routeEndpoints, type Route} from '@tramo/domain';
+import {getDispatchWarnings, type Route} from '@tramo/domain';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
-import {useToast} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
 import {Button, type ButtonProps} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {useRouteDispatch} from '../model/useRouteDispatch';
 
 interface DispatchButtonProps {
   route: Route;
@@ -24,23 +23,15 @@ export function DispatchButton({
 }: DispatchButtonProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const showToast = useToast();
   const sheet = useDisclosure();
   const {unlocatedStops, impreciseStops} = getDispatchWarnings(route);
   const shipmentIds = [...unlocatedStops, ...impreciseStops].map(
     stop => stop.shipmentId,
   );
-  const mutation = useApiMutation(routeEndpoints.dispatch, {
-    onSuccess({driverName}) {
-      sheet.close();
-      showToast(t('route.dispatched', {driverName}));
-      onDispatched?.();
-    },
+  const {dispatchRoute, isDispatching} = useRouteDispatch(route.id, () => {
+    sheet.close();
+    onDispatched?.();
   });
-
-  function dispatchRoute(): void {
-    mutation.mutate({params: {id: route.id}});
-  }
 
   function correctLocations(): void {
     sheet.close();
@@ -52,7 +43,7 @@ export function DispatchButton({
       <Control
         icon="truck-outline"
         label={t('route.dispatch')}
-        isBusy={mutation.isPending}
+        isBusy={isDispatching}
         onPress={shipmentIds.length > 0 ? sheet.open : dispatchRoute}
       />
       <ConfirmSheet
@@ -62,7 +53,7 @@ export function DispatchButton({
         confirmButton={{
           icon: 'truck-outline',
           label: t('route.dispatchAnyway'),
-          isBusy: mutation.isPending,
+          isBusy: isDispatching,
           onPress: dispatchRoute,
         }}>
         {unlocatedStops.length > 0 && (

@@ -5,7 +5,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import type {ScanQueue} from '../model/useScanQueue';
 
-/** Reports the scans that have no answer yet: those that wait their turn, and those that need a retry. */
+/** Reports the scans that have no response yet: those that are queued, and those that need a retry. */
 export function ScanQueueStatus<Result>({
   queue: {pendingScanCount, unsentScans, retryUnsentScans},
 }: {

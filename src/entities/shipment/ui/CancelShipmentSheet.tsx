@@ -1,19 +1,16 @@
 import {
   CANCELLATION_REASONS,
-  cancellationSchema,
-  shipmentEndpoints,
   type Cancellation,
   type Shipment,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useApiForm} from '@/shared/api/useApiForm';
-import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {OptionList} from '@/shared/ui/OptionSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
+import {useCancellationForm} from '../model/useCancellationForm';
 
 interface CancelShipmentSheetProps extends SheetProps {
   shipment: Pick<Shipment, 'id' | 'trackingCode'>;
@@ -29,18 +26,14 @@ export function CancelShipmentSheet({
   onCanceled,
 }: CancelShipmentSheetProps): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
-  const {control, isSaving, submitForm} = useApiForm({
-    schema: cancellationSchema,
-    defaultValues: {reason: initialReason, receiverName: ''},
-    endpoint: shipmentEndpoints.cancel,
-    buildRequest: body => ({params: {id}, body}),
-    onSuccess() {
+  const {control, isSaving, submitForm} = useCancellationForm(
+    id,
+    initialReason,
+    () => {
       onClose();
-      showToast(t('cancellation.done'));
       onCanceled?.();
     },
-  });
+  );
   const reason = useWatch({control, name: 'reason'});
 
   return (

@@ -1,13 +1,12 @@
-import {shipmentEndpoints, type ShipmentFilter} from '@tramo/domain';
+import type {ShipmentFilter} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePagedQuery} from '@/shared/api/queryHooks';
-import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
 import {getShipmentTitle} from '../model/shipmentAppearance';
+import {useShipmentSearch} from '../model/useShipmentSearch';
 import {ShipmentStateBadge} from './ShipmentBadges';
 
 interface ShipmentListProps {
@@ -22,9 +21,7 @@ export function ShipmentList({
 }: ShipmentListProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const query = usePagedQuery(shipmentEndpoints.list, {
-    query: {...filter, search: useDebouncedValue(filter.search)},
-  });
+  const query = useShipmentSearch(filter);
 
   return (
     <PagedList

@@ -33,7 +33,7 @@ function assertPngIsBounded(png: Buffer): void {
 
 /**
  * Returns null for an image that is damaged or too large to decode. An upload is checked only for
- * its type, because refusing it would strand the proof on the phone.
+ * its type, because refusing it would block the upload of its proof.
  */
 export async function createImageDataUrl({
   mediaType,

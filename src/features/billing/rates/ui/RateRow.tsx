@@ -1,14 +1,14 @@
-import {rateEndpoints, type Party, type Rate} from '@tramo/domain';
+import type {Party, Rate} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {ActionSheet} from '@/shared/ui/ActionSheet';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {ListRow} from '@/shared/ui/ListRow';
+import {useRateDeletion} from '../model/useRateDeletion';
 
 const EDIT_ACTIONS = [
   {mode: 'change', icon: 'calendar-edit'},
@@ -28,10 +28,8 @@ export function RateRow({
   const {formatDate, formatPeriod} = useSettlementFormatters();
   const actionSheet = useDisclosure();
   const deleteSheet = useDisclosure();
-  const deletion = useApiMutation(rateEndpoints.delete, {
-    onSuccess: deleteSheet.close,
-  });
-  const {id, unit, effectiveFrom, effectiveTo} = rate;
+  const {deleteRate, isDeleting} = useRateDeletion(rate.id, deleteSheet.close);
+  const {unit, effectiveFrom, effectiveTo} = rate;
 
   function formatValidity(): string {
     if (!effectiveFrom) {
@@ -80,8 +78,8 @@ export function RateRow({
         confirmButton={{
           variant: 'danger',
           label: t('common.delete'),
-          isBusy: deletion.isPending,
-          onPress: () => deletion.mutate({params: {id}}),
+          isBusy: isDeleting,
+          onPress: deleteRate,
         }}
       />
     </>

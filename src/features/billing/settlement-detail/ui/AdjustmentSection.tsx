@@ -1,18 +1,14 @@
-import {
-  settlementEndpoints,
-  type AdjustmentLine,
-  type Settlement,
-} from '@tramo/domain';
+import type {AdjustmentLine, Settlement} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
 import {RowCard} from '@/shared/ui/Card';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
+import {useAdjustmentDeletion} from '../model/useAdjustmentDeletion';
 import {AdjustmentSheet} from './AdjustmentSheet';
 
 interface AdjustmentRowProps {
@@ -23,9 +19,11 @@ interface AdjustmentRowProps {
 function AdjustmentRow({settlement, line}: AdjustmentRowProps): ReactElement {
   const {t} = useTranslation();
   const sheet = useDisclosure();
-  const deletion = useApiMutation(settlementEndpoints.deleteAdjustment, {
-    onSuccess: sheet.close,
-  });
+  const {deleteAdjustment, isDeleting} = useAdjustmentDeletion(
+    settlement.id,
+    line.id,
+    sheet.close,
+  );
   return (
     <>
       <ListRow
@@ -43,11 +41,8 @@ function AdjustmentRow({settlement, line}: AdjustmentRowProps): ReactElement {
         confirmButton={{
           variant: 'danger',
           label: t('common.delete'),
-          isBusy: deletion.isPending,
-          onPress: () =>
-            deletion.mutate({
-              params: {id: settlement.id, adjustmentId: line.id},
-            }),
+          isBusy: isDeleting,
+          onPress: deleteAdjustment,
         }}
       />
     </>

@@ -1,10 +1,9 @@
-import {settlementEndpoints, type Settlement} from '@tramo/domain';
+import type {Settlement} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {PeriodField} from '@/entities/settlement/ui/PeriodField';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {AppText} from '@/shared/ui/AppText';
 import {Avatar} from '@/shared/ui/Avatar';
@@ -12,6 +11,7 @@ import {Badge, type Appearance} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
+import {usePeriodChange} from '../model/usePeriodChange';
 
 const STATE_APPEARANCE: Record<Settlement['state'], Appearance> = {
   draft: {tone: 'neutral', icon: 'file-edit-outline'},
@@ -26,8 +26,8 @@ export function PartyCard({
   const {t} = useTranslation();
   const palette = usePalette();
   const {formatPeriod} = useSettlementFormatters();
-  const update = useApiMutation(settlementEndpoints.update);
-  const {id, state, partyType, partyName, periodFrom, periodTo} = settlement;
+  const {changePeriod, isChanging} = usePeriodChange(settlement.id);
+  const {state, partyType, partyName, periodFrom, periodTo} = settlement;
 
   return (
     <Card>
@@ -41,7 +41,7 @@ export function PartyCard({
             {t(`party.${partyType}`)}
           </AppText>
         </Column>
-        {update.isPending && <ActivityIndicator color={palette.brand} />}
+        {isChanging && <ActivityIndicator color={palette.brand} />}
         <Badge
           {...STATE_APPEARANCE[state]}
           label={t(`settlement.state.${state}`)}
@@ -51,7 +51,7 @@ export function PartyCard({
         <PeriodField
           value={settlement}
           startDate={periodFrom}
-          onChange={body => update.mutate({params: {id}, body})}
+          onChange={changePeriod}
         />
       ) : (
         <Row>

@@ -1,12 +1,11 @@
-import {settlementEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TotalCard} from '@/entities/settlement/ui/TotalCard';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {useSettlement} from '../model/useSettlement';
 import {AdjustmentSection} from './AdjustmentSection';
 import {PartyCard} from './PartyCard';
 import {SettlementFooter} from './SettlementFooter';
@@ -18,9 +17,7 @@ export function SettlementDetailScreen({
   route: {params},
 }: ScreenProps<'SettlementDetail'>): ReactElement {
   const {t} = useTranslation();
-  const query = useApiQuery(settlementEndpoints.get, {
-    params: {id: params.settlementId},
-  });
+  const query = useSettlement(params.settlementId);
 
   return (
     <QueryScreen title={t('settlement.title')} query={query}>

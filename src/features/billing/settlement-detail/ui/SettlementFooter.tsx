@@ -1,14 +1,14 @@
-import {settlementEndpoints, type Settlement} from '@tramo/domain';
+import type {Settlement} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {TotalCard} from '@/entities/settlement/ui/TotalCard';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {usePermission} from '@/shared/services/storeHooks';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {useSettlementClosing} from '../model/useSettlementClosing';
 import {useSettlementDocuments} from '../model/useSettlementDocuments';
 import {SettlementWarnings} from './SettlementNotices';
 
@@ -22,13 +22,14 @@ export function SettlementFooter({
   const {openPdf, isOpeningPdf} = useSettlementDocuments();
   const canClose = usePermission('closeSettlement');
   const sheet = useDisclosure();
-  const closing = useApiMutation(settlementEndpoints.close, {
-    onSuccess(closedSettlement) {
+  const {closeSettlement, isClosing} = useSettlementClosing(
+    settlement,
+    closedSettlement => {
       sheet.close();
       openPdf({settlement: closedSettlement, replacesScreen: true});
     },
-  });
-  const {id, state, partyType, total, currency} = settlement;
+  );
+  const {state, partyType, total, currency} = settlement;
   const isBlocked =
     settlement.overlappedSettlement !== null || settlement.unratedStopCount > 0;
 
@@ -66,9 +67,8 @@ export function SettlementFooter({
         confirmButton={{
           icon: 'lock-outline',
           label: t('settlement.close'),
-          isBusy: closing.isPending,
-          onPress: () =>
-            closing.mutate({params: {id}, body: {expectedTotal: total}}),
+          isBusy: isClosing,
+          onPress: closeSettlement,
         }}>
         <TotalCard partyType={partyType} amount={total} currency={currency} />
         <SettlementWarnings settlement={settlement} />

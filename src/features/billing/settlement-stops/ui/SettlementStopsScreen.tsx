@@ -1,8 +1,7 @@
-import {settlementEndpoints, type SettlementStop} from '@tramo/domain';
+import type {SettlementStop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {usePagedQuery} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
@@ -11,6 +10,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
+import {useSettlementStops} from '../model/useSettlementStops';
 
 export function SettlementStopsScreen({
   route: {params},
@@ -20,16 +20,8 @@ export function SettlementStopsScreen({
   const canOpenShipments = usePermission('runOperations');
   const {formatShortDate} = useFormatters();
   const {formatQuantity, formatShortPeriod} = useSettlementFormatters();
-  const {kind, unit, dateFrom, dateTo, reversedNumber} = params.line;
-  const query = usePagedQuery(settlementEndpoints.listStops, {
-    params: {id: params.settlementId},
-    query: {
-      kind,
-      dateFrom,
-      dateTo,
-      reversedNumber: reversedNumber ?? undefined,
-    },
-  });
+  const {kind, unit, dateFrom, dateTo} = params.line;
+  const query = useSettlementStops(params.settlementId, params.line);
 
   function formatMeasure(stop: SettlementStop): string {
     switch (unit) {

@@ -1,9 +1,8 @@
-import {settlementEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useClosedSettlements} from '@/entities/settlement/model/useClosedSettlements';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {usePagedQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -17,9 +16,7 @@ export function ClosedSettlementList(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatShortPeriod} = useSettlementFormatters();
-  const query = usePagedQuery(settlementEndpoints.list, {
-    query: {state: 'closed'},
-  });
+  const query = useClosedSettlements();
 
   return (
     <PagedList

@@ -47,7 +47,7 @@ function getEnteredFields(draft: ProofDraft, stop: Stop): EnteredFields {
   };
 }
 
-/** Of several pickups at one door, one without a collected box stays pending, to be failed with its own reason. */
+/** Of several pickups at one address, one without a collected box stays pending, to be failed with its own reason. */
 function selectProvenStops(draft: ProofDraft, stops: Stop[]): Stop[] {
   const collectedStops = stops.filter(stop =>
     draft.collectedBoxes.some(box => box.stopId === stop.id),

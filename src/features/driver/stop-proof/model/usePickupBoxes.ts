@@ -98,7 +98,7 @@ export function usePickupBoxes(
     isAssigning: assignmentSheet.isOpen,
     scanCode,
     assignScan(stop, box) {
-      // The rows stay pressable while the sheet slides away.
+      // The rows stay pressable during the sheet's closing animation.
       if (unassignedScan && assignmentSheet.isOpen) {
         const {code, isSharedCode} = unassignedScan;
         addBox(stop, box, isSharedCode ? null : code);

@@ -49,7 +49,7 @@ export function useProofSave(
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
 
-  // Leaving after the render lets the discard guard see that the draft is saved.
+  // Exits after the render, when the discard guard has the saved state.
   useEffect(() => {
     if (status === 'saved') {
       navigation.goBack();

@@ -4,7 +4,7 @@ import {useServices} from '@/shared/services/AppServices';
 
 interface RefusalRecovery {
   /** A manager can accept a proof that breaks a rule or lacks a file. Any other refusal needs a change at the office. */
-  remedy: 'review' | 'retry';
+  recoveryAction: 'review' | 'retry';
   resendProof: () => void;
   isResending: boolean;
 }
@@ -32,7 +32,7 @@ export function useRefusalRecovery(
   );
 
   return {
-    remedy: isReviewable ? 'review' : 'retry',
+    recoveryAction: isReviewable ? 'review' : 'retry',
     resendProof: resendAction.mutate,
     isResending: resendAction.isPending,
   };

@@ -23,7 +23,10 @@ function RefusalNotice({
   refusal: Refusal;
 }): ReactElement {
   const {t} = useTranslation();
-  const {remedy, resendProof, isResending} = useRefusalRecovery(item, refusal);
+  const {recoveryAction, resendProof, isResending} = useRefusalRecovery(
+    item,
+    refusal,
+  );
   const {code, details, unusableMedia} = refusal;
 
   return (
@@ -35,12 +38,14 @@ function RefusalNotice({
             : translateErrorCode(t, {code, details})
         }
       />
-      <AppText size="small">{t(`uploads.advice.${remedy}`)}</AppText>
+      <AppText size="small">{t(`uploads.advice.${recoveryAction}`)}</AppText>
       <Button
         variant="soft"
-        icon={remedy === 'review' ? 'eye-outline' : 'refresh'}
+        icon={recoveryAction === 'review' ? 'eye-outline' : 'refresh'}
         label={t(
-          remedy === 'review' ? 'stopProof.sendForReview' : 'common.retry',
+          recoveryAction === 'review'
+            ? 'stopProof.sendForReview'
+            : 'common.retry',
         )}
         isBusy={isResending}
         onPress={resendProof}

@@ -1,24 +1,23 @@
-import {importEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClientField} from '@/entities/party/ui/PartyFields';
-import {useFileSharing} from '@/shared/api/fileHooks';
-import {usePagedQuery} from '@/shared/api/queryHooks';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
+import {useImportBatches} from '../model/useImportBatches';
 import {useImportUpload} from '../model/useImportUpload';
+import {useTemplateSharing} from '../model/useTemplateSharing';
 import {ImportBatchRow} from './ImportBatchRow';
 import {UploadStatus} from './UploadStatus';
 
 export function ImportScreen(): ReactElement {
   const {t} = useTranslation();
   const upload = useImportUpload();
-  const {shareFile, isSharing} = useFileSharing(importEndpoints.getTemplate);
-  const batchesQuery = usePagedQuery(importEndpoints.list, {query: {}});
+  const {shareTemplate, isSharing} = useTemplateSharing();
+  const batchesQuery = useImportBatches();
 
   return (
     <Screen
@@ -50,9 +49,7 @@ export function ImportScreen(): ReactElement {
               icon="share-variant"
               label={t('import.shareTemplate')}
               isBusy={isSharing}
-              onPress={() =>
-                shareFile({input: {}, fileName: t('import.templateFileName')})
-              }
+              onPress={shareTemplate}
             />
             <Section title={t('import.recent')} />
           </>

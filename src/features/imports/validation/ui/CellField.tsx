@@ -1,19 +1,11 @@
-import {
-  instructionEndpoints,
-  zoneEndpoints,
-  type ImportField,
-} from '@tramo/domain';
+import type {ImportField} from '@tramo/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
-import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
-import {useListQuery} from '@/shared/api/queryHooks';
 import type {FieldProps} from '@/shared/ui/Field';
-import type {Option} from '@/shared/ui/OptionSheet';
 import {SelectField} from '@/shared/ui/SelectField';
 import {TextField} from '@/shared/ui/TextField';
-
-type ChoiceField = 'type' | 'zone' | 'instruction';
+import {useChoices, type ChoiceField} from '../model/useChoices';
 
 /** Has letters and a minus sign, for units and coordinates. */
 const NUMBER_INPUT: TextInputProps = {
@@ -43,28 +35,6 @@ interface CellFieldProps extends FieldProps {
   /** Called when the user leaves the text field or picks an option. */
   onCommit?: (value: string) => void;
   trailing?: ReactNode;
-}
-
-function useChoices(field: ChoiceField): Option<string>[] {
-  const {t} = useTranslation();
-  const zones = useListQuery(
-    zoneEndpoints.list,
-    {query: {}},
-    {enabled: field === 'zone'},
-  );
-  const instructions = useListQuery(
-    instructionEndpoints.list,
-    {query: {}},
-    {enabled: field === 'instruction'},
-  );
-  if (field === 'type') {
-    return listShipmentTypeOptions(t);
-  }
-  const names =
-    field === 'zone'
-      ? zones.data?.filter(({active}) => active).map(({name}) => name)
-      : instructions.data?.filter(({active}) => active).map(({label}) => label);
-  return [...new Set(names)].map(name => ({value: name, label: name}));
 }
 
 function ChoiceCellField({

@@ -1,8 +1,8 @@
-import {getSuccessKind, shipmentEndpoints, type Shipment} from '@tramo/domain';
+import {getSuccessKind, type Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useShipment} from '@/entities/shipment/model/useShipment';
 import {ShipmentSummaryCard} from '@/entities/shipment/ui/ShipmentSummaryCard';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
@@ -49,9 +49,7 @@ export function OfficeProofScreen({
   route,
 }: ScreenProps<'OfficeProof'>): ReactElement {
   const {t} = useTranslation();
-  const query = useApiQuery(shipmentEndpoints.get, {
-    params: {id: route.params.shipmentId},
-  });
+  const query = useShipment(route.params.shipmentId);
   return (
     <QueryScreen title={t('officeProof.title')} query={query}>
       {shipment => <OfficeProofForm shipment={shipment} />}

@@ -1,15 +1,10 @@
-import {
-  pickupCorrectionSchema,
-  reviewEndpoints,
-  type ShipmentWithBoxes,
-} from '@tramo/domain';
+import type {ShipmentWithBoxes} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiForm} from '@/shared/api/useApiForm';
-import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormNumberField} from '@/shared/ui/formFields';
 import type {SheetProps} from '@/shared/ui/Sheet';
+import {usePickupCorrectionForm} from '../model/usePickupCorrectionForm';
 
 interface PickupCorrectionSheetProps extends SheetProps {
   shipment: ShipmentWithBoxes;
@@ -17,28 +12,19 @@ interface PickupCorrectionSheetProps extends SheetProps {
 }
 
 export function PickupCorrectionSheet({
-  shipment: {id, boxes, weightLb, volumeFt3},
+  shipment,
   isOpen,
   onClose,
   onCorrected,
 }: PickupCorrectionSheetProps): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
-  const {control, isSaving, submitForm} = useApiForm({
-    schema: pickupCorrectionSchema,
-    defaultValues: {
-      boxCount: boxes.filter(box => box.state !== 'expected').length,
-      weightLb,
-      volumeFt3,
-    },
-    endpoint: reviewEndpoints.correctPickup,
-    buildRequest: body => ({params: {id}, body}),
-    onSuccess() {
+  const {control, isSaving, submitForm} = usePickupCorrectionForm(
+    shipment,
+    () => {
       onClose();
-      showToast(t('review.pickupCorrected'));
       onCorrected();
     },
-  });
+  );
 
   return (
     <ConfirmSheet

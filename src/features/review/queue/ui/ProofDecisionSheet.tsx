@@ -1,11 +1,10 @@
-import {proofEndpoints, type ReviewItem} from '@tramo/domain';
+import type {ReviewItem} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useToast} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {findConflictingProof, findItemProof} from '../model/reviewItems';
+import {useProofDecision} from '../model/useProofDecision';
 
 interface ProofDecisionSheetProps extends SheetProps {
   item: ReviewItem;
@@ -21,13 +20,9 @@ export function ProofDecisionSheet({
   onDecided,
 }: ProofDecisionSheetProps): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
-  const mutation = useApiMutation(proofEndpoints[decision], {
-    onSuccess() {
-      onClose();
-      showToast(t(`review.${decision}.done`));
-      onDecided();
-    },
+  const {sendDecision, isSending} = useProofDecision(item.id, decision, () => {
+    onClose();
+    onDecided();
   });
   const replacedProof = decision === 'accept' && findConflictingProof(item);
 
@@ -48,8 +43,8 @@ export function ProofDecisionSheet({
       confirmButton={{
         variant: decision === 'accept' ? 'primary' : 'danger',
         label: t(`review.action.${decision}`),
-        isBusy: mutation.isPending,
-        onPress: () => mutation.mutate({params: {id: item.id}}),
+        isBusy: isSending,
+        onPress: sendDecision,
       }}
     />
   );

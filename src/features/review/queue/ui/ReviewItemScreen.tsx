@@ -1,8 +1,6 @@
-import {reviewEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ShipmentSummaryCard} from '@/entities/shipment/ui/ShipmentSummaryCard';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
@@ -11,6 +9,7 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {getReviewCause, REVIEW_TYPE_APPEARANCE} from '../model/reviewItems';
+import {useReviewItem} from '../model/useReviewItem';
 import {ReviewActions} from './ReviewActions';
 import {ReviewEvidence} from './ReviewEvidence';
 
@@ -20,8 +19,7 @@ export function ReviewItemScreen({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {itemId, shipmentId} = route.params;
-  const query = useApiQuery(reviewEndpoints.list, {query: {shipmentId}});
-  const item = query.data?.items.find(({id}) => id === itemId);
+  const {query, item} = useReviewItem(shipmentId, itemId);
 
   if (!item) {
     return (

@@ -1,16 +1,15 @@
-import {reviewEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {usePagedQuery} from '@/shared/api/queryHooks';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {useReviewCount} from '../model/useReviewCount';
+import {useReviewItems} from '../model/useReviewItems';
 import {ReviewRow} from './ReviewRow';
 
 export function ReviewScreen(): ReactElement {
   const {t} = useTranslation();
-  const query = usePagedQuery(reviewEndpoints.list, {query: {}});
+  const query = useReviewItems();
   const count = useReviewCount();
 
   return (

@@ -1,8 +1,6 @@
-import {shipmentEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -11,9 +9,10 @@ import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Row} from '@/shared/ui/layout';
 import {ListRow} from '@/shared/ui/ListRow';
-
-const RETURNS_FILTER = {state: 'returned'} as const;
-const MAX_LISTED_RETURN_COUNT = 10;
+import {
+  RETURNS_FILTER,
+  useReturnedShipments,
+} from '../model/useReturnedShipments';
 
 /** The returned deliveries, which become routable when Receiving scans them. */
 export function ReturnsCard({
@@ -24,11 +23,7 @@ export function ReturnsCard({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {isOpen, open, close} = useDisclosure();
-  const query = useApiQuery(
-    shipmentEndpoints.list,
-    {query: {...RETURNS_FILTER, limit: MAX_LISTED_RETURN_COUNT}},
-    {enabled: isOpen},
-  );
+  const query = useReturnedShipments(isOpen);
 
   return (
     <RowCard>

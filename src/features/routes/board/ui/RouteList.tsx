@@ -1,8 +1,6 @@
-import {routeEndpoints} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RouteStateBadge} from '@/entities/route/ui/RouteBadges';
-import {usePagedQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {RouteFilter} from '@/shared/navigation/routeParams';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -10,6 +8,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
 import {useRouteDescriber} from '../model/useRouteDescriber';
+import {useRoutes} from '../model/useRoutes';
 
 interface RouteListProps {
   filter: RouteFilter;
@@ -23,7 +22,7 @@ export function RouteList({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const describeRoute = useRouteDescriber();
-  const query = usePagedQuery(routeEndpoints.list, {query: filter});
+  const query = useRoutes(filter);
 
   return (
     <PagedList

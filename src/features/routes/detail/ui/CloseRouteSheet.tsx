@@ -1,12 +1,11 @@
-import {countPendingStops, routeEndpoints, type Route} from '@tramo/domain';
+import {countPendingStops, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useToast} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
+import {useRouteClosing} from '../model/useRouteClosing';
 
 interface CloseRouteSheetProps extends SheetProps {
   route: Route;
@@ -20,15 +19,9 @@ export function CloseRouteSheet({
   ...sheetProps
 }: CloseRouteSheetProps): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
   const pendingStopCount = countPendingStops(route);
   const failPendingStops = pendingStopCount > 0;
-  const mutation = useApiMutation(routeEndpoints.close, {
-    onSuccess() {
-      sheetProps.onClose();
-      showToast(t('closeRoute.done'));
-    },
-  });
+  const {closeRoute, isClosing} = useRouteClosing(route.id, sheetProps.onClose);
 
   return (
     <ConfirmSheet
@@ -44,9 +37,8 @@ export function CloseRouteSheet({
         label: t(
           failPendingStops ? 'closeRoute.closeAnyway' : 'closeRoute.action',
         ),
-        isBusy: mutation.isPending,
-        onPress: () =>
-          mutation.mutate({params: {id: route.id}, body: {failPendingStops}}),
+        isBusy: isClosing,
+        onPress: () => closeRoute(failPendingStops),
       }}>
       {failPendingStops && (
         <Banner

@@ -1,8 +1,7 @@
-import {routeEndpoints, type Route} from '@tramo/domain';
+import type {Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDriverOptions} from '@/entities/party/model/useDriverOptions';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
@@ -10,6 +9,7 @@ import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
 import type {RouteDeletion} from '../model/useRouteDetail';
+import {useRouteEditing} from '../model/useRouteEditing';
 import {UnloadBanner} from './UnloadBanner';
 
 interface RouteMenuProps {
@@ -25,11 +25,7 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
     'driver' | 'date' | 'restart' | 'delete'
   >();
   const driverOptions = useDriverOptions(getSheetProps('driver').isOpen);
-  const params = {id: route.id};
-  const update = useApiMutation(routeEndpoints.update);
-  const restart = useApiMutation(routeEndpoints.restartLoading, {
-    onSuccess: closeSheet,
-  });
+  const editing = useRouteEditing(route.id, closeSheet);
 
   function leaveDeletedRoute(): void {
     closeSheet();
@@ -40,7 +36,7 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
     <>
       <HeaderMenu
         title={t('route.number', {number: route.number})}
-        isBusy={update.isPending}
+        isBusy={editing.isSaving}
         actions={[
           {
             icon: 'account-switch-outline',
@@ -71,13 +67,13 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
         {...driverOptions}
         title={t('routeDetail.changeDriver')}
         value={route.driverId}
-        onChange={driverId => update.mutate({params, body: {driverId}})}
+        onChange={driverId => editing.editRoute({driverId})}
       />
       <DateSheet
         {...getSheetProps('date')}
         title={t('routeDetail.changeDate')}
         value={route.date}
-        onChange={date => update.mutate({params, body: {date}})}
+        onChange={date => editing.editRoute({date})}
       />
       <ConfirmSheet
         {...getSheetProps('restart')}
@@ -86,8 +82,8 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
         confirmButton={{
           variant: 'danger',
           label: t('routeDetail.restartLoading'),
-          isBusy: restart.isPending,
-          onPress: () => restart.mutate({params}),
+          isBusy: editing.isRestarting,
+          onPress: editing.restartLoading,
         }}
       />
       <ConfirmSheet

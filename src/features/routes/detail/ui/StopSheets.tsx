@@ -1,20 +1,19 @@
 import {
   getPendingStops,
   isRouteUndispatched,
-  routeEndpoints,
   type Route,
   type Stop,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {SheetGroup} from '@/shared/lib/useSheetGroup';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {ActionSheet} from '@/shared/ui/ActionSheet';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {useStopOrdering} from '../model/useStopOrdering';
+import {useStopRemoval} from '../model/useStopRemoval';
 import {StopPickerSheet} from './StopPickerSheet';
 import {UnloadBanner} from './UnloadBanner';
 
@@ -35,9 +34,7 @@ export function StopSheets({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {moveStop} = useStopOrdering(route);
-  const removal = useApiMutation(routeEndpoints.removeStop, {
-    onSuccess: closeSheet,
-  });
+  const {removeStop, isRemoving} = useStopRemoval(stop, closeSheet);
   const {seq, shipment, shipmentId} = stop;
   const isPending = stop.state === 'pending';
   const canReorder = isPending && route.state === 'draft';
@@ -107,9 +104,8 @@ export function StopSheets({
         confirmButton={{
           variant: 'danger',
           label: t('routeDetail.removeStop'),
-          isBusy: removal.isPending,
-          onPress: () =>
-            removal.mutate({params: {id: route.id, stopId: stop.id}}),
+          isBusy: isRemoving,
+          onPress: removeStop,
         }}>
         <UnloadBanner
           loadedBoxCount={shipment.boxes.filter(box => box.loadedAt).length}

@@ -9,7 +9,7 @@ import type {TFunction} from 'i18next';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {useListQuery} from '@/shared/api/queryHooks';
+import {useZones} from '@/entities/company/model/settingsLists';
 import {
   formatVertices,
   getZoneVertices,
@@ -66,7 +66,7 @@ function createZoneFormSchema(t: TFunction): z.ZodType<ZoneBody, ZoneValues> {
 
 export function useZoneForm(zone: Zone | undefined): ZoneForm {
   const {t} = useTranslation();
-  const zones = useListQuery(zoneEndpoints.list, {query: {}}).data ?? [];
+  const zones = useZones().data ?? [];
   const form = useRecordForm({
     endpoints: zoneEndpoints,
     record: zone,

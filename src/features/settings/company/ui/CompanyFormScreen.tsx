@@ -24,7 +24,7 @@ const companyFormSchema = companySettingsSchema
   .extend({
     // The editor holds null while its text is not a point.
     homeDepot: latLngSchema.nullable().pipe(latLngSchema),
-    // Only the server validates the time zone, because Hermes knows fewer of them.
+    // Only the server validates the time zone, because Hermes supports fewer of them.
     timeZone: z.string(),
   });
 

@@ -1,14 +1,13 @@
-import {
-  clientEndpoints,
-  failureReasonEndpoints,
-  instructionEndpoints,
-  userEndpoints,
-  zoneEndpoints,
-} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeRequirements} from '@/entities/company/model/describeRequirements';
-import {useListQuery} from '@/shared/api/queryHooks';
+import {
+  useClients,
+  useFailureReasonRecords,
+  useInstructions,
+  useUsers,
+  useZones,
+} from '@/entities/company/model/settingsLists';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Avatar} from '@/shared/ui/Avatar';
@@ -23,7 +22,7 @@ const MAX_LISTED_POSTAL_CODE_COUNT = 3;
 export function UserListScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const query = useListQuery(userEndpoints.list, {query: {}});
+  const query = useUsers();
   return (
     <RecordListScreen
       kind="user"
@@ -41,7 +40,7 @@ export function UserListScreen(): ReactElement {
 
 export function ClientListScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const query = useListQuery(clientEndpoints.list, {query: {}});
+  const query = useClients();
   const getInstructionLabel = useInstructionLabelLookup();
   return (
     <RecordListScreen
@@ -59,7 +58,7 @@ export function ClientListScreen(): ReactElement {
 export function ZoneListScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const query = useListQuery(zoneEndpoints.list, {query: {}});
+  const query = useZones();
   const getDriverName = useDriverNameLookup();
   return (
     <RecordListScreen
@@ -84,7 +83,7 @@ export function ZoneListScreen(): ReactElement {
 export function InstructionListScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const query = useListQuery(instructionEndpoints.list, {query: {}});
+  const query = useInstructions();
   return (
     <RecordListScreen
       kind="instruction"
@@ -102,7 +101,7 @@ export function InstructionListScreen(): ReactElement {
 
 export function FailureReasonListScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const query = useListQuery(failureReasonEndpoints.list, {query: {}});
+  const query = useFailureReasonRecords();
   return (
     <RecordListScreen
       kind="failureReason"

@@ -1,13 +1,9 @@
-import {
-  countReceivedBoxes,
-  shipmentEndpoints,
-  type ShipmentWithBoxes,
-} from '@tramo/domain';
+import {countReceivedBoxes, type ShipmentWithBoxes} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useShipment} from '@/entities/shipment/model/useShipment';
 import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
@@ -69,9 +65,7 @@ export function CreateDeliveryScreen({
   route,
 }: ScreenProps<'CreateDelivery'>): ReactElement {
   const {t} = useTranslation();
-  const query = useApiQuery(shipmentEndpoints.get, {
-    params: {id: route.params.shipmentId},
-  });
+  const query = useShipment(route.params.shipmentId);
   return (
     <QueryScreen title={t('createDelivery.title')} query={query}>
       {pickup => <DeliveryForm pickup={pickup} />}

@@ -1,8 +1,6 @@
-import {warehouseEndpoints, type Box, type ShipmentDetail} from '@tramo/domain';
+import type {Box, ShipmentDetail} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
-import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {Tone} from '@/shared/theme/palettes';
@@ -11,6 +9,7 @@ import {Button} from '@/shared/ui/Button';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
+import {useBoxReceipt} from '../model/useBoxReceipt';
 
 const INITIAL_BOX_COUNT = 10;
 
@@ -25,18 +24,13 @@ const BOX_STATE_TONES: Record<Box['state'], Tone> = {
 /** A collected box can arrive with no label to scan, so it is received here and gets one. */
 function ReceiveBoxButton({box}: {box: Box}): ReactElement {
   const {t} = useTranslation();
-  const {printLabels} = useLabelPrinter();
-  const mutation = useApiMutation(warehouseEndpoints.receiveBox, {
-    onSuccess: () => printLabels([box]),
-  });
+  const {receiveBox, isReceiving} = useBoxReceipt(box);
   return (
     <Button
       variant="soft"
       label={t('shipmentDetail.receiveBox')}
-      isBusy={mutation.isPending}
-      onPress={() =>
-        mutation.mutate({body: {code: box.barcode, confirmed: true}})
-      }
+      isBusy={isReceiving}
+      onPress={receiveBox}
     />
   );
 }

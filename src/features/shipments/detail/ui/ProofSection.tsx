@@ -1,14 +1,13 @@
-import {isAppliedSuccess, proofEndpoints, type Proof} from '@tramo/domain';
+import {isAppliedSuccess, type Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ProofCard} from '@/entities/proof/ui/ProofCard';
 import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
-import {useDocumentViewer} from '@/shared/api/fileHooks';
-import {useLocale} from '@/shared/i18n/useLocale';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
+import {useProofDocument} from '../model/useProofDocument';
 
 export function ProofSection({
   proof,
@@ -18,19 +17,9 @@ export function ProofSection({
   trackingCode: string;
 }): ReactElement {
   const {t} = useTranslation();
-  const locale = useLocale();
   const voidSheet = useDisclosure();
   const canVoid = usePermission('resolveReview') && isAppliedSuccess(proof);
-  const {openDocument, isOpening} = useDocumentViewer(proofEndpoints.getPdf);
-
-  function openPdf(): void {
-    openDocument({
-      input: {params: {id: proof.id}, query: {locale}},
-      fileName: `${t('shipmentDetail.proofFileName')}-${trackingCode}.pdf`,
-      title: t(`proof.title.${proof.kind}`),
-      subtitle: trackingCode,
-    });
-  }
+  const {openPdf, isOpening} = useProofDocument(proof, trackingCode);
 
   return (
     <ProofCard proof={proof}>

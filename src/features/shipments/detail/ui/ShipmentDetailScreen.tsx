@@ -1,8 +1,8 @@
-import {shipmentEndpoints, type ShipmentDetail} from '@tramo/domain';
+import type {ShipmentDetail} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useShipment} from '@/entities/shipment/model/useShipment';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
@@ -77,9 +77,7 @@ export function ShipmentDetailScreen({
   route,
 }: ScreenProps<'ShipmentDetail'>): ReactElement {
   const {t} = useTranslation();
-  const query = useApiQuery(shipmentEndpoints.get, {
-    params: {id: route.params.shipmentId},
-  });
+  const query = useShipment(route.params.shipmentId);
   return (
     <QueryScreen title={t('shipmentDetail.title')} query={query}>
       {shipment => (

@@ -1,8 +1,8 @@
-import {shipmentEndpoints, type ShipmentDetail} from '@tramo/domain';
+import type {ShipmentDetail} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useApiQuery} from '@/shared/api/queryHooks';
+import {useShipment} from '@/entities/shipment/model/useShipment';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormScreen} from '@/shared/ui/FormScreen';
@@ -42,9 +42,7 @@ export function EditShipmentScreen({
   route,
 }: ScreenProps<'EditShipment'>): ReactElement {
   const {t} = useTranslation();
-  const query = useApiQuery(shipmentEndpoints.get, {
-    params: {id: route.params.shipmentId},
-  });
+  const query = useShipment(route.params.shipmentId);
   return (
     <QueryScreen title={t('shipmentForm.editTitle')} query={query}>
       {shipment => <ShipmentEditForm shipment={shipment} />}

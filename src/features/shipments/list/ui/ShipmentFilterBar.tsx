@@ -1,15 +1,10 @@
-import {
-  clientEndpoints,
-  SHIPMENT_STATES,
-  zoneEndpoints,
-  type ShipmentFilter,
-} from '@tramo/domain';
+import {SHIPMENT_STATES, type ShipmentFilter} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useClients, useZones} from '@/entities/company/model/settingsLists';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
-import {useListQuery} from '@/shared/api/queryHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
 import {DateSheet} from '@/shared/ui/DateSheet';
@@ -79,8 +74,8 @@ export function ShipmentFilterBar({
   onChange,
 }: ShipmentFilterBarProps): ReactElement {
   const {t} = useTranslation();
-  const {data: clients = []} = useListQuery(clientEndpoints.list, {query: {}});
-  const {data: zones = []} = useListQuery(zoneEndpoints.list, {query: {}});
+  const {data: clients = []} = useClients();
+  const {data: zones = []} = useZones();
 
   return (
     <FilterBar>

@@ -1,21 +1,20 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAction} from '@/shared/api/mutationHooks';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {useDevice} from '@/shared/services/AppServices';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Column, Row} from '@/shared/ui/layout';
 import {Screen} from '@/shared/ui/Screen';
+import {useDocumentActions} from '../model/useDocumentActions';
 
 /** Shows a PDF that `downloadFile` saved. */
 export function DocumentScreen({route}: ScreenProps<'Document'>): ReactElement {
   const {t} = useTranslation();
   const {title, subtitle, file} = route.params;
-  const {PdfViewer, printer, sharing} = useDevice();
+  const {PdfViewer} = useDevice();
   const [hasFailed, setHasFailed] = useState(false);
-  const printAction = useAction(() => printer.printPdf(file));
-  const shareAction = useAction(() => sharing.shareFile(file));
+  const actions = useDocumentActions(file);
 
   return (
     <Screen
@@ -28,15 +27,15 @@ export function DocumentScreen({route}: ScreenProps<'Document'>): ReactElement {
             variant="outline"
             icon="printer-outline"
             label={t('common.print')}
-            isBusy={printAction.isPending}
-            onPress={printAction.mutate}
+            isBusy={actions.isPrinting}
+            onPress={actions.printDocument}
           />
           <Button
             fill
             icon="share-variant"
             label={t('common.share')}
-            isBusy={shareAction.isPending}
-            onPress={shareAction.mutate}
+            isBusy={actions.isSharing}
+            onPress={actions.shareDocument}
           />
         </Row>
       }>

@@ -1,23 +1,22 @@
 import {
   countUnloadedBoxes,
   isRouteUndispatched,
-  routeEndpoints,
   type RouteSummary,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DispatchButton} from '@/entities/route/ui/DispatchButton';
-import {useApiQuery} from '@/shared/api/queryHooks';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
+import {useLoadedRoute} from '../model/useLoadedRoute';
 
 /** The dispatch warnings need every stop, so the whole route is read only once it is loaded. */
 function LoadedRouteDispatch({routeId}: {routeId: string}): ReactElement {
   const {t} = useTranslation();
   const exitScreen = useScreenExit();
-  const query = useApiQuery(routeEndpoints.get, {params: {id: routeId}});
+  const query = useLoadedRoute(routeId);
 
   return query.data ? (
     <DispatchButton route={query.data} onDispatched={exitScreen} />
