@@ -90,7 +90,7 @@ interface InvariantViolation {
 }
 
 /**
- * Returns the company's records that break an invariant. It is one statement, so it sees a
+ * Returns the company's records that break an invariant. It is one statement, so it reads a
  * consistent snapshot while commands are running.
  */
 export function checkInvariants(

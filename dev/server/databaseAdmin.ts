@@ -58,13 +58,17 @@ async function runMaintenanceStatement(
   );
 }
 
+function createDatabase(databaseUrl: string): Promise<void> {
+  return runMaintenanceStatement(
+    databaseUrl,
+    `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+}
+
 /** Creates the database when it is absent, and applies pending migrations. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   if (!(await hasDatabase(databaseUrl))) {
-    await runMaintenanceStatement(
-      databaseUrl,
-      `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+    await createDatabase(databaseUrl);
   }
   await runWithPool(databaseUrl, applyMigrations);
 }
@@ -78,12 +82,14 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
-/** Creates a migrated database with a random name on the server of DATABASE_URL, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database with a random name on the server of DATABASE_URL, restores `sqlDump`, migrates, and returns its URL. */
+export async function createTemporaryDatabase(sqlDump = ''): Promise<string> {
   const databaseUrl = replaceDatabaseName(
     readDevSettings().DATABASE_URL,
     `tramo_temporary_${randomBytes(6).toString('hex')}`,
   );
-  await prepareDatabase(databaseUrl);
+  await createDatabase(databaseUrl);
+  await runWithPool(databaseUrl, pool => pool.query(sqlDump));
+  await runWithPool(databaseUrl, applyMigrations);
   return databaseUrl;
 }

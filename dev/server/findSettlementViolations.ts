@@ -44,7 +44,7 @@ const CHECKS = [
    )`,
 ];
 
-/** Describes all work, in any company, that is billed or paid twice or not at all. A sound database gives none. */
+/** Describes all work, in any company, that is billed or paid twice or not at all. A consistent database gives none. */
 export async function findSettlementViolations(
   db: Database,
 ): Promise<string[]> {

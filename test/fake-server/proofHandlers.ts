@@ -1,6 +1,7 @@
 import {
   assertRouteIsVisible,
   decideProofOutcome,
+  DomainError,
   getAccessScope,
   getMediaUrl,
   getProofEffects,
@@ -46,7 +47,9 @@ function storeProof({store, user}, newProof) {
     ...newProof,
     ...decideProofOutcome(newProof, buildStop(store, stop), {
       hasAppliedSuccess: proofs.some(isAppliedSuccess),
-      hasReceiptAfterDispatch: boxes.some(box => box.state === 'in_warehouse'),
+      hasReceiptAfterDispatch: boxes.some(
+        box => box.receivedAt > stop.dispatchedAt,
+      ),
     }),
     shipmentId: stop.shipmentId,
     routeId: route.id,
@@ -61,6 +64,22 @@ function storeProof({store, user}, newProof) {
   return proof;
 }
 
+function recordProof(context, {body}) {
+  const {proofs, proofRequests} = context.store;
+  const content = JSON.stringify([context.user.id, body]);
+  const storedRequest = proofRequests.findRecord(body.id);
+  if (!storedRequest) {
+    storeProof(context, body);
+    proofRequests.saveRecord({id: body.id, content});
+  } else if (storedRequest.content !== content) {
+    throw new DomainError(
+      'idempotency_conflict',
+      `Proof id=${body.id} already names a different proof`,
+    );
+  }
+  return proofs.getRecord(body.id);
+}
+
 export const proofHandlers = [
   [mediaEndpoints.upload, uploadMedia],
   [mediaEndpoints.get, ({store}, {params}) => store.media.getRecord(params.id)],
@@ -69,9 +88,5 @@ export const proofHandlers = [
     ({store}, {query: {shipmentId, routeId}}) =>
       createFilteredPage(store.proofs.listRecords(), {shipmentId, routeId}),
   ],
-  [
-    proofEndpoints.create,
-    (context, {body}) =>
-      context.store.proofs.findRecord(body.id) ?? storeProof(context, body),
-  ],
+  [proofEndpoints.create, recordProof],
 ];

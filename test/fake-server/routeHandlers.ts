@@ -80,7 +80,10 @@ function dispatchRoute({store}, {params}) {
   assertUserCanDrive(store.users.getRecord(route.driverId));
   store.routes.getRecord(route.id).state = 'dispatched';
   for (const stop of getPendingStops(route)) {
-    store.stops.getRecord(stop.id).dispatchedProofRules = stop.proofRules;
+    Object.assign(store.stops.getRecord(stop.id), {
+      dispatchedProofRules: stop.proofRules,
+      dispatchedAt: testClock.now().toISOString(),
+    });
   }
   for (const stop of omitReceivedPickups(getPendingStops(route))) {
     transitionShipment(store, stop.shipmentId, 'out');
@@ -118,6 +121,7 @@ function transferStops(
       shipmentId,
       formerSeq: seq,
       dispatchedProofRules: proofRules,
+      dispatchedAt: testClock.now().toISOString(),
     });
   }
   return buildRoute(store, target.id);

@@ -35,6 +35,7 @@ const TABLE_NAMES = [
   'stops',
   'media',
   'proofs',
+  'proofRequests',
   'rates',
   'settlements',
 ];

@@ -40,7 +40,6 @@ async function listRoutes() {
 async function openBoard() {
   const app = await renderAppAs(company.dispatcher);
   await app.openMenuItem('Routes');
-  app.resetTapCount();
   return app;
 }
 
@@ -51,11 +50,16 @@ async function openRoute(device = createTestDevice()) {
 }
 
 describe('Routes board', () => {
-  test('creates and orders the routes of all zones within 3 taps', async () => {
+  test('orders the stops of each planned route', async () => {
     for (const name of ['North', 'South']) {
-      await createReceivedShipment(company, {
-        zoneId: (await createZone(name)).id,
-      });
+      const zoneId = (await createZone(name)).id;
+      for (const distanceKm of [4, 1, 5, 2, 3]) {
+        await createReceivedShipment(company, {
+          zoneId,
+          recipientName: `${distanceKm} km`,
+          ...offsetNorth(company.homeDepot, 1000 * distanceKm),
+        });
+      }
     }
     const app = await openBoard();
 
@@ -63,9 +67,16 @@ describe('Routes board', () => {
     await app.pressButton('Create 2 routes');
     await app.pressButton('Done');
 
-    const orderedRoute = {stopCount: 1, startStopId: expect.any(String)};
-    expect(await listRoutes()).toMatchObject([orderedRoute, orderedRoute]);
-    expect(app.getTapCount()).toBe(3);
+    const routes = await Promise.all(
+      (await listRoutes()).map(route => getRoute(company, route)),
+    );
+    // A route starts nearest the depot, ends at the next nearest stop, and turns back once.
+    const shortestOrder = expect.stringMatching(/^1(345|354|453|543)2$/);
+    expect(
+      routes.map(({stops}) =>
+        stops.map(stop => stop.shipment.recipientName[0]).join(''),
+      ),
+    ).toEqual([shortestOrder, shortestOrder]);
   });
 
   test('says that a planned route with an unlocated stop is not ordered', async () => {

@@ -1,4 +1,5 @@
 import {
+  clientEndpoints,
   failureReasonEndpoints,
   getMediaId,
   instructionEndpoints,
@@ -16,6 +17,7 @@ import {
   listBoxes,
   readManifestFixture,
   recordProof,
+  updateCompany,
   uploadFile,
   uploadImage,
 } from './builders.ts';
@@ -23,10 +25,13 @@ import {
 /** Gives `company` one record of every kind, and returns their ids by the names that the endpoint table uses. */
 export async function createRecords(company) {
   const {admin, driver, client} = company;
-  const spareDriver = await company.createActor('driver');
+  const secondDriver = await company.createActor('driver');
   const shipment = await createReceivedShipment(company);
   const draft = await createDraftRoute(company);
-  const route = await createDispatchedRoute(company, {shipments: [{}, {}]});
+  const route = await createDispatchedRoute(company, {shipments: [{}, {}, {}]});
+  await recordProof(driver, route.stops[2], {requestReview: true});
+  await updateCompany(company, {name: 'Populated Courier'});
+  await admin.request(clientEndpoints.create, {body: {name: 'Second client'}});
   const settlement = await createDraftSettlement(
     company,
     getClientParty(client),
@@ -36,12 +41,14 @@ export async function createRecords(company) {
   const records = {
     client,
     driver: driver.user,
-    spareDriver: spareDriver.user,
+    secondDriver: secondDriver.user,
     zone: await createZone(company),
     instruction: await admin.request(instructionEndpoints.create, {
       body: {label: 'Instruction'},
     }),
-    failureReason: (await admin.request(failureReasonEndpoints.list)).items[0],
+    failureReason: await admin.request(failureReasonEndpoints.create, {
+      body: {label: 'Reason'},
+    }),
     batch: await uploadFile(company, readManifestFixture('clean.csv')),
     shipment,
     box: shipment.boxes[0],
@@ -50,7 +57,7 @@ export async function createRecords(company) {
     draftStop: draft.stops[0],
     route,
     stop: route.stops[0],
-    spareRoute: await createDispatchedRoute(company, {driver: spareDriver}),
+    secondRoute: await createDispatchedRoute(company, {driver: secondDriver}),
     proof: await recordProof(driver, route.stops[1]),
     rate: await createRate(company),
     statement: await createClosedSettlement(company),

@@ -3,7 +3,7 @@ import {proofEndpoints} from '@tramo/domain';
 import {createDispatchedRoute, DESTINATION} from './builders';
 import {createTestDevice, renderAppAs} from './renderApp';
 
-/** Dispatches a route to a new driver, and starts the app on a phone that stands at `DESTINATION`. */
+/** Dispatches a route to a new driver, and starts the app on a phone positioned at `DESTINATION`. */
 export async function startDriverApp(
   company,
   {phoneState = {}, adaptDevice = device => device, ...routeOptions} = {},

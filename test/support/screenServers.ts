@@ -1,6 +1,6 @@
-function connectToServer(name) {
-  const urls = JSON.parse(process.env.TEST_SERVER_URLS);
+const urls = JSON.parse(process.env.TEST_SERVER_URLS);
 
+function connectToServer(name) {
   async function sendControlRequest(resource, body) {
     const response = await fetch(`${urls.control}/${name}/${resource}`, {
       method: 'POST',
@@ -23,3 +23,11 @@ function connectToServer(name) {
 export const realServer = connectToServer('real');
 export const fakeServer = connectToServer('in-memory');
 export const BOTH_SERVERS = [realServer, fakeServer];
+
+/** Starts a real server of its own on the upgraded release fixture. */
+export async function requestUpgradedServer() {
+  const response = await fetch(`${urls.control}/upgraded-servers`, {
+    method: 'POST',
+  });
+  return response.json();
+}

@@ -1,4 +1,4 @@
-import {mkdtemp, rm} from 'node:fs/promises';
+import {cp, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {hashSync} from '@node-rs/argon2';
@@ -15,8 +15,11 @@ function hashAtMinimumCost(password) {
 }
 
 /** Starts the real server with the test clock and a temporary media directory. */
-export async function startRealServer(options) {
+export async function startRealServer({initialMediaDirectory, ...options}) {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'tramo-media-'));
+  if (initialMediaDirectory) {
+    await cp(initialMediaDirectory, mediaDirectory, {recursive: true});
+  }
   const server = await startLocalServer({
     mediaDirectory,
     clock: testClock,

@@ -9,7 +9,7 @@ export function createCredentials() {
 }
 
 /** An actor is an HTTP client that acts as a user, with the user's session and credentials. */
-function buildActor(server, credentials, session) {
+export function buildActor(server, credentials, session) {
   return {
     ...createHttpClient(server.url, () => session.accessToken),
     server,

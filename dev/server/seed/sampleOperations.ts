@@ -112,7 +112,7 @@ async function uploadSampleImage(
   ).url;
 }
 
-/** Records a delivery at the stop's door with the media that it requires, a few minutes after the previous event. */
+/** Records a delivery at the stop's address with the media that it requires, a few minutes after the previous event. */
 export async function recordSampleProof(
   {getApi, getRandom, clock}: SampleCompany,
   driver: LoginName,

@@ -13,7 +13,7 @@ import {
   type ProofRules,
 } from './proofRules.ts';
 
-/** What happened to a stop's shipment while the proof was on its way. */
+/** What happened to a stop's shipment between its dispatch and the proof's upload. */
 export interface ProofConflicts {
   hasAppliedSuccess: boolean;
   hasReceiptAfterDispatch: boolean;

@@ -179,7 +179,7 @@ export function assertRouteCanDispatch(route: RouteSummary): void {
 
 interface DispatchWarnings {
   unlocatedStops: Stop[];
-  /** Stops whose pin can be so far from the door that the distance rule would block their proof. */
+  /** Stops whose pin can be so far from the address that the distance rule would block their proof. */
   impreciseStops: Stop[];
 }
 

@@ -6,7 +6,7 @@ import {boxSchema, shipmentSchema} from '../shipments/shipment.ts';
 /** The receiving summary counts every missing box, and names this many per client or driver. */
 export const MAX_LISTED_BOX_COUNT = 50;
 
-/** A box that awaits a scan, with what it takes to look for it. */
+/** A box that awaits a scan, with the fields that identify it. */
 export const missingBoxSchema = z.object({
   ...boxSchema.pick({id: true, shipmentId: true, number: true, barcode: true})
     .shape,

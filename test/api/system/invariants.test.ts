@@ -4,50 +4,59 @@ import {test} from '../../support/apiTest.ts';
 import {
   allowOneAttempt,
   createDispatchedStop,
+  listOpenShipments,
   listReviewTypes,
 } from '../../support/builders.ts';
-import {createRandomOperations} from '../../support/randomOperations.ts';
+import {finishAllWork} from '../../support/finishAllWork.ts';
+import {createScenario} from '../../support/random-operations/createScenario.ts';
+import {runRandomOperation} from '../../support/random-operations/runRandomOperation.ts';
 
 const OPERATION_COUNT = 100;
+/** SEED_COUNT=50 runs a longer search. */
+const SEEDS = Array.from(
+  {length: Number(process.env.SEED_COUNT ?? 3)},
+  (_, index) => index + 1,
+);
 
 function getScope(server, company) {
   return {db: server.dependencies.pool, companyId: company.id};
 }
 
-test.for([1, 2, 3])(
+test.for(SEEDS)(
   'the invariants hold after each random operation of seed %i',
   async (seed, {server, company}) => {
     await allowOneAttempt(company);
-    const {runOperation, acknowledgedProofIds} = await createRandomOperations(
-      company,
-      seed,
-    );
+    const scenario = await createScenario(company, seed);
 
     for (let index = 0; index < OPERATION_COUNT; index++) {
-      await runOperation();
+      await runRandomOperation(scenario);
 
       expect(
-        await checkInvariants(getScope(server, company), acknowledgedProofIds),
+        await checkInvariants(
+          getScope(server, company),
+          scenario.acknowledgedProofIds,
+        ),
         `operation index=${index}`,
       ).toEqual([]);
     }
   },
 );
 
-test('users can finish all the work that random operations leave', async ({
-  company,
-}) => {
-  await allowOneAttempt(company);
-  const operations = await createRandomOperations(company, 4);
-  for (let index = 0; index < OPERATION_COUNT; index++) {
-    await operations.runOperation();
-  }
+test.for(SEEDS)(
+  'users can deliver or collect all that the random operations of seed %i leave open',
+  async (seed, {company}) => {
+    await allowOneAttempt(company);
+    const scenario = await createScenario(company, seed);
+    for (let index = 0; index < OPERATION_COUNT; index++) {
+      await runRandomOperation(scenario);
+    }
 
-  await operations.finishAllWork();
+    await finishAllWork(company, scenario.drivers);
 
-  expect(await operations.listOpenShipments()).toEqual([]);
-  expect(await listReviewTypes(company)).toEqual([]);
-});
+    expect(await listOpenShipments(company)).toEqual([]);
+    expect(await listReviewTypes(company)).toEqual([]);
+  },
+);
 
 test('the check reports a record that breaks an invariant', async ({
   server,

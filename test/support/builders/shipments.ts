@@ -1,5 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {shipmentEndpoints, warehouseEndpoints} from '@tramo/domain';
+import {
+  MAX_PAGE_SIZE,
+  shipmentEndpoints,
+  warehouseEndpoints,
+} from '@tramo/domain';
 
 export const DESTINATION = {lat: 18.45, lng: -66.07};
 
@@ -49,4 +53,20 @@ export async function createReceivedShipment(company, fields = {}) {
   const shipment = await createShipment(company, fields);
   await receiveBoxes(company, shipment.boxes);
   return getShipment(company, shipment);
+}
+
+export async function listItems(company, endpoint, query = {}) {
+  const page = await company.admin.request(endpoint, {
+    query: {...query, limit: MAX_PAGE_SIZE},
+  });
+  return page.items;
+}
+
+export async function listOpenShipments(company) {
+  return (await listItems(company, shipmentEndpoints.list)).filter(
+    ({type, state}) =>
+      !['canceled', type === 'pickup' ? 'received' : 'delivered'].includes(
+        state,
+      ),
+  );
 }

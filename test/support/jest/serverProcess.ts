@@ -8,6 +8,7 @@ import {
 } from '../../../dev/server/databaseAdmin.ts';
 import {startFakeServer} from '../../fake-server/startFakeServer.ts';
 import {startRealServer} from '../startRealServer.ts';
+import {startUpgradedServer} from '../startUpgradedServer.ts';
 
 // Hosts both servers outside Jest's module system. A control server creates their companies and users.
 
@@ -17,7 +18,14 @@ const servers = {
   'in-memory': await startFakeServer(),
 };
 
+const upgradedServers = [];
+
 const controlApp = express()
+  .post('/upgraded-servers', async (_request, response) => {
+    const server = await startUpgradedServer();
+    upgradedServers.push(server);
+    response.json({url: server.url});
+  })
   .post('/:serverName/companies', express.json(), async (request, response) => {
     response.json(
       await servers[request.params.serverName].createCompany(
@@ -48,6 +56,8 @@ process.send(
 );
 
 await once(process, 'disconnect');
-await servers.real.stopServer();
+await Promise.all(
+  [servers.real, ...upgradedServers].map(server => server.stopServer()),
+);
 await dropDatabase(databaseUrl);
 process.exit();

@@ -1,0 +1,164 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {
+  createDispatchedRoute,
+  createDraftRoute,
+  createRate,
+  createReceivedShipment,
+  createShipment,
+  createZone,
+  deliverRoute,
+  readManifestFixture,
+} from '../support/builders';
+import {
+  deliverToRecipient,
+  failStop,
+  startDriverApp,
+  takePhoto,
+} from '../support/driverApp';
+import {renderAppAs} from '../support/renderApp';
+import {realServer} from '../support/screenServers';
+import {createTestCompany} from '../support/testCompany';
+
+let company;
+beforeEach(async () => {
+  company = await createTestCompany(realServer);
+});
+
+/** Opens a screen of the menu as the admin. The taps are counted from there. */
+async function openScreen(name) {
+  const app = await renderAppAs(company.admin);
+  await app.openMenuItem(name);
+  app.resetTapCount();
+  return app;
+}
+
+test('receiving a box takes no tap', async () => {
+  await createShipment(company, {trackingCode: 'A1'});
+  const app = await openScreen('Receiving');
+
+  await app.scanCode('A1');
+  await waitFor(() =>
+    expect(app.phone.getState().playedSounds).toEqual(['accepted']),
+  );
+
+  expect(app.getTapCount()).toBe(0);
+});
+
+test('loading a box takes no tap', async () => {
+  await createDraftRoute(company, {shipments: [{trackingCode: 'A1'}]});
+  const app = await renderAppAs(company.driver);
+  await app.pressButton('Load audit');
+  app.resetTapCount();
+
+  await app.scanCode('A1');
+  await screen.findByText(/^All loaded/);
+
+  expect(app.getTapCount()).toBe(0);
+});
+
+test('navigating to the next stop takes 1 tap', async () => {
+  const {app} = await startDriverApp(company);
+
+  await app.pressButton('Navigate');
+
+  expect(app.phone.getState().openedUrls).toHaveLength(1);
+  expect(app.getTapCount()).toBe(1);
+});
+
+test('delivering to the recipient takes 3 taps', async () => {
+  const {app, waitForProofs} = await startDriverApp(company);
+
+  await deliverToRecipient(app);
+  await waitForProofs();
+
+  expect(app.getTapCount()).toBe(3);
+});
+
+test('delivering with a photo takes 4 taps', async () => {
+  const {app, waitForProofs} = await startDriverApp(company);
+
+  await app.pressButton('Deliver');
+  await app.pressControl('radio', 'Rita Recipient');
+  await takePhoto(app);
+  await app.pressButton('Save');
+  await waitForProofs();
+
+  expect(app.getTapCount()).toBe(4);
+});
+
+test('failing a stop takes 3 taps', async () => {
+  const {app, waitForProofs} = await startDriverApp(company);
+
+  await failStop(app);
+  await waitForProofs();
+
+  expect(app.getTapCount()).toBe(3);
+});
+
+test("importing a client's usual file takes 4 taps", async () => {
+  const app = await openScreen('Import');
+  app.phone.setState({pickedFile: readManifestFixture('clean.csv')});
+
+  await app.selectOption('Client', 'Acme');
+  await app.pressButton('Choose a file');
+  await app.pressButton('Save valid rows');
+  await screen.findByText('5 shipments saved');
+
+  expect(app.getTapCount()).toBe(4);
+});
+
+test('planning the day takes 3 taps', async () => {
+  const zone = await createZone(company, {
+    defaultDriverId: company.driver.user.id,
+  });
+  await createReceivedShipment(company, {zoneId: zone.id});
+  const app = await openScreen('Routes');
+
+  await app.pressButton('Plan all zones');
+  await app.pressButton('Create 1 route');
+  await app.pressButton('Done');
+
+  expect(app.getTapCount()).toBe(3);
+});
+
+test('transferring all pending stops takes 3 taps', async () => {
+  await company.createActor('driver', {name: 'Berta Backup'});
+  await createDispatchedRoute(company);
+  const app = await renderAppAs(company.dispatcher);
+  await app.pressButton(/Diego Driver/);
+  app.resetTapCount();
+
+  await app.pressButton('Transfer pending');
+  await app.pressControl('radio', /Berta Backup/);
+  await app.pressButton('Transfer 1 stop');
+  await screen.findByText('Transferred');
+
+  expect(app.getTapCount()).toBe(3);
+});
+
+test("seeing a shipment's proof takes 1 tap after the search field", async () => {
+  await deliverRoute(company, {shipments: [{trackingCode: 'CA-204817'}]});
+  const app = await renderAppAs(company.dispatcher);
+
+  await app.fillField('Tracking code, name or address', '04817');
+  await app.pressButton(/CA-204817/);
+  await screen.findByText('Proof of delivery');
+
+  expect(app.getTapCount()).toBe(1);
+});
+
+test('settling a party and returning to the overview takes 4 taps', async () => {
+  await createRate(company);
+  await deliverRoute(company);
+  const app = await openScreen('Settlements');
+
+  await app.pressButton(/Diego Driver/);
+  await app.pressButton('Close settlement');
+  await screen.findByText('Close this settlement?');
+  await app.pressButton('Close settlement');
+  await screen.findByTestId('pdf-viewer');
+  await app.pressButton('Back');
+  await screen.findByText('Settled');
+
+  expect(app.getTapCount()).toBe(4);
+});

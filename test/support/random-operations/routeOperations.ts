@@ -1,0 +1,80 @@
+import {
+  getPendingStops,
+  ROUTABLE_STATES,
+  routeEndpoints,
+  shipmentEndpoints,
+  warehouseEndpoints,
+} from '@tramo/domain';
+import {closeRoute, createShipment, listItems} from '../builders.ts';
+
+async function createRoute(scenario) {
+  const {company, drivers, pickElement, pickMost, sendCommand} = scenario;
+  const type = pickElement(['delivery', 'delivery', 'pickup']);
+  const shipments = await listItems(company, shipmentEndpoints.list, {
+    type,
+    state: ROUTABLE_STATES[type],
+  });
+  if (type === 'pickup' && shipments.length === 0) {
+    shipments.push(await createShipment(company, {type, boxCount: 2}));
+  }
+  const shipmentIds = pickMost(shipments).map(({id}) => id);
+  if (shipmentIds.length > 0) {
+    const driverId = pickElement(drivers).user.id;
+    await sendCommand(
+      routeEndpoints.create,
+      {},
+      {type, shipmentIds, driverId, date: company.today},
+    );
+  }
+}
+
+async function loadAndDispatchRoute(scenario) {
+  const {cacheStops, getRandom, pickMost, pickRoute, sendCommand} = scenario;
+  const route = await pickRoute('draft', 'loading');
+  if (!route) {
+    return;
+  }
+  const deliveryStops = getPendingStops(route).filter(
+    ({shipment}) => shipment.type === 'delivery',
+  );
+  for (const stop of deliveryStops) {
+    const boxes = pickMost(stop.shipment.boxes);
+    for (const {barcode} of boxes) {
+      await sendCommand(warehouseEndpoints.loadBox, route, {code: barcode});
+    }
+    if (boxes.length < stop.shipment.boxCount && getRandom() < 0.5) {
+      await sendCommand(warehouseEndpoints.leaveStopBehind, route, {
+        stopId: stop.id,
+      });
+    }
+  }
+  if (route.stopCount === 0) {
+    await sendCommand(routeEndpoints.delete, route);
+  } else {
+    cacheStops(await sendCommand(routeEndpoints.dispatch, route));
+  }
+}
+
+async function transferStops({cacheStops, drivers, pickRoute, sendCommand}) {
+  const route = await pickRoute('dispatched');
+  if (route) {
+    const {user} = drivers.find(driver => driver.user.id !== route.driverId);
+    cacheStops(
+      await sendCommand(routeEndpoints.transfer, route, {driverId: user.id}),
+    );
+  }
+}
+
+async function closeDispatchedRoute({company, pickRoute}) {
+  const route = await pickRoute('dispatched');
+  if (route) {
+    await closeRoute(company, route, {failPendingStops: true});
+  }
+}
+
+export const operations = [
+  {runOperation: createRoute, weight: 4},
+  {runOperation: loadAndDispatchRoute, weight: 4},
+  {runOperation: transferStops, weight: 1},
+  {runOperation: closeDispatchedRoute, weight: 1},
+];
