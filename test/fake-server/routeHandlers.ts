@@ -19,6 +19,7 @@ import {
   routeEndpoints,
   selectStopsToTransfer,
 } from '@tramo/domain';
+import {testClock} from '../support/testClock.ts';
 import {buildRoute, listRoutes} from './routeViews.ts';
 import {transitionShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';

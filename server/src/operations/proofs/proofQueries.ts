@@ -12,10 +12,11 @@ import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
+  queryFilteredRows,
   queryOptionalRow,
   queryRow,
   queryRows,
-  queryFilteredRows,
+  serializeRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 
@@ -147,41 +148,22 @@ export function insertProof(
     Partial<Proof>,
   requestHash: string | null,
 ): Promise<void> {
+  const columns = `
+    request_hash, id, stop_id, shipment_id, kind, status, review_reason, is_office_proof, receiver_name, photo_id,
+    signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note, picked_boxes,
+    expected_box_count, at`;
+  const row = {
+    ...proof,
+    requestHash,
+    photoId: proof.photoUrl && getMediaId(proof.photoUrl),
+    signatureId: proof.signatureUrl && getMediaId(proof.signatureUrl),
+    at: new Date(proof.at),
+  };
   return executeStatement(
     db,
-    `INSERT INTO proofs (
-       company_id, author_id, uploaded_at, request_hash, id, stop_id, shipment_id, kind, status, review_reason,
-       is_office_proof, receiver_name, photo_id, signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m,
-       overridden, reason, note, picked_boxes, expected_box_count, at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20,
-             $21, $22, $23, $24, $25)`,
-    [
-      companyId,
-      actor.id,
-      now,
-      requestHash,
-      proof.id,
-      proof.stopId,
-      proof.shipmentId,
-      proof.kind,
-      proof.status,
-      proof.reviewReason,
-      proof.isOfficeProof,
-      proof.receiverName,
-      proof.photoUrl && getMediaId(proof.photoUrl),
-      proof.signatureUrl && getMediaId(proof.signatureUrl),
-      proof.lat,
-      proof.lng,
-      proof.accuracyM,
-      proof.distanceM,
-      proof.distanceLimitM,
-      proof.overridden,
-      proof.reason,
-      proof.note,
-      proof.pickedBoxes && JSON.stringify(proof.pickedBoxes),
-      proof.expectedBoxCount,
-      new Date(proof.at),
-    ],
+    `INSERT INTO proofs (company_id, author_id, uploaded_at, ${columns})
+     SELECT $1, $2, $3, ${columns} FROM json_populate_recordset(NULL::proofs, $4)`,
+    [companyId, actor.id, now, serializeRows([row])],
   );
 }
 

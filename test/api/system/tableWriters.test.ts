@@ -3,10 +3,11 @@ import path from 'node:path';
 import {groupBy} from '@tramo/domain';
 import {expect, test} from 'vitest';
 
+const SOURCE_DIRECTORY = 'server/src';
 const WRITE_STATEMENT = /\b(?:INSERT INTO|UPDATE|DELETE FROM) ([a-z_]+)/g;
 
 function listWrites(fileName) {
-  const source = readFileSync(path.join(import.meta.dirname, fileName), 'utf8');
+  const source = readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8');
   const [moduleName] = fileName.split(path.sep);
   return [...source.matchAll(WRITE_STATEMENT)].map(([, table]) => ({
     table,
@@ -15,7 +16,7 @@ function listWrites(fileName) {
 }
 
 test('each table is written by one module', () => {
-  const writes = readdirSync(import.meta.dirname, {recursive: true})
+  const writes = readdirSync(SOURCE_DIRECTORY, {recursive: true})
     .filter(fileName => fileName.endsWith('Queries.ts'))
     .flatMap(listWrites);
 
