@@ -17,6 +17,8 @@ export const noteSchema = createTextSchema(1000);
 
 const SUPPORTED_YEAR = /^(19|2\d)\d\d-/;
 export const dateSchema = z.iso.date().regex(SUPPORTED_YEAR);
+/** `HH:MM` in the company's time zone. */
+export const timeOfDaySchema = z.iso.time({precision: -1});
 export const timestampSchema = z.iso
   .datetime({offset: true})
   .regex(SUPPORTED_YEAR);

@@ -1,4 +1,5 @@
 export * from './barcodes.ts';
+export * from './collectAmount.ts';
 export * from './getAddressKey.ts';
 export * from './shipment.ts';
 export * from './shipmentCancellation.ts';
@@ -8,3 +9,4 @@ export * from './shipmentEvent.ts';
 export * from './shipmentHolds.ts';
 export * from './shipmentTransitions.ts';
 export * from './shipmentVocabulary.ts';
+export * from './timeWindow.ts';

@@ -6,9 +6,15 @@ import {
   idSchema,
   noteSchema,
   phoneSchema,
+  timeOfDaySchema,
   timestampSchema,
 } from '../common/schemas.ts';
 import {postalCodeSchema} from '../settings/zone.ts';
+import {
+  collectAmountInputSchema,
+  collectAmountSchema,
+} from './collectAmount.ts';
+import {isWindowOrdered} from './timeWindow.ts';
 
 export const SHIPMENT_TYPES = ['delivery', 'pickup'] as const;
 export type ShipmentType = (typeof SHIPMENT_TYPES)[number];
@@ -38,9 +44,17 @@ export const PRECISIONS = [
 export type Precision = (typeof PRECISIONS)[number];
 
 export const MAX_BOX_COUNT = 999;
+const MAX_TRACKING_CODE_LENGTH = 40;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 const barcodeSchema = z.string().trim().min(1).max(60).regex(PRINTABLE_ASCII);
+
+/** The server generates a code for a blank one. */
+export const optionalTrackingCodeSchema = z
+  .string()
+  .trim()
+  .max(MAX_TRACKING_CODE_LENGTH)
+  .regex(PRINTABLE_ASCII);
 
 export const boxSchema = z
   .object({
@@ -68,7 +82,7 @@ export type Box = z.output<typeof boxSchema>;
 /** The fields that a user or a client's file supplies. */
 export const shipmentFields = {
   type: z.enum(SHIPMENT_TYPES),
-  trackingCode: barcodeSchema.max(40),
+  trackingCode: barcodeSchema.max(MAX_TRACKING_CODE_LENGTH),
   recipientName: createTextSchema(200),
   phone: phoneSchema,
   addressText: createTextSchema(300).min(1),
@@ -82,6 +96,9 @@ export const shipmentFields = {
   zoneId: idSchema.nullable(),
   notes: noteSchema,
   serviceDate: dateSchema,
+  windowStart: timeOfDaySchema.nullable(),
+  windowEnd: timeOfDaySchema.nullable(),
+  collectAmount: collectAmountSchema,
 };
 
 /** The address and contact of a new shipment. Only `addressText` is required. */
@@ -104,6 +121,8 @@ export const shipmentSchema = z
     attempts: z.int(),
     /** Attempts that a manager granted beyond the company's maximum. */
     extraAttempts: z.int(),
+    /** The import that created the shipment. Null for one that was entered by hand. */
+    importId: idSchema.nullable(),
     createdAt: timestampSchema,
   })
   .meta({id: 'Shipment'});
@@ -114,11 +133,11 @@ export const shipmentWithBoxesSchema = shipmentSchema.extend({
 });
 export type ShipmentWithBoxes = z.output<typeof shipmentWithBoxesSchema>;
 
-export const newShipmentSchema = z
+const newShipmentFieldsSchema = z
   .object({
     clientId: idSchema,
     type: shipmentFields.type.default('delivery'),
-    trackingCode: shipmentFields.trackingCode,
+    trackingCode: optionalTrackingCodeSchema.default(''),
     ...destinationFields,
     lat: shipmentFields.lat.default(null),
     lng: shipmentFields.lng.default(null),
@@ -131,6 +150,9 @@ export const newShipmentSchema = z
     notes: shipmentFields.notes.default(''),
     /** Defaults to the company's current date. */
     serviceDate: shipmentFields.serviceDate.optional(),
+    windowStart: shipmentFields.windowStart.default(null),
+    windowEnd: shipmentFields.windowEnd.default(null),
+    collectAmount: collectAmountInputSchema.default(null),
     barcodes: z.array(barcodeSchema).min(1).max(MAX_BOX_COUNT).optional(),
   })
   .refine(
@@ -145,10 +167,28 @@ export const newShipmentSchema = z
     path: ['lng'],
     error: 'Expected both lat and lng, or neither',
   })
-  .transform(shipment => ({
+  .refine(isWindowOrdered, {
+    path: ['windowEnd'],
+    error: 'Expected a time that is not before windowStart',
+  });
+type NewShipmentFields = z.output<typeof newShipmentFieldsSchema>;
+
+function applyDefaultBoxCount(
+  shipment: NewShipmentFields,
+): NewShipmentFields & {boxCount: number} {
+  return {
     ...shipment,
     boxCount: shipment.boxCount ?? shipment.barcodes?.length ?? 1,
-  }));
+  };
+}
+
+/** A `NewShipment` whose `trackingCode` can be blank. */
+export const shipmentRequestSchema =
+  newShipmentFieldsSchema.transform(applyDefaultBoxCount);
+
+export const newShipmentSchema = newShipmentFieldsSchema
+  .safeExtend({trackingCode: shipmentFields.trackingCode})
+  .transform(applyDefaultBoxCount);
 export type NewShipment = z.output<typeof newShipmentSchema>;
 
 export type ShipmentLocation = Pick<Shipment, 'lat' | 'lng' | 'precision'>;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {DomainError} from '../errors/DomainError.ts';
+import {collectAmountInputSchema} from './collectAmount.ts';
 import {
   shipmentFields,
   type Shipment,
@@ -7,18 +8,23 @@ import {
   type ShipmentWithBoxes,
 } from './shipment.ts';
 
-export const editableShipmentSchema = z.object(shipmentFields).pick({
-  recipientName: true,
-  phone: true,
-  addressText: true,
-  postalCode: true,
-  notes: true,
-  instructionId: true,
-  serviceDate: true,
-  boxCount: true,
-  weightLb: true,
-  volumeFt3: true,
-});
+export const editableShipmentSchema = z
+  .object(shipmentFields)
+  .pick({
+    recipientName: true,
+    phone: true,
+    addressText: true,
+    postalCode: true,
+    notes: true,
+    instructionId: true,
+    serviceDate: true,
+    windowStart: true,
+    windowEnd: true,
+    boxCount: true,
+    weightLb: true,
+    volumeFt3: true,
+  })
+  .extend({collectAmount: collectAmountInputSchema});
 
 export type ShipmentChanges = Partial<z.output<typeof editableShipmentSchema>>;
 export type EditableShipmentField = keyof ShipmentChanges;

@@ -11,9 +11,9 @@ import {
 } from '../common/schemas.ts';
 import {proofSchema} from '../proofs/proof.ts';
 import {
-  newShipmentSchema,
   SHIPMENT_STATES,
   SHIPMENT_TYPES,
+  shipmentRequestSchema,
   shipmentSchema,
   shipmentWithBoxesSchema,
 } from './shipment.ts';
@@ -78,9 +78,9 @@ export const shipmentEndpoints = {
   create: {
     method: 'post',
     path: '/shipments',
-    summary: 'Create a shipment',
+    summary: 'Create a shipment; a blank tracking code is generated',
     permission: 'runOperations',
-    body: newShipmentSchema,
+    body: shipmentRequestSchema,
     status: 201,
     response: shipmentDetailSchema,
   },

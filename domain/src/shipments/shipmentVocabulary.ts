@@ -17,6 +17,9 @@ const ENGLISH_VOCABULARY = {
     volumeFt3: 'Volume (ft³)',
     attempts: 'Attempts',
     notes: 'Notes',
+    windowStart: 'Window start',
+    windowEnd: 'Window end',
+    collectAmount: 'Amount to collect',
   },
   shipmentType: {delivery: 'Delivery', pickup: 'Pickup'},
   shipmentState: {
@@ -53,6 +56,9 @@ export const SHIPMENT_VOCABULARY: Record<Locale, typeof ENGLISH_VOCABULARY> = {
       volumeFt3: 'Volumen (ft³)',
       attempts: 'Intentos',
       notes: 'Notas',
+      windowStart: 'Horario desde',
+      windowEnd: 'Horario hasta',
+      collectAmount: 'Monto a cobrar',
     },
     shipmentType: {delivery: 'Entrega', pickup: 'Recogida'},
     shipmentState: {

@@ -37,6 +37,7 @@ export async function saveImportRows(
       const point = corrections[index];
       return point ? {...shipment, ...point, precision: 'manual'} : shipment;
     }),
+    batchId,
   );
   await updateImportState(context, batchId, 'saved', summary);
   return getImportBatch(context, batchId);

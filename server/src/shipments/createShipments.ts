@@ -12,6 +12,7 @@ import {findZoneId} from '../settings/zones/findZoneId.ts';
 import {getZone, listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
 import {insertBoxes} from './boxes/boxQueries.ts';
 import {appendShipmentEvents} from './eventQueries.ts';
+import {generateTrackingCode} from './generateTrackingCode.ts';
 import {getBarcodeAliases, insertScanAliases} from './scans/scanQueries.ts';
 import {upsertSearchEntries} from './search/searchQueries.ts';
 import {buildSearchEntry} from './search/searchText.ts';
@@ -21,6 +22,7 @@ import {findUsedCodes, insertShipments} from './shipmentQueries.ts';
 export async function createShipments(
   context: CommandContext,
   newShipments: LocatedShipment[],
+  importId: string | null = null,
 ): Promise<string[]> {
   const zones = await listActiveZonesByAge(context);
   const shipmentIds = await insertShipments(
@@ -31,6 +33,7 @@ export async function createShipments(
       zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
       serviceDate: shipment.serviceDate ?? context.company.today,
     })),
+    importId,
   );
   const shipments = newShipments.map((shipment, index) => ({
     ...shipment,
@@ -63,11 +66,15 @@ export async function createShipments(
   return shipmentIds;
 }
 
-/** Checks the references and codes of one shipment, creates it and returns its id. */
+/** Checks the references and codes of one shipment, creates it and returns its id. A blank code is generated. */
 export async function createShipment(
   context: CommandContext,
-  shipment: LocatedShipment,
+  fields: LocatedShipment,
 ): Promise<string> {
+  const shipment = {
+    ...fields,
+    trackingCode: fields.trackingCode || generateTrackingCode(),
+  };
   await getClient(context, shipment.clientId);
   if (shipment.instructionId) {
     await getInstruction(context, shipment.instructionId);

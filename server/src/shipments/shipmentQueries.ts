@@ -20,14 +20,15 @@ import {listBoxesOfShipments} from './boxes/boxQueries.ts';
 /** From this size on, an insert can multiply the size of a new database's tables. */
 export const BULK_INSERT_ROW_COUNT = 100;
 
+/** Without `collect_amount`, which is selected as text. */
 const FIELD_COLUMNS = `
   client_id, type, tracking_code, recipient_name, phone, address_text, postal_code, lat, lng, precision,
-  weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date`;
+  weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date, window_start, window_end`;
 
 /** Selects `Shipment` rows from `shipments`; append the conditions. */
 export const SELECT_SHIPMENTS = `
   SELECT shipments.id, ${FIELD_COLUMNS}, clients.name AS client_name, zones.name AS zone_name,
-         state, attempts, extra_attempts, created_at
+         collect_amount::text, state, attempts, extra_attempts, import_id, created_at
   FROM shipments
   JOIN clients ON clients.company_id = shipments.company_id AND clients.id = client_id
   LEFT JOIN zones ON zones.company_id = shipments.company_id AND zones.id = zone_id`;
@@ -90,13 +91,15 @@ export async function findUsedCodes(
 export async function insertShipments(
   {db, companyId, now}: RequestContext,
   shipments: (LocatedShipment & {hasChosenZone: boolean})[],
+  importId: string | null,
 ): Promise<string[]> {
   const rows = await queryRows<{id: string}>(
     db,
-    `INSERT INTO shipments (company_id, created_at, state_changed_at, has_chosen_zone, ${FIELD_COLUMNS})
-     SELECT $1, $2, $2, has_chosen_zone, ${FIELD_COLUMNS} FROM json_populate_recordset(NULL::shipments, $3)
+    `INSERT INTO shipments (company_id, created_at, state_changed_at, import_id, has_chosen_zone, collect_amount, ${FIELD_COLUMNS})
+     SELECT $1, $2, $2, $4, has_chosen_zone, collect_amount, ${FIELD_COLUMNS}
+     FROM json_populate_recordset(NULL::shipments, $3)
      RETURNING id`,
-    [companyId, now, serializeRows(shipments)],
+    [companyId, now, serializeRows(shipments), importId],
   );
   if (rows.length >= BULK_INSERT_ROW_COUNT) {
     // The foreign key checks that follow may have been planned for an empty table.
@@ -113,8 +116,8 @@ export function updateShipment(
   return executeStatement(
     db,
     `UPDATE shipments
-     SET (extra_attempts, ${FIELD_COLUMNS}) = (
-       SELECT extra_attempts, ${FIELD_COLUMNS} FROM json_populate_recordset(NULL::shipments, $3))
+     SET (extra_attempts, collect_amount, ${FIELD_COLUMNS}) = (
+       SELECT extra_attempts, collect_amount, ${FIELD_COLUMNS} FROM json_populate_recordset(NULL::shipments, $3))
      WHERE company_id = $1 AND id = $2`,
     [companyId, shipment.id, serializeRows([shipment])],
   );

@@ -39,6 +39,9 @@ export async function createPickupDelivery(
     volumeFt3: pickup.volumeFt3,
     instructionId: null,
     zoneId: null,
+    windowStart: null,
+    windowEnd: null,
+    collectAmount: null,
   });
   const delivery = await getShipment(context, deliveryId);
   await updateBoxes(

@@ -1,5 +1,6 @@
 import {
   assertFieldsAreEditable,
+  assertWindowIsOrdered,
   getAddressKey,
   getStateFromBoxes,
   listChangedFields,
@@ -61,6 +62,7 @@ export async function editShipment(
   }
 
   const editedShipment = {...shipment, ...changes};
+  assertWindowIsOrdered(editedShipment);
   await updateShipment(context, editedShipment);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'edited',

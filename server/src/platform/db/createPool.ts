@@ -21,6 +21,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
   parsers.setTypeParser(builtins.INT8, Number);
   parsers.setTypeParser(builtins.NUMERIC, Number);
   parsers.setTypeParser(builtins.DATE, text => text);
+  parsers.setTypeParser(builtins.TIME, text => text.slice(0, 'HH:MM'.length));
   parsers.setTypeParser(builtins.TIMESTAMPTZ, text =>
     parseTimestamp(text).toISOString(),
   );

@@ -38,6 +38,7 @@ export async function exportShipments(
       ...shipment,
       type: shipmentType[shipment.type],
       state: shipmentState[shipment.state],
+      collectAmount: shipment.collectAmount && Number(shipment.collectAmount),
     };
     return fields.map(field => cells[field]);
   });

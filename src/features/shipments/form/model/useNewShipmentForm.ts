@@ -1,6 +1,7 @@
 import {
   editableShipmentSchema,
   idSchema,
+  optionalTrackingCodeSchema,
   shipmentEndpoints,
   shipmentFields,
 } from '@tramo/domain';
@@ -12,7 +13,7 @@ import {useAppNavigation} from '@/shared/navigation/screens';
 const creationSchema = editableShipmentSchema.extend({
   clientId: idSchema,
   type: shipmentFields.type,
-  trackingCode: shipmentFields.trackingCode,
+  trackingCode: optionalTrackingCodeSchema,
 });
 
 export function useNewShipmentForm(): ApiForm<z.output<typeof creationSchema>> {
@@ -32,6 +33,9 @@ export function useNewShipmentForm(): ApiForm<z.output<typeof creationSchema>> {
       notes: '',
       instructionId: null,
       serviceDate: today,
+      windowStart: null,
+      windowEnd: null,
+      collectAmount: null,
       boxCount: 1,
       weightLb: 0,
       volumeFt3: 0,
