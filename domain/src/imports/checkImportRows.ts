@@ -1,21 +1,16 @@
-import {createRecord, sumBy} from '../common/collections.ts';
-import {
-  PRECISIONS,
-  type NewShipment,
-  type ShipmentLocation,
-} from '../shipments/shipment.ts';
+import {sumBy} from '../common/collections.ts';
+import type {NewShipment, ShipmentLocation} from '../shipments/shipment.ts';
 import {formatCell, getComparisonKey} from './cellText.ts';
 import type {
+  ExclusionReason,
   ImportEdits,
   ImportOptions,
   ImportRow,
-  ImportSummary,
 } from './importBatch.ts';
 import type {ImportCells} from './importFields.ts';
 import {assertImportLimit} from './importLimits.ts';
 import {createRowErrors, type RowProblem} from './rowErrors.ts';
 
-const PREVIEW_ROW_COUNT = 50;
 const NAMED_FIELDS = ['instruction', 'zone'] as const;
 type NamedField = (typeof NAMED_FIELDS)[number];
 
@@ -25,6 +20,8 @@ export interface SourceRow {
   /** The user's corrections, kept apart so that they outlast a change of the column mapping. */
   edits: ImportEdits;
   misalignedText: ImportRow['misalignedText'];
+  /** Applies unless `edits.excluded` is set. */
+  detectedExclusion?: ExclusionReason;
 }
 
 /** A row after the validation that needs only its own cells. */
@@ -48,6 +45,14 @@ export interface CodeOwner {
 export interface ImportReferences {
   codeOwners: CodeOwner[];
   namedRecords: {field: NamedField; id: string; name: string}[];
+}
+
+function getExclusionReason({
+  edits,
+  detectedExclusion,
+}: SourceRow): ExclusionReason | null {
+  const isExcluded = edits.excluded ?? detectedExclusion !== undefined;
+  return isExcluded ? (detectedExclusion ?? 'dropped') : null;
 }
 
 export function assertImportBoxLimit(rows: ParsedRow[]): void {
@@ -99,7 +104,9 @@ export function checkImportRows(
   {codeOwners, namedRecords}: ImportReferences,
 ): ImportRow[] {
   const ownersByCode = new Map(codeOwners.map(owner => [owner.code, owner]));
-  const firstRowsByCode = indexFirstRowsByCode(rows);
+  const firstRowsByCode = indexFirstRowsByCode(
+    rows.filter(row => !getExclusionReason(row)),
+  );
   const idsByName = new Map(
     namedRecords.map(({field, name, id}) => [
       `${field}:${getComparisonKey(name)}`,
@@ -138,20 +145,18 @@ export function checkImportRows(
 
   return rows.map(parsedRow => {
     const {row, cells, misalignedText, shipment} = parsedRow;
-    const problems = listProblems(parsedRow);
-    if (!shipment || problems.length > 0) {
+    const exclusionReason = getExclusionReason(parsedRow);
+    const source = {row, cells, misalignedText, exclusionReason};
+    const problems = exclusionReason ? [] : listProblems(parsedRow);
+    if (!shipment || exclusionReason || problems.length > 0) {
       return {
-        row,
-        cells,
-        misalignedText,
+        ...source,
         shipment: null,
         errors: createRowErrors(row, cells, problems),
       };
     }
     return {
-      row,
-      cells,
-      misalignedText,
+      ...source,
       shipment: {
         serviceDate,
         ...shipment,
@@ -162,23 +167,4 @@ export function checkImportRows(
       errors: [],
     };
   });
-}
-
-export function summarizeImportRows(rows: ImportRow[]): ImportSummary {
-  const validRows = rows.flatMap(({row, shipment}) =>
-    shipment ? [{row, shipment}] : [],
-  );
-  return {
-    validRowCount: validRows.length,
-    precisionCounts: createRecord(
-      PRECISIONS,
-      precision =>
-        validRows.filter(({shipment}) => shipment.precision === precision)
-          .length,
-    ),
-    errors: rows.flatMap(row => row.errors),
-    previewRows: validRows
-      .slice(0, PREVIEW_ROW_COUNT)
-      .map(({row, shipment}) => ({row, ...shipment})),
-  };
 }

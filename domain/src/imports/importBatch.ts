@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createRecord} from '../common/collections.ts';
+import {createRecord, sumBy} from '../common/collections.ts';
 import {
   createTextSchema,
   dateSchema,
@@ -34,6 +34,15 @@ const IMPORT_ROW_ERROR_CODES = [
   'unknown_name',
 ] as const;
 
+/** Why a row is not saved. A user sets `dropped`; the others come from the file. */
+export const EXCLUSION_REASONS = [
+  'canceled',
+  'refunded',
+  'foreign',
+  'dropped',
+] as const;
+export type ExclusionReason = (typeof EXCLUSION_REASONS)[number];
+
 const importErrorSchema = z.object({
   /** Counts data rows from 1, without the header. */
   row: z.int(),
@@ -59,6 +68,8 @@ const importCellsSchema = z.object(
 export const importEditsSchema = importCellsSchema.extend({
   /** Accepts a row that has more cells than the header. */
   confirmed: z.boolean().optional(),
+  /** True drops the row. False includes it, whatever the file says of it. */
+  excluded: z.boolean().optional(),
 });
 export type ImportEdits = z.output<typeof importEditsSchema>;
 
@@ -76,7 +87,9 @@ export const importRowSchema = z
     cells: importCellsSchema,
     /** Every cell of a row that has more cells than the header. Null for other rows. */
     misalignedText: z.string().nullable(),
-    /** What Save creates. Null when the row has errors. */
+    /** An excluded row has no errors, and reserves no code. */
+    exclusionReason: z.enum(EXCLUSION_REASONS).nullable(),
+    /** What Save creates. Null when the row has errors or is excluded. */
     shipment: shipmentPreviewSchema.nullable(),
     errors: z.array(importErrorSchema),
   })
@@ -116,7 +129,12 @@ const importSummarySchema = z.object({
   validRowCount: z.int(),
   /** Counts the valid rows. */
   precisionCounts: z.record(z.enum(PRECISIONS), z.int()),
+  /** At most 200, in row order. Those of resent rows are the first to be cut. */
   errors: z.array(importErrorSchema),
+  errorCount: z.int(),
+  /** Counts the `already_imported` errors. */
+  resentRowCount: z.int(),
+  excludedCounts: z.record(z.enum(EXCLUSION_REASONS), z.int()),
   /** The first valid rows. */
   previewRows: z.array(shipmentPreviewSchema.extend({row: z.int()})),
 });
@@ -138,6 +156,10 @@ export function assertImportIsOpen({
       {state},
     );
   }
+}
+
+export function countExcludedRows({excludedCounts}: ImportSummary): number {
+  return sumBy(EXCLUSION_REASONS, reason => excludedCounts[reason]);
 }
 
 export function assertImportHasNoErrors(errors: ImportError[]): void {

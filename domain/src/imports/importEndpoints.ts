@@ -26,7 +26,7 @@ const rowParamsSchema = idParamsSchema.extend({row: rowNumberSchema});
 
 const importRowQuerySchema = pageQuerySchema.extend({
   cursor: rowNumberSchema.optional(),
-  status: z.enum(['valid', 'invalid']).optional(),
+  status: z.enum(['valid', 'invalid', 'excluded']).optional(),
 });
 export type ImportRowQuery = z.output<typeof importRowQuerySchema>;
 
@@ -93,7 +93,7 @@ export const importEndpoints = {
   updateRow: {
     method: 'patch',
     path: '/imports/:id/rows/:row',
-    summary: 'Correct a row and validate the batch again',
+    summary: 'Correct, drop or include a row, and validate the batch again',
     permission: 'runOperations',
     params: rowParamsSchema,
     body: importEditsSchema,

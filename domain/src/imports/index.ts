@@ -5,3 +5,4 @@ export * from './importEndpoints.ts';
 export * from './importFields.ts';
 export * from './importLimits.ts';
 export type {RowProblem} from './rowErrors.ts';
+export * from './summarizeImportRows.ts';

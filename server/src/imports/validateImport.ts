@@ -51,6 +51,16 @@ export async function getImportRow(
   return requireRecord(rows[rowNumber - 1], 'import row', String(rowNumber));
 }
 
+function getRowStatus({
+  exclusionReason,
+  shipment,
+}: ImportRow): ImportRowQuery['status'] {
+  if (exclusionReason) {
+    return 'excluded';
+  }
+  return shipment ? 'valid' : 'invalid';
+}
+
 export async function listImportRows(
   scope: CompanyScope,
   batchId: string,
@@ -59,7 +69,7 @@ export async function listImportRows(
   const batch = await getStoredBatch(scope, batchId);
   const matchingRows = (await validateImportRows(scope, batch))
     .slice(cursor)
-    .filter(row => !status || status === (row.shipment ? 'valid' : 'invalid'));
+    .filter(row => !status || status === getRowStatus(row));
   const items = matchingRows.slice(0, limit);
   return {
     items,

@@ -1,5 +1,6 @@
 export type ImportParams = {
   ImportValidation: {batchId: string};
   ImportColumns: {batchId: string};
+  ImportExcludedRows: {batchId: string};
   ImportRow: {batchId: string; row: number};
 };

@@ -11,10 +11,11 @@ interface PagedListProps<Item> extends Pick<
 }
 
 /** Shows a `usePagedQuery` with its loading, error and empty states, and loads pages as the user scrolls. */
-export function PagedList<Item extends {id: string}>({
+export function KeyedPagedList<Item>({
   query,
   ...listProps
-}: PagedListProps<Item>): ReactElement {
+}: PagedListProps<Item> &
+  Pick<VirtualListProps<Item>, 'getKey'>): ReactElement {
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) {
       void query.fetchNextPage();
@@ -27,7 +28,6 @@ export function PagedList<Item extends {id: string}>({
         <CardList
           {...listProps}
           items={items}
-          getKey={item => item.id}
           footer={query.isFetchingNextPage && <LoadingState />}
           onRefresh={query.refetch}
           onEndReached={loadNextPage}
@@ -35,4 +35,11 @@ export function PagedList<Item extends {id: string}>({
       )}
     </QueryView>
   );
+}
+
+/** A `KeyedPagedList` whose keys are the items' ids. */
+export function PagedList<Item extends {id: string}>(
+  props: PagedListProps<Item>,
+): ReactElement {
+  return <KeyedPagedList {...props} getKey={item => item.id} />;
 }

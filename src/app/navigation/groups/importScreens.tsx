@@ -1,4 +1,5 @@
 import {ImportColumnsScreen} from '@/features/imports/columns/ui/ImportColumnsScreen';
+import {ImportExcludedRowsScreen} from '@/features/imports/excluded-rows/ui/ImportExcludedRowsScreen';
 import {ImportValidationScreen} from '@/features/imports/validation/ui/ImportValidationScreen';
 import {ImportRowScreen} from '@/features/imports/validation/ui/ImportRowScreen';
 import {ImportScreen} from '@/features/imports/upload/ui/ImportScreen';
@@ -20,6 +21,10 @@ export const importScreens: ScreenGroup = {
         component={ImportValidationScreen}
       />
       <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
+      <Stack.Screen
+        name="ImportExcludedRows"
+        component={ImportExcludedRowsScreen}
+      />
       <Stack.Screen name="ImportRow" component={ImportRowScreen} />
     </>
   ),

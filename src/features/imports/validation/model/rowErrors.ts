@@ -1,14 +1,11 @@
 import {
   VALIDATION_CODES,
+  type ImportBatch,
   type ImportError,
   type ValidationCode,
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import {joinDetails} from '@/shared/lib/joinDetails';
-
-export function isResentRow({code}: ImportError): boolean {
-  return code === 'already_imported';
-}
 
 /** Returns true when the correction can involve other fields of the row. */
 export function spansSeveralFields({code}: ImportError): boolean {
@@ -40,4 +37,15 @@ export function translateRowError(
 
 export function getErrorTitle(t: TFunction, {row, field}: ImportError): string {
   return joinDetails(t('importRow.title', {row}), t(`importField.${field}`));
+}
+
+/** Returns undefined when `errors` has every error that needs a correction. */
+export function describeErrorLimit(
+  t: TFunction,
+  {errors, errorCount, resentRowCount}: ImportBatch,
+): string | undefined {
+  const total = errorCount - resentRowCount;
+  return total > errors.length
+    ? t('importValidation.firstErrors', {listed: errors.length, total})
+    : undefined;
 }

@@ -1,5 +1,6 @@
 import {
   importEndpoints,
+  isResentRow,
   listMissingFields,
   MAX_PAGE_SIZE,
   type ImportBatch,
@@ -9,7 +10,6 @@ import {
 import {useMemo, useState} from 'react';
 import {usePagedQuery} from '@/shared/api/queryHooks';
 import type {QueryState} from '@/shared/ui/QueryView';
-import {isResentRow} from './rowErrors';
 
 export type RowListItem = {key: string} & (
   | {type: 'error'; error: ImportError}

@@ -1,4 +1,4 @@
-import type {ImportBatch} from '@tramo/domain';
+import {isResentRow, type ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -7,8 +7,8 @@ import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {CardList} from '@/shared/ui/VirtualList';
 import {
+  describeErrorLimit,
   getErrorTitle,
-  isResentRow,
   translateRowError,
 } from '../model/rowErrors';
 import {ImportCountsCard} from './ImportCountsCard';
@@ -50,7 +50,10 @@ export function FinishedImport({batch}: {batch: ImportBatch}): ReactElement {
           {batch.state === 'saved' && <ImportCountsCard batch={batch} />}
           <ResentRowsBanner batch={batch} />
           {errors.length > 0 && (
-            <Section title={t('importValidation.skippedRows')} />
+            <Section
+              title={t('importValidation.skippedRows')}
+              detail={describeErrorLimit(t, batch)}
+            />
           )}
         </>
       }

@@ -1,4 +1,4 @@
-import type {ImportBatch} from '@tramo/domain';
+import {countExcludedRows, type ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@/shared/ui/AppText';
@@ -7,13 +7,11 @@ import {Row} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 
-export function ImportCountsCard({
-  batch: {rows, validRowCount},
-}: {
-  batch: ImportBatch;
-}): ReactElement {
+export function ImportCountsCard({batch}: {batch: ImportBatch}): ReactElement {
   const {t} = useTranslation();
-  const invalidRowCount = rows - validRowCount;
+  const {rows, validRowCount} = batch;
+  const excludedRowCount = countExcludedRows(batch);
+  const invalidRowCount = rows - validRowCount - excludedRowCount;
   return (
     <Card>
       <Row align="baseline">
@@ -30,6 +28,16 @@ export function ImportCountsCard({
               color="danger"
               value={invalidRowCount}
               label={t('importValidation.invalid', {count: invalidRowCount})}
+            />
+          )}
+          {excludedRowCount > 0 && (
+            <Metric
+              size="total"
+              color="muted"
+              value={excludedRowCount}
+              label={t('importExclusions.countLabel', {
+                count: excludedRowCount,
+              })}
             />
           )}
         </Row>

@@ -1,8 +1,9 @@
-import type {ImportBatch} from '@tramo/domain';
+import {countExcludedRows, type ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DateField} from '@/entities/company/ui/DateField';
+import {ExcludedRowsLink} from '@/entities/import/ui/ExcludedRowsLink';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
@@ -102,6 +103,7 @@ export function ImportOptionsSection({
       </Row>
       <RowCard>
         {batch.validRowCount > 0 && <LocationRow batch={batch} />}
+        {countExcludedRows(batch) > 0 && <ExcludedRowsLink batch={batch} />}
         <ColumnsRow batch={batch} onPress={review.openColumns} />
       </RowCard>
     </Column>

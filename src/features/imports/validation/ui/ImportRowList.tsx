@@ -7,6 +7,7 @@ import {CardSegment} from '@/shared/ui/Card';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Section} from '@/shared/ui/Section';
 import {VirtualList} from '@/shared/ui/VirtualList';
+import {describeErrorLimit} from '../model/rowErrors';
 import type {ImportValidation} from '../model/useImportValidation';
 import {useImportRowList, type RowListItem} from '../model/useImportRowList';
 import {ImportCountsCard} from './ImportCountsCard';
@@ -90,7 +91,10 @@ export function ImportRowList({
           {list.hasErrorItems && (
             <Section
               title={t('importValidation.fixRows')}
-              detail={t('importValidation.nothingSaved')}
+              detail={
+                describeErrorLimit(t, batch) ??
+                t('importValidation.nothingSaved')
+              }
             />
           )}
         </>

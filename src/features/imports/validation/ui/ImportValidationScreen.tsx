@@ -43,7 +43,7 @@ function SaveButtons({
       <Button
         icon={hasErrors ? 'lock-outline' : 'check'}
         label={t('importValidation.saveValid')}
-        disabled={hasErrors || isUpdatingOptions}
+        disabled={hasErrors || batch.validRowCount === 0 || isUpdatingOptions}
         isBusy={isSaving && !hasErrors}
         onPress={() => saveImport({skipInvalid: false})}
       />

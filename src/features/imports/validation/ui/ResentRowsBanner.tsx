@@ -1,8 +1,7 @@
-import type {ImportBatch} from '@tramo/domain';
+import {isResentRow, type ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/shared/ui/Banner';
-import {isResentRow} from '../model/rowErrors';
 
 const MAX_LISTED_CODE_COUNT = 3;
 
@@ -13,7 +12,7 @@ export function ResentRowsBanner({
 }): ReactElement | null {
   const {t} = useTranslation();
   const codes = batch.errors.filter(isResentRow).map(error => error.value);
-  if (codes.length === 0) {
+  if (batch.resentRowCount === 0) {
     return null;
   }
   const ellipsis = codes.length > MAX_LISTED_CODE_COUNT ? '…' : '';
@@ -22,7 +21,7 @@ export function ResentRowsBanner({
       tone="warning"
       icon="content-duplicate"
       title={t('importValidation.resentRows', {
-        count: codes.length,
+        count: batch.resentRowCount,
         clientName: batch.clientName,
       })}
       message={codes.slice(0, MAX_LISTED_CODE_COUNT).join(', ') + ellipsis}

@@ -1,0 +1,33 @@
+import {importEndpoints} from '@tramo/domain';
+import {expect} from 'vitest';
+import {test} from '../../support/apiTest.ts';
+import {buildManifest, uploadFile} from '../../support/builders.ts';
+
+test('lists the first 200 errors, and counts all of them', async ({
+  company,
+}) => {
+  const {errors, errorCount} = await uploadFile(
+    company,
+    buildManifest(...Array(301).fill('A1')),
+  );
+
+  expect([errors.length, errors.at(-1).row, errorCount]).toEqual([
+    200, 201, 300,
+  ]);
+});
+
+test('lists an error that follows 200 resent rows', async ({company}) => {
+  const codes = Array.from({length: 200}, (_, index) => `A${index}`);
+  await company.dispatcher.request(importEndpoints.save, {
+    params: await uploadFile(company, buildManifest(...codes)),
+    body: {},
+  });
+
+  const {errors, resentRowCount} = await uploadFile(
+    company,
+    buildManifest(...codes, 'Ñ1'),
+  );
+
+  expect(errors.at(-1)).toMatchObject({row: 201, code: 'invalid_characters'});
+  expect(resentRowCount).toBe(200);
+});
