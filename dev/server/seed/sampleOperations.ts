@@ -83,7 +83,7 @@ export async function loadAndDispatchRoute(
   await loadStops(company, route.type === 'delivery' ? route.stops : []);
   return company
     .getApi('dispatcher')
-    .request(routeEndpoints.dispatch, {params: {id: route.id}});
+    .request(routeEndpoints.dispatch, {params: {id: route.id}, body: {}});
 }
 
 export async function dispatchShipments(

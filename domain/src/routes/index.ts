@@ -1,3 +1,4 @@
+export * from './dispatchDate.ts';
 export * from './locationCorrection.ts';
 export * from './ordering/optimizeRoute.ts';
 export * from './parseCoordinates.ts';

@@ -32,7 +32,7 @@ const routeQuerySchema = pageQuerySchema.extend({
   date: dateSchema.optional(),
   state: z.enum(ROUTE_STATES).optional(),
   driverId: idSchema.optional(),
-  /** `today` selects today's routes, and earlier ones that are still open. */
+  /** `today` selects today's routes, earlier ones that are still open, and every dispatched one. */
   scope: z.enum(['today']).optional(),
 });
 export type RouteQuery = z.output<typeof routeQuerySchema>;
@@ -41,6 +41,12 @@ const routeChangesSchema = newRouteSchema
   .pick({driverId: true, date: true})
   .partial();
 export type RouteChanges = z.output<typeof routeChangesSchema>;
+
+const dispatchSchema = z.object({
+  /** Keeps a past date, which otherwise becomes today. */
+  keepDate: z.boolean().default(false),
+});
+export type Dispatch = z.output<typeof dispatchSchema>;
 
 const transferSchema = z.object({
   driverId: idSchema,
@@ -152,9 +158,10 @@ export const routeEndpoints = {
   dispatch: {
     method: 'post',
     path: '/routes/:id/dispatch',
-    summary: 'Dispatch a fully loaded route',
+    summary: 'Dispatch a fully loaded route; a past date becomes today',
     permission: 'runOperations',
     params: idParamsSchema,
+    body: dispatchSchema,
     response: routeSchema,
   },
   transfer: {

@@ -21,8 +21,9 @@ export function buildStartOfDay(date: string, timeZone: string): string {
   return `(${date}::date::timestamp AT TIME ZONE ${timeZone})`;
 }
 
-/** Today's shipments are open and due, or were finished today. */
+/** Today's shipments are open and due, are with a driver, or were finished today. */
 export function buildTodayCondition(today: string, timeZone: string): string {
-  return `((shipments.is_open AND shipments.service_date <= ${today}::date)
+  return `((shipments.is_open
+      AND (shipments.service_date <= ${today}::date OR shipments.state IN ('out', 'failed', 'returned', 'picked')))
     OR (NOT shipments.is_open AND shipments.state_changed_at >= ${buildStartOfDay(today, timeZone)}))`;
 }

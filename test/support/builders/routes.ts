@@ -58,11 +58,15 @@ export function leaveStopBehind(company, {id, routeId}) {
   });
 }
 
+/** Keeps the route's date, so that a test can arrange past work. */
 export async function loadAndDispatchRoute(company, route) {
   if (route.type === 'delivery') {
     await loadBoxes(company, route);
   }
-  return company.dispatcher.request(routeEndpoints.dispatch, {params: route});
+  return company.dispatcher.request(routeEndpoints.dispatch, {
+    params: route,
+    body: {keepDate: true},
+  });
 }
 
 export async function createDispatchedRoute(company, options = {}) {

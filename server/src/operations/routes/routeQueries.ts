@@ -44,9 +44,10 @@ export const SELECT_ROUTE_SUMMARIES = `
   ) totals
   WHERE routes.company_id = $1`;
 
-/** Matches the routes of `today`, an SQL expression, and earlier ones that are still open. */
+/** Matches the routes of `today`, an SQL expression, earlier ones that are still open, and every dispatched one. */
 export function buildRouteOfTodayCondition(today: string): string {
-  return `(routes.date = ${today}::date OR (routes.date < ${today}::date AND routes.state <> 'closed'))`;
+  return `(routes.date = ${today}::date
+    OR (routes.state <> 'closed' AND (routes.date < ${today}::date OR routes.state = 'dispatched')))`;
 }
 
 export function getRouteSummary(

@@ -87,8 +87,8 @@ export const routeRouter = [
     reorderRoute(context, params.id, body.stopIds),
   ),
 
-  handleCommand(routeEndpoints.dispatch, (context, {params}) =>
-    dispatchRoute(context, params.id),
+  handleCommand(routeEndpoints.dispatch, (context, {params, body}) =>
+    dispatchRoute(context, params.id, body),
   ),
 
   handleCommand(routeEndpoints.transfer, (context, {params, body}) =>

@@ -16,7 +16,7 @@ export function useRouteDispatch(
     },
   });
   return {
-    dispatchRoute: () => mutate({params: {id: routeId}}),
+    dispatchRoute: () => mutate({params: {id: routeId}, body: {}}),
     isDispatching: isPending,
   };
 }
