@@ -5,13 +5,14 @@ import {
   getAccessScope,
   getMediaUrl,
   getProofEffects,
+  getRouteHolder,
   isAppliedSuccess,
   mediaEndpoints,
   proofEndpoints,
 } from '@tramo/domain';
 import {detectImageType} from '@tramo/server/operations/media/detectImageType.ts';
 import {testClock} from '../support/testClock.ts';
-import {buildStop, findPendingStop} from './routeViews.ts';
+import {buildRoute, buildStop, findPendingStop} from './routeViews.ts';
 import {getShipmentDetail, transitionShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
 
@@ -26,7 +27,7 @@ async function uploadMedia({store}, {body: {id}, file}) {
 
 function applyProof(store, proof, stop) {
   const shipment = store.shipments.getRecord(stop.shipmentId);
-  const effects = getProofEffects(proof, stop.state, shipment);
+  const effects = getProofEffects(proof, stop.state, shipment, getRouteHolder(buildRoute(store, stop.routeId)));
   stop.state = effects.stopState;
   shipment.boxes = effects.boxes;
   if (effects.shipmentState !== shipment.state) {

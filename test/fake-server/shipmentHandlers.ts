@@ -50,6 +50,7 @@ export function addShipment(store, fields) {
       state: 'expected',
       receivedAt: null,
       loadedAt: null,
+      holder: null,
       labelPrinted: false,
     })),
   });

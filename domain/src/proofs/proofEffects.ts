@@ -1,6 +1,8 @@
 import type {Stop} from '../routes/route.ts';
+import {moveBox, moveBoxToVehicle} from '../shipments/boxCustody.ts';
 import type {
   Box,
+  BoxHolder,
   ShipmentState,
   ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
@@ -14,22 +16,23 @@ interface ProofEffects {
   boxes: Box[];
 }
 
-/** Only collected boxes are awaited. A box that Receiving has already scanned stays in the warehouse. */
+/** Only collected boxes are awaited. A box that Receiving has already scanned stays where it is. */
 export function collectBoxes(
   boxes: Box[],
   pickedBoxes: Proof['pickedBoxes'],
+  holder: BoxHolder,
 ): Box[] {
   const collectedBoxIds = new Set(
     assignPickedBoxes(boxes, pickedBoxes).map(({boxId}) => boxId),
   );
-  return boxes.map(box =>
-    box.state === 'in_warehouse'
-      ? box
-      : {
-          ...box,
-          state: collectedBoxIds.has(box.id) ? 'on_vehicle' : 'expected',
-        },
-  );
+  return boxes.map(box => {
+    if (box.receivedAt !== null) {
+      return box;
+    }
+    return collectedBoxIds.has(box.id)
+      ? moveBoxToVehicle(box, holder)
+      : moveBox(box, 'expected');
+  });
 }
 
 export function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
@@ -41,6 +44,7 @@ export function getProofEffects(
   {kind, pickedBoxes}: Pick<Proof, 'kind' | 'pickedBoxes'>,
   currentStopState: Stop['state'],
   {state, boxes}: Pick<ShipmentWithBoxes, 'state' | 'boxes'>,
+  holder: BoxHolder,
 ): ProofEffects {
   const stopState = getStopStateAfterProof(kind);
   switch (kind) {
@@ -48,13 +52,13 @@ export function getProofEffects(
       return {
         stopState,
         shipmentState: 'delivered',
-        boxes: boxes.map(box => ({...box, state: 'delivered'})),
+        boxes: boxes.map(box => moveBox(box, 'delivered')),
       };
     case 'picked':
       return {
         stopState,
         shipmentState: state === 'received' ? state : 'picked',
-        boxes: collectBoxes(boxes, pickedBoxes),
+        boxes: collectBoxes(boxes, pickedBoxes, holder),
       };
     case 'failed':
       return currentStopState === 'pending'
@@ -68,7 +72,7 @@ export function getVoidEffects({
   type,
   state,
   boxes,
-}: ShipmentWithBoxes): ProofEffects {
+}: ShipmentWithBoxes, holder: BoxHolder): ProofEffects {
   if (state === 'canceled') {
     return {stopState: 'canceled', shipmentState: state, boxes};
   }
@@ -76,14 +80,13 @@ export function getVoidEffects({
     ? {
         stopState: 'failed',
         shipmentState: 'returned',
-        boxes: boxes.map(box => ({...box, state: 'on_vehicle'})),
+        boxes: boxes.map(box => moveBoxToVehicle(box, holder)),
       }
     : {
         stopState: 'failed',
         shipmentState: 'manifested',
         boxes: boxes.map(box => ({
-          ...box,
-          state: 'expected',
+          ...moveBox(box, 'expected'),
           receivedAt: null,
         })),
       };

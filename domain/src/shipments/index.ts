@@ -1,5 +1,6 @@
 export * from './barcodes.ts';
 export * from './collectAmount.ts';
+export * from './boxCustody.ts';
 export * from './getAddressKey.ts';
 export * from './shipment.ts';
 export * from './shipmentCancellation.ts';

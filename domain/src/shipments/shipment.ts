@@ -56,6 +56,14 @@ export const optionalTrackingCodeSchema = z
   .max(MAX_TRACKING_CODE_LENGTH)
   .regex(PRINTABLE_ASCII);
 
+const boxHolderSchema = z.object({
+  driverId: idSchema,
+  driverName: z.string(),
+  /** The route that the box was loaded for or collected on; null once that route is deleted. */
+  routeId: idSchema.nullable(),
+});
+export type BoxHolder = z.output<typeof boxHolderSchema>;
+
 export const boxSchema = z
   .object({
     id: idSchema,
@@ -71,8 +79,13 @@ export const boxSchema = z
       'on_vehicle',
       'delivered',
       'missing',
+      'handed_over',
+      'written_off',
     ]),
+    /** Set exactly while `state` is `on_vehicle`. */
+    holder: boxHolderSchema.nullable(),
     receivedAt: timestampSchema.nullable(),
+    /** The load scan for the shipment's current stop. A box can be on a vehicle without one. */
     loadedAt: timestampSchema.nullable(),
     labelPrinted: z.boolean(),
   })

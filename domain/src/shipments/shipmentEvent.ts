@@ -46,8 +46,12 @@ const eventContentSchema = z.discriminatedUnion('type', [
     details: z.object({zoneName: z.string().optional()}),
   }),
   z.object({
-    type: z.enum(['box_received', 'box_set_aside', 'receipt_undone']),
+    type: z.enum(['box_received', 'box_unloaded', 'box_set_aside', 'receipt_undone']),
     details: z.object({boxNumber: z.int()}),
+  }),
+  z.object({
+    type: z.literal('boxes_written_off'),
+    details: z.object({boxNumbers: z.array(z.int())}),
   }),
   z.object({
     type: z.literal('transferred'),

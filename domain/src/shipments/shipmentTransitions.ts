@@ -14,7 +14,7 @@ const NEXT_STATES: Record<
     received: ['routed', 'manifested', 'delivered', 'canceled'],
     routed: ['loaded', 'received', 'delivered', 'canceled'],
     loaded: ['out', 'routed', 'received', 'delivered', 'canceled'],
-    out: ['delivered', 'failed', 'canceled'],
+    out: ['delivered', 'failed', 'returned', 'canceled'],
     failed: ['returned', 'delivered', 'canceled'],
     returned: ['received', 'delivered', 'canceled'],
     delivered: ['returned'],
@@ -23,7 +23,7 @@ const NEXT_STATES: Record<
   pickup: {
     manifested: ['routed', 'picked', 'received', 'canceled'],
     routed: ['out', 'manifested', 'picked', 'received', 'canceled'],
-    out: ['picked', 'failed', 'received', 'canceled'],
+    out: ['picked', 'failed', 'manifested', 'received', 'canceled'],
     failed: ['manifested', 'picked', 'received', 'canceled'],
     picked: ['received', 'manifested', 'canceled'],
     received: ['manifested'],

@@ -1,6 +1,7 @@
 import {DomainError} from '../errors/DomainError.ts';
 import type {PendingStop, RouteSummary, Stop} from '../routes/route.ts';
 import {assertRouteState, UNDISPATCHED_STATES} from '../routes/routeRules.ts';
+import {getRouteHolder, moveBox, moveBoxToVehicle} from '../shipments/boxCustody.ts';
 import type {Box} from '../shipments/shipment.ts';
 import {replaceBox} from './replaceBox.ts';
 import type {ScanMatch} from './scanMatching.ts';
@@ -48,7 +49,7 @@ export function applyLoadScan({
   }
 
   const {loadedBoxCount, totalBoxCount} = route;
-  if (box.state === 'on_vehicle') {
+  if (box.loadedAt !== null) {
     return {
       outcome: 'already_loaded',
       seq,
@@ -59,12 +60,11 @@ export function applyLoadScan({
     };
   }
   const loadedBox: Box = {
-    ...box,
-    state: 'on_vehicle',
+    ...moveBoxToVehicle(box, getRouteHolder(route)),
     loadedAt: now.toISOString(),
   };
   const {boxes} = replaceBox(shipment, loadedBox);
-  const isComplete = boxes.every(({state}) => state === 'on_vehicle');
+  const isComplete = boxes.every(({loadedAt}) => loadedAt !== null);
   return {
     outcome: 'loaded',
     seq,
@@ -88,5 +88,5 @@ export function markUnloadedBoxesMissing({id, shipment}: Stop): Box[] {
       `Cannot leave stop ${id} behind: all of boxCount=${shipment.boxCount} are loaded`,
     );
   }
-  return unloadedBoxes.map(box => ({...box, state: 'missing'}));
+  return unloadedBoxes.map(box => moveBox(box, 'missing'));
 }

@@ -14,12 +14,12 @@ export const receivingScanSchema = z.object({
   confirmed: z.boolean().default(false),
 });
 
-/** Where a box comes from: its client, a failed delivery, a pickup, or the list of boxes left behind. */
+/** Where a box comes from: its client, a vehicle that did not deliver it, a pickup, or the list of boxes left behind. */
 const receivingKindSchema = z.enum(['inbound', 'return', 'pickup', 'found']);
 export type ReceivingKind = z.output<typeof receivingKindSchema>;
 
 export const receivingResultSchema = z.object({
-  /** `set_aside` is a box of a delivered or canceled shipment: only the history records the scan. */
+  /** `set_aside` is a box that has left for good, or one of a canceled shipment that no driver held. */
   outcome: z.enum([
     'received',
     'already_received',

@@ -135,7 +135,7 @@ describe('removing a stop', () => {
 
     expect(await getShipment(company, stop.shipment)).toMatchObject({
       state: 'received',
-      boxes: [{state: 'in_warehouse', loadedAt: null}],
+      boxes: [{state: 'on_vehicle', loadedAt: null}],
     });
   });
 });

@@ -121,14 +121,14 @@ describe('leaving a stop behind', () => {
     expect(dispatchedRoute).toMatchObject({state: 'dispatched', stopCount: 1});
   });
 
-  test('unloads its loaded box and marks the other as missing', async ({
+  test('keeps its loaded box with the driver and marks the other as missing', async ({
     company,
   }) => {
     const route = await createRouteWithStopLeftBehind(company);
 
     const {boxes} = await getShipment(company, route.stops[1].shipment);
 
-    expect(boxes.map(box => box.state)).toEqual(['in_warehouse', 'missing']);
+    expect(boxes.map(box => box.state)).toEqual(['on_vehicle', 'missing']);
   });
 
   test('is resolved when Receiving scans the missing box', async ({

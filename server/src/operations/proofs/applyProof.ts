@@ -1,5 +1,6 @@
 import {
   getProofEffects,
+  getRouteHolder,
   hasBoxCountMismatch,
   listCodeBindings,
   type Proof,
@@ -77,6 +78,7 @@ async function saveProofEffects(
     proof,
     state,
     shipment,
+    getRouteHolder(route),
   );
   await updateStopStates(context, [id], stopState);
   if (proof.kind !== 'failed') {

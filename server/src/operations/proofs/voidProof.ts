@@ -1,5 +1,6 @@
 import {
   assertProofCanBeVoided,
+  getRouteHolder,
   getVoidEffects,
   type NewShipmentEvent,
   type Proof,
@@ -24,7 +25,7 @@ export async function voidProof(
   assertProofCanBeVoided(proof);
   const route = await getRouteSummary(context, proof.routeId);
   const shipment = await getShipment(context, proof.shipmentId);
-  const {stopState, shipmentState, boxes} = getVoidEffects(shipment);
+  const {stopState, shipmentState, boxes} = getVoidEffects(shipment, getRouteHolder(route));
 
   await updateProofStatus(context, proofId, 'voided');
   await updateStopStates(context, [proof.stopId], stopState);

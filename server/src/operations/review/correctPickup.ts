@@ -2,7 +2,9 @@ import {
   assertFieldsAreEditable,
   assertReceivedBoxesRemain,
   collectBoxes,
+  getRouteHolder,
   listChangedFields,
+  requireRecord,
   type PickupCorrection,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
@@ -18,9 +20,11 @@ import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {receiveCompletePickup} from '../proofs/pickupBoxes.ts';
 import {updateBoxReview} from '../proofs/proofQueries.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 import {assertShipmentIsInReview} from './reviewQueries.ts';
 
-/** Leaves the pickup with `boxCount` boxes, each either received or awaited. */
+/** Leaves the pickup with `boxCount` boxes, each either received or with the driver who collected it. */
 async function correctBoxes(
   scope: CompanyScope,
   shipment: ShipmentWithBoxes,
@@ -30,7 +34,9 @@ async function correctBoxes(
 
   await resizeShipmentBoxes(scope, shipment, boxCount);
   const boxes = await listBoxesOfShipments(scope, [shipment.id]);
-  await updateBoxes(scope, collectBoxes(boxes, null));
+  const {id: routeId} = requireRecord(await findCurrentRoute(scope, shipment.id), 'route of shipment', shipment.id);
+  const holder = getRouteHolder(await getRouteSummary(scope, routeId));
+  await updateBoxes(scope, collectBoxes(boxes, null, holder));
 }
 
 export async function correctPickup(

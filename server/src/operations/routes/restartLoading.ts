@@ -4,6 +4,7 @@ import {deleteLoadScans} from '../../shipments/boxes/boxQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, updateRouteState} from './routeQueries.ts';
+import {deleteRemovedStopNumbers} from './stops/removedStopQueries.ts';
 import {updateStopNumbers} from './stops/stopQueries.ts';
 
 export async function restartLoading(
@@ -25,6 +26,7 @@ export async function restartLoading(
     {type: 'loading_restarted', route},
   );
   await updateStopNumbers(context, routeId);
+  await deleteRemovedStopNumbers(context, routeId);
   await updateRouteState(context, routeId, 'draft');
   publishRouteChange(context, route);
   return getRoute(context, routeId);

@@ -8,6 +8,7 @@ import {
 } from '@tramo/domain';
 import {getUser} from '../../accounts/users/userQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxHolders} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {
@@ -65,9 +66,11 @@ export async function transferStops(
     targetStops.filter(stop => !stop.dispatchedProofRules),
   );
 
+  const shipmentIds = stops.map(stop => stop.shipmentId);
+  await updateBoxHolders(context, shipmentIds, {driverId, routeId: target.id});
   await appendShipmentEvents(
     context,
-    stops.map(stop => stop.shipmentId),
+    shipmentIds,
     {type: 'transferred', route: target, details: {driverName: driver.name}},
   );
   publishRouteChange(context, source, 'stops_transferred_out');

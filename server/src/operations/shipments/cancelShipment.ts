@@ -2,13 +2,19 @@ import {
   assertPermission,
   assertShipmentTransition,
   getCancellationPermission,
+  hasPermission,
+  listLostBoxes,
+  returnBoxesToClient,
   type Cancellation,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {writeOffBoxes} from '../../shipments/boxes/writeOffBoxes.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 
+/** A box stays where it is, unless the user states that its client took it or a manager gives it up as lost. */
 export async function cancelShipment(
   context: CommandContext,
   shipmentId: string,
@@ -26,4 +32,10 @@ export async function cancelShipment(
     type: 'canceled',
     details: cancellation,
   });
+  if (cancellation.reason === 'returned_to_client') {
+    await updateBoxes(context, returnBoxesToClient(shipment.boxes));
+  }
+  if (hasPermission(context.actor.role, 'resolveReview')) {
+    await writeOffBoxes(context, shipmentId, listLostBoxes(shipment.boxes, cancellation.reason));
+  }
 }

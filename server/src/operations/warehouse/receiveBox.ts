@@ -1,5 +1,6 @@
 import {
   applyReceivingScan,
+  isAwaitingReturn,
   type ReceivingResult,
   type ScanMatch,
   type ShipmentWithBoxes,
@@ -79,6 +80,7 @@ export async function receiveBox(
 ): Promise<ReceivingResult> {
   const result = applyReceivingScan(match, confirmed, context.now);
   if (result.outcome === 'set_aside') {
+    await updateBoxes(context, [result.box]);
     await appendShipmentEvents(context, [match.shipment.id], {
       type: 'box_set_aside',
       details: {boxNumber: result.box.number},
@@ -87,7 +89,7 @@ export async function receiveBox(
   if (result.outcome !== 'received') {
     return result;
   }
-  if (result.kind === 'return') {
+  if (isAwaitingReturn(match.shipment)) {
     return saveReturn(context, match.shipment, result);
   }
   await saveReceipt(context, match.shipment, result);

@@ -1,6 +1,7 @@
 import {
   requireRecord,
   type Box,
+  type BoxHolder,
   type BoxQuery,
   type Page,
   type Shipment,
@@ -15,7 +16,9 @@ import {
 } from '../../platform/db/query.ts';
 
 const SELECT_BOXES = `
-  SELECT id, shipment_id, number, barcode, bound_code, state, received_at, loaded_at, label_printed
+  SELECT id, shipment_id, number, barcode, bound_code, state, received_at, loaded_at, label_printed,
+         (SELECT json_build_object('driverId', users.id, 'driverName', name, 'routeId', holder_route_id)
+          FROM users WHERE users.id = holder_driver_id) AS holder
   FROM boxes`;
 
 /** The columns of a `MissingBox`, from `boxes` joined with `shipments`. */
@@ -88,9 +91,10 @@ export function updateBoxes(
     db,
     `UPDATE boxes
      SET state = input.state, bound_code = input.bound_code, received_at = input.received_at,
-         loaded_at = input.loaded_at, label_printed = input.label_printed
-     FROM unnest($2::uuid[], $3::text[], $4::text[], $5::timestamptz[], $6::timestamptz[], $7::boolean[])
-       AS input (id, state, bound_code, received_at, loaded_at, label_printed)
+         loaded_at = input.loaded_at, label_printed = input.label_printed,
+         holder_driver_id = (holder ->> 'driverId')::uuid, holder_route_id = (holder ->> 'routeId')::uuid
+     FROM unnest($2::uuid[], $3::text[], $4::text[], $5::timestamptz[], $6::timestamptz[], $7::boolean[], $8::jsonb[])
+       AS input (id, state, bound_code, received_at, loaded_at, label_printed, holder)
      WHERE boxes.company_id = $1 AND boxes.id = input.id`,
     [
       companyId,
@@ -101,22 +105,51 @@ export function updateBoxes(
         'receivedAt',
         'loadedAt',
         'labelPrinted',
+        'holder',
       ]),
     ],
   );
 }
 
-/** Clears the load scans of the shipments' boxes, so that the next load audit needs its own. */
+/** Clears the load scans of the shipments' boxes, so that the next load audit needs its own. Their holders stay. */
 export function deleteLoadScans(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],
 ): Promise<void> {
   return executeStatement(
     db,
-    `UPDATE boxes SET state = 'in_warehouse', loaded_at = NULL
+    `UPDATE boxes SET loaded_at = NULL
      WHERE company_id = $1 AND shipment_id = ANY($2) AND state = 'on_vehicle'`,
     [companyId, shipmentIds],
   );
+}
+
+/** Transfers to `holder` those of the shipments' boxes that are on a vehicle. */
+export function updateBoxHolders(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+  {driverId, routeId}: Omit<BoxHolder, 'driverName'>,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes SET holder_driver_id = $3, holder_route_id = $4
+     WHERE company_id = $1 AND shipment_id = ANY($2) AND state = 'on_vehicle'`,
+    [companyId, shipmentIds, driverId, routeId],
+  );
+}
+
+/** Transfers the boxes on a route's vehicle to `driverId`, and returns the ids of their shipments. */
+export async function updateVehicleDriver(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+  driverId: string,
+): Promise<string[]> {
+  const rows = await queryRows<Pick<Box, 'shipmentId'>>(
+    db,
+    'UPDATE boxes SET holder_driver_id = $3 WHERE company_id = $1 AND holder_route_id = $2 RETURNING shipment_id',
+    [companyId, routeId, driverId],
+  );
+  return [...new Set(rows.map(row => row.shipmentId))];
 }
 
 export function updateBoundCodes(

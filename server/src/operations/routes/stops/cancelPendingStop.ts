@@ -3,7 +3,10 @@ import {deleteLoadScans} from '../../../shipments/boxes/boxQueries.ts';
 import {publishRouteChange} from '../publishRouteChange.ts';
 import {findPendingStop, updateStopStates} from './stopQueries.ts';
 
-/** Cancels the shipment's pending stop, if it has one, and alerts a driver who has departed with it. */
+/**
+ * Cancels the shipment's pending stop, if it has one, and alerts a driver who has departed with it.
+ * The driver holds its loaded boxes until they are scanned.
+ */
 export async function cancelPendingStop(
   context: CommandContext,
   shipmentId: string,
@@ -13,9 +16,7 @@ export async function cancelPendingStop(
     return;
   }
   await updateStopStates(context, [stop.id], 'canceled');
-  if (!stop.isDispatched) {
-    await deleteLoadScans(context, [shipmentId]);
-  }
+  await deleteLoadScans(context, [shipmentId]);
   publishRouteChange(
     context,
     {id: stop.routeId, driverId: stop.driverId},

@@ -8,9 +8,13 @@ import type {CommandContext} from '../../../platform/context.ts';
 import {deleteLoadScans} from '../../../shipments/boxes/boxQueries.ts';
 import {transitionShipments} from '../../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../publishRouteChange.ts';
+import {insertRemovedStops} from './removedStopQueries.ts';
 import {deleteStops, updateStopNumbers} from './stopQueries.ts';
 
-/** Deletes pending stops of an undispatched route, and makes their shipments routable again. */
+/**
+ * Deletes pending stops of an undispatched route, and makes their shipments routable again.
+ * The driver holds their loaded boxes until they are scanned.
+ */
 export async function removeStops(
   context: CommandContext,
   route: RouteSummary,
@@ -18,6 +22,15 @@ export async function removeStops(
   eventType: 'unrouted' | 'left_behind',
 ): Promise<void> {
   await deleteStops(context, stops);
+  await insertRemovedStops(
+    context,
+    route.id,
+    stops.map(({shipmentId, seq}) => ({
+      shipmentId,
+      seq: route.state === 'draft' ? null : seq,
+      isLeftBehind: eventType === 'left_behind',
+    })),
+  );
   // Stop numbers freeze at the first load scan, so only a draft closes the gap.
   if (route.state === 'draft') {
     await updateStopNumbers(context, route.id);

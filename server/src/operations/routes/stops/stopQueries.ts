@@ -173,7 +173,7 @@ export async function getLatestDispatchedStop(
   return getElement(await attachShipments(context, rows), 0);
 }
 
-/** Appends pending stops after the route's highest stop number. */
+/** Appends pending stops after the highest stop number that the route has used. */
 export function insertStops(
   {db, companyId}: CompanyScope,
   routeId: string,
@@ -183,7 +183,10 @@ export function insertStops(
     db,
     `INSERT INTO stops (company_id, route_id, shipment_id, former_seq, seq)
      SELECT $1, $2, shipment_id, former_seq,
-            index + (SELECT coalesce(max(seq), 0) FROM stops WHERE company_id = $1 AND route_id = $2)
+            index + greatest(
+              0,
+              (SELECT max(seq) FROM stops WHERE company_id = $1 AND route_id = $2),
+              (SELECT max(seq) FROM removed_stops WHERE company_id = $1 AND route_id = $2))
      FROM unnest($3::uuid[], $4::int[]) WITH ORDINALITY AS input (shipment_id, former_seq, index)`,
     [companyId, routeId, ...extractColumns(stops, ['shipmentId', 'formerSeq'])],
   );

@@ -2,6 +2,7 @@ import type {Box, ShipmentDetail} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {Tone} from '@/shared/theme/palettes';
 import {Badge} from '@/shared/ui/Badge';
@@ -19,6 +20,8 @@ const BOX_STATE_TONES: Record<Box['state'], Tone> = {
   on_vehicle: 'brand',
   delivered: 'success',
   missing: 'danger',
+  handed_over: 'success',
+  written_off: 'neutral',
 };
 
 /** A collected box can arrive with no label to scan, so it is received here and gets one. */
@@ -56,10 +59,10 @@ export function BoxesSection({
           <ListRow
             key={box.id}
             title={box.barcode}
-            subtitle={t('shipment.boxOfTotal', {
+            subtitle={joinDetails(t('shipment.boxOfTotal', {
               number: box.number,
               total: boxCount,
-            })}
+            }), box.holder !== null && t('shipment.withDriver', {name: box.holder.driverName}))}
             trailing={
               type === 'pickup' && box.state === 'on_vehicle' ? (
                 <ReceiveBoxButton box={box} />

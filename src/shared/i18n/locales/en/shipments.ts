@@ -12,6 +12,7 @@ export const shipments = {
   },
   shipment: {
     noZone: 'No zone',
+    withDriver: 'With {{name}}',
     boxNumber: 'Box {{number}}',
     boxOfTotal: 'Box {{number}} of {{total, number}}',
   },
@@ -51,6 +52,8 @@ export const shipments = {
     on_vehicle: 'On the vehicle',
     delivered: 'Delivered',
     missing: 'Missing',
+    handed_over: 'Handed over',
+    written_off: 'Written off',
   },
   shipmentEvent: {
     manifested: 'Manifested',
@@ -67,6 +70,8 @@ export const shipments = {
     zone_changed: 'Zone changed',
     location_corrected: 'Location corrected',
     box_received: 'Box received',
+    box_unloaded: 'Box taken off the vehicle',
+    boxes_written_off: 'Written off',
     box_set_aside: 'Box set aside',
     receipt_undone: 'Receipt undone',
     unrouted: 'Removed from its route',

@@ -13,6 +13,7 @@ export const shipments: typeof en.shipments = {
   },
   shipment: {
     noZone: 'Sin zona',
+    withDriver: 'Con {{name}}',
     boxNumber: 'Caja {{number}}',
     boxOfTotal: 'Caja {{number}} de {{total, number}}',
   },
@@ -53,6 +54,8 @@ export const shipments: typeof en.shipments = {
     on_vehicle: 'En el vehículo',
     delivered: 'Entregada',
     missing: 'No aparece',
+    handed_over: 'Entregada en almacén',
+    written_off: 'Dada de baja',
   },
   shipmentEvent: {
     manifested: 'Registrado',
@@ -69,6 +72,8 @@ export const shipments: typeof en.shipments = {
     zone_changed: 'Cambio de zona',
     location_corrected: 'Ubicación corregida',
     box_received: 'Caja recibida',
+    box_unloaded: 'Caja bajada del vehículo',
+    boxes_written_off: 'Baja por extravío',
     box_set_aside: 'Caja apartada',
     receipt_undone: 'Recepción deshecha',
     unrouted: 'Quitado de su ruta',

@@ -1,0 +1,44 @@
+import type {Box, BoxHolder} from './shipment.ts';
+import type {Cancellation} from './shipmentCancellation.ts';
+
+/** Where the lost boxes of a shipment are recorded, likeliest first. */
+const LOSS_STATES: Box['state'][] = ['missing', 'on_vehicle', 'in_warehouse'];
+
+export function getRouteHolder({
+  id,
+  driverId,
+  driverName,
+}: {id: string} & Omit<BoxHolder, 'routeId'>): BoxHolder {
+  return {driverId, driverName, routeId: id};
+}
+
+export function moveBoxToVehicle(box: Box, holder: BoxHolder): Box {
+  return {...box, state: 'on_vehicle', holder};
+}
+
+/** Returns `box` in a state in which no driver holds it. */
+export function moveBox(
+  box: Box,
+  state: Exclude<Box['state'], 'on_vehicle'>,
+): Box {
+  return {...box, state, holder: null};
+}
+
+/** Returns the boxes that a manager gives up by canceling their shipment. */
+export function listLostBoxes(
+  boxes: Box[],
+  reason: Cancellation['reason'],
+): Box[] {
+  const lostState =
+    reason === 'lost'
+      ? LOSS_STATES.find(state => boxes.some(box => box.state === state))
+      : 'missing';
+  return boxes.filter(box => box.state === lostState);
+}
+
+/** Returns the boxes in the warehouse, as they are once their client has taken them back. */
+export function returnBoxesToClient(boxes: Box[]): Box[] {
+  return boxes
+    .filter(box => box.state === 'in_warehouse')
+    .map(box => moveBox(box, 'handed_over'));
+}
