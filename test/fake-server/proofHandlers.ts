@@ -27,7 +27,12 @@ async function uploadMedia({store}, {body: {id}, file}) {
 
 function applyProof(store, proof, stop) {
   const shipment = store.shipments.getRecord(stop.shipmentId);
-  const effects = getProofEffects(proof, stop.state, shipment, getRouteHolder(buildRoute(store, stop.routeId)));
+  const effects = getProofEffects(
+    proof,
+    stop.state,
+    shipment,
+    getRouteHolder(buildRoute(store, stop.routeId)),
+  );
   stop.state = effects.stopState;
   shipment.boxes = effects.boxes;
   if (effects.shipmentState !== shipment.state) {

@@ -68,11 +68,10 @@ export function getProofEffects(
 }
 
 /** A voided delivery awaits its return scan, and a voided pickup is still to be collected. */
-export function getVoidEffects({
-  type,
-  state,
-  boxes,
-}: ShipmentWithBoxes, holder: BoxHolder): ProofEffects {
+export function getVoidEffects(
+  {type, state, boxes}: ShipmentWithBoxes,
+  holder: BoxHolder,
+): ProofEffects {
   if (state === 'canceled') {
     return {stopState: 'canceled', shipmentState: state, boxes};
   }

@@ -46,7 +46,12 @@ const eventContentSchema = z.discriminatedUnion('type', [
     details: z.object({zoneName: z.string().optional()}),
   }),
   z.object({
-    type: z.enum(['box_received', 'box_unloaded', 'box_set_aside', 'receipt_undone']),
+    type: z.enum([
+      'box_received',
+      'box_unloaded',
+      'box_set_aside',
+      'receipt_undone',
+    ]),
     details: z.object({boxNumber: z.int()}),
   }),
   z.object({

@@ -1,7 +1,11 @@
 import {DomainError} from '../errors/DomainError.ts';
 import type {PendingStop, RouteSummary, Stop} from '../routes/route.ts';
 import {assertRouteState, UNDISPATCHED_STATES} from '../routes/routeRules.ts';
-import {getRouteHolder, moveBox, moveBoxToVehicle} from '../shipments/boxCustody.ts';
+import {
+  getRouteHolder,
+  moveBox,
+  moveBoxToVehicle,
+} from '../shipments/boxCustody.ts';
 import type {Box} from '../shipments/shipment.ts';
 import {replaceBox} from './replaceBox.ts';
 import type {ScanMatch} from './scanMatching.ts';

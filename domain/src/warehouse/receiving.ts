@@ -28,7 +28,10 @@ export function isAwaitingReturn({type, state}: Shipment): boolean {
 
 /** Removing a stop clears the load scans of its boxes, and leaves them on the vehicle. */
 function isBoxToTakeOff({state}: Shipment, box: Box): boolean {
-  return box.state === 'on_vehicle' && (state === 'canceled' || box.loadedAt === null);
+  return (
+    box.state === 'on_vehicle' &&
+    (state === 'canceled' || box.loadedAt === null)
+  );
 }
 
 function getReceivingKind(shipment: Shipment, box: Box): ReceivingKind {
@@ -38,7 +41,9 @@ function getReceivingKind(shipment: Shipment, box: Box): ReceivingKind {
   if (isAwaitingReturn(shipment) || isBoxToTakeOff(shipment, box)) {
     return 'return';
   }
-  return box.state === 'missing' || box.state === 'written_off' ? 'found' : 'inbound';
+  return box.state === 'missing' || box.state === 'written_off'
+    ? 'found'
+    : 'inbound';
 }
 
 function getStateAfterReceipt(shipment: ShipmentWithBoxes): ShipmentState {
@@ -74,7 +79,12 @@ export function applyReceivingScan(
   const isSetAside = shipment.state === 'canceled' && box.holder === null;
   const isAwaitingDispatch = kind === 'inbound' && box.state === 'on_vehicle';
   if (box.state === 'in_warehouse' || isAwaitingDispatch) {
-    return {outcome: isSetAside ? 'set_aside' : 'already_received', kind, box, shipment};
+    return {
+      outcome: isSetAside ? 'set_aside' : 'already_received',
+      kind,
+      box,
+      shipment,
+    };
   }
   if (!confirmed && (!match.box || isOutForDelivery(shipment))) {
     return {outcome: 'confirmation_required', kind, box, shipment};

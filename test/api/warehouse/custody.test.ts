@@ -55,16 +55,26 @@ describe('a driver holds a box', () => {
         params: {id: routeId, stopId: id},
       });
 
-      expect(await listBoxLocations(company, shipment)).toEqual(['Diego Driver']);
+      expect(await listBoxLocations(company, shipment)).toEqual([
+        'Diego Driver',
+      ]);
     },
   );
 
   test('that they collected', async ({company}) => {
-    const stop = await createDispatchedStop(company, {type: 'pickup', boxCount: 2});
+    const stop = await createDispatchedStop(company, {
+      type: 'pickup',
+      boxCount: 2,
+    });
 
-    await recordPickup(company.driver, stop, [{boxId: stop.shipment.boxes[0].id}]);
+    await recordPickup(company.driver, stop, [
+      {boxId: stop.shipment.boxes[0].id},
+    ]);
 
-    expect(await listBoxLocations(company, stop.shipment)).toEqual(['Diego Driver', 'expected']);
+    expect(await listBoxLocations(company, stop.shipment)).toEqual([
+      'Diego Driver',
+      'expected',
+    ]);
   });
 
   test('whose delivery proof was voided', async ({company}) => {
@@ -72,7 +82,9 @@ describe('a driver holds a box', () => {
 
     await voidProof(company, await recordProof(company.driver, stop));
 
-    expect(await listBoxLocations(company, stop.shipment)).toEqual(['Diego Driver']);
+    expect(await listBoxLocations(company, stop.shipment)).toEqual([
+      'Diego Driver',
+    ]);
   });
 });
 
@@ -82,7 +94,9 @@ describe('a box passes to another driver', () => {
 
     await transferStop(company, stop);
 
-    expect(await listBoxLocations(company, stop.shipment)).toEqual(['Tomás Relief']);
+    expect(await listBoxLocations(company, stop.shipment)).toEqual([
+      'Tomás Relief',
+    ]);
   });
 
   test('with the route that it is loaded for', async ({company}) => {
@@ -100,28 +114,43 @@ describe('a box passes to another driver', () => {
   test('by the load scan of its next route', async ({company}) => {
     const {routeId, shipment} = await createLoadedStop(company);
     const driver = await company.createActor('driver', {name: 'Marisol'});
-    await company.dispatcher.request(routeEndpoints.delete, {params: {id: routeId}});
+    await company.dispatcher.request(routeEndpoints.delete, {
+      params: {id: routeId},
+    });
 
-    await loadBoxes(company, await routeShipments(company, [shipment], {driver}));
+    await loadBoxes(
+      company,
+      await routeShipments(company, [shipment], {driver}),
+    );
 
     expect(await listBoxLocations(company, shipment)).toEqual(['Marisol']);
   });
 });
 
 describe('Receiving', () => {
-  test('takes back the box of a shipment that was canceled on the road', async ({company}) => {
+  test('takes back the box of a shipment that was canceled on the road', async ({
+    company,
+  }) => {
     const {shipment} = await createDispatchedStop(company);
     await cancelShipment(company, shipment);
 
     const result = await scanAtReceiving(company, shipment.trackingCode);
 
-    expect(result).toMatchObject({outcome: 'received', kind: 'return', shipment: {state: 'canceled'}});
+    expect(result).toMatchObject({
+      outcome: 'received',
+      kind: 'return',
+      shipment: {state: 'canceled'},
+    });
     expect(await listBoxLocations(company, shipment)).toEqual(['in_warehouse']);
   });
 
-  test('takes back a box after a restart of loading, and keeps its stop', async ({company}) => {
+  test('takes back a box after a restart of loading, and keeps its stop', async ({
+    company,
+  }) => {
     const {routeId, shipment} = await createLoadedStop(company);
-    await company.dispatcher.request(routeEndpoints.restartLoading, {params: {id: routeId}});
+    await company.dispatcher.request(routeEndpoints.restartLoading, {
+      params: {id: routeId},
+    });
 
     await scanAtReceiving(company, shipment.trackingCode);
 
@@ -131,7 +160,9 @@ describe('Receiving', () => {
     });
   });
 
-  test('keeps a box that arrives after its shipment was canceled', async ({company}) => {
+  test('keeps a box that arrives after its shipment was canceled', async ({
+    company,
+  }) => {
     const shipment = await createShipment(company);
     await cancelShipment(company, shipment);
 
@@ -169,7 +200,10 @@ describe('canceling', () => {
 
     await cancelAs(company.admin, stop.shipment, 'lost');
 
-    expect(await listBoxLocations(company, stop.shipment)).toEqual(['Diego Driver', 'written_off']);
+    expect(await listBoxLocations(company, stop.shipment)).toEqual([
+      'Diego Driver',
+      'written_off',
+    ]);
   });
 
   test('as lost writes off nothing for a dispatcher', async ({company}) => {
@@ -180,12 +214,17 @@ describe('canceling', () => {
     expect(await listBoxLocations(company, shipment)).toEqual(['in_warehouse']);
   });
 
-  test('as returned to the client hands over the boxes in the warehouse', async ({company}) => {
+  test('as returned to the client hands over the boxes in the warehouse', async ({
+    company,
+  }) => {
     const shipment = await createShipment(company, {boxCount: 2});
     await scanAtReceiving(company, shipment.boxes[0].barcode);
 
     await cancelAs(company.dispatcher, shipment, 'returned_to_client');
 
-    expect(await listBoxLocations(company, shipment)).toEqual(['handed_over', 'expected']);
+    expect(await listBoxLocations(company, shipment)).toEqual([
+      'handed_over',
+      'expected',
+    ]);
   });
 });

@@ -25,7 +25,10 @@ export async function voidProof(
   assertProofCanBeVoided(proof);
   const route = await getRouteSummary(context, proof.routeId);
   const shipment = await getShipment(context, proof.shipmentId);
-  const {stopState, shipmentState, boxes} = getVoidEffects(shipment, getRouteHolder(route));
+  const {stopState, shipmentState, boxes} = getVoidEffects(
+    shipment,
+    getRouteHolder(route),
+  );
 
   await updateProofStatus(context, proofId, 'voided');
   await updateStopStates(context, [proof.stopId], stopState);

@@ -34,7 +34,11 @@ async function correctBoxes(
 
   await resizeShipmentBoxes(scope, shipment, boxCount);
   const boxes = await listBoxesOfShipments(scope, [shipment.id]);
-  const {id: routeId} = requireRecord(await findCurrentRoute(scope, shipment.id), 'route of shipment', shipment.id);
+  const {id: routeId} = requireRecord(
+    await findCurrentRoute(scope, shipment.id),
+    'route of shipment',
+    shipment.id,
+  );
   const holder = getRouteHolder(await getRouteSummary(scope, routeId));
   await updateBoxes(scope, collectBoxes(boxes, null, holder));
 }

@@ -68,11 +68,11 @@ export async function transferStops(
 
   const shipmentIds = stops.map(stop => stop.shipmentId);
   await updateBoxHolders(context, shipmentIds, {driverId, routeId: target.id});
-  await appendShipmentEvents(
-    context,
-    shipmentIds,
-    {type: 'transferred', route: target, details: {driverName: driver.name}},
-  );
+  await appendShipmentEvents(context, shipmentIds, {
+    type: 'transferred',
+    route: target,
+    details: {driverName: driver.name},
+  });
   publishRouteChange(context, source, 'stops_transferred_out');
   publishRouteChange(context, target, 'stops_transferred_in');
   return getRoute(context, target.id);

@@ -36,6 +36,10 @@ export async function cancelShipment(
     await updateBoxes(context, returnBoxesToClient(shipment.boxes));
   }
   if (hasPermission(context.actor.role, 'resolveReview')) {
-    await writeOffBoxes(context, shipmentId, listLostBoxes(shipment.boxes, cancellation.reason));
+    await writeOffBoxes(
+      context,
+      shipmentId,
+      listLostBoxes(shipment.boxes, cancellation.reason),
+    );
   }
 }

@@ -17,7 +17,11 @@ export function insertRemovedStops(
     db,
     `INSERT INTO removed_stops (company_id, route_id, shipment_id, seq, is_left_behind)
      SELECT $1, $2, * FROM unnest($3::uuid[], $4::int[], $5::boolean[])`,
-    [companyId, routeId, ...extractColumns(stops, ['shipmentId', 'seq', 'isLeftBehind'])],
+    [
+      companyId,
+      routeId,
+      ...extractColumns(stops, ['shipmentId', 'seq', 'isLeftBehind']),
+    ],
   );
 }
 

@@ -19,5 +19,10 @@ export async function withdrawShipment(
 ): Promise<void> {
   const nextStates = shipment.state === 'out' ? RETURN_STATES : ROUTABLE_STATES;
   await cancelPendingStop(context, shipment.id);
-  await transitionShipments(context, [shipment], nextStates[shipment.type], event);
+  await transitionShipments(
+    context,
+    [shipment],
+    nextStates[shipment.type],
+    event,
+  );
 }

@@ -59,10 +59,14 @@ export function BoxesSection({
           <ListRow
             key={box.id}
             title={box.barcode}
-            subtitle={joinDetails(t('shipment.boxOfTotal', {
-              number: box.number,
-              total: boxCount,
-            }), box.holder !== null && t('shipment.withDriver', {name: box.holder.driverName}))}
+            subtitle={joinDetails(
+              t('shipment.boxOfTotal', {
+                number: box.number,
+                total: boxCount,
+              }),
+              box.holder !== null &&
+                t('shipment.withDriver', {name: box.holder.driverName}),
+            )}
             trailing={
               type === 'pickup' && box.state === 'on_vehicle' ? (
                 <ReceiveBoxButton box={box} />
