@@ -144,7 +144,7 @@ export function findPendingStop(
 export function findCurrentRoute(
   {db, companyId}: CompanyScope,
   shipmentId: string,
-): Promise<ShipmentDetail['route'] | undefined> {
+): Promise<NonNullable<ShipmentDetail['route']> | undefined> {
   return queryOptionalRow(
     db,
     `SELECT routes.id, number, date, users.name AS driver_name, seq
