@@ -27,6 +27,20 @@ const NOTES = [
   'Portón azul, tocar el timbre',
 ];
 
+/** Assigned in turn. Most shipments have no window and nothing to collect. */
+const TERMS: Partial<NewShipment>[] = [
+  {},
+  {windowStart: '14:00', windowEnd: '16:00'},
+  {},
+  {},
+  {collectAmount: '45.50'},
+  {},
+  {},
+  {windowStart: '09:00', windowEnd: '13:00', collectAmount: '18.75'},
+  {},
+  {},
+];
+
 /** Creates manifested shipments with invented recipients on the neighborhood's streets. */
 export async function createSampleShipments(
   {clients, getRandom, getApi}: SampleCompany,
@@ -59,6 +73,7 @@ export async function createSampleShipments(
       weightLb: (boxCount * (2 + getRandomInteger(30))) / 2,
       volumeFt3: (boxCount * (3 + getRandomInteger(15))) / 10,
       notes: pickElement(NOTES),
+      ...TERMS[shipments.length % TERMS.length],
       ...overrides,
     };
     shipments.push(

@@ -8,6 +8,8 @@ export interface Formatters {
   formatWeight: (weightLb: number) => string;
   formatDistance: (distanceM: number) => string;
   formatTime: (timestamp: string) => string;
+  /** Formats `HH:MM` as it is, without a change of time zone. */
+  formatTimeOfDay: (time: string) => string;
   /** "Jan 7" */
   formatShortDate: (date: string) => string;
   /** "Thursday, January 7" */
@@ -23,6 +25,12 @@ export interface Formatters {
 function createFormatters(localeTag: string): Formatters {
   const numberFormat = new Intl.NumberFormat(localeTag, {
     maximumFractionDigits: 2,
+  });
+
+  const timeOfDayFormat = new Intl.DateTimeFormat(localeTag, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
   });
 
   function createDateFormatter(
@@ -43,6 +51,8 @@ function createFormatters(localeTag: string): Formatters {
         ? `${Math.round(distanceM)}\u00a0m`
         : `${numberFormat.format(Math.round(distanceM / 100) / 10)}\u00a0km`,
     formatTime: createDateFormatter({hour: 'numeric', minute: '2-digit'}),
+    formatTimeOfDay: time =>
+      timeOfDayFormat.format(new Date(`2000-01-01T${time}:00Z`)),
     formatShortDate: createDateFormatter({month: 'short', day: 'numeric'}),
     formatLongDate: createDateFormatter({
       weekday: 'long',

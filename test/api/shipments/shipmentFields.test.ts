@@ -1,4 +1,8 @@
-import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {
+  importEndpoints,
+  shipmentEndpoints,
+  warehouseEndpoints,
+} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -7,6 +11,7 @@ import {
   listItems,
   uploadFile,
 } from '../../support/builders.ts';
+import {extractPdfText} from '../../support/extractPdfText.ts';
 
 const AFTERNOON = {windowStart: '14:00', windowEnd: '16:00'};
 const ABSENT_FIELDS = {windowStart: null, windowEnd: null, collectAmount: null};
@@ -88,4 +93,19 @@ test('an imported shipment names its import', async ({company}) => {
   expect(await listItems(company, shipmentEndpoints.list)).toMatchObject([
     {trackingCode: 'A1', importId: batch.id},
   ]);
+});
+
+test.for([
+  [{...AFTERNOON, collectAmount: '45.50'}, '14:00–16:00 · Collect $45.50'],
+  [{windowStart: '14:00'}, 'After 14:00'],
+  [{windowEnd: '16:00'}, 'Before 16:00'],
+])('the label of %o reads "%s"', async ([fields, expected], {company}) => {
+  const {boxes} = await createShipment(company, fields);
+
+  const bytes = await company.dispatcher.request(
+    warehouseEndpoints.renderLabels,
+    {body: {boxIds: [boxes[0].id]}},
+  );
+
+  expect(await extractPdfText(bytes)).toContain(expected);
 });

@@ -18,7 +18,7 @@ export async function createLabelFile(
   const bytes = await context.dependencies.workerPool.runTask(
     renderLabelsTask,
     {
-      locale: context.company.locale,
+      ...context.company,
       labels: boxes.map((box, index) => ({
         box,
         shipment: getElement(shipments, index),

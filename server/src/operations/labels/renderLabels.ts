@@ -1,4 +1,9 @@
-import type {Box, Company, Shipment} from '@tramo/domain';
+import {
+  formatMoney,
+  type Box,
+  type Company,
+  type Shipment,
+} from '@tramo/domain';
 import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
 import {renderPdf} from '../../platform/documents/renderPdf.ts';
 import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
@@ -12,17 +17,46 @@ const MARGIN = 14;
 const CONTENT_WIDTH = PAGE_SIZE.width - 2 * MARGIN;
 const QR_SIZE = 96;
 /** Each section has a fixed position, so that no text can move a barcode or start a second page. */
-const SECTION_TOP = {zone: 12, recipient: 84, box: 202, barcode: 326};
+const SECTION_TOP = {
+  zone: 12,
+  terms: 61,
+  recipient: 84,
+  box: 202,
+  barcode: 326,
+};
+/** The zone leaves room for the terms on a label that has them. */
+const ZONE_FONT_SIZES = {
+  alone: {max: 54, min: 24},
+  aboveTerms: {max: 40, min: 18},
+};
 
 /** Roboto's line height, and the width of its wider bold capitals, per point of font size. */
 const LINE_HEIGHT_RATIO = 1.18;
 const CAPITAL_WIDTH_RATIO = 0.7;
 
 const LABEL_TEXT = {
-  en: {noZone: 'No zone', pickup: 'Pickup', box: 'Box', of: 'of'},
-  es: {noZone: 'Sin zona', pickup: 'Recogida', box: 'Caja', of: 'de'},
+  en: {
+    noZone: 'No zone',
+    pickup: 'Pickup',
+    box: 'Box',
+    of: 'of',
+    from: 'After',
+    until: 'Before',
+    collect: 'Collect',
+  },
+  es: {
+    noZone: 'Sin zona',
+    pickup: 'Recogida',
+    box: 'Caja',
+    of: 'de',
+    from: 'Desde',
+    until: 'Hasta',
+    collect: 'Cobrar',
+  },
 };
 type LabelText = (typeof LABEL_TEXT)['en'];
+
+type LabelSettings = Pick<Company, 'locale' | 'country' | 'currency'>;
 
 interface Label {
   box: Box;
@@ -46,17 +80,18 @@ function buildClippedText(
 function buildZoneSection(
   {type, zoneName}: Shipment,
   text: LabelText,
+  fontSizes: {max: number; min: number},
 ): Content {
   const title = type === 'pickup' ? text.pickup : (zoneName ?? text.noZone);
   const oneLineFontSize = Math.min(
-    54,
+    fontSizes.max,
     CONTENT_WIDTH / (title.length * CAPITAL_WIDTH_RATIO),
   );
   const style: Style = {alignment: 'center'};
-  if (oneLineFontSize < 24) {
+  if (oneLineFontSize < fontSizes.min) {
     return buildClippedText(title.toUpperCase(), 2, {
       ...style,
-      fontSize: 24,
+      fontSize: fontSizes.min,
       marginTop: 4,
     });
   }
@@ -64,8 +99,36 @@ function buildZoneSection(
     ...style,
     fontSize: oneLineFontSize,
     noWrap: true,
-    marginTop: ((54 - oneLineFontSize) * LINE_HEIGHT_RATIO) / 2,
+    marginTop: ((fontSizes.max - oneLineFontSize) * LINE_HEIGHT_RATIO) / 2,
   });
+}
+
+function describeWindow(
+  {windowStart, windowEnd}: Shipment,
+  text: LabelText,
+): string | null {
+  if (windowStart) {
+    return windowEnd
+      ? `${windowStart}–${windowEnd}`
+      : `${text.from} ${windowStart}`;
+  }
+  return windowEnd && `${text.until} ${windowEnd}`;
+}
+
+/** Returns the window and the amount to collect, or '' for a shipment with neither. */
+function describeTerms(
+  shipment: Shipment,
+  {locale, country, currency}: LabelSettings,
+): string {
+  const text = LABEL_TEXT[locale];
+  const {collectAmount} = shipment;
+  return [
+    describeWindow(shipment, text),
+    collectAmount &&
+      `${text.collect} ${formatMoney(collectAmount, currency, `${locale}-${country}`)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function buildRecipientSection({
@@ -114,11 +177,22 @@ function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
   };
 }
 
-function buildLabelContent(label: Label, text: LabelText): Content[] {
+function buildLabelContent(label: Label, settings: LabelSettings): Content[] {
+  const text = LABEL_TEXT[settings.locale];
+  const terms = describeTerms(label.shipment, settings);
+  const zoneFontSizes = ZONE_FONT_SIZES[terms ? 'aboveTerms' : 'alone'];
   const {barcode} = label.box;
   const {zone, recipient, box, barcode: barcodeTop} = SECTION_TOP;
   const sections: [top: number, content: Content][] = [
-    [zone, buildZoneSection(label.shipment, text)],
+    [zone, buildZoneSection(label.shipment, text, zoneFontSizes)],
+    [
+      SECTION_TOP.terms,
+      buildClippedText(terms, 1, {
+        fontSize: terms.length > 31 ? 12 : 16,
+        alignment: 'center',
+        noWrap: true,
+      }),
+    ],
     [recipient, buildRecipientSection(label.shipment)],
     [box, buildBoxSection(label, text)],
     [
@@ -153,16 +227,16 @@ function buildLabelContent(label: Label, text: LabelText): Content[] {
 }
 
 export function renderLabels({
-  locale,
   labels,
-}: Pick<Company, 'locale'> & {labels: Label[]}): Promise<Uint8Array> {
+  ...settings
+}: LabelSettings & {labels: Label[]}): Promise<Uint8Array> {
   return renderPdf({
     pageSize: PAGE_SIZE,
     pageMargins: [MARGIN, 0],
     // One weight only: most of a single label's time goes to loading each font.
     defaultStyle: {bold: true},
     content: labels.map((label, index) => ({
-      stack: buildLabelContent(label, LABEL_TEXT[locale]),
+      stack: buildLabelContent(label, settings),
       pageBreak: index > 0 ? 'before' : undefined,
     })),
   });

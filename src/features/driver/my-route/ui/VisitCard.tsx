@@ -1,6 +1,7 @@
 import {getSuccessKind} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useVisitTerms} from '@/entities/assigned-route/model/useVisitTerms';
 import {
   listVisitTexts,
   type Visit,
@@ -33,6 +34,7 @@ export function VisitCard({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatCargo = useCargoFormatter();
+  const {collectionText, windowTexts} = useVisitTerms(visit);
   const {seq, shipment} = visit.firstStop;
   const selectionTitle = t(
     visit.state === 'failed' ? 'visit.retry' : 'visit.selected',
@@ -79,6 +81,17 @@ export function VisitCard({
           ))}
         </Column>
         <Row wrap>
+          {collectionText !== null && (
+            <Badge tone="violet" icon="cash" label={collectionText} />
+          )}
+          {windowTexts.map(text => (
+            <Badge
+              key={text}
+              tone="warning"
+              icon="clock-outline"
+              label={text}
+            />
+          ))}
           <PrecisionBadge precision={shipment.precision} />
           {listVisitTexts(visit, stop => stop.instructionLabel).map(label => (
             <Badge key={label} icon="clipboard-text-outline" label={label} />

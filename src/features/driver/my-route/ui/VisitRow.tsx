@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useVisitTerms} from '@/entities/assigned-route/model/useVisitTerms';
 import {
   listVisitTexts,
   type Visit,
@@ -22,6 +23,7 @@ interface VisitRowProps {
 
 export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
   const {t} = useTranslation();
+  const {collectionText, windowTexts} = useVisitTerms(visit);
   const {seq, shipment} = visit.firstStop;
   const shipmentCount = visit.stops.length;
   const isPending = visit.state === 'pending';
@@ -32,6 +34,8 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
       : `stopState.${visit.state}`,
   );
   const instructions = [
+    ...windowTexts,
+    collectionText,
     ...listVisitTexts(visit, stop => stop.instructionLabel),
     ...listVisitTexts(visit, stop => stop.shipment.notes),
   ];

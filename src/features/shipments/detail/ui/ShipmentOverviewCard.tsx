@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
+import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {
   PrecisionBadge,
   ShipmentStateBadge,
 } from '@/entities/shipment/ui/ShipmentBadges';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {Badge} from '@/shared/ui/Badge';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 
@@ -20,7 +22,9 @@ export function ShipmentOverviewCard({
   const {t} = useTranslation();
   const formatCargo = useCargoFormatter();
   const formatRelativeDate = useRelativeDateFormatter();
-  const {route, attempts} = shipment;
+  const {formatWindow, formatAmount} = useTermFormatters();
+  const {route, attempts, collectAmount} = shipment;
+  const windowText = formatWindow(shipment);
 
   return (
     <RowCard>
@@ -46,6 +50,21 @@ export function ShipmentOverviewCard({
         )}
         trailing={formatRelativeDate(route?.date ?? shipment.serviceDate)}
       />
+      {windowText !== null && (
+        <ListRow title={t('visitTerms.window')} subtitle={windowText} />
+      )}
+      {collectAmount ? (
+        <ListRow
+          title={t('shipmentField.collectAmount')}
+          trailing={
+            <Badge
+              tone="violet"
+              icon="cash"
+              label={formatAmount(collectAmount)}
+            />
+          }
+        />
+      ) : null}
       {shipment.instructionLabel ? (
         <ListRow
           title={t('records.instruction.label')}

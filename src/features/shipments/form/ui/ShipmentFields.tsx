@@ -14,6 +14,7 @@ import {
 import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import type {ShipmentValues} from '../model/useShipmentEditForm';
+import {TermFields} from './TermFields';
 
 const CARGO_FIELDS = ['boxCount', 'weightLb', 'volumeFt3'] as const;
 
@@ -77,6 +78,7 @@ export function ShipmentFields({
           </Row>
         </FormCard>
       </Section>
+      {canEditField('collectAmount') && <TermFields />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {recovery} from './recovery';
 import {routes} from './routes';
 import {settlements} from './settlements';
 import {shipments} from './shipments';
+import {visitTerms} from './visitTerms';
 import {warehouse} from './warehouse';
 
 export const en = {
@@ -24,6 +25,7 @@ export const en = {
   ...routes,
   ...settlements,
   ...shipments,
+  ...visitTerms,
   ...warehouse,
   errors: {
     ...accounts.errors,

@@ -10,6 +10,7 @@ import {recovery} from './recovery';
 import {routes} from './routes';
 import {settlements} from './settlements';
 import {shipments} from './shipments';
+import {visitTerms} from './visitTerms';
 import {warehouse} from './warehouse';
 
 export const es: typeof en = {
@@ -24,6 +25,7 @@ export const es: typeof en = {
   ...routes,
   ...settlements,
   ...shipments,
+  ...visitTerms,
   ...warehouse,
   errors: {
     ...accounts.errors,

@@ -1,0 +1,28 @@
+import {sumAmounts} from '@tramo/domain';
+import {useTranslation} from 'react-i18next';
+import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {listVisitTexts, type Visit} from './visits';
+
+interface VisitTerms {
+  /** "Collect $45.50", for all the visit's shipments. Null when there is nothing to collect. */
+  collectionText: string | null;
+  windowTexts: string[];
+}
+
+export function useVisitTerms(visit: Visit): VisitTerms {
+  const {t} = useTranslation();
+  const {formatWindow, formatAmount} = useTermFormatters();
+  const collections = visit.stops.flatMap(({shipment: {collectAmount}}) =>
+    collectAmount ? {amount: collectAmount} : [],
+  );
+
+  return {
+    collectionText:
+      collections.length > 0
+        ? t('visitTerms.collect', {
+            amount: formatAmount(sumAmounts(collections)),
+          })
+        : null,
+    windowTexts: listVisitTexts(visit, stop => formatWindow(stop.shipment)),
+  };
+}

@@ -1,0 +1,68 @@
+import {isWindowOrdered} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useFormContext, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {AmountField} from '@/entities/settlement/ui/AmountField';
+import {FormField} from '@/shared/ui/formFields';
+import {Column, Row} from '@/shared/ui/layout';
+import {MoreOptions} from '@/shared/ui/MoreOptions';
+import {TimeField} from '@/shared/ui/TimeField';
+import type {ShipmentValues} from '../model/useShipmentEditForm';
+
+/** The window and the amount to collect. It needs a `FormProvider`. */
+export function TermFields(): ReactElement {
+  const {t} = useTranslation();
+  const {currency} = useCompany();
+  const {control} = useFormContext<ShipmentValues>();
+  const [windowStart, windowEnd, collectAmount] = useWatch({
+    control,
+    name: ['windowStart', 'windowEnd', 'collectAmount'],
+  });
+
+  return (
+    <MoreOptions
+      isInitiallyOpen={Boolean(windowStart ?? windowEnd ?? collectAmount)}>
+      <Row align="flex-start">
+        <Column fill>
+          <FormField control={control} name="windowStart">
+            {field => (
+              <TimeField
+                {...field}
+                label={t('shipmentField.windowStart')}
+                placeholder={t('visitTerms.anyTime')}
+              />
+            )}
+          </FormField>
+        </Column>
+        <Column fill>
+          <FormField control={control} name="windowEnd">
+            {field => (
+              <TimeField
+                {...field}
+                label={t('shipmentField.windowEnd')}
+                placeholder={t('visitTerms.anyTime')}
+                error={
+                  isWindowOrdered({windowStart, windowEnd})
+                    ? field.error
+                    : t('visitTerms.reversedWindow')
+                }
+              />
+            )}
+          </FormField>
+        </Column>
+      </Row>
+      <FormField control={control} name="collectAmount">
+        {({value, onChange, error}) => (
+          <AmountField
+            label={t('shipmentField.collectAmount')}
+            hint={t('visitTerms.collectHint', {currency})}
+            error={error}
+            value={value ?? ''}
+            onChange={text => onChange(text.trim().replace(',', '.') || null)}
+          />
+        )}
+      </FormField>
+    </MoreOptions>
+  );
+}
