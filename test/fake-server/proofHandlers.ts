@@ -6,6 +6,7 @@ import {
   getMediaUrl,
   getProofEffects,
   getRouteHolder,
+  getStopVersion,
   isAppliedSuccess,
   mediaEndpoints,
   proofEndpoints,
@@ -44,6 +45,15 @@ function applyProof(store, proof, stop) {
   }
 }
 
+function getDispatchedVersion(store, stop) {
+  return {
+    ...getStopVersion(buildStop(store, stop)),
+    version: 'dispatched',
+    proofRules: stop.dispatchedProofRules,
+    sentAt: stop.dispatchedAt,
+  };
+}
+
 function storeProof({store, user}, newProof) {
   const stop = store.stops.getRecord(newProof.stopId);
   const route = store.routes.getRecord(stop.routeId);
@@ -52,6 +62,10 @@ function storeProof({store, user}, newProof) {
   const proof = store.proofs.saveRecord({
     ...newProof,
     ...decideProofOutcome(newProof, buildStop(store, stop), {
+      sentVersions: stop.dispatchedAt
+        ? [getDispatchedVersion(store, stop)]
+        : [],
+      uploadedAt: testClock.now(),
       hasAppliedSuccess: proofs.some(isAppliedSuccess),
       hasReceiptAfterDispatch: boxes.some(
         box => box.receivedAt > stop.dispatchedAt,

@@ -5,3 +5,5 @@ export * from './proofEffects.ts';
 export * from './proofEndpoints.ts';
 export * from './proofOutcome.ts';
 export * from './proofRules.ts';
+export * from './stopSnapshot.ts';
+export * from './stopVersions.ts';

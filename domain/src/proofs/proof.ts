@@ -9,6 +9,7 @@ import {
 import type {ShipmentType} from '../shipments/shipment.ts';
 import {mediaUrlSchema} from './media.ts';
 import {pickedBoxesSchema} from './pickedBoxes.ts';
+import {stopSnapshotSchema} from './stopSnapshot.ts';
 
 export const receiverNameSchema = createTextSchema(200);
 export const proofReasonSchema = createTextSchema(200);
@@ -33,6 +34,8 @@ export const newProofSchema = z.object({
   requestReview: z.boolean().optional(),
   /** The boxes that a pickup collected; without a list, all that were expected. */
   pickedBoxes: pickedBoxesSchema.nullish(),
+  /** The `version` of the stop that the driver saw. Without it, the server infers one from `at` and the position. */
+  stopVersion: createTextSchema(64).optional(),
 });
 export type NewProof = z.output<typeof newProofSchema>;
 
@@ -46,8 +49,16 @@ const REVIEW_REASONS = [
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 
+const PROOF_FLAGS = [
+  'address_changed',
+  'pin_moved',
+  'far_from_pin',
+  'low_accuracy',
+] as const;
+export type ProofFlag = (typeof PROOF_FLAGS)[number];
+
 export const proofSchema = newProofSchema
-  .omit({requestReview: true})
+  .omit({requestReview: true, stopVersion: true})
   .extend({
     shipmentId: idSchema,
     routeId: idSchema,
@@ -58,12 +69,18 @@ export const proofSchema = newProofSchema
     status: z.enum(['applied', 'pending_review', 'rejected', 'voided']),
     /** Why the proof was not applied on arrival. */
     reviewReason: z.enum(REVIEW_REASONS).nullable(),
+    /** What a manager should check. A flag does not keep the proof from being applied. */
+    flags: z.array(z.enum(PROOF_FLAGS)),
+    snapshot: stopSnapshotSchema,
+    /** Measured to the pin of `snapshot`. */
     distanceM: z.number().nullable(),
     /** The limit that `distanceM` was checked against. */
     distanceLimitM: z.number().nullable(),
     pickedBoxes: pickedBoxesSchema.nullable(),
     /** For a `picked` proof, the shipment's box count on arrival. */
     expectedBoxCount: z.int().nullable(),
+    /** `at`, clamped between the stop's dispatch and `uploadedAt`. */
+    occurredAt: timestampSchema,
     uploadedAt: timestampSchema,
   })
   .meta({id: 'Proof'});
@@ -79,4 +96,14 @@ export function isAppliedSuccess({
   status,
 }: Pick<Proof, 'kind' | 'status'>): boolean {
   return status === 'applied' && kind !== 'failed';
+}
+
+/** A phone's clock can be wrong, but a visit cannot precede its dispatch or follow its upload. */
+export function clampProofTime(
+  at: string,
+  dispatchedAt: string,
+  uploadedAt: Date,
+): string {
+  const earliestMs = Math.max(Date.parse(at), Date.parse(dispatchedAt));
+  return new Date(Math.min(earliestMs, uploadedAt.getTime())).toISOString();
 }

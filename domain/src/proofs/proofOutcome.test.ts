@@ -4,6 +4,7 @@ import {decideProofOutcome} from './proofOutcome.ts';
 import {findMissingProofFields} from './proofRules.ts';
 
 const ID = '00000000-0000-4000-8000-000000000001';
+const DISPATCHED_AT = '2027-01-07T12:00:00Z';
 const DESTINATION = {lat: 18, lng: -66};
 const FAR_POSITION = {lat: 18.01, lng: -66};
 const RULES = {
@@ -34,10 +35,20 @@ function decideOutcome(
 ) {
   const stop = {
     proofRules: {...RULES, ...currentRules},
-    dispatchedProofRules: {...RULES, ...dispatchedRules},
-    shipment: {type: 'delivery', state: 'out'},
+    dispatchedAt: DISPATCHED_AT,
+    version: 'current',
+    shipment: {type: 'delivery', state: 'out', boxes: []},
   };
-  return decideProofOutcome(buildProof(fields), stop, {});
+  const dispatchedVersion = {
+    version: 'dispatched',
+    sentAt: DISPATCHED_AT,
+    snapshot: {},
+    proofRules: {...RULES, ...dispatchedRules},
+  };
+  return decideProofOutcome(buildProof(fields), stop, {
+    sentVersions: [dispatchedVersion],
+    uploadedAt: new Date('2027-01-07T16:00:00Z'),
+  });
 }
 
 test('warn mode applies a confirmed far proof as overridden', () => {

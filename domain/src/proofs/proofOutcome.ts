@@ -2,16 +2,19 @@ import {getCoordinates} from '../common/geography.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import type {Stop} from '../routes/route.ts';
 import {
+  clampProofTime,
   getSuccessKind,
   type NewProof,
   type Proof,
   type ReviewReason,
 } from './proof.ts';
+import {listProofFlags} from './proofFlags.ts';
+import {checkProofDistance, findRuleViolation} from './proofRules.ts';
 import {
-  checkProofDistance,
-  findMissingProofFields,
-  type ProofRules,
-} from './proofRules.ts';
+  findShownVersion,
+  getStopVersion,
+  type SentStopVersion,
+} from './stopVersions.ts';
 
 /** What happened to a stop's shipment between its dispatch and the proof's upload. */
 export interface ProofConflicts {
@@ -19,64 +22,26 @@ export interface ProofConflicts {
   hasReceiptAfterDispatch: boolean;
 }
 
+interface ProofUpload extends ProofConflicts {
+  /** The stop as its driver was sent it, oldest first. */
+  sentVersions: SentStopVersion[];
+  uploadedAt: Date;
+}
+
 /** The fields of a stored proof that the server decides. */
 type ProofOutcome = Pick<
   Proof,
   | 'status'
   | 'reviewReason'
+  | 'flags'
+  | 'snapshot'
+  | 'occurredAt'
   | 'distanceM'
   | 'distanceLimitM'
   | 'overridden'
   | 'pickedBoxes'
   | 'expectedBoxCount'
 >;
-
-interface RuleViolation {
-  code: 'proof_incomplete' | 'distance_exceeded';
-  message: string;
-  details: Record<string, unknown>;
-}
-
-function findRuleViolation(
-  proof: NewProof,
-  rules: ProofRules,
-): RuleViolation | null {
-  const fields = findMissingProofFields(proof, rules);
-  if (fields.length > 0) {
-    return {
-      code: 'proof_incomplete',
-      message: `Proof ${proof.id} lacks fields=[${fields.join(', ')}]`,
-      details: {fields},
-    };
-  }
-  const {distanceMode, distanceLimitM} = rules;
-  const {distanceM, exceedsLimit} = checkProofDistance(
-    getCoordinates(proof),
-    rules,
-  );
-  const isConfirmed = distanceMode === 'warn' && proof.overridden;
-  if (proof.kind !== 'failed' && exceedsLimit && !isConfirmed) {
-    return {
-      code: 'distance_exceeded',
-      message: `Proof ${proof.id} has distanceM=${distanceM}, distanceLimitM=${distanceLimitM}, distanceMode=${distanceMode}`,
-      details: {distanceM, distanceLimitM, distanceMode},
-    };
-  }
-  return null;
-}
-
-/** The rules copied at dispatch stay valid, since the phone may have been offline when they changed. */
-function selectProofRules(proof: NewProof, stop: Stop): ProofRules {
-  const {proofRules, dispatchedProofRules} = stop;
-  if (!dispatchedProofRules) {
-    throw new DomainError('stop_not_open', `Stop ${stop.id} is not dispatched`);
-  }
-  return (
-    [proofRules, dispatchedProofRules].find(
-      rules => !findRuleViolation(proof, rules),
-    ) ?? proofRules
-  );
-}
 
 function assertKindMatchesShipment({kind}: NewProof, {shipment}: Stop): void {
   if (kind !== 'failed' && kind !== getSuccessKind(shipment.type)) {
@@ -113,17 +78,27 @@ function findConflict(
 export function decideProofOutcome(
   proof: NewProof,
   stop: Stop,
-  conflicts: ProofConflicts,
+  upload: ProofUpload,
 ): ProofOutcome {
   assertKindMatchesShipment(proof, stop);
-  const rules = selectProofRules(proof, stop);
+  if (!stop.dispatchedAt) {
+    throw new DomainError('stop_not_open', `Stop ${stop.id} is not dispatched`);
+  }
+  const {snapshot, proofRules: rules} = findShownVersion(
+    proof,
+    upload.sentVersions,
+    getStopVersion(stop),
+  );
   const violation = findRuleViolation(proof, rules);
   if (violation && !proof.requestReview) {
-    throw new DomainError(violation.code, violation.message, violation.details);
+    // The refusal names the current rule, which is what a new proof must meet.
+    const {code, message, details} =
+      findRuleViolation(proof, stop.proofRules) ?? violation;
+    throw new DomainError(code, message, details);
   }
 
   const reviewReason =
-    findConflict(proof, stop, conflicts) ??
+    findConflict(proof, stop, upload) ??
     violation?.code ??
     (proof.requestReview ? 'requested' : null);
   const {distanceM, exceedsLimit} = checkProofDistance(
@@ -134,6 +109,9 @@ export function decideProofOutcome(
   return {
     status: reviewReason ? 'pending_review' : 'applied',
     reviewReason,
+    flags: listProofFlags(proof, snapshot, stop.shipment, rules.distanceLimitM),
+    snapshot,
+    occurredAt: clampProofTime(proof.at, stop.dispatchedAt, upload.uploadedAt),
     distanceM,
     distanceLimitM: rules.distanceLimitM,
     overridden: proof.overridden && exceedsLimit,

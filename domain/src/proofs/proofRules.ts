@@ -87,7 +87,10 @@ export interface DistanceCheck {
 
 export function checkProofDistance(
   position: LatLng | null,
-  {destination, distanceLimitM}: ProofRules,
+  {
+    destination,
+    distanceLimitM,
+  }: Pick<ProofRules, 'destination' | 'distanceLimitM'>,
 ): DistanceCheck {
   const distanceM =
     position &&
@@ -97,4 +100,38 @@ export function checkProofDistance(
     distanceM,
     exceedsLimit: distanceM !== null && distanceM > distanceLimitM,
   };
+}
+
+interface RuleViolation {
+  code: 'proof_incomplete' | 'distance_exceeded';
+  message: string;
+  details: Record<string, unknown>;
+}
+
+export function findRuleViolation(
+  proof: NewProof,
+  rules: ProofRules,
+): RuleViolation | null {
+  const fields = findMissingProofFields(proof, rules);
+  if (fields.length > 0) {
+    return {
+      code: 'proof_incomplete',
+      message: `Proof ${proof.id} lacks fields=[${fields.join(', ')}]`,
+      details: {fields},
+    };
+  }
+  const {distanceMode, distanceLimitM} = rules;
+  const {distanceM, exceedsLimit} = checkProofDistance(
+    getCoordinates(proof),
+    rules,
+  );
+  const isConfirmed = distanceMode === 'warn' && proof.overridden;
+  if (proof.kind !== 'failed' && exceedsLimit && !isConfirmed) {
+    return {
+      code: 'distance_exceeded',
+      message: `Proof ${proof.id} has distanceM=${distanceM}, distanceLimitM=${distanceLimitM}, distanceMode=${distanceMode}`,
+      details: {distanceM, distanceLimitM, distanceMode},
+    };
+  }
+  return null;
 }

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {latLngSchema} from '../common/geography.ts';
-import {dateSchema, idSchema} from '../common/schemas.ts';
+import {dateSchema, idSchema, timestampSchema} from '../common/schemas.ts';
 import {proofRulesSchema} from '../proofs/proofRules.ts';
 import {
   SHIPMENT_TYPES,
@@ -26,11 +26,16 @@ export const stopSchema = z
     state: z.enum(['pending', 'done', 'failed', 'transferred', 'canceled']),
     /** A proof of this stop awaits a manager's decision. */
     hasProofInReview: z.boolean(),
+    /** Changes with what the driver is shown. A proof returns it as `stopVersion`. */
+    version: z.string(),
+    /** The shipment's instruction, or else its client's default. */
+    instructionId: idSchema.nullable(),
     instructionLabel: z.string().nullable(),
     /** The rules that follow from the current settings. */
     proofRules: proofRulesSchema,
     /** The rules as they were at dispatch; null before it. */
     dispatchedProofRules: proofRulesSchema.nullable(),
+    dispatchedAt: timestampSchema.nullable(),
     shipment: shipmentWithBoxesSchema,
   })
   .meta({id: 'Stop'});

@@ -1,6 +1,7 @@
 export * from './barcodes.ts';
 export * from './collectAmount.ts';
 export * from './boxCustody.ts';
+export * from './fieldChanges.ts';
 export * from './getAddressKey.ts';
 export * from './shipment.ts';
 export * from './shipmentCancellation.ts';

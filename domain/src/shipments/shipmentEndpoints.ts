@@ -35,7 +35,7 @@ const shipmentDetailSchema = shipmentWithBoxesSchema
         seq: z.int(),
       })
       .nullable(),
-    /** The shipment's instruction, or else its client's default. */
+    /** The instruction of the applied proof; before that the shipment's, or else its client's default. */
     instructionLabel: z.string().nullable(),
     isSettled: z.boolean(),
   })

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
+import {fieldChangeSchema} from './fieldChanges.ts';
 import {SHIPMENT_STATES} from './shipment.ts';
 import {cancellationSchema} from './shipmentCancellation.ts';
 
@@ -9,8 +10,14 @@ const eventFields = {
   userName: z.string(),
   routeId: idSchema.nullable(),
   routeNumber: z.int().nullable(),
+  /** When the server recorded the event. */
   at: timestampSchema,
+  /** When it happened, which precedes `at` for a proof that was saved offline. */
+  occurredAt: timestampSchema,
 };
+
+/** Absent from the events of version 1.0.0. */
+const changesSchema = z.array(fieldChangeSchema).optional();
 
 /** What happened. A step forward is recorded under the name of the new state. */
 const eventContentSchema = z.discriminatedUnion('type', [
@@ -38,7 +45,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('edited'),
     /** `fields` holds the names of the changed fields, separated by commas. */
-    details: z.object({fields: z.string()}),
+    details: z.object({fields: z.string(), changes: changesSchema}),
   }),
   z.object({
     type: z.literal('zone_changed'),
@@ -73,6 +80,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
       boxCount: z.int(),
       weightLb: z.number(),
       volumeFt3: z.number(),
+      changes: changesSchema,
     }),
   }),
   z.object({
@@ -100,4 +108,4 @@ type WithOptionalDetails<Content> = Content extends {
 /** What a command states about an event. The server adds the id, the actor and the time. */
 export type NewShipmentEvent = WithOptionalDetails<
   z.output<typeof eventContentSchema>
-> & {route?: {id: string; number: number}};
+> & {route?: {id: string; number: number}; occurredAt?: string};

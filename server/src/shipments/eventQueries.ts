@@ -5,13 +5,13 @@ import {executeStatement, queryRows} from '../platform/db/query.ts';
 export async function appendShipmentEvents(
   context: CommandContext,
   shipmentIds: string[],
-  {type, route, details = {}}: NewShipmentEvent,
+  {type, route, details = {}, occurredAt}: NewShipmentEvent,
 ): Promise<void> {
   const {db, companyId, actor, now} = context;
   await executeStatement(
     db,
-    `INSERT INTO shipment_events (company_id, shipment_id, type, user_id, route_id, route_number, details, at)
-     SELECT $1, unnest($2::uuid[]), $3, $4, $5, $6, $7, $8`,
+    `INSERT INTO shipment_events (company_id, shipment_id, type, user_id, route_id, route_number, details, at, occurred_at)
+     SELECT $1, unnest($2::uuid[]), $3, $4, $5, $6, $7, $8, $9`,
     [
       companyId,
       shipmentIds,
@@ -21,19 +21,21 @@ export async function appendShipmentEvents(
       route?.number,
       details,
       now,
+      occurredAt,
     ],
   );
   context.publishChange({type: 'shipments_changed'});
 }
 
-/** Returns the history, oldest first. */
+/** Returns the history in the order in which it was recorded. */
 export function listShipmentEvents(
   {db, companyId}: CompanyScope,
   shipmentId: string,
 ): Promise<ShipmentEvent[]> {
   return queryRows(
     db,
-    `SELECT shipment_events.id, type, user_id, users.name AS user_name, route_id, route_number, details, at
+    `SELECT shipment_events.id, type, user_id, users.name AS user_name, route_id, route_number, details, at,
+            coalesce(occurred_at, at) AS occurred_at
      FROM shipment_events
      JOIN users ON users.id = user_id
      WHERE shipment_events.company_id = $1 AND shipment_id = $2

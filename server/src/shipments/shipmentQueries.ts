@@ -124,14 +124,15 @@ export function updateShipment(
 }
 
 export function updateShipmentStates(
-  {db, companyId, now}: RequestContext,
+  {db, companyId}: CompanyScope,
   shipmentIds: string[],
   state: ShipmentState,
+  occurredAt: Date,
 ): Promise<void> {
   return executeStatement(
     db,
     'UPDATE shipments SET state = $3, state_changed_at = $4 WHERE company_id = $1 AND id = ANY($2)',
-    [companyId, shipmentIds, state, now],
+    [companyId, shipmentIds, state, occurredAt],
   );
 }
 

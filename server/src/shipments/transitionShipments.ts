@@ -13,7 +13,7 @@ export async function transitionShipments(
   context: CommandContext,
   shipments: ShipmentStatus[],
   nextState: ShipmentState,
-  event: NewShipmentEvent | Pick<NewShipmentEvent, 'route'> = {},
+  event: NewShipmentEvent | Pick<NewShipmentEvent, 'route' | 'occurredAt'> = {},
 ): Promise<void> {
   if (shipments.length === 0) {
     return;
@@ -21,6 +21,11 @@ export async function transitionShipments(
   shipments.forEach(shipment => assertShipmentTransition(shipment, nextState));
 
   const shipmentIds = shipments.map(shipment => shipment.id);
-  await updateShipmentStates(context, shipmentIds, nextState);
+  await updateShipmentStates(
+    context,
+    shipmentIds,
+    nextState,
+    new Date(event.occurredAt ?? context.now),
+  );
   await appendShipmentEvents(context, shipmentIds, {type: nextState, ...event});
 }

@@ -21,7 +21,10 @@ const capturedFieldsSchema = newProofSchema.omit({
 /** What a driver records at one address: a proof per stop, each with its own copy of the media. */
 export interface ProofCapture extends Record<MediaKind, Uint8Array | null> {
   authorId: string;
-  proofs: {stop: Stop; fields: Omit<ProofFields, 'id' | 'stopId'>}[];
+  proofs: {
+    stop: Stop;
+    fields: Omit<ProofFields, 'id' | 'stopId' | 'stopVersion'>;
+  }[];
 }
 
 interface QueueState {
@@ -101,24 +104,26 @@ export function createProofQueue({
   function createItems(capture: ProofCapture): QueuedProof[] {
     const lastSequenceNumber =
       store.getState().items.at(-1)?.sequenceNumber ?? 0;
-    return capture.proofs.map(({stop: {id, seq, shipment}, fields}, index) => ({
-      schemaVersion: 1,
-      sequenceNumber: lastSequenceNumber + index + 1,
-      authorId: capture.authorId,
-      stop: {
-        seq,
-        addressText: shipment.addressText,
-        trackingCode: shipment.trackingCode,
-      },
-      fields: parseRequestPart(
-        capturedFieldsSchema,
-        {...fields, id: generateId(), stopId: id},
-        'fields',
-      ),
-      photo: capture.photo && createMedia('photo'),
-      signature: capture.signature && createMedia('signature'),
-      refusal: null,
-    }));
+    return capture.proofs.map(
+      ({stop: {id, seq, version, shipment}, fields}, index) => ({
+        schemaVersion: 1,
+        sequenceNumber: lastSequenceNumber + index + 1,
+        authorId: capture.authorId,
+        stop: {
+          seq,
+          addressText: shipment.addressText,
+          trackingCode: shipment.trackingCode,
+        },
+        fields: parseRequestPart(
+          capturedFieldsSchema,
+          {...fields, id: generateId(), stopId: id, stopVersion: version},
+          'fields',
+        ),
+        photo: capture.photo && createMedia('photo'),
+        signature: capture.signature && createMedia('signature'),
+        refusal: null,
+      }),
+    );
   }
 
   return {

@@ -34,6 +34,7 @@ const proofFieldsSchema = z.object({
       z.object({boxId: z.string().nullable(), code: z.string().nullable()}),
     )
     .nullish(),
+  stopVersion: z.string().optional(),
 });
 export type ProofFields = z.output<typeof proofFieldsSchema>;
 

@@ -19,7 +19,10 @@ import {updateStopStates} from '../routes/stops/stopQueries.ts';
 import {addExtraBoxes, receiveCompletePickup} from './pickupBoxes.ts';
 import {updateBoxReview} from './proofQueries.ts';
 
-type AppliedProof = Pick<Proof, 'id' | 'kind' | 'pickedBoxes'>;
+type AppliedProof = Pick<
+  Proof,
+  'id' | 'kind' | 'pickedBoxes' | 'snapshot' | 'occurredAt'
+>;
 
 /** Brings the stop, its shipment, the boxes and the ledger in line with a proof whose status is `applied`. */
 export async function applyProof(
@@ -84,9 +87,19 @@ async function saveProofEffects(
   if (proof.kind !== 'failed') {
     await cancelPendingStop(context, shipment.id);
     await updateBoxes(context, boxes);
-    await recordWork(context, proof.id, shipment, route);
+    const {recipientName, addressText, postalCode} = proof.snapshot;
+    const visitedShipment = {
+      ...shipment,
+      recipientName,
+      addressText,
+      postalCode,
+    };
+    await recordWork(context, proof.id, visitedShipment, route);
   }
   if (shipmentState !== shipment.state) {
-    await transitionShipments(context, [shipment], shipmentState, {route});
+    await transitionShipments(context, [shipment], shipmentState, {
+      route,
+      occurredAt: proof.occurredAt,
+    });
   }
 }

@@ -25,7 +25,7 @@ const SELECT_PROOFS = `
          users.name AS author_name, is_office_proof, kind, status, review_reason, receiver_name,
          '/media/' || photo_id AS photo_url, '/media/' || signature_id AS signature_url,
          lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note,
-         picked_boxes, expected_box_count, at, uploaded_at
+         picked_boxes, expected_box_count, flags, snapshot, at, occurred_at, uploaded_at
   FROM proofs
   JOIN users ON users.id = author_id
   JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
@@ -124,7 +124,7 @@ export function findProofPosition(
      JOIN proofs ON proofs.company_id = $1 AND shipment_id = shipments.id
      WHERE shipments.company_id = $1 AND NOT is_open
        AND get_address_key(address_text, postal_code) = get_address_key($2, $3)
-       AND status = 'applied' AND kind <> 'failed' AND proofs.lat IS NOT NULL
+       AND status = 'applied' AND kind <> 'failed' AND proofs.lat IS NOT NULL AND 'address_changed' <> ALL(flags)
      ORDER BY uploaded_at DESC
      LIMIT 1`,
     [companyId, addressText, postalCode],
@@ -141,7 +141,10 @@ export function insertProof(
     | 'shipmentId'
     | 'kind'
     | 'status'
+    | 'flags'
+    | 'snapshot'
     | 'at'
+    | 'occurredAt'
     | 'isOfficeProof'
     | 'overridden'
   > &
@@ -151,12 +154,13 @@ export function insertProof(
   const columns = `
     request_hash, id, stop_id, shipment_id, kind, status, review_reason, is_office_proof, receiver_name, photo_id,
     signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note, picked_boxes,
-    expected_box_count, at`;
+    expected_box_count, flags, needs_flag_review, snapshot, at, occurred_at`;
   const row = {
     ...proof,
     requestHash,
     photoId: proof.photoUrl && getMediaId(proof.photoUrl),
     signatureId: proof.signatureUrl && getMediaId(proof.signatureUrl),
+    needsFlagReview: proof.status === 'applied' && proof.flags.length > 0,
     at: new Date(proof.at),
   };
   return executeStatement(

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {
   canRecordOfficeProof,
+  createStopSnapshot,
   DomainError,
   getSuccessKind,
   type OfficeProof,
@@ -39,7 +40,10 @@ export async function recordOfficeProof(
     isOfficeProof: true,
     overridden: false,
     pickedBoxes: null,
+    flags: [],
+    snapshot: createStopSnapshot(stop),
     at: context.now.toISOString(),
+    occurredAt: context.now.toISOString(),
   };
   await insertProof(context, proof, null);
   await appendShipmentEvents(context, [shipmentId], {

@@ -13,6 +13,7 @@ import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop} from '../routes/stops/stopQueries.ts';
+import {listStopVersions} from '../routes/stops/stopVersionQueries.ts';
 import {applyProof} from './applyProof.ts';
 import {
   findProofRequestHash,
@@ -38,6 +39,7 @@ const HASHED_FIELDS: (keyof NewProof)[] = [
   'overridden',
   'requestReview',
   'pickedBoxes',
+  'stopVersion',
 ];
 
 /** Stores a driver's proof once. A retry returns the stored proof with its current status. */
@@ -67,10 +69,14 @@ async function storeProof(
   const stop = await getStop(context, newProof.stopId);
   const route = await getRouteSummary(context, stop.routeId);
   assertRouteIsVisible(context.accessScope, route);
-  const conflicts = await getProofConflicts(context, stop.id);
+  const upload = {
+    ...(await getProofConflicts(context, stop.id)),
+    sentVersions: await listStopVersions(context, stop.id),
+    uploadedAt: context.now,
+  };
   const proof = {
     ...newProof,
-    ...decideProofOutcome(newProof, stop, conflicts),
+    ...decideProofOutcome(newProof, stop, upload),
     shipmentId: stop.shipmentId,
     isOfficeProof: false,
   };
@@ -82,6 +88,7 @@ async function storeProof(
     await appendShipmentEvents(context, [stop.shipmentId], {
       type: 'proof_sent_for_review',
       route,
+      occurredAt: proof.occurredAt,
     });
     publishRouteChange(context, route);
     return;

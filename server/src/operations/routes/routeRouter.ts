@@ -24,6 +24,7 @@ import {
   listRoutableShipments,
 } from './routeBoardQueries.ts';
 import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
+import {recordShownStops} from './stops/recordShownStops.ts';
 import {listStops} from './stops/stopQueries.ts';
 import {transferStops} from './transferStops.ts';
 
@@ -45,19 +46,27 @@ export const routeRouter = [
     listRoutes(context, query),
   ),
 
-  handleEndpoint(routeEndpoints.listAssigned, async context => ({
-    items: await listAssignedRoutes(context),
-  })),
+  handleEndpoint(routeEndpoints.listAssigned, async context => {
+    const routes = await listAssignedRoutes(context);
+    await recordShownStops(
+      context,
+      routes.flatMap(route => route.stops),
+    );
+    return {items: routes};
+  }),
 
   handleEndpoint(routeEndpoints.get, async (context, {params}) => {
     const route = await getRoute(context, params.id);
     assertRouteIsVisible(context.accessScope, route);
+    await recordShownStops(context, route.stops);
     return route;
   }),
 
-  handleEndpoint(routeEndpoints.listStops, (context, {query}) =>
-    listStops(context, query),
-  ),
+  handleEndpoint(routeEndpoints.listStops, async (context, {query}) => {
+    const page = await listStops(context, query);
+    await recordShownStops(context, page.items);
+    return page;
+  }),
 
   handleCommand(routeEndpoints.create, (context, {body}) =>
     createRoute(context, body),

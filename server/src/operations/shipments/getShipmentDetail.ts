@@ -1,4 +1,4 @@
-import type {ShipmentDetail} from '@tramo/domain';
+import {isAppliedSuccess, type ShipmentDetail} from '@tramo/domain';
 import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CompanyScope} from '../../platform/context.ts';
 import {findInstructionLabel} from '../../settings/instructions/instructionQueries.ts';
@@ -12,11 +12,15 @@ export async function getShipmentDetail(
   shipmentId: string,
 ): Promise<ShipmentDetail> {
   const shipment = await getShipment(scope, shipmentId);
+  const proofs = await listProofsOfShipment(scope, shipmentId);
+  const appliedProof = proofs.find(isAppliedSuccess);
   return {
     ...shipment,
-    instructionLabel: await findInstructionLabel(scope, shipment),
+    instructionLabel: appliedProof
+      ? appliedProof.snapshot.instructionLabel
+      : await findInstructionLabel(scope, shipment),
     events: await listShipmentEvents(scope, shipmentId),
-    proofs: await listProofsOfShipment(scope, shipmentId),
+    proofs,
     route: (await findCurrentRoute(scope, shipmentId)) ?? null,
     isSettled: await isShipmentSettled(scope, shipmentId),
   };

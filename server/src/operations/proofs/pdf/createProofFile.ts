@@ -1,7 +1,6 @@
 import {getMediaId, PDF_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../../../platform/context.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
-import {getShipment} from '../../../shipments/shipmentQueries.ts';
 import {readMediaFile} from '../../media/readMediaFile.ts';
 import {getProof} from '../proofQueries.ts';
 import renderProofPdfTask from './renderProofPdf.ts';
@@ -16,20 +15,18 @@ export async function createProofFile(
   }
 
   const proof = await getProof(context, proofId);
-  const shipment = await getShipment(context, proof.shipmentId);
   const bytes = await context.dependencies.workerPool.runTask(
     renderProofPdfTask,
     {
       locale,
       company: context.company,
-      shipment,
       proof,
       photo: await readImage(proof.photoUrl),
       signature: await readImage(proof.signatureUrl),
     },
   );
   return {
-    name: `${shipment.trackingCode}.pdf`,
+    name: `${proof.snapshot.trackingCode}.pdf`,
     mediaType: PDF_MEDIA_TYPE,
     bytes,
   };

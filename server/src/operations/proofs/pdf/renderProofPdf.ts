@@ -1,4 +1,10 @@
-import type {Company, Locale, Proof, Shipment} from '@tramo/domain';
+import {
+  getCoordinates,
+  type Company,
+  type LatLng,
+  type Locale,
+  type Proof,
+} from '@tramo/domain';
 import type {Content, CustomTableLayout} from 'pdfmake/interfaces.js';
 import {
   getLocaleTag,
@@ -25,7 +31,6 @@ const DETAIL_LAYOUT: CustomTableLayout = {
 interface ProofDocument {
   locale: Locale;
   company: Company;
-  shipment: Shipment;
   proof: Proof;
   photo: FileResult | null;
   signature: FileResult | null;
@@ -47,16 +52,27 @@ function formatTimestamp(
   );
 }
 
+function formatCoordinates({lat, lng}: LatLng): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}
+
 function formatPosition({lat, lng, accuracyM}: Proof): string | null {
   if (lat === null || lng === null) {
     return null;
   }
   const accuracy = accuracyM === null ? '' : ` (±${Math.round(accuracyM)} m)`;
-  return `${lat.toFixed(6)}, ${lng.toFixed(6)}${accuracy}`;
+  return formatCoordinates({lat, lng}) + accuracy;
+}
+
+/** Returns the codes that a pickup scanned, or else those of the stop's boxes. */
+function listBoxCodes({pickedBoxes, snapshot}: Proof): string[] {
+  return pickedBoxes
+    ? pickedBoxes.flatMap(({code}) => code ?? [])
+    : snapshot.boxes.map(box => box.barcode);
 }
 
 function buildHeading(
-  {company, shipment, proof}: ProofDocument,
+  {company, proof}: ProofDocument,
   text: ProofPdfText,
 ): Content {
   return [
@@ -67,7 +83,7 @@ function buildHeading(
       bold: true,
       color: PDF_COLORS.brand,
     },
-    {text: shipment.trackingCode, fontSize: 16, bold: true},
+    {text: proof.snapshot.trackingCode, fontSize: 16, bold: true},
     proof.status === 'applied'
       ? []
       : {
@@ -81,21 +97,31 @@ function buildHeading(
 }
 
 function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
-  const {shipment, proof} = document;
-  const isPickup = shipment.type === 'pickup';
+  const {proof} = document;
+  const {snapshot} = proof;
+  const isPickup = snapshot.type === 'pickup';
+  const pin = getCoordinates(snapshot);
   const rows: [label: string, value: string | null][] = [
-    [text.client, shipment.clientName],
-    [isPickup ? text.contact : text.recipient, shipment.recipientName],
-    [text.address, `${shipment.addressText} ${shipment.postalCode}`],
-    [text.boxes, String(proof.pickedBoxes?.length ?? shipment.boxCount)],
-    [text.weight, shipment.weightLb > 0 ? `${shipment.weightLb} lb` : null],
+    [text.client, snapshot.clientName],
+    [isPickup ? text.contact : text.recipient, snapshot.recipientName],
+    [
+      text.address,
+      snapshot.addressText
+        ? `${snapshot.addressText} ${snapshot.postalCode}`
+        : text.notRecorded,
+    ],
+    [text.pin, pin && formatCoordinates(pin)],
+    [text.instruction, snapshot.instructionLabel],
+    [text.boxes, String(proof.pickedBoxes?.length ?? snapshot.boxCount)],
+    [text.boxCodes, listBoxCodes(proof).join(', ')],
+    [text.weight, snapshot.weightLb > 0 ? `${snapshot.weightLb} lb` : null],
     [text.time, formatTimestamp(proof.at, document)],
     [isPickup ? text.handedOverBy : text.receivedBy, proof.receiverName],
     [proof.isOfficeProof ? text.officeAuthor : text.driver, proof.authorName],
     [text.route, String(proof.routeNumber)],
     [text.reason, proof.reason],
     [text.note, proof.note],
-    [text.position, formatPosition(proof) ?? text.noPosition],
+    [text.position, formatPosition(proof) ?? text.notRecorded],
     [text.distance, proof.distanceM === null ? null : `${proof.distanceM} m`],
   ];
   return {
@@ -133,10 +159,10 @@ async function buildImageColumns(
 export async function renderProofPdf(
   document: ProofDocument,
 ): Promise<Uint8Array> {
-  const {locale, shipment, proof, photo, signature} = document;
+  const {locale, proof, photo, signature} = document;
   const text = PROOF_PDF_TEXT[locale];
   return renderPdf({
-    info: {title: `${text.title[proof.kind]} ${shipment.trackingCode}`},
+    info: {title: `${text.title[proof.kind]} ${proof.snapshot.trackingCode}`},
     language: locale,
     pageSize: 'LETTER',
     pageMargins: PAGE_MARGIN,

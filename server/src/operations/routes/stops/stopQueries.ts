@@ -1,4 +1,5 @@
 import {
+  createStopSnapshot,
   getElement,
   getProofRules,
   getScopedDriverId,
@@ -10,6 +11,7 @@ import {
   type Stop,
   type StopQuery,
 } from '@tramo/domain';
+import {computeSha256} from '../../../platform/computeSha256.ts';
 import type {CompanyScope, RequestContext} from '../../../platform/context.ts';
 import {
   createPage,
@@ -20,8 +22,11 @@ import {
   queryFilteredRows,
 } from '../../../platform/db/query.ts';
 import {getShipments} from '../../../shipments/shipmentQueries.ts';
+import {insertStopVersions} from './stopVersionQueries.ts';
 
-type StopRow = Omit<Stop, 'proofRules' | 'shipment'> &
+const VERSION_LENGTH = 16;
+
+type StopRow = Omit<Stop, 'proofRules' | 'shipment' | 'version'> &
   Pick<Instruction, 'requirePhoto' | 'requireSignature'>;
 
 /** The shipment's instruction applies, or else its client's default. */
@@ -30,7 +35,7 @@ const SELECT_STOPS = `
          EXISTS (
            SELECT FROM proofs WHERE proofs.company_id = $1 AND stop_id = stops.id AND status = 'pending_review'
          ) AS has_proof_in_review,
-         instructions.label AS instruction_label,
+         dispatched_at, instructions.id AS instruction_id, instructions.label AS instruction_label,
          require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature
   FROM stops
   JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
@@ -49,14 +54,18 @@ async function attachShipments(
   );
   return rows.map(({requirePhoto, requireSignature, ...stop}, index) => {
     const shipment = getElement(shipments, index);
+    const proofRules = getProofRules(
+      shipment,
+      {requirePhoto, requireSignature},
+      context.company,
+    );
+    const snapshot = createStopSnapshot({...stop, shipment});
+    const hash = computeSha256(JSON.stringify([snapshot, proofRules]));
     return {
       ...stop,
       shipment,
-      proofRules: getProofRules(
-        shipment,
-        {requirePhoto, requireSignature},
-        context.company,
-      ),
+      proofRules,
+      version: hash.slice(0, VERSION_LENGTH),
     };
   });
 }
@@ -224,12 +233,14 @@ export function updateStopStates(
   );
 }
 
-/** Copies each stop's current proof rules, which stay valid for a phone that goes offline. */
-export function updateStopDispatch(
-  {db, companyId, now}: RequestContext,
+/** Keeps each stop as it is now, which stays valid for a phone that goes offline. */
+export async function updateStopDispatch(
+  context: RequestContext,
   stops: Stop[],
 ): Promise<void> {
-  return executeStatement(
+  const {db, companyId, now} = context;
+  await insertStopVersions(context, stops);
+  await executeStatement(
     db,
     `UPDATE stops
      SET dispatched_at = $2, dispatched_proof_rules = input.proof_rules
