@@ -16,6 +16,8 @@ import {createFilteredPage} from './store.ts';
 
 // These handlers cover a party's first settlement. Late and voided work need the real server.
 
+const DRAFT_FIELDS = {state: 'draft', number: null, closedOn: null};
+
 function listParties({users, clients}) {
   const drivers = users.listRecords().filter(user => user.role === 'driver');
   return Object.entries({
@@ -61,7 +63,7 @@ function computeDraft(store, draft) {
         ({date}) => date >= draft.periodFrom && date <= draft.periodTo,
       ),
       settledWork: [],
-      linesByNumber: new Map(),
+      ratesByNumber: new Map(),
     },
     {...draft, adjustments: [], locale},
   );
@@ -73,8 +75,10 @@ function computeDraft(store, draft) {
     lines,
     total,
     unratedStopCount,
+    earlierWorkPeriod: null,
     warnings: [],
     overlappedSettlement: null,
+    startsTooLate: false,
   };
 }
 
@@ -109,12 +113,7 @@ function createRate({store}, {body}) {
 function createDraft({store}, {body}) {
   return computeDraft(
     store,
-    store.settlements.saveRecord({
-      ...body,
-      state: 'draft',
-      number: null,
-      closedOn: null,
-    }),
+    store.settlements.saveRecord({...body, ...DRAFT_FIELDS}),
   );
 }
 
@@ -159,6 +158,11 @@ export const settlementHandlers = [
   ],
   [rateEndpoints.create, createRate],
   [settlementEndpoints.listBalances, listBalances],
+  [
+    settlementEndpoints.getPreview,
+    ({store}, {query}) =>
+      computeDraft(store, {...query, ...DRAFT_FIELDS, id: null}),
+  ],
   [settlementEndpoints.create, createDraft],
   [
     settlementEndpoints.get,

@@ -101,7 +101,7 @@ function buildLedger(stops, prices) {
       reversedNumber: null,
     })),
     settledWork: [],
-    linesByNumber: new Map(),
+    ratesByNumber: new Map(),
   };
 }
 

@@ -1,10 +1,10 @@
 import type {Locale} from '../accounts/company.ts';
 import type {RateUnit} from './rate.ts';
-import type {WorkLine} from './settlement.ts';
+import type {WorkKind, WorkLine} from './settlement.ts';
 
 export const LINE_TEXT: Record<
   Locale,
-  Record<RateUnit | 'prior' | 'reversal', string>
+  Record<RateUnit | Exclude<WorkKind, 'period'>, string>
 > = {
   en: {
     package: 'Packages',
@@ -16,6 +16,7 @@ export const LINE_TEXT: Record<
     route: 'Routes',
     day: 'Days',
     prior: 'prior period',
+    correction: 'correction of',
     reversal: 'voided from',
   },
   es: {
@@ -28,6 +29,7 @@ export const LINE_TEXT: Record<
     route: 'Rutas',
     day: 'Días',
     prior: 'período anterior',
+    correction: 'corrección de',
     reversal: 'anulación de',
   },
 };
@@ -46,7 +48,8 @@ export function describeLine(
       return text[unit];
     case 'prior':
       return `${text[unit]}, ${text.prior}`;
+    case 'correction':
     case 'reversal':
-      return `${text[unit]}, ${text.reversal} ${reversedNumber}`;
+      return `${text[unit]}, ${text[kind]} ${reversedNumber}`;
   }
 }

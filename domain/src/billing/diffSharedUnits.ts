@@ -35,7 +35,9 @@ function sumSharedUnits(work: RouteWork[]): SharedUnit[] {
     const stopCount = sumBy(units, unit => unit.stopCount);
     const isReversal = stopCount < 0;
     const unit = units.find(
-      other => Boolean(other.work.reversedNumber) === isReversal,
+      other =>
+        other.stopCount !== 0 &&
+        Boolean(other.work.reversedNumber) === isReversal,
     );
     return unit && stopCount !== 0 ? {...unit, stopCount} : [];
   });

@@ -5,6 +5,7 @@ export * from './money.ts';
 export * from './party.ts';
 export * from './period.ts';
 export * from './rate.ts';
+export * from './rateGaps.ts';
 export * from './rateRules.ts';
 export * from './settlement.ts';
 export * from './settlementEndpoints.ts';

@@ -1,9 +1,9 @@
 import type {Period} from './period.ts';
-import type {Rate} from './rate.ts';
-import type {SettlementLine, WorkKind} from './settlement.ts';
+import type {Price, Rate} from './rate.ts';
+import type {WorkKind} from './settlement.ts';
 import type {WorkEntry, WorkQuantities} from './workEntry.ts';
 
-/** The sum of a party's entries for one route and one `reversedNumber`. */
+/** The sum of a party's entries for one route, one `reversedNumber` and one `WorkKind`. */
 export interface RouteWork
   extends
     WorkQuantities,
@@ -28,8 +28,8 @@ export interface Ledger {
   work: RouteWork[];
   /** The settled work of the dates that have late work, in order of closing. */
   settledWork: SettledWork[];
-  /** The lines of the closed settlements that a reversal takes its rates from. */
-  linesByNumber: Map<string, SettlementLine[]>;
+  /** The rates that each settlement of `settledWork` was closed with. */
+  ratesByNumber: Map<string, Price[]>;
 }
 
 /** A draft takes the work of its period, and the late work of the closed periods before it. */
@@ -40,12 +40,27 @@ export function isWorkInDraft(
   return date < periodFrom ? isLate : date <= periodTo;
 }
 
+/** Returns the dates of the work before a draft that no settlement takes unless its period covers them. */
+export function getEarlierWorkPeriod(
+  work: UnsettledWork[],
+  {periodFrom}: Period,
+): Period | null {
+  const dates = work
+    .filter(({date, isLate}) => date < periodFrom && !isLate)
+    .map(({date}) => date)
+    .sort();
+  const [firstDate, lastDate] = [dates.at(0), dates.at(-1)];
+  return firstDate && lastDate
+    ? {periodFrom: firstDate, periodTo: lastDate}
+    : null;
+}
+
 export function getWorkKind(
-  {date, reversedNumber}: Pick<RouteWork, 'date' | 'reversedNumber'>,
+  {date, reversedNumber, stopCount}: RouteWork,
   periodFrom: string,
 ): WorkKind {
   if (reversedNumber) {
-    return 'reversal';
+    return stopCount === 0 ? 'correction' : 'reversal';
   }
   return date < periodFrom ? 'prior' : 'period';
 }

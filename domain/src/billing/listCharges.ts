@@ -2,9 +2,8 @@ import {getElement, groupBy} from '../common/collections.ts';
 import {diffSharedUnits, type SharedUnit} from './diffSharedUnits.ts';
 import type {Ledger, RouteWork} from './ledger.ts';
 import {sumDecimals} from './money.ts';
-import type {RateUnit} from './rate.ts';
+import type {Price, RateUnit} from './rate.ts';
 import {isRateEffective} from './rateRules.ts';
-import type {WorkLine} from './settlement.ts';
 
 /** The units that each stop adds to, with the total that holds their quantity. */
 const ADDITIVE_UNITS = [
@@ -18,18 +17,22 @@ const ADDITIVE_UNITS = [
 interface Quantity {
   unit: RateUnit;
   quantity: string | number;
-  work: Pick<RouteWork, 'date' | 'reversedNumber'>;
+  work: RouteWork;
 }
 
 /** A signed quantity with the rate that applies to it. */
 export interface Charge extends Quantity {
   rate: string;
-  /** Identifies the version of the rate, or the settled line that is reversed. */
+  /** Identifies the version of the rate and, for settled work, its settlement. */
   sourceId: string;
 }
 
 function sumByDate(work: RouteWork[]): Quantity[] {
-  const groups = groupBy(work, item => `${item.date} ${item.reversedNumber}`);
+  const groups = groupBy(
+    work,
+    ({date, reversedNumber, stopCount}) =>
+      `${date} ${reversedNumber} ${Math.sign(stopCount)}`,
+  );
   return [...groups.values()]
     .flatMap(group =>
       ADDITIVE_UNITS.map(([unit, totalName]) => ({
@@ -49,37 +52,29 @@ function countByDate(units: SharedUnit[]): Quantity[] {
   }));
 }
 
-function createCharge({rates}: Ledger, quantity: Quantity): Charge | undefined {
-  const rate = rates.find(
-    candidate =>
-      candidate.unit === quantity.unit &&
-      isRateEffective(candidate, quantity.work.date),
+function findRate(rates: Price[], {unit, work}: Quantity): Price | undefined {
+  return rates.find(
+    rate => rate.unit === unit && isRateEffective(rate, work.date),
   );
+}
+
+function createCharge({rates}: Ledger, quantity: Quantity): Charge | undefined {
+  const rate = findRate(rates, quantity);
   return rate && {...quantity, rate: rate.amount, sourceId: rate.id};
 }
 
 /** Prices `quantity` at the rate of the closed settlement, whatever the rates are now. */
-function createReversal(
-  {linesByNumber}: Ledger,
-  {unit, quantity, work}: Quantity,
+function createSettledCharge(
+  {ratesByNumber}: Ledger,
+  quantity: Quantity,
   settlementNumber: string,
 ): Charge | undefined {
-  const settledLine = linesByNumber
-    .get(settlementNumber)
-    ?.find(
-      (line): line is WorkLine =>
-        line.unit === unit &&
-        line.kind !== 'reversal' &&
-        line.dateFrom <= work.date &&
-        work.date <= line.dateTo,
-    );
+  const rate = findRate(ratesByNumber.get(settlementNumber) ?? [], quantity);
   return (
-    settledLine && {
-      unit,
-      quantity,
-      work,
-      rate: settledLine.rate,
-      sourceId: `${work.reversedNumber}:${settlementNumber}:${settledLine.id}`,
+    rate && {
+      ...quantity,
+      rate: rate.amount,
+      sourceId: `${quantity.work.reversedNumber}:${settlementNumber}:${rate.id}`,
     }
   );
 }
@@ -90,12 +85,12 @@ export function listCharges(ledger: Ledger): Charge[] {
   return [
     ...sumByDate(ledger.work).map(quantity =>
       quantity.work.reversedNumber
-        ? createReversal(ledger, quantity, quantity.work.reversedNumber)
+        ? createSettledCharge(ledger, quantity, quantity.work.reversedNumber)
         : createCharge(ledger, quantity),
     ),
     ...countByDate(addedUnits).map(quantity => createCharge(ledger, quantity)),
     ...reversedUnits.map(({unit, work, settlementNumber}) =>
-      createReversal(ledger, {unit, quantity: -1, work}, settlementNumber),
+      createSettledCharge(ledger, {unit, quantity: -1, work}, settlementNumber),
     ),
   ].filter(charge => charge !== undefined);
 }

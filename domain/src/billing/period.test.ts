@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {getDefaultPeriod} from './period.ts';
+import {getDefaultPeriod, isPeriodStartTooLate} from './period.ts';
 
 const NEW_PARTY = {
   settledThrough: null,
@@ -44,4 +44,12 @@ test.each([
     periodFrom,
     periodTo,
   });
+});
+
+test('a party that is closed through next year can still settle its late work', () => {
+  const period = {periodFrom: '2028-02-01', periodTo: '2028-02-01'};
+
+  expect(
+    isPeriodStartTooLate(period, {settledThrough: '2028-01-31'}, '2027-01-31'),
+  ).toBe(false);
 });

@@ -18,8 +18,9 @@ export type Period = z.output<typeof periodSchema>;
 interface PartyProgress {
   settledThrough: string | null;
   firstUnsettledDate: string | null;
-  /** True when work arrived or was voided after its period closed. */
+  /** True when work arrived or changed after its period closed. */
   hasLateWork: boolean;
+  hasAdjustments: boolean;
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -44,17 +45,24 @@ export function assertDateOrder(
 export function getPartyProgress(
   {settledThrough}: Party,
   unsettledWork: {date: string; isLate: boolean}[],
+  hasAdjustments: boolean,
 ): PartyProgress {
   return {
     settledThrough,
     firstUnsettledDate: unsettledWork.map(work => work.date).sort()[0] ?? null,
     hasLateWork: unsettledWork.some(work => work.isLate),
+    hasAdjustments,
   };
 }
 
 /** Returns the period from the day after the party's last close until `periodTo`. */
 export function getDefaultPeriod(
-  {settledThrough, firstUnsettledDate, hasLateWork}: PartyProgress,
+  {
+    settledThrough,
+    firstUnsettledDate,
+    hasLateWork,
+    hasAdjustments,
+  }: PartyProgress,
   periodTo: string,
 ): Period {
   if (settledThrough === null) {
@@ -72,7 +80,31 @@ export function getDefaultPeriod(
   if (nextDate <= periodTo) {
     return {periodFrom: nextDate, periodTo};
   }
-  // periodTo is already closed, so only late work calls for a further period.
-  const date = hasLateWork ? nextDate : periodTo;
+  // periodTo is already closed, so only late work or an adjustment calls for a further period.
+  const date = hasLateWork || hasAdjustments ? nextDate : periodTo;
   return {periodFrom: date, periodTo: date};
+}
+
+/** A closed period ends today at the latest, or on its first day when that is still to come. */
+export function getClosingPeriod(
+  {periodFrom, periodTo}: Period,
+  today: string,
+): Period {
+  const latestEnd = periodFrom > today ? periodFrom : today;
+  return {periodFrom, periodTo: periodTo > latestEnd ? latestEnd : periodTo};
+}
+
+/** A period may start tomorrow, so that late work can be settled once today is closed. */
+export function isPeriodStartTooLate(
+  {periodFrom}: Period,
+  {settledThrough}: Pick<Party, 'settledThrough'>,
+  today: string,
+): boolean {
+  const tomorrow = addDays(today, 1);
+  // Version 1.0.0 closed periods through any date. All of that party's work is late until then.
+  const latestStart =
+    settledThrough && settledThrough > tomorrow
+      ? addDays(settledThrough, 1)
+      : tomorrow;
+  return periodFrom > latestStart;
 }

@@ -38,6 +38,12 @@ const rateSchema = partyKeySchema
   .meta({id: 'Rate'});
 export type Rate = z.output<typeof rateSchema>;
 
+/** What prices work. A closed settlement keeps these fields of its party's rates. */
+export type Price = Pick<
+  Rate,
+  'id' | 'unit' | 'amount' | 'effectiveFrom' | 'effectiveTo'
+>;
+
 export const newRateSchema = rateSchema
   .omit({id: true})
   .partial({currency: true})

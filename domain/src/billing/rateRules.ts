@@ -1,12 +1,12 @@
 import {DomainError} from '../errors/DomainError.ts';
 import {addDays, assertDateOrder} from './period.ts';
-import type {Rate, RateVersion} from './rate.ts';
+import type {Price, Rate, RateVersion} from './rate.ts';
 
-function endsBefore(rate: Rate, date: string | null): boolean {
+function endsBefore(rate: Price, date: string | null): boolean {
   return rate.effectiveTo !== null && date !== null && rate.effectiveTo < date;
 }
 
-export function isRateEffective(rate: Rate, date: string): boolean {
+export function isRateEffective(rate: Price, date: string): boolean {
   return (rate.effectiveFrom ?? date) <= date && !endsBefore(rate, date);
 }
 

@@ -4,9 +4,15 @@ import {moneySchema, rateAmountSchema} from './money.ts';
 import {partyKeySchema} from './party.ts';
 import {periodSchema} from './period.ts';
 import {RATE_UNITS} from './rate.ts';
+import {rateGapSchema} from './rateGaps.ts';
 
-/** Work of the period, work that arrived after its own period closed, and settled work that was voided. */
-export const WORK_KINDS = ['period', 'prior', 'reversal'] as const;
+/** Work of the period, work that arrived after its own period closed, and settled work that was corrected or voided. */
+export const WORK_KINDS = [
+  'period',
+  'prior',
+  'correction',
+  'reversal',
+] as const;
 export type WorkKind = (typeof WORK_KINDS)[number];
 
 const workLineSchema = z.object({
@@ -20,7 +26,7 @@ const workLineSchema = z.object({
   /** The dates of the first and the last work of the line. */
   dateFrom: dateSchema,
   dateTo: dateSchema,
-  /** Set on a reversal: the number of the settlement that held the voided proofs. */
+  /** Set on a correction or a reversal: the number of the settlement that holds the work. */
   reversedNumber: z.string().nullable(),
 });
 export type WorkLine = z.output<typeof workLineSchema>;
@@ -47,10 +53,14 @@ const settlementWarningSchema = z.object({
   code: z.enum([
     'open_routes',
     'proofs_pending_review',
+    'pickups_pending_review',
+    'rate_gap',
     'period_not_ended',
     'earlier_work_unsettled',
   ]),
   count: z.int().optional(),
+  /** Set on `rate_gap`, whose `count` is the number of stops in the gap. */
+  gap: rateGapSchema.optional(),
 });
 export type SettlementWarning = z.output<typeof settlementWarningSchema>;
 
@@ -62,10 +72,13 @@ const settlementPreviewSchema = partyKeySchema.extend({
   currency: z.string(),
   lines: z.array(z.union([workLineSchema, adjustmentLineSchema])),
   total: moneySchema,
-  /** Warnings never block a close; the two fields after them do. */
+  /** The dates of the unsettled work that `earlier_work_unsettled` warns of. */
+  earlierWorkPeriod: periodSchema.nullable(),
+  /** Warnings never block a close; the three fields after them do. */
   warnings: z.array(settlementWarningSchema),
   unratedStopCount: z.int(),
   overlappedSettlement: z.object({id: idSchema, number: z.string()}).nullable(),
+  startsTooLate: z.boolean(),
 });
 export type SettlementPreview = z.output<typeof settlementPreviewSchema>;
 
@@ -78,6 +91,12 @@ export const settlementSchema = settlementPreviewSchema
   })
   .meta({id: 'Settlement'});
 export type Settlement = z.output<typeof settlementSchema>;
+
+/** A settlement, or a party's draft over a period that is not stored. `id` is null until the party has a draft. */
+export const settlementViewSchema = settlementSchema.extend({
+  id: idSchema.nullable(),
+});
+export type SettlementView = z.output<typeof settlementViewSchema>;
 
 export const partyBalanceSchema = settlementPreviewSchema.extend({
   /** The party's draft, whose adjustments the balance includes. */
@@ -95,6 +114,7 @@ export const settlementStopSchema = z.object({
   trackingCode: z.string(),
   recipientName: z.string(),
   addressText: z.string(),
+  /** In a correction, each quantity is the signed difference. In a reversal, it is what is taken back. */
   boxCount: z.int(),
   weightLb: z.number(),
   volumeFt3: z.number(),

@@ -20,6 +20,7 @@ import {
   partyBalanceSchema,
   settlementSchema,
   settlementStopSchema,
+  settlementViewSchema,
   WORK_KINDS,
 } from './settlement.ts';
 
@@ -43,6 +44,14 @@ const stopFilterSchema = z
   .partial();
 export type SettlementStopFilter = z.output<typeof stopFilterSchema>;
 
+const stopQuerySchema = pageQuerySchema.extend(stopFilterSchema.shape);
+
+/** A date that is given replaces the draft's, which another user may have changed. */
+const settlementClosingSchema = periodSchema
+  .partial()
+  .extend({expectedTotal: settlementSchema.shape.total});
+export type SettlementClosing = z.output<typeof settlementClosingSchema>;
+
 export const settlementEndpoints = {
   listBalances: {
     method: 'get',
@@ -52,6 +61,38 @@ export const settlementEndpoints = {
     permission: 'editBilling',
     query: periodSchema.partial(),
     response: z.object({items: z.array(partyBalanceSchema)}),
+  },
+  getPreview: {
+    method: 'get',
+    path: '/settlement-preview',
+    summary: "Compute a party's draft over a period, without storing anything",
+    permission: 'editBilling',
+    query: newSettlementSchema,
+    response: settlementViewSchema,
+  },
+  listPreviewStops: {
+    method: 'get',
+    path: '/settlement-preview/stops',
+    summary: 'List the stops of a preview or of one line, by date',
+    permission: 'editBilling',
+    query: stopQuerySchema.extend(newSettlementSchema.shape),
+    response: createPageSchema(settlementStopSchema),
+  },
+  getPreviewPdf: {
+    method: 'get',
+    path: '/settlement-preview/pdf',
+    summary: 'Render the document of a preview',
+    permission: 'editBilling',
+    query: localeQuerySchema.extend(newSettlementSchema.shape),
+    responseMediaType: PDF_MEDIA_TYPE,
+  },
+  getPreviewXlsx: {
+    method: 'get',
+    path: '/settlement-preview/xlsx',
+    summary: 'Export a preview as a workbook',
+    permission: 'editBilling',
+    query: localeQuerySchema.extend(newSettlementSchema.shape),
+    responseMediaType: XLSX_MEDIA_TYPE,
   },
   list: {
     method: 'get',
@@ -117,10 +158,11 @@ export const settlementEndpoints = {
   close: {
     method: 'post',
     path: '/settlements/:id/close',
-    summary: 'Number and lock a draft whose total is still expectedTotal',
+    summary:
+      "End a draft's period today at the latest, then number and lock it if its total is expectedTotal",
     permission: 'closeSettlement',
     params: idParamsSchema,
-    body: z.object({expectedTotal: settlementSchema.shape.total}),
+    body: settlementClosingSchema,
     response: settlementSchema,
   },
   listStops: {
@@ -129,7 +171,7 @@ export const settlementEndpoints = {
     summary: 'List the stops of a settlement or of one line, by date',
     permission: 'readSettlements',
     params: idParamsSchema,
-    query: pageQuerySchema.extend(stopFilterSchema.shape),
+    query: stopQuerySchema,
     response: createPageSchema(settlementStopSchema),
   },
   getPdf: {

@@ -5,6 +5,7 @@ export const SETTLEMENT_ERRORS = {
   invalid_date_range: 422,
   settlement_closed: 409,
   settlement_period_overlap: 409,
+  settlement_period_not_started: 422,
   settlement_total_changed: 409,
   settlement_has_unrated_work: 422,
   too_many_adjustments: 422,

@@ -1,5 +1,8 @@
+import {sumBy} from '../common/collections.ts';
 import {DomainError} from '../errors/DomainError.ts';
+import type {Ledger} from './ledger.ts';
 import {isSameAmount} from './money.ts';
+import {listRateGaps} from './rateGaps.ts';
 import type {Adjustment, Settlement, SettlementWarning} from './settlement.ts';
 
 const MAX_ADJUSTMENTS = 50;
@@ -8,21 +11,45 @@ const MAX_ADJUSTMENTS = 50;
 export interface PendingActivity {
   openRouteCount: number;
   pendingProofCount: number;
+  /** Pickups whose box count awaits a manager's decision. */
+  pendingPickupCount: number;
   /** True when work before the period belongs to no closed period. */
   hasEarlierWork: boolean;
 }
 
+function listRateGapWarnings({rates, work}: Ledger): SettlementWarning[] {
+  return listRateGaps(rates).flatMap(gap => {
+    const count = sumBy(work, ({date, reversedNumber, stopCount}) =>
+      !reversedNumber && gap.dateFrom <= date && date <= gap.dateTo
+        ? stopCount
+        : 0,
+    );
+    return count > 0 ? {code: 'rate_gap', count, gap} : [];
+  });
+}
+
 export function listSettlementWarnings(
-  {openRouteCount, pendingProofCount, hasEarlierWork}: PendingActivity,
+  {
+    openRouteCount,
+    pendingProofCount,
+    pendingPickupCount,
+    hasEarlierWork,
+  }: PendingActivity,
+  ledger: Ledger,
   periodTo: string,
   today: string,
 ): SettlementWarning[] {
   const warnings: (SettlementWarning | false)[] = [
     hasEarlierWork && {code: 'earlier_work_unsettled'},
+    ...listRateGapWarnings(ledger),
     openRouteCount > 0 && {code: 'open_routes', count: openRouteCount},
     pendingProofCount > 0 && {
       code: 'proofs_pending_review',
       count: pendingProofCount,
+    },
+    pendingPickupCount > 0 && {
+      code: 'pickups_pending_review',
+      count: pendingPickupCount,
     },
     periodTo >= today && {code: 'period_not_ended'},
   ];
@@ -65,6 +92,12 @@ export function assertSettlementCanClose(
       'settlement_period_overlap',
       `Cannot close settlement ${id}: its period overlaps number=${number}`,
       {number},
+    );
+  }
+  if (settlement.startsTooLate) {
+    throw new DomainError(
+      'settlement_period_not_started',
+      `Cannot close settlement ${id}: periodFrom=${settlement.periodFrom} is after tomorrow`,
     );
   }
   if (unratedStopCount > 0) {

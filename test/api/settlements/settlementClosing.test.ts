@@ -149,7 +149,9 @@ test('a rolled-back close leaves its number and its work to the next close', asy
   const context = createRequestContext(server, company);
   await expect(
     runCommand(context, async commandContext => {
-      await closeSettlement(commandContext, draft.id, draft.total);
+      await closeSettlement(commandContext, draft.id, {
+        expectedTotal: draft.total,
+      });
       throw new Error('Failure before the commit');
     }),
   ).rejects.toThrow('Failure before the commit');

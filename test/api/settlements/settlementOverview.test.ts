@@ -70,3 +70,26 @@ test('the overview keeps a deactivated driver who has unpaid work', async ({
 
   expect((await getBalance(company)).total).toBe('2.00');
 });
+
+test('the overview offers tomorrow to an adjustment that is left after today closed', async ({
+  company,
+}) => {
+  await createClosedSettlement(company);
+  await addAdjustment(company, await createDraftSettlement(company), '14.50');
+
+  expect(await getBalance(company)).toMatchObject({
+    total: '14.50',
+    overlappedSettlement: null,
+  });
+});
+
+test('the overview gives the dates of unsettled work before a closed period', async ({
+  company,
+}) => {
+  await deliverRoute(company, {date: getPastDate(company, 9)});
+  await createClosedSettlement(company);
+
+  expect((await getBalance(company)).earlierWorkPeriod).toEqual(
+    getPastPeriod(company, 9, 9),
+  );
+});

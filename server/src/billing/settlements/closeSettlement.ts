@@ -1,26 +1,45 @@
-import {assertSettlementCanClose, type Settlement} from '@tramo/domain';
+import {
+  assertDateOrder,
+  assertSettlementCanClose,
+  assertSettlementIsDraft,
+  getClosingPeriod,
+  type Settlement,
+  type SettlementClosing,
+} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
+import {listPartyRates} from '../rates/rateQueries.ts';
 import {updateWorkSettlement} from '../work/workQueries.ts';
 import {getSettlement} from './readSettlements.ts';
 import {
+  getSettlementRow,
   updateClosedSettlement,
+  updateDraft,
   updateSettlementCounter,
 } from './settlementQueries.ts';
 
 export async function closeSettlement(
   context: CommandContext,
   settlementId: string,
-  expectedTotal: string,
+  {expectedTotal, ...confirmedPeriod}: SettlementClosing,
 ): Promise<Settlement> {
+  const {today} = context.company;
+  const row = {
+    ...(await getSettlementRow(context, settlementId)),
+    ...confirmedPeriod,
+  };
+  assertSettlementIsDraft(row);
+  assertDateOrder(row.periodFrom, row.periodTo);
+
+  await updateDraft(context, {...row, ...getClosingPeriod(row, today)});
   const draft = await getSettlement(context, settlementId);
   assertSettlementCanClose(draft, expectedTotal);
 
-  await updateWorkSettlement(context, settlementId);
-  await updateClosedSettlement(context, {
-    ...draft,
-    number: await updateSettlementCounter(context),
-    closedOn: context.company.today,
-  });
+  await updateWorkSettlement(context, draft);
+  await updateClosedSettlement(
+    context,
+    {...draft, number: await updateSettlementCounter(context), closedOn: today},
+    await listPartyRates(context, [draft]),
+  );
   context.publishChange({type: 'settlements_changed'});
   return getSettlement(context, settlementId);
 }

@@ -1,7 +1,9 @@
 import {
   computeSettlement,
+  getEarlierWorkPeriod,
   getElement,
   groupBy,
+  isPeriodStartTooLate,
   isWorkInDraft,
   listSettlementWarnings,
   type SettlementPreview,
@@ -11,7 +13,7 @@ import type {RequestContext} from '../../platform/context.ts';
 import {listPartyRates} from '../rates/rateQueries.ts';
 import {listSettledWork} from '../work/workQueries.ts';
 import {listDraftStatuses} from './draftQueries.ts';
-import {getLinesByNumber, type DraftTerms} from './settlementQueries.ts';
+import {getRatesByNumber, type DraftTerms} from './settlementQueries.ts';
 
 /** Computes each of `drafts`, in order. `unsettledWork` holds all the unsettled work of their parties. */
 export async function computeDrafts(
@@ -27,7 +29,7 @@ export async function computeDrafts(
   const rates = await listPartyRates(context, drafts);
   const lateWork = unsettledWork.filter(work => work.isLate);
   const settledWork = await listSettledWork(context, lateWork);
-  const linesByNumber = await getLinesByNumber(
+  const ratesByNumber = await getRatesByNumber(
     context,
     settledWork.map(work => work.settlementNumber),
   );
@@ -41,11 +43,9 @@ export async function computeDrafts(
       rates: rates.filter(rate => rate.partyId === partyId),
       work: partyWork.filter(work => isWorkInDraft(work, draft)),
       settledWork: settledWork.filter(work => work.partyId === partyId),
-      linesByNumber,
+      ratesByNumber,
     };
-    const hasEarlierWork = partyWork.some(
-      work => work.date < periodFrom && !work.isLate,
-    );
+    const earlierWorkPeriod = getEarlierWorkPeriod(partyWork, draft);
     return {
       partyType,
       partyId,
@@ -55,12 +55,15 @@ export async function computeDrafts(
       companyName: company.name,
       currency: status.currency ?? company.currency,
       ...computeSettlement(ledger, {...draft, locale: company.locale}),
+      earlierWorkPeriod,
       warnings: listSettlementWarnings(
-        {...status, hasEarlierWork},
+        {...status, hasEarlierWork: earlierWorkPeriod !== null},
+        ledger,
         periodTo,
         company.today,
       ),
       overlappedSettlement: status.overlappedSettlement,
+      startsTooLate: isPeriodStartTooLate(draft, status, company.today),
     };
   });
 }

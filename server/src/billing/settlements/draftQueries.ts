@@ -14,7 +14,7 @@ import {SELECT_PARTIES} from '../rates/partyQueries.ts';
 import type {SettlementRow} from './settlementQueries.ts';
 
 type DraftStatus = Omit<PendingActivity, 'hasEarlierWork'> &
-  Pick<Party, 'partyName' | 'currency'> &
+  Pick<Party, 'partyName' | 'currency' | 'settledThrough'> &
   Pick<SettlementPreview, 'overlappedSettlement'>;
 
 /** Returns the status of each of `drafts`, in order. */
@@ -34,18 +34,21 @@ export function listDraftStatuses(
        WHERE company_id = $1 AND state <> 'closed' AND date <= ANY($4::date[])
      ),
      pending_proof AS MATERIALIZED (
-       SELECT date, ARRAY[driver_id, client_id] AS party_ids
+       SELECT date, status, ARRAY[driver_id, client_id] AS party_ids
        FROM proofs
        JOIN shipments ON shipments.company_id = $1 AND shipments.id = proofs.shipment_id
        JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
        JOIN routes ON routes.company_id = $1 AND routes.id = route_id
-       WHERE proofs.company_id = $1 AND status = 'pending_review'
+       WHERE proofs.company_id = $1 AND (status = 'pending_review' OR (status = 'applied' AND needs_box_review))
      )
-     SELECT party.party_name, party.currency,
+     SELECT party.party_name, party.currency, party.settled_through,
        (SELECT count(*) FROM open_route
         WHERE party_id = ANY(party_ids) AND date BETWEEN period_from AND period_to) AS open_route_count,
        (SELECT count(*) FROM pending_proof
-        WHERE party_id = ANY(party_ids) AND date BETWEEN period_from AND period_to) AS pending_proof_count,
+        WHERE status = 'pending_review' AND party_id = ANY(party_ids)
+          AND date BETWEEN period_from AND period_to) AS pending_proof_count,
+       (SELECT count(*) FROM pending_proof
+        WHERE status = 'applied' AND party_id = ANY(party_ids) AND date <= period_to) AS pending_pickup_count,
        (SELECT json_build_object('id', id, 'number', number) FROM settlements
         WHERE company_id = $1 AND party_id = draft.party_id AND state = 'closed'
           AND period_from <= draft.period_to AND period_to >= draft.period_from

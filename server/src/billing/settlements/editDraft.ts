@@ -9,6 +9,7 @@ import {
   type Settlement,
 } from '@tramo/domain';
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
+import {readSnapshot} from '../../platform/db/readSnapshot.ts';
 import {runCommand} from '../../platform/db/runCommand.ts';
 import {getParty} from '../rates/partyQueries.ts';
 import {getSettlement} from './readSettlements.ts';
@@ -29,7 +30,9 @@ async function runDraftCommand(
     commandContext.publishChange({type: 'settlements_changed'});
     return command(commandContext);
   });
-  return getSettlement(context, settlementId);
+  return readSnapshot(context, snapshot =>
+    getSettlement(snapshot, settlementId),
+  );
 }
 
 export function createDraft(

@@ -30,7 +30,10 @@ export async function listPartyBalances(
       storedDrafts.find(draft => draft.partyId === party.partyId) ?? {};
     const period = periodFrom
       ? {periodFrom, periodTo}
-      : getDefaultPeriod(getPartyProgress(party, work), periodTo);
+      : getDefaultPeriod(
+          getPartyProgress(party, work, adjustments.length > 0),
+          periodTo,
+        );
     const isListed = party.active || work.length > 0 || adjustments.length > 0;
     return isListed ? {...party, ...period, id, adjustments} : [];
   });

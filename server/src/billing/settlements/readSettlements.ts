@@ -1,19 +1,26 @@
 import {
+  assertDateOrder,
   getElement,
   getScopedDriverId,
   requireRecord,
+  type NewSettlement,
   type Page,
   type Settlement,
   type SettlementQuery,
+  type SettlementView,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
+import {getParty} from '../rates/partyQueries.ts';
 import {listUnsettledWork} from '../work/workQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
+import {listCurrentDrafts} from './draftQueries.ts';
 import {
   getSettlementRow,
   listSettlementRows,
   type SettlementRow,
 } from './settlementQueries.ts';
+
+// A draft is computed from several statements, so call these functions in `readSnapshot` or in a command.
 
 /** Returns a closed settlement as it was stored, and a draft as it stands now. */
 async function buildSettlements(
@@ -25,9 +32,11 @@ async function buildSettlements(
   const previews = await computeDrafts(context, drafts, work);
   // The API has adjustments only as lines.
   return rows.map(({adjustments, ...row}) => ({
+    earlierWorkPeriod: null,
     warnings: [],
     unratedStopCount: 0,
     overlappedSettlement: null,
+    startsTooLate: false,
     ...row,
     ...previews[drafts.findIndex(({id}) => id === row.id)],
   }));
@@ -44,6 +53,31 @@ export async function getSettlement(
     driverId === null || (row.partyId === driverId && row.state === 'closed');
   requireRecord(isVisible ? row : undefined, 'settlement', settlementId);
   return getElement(await buildSettlements(context, [row]), 0);
+}
+
+/** Computes the period of `terms`, with the adjustments of the party's stored draft. */
+export async function previewSettlement(
+  context: RequestContext,
+  terms: NewSettlement,
+): Promise<SettlementView> {
+  const party = await getParty(context, terms);
+  assertDateOrder(terms.periodFrom, terms.periodTo);
+  const storedDrafts = await listCurrentDrafts(context);
+  const {id = null, adjustments = []} =
+    storedDrafts.find(draft => draft.partyId === party.partyId) ?? {};
+  const work = await listUnsettledWork(context, [party]);
+  const previews = await computeDrafts(
+    context,
+    [{...terms, ...party, adjustments}],
+    work,
+  );
+  return {
+    ...getElement(previews, 0),
+    id,
+    state: 'draft',
+    number: null,
+    closedOn: null,
+  };
 }
 
 export async function listSettlements(

@@ -4,8 +4,8 @@ import {
   type Ledger,
   type NewSettlement,
   type Page,
+  type Price,
   type Settlement,
-  type SettlementLine,
   type SettlementQuery,
 } from '@tramo/domain';
 import type {CommandContext, CompanyScope} from '../../platform/context.ts';
@@ -24,7 +24,14 @@ export interface DraftTerms extends NewSettlement {
 
 /** In a draft, the fields that closing stores are null. */
 export type SettlementRow = DraftTerms &
-  Omit<Settlement, 'warnings' | 'unratedStopCount' | 'overlappedSettlement'>;
+  Omit<
+    Settlement,
+    | 'earlierWorkPeriod'
+    | 'warnings'
+    | 'unratedStopCount'
+    | 'overlappedSettlement'
+    | 'startsTooLate'
+  >;
 
 const SETTLEMENT_COLUMNS = `
   id, party_type, party_id, period_from, period_to, state, adjustments,
@@ -63,16 +70,16 @@ export async function listSettlementRows(
   return createPage(rows, limit);
 }
 
-export async function getLinesByNumber(
+export async function getRatesByNumber(
   {db, companyId}: CompanyScope,
   numbers: string[],
-): Promise<Ledger['linesByNumber']> {
-  const rows = await queryRows<{number: string; lines: SettlementLine[]}>(
+): Promise<Ledger['ratesByNumber']> {
+  const rows = await queryRows<{number: string; settledRates: Price[]}>(
     db,
-    'SELECT number, lines FROM settlements WHERE company_id = $1 AND number = ANY($2)',
+    'SELECT number, settled_rates FROM settlements WHERE company_id = $1 AND number = ANY($2)',
     [companyId, numbers],
   );
-  return new Map(rows.map(({number, lines}) => [number, lines]));
+  return new Map(rows.map(({number, settledRates}) => [number, settledRates]));
 }
 
 export function insertDraft(
@@ -130,12 +137,13 @@ export async function updateSettlementCounter({
 export function updateClosedSettlement(
   {db, companyId}: CompanyScope,
   settlement: Settlement,
+  rates: Price[],
 ): Promise<void> {
   return executeStatement(
     db,
     `UPDATE settlements
      SET state = 'closed', number = $3, lines = $4, total = $5, currency = $6, party_name = $7,
-         company_name = $8, closed_on = $9
+         company_name = $8, closed_on = $9, settled_rates = $10
      WHERE company_id = $1 AND id = $2`,
     [
       companyId,
@@ -147,6 +155,7 @@ export function updateClosedSettlement(
       settlement.partyName,
       settlement.companyName,
       settlement.closedOn,
+      JSON.stringify(rates),
     ],
   );
 }

@@ -3,6 +3,7 @@ import {createPage} from '../../platform/db/query.ts';
 import {
   handleCommand,
   handleEndpoint,
+  handleSnapshotRead,
 } from '../../platform/http/endpointHandler.ts';
 import {closeSettlement} from './closeSettlement.ts';
 import {
@@ -17,26 +18,61 @@ import {
   editDraft,
 } from './editDraft.ts';
 import {listPartyBalances} from './listPartyBalances.ts';
-import {getSettlement, listSettlements} from './readSettlements.ts';
+import {
+  getSettlement,
+  listSettlements,
+  previewSettlement,
+} from './readSettlements.ts';
 import {listSettlementStops} from './settlementStopQueries.ts';
 
 export const settlementRouter = [
-  handleEndpoint(
+  handleSnapshotRead(
     settlementEndpoints.listBalances,
     async (context, {query}) => ({
       items: await listPartyBalances(context, query),
     }),
   ),
 
-  handleEndpoint(settlementEndpoints.list, (context, {query}) =>
+  handleSnapshotRead(settlementEndpoints.getPreview, (context, {query}) =>
+    previewSettlement(context, query),
+  ),
+
+  handleSnapshotRead(
+    settlementEndpoints.listPreviewStops,
+    async (context, {query}) => {
+      const preview = await previewSettlement(context, query);
+      return createPage(
+        await listSettlementStops(context, preview, query),
+        query.limit,
+      );
+    },
+  ),
+
+  handleEndpoint(settlementEndpoints.getPreviewPdf, (context, {query}) =>
+    exportSettlementPdf(
+      context,
+      snapshot => previewSettlement(snapshot, query),
+      query.locale,
+    ),
+  ),
+
+  handleEndpoint(settlementEndpoints.getPreviewXlsx, (context, {query}) =>
+    exportSettlementXlsx(
+      context,
+      snapshot => previewSettlement(snapshot, query),
+      query.locale,
+    ),
+  ),
+
+  handleSnapshotRead(settlementEndpoints.list, (context, {query}) =>
     listSettlements(context, query),
   ),
 
-  handleEndpoint(settlementEndpoints.get, (context, {params}) =>
+  handleSnapshotRead(settlementEndpoints.get, (context, {params}) =>
     getSettlement(context, params.id),
   ),
 
-  handleEndpoint(
+  handleSnapshotRead(
     settlementEndpoints.listStops,
     async (context, {params, query}) => {
       const settlement = await getSettlement(context, params.id);
@@ -48,11 +84,19 @@ export const settlementRouter = [
   ),
 
   handleEndpoint(settlementEndpoints.getPdf, (context, {params, query}) =>
-    exportSettlementPdf(context, params.id, query.locale),
+    exportSettlementPdf(
+      context,
+      snapshot => getSettlement(snapshot, params.id),
+      query.locale,
+    ),
   ),
 
   handleEndpoint(settlementEndpoints.getXlsx, (context, {params, query}) =>
-    exportSettlementXlsx(context, params.id, query.locale),
+    exportSettlementXlsx(
+      context,
+      snapshot => getSettlement(snapshot, params.id),
+      query.locale,
+    ),
   ),
 
   handleEndpoint(settlementEndpoints.create, (context, {body}) =>
@@ -76,6 +120,6 @@ export const settlementRouter = [
   ),
 
   handleCommand(settlementEndpoints.close, (context, {params, body}) =>
-    closeSettlement(context, params.id, body.expectedTotal),
+    closeSettlement(context, params.id, body),
   ),
 ];

@@ -1,13 +1,13 @@
 import type {
   PageQuery,
-  Settlement,
   SettlementStop,
   SettlementStopFilter,
+  SettlementView,
   WorkKind,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {queryFilteredRows} from '../../platform/db/query.ts';
-import {WORK_IN_DRAFT_CONDITION} from '../work/workQueries.ts';
+import {buildWorkInDraftCondition} from '../work/workQueries.ts';
 
 export interface SettlementDay {
   kind: WorkKind;
@@ -19,45 +19,71 @@ export interface SettlementDay {
   volumeFt3: number;
 }
 
-/** Returns a subquery with one row per proof of the settlement. `settlementId` is an SQL expression. */
-function buildStops(state: Settlement['state'], settlementId: string): string {
+/** The row of a reversal states what is taken back, so its quantities are positive. */
+const ROW_SIGN = 'CASE WHEN sum(stop_count) < 0 THEN -1 ELSE 1 END';
+
+/**
+ * Returns a subquery with one row per proof of a closed settlement or, when `closedId` is null, of a
+ * draft. Each argument is an SQL expression for the matching element of `getStopSource`.
+ */
+function buildStops(
+  closedId: string,
+  partyId: string,
+  periodFrom: string,
+  periodTo: string,
+): string {
   // `kind` is the equivalent of `getWorkKind`.
   return `(
     SELECT proof_id AS id, date, route_id, shipment_id, tracking_code, recipient_name, address_text, reversed_number,
-           CASE WHEN reversed_number IS NOT NULL THEN 'reversal' WHEN date < period_from THEN 'prior' ELSE 'period' END AS kind,
-           abs(sum(box_count)) AS box_count, abs(sum(weight_lb)) AS weight_lb, abs(sum(volume_ft3)) AS volume_ft3
-    FROM settlements
-    JOIN work_entries ON ${state === 'draft' ? WORK_IN_DRAFT_CONDITION : 'settlement_id = settlements.id'}
-    WHERE settlements.company_id = $1 AND settlements.id = ${settlementId}
-    GROUP BY date, tracking_code, proof_id, route_id, shipment_id, recipient_name, address_text, reversed_number, kind
+           CASE
+             WHEN reversed_number IS NOT NULL THEN CASE sum(stop_count) WHEN 0 THEN 'correction' ELSE 'reversal' END
+             WHEN date < ${periodFrom} THEN 'prior'
+             ELSE 'period'
+           END AS kind,
+           ${ROW_SIGN} * sum(stop_count) AS stop_count, ${ROW_SIGN} * sum(box_count) AS box_count,
+           ${ROW_SIGN} * sum(weight_lb) AS weight_lb, ${ROW_SIGN} * sum(volume_ft3) AS volume_ft3
+    FROM work_entries
+    WHERE company_id = $1 AND (
+      settlement_id = ${closedId} OR (${closedId} IS NULL AND ${buildWorkInDraftCondition(partyId, periodFrom, periodTo)}))
+    GROUP BY date, tracking_code, proof_id, route_id, shipment_id, recipient_name, address_text, reversed_number
     HAVING (sum(stop_count), sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (0, 0, 0, 0)
   )`;
+}
+
+function getStopSource({
+  id,
+  state,
+  partyId,
+  periodFrom,
+  periodTo,
+}: SettlementView): unknown[] {
+  return [state === 'closed' ? id : null, partyId, periodFrom, periodTo];
 }
 
 /** Returns every matching stop or, with `limit`, the rows for `createPage`. */
 export function listSettlementStops(
   {db, companyId}: CompanyScope,
-  settlement: Settlement,
+  settlement: SettlementView,
   query: SettlementStopFilter & Partial<PageQuery> = {},
 ): Promise<SettlementStop[]> {
   const {kind, dateFrom, dateTo, reversedNumber, cursor, limit} = query;
   return queryFilteredRows(
     db,
-    `WITH stops AS ${buildStops(settlement.state, '$2')}
+    `WITH stops AS ${buildStops('$2', '$3', '$4', '$5')}
      SELECT id, kind, date, shipment_id, tracking_code, recipient_name, address_text,
             box_count, weight_lb, volume_ft3,
             (SELECT number FROM routes WHERE company_id = $1 AND id = route_id) AS route_number
      FROM stops
-     WHERE ($3::text IS NULL OR kind = $3)
-       AND ($4::date IS NULL OR date >= $4)
-       AND ($5::date IS NULL OR date <= $5)
-       AND ($6::text IS NULL OR reversed_number = $6)
-       AND ($7::uuid IS NULL OR (date, tracking_code, id) > (SELECT date, tracking_code, id FROM stops WHERE id = $7))
+     WHERE ($6::text IS NULL OR kind = $6)
+       AND ($7::date IS NULL OR date >= $7)
+       AND ($8::date IS NULL OR date <= $8)
+       AND ($9::text IS NULL OR reversed_number = $9)
+       AND ($10::uuid IS NULL OR (date, tracking_code, id) > (SELECT date, tracking_code, id FROM stops WHERE id = $10))
      ORDER BY date, tracking_code, id
-     LIMIT $8::int + 1`,
+     LIMIT $11::int + 1`,
     [
       companyId,
-      settlement.id,
+      ...getStopSource(settlement),
       kind,
       dateFrom,
       dateTo,
@@ -70,15 +96,15 @@ export function listSettlementStops(
 
 export function listSettlementDays(
   {db, companyId}: CompanyScope,
-  settlement: Settlement,
+  settlement: SettlementView,
 ): Promise<SettlementDay[]> {
   return queryFilteredRows(
     db,
-    `SELECT kind, date, count(DISTINCT route_id) AS route_count, count(*) AS stop_count,
+    `SELECT kind, date, count(DISTINCT route_id) AS route_count, sum(stop_count) AS stop_count,
             sum(box_count) AS box_count, sum(weight_lb) AS weight_lb, sum(volume_ft3) AS volume_ft3
-     FROM ${buildStops(settlement.state, '$2')} AS stops
+     FROM ${buildStops('$2', '$3', '$4', '$5')} AS stops
      GROUP BY date, kind
      ORDER BY date, kind`,
-    [companyId, settlement.id],
+    [companyId, ...getStopSource(settlement)],
   );
 }

@@ -2,6 +2,7 @@ import {
   hasQuantity,
   type PartyKey,
   type SettledWork,
+  type Settlement,
   type UnsettledWork,
   type WorkEntry,
 } from '@tramo/domain';
@@ -24,6 +25,14 @@ const QUANTITY_SUMS = `
 
 const ADDRESSES =
   "json_agg(json_build_object('addressKey', address_key, 'stopCount', stop_count))";
+
+/** True for an entry that changes settled work whose proof stands. A void takes in the unsettled corrections. */
+const IS_CORRECTION = `(
+  reversed_number IS NOT NULL AND (
+    SELECT sum(stop_count) FROM work_entries other
+    WHERE company_id = $1 AND other.shipment_id = work_entries.shipment_id
+      AND other.proof_id IS NOT DISTINCT FROM work_entries.proof_id AND other.party_id = work_entries.party_id
+  ) > 0)`;
 
 type PartyDate = Pick<WorkEntry, 'partyId' | 'date'>;
 
@@ -85,7 +94,7 @@ export async function listUnsettledWork(
             ) AS is_late
      FROM work_entries
      WHERE company_id = $1 AND party_id = ANY($2) AND settlement_id IS NULL
-     GROUP BY party_id, date, route_id, reversed_number`,
+     GROUP BY party_id, date, route_id, reversed_number, ${IS_CORRECTION}`,
     [companyId, parties.map(party => party.partyId)],
   );
   return work.filter(hasQuantity);
@@ -110,24 +119,28 @@ export function listSettledWork(
   );
 }
 
-/** The equivalent of `isWorkInDraft` for a row of `work_entries` and a row of `settlements`. */
-export const WORK_IN_DRAFT_CONDITION = `(
-  work_entries.party_id = settlements.party_id AND settlement_id IS NULL AND date <= settlements.period_to
-  AND (date >= settlements.period_from OR EXISTS (
-    SELECT FROM settlements closed
-    WHERE closed.company_id = settlements.company_id AND closed.party_id = settlements.party_id
-      AND closed.state = 'closed' AND date BETWEEN closed.period_from AND closed.period_to)))`;
+/** The equivalent of `isWorkInDraft` for a row of `work_entries`. Each argument is an SQL expression. */
+export function buildWorkInDraftCondition(
+  partyId: string,
+  periodFrom: string,
+  periodTo: string,
+): string {
+  return `(
+    party_id = ${partyId} AND settlement_id IS NULL AND date <= ${periodTo}
+    AND (date >= ${periodFrom} OR EXISTS (
+      SELECT FROM settlements
+      WHERE company_id = $1 AND party_id = ${partyId} AND state = 'closed' AND date BETWEEN period_from AND period_to)))`;
+}
 
 /** Sets `settlement_id` on the entries of a draft that is closing. */
 export function updateWorkSettlement(
   {db, companyId}: CompanyScope,
-  settlementId: string,
+  {id, partyId, periodFrom, periodTo}: Settlement,
 ): Promise<void> {
   return executeStatement(
     db,
     `UPDATE work_entries SET settlement_id = $2
-     FROM settlements
-     WHERE settlements.company_id = $1 AND settlements.id = $2 AND ${WORK_IN_DRAFT_CONDITION}`,
-    [companyId, settlementId],
+     WHERE company_id = $1 AND ${buildWorkInDraftCondition('$3', '$4', '$5')}`,
+    [companyId, id, partyId, periodFrom, periodTo],
   );
 }

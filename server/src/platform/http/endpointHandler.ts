@@ -14,6 +14,7 @@ import type {
   RequestContext,
   ServerDependencies,
 } from '../context.ts';
+import {readSnapshot} from '../db/readSnapshot.ts';
 import {runCommand} from '../db/runCommand.ts';
 import {
   readBearerToken,
@@ -107,6 +108,16 @@ export function handleCommand<E extends ProtectedEndpoint>(
     runCommand(context, commandContext =>
       implementation(commandContext, request),
     ),
+  );
+}
+
+/** Like `handleEndpoint`, with the whole of `implementation` inside `readSnapshot`. */
+export function handleSnapshotRead<E extends ProtectedEndpoint>(
+  endpoint: E,
+  implementation: Implementation<RequestContext, E>,
+): EndpointHandler {
+  return handleEndpoint(endpoint, (context, request) =>
+    readSnapshot(context, snapshot => implementation(snapshot, request)),
   );
 }
 

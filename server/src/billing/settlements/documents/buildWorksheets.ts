@@ -2,7 +2,7 @@ import {
   describeLine,
   LINE_TEXT,
   type Locale,
-  type Settlement,
+  type SettlementView,
   type SettlementStop,
 } from '@tramo/domain';
 import type {Worksheet} from '../../../platform/documents/renderXlsx.ts';
@@ -11,7 +11,7 @@ import {getSignedQuantity} from './getSignedQuantity.ts';
 
 /** Amounts are number cells, so that a spreadsheet can add them. */
 export function buildSummaryWorksheet(
-  settlement: Settlement,
+  settlement: SettlementView,
   locale: Locale,
 ): Worksheet {
   const text = DOCUMENT_TEXT[locale];

@@ -4,7 +4,12 @@ const ENGLISH_TEXT = {
   title: {driver: 'Driver statement', client: 'Pre-invoice'},
   party: {driver: 'Driver', client: 'Bill to'},
   total: {driver: 'Total to pay', client: 'Total to bill'},
-  kind: {period: '', prior: 'Prior period', reversal: 'Voided'},
+  kind: {
+    period: '',
+    prior: 'Prior period',
+    correction: 'Correction',
+    reversal: 'Voided',
+  },
   draft: 'Draft',
   draftNotice: 'This is a draft. Its amounts can change until it is closed.',
   preInvoiceNotice: 'This pre-invoice is not a tax invoice.',
@@ -42,7 +47,12 @@ export const DOCUMENT_TEXT: Record<Locale, DocumentText> = {
     title: {driver: 'Estado de cuenta', client: 'Prefactura'},
     party: {driver: 'Chofer', client: 'Facturar a'},
     total: {driver: 'Total a pagar', client: 'Total a facturar'},
-    kind: {period: '', prior: 'Período anterior', reversal: 'Anulado'},
+    kind: {
+      period: '',
+      prior: 'Período anterior',
+      correction: 'Corrección',
+      reversal: 'Anulado',
+    },
     draft: 'Borrador',
     draftNotice:
       'Esto es un borrador. Sus importes pueden cambiar hasta que se cierre.',

@@ -1,8 +1,8 @@
-import {PDF_MEDIA_TYPE, type Locale, type Settlement} from '@tramo/domain';
+import {PDF_MEDIA_TYPE, type Locale, type SettlementView} from '@tramo/domain';
 import type {RequestContext} from '../../../platform/context.ts';
+import {readSnapshot} from '../../../platform/db/readSnapshot.ts';
 import {createXlsxFile} from '../../../platform/documents/createXlsxFile.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
-import {getSettlement} from '../readSettlements.ts';
 import {
   listSettlementDays,
   listSettlementStops,
@@ -11,18 +11,25 @@ import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import renderSettlementPdfTask from './renderSettlementPdf.ts';
 
-function getBaseName({partyType, number}: Settlement, locale: Locale): string {
+type SettlementReader = (context: RequestContext) => Promise<SettlementView>;
+
+function getBaseName(
+  {partyType, number}: SettlementView,
+  locale: Locale,
+): string {
   const text = DOCUMENT_TEXT[locale];
   return `${text.title[partyType]} ${number ?? text.draft}`;
 }
 
 export async function exportSettlementPdf(
   context: RequestContext,
-  settlementId: string,
+  readSettlement: SettlementReader,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const settlement = await getSettlement(context, settlementId);
-  const days = await listSettlementDays(context, settlement);
+  const {settlement, days} = await readSnapshot(context, async snapshot => {
+    const view = await readSettlement(snapshot);
+    return {settlement: view, days: await listSettlementDays(snapshot, view)};
+  });
   return {
     name: `${getBaseName(settlement, locale)}.pdf`,
     mediaType: PDF_MEDIA_TYPE,
@@ -35,11 +42,13 @@ export async function exportSettlementPdf(
 
 export async function exportSettlementXlsx(
   context: RequestContext,
-  settlementId: string,
+  readSettlement: SettlementReader,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const settlement = await getSettlement(context, settlementId);
-  const stops = await listSettlementStops(context, settlement);
+  const {settlement, stops} = await readSnapshot(context, async snapshot => {
+    const view = await readSettlement(snapshot);
+    return {settlement: view, stops: await listSettlementStops(snapshot, view)};
+  });
   return createXlsxFile(context, getBaseName(settlement, locale), [
     buildSummaryWorksheet(settlement, locale),
     buildStopWorksheet(stops, locale),

@@ -95,7 +95,7 @@ export function buildDayTable(
           formatDay(day.date),
           text.kind[day.kind],
           ...DAY_COLUMNS.map(([, key]) =>
-            // A late or a voided stop does not add or remove its whole route.
+            // A late, corrected or voided stop does not add or remove its whole route.
             key === 'routeCount' && day.kind !== 'period'
               ? ''
               : formatQuantity(getSignedQuantity(day.kind, day[key])),

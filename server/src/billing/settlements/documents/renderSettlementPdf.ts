@@ -1,4 +1,4 @@
-import type {Locale, Settlement} from '@tramo/domain';
+import type {Locale, SettlementView} from '@tramo/domain';
 import type {Column, Content} from 'pdfmake/interfaces.js';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
@@ -16,14 +16,14 @@ const PAGE_MARGIN = 44;
 const MAX_HEADING_POSITION = 0.85;
 
 interface SettlementPdfInput {
-  settlement: Settlement;
+  settlement: SettlementView;
   days: SettlementDay[];
   locale: Locale;
   country: string;
 }
 
 function buildLetterhead(
-  {companyName, partyType, number}: Settlement,
+  {companyName, partyType, number}: SettlementView,
   {text}: DocumentFormat,
 ): Content {
   return {
@@ -52,7 +52,7 @@ function buildFact(label: string, value: string, width: number): Column {
 }
 
 function buildFacts(
-  {partyType, partyName, periodFrom, periodTo, closedOn}: Settlement,
+  {partyType, partyName, periodFrom, periodTo, closedOn}: SettlementView,
   {text, formatDates}: DocumentFormat,
 ): Content {
   return {
@@ -67,7 +67,7 @@ function buildFacts(
 }
 
 function buildTotal(
-  {partyType, state, total, currency}: Settlement,
+  {partyType, state, total, currency}: SettlementView,
   {text, formatAmount}: DocumentFormat,
 ): Content {
   const notices = [

@@ -53,6 +53,9 @@ export const settlements = {
     emptyTitle: 'No rates yet',
     emptyMessage:
       'Work needs a rate before it can be settled. Rates add up: per stop plus per day, for example.',
+    gapTitle: '“{{unit}}” has no rate for {{period}}',
+    gapMessage:
+      'Work on those days goes without it. Add a rate for them, even a rate of 0.',
     deleteTitle: 'Delete this rate?',
     deleteMessage:
       'It will not apply to any unsettled work. Closed settlements do not change.',
@@ -116,6 +119,7 @@ export const settlements = {
     tab: {driver: 'Drivers', client: 'Clients', closed: 'Closed'},
     settled: 'Settled',
     overlaps: 'Overlaps',
+    withAdjustments: 'With adjustments',
     earlierWork: 'Older work',
     noParties: 'Nobody here yet',
     noClosedTitle: 'No closed settlements',
@@ -131,6 +135,7 @@ export const settlements = {
     section: {
       period: 'Lines',
       prior: 'Prior periods',
+      correction: 'Corrections',
       reversal: 'Voided proofs',
       adjustment: 'Adjustments',
     },
@@ -139,6 +144,8 @@ export const settlements = {
     noWork: 'No stops to settle in this period.',
     noStops: 'This line no longer has stops.',
     overlapHint: 'Choose dates that are not closed yet.',
+    notStartedHint: 'Choose earlier dates, or close it from {{date}} on.',
+    showEarlierWork: 'Show {{period}}',
     unrated_one: '{{count, number}} stop has no rate',
     unrated_other: '{{count, number}} stops have no rate',
     unratedHint: 'To close, every day worked needs a rate, even a rate of 0.',
@@ -150,6 +157,14 @@ export const settlements = {
       open_routes_other: '{{count, number}} routes are still open.',
       proofs_pending_review_one: '{{count, number}} proof awaits review.',
       proofs_pending_review_other: '{{count, number}} proofs await review.',
+      pickups_pending_review_one:
+        'The box count of {{count, number}} pickup awaits review. Until then, the boxes collected count.',
+      pickups_pending_review_other:
+        'The box counts of {{count, number}} pickups await review. Until then, the boxes collected count.',
+      rate_gap_one:
+        '“{{unit}}” has no rate for {{period}}, so {{count, number}} stop goes without it.',
+      rate_gap_other:
+        '“{{unit}}” has no rate for {{period}}, so {{count, number}} stops go without it.',
       period_not_ended:
         'The period has not ended. Later work joins the next settlement.',
     },
@@ -166,6 +181,16 @@ export const settlements = {
     closeTitle: 'Close this settlement?',
     closeMessage:
       '{{name}}, {{period}}. It cannot be changed or reopened afterwards.',
+    endsEarlyTitle: {
+      today: 'Closing ends the period today',
+      firstDay: 'Closing ends the period on its first day',
+    },
+    endsEarlyMessage:
+      'The days until {{date}} stay open for the next settlement.',
+    emptyTitle: 'This settlement is empty',
+    emptyMessage:
+      'It has no work and no adjustments. Closing it still uses a number and locks its dates.',
+    closeEmpty: 'Close it empty',
   },
   adjustment: {
     add: 'Add adjustment',
@@ -191,6 +216,8 @@ export const settlements = {
     settlement_closed: 'This settlement is already closed as {{number}}.',
     settlement_period_overlap:
       'Settlement {{number}} already covers part of this period.',
+    settlement_period_not_started:
+      'A period that starts after tomorrow cannot be closed yet.',
     settlement_total_changed:
       'The total has changed. Check it before you close.',
     settlement_has_unrated_work: 'Some stops have no rate on their date.',

@@ -55,6 +55,9 @@ export const settlements: typeof en.settlements = {
     emptyTitle: 'Aún no hay tarifas',
     emptyMessage:
       'El trabajo necesita una tarifa para liquidarse. Las tarifas se suman: por parada más por día, por ejemplo.',
+    gapTitle: 'Falta la tarifa “{{unit}}” ({{period}})',
+    gapMessage:
+      'El trabajo de esos días queda sin ella. Añade una tarifa para esas fechas, aunque sea de 0.',
     deleteTitle: '¿Eliminar esta tarifa?',
     deleteMessage:
       'No se aplicará a ningún trabajo sin liquidar. Las liquidaciones cerradas no cambian.',
@@ -121,6 +124,7 @@ export const settlements: typeof en.settlements = {
     tab: {driver: 'Choferes', client: 'Clientes', closed: 'Cerradas'},
     settled: 'Liquidado',
     overlaps: 'Se solapa',
+    withAdjustments: 'Con ajustes',
     earlierWork: 'Atrasado',
     noParties: 'Aún no hay nadie',
     noClosedTitle: 'No hay liquidaciones cerradas',
@@ -136,6 +140,7 @@ export const settlements: typeof en.settlements = {
     section: {
       period: 'Conceptos',
       prior: 'Períodos anteriores',
+      correction: 'Correcciones',
       reversal: 'Pruebas anuladas',
       adjustment: 'Ajustes',
     },
@@ -144,6 +149,8 @@ export const settlements: typeof en.settlements = {
     noWork: 'No hay paradas por liquidar en este período.',
     noStops: 'Este concepto ya no tiene paradas.',
     overlapHint: 'Elige fechas que aún no estén cerradas.',
+    notStartedHint: 'Elige fechas anteriores o ciérralo a partir del {{date}}.',
+    showEarlierWork: 'Ver {{period}}',
     unrated_one: '{{count, number}} parada no tiene tarifa',
     unrated_other: '{{count, number}} paradas no tienen tarifa',
     unratedHint:
@@ -157,6 +164,14 @@ export const settlements: typeof en.settlements = {
       proofs_pending_review_one: '{{count, number}} prueba espera revisión.',
       proofs_pending_review_other:
         '{{count, number}} pruebas esperan revisión.',
+      pickups_pending_review_one:
+        'Las cajas de {{count, number}} recogida esperan revisión. Mientras tanto, cuentan las que se recogieron.',
+      pickups_pending_review_other:
+        'Las cajas de {{count, number}} recogidas esperan revisión. Mientras tanto, cuentan las que se recogieron.',
+      rate_gap_one:
+        'Falta la tarifa “{{unit}}” ({{period}}): {{count, number}} parada queda sin ella.',
+      rate_gap_other:
+        'Falta la tarifa “{{unit}}” ({{period}}): {{count, number}} paradas quedan sin ella.',
       period_not_ended:
         'El período no ha terminado. El trabajo posterior irá a la próxima liquidación.',
     },
@@ -170,6 +185,16 @@ export const settlements: typeof en.settlements = {
     closeTitle: '¿Cerrar esta liquidación?',
     closeMessage:
       '{{name}}, {{period}}. Después no se podrá cambiar ni reabrir.',
+    endsEarlyTitle: {
+      today: 'Al cerrar, el período termina hoy',
+      firstDay: 'Al cerrar, el período termina en su primer día',
+    },
+    endsEarlyMessage:
+      'Los días hasta el {{date}} quedan abiertos para la próxima liquidación.',
+    emptyTitle: 'Esta liquidación está vacía',
+    emptyMessage:
+      'No tiene trabajo ni ajustes. Aun así, al cerrarla usa un número y bloquea sus fechas.',
+    closeEmpty: 'Cerrarla vacía',
   },
   adjustment: {
     add: 'Añadir ajuste',
@@ -195,6 +220,8 @@ export const settlements: typeof en.settlements = {
     settlement_closed: 'Esta liquidación ya se cerró con el número {{number}}.',
     settlement_period_overlap:
       'La liquidación {{number}} ya cubre parte de este período.',
+    settlement_period_not_started:
+      'Un período que empieza después de mañana aún no se puede cerrar.',
     settlement_total_changed: 'El total cambió. Revísalo antes de cerrar.',
     settlement_has_unrated_work:
       'Algunas paradas no tienen tarifa en su fecha.',

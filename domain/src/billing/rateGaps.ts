@@ -1,0 +1,51 @@
+import {z} from 'zod';
+import {dateSchema} from '../common/schemas.ts';
+import {addDays} from './period.ts';
+import {RATE_UNITS, type Rate, type RateUnit} from './rate.ts';
+
+/** The dates, both inclusive, that lie between two versions of a unit's rate. */
+export const rateGapSchema = z.object({
+  unit: z.enum(RATE_UNITS),
+  dateFrom: dateSchema,
+  dateTo: dateSchema,
+});
+export type RateGap = z.output<typeof rateGapSchema>;
+
+function listVersions(rates: Rate[], unit: RateUnit): Rate[] {
+  return rates
+    .filter(rate => rate.unit === unit)
+    .sort((first, second) =>
+      (first.effectiveFrom ?? '').localeCompare(second.effectiveFrom ?? ''),
+    );
+}
+
+/** `rates` are those of one party. */
+export function listRateGaps(rates: Rate[]): RateGap[] {
+  return RATE_UNITS.flatMap(unit =>
+    listVersions(rates, unit).flatMap(({effectiveTo}, index, versions) => {
+      const nextStart = versions[index + 1]?.effectiveFrom;
+      return effectiveTo && nextStart
+        ? {
+            unit,
+            dateFrom: addDays(effectiveTo, 1),
+            dateTo: addDays(nextStart, -1),
+          }
+        : [];
+    }),
+  ).filter(({dateFrom, dateTo}) => dateFrom <= dateTo);
+}
+
+/** Returns the dates with which a new rate of `unit` leaves no gap, or null when no version of it ends. */
+export function getGaplessRateDates(
+  rates: Rate[],
+  unit: RateUnit,
+): Pick<Rate, 'effectiveFrom' | 'effectiveTo'> | null {
+  const lastDate = listVersions(rates, unit).at(-1)?.effectiveTo;
+  if (lastDate) {
+    return {effectiveFrom: addDays(lastDate, 1), effectiveTo: null};
+  }
+  const gap = listRateGaps(rates)
+    .filter(other => other.unit === unit)
+    .at(-1);
+  return gap ? {effectiveFrom: gap.dateFrom, effectiveTo: gap.dateTo} : null;
+}
