@@ -15,14 +15,14 @@ export const fieldChangeSchema = z.object({
 });
 export type FieldChange = z.output<typeof fieldChangeSchema>;
 
-export function listFieldChanges<Field extends EditableShipmentField>(
-  fields: Field[],
-  oldValues: Pick<Shipment, Field>,
-  newValues: Pick<Shipment, Field>,
+export function listFieldChanges(
+  fields: EditableShipmentField[],
+  oldShipment: Shipment,
+  newShipment: Shipment,
 ): FieldChange[] {
   return fields.map(field => ({
     field,
-    oldValue: oldValues[field],
-    newValue: newValues[field],
+    oldValue: oldShipment[field],
+    newValue: newShipment[field],
   }));
 }

@@ -1,4 +1,9 @@
-import {dashboardEndpoints, proofEndpoints} from '@tramo/domain';
+import {read, utils} from '@e965/xlsx';
+import {
+  dashboardEndpoints,
+  proofEndpoints,
+  shipmentEndpoints,
+} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -51,6 +56,19 @@ test('a delivery does not count in the Dashboard of the day of its upload', asyn
   );
 
   expect(shipmentCounts.delivered).toBe(0);
+});
+
+test("the export gives a delivery its proof's local time", async ({
+  server,
+  company,
+}) => {
+  await uploadAfterMidnight(server, company);
+
+  const bytes = await company.dispatcher.request(shipmentEndpoints.export);
+
+  expect(utils.sheet_to_json(read(bytes).Sheets.Shipments)).toMatchObject([
+    {State: 'Delivered', 'State since': '2026-03-10 23:50'},
+  ]);
 });
 
 test('a proof dated before its dispatch occurred at the dispatch', async ({

@@ -4,6 +4,7 @@ import {
   collectBoxes,
   getRouteHolder,
   listChangedFields,
+  listFieldChanges,
   requireRecord,
   type PickupCorrection,
   type ShipmentWithBoxes,
@@ -64,7 +65,14 @@ export async function correctPickup(
   await updateBoxReview(context, shipmentId, false);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'pickup_corrected',
-    details: correction,
+    details: {
+      ...correction,
+      changes: listFieldChanges(
+        listChangedFields(shipment, correction),
+        shipment,
+        {...shipment, ...correction},
+      ),
+    },
   });
   await receiveCompletePickup(context, shipmentId);
   return getShipment(context, shipmentId);

@@ -13,13 +13,13 @@ import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
 import {getInstruction} from '../../settings/instructions/instructionQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
-import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
+import {appendEditEvent} from './appendEditEvent.ts';
 
 type LocatedChanges = ShipmentChanges & Partial<ShipmentLocation>;
 
@@ -64,10 +64,7 @@ export async function editShipment(
   const editedShipment = {...shipment, ...changes};
   assertWindowIsOrdered(editedShipment);
   await updateShipment(context, editedShipment);
-  await appendShipmentEvents(context, [shipmentId], {
-    type: 'edited',
-    details: {fields: changedFields.join(',')},
-  });
+  await appendEditEvent(context, shipment, changedFields);
   if (changedFields.includes('boxCount')) {
     await changeBoxCount(
       context,

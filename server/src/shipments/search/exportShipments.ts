@@ -8,10 +8,15 @@ import type {RequestContext} from '../../platform/context.ts';
 import {createXlsxFile} from '../../platform/documents/createXlsxFile.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
 import {listShipments} from './listShipments.ts';
+import {listStateTimes} from './searchQueries.ts';
 
 const MAX_EXPORT_ROW_COUNT = 20_000;
 
 const WORKSHEET_NAMES: Record<Locale, string> = {en: 'Shipments', es: 'Envíos'};
+const STATE_TIME_HEADERS: Record<Locale, string> = {
+  en: 'State since',
+  es: 'Estado desde',
+};
 
 export async function exportShipments(
   context: RequestContext,
@@ -33,6 +38,10 @@ export async function exportShipments(
   const {shipmentField, shipmentType, shipmentState} =
     SHIPMENT_VOCABULARY[locale];
   const fields = Object.keys(shipmentField) as (keyof typeof shipmentField)[];
+  const stateTimes = await listStateTimes(
+    context,
+    items.map(shipment => shipment.id),
+  );
   const rows = items.map(shipment => {
     const cells = {
       ...shipment,
@@ -40,12 +49,18 @@ export async function exportShipments(
       state: shipmentState[shipment.state],
       collectAmount: shipment.collectAmount && Number(shipment.collectAmount),
     };
-    return fields.map(field => cells[field]);
+    return [
+      ...fields.map(field => cells[field]),
+      stateTimes.get(shipment.id) ?? null,
+    ];
   });
   return createXlsxFile(context, `shipments-${context.company.today}`, [
     {
       name: WORKSHEET_NAMES[locale],
-      rows: [Object.values(shipmentField), ...rows],
+      rows: [
+        [...Object.values(shipmentField), STATE_TIME_HEADERS[locale]],
+        ...rows,
+      ],
     },
   ]);
 }

@@ -10,7 +10,12 @@ function findDecidingProof({
 }: ShipmentDetail): Proof | undefined {
   if (state === 'failed' || state === 'returned') {
     return proofs
-      .filter(proof => proof.kind === 'failed' && proof.routeId === route?.id)
+      .filter(
+        proof =>
+          proof.kind === 'failed' &&
+          proof.status === 'applied' &&
+          proof.routeId === route?.id,
+      )
       .at(-1);
   }
   return proofs.find(isAppliedSuccess);
@@ -42,9 +47,10 @@ export function buildStatusText(
 ): string {
   const proof = findDecidingProof(shipment);
   const time =
-    proof?.at ??
-    shipment.events.filter(event => event.type === shipment.state).at(-1)?.at ??
-    shipment.events.at(-1)?.at;
+    proof?.occurredAt ??
+    shipment.events.filter(event => event.type === shipment.state).at(-1)
+      ?.occurredAt ??
+    shipment.events.at(-1)?.occurredAt;
 
   return [
     `${shipment.trackingCode}: ${t(`shipmentEvent.${shipment.state}`)}`,

@@ -1,28 +1,12 @@
-import {editableShipmentSchema, type ShipmentEvent} from '@tramo/domain';
+import type {ShipmentEvent} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import {joinDetails} from '@/shared/lib/joinDetails';
-
-function describeEditedFields(t: TFunction, fieldNames: string): string {
-  return editableShipmentSchema
-    .keyof()
-    .options.filter(field => fieldNames.split(',').includes(field))
-    .map(field =>
-      t(
-        field === 'instructionId'
-          ? 'records.instruction.label'
-          : `shipmentField.${field}`,
-      ),
-    )
-    .join(', ');
-}
 
 function describeDetails(
   t: TFunction,
   {type, details}: ShipmentEvent,
 ): string | undefined {
   switch (type) {
-    case 'edited':
-      return describeEditedFields(t, details.fields);
     case 'zone_changed':
       return details.zoneName ?? t('shipment.noZone');
     case 'box_received':

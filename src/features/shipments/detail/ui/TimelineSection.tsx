@@ -1,4 +1,5 @@
 import type {ShipmentEvent} from '@tramo/domain';
+import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -11,6 +12,14 @@ import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import {describeEvent} from '../model/describeEvent';
+import {useChangeDescriber} from '../model/useChangeDescriber';
+
+/** A shorter delay is an ordinary upload. */
+const LATE_UPLOAD_MINUTES = 5;
+
+function isRecordedLate({at, occurredAt}: ShipmentEvent): boolean {
+  return dayjs(at).diff(occurredAt, 'minute') >= LATE_UPLOAD_MINUTES;
+}
 
 export function TimelineSection({
   events,
@@ -20,6 +29,7 @@ export function TimelineSection({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDateTime} = useFormatters();
+  const describeChanges = useChangeDescriber();
 
   return (
     <Section title={t('shipmentDetail.timeline')}>
@@ -40,12 +50,22 @@ export function TimelineSection({
                   {t(`shipmentEvent.${event.type}`)}
                 </AppText>
                 <AppText size="small" color="muted" align="right">
-                  {formatDateTime(event.at)}
+                  {formatDateTime(event.occurredAt)}
                 </AppText>
               </Row>
+              {describeChanges(event).map(change => (
+                <AppText key={change} size="small">
+                  {change}
+                </AppText>
+              ))}
               <AppText size="small" color="muted">
                 {describeEvent(t, event)}
               </AppText>
+              {isRecordedLate(event) && (
+                <AppText size="small" color="muted">
+                  {t('timeline.recordedAt', {time: formatDateTime(event.at)})}
+                </AppText>
+              )}
             </Column>
           </Row>
         ))}

@@ -26,6 +26,11 @@ export const proofs = {
     noPosition: 'No GPS position',
     noDestination: 'The address has no location to compare with',
   },
+  timeline: {
+    change: '{{field}}: from “{{oldValue}}” to “{{newValue}}”',
+    emptyValue: '—',
+    recordedAt: 'Recorded {{time}}',
+  },
   voidProof: {
     action: 'Void proof',
     title: 'Void this proof?',

@@ -28,6 +28,11 @@ export const proofs: typeof en.proofs = {
     noPosition: 'Sin ubicación GPS',
     noDestination: 'La dirección no tiene ubicación para comparar',
   },
+  timeline: {
+    change: '{{field}}: de “{{oldValue}}” a “{{newValue}}”',
+    emptyValue: '—',
+    recordedAt: 'Registrado: {{time}}',
+  },
   voidProof: {
     action: 'Anular prueba',
     title: '¿Anular esta prueba?',

@@ -1,0 +1,64 @@
+import {
+  editableShipmentSchema,
+  type EditableShipmentField,
+  type FieldChange,
+  type ShipmentEvent,
+} from '@tramo/domain';
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+
+/** Returns a function that gives one line for each field that an event changed. */
+export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
+  const {t} = useTranslation();
+  const {formatNumber, formatShortDate, formatTimeOfDay} = useFormatters();
+
+  function getFieldLabel(field: EditableShipmentField): string {
+    return t(
+      field === 'instructionId'
+        ? 'records.instruction.label'
+        : `shipmentField.${field}`,
+    );
+  }
+
+  function formatValue(
+    field: EditableShipmentField,
+    value: FieldChange['oldValue'],
+  ): string {
+    if (typeof value === 'number') {
+      return formatNumber(value);
+    }
+    if (!value) {
+      return t('timeline.emptyValue');
+    }
+    switch (field) {
+      case 'serviceDate':
+        return formatShortDate(value);
+      case 'windowStart':
+      case 'windowEnd':
+        return formatTimeOfDay(value);
+      default:
+        return value;
+    }
+  }
+
+  function describeChange({field, oldValue, newValue}: FieldChange): string {
+    return t('timeline.change', {
+      field: getFieldLabel(field),
+      oldValue: formatValue(field, oldValue),
+      newValue: formatValue(field, newValue),
+    });
+  }
+
+  return ({type, details}) => {
+    if (type === 'edited' && !details.changes) {
+      // Version 1.0.0 kept only the names of the fields.
+      return editableShipmentSchema
+        .keyof()
+        .options.filter(field => details.fields.split(',').includes(field))
+        .map(getFieldLabel);
+    }
+    return 'changes' in details
+      ? (details.changes ?? []).map(describeChange)
+      : [];
+  };
+}
