@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
-import {useState} from 'react';
-import {isTransientError} from '@/shared/api/ApiError';
+import {useEffect, useState} from 'react';
+import {ApiError, isTransientError} from '@/shared/api/ApiError';
 import type {SoundName} from '@/shared/device/system';
 import {useDevice} from '@/shared/services/AppServices';
 import {useScanFeedback} from './useScanFeedback';
+import {useScanStorage} from './useScanStorage';
 
 const MAX_RECENT_SCAN_COUNT = 20;
 
@@ -23,6 +24,8 @@ export interface Scan<Result> extends ScanRequest {
 }
 
 interface ScanQueueOptions<Result> {
+  /** Names what the scans are for, such as one route's load audit. */
+  storageKey: string;
   sendScan: (request: ScanRequest) => Promise<Result>;
   getSoundName: (result: Result) => SoundName;
 }
@@ -32,19 +35,26 @@ export interface ScanQueue<Result> {
   recentScans: Scan<Result>[];
   /** The last scan, or the recent scan that the user selected since. */
   selectedScan: Scan<Result> | undefined;
-  /** Scans that the server did not answer, oldest first. They stay until they are retried. */
+  /** Scans that the server did not answer, oldest first. They stay until they are sent or discarded. */
   unsentScans: ScanRequest[];
   pendingScanCount: number;
   submitCode: (code: string, confirmed?: boolean) => void;
   retryUnsentScans: () => void;
+  discardUnsentScans: () => void;
   /** Lists a result that another request produced, as if `code` had been scanned. */
   addResult: (code: string, result: Result) => void;
   selectScan: (scanId: string | null) => void;
   removeScans: (predicate: (scan: Scan<Result>) => boolean) => void;
 }
 
+/** A scan that an expired session refused can be sent after the next sign-in. */
+function canRetryScan(error: unknown): boolean {
+  return isTransientError(error) || (error instanceof ApiError && error.status === 401);
+}
+
 /** Sends scans in order without blocking the next one, and plays each outcome's sound. */
 export function useScanQueue<Result>({
+  storageKey,
   sendScan,
   getSoundName,
 }: ScanQueueOptions<Result>): ScanQueue<Result> {
@@ -55,6 +65,13 @@ export function useScanQueue<Result>({
   const [unsentScans, setUnsentScans] = useState<ScanRequest[]>([]);
   const [selectedScanId, setSelectedScanId] = useState<string | null>(null);
   const [pendingScanCount, setPendingScanCount] = useState(0);
+  const scanStorage = useScanStorage<ScanRequest>(storageKey);
+
+  useEffect(() => {
+    void scanStorage
+      .listScans()
+      .then(storedScans => setUnsentScans(requests => [...storedScans, ...requests]));
+  }, [scanStorage]);
 
   function createRequest(code: string, confirmed = false): ScanRequest {
     return {
@@ -79,26 +96,27 @@ export function useScanQueue<Result>({
 
   async function processScan(request: ScanRequest): Promise<void> {
     setPendingScanCount(count => count + 1);
-    try {
-      addRecentScan({
-        ...request,
-        result: await enqueueTask(() => sendScan(request)),
-      });
-    } catch (error) {
-      if (isTransientError(error)) {
-        addUnsentScan(request);
-      } else {
-        addRecentScan({...request, error});
-      }
+    const [scan] = await Promise.all([
+      enqueueTask(() => sendScan(request)).then(
+        (result): Scan<Result> => ({...request, result}),
+        (error: unknown): Scan<Result> => ({...request, error}),
+      ),
+      scanStorage.saveScan(request),
+    ]);
+    if (canRetryScan(scan.error)) {
+      addUnsentScan(request);
+    } else {
+      addRecentScan(scan);
+      void scanStorage.removeScan(request);
     }
     setPendingScanCount(count => count - 1);
   }
 
-  function retryUnsentScans(): void {
+  function takeUnsentScans(): ScanRequest[] {
     setUnsentScans(requests =>
       requests.filter(request => !unsentScans.includes(request)),
     );
-    unsentScans.forEach(request => void processScan(request));
+    return unsentScans;
   }
 
   return {
@@ -108,7 +126,8 @@ export function useScanQueue<Result>({
     pendingScanCount,
     submitCode: (code, confirmed) =>
       void processScan(createRequest(code, confirmed)),
-    retryUnsentScans,
+    retryUnsentScans: () => takeUnsentScans().forEach(request => void processScan(request)),
+    discardUnsentScans: () => takeUnsentScans().forEach(request => void scanStorage.removeScan(request)),
     addResult: (code, result) =>
       addRecentScan({...createRequest(code), result}),
     selectScan: setSelectedScanId,

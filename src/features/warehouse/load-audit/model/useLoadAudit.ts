@@ -59,6 +59,7 @@ export function useLoadAudit(routeId: string): LoadAuditModel {
   }
 
   const scanQueue = useScanQueue({
+    storageKey: `load-audit:${routeId}`,
     sendScan,
     getSoundName: ({outcome}) =>
       outcome === 'loaded' ? 'accepted' : 'repeated',

@@ -85,6 +85,7 @@ export function useReceiving(
   }
 
   const scanQueue = useScanQueue({
+    storageKey: 'receiving',
     sendScan,
     getSoundName: ({outcome}) => OUTCOME_SOUNDS[outcome],
   });

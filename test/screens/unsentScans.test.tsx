@@ -1,0 +1,63 @@
+import {screen} from '@testing-library/react-native';
+import {createDraftRoute, createShipment} from '../support/builders';
+import {createTestDevice, interceptRequests, renderAppAs} from '../support/renderApp';
+import {realServer} from '../support/screenServers';
+import {createTestCompany} from '../support/testCompany';
+
+const UNSENT_NOTICE = '1 scan did not reach the server';
+
+/** Returns a copy of `device` whose scans get `getResponse()` instead of the server's answer. */
+function blockScans(device, getResponse = () => Promise.reject(new Error('No connection'))) {
+  return interceptRequests(device, ({url}, sendRequest) =>
+    url.endsWith('scans') ? getResponse() : sendRequest(),
+  );
+}
+
+async function openReceiving(company, device) {
+  const app = await renderAppAs(company.dispatcher, device);
+  await app.openMenuItem('Receiving');
+  return app;
+}
+
+test('a scan that awaited its response at a restart can be sent afterwards', async () => {
+  const company = await createTestCompany(realServer);
+  await createShipment(company, {trackingCode: 'A1'});
+  const device = createTestDevice();
+  const app = await openReceiving(company, blockScans(device, () => new Promise(() => {})));
+  await app.scanCode('A1');
+  await screen.findByText('Sending 1 scan');
+  app.stopApp();
+  const restartedApp = await openReceiving(company, device);
+
+  await restartedApp.pressButton('Retry');
+
+  expect(await screen.findByText('Box received')).toBeOnTheScreen();
+  expect(await device.storage.listKeys('unsent-scans')).toEqual([]);
+});
+
+test('a discarded scan leaves the phone', async () => {
+  const company = await createTestCompany(realServer);
+  const app = await openReceiving(company, blockScans(createTestDevice()));
+  await app.scanCode('A1');
+  await app.pressButton('Discard');
+  await screen.findByText(/^Discard this scan/);
+
+  await app.pressButton('Discard');
+
+  expect(screen.queryByText('A1')).toBeNull();
+  expect(await app.device.storage.listKeys('unsent-scans')).toEqual([]);
+});
+
+test('Load audit keeps an unsent scan after Back', async () => {
+  const company = await createTestCompany(realServer);
+  await createDraftRoute(company, {shipments: [{trackingCode: 'A1'}]});
+  const app = await renderAppAs(company.driver, blockScans(createTestDevice()));
+  await app.pressButton('Load audit');
+  await app.scanCode('A1');
+  await screen.findByText(UNSENT_NOTICE);
+
+  await app.pressButton('Back');
+  await app.pressButton('Load audit');
+
+  expect(await screen.findByText(UNSENT_NOTICE)).toBeOnTheScreen();
+});
