@@ -1,13 +1,20 @@
 import {screen} from '@testing-library/react-native';
 import {createDraftRoute, createShipment} from '../support/builders';
-import {createTestDevice, interceptRequests, renderAppAs} from '../support/renderApp';
+import {
+  createTestDevice,
+  interceptRequests,
+  renderAppAs,
+} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
 const UNSENT_NOTICE = '1 scan did not reach the server';
 
 /** Returns a copy of `device` whose scans get `getResponse()` instead of the server's answer. */
-function blockScans(device, getResponse = () => Promise.reject(new Error('No connection'))) {
+function blockScans(
+  device,
+  getResponse = () => Promise.reject(new Error('No connection')),
+) {
   return interceptRequests(device, ({url}, sendRequest) =>
     url.endsWith('scans') ? getResponse() : sendRequest(),
   );
@@ -23,7 +30,10 @@ test('a scan that awaited its response at a restart can be sent afterwards', asy
   const company = await createTestCompany(realServer);
   await createShipment(company, {trackingCode: 'A1'});
   const device = createTestDevice();
-  const app = await openReceiving(company, blockScans(device, () => new Promise(() => {})));
+  const app = await openReceiving(
+    company,
+    blockScans(device, () => new Promise(() => {})),
+  );
   await app.scanCode('A1');
   await screen.findByText('Sending 1 scan');
   app.stopApp();

@@ -5,6 +5,7 @@ import {
   type Shipment,
 } from '@tramo/domain';
 import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
+import {getPrintableText} from '../../platform/documents/pdfFonts.ts';
 import {renderPdf} from '../../platform/documents/renderPdf.ts';
 import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
 import {drawCode128, drawQrCode} from './drawBarcodes.ts';
@@ -82,7 +83,9 @@ function buildZoneSection(
   text: LabelText,
   fontSizes: {max: number; min: number},
 ): Content {
-  const title = type === 'pickup' ? text.pickup : (zoneName ?? text.noZone);
+  const title = getPrintableText(
+    type === 'pickup' ? text.pickup : (zoneName ?? text.noZone),
+  );
   const oneLineFontSize = Math.min(
     fontSizes.max,
     CONTENT_WIDTH / (title.length * CAPITAL_WIDTH_RATIO),
@@ -136,15 +139,19 @@ function buildRecipientSection({
   addressText,
   postalCode,
 }: Shipment): Content {
-  const address = addressText.includes(postalCode)
-    ? addressText
-    : `${addressText} ${postalCode}`;
+  // Transliteration lengthens a text, so it precedes the choice of a font size.
+  const name = getPrintableText(recipientName);
+  const address = getPrintableText(
+    addressText.includes(postalCode)
+      ? addressText
+      : `${addressText} ${postalCode}`,
+  );
   return {
     marginTop: 6,
     stack: [
-      recipientName.length > 20
-        ? buildClippedText(recipientName, 2, {fontSize: 13})
-        : buildClippedText(recipientName, 1, {fontSize: 19}),
+      name.length > 20
+        ? buildClippedText(name, 2, {fontSize: 13})
+        : buildClippedText(name, 1, {fontSize: 19}),
       address.length > 90
         ? buildClippedText(address, 7, {fontSize: 9.5})
         : buildClippedText(address, 4, {fontSize: 16}),

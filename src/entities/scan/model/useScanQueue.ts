@@ -49,7 +49,10 @@ export interface ScanQueue<Result> {
 
 /** A scan that an expired session refused can be sent after the next sign-in. */
 function canRetryScan(error: unknown): boolean {
-  return isTransientError(error) || (error instanceof ApiError && error.status === 401);
+  return (
+    isTransientError(error) ||
+    (error instanceof ApiError && error.status === 401)
+  );
 }
 
 /** Sends scans in order without blocking the next one, and plays each outcome's sound. */
@@ -70,7 +73,9 @@ export function useScanQueue<Result>({
   useEffect(() => {
     void scanStorage
       .listScans()
-      .then(storedScans => setUnsentScans(requests => [...storedScans, ...requests]));
+      .then(storedScans =>
+        setUnsentScans(requests => [...storedScans, ...requests]),
+      );
   }, [scanStorage]);
 
   function createRequest(code: string, confirmed = false): ScanRequest {
@@ -126,8 +131,12 @@ export function useScanQueue<Result>({
     pendingScanCount,
     submitCode: (code, confirmed) =>
       void processScan(createRequest(code, confirmed)),
-    retryUnsentScans: () => takeUnsentScans().forEach(request => void processScan(request)),
-    discardUnsentScans: () => takeUnsentScans().forEach(request => void scanStorage.removeScan(request)),
+    retryUnsentScans: () =>
+      takeUnsentScans().forEach(request => void processScan(request)),
+    discardUnsentScans: () =>
+      takeUnsentScans().forEach(
+        request => void scanStorage.removeScan(request),
+      ),
     addResult: (code, result) =>
       addRecentScan({...createRequest(code), result}),
     selectScan: setSelectedScanId,

@@ -29,17 +29,27 @@ function createScanStorage<Scan extends StoredScan>(
       return values
         .filter(json => json !== null)
         .map(json => JSON.parse(json) as Scan)
-        .sort((first, second) => first.scannedAt.localeCompare(second.scannedAt));
+        .sort((first, second) =>
+          first.scannedAt.localeCompare(second.scannedAt),
+        );
     },
     saveScan: scan =>
-      storage.setItem(keyPrefix + scan.id, JSON.stringify(scan)).catch(ignoreStorageError),
-    removeScan: scan => storage.removeItem(keyPrefix + scan.id).catch(ignoreStorageError),
+      storage
+        .setItem(keyPrefix + scan.id, JSON.stringify(scan))
+        .catch(ignoreStorageError),
+    removeScan: scan =>
+      storage.removeItem(keyPrefix + scan.id).catch(ignoreStorageError),
   };
 }
 
 /** Holds the user's unanswered scans, each under its own key, so that they outlast their screen and a restart. */
-export function useScanStorage<Scan extends StoredScan>(storageKey: string): ScanStorage<Scan> {
+export function useScanStorage<Scan extends StoredScan>(
+  storageKey: string,
+): ScanStorage<Scan> {
   const {storage} = useDevice();
   const keyPrefix = `unsent-scans/${useSession().user.id}/${storageKey}/`;
-  return useMemo(() => createScanStorage(storage, keyPrefix), [storage, keyPrefix]);
+  return useMemo(
+    () => createScanStorage(storage, keyPrefix),
+    [storage, keyPrefix],
+  );
 }

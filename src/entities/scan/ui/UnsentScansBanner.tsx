@@ -18,16 +18,33 @@ export function UnsentScansBanner<Result>({
     <Banner
       tone="danger"
       icon="cloud-alert-outline"
-      title={t(question.isOpen ? 'scan.discardQuestion' : 'scan.unsent', {count: unsentScans.length})}
+      title={t(question.isOpen ? 'scan.discardQuestion' : 'scan.unsent', {
+        count: unsentScans.length,
+      })}
       message={unsentScans.map(scan => scan.code).join(', ')}>
       {question.isOpen ? (
         <Row>
-          <Button fill variant="outline" label={t('scan.keep')} onPress={question.close} />
-          <Button fill variant="danger" label={t('scan.discard')} onPress={discardUnsentScans} />
+          <Button
+            fill
+            variant="outline"
+            label={t('scan.keep')}
+            onPress={question.close}
+          />
+          <Button
+            fill
+            variant="danger"
+            label={t('scan.discard')}
+            onPress={discardUnsentScans}
+          />
         </Row>
       ) : (
         <Row>
-          <Button fill variant="outline" label={t('scan.discard')} onPress={question.open} />
+          <Button
+            fill
+            variant="outline"
+            label={t('scan.discard')}
+            onPress={question.open}
+          />
           <Button fill label={t('common.retry')} onPress={retryUnsentScans} />
         </Row>
       )}

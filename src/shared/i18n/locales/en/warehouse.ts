@@ -23,7 +23,8 @@ export const warehouse = {
     discard: 'Discard',
     keep: 'Keep',
     discardQuestion_one: 'Discard this scan? Its box must be scanned again.',
-    discardQuestion_other: 'Discard {{count, number}} scans? Their boxes must be scanned again.',
+    discardQuestion_other:
+      'Discard {{count, number}} scans? Their boxes must be scanned again.',
     missing_one: '{{count, number}} missing',
     missing_other: '{{count, number}} missing',
     complete: 'Complete',

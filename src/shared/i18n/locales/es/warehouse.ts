@@ -24,8 +24,10 @@ export const warehouse: typeof en.warehouse = {
     unsent_other: '{{count, number}} escaneos no llegaron al servidor',
     discard: 'Descartar',
     keep: 'Conservar',
-    discardQuestion_one: '¿Descartar este escaneo? Habrá que escanear su caja otra vez.',
-    discardQuestion_other: '¿Descartar {{count, number}} escaneos? Habrá que escanear sus cajas otra vez.',
+    discardQuestion_one:
+      '¿Descartar este escaneo? Habrá que escanear su caja otra vez.',
+    discardQuestion_other:
+      '¿Descartar {{count, number}} escaneos? Habrá que escanear sus cajas otra vez.',
     missing_one: 'Falta {{count, number}}',
     missing_other: 'Faltan {{count, number}}',
     complete: 'Completo',
