@@ -4,6 +4,7 @@ export * from './common/index.ts';
 export * from './errors/index.ts';
 export * from './imports/index.ts';
 export * from './live/index.ts';
+export * from './notifications/index.ts';
 export * from './proofs/index.ts';
 export * from './reports/index.ts';
 export * from './review/index.ts';

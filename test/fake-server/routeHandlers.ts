@@ -9,9 +9,9 @@ import {
   assertTransferTarget,
   assertUserCanDrive,
   getAccessScope,
+  getDrivingDate,
   getPendingStops,
   getShipmentsToReturn,
-  getTransferDate,
   groupBy,
   locationEndpoints,
   omitReceivedPickups,
@@ -113,7 +113,7 @@ function transferStops(
     insertRoute(store, {
       driverId,
       type: source.type,
-      date: getTransferDate(source, store.company.today),
+      date: getDrivingDate(source, store.company.today),
       state: 'dispatched',
     });
   for (const {id, shipmentId, seq, proofRules} of stops) {
@@ -177,6 +177,7 @@ export const routeHandlers = [
       items: listRoutes(store).filter(
         route => route.driverId === user.id && route.state !== 'closed',
       ),
+      notifications: [],
     }),
   ],
   [routeEndpoints.create, createRoute],

@@ -35,6 +35,8 @@ export function buildRoute(store, routeId) {
     ...route,
     stops,
     driverName: driver.name,
+    driverPhone: driver.phone,
+    unseenNotificationCount: 0,
     zoneName: shipments.find(shipment => shipment.zoneName)?.zoneName ?? null,
     endPoint: driver.returnPoint ?? store.company.homeDepot,
     stopCount: shipments.length,

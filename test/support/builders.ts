@@ -2,6 +2,7 @@
 
 export * from './builders/files.ts';
 export * from './builders/imports.ts';
+export * from './builders/notifications.ts';
 export * from './builders/proofs.ts';
 export * from './builders/routes.ts';
 export * from './builders/settings.ts';

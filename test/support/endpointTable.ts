@@ -184,6 +184,8 @@ const ROWS = [
     },
   ],
   ['POST /routes/{route}/close', OFFICE],
+  ['GET /routes/{route}/notifications', OFFICE],
+  ['POST /notifications/{notification}/acknowledge', DRIVER],
 
   [
     'POST /media',
@@ -222,6 +224,11 @@ const ROWS = [
     'POST /shipments/{pickup}/correct-pickup',
     MANAGERS,
     {boxCount: 1, weightLb: 1, volumeFt3: 1},
+  ],
+  [
+    'POST /shipments/{shipment}/reschedule',
+    OFFICE,
+    {serviceDate: '2099-01-01'},
   ],
   ['POST /shipments/{shipment}/cancel', OFFICE, {reason: 'lost'}],
 

@@ -2,6 +2,7 @@ export * from './dispatchDate.ts';
 export * from './locationCorrection.ts';
 export * from './ordering/optimizeRoute.ts';
 export * from './parseCoordinates.ts';
+export * from './rescheduling.ts';
 export * from './route.ts';
 export * from './routeBoard.ts';
 export * from './routeClosing.ts';

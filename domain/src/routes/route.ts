@@ -59,6 +59,7 @@ export const routeSummarySchema = z
     number: z.int(),
     driverId: idSchema,
     driverName: z.string(),
+    driverPhone: z.string(),
     /** The zone that most of the stops are in. */
     zoneName: z.string().nullable(),
     date: dateSchema,
@@ -73,6 +74,8 @@ export const routeSummarySchema = z
     totalBoxCount: z.int(),
     loadedBoxCount: z.int(),
     weightLb: z.number(),
+    /** The notifications that the driver has not acknowledged. */
+    unseenNotificationCount: z.int(),
   })
   .meta({id: 'RouteSummary'});
 export type RouteSummary = z.output<typeof routeSummarySchema>;

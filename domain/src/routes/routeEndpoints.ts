@@ -7,6 +7,7 @@ import {
   idSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {notificationSchema} from '../notifications/notification.ts';
 import {SHIPMENT_TYPES} from '../shipments/shipment.ts';
 import {
   ROUTE_STATES,
@@ -75,9 +76,13 @@ export const routeEndpoints = {
   listAssigned: {
     method: 'get',
     path: '/assigned-routes',
-    summary: "List the calling driver's open routes with their stops",
+    summary:
+      "List the calling driver's open routes with their stops, and their unacknowledged notifications",
     permission: 'recordProof',
-    response: z.object({items: z.array(routeSchema)}),
+    response: z.object({
+      items: z.array(routeSchema),
+      notifications: z.array(notificationSchema),
+    }),
   },
   create: {
     method: 'post',

@@ -7,6 +7,8 @@ export const ROUTE_ERRORS = {
   route_not_fully_loaded: 409,
   route_stops_changed: 409,
   shipment_not_routable: 409,
+  shipment_awaits_review: 409,
+  service_date_in_past: 422,
   driver_not_available: 422,
   too_many_stops: 422,
 } as const;

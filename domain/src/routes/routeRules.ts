@@ -62,6 +62,14 @@ export function isRouteUndispatched({
   return UNDISPATCHED_STATES.includes(state);
 }
 
+/** A route that is still open after its date is driven today. */
+export function getDrivingDate(
+  {date}: Pick<RouteSummary, 'date'>,
+  today: string,
+): string {
+  return date > today ? date : today;
+}
+
 /** A pickup route departs empty, so it has no box to load. */
 export function countUnloadedBoxes(route: RouteSummary): number {
   return route.type === 'delivery'

@@ -80,8 +80,3 @@ export function assertTransferTarget({
   }
   assertStopCountIsAllowed(countPendingStops(target) + stopCount);
 }
-
-/** Returns the date of a route that a transfer creates. */
-export function getTransferDate(source: RouteSummary, today: string): string {
-  return source.date > today ? source.date : today;
-}

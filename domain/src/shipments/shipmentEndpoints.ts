@@ -95,10 +95,21 @@ export const shipmentEndpoints = {
   update: {
     method: 'patch',
     path: '/shipments/:id',
-    summary: 'Edit a shipment; a new address is geocoded and zoned again',
+    summary:
+      'Edit a shipment; a new address is geocoded and zoned again, and a later date reschedules it',
     permission: 'runOperations',
     params: idParamsSchema,
     body: editableShipmentSchema.partial(),
+    response: shipmentDetailSchema,
+  },
+  reschedule: {
+    method: 'post',
+    path: '/shipments/:id/reschedule',
+    summary:
+      'Set the service date, and take the shipment off a route of another day without counting an attempt',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({serviceDate: dateSchema}),
     response: shipmentDetailSchema,
   },
   cancel: {

@@ -48,6 +48,10 @@ const eventContentSchema = z.discriminatedUnion('type', [
     details: z.object({fields: z.string(), changes: changesSchema}),
   }),
   z.object({
+    type: z.literal('rescheduled'),
+    details: z.object({changes: z.array(fieldChangeSchema)}),
+  }),
+  z.object({
     type: z.literal('zone_changed'),
     /** `zoneName` is absent when the shipment is left without a zone. */
     details: z.object({zoneName: z.string().optional()}),

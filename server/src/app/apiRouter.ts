@@ -4,6 +4,7 @@ import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
 import {importRouter} from '../imports/importRouter.ts';
 import {mediaRouter} from '../operations/media/mediaRouter.ts';
+import {notificationRouter} from '../operations/notifications/notificationRouter.ts';
 import {proofRouter} from '../operations/proofs/proofRouter.ts';
 import {reviewRouter} from '../operations/review/reviewRouter.ts';
 import {routeRouter} from '../operations/routes/routeRouter.ts';
@@ -29,6 +30,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...instructionRouter,
   ...locationRouter,
   ...mediaRouter,
+  ...notificationRouter,
   ...proofRouter,
   ...rateRouter,
   ...reviewRouter,

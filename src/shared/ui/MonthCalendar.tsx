@@ -18,12 +18,15 @@ interface MonthCalendarProps {
   /** The selected range, inclusive. For one date, both are that date. */
   firstDate: string;
   lastDate: string;
+  /** Earlier days are disabled. */
+  minDate?: string;
   onSelect: (date: string) => void;
 }
 
 export function MonthCalendar({
   firstDate,
   lastDate,
+  minDate,
   onSelect,
 }: MonthCalendarProps): ReactElement {
   const {t} = useTranslation();
@@ -35,12 +38,15 @@ export function MonthCalendar({
     const date = day.format('YYYY-MM-DD');
     const isBoundary = date === firstDate || date === lastDate;
     const isSelected = date >= firstDate && date <= lastDate;
-    const unselectedColor = day.isSame(month, 'month') ? 'text' : 'muted';
+    const isDisabled = minDate !== undefined && date < minDate;
+    const unselectedColor =
+      day.isSame(month, 'month') && !isDisabled ? 'text' : 'muted';
     return (
       <Touchable
         key={date}
         aria-label={formatLongDate(date)}
         aria-selected={isSelected}
+        disabled={isDisabled}
         onPress={() => onSelect(date)}
         style={[
           styles.day,

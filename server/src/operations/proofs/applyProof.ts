@@ -13,6 +13,7 @@ import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {updateStopStates} from '../routes/stops/stopQueries.ts';
@@ -85,8 +86,11 @@ async function saveProofEffects(
   );
   await updateStopStates(context, [id], stopState);
   if (proof.kind !== 'failed') {
-    await cancelPendingStop(context, shipment.id);
+    const otherStop = await cancelPendingStop(context, shipment.id);
     await updateBoxes(context, boxes);
+    if (otherStop) {
+      await notifyDriverOfStop(context, otherStop.id, {type: 'stop_completed'});
+    }
     const {recipientName, addressText, postalCode} = proof.snapshot;
     const visitedShipment = {
       ...shipment,

@@ -6,7 +6,7 @@ import {
 import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
-import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';
 import {applyProof} from './applyProof.ts';
@@ -34,7 +34,7 @@ async function voidReplacedProof(
     type: 'proof_voided',
     route,
   });
-  publishRouteChange(context, route);
+  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
 }
 
 export async function acceptProof(
@@ -54,6 +54,7 @@ export async function acceptProof(
     route,
   });
   await applyProof(context, proof, await getStop(context, proof.stopId), route);
+  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_accepted'});
   return getProof(context, proofId);
 }
 
@@ -71,6 +72,6 @@ export async function rejectProof(
     type: 'proof_rejected',
     route,
   });
-  publishRouteChange(context, route);
+  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_rejected'});
   return getProof(context, proofId);
 }

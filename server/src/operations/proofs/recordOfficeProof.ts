@@ -9,6 +9,7 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getLatestDispatchedStop} from '../routes/stops/stopQueries.ts';
 import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
@@ -52,5 +53,8 @@ export async function recordOfficeProof(
     details: {reason: officeProof.reason},
   });
   await applyProof(context, proof, stop, route);
+  if (route.state === 'dispatched') {
+    await notifyDriverOfStop(context, stop.id, {type: 'stop_completed'});
+  }
   return getProof(context, proof.id);
 }

@@ -10,7 +10,7 @@ import {computeSha256} from '../../platform/computeSha256.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
-import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop} from '../routes/stops/stopQueries.ts';
 import {listStopVersions} from '../routes/stops/stopVersionQueries.ts';
@@ -90,7 +90,7 @@ async function storeProof(
       route,
       occurredAt: proof.occurredAt,
     });
-    publishRouteChange(context, route);
+    await notifyDriverOfStop(context, stop.id, {type: 'proof_held'});
     return;
   }
   const isRetryOfFailedStop =

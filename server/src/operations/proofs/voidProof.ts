@@ -11,7 +11,7 @@ import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
-import {publishRouteChange} from '../routes/publishRouteChange.ts';
+import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {updateStopStates} from '../routes/stops/stopQueries.ts';
 import {getProof, updateProofStatus} from './proofQueries.ts';
@@ -44,6 +44,6 @@ export async function voidProof(
   } else {
     await transitionShipments(context, [shipment], shipmentState, event);
   }
-  publishRouteChange(context, route);
+  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
   return getProof(context, proofId);
 }

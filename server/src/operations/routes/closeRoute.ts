@@ -8,6 +8,7 @@ import {
 import type {CommandContext} from '../../platform/context.ts';
 import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {notifyDriver} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, updateRouteState} from './routeQueries.ts';
 import {failUnattemptedStops} from './stops/failUnattemptedStops.ts';
@@ -22,7 +23,9 @@ export async function closeRoute(
   assertRouteCanClose(route, failPendingStops);
 
   if (failPendingStops) {
-    await failUnattemptedStops(context, route, getPendingStops(route));
+    const stops = getPendingStops(route);
+    await failUnattemptedStops(context, route, stops);
+    await notifyDriver(context, stops, {type: 'route_closed'});
   }
   await returnFailedShipments(
     context,

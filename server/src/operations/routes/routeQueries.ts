@@ -22,7 +22,10 @@ import {listStopsOfRoutes} from './stops/stopQueries.ts';
 
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
 export const SELECT_ROUTE_SUMMARIES = `
-  SELECT routes.id, number, driver_id, users.name AS driver_name, date, routes.type, routes.state, start_stop_id,
+  SELECT routes.id, number, driver_id, users.name AS driver_name, users.phone AS driver_phone,
+         date, routes.type, routes.state, start_stop_id,
+         (SELECT count(*) FROM notifications WHERE company_id = $1 AND route_id = routes.id AND acknowledged_at IS NULL)
+           AS unseen_notification_count,
          to_lat_lng(coalesce(return_lat, depot_lat), coalesce(return_lng, depot_lng)) AS end_point, totals.*
   FROM routes
   JOIN users ON users.id = driver_id

@@ -8,6 +8,7 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
+import {listOwnNotifications} from '../notifications/notificationQueries.ts';
 import {addRouteStops} from './addRouteStops.ts';
 import {closeRoute} from './closeRoute.ts';
 import {createRoute} from './createRoute.ts';
@@ -47,12 +48,14 @@ export const routeRouter = [
   ),
 
   handleEndpoint(routeEndpoints.listAssigned, async context => {
+    // Read first, so that the routes include every change that is announced.
+    const notifications = await listOwnNotifications(context);
     const routes = await listAssignedRoutes(context);
     await recordShownStops(
       context,
       routes.flatMap(route => route.stops),
     );
-    return {items: routes};
+    return {items: routes, notifications};
   }),
 
   handleEndpoint(routeEndpoints.get, async (context, {params}) => {

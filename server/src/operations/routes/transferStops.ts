@@ -1,7 +1,7 @@
 import {
   assertTransferTarget,
+  getDrivingDate,
   getPendingStops,
-  getTransferDate,
   selectStopsToTransfer,
   type Route,
   type Transfer,
@@ -10,6 +10,7 @@ import {getUser} from '../../accounts/users/userQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxHolders} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {notifyDriver} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {
   getRoute,
@@ -47,7 +48,7 @@ export async function transferStops(
     (await insertRoute(context, {
       driverId,
       type: source.type,
-      date: getTransferDate(source, context.company.today),
+      date: getDrivingDate(source, context.company.today),
     }));
   await updateRouteState(context, target.id, 'dispatched');
   await updateStopStates(
@@ -73,6 +74,15 @@ export async function transferStops(
     route: target,
     details: {driverName: driver.name},
   });
+  await notifyDriver(context, stops, {
+    type: 'stops_transferred_out',
+    otherDriverName: driver.name,
+  });
+  await notifyDriver(
+    context,
+    targetStops.filter(stop => shipmentIds.includes(stop.shipmentId)),
+    {type: 'stops_transferred_in', otherDriverName: source.driverName},
+  );
   publishRouteChange(context, source, 'stops_transferred_out');
   publishRouteChange(context, target, 'stops_transferred_in');
   return getRoute(context, target.id);

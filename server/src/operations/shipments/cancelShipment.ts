@@ -12,6 +12,10 @@ import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {writeOffBoxes} from '../../shipments/boxes/writeOffBoxes.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {
+  findVisitableStop,
+  notifyDriverOfStop,
+} from '../notifications/notifyDriver.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 
 /** A box stays where it is, unless the user states that its client took it or a manager gives it up as lost. */
@@ -27,6 +31,7 @@ export async function cancelShipment(
     getCancellationPermission(shipment, context.company.maxAttempts),
   );
 
+  const stop = await findVisitableStop(context, shipment);
   await cancelPendingStop(context, shipmentId);
   await transitionShipments(context, [shipment], 'canceled', {
     type: 'canceled',
@@ -41,5 +46,8 @@ export async function cancelShipment(
       shipmentId,
       listLostBoxes(shipment.boxes, cancellation.reason),
     );
+  }
+  if (stop) {
+    await notifyDriverOfStop(context, stop.id, {type: 'stop_canceled'});
   }
 }

@@ -8,6 +8,7 @@ import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
+import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 
 export async function correctLocation(
@@ -25,6 +26,7 @@ export async function correctLocation(
   });
   await rezoneShipments(context, [shipmentId]);
 
+  await notifyDriverOfEdit(context, shipment);
   await publishPendingStopChange(context, shipmentId);
   return getShipment(context, shipmentId);
 }

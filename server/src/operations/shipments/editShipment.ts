@@ -18,8 +18,10 @@ import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {appendEditEvent} from './appendEditEvent.ts';
+import {rescheduleIfPostponed} from './rescheduleShipment.ts';
 
 type LocatedChanges = ShipmentChanges & Partial<ShipmentLocation>;
 
@@ -48,6 +50,9 @@ export async function editShipment(
   shipmentId: string,
   changes: LocatedChanges,
 ): Promise<void> {
+  if (changes.serviceDate) {
+    await rescheduleIfPostponed(context, shipmentId, changes.serviceDate);
+  }
   const shipment = await getShipment(context, shipmentId);
   const changedFields = listChangedFields(shipment, changes);
   if (changedFields.length === 0) {
@@ -78,6 +83,7 @@ export async function editShipment(
   await correctWork(context, shipmentId);
   await refreshSearchText(context, shipmentId);
 
+  await notifyDriverOfEdit(context, shipment);
   await publishPendingStopChange(context, shipmentId);
 }
 

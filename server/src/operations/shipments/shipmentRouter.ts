@@ -11,6 +11,7 @@ import {listShipments} from '../../shipments/search/listShipments.ts';
 import {cancelShipment} from './cancelShipment.ts';
 import {editShipment, locateChangedAddress} from './editShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
+import {rescheduleShipment} from './rescheduleShipment.ts';
 
 export const shipmentRouter = [
   handleEndpoint(shipmentEndpoints.list, (context, {query}) =>
@@ -38,6 +39,14 @@ export const shipmentRouter = [
       return getShipmentDetail(commandContext, params.id);
     });
   }),
+
+  handleCommand(
+    shipmentEndpoints.reschedule,
+    async (context, {params, body}) => {
+      await rescheduleShipment(context, params.id, body.serviceDate);
+      return getShipmentDetail(context, params.id);
+    },
+  ),
 
   handleCommand(shipmentEndpoints.cancel, async (context, {params, body}) => {
     await cancelShipment(context, params.id, body);

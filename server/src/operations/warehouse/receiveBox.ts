@@ -13,6 +13,7 @@ import {
   updateAttemptCounts,
 } from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {failUnattemptedStops} from '../routes/stops/failUnattemptedStops.ts';
 import {findPendingStop} from '../routes/stops/stopQueries.ts';
@@ -50,6 +51,7 @@ async function markReturned(
       {id: stop.routeId, number: stop.routeNumber, driverId: stop.driverId},
       [{id: stop.id, shipment}],
     );
+    await notifyDriverOfStop(context, stop.id, {type: 'stop_returned'});
   }
   await transitionShipments(
     context,

@@ -1,19 +1,20 @@
+import type {PendingStop} from '@tramo/domain';
 import type {CommandContext} from '../../../platform/context.ts';
 import {deleteLoadScans} from '../../../shipments/boxes/boxQueries.ts';
 import {publishRouteChange} from '../publishRouteChange.ts';
 import {findPendingStop, updateStopStates} from './stopQueries.ts';
 
 /**
- * Cancels the shipment's pending stop, if it has one, and alerts a driver who has departed with it.
+ * Cancels and returns the shipment's pending stop, if it has one.
  * The driver holds its loaded boxes until they are scanned.
  */
 export async function cancelPendingStop(
   context: CommandContext,
   shipmentId: string,
-): Promise<void> {
+): Promise<PendingStop | undefined> {
   const stop = await findPendingStop(context, shipmentId);
   if (!stop) {
-    return;
+    return undefined;
   }
   await updateStopStates(context, [stop.id], 'canceled');
   await deleteLoadScans(context, [shipmentId]);
@@ -22,4 +23,5 @@ export async function cancelPendingStop(
     {id: stop.routeId, driverId: stop.driverId},
     stop.isDispatched ? 'stop_canceled' : 'route_changed',
   );
+  return stop;
 }

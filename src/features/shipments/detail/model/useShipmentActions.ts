@@ -1,6 +1,7 @@
 import {
   canCreateDelivery,
   canRecordOfficeProof,
+  canRescheduleShipment,
   canTransitionShipment,
   getCancellationPermission,
   isAwaitingVisit,
@@ -22,6 +23,7 @@ interface ShipmentActions {
   /** The actions that the shipment's state and the user's role allow. */
   actions: (SheetAction | false)[];
   cancelSheet: Disclosure;
+  rescheduleSheet: Disclosure;
 }
 
 export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
@@ -31,6 +33,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const {sharing} = useDevice();
   const {printLabels} = useLabelPrinter();
   const cancelSheet = useDisclosure();
+  const rescheduleSheet = useDisclosure();
   const canResolveReview = usePermission('resolveReview');
   const canCancel = usePermission(
     getCancellationPermission(shipment, useCompany().maxAttempts),
@@ -42,6 +45,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
 
   return {
     cancelSheet,
+    rescheduleSheet,
     actions: [
       {
         icon: 'share-variant',
@@ -52,6 +56,11 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         icon: 'pencil-outline',
         label: t('shipmentForm.editTitle'),
         onPress: () => navigation.navigate('EditShipment', {shipmentId}),
+      },
+      canRescheduleShipment(shipment) && {
+        icon: 'calendar-arrow-right',
+        label: t('reschedule.action'),
+        onPress: rescheduleSheet.open,
       },
       isAwaitingVisit(shipment) && {
         icon: 'map-marker-radius-outline',

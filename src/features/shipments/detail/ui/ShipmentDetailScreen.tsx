@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShipment} from '@/entities/shipment/model/useShipment';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
+import {RescheduleSheet} from '@/entities/shipment/ui/RescheduleSheet';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
@@ -26,7 +27,7 @@ function ShipmentDetailContent({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {actions, cancelSheet} = useShipmentActions(shipment);
+  const {actions, cancelSheet, rescheduleSheet} = useShipmentActions(shipment);
   const {trackingCode, route} = shipment;
 
   return (
@@ -64,6 +65,11 @@ function ShipmentDetailContent({
         <BoxesSection shipment={shipment} />
         <TimelineSection events={shipment.events} />
       </ScrollBody>
+      <RescheduleSheet
+        shipment={shipment}
+        isOpen={rescheduleSheet.isOpen}
+        onClose={rescheduleSheet.close}
+      />
       <CancelShipmentSheet
         shipment={shipment}
         isOpen={cancelSheet.isOpen}

@@ -217,6 +217,9 @@ export const routes = {
     route_stops_changed: "The route's stops have changed. Try again.",
     shipment_not_routable:
       'Shipment {{trackingCode}} is not ready for a route.',
+    shipment_awaits_review:
+      'A proof of {{trackingCode}} is in Review. Accept or reject it first.',
+    service_date_in_past: 'Choose today or a later date.',
     driver_not_available: '{{name}} is not an active driver.',
     too_many_stops: 'A route holds at most {{limit, number}} stops.',
   },

@@ -79,6 +79,7 @@ export const shipments = {
     loading_restarted: 'Loading restarted',
     transferred: 'Transferred',
     not_attempted: 'Not attempted',
+    rescheduled: 'Rescheduled',
     pickup_rescheduled: 'Pickup to reschedule',
     late_proof: 'Late proof',
     office_proof: 'Office proof',

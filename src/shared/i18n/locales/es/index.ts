@@ -7,6 +7,7 @@ import {driver} from './driver';
 import {imports} from './imports';
 import {proofs} from './proofs';
 import {recovery} from './recovery';
+import {routeChanges} from './routeChanges';
 import {routes} from './routes';
 import {settlements} from './settlements';
 import {shipments} from './shipments';
@@ -22,6 +23,7 @@ export const es: typeof en = {
   ...imports,
   ...proofs,
   ...recovery,
+  ...routeChanges,
   ...routes,
   ...settlements,
   ...shipments,

@@ -221,6 +221,9 @@ export const routes: typeof en.routes = {
       'Las paradas de la ruta cambiaron. Inténtalo de nuevo.',
     shipment_not_routable:
       'El envío {{trackingCode}} no está listo para una ruta.',
+    shipment_awaits_review:
+      'Una prueba de {{trackingCode}} está en Revisión. Primero acéptala o recházala.',
+    service_date_in_past: 'Elige hoy o una fecha posterior.',
     driver_not_available: '{{name}} no es un chofer activo.',
     too_many_stops: 'Una ruta admite como máximo {{limit, number}} paradas.',
   },

@@ -81,6 +81,7 @@ export const shipments: typeof en.shipments = {
     loading_restarted: 'Carga reiniciada',
     transferred: 'Transferido',
     not_attempted: 'No se intentó',
+    rescheduled: 'Reprogramado',
     pickup_rescheduled: 'Recogida por reprogramar',
     late_proof: 'Prueba tardía',
     office_proof: 'Prueba de oficina',

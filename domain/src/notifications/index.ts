@@ -1,0 +1,3 @@
+export * from './notification.ts';
+export * from './notificationEndpoints.ts';
+export * from './notificationRules.ts';

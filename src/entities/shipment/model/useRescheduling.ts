@@ -1,0 +1,47 @@
+import {shipmentEndpoints} from '@tramo/domain';
+import dayjs from 'dayjs';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useToast} from '@/shared/services/storeHooks';
+
+interface Rescheduling {
+  minDate: string;
+  /** Tomorrow, until the user picks a date. */
+  serviceDate: string;
+  setServiceDate: (date: string) => void;
+  rescheduleShipment: () => void;
+  isSaving: boolean;
+}
+
+export function useRescheduling(
+  shipmentId: string,
+  onRescheduled: () => void,
+): Rescheduling {
+  const {t} = useTranslation();
+  const {formatShortDate} = useFormatters();
+  const showToast = useToast();
+  const {today} = useCompany();
+  const [pickedDate, setServiceDate] = useState<string>();
+  const serviceDate =
+    pickedDate ?? dayjs(today).add(1, 'day').format('YYYY-MM-DD');
+  const {mutate, isPending} = useApiMutation(shipmentEndpoints.reschedule, {
+    onSuccess(shipment) {
+      showToast(
+        t('reschedule.done', {date: formatShortDate(shipment.serviceDate)}),
+      );
+      onRescheduled();
+    },
+  });
+
+  return {
+    minDate: today,
+    serviceDate,
+    setServiceDate,
+    rescheduleShipment: () =>
+      mutate({params: {id: shipmentId}, body: {serviceDate}}),
+    isSaving: isPending,
+  };
+}
