@@ -3,6 +3,7 @@ export * from './billing/index.ts';
 export * from './common/index.ts';
 export * from './errors/index.ts';
 export * from './imports/index.ts';
+export * from './inventory/index.ts';
 export * from './live/index.ts';
 export * from './notifications/index.ts';
 export * from './proofs/index.ts';

@@ -40,6 +40,8 @@ export function addShipment(store, fields) {
     state: 'manifested',
     attempts: 0,
     extraAttempts: 0,
+    hold: null,
+    lastFailureReason: null,
     createdAt: testClock.now().toISOString(),
     boxes: getBoxBarcodes(fields).map((barcode, index) => ({
       id: randomUUID(),

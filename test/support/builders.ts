@@ -1,7 +1,9 @@
 // Builders reach a state through the API, so they work on the real and the in-memory server.
 
 export * from './builders/files.ts';
+export * from './builders/holds.ts';
 export * from './builders/imports.ts';
+export * from './builders/inventory.ts';
 export * from './builders/notifications.ts';
 export * from './builders/proofs.ts';
 export * from './builders/routes.ts';

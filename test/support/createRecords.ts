@@ -6,6 +6,7 @@ import {
 } from '@tramo/domain';
 import {
   addAdjustment,
+  countCode,
   createClosedSettlement,
   createDispatchedRoute,
   createDraftRoute,
@@ -15,6 +16,7 @@ import {
   createZone,
   getClientParty,
   listBoxes,
+  listCountDifferences,
   listNotifications,
   readManifestFixture,
   recordProof,
@@ -38,6 +40,8 @@ export async function createRecords(company) {
     getClientParty(client),
   );
   const {lines} = await addAdjustment(company, settlement, '1.50');
+  await countCode(company, 'UNKNOWN');
+  const [countScan] = await listCountDifferences(company, 'unexpected');
 
   const records = {
     client,
@@ -54,6 +58,7 @@ export async function createRecords(company) {
     shipment,
     box: shipment.boxes[0],
     pickup: await createReceivedShipment(company, {type: 'pickup'}),
+    countScan,
     draft,
     draftStop: draft.stops[0],
     route,

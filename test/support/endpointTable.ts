@@ -232,6 +232,18 @@ const ROWS = [
   ],
   ['POST /shipments/{shipment}/cancel', OFFICE, {reason: 'lost'}],
 
+  ['POST /shipments/{shipment}/hold-for-client', OFFICE],
+  ['POST /shipments/{shipment}/release-hold', OFFICE],
+  ['GET /inventory', OFFICE],
+  ['GET /inventory/summary', OFFICE],
+  ['GET /inventory-export', OFFICE],
+  ['GET /inventory-count', OFFICE],
+  ['GET /inventory-count/differences', OFFICE, {type: 'missing'}],
+  ['POST /inventory-count/scans', OFFICE, {code: 'SHELF-1'}],
+  ['DELETE /inventory-count/scans/{countScan}', OFFICE],
+  ['DELETE /inventory-count', OFFICE],
+  ['POST /boxes/{box}/report-missing', OFFICE],
+
   ['GET /parties', MANAGERS],
   ['GET /rates', MANAGERS],
   ['POST /rates', MANAGERS, {...PARTY, unit: 'lb', amount: '0.05'}],

@@ -1,6 +1,7 @@
 import {ACCOUNT_ERRORS} from '../accounts/accountErrors.ts';
 import {SETTLEMENT_ERRORS} from '../billing/settlementErrors.ts';
 import {IMPORT_ERRORS} from '../imports/importErrors.ts';
+import {INVENTORY_ERRORS} from '../inventory/inventoryErrors.ts';
 import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
 import {ROUTE_ERRORS} from '../routes/routeErrors.ts';
 import {SHIPMENT_ERRORS} from '../shipments/shipmentErrors.ts';
@@ -19,6 +20,7 @@ export const ERROR_CATALOG = {
   service_unavailable: 503,
   ...ACCOUNT_ERRORS,
   ...IMPORT_ERRORS,
+  ...INVENTORY_ERRORS,
   ...PROOF_ERRORS,
   ...ROUTE_ERRORS,
   ...SETTLEMENT_ERRORS,

@@ -1,2 +1,3 @@
+export * from './holdEndpoints.ts';
 export * from './reviewEndpoints.ts';
 export * from './reviewRules.ts';

@@ -28,14 +28,23 @@ export const DEFAULT_FAILURE_REASONS: Record<Locale, string[]> = {
   ],
 };
 
+/** What follows a failure: the shipment is routed again, or waits in Review. */
+export const NEXT_STEPS = ['retry', 'hold'] as const;
+
 const failureReasonSchema = z
-  .object({id: idSchema, label: nameSchema, active: z.boolean()})
+  .object({
+    id: idSchema,
+    label: nameSchema,
+    active: z.boolean(),
+    nextStep: z.enum(NEXT_STEPS),
+  })
   .meta({id: 'FailureReason'});
 export type FailureReason = z.output<typeof failureReasonSchema>;
 
 const newFailureReasonSchema = z.object({
   label: nameSchema,
   active: z.boolean().default(true),
+  nextStep: z.enum(NEXT_STEPS).default('retry'),
 });
 
 export const failureReasonEndpoints = {

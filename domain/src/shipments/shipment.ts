@@ -81,6 +81,8 @@ export const boxSchema = z
       'missing',
       'handed_over',
       'written_off',
+      // A pickup's box that continues as a box of the delivery created from it.
+      'relabeled',
     ]),
     /** Set exactly while `state` is `on_vehicle`. */
     holder: boxHolderSchema.nullable(),
@@ -134,6 +136,9 @@ export const shipmentSchema = z
     attempts: z.int(),
     /** Attempts that a manager granted beyond the company's maximum. */
     extraAttempts: z.int(),
+    /** Keeps the shipment off the routes, until the office decides or its client takes it back. */
+    hold: z.enum(['for_office', 'for_client']).nullable(),
+    lastFailureReason: z.string().nullable(),
     /** The import that created the shipment. Null for one that was entered by hand. */
     importId: idSchema.nullable(),
     createdAt: timestampSchema,

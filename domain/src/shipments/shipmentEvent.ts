@@ -39,6 +39,8 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'proof_accepted',
       'proof_rejected',
       'attempt_granted',
+      'held_for_client',
+      'hold_released',
     ]),
     details: z.object({}),
   }),
@@ -61,6 +63,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'box_received',
       'box_unloaded',
       'box_set_aside',
+      'box_missing',
       'receipt_undone',
     ]),
     details: z.object({boxNumber: z.int()}),
@@ -86,6 +89,10 @@ const eventContentSchema = z.discriminatedUnion('type', [
       volumeFt3: z.number(),
       changes: changesSchema,
     }),
+  }),
+  z.object({
+    type: z.literal('held'),
+    details: z.object({reason: z.string()}),
   }),
   z.object({
     type: z.literal('delivery_created'),

@@ -8,7 +8,7 @@ import {
 } from '../shipments/boxCustody.ts';
 import type {Box} from '../shipments/shipment.ts';
 import {replaceBox} from './replaceBox.ts';
-import type {ScanMatch} from './scanMatching.ts';
+import {requireScannedBox, type ScanMatch} from './scanMatching.ts';
 import type {LoadScanResult} from './scanSchemas.ts';
 
 interface LoadScan {
@@ -26,10 +26,11 @@ export function assertRouteCanLoad(route: RouteSummary): void {
 /** Returns the outcome of a load scan, with the box and the shipment as they are afterwards. */
 export function applyLoadScan({
   route,
-  match: {shipment, box},
+  match,
   pendingStop,
   now,
 }: LoadScan): LoadScanResult {
+  const {shipment} = match;
   if (!pendingStop) {
     throw new DomainError(
       'box_not_on_route',
@@ -44,13 +45,7 @@ export function applyLoadScan({
       {routeId, routeNumber, driverName},
     );
   }
-  if (!box) {
-    throw new DomainError(
-      'box_barcode_required',
-      `trackingCode=${shipment.trackingCode} identifies boxCount=${shipment.boxCount} boxes`,
-      {boxCount: shipment.boxCount},
-    );
-  }
+  const box = requireScannedBox(match);
 
   const {loadedBoxCount, totalBoxCount} = route;
   if (box.loadedAt !== null) {

@@ -78,7 +78,11 @@ export function applyReceivingScan(
   }
   const isSetAside = shipment.state === 'canceled' && box.holder === null;
   const isAwaitingDispatch = kind === 'inbound' && box.state === 'on_vehicle';
-  if (box.state === 'in_warehouse' || isAwaitingDispatch) {
+  if (
+    box.state === 'in_warehouse' ||
+    box.state === 'relabeled' ||
+    isAwaitingDispatch
+  ) {
     return {
       outcome: isSetAside ? 'set_aside' : 'already_received',
       kind,

@@ -82,3 +82,15 @@ export function requireScanMatch(
   }
   return match;
 }
+
+/** Throws for the tracking code of several boxes, where each box needs its own scan. */
+export function requireScannedBox({shipment, box}: ScanMatch): Box {
+  if (!box) {
+    throw new DomainError(
+      'box_barcode_required',
+      `trackingCode=${shipment.trackingCode} identifies boxCount=${shipment.boxCount} boxes`,
+      {boxCount: shipment.boxCount},
+    );
+  }
+  return box;
+}

@@ -3,6 +3,8 @@ import {authRouter} from '../accounts/sessions/authRouter.ts';
 import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
 import {importRouter} from '../imports/importRouter.ts';
+import {holdRouter} from '../operations/holds/holdRouter.ts';
+import {inventoryRouter} from '../operations/inventory/inventoryRouter.ts';
 import {mediaRouter} from '../operations/media/mediaRouter.ts';
 import {notificationRouter} from '../operations/notifications/notificationRouter.ts';
 import {proofRouter} from '../operations/proofs/proofRouter.ts';
@@ -26,8 +28,10 @@ const resourceHandlers: EndpointHandler[] = [
   ...companyRouter,
   ...dashboardRouter,
   ...failureReasonRouter,
+  ...holdRouter,
   ...importRouter,
   ...instructionRouter,
+  ...inventoryRouter,
   ...locationRouter,
   ...mediaRouter,
   ...notificationRouter,

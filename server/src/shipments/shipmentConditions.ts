@@ -2,7 +2,7 @@ import {ROUTABLE_STATES} from '@tramo/domain';
 
 // Domain rules as conditions on `shipments`, for lists. Each argument is an SQL expression, such as '$2'.
 
-/** With `buildNoAttemptLeftCondition`, the equivalent of `isShipmentOnHold`. */
+/** With `hold` and `buildNoAttemptLeftCondition`, the equivalent of `isShipmentOnHold`. */
 export const MISSING_BOX_CONDITION = `(
   shipments.id = ANY(ARRAY(SELECT shipment_id FROM boxes WHERE company_id = $1 AND state = 'missing')))`;
 
@@ -12,7 +12,7 @@ export function buildNoAttemptLeftCondition(maxAttempts: string): string {
 
 /** The equivalent of `isShipmentRoutable`. */
 export function buildRoutableCondition(maxAttempts: string): string {
-  return `(is_open
+  return `(is_open AND hold IS NULL
     AND ((type = 'delivery' AND state = '${ROUTABLE_STATES.delivery}') OR (type = 'pickup' AND state = '${ROUTABLE_STATES.pickup}'))
     AND NOT ${buildNoAttemptLeftCondition(maxAttempts)} AND NOT ${MISSING_BOX_CONDITION})`;
 }

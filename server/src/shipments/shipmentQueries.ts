@@ -28,7 +28,8 @@ const FIELD_COLUMNS = `
 /** Selects `Shipment` rows from `shipments`; append the conditions. */
 export const SELECT_SHIPMENTS = `
   SELECT shipments.id, ${FIELD_COLUMNS}, clients.name AS client_name, zones.name AS zone_name,
-         collect_amount::text, state, attempts, extra_attempts, import_id, created_at
+         collect_amount::text, state, attempts, extra_attempts, hold, last_failure_reason,
+         import_id, created_at
   FROM shipments
   JOIN clients ON clients.company_id = shipments.company_id AND clients.id = client_id
   LEFT JOIN zones ON zones.company_id = shipments.company_id AND zones.id = zone_id`;
@@ -123,6 +124,7 @@ export function updateShipment(
   );
 }
 
+/** A hold ends when its shipment no longer waits for a route. */
 export function updateShipmentStates(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],
@@ -131,7 +133,10 @@ export function updateShipmentStates(
 ): Promise<void> {
   return executeStatement(
     db,
-    'UPDATE shipments SET state = $3, state_changed_at = $4 WHERE company_id = $1 AND id = ANY($2)',
+    `UPDATE shipments
+     SET state = $3, state_changed_at = $4,
+         hold = CASE WHEN $3 IN ('failed', 'returned', 'manifested') OR ($3 = 'received' AND type = 'delivery') THEN hold END
+     WHERE company_id = $1 AND id = ANY($2)`,
     [companyId, shipmentIds, state, occurredAt],
   );
 }

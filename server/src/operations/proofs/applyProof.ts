@@ -13,6 +13,7 @@ import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {applyFailureReason} from '../holds/holdCommands.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
@@ -22,7 +23,7 @@ import {updateBoxReview} from './proofQueries.ts';
 
 type AppliedProof = Pick<
   Proof,
-  'id' | 'kind' | 'pickedBoxes' | 'snapshot' | 'occurredAt'
+  'id' | 'kind' | 'reason' | 'pickedBoxes' | 'snapshot' | 'occurredAt'
 >;
 
 /** Brings the stop, its shipment, the boxes and the ledger in line with a proof whose status is `applied`. */
@@ -39,6 +40,9 @@ export async function applyProof(
   }
   if (proof.kind === 'failed' && isReturnComplete(stop)) {
     await updateAttemptCounts(context, [stop.shipmentId]);
+  }
+  if (proof.kind === 'failed' && proof.reason) {
+    await applyFailureReason(context, stop.shipmentId, proof.reason);
   }
   publishRouteChange(context, route);
 }

@@ -3,6 +3,7 @@ import {
   countReceivedBoxes,
   DomainError,
   getDeliveryTrackingCode,
+  moveBox,
   type PickupDelivery,
   type ShipmentLocation,
   type ShipmentWithBoxes,
@@ -51,6 +52,12 @@ export async function createPickupDelivery(
       state: 'in_warehouse',
       receivedAt: context.now.toISOString(),
     })),
+  );
+  await updateBoxes(
+    context,
+    pickup.boxes
+      .filter(box => box.state === 'in_warehouse')
+      .map(box => moveBox(box, 'relabeled')),
   );
   await transitionShipments(context, [delivery], 'received');
   await appendShipmentEvents(context, [pickupId], {

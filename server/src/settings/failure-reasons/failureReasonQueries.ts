@@ -3,6 +3,7 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
+  queryOptionalRow,
   queryRow,
   queryRows,
 } from '../../platform/db/query.ts';
@@ -11,7 +12,7 @@ import {
   queryRecord,
 } from '../../platform/db/queryRecord.ts';
 
-const REASON_COLUMNS = 'id, label, active';
+const REASON_COLUMNS = 'id, label, active, next_step';
 
 export function getFailureReason(
   scope: CompanyScope,
@@ -43,6 +44,19 @@ export async function listFailureReasons(
   return createPage(rows, limit);
 }
 
+/** A proof names its reason by `label`. An inactive reason counts, since an offline phone still offers it. */
+export async function findNextStep(
+  {db, companyId}: CompanyScope,
+  label: string,
+): Promise<FailureReason['nextStep'] | undefined> {
+  const reason = await queryOptionalRow<FailureReason>(
+    db,
+    `SELECT ${REASON_COLUMNS} FROM failure_reasons WHERE company_id = $1 AND lower(label) = lower($2)`,
+    [companyId, label],
+  );
+  return reason?.nextStep;
+}
+
 export function insertFailureReasons(
   {db, companyId}: CompanyScope,
   labels: string[],
@@ -56,15 +70,15 @@ export function insertFailureReasons(
 
 export function upsertFailureReason(
   {db, companyId}: CompanyScope,
-  {id, label, active}: FailureReason,
+  {id, label, active, nextStep}: FailureReason,
 ): Promise<FailureReason> {
   return queryRow(
     db,
-    `INSERT INTO failure_reasons (company_id, id, label, active)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, active = $4
+    `INSERT INTO failure_reasons (company_id, id, label, active, next_step)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, active = $4, next_step = $5
      RETURNING ${REASON_COLUMNS}`,
-    [companyId, id, label, active],
+    [companyId, id, label, active, nextStep],
   );
 }
 

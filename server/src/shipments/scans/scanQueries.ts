@@ -4,6 +4,7 @@ import {
   requireScanMatch,
   type ScanMatch,
   type Shipment,
+  type ShipmentWithBoxes,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
@@ -60,14 +61,11 @@ export async function insertScanAliases(
   );
 }
 
-/**
- * Reads the few shipments that share a lookup key with `scannedCode`, and applies the domain's matching.
- * Throws `unknown_code` unless exactly one box or shipment of the company matches.
- */
-export async function findScanMatch(
+/** Returns the few shipments that share a lookup key with `scannedCode`, for the domain's matching. */
+export async function listScanCandidates(
   scope: CompanyScope,
   scannedCode: string,
-): Promise<ScanMatch> {
+): Promise<ShipmentWithBoxes[]> {
   const shipments = await queryRows<Shipment>(
     scope.db,
     `${SELECT_SHIPMENTS}
@@ -79,5 +77,16 @@ export async function findScanMatch(
        SELECT shipment_id FROM scan_aliases WHERE company_id = $1 AND lookup_key = ANY($2)))`,
     [scope.companyId, getLookupKeys(scannedCode)],
   );
-  return requireScanMatch(scannedCode, await attachBoxes(scope, shipments));
+  return attachBoxes(scope, shipments);
+}
+
+/** Throws `unknown_code` unless exactly one box or shipment of the company matches. */
+export async function findScanMatch(
+  scope: CompanyScope,
+  scannedCode: string,
+): Promise<ScanMatch> {
+  return requireScanMatch(
+    scannedCode,
+    await listScanCandidates(scope, scannedCode),
+  );
 }

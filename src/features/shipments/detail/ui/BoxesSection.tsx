@@ -21,6 +21,7 @@ const BOX_STATE_TONES: Record<Box['state'], Tone> = {
   delivered: 'success',
   missing: 'danger',
   handed_over: 'success',
+  relabeled: 'neutral',
   written_off: 'neutral',
 };
 

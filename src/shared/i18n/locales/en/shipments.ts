@@ -53,6 +53,7 @@ export const shipments = {
     delivered: 'Delivered',
     missing: 'Missing',
     handed_over: 'Handed over',
+    relabeled: 'Relabeled',
     written_off: 'Written off',
   },
   shipmentEvent: {
@@ -73,6 +74,7 @@ export const shipments = {
     box_unloaded: 'Box taken off the vehicle',
     boxes_written_off: 'Written off',
     box_set_aside: 'Box set aside',
+    box_missing: 'Box reported missing',
     receipt_undone: 'Receipt undone',
     unrouted: 'Removed from its route',
     left_behind: 'Left behind',
@@ -88,6 +90,9 @@ export const shipments = {
     proof_rejected: 'Proof rejected',
     proof_voided: 'Proof voided',
     attempt_granted: 'Another attempt granted',
+    held: 'Held for the office',
+    hold_released: 'Hold released',
+    held_for_client: 'To be returned to the client',
     pickup_corrected: 'Pickup corrected',
     delivery_created: 'Delivery created',
   },
@@ -118,6 +123,8 @@ export const shipments = {
   },
   errors: {
     code_in_use: 'Another shipment already uses the code {{code}}.',
+    box_not_in_warehouse:
+      'Box {{barcode}} is not recorded in the warehouse. If it is here, scan it in Receiving first.',
     invalid_shipment_state:
       'Shipment {{trackingCode}} has changed and no longer allows this.',
     shipment_field_locked:

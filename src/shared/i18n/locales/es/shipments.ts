@@ -55,6 +55,7 @@ export const shipments: typeof en.shipments = {
     delivered: 'Entregada',
     missing: 'No aparece',
     handed_over: 'Entregada en almacén',
+    relabeled: 'Reetiquetada',
     written_off: 'Dada de baja',
   },
   shipmentEvent: {
@@ -75,6 +76,7 @@ export const shipments: typeof en.shipments = {
     box_unloaded: 'Caja bajada del vehículo',
     boxes_written_off: 'Baja por extravío',
     box_set_aside: 'Caja apartada',
+    box_missing: 'Caja reportada como faltante',
     receipt_undone: 'Recepción deshecha',
     unrouted: 'Quitado de su ruta',
     left_behind: 'No se cargó',
@@ -90,6 +92,9 @@ export const shipments: typeof en.shipments = {
     proof_rejected: 'Prueba rechazada',
     proof_voided: 'Prueba anulada',
     attempt_granted: 'Otro intento autorizado',
+    held: 'Retenido para la oficina',
+    hold_released: 'Retención levantada',
+    held_for_client: 'Por devolver al cliente',
     pickup_corrected: 'Recogida corregida',
     delivery_created: 'Entrega creada',
   },
@@ -120,6 +125,8 @@ export const shipments: typeof en.shipments = {
   },
   errors: {
     code_in_use: 'Otro envío ya usa el código {{code}}.',
+    box_not_in_warehouse:
+      'La caja {{barcode}} no figura en el almacén. Si está aquí, escanéala primero en Recepción.',
     invalid_shipment_state:
       'El envío {{trackingCode}} cambió y ya no permite hacer esto.',
     shipment_field_locked: 'El envío avanzó y ese dato ya no se puede cambiar.',

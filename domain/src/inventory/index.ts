@@ -1,0 +1,4 @@
+export * from './count.ts';
+export * from './countEndpoints.ts';
+export * from './inventory.ts';
+export * from './inventoryVocabulary.ts';

@@ -1,0 +1,69 @@
+import {
+  canHoldForClient,
+  canHoldForOffice,
+  DomainError,
+  isShipmentAwaitingDispatch,
+  type NewShipmentEvent,
+  type Shipment,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {findNextStep} from '../../settings/failure-reasons/failureReasonQueries.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {
+  updateHolds,
+  updateLastFailureReason,
+} from '../../shipments/holdQueries.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {withdrawShipment} from '../routes/stops/withdrawShipment.ts';
+
+/** Records why a visit failed, and holds the shipment for the office when that reason's `nextStep` is `hold`. */
+export async function applyFailureReason(
+  context: CommandContext,
+  shipmentId: string,
+  reason: string,
+): Promise<void> {
+  await updateLastFailureReason(context, shipmentId, reason);
+  if ((await findNextStep(context, reason)) !== 'hold') {
+    return;
+  }
+  const shipment = await getShipment(context, shipmentId);
+  if (!canHoldForOffice(shipment)) {
+    return;
+  }
+
+  const event: NewShipmentEvent = {type: 'held', details: {reason}};
+  // A failure that was saved offline can arrive after the shipment has joined its next route.
+  if (isShipmentAwaitingDispatch(shipment)) {
+    await withdrawShipment(context, shipment, event);
+  } else {
+    await appendShipmentEvents(context, [shipmentId], event);
+  }
+  await updateHolds(context, [{id: shipmentId, hold: 'for_office'}]);
+}
+
+/** Does nothing for a shipment without a hold. */
+export async function releaseHold(
+  context: CommandContext,
+  {id, hold}: Shipment,
+): Promise<void> {
+  if (hold !== null) {
+    await updateHolds(context, [{id, hold: null}]);
+    await appendShipmentEvents(context, [id], {type: 'hold_released'});
+  }
+}
+
+export async function holdForClient(
+  context: CommandContext,
+  shipment: Shipment,
+): Promise<void> {
+  const {id, trackingCode, type, state, hold} = shipment;
+  if (!canHoldForClient(shipment)) {
+    throw new DomainError(
+      'invalid_shipment_state',
+      `Cannot hold ${type} ${id} for its client: state=${state}, hold=${hold}`,
+      {trackingCode, state},
+    );
+  }
+  await updateHolds(context, [{id, hold: 'for_client'}]);
+  await appendShipmentEvents(context, [id], {type: 'held_for_client'});
+}

@@ -1,0 +1,35 @@
+import {
+  assertBoxIsInWarehouse,
+  getElement,
+  moveBox,
+  type Box,
+  type NewShipmentEvent,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {withdrawShipment} from '../routes/stops/withdrawShipment.ts';
+
+/** The box's shipment stays in Review until Receiving scans the box or a manager writes it off. */
+export async function reportMissingBox(
+  context: CommandContext,
+  boxId: string,
+): Promise<Box> {
+  const box = getElement(await getBoxes(context, [boxId]), 0);
+  assertBoxIsInWarehouse(box);
+  const shipment = await getShipment(context, box.shipmentId);
+
+  const missingBox = moveBox(box, 'missing');
+  await updateBoxes(context, [missingBox]);
+  const event: NewShipmentEvent = {
+    type: 'box_missing',
+    details: {boxNumber: box.number},
+  };
+  if (shipment.state === 'routed') {
+    await withdrawShipment(context, shipment, event);
+  } else {
+    await appendShipmentEvents(context, [shipment.id], event);
+  }
+  return missingBox;
+}
