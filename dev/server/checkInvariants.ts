@@ -55,11 +55,21 @@ const VIOLATION_QUERIES = {
       SELECT coalesce(sum(stop_count), 0) FROM work_entries
       WHERE company_id = $1 AND shipment_id = shipments.id AND proof_id = proofs.id AND party_id = party.id)`,
 
-  'recorded work has the quantities of its shipment': selectShipments(`EXISTS (
+  'recorded work has the quantities of its shipment, or the boxes collected while their count is in review':
+    selectShipments(`EXISTS (
     SELECT FROM work_entries WHERE company_id = $1 AND shipment_id = shipments.id
     GROUP BY proof_id, party_id
     HAVING (sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (
-      sum(stop_count) * shipments.box_count, sum(stop_count) * shipments.weight_lb, sum(stop_count) * shipments.volume_ft3))`),
+      sum(stop_count) * coalesce((
+        SELECT nullif(jsonb_array_length(picked_boxes), 0) FROM proofs
+        WHERE company_id = $1 AND id = proof_id AND needs_box_review
+      ), shipments.box_count),
+      sum(stop_count) * shipments.weight_lb, sum(stop_count) * shipments.volume_ft3))`),
+
+  'a pickup stays received while its delivery is not canceled':
+    selectShipments(`
+    state <> 'received' AND EXISTS (
+      SELECT FROM shipments delivery WHERE company_id = $1 AND pickup_id = shipments.id AND state <> 'canceled')`),
 
   'a failed shipment has an open route, whose close returns it':
     selectShipments(`

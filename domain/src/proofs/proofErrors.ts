@@ -4,6 +4,7 @@ export const PROOF_ERRORS = {
   office_proof_not_allowed: 409,
   review_item_resolved: 409,
   delivery_not_allowed: 409,
+  pickup_has_delivery: 409,
   distance_exceeded: 422,
   proof_incomplete: 422,
   proof_kind_mismatch: 422,

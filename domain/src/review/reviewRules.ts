@@ -29,11 +29,28 @@ export function canCreateDelivery({
   state,
   events,
 }: ShipmentHistory): boolean {
+  // A pickup that was voided and collected again is received again.
+  const eventTypes = events.map(event => event.type);
   return (
     type === 'pickup' &&
     state === 'received' &&
-    !events.some(event => event.type === 'delivery_created')
+    eventTypes.lastIndexOf('delivery_created') <=
+      eventTypes.lastIndexOf('received')
   );
+}
+
+/** A pickup cannot be collected again while one of its `deliveries` holds its boxes. */
+export function assertDeliveriesAreCanceled(
+  deliveries: Pick<Shipment, 'id' | 'trackingCode' | 'state'>[],
+): void {
+  const delivery = deliveries.find(({state}) => state !== 'canceled');
+  if (delivery) {
+    throw new DomainError(
+      'pickup_has_delivery',
+      `Delivery ${delivery.id} holds the boxes of the pickup: state=${delivery.state}`,
+      {shipmentId: delivery.id, trackingCode: delivery.trackingCode},
+    );
+  }
 }
 
 export function getDeliveryTrackingCode({
@@ -71,7 +88,7 @@ export function assertReceivedBoxesRemain(
   boxes: Box[],
   boxCount: number,
 ): void {
-  const receivedBoxCount = countReceivedBoxes(boxes);
+  const receivedBoxCount = boxes.filter(box => box.receivedAt !== null).length;
   if (boxCount < receivedBoxCount) {
     throw new DomainError(
       'box_count_below_received',

@@ -16,6 +16,8 @@ export const cancellationSchema = z
     reason: z.enum(CANCELLATION_REASONS),
     /** Who took the boxes back for the client. */
     receiverName: createTextSchema(200).default(''),
+    /** False voids the proof of a collected pickup, which is otherwise still billed and paid. */
+    isCharged: z.boolean().optional(),
   })
   .superRefine(({reason, receiverName}, context) => {
     if (reason === 'returned_to_client' && receiverName === '') {

@@ -45,6 +45,13 @@ export function isAwaitingVisit({
   return !finishedStates.includes(state);
 }
 
+/** Returns true once the shipment is delivered or collected. */
+export function isShipmentCompleted(
+  shipment: Pick<Shipment, 'type' | 'state'>,
+): boolean {
+  return !isAwaitingVisit(shipment) && shipment.state !== 'canceled';
+}
+
 export function isShipmentUnrouted({
   type,
   state,
@@ -61,9 +68,9 @@ export function canEditShipmentField(
   switch (field) {
     case 'weightLb':
     case 'volumeFt3':
-      return !shipment.isSettled;
+      return true;
     case 'boxCount':
-      return isShipmentUnrouted(shipment);
+      return isShipmentUnrouted(shipment) || isShipmentCompleted(shipment);
     default:
       return isAwaitingVisit(shipment);
   }

@@ -10,7 +10,6 @@ import {
   type WorkQuantities,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {insertWorkEntries, listRecordedWork} from './workQueries.ts';
 
 /** Bills the shipment's client and pays the route's driver for an applied delivery or pickup. */
@@ -41,11 +40,11 @@ export async function recordWork(
 async function appendDifference(
   scope: CompanyScope,
   shipmentId: string,
-  target: WorkQuantities,
+  target: Partial<WorkQuantities>,
 ): Promise<void> {
   const entries = (await listRecordedWork(scope, shipmentId)).map(work => ({
     ...work,
-    ...subtractQuantities(target, work),
+    ...subtractQuantities({...work, ...target}, work),
     reversedNumber: work.settlementNumber,
   }));
   await insertWorkEntries(scope, entries.filter(hasQuantity));
@@ -59,11 +58,11 @@ export function reverseWork(
   return appendDifference(scope, shipmentId, NO_WORK);
 }
 
-/** Call it after changing a shipment's box count, weight or volume. */
-export async function correctWork(
+/** Sets the given quantities of the shipment's recorded work, at the settled rates if it was settled. */
+export function correctWork(
   scope: CompanyScope,
   shipmentId: string,
+  quantities: Partial<Omit<WorkQuantities, 'stopCount'>>,
 ): Promise<void> {
-  const shipment = await getShipment(scope, shipmentId);
-  await appendDifference(scope, shipmentId, getWorkQuantities(shipment));
+  return appendDifference(scope, shipmentId, quantities);
 }

@@ -101,6 +101,8 @@ async function saveProofEffects(
       recipientName,
       addressText,
       postalCode,
+      // Without a list, all the boxes were delivered or collected.
+      boxCount: proof.pickedBoxes?.length || shipment.boxCount,
     };
     await recordWork(context, proof.id, visitedShipment, route);
   }

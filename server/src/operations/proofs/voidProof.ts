@@ -1,4 +1,5 @@
 import {
+  assertDeliveriesAreCanceled,
   assertProofCanBeVoided,
   getRouteHolder,
   getVoidEffects,
@@ -8,7 +9,9 @@ import {
 import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {listPickupDeliveries} from '../../shipments/pickupDeliveryQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
@@ -19,10 +22,13 @@ import {getProof, updateProofStatus} from './proofQueries.ts';
 export async function voidProof(
   context: CommandContext,
   proofId: string,
-  reason: string,
+  reason?: string,
 ): Promise<Proof> {
   const proof = await getProof(context, proofId);
   assertProofCanBeVoided(proof);
+  assertDeliveriesAreCanceled(
+    await listPickupDeliveries(context, proof.shipmentId),
+  );
   const route = await getRouteSummary(context, proof.routeId);
   const shipment = await getShipment(context, proof.shipmentId);
   const {stopState, shipmentState, boxes} = getVoidEffects(
@@ -33,6 +39,14 @@ export async function voidProof(
   await updateProofStatus(context, proofId, 'voided');
   await updateStopStates(context, [proof.stopId], stopState);
   await updateBoxes(context, boxes);
+  if (shipmentState === 'manifested') {
+    await resizeShipmentBoxes(
+      context,
+      shipment,
+      proof.expectedBoxCount ?? proof.snapshot.boxCount,
+      proof.snapshot.boxes.map(box => box.barcode),
+    );
+  }
   await reverseWork(context, shipment.id);
   const event: NewShipmentEvent = {
     type: 'proof_voided',

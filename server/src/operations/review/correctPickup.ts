@@ -1,48 +1,16 @@
 import {
-  assertFieldsAreEditable,
-  assertReceivedBoxesRemain,
-  collectBoxes,
-  getRouteHolder,
+  getWorkQuantities,
   listChangedFields,
   listFieldChanges,
-  requireRecord,
   type PickupCorrection,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import {correctWork} from '../../billing/work/workCommands.ts';
-import {isShipmentSettled} from '../../billing/work/workQueries.ts';
-import type {CommandContext, CompanyScope} from '../../platform/context.ts';
-import {
-  listBoxesOfShipments,
-  updateBoxes,
-} from '../../shipments/boxes/boxQueries.ts';
-import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
+import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
-import {receiveCompletePickup} from '../proofs/pickupBoxes.ts';
-import {updateBoxReview} from '../proofs/proofQueries.ts';
-import {getRouteSummary} from '../routes/routeQueries.ts';
-import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
+import {correctCompletedBoxes} from '../shipments/correctCompletedBoxes.ts';
 import {assertShipmentIsInReview} from './reviewQueries.ts';
-
-/** Leaves the pickup with `boxCount` boxes, each either received or with the driver who collected it. */
-async function correctBoxes(
-  scope: CompanyScope,
-  shipment: ShipmentWithBoxes,
-  boxCount: number,
-): Promise<void> {
-  assertReceivedBoxesRemain(shipment.boxes, boxCount);
-
-  await resizeShipmentBoxes(scope, shipment, boxCount);
-  const boxes = await listBoxesOfShipments(scope, [shipment.id]);
-  const {id: routeId} = requireRecord(
-    await findCurrentRoute(scope, shipment.id),
-    'route of shipment',
-    shipment.id,
-  );
-  const holder = getRouteHolder(await getRouteSummary(scope, routeId));
-  await updateBoxes(scope, collectBoxes(boxes, null, holder));
-}
 
 export async function correctPickup(
   context: CommandContext,
@@ -55,14 +23,9 @@ export async function correctPickup(
     'box_count_mismatch',
     'pickup_not_scanned',
   ]);
-  assertFieldsAreEditable(
-    {...shipment, isSettled: await isShipmentSettled(context, shipmentId)},
-    listChangedFields(shipment, {weightLb, volumeFt3}),
-  );
 
-  await correctBoxes(context, {...shipment, weightLb, volumeFt3}, boxCount);
-  await correctWork(context, shipmentId);
-  await updateBoxReview(context, shipmentId, false);
+  const correctedShipment = {...shipment, ...correction};
+  await correctWork(context, shipmentId, getWorkQuantities(correctedShipment));
   await appendShipmentEvents(context, [shipmentId], {
     type: 'pickup_corrected',
     details: {
@@ -70,10 +33,14 @@ export async function correctPickup(
       changes: listFieldChanges(
         listChangedFields(shipment, correction),
         shipment,
-        {...shipment, ...correction},
+        correctedShipment,
       ),
     },
   });
-  await receiveCompletePickup(context, shipmentId);
+  await correctCompletedBoxes(
+    context,
+    {...shipment, weightLb, volumeFt3},
+    boxCount,
+  );
   return getShipment(context, shipmentId);
 }

@@ -12,6 +12,7 @@ import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {createShipment} from '../../shipments/createShipments.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {updateDeliveryPickup} from '../../shipments/pickupDeliveryQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
@@ -44,6 +45,7 @@ export async function createPickupDelivery(
     windowEnd: null,
     collectAmount: null,
   });
+  await updateDeliveryPickup(context, deliveryId, pickupId);
   const delivery = await getShipment(context, deliveryId);
   await updateBoxes(
     context,

@@ -3,6 +3,7 @@ import {
   assertShipmentTransition,
   getCancellationPermission,
   hasPermission,
+  isAppliedSuccess,
   listLostBoxes,
   returnBoxesToClient,
   type Cancellation,
@@ -16,7 +17,20 @@ import {
   findVisitableStop,
   notifyDriverOfStop,
 } from '../notifications/notifyDriver.ts';
+import {listProofsOfShipment} from '../proofs/proofQueries.ts';
+import {voidProof} from '../proofs/voidProof.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
+
+async function voidAppliedProof(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<void> {
+  const proofs = await listProofsOfShipment(context, shipmentId);
+  const proof = proofs.find(isAppliedSuccess);
+  if (proof) {
+    await voidProof(context, proof.id);
+  }
+}
 
 /** A box stays where it is, unless the user states that its client took it or a manager gives it up as lost. */
 export async function cancelShipment(
@@ -37,6 +51,9 @@ export async function cancelShipment(
     type: 'canceled',
     details: cancellation,
   });
+  if (cancellation.isCharged === false) {
+    await voidAppliedProof(context, shipmentId);
+  }
   if (cancellation.reason === 'returned_to_client') {
     await updateBoxes(context, returnBoxesToClient(shipment.boxes));
   }

@@ -3,6 +3,8 @@ import {
   assertWindowIsOrdered,
   getAddressKey,
   getStateFromBoxes,
+  getWorkQuantities,
+  isShipmentCompleted,
   listChangedFields,
   type ShipmentChanges,
   type ShipmentLocation,
@@ -21,6 +23,7 @@ import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {appendEditEvent} from './appendEditEvent.ts';
+import {correctCompletedBoxes} from './correctCompletedBoxes.ts';
 import {rescheduleIfPostponed} from './rescheduleShipment.ts';
 
 type LocatedChanges = ShipmentChanges & Partial<ShipmentLocation>;
@@ -80,7 +83,8 @@ export async function editShipment(
   if (changes.precision) {
     await rezoneShipments(context, [shipmentId]);
   }
-  await correctWork(context, shipmentId);
+  const {weightLb, volumeFt3} = getWorkQuantities(editedShipment);
+  await correctWork(context, shipmentId, {weightLb, volumeFt3});
   await refreshSearchText(context, shipmentId);
 
   await notifyDriverOfEdit(context, shipment);
@@ -92,6 +96,10 @@ async function changeBoxCount(
   shipment: ShipmentWithBoxes,
   boxCount: number,
 ): Promise<void> {
+  if (isShipmentCompleted(shipment)) {
+    await correctCompletedBoxes(context, shipment, boxCount);
+    return;
+  }
   await resizeShipmentBoxes(context, shipment, boxCount);
   const nextState = getStateFromBoxes(await getShipment(context, shipment.id));
   if (nextState !== shipment.state) {

@@ -5,37 +5,47 @@ import {refreshSearchText} from '../search/searchText.ts';
 import {findUsedCodes, updateShipment} from '../shipmentQueries.ts';
 import {deleteSurplusBoxes, insertBoxes} from './boxQueries.ts';
 
-/** Continues the series `CODE-1`, `CODE-2`, ..., skipping the codes that are in use. */
+/** Takes `preferredBarcodes`, then continues the series `CODE-1`, `CODE-2`, ..., skipping the codes that are in use. */
 async function findUnusedBarcodes(
   scope: CompanyScope,
   {trackingCode, boxCount}: Shipment,
   barcodeCount: number,
+  preferredBarcodes: string[],
 ): Promise<string[]> {
-  const barcodes: string[] = [];
+  const barcodes = new Set<string>();
   for (
     let suffix = boxCount + 1;
-    barcodes.length < barcodeCount;
+    barcodes.size < barcodeCount;
     suffix += barcodeCount
   ) {
-    const candidates = Array.from(
-      {length: barcodeCount},
-      (_, index) => `${trackingCode}-${suffix + index}`,
-    );
+    const candidates = [
+      ...preferredBarcodes,
+      ...Array.from(
+        {length: barcodeCount},
+        (_, index) => `${trackingCode}-${suffix + index}`,
+      ),
+    ];
     const usedCodes = await findUsedCodes(scope, candidates.map(normalizeCode));
-    barcodes.push(
-      ...candidates.filter(code => !usedCodes.has(normalizeCode(code))),
-    );
+    candidates
+      .filter(code => !usedCodes.has(normalizeCode(code)))
+      .forEach(code => barcodes.add(code));
   }
-  return barcodes.slice(0, barcodeCount);
+  return [...barcodes].slice(0, barcodeCount);
 }
 
 async function appendBoxes(
   scope: CompanyScope,
   shipment: Shipment,
   addedBoxCount: number,
+  preferredBarcodes: string[],
 ): Promise<void> {
   const {id, boxCount} = shipment;
-  const barcodes = await findUnusedBarcodes(scope, shipment, addedBoxCount);
+  const barcodes = await findUnusedBarcodes(
+    scope,
+    shipment,
+    addedBoxCount,
+    preferredBarcodes,
+  );
   await insertBoxes(
     scope,
     barcodes.map((barcode, index) => ({
@@ -55,9 +65,15 @@ export async function resizeShipmentBoxes(
   scope: CompanyScope,
   shipment: Shipment,
   boxCount: number,
+  preferredBarcodes: string[] = [],
 ): Promise<void> {
   if (boxCount > shipment.boxCount) {
-    await appendBoxes(scope, shipment, boxCount - shipment.boxCount);
+    await appendBoxes(
+      scope,
+      shipment,
+      boxCount - shipment.boxCount,
+      preferredBarcodes,
+    );
   } else if (boxCount < shipment.boxCount) {
     await deleteSurplusBoxes(scope, shipment, boxCount);
   }

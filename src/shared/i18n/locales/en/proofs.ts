@@ -142,6 +142,8 @@ export const proofs = {
     review_item_resolved: 'This item is already resolved.',
     delivery_not_allowed:
       'This pickup is not received yet, or already has its delivery.',
+    pickup_has_delivery:
+      'Its boxes are now delivery {{trackingCode}}. Cancel that delivery first.',
     proof_kind_mismatch: 'The proof does not match the type of the shipment.',
     box_count_below_received:
       'The warehouse has already received {{receivedBoxCount, number}} boxes of this pickup.',

@@ -143,6 +143,8 @@ export const proofs: typeof en.proofs = {
     review_item_resolved: 'Este caso ya está resuelto.',
     delivery_not_allowed:
       'Esta recogida aún no se ha recibido, o ya tiene su entrega.',
+    pickup_has_delivery:
+      'Sus cajas ya son la entrega {{trackingCode}}. Cancela primero esa entrega.',
     proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
     box_count_below_received:
       'El almacén ya recibió {{receivedBoxCount, number}} cajas de esta recogida.',
