@@ -7,12 +7,12 @@ import {
 } from '@tramo/domain';
 import {parseManifest} from '@tramo/server/imports/parseManifest.ts';
 import {testClock} from '../support/testClock.ts';
-import {addShipment, listCodeOwners} from './shipmentHandlers.ts';
+import {addShipment} from './shipmentHandlers.ts';
 import {createFilteredPage} from './store.ts';
 
 function validateRows(store, batch) {
   return checkImportRows(batch.parsedRows, batch, {
-    codeOwners: listCodeOwners(store),
+    codeOwners: store.shipments.listRecords(),
     namedRecords: [
       ...store.zones.listRecords().map(zone => ({...zone, field: 'zone'})),
       ...store.instructions

@@ -4,26 +4,11 @@ import {
   assertShipmentTransition,
   getBoxBarcodes,
   getCoordinates,
-  getReservedCodes,
-  normalizeCode,
   shipmentEndpoints,
 } from '@tramo/domain';
 import {findZoneId} from '@tramo/server/settings/zones/findZoneId.ts';
 import {testClock} from '../support/testClock.ts';
 import {createFilteredPage} from './store.ts';
-
-export function listCodeOwners(store) {
-  return store.shipments.listRecords().flatMap(shipment =>
-    getReservedCodes({
-      ...shipment,
-      barcodes: shipment.boxes.map(box => box.barcode),
-    }).map(code => ({
-      ...shipment,
-      code,
-      trackingCode: normalizeCode(shipment.trackingCode),
-    })),
-  );
-}
 
 /** This server has no address data, so a shipment is located only by its own coordinates. */
 export function addShipment(store, fields) {
@@ -75,8 +60,7 @@ export function getShipmentDetail(store, id) {
 }
 
 function createShipment({store}, {body}) {
-  const usedCodes = new Set(listCodeOwners(store).map(owner => owner.code));
-  assertCodesAreAvailable(body, usedCodes);
+  assertCodesAreAvailable(body, store.shipments.listRecords());
   return getShipmentDetail(store, addShipment(store, body).id);
 }
 

@@ -89,8 +89,8 @@ test('opens on the columns when a required header is unknown', async () => {
 });
 
 test('reports resent rows as one group', async () => {
-  await createShipment(company, {trackingCode: 'A1'});
-  await createShipment(company, {trackingCode: 'A2'});
+  await createShipment(company, {trackingCode: 'A1', addressText: ADDRESS});
+  await createShipment(company, {trackingCode: 'A2', addressText: ADDRESS});
 
   await chooseFile(buildManifest('A1', 'A2', 'A3'));
 

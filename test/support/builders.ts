@@ -2,6 +2,7 @@
 
 export * from './builders/files.ts';
 export * from './builders/holds.ts';
+export * from './builders/importRepairs.ts';
 export * from './builders/imports.ts';
 export * from './builders/inventory.ts';
 export * from './builders/notifications.ts';

@@ -110,7 +110,11 @@ const ROWS = [
       ],
     },
   ],
+  ['PUT /imports/{batch}/code-prefix', OFFICE, {codePrefix: 'AC-'}],
   ['POST /imports/{batch}/save', OFFICE],
+  ['GET /imports/{batch}/shipment-counts', OFFICE],
+  ['POST /imports/{batch}/move', OFFICE, {clientId: '{client}'}],
+  ['POST /imports/{batch}/undo', OFFICE],
   ['POST /imports/{batch}/discard', OFFICE],
 
   ['GET /dashboard', OFFICE],

@@ -64,7 +64,7 @@ export async function createSampleShipments(
     const boxCount = pickElement(BOX_COUNTS);
     const body = {
       clientId: client.id,
-      trackingCode: `${client.codePrefix}-${10_000_000 + getRandomInteger(90_000_000)}`,
+      trackingCode: `${client.initials}-${10_000_000 + getRandomInteger(90_000_000)}`,
       recipientName: `${pickElement(FIRST_NAMES)} ${pickElement(LAST_NAMES)}`,
       phone: `787-555-0${100 + getRandomInteger(90)}`,
       addressText: `${houseNumber} ${street}, San Juan`,

@@ -36,7 +36,7 @@ export const ZONE_DRIVERS: LoginName[] = [
 ];
 
 interface SampleClient extends Client {
-  codePrefix: string;
+  initials: string;
 }
 
 /** What each seeding step works with. */
@@ -56,23 +56,23 @@ async function seedClients(api: HttpClient): Promise<SampleClient[]> {
     body: {label: 'Foto y firma', requirePhoto: true, requireSignature: true},
   });
   const clients = [
-    {name: 'Casa Almendro', codePrefix: 'CA', defaultInstructionId: photo.id},
+    {name: 'Casa Almendro', initials: 'CA', defaultInstructionId: photo.id},
     {
       name: 'Farmacia Yagrumo',
-      codePrefix: 'FY',
+      initials: 'FY',
       defaultInstructionId: signature.id,
     },
-    {name: 'Librería Coquí', codePrefix: 'LC'},
+    {name: 'Librería Coquí', initials: 'LC'},
     {
       name: 'Tecno Caribe',
-      codePrefix: 'TC',
+      initials: 'TC',
       defaultInstructionId: signature.id,
     },
   ];
   return Promise.all(
-    clients.map(async ({codePrefix, ...body}) => ({
+    clients.map(async ({initials, ...body}) => ({
       ...(await api.request(clientEndpoints.create, {body})),
-      codePrefix,
+      initials,
     })),
   );
 }

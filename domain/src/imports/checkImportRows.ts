@@ -1,49 +1,21 @@
 import {sumBy} from '../common/collections.ts';
-import type {NewShipment, ShipmentLocation} from '../shipments/shipment.ts';
+import type {ShipmentWithBoxes} from '../shipments/shipment.ts';
 import {formatCell, getComparisonKey} from './cellText.ts';
-import type {
-  ExclusionReason,
-  ImportEdits,
-  ImportOptions,
-  ImportRow,
-} from './importBatch.ts';
+import {checkRowCodes} from './checkRowCodes.ts';
+import type {ExclusionReason, ImportOptions, ImportRow} from './importBatch.ts';
 import type {ImportCells} from './importFields.ts';
 import {assertImportLimit} from './importLimits.ts';
+import type {ParsedRow, SourceRow} from './parsedRow.ts';
 import {createRowErrors, type RowProblem} from './rowErrors.ts';
 
 const NAMED_FIELDS = ['instruction', 'zone'] as const;
 type NamedField = (typeof NAMED_FIELDS)[number];
 
-export interface SourceRow {
-  row: number;
-  cells: ImportCells;
-  /** The user's corrections, kept apart so that they outlast a change of the column mapping. */
-  edits: ImportEdits;
-  misalignedText: ImportRow['misalignedText'];
-  /** Applies unless `edits.excluded` is set. */
-  detectedExclusion?: ExclusionReason;
-}
-
-/** A row after the validation that needs only its own cells. */
-export interface ParsedRow extends SourceRow {
-  /** The normalized codes that the row reserves, starting with its tracking code. Empty when that is not valid. */
-  codes: string[];
-  /** Null when the row has problems. */
-  shipment: (Omit<NewShipment, 'serviceDate'> & ShipmentLocation) | null;
-  problems: RowProblem[];
-}
-
-/** An existing shipment that reserves `code`. Both codes are normalized. */
-export interface CodeOwner {
-  code: string;
-  trackingCode: string;
-  clientId: string;
-  clientName: string;
-}
-
 /** The company's records that rows can name or conflict with. */
 export interface ImportReferences {
-  codeOwners: CodeOwner[];
+  codePrefix: string | null;
+  /** The shipments that have any of the codes of `listRowCodes`. */
+  codeOwners: ShipmentWithBoxes[];
   namedRecords: {field: NamedField; id: string; name: string}[];
 }
 
@@ -62,50 +34,16 @@ export function assertImportBoxLimit(rows: ParsedRow[]): void {
   );
 }
 
-function indexFirstRowsByCode(rows: ParsedRow[]): Map<string, number> {
-  const firstRowsByCode = new Map<string, number>();
-  for (const {row, codes} of rows) {
-    for (const code of codes) {
-      firstRowsByCode.set(code, firstRowsByCode.get(code) ?? row);
-    }
-  }
-  return firstRowsByCode;
-}
-
-function findCodeProblem(
-  row: ParsedRow,
-  clientId: string,
-  firstRowsByCode: Map<string, number>,
-  ownersByCode: Map<string, CodeOwner>,
-): RowProblem | undefined {
-  for (const [index, code] of row.codes.entries()) {
-    const field =
-      index > 0 && row.shipment?.barcodes ? 'barcodes' : 'trackingCode';
-    const firstRow = firstRowsByCode.get(code);
-    if (firstRow !== row.row) {
-      return {field, code: 'duplicate_in_file', firstRow};
-    }
-    const owner = ownersByCode.get(code);
-    if (owner) {
-      const isResent =
-        owner.clientId === clientId && owner.trackingCode === row.codes[0];
-      return isResent
-        ? {field, code: 'already_imported'}
-        : {field, code: 'code_in_use', clientName: owner.clientName};
-    }
-  }
-  return undefined;
-}
-
 /** Applies the batch's options, and the rules whose result can change while the batch is open. */
 export function checkImportRows(
   rows: ParsedRow[],
   {clientId, defaultType, serviceDate}: ImportOptions & {clientId: string},
-  {codeOwners, namedRecords}: ImportReferences,
+  {codePrefix, codeOwners, namedRecords}: ImportReferences,
 ): ImportRow[] {
-  const ownersByCode = new Map(codeOwners.map(owner => [owner.code, owner]));
-  const firstRowsByCode = indexFirstRowsByCode(
+  const codeChecksByRow = checkRowCodes(
     rows.filter(row => !getExclusionReason(row)),
+    {id: clientId, codePrefix},
+    codeOwners,
   );
   const idsByName = new Map(
     namedRecords.map(({field, name, id}) => [
@@ -124,12 +62,7 @@ export function checkImportRows(
   }
 
   function listProblems(row: ParsedRow): RowProblem[] {
-    const codeProblem = findCodeProblem(
-      row,
-      clientId,
-      firstRowsByCode,
-      ownersByCode,
-    );
+    const codeProblem = codeChecksByRow.get(row.row)?.problem;
     // A resent row is never saved, so its other problems need no correction.
     if (codeProblem?.code === 'already_imported') {
       return [codeProblem];
@@ -148,7 +81,8 @@ export function checkImportRows(
     const exclusionReason = getExclusionReason(parsedRow);
     const source = {row, cells, misalignedText, exclusionReason};
     const problems = exclusionReason ? [] : listProblems(parsedRow);
-    if (!shipment || exclusionReason || problems.length > 0) {
+    const codeCheck = codeChecksByRow.get(row);
+    if (!shipment || !codeCheck || exclusionReason || problems.length > 0) {
       return {
         ...source,
         shipment: null,
@@ -160,6 +94,8 @@ export function checkImportRows(
       shipment: {
         serviceDate,
         ...shipment,
+        ...codeCheck.claim,
+        updatedShipmentId: codeCheck.updatedShipmentId,
         type: cells.type ? shipment.type : defaultType,
         instructionId: findRecordId(cells, 'instruction') ?? null,
         zoneId: findRecordId(cells, 'zone') ?? null,

@@ -14,6 +14,7 @@ import {
   shipmentSchema,
 } from '../shipments/shipment.ts';
 import {columnMappingSchema, IMPORT_FIELDS} from './importFields.ts';
+import {rowConflictSchema, rowResolutionSchema} from './rowConflicts.ts';
 
 /** Fits a barcode for every box of the largest shipment. */
 const MAX_CELL_LENGTH = 65_000;
@@ -21,6 +22,7 @@ const MAX_CELL_LENGTH = 65_000;
 const IMPORT_ROW_ERROR_CODES = [
   'duplicate_in_file',
   'already_imported',
+  'shipment_differs',
   'code_in_use',
   'damaged_number',
   'ambiguous_number',
@@ -50,12 +52,18 @@ const importErrorSchema = z.object({
   code: z.enum([...VALIDATION_CODES, ...IMPORT_ROW_ERROR_CODES]),
   message: z.string(),
   value: z.string(),
+  /** Absent from the imports that version 1.0.0 saved. */
+  trackingCode: z.string().optional(),
   recipientName: z.string(),
   limit: z.number().optional(),
   /** For `duplicate_in_file`: the first row that has the code. */
   firstRow: z.int().optional(),
   /** For `code_in_use`: the client whose shipment has the code. */
   clientName: z.string().optional(),
+  /** For `code_in_use`: true when giving the batch's client a `codePrefix` resolves it. */
+  needsCodePrefix: z.boolean().optional(),
+  /** For `shipment_differs`. */
+  conflict: rowConflictSchema.optional(),
 });
 export type ImportError = z.output<typeof importErrorSchema>;
 
@@ -70,6 +78,8 @@ export const importEditsSchema = importCellsSchema.extend({
   confirmed: z.boolean().optional(),
   /** True drops the row. False includes it, whatever the file says of it. */
   excluded: z.boolean().optional(),
+  /** Answers the row's `shipment_differs` error. Null withdraws the answer. */
+  resolution: rowResolutionSchema.nullable().optional(),
 });
 export type ImportEdits = z.output<typeof importEditsSchema>;
 
@@ -78,6 +88,9 @@ const shipmentPreviewSchema = z.object({
   clientId: idSchema,
   precision: shipmentSchema.shape.precision,
   barcodes: z.array(z.string()).optional(),
+  originalCode: shipmentSchema.shape.originalCode,
+  /** The shipment that Save updates, instead of creating one. */
+  updatedShipmentId: idSchema.optional(),
 });
 export type ShipmentPreview = z.output<typeof shipmentPreviewSchema>;
 
@@ -113,6 +126,8 @@ export const importListItemSchema = importOptionsSchema.extend({
   /** The number of data rows in the file. */
   rows: z.int(),
   savedCount: z.int(),
+  /** The saved shipments that Undo has deleted since. */
+  undoneCount: z.int(),
   createdAt: timestampSchema,
 });
 export type ImportListItem = z.output<typeof importListItemSchema>;

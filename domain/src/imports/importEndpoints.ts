@@ -7,6 +7,7 @@ import {
   idSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {codePrefixSchema} from '../settings/client.ts';
 import {
   importBatchSchema,
   importEditsSchema,
@@ -106,6 +107,16 @@ export const importEndpoints = {
     permission: 'runOperations',
     params: idParamsSchema,
     body: z.object({columnMapping: columnMappingSchema}),
+    response: importBatchSchema,
+  },
+  setCodePrefix: {
+    method: 'put',
+    path: '/imports/:id/code-prefix',
+    summary:
+      "Give the batch's client a code prefix, and validate the batch again",
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({codePrefix: codePrefixSchema.min(1)}),
     response: importBatchSchema,
   },
   save: {

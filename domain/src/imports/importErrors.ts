@@ -1,5 +1,6 @@
 export const IMPORT_ERRORS = {
   import_not_in_review: 409,
+  import_not_saved: 409,
   import_changed: 409,
   too_many_rows: 413,
   too_many_columns: 413,

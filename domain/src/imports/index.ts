@@ -1,8 +1,12 @@
 export * from './cellText.ts';
 export * from './checkImportRows.ts';
+export {listRowCodes} from './checkRowCodes.ts';
 export * from './importBatch.ts';
 export * from './importEndpoints.ts';
 export * from './importFields.ts';
 export * from './importLimits.ts';
+export * from './parsedRow.ts';
+export * from './rowConflicts.ts';
 export type {RowProblem} from './rowErrors.ts';
+export * from './savedImport.ts';
 export * from './summarizeImportRows.ts';

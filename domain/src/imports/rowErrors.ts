@@ -8,7 +8,7 @@ const MAX_LABEL_LENGTH = 60;
 
 export type RowProblem = Omit<
   ImportError,
-  'row' | 'message' | 'value' | 'recipientName'
+  'row' | 'message' | 'value' | 'trackingCode' | 'recipientName'
 >;
 
 /** Returns an error for the first problem of each field, in field order. */
@@ -23,8 +23,10 @@ export function createRowErrors(
       return [];
     }
     const value = formatCell(cells[field]);
+    const {conflict, ...scalarDetails} = problem;
     const details = Object.entries({
-      ...problem,
+      ...scalarDetails,
+      ...(conflict && {shipmentId: conflict.shipmentId}),
       value: truncateText(value, MAX_LABEL_LENGTH),
     }).map(([name, detail]) => `${name}=${detail}`);
     return {
@@ -32,6 +34,10 @@ export function createRowErrors(
       ...problem,
       message: `Row ${row} is invalid: ${details.join(', ')}`,
       value: truncateText(value, MAX_VALUE_LENGTH),
+      trackingCode: truncateText(
+        formatCell(cells.trackingCode),
+        MAX_LABEL_LENGTH,
+      ),
       recipientName: truncateText(
         formatCell(cells.recipientName),
         MAX_LABEL_LENGTH,

@@ -8,12 +8,22 @@ import {
 } from '../common/schemas.ts';
 import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
+const MAX_CODE_PREFIX_LENGTH = 12;
+
+export const codePrefixSchema = z
+  .string()
+  .trim()
+  .max(MAX_CODE_PREFIX_LENGTH)
+  .regex(/^[!-~]*$/);
+
 const clientSchema = z
   .object({
     id: idSchema,
     companyId: idSchema,
     name: nameSchema,
     defaultInstructionId: idSchema.nullable(),
+    /** Goes before the client's short tracking codes, which another client can repeat. A blank one is stored as null. */
+    codePrefix: codePrefixSchema.nullable(),
     active: z.boolean(),
   })
   .meta({id: 'Client'});
@@ -22,6 +32,7 @@ export type Client = z.output<typeof clientSchema>;
 const newClientSchema = z.object({
   name: nameSchema,
   defaultInstructionId: idSchema.nullable().default(null),
+  codePrefix: codePrefixSchema.nullable().default(null),
   active: z.boolean().default(true),
 });
 

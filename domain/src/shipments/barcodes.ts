@@ -1,4 +1,3 @@
-import {DomainError} from '../errors/DomainError.ts';
 import type {NewShipment} from './shipment.ts';
 
 type ShipmentCodes = Pick<
@@ -34,28 +33,4 @@ export function getReservedCodes(shipment: ShipmentCodes): string[] {
       [shipment.trackingCode, ...getBoxBarcodes(shipment)].map(normalizeCode),
     ),
   ];
-}
-
-/** Throws when `shipment` repeats one of its own barcodes or uses one of the normalized `usedCodes`. */
-export function assertCodesAreAvailable(
-  shipment: ShipmentCodes,
-  usedCodes: ReadonlySet<string>,
-): void {
-  const barcodes = getBoxBarcodes(shipment).map(normalizeCode);
-  const code =
-    getReservedCodes(shipment).find(reservedCode =>
-      usedCodes.has(reservedCode),
-    ) ?? barcodes.find((barcode, index) => barcodes.indexOf(barcode) !== index);
-  if (code !== undefined) {
-    throw new DomainError(
-      'code_in_use',
-      `Tracking code or barcode is already in use: code=${code}`,
-      {
-        code,
-        fields: shipment.barcodes
-          ? ['trackingCode', 'barcodes']
-          : ['trackingCode'],
-      },
-    );
-  }
 }

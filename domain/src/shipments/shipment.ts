@@ -44,7 +44,7 @@ export const PRECISIONS = [
 export type Precision = (typeof PRECISIONS)[number];
 
 export const MAX_BOX_COUNT = 999;
-const MAX_TRACKING_CODE_LENGTH = 40;
+export const MAX_TRACKING_CODE_LENGTH = 40;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 const barcodeSchema = z.string().trim().min(1).max(60).regex(PRINTABLE_ASCII);
@@ -130,6 +130,8 @@ export const shipmentSchema = z
     clientId: idSchema,
     clientName: z.string(),
     ...shipmentFields,
+    /** The code that the client sent, when `trackingCode` adds a prefix or a suffix to it. Scans accept both. */
+    originalCode: z.string().nullable(),
     zoneName: z.string().nullable(),
     precision: z.enum(PRECISIONS),
     state: z.enum(SHIPMENT_STATES),

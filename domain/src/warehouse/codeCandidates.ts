@@ -75,6 +75,12 @@ export function listWeakLinkValues(scannedCode: string): string[] {
   );
 }
 
+/** Two codes that share a key are spellings of one number, so only one shipment can have them. */
+export function getCodeKeys(code: string): string[] {
+  const candidates = isUrl(code) ? [] : getCodeCandidates(code);
+  return [...new Set([normalizeCode(code), ...candidates])];
+}
+
 /** Returns the tracking code to propose for a box that is on no manifest, or '' when its label has none. */
 export function suggestTrackingCode(scannedCode: string): string {
   const code = compactCode(scannedCode);

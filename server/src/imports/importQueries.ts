@@ -24,7 +24,7 @@ import type {Manifest} from './parseManifest.ts';
 import type {SavedMapping} from './parsing/columnMapping.ts';
 
 const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type, service_date, row_count AS rows,
-  saved_count, created_at, (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name`;
+  saved_count, undone_count, created_at, (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name`;
 
 interface StoredBatch extends ImportListItem {
   layout: ImportLayout;
@@ -146,6 +146,30 @@ export function updateImportState(
      UPDATE import_batches SET state = $3, final_summary = $4, saved_count = $5, file_bytes = NULL
      WHERE company_id = $1 AND id = $2`,
     [companyId, batchId, state, summary, summary.validRowCount],
+  );
+}
+
+export function updateUndoneCount(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  undoneCount: number,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE import_batches SET undone_count = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, batchId, undoneCount],
+  );
+}
+
+export function updateImportClient(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  clientId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE import_batches SET client_id = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, batchId, clientId],
   );
 }
 

@@ -1,4 +1,8 @@
-import {importEndpoints, summarizeImportRows} from '@tramo/domain';
+import {
+  importEndpoints,
+  savedImportEndpoints,
+  summarizeImportRows,
+} from '@tramo/domain';
 import {
   handleCommand,
   handleEndpoint,
@@ -12,7 +16,13 @@ import {
   updateImportState,
 } from './importQueries.ts';
 import {renderImportTemplate} from './renderImportTemplate.ts';
+import {
+  countImportedShipments,
+  moveImport,
+  undoImport,
+} from './savedImportCommands.ts';
 import {saveImport} from './saveImport.ts';
+import {setCodePrefix} from './setCodePrefix.ts';
 import {setColumnMapping} from './setColumnMapping.ts';
 import {
   getImportBatch,
@@ -55,6 +65,10 @@ export const importRouter = [
     setColumnMapping(context, params.id, body.columnMapping),
   ),
 
+  handleCommand(importEndpoints.setCodePrefix, (context, {params, body}) =>
+    setCodePrefix(context, params.id, body.codePrefix),
+  ),
+
   handleEndpoint(importEndpoints.save, (context, {params, body}) =>
     saveImport(context, params.id, body.skipInvalid),
   ),
@@ -69,6 +83,18 @@ export const importRouter = [
     );
     return getImportBatch(context, params.id);
   }),
+
+  handleEndpoint(savedImportEndpoints.countShipments, (context, {params}) =>
+    countImportedShipments(context, params.id),
+  ),
+
+  handleCommand(savedImportEndpoints.undo, (context, {params}) =>
+    undoImport(context, params.id),
+  ),
+
+  handleCommand(savedImportEndpoints.move, (context, {params, body}) =>
+    moveImport(context, params.id, body.clientId),
+  ),
 
   handleEndpoint(importEndpoints.getTemplate, renderImportTemplate),
 ];

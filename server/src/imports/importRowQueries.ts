@@ -1,16 +1,11 @@
 import {
   DomainError,
   IMPORT_LIMITS,
-  type CodeOwner,
   type ImportReferences,
   type ParsedRow,
 } from '@tramo/domain';
 import type {CompanyScope} from '../platform/context.ts';
-import {
-  executeStatement,
-  queryRows,
-  queryFilteredRows,
-} from '../platform/db/query.ts';
+import {executeStatement, queryRows} from '../platform/db/query.ts';
 
 interface StoredRow {
   /** Counts the row's changes. */
@@ -79,28 +74,6 @@ export async function updateImportRows(
       `Another request changed import ${batchId}: changedRowCount=${rows.length - updatedRows.length}`,
     );
   }
-}
-
-/** Returns the shipment that has each of the normalized `codes` as its tracking code or as a barcode. */
-export function listCodeOwners(
-  {db, companyId}: CompanyScope,
-  codes: string[],
-): Promise<CodeOwner[]> {
-  // Each LIMIT keeps the plan at one index lookup per code, also with the stale statistics that follow a large save.
-  return queryFilteredRows(
-    db,
-    `SELECT code, upper(tracking_code) AS tracking_code, client_id,
-            (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name
-     FROM unnest($2::text[]) AS code,
-     LATERAL (
-       SELECT id AS shipment_id FROM shipments WHERE company_id = $1 AND upper(tracking_code) = code
-       UNION ALL
-       SELECT shipment_id FROM boxes WHERE company_id = $1 AND upper(barcode) = code
-       LIMIT 1
-     ) matches,
-     LATERAL (SELECT tracking_code, client_id FROM shipments WHERE company_id = $1 AND id = shipment_id LIMIT 1) owners`,
-    [companyId, codes],
-  );
 }
 
 export function listNamedRecords({

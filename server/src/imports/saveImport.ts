@@ -2,6 +2,8 @@ import {
   assertImportHasNoErrors,
   summarizeImportRows,
   type ImportBatch,
+  type ImportRow,
+  type ShipmentPreview,
 } from '@tramo/domain';
 import {findLocationCorrections} from '../geocoding/locationCorrectionQueries.ts';
 import type {CommandContext, RequestContext} from '../platform/context.ts';
@@ -12,9 +14,31 @@ import {
   BULK_INSERT_ROW_COUNT,
 } from '../shipments/shipmentQueries.ts';
 import {getOpenBatch, updateImportState} from './importQueries.ts';
+import {updateShipmentFromRow} from './updateShipmentFromRow.ts';
 import {getImportBatch, validateImportRows} from './validateImport.ts';
 
-/** Creates the shipments at the locations of the preview, except where a user has since corrected an address's pin. */
+interface ValidRow extends ImportRow {
+  shipment: ShipmentPreview;
+}
+
+/** Keeps the locations of the preview, except where a user has since corrected an address's pin. */
+async function applyLocationCorrections(
+  context: CommandContext,
+  rows: ValidRow[],
+): Promise<ValidRow[]> {
+  const corrections = await findLocationCorrections(
+    context,
+    rows.map(row => row.shipment),
+  );
+  return rows.map((row, index) => {
+    const point = corrections[index];
+    return point
+      ? {...row, shipment: {...row.shipment, ...point, precision: 'manual'}}
+      : row;
+  });
+}
+
+/** Creates a shipment for each valid row, or updates the one that the user chose. */
 export async function saveImportRows(
   context: CommandContext,
   batchId: string,
@@ -29,16 +53,19 @@ export async function saveImportRows(
     assertImportHasNoErrors(summary.errors);
   }
 
-  const shipments = rows.flatMap(row => row.shipment ?? []);
-  const corrections = await findLocationCorrections(context, shipments);
-  await createShipments(
+  const validRows = await applyLocationCorrections(
     context,
-    shipments.map((shipment, index) => {
-      const point = corrections[index];
-      return point ? {...shipment, ...point, precision: 'manual'} : shipment;
-    }),
-    batchId,
+    rows.filter((row): row is ValidRow => row.shipment !== null),
   );
+  const newShipments = validRows
+    .map(row => row.shipment)
+    .filter(shipment => !shipment.updatedShipmentId);
+  await createShipments(context, newShipments, batchId);
+  for (const row of validRows) {
+    if (row.shipment.updatedShipmentId) {
+      await updateShipmentFromRow(context, row.shipment.updatedShipmentId, row);
+    }
+  }
   await updateImportState(context, batchId, 'saved', summary);
   return getImportBatch(context, batchId);
 }

@@ -1,21 +1,43 @@
 import {
   assertImportBoxLimit,
   checkImportRows,
+  listRowCodes,
   requireRecord,
   summarizeImportRows,
+  type Client,
   type ImportBatch,
   type ImportListItem,
   type ImportRow,
   type ImportRowQuery,
   type Page,
+  type ParsedRow,
+  type ShipmentWithBoxes,
 } from '@tramo/domain';
 import type {CompanyScope} from '../platform/context.ts';
+import {getClient} from '../settings/clients/clientQueries.ts';
+import {listCodeOwners} from '../shipments/scans/scanQueries.ts';
 import {getOpenBatch, getStoredBatch} from './importQueries.ts';
-import {
-  listCodeOwners,
-  listNamedRecords,
-  listStoredRows,
-} from './importRowQueries.ts';
+import {listNamedRecords, listStoredRows} from './importRowQueries.ts';
+
+/** The code of a row that is saved as new depends on the owners found so far, and can have an owner too. */
+async function listRowCodeOwners(
+  scope: CompanyScope,
+  rows: ParsedRow[],
+  client: Client,
+  knownOwners: ShipmentWithBoxes[] = [],
+): Promise<ShipmentWithBoxes[]> {
+  const knownIds = new Set(knownOwners.map(owner => owner.id));
+  const newOwners = (
+    await listCodeOwners(scope, listRowCodes(rows, client, knownOwners))
+  ).filter(owner => !knownIds.has(owner.id));
+  const owners = [...knownOwners, ...newOwners];
+  const renamedRows = rows.filter(
+    row => row.edits.resolution?.action === 'save_as_new',
+  );
+  return newOwners.length > 0 && renamedRows.length > 0
+    ? listRowCodeOwners(scope, renamedRows, client, owners)
+    : owners;
+}
 
 /** Validates the batch's rows against the company's current shipments, zones and instructions. */
 export async function validateImportRows(
@@ -24,9 +46,10 @@ export async function validateImportRows(
 ): Promise<ImportRow[]> {
   const rows = (await listStoredRows(scope, batch.id)).map(row => row.content);
   assertImportBoxLimit(rows);
-  const codes = rows.flatMap(row => row.codes);
+  const client = await getClient(scope, batch.clientId);
   return checkImportRows(rows, batch, {
-    codeOwners: await listCodeOwners(scope, codes),
+    codePrefix: client.codePrefix,
+    codeOwners: await listRowCodeOwners(scope, rows, client),
     namedRecords: await listNamedRecords(scope),
   });
 }

@@ -1,9 +1,12 @@
 import {
+  applyCodePrefix,
   assertCodesAreAvailable,
   getBoxBarcodes,
   getElement,
   getReservedCodes,
+  listClaimedCodes,
   type LocatedShipment,
+  type TrackingCodes,
 } from '@tramo/domain';
 import type {CommandContext} from '../platform/context.ts';
 import {getClient} from '../settings/clients/clientQueries.ts';
@@ -13,15 +16,19 @@ import {getZone, listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
 import {insertBoxes} from './boxes/boxQueries.ts';
 import {appendShipmentEvents} from './eventQueries.ts';
 import {generateTrackingCode} from './generateTrackingCode.ts';
-import {getBarcodeAliases, insertScanAliases} from './scans/scanQueries.ts';
+import {
+  getShipmentAliases,
+  insertScanAliases,
+  listCodeOwners,
+} from './scans/scanQueries.ts';
 import {upsertSearchEntries} from './search/searchQueries.ts';
 import {buildSearchEntry} from './search/searchText.ts';
-import {findUsedCodes, insertShipments} from './shipmentQueries.ts';
+import {insertShipments} from './shipmentQueries.ts';
 
 /** Creates manifested shipments with their zones, boxes and first events. Returns their ids, in order. */
 export async function createShipments(
   context: CommandContext,
-  newShipments: LocatedShipment[],
+  newShipments: (LocatedShipment & TrackingCodes)[],
   importId: string | null = null,
 ): Promise<string[]> {
   const zones = await listActiveZonesByAge(context);
@@ -53,7 +60,7 @@ export async function createShipments(
   await insertScanAliases(
     context,
     shipments.flatMap(shipment =>
-      getBarcodeAliases(shipment.id, getReservedCodes(shipment)),
+      getShipmentAliases(shipment, getReservedCodes(shipment)),
     ),
   );
   await upsertSearchEntries(
@@ -71,11 +78,10 @@ export async function createShipment(
   context: CommandContext,
   fields: LocatedShipment,
 ): Promise<string> {
-  const shipment = {
-    ...fields,
-    trackingCode: fields.trackingCode || generateTrackingCode(),
-  };
-  await getClient(context, shipment.clientId);
+  const {codePrefix} = await getClient(context, fields.clientId);
+  const shipment = fields.trackingCode
+    ? applyCodePrefix(fields, codePrefix)
+    : {...fields, trackingCode: generateTrackingCode(), originalCode: null};
   if (shipment.instructionId) {
     await getInstruction(context, shipment.instructionId);
   }
@@ -84,7 +90,7 @@ export async function createShipment(
   }
   assertCodesAreAvailable(
     shipment,
-    await findUsedCodes(context, getReservedCodes(shipment)),
+    await listCodeOwners(context, listClaimedCodes(shipment)),
   );
 
   return getElement(await createShipments(context, [shipment]), 0);

@@ -6,6 +6,7 @@ import {
   type Shipment,
   type ShipmentState,
   type ShipmentWithBoxes,
+  type TrackingCodes,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../platform/context.ts';
 import {
@@ -23,7 +24,7 @@ export const BULK_INSERT_ROW_COUNT = 100;
 /** Without `collect_amount`, which is selected as text. */
 const FIELD_COLUMNS = `
   client_id, type, tracking_code, recipient_name, phone, address_text, postal_code, lat, lng, precision,
-  weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date, window_start, window_end`;
+  weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date, window_start, window_end, original_code`;
 
 /** Selects `Shipment` rows from `shipments`; append the conditions. */
 export const SELECT_SHIPMENTS = `
@@ -91,7 +92,7 @@ export async function findUsedCodes(
 /** Returns the new ids, in the order of `shipments`. */
 export async function insertShipments(
   {db, companyId, now}: RequestContext,
-  shipments: (LocatedShipment & {hasChosenZone: boolean})[],
+  shipments: (LocatedShipment & TrackingCodes & {hasChosenZone: boolean})[],
   importId: string | null,
 ): Promise<string[]> {
   const rows = await queryRows<{id: string}>(

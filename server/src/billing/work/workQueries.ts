@@ -67,12 +67,43 @@ export function listRecordedWork(
   );
 }
 
+/** Returns those of `shipmentIds` whose work is in a closed settlement of either party, and is not reversed. */
+export async function listSettledShipmentIds(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<string[]> {
+  const rows = await queryRows<{shipmentId: string}>(
+    db,
+    `SELECT DISTINCT shipment_id
+     FROM work_entries
+     WHERE company_id = $1 AND shipment_id = ANY($2)
+     GROUP BY shipment_id, proof_id, party_id
+     HAVING sum(stop_count) > 0 AND count(settlement_id) > 0`,
+    [companyId, shipmentIds],
+  );
+  return rows.map(row => row.shipmentId);
+}
+
 export async function isShipmentSettled(
   scope: CompanyScope,
   shipmentId: string,
 ): Promise<boolean> {
-  const work = await listRecordedWork(scope, shipmentId);
-  return work.some(({settlementNumber}) => settlementNumber !== null);
+  return (await listSettledShipmentIds(scope, [shipmentId])).length > 0;
+}
+
+/** Bills the shipments' unsettled work to `clientId`. A credit for settled work stays with the client that was billed. */
+export function updateWorkClient(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+  clientId: string,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE work_entries
+     SET client_id = $3, party_id = CASE party_id WHEN client_id THEN $3 ELSE party_id END
+     WHERE company_id = $1 AND shipment_id = ANY($2) AND settlement_id IS NULL AND reversed_number IS NULL`,
+    [companyId, shipmentIds, clientId],
+  );
 }
 
 /** Leaves out the work whose entries add up to nothing. */

@@ -1,12 +1,18 @@
 import type {Client, Page, PageQuery} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
+import {
+  createPage,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+} from '../../platform/db/query.ts';
 import {
   deleteIfUnreferenced,
   queryRecord,
 } from '../../platform/db/queryRecord.ts';
 
-const CLIENT_COLUMNS = 'id, company_id, name, default_instruction_id, active';
+const CLIENT_COLUMNS =
+  'id, company_id, name, default_instruction_id, code_prefix, active';
 
 export function getClient(
   scope: CompanyScope,
@@ -17,6 +23,17 @@ export function getClient(
     'client',
     clientId,
     `SELECT ${CLIENT_COLUMNS} FROM clients WHERE company_id = $1 AND id = $2`,
+  );
+}
+
+export function findClientByCodePrefix(
+  {db, companyId}: CompanyScope,
+  codePrefix: string,
+): Promise<Client | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT ${CLIENT_COLUMNS} FROM clients WHERE company_id = $1 AND upper(code_prefix) = upper($2)`,
+    [companyId, codePrefix],
   );
 }
 
@@ -39,15 +56,22 @@ export async function listClients(
 
 export function upsertClient(
   {db, companyId}: CompanyScope,
-  {id, name, defaultInstructionId, active}: Omit<Client, 'companyId'>,
+  {
+    id,
+    name,
+    defaultInstructionId,
+    active,
+    codePrefix,
+  }: Omit<Client, 'companyId'>,
 ): Promise<Client> {
   return queryRow(
     db,
-    `INSERT INTO clients (company_id, id, name, default_instruction_id, active)
-     VALUES ($1, $2, $3, $4, $5)
-     ON CONFLICT (company_id, id) DO UPDATE SET name = $3, default_instruction_id = $4, active = $5
+    `INSERT INTO clients (company_id, id, name, default_instruction_id, active, code_prefix)
+     VALUES ($1, $2, $3, $4, $5, nullif($6, ''))
+     ON CONFLICT (company_id, id)
+     DO UPDATE SET name = $3, default_instruction_id = $4, active = $5, code_prefix = excluded.code_prefix
      RETURNING ${CLIENT_COLUMNS}`,
-    [companyId, id, name, defaultInstructionId, active],
+    [companyId, id, name, defaultInstructionId, active, codePrefix],
   );
 }
 

@@ -152,6 +152,19 @@ export async function updateVehicleDriver(
   return [...new Set(rows.map(row => row.shipmentId))];
 }
 
+export function updateBarcodes(
+  {db, companyId}: CompanyScope,
+  boxes: Pick<Box, 'id' | 'barcode'>[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE boxes SET barcode = input.barcode, label_printed = false
+     FROM unnest($2::uuid[], $3::text[]) AS input (id, barcode)
+     WHERE boxes.company_id = $1 AND boxes.id = input.id`,
+    [companyId, ...extractColumns(boxes, ['id', 'barcode'])],
+  );
+}
+
 export function updateBoundCodes(
   {db, companyId}: CompanyScope,
   bindings: {boxId: string; code: string}[],

@@ -1,18 +1,25 @@
 import {
   getCodeCandidates,
+  getOriginalForm,
   normalizeCode,
   requireScanMatch,
   type ScanMatch,
   type Shipment,
   type ShipmentWithBoxes,
+  type TrackingCodes,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
   extractColumns,
+  queryFilteredRows,
   queryRows,
 } from '../../platform/db/query.ts';
-import {attachBoxes, SELECT_SHIPMENTS} from '../shipmentQueries.ts';
+import {
+  attachBoxes,
+  getShipments,
+  SELECT_SHIPMENTS,
+} from '../shipmentQueries.ts';
 
 /** Longer than any barcode. A 2D code can exceed the size of an index entry, so its prefix stands for it. */
 const MAX_LOOKUP_KEY_LENGTH = 200;
@@ -45,6 +52,20 @@ export function getBarcodeAliases(
   );
 }
 
+/** Returns the aliases of the shipment's own `codes`, and of the forms in which its client wrote them. */
+export function getShipmentAliases(
+  shipment: TrackingCodes & {id: string},
+  codes: string[],
+): ScanAlias[] {
+  const originalForms = shipment.originalCode
+    ? codes.map(code => getOriginalForm(shipment, code))
+    : [];
+  return [
+    ...getBarcodeAliases(shipment.id, codes),
+    ...originalForms.flatMap(code => getCodeAliases(shipment.id, code)),
+  ];
+}
+
 export async function insertScanAliases(
   {db, companyId}: CompanyScope,
   aliases: ScanAlias[],
@@ -61,6 +82,33 @@ export async function insertScanAliases(
   );
 }
 
+/** Returns an array of the ids of the shipments that have `lookupKey`, an SQL expression such as 'ANY($2)'. */
+function buildOwnerIds(lookupKey: string): string {
+  return `ARRAY(
+    SELECT shipment_id FROM boxes WHERE company_id = $1 AND upper(barcode) = ${lookupKey}
+    UNION ALL
+    SELECT id FROM shipments WHERE company_id = $1 AND upper(tracking_code) = ${lookupKey}
+    UNION ALL
+    SELECT shipment_id FROM scan_aliases WHERE company_id = $1 AND lookup_key = ${lookupKey})`;
+}
+
+/** Returns the shipments that may have one of `codes` in any spelling. `createCodeIndex` tells which do. */
+export async function listCodeOwners(
+  scope: CompanyScope,
+  codes: string[],
+): Promise<ShipmentWithBoxes[]> {
+  // A subquery per key keeps the plan at index lookups, also with the stale statistics that follow a large import.
+  const owners = await queryFilteredRows<{id: string}>(
+    scope.db,
+    `SELECT DISTINCT unnest(${buildOwnerIds('code_key')}) AS id FROM unnest($2::text[]) AS code_key`,
+    [scope.companyId, codes.flatMap(getLookupKeys)],
+  );
+  return getShipments(
+    scope,
+    owners.map(owner => owner.id),
+  );
+}
+
 /** Returns the few shipments that share a lookup key with `scannedCode`, for the domain's matching. */
 export async function listScanCandidates(
   scope: CompanyScope,
@@ -69,12 +117,7 @@ export async function listScanCandidates(
   const shipments = await queryRows<Shipment>(
     scope.db,
     `${SELECT_SHIPMENTS}
-     WHERE shipments.company_id = $1 AND shipments.id = ANY(ARRAY(
-       SELECT shipment_id FROM boxes WHERE company_id = $1 AND upper(barcode) = ANY($2)
-       UNION ALL
-       SELECT id FROM shipments WHERE company_id = $1 AND upper(tracking_code) = ANY($2)
-       UNION ALL
-       SELECT shipment_id FROM scan_aliases WHERE company_id = $1 AND lookup_key = ANY($2)))`,
+     WHERE shipments.company_id = $1 AND shipments.id = ANY(${buildOwnerIds('ANY($2)')})`,
     [scope.companyId, getLookupKeys(scannedCode)],
   );
   return attachBoxes(scope, shipments);

@@ -52,6 +52,8 @@ export function useImportUpload(): ImportUpload {
     },
     {
       onSuccess(batch) {
+        // The next file is usually another client's.
+        setClientId(null);
         cacheResponse(
           queryClient,
           importEndpoints.get,

@@ -14,6 +14,7 @@ import type {FormSubmission} from '@/shared/api/useApiForm';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
 import {translateRowError} from './rowErrors';
+import {useRowDecision} from './useRowDecision';
 
 export interface RowEditor extends FormSubmission {
   query: UseQueryResult<ImportRow>;
@@ -21,6 +22,10 @@ export interface RowEditor extends FormSubmission {
   getValue: (field: ImportField) => string;
   getError: (field: ImportField) => string | undefined;
   setValue: (field: ImportField, value: string) => void;
+  dropRow: () => void;
+  isDropping: boolean;
+  /** Makes a row that updates a shipment ask again. */
+  withdrawResolution: () => void;
 }
 
 /** The server validates the values, with the rules that it applies to a file's cells. */
@@ -38,13 +43,16 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
   const mutation = useApiMutation(importEndpoints.updateRow, {
     onSuccess(batch) {
       setIsDirty(false);
-      if (batch.errors.some(error => error.row === row)) {
+      if (batch.errors.some(error => error.row === row && !error.conflict)) {
         showToast(t('importRow.stillInvalid'), 'danger');
       } else {
         exitScreen();
       }
     },
   });
+
+  const decision = useRowDecision(batchId, row, () => exitScreen());
+  const isDropping = decision.pendingDecision === 'drop';
 
   return {
     query,
@@ -58,7 +66,10 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
       setEdits(current => ({...current, [field]: value}));
       setIsDirty(true);
     },
-    isDirty,
+    dropRow: decision.dropRow,
+    isDropping,
+    withdrawResolution: () => decision.resolveConflict(null),
+    isDirty: isDirty && !isDropping,
     hasErrors: fieldErrors.length > 0,
     submitForm: () =>
       mutation.mutate({params, body: {...edits, confirmed: true}}),

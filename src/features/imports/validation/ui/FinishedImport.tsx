@@ -13,6 +13,7 @@ import {
 } from '../model/rowErrors';
 import {ImportCountsCard} from './ImportCountsCard';
 import {ResentRowsBanner} from './ResentRowsBanner';
+import {SavedImportActions} from './SavedImportActions';
 
 /** Shows a saved or discarded batch, with the rows that its client must send again. */
 export function FinishedImport({batch}: {batch: ImportBatch}): ReactElement {
@@ -47,7 +48,19 @@ export function FinishedImport({batch}: {batch: ImportBatch}): ReactElement {
               title={t('importValidation.discarded')}
             />
           )}
-          {batch.state === 'saved' && <ImportCountsCard batch={batch} />}
+          {batch.undoneCount > 0 && (
+            <Banner
+              tone="warning"
+              icon="undo-variant"
+              title={t('savedImport.undoneCount', {count: batch.undoneCount})}
+            />
+          )}
+          {batch.state === 'saved' && (
+            <>
+              <ImportCountsCard batch={batch} />
+              <SavedImportActions batch={batch} />
+            </>
+          )}
           <ResentRowsBanner batch={batch} />
           {errors.length > 0 && (
             <Section

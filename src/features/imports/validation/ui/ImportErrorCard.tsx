@@ -3,27 +3,29 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SPACING} from '@/shared/theme/tokens';
-import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {FieldError} from '@/shared/ui/Field';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Column, Row} from '@/shared/ui/layout';
 import {
   getErrorTitle,
   spansSeveralFields,
   translateRowError,
 } from '../model/rowErrors';
 import type {CellCorrections} from '../model/useCellCorrections';
+import {useRowDecision} from '../model/useRowDecision';
 import {CellField} from './CellField';
+import {RowCardHeader} from './RowCardHeader';
 
 interface ImportErrorCardProps {
+  batchId: string;
   error: ImportError;
   corrections: CellCorrections;
   onOpenRow: () => void;
 }
 
 export function ImportErrorCard({
+  batchId,
   error,
   corrections,
   onOpenRow,
@@ -33,6 +35,7 @@ export function ImportErrorCard({
   const title = getErrorTitle(t, error);
   const message = translateRowError(t, error);
   const editLabel = t('importValidation.editRow', {row});
+  const {dropRow, pendingDecision} = useRowDecision(batchId, row);
   const currentValue = corrections.getValue(error);
 
   function submitValue(value: string): void {
@@ -43,14 +46,18 @@ export function ImportErrorCard({
 
   return (
     <Card style={styles.card}>
-      <Row>
-        <AppText weight="bold">{title}</AppText>
-        <Column fill>
-          <AppText size="small" color="muted" align="right" numberOfLines={1}>
-            {error.recipientName}
-          </AppText>
-        </Column>
-      </Row>
+      <RowCardHeader
+        title={title}
+        error={error}
+        trailing={
+          <IconButton
+            icon="playlist-remove"
+            label={t('rowDrop.drop', {row})}
+            isBusy={pendingDecision === 'drop'}
+            onPress={dropRow}
+          />
+        }
+      />
       {spansSeveralFields(error) ? (
         <>
           <FieldError message={message} />

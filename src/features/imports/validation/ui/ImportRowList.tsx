@@ -10,11 +10,13 @@ import {VirtualList} from '@/shared/ui/VirtualList';
 import {describeErrorLimit} from '../model/rowErrors';
 import type {ImportValidation} from '../model/useImportValidation';
 import {useImportRowList, type RowListItem} from '../model/useImportRowList';
+import {CodePrefixOffer} from './CodePrefixOffer';
 import {ImportCountsCard} from './ImportCountsCard';
 import {ImportErrorCard} from './ImportErrorCard';
 import {ImportOptionsSection} from './ImportOptionsSection';
 import {PreviewRow, PreviewToggle} from './PreviewRows';
 import {ResentRowsBanner} from './ResentRowsBanner';
+import {RowConflictCard} from './RowConflictCard';
 
 export function ImportRowList({
   batch,
@@ -31,9 +33,18 @@ export function ImportRowList({
     switch (item.type) {
       case 'error':
         // The key keeps a focused input from being recycled for another row.
-        return (
+        return item.error.conflict ? (
+          <RowConflictCard
+            key={item.key}
+            batchId={batch.id}
+            error={item.error}
+            conflict={item.error.conflict}
+            onOpenRow={() => review.openRow(item.error.row)}
+          />
+        ) : (
           <ImportErrorCard
             key={item.key}
+            batchId={batch.id}
             error={item.error}
             corrections={review.corrections}
             onOpenRow={() => review.openRow(item.error.row)}
@@ -76,6 +87,7 @@ export function ImportRowList({
         <>
           <ImportCountsCard batch={batch} />
           <ResentRowsBanner batch={batch} />
+          <CodePrefixOffer batch={batch} />
           {list.needsMapping && (
             <Banner
               tone="warning"

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
+import {Button} from '@/shared/ui/Button';
 import {FormScreen} from '@/shared/ui/FormScreen';
+import {IconButton} from '@/shared/ui/IconButton';
 import {QueryView} from '@/shared/ui/QueryView';
 import {useRowEditor} from '../model/useRowEditor';
 import {RowFields} from './RowFields';
@@ -18,6 +20,15 @@ export function ImportRowScreen({
   return (
     <FormScreen
       title={t('importRow.title', {row})}
+      headerRight={
+        <IconButton
+          variant="header"
+          icon="playlist-remove"
+          label={t('rowDrop.drop', {row})}
+          isBusy={editor.isDropping}
+          onPress={editor.dropRow}
+        />
+      }
       form={editor}
       submitButton={{
         label: t('importRow.apply'),
@@ -32,6 +43,18 @@ export function ImportRowScreen({
           <AppText size="small" selectable>
             {editor.query.data?.misalignedText}
           </AppText>
+        </Banner>
+      )}
+      {editor.query.data?.shipment?.updatedShipmentId !== undefined && (
+        <Banner
+          tone="warning"
+          icon="update"
+          title={t('rowConflict.updatesShipment')}>
+          <Button
+            variant="outline"
+            label={t('rowConflict.chooseAgain')}
+            onPress={editor.withdrawResolution}
+          />
         </Banner>
       )}
       <QueryView query={editor.query}>

@@ -70,6 +70,11 @@ export function PreviewRow({
           shipment.volumeFt3 > 0 && `${formatNumber(shipment.volumeFt3)} ft³`,
         )}
       </AppText>
+      {shipment.updatedShipmentId !== undefined && (
+        <AppText size="small" weight="medium" color="warning">
+          {t('rowConflict.updatesShipment')}
+        </AppText>
+      )}
     </Touchable>
   );
 }

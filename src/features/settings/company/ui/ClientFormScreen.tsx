@@ -5,6 +5,7 @@ import {InstructionField} from '@/entities/company/ui/InstructionField';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
+import {MoreOptions} from '@/shared/ui/MoreOptions';
 import {useInstructionLabelLookup} from '../model/recordNames';
 import {useRecordForm} from '../model/useRecordForm';
 import {ReadOnlyField} from './ReadOnlyField';
@@ -20,7 +21,11 @@ export function ClientFormScreen({
     endpoints: clientEndpoints,
     record: client,
     schema: clientEndpoints.create.body,
-    defaultValues: client ?? {name: '', defaultInstructionId: null},
+    defaultValues: client ?? {
+      name: '',
+      defaultInstructionId: null,
+      codePrefix: null,
+    },
   });
 
   return (
@@ -36,6 +41,12 @@ export function ClientFormScreen({
               label={t('records.client.instruction')}
               value={getInstructionLabel(client.defaultInstructionId)}
             />
+            {client.codePrefix !== null && (
+              <ReadOnlyField
+                label={t('codePrefix.label')}
+                value={client.codePrefix}
+              />
+            )}
           </>
         )
       }>
@@ -64,6 +75,16 @@ export function ClientFormScreen({
           />
         )}
       </FormCard>
+      <MoreOptions isInitiallyOpen={Boolean(client?.codePrefix)}>
+        <FormTextField
+          control={form.control}
+          name="codePrefix"
+          label={t('codePrefix.label')}
+          hint={t('codePrefix.hint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </MoreOptions>
     </RecordFormScreen>
   );
 }

@@ -1,6 +1,5 @@
 import {
   editableShipmentSchema,
-  type EditableShipmentField,
   type FieldChange,
   type ShipmentEvent,
 } from '@tramo/domain';
@@ -12,16 +11,19 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
   const {t} = useTranslation();
   const {formatNumber, formatShortDate, formatTimeOfDay} = useFormatters();
 
-  function getFieldLabel(field: EditableShipmentField): string {
-    return t(
-      field === 'instructionId'
-        ? 'records.instruction.label'
-        : `shipmentField.${field}`,
-    );
+  function getFieldLabel(field: FieldChange['field']): string {
+    switch (field) {
+      case 'clientId':
+        return t('shipmentField.clientName');
+      case 'instructionId':
+        return t('records.instruction.label');
+      default:
+        return t(`shipmentField.${field}`);
+    }
   }
 
   function formatValue(
-    field: EditableShipmentField,
+    field: FieldChange['field'],
     value: FieldChange['oldValue'],
   ): string {
     if (typeof value === 'number') {

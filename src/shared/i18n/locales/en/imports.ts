@@ -125,6 +125,8 @@ export const imports = {
     rowErrors: {
       duplicate_in_file: 'Row {{firstRow}} has the same code.',
       already_imported: 'This client already sent this shipment.',
+      shipment_differs:
+        'This client already sent this code with other details.',
       code_in_use: 'A shipment of {{clientName}} already uses this code.',
       damaged_number:
         'The spreadsheet turned this into a number and may have lost digits. Type it, or ask the client to export the column as Text.',

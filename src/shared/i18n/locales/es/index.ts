@@ -4,6 +4,7 @@ import {common} from './common';
 import {companySettings} from './companySettings';
 import {dashboard} from './dashboard';
 import {driver} from './driver';
+import {importRepairs} from './importRepairs';
 import {imports} from './imports';
 import {proofs} from './proofs';
 import {recovery} from './recovery';
@@ -20,6 +21,7 @@ export const es: typeof en = {
   ...companySettings,
   ...dashboard,
   ...driver,
+  ...importRepairs,
   ...imports,
   ...proofs,
   ...recovery,
@@ -32,6 +34,7 @@ export const es: typeof en = {
   errors: {
     ...accounts.errors,
     ...common.errors,
+    ...importRepairs.errors,
     ...imports.errors,
     ...proofs.errors,
     ...routes.errors,

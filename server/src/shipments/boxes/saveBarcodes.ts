@@ -1,0 +1,20 @@
+import type {Box, Shipment} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {getShipmentAliases, insertScanAliases} from '../scans/scanQueries.ts';
+import {refreshSearchText} from '../search/searchText.ts';
+import {updateBarcodes} from './boxQueries.ts';
+
+/** Stores the new barcodes of `changedBoxes`, and lets scans and searches find them and the shipment's tracking code. */
+export async function saveBarcodes(
+  scope: CompanyScope,
+  shipment: Shipment,
+  changedBoxes: Box[],
+): Promise<void> {
+  const codes = [
+    shipment.trackingCode,
+    ...changedBoxes.map(box => box.barcode),
+  ];
+  await updateBarcodes(scope, changedBoxes);
+  await insertScanAliases(scope, getShipmentAliases(shipment, codes));
+  await refreshSearchText(scope, shipment.id);
+}
