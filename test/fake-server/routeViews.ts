@@ -34,6 +34,7 @@ export function buildRoute(store, routeId) {
   return {
     ...route,
     stops,
+    boxesToReturn: [],
     driverName: driver.name,
     driverPhone: driver.phone,
     unseenNotificationCount: 0,

@@ -61,7 +61,7 @@ function saveReturn(store, shipment) {
 function receiveBox({store}, {body}) {
   const result = applyReceivingScan(
     requireScanMatch(body.code, store.shipments.listRecords()),
-    body.confirmed,
+    body,
     testClock.now(),
   );
   if (result.outcome === 'received' && result.kind === 'return') {
@@ -78,6 +78,7 @@ function loadBox({store, user}, {params, body}) {
   const match = requireScanMatch(body.code, store.shipments.listRecords());
   const result = applyLoadScan({
     route,
+    code: body.code,
     match,
     pendingStop: findPendingStop(store, match.shipment.id),
     now: testClock.now(),
@@ -97,7 +98,7 @@ function getLoadAudit({store, user}, {params}) {
         .filter(box => !box.loadedAt)
         .map(box => ({...shipment, ...box, stopId, seq})),
     );
-  return loadAuditSchema.parse({...route, missingBoxes});
+  return loadAuditSchema.parse({...route, missingBoxes, boxesToUnload: []});
 }
 
 async function renderBoxLabels({store}, {body}) {

@@ -155,6 +155,7 @@ const ROWS = [
   ['GET /boxes', OFFICE],
   ['PATCH /boxes/{box}', OFFICE, {labelPrinted: true}],
   ['POST /boxes/{box}/undo-receipt', OFFICE],
+  ['POST /boxes/{box}/write-off', MANAGERS],
 
   ['GET /route-board', OFFICE],
   ['GET /route-board/shipments', OFFICE, {type: 'delivery'}],
@@ -175,6 +176,8 @@ const ROWS = [
   ['POST /routes/{draft}/load-scans', EVERYONE, {code: '{barcode}'}],
   ['POST /routes/{draft}/restart-loading', OFFICE],
   ['POST /routes/{draft}/leave-behind', OFFICE, {stopId: '{draftStop}'}],
+  ['POST /routes/{draft}/put-back', OFFICE, {code: '{barcode}'}],
+  ['POST /routes/{draft}/unload-scans', EVERYONE, {code: '{barcode}'}],
   ['POST /routes/{draft}/dispatch', OFFICE],
   ['DELETE /routes/{draft}/stops/{draftStop}', OFFICE],
   ['DELETE /routes/{draft}', OFFICE],

@@ -1,4 +1,5 @@
 export * from './dispatchDate.ts';
+export * from './heldBoxes.ts';
 export * from './locationCorrection.ts';
 export * from './ordering/optimizeRoute.ts';
 export * from './parseCoordinates.ts';

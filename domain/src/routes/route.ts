@@ -6,6 +6,7 @@ import {
   SHIPMENT_TYPES,
   shipmentWithBoxesSchema,
 } from '../shipments/shipment.ts';
+import {missingBoxSchema} from '../warehouse/missingBox.ts';
 
 export const ROUTE_STATES = [
   'draft',
@@ -80,7 +81,17 @@ export const routeSummarySchema = z
   .meta({id: 'RouteSummary'});
 export type RouteSummary = z.output<typeof routeSummarySchema>;
 
+const boxToReturnSchema = missingBoxSchema.extend({
+  /** The route that it was loaded for or collected on. */
+  routeId: idSchema.nullable(),
+});
+export type BoxToReturn = z.output<typeof boxToReturnSchema>;
+
 export const routeSchema = routeSummarySchema
-  .extend({stops: z.array(stopSchema)})
+  .extend({
+    stops: z.array(stopSchema),
+    /** The boxes that the driver holds for no pending stop, from this route or any other. */
+    boxesToReturn: z.array(boxToReturnSchema),
+  })
   .meta({id: 'Route'});
 export type Route = z.output<typeof routeSchema>;

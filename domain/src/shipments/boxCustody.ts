@@ -1,4 +1,5 @@
-import type {Box, BoxHolder} from './shipment.ts';
+import {DomainError} from '../errors/DomainError.ts';
+import type {Box, BoxHolder, Shipment} from './shipment.ts';
 import type {Cancellation} from './shipmentCancellation.ts';
 
 /** Where the lost boxes of a shipment are recorded, likeliest first. */
@@ -41,4 +42,24 @@ export function returnBoxesToClient(boxes: Box[]): Box[] {
   return boxes
     .filter(box => box.state === 'in_warehouse')
     .map(box => moveBox(box, 'handed_over'));
+}
+
+/** The lost box of an open shipment is written off by canceling the shipment. */
+export function canWriteOffBox(
+  box: Box,
+  {type, state}: Pick<Shipment, 'type' | 'state'>,
+): boolean {
+  return (
+    (box.state === 'on_vehicle' || box.state === 'missing') &&
+    (state === 'canceled' || (type === 'pickup' && state === 'received'))
+  );
+}
+
+export function assertBoxCanBeWrittenOff(box: Box, shipment: Shipment): void {
+  if (!canWriteOffBox(box, shipment)) {
+    throw new DomainError(
+      'write_off_not_allowed',
+      `Cannot write off box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}`,
+    );
+  }
 }

@@ -1,5 +1,5 @@
-import {DomainError} from '../errors/DomainError.ts';
-import type {PendingStop, RouteSummary, Stop} from '../routes/route.ts';
+import {DomainError, requireRecord} from '../errors/DomainError.ts';
+import type {RouteSummary, Stop} from '../routes/route.ts';
 import {assertRouteState, UNDISPATCHED_STATES} from '../routes/routeRules.ts';
 import {
   getRouteHolder,
@@ -7,15 +7,14 @@ import {
   moveBoxToVehicle,
 } from '../shipments/boxCustody.ts';
 import type {Box} from '../shipments/shipment.ts';
+import {isWeakLinkMatch} from './isWeakLinkMatch.ts';
+import {getCorrectionDetails, type CorrectableScan} from './loadCorrections.ts';
 import {replaceBox} from './replaceBox.ts';
 import {requireScannedBox, type ScanMatch} from './scanMatching.ts';
 import type {LoadScanResult} from './scanSchemas.ts';
 
-interface LoadScan {
-  route: RouteSummary;
-  match: ScanMatch;
-  /** The matched shipment's pending stop, on any route. */
-  pendingStop: PendingStop | undefined;
+interface LoadScan extends CorrectableScan {
+  code: string;
   now: Date;
 }
 
@@ -24,17 +23,14 @@ export function assertRouteCanLoad(route: RouteSummary): void {
 }
 
 /** Returns the outcome of a load scan, with the box and the shipment as they are afterwards. */
-export function applyLoadScan({
-  route,
-  match,
-  pendingStop,
-  now,
-}: LoadScan): LoadScanResult {
+export function applyLoadScan(scan: LoadScan): LoadScanResult {
+  const {route, code, match, pendingStop, now} = scan;
   const {shipment} = match;
   if (!pendingStop) {
     throw new DomainError(
       'box_not_on_route',
       `Shipment ${shipment.id} has no pending stop: state=${shipment.state}`,
+      getCorrectionDetails(scan),
     );
   }
   const {seq, routeId, routeNumber, driverName} = pendingStop;
@@ -42,7 +38,7 @@ export function applyLoadScan({
     throw new DomainError(
       'box_on_other_route',
       `Shipment ${shipment.id} is on routeNumber=${routeNumber}, driverName=${driverName}`,
-      {routeId, routeNumber, driverName},
+      {routeId, routeNumber, driverName, ...getCorrectionDetails(scan)},
     );
   }
   const box = requireScannedBox(match);
@@ -57,6 +53,13 @@ export function applyLoadScan({
       loadedBoxCount,
       totalBoxCount,
     };
+  }
+  if (isWeakLinkMatch(code, shipment)) {
+    throw new DomainError(
+      'weak_link_match',
+      `code=${code} is a link that merely contains a code of shipment ${shipment.id}`,
+      {correction: 'confirm', barcode: box.barcode},
+    );
   }
   const loadedBox: Box = {
     ...moveBoxToVehicle(box, getRouteHolder(route)),
@@ -78,13 +81,24 @@ export function applyLoadScan({
   };
 }
 
-/** Returns the stop's unloaded boxes, as they are once the stop is left behind. */
-export function markUnloadedBoxesMissing({id, shipment}: Stop): Box[] {
-  const unloadedBoxes = shipment.boxes.filter(box => box.loadedAt === null);
+/** Returns the stop's unloaded boxes, or only those of `boxIds`, as they are once the stop is left behind. */
+export function markUnloadedBoxesMissing(
+  {id, shipment}: Stop,
+  boxIds?: string[],
+): Box[] {
+  const boxes =
+    boxIds?.map(boxId =>
+      requireRecord(
+        shipment.boxes.find(box => box.id === boxId),
+        'box',
+        boxId,
+      ),
+    ) ?? shipment.boxes;
+  const unloadedBoxes = boxes.filter(box => box.loadedAt === null);
   if (unloadedBoxes.length === 0) {
     throw new DomainError(
       'stop_fully_loaded',
-      `Cannot leave stop ${id} behind: all of boxCount=${shipment.boxCount} are loaded`,
+      `Cannot leave stop ${id} behind: all of boxCount=${boxes.length} are loaded`,
     );
   }
   return unloadedBoxes.map(box => moveBox(box, 'missing'));

@@ -1,23 +1,10 @@
 import {z} from 'zod';
 import {idSchema} from '../common/schemas.ts';
 import {routeSummarySchema} from '../routes/route.ts';
-import {boxSchema, shipmentSchema} from '../shipments/shipment.ts';
+import {missingBoxSchema} from './missingBox.ts';
 
 /** The receiving summary counts every missing box, and names this many per client or driver. */
 export const MAX_LISTED_BOX_COUNT = 50;
-
-/** A box that awaits a scan, with the fields that identify it. */
-export const missingBoxSchema = z.object({
-  ...boxSchema.pick({id: true, shipmentId: true, number: true, barcode: true})
-    .shape,
-  ...shipmentSchema.pick({
-    type: true,
-    trackingCode: true,
-    recipientName: true,
-    boxCount: true,
-  }).shape,
-});
-export type MissingBox = z.output<typeof missingBoxSchema>;
 
 const partySummarySchema = z.object({
   id: idSchema,
@@ -51,8 +38,16 @@ const unloadedBoxSchema = missingBoxSchema.extend({
 });
 export type UnloadedBox = z.output<typeof unloadedBoxSchema>;
 
+const boxToUnloadSchema = missingBoxSchema.extend({
+  /** The number of the stop that it was loaded for, when that is known. */
+  formerSeq: z.int().nullable(),
+});
+export type BoxToUnload = z.output<typeof boxToUnloadSchema>;
+
 export const loadAuditSchema = routeSummarySchema.extend({
   /** Last stop first, which is the order of loading a van. */
   missingBoxes: z.array(unloadedBoxSchema),
+  /** The boxes on the vehicle whose stops have left the route. Empty after dispatch. */
+  boxesToUnload: z.array(boxToUnloadSchema),
 });
 export type LoadAudit = z.output<typeof loadAuditSchema>;

@@ -6,9 +6,14 @@ import type {
   ShipmentState,
   ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
+import {isWeakLinkMatch} from './isWeakLinkMatch.ts';
 import {replaceBox} from './replaceBox.ts';
 import type {ScanMatch} from './scanMatching.ts';
-import type {ReceivingKind, ReceivingResult} from './scanSchemas.ts';
+import type {
+  ReceivingKind,
+  ReceivingResult,
+  ReceivingScan,
+} from './scanSchemas.ts';
 
 const RETURNING_STATES: ShipmentState[] = ['out', 'failed', 'returned'];
 
@@ -63,10 +68,28 @@ function getStateAfterReceipt(shipment: ShipmentWithBoxes): ShipmentState {
   return isAwaitingReturn(shipment) ? 'returned' : state;
 }
 
+/** A scan asks first when it may be of another box, or when it would end a visit that is still due. */
+function findQuestion(
+  {shipment, box}: ScanMatch,
+  code: string,
+): ReceivingResult['question'] {
+  const {type, state} = shipment;
+  if (type === 'delivery' && state === 'out') {
+    return 'out_for_delivery';
+  }
+  if (type === 'pickup' && (state === 'manifested' || state === 'failed')) {
+    return 'uncollected_pickup';
+  }
+  if (isWeakLinkMatch(code, shipment)) {
+    return 'link';
+  }
+  return box ? undefined : 'box_number';
+}
+
 /** Returns the outcome of a receiving scan, with the box and the shipment as they are afterwards. */
 export function applyReceivingScan(
   match: ScanMatch,
-  confirmed: boolean,
+  {code, confirmed}: ReceivingScan,
   now: Date,
 ): ReceivingResult {
   const {shipment} = match;
@@ -90,8 +113,9 @@ export function applyReceivingScan(
       shipment,
     };
   }
-  if (!confirmed && (!match.box || isOutForDelivery(shipment))) {
-    return {outcome: 'confirmation_required', kind, box, shipment};
+  const question = confirmed ? undefined : findQuestion(match, code);
+  if (question) {
+    return {outcome: 'confirmation_required', question, kind, box, shipment};
   }
 
   const receivedBox: Box = {
@@ -109,9 +133,4 @@ export function applyReceivingScan(
       state: getStateAfterReceipt(updatedShipment),
     },
   };
-}
-
-/** Receiving a box of such a shipment fails its pending stop, so the scan asks first. */
-export function isOutForDelivery({type, state}: Shipment): boolean {
-  return type === 'delivery' && state === 'out';
 }

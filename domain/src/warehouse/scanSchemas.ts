@@ -13,6 +13,7 @@ export const receivingScanSchema = z.object({
   code: scannedCodeSchema,
   confirmed: z.boolean().default(false),
 });
+export type ReceivingScan = z.output<typeof receivingScanSchema>;
 
 /** Where a box comes from: its client, a vehicle that did not deliver it, a pickup, or the list of boxes left behind. */
 const receivingKindSchema = z.enum(['inbound', 'return', 'pickup', 'found']);
@@ -26,6 +27,10 @@ export const receivingResultSchema = z.object({
     'confirmation_required',
     'set_aside',
   ]),
+  /** What the user must confirm; present only with `confirmation_required`. */
+  question: z
+    .enum(['out_for_delivery', 'uncollected_pickup', 'link', 'box_number'])
+    .optional(),
   kind: receivingKindSchema,
   box: boxSchema,
   shipment: shipmentWithBoxesSchema,

@@ -6,7 +6,7 @@ import {
   idSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
-import {boxSchema} from '../shipments/shipment.ts';
+import {boxSchema, MAX_BOX_COUNT} from '../shipments/shipment.ts';
 import {loadAuditSchema, receivingSummarySchema} from './missingBoxSchemas.ts';
 import {
   loadScanResultSchema,
@@ -107,10 +107,19 @@ export const warehouseEndpoints = {
     params: idParamsSchema,
     response: boxSchema,
   },
+  writeOffBox: {
+    method: 'post',
+    path: '/boxes/:id/write-off',
+    summary:
+      'Write off a box of a finished shipment that is missing or never came back',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: boxSchema,
+  },
   getLoadAudit: {
     method: 'get',
     path: '/routes/:id/load-audit',
-    summary: "Read a route's totals and the boxes that are not loaded",
+    summary: "Read a route's totals and the boxes to load and to take off",
     permission: 'auditLoad',
     params: idParamsSchema,
     response: loadAuditSchema,
@@ -131,7 +140,30 @@ export const warehouseEndpoints = {
       'Remove a stop from a route, and mark its unloaded boxes as missing',
     permission: 'runOperations',
     params: idParamsSchema,
-    body: z.object({stopId: idSchema}),
+    body: z.object({
+      stopId: idSchema,
+      /** Marks only these as missing; the stop's other boxes stay where they are. */
+      boxIds: z.array(idSchema).min(1).max(MAX_BOX_COUNT).optional(),
+    }),
+    response: loadAuditSchema,
+  },
+  putStopBack: {
+    method: 'post',
+    path: '/routes/:id/put-back',
+    summary:
+      'Restore a stop that was left behind, and load its box that turned up',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: z.object({code: scannedCodeSchema}),
+    response: loadScanResultSchema,
+  },
+  unloadBox: {
+    method: 'post',
+    path: '/routes/:id/unload-scans',
+    summary: 'Return a box whose stop has left the route to the warehouse',
+    permission: 'auditLoad',
+    params: idParamsSchema,
+    body: z.object({code: scannedCodeSchema}),
     response: loadAuditSchema,
   },
 } as const satisfies EndpointGroup;

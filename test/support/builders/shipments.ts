@@ -43,15 +43,15 @@ export function scanAtReceiving(company, code, fields = {}) {
   });
 }
 
-export async function receiveBoxes(company, boxes) {
+export async function receiveBoxes(company, boxes, fields) {
   for (const box of boxes) {
-    await scanAtReceiving(company, box.barcode);
+    await scanAtReceiving(company, box.barcode, fields);
   }
 }
 
 export async function createReceivedShipment(company, fields = {}) {
   const shipment = await createShipment(company, fields);
-  await receiveBoxes(company, shipment.boxes);
+  await receiveBoxes(company, shipment.boxes, {confirmed: true});
   return getShipment(company, shipment);
 }
 

@@ -18,6 +18,7 @@ import {
   queryFilteredRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {listBoxesToReturn} from './heldBoxQueries.ts';
 import {listStopsOfRoutes} from './stops/stopQueries.ts';
 
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
@@ -69,9 +70,11 @@ export async function getRoute(
   context: RequestContext,
   routeId: string,
 ): Promise<Route> {
+  const route = await getRouteSummary(context, routeId);
   return {
-    ...(await getRouteSummary(context, routeId)),
+    ...route,
     stops: await listStopsOfRoutes(context, [routeId]),
+    boxesToReturn: await listBoxesToReturn(context, route.driverId),
   };
 }
 
@@ -110,9 +113,11 @@ export async function listAssignedRoutes(
     routes.map(route => route.id),
   );
   const stopsByRouteId = groupBy(stops, stop => stop.routeId);
+  const boxesToReturn = await listBoxesToReturn(context, context.actor.id);
   return routes.map(route => ({
     ...route,
     stops: stopsByRouteId.get(route.id) ?? [],
+    boxesToReturn,
   }));
 }
 

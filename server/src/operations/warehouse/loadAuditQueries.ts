@@ -1,11 +1,13 @@
 import {
   assertRouteIsVisible,
+  isRouteUndispatched,
   type LoadAudit,
   type UnloadedBox,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import {queryRows} from '../../platform/db/query.ts';
 import {MISSING_BOX_COLUMNS} from '../../shipments/boxes/boxQueries.ts';
+import {listBoxesToUnload} from '../routes/heldBoxQueries.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 
 export async function getLoadAudit(
@@ -25,5 +27,8 @@ export async function getLoadAudit(
      ORDER BY seq DESC, boxes.number`,
     [context.companyId, routeId],
   );
-  return {...route, missingBoxes};
+  const boxesToUnload = isRouteUndispatched(route)
+    ? await listBoxesToUnload(context, routeId)
+    : [];
+  return {...route, missingBoxes, boxesToUnload};
 }

@@ -10,6 +10,7 @@ import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary, updateRouteState} from '../routes/routeQueries.ts';
+import {isStopLeftBehind} from '../routes/stops/removedStopQueries.ts';
 import {findPendingStop} from '../routes/stops/stopQueries.ts';
 
 export async function loadBox(
@@ -23,7 +24,17 @@ export async function loadBox(
 
   const match = await findScanMatch(context, code);
   const pendingStop = await findPendingStop(context, match.shipment.id);
-  const result = applyLoadScan({route, match, pendingStop, now: context.now});
+  const result = applyLoadScan({
+    route,
+    code,
+    match,
+    pendingStop,
+    isLeftBehind:
+      !pendingStop &&
+      (await isStopLeftBehind(context, routeId, match.shipment.id)),
+    maxAttempts: context.company.maxAttempts,
+    now: context.now,
+  });
   if (result.outcome !== 'loaded') {
     return result;
   }

@@ -1,7 +1,9 @@
 import {
   applyReceivingScan,
+  getElement,
   isAwaitingReturn,
   type ReceivingResult,
+  type ReceivingScan,
   type ScanMatch,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
@@ -14,6 +16,7 @@ import {
 } from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
+import {publishHolderChange} from '../routes/publishHolderChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {failUnattemptedStops} from '../routes/stops/failUnattemptedStops.ts';
 import {findPendingStop} from '../routes/stops/stopQueries.ts';
@@ -78,9 +81,9 @@ async function saveReturn(
 export async function receiveBox(
   context: CommandContext,
   match: ScanMatch,
-  confirmed: boolean,
+  scan: ReceivingScan,
 ): Promise<ReceivingResult> {
-  const result = applyReceivingScan(match, confirmed, context.now);
+  const result = applyReceivingScan(match, scan, context.now);
   if (result.outcome === 'set_aside') {
     await updateBoxes(context, [result.box]);
     await appendShipmentEvents(context, [match.shipment.id], {
@@ -91,6 +94,10 @@ export async function receiveBox(
   if (result.outcome !== 'received') {
     return result;
   }
+  publishHolderChange(
+    context,
+    getElement(match.shipment.boxes, result.box.number - 1),
+  );
   if (isAwaitingReturn(match.shipment)) {
     return saveReturn(context, match.shipment, result);
   }

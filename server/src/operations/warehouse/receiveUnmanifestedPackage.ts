@@ -38,7 +38,7 @@ export async function receiveUnmanifestedPackage(
     return receiveBox(
       commandContext,
       {shipment, box: getElement(shipment.boxes, 0)},
-      true,
+      {code: scannedCode, confirmed: true},
     );
   });
 }

@@ -10,18 +10,17 @@ import {createLabelFile} from '../labels/createLabelFile.ts';
 import {leaveStopBehind} from './leaveStopBehind.ts';
 import {getLoadAudit} from './loadAuditQueries.ts';
 import {loadBox} from './loadBox.ts';
+import {putStopBack} from './putStopBack.ts';
 import {receiveBox} from './receiveBox.ts';
 import {receiveUnmanifestedPackage} from './receiveUnmanifestedPackage.ts';
 import {getReceivingProgress, getReceivingSummary} from './receivingQueries.ts';
 import {undoReceipt} from './undoReceipt.ts';
+import {unloadBox} from './unloadBox.ts';
+import {writeOffBox} from './writeOffBox.ts';
 
 export const warehouseRouter = [
   handleCommand(warehouseEndpoints.receiveBox, async (context, {body}) =>
-    receiveBox(
-      context,
-      await findScanMatch(context, body.code),
-      body.confirmed,
-    ),
+    receiveBox(context, await findScanMatch(context, body.code), body),
   ),
 
   handleEndpoint(
@@ -59,6 +58,10 @@ export const warehouseRouter = [
     undoReceipt(context, params.id),
   ),
 
+  handleCommand(warehouseEndpoints.writeOffBox, (context, {params}) =>
+    writeOffBox(context, params.id),
+  ),
+
   handleEndpoint(warehouseEndpoints.getLoadAudit, (context, {params}) =>
     getLoadAudit(context, params.id),
   ),
@@ -70,7 +73,19 @@ export const warehouseRouter = [
   handleCommand(
     warehouseEndpoints.leaveStopBehind,
     async (context, {params, body}) => {
-      await leaveStopBehind(context, params.id, body.stopId);
+      await leaveStopBehind(context, params.id, body.stopId, body.boxIds);
+      return getLoadAudit(context, params.id);
+    },
+  ),
+
+  handleCommand(warehouseEndpoints.putStopBack, (context, {params, body}) =>
+    putStopBack(context, params.id, body.code),
+  ),
+
+  handleCommand(
+    warehouseEndpoints.unloadBox,
+    async (context, {params, body}) => {
+      await unloadBox(context, params.id, body.code);
       return getLoadAudit(context, params.id);
     },
   ),

@@ -1,5 +1,9 @@
 import type {CompanyScope} from '../../../platform/context.ts';
-import {executeStatement, extractColumns} from '../../../platform/db/query.ts';
+import {
+  executeStatement,
+  extractColumns,
+  queryOptionalRow,
+} from '../../../platform/db/query.ts';
 
 interface RemovedStop {
   shipmentId: string;
@@ -33,5 +37,43 @@ export function deleteRemovedStopNumbers(
     db,
     'UPDATE removed_stops SET seq = NULL WHERE company_id = $1 AND route_id = $2',
     [companyId, routeId],
+  );
+}
+
+function findLastRemoval(
+  {db, companyId}: CompanyScope,
+  routeId: string,
+  shipmentId: string,
+): Promise<RemovedStop | undefined> {
+  return queryOptionalRow(
+    db,
+    `SELECT shipment_id, seq, is_left_behind FROM removed_stops
+     WHERE company_id = $1 AND route_id = $2 AND shipment_id = $3
+     ORDER BY creation_order DESC
+     LIMIT 1`,
+    [companyId, routeId, shipmentId],
+  );
+}
+
+export async function isStopLeftBehind(
+  scope: CompanyScope,
+  routeId: string,
+  shipmentId: string,
+): Promise<boolean> {
+  const removal = await findLastRemoval(scope, routeId, shipmentId);
+  return removal?.isLeftBehind ?? false;
+}
+
+/** Gives the shipment's pending stop the number that it had when it left the route, if that is still reserved. */
+export async function updateRestoredStop(
+  scope: CompanyScope,
+  routeId: string,
+  shipmentId: string,
+): Promise<void> {
+  const removal = await findLastRemoval(scope, routeId, shipmentId);
+  await executeStatement(
+    scope.db,
+    `UPDATE stops SET seq = coalesce($3, seq) WHERE company_id = $1 AND shipment_id = $2 AND state = 'pending'`,
+    [scope.companyId, shipmentId, removal?.seq],
   );
 }

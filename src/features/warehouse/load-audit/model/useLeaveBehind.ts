@@ -9,19 +9,27 @@ export interface LeaveBehind {
   sheet: Disclosure;
   /** The box that the sheet asks about. It stays set while the sheet closes. */
   box: UnloadedBox | null;
+  /** The boxes of its stop that the user cannot find. */
+  missingBoxIds: string[];
   isSaving: boolean;
   selectBox: (box: UnloadedBox) => void;
+  toggleBox: (boxId: string) => void;
   leaveStopBehind: (stopId: string) => void;
 }
 
-export function useLeaveBehind(routeId: string): LeaveBehind {
+export function useLeaveBehind(
+  routeId: string,
+  onLeftBehind: () => void,
+): LeaveBehind {
   const {t} = useTranslation();
   const showToast = useToast();
   const sheet = useDisclosure();
   const [box, setBox] = useState<UnloadedBox | null>(null);
+  const [missingBoxIds, setMissingBoxIds] = useState<string[]>([]);
   const mutation = useApiMutation(warehouseEndpoints.leaveStopBehind, {
     onSuccess() {
       sheet.close();
+      onLeftBehind();
       showToast(t('loadAudit.leftBehind', {seq: box?.seq}));
     },
   });
@@ -29,12 +37,21 @@ export function useLeaveBehind(routeId: string): LeaveBehind {
   return {
     sheet,
     box,
+    missingBoxIds,
     isSaving: mutation.isPending,
     selectBox(selectedBox) {
       setBox(selectedBox);
+      setMissingBoxIds([selectedBox.id]);
       sheet.open();
     },
+    toggleBox: boxId =>
+      setMissingBoxIds(ids =>
+        ids.includes(boxId) ? ids.filter(id => id !== boxId) : [...ids, boxId],
+      ),
     leaveStopBehind: stopId =>
-      mutation.mutate({params: {id: routeId}, body: {stopId}}),
+      mutation.mutate({
+        params: {id: routeId},
+        body: {stopId, boxIds: missingBoxIds},
+      }),
   };
 }

@@ -16,6 +16,8 @@ import {useServices} from '@/shared/services/AppServices';
 interface LoadAuditModel {
   query: UseQueryResult<LoadAudit>;
   scanQueue: ScanQueue<LoadScanResult>;
+  /** The selected scan's result, while its stop is on the route. */
+  currentResult: LoadScanResult | undefined;
 }
 
 function applyScanResult(
@@ -65,5 +67,10 @@ export function useLoadAudit(routeId: string): LoadAuditModel {
       outcome === 'loaded' ? 'accepted' : 'repeated',
   });
 
-  return {query, scanQueue};
+  const result = scanQueue.selectedScan?.result;
+  const isObsolete = query.data?.boxesToUnload.some(
+    box => box.id === result?.box.id,
+  );
+
+  return {query, scanQueue, currentResult: isObsolete ? undefined : result};
 }

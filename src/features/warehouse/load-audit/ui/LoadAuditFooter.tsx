@@ -1,7 +1,7 @@
 import {
   countUnloadedBoxes,
   isRouteUndispatched,
-  type RouteSummary,
+  type LoadAudit,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -30,7 +30,7 @@ function LoadedRouteDispatch({routeId}: {routeId: string}): ReactElement {
   );
 }
 
-export function LoadAuditFooter({route}: {route: RouteSummary}): ReactElement {
+export function LoadAuditFooter({route}: {route: LoadAudit}): ReactElement {
   const {t} = useTranslation();
   const canDispatch = usePermission('runOperations');
   const missingBoxCount = countUnloadedBoxes(route);
@@ -50,6 +50,17 @@ export function LoadAuditFooter({route}: {route: RouteSummary}): ReactElement {
         tone="warning"
         icon="map-marker-off"
         title={t('errors.route_empty')}
+      />
+    );
+  }
+  if (!canDispatch && route.boxesToUnload.length > 0) {
+    return (
+      <Banner
+        tone="warning"
+        icon="dolly"
+        title={t('routeDetail.unloadBoxes', {
+          count: route.boxesToUnload.length,
+        })}
       />
     );
   }

@@ -19,17 +19,23 @@ import {Section} from '@/shared/ui/Section';
 import {CardList} from '@/shared/ui/VirtualList';
 import {useLeaveBehind} from '../model/useLeaveBehind';
 import {useLoadAudit} from '../model/useLoadAudit';
+import {useLoadCorrection} from '../model/useLoadCorrection';
 import {LeaveBehindSheet} from './LeaveBehindSheet';
 import {LoadAuditFooter} from './LoadAuditFooter';
+import {LoadCorrectionCard} from './LoadCorrectionCard';
 import {LoadProgressCard} from './LoadProgressCard';
 import {LoadResultCard} from './LoadResultCard';
+import {UnloadSection} from './UnloadSection';
 
 export function LoadAuditScreen({
   route: {params},
 }: ScreenProps<'LoadAudit'>): ReactElement {
   const {t} = useTranslation();
-  const {query, scanQueue} = useLoadAudit(params.routeId);
-  const leaveBehind = useLeaveBehind(params.routeId);
+  const {query, scanQueue, currentResult} = useLoadAudit(params.routeId);
+  const leaveBehind = useLeaveBehind(params.routeId, () =>
+    scanQueue.selectScan(null),
+  );
+  const correction = useLoadCorrection(params.routeId, scanQueue);
   const canLeaveBehind = usePermission('runOperations');
   const listRef = useRef<FlashListRef<UnloadedBox>>(null);
   const {selectedScan} = scanQueue;
@@ -63,16 +69,16 @@ export function LoadAuditScreen({
                   onScan={submitCode}
                 />
                 <ScanQueueStatus queue={scanQueue} />
-                {selectedScan?.result && (
-                  <LoadResultCard result={selectedScan.result} />
-                )}
-                {selectedScan && !selectedScan.result && (
+                {currentResult && <LoadResultCard result={currentResult} />}
+                {correction && <LoadCorrectionCard correction={correction} />}
+                {selectedScan && !selectedScan.result && !correction && (
                   <ScanErrorCard
                     scan={selectedScan}
                     onDismiss={() => scanQueue.selectScan(null)}
                   />
                 )}
                 <LoadProgressCard route={audit} />
+                <UnloadSection boxes={audit.boxesToUnload} />
                 {audit.missingBoxes.length > 0 && (
                   <Section
                     title={t('loadAudit.missingBoxes')}

@@ -1,6 +1,5 @@
 import {
   getAttemptLimit,
-  isOutForDelivery,
   type ReceivingKind,
   type ReceivingResult,
 } from '@tramo/domain';
@@ -43,7 +42,7 @@ export function getSortingTitle(
   t: TFunction,
   {outcome, shipment}: ReceivingResult,
 ): string {
-  if (outcome === 'set_aside') {
+  if (outcome === 'set_aside' || shipment.state === 'canceled') {
     return t(`shipmentState.${shipment.state}`);
   }
   return shipment.type === 'pickup'
@@ -53,15 +52,18 @@ export function getSortingTitle(
 
 export function getSortingNotice(
   t: TFunction,
-  {outcome, kind, shipment}: ReceivingResult,
+  {outcome, question, kind, box, shipment}: ReceivingResult,
   maxAttempts: number,
 ): string | null {
   const {attempts, state} = shipment;
+  if (state === 'canceled' && box.state === 'in_warehouse') {
+    return t('receiving.canceledNotice');
+  }
   if (outcome === 'set_aside') {
     return t('receiving.setAsideNotice');
   }
-  if (isOutForDelivery(shipment)) {
-    return t('receiving.outNotice');
+  if (question && question !== 'box_number') {
+    return t(`receiving.questions.${question}`);
   }
   if (kind !== 'return' || state !== 'received' || attempts === 0) {
     return null;

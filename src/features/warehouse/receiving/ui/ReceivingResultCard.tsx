@@ -23,9 +23,9 @@ interface ResultProps {
   receiving: Receiving;
 }
 
-function ResultActions({
-  result: {outcome, kind, box, shipment},
-  receiving: {printer, isUndoing, confirmReceipt, undoReceipt},
+function MainAction({
+  result: {outcome, box},
+  receiving: {printer, confirmReceipt},
 }: ResultProps): ReactElement | null {
   const {t} = useTranslation();
   if (outcome === 'set_aside') {
@@ -41,26 +41,34 @@ function ResultActions({
     );
   }
   return (
-    <Row>
-      {kind === 'inbound' && isAwaitingFirstRoute(shipment) && (
-        <Button
-          fill
-          variant="outline"
-          icon="undo"
-          label={t('common.undo')}
-          isBusy={isUndoing}
-          onPress={() => undoReceipt(box)}
-        />
-      )}
-      <Button
-        fill
-        variant="outline"
-        icon="printer-outline"
-        label={t('labels.reprint')}
-        onPress={() => printer.printLabels([box])}
-      />
-    </Row>
+    <Button
+      variant="outline"
+      icon="printer-outline"
+      label={t('labels.reprint')}
+      onPress={() => printer.printLabels([box])}
+    />
   );
+}
+
+/** It has its own row, so that the second tap of a double tap on "Yes, receive it" cannot hit it. */
+function UndoButton({
+  result: {outcome, kind, box, shipment},
+  receiving: {isUndoing, undoReceipt},
+}: ResultProps): ReactElement | null {
+  const {t} = useTranslation();
+  const canUndo =
+    outcome === 'received' &&
+    kind === 'inbound' &&
+    isAwaitingFirstRoute(shipment);
+  return canUndo ? (
+    <Button
+      variant="text"
+      icon="undo"
+      label={t('common.undo')}
+      isBusy={isUndoing}
+      onPress={() => undoReceipt(box)}
+    />
+  ) : null;
 }
 
 export function ReceivingResultCard({
@@ -90,18 +98,21 @@ export function ReceivingResultCard({
       </Row>
       <SortingPanel result={result} />
       <Column gap="sm" style={styles.band}>
-        <Column>
-          <AppText weight="medium" numberOfLines={2}>
-            {getShipmentTitle(shipment)}
-          </AppText>
-          <AppText size="small" color="muted">
-            {joinDetails(
-              shipment.clientName,
-              receiving.printer.isLabelPrinted(box) && t('labels.printed'),
-            )}
-          </AppText>
-        </Column>
-        <ResultActions result={result} receiving={receiving} />
+        <Row>
+          <Column fill>
+            <AppText weight="medium" numberOfLines={2}>
+              {getShipmentTitle(shipment)}
+            </AppText>
+            <AppText size="small" color="muted">
+              {joinDetails(
+                shipment.clientName,
+                receiving.printer.isLabelPrinted(box) && t('labels.printed'),
+              )}
+            </AppText>
+          </Column>
+          <UndoButton result={result} receiving={receiving} />
+        </Row>
+        <MainAction result={result} receiving={receiving} />
       </Column>
     </Card>
   );

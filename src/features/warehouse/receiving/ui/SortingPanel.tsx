@@ -1,4 +1,4 @@
-import {isOutForDelivery, type ReceivingResult} from '@tramo/domain';
+import type {ReceivingResult} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -31,13 +31,12 @@ export function SortingPanel({
   const {tone} = getOutcomeAppearance(result);
   const title = getSortingTitle(t, result);
   const notice = getSortingNotice(t, result, maxAttempts);
-  const isSorted = outcome !== 'set_aside';
+  const isSorted = outcome !== 'set_aside' && shipment.state !== 'canceled';
   const hasBoxIcons =
     isSorted &&
     shipment.boxCount > 1 &&
     shipment.boxCount <= MAX_BOX_ICON_COUNT;
-  const isBoxInQuestion =
-    outcome === 'confirmation_required' && !isOutForDelivery(shipment);
+  const isBoxInQuestion = result.question === 'box_number';
 
   return (
     <Column

@@ -43,8 +43,14 @@ export const warehouse = {
     },
     zone: 'Zone',
     boxQuestion: 'Box {{number}} of {{total, number}}?',
-    outNotice:
-      'This shipment is out for delivery. Receiving the box marks its stop as not attempted.',
+    questions: {
+      out_for_delivery:
+        'This shipment is out for delivery. Receiving the box marks its stop as not attempted.',
+      uncollected_pickup:
+        'No driver has collected this pickup. Receiving its boxes finishes it for good.',
+      link: 'You scanned a link that only contains this code. Is this the right box?',
+    },
+    canceledNotice: 'It goes on no route. Keep it apart for its client.',
     setAsideNotice:
       'This box should not be here. Tell a manager; the scan is in its history.',
     attemptNotice: '{{attempts}} of {{limit, number}} attempts used',
@@ -126,13 +132,53 @@ export const warehouse = {
     keepLooking: 'Keep looking',
     leaveBehindTitle: 'Leave stop {{seq}} behind?',
     leaveBehindMessage:
-      'The shipment for {{name}} leaves this route. It stays in Review until Receiving scans what is missing.',
+      'The shipment for {{name}} leaves this route. It stays in Review until what is missing is scanned.',
     unloadOtherBoxes_one: 'Take its other box off the vehicle.',
     unloadOtherBoxes_other:
       'Take its other {{count, number}} boxes off the vehicle.',
     leftBehind: 'Stop {{seq}} was left behind.',
+    missingBoxesQuestion: 'Which boxes are missing?',
+    boxesToUnload: 'Take off the vehicle',
+    unloadHint: 'Scan each box as you take it off.',
+    unloadCount_one: '{{count, number}} to take off',
+    unloadCount_other: '{{count, number}} to take off',
+    unloaded: 'The box is back in the warehouse.',
+    askToPutBack: 'Ask the office to put its stop back on this route.',
+    corrections: {
+      unload: {
+        title: 'Take {{barcode}} off the vehicle',
+        message: 'Its stop is no longer on this route.',
+        action: 'It is off the vehicle',
+      },
+      put_back: {
+        title: '{{barcode}} was left behind',
+        message: 'Put its stop back on this route and load it?',
+        action: 'Put it back',
+      },
+      confirm: {
+        title: 'Is this box {{barcode}}?',
+        message: 'You scanned a link that only contains its code.',
+        action: 'Yes, load it',
+      },
+    },
+  },
+  heldBoxes: {
+    driverTitle: 'Bring to the warehouse',
+    officeTitle: 'Still with the driver',
+    dispatchConsequence:
+      'Load audit lists what to take off. Otherwise the driver must bring it back.',
+  },
+  writeOff: {
+    action: 'Write off',
+    title: 'Write off {{barcode}}?',
+    message:
+      'It is recorded as lost, and nobody is asked for it again. If it turns up, scan it in Receiving.',
+    done: 'Box written off',
   },
   errors: {
+    box_not_unloadable: 'This box is not on the list to take off.',
+    write_off_not_allowed: 'This box has changed and cannot be written off.',
+    weak_link_match: "That link is not this box's label. Scan its barcode.",
     unknown_code: 'It is not on any manifest. Nothing changed.',
     receipt_not_reversible: 'This receipt can no longer be undone.',
     box_on_other_route:

@@ -46,8 +46,14 @@ export const warehouse: typeof en.warehouse = {
     },
     zone: 'Zona',
     boxQuestion: '¿Caja {{number}} de {{total, number}}?',
-    outNotice:
-      'Este envío está en ruta. Si recibes la caja, su parada queda como no intentada.',
+    questions: {
+      out_for_delivery:
+        'Este envío está en ruta. Si recibes la caja, su parada queda como no intentada.',
+      uncollected_pickup:
+        'Ningún chofer ha hecho esta recogida. Si recibes sus cajas, queda terminada y no se puede deshacer.',
+      link: 'Escaneaste un enlace que solo contiene este código. ¿Es la caja correcta?',
+    },
+    canceledNotice: 'No sale en ninguna ruta. Apártala para su cliente.',
     setAsideNotice:
       'Esta caja no debería estar aquí. Avisa a un gerente; el escaneo quedó en su historial.',
     attemptNotice: 'Lleva {{attempts}} de {{limit, number}} intentos',
@@ -130,13 +136,55 @@ export const warehouse: typeof en.warehouse = {
     keepLooking: 'Seguir buscando',
     leaveBehindTitle: '¿Dejar fuera la parada {{seq}}?',
     leaveBehindMessage:
-      'El envío de {{name}} sale de esta ruta. Queda en Revisión hasta que Recepción escanee lo que falta.',
+      'El envío de {{name}} sale de esta ruta. Queda en Revisión hasta que se escanee lo que falta.',
     unloadOtherBoxes_one: 'Baja del vehículo su otra caja.',
     unloadOtherBoxes_other:
       'Baja del vehículo sus otras {{count, number}} cajas.',
     leftBehind: 'La parada {{seq}} quedó fuera.',
+    missingBoxesQuestion: '¿Qué cajas no aparecen?',
+    boxesToUnload: 'Bajar del vehículo',
+    unloadHint: 'Escanea cada caja al bajarla.',
+    unloadCount_one: '{{count, number}} por bajar',
+    unloadCount_other: '{{count, number}} por bajar',
+    unloaded: 'La caja volvió al almacén.',
+    askToPutBack: 'Pide a la oficina que devuelva su parada a esta ruta.',
+    corrections: {
+      unload: {
+        title: 'Baja {{barcode}} del vehículo',
+        message: 'Su parada ya no está en esta ruta.',
+        action: 'Ya la bajé',
+      },
+      put_back: {
+        title: '{{barcode}} había quedado fuera',
+        message: '¿Devolver su parada a esta ruta y cargarla?',
+        action: 'Devolver a la ruta',
+      },
+      confirm: {
+        title: '¿Es la caja {{barcode}}?',
+        message: 'Escaneaste un enlace que solo contiene su código.',
+        action: 'Sí, cargarla',
+      },
+    },
+  },
+  heldBoxes: {
+    driverTitle: 'Llevar al almacén',
+    officeTitle: 'Aún con el chofer',
+    dispatchConsequence:
+      'La auditoría de carga indica qué bajar. Si no, el chofer tendrá que traerlo de vuelta.',
+  },
+  writeOff: {
+    action: 'Dar de baja',
+    title: '¿Dar de baja {{barcode}}?',
+    message:
+      'Queda como extraviada y ya no se le pide a nadie. Si aparece, escanéala en Recepción.',
+    done: 'Caja dada de baja',
   },
   errors: {
+    box_not_unloadable:
+      'Esta caja no está en la lista de las que hay que bajar.',
+    write_off_not_allowed: 'Esta caja cambió y ya no se puede dar de baja.',
+    weak_link_match:
+      'Ese enlace no es la etiqueta de esta caja. Escanea su código de barras.',
     unknown_code: 'No está en ningún manifiesto. No cambió nada.',
     receipt_not_reversible: 'Esta recepción ya no se puede deshacer.',
     box_on_other_route:

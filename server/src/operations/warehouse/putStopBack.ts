@@ -1,0 +1,41 @@
+import {
+  assertRouteIsUndispatched,
+  assertStopCanBePutBack,
+  assertStopCountIsAllowed,
+  countPendingStops,
+  type LoadScanResult,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+import {
+  isStopLeftBehind,
+  updateRestoredStop,
+} from '../routes/stops/removedStopQueries.ts';
+import {insertStops} from '../routes/stops/stopQueries.ts';
+import {loadBox} from './loadBox.ts';
+
+/** Returns a stop that was left behind to its route, under its number, and loads the box that turned up. */
+export async function putStopBack(
+  context: CommandContext,
+  routeId: string,
+  code: string,
+): Promise<LoadScanResult> {
+  const route = await getRouteSummary(context, routeId);
+  assertRouteIsUndispatched(route);
+  assertStopCountIsAllowed(countPendingStops(route) + 1);
+  const match = await findScanMatch(context, code);
+  const shipmentId = match.shipment.id;
+  assertStopCanBePutBack({
+    route,
+    match,
+    isLeftBehind: await isStopLeftBehind(context, routeId, shipmentId),
+    maxAttempts: context.company.maxAttempts,
+  });
+
+  await insertStops(context, routeId, [{shipmentId, formerSeq: null}]);
+  await updateRestoredStop(context, routeId, shipmentId);
+  await transitionShipments(context, [match.shipment], 'routed', {route});
+  return loadBox(context, routeId, code);
+}
