@@ -6,22 +6,22 @@ export function isAwaitingFirstRoute({state, attempts}: Shipment): boolean {
 }
 
 /**
- * Returns `box` as it was before its first receipt. `hasStop` tells whether its shipment has a stop
- * on any route, in any state; such a receipt is final.
+ * Returns `box` as it was before its first receipt. `wasRouted` tells whether its shipment
+ * has ever been on a route; such a receipt is final.
  */
 export function revertReceipt(
   box: Box,
   shipment: Shipment,
-  hasStop: boolean,
+  wasRouted: boolean,
 ): Box {
   if (
     box.state !== 'in_warehouse' ||
-    hasStop ||
+    wasRouted ||
     !isAwaitingFirstRoute(shipment)
   ) {
     throw new DomainError(
       'receipt_not_reversible',
-      `Cannot undo the receipt of box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}, hasStop=${hasStop}`,
+      `Cannot undo the receipt of box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}, wasRouted=${wasRouted}`,
     );
   }
   return {...box, state: 'expected', receivedAt: null, labelPrinted: false};

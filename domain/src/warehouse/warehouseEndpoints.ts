@@ -7,7 +7,11 @@ import {
   pageQuerySchema,
 } from '../common/schemas.ts';
 import {boxSchema, MAX_BOX_COUNT} from '../shipments/shipment.ts';
-import {loadAuditSchema, receivingSummarySchema} from './missingBoxSchemas.ts';
+import {loadAuditSchema} from './loadAuditSchemas.ts';
+import {
+  receivingSummaryQuerySchema,
+  receivingSummarySchema,
+} from './receivingSummary.ts';
 import {
   loadScanResultSchema,
   receivingResultSchema,
@@ -55,15 +59,17 @@ export const warehouseEndpoints = {
   getProgress: {
     method: 'get',
     path: '/receiving/progress',
-    summary: "Count today's received and expected boxes",
+    summary: "Count the received and expected boxes of today's manifests",
     permission: 'runOperations',
     response: receivingProgressSchema,
   },
   getSummary: {
     method: 'get',
     path: '/receiving/summary',
-    summary: 'List the boxes that are still missing, per client and per driver',
+    summary:
+      'List the boxes that are still missing, per manifest, client and driver',
     permission: 'runOperations',
+    query: receivingSummaryQuerySchema,
     response: receivingSummarySchema,
   },
   renderLabels: {
@@ -102,7 +108,8 @@ export const warehouseEndpoints = {
   undoReceipt: {
     method: 'post',
     path: '/boxes/:id/undo-receipt',
-    summary: 'Undo the mistaken first receipt of a box',
+    summary:
+      'Undo the mistaken first receipt of a box; an unmanifested one is deleted',
     permission: 'runOperations',
     params: idParamsSchema,
     response: boxSchema,

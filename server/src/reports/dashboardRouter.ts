@@ -1,6 +1,6 @@
 import {createRecord, dashboardEndpoints, ROUTE_STATES} from '@tramo/domain';
 import {countReviewItems} from '../operations/review/reviewQueries.ts';
-import {getReceivingProgress} from '../operations/warehouse/receivingQueries.ts';
+import {getReceivingProgress} from '../operations/warehouse/summarizeReceiving.ts';
 import {handleEndpoint} from '../platform/http/endpointHandler.ts';
 import {
   countScansByHour,

@@ -210,11 +210,14 @@ describe('an unmanifested package', () => {
   });
 });
 
-test("the summary counts a client's boxes that are due, and names the missing ones", async ({
+test("the summary counts a client's boxes that were saved today, and names the missing ones", async ({
   company,
 }) => {
   await createShipment(company, {trackingCode: 'A1', boxCount: 2});
-  await createShipment(company, {serviceDate: '2999-01-01'});
+  await createShipment(company, {
+    trackingCode: 'B2',
+    serviceDate: '2999-01-01',
+  });
   await scanAtReceiving(company, 'A1-1');
 
   const {clients} = await company.dispatcher.request(
@@ -225,10 +228,10 @@ test("the summary counts a client's boxes that are due, and names the missing on
   expect(clients).toMatchObject([
     {
       name: 'Acme',
-      expectedBoxCount: 2,
+      expectedBoxCount: 3,
       receivedBoxCount: 1,
-      missingBoxCount: 1,
-      missingBoxes: [{barcode: 'A1-2'}],
+      missingBoxCount: 2,
+      missingBoxes: [{barcode: 'A1-2'}, {barcode: 'B2'}],
     },
   ]);
 });

@@ -12,6 +12,7 @@ import {listBoxesOfShipments} from '../../shipments/boxes/boxQueries.ts';
 import {createShipment} from '../../shipments/createShipments.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {updateShipmentAsUnmanifested} from '../../shipments/unmanifestedQueries.ts';
 import {receiveBox} from './receiveBox.ts';
 
 export async function receiveUnmanifestedPackage(
@@ -26,6 +27,7 @@ export async function receiveUnmanifestedPackage(
 
   return runCommand(context, async commandContext => {
     const shipmentId = await createShipment(commandContext, newShipment);
+    await updateShipmentAsUnmanifested(commandContext, shipmentId);
     if (!matchesScannedCode(fields.trackingCode)) {
       const boxes = await listBoxesOfShipments(commandContext, [shipmentId]);
       await bindBoxCodes(

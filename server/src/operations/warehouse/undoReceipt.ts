@@ -6,20 +6,34 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {
+  appendShipmentEvents,
+  listShipmentEvents,
+} from '../../shipments/eventQueries.ts';
+import {deleteShipments} from '../../shipments/importedShipmentQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
-import {listStops} from '../routes/stops/stopQueries.ts';
+import {isShipmentUnmanifested} from '../../shipments/unmanifestedQueries.ts';
 
+/** An unmanifested box is deleted with its shipment, since no client announced it. */
 export async function undoReceipt(
   context: CommandContext,
   boxId: string,
 ): Promise<Box> {
   const box = getElement(await getBoxes(context, [boxId]), 0);
   const shipment = await getShipment(context, box.shipmentId);
-  const stops = await listStops(context, {shipmentId: shipment.id, limit: 1});
-  const expectedBox = revertReceipt(box, shipment, stops.items.length > 0);
+  const events = await listShipmentEvents(context, shipment.id);
+  const wasRouted = events.some(event => event.type === 'routed');
+  const expectedBox = revertReceipt(box, shipment, wasRouted);
 
+  if (
+    shipment.boxCount === 1 &&
+    (await isShipmentUnmanifested(context, shipment.id))
+  ) {
+    await deleteShipments(context, [shipment.id]);
+    context.publishChange({type: 'shipments_changed'});
+    return expectedBox;
+  }
   await updateBoxes(context, [expectedBox]);
   const event: NewShipmentEvent = {
     type: 'receipt_undone',

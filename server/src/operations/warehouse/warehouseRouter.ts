@@ -13,7 +13,10 @@ import {loadBox} from './loadBox.ts';
 import {putStopBack} from './putStopBack.ts';
 import {receiveBox} from './receiveBox.ts';
 import {receiveUnmanifestedPackage} from './receiveUnmanifestedPackage.ts';
-import {getReceivingProgress, getReceivingSummary} from './receivingQueries.ts';
+import {
+  getReceivingProgress,
+  getReceivingSummary,
+} from './summarizeReceiving.ts';
 import {undoReceipt} from './undoReceipt.ts';
 import {unloadBox} from './unloadBox.ts';
 import {writeOffBox} from './writeOffBox.ts';
@@ -30,7 +33,9 @@ export const warehouseRouter = [
 
   handleEndpoint(warehouseEndpoints.getProgress, getReceivingProgress),
 
-  handleEndpoint(warehouseEndpoints.getSummary, getReceivingSummary),
+  handleEndpoint(warehouseEndpoints.getSummary, (context, {query}) =>
+    getReceivingSummary(context, query.maxListedBoxCount),
+  ),
 
   handleEndpoint(warehouseEndpoints.renderLabels, (context, {body}) =>
     createLabelFile(context, body.boxIds),

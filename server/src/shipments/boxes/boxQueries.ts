@@ -82,7 +82,7 @@ export function insertBoxes(
   );
 }
 
-/** Writes the mutable fields of `boxes`. */
+/** Writes the mutable fields of `boxes`. `arrived_at` keeps the first receipt, until it is undone. */
 export function updateBoxes(
   {db, companyId}: CompanyScope,
   boxes: Box[],
@@ -92,6 +92,7 @@ export function updateBoxes(
     `UPDATE boxes
      SET state = input.state, bound_code = input.bound_code, received_at = input.received_at,
          loaded_at = input.loaded_at, label_printed = input.label_printed,
+         arrived_at = CASE WHEN input.received_at IS NOT NULL THEN coalesce(arrived_at, input.received_at) END,
          holder_driver_id = (holder ->> 'driverId')::uuid, holder_route_id = (holder ->> 'routeId')::uuid
      FROM unnest($2::uuid[], $3::text[], $4::text[], $5::timestamptz[], $6::timestamptz[], $7::boolean[], $8::jsonb[])
        AS input (id, state, bound_code, received_at, loaded_at, label_printed, holder)
@@ -193,7 +194,7 @@ export async function deleteSurplusBoxes(
   await executeStatement(
     db,
     `WITH sorted AS (
-       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', number) AS number
+       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', state = 'missing', number) AS number
        FROM boxes
        WHERE company_id = $1 AND shipment_id = $2
      ),

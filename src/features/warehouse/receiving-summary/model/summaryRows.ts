@@ -23,7 +23,7 @@ function buildGroupRows(
   }
   return [
     groupRow,
-    ...group.missingBoxes.map((box): SummaryRow => ({
+    ...group.boxes.map((box): SummaryRow => ({
       key: box.id,
       type: 'box',
       box,
@@ -40,10 +40,7 @@ export function buildSummaryRows(
   return sections.flatMap(({title, groups}): SummaryRow[] => [
     {key: title, type: 'heading', title},
     ...groups.flatMap(group =>
-      buildGroupRows(
-        group,
-        group.id === expandedGroupId && group.missingBoxCount > 0,
-      ),
+      buildGroupRows(group, group.id === expandedGroupId && group.boxCount > 0),
     ),
   ]);
 }

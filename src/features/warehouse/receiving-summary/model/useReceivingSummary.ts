@@ -7,17 +7,22 @@ import {useAction} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
-import {useDevice} from '@/shared/services/AppServices';
+import {useServices} from '@/shared/services/AppServices';
 import {buildSummaryRows, type SummaryRow} from './summaryRows';
 import {
   buildSummarySections,
   formatGroupText,
   type SummaryGroup,
+  type SummarySection,
 } from './summarySections';
+
+/** The screen names this many boxes of each group. A shared list is complete. */
+const MAX_LISTED_BOX_COUNT = 50;
 
 export interface ReceivingSummaryModel {
   query: UseQueryResult<ReceivingSummary>;
   rows: SummaryRow[];
+  isSharing: boolean;
   toggleGroup: (group: SummaryGroup) => void;
   /** Shares one party's part alone, so that a client does not see the others. */
   shareGroup: (group: SummaryGroup) => void;
@@ -26,29 +31,49 @@ export interface ReceivingSummaryModel {
 
 export function useReceivingSummary(): ReceivingSummaryModel {
   const {t} = useTranslation();
-  const {sharing} = useDevice();
-  const {formatDateTime} = useFormatters();
+  const {api, device} = useServices();
+  const {formatDateTime, formatShortDate} = useFormatters();
   const company = useCompany();
-  const query = useApiQuery(warehouseEndpoints.getSummary, {});
+  const query = useApiQuery(warehouseEndpoints.getSummary, {
+    query: {maxListedBoxCount: MAX_LISTED_BOX_COUNT},
+  });
   const [expandedGroupId, setExpandedGroupId] = useState<string | null>(null);
-  const sections = query.data ? buildSummarySections(t, query.data) : [];
-  const heading = joinDetails(
-    company.name,
-    t('receivingSummary.title'),
-    formatDateTime(new Date(query.dataUpdatedAt).toISOString()),
-  );
-  const {mutate: shareParagraphs} = useAction((paragraphs: string[]) =>
-    sharing.shareText([heading, ...paragraphs].join('\n\n')),
-  );
+  const format = {t, today: company.today, formatDate: formatShortDate};
+
+  async function shareSections(
+    buildParagraphs: (sections: SummarySection[]) => string[],
+  ): Promise<void> {
+    const summary = await api.request(warehouseEndpoints.getSummary, {
+      query: {},
+    });
+    const heading = joinDetails(
+      company.name,
+      t('receivingSummary.title'),
+      formatDateTime(new Date().toISOString()),
+    );
+    const paragraphs = buildParagraphs(buildSummarySections(format, summary));
+    await device.sharing.shareText([heading, ...paragraphs].join('\n\n'));
+  }
+  const sharing = useAction(shareSections);
 
   return {
     query,
-    rows: buildSummaryRows(sections, expandedGroupId),
+    rows: buildSummaryRows(
+      query.data ? buildSummarySections(format, query.data) : [],
+      expandedGroupId,
+    ),
+    isSharing: sharing.isPending,
     toggleGroup: ({id}) =>
       setExpandedGroupId(id === expandedGroupId ? null : id),
-    shareGroup: group => shareParagraphs([formatGroupText(t, group)]),
+    shareGroup: ({shareKey}) =>
+      sharing.mutate(sections =>
+        sections
+          .flatMap(section => section.groups)
+          .filter(group => group.shareKey === shareKey)
+          .map(group => formatGroupText(t, group)),
+      ),
     shareSummary: () =>
-      shareParagraphs(
+      sharing.mutate(sections =>
         sections.flatMap(({title, groups}) => [
           title,
           ...groups.map(group => formatGroupText(t, group)),

@@ -13,7 +13,7 @@ export function ReceivingSummaryScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const summary = useReceivingSummary();
-  const {query, rows, shareSummary} = summary;
+  const {query, rows, isSharing, shareSummary} = summary;
 
   return (
     <Screen
@@ -23,6 +23,7 @@ export function ReceivingSummaryScreen(): ReactElement {
           <Button
             icon="share-variant-outline"
             label={t('receivingSummary.share')}
+            isBusy={isSharing}
             onPress={shareSummary}
           />
         )

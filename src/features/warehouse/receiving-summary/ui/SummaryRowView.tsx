@@ -6,13 +6,14 @@ import {MissingCountBadge} from '@/entities/scan/ui/MissingCountBadge';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
+import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
 import {CardSegment} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import type {SummaryRow} from '../model/summaryRows';
-import {countUnlistedBoxes, type SummaryGroup} from '../model/summarySections';
+import type {SummaryGroup} from '../model/summarySections';
 import type {ReceivingSummaryModel} from '../model/useReceivingSummary';
 
 interface GroupProps {
@@ -25,7 +26,8 @@ function GroupRow({
   isExpanded,
   summary,
 }: GroupProps & {isExpanded: boolean}): ReactElement {
-  const isComplete = group.missingBoxCount === 0;
+  const {t} = useTranslation();
+  const isComplete = group.boxCount === 0;
   const chevron = isExpanded ? 'chevron-down' : 'chevron-right';
   return (
     <View style={!isExpanded && styles.groupEnd}>
@@ -39,7 +41,16 @@ function GroupRow({
           }
           title={group.name}
           subtitle={group.description}
-          trailing={<MissingCountBadge count={group.missingBoxCount} />}
+          trailing={
+            group.isExtra ? (
+              <Badge
+                tone="brand"
+                label={t('receivingSummary.extra', {count: group.boxCount})}
+              />
+            ) : (
+              <MissingCountBadge count={group.boxCount} />
+            )
+          }
           onPress={isComplete ? undefined : () => summary.toggleGroup(group)}
         />
       </CardSegment>
@@ -49,7 +60,7 @@ function GroupRow({
 
 function GroupFooter({group, summary}: GroupProps): ReactElement {
   const {t} = useTranslation();
-  const unlistedBoxCount = countUnlistedBoxes(group);
+  const unlistedBoxCount = group.boxCount - group.boxes.length;
   return (
     <View style={styles.groupEnd}>
       <CardSegment isFirst={false} isLast>

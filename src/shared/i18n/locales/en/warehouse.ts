@@ -98,7 +98,12 @@ export const warehouse = {
   },
   receivingSummary: {
     title: 'Receiving summary',
-    clients: "Today's boxes by client",
+    manifests: "Today's manifests",
+    extraBoxes: 'Extra boxes',
+    earlierShortages: 'Missing from earlier manifests',
+    unmanifested: 'On no manifest',
+    extra_one: '{{count, number}} extra',
+    extra_other: '{{count, number}} extra',
     drivers: 'Boxes still with drivers',
     received: '{{received, number}} of {{expected, number}} received',
     returns_one: '{{count, number}} to return',

@@ -101,7 +101,12 @@ export const warehouse: typeof en.warehouse = {
   },
   receivingSummary: {
     title: 'Resumen de recepción',
-    clients: 'Cajas de hoy por cliente',
+    manifests: 'Manifiestos de hoy',
+    extraBoxes: 'Cajas de más',
+    earlierShortages: 'Faltantes de manifiestos anteriores',
+    unmanifested: 'Sin manifiesto',
+    extra_one: '{{count, number}} de más',
+    extra_other: '{{count, number}} de más',
     drivers: 'Cajas que aún tienen los choferes',
     received: '{{received, number}} de {{expected, number}} recibidas',
     returns_one: '{{count, number}} por devolver',

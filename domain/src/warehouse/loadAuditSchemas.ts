@@ -3,35 +3,6 @@ import {idSchema} from '../common/schemas.ts';
 import {routeSummarySchema} from '../routes/route.ts';
 import {missingBoxSchema} from './missingBox.ts';
 
-/** The receiving summary counts every missing box, and names this many per client or driver. */
-export const MAX_LISTED_BOX_COUNT = 50;
-
-const partySummarySchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  missingBoxCount: z.int(),
-  missingBoxes: z.array(missingBoxSchema),
-});
-export type PartySummary = z.output<typeof partySummarySchema>;
-
-export const receivingSummarySchema = z.object({
-  /** Today's deliveries. */
-  clients: z.array(
-    partySummarySchema.extend({
-      expectedBoxCount: z.int(),
-      receivedBoxCount: z.int(),
-    }),
-  ),
-  /** Failed deliveries and collected pickups that are still on a vehicle. */
-  drivers: z.array(
-    partySummarySchema.extend({
-      returnBoxCount: z.int(),
-      pickupBoxCount: z.int(),
-    }),
-  ),
-});
-export type ReceivingSummary = z.output<typeof receivingSummarySchema>;
-
 const unloadedBoxSchema = missingBoxSchema.extend({
   stopId: idSchema,
   seq: z.int(),
