@@ -39,6 +39,7 @@ async function createImport({store}, {body, file}) {
     defaultType: 'delivery',
     serviceDate: store.company.today,
     sheetName: null,
+    sameFileImportedAt: null,
     ...body,
     ...layout,
     clientName: store.clients.getRecord(body.clientId).name,
@@ -58,7 +59,7 @@ function saveImport({store}, {params, body}) {
   const rows = validateRows(store, batch);
   const summary = summarizeImportRows(rows);
   if (!body.skipInvalid) {
-    assertImportHasNoErrors(summary.errors);
+    assertImportHasNoErrors(summary);
   }
   rows
     .flatMap(row => row.shipment ?? [])

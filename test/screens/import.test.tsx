@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {importEndpoints} from '@tramo/domain';
 import {
   ADDRESS,
   buildCsv,
@@ -17,6 +18,7 @@ const MISSING_ADDRESS_FILE = buildCsv(
   `A1,${ADDRESS}`,
   'A2,',
 );
+const UNITLESS_FILE = buildCsv('Tracking,Address,Peso', `A1,${ADDRESS},10`);
 
 let company;
 
@@ -79,13 +81,61 @@ test('corrects a shifted row in the row editor', async () => {
   expect(await screen.findByText('1 valid row')).toBeOnTheScreen();
 });
 
-test('opens on the columns when a required header is unknown', async () => {
-  const app = await chooseFile(buildCsv('Folio,Address', `A1,${ADDRESS}`));
+test('asks for the address column when its header is unknown', async () => {
+  const app = await chooseFile(buildCsv('Folio,Origen', `A1,${ADDRESS}`));
 
-  await app.selectOption('Folio', 'Tracking code');
-  await app.pressButton('Use these columns');
+  await app.selectOption('Address · no column', 'Origen');
+  await screen.findByText('Address · from “Origen”');
+  await app.pressButton('Looks right');
 
   expect(await screen.findByText('1 valid row')).toBeOnTheScreen();
+});
+
+test('requires a unit that the file does not state', async () => {
+  const app = await chooseFile(UNITLESS_FILE);
+  expect(
+    await screen.findByRole('button', {name: 'Looks right'}),
+  ).toBeDisabled();
+
+  await app.pressControl('radio', 'kg');
+
+  expect(await screen.findByText('22.05')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Looks right'})).toBeEnabled();
+});
+
+test('offers no Save in a reopened review whose columns are unchecked', async () => {
+  await uploadFile(company, UNITLESS_FILE);
+  const app = await openImport();
+
+  await app.pressButton('In review');
+
+  expect(await screen.findByText('Check the columns')).toBeOnTheScreen();
+  expect(screen.queryByText('Save valid rows')).toBeNull();
+});
+
+test('includes an order that was left out', async () => {
+  const app = await chooseFile(
+    buildCsv('Tracking,Address,Status', `A1,${ADDRESS},Refunded`),
+  );
+
+  await app.pressButton('1 order left out');
+  await app.pressButton('Include');
+
+  expect(await screen.findByText('No order is left out')).toBeOnTheScreen();
+});
+
+test('warns that a file without codes was saved before', async () => {
+  const file = buildCsv('Name,Address', `Ana,${ADDRESS}`);
+  await company.dispatcher.request(importEndpoints.save, {
+    params: await uploadFile(company, file),
+    body: {},
+  });
+
+  await chooseFile(file);
+
+  expect(
+    await screen.findByText('This file was already imported'),
+  ).toBeOnTheScreen();
 });
 
 test('reports resent rows as one group', async () => {

@@ -77,9 +77,15 @@ export function checkImportRows(
   }
 
   return rows.map(parsedRow => {
-    const {row, cells, misalignedText, shipment} = parsedRow;
+    const {
+      row,
+      cells,
+      sourceColumns = [],
+      misalignedText,
+      shipment,
+    } = parsedRow;
     const exclusionReason = getExclusionReason(parsedRow);
-    const source = {row, cells, misalignedText, exclusionReason};
+    const source = {row, cells, sourceColumns, misalignedText, exclusionReason};
     const problems = exclusionReason ? [] : listProblems(parsedRow);
     const codeCheck = codeChecksByRow.get(row);
     if (!shipment || !codeCheck || exclusionReason || problems.length > 0) {

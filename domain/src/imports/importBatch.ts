@@ -13,7 +13,8 @@ import {
   shipmentFields,
   shipmentSchema,
 } from '../shipments/shipment.ts';
-import {columnMappingSchema, IMPORT_FIELDS} from './importFields.ts';
+import {IMPORT_FIELDS} from './importFields.ts';
+import {importLayoutSchema} from './importLayout.ts';
 import {rowConflictSchema, rowResolutionSchema} from './rowConflicts.ts';
 
 /** Fits a barcode for every box of the largest shipment. */
@@ -26,6 +27,11 @@ const IMPORT_ROW_ERROR_CODES = [
   'code_in_use',
   'damaged_number',
   'ambiguous_number',
+  'ambiguous_date',
+  'invalid_date',
+  'invalid_time',
+  'reversed_window',
+  'invalid_amount',
   'spreadsheet_error',
   'misaligned_row',
   'invalid_characters',
@@ -98,6 +104,8 @@ export const importRowSchema = z
   .object({
     row: z.int(),
     cells: importCellsSchema,
+    /** The indices of the file's columns that gave `cells`. */
+    sourceColumns: z.array(z.int()),
     /** Every cell of a row that has more cells than the header. Null for other rows. */
     misalignedText: z.string().nullable(),
     /** An excluded row has no errors, and reserves no code. */
@@ -112,6 +120,7 @@ export type ImportRow = z.output<typeof importRowSchema>;
 export const importOptionsSchema = z.object({
   /** The type of the rows that name none. */
   defaultType: shipmentFields.type,
+  /** The date of the rows that name none. */
   serviceDate: dateSchema,
 });
 export type ImportOptions = z.output<typeof importOptionsSchema>;
@@ -132,14 +141,6 @@ export const importListItemSchema = importOptionsSchema.extend({
 });
 export type ImportListItem = z.output<typeof importListItemSchema>;
 
-const importLayoutSchema = z.object({
-  columns: z.array(z.object({header: z.string(), sample: z.string()})),
-  columnMapping: columnMappingSchema,
-  /** The first titles and totals that were not read as rows. */
-  omittedLines: z.array(z.string()),
-});
-export type ImportLayout = z.output<typeof importLayoutSchema>;
-
 const importSummarySchema = z.object({
   validRowCount: z.int(),
   /** Counts the valid rows. */
@@ -156,7 +157,12 @@ const importSummarySchema = z.object({
 export type ImportSummary = z.output<typeof importSummarySchema>;
 
 export const importBatchSchema = importListItemSchema
-  .extend({...importLayoutSchema.shape, ...importSummarySchema.shape})
+  .extend({
+    ...importLayoutSchema.shape,
+    ...importSummarySchema.shape,
+    /** When an identical file, which has since been saved, was uploaded. */
+    sameFileImportedAt: timestampSchema.nullable(),
+  })
   .meta({id: 'ImportBatch'});
 export type ImportBatch = z.output<typeof importBatchSchema>;
 
@@ -177,12 +183,12 @@ export function countExcludedRows({excludedCounts}: ImportSummary): number {
   return sumBy(EXCLUSION_REASONS, reason => excludedCounts[reason]);
 }
 
-export function assertImportHasNoErrors(errors: ImportError[]): void {
-  if (errors.length > 0) {
+export function assertImportHasNoErrors({errorCount}: ImportSummary): void {
+  if (errorCount > 0) {
     throw new DomainError(
       'import_has_errors',
-      `Cannot save the import without skipInvalid: errorCount=${errors.length}`,
-      {errorCount: errors.length},
+      `Cannot save the import without skipInvalid: errorCount=${errorCount}`,
+      {errorCount},
     );
   }
 }

@@ -16,6 +16,7 @@ import {
   importRowSchema,
 } from './importBatch.ts';
 import {columnMappingSchema} from './importFields.ts';
+import {headerRowSchema, importAnswersSchema} from './importLayout.ts';
 import {IMPORT_LIMITS, MAX_IMPORT_FILE_BYTES} from './importLimits.ts';
 
 const rowNumberSchema = z.coerce
@@ -27,16 +28,26 @@ const rowParamsSchema = idParamsSchema.extend({row: rowNumberSchema});
 
 const importRowQuerySchema = pageQuerySchema.extend({
   cursor: rowNumberSchema.optional(),
-  status: z.enum(['valid', 'invalid', 'excluded']).optional(),
+  /** `included` is `valid` and `invalid` together. */
+  status: z.enum(['valid', 'invalid', 'included', 'excluded']).optional(),
 });
 export type ImportRowQuery = z.output<typeof importRowQuerySchema>;
 
 const newImportSchema = importOptionsSchema.partial().extend({
+  ...importAnswersSchema.omit({typeWords: true}).shape,
   clientId: idSchema,
   /** One of the `details.sheetNames` of a `file_several_sheets` error. */
   sheetName: createTextSchema(200).optional(),
 });
 export type NewImport = z.output<typeof newImportSchema>;
+
+const importChangesSchema = importOptionsSchema
+  .partial()
+  .extend({
+    ...importAnswersSchema.shape,
+    headerRow: headerRowSchema.optional(),
+  });
+export type ImportChanges = z.output<typeof importChangesSchema>;
 
 export const importEndpoints = {
   list: {
@@ -68,10 +79,10 @@ export const importEndpoints = {
   update: {
     method: 'patch',
     path: '/imports/:id',
-    summary: "Change a batch's default type or service date",
+    summary: "Change a batch's defaults, or how its file is read",
     permission: 'runOperations',
     params: idParamsSchema,
-    body: importOptionsSchema.partial(),
+    body: importChangesSchema,
     response: importBatchSchema,
   },
   listRows: {
@@ -103,7 +114,7 @@ export const importEndpoints = {
   setColumnMapping: {
     method: 'put',
     path: '/imports/:id/column-mapping',
-    summary: 'Read the file with another mapping, and store it for the client',
+    summary: 'Confirm or change the mapping, and store it for the client',
     permission: 'runOperations',
     params: idParamsSchema,
     body: z.object({columnMapping: columnMappingSchema}),

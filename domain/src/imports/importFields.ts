@@ -16,6 +16,10 @@ export const TEMPLATE_FIELDS = [
 export const IMPORT_FIELDS = [
   ...TEMPLATE_FIELDS,
   'type',
+  'serviceDate',
+  'windowStart',
+  'windowEnd',
+  'collectAmount',
   'lat',
   'lng',
   'barcodes',
@@ -24,7 +28,7 @@ export const IMPORT_FIELDS = [
 ] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
-/** What a file's column can hold: an `ImportField`, or a part of one. */
+/** What a file's column can hold: an `ImportField`, a part of one, or a fact about the order. */
 export const COLUMN_FIELDS = [
   ...IMPORT_FIELDS,
   'lastName',
@@ -34,16 +38,56 @@ export const COLUMN_FIELDS = [
   'city',
   'state',
   'weightUnit',
+  'weightOunces',
+  'phonePrefix',
+  'window',
+  'pickupFlag',
+  'orderNumber',
+  'alternateName',
+  'alternatePhone',
+  'country',
+  'status',
+  'canceledFlag',
+  'item',
 ] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
-export const REQUIRED_COLUMN_FIELDS: readonly ColumnField[] = [
-  'trackingCode',
-  'addressText',
+/** The columns that are joined to a field's own, or that stand in its place. */
+export const FIELD_PARTS = {
+  recipientName: ['lastName'],
+  phone: ['phonePrefix'],
+  addressText: [
+    'houseNumber',
+    'addressDetail',
+    'urbanization',
+    'city',
+    'state',
+  ],
+  weightLb: ['weightUnit', 'weightOunces'],
+  type: ['pickupFlag'],
+  windowStart: ['window'],
+  windowEnd: ['window'],
+} satisfies Partial<Record<ImportField, ColumnField[]>>;
+
+/** The column that serves a row whose own is blank. */
+export const FALLBACK_FIELDS = {
+  trackingCode: 'orderNumber',
+  recipientName: 'alternateName',
+  phone: 'alternatePhone',
+} satisfies Partial<Record<ImportField, ColumnField>>;
+
+const REQUIRED_COLUMN_FIELDS: ColumnField[] = ['addressText'];
+const MULTI_COLUMN_FIELDS: ColumnField[] = [
+  'lastName',
+  'phonePrefix',
+  'addressDetail',
+  'notes',
+  'status',
+  'item',
 ];
 
 export function acceptsSeveralColumns(field: ColumnField | null): boolean {
-  return field === null || field === 'addressDetail' || field === 'notes';
+  return field === null || MULTI_COLUMN_FIELDS.includes(field);
 }
 
 /** The field of each column, in the file's order. Null ignores the column. */
@@ -54,12 +98,17 @@ export const columnMappingSchema = z
       const fields = mapping.filter(field => !acceptsSeveralColumns(field));
       return new Set(fields).size === fields.length;
     },
-    {error: 'Only addressDetail and notes can have several columns'},
+    {error: `Only ${MULTI_COLUMN_FIELDS.join(', ')} can have several columns`},
   );
 export type ColumnMapping = z.output<typeof columnMappingSchema>;
 
 export function listMissingFields(mapping: ColumnMapping): ColumnField[] {
   return REQUIRED_COLUMN_FIELDS.filter(field => !mapping.includes(field));
+}
+
+/** Without one, each row gets a generated tracking code. */
+export function hasCodeColumn(mapping: ColumnMapping): boolean {
+  return mapping.includes('trackingCode') || mapping.includes('orderNumber');
 }
 
 /** A number is one that needs no interpretation, such as a workbook's numeric cell. */

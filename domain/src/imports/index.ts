@@ -10,3 +10,4 @@ export * from './rowConflicts.ts';
 export type {RowProblem} from './rowErrors.ts';
 export * from './savedImport.ts';
 export * from './summarizeImportRows.ts';
+export * from './importLayout.ts';

@@ -5,6 +5,9 @@ import type {RowProblem} from './rowErrors.ts';
 
 export interface SourceRow {
   row: number;
+  /** The number of the row's first line in the file. Absent from a row of version 1.0.0, as `sourceColumns` is. */
+  fileRow?: number;
+  sourceColumns?: ImportRow['sourceColumns'];
   cells: ImportCells;
   /** The user's corrections, kept apart so that they outlast a change of the column mapping. */
   edits: ImportEdits;

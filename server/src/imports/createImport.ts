@@ -3,10 +3,11 @@ import type {RequestContext} from '../platform/context.ts';
 import {runCommand} from '../platform/db/runCommand.ts';
 import type {UploadedFile} from '../platform/http/readRequest.ts';
 import {getClient} from '../settings/clients/clientQueries.ts';
-import {findSavedMapping, insertImportBatch} from './importQueries.ts';
-import {insertImportRows} from './importRowQueries.ts';
+import {insertImportBatch} from './importQueries.ts';
+import {insertImportRows, listNamedRecords} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import parseManifestTask from './parseManifest.ts';
+import {findSavedChoices} from './savedChoiceQueries.ts';
 import {getImportBatch} from './validateImport.ts';
 
 export async function createImport(
@@ -21,7 +22,9 @@ export async function createImport(
       file: {...file, sheetName},
       clientId,
       company: context.company,
-      savedMapping: await findSavedMapping(context, clientId),
+      namedRecords: await listNamedRecords(context),
+      savedChoices: await findSavedChoices(context, clientId),
+      choices: newImport,
     },
   );
   const rows = await locateImportRows(context, manifest.rows);

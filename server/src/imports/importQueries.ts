@@ -21,13 +21,13 @@ import {
 import {queryRecord} from '../platform/db/queryRecord.ts';
 import type {UploadedFile} from '../platform/http/readRequest.ts';
 import type {Manifest} from './parseManifest.ts';
-import type {SavedMapping} from './parsing/columnMapping.ts';
 
 const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type, service_date, row_count AS rows,
   saved_count, undone_count, created_at, (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name`;
 
 interface StoredBatch extends ImportListItem {
   layout: ImportLayout;
+  sameFileImportedAt: string | null;
   /** Null while the batch is open. */
   finalSummary: ImportSummary | null;
 }
@@ -40,7 +40,11 @@ export function getStoredBatch(
     scope,
     'import',
     batchId,
-    `SELECT ${BATCH_COLUMNS}, layout, final_summary FROM import_batches WHERE company_id = $1 AND id = $2`,
+    `SELECT ${BATCH_COLUMNS}, layout, final_summary,
+            (SELECT max(created_at) FROM import_batches other
+             WHERE company_id = $1 AND id <> $2 AND state = 'saved' AND undone_count = 0
+               AND file_hash = import_batches.file_hash) AS same_file_imported_at
+     FROM import_batches WHERE company_id = $1 AND id = $2`,
   );
 }
 
@@ -96,8 +100,9 @@ export async function insertImportBatch(
   const {id} = await queryRow<{id: string}>(
     db,
     `INSERT INTO import_batches (
-       company_id, client_id, file_name, file_bytes, sheet_name, default_type, service_date, layout, row_count, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       company_id, client_id, file_name, file_bytes, sheet_name, default_type, service_date, layout, row_count, created_at,
+       file_hash)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, sha256($4))
      RETURNING id`,
     [
       company.id,
@@ -122,14 +127,16 @@ export function updateImportBatch(
     defaultType,
     serviceDate,
     layout,
-  }: Partial<ImportOptions & {layout: ImportLayout}>,
+    rowCount,
+  }: Partial<ImportOptions & {layout: ImportLayout; rowCount: number}>,
 ): Promise<void> {
   return executeStatement(
     db,
     `UPDATE import_batches
-     SET default_type = coalesce($3, default_type), service_date = coalesce($4, service_date), layout = coalesce($5, layout)
+     SET default_type = coalesce($3, default_type), service_date = coalesce($4, service_date), layout = coalesce($5, layout),
+         row_count = coalesce($6, row_count)
      WHERE company_id = $1 AND id = $2`,
-    [companyId, batchId, defaultType, serviceDate, layout],
+    [companyId, batchId, defaultType, serviceDate, layout, rowCount],
   );
 }
 
@@ -170,33 +177,6 @@ export function updateImportClient(
     db,
     'UPDATE import_batches SET client_id = $3 WHERE company_id = $1 AND id = $2',
     [companyId, batchId, clientId],
-  );
-}
-
-export async function findSavedMapping(
-  {db, companyId}: CompanyScope,
-  clientId: string,
-): Promise<SavedMapping | undefined> {
-  const row = await queryOptionalRow<{savedMapping: SavedMapping}>(
-    db,
-    'SELECT saved_mapping FROM import_column_mappings WHERE company_id = $1 AND client_id = $2',
-    [companyId, clientId],
-  );
-  return row?.savedMapping;
-}
-
-/** Keeps the client's choices for other headers, since a client can have several layouts. */
-export function upsertSavedMapping(
-  {db, companyId}: CompanyScope,
-  clientId: string,
-  savedMapping: SavedMapping,
-): Promise<void> {
-  return executeStatement(
-    db,
-    `INSERT INTO import_column_mappings (company_id, client_id, saved_mapping) VALUES ($1, $2, $3)
-     ON CONFLICT (company_id, client_id)
-     DO UPDATE SET saved_mapping = import_column_mappings.saved_mapping || excluded.saved_mapping`,
-    [companyId, clientId, savedMapping],
   );
 }
 

@@ -8,11 +8,11 @@ import {
   handleEndpoint,
 } from '../platform/http/endpointHandler.ts';
 import {createImport} from './createImport.ts';
+import {editImport, setColumnMapping} from './editImport.ts';
 import {editImportRow} from './editImportRow.ts';
 import {
   getOpenBatch,
   listImportBatches,
-  updateImportBatch,
   updateImportState,
 } from './importQueries.ts';
 import {renderImportTemplate} from './renderImportTemplate.ts';
@@ -23,7 +23,6 @@ import {
 } from './savedImportCommands.ts';
 import {saveImport} from './saveImport.ts';
 import {setCodePrefix} from './setCodePrefix.ts';
-import {setColumnMapping} from './setColumnMapping.ts';
 import {
   getImportBatch,
   getImportRow,
@@ -43,11 +42,9 @@ export const importRouter = [
     getImportBatch(context, params.id),
   ),
 
-  handleCommand(importEndpoints.update, async (context, {params, body}) => {
-    await getOpenBatch(context, params.id);
-    await updateImportBatch(context, params.id, body);
-    return getImportBatch(context, params.id);
-  }),
+  handleEndpoint(importEndpoints.update, (context, {params, body}) =>
+    editImport(context, params.id, body),
+  ),
 
   handleEndpoint(importEndpoints.listRows, (context, {params, query}) =>
     listImportRows(context, params.id, query),

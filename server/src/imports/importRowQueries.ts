@@ -43,8 +43,8 @@ export function insertImportRows(
 }
 
 /**
- * Replaces each of `storedRows` with the element of `rows` at its index. Rows are parsed and geocoded
- * outside the lock, so this throws when another request has changed one of them since it was read.
+ * Replaces each of `storedRows` with the element of `rows` at its index, and adds any further rows.
+ * Rows are parsed and geocoded outside the lock, so this throws when another request has changed one of them since it was read.
  */
 export async function updateImportRows(
   {db, companyId}: CompanyScope,
@@ -64,7 +64,7 @@ export async function updateImportRows(
       companyId,
       batchId,
       rows.map(({row}) => row),
-      storedRows.map(({revision}) => revision + 1),
+      rows.map((_, index) => (storedRows[index]?.revision ?? 0) + 1),
       JSON.stringify(rows),
     ],
   );
@@ -86,5 +86,17 @@ export function listNamedRecords({
      UNION ALL
      SELECT 'instruction', id, label FROM instructions WHERE company_id = $1 AND active`,
     [companyId],
+  );
+}
+
+export function deleteImportRowsAfter(
+  {db, companyId}: CompanyScope,
+  batchId: string,
+  lastRow: number,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM import_rows WHERE company_id = $1 AND batch_id = $2 AND number > $3',
+    [companyId, batchId, lastRow],
   );
 }

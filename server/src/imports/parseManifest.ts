@@ -1,90 +1,194 @@
 import {
   assertImportBoxLimit,
-  formatCell,
-  getElement,
+  hasCodeColumn,
+  isLayoutIncomplete,
   truncateText,
+  type Cell,
   type ImportEdits,
   type ImportLayout,
+  type ImportReferences,
   type ParsedRow,
+  type SourceRow,
 } from '@tramo/domain';
 import {defineWorkerTask} from '../platform/workers/workerTask.ts';
+import {generateTrackingCode} from '../shipments/generateTrackingCode.ts';
+import {detectColumns} from './mapping/detectColumns.ts';
+import {listFileColumns, type FileColumn} from './mapping/fileColumns.ts';
 import {
-  detectColumnMapping,
-  type SavedMapping,
-} from './parsing/columnMapping.ts';
-import {mapColumns} from './parsing/mapColumns.ts';
+  mergeLayouts,
+  type SavedChoices,
+  type SavedLayout,
+} from './mapping/savedChoices.ts';
+import {mapColumns, type FileLine} from './parsing/mapColumns.ts';
+import {mergeItemLines} from './parsing/mergeItemLines.ts';
 import {parseImportRow, type RowContext} from './parsing/parseImportRow.ts';
 import type {Table} from './reading/extractTable.ts';
 import {readTable, type ManifestFile} from './reading/readTable.ts';
 import {listFilledCells} from './reading/sheet.ts';
 
 const MAX_SAMPLE_LENGTH = 80;
-const MAX_ROW_TEXT_LENGTH = 600;
 const MAX_OMITTED_LINE_COUNT = 50;
+
+type EditedRow = Pick<SourceRow, 'row' | 'fileRow' | 'edits'>;
 
 interface ManifestRequest extends RowContext {
   file: ManifestFile;
-  savedMapping?: SavedMapping;
-  /** The corrections of each row, in row order. */
-  editsByRow?: ImportEdits[];
+  namedRecords?: ImportReferences['namedRecords'];
+  savedChoices?: SavedChoices;
+  /** Overrides the client's saved choices. */
+  choices?: SavedLayout;
+  headerRow?: number;
+  /** The rows of an earlier reading, whose corrections are kept. */
+  editedRows?: EditedRow[];
 }
 
 export interface Manifest {
   layout: ImportLayout;
   rows: ParsedRow[];
+  /** The client's saved choices for this layout, with the request's `choices`. */
+  savedLayout: SavedLayout;
 }
 
-function describeColumns({headers, rows}: Table): ImportLayout['columns'] {
-  return headers.map((header, index) => {
-    const sampleRow = rows.find(row => formatCell(row[index]));
-    return {
+function describeRow(row: Cell[]): string {
+  return truncateText(listFilledCells(row).join(' '), MAX_SAMPLE_LENGTH);
+}
+
+function describeTable(
+  table: Table,
+  columns: FileColumn[],
+): Pick<
+  ImportLayout,
+  | 'columns'
+  | 'omittedLines'
+  | 'layoutKey'
+  | 'headerRow'
+  | 'headerCandidates'
+  | 'lineCount'
+> {
+  return {
+    columns: columns.map(({header, values: [sample = '']}) => ({
       header,
-      sample: truncateText(formatCell(sampleRow?.[index]), MAX_SAMPLE_LENGTH),
-    };
-  });
+      sample: truncateText(sample, MAX_SAMPLE_LENGTH),
+    })),
+    omittedLines: table.omittedRows
+      .slice(0, MAX_OMITTED_LINE_COUNT)
+      .map(describeRow),
+    layoutKey: table.layoutKey,
+    headerRow: table.headerRow,
+    headerCandidates: table.headerCandidates.map(({row, cells}) => ({
+      row,
+      text: describeRow(cells),
+    })),
+    lineCount: table.rows.length,
+  };
 }
 
-function getMisalignedText(
-  {rows, alignedLength}: Table,
-  index: number,
-): string | null {
-  const row = getElement(rows, index);
-  return row.length > alignedLength
-    ? truncateText(row.join(' | '), MAX_ROW_TEXT_LENGTH)
-    : null;
+/** A row of version 1.0.0 has no `fileRow`, and its number counts the table's rows. */
+function indexEditsByFileRow(
+  editedRows: EditedRow[],
+  {rowNumbers}: Table,
+): Map<number | undefined, ImportEdits> {
+  return new Map(
+    editedRows.map(({row, fileRow, edits}) => [
+      fileRow ?? rowNumbers[row - 1],
+      edits,
+    ]),
+  );
+}
+
+function addGeneratedCode(line: FileLine): FileLine {
+  return {
+    ...line,
+    cells: {...line.cells, trackingCode: generateTrackingCode()},
+  };
 }
 
 /** Turns a client's file into validated rows that are not yet geocoded. */
 export async function parseManifest({
   file,
-  savedMapping,
-  editsByRow = [],
+  namedRecords = [],
+  savedChoices: {savedMapping, savedLayouts} = {
+    savedMapping: {},
+    savedLayouts: {},
+  },
+  choices = {},
+  headerRow,
+  editedRows = [],
   ...rowContext
 }: ManifestRequest): Promise<Manifest> {
-  const table = await readTable(file);
-  const columnMapping = detectColumnMapping(table.headers, savedMapping);
-  const rows = mapColumns(table, columnMapping, rowContext.company.country).map(
-    (cells, index) =>
+  const {company} = rowContext;
+  const table = await readTable(file, {
+    headerRow,
+    knownLayoutKeys: Object.keys(savedLayouts),
+  });
+  const savedLayout = mergeLayouts(
+    savedLayouts[table.layoutKey] ?? {},
+    choices,
+  );
+  const {
+    mapping: checkedMapping,
+    weightUnit,
+    volumeUnit,
+    dateOrder,
+  } = savedLayout;
+
+  const columns = listFileColumns(table.headers, table.rows);
+  const {columnMapping, hasGuess, hasContestedColumn} = detectColumns(
+    {columns, namedRecords, today: company.today},
+    {...savedMapping, ...checkedMapping},
+  );
+  const {lines, questions, ownTypeWords} = mapColumns({
+    table,
+    columns,
+    columnMapping,
+    answers: savedLayout,
+    company,
+  });
+  const orders = columnMapping.includes('item') ? mergeItemLines(lines) : lines;
+
+  const editsByFileRow = indexEditsByFileRow(editedRows, table);
+  const rows = (
+    hasCodeColumn(columnMapping) ? orders : orders.map(addGeneratedCode)
+  ).map(
+    (
+      {fileRow, cells, sourceColumns, misalignedText, detectedExclusion},
+      index,
+    ) =>
       parseImportRow(
         {
           row: index + 1,
+          fileRow,
           cells,
-          edits: editsByRow[index] ?? {},
-          misalignedText: getMisalignedText(table, index),
+          sourceColumns,
+          misalignedText,
+          detectedExclusion,
+          edits: editsByFileRow.get(fileRow) ?? {},
         },
         rowContext,
       ),
   );
   assertImportBoxLimit(rows);
 
-  const omittedLines = table.omittedRows
-    .slice(0, MAX_OMITTED_LINE_COUNT)
-    .map(row =>
-      truncateText(listFilledCells(row).join(' '), MAX_SAMPLE_LENGTH),
-    );
+  const layout = {
+    ...describeTable(table, columns),
+    columnMapping,
+    questions,
+    ownTypeWords,
+    weightUnit,
+    volumeUnit,
+    dateOrder,
+  };
+  // Once a layout is checked, a column that was empty then matters only if it could feed a shipment.
+  const hasUncheckedGuess = checkedMapping
+    ? hasContestedColumn
+    : hasGuess || ownTypeWords.length > 0;
   return {
-    layout: {columns: describeColumns(table), columnMapping, omittedLines},
+    layout: {
+      ...layout,
+      needsColumnCheck: hasUncheckedGuess || isLayoutIncomplete(layout),
+    },
     rows,
+    savedLayout,
   };
 }
 

@@ -50,7 +50,7 @@ export async function saveImportRows(
   );
   const summary = summarizeImportRows(rows);
   if (!skipInvalid) {
-    assertImportHasNoErrors(summary.errors);
+    assertImportHasNoErrors(summary);
   }
 
   const validRows = await applyLocationCorrections(

@@ -74,14 +74,13 @@ export async function getImportRow(
   return requireRecord(rows[rowNumber - 1], 'import row', String(rowNumber));
 }
 
-function getRowStatus({
-  exclusionReason,
-  shipment,
-}: ImportRow): ImportRowQuery['status'] {
-  if (exclusionReason) {
-    return 'excluded';
-  }
-  return shipment ? 'valid' : 'invalid';
+function hasStatus(
+  {exclusionReason, shipment}: ImportRow,
+  status: ImportRowQuery['status'],
+): boolean {
+  return exclusionReason
+    ? status === 'excluded'
+    : status === 'included' || status === (shipment ? 'valid' : 'invalid');
 }
 
 export async function listImportRows(
@@ -92,7 +91,7 @@ export async function listImportRows(
   const batch = await getStoredBatch(scope, batchId);
   const matchingRows = (await validateImportRows(scope, batch))
     .slice(cursor)
-    .filter(row => !status || status === getRowStatus(row));
+    .filter(row => !status || hasStatus(row, status));
   const items = matchingRows.slice(0, limit);
   return {
     items,

@@ -5,7 +5,7 @@ import {Row} from './layout';
 
 interface ChipGroupProps<Value> {
   options: {value: Value; label: string; icon?: IconName}[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -101,6 +101,12 @@ test('finds a zone and an instruction that were created after the upload', async
       `A1,${ADDRESS},rio piedras,FRAGIL`,
     ),
   );
+  await company.dispatcher.request(importEndpoints.setColumnMapping, {
+    params: batch,
+    body: {
+      columnMapping: ['trackingCode', 'addressText', 'zone', 'instruction'],
+    },
+  });
   const zone = await createZone(company, {
     name: 'Río Piedras',
     postalCodes: ['00925'],

@@ -1,6 +1,6 @@
 import {read} from '@e965/xlsx';
 import {importEndpoints} from '@tramo/domain';
-import {detectColumnMapping} from '@tramo/server/imports/parsing/columnMapping.ts';
+import {findHeaderField} from '@tramo/server/imports/mapping/matchHeader.ts';
 import {readWorkbook} from '@tramo/server/imports/reading/readWorkbook.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -17,7 +17,7 @@ test.for(['en', 'es'])(
 
     const [sheet] = readWorkbook(await downloadTemplate(company));
 
-    expect(detectColumnMapping(sheet.rows[0])).not.toContain(null);
+    expect(sheet.rows[0].map(findHeaderField)).not.toContain(undefined);
   },
 );
 

@@ -15,7 +15,7 @@ import {
 } from '../../support/builders.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
-const UNKNOWN_HEADERS_FILE = buildCsv('Folio,Lugar', `A1,${ADDRESS}`);
+const UNKNOWN_HEADERS_FILE = buildCsv('Clave,Origen', `A1,${ADDRESS}`);
 
 function updateRow({dispatcher}, {id}, row, body) {
   return dispatcher.request(importEndpoints.updateRow, {
@@ -171,7 +171,7 @@ test('remembers a mapping for its client only', async ({company}) => {
     'addressText',
   ]);
   const otherClient = await createOtherClient(company);
-  const file = buildCsv('LUGAR,FOLIO', `${ADDRESS},A2`);
+  const file = buildCsv('ORIGEN,CLAVE', `${ADDRESS},A2`);
 
   const batches = [
     await uploadFile(company, file),

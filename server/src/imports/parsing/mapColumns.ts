@@ -1,140 +1,150 @@
 import {
-  COLUMN_FIELDS,
-  createRecord,
   formatCell,
-  getComparisonKey,
+  getElement,
   IMPORT_FIELDS,
-  type Cell,
+  truncateText,
   type ColumnField,
   type ColumnMapping,
+  type Company,
+  type ImportAnswers,
   type ImportCells,
+  type ImportLayout,
+  type ImportQuestion,
+  type SourceRow,
 } from '@tramo/domain';
-import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
-import {matchHeader} from './matchHeader.ts';
-import {
-  detectDecimalSeparator,
-  parseQuantity,
-  type QuantityFormat,
-} from './parseQuantity.ts';
-import {findUnitFactor, QUANTITY_FIELDS, type QuantityField} from './units.ts';
+import type {FileColumn} from '../mapping/fileColumns.ts';
+import type {Table} from '../reading/extractTable.ts';
+import {detectExclusion} from './detectExclusion.ts';
+import {joinAddress, joinName, joinPhone} from './joinColumns.ts';
+import {parseAmounts} from './parseAmounts.ts';
+import {readColumns} from './readColumns.ts';
+import {readQuantities} from './readQuantities.ts';
+import {readSchedules} from './readSchedules.ts';
+import {readTypes} from './readTypes.ts';
 
-type ColumnCells = Record<ColumnField, Cell>;
+const MAX_ROW_TEXT_LENGTH = 600;
+const QUESTION_SAMPLE_COUNT = 3;
+const MAX_QUESTION_SAMPLE_LENGTH = 40;
 
-const BLANK_CELLS: ColumnCells = createRecord(COLUMN_FIELDS, () => '');
-
-/** What exports write in place of an absent value. */
-const NULL_MARKER = /^(null|\\N|[-–—]+)$/i;
-/** `="00901"` and `'00901` keep a spreadsheet from reading text as a number. */
-const TEXT_MARKER = /^="(.*)"$|^'([-+\d].*)$/;
-const NEIGHBORHOOD_TYPE =
-  /^(urb|urbanizaci[oó]n|cond|condominio|bo|barrio|res|residencial|sector)\b/i;
-
-function removeMarkers(cell: Cell = ''): Cell {
-  return typeof cell === 'number'
-    ? cell
-    : cell.replace(TEXT_MARKER, '$1$2').replace(NULL_MARKER, '');
+/** One data row of the file. Several can make one shipment. */
+export interface FileLine extends Omit<SourceRow, 'row' | 'edits'> {
+  fileRow: number;
+  sourceColumns: number[];
+  orderNumber: string;
+  hasItem: boolean;
+  hasStatus: boolean;
 }
 
-function joinCells(cells: Cell[], separator: string): string {
-  return cells.map(formatCell).filter(Boolean).join(separator);
+interface MappingRequest {
+  table: Table;
+  columns: FileColumn[];
+  columnMapping: ColumnMapping;
+  answers: ImportAnswers;
+  company: Pick<Company, 'country' | 'currency' | 'timeZone'>;
 }
 
-function readColumns(row: Cell[], mapping: ColumnMapping): ColumnCells {
-  const cells = {...BLANK_CELLS};
-  mapping.forEach((field, index) => {
-    if (field) {
-      const cell = removeMarkers(row[index]);
-      cells[field] =
-        cells[field] === '' ? cell : joinCells([cells[field], cell], '\n');
-    }
-  });
-  return cells;
-}
-
-function joinName({recipientName, lastName}: ColumnCells): string {
-  const name = formatCell(recipientName);
-  return name.endsWith(` ${lastName}`)
-    ? name
-    : joinCells([name, lastName], ' ');
-}
-
-/** A row without a street has no address, even when it has a city. */
-function joinAddress(cells: ColumnCells, country: string): string {
-  const {addressText, houseNumber, addressDetail, city, state} = cells;
-  if (/^(n\/?a)?$/i.test(formatCell(addressText))) {
-    return '';
-  }
-  const street = joinCells(
-    usesZipCodes(country)
-      ? [houseNumber, addressText]
-      : [addressText, houseNumber],
-    ' ',
-  );
-  const urbanization = formatCell(cells.urbanization);
-  const prefix =
-    !urbanization || NEIGHBORHOOD_TYPE.test(urbanization) ? '' : 'Urb. ';
-  const includedKeys = street.split(/[,\n]/).map(getComparisonKey);
-  const otherParts = [addressDetail, prefix + urbanization, city, state].filter(
-    part =>
-      part !== '' && !includedKeys.includes(getComparisonKey(formatCell(part))),
-  );
-  return joinCells([street, ...otherParts], ', ');
-}
-
-function detectQuantityFormat(
-  field: QuantityField,
-  header: string,
-  rows: ColumnCells[],
-): QuantityFormat {
-  const cells = rows.map(row => row[field]);
-  const unitName =
-    matchHeader(header)?.unitName ??
-    header
-      .split(/[^\p{L}\p{N}]+|(?<=\p{Ll})(?=\p{Lu})/u)
-      .findLast(word => findUnitFactor(field, word));
-  const decimalSeparator = detectDecimalSeparator(cells);
-  if (decimalSeparator || cells.some(cell => String(cell).includes(','))) {
-    return {unitName, decimalSeparator};
-  }
-  // Databases export `2.500`, which is a decimal when the file's other quantities use a decimal point.
-  const fileSeparator = detectDecimalSeparator(
-    rows.flatMap(row => [row.weightLb, row.volumeFt3]),
-  );
-  return {unitName, decimalSeparator: fileSeparator === '.' ? '.' : undefined};
-}
-
-/** Returns each row's values by field, with split columns joined and quantities converted. Blank values are absent. */
-export function mapColumns(
-  {headers, rows}: {headers: string[]; rows: Cell[][]},
-  mapping: ColumnMapping,
-  country: string,
-): ImportCells[] {
-  const columnRows = rows.map(row => readColumns(row, mapping));
-  const formats = createRecord(QUANTITY_FIELDS, field =>
-    detectQuantityFormat(
+function removeBlankCells(cells: ImportCells): ImportCells {
+  return Object.fromEntries(
+    IMPORT_FIELDS.filter(field => (cells[field] ?? '') !== '').map(field => [
       field,
-      headers[mapping.indexOf(field)] ?? '',
-      columnRows,
-    ),
+      cells[field],
+    ]),
+  );
+}
+
+function getMisalignedText(
+  {rows, alignedLength}: Table,
+  index: number,
+): string | null {
+  const row = getElement(rows, index);
+  return row.length > alignedLength
+    ? truncateText(row.join(' | '), MAX_ROW_TEXT_LENGTH)
+    : null;
+}
+
+function createQuestion(
+  name: ImportQuestion['name'],
+  header: string,
+  values: string[],
+): ImportQuestion {
+  const samples = [...new Set(values)]
+    .slice(0, QUESTION_SAMPLE_COUNT)
+    .map(value => truncateText(value, MAX_QUESTION_SAMPLE_LENGTH));
+  return {name, header, samples};
+}
+
+/** Returns each row's values by field, joined and converted, and what the file leaves for a user to say. */
+export function mapColumns({
+  table,
+  columns,
+  columnMapping,
+  answers,
+  company,
+}: MappingRequest): {lines: FileLine[]} & Pick<
+  ImportLayout,
+  'questions' | 'ownTypeWords'
+> {
+  function getHeader(...fields: ColumnField[]): string {
+    return (
+      fields
+        .map(field => table.headers[columnMapping.indexOf(field)])
+        .find(Boolean) ?? ''
+    );
+  }
+
+  const columnRows = readColumns(table.rows, columns, columnMapping);
+  const rows = columnRows.map(row => row.cells);
+  const quantities = readQuantities(rows, getHeader, answers);
+  const schedules = readSchedules(rows, company.timeZone, answers.dateOrder);
+  const {types, ownTypeWords} = readTypes(rows, answers.typeWords);
+  const amounts = parseAmounts(
+    rows.map(row => row.collectAmount),
+    company,
   );
 
-  return columnRows.map(row => {
-    const cells = {
-      ...row,
-      recipientName: joinName(row),
-      addressText: joinAddress(row, country),
-      weightLb: parseQuantity('weightLb', row.weightLb, {
-        ...formats.weightLb,
-        unitName: formatCell(row.weightUnit) || formats.weightLb.unitName,
+  const lines = columnRows.map(({cells, sourceColumns}, index): FileLine => {
+    const misalignedText = getMisalignedText(table, index);
+    return {
+      fileRow: getElement(table.rowNumbers, index),
+      cells: removeBlankCells({
+        ...cells,
+        ...quantities.cellsByRow[index],
+        ...schedules.cellsByRow[index],
+        trackingCode:
+          cells.trackingCode === '' ? cells.orderNumber : cells.trackingCode,
+        recipientName: joinName(cells),
+        phone: joinPhone(cells),
+        addressText: joinAddress(cells, company.country),
+        type: types[index],
+        collectAmount: amounts[index],
       }),
-      volumeFt3: parseQuantity('volumeFt3', row.volumeFt3, formats.volumeFt3),
-      boxCount: parseQuantity('boxCount', row.boxCount, formats.boxCount),
+      sourceColumns,
+      misalignedText,
+      // The status and the country of a misaligned row can be other columns' values.
+      detectedExclusion: misalignedText
+        ? undefined
+        : detectExclusion(cells, company.country),
+      orderNumber: formatCell(cells.orderNumber),
+      hasItem: cells.item !== '',
+      hasStatus: cells.status !== '',
     };
-    return Object.fromEntries(
-      IMPORT_FIELDS.filter(field => cells[field] !== '').map(field => [
-        field,
-        cells[field],
-      ]),
-    );
   });
+  const questions = [
+    createQuestion(
+      'weightUnit',
+      getHeader('weightLb'),
+      quantities.unitlessWeights,
+    ),
+    createQuestion(
+      'volumeUnit',
+      getHeader('volumeFt3'),
+      quantities.unitlessVolumes,
+    ),
+    createQuestion(
+      'dateOrder',
+      getHeader('serviceDate', 'windowStart', 'window', 'windowEnd'),
+      schedules.ambiguousDates,
+    ),
+  ].filter(({samples}) => samples.length > 0);
+  return {lines, questions, ownTypeWords};
 }

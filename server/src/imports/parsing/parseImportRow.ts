@@ -4,9 +4,11 @@ import {
   formatCell,
   getReservedCodes,
   IMPORT_FIELDS,
+  isWindowOrdered,
   measureDistanceM,
   newShipmentSchema,
   normalizeCode,
+  timeOfDaySchema,
   type Cell,
   type Company,
   type ImportCells,
@@ -18,6 +20,7 @@ import {
 } from '@tramo/domain';
 import type {z} from 'zod';
 import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
+import {isAmbiguousDate} from './parseDate.ts';
 import {isAmbiguousNumber, parseQuantity} from './parseQuantity.ts';
 import {readShipmentFields, type ShipmentInput} from './readShipmentFields.ts';
 import {hasUnits} from './units.ts';
@@ -32,7 +35,10 @@ const US_POSTAL_CODE = /^(\d{5}(-\d{4})?)?$/;
 
 export interface RowContext {
   clientId: string;
-  company: Pick<Company, 'country' | 'homeDepot'>;
+  company: Pick<
+    Company,
+    'country' | 'currency' | 'timeZone' | 'today' | 'homeDepot'
+  >;
 }
 
 function readTypedText(field: ImportField, typedText: string): Cell {
@@ -106,11 +112,33 @@ function findCoordinateProblems(
     : [];
 }
 
+function findWindowProblems({
+  windowStart = '',
+  windowEnd = '',
+}: ShipmentInput): RowProblem[] {
+  const isReversed =
+    !isWindowOrdered({windowStart, windowEnd}) &&
+    [windowStart, windowEnd].every(
+      time => timeOfDaySchema.safeParse(time).success,
+    );
+  return isReversed ? [{field: 'windowEnd', code: 'reversed_window'}] : [];
+}
+
 function convertIssue(issue: z.core.$ZodIssue): RowProblem {
   const field = issue.path[0] as ImportField;
   const problem = classifyIssue(issue);
   if (field === 'type') {
     return {field, code: 'invalid_type'};
+  }
+  if (field === 'serviceDate') {
+    const isAmbiguous = isAmbiguousDate(String(issue.input));
+    return {field, code: isAmbiguous ? 'ambiguous_date' : 'invalid_date'};
+  }
+  if (field === 'windowStart' || field === 'windowEnd') {
+    return {field, code: 'invalid_time'};
+  }
+  if (field === 'collectAmount') {
+    return {field, code: 'invalid_amount'};
   }
   if (issue.code === 'invalid_format') {
     return {field, code: 'invalid_characters'};
@@ -125,11 +153,11 @@ function convertIssue(issue: z.core.$ZodIssue): RowProblem {
 /** Applies the row's edits, then the rules that depend on no other row or record. */
 export function parseImportRow(
   sourceRow: SourceRow,
-  {clientId, company: {country, homeDepot}}: RowContext,
+  {clientId, company}: RowContext,
 ): ParsedRow {
-  const {row, edits, misalignedText} = sourceRow;
+  const {edits, misalignedText} = sourceRow;
   const cells = applyEdits(sourceRow);
-  const input = readShipmentFields(cells, country);
+  const input = readShipmentFields(cells, company);
   const {data, error} = newShipmentSchema.safeParse(
     {...input, clientId},
     {reportInput: true},
@@ -140,9 +168,10 @@ export function parseImportRow(
       ? [{field: 'addressText', code: 'misaligned_row'}]
       : [
           ...findDamagedCells(cells),
-          ...findImplausibleValues(cells, input, country),
-          ...findCoordinateProblems(input, homeDepot),
-          // The checks above report the schema's two custom rules with a more specific field or code.
+          ...findImplausibleValues(cells, input, company.country),
+          ...findCoordinateProblems(input, company.homeDepot),
+          ...findWindowProblems(input),
+          // The checks above report the schema's custom rules with a more specific field or code.
           ...(error?.issues ?? [])
             .filter(issue => issue.code !== 'custom')
             .map(convertIssue),
@@ -150,10 +179,8 @@ export function parseImportRow(
   const hasValidCode = problems.every(({field}) => field !== 'trackingCode');
   const shipment = problems.length === 0 ? data : undefined;
   return {
-    row,
+    ...sourceRow,
     cells,
-    edits,
-    misalignedText,
     codes: hasValidCode
       ? getReservedCodes(
           shipment ?? {trackingCode: input.trackingCode, boxCount: 1},

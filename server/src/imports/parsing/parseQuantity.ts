@@ -1,7 +1,7 @@
-import {type Cell} from '@tramo/domain';
+import {sumBy, type Cell} from '@tramo/domain';
 import {findUnitFactor, isUnitName, type QuantityField} from './units.ts';
 
-type DecimalSeparator = '.' | ',';
+export type DecimalSeparator = '.' | ',';
 
 export interface QuantityFormat {
   /** Decides a value such as `1,234`. */
@@ -12,6 +12,7 @@ export interface QuantityFormat {
 
 const MAX_QUANTITY_LENGTH = 50;
 const QUANTITY = /^([-+]?[\d., ]*\d[.,]?(?:e[-+]?\d+)?) ?([a-z].*)?$/i;
+const POUNDS_AND_OUNCES = /^(\d+ ?lbs?\.?),? ?([\d.]+ ?oz\.?)$/i;
 const NUMBER_PATTERNS = {
   '.': /^[-+]?(\d*|[1-9]\d{0,2}([, ]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
   ',': /^[-+]?(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
@@ -65,6 +66,29 @@ export function detectDecimalSeparator(
   return separators.size === 1 ? [...separators][0] : undefined;
 }
 
+/** Returns undefined for text that is not a number, or that needs `knownSeparator` when there is none. */
+export function parseNumber(
+  digits: string,
+  knownSeparator?: DecimalSeparator,
+): number | undefined {
+  const [separator] = /\d/.test(digits) ? listPossibleSeparators(digits) : [];
+  const certainSeparator =
+    separator && isAmbiguousNumber(digits) ? knownSeparator : separator;
+  return certainSeparator && parseDigits(digits, certainSeparator);
+}
+
+/** Returns the sum of the filled cells, or else the first one that is not a number. */
+export function addQuantities(cells: Cell[]): Cell {
+  const unreadText = cells.find(
+    cell => typeof cell === 'string' && cell !== '',
+  );
+  const numbers = cells.filter(cell => typeof cell === 'number');
+  return (
+    unreadText ??
+    (numbers.length > 0 ? Number(sumBy(numbers, Number).toFixed(3)) : '')
+  );
+}
+
 /**
  * Returns the number that `cell` holds, in the unit of `field`. A cell without one certain value is
  * returned as text that includes its unit, so that a correction of the digits keeps the unit.
@@ -74,23 +98,26 @@ export function parseQuantity(
   cell: Cell,
   format: QuantityFormat = {},
 ): Cell {
+  const parts = POUNDS_AND_OUNCES.exec(String(cell))?.slice(1);
+  if (parts) {
+    return addQuantities(parts.map(part => parseQuantity(field, part)));
+  }
   const {digits, unitName = format.unitName} = splitQuantity(String(cell));
   if (digits === undefined) {
     return cell;
   }
-  const knownSeparator =
-    typeof cell === 'number' ? '.' : format.decimalSeparator;
-  const separator = isAmbiguousNumber(digits)
-    ? knownSeparator
-    : listPossibleSeparators(digits)[0];
+  const number = parseNumber(
+    digits,
+    typeof cell === 'number' ? '.' : format.decimalSeparator,
+  );
   const factor = unitName ? findUnitFactor(field, unitName) : 1;
   if (factor === undefined) {
     return `${digits} (${unitName})`;
   }
-  if (separator === undefined) {
+  if (number === undefined) {
     return unitName ? `${digits} ${unitName}` : digits;
   }
-  const value = parseDigits(digits, separator) * factor;
+  const value = number * factor;
   // Weight and volume are stored with 3 decimals.
   return field === 'boxCount' ? value : Number(value.toFixed(3));
 }

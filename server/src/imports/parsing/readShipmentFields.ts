@@ -1,18 +1,20 @@
 import {
   formatCell,
-  getComparisonKey,
   parseDecimal,
   type Cell,
+  type Company,
   type ImportCells,
 } from '@tramo/domain';
+import {parseAmounts} from './parseAmounts.ts';
+import {parseDate} from './parseDate.ts';
 import {parseQuantity} from './parseQuantity.ts';
+import {parseWindow} from './parseWindow.ts';
 import type {QuantityField} from './units.ts';
+import {parseType} from './valueWords.ts';
 
-const DELIVERY_NAMES =
-  /^(delivery|deliver|dropoff|entrega|entregar|envio|reparto)$/;
-const PICKUP_NAMES =
-  /^(pickup|collection|recogida|recogido|recoger|recoleccion|retiro)$/;
 const FIVE_DIGIT_POSTAL_COUNTRIES = ['US', 'PR', 'ES', 'MX'];
+
+type Region = Pick<Company, 'country' | 'currency'>;
 
 /** A value that could not be converted stays text, for the schema to report. */
 export interface ShipmentInput {
@@ -23,6 +25,10 @@ export interface ShipmentInput {
   postalCode: string;
   notes: string;
   type?: string;
+  serviceDate?: string;
+  windowStart?: string;
+  windowEnd?: string;
+  collectAmount?: string;
   weightLb?: Cell;
   volumeFt3?: Cell;
   boxCount?: Cell;
@@ -64,11 +70,31 @@ function readQuantity(field: QuantityField, cell: Cell = ''): Cell | undefined {
 
 function readType(cell?: Cell): string | undefined {
   const text = formatCell(cell);
-  const key = getComparisonKey(text);
-  if (DELIVERY_NAMES.test(key)) {
-    return 'delivery';
-  }
-  return PICKUP_NAMES.test(key) ? 'pickup' : text || undefined;
+  return text ? (parseType(text) ?? text) : undefined;
+}
+
+function readAmount(
+  cell: Cell | undefined,
+  region: Region,
+): string | undefined {
+  const [amount] = cell === undefined ? [] : parseAmounts([cell], region);
+  return typeof amount === 'number' ? amount.toFixed(2) : amount || undefined;
+}
+
+function readSchedule(
+  cells: ImportCells,
+): Pick<ShipmentInput, 'serviceDate' | 'windowStart' | 'windowEnd'> {
+  const dateText = readLine(cells.serviceDate);
+  const {windowStart, windowEnd} = parseWindow(
+    readLine(cells.windowStart),
+    readLine(cells.windowEnd),
+  );
+  return {
+    // An absent key lets the batch's date apply.
+    ...(dateText && {serviceDate: parseDate(dateText)}),
+    windowStart: windowStart || undefined,
+    windowEnd: windowEnd || undefined,
+  };
 }
 
 function readCoordinates(cells: ImportCells): {lat?: number; lng?: number} {
@@ -80,7 +106,7 @@ function readCoordinates(cells: ImportCells): {lat?: number; lng?: number} {
 
 export function readShipmentFields(
   cells: ImportCells,
-  country: string,
+  region: Region,
 ): ShipmentInput {
   const codes = formatCell(cells.barcodes)
     .split(/[,;|\n]/)
@@ -92,13 +118,15 @@ export function readShipmentFields(
     recipientName: readLine(cells.recipientName),
     phone: readCode(cells.phone),
     addressText: formatCell(cells.addressText).replace(/,?\n/g, ', '),
-    postalCode: readPostalCode(cells.postalCode, country),
+    postalCode: readPostalCode(cells.postalCode, region.country),
     notes: formatCell(cells.notes),
     type: readType(cells.type),
     weightLb: readQuantity('weightLb', cells.weightLb),
     volumeFt3: readQuantity('volumeFt3', cells.volumeFt3),
     boxCount: readQuantity('boxCount', cells.boxCount) ?? barcodes?.length,
     barcodes,
+    collectAmount: readAmount(cells.collectAmount, region),
+    ...readSchedule(cells),
     ...readCoordinates(cells),
   };
 }

@@ -3,6 +3,9 @@ import {getComparisonKey, type ColumnField} from '@tramo/domain';
 export const QUANTITY_FIELDS = ['weightLb', 'volumeFt3', 'boxCount'] as const;
 export type QuantityField = (typeof QUANTITY_FIELDS)[number];
 
+/** The units of a value for which neither the file nor a user states one. */
+export const COMPANY_UNITS = {weightUnit: 'lb', volumeUnit: 'ft3'} as const;
+
 interface Unit {
   /** Comparison keys. */
   names: string[];

@@ -1,6 +1,6 @@
 import {cleanCellText, DomainError, IMPORT_LIMITS} from '@tramo/domain';
 import Papa from 'papaparse';
-import {countRecognizedFields} from '../parsing/columnMapping.ts';
+import {countRecognizedFields} from '../mapping/matchHeader.ts';
 import {
   assertSheetSize,
   hasContent,
@@ -38,13 +38,23 @@ function detectDelimiter(text: string): string {
   );
 }
 
-/** Papa Parse takes a quotation mark that follows a space as text. */
-function trimQuotedCells(text: string, delimiter: string): string {
-  const quotedCell = new RegExp(
-    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,1000}") *(?=[${delimiter}]|$)`,
+/**
+ * Rewrites the cells that Papa Parse misreads: it takes a quotation mark that follows a space as text,
+ * and refuses an unquoted cell that begins with one, such as `"Pepe" Rivera`.
+ */
+function normalizeQuotes(text: string, delimiter: string): string {
+  const quotedCell = `("[^"]*(?:""[^"]*){0,1000}") *(?=[${delimiter}]|$)`;
+  // Tab-separated exports quote nothing. Elsewhere, a mark that is never closed can hide a delimiter.
+  const quotedWords = delimiter === '\t' ? '"' : `"[^"\n]*[^"\n${delimiter}]"`;
+  const cellPattern = new RegExp(
+    `(^|[${delimiter}]) *(?:${quotedCell}|(${quotedWords}[^\n${delimiter}]*))`,
     'gm',
   );
-  return text.replace(quotedCell, '$1$2');
+  return text.replace(
+    cellPattern,
+    (_match, start: string, quoted: string | undefined, unquoted: string) =>
+      start + (quoted ?? `"${unquoted.replaceAll('"', '""')}"`),
+  );
 }
 
 /** A person types a space after a comma, whereas a program spaces all of its delimiters or none. */
@@ -58,16 +68,17 @@ function hasUnquotedDelimiter([, ...cells]: string[]): boolean {
 export function readCsv(fileText: string): Sheet {
   const lines = fileText.replace(/\r\n?/g, '\n');
   const delimiter = SEPARATOR_LINE.exec(lines)?.[1] ?? detectDelimiter(lines);
-  const text = trimQuotedCells(lines.replace(SEPARATOR_LINE, ''), delimiter);
+  const text = normalizeQuotes(lines.replace(SEPARATOR_LINE, ''), delimiter);
 
   const rows: string[][] = [];
+  const rowNumbers: number[] = [];
+  let rowNumber = 0;
   let splitRowCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
     // Fast mode splits the whole text first, and Excel can export a million blank rows.
     fastMode: false,
-    skipEmptyLines: 'greedy',
     step({data, errors: [error]}) {
       if (error) {
         const line = text.slice(0, error.index).split('\n').length;
@@ -77,10 +88,15 @@ export function readCsv(fileText: string): Sheet {
           {line},
         );
       }
+      rowNumber++;
+      if (data.every(cell => cell.trim() === '')) {
+        return;
+      }
       assertSheetSize(rows.length, data.length);
       const row = data.map(cleanCellText);
       if (hasContent(row)) {
         rows.push(row);
+        rowNumbers.push(rowNumber);
         splitRowCount += hasUnquotedDelimiter(data) ? 1 : 0;
       }
     },
@@ -88,6 +104,7 @@ export function readCsv(fileText: string): Sheet {
   return {
     name: '',
     rows,
+    rowNumbers,
     hasUnquotedDelimiters: splitRowCount > rows.length / 2,
   };
 }

@@ -1,5 +1,5 @@
 import {cleanCellText, DomainError, formatCell, type Cell} from '@tramo/domain';
-import {matchHeader} from '../parsing/matchHeader.ts';
+import {findHeaderField} from '../mapping/matchHeader.ts';
 import {assertSheetSize, hasContent, type Sheet} from './sheet.ts';
 
 const MAX_DEPTH = 3;
@@ -57,8 +57,13 @@ function convertList(items: unknown[]): Cell[][] {
   return [headers, ...rows].filter(hasContent);
 }
 
+function createSheet(name: string, items: unknown[]): Sheet {
+  const rows = convertList(items);
+  return {name, rows, rowNumbers: rows.map((_, index) => index + 1)};
+}
+
 function hasAddressColumn(headers: string[]): boolean {
-  return headers.some(header => matchHeader(header)?.field === 'addressText');
+  return headers.some(header => findHeaderField(header) === 'addressText');
 }
 
 function parseJson(text: string): unknown {
@@ -76,11 +81,11 @@ function parseJson(text: string): unknown {
 export function readJson(text: string): Sheet[] {
   const root = parseJson(text);
   if (!isObject(root)) {
-    return Array.isArray(root) ? [{name: '', rows: convertList(root)}] : [];
+    return Array.isArray(root) ? [createSheet('', root)] : [];
   }
   const sheets = flattenObject(root).flatMap(([name, value]) =>
     Array.isArray(value) && value.some(item => typeof item === 'object')
-      ? [{name, rows: convertList(value)}]
+      ? [createSheet(name, value)]
       : [],
   );
   const hasAddressList = sheets.some(({rows: [headers = []]}) =>
@@ -89,5 +94,5 @@ export function readJson(text: string): Sheet[] {
   const isOneShipment =
     !hasAddressList &&
     hasAddressColumn(flattenObject(root).map(([path]) => path));
-  return isOneShipment ? [{name: '', rows: convertList([root])}] : sheets;
+  return isOneShipment ? [createSheet('', [root])] : sheets;
 }

@@ -1,16 +1,13 @@
-import {
-  assertImportLimit,
-  DomainError,
-  REQUIRED_COLUMN_FIELDS,
-} from '@tramo/domain';
+import {assertImportLimit, DomainError, hasCodeColumn} from '@tramo/domain';
 import {decodeBuffer} from 'encoding-sniffer';
 import {chardet} from 'jschardet';
-import {matchHeader} from '../parsing/matchHeader.ts';
-import {extractTable, type Table} from './extractTable.ts';
+import {findHeaderField} from '../mapping/matchHeader.ts';
+import {extractTable, type HeaderChoice, type Table} from './extractTable.ts';
 import {readCsv} from './readCsv.ts';
 import {readJson} from './readJson.ts';
-import {assertArchiveIsWorkbook, readWorkbook} from './readWorkbook.ts';
+import {readWorkbook} from './readWorkbook.ts';
 import {assertSheetSize, type Sheet} from './sheet.ts';
+import {prepareWorkbookArchive} from './workbookArchive.ts';
 
 const ZIP_SIGNATURE = '504b0304';
 /** The container of .xls files and of password-protected .xlsx files. */
@@ -50,8 +47,7 @@ async function readSheets(fileName: string, bytes: Buffer): Promise<Sheet[]> {
   }
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP_SIGNATURE) {
-    await assertArchiveIsWorkbook(bytes);
-    return readWorkbook(bytes);
+    return readWorkbook(await prepareWorkbookArchive(bytes));
   }
   if (signature === COMPOUND_FILE_SIGNATURE) {
     return readWorkbook(bytes);
@@ -78,18 +74,16 @@ async function readSheets(fileName: string, bytes: Buffer): Promise<Sheet[]> {
     : [readCsv(text)];
 }
 
-function hasRequiredColumn({headers}: Table): boolean {
-  return headers
-    .map(matchHeader)
-    .some(match => match && REQUIRED_COLUMN_FIELDS.includes(match.field));
+function hasShipmentColumn({headers}: Table): boolean {
+  const fields = headers.map(header => findHeaderField(header) ?? null);
+  return hasCodeColumn(fields) || fields.includes('addressText');
 }
 
 /** Returns the file's table of shipments. It refuses to choose among several, since any choice could drop rows. */
-export async function readTable({
-  name,
-  bytes,
-  sheetName,
-}: ManifestFile): Promise<Table> {
+export async function readTable(
+  {name, bytes, sheetName}: ManifestFile,
+  headerChoice: HeaderChoice,
+): Promise<Table> {
   const sheets = await readSheets(
     name,
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
@@ -99,8 +93,11 @@ export async function readTable({
       sheet =>
         sheet.rows.length > 0 && (!sheetName || sheet.name === sheetName),
     )
-    .map(sheet => ({...extractTable(sheet), sheet}));
-  const recognizedTables = tables.filter(hasRequiredColumn);
+    .map(sheet => ({
+      ...extractTable(sheet, {knownLayoutKeys: headerChoice.knownLayoutKeys}),
+      sheet,
+    }));
+  const recognizedTables = tables.filter(hasShipmentColumn);
   const candidates = (
     recognizedTables.length > 0 ? recognizedTables : tables
   ).filter(({rows}) => rows.length > 0);
@@ -120,7 +117,13 @@ export async function readTable({
       {sheetNames},
     );
   }
-  assertSheetSize(table.sheet.rows.length, table.headers.length);
-  assertImportLimit('rowCount', table.rows.length);
-  return table;
+  // A chosen header row applies only now, so that it cannot change which sheet is read.
+  const chosenTable =
+    headerChoice.headerRow === undefined ||
+    headerChoice.headerRow === table.headerRow
+      ? table
+      : extractTable(table.sheet, headerChoice);
+  assertSheetSize(table.sheet.rows.length, chosenTable.headers.length);
+  assertImportLimit('rowCount', chosenTable.rows.length);
+  return chosenTable;
 }

@@ -1,4 +1,3 @@
-import {finished} from 'node:stream/promises';
 import {
   read,
   SSF,
@@ -15,62 +14,24 @@ import {
   sumBy,
   type Cell,
 } from '@tramo/domain';
-import {fromBufferPromise} from 'yauzl';
 import {isQuantityText} from '../parsing/parseQuantity.ts';
 import {hasContent, MAX_SHEET_ROW_COUNT, type Sheet} from './sheet.ts';
+import {BYTES_PER_MEGABYTE, convertReadError} from './workbookArchive.ts';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_MERGED_ROW_COUNT = 100;
 
 /** A format that adds zeros or a prefix to a code: `00000`, `00000-0000` or `"CA-"0000`. */
 const CODE_FORMAT = /^("[A-Za-z]+-?"0+|0[-\\0]*0)$/;
-/** SheetJS reads an archive with one of these entries as OpenDocument or Numbers. */
-const OTHER_FORMAT_ENTRY =
-  /^(META-INF\/manifest\.xml|objectdata\.xml)$|\.iwa$/i;
 
 interface DenseWorkSheet {
   '!data'?: CellObject[][];
   '!merges'?: Range[];
 }
 
-const numberFormats = SSF as {is_date(format: string): boolean};
-
-/** Bounds the size of an .xlsx archive before SheetJS, which has no limit, inflates it. */
-export async function assertArchiveIsWorkbook(bytes: Buffer): Promise<void> {
-  const entryNames: string[] = [];
-  let inflatedBytes = 0;
-  try {
-    const archive = await fromBufferPromise(bytes);
-    for await (const entry of archive.eachEntry()) {
-      entryNames.push(entry.fileName);
-      inflatedBytes += entry.uncompressedSize;
-      assertImportLimit('inflatedMb', inflatedBytes / BYTES_PER_MEGABYTE);
-      // The stream fails when an entry is larger than it declares.
-      await finished((await archive.openReadStreamPromise(entry)).resume());
-    }
-  } catch (error) {
-    throw error instanceof DomainError ? error : convertReadError(error);
-  }
-  if (
-    !entryNames.some(name => name.startsWith('xl/')) ||
-    entryNames.some(name => OTHER_FORMAT_ENTRY.test(name))
-  ) {
-    throw new DomainError(
-      'file_unsupported',
-      'The archive is not an .xlsx workbook',
-    );
-  }
-}
-
-function convertReadError(error: unknown): DomainError {
-  const cause = String(error);
-  return new DomainError(
-    /password|encrypt/i.test(cause)
-      ? 'file_password_protected'
-      : 'file_corrupt',
-    `The workbook cannot be read: ${cause}`,
-  );
-}
+const numberFormats = SSF as {
+  is_date(format: string): boolean;
+  format(format: string, value: number, options: {date1904: boolean}): string;
+};
 
 function parseWorkbook(bytes: Buffer): WorkBook {
   try {
@@ -100,9 +61,20 @@ function hasFormulaResults(rows: CellObject[][]): boolean {
   );
 }
 
+/** The cell's own format could hide the year, or leave the order of day and month open. */
+function formatDateCell(serial: number, date1904: boolean): string {
+  const parts = [
+    serial >= 1 && 'yyyy-mm-dd',
+    (serial < 1 || !Number.isInteger(serial)) && 'hh:mm',
+  ];
+  return numberFormats.format(parts.filter(Boolean).join(' '), serial, {
+    date1904,
+  });
+}
+
 function convertCell(
   cell: CellObject | undefined,
-  isCalculated: boolean,
+  {isCalculated, date1904}: {isCalculated: boolean; date1904: boolean},
 ): Cell {
   const lacksResult = cell?.f && (!isCalculated || cell.t === 'z');
   if (cell?.t === 'e' || lacksResult) {
@@ -111,15 +83,16 @@ function convertCell(
   if (typeof cell?.v !== 'number') {
     return cleanCellText(String(cell?.v ?? ''));
   }
-  // Other formats round the value, or show a long code with an exponent.
   const format = String(cell.z ?? '');
+  if (numberFormats.is_date(format)) {
+    return formatDateCell(cell.v, date1904);
+  }
+  // Other formats round the value, or show a long code with an exponent.
   const isCode =
     Number.isInteger(cell.v) &&
     !formatCell(cell.v).includes('E') &&
     CODE_FORMAT.test(format);
-  return isCode || numberFormats.is_date(format)
-    ? cleanCellText(utils.format_cell(cell))
-    : cell.v;
+  return isCode ? cleanCellText(utils.format_cell(cell)) : cell.v;
 }
 
 /** Repeats vertically merged text on each of its rows. A merged quantity stays on one row, since it is their total. */
@@ -143,7 +116,10 @@ function fillMergedText({
 }
 
 /** The arrays are sparse, and one cell can have a row index of a million, so iterate over only the cells that exist. */
-function convertRows(sparseRows: CellObject[][]): Cell[][] {
+function convertRows(
+  sparseRows: CellObject[][],
+  date1904: boolean,
+): Pick<Sheet, 'rows' | 'rowNumbers'> {
   const rows = Object.values(sparseRows);
   const usedIndices = new Set<number>();
   for (const row of rows) {
@@ -158,19 +134,21 @@ function convertRows(sparseRows: CellObject[][]): Cell[][] {
 
   const isCalculated = hasFormulaResults(rows);
   const convertedRows: Cell[][] = [];
-  for (const row of rows) {
+  const rowNumbers: number[] = [];
+  for (const [rowIndex, row] of Object.entries(sparseRows)) {
     const cells = columnIndices.map(index =>
-      convertCell(row[index], isCalculated),
+      convertCell(row[index], {isCalculated, date1904}),
     );
     if (hasContent(cells)) {
       convertedRows.push(cells);
+      rowNumbers.push(Number(rowIndex) + 1);
     }
     // A long lookup sheet must not fail the file, so the row limit is applied to the chosen sheet only.
     if (convertedRows.length > MAX_SHEET_ROW_COUNT) {
       break;
     }
   }
-  return convertedRows;
+  return {rows: convertedRows, rowNumbers};
 }
 
 function countCharacters(sparseRows: CellObject[][]): number {
@@ -202,6 +180,6 @@ export function readWorkbook(bytes: Buffer): Sheet[] {
   );
   return sheets.map(({name, rows}) => ({
     name: cleanCellText(name),
-    rows: convertRows(rows),
+    ...convertRows(rows, Workbook?.WBProps?.date1904 ?? false),
   }));
 }

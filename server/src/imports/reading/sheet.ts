@@ -12,6 +12,8 @@ export const MAX_SHEET_ROW_COUNT =
 export interface Sheet {
   name: string;
   rows: Cell[][];
+  /** Each row's number as a spreadsheet shows it, which counts the blank rows. */
+  rowNumbers: number[];
   /** Most rows have a delimiter that looks like punctuation within a value. */
   hasUnquotedDelimiters?: boolean;
 }

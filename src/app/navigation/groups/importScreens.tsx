@@ -1,3 +1,4 @@
+import {ImportColumnListScreen} from '@/features/imports/columns/ui/ImportColumnListScreen';
 import {ImportColumnsScreen} from '@/features/imports/columns/ui/ImportColumnsScreen';
 import {ImportExcludedRowsScreen} from '@/features/imports/excluded-rows/ui/ImportExcludedRowsScreen';
 import {ImportValidationScreen} from '@/features/imports/validation/ui/ImportValidationScreen';
@@ -21,6 +22,10 @@ export const importScreens: ScreenGroup = {
         component={ImportValidationScreen}
       />
       <Stack.Screen name="ImportColumns" component={ImportColumnsScreen} />
+      <Stack.Screen
+        name="ImportColumnList"
+        component={ImportColumnListScreen}
+      />
       <Stack.Screen
         name="ImportExcludedRows"
         component={ImportExcludedRowsScreen}

@@ -3,10 +3,12 @@ import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import type {FieldProps} from '@/shared/ui/Field';
 import {PickerField} from '@/shared/ui/PickerField';
+import {useCompany} from '../model/useCompany';
 import {useRelativeDateFormatter} from '../model/useRelativeDateFormatter';
 
 interface DateFieldProps extends FieldProps {
-  value: string;
+  value: string | null;
+  placeholder?: string;
   onChange: (date: string) => void;
 }
 
@@ -16,6 +18,7 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const sheet = useDisclosure();
+  const {today} = useCompany();
   const formatRelativeDate = useRelativeDateFormatter();
 
   return (
@@ -23,14 +26,14 @@ export function DateField({
       <PickerField
         {...fieldProps}
         icon="calendar"
-        valueText={formatRelativeDate(value)}
+        valueText={value ? formatRelativeDate(value) : undefined}
         onPress={sheet.open}
       />
       <DateSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={fieldProps.label}
-        value={value}
+        value={value ?? today}
         onChange={onChange}
       />
     </>

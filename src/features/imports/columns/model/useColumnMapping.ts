@@ -1,6 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
-  acceptsSeveralColumns,
   importEndpoints,
   listMissingFields,
   type ColumnField,
@@ -10,14 +9,14 @@ import {
 import {useState} from 'react';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {cacheResponse, useApiQuery} from '@/shared/api/queryHooks';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useServices} from '@/shared/services/AppServices';
+import {assignColumn} from './assignColumn';
 
 interface ColumnMappingEditor {
   query: UseQueryResult<ImportBatch>;
   columnMapping: ColumnMapping;
   missingFields: ColumnField[];
-  /** Takes `field` from the column that had it, unless it accepts several columns. */
   assignField: (columnIndex: number, field: ColumnField | null) => void;
   isDirty: boolean;
   applyMapping: () => void;
@@ -25,7 +24,7 @@ interface ColumnMappingEditor {
 }
 
 export function useColumnMapping(batchId: string): ColumnMappingEditor {
-  const navigation = useAppNavigation();
+  const exitScreen = useScreenExit();
   const {queryClient} = useServices();
   const params = {id: batchId};
   const query = useApiQuery(importEndpoints.get, {params});
@@ -35,28 +34,16 @@ export function useColumnMapping(batchId: string): ColumnMappingEditor {
   const mutation = useApiMutation(importEndpoints.setColumnMapping, {
     onSuccess(batch) {
       cacheResponse(queryClient, importEndpoints.get, {params}, batch);
-      if (navigation.isFocused()) {
-        // When the upload opened on this screen, popTo replaces it with the review.
-        navigation.popTo('ImportValidation', {batchId});
-      }
+      exitScreen();
     },
   });
-
-  function assignField(columnIndex: number, field: ColumnField | null): void {
-    const nextMapping = columnMapping.map(mappedField =>
-      mappedField === field && !acceptsSeveralColumns(field)
-        ? null
-        : mappedField,
-    );
-    nextMapping[columnIndex] = field;
-    setDraftMapping(nextMapping);
-  }
 
   return {
     query,
     columnMapping,
     missingFields: listMissingFields(columnMapping),
-    assignField,
+    assignField: (columnIndex, field) =>
+      setDraftMapping(assignColumn(columnMapping, columnIndex, field)),
     isDirty: draftMapping !== null,
     applyMapping: () => mutation.mutate({params, body: {columnMapping}}),
     isApplying: mutation.isPending,

@@ -1,4 +1,8 @@
-import type {ColumnField} from '@tramo/domain';
+import {
+  isLayoutIncomplete,
+  listMissingFields,
+  type ImportBatch,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -6,41 +10,63 @@ import type {ScreenProps} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
-import {Card} from '@/shared/ui/Card';
-import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
-import {Section} from '@/shared/ui/Section';
-import {CardList} from '@/shared/ui/VirtualList';
-import {useColumnMapping} from '../model/useColumnMapping';
-import {ColumnRow} from './ColumnRow';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {useColumnCheck, type ColumnCheck} from '../model/useColumnCheck';
+import {LayoutFacts} from './LayoutFacts';
+import {LayoutQuestions} from './LayoutQuestions';
+import {SampleShipment} from './SampleShipment';
 
-function MappingBanner({
-  missingFields,
-  clientName,
-}: {
-  missingFields: ColumnField[];
-  clientName: string;
-}): ReactElement {
+function CheckBanner({batch}: {batch: ImportBatch}): ReactElement {
   const {t} = useTranslation();
-  const message = t('importColumns.remembered', {clientName});
-  const fields = missingFields
-    .map(field => t(`importField.${field}`))
-    .join(', ');
-  return fields ? (
+  return listMissingFields(batch.columnMapping).length > 0 ? (
     <Banner
       tone="warning"
       icon="table-question"
-      title={t('importColumns.missing', {fields})}
-      message={message}
+      title={t('importValidation.needsMapping')}
+      message={t('columnCheck.chooseAddress')}
     />
   ) : (
     <Banner
       tone="brand"
-      icon="table-check"
-      title={t('importColumns.tapToChange')}
-      message={message}
+      icon="information-outline"
+      title={t(
+        batch.needsColumnCheck
+          ? 'columnCheck.firstFile'
+          : 'columnCheck.tapToChange',
+      )}
+      message={t('columnCheck.explanation')}
     />
+  );
+}
+
+function ConfirmButton({
+  batch,
+  check,
+}: {
+  batch: ImportBatch;
+  check: ColumnCheck;
+}): ReactElement {
+  const {t} = useTranslation();
+  const openQuestionCount = batch.questions.filter(
+    ({name}) => !batch[name],
+  ).length;
+  return (
+    <>
+      {openQuestionCount > 0 && (
+        <AppText size="small" color="warning" align="center">
+          {t('columnCheck.openQuestions', {count: openQuestionCount})}
+        </AppText>
+      )}
+      <Button
+        icon="check"
+        label={t('columnCheck.confirm')}
+        disabled={isLayoutIncomplete(batch)}
+        isBusy={check.isUpdating || check.isConfirming}
+        onPress={() => check.confirmMapping(batch.columnMapping)}
+      />
+    </>
   );
 }
 
@@ -48,58 +74,24 @@ export function ImportColumnsScreen({
   route,
 }: ScreenProps<'ImportColumns'>): ReactElement {
   const {t} = useTranslation();
-  const editor = useColumnMapping(route.params.batchId);
-  const {query, missingFields} = editor;
+  const check = useColumnCheck(route.params.batchId);
+  const {query} = check;
 
   return (
     <Screen
-      title={t('importColumns.title')}
+      title={t('columnCheck.title')}
       subtitle={joinDetails(query.data?.clientName, query.data?.fileName)}
-      footer={
-        <Button
-          icon="check"
-          label={t('importColumns.apply')}
-          disabled={missingFields.length > 0}
-          isBusy={editor.isApplying}
-          onPress={editor.applyMapping}
-        />
-      }>
+      footer={query.data && <ConfirmButton batch={query.data} check={check} />}>
       <QueryView query={query}>
-        {({columns, clientName, omittedLines}) => (
-          <CardList
-            items={columns.map((column, index) => ({...column, index}))}
-            getKey={({index}) => String(index)}
-            renderItem={({header, sample, index}) => (
-              <ColumnRow
-                header={
-                  header || t('importColumns.unnamed', {number: index + 1})
-                }
-                sample={sample}
-                field={editor.columnMapping[index] ?? null}
-                onChange={field => editor.assignField(index, field)}
-              />
-            )}
-            header={
-              <MappingBanner
-                missingFields={missingFields}
-                clientName={clientName}
-              />
-            }
-            footer={
-              omittedLines.length > 0 && (
-                <Section title={t('importColumns.omittedLines')}>
-                  <Card>
-                    <AppText size="small" color="muted">
-                      {omittedLines.join('\n')}
-                    </AppText>
-                  </Card>
-                </Section>
-              )
-            }
-          />
+        {batch => (
+          <ScrollBody>
+            <CheckBanner batch={batch} />
+            <SampleShipment batch={batch} check={check} />
+            <LayoutQuestions batch={batch} check={check} />
+            <LayoutFacts batch={batch} check={check} />
+          </ScrollBody>
         )}
       </QueryView>
-      <DiscardGuard isDirty={editor.isDirty} isSaving={editor.isApplying} />
     </Screen>
   );
 }

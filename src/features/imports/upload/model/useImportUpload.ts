@@ -1,4 +1,4 @@
-import {importEndpoints, listMissingFields} from '@tramo/domain';
+import {importEndpoints} from '@tramo/domain';
 import {useState} from 'react';
 import {hasErrorCode} from '@/shared/api/ApiError';
 import type {RequestInput} from '@/shared/api/createTransport';
@@ -60,9 +60,8 @@ export function useImportUpload(): ImportUpload {
           {params: {id: batch.id}},
           batch,
         );
-        const needsMapping = listMissingFields(batch.columnMapping).length > 0;
         navigation.navigate(
-          needsMapping ? 'ImportColumns' : 'ImportValidation',
+          batch.needsColumnCheck ? 'ImportColumns' : 'ImportValidation',
           {
             batchId: batch.id,
           },

@@ -1,7 +1,8 @@
-import type {ImportField} from '@tramo/domain';
+import {dateSchema, type ImportField} from '@tramo/domain';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
+import {DateField} from '@/entities/company/ui/DateField';
 import type {FieldProps} from '@/shared/ui/Field';
 import {SelectField} from '@/shared/ui/SelectField';
 import {TextField} from '@/shared/ui/TextField';
@@ -13,7 +14,10 @@ const NUMBER_INPUT: TextInputProps = {
   autoCapitalize: 'none',
 };
 
-const INPUT_PROPS: Record<Exclude<ImportField, ChoiceField>, TextInputProps> = {
+const INPUT_PROPS: Record<
+  Exclude<ImportField, ChoiceField | 'serviceDate'>,
+  TextInputProps
+> = {
   trackingCode: {autoCapitalize: 'characters'},
   recipientName: {autoCapitalize: 'words'},
   phone: {keyboardType: 'phone-pad'},
@@ -23,6 +27,9 @@ const INPUT_PROPS: Record<Exclude<ImportField, ChoiceField>, TextInputProps> = {
   volumeFt3: NUMBER_INPUT,
   boxCount: {keyboardType: 'number-pad'},
   notes: {multiline: true},
+  windowStart: NUMBER_INPUT,
+  windowEnd: NUMBER_INPUT,
+  collectAmount: {keyboardType: 'decimal-pad'},
   lat: NUMBER_INPUT,
   lng: NUMBER_INPUT,
   barcodes: {autoCapitalize: 'characters', multiline: true},
@@ -57,6 +64,21 @@ function ChoiceCellField({
   );
 }
 
+/** Shows the file's text until it is replaced with a date from the calendar. */
+function DateCellField({
+  value,
+  ...fieldProps
+}: Omit<CellFieldProps, 'field' | 'onCommit' | 'trailing'>): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <DateField
+      {...fieldProps}
+      value={dateSchema.safeParse(value).data ?? null}
+      placeholder={value || t('importRow.blankChoice.serviceDate')}
+    />
+  );
+}
+
 export function CellField({
   field,
   onChange,
@@ -71,6 +93,9 @@ export function CellField({
     onCommit?.(value);
   }
 
+  if (field === 'serviceDate') {
+    return <DateCellField {...fieldProps} onChange={selectChoice} />;
+  }
   return field === 'type' || field === 'zone' || field === 'instruction' ? (
     <ChoiceCellField {...fieldProps} field={field} onChange={selectChoice} />
   ) : (

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DateField} from '@/entities/company/ui/DateField';
+import {ColumnsRow} from '@/entities/import/ui/ColumnsRow';
 import {ExcludedRowsLink} from '@/entities/import/ui/ExcludedRowsLink';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -42,34 +43,6 @@ function LocationRow({batch}: {batch: ImportBatch}): ReactElement {
   );
 }
 
-function ColumnsRow({
-  batch: {columns, columnMapping},
-  onPress,
-}: {
-  batch: ImportBatch;
-  onPress: () => void;
-}): ReactElement {
-  const {t} = useTranslation();
-  const headers = columns
-    .flatMap(({header, sample}, index) =>
-      sample && !columnMapping[index]
-        ? header || t('importColumns.unnamed', {number: index + 1})
-        : [],
-    )
-    .join(', ');
-  return (
-    <ListRow
-      leading={<Icon name="table-edit" color="brand" />}
-      title={t('importValidation.usedColumns', {
-        count: columnMapping.filter(Boolean).length,
-      })}
-      subtitle={headers && t('importValidation.ignoredColumns', {headers})}
-      trailing={<Icon name="chevron-right" />}
-      onPress={onPress}
-    />
-  );
-}
-
 export function ImportOptionsSection({
   batch,
   review,
@@ -95,7 +68,11 @@ export function ImportOptionsSection({
         </Column>
         <Column fill>
           <DateField
-            label={t('shipmentField.serviceDate')}
+            label={t(
+              batch.columnMapping.includes('serviceDate')
+                ? 'importValidation.defaultDate'
+                : 'shipmentField.serviceDate',
+            )}
             value={batch.serviceDate}
             onChange={serviceDate => review.updateOptions({serviceDate})}
           />

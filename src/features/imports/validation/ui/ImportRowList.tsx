@@ -11,6 +11,7 @@ import {describeErrorLimit} from '../model/rowErrors';
 import type {ImportValidation} from '../model/useImportValidation';
 import {useImportRowList, type RowListItem} from '../model/useImportRowList';
 import {CodePrefixOffer} from './CodePrefixOffer';
+import {GeneratedCodesBanner} from './GeneratedCodesBanner';
 import {ImportCountsCard} from './ImportCountsCard';
 import {ImportErrorCard} from './ImportErrorCard';
 import {ImportOptionsSection} from './ImportOptionsSection';
@@ -68,6 +69,7 @@ export function ImportRowList({
             <PreviewRow
               row={item.row}
               shipment={item.shipment}
+              defaultDate={batch.serviceDate}
               onPress={() => review.openRow(item.row)}
             />
           </CardSegment>
@@ -86,6 +88,7 @@ export function ImportRowList({
       header={
         <>
           <ImportCountsCard batch={batch} />
+          <GeneratedCodesBanner batch={batch} />
           <ResentRowsBanner batch={batch} />
           <CodePrefixOffer batch={batch} />
           {list.needsMapping && (

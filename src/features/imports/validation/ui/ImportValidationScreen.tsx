@@ -28,6 +28,15 @@ function SaveButtons({
   const {t} = useTranslation();
   const {saveImport, isSaving, isUpdatingOptions} = review;
   const hasErrors = batch.errors.length > 0;
+  if (batch.needsColumnCheck) {
+    return (
+      <Button
+        icon="table-question"
+        label={t('columnCheck.title')}
+        onPress={review.openColumns}
+      />
+    );
+  }
   return (
     <>
       {hasErrors && (

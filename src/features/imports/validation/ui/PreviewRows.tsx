@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
+import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -38,16 +39,20 @@ export function PreviewToggle({
 interface PreviewRowProps {
   row: number;
   shipment: ShipmentPreview;
+  /** The batch's service date, which a row does not repeat. */
+  defaultDate: string;
   onPress: () => void;
 }
 
 export function PreviewRow({
   row,
   shipment,
+  defaultDate,
   onPress,
 }: PreviewRowProps): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
+  const {formatNumber, formatShortDate} = useFormatters();
+  const {formatWindow, formatAmount} = useTermFormatters();
   const formatCargo = useCargoFormatter();
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -68,6 +73,10 @@ export function PreviewRow({
           shipment.type === 'pickup' && t('shipmentType.pickup'),
           formatCargo(shipment),
           shipment.volumeFt3 > 0 && `${formatNumber(shipment.volumeFt3)} ft³`,
+          shipment.serviceDate !== defaultDate &&
+            formatShortDate(shipment.serviceDate),
+          formatWindow(shipment),
+          shipment.collectAmount && formatAmount(shipment.collectAmount),
         )}
       </AppText>
       {shipment.updatedShipmentId !== undefined && (

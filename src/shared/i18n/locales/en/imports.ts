@@ -1,12 +1,14 @@
+import {columnCheck} from './columnCheck';
 import {shipments} from './shipments';
 
 export const imports = {
+  ...columnCheck,
   import: {
     title: 'Import shipments',
     chooseFile: 'Choose a file',
     chooseSheet: 'Choose a sheet',
     explanation:
-      'Excel, CSV or JSON, as the client sends it. Each row needs a tracking code and an address.',
+      'Excel, CSV or JSON, as the client sends it. Each row needs an address.',
     uploading: 'Uploading: {{percent}}%',
     reading: 'Reading rows and locating addresses',
     shareTemplate: 'Share a template',
@@ -31,6 +33,17 @@ export const imports = {
     city: 'City',
     state: 'State',
     weightUnit: 'Weight unit',
+    weightOunces: 'Added ounces',
+    phonePrefix: 'Area code',
+    window: 'Time window',
+    pickupFlag: 'Pickup (yes or no)',
+    orderNumber: 'Order number',
+    alternateName: 'Other name',
+    alternatePhone: 'Other phone',
+    country: 'Country',
+    status: 'Order status',
+    canceledFlag: 'Cancellation',
+    item: 'Item of the order',
   },
   importColumns: {
     title: 'Columns',
@@ -79,6 +92,7 @@ export const imports = {
       'An extra separator may have moved values into the wrong fields.',
     blankChoice: {
       type: 'Same as the file',
+      serviceDate: 'Same as the file',
       zone: 'By address',
       instruction: "The client's default",
     },
@@ -99,8 +113,9 @@ export const imports = {
     nothingSaved: 'Nothing is saved yet',
     firstErrors: 'First {{listed, number}} of {{total, number}} errors',
     editRow: 'Edit row {{row}}',
-    needsMapping: 'The tracking code or address column was not recognized',
+    needsMapping: 'The address column was not recognized',
     chooseColumns: 'Choose columns',
+    defaultDate: 'Date when blank',
     defaultType: 'Type when blank',
     located_one: '{{count, number}} of {{total, number}} located precisely',
     located_other: '{{count, number}} of {{total, number}} located precisely',
@@ -132,6 +147,13 @@ export const imports = {
         'The spreadsheet turned this into a number and may have lost digits. Type it, or ask the client to export the column as Text.',
       ambiguous_number:
         'Thousands or decimals? Remove the separator (1234) or add a zero (1.2340).',
+      ambiguous_date:
+        'Day or month first? Choose the date, or answer for all rows in Check the columns.',
+      invalid_date: 'This is not a complete date. Choose it in the calendar.',
+      invalid_time: 'Type a time such as 14:00 or 2 PM.',
+      reversed_window: 'The window ends before it starts.',
+      invalid_amount:
+        'Type an amount such as 1250.50, with no thousands separator.',
       spreadsheet_error:
         'The formula in this cell has no result. Type the value.',
       misaligned_row: 'This row has more cells than the header.',

@@ -1,13 +1,15 @@
 import type * as en from '../en/imports';
+import {columnCheck} from './columnCheck';
 import {shipments} from './shipments';
 
 export const imports: typeof en.imports = {
+  ...columnCheck,
   import: {
     title: 'Importar envíos',
     chooseFile: 'Elegir archivo',
     chooseSheet: 'Elige una hoja',
     explanation:
-      'Excel, CSV o JSON, tal como lo manda el cliente. Cada fila necesita un número de rastreo y una dirección.',
+      'Excel, CSV o JSON, tal como lo manda el cliente. Cada fila necesita una dirección.',
     uploading: 'Subiendo: {{percent}}%',
     reading: 'Leyendo filas y ubicando direcciones',
     shareTemplate: 'Compartir plantilla',
@@ -32,6 +34,17 @@ export const imports: typeof en.imports = {
     city: 'Ciudad',
     state: 'Estado o provincia',
     weightUnit: 'Unidad de peso',
+    weightOunces: 'Onzas adicionales',
+    phonePrefix: 'Código de área',
+    window: 'Horario',
+    pickupFlag: 'Recogida (sí o no)',
+    orderNumber: 'Número de pedido',
+    alternateName: 'Otro nombre',
+    alternatePhone: 'Otro teléfono',
+    country: 'País',
+    status: 'Estado del pedido',
+    canceledFlag: 'Cancelación',
+    item: 'Artículo del pedido',
   },
   importColumns: {
     title: 'Columnas',
@@ -80,6 +93,7 @@ export const imports: typeof en.imports = {
       'Un separador de más pudo correr los datos a otros campos.',
     blankChoice: {
       type: 'Igual que el archivo',
+      serviceDate: 'Igual que el archivo',
       zone: 'Según la dirección',
       instruction: 'La del cliente',
     },
@@ -100,8 +114,9 @@ export const imports: typeof en.imports = {
     nothingSaved: 'Aún sin guardar',
     firstErrors: '{{listed, number}} de {{total, number}} errores',
     editRow: 'Editar fila {{row}}',
-    needsMapping: 'No se reconoció la columna de rastreo o de dirección',
+    needsMapping: 'No se reconoció la columna de dirección',
     chooseColumns: 'Elegir columnas',
+    defaultDate: 'Fecha si falta',
     defaultType: 'Tipo si falta',
     located_one: '{{count, number}} de {{total, number}} ubicada con precisión',
     located_other:
@@ -133,6 +148,12 @@ export const imports: typeof en.imports = {
         'La hoja de cálculo lo convirtió en número y pudo perder dígitos. Escríbelo, o pide al cliente que exporte la columna como Texto.',
       ambiguous_number:
         '¿Miles o decimales? Quita el separador (1234) o añade un cero (1.2340).',
+      ambiguous_date:
+        '¿Va primero el día o el mes? Elige la fecha, o responde para todas las filas en Revisar columnas.',
+      invalid_date: 'No es una fecha completa. Elígela en el calendario.',
+      invalid_time: 'Escribe una hora como 14:00 o 2 p. m.',
+      reversed_window: 'El horario termina antes de empezar.',
+      invalid_amount: 'Escribe un monto como 1250.50, sin separador de miles.',
       spreadsheet_error:
         'La fórmula de esta celda no tiene resultado. Escribe el valor.',
       misaligned_row: 'Esta fila tiene más celdas que el encabezado.',
