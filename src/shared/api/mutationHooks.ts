@@ -1,4 +1,8 @@
-import {useMutation, type UseMutationResult} from '@tanstack/react-query';
+import {
+  useMutation,
+  type QueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import type {Endpoint, EndpointResponse} from '@tramo/domain';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,34 +32,62 @@ export function useAction<Input = void, Result = void>(
   });
 }
 
+/** A request that got no successful response, and that the server may have run. */
+interface UnconfirmedRequest {
+  serializedInput: string;
+  idempotencyKey: string;
+  /** Unset while the request is in flight. */
+  failedAt?: number;
+}
+
 /**
- * Sends a command, then refreshes every query. Repeating the same input after a failure reuses its
- * idempotency key, so a command whose response was lost does not run twice.
+ * Once the screen has refreshed, the user sees whether the command ran, so sending it again is a new
+ * decision. That does not hold for a request that creates a record, whose form hides the outcome.
+ */
+function isOutcomeShown(
+  queryClient: QueryClient,
+  endpoint: Endpoint,
+  {failedAt}: UnconfirmedRequest,
+): boolean {
+  return (
+    failedAt !== undefined &&
+    endpoint.status !== 201 &&
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .some(query => query.state.dataUpdatedAt > failedAt)
+  );
+}
+
+/**
+ * Sends a command, then refreshes every query. A retry of the same input reuses its idempotency key,
+ * so a command whose response was lost does not run twice.
  */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   options?: ActionOptions<EndpointResponse<E>>,
 ): UseMutationResult<EndpointResponse<E>, Error, RequestInput<E>> {
   const {api, device, queryClient} = useServices();
-  const unconfirmedRequest = useRef<{
-    serializedInput: string;
-    idempotencyKey: string;
-  }>(null);
+  const unconfirmedRequest = useRef<UnconfirmedRequest>(null);
 
   return useAction(async (input: RequestInput<E>) => {
     const serializedInput = JSON.stringify(input);
-    if (unconfirmedRequest.current?.serializedInput !== serializedInput) {
-      unconfirmedRequest.current = {
-        serializedInput,
-        idempotencyKey: device.generateId(),
-      };
-    }
+    const previousRequest = unconfirmedRequest.current;
+    const isRetry =
+      previousRequest?.serializedInput === serializedInput &&
+      !isOutcomeShown(queryClient, endpoint, previousRequest);
+    const idempotencyKey = isRetry
+      ? previousRequest.idempotencyKey
+      : device.generateId();
+    const request = {serializedInput, idempotencyKey};
+    unconfirmedRequest.current = request;
     try {
-      const response = await api.request(endpoint, input, {
-        idempotencyKey: unconfirmedRequest.current.idempotencyKey,
-      });
+      const response = await api.request(endpoint, input, {idempotencyKey});
       unconfirmedRequest.current = null;
       return response;
+    } catch (error) {
+      unconfirmedRequest.current = {...request, failedAt: Date.now()};
+      throw error;
     } finally {
       // A refusal usually means that the screen is out of date, so it refreshes too.
       void queryClient.invalidateQueries();

@@ -20,6 +20,7 @@ import {fetchAllItems, fetchPage, type PageItem} from './fetchPages';
 interface QueryOptions {
   enabled?: boolean;
   staleTime?: number;
+  placeholderData?: typeof keepPreviousData;
 }
 
 export function getQueryKey<E extends Endpoint>(

@@ -1,12 +1,15 @@
-import type {Party, Rate, WorkLine} from '@tramo/domain';
+import type {NewSettlement, Party, Rate, WorkLine} from '@tramo/domain';
+
+/** A closed settlement, or a party with the period to preview. The period belongs to the screen, so no other user sees it change. */
+export type SettlementSource = {settlementId: string} | NewSettlement;
 
 export type SettlementParams = {
   Rates: undefined;
   PartyRates: {partyId: string};
   RateForm:
-    | {party: Party; mode: 'create'}
+    | {party: Party; mode: 'create'; rates: Rate[]}
     | {party: Party; mode: 'change' | 'end' | 'correct'; rate: Rate};
   RateCopy: {party: Party};
-  SettlementDetail: {settlementId: string};
-  SettlementStops: {settlementId: string; line: WorkLine};
+  SettlementDetail: SettlementSource;
+  SettlementStops: {source: SettlementSource; line: WorkLine};
 };

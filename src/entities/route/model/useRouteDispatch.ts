@@ -1,14 +1,37 @@
-import {routeEndpoints} from '@tramo/domain';
+import {addDays, routeEndpoints, type RouteSummary} from '@tramo/domain';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useToast} from '@/shared/services/storeHooks';
 
+export interface RouteDispatch {
+  /** Set when the route's date is neither today nor tomorrow. */
+  dateConflict: 'past' | 'future' | null;
+  keepDate: boolean;
+  setKeepDate: (keepDate: boolean) => void;
+  dispatchRoute: () => void;
+  isDispatching: boolean;
+}
+
+function getDateConflict(
+  date: string,
+  today: string,
+): RouteDispatch['dateConflict'] {
+  if (date < today) {
+    return 'past';
+  }
+  return date > addDays(today, 1) ? 'future' : null;
+}
+
 export function useRouteDispatch(
-  routeId: string,
+  {id, date}: RouteSummary,
   onDispatched: () => void,
-): {dispatchRoute: () => void; isDispatching: boolean} {
+): RouteDispatch {
   const {t} = useTranslation();
   const showToast = useToast();
+  const {today} = useCompany();
+  const [keepDate, setKeepDate] = useState(false);
   const {mutate, isPending} = useApiMutation(routeEndpoints.dispatch, {
     onSuccess({driverName}) {
       showToast(t('route.dispatched', {driverName}));
@@ -16,7 +39,10 @@ export function useRouteDispatch(
     },
   });
   return {
-    dispatchRoute: () => mutate({params: {id: routeId}, body: {}}),
+    dateConflict: getDateConflict(date, today),
+    keepDate,
+    setKeepDate,
+    dispatchRoute: () => mutate({params: {id}, body: {keepDate}}),
     isDispatching: isPending,
   };
 }

@@ -7,6 +7,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {Button, type ButtonProps} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {useRouteDispatch} from '../model/useRouteDispatch';
+import {DispatchDateNotice} from './DispatchDateNotice';
 
 interface DispatchButtonProps {
   route: Route;
@@ -15,7 +16,7 @@ interface DispatchButtonProps {
   Control?: ComponentType<ButtonProps>;
 }
 
-/** Dispatches the route, after a confirmation when a stop's location would hinder the driver. */
+/** Dispatches the route, after a confirmation when its date is unexpected or a stop's location would hinder the driver. */
 export function DispatchButton({
   route,
   onDispatched,
@@ -28,10 +29,12 @@ export function DispatchButton({
   const shipmentIds = [...unlocatedStops, ...impreciseStops].map(
     stop => stop.shipmentId,
   );
-  const {dispatchRoute, isDispatching} = useRouteDispatch(route.id, () => {
+  const dispatch = useRouteDispatch(route, () => {
     sheet.close();
     onDispatched?.();
   });
+  const {dateConflict, dispatchRoute, isDispatching} = dispatch;
+  const hasLocationWarning = shipmentIds.length > 0;
 
   function correctLocations(): void {
     sheet.close();
@@ -44,18 +47,29 @@ export function DispatchButton({
         icon="truck-outline"
         label={t('route.dispatch')}
         isBusy={isDispatching}
-        onPress={shipmentIds.length > 0 ? sheet.open : dispatchRoute}
+        onPress={
+          hasLocationWarning || dateConflict ? sheet.open : dispatchRoute
+        }
       />
       <ConfirmSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
-        title={t('route.dispatchWarningTitle')}
+        title={t(
+          dateConflict
+            ? 'route.dateConflict.title'
+            : 'route.dispatchWarningTitle',
+        )}
         confirmButton={{
           icon: 'truck-outline',
-          label: t('route.dispatchAnyway'),
+          label: t(
+            hasLocationWarning || dateConflict === 'future'
+              ? 'route.dispatchAnyway'
+              : 'route.dispatch',
+          ),
           isBusy: isDispatching,
           onPress: dispatchRoute,
         }}>
+        <DispatchDateNotice routeDate={route.date} dispatch={dispatch} />
         {unlocatedStops.length > 0 && (
           <Banner
             tone="warning"
@@ -72,12 +86,14 @@ export function DispatchButton({
             message={t('route.impreciseConsequence')}
           />
         )}
-        <Button
-          variant="soft"
-          icon="map-marker-radius-outline"
-          label={t('route.correctLocations')}
-          onPress={correctLocations}
-        />
+        {hasLocationWarning && (
+          <Button
+            variant="soft"
+            icon="map-marker-radius-outline"
+            label={t('route.correctLocations')}
+            onPress={correctLocations}
+          />
+        )}
       </ConfirmSheet>
     </>
   );

@@ -1,4 +1,5 @@
-import {formatMoney} from '@tramo/domain';
+import {formatMoney, type RateGap} from '@tramo/domain';
+import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 
 interface SettlementFormatters {
@@ -11,6 +12,7 @@ interface SettlementFormatters {
   formatPeriod: (firstDate: string, lastDate: string) => string;
   /** "Dec 28 – Jan 3" */
   formatShortPeriod: (firstDate: string, lastDate: string) => string;
+  formatRateGap: (gap: RateGap) => {unit: string; period: string};
 }
 
 function createRangeFormatter(
@@ -23,7 +25,9 @@ function createRangeFormatter(
 }
 
 export function useSettlementFormatters(): SettlementFormatters {
+  const {t} = useTranslation();
   const {localeTag, formatDateParts, formatShortDate} = useFormatters();
+  const formatShortPeriod = createRangeFormatter(formatShortDate);
 
   function formatDate(date: string): string {
     return formatDateParts(date, {
@@ -39,6 +43,10 @@ export function useSettlementFormatters(): SettlementFormatters {
     formatQuantity: quantity => quantity.toLocaleString(localeTag),
     formatDate,
     formatPeriod: createRangeFormatter(formatDate),
-    formatShortPeriod: createRangeFormatter(formatShortDate),
+    formatShortPeriod,
+    formatRateGap: ({unit, dateFrom, dateTo}) => ({
+      unit: t(`rateUnit.${unit}.name`),
+      period: formatShortPeriod(dateFrom, dateTo),
+    }),
   };
 }

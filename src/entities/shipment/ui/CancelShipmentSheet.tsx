@@ -11,15 +11,16 @@ import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {OptionList} from '@/shared/ui/OptionSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useCancellationForm} from '../model/useCancellationForm';
+import {ChargeChoice} from './ChargeChoice';
 
 interface CancelShipmentSheetProps extends SheetProps {
-  shipment: Pick<Shipment, 'id' | 'trackingCode'>;
+  shipment: Pick<Shipment, 'id' | 'trackingCode' | 'state'>;
   initialReason?: Cancellation['reason'];
   onCanceled?: () => void;
 }
 
 export function CancelShipmentSheet({
-  shipment: {id, trackingCode},
+  shipment: {id, trackingCode, state},
   initialReason = 'withdrawn',
   isOpen,
   onClose,
@@ -35,13 +36,16 @@ export function CancelShipmentSheet({
     },
   );
   const reason = useWatch({control, name: 'reason'});
+  const isCollected = state === 'picked';
 
   return (
     <ConfirmSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t('cancellation.title', {trackingCode})}
-      message={t('cancellation.message')}
+      message={t(
+        isCollected ? 'cancellation.collectedMessage' : 'cancellation.message',
+      )}
       cancelLabel={t('cancellation.keep')}
       confirmButton={{
         variant: 'danger',
@@ -68,6 +72,13 @@ export function CancelShipmentSheet({
           label={t('cancellation.receiverName')}
           autoCapitalize="words"
         />
+      )}
+      {isCollected && (
+        <FormField control={control} name="isCharged">
+          {({value = true, onChange}) => (
+            <ChargeChoice isCharged={value} onChange={onChange} />
+          )}
+        </FormField>
       )}
     </ConfirmSheet>
   );

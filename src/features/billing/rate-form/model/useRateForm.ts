@@ -1,4 +1,12 @@
-import {newRateSchema, rateEndpoints, type Company} from '@tramo/domain';
+import {
+  getGaplessRateDates,
+  newRateSchema,
+  rateEndpoints,
+  type Company,
+  type Party,
+  type Rate,
+  type RateUnit,
+} from '@tramo/domain';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {typedAmountSchema} from '@/entities/settlement/model/typedAmountSchema';
@@ -12,12 +20,32 @@ const rateFormSchema = newRateSchema.extend({
 type RateFormInput = z.input<typeof rateFormSchema>;
 type RateFormOutput = z.output<typeof rateFormSchema>;
 
+const DEFAULT_UNITS = {driver: 'stop', client: 'package'} as const;
+
 const ENDPOINTS_BY_MODE = {
   create: rateEndpoints.create,
   change: rateEndpoints.addVersion,
   end: rateEndpoints.update,
   correct: rateEndpoints.update,
 };
+
+interface RateForm extends ApiForm<RateFormInput, RateFormOutput> {
+  /** Also moves each date that still has its default to the default of `unit`. */
+  selectUnit: (unit: RateUnit) => void;
+}
+
+function getDefaultDates(
+  {party, rates}: {party: Party; rates: Rate[]},
+  unit: RateUnit,
+  today: string,
+): Pick<Rate, 'effectiveFrom' | 'effectiveTo'> {
+  return (
+    getGaplessRateDates(rates, unit) ?? {
+      effectiveFrom: party.settledThrough ? today : null,
+      effectiveTo: null,
+    }
+  );
+}
 
 function getInitialValues(
   params: StackParams['RateForm'],
@@ -29,11 +57,10 @@ function getInitialValues(
       return {
         partyType: party.partyType,
         partyId: party.partyId,
-        unit: party.partyType === 'driver' ? 'stop' : 'package',
+        unit: DEFAULT_UNITS[party.partyType],
         amount: '',
         currency: party.currency ?? currency,
-        effectiveFrom: party.settledThrough ? today : null,
-        effectiveTo: null,
+        ...getDefaultDates(params, DEFAULT_UNITS[party.partyType], today),
       };
     case 'change':
       return {...params.rate, effectiveFrom: today};
@@ -44,17 +71,35 @@ function getInitialValues(
   }
 }
 
-export function useRateForm(
-  params: StackParams['RateForm'],
-): ApiForm<RateFormInput, RateFormOutput> {
+export function useRateForm(params: StackParams['RateForm']): RateForm {
+  const company = useCompany();
   const exitScreen = useScreenExit();
 
-  return useApiForm({
+  const form = useApiForm({
     schema: rateFormSchema,
-    defaultValues: getInitialValues(params, useCompany()),
+    defaultValues: getInitialValues(params, company),
     endpoint: ENDPOINTS_BY_MODE[params.mode],
     buildRequest: body =>
       params.mode === 'create' ? {body} : {params: {id: params.rate.id}, body},
     onSuccess: () => exitScreen(),
   });
+
+  function selectUnit(unit: RateUnit): void {
+    if (params.mode === 'create') {
+      const oldDates = getDefaultDates(
+        params,
+        form.getValues('unit'),
+        company.today,
+      );
+      const newDates = getDefaultDates(params, unit, company.today);
+      for (const name of ['effectiveFrom', 'effectiveTo'] as const) {
+        if (form.getValues(name) === oldDates[name]) {
+          form.setValue(name, newDates[name]);
+        }
+      }
+    }
+    form.setValue('unit', unit, {shouldDirty: true});
+  }
+
+  return {...form, selectUnit};
 }

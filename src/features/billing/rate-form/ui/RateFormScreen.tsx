@@ -44,6 +44,7 @@ export function RateFormScreen({
             {field => (
               <SelectField
                 {...field}
+                onChange={form.selectUnit}
                 label={t('rateForm.unit')}
                 hint={t(`rateUnit.${field.value}.explanation`)}
                 options={RATE_UNITS.map(unit => ({

@@ -1,8 +1,10 @@
-import {groupBy} from '@tramo/domain';
+import {groupBy, listRateGaps} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
+import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {RowCard} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -20,6 +22,7 @@ export function PartyRatesScreen({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {today} = useCompany();
+  const {formatRateGap} = useSettlementFormatters();
   const query = useRatedParties();
   const {party, rates = []} =
     query.data?.find(item => item.party.partyId === params.partyId) ?? {};
@@ -35,7 +38,7 @@ export function PartyRatesScreen({
             icon="plus"
             label={t('rateForm.title.create')}
             onPress={() =>
-              navigation.navigate('RateForm', {party, mode: 'create'})
+              navigation.navigate('RateForm', {party, mode: 'create', rates})
             }
           />
         )
@@ -44,6 +47,15 @@ export function PartyRatesScreen({
         {() =>
           party && rates.length > 0 ? (
             <ScrollBody onRefresh={query.refetch}>
+              {listRateGaps(rates).map(gap => (
+                <Banner
+                  key={`${gap.unit} ${gap.dateFrom}`}
+                  tone="warning"
+                  icon="tag-off-outline"
+                  title={t('rates.gapTitle', formatRateGap(gap))}
+                  message={t('rates.gapMessage')}
+                />
+              ))}
               {RATE_STATUSES.filter(status => ratesByStatus.has(status)).map(
                 status => (
                   <Section key={status} title={t(`rates.status.${status}`)}>

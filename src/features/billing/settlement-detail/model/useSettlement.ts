@@ -1,9 +1,18 @@
-import type {UseQueryResult} from '@tanstack/react-query';
-import {settlementEndpoints, type Settlement} from '@tramo/domain';
+import {keepPreviousData, type UseQueryResult} from '@tanstack/react-query';
+import {settlementEndpoints, type SettlementView} from '@tramo/domain';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import type {SettlementSource} from '@/shared/navigation/settlementParams';
 
 export function useSettlement(
-  settlementId: string,
-): UseQueryResult<Settlement> {
-  return useApiQuery(settlementEndpoints.get, {params: {id: settlementId}});
+  source: SettlementSource,
+): UseQueryResult<SettlementView> {
+  const isClosed = 'settlementId' in source;
+  const input = isClosed
+    ? {params: {id: source.settlementId}}
+    : {query: source};
+  return useApiQuery(
+    isClosed ? settlementEndpoints.get : settlementEndpoints.getPreview,
+    input,
+    {placeholderData: keepPreviousData},
+  );
 }

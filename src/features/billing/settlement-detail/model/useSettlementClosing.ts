@@ -1,15 +1,81 @@
-import {settlementEndpoints, type Settlement} from '@tramo/domain';
-import {useApiMutation} from '@/shared/api/mutationHooks';
+import {
+  getClosingPeriod,
+  settlementEndpoints,
+  type Settlement,
+  type SettlementView,
+} from '@tramo/domain';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {isTransientError} from '@/shared/api/ApiError';
+import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
+import {cacheResponse} from '@/shared/api/queryHooks';
+import {translateError} from '@/shared/i18n/translateError';
+import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
+import {useServices} from '@/shared/services/AppServices';
+import {useToast} from '@/shared/services/storeHooks';
+import {useStoredDraft} from './useStoredDraft';
+
+export interface SettlementClosingFlow {
+  sheet: Disclosure;
+  /** What closing stores. It is read once, so no later change reaches an open confirmation. */
+  confirmedDraft: SettlementView | undefined;
+  openConfirmation: () => void;
+  isOpening: boolean;
+  closeSettlement: (confirmedDraft: SettlementView) => void;
+  isClosing: boolean;
+}
 
 export function useSettlementClosing(
-  {id, total}: Settlement,
+  draft: SettlementView,
   onClosed: (settlement: Settlement) => void,
-): {closeSettlement: () => void; isClosing: boolean} {
-  const {mutate, isPending} = useApiMutation(settlementEndpoints.close, {
-    onSuccess: onClosed,
+): SettlementClosingFlow {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const {api, queryClient} = useServices();
+  const {today} = useCompany();
+  const sheet = useDisclosure();
+  const {storeDraft, isStoring} = useStoredDraft(draft);
+  const {partyType, partyId} = draft;
+
+  const confirmation = useAction(
+    () =>
+      api.request(settlementEndpoints.getPreview, {
+        query: {partyType, partyId, ...getClosingPeriod(draft, today)},
+      }),
+    {onSuccess: sheet.open},
+  );
+  const closing = useApiMutation(settlementEndpoints.close, {
+    onSuccess(settlement) {
+      sheet.close();
+      cacheResponse(
+        queryClient,
+        settlementEndpoints.get,
+        {params: {id: settlement.id}},
+        settlement,
+      );
+      onClosed(settlement);
+    },
+    onError(error) {
+      showToast(translateError(t, error), 'danger');
+      // A refusal means that the confirmation is out of date.
+      if (!isTransientError(error)) {
+        sheet.close();
+      }
+    },
   });
+
   return {
-    closeSettlement: () => mutate({params: {id}, body: {expectedTotal: total}}),
-    isClosing: isPending,
+    sheet,
+    confirmedDraft: confirmation.data,
+    openConfirmation: () => confirmation.mutate(),
+    isOpening: confirmation.isPending,
+    closeSettlement: ({periodFrom, periodTo, total}) =>
+      storeDraft(id =>
+        closing.mutate({
+          params: {id},
+          body: {periodFrom, periodTo, expectedTotal: total},
+        }),
+      ),
+    isClosing: isStoring || closing.isPending,
   };
 }

@@ -1,4 +1,4 @@
-import type {AdjustmentLine, Settlement} from '@tramo/domain';
+import type {AdjustmentLine, SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
@@ -9,18 +9,24 @@ import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {useAdjustmentDeletion} from '../model/useAdjustmentDeletion';
+import {useStoredDraft} from '../model/useStoredDraft';
 import {AdjustmentSheet} from './AdjustmentSheet';
 
 interface AdjustmentRowProps {
-  settlement: Settlement;
+  settlement: SettlementView;
+  settlementId: string;
   line: AdjustmentLine;
 }
 
-function AdjustmentRow({settlement, line}: AdjustmentRowProps): ReactElement {
+function AdjustmentRow({
+  settlement,
+  settlementId,
+  line,
+}: AdjustmentRowProps): ReactElement {
   const {t} = useTranslation();
   const sheet = useDisclosure();
   const {deleteAdjustment, isDeleting} = useAdjustmentDeletion(
-    settlement.id,
+    settlementId,
     line.id,
     sheet.close,
   );
@@ -52,10 +58,12 @@ function AdjustmentRow({settlement, line}: AdjustmentRowProps): ReactElement {
 export function AdjustmentSection({
   settlement,
 }: {
-  settlement: Settlement;
+  settlement: SettlementView;
 }): ReactElement | null {
   const {t} = useTranslation();
   const sheet = useDisclosure();
+  const {draftId, storeDraft, isStoring} = useStoredDraft(settlement);
+  const {id} = settlement;
   const isDraft = settlement.state === 'draft';
   const lines = settlement.lines.filter(line => line.kind === 'adjustment');
   if (!isDraft && lines.length === 0) {
@@ -64,23 +72,32 @@ export function AdjustmentSection({
   return (
     <Section title={t('settlement.section.adjustment')}>
       <RowCard>
-        {lines.map(line => (
-          <AdjustmentRow key={line.id} settlement={settlement} line={line} />
-        ))}
+        {id &&
+          lines.map(line => (
+            <AdjustmentRow
+              key={line.id}
+              settlement={settlement}
+              settlementId={id}
+              line={line}
+            />
+          ))}
         {isDraft && (
           <Button
             variant="text"
             icon="plus"
             label={t('adjustment.add')}
-            onPress={sheet.open}
+            isBusy={isStoring}
+            onPress={() => storeDraft(sheet.open)}
           />
         )}
       </RowCard>
-      <AdjustmentSheet
-        settlementId={settlement.id}
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-      />
+      {draftId && (
+        <AdjustmentSheet
+          settlementId={draftId}
+          isOpen={sheet.isOpen}
+          onClose={sheet.close}
+        />
+      )}
     </Section>
   );
 }

@@ -1,7 +1,8 @@
-import type {Settlement} from '@tramo/domain';
+import type {SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
+import type {PeriodChoice} from '@/entities/settlement/model/periodPresets';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {PeriodField} from '@/entities/settlement/ui/PeriodField';
 import {usePalette} from '@/shared/theme/themeHooks';
@@ -11,22 +12,26 @@ import {Badge, type Appearance} from '@/shared/ui/Badge';
 import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
-import {usePeriodChange} from '../model/usePeriodChange';
 
-const STATE_APPEARANCE: Record<Settlement['state'], Appearance> = {
+const STATE_APPEARANCE: Record<SettlementView['state'], Appearance> = {
   draft: {tone: 'neutral', icon: 'file-edit-outline'},
   closed: {tone: 'success', icon: 'lock-outline'},
 };
 
+interface PartyCardProps {
+  settlement: SettlementView;
+  isLoadingPeriod: boolean;
+  onPeriodChange: (period: PeriodChoice) => void;
+}
+
 export function PartyCard({
   settlement,
-}: {
-  settlement: Settlement;
-}): ReactElement {
+  isLoadingPeriod,
+  onPeriodChange,
+}: PartyCardProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
   const {formatPeriod} = useSettlementFormatters();
-  const {changePeriod, isChanging} = usePeriodChange(settlement.id);
   const {state, partyType, partyName, periodFrom, periodTo} = settlement;
 
   return (
@@ -41,7 +46,7 @@ export function PartyCard({
             {t(`party.${partyType}`)}
           </AppText>
         </Column>
-        {isChanging && <ActivityIndicator color={palette.brand} />}
+        {isLoadingPeriod && <ActivityIndicator color={palette.brand} />}
         <Badge
           {...STATE_APPEARANCE[state]}
           label={t(`settlement.state.${state}`)}
@@ -51,7 +56,7 @@ export function PartyCard({
         <PeriodField
           value={settlement}
           startDate={periodFrom}
-          onChange={changePeriod}
+          onChange={onPeriodChange}
         />
       ) : (
         <Row>

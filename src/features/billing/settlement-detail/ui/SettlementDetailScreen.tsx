@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TotalCard} from '@/entities/settlement/ui/TotalCard';
-import type {ScreenProps} from '@/shared/navigation/screens';
+import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
@@ -17,7 +17,8 @@ export function SettlementDetailScreen({
   route: {params},
 }: ScreenProps<'SettlementDetail'>): ReactElement {
   const {t} = useTranslation();
-  const query = useSettlement(params.settlementId);
+  const navigation = useAppNavigation();
+  const query = useSettlement(params);
 
   return (
     <QueryScreen title={t('settlement.title')} query={query}>
@@ -30,9 +31,20 @@ export function SettlementDetailScreen({
           }
           subtitle={t(`settlement.document.${settlement.partyType}`)}
           headerRight={<SettlementMenu settlement={settlement} />}
-          footer={<SettlementFooter settlement={settlement} />}>
+          footer={
+            <SettlementFooter
+              settlement={settlement}
+              onClosed={settlementId =>
+                navigation.replaceParams({settlementId})
+              }
+            />
+          }>
           <ScrollBody onRefresh={query.refetch}>
-            <PartyCard settlement={settlement} />
+            <PartyCard
+              settlement={settlement}
+              isLoadingPeriod={query.isPlaceholderData}
+              onPeriodChange={period => navigation.setParams(period)}
+            />
             <CloseBlockers settlement={settlement} />
             <WorkSections settlement={settlement} />
             <AdjustmentSection settlement={settlement} />
@@ -41,7 +53,10 @@ export function SettlementDetailScreen({
               amount={settlement.total}
               currency={settlement.currency}
             />
-            <SettlementWarnings settlement={settlement} />
+            <SettlementWarnings
+              settlement={settlement}
+              onShowPeriod={period => navigation.setParams(period)}
+            />
           </ScrollBody>
         </Screen>
       )}

@@ -1,37 +1,34 @@
-import type {Settlement} from '@tramo/domain';
+import type {SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {TotalCard} from '@/entities/settlement/ui/TotalCard';
-import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {usePermission} from '@/shared/services/storeHooks';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
-import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {useSettlementClosing} from '../model/useSettlementClosing';
 import {useSettlementDocuments} from '../model/useSettlementDocuments';
-import {SettlementWarnings} from './SettlementNotices';
+import {CloseSettlementSheet} from './CloseSettlementSheet';
+
+interface SettlementFooterProps {
+  settlement: SettlementView;
+  onClosed: (settlementId: string) => void;
+}
 
 export function SettlementFooter({
   settlement,
-}: {
-  settlement: Settlement;
-}): ReactElement {
+  onClosed,
+}: SettlementFooterProps): ReactElement {
   const {t} = useTranslation();
-  const {formatPeriod} = useSettlementFormatters();
   const {openPdf, isOpeningPdf} = useSettlementDocuments();
   const canClose = usePermission('closeSettlement');
-  const sheet = useDisclosure();
-  const {closeSettlement, isClosing} = useSettlementClosing(
-    settlement,
-    closedSettlement => {
-      sheet.close();
-      openPdf({settlement: closedSettlement, replacesScreen: true});
-    },
-  );
-  const {state, partyType, total, currency} = settlement;
+  const closing = useSettlementClosing(settlement, closedSettlement => {
+    onClosed(closedSettlement.id);
+    openPdf({settlement: closedSettlement, replacesScreen: true});
+  });
+  const {state, partyType} = settlement;
   const isBlocked =
-    settlement.overlappedSettlement !== null || settlement.unratedStopCount > 0;
+    settlement.overlappedSettlement !== null ||
+    settlement.startsTooLate ||
+    settlement.unratedStopCount > 0;
 
   return (
     <>
@@ -45,8 +42,8 @@ export function SettlementFooter({
           icon="file-check-outline"
           label={t('settlement.close')}
           disabled={isBlocked}
-          isBusy={isOpeningPdf}
-          onPress={sheet.open}
+          isBusy={closing.isOpening || isOpeningPdf}
+          onPress={closing.openConfirmation}
         />
       ) : (
         <Button
@@ -56,23 +53,10 @@ export function SettlementFooter({
           onPress={() => openPdf({settlement})}
         />
       )}
-      <ConfirmSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('settlement.closeTitle')}
-        message={t('settlement.closeMessage', {
-          name: settlement.partyName,
-          period: formatPeriod(settlement.periodFrom, settlement.periodTo),
-        })}
-        confirmButton={{
-          icon: 'lock-outline',
-          label: t('settlement.close'),
-          isBusy: isClosing,
-          onPress: closeSettlement,
-        }}>
-        <TotalCard partyType={partyType} amount={total} currency={currency} />
-        <SettlementWarnings settlement={settlement} />
-      </ConfirmSheet>
+      <CloseSettlementSheet
+        closing={closing}
+        chosenPeriodTo={settlement.periodTo}
+      />
     </>
   );
 }

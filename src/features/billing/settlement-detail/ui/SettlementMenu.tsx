@@ -1,4 +1,4 @@
-import type {Settlement} from '@tramo/domain';
+import type {SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -8,7 +8,7 @@ import {useSettlementDocuments} from '../model/useSettlementDocuments';
 export function SettlementMenu({
   settlement,
 }: {
-  settlement: Settlement;
+  settlement: SettlementView;
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();

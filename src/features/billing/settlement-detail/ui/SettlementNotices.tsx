@@ -1,17 +1,19 @@
-import type {Settlement} from '@tramo/domain';
+import {addDays, type Period, type SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 
 interface NoticeProps {
-  settlement: Settlement;
+  settlement: SettlementView;
 }
 
 export function CloseBlockers({settlement}: NoticeProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {formatDate} = useSettlementFormatters();
   const {partyId, overlappedSettlement, unratedStopCount} = settlement;
   return (
     <>
@@ -23,6 +25,16 @@ export function CloseBlockers({settlement}: NoticeProps): ReactElement {
             number: overlappedSettlement.number,
           })}
           message={t('settlement.overlapHint')}
+        />
+      )}
+      {settlement.startsTooLate && (
+        <Banner
+          tone="danger"
+          icon="calendar-clock"
+          title={t('errors.settlement_period_not_started')}
+          message={t('settlement.notStartedHint', {
+            date: formatDate(addDays(settlement.periodFrom, -1)),
+          })}
         />
       )}
       {unratedStopCount > 0 && (
@@ -44,9 +56,13 @@ export function CloseBlockers({settlement}: NoticeProps): ReactElement {
 }
 
 export function SettlementWarnings({
-  settlement: {warnings},
-}: NoticeProps): ReactElement | null {
+  settlement: {warnings, earlierWorkPeriod},
+  onShowPeriod,
+}: NoticeProps & {
+  onShowPeriod?: (period: Period) => void;
+}): ReactElement | null {
   const {t} = useTranslation();
+  const {formatRateGap, formatShortPeriod} = useSettlementFormatters();
   if (warnings.length === 0) {
     return null;
   }
@@ -56,8 +72,26 @@ export function SettlementWarnings({
       icon="alert-outline"
       title={t('settlement.warningTitle')}
       message={warnings
-        .map(({code, count = 0}) => t(`settlement.warning.${code}`, {count}))
-        .join('\n')}
-    />
+        .map(({code, count = 0, gap}) =>
+          t(`settlement.warning.${code}`, {
+            count,
+            ...(gap && formatRateGap(gap)),
+          }),
+        )
+        .join('\n')}>
+      {earlierWorkPeriod && onShowPeriod && (
+        <Button
+          variant="outline"
+          icon="history"
+          label={t('settlement.showEarlierWork', {
+            period: formatShortPeriod(
+              earlierWorkPeriod.periodFrom,
+              earlierWorkPeriod.periodTo,
+            ),
+          })}
+          onPress={() => onShowPeriod(earlierWorkPeriod)}
+        />
+      )}
+    </Banner>
   );
 }

@@ -2,11 +2,12 @@ import {
   groupBy,
   sumAmounts,
   type RateUnit,
-  type Settlement,
+  type SettlementView,
   type WorkLine,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getSettlementSource} from '@/entities/settlement/model/getSettlementSource';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -24,13 +25,14 @@ const UNIT_SUFFIXES: Partial<Record<RateUnit, string>> = {
 export function WorkSections({
   settlement,
 }: {
-  settlement: Settlement;
+  settlement: SettlementView;
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatAmount, formatQuantity, formatShortPeriod} =
     useSettlementFormatters();
-  const {id: settlementId, currency, unratedStopCount} = settlement;
+  const source = getSettlementSource(settlement);
+  const {currency, unratedStopCount} = settlement;
   const workLines = settlement.lines.filter(line => line.kind !== 'adjustment');
 
   function formatCalculation(line: WorkLine): string {
@@ -73,7 +75,7 @@ export function WorkSections({
                   <AmountText amount={line.amount} currency={currency} />
                 }
                 onPress={() =>
-                  navigation.navigate('SettlementStops', {settlementId, line})
+                  navigation.navigate('SettlementStops', {source, line})
                 }
               />
             ))}

@@ -5,18 +5,26 @@ import {
   type WorkLine,
 } from '@tramo/domain';
 import {usePagedQuery} from '@/shared/api/queryHooks';
+import type {SettlementSource} from '@/shared/navigation/settlementParams';
 
 export function useSettlementStops(
-  settlementId: string,
+  source: SettlementSource,
   {kind, dateFrom, dateTo, reversedNumber}: WorkLine,
 ): UseInfiniteQueryResult<SettlementStop[]> {
-  return usePagedQuery(settlementEndpoints.listStops, {
-    params: {id: settlementId},
-    query: {
-      kind,
-      dateFrom,
-      dateTo,
-      reversedNumber: reversedNumber ?? undefined,
-    },
-  });
+  const query = {
+    kind,
+    dateFrom,
+    dateTo,
+    reversedNumber: reversedNumber ?? undefined,
+  };
+  const isClosed = 'settlementId' in source;
+  const input = isClosed
+    ? {params: {id: source.settlementId}, query}
+    : {query: {...source, ...query}};
+  return usePagedQuery(
+    isClosed
+      ? settlementEndpoints.listStops
+      : settlementEndpoints.listPreviewStops,
+    input,
+  );
 }

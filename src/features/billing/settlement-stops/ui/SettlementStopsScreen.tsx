@@ -1,4 +1,4 @@
-import type {SettlementStop} from '@tramo/domain';
+import type {RateUnit, SettlementStop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
@@ -12,6 +12,11 @@ import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {useSettlementStops} from '../model/useSettlementStops';
 
+const MEASURE_FIELDS: Partial<Record<RateUnit, 'weightLb' | 'volumeFt3'>> = {
+  lb: 'weightLb',
+  ft3: 'volumeFt3',
+};
+
 export function SettlementStopsScreen({
   route: {params},
 }: ScreenProps<'SettlementStops'>): ReactElement {
@@ -21,17 +26,25 @@ export function SettlementStopsScreen({
   const {formatShortDate} = useFormatters();
   const {formatQuantity, formatShortPeriod} = useSettlementFormatters();
   const {kind, unit, dateFrom, dateTo} = params.line;
-  const query = useSettlementStops(params.settlementId, params.line);
+  const query = useSettlementStops(params.source, params.line);
 
-  function formatMeasure(stop: SettlementStop): string {
+  function formatMeasure(quantity: number): string {
     switch (unit) {
       case 'lb':
-        return `${formatQuantity(stop.weightLb)} lb`;
+        return `${formatQuantity(quantity)} lb`;
       case 'ft3':
-        return `${formatQuantity(stop.volumeFt3)} ft³`;
+        return `${formatQuantity(quantity)} ft³`;
       default:
-        return t('counts.boxes', {count: stop.boxCount});
+        return t('counts.boxes', {count: quantity});
     }
+  }
+
+  function formatSignedMeasure(stop: SettlementStop): string {
+    const quantity = stop[MEASURE_FIELDS[unit] ?? 'boxCount'];
+    if (stop.kind === 'reversal' || quantity < 0) {
+      return `-${formatMeasure(Math.abs(quantity))}`;
+    }
+    return `${stop.kind === 'correction' ? '+' : ''}${formatMeasure(quantity)}`;
   }
 
   function openShipment({shipmentId}: SettlementStop): void {
@@ -57,7 +70,7 @@ export function SettlementStopsScreen({
               ),
               joinDetails(stop.recipientName, stop.addressText),
             ].join('\n')}
-            trailing={formatMeasure(stop)}
+            trailing={formatSignedMeasure(stop)}
             onPress={canOpenShipments ? () => openShipment(stop) : undefined}
           />
         )}

@@ -1,62 +1,34 @@
-import {
-  settlementEndpoints,
-  type PartyBalance,
-  type Settlement,
-} from '@tramo/domain';
-import {useApiMutation} from '@/shared/api/mutationHooks';
-import {cacheResponse} from '@/shared/api/queryHooks';
+import type {PartyBalance} from '@tramo/domain';
 import {useAppNavigation} from '@/shared/navigation/screens';
-import {useServices} from '@/shared/services/AppServices';
 
 interface BalanceOpener {
-  /** The settlement that already closed the period, when it left nothing to settle. */
+  /** The settlement that already closed the period, when the party has nothing left to settle. */
   closedSettlement: PartyBalance['overlappedSettlement'];
+  /** The dates of older work, when it is all that the party has left to settle. */
+  remainingPeriod: PartyBalance['earlierWorkPeriod'];
   openBalance: () => void;
-  isOpening: boolean;
 }
 
-/** Opens a party's draft on the period of `balance`, keeping its adjustments, or creates the draft. */
 export function useBalanceOpener(balance: PartyBalance): BalanceOpener {
   const navigation = useAppNavigation();
-  const {queryClient} = useServices();
-  const {partyType, partyId, periodFrom, periodTo, draftId} = balance;
-  const hasWork =
-    balance.unratedStopCount > 0 ||
-    balance.lines.some(line => line.kind !== 'adjustment');
-  const closedSettlement = hasWork ? null : balance.overlappedSettlement;
-
-  function showDraft(draft: Settlement): void {
-    cacheResponse(
-      queryClient,
-      settlementEndpoints.get,
-      {params: {id: draft.id}},
-      draft,
-    );
-    navigation.navigate('SettlementDetail', {settlementId: draft.id});
-  }
-
-  const creation = useApiMutation(settlementEndpoints.create, {
-    onSuccess: showDraft,
-  });
-  const update = useApiMutation(settlementEndpoints.update, {
-    onSuccess: showDraft,
-  });
+  const {partyType, partyId, overlappedSettlement, earlierWorkPeriod} = balance;
+  const isPeriodSettled =
+    overlappedSettlement !== null &&
+    balance.unratedStopCount === 0 &&
+    balance.lines.length === 0;
+  const remainingPeriod = isPeriodSettled ? earlierWorkPeriod : null;
+  const closedSettlement =
+    isPeriodSettled && !earlierWorkPeriod ? overlappedSettlement : null;
 
   function openBalance(): void {
-    if (closedSettlement) {
-      navigation.navigate('SettlementDetail', {
-        settlementId: closedSettlement.id,
-      });
-    } else if (draftId) {
-      update.mutate({params: {id: draftId}, body: {periodFrom, periodTo}});
-    } else {
-      creation.mutate({body: {partyType, partyId, periodFrom, periodTo}});
-    }
+    const {periodFrom, periodTo} = remainingPeriod ?? balance;
+    navigation.navigate(
+      'SettlementDetail',
+      closedSettlement
+        ? {settlementId: closedSettlement.id}
+        : {partyType, partyId, periodFrom, periodTo},
+    );
   }
 
-  return {
-    closedSettlement,
-    openBalance,
-    isOpening: creation.isPending || update.isPending,
-  };
+  return {closedSettlement, remainingPeriod, openBalance};
 }

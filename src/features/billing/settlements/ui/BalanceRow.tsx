@@ -1,10 +1,9 @@
 import type {PartyBalance} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {usePalette} from '@/shared/theme/themeHooks';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Column} from '@/shared/ui/layout';
@@ -13,6 +12,13 @@ import {useBalanceOpener} from '../model/useBalanceOpener';
 
 interface BalanceProps {
   balance: PartyBalance;
+}
+
+function EarlierWorkBadge(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Badge tone="warning" icon="history" label={t('settlements.earlierWork')} />
+  );
 }
 
 function BalanceFlag({balance}: BalanceProps): ReactElement | null {
@@ -29,12 +35,15 @@ function BalanceFlag({balance}: BalanceProps): ReactElement | null {
   if (balance.overlappedSettlement) {
     return <Badge tone="danger" label={t('settlements.overlaps')} />;
   }
-  if (balance.warnings.some(({code}) => code === 'earlier_work_unsettled')) {
+  if (balance.earlierWorkPeriod) {
+    return <EarlierWorkBadge />;
+  }
+  if (balance.warnings.some(({code}) => code === 'rate_gap')) {
     return (
       <Badge
         tone="warning"
-        icon="history"
-        label={t('settlements.earlierWork')}
+        icon="tag-off-outline"
+        label={t('settlements.rateGap')}
       />
     );
   }
@@ -43,31 +52,52 @@ function BalanceFlag({balance}: BalanceProps): ReactElement | null {
 
 export function BalanceRow({balance}: BalanceProps): ReactElement {
   const {t} = useTranslation();
-  const palette = usePalette();
   const {formatShortPeriod} = useSettlementFormatters();
-  const {closedSettlement, openBalance, isOpening} = useBalanceOpener(balance);
-  const status = closedSettlement ? (
-    <Badge tone="success" icon="check" label={closedSettlement.number} />
-  ) : (
-    <Column gap="xs" align="flex-end">
-      <AmountText amount={balance.total} currency={balance.currency} />
-      <BalanceFlag balance={balance} />
-    </Column>
-  );
+  const {closedSettlement, remainingPeriod, openBalance} =
+    useBalanceOpener(balance);
+  const rowProps = {
+    leading: <Avatar name={balance.partyName} />,
+    title: balance.partyName,
+    onPress: openBalance,
+  };
 
+  if (closedSettlement) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t('settlements.settled')}
+        trailing={
+          <Badge tone="success" icon="check" label={closedSettlement.number} />
+        }
+      />
+    );
+  }
+  if (remainingPeriod) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={formatShortPeriod(
+          remainingPeriod.periodFrom,
+          remainingPeriod.periodTo,
+        )}
+        trailing={<EarlierWorkBadge />}
+      />
+    );
+  }
   return (
     <ListRow
-      leading={<Avatar name={balance.partyName} />}
-      title={balance.partyName}
-      subtitle={
-        closedSettlement
-          ? t('settlements.settled')
-          : formatShortPeriod(balance.periodFrom, balance.periodTo)
-      }
+      {...rowProps}
+      subtitle={joinDetails(
+        formatShortPeriod(balance.periodFrom, balance.periodTo),
+        balance.lines.some(line => line.kind === 'adjustment') &&
+          t('settlements.withAdjustments'),
+      )}
       trailing={
-        isOpening ? <ActivityIndicator color={palette.brand} /> : status
+        <Column gap="xs" align="flex-end">
+          <AmountText amount={balance.total} currency={balance.currency} />
+          <BalanceFlag balance={balance} />
+        </Column>
       }
-      onPress={isOpening ? undefined : openBalance}
     />
   );
 }

@@ -52,7 +52,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         label: t('shipmentDetail.shareStatus'),
         onPress: shareAction.mutate,
       },
-      (isAwaitingVisit(shipment) || !shipment.isSettled) && {
+      {
         icon: 'pencil-outline',
         label: t('shipmentForm.editTitle'),
         onPress: () => navigation.navigate('EditShipment', {shipmentId}),

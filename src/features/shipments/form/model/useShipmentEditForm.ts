@@ -1,6 +1,7 @@
 import {
   canEditShipmentField,
   editableShipmentSchema,
+  isShipmentCompleted,
   shipmentEndpoints,
   type EditableShipmentField,
   type ShipmentDetail,
@@ -11,6 +12,7 @@ import type {z} from 'zod';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {usePermission} from '@/shared/services/storeHooks';
 
 export type ShipmentValues = z.output<typeof editableShipmentSchema>;
 
@@ -25,6 +27,9 @@ export function useShipmentEditForm(
   const {t} = useTranslation();
   const exitScreen = useScreenExit();
   const [initialShipment] = useState(shipment);
+  const canResolveReview = usePermission('resolveReview');
+  const isBoxCountForbidden =
+    isShipmentCompleted(initialShipment) && !canResolveReview;
   const form = useApiForm({
     schema: editableShipmentSchema,
     defaultValues: initialShipment,
@@ -38,6 +43,8 @@ export function useShipmentEditForm(
 
   return {
     ...form,
-    canEditField: field => canEditShipmentField(initialShipment, field),
+    canEditField: field =>
+      canEditShipmentField(initialShipment, field) &&
+      !(field === 'boxCount' && isBoxCountForbidden),
   };
 }

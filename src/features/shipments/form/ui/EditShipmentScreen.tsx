@@ -26,7 +26,7 @@ function ShipmentEditForm({
       <FormProvider {...form}>
         <ShipmentFields canEditField={form.canEditField} />
       </FormProvider>
-      {!form.canEditField('boxCount') && (
+      {!(form.canEditField('boxCount') && form.canEditField('addressText')) && (
         <Banner
           tone="neutral"
           icon="lock-outline"

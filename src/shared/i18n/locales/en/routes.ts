@@ -36,6 +36,15 @@ export const routes = {
     impreciseConsequence:
       'The pin can be 1 to 3 km off, so the distance rule may block the driver at the right door.',
     correctLocations: 'Correct locations',
+    dateConflict: {
+      title: 'Dispatch it today?',
+      routeDate: 'This route is for {{date}}',
+      past: 'Its work is billed and paid on the date that you choose.',
+      future:
+        'Its work will be billed and paid on that date. If it leaves today, change its date first.',
+      moveToToday: 'Move it to today',
+      keep: 'Keep {{date}}',
+    },
     dispatchAnyway: 'Dispatch anyway',
   },
   pointEditor: {

@@ -121,6 +121,7 @@ export const settlements = {
     overlaps: 'Overlaps',
     withAdjustments: 'With adjustments',
     earlierWork: 'Older work',
+    rateGap: 'Rate gap',
     noParties: 'Nobody here yet',
     noClosedTitle: 'No closed settlements',
     noClosedMessage: 'Choose a driver or a client to close the first one.',

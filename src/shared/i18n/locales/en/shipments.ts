@@ -105,7 +105,7 @@ export const shipments = {
     addressHint: 'Street, number and city',
     lockedTitle: 'Some details are locked',
     lockedMessage:
-      'Boxes lock when routed, the address when delivered, and weight when settled.',
+      'The address locks when delivered. Boxes lock on a route; after the visit, a manager can correct them.',
     saved: 'Shipment saved',
   },
   cancellation: {
@@ -115,6 +115,18 @@ export const shipments = {
       withdrawn: 'Withdrawn by the client',
       lost: 'Lost',
       returned_to_client: 'Returned to the client',
+    },
+    collectedMessage: 'The driver has already collected this pickup.',
+    charge: {
+      question: 'Is it still charged and paid?',
+      charged: {
+        label: 'Yes, it counts',
+        description: 'The client is billed and the driver is paid.',
+      },
+      free: {
+        label: 'No, void its proof',
+        description: 'Nobody is billed or paid for it.',
+      },
     },
     receiverName: 'Who took it back',
     keep: 'Keep shipment',

@@ -38,6 +38,15 @@ export const routes: typeof en.routes = {
     impreciseConsequence:
       'El pin puede desviarse de 1 a 3 km, y la regla de distancia podría bloquear al chofer en la puerta correcta.',
     correctLocations: 'Corregir ubicaciones',
+    dateConflict: {
+      title: '¿Despacharla hoy?',
+      routeDate: 'Esta ruta es del {{date}}',
+      past: 'Su trabajo se factura y se paga en la fecha que elijas.',
+      future:
+        'Su trabajo se facturará y se pagará en esa fecha. Si sale hoy, cambia primero su fecha.',
+      moveToToday: 'Pasarla a hoy',
+      keep: 'Conservar el {{date}}',
+    },
     dispatchAnyway: 'Despachar de todos modos',
   },
   pointEditor: {

@@ -126,6 +126,7 @@ export const settlements: typeof en.settlements = {
     overlaps: 'Se solapa',
     withAdjustments: 'Con ajustes',
     earlierWork: 'Atrasado',
+    rateGap: 'Falta tarifa',
     noParties: 'Aún no hay nadie',
     noClosedTitle: 'No hay liquidaciones cerradas',
     noClosedMessage: 'Elige un chofer o un cliente para cerrar la primera.',

@@ -107,7 +107,7 @@ export const shipments: typeof en.shipments = {
     addressHint: 'Calle, número y ciudad',
     lockedTitle: 'Algunos datos ya no se pueden cambiar',
     lockedMessage:
-      'Las cajas se fijan al asignar la ruta, la dirección al entregar y el peso al liquidar.',
+      'La dirección se fija al entregar. Las cajas se fijan en la ruta; tras la visita, un gerente puede corregirlas.',
     saved: 'Envío guardado',
   },
   cancellation: {
@@ -117,6 +117,18 @@ export const shipments: typeof en.shipments = {
       withdrawn: 'Retirado por el cliente',
       lost: 'Extraviado',
       returned_to_client: 'Devuelto al cliente',
+    },
+    collectedMessage: 'El chofer ya hizo esta recogida.',
+    charge: {
+      question: '¿Se cobra y se paga igual?',
+      charged: {
+        label: 'Sí, cuenta',
+        description: 'Se factura al cliente y se paga al chofer.',
+      },
+      free: {
+        label: 'No, anular su prueba',
+        description: 'No se factura ni se paga.',
+      },
     },
     receiverName: 'Quién lo recibió',
     keep: 'Conservar envío',

@@ -1,0 +1,71 @@
+import type {SettlementView} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {TotalCard} from '@/entities/settlement/ui/TotalCard';
+import {Banner} from '@/shared/ui/Banner';
+import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import type {SettlementClosingFlow} from '../model/useSettlementClosing';
+import {SettlementWarnings} from './SettlementNotices';
+
+interface CloseSettlementSheetProps {
+  closing: SettlementClosingFlow;
+  /** The last date that the user chose, which closing may bring forward. */
+  chosenPeriodTo: string;
+}
+
+export function CloseSettlementSheet({
+  closing: {sheet, confirmedDraft, closeSettlement, isClosing},
+  chosenPeriodTo,
+}: CloseSettlementSheetProps): ReactElement | null {
+  const {t} = useTranslation();
+  const {today} = useCompany();
+  const {formatDate, formatPeriod} = useSettlementFormatters();
+  if (!confirmedDraft) {
+    return null;
+  }
+  const {partyType, partyName, periodFrom, periodTo, total, currency} =
+    confirmedDraft;
+  const isEmpty = confirmedDraft.lines.length === 0;
+
+  return (
+    <ConfirmSheet
+      isOpen={sheet.isOpen}
+      onClose={sheet.close}
+      title={t('settlement.closeTitle')}
+      message={t('settlement.closeMessage', {
+        name: partyName,
+        period: formatPeriod(periodFrom, periodTo),
+      })}
+      confirmButton={{
+        icon: 'lock-outline',
+        label: t(isEmpty ? 'settlement.closeEmpty' : 'settlement.close'),
+        isBusy: isClosing,
+        onPress: () => closeSettlement(confirmedDraft),
+      }}>
+      <TotalCard partyType={partyType} amount={total} currency={currency} />
+      {periodTo < chosenPeriodTo && (
+        <Banner
+          tone="brand"
+          icon="calendar-end"
+          title={t(
+            `settlement.endsEarlyTitle.${periodTo === today ? 'today' : 'firstDay'}`,
+          )}
+          message={t('settlement.endsEarlyMessage', {
+            date: formatDate(chosenPeriodTo),
+          })}
+        />
+      )}
+      {isEmpty && (
+        <Banner
+          tone="warning"
+          icon="file-hidden"
+          title={t('settlement.emptyTitle')}
+          message={t('settlement.emptyMessage')}
+        />
+      )}
+      <SettlementWarnings settlement={confirmedDraft} />
+    </ConfirmSheet>
+  );
+}
