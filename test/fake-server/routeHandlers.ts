@@ -29,6 +29,7 @@ function insertRoute(store, fields) {
     ...fields,
     number: store.routes.listRecords().length + 1,
     startStopId: null,
+    nextStopId: null,
   });
 }
 
@@ -48,7 +49,6 @@ function createRoute({store}, {body: {shipmentIds, ...fields}}) {
   assertUserCanDrive(store.users.getRecord(fields.driverId));
   assertShipmentsAreRoutable(
     shipmentIds.map(store.shipments.getRecord),
-    fields.type,
     store.company.maxAttempts,
   );
 

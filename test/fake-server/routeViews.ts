@@ -1,4 +1,10 @@
-import {getActiveStops, getProofRules, sumBy} from '@tramo/domain';
+import {
+  getActiveStops,
+  getPendingStops,
+  getProofRules,
+  isStopAtDepot,
+  sumBy,
+} from '@tramo/domain';
 
 // The equivalents of the real server's joins.
 
@@ -11,6 +17,8 @@ export function buildStop(store, stop) {
   return {
     ...stop,
     shipment,
+    visitOrder: stop.seq,
+    visitedAt: null,
     hasProofInReview: store.proofs
       .listRecords()
       .some(
@@ -30,6 +38,7 @@ export function buildRoute(store, routeId) {
     .sort((first, second) => first.seq - second.seq)
     .map(stop => buildStop(store, stop));
   const shipments = getActiveStops({stops}).map(stop => stop.shipment);
+  const deliveries = shipments.filter(({type}) => type === 'delivery');
   const boxes = shipments.flatMap(shipment => shipment.boxes);
   return {
     ...route,
@@ -43,6 +52,15 @@ export function buildRoute(store, routeId) {
     stopCount: shipments.length,
     doneStopCount: stops.filter(stop => stop.state === 'done').length,
     failedStopCount: stops.filter(stop => stop.state === 'failed').length,
+    pickupStopCount: shipments.length - deliveries.length,
+    depotStopCount: stops.filter(isStopAtDepot).length,
+    outDeliveryCount: deliveries.filter(({state}) => state === 'out').length,
+    failedDeliveryCount: deliveries.filter(({state}) => state === 'failed')
+      .length,
+    pendingWeightLb: sumBy(
+      getPendingStops({stops}),
+      stop => stop.shipment.weightLb,
+    ),
     totalBoxCount: boxes.length,
     loadedBoxCount: boxes.filter(box => box.loadedAt).length,
     weightLb: sumBy(shipments, shipment => shipment.weightLb),

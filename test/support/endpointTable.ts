@@ -159,6 +159,7 @@ const ROWS = [
 
   ['GET /route-board', OFFICE],
   ['GET /route-board/shipments', OFFICE, {type: 'delivery'}],
+  ['GET /route-board/candidates', OFFICE, {type: 'delivery'}],
   ['GET /route-board/parts', OFFICE, {type: 'delivery'}],
   ['GET /routes', EVERYONE],
   ['GET /stops', EVERYONE],
@@ -179,6 +180,11 @@ const ROWS = [
   ['POST /routes/{draft}/put-back', OFFICE, {code: '{barcode}'}],
   ['POST /routes/{draft}/unload-scans', EVERYONE, {code: '{barcode}'}],
   ['POST /routes/{draft}/dispatch', OFFICE],
+  [
+    'POST /routes/{draft}/move-stops',
+    OFFICE,
+    {stopIds: ['{draftStop}'], driverId: '{driver}'},
+  ],
   ['DELETE /routes/{draft}/stops/{draftStop}', OFFICE],
   ['DELETE /routes/{draft}', OFFICE],
   [

@@ -9,6 +9,8 @@ export * from './routeBoard.ts';
 export * from './routeClosing.ts';
 export * from './routeEndpoints.ts';
 export * from './routeRules.ts';
+export * from './stopMove.ts';
 export * from './stopOrder.ts';
 export * from './stopTransfer.ts';
+export * from './visitOrder.ts';
 export * from './zoneSplitting.ts';

@@ -16,12 +16,19 @@ export const ROUTE_STATES = [
 ] as const;
 export type RouteState = (typeof ROUTE_STATES)[number];
 
+/** Where a new stop goes among a route's pending stops. */
+export const STOP_POSITIONS = ['cheapest', 'next'] as const;
+export type StopPosition = (typeof STOP_POSITIONS)[number];
+
 export const stopSchema = z
   .object({
     id: idSchema,
     routeId: idSchema,
     shipmentId: idSchema,
+    /** The stop's number, which is on its boxes. */
     seq: z.int(),
+    /** Sorts the route's stops in the order of their visits. */
+    visitOrder: z.int(),
     /** The stop's number on the route that it was transferred from. */
     formerSeq: z.int().nullable(),
     state: z.enum(['pending', 'done', 'failed', 'transferred', 'canceled']),
@@ -37,6 +44,8 @@ export const stopSchema = z
     /** The rules as they were at dispatch; null before it. */
     dispatchedProofRules: proofRulesSchema.nullable(),
     dispatchedAt: timestampSchema.nullable(),
+    /** The time of the driver's latest proof that is applied or in review. */
+    visitedAt: timestampSchema.nullable(),
     shipment: shipmentWithBoxesSchema,
   })
   .meta({id: 'Stop'});
@@ -61,20 +70,30 @@ export const routeSummarySchema = z
     driverId: idSchema,
     driverName: z.string(),
     driverPhone: z.string(),
-    /** The zone that most of the stops are in. */
+    /** The zone that most of the stops are in, or were in at dispatch. */
     zoneName: z.string().nullable(),
     date: dateSchema,
+    /** What the route was created for. It can hold stops of both types. */
     type: z.enum(SHIPMENT_TYPES),
     state: z.enum(ROUTE_STATES),
     startStopId: idSchema.nullable(),
+    /** The stop that the office put first after dispatch. */
+    nextStopId: idSchema.nullable(),
     /** The driver's return point, or else the depot. */
     endPoint: latLngSchema,
     stopCount: z.int(),
     doneStopCount: z.int(),
     failedStopCount: z.int(),
+    pickupStopCount: z.int(),
+    /** The pending stops that have not departed. On a dispatched route they await their load scans. */
+    depotStopCount: z.int(),
+    outDeliveryCount: z.int(),
+    failedDeliveryCount: z.int(),
+    /** The boxes to deliver or, on a route without a delivery, the boxes to collect. */
     totalBoxCount: z.int(),
     loadedBoxCount: z.int(),
     weightLb: z.number(),
+    pendingWeightLb: z.number(),
     /** The notifications that the driver has not acknowledged. */
     unseenNotificationCount: z.int(),
   })
@@ -89,6 +108,7 @@ export type BoxToReturn = z.output<typeof boxToReturnSchema>;
 
 export const routeSchema = routeSummarySchema
   .extend({
+    /** In visit order. */
     stops: z.array(stopSchema),
     /** The boxes that the driver holds for no pending stop, from this route or any other. */
     boxesToReturn: z.array(boxToReturnSchema),

@@ -38,6 +38,7 @@ const partShipmentSchema = shipmentSchema.pick({
   lng: true,
   boxCount: true,
   weightLb: true,
+  serviceDate: true,
 });
 export type PartShipment = z.output<typeof partShipmentSchema>;
 
@@ -73,6 +74,15 @@ export const routeBoardEndpoints = {
     permission: 'runOperations',
     query: boardZoneQuerySchema.extend(pageQuerySchema.shape),
     response: createPageSchema(shipmentSchema),
+  },
+  listCandidates: {
+    method: 'get',
+    path: '/route-board/candidates',
+    summary:
+      "List all of a zone's routable shipments, due or not, with the fields that a selection needs",
+    permission: 'runOperations',
+    query: boardZoneQuerySchema,
+    response: z.object({items: z.array(partShipmentSchema)}),
   },
   splitZone: {
     method: 'get',

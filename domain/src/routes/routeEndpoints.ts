@@ -13,6 +13,7 @@ import {
   ROUTE_STATES,
   routeSchema,
   routeSummarySchema,
+  STOP_POSITIONS,
   stopSchema,
 } from './route.ts';
 
@@ -55,8 +56,17 @@ const transferSchema = z.object({
   stopIds: uniqueIdsSchema.min(1).nullish(),
   /** Defaults to a new route. */
   targetRouteId: idSchema.nullish(),
+  /** Where the stops go on `targetRouteId`. */
+  position: z.enum(STOP_POSITIONS).default('cheapest'),
 });
 export type Transfer = z.output<typeof transferSchema>;
+
+const stopMoveSchema = z.union([
+  z.object({stopIds: uniqueIdsSchema.min(1), targetRouteId: idSchema}),
+  /** Creates a route for the driver, with the date of the source. */
+  z.object({stopIds: uniqueIdsSchema.min(1), driverId: idSchema}),
+]);
+export type StopMove = z.output<typeof stopMoveSchema>;
 
 const stopQuerySchema = pageQuerySchema.extend({
   routeId: idSchema.optional(),
@@ -129,16 +139,31 @@ export const routeEndpoints = {
   addStops: {
     method: 'post',
     path: '/routes/:id/stops',
-    summary: 'Append one stop per shipment to an undispatched route',
+    summary:
+      'Add one stop per shipment to an open route; after dispatch, a delivery awaits its load scans',
     permission: 'runOperations',
     params: idParamsSchema,
-    body: z.object({shipmentIds: uniqueIdsSchema.min(1)}),
+    body: z.object({
+      shipmentIds: uniqueIdsSchema.min(1),
+      /** Defaults to the end of a draft, and otherwise to `cheapest`. */
+      position: z.enum(STOP_POSITIONS).optional(),
+    }),
+    response: routeSchema,
+  },
+  moveStops: {
+    method: 'post',
+    path: '/routes/:id/move-stops',
+    summary:
+      'Move stops of an undispatched route to another, or to a new one; returns the target route',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    body: stopMoveSchema,
     response: routeSchema,
   },
   removeStop: {
     method: 'delete',
     path: '/routes/:id/stops/:stopId',
-    summary: 'Remove a pending stop from an undispatched route',
+    summary: 'Remove a pending stop that has not departed',
     permission: 'runOperations',
     params: idParamsSchema.extend({stopId: idSchema}),
     response: routeSchema,
@@ -146,7 +171,8 @@ export const routeEndpoints = {
   reorder: {
     method: 'put',
     path: '/routes/:id/order',
-    summary: 'Set the order of the stops; the first becomes the start stop',
+    summary:
+      "Set the visit order of the pending stops; only a draft's are renumbered",
     permission: 'runOperations',
     params: idParamsSchema,
     body: z.object({stopIds: uniqueIdsSchema}),

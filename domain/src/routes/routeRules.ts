@@ -8,6 +8,7 @@ import type {Route, RouteState, RouteSummary, Stop} from './route.ts';
 export const MAX_PENDING_STOP_COUNT = 150;
 
 export const UNDISPATCHED_STATES: RouteState[] = ['draft', 'loading'];
+export const OPEN_STATES: RouteState[] = [...UNDISPATCHED_STATES, 'dispatched'];
 
 /** The state in which a shipment of each type waits for a route. */
 export const ROUTABLE_STATES = {
@@ -25,6 +26,22 @@ export function getPendingStop(route: Route, stopId: string): Stop {
     'pending stop',
     stopId,
   );
+}
+
+/** True until the route departs or, for a delivery that was added later, until its last load scan. */
+export function isStopAtDepot({state, dispatchedProofRules}: Stop): boolean {
+  return state === 'pending' && dispatchedProofRules === null;
+}
+
+/** Returns the type of a route that is created for `stops`. */
+export function getRouteType(stops: Stop[]): ShipmentType {
+  return stops.some(({shipment}) => shipment.type === 'delivery')
+    ? 'delivery'
+    : 'pickup';
+}
+
+export function hasDeliveries(route: RouteSummary): boolean {
+  return route.pickupStopCount < route.stopCount;
 }
 
 /** Returns the stops that the route's totals count. */
@@ -70,11 +87,9 @@ export function getDrivingDate(
   return date > today ? date : today;
 }
 
-/** A pickup route departs empty, so it has no box to load. */
+/** A route of pickups departs empty, so it has no box to load. */
 export function countUnloadedBoxes(route: RouteSummary): number {
-  return route.type === 'delivery'
-    ? route.totalBoxCount - route.loadedBoxCount
-    : 0;
+  return hasDeliveries(route) ? route.totalBoxCount - route.loadedBoxCount : 0;
 }
 
 /** Reports a route outside `accessScope` as absent, like a route of another company. */
@@ -102,6 +117,13 @@ export function assertRouteState(
 
 export function assertRouteIsUndispatched(route: RouteSummary): void {
   assertRouteState(route, UNDISPATCHED_STATES);
+}
+
+export function assertStopIsRemovable(route: RouteSummary, stop: Stop): void {
+  assertRouteState(
+    route,
+    isStopAtDepot(stop) ? OPEN_STATES : UNDISPATCHED_STATES,
+  );
 }
 
 export function assertUserCanDrive({id, name, role, active}: User): void {
@@ -136,24 +158,22 @@ export function isShipmentRoutable(
 
 export function assertShipmentsAreRoutable(
   shipments: ShipmentWithBoxes[],
-  routeType: ShipmentType,
   maxAttempts: number,
 ): void {
   for (const shipment of shipments) {
     const {id, trackingCode, type, state, attempts} = shipment;
-    if (type !== routeType || !isShipmentRoutable(shipment, maxAttempts)) {
+    if (!isShipmentRoutable(shipment, maxAttempts)) {
       throw new DomainError(
         'shipment_not_routable',
-        `Cannot add shipment ${id} to a ${routeType} route: type=${type}, state=${state}, attempts=${attempts}`,
+        `Cannot add shipment ${id} to a route: type=${type}, state=${state}, attempts=${attempts}`,
         {shipmentId: id, trackingCode},
       );
     }
   }
 }
 
-/** Stop numbers freeze at the first load scan, so only a draft can be reordered. */
 export function assertRouteCanReorder(route: Route, stopIds: string[]): void {
-  assertRouteState(route, ['draft']);
+  assertRouteState(route, OPEN_STATES);
   const pendingStops = getPendingStops(route);
   if (
     stopIds.length !== pendingStops.length ||

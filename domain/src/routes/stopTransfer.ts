@@ -42,7 +42,7 @@ export function canRouteReceiveTransfer(
   target: RouteSummary,
   source: RouteSummary,
 ): boolean {
-  return target.state === 'dispatched' && target.type === source.type;
+  return target.state === 'dispatched' && target.driverId !== source.driverId;
 }
 
 interface TransferTarget {
@@ -75,7 +75,7 @@ export function assertTransferTarget({
   ) {
     throw new DomainError(
       'invalid_transfer_target',
-      `targetRouteId=${target.id} is not a dispatched ${source.type} route of driverId=${driver.id}`,
+      `targetRouteId=${target.id} is not a dispatched route of driverId=${driver.id}`,
     );
   }
   assertStopCountIsAllowed(countPendingStops(target) + stopCount);

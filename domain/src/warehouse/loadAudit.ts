@@ -1,6 +1,11 @@
 import {DomainError, requireRecord} from '../errors/DomainError.ts';
 import type {RouteSummary, Stop} from '../routes/route.ts';
-import {assertRouteState, UNDISPATCHED_STATES} from '../routes/routeRules.ts';
+import {
+  assertRouteState,
+  hasDeliveries,
+  OPEN_STATES,
+  UNDISPATCHED_STATES,
+} from '../routes/routeRules.ts';
 import {
   getRouteHolder,
   moveBox,
@@ -18,18 +23,21 @@ interface LoadScan extends CorrectableScan {
   now: Date;
 }
 
+/** A dispatched route loads only the deliveries that were added to it. */
 export function assertRouteCanLoad(route: RouteSummary): void {
-  assertRouteState(route, route.type === 'delivery' ? UNDISPATCHED_STATES : []);
+  const states = route.depotStopCount > 0 ? OPEN_STATES : UNDISPATCHED_STATES;
+  const hasLoad = route.type === 'delivery' || hasDeliveries(route);
+  assertRouteState(route, hasLoad ? states : []);
 }
 
 /** Returns the outcome of a load scan, with the box and the shipment as they are afterwards. */
 export function applyLoadScan(scan: LoadScan): LoadScanResult {
   const {route, code, match, pendingStop, now} = scan;
   const {shipment} = match;
-  if (!pendingStop) {
+  if (!pendingStop || shipment.type === 'pickup') {
     throw new DomainError(
       'box_not_on_route',
-      `Shipment ${shipment.id} has no pending stop: state=${shipment.state}`,
+      `Shipment ${shipment.id} has no pending delivery stop: type=${shipment.type}, state=${shipment.state}`,
       getCorrectionDetails(scan),
     );
   }
@@ -95,10 +103,10 @@ export function markUnloadedBoxesMissing(
       ),
     ) ?? shipment.boxes;
   const unloadedBoxes = boxes.filter(box => box.loadedAt === null);
-  if (unloadedBoxes.length === 0) {
+  if (unloadedBoxes.length === 0 || shipment.type === 'pickup') {
     throw new DomainError(
       'stop_fully_loaded',
-      `Cannot leave stop ${id} behind: all of boxCount=${boxes.length} are loaded`,
+      `Cannot leave stop ${id} behind: none of boxCount=${boxes.length} awaits a load scan`,
     );
   }
   return unloadedBoxes.map(box => moveBox(box, 'missing'));

@@ -55,7 +55,7 @@ describe('driver and date', () => {
   });
 });
 
-test.for(['update', 'delete', 'addStops', 'removeStop', 'restartLoading'])(
+test.for(['update', 'delete', 'removeStop', 'restartLoading'])(
   'refuses %s after dispatch',
   async (name, {company}) => {
     const route = await createDispatchedRoute(company);
@@ -84,7 +84,7 @@ describe('adding stops', () => {
     expect(listStopNumbers(result)).toEqual([2, 3]);
   });
 
-  test('refuses a pickup on a delivery route', async ({company}) => {
+  test('accepts a pickup on a delivery route', async ({company}) => {
     const pickup = await createShipment(company, {type: 'pickup'});
 
     const response = await company.dispatcher.send(routeEndpoints.addStops, {
@@ -92,7 +92,11 @@ describe('adding stops', () => {
       body: {shipmentIds: [pickup.id]},
     });
 
-    expect(response.body.error.code).toBe('shipment_not_routable');
+    expect(response.body).toMatchObject({
+      type: 'delivery',
+      stopCount: 2,
+      pickupStopCount: 1,
+    });
   });
 
   test('counts the existing stops towards the limit of 150', async ({
@@ -140,7 +144,7 @@ describe('removing a stop', () => {
   });
 });
 
-test('refuses a new order after the first load scan', async ({company}) => {
+test('accepts a new order after the first load scan', async ({company}) => {
   const route = await createLoadedRoute(company);
 
   const response = await company.dispatcher.send(routeEndpoints.reorder, {
@@ -148,7 +152,7 @@ test('refuses a new order after the first load scan', async ({company}) => {
     body: {stopIds: [route.stops[0].id]},
   });
 
-  expect(response.body.error.code).toBe('invalid_route_state');
+  expect(response.body.state).toBe('loading');
 });
 
 test('restarting the loading clears the scans of fully and partly loaded shipments', async ({

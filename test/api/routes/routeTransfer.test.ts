@@ -128,11 +128,6 @@ test('leaves a pickup that is already received with its driver', async ({
 
 test.for([
   ['a draft', (company, driver) => createDraftRoute(company, {driver})],
-  [
-    'a route of another type',
-    (company, driver) =>
-      createDispatchedRoute(company, {driver, type: 'pickup'}),
-  ],
   ["another driver's route", company => createDispatchedRoute(company)],
 ])('refuses %s as the target', async ([, createTarget], {company, driver}) => {
   const source = await createDispatchedRoute(company);
@@ -143,6 +138,20 @@ test.for([
   });
 
   expect(body.error.code).toBe('invalid_transfer_target');
+});
+
+test('accepts a route of another type as the target', async ({
+  company,
+  driver,
+}) => {
+  const source = await createDispatchedRoute(company);
+  const target = await createDispatchedRoute(company, {driver, type: 'pickup'});
+
+  const {body} = await sendTransfer(company, source, driver, {
+    targetRouteId: target.id,
+  });
+
+  expect(body).toMatchObject({type: 'pickup', stopCount: 2});
 });
 
 test("refuses the source's own driver", async ({company}) => {

@@ -91,3 +91,17 @@ export function updateAcknowledgment(
     [companyId, notificationId, now],
   );
 }
+
+/** Settles the route's unacknowledged notifications of `type`, which a newer one makes untrue. */
+export function updateSupersededNotifications(
+  {db, companyId, now}: RequestContext,
+  routeId: string,
+  type: DriverNotification['type'],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE notifications SET acknowledged_at = $4
+     WHERE company_id = $1 AND route_id = $2 AND type = $3 AND acknowledged_at IS NULL`,
+    [companyId, routeId, type, now],
+  );
+}

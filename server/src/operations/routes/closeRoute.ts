@@ -2,6 +2,7 @@ import {
   assertRouteCanClose,
   getPendingStops,
   getShipmentsToReturn,
+  isStopAtDepot,
   RETURN_STATES,
   type Route,
 } from '@tramo/domain';
@@ -12,6 +13,7 @@ import {notifyDriver} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, updateRouteState} from './routeQueries.ts';
 import {failUnattemptedStops} from './stops/failUnattemptedStops.ts';
+import {removeStops} from './stops/removeStops.ts';
 import {listSupersededStopIds} from './stops/stopQueries.ts';
 
 export async function closeRoute(
@@ -24,7 +26,12 @@ export async function closeRoute(
 
   if (failPendingStops) {
     const stops = getPendingStops(route);
-    await failUnattemptedStops(context, route, stops);
+    await removeStops(context, route, stops.filter(isStopAtDepot), 'unrouted');
+    await failUnattemptedStops(
+      context,
+      route,
+      stops.filter(stop => !isStopAtDepot(stop)),
+    );
     await notifyDriver(context, stops, {type: 'route_closed'});
   }
   await returnFailedShipments(
@@ -44,16 +51,18 @@ async function returnFailedShipments(
     route,
     await listSupersededStopIds(context, route.id),
   );
-  const isPickup = route.type === 'pickup';
-  await transitionShipments(context, shipments, RETURN_STATES[route.type], {
-    type: isPickup ? 'pickup_rescheduled' : 'returned',
+  const deliveries = shipments.filter(({type}) => type === 'delivery');
+  const pickups = shipments.filter(({type}) => type === 'pickup');
+  await transitionShipments(context, deliveries, RETURN_STATES.delivery, {
+    route,
+  });
+  await transitionShipments(context, pickups, RETURN_STATES.pickup, {
+    type: 'pickup_rescheduled',
     route,
   });
   // A delivery's attempt is counted at its return scan, which a pickup does not have.
-  if (isPickup) {
-    await updateAttemptCounts(
-      context,
-      shipments.map(shipment => shipment.id),
-    );
-  }
+  await updateAttemptCounts(
+    context,
+    pickups.map(shipment => shipment.id),
+  );
 }

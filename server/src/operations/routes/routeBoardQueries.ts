@@ -66,18 +66,19 @@ export async function listRoutableShipments(
   return createPage(rows, limit);
 }
 
-export function listDueShipments(
+/** Without `dueDate`, it includes the shipments that are due later. */
+export function listRouteCandidates(
   {db, company}: RequestContext,
   {type, zoneId}: BoardZoneQuery,
-  date = company.today,
+  dueDate?: string,
 ): Promise<PartShipment[]> {
   return queryRows(
     db,
-    `SELECT id, zone_id, lat, lng, box_count, weight_lb
+    `SELECT id, zone_id, lat, lng, box_count, weight_lb, service_date
      FROM shipments
      WHERE shipments.company_id = $1 AND ${buildRoutableCondition('$2')}
-       AND type = $3 AND zone_id IS NOT DISTINCT FROM $4 AND service_date <= $5
+       AND type = $3 AND zone_id IS NOT DISTINCT FROM $4 AND service_date <= coalesce($5::date, 'infinity')
      ORDER BY service_date, creation_order`,
-    [company.id, company.maxAttempts, type, zoneId, date],
+    [company.id, company.maxAttempts, type, zoneId, dueDate],
   );
 }

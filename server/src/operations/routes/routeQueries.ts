@@ -24,7 +24,7 @@ import {listStopsOfRoutes} from './stops/stopQueries.ts';
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
 export const SELECT_ROUTE_SUMMARIES = `
   SELECT routes.id, number, driver_id, users.name AS driver_name, users.phone AS driver_phone,
-         date, routes.type, routes.state, start_stop_id,
+         date, routes.type, routes.state, start_stop_id, next_stop_id,
          (SELECT count(*) FROM notifications WHERE company_id = $1 AND route_id = routes.id AND acknowledged_at IS NULL)
            AS unseen_notification_count,
          to_lat_lng(coalesce(return_lat, depot_lat), coalesce(return_lng, depot_lng)) AS end_point, totals.*
@@ -32,15 +32,22 @@ export const SELECT_ROUTE_SUMMARIES = `
   JOIN users ON users.id = driver_id
   JOIN companies ON companies.id = $1
   CROSS JOIN LATERAL (
-    SELECT mode() WITHIN GROUP (ORDER BY zones.name) AS zone_name,
+    SELECT CASE WHEN has_fixed_zone THEN fixed_zone_name ELSE mode() WITHIN GROUP (ORDER BY zones.name) END AS zone_name,
            count(*) AS stop_count,
            count(*) FILTER (WHERE stops.state = 'done') AS done_stop_count,
            count(*) FILTER (WHERE stops.state = 'failed') AS failed_stop_count,
-           coalesce(sum(box_count), 0) AS total_box_count,
+           count(*) FILTER (WHERE shipments.type = 'pickup') AS pickup_stop_count,
+           count(*) FILTER (WHERE dispatched_at IS NULL) AS depot_stop_count,
+           count(dispatched_at) FILTER (WHERE shipments.type = 'delivery' AND stops.state = 'pending') AS out_delivery_count,
+           count(*) FILTER (WHERE shipments.type = 'delivery' AND stops.state = 'failed') AS failed_delivery_count,
+           coalesce(sum(box_count) FILTER (WHERE shipments.type = 'delivery'), sum(box_count), 0) AS total_box_count,
            coalesce(sum(
-             (SELECT count(loaded_at) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)
-           ), 0) AS loaded_box_count,
-           coalesce(sum(weight_lb), 0) AS weight_lb
+             -- A box that departed and was scanned back is not awaited by the load of an added stop.
+             CASE WHEN routes.state = 'dispatched' AND dispatched_at IS NOT NULL THEN box_count
+                  ELSE (SELECT count(loaded_at) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id) END
+           ) FILTER (WHERE shipments.type = 'delivery'), 0) AS loaded_box_count,
+           coalesce(sum(weight_lb), 0) AS weight_lb,
+           coalesce(sum(weight_lb) FILTER (WHERE stops.state = 'pending'), 0) AS pending_weight_lb
     FROM stops
     JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
     LEFT JOIN zones ON zones.company_id = $1 AND zones.id = zone_id
@@ -142,6 +149,18 @@ export function updateRouteState(
     db,
     'UPDATE routes SET state = $3 WHERE company_id = $1 AND id = $2',
     [companyId, routeId, state],
+  );
+}
+
+/** Marks the route as dispatched, and keeps its name whatever stops it later gains or loses. */
+export function updateRouteDispatch(
+  {db, companyId}: CompanyScope,
+  {id, zoneName}: RouteSummary,
+): Promise<void> {
+  return executeStatement(
+    db,
+    "UPDATE routes SET state = 'dispatched', has_fixed_zone = true, fixed_zone_name = $3 WHERE company_id = $1 AND id = $2",
+    [companyId, id, zoneName],
   );
 }
 

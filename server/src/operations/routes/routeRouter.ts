@@ -14,6 +14,7 @@ import {closeRoute} from './closeRoute.ts';
 import {createRoute} from './createRoute.ts';
 import {dispatchRoute} from './dispatchRoute.ts';
 import {editRoute} from './editRoute.ts';
+import {moveStops} from './moveStops.ts';
 import {removeRoute} from './removeRoute.ts';
 import {removeRouteStop} from './removeRouteStop.ts';
 import {reorderRoute} from './reorderRoute.ts';
@@ -21,8 +22,8 @@ import {restartLoading} from './restartLoading.ts';
 import {
   countReturnedShipments,
   listBoardZones,
-  listDueShipments,
   listRoutableShipments,
+  listRouteCandidates,
 } from './routeBoardQueries.ts';
 import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
 import {recordShownStops} from './stops/recordShownStops.ts';
@@ -39,8 +40,21 @@ export const routeRouter = [
     listRoutableShipments(context, query),
   ),
 
+  handleEndpoint(
+    routeBoardEndpoints.listCandidates,
+    async (context, {query}) => ({
+      items: await listRouteCandidates(context, query),
+    }),
+  ),
+
   handleEndpoint(routeBoardEndpoints.splitZone, async (context, {query}) => ({
-    parts: splitIntoParts(await listDueShipments(context, query, query.date)),
+    parts: splitIntoParts(
+      await listRouteCandidates(
+        context,
+        query,
+        query.date ?? context.company.today,
+      ),
+    ),
   })),
 
   handleEndpoint(routeEndpoints.list, (context, {query}) =>
@@ -84,7 +98,11 @@ export const routeRouter = [
   ),
 
   handleCommand(routeEndpoints.addStops, (context, {params, body}) =>
-    addRouteStops(context, params.id, body.shipmentIds),
+    addRouteStops(context, params.id, body.shipmentIds, body.position),
+  ),
+
+  handleCommand(routeEndpoints.moveStops, (context, {params, body}) =>
+    moveStops(context, params.id, body),
   ),
 
   handleCommand(routeEndpoints.removeStop, (context, {params}) =>

@@ -4,6 +4,8 @@ import {
   getPendingStops,
   selectStopsToTransfer,
   type Route,
+  type Stop,
+  type StopPosition,
   type Transfer,
 } from '@tramo/domain';
 import {getUser} from '../../accounts/users/userQueries.ts';
@@ -16,19 +18,54 @@ import {
   getRoute,
   getRouteSummary,
   insertRoute,
-  updateRouteState,
+  updateRouteDispatch,
 } from './routeQueries.ts';
+import {saveStopPositions} from './stops/saveVisitOrder.ts';
 import {
   insertStops,
   updateStopDispatch,
   updateStopStates,
 } from './stops/stopQueries.ts';
 
+/** Replaces `stops` with new stops on the target, and returns those. Without `position` they keep their order. */
+async function replaceStops(
+  context: CommandContext,
+  stops: Stop[],
+  targetRouteId: string,
+  position: StopPosition | null,
+): Promise<Stop[]> {
+  await updateStopStates(
+    context,
+    stops.map(stop => stop.id),
+    'transferred',
+  );
+  await insertStops(
+    context,
+    targetRouteId,
+    stops.map(({shipmentId, seq}) => ({shipmentId, formerSeq: seq})),
+  );
+
+  const target = await getRoute(context, targetRouteId);
+  const newStops = getPendingStops(target).filter(({shipmentId}) =>
+    stops.some(stop => stop.shipmentId === shipmentId),
+  );
+  await updateRouteDispatch(context, target);
+  // A delivery that awaited its load scans on the source still does.
+  await updateStopDispatch(
+    context,
+    newStops.filter(stop => stop.shipment.state === 'out'),
+  );
+  if (position) {
+    await saveStopPositions(context, target, newStops, position);
+  }
+  return newStops;
+}
+
 /** Returns the target route. The shipments stay `out`, and their boxes loaded. */
 export async function transferStops(
   context: CommandContext,
   sourceRouteId: string,
-  {driverId, stopIds, targetRouteId}: Transfer,
+  {driverId, stopIds, targetRouteId, position}: Transfer,
 ): Promise<Route> {
   const source = await getRoute(context, sourceRouteId);
   const stops = selectStopsToTransfer(source, stopIds);
@@ -50,21 +87,11 @@ export async function transferStops(
       type: source.type,
       date: getDrivingDate(source, context.company.today),
     }));
-  await updateRouteState(context, target.id, 'dispatched');
-  await updateStopStates(
+  const targetStops = await replaceStops(
     context,
-    stops.map(stop => stop.id),
-    'transferred',
-  );
-  await insertStops(
-    context,
+    stops,
     target.id,
-    stops.map(({shipmentId, seq}) => ({shipmentId, formerSeq: seq})),
-  );
-  const targetStops = getPendingStops(await getRoute(context, target.id));
-  await updateStopDispatch(
-    context,
-    targetStops.filter(stop => !stop.dispatchedProofRules),
+    existingTarget && position,
   );
 
   const shipmentIds = stops.map(stop => stop.shipmentId);
@@ -78,11 +105,10 @@ export async function transferStops(
     type: 'stops_transferred_out',
     otherDriverName: driver.name,
   });
-  await notifyDriver(
-    context,
-    targetStops.filter(stop => shipmentIds.includes(stop.shipmentId)),
-    {type: 'stops_transferred_in', otherDriverName: source.driverName},
-  );
+  await notifyDriver(context, targetStops, {
+    type: 'stops_transferred_in',
+    otherDriverName: source.driverName,
+  });
   publishRouteChange(context, source, 'stops_transferred_out');
   publishRouteChange(context, target, 'stops_transferred_in');
   return getRoute(context, target.id);

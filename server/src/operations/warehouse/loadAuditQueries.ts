@@ -9,6 +9,7 @@ import {queryRows} from '../../platform/db/query.ts';
 import {MISSING_BOX_COLUMNS} from '../../shipments/boxes/boxQueries.ts';
 import {listBoxesToUnload} from '../routes/heldBoxQueries.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
+import {VISIT_ORDER} from '../routes/stops/visitOrderQueries.ts';
 
 export async function getLoadAudit(
   context: RequestContext,
@@ -24,7 +25,7 @@ export async function getLoadAudit(
      JOIN boxes ON boxes.company_id = $1 AND boxes.shipment_id = stops.shipment_id
      WHERE stops.company_id = $1 AND route_id = $2 AND stops.state = 'pending'
        AND shipments.type = 'delivery' AND loaded_at IS NULL
-     ORDER BY seq DESC, boxes.number`,
+     ORDER BY ${VISIT_ORDER} DESC, boxes.number`,
     [context.companyId, routeId],
   );
   const boxesToUnload = isRouteUndispatched(route)

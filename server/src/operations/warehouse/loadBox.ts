@@ -10,8 +10,9 @@ import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary, updateRouteState} from '../routes/routeQueries.ts';
+import {dispatchStops} from '../routes/stops/dispatchStops.ts';
 import {isStopLeftBehind} from '../routes/stops/removedStopQueries.ts';
-import {findPendingStop} from '../routes/stops/stopQueries.ts';
+import {findPendingStop, getStop} from '../routes/stops/stopQueries.ts';
 
 export async function loadBox(
   context: CommandContext,
@@ -50,6 +51,16 @@ export async function loadBox(
       result.shipment.state,
       {route},
     );
+  }
+  if (
+    pendingStop &&
+    route.state === 'dispatched' &&
+    result.shipment.state === 'loaded'
+  ) {
+    await dispatchStops(context, route, [
+      await getStop(context, pendingStop.id),
+    ]);
+    result.shipment.state = 'out';
   }
   publishRouteChange(context, route);
   return result;

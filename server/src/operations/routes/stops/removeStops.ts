@@ -1,4 +1,5 @@
 import {
+  groupBy,
   omitReceivedPickups,
   ROUTABLE_STATES,
   type RouteSummary,
@@ -12,7 +13,7 @@ import {insertRemovedStops} from './removedStopQueries.ts';
 import {deleteStops, updateStopNumbers} from './stopQueries.ts';
 
 /**
- * Deletes pending stops of an undispatched route, and makes their shipments routable again.
+ * Deletes pending stops that have not departed, and makes their shipments routable again.
  * The driver holds their loaded boxes until they are scanned.
  */
 export async function removeStops(
@@ -39,11 +40,12 @@ export async function removeStops(
     context,
     stops.map(stop => stop.shipmentId),
   );
-  await transitionShipments(
-    context,
-    omitReceivedPickups(stops).map(stop => stop.shipment),
-    ROUTABLE_STATES[route.type],
-    {type: eventType, route},
-  );
+  const shipments = omitReceivedPickups(stops).map(stop => stop.shipment);
+  for (const [type, group] of groupBy(shipments, shipment => shipment.type)) {
+    await transitionShipments(context, group, ROUTABLE_STATES[type], {
+      type: eventType,
+      route,
+    });
+  }
   publishRouteChange(context, route);
 }

@@ -23,6 +23,7 @@ import {
 } from '../../../platform/db/query.ts';
 import {getShipments} from '../../../shipments/shipmentQueries.ts';
 import {insertStopVersions} from './stopVersionQueries.ts';
+import {VISIT_ORDER} from './visitOrderQueries.ts';
 
 const VERSION_LENGTH = 16;
 
@@ -35,6 +36,10 @@ const SELECT_STOPS = `
          EXISTS (
            SELECT FROM proofs WHERE proofs.company_id = $1 AND stop_id = stops.id AND status = 'pending_review'
          ) AS has_proof_in_review,
+         ${VISIT_ORDER} AS visit_order,
+         (SELECT max(at) FROM proofs
+          WHERE proofs.company_id = $1 AND stop_id = stops.id
+            AND NOT is_office_proof AND status IN ('applied', 'pending_review')) AS visited_at,
          dispatched_at, instructions.id AS instruction_id, instructions.label AS instruction_label,
          require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature
   FROM stops
@@ -76,7 +81,7 @@ export async function listStopsOfRoutes(
 ): Promise<Stop[]> {
   const rows = await queryRows<StopRow>(
     context.db,
-    `${SELECT_STOPS} AND route_id = ANY($2) ORDER BY seq`,
+    `${SELECT_STOPS} AND route_id = ANY($2) ORDER BY visit_order, seq`,
     [context.companyId, routeIds],
   );
   return attachShipments(context, rows);
@@ -210,9 +215,9 @@ export function updateStopNumbers(
   return executeStatement(
     db,
     `UPDATE stops
-     SET seq = numbered.seq
+     SET seq = numbered.seq, visit_order = NULL
      FROM (
-       SELECT id, row_number() OVER (ORDER BY array_position($3::uuid[], id), state <> 'pending', seq) AS seq
+       SELECT id, row_number() OVER (ORDER BY array_position($3::uuid[], id), state <> 'pending', ${VISIT_ORDER}) AS seq
        FROM stops
        WHERE company_id = $1 AND route_id = $2
      ) numbered
