@@ -10,7 +10,7 @@ export const test = baseTest
     return server;
   })
   .extend('server', ({sharedServer}, {onCleanup}) => {
-    onCleanup(() => sharedServer.setTime(null));
+    onCleanup(sharedServer.resetTime);
     return sharedServer;
   })
   .extend('company', ({server}) => createTestCompany(server));

@@ -20,9 +20,10 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
   if (initialMediaDirectory) {
     await cp(initialMediaDirectory, mediaDirectory, {recursive: true});
   }
+  let timeShiftMs = 0;
   const server = await startLocalServer({
     mediaDirectory,
-    clock: testClock,
+    clock: {now: () => new Date(testClock.now().getTime() + timeShiftMs)},
     ...options,
   });
   const {dependencies} = server;
@@ -46,6 +47,14 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
     },
     advanceTime: durationMs =>
       server.setTime(new Date(clock.now().getTime() + durationMs)),
+    /** Unlike `advanceTime`, it leaves the clock running. */
+    shiftTime(durationMs) {
+      timeShiftMs += durationMs;
+    },
+    resetTime() {
+      timeShiftMs = 0;
+      server.setTime(null);
+    },
     async stopServer() {
       await server.stopServer();
       await rm(mediaDirectory, {recursive: true});

@@ -9,14 +9,11 @@ import {
 } from '../../support/builders.ts';
 import {finishAllWork} from '../../support/finishAllWork.ts';
 import {createScenario} from '../../support/random-operations/createScenario.ts';
+import {createSettlementMonitor} from '../../support/random-operations/createSettlementMonitor.ts';
 import {runRandomOperation} from '../../support/random-operations/runRandomOperation.ts';
+import {SEEDS} from '../../support/random-operations/seeds.ts';
 
 const OPERATION_COUNT = 100;
-/** SEED_COUNT=50 runs a longer search. */
-const SEEDS = Array.from(
-  {length: Number(process.env.SEED_COUNT ?? 3)},
-  (_, index) => index + 1,
-);
 
 function getScope(server, company) {
   return {db: server.dependencies.pool, companyId: company.id};
@@ -27,6 +24,7 @@ test.for(SEEDS)(
   async (seed, {server, company}) => {
     await allowOneAttempt(company);
     const scenario = await createScenario(company, seed);
+    const listSettlementViolations = createSettlementMonitor(company);
 
     for (let index = 0; index < OPERATION_COUNT; index++) {
       await runRandomOperation(scenario);
@@ -36,6 +34,10 @@ test.for(SEEDS)(
           getScope(server, company),
           scenario.acknowledgedProofIds,
         ),
+        `operation index=${index}`,
+      ).toEqual([]);
+      expect(
+        await listSettlementViolations(),
         `operation index=${index}`,
       ).toEqual([]);
     }

@@ -4,7 +4,6 @@ import {
   FAILURE,
   listItems,
   recordProof,
-  voidProof,
 } from '../builders.ts';
 import {resolveReviewItem} from '../finishAllWork.ts';
 
@@ -47,11 +46,11 @@ async function resolveRandomItem({company, pickElement}) {
   }
 }
 
-async function overrideProof({company, pickShipment, sendCommand}) {
+async function overrideProof({pickShipment, sendCommand}) {
   const shipment = await pickShipment();
   const proof = shipment?.proofs.find(isAppliedSuccess);
   if (proof) {
-    await voidProof(company, proof);
+    await sendCommand(proofEndpoints.void, proof, {reason: 'Wrong door'});
   } else if (shipment) {
     await sendCommand(proofEndpoints.createOfficeProof, shipment, {
       receiverName: 'Rita',

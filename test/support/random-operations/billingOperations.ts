@@ -1,0 +1,143 @@
+import {
+  addDays,
+  isAppliedSuccess,
+  locationEndpoints,
+  proofEndpoints,
+  RATE_UNITS,
+  rateEndpoints,
+  reviewEndpoints,
+  settlementEndpoints,
+  shipmentEndpoints,
+} from '@tramo/domain';
+import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
+import {createRate, DESTINATION, listItems} from '../builders.ts';
+import {DAY_MS} from '../testClock.ts';
+
+// Amounts are even cents and quantities are halves, so no line is rounded and totals compare exactly.
+const AMOUNTS = ['0', '0.12', '2.50', '10', '45.04'];
+const QUANTITIES = [0, 0.5, 3, 12.5];
+
+async function pickRatedParty({company, pickElement}) {
+  const {items} = await company.admin.request(rateEndpoints.listParties);
+  const party = pickElement(items);
+  if (party.rates.length === 0) {
+    const {partyType, partyId} = party;
+    for (const unit of RATE_UNITS) {
+      party.rates.push(
+        await createRate(company, {
+          partyType,
+          partyId,
+          unit,
+          amount: pickElement(AMOUNTS),
+        }),
+      );
+    }
+  }
+  return party;
+}
+
+/** Changes only open dates, because settled work keeps its price while the independent sum reads today's rates. */
+async function changeRate(scenario) {
+  const {company, pickElement, sendCommand} = scenario;
+  const {rates, settledThrough} = await pickRatedParty(scenario);
+  const unit = pickElement(RATE_UNITS);
+  const rate = rates.find(other => other.unit === unit && !other.effectiveTo);
+  const effectiveTo = addDays(
+    settledThrough ?? addDays(company.today, -2),
+    pickElement([0, 1]),
+  );
+  if (await sendCommand(rateEndpoints.update, rate, {effectiveTo})) {
+    await createRate(company, {
+      ...rate,
+      amount: pickElement(AMOUNTS),
+      effectiveFrom: addDays(effectiveTo, pickElement([1, 1, 2])),
+    });
+  }
+}
+
+async function closeSettlement(scenario) {
+  const {company, pickElement, sendCommand} = scenario;
+  const {partyType, partyId, settledThrough} = await pickRatedParty(scenario);
+  // The period may overlap the last one, skip a day, or reach into next year.
+  const periodFrom = addDays(
+    settledThrough ?? addDays(company.today, -3),
+    pickElement([1, 1, 1, 1, 0, 2]),
+  );
+  const periodTo = addDays(periodFrom, pickElement([0, 2, 365, 365]));
+  const draft = await sendCommand(
+    settlementEndpoints.create,
+    {},
+    {partyType, partyId, periodFrom, periodTo},
+  );
+  await sendCommand(settlementEndpoints.close, draft, {
+    expectedTotal: draft.total,
+  });
+}
+
+async function changeCompletedWork({
+  company,
+  getRandom,
+  pickElement,
+  sendCommand,
+}) {
+  const proofs = await listItems(company, proofEndpoints.list);
+  const proof = pickElement(proofs.filter(isAppliedSuccess));
+  if (!proof) {
+    return;
+  }
+  const shipment = {id: proof.shipmentId};
+  const commands = [
+    [shipmentEndpoints.update, shipment, {boxCount: pickElement([1, 2, 3])}],
+    [shipmentEndpoints.update, shipment, {weightLb: pickElement(QUANTITIES)}],
+    [shipmentEndpoints.update, shipment, {volumeFt3: pickElement(QUANTITIES)}],
+    [
+      shipmentEndpoints.cancel,
+      shipment,
+      {reason: 'lost', isCharged: getRandom() < 0.5},
+    ],
+    [proofEndpoints.void, proof, {reason: 'Wrong door'}],
+  ];
+  await sendCommand(...pickElement(commands));
+}
+
+async function createPickupDelivery({company, pickElement, sendCommand}) {
+  const pickup = pickElement(
+    await listItems(company, shipmentEndpoints.list, {
+      type: 'pickup',
+      state: 'received',
+    }),
+  );
+  const delivery =
+    pickup &&
+    (await sendCommand(reviewEndpoints.createDelivery, pickup, {
+      recipientName: 'Rita',
+      addressText: '1 Calle Sol',
+    }));
+  if (delivery) {
+    await sendCommand(locationEndpoints.correct, delivery, DESTINATION);
+  }
+}
+
+async function advanceDay({company, drivers}) {
+  const {server} = company.admin;
+  server.shiftTime(DAY_MS);
+  company.today = addDays(company.today, 1);
+  for (const {session, user} of [
+    company.admin,
+    company.dispatcher,
+    ...drivers,
+  ]) {
+    session.accessToken = await signAccessToken(server.dependencies, {
+      userId: user.id,
+      passwordVersion: 0,
+    });
+  }
+}
+
+export const operations = [
+  {runOperation: changeRate, weight: 1},
+  {runOperation: closeSettlement, weight: 2},
+  {runOperation: changeCompletedWork, weight: 3},
+  {runOperation: createPickupDelivery, weight: 1},
+  {runOperation: advanceDay, weight: 1},
+];

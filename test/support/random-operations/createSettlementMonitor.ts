@@ -1,0 +1,87 @@
+import {isDeepStrictEqual} from 'node:util';
+import {isSameAmount, settlementEndpoints, sumDecimals} from '@tramo/domain';
+import {listItems} from '../builders.ts';
+
+/** Prices the completed stops from proofs, handovers, shipments and rates. It reads neither the ledger nor a settlement. */
+const SELECT_EXPECTED_TOTALS = `
+  WITH completed_stop AS (
+    SELECT unnest(ARRAY[client_id, driver_id]) AS party_id, routes.date, routes.id AS route_id,
+           get_address_key(snapshot ->> 'addressText', snapshot ->> 'postalCode') AS address_key,
+           CASE WHEN needs_box_review THEN jsonb_array_length(picked_boxes) ELSE box_count END AS box_count,
+           weight_lb, volume_ft3
+    FROM proofs
+    JOIN shipments ON shipments.company_id = $1 AND shipments.id = proofs.shipment_id
+    JOIN stops ON stops.company_id = $1 AND stops.id = proofs.stop_id
+    JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
+    WHERE proofs.company_id = $1 AND status = 'applied' AND kind <> 'failed'
+  )
+  SELECT party_id, sum(amount * (
+    SELECT CASE unit
+             WHEN 'box' THEN sum(box_count)
+             WHEN 'lb' THEN sum(weight_lb)
+             WHEN 'ft3' THEN sum(volume_ft3)
+             WHEN 'day' THEN count(DISTINCT date)
+             WHEN 'route' THEN count(DISTINCT route_id)
+             WHEN 'address' THEN count(DISTINCT (date, route_id, address_key))
+             ELSE count(*)
+           END
+    FROM completed_stop
+    WHERE party_id = rates.party_id AND daterange(effective_from, effective_to, '[]') @> date
+  ))::text AS total
+  FROM rates
+  WHERE company_id = $1
+  GROUP BY party_id`;
+
+const ALL_DATES = {periodFrom: '2000-01-01', periodTo: '2099-12-31'};
+
+/** Lists the parties whose closed settlements and draft do not add up to the price of their completed stops. */
+async function listWrongTotals({id, admin}, closedSettlements) {
+  const {rows} = await admin.server.dependencies.pool.query(
+    SELECT_EXPECTED_TOTALS,
+    [id],
+  );
+  const {items: drafts} = await admin.request(
+    settlementEndpoints.listBalances,
+    {query: ALL_DATES},
+  );
+  return drafts
+    .map(({partyId, partyName}) => ({
+      partyName,
+      total: sumDecimals(
+        [...closedSettlements, ...drafts]
+          .filter(settlement => settlement.partyId === partyId)
+          .map(({total}) => total),
+      ),
+      expectedTotal: rows.find(row => row.party_id === partyId)?.total ?? '0',
+    }))
+    .filter(({total, expectedTotal}) => !isSameAmount(total, expectedTotal));
+}
+
+/** Returns a function that lists each wrong total, and each closed settlement that differs from when it first read it. */
+export function createSettlementMonitor(company) {
+  const originalsById = new Map();
+
+  async function hasChanged(settlement) {
+    const stops = await company.admin.request(settlementEndpoints.listStops, {
+      params: settlement,
+    });
+    if (!originalsById.has(settlement.id)) {
+      originalsById.set(settlement.id, {settlement, stops});
+    }
+    return !isDeepStrictEqual(
+      {settlement, stops},
+      originalsById.get(settlement.id),
+    );
+  }
+
+  return async function listSettlementViolations() {
+    const settlements = await listItems(company, settlementEndpoints.list, {
+      state: 'closed',
+    });
+    const changes = await Promise.all(settlements.map(hasChanged));
+    return [
+      ...settlements.filter((_, index) => changes[index]),
+      ...(await listWrongTotals(company, settlements)),
+    ];
+  };
+}
