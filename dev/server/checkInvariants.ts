@@ -3,10 +3,12 @@ import {queryRows} from '@tramo/server/platform/db/query.ts';
 
 const IS_APPLIED_SUCCESS =
   "proofs.status = 'applied' AND proofs.kind <> 'failed'";
+const IS_COUNTER_DELIVERY = `NOT is_voided AND handover_id IN (
+  SELECT id FROM handovers WHERE company_id = $1 AND recipient_type = 'customer')`;
 
 /** Returns a condition on `shipments`: one of its rows in `table` meets `condition`. */
 function hasRow(
-  table: 'boxes' | 'stops' | 'proofs',
+  table: 'boxes' | 'stops' | 'proofs' | 'handover_items',
   condition: string,
 ): string {
   return `EXISTS (SELECT FROM ${table} WHERE company_id = $1 AND shipment_id = shipments.id AND ${condition})`;
@@ -40,10 +42,21 @@ const VIOLATION_QUERIES = {
     WHERE company_id = $1 AND (state = 'done') <> EXISTS (
       SELECT FROM proofs WHERE company_id = $1 AND stop_id = stops.id AND ${IS_APPLIED_SUCCESS})`,
 
-  'a shipment is completed exactly when it has an applied success':
+  'a shipment is completed exactly when it has either an applied success or a counter handover':
     selectShipments(`
     (type = 'delivery' OR is_open)
-    AND (state IN ('delivered', 'picked')) <> ${hasRow('proofs', IS_APPLIED_SUCCESS)}`),
+    AND (state IN ('delivered', 'picked'))::int
+      <> ${hasRow('proofs', IS_APPLIED_SUCCESS)}::int + ${hasRow('handover_items', IS_COUNTER_DELIVERY)}::int`),
+
+  'only a counter handover is billed, once and to its client alone': `
+    SELECT id FROM handover_items
+    WHERE company_id = $1 AND ((${IS_COUNTER_DELIVERY})::int, 0) <> (
+      SELECT coalesce(sum(stop_count), 0), count(*) FILTER (WHERE party_id <> client_id) FROM work_entries
+      WHERE company_id = $1 AND handover_item_id = handover_items.id)`,
+
+  'a held shipment is open and on no route': selectShipments(
+    `hold IS NOT NULL AND (NOT is_open OR ${hasRow('stops', "state = 'pending'")})`,
+  ),
 
   'only completed work is billed to its client and paid to its driver, and only once': `
     SELECT proofs.id FROM proofs

@@ -3,9 +3,16 @@ import {queryRows, type Database} from '@tramo/server/platform/db/query.ts';
 /** Each statement returns one `violation` per record that breaks an invariant. */
 const CHECKS = [
   // Settled and unsettled together, less reversals, an applied proof counts once per party and any other never.
+  // The item of a counter handover stands for a proof, and counts for its client only.
   `SELECT format('Proof %s counts %s times too many for party %s', proof_id, sum(sign), party_id) AS violation
    FROM (
-     SELECT proof_id, party_id, stop_count AS sign FROM work_entries
+     SELECT coalesce(proof_id, handover_item_id) AS proof_id, party_id, stop_count AS sign FROM work_entries
+     UNION ALL
+     SELECT items.id, client_id, -1
+     FROM handover_items items
+     JOIN handovers ON (handovers.company_id, handovers.id) = (items.company_id, items.handover_id)
+     JOIN shipments ON (shipments.company_id, shipments.id) = (items.company_id, items.shipment_id)
+     WHERE recipient_type = 'customer' AND NOT is_voided
      UNION ALL
      SELECT proofs.id, unnest(ARRAY[client_id, driver_id]), -1
      FROM proofs

@@ -1,6 +1,7 @@
 // Builders reach a state through the API, so they work on the real and the in-memory server.
 
 export * from './builders/files.ts';
+export * from './builders/handovers.ts';
 export * from './builders/holds.ts';
 export * from './builders/importRepairs.ts';
 export * from './builders/imports.ts';

@@ -15,6 +15,7 @@ import {
   createReceivedShipment,
   createZone,
   getClientParty,
+  handOverShipments,
   listBoxes,
   listCountDifferences,
   listNotifications,
@@ -59,6 +60,11 @@ export async function createRecords(company) {
     box: shipment.boxes[0],
     pickup: await createReceivedShipment(company, {type: 'pickup'}),
     countScan,
+    handover: await handOverShipments(
+      company,
+      'client',
+      await createReceivedShipment(company),
+    ),
     draft,
     draftStop: draft.stops[0],
     route,
@@ -76,6 +82,7 @@ export async function createRecords(company) {
       Object.entries(records).map(([name, {id}]) => [name, id]),
     ),
     barcode: listBoxes(draft)[0].barcode,
+    signature: getMediaId(await uploadImage(admin, 'signature.png')),
     media: getMediaId(await uploadImage(driver)),
   };
 }

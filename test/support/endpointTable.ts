@@ -202,7 +202,7 @@ const ROWS = [
 
   [
     'POST /media',
-    MANAGERS_AND_DRIVER,
+    EVERYONE,
     {id: '{unique}'},
     {name: 'photo.jpg', bytes: readSampleImage('doorstep.jpg')},
   ],
@@ -256,6 +256,20 @@ const ROWS = [
   ['DELETE /inventory-count/scans/{countScan}', OFFICE],
   ['DELETE /inventory-count', OFFICE],
   ['POST /boxes/{box}/report-missing', OFFICE],
+  ['POST /handover-scans', OFFICE, {code: '{barcode}'}],
+  [
+    'POST /handovers',
+    OFFICE,
+    {
+      recipientType: 'client',
+      boxIds: ['{box}'],
+      receiverName: 'R',
+      signatureUrl: '/media/{signature}',
+    },
+  ],
+  ['GET /shipments/{shipment}/handovers', OFFICE],
+  ['GET /handovers/{handover}/pdf', OFFICE],
+  ['POST /handovers/{handover}/void', MANAGERS, {reason: 'Wrong parcel'}],
 
   ['GET /parties', MANAGERS],
   ['GET /rates', MANAGERS],

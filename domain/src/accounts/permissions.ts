@@ -13,7 +13,7 @@ const ROLES_BY_PERMISSION = {
   readRoutes: ['admin', 'manager', 'dispatcher', 'driver'],
   auditLoad: ['admin', 'manager', 'dispatcher', 'driver'],
   recordProof: ['driver'],
-  uploadMedia: ['admin', 'manager', 'driver'],
+  uploadMedia: ['admin', 'manager', 'dispatcher', 'driver'],
   readMedia: ['admin', 'manager', 'dispatcher', 'driver'],
   resolveReview: ['admin', 'manager'],
   editBilling: ['admin', 'manager'],

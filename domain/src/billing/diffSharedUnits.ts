@@ -14,18 +14,20 @@ interface SettledUnit extends SharedUnit {
   settlementNumber: string;
 }
 
+/** Work at the counter is on no route, so its addresses are shared within the day. */
 function listSharedUnits(work: RouteWork): SharedUnit[] {
   const {date, routeId, stopCount} = work;
-  return [
+  const units: SharedUnit[] = [
     {unit: 'day', key: `day ${date}`, stopCount, work},
     {unit: 'route', key: `route ${routeId}`, stopCount, work},
     ...work.addresses.map((address): SharedUnit => ({
       unit: 'address',
-      key: `address ${routeId} ${address.addressKey}`,
+      key: `address ${routeId ?? date} ${address.addressKey}`,
       stopCount: address.stopCount,
       work,
     })),
   ];
+  return units.filter(({unit}) => unit !== 'route' || routeId !== null);
 }
 
 /** Returns each unit once, with its net stop count and with work of the same sign. */

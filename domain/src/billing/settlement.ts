@@ -105,11 +105,12 @@ export const partyBalanceSchema = settlementPreviewSchema.extend({
 export type PartyBalance = z.output<typeof partyBalanceSchema>;
 
 export const settlementStopSchema = z.object({
-  /** The id of the proof. */
+  /** The id of the proof, or of the handover's item. */
   id: idSchema,
   kind: z.enum(WORK_KINDS),
   date: dateSchema,
-  routeNumber: z.int(),
+  /** Null for a handover at the counter. */
+  routeNumber: z.int().nullable(),
   shipmentId: idSchema,
   trackingCode: z.string(),
   recipientName: z.string(),

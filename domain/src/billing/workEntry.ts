@@ -9,7 +9,7 @@ export interface WorkQuantities {
   volumeFt3: string;
 }
 
-/** One row of the ledger: what a client is billed for, or a driver is paid for, because of a proof. */
+/** One row of the ledger: what a client is billed for, or a driver is paid for, because of a proof or a handover. */
 export interface WorkEntry
   extends
     WorkQuantities,
@@ -18,11 +18,13 @@ export interface WorkEntry
       'clientId' | 'zoneId' | 'trackingCode' | 'recipientName' | 'addressText'
     > {
   partyId: string;
-  proofId: string;
   shipmentId: string;
-  routeId: string;
+  /** Work at the counter has `handoverItemId` in place of `proofId` and `routeId`. */
+  proofId: string | null;
+  routeId: string | null;
+  handoverItemId: string | null;
   date: string;
-  outcome: 'delivered' | 'picked';
+  outcome: 'delivered' | 'picked' | 'counter';
   addressKey: string;
   /** Set when the entry changes settled work: the number of that settlement, whose rates apply. */
   reversedNumber: string | null;

@@ -41,6 +41,7 @@ export type NewProof = z.output<typeof newProofSchema>;
 
 const REVIEW_REASONS = [
   'already_completed',
+  'handed_over',
   'shipment_canceled',
   'box_scanned_back',
   'proof_incomplete',

@@ -1,5 +1,6 @@
 import {getCoordinates} from '../common/geography.ts';
 import {DomainError} from '../errors/DomainError.ts';
+import {isHandedOver} from '../inventory/handoverRules.ts';
 import type {Stop} from '../routes/route.ts';
 import {
   clampProofTime,
@@ -62,6 +63,9 @@ function findConflict(
   }
   if (hasAppliedSuccess) {
     return 'already_completed';
+  }
+  if (kind === 'delivered' && isHandedOver(shipment, [])) {
+    return 'handed_over';
   }
   if (shipment.state === 'canceled') {
     return 'shipment_canceled';

@@ -7,6 +7,7 @@ const DELIVERY_CODE_SUFFIX = '-D';
 const MAX_DELIVERY_CODE_PREFIX_LENGTH = 38;
 
 interface ShipmentHistory extends Pick<Shipment, 'type' | 'state'> {
+  boxes: Box[];
   events: Pick<ShipmentEvent, 'type'>[];
   proofs: Pick<Proof, 'kind' | 'status'>[];
 }
@@ -19,6 +20,7 @@ export function canRecordOfficeProof({
 }: ShipmentHistory): boolean {
   return (
     state !== 'canceled' &&
+    state !== 'delivered' &&
     events.some(event => event.type === 'out') &&
     !proofs.some(isAppliedSuccess)
   );
@@ -27,6 +29,7 @@ export function canRecordOfficeProof({
 export function canCreateDelivery({
   type,
   state,
+  boxes,
   events,
 }: ShipmentHistory): boolean {
   // A pickup that was voided and collected again is received again.
@@ -34,6 +37,7 @@ export function canCreateDelivery({
   return (
     type === 'pickup' &&
     state === 'received' &&
+    countReceivedBoxes(boxes) > 0 &&
     eventTypes.lastIndexOf('delivery_created') <=
       eventTypes.lastIndexOf('received')
   );

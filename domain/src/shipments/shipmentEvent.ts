@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
+import {RECIPIENT_TYPES} from '../inventory/handover.ts';
 import {fieldChangeSchema} from './fieldChanges.ts';
 import {SHIPMENT_STATES} from './shipment.ts';
 import {cancellationSchema} from './shipmentCancellation.ts';
@@ -91,8 +92,16 @@ const eventContentSchema = z.discriminatedUnion('type', [
     }),
   }),
   z.object({
-    type: z.literal('held'),
+    type: z.enum(['held', 'handover_voided']),
     details: z.object({reason: z.string()}),
+  }),
+  z.object({
+    type: z.literal('handed_over'),
+    details: z.object({
+      handoverId: idSchema,
+      recipientType: z.enum(RECIPIENT_TYPES),
+      receiverName: z.string(),
+    }),
   }),
   z.object({
     type: z.literal('delivery_created'),

@@ -17,8 +17,8 @@ const NEXT_STATES: Record<
     out: ['delivered', 'failed', 'returned', 'canceled'],
     failed: ['returned', 'delivered', 'canceled'],
     returned: ['received', 'delivered', 'canceled'],
-    delivered: ['returned'],
-    canceled: ['delivered'],
+    delivered: ['returned', 'received'],
+    canceled: ['delivered', 'received', 'manifested', 'returned'],
   },
   pickup: {
     manifested: ['routed', 'picked', 'received', 'canceled'],

@@ -69,7 +69,7 @@ function getStateAfterReceipt(shipment: ShipmentWithBoxes): ShipmentState {
 }
 
 /** A scan asks first when it may be of another box, or when it would end a visit that is still due. */
-function findQuestion(
+export function findReceivingQuestion(
   {shipment, box}: ScanMatch,
   code: string,
 ): ReceivingResult['question'] {
@@ -113,7 +113,7 @@ export function applyReceivingScan(
       shipment,
     };
   }
-  const question = confirmed ? undefined : findQuestion(match, code);
+  const question = confirmed ? undefined : findReceivingQuestion(match, code);
   if (question) {
     return {outcome: 'confirmation_required', question, kind, box, shipment};
   }

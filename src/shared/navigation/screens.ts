@@ -20,6 +20,7 @@ export type DrawerParams = {
   Import: undefined;
   /** `createdPackage` is the result that the form of an unmanifested package returns with. */
   Receiving: {createdPackage: ReceivingResult} | undefined;
+  Inventory: undefined;
   /** With `routeFilter`, it opens on the list of routes. */
   Routes: {routeFilter?: RouteFilter} | undefined;
   Review: undefined;

@@ -76,6 +76,16 @@ test('an unknown code is unexpected', async ({company}) => {
   ]);
 });
 
+test('a link that merely contains a short code counts no box', async ({
+  company,
+}) => {
+  await createReceivedShipment(company, {trackingCode: '2027'});
+
+  await countCode(company, 'https://shop.example.com/promo/2027/winter');
+
+  expect(await listCodes(company, 'missing')).toEqual(['2027']);
+});
+
 test('receiving an unexpected box resolves it', async ({company}) => {
   const {trackingCode, boxes} = await createShipment(company);
   await countCode(company, trackingCode);

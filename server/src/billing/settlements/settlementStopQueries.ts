@@ -23,7 +23,7 @@ export interface SettlementDay {
 const ROW_SIGN = 'CASE WHEN sum(stop_count) < 0 THEN -1 ELSE 1 END';
 
 /**
- * Returns a subquery with one row per proof of a closed settlement or, when `closedId` is null, of a
+ * Returns a subquery with one row per stop of a closed settlement or, when `closedId` is null, of a
  * draft. Each argument is an SQL expression for the matching element of `getStopSource`.
  */
 function buildStops(
@@ -34,7 +34,8 @@ function buildStops(
 ): string {
   // `kind` is the equivalent of `getWorkKind`.
   return `(
-    SELECT proof_id AS id, date, route_id, shipment_id, tracking_code, recipient_name, address_text, reversed_number,
+    SELECT coalesce(proof_id, handover_item_id) AS id,
+           date, route_id, shipment_id, tracking_code, recipient_name, address_text, reversed_number,
            CASE
              WHEN reversed_number IS NOT NULL THEN CASE sum(stop_count) WHEN 0 THEN 'correction' ELSE 'reversal' END
              WHEN date < ${periodFrom} THEN 'prior'
@@ -45,7 +46,7 @@ function buildStops(
     FROM work_entries
     WHERE company_id = $1 AND (
       settlement_id = ${closedId} OR (${closedId} IS NULL AND ${buildWorkInDraftCondition(partyId, periodFrom, periodTo)}))
-    GROUP BY date, tracking_code, proof_id, route_id, shipment_id, recipient_name, address_text, reversed_number
+    GROUP BY date, tracking_code, id, route_id, shipment_id, recipient_name, address_text, reversed_number
     HAVING (sum(stop_count), sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (0, 0, 0, 0)
   )`;
 }

@@ -16,7 +16,7 @@ import {
 } from '../../platform/db/query.ts';
 
 const WORK_COLUMNS = `
-  party_id, proof_id, shipment_id, route_id, date, outcome, client_id, zone_id,
+  party_id, proof_id, handover_item_id, shipment_id, route_id, date, outcome, client_id, zone_id,
   tracking_code, recipient_name, address_text, address_key`;
 
 const QUANTITY_SUMS = `
@@ -31,7 +31,8 @@ const IS_CORRECTION = `(
   reversed_number IS NOT NULL AND (
     SELECT sum(stop_count) FROM work_entries other
     WHERE company_id = $1 AND other.shipment_id = work_entries.shipment_id
-      AND other.proof_id IS NOT DISTINCT FROM work_entries.proof_id AND other.party_id = work_entries.party_id
+      AND other.party_id = work_entries.party_id
+      AND coalesce(other.proof_id, other.handover_item_id) = coalesce(work_entries.proof_id, work_entries.handover_item_id)
   ) > 0)`;
 
 type PartyDate = Pick<WorkEntry, 'partyId' | 'date'>;
@@ -77,7 +78,7 @@ export async function listSettledShipmentIds(
     `SELECT DISTINCT shipment_id
      FROM work_entries
      WHERE company_id = $1 AND shipment_id = ANY($2)
-     GROUP BY shipment_id, proof_id, party_id
+     GROUP BY shipment_id, proof_id, handover_item_id, party_id
      HAVING sum(stop_count) > 0 AND count(settlement_id) > 0`,
     [companyId, shipmentIds],
   );

@@ -5,7 +5,7 @@ import {
   type CountScanResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {listScanCandidates} from '../../shipments/scans/scanQueries.ts';
+import {listCertainCandidates} from '../../shipments/scans/listCertainCandidates.ts';
 import {upsertCountScan} from './countQueries.ts';
 
 /** An unknown code is counted too, as an unexpected box. */
@@ -13,7 +13,7 @@ export async function countBox(
   context: CommandContext,
   code: string,
 ): Promise<CountScanResult> {
-  const match = matchScan(code, await listScanCandidates(context, code));
+  const match = matchScan(code, await listCertainCandidates(context, code));
   const box = match && requireScannedBox(match);
   const {isRepeat} = await upsertCountScan(context, box?.barcode ?? code, box);
   return {

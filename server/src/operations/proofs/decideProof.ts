@@ -1,4 +1,5 @@
 import {
+  assertIsNotHandedOver,
   assertProofAwaitsReview,
   isAppliedSuccess,
   type Proof,
@@ -6,6 +7,7 @@ import {
 import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';
@@ -43,6 +45,12 @@ export async function acceptProof(
 ): Promise<Proof> {
   const proof = await getProof(context, proofId);
   assertProofAwaitsReview(proof);
+  if (proof.kind === 'delivered') {
+    assertIsNotHandedOver(
+      await getShipment(context, proof.shipmentId),
+      await listProofsOfShipment(context, proof.shipmentId),
+    );
+  }
   if (proof.kind !== 'failed') {
     await voidReplacedProof(context, proof.shipmentId);
   }

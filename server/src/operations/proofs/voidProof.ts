@@ -1,5 +1,6 @@
 import {
   assertDeliveriesAreCanceled,
+  assertIsNotHandedOver,
   assertProofCanBeVoided,
   getRouteHolder,
   getVoidEffects,
@@ -35,6 +36,9 @@ export async function voidProof(
     shipment,
     getRouteHolder(route),
   );
+  if (shipmentState !== shipment.state) {
+    assertIsNotHandedOver(shipment, [proof]);
+  }
 
   await updateProofStatus(context, proofId, 'voided');
   await updateStopStates(context, [proof.stopId], stopState);

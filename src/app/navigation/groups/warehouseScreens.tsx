@@ -1,3 +1,6 @@
+import {HandoverScreen} from '@/features/warehouse/handover/ui/HandoverScreen';
+import {InventoryCountScreen} from '@/features/warehouse/inventory-count/ui/InventoryCountScreen';
+import {InventoryScreen} from '@/features/warehouse/inventory/ui/InventoryScreen';
 import {LoadAuditScreen} from '@/features/warehouse/load-audit/ui/LoadAuditScreen';
 import {ReceivingSummaryScreen} from '@/features/warehouse/receiving-summary/ui/ReceivingSummaryScreen';
 import {ReceivingScreen} from '@/features/warehouse/receiving/ui/ReceivingScreen';
@@ -12,9 +15,17 @@ export const warehouseScreens: ScreenGroup = {
       permission: 'runOperations',
       Screen: ReceivingScreen,
     },
+    {
+      name: 'Inventory',
+      icon: 'warehouse',
+      permission: 'runOperations',
+      Screen: InventoryScreen,
+    },
   ],
   stackScreens: (
     <>
+      <Stack.Screen name="Handover" component={HandoverScreen} />
+      <Stack.Screen name="InventoryCount" component={InventoryCountScreen} />
       <Stack.Screen name="LoadAudit" component={LoadAuditScreen} />
       <Stack.Screen
         name="ReceivingSummary"

@@ -1,55 +1,20 @@
-import {
-  getCoordinates,
-  type Company,
-  type LatLng,
-  type Locale,
-  type Proof,
-} from '@tramo/domain';
-import type {Content, CustomTableLayout} from 'pdfmake/interfaces.js';
-import {
-  getLocaleTag,
-  PDF_COLORS,
-} from '../../../platform/documents/pdfStyle.ts';
-import {renderPdf} from '../../../platform/documents/renderPdf.ts';
+import {getCoordinates, type LatLng, type Proof} from '@tramo/domain';
+import type {Content} from 'pdfmake/interfaces.js';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
-import {createImageDataUrl} from './createImageDataUrl.ts';
+import {
+  buildDetailTable,
+  buildImageColumns,
+  formatTimestamp,
+  renderEvidence,
+  type EvidenceDocument,
+} from './evidenceLayout.ts';
 import {PROOF_PDF_TEXT, type ProofPdfText} from './proofPdfText.ts';
 
-const PAGE_MARGIN = 48;
-const IMAGE_SIZE: [number, number] = [250, 230];
-
-const DETAIL_LAYOUT: CustomTableLayout = {
-  hLineWidth: () => 0.5,
-  hLineColor: () => PDF_COLORS.border,
-  vLineWidth: () => 0,
-  paddingLeft: () => 0,
-  paddingTop: () => 5,
-  paddingBottom: () => 5,
-};
-
-interface ProofDocument {
-  locale: Locale;
-  company: Company;
+interface ProofDocument extends EvidenceDocument {
   proof: Proof;
   photo: FileResult | null;
   signature: FileResult | null;
-}
-
-function formatTimestamp(
-  timestamp: string,
-  {locale, company}: ProofDocument,
-): string {
-  return (
-    new Intl.DateTimeFormat(getLocaleTag(locale, company.country), {
-      dateStyle: 'long',
-      timeStyle: 'long',
-      timeZone: company.timeZone,
-    })
-      .format(new Date(timestamp))
-      // Roboto lacks the narrow no-break space that precedes AM and PM.
-      .replace(/\s/g, ' ')
-  );
 }
 
 function formatCoordinates({lat, lng}: LatLng): string {
@@ -71,37 +36,12 @@ function listBoxCodes({pickedBoxes, snapshot}: Proof): string[] {
     : snapshot.boxes.map(box => box.barcode);
 }
 
-function buildHeading(
-  {company, proof}: ProofDocument,
-  text: ProofPdfText,
-): Content {
-  return [
-    {text: company.name, fontSize: 13, bold: true, color: PDF_COLORS.muted},
-    {
-      text: text.title[proof.kind],
-      fontSize: 24,
-      bold: true,
-      color: PDF_COLORS.brand,
-    },
-    {text: proof.snapshot.trackingCode, fontSize: 16, bold: true},
-    proof.status === 'applied'
-      ? []
-      : {
-          text: text.status[proof.status],
-          fontSize: 14,
-          bold: true,
-          color: PDF_COLORS.danger,
-          marginTop: 8,
-        },
-  ];
-}
-
 function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
   const {proof} = document;
   const {snapshot} = proof;
   const isPickup = snapshot.type === 'pickup';
   const pin = getCoordinates(snapshot);
-  const rows: [label: string, value: string | null][] = [
+  return buildDetailTable([
     [text.client, snapshot.clientName],
     [isPickup ? text.contact : text.recipient, snapshot.recipientName],
     [
@@ -123,36 +63,7 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     [text.note, proof.note],
     [text.position, formatPosition(proof) ?? text.notRecorded],
     [text.distance, proof.distanceM === null ? null : `${proof.distanceM} m`],
-  ];
-  return {
-    table: {
-      widths: [140, 364],
-      body: rows.flatMap(([label, value]) =>
-        value ? [[{text: label, color: PDF_COLORS.muted}, {text: value}]] : [],
-      ),
-    },
-    layout: DETAIL_LAYOUT,
-    margin: [0, 18],
-  };
-}
-
-async function buildImageColumns(
-  image: FileResult | null,
-  label: string,
-  text: ProofPdfText,
-): Promise<Content[]> {
-  if (!image) {
-    return [];
-  }
-  const dataUrl = await createImageDataUrl(image);
-  return [
-    [
-      {text: label, color: PDF_COLORS.muted, marginBottom: 6},
-      dataUrl
-        ? {image: dataUrl, fit: IMAGE_SIZE}
-        : {text: text.unreadableImage, italics: true},
-    ],
-  ];
+  ]);
 }
 
 /** @public The worker imports it by name. */
@@ -161,14 +72,11 @@ export async function renderProofPdf(
 ): Promise<Uint8Array> {
   const {locale, proof, photo, signature} = document;
   const text = PROOF_PDF_TEXT[locale];
-  return renderPdf({
-    info: {title: `${text.title[proof.kind]} ${proof.snapshot.trackingCode}`},
-    language: locale,
-    pageSize: 'LETTER',
-    pageMargins: PAGE_MARGIN,
-    defaultStyle: {fontSize: 11, color: PDF_COLORS.text},
+  return renderEvidence(document, {
+    title: text.title[proof.kind],
+    subtitle: proof.snapshot.trackingCode,
+    warning: proof.status === 'applied' ? null : text.status[proof.status],
     content: [
-      buildHeading(document, text),
       buildDetails(document, text),
       {
         columns: [
@@ -179,12 +87,7 @@ export async function renderProofPdf(
         unbreakable: true,
       },
     ],
-    footer: {
-      text: `${proof.id} · ${text.uploadedAt}: ${formatTimestamp(proof.uploadedAt, document)}`,
-      fontSize: 8,
-      color: PDF_COLORS.muted,
-      margin: [PAGE_MARGIN, 12],
-    },
+    footer: `${proof.id} · ${text.uploadedAt}: ${formatTimestamp(proof.uploadedAt, document)}`,
   });
 }
 

@@ -66,7 +66,9 @@ export function SettlementStopsScreen({
             subtitle={[
               joinDetails(
                 formatShortDate(stop.date),
-                t('route.number', {number: stop.routeNumber}),
+                stop.routeNumber === null
+                  ? t('handover.customer.title')
+                  : t('route.number', {number: stop.routeNumber}),
               ),
               joinDetails(stop.recipientName, stop.addressText),
             ].join('\n')}

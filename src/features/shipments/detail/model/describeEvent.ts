@@ -11,6 +11,7 @@ function describeDetails(
       return details.zoneName ?? t('shipment.noZone');
     case 'box_received':
     case 'box_set_aside':
+    case 'box_missing':
     case 'receipt_undone':
       return t('shipment.boxNumber', {number: details.boxNumber});
     case 'canceled':
@@ -18,6 +19,13 @@ function describeDetails(
         details.reason && t(`cancellation.reasons.${details.reason}`),
         details.receiverName,
       );
+    case 'handed_over':
+      return joinDetails(
+        t(`handover.${details.recipientType}.title`),
+        details.receiverName,
+      );
+    case 'held':
+    case 'handover_voided':
     case 'office_proof':
     case 'proof_voided':
       return details.reason;

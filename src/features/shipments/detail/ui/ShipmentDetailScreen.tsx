@@ -14,6 +14,7 @@ import {ScrollBody} from '@/shared/ui/ScrollBody';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {useShipmentActions} from '../model/useShipmentActions';
 import {BoxesSection} from './BoxesSection';
+import {HandoverSections} from './HandoverSections';
 import {ProofSection} from './ProofSection';
 import {ShipmentOverviewCard} from './ShipmentOverviewCard';
 import {TimelineSection} from './TimelineSection';
@@ -55,6 +56,7 @@ function ShipmentDetailContent({
       }>
       <ScrollBody onRefresh={onRefresh}>
         <ShipmentOverviewCard shipment={shipment} />
+        <HandoverSections shipment={shipment} />
         {[...shipment.proofs].reverse().map(proof => (
           <ProofSection
             key={proof.id}

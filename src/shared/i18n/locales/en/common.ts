@@ -54,6 +54,7 @@ export const common = {
     Shipments: 'Shipments',
     Import: 'Import',
     Receiving: 'Receiving',
+    Inventory: 'In the warehouse',
     Routes: 'Routes',
     Review: 'Review',
     Settlements: 'Settlements',

@@ -81,6 +81,8 @@ export const proofs = {
     },
     cause: {
       already_completed: 'Another proof already completed the shipment.',
+      handed_over:
+        'The shipment was handed over at the warehouse before the proof arrived.',
       shipment_canceled: 'The shipment was canceled before the proof arrived.',
       box_scanned_back: 'A box was scanned back at the warehouse.',
       proof_incomplete: 'It lacks evidence that the stop requires.',

@@ -93,6 +93,8 @@ export const shipments = {
     held: 'Held for the office',
     hold_released: 'Hold released',
     held_for_client: 'To be returned to the client',
+    handed_over: 'Handed over at the warehouse',
+    handover_voided: 'Handover voided',
     pickup_corrected: 'Pickup corrected',
     delivery_created: 'Delivery created',
   },

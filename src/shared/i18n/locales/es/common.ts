@@ -55,6 +55,7 @@ export const common: typeof en.common = {
     Shipments: 'Envíos',
     Import: 'Importar',
     Receiving: 'Recepción',
+    Inventory: 'En el almacén',
     Routes: 'Rutas',
     Review: 'Revisión',
     Settlements: 'Liquidaciones',

@@ -6,6 +6,7 @@ import {dashboard} from './dashboard';
 import {driver} from './driver';
 import {importRepairs} from './importRepairs';
 import {imports} from './imports';
+import {inventory} from './inventory';
 import {proofs} from './proofs';
 import {recovery} from './recovery';
 import {routeChanges} from './routeChanges';
@@ -23,6 +24,7 @@ export const es: typeof en = {
   ...driver,
   ...importRepairs,
   ...imports,
+  ...inventory,
   ...proofs,
   ...recovery,
   ...routeChanges,
@@ -36,6 +38,7 @@ export const es: typeof en = {
     ...common.errors,
     ...importRepairs.errors,
     ...imports.errors,
+    ...inventory.errors,
     ...proofs.errors,
     ...routes.errors,
     ...settlements.errors,

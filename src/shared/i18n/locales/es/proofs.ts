@@ -83,6 +83,8 @@ export const proofs: typeof en.proofs = {
     },
     cause: {
       already_completed: 'Otra prueba ya completó el envío.',
+      handed_over:
+        'El envío se entregó en el almacén antes de que llegara la prueba.',
       shipment_canceled: 'El envío se canceló antes de que llegara la prueba.',
       box_scanned_back: 'Una caja se escaneó de vuelta en el almacén.',
       proof_incomplete: 'Le falta evidencia que la parada exige.',

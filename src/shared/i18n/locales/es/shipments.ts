@@ -95,6 +95,8 @@ export const shipments: typeof en.shipments = {
     held: 'Retenido para la oficina',
     hold_released: 'Retención levantada',
     held_for_client: 'Por devolver al cliente',
+    handed_over: 'Entregado en el almacén',
+    handover_voided: 'Entrega anulada',
     pickup_corrected: 'Recogida corregida',
     delivery_created: 'Entrega creada',
   },

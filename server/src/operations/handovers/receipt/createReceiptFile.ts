@@ -1,0 +1,27 @@
+import {getMediaId, PDF_MEDIA_TYPE} from '@tramo/domain';
+import type {RequestContext} from '../../../platform/context.ts';
+import type {FileResult} from '../../../platform/http/sendResult.ts';
+import {readMediaFile} from '../../media/readMediaFile.ts';
+import {getHandover} from '../handoverQueries.ts';
+import renderReceiptTask from './renderReceipt.ts';
+
+export async function createReceiptFile(
+  context: RequestContext,
+  handoverId: string,
+  locale = context.company.locale,
+): Promise<FileResult> {
+  const handover = await getHandover(context, handoverId);
+  const bytes = await context.dependencies.workerPool.runTask(
+    renderReceiptTask,
+    {
+      locale,
+      company: context.company,
+      handover,
+      signature: await readMediaFile(
+        context,
+        getMediaId(handover.signatureUrl),
+      ),
+    },
+  );
+  return {name: `handover-${handoverId}.pdf`, mediaType: PDF_MEDIA_TYPE, bytes};
+}

@@ -1,0 +1,83 @@
+import {
+  canVoidHandoverItem,
+  DomainError,
+  getStateAfterVoid,
+  listHandedOverBoxes,
+  moveBox,
+  type Handover,
+  type HandoverItem,
+  type HandoverVoid,
+  type NewShipmentEvent,
+} from '@tramo/domain';
+import {reverseWork} from '../../billing/work/workCommands.ts';
+import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {updateHolds} from '../../shipments/holdQueries.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {getHandover, updateItemsAsVoided} from './handoverQueries.ts';
+
+/** Returns the item's boxes to the warehouse, and its shipment to what it was before. */
+async function revertItem(
+  context: CommandContext,
+  handover: Handover,
+  item: HandoverItem,
+  reason: string,
+): Promise<void> {
+  const shipment = await getShipment(context, item.shipmentId);
+  if (!canVoidHandoverItem(handover, item, shipment)) {
+    throw new DomainError(
+      'invalid_shipment_state',
+      `Shipment ${shipment.id} has changed since its handover: state=${shipment.state}`,
+      {trackingCode: shipment.trackingCode, state: shipment.state},
+    );
+  }
+
+  await updateBoxes(
+    context,
+    listHandedOverBoxes(handover, item, shipment).map(box =>
+      moveBox(box, 'in_warehouse'),
+    ),
+  );
+  const state = getStateAfterVoid(item);
+  const event: NewShipmentEvent = {type: 'handover_voided', details: {reason}};
+  if (state === shipment.state) {
+    await appendShipmentEvents(context, [shipment.id], event);
+  } else {
+    await transitionShipments(context, [shipment], state, event);
+  }
+  if (handover.recipientType === 'customer') {
+    await reverseWork(context, shipment.id);
+  }
+}
+
+export async function voidHandover(
+  context: CommandContext,
+  handoverId: string,
+  {reason, shipmentId}: HandoverVoid,
+): Promise<Handover> {
+  const handover = await getHandover(context, handoverId);
+  const items = handover.items.filter(
+    item => !item.isVoided && (!shipmentId || item.shipmentId === shipmentId),
+  );
+  if (items.length === 0) {
+    throw new DomainError(
+      'handover_already_voided',
+      `Handover ${handoverId} has no item to void: shipmentId=${shipmentId}`,
+    );
+  }
+
+  for (const item of items) {
+    await revertItem(context, handover, item, reason);
+  }
+  await updateHolds(
+    context,
+    items.map(item => ({id: item.shipmentId, hold: item.previousHold})),
+  );
+  await updateItemsAsVoided(
+    context,
+    items.map(item => item.id),
+  );
+  return getHandover(context, handoverId);
+}

@@ -1,0 +1,12 @@
+import {isWeakLinkMatch, type ShipmentWithBoxes} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {listScanCandidates} from './scanQueries.ts';
+
+/** For a scan that asks no question: a link that merely contains a short code matches nothing. */
+export async function listCertainCandidates(
+  scope: CompanyScope,
+  scannedCode: string,
+): Promise<ShipmentWithBoxes[]> {
+  const shipments = await listScanCandidates(scope, scannedCode);
+  return shipments.filter(shipment => !isWeakLinkMatch(scannedCode, shipment));
+}
