@@ -71,12 +71,22 @@ describe('orders that are left out', () => {
     ['Ship Country', 'AU', 'foreign'],
     ['País', 'México', 'foreign'],
     ['País', 'EE. UU.', null],
-    ['Country', 'Puerto Rico', null],
     ['Billing Country', 'Australia', null],
   ])('%s = %s gives the reason %s', async (headers, row, reason) => {
     expect((await parseColumns(headers, row)).exclusionReasons).toEqual([
       reason,
     ]);
+  });
+
+  test('do not include those to Puerto Rico', async () => {
+    const {exclusionReasons} = await parseColumns(
+      'Country',
+      'US',
+      'PR',
+      'Puerto Rico',
+    );
+
+    expect(exclusionReasons).toEqual([null, null, null]);
   });
 
   test('include one whose address ends with another country', async () => {

@@ -41,6 +41,13 @@ const SCHEDULE_FIELDS: ColumnField[] = [
   'windowEnd',
 ];
 
+/** What the second best column of a field becomes. Beside "Ciudad", "Localidad" is a neighborhood. */
+const RUNNER_UP_FIELDS: Partial<Record<ColumnField, ColumnField>> = {
+  recipientName: 'alternateName',
+  phone: 'alternatePhone',
+  city: 'addressDetail',
+};
+
 interface DetectedColumns {
   columnMapping: ColumnMapping;
   /** A filled column is unused, or its meaning was chosen among several. Saved choices are not guesses. */
@@ -76,8 +83,8 @@ function getSortKeys(candidate: Candidate): number[] {
     !isSaved,
     isAmbiguous,
     party === 'buyer' || party === 'billing',
-    // A blank name or phone falls back row by row, so the preferred column can stay.
-    !isFilled(candidate) && !(field in FALLBACK_FIELDS),
+    // A blank phone falls back row by row, so the preferred column can stay.
+    !isFilled(candidate) && field !== 'phone',
     PARTY_PREFERENCE.indexOf(party),
     nameIndex,
   ].map(Number);
@@ -128,46 +135,47 @@ function selectWinners(
   return acceptsSeveralColumns(field) ? candidates : candidates.slice(0, 1);
 }
 
+/** The buyer's phone can reach the stop, whereas the buyer's name and city do not describe it. */
+function findRunnerUp([, ...losers]: Candidate[]): Candidate[] {
+  const runnerUp = losers.find(
+    loser =>
+      isFilled(loser) &&
+      !loser.isAmbiguous &&
+      (loser.party !== 'buyer' || loser.field === 'phone'),
+  );
+  const field = runnerUp && RUNNER_UP_FIELDS[runnerUp.field];
+  return field ? [{...runnerUp, field}] : [];
+}
+
+function groupByField(candidates: Candidate[]): Map<ColumnField, Candidate[]> {
+  return groupBy(candidates, ({field}) => field);
+}
+
 function assignFields(
   candidates: Candidate[],
   columnCount: number,
 ): ColumnMapping {
+  const runnersUp = [...groupByField(candidates).values()].flatMap(
+    findRunnerUp,
+  );
   const mapping: ColumnMapping = Array.from({length: columnCount}, () => null);
-  for (const [field, rivals] of groupBy(candidates, ({field}) => field)) {
-    for (const {column} of selectWinners(field, rivals)) {
+  for (const [field, rivals] of groupByField([...runnersUp, ...candidates])) {
+    const savedFirst = [...rivals].sort(
+      (first, second) => Number(second.isSaved) - Number(first.isSaved),
+    );
+    for (const {column} of selectWinners(field, savedFirst)) {
       mapping[column.index] = field;
     }
   }
-
-  function assignRunnerUp(field: ColumnField, secondField: ColumnField): void {
-    const runnerUp = candidates.find(
-      candidate =>
-        candidate.field === field &&
-        !mapping[candidate.column.index] &&
-        isFilled(candidate) &&
-        !candidate.isAmbiguous,
-    );
-    if (
-      runnerUp &&
-      (acceptsSeveralColumns(secondField) || !mapping.includes(secondField))
-    ) {
-      mapping[runnerUp.column.index] = secondField;
+  // A fallback takes the place of a field that has no column.
+  for (const [field, fallbackField] of Object.entries(FALLBACK_FIELDS) as [
+    ColumnField,
+    ColumnField,
+  ][]) {
+    if (mapping.includes(fallbackField) && !mapping.includes(field)) {
+      mapping[mapping.indexOf(fallbackField)] = field;
     }
   }
-
-  function promoteFallback(field: keyof typeof FALLBACK_FIELDS): void {
-    const index = mapping.indexOf(FALLBACK_FIELDS[field]);
-    if (index >= 0 && !mapping.includes(field)) {
-      mapping[index] = field;
-    }
-  }
-
-  assignRunnerUp('recipientName', 'alternateName');
-  assignRunnerUp('phone', 'alternatePhone');
-  // Beside "Ciudad", "Localidad" is a neighborhood.
-  assignRunnerUp('city', 'addressDetail');
-  promoteFallback('trackingCode');
-  promoteFallback('recipientName');
   return mapping;
 }
 

@@ -6,7 +6,7 @@ import {
 } from '@tramo/domain';
 
 /** What exports write in place of an absent value. */
-const NULL_MARKER = /^(null|n\/a|\\N|[-–—]+)$/i;
+const NULL_MARKER = /^(null|n\/a|no informado|\\N|[-–—]+)$/i;
 /** `="00901"` and `'00901` keep a spreadsheet from reading text as a number. */
 const TEXT_MARKER = /^="(.*)"$|^'([-+\d].*)$/;
 

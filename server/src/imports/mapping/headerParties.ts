@@ -17,11 +17,13 @@ const QUALIFIER_KEYS: Record<Party, string> = {
   origin: `sender shipper shipfrom from origin pickup return returns seller store warehouse depot remitente origen
     recogida recoleccion retiro devoluciones vendedor tienda almacen bodega`,
   destination: `shipping shipto ship delivery deliverto dropoff recipient receiver consignee destination stop entrega
-    envio destinatario destino receptor deentrega deenvio deldestinatario dedestino`,
+    envio destinatario destino receptor deentrega deenvio deldestinatario dedestino postto`,
   buyer: 'buyer customer client comprador compradores cliente delcliente',
   unstated:
     'address direccion location coordinates contact contacto decontacto package paquete',
 };
+
+const MAX_LABEL_LENGTH = 200;
 
 export const QUALIFIERS = PARTIES.flatMap(party =>
   QUALIFIER_KEYS[party].split(/\s+/).map(key => ({key, party})),
@@ -41,10 +43,9 @@ export function splitWords(text: string): string[] {
 
 /** Returns the party that a word, or a pair of words, of `text` names. */
 export function findParty(text: string): Party {
-  const keys = splitWords(text).flatMap((word, index, words) => [
-    word,
-    word + (words[index + 1] ?? ''),
-  ]);
+  const keys = splitWords(text.slice(0, MAX_LABEL_LENGTH)).flatMap(
+    (word, index, words) => [word, word + (words[index + 1] ?? '')],
+  );
   return selectParty(
     QUALIFIERS.filter(({key}) => keys.includes(key)).map(({party}) => party),
   );

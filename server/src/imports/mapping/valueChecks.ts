@@ -15,8 +15,9 @@ const STREET_WORD =
   /\b(calle|avenida|ave?|avda|carretera|carr|carrera|cra|camino|paseo|pasaje|jiron|calzada|urb|street|st|avenue|road|rd|lane|ln|drive|blvd|boulevard|highway|hwy)\b/;
 /** Marks a shop's export, where a bare "date" is the date of the sale. */
 const SALE_HEADER =
-  /^(order)?total$|subtotal|currency|moneda|price|precio|buyer|comprador|billing/;
+  /^(total|ordertotal|monto|importe)$|subtotal|currency|moneda|price|precio|buyer|comprador|billing/;
 const QUANTITY_HEADER = /^(quantity|qty|cantidad|cant|unidades)$/;
+const AMOUNT = /^(\D{0,3}[$€/]\.? ?)?[\d.,]+( ?\D{1,3})?$/;
 const ORDER_NAME = /^#\S*\d|^\S*\d{4}\S*$/;
 /** Longer values are cut, since their start shows what they are. */
 const MAX_VALUE_LENGTH = 100;
@@ -90,6 +91,38 @@ function holdsTypes({values}: FileColumn): boolean {
   );
 }
 
+function numbersLines({values}: FileColumn): boolean {
+  return values[0] === '1';
+}
+
+function hasStreetWithoutNumber({columns}: MappingContext): boolean {
+  return columns.some(
+    column =>
+      findHeaderField(column.header) === 'addressText' &&
+      holdsMostly(column, value => !/\d/.test(value)),
+  );
+}
+
+/** "Cód." is a code, whereas "COD" is cash on delivery. A "payment" is to be collected only where the file mentions that method. */
+function holdsCollectAmounts(
+  {header, values}: FileColumn,
+  {columns}: MappingContext,
+): boolean {
+  const isCollected = /payment/i.test(header)
+    ? columns.some(column =>
+        column.values.some(value => /^(cod|cash on delivery)$/i.test(value)),
+      )
+    : !/^(c[óÓ]d|C[óÓ][dD]|Cod\b|COD\.$)/.test(header);
+  return isCollected && values.some(value => AMOUNT.test(value));
+}
+
+function holdsStatuses({header, values}: FileColumn): boolean {
+  return (
+    matchHeader(header).some(({field}) => field === 'status') &&
+    values.some(isOrderStatus)
+  );
+}
+
 function holdsTimes(column: FileColumn): boolean {
   return holdsMostly(column, value => /\d(:\d\d| ?[ap]\.? ?m\b)/i.test(value));
 }
@@ -97,14 +130,18 @@ function holdsTimes(column: FileColumn): boolean {
 /** A filled column that fails its field's check is not that field, whatever its header says. */
 const PLAUSIBILITY_CHECKS: Partial<Record<ColumnField, ColumnCheck>> = {
   trackingCode: column => !holdsMostly(column, isPhrase),
-  orderNumber: column => !holdsMostly(column, isPhrase),
+  orderNumber: column =>
+    !holdsMostly(
+      column,
+      value => isPhrase(value) || /^\p{L}\p{Ll}+$/u.test(value),
+    ),
   recipientName: column =>
     !holdsMostly(
       column,
       value => ORDER_NAME.test(value) || isStreetAddress(value),
     ),
-  state: ({values}, context) =>
-    hasField(context, 'city') && !values.some(isOrderStatus),
+  state: (column, context) =>
+    hasField(context, 'city') && !holdsStatuses(column),
   country: ({values}) => values.some(findCountryCode),
   // Alone, "longitud" is a length.
   lng: (_column, context) => hasField(context, 'lat'),
@@ -116,23 +153,24 @@ const PLAUSIBILITY_CHECKS: Partial<Record<ColumnField, ColumnCheck>> = {
   zone: (column, context) => namesRecord(column, context, 'zone'),
   instruction: (column, context) => namesRecord(column, context, 'instruction'),
   window: ({values}) => values.some(value => /\d/.test(value)),
+  item: column =>
+    !(getComparisonKey(column.header) === 'item' && numbersLines(column)),
 };
 
 /** What a column with an ambiguous header must also pass. */
 const CONFIRMATION_CHECKS: Partial<Record<ColumnField, ColumnCheck>> = {
   weightUnit: (column, context) => followsField(column, context, ['weightLb']),
   houseNumber: (column, context) =>
-    followsField(column, context, ['addressText']) &&
+    (followsField(column, context, ['addressText']) ||
+      (column.index > 0 && hasStreetWithoutNumber(context))) &&
     !holdsMostly(column, isPhoneNumber),
   addressDetail: (column, context) =>
-    followsField(column, context, [
-      'addressText',
-      'houseNumber',
-      'addressDetail',
-    ]) && holdsMostly(column, value => /^.{1,3}$|\d/.test(value)),
-  // A column that starts at 1 numbers the lines.
+    (followsField(column, context, ['addressText', 'houseNumber']) ||
+      hasField(context, 'addressDetail')) &&
+    holdsMostly(column, value => /^(.|PB|PH)$|\d/.test(value)),
+  state: column => holdsMostly(column, value => /^\D{2,}$/.test(value)),
   orderNumber: column =>
-    column.values[0] !== '1' && holdsMostly(column, value => /\d/.test(value)),
+    !numbersLines(column) && holdsMostly(column, value => /\d/.test(value)),
   recipientName: column =>
     holdsMostly(column, value => /^[^@]*\p{L}[^@]*$/u.test(value)),
   phone: column => holdsMostly(column, isPhoneNumber),
@@ -144,9 +182,9 @@ const CONFIRMATION_CHECKS: Partial<Record<ColumnField, ColumnCheck>> = {
         (/\d/.test(value) || STREET_WORD.test(foldText(value))),
     ),
   city: (_column, context) => hasField(context, 'addressText'),
-  status: ({values}) => values.some(isOrderStatus),
+  status: holdsStatuses,
   serviceDate: (column, context) =>
-    !hasHeader(context, SALE_HEADER) &&
+    (!hasHeader(context, SALE_HEADER) || hasField(context, 'window')) &&
     column.values.every(value => {
       const readings = listDateReadings(value);
       return (
@@ -159,10 +197,7 @@ const CONFIRMATION_CHECKS: Partial<Record<ColumnField, ColumnCheck>> = {
     holdsMostly(column, value => /^[^-]+(-|–| a | to )[^-]+$/.test(value)),
   windowStart: holdsTimes,
   windowEnd: holdsTimes,
-  // "Cód." is a code, whereas "COD" is cash on delivery.
-  collectAmount: ({header, values}) =>
-    !/^(cód|Cód|CÓD|Cod\b|COD\.$)/.test(header) &&
-    values.some(value => /^(\D{0,3}[$€/] ?)?[\d.,]+( ?\D{1,3})?$/.test(value)),
+  collectAmount: holdsCollectAmounts,
   item: (_column, context) => hasHeader(context, QUANTITY_HEADER),
 };
 

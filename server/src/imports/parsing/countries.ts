@@ -25,7 +25,7 @@ const OTHER_NAMES = {
   NI: 'nic',
   PA: 'pan',
   PE: 'per',
-  PR: 'pri',
+  PR: 'pr pri puertorico',
   PY: 'pry',
   SV: 'slv',
   US: 'usa eeuu eua unitedstatesofamerica estadosunidosdeamerica',

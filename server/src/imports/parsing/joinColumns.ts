@@ -5,8 +5,12 @@ import type {ColumnCells} from './readColumns.ts';
 const NEIGHBORHOOD_TYPE =
   /^(urb|urbanizaci[oó]n|cond|condominio|bo|barrio|res|residencial|sector)\b/i;
 
+/** Drops the `.0` of a number that was stored as a float. */
 function joinCells(cells: Cell[], separator: string): string {
-  return cells.map(formatCell).filter(Boolean).join(separator);
+  return cells
+    .map(cell => formatCell(cell).replace(/^(\d+)\.0$/, '$1'))
+    .filter(Boolean)
+    .join(separator);
 }
 
 export function joinName({
@@ -52,7 +56,7 @@ export function joinAddress(cells: ColumnCells, country: string): string {
   const urbanization = formatCell(cells.urbanization);
   const prefix =
     !urbanization || NEIGHBORHOOD_TYPE.test(urbanization) ? '' : 'Urb. ';
-  const includedKeys = street.split(/[,\n]/).map(getComparisonKey);
+  const includedKeys = street.split(/[,\n]| - /).map(getComparisonKey);
   const otherParts = [...details, prefix + urbanization, city, state].filter(
     part =>
       part !== '' && !includedKeys.includes(getComparisonKey(formatCell(part))),

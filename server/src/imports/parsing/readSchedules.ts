@@ -14,7 +14,7 @@ import {parseWindow} from './parseWindow.ts';
 import type {ColumnCells} from './readColumns.ts';
 
 const ZONED_TIMESTAMP =
-  /^\d{4}-\d\d-\d\d[T ][\d:.]+ ?(Z|[-+]\d{4}|(?<=:\d\d:[\d.]+ ?)[-+]\d\d:\d\d)$/;
+  /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(Z|:\d\d(\.\d+)? ?(Z|[-+]\d\d:?\d\d))$/;
 const EPOCH_MILLISECONDS = /^[12]\d{12}$/;
 
 interface Schedules {

@@ -19,7 +19,10 @@ const REFUNDED_STATUS = /refund|reembolsad|reintegrad/;
 const LIMITING_WORD =
   /partial|parcial|\b(not?|sin|non)[-_ ]?(cancel|refund|reembols|anul)/;
 const OTHER_STATUS =
-  /\b(paid|unpaid|pending|processing|complete|fulfilled|unfulfilled|shipped|unshipped|delivered|awaiting|ready|hold|assigned|unassigned|pagad|pago|pendiente|proces|prepara|entregad|enviad|enviar|despach|list[oa]\b|confirmad|aprobad|recibid|abiert|cerrad|activ|etiqueta|en camino|en ruta|en transito|por entregar)|^(new|open|nuev[oa])$/;
+  /\b(paid|unpaid|pending|processing|complete|fulfilled|unfulfilled|shipped|unshipped|delivered|awaiting|ready|hold|assigned|unassigned|pagad|pago|pendiente|proces|prepara|entregad|enviad|enviar|despach|list[oa]\b|confirmad|aprobad|recibid|abiert|cerrad|activ|etiqueta)|^(new|open|nuev[oa])$/;
+/** A Spanish participle or phrase, such as "Facturado" or "Sin asignar", except for the states that look like one. */
+const STATUS_FORM =
+  /^(en|por|sin) |^(?!colorado|nevada|florida|granada|maldonado|merida|lerida|lleida|vichada)[a-z]+[ai]d[oa]$/;
 
 export function parseType(text: string): ShipmentType | undefined {
   const key = getComparisonKey(text);
@@ -39,8 +42,8 @@ export function parseFlag(text: string): boolean | undefined {
 
 export function isOrderStatus(text: string): boolean {
   const status = foldText(text);
-  return [CANCELED_STATUS, REFUNDED_STATUS, OTHER_STATUS].some(pattern =>
-    pattern.test(status),
+  return [CANCELED_STATUS, REFUNDED_STATUS, OTHER_STATUS, STATUS_FORM].some(
+    pattern => pattern.test(status),
   );
 }
 
