@@ -2,9 +2,11 @@ import {
   addDays,
   createSeededRandom,
   getElement,
+  proofEndpoints,
   rateEndpoints,
   routeEndpoints,
   settlementEndpoints,
+  shipmentEndpoints,
   type PartyKey,
   type RateUnit,
 } from '@tramo/domain';
@@ -150,7 +152,16 @@ async function closeEarlierWeek(
   }
 }
 
-/** Leaves rates, one settled week, and unsettled work since. */
+async function correctSettledWeight({getApi}: SampleCompany): Promise<void> {
+  const api = getApi('manager');
+  const {items} = await api.request(proofEndpoints.list, {query: {limit: 1}});
+  await api.request(shipmentEndpoints.update, {
+    params: {id: getElement(items, 0).shipmentId},
+    body: {weightLb: 48},
+  });
+}
+
+/** Leaves rates, one settled week with a later correction, and unsettled work since. */
 export async function seedPastWork(
   sampleCompany: SampleCompany,
 ): Promise<void> {
@@ -159,5 +170,6 @@ export async function seedPastWork(
   const ratedParties = await seedRates(company);
   await completeRoutes(company, SETTLED_ROUTES);
   await closeEarlierWeek(company, ratedParties);
+  await correctSettledWeight(company);
   await completeRoutes(company, UNSETTLED_ROUTES);
 }
