@@ -132,7 +132,12 @@ const ROWS = [
     },
   ],
   ['GET /shipments/{shipment}', OFFICE],
-  ['PATCH /shipments/{shipment}', OFFICE, {instructionId: '{instruction}'}],
+  [
+    'PATCH /shipments/{shipment}',
+    OFFICE,
+    {clientId: '{client}', instructionId: '{instruction}', zoneId: '{zone}'},
+  ],
+  ['POST /shipments/{shipment}/restore', OFFICE],
   ['PUT /shipments/{shipment}/location', OFFICE, DESTINATION],
   ['GET /shipments/{shipment}/proof-position', OFFICE],
   ['POST /shipments/{pickup}/delivery', OFFICE, ADDRESS],

@@ -13,6 +13,7 @@ export const UNDOABLE_EVENT_TYPES: ShipmentEvent['type'][] = [
   'location_corrected',
   'rescheduled',
   'canceled',
+  'restored',
 ];
 
 export function assertImportIsSaved({

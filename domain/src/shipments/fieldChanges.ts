@@ -9,7 +9,7 @@ const fieldValueSchema = z.union([z.string(), z.number()]).nullable();
 
 /** The values of a field that refers to a record are that record's names at the time. */
 export const fieldChangeSchema = z.object({
-  field: editableShipmentSchema.keyof().or(z.literal('clientId')),
+  field: editableShipmentSchema.keyof(),
   oldValue: fieldValueSchema,
   newValue: fieldValueSchema,
 });

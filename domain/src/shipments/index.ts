@@ -11,6 +11,7 @@ export * from './shipmentEditing.ts';
 export * from './shipmentEndpoints.ts';
 export * from './shipmentEvent.ts';
 export * from './shipmentHolds.ts';
+export * from './shipmentRestoration.ts';
 export * from './shipmentTransitions.ts';
 export * from './shipmentVocabulary.ts';
 export * from './timeWindow.ts';

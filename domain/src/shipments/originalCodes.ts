@@ -1,5 +1,10 @@
 import {normalizeCode} from './barcodes.ts';
-import type {NewShipment, Shipment} from './shipment.ts';
+import type {
+  Box,
+  NewShipment,
+  Shipment,
+  ShipmentWithBoxes,
+} from './shipment.ts';
 
 /** A longer code, such as a carrier's, is unique without a prefix. */
 const MAX_PREFIXED_CODE_LENGTH = 17;
@@ -8,7 +13,7 @@ export type TrackingCodes = Pick<Shipment, 'trackingCode' | 'originalCode'>;
 type SuppliedCodes = Pick<NewShipment, 'trackingCode' | 'barcodes'>;
 
 /** Turns `OLD` into `NEW` and `OLD-2` into `NEW-2`. Returns any other barcode unchanged. */
-export function replaceBaseCode(
+function replaceBaseCode(
   barcode: string,
   oldCode: string,
   newCode: string,
@@ -40,6 +45,22 @@ export function replaceTrackingCodes<Fields extends SuppliedCodes>(
       replaceBaseCode(barcode, shipment.trackingCode, codes.trackingCode),
     ),
   };
+}
+
+/** Returns the boxes as they are under a new tracking code. A box that was scanned or labeled keeps its barcode. */
+export function renameBoxes(
+  {trackingCode: oldCode, boxes}: ShipmentWithBoxes,
+  trackingCode: string,
+): Box[] {
+  const oldBarcodes = new Set(boxes.map(box => normalizeCode(box.barcode)));
+  return boxes.map(box => {
+    const barcode = replaceBaseCode(box.barcode, oldCode, trackingCode);
+    const canRename =
+      box.state === 'expected' &&
+      !box.labelPrinted &&
+      !oldBarcodes.has(normalizeCode(barcode));
+    return canRename ? {...box, barcode} : box;
+  });
 }
 
 export function acceptsCodePrefix(trackingCode: string): boolean {

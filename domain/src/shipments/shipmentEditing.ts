@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {idSchema} from '../common/schemas.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {collectAmountInputSchema} from './collectAmount.ts';
 import {
@@ -9,12 +10,16 @@ import {
 } from './shipment.ts';
 
 export const editableShipmentSchema = z
-  .object(shipmentFields)
+  .object({...shipmentFields, clientId: idSchema})
   .pick({
+    clientId: true,
+    type: true,
+    trackingCode: true,
     recipientName: true,
     phone: true,
     addressText: true,
     postalCode: true,
+    zoneId: true,
     notes: true,
     instructionId: true,
     serviceDate: true,
@@ -29,7 +34,12 @@ export const editableShipmentSchema = z
 export type ShipmentChanges = Partial<z.output<typeof editableShipmentSchema>>;
 export type EditableShipmentField = keyof ShipmentChanges;
 
-type EditableShipment = Pick<Shipment, 'id' | 'type' | 'state'> & {
+type EditableShipment = Pick<
+  ShipmentWithBoxes,
+  'id' | 'type' | 'state' | 'boxes'
+> & {
+  /** Null for a shipment that has no stop, not even a past one. */
+  route: {id: string} | null;
   isSettled: boolean;
 };
 
@@ -66,6 +76,17 @@ export function canEditShipmentField(
   field: EditableShipmentField,
 ): boolean {
   switch (field) {
+    case 'clientId':
+      return !shipment.isSettled;
+    case 'type':
+      // A past stop can still get a late proof, which must fit the type.
+      return (
+        shipment.state === 'manifested' &&
+        shipment.route === null &&
+        shipment.boxes.every(box => box.state === 'expected')
+      );
+    case 'trackingCode':
+      return isShipmentUnrouted(shipment) || shipment.state === 'canceled';
     case 'weightLb':
     case 'volumeFt3':
       return true;

@@ -121,4 +121,12 @@ export const shipmentEndpoints = {
     body: cancellationSchema,
     response: shipmentDetailSchema,
   },
+  restore: {
+    method: 'post',
+    path: '/shipments/:id/restore',
+    summary: 'Reopen a canceled shipment, in the state that its boxes allow',
+    permission: 'runOperations',
+    params: idParamsSchema,
+    response: shipmentDetailSchema,
+  },
 } as const satisfies EndpointGroup;

@@ -40,6 +40,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'proof_accepted',
       'proof_rejected',
       'attempt_granted',
+      'restored',
       'held_for_client',
       'hold_released',
     ]),

@@ -18,7 +18,15 @@ const NEXT_STATES: Record<
     failed: ['returned', 'delivered', 'canceled'],
     returned: ['received', 'delivered', 'canceled'],
     delivered: ['returned', 'received'],
-    canceled: ['delivered', 'received', 'manifested', 'returned'],
+    canceled: [
+      'manifested',
+      'received',
+      'returned',
+      'delivered',
+      'received',
+      'manifested',
+      'returned',
+    ],
   },
   pickup: {
     manifested: ['routed', 'picked', 'received', 'canceled'],
@@ -27,7 +35,7 @@ const NEXT_STATES: Record<
     failed: ['manifested', 'picked', 'received', 'canceled'],
     picked: ['received', 'manifested', 'canceled'],
     received: ['manifested'],
-    canceled: ['picked'],
+    canceled: ['manifested', 'received', 'picked'],
   },
 };
 

@@ -180,6 +180,19 @@ export function listRezonableShipments(
   );
 }
 
+/** A chosen zone outlasts changes of the address and of the zones. */
+export function updateHasChosenZone(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+  hasChosenZone: boolean,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE shipments SET has_chosen_zone = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, shipmentId, hasChosenZone],
+  );
+}
+
 export function updateDerivedZone(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],

@@ -11,17 +11,28 @@ import {
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import {correctWork} from '../../billing/work/workCommands.ts';
-import {isShipmentSettled} from '../../billing/work/workQueries.ts';
+import {
+  isShipmentSettled,
+  updateWorkClient,
+} from '../../billing/work/workQueries.ts';
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
+import {getClient} from '../../settings/clients/clientQueries.ts';
 import {getInstruction} from '../../settings/instructions/instructionQueries.ts';
+import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
+import {changeTrackingCode} from '../../shipments/changeTrackingCode.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
-import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
+import {
+  getShipment,
+  updateHasChosenZone,
+  updateShipment,
+} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
+import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 import {appendEditEvent} from './appendEditEvent.ts';
 import {correctCompletedBoxes} from './correctCompletedBoxes.ts';
 import {rescheduleIfPostponed} from './rescheduleShipment.ts';
@@ -48,6 +59,21 @@ export async function locateChangedAddress(
   });
 }
 
+async function assertReferencesExist(
+  context: CommandContext,
+  {clientId, instructionId, zoneId}: ShipmentChanges,
+): Promise<void> {
+  if (clientId) {
+    await getClient(context, clientId);
+  }
+  if (instructionId) {
+    await getInstruction(context, instructionId);
+  }
+  if (zoneId) {
+    await getZone(context, zoneId);
+  }
+}
+
 export async function editShipment(
   context: CommandContext,
   shipmentId: string,
@@ -62,15 +88,24 @@ export async function editShipment(
     return;
   }
   assertFieldsAreEditable(
-    {...shipment, isSettled: await isShipmentSettled(context, shipmentId)},
+    {
+      ...shipment,
+      route: (await findCurrentRoute(context, shipmentId)) ?? null,
+      isSettled: await isShipmentSettled(context, shipmentId),
+    },
     changedFields,
   );
-  if (changes.instructionId) {
-    await getInstruction(context, changes.instructionId);
-  }
+  await assertReferencesExist(context, changes);
 
-  const editedShipment = {...shipment, ...changes};
+  let editedShipment = {...shipment, ...changes};
   assertWindowIsOrdered(editedShipment);
+  if (changedFields.includes('trackingCode')) {
+    editedShipment = await changeTrackingCode(
+      context,
+      {...editedShipment, trackingCode: shipment.trackingCode},
+      editedShipment.trackingCode,
+    );
+  }
   await updateShipment(context, editedShipment);
   await appendEditEvent(context, shipment, changedFields);
   if (changedFields.includes('boxCount')) {
@@ -80,8 +115,14 @@ export async function editShipment(
       editedShipment.boxCount,
     );
   }
-  if (changes.precision) {
+  if (changedFields.includes('zoneId')) {
+    await updateHasChosenZone(context, shipmentId, changes.zoneId !== null);
+  }
+  if (changes.precision || changedFields.includes('zoneId')) {
     await rezoneShipments(context, [shipmentId]);
+  }
+  if (changedFields.includes('clientId')) {
+    await updateWorkClient(context, [shipmentId], editedShipment.clientId);
   }
   const {weightLb, volumeFt3} = getWorkQuantities(editedShipment);
   await correctWork(context, shipmentId, {weightLb, volumeFt3});

@@ -12,6 +12,7 @@ import {cancelShipment} from './cancelShipment.ts';
 import {editShipment, locateChangedAddress} from './editShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
 import {rescheduleShipment} from './rescheduleShipment.ts';
+import {restoreShipment} from './restoreShipment.ts';
 
 export const shipmentRouter = [
   handleEndpoint(shipmentEndpoints.list, (context, {query}) =>
@@ -50,6 +51,11 @@ export const shipmentRouter = [
 
   handleCommand(shipmentEndpoints.cancel, async (context, {params, body}) => {
     await cancelShipment(context, params.id, body);
+    return getShipmentDetail(context, params.id);
+  }),
+
+  handleCommand(shipmentEndpoints.restore, async (context, {params}) => {
+    await restoreShipment(context, params.id);
     return getShipmentDetail(context, params.id);
   }),
 

@@ -161,7 +161,7 @@ export function updateBarcodes(
     db,
     `UPDATE boxes SET barcode = input.barcode, label_printed = false
      FROM unnest($2::uuid[], $3::text[]) AS input (id, barcode)
-     WHERE boxes.company_id = $1 AND boxes.id = input.id`,
+     WHERE boxes.company_id = $1 AND boxes.id = input.id AND boxes.barcode <> input.barcode`,
     [companyId, ...extractColumns(boxes, ['id', 'barcode'])],
   );
 }

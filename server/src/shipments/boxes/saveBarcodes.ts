@@ -4,17 +4,14 @@ import {getShipmentAliases, insertScanAliases} from '../scans/scanQueries.ts';
 import {refreshSearchText} from '../search/searchText.ts';
 import {updateBarcodes} from './boxQueries.ts';
 
-/** Stores the new barcodes of `changedBoxes`, and lets scans and searches find them and the shipment's tracking code. */
+/** Stores the barcodes of `boxes`, and lets scans and searches find them and the shipment's tracking code. */
 export async function saveBarcodes(
   scope: CompanyScope,
   shipment: Shipment,
-  changedBoxes: Box[],
+  boxes: Box[],
 ): Promise<void> {
-  const codes = [
-    shipment.trackingCode,
-    ...changedBoxes.map(box => box.barcode),
-  ];
-  await updateBarcodes(scope, changedBoxes);
+  const codes = [shipment.trackingCode, ...boxes.map(box => box.barcode)];
+  await updateBarcodes(scope, boxes);
   await insertScanAliases(scope, getShipmentAliases(shipment, codes));
   await refreshSearchText(scope, shipment.id);
 }

@@ -1,20 +1,26 @@
 import {
   editableShipmentSchema,
+  shipmentFields,
+  type EditableShipmentField,
   type FieldChange,
   type ShipmentEvent,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
+import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 
 /** Returns a function that gives one line for each field that an event changed. */
 export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
   const {t} = useTranslation();
   const {formatNumber, formatShortDate, formatTimeOfDay} = useFormatters();
+  const {formatAmount} = useTermFormatters();
 
-  function getFieldLabel(field: FieldChange['field']): string {
+  function getFieldLabel(field: EditableShipmentField): string {
     switch (field) {
       case 'clientId':
         return t('shipmentField.clientName');
+      case 'zoneId':
+        return t('shipmentField.zoneName');
       case 'instructionId':
         return t('records.instruction.label');
       default:
@@ -23,7 +29,7 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
   }
 
   function formatValue(
-    field: FieldChange['field'],
+    field: EditableShipmentField,
     value: FieldChange['oldValue'],
   ): string {
     if (typeof value === 'number') {
@@ -33,6 +39,10 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
       return t('timeline.emptyValue');
     }
     switch (field) {
+      case 'type':
+        return t(`shipmentType.${shipmentFields.type.parse(value)}`);
+      case 'collectAmount':
+        return formatAmount(value);
       case 'serviceDate':
         return formatShortDate(value);
       case 'windowStart':

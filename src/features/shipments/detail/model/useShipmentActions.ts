@@ -41,7 +41,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const shareAction = useAction(() =>
     sharing.shareText(buildStatusText(t, formatters, shipment)),
   );
-  const shipmentId = shipment.id;
+  const {id: shipmentId, importId} = shipment;
 
   return {
     cancelSheet,
@@ -72,6 +72,12 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         icon: 'printer-outline',
         label: t('shipmentDetail.printLabels'),
         onPress: () => printLabels(shipment.boxes),
+      },
+      importId !== null && {
+        icon: 'file-table-outline',
+        label: t('shipmentDetail.openImport'),
+        onPress: () =>
+          navigation.navigate('ImportValidation', {batchId: importId}),
       },
       canCreateDelivery(shipment) && {
         icon: 'package-variant-closed-plus',

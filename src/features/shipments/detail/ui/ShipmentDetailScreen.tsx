@@ -16,6 +16,7 @@ import {useShipmentActions} from '../model/useShipmentActions';
 import {BoxesSection} from './BoxesSection';
 import {HandoverSections} from './HandoverSections';
 import {ProofSection} from './ProofSection';
+import {RestorationBanner} from './RestorationBanner';
 import {ShipmentOverviewCard} from './ShipmentOverviewCard';
 import {TimelineSection} from './TimelineSection';
 
@@ -55,6 +56,7 @@ function ShipmentDetailContent({
         )
       }>
       <ScrollBody onRefresh={onRefresh}>
+        <RestorationBanner shipment={shipment} />
         <ShipmentOverviewCard shipment={shipment} />
         <HandoverSections shipment={shipment} />
         {[...shipment.proofs].reverse().map(proof => (

@@ -1,9 +1,7 @@
 import {
   editableShipmentSchema,
-  idSchema,
   optionalTrackingCodeSchema,
   shipmentEndpoints,
-  shipmentFields,
 } from '@tramo/domain';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
@@ -11,8 +9,6 @@ import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useAppNavigation} from '@/shared/navigation/screens';
 
 const creationSchema = editableShipmentSchema.extend({
-  clientId: idSchema,
-  type: shipmentFields.type,
   trackingCode: optionalTrackingCodeSchema,
 });
 
@@ -30,6 +26,7 @@ export function useNewShipmentForm(): ApiForm<z.output<typeof creationSchema>> {
       phone: '',
       addressText: '',
       postalCode: '',
+      zoneId: null,
       notes: '',
       instructionId: null,
       serviceDate: today,

@@ -8,6 +8,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {useShipmentEditForm} from '../model/useShipmentEditForm';
+import {IdentityFields} from './IdentityFields';
 import {ShipmentFields} from './ShipmentFields';
 
 function ShipmentEditForm({
@@ -24,6 +25,10 @@ function ShipmentEditForm({
       subtitle={shipment.trackingCode}
       form={form}>
       <FormProvider {...form}>
+        <IdentityFields
+          canEditField={form.canEditField}
+          trackingCodeHint={t('shipmentForm.changedCodeHint')}
+        />
         <ShipmentFields canEditField={form.canEditField} />
       </FormProvider>
       {!(form.canEditField('boxCount') && form.canEditField('addressText')) && (

@@ -14,7 +14,7 @@ import {
 import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import type {ShipmentValues} from '../model/useShipmentEditForm';
-import {TermFields} from './TermFields';
+import {OptionalFields} from './OptionalFields';
 
 const CARGO_FIELDS = ['boxCount', 'weightLb', 'volumeFt3'] as const;
 
@@ -78,7 +78,7 @@ export function ShipmentFields({
           </Row>
         </FormCard>
       </Section>
-      {canEditField('collectAmount') && <TermFields />}
+      {canEditField('collectAmount') && <OptionalFields />}
     </>
   );
 }

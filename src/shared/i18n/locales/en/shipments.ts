@@ -39,6 +39,7 @@ export const shipments = {
     printLabels: 'Print labels',
     receiveBox: 'Receive',
     openRoute: 'Open route',
+    openImport: 'Open its import',
     showAllBoxes: 'Show all boxes',
     timeline: 'Timeline',
     shareStatus: 'Share status',
@@ -67,6 +68,7 @@ export const shipments = {
     returned: 'Returned',
     picked: 'Picked up',
     canceled: 'Canceled',
+    restored: 'Restored',
     edited: 'Edited',
     zone_changed: 'Zone changed',
     location_corrected: 'Location corrected',
@@ -105,14 +107,17 @@ export const shipments = {
     cargo: 'Cargo',
     clientDefault: "The client's default",
     addressHint: 'Street, number and city',
+    generatedCodeHint: 'Leave it blank to generate one.',
+    changedCodeHint: 'A box that is scanned or labeled keeps its barcode.',
+    zoneByAddress: 'By address',
     lockedTitle: 'Some details are locked',
     lockedMessage:
-      'The address locks when delivered. Boxes lock on a route; after the visit, a manager can correct them.',
+      'The type locks at the first scan or route, the code and boxes when routed, the address when delivered, and the client when settled.',
     saved: 'Shipment saved',
   },
   cancellation: {
     title: 'Cancel {{trackingCode}}?',
-    message: 'It leaves its route and is not billed. This cannot be undone.',
+    message: 'It leaves its route and is not billed.',
     reasons: {
       withdrawn: 'Withdrawn by the client',
       lost: 'Lost',
@@ -134,6 +139,14 @@ export const shipments = {
     keep: 'Keep shipment',
     confirm: 'Cancel shipment',
     done: 'Shipment canceled',
+  },
+  restoration: {
+    message:
+      'If that was a mistake, you can restore it. It does not go back on its route.',
+    needsScan:
+      'If you restore it, its boxes must be scanned in Receiving before it can be routed.',
+    confirm: 'Restore shipment',
+    done: 'Shipment restored',
   },
   errors: {
     code_in_use: 'Another shipment already uses the code {{code}}.',

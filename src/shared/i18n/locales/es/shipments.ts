@@ -41,6 +41,7 @@ export const shipments: typeof en.shipments = {
     printLabels: 'Imprimir etiquetas',
     receiveBox: 'Recibir',
     openRoute: 'Abrir ruta',
+    openImport: 'Abrir su importación',
     showAllBoxes: 'Ver todas las cajas',
     timeline: 'Historial',
     shareStatus: 'Compartir estado',
@@ -69,6 +70,7 @@ export const shipments: typeof en.shipments = {
     returned: 'Devuelto',
     picked: 'Recogido',
     canceled: 'Cancelado',
+    restored: 'Restaurado',
     edited: 'Editado',
     zone_changed: 'Cambio de zona',
     location_corrected: 'Ubicación corregida',
@@ -107,14 +109,18 @@ export const shipments: typeof en.shipments = {
     cargo: 'Carga',
     clientDefault: 'La del cliente',
     addressHint: 'Calle, número y ciudad',
+    generatedCodeHint: 'Déjalo en blanco para generar uno.',
+    changedCodeHint:
+      'Una caja ya escaneada o etiquetada conserva su código de barras.',
+    zoneByAddress: 'Según la dirección',
     lockedTitle: 'Algunos datos ya no se pueden cambiar',
     lockedMessage:
-      'La dirección se fija al entregar. Las cajas se fijan en la ruta; tras la visita, un gerente puede corregirlas.',
+      'El tipo se fija con el primer escaneo o ruta, el código y las cajas al asignar la ruta, la dirección al entregar y el cliente al liquidar.',
     saved: 'Envío guardado',
   },
   cancellation: {
     title: '¿Cancelar {{trackingCode}}?',
-    message: 'Sale de su ruta y no se factura. No se puede deshacer.',
+    message: 'Sale de su ruta y no se factura.',
     reasons: {
       withdrawn: 'Retirado por el cliente',
       lost: 'Extraviado',
@@ -136,6 +142,13 @@ export const shipments: typeof en.shipments = {
     keep: 'Conservar envío',
     confirm: 'Cancelar envío',
     done: 'Envío cancelado',
+  },
+  restoration: {
+    message: 'Si fue un error, puedes restaurarlo. No vuelve a su ruta.',
+    needsScan:
+      'Si lo restauras, hay que escanear sus cajas en Recepción antes de asignarlo a una ruta.',
+    confirm: 'Restaurar envío',
+    done: 'Envío restaurado',
   },
   errors: {
     code_in_use: 'Otro envío ya usa el código {{code}}.',

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {ZoneField} from '@/entities/company/ui/ZoneField';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
 import {FormField} from '@/shared/ui/formFields';
 import {Column, Row} from '@/shared/ui/layout';
@@ -10,8 +11,8 @@ import {MoreOptions} from '@/shared/ui/MoreOptions';
 import {TimeField} from '@/shared/ui/TimeField';
 import type {ShipmentValues} from '../model/useShipmentEditForm';
 
-/** The window and the amount to collect. It needs a `FormProvider`. */
-export function TermFields(): ReactElement {
+/** The window, the amount to collect and the zone. It needs a `FormProvider`. */
+export function OptionalFields(): ReactElement {
   const {t} = useTranslation();
   const {currency} = useCompany();
   const {control} = useFormContext<ShipmentValues>();
@@ -62,6 +63,9 @@ export function TermFields(): ReactElement {
             onChange={text => onChange(text.trim().replace(',', '.') || null)}
           />
         )}
+      </FormField>
+      <FormField control={control} name="zoneId">
+        {field => <ZoneField {...field} />}
       </FormField>
     </MoreOptions>
   );

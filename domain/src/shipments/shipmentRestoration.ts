@@ -1,0 +1,89 @@
+import type {Permission} from '../accounts/permissions.ts';
+import {DomainError} from '../errors/DomainError.ts';
+import {moveBox, moveBoxToVehicle} from './boxCustody.ts';
+import type {Box, BoxHolder, ShipmentWithBoxes} from './shipment.ts';
+import {getStateFromBoxes} from './shipmentEditing.ts';
+
+type Restoration = Pick<ShipmentWithBoxes, 'state' | 'boxes'>;
+
+export function assertShipmentIsCanceled({
+  id,
+  trackingCode,
+  state,
+}: ShipmentWithBoxes): void {
+  if (state !== 'canceled') {
+    throw new DomainError(
+      'invalid_shipment_state',
+      `Cannot restore shipment ${id}: state=${state}`,
+      {trackingCode, state},
+    );
+  }
+}
+
+/** Only a manager writes a box off, so only a manager takes that back. */
+export function getRestorationPermission({
+  boxes,
+}: ShipmentWithBoxes): Permission {
+  return boxes.some(box => box.state === 'written_off')
+    ? 'resolveReview'
+    : 'runOperations';
+}
+
+/** Makes the boxes in `states` wait for a new receiving scan. */
+function expectBoxes(boxes: Box[], states: Box['state'][]): Box[] {
+  return boxes.map(box =>
+    states.includes(box.state)
+      ? {...moveBox(box, 'expected'), receivedAt: null, loadedAt: null}
+      : box,
+  );
+}
+
+function hasBoxInState(boxes: Box[], state: Box['state']): boolean {
+  return boxes.some(box => box.state === state);
+}
+
+function restoreDelivery(shipment: ShipmentWithBoxes): Restoration {
+  const boxes = expectBoxes(shipment.boxes, ['handed_over', 'written_off']);
+  const state = hasBoxInState(boxes, 'on_vehicle')
+    ? 'returned'
+    : getStateFromBoxes({...shipment, boxes});
+  return {state, boxes};
+}
+
+function restoreUncollectedPickup(shipment: ShipmentWithBoxes): Restoration {
+  const boxes = expectBoxes(shipment.boxes, [
+    'handed_over',
+    'written_off',
+    'on_vehicle',
+  ]);
+  return {state: getStateFromBoxes({...shipment, boxes}), boxes};
+}
+
+function restoreCollectedPickup(
+  shipment: ShipmentWithBoxes,
+  collector: BoxHolder,
+): Restoration {
+  const boxes = shipment.boxes.map(box =>
+    box.state === 'written_off' ? moveBoxToVehicle(box, collector) : box,
+  );
+  return {
+    state: hasBoxInState(boxes, 'on_vehicle') ? 'picked' : 'received',
+    boxes,
+  };
+}
+
+/**
+ * Returns the state that follows from where the boxes of a canceled shipment are. It is never on a route.
+ * `collector` is the driver of a pickup's applied proof, and null without one.
+ */
+export function getRestoration(
+  shipment: ShipmentWithBoxes,
+  collector: BoxHolder | null,
+): Restoration {
+  if (shipment.type === 'delivery') {
+    return restoreDelivery(shipment);
+  }
+  return collector
+    ? restoreCollectedPickup(shipment, collector)
+    : restoreUncollectedPickup(shipment);
+}

@@ -1,0 +1,49 @@
+import {
+  assertPermission,
+  assertShipmentIsCanceled,
+  getRestoration,
+  getRestorationPermission,
+  getRouteHolder,
+  isAppliedSuccess,
+  type BoxHolder,
+} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {
+  getShipment,
+  updateAttemptCounts,
+} from '../../shipments/shipmentQueries.ts';
+import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {listProofsOfShipment} from '../proofs/proofQueries.ts';
+import {getRouteSummary} from '../routes/routeQueries.ts';
+
+async function findCollector(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<BoxHolder | null> {
+  const proofs = await listProofsOfShipment(context, shipmentId);
+  const proof = proofs.find(isAppliedSuccess);
+  return proof
+    ? getRouteHolder(await getRouteSummary(context, proof.routeId))
+    : null;
+}
+
+export async function restoreShipment(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<void> {
+  const shipment = await getShipment(context, shipmentId);
+  assertShipmentIsCanceled(shipment);
+  assertPermission(context.actor.role, getRestorationPermission(shipment));
+  const {state, boxes} = getRestoration(
+    shipment,
+    await findCollector(context, shipmentId),
+  );
+
+  await updateBoxes(context, boxes);
+  await transitionShipments(context, [shipment], state, {type: 'restored'});
+  // A failure just before the cancellation is not counted yet. The scan of a returned delivery will count it.
+  if (state !== 'returned') {
+    await updateAttemptCounts(context, [shipmentId]);
+  }
+}
