@@ -12,11 +12,11 @@ import {
   createShipment,
   createZone,
   deliverRoute,
-  editShipment,
   getClientParty,
   listItems,
   receiveBoxes,
 } from '../../support/builders.ts';
+import {editShipment} from '../../support/builders/edits.ts';
 
 describe('client', () => {
   test('a delivery is billed to its new client', async ({company}) => {
