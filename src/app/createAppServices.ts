@@ -26,6 +26,10 @@ export function createAppServices({
   const sessionStore = createSessionStore(device.tokenStorage);
   const connectivityStore = createConnectivityStore();
   const api = createApiClient(createTransport(apiUrl, device), sessionStore);
+  const i18n = createI18n(
+    'en',
+    () => sessionStore.getState().session?.company.country,
+  );
 
   return {
     device,
@@ -35,13 +39,11 @@ export function createAppServices({
     connectivityStore,
     preferenceStore: createPreferenceStore(device.storage),
     toastStore: createToastStore(),
-    i18n: createI18n(
-      'en',
-      () => sessionStore.getState().session?.company.country,
-    ),
+    i18n,
     offline: createOfflineServices({
       api,
       device,
+      i18n,
       sessionStore,
       connectivityStore,
     }),

@@ -191,7 +191,12 @@ test("a route response from before an upload keeps the stop's outcome", async ()
   await routeCache.refreshSnapshot(company.driver.user.id);
 
   expect(routeCache.store.getState().confirmedOutcomes).toEqual([
-    {stopId: captures[0].stop.id, kind: 'delivered', isInReview: false},
+    {
+      stopId: captures[0].stop.id,
+      kind: 'delivered',
+      at: captures[0].fields.at,
+      isInReview: false,
+    },
   ]);
 });
 

@@ -73,9 +73,11 @@ describe('live updates', () => {
       driverId: route.driverId,
     });
 
-    expect(app.phone.getState().shownAlerts).toMatchObject([
-      {title: 'You have a new route'},
-    ]);
+    await waitFor(() =>
+      expect(app.phone.getState().shownAlerts).toMatchObject([
+        {title: 'You have a new route'},
+      ]),
+    );
   });
 
   test('tapping an alert opens My route', async () => {

@@ -1,10 +1,14 @@
 import type {QueryClient} from '@tanstack/react-query';
+import {routeEndpoints} from '@tramo/domain';
 
 const MIN_REFRESH_INTERVAL_MS = 600;
 
 /** Queries that scans, routes and proofs leave unchanged, or that are too costly to follow them. */
 const NON_OPERATIONAL_PATH =
   /^\/(company|users|clients|zones|instructions|failure-reasons|imports|rates|settlement)/;
+
+/** `RouteSync` fetches it, also while no screen shows it. */
+const ASSIGNED_ROUTES_PATH = routeEndpoints.listAssigned.path;
 
 interface QueryRefresher {
   requestRefresh: (scope: 'operations' | 'all') => void;
@@ -25,7 +29,9 @@ export function createQueryRefresher(queryClient: QueryClient): QueryRefresher {
       await Promise.all([
         queryClient.invalidateQueries({
           predicate: ({queryKey}) =>
-            scope === 'all' || !NON_OPERATIONAL_PATH.test(String(queryKey[0])),
+            queryKey[0] !== ASSIGNED_ROUTES_PATH &&
+            (scope === 'all' ||
+              !NON_OPERATIONAL_PATH.test(String(queryKey[0]))),
         }),
         new Promise<void>(resolve => {
           pauseTimer = setTimeout(resolve, MIN_REFRESH_INTERVAL_MS);

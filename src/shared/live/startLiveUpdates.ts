@@ -5,26 +5,6 @@ import {subscribeToAppState} from '../lib/subscribeToAppState';
 import type {AppServices} from '../services/AppServices';
 import {createQueryRefresher} from './createQueryRefresher';
 
-function alertDriver(
-  {device, i18n, sessionStore}: AppServices,
-  message: PushMessage,
-): void {
-  if (
-    !('driverId' in message) ||
-    message.type === 'route_changed' ||
-    message.driverId !== sessionStore.getState().session?.user.id
-  ) {
-    return;
-  }
-  const alert = {
-    title: i18n.t(`alerts.${message.type}.title`),
-    body: i18n.t(`alerts.${message.type}.body`),
-    channelName: i18n.t('alerts.channelName'),
-  };
-  // Without the alert, My Route still refreshes.
-  device.alerts.showAlert(alert).catch(() => undefined);
-}
-
 /** Registers the current access token with the gateway while the phone is online. Returns a function that stops. */
 function maintainRegistration({
   device,
@@ -62,7 +42,7 @@ function maintainRegistration({
   };
 }
 
-/** Refreshes the open screen and alerts a driver when the server announces a change. Returns a function that stops. */
+/** Refreshes the open screen and a driver's routes when the server announces a change. Returns a function that stops. */
 export function startLiveUpdates(services: AppServices): () => void {
   const {requestRefresh, stopRefreshing} = createQueryRefresher(
     services.queryClient,
@@ -79,7 +59,7 @@ export function startLiveUpdates(services: AppServices): () => void {
         ? 'operations'
         : 'all',
     );
-    alertDriver(services, message);
+    services.offline.routeSync.requestSync();
   }
 
   return combineCleanups([

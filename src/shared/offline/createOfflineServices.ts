@@ -1,19 +1,28 @@
+import type {Proof} from '@tramo/domain';
+import type {i18n} from 'i18next';
 import type {ApiClient} from '@/shared/api/createApiClient';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import type {ConnectivityStore} from '@/shared/store/connectivityStore';
 import type {SessionStore} from '@/shared/store/sessionStore';
 import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
+import {
+  createAcknowledgmentLog,
+  type AcknowledgmentLog,
+} from './createAcknowledgmentLog';
 import {createDraftStorage, type DraftStorage} from './createDraftStorage';
 import {createProofQueue, type ProofQueue} from './createProofQueue';
 import {createProofUploader, type ProofUploader} from './createProofUploader';
 import {createRouteCache, type RouteCache} from './createRouteCache';
+import {createRouteSync, type RouteSync} from './createRouteSync';
 
 /** What lets a driver work without a connection. */
 export interface OfflineServices {
   proofQueue: ProofQueue;
   uploader: ProofUploader;
   routeCache: RouteCache;
+  routeSync: RouteSync;
+  acknowledgmentLog: AcknowledgmentLog;
   draftStorage: DraftStorage;
   /** Loads the stored state; the app shows no screen before it. */
   restoreState(): Promise<void>;
@@ -24,6 +33,7 @@ export interface OfflineServices {
 interface OfflineDependencies {
   api: ApiClient;
   device: DeviceServices;
+  i18n: i18n;
   sessionStore: SessionStore;
   connectivityStore: ConnectivityStore;
 }
@@ -31,6 +41,7 @@ interface OfflineDependencies {
 export function createOfflineServices({
   api,
   device,
+  i18n,
   sessionStore,
   connectivityStore,
 }: OfflineDependencies): OfflineServices {
@@ -42,12 +53,33 @@ export function createOfflineServices({
     files: device.files,
     queue: proofQueue,
     getUserId: () => sessionStore.getState().session?.user.id,
-    onConfirmed: routeCache.recordProof,
+    onConfirmed: handleConfirmedProof,
   });
+  const acknowledgmentLog = createAcknowledgmentLog(
+    api,
+    device.storage,
+    routeCache,
+  );
+  const routeSync = createRouteSync({
+    alerts: device.alerts,
+    i18n,
+    sessionStore,
+    routeCache,
+    acknowledgmentLog,
+    uploader,
+  });
+
+  async function handleConfirmedProof(proof: Proof): Promise<void> {
+    await routeCache.recordProof(proof);
+    if (proof.status === 'pending_review') {
+      routeSync.requestSync();
+    }
+  }
 
   async function restoreState(): Promise<void> {
     await Promise.allSettled([
       routeCache.restoreCache(),
+      acknowledgmentLog.restoreLog(),
       draftStorage.restoreDraft(),
     ]);
     // Restored items start to upload at once, and each upload writes to the route cache.
@@ -71,11 +103,15 @@ export function createOfflineServices({
           return;
         }
         if (previous.session) {
-          void routeCache.clearCache();
+          void Promise.allSettled([
+            routeCache.clearCache(),
+            acknowledgmentLog.clearLog(),
+          ]);
         }
         uploader.requestUpload();
       }),
       uploader.startUploading(),
+      routeSync.subscribeToUploads(),
     ]);
   }
 
@@ -83,6 +119,8 @@ export function createOfflineServices({
     proofQueue,
     uploader,
     routeCache,
+    routeSync,
+    acknowledgmentLog,
     draftStorage,
     restoreState,
     startSync,

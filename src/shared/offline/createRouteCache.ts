@@ -1,27 +1,28 @@
 import {
   failureReasonEndpoints,
   routeEndpoints,
-  type FailureReason,
   type Proof,
-  type Route,
 } from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {ApiClient} from '@/shared/api/createApiClient';
 import {fetchAllItems} from '@/shared/api/fetchPages';
 import type {KeyValueStorage} from '@/shared/device/storage';
+import {parseRouteSnapshot, type RouteSnapshot} from './routeSnapshot';
 
 const SNAPSHOT_KEY = 'route-cache/1/snapshot';
 const OUTCOMES_KEY = 'route-cache/1/outcomes';
 
-interface RouteSnapshot {
-  userId: string;
-  routes: Route[];
-  failureReasons: FailureReason[];
+export interface SnapshotChange {
+  /** Null for the first snapshot after a sign-in. */
+  previous: RouteSnapshot | null;
+  current: RouteSnapshot;
 }
 
 /** What a proof means for its stop. */
 export interface ProofOutcome extends Pick<Proof, 'stopId' | 'kind'> {
   isInReview: boolean;
+  /** Absent from the outcomes that version 1.0.0 stored. */
+  at?: string;
 }
 
 interface RouteCacheState {
@@ -34,7 +35,8 @@ interface RouteCacheState {
 export interface RouteCache {
   store: StoreApi<RouteCacheState>;
   restoreCache: () => Promise<void>;
-  refreshSnapshot: (userId: string) => Promise<void>;
+  /** Returns null when the response was obsolete. */
+  refreshSnapshot: (userId: string) => Promise<SnapshotChange | null>;
   recordProof: (proof: Proof) => Promise<void>;
   clearCache: () => Promise<void>;
 }
@@ -50,8 +52,9 @@ export function createRouteCache(
     snapshot: null,
     confirmedOutcomes: [],
   }));
-  // A newer refresh and a sign-out both make a response that is still pending obsolete.
+  // The response to a newer request and a sign-out both make a response that is still pending obsolete.
   let generation = 0;
+  let storedGeneration = 0;
 
   function writeOutcomes(): Promise<void> {
     return storage.setItem(
@@ -63,10 +66,10 @@ export function createRouteCache(
   return {
     store,
     async restoreCache() {
-      const snapshot = (await storage.getItem(SNAPSHOT_KEY)) ?? 'null';
+      const snapshot = await storage.getItem(SNAPSHOT_KEY);
       const outcomes = (await storage.getItem(OUTCOMES_KEY)) ?? '[]';
       store.setState({
-        snapshot: JSON.parse(snapshot) as RouteSnapshot | null,
+        snapshot: snapshot ? parseRouteSnapshot(snapshot) : null,
         confirmedOutcomes: JSON.parse(outcomes) as ProofOutcome[],
       });
     },
@@ -74,15 +77,18 @@ export function createRouteCache(
       const requestGeneration = ++generation;
       // Only a proof that was confirmed before the request is certain to show in the response.
       const includedOutcomes = new Set(store.getState().confirmedOutcomes);
-      const [{items: routes}, failureReasons] = await Promise.all([
-        api.request(routeEndpoints.listAssigned, {}),
-        fetchAllItems(api, failureReasonEndpoints.list, {query: {}}),
-      ]);
-      if (requestGeneration !== generation) {
-        return;
+      const [{items: routes, notifications}, failureReasons] =
+        await Promise.all([
+          api.request(routeEndpoints.listAssigned, {}),
+          fetchAllItems(api, failureReasonEndpoints.list, {query: {}}),
+        ]);
+      if (requestGeneration < storedGeneration) {
+        return null;
       }
+      storedGeneration = requestGeneration;
 
-      const snapshot = {userId, routes, failureReasons};
+      const previous = store.getState().snapshot;
+      const snapshot = {userId, routes, notifications, failureReasons};
       const confirmedOutcomes = store
         .getState()
         .confirmedOutcomes.filter(outcome => !includedOutcomes.has(outcome));
@@ -91,16 +97,22 @@ export function createRouteCache(
         .setItem(SNAPSHOT_KEY, JSON.stringify(snapshot))
         .then(writeOutcomes)
         .catch(ignoreStorageError);
+      return {previous, current: snapshot};
     },
-    async recordProof({stopId, kind, status}) {
-      const outcome = {stopId, kind, isInReview: status === 'pending_review'};
+    async recordProof({stopId, kind, at, status}) {
+      const outcome = {
+        stopId,
+        kind,
+        at,
+        isInReview: status === 'pending_review',
+      };
       store.setState(({confirmedOutcomes}) => ({
         confirmedOutcomes: [...confirmedOutcomes, outcome],
       }));
       await writeOutcomes().catch(ignoreStorageError);
     },
     async clearCache() {
-      generation++;
+      storedGeneration = ++generation;
       store.setState(store.getInitialState());
       await Promise.allSettled([
         storage.removeItem(SNAPSHOT_KEY),

@@ -57,7 +57,7 @@ const useStyles = createStyleHook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  content: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+  content: {flexGrow: 1},
   tab: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -65,7 +65,7 @@ const useStyles = createStyleHook(palette => ({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: MIN_HEIGHT.control,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     borderBottomWidth: 3,
     borderColor: palette.card,
   },

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '@/shared/theme/tokens';
 import {CardSegment} from './Card';
 import {Column} from './layout';
+import {ListCell} from './ListCell';
 import {useRefreshControl, type RefreshHandler} from './useRefreshControl';
 
 export interface VirtualListProps<Item> {
@@ -37,6 +38,7 @@ export function VirtualList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({item, index}) => renderItem(item, index)}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={styles.header}>

@@ -6,12 +6,15 @@ import {
 } from '@tramo/domain';
 import type {ProofOutcome} from '@/shared/offline/createRouteCache';
 
-function applyOutcome(stop: Stop, {kind, isInReview}: ProofOutcome): Stop {
+function applyOutcome(stop: Stop, {kind, at, isInReview}: ProofOutcome): Stop {
+  const visitedAt = at ?? stop.visitedAt;
   if (isInReview) {
-    return {...stop, hasProofInReview: true};
+    return {...stop, visitedAt, hasProofInReview: true};
   }
   const isLateFailure = kind === 'failed' && stop.state !== 'pending';
-  return isLateFailure ? stop : {...stop, state: getStopStateAfterProof(kind)};
+  return isLateFailure
+    ? stop
+    : {...stop, visitedAt, state: getStopStateAfterProof(kind)};
 }
 
 /** Applies `outcomes`, oldest first, and leaves out the stops that are no longer the driver's. */

@@ -12,7 +12,7 @@ import {useQueuedProofs} from './useQueuedProofs';
 
 /** Returns the driver's open routes from the phone's copy, in which a stop with a saved proof is already finished. */
 export function useAssignedRoutes(): QueryState<Route[]> {
-  const {routeCache, uploader} = useServices().offline;
+  const {routeCache, routeSync, uploader} = useServices().offline;
   const {user} = useSession();
   const {snapshot, confirmedOutcomes} = useStore(routeCache.store);
   const isUploading = useStore(uploader.store, state => state.isUploading);
@@ -21,8 +21,8 @@ export function useAssignedRoutes(): QueryState<Route[]> {
 
   const {error, isFetching, refetch} = useQuery({
     queryKey: getQueryKey(routeEndpoints.listAssigned, {}),
-    queryFn: () => routeCache.refreshSnapshot(user.id).then(() => null),
-    // The server announces each uploaded proof as a change. One request after the last upload covers them all.
+    queryFn: () => routeSync.syncRoutes().then(() => null),
+    // One request after the last upload covers them all.
     enabled: !isUploading || !cachedRoutes,
     subscribed: useIsFocused(),
   });
@@ -31,6 +31,7 @@ export function useAssignedRoutes(): QueryState<Route[]> {
     const queuedOutcomes = queuedProofs.map(({fields}) => ({
       stopId: fields.stopId,
       kind: fields.kind,
+      at: fields.at,
       isInReview: fields.requestReview ?? false,
     }));
     return cachedRoutes

@@ -3,25 +3,31 @@ import {
   getAddressKey,
   getElement,
   groupBy,
+  isStopAtDepot,
   sumBy,
   type Route,
   type Stop,
 } from '@tramo/domain';
 
-/** The stops of one recipient at one address that are in the same state. They share a card and a capture. */
+/** The stops of one recipient at one address that have the same type and state. They share a card and a capture. */
 export interface Visit {
   /** Supplies the address, the recipient and the pin. */
   firstStop: Stop;
   stops: Stop[];
-  state: Stop['state'] | 'in_review';
+  state: Stop['state'] | 'in_review' | 'at_depot';
   /** The first phone number that a shipment has, or an empty string. */
   phone: string;
   boxCount: number;
   weightLb: number;
 }
 
-function getVisitState({state, hasProofInReview}: Stop): Visit['state'] {
-  return hasProofInReview && state !== 'done' ? 'in_review' : state;
+function getVisitState(stop: Stop): Visit['state'] {
+  if (isStopAtDepot(stop)) {
+    return 'at_depot';
+  }
+  return stop.hasProofInReview && stop.state !== 'done'
+    ? 'in_review'
+    : stop.state;
 }
 
 export function countStops({stops}: Route, state: Visit['state']): number {
@@ -52,6 +58,7 @@ export function groupIntoVisits(stops: Stop[]): Visit[] {
   const groups = groupBy(stops, stop =>
     JSON.stringify([
       getVisitState(stop),
+      stop.shipment.type,
       foldText(stop.shipment.recipientName),
       getAddressKey(stop.shipment),
     ]),

@@ -1,5 +1,12 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {isRouteUndispatched, sumBy, type Route} from '@tramo/domain';
+import {
+  groupBy,
+  isRouteUndispatched,
+  listRemainingStops,
+  listSkippedStops,
+  sumBy,
+  type Route,
+} from '@tramo/domain';
 import {useCallback, useMemo, useRef, useState, type Ref} from 'react';
 import {
   canTakeProof,
@@ -9,7 +16,9 @@ import {
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {ProofFields} from '@/shared/offline/queuedProof';
 
-type SectionName = 'planned' | 'later' | 'finished';
+const ROAD_SECTIONS = ['skipped', 'atDepot', 'later', 'finished'] as const;
+
+type SectionName = 'planned' | (typeof ROAD_SECTIONS)[number];
 
 export type VisitListRow = {key: string} & (
   | {type: 'heading'; section: SectionName; stopCount: number}
@@ -44,18 +53,37 @@ function createSection(section: SectionName, visits: Visit[]): VisitListRow[] {
   ];
 }
 
-function isPending({state}: Visit): boolean {
-  return state === 'pending';
+/** Returns the pending visits as the driver will make them, then the finished ones. */
+function listVisits(route: Route): Visit[] {
+  return groupIntoVisits([
+    ...listRemainingStops(route),
+    ...route.stops.filter(({state}) => state !== 'pending'),
+  ]);
+}
+
+function buildRows(route: Route, visits: Visit[]): VisitListRow[] {
+  if (isRouteUndispatched(route)) {
+    return createSection('planned', visits);
+  }
+  const skippedStops = listSkippedStops(route);
+  const visitsBySection = groupBy(visits, ({state, firstStop}): SectionName => {
+    if (state === 'pending') {
+      return skippedStops.includes(firstStop) ? 'skipped' : 'later';
+    }
+    return state === 'at_depot' ? 'atDepot' : 'finished';
+  });
+  return ROAD_SECTIONS.flatMap(section =>
+    createSection(section, visitsBySection.get(section) ?? []),
+  );
 }
 
 export function useVisitList(route: Route): VisitList {
   const navigation = useAppNavigation();
   const [selection, setSelection] = useState<Visit>();
   const listRef = useRef<FlashListRef<VisitListRow>>(null);
-  const visits = useMemo(() => groupIntoVisits(route.stops), [route.stops]);
+  const visits = useMemo(() => listVisits(route), [route]);
 
-  const isUndispatched = isRouteUndispatched(route);
-  const nextVisit = isUndispatched ? undefined : visits.find(isPending);
+  const nextVisit = visits.find(({state}) => state === 'pending');
   // A proof changes the visit's state, which ends its selection.
   const activeVisit =
     visits.find(
@@ -69,27 +97,18 @@ export function useVisitList(route: Route): VisitList {
       const visit = visits.find(({stops}) =>
         stops.some(({id}) => id === stopId),
       );
-      if (visit && !isUndispatched && canTakeProof(visit.firstStop)) {
+      if (visit && canTakeProof(visit.firstStop)) {
         setSelection(visit);
         listRef.current?.scrollToOffset({offset: 0, animated: true});
       }
     },
-    [visits, isUndispatched],
+    [visits],
   );
 
   return {
     activeVisit,
     isNextVisitActive: activeVisit === nextVisit,
-    rows: [
-      ...createSection(
-        isUndispatched ? 'planned' : 'later',
-        otherVisits.filter(isPending),
-      ),
-      ...createSection(
-        'finished',
-        otherVisits.filter(visit => !isPending(visit)),
-      ),
-    ],
+    rows: buildRows(route, otherVisits),
     listRef,
     selectStop,
     openProof({stops, state}, kind) {

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {UploadBanner} from '@/entities/assigned-route/ui/UploadBanner';
+import {NotificationPanel} from '@/entities/notification/ui/NotificationPanel';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -46,6 +47,7 @@ export function MyRouteScreen(): ReactElement {
           onPress={() => navigation.popTo('Main', {screen: 'Uploads'})}
         />
       }>
+      <NotificationPanel />
       <QueryView query={query}>
         {routes =>
           route ? (

@@ -1,4 +1,4 @@
-import type {Route} from '@tramo/domain';
+import {hasDeliveries, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {countStops} from '@/entities/assigned-route/model/visits';
@@ -9,13 +9,32 @@ import {Column, Row} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 
+function getStopTypeName(route: Route): 'delivery' | 'pickup' | 'mixed' {
+  if (route.pickupStopCount === 0) {
+    return 'delivery';
+  }
+  return hasDeliveries(route) ? 'mixed' : 'pickup';
+}
+
 export function RouteProgress({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
   const doneCount = countStops(route, 'done');
   const failedCount = countStops(route, 'failed');
   const reviewCount = countStops(route, 'in_review');
-  const hasReturns = route.type === 'delivery' && failedCount > 0;
+  const hasReturns = route.stops.some(
+    ({state, shipment}) => state === 'failed' && shipment.type === 'delivery',
+  );
 
+  if (route.stops.length === 0) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="map-marker-off"
+        title={t('myRoute.noStopsTitle')}
+        message={t('myRoute.noStopsMessage')}
+      />
+    );
+  }
   return (
     <>
       <Column gap="sm">
@@ -26,7 +45,9 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
           />
           <AppText size="small" color="muted">
             {joinDetails(
-              t(`myRoute.doneCount.${route.type}`, {count: doneCount}),
+              t(`myRoute.doneCount.${getStopTypeName(route)}`, {
+                count: doneCount,
+              }),
               failedCount > 0 && t('myRoute.failedCount', {count: failedCount}),
               reviewCount > 0 && t('myRoute.reviewCount', {count: reviewCount}),
             )}
@@ -40,7 +61,7 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
           max={route.stops.length}
         />
       </Column>
-      {countStops(route, 'pending') === 0 && (
+      {countStops(route, 'pending') === 0 && route.depotStopCount === 0 && (
         <Banner
           tone="success"
           icon="flag-checkered"

@@ -1,7 +1,7 @@
 import type {Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {joinDetails} from '@/shared/lib/joinDetails';
+import {countStops} from '@/entities/assigned-route/model/visits';
 import {Tabs} from '@/shared/ui/Tabs';
 
 interface RouteTabsProps {
@@ -18,12 +18,10 @@ export function RouteTabs({
   return (
     <Tabs
       {...tabsProps}
-      tabs={routes.map(({id, number, type}) => ({
-        value: id,
-        label: joinDetails(
-          t('route.number', {number}),
-          t(`shipmentType.${type}`),
-        ),
+      tabs={routes.map(route => ({
+        value: route.id,
+        label: t('route.number', {number: route.number}),
+        count: countStops(route, 'pending') + route.depotStopCount,
       }))}
     />
   );

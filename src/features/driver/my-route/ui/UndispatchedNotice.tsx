@@ -1,4 +1,4 @@
-import {countUnloadedBoxes, type Route} from '@tramo/domain';
+import {countUnloadedBoxes, hasDeliveries, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -25,7 +25,7 @@ export function UndispatchedNotice({route}: {route: Route}): ReactElement {
             : 'myRoute.undispatchedMessage',
         )}
       />
-      {route.type === 'delivery' && (
+      {hasDeliveries(route) && (
         <Card>
           <Metric value={route.loadedBoxCount} label={loadedLabel} />
           <ProgressBar

@@ -7,6 +7,7 @@ import {
   type Visit,
 } from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
+import {useStopMark} from '@/entities/notification/model/stopNotifications';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -35,6 +36,7 @@ export function VisitCard({
   const styles = useStyles();
   const formatCargo = useCargoFormatter();
   const {collectionText, windowTexts} = useVisitTerms(visit);
+  const mark = useStopMark(visit.stops);
   const {seq, shipment} = visit.firstStop;
   const selectionTitle = t(
     visit.state === 'failed' ? 'visit.retry' : 'visit.selected',
@@ -81,6 +83,9 @@ export function VisitCard({
           ))}
         </Column>
         <Row wrap>
+          {mark !== undefined && (
+            <Badge solid tone="warning" icon="bell-ring-outline" label={mark} />
+          )}
           {collectionText !== null && (
             <Badge tone="violet" icon="cash" label={collectionText} />
           )}

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {canTakeProof} from '@/entities/assigned-route/model/visits';
+import {DepotNotice} from '@/entities/route/ui/DepotNotice';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {SPACING} from '@/shared/theme/tokens';
 import {CardSegment} from '@/shared/ui/Card';
@@ -45,7 +46,7 @@ export function VisitList({
       );
     }
     const {firstStop} = row.visit;
-    const canSelect = !isUndispatched && canTakeProof(firstStop);
+    const canSelect = canTakeProof(firstStop);
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         <VisitRow
@@ -80,6 +81,7 @@ export function VisitList({
             ) : (
               <RouteProgress route={route} />
             )}
+            <DepotNotice route={route} />
             {activeVisit && (
               <VisitCard
                 visit={activeVisit}

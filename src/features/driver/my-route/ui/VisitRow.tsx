@@ -5,13 +5,17 @@ import {
   listVisitTexts,
   type Visit,
 } from '@/entities/assigned-route/model/visits';
+import {useStopMark} from '@/entities/notification/model/stopNotifications';
 import {STOP_STATE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Badge, type Appearance} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 
-const VISIT_STATE_APPEARANCE: Record<Visit['state'], Appearance> = {
+const VISIT_STATE_APPEARANCE: Record<
+  Exclude<Visit['state'], 'at_depot'>,
+  Appearance
+> = {
   ...STOP_STATE_APPEARANCE,
   in_review: {tone: 'warning', icon: 'eye-outline'},
 };
@@ -26,12 +30,12 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
   const {collectionText, windowTexts} = useVisitTerms(visit);
   const {seq, shipment} = visit.firstStop;
   const shipmentCount = visit.stops.length;
-  const isPending = visit.state === 'pending';
-  const {tone, icon} = VISIT_STATE_APPEARANCE[visit.state];
+  const mark = useStopMark(visit.stops);
+  const state = visit.state === 'at_depot' ? 'pending' : visit.state;
+  const isPending = state === 'pending';
+  const {tone, icon} = VISIT_STATE_APPEARANCE[state];
   const stateName = t(
-    visit.state === 'in_review'
-      ? 'common.inReview'
-      : `stopState.${visit.state}`,
+    state === 'in_review' ? 'common.inReview' : `stopState.${state}`,
   );
   const instructions = [
     ...windowTexts,
@@ -39,6 +43,11 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
     ...listVisitTexts(visit, stop => stop.instructionLabel),
     ...listVisitTexts(visit, stop => stop.shipment.notes),
   ];
+  const summary = isPending ? (
+    t('counts.boxes', {count: visit.boxCount})
+  ) : (
+    <Icon name={icon} color={tone} />
+  );
 
   return (
     <ListRow
@@ -52,10 +61,10 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
         ...(isPending ? instructions : [stateName]),
       )}
       trailing={
-        isPending ? (
-          t('counts.boxes', {count: visit.boxCount})
+        mark && (isPending || state === 'failed') ? (
+          <Badge tone="warning" label={mark} />
         ) : (
-          <Icon name={icon} color={tone} />
+          summary
         )
       }
       onPress={onPress}

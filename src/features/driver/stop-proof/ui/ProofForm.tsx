@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useVisitLinks} from '@/entities/assigned-route/model/useVisitLinks';
 import type {Visit} from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
+import {StopWarningBanner} from '@/entities/notification/ui/StopWarningBanner';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {DriverParams} from '@/shared/navigation/driverParams';
 import {DiscardGuard} from '@/shared/ui/DiscardGuard';
@@ -48,8 +49,8 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
           />
         )
       }
-      // Saving needs no connection, so there is nothing to warn about.
-      banner={null}
+      // Saving needs no connection, so the only warning is of a change by the office.
+      banner={<StopWarningBanner stops={visit.stops} />}
       footer={<ProofFooter visit={visit} proof={proof} />}>
       <ScrollBody key={kind} scrollEnabled={!isSigning}>
         <PositionBanner position={proof.position} distance={proof.distance} />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {UploadBanner} from '@/entities/assigned-route/ui/UploadBanner';
+import {NotificationPanel} from '@/entities/notification/ui/NotificationPanel';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -28,6 +29,7 @@ export function UploadsScreen(): ReactElement {
           />
         )
       }>
+      <NotificationPanel />
       <CardList
         items={uploads.items}
         getKey={item => item.fields.id}

@@ -69,18 +69,6 @@ export const common = {
       title: 'You have a new route',
       body: 'Tap to see your stops.',
     },
-    stops_transferred_in: {
-      title: 'Stops were transferred to you',
-      body: 'Tap to see your route.',
-    },
-    stops_transferred_out: {
-      title: 'Stops moved to another driver',
-      body: 'Tap to see the ones that remain.',
-    },
-    stop_canceled: {
-      title: 'A stop was canceled',
-      body: 'Check your route before you go on.',
-    },
   },
   validation: {
     required: 'This is required.',

@@ -7,6 +7,7 @@ import {driver} from './driver';
 import {importRepairs} from './importRepairs';
 import {imports} from './imports';
 import {inventory} from './inventory';
+import {notifications} from './notifications';
 import {proofs} from './proofs';
 import {recovery} from './recovery';
 import {routeChanges} from './routeChanges';
@@ -25,6 +26,7 @@ export const en = {
   ...importRepairs,
   ...imports,
   ...inventory,
+  ...notifications,
   ...proofs,
   ...recovery,
   ...routeChanges,

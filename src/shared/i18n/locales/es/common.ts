@@ -70,18 +70,6 @@ export const common: typeof en.common = {
       title: 'Tienes una ruta nueva',
       body: 'Toca para ver tus paradas.',
     },
-    stops_transferred_in: {
-      title: 'Te transfirieron paradas',
-      body: 'Toca para ver tu ruta.',
-    },
-    stops_transferred_out: {
-      title: 'Pasaron paradas a otro chofer',
-      body: 'Toca para ver las que te quedan.',
-    },
-    stop_canceled: {
-      title: 'Se canceló una parada',
-      body: 'Revisa tu ruta antes de seguir.',
-    },
   },
   validation: {
     required: 'Este dato es obligatorio.',
