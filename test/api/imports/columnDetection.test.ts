@@ -22,6 +22,7 @@ describe('headers', () => {
     ['ship-phone-number', '555', 'phone'],
     ['Teléfono (opcional)', '555', 'phone'],
     ['Dirección de entrega', ADDRESS, 'addressText'],
+    ['Punto final de entrega', ADDRESS, 'addressText'],
     ['DIRECCIONDEENTREGA', 'Sol 1', 'addressText'],
     ['ship-address-3', 'B', 'addressDetail'],
     ['C.P.', '00901', 'postalCode'],

@@ -137,7 +137,7 @@ export function listCandidates(
       header &&
       !(key in savedMapping) &&
       matchHeader(header).length === 0 &&
-      findParty(header) === 'unstated',
+      ['unstated', 'destination'].includes(findParty(header)),
   );
   return [
     ...markAddedOunces(candidates),
