@@ -29,10 +29,19 @@ const VIOLATION_QUERIES = {
     NOT (type = 'pickup' AND state = 'received')
     AND (state IN ('routed', 'loaded', 'out')) <> ${hasRow('stops', "state = 'pending'")}`),
 
-  'a closed route has no pending stop': `
+  'a pending stop of a closed route awaits review': `
     SELECT stops.id FROM stops
     JOIN routes ON routes.company_id = $1 AND routes.id = route_id
-    WHERE stops.company_id = $1 AND stops.state = 'pending' AND routes.state = 'closed'`,
+    WHERE stops.company_id = $1 AND stops.state = 'pending' AND routes.state = 'closed' AND NOT EXISTS (
+      SELECT FROM proofs WHERE company_id = $1 AND shipment_id = stops.shipment_id AND status = 'pending_review')`,
+
+  'a pickup that lacks its proof is received and has none': selectShipments(`
+    lacks_proof AND (state <> 'received' OR ${hasRow('proofs', IS_APPLIED_SUCCESS)})`),
+
+  'a proof occurred between its dispatch and its upload': `
+    SELECT proofs.id FROM proofs
+    JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
+    WHERE proofs.company_id = $1 AND occurred_at NOT BETWEEN least(dispatched_at, uploaded_at) AND uploaded_at`,
 
   'an acknowledged proof is stored': `
     SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM proofs WHERE company_id = $1`,
@@ -84,9 +93,9 @@ const VIOLATION_QUERIES = {
     state <> 'received' AND EXISTS (
       SELECT FROM shipments delivery WHERE company_id = $1 AND pickup_id = shipments.id AND state <> 'canceled')`),
 
-  'a failed shipment has an open route, whose close returns it':
+  'a failed shipment awaits the close or the review that returns it':
     selectShipments(`
-    state = 'failed' AND NOT ${hasRow(
+    state = 'failed' AND NOT ${hasRow('proofs', "status = 'pending_review'")} AND NOT ${hasRow(
       'stops',
       "state = 'failed' AND route_id IN (SELECT id FROM routes WHERE company_id = $1 AND state = 'dispatched')",
     )}`),

@@ -24,6 +24,8 @@ export function buildStop(store, stop) {
       .some(
         proof => proof.stopId === stop.id && proof.status === 'pending_review',
       ),
+    failureCause: stop.state === 'failed' ? 'attempt_failed' : null,
+    earlierVisit: null,
     instructionLabel: instruction?.label ?? null,
     proofRules: getProofRules(shipment, instruction, store.company),
   };
@@ -61,6 +63,7 @@ export function buildRoute(store, routeId) {
       getPendingStops({stops}),
       stop => stop.shipment.weightLb,
     ),
+    failedAttemptCount: stops.filter(stop => stop.failureCause).length,
     totalBoxCount: boxes.length,
     loadedBoxCount: boxes.filter(box => box.loadedAt).length,
     weightLb: sumBy(shipments, shipment => shipment.weightLb),

@@ -99,7 +99,7 @@ test('a correction starts from the number of collected boxes', async () => {
     boxCount: 3,
   });
   await recordPickup(company.driver, stop, [{}, {}]);
-  const app = await openReviewItem(company.admin, /Different box count/);
+  const app = await openReviewItem(company.admin, /Missing or extra boxes/);
 
   await app.pressButton('Correct the pickup');
   await app.fillField('Weight (lb)', '4,5');

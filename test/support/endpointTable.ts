@@ -230,6 +230,8 @@ const ROWS = [
   ['POST /proofs/{proof}/accept', MANAGERS],
   ['POST /proofs/{proof}/reject', MANAGERS],
   ['POST /proofs/{proof}/void', MANAGERS, {reason: 'Wrong door'}],
+  ['POST /proofs/{proof}/clear-flags', MANAGERS],
+  ['POST /shipments/{pickup}/waive-proof', MANAGERS],
   ['GET /review-items', OFFICE],
   ['GET /review-items/count', OFFICE],
   [

@@ -1,3 +1,4 @@
+export * from './foreignLabels.ts';
 export * from './media.ts';
 export * from './pickedBoxes.ts';
 export * from './proof.ts';

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {getElement} from '../common/collections.ts';
 import {idSchema} from '../common/schemas.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
 import {
@@ -15,6 +16,7 @@ export const pickedBoxSchema = z.object({
   code: scannedCodeSchema.nullable().default(null),
 });
 export type PickedBox = z.output<typeof pickedBoxSchema>;
+export type AssignedBox = PickedBox & {boxId: string};
 
 export const pickedBoxesSchema = z
   .array(pickedBoxSchema)
@@ -24,43 +26,67 @@ export const pickedBoxesSchema = z
     return new Set(boxIds).size === boxIds.length;
   }, 'Expected each boxId once');
 
-/**
- * Gives each collected box one of the shipment's `boxes`; without a list, all of them were collected.
- * An extra box, or one that the office has deleted since, takes the first box that the list omits.
- */
+/** An entry without a `boxId` is still a known box when it has that box's code, as after an earlier proof added it. */
+function isSameBox(box: Box, {boxId, code}: PickedBox): boolean {
+  if (boxId !== null || code === null) {
+    return boxId === box.id;
+  }
+  return [box.barcode, box.boundCode].some(
+    boxCode => boxCode && normalizeCode(boxCode) === normalizeCode(code),
+  );
+}
+
+/** Returns the entries that need a new box: the extra ones, and those whose box the office has deleted since. */
+export function listExtraBoxes(
+  boxes: Box[],
+  pickedBoxes: PickedBox[],
+): PickedBox[] {
+  const knownBoxes = new Set(
+    boxes.map(box => pickedBoxes.find(pickedBox => isSameBox(box, pickedBox))),
+  );
+  return pickedBoxes.filter(pickedBox => !knownBoxes.has(pickedBox));
+}
+
+/** Gives each entry its `boxId`. `addedBoxes` has one new box for each entry of `listExtraBoxes`. */
 export function assignPickedBoxes(
   boxes: Box[],
-  pickedBoxes: PickedBox[] | null,
-): {boxId: string; code: string | null}[] {
-  if (!pickedBoxes?.length) {
-    return boxes.map(box => ({boxId: box.id, code: null}));
-  }
-  const extraBoxes = pickedBoxes.filter(
-    ({boxId}) => !boxes.some(box => box.id === boxId),
-  );
-  return boxes.flatMap(box => {
-    const pickedBox =
-      pickedBoxes.find(({boxId}) => boxId === box.id) ?? extraBoxes.shift();
+  addedBoxes: Box[],
+  pickedBoxes: PickedBox[],
+): AssignedBox[] {
+  const knownBoxes = boxes.flatMap(box => {
+    const pickedBox = pickedBoxes.find(entry => isSameBox(box, entry));
     return pickedBox ? [{boxId: box.id, code: pickedBox.code}] : [];
   });
+  const extraBoxes = listExtraBoxes(boxes, pickedBoxes).map(
+    ({code}, index) => ({
+      boxId: getElement(addedBoxes, index).id,
+      code,
+    }),
+  );
+  return [...knownBoxes, ...extraBoxes];
 }
 
 /** Returns the scanned codes that Receiving would not recognize as the shipment's own. */
 export function listCodeBindings(
   {trackingCode, boxes}: Pick<ShipmentWithBoxes, 'trackingCode' | 'boxes'>,
-  pickedBoxes: PickedBox[] | null,
+  assignedBoxes: AssignedBox[],
 ): {boxId: string; code: string}[] {
   const ownCodes = new Set(
     [trackingCode, ...boxes.map(box => box.barcode)].map(normalizeCode),
   );
-  return assignPickedBoxes(boxes, pickedBoxes).flatMap(({boxId, code}) =>
+  return assignedBoxes.flatMap(({boxId, code}) =>
     code === null || ownCodes.has(normalizeCode(code)) ? [] : [{boxId, code}],
   );
 }
 
-export function hasBoxCountMismatch(
+/** An extra box does not make up for a missing one. */
+export function hasBoxMismatch(
   pickedBoxes: PickedBox[] | null,
   expectedBoxCount: number,
 ): boolean {
-  return pickedBoxes !== null && pickedBoxes.length !== expectedBoxCount;
+  return (
+    pickedBoxes !== null &&
+    (pickedBoxes.length !== expectedBoxCount ||
+      pickedBoxes.some(({boxId}) => boxId === null))
+  );
 }

@@ -46,6 +46,7 @@ const REVIEW_REASONS = [
   'box_scanned_back',
   'proof_incomplete',
   'distance_exceeded',
+  'foreign_label',
   'requested',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];

@@ -6,7 +6,6 @@ import type {
   ShipmentState,
   ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
-import {assignPickedBoxes} from './pickedBoxes.ts';
 import type {Proof} from './proof.ts';
 
 /** A stop, its shipment and the shipment's boxes as they are after a proof is applied. */
@@ -16,14 +15,16 @@ interface ProofEffects {
   boxes: Box[];
 }
 
-/** Only collected boxes are awaited. A box that Receiving has already scanned stays where it is. */
+/** Only collected boxes are awaited, which without a list are all. A box that Receiving has already scanned stays where it is. */
 export function collectBoxes(
   boxes: Box[],
   pickedBoxes: Proof['pickedBoxes'],
   holder: BoxHolder,
 ): Box[] {
   const collectedBoxIds = new Set(
-    assignPickedBoxes(boxes, pickedBoxes).map(({boxId}) => boxId),
+    pickedBoxes?.length
+      ? pickedBoxes.map(({boxId}) => boxId)
+      : boxes.map(box => box.id),
   );
   return boxes.map(box => {
     if (box.receivedAt !== null) {

@@ -7,6 +7,8 @@ export const PROOF_ERRORS = {
   pickup_has_delivery: 409,
   distance_exceeded: 422,
   proof_incomplete: 422,
+  label_of_other_stop: 422,
+  label_of_other_shipment: 422,
   proof_kind_mismatch: 422,
   box_count_below_received: 422,
   unsupported_media_type: 422,

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {newProofSchema} from './proof.ts';
 import {decideProofOutcome} from './proofOutcome.ts';
@@ -115,7 +116,7 @@ test.each([
 ])(
   'a pickup of %i of 2 boxes without a note lacks %j',
   (length, expectedFields) => {
-    const pickedBoxes = Array.from({length}, () => ({}));
+    const pickedBoxes = Array.from({length}, () => ({boxId: randomUUID()}));
 
     expect(
       findMissingProofFields(buildProof({kind: 'picked', pickedBoxes}), RULES),

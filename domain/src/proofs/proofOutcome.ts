@@ -2,6 +2,7 @@ import {getCoordinates} from '../common/geography.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {isHandedOver} from '../inventory/handoverRules.ts';
 import type {Stop} from '../routes/route.ts';
+import {createForeignLabelError, type ForeignLabel} from './foreignLabels.ts';
 import {
   clampProofTime,
   getSuccessKind,
@@ -26,6 +27,8 @@ export interface ProofConflicts {
 interface ProofUpload extends ProofConflicts {
   /** The stop as its driver was sent it, oldest first. */
   sentVersions: SentStopVersion[];
+  /** The first of the proof's scanned codes that is another shipment's label. */
+  foreignLabel?: ForeignLabel;
   uploadedAt: Date;
 }
 
@@ -100,10 +103,14 @@ export function decideProofOutcome(
       findRuleViolation(proof, stop.proofRules) ?? violation;
     throw new DomainError(code, message, details);
   }
+  if (upload.foreignLabel && !proof.requestReview) {
+    throw createForeignLabelError(upload.foreignLabel);
+  }
 
   const reviewReason =
     findConflict(proof, stop, upload) ??
     violation?.code ??
+    (upload.foreignLabel && 'foreign_label') ??
     (proof.requestReview ? 'requested' : null);
   const {distanceM, exceedsLimit} = checkProofDistance(
     getCoordinates(proof),

@@ -8,7 +8,7 @@ import {
 } from '../common/geography.ts';
 import type {Instruction} from '../settings/instruction.ts';
 import type {Shipment} from '../shipments/shipment.ts';
-import {hasBoxCountMismatch} from './pickedBoxes.ts';
+import {hasBoxMismatch} from './pickedBoxes.ts';
 import type {NewProof} from './proof.ts';
 
 export const proofRulesSchema = z
@@ -18,7 +18,7 @@ export const proofRulesSchema = z
     distanceMode: z.enum(DISTANCE_MODES),
     distanceLimitM: z.number(),
     destination: latLngSchema.nullable(),
-    /** A pickup that collects another number of boxes needs a note. */
+    /** A pickup with a missing or an extra box needs a note. */
     boxCount: z.int(),
   })
   .meta({id: 'ProofRules'});
@@ -68,7 +68,7 @@ export function findMissingProofFields(
   }
   const pickedBoxes =
     evidence.kind === 'picked' ? (evidence.pickedBoxes ?? null) : null;
-  if (hasBoxCountMismatch(pickedBoxes, rules.boxCount)) {
+  if (hasBoxMismatch(pickedBoxes, rules.boxCount)) {
     requiredFields.push('note');
   }
   const missingFields = requiredFields.filter(

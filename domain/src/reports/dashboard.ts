@@ -1,16 +1,22 @@
 import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {dateSchema, idSchema, timestampSchema} from '../common/schemas.ts';
-import {ROUTE_STATES, routeSummarySchema} from '../routes/route.ts';
-import {SHIPMENT_STATES} from '../shipments/shipment.ts';
+import {
+  failureCauseSchema,
+  ROUTE_STATES,
+  routeSummarySchema,
+} from '../routes/route.ts';
+import {SHIPMENT_STATES, SHIPMENT_TYPES} from '../shipments/shipment.ts';
 import {receivingProgressSchema} from '../warehouse/warehouseEndpoints.ts';
 
 const failedDeliverySchema = z.object({
   shipmentId: idSchema,
+  type: z.enum(SHIPMENT_TYPES),
   trackingCode: z.string(),
   recipientName: z.string(),
   driverName: z.string(),
-  /** Null for a stop that was not attempted. */
+  cause: failureCauseSchema,
+  /** Null unless `cause` is `attempt_failed`. */
   reason: z.string().nullable(),
   at: timestampSchema,
 });

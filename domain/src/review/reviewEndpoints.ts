@@ -16,11 +16,13 @@ import {
 
 const reviewItemSchema = z
   .object({
-    /** The proof's id for the first two types, otherwise the shipment's. */
+    /** The proof's id for the first three types, otherwise the shipment's. */
     id: idSchema,
     type: z.enum([
       'proof_pending_review',
       'box_count_mismatch',
+      'proof_flagged',
+      'pickup_without_proof',
       'box_left_behind',
       'max_attempts',
       'return_not_scanned',
@@ -73,6 +75,22 @@ export const reviewEndpoints = {
     method: 'post',
     path: '/shipments/:id/grant-attempt',
     summary: 'Allow one more attempt for a shipment that has none left',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: shipmentWithBoxesSchema,
+  },
+  clearFlags: {
+    method: 'post',
+    path: '/proofs/:id/clear-flags',
+    summary: 'Take a flagged proof out of Review; it stays applied',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: proofSchema,
+  },
+  waiveProof: {
+    method: 'post',
+    path: '/shipments/:id/waive-proof',
+    summary: 'Leave a pickup that was received without a proof unbilled',
     permission: 'resolveReview',
     params: idParamsSchema,
     response: shipmentWithBoxesSchema,

@@ -20,6 +20,17 @@ export type RouteState = (typeof ROUTE_STATES)[number];
 export const STOP_POSITIONS = ['cheapest', 'next'] as const;
 export type StopPosition = (typeof STOP_POSITIONS)[number];
 
+/** Only `attempt_failed` is a visit that failed, and counts as an attempt. */
+export const failureCauseSchema = z.enum([
+  'attempt_failed',
+  'not_attempted',
+  'proof_in_review',
+  'proof_rejected',
+  'proof_voided',
+  'proof_missing',
+]);
+export type FailureCause = z.output<typeof failureCauseSchema>;
+
 export const stopSchema = z
   .object({
     id: idSchema,
@@ -34,6 +45,16 @@ export const stopSchema = z
     state: z.enum(['pending', 'done', 'failed', 'transferred', 'canceled']),
     /** A proof of this stop awaits a manager's decision. */
     hasProofInReview: z.boolean(),
+    /** Null unless `state` is `failed`. */
+    failureCause: failureCauseSchema.nullable(),
+    /** A failure, or a proof in review, by a driver whom the stop was transferred from. */
+    earlierVisit: z
+      .object({
+        driverName: z.string(),
+        reason: z.string().nullable(),
+        isInReview: z.boolean(),
+      })
+      .nullable(),
     /** Changes with what the driver is shown. A proof returns it as `stopVersion`. */
     version: z.string(),
     /** The shipment's instruction, or else its client's default. */
@@ -84,6 +105,8 @@ export const routeSummarySchema = z
     stopCount: z.int(),
     doneStopCount: z.int(),
     failedStopCount: z.int(),
+    /** The failed stops whose `failureCause` is `attempt_failed`. */
+    failedAttemptCount: z.int(),
     pickupStopCount: z.int(),
     /** The pending stops that have not departed. On a dispatched route they await their load scans. */
     depotStopCount: z.int(),

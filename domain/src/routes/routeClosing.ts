@@ -1,7 +1,11 @@
 import {DomainError} from '../errors/DomainError.ts';
 import type {ShipmentWithBoxes} from '../shipments/shipment.ts';
-import type {Route, RouteSummary} from './route.ts';
-import {assertRouteState, countPendingStops} from './routeRules.ts';
+import type {Route} from './route.ts';
+import {
+  assertRouteState,
+  getUnvisitedStops,
+  isAwaitingReview,
+} from './routeRules.ts';
 
 /** The state that closing a route gives to a failed shipment of each type. */
 export const RETURN_STATES = {
@@ -10,11 +14,11 @@ export const RETURN_STATES = {
 } as const;
 
 export function assertRouteCanClose(
-  route: RouteSummary,
+  route: Route,
   failPendingStops: boolean,
 ): void {
   assertRouteState(route, ['dispatched']);
-  const pendingStopCount = countPendingStops(route);
+  const pendingStopCount = getUnvisitedStops(route).length;
   if (pendingStopCount > 0 && !failPendingStops) {
     throw new DomainError(
       'route_has_pending_stops',
@@ -36,6 +40,7 @@ export function getShipmentsToReturn(
     .filter(
       ({id, state}) => state === 'failed' && !supersededStopIds.includes(id),
     )
+    .filter(stop => !isAwaitingReview(stop))
     .map(stop => stop.shipment)
     .filter(shipment => shipment.state === 'failed');
 }

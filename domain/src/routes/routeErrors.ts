@@ -3,6 +3,7 @@ export const ROUTE_ERRORS = {
   route_empty: 409,
   route_has_pending_stops: 409,
   no_stops_to_transfer: 409,
+  stop_awaits_review: 409,
   invalid_transfer_target: 409,
   route_not_fully_loaded: 409,
   route_stops_changed: 409,

@@ -51,6 +51,37 @@ export function getActiveStops(route: Route): Stop[] {
   );
 }
 
+/** Such a stop has been visited, so only a manager's decision on its proof can finish it or hand it back. */
+export function isAwaitingReview({
+  state,
+  hasProofInReview,
+  earlierVisit,
+}: Stop): boolean {
+  return (
+    (state === 'pending' || state === 'failed') &&
+    (hasProofInReview || earlierVisit?.isInReview === true)
+  );
+}
+
+export function getStopsAwaitingReview(route: Route): Stop[] {
+  return route.stops.filter(isAwaitingReview);
+}
+
+export function assertNoStopAwaitsReview(stops: Stop[]): void {
+  const stop = stops.find(isAwaitingReview);
+  if (stop) {
+    throw new DomainError(
+      'stop_awaits_review',
+      `Stop ${stop.id} has a proof with status=pending_review`,
+      {stopId: stop.id, seq: stop.seq},
+    );
+  }
+}
+
+export function getUnvisitedStops(route: Route): Stop[] {
+  return getPendingStops(route).filter(stop => !isAwaitingReview(stop));
+}
+
 export function getUnlocatedStops(route: Route): Stop[] {
   return getPendingStops(route).filter(
     stop => stop.shipment.precision === 'none',

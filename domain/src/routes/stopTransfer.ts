@@ -2,16 +2,18 @@ import type {User} from '../accounts/user.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import type {Route, RouteSummary, Stop} from './route.ts';
 import {
+  assertNoStopAwaitsReview,
   assertRouteState,
   assertStopCountIsAllowed,
   assertUserCanDrive,
   countPendingStops,
   getPendingStops,
+  getUnvisitedStops,
   omitReceivedPickups,
 } from './routeRules.ts';
 
 export function getTransferableStops(route: Route): Stop[] {
-  return omitReceivedPickups(getPendingStops(route));
+  return omitReceivedPickups(getUnvisitedStops(route));
 }
 
 /** Returns the stops of `stopIds`, or else all transferable stops, in the order of the route. */
@@ -24,12 +26,16 @@ export function selectStopsToTransfer(
     stop => !stopIds || stopIds.includes(stop.id),
   );
   if (stopIds && stops.length < stopIds.length) {
+    assertNoStopAwaitsReview(
+      source.stops.filter(({id}) => stopIds.includes(id)),
+    );
     throw new DomainError(
       'route_stops_changed',
       `Only ${stops.length} of ${stopIds.length} stopIds are transferable stops of route ${source.id}`,
     );
   }
   if (stops.length === 0) {
+    assertNoStopAwaitsReview(getPendingStops(source));
     throw new DomainError(
       'no_stops_to_transfer',
       `Route ${source.id} has no transferable stop`,

@@ -10,6 +10,7 @@ import {
   buildRouteOfTodayCondition,
   SELECT_ROUTE_SUMMARIES,
 } from '../operations/routes/routeQueries.ts';
+import {STOP_FAILURE_CAUSE} from '../operations/routes/stops/stopOutcomeQueries.ts';
 import type {RequestContext} from '../platform/context.ts';
 import {queryFilteredRows} from '../platform/db/query.ts';
 import {
@@ -71,21 +72,22 @@ export function listFailedDeliveries({
 }: RequestContext): Promise<FailedDelivery[]> {
   return queryFilteredRows(
     db,
-    `SELECT shipments.id AS shipment_id, tracking_code, recipient_name, driver_name, reason,
-            coalesce(at, state_changed_at) AS at
+    `SELECT shipments.id AS shipment_id, type, tracking_code, recipient_name, driver_name, cause,
+            CASE cause WHEN 'attempt_failed' THEN reason END AS reason,
+            coalesce(occurred_at, state_changed_at) AS at
      FROM shipments
      CROSS JOIN LATERAL (
-       SELECT users.name AS driver_name, reason, at, uploaded_at
+       SELECT users.name AS driver_name, ${STOP_FAILURE_CAUSE} AS cause, reason, occurred_at
        FROM stops
        JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
        JOIN users ON users.id = driver_id
-       LEFT JOIN proofs ON proofs.company_id = $1 AND stop_id = stops.id AND kind = 'failed'
+       LEFT JOIN proofs ON proofs.company_id = $1 AND stop_id = stops.id AND kind = 'failed' AND status = 'applied'
        WHERE stops.company_id = $1 AND stops.shipment_id = shipments.id AND stops.state = 'failed'
        ORDER BY stops.dispatched_at DESC, proofs.creation_order DESC
        LIMIT 1
      ) failure
      WHERE shipments.company_id = $1 AND state IN ('failed', 'returned')
-     ORDER BY coalesce(uploaded_at, state_changed_at) DESC`,
+     ORDER BY at DESC`,
     [companyId],
   );
 }

@@ -125,7 +125,10 @@ export function updateShipment(
   );
 }
 
-/** A hold ends when its shipment no longer waits for a route. */
+/**
+ * A hold ends when its shipment no longer waits for a route. A dispatched pickup that becomes received
+ * without having been picked lacks its proof.
+ */
 export function updateShipmentStates(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],
@@ -136,15 +139,29 @@ export function updateShipmentStates(
     db,
     `UPDATE shipments
      SET state = $3, state_changed_at = $4,
-         hold = CASE WHEN $3 IN ('failed', 'returned', 'manifested') OR ($3 = 'received' AND type = 'delivery') THEN hold END
+         hold = CASE WHEN $3 IN ('failed', 'returned', 'manifested') OR ($3 = 'received' AND type = 'delivery') THEN hold END,
+         lacks_proof = type = 'pickup' AND $3 = 'received' AND state <> 'picked' AND EXISTS (
+           SELECT FROM stops WHERE company_id = $1 AND shipment_id = shipments.id AND dispatched_at IS NOT NULL)
      WHERE company_id = $1 AND id = ANY($2)`,
     [companyId, shipmentIds, state, occurredAt],
   );
 }
 
+export function updateLacksProof(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+  lacksProof: boolean,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE shipments SET lacks_proof = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, shipmentId, lacksProof],
+  );
+}
+
 /**
- * Sets `attempts` to the number of failed stops that a driver visited. It runs when a delivery is
- * scanned back and when a pickup's route closes.
+ * Sets `attempts` to the number of stops at which a driver failed, those transferred afterwards included.
+ * It runs when a delivery is scanned back and when a pickup's route closes.
  */
 export function updateAttemptCounts(
   {db, companyId}: CompanyScope,
@@ -158,7 +175,7 @@ export function updateAttemptCounts(
        FROM stops
        JOIN proofs ON proofs.company_id = $1 AND proofs.stop_id = stops.id
        WHERE stops.company_id = $1 AND stops.shipment_id = shipments.id
-         AND stops.state = 'failed' AND proofs.kind = 'failed' AND proofs.status = 'applied')
+         AND stops.state IN ('failed', 'transferred') AND proofs.kind = 'failed' AND proofs.status = 'applied')
      WHERE company_id = $1 AND id = ANY($2)`,
     [companyId, shipmentIds],
   );

@@ -83,7 +83,9 @@ test('a success for a box that was scanned back awaits review', async ({
   });
 });
 
-test('a failure on a transferred stop changes no state', async ({company}) => {
+test('a failure on a transferred stop counts its attempt and changes no state', async ({
+  company,
+}) => {
   const stop = await createDispatchedStop(company);
   await transferStop(company, stop);
 
@@ -91,7 +93,7 @@ test('a failure on a transferred stop changes no state', async ({company}) => {
 
   expect(await getStop(company, stop)).toMatchObject({
     state: 'transferred',
-    shipment: {state: 'out', attempts: 0},
+    shipment: {state: 'out', attempts: 1},
   });
 });
 

@@ -8,6 +8,7 @@ import {
   listReviewTypes,
 } from '../../support/builders.ts';
 import {finishAllWork} from '../../support/finishAllWork.ts';
+import {createProofMonitor} from '../../support/random-operations/createProofMonitor.ts';
 import {createScenario} from '../../support/random-operations/createScenario.ts';
 import {createSettlementMonitor} from '../../support/random-operations/createSettlementMonitor.ts';
 import {runRandomOperation} from '../../support/random-operations/runRandomOperation.ts';
@@ -24,6 +25,7 @@ test.for(SEEDS)(
   async (seed, {server, company}) => {
     await allowOneAttempt(company);
     const scenario = await createScenario(company, seed);
+    const listChangedProofs = createProofMonitor(company);
     const listSettlementViolations = createSettlementMonitor(company);
 
     for (let index = 0; index < OPERATION_COUNT; index++) {
@@ -36,6 +38,7 @@ test.for(SEEDS)(
         ),
         `operation index=${index}`,
       ).toEqual([]);
+      expect(await listChangedProofs(), `operation index=${index}`).toEqual([]);
       expect(
         await listSettlementViolations(),
         `operation index=${index}`,
@@ -71,6 +74,6 @@ test('the check reports a record that breaks an invariant', async ({
   );
 
   expect(await checkInvariants(getScope(server, company))).toEqual([
-    {invariant: 'a closed route has no pending stop', id: stop.id},
+    {invariant: 'a pending stop of a closed route awaits review', id: stop.id},
   ]);
 });

@@ -25,6 +25,9 @@ async function uploadProof(scenario) {
   if (stop) {
     const {id} = await recordProof(driver, stop, {
       ...pickProofFields(scenario, driver, stop.shipment),
+      accuracyM: pickElement([8, 8, 8, 300]),
+      // A phone of version 1.0.0 sends none.
+      stopVersion: pickElement([stop.version, undefined]),
       requestReview: getRandom() < 0.15,
     });
     acknowledgedProofIds.push(id);

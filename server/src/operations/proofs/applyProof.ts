@@ -1,24 +1,29 @@
 import {
   getProofEffects,
   getRouteHolder,
-  hasBoxCountMismatch,
-  listCodeBindings,
+  hasBoxMismatch,
   type Proof,
   type RouteSummary,
   type Stop,
 } from '@tramo/domain';
 import {recordWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {bindBoxCodes} from '../../shipments/boxes/bindBoxCodes.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
+import {
+  updateAttemptCounts,
+  updateLacksProof,
+} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {applyFailureReason} from '../holds/holdCommands.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {updateStopStates} from '../routes/stops/stopQueries.ts';
-import {addExtraBoxes, receiveCompletePickup} from './pickupBoxes.ts';
+import {
+  addExtraBoxes,
+  bindScannedCodes,
+  receiveCompletePickup,
+} from './pickupBoxes.ts';
 import {updateBoxReview} from './proofQueries.ts';
 
 type AppliedProof = Pick<
@@ -38,7 +43,7 @@ export async function applyProof(
   } else {
     await saveProofEffects(context, proof, stop, route);
   }
-  if (proof.kind === 'failed' && isReturnComplete(stop)) {
+  if (proof.kind === 'failed' && hasNoReturnAhead(stop)) {
     await updateAttemptCounts(context, [stop.shipmentId]);
   }
   if (proof.kind === 'failed' && proof.reason) {
@@ -47,12 +52,13 @@ export async function applyProof(
   publishRouteChange(context, route);
 }
 
-/** The return counted the attempts without a failed proof that arrives after it. */
-function isReturnComplete({state, shipment}: Stop): boolean {
+/** A failure is counted at its stop's return. A transferred stop has none, and a late proof can arrive after it. */
+function hasNoReturnAhead({state, shipment}: Stop): boolean {
   return (
-    state === 'failed' &&
-    shipment.state !== 'failed' &&
-    shipment.state !== 'returned'
+    state === 'transferred' ||
+    (state === 'failed' &&
+      shipment.state !== 'failed' &&
+      shipment.state !== 'returned')
   );
 }
 
@@ -63,16 +69,23 @@ async function applyPickup(
   route: RouteSummary,
 ): Promise<void> {
   const {pickedBoxes} = proof;
-  if (hasBoxCountMismatch(pickedBoxes, stop.shipment.boxCount)) {
-    await updateBoxReview(context, stop.shipmentId, true);
-  }
-  const shipment = await addExtraBoxes(context, stop.shipment, pickedBoxes);
-  await saveProofEffects(context, proof, {...stop, shipment}, route);
-  await bindBoxCodes(
+  const {shipment, assignedBoxes} = await addExtraBoxes(
     context,
-    shipment.id,
-    listCodeBindings(shipment, pickedBoxes),
+    stop.shipment,
+    pickedBoxes ?? [],
   );
+  const hasExtraBox = shipment.boxCount > stop.shipment.boxCount;
+  if (hasExtraBox || hasBoxMismatch(pickedBoxes, shipment.boxCount)) {
+    await updateBoxReview(context, shipment.id, true);
+  }
+  await saveProofEffects(
+    context,
+    {...proof, pickedBoxes: assignedBoxes},
+    {...stop, shipment},
+    route,
+  );
+  await bindScannedCodes(context, shipment, assignedBoxes);
+  await updateLacksProof(context, shipment.id, false);
   await receiveCompletePickup(context, shipment.id);
 }
 

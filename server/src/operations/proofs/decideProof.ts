@@ -9,6 +9,7 @@ import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
+import {resumeRouteClosing} from '../routes/closeRoute.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';
 import {applyProof} from './applyProof.ts';
@@ -63,10 +64,11 @@ export async function acceptProof(
   });
   await applyProof(context, proof, await getStop(context, proof.stopId), route);
   await notifyDriverOfStop(context, proof.stopId, {type: 'proof_accepted'});
+  await resumeRouteClosing(context, proof.shipmentId);
   return getProof(context, proofId);
 }
 
-/** Changes no other state, so a stop that is still pending returns to its driver. */
+/** A stop that is still pending returns to its driver, or fails if its route is closed. */
 export async function rejectProof(
   context: CommandContext,
   proofId: string,
@@ -81,5 +83,6 @@ export async function rejectProof(
     route,
   });
   await notifyDriverOfStop(context, proof.stopId, {type: 'proof_rejected'});
+  await resumeRouteClosing(context, proof.shipmentId);
   return getProof(context, proofId);
 }

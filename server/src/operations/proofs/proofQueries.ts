@@ -195,3 +195,15 @@ export function updateBoxReview(
     [companyId, shipmentId, needsBoxReview],
   );
 }
+
+export function updateFlagReview(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+  needsFlagReview: boolean,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE proofs SET needs_flag_review = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, proofId, needsFlagReview],
+  );
+}

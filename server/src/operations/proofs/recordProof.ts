@@ -15,6 +15,7 @@ import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop} from '../routes/stops/stopQueries.ts';
 import {listStopVersions} from '../routes/stops/stopVersionQueries.ts';
 import {applyProof} from './applyProof.ts';
+import {listForeignLabels} from './listForeignLabels.ts';
 import {
   findProofRequestHash,
   getProof,
@@ -69,9 +70,15 @@ async function storeProof(
   const stop = await getStop(context, newProof.stopId);
   const route = await getRouteSummary(context, stop.routeId);
   assertRouteIsVisible(context.accessScope, route);
+  const [foreignLabel] = await listForeignLabels(
+    context,
+    stop.shipment,
+    newProof,
+  );
   const upload = {
     ...(await getProofConflicts(context, stop.id)),
     sentVersions: await listStopVersions(context, stop.id),
+    foreignLabel,
     uploadedAt: context.now,
   };
   const proof = {

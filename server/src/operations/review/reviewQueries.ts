@@ -21,15 +21,26 @@ import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {listProofsOfShipments} from '../proofs/proofQueries.ts';
 
 /**
- * Items are derived from current states, so whichever command resolves one also removes it. Both
- * branches read partial indexes, which finished work is not in. Each argument is an SQL expression.
+ * Items are derived from current states, so whichever command resolves one also removes it. Each branch reads
+ * partial indexes, which resolved work is not in. A proof or a shipment has one item at a time, the first of its CASE.
+ * Each argument is an SQL expression.
  */
 function buildReviewItems(maxAttempts: string, now: string): string {
   return `(
   SELECT id, shipment_id, uploaded_at AS since,
-         CASE status WHEN 'pending_review' THEN 'proof_pending_review' ELSE 'box_count_mismatch' END AS type
+         CASE
+           WHEN status = 'pending_review' THEN 'proof_pending_review'
+           WHEN needs_box_review THEN 'box_count_mismatch'
+           ELSE 'proof_flagged'
+         END AS type
   FROM proofs
-  WHERE company_id = $1 AND (status = 'pending_review' OR (status = 'applied' AND needs_box_review))
+  WHERE company_id = $1 AND (status = 'pending_review' OR (status = 'applied' AND (needs_box_review OR needs_flag_review)))
+  UNION ALL
+  SELECT id, id, state_changed_at, 'pickup_without_proof'
+  FROM shipments
+  WHERE company_id = $1 AND lacks_proof
+    AND NOT EXISTS (SELECT FROM stops WHERE company_id = $1 AND shipment_id = shipments.id AND state = 'pending')
+    AND NOT EXISTS (SELECT FROM proofs WHERE company_id = $1 AND shipment_id = shipments.id AND status = 'pending_review')
   UNION ALL
   SELECT * FROM (
     SELECT id, id AS shipment_id, state_changed_at,
@@ -95,16 +106,17 @@ export async function listReviewItems(
   );
 }
 
-/** Throws when the shipment has no item of any of `types`, as after another manager's decision. */
+/** Throws when the shipment has no item of any of `types`, as after another manager's decision. `itemId` narrows it to one. */
 export async function assertShipmentIsInReview(
   {db, company, now}: RequestContext,
   shipmentId: string,
   types: ReviewItem['type'][],
+  itemId?: string,
 ): Promise<void> {
   const item = await queryOptionalRow(
     db,
-    `SELECT id FROM ${buildReviewItems('$2', '$3')} WHERE shipment_id = $4 AND type = ANY($5)`,
-    [company.id, company.maxAttempts, now, shipmentId, types],
+    `SELECT id FROM ${buildReviewItems('$2', '$3')} WHERE shipment_id = $4 AND type = ANY($5) AND id = coalesce($6, id)`,
+    [company.id, company.maxAttempts, now, shipmentId, types, itemId],
   );
   if (!item) {
     throw new DomainError(

@@ -5,10 +5,12 @@ import {
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
+import {clearProofFlags} from './clearProofFlags.ts';
 import {correctPickup} from './correctPickup.ts';
 import {createPickupDelivery} from './createPickupDelivery.ts';
 import {grantAttempt} from './grantAttempt.ts';
 import {countReviewItems, listReviewItems} from './reviewQueries.ts';
+import {waivePickupProof} from './waivePickupProof.ts';
 
 export const reviewRouter = [
   handleEndpoint(reviewEndpoints.list, (context, {query}) =>
@@ -21,6 +23,14 @@ export const reviewRouter = [
 
   handleCommand(reviewEndpoints.grantAttempt, (context, {params}) =>
     grantAttempt(context, params.id),
+  ),
+
+  handleCommand(reviewEndpoints.clearFlags, (context, {params}) =>
+    clearProofFlags(context, params.id),
+  ),
+
+  handleCommand(reviewEndpoints.waiveProof, (context, {params}) =>
+    waivePickupProof(context, params.id),
   ),
 
   handleCommand(reviewEndpoints.correctPickup, (context, {params, body}) =>

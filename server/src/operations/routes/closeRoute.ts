@@ -1,7 +1,8 @@
 import {
   assertRouteCanClose,
-  getPendingStops,
   getShipmentsToReturn,
+  getUnvisitedStops,
+  isAwaitingReview,
   isStopAtDepot,
   RETURN_STATES,
   type Route,
@@ -11,10 +12,13 @@ import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriver} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
-import {getRoute, updateRouteState} from './routeQueries.ts';
-import {failUnattemptedStops} from './stops/failUnattemptedStops.ts';
+import {getRoute, getRouteSummary, updateRouteState} from './routeQueries.ts';
+import {failStops} from './stops/failStops.ts';
 import {removeStops} from './stops/removeStops.ts';
-import {listSupersededStopIds} from './stops/stopQueries.ts';
+import {
+  getLatestDispatchedStop,
+  listSupersededStopIds,
+} from './stops/stopQueries.ts';
 
 export async function closeRoute(
   context: CommandContext,
@@ -25,12 +29,13 @@ export async function closeRoute(
   assertRouteCanClose(route, failPendingStops);
 
   if (failPendingStops) {
-    const stops = getPendingStops(route);
+    const stops = getUnvisitedStops(route);
     await removeStops(context, route, stops.filter(isStopAtDepot), 'unrouted');
-    await failUnattemptedStops(
+    await failStops(
       context,
       route,
       stops.filter(stop => !isStopAtDepot(stop)),
+      'not_attempted',
     );
     await notifyDriver(context, stops, {type: 'route_closed'});
   }
@@ -41,6 +46,22 @@ export async function closeRoute(
   await updateRouteState(context, routeId, 'closed');
   publishRouteChange(context, route);
   return getRoute(context, routeId);
+}
+
+/** Call it after a decision on a proof. It gives a stop that its route's close left alone what that close would have. */
+export async function resumeRouteClosing(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<void> {
+  const stop = await getLatestDispatchedStop(context, shipmentId);
+  const route = await getRouteSummary(context, stop.routeId);
+  if (route.state !== 'closed' || isAwaitingReview(stop)) {
+    return;
+  }
+  if (stop.state === 'pending') {
+    await failStops(context, route, [stop], 'failed');
+  }
+  await returnFailedShipments(context, await getRoute(context, route.id));
 }
 
 async function returnFailedShipments(

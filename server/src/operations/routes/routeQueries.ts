@@ -19,6 +19,7 @@ import {
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 import {listBoxesToReturn} from './heldBoxQueries.ts';
+import {STOP_FAILURE_CAUSE} from './stops/stopOutcomeQueries.ts';
 import {listStopsOfRoutes} from './stops/stopQueries.ts';
 
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
@@ -36,10 +37,11 @@ export const SELECT_ROUTE_SUMMARIES = `
            count(*) AS stop_count,
            count(*) FILTER (WHERE stops.state = 'done') AS done_stop_count,
            count(*) FILTER (WHERE stops.state = 'failed') AS failed_stop_count,
+           count(*) FILTER (WHERE ${STOP_FAILURE_CAUSE} = 'attempt_failed') AS failed_attempt_count,
            count(*) FILTER (WHERE shipments.type = 'pickup') AS pickup_stop_count,
            count(*) FILTER (WHERE dispatched_at IS NULL) AS depot_stop_count,
            count(dispatched_at) FILTER (WHERE shipments.type = 'delivery' AND stops.state = 'pending') AS out_delivery_count,
-           count(*) FILTER (WHERE shipments.type = 'delivery' AND stops.state = 'failed') AS failed_delivery_count,
+           count(*) FILTER (WHERE shipments.type = 'delivery' AND ${STOP_FAILURE_CAUSE} = 'attempt_failed') AS failed_delivery_count,
            coalesce(sum(box_count) FILTER (WHERE shipments.type = 'delivery'), sum(box_count), 0) AS total_box_count,
            coalesce(sum(
              -- A box that departed and was scanned back is not awaited by the load of an added stop.

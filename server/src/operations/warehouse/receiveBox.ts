@@ -2,6 +2,7 @@ import {
   applyReceivingScan,
   getElement,
   isAwaitingReturn,
+  isAwaitingReview,
   type ReceivingResult,
   type ReceivingScan,
   type ScanMatch,
@@ -18,8 +19,8 @@ import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {publishHolderChange} from '../routes/publishHolderChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
-import {failUnattemptedStops} from '../routes/stops/failUnattemptedStops.ts';
-import {findPendingStop} from '../routes/stops/stopQueries.ts';
+import {failStops} from '../routes/stops/failStops.ts';
+import {findPendingStop, getStop} from '../routes/stops/stopQueries.ts';
 
 /** Saves the scanned box, and makes `shipment` received when that box was the last one awaited. */
 async function saveReceipt(
@@ -49,10 +50,12 @@ async function markReturned(
 ): Promise<void> {
   const stop = await findPendingStop(context, shipment.id);
   if (stop) {
-    await failUnattemptedStops(
+    const isVisited = isAwaitingReview(await getStop(context, stop.id));
+    await failStops(
       context,
       {id: stop.routeId, number: stop.routeNumber, driverId: stop.driverId},
       [{id: stop.id, shipment}],
+      isVisited ? 'failed' : 'not_attempted',
     );
     await notifyDriverOfStop(context, stop.id, {type: 'stop_returned'});
   }

@@ -2,40 +2,9 @@ import type {Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import type {Tone} from '@/shared/theme/palettes';
-import {AppText} from '@/shared/ui/AppText';
-import {Icon, type IconName} from '@/shared/ui/Icon';
-import {Column, Row} from '@/shared/ui/layout';
-
-interface DetailLineProps {
-  icon: IconName;
-  text: string;
-  tone?: Tone;
-  trailingText?: string;
-}
-
-function DetailLine({
-  icon,
-  text,
-  tone,
-  trailingText,
-}: DetailLineProps): ReactElement {
-  return (
-    <Row align="flex-start">
-      <Icon name={icon} size={20} color={tone} />
-      <Column fill>
-        <AppText size="small" weight={tone && 'medium'} color={tone}>
-          {text}
-        </AppText>
-      </Column>
-      {trailingText ? (
-        <AppText size="small" color="muted">
-          {trailingText}
-        </AppText>
-      ) : null}
-    </Row>
-  );
-}
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {DetailLine} from './DetailLine';
+import {PickedBoxLines} from './PickedBoxLines';
 
 function DistanceLine({proof}: {proof: Proof}): ReactElement {
   const {t} = useTranslation();
@@ -62,35 +31,61 @@ function DistanceLine({proof}: {proof: Proof}): ReactElement {
   );
 }
 
-export function ProofDetails({proof}: {proof: Proof}): ReactElement {
+function AccuracyLine({proof}: {proof: Proof}): ReactElement | null {
   const {t} = useTranslation();
-  const {
-    isOfficeProof,
-    overridden,
-    pickedBoxes,
-    expectedBoxCount,
-    reason,
-    note,
-  } = proof;
+  const {formatDistance} = useFormatters();
+  if (proof.accuracyM === null || !proof.flags.includes('low_accuracy')) {
+    return null;
+  }
+  return (
+    <DetailLine
+      icon="crosshairs-question"
+      tone="warning"
+      text={t('proof.accuracy', {distance: formatDistance(proof.accuracyM)})}
+    />
+  );
+}
+
+/** The stop as its driver saw it, whatever the shipment says now. */
+function SnapshotLines({proof}: {proof: Proof}): ReactElement {
+  const {t} = useTranslation();
+  const {recipientName, addressText, instructionLabel, boxes} = proof.snapshot;
   return (
     <>
+      <DetailLine
+        icon="map-marker-outline"
+        tone={proof.flags.includes('address_changed') ? 'warning' : undefined}
+        text={joinDetails(recipientName, addressText || t('proof.noAddress'))}
+      />
+      {instructionLabel ? (
+        <DetailLine icon="clipboard-text-outline" text={instructionLabel} />
+      ) : null}
+      {proof.pickedBoxes ? (
+        <PickedBoxLines pickedBoxes={proof.pickedBoxes} expectedBoxes={boxes} />
+      ) : (
+        <DetailLine
+          icon="package-variant-closed"
+          text={t('counts.boxes', {count: proof.snapshot.boxCount})}
+        />
+      )}
+    </>
+  );
+}
+
+export function ProofDetails({proof}: {proof: Proof}): ReactElement {
+  const {t} = useTranslation();
+  const {isOfficeProof, overridden, reason, note} = proof;
+  return (
+    <>
+      <SnapshotLines proof={proof} />
       {isOfficeProof ? (
         <DetailLine icon="information-outline" text={reason ?? ''} />
       ) : (
         <DistanceLine proof={proof} />
       )}
+      <AccuracyLine proof={proof} />
       {overridden && (
         <DetailLine icon="account-check-outline" text={t('proof.overridden')} />
-      )}
-      {pickedBoxes && (
-        <DetailLine
-          icon="package-variant-closed"
-          tone={pickedBoxes.length === expectedBoxCount ? undefined : 'warning'}
-          text={t('proof.pickedBoxes', {
-            count: pickedBoxes.length,
-            expectedCount: expectedBoxCount,
-          })}
-        />
       )}
       {note ? <DetailLine icon="note-text-outline" text={note} /> : null}
     </>

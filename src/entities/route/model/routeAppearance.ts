@@ -1,4 +1,4 @@
-import type {RouteState, RouteSummary, Stop} from '@tramo/domain';
+import type {FailureCause, RouteState, RouteSummary, Stop} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import {PRECISION_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
 import type {Appearance} from '@/shared/ui/Badge';
@@ -16,6 +16,15 @@ export const STOP_STATE_APPEARANCE: Record<Stop['state'], Appearance> = {
   failed: {tone: 'danger', icon: 'alert-circle'},
   transferred: {tone: 'neutral', icon: 'swap-horizontal'},
   canceled: {tone: 'neutral', icon: 'cancel'},
+};
+
+export const FAILURE_CAUSE_APPEARANCE: Record<FailureCause, Appearance> = {
+  attempt_failed: STOP_STATE_APPEARANCE.failed,
+  not_attempted: {tone: 'warning', icon: 'map-marker-off-outline'},
+  proof_in_review: {tone: 'warning', icon: 'flag'},
+  proof_rejected: {tone: 'orange', icon: 'close-circle-outline'},
+  proof_voided: {tone: 'orange', icon: 'file-cancel-outline'},
+  proof_missing: {tone: 'violet', icon: 'file-question-outline'},
 };
 
 export function getRouteTitle(

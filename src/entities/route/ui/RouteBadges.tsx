@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '@/shared/ui/Badge';
 import {
+  FAILURE_CAUSE_APPEARANCE,
   ROUTE_STATE_APPEARANCE,
   STOP_STATE_APPEARANCE,
 } from '../model/routeAppearance';
@@ -17,9 +18,15 @@ export function RouteStateBadge({state}: {state: RouteState}): ReactElement {
   );
 }
 
-export function StopStateBadge({state}: {state: Stop['state']}): ReactElement {
+export function StopOutcomeBadge({stop}: {stop: Stop}): ReactElement {
   const {t} = useTranslation();
-  return (
+  const {state, failureCause} = stop;
+  return failureCause ? (
+    <Badge
+      {...FAILURE_CAUSE_APPEARANCE[failureCause]}
+      label={t(`failureCause.${failureCause}`)}
+    />
+  ) : (
     <Badge {...STOP_STATE_APPEARANCE[state]} label={t(`stopState.${state}`)} />
   );
 }

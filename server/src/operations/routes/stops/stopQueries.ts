@@ -22,6 +22,7 @@ import {
   queryFilteredRows,
 } from '../../../platform/db/query.ts';
 import {getShipments} from '../../../shipments/shipmentQueries.ts';
+import {STOP_EARLIER_VISIT, STOP_FAILURE_CAUSE} from './stopOutcomeQueries.ts';
 import {insertStopVersions} from './stopVersionQueries.ts';
 import {VISIT_ORDER} from './visitOrderQueries.ts';
 
@@ -36,6 +37,7 @@ const SELECT_STOPS = `
          EXISTS (
            SELECT FROM proofs WHERE proofs.company_id = $1 AND stop_id = stops.id AND status = 'pending_review'
          ) AS has_proof_in_review,
+         ${STOP_FAILURE_CAUSE} AS failure_cause, ${STOP_EARLIER_VISIT} AS earlier_visit,
          ${VISIT_ORDER} AS visit_order,
          (SELECT max(at) FROM proofs
           WHERE proofs.company_id = $1 AND stop_id = stops.id
@@ -180,7 +182,7 @@ export async function getLatestDispatchedStop(
   const rows = await queryRows<StopRow>(
     context.db,
     `${SELECT_STOPS} AND shipment_id = $2 AND dispatched_at IS NOT NULL
-     ORDER BY stops.state = 'pending' DESC, dispatched_at DESC
+     ORDER BY stops.state = 'pending' DESC, stops.creation_order DESC
      LIMIT 1`,
     [context.companyId, shipmentId],
   );

@@ -1,11 +1,16 @@
 import {
+  findLabelOwner,
   matchScan,
   normalizeCode,
   pickedBoxSchema,
   type Box,
+  type ForeignLabel,
+  type Route,
   type Stop,
 } from '@tramo/domain';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAssignedRoutes} from '@/entities/assigned-route/model/useAssignedRoutes';
 import {useScanFeedback} from '@/entities/scan/model/useScanFeedback';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {CollectedBox} from '@/shared/offline/createDraftStorage';
@@ -20,7 +25,8 @@ interface UnassignedScan {
 }
 
 export interface PickupBoxes {
-  scanNotice: 'repeated' | 'invalid' | null;
+  /** Why the last scan added no box. */
+  scanNotice: string | null;
   unassignedScan: UnassignedScan | null;
   isAssigning: boolean;
   scanCode: (code: string) => void;
@@ -32,10 +38,33 @@ export interface PickupBoxes {
   removeBox: (collectedBox: CollectedBox) => void;
 }
 
+/** Finds the stop other than `stops` whose label `code` is. The server checks the shipments that the phone lacks. */
+function findStopOfLabel(
+  code: string,
+  stops: Stop[],
+  routes: Route[],
+): ForeignLabel['stop'] {
+  const pickups = stops.map(stop => stop.shipment);
+  for (const route of routes) {
+    const stop = route.stops
+      // A delivery whose proof is still queued is finished, although its shipment does not say so yet.
+      .filter(
+        ({state, shipment}) => state !== 'done' || shipment.type === 'pickup',
+      )
+      .find(({shipment}) => findLabelOwner(code, pickups, [shipment]));
+    if (stop) {
+      return {seq: stop.seq, routeNumber: route.number};
+    }
+  }
+  return null;
+}
+
 export function usePickupBoxes(
   stops: Stop[],
   {getDraft, updateDraft}: DraftEditor,
 ): PickupBoxes {
+  const {t} = useTranslation();
+  const routes = useAssignedRoutes().data ?? [];
   const playFeedback = useScanFeedback();
   const assignmentSheet = useDisclosure();
   const [scanNotice, setScanNotice] = useState<PickupBoxes['scanNotice']>(null);
@@ -71,16 +100,20 @@ export function usePickupBoxes(
     );
     const stop = stops.find(({shipment}) => shipment === match?.shipment);
     const box = match?.box;
+    const otherStop = findStopOfLabel(code, stops, routes);
 
     if (!pickedBoxSchema.safeParse({boxId: null, code}).success) {
-      setScanNotice('invalid');
+      setScanNotice(t('pickupStop.notice.invalid'));
       playFeedback('rejected');
     } else if (box ? findCollectedBox(box) : isCodeCollected(code)) {
-      setScanNotice('repeated');
+      setScanNotice(t('pickupStop.notice.repeated'));
       playFeedback('repeated');
     } else if (stop && box) {
       addBox(stop, box, box.barcode);
       playFeedback('accepted');
+    } else if (otherStop) {
+      setScanNotice(t('errors.label_of_other_stop', {code, ...otherStop}));
+      playFeedback('rejected');
     } else {
       setUnassignedScan({
         code,

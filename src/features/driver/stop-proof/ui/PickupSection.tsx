@@ -15,7 +15,9 @@ import {InputSection, type ProofPartProps} from './InputSection';
 export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();
   const pickup = usePickupBoxes(visit.stops, proof);
-  const collectedCount = proof.draft.collectedBoxes.length;
+  const collectedCount = proof.draft.collectedBoxes.filter(
+    ({boxId}) => boxId !== null,
+  ).length;
   const isComplete = collectedCount === visit.boxCount;
   // The scan field closes for a photo, which needs its camera. It stays closed, because it would take the focus and scroll the form.
   const {photo} = proof.draft;
@@ -47,12 +49,8 @@ export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
           onPress={() => setPhotoAtScanStart(photo)}
         />
       )}
-      {pickup.scanNotice && (
-        <Banner
-          tone="warning"
-          icon="barcode"
-          title={t(`pickupStop.notice.${pickup.scanNotice}`)}
-        />
+      {pickup.scanNotice !== null && (
+        <Banner tone="warning" icon="barcode" title={pickup.scanNotice} />
       )}
       <InputSection
         title={t('pickupStop.boxes')}

@@ -2,6 +2,13 @@ import {useAction} from '@/shared/api/mutationHooks';
 import type {QueuedProof, Refusal} from '@/shared/offline/queuedProof';
 import {useServices} from '@/shared/services/AppServices';
 
+const REVIEWABLE_CODES: Refusal['code'][] = [
+  'distance_exceeded',
+  'proof_incomplete',
+  'label_of_other_stop',
+  'label_of_other_shipment',
+];
+
 interface RefusalRecovery {
   /** A manager can accept a proof that breaks a rule or lacks a file. Any other refusal needs a change at the office. */
   recoveryAction: 'review' | 'retry';
@@ -15,9 +22,7 @@ export function useRefusalRecovery(
 ): RefusalRecovery {
   const {proofQueue} = useServices().offline;
   const isReviewable =
-    unusableMedia !== null ||
-    code === 'distance_exceeded' ||
-    code === 'proof_incomplete';
+    unusableMedia !== null || REVIEWABLE_CODES.includes(code);
 
   const resendAction = useAction(() =>
     proofQueue.replaceItem({

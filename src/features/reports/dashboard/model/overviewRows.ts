@@ -1,19 +1,52 @@
-import type {Dashboard, FailedDelivery, RouteSummary} from '@tramo/domain';
+import {
+  SHIPMENT_TYPES,
+  type Dashboard,
+  type FailedDelivery,
+  type RouteSummary,
+  type ShipmentType,
+} from '@tramo/domain';
 
 export type OverviewRow = {key: string} & (
-  | {type: 'routeCounts' | 'failureHeading'}
+  | {type: 'routeCounts'}
   | {type: 'route'; route: RouteSummary}
-  | {type: 'failure'; failure: FailedDelivery}
+  | {type: 'failureHeading'; shipmentType: ShipmentType; count: number}
+  | {
+      type: 'failure';
+      failure: FailedDelivery;
+      isFirst: boolean;
+      isLast: boolean;
+    }
 );
+
+function buildFailureRows(
+  allFailures: FailedDelivery[],
+  shipmentType: ShipmentType,
+): OverviewRow[] {
+  const failures = allFailures.filter(({type}) => type === shipmentType);
+  if (failures.length === 0) {
+    return [];
+  }
+  return [
+    {
+      type: 'failureHeading',
+      key: shipmentType,
+      shipmentType,
+      count: failures.length,
+    },
+    ...failures.map((failure, index): OverviewRow => ({
+      type: 'failure',
+      key: failure.shipmentId,
+      failure,
+      isFirst: index === 0,
+      isLast: index === failures.length - 1,
+    })),
+  ];
+}
 
 export function buildOverviewRows({
   routes,
   failedDeliveries,
 }: Dashboard): OverviewRow[] {
-  const failureHeading: OverviewRow[] =
-    failedDeliveries.length > 0
-      ? [{type: 'failureHeading', key: 'failureHeading'}]
-      : [];
   return [
     {type: 'routeCounts', key: 'routeCounts'},
     ...routes.map((route): OverviewRow => ({
@@ -21,11 +54,6 @@ export function buildOverviewRows({
       key: route.id,
       route,
     })),
-    ...failureHeading,
-    ...failedDeliveries.map((failure): OverviewRow => ({
-      type: 'failure',
-      key: failure.shipmentId,
-      failure,
-    })),
+    ...SHIPMENT_TYPES.flatMap(type => buildFailureRows(failedDeliveries, type)),
   ];
 }

@@ -26,7 +26,7 @@ export function DayOverview({
 }): ReactElement {
   const {t} = useTranslation();
   const {openRoutes, openImport} = useDashboardLinks();
-  const {routes, failedDeliveries, shipmentCounts, scansByHour} = dashboard;
+  const {routes, shipmentCounts, scansByHour} = dashboard;
   const hasWork =
     routes.length > 0 || Object.values(shipmentCounts).some(count => count > 0);
 
@@ -48,16 +48,14 @@ export function DayOverview({
         return (
           <View style={styles.heading}>
             <Section
-              title={t('dashboard.failedDeliveries')}
-              detail={t('counts.shipments', {count: failedDeliveries.length})}
+              title={t(`dashboard.failures.${row.shipmentType}`)}
+              detail={t('counts.shipments', {count: row.count})}
             />
           </View>
         );
       case 'failure':
         return (
-          <CardSegment
-            isFirst={row.failure === failedDeliveries[0]}
-            isLast={row.failure === failedDeliveries.at(-1)}>
+          <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
             <FailedDeliveryRow failure={row.failure} />
           </CardSegment>
         );

@@ -2,6 +2,7 @@ import type {FailedDelivery} from '@tramo/domain';
 import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {FAILURE_CAUSE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -17,13 +18,14 @@ export function FailedDeliveryRow({
   const {t} = useTranslation();
   const {formatTime, formatShortDate} = useFormatters();
   const {openShipment} = useDashboardLinks();
+  const {icon, tone} = FAILURE_CAUSE_APPEARANCE[failure.cause];
 
   return (
     <ListRow
-      leading={<Icon name="alert-circle" color="danger" />}
+      leading={<Icon name={icon} color={tone} />}
       title={getShipmentTitle(failure)}
       subtitle={joinDetails(
-        failure.reason ?? t('shipmentEvent.not_attempted'),
+        failure.reason ?? t(`failureCause.${failure.cause}`),
         failure.driverName,
       )}
       trailing={

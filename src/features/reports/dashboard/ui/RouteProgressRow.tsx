@@ -43,7 +43,7 @@ export function RouteProgressRow({
         </Row>
         <Metric
           size="subtitle"
-          value={route.doneStopCount + route.failedStopCount}
+          value={route.doneStopCount + route.failedAttemptCount}
           label={t('common.ofTotal', {total: route.stopCount})}
         />
       </Row>
@@ -51,7 +51,7 @@ export function RouteProgressRow({
         label={route.driverName}
         tone="success"
         value={route.doneStopCount}
-        failedValue={route.failedStopCount}
+        failedValue={route.failedAttemptCount}
         max={route.stopCount}
       />
     </Touchable>

@@ -1,17 +1,23 @@
 import {
+  getElement,
   isAppliedSuccess,
   type Proof,
+  type ProofFlag,
   type ReviewItem,
   type ReviewReason,
 } from '@tramo/domain';
 import type {Appearance} from '@/shared/ui/Badge';
 
 type ReviewCause =
-  ReviewReason | Exclude<ReviewItem['type'], 'proof_pending_review'>;
+  | ReviewReason
+  | ProofFlag
+  | Exclude<ReviewItem['type'], 'proof_pending_review' | 'proof_flagged'>;
 
 export const REVIEW_TYPE_APPEARANCE: Record<ReviewItem['type'], Appearance> = {
   proof_pending_review: {tone: 'brand', icon: 'file-search-outline'},
   box_count_mismatch: {tone: 'violet', icon: 'plus-minus-variant'},
+  proof_flagged: {tone: 'warning', icon: 'map-marker-alert-outline'},
+  pickup_without_proof: {tone: 'violet', icon: 'file-question-outline'},
   box_left_behind: {tone: 'orange', icon: 'package-variant-closed-remove'},
   max_attempts: {tone: 'orange', icon: 'repeat-off'},
   return_not_scanned: {tone: 'warning', icon: 'keyboard-return'},
@@ -24,9 +30,14 @@ export function findItemProof({id, proofs}: ReviewItem): Proof | undefined {
 }
 
 export function getReviewCause(item: ReviewItem): ReviewCause {
-  return item.type === 'proof_pending_review'
-    ? (findItemProof(item)?.reviewReason ?? 'requested')
-    : item.type;
+  switch (item.type) {
+    case 'proof_pending_review':
+      return findItemProof(item)?.reviewReason ?? 'requested';
+    case 'proof_flagged':
+      return getElement(findItemProof(item)?.flags ?? [], 0);
+    default:
+      return item.type;
+  }
 }
 
 /** Returns the applied proof that accepting the item's proof would void. */

@@ -7,10 +7,13 @@ import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
 import type {SheetAction} from '@/shared/ui/ActionSheet';
 import type {IconName} from '@/shared/ui/Icon';
+import {findItemProof} from './reviewItems';
 
 const ACTION_ICONS = {
   accept: 'check',
   reject: 'close',
+  clearFlags: 'check',
+  waiveProof: 'cash-off',
   grantAttempt: 'repeat',
   returnToClient: 'keyboard-return',
   cancel: 'cancel',
@@ -26,6 +29,8 @@ export type ReviewActionName = keyof typeof ACTION_ICONS;
 const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
   proof_pending_review: ['accept', 'reject'],
   box_count_mismatch: ['correctPickup', 'voidProof'],
+  proof_flagged: ['clearFlags', 'voidProof'],
+  pickup_without_proof: ['officeProof', 'waiveProof'],
   box_left_behind: ['receive', 'reportLost'],
   max_attempts: ['grantAttempt', 'returnToClient', 'officeProof', 'cancel'],
   return_not_scanned: [
@@ -45,10 +50,8 @@ interface ReviewActions {
   sheets: SheetGroup<ReviewActionName>;
 }
 
-export function useReviewActions({
-  type,
-  shipmentId,
-}: ReviewItem): ReviewActions {
+export function useReviewActions(item: ReviewItem): ReviewActions {
+  const {id, type, shipmentId} = item;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const exitScreen = useScreenExit();
@@ -56,6 +59,9 @@ export function useReviewActions({
   const sheets = useSheetGroup<ReviewActionName>();
   const grantMutation = useApiMutation(reviewEndpoints.grantAttempt, {
     onSuccess: () => exitScreen(t('review.attemptGranted')),
+  });
+  const clearMutation = useApiMutation(reviewEndpoints.clearFlags, {
+    onSuccess: () => exitScreen(t('review.flagsCleared')),
   });
 
   function startAction(name: ReviewActionName): void {
@@ -66,6 +72,8 @@ export function useReviewActions({
         return navigation.navigate('OfficeProof', {shipmentId});
       case 'grantAttempt':
         return grantMutation.mutate({params: {id: shipmentId}});
+      case 'clearFlags':
+        return clearMutation.mutate({params: {id}});
       default:
         return sheets.openSheet(name);
     }
@@ -74,13 +82,16 @@ export function useReviewActions({
   return {
     actions: ACTIONS_BY_TYPE[type]
       .filter(name => canResolve || name === 'receive')
+      .filter(
+        name => name !== 'voidProof' || findItemProof(item)?.kind !== 'failed',
+      )
       .map(name => ({
         label: t(`review.action.${name}`),
         icon: ACTION_ICONS[name],
         onPress: () => startAction(name),
       })),
     canResolve,
-    isBusy: grantMutation.isPending,
+    isBusy: clearMutation.isPending || grantMutation.isPending,
     sheets,
   };
 }

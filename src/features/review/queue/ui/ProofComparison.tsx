@@ -82,6 +82,10 @@ export function ProofComparison({
           values={proofs.map(proof => proof.receiverName)}
         />
         <ComparisonRow
+          label={t('shipmentField.addressText')}
+          values={proofs.map(proof => proof.snapshot.addressText)}
+        />
+        <ComparisonRow
           label={t('review.comparison.distance')}
           values={proofs.map(({distanceM}) =>
             distanceM === null ? null : formatDistance(distanceM),

@@ -2,6 +2,7 @@ import type {Box, ReviewItem} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ProofCard} from '@/entities/proof/ui/ProofCard';
+import {ProofMap} from '@/entities/proof/ui/ProofMap';
 import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -45,7 +46,13 @@ export function ReviewEvidence({item}: {item: ReviewItem}): ReactElement {
     );
   }
   if (itemProof) {
-    return <ProofCard proof={itemProof} />;
+    return (
+      <ProofCard proof={itemProof}>
+        {item.type !== 'box_count_mismatch' && (
+          <ProofMap proof={itemProof} shipment={item.shipment} />
+        )}
+      </ProofCard>
+    );
   }
   return (
     <>

@@ -7,6 +7,7 @@ import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import type {ReviewActionName} from '../model/useReviewActions';
 import {PickupCorrectionSheet} from './PickupCorrectionSheet';
 import {ProofDecisionSheet} from './ProofDecisionSheet';
+import {ProofWaiverSheet} from './ProofWaiverSheet';
 
 const DECISIONS = ['accept', 'reject'] as const;
 const CANCELLATIONS = [
@@ -50,6 +51,11 @@ export function ReviewSheets({
         shipment={item.shipment}
         {...getSheetProps('correctPickup')}
         onCorrected={exitScreen}
+      />
+      <ProofWaiverSheet
+        shipmentId={item.shipmentId}
+        {...getSheetProps('waiveProof')}
+        onWaived={exitScreen}
       />
       {appliedProof && (
         <VoidProofSheet

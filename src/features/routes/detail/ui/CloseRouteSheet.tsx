@@ -1,4 +1,4 @@
-import {countPendingStops, type Route} from '@tramo/domain';
+import {getUnvisitedStops, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/shared/ui/Banner';
@@ -6,6 +6,7 @@ import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useRouteClosing} from '../model/useRouteClosing';
+import {StopsInReviewBanner} from './StopsInReviewBanner';
 
 interface CloseRouteSheetProps extends SheetProps {
   route: Route;
@@ -19,7 +20,7 @@ export function CloseRouteSheet({
   ...sheetProps
 }: CloseRouteSheetProps): ReactElement {
   const {t} = useTranslation();
-  const pendingStopCount = countPendingStops(route);
+  const pendingStopCount = getUnvisitedStops(route).length;
   const failPendingStops = pendingStopCount > 0;
   const {closeRoute, isClosing} = useRouteClosing(route.id, sheetProps.onClose);
 
@@ -28,7 +29,7 @@ export function CloseRouteSheet({
       {...sheetProps}
       title={t('closeRoute.title')}
       message={t(
-        route.doneStopCount === route.stopCount
+        pendingStopCount + route.failedStopCount === 0
           ? 'closeRoute.allDone'
           : `closeRoute.returns.${route.type}`,
       )}
@@ -48,6 +49,7 @@ export function CloseRouteSheet({
           message={t('closeRoute.pendingConsequence')}
         />
       )}
+      <StopsInReviewBanner route={route} command="close" />
       {onTransfer && (
         <Button
           variant="soft"

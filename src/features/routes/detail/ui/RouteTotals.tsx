@@ -60,8 +60,10 @@ function RouteProgress({route}: {route: Route}): ReactElement {
     totalBoxCount,
     doneStopCount,
     failedStopCount,
+    failedAttemptCount,
     stopCount,
   } = route;
+  const incompleteCount = failedStopCount - failedAttemptCount;
   const progress = isRouteUndispatched(route)
     ? {
         label: t('routeDetail.loadProgress', {
@@ -74,12 +76,14 @@ function RouteProgress({route}: {route: Route}): ReactElement {
     : {
         label: joinDetails(
           t('routeDetail.doneCount', {count: doneStopCount}),
-          failedStopCount > 0 &&
-            t('routeDetail.failedCount', {count: failedStopCount}),
+          failedAttemptCount > 0 &&
+            t('routeDetail.failedCount', {count: failedAttemptCount}),
+          incompleteCount > 0 &&
+            t('routeDetail.incompleteCount', {count: incompleteCount}),
         ),
         tone: 'success' as const,
         value: doneStopCount,
-        failedValue: failedStopCount,
+        failedValue: failedAttemptCount,
         max: stopCount,
       };
   return (

@@ -2,7 +2,7 @@ import type {Stop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getStopAppearance} from '@/entities/route/model/routeAppearance';
-import {StopStateBadge} from '@/entities/route/ui/RouteBadges';
+import {StopOutcomeBadge} from '@/entities/route/ui/RouteBadges';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -13,6 +13,7 @@ import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {Touchable} from '@/shared/ui/Touchable';
+import {EarlierVisitNotice} from './EarlierVisitNotice';
 
 function StopBadge({stop}: {stop: Stop}): ReactElement {
   const {t} = useTranslation();
@@ -22,7 +23,7 @@ function StopBadge({stop}: {stop: Stop}): ReactElement {
   return stop.state === 'pending' ? (
     <PrecisionBadge precision={stop.shipment.precision} />
   ) : (
-    <StopStateBadge state={stop.state} />
+    <StopOutcomeBadge stop={stop} />
   );
 }
 
@@ -67,6 +68,7 @@ export function StopRow({
             shipment.addressText,
           )}
         </AppText>
+        <EarlierVisitNotice stop={stop} />
       </Column>
       {isCheckbox && (
         <Icon

@@ -14,6 +14,7 @@ import {Section} from '@/shared/ui/Section';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useTransfer} from '../model/useTransfer';
 import type {TransferSelection} from '../model/useTransferSelection';
+import {StopsInReviewBanner} from './StopsInReviewBanner';
 
 function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
   const {t} = useTranslation();
@@ -75,6 +76,7 @@ export function TransferSheet({
         onPress: transfer.transferStops,
       }}>
       <TransferTotals stops={stops} />
+      <StopsInReviewBanner route={route} command="transfer" />
       {selection.transferableStops.length > 1 && (
         <Button
           variant="soft"

@@ -9,7 +9,7 @@ export const dashboard = {
     percentOfExpected: '{{percent}}% of expected',
     countToday: '{{total, number}} today',
     scansPerHour: 'Scans per hour',
-    failedDeliveries: 'Failed deliveries',
+    failures: {delivery: 'Failed deliveries', pickup: 'Failed pickups'},
     emptyTitle: 'Nothing for today yet',
     emptyMessage: "Import a client's file to start the day.",
   },

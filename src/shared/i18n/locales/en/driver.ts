@@ -93,7 +93,7 @@ export const driver = {
       reason: {name: 'reason', missing: 'Choose a reason.'},
       note: {
         name: 'note',
-        missing: 'Explain why there are fewer or more boxes than expected.',
+        missing: 'Explain the missing or extra boxes.',
       },
       pickedBoxes: {
         name: 'boxes',

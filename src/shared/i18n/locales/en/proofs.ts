@@ -20,11 +20,22 @@ export const proofs = {
     office: 'Office proof',
     pickedBoxes:
       'Boxes collected: {{count, number}} of {{expectedCount, number}} expected',
+    missingBoxes_one: 'Not collected: {{codes}}',
+    missingBoxes_other: '{{count, number}} not collected: {{codes}}',
+    extraBoxes_one: 'Extra box: {{codes}}',
+    extraBoxes_other: '{{count, number}} extra boxes: {{codes}}',
+    notScanned: '(not scanned)',
+    noAddress: 'Address not recorded',
+    accuracy: 'GPS accurate only to {{distance}}',
     distance: '{{distance}} from the destination',
     limit: 'Limit {{distance}}',
     overridden: 'The driver confirmed the distance.',
     noPosition: 'No GPS position',
     noDestination: 'The address has no location to compare with',
+  },
+  proofMap: {
+    title: 'Map of the pin and the driver’s position',
+    marker: {pin: 'Pin', currentPin: 'New pin', position: 'Driver’s position'},
   },
   timeline: {
     change: '{{field}}: from “{{oldValue}}” to “{{newValue}}”',
@@ -73,7 +84,9 @@ export const proofs = {
     readOnly: 'A manager or an administrator decides on this item.',
     type: {
       proof_pending_review: 'Proof to review',
-      box_count_mismatch: 'Different box count',
+      box_count_mismatch: 'Missing or extra boxes',
+      proof_flagged: 'Location to check',
+      pickup_without_proof: 'Pickup without a proof',
       box_left_behind: 'Box left behind',
       max_attempts: 'No attempts left',
       return_not_scanned: 'Return not scanned',
@@ -87,9 +100,17 @@ export const proofs = {
       box_scanned_back: 'A box was scanned back at the warehouse.',
       proof_incomplete: 'It lacks evidence that the stop requires.',
       distance_exceeded: 'It was taken too far from the destination.',
+      foreign_label: 'The driver scanned the label of another shipment.',
+      address_changed: 'The driver had the address from before it was changed.',
+      pin_moved:
+        'It was taken far from the pin that the office corrected meanwhile.',
+      far_from_pin: 'The driver confirmed it far from the pin.',
+      low_accuracy: 'The GPS was less accurate than the distance limit.',
+      pickup_without_proof:
+        'The boxes arrived without a proof, so the pickup is not billed.',
       requested: 'The driver asked for a review.',
       box_count_mismatch:
-        'The driver did not collect the expected number of boxes.',
+        'The driver did not collect exactly the expected boxes.',
       box_left_behind: 'A box was not found at loading.',
       max_attempts: 'Every allowed attempt has failed.',
       return_not_scanned: 'Not back at the warehouse after 24 hours.',
@@ -108,6 +129,8 @@ export const proofs = {
     action: {
       accept: 'Accept',
       reject: 'Reject',
+      clearFlags: 'Mark as checked',
+      waiveProof: 'Leave unbilled',
       grantAttempt: 'Grant another attempt',
       returnToClient: 'Return to the client',
       cancel: 'Cancel the shipment',
@@ -128,9 +151,16 @@ export const proofs = {
     reject: {
       title: 'Reject this proof?',
       message:
-        'It is neither billed nor paid, and stays in the history. If the stop is still open, {{authorName}} gets it back.',
+        'It is neither billed nor paid, and stays in the history. If the route is still open, {{authorName}} gets the stop back.',
       done: 'Proof rejected',
     },
+    waiver: {
+      title: 'Leave this pickup unbilled?',
+      message:
+        'Choose this when no driver collected the boxes. The client is not billed, and no driver is paid.',
+      done: 'Pickup left unbilled',
+    },
+    flagsCleared: 'Proof checked',
     attemptGranted: 'The shipment can be routed once more',
     correctionMessage:
       'The client is billed for these amounts, and the warehouse awaits this many boxes.',
@@ -146,6 +176,10 @@ export const proofs = {
       'This pickup is not received yet, or already has its delivery.',
     pickup_has_delivery:
       'Its boxes are now delivery {{trackingCode}}. Cancel that delivery first.',
+    label_of_other_stop:
+      'Label {{code}} belongs to stop {{seq}} of route {{routeNumber}}.',
+    label_of_other_shipment:
+      'Label {{code}} belongs to shipment {{trackingCode}}.',
     proof_kind_mismatch: 'The proof does not match the type of the shipment.',
     box_count_below_received:
       'The warehouse has already received {{receivedBoxCount, number}} boxes of this pickup.',

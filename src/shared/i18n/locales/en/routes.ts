@@ -12,6 +12,25 @@ export const routes = {
     transferred: 'Transferred',
     canceled: 'Canceled',
   },
+  failureCause: {
+    attempt_failed: 'Failed',
+    not_attempted: 'Not attempted',
+    proof_in_review: 'Proof in review',
+    proof_rejected: 'Proof rejected',
+    proof_voided: 'Proof voided',
+    proof_missing: 'No proof',
+  },
+  earlierVisit: {
+    failed: '{{driverName}} already tried: {{reason}}',
+    inReview: '{{driverName}} already visited; the proof is in review',
+  },
+  stopsInReview: {
+    title_one: 'Stop {{seqs}} was visited and is in review',
+    title_other: 'Stops {{seqs}} were visited and are in review',
+    transfer: 'A stop in review is not transferred.',
+    close:
+      'Closing leaves a stop in review as it is. Its boxes are awaited only if it turns out not completed.',
+  },
   route: {
     number: 'Route {{number}}',
     stopNumber: 'Stop {{seq}}',
@@ -124,6 +143,7 @@ export const routes = {
       '{{loadedBoxCount, number}} of {{count, number}} boxes loaded',
     doneCount_one: '{{count, number}} done',
     doneCount_other: '{{count, number}} done',
+    incompleteCount: '{{count, number}} not completed',
     failedCount_one: '{{count, number}} failed',
     failedCount_other: '{{count, number}} failed',
     emptyTitle: 'No stops',
@@ -217,6 +237,8 @@ export const routes = {
     route_has_pending_stops: '{{count, number}} stops are still pending.',
     route_has_pending_stops_one: '1 stop is still pending.',
     no_stops_to_transfer: 'The route has no stops left to transfer.',
+    stop_awaits_review:
+      'Stop {{seq}} was already visited. Decide on its proof in Review first.',
     invalid_transfer_target:
       'These stops cannot go to that driver or route. Choose another.',
     invalid_route_state: 'The route has changed and no longer allows this.',

@@ -11,7 +11,7 @@ export const dashboard: typeof en.dashboard = {
     percentOfExpected: '{{percent}}% de lo esperado',
     countToday: '{{total, number}} hoy',
     scansPerHour: 'Escaneos por hora',
-    failedDeliveries: 'Entregas fallidas',
+    failures: {delivery: 'Entregas fallidas', pickup: 'Recogidas fallidas'},
     emptyTitle: 'Aún no hay nada para hoy',
     emptyMessage: 'Importa el archivo de un cliente para empezar el día.',
   },

@@ -92,7 +92,7 @@ export const driver: typeof en.driver = {
       reason: {name: 'motivo', missing: 'Elige un motivo.'},
       note: {
         name: 'nota',
-        missing: 'Explica por qué hay menos o más cajas de las esperadas.',
+        missing: 'Explica por qué faltan o sobran cajas.',
       },
       pickedBoxes: {
         name: 'cajas',

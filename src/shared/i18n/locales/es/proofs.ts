@@ -22,11 +22,26 @@ export const proofs: typeof en.proofs = {
     office: 'Prueba de oficina',
     pickedBoxes:
       'Cajas recogidas: {{count, number}} de {{expectedCount, number}}',
+    missingBoxes_one: 'Sin recoger: {{codes}}',
+    missingBoxes_other: '{{count, number}} sin recoger: {{codes}}',
+    extraBoxes_one: 'Caja adicional: {{codes}}',
+    extraBoxes_other: '{{count, number}} cajas adicionales: {{codes}}',
+    notScanned: '(sin escanear)',
+    noAddress: 'Dirección no registrada',
+    accuracy: 'GPS con margen de error de {{distance}}',
     distance: 'A {{distance}} del destino',
     limit: 'Límite {{distance}}',
     overridden: 'El chofer confirmó la distancia.',
     noPosition: 'Sin ubicación GPS',
     noDestination: 'La dirección no tiene ubicación para comparar',
+  },
+  proofMap: {
+    title: 'Mapa del punto y la ubicación del chofer',
+    marker: {
+      pin: 'Punto',
+      currentPin: 'Punto nuevo',
+      position: 'Ubicación del chofer',
+    },
   },
   timeline: {
     change: '{{field}}: de “{{oldValue}}” a “{{newValue}}”',
@@ -75,7 +90,9 @@ export const proofs: typeof en.proofs = {
     readOnly: 'Este caso lo decide un gerente o un administrador.',
     type: {
       proof_pending_review: 'Prueba por revisar',
-      box_count_mismatch: 'Otra cantidad de cajas',
+      box_count_mismatch: 'Faltan o sobran cajas',
+      proof_flagged: 'Ubicación por verificar',
+      pickup_without_proof: 'Recogida sin prueba',
       box_left_behind: 'Caja sin cargar',
       max_attempts: 'Intentos agotados',
       return_not_scanned: 'Devolución sin escanear',
@@ -89,8 +106,17 @@ export const proofs: typeof en.proofs = {
       box_scanned_back: 'Una caja se escaneó de vuelta en el almacén.',
       proof_incomplete: 'Le falta evidencia que la parada exige.',
       distance_exceeded: 'Se tomó demasiado lejos del destino.',
+      foreign_label: 'El chofer escaneó la etiqueta de otro envío.',
+      address_changed: 'El chofer tenía la dirección anterior al cambio.',
+      pin_moved:
+        'Se tomó lejos del punto que la oficina corrigió mientras tanto.',
+      far_from_pin: 'El chofer la confirmó lejos del punto.',
+      low_accuracy: 'El margen de error del GPS superó el límite de distancia.',
+      pickup_without_proof:
+        'Las cajas llegaron sin prueba, así que la recogida no se cobra.',
       requested: 'El chofer pidió una revisión.',
-      box_count_mismatch: 'El chofer no recogió la cantidad de cajas esperada.',
+      box_count_mismatch:
+        'El chofer no recogió exactamente las cajas esperadas.',
       box_left_behind: 'Una caja no apareció al cargar.',
       max_attempts: 'Fallaron todos los intentos permitidos.',
       return_not_scanned: 'No ha vuelto al almacén en 24 horas.',
@@ -109,6 +135,8 @@ export const proofs: typeof en.proofs = {
     action: {
       accept: 'Aceptar',
       reject: 'Rechazar',
+      clearFlags: 'Marcar como verificada',
+      waiveProof: 'Dejar sin cobrar',
       grantAttempt: 'Dar otro intento',
       returnToClient: 'Devolver al cliente',
       cancel: 'Cancelar el envío',
@@ -129,9 +157,16 @@ export const proofs: typeof en.proofs = {
     reject: {
       title: '¿Rechazar esta prueba?',
       message:
-        'No se cobra ni se paga, y queda en el historial. Si la parada sigue abierta, vuelve a {{authorName}}.',
+        'No se cobra ni se paga, y queda en el historial. Si la ruta sigue abierta, la parada vuelve a {{authorName}}.',
       done: 'Prueba rechazada',
     },
+    waiver: {
+      title: '¿Dejar esta recogida sin cobrar?',
+      message:
+        'Elígelo cuando ningún chofer recogió las cajas. No se le cobra al cliente ni se le paga a ningún chofer.',
+      done: 'La recogida quedó sin cobrar',
+    },
+    flagsCleared: 'Prueba verificada',
     attemptGranted: 'El envío puede salir en ruta una vez más',
     correctionMessage:
       'Al cliente se le cobran estas cantidades, y el almacén espera este número de cajas.',
@@ -147,6 +182,10 @@ export const proofs: typeof en.proofs = {
       'Esta recogida aún no se ha recibido, o ya tiene su entrega.',
     pickup_has_delivery:
       'Sus cajas ya son la entrega {{trackingCode}}. Cancela primero esa entrega.',
+    label_of_other_stop:
+      'La etiqueta {{code}} es de la parada {{seq}} de la ruta {{routeNumber}}.',
+    label_of_other_shipment:
+      'La etiqueta {{code}} es del envío {{trackingCode}}.',
     proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
     box_count_below_received:
       'El almacén ya recibió {{receivedBoxCount, number}} cajas de esta recogida.',

@@ -14,6 +14,25 @@ export const routes: typeof en.routes = {
     transferred: 'Transferida',
     canceled: 'Cancelada',
   },
+  failureCause: {
+    attempt_failed: 'Fallida',
+    not_attempted: 'No se intentó',
+    proof_in_review: 'Prueba en revisión',
+    proof_rejected: 'Prueba rechazada',
+    proof_voided: 'Prueba anulada',
+    proof_missing: 'Sin prueba',
+  },
+  earlierVisit: {
+    failed: '{{driverName}} ya lo intentó: {{reason}}',
+    inReview: '{{driverName}} ya la visitó; la prueba está en revisión',
+  },
+  stopsInReview: {
+    title_one: 'La parada {{seqs}} ya se visitó y está en revisión',
+    title_other: 'Las paradas {{seqs}} ya se visitaron y están en revisión',
+    transfer: 'Una parada en revisión no se transfiere.',
+    close:
+      'Al cerrar, una parada en revisión queda igual. Sus cajas solo se esperan si resulta que no se completó.',
+  },
   route: {
     number: 'Ruta {{number}}',
     stopNumber: 'Parada {{seq}}',
@@ -126,6 +145,7 @@ export const routes: typeof en.routes = {
       '{{loadedBoxCount, number}} de {{count, number}} cajas cargadas',
     doneCount_one: '{{count, number}} completada',
     doneCount_other: '{{count, number}} completadas',
+    incompleteCount: '{{count, number}} sin completar',
     failedCount_one: '{{count, number}} fallida',
     failedCount_other: '{{count, number}} fallidas',
     emptyTitle: 'No hay paradas',
@@ -220,6 +240,8 @@ export const routes: typeof en.routes = {
     route_has_pending_stops: 'Quedan {{count, number}} paradas pendientes.',
     route_has_pending_stops_one: 'Queda 1 parada pendiente.',
     no_stops_to_transfer: 'La ruta ya no tiene paradas por transferir.',
+    stop_awaits_review:
+      'La parada {{seq}} ya se visitó. Decide primero sobre su prueba en Revisión.',
     invalid_transfer_target:
       'Estas paradas no pueden pasar a ese chofer o ruta. Elige otro.',
     invalid_route_state: 'La ruta cambió y ya no permite hacer esto.',

@@ -4,11 +4,12 @@ import {transitionShipments} from '../../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../publishRouteChange.ts';
 import {updateStopStates} from './stopQueries.ts';
 
-/** Fails pending stops of a dispatched route. They have no proof, so they count no attempt. */
-export async function failUnattemptedStops(
+/** Fails pending stops of a dispatched route. They have no applied proof, so they count no attempt. */
+export async function failStops(
   context: CommandContext,
   route: Pick<RouteSummary, 'id' | 'number' | 'driverId'>,
   stops: Pick<Stop, 'id' | 'shipment'>[],
+  eventType: 'not_attempted' | 'failed',
 ): Promise<void> {
   await updateStopStates(
     context,
@@ -19,7 +20,7 @@ export async function failUnattemptedStops(
     context,
     omitReceivedPickups(stops).map(stop => stop.shipment),
     'failed',
-    {type: 'not_attempted', route},
+    {type: eventType, route},
   );
   publishRouteChange(context, route);
 }

@@ -1,0 +1,21 @@
+import type {Proof} from '@tramo/domain';
+import type {CommandContext} from '../../platform/context.ts';
+import {getProof, updateFlagReview} from '../proofs/proofQueries.ts';
+import {assertShipmentIsInReview} from './reviewQueries.ts';
+
+/** Takes a flagged proof out of Review. The proof stays applied, and keeps its `flags`. */
+export async function clearProofFlags(
+  context: CommandContext,
+  proofId: string,
+): Promise<Proof> {
+  const proof = await getProof(context, proofId);
+  await assertShipmentIsInReview(
+    context,
+    proof.shipmentId,
+    ['proof_flagged'],
+    proofId,
+  );
+
+  await updateFlagReview(context, proofId, false);
+  return proof;
+}

@@ -1,0 +1,62 @@
+import type {PickedBox, Proof} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DetailLine} from './DetailLine';
+
+interface PickedBoxLinesProps {
+  pickedBoxes: PickedBox[];
+  expectedBoxes: Proof['snapshot']['boxes'];
+}
+
+/** What a pickup collected, with the codes that its driver scanned. */
+export function PickedBoxLines({
+  pickedBoxes,
+  expectedBoxes,
+}: PickedBoxLinesProps): ReactElement {
+  const {t} = useTranslation();
+  const collectedBoxes = pickedBoxes.filter(({boxId}) => boxId !== null);
+  const extraBoxes = pickedBoxes.filter(({boxId}) => boxId === null);
+  const missingBoxes = expectedBoxes.filter(
+    box => !collectedBoxes.some(({boxId}) => boxId === box.id),
+  );
+
+  function joinCodes(boxes: PickedBox[]): string {
+    return boxes.map(({code}) => code ?? t('proof.notScanned')).join(', ');
+  }
+
+  return (
+    <>
+      <DetailLine
+        icon="package-variant-closed"
+        tone={missingBoxes.length > 0 ? 'warning' : undefined}
+        text={t('proof.pickedBoxes', {
+          count: collectedBoxes.length,
+          expectedCount: expectedBoxes.length,
+        })}
+      />
+      {collectedBoxes.length > 0 && (
+        <DetailLine icon="barcode" text={joinCodes(collectedBoxes)} />
+      )}
+      {missingBoxes.length > 0 && (
+        <DetailLine
+          icon="package-variant-closed-remove"
+          tone="warning"
+          text={t('proof.missingBoxes', {
+            count: missingBoxes.length,
+            codes: missingBoxes.map(box => box.barcode).join(', '),
+          })}
+        />
+      )}
+      {extraBoxes.length > 0 && (
+        <DetailLine
+          icon="package-variant-closed-plus"
+          tone="warning"
+          text={t('proof.extraBoxes', {
+            count: extraBoxes.length,
+            codes: joinCodes(extraBoxes),
+          })}
+        />
+      )}
+    </>
+  );
+}
