@@ -66,18 +66,16 @@ export function SettlementWarnings({
   if (warnings.length === 0) {
     return null;
   }
+  const texts = warnings.map(({code, count = 0, gap}) =>
+    t(`settlement.warning.${code}`, {count, ...(gap && formatRateGap(gap))}),
+  );
   return (
     <Banner
       tone="warning"
       icon="alert-outline"
       title={t('settlement.warningTitle')}
-      message={warnings
-        .map(({code, count = 0, gap}) =>
-          t(`settlement.warning.${code}`, {
-            count,
-            ...(gap && formatRateGap(gap)),
-          }),
-        )
+      message={texts
+        .map(text => (texts.length > 1 ? `• ${text}` : text))
         .join('\n')}>
       {earlierWorkPeriod && onShowPeriod && (
         <Button

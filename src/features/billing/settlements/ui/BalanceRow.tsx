@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {joinDetails} from '@/shared/lib/joinDetails';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Column} from '@/shared/ui/layout';
@@ -84,14 +83,16 @@ export function BalanceRow({balance}: BalanceProps): ReactElement {
       />
     );
   }
+  const period = formatShortPeriod(balance.periodFrom, balance.periodTo);
+  const hasAdjustments = balance.lines.some(line => line.kind === 'adjustment');
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(
-        formatShortPeriod(balance.periodFrom, balance.periodTo),
-        balance.lines.some(line => line.kind === 'adjustment') &&
-          t('settlements.withAdjustments'),
-      )}
+      subtitle={
+        hasAdjustments
+          ? `${period}\n${t('settlements.withAdjustments')}`
+          : period
+      }
       trailing={
         <Column gap="xs" align="flex-end">
           <AmountText amount={balance.total} currency={balance.currency} />
