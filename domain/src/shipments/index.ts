@@ -1,5 +1,6 @@
 export * from './barcodes.ts';
 export * from './boxCustody.ts';
+export * from './boxRemoval.ts';
 export * from './codeOwners.ts';
 export * from './collectAmount.ts';
 export * from './fieldChanges.ts';

@@ -99,7 +99,10 @@ export const shipmentEndpoints = {
       'Edit a shipment; a new address is geocoded and zoned again, and a later date reschedules it',
     permission: 'runOperations',
     params: idParamsSchema,
-    body: editableShipmentSchema.partial(),
+    body: editableShipmentSchema.partial().extend({
+      /** Confirms a `boxCount` below the number of received boxes. */
+      removeReceivedBoxes: z.boolean().optional(),
+    }),
     response: shipmentDetailSchema,
   },
   reschedule: {

@@ -63,7 +63,6 @@ const eventContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum([
       'box_received',
-      'box_unloaded',
       'box_set_aside',
       'box_missing',
       'receipt_undone',

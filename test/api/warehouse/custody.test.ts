@@ -1,12 +1,20 @@
-import {routeEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {
+  listHeldBoxes,
+  routeEndpoints,
+  shipmentEndpoints,
+  warehouseEndpoints,
+} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   cancelShipment,
+  createDispatchedRoute,
   createDispatchedStop,
   createDraftRoute,
   createReceivedShipment,
   createShipment,
+  FAILURE,
+  getRoute,
   getShipment,
   leaveStopBehind,
   loadBoxes,
@@ -226,5 +234,103 @@ describe('canceling', () => {
       'handed_over',
       'expected',
     ]);
+  });
+});
+
+describe('the box of a shipment that was canceled on the road', () => {
+  async function createCanceledStop(company) {
+    const stop = await createDispatchedStop(company, {trackingCode: 'A1'});
+    await cancelShipment(company, stop.shipment);
+    return stop;
+  }
+
+  test('is under its driver in the receiving summary', async ({company}) => {
+    await createCanceledStop(company);
+
+    const {drivers} = await company.dispatcher.request(
+      warehouseEndpoints.getSummary,
+      {},
+    );
+
+    expect(drivers).toMatchObject([
+      {name: 'Diego Driver', missingBoxes: [{barcode: 'A1'}]},
+    ]);
+  });
+
+  test('can be written off', async ({company}) => {
+    const {shipment} = await createCanceledStop(company);
+
+    await company.admin.request(warehouseEndpoints.writeOffBox, {
+      params: shipment.boxes[0],
+    });
+
+    expect(await listBoxLocations(company, shipment)).toEqual(['written_off']);
+  });
+
+  test("is held at the end of the driver's next route, with its failed and pending stops", async ({
+    company,
+  }) => {
+    await createCanceledStop(company);
+    await createLoadedStop(company);
+    const route = await createDispatchedRoute(company, {
+      shipments: [{}, {trackingCode: 'FAILED'}, {trackingCode: 'PENDING'}],
+    });
+    await recordProof(company.driver, route.stops[0]);
+    await recordProof(company.driver, route.stops[1], FAILURE);
+
+    const boxes = listHeldBoxes(await getRoute(company, route));
+
+    expect(boxes.map(box => box.barcode)).toEqual(['FAILED', 'PENDING', 'A1']);
+  });
+});
+
+test('the box of an open shipment cannot be written off', async ({company}) => {
+  const {shipment} = await createDispatchedStop(company);
+
+  const {body} = await company.admin.send(warehouseEndpoints.writeOffBox, {
+    params: shipment.boxes[0],
+  });
+
+  expect(body.error.code).toBe('write_off_not_allowed');
+});
+
+describe('lowering the box count below the received boxes', () => {
+  function sendBoxCount(actor, {id}, fields = {}) {
+    return actor.send(shipmentEndpoints.update, {
+      params: {id},
+      body: {boxCount: 1, ...fields},
+    });
+  }
+
+  test('is refused without a confirmation', async ({company}) => {
+    const shipment = await createReceivedShipment(company, {boxCount: 3});
+
+    const {body} = await sendBoxCount(company.admin, shipment);
+
+    expect(body.error.code).toBe('box_count_below_received');
+    expect(await getShipment(company, shipment)).toEqual(shipment);
+  });
+
+  test('removes them once confirmed', async ({company}) => {
+    const shipment = await createReceivedShipment(company, {boxCount: 3});
+
+    await sendBoxCount(company.dispatcher, shipment, {
+      removeReceivedBoxes: true,
+    });
+
+    expect(await listBoxLocations(company, shipment)).toEqual(['in_warehouse']);
+  });
+
+  test('needs a manager when a box is missing', async ({company}) => {
+    const {
+      stops: [stop],
+    } = await createDraftRoute(company, {shipments: [{boxCount: 2}]});
+    await leaveStopBehind(company, stop);
+
+    const {status} = await sendBoxCount(company.dispatcher, stop.shipment, {
+      removeReceivedBoxes: true,
+    });
+
+    expect(status).toBe(403);
   });
 });

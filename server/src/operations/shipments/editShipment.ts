@@ -1,7 +1,10 @@
 import {
   assertFieldsAreEditable,
+  assertPermission,
+  assertReceivedBoxesRemain,
   assertWindowIsOrdered,
   getAddressKey,
+  getBoxRemovalPermission,
   getStateFromBoxes,
   getWorkQuantities,
   isShipmentCompleted,
@@ -78,6 +81,7 @@ export async function editShipment(
   context: CommandContext,
   shipmentId: string,
   changes: LocatedChanges,
+  removeReceivedBoxes = false,
 ): Promise<void> {
   if (changes.serviceDate) {
     await rescheduleIfPostponed(context, shipmentId, changes.serviceDate);
@@ -113,6 +117,7 @@ export async function editShipment(
       context,
       {...editedShipment, boxCount: shipment.boxCount},
       editedShipment.boxCount,
+      removeReceivedBoxes,
     );
   }
   if (changedFields.includes('zoneId')) {
@@ -136,10 +141,16 @@ async function changeBoxCount(
   context: CommandContext,
   shipment: ShipmentWithBoxes,
   boxCount: number,
+  removeReceivedBoxes: boolean,
 ): Promise<void> {
   if (isShipmentCompleted(shipment)) {
     await correctCompletedBoxes(context, shipment, boxCount);
     return;
+  }
+  if (removeReceivedBoxes) {
+    assertPermission(context.actor.role, getBoxRemovalPermission(shipment));
+  } else {
+    assertReceivedBoxesRemain(shipment.boxes, boxCount);
   }
   await resizeShipmentBoxes(context, shipment, boxCount);
   const nextState = getStateFromBoxes(await getShipment(context, shipment.id));

@@ -34,9 +34,15 @@ export const shipmentRouter = [
   }),
 
   handleEndpoint(shipmentEndpoints.update, async (context, {params, body}) => {
-    const changes = await locateChangedAddress(context, params.id, body);
+    const {removeReceivedBoxes, ...fields} = body;
+    const changes = await locateChangedAddress(context, params.id, fields);
     return runCommand(context, async commandContext => {
-      await editShipment(commandContext, params.id, changes);
+      await editShipment(
+        commandContext,
+        params.id,
+        changes,
+        removeReceivedBoxes,
+      );
       return getShipmentDetail(commandContext, params.id);
     });
   }),

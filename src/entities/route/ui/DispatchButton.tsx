@@ -1,4 +1,8 @@
-import {getDispatchWarnings, type Route} from '@tramo/domain';
+import {
+  countBoxesToUnload,
+  getDispatchWarnings,
+  type Route,
+} from '@tramo/domain';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -16,7 +20,7 @@ interface DispatchButtonProps {
   Control?: ComponentType<ButtonProps>;
 }
 
-/** Dispatches the route, after a confirmation when its date is unexpected or a stop's location would hinder the driver. */
+/** Dispatches the route, after a confirmation when its date is unexpected, a location is poor or a box must come off. */
 export function DispatchButton({
   route,
   onDispatched,
@@ -35,6 +39,8 @@ export function DispatchButton({
   });
   const {dateConflict, dispatchRoute, isDispatching} = dispatch;
   const hasLocationWarning = shipmentIds.length > 0;
+  const surplusBoxCount = countBoxesToUnload(route);
+  const hasStopWarning = hasLocationWarning || surplusBoxCount > 0;
 
   function correctLocations(): void {
     sheet.close();
@@ -47,9 +53,7 @@ export function DispatchButton({
         icon="truck-outline"
         label={t('route.dispatch')}
         isBusy={isDispatching}
-        onPress={
-          hasLocationWarning || dateConflict ? sheet.open : dispatchRoute
-        }
+        onPress={hasStopWarning || dateConflict ? sheet.open : dispatchRoute}
       />
       <ConfirmSheet
         isOpen={sheet.isOpen}
@@ -62,7 +66,7 @@ export function DispatchButton({
         confirmButton={{
           icon: 'truck-outline',
           label: t(
-            hasLocationWarning || dateConflict === 'future'
+            hasStopWarning || dateConflict === 'future'
               ? 'route.dispatchAnyway'
               : 'route.dispatch',
           ),
@@ -70,6 +74,14 @@ export function DispatchButton({
           onPress: dispatchRoute,
         }}>
         <DispatchDateNotice routeDate={route.date} dispatch={dispatch} />
+        {surplusBoxCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="dolly"
+            title={t('routeDetail.unloadBoxes', {count: surplusBoxCount})}
+            message={t('heldBoxes.dispatchConsequence')}
+          />
+        )}
         {unlocatedStops.length > 0 && (
           <Banner
             tone="warning"

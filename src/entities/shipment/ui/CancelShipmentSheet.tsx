@@ -1,26 +1,28 @@
 import {
   CANCELLATION_REASONS,
   type Cancellation,
-  type Shipment,
+  type ShipmentWithBoxes,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {usePermission} from '@/shared/services/storeHooks';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {OptionList} from '@/shared/ui/OptionSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useCancellationForm} from '../model/useCancellationForm';
+import {CanceledBoxesNotice} from './CanceledBoxesNotice';
 import {ChargeChoice} from './ChargeChoice';
 
 interface CancelShipmentSheetProps extends SheetProps {
-  shipment: Pick<Shipment, 'id' | 'trackingCode' | 'state'>;
+  shipment: ShipmentWithBoxes;
   initialReason?: Cancellation['reason'];
   onCanceled?: () => void;
 }
 
 export function CancelShipmentSheet({
-  shipment: {id, trackingCode, state},
+  shipment: {id, trackingCode, state, boxes},
   initialReason = 'withdrawn',
   isOpen,
   onClose,
@@ -35,6 +37,7 @@ export function CancelShipmentSheet({
       onCanceled?.();
     },
   );
+  const canWriteOff = usePermission('resolveReview');
   const reason = useWatch({control, name: 'reason'});
   const isCollected = state === 'picked';
 
@@ -80,6 +83,11 @@ export function CancelShipmentSheet({
           )}
         </FormField>
       )}
+      <CanceledBoxesNotice
+        boxes={boxes}
+        reason={reason}
+        canWriteOff={canWriteOff}
+      />
     </ConfirmSheet>
   );
 }

@@ -64,7 +64,7 @@ export async function isStopLeftBehind(
   return removal?.isLeftBehind ?? false;
 }
 
-/** Gives the shipment's pending stop the number that it had when it left the route, if that is still reserved. */
+/** Moves the number that the shipment's last removal reserved, if any, to its pending stop. */
 export async function updateRestoredStop(
   scope: CompanyScope,
   routeId: string,
@@ -73,7 +73,8 @@ export async function updateRestoredStop(
   const removal = await findLastRemoval(scope, routeId, shipmentId);
   await executeStatement(
     scope.db,
-    `UPDATE stops SET seq = coalesce($3, seq) WHERE company_id = $1 AND shipment_id = $2 AND state = 'pending'`,
-    [scope.companyId, shipmentId, removal?.seq],
+    `WITH deleted AS (DELETE FROM removed_stops WHERE company_id = $1 AND shipment_id = $2 AND route_id = $4 AND seq = $3)
+     UPDATE stops SET seq = coalesce($3, seq) WHERE company_id = $1 AND shipment_id = $2 AND state = 'pending'`,
+    [scope.companyId, shipmentId, removal?.seq, routeId],
   );
 }

@@ -14,6 +14,10 @@ function describeDetails(
     case 'box_missing':
     case 'receipt_undone':
       return t('shipment.boxNumber', {number: details.boxNumber});
+    case 'boxes_written_off':
+      return details.boxNumbers
+        .map(number => t('shipment.boxNumber', {number}))
+        .join(', ');
     case 'canceled':
       return joinDetails(
         details.reason && t(`cancellation.reasons.${details.reason}`),

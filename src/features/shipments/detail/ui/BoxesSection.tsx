@@ -1,9 +1,11 @@
-import type {Box, ShipmentDetail} from '@tramo/domain';
+import {canWriteOffBox, type Box, type ShipmentDetail} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {WriteOffButton} from '@/entities/shipment/ui/WriteOffButton';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {usePermission} from '@/shared/services/storeHooks';
 import type {Tone} from '@/shared/theme/palettes';
 import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
@@ -40,12 +42,13 @@ function ReceiveBoxButton({box}: {box: Box}): ReactElement {
 }
 
 export function BoxesSection({
-  shipment: {type, boxes, boxCount, volumeFt3},
+  shipment: {type, state, boxes, boxCount, volumeFt3},
 }: {
   shipment: ShipmentDetail;
 }): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
+  const isManager = usePermission('resolveReview');
   const fullList = useDisclosure();
   const visibleBoxes = fullList.isOpen
     ? boxes
@@ -88,6 +91,11 @@ export function BoxesSection({
           />
         )}
       </RowCard>
+      {visibleBoxes
+        .filter(box => isManager && canWriteOffBox(box, {type, state}))
+        .map(box => (
+          <WriteOffButton key={box.id} box={box} />
+        ))}
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import {
   canEditShipmentField,
+  countRemovedReceivedBoxes,
   editableShipmentSchema,
   isShipmentCompleted,
   shipmentEndpoints,
@@ -7,18 +8,28 @@ import {
   type ShipmentDetail,
 } from '@tramo/domain';
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {selectChangedFields} from '@/shared/lib/selectChangedFields';
+import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
 
 export type ShipmentValues = z.output<typeof editableShipmentSchema>;
 
+/** The question before a save that deletes received boxes. */
+export interface BoxRemoval {
+  sheet: Disclosure;
+  boxCount: number;
+  confirmRemoval: () => void;
+}
+
 interface ShipmentEditForm extends ApiForm<ShipmentValues> {
   /** A field that locks while the form is open stays visible, to show the server's refusal. */
   canEditField: (field: EditableShipmentField) => boolean;
+  boxRemoval: BoxRemoval;
 }
 
 export function useShipmentEditForm(
@@ -30,19 +41,40 @@ export function useShipmentEditForm(
   const canResolveReview = usePermission('resolveReview');
   const isBoxCountForbidden =
     isShipmentCompleted(initialShipment) && !canResolveReview;
+  const removalSheet = useDisclosure();
   const form = useApiForm({
     schema: editableShipmentSchema,
     defaultValues: initialShipment,
     endpoint: shipmentEndpoints.update,
     buildRequest: values => ({
       params: {id: shipment.id},
-      body: selectChangedFields(initialShipment, values),
+      body: {
+        ...selectChangedFields(initialShipment, values),
+        removeReceivedBoxes:
+          countRemovedReceivedBoxes(shipment, values.boxCount) > 0,
+      },
     }),
     onSuccess: () => exitScreen(t('shipmentForm.saved')),
   });
+  const removedBoxCount = countRemovedReceivedBoxes(
+    shipment,
+    useWatch({control: form.control, name: 'boxCount'}),
+  );
 
   return {
     ...form,
+    submitForm:
+      removedBoxCount > 0
+        ? () => void form.handleSubmit(removalSheet.open)()
+        : form.submitForm,
+    boxRemoval: {
+      sheet: removalSheet,
+      boxCount: removedBoxCount,
+      confirmRemoval() {
+        removalSheet.close();
+        form.submitForm();
+      },
+    },
     canEditField: field =>
       canEditShipmentField(initialShipment, field) &&
       !(field === 'boxCount' && isBoxCountForbidden),

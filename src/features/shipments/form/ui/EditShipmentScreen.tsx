@@ -8,6 +8,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {useShipmentEditForm} from '../model/useShipmentEditForm';
+import {BoxRemovalSheet} from './BoxRemovalSheet';
 import {IdentityFields} from './IdentityFields';
 import {ShipmentFields} from './ShipmentFields';
 
@@ -39,6 +40,7 @@ function ShipmentEditForm({
           message={t('shipmentForm.lockedMessage')}
         />
       )}
+      <BoxRemovalSheet removal={form.boxRemoval} />
     </FormScreen>
   );
 }

@@ -73,7 +73,6 @@ export const shipments = {
     zone_changed: 'Zone changed',
     location_corrected: 'Location corrected',
     box_received: 'Box received',
-    box_unloaded: 'Box taken off the vehicle',
     boxes_written_off: 'Written off',
     box_set_aside: 'Box set aside',
     box_missing: 'Box reported missing',

@@ -172,8 +172,21 @@ export const warehouse = {
     officeTitle: 'Still with the driver',
     dispatchConsequence:
       'Load audit lists what to take off. Otherwise the driver must bring it back.',
+    untilScanned_one: '{{name}} holds its box until it is scanned back.',
+    untilScanned_other:
+      '{{name}} holds {{count, number}} boxes until they are scanned back.',
+  },
+  boxRemoval: {
+    title_one: 'Remove {{count, number}} received box?',
+    title_other: 'Remove {{count, number}} received boxes?',
+    message:
+      'Receiving scanned more boxes than that. The last ones leave the records, and their labels stop working.',
+    confirm: 'Remove and save',
   },
   writeOff: {
+    open: 'Write off {{barcode}}',
+    count_one: '{{count, number}} box is written off as lost.',
+    count_other: '{{count, number}} boxes are written off as lost.',
     action: 'Write off',
     title: 'Write off {{barcode}}?',
     message:

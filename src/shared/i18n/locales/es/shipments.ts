@@ -75,7 +75,6 @@ export const shipments: typeof en.shipments = {
     zone_changed: 'Cambio de zona',
     location_corrected: 'Ubicación corregida',
     box_received: 'Caja recibida',
-    box_unloaded: 'Caja bajada del vehículo',
     boxes_written_off: 'Baja por extravío',
     box_set_aside: 'Caja apartada',
     box_missing: 'Caja reportada como faltante',

@@ -176,8 +176,22 @@ export const warehouse: typeof en.warehouse = {
     officeTitle: 'Aún con el chofer',
     dispatchConsequence:
       'La auditoría de carga indica qué bajar. Si no, el chofer tendrá que traerlo de vuelta.',
+    untilScanned_one:
+      'Su caja sigue con {{name}} hasta que se escanee de vuelta.',
+    untilScanned_other:
+      '{{count, number}} cajas siguen con {{name}} hasta que se escaneen de vuelta.',
+  },
+  boxRemoval: {
+    title_one: '¿Eliminar {{count, number}} caja recibida?',
+    title_other: '¿Eliminar {{count, number}} cajas recibidas?',
+    message:
+      'Recepción escaneó más cajas que esas. Las últimas salen del registro y sus etiquetas dejan de servir.',
+    confirm: 'Eliminar y guardar',
   },
   writeOff: {
+    open: 'Dar de baja {{barcode}}',
+    count_one: '{{count, number}} caja se da de baja por extravío.',
+    count_other: '{{count, number}} cajas se dan de baja por extravío.',
     action: 'Dar de baja',
     title: '¿Dar de baja {{barcode}}?',
     message:
