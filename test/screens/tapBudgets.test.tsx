@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   createDispatchedRoute,
   createDraftRoute,
@@ -7,6 +7,7 @@ import {
   createShipment,
   createZone,
   deliverRoute,
+  listInventory,
   readManifestFixture,
 } from '../support/builders';
 import {
@@ -160,5 +161,26 @@ test('settling a party and returning to the overview takes 4 taps', async () => 
   await app.pressButton('Back');
   await screen.findByText('Settled');
 
+  expect(app.getTapCount()).toBe(4);
+});
+
+test('handing twenty parcels back to their client takes 4 taps, the receipt included', async () => {
+  const shipments = await Promise.all(
+    Array.from({length: 20}, () => createReceivedShipment(company)),
+  );
+  const app = await openScreen('In the warehouse');
+
+  await app.pressButton('Hand over');
+  for (const {trackingCode} of shipments) {
+    await app.scanCode(trackingCode);
+  }
+  await app.pressButton('Client');
+  await app.fillField('Received by', 'Hugo Holder');
+  fireEvent.press(screen.getByLabelText('Sign with a finger'));
+  await app.pressButton('Hand over 20 boxes');
+  await app.pressButton('Share receipt');
+  await waitFor(() => expect(app.phone.getState().sharedFiles).toHaveLength(1));
+
+  expect(await listInventory(company)).toEqual([]);
   expect(app.getTapCount()).toBe(4);
 });

@@ -9,6 +9,7 @@ import {seedExceptions} from './seedExceptions.ts';
 import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
 import {seedPickups} from './seedPickups.ts';
+import {seedWarehouse} from './seedWarehouse.ts';
 
 /** A `foreign` database holds other users' data, so it gets no test logins and is never dropped. */
 export async function inspectDatabase(
@@ -59,6 +60,7 @@ export async function prepareSampleDatabase({
     await seedAddressPoints(server.dependencies.pool);
     const company = await seedCompany(server);
     await seedPastWork(company);
+    await seedWarehouse(company);
     await seedExceptions(company);
     await seedMorning(company);
     await seedPickups(company);

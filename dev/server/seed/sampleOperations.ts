@@ -97,7 +97,7 @@ export async function dispatchShipments(
   );
 }
 
-async function uploadSampleImage(
+export async function uploadSampleImage(
   api: HttpClient,
   name: string,
 ): Promise<string> {

@@ -7,13 +7,14 @@ import {
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
+import {releaseHold} from '../holds/holdCommands.ts';
 import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {findPendingStop} from '../routes/stops/stopQueries.ts';
 import {withdrawShipment} from '../routes/stops/withdrawShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
 
-/** Sets the service date, and takes the shipment off a route that is driven on another day. It counts no attempt. */
+/** Sets the service date, ends a hold, and takes the shipment off a route that is driven on another day. It counts no attempt. */
 export async function rescheduleShipment(
   context: CommandContext,
   shipmentId: string,
@@ -22,6 +23,7 @@ export async function rescheduleShipment(
   const {today} = context.company;
   const shipment = await getShipmentDetail(context, shipmentId);
   assertShipmentCanReschedule(shipment, serviceDate, today);
+  await releaseHold(context, shipment);
   const stop = await findPendingStop(context, shipmentId);
   const route = stop && (await getRouteSummary(context, stop.routeId));
   const leavesRoute = route && getDrivingDate(route, today) !== serviceDate;

@@ -38,7 +38,11 @@ export function ReturnsCard({
           <ListRow
             key={shipment.id}
             title={getShipmentTitle(shipment)}
-            subtitle={joinDetails(shipment.trackingCode, shipment.zoneName)}
+            subtitle={joinDetails(
+              shipment.trackingCode,
+              shipment.zoneName,
+              shipment.lastFailureReason,
+            )}
             trailing={t('counts.boxes', {count: shipment.boxCount})}
             onPress={() =>
               navigation.navigate('ShipmentDetail', {shipmentId: shipment.id})

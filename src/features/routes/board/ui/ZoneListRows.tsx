@@ -88,6 +88,8 @@ export function ShipmentRow({
         subtitle={joinDetails(
           serviceDate > today &&
             t('routesBoard.dueOn', {date: formatShortDate(serviceDate)}),
+          shipment.lastFailureReason &&
+            t('hold.lastFailure', {reason: shipment.lastFailureReason}),
           addressText,
         )}
         trailing={

@@ -1,9 +1,11 @@
-import {failureReasonEndpoints} from '@tramo/domain';
+import {failureReasonEndpoints, NEXT_STEPS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormSwitch, FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
+import {OptionList} from '@/shared/ui/OptionSheet';
+import {Section} from '@/shared/ui/Section';
 import {useRecordForm} from '../model/useRecordForm';
 import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
@@ -17,7 +19,7 @@ export function FailureReasonFormScreen({
     endpoints: failureReasonEndpoints,
     record: reason,
     schema: failureReasonEndpoints.create.body,
-    defaultValues: reason ?? {label: ''},
+    defaultValues: reason ?? {label: '', nextStep: 'retry'},
   });
 
   return (
@@ -26,10 +28,16 @@ export function FailureReasonFormScreen({
       recordName={reason?.label}
       form={form}
       readOnlyContent={
-        <ReadOnlyField
-          label={t('records.failureReason.label')}
-          value={reason?.label}
-        />
+        <>
+          <ReadOnlyField
+            label={t('records.failureReason.label')}
+            value={reason?.label}
+          />
+          <ReadOnlyField
+            label={t('nextStep.label')}
+            value={reason && t(`nextStep.${reason.nextStep}.name`)}
+          />
+        </>
       }>
       <FormCard>
         <FormTextField
@@ -47,6 +55,21 @@ export function FailureReasonFormScreen({
           />
         )}
       </FormCard>
+      <Section title={t('nextStep.label')}>
+        <FormField control={form.control} name="nextStep">
+          {({value, onChange}) => (
+            <OptionList
+              options={NEXT_STEPS.map(nextStep => ({
+                value: nextStep,
+                label: t(`nextStep.${nextStep}.name`),
+                description: t(`nextStep.${nextStep}.description`),
+              }))}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        </FormField>
+      </Section>
     </RecordFormScreen>
   );
 }

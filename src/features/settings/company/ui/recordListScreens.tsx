@@ -100,13 +100,17 @@ export function InstructionListScreen(): ReactElement {
 }
 
 export function FailureReasonListScreen(): ReactElement {
+  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const query = useFailureReasonRecords();
   return (
     <RecordListScreen
       kind="failureReason"
       query={query}
-      getRow={reason => ({title: reason.label})}
+      getRow={reason => ({
+        title: reason.label,
+        subtitle: t(`nextStep.${reason.nextStep}.name`),
+      })}
       onOpenForm={reason => navigation.navigate('FailureReasonForm', {reason})}
     />
   );

@@ -1,5 +1,6 @@
 import {
   canCreateDelivery,
+  canHoldForClient,
   canRecordOfficeProof,
   canRescheduleShipment,
   canTransitionShipment,
@@ -10,12 +11,13 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
+import {useHoldCommands} from '@/entities/shipment/model/useHoldCommands';
 import {useAction} from '@/shared/api/mutationHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useDevice} from '@/shared/services/AppServices';
-import {usePermission} from '@/shared/services/storeHooks';
+import {usePermission, useToast} from '@/shared/services/storeHooks';
 import type {SheetAction} from '@/shared/ui/ActionSheet';
 import {buildStatusText} from './buildStatusText';
 
@@ -38,6 +40,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const canCancel = usePermission(
     getCancellationPermission(shipment, useCompany().maxAttempts),
   );
+  const holdCommands = useHoldCommands(shipment.id, useToast());
   const shareAction = useAction(() =>
     sharing.shareText(buildStatusText(t, formatters, shipment)),
   );
@@ -78,6 +81,16 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         label: t('shipmentDetail.openImport'),
         onPress: () =>
           navigation.navigate('ImportValidation', {batchId: importId}),
+      },
+      shipment.hold !== null && {
+        icon: 'repeat',
+        label: t('nextStep.retry.name'),
+        onPress: holdCommands.releaseHold,
+      },
+      canHoldForClient(shipment) && {
+        icon: 'keyboard-return',
+        label: t('review.action.returnToClient'),
+        onPress: holdCommands.holdForClient,
       },
       canCreateDelivery(shipment) && {
         icon: 'package-variant-closed-plus',

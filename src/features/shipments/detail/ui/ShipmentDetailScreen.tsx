@@ -7,6 +7,7 @@ import {RescheduleSheet} from '@/entities/shipment/ui/RescheduleSheet';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
+import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {Screen} from '@/shared/ui/Screen';
@@ -57,6 +58,14 @@ function ShipmentDetailContent({
       }>
       <ScrollBody onRefresh={onRefresh}>
         <RestorationBanner shipment={shipment} />
+        {shipment.hold && (
+          <Banner
+            tone="warning"
+            icon="pause-circle-outline"
+            title={t(`hold.${shipment.hold}.title`)}
+            message={t(`hold.${shipment.hold}.message`)}
+          />
+        )}
         <ShipmentOverviewCard shipment={shipment} />
         <HandoverSections shipment={shipment} />
         {[...shipment.proofs].reverse().map(proof => (

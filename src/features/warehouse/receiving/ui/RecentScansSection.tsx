@@ -13,8 +13,12 @@ import {Section} from '@/shared/ui/Section';
 import {
   getOutcomeAppearance,
   getOutcomeTitle,
-  getSortingTitle,
 } from '../model/outcomeAppearance';
+import {useSorting} from '../model/useSorting';
+
+function SortingBadge({result}: {result: ReceivingResult}): ReactElement {
+  return <Badge label={useSorting(result).title} />;
+}
 
 interface RecentScanRowProps {
   scan: Scan<ReceivingResult>;
@@ -54,7 +58,7 @@ function RecentScanRow({
       leading={<Icon name={icon} color={tone} />}
       title={box.barcode}
       subtitle={joinDetails(description, time)}
-      trailing={<Badge label={getSortingTitle(t, result)} />}
+      trailing={<SortingBadge result={result} />}
       onPress={onPress}
     />
   );

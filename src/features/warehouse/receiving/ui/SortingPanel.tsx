@@ -2,17 +2,12 @@ import type {ReceivingResult} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
-import {
-  getOutcomeAppearance,
-  getSortingNotice,
-  getSortingTitle,
-} from '../model/outcomeAppearance';
+import {useSorting} from '../model/useSorting';
 
 const MAX_BOX_ICON_COUNT = 6;
 /** A longer word does not fit a small phone at the `display` size. */
@@ -26,11 +21,8 @@ export function SortingPanel({
 }): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {maxAttempts} = useCompany();
   const {outcome, box, shipment} = result;
-  const {tone} = getOutcomeAppearance(result);
-  const title = getSortingTitle(t, result);
-  const notice = getSortingNotice(t, result, maxAttempts);
+  const {tone, caption, title, notice} = useSorting(result);
   const isSorted = outcome !== 'set_aside' && shipment.state !== 'canceled';
   const hasBoxIcons =
     isSorted &&
@@ -42,13 +34,14 @@ export function SortingPanel({
     <Column
       align="center"
       style={[styles.panel, {backgroundColor: palette.soft[tone]}]}>
-      {isSorted && shipment.type === 'delivery' && (
+      {caption && (
         <AppText
           size="caption"
           weight="bold"
           color={tone}
+          align="center"
           style={styles.uppercase}>
-          {t('receiving.zone')}
+          {caption}
         </AppText>
       )}
       <AppText

@@ -102,6 +102,32 @@ export const inventory = {
     allItems: 'All {{itemCount, number}} shipments of the receipt',
     done: 'Handover voided',
   },
+  hold: {
+    lastFailure: 'Last visit: {{reason}}',
+    for_office: {
+      title: 'On hold',
+      message: 'It goes on no route until the office decides in Review.',
+      sortingTitle: 'Hold',
+    },
+    for_client: {
+      title: 'To be returned to the client',
+      message: 'It stays in the warehouse until it is handed to the client.',
+      sortingTitle: 'To client',
+    },
+    released: 'The hold is released',
+    dueTomorrow: 'It goes out tomorrow.',
+  },
+  nextStep: {
+    label: 'What happens next',
+    retry: {
+      name: 'Try again',
+      description: 'The shipment goes back on the board.',
+    },
+    hold: {
+      name: 'Hold for the office',
+      description: 'The shipment waits in Review and goes on no route.',
+    },
+  },
   errors: {
     handover_incomplete:
       '{{trackingCode}} has more boxes. Receive and scan all of them, or leave it out.',

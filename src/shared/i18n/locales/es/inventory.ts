@@ -102,6 +102,32 @@ export const inventory: typeof en.inventory = {
     allItems: 'Los {{itemCount, number}} envíos del recibo',
     done: 'Entrega anulada',
   },
+  hold: {
+    lastFailure: 'Última visita: {{reason}}',
+    for_office: {
+      title: 'Retenido',
+      message: 'No sale a ruta hasta que la oficina decida en Revisión.',
+      sortingTitle: 'Retener',
+    },
+    for_client: {
+      title: 'Por devolver al cliente',
+      message: 'Se queda en el almacén hasta que se le entregue al cliente.',
+      sortingTitle: 'Al cliente',
+    },
+    released: 'El envío ya no está retenido',
+    dueTomorrow: 'Sale mañana.',
+  },
+  nextStep: {
+    label: 'Qué pasa después',
+    retry: {
+      name: 'Intentar de nuevo',
+      description: 'El envío vuelve a quedar listo para una ruta.',
+    },
+    hold: {
+      name: 'Retener para la oficina',
+      description: 'El envío espera en Revisión y no sale a ruta.',
+    },
+  },
   errors: {
     handover_incomplete:
       '{{trackingCode}} tiene más cajas. Recíbelas y escanéalas todas, o quita el envío.',
