@@ -5,6 +5,7 @@ export const PROOF_ERRORS = {
   review_item_resolved: 409,
   delivery_not_allowed: 409,
   pickup_has_delivery: 409,
+  pickup_voided: 409,
   distance_exceeded: 422,
   proof_incomplete: 422,
   label_of_other_stop: 422,

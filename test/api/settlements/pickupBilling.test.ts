@@ -164,6 +164,31 @@ test('a pickup can be voided once its delivery is canceled', async ({
   expect(pickup.state).toBe('manifested');
 });
 
+test('refuses to restore the delivery of a voided pickup', async ({
+  company,
+}) => {
+  const {delivery} = await voidAfterCanceledDelivery(company);
+
+  await expect(
+    company.admin.request(shipmentEndpoints.restore, {params: delivery}),
+  ).rejects.toThrow('pickup_voided');
+});
+
+test('restores the delivery of a pickup that stands', async ({company}) => {
+  const {pickup, collectedBoxes} = await collectTwoOfFive(company);
+  await receiveBoxes(company, collectedBoxes);
+  const delivery = await cancelShipment(
+    company,
+    await createDelivery(company, pickup),
+  );
+
+  const {state} = await company.admin.request(shipmentEndpoints.restore, {
+    params: delivery,
+  });
+
+  expect(state).toBe('received');
+});
+
 test('a voided pickup that is collected again can get a new delivery', async ({
   company,
 }) => {

@@ -14,6 +14,14 @@ const SELECT_EXPECTED_TOTALS = `
     JOIN stops ON stops.company_id = $1 AND stops.id = proofs.stop_id
     JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
     WHERE proofs.company_id = $1 AND status = 'applied' AND kind <> 'failed'
+    UNION ALL
+    SELECT client_id, (handovers.at AT TIME ZONE time_zone)::date, NULL, get_address_key(address_text, postal_code),
+           box_count, weight_lb, volume_ft3
+    FROM handovers
+    JOIN companies ON companies.id = $1
+    JOIN handover_items items ON items.company_id = $1 AND handover_id = handovers.id
+    JOIN shipments ON shipments.company_id = $1 AND shipments.id = items.shipment_id
+    WHERE handovers.company_id = $1 AND recipient_type = 'customer' AND NOT is_voided
   )
   SELECT party_id, sum(amount * (
     SELECT CASE unit

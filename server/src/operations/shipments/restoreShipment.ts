@@ -1,6 +1,7 @@
 import {
   assertPermission,
   assertShipmentIsCanceled,
+  DomainError,
   getRestoration,
   getRestorationPermission,
   getRouteHolder,
@@ -9,6 +10,7 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {hasVoidedPickup} from '../../shipments/pickupDeliveryQueries.ts';
 import {
   getShipment,
   updateAttemptCounts,
@@ -35,6 +37,12 @@ export async function restoreShipment(
   const shipment = await getShipment(context, shipmentId);
   assertShipmentIsCanceled(shipment);
   assertPermission(context.actor.role, getRestorationPermission(shipment));
+  if (await hasVoidedPickup(context, shipmentId)) {
+    throw new DomainError(
+      'pickup_voided',
+      `Cannot restore delivery ${shipmentId}: the pickup of its boxes was voided`,
+    );
+  }
   const {state, boxes} = getRestoration(
     shipment,
     await findCollector(context, shipmentId),

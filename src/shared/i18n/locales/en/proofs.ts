@@ -180,6 +180,8 @@ export const proofs = {
       'Label {{code}} belongs to stop {{seq}} of route {{routeNumber}}.',
     label_of_other_shipment:
       'Label {{code}} belongs to shipment {{trackingCode}}.',
+    pickup_voided:
+      'The pickup of its boxes was voided. Create a new delivery once they are collected again.',
     proof_kind_mismatch: 'The proof does not match the type of the shipment.',
     box_count_below_received:
       'The warehouse has already received {{receivedBoxCount, number}} boxes of this pickup.',

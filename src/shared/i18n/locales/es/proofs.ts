@@ -186,6 +186,8 @@ export const proofs: typeof en.proofs = {
       'La etiqueta {{code}} es de la parada {{seq}} de la ruta {{routeNumber}}.',
     label_of_other_shipment:
       'La etiqueta {{code}} es del envío {{trackingCode}}.',
+    pickup_voided:
+      'La recogida de sus cajas se anuló. Crea otra entrega cuando se vuelvan a recoger.',
     proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
     box_count_below_received:
       'El almacén ya recibió {{receivedBoxCount, number}} cajas de esta recogida.',
