@@ -1,13 +1,15 @@
 import {
   DEFAULT_FAILURE_REASONS,
+  getCoordinates,
   getElement,
   routeEndpoints,
+  shipmentEndpoints,
   warehouseEndpoints,
   type NewShipment,
   type Route,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
+import {NEIGHBORHOODS, SAMPLE_DEPOT} from '../../sample/streetGrid.ts';
 import {
   dispatchShipments,
   loadAndDispatchRoute,
@@ -20,6 +22,8 @@ import type {SampleCompany} from './seedCompany.ts';
 
 /** Farmacia Yagrumo, whose proofs have a photo and a signature. */
 const CLIENT_INDEX = 1;
+/** About 500 m. */
+const FAR_OFFSET_DEGREES = 0.0045;
 
 function createShipments(
   company: SampleCompany,
@@ -165,10 +169,45 @@ async function seedPickupExceptions(company: SampleCompany): Promise<void> {
   await receiveShipments(company, [{...shortStop.shipment, boxes}]);
 }
 
+/** Javier confirms one delivery far from its pin, and makes another at an address that the office has just changed. */
+async function seedFlaggedProofs(company: SampleCompany): Promise<void> {
+  company.clock.setLocalTime('15:00', 1);
+  const route = await dispatchShipments(
+    company,
+    'javier',
+    await createReceivedShipments(company, 2),
+  );
+  const farStop = getElement(route.stops, 0);
+  const editedStop = getElement(route.stops, 1);
+  const {lat} = getCoordinates(farStop.shipment) ?? SAMPLE_DEPOT;
+  await recordSampleProof(company, 'javier', farStop, {
+    lat: lat + FAR_OFFSET_DEGREES,
+    overridden: true,
+    note: 'Lo recibió en su trabajo',
+  });
+  await company.getApi('dispatcher').request(shipmentEndpoints.update, {
+    params: {id: editedStop.shipmentId},
+    body: {addressText: farStop.shipment.addressText},
+  });
+  await recordSampleProof(company, 'javier', editedStop);
+  await closeRoute(company, route);
+}
+
+async function seedPickupWithoutProof(company: SampleCompany): Promise<void> {
+  company.clock.setLocalTime('16:30', 1);
+  const shipments = await createShipments(company, 1, {type: 'pickup'});
+  const route = await dispatchShipments(company, 'javier', shipments);
+  company.clock.advanceMinutes(40);
+  await receiveShipments(company, shipments);
+  await closeRoute(company, route);
+}
+
 /** Leaves one Review item of each type from the last two days, with all their routes closed. */
 export async function seedExceptions(company: SampleCompany): Promise<void> {
   await seedDeliveryExceptions(company);
   await seedExhaustedAttempts(company);
   await seedPickupExceptions(company);
+  await seedFlaggedProofs(company);
+  await seedPickupWithoutProof(company);
   await seedUnscannedReturns(company);
 }

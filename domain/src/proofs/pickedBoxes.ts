@@ -26,6 +26,26 @@ export const pickedBoxesSchema = z
     return new Set(boxIds).size === boxIds.length;
   }, 'Expected each boxId once');
 
+/** Version 1.0.0 let a program list boxes without their ids. Such a list stands for the expected boxes, in order. */
+export function identifyAnonymousBoxes(
+  boxes: Box[],
+  pickedBoxes: PickedBox[],
+): PickedBox[] {
+  if (pickedBoxes.some(({boxId}) => boxId !== null)) {
+    return pickedBoxes;
+  }
+  const extraBoxes = listExtraBoxes(boxes, pickedBoxes);
+  const unlistedBoxes = boxes.filter(
+    box => !pickedBoxes.some(entry => isSameBox(box, entry)),
+  );
+  return pickedBoxes.map(entry => {
+    const box = extraBoxes.includes(entry)
+      ? unlistedBoxes[extraBoxes.indexOf(entry)]
+      : boxes.find(candidate => isSameBox(candidate, entry));
+    return {...entry, boxId: box?.id ?? null};
+  });
+}
+
 /** An entry without a `boxId` is still a known box when it has that box's code, as after an earlier proof added it. */
 function isSameBox(box: Box, {boxId, code}: PickedBox): boolean {
   if (boxId !== null || code === null) {

@@ -3,6 +3,7 @@ import {DomainError} from '../errors/DomainError.ts';
 import {isHandedOver} from '../inventory/handoverRules.ts';
 import type {Stop} from '../routes/route.ts';
 import {createForeignLabelError, type ForeignLabel} from './foreignLabels.ts';
+import {identifyAnonymousBoxes} from './pickedBoxes.ts';
 import {
   clampProofTime,
   getSuccessKind,
@@ -78,15 +79,26 @@ function findConflict(
     : null;
 }
 
+/** A phone that sends `stopVersion` omits a `boxId` only for a box that its driver marked as extra. */
+function identifyPickedBoxes(proof: NewProof, {shipment}: Stop): NewProof {
+  return proof.pickedBoxes && !proof.stopVersion
+    ? {
+        ...proof,
+        pickedBoxes: identifyAnonymousBoxes(shipment.boxes, proof.pickedBoxes),
+      }
+    : proof;
+}
+
 /**
  * Decides whether a driver's proof is applied or awaits review. Throws for one that breaks a rule
  * without `requestReview`. The state of the stop refuses nothing, because a proof can arrive days late.
  */
 export function decideProofOutcome(
-  proof: NewProof,
+  newProof: NewProof,
   stop: Stop,
   upload: ProofUpload,
 ): ProofOutcome {
+  const proof = identifyPickedBoxes(newProof, stop);
   assertKindMatchesShipment(proof, stop);
   if (!stop.dispatchedAt) {
     throw new DomainError('stop_not_open', `Stop ${stop.id} is not dispatched`);

@@ -154,6 +154,38 @@ test('a pickup with one missing and one extra box needs a note', async ({
   });
 });
 
+test("a phone's extra box does not stand in for a pickup's only box", async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {type: 'pickup'});
+
+  await sendPickup(company, stop, {
+    pickedBoxes: [{code: 'SENDER-9'}],
+    stopVersion: stop.version,
+  });
+
+  expect(await listReviewTypes(company)).toEqual(['box_count_mismatch']);
+});
+
+test("a program's list without box ids stands for the expected boxes", async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {
+    type: 'pickup',
+    barcodes: ['B1', 'B2'],
+  });
+
+  await sendPickup(company, stop, {
+    pickedBoxes: [{code: 'SENDER-9'}, {code: 'B1'}],
+    note: null,
+  });
+
+  expect((await getShipment(company, stop.shipment)).boxes).toMatchObject([
+    {state: 'on_vehicle', boundCode: null},
+    {state: 'on_vehicle', boundCode: 'SENDER-9'},
+  ]);
+});
+
 test("another stop's label is refused with that stop's number", async ({
   company,
 }) => {
