@@ -13,7 +13,7 @@ import {findHeaderField} from '../mapping/matchHeader.ts';
 /** The values of a field's several columns are separated by line breaks. */
 export type ColumnCells = Record<ColumnField, Cell>;
 
-export interface ColumnRow {
+interface ColumnRow {
   cells: ColumnCells;
   /** The indices of the columns that gave a value. */
   sourceColumns: number[];

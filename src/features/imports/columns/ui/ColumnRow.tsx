@@ -1,6 +1,7 @@
 import {COLUMN_FIELDS, type ColumnField} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
@@ -34,12 +35,13 @@ export function ColumnRow({
         title={header}
         subtitle={sample}
         trailing={
-          <Row gap="xs">
-            <Badge
-              tone={field ? 'brand' : 'neutral'}
-              icon={field ? 'check' : undefined}
-              label={getFieldLabel(field)}
-            />
+          <Row gap="xs" style={styles.field}>
+            <View style={styles.badge}>
+              <Badge
+                tone={field ? 'brand' : 'neutral'}
+                label={getFieldLabel(field)}
+              />
+            </View>
             <Icon name="menu-down" />
           </Row>
         }
@@ -60,3 +62,8 @@ export function ColumnRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: {maxWidth: '100%'},
+  badge: {flexShrink: 1},
+});

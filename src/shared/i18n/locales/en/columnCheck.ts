@@ -8,7 +8,7 @@ export const columnCheck = {
     sample: 'Shipment {{number, number}} of {{total, number}}',
     next: 'Next',
     fromColumn: 'from “{{header}}”',
-    fromColumns: 'from {{columnCount}} columns',
+    fromColumns: 'from {{columnCount, number}} columns',
     fromWindow: 'from the time window',
     generated: 'created by Tramo',
     withoutColumn: 'no column',
@@ -39,8 +39,8 @@ export const columnCheck = {
       dmy: 'Day first',
       mdy: 'Month first',
     },
-    openQuestions_one: '{{count}} question to answer',
-    openQuestions_other: '{{count}} questions to answer',
+    openQuestions_one: '{{count, number}} question to answer',
+    openQuestions_other: '{{count, number}} questions to answer',
     itemLines_one:
       '{{lineCount, number}} item lines make {{count, number}} order',
     itemLines_other:

@@ -1,8 +1,6 @@
-import {columnCheck} from './columnCheck';
 import {shipments} from './shipments';
 
 export const imports = {
-  ...columnCheck,
   import: {
     title: 'Import shipments',
     chooseFile: 'Choose a file',
@@ -149,7 +147,7 @@ export const imports = {
         'Thousands or decimals? Remove the separator (1234) or add a zero (1.2340).',
       ambiguous_date:
         'Day or month first? Choose the date, or answer for all rows in Check the columns.',
-      invalid_date: 'This is not a complete date. Choose it in the calendar.',
+      invalid_date: 'This is not a valid date. Choose it in the calendar.',
       invalid_time: 'Type a time such as 14:00 or 2 PM.',
       reversed_window: 'The window ends before it starts.',
       invalid_amount:

@@ -10,7 +10,7 @@ export const columnCheck: typeof en.columnCheck = {
     sample: 'Envío {{number, number}} de {{total, number}}',
     next: 'Siguiente',
     fromColumn: 'de “{{header}}”',
-    fromColumns: 'de {{columnCount}} columnas',
+    fromColumns: 'de {{columnCount, number}} columnas',
     fromWindow: 'del horario',
     generated: 'creado por Tramo',
     withoutColumn: 'sin columna',
@@ -41,8 +41,8 @@ export const columnCheck: typeof en.columnCheck = {
       dmy: 'Día primero',
       mdy: 'Mes primero',
     },
-    openQuestions_one: 'Falta responder {{count}} pregunta',
-    openQuestions_other: 'Falta responder {{count}} preguntas',
+    openQuestions_one: 'Falta responder {{count, number}} pregunta',
+    openQuestions_other: 'Falta responder {{count, number}} preguntas',
     itemLines_one:
       '{{lineCount, number}} líneas forman {{count, number}} pedido',
     itemLines_other:

@@ -1,9 +1,7 @@
 import type * as en from '../en/imports';
-import {columnCheck} from './columnCheck';
 import {shipments} from './shipments';
 
 export const imports: typeof en.imports = {
-  ...columnCheck,
   import: {
     title: 'Importar envíos',
     chooseFile: 'Elegir archivo',
@@ -150,7 +148,7 @@ export const imports: typeof en.imports = {
         '¿Miles o decimales? Quita el separador (1234) o añade un cero (1.2340).',
       ambiguous_date:
         '¿Va primero el día o el mes? Elige la fecha, o responde para todas las filas en Revisar columnas.',
-      invalid_date: 'No es una fecha completa. Elígela en el calendario.',
+      invalid_date: 'No es una fecha válida. Elígela en el calendario.',
       invalid_time: 'Escribe una hora como 14:00 o 2 p. m.',
       reversed_window: 'El horario termina antes de empezar.',
       invalid_amount: 'Escribe un monto como 1250.50, sin separador de miles.',

@@ -1,5 +1,6 @@
 import type {en} from '../en';
 import {accounts} from './accounts';
+import {columnCheck} from './columnCheck';
 import {common} from './common';
 import {companySettings} from './companySettings';
 import {dashboard} from './dashboard';
@@ -19,6 +20,7 @@ import {warehouse} from './warehouse';
 
 export const es: typeof en = {
   ...accounts,
+  ...columnCheck,
   ...common,
   ...companySettings,
   ...dashboard,
