@@ -146,6 +146,7 @@ export function getRowChanges(
     boxCount: hasBoxCount(cells) ? row.boxCount : shipment.boxCount,
     instructionId: row.instructionId ?? shipment.instructionId,
     collectAmount: row.collectAmount ?? shipment.collectAmount,
+    serviceDate: (cells.serviceDate && row.serviceDate) || shipment.serviceDate,
     windowStart,
     windowEnd,
   };

@@ -6,7 +6,7 @@ import {
   pageQuerySchema,
 } from '../common/schemas.ts';
 import {boxSchema} from '../shipments/shipment.ts';
-import {scannedCodeSchema} from '../warehouse/scanSchemas.ts';
+import {codeScanSchema} from '../warehouse/scanSchemas.ts';
 import {
   COUNT_DIFFERENCE_TYPES,
   countDifferenceSchema,
@@ -36,7 +36,7 @@ export const countEndpoints = {
     path: '/inventory-count/scans',
     summary: "Add a scanned code to the user's count",
     permission: 'runOperations',
-    body: z.object({code: scannedCodeSchema}),
+    body: codeScanSchema,
     response: countScanResultSchema,
   },
   deleteScan: {

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {localeQuerySchema} from '../accounts/company.ts';
 import {PDF_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
 import {idParamsSchema} from '../common/schemas.ts';
-import {scannedCodeSchema} from '../warehouse/scanSchemas.ts';
+import {codeScanSchema} from '../warehouse/scanSchemas.ts';
 import {
   handoverScanResultSchema,
   handoverSchema,
@@ -17,7 +17,7 @@ export const handoverEndpoints = {
     summary:
       'Find the box of the warehouse that a scanned code identifies; it changes nothing',
     permission: 'runOperations',
-    body: z.object({code: scannedCodeSchema}),
+    body: codeScanSchema,
     response: handoverScanResultSchema,
   },
   create: {

@@ -3,6 +3,10 @@ import {getElement} from '../common/collections.ts';
 import {idSchema} from '../common/schemas.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
 import {
+  getOriginalForm,
+  type TrackingCodes,
+} from '../shipments/originalCodes.ts';
+import {
   MAX_BOX_COUNT,
   type Box,
   type ShipmentWithBoxes,
@@ -88,11 +92,13 @@ export function assignPickedBoxes(
 
 /** Returns the scanned codes that Receiving would not recognize as the shipment's own. */
 export function listCodeBindings(
-  {trackingCode, boxes}: Pick<ShipmentWithBoxes, 'trackingCode' | 'boxes'>,
+  shipment: TrackingCodes & Pick<ShipmentWithBoxes, 'boxes'>,
   assignedBoxes: AssignedBox[],
 ): {boxId: string; code: string}[] {
   const ownCodes = new Set(
-    [trackingCode, ...boxes.map(box => box.barcode)].map(normalizeCode),
+    [shipment.trackingCode, ...shipment.boxes.map(box => box.barcode)]
+      .flatMap(code => [code, getOriginalForm(shipment, code)])
+      .map(normalizeCode),
   );
   return assignedBoxes.flatMap(({boxId, code}) =>
     code === null || ownCodes.has(normalizeCode(code)) ? [] : [{boxId, code}],

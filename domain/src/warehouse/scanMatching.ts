@@ -1,6 +1,9 @@
+import {getElement} from '../common/collections.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
+import {getOriginalForm} from '../shipments/originalCodes.ts';
 import type {Box, ShipmentWithBoxes} from '../shipments/shipment.ts';
+import {isAwaitingVisit} from '../shipments/shipmentEditing.ts';
 import {createCandidateMatcher} from './codeCandidates.ts';
 
 export interface ScanMatch {
@@ -9,6 +12,18 @@ export interface ScanMatch {
   box: Box | null;
 }
 
+/** One of the `details.choices` of an `ambiguous_code` error. */
+export type ScanChoice = Pick<
+  ShipmentWithBoxes,
+  'clientId' | 'clientName' | 'trackingCode' | 'recipientName'
+> & {shipmentId: string};
+
+const GONE_BOX_STATES: Box['state'][] = [
+  'delivered',
+  'handed_over',
+  'written_off',
+];
+
 type CodePredicate = (code: string) => boolean;
 
 function matchOwnCodes(
@@ -16,8 +31,10 @@ function matchOwnCodes(
   isMatch: CodePredicate,
 ): ScanMatch[] {
   return shipments.flatMap((shipment): ScanMatch[] => {
-    const boxes = shipment.boxes.filter(box => isMatch(box.barcode));
-    if (boxes.length > 0 || !isMatch(shipment.trackingCode)) {
+    const isOwnCode: CodePredicate = code =>
+      isMatch(code) || isMatch(getOriginalForm(shipment, code));
+    const boxes = shipment.boxes.filter(box => isOwnCode(box.barcode));
+    if (boxes.length > 0 || !isOwnCode(shipment.trackingCode)) {
       return boxes.map(box => ({shipment, box}));
     }
     const [firstBox = null, ...otherBoxes] = shipment.boxes;
@@ -52,27 +69,83 @@ function matchCodes(
   ].find(matches => matches.length > 0);
 }
 
-/**
- * Finds the box, or else the shipment, that `scannedCode` identifies among `shipments`: by the exact
- * code first, then as a carrier's label. Returns null unless exactly one matches.
- */
+/** Returns true while a box of the shipment is awaited, or is with the company. */
+function hasBoxToScan(shipment: ShipmentWithBoxes): boolean {
+  return shipment.boxes.some(({state}) =>
+    state === 'expected'
+      ? isAwaitingVisit(shipment)
+      : !GONE_BOX_STATES.includes(state),
+  );
+}
+
+/** Chooses among shipments that were sent under one code: the open one, or else the latest. Throws when several are open. */
+function selectOpenMatch(scannedCode: string, matches: ScanMatch[]): ScanMatch {
+  const latestFirst = [...matches].sort((first, second) =>
+    second.shipment.createdAt.localeCompare(first.shipment.createdAt),
+  );
+  const openMatches = latestFirst.filter(({shipment}) =>
+    hasBoxToScan(shipment),
+  );
+  if (openMatches.length > 1) {
+    const choices = openMatches.map(({shipment}): ScanChoice => ({
+      shipmentId: shipment.id,
+      clientId: shipment.clientId,
+      clientName: shipment.clientName,
+      trackingCode: shipment.trackingCode,
+      recipientName: shipment.recipientName,
+    }));
+    throw new DomainError(
+      'ambiguous_code',
+      `code=${scannedCode} matches openShipmentCount=${choices.length}; send one shipmentId of details.choices`,
+      {code: scannedCode, choices},
+    );
+  }
+  return openMatches[0] ?? getElement(latestFirst, 0);
+}
+
+/** Matches by the exact code first, then as a carrier's label. */
+function listMatches(
+  scannedCode: string,
+  shipments: readonly ShipmentWithBoxes[],
+): ScanMatch[] {
+  const exactCode = normalizeCode(scannedCode);
+  return (
+    matchCodes(shipments, code => normalizeCode(code) === exactCode) ??
+    matchCodes(shipments, createCandidateMatcher(scannedCode)) ??
+    []
+  );
+}
+
+function getOnlyMatch(matches: ScanMatch[]): ScanMatch | null {
+  return matches.length === 1 ? getElement(matches, 0) : null;
+}
+
+/** Finds the box, or else the shipment, that `scannedCode` identifies among `shipments`. Returns null unless exactly one matches. */
 export function matchScan(
   scannedCode: string,
   shipments: readonly ShipmentWithBoxes[],
 ): ScanMatch | null {
-  const exactCode = normalizeCode(scannedCode);
-  const [match = null, ...otherMatches] =
-    matchCodes(shipments, code => normalizeCode(code) === exactCode) ??
-    matchCodes(shipments, createCandidateMatcher(scannedCode)) ??
-    [];
-  return otherMatches.length === 0 ? match : null;
+  return getOnlyMatch(listMatches(scannedCode, shipments));
+}
+
+/** Like `matchScan`, for a scan that can ask the user: it also resolves an original code that several shipments share. */
+export function resolveScan(
+  scannedCode: string,
+  shipments: readonly ShipmentWithBoxes[],
+): ScanMatch | null {
+  const matches = listMatches(scannedCode, shipments);
+  const matchedShipments = [...new Set(matches.map(match => match.shipment))];
+  return matchedShipments.length > 1 &&
+    matchedShipments.some(shipment => shipment.originalCode)
+    ? selectOpenMatch(scannedCode, matches)
+    : getOnlyMatch(matches);
 }
 
 export function requireScanMatch(
   scannedCode: string,
   shipments: readonly ShipmentWithBoxes[],
 ): ScanMatch {
-  const match = matchScan(scannedCode, shipments);
+  const match = resolveScan(scannedCode, shipments);
   if (!match) {
     throw new DomainError(
       'unknown_code',

@@ -9,8 +9,14 @@ import {
 
 export const scannedCodeSchema = createTextSchema(2000).min(1);
 
-export const receivingScanSchema = z.object({
+export const codeScanSchema = z.object({
   code: scannedCodeSchema,
+  /** Limits the match to one shipment. It answers an `ambiguous_code` error. */
+  shipmentId: idSchema.optional(),
+});
+export type CodeScan = z.output<typeof codeScanSchema>;
+
+export const receivingScanSchema = codeScanSchema.extend({
   confirmed: z.boolean().default(false),
 });
 export type ReceivingScan = z.output<typeof receivingScanSchema>;

@@ -13,10 +13,10 @@ import {
   receivingSummarySchema,
 } from './receivingSummary.ts';
 import {
+  codeScanSchema,
   loadScanResultSchema,
   receivingResultSchema,
   receivingScanSchema,
-  scannedCodeSchema,
   unmanifestedPackageSchema,
 } from './scanSchemas.ts';
 
@@ -137,7 +137,7 @@ export const warehouseEndpoints = {
     summary: 'Load the box that a scanned code identifies',
     permission: 'auditLoad',
     params: idParamsSchema,
-    body: z.object({code: scannedCodeSchema}),
+    body: codeScanSchema,
     response: loadScanResultSchema,
   },
   leaveStopBehind: {
@@ -161,7 +161,7 @@ export const warehouseEndpoints = {
       'Restore a stop that was left behind, and load its box that turned up',
     permission: 'runOperations',
     params: idParamsSchema,
-    body: z.object({code: scannedCodeSchema}),
+    body: codeScanSchema,
     response: loadScanResultSchema,
   },
   unloadBox: {
@@ -170,7 +170,7 @@ export const warehouseEndpoints = {
     summary: 'Return a box whose stop has left the route to the warehouse',
     permission: 'auditLoad',
     params: idParamsSchema,
-    body: z.object({code: scannedCodeSchema}),
+    body: codeScanSchema,
     response: loadAuditSchema,
   },
 } as const satisfies EndpointGroup;

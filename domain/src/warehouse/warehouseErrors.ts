@@ -1,5 +1,6 @@
 export const WAREHOUSE_ERRORS = {
   unknown_code: 404,
+  ambiguous_code: 409,
   receipt_not_reversible: 409,
   box_on_other_route: 409,
   box_not_on_route: 409,

@@ -67,7 +67,7 @@ test('a scan reads only a few rows of a company that the statistics have not see
   await importRows(company, 'NEW', 500);
 
   const rowCount = await runInTransaction(context =>
-    countRowsRead(context, () => findScanMatch(context, 'NEW250')),
+    countRowsRead(context, () => findScanMatch(context, {code: 'NEW250'})),
   );
 
   expect(rowCount).toBeLessThan(20);

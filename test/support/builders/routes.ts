@@ -46,7 +46,7 @@ export async function loadBoxes(company, route, boxes = listBoxes(route)) {
   for (const box of boxes) {
     await company.dispatcher.request(warehouseEndpoints.loadBox, {
       params: route,
-      body: {code: box.barcode},
+      body: {code: box.barcode, shipmentId: box.shipmentId},
     });
   }
 }

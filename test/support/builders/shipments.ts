@@ -45,7 +45,10 @@ export function scanAtReceiving(company, code, fields = {}) {
 
 export async function receiveBoxes(company, boxes, fields) {
   for (const box of boxes) {
-    await scanAtReceiving(company, box.barcode, fields);
+    await scanAtReceiving(company, box.barcode, {
+      shipmentId: box.shipmentId,
+      ...fields,
+    });
   }
 }
 

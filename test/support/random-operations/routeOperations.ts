@@ -39,8 +39,11 @@ async function loadAndDispatchRoute(scenario) {
   );
   for (const stop of deliveryStops) {
     const boxes = pickMost(stop.shipment.boxes);
-    for (const {barcode} of boxes) {
-      await sendCommand(warehouseEndpoints.loadBox, route, {code: barcode});
+    for (const {barcode, shipmentId} of boxes) {
+      await sendCommand(warehouseEndpoints.loadBox, route, {
+        code: barcode,
+        shipmentId,
+      });
     }
     if (boxes.length < stop.shipment.boxCount && getRandom() < 0.5) {
       await sendCommand(warehouseEndpoints.leaveStopBehind, route, {

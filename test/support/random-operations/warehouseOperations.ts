@@ -9,11 +9,11 @@ async function scanShipment({company, pickElement, pickMost, sendCommand}) {
     shipments.length < MAX_OPEN_SHIPMENT_COUNT
       ? await createShipment(company, {boxCount: pickElement([1, 2])})
       : await getShipment(company, pickElement(shipments));
-  for (const {barcode} of pickMost(boxes)) {
+  for (const {barcode, shipmentId} of pickMost(boxes)) {
     await sendCommand(
       warehouseEndpoints.receiveBox,
       {},
-      {code: barcode, confirmed: true},
+      {code: barcode, shipmentId, confirmed: true},
     );
   }
 }

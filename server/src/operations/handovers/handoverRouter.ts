@@ -19,7 +19,7 @@ export const handoverRouter = [
   handleEndpoint(handoverEndpoints.findBox, async (context, {body}) => {
     const match = requireScanMatch(
       body.code,
-      await listCertainCandidates(context, body.code),
+      await listCertainCandidates(context, body),
     );
     const box = requireScannedBox(match);
     assertBoxIsInWarehouse(box);

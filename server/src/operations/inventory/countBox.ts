@@ -1,7 +1,8 @@
 import {
   getCountOutcome,
-  matchScan,
   requireScannedBox,
+  resolveScan,
+  type CodeScan,
   type CountScanResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
@@ -11,11 +12,18 @@ import {upsertCountScan} from './countQueries.ts';
 /** An unknown code is counted too, as an unexpected box. */
 export async function countBox(
   context: CommandContext,
-  code: string,
+  scan: CodeScan,
 ): Promise<CountScanResult> {
-  const match = matchScan(code, await listCertainCandidates(context, code));
+  const match = resolveScan(
+    scan.code,
+    await listCertainCandidates(context, scan),
+  );
   const box = match && requireScannedBox(match);
-  const {isRepeat} = await upsertCountScan(context, box?.barcode ?? code, box);
+  const {isRepeat} = await upsertCountScan(
+    context,
+    box?.barcode ?? scan.code,
+    box,
+  );
   return {
     outcome: getCountOutcome(box, isRepeat),
     box,

@@ -35,7 +35,7 @@ export const inventoryRouter = [
   ),
 
   handleCommand(countEndpoints.countBox, (context, {body}) =>
-    countBox(context, body.code),
+    countBox(context, body),
   ),
 
   handleCommand(countEndpoints.deleteScan, (context, {params}) =>

@@ -2,6 +2,7 @@ import {
   applyLoadScan,
   assertRouteCanLoad,
   assertRouteIsVisible,
+  type CodeScan,
   type LoadScanResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
@@ -17,17 +18,17 @@ import {findPendingStop, getStop} from '../routes/stops/stopQueries.ts';
 export async function loadBox(
   context: CommandContext,
   routeId: string,
-  code: string,
+  scan: CodeScan,
 ): Promise<LoadScanResult> {
   const route = await getRouteSummary(context, routeId);
   assertRouteIsVisible(context.accessScope, route);
   assertRouteCanLoad(route);
 
-  const match = await findScanMatch(context, code);
+  const match = await findScanMatch(context, scan);
   const pendingStop = await findPendingStop(context, match.shipment.id);
   const result = applyLoadScan({
     route,
-    code,
+    code: scan.code,
     match,
     pendingStop,
     isLeftBehind:

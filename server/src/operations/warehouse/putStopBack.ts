@@ -4,6 +4,7 @@ import {
   assertStopCountIsAllowed,
   countPendingStops,
   getPendingStops,
+  type CodeScan,
   type LoadScanResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
@@ -37,12 +38,12 @@ async function restoreStop(
 export async function putStopBack(
   context: CommandContext,
   routeId: string,
-  code: string,
+  scan: CodeScan,
 ): Promise<LoadScanResult> {
   const route = await getRouteSummary(context, routeId);
   assertRouteIsUndispatched(route);
   assertStopCountIsAllowed(countPendingStops(route) + 1);
-  const match = await findScanMatch(context, code);
+  const match = await findScanMatch(context, scan);
   const shipmentId = match.shipment.id;
   assertStopCanBePutBack({
     route,
@@ -53,5 +54,5 @@ export async function putStopBack(
 
   await restoreStop(context, routeId, shipmentId);
   await transitionShipments(context, [match.shipment], 'routed', {route});
-  return loadBox(context, routeId, code);
+  return loadBox(context, routeId, scan);
 }

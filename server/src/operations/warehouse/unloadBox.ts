@@ -1,7 +1,8 @@
 import {
+  assertBoxCanBeUnloaded,
   assertRouteIsUndispatched,
   assertRouteIsVisible,
-  assertBoxCanBeUnloaded,
+  type CodeScan,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
@@ -13,14 +14,14 @@ import {receiveBox} from './receiveBox.ts';
 export async function unloadBox(
   context: CommandContext,
   routeId: string,
-  code: string,
+  scan: CodeScan,
 ): Promise<void> {
   const route = await getRouteSummary(context, routeId);
   assertRouteIsVisible(context.accessScope, route);
   assertRouteIsUndispatched(route);
 
-  const match = await findScanMatch(context, code);
+  const match = await findScanMatch(context, scan);
   const pendingStop = await findPendingStop(context, match.shipment.id);
   assertBoxCanBeUnloaded({route, match, pendingStop});
-  await receiveBox(context, match, {code, confirmed: true});
+  await receiveBox(context, match, {...scan, confirmed: true});
 }

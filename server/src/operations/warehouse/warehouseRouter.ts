@@ -23,7 +23,7 @@ import {writeOffBox} from './writeOffBox.ts';
 
 export const warehouseRouter = [
   handleCommand(warehouseEndpoints.receiveBox, async (context, {body}) =>
-    receiveBox(context, await findScanMatch(context, body.code), body),
+    receiveBox(context, await findScanMatch(context, body), body),
   ),
 
   handleEndpoint(
@@ -72,7 +72,7 @@ export const warehouseRouter = [
   ),
 
   handleCommand(warehouseEndpoints.loadBox, (context, {params, body}) =>
-    loadBox(context, params.id, body.code),
+    loadBox(context, params.id, body),
   ),
 
   handleCommand(
@@ -84,13 +84,13 @@ export const warehouseRouter = [
   ),
 
   handleCommand(warehouseEndpoints.putStopBack, (context, {params, body}) =>
-    putStopBack(context, params.id, body.code),
+    putStopBack(context, params.id, body),
   ),
 
   handleCommand(
     warehouseEndpoints.unloadBox,
     async (context, {params, body}) => {
-      await unloadBox(context, params.id, body.code);
+      await unloadBox(context, params.id, body);
       return getLoadAudit(context, params.id);
     },
   ),

@@ -3,6 +3,7 @@ import {
   getOriginalForm,
   normalizeCode,
   requireScanMatch,
+  type CodeScan,
   type ScanMatch,
   type Shipment,
   type ShipmentWithBoxes,
@@ -109,27 +110,27 @@ export async function listCodeOwners(
   );
 }
 
-/** Returns the few shipments that share a lookup key with `scannedCode`, for the domain's matching. */
+/** Returns the few shipments that share a lookup key with the scanned code, for the domain's matching. */
 export async function listScanCandidates(
   scope: CompanyScope,
-  scannedCode: string,
+  {code, shipmentId}: CodeScan,
 ): Promise<ShipmentWithBoxes[]> {
   const shipments = await queryRows<Shipment>(
     scope.db,
     `${SELECT_SHIPMENTS}
      WHERE shipments.company_id = $1 AND shipments.id = ANY(${buildOwnerIds('ANY($2)')})`,
-    [scope.companyId, getLookupKeys(scannedCode)],
+    [scope.companyId, getLookupKeys(code)],
   );
-  return attachBoxes(scope, shipments);
+  return attachBoxes(
+    scope,
+    shipments.filter(({id}) => !shipmentId || id === shipmentId),
+  );
 }
 
-/** Throws `unknown_code` unless exactly one box or shipment of the company matches. */
+/** Throws `unknown_code` or `ambiguous_code` unless exactly one box or shipment of the company matches. */
 export async function findScanMatch(
   scope: CompanyScope,
-  scannedCode: string,
+  scan: CodeScan,
 ): Promise<ScanMatch> {
-  return requireScanMatch(
-    scannedCode,
-    await listScanCandidates(scope, scannedCode),
-  );
+  return requireScanMatch(scan.code, await listScanCandidates(scope, scan));
 }

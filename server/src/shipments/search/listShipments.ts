@@ -16,7 +16,7 @@ async function searchScannedShipment(
   {search = '', ...query}: ShipmentQuery,
 ): Promise<Shipment[]> {
   try {
-    const {shipment} = await findScanMatch(context, search);
+    const {shipment} = await findScanMatch(context, {code: search});
     return await findShipments(context, {...query, id: shipment.id});
   } catch (error) {
     if (error instanceof DomainError) {

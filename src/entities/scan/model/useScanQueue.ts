@@ -1,3 +1,4 @@
+import type {CodeScan} from '@tramo/domain';
 import pLimit from 'p-limit';
 import {useEffect, useState} from 'react';
 import {ApiError, isTransientError} from '@/shared/api/ApiError';
@@ -8,14 +9,17 @@ import {useScanStorage} from './useScanStorage';
 
 const MAX_RECENT_SCAN_COUNT = 20;
 
-export interface ScanRequest {
+export interface ScanRequest extends CodeScan {
   /** Also the request's idempotency key, so that a retry cannot count a box twice. */
   id: string;
-  code: string;
   /** True when the user answered the question that an earlier scan of the box raised. */
   confirmed: boolean;
   scannedAt: string;
 }
+
+export type ScanAnswers = Partial<
+  Pick<ScanRequest, 'confirmed' | 'shipmentId'>
+>;
 
 export interface Scan<Result> extends ScanRequest {
   /** Absent when the scan failed with `error`. */
@@ -38,7 +42,9 @@ export interface ScanQueue<Result> {
   /** Scans that the server did not answer, oldest first. They stay until they are sent or discarded. */
   unsentScans: ScanRequest[];
   pendingScanCount: number;
-  submitCode: (code: string, confirmed?: boolean) => void;
+  submitCode: (code: string, answers?: ScanAnswers) => void;
+  /** Replaces a scan that matched several shipments with a scan of the chosen one. */
+  chooseShipment: (scan: ScanRequest, shipmentId: string) => void;
   retryUnsentScans: () => void;
   discardUnsentScans: () => void;
   /** Lists a result that another request produced, as if `code` had been scanned. */
@@ -78,11 +84,15 @@ export function useScanQueue<Result>({
       );
   }, [scanStorage]);
 
-  function createRequest(code: string, confirmed = false): ScanRequest {
+  function createRequest(
+    code: string,
+    {confirmed = false, shipmentId}: ScanAnswers = {},
+  ): ScanRequest {
     return {
       id: generateId(),
       code,
       confirmed,
+      shipmentId,
       scannedAt: new Date().toISOString(),
     };
   }
@@ -129,8 +139,12 @@ export function useScanQueue<Result>({
     selectedScan: recentScans.find(scan => scan.id === selectedScanId),
     unsentScans,
     pendingScanCount,
-    submitCode: (code, confirmed) =>
-      void processScan(createRequest(code, confirmed)),
+    submitCode: (code, answers) =>
+      void processScan(createRequest(code, answers)),
+    chooseShipment({id, code}, shipmentId) {
+      setRecentScans(scans => scans.filter(scan => scan.id !== id));
+      void processScan(createRequest(code, {shipmentId}));
+    },
     retryUnsentScans: () =>
       takeUnsentScans().forEach(request => void processScan(request)),
     discardUnsentScans: () =>

@@ -1,3 +1,4 @@
+import type {ScanChoice} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,11 +11,12 @@ import {AppText} from '@/shared/ui/AppText';
 import {Icon} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/layout';
-import type {Scan} from '../model/useScanQueue';
+import type {Scan, ScanQueue} from '../model/useScanQueue';
+import {ScanChoiceCard} from './ScanChoiceCard';
 
 interface ScanErrorCardProps {
   scan: Scan<unknown>;
-  onDismiss: () => void;
+  queue: Pick<ScanQueue<unknown>, 'selectScan' | 'chooseShipment'>;
 }
 
 function getErrorTitle(t: TFunction, error: unknown): string {
@@ -28,12 +30,25 @@ function getErrorTitle(t: TFunction, error: unknown): string {
   );
 }
 
-export function ScanErrorCard({
-  scan: {code, error},
-  onDismiss,
-}: ScanErrorCardProps): ReactElement {
+export function ScanErrorCard({scan, queue}: ScanErrorCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {code, error} = scan;
+
+  function dismissScan(): void {
+    queue.selectScan(null);
+  }
+
+  if (hasErrorCode(error, 'ambiguous_code')) {
+    return (
+      <ScanChoiceCard
+        code={code}
+        choices={error.details.choices as ScanChoice[]}
+        onChoose={shipmentId => queue.chooseShipment(scan, shipmentId)}
+        onDismiss={dismissScan}
+      />
+    );
+  }
   return (
     <View>
       <Row
@@ -62,7 +77,7 @@ export function ScanErrorCard({
           icon="close"
           color="onSolid"
           label={t('scan.dismiss')}
-          onPress={onDismiss}
+          onPress={dismissScan}
         />
       </View>
     </View>

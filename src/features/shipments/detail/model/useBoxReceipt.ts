@@ -12,7 +12,10 @@ export function useBoxReceipt(box: Box): {
     onSuccess: () => printLabels([box]),
   });
   return {
-    receiveBox: () => mutate({body: {code: box.barcode, confirmed: true}}),
+    receiveBox: () =>
+      mutate({
+        body: {code: box.barcode, shipmentId: box.shipmentId, confirmed: true},
+      }),
     isReceiving: isPending,
   };
 }

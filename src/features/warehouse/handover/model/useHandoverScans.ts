@@ -36,8 +36,13 @@ export function useHandoverScans(): HandoverScans {
   );
   const {results} = useStore(store);
 
-  async function sendScan({code}: ScanRequest): Promise<ScanOutcome> {
-    const result = await api.request(handoverEndpoints.findBox, {body: {code}});
+  async function sendScan({
+    code,
+    shipmentId,
+  }: ScanRequest): Promise<ScanOutcome> {
+    const result = await api.request(handoverEndpoints.findBox, {
+      body: {code, shipmentId},
+    });
     const earlierResults = store.getState().results;
     const otherResults = earlierResults.filter(
       ({box}) => box.id !== result.box.id,

@@ -127,10 +127,7 @@ export function ScanStep({
               />
             )}
             {selectedScan && !selectedScan.result && (
-              <ScanErrorCard
-                scan={selectedScan}
-                onDismiss={() => scanQueue.selectScan(null)}
-              />
+              <ScanErrorCard scan={selectedScan} queue={scanQueue} />
             )}
           </>
         }

@@ -9,6 +9,7 @@ import {
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
+import type {ScanAnswers} from '@/entities/scan/model/useScanQueue';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useToast} from '@/shared/services/storeHooks';
@@ -33,7 +34,7 @@ function describeReceipt(
 
 /** Returns a function that lists what the user can do about a difference. `countCode` counts a box without a scan. */
 export function useDifferenceActions(
-  countCode: (code: string) => void,
+  countCode: (code: string, answers: ScanAnswers) => void,
 ): (difference: CountDifference) => ActionList {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -48,13 +49,17 @@ export function useDifferenceActions(
   });
   const deleteMutation = useApiMutation(countEndpoints.deleteScan);
 
-  function listMissingActions({id, code}: CountDifference): ActionList {
+  function listMissingActions({
+    id,
+    code,
+    shipment,
+  }: CountDifference): ActionList {
     return [
       {
         icon: 'check',
         label: t('inventoryCount.actions.count'),
         description: t('inventoryCount.actions.countHint'),
-        onPress: () => countCode(code),
+        onPress: () => countCode(code, {shipmentId: shipment?.id}),
       },
       {
         icon: 'package-variant-closed-remove',
@@ -80,7 +85,11 @@ export function useDifferenceActions(
             description: describeReceipt(t, box, shipment),
             onPress: () =>
               receiveMutation.mutate({
-                body: {code: box.barcode, confirmed: true},
+                body: {
+                  code: box.barcode,
+                  shipmentId: shipment.id,
+                  confirmed: true,
+                },
               }),
           }
         : {

@@ -50,10 +50,14 @@ export function useInventoryCount(): InventoryCountModel {
     onSuccess: () => exitScreen(t('inventoryCount.finished')),
   });
 
-  async function sendScan({id, code}: ScanRequest): Promise<CountScanResult> {
+  async function sendScan({
+    id,
+    code,
+    shipmentId,
+  }: ScanRequest): Promise<CountScanResult> {
     const result = await api.request(
       countEndpoints.countBox,
-      {body: {code}},
+      {body: {code, shipmentId}},
       {idempotencyKey: id},
     );
     void countQuery.refetch();

@@ -2,6 +2,7 @@ import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import type {CountDifference, CountDifferenceType} from '@tramo/domain';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScanAnswers} from '@/entities/scan/model/useScanQueue';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {Disclosure} from '@/shared/lib/useDisclosure';
 import {ActionSheet} from '@/shared/ui/ActionSheet';
@@ -49,7 +50,7 @@ interface DifferenceListProps {
   query: UseInfiniteQueryResult<CountDifference[]>;
   header: ReactNode;
   actionSheet: Disclosure;
-  onCount: (code: string) => void;
+  onCount: (code: string, answers: ScanAnswers) => void;
 }
 
 export function DifferenceList({

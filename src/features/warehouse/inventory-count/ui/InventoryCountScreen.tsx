@@ -69,10 +69,7 @@ export function InventoryCountScreen(): ReactElement {
               />
             )}
             {selectedScan && !selectedScan.result && (
-              <ScanErrorCard
-                scan={selectedScan}
-                onDismiss={() => scanQueue.selectScan(null)}
-              />
+              <ScanErrorCard scan={selectedScan} queue={scanQueue} />
             )}
             {count && <CountProgressCard count={count} />}
             <ChipGroup

@@ -50,10 +50,14 @@ export function useLoadAudit(routeId: string): LoadAuditModel {
     }
   }
 
-  async function sendScan({id, code}: ScanRequest): Promise<LoadScanResult> {
+  async function sendScan({
+    id,
+    code,
+    shipmentId,
+  }: ScanRequest): Promise<LoadScanResult> {
     const result = await api.request(
       warehouseEndpoints.loadBox,
-      {params, body: {code}},
+      {params, body: {code, shipmentId}},
       {idempotencyKey: id},
     );
     await updateAudit(result);

@@ -40,11 +40,12 @@ export function useLoadCorrection(
   }
   const type = error.details.correction as LoadCorrection;
   const barcode = String(error.details.barcode);
-  const request = {params: {id: routeId}, body: {code: barcode}};
+  const shipmentId = selectedScan?.shipmentId;
+  const request = {params: {id: routeId}, body: {code: barcode, shipmentId}};
   const actions: Record<LoadCorrection, () => void> = {
     unload: () => unloading.mutate(request),
     put_back: () => puttingBack.mutate(request),
-    confirm: () => submitCode(barcode),
+    confirm: () => submitCode(barcode, {shipmentId}),
   };
   return {
     type,

@@ -72,10 +72,7 @@ export function LoadAuditScreen({
                 {currentResult && <LoadResultCard result={currentResult} />}
                 {correction && <LoadCorrectionCard correction={correction} />}
                 {selectedScan && !selectedScan.result && !correction && (
-                  <ScanErrorCard
-                    scan={selectedScan}
-                    onDismiss={() => scanQueue.selectScan(null)}
-                  />
+                  <ScanErrorCard scan={selectedScan} queue={scanQueue} />
                 )}
                 <LoadProgressCard route={audit} />
                 <UnloadSection boxes={audit.boxesToUnload} />

@@ -72,10 +72,11 @@ export function useReceiving(
     id,
     code,
     confirmed,
+    shipmentId,
   }: ScanRequest): Promise<ReceivingResult> {
     const result = await api.request(
       warehouseEndpoints.receiveBox,
-      {body: {code, confirmed}},
+      {body: {code, confirmed, shipmentId}},
       {idempotencyKey: id},
     );
     if (result.outcome === 'received') {
@@ -124,7 +125,10 @@ export function useReceiving(
     isUndoing: undoMutation.isPending,
     confirmReceipt(box) {
       removeScansOfBox(box);
-      scanQueue.submitCode(box.barcode, true);
+      scanQueue.submitCode(box.barcode, {
+        confirmed: true,
+        shipmentId: box.shipmentId,
+      });
     },
     undoReceipt: ({id}) => undoMutation.mutate({params: {id}}),
   };

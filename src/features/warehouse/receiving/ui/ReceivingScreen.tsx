@@ -63,10 +63,7 @@ export function ReceivingScreen(): ReactElement {
           />
         )}
         {selectedScan && !selectedScan.result && (
-          <ScanErrorCard
-            scan={selectedScan}
-            onDismiss={() => scanQueue.selectScan(null)}
-          />
+          <ScanErrorCard scan={selectedScan} queue={scanQueue} />
         )}
         {progressQuery.data && (
           <ReceivingProgressCard progress={progressQuery.data} />

@@ -23,6 +23,10 @@ export const importRepairs = {
     example: '{{code}} becomes {{prefixedCode}}',
     confirm: 'Use this prefix',
   },
+  scanChoice: {
+    whichClient: 'Which client is this box from?',
+    whichShipment: 'Who is this box for?',
+  },
   savedImport: {
     undo: 'Undo import',
     undoMessage_one:
@@ -48,6 +52,7 @@ export const importRepairs = {
     moved_other: '{{count, number}} shipments moved to {{clientName}}',
   },
   errors: {
+    ambiguous_code: 'Several open shipments have the code {{code}}.',
     code_prefix_in_use: '{{name}} already has this prefix.',
     import_not_saved: 'This import was not saved.',
   },

@@ -25,6 +25,10 @@ export const importRepairs: typeof en.importRepairs = {
     example: '{{code}} pasa a ser {{prefixedCode}}',
     confirm: 'Usar este prefijo',
   },
+  scanChoice: {
+    whichClient: '¿De qué cliente es esta caja?',
+    whichShipment: '¿Para quién es esta caja?',
+  },
   savedImport: {
     undo: 'Deshacer importación',
     undoMessage_one:
@@ -54,6 +58,7 @@ export const importRepairs: typeof en.importRepairs = {
     moved_other: '{{count, number}} envíos movidos a {{clientName}}',
   },
   errors: {
+    ambiguous_code: 'Varios envíos abiertos tienen el código {{code}}.',
     code_prefix_in_use: '{{name}} ya tiene este prefijo.',
     import_not_saved: 'Esta importación no se guardó.',
   },
