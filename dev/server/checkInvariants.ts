@@ -108,6 +108,24 @@ const VIOLATION_QUERIES = {
     hasRow('boxes', "(state = 'delivered') <> (shipments.state = 'delivered')"),
   ),
 
+  // A check constraint ties `on_vehicle` to a driver.
+  'a box that was received is accounted for, and one in the warehouse was received': `
+    SELECT id FROM boxes
+    WHERE company_id = $1 AND state IN ('expected', 'in_warehouse') AND (state = 'expected') <> (received_at IS NULL)`,
+
+  'the boxes of a delivery that is loaded or out are with the driver of its stop': `
+    SELECT boxes.id FROM stops
+    JOIN routes ON routes.company_id = $1 AND routes.id = route_id
+    JOIN shipments ON shipments.company_id = $1 AND shipments.id = stops.shipment_id
+    JOIN boxes ON boxes.company_id = $1 AND boxes.shipment_id = shipments.id
+    WHERE stops.company_id = $1 AND stops.state = 'pending'
+      AND shipments.type = 'delivery' AND (shipments.state IN ('loaded', 'out') OR loaded_at IS NOT NULL)
+      AND (holder_driver_id, holder_route_id) IS DISTINCT FROM (routes.driver_id, routes.id)`,
+
+  'an open delivery has no box that was written off or handed over': selectShipments(
+    `is_open AND type = 'delivery' AND ${hasRow('boxes', "state IN ('written_off', 'handed_over')")}`,
+  ),
+
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 

@@ -7,6 +7,7 @@ import {
   routeEndpoints,
   SHIPMENT_TYPES,
   shipmentEndpoints,
+  warehouseEndpoints,
 } from '@tramo/domain';
 import {
   closeRoute,
@@ -100,6 +101,8 @@ async function completeOpenRoutes(company, drivers) {
 }
 
 async function receiveAwaitedBoxes(company) {
+  const {drivers} = await company.admin.request(warehouseEndpoints.getSummary, {});
+  await receiveBoxes(company, drivers.flatMap(driver => driver.missingBoxes));
   for (const shipment of await listOpenShipments(company)) {
     if (shipment.state !== ROUTABLE_STATES[shipment.type]) {
       await receiveBoxes(company, (await getShipment(company, shipment)).boxes);

@@ -36,7 +36,7 @@ export function collectBoxes(
   });
 }
 
-export function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
+function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
   return kind === 'failed' ? 'failed' : 'done';
 }
 

@@ -21,8 +21,9 @@ export interface SnapshotChange {
 /** What a proof means for its stop. */
 export interface ProofOutcome extends Pick<Proof, 'stopId' | 'kind'> {
   isInReview: boolean;
-  /** Absent from the outcomes that version 1.0.0 stored. */
+  // These are absent from the outcomes that version 1.0.0 stored.
   at?: string;
+  pickedBoxes?: Proof['pickedBoxes'];
 }
 
 interface RouteCacheState {
@@ -99,11 +100,12 @@ export function createRouteCache(
         .catch(ignoreStorageError);
       return {previous, current: snapshot};
     },
-    async recordProof({stopId, kind, at, status}) {
+    async recordProof({stopId, kind, at, pickedBoxes, status}) {
       const outcome = {
         stopId,
         kind,
         at,
+        pickedBoxes,
         isInReview: status === 'pending_review',
       };
       store.setState(({confirmedOutcomes}) => ({

@@ -1,8 +1,11 @@
 import {
+  getRouteHolder,
   isStopAtDepot,
+  type BoxHolder,
   type DriverNotification,
   type FailureReason,
   type Route,
+  type Stop,
 } from '@tramo/domain';
 
 export interface RouteSnapshot {
@@ -25,6 +28,15 @@ interface StoredSnapshot extends Omit<
   notifications?: DriverNotification[];
 }
 
+/** Version 1.0.0 stored no `holder` with a box. */
+function addBoxHolders(stop: Stop, holder: BoxHolder): Stop {
+  const boxes = stop.shipment.boxes.map(box => ({
+    ...box,
+    holder: box.holder ?? (box.state === 'on_vehicle' ? holder : null),
+  }));
+  return {...stop, shipment: {...stop.shipment, boxes}};
+}
+
 export function parseRouteSnapshot(text: string): RouteSnapshot {
   const snapshot = JSON.parse(text) as StoredSnapshot;
   return {
@@ -35,6 +47,7 @@ export function parseRouteSnapshot(text: string): RouteSnapshot {
       depotStopCount: route.stops.filter(isStopAtDepot).length,
       boxesToReturn: [],
       ...route,
+      stops: route.stops.map(stop => addBoxHolders(stop, getRouteHolder(route))),
     })),
   };
 }

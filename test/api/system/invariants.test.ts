@@ -9,6 +9,7 @@ import {
 } from '../../support/builders.ts';
 import {finishAllWork} from '../../support/finishAllWork.ts';
 import {createProofMonitor} from '../../support/random-operations/createProofMonitor.ts';
+import {createCustodyMonitor} from '../../support/random-operations/createCustodyMonitor.ts';
 import {createScenario} from '../../support/random-operations/createScenario.ts';
 import {createSettlementMonitor} from '../../support/random-operations/createSettlementMonitor.ts';
 import {runRandomOperation} from '../../support/random-operations/runRandomOperation.ts';
@@ -27,6 +28,7 @@ test.for(SEEDS)(
     const scenario = await createScenario(company, seed);
     const listChangedProofs = createProofMonitor(company);
     const listSettlementViolations = createSettlementMonitor(company);
+    const custodyViolations = createCustodyMonitor(server.dependencies.pool, company);
 
     for (let index = 0; index < OPERATION_COUNT; index++) {
       await runRandomOperation(scenario);
@@ -39,6 +41,7 @@ test.for(SEEDS)(
         `operation index=${index}`,
       ).toEqual([]);
       expect(await listChangedProofs(), `operation index=${index}`).toEqual([]);
+      expect(custodyViolations, `operation index=${index}`).toEqual([]);
       expect(
         await listSettlementViolations(),
         `operation index=${index}`,
@@ -49,7 +52,7 @@ test.for(SEEDS)(
 
 test.for(SEEDS)(
   'users can deliver or collect all that the random operations of seed %i leave open',
-  async (seed, {company}) => {
+  async (seed, {server, company}) => {
     await allowOneAttempt(company);
     const scenario = await createScenario(company, seed);
     for (let index = 0; index < OPERATION_COUNT; index++) {
@@ -60,6 +63,11 @@ test.for(SEEDS)(
 
     expect(await listOpenShipments(company)).toEqual([]);
     expect(await listReviewTypes(company)).toEqual([]);
+    const {rows: heldBoxes} = await server.dependencies.pool.query(
+      "SELECT barcode FROM boxes WHERE company_id = $1 AND state = 'on_vehicle'",
+      [company.id],
+    );
+    expect(heldBoxes).toEqual([]);
   },
 );
 

@@ -1,20 +1,23 @@
 import {
-  getStopStateAfterProof,
+  getProofEffects,
+  getRouteHolder,
   groupBy,
   type Route,
   type Stop,
 } from '@tramo/domain';
 import type {ProofOutcome} from '@/shared/offline/createRouteCache';
 
-function applyOutcome(stop: Stop, {kind, at, isInReview}: ProofOutcome): Stop {
+function applyOutcome(route: Route, stop: Stop, {kind, at, isInReview, pickedBoxes = null}: ProofOutcome): Stop {
   const visitedAt = at ?? stop.visitedAt;
   if (isInReview) {
     return {...stop, visitedAt, hasProofInReview: true};
   }
   const isLateFailure = kind === 'failed' && stop.state !== 'pending';
-  return isLateFailure
-    ? stop
-    : {...stop, visitedAt, state: getStopStateAfterProof(kind)};
+  if (isLateFailure) {
+    return stop;
+  }
+  const {stopState, boxes} = getProofEffects({kind, pickedBoxes}, stop.state, stop.shipment, getRouteHolder(route));
+  return {...stop, visitedAt, state: stopState, shipment: {...stop.shipment, boxes}};
 }
 
 /** Applies `outcomes`, oldest first, and leaves out the stops that are no longer the driver's. */
@@ -28,7 +31,7 @@ export function applyProofOutcomes(
     ...route,
     stops: route.stops
       .map(stop =>
-        (outcomesByStopId.get(stop.id) ?? []).reduce(applyOutcome, stop),
+        (outcomesByStopId.get(stop.id) ?? []).reduce((current, outcome) => applyOutcome(route, current, outcome), stop),
       )
       .filter(({state}) => state !== 'transferred' && state !== 'canceled'),
   }));

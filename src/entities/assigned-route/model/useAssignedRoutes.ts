@@ -32,6 +32,7 @@ export function useAssignedRoutes(): QueryState<Route[]> {
       stopId: fields.stopId,
       kind: fields.kind,
       at: fields.at,
+      pickedBoxes: fields.pickedBoxes,
       isInReview: fields.requestReview ?? false,
     }));
     return cachedRoutes

@@ -1,7 +1,8 @@
-import {hasDeliveries, type Route} from '@tramo/domain';
+import {hasDeliveries, listHeldBoxes, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {countStops} from '@/entities/assigned-route/model/visits';
+import {BoxListSection} from '@/entities/scan/ui/BoxListSection';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
@@ -24,15 +25,17 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
   const hasReturns = route.stops.some(
     ({state, shipment}) => state === 'failed' && shipment.type === 'delivery',
   );
+  const isFinished = countStops(route, 'pending') === 0 && route.depotStopCount === 0;
+  const heldBoxes = isFinished && (<BoxListSection title={t('heldBoxes.driverTitle')} boxes={listHeldBoxes(route)} />);
 
   if (route.stops.length === 0) {
-    return (
+    return (<>
       <Banner
         tone="neutral"
         icon="map-marker-off"
         title={t('myRoute.noStopsTitle')}
         message={t('myRoute.noStopsMessage')}
-      />
+      />{heldBoxes}</>
     );
   }
   return (
@@ -61,7 +64,7 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
           max={route.stops.length}
         />
       </Column>
-      {countStops(route, 'pending') === 0 && route.depotStopCount === 0 && (
+      {isFinished && (
         <Banner
           tone="success"
           icon="flag-checkered"
@@ -71,6 +74,7 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
           )}
         />
       )}
+{heldBoxes}
     </>
   );
 }

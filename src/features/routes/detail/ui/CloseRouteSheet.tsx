@@ -1,6 +1,7 @@
-import {getUnvisitedStops, type Route} from '@tramo/domain';
+import {getUnvisitedStops, listHeldBoxes, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BoxListSection} from '@/entities/scan/ui/BoxListSection';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
@@ -50,6 +51,7 @@ export function CloseRouteSheet({
         />
       )}
       <StopsInReviewBanner route={route} command="close" />
+      <BoxListSection title={t('heldBoxes.officeTitle')} boxes={listHeldBoxes(route)} />
       {onTransfer && (
         <Button
           variant="soft"
