@@ -122,9 +122,10 @@ const VIOLATION_QUERIES = {
       AND shipments.type = 'delivery' AND (shipments.state IN ('loaded', 'out') OR loaded_at IS NOT NULL)
       AND (holder_driver_id, holder_route_id) IS DISTINCT FROM (routes.driver_id, routes.id)`,
 
-  'an open delivery has no box that was written off or handed over': selectShipments(
-    `is_open AND type = 'delivery' AND ${hasRow('boxes', "state IN ('written_off', 'handed_over')")}`,
-  ),
+  'an open delivery has no box that was written off or handed over':
+    selectShipments(
+      `is_open AND type = 'delivery' AND ${hasRow('boxes', "state IN ('written_off', 'handed_over')")}`,
+    ),
 
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),

@@ -23,7 +23,9 @@ async function openRoute(company, buttonName) {
 describe('Load audit', () => {
   test("is complete only once a canceled shipment's box is taken off", async () => {
     const company = await createTestCompany(realServer);
-    const route = await createDraftRoute(company, {shipments: [{}, {trackingCode: 'B2'}]});
+    const route = await createDraftRoute(company, {
+      shipments: [{}, {trackingCode: 'B2'}],
+    });
     await loadBoxes(company, route);
     await cancelShipment(company, route.stops[1].shipment);
     const app = await openRoute(company, 'Load audit');
@@ -38,7 +40,9 @@ describe('Load audit', () => {
   /** Loads the first of three boxes, and leaves the stop behind for the second. */
   async function leaveSecondBoxBehind() {
     const company = await createTestCompany(realServer);
-    const route = await createDraftRoute(company, {shipments: [{trackingCode: 'A1', boxCount: 3}]});
+    const route = await createDraftRoute(company, {
+      shipments: [{trackingCode: 'A1', boxCount: 3}],
+    });
     const app = await openRoute(company, 'Load audit');
     await app.scanCode('A1-1');
     await screen.findByText('Loaded for stop');
@@ -53,7 +57,11 @@ describe('Load audit', () => {
 
     const {boxes} = await getShipment(company, shipment);
 
-    expect(boxes.map(box => box.state)).toEqual(['on_vehicle', 'missing', 'in_warehouse']);
+    expect(boxes.map(box => box.state)).toEqual([
+      'on_vehicle',
+      'missing',
+      'in_warehouse',
+    ]);
     expect(screen.queryByText('Loaded for stop')).toBeNull();
   });
 
@@ -71,7 +79,9 @@ describe('the boxes that a driver still holds', () => {
   async function createFinishedRoute() {
     const company = await createTestCompany(realServer);
     const {stops} = await createDispatchedRoute(company, {
-      shipments: ['DONE', 'FAILED', 'CANCELED'].map(name => ({barcodes: [`BOX-${name}`]})),
+      shipments: ['DONE', 'FAILED', 'CANCELED'].map(name => ({
+        barcodes: [`BOX-${name}`],
+      })),
     });
     await recordProof(company.driver, stops[0]);
     await recordProof(company.driver, stops[1], FAILURE);
@@ -87,7 +97,10 @@ describe('the boxes that a driver still holds', () => {
 
     const barcodes = await screen.findAllByText(/^BOX-/);
 
-    expect(barcodes.map(element => element.props.children)).toEqual(['BOX-FAILED', 'BOX-CANCELED']);
+    expect(barcodes.map(element => element.props.children)).toEqual([
+      'BOX-FAILED',
+      'BOX-CANCELED',
+    ]);
   });
 });
 

@@ -101,8 +101,14 @@ async function completeOpenRoutes(company, drivers) {
 }
 
 async function receiveAwaitedBoxes(company) {
-  const {drivers} = await company.admin.request(warehouseEndpoints.getSummary, {});
-  await receiveBoxes(company, drivers.flatMap(driver => driver.missingBoxes));
+  const {drivers} = await company.admin.request(
+    warehouseEndpoints.getSummary,
+    {},
+  );
+  await receiveBoxes(
+    company,
+    drivers.flatMap(driver => driver.missingBoxes),
+  );
   for (const shipment of await listOpenShipments(company)) {
     if (shipment.state !== ROUTABLE_STATES[shipment.type]) {
       await receiveBoxes(company, (await getShipment(company, shipment)).boxes);

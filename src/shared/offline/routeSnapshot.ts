@@ -47,7 +47,9 @@ export function parseRouteSnapshot(text: string): RouteSnapshot {
       depotStopCount: route.stops.filter(isStopAtDepot).length,
       boxesToReturn: [],
       ...route,
-      stops: route.stops.map(stop => addBoxHolders(stop, getRouteHolder(route))),
+      stops: route.stops.map(stop =>
+        addBoxHolders(stop, getRouteHolder(route)),
+      ),
     })),
   };
 }

@@ -28,7 +28,10 @@ test.for(SEEDS)(
     const scenario = await createScenario(company, seed);
     const listChangedProofs = createProofMonitor(company);
     const listSettlementViolations = createSettlementMonitor(company);
-    const custodyViolations = createCustodyMonitor(server.dependencies.pool, company);
+    const custodyViolations = createCustodyMonitor(
+      server.dependencies.pool,
+      company,
+    );
 
     for (let index = 0; index < OPERATION_COUNT; index++) {
       await runRandomOperation(scenario);

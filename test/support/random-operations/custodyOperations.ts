@@ -1,7 +1,18 @@
-import {getPendingStops, routeEndpoints, shipmentEndpoints, warehouseEndpoints} from '@tramo/domain';
+import {
+  getPendingStops,
+  routeEndpoints,
+  shipmentEndpoints,
+  warehouseEndpoints,
+} from '@tramo/domain';
 
 /** Loads most of a stop's boxes, changes the route under them, and scans some of them at the van again. */
-async function interruptLoading({drivers, pickElement, pickMost, pickRoute, sendCommand}) {
+async function interruptLoading({
+  drivers,
+  pickElement,
+  pickMost,
+  pickRoute,
+  sendCommand,
+}) {
   const route = await pickRoute('draft', 'loading');
   const stop = route && pickElement(getPendingStops(route));
   if (stop?.shipment.type !== 'delivery') {
@@ -11,7 +22,10 @@ async function interruptLoading({drivers, pickElement, pickMost, pickRoute, send
   for (const {barcode} of pickMost(shipment.boxes)) {
     await sendCommand(warehouseEndpoints.loadBox, route, {code: barcode});
   }
-  await sendCommand(warehouseEndpoints.leaveStopBehind, route, {stopId, boxIds: [pickElement(shipment.boxes).id]});
+  await sendCommand(warehouseEndpoints.leaveStopBehind, route, {
+    stopId,
+    boxIds: [pickElement(shipment.boxes).id],
+  });
   await sendCommand(
     ...pickElement([
       [shipmentEndpoints.cancel, shipment, {reason: 'withdrawn'}],
@@ -20,7 +34,14 @@ async function interruptLoading({drivers, pickElement, pickMost, pickRoute, send
     ]),
   );
   for (const {barcode} of pickMost(shipment.boxes)) {
-    await sendCommand(pickElement([warehouseEndpoints.unloadBox, warehouseEndpoints.putStopBack]), route, {code: barcode});
+    await sendCommand(
+      pickElement([
+        warehouseEndpoints.unloadBox,
+        warehouseEndpoints.putStopBack,
+      ]),
+      route,
+      {code: barcode},
+    );
   }
 }
 
@@ -40,7 +61,11 @@ async function changeBox({pickElement, pickShipment, sendCommand}) {
   if (box) {
     await sendCommand(
       ...pickElement([
-        [warehouseEndpoints.receiveBox, {}, {code: box.barcode, confirmed: true}],
+        [
+          warehouseEndpoints.receiveBox,
+          {},
+          {code: box.barcode, confirmed: true},
+        ],
         [warehouseEndpoints.undoReceipt, box],
         [warehouseEndpoints.writeOffBox, box],
       ]),

@@ -7,7 +7,11 @@ import {
 } from '@tramo/domain';
 import type {ProofOutcome} from '@/shared/offline/createRouteCache';
 
-function applyOutcome(route: Route, stop: Stop, {kind, at, isInReview, pickedBoxes = null}: ProofOutcome): Stop {
+function applyOutcome(
+  route: Route,
+  stop: Stop,
+  {kind, at, isInReview, pickedBoxes = null}: ProofOutcome,
+): Stop {
   const visitedAt = at ?? stop.visitedAt;
   if (isInReview) {
     return {...stop, visitedAt, hasProofInReview: true};
@@ -16,8 +20,18 @@ function applyOutcome(route: Route, stop: Stop, {kind, at, isInReview, pickedBox
   if (isLateFailure) {
     return stop;
   }
-  const {stopState, boxes} = getProofEffects({kind, pickedBoxes}, stop.state, stop.shipment, getRouteHolder(route));
-  return {...stop, visitedAt, state: stopState, shipment: {...stop.shipment, boxes}};
+  const {stopState, boxes} = getProofEffects(
+    {kind, pickedBoxes},
+    stop.state,
+    stop.shipment,
+    getRouteHolder(route),
+  );
+  return {
+    ...stop,
+    visitedAt,
+    state: stopState,
+    shipment: {...stop.shipment, boxes},
+  };
 }
 
 /** Applies `outcomes`, oldest first, and leaves out the stops that are no longer the driver's. */
@@ -31,7 +45,10 @@ export function applyProofOutcomes(
     ...route,
     stops: route.stops
       .map(stop =>
-        (outcomesByStopId.get(stop.id) ?? []).reduce((current, outcome) => applyOutcome(route, current, outcome), stop),
+        (outcomesByStopId.get(stop.id) ?? []).reduce(
+          (current, outcome) => applyOutcome(route, current, outcome),
+          stop,
+        ),
       )
       .filter(({state}) => state !== 'transferred' && state !== 'canceled'),
   }));

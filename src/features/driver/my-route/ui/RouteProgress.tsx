@@ -25,17 +25,26 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
   const hasReturns = route.stops.some(
     ({state, shipment}) => state === 'failed' && shipment.type === 'delivery',
   );
-  const isFinished = countStops(route, 'pending') === 0 && route.depotStopCount === 0;
-  const heldBoxes = isFinished && (<BoxListSection title={t('heldBoxes.driverTitle')} boxes={listHeldBoxes(route)} />);
+  const isFinished =
+    countStops(route, 'pending') === 0 && route.depotStopCount === 0;
+  const heldBoxes = isFinished && (
+    <BoxListSection
+      title={t('heldBoxes.driverTitle')}
+      boxes={listHeldBoxes(route)}
+    />
+  );
 
   if (route.stops.length === 0) {
-    return (<>
-      <Banner
-        tone="neutral"
-        icon="map-marker-off"
-        title={t('myRoute.noStopsTitle')}
-        message={t('myRoute.noStopsMessage')}
-      />{heldBoxes}</>
+    return (
+      <>
+        <Banner
+          tone="neutral"
+          icon="map-marker-off"
+          title={t('myRoute.noStopsTitle')}
+          message={t('myRoute.noStopsMessage')}
+        />
+        {heldBoxes}
+      </>
     );
   }
   return (
@@ -74,7 +83,7 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
           )}
         />
       )}
-{heldBoxes}
+      {heldBoxes}
     </>
   );
 }

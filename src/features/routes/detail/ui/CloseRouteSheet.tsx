@@ -51,7 +51,10 @@ export function CloseRouteSheet({
         />
       )}
       <StopsInReviewBanner route={route} command="close" />
-      <BoxListSection title={t('heldBoxes.officeTitle')} boxes={listHeldBoxes(route)} />
+      <BoxListSection
+        title={t('heldBoxes.officeTitle')}
+        boxes={listHeldBoxes(route)}
+      />
       {onTransfer && (
         <Button
           variant="soft"

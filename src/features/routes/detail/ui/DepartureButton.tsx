@@ -1,4 +1,8 @@
-import {countUnloadedBoxes, type Route} from '@tramo/domain';
+import {
+  countBoxesToUnload,
+  countUnloadedBoxes,
+  type Route,
+} from '@tramo/domain';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DispatchButton} from '@/entities/route/ui/DispatchButton';
@@ -11,14 +15,14 @@ interface DepartureButtonProps {
   Control?: ComponentType<ButtonProps>;
 }
 
-/** The next step towards departure: the load audit until every box is loaded, then the dispatch. */
+/** The next step towards departure: the load audit until the vehicle has exactly the route's boxes, then the dispatch. */
 export function DepartureButton({
   route,
   Control = Button,
 }: DepartureButtonProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  return countUnloadedBoxes(route) > 0 ? (
+  return countUnloadedBoxes(route) > 0 || countBoxesToUnload(route) > 0 ? (
     <Control
       icon="barcode-scan"
       label={t('loadAudit.title')}

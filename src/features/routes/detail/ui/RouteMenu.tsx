@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDriverOptions} from '@/entities/party/model/useDriverOptions';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
+import {useAppNavigation} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
@@ -20,6 +21,7 @@ interface RouteMenuProps {
 /** The less frequent actions of an undispatched route. */
 export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const exitScreen = useScreenExit();
   const {openSheet, closeSheet, getSheetProps} = useSheetGroup<
     'driver' | 'date' | 'restart' | 'delete'
@@ -47,6 +49,12 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
             icon: 'calendar',
             label: t('routeDetail.changeDate'),
             onPress: () => openSheet('date'),
+          },
+          route.state === 'loading' && {
+            icon: 'barcode-scan',
+            label: t('loadAudit.title'),
+            onPress: () =>
+              navigation.navigate('LoadAudit', {routeId: route.id}),
           },
           route.state === 'loading' && {
             icon: 'restart',
