@@ -73,6 +73,30 @@ test('the scan of a shipment for a later day shows that day', async () => {
   expect(await screen.findAllByText(weekday)).toHaveLength(2);
 });
 
+test('a dispatcher calls the recipient of a held shipment from Review', async () => {
+  await createHeldShipment(company, {phone: '787-555-0100'});
+  const app = await openScreen('Review');
+
+  await app.pressButton(/The visit failed: Wrong address/);
+  await app.pressButton('Call');
+
+  expect(app.phone.getState().openedUrls).toEqual(['tel:7875550100']);
+});
+
+test.each([
+  ['Try again', 'ready'],
+  ['Return to client', 'to_client'],
+])('"%s" takes a held shipment out of Review', async (label, status) => {
+  await createHeldShipment(company);
+  const app = await openScreen('Review');
+
+  await app.pressButton(/The visit failed/);
+  await app.pressButton(label);
+  await screen.findByText('Nothing to review');
+
+  expect(await listInventory(company)).toMatchObject([{status}]);
+});
+
 test('a count reports a missing box and receives an unexpected one', async () => {
   await createReceivedShipment(company, {trackingCode: 'LOST'});
   await createShipment(company, {trackingCode: 'EXTRA'});

@@ -24,6 +24,7 @@ const reviewItemSchema = z
       'proof_flagged',
       'pickup_without_proof',
       'box_left_behind',
+      'held',
       'max_attempts',
       'return_not_scanned',
       'pickup_not_scanned',

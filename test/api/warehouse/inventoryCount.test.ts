@@ -172,6 +172,15 @@ describe('reporting a missing box', () => {
     expect(await listReviewTypes(company)).toEqual(['box_left_behind']);
   });
 
+  test('of a canceled shipment also lists it in Review', async ({company}) => {
+    const shipment = await createReceivedShipment(company);
+    await cancelShipment(company, shipment);
+
+    await reportMissingBox(company, shipment.boxes[0]);
+
+    expect(await listReviewTypes(company)).toEqual(['box_left_behind']);
+  });
+
   test('takes its shipment off its route', async ({company}) => {
     const route = await createDraftRoute(company);
 

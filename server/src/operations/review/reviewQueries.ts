@@ -42,14 +42,19 @@ function buildReviewItems(maxAttempts: string, now: string): string {
     AND NOT EXISTS (SELECT FROM stops WHERE company_id = $1 AND shipment_id = shipments.id AND state = 'pending')
     AND NOT EXISTS (SELECT FROM proofs WHERE company_id = $1 AND shipment_id = shipments.id AND status = 'pending_review')
   UNION ALL
+  SELECT id, id, state_changed_at, 'box_left_behind'
+  FROM shipments
+  WHERE company_id = $1 AND ${MISSING_BOX_CONDITION} AND NOT is_open AND NOT lacks_proof
+  UNION ALL
   SELECT * FROM (
     SELECT id, id AS shipment_id, state_changed_at,
            CASE
              WHEN ${MISSING_BOX_CONDITION} THEN 'box_left_behind'
-             WHEN state IN ('manifested', 'received') AND ${buildNoAttemptLeftCondition(maxAttempts)}
+             WHEN state IN ('returned', 'picked') AND state_changed_at <= ${now}::timestamptz - interval '24 hours'
+               THEN CASE state WHEN 'returned' THEN 'return_not_scanned' ELSE 'pickup_not_scanned' END
+             WHEN hold = 'for_office' THEN 'held'
+             WHEN hold IS NULL AND state IN ('manifested', 'received') AND ${buildNoAttemptLeftCondition(maxAttempts)}
                THEN 'max_attempts'
-             WHEN state_changed_at <= ${now}::timestamptz - interval '24 hours'
-               THEN CASE state WHEN 'returned' THEN 'return_not_scanned' WHEN 'picked' THEN 'pickup_not_scanned' END
            END AS type
     FROM shipments
     WHERE company_id = $1 AND is_open

@@ -6,6 +6,7 @@ import {
   type ReviewItem,
   type ReviewReason,
 } from '@tramo/domain';
+import type {TFunction} from 'i18next';
 import type {Appearance} from '@/shared/ui/Badge';
 
 type ReviewCause =
@@ -19,6 +20,7 @@ export const REVIEW_TYPE_APPEARANCE: Record<ReviewItem['type'], Appearance> = {
   proof_flagged: {tone: 'warning', icon: 'map-marker-alert-outline'},
   pickup_without_proof: {tone: 'violet', icon: 'file-question-outline'},
   box_left_behind: {tone: 'orange', icon: 'package-variant-closed-remove'},
+  held: {tone: 'warning', icon: 'pause-circle-outline'},
   max_attempts: {tone: 'orange', icon: 'repeat-off'},
   return_not_scanned: {tone: 'warning', icon: 'keyboard-return'},
   pickup_not_scanned: {tone: 'warning', icon: 'package-up'},
@@ -29,7 +31,7 @@ export function findItemProof({id, proofs}: ReviewItem): Proof | undefined {
   return proofs.find(proof => proof.id === id);
 }
 
-export function getReviewCause(item: ReviewItem): ReviewCause {
+function getReviewCause(item: ReviewItem): ReviewCause {
   switch (item.type) {
     case 'proof_pending_review':
       return findItemProof(item)?.reviewReason ?? 'requested';
@@ -38,6 +40,12 @@ export function getReviewCause(item: ReviewItem): ReviewCause {
     default:
       return item.type;
   }
+}
+
+export function describeReviewCause(t: TFunction, item: ReviewItem): string {
+  return t(`review.cause.${getReviewCause(item)}`, {
+    reason: item.shipment.lastFailureReason,
+  });
 }
 
 /** Returns the applied proof that accepting the item's proof would void. */

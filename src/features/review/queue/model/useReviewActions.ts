@@ -1,5 +1,11 @@
-import {reviewEndpoints, type ReviewItem} from '@tramo/domain';
+import {
+  canTransitionShipment,
+  isHandedOver,
+  reviewEndpoints,
+  type ReviewItem,
+} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
+import {useHoldCommands} from '@/entities/shipment/model/useHoldCommands';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useSheetGroup, type SheetGroup} from '@/shared/lib/useSheetGroup';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -25,13 +31,14 @@ const ACTION_ICONS = {
 } satisfies Record<string, IconName>;
 export type ReviewActionName = keyof typeof ACTION_ICONS;
 
-/** The usual action comes first. */
+/** The usual action comes first. A held shipment has its own, in `HoldActions`. */
 const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
   proof_pending_review: ['accept', 'reject'],
   box_count_mismatch: ['correctPickup', 'voidProof'],
   proof_flagged: ['clearFlags', 'voidProof'],
   pickup_without_proof: ['officeProof', 'waiveProof'],
   box_left_behind: ['receive', 'reportLost'],
+  held: [],
   max_attempts: ['grantAttempt', 'returnToClient', 'officeProof', 'cancel'],
   return_not_scanned: [
     'receive',
@@ -41,6 +48,24 @@ const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
   ],
   pickup_not_scanned: ['receive', 'correctPickup', 'voidProof', 'reportLost'],
 };
+
+function isActionApplicable(name: ReviewActionName, item: ReviewItem): boolean {
+  const proofKind = findItemProof(item)?.kind;
+  switch (name) {
+    case 'voidProof':
+      return proofKind !== 'failed';
+    case 'accept':
+      return (
+        proofKind !== 'delivered' || !isHandedOver(item.shipment, item.proofs)
+      );
+    case 'reportLost':
+      return canTransitionShipment(item.shipment, 'canceled');
+    case 'returnToClient':
+      return item.shipment.type === 'delivery';
+    default:
+      return true;
+  }
+}
 
 interface ReviewActions {
   /** The actions that the user's role allows. */
@@ -57,6 +82,7 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
   const exitScreen = useScreenExit();
   const canResolve = usePermission('resolveReview');
   const sheets = useSheetGroup<ReviewActionName>();
+  const holdCommands = useHoldCommands(shipmentId, exitScreen);
   const grantMutation = useApiMutation(reviewEndpoints.grantAttempt, {
     onSuccess: () => exitScreen(t('review.attemptGranted')),
   });
@@ -72,6 +98,11 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
         return navigation.navigate('OfficeProof', {shipmentId});
       case 'grantAttempt':
         return grantMutation.mutate({params: {id: shipmentId}});
+      case 'returnToClient':
+        // Boxes in the warehouse leave by a handover. The sheet is for those that never came back.
+        return type === 'max_attempts'
+          ? holdCommands.holdForClient()
+          : sheets.openSheet(name);
       case 'clearFlags':
         return clearMutation.mutate({params: {id}});
       default:
@@ -82,16 +113,15 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
   return {
     actions: ACTIONS_BY_TYPE[type]
       .filter(name => canResolve || name === 'receive')
-      .filter(
-        name => name !== 'voidProof' || findItemProof(item)?.kind !== 'failed',
-      )
+      .filter(name => isActionApplicable(name, item))
       .map(name => ({
         label: t(`review.action.${name}`),
         icon: ACTION_ICONS[name],
         onPress: () => startAction(name),
       })),
     canResolve,
-    isBusy: clearMutation.isPending || grantMutation.isPending,
+    isBusy:
+      clearMutation.isPending || grantMutation.isPending || holdCommands.isBusy,
     sheets,
   };
 }

@@ -1,8 +1,14 @@
-import type {Box, ReviewItem} from '@tramo/domain';
+import {
+  canWriteOffBox,
+  type ReviewItem,
+  type ShipmentWithBoxes,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ProofCard} from '@/entities/proof/ui/ProofCard';
 import {ProofMap} from '@/entities/proof/ui/ProofMap';
+import {WriteOffButton} from '@/entities/shipment/ui/WriteOffButton';
+import {usePermission} from '@/shared/services/storeHooks';
 import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -10,8 +16,14 @@ import {Section} from '@/shared/ui/Section';
 import {findConflictingProof, findItemProof} from '../model/reviewItems';
 import {ProofComparison} from './ProofComparison';
 
-function AwaitedBoxes({boxes}: {boxes: Box[]}): ReactElement | null {
+function AwaitedBoxes({
+  shipment,
+}: {
+  shipment: ShipmentWithBoxes;
+}): ReactElement | null {
   const {t} = useTranslation();
+  const canResolve = usePermission('resolveReview');
+  const {boxes} = shipment;
   const awaitedBoxes = boxes.filter(
     ({state}) => state === 'missing' || state === 'on_vehicle',
   );
@@ -30,6 +42,13 @@ function AwaitedBoxes({boxes}: {boxes: Box[]}): ReactElement | null {
           />
         ))}
       </RowCard>
+      {boxes.map(
+        box =>
+          canResolve &&
+          canWriteOffBox(box, shipment) && (
+            <WriteOffButton key={box.id} box={box} />
+          ),
+      )}
     </Section>
   );
 }
@@ -56,7 +75,7 @@ export function ReviewEvidence({item}: {item: ReviewItem}): ReactElement {
   }
   return (
     <>
-      <AwaitedBoxes boxes={item.shipment.boxes} />
+      <AwaitedBoxes shipment={item.shipment} />
       {[...item.proofs].reverse().map(proof => (
         <ProofCard key={proof.id} proof={proof} />
       ))}

@@ -8,8 +8,12 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
-import {getReviewCause, REVIEW_TYPE_APPEARANCE} from '../model/reviewItems';
+import {
+  describeReviewCause,
+  REVIEW_TYPE_APPEARANCE,
+} from '../model/reviewItems';
 import {useReviewItem} from '../model/useReviewItem';
+import {HoldActions, HoldInquiryButtons} from './HoldActions';
 import {ReviewActions} from './ReviewActions';
 import {ReviewEvidence} from './ReviewEvidence';
 
@@ -49,17 +53,24 @@ export function ReviewItemScreen({
         t(`shipmentType.${shipment.type}`),
         shipment.clientName,
       )}
-      footer={<ReviewActions item={item} />}>
+      footer={
+        type === 'held' ? (
+          <HoldActions shipment={shipment} />
+        ) : (
+          <ReviewActions item={item} />
+        )
+      }>
       <ScrollBody onRefresh={query.refetch}>
         <Banner
           {...REVIEW_TYPE_APPEARANCE[type]}
           title={t(`review.type.${type}`)}
-          message={t(`review.cause.${getReviewCause(item)}`)}
+          message={describeReviewCause(t, item)}
         />
         <ShipmentSummaryCard
           shipment={shipment}
           onPress={() => navigation.navigate('ShipmentDetail', {shipmentId})}
         />
+        {type === 'held' && <HoldInquiryButtons shipment={shipment} />}
         <ReviewEvidence item={item} />
       </ScrollBody>
     </Screen>

@@ -11,7 +11,10 @@ import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {Touchable} from '@/shared/ui/Touchable';
-import {getReviewCause, REVIEW_TYPE_APPEARANCE} from '../model/reviewItems';
+import {
+  describeReviewCause,
+  REVIEW_TYPE_APPEARANCE,
+} from '../model/reviewItems';
 
 export function ReviewRow({item}: {item: ReviewItem}): ReactElement {
   const {t} = useTranslation();
@@ -40,7 +43,7 @@ export function ReviewRow({item}: {item: ReviewItem}): ReactElement {
             {joinDetails(shipment.trackingCode, shipment.recipientName)}
           </AppText>
           <AppText size="small" color="muted">
-            {t(`review.cause.${getReviewCause(item)}`)}
+            {describeReviewCause(t, item)}
           </AppText>
         </Column>
         <Icon name="chevron-right" />

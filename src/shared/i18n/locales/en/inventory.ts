@@ -103,6 +103,7 @@ export const inventory = {
     done: 'Handover voided',
   },
   hold: {
+    editAddress: 'Edit address',
     lastFailure: 'Last visit: {{reason}}',
     for_office: {
       title: 'On hold',

@@ -103,6 +103,7 @@ export const inventory: typeof en.inventory = {
     done: 'Entrega anulada',
   },
   hold: {
+    editAddress: 'Editar dirección',
     lastFailure: 'Última visita: {{reason}}',
     for_office: {
       title: 'Retenido',
