@@ -39,6 +39,8 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'proof_sent_for_review',
       'proof_accepted',
       'proof_rejected',
+      'proof_checked',
+      'proof_waived',
       'attempt_granted',
       'restored',
       'held_for_client',

@@ -89,6 +89,8 @@ export const shipments = {
     proof_sent_for_review: 'Proof sent for review',
     proof_accepted: 'Proof accepted',
     proof_rejected: 'Proof rejected',
+    proof_checked: 'Proof checked',
+    proof_waived: 'Left without a proof, not billed',
     proof_voided: 'Proof voided',
     attempt_granted: 'Another attempt granted',
     held: 'Held for the office',

@@ -91,6 +91,8 @@ export const shipments: typeof en.shipments = {
     proof_sent_for_review: 'Prueba enviada a revisión',
     proof_accepted: 'Prueba aceptada',
     proof_rejected: 'Prueba rechazada',
+    proof_checked: 'Prueba verificada',
+    proof_waived: 'Quedó sin prueba y sin cobro',
     proof_voided: 'Prueba anulada',
     attempt_granted: 'Otro intento autorizado',
     held: 'Retenido para la oficina',
