@@ -6,10 +6,11 @@ import {
 import {RELEASE_DIRECTORY} from './releaseFixture.ts';
 import {startRealServer} from './startRealServer.ts';
 
-/** Restores the release's database and media, applies the later migrations, and starts a server on them. */
-export async function startUpgradedServer() {
+/** Restores the release's database and media, runs `releaseSql`, applies the later migrations, and starts a server. */
+export async function startUpgradedServer(releaseSql = '') {
+  const dump = await readFile(`${RELEASE_DIRECTORY}/database.sql`, 'utf8');
   const databaseUrl = await createTemporaryDatabase(
-    await readFile(`${RELEASE_DIRECTORY}/database.sql`, 'utf8'),
+    `${dump} RESET search_path; ${releaseSql}`,
   );
   const server = await startRealServer({
     databaseUrl,

@@ -10,12 +10,13 @@ import {
   listItems,
   listReviewTypes,
   loadAndDispatchRoute,
+  moveShipment,
   offsetNorth,
+  PONCE,
   recordProof,
   routeShipments,
   voidProof,
 } from '../../support/builders.ts';
-import {moveShipment, PONCE} from '../../support/builders/edits.ts';
 
 const FAR_POSITION = {...offsetNorth(DESTINATION, 500), overridden: true};
 

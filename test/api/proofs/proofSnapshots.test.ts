@@ -2,21 +2,19 @@ import {instructionEndpoints, proofEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
+  correctLocation,
   createDispatchedStop,
   DESTINATION,
-  getShipment,
-  offsetNorth,
-  recordFailure,
-  recordProof,
-} from '../../support/builders.ts';
-import {
-  correctLocation,
   editShipment,
   fetchStop,
+  getShipment,
   moveShipment,
+  offsetNorth,
   PONCE,
+  recordFailure,
+  recordProof,
   setDefaultInstruction,
-} from '../../support/builders/edits.ts';
+} from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 
 const OLD_ADDRESS = '254 Calle Luna, San Juan';

@@ -6,13 +6,11 @@ import {
   createDispatchedStop,
   createShipment,
   createZone,
+  editShipment,
   getShipment,
   recordPickup,
-} from '../../support/builders.ts';
-import {
-  editShipment,
   setDefaultInstruction,
-} from '../../support/builders/edits.ts';
+} from '../../support/builders.ts';
 
 test('creating a shipment writes an event with an id and an actor', async ({
   company,

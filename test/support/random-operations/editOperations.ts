@@ -5,8 +5,13 @@ import {
   locationEndpoints,
   shipmentEndpoints,
 } from '@tramo/domain';
-import {DESTINATION, listItems, offsetNorth} from '../builders.ts';
-import {fetchStop, PONCE} from '../builders/edits.ts';
+import {
+  DESTINATION,
+  fetchStop,
+  listItems,
+  offsetNorth,
+  PONCE,
+} from '../builders.ts';
 
 const EDITS = [
   {addressText: PONCE.addressText},

@@ -10,7 +10,12 @@ export async function clearProofFlags(
   proofId: string,
 ): Promise<Proof> {
   const proof = await getProof(context, proofId);
-  await assertShipmentIsInReview(context, proof.shipmentId, ['proof_flagged'], proofId);
+  await assertShipmentIsInReview(
+    context,
+    proof.shipmentId,
+    ['proof_flagged'],
+    proofId,
+  );
 
   await updateFlagReview(context, proofId, false);
   await appendShipmentEvents(context, [proof.shipmentId], {

@@ -1,7 +1,10 @@
 import type {ShipmentWithBoxes} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
-import {getShipment, updateLacksProof} from '../../shipments/shipmentQueries.ts';
+import {
+  getShipment,
+  updateLacksProof,
+} from '../../shipments/shipmentQueries.ts';
 import {assertShipmentIsInReview} from './reviewQueries.ts';
 
 /** Leaves a received pickup unbilled, as when its sender brought the boxes in. */
