@@ -54,6 +54,7 @@ const settlementWarningSchema = z.object({
     'open_routes',
     'proofs_pending_review',
     'pickups_pending_review',
+    'pickups_without_proof',
     'rate_gap',
     'period_not_ended',
     'earlier_work_unsettled',

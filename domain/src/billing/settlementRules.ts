@@ -13,6 +13,8 @@ export interface PendingActivity {
   pendingProofCount: number;
   /** Pickups whose box count awaits a manager's decision. */
   pendingPickupCount: number;
+  /** Pickups that were received without a proof. */
+  unprovenPickupCount: number;
   /** True when work before the period belongs to no closed period. */
   hasEarlierWork: boolean;
 }
@@ -33,6 +35,7 @@ export function listSettlementWarnings(
     openRouteCount,
     pendingProofCount,
     pendingPickupCount,
+    unprovenPickupCount,
     hasEarlierWork,
   }: PendingActivity,
   ledger: Ledger,
@@ -50,6 +53,10 @@ export function listSettlementWarnings(
     pendingPickupCount > 0 && {
       code: 'pickups_pending_review',
       count: pendingPickupCount,
+    },
+    unprovenPickupCount > 0 && {
+      code: 'pickups_without_proof',
+      count: unprovenPickupCount,
     },
     periodTo >= today && {code: 'period_not_ended'},
   ];

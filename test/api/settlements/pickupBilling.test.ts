@@ -8,8 +8,10 @@ import {test} from '../../support/apiTest.ts';
 import {
   buildPickedBoxes,
   cancelShipment,
+  closeRouteOfStop,
   createClosedSettlement,
   createDispatchedRoute,
+  createDispatchedStop,
   createDraftSettlement,
   createRate,
   DESTINATION,
@@ -77,6 +79,31 @@ test('a draft warns of a pickup whose box count is in review', async ({
     code: 'pickups_pending_review',
     count: 1,
   });
+});
+
+test('a draft warns of a pickup that was received without a proof', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {type: 'pickup'});
+  await receiveBoxes(company, stop.shipment.boxes);
+  await closeRouteOfStop(company, stop);
+
+  expect((await createDraftSettlement(company)).warnings).toContainEqual({
+    code: 'pickups_without_proof',
+    count: 1,
+  });
+});
+
+test('refuses a box count below the boxes that a delivery took', async ({
+  company,
+}) => {
+  const {pickup, collectedBoxes} = await collectTwoOfFive(company);
+  await receiveBoxes(company, collectedBoxes);
+  await createDelivery(company, pickup);
+
+  await expect(correctPickup(company, pickup, 1)).rejects.toThrow(
+    'box_count_below_received',
+  );
 });
 
 test('a new weight leaves the collected boxes as they count', async ({

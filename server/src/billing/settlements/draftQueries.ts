@@ -40,6 +40,14 @@ export function listDraftStatuses(
        JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
        JOIN routes ON routes.company_id = $1 AND routes.id = route_id
        WHERE proofs.company_id = $1 AND (status = 'pending_review' OR (status = 'applied' AND needs_box_review))
+     ),
+     unproven_pickup AS MATERIALIZED (
+       SELECT DISTINCT ON (shipments.id) date, ARRAY[driver_id, client_id] AS party_ids
+       FROM shipments
+       JOIN stops ON stops.company_id = $1 AND shipment_id = shipments.id
+       JOIN routes ON routes.company_id = $1 AND routes.id = route_id
+       WHERE shipments.company_id = $1 AND lacks_proof
+       ORDER BY shipments.id, stops.creation_order DESC
      )
      SELECT party.party_name, party.currency, party.settled_through,
        (SELECT count(*) FROM open_route
@@ -49,6 +57,7 @@ export function listDraftStatuses(
           AND date BETWEEN period_from AND period_to) AS pending_proof_count,
        (SELECT count(*) FROM pending_proof
         WHERE status = 'applied' AND party_id = ANY(party_ids) AND date <= period_to) AS pending_pickup_count,
+       (SELECT count(*) FROM unproven_pickup WHERE party_id = ANY(party_ids) AND date <= period_to) AS unproven_pickup_count,
        (SELECT json_build_object('id', id, 'number', number) FROM settlements
         WHERE company_id = $1 AND party_id = draft.party_id AND state = 'closed'
           AND period_from <= draft.period_to AND period_to >= draft.period_from

@@ -194,7 +194,8 @@ export async function deleteSurplusBoxes(
   await executeStatement(
     db,
     `WITH sorted AS (
-       SELECT id, row_number() OVER (ORDER BY state <> 'in_warehouse', state = 'expected', state = 'missing', number) AS number
+       SELECT id, row_number() OVER (
+         ORDER BY state <> 'in_warehouse', state = 'expected', state = 'missing', received_at IS NULL, number) AS number
        FROM boxes
        WHERE company_id = $1 AND shipment_id = $2
      ),

@@ -162,6 +162,10 @@ export const settlements = {
         'The box count of {{count, number}} pickup awaits review. Until then, the boxes collected count.',
       pickups_pending_review_other:
         'The box counts of {{count, number}} pickups await review. Until then, the boxes collected count.',
+      pickups_without_proof_one:
+        '{{count, number}} pickup has no proof, so it is not included.',
+      pickups_without_proof_other:
+        '{{count, number}} pickups have no proof, so they are not included.',
       rate_gap_one:
         '“{{unit}}” has no rate for {{period}}, so {{count, number}} stop goes without it.',
       rate_gap_other:

@@ -169,6 +169,10 @@ export const settlements: typeof en.settlements = {
         'Las cajas de {{count, number}} recogida esperan revisión. Mientras tanto, cuentan las que se recogieron.',
       pickups_pending_review_other:
         'Las cajas de {{count, number}} recogidas esperan revisión. Mientras tanto, cuentan las que se recogieron.',
+      pickups_without_proof_one:
+        '{{count, number}} recogida no tiene prueba y no se incluye.',
+      pickups_without_proof_other:
+        '{{count, number}} recogidas no tienen prueba y no se incluyen.',
       rate_gap_one:
         'Falta la tarifa “{{unit}}” ({{period}}): {{count, number}} parada queda sin ella.',
       rate_gap_other:
