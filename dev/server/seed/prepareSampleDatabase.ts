@@ -5,6 +5,7 @@ import type {DevSettings} from '../devSettings.ts';
 import {startLocalServer} from '../startLocalServer.ts';
 import {seedAddressPoints} from './seedAddressPoints.ts';
 import {seedCompany} from './seedCompany.ts';
+import {seedCustody} from './seedCustody.ts';
 import {seedExceptions} from './seedExceptions.ts';
 import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
@@ -64,6 +65,7 @@ export async function prepareSampleDatabase({
     await seedExceptions(company);
     await seedMorning(company);
     await seedPickups(company);
+    await seedCustody(company);
   } finally {
     await server.stopServer();
   }

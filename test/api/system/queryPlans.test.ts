@@ -1,5 +1,6 @@
 import {importEndpoints} from '@tramo/domain';
 import {saveImportRows} from '@tramo/server/imports/saveImport.ts';
+import {getReceivingProgress} from '@tramo/server/operations/warehouse/summarizeReceiving.ts';
 import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
 import {findScanMatch} from '@tramo/server/shipments/scans/scanQueries.ts';
 import {afterEach, beforeEach, expect, test} from 'vitest';
@@ -71,6 +72,22 @@ test('a scan reads only a few rows of a company that the statistics have not see
   );
 
   expect(rowCount).toBeLessThan(20);
+});
+
+test("the receiving progress reads only today's manifests", async () => {
+  const {pool} = server.dependencies;
+  await importRows(company, 'OLD', 3000);
+  await pool.query(
+    "UPDATE shipments SET created_at = created_at - creation_order * interval '1 day'",
+  );
+  await pool.query('VACUUM ANALYZE');
+  await importRows(company, 'NEW', 10);
+
+  const rowCount = await runInTransaction(context =>
+    countRowsRead(context, () => getReceivingProgress(context)),
+  );
+
+  expect(rowCount).toBeLessThan(100);
 });
 
 test('a large import does not reuse the plans that were made for nearly empty tables', async () => {
