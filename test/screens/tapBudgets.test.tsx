@@ -7,6 +7,7 @@ import {
   createShipment,
   createZone,
   deliverRoute,
+  getRoute,
   listInventory,
   readManifestFixture,
 } from '../support/builders';
@@ -120,6 +121,25 @@ test('planning the day takes 3 taps', async () => {
   await app.pressButton('Done');
 
   expect(app.getTapCount()).toBe(3);
+});
+
+test('giving a new pickup to a driver on the road takes 7 taps', async () => {
+  const route = await createDispatchedRoute(company);
+  const app = await renderAppAs(company.dispatcher);
+
+  await app.pressButton('New shipment');
+  await app.pressControl('radio', 'Pickup');
+  await app.selectOption('Client', 'Acme');
+  await app.fillField('Address', '9 Calle Prisa');
+  await app.selectOption('Give to…', /Diego Driver/);
+  await app.pressButton('Save');
+  await screen.findByText('Open route');
+
+  expect((await getRoute(company, route)).stops[1].shipment).toMatchObject({
+    type: 'pickup',
+    state: 'out',
+  });
+  expect(app.getTapCount()).toBe(7);
 });
 
 test('transferring all pending stops takes 3 taps', async () => {

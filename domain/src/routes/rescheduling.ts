@@ -11,6 +11,10 @@ function hasProofInReview({proofs}: ReschedulableShipment): boolean {
   return proofs.some(proof => proof.status === 'pending_review');
 }
 
+export function isShipmentOnRoute({state}: Pick<Shipment, 'state'>): boolean {
+  return state === 'routed' || state === 'loaded' || state === 'out';
+}
+
 export function canRescheduleShipment(
   shipment: ReschedulableShipment,
 ): boolean {

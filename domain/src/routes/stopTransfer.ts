@@ -44,13 +44,6 @@ export function selectStopsToTransfer(
   return stops;
 }
 
-export function canRouteReceiveTransfer(
-  target: RouteSummary,
-  source: RouteSummary,
-): boolean {
-  return target.state === 'dispatched' && target.driverId !== source.driverId;
-}
-
 interface TransferTarget {
   source: RouteSummary;
   driver: User;
@@ -75,10 +68,7 @@ export function assertTransferTarget({
   if (!target) {
     return;
   }
-  if (
-    target.driverId !== driver.id ||
-    !canRouteReceiveTransfer(target, source)
-  ) {
+  if (target.driverId !== driver.id || target.state !== 'dispatched') {
     throw new DomainError(
       'invalid_transfer_target',
       `targetRouteId=${target.id} is not a dispatched route of driverId=${driver.id}`,

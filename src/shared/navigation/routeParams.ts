@@ -1,10 +1,24 @@
-import type {RouteQuery, ShipmentType} from '@tramo/domain';
+import type {RouteQuery, RouteSummary, ShipmentType} from '@tramo/domain';
 
 export type RouteFilter = Pick<RouteQuery, 'state' | 'scope' | 'date'>;
 
+export type TargetRoute = Pick<
+  RouteSummary,
+  | 'id'
+  | 'number'
+  | 'type'
+  | 'state'
+  | 'date'
+  | 'zoneName'
+  | 'driverId'
+  | 'driverName'
+>;
+
 export type RouteParams = {
   PlanRoutes: {type: ShipmentType};
-  RouteDetail: {routeId: string};
+  /** `checkedStopId` opens it with that stop chosen for a transfer or a move. */
+  RouteDetail: {routeId: string; checkedStopId?: string};
+  AddStops: {route: TargetRoute};
   /** Leads through the shipments one after another. */
   CorrectLocation: {shipmentIds: string[]; routeId?: string};
 };

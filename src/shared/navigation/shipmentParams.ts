@@ -1,8 +1,10 @@
+import type {ShipmentType} from '@tramo/domain';
 import type {LocalFile} from '@/shared/device/files';
+import type {TargetRoute} from './routeParams';
 
 export type ShipmentParams = {
   ShipmentDetail: {shipmentId: string};
-  NewShipment: undefined;
+  NewShipment: {type?: ShipmentType; route?: TargetRoute} | undefined;
   EditShipment: {shipmentId: string};
   Document: {title: string; subtitle?: string; file: LocalFile};
 };

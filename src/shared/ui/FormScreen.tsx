@@ -12,6 +12,8 @@ export interface FormScreenProps extends ScreenHeaderProps {
   form: FormSubmission;
   /** Overrides the props of the Save button. */
   submitButton?: Partial<ButtonProps>;
+  /** A consequence of saving, shown above the Save button. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export interface FormScreenProps extends ScreenHeaderProps {
 export function FormScreen({
   form: {isDirty, isSaving, hasErrors, submitForm},
   submitButton,
+  notice,
   children,
   ...headerProps
 }: FormScreenProps): ReactElement {
@@ -29,6 +32,7 @@ export function FormScreen({
       {...headerProps}
       footer={
         <>
+          {notice}
           {hasErrors && <FieldError message={t('common.checkFields')} />}
           <Button
             icon="check"

@@ -1,3 +1,4 @@
+import {AddStopsScreen} from '@/features/routes/add-stops/ui/AddStopsScreen';
 import {RoutesBoardScreen} from '@/features/routes/board/ui/RoutesBoardScreen';
 import {RouteDetailScreen} from '@/features/routes/detail/ui/RouteDetailScreen';
 import {PlanRoutesScreen} from '@/features/routes/planning/ui/PlanRoutesScreen';
@@ -17,6 +18,7 @@ export const routeScreens: ScreenGroup = {
     <>
       <Stack.Screen name="PlanRoutes" component={PlanRoutesScreen} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="AddStops" component={AddStopsScreen} />
       <Stack.Screen name="CorrectLocation" component={CorrectLocationScreen} />
     </>
   ),

@@ -5,6 +5,7 @@ import {
   RecordField,
   type RecordFieldProps,
 } from '@/entities/company/ui/RecordField';
+import {useDriverWorkloads} from '../model/useDriverWorkloads';
 
 export function ClientField(props: RecordFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -22,16 +23,24 @@ export function ClientField(props: RecordFieldProps): ReactElement {
   );
 }
 
-export function DriverField(props: RecordFieldProps): ReactElement {
+/** Lists each driver with the work that they hold on `date`, or else today. */
+export function DriverField({
+  date,
+  ...props
+}: RecordFieldProps & {date?: string}): ReactElement {
   const {t} = useTranslation();
   const query = useDrivers();
+  const {describeWorkload} = useDriverWorkloads({date});
   return (
     <RecordField
       label={t('party.driver')}
       icon="account-outline"
       emptyMessage={t('party.noDrivers')}
       query={query}
-      describeRecord={driver => ({label: driver.name})}
+      describeRecord={driver => ({
+        label: driver.name,
+        description: describeWorkload(driver.id),
+      })}
       {...props}
     />
   );

@@ -36,9 +36,10 @@ export function getRouteTitle(
 
 export function formatStopCount(
   t: TFunction,
-  {type, stopCount}: RouteSummary,
+  {stopCount, pickupStopCount}: RouteSummary,
 ): string {
-  return t(type === 'pickup' ? 'route.pickupCount' : 'counts.stops', {
+  const hasOnlyPickups = stopCount > 0 && pickupStopCount === stopCount;
+  return t(hasOnlyPickups ? 'route.pickupCount' : 'counts.stops', {
     count: stopCount,
   });
 }

@@ -1,14 +1,12 @@
-import type {Shipment, ShipmentState} from '@tramo/domain';
+import type {Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {MonthCalendar} from '@/shared/ui/MonthCalendar';
 import {Sheet, type SheetProps} from '@/shared/ui/Sheet';
 import {useRescheduling} from '../model/useRescheduling';
-
-const ON_ROUTE_STATES: ShipmentState[] = ['routed', 'loaded', 'out'];
+import {RescheduleNotice} from './RescheduleNotice';
 
 interface RescheduleSheetProps extends SheetProps {
   shipment: Pick<Shipment, 'id' | 'trackingCode' | 'type' | 'state'>;
@@ -17,36 +15,28 @@ interface RescheduleSheetProps extends SheetProps {
 }
 
 export function RescheduleSheet({
-  shipment: {id, trackingCode, type, state},
+  shipment,
   onRescheduled,
   ...sheetProps
 }: RescheduleSheetProps): ReactElement {
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
-  const {serviceDate, ...rescheduling} = useRescheduling(id, () => {
+  const {serviceDate, ...rescheduling} = useRescheduling(shipment.id, () => {
     sheetProps.onClose();
     onRescheduled?.();
   });
-  const isOnVehicle = type === 'delivery' && state !== 'routed';
 
   return (
-    <Sheet {...sheetProps} title={t('reschedule.title', {trackingCode})}>
+    <Sheet
+      {...sheetProps}
+      title={t('reschedule.title', {trackingCode: shipment.trackingCode})}>
       <MonthCalendar
         firstDate={serviceDate}
         lastDate={serviceDate}
         minDate={rescheduling.minDate}
         onSelect={rescheduling.setServiceDate}
       />
-      {ON_ROUTE_STATES.includes(state) && (
-        <Banner
-          tone="warning"
-          icon="map-marker-remove-outline"
-          title={t('reschedule.leavesRoute')}
-          message={t(
-            isOnVehicle ? 'reschedule.boxesReturn' : 'reschedule.noAttempt',
-          )}
-        />
-      )}
+      <RescheduleNotice shipment={shipment} />
       <Button
         icon="calendar-arrow-right"
         label={t('reschedule.confirm', {date: formatShortDate(serviceDate)})}

@@ -1,26 +1,21 @@
 import {getDeliveryProgress} from './getDeliveryProgress';
 
-const ROUTE = {
-  type: 'delivery',
-  state: 'dispatched',
-  stopCount: 4,
-  doneStopCount: 0,
-  failedStopCount: 0,
-};
-
 test('a failure still counts after its route closes', () => {
   const progress = getDeliveryProgress({
     shipmentCounts: {delivered: 3, failed: 0, returned: 1},
-    routes: [{...ROUTE, state: 'closed', doneStopCount: 3, failedStopCount: 1}],
+    routes: [{state: 'closed', outDeliveryCount: 0, failedDeliveryCount: 1}],
   });
 
   expect(progress).toEqual({delivered: 3, out: 0, failed: 1});
 });
 
-test('only the stops of dispatched delivery routes are out', () => {
+test('only deliveries count as out', () => {
   const progress = getDeliveryProgress({
     shipmentCounts: {delivered: 0, out: 8},
-    routes: [ROUTE, {...ROUTE, type: 'pickup'}, {...ROUTE, state: 'loading'}],
+    routes: [
+      {stopCount: 6, outDeliveryCount: 4},
+      {stopCount: 2, outDeliveryCount: 0},
+    ],
   });
 
   expect(progress.out).toBe(4);

@@ -1,9 +1,4 @@
-import {
-  countPendingStops,
-  isRouteUndispatched,
-  sumBy,
-  type Dashboard,
-} from '@tramo/domain';
+import {sumBy, type Dashboard} from '@tramo/domain';
 
 interface DeliveryProgress {
   delivered: number;
@@ -19,12 +14,9 @@ export function getDeliveryProgress({
   shipmentCounts,
   routes,
 }: Dashboard): DeliveryProgress {
-  const departedRoutes = routes.filter(
-    route => route.type === 'delivery' && !isRouteUndispatched(route),
-  );
   return {
     delivered: shipmentCounts.delivered,
-    out: sumBy(departedRoutes, countPendingStops),
-    failed: sumBy(departedRoutes, route => route.failedStopCount),
+    out: sumBy(routes, route => route.outDeliveryCount),
+    failed: sumBy(routes, route => route.failedDeliveryCount),
   };
 }

@@ -4,8 +4,11 @@ import {StyleSheet} from 'react-native';
 import {ShipmentList} from '@/entities/shipment/ui/ShipmentList';
 import {ShipmentSearchField} from '@/entities/shipment/ui/ShipmentSearchField';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useAppNavigation} from '@/shared/navigation/screens';
 import {SPACING} from '@/shared/theme/tokens';
 import {Badge} from '@/shared/ui/Badge';
+import {IconButton} from '@/shared/ui/IconButton';
+import {Column, Row} from '@/shared/ui/layout';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {Touchable} from '@/shared/ui/Touchable';
@@ -29,6 +32,7 @@ function ReviewCountButton({count}: {count: number}): ReactElement | null {
 
 export function DashboardScreen(): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const {formatLongDate} = useFormatters();
   const {query, search, setSearch} = useDashboard();
 
@@ -38,7 +42,17 @@ export function DashboardScreen(): ReactElement {
       subtitle={query.data && formatLongDate(query.data.date)}
       headerRight={<ReviewCountButton count={query.data?.reviewCount ?? 0} />}
       headerBottom={
-        <ShipmentSearchField value={search} onChange={setSearch} />
+        <Row gap="xs" align="flex-start">
+          <Column fill>
+            <ShipmentSearchField value={search} onChange={setSearch} />
+          </Column>
+          <IconButton
+            variant="header"
+            icon="package-variant-closed-plus"
+            label={t('shipmentForm.createTitle')}
+            onPress={() => navigation.navigate('NewShipment')}
+          />
+        </Row>
       }>
       {search.trim() ? (
         <ShipmentList filter={{search}} />

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
+import {UnseenChangesBadge} from '@/entities/route/ui/UnseenChangesBadge';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
@@ -40,6 +41,7 @@ export function RouteProgressRow({
           <AppText size="small" color="muted" numberOfLines={1}>
             {details}
           </AppText>
+          <UnseenChangesBadge route={route} />
         </Row>
         <Metric
           size="subtitle"

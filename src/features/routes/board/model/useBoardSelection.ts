@@ -1,15 +1,18 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useQueries} from '@tanstack/react-query';
 import {
-  getBoardZoneQuery,
   getPartSizes,
   routeBoardEndpoints,
   type BoardZone,
   type PartShipment,
+  type ShipmentType,
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAction} from '@/shared/api/mutationHooks';
+import {getQueryKey} from '@/shared/api/queryHooks';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
+import {listChosenShipments, type ZoneChoice} from './zoneChoice';
 
 export interface BoardSelection {
   shipments: PartShipment[];
@@ -21,29 +24,51 @@ export interface BoardSelection {
   clearSelection: () => void;
 }
 
-function omitZone(
-  shipments: PartShipment[],
-  {zoneId}: BoardZone,
-): PartShipment[] {
-  return shipments.filter(shipment => shipment.zoneId !== zoneId);
-}
-
-export function useBoardSelection(): BoardSelection {
+/** Keeps only what the user ticked. The shipments follow from what is routable now and due by `dueDate`. */
+export function useBoardSelection(
+  type: ShipmentType,
+  dueDate: string,
+): BoardSelection {
   const {t} = useTranslation();
   const {api} = useServices();
   const showToast = useToast();
-  const [shipments, setShipments] = useState<PartShipment[]>([]);
-
-  const zoneSelection = useAction(async (zone: BoardZone) => {
-    const {parts} = await api.request(routeBoardEndpoints.splitZone, {
-      query: getBoardZoneQuery(zone),
-    });
-    const [firstPart = []] = parts;
-    setShipments(current => [...omitZone(current, zone), ...firstPart]);
-    if (parts.length > 1) {
-      showToast(t('routesBoard.partSelected', {count: firstPart.length}));
-    }
+  const [choices, setChoices] = useState<ZoneChoice[]>([]);
+  const queries = useQueries({
+    queries: choices.map(({zoneId}) => {
+      const endpoint = routeBoardEndpoints.listCandidates;
+      const input = {query: {type, zoneId: zoneId ?? undefined}};
+      return {
+        queryKey: getQueryKey(endpoint, input),
+        queryFn: () => api.request(endpoint, input),
+      };
+    }),
+    subscribed: useIsFocused(),
   });
+  const zones = choices.map((choice, index) => ({
+    choice,
+    isLoading: queries[index]?.isFetching ?? true,
+    shipments: listChosenShipments(
+      choice,
+      queries[index]?.data?.items ?? [],
+      dueDate,
+    ),
+  }));
+  const shipments = zones.flatMap(zone => zone.shipments);
+
+  // A zone that has emptied loses its tick, which would otherwise select the next shipment to arrive.
+  const remainingZones = zones.filter(
+    zone => zone.isLoading || zone.shipments.length > 0,
+  );
+  if (remainingZones.length < zones.length) {
+    setChoices(remainingZones.map(zone => zone.choice));
+  }
+
+  function saveChoice(choice: ZoneChoice): void {
+    const choicesByZoneId = new Map(
+      [...choices, choice].map(item => [item.zoneId, item]),
+    );
+    setChoices([...choicesByZoneId.values()]);
+  }
 
   function isShipmentSelected({id}: PartShipment): boolean {
     return shipments.some(shipment => shipment.id === id);
@@ -51,12 +76,14 @@ export function useBoardSelection(): BoardSelection {
 
   function isZoneSelected({zoneId, shipmentCount}: BoardZone): boolean {
     const [partSize = Infinity] = getPartSizes(shipmentCount);
-    const isLoading =
-      zoneSelection.isPending && zoneSelection.variables.zoneId === zoneId;
+    const zone = zones.find(({choice}) => choice.zoneId === zoneId);
+    if (!zone) {
+      return false;
+    }
+    const hasExclusions = Object.values(zone.choice.overrides).includes(false);
     return (
-      isLoading ||
-      shipments.filter(shipment => shipment.zoneId === zoneId).length >=
-        partSize
+      (zone.choice.isWholeZone && !hasExclusions) ||
+      zone.shipments.length >= partSize
     );
   }
 
@@ -64,16 +91,26 @@ export function useBoardSelection(): BoardSelection {
     shipments,
     isShipmentSelected,
     isZoneSelected,
-    toggleShipment: shipment =>
-      setShipments(
-        isShipmentSelected(shipment)
-          ? shipments.filter(({id}) => id !== shipment.id)
-          : [...shipments, shipment],
-      ),
-    toggleZone: zone =>
-      isZoneSelected(zone)
-        ? setShipments(omitZone(shipments, zone))
-        : zoneSelection.mutate(zone),
-    clearSelection: () => setShipments([]),
+    toggleShipment(shipment) {
+      const {id, zoneId} = shipment;
+      const choice = choices.find(item => item.zoneId === zoneId);
+      saveChoice({
+        zoneId,
+        isWholeZone: choice?.isWholeZone ?? false,
+        overrides: {...choice?.overrides, [id]: !isShipmentSelected(shipment)},
+      });
+    },
+    toggleZone(zone) {
+      if (isZoneSelected(zone)) {
+        setChoices(choices.filter(({zoneId}) => zoneId !== zone.zoneId));
+        return;
+      }
+      saveChoice({zoneId: zone.zoneId, isWholeZone: true, overrides: {}});
+      const [count, ...otherPartSizes] = getPartSizes(zone.shipmentCount);
+      if (otherPartSizes.length > 0) {
+        showToast(t('routesBoard.partSelected', {count}));
+      }
+    },
+    clearSelection: () => setChoices([]),
   };
 }

@@ -6,9 +6,8 @@ import {
   type ShipmentType,
 } from '@tramo/domain';
 import {useState} from 'react';
-import {useCompany} from '@/entities/company/model/useCompany';
+import {useOpenRoutes} from '@/entities/route/model/useOpenRoutes';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useListQuery} from '@/shared/api/queryHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {BoardSelection} from './useBoardSelection';
 
@@ -16,11 +15,9 @@ interface RouteCreation {
   /** Until the user picks one, the default driver of the zone that was selected first. */
   driverId: string | null;
   setDriverId: (driverId: string) => void;
-  date: string;
-  setDate: (date: string) => void;
   createRoute: () => void;
   isCreating: boolean;
-  undispatchedRoutes: RouteSummary[];
+  openRoutes: RouteSummary[];
   addToRoute: (routeId: string) => void;
   isAdding: boolean;
 }
@@ -29,17 +26,11 @@ export function useRouteCreation(
   type: ShipmentType,
   zones: BoardZone[],
   {shipments, clearSelection}: BoardSelection,
+  date: string,
 ): RouteCreation {
   const navigation = useAppNavigation();
   const [pickedDriverId, setDriverId] = useState<string | null>(null);
-  const {today} = useCompany();
-  const [pickedDate, setDate] = useState<string | null>(null);
-  const {data: draftRoutes = []} = useListQuery(routeEndpoints.list, {
-    query: {state: 'draft'},
-  });
-  const {data: loadingRoutes = []} = useListQuery(routeEndpoints.list, {
-    query: {state: 'loading'},
-  });
+  const openRoutes = useOpenRoutes();
 
   function openRoute(route: Route): void {
     clearSelection();
@@ -54,7 +45,6 @@ export function useRouteCreation(
   });
   const shipmentIds = shipments.map(shipment => shipment.id);
   const firstZone = zones.find(zone => zone.zoneId === shipments[0]?.zoneId);
-  const date = pickedDate ?? today;
   const driverId = pickedDriverId ?? firstZone?.defaultDriverId ?? null;
 
   function createRoute(): void {
@@ -66,13 +56,9 @@ export function useRouteCreation(
   return {
     driverId,
     setDriverId,
-    date,
-    setDate,
     createRoute,
     isCreating: creation.isPending,
-    undispatchedRoutes: [...draftRoutes, ...loadingRoutes].filter(
-      route => route.type === type,
-    ),
+    openRoutes,
     addToRoute: id => addition.mutate({params: {id}, body: {shipmentIds}}),
     isAdding: addition.isPending,
   };

@@ -3,14 +3,16 @@ import {
   useRoute,
   type NavigationProp,
 } from '@react-navigation/native';
-import type {UseQueryResult} from '@tanstack/react-query';
+import {keepPreviousData, type UseQueryResult} from '@tanstack/react-query';
 import {
+  getDrivingDate,
   routeBoardEndpoints,
   type BoardZone,
   type RouteBoard,
   type ShipmentType,
 } from '@tramo/domain';
 import {useState} from 'react';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import type {RouteFilter} from '@/shared/navigation/routeParams';
 import type {DrawerParams, ScreenProps} from '@/shared/navigation/screens';
@@ -20,6 +22,9 @@ interface RoutesBoardModel {
   query: UseQueryResult<RouteBoard>;
   type: ShipmentType;
   selection: BoardSelection;
+  /** The date of the route to create. The board counts the shipments that are due by it. */
+  date: string;
+  setDate: (date: string) => void;
   /** Set while the list of routes replaces the zones. */
   routeFilter: RouteFilter | undefined;
   getZones: (type: ShipmentType) => BoardZone[];
@@ -31,17 +36,31 @@ export function useRoutesBoard(): RoutesBoardModel {
   const navigation = useNavigation<NavigationProp<DrawerParams, 'Routes'>>();
   const {params} = useRoute<ScreenProps<'Routes'>['route']>();
   const [type, setType] = useState<ShipmentType>('delivery');
-  const query = useApiQuery(routeBoardEndpoints.get, {query: {}});
-  // A route holds one type, so each tab has its own selection.
+  const {today} = useCompany();
+  const [pickedDate, setDate] = useState<string | null>(null);
+  const date = pickedDate ?? today;
+  const dueDate = getDrivingDate({date}, today);
+  const query = useApiQuery(
+    routeBoardEndpoints.get,
+    {query: {date: dueDate}},
+    {placeholderData: keepPreviousData},
+  );
+  // A route is created for one type, so each tab has its own selection.
   const selections = {
-    delivery: useBoardSelection(),
-    pickup: useBoardSelection(),
+    delivery: useBoardSelection('delivery', dueDate),
+    pickup: useBoardSelection('pickup', dueDate),
   };
+  // The date shows only beside a selection, so it does not outlast one.
+  if (pickedDate !== null && selections[type].shipments.length === 0) {
+    setDate(null);
+  }
 
   return {
     query,
     type,
     selection: selections[type],
+    date,
+    setDate,
     routeFilter: params?.routeFilter,
     getZones: zoneType =>
       query.data?.zones.filter(zone => zone.type === zoneType) ?? [],

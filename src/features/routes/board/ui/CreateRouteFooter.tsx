@@ -26,17 +26,21 @@ interface CreateRouteFooterProps {
   type: ShipmentType;
   zones: BoardZone[];
   selection: BoardSelection;
+  date: string;
+  onDateChange: (date: string) => void;
 }
 
 export function CreateRouteFooter({
   type,
   zones,
   selection,
+  date,
+  onDateChange,
 }: CreateRouteFooterProps): ReactElement {
   const {t} = useTranslation();
   const describeRoute = useRouteDescriber();
   const routeSheet = useDisclosure();
-  const creation = useRouteCreation(type, zones, selection);
+  const creation = useRouteCreation(type, zones, selection, date);
   const exceedsLimit = selection.shipments.length > MAX_PENDING_STOP_COUNT;
 
   return (
@@ -53,7 +57,7 @@ export function CreateRouteFooter({
           </AppText>
           <CargoTotals items={selection.shipments} />
         </Column>
-        {creation.undispatchedRoutes.length > 0 && (
+        {creation.openRoutes.length > 0 && (
           <Button
             variant="soft"
             label={t('route.addToRoute')}
@@ -73,6 +77,7 @@ export function CreateRouteFooter({
           <DriverField
             icon={undefined}
             hideLabel
+            date={date}
             value={creation.driverId}
             onChange={creation.setDriverId}
           />
@@ -81,8 +86,8 @@ export function CreateRouteFooter({
           <DateField
             label={t('route.date')}
             hideLabel
-            value={creation.date}
-            onChange={creation.setDate}
+            value={date}
+            onChange={onDateChange}
           />
         </View>
       </Row>
@@ -98,7 +103,7 @@ export function CreateRouteFooter({
         onClose={routeSheet.close}
         title={t('route.addToRoute')}
         message={t('routesBoard.addToRouteMessage')}
-        options={creation.undispatchedRoutes.map(route => ({
+        options={creation.openRoutes.map(route => ({
           value: route.id,
           label: getRouteTitle(t, route),
           description: describeRoute(route),

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RouteStateBadge} from '@/entities/route/ui/RouteBadges';
+import {UnseenChangesBadge} from '@/entities/route/ui/UnseenChangesBadge';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {RouteFilter} from '@/shared/navigation/routeParams';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {Column} from '@/shared/ui/layout';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
 import {useRouteDescriber} from '../model/useRouteDescriber';
@@ -34,7 +36,12 @@ export function RouteList({
             t('route.number', {number: route.number}),
           )}
           subtitle={describeRoute(route)}
-          trailing={<RouteStateBadge state={route.state} />}
+          trailing={
+            <Column gap="xs" align="flex-end">
+              <RouteStateBadge state={route.state} />
+              <UnseenChangesBadge route={route} />
+            </Column>
+          }
           onPress={() =>
             navigation.navigate('RouteDetail', {routeId: route.id})
           }

@@ -12,8 +12,17 @@ import {ZoneList} from './ZoneList';
 
 export function RoutesBoardScreen(): ReactElement {
   const {t} = useTranslation();
-  const {query, type, selection, routeFilter, getZones, showRoutes, showZones} =
-    useRoutesBoard();
+  const {
+    query,
+    type,
+    selection,
+    date,
+    setDate,
+    routeFilter,
+    getZones,
+    showRoutes,
+    showZones,
+  } = useRoutesBoard();
 
   return (
     <Screen
@@ -26,6 +35,8 @@ export function RoutesBoardScreen(): ReactElement {
             type={type}
             zones={getZones(type)}
             selection={selection}
+            date={date}
+            onDateChange={setDate}
           />
         )
       }>

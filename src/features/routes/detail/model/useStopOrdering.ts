@@ -1,5 +1,6 @@
 import {
   getPendingStops,
+  listRemainingStops,
   measureStopsLengthM,
   optimizeStopOrder,
   routeEndpoints,
@@ -14,7 +15,7 @@ import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
 
 interface StopOrdering {
-  /** The stop at `targetIndex` 0 becomes the start stop. */
+  /** The stop at `targetIndex` 0 becomes the start stop, or after dispatch the next one. */
   moveStop: (stopId: string, targetIndex: number) => void;
   /** Calls `onRefused` when a stop has no location. */
   optimizeOrder: (onRefused: () => void) => void;
@@ -62,7 +63,7 @@ export function useStopOrdering(route: Route): StopOrdering {
   });
 
   function moveStop(stopId: string, targetIndex: number): void {
-    const stopIds = getPendingStops(route)
+    const stopIds = listRemainingStops(route)
       .map(stop => stop.id)
       .filter(id => id !== stopId);
     stopIds.splice(targetIndex, 0, stopId);

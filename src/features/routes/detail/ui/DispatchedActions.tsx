@@ -3,18 +3,22 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
 import {Button} from '@/shared/ui/Button';
-import type {TransferSelection} from '../model/useTransferSelection';
+import {Row} from '@/shared/ui/layout';
+import type {StopSelection} from '../model/useStopSelection';
 import {CloseRouteSheet} from './CloseRouteSheet';
+import {SelectionButtons} from './SelectionButtons';
 import {TransferSheet} from './TransferSheet';
 
 interface DispatchedActionsProps {
   route: Route;
-  selection: TransferSelection;
+  selection: StopSelection;
+  onAddStops: () => void;
 }
 
 export function DispatchedActions({
   route,
   selection,
+  onAddStops,
 }: DispatchedActionsProps): ReactElement {
   const {t} = useTranslation();
   const {openSheet, getSheetProps} = useSheetGroup<'transfer' | 'close'>();
@@ -27,27 +31,28 @@ export function DispatchedActions({
   return (
     <>
       {selection.isChoosing ? (
-        <>
-          <Button
-            variant="outline"
-            label={t('common.cancel')}
-            onPress={selection.stopChoosing}
-          />
-          <Button
-            icon="swap-horizontal"
-            label={t('transfer.continue', {count: stopCount})}
-            disabled={stopCount === 0}
-            onPress={openTransferSheet}
-          />
-        </>
+        <SelectionButtons
+          selection={selection}
+          onContinue={openTransferSheet}
+        />
       ) : (
         <>
-          <Button
-            variant={stopCount > 0 ? 'soft' : 'primary'}
-            icon="flag-checkered"
-            label={t('closeRoute.action')}
-            onPress={() => openSheet('close')}
-          />
+          <Row align="stretch">
+            <Button
+              fill
+              variant="soft"
+              icon="plus"
+              label={t('routeDetail.addStops')}
+              onPress={onAddStops}
+            />
+            <Button
+              fill
+              variant={stopCount > 0 ? 'soft' : 'primary'}
+              icon="flag-checkered"
+              label={t('closeRoute.action')}
+              onPress={() => openSheet('close')}
+            />
+          </Row>
           {stopCount > 0 && (
             <Button
               icon="swap-horizontal"

@@ -4,14 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
-import type {ScreenProps} from '@/shared/navigation/screens';
+import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {getExistingData, QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useRouteDetail} from '../model/useRouteDetail';
-import {useTransferSelection} from '../model/useTransferSelection';
+import {useStopSelection} from '../model/useStopSelection';
 import {DepartureButton} from './DepartureButton';
 import {DispatchedActions} from './DispatchedActions';
 import {DraftActions} from './DraftActions';
+import {MoveActions} from './MoveActions';
 import {RouteMenu} from './RouteMenu';
 import {RouteStops} from './RouteStops';
 
@@ -19,12 +20,26 @@ export function RouteDetailScreen({
   route: {params},
 }: ScreenProps<'RouteDetail'>): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const formatRelativeDate = useRelativeDateFormatter();
   const {query, deletion} = useRouteDetail(params.routeId);
   const route = getExistingData(query);
-  const transferSelection = useTransferSelection(route);
+  const selection = useStopSelection(route, params.checkedStopId);
+
+  function openStopAddition(): void {
+    if (route) {
+      const {id, number, type, state, date, zoneName, driverId, driverName} =
+        route;
+      navigation.navigate('AddStops', {
+        route: {id, number, type, state, date, zoneName, driverId, driverName},
+      });
+    }
+  }
 
   function renderActions(loadedRoute: Route): ReactNode {
+    if (selection.isChoosing && isRouteUndispatched(loadedRoute)) {
+      return <MoveActions route={loadedRoute} selection={selection} />;
+    }
     const hasStops = loadedRoute.stopCount > 0;
     switch (loadedRoute.state) {
       case 'draft':
@@ -35,7 +50,8 @@ export function RouteDetailScreen({
         return (
           <DispatchedActions
             route={loadedRoute}
-            selection={transferSelection}
+            selection={selection}
+            onAddStops={openStopAddition}
           />
         );
       case 'closed':
@@ -57,7 +73,12 @@ export function RouteDetailScreen({
       headerRight={
         route &&
         isRouteUndispatched(route) && (
-          <RouteMenu route={route} deletion={deletion} />
+          <RouteMenu
+            route={route}
+            deletion={deletion}
+            onAddStops={openStopAddition}
+            onMoveStops={() => selection.startChoosing()}
+          />
         )
       }
       footer={route && renderActions(route)}>
@@ -65,7 +86,8 @@ export function RouteDetailScreen({
         {loadedRoute => (
           <RouteStops
             route={loadedRoute}
-            transferSelection={transferSelection}
+            selection={selection}
+            onAddStops={openStopAddition}
             onRefresh={query.refetch}
           />
         )}

@@ -16,17 +16,27 @@ import {UnloadBanner} from './UnloadBanner';
 interface RouteMenuProps {
   route: Route;
   deletion: RouteDeletion;
+  onAddStops: () => void;
+  onMoveStops: () => void;
 }
 
 /** The less frequent actions of an undispatched route. */
-export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
+export function RouteMenu({
+  route,
+  deletion,
+  onAddStops,
+  onMoveStops,
+}: RouteMenuProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const exitScreen = useScreenExit();
   const {openSheet, closeSheet, getSheetProps} = useSheetGroup<
     'driver' | 'date' | 'restart' | 'delete'
   >();
-  const driverOptions = useDriverOptions(getSheetProps('driver').isOpen);
+  const driverOptions = useDriverOptions({
+    date: route.date,
+    enabled: getSheetProps('driver').isOpen,
+  });
   const editing = useRouteEditing(route.id, closeSheet);
 
   function leaveDeletedRoute(): void {
@@ -40,6 +50,12 @@ export function RouteMenu({route, deletion}: RouteMenuProps): ReactElement {
         title={t('route.number', {number: route.number})}
         isBusy={editing.isSaving}
         actions={[
+          {icon: 'plus', label: t('routeDetail.addStops'), onPress: onAddStops},
+          route.stopCount > 0 && {
+            icon: 'swap-horizontal',
+            label: t('moveStops.title'),
+            onPress: onMoveStops,
+          },
           {
             icon: 'account-switch-outline',
             label: t('routeDetail.changeDriver'),

@@ -1,44 +1,45 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import type {Route, Stop} from '@tramo/domain';
+import {isRouteUndispatched, type Route, type Stop} from '@tramo/domain';
 import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {DepotNotice} from '@/entities/route/ui/DepotNotice';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
-import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {CardList} from '@/shared/ui/VirtualList';
-import type {TransferSelection} from '../model/useTransferSelection';
+import type {StopSelection} from '../model/useStopSelection';
 import {RouteTotals} from './RouteTotals';
 import {StopRow} from './StopRow';
 import {StopSheets, type StopSheetName} from './StopSheets';
+import {UnseenChangesBanner} from './UnseenChangesBanner';
 
 const MAP_HEIGHT_RATIO = 0.29;
 
 interface RouteStopsProps {
   route: Route;
-  transferSelection: TransferSelection;
+  selection: StopSelection;
+  onAddStops: () => void;
   onRefresh: RefreshHandler;
 }
 
 /** The map above the stop list. Both highlight the selected stop. */
 export function RouteStops({
   route,
-  transferSelection,
+  selection,
+  onAddStops,
   onRefresh,
 }: RouteStopsProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const {height} = useWindowDimensions();
   const listRef = useRef<FlashListRef<Stop>>(null);
   const sheets = useSheetGroup<StopSheetName>();
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
   const selectedStop = route.stops.find(stop => stop.id === selectedStopId);
-  const {isChoosing} = transferSelection;
-  const listedStops = isChoosing
-    ? transferSelection.transferableStops
-    : route.stops;
+  const hasRouteDeparted = !isRouteUndispatched(route);
+  const {isChoosing} = selection;
+  const listedStops = isChoosing ? selection.transferableStops : route.stops;
 
   const revealStop = useCallback(
     (stopId: string) => {
@@ -61,13 +62,18 @@ export function RouteStops({
       <StopRow
         stop={stop}
         isCheckbox
-        isSelected={transferSelection.stops.includes(stop)}
-        onPress={() => transferSelection.toggleStop(stop.id)}
+        isSelected={selection.stops.includes(stop)}
+        onPress={() => selection.toggleStop(stop.id)}
       />
     ) : (
       <StopRow
         stop={stop}
-        isStart={stop.id === route.startStopId && stop.state === 'pending'}
+        hasRouteDeparted={hasRouteDeparted}
+        isStart={
+          !hasRouteDeparted &&
+          stop.id === route.startStopId &&
+          stop.state === 'pending'
+        }
         isSelected={stop === selectedStop}
         onPress={() => openStopActions(stop)}
       />
@@ -76,6 +82,9 @@ export function RouteStops({
 
   return (
     <>
+      {route.unseenNotificationCount > 0 && (
+        <UnseenChangesBanner route={route} />
+      )}
       <RouteMap
         route={route}
         height={height * MAP_HEIGHT_RATIO}
@@ -87,7 +96,12 @@ export function RouteStops({
         items={listedStops}
         getKey={stop => String(stop.seq)}
         onRefresh={onRefresh}
-        header={<RouteTotals route={route} />}
+        header={
+          <>
+            <RouteTotals route={route} />
+            <DepotNotice route={route} />
+          </>
+        }
         renderItem={renderStop}
         emptyState={
           <EmptyState
@@ -97,13 +111,18 @@ export function RouteStops({
             action={{
               icon: 'plus',
               label: t('routeDetail.addStops'),
-              onPress: () => navigation.popTo('Main', {screen: 'Routes'}),
+              onPress: onAddStops,
             }}
           />
         }
       />
       {selectedStop && (
-        <StopSheets route={route} stop={selectedStop} sheets={sheets} />
+        <StopSheets
+          route={route}
+          stop={selectedStop}
+          selection={selection}
+          sheets={sheets}
+        />
       )}
     </>
   );

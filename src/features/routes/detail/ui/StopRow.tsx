@@ -1,4 +1,4 @@
-import type {Stop} from '@tramo/domain';
+import {isStopAtDepot, type Stop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getStopAppearance} from '@/entities/route/model/routeAppearance';
@@ -15,10 +15,22 @@ import {Column, Row} from '@/shared/ui/layout';
 import {Touchable} from '@/shared/ui/Touchable';
 import {EarlierVisitNotice} from './EarlierVisitNotice';
 
-function StopBadge({stop}: {stop: Stop}): ReactElement {
+function StopBadge({
+  stop,
+  hasRouteDeparted,
+}: Pick<StopRowProps, 'stop' | 'hasRouteDeparted'>): ReactElement {
   const {t} = useTranslation();
   if (stop.hasProofInReview) {
     return <Badge tone="warning" icon="flag" label={t('common.inReview')} />;
+  }
+  if (hasRouteDeparted && isStopAtDepot(stop)) {
+    return (
+      <Badge
+        tone="brand"
+        icon="warehouse"
+        label={t('myRoute.section.atDepot')}
+      />
+    );
   }
   return stop.state === 'pending' ? (
     <PrecisionBadge precision={stop.shipment.precision} />
@@ -29,6 +41,7 @@ function StopBadge({stop}: {stop: Stop}): ReactElement {
 
 interface StopRowProps {
   stop: Stop;
+  hasRouteDeparted?: boolean;
   isStart?: boolean;
   isSelected: boolean;
   isCheckbox?: boolean;
@@ -37,6 +50,7 @@ interface StopRowProps {
 
 export function StopRow({
   stop,
+  hasRouteDeparted,
   isStart,
   isSelected,
   isCheckbox,
@@ -60,10 +74,13 @@ export function StopRow({
               isStart && t('routeDetail.start'),
             )}
           </AppText>
-          {!isCheckbox && <StopBadge stop={stop} />}
+          {!isCheckbox && (
+            <StopBadge stop={stop} hasRouteDeparted={hasRouteDeparted} />
+          )}
         </Row>
         <AppText size="small" color="muted" numberOfLines={1}>
           {joinDetails(
+            shipment.type === 'pickup' && t('shipmentType.pickup'),
             formerSeq !== null && t('routeDetail.formerSeq', {seq: formerSeq}),
             shipment.addressText,
           )}

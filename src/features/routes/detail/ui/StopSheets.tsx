@@ -1,6 +1,7 @@
 import {
-  getPendingStops,
   isRouteUndispatched,
+  isStopAtDepot,
+  listRemainingStops,
   type Route,
   type Stop,
 } from '@tramo/domain';
@@ -14,6 +15,7 @@ import {ActionSheet} from '@/shared/ui/ActionSheet';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {useStopOrdering} from '../model/useStopOrdering';
 import {useStopRemoval} from '../model/useStopRemoval';
+import type {StopSelection} from '../model/useStopSelection';
 import {StopPickerSheet} from './StopPickerSheet';
 import {UnloadBanner} from './UnloadBanner';
 
@@ -22,6 +24,7 @@ export type StopSheetName = 'actions' | 'move' | 'remove';
 interface StopSheetsProps {
   route: Route;
   stop: Stop;
+  selection: StopSelection;
   sheets: SheetGroup<StopSheetName>;
 }
 
@@ -29,6 +32,7 @@ interface StopSheetsProps {
 export function StopSheets({
   route,
   stop,
+  selection: {transferableStops, startChoosing},
   sheets: {openSheet, closeSheet, getSheetProps},
 }: StopSheetsProps): ReactElement {
   const {t} = useTranslation();
@@ -37,7 +41,15 @@ export function StopSheets({
   const {removeStop, isRemoving} = useStopRemoval(stop, closeSheet);
   const {seq, shipment, shipmentId} = stop;
   const isPending = stop.state === 'pending';
-  const canReorder = isPending && route.state === 'draft';
+  const canReorder = isPending && route.state !== 'closed';
+  const remainingStops = listRemainingStops(route);
+  const laterStops = remainingStops.slice(remainingStops.indexOf(stop));
+  const canLeave = route.state !== 'closed' && transferableStops.includes(stop);
+  const isUndispatched = isRouteUndispatched(route);
+  const command = isUndispatched ? 'move' : 'transfer';
+  const firstStopId = isUndispatched
+    ? route.startStopId
+    : remainingStops[0]?.id;
 
   return (
     <>
@@ -65,24 +77,40 @@ export function StopSheets({
               }),
           },
           canReorder &&
-            stop.id !== route.startStopId && {
+            stop.id !== firstStopId && {
               icon: 'flag-outline',
-              label: t('routeDetail.startHere'),
+              label: t(
+                isUndispatched
+                  ? 'routeDetail.startHere'
+                  : 'stopSelection.visitNext',
+              ),
               onPress: () => moveStop(stop.id, 0),
             },
           canReorder &&
-            route.stopCount > 1 && {
+            remainingStops.length > 1 && {
               icon: 'swap-vertical',
               label: t('routeDetail.moveStop'),
+              description: t('stopSelection.reorderPurpose'),
               onPress: () => openSheet('move'),
             },
-          isPending &&
-            isRouteUndispatched(route) && {
-              icon: 'map-marker-remove-outline',
-              label: t('routeDetail.removeStop'),
-              isDestructive: true,
-              onPress: () => openSheet('remove'),
+          canLeave && {
+            icon: 'swap-horizontal',
+            label: t(`stopSelection.${command}.one`),
+            onPress: () => startChoosing([stop]),
+          },
+          canLeave &&
+            laterStops.length > 1 && {
+              icon: 'arrow-expand-down',
+              label: t(`stopSelection.${command}.rest`),
+              description: t('counts.stops', {count: laterStops.length}),
+              onPress: () => startChoosing(laterStops),
             },
+          isStopAtDepot(stop) && {
+            icon: 'map-marker-remove-outline',
+            label: t('routeDetail.removeStop'),
+            isDestructive: true,
+            onPress: () => openSheet('remove'),
+          },
         ]}
       />
       <StopPickerSheet
@@ -91,7 +119,7 @@ export function StopSheets({
         message={t('routeDetail.moveMessage', {
           name: getShipmentTitle(shipment),
         })}
-        stops={getPendingStops(route)}
+        stops={remainingStops}
         currentStopId={stop.id}
         onPick={(_, index) => moveStop(stop.id, index)}
       />

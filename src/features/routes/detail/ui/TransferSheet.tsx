@@ -1,20 +1,29 @@
-import {sumBy, type Route, type Stop} from '@tramo/domain';
+import {
+  getRouteType,
+  STOP_POSITIONS,
+  sumBy,
+  type Route,
+  type Stop,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
+import {ChipGroup} from '@/shared/ui/ChipGroup';
+import {CollapsingOptionList} from '@/shared/ui/CollapsingOptionList';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Icon} from '@/shared/ui/Icon';
 import {Divider, Row} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
-import {OptionList} from '@/shared/ui/OptionSheet';
 import {Section} from '@/shared/ui/Section';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useTransfer} from '../model/useTransfer';
-import type {TransferSelection} from '../model/useTransferSelection';
+import type {StopSelection} from '../model/useStopSelection';
 import {StopsInReviewBanner} from './StopsInReviewBanner';
+
+const PLACEMENTS = [...STOP_POSITIONS, 'newRoute'] as const;
 
 function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
   const {t} = useTranslation();
@@ -42,7 +51,7 @@ function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
 
 interface TransferSheetProps extends SheetProps {
   route: Route;
-  selection: TransferSelection;
+  selection: StopSelection;
 }
 
 export function TransferSheet({
@@ -52,7 +61,11 @@ export function TransferSheet({
 }: TransferSheetProps): ReactElement {
   const {t} = useTranslation();
   const {stops} = selection;
-  const {target, ...transfer} = useTransfer(route, selection, sheetProps);
+  const {target, placement, ...transfer} = useTransfer(
+    route,
+    selection,
+    sheetProps,
+  );
 
   function chooseStops(): void {
     sheetProps.onClose();
@@ -86,29 +99,33 @@ export function TransferSheet({
         />
       )}
       <Section title={t('transfer.target')}>
-        {/* The list collapses to the choice, so that the confirmation needs no scrolling. */}
-        <OptionList
-          options={
-            target
-              ? [{...target, trailing: t('transfer.changeTarget')}]
-              : transfer.targets
-          }
+        <CollapsingOptionList
+          options={transfer.targets}
           emptyMessage={transfer.emptyMessage}
           value={target?.value}
-          onChange={value => transfer.selectTarget(target ? null : value)}
+          onChange={transfer.selectDriver}
         />
       </Section>
+      {target?.route && (
+        <ChipGroup
+          options={PLACEMENTS.map(value => ({
+            value,
+            label: t(`stopPosition.${value}`),
+          }))}
+          value={placement}
+          onChange={transfer.setPlacement}
+        />
+      )}
       {target && (
         <Row>
           <Icon name="information-outline" size={20} />
           <AppText size="small" color="muted">
-            {t(
-              target.targetRouteId
-                ? 'transfer.toExistingRoute'
-                : 'transfer.toNewRoute',
-              {driverName: target.label},
-            )}
-            {route.type === 'delivery' && ` ${t('transfer.boxesStayLoaded')}`}
+            {t(`transfer.placement.${placement}`, {
+              driverName: target.label,
+              number: target.route?.number,
+            })}
+            {getRouteType(stops) === 'delivery' &&
+              ` ${t('transfer.boxesStayLoaded')}`}
           </AppText>
         </Row>
       )}

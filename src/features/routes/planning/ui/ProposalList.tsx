@@ -21,7 +21,7 @@ export function ProposalList({
   planning: RoutePlanning;
 }): ReactElement {
   const {t} = useTranslation();
-  const {options: driverOptions} = useDriverOptions();
+  const {options: driverOptions} = useDriverOptions({date: planning.date});
   const driverSheet = useDisclosure();
   const [editedProposal, setEditedProposal] = useState<Proposal>();
   const {proposals} = planning;

@@ -1,6 +1,11 @@
-import type {ShipmentDetail} from '@tramo/domain';
+import {
+  isShipmentOnHold,
+  isShipmentUnrouted,
+  type ShipmentDetail,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {useShipment} from '@/entities/shipment/model/useShipment';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
 import {RescheduleSheet} from '@/entities/shipment/ui/RescheduleSheet';
@@ -14,6 +19,7 @@ import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {useShipmentActions} from '../model/useShipmentActions';
+import {AssignmentButton} from './AssignmentButton';
 import {BoxesSection} from './BoxesSection';
 import {HandoverSections} from './HandoverSections';
 import {ProofSection} from './ProofSection';
@@ -32,6 +38,9 @@ function ShipmentDetailContent({
   const navigation = useAppNavigation();
   const {actions, cancelSheet, rescheduleSheet} = useShipmentActions(shipment);
   const {trackingCode, route} = shipment;
+  const {maxAttempts} = useCompany();
+  const canAssign =
+    isShipmentUnrouted(shipment) && !isShipmentOnHold(shipment, maxAttempts);
 
   return (
     <Screen
@@ -42,18 +51,22 @@ function ShipmentDetailContent({
       )}
       headerRight={<HeaderMenu title={trackingCode} actions={actions} />}
       footer={
-        route && (
-          <Button
-            icon="map-marker-path"
-            label={t('shipmentDetail.openRoute')}
-            onPress={() =>
-              navigation.navigate(
-                'RouteDetail',
-                {routeId: route.id},
-                {pop: true},
-              )
-            }
-          />
+        canAssign ? (
+          <AssignmentButton shipment={shipment} />
+        ) : (
+          route && (
+            <Button
+              icon="map-marker-path"
+              label={t('shipmentDetail.openRoute')}
+              onPress={() =>
+                navigation.navigate(
+                  'RouteDetail',
+                  {routeId: route.id},
+                  {pop: true},
+                )
+              }
+            />
+          )
         )
       }>
       <ScrollBody onRefresh={onRefresh}>

@@ -1,26 +1,58 @@
 import {
   editableShipmentSchema,
+  getDrivingDate,
   optionalTrackingCodeSchema,
   shipmentEndpoints,
+  type ShipmentDetail,
+  type ShipmentType,
 } from '@tramo/domain';
+import {useWatch} from 'react-hook-form';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {
+  useShipmentAssignment,
+  type ShipmentAssignment,
+} from '@/entities/route/model/useShipmentAssignment';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import type {ShipmentParams} from '@/shared/navigation/shipmentParams';
 
 const creationSchema = editableShipmentSchema.extend({
   trackingCode: optionalTrackingCodeSchema,
 });
 
-export function useNewShipmentForm(): ApiForm<z.output<typeof creationSchema>> {
+interface NewShipmentForm extends ApiForm<z.output<typeof creationSchema>> {
+  type: ShipmentType;
+  assignment: ShipmentAssignment;
+}
+
+export function useNewShipmentForm({
+  route,
+  type = 'delivery',
+}: ShipmentParams['NewShipment'] = {}): NewShipmentForm {
   const navigation = useAppNavigation();
   const {today} = useCompany();
 
-  return useApiForm({
+  function openShipment(shipmentId: string): void {
+    if (navigation.isFocused()) {
+      navigation.replace('ShipmentDetail', {shipmentId});
+    }
+  }
+
+  /** A shipment that could not be given to its driver is saved all the same, and its screen offers that again. */
+  function handleCreation(shipment: ShipmentDetail): void {
+    if (assignment.driverId) {
+      assignment.assignShipment(shipment, () => openShipment(shipment.id));
+    } else {
+      openShipment(shipment.id);
+    }
+  }
+
+  const form = useApiForm({
     schema: creationSchema,
     defaultValues: {
       clientId: '',
-      type: 'delivery',
+      type,
       trackingCode: '',
       recipientName: '',
       phone: '',
@@ -29,7 +61,7 @@ export function useNewShipmentForm(): ApiForm<z.output<typeof creationSchema>> {
       zoneId: null,
       notes: '',
       instructionId: null,
-      serviceDate: today,
+      serviceDate: route ? getDrivingDate(route, today) : today,
       windowStart: null,
       windowEnd: null,
       collectAmount: null,
@@ -39,10 +71,18 @@ export function useNewShipmentForm(): ApiForm<z.output<typeof creationSchema>> {
     },
     endpoint: shipmentEndpoints.create,
     buildRequest: body => ({body}),
-    onSuccess({id}) {
-      if (navigation.isFocused()) {
-        navigation.replace('ShipmentDetail', {shipmentId: id});
-      }
-    },
+    onSuccess: handleCreation,
   });
+  const [currentType, serviceDate] = useWatch({
+    control: form.control,
+    name: ['type', 'serviceDate'],
+  });
+  const assignment = useShipmentAssignment(serviceDate, route);
+
+  return {
+    ...form,
+    isSaving: form.isSaving || assignment.isAssigning,
+    type: currentType,
+    assignment,
+  };
 }

@@ -2,20 +2,24 @@ import {
   canEditShipmentField,
   countRemovedReceivedBoxes,
   editableShipmentSchema,
+  isPostponement,
   isShipmentCompleted,
   shipmentEndpoints,
   type EditableShipmentField,
+  type Route,
   type ShipmentDetail,
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
+import {useRouteAreaCheck} from './useRouteAreaCheck';
 
 export type ShipmentValues = z.output<typeof editableShipmentSchema>;
 
@@ -30,6 +34,9 @@ interface ShipmentEditForm extends ApiForm<ShipmentValues> {
   /** A field that locks while the form is open stays visible, to show the server's refusal. */
   canEditField: (field: EditableShipmentField) => boolean;
   boxRemoval: BoxRemoval;
+  isPostponed: boolean;
+  /** Set after saving an address that is outside the area of this route. */
+  leftRoute: Route | null;
 }
 
 export function useShipmentEditForm(
@@ -42,6 +49,8 @@ export function useShipmentEditForm(
   const isBoxCountForbidden =
     isShipmentCompleted(initialShipment) && !canResolveReview;
   const removalSheet = useDisclosure();
+  const {today} = useCompany();
+  const {leftRoute, checkRouteArea} = useRouteAreaCheck(initialShipment);
   const form = useApiForm({
     schema: editableShipmentSchema,
     defaultValues: initialShipment,
@@ -54,8 +63,10 @@ export function useShipmentEditForm(
           countRemovedReceivedBoxes(shipment, values.boxCount) > 0,
       },
     }),
-    onSuccess: () => exitScreen(t('shipmentForm.saved')),
+    onSuccess: savedShipment =>
+      checkRouteArea(savedShipment, () => exitScreen(t('shipmentForm.saved'))),
   });
+  const serviceDate = useWatch({control: form.control, name: 'serviceDate'});
   const removedBoxCount = countRemovedReceivedBoxes(
     shipment,
     useWatch({control: form.control, name: 'boxCount'}),
@@ -63,6 +74,9 @@ export function useShipmentEditForm(
 
   return {
     ...form,
+    isDirty: form.isDirty && !leftRoute,
+    isPostponed: isPostponement(initialShipment, serviceDate, today),
+    leftRoute,
     submitForm:
       removedBoxCount > 0
         ? () => void form.handleSubmit(removalSheet.open)()

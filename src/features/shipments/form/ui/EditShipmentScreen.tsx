@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useShipment} from '@/entities/shipment/model/useShipment';
+import {RescheduleNotice} from '@/entities/shipment/ui/RescheduleNotice';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormScreen} from '@/shared/ui/FormScreen';
@@ -10,6 +11,7 @@ import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {useShipmentEditForm} from '../model/useShipmentEditForm';
 import {BoxRemovalSheet} from './BoxRemovalSheet';
 import {IdentityFields} from './IdentityFields';
+import {RouteAreaSheets} from './RouteAreaSheets';
 import {ShipmentFields} from './ShipmentFields';
 
 function ShipmentEditForm({
@@ -24,6 +26,7 @@ function ShipmentEditForm({
     <FormScreen
       title={t('shipmentForm.editTitle')}
       subtitle={shipment.trackingCode}
+      notice={form.isPostponed && <RescheduleNotice shipment={shipment} />}
       form={form}>
       <FormProvider {...form}>
         <IdentityFields
@@ -39,6 +42,9 @@ function ShipmentEditForm({
           title={t('shipmentForm.lockedTitle')}
           message={t('shipmentForm.lockedMessage')}
         />
+      )}
+      {form.leftRoute && (
+        <RouteAreaSheets shipment={shipment} route={form.leftRoute} />
       )}
       <BoxRemovalSheet removal={form.boxRemoval} />
     </FormScreen>

@@ -40,7 +40,11 @@ export function LoadAuditFooter({route}: {route: LoadAudit}): ReactElement {
       <Banner
         tone="brand"
         icon="truck-outline"
-        title={t('loadAudit.dispatched')}
+        title={t(
+          route.missingBoxes.length > 0
+            ? 'addedLoad.hint'
+            : 'loadAudit.dispatched',
+        )}
       />
     );
   }

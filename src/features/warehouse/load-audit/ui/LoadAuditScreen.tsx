@@ -9,6 +9,7 @@ import {ScanField} from '@/entities/scan/ui/ScanField';
 import {ScanQueueStatus} from '@/entities/scan/ui/ScanQueueStatus';
 import {SoundToggle} from '@/entities/scan/ui/SoundToggle';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {usePermission} from '@/shared/services/storeHooks';
 import {AppText} from '@/shared/ui/AppText';
@@ -20,6 +21,7 @@ import {CardList} from '@/shared/ui/VirtualList';
 import {useLeaveBehind} from '../model/useLeaveBehind';
 import {useLoadAudit} from '../model/useLoadAudit';
 import {useLoadCorrection} from '../model/useLoadCorrection';
+import {FullVanAction} from './FullVanAction';
 import {LeaveBehindSheet} from './LeaveBehindSheet';
 import {LoadAuditFooter} from './LoadAuditFooter';
 import {LoadCorrectionCard} from './LoadCorrectionCard';
@@ -37,6 +39,7 @@ export function LoadAuditScreen({
   );
   const correction = useLoadCorrection(params.routeId, scanQueue);
   const canLeaveBehind = usePermission('runOperations');
+  const fullVanSheet = useDisclosure();
   const listRef = useRef<FlashListRef<UnloadedBox>>(null);
   const {selectedScan} = scanQueue;
 
@@ -53,7 +56,16 @@ export function LoadAuditScreen({
         joinDetails(getRouteTitle(t, query.data), query.data.driverName)
       }
       headerRight={<SoundToggle />}
-      footer={query.data && <LoadAuditFooter route={query.data} />}>
+      footer={
+        query.data && (
+          <>
+            {canLeaveBehind && (
+              <FullVanAction audit={query.data} sheet={fullVanSheet} />
+            )}
+            <LoadAuditFooter route={query.data} />
+          </>
+        )
+      }>
       <QueryView query={query}>
         {audit => (
           <CardList
@@ -65,7 +77,7 @@ export function LoadAuditScreen({
               <>
                 <ScanField
                   placeholder={t('loadAudit.placeholder')}
-                  isCovered={leaveBehind.sheet.isOpen}
+                  isCovered={fullVanSheet.isOpen || leaveBehind.sheet.isOpen}
                   onScan={submitCode}
                 />
                 <ScanQueueStatus queue={scanQueue} />

@@ -97,7 +97,8 @@ export const routes = {
       'The zone exceeds one route. {{count, number}} shipments close to each other are selected.',
     clearSelection: 'Clear the selection',
     createRoute: 'Create route',
-    addToRouteMessage: 'The new stops go at the end.',
+    addToRouteMessage:
+      'A draft takes them at the end, and any other route where they add the least distance.',
     emptyTitle: 'Nothing to route',
     emptyMessage: {
       delivery: 'Deliveries appear here once all their boxes are received.',
@@ -147,7 +148,7 @@ export const routes = {
     failedCount_one: '{{count, number}} failed',
     failedCount_other: '{{count, number}} failed',
     emptyTitle: 'No stops',
-    emptyMessage: 'Select shipments in Routes and choose “Add to route”.',
+    emptyMessage: 'Add shipments that are waiting for a route.',
     addStops: 'Add stops',
     chooseStart: 'Choose start',
     optimize: 'Optimize',
@@ -166,7 +167,7 @@ export const routes = {
     changeDriver: 'Change driver',
     changeDate: 'Change date',
     restartLoading: 'Restart loading',
-    restartPurpose: 'To change the order of the stops',
+    restartPurpose: 'To number the stops again',
     restartTitle: 'Restart loading?',
     restartConsequence:
       'The route becomes a draft, and every box must be scanned again.',
@@ -192,12 +193,13 @@ export const routes = {
     target: 'Transfer to',
     changeTarget: 'Change',
     newRoute: 'New route',
-    noRoute: 'Not on the road',
     noOtherDriver: 'There is no other active driver.',
-    stopsLeft_one: '{{count, number}} stop left',
-    stopsLeft_other: '{{count, number}} stops left',
-    toNewRoute: 'The stops move to a new, dispatched route for {{driverName}}.',
-    toExistingRoute: 'The stops go to the end of the route of {{driverName}}.',
+    placement: {
+      cheapest:
+        'Each stop goes where it adds the least distance to route {{number}}.',
+      next: 'The stops go next on route {{number}}.',
+      newRoute: 'The stops move to a new, dispatched route for {{driverName}}.',
+    },
     boxesStayLoaded: 'Their boxes stay loaded.',
     confirm_one: 'Transfer {{count, number}} stop',
     confirm_other: 'Transfer {{count, number}} stops',

@@ -99,7 +99,8 @@ export const routes: typeof en.routes = {
       'La zona no cabe en una ruta. Se eligieron {{count, number}} envíos cercanos entre sí.',
     clearSelection: 'Quitar la selección',
     createRoute: 'Crear ruta',
-    addToRouteMessage: 'Las paradas nuevas van al final.',
+    addToRouteMessage:
+      'En un borrador van al final; en las demás rutas, donde menos las alargan.',
     emptyTitle: 'No hay nada por asignar',
     emptyMessage: {
       delivery: 'Las entregas aparecen aquí cuando se reciben todas sus cajas.',
@@ -149,7 +150,7 @@ export const routes: typeof en.routes = {
     failedCount_one: '{{count, number}} fallida',
     failedCount_other: '{{count, number}} fallidas',
     emptyTitle: 'No hay paradas',
-    emptyMessage: 'Elige envíos en Rutas y toca “Añadir a ruta”.',
+    emptyMessage: 'Añade envíos que estén en espera de una ruta.',
     addStops: 'Añadir paradas',
     chooseStart: 'Elegir inicio',
     optimize: 'Optimizar',
@@ -169,7 +170,7 @@ export const routes: typeof en.routes = {
     changeDriver: 'Cambiar chofer',
     changeDate: 'Cambiar fecha',
     restartLoading: 'Reiniciar la carga',
-    restartPurpose: 'Para cambiar el orden de las paradas',
+    restartPurpose: 'Para volver a numerar las paradas',
     restartTitle: '¿Reiniciar la carga?',
     restartConsequence:
       'La ruta vuelve a ser un borrador y habrá que escanear todas las cajas de nuevo.',
@@ -195,13 +196,13 @@ export const routes: typeof en.routes = {
     target: 'Transferir a',
     changeTarget: 'Cambiar',
     newRoute: 'Ruta nueva',
-    noRoute: 'No está en ruta',
     noOtherDriver: 'No hay otro chofer activo.',
-    stopsLeft_one: 'queda {{count, number}}',
-    stopsLeft_other: 'quedan {{count, number}}',
-    toNewRoute:
-      'Las paradas pasan a una ruta nueva de {{driverName}}, ya despachada.',
-    toExistingRoute: 'Las paradas pasan al final de la ruta de {{driverName}}.',
+    placement: {
+      cheapest: 'Cada parada va donde menos alarga la ruta {{number}}.',
+      next: 'Las paradas serán las próximas de la ruta {{number}}.',
+      newRoute:
+        'Las paradas pasan a una ruta nueva de {{driverName}}, ya despachada.',
+    },
     boxesStayLoaded: 'Sus cajas siguen cargadas.',
     confirm_one: 'Transferir {{count, number}} parada',
     confirm_other: 'Transferir {{count, number}} paradas',
