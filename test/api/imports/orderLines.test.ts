@@ -31,6 +31,12 @@ describe('item lines', () => {
     expect(trackingCodes).toEqual(['1001']);
   });
 
+  test('do not give a package line the weight of another order', async () => {
+    const {errors} = await parseItems(`1001,,${ADDRESS},2`, '1002,Mug,,3');
+
+    expect(errors).toEqual([[2, 'addressText', 'required']]);
+  });
+
   test('stay an error when their addresses differ', async () => {
     const {errors} = await parseItems(
       `1001,Mug,${ADDRESS},`,

@@ -35,17 +35,20 @@ function agreesWithOrder({cells}: FileLine, order: Order): boolean {
   );
 }
 
-/** An item without a destination belongs to the order above when it has no code, or when that order lists no item of its own. */
+/**
+ * An item belongs to the order above when it has neither a code nor a destination. So does one with
+ * nothing but a code, under a package line that lists no item of its own.
+ */
 function continuesOrder(
   {cells, hasItem}: FileLine,
   [firstLine]: Order,
 ): boolean {
-  return (
-    hasItem &&
-    !cells.addressText &&
-    !cells.recipientName &&
-    (!cells.trackingCode || !firstLine.hasItem)
-  );
+  if (!hasItem) {
+    return false;
+  }
+  return cells.trackingCode
+    ? !firstLine.hasItem && Object.keys(cells).length === 1
+    : !cells.addressText && !cells.recipientName;
 }
 
 function groupLines(lines: FileLine[]): Order[] {
