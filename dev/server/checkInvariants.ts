@@ -127,6 +127,11 @@ const VIOLATION_QUERIES = {
       `is_open AND type = 'delivery' AND ${hasRow('boxes', "state IN ('written_off', 'handed_over')")}`,
     ),
 
+  'unsettled work names the client of its shipment': selectShipments(`EXISTS (
+    SELECT FROM work_entries
+    WHERE company_id = $1 AND shipment_id = shipments.id AND settlement_id IS NULL AND reversed_number IS NULL
+      AND client_id <> shipments.client_id)`),
+
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 

@@ -7,6 +7,7 @@ import {seedAddressPoints} from './seedAddressPoints.ts';
 import {seedCompany} from './seedCompany.ts';
 import {seedCustody} from './seedCustody.ts';
 import {seedExceptions} from './seedExceptions.ts';
+import {seedImports} from './seedImports.ts';
 import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
 import {seedPickups} from './seedPickups.ts';
@@ -66,6 +67,7 @@ export async function prepareSampleDatabase({
     await seedMorning(company);
     await seedPickups(company);
     await seedCustody(company);
+    await seedImports(company);
   } finally {
     await server.stopServer();
   }
