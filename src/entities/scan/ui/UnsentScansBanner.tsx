@@ -23,7 +23,7 @@ export function UnsentScansBanner<Result>({
       })}
       message={unsentScans.map(scan => scan.code).join(', ')}>
       {question.isOpen ? (
-        <Row>
+        <Row align="stretch">
           <Button
             fill
             variant="outline"
@@ -38,7 +38,7 @@ export function UnsentScansBanner<Result>({
           />
         </Row>
       ) : (
-        <Row>
+        <Row align="stretch">
           <Button
             fill
             variant="outline"

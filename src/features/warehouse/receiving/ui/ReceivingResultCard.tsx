@@ -98,7 +98,7 @@ export function ReceivingResultCard({
       </Row>
       <SortingPanel result={result} />
       <Column gap="sm" style={styles.band}>
-        <Row>
+        <Row align="flex-start">
           <Column fill>
             <AppText weight="medium" numberOfLines={2}>
               {getShipmentTitle(shipment)}

@@ -186,7 +186,7 @@ export const proofs = {
       'The pickup of its boxes was voided. Create a new delivery once they are collected again.',
     proof_kind_mismatch: 'The proof does not match the type of the shipment.',
     box_count_below_received:
-      'The warehouse has already received {{receivedBoxCount, number}} boxes of this pickup.',
+      'The warehouse has already received {{receivedBoxCount, number}} boxes of this shipment.',
     distance_exceeded:
       'The position is {{distanceM, number}} m from the destination; the limit is {{distanceLimitM, number}} m.',
     proof_incomplete: 'The proof lacks something that this stop requires.',

@@ -192,7 +192,7 @@ export const proofs: typeof en.proofs = {
       'La recogida de sus cajas se anuló. Crea otra entrega cuando se vuelvan a recoger.',
     proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
     box_count_below_received:
-      'El almacén ya recibió {{receivedBoxCount, number}} cajas de esta recogida.',
+      'El almacén ya recibió {{receivedBoxCount, number}} cajas de este envío.',
     distance_exceeded:
       'La ubicación está a {{distanceM, number}} m del destino; el límite es {{distanceLimitM, number}} m.',
     proof_incomplete: 'A la prueba le falta algo que esta parada exige.',
