@@ -1,5 +1,6 @@
 import {DomainError} from '../errors/DomainError.ts';
 import {isAppliedSuccess, type Proof} from '../proofs/proof.ts';
+import {moveBox} from '../shipments/boxCustody.ts';
 import type {
   Box,
   Shipment,
@@ -7,6 +8,7 @@ import type {
   ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
 import {isAwaitingVisit} from '../shipments/shipmentEditing.ts';
+import {getRestoration} from '../shipments/shipmentRestoration.ts';
 import type {Handover, HandoverItem, RecipientType} from './handover.ts';
 import {assertBoxIsInWarehouse} from './inventory.ts';
 
@@ -97,15 +99,8 @@ export function getStateAfterHandover(
   return type === 'delivery' ? 'canceled' : state;
 }
 
-/** The handover removed the stop of a routed shipment, and voiding it does not restore that stop. */
-export function getStateAfterVoid({
-  previousState,
-}: HandoverItem): ShipmentState {
-  return previousState === 'routed' ? 'received' : previousState;
-}
-
 /** Returns the boxes that left with `item`, and have not been back since. A customer took the whole shipment. */
-export function listHandedOverBoxes(
+function listHandedOverBoxes(
   {recipientType, at}: Handover,
   item: HandoverItem,
   {boxes}: ShipmentWithBoxes,
@@ -138,6 +133,21 @@ export function canVoidHandoverItem(
       }) &&
     listHandedOverBoxes(handover, item, shipment).length > 0
   );
+}
+
+/** Returns `shipment` after the void of `item`. A delivery that the handover ended is open again, on no route. */
+export function revertHandoverItem(
+  handover: Handover,
+  item: HandoverItem,
+  shipment: ShipmentWithBoxes,
+): Pick<ShipmentWithBoxes, 'state' | 'boxes'> {
+  const returnedBoxes = listHandedOverBoxes(handover, item, shipment);
+  const boxes = shipment.boxes.map(box =>
+    returnedBoxes.includes(box) ? moveBox(box, 'in_warehouse') : box,
+  );
+  return item.previousState === shipment.state
+    ? {state: shipment.state, boxes}
+    : getRestoration({...shipment, boxes}, null);
 }
 
 /** A shipment that is delivered without an applied proof was handed to its customer. */

@@ -8,10 +8,12 @@ import {
   createDraftRoute,
   createHeldShipment,
   createReceivedShipment,
+  createShipment,
   getShipment,
   handOverShipments,
   holdWrongAddresses,
   listInventory,
+  receiveBoxes,
   recordPickup,
   recordProof,
   scanAtReceiving,
@@ -179,6 +181,23 @@ test('a void leaves a shipment canceled that was canceled before', async ({
   await voidHandover(company, handover);
 
   expect(await listInventory(company)).toMatchObject([{state: 'canceled'}]);
+});
+
+test('a void counts a box that arrived after the handover', async ({
+  company,
+}) => {
+  const {boxes} = await createShipment(company, {boxCount: 2});
+  await receiveBoxes(company, [boxes[0]]);
+  const handover = await handOverShipments(company, 'client', {
+    boxes: [boxes[0]],
+  });
+  await receiveBoxes(company, [boxes[1]]);
+
+  await voidHandover(company, handover);
+
+  expect(await listInventory(company)).toMatchObject([
+    {state: 'received', status: 'ready'},
+  ]);
 });
 
 describe('after a pickup is handed to its client', () => {

@@ -1,9 +1,7 @@
 import {
   canVoidHandoverItem,
   DomainError,
-  getStateAfterVoid,
-  listHandedOverBoxes,
-  moveBox,
+  revertHandoverItem,
   type Handover,
   type HandoverItem,
   type HandoverVoid,
@@ -16,10 +14,11 @@ import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {updateHolds} from '../../shipments/holdQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {assertPickupIsNotVoided} from '../shipments/restoreShipment.ts';
 import {getHandover, updateItemsAsVoided} from './handoverQueries.ts';
 
 /** Returns the item's boxes to the warehouse, and its shipment to what it was before. */
-async function revertItem(
+async function voidItem(
   context: CommandContext,
   handover: Handover,
   item: HandoverItem,
@@ -34,17 +33,13 @@ async function revertItem(
     );
   }
 
-  await updateBoxes(
-    context,
-    listHandedOverBoxes(handover, item, shipment).map(box =>
-      moveBox(box, 'in_warehouse'),
-    ),
-  );
-  const state = getStateAfterVoid(item);
+  const {state, boxes} = revertHandoverItem(handover, item, shipment);
+  await updateBoxes(context, boxes);
   const event: NewShipmentEvent = {type: 'handover_voided', details: {reason}};
   if (state === shipment.state) {
     await appendShipmentEvents(context, [shipment.id], event);
   } else {
+    await assertPickupIsNotVoided(context, shipment.id);
     await transitionShipments(context, [shipment], state, event);
   }
   if (handover.recipientType === 'customer') {
@@ -69,7 +64,7 @@ export async function voidHandover(
   }
 
   for (const item of items) {
-    await revertItem(context, handover, item, reason);
+    await voidItem(context, handover, item, reason);
   }
   await updateHolds(
     context,

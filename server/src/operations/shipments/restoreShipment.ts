@@ -30,6 +30,19 @@ async function findCollector(
     : null;
 }
 
+/** A delivery cannot be opened again once the pickup of its boxes is voided. */
+export async function assertPickupIsNotVoided(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<void> {
+  if (await hasVoidedPickup(context, shipmentId)) {
+    throw new DomainError(
+      'pickup_voided',
+      `Cannot restore delivery ${shipmentId}: the pickup of its boxes was voided`,
+    );
+  }
+}
+
 export async function restoreShipment(
   context: CommandContext,
   shipmentId: string,
@@ -37,12 +50,7 @@ export async function restoreShipment(
   const shipment = await getShipment(context, shipmentId);
   assertShipmentIsCanceled(shipment);
   assertPermission(context.actor.role, getRestorationPermission(shipment));
-  if (await hasVoidedPickup(context, shipmentId)) {
-    throw new DomainError(
-      'pickup_voided',
-      `Cannot restore delivery ${shipmentId}: the pickup of its boxes was voided`,
-    );
-  }
+  await assertPickupIsNotVoided(context, shipmentId);
   const {state, boxes} = getRestoration(
     shipment,
     await findCollector(context, shipmentId),

@@ -18,12 +18,19 @@ export function RestorationBanner({
   const needsScan =
     shipment.type === 'delivery' &&
     shipment.boxes.some(box => box.state !== 'in_warehouse');
+  const reason = shipment.events
+    .flatMap(event => (event.type === 'canceled' ? [event.details.reason] : []))
+    .at(-1);
 
   return (
     <Banner
       tone="neutral"
       icon="cancel"
-      title={t('cancellation.done')}
+      title={t(
+        reason === 'returned_to_client'
+          ? 'cancellation.reasons.returned_to_client'
+          : 'cancellation.done',
+      )}
       message={t(needsScan ? 'restoration.needsScan' : 'restoration.message')}>
       <Button
         variant="outline"

@@ -78,7 +78,7 @@ export function InventoryRow({item}: {item: InventoryItem}): ReactElement {
           label={t('inventory.daysHeld', {dayCount: daysHeld})}
         />
       }
-      title={joinDetails(trackingCode, recipientName)}
+      title={`${trackingCode}\n${recipientName}`.trim()}
       subtitle={joinDetails(clientName, describeItem(t, item))}
       trailing={<StatusBadge item={item} />}
       onPress={() => navigation.navigate('ShipmentDetail', {shipmentId})}

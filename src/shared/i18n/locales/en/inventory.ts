@@ -6,7 +6,7 @@ export const inventory = {
     oldestFirst: 'Oldest first',
     allClients: 'All clients',
     daysHeld: '{{dayCount, number}} d',
-    boxesOfTotal: '{{count, number}} of {{total, number}}\u00a0boxes',
+    boxesOfTotal: '{{count, number}}\u00a0of\u00a0{{total, number}}\u00a0boxes',
     attempt: 'attempt {{number}}',
     count: 'Count',
     exportFileName: 'warehouse',

@@ -7,7 +7,7 @@ export const inventory: typeof en.inventory = {
     oldestFirst: 'Más antiguos primero',
     allClients: 'Todos los clientes',
     daysHeld: '{{dayCount, number}} d',
-    boxesOfTotal: '{{count, number}} de {{total, number}}\u00a0cajas',
+    boxesOfTotal: '{{count, number}}\u00a0de\u00a0{{total, number}}\u00a0cajas',
     attempt: 'intento {{number}}',
     count: 'Contar',
     exportFileName: 'almacen',
