@@ -1,5 +1,12 @@
-import {authEndpoints, getStopPoints, type Stop} from '@tramo/domain';
+import {
+  authEndpoints,
+  getStopPoints,
+  listRemainingStops,
+  type Stop,
+} from '@tramo/domain';
 import {createAppServices} from '@/app/createAppServices';
+import {applyProofOutcomes} from '@/entities/assigned-route/model/applyProofOutcomes';
+import {canTakeProof} from '@/entities/assigned-route/model/visits';
 import type {FakeDevice} from '../device/createFakeDevice';
 import {createHttpClient} from '../http/createHttpClient';
 import {TEST_PASSWORD} from '../sample/testLogins';
@@ -38,21 +45,16 @@ async function readOpenStops(
   const {snapshot, confirmedOutcomes} = offline.routeCache.store.getState();
   const {items} = offline.proofQueue.store.getState();
   const {draft} = offline.draftStorage.store.getState();
-  const provenStopIds = [
+  const routes = applyProofOutcomes(snapshot?.routes ?? [], [
     ...confirmedOutcomes,
-    ...items.map(item => item.fields),
-  ].map(({stopId}) => stopId);
+    ...items.map(({fields}) => ({...fields, isInReview: false})),
+  ]);
 
-  return (snapshot?.routes ?? [])
-    .filter(route => route.state === 'dispatched')
-    .flatMap(route => route.stops)
-    .filter(({id, state, hasProofInReview}) =>
-      draft
-        ? draft.stopIds.includes(id)
-        : state === 'pending' &&
-          !hasProofInReview &&
-          !provenStopIds.includes(id),
-    );
+  return draft
+    ? routes
+        .flatMap(route => route.stops)
+        .filter(({id}) => draft.stopIds.includes(id))
+    : routes.flatMap(listRemainingStops).filter(canTakeProof);
 }
 
 /** Moves the GPS to `distanceM` north of the draft's stop, or else of the next stop that the phone shows. */

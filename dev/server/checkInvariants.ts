@@ -35,6 +35,28 @@ const VIOLATION_QUERIES = {
     WHERE stops.company_id = $1 AND stops.state = 'pending' AND routes.state = 'closed' AND NOT EXISTS (
       SELECT FROM proofs WHERE company_id = $1 AND shipment_id = stops.shipment_id AND status = 'pending_review')`,
 
+  'a shipment on a route is out exactly when its stop has departed':
+    selectShipments(`
+    state IN ('routed', 'loaded', 'out')
+    AND (state = 'out') <> ${hasRow('stops', "state = 'pending' AND dispatched_at IS NOT NULL")}`),
+
+  'only an unloaded delivery waits on a dispatched route': selectShipments(`
+    (type = 'pickup' OR state <> 'routed') AND ${hasRow(
+      'stops',
+      "state = 'pending' AND dispatched_at IS NULL AND route_id IN (SELECT id FROM routes WHERE company_id = $1 AND state = 'dispatched')",
+    )}`),
+
+  'the stops of a route differ in their visit order': `
+    SELECT route_id FROM stops WHERE company_id = $1 GROUP BY route_id, coalesce(visit_order, seq) HAVING count(*) > 1`,
+
+  'a driver is told of each departed stop that leaves the route': `
+    SELECT id FROM stops
+    WHERE company_id = $1 AND dispatched_at IS NOT NULL AND state IN ('transferred', 'canceled') AND NOT EXISTS (
+      SELECT FROM notifications
+      WHERE company_id = $1 AND route_id = stops.route_id
+        AND type IN ('stops_transferred_out', 'stop_canceled', 'stop_rescheduled', 'stop_completed', 'proof_voided')
+        AND notifications.stops @> jsonb_build_array(jsonb_build_object('id', stops.id)))`,
+
   'a pickup that lacks its proof is received and has none': selectShipments(`
     lacks_proof AND (state <> 'received' OR ${hasRow('proofs', IS_APPLIED_SUCCESS)})`),
 

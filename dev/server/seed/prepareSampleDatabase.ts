@@ -11,6 +11,7 @@ import {seedImports} from './seedImports.ts';
 import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
 import {seedPickups} from './seedPickups.ts';
+import {seedRouteChanges} from './seedRouteChanges.ts';
 import {seedWarehouse} from './seedWarehouse.ts';
 
 /** A `foreign` database holds other users' data, so it gets no test logins and is never dropped. */
@@ -66,6 +67,7 @@ export async function prepareSampleDatabase({
     await seedExceptions(company);
     await seedMorning(company);
     await seedPickups(company);
+    await seedRouteChanges(company);
     await seedCustody(company);
     await seedImports(company);
   } finally {

@@ -24,16 +24,22 @@ export function CloseRouteSheet({
   const pendingStopCount = getUnvisitedStops(route).length;
   const failPendingStops = pendingStopCount > 0;
   const {closeRoute, isClosing} = useRouteClosing(route.id, sheetProps.onClose);
+  const returnedStops = [
+    ...getUnvisitedStops(route),
+    ...route.stops.filter(({state}) => state === 'failed'),
+  ];
+  const returnTypes = [
+    ...new Set(returnedStops.map(stop => stop.shipment.type)),
+  ];
 
   return (
     <ConfirmSheet
       {...sheetProps}
       title={t('closeRoute.title')}
-      message={t(
-        pendingStopCount + route.failedStopCount === 0
-          ? 'closeRoute.allDone'
-          : `closeRoute.returns.${route.type}`,
-      )}
+      message={
+        returnTypes.map(type => t(`closeRoute.returns.${type}`)).join(' ') ||
+        t('closeRoute.allDone')
+      }
       confirmButton={{
         variant: failPendingStops ? 'danger' : 'primary',
         label: t(
