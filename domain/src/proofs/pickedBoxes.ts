@@ -116,3 +116,21 @@ export function hasBoxMismatch(
       pickedBoxes.some(({boxId}) => boxId === null))
   );
 }
+
+/** Sorts a pickup's list as its driver marked it. */
+export function groupPickedBoxes(
+  pickedBoxes: PickedBox[],
+  expectedBoxes: Pick<Box, 'id' | 'barcode'>[],
+): {
+  collectedBoxes: PickedBox[];
+  extraBoxes: PickedBox[];
+  missingBarcodes: string[];
+} {
+  return {
+    collectedBoxes: pickedBoxes.filter(({boxId}) => boxId !== null),
+    extraBoxes: pickedBoxes.filter(({boxId}) => boxId === null),
+    missingBarcodes: expectedBoxes
+      .filter(box => !pickedBoxes.some(({boxId}) => boxId === box.id))
+      .map(box => box.barcode),
+  };
+}

@@ -10,7 +10,7 @@ import {
 import {createStopSnapshot, type StopSnapshot} from './stopSnapshot.ts';
 
 /** What a stop's `version` identifies. */
-export interface StopVersion {
+interface StopVersion {
   version: string;
   snapshot: StopSnapshot;
   proofRules: ProofRules;

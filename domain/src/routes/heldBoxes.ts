@@ -1,19 +1,14 @@
 import type {MissingBox} from '../warehouse/missingBox.ts';
 import type {Route, Stop} from './route.ts';
-import {getActiveStops} from './routeRules.ts';
+import {getActiveStops, isAwaitingReview} from './routeRules.ts';
 
-/** A pending stop whose proof awaits review has been visited, so its boxes are not asked for. */
-function listStopBoxes({
-  routeId,
-  state,
-  hasProofInReview,
-  shipment,
-}: Stop): MissingBox[] {
-  const {type, trackingCode, recipientName, boxCount, boxes} = shipment;
-  return state === 'pending' && hasProofInReview
+/** A stop whose proof awaits review has been visited, so its boxes are not asked for. */
+function listStopBoxes(stop: Stop): MissingBox[] {
+  const {type, trackingCode, recipientName, boxCount, boxes} = stop.shipment;
+  return isAwaitingReview(stop)
     ? []
     : boxes
-        .filter(box => box.holder?.routeId === routeId)
+        .filter(box => box.holder?.routeId === stop.routeId)
         .map(box => ({...box, type, trackingCode, recipientName, boxCount}));
 }
 

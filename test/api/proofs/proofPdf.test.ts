@@ -67,6 +67,21 @@ test('holds the photo and the signature', async ({company}) => {
   expect(await extractPdfText(bytes)).toMatch(/Photo Signature [0-9a-f]{8}-/);
 });
 
+test("names a pickup's extra and missing boxes", async ({company}) => {
+  const stop = await createDispatchedStop(company, {
+    type: 'pickup',
+    barcodes: ['B1', 'B2'],
+  });
+  const proof = await recordPickup(company.driver, stop, [
+    {boxId: stop.shipment.boxes[0].id},
+    {code: 'SENDER9'},
+  ]);
+
+  const text = await extractPdfText(await fetchPdf(company, proof));
+
+  expect(text).toContain('Extra boxes SENDER9 Not collected B2');
+});
+
 test('says that a proof is not applied', async ({company}) => {
   const proof = await recordDelivery(company, {requestReview: true});
 

@@ -125,6 +125,16 @@ test('closing does not return a failed stop whose second visit awaits review', a
   expect((await getShipment(company, stop.shipment)).state).toBe('failed');
 });
 
+test('a driver is not asked to return a box whose delivery awaits review', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company);
+  await recordFailure(company.driver, stop);
+  await requestReview(company, stop);
+
+  expect((await closeRouteOfStop(company, stop)).boxesToReturn).toEqual([]);
+});
+
 test.for([
   ['accept', 'delivery', {}, 'done', 'delivered'],
   ['reject', 'delivery', {}, 'failed', 'returned'],

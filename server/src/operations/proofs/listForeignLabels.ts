@@ -1,7 +1,7 @@
 import {
   findLabelOwner,
   type ForeignLabel,
-  type NewProof,
+  type PickedBox,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
@@ -12,12 +12,12 @@ import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 export async function listForeignLabels(
   scope: CompanyScope,
   pickup: ShipmentWithBoxes,
-  {kind, pickedBoxes}: Pick<NewProof, 'kind' | 'pickedBoxes'>,
+  pickedBoxes: PickedBox[],
 ): Promise<ForeignLabel[]> {
-  if (kind !== 'picked' || !pickedBoxes) {
+  const codes = pickedBoxes.flatMap(({code}) => code ?? []);
+  if (codes.length === 0) {
     return [];
   }
-  const codes = pickedBoxes.flatMap(({code}) => code ?? []);
   const candidates = await listCodeOwners(scope, codes);
   const labels: ForeignLabel[] = [];
   for (const code of codes) {

@@ -37,10 +37,7 @@ export async function bindScannedCodes(
   assignedBoxes: AssignedBox[],
 ): Promise<void> {
   const bindings = listCodeBindings(shipment, assignedBoxes);
-  const foreignLabels = await listForeignLabels(scope, shipment, {
-    kind: 'picked',
-    pickedBoxes: bindings,
-  });
+  const foreignLabels = await listForeignLabels(scope, shipment, bindings);
   await bindBoxCodes(
     scope,
     shipment.id,

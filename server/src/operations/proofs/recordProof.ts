@@ -73,7 +73,7 @@ async function storeProof(
   const [foreignLabel] = await listForeignLabels(
     context,
     stop.shipment,
-    newProof,
+    newProof.kind === 'picked' ? (newProof.pickedBoxes ?? []) : [],
   );
   const upload = {
     ...(await getProofConflicts(context, stop.id)),

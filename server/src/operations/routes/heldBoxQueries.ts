@@ -3,14 +3,20 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {queryRows} from '../../platform/db/query.ts';
 import {MISSING_BOX_COLUMNS} from '../../shipments/boxes/boxQueries.ts';
 
-/** The boxes on a vehicle whose route has no pending stop for them; append further conditions with AND. */
+/**
+ * The boxes on a vehicle whose route has neither a pending stop for them nor a delivery in review.
+ * Append further conditions with AND.
+ */
 const FROM_BOXES_TO_RETURN = `
   FROM boxes
   JOIN shipments ON shipments.company_id = $1 AND shipments.id = boxes.shipment_id
   WHERE boxes.company_id = $1 AND (
     SELECT route_id = holder_route_id FROM stops
     WHERE company_id = $1 AND shipment_id = boxes.shipment_id AND state = 'pending'
-  ) IS NOT TRUE`;
+  ) IS NOT TRUE AND NOT EXISTS (
+    SELECT FROM proofs
+    JOIN stops ON stops.company_id = $1 AND stops.id = stop_id AND route_id = holder_route_id
+    WHERE proofs.company_id = $1 AND proofs.shipment_id = boxes.shipment_id AND kind = 'delivered' AND status = 'pending_review')`;
 
 export function listBoxesToReturn(
   {db, companyId}: CompanyScope,

@@ -1,4 +1,4 @@
-import type {PickedBox, Proof} from '@tramo/domain';
+import {groupPickedBoxes, type PickedBox, type Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DetailLine} from './DetailLine';
@@ -14,10 +14,9 @@ export function PickedBoxLines({
   expectedBoxes,
 }: PickedBoxLinesProps): ReactElement {
   const {t} = useTranslation();
-  const collectedBoxes = pickedBoxes.filter(({boxId}) => boxId !== null);
-  const extraBoxes = pickedBoxes.filter(({boxId}) => boxId === null);
-  const missingBoxes = expectedBoxes.filter(
-    box => !collectedBoxes.some(({boxId}) => boxId === box.id),
+  const {collectedBoxes, extraBoxes, missingBarcodes} = groupPickedBoxes(
+    pickedBoxes,
+    expectedBoxes,
   );
 
   function joinCodes(boxes: PickedBox[]): string {
@@ -28,7 +27,7 @@ export function PickedBoxLines({
     <>
       <DetailLine
         icon="package-variant-closed"
-        tone={missingBoxes.length > 0 ? 'warning' : undefined}
+        tone={missingBarcodes.length > 0 ? 'warning' : undefined}
         text={t('proof.pickedBoxes', {
           count: collectedBoxes.length,
           expectedCount: expectedBoxes.length,
@@ -37,13 +36,13 @@ export function PickedBoxLines({
       {collectedBoxes.length > 0 && (
         <DetailLine icon="barcode" text={joinCodes(collectedBoxes)} />
       )}
-      {missingBoxes.length > 0 && (
+      {missingBarcodes.length > 0 && (
         <DetailLine
           icon="package-variant-closed-remove"
           tone="warning"
           text={t('proof.missingBoxes', {
-            count: missingBoxes.length,
-            codes: missingBoxes.map(box => box.barcode).join(', '),
+            count: missingBarcodes.length,
+            codes: missingBarcodes.join(', '),
           })}
         />
       )}

@@ -1,7 +1,13 @@
-import {getCoordinates, type Proof, type ShipmentLocation} from '@tramo/domain';
+import {
+  getCoordinates,
+  type LatLng,
+  type Proof,
+  type ShipmentLocation,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getMapBounds} from '@/shared/lib/getMapBounds';
 import {useDevice} from '@/shared/services/AppServices';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {RADIUS} from '@/shared/theme/tokens';
@@ -14,6 +20,14 @@ const MARKER_ICONS = {
   currentPin: {color: 'violet', name: 'map-marker-check', size: 40},
   position: {color: 'orange', name: 'crosshairs-gps', size: 28},
 } as const;
+
+const TOP_OFFSET_RATIO = 0.6;
+
+/** Adds a point north of the others, because a pin is drawn above its point. */
+function addTopMargin(points: LatLng[]): LatLng[] {
+  const {center, latSpan} = getMapBounds(points);
+  return [...points, {...center, lat: center.lat + latSpan * TOP_OFFSET_RATIO}];
+}
 
 interface ProofMapProps {
   proof: Proof;
@@ -50,7 +64,7 @@ export function ProofMap({
       <View style={styles.map}>
         <map.View
           accessibilityLabel={t('proofMap.title')}
-          initialPoints={markers.map(marker => marker.point)}
+          initialPoints={addTopMargin(markers.map(marker => marker.point))}
           colorScheme={palette.colorScheme}>
           {pin && (
             <map.Polyline points={[pin, position]} color={palette.orange} />

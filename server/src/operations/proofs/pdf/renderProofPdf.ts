@@ -1,4 +1,10 @@
-import {getCoordinates, type LatLng, type Proof} from '@tramo/domain';
+import {
+  getCoordinates,
+  groupPickedBoxes,
+  type LatLng,
+  type PickedBox,
+  type Proof,
+} from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
@@ -10,6 +16,8 @@ import {
   type EvidenceDocument,
 } from './evidenceLayout.ts';
 import {PROOF_PDF_TEXT, type ProofPdfText} from './proofPdfText.ts';
+
+type DetailRow = [label: string, value: string | null];
 
 interface ProofDocument extends EvidenceDocument {
   proof: Proof;
@@ -29,11 +37,27 @@ function formatPosition({lat, lng, accuracyM}: Proof): string | null {
   return formatCoordinates({lat, lng}) + accuracy;
 }
 
-/** Returns the codes that a pickup scanned, or else those of the stop's boxes. */
-function listBoxCodes({pickedBoxes, snapshot}: Proof): string[] {
-  return pickedBoxes
-    ? pickedBoxes.flatMap(({code}) => code ?? [])
-    : snapshot.boxes.map(box => box.barcode);
+/** A pickup lists the codes that its driver scanned, and any other proof those of its boxes. */
+function buildBoxRows(
+  {pickedBoxes, snapshot}: Proof,
+  text: ProofPdfText,
+): DetailRow[] {
+  function joinCodes(boxes: PickedBox[]): string {
+    return boxes.map(({code}) => code ?? text.notScanned).join(', ');
+  }
+
+  if (!pickedBoxes) {
+    return [[text.boxCodes, snapshot.boxes.map(box => box.barcode).join(', ')]];
+  }
+  const {collectedBoxes, extraBoxes, missingBarcodes} = groupPickedBoxes(
+    pickedBoxes,
+    snapshot.boxes,
+  );
+  return [
+    [text.boxCodes, joinCodes(collectedBoxes)],
+    [text.extraBoxes, joinCodes(extraBoxes)],
+    [text.missingBoxes, missingBarcodes.join(', ')],
+  ];
 }
 
 function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
@@ -53,7 +77,7 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     [text.pin, pin && formatCoordinates(pin)],
     [text.instruction, snapshot.instructionLabel],
     [text.boxes, String(proof.pickedBoxes?.length ?? snapshot.boxCount)],
-    [text.boxCodes, listBoxCodes(proof).join(', ')],
+    ...buildBoxRows(proof, text),
     [text.weight, snapshot.weightLb > 0 ? `${snapshot.weightLb} lb` : null],
     [text.time, formatTimestamp(proof.at, document)],
     [isPickup ? text.handedOverBy : text.receivedBy, proof.receiverName],

@@ -87,8 +87,8 @@ function RouteProgress({route}: {route: Route}): ReactElement {
         max: stopCount,
       };
   return (
-    <Row>
-      <Column fill>
+    <Row wrap>
+      <Column fill style={styles.progressBar}>
         <ProgressBar {...progress} />
       </Column>
       <AppText size="small" color="muted">
@@ -129,5 +129,6 @@ export function RouteTotals({route}: {route: Route}): ReactElement {
 
 const styles = StyleSheet.create({
   legend: {columnGap: SPACING.md, rowGap: SPACING.xs},
+  progressBar: {minWidth: 96},
   swatch: {padding: 2, borderRadius: RADIUS.pill},
 });

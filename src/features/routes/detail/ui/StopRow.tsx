@@ -1,4 +1,4 @@
-import {isStopAtDepot, type Stop} from '@tramo/domain';
+import {isAwaitingReview, isStopAtDepot, type Stop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getStopAppearance} from '@/entities/route/model/routeAppearance';
@@ -20,7 +20,7 @@ function StopBadge({
   hasRouteDeparted,
 }: Pick<StopRowProps, 'stop' | 'hasRouteDeparted'>): ReactElement {
   const {t} = useTranslation();
-  if (stop.hasProofInReview) {
+  if (stop.hasProofInReview || isAwaitingReview(stop)) {
     return <Badge tone="warning" icon="flag" label={t('common.inReview')} />;
   }
   if (hasRouteDeparted && isStopAtDepot(stop)) {
