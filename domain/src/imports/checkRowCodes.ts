@@ -23,7 +23,7 @@ import type {RowProblem} from './rowErrors.ts';
 type ImportClient = Pick<Client, 'id' | 'codePrefix'>;
 
 /** What a row's codes mean among the company's shipments and the file's other rows. */
-export interface CodeCheck {
+interface CodeCheck {
   /** The codes under which the row is saved. */
   claim: CodeClaim;
   /** The shipment that the row updates, instead of creating one. */

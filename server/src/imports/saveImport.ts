@@ -13,8 +13,8 @@ import {
   analyzeShipmentTables,
   BULK_INSERT_ROW_COUNT,
 } from '../shipments/shipmentQueries.ts';
+import {editShipmentFromRow} from './editShipmentFromRow.ts';
 import {getOpenBatch, updateImportState} from './importQueries.ts';
-import {updateShipmentFromRow} from './updateShipmentFromRow.ts';
 import {getImportBatch, validateImportRows} from './validateImport.ts';
 
 interface ValidRow extends ImportRow {
@@ -63,7 +63,7 @@ export async function saveImportRows(
   await createShipments(context, newShipments, batchId);
   for (const row of validRows) {
     if (row.shipment.updatedShipmentId) {
-      await updateShipmentFromRow(context, row.shipment.updatedShipmentId, row);
+      await editShipmentFromRow(context, row.shipment.updatedShipmentId, row);
     }
   }
   await updateImportState(context, batchId, 'saved', summary);

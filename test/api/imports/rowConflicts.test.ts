@@ -1,3 +1,4 @@
+import {addDays} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -113,6 +114,27 @@ describe('Update the shipment', () => {
       precision: 'area',
       phone: '555',
       boxCount: 2,
+    });
+  });
+
+  test("applies the row's date, window and amount", async ({company}) => {
+    const shipment = await createShipment(company, KNOWN);
+    const serviceDate = addDays(company.today, 2);
+    const batch = await uploadFile(
+      company,
+      buildCsv(
+        'Tracking,Address,Delivery date,Time window,COD',
+        `A1,9 Calle Sol,${serviceDate},14:00-16:00,45.50`,
+      ),
+    );
+
+    await saveBatch(company, await resolveConflict(company, batch, 'update'));
+
+    expect(await getShipment(company, shipment)).toMatchObject({
+      serviceDate,
+      windowStart: '14:00',
+      windowEnd: '16:00',
+      collectAmount: '45.50',
     });
   });
 

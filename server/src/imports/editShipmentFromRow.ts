@@ -10,7 +10,7 @@ import {saveBarcodes} from '../shipments/boxes/saveBarcodes.ts';
 import {getShipment} from '../shipments/shipmentQueries.ts';
 
 /** Applies a row as an ordinary edit, so that the history records it and a driver is told. */
-export async function updateShipmentFromRow(
+export async function editShipmentFromRow(
   context: CommandContext,
   shipmentId: string,
   row: {cells: ImportCells; shipment: ShipmentPreview},
