@@ -15,7 +15,7 @@ import type {Box} from '../shipments/shipment.ts';
 import {isWeakLinkMatch} from './isWeakLinkMatch.ts';
 import {getCorrectionDetails, type CorrectableScan} from './loadCorrections.ts';
 import {replaceBox} from './replaceBox.ts';
-import {requireScannedBox, type ScanMatch} from './scanMatching.ts';
+import {requireScannedBox} from './scanMatching.ts';
 import type {LoadScanResult} from './scanSchemas.ts';
 
 interface LoadScan extends CorrectableScan {
