@@ -10,7 +10,8 @@ import {buildNoAttemptLeftCondition} from '../../shipments/shipmentConditions.ts
 
 /**
  * Returns a subquery with one row per shipment that has a box in the warehouse. It starts from a partial
- * index of those boxes, so the history does not slow it. Each argument is an SQL expression.
+ * index of those boxes, so the history does not slow it, and sorts before the join, so a page reads only
+ * its own shipments. Each argument is an SQL expression.
  */
 function buildInventory(maxAttempts: string, today: string): string {
   return `(
@@ -29,6 +30,7 @@ function buildInventory(maxAttempts: string, today: string): string {
       FROM boxes
       WHERE company_id = $1 AND state = 'in_warehouse'
       GROUP BY shipment_id
+      ORDER BY since, shipment_id
     ) stock
     JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
   ) inventory`;
