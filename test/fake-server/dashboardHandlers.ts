@@ -33,6 +33,7 @@ function getDashboard({store}) {
     failedDeliveries: failedProofs.map(proof => ({
       ...store.shipments.getRecord(proof.shipmentId),
       ...proof,
+      cause: 'attempt_failed',
       driverName: proof.authorName,
     })),
   };
