@@ -34,7 +34,8 @@ const CHECKS = [
      jsonb_to_recordset(lines)
        AS line (id text, kind text, unit text, qty numeric, "dateFrom" date, "dateTo" date, "reversedNumber" text),
      LATERAL (
-       SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3 ELSE stop_count END)
+       SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3
+                            WHEN 'kg' THEN weight_kg WHEN 'm3' THEN volume_m3 ELSE stop_count END)
        FROM work_entries
        WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo"
          AND reversed_number IS NOT DISTINCT FROM "reversedNumber"
@@ -43,7 +44,7 @@ const CHECKS = [
            WHERE reversal.shipment_id = work_entries.shipment_id AND reversal.settlement_id = settlements.id
              AND reversal.reversed_number = work_entries.reversed_number AND reversal.stop_count = -1))
      ) AS work (work_qty)
-   WHERE unit IN ('package', 'stop', 'box', 'lb', 'ft3') AND qty IS DISTINCT FROM work_qty`,
+   WHERE unit IN ('package', 'stop', 'box', 'lb', 'kg', 'ft3', 'm3') AND qty IS DISTINCT FROM work_qty`,
 
   `SELECT format('Party %s is charged qty=%s of unit=%s, more than it worked', party_id, sum(qty), unit) AS violation
    FROM settlements, jsonb_to_recordset(lines) AS line (unit text, qty numeric)

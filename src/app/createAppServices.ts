@@ -26,10 +26,7 @@ export function createAppServices({
   const sessionStore = createSessionStore(device.tokenStorage);
   const connectivityStore = createConnectivityStore();
   const api = createApiClient(createTransport(apiUrl, device), sessionStore);
-  const i18n = createI18n(
-    'en',
-    () => sessionStore.getState().session?.company.country,
-  );
+  const i18n = createI18n('en', () => sessionStore.getState().session?.company);
 
   return {
     device,

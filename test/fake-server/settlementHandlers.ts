@@ -142,6 +142,7 @@ async function getPdf({store}, {params, query}) {
     name: 'settlement.pdf',
     mediaType: PDF_MEDIA_TYPE,
     bytes: await renderSettlementPdf({
+      unitSystem: store.company.unitSystem,
       settlement,
       days: [],
       locale,

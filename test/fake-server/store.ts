@@ -46,6 +46,8 @@ export function createCompanyStore(settings) {
     company: {
       id: randomUUID(),
       currency: 'USD',
+      unitSystem: 'imperial',
+      firstWeekday: 7,
       maxAttempts: 3,
       distanceMode: 'warn',
       distanceLimitM: 200,

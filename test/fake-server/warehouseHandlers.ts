@@ -108,7 +108,7 @@ async function renderBoxLabels({store}, {body}) {
   return {
     name: 'labels.pdf',
     mediaType: PDF_MEDIA_TYPE,
-    bytes: await renderLabels({locale: store.company.locale, labels}),
+    bytes: await renderLabels({...store.company, labels}),
   };
 }
 

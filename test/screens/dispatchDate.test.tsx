@@ -30,7 +30,7 @@ test("yesterday's route keeps its date when the user chooses that", async () => 
 
 test('asks before it dispatches a route dated after tomorrow', async () => {
   const {app, company} = await openLeftoverRoute();
-  const dateText = getFormatters('en', 'US').formatLongDate(
+  const dateText = getFormatters('en').formatLongDate(
     addDays(company.today, 2),
   );
   await app.pressButton('More actions');

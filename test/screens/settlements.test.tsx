@@ -65,6 +65,7 @@ test('a rate added from the draft prices the work that had none', async () => {
   await app.pressButton('Edit rates');
   await app.pressButton('Add rate');
   await app.fillField('Amount', '1,005');
+  await app.pressButton('1,0050');
   await app.pressButton('Save');
   await screen.findByText('$1.005');
   await app.pressButton('Back');
@@ -92,7 +93,7 @@ test('a calendar range that is already closed names its settlement', async () =>
     getPastPeriod(company, 40, 1),
   );
   const app = await openDriverDraft(company.admin);
-  const {formatLongDate} = getFormatters('en', 'US');
+  const {formatLongDate} = getFormatters('en');
 
   await app.pressButton('Period');
   await app.pressButton('Choose dates');

@@ -24,7 +24,7 @@ export function buildWorkbook(rowsBySheetName, sheetProperties = {}) {
 /** Parses `file` for a company without shipments. Each error is `[row, field, code]`. */
 export async function parseFile(
   file,
-  {country = 'US', namedRecords = [], ...choices} = {},
+  {country = 'US', unitSystem = 'imperial', namedRecords = [], ...choices} = {},
 ) {
   const clientId = randomUUID();
   const manifest = await parseManifest({
@@ -35,6 +35,7 @@ export async function parseFile(
     company: {
       country,
       currency: 'USD',
+      unitSystem,
       timeZone: 'America/Puerto_Rico',
       today: '2027-01-07',
       homeDepot: SAMPLE_DEPOT,

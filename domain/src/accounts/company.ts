@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {latLngSchema} from '../common/geography.ts';
 import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
+import {UNIT_SYSTEMS} from '../common/units.ts';
 import {companySetupSchema} from './companySetup.ts';
 
 export const LOCALES = ['es', 'en'] as const;
@@ -33,6 +34,9 @@ export const companySettingsSchema = z.object({
     .string()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/),
+  unitSystem: z.enum(UNIT_SYSTEMS),
+  /** The day that starts a week: 1 is Monday and 7 is Sunday. */
+  firstWeekday: z.int().min(1).max(7),
   locale: z.enum(LOCALES),
   maxAttempts: z.int().min(1).max(10),
   distanceMode: z.enum(DISTANCE_MODES),

@@ -12,6 +12,8 @@ const stopArbitrary = fc.record({
   boxCount: fc.integer({min: 1, max: 9}),
   weight: fc.nat(999_999),
   volume: fc.nat(99_999),
+  metricWeight: fc.nat(999_999),
+  metricVolume: fc.nat(99_999),
 });
 const priceArbitrary = fc.record({
   unit: fc.constantFrom(...RATE_UNITS),
@@ -41,7 +43,9 @@ function getExpectedCents(unit, stops, rate) {
     stop: 1000 * stops.length,
     box: 1000 * sumField('boxCount'),
     lb: sumField('weight'),
+    kg: sumField('metricWeight'),
     ft3: sumField('volume'),
+    m3: sumField('metricVolume'),
     day: countDistinct(({day}) => day),
     route: countDistinct(({day, route}) => [day, route].join()),
     address: countDistinct(({day, route, houseNumber}) =>
@@ -88,18 +92,31 @@ function buildLedger(stops, prices) {
         effectiveTo: null,
       },
     ]),
-    work: stops.map(({day, route, houseNumber, boxCount, weight, volume}) => ({
-      date: formatDay(day),
-      routeId: `${day}-${route}`,
-      stopCount: 1,
-      boxCount,
-      weightLb: formatScaled(weight, 3),
-      volumeFt3: formatScaled(volume, 3),
-      addresses: [
-        {addressKey: `${houseNumber} calle luna 00901`, stopCount: 1},
-      ],
-      reversedNumber: null,
-    })),
+    work: stops.map(
+      ({
+        day,
+        route,
+        houseNumber,
+        boxCount,
+        weight,
+        volume,
+        metricWeight,
+        metricVolume,
+      }) => ({
+        date: formatDay(day),
+        routeId: `${day}-${route}`,
+        stopCount: 1,
+        boxCount,
+        weightLb: formatScaled(weight, 3),
+        volumeFt3: formatScaled(volume, 3),
+        weightKg: formatScaled(metricWeight, 3),
+        volumeM3: formatScaled(metricVolume, 3),
+        addresses: [
+          {addressKey: `${houseNumber} calle luna 00901`, stopCount: 1},
+        ],
+        reversedNumber: null,
+      }),
+    ),
     settledWork: [],
     ratesByNumber: new Map(),
   };

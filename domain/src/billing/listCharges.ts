@@ -11,7 +11,9 @@ const ADDITIVE_UNITS = [
   ['stop', 'stopCount'],
   ['box', 'boxCount'],
   ['lb', 'weightLb'],
+  ['kg', 'weightKg'],
   ['ft3', 'volumeFt3'],
+  ['m3', 'volumeM3'],
 ] as const;
 
 interface Quantity {

@@ -108,3 +108,8 @@ export function isPeriodStartTooLate(
       : tomorrow;
   return periodFrom > latestStart;
 }
+
+/** Returns the first date of the week of `date`. For `firstWeekday`, 1 is Monday and 7 is Sunday. */
+export function getWeekStart(date: string, firstWeekday: number): string {
+  return addDays(date, -((new Date(date).getUTCDay() + 7 - firstWeekday) % 7));
+}

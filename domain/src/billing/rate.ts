@@ -8,6 +8,7 @@ import {
   idSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {isMeasureUnit, SYSTEM_UNITS, type UnitSystem} from '../common/units.ts';
 import {rateAmountSchema} from './money.ts';
 import {partyKeySchema, partySchema} from './party.ts';
 
@@ -17,11 +18,21 @@ export const RATE_UNITS = [
   'box',
   'address',
   'lb',
+  'kg',
   'ft3',
+  'm3',
   'route',
   'day',
 ] as const;
 export type RateUnit = (typeof RATE_UNITS)[number];
+
+/** Returns the units that a company on `unitSystem` is offered for a new rate. */
+export function listRateUnits(unitSystem: UnitSystem): RateUnit[] {
+  const {weightLb, volumeFt3} = SYSTEM_UNITS[unitSystem];
+  return RATE_UNITS.filter(
+    unit => !isMeasureUnit(unit) || unit === weightLb || unit === volumeFt3,
+  );
+}
 
 const MAX_COPY_TARGETS = 1000;
 

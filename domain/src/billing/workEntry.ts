@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {convertToUnit} from '../common/units.ts';
 import type {Shipment} from '../shipments/shipment.ts';
 
 /** Each is signed. The decimals are strings, so that their sums are exact. */
@@ -7,6 +8,9 @@ export interface WorkQuantities {
   boxCount: number;
   weightLb: string;
   volumeFt3: string;
+  /** Converted per shipment, because a converted sum would add up the rounding of each stored value. */
+  weightKg: string;
+  volumeM3: string;
 }
 
 /** One row of the ledger: what a client is billed for, or a driver is paid for, because of a proof or a handover. */
@@ -35,6 +39,8 @@ export const NO_WORK: WorkQuantities = {
   boxCount: 0,
   weightLb: '0',
   volumeFt3: '0',
+  weightKg: '0',
+  volumeM3: '0',
 };
 
 export function getWorkQuantities(shipment: Shipment): WorkQuantities {
@@ -43,6 +49,8 @@ export function getWorkQuantities(shipment: Shipment): WorkQuantities {
     boxCount: shipment.boxCount,
     weightLb: String(shipment.weightLb),
     volumeFt3: String(shipment.volumeFt3),
+    weightKg: String(convertToUnit(shipment.weightLb, 'kg')),
+    volumeM3: String(convertToUnit(shipment.volumeFt3, 'm3')),
   };
 }
 
@@ -56,6 +64,8 @@ export function subtractQuantities(
     boxCount: target.boxCount - recorded.boxCount,
     weightLb: new Big(target.weightLb).minus(recorded.weightLb).toFixed(),
     volumeFt3: new Big(target.volumeFt3).minus(recorded.volumeFt3).toFixed(),
+    weightKg: new Big(target.weightKg).minus(recorded.weightKg).toFixed(),
+    volumeM3: new Big(target.volumeM3).minus(recorded.volumeM3).toFixed(),
   };
 }
 

@@ -1,9 +1,6 @@
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
-/**
- * Returns the `YYYY-MM-DD` date of `instant` in `timeZone`.
- * For the server only: time zone support in Hermes differs between platforms.
- */
+/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date, timeZone: string): string {
   const format =
     formatsByTimeZone.get(timeZone) ??

@@ -6,7 +6,7 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** Parses a number with a decimal point or comma and no digit grouping. Returns NaN for other text. */
+/** Parses a number that cannot have digit grouping, such as a coordinate. Returns NaN for other text. */
 export function parseDecimal(text: string): number {
   const normalizedText = text.trim().replace(',', '.');
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)

@@ -1,4 +1,5 @@
 import {
+  addUnitToLabel,
   IMPORT_LIMITS,
   SHIPMENT_VOCABULARY,
   TEMPLATE_FIELDS,
@@ -16,7 +17,9 @@ export function renderImportTemplate(
   context: RequestContext,
 ): Promise<FileResult> {
   const {shipmentField} = SHIPMENT_VOCABULARY[context.company.locale];
-  const headers = TEMPLATE_FIELDS.map(field => shipmentField[field]);
+  const headers = TEMPLATE_FIELDS.map(field =>
+    addUnitToLabel(shipmentField[field], field, context.company.unitSystem),
+  );
   const blankRows = Array.from({length: IMPORT_LIMITS.rowCount.limit}, () =>
     TEMPLATE_FIELDS.map(field =>
       CODE_FIELDS.includes(field) ? BLANK_TEXT_CELL : null,

@@ -12,11 +12,11 @@ export function LocaleProvider({
 }): ReactElement {
   const {i18n} = useServices();
   const {language} = useTranslation(undefined, {i18n}).i18n;
-  const country = useContext(SessionContext)?.company.country;
+  const company = useContext(SessionContext)?.company;
 
   return (
     <I18nextProvider i18n={i18n}>
-      <FormattersContext value={getFormatters(language, country)}>
+      <FormattersContext value={getFormatters(language, company)}>
         {children}
       </FormattersContext>
     </I18nextProvider>

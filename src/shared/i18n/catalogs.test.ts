@@ -74,7 +74,7 @@ test.each([
   ['es', 'US', '15,000\u00a0envíos'],
   ['es', 'ES', '15.000\u00a0envíos'],
 ])('a count in %s follows the country %s', (language, country, expected) => {
-  const {t} = createI18n(language, () => country);
+  const {t} = createI18n(language, () => ({country}));
 
   expect(t('counts.shipments', {count: 15_000})).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import type {Locale} from '@tramo/domain';
 import {createInstance, type i18n} from 'i18next';
-import {getFormatters} from './formatters';
+import {getFormatters, type Region} from './formatters';
 import {en} from './locales/en';
 import {es} from './locales/es';
 
@@ -12,7 +12,7 @@ declare module 'i18next' {
 
 export function createI18n(
   language: Locale,
-  getCountry: () => string | undefined,
+  getRegion: () => Region | undefined,
 ): i18n {
   const instance = createInstance();
   void instance.init({
@@ -23,7 +23,7 @@ export function createI18n(
   });
   // The built-in format knows only the language, and Spanish groups digits differently by country.
   instance.services.formatter?.add('number', (value: number) =>
-    getFormatters(instance.language, getCountry()).formatNumber(value),
+    getFormatters(instance.language, getRegion()).formatNumber(value),
   );
   return instance;
 }

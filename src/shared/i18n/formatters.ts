@@ -1,11 +1,37 @@
-import dayjs from 'dayjs';
+import {
+  convertToUnit,
+  formatInUnit,
+  MEASURE_UNITS,
+  SYSTEM_UNITS,
+  type Company,
+  type Measure,
+  type UnitSystem,
+} from '@tramo/domain';
 
-/** Each date parameter is a `YYYY-MM-DD` date or an ISO timestamp. Times show in the phone's time zone. */
+export type Region = Pick<
+  Company,
+  'country' | 'timeZone' | 'unitSystem' | 'firstWeekday'
+>;
+
+const SIGNED_OUT_REGION: Region = {
+  country: 'US',
+  timeZone: 'UTC',
+  unitSystem: 'imperial',
+  firstWeekday: 1,
+};
+
+/** Each date parameter is a `YYYY-MM-DD` date or an ISO timestamp. Times show in the company's time zone. */
 export interface Formatters {
+  unitSystem: UnitSystem;
+  firstWeekday: number;
   /** A BCP 47 tag for other uses of `Intl`. */
   localeTag: string;
+  decimalSeparator: string;
   formatNumber: (value: number) => string;
+  /** In the company's unit, and rounded for a list or a total. */
   formatWeight: (weightLb: number) => string;
+  /** In the company's unit, with every decimal. */
+  formatMeasure: (measure: Measure, storedValue: number) => string;
   formatDistance: (distanceM: number) => string;
   formatTime: (timestamp: string) => string;
   /** Formats `HH:MM` as it is, without a change of time zone. */
@@ -22,7 +48,12 @@ export interface Formatters {
   ) => string;
 }
 
-function createFormatters(localeTag: string): Formatters {
+function createFormatters(
+  language: string,
+  {country, timeZone, unitSystem, firstWeekday}: Region,
+): Formatters {
+  const localeTag = `${language}-${country}`;
+  const units = SYSTEM_UNITS[unitSystem];
   const numberFormat = new Intl.NumberFormat(localeTag, {
     maximumFractionDigits: 2,
   });
@@ -36,16 +67,36 @@ function createFormatters(localeTag: string): Formatters {
   function createDateFormatter(
     options: Intl.DateTimeFormatOptions,
   ): (date: string) => string {
-    const dateFormat = new Intl.DateTimeFormat(localeTag, options);
-    // dayjs reads a date without a time as local; `new Date` would read it as UTC.
-    return date => dateFormat.format(dayjs(date).toDate());
+    const timestampFormat = new Intl.DateTimeFormat(localeTag, {
+      ...options,
+      timeZone,
+    });
+    // `new Date` reads a date without a time as UTC.
+    const dateFormat = new Intl.DateTimeFormat(localeTag, {
+      ...options,
+      timeZone: 'UTC',
+    });
+    return date =>
+      (date.includes('T') ? timestampFormat : dateFormat).format(
+        new Date(date),
+      );
   }
 
   return {
+    unitSystem,
+    firstWeekday,
     localeTag,
+    decimalSeparator: numberFormat.format(0.5).charAt(1),
     formatNumber: value => numberFormat.format(value),
-    formatWeight: weightLb =>
-      `${numberFormat.format(weightLb >= 100 ? Math.round(weightLb) : weightLb)}\u00a0lb`,
+    formatWeight(weightLb) {
+      const weight = convertToUnit(weightLb, units.weightLb);
+      const digits = numberFormat.format(
+        weight >= 100 ? Math.round(weight) : weight,
+      );
+      return `${digits}\u00a0${MEASURE_UNITS[units.weightLb].symbol}`;
+    },
+    formatMeasure: (measure, storedValue) =>
+      formatInUnit(storedValue, units[measure], localeTag),
     formatDistance: distanceM =>
       distanceM < 1000
         ? `${Math.round(distanceM)}\u00a0m`
@@ -70,13 +121,17 @@ function createFormatters(localeTag: string): Formatters {
 }
 
 // Creating an Intl formatter is slow on Hermes.
-const formattersByLocaleTag = new Map<string, Formatters>();
+const formattersByKey = new Map<string, Formatters>();
 
 /** Formats follow the user's language as it is written in the company's country. */
-export function getFormatters(language: string, country?: string): Formatters {
-  const localeTag = country ? `${language}-${country}` : language;
+export function getFormatters(
+  language: string,
+  region = SIGNED_OUT_REGION,
+): Formatters {
+  const {country, timeZone, unitSystem, firstWeekday} = region;
+  const key = [language, country, timeZone, unitSystem, firstWeekday].join();
   const formatters =
-    formattersByLocaleTag.get(localeTag) ?? createFormatters(localeTag);
-  formattersByLocaleTag.set(localeTag, formatters);
+    formattersByKey.get(key) ?? createFormatters(language, region);
+  formattersByKey.set(key, formatters);
   return formatters;
 }

@@ -19,6 +19,14 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
+/** The settings that a session of version 1.0.0 lacks, as that version applied them. */
+const COMPANY_DEFAULTS = {unitSystem: 'imperial', firstWeekday: 1};
+
+function parseSession(storedSession: string): Session {
+  const session = JSON.parse(storedSession) as Session;
+  return {...session, company: {...COMPANY_DEFAULTS, ...session.company}};
+}
+
 export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
   // In call order, so that a slow write cannot restore a session after its sign-out.
   const enqueueStorageTask = pLimit(1);
@@ -29,7 +37,7 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
     async restoreSession() {
       const storedSession = await tokenStorage.readValue();
       set({
-        session: storedSession ? (JSON.parse(storedSession) as Session) : null,
+        session: storedSession ? parseSession(storedSession) : null,
       });
     },
     async saveSession(session) {

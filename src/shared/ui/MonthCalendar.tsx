@@ -1,3 +1,4 @@
+import {addDays, getWeekStart} from '@tramo/domain';
 import dayjs, {type Dayjs} from 'dayjs';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -31,8 +32,10 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatDateParts, formatLongDate} = useFormatters();
+  const {formatDateParts, formatLongDate, firstWeekday} = useFormatters();
   const [month, setMonth] = useState(dayjs(firstDate).startOf('month'));
+  const monthStart = month.format('YYYY-MM-DD');
+  const gridStart = getWeekStart(monthStart, firstWeekday);
 
   function renderDay(day: Dayjs): ReactElement {
     const date = day.format('YYYY-MM-DD');
@@ -71,7 +74,7 @@ export function MonthCalendar({
           onPress={() => setMonth(month.subtract(1, 'month'))}
         />
         <AppText size="subtitle" weight="bold">
-          {formatDateParts(month.format(), {month: 'long', year: 'numeric'})}
+          {formatDateParts(monthStart, {month: 'long', year: 'numeric'})}
         </AppText>
         <IconButton
           icon="chevron-right"
@@ -87,7 +90,7 @@ export function MonthCalendar({
             color="muted"
             align="center"
             style={styles.weekday}>
-            {formatDateParts(month.day(index).format(), {weekday: 'short'})}
+            {formatDateParts(addDays(gridStart, index), {weekday: 'short'})}
           </AppText>
         ))}
       </View>
@@ -95,7 +98,7 @@ export function MonthCalendar({
         {WEEK_INDICES.map(weekIndex => (
           <View key={weekIndex} style={styles.week}>
             {WEEKDAY_INDICES.map(index =>
-              renderDay(month.add(weekIndex, 'week').day(index)),
+              renderDay(dayjs(addDays(gridStart, 7 * weekIndex + index))),
             )}
           </View>
         ))}

@@ -1,44 +1,43 @@
-import {parseDecimal} from '@tramo/domain';
-import {useState, type ReactElement} from 'react';
-import {TextField, type TextFieldProps} from './TextField';
+import {
+  addUnitToLabel,
+  convertFromUnit,
+  convertToUnit,
+  SYSTEM_UNITS,
+  type Measure,
+} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {DecimalField, type DecimalInputProps} from './DecimalField';
 
-export type NumberFieldProps = Omit<
-  TextFieldProps,
-  'value' | 'onChange' | 'onChangeText'
->;
+export interface NumberFieldProps extends DecimalInputProps {
+  /** The user reads and types the company's unit, which the label names. `value` stays in pounds or cubic feet. */
+  measure?: Measure;
+}
 
 interface NumberValueProps {
-  /** Null for an empty field, NaN for text that is not a number. */
+  /** Null for an empty field, NaN for text that is not one number. */
   value: number | null;
   onChange: (value: number | null) => void;
 }
 
-function parseFieldText(text: string): number | null {
-  return text.trim() === '' ? null : parseDecimal(text);
-}
-
-/** Accepts a decimal comma or point, and keeps the text as typed while it still means `value`. */
 export function NumberField({
-  value,
-  onChange,
+  measure,
   ...fieldProps
 }: NumberFieldProps & NumberValueProps): ReactElement {
-  const [typedText, setTypedText] = useState('');
-
-  function changeText(text: string): void {
-    setTypedText(text);
-    onChange(parseFieldText(text));
+  const {unitSystem} = useFormatters();
+  if (!measure) {
+    return <DecimalField {...fieldProps} parseValue={Number} />;
   }
 
-  const text = Object.is(parseFieldText(typedText), value)
-    ? typedText
-    : String(value ?? '');
+  const unit = SYSTEM_UNITS[unitSystem][measure];
   return (
-    <TextField
-      inputMode="decimal"
+    <DecimalField
       {...fieldProps}
-      value={text}
-      onChangeText={changeText}
+      label={addUnitToLabel(fieldProps.label, measure, unitSystem)}
+      parseValue={decimal => convertFromUnit(Number(decimal), unit)}
+      formatValue={value =>
+        Number.isFinite(value) ? String(convertToUnit(value, unit)) : ''
+      }
     />
   );
 }

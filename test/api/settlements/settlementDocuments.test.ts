@@ -71,6 +71,7 @@ test('a second page repeats the table header and has its page number', async ({
   }));
 
   const pdf = await renderSettlementPdf({
+    unitSystem: 'imperial',
     settlement: await createDraftSettlement(company),
     days,
     locale: 'en',

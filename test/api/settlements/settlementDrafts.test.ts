@@ -47,7 +47,9 @@ test("computes each unit's quantity", async ({company}) => {
     box: 7,
     address: 4,
     lb: 0.3,
+    kg: 0.136,
     ft3: 1.625,
+    m3: 0.0461,
     route: 3,
     day: 2,
   });

@@ -22,6 +22,7 @@ export type StoredCompany = Omit<Company, 'today'>;
 export const COMPANY_JSON = `json_build_object(
   'id', id, 'name', name, 'homeDepot', to_lat_lng(depot_lat, depot_lng), 'timeZone', time_zone,
   'country', country, 'currency', currency, 'locale', locale, 'maxAttempts', max_attempts,
+  'unitSystem', unit_system, 'firstWeekday', first_weekday,
   'distanceMode', distance_mode, 'distanceLimitM', distance_limit_m)`;
 
 export function addLocalDate(company: StoredCompany, now: Date): Company {
@@ -80,7 +81,8 @@ export function updateCompany(
     db,
     `UPDATE companies
      SET name = $2, depot_lat = $3, depot_lng = $4, time_zone = $5, country = $6, currency = $7,
-         locale = $8, max_attempts = $9, distance_mode = $10, distance_limit_m = $11
+         locale = $8, max_attempts = $9, distance_mode = $10, distance_limit_m = $11,
+         unit_system = $12, first_weekday = $13
      WHERE id = $1`,
     [
       companyId,
@@ -94,6 +96,8 @@ export function updateCompany(
       settings.maxAttempts,
       settings.distanceMode,
       settings.distanceLimitM,
+      settings.unitSystem,
+      settings.firstWeekday,
     ],
   );
 }

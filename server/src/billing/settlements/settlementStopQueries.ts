@@ -17,6 +17,8 @@ export interface SettlementDay {
   boxCount: number;
   weightLb: number;
   volumeFt3: number;
+  weightKg: number;
+  volumeM3: number;
 }
 
 /** The row of a reversal states what is taken back, so its quantities are positive. */
@@ -42,7 +44,8 @@ function buildStops(
              ELSE 'period'
            END AS kind,
            ${ROW_SIGN} * sum(stop_count) AS stop_count, ${ROW_SIGN} * sum(box_count) AS box_count,
-           ${ROW_SIGN} * sum(weight_lb) AS weight_lb, ${ROW_SIGN} * sum(volume_ft3) AS volume_ft3
+           ${ROW_SIGN} * sum(weight_lb) AS weight_lb, ${ROW_SIGN} * sum(volume_ft3) AS volume_ft3,
+           ${ROW_SIGN} * sum(weight_kg) AS weight_kg, ${ROW_SIGN} * sum(volume_m3) AS volume_m3
     FROM work_entries
     WHERE company_id = $1 AND (
       settlement_id = ${closedId} OR (${closedId} IS NULL AND ${buildWorkInDraftCondition(partyId, periodFrom, periodTo)}))
@@ -102,7 +105,8 @@ export function listSettlementDays(
   return queryFilteredRows(
     db,
     `SELECT kind, date, count(DISTINCT route_id) AS route_count, sum(stop_count) AS stop_count,
-            sum(box_count) AS box_count, sum(weight_lb) AS weight_lb, sum(volume_ft3) AS volume_ft3
+            sum(box_count) AS box_count, sum(weight_lb) AS weight_lb, sum(volume_ft3) AS volume_ft3,
+            sum(weight_kg) AS weight_kg, sum(volume_m3) AS volume_m3
      FROM ${buildStops('$2', '$3', '$4', '$5')} AS stops
      GROUP BY date, kind
      ORDER BY date, kind`,

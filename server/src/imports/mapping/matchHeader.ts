@@ -1,5 +1,10 @@
-import {getComparisonKey, groupBy, type ColumnField} from '@tramo/domain';
-import {hasUnits, listUnitNames} from '../parsing/units.ts';
+import {
+  getComparisonKey,
+  groupBy,
+  isMeasure,
+  type ColumnField,
+} from '@tramo/domain';
+import {listUnitNames} from '../parsing/units.ts';
 import {AMBIGUOUS_HEADER_NAMES, HEADER_NAMES} from './headerNames.ts';
 import {
   findParty,
@@ -38,7 +43,7 @@ function getHeaderKey(header: string): string {
 function listUnitMatches(
   match: HeaderMatch & {key: string},
 ): (HeaderMatch & {key: string})[] {
-  const unitNames = hasUnits(match.field) ? listUnitNames(match.field) : [];
+  const unitNames = isMeasure(match.field) ? listUnitNames(match.field) : [];
   return [
     {...match, unitName: unitNames.find(unitName => unitName === match.key)},
     ...unitNames.flatMap(unitName =>
@@ -119,7 +124,7 @@ export function matchHeader(header: string): HeaderMatch[] {
   // The remark of a weight or a volume can be a unit that has no conversion.
   return party === 'unstated'
     ? matchHeader(name).filter(
-        ({field, unitName}) => !hasUnits(field) || unitName,
+        ({field, unitName}) => !isMeasure(field) || unitName,
       )
     : qualifyMatches(matchHeader(name), party);
 }

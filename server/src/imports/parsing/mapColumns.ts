@@ -40,7 +40,7 @@ interface MappingRequest {
   columns: FileColumn[];
   columnMapping: ColumnMapping;
   answers: ImportAnswers;
-  company: Pick<Company, 'country' | 'currency' | 'timeZone'>;
+  company: Pick<Company, 'country' | 'currency' | 'timeZone' | 'unitSystem'>;
 }
 
 function removeBlankCells(cells: ImportCells): ImportCells {
@@ -94,7 +94,12 @@ export function mapColumns({
 
   const columnRows = readColumns(table.rows, columns, columnMapping);
   const rows = columnRows.map(row => row.cells);
-  const quantities = readQuantities(rows, getHeader, answers);
+  const quantities = readQuantities(
+    rows,
+    getHeader,
+    company.unitSystem,
+    answers,
+  );
   const schedules = readSchedules(rows, company.timeZone, answers.dateOrder);
   const {types, ownTypeWords} = readTypes(rows, answers.typeWords);
   const amounts = parseAmounts(

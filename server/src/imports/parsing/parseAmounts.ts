@@ -1,9 +1,13 @@
-import {foldText, type Cell, type Company} from '@tramo/domain';
+import {
+  foldText,
+  type Cell,
+  type Company,
+  type DecimalSeparator,
+} from '@tramo/domain';
 import {
   detectDecimalSeparator,
   isAmbiguousNumber,
   parseNumber,
-  type DecimalSeparator,
 } from './parseQuantity.ts';
 
 const CURRENCY_SYMBOL =

@@ -4,10 +4,12 @@ import {
   formatCell,
   getReservedCodes,
   IMPORT_FIELDS,
+  isMeasure,
   isWindowOrdered,
   measureDistanceM,
   newShipmentSchema,
   normalizeCode,
+  roundStoredValue,
   timeOfDaySchema,
   type Cell,
   type Company,
@@ -23,7 +25,6 @@ import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
 import {isAmbiguousDate} from './parseDate.ts';
 import {isAmbiguousNumber, parseQuantity} from './parseQuantity.ts';
 import {readShipmentFields, type ShipmentInput} from './readShipmentFields.ts';
-import {hasUnits} from './units.ts';
 
 const MAX_DEPOT_DISTANCE_KM = 500;
 
@@ -31,22 +32,26 @@ const SPREADSHEET_ERROR =
   /(^|\s)#(N\/[AD]\b|[¡¿]?(REF|VALUE|VALOR|NAME|NOMBRE|DIV\/0|NUM|NULL|NULO|ERROR|SPILL)[!?]|#{3,}$)/;
 /** Digits that a spreadsheet wrote with an exponent or with thousands separators. */
 const DAMAGED_NUMBER = /^\d([.,]\d+E\+?|E\+)\d+$|^\d{1,3}(,\d{3}){2,}$/i;
+const API_DECIMAL = /^-?\d+\.\d+$/;
 const US_POSTAL_CODE = /^(\d{5}(-\d{4})?)?$/;
 
 export interface RowContext {
   clientId: string;
   company: Pick<
     Company,
-    'country' | 'currency' | 'timeZone' | 'today' | 'homeDepot'
+    'country' | 'currency' | 'timeZone' | 'unitSystem' | 'today' | 'homeDepot'
   >;
 }
 
 function readTypedText(field: ImportField, typedText: string): Cell {
   const text = cleanCellText(typedText);
-  // The review shows a converted quantity as `5.512`, so a typed point is a decimal point.
-  return hasUnits(field) && !text.includes(',')
-    ? parseQuantity(field, text, {decimalSeparator: '.'})
-    : text;
+  if (!isMeasure(field)) {
+    return text;
+  }
+  // The API reports a converted quantity as `5.512`, and takes that form back. The app sends typed text with its unit.
+  return parseQuantity(field, text, {
+    decimalSeparator: API_DECIMAL.test(text) ? '.' : undefined,
+  });
 }
 
 function applyEdits({cells, edits}: SourceRow): ImportCells {
@@ -59,6 +64,18 @@ function applyEdits({cells, edits}: SourceRow): ImportCells {
     }
   }
   return editedCells;
+}
+
+/** Rounds once per order, so that the rounding of its item lines does not add up. */
+function roundMeasures(cells: ImportCells): ImportCells {
+  return Object.fromEntries(
+    Object.entries(cells).map(([field, cell]) => [
+      field,
+      isMeasure(field) && typeof cell === 'number'
+        ? roundStoredValue(cell)
+        : cell,
+    ]),
+  );
 }
 
 function findDamagedCells(cells: ImportCells): RowProblem[] {
@@ -156,7 +173,7 @@ export function parseImportRow(
   {clientId, company}: RowContext,
 ): ParsedRow {
   const {edits, misalignedText} = sourceRow;
-  const cells = applyEdits(sourceRow);
+  const cells = roundMeasures(applyEdits(sourceRow));
   const input = readShipmentFields(cells, company);
   const {data, error} = newShipmentSchema.safeParse(
     {...input, clientId},

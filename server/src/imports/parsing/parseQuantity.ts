@@ -1,7 +1,12 @@
-import {sumBy, type Cell} from '@tramo/domain';
+import {
+  hasTwoReadings,
+  listPossibleSeparators,
+  parseNumberText,
+  sumBy,
+  type Cell,
+  type DecimalSeparator,
+} from '@tramo/domain';
 import {findUnitFactor, isUnitName, type QuantityField} from './units.ts';
-
-export type DecimalSeparator = '.' | ',';
 
 export interface QuantityFormat {
   /** Decides a value such as `1,234`. */
@@ -10,14 +15,11 @@ export interface QuantityFormat {
   unitName?: string;
 }
 
+/** Removes only the floating-point error of a sum. */
+const SUM_DECIMAL_COUNT = 9;
 const MAX_QUANTITY_LENGTH = 50;
 const QUANTITY = /^([-+]?[\d., ]*\d[.,]?(?:e[-+]?\d+)?) ?([a-z].*)?$/i;
 const POUNDS_AND_OUNCES = /^(\d+ ?lbs?\.?),? ?([\d.]+ ?oz\.?)$/i;
-const NUMBER_PATTERNS = {
-  '.': /^[-+]?(\d*|[1-9]\d{0,2}([, ]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
-  ',': /^[-+]?(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
-};
-const GROUP_SEPARATORS = {'.': /[, ]/g, ',': /[. ]/g};
 
 function splitQuantity(text: string): {digits?: string; unitName?: string} {
   const match =
@@ -27,27 +29,13 @@ function splitQuantity(text: string): {digits?: string; unitName?: string} {
   return {digits: match?.[1], unitName: match?.[2]};
 }
 
-function parseDigits(digits: string, separator: DecimalSeparator): number {
-  return Number(
-    digits.replace(GROUP_SEPARATORS[separator], '').replace(',', '.'),
-  );
-}
-
-/** Returns the decimal separators under which `digits` is a well-formed number. */
-function listPossibleSeparators(digits?: string): DecimalSeparator[] {
-  return (['.', ','] as const).filter(
-    separator => digits && NUMBER_PATTERNS[separator].test(digits),
-  );
-}
-
 export function isQuantityText(text: string): boolean {
   const {digits, unitName} = splitQuantity(text);
   return digits !== undefined && (!unitName || isUnitName(unitName));
 }
 
 export function isAmbiguousNumber(text: string): boolean {
-  const {digits = ''} = splitQuantity(text);
-  return /[.,]/.test(digits) && listPossibleSeparators(digits).length > 1;
+  return hasTwoReadings(splitQuantity(text).digits ?? '');
 }
 
 /** Returns the separator that the unambiguous values of `cells` agree on. */
@@ -58,7 +46,7 @@ export function detectDecimalSeparator(
     cells.flatMap(cell => {
       const candidates =
         typeof cell === 'string'
-          ? listPossibleSeparators(splitQuantity(cell).digits)
+          ? listPossibleSeparators(splitQuantity(cell).digits ?? '')
           : [];
       return candidates.length === 1 ? candidates : [];
     }),
@@ -71,10 +59,8 @@ export function parseNumber(
   digits: string,
   knownSeparator?: DecimalSeparator,
 ): number | undefined {
-  const [separator] = /\d/.test(digits) ? listPossibleSeparators(digits) : [];
-  const certainSeparator =
-    separator && isAmbiguousNumber(digits) ? knownSeparator : separator;
-  return certainSeparator && parseDigits(digits, certainSeparator);
+  const decimal = parseNumberText(digits, knownSeparator);
+  return decimal === undefined ? undefined : Number(decimal);
 }
 
 /** Returns the sum of the filled cells, or else the first one that is not a number. */
@@ -85,7 +71,9 @@ export function addQuantities(cells: Cell[]): Cell {
   const numbers = cells.filter(cell => typeof cell === 'number');
   return (
     unreadText ??
-    (numbers.length > 0 ? Number(sumBy(numbers, Number).toFixed(3)) : '')
+    (numbers.length > 0
+      ? Number(sumBy(numbers, Number).toFixed(SUM_DECIMAL_COUNT))
+      : '')
   );
 }
 
@@ -117,7 +105,5 @@ export function parseQuantity(
   if (number === undefined) {
     return unitName ? `${digits} ${unitName}` : digits;
   }
-  const value = number * factor;
-  // Weight and volume are stored with 3 decimals.
-  return field === 'boxCount' ? value : Number(value.toFixed(3));
+  return number * factor;
 }

@@ -1,8 +1,10 @@
 import {
   formatCell,
+  SYSTEM_UNITS,
   type Cell,
   type ImportAnswers,
   type ImportCells,
+  type UnitSystem,
 } from '@tramo/domain';
 import {splitWords} from '../mapping/headerParties.ts';
 import {matchHeader} from '../mapping/matchHeader.ts';
@@ -13,7 +15,7 @@ import {
   type QuantityFormat,
 } from './parseQuantity.ts';
 import type {ColumnCells} from './readColumns.ts';
-import {COMPANY_UNITS, findUnitFactor, type QuantityField} from './units.ts';
+import {findUnitFactor, type QuantityField} from './units.ts';
 
 interface Quantities {
   cellsByRow: ImportCells[];
@@ -58,9 +60,10 @@ function listUnitlessValues(
 export function readQuantities(
   rows: ColumnCells[],
   getHeader: (field: QuantityField) => string,
+  unitSystem: UnitSystem,
   {
-    weightUnit = COMPANY_UNITS.weightUnit,
-    volumeUnit = COMPANY_UNITS.volumeUnit,
+    weightUnit = SYSTEM_UNITS[unitSystem].weightLb,
+    volumeUnit = SYSTEM_UNITS[unitSystem].volumeFt3,
   }: ImportAnswers,
 ): Quantities {
   const weightFormat = detectFormat('weightLb', getHeader('weightLb'), rows);

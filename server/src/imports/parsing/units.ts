@@ -1,10 +1,7 @@
-import {getComparisonKey, type ColumnField} from '@tramo/domain';
+import {getComparisonKey, MEASURE_UNITS} from '@tramo/domain';
 
 export const QUANTITY_FIELDS = ['weightLb', 'volumeFt3', 'boxCount'] as const;
 export type QuantityField = (typeof QUANTITY_FIELDS)[number];
-
-/** The units of a value for which neither the file nor a user states one. */
-export const COMPANY_UNITS = {weightUnit: 'lb', volumeUnit: 'ft3'} as const;
 
 interface Unit {
   /** Comparison keys. */
@@ -13,8 +10,8 @@ interface Unit {
   factor: number;
 }
 
-const POUNDS_PER_KILOGRAM = 1 / 0.45359237;
-const CUBIC_FEET_PER_CUBIC_METER = 1 / 0.3048 ** 3;
+const POUNDS_PER_KILOGRAM = 1 / Number(MEASURE_UNITS.kg.factor);
+const CUBIC_FEET_PER_CUBIC_METER = 1 / Number(MEASURE_UNITS.m3.factor);
 
 function defineUnit(factor: number, names: string): Unit {
   return {factor, names: names.split(' ')};
@@ -44,12 +41,6 @@ const UNITS: Record<QuantityField, Unit[]> = {
     ),
   ],
 };
-
-export function hasUnits(
-  field: ColumnField,
-): field is 'weightLb' | 'volumeFt3' {
-  return field === 'weightLb' || field === 'volumeFt3';
-}
 
 export function listUnitNames(field: QuantityField): string[] {
   return UNITS[field].flatMap(unit => unit.names);

@@ -35,9 +35,17 @@ function buildLabel(barcode, shipmentFields = {}) {
 
 /** Rasterizes the labels as a thermal printer does, and returns each page's codes by format. */
 async function decodeLabels(labels) {
-  const pages = await pdf(await renderLabels({locale: 'es', labels}), {
-    scale: PRINTER_DPI / POINTS_PER_INCH,
-  });
+  const pages = await pdf(
+    await renderLabels({
+      locale: 'es',
+      country: 'US',
+      unitSystem: 'imperial',
+      labels,
+    }),
+    {
+      scale: PRINTER_DPI / POINTS_PER_INCH,
+    },
+  );
   const decodedPages = [];
   for await (const page of pages) {
     const barcodes = await readBarcodes(page);

@@ -1,11 +1,14 @@
 import {
+  formatInUnit,
   formatMoney,
+  SYSTEM_UNITS,
   type Box,
   type Company,
   type Shipment,
 } from '@tramo/domain';
 import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
 import {getPrintableText} from '../../platform/documents/pdfFonts.ts';
+import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../platform/documents/renderPdf.ts';
 import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
 import {drawCode128, drawQrCode} from './drawBarcodes.ts';
@@ -57,7 +60,10 @@ const LABEL_TEXT = {
 };
 type LabelText = (typeof LABEL_TEXT)['en'];
 
-type LabelSettings = Pick<Company, 'locale' | 'country' | 'currency'>;
+type LabelSettings = Pick<
+  Company,
+  'locale' | 'country' | 'currency' | 'unitSystem'
+>;
 
 interface Label {
   box: Box;
@@ -128,7 +134,7 @@ function describeTerms(
   return [
     describeWindow(shipment, text),
     collectAmount &&
-      `${text.collect} ${formatMoney(collectAmount, currency, `${locale}-${country}`)}`,
+      `${text.collect} ${formatMoney(collectAmount, currency, getLocaleTag(locale, country))}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -159,7 +165,16 @@ function buildRecipientSection({
   };
 }
 
-function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
+function buildBoxSection(
+  {box, shipment}: Label,
+  {locale, country, unitSystem}: LabelSettings,
+): Content {
+  const text = LABEL_TEXT[locale];
+  const weight = formatInUnit(
+    shipment.weightLb,
+    SYSTEM_UNITS[unitSystem].weightLb,
+    getLocaleTag(locale, country),
+  );
   const boxOfTotal = `${text.box} ${box.number} ${text.of} ${shipment.boxCount}`;
   return {
     marginTop: 14,
@@ -169,7 +184,7 @@ function buildBoxSection({box, shipment}: Label, text: LabelText): Content {
         width: CONTENT_WIDTH - QR_SIZE - 12,
         stack: [
           buildClippedText(boxOfTotal, 1, {fontSize: 19}),
-          buildClippedText(`${shipment.weightLb} lb`, 1, {fontSize: 12}),
+          buildClippedText(weight, 1, {fontSize: 12}),
           buildClippedText(shipment.clientName, 2, {
             fontSize: 11,
             marginTop: 4,
@@ -201,7 +216,7 @@ function buildLabelContent(label: Label, settings: LabelSettings): Content[] {
       }),
     ],
     [recipient, buildRecipientSection(label.shipment)],
-    [box, buildBoxSection(label, text)],
+    [box, buildBoxSection(label, settings)],
     [
       barcodeTop + 72,
       buildClippedText(barcode, 2, {

@@ -129,8 +129,8 @@ export async function editShipment(
   if (changedFields.includes('clientId')) {
     await updateWorkClient(context, [shipmentId], editedShipment.clientId);
   }
-  const {weightLb, volumeFt3} = getWorkQuantities(editedShipment);
-  await correctWork(context, shipmentId, {weightLb, volumeFt3});
+  const {stopCount, boxCount, ...measures} = getWorkQuantities(editedShipment);
+  await correctWork(context, shipmentId, measures);
   await refreshSearchText(context, shipmentId);
 
   await notifyDriverOfEdit(context, shipment);

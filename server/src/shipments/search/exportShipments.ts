@@ -1,6 +1,9 @@
 import {
+  addUnitToLabel,
+  convertToUnit,
   DomainError,
   SHIPMENT_VOCABULARY,
+  SYSTEM_UNITS,
   type Locale,
   type ShipmentFilter,
 } from '@tramo/domain';
@@ -38,6 +41,11 @@ export async function exportShipments(
   const {shipmentField, shipmentType, shipmentState} =
     SHIPMENT_VOCABULARY[locale];
   const fields = Object.keys(shipmentField) as (keyof typeof shipmentField)[];
+  const {unitSystem} = context.company;
+  const units = SYSTEM_UNITS[unitSystem];
+  const headers = fields.map(field =>
+    addUnitToLabel(shipmentField[field], field, unitSystem),
+  );
   const stateTimes = await listStateTimes(
     context,
     items.map(shipment => shipment.id),
@@ -47,6 +55,8 @@ export async function exportShipments(
       ...shipment,
       type: shipmentType[shipment.type],
       state: shipmentState[shipment.state],
+      weightLb: convertToUnit(shipment.weightLb, units.weightLb),
+      volumeFt3: convertToUnit(shipment.volumeFt3, units.volumeFt3),
       collectAmount: shipment.collectAmount && Number(shipment.collectAmount),
     };
     return [
@@ -57,10 +67,7 @@ export async function exportShipments(
   return createXlsxFile(context, `shipments-${context.company.today}`, [
     {
       name: WORKSHEET_NAMES[locale],
-      rows: [
-        [...Object.values(shipmentField), STATE_TIME_HEADERS[locale]],
-        ...rows,
-      ],
+      rows: [[...headers, STATE_TIME_HEADERS[locale]], ...rows],
     },
   ]);
 }

@@ -1,6 +1,6 @@
-import {handoverEndpoints, type Handover} from '@tramo/domain';
-import dayjs from 'dayjs';
+import {getLocalDate, handoverEndpoints, type Handover} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {useDocumentViewer, useFileSharing} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
 
@@ -15,9 +15,10 @@ export function useReceipt({id, at, receiverName}: Handover): ReceiptModel {
   const {t} = useTranslation();
   const {openDocument, isOpening} = useDocumentViewer(handoverEndpoints.getPdf);
   const {shareFile, isSharing} = useFileSharing(handoverEndpoints.getPdf);
+  const date = getLocalDate(new Date(at), useCompany().timeZone);
   const request = {
     input: {params: {id}, query: {locale: useLocale()}},
-    fileName: `${t('handover.receipt')}-${dayjs(at).format('YYYY-MM-DD-HHmmss')}.pdf`,
+    fileName: `${t('handover.receipt')}-${date}-${id.slice(-6)}.pdf`,
   };
 
   return {

@@ -1,4 +1,4 @@
-import {addDays} from '@tramo/domain';
+import {addDays, getWeekStart} from '@tramo/domain';
 import dayjs from 'dayjs';
 
 /** Without `periodFrom`, the period keeps its start: by default, the day after the party's last close. */
@@ -16,9 +16,12 @@ interface PeriodPreset extends PeriodChoice {
     | 'lastMonth';
 }
 
-/** A week runs from Monday to Sunday, and a month's first half ends on the 15th. */
-export function listPeriodPresets(today: string): PeriodPreset[] {
-  const lastSunday = addDays(today, -(dayjs(today).day() || 7));
+/** A month's first half ends on the 15th. */
+export function listPeriodPresets(
+  today: string,
+  firstWeekday: number,
+): PeriodPreset[] {
+  const lastWeekEnd = addDays(getWeekStart(today, firstWeekday), -1);
   const lastMonthEnd = addDays(today, -dayjs(today).date());
   const lastMonthStart = addDays(lastMonthEnd, 1 - dayjs(lastMonthEnd).date());
   const lastHalfMonth =
@@ -33,8 +36,8 @@ export function listPeriodPresets(today: string): PeriodPreset[] {
     {name: 'untilYesterday', periodTo: addDays(today, -1)},
     {
       name: 'lastWeek',
-      periodFrom: addDays(lastSunday, -6),
-      periodTo: lastSunday,
+      periodFrom: addDays(lastWeekEnd, -6),
+      periodTo: lastWeekEnd,
     },
     {name: 'lastHalfMonth', ...lastHalfMonth},
     {name: 'lastMonth', periodFrom: lastMonthStart, periodTo: lastMonthEnd},

@@ -4,7 +4,7 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 
 interface SettlementFormatters {
   formatAmount: (amount: string, currency: string) => string;
-  /** Keeps the three decimals of a weight or a volume, so that quantity times rate can be checked. */
+  /** Keeps the decimals of a weight or a volume, so that quantity times rate can be checked. */
   formatQuantity: (quantity: number) => string;
   /** "Jan 3, 2027" */
   formatDate: (date: string) => string;
@@ -40,7 +40,8 @@ export function useSettlementFormatters(): SettlementFormatters {
   return {
     formatAmount: (amount, currency) =>
       formatMoney(amount, currency, localeTag),
-    formatQuantity: quantity => quantity.toLocaleString(localeTag),
+    formatQuantity: quantity =>
+      quantity.toLocaleString(localeTag, {maximumFractionDigits: 4}),
     formatDate,
     formatPeriod: createRangeFormatter(formatDate),
     formatShortPeriod,

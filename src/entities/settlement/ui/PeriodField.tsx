@@ -64,11 +64,11 @@ export function PeriodField({
   startDate?: string;
 }): ReactElement {
   const {t} = useTranslation();
-  const {today} = useCompany();
+  const {today, firstWeekday} = useCompany();
   const {formatPeriod, formatShortPeriod} = useSettlementFormatters();
   const sheet = useDisclosure();
   const [showsCalendar, setShowsCalendar] = useState(false);
-  const presets = listPeriodPresets(today)
+  const presets = listPeriodPresets(today, firstWeekday)
     .map(preset => ({periodFrom: startDate, ...preset}))
     .filter(({periodFrom, periodTo}) => !periodFrom || periodFrom <= periodTo);
 

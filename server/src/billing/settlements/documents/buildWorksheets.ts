@@ -1,9 +1,12 @@
 import {
+  convertToUnit,
   describeLine,
   LINE_TEXT,
+  MEASURE_UNITS,
   type Locale,
-  type SettlementView,
+  type MeasureUnit,
   type SettlementStop,
+  type SettlementView,
 } from '@tramo/domain';
 import type {Worksheet} from '../../../platform/documents/renderXlsx.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
@@ -56,6 +59,7 @@ export function buildSummaryWorksheet(
 
 export function buildStopWorksheet(
   stops: SettlementStop[],
+  units: MeasureUnit[],
   locale: Locale,
 ): Worksheet {
   const text = DOCUMENT_TEXT[locale];
@@ -70,8 +74,7 @@ export function buildStopWorksheet(
         text.recipient,
         text.address,
         unitText.box,
-        unitText.lb,
-        unitText.ft3,
+        ...units.map(unit => unitText[unit]),
         text.note,
       ],
       ...stops.map(stop => [
@@ -81,8 +84,12 @@ export function buildStopWorksheet(
         stop.recipientName,
         stop.addressText,
         getSignedQuantity(stop.kind, stop.boxCount),
-        getSignedQuantity(stop.kind, stop.weightLb),
-        getSignedQuantity(stop.kind, stop.volumeFt3),
+        ...units.map(unit =>
+          getSignedQuantity(
+            stop.kind,
+            convertToUnit(stop[MEASURE_UNITS[unit].measure], unit),
+          ),
+        ),
         text.kind[stop.kind] || null,
       ]),
     ],

@@ -30,7 +30,9 @@ export function createDocumentFormat(
     ...dateOptions,
     weekday: 'short',
   });
-  const quantityFormat = new Intl.NumberFormat(localeTag);
+  const quantityFormat = new Intl.NumberFormat(localeTag, {
+    maximumFractionDigits: 4,
+  });
   return {
     locale,
     text: DOCUMENT_TEXT[locale],

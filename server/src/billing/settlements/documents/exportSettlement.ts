@@ -9,6 +9,7 @@ import {
 } from '../settlementStopQueries.ts';
 import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
+import {listMeasureUnits} from './listMeasureUnits.ts';
 import renderSettlementPdfTask from './renderSettlementPdf.ts';
 
 type SettlementReader = (context: RequestContext) => Promise<SettlementView>;
@@ -30,12 +31,13 @@ export async function exportSettlementPdf(
     const view = await readSettlement(snapshot);
     return {settlement: view, days: await listSettlementDays(snapshot, view)};
   });
+  const {country, unitSystem} = context.company;
   return {
     name: `${getBaseName(settlement, locale)}.pdf`,
     mediaType: PDF_MEDIA_TYPE,
     bytes: await context.dependencies.workerPool.runTask(
       renderSettlementPdfTask,
-      {settlement, days, locale, country: context.company.country},
+      {settlement, days, locale, country, unitSystem},
     ),
   };
 }
@@ -51,6 +53,10 @@ export async function exportSettlementXlsx(
   });
   return createXlsxFile(context, getBaseName(settlement, locale), [
     buildSummaryWorksheet(settlement, locale),
-    buildStopWorksheet(stops, locale),
+    buildStopWorksheet(
+      stops,
+      listMeasureUnits(settlement, context.company.unitSystem),
+      locale,
+    ),
   ]);
 }

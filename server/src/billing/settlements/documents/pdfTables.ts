@@ -2,6 +2,7 @@ import {
   describeLine,
   LINE_TEXT,
   sumBy,
+  type MeasureUnit,
   type SettlementLine,
 } from '@tramo/domain';
 import type {Content, CustomTableLayout, Size} from 'pdfmake/interfaces.js';
@@ -24,13 +25,15 @@ const TABLE_LAYOUT: CustomTableLayout = {
   paddingBottom: () => 5,
 };
 
-const DAY_COLUMNS = [
-  ['route', 'routeCount'],
-  ['stop', 'stopCount'],
-  ['box', 'boxCount'],
-  ['lb', 'weightLb'],
-  ['ft3', 'volumeFt3'],
-] as const;
+const DAY_TOTAL_NAMES = {
+  route: 'routeCount',
+  stop: 'stopCount',
+  box: 'boxCount',
+  lb: 'weightLb',
+  kg: 'weightKg',
+  ft3: 'volumeFt3',
+  m3: 'volumeM3',
+} as const;
 
 function buildRow(cells: string[], style?: string): Content[] {
   return cells.map((text, index) => ({
@@ -79,11 +82,14 @@ export function buildLineTable(
 
 export function buildDayTable(
   days: SettlementDay[],
+  measureUnits: MeasureUnit[],
   {locale, text, formatQuantity, formatDay}: DocumentFormat,
 ): Content {
   const periodDays = days.filter(day => day.kind === 'period');
-  const header = DAY_COLUMNS.map(([unit]) => LINE_TEXT[locale][unit]);
-  const totals = DAY_COLUMNS.map(([, key]) =>
+  const units = ['route', 'stop', 'box', ...measureUnits] as const;
+  const totalNames = units.map(unit => DAY_TOTAL_NAMES[unit]);
+  const header = units.map(unit => LINE_TEXT[locale][unit]);
+  const totals = totalNames.map(key =>
     formatQuantity(sumBy(periodDays, day => day[key])),
   );
   return buildTable(
@@ -94,7 +100,7 @@ export function buildDayTable(
         buildRow([
           formatDay(day.date),
           text.kind[day.kind],
-          ...DAY_COLUMNS.map(([, key]) =>
+          ...totalNames.map(key =>
             // A late, corrected or voided stop does not add or remove its whole route.
             key === 'routeCount' && day.kind !== 'period'
               ? ''

@@ -1,4 +1,9 @@
-import type {Locale, SettlementView} from '@tramo/domain';
+import type {
+  Locale,
+  MeasureUnit,
+  SettlementView,
+  UnitSystem,
+} from '@tramo/domain';
 import type {Column, Content} from 'pdfmake/interfaces.js';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
@@ -8,6 +13,7 @@ import {
   createDocumentFormat,
   type DocumentFormat,
 } from './createDocumentFormat.ts';
+import {listMeasureUnits} from './listMeasureUnits.ts';
 import {buildDayTable, buildLineTable} from './pdfTables.ts';
 
 const PAGE_MARGIN = 44;
@@ -20,6 +26,7 @@ interface SettlementPdfInput {
   days: SettlementDay[];
   locale: Locale;
   country: string;
+  unitSystem: UnitSystem;
 }
 
 function buildLetterhead(
@@ -91,7 +98,11 @@ function buildTotal(
   };
 }
 
-function buildDetail(days: SettlementDay[], format: DocumentFormat): Content {
+function buildDetail(
+  days: SettlementDay[],
+  units: MeasureUnit[],
+  format: DocumentFormat,
+): Content {
   return [
     {
       text: format.text.detailByDay,
@@ -100,7 +111,7 @@ function buildDetail(days: SettlementDay[], format: DocumentFormat): Content {
       bold: true,
       marginBottom: 8,
     },
-    buildDayTable(days, format),
+    buildDayTable(days, units, format),
   ];
 }
 
@@ -109,6 +120,7 @@ export function renderSettlementPdf({
   days,
   locale,
   country,
+  unitSystem,
 }: SettlementPdfInput): Promise<Uint8Array> {
   const format = createDocumentFormat(locale, country, settlement.currency);
   const {text} = format;
@@ -129,7 +141,9 @@ export function renderSettlementPdf({
       buildFacts(settlement, format),
       buildLineTable(settlement.lines, format),
       buildTotal(settlement, format),
-      days.length > 0 ? buildDetail(days, format) : [],
+      days.length > 0
+        ? buildDetail(days, listMeasureUnits(settlement, unitSystem), format)
+        : [],
     ],
     pageBreakBefore: ({headlineLevel, startPosition}) =>
       headlineLevel === 1 && startPosition.verticalRatio > MAX_HEADING_POSITION,

@@ -1,11 +1,14 @@
 import {
+  formatInUnit,
   getCoordinates,
   groupPickedBoxes,
+  SYSTEM_UNITS,
   type LatLng,
   type PickedBox,
   type Proof,
 } from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
+import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import {
@@ -27,6 +30,14 @@ interface ProofDocument extends EvidenceDocument {
 
 function formatCoordinates({lat, lng}: LatLng): string {
   return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}
+
+function formatWeight({proof, company, locale}: ProofDocument): string {
+  return formatInUnit(
+    proof.snapshot.weightLb,
+    SYSTEM_UNITS[company.unitSystem].weightLb,
+    getLocaleTag(locale, company.country),
+  );
 }
 
 function formatPosition({lat, lng, accuracyM}: Proof): string | null {
@@ -78,7 +89,7 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     [text.instruction, snapshot.instructionLabel],
     [text.boxes, String(proof.pickedBoxes?.length ?? snapshot.boxCount)],
     ...buildBoxRows(proof, text),
-    [text.weight, snapshot.weightLb > 0 ? `${snapshot.weightLb} lb` : null],
+    [text.weight, snapshot.weightLb > 0 ? formatWeight(document) : null],
     [text.time, formatTimestamp(proof.at, document)],
     [isPickup ? text.handedOverBy : text.receivedBy, proof.receiverName],
     [proof.isOfficeProof ? text.officeAuthor : text.driver, proof.authorName],

@@ -7,18 +7,15 @@ import {
   type Rate,
   type RateUnit,
 } from '@tramo/domain';
+import {useWatch} from 'react-hook-form';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {typedAmountSchema} from '@/entities/settlement/model/typedAmountSchema';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import type {StackParams} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
-const rateFormSchema = newRateSchema.extend({
-  amount: typedAmountSchema.pipe(newRateSchema.shape.amount),
-});
-type RateFormInput = z.input<typeof rateFormSchema>;
-type RateFormOutput = z.output<typeof rateFormSchema>;
+type RateFormInput = z.input<typeof newRateSchema>;
+type RateFormOutput = z.output<typeof newRateSchema>;
 
 const DEFAULT_UNITS = {driver: 'stop', client: 'package'} as const;
 
@@ -30,6 +27,7 @@ const ENDPOINTS_BY_MODE = {
 };
 
 interface RateForm extends ApiForm<RateFormInput, RateFormOutput> {
+  currency: string;
   /** Also moves each date that still has its default to the default of `unit`. */
   selectUnit: (unit: RateUnit) => void;
 }
@@ -76,13 +74,15 @@ export function useRateForm(params: StackParams['RateForm']): RateForm {
   const exitScreen = useScreenExit();
 
   const form = useApiForm({
-    schema: rateFormSchema,
+    schema: newRateSchema,
     defaultValues: getInitialValues(params, company),
     endpoint: ENDPOINTS_BY_MODE[params.mode],
     buildRequest: body =>
       params.mode === 'create' ? {body} : {params: {id: params.rate.id}, body},
     onSuccess: () => exitScreen(),
   });
+
+  const currency = useWatch({control: form.control, name: 'currency'});
 
   function selectUnit(unit: RateUnit): void {
     if (params.mode === 'create') {
@@ -101,5 +101,5 @@ export function useRateForm(params: StackParams['RateForm']): RateForm {
     form.setValue('unit', unit, {shouldDirty: true});
   }
 
-  return {...form, selectUnit};
+  return {...form, currency: currency ?? company.currency, selectUnit};
 }

@@ -1,9 +1,10 @@
-import {RATE_UNITS} from '@tramo/domain';
+import {listRateUnits} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
 import {RateDateField} from '@/entities/settlement/ui/RateDateField';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
@@ -18,6 +19,7 @@ export function RateFormScreen({
 }: ScreenProps<'RateForm'>): ReactElement {
   const {t} = useTranslation();
   const {formatAmount} = useSettlementFormatters();
+  const {unitSystem} = useFormatters();
   const form = useRateForm(params);
   const {control} = form;
   const {party, mode} = params;
@@ -47,7 +49,7 @@ export function RateFormScreen({
                 onChange={form.selectUnit}
                 label={t('rateForm.unit')}
                 hint={t(`rateUnit.${field.value}.explanation`)}
-                options={RATE_UNITS.map(unit => ({
+                options={listRateUnits(unitSystem).map(unit => ({
                   value: unit,
                   label: t(`rateUnit.${unit}.name`),
                   description: t(`rateUnit.${unit}.explanation`),
@@ -62,6 +64,7 @@ export function RateFormScreen({
               {field => (
                 <AmountField
                   {...field}
+                  currency={form.currency}
                   label={t('rateForm.amount')}
                   hint={t('rateForm.amountHint')}
                   error={field.error && t('rateForm.amountInvalid')}

@@ -1,6 +1,5 @@
 import {newAdjustmentSchema, settlementEndpoints} from '@tramo/domain';
 import {z} from 'zod';
-import {typedAmountSchema} from '@/entities/settlement/model/typedAmountSchema';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 
 export const ADJUSTMENT_SIGNS = ['plus', 'minus'] as const;
@@ -8,7 +7,7 @@ export const ADJUSTMENT_SIGNS = ['plus', 'minus'] as const;
 // The sign is a field of its own, because the decimal keypad of iOS has no minus.
 const adjustmentFormSchema = newAdjustmentSchema.extend({
   sign: z.enum(ADJUSTMENT_SIGNS),
-  amount: typedAmountSchema.pipe(newAdjustmentSchema.shape.amount),
+  amount: newAdjustmentSchema.shape.amount.regex(/^\d/),
 });
 
 export function useAdjustmentForm(

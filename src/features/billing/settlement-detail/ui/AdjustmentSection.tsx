@@ -93,6 +93,7 @@ export function AdjustmentSection({
       </RowCard>
       {draftId && (
         <AdjustmentSheet
+          currency={settlement.currency}
           settlementId={draftId}
           isOpen={sheet.isOpen}
           onClose={sheet.close}

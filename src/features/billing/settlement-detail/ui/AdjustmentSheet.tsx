@@ -9,8 +9,9 @@ import {ADJUSTMENT_SIGNS, useAdjustmentForm} from '../model/useAdjustmentForm';
 
 export function AdjustmentSheet({
   settlementId,
+  currency,
   ...sheetProps
-}: SheetProps & {settlementId: string}): ReactElement {
+}: SheetProps & {settlementId: string; currency: string}): ReactElement {
   const {t} = useTranslation();
   const {control, isSaving, submitForm} = useAdjustmentForm(
     settlementId,
@@ -42,6 +43,7 @@ export function AdjustmentSheet({
         {field => (
           <AmountField
             {...field}
+            currency={currency}
             label={t('adjustment.amount')}
             error={field.error && t('adjustment.amountInvalid')}
           />

@@ -1,7 +1,8 @@
 import {
   groupBy,
+  isMeasureUnit,
+  MEASURE_UNITS,
   sumAmounts,
-  type RateUnit,
   type SettlementView,
   type WorkLine,
 } from '@tramo/domain';
@@ -16,11 +17,6 @@ import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
-
-const UNIT_SUFFIXES: Partial<Record<RateUnit, string>> = {
-  lb: ' lb',
-  ft3: ' ft³',
-};
 
 export function WorkSections({
   settlement,
@@ -42,8 +38,11 @@ export function WorkSections({
         other =>
           other !== line && other.kind === 'period' && other.unit === line.unit,
       );
+    const suffix = isMeasureUnit(line.unit)
+      ? ` ${MEASURE_UNITS[line.unit].symbol}`
+      : '';
     return joinDetails(
-      `${formatQuantity(line.qty)}${UNIT_SUFFIXES[line.unit] ?? ''} × ${formatAmount(line.rate, currency)}`,
+      `${formatQuantity(line.qty)}${suffix} × ${formatAmount(line.rate, currency)}`,
       needsDates && formatShortPeriod(line.dateFrom, line.dateTo),
       line.reversedNumber,
     );

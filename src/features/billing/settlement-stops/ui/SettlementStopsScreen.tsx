@@ -1,4 +1,9 @@
-import type {RateUnit, SettlementStop} from '@tramo/domain';
+import {
+  formatInUnit,
+  isMeasureUnit,
+  MEASURE_UNITS,
+  type SettlementStop,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
@@ -12,35 +17,26 @@ import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {useSettlementStops} from '../model/useSettlementStops';
 
-const MEASURE_FIELDS: Partial<Record<RateUnit, 'weightLb' | 'volumeFt3'>> = {
-  lb: 'weightLb',
-  ft3: 'volumeFt3',
-};
-
 export function SettlementStopsScreen({
   route: {params},
 }: ScreenProps<'SettlementStops'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const canOpenShipments = usePermission('runOperations');
-  const {formatShortDate} = useFormatters();
-  const {formatQuantity, formatShortPeriod} = useSettlementFormatters();
+  const {formatShortDate, localeTag} = useFormatters();
+  const {formatShortPeriod} = useSettlementFormatters();
   const {kind, unit, dateFrom, dateTo} = params.line;
   const query = useSettlementStops(params.source, params.line);
 
   function formatMeasure(quantity: number): string {
-    switch (unit) {
-      case 'lb':
-        return `${formatQuantity(quantity)} lb`;
-      case 'ft3':
-        return `${formatQuantity(quantity)} ft³`;
-      default:
-        return t('counts.boxes', {count: quantity});
-    }
+    return isMeasureUnit(unit)
+      ? formatInUnit(quantity, unit, localeTag)
+      : t('counts.boxes', {count: quantity});
   }
 
   function formatSignedMeasure(stop: SettlementStop): string {
-    const quantity = stop[MEASURE_FIELDS[unit] ?? 'boxCount'];
+    const quantity =
+      stop[isMeasureUnit(unit) ? MEASURE_UNITS[unit].measure : 'boxCount'];
     if (stop.kind === 'reversal' || quantity < 0) {
       return `-${formatMeasure(Math.abs(quantity))}`;
     }

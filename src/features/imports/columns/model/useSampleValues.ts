@@ -3,6 +3,7 @@ import {
   FIELD_PARTS,
   formatCell,
   IMPORT_FIELDS,
+  isMeasure,
   SHIPMENT_TYPES,
   type ColumnField,
   type ImportBatch,
@@ -46,7 +47,7 @@ export function useSampleValues(
   {cells, shipment, sourceColumns}: ImportRow,
 ): SampleValue[] {
   const {t} = useTranslation();
-  const {formatNumber, formatDateParts, formatTimeOfDay} = useFormatters();
+  const {formatMeasure, formatDateParts, formatTimeOfDay} = useFormatters();
   const {formatAmount} = useTermFormatters();
 
   function formatShipment(
@@ -56,8 +57,6 @@ export function useSampleValues(
       trackingCode: preview.trackingCode,
       addressText: preview.addressText,
       postalCode: preview.postalCode,
-      weightLb: formatNumber(preview.weightLb),
-      volumeFt3: formatNumber(preview.volumeFt3),
       serviceDate: formatDateParts(preview.serviceDate, {
         day: 'numeric',
         month: 'long',
@@ -79,11 +78,19 @@ export function useSampleValues(
     ...cells,
     type: type ? t(`shipmentType.${type}`) : cells.type,
   };
+
+  function formatReadCell(field: ImportField): string {
+    const cell = readCells[field];
+    return isMeasure(field) && typeof cell === 'number'
+      ? formatMeasure(field, cell)
+      : formatCell(cell);
+  }
+
   return IMPORT_FIELDS.filter(
     field => ESSENTIAL_FIELDS.includes(field) || formatCell(cells[field]),
   ).map(field => ({
     field,
-    text: texts[field] ?? formatCell(readCells[field]),
+    text: texts[field] ?? formatReadCell(field),
     sourceColumns: sourceColumns.filter(index =>
       feedsField(columnMapping[index], field),
     ),

@@ -1,7 +1,9 @@
 import {
+  addUnitToLabel,
   VALIDATION_CODES,
   type ImportBatch,
   type ImportError,
+  type UnitSystem,
   type ValidationCode,
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
@@ -35,8 +37,15 @@ export function translateRowError(
     : t(`importValidation.rowErrors.${code}`, {limit, firstRow, clientName});
 }
 
-export function getErrorTitle(t: TFunction, {row, field}: ImportError): string {
-  return joinDetails(t('importRow.title', {row}), t(`importField.${field}`));
+export function getErrorTitle(
+  t: TFunction,
+  {row, field}: ImportError,
+  unitSystem: UnitSystem,
+): string {
+  return joinDetails(
+    t('importRow.title', {row}),
+    addUnitToLabel(t(`importField.${field}`), field, unitSystem),
+  );
 }
 
 /** Returns undefined when `errors` has every error that needs a correction. */

@@ -4,10 +4,12 @@ import {useState} from 'react';
 import {useAction} from '@/shared/api/mutationHooks';
 import {cacheResponse} from '@/shared/api/queryHooks';
 import {useServices} from '@/shared/services/AppServices';
+import {useCellUnits} from './useCellUnits';
 
 type CellValue = Pick<ImportError, 'row' | 'field' | 'value'>;
 
 export interface CellCorrections {
+  getStoredValue: (cell: CellValue) => string;
   /** Returns what the user typed for the cell, or else its stored value. */
   getValue: (cell: CellValue) => string;
   setValue: (cell: CellValue, value: string) => void;
@@ -25,6 +27,7 @@ function isSameCell(first: CellValue, second: CellValue): boolean {
 /** Holds typed text outside the list, whose rows unmount when they scroll out of view. */
 export function useCellCorrections(batchId: string): CellCorrections {
   const {api, queryClient} = useServices();
+  const {formatStoredText, addUnit} = useCellUnits();
   const [drafts, setDrafts] = useState<CellValue[]>([]);
   const [enqueueRequest] = useState(() => pLimit(1));
 
@@ -33,7 +36,7 @@ export function useCellCorrections(batchId: string): CellCorrections {
     const batch = await enqueueRequest(() =>
       api.request(importEndpoints.updateRow, {
         params: {id: batchId, row},
-        body: {[field]: value},
+        body: {[field]: addUnit(field, value)},
       }),
     );
     cacheResponse(
@@ -51,14 +54,20 @@ export function useCellCorrections(batchId: string): CellCorrections {
   }
   const submission = useAction(sendDraft);
 
+  function getStoredValue({field, value}: CellValue): string {
+    return formatStoredText(field, value);
+  }
+
   return {
+    getStoredValue,
     getValue: cell =>
-      (drafts.find(draft => isSameCell(draft, cell)) ?? cell).value,
+      drafts.find(draft => isSameCell(draft, cell))?.value ??
+      getStoredValue(cell),
     setValue: (cell, value) =>
       setDrafts(current =>
         current
           .filter(draft => !isSameCell(draft, cell))
-          .concat(value === cell.value ? [] : {...cell, value}),
+          .concat(value === getStoredValue(cell) ? [] : {...cell, value}),
       ),
     hasDrafts: drafts.length > 0,
     submitDraft: submission.mutate,

@@ -2,7 +2,6 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {
   formatCell,
   importEndpoints,
-  type ImportCells,
   type ImportField,
   type ImportRow,
 } from '@tramo/domain';
@@ -14,6 +13,7 @@ import type {FormSubmission} from '@/shared/api/useApiForm';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
 import {translateRowError} from './rowErrors';
+import {useCellUnits} from './useCellUnits';
 import {useRowDecision} from './useRowDecision';
 
 export interface RowEditor extends FormSubmission {
@@ -35,7 +35,8 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
   const showToast = useToast();
   const params = {id: batchId, row};
   const query = useApiQuery(importEndpoints.getRow, {params});
-  const [edits, setEdits] = useState<ImportCells>({});
+  const [edits, setEdits] = useState<Partial<Record<ImportField, string>>>({});
+  const {formatStoredText, addUnit} = useCellUnits();
   const [isDirty, setIsDirty] = useState(false);
   const errors = query.data?.errors ?? [];
   const fieldErrors = errors.filter(({code}) => code !== 'misaligned_row');
@@ -57,7 +58,9 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
   return {
     query,
     isMisaligned: fieldErrors.length < errors.length,
-    getValue: field => formatCell(edits[field] ?? query.data?.cells[field]),
+    getValue: field =>
+      edits[field] ??
+      formatStoredText(field, formatCell(query.data?.cells[field])),
     getError(field) {
       const fieldError = fieldErrors.find(error => error.field === field);
       return fieldError && translateRowError(t, fieldError);
@@ -71,8 +74,15 @@ export function useRowEditor(batchId: string, row: number): RowEditor {
     withdrawResolution: () => decision.resolveConflict(null),
     isDirty: isDirty && !isDropping,
     hasErrors: fieldErrors.length > 0,
-    submitForm: () =>
-      mutation.mutate({params, body: {...edits, confirmed: true}}),
+    submitForm() {
+      const cells = Object.fromEntries(
+        Object.entries(edits).map(([field, text]) => [
+          field,
+          addUnit(field, text),
+        ]),
+      );
+      mutation.mutate({params, body: {...cells, confirmed: true}});
+    },
     isSaving: mutation.isPending,
   };
 }

@@ -1,6 +1,7 @@
 import {isResentRow, type ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Banner} from '@/shared/ui/Banner';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -18,14 +19,15 @@ import {SavedImportActions} from './SavedImportActions';
 /** Shows a saved or discarded batch, with the rows that its client must send again. */
 export function FinishedImport({batch}: {batch: ImportBatch}): ReactElement {
   const {t} = useTranslation();
+  const {unitSystem} = useFormatters();
   const errors = batch.errors.filter(error => !isResentRow(error));
   return (
     <CardList
       items={errors}
-      getKey={error => getErrorTitle(t, error)}
+      getKey={error => getErrorTitle(t, error, unitSystem)}
       renderItem={error => (
         <ListRow
-          title={getErrorTitle(t, error)}
+          title={getErrorTitle(t, error, unitSystem)}
           subtitle={joinDetails(
             error.recipientName,
             error.value,

@@ -2,6 +2,7 @@ import type {ImportError} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {SPACING} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
@@ -32,14 +33,16 @@ export function ImportErrorCard({
 }: ImportErrorCardProps): ReactElement {
   const {t} = useTranslation();
   const {row, field} = error;
-  const title = getErrorTitle(t, error);
+  const {unitSystem} = useFormatters();
+  const title = getErrorTitle(t, error, unitSystem);
   const message = translateRowError(t, error);
   const editLabel = t('importValidation.editRow', {row});
   const {dropRow, pendingDecision} = useRowDecision(batchId, row);
+  const storedValue = corrections.getStoredValue(error);
   const currentValue = corrections.getValue(error);
 
   function submitValue(value: string): void {
-    if (value !== error.value) {
+    if (value !== storedValue) {
       corrections.submitDraft({row, field, value});
     }
   }
@@ -78,7 +81,7 @@ export function ImportErrorCard({
           onChange={value => corrections.setValue(error, value)}
           onCommit={submitValue}
           trailing={
-            currentValue === error.value ? (
+            currentValue === storedValue ? (
               <IconButton
                 icon="pencil-outline"
                 label={editLabel}

@@ -51,7 +51,7 @@ export function PreviewRow({
   onPress,
 }: PreviewRowProps): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber, formatShortDate} = useFormatters();
+  const {formatMeasure, formatShortDate} = useFormatters();
   const {formatWindow, formatAmount} = useTermFormatters();
   const formatCargo = useCargoFormatter();
   return (
@@ -72,7 +72,8 @@ export function PreviewRow({
           t('importRow.title', {row}),
           shipment.type === 'pickup' && t('shipmentType.pickup'),
           formatCargo(shipment),
-          shipment.volumeFt3 > 0 && `${formatNumber(shipment.volumeFt3)} ft³`,
+          shipment.volumeFt3 > 0 &&
+            formatMeasure('volumeFt3', shipment.volumeFt3),
           shipment.serviceDate !== defaultDate &&
             formatShortDate(shipment.serviceDate),
           formatWindow(shipment),

@@ -1,7 +1,7 @@
-import type {FailedDelivery} from '@tramo/domain';
-import dayjs from 'dayjs';
+import {getLocalDate, type FailedDelivery} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {FAILURE_CAUSE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -17,6 +17,7 @@ export function FailedDeliveryRow({
 }): ReactElement {
   const {t} = useTranslation();
   const {formatTime, formatShortDate} = useFormatters();
+  const {today, timeZone} = useCompany();
   const {openShipment} = useDashboardLinks();
   const {icon, tone} = FAILURE_CAUSE_APPEARANCE[failure.cause];
 
@@ -29,7 +30,7 @@ export function FailedDeliveryRow({
         failure.driverName,
       )}
       trailing={
-        dayjs().isSame(failure.at, 'day')
+        getLocalDate(new Date(failure.at), timeZone) === today
           ? formatTime(failure.at)
           : formatShortDate(failure.at)
       }

@@ -46,11 +46,13 @@ export function PickupCorrectionSheet({
       <FormNumberField
         control={control}
         name="weightLb"
+        measure="weightLb"
         label={t('shipmentField.weightLb')}
       />
       <FormNumberField
         control={control}
         name="volumeFt3"
+        measure="volumeFt3"
         label={t('shipmentField.volumeFt3')}
       />
     </ConfirmSheet>

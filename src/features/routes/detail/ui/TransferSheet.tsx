@@ -1,12 +1,16 @@
 import {
+  convertToUnit,
   getRouteType,
+  MEASURE_UNITS,
   STOP_POSITIONS,
   sumBy,
+  SYSTEM_UNITS,
   type Route,
   type Stop,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -28,6 +32,8 @@ const PLACEMENTS = [...STOP_POSITIONS, 'newRoute'] as const;
 function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const weightUnit = SYSTEM_UNITS[useFormatters().unitSystem].weightLb;
+  const weightLb = sumBy(stops, stop => stop.shipment.weightLb);
   const boxCount = sumBy(stops, stop => stop.shipment.boxCount);
   return (
     <Row justify="space-evenly" style={styles.totals}>
@@ -42,8 +48,8 @@ function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
       />
       <Divider vertical />
       <Metric
-        value={Math.round(sumBy(stops, stop => stop.shipment.weightLb))}
-        label="lb"
+        value={Math.round(convertToUnit(weightLb, weightUnit))}
+        label={MEASURE_UNITS[weightUnit].symbol}
       />
     </Row>
   );

@@ -1,5 +1,6 @@
 import {
   editableShipmentSchema,
+  isMeasure,
   shipmentFields,
   type EditableShipmentField,
   type FieldChange,
@@ -12,7 +13,8 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 /** Returns a function that gives one line for each field that an event changed. */
 export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
   const {t} = useTranslation();
-  const {formatNumber, formatShortDate, formatTimeOfDay} = useFormatters();
+  const {formatNumber, formatMeasure, formatShortDate, formatTimeOfDay} =
+    useFormatters();
   const {formatAmount} = useTermFormatters();
 
   function getFieldLabel(field: EditableShipmentField): string {
@@ -33,7 +35,9 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
     value: FieldChange['oldValue'],
   ): string {
     if (typeof value === 'number') {
-      return formatNumber(value);
+      return isMeasure(field)
+        ? formatMeasure(field, value)
+        : formatNumber(value);
     }
     if (!value) {
       return t('timeline.emptyValue');

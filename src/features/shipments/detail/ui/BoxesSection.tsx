@@ -47,7 +47,7 @@ export function BoxesSection({
   shipment: ShipmentDetail;
 }): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
+  const {formatMeasure} = useFormatters();
   const isManager = usePermission('resolveReview');
   const fullList = useDisclosure();
   const visibleBoxes = fullList.isOpen
@@ -57,7 +57,9 @@ export function BoxesSection({
   return (
     <Section
       title={t('shipmentField.boxCount')}
-      detail={volumeFt3 > 0 ? `${formatNumber(volumeFt3)} ft³` : undefined}>
+      detail={
+        volumeFt3 > 0 ? formatMeasure('volumeFt3', volumeFt3) : undefined
+      }>
       <RowCard>
         {visibleBoxes.map(box => (
           <ListRow

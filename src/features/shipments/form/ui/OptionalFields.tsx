@@ -54,13 +54,14 @@ export function OptionalFields(): ReactElement {
         </Column>
       </Row>
       <FormField control={control} name="collectAmount">
-        {({value, onChange, error}) => (
+        {field => (
           <AmountField
+            {...field}
+            value={field.value ?? ''}
+            onChange={amount => field.onChange(amount || null)}
+            currency={currency}
             label={t('shipmentField.collectAmount')}
-            hint={t('visitTerms.collectHint', {currency})}
-            error={error}
-            value={value ?? ''}
-            onChange={text => onChange(text.trim().replace(',', '.') || null)}
+            hint={t('visitTerms.collectHint')}
           />
         )}
       </FormField>

@@ -1,4 +1,4 @@
-import type {EditableShipmentField} from '@tramo/domain';
+import {isMeasure, type EditableShipmentField} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -70,6 +70,7 @@ export function ShipmentFields({
                 <FormNumberField
                   control={control}
                   name={name}
+                  measure={isMeasure(name) ? name : undefined}
                   label={t(`shipmentField.${name}`)}
                   selectTextOnFocus
                 />

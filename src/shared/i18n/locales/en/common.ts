@@ -75,6 +75,7 @@ export const common = {
     invalid: 'This value is not valid.',
     invalid_email: 'Enter an email like name@company.com.',
     not_a_number: 'Must be a number.',
+    ambiguous_number: 'Which do you mean?',
     not_an_integer: 'Must be a whole number.',
     too_short: 'Use at least {{limit, number}} characters.',
     too_long: 'Use at most {{limit, number}} characters.',

@@ -25,10 +25,20 @@ export const settlements = {
       line: 'Weight',
       explanation: 'Each pound delivered or picked up.',
     },
+    kg: {
+      name: 'Per kilogram',
+      line: 'Weight',
+      explanation: 'Each kilogram delivered or picked up.',
+    },
     ft3: {
       name: 'Per cubic foot',
       line: 'Volume',
       explanation: 'Each cubic foot delivered or picked up.',
+    },
+    m3: {
+      name: 'Per cubic meter',
+      line: 'Volume',
+      explanation: 'Each cubic meter delivered or picked up.',
     },
     route: {
       name: 'Per route',

@@ -6,8 +6,7 @@ export const visitTerms = {
     anyTime: 'Any time',
     reversedWindow: 'Must not be before the start.',
     collect: 'Collect {{amount}}',
-    collectHint:
-      'In {{currency}}. Leave it blank if the driver collects nothing.',
+    collectHint: 'Leave it blank if the driver collects nothing.',
   },
   timeField: {hour: 'Hour', minute: 'Minutes', done: 'Done'},
   moreOptions: {title: 'More options'},

@@ -76,6 +76,7 @@ export const common: typeof en.common = {
     invalid: 'Este valor no es válido.',
     invalid_email: 'Escribe un correo como nombre@empresa.com.',
     not_a_number: 'Debe ser un número.',
+    ambiguous_number: '¿Cuál de los dos?',
     not_an_integer: 'Debe ser un número entero.',
     too_short: 'Usa al menos {{limit, number}} caracteres.',
     too_long: 'Usa como máximo {{limit, number}} caracteres.',

@@ -27,10 +27,20 @@ export const settlements: typeof en.settlements = {
       line: 'Peso',
       explanation: 'Cada libra entregada o recogida.',
     },
+    kg: {
+      name: 'Por kilo',
+      line: 'Peso',
+      explanation: 'Cada kilo entregado o recogido.',
+    },
     ft3: {
       name: 'Por pie cúbico',
       line: 'Volumen',
       explanation: 'Cada pie cúbico entregado o recogido.',
+    },
+    m3: {
+      name: 'Por metro cúbico',
+      line: 'Volumen',
+      explanation: 'Cada metro cúbico entregado o recogido.',
     },
     route: {
       name: 'Por ruta',

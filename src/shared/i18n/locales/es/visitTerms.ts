@@ -8,8 +8,7 @@ export const visitTerms: typeof en.visitTerms = {
     anyTime: 'Sin hora',
     reversedWindow: 'No puede ser antes del inicio.',
     collect: 'Cobrar {{amount}}',
-    collectHint:
-      'En {{currency}}. Déjalo en blanco si el chofer no cobra nada.',
+    collectHint: 'Déjalo en blanco si el chofer no cobra nada.',
   },
   timeField: {hour: 'Hora', minute: 'Minutos', done: 'Listo'},
   moreOptions: {title: 'Más opciones'},
