@@ -3,6 +3,7 @@ import {
   holdEndpoints,
   isHandedOver,
   isRouteUndispatched,
+  isStopAtDepot,
   proofEndpoints,
   reviewEndpoints,
   ROUTABLE_STATES,
@@ -80,15 +81,16 @@ async function completeRoute(company, driver, route) {
     await company.admin.request(routeEndpoints.delete, {params: route});
     return;
   }
+  const deliveries = stops
+    .filter(isStopAtDepot)
+    .map(stop => stop.shipment)
+    .filter(({type}) => type === 'delivery');
+  await loadBoxes(
+    company,
+    route,
+    deliveries.flatMap(({boxes}) => boxes),
+  );
   if (isRouteUndispatched(route)) {
-    const deliveries = stops
-      .map(stop => stop.shipment)
-      .filter(({type}) => type === 'delivery');
-    await loadBoxes(
-      company,
-      route,
-      deliveries.flatMap(({boxes}) => boxes),
-    );
     await company.admin.request(routeEndpoints.dispatch, {params: route});
   }
   for (const stop of stops) {

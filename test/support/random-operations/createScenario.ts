@@ -1,6 +1,7 @@
 import {
   createSeededRandom,
   getPendingStops,
+  isStopAtDepot,
   routeEndpoints,
   shipmentEndpoints,
 } from '@tramo/domain';
@@ -65,7 +66,9 @@ export async function createScenario(company, seed) {
       const driver = drivers.find(({user}) => user.id === route?.driverId);
       if (driver) {
         cachedStops.push(
-          ...getPendingStops(route).map(stop => ({driver, stop})),
+          ...getPendingStops(route)
+            .filter(stop => !isStopAtDepot(stop))
+            .map(stop => ({driver, stop})),
         );
       }
     },
