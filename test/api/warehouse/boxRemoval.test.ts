@@ -32,7 +32,9 @@ describe('lowering the box count below the received boxes', () => {
       removeReceivedBoxes: true,
     });
 
-    expect(await listBoxLocations(company, shipment)).toEqual(['in_warehouse']);
+    expect((await getShipment(company, shipment)).boxes).toMatchObject([
+      {state: 'in_warehouse'},
+    ]);
   });
 
   test('needs a manager when a box is missing', async ({company}) => {
