@@ -1,6 +1,7 @@
 import {
   getElement,
   getPendingStops,
+  notificationEndpoints,
   routeEndpoints,
   shipmentEndpoints,
   type Route,
@@ -12,6 +13,7 @@ import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
 const CONDADO_INDEX = 1;
+const DRIVERS: LoginName[] = ['luis', 'marisol', 'javier', 'nilda'];
 
 async function getFirstRoute(
   {getApi}: SampleCompany,
@@ -21,12 +23,24 @@ async function getFirstRoute(
   return getElement(items, 0);
 }
 
+async function acknowledgeEarlierChanges({
+  getApi,
+}: SampleCompany): Promise<void> {
+  for (const api of DRIVERS.map(getApi)) {
+    const {notifications} = await api.request(routeEndpoints.listAssigned, {});
+    for (const {id} of notifications) {
+      await api.request(notificationEndpoints.acknowledge, {params: {id}});
+    }
+  }
+}
+
 /** Leaves changes that their drivers have not seen: a canceled stop for Luis, and a rush delivery and a new note for Marisol. */
 export async function seedRouteChanges(company: SampleCompany): Promise<void> {
   const api = company.getApi('manager');
   const luisRoute = await getFirstRoute(company, 'luis');
   const marisolRoute = await getFirstRoute(company, 'marisol');
   company.clock.setLocalTime('10:50');
+  await acknowledgeEarlierChanges(company);
 
   await api.request(shipmentEndpoints.cancel, {
     params: {id: getElement(getPendingStops(luisRoute), 5).shipmentId},

@@ -8,7 +8,6 @@ import {useAppNavigation} from '@/shared/navigation/screens';
 import {SPACING} from '@/shared/theme/tokens';
 import {Badge} from '@/shared/ui/Badge';
 import {IconButton} from '@/shared/ui/IconButton';
-import {Column, Row} from '@/shared/ui/layout';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {Touchable} from '@/shared/ui/Touchable';
@@ -40,19 +39,19 @@ export function DashboardScreen(): ReactElement {
     <Screen
       title={t('menu.Dashboard')}
       subtitle={query.data && formatLongDate(query.data.date)}
-      headerRight={<ReviewCountButton count={query.data?.reviewCount ?? 0} />}
-      headerBottom={
-        <Row gap="xs" align="flex-start">
-          <Column fill>
-            <ShipmentSearchField value={search} onChange={setSearch} />
-          </Column>
+      headerRight={
+        <>
+          <ReviewCountButton count={query.data?.reviewCount ?? 0} />
           <IconButton
             variant="header"
-            icon="package-variant-closed-plus"
+            icon="plus"
             label={t('shipmentForm.createTitle')}
             onPress={() => navigation.navigate('NewShipment')}
           />
-        </Row>
+        </>
+      }
+      headerBottom={
+        <ShipmentSearchField value={search} onChange={setSearch} />
       }>
       {search.trim() ? (
         <ShipmentList filter={{search}} />
@@ -67,4 +66,4 @@ export function DashboardScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({reviewButton: {padding: SPACING.md}});
+const styles = StyleSheet.create({reviewButton: {paddingVertical: SPACING.md}});
