@@ -6,22 +6,22 @@ export function isAwaitingFirstRoute({state, attempts}: Shipment): boolean {
 }
 
 /**
- * Returns `box` as it was before its first receipt. `wasRouted` tells whether its shipment
- * has ever been on a route; such a receipt is final.
+ * Returns `box` as it was before its first receipt. `isFinal` tells whether its shipment
+ * has ever been on a route or handed over.
  */
 export function revertReceipt(
   box: Box,
   shipment: Shipment,
-  wasRouted: boolean,
+  isFinal: boolean,
 ): Box {
   if (
     box.state !== 'in_warehouse' ||
-    wasRouted ||
+    isFinal ||
     !isAwaitingFirstRoute(shipment)
   ) {
     throw new DomainError(
       'receipt_not_reversible',
-      `Cannot undo the receipt of box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}, wasRouted=${wasRouted}`,
+      `Cannot undo the receipt of box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}, isFinal=${isFinal}`,
     );
   }
   return {...box, state: 'expected', receivedAt: null, labelPrinted: false};

@@ -1,4 +1,4 @@
-import {proofEndpoints} from '@tramo/domain';
+import {proofEndpoints, warehouseEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -198,6 +198,32 @@ test('a void counts a box that arrived after the handover', async ({
   expect(await listInventory(company)).toMatchObject([
     {state: 'received', status: 'ready'},
   ]);
+});
+
+test('an unmanifested package that is on a receipt cannot be removed by Undo', async ({
+  company,
+}) => {
+  const {box, shipment} = await company.admin.request(
+    warehouseEndpoints.receiveUnmanifestedPackage,
+    {
+      body: {
+        scannedCode: 'EXTRA',
+        trackingCode: 'EXTRA',
+        clientId: company.client.id,
+        addressText: '10 Calle Sol',
+      },
+    },
+  );
+  await voidHandover(
+    company,
+    await handOverShipments(company, 'client', shipment),
+  );
+
+  const response = await company.admin.send(warehouseEndpoints.undoReceipt, {
+    params: box,
+  });
+
+  expect(response.body.error.code).toBe('receipt_not_reversible');
 });
 
 describe('after a pickup is handed to its client', () => {

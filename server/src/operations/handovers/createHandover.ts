@@ -15,6 +15,7 @@ import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
+import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {getHandover, insertHandover} from './handoverQueries.ts';
 
@@ -68,8 +69,9 @@ export async function createHandover(
 
   const handoverId = await insertHandover(context, newHandover, selections);
   const shipments = selections.map(({shipment}) => shipment);
-  for (const {id} of shipments.filter(({state}) => state === 'routed')) {
-    await cancelPendingStop(context, id);
+  for (const shipment of shipments.filter(({state}) => state === 'routed')) {
+    await notifyDriverOfShipment(context, shipment, {type: 'stop_canceled'});
+    await cancelPendingStop(context, shipment.id);
   }
   await updateBoxes(
     context,

@@ -14,6 +14,7 @@ import {
   updateLastFailureReason,
 } from '../../shipments/holdQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
 import {withdrawShipment} from '../routes/stops/withdrawShipment.ts';
 
 /** Records why a visit failed, and holds the shipment for the office when that reason's `nextStep` is `hold`. */
@@ -34,6 +35,7 @@ export async function applyFailureReason(
   const event: NewShipmentEvent = {type: 'held', details: {reason}};
   // A failure that was saved offline can arrive after the shipment has joined its next route.
   if (isShipmentAwaitingDispatch(shipment)) {
+    await notifyDriverOfShipment(context, shipment, {type: 'stop_canceled'});
     await withdrawShipment(context, shipment, event);
   } else {
     await appendShipmentEvents(context, [shipmentId], event);

@@ -9,6 +9,7 @@ import type {CommandContext} from '../../platform/context.ts';
 import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
 import {withdrawShipment} from '../routes/stops/withdrawShipment.ts';
 
 /** The box's shipment stays in Review until Receiving scans the box or a manager writes it off. */
@@ -27,6 +28,7 @@ export async function reportMissingBox(
     details: {boxNumber: box.number},
   };
   if (shipment.state === 'routed') {
+    await notifyDriverOfShipment(context, shipment, {type: 'stop_canceled'});
     await withdrawShipment(context, shipment, event);
   } else {
     await appendShipmentEvents(context, [shipment.id], event);

@@ -23,8 +23,10 @@ export async function undoReceipt(
   const box = getElement(await getBoxes(context, [boxId]), 0);
   const shipment = await getShipment(context, box.shipmentId);
   const events = await listShipmentEvents(context, shipment.id);
-  const wasRouted = events.some(event => event.type === 'routed');
-  const expectedBox = revertReceipt(box, shipment, wasRouted);
+  const isFinal = events.some(
+    ({type}) => type === 'routed' || type === 'handed_over',
+  );
+  const expectedBox = revertReceipt(box, shipment, isFinal);
 
   if (
     shipment.boxCount === 1 &&
