@@ -41,7 +41,6 @@ export function DispatchedActions({
             <Button
               fill
               variant="soft"
-              icon="plus"
               label={t('routeDetail.addStops')}
               onPress={onAddStops}
             />

@@ -82,9 +82,6 @@ export function RouteStops({
 
   return (
     <>
-      {route.unseenNotificationCount > 0 && (
-        <UnseenChangesBanner route={route} />
-      )}
       <RouteMap
         route={route}
         height={height * MAP_HEIGHT_RATIO}
@@ -98,6 +95,9 @@ export function RouteStops({
         onRefresh={onRefresh}
         header={
           <>
+            {route.unseenNotificationCount > 0 && (
+              <UnseenChangesBanner route={route} />
+            )}
             <RouteTotals route={route} />
             <DepotNotice route={route} />
           </>

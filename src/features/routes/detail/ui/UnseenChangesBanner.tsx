@@ -20,7 +20,6 @@ export function UnseenChangesBanner({route}: {route: Route}): ReactElement {
 
   return (
     <Banner
-      flush
       tone="warning"
       icon="bell-ring-outline"
       title={t('notification.unseen', {count: route.unseenNotificationCount})}
