@@ -195,6 +195,7 @@ test("a route response from before an upload keeps the stop's outcome", async ()
       stopId: captures[0].stop.id,
       kind: 'delivered',
       at: captures[0].fields.at,
+      pickedBoxes: null,
       isInReview: false,
     },
   ]);

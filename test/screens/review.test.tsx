@@ -117,7 +117,7 @@ test('a delivery created from a received pickup prints its own label', async () 
     type: 'pickup',
     trackingCode: 'P1',
   });
-  await receiveBoxes(company, pickup.boxes);
+  await receiveBoxes(company, pickup.boxes, {confirmed: true});
   const app = await renderAppAs(company.dispatcher);
   await app.openMenuItem('Shipments');
   await app.pressButton(/Rita Recipient/);

@@ -30,9 +30,13 @@ test('a scan that awaited its response at a restart can be sent afterwards', asy
   const company = await createTestCompany(realServer);
   await createShipment(company, {trackingCode: 'A1'});
   const device = createTestDevice();
+  let abortRequest;
   const app = await openReceiving(
     company,
-    blockScans(device, () => new Promise(() => {})),
+    blockScans(
+      device,
+      () => new Promise((_resolve, reject) => (abortRequest = reject)),
+    ),
   );
   await app.scanCode('A1');
   await screen.findByText('Sending 1 scan');
@@ -43,6 +47,8 @@ test('a scan that awaited its response at a restart can be sent afterwards', asy
 
   expect(await screen.findByText('Box received')).toBeOnTheScreen();
   expect(await device.storage.listKeys('unsent-scans')).toEqual([]);
+  // Its timeout would keep Jest from exiting.
+  abortRequest(new Error('Connection closed'));
 });
 
 test('a discarded scan leaves the phone', async () => {
