@@ -51,22 +51,24 @@ function ShipmentDetailContent({
       )}
       headerRight={<HeaderMenu title={trackingCode} actions={actions} />}
       footer={
-        canAssign ? (
-          <AssignmentButton shipment={shipment} />
-        ) : (
-          route && (
-            <Button
-              icon="map-marker-path"
-              label={t('shipmentDetail.openRoute')}
-              onPress={() =>
-                navigation.navigate(
-                  'RouteDetail',
-                  {routeId: route.id},
-                  {pop: true},
-                )
-              }
-            />
-          )
+        (route || canAssign) && (
+          <>
+            {route && (
+              <Button
+                variant={canAssign ? 'soft' : 'primary'}
+                icon="map-marker-path"
+                label={t('shipmentDetail.openRoute')}
+                onPress={() =>
+                  navigation.navigate(
+                    'RouteDetail',
+                    {routeId: route.id},
+                    {pop: true},
+                  )
+                }
+              />
+            )}
+            {canAssign && <AssignmentButton shipment={shipment} />}
+          </>
         )
       }>
       <ScrollBody onRefresh={onRefresh}>
