@@ -38,7 +38,7 @@ export async function startLocalServer({
   host = '127.0.0.1',
   port = 0,
   allowedOrigins,
-  trustedProxyCount = 0,
+  trustedProxyCount,
   logger = createLogger('error'),
   clock = {now: () => new Date()},
   ...overrides

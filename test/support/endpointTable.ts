@@ -32,6 +32,7 @@ const ROWS = [
     {currentPassword: 'incorrect', newPassword: TEST_PASSWORD},
   ],
 
+  ['GET /auth/user', EVERYONE],
   ['GET /company', EVERYONE],
   ['PATCH /company', ADMIN],
   ['GET /company/setup', OFFICE],
@@ -119,6 +120,7 @@ const ROWS = [
 
   ['GET /dashboard', OFFICE],
   ['GET /shipments', OFFICE],
+  ['GET /shipment-count', OFFICE],
   ['GET /shipment-export', OFFICE],
   [
     'POST /shipments',

@@ -57,10 +57,17 @@ export const authEndpoints = {
   logout: {
     method: 'post',
     path: '/auth/logout',
-    summary: 'Revoke a refresh token and its family',
+    summary: "End a refresh token's session, its access tokens included",
     permission: 'public',
     body: refreshTokenBodySchema,
     status: 204,
+  },
+  getUser: {
+    method: 'get',
+    path: '/auth/user',
+    summary: 'Read the signed-in user',
+    permission: 'useAccount',
+    response: userSchema,
   },
   changePassword: {
     method: 'post',

@@ -13,6 +13,8 @@ const ROLES_BY_PERMISSION = {
   readRoutes: ['admin', 'manager', 'dispatcher', 'driver'],
   auditLoad: ['admin', 'manager', 'dispatcher', 'driver'],
   recordProof: ['driver'],
+  /** Without `recordProof`, only for the routes that the user drove before a change of role. */
+  uploadProof: ['admin', 'manager', 'dispatcher', 'driver'],
   uploadMedia: ['admin', 'manager', 'dispatcher', 'driver'],
   readMedia: ['admin', 'manager', 'dispatcher', 'driver'],
   resolveReview: ['admin', 'manager'],

@@ -15,6 +15,7 @@ export type RouteChangeType =
 /** Announces a committed change. It carries ids only; a receiver reads the data through the API. */
 export type ChangeMessage =
   | {type: RouteChangeType; routeId: string; driverId: string}
+  | {type: 'sessions_ended'; userId: string}
   | {type: 'shipments_changed' | 'settings_changed' | 'settlements_changed'};
 
 /** What the server sends over the WebSocket. */
@@ -28,6 +29,8 @@ export function canReceiveChange(
   switch (message.type) {
     case 'settings_changed':
       return true;
+    case 'sessions_ended':
+      return message.userId === id;
     case 'settlements_changed':
       return hasPermission(role, 'editBilling');
     case 'shipments_changed':

@@ -42,7 +42,7 @@ export const proofEndpoints = {
     method: 'post',
     path: '/proofs',
     summary: "Record a proof for one of the driver's stops",
-    permission: 'recordProof',
+    permission: 'uploadProof',
     body: newProofSchema,
     status: 201,
     isDeferred: (proof: Proof) => proof.status === 'pending_review',

@@ -11,6 +11,7 @@ import {
 } from '../common/schemas.ts';
 import {proofSchema} from '../proofs/proof.ts';
 import {
+  PRECISIONS,
   SHIPMENT_STATES,
   SHIPMENT_TYPES,
   shipmentRequestSchema,
@@ -42,14 +43,21 @@ const shipmentDetailSchema = shipmentWithBoxesSchema
   .meta({id: 'ShipmentDetail'});
 export type ShipmentDetail = z.output<typeof shipmentDetailSchema>;
 
+/** What the filter `precision=doubtful` selects: no pin, or one that may be far from the door. */
+export const DOUBTFUL_PRECISIONS = ['area', 'approximate', 'none'] as const;
+
 const shipmentFilterSchema = z.object({
   /** A scanned label, or words that all occur in a code, the name, the phone or the address. */
   search: createTextSchema(500).optional(),
   state: z.enum(SHIPMENT_STATES).optional(),
   type: z.enum(SHIPMENT_TYPES).optional(),
   clientId: idSchema.optional(),
-  zoneId: idSchema.optional(),
+  zoneId: idSchema.or(z.literal('none')).optional(),
+  precision: z.enum([...PRECISIONS, 'doubtful']).optional(),
   serviceDate: dateSchema.optional(),
+  /** The first and the last service date. */
+  dateFrom: dateSchema.optional(),
+  dateTo: dateSchema.optional(),
   /** `today` selects what the dashboard counts: open shipments that are due, and those finished today. */
   scope: z.enum(['today']).optional(),
 });
@@ -58,14 +66,27 @@ export type ShipmentFilter = z.output<typeof shipmentFilterSchema>;
 const shipmentQuerySchema = pageQuerySchema.extend(shipmentFilterSchema.shape);
 export type ShipmentQuery = z.output<typeof shipmentQuerySchema>;
 
+/** `hasMore` is true when the counting stopped at `count`. */
+const shipmentCountSchema = z.object({count: z.int(), hasMore: z.boolean()});
+export type ShipmentCount = z.output<typeof shipmentCountSchema>;
+
 export const shipmentEndpoints = {
   list: {
     method: 'get',
     path: '/shipments',
-    summary: 'List shipments, newest first',
+    summary:
+      'List shipments, newest first; a search lists matches of the code, then of the name, then the rest',
     permission: 'runOperations',
     query: shipmentQuerySchema,
     response: createPageSchema(shipmentSchema),
+  },
+  count: {
+    method: 'get',
+    path: '/shipment-count',
+    summary: 'Count the filtered shipments, up to 10,000',
+    permission: 'runOperations',
+    query: shipmentFilterSchema,
+    response: shipmentCountSchema,
   },
   export: {
     method: 'get',

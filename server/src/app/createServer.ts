@@ -19,6 +19,9 @@ const HTTP_TIMEOUTS_MS = {
   requestTimeout: 180_000,
 };
 
+/** Express's names for the loopback and private address ranges. */
+const DEFAULT_PROXY_SUBNETS = ['loopback', 'linklocal', 'uniquelocal'];
+
 interface ApiServer {
   /** Resolves with the bound port. */
   startListening(host: string, port: number): Promise<number>;
@@ -29,11 +32,11 @@ interface ApiServer {
 /** `trustedProxyCount` is the number of reverse proxies whose X-Forwarded-For entries give the client's address. */
 export function createExpressApp(
   dependencies: ServerDependencies,
-  trustedProxyCount: number,
+  trustedProxyCount: number | undefined,
 ): Express {
   const app = express();
   app.disable('etag');
-  app.set('trust proxy', trustedProxyCount);
+  app.set('trust proxy', trustedProxyCount ?? DEFAULT_PROXY_SUBNETS);
   app.use(
     createRequestLogger(dependencies.logger),
     helmet(),

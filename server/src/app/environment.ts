@@ -19,5 +19,5 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .string()
     .regex(/^\d$/, 'must be a number from 0 to 9')
     .transform(Number)
-    .default(0),
+    .optional(),
 });

@@ -5,6 +5,7 @@ import {test} from '../../support/apiTest.ts';
 import {
   createReceivedShipment,
   createShipment,
+  createZone,
 } from '../../support/builders.ts';
 
 async function listTrackingCodes({dispatcher}, query) {
@@ -33,6 +34,93 @@ test.for([
   expect(await listTrackingCodes(company, {search})).toEqual(['779017972697']);
 });
 
+test.for([
+  ['Avenida Magdalena 1077', {addressText: '1077 Ave. Magdalena'}],
+  ['avda magdalena #1077', {addressText: '1077 Avenida Magdalena'}],
+  ['12 North Main Street', {addressText: '12 N Main St'}],
+  ['C/ Mayor 5', {addressText: 'Calle Mayor, 5'}],
+  ['19395557788', {phone: '(939) 555-7788'}],
+  ['9395557788', {phone: '+1 939 555 7788'}],
+  ['+34 612 34 56 78', {phone: '612345678'}],
+  ['5215512345678', {phone: '55 1234 5678'}],
+])('the search %s finds %j', async ([search, fields], {company}) => {
+  await createShipment(company, {phone: '787-555-7788'});
+  const {trackingCode} = await createShipment(company, fields);
+
+  expect(await listTrackingCodes(company, {search})).toEqual([trackingCode]);
+});
+
+const RANKED_SHIPMENTS = [
+  {trackingCode: 'JUAN-CRUZ'},
+  {trackingCode: 'JUANCRUZ2'},
+  {trackingCode: 'NAME', recipientName: 'Juan Cruz'},
+  {trackingCode: 'LONGER', recipientName: 'Juana Cruzado'},
+  {trackingCode: 'CITY', recipientName: 'María Cruz'},
+];
+const RANKED_CODES = RANKED_SHIPMENTS.map(shipment => shipment.trackingCode);
+
+async function createRankedShipments(company) {
+  for (const fields of RANKED_SHIPMENTS) {
+    await createShipment(company, fields);
+  }
+}
+
+test('ranks the code, then the name, then the rest', async ({company}) => {
+  await createRankedShipments(company);
+
+  expect(await listTrackingCodes(company, {search: 'Juan Cruz'})).toEqual(
+    RANKED_CODES,
+  );
+});
+
+test('the pages of a search continue across its ranks', async ({company}) => {
+  await createShipment(company, {
+    trackingCode: 'OLDEST',
+    recipientName: 'Cruz',
+  });
+  await createRankedShipments(company);
+
+  const codes = [];
+  let cursor;
+  do {
+    const page = await company.dispatcher.request(shipmentEndpoints.list, {
+      query: {search: 'Juan Cruz', limit: 1, cursor},
+    });
+    codes.push(...page.items.map(shipment => shipment.trackingCode));
+    cursor = page.nextCursor;
+  } while (cursor);
+
+  expect(codes).toEqual([...RANKED_CODES, 'OLDEST']);
+});
+
+test('counts the matches of every rank', async ({company}) => {
+  await createRankedShipments(company);
+  await createShipment(company);
+
+  const result = await company.dispatcher.request(shipmentEndpoints.count, {
+    query: {search: 'Juan Cruz'},
+  });
+
+  expect(result).toEqual({count: RANKED_SHIPMENTS.length, hasMore: false});
+});
+
+test.for([
+  [{zoneId: 'none'}, ['UNKNOWN']],
+  [{precision: 'doubtful'}, ['UNKNOWN']],
+  [{precision: 'exact'}, ['ZONED']],
+])('filters the location by %j', async ([query, expectedCodes], {company}) => {
+  await createZone(company);
+  await createShipment(company, {trackingCode: 'ZONED', postalCode: '00901'});
+  await createShipment(company, {
+    trackingCode: 'UNKNOWN',
+    addressText: 'Nowhere',
+    lat: null,
+    lng: null,
+  });
+
+  expect(await listTrackingCodes(company, query)).toEqual(expectedCodes);
+});
+
 test.for(['%', '_', '\\'])(
   'treats %s in a search as text',
   async (search, {company}) => {
@@ -59,6 +147,8 @@ test.for([
   [{state: 'received'}, ['RECEIVED']],
   [{type: 'pickup'}, ['PICKUP']],
   [{serviceDate: '2099-01-01'}, ['FUTURE']],
+  [{dateFrom: '2099-01-01', dateTo: '2099-01-01'}, ['FUTURE']],
+  [{dateTo: '2098-12-31'}, ['PICKUP', 'RECEIVED']],
   [{scope: 'today'}, ['PICKUP', 'RECEIVED']],
 ])('filters by %j', async ([query, expectedCodes], {company}) => {
   await createReceivedShipment(company, {trackingCode: 'RECEIVED'});

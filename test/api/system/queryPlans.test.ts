@@ -1,8 +1,10 @@
 import {importEndpoints} from '@tramo/domain';
+import {deleteUser} from '@tramo/server/accounts/users/userQueries.ts';
 import {saveImportRows} from '@tramo/server/imports/saveImport.ts';
 import {getReceivingProgress} from '@tramo/server/operations/warehouse/summarizeReceiving.ts';
 import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
 import {findScanMatch} from '@tramo/server/shipments/scans/scanQueries.ts';
+import {listShipments} from '@tramo/server/shipments/search/listShipments.ts';
 import {afterEach, beforeEach, expect, test} from 'vitest';
 import {
   createTemporaryDatabase,
@@ -116,4 +118,29 @@ test('a large import updates the statistics of its tables', async () => {
       pool.query("SELECT reltuples FROM pg_class WHERE relname = 'boxes'"),
     )
     .toMatchObject({rows: [{reltuples: 200}]});
+});
+
+test('deleting an unused user does not read the history', async () => {
+  await importRows(company, 'OLD', 1500);
+  await server.dependencies.pool.query('ANALYZE');
+
+  const rowCount = await runInTransaction(context =>
+    countRowsRead(context, () => deleteUser(context, company.driver.user.id)),
+  );
+
+  expect(rowCount).toBeLessThan(100);
+});
+
+test("a search does not read another company's shipments", async () => {
+  await importRows(company, 'OWN', 10);
+  await importRows(await createTestCompany(server), 'OTHER', 1500);
+  await server.dependencies.pool.query('VACUUM ANALYZE');
+
+  const rowCount = await runInTransaction(context =>
+    countRowsRead(context, () =>
+      listShipments(context, {search: 'luna xi', limit: 50}),
+    ),
+  );
+
+  expect(rowCount).toBeLessThan(200);
 });

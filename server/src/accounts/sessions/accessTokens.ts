@@ -11,6 +11,8 @@ type TokenDependencies = Pick<ServerDependencies, 'tokenSecret' | 'clock'>;
 interface AccessClaims {
   userId: string;
   passwordVersion: number;
+  /** The family of the session's refresh tokens. Absent from the tokens of version 1.0.0. */
+  familyId?: string;
 }
 
 // Given the secret's bytes, jose would import the key again for every token.
@@ -32,9 +34,9 @@ function getSigningKey(tokenSecret: string): Promise<webcrypto.CryptoKey> {
 
 export async function signAccessToken(
   {tokenSecret, clock}: TokenDependencies,
-  {userId, passwordVersion}: AccessClaims,
+  {userId, ...claims}: AccessClaims,
 ): Promise<string> {
-  return new SignJWT({passwordVersion})
+  return new SignJWT(claims)
     .setProtectedHeader({alg: ALGORITHM})
     .setSubject(userId)
     .setExpirationTime(
@@ -48,12 +50,13 @@ export async function verifyAccessToken(
   accessToken: string,
 ): Promise<AccessClaims> {
   try {
-    const {payload} = await jwtVerify<{sub: string; passwordVersion: number}>(
-      accessToken,
-      await getSigningKey(tokenSecret),
-      {algorithms: [ALGORITHM], currentDate: clock.now()},
-    );
-    return {userId: payload.sub, passwordVersion: payload.passwordVersion};
+    const {payload} = await jwtVerify<
+      {sub: string} & Omit<AccessClaims, 'userId'>
+    >(accessToken, await getSigningKey(tokenSecret), {
+      algorithms: [ALGORITHM],
+      currentDate: clock.now(),
+    });
+    return {...payload, userId: payload.sub};
   } catch {
     throw new DomainError(
       'invalid_token',

@@ -3,6 +3,7 @@ import {
   handleEndpoint,
   handlePublicEndpoint,
 } from '../../platform/http/endpointHandler.ts';
+import {getUser} from '../users/userQueries.ts';
 import {changePassword} from './changePassword.ts';
 import {refreshSession} from './refreshSession.ts';
 import {signIn} from './signIn.ts';
@@ -21,6 +22,10 @@ export const authRouter = [
 
   handlePublicEndpoint(authEndpoints.logout, (dependencies, {body}) =>
     signOut(dependencies, body.refreshToken),
+  ),
+
+  handleEndpoint(authEndpoints.getUser, context =>
+    getUser(context, context.actor.id),
   ),
 
   handleEndpoint(

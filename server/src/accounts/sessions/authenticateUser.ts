@@ -3,6 +3,7 @@ import type {ServerDependencies} from '../../platform/context.ts';
 import type {Database} from '../../platform/db/query.ts';
 import {verifyAccessToken} from './accessTokens.ts';
 import {findAccount, type Account} from './accountQueries.ts';
+import {hasRefreshTokenFamily} from './refreshTokenQueries.ts';
 
 export async function getActiveAccount(
   db: Database,
@@ -20,13 +21,13 @@ export async function getActiveAccount(
   return account;
 }
 
-/** Reads the user on every request, so that a new role, a new password or a deactivation applies at once. */
+/** Reads the user on every request, so that a new role, a new password, a deactivation or a sign-out applies at once. */
 export async function authenticateUser(
   dependencies: ServerDependencies,
   accessToken: string,
 ): Promise<Account> {
   const {pool, clock} = dependencies;
-  const {userId, passwordVersion} = await verifyAccessToken(
+  const {userId, passwordVersion, familyId} = await verifyAccessToken(
     dependencies,
     accessToken,
   );
@@ -35,6 +36,12 @@ export async function authenticateUser(
     throw new DomainError(
       'invalid_token',
       `The password changed after the access token was issued: userId=${userId}`,
+    );
+  }
+  if (familyId && !(await hasRefreshTokenFamily(pool, familyId))) {
+    throw new DomainError(
+      'invalid_token',
+      `The access token's session has ended: userId=${userId}`,
     );
   }
   return account;

@@ -29,19 +29,24 @@ export async function issueSession(
     now,
   );
 
+  const familyId = parentToken?.familyId ?? randomUUID();
   const refreshToken = randomBytes(32).toString('base64url');
   await insertRefreshToken(
     db,
     {
       tokenHash: computeSha256(refreshToken),
       userId,
-      familyId: parentToken?.familyId ?? randomUUID(),
+      familyId,
       parentHash: parentToken?.tokenHash ?? null,
     },
     new Date(now.getTime() + REFRESH_TOKEN_LIFETIME_MS),
   );
   return {
-    accessToken: await signAccessToken(dependencies, {userId, passwordVersion}),
+    accessToken: await signAccessToken(dependencies, {
+      userId,
+      passwordVersion,
+      familyId,
+    }),
     refreshToken,
     user,
     company,

@@ -27,7 +27,7 @@ export async function refreshSession(
       return null;
     }
     if (token.superseded) {
-      await deleteRefreshTokenFamily(db, token.familyId);
+      await deleteRefreshTokenFamily(db, token);
       return null;
     }
     if (token.parentHash) {

@@ -1,3 +1,5 @@
+import type {ChangeMessage} from '@tramo/domain';
+import {CHANGE_CHANNEL} from '../../platform/db/createChangePublisher.ts';
 import {
   executeStatement,
   queryOptionalRow,
@@ -60,30 +62,55 @@ export function supersedeRefreshToken(
   );
 }
 
-export function deleteRefreshTokenFamily(
+export async function hasRefreshTokenFamily(
   db: Database,
   familyId: string,
-): Promise<void> {
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    'SELECT family_id FROM refresh_tokens WHERE family_id = $1 LIMIT 1',
+    [familyId],
+  );
+  return row !== undefined;
+}
+
+/** Makes every server check the user's sockets at the commit. It needs no `ChangePublisher`, which a script lacks. */
+function announceEndedSessions(db: Database, userId: string): Promise<void> {
+  const message: ChangeMessage = {type: 'sessions_ended', userId};
   return executeStatement(
+    db,
+    `SELECT pg_notify($2, json_build_object('companyId', company_id, 'message', $3::json)::text)
+     FROM users WHERE id = $1`,
+    [userId, CHANGE_CHANNEL, message],
+  );
+}
+
+export async function deleteRefreshTokenFamily(
+  db: Database,
+  {familyId, userId}: RefreshTokenRecord,
+): Promise<void> {
+  await executeStatement(
     db,
     'DELETE FROM refresh_tokens WHERE family_id = $1',
     [familyId],
   );
+  await announceEndedSessions(db, userId);
 }
 
 /** Deletes the user's tokens, except the family of `keptTokenHash`. */
-export function deleteUserRefreshTokens(
+export async function deleteUserRefreshTokens(
   db: Database,
   userId: string,
-  keptTokenHash: string | undefined,
+  keptTokenHash?: string,
 ): Promise<void> {
-  return executeStatement(
+  await executeStatement(
     db,
     `DELETE FROM refresh_tokens
      WHERE user_id = $1
        AND family_id IS DISTINCT FROM (SELECT family_id FROM refresh_tokens WHERE token_hash = $2)`,
     [userId, keptTokenHash],
   );
+  await announceEndedSessions(db, userId);
 }
 
 export function deleteExpiredRefreshTokens(

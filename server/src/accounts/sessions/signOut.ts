@@ -14,7 +14,7 @@ export function signOut(
   return runTransaction(pool, async db => {
     const token = await lockRefreshToken(db, tokenHash, clock.now());
     if (token) {
-      await deleteRefreshTokenFamily(db, token.familyId);
+      await deleteRefreshTokenFamily(db, token);
     }
   });
 }

@@ -76,13 +76,16 @@ export function createSubscriptions(
     },
     deliverChange({companyId, message}) {
       for (const [socket, {user, accessToken}] of subscriptions) {
-        if (user.companyId !== companyId) {
+        if (user.companyId !== companyId || !canReceiveChange(user, message)) {
           continue;
         }
-        if (message.type === 'settings_changed') {
-          // The change may have disabled this user or given them another role.
+        if (
+          message.type === 'settings_changed' ||
+          message.type === 'sessions_ended'
+        ) {
+          // The change may have ended this session or given its user another role.
           void authenticateAndSend(socket, accessToken, message);
-        } else if (canReceiveChange(user, message)) {
+        } else {
           sendMessage(socket, message);
         }
       }

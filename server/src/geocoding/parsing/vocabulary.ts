@@ -131,6 +131,19 @@ const NAME_WORDS = indexVariants({
 
 const STOP_WORDS = new Set('de del el la las los y and of the'.split(' '));
 
+/** Returns the spellings of an address word, itself included: avenida, ave, avda. Other words have none. */
+export function listSpellings(word: string): string[] {
+  return [
+    TRAILING_STREET_TYPES,
+    LEADING_STREET_TYPES,
+    DIRECTIONALS,
+    TITLES,
+    NAME_WORDS,
+  ].flatMap(terms =>
+    [...terms.keys()].filter(other => terms.get(other) === terms.get(word)),
+  );
+}
+
 export function expandAbbreviations(words: string[]): string[] {
   return words.map(
     (word, index) =>

@@ -3,6 +3,7 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
+import {assertCanUploadProof} from './assertCanUploadProof.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
 import {listProofs} from './proofQueries.ts';
@@ -19,9 +20,10 @@ export const proofRouter = [
     createProofFile(context, params.id, query.locale),
   ),
 
-  handleCommand(proofEndpoints.create, (context, {body}) =>
-    recordProof(context, body),
-  ),
+  handleCommand(proofEndpoints.create, async (context, {body}) => {
+    await assertCanUploadProof(context, body.stopId);
+    return recordProof(context, body);
+  }),
 
   handleCommand(proofEndpoints.createOfficeProof, (context, {params, body}) =>
     recordOfficeProof(context, params.id, body),

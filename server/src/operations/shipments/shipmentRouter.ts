@@ -3,11 +3,15 @@ import {runCommand} from '../../platform/db/runCommand.ts';
 import {
   handleCommand,
   handleEndpoint,
+  handleSnapshotRead,
 } from '../../platform/http/endpointHandler.ts';
 import {createShipment} from '../../shipments/createShipments.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {exportShipments} from '../../shipments/search/exportShipments.ts';
-import {listShipments} from '../../shipments/search/listShipments.ts';
+import {
+  countShipments,
+  listShipments,
+} from '../../shipments/search/listShipments.ts';
 import {cancelShipment} from './cancelShipment.ts';
 import {editShipment, locateChangedAddress} from './editShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
@@ -15,8 +19,12 @@ import {rescheduleShipment} from './rescheduleShipment.ts';
 import {restoreShipment} from './restoreShipment.ts';
 
 export const shipmentRouter = [
-  handleEndpoint(shipmentEndpoints.list, (context, {query}) =>
+  handleSnapshotRead(shipmentEndpoints.list, (context, {query}) =>
     listShipments(context, query),
+  ),
+
+  handleEndpoint(shipmentEndpoints.count, (context, {query}) =>
+    countShipments(context, query),
   ),
 
   handleEndpoint(shipmentEndpoints.get, (context, {params}) =>

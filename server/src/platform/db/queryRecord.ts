@@ -1,7 +1,11 @@
 import {requireRecord} from '@tramo/domain';
 import pg from 'pg';
 import type {CompanyScope} from '../context.ts';
-import {executeStatement, queryOptionalRow} from './query.ts';
+import {
+  executeStatement,
+  queryFilteredRows,
+  queryOptionalRow,
+} from './query.ts';
 
 /** Runs a statement that takes the company as $1 and `id` as $2. Throws `not_found` when it returns no row. */
 export async function queryRecord<Row>(
@@ -27,7 +31,8 @@ export async function deleteIfUnreferenced(
 ): Promise<boolean> {
   await executeStatement(db, 'SAVEPOINT before_delete', []);
   try {
-    await executeStatement(
+    // A generic plan expects an average record's many references, and reads each referring table whole.
+    await queryFilteredRows(
       db,
       `DELETE FROM ${table} WHERE company_id = $1 AND id = $2`,
       [companyId, id],

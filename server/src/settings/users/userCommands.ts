@@ -7,6 +7,7 @@ import {
   type UserChanges,
 } from '@tramo/domain';
 import {hashPassword} from '../../accounts/sessions/passwords.ts';
+import {deleteUserRefreshTokens} from '../../accounts/sessions/refreshTokenQueries.ts';
 import {replacePassword} from '../../accounts/sessions/replacePassword.ts';
 import {
   deleteUser,
@@ -60,7 +61,12 @@ export async function editUser(
 ): Promise<User> {
   const passwordHash = password && (await hashPassword(password));
   return runCommand(context, async commandContext => {
-    const user = {...(await getUser(commandContext, userId)), ...changes};
+    const oldUser = await getUser(commandContext, userId);
+    const user = {...oldUser, ...changes};
+    // The tokens stay while the user is inactive, so that their phones can say why they were signed out.
+    if (user.active && !oldUser.active) {
+      await deleteUserRefreshTokens(commandContext.db, userId);
+    }
     if (passwordHash) {
       await replacePassword(commandContext.db, user, passwordHash);
     }

@@ -2,22 +2,37 @@ import {
   DomainError,
   type Page,
   type Shipment,
+  type ShipmentCount,
+  type ShipmentFilter,
   type ShipmentQuery,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import {createPage} from '../../platform/db/query.ts';
 import {findScanMatch} from '../scans/scanQueries.ts';
-import {findShipments} from './searchQueries.ts';
-import {buildSearchPatterns} from './searchText.ts';
+import {buildSearchRanks} from './buildSearchRanks.ts';
+import {
+  countMatchingShipments,
+  findRankIndex,
+  findShipments,
+} from './searchQueries.ts';
+
+const MAX_EXACT_COUNT = 10_000;
 
 /** A carrier's label holds more than the tracking code, so as text it matches nothing. */
 async function searchScannedShipment(
   context: RequestContext,
-  {search = '', ...query}: ShipmentQuery,
+  {search, ...filter}: ShipmentFilter,
 ): Promise<Shipment[]> {
+  if (!search) {
+    return [];
+  }
   try {
     const {shipment} = await findScanMatch(context, {code: search});
-    return await findShipments(context, {...query, id: shipment.id});
+    return await findShipments(
+      context,
+      {...filter, id: shipment.id},
+      {limit: 1},
+    );
   } catch (error) {
     if (error instanceof DomainError) {
       return [];
@@ -26,19 +41,65 @@ async function searchScannedShipment(
   }
 }
 
+/** Reads one rank after another until the page is full. Sorting by rank would read every match of a common word. */
+async function findRankedShipments(
+  context: RequestContext,
+  {search = '', cursor, limit, ...filter}: ShipmentQuery,
+): Promise<Shipment[]> {
+  const ranks = buildSearchRanks(search);
+  if (ranks.length === 0) {
+    return findShipments(context, filter, {cursor, limit});
+  }
+
+  const firstIndex = cursor
+    ? ((await findRankIndex(context, cursor, ranks)) ?? ranks.length - 1)
+    : 0;
+  let rows: Shipment[] = [];
+  for (
+    let index = firstIndex;
+    index < ranks.length && rows.length <= limit;
+    index++
+  ) {
+    const rankRows = await findShipments(
+      context,
+      {...filter, rank: ranks[index], excludedRanks: ranks.slice(0, index)},
+      {
+        cursor: index === firstIndex ? cursor : undefined,
+        limit: limit - rows.length,
+      },
+    );
+    rows = rows.concat(rankRows);
+  }
+  return rows;
+}
+
 export async function listShipments(
   context: RequestContext,
   query: ShipmentQuery,
 ): Promise<Page<Shipment>> {
-  const rows = await findShipments(
-    context,
-    query,
-    buildSearchPatterns(query.search ?? ''),
-  );
+  const rows = await findRankedShipments(context, query);
   return createPage(
-    rows.length === 0 && query.search
+    rows.length === 0 && !query.cursor
       ? await searchScannedShipment(context, query)
       : rows,
     query.limit,
   );
+}
+
+export async function countShipments(
+  context: RequestContext,
+  filter: ShipmentFilter,
+): Promise<ShipmentCount> {
+  // The last rank includes the matches of the others.
+  const rank = buildSearchRanks(filter.search ?? '').at(-1);
+  const count =
+    (await countMatchingShipments(
+      context,
+      {...filter, rank},
+      MAX_EXACT_COUNT + 1,
+    )) || (await searchScannedShipment(context, filter)).length;
+  return {
+    count: Math.min(count, MAX_EXACT_COUNT),
+    hasMore: count > MAX_EXACT_COUNT,
+  };
 }

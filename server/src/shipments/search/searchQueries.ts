@@ -1,4 +1,10 @@
-import type {Shipment, ShipmentQuery} from '@tramo/domain';
+import {
+  DOUBTFUL_PRECISIONS,
+  getElement,
+  type PageQuery,
+  type Shipment,
+  type ShipmentFilter,
+} from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   executeStatement,
@@ -9,30 +15,68 @@ import {
 import {buildTodayCondition} from '../shipmentConditions.ts';
 import {SELECT_SHIPMENTS} from '../shipmentQueries.ts';
 
-/** Returns the rows for `createPage`, newest first. `patterns` are LIKE patterns that must all match. */
-export function findShipments(
-  {db, company}: RequestContext,
-  query: ShipmentQuery & {id?: string},
-  patterns: string[] = [],
-): Promise<Shipment[]> {
-  const {scope, state, type, clientId, zoneId, serviceDate, id} = query;
-  const filters = [scope, state, type, clientId, zoneId, serviceDate, id];
+export interface SearchPattern {
+  column: Exclude<keyof SearchEntry, 'id'>;
+  operator: 'LIKE' | '~';
+  value: string;
+}
+
+/** Patterns that must all match. */
+export type SearchRank = SearchPattern[];
+
+export interface ShipmentCriteria extends Omit<ShipmentFilter, 'search'> {
+  id?: string;
+  rank?: SearchRank;
+  excludedRanks?: SearchRank[];
+}
+
+/** Appends `value` to a statement's `values`, and returns its placeholder. */
+function bindValue(values: unknown[], value: unknown): string {
+  return `$${values.push(value)}`;
+}
+
+function buildRankCondition(values: unknown[], rank: SearchRank): string {
+  // One condition per pattern, because the trigram index cannot serve LIKE ALL.
+  const conditions = rank.map(
+    ({column, operator, value}) =>
+      `shipment_search.${column} ${operator} ${bindValue(values, value)}`,
+  );
+  return `(${conditions.join(' AND ')})`;
+}
+
+function buildSearchJoin(
+  values: unknown[],
+  {rank, excludedRanks = []}: ShipmentCriteria,
+): string {
+  return rank
+    ? `JOIN shipment_search ON shipment_search.company_id = $1 AND shipment_search.creation_order = shipments.creation_order
+         AND ${[rank, ...excludedRanks].map(patterns => buildRankCondition(values, patterns)).join(' AND NOT ')}`
+    : '';
+}
+
+/** Returns the clauses that follow `FROM shipments`, with their values. */
+function buildFilter(
+  {company}: RequestContext,
+  criteria: ShipmentCriteria,
+): {clauses: string; values: unknown[]} {
+  const {zoneId, precision} = criteria;
   const values = [
     company.id,
     company.today,
     company.timeZone,
-    ...filters,
-    query.cursor,
-    query.limit,
+    criteria.scope,
+    criteria.state,
+    criteria.type,
+    criteria.clientId,
+    zoneId === 'none' ? null : zoneId,
+    zoneId === 'none',
+    criteria.serviceDate,
+    criteria.dateFrom,
+    criteria.dateTo,
+    precision === 'doubtful' ? DOUBTFUL_PRECISIONS : precision && [precision],
+    criteria.id,
   ];
-  // One condition per pattern, because the trigram index cannot serve LIKE ALL.
-  const searchJoin = `
-    JOIN shipment_search ON shipment_search.company_id = $1 AND shipment_search.creation_order = shipments.creation_order
-      ${patterns.map((_, index) => `AND text LIKE $${values.length + index + 1}`).join(' ')}`;
-
-  return queryFilteredRows(
-    db,
-    `${SELECT_SHIPMENTS} ${patterns.length > 0 ? searchJoin : ''}
+  const clauses = `${buildSearchJoin(values, criteria)}
      WHERE shipments.company_id = $1
        AND ($4::text IS NULL OR shipments.creation_order = ANY(ARRAY(
               SELECT creation_order FROM shipments WHERE company_id = $1 AND ${buildTodayCondition('$2', '$3')})))
@@ -40,14 +84,65 @@ export function findShipments(
        AND ($6::text IS NULL OR type = $6)
        AND ($7::uuid IS NULL OR client_id = $7)
        AND ($8::uuid IS NULL OR zone_id = $8)
-       AND ($9::date IS NULL OR service_date = $9)
-       AND ($10::uuid IS NULL OR shipments.id = $10)
-       AND ($11::uuid IS NULL
-            OR shipments.creation_order < (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = $11))
+       AND (NOT $9 OR zone_id IS NULL)
+       AND ($10::date IS NULL OR service_date = $10)
+       AND ($11::date IS NULL OR service_date >= $11)
+       AND ($12::date IS NULL OR service_date <= $12)
+       AND ($13::text[] IS NULL OR precision = ANY($13))
+       AND ($14::uuid IS NULL OR shipments.id = $14)`;
+  return {clauses, values};
+}
+
+/** Returns the rows for `createPage`, newest first. */
+export function findShipments(
+  context: RequestContext,
+  criteria: ShipmentCriteria,
+  {cursor, limit}: PageQuery,
+): Promise<Shipment[]> {
+  const {clauses, values} = buildFilter(context, criteria);
+  const cursorId = bindValue(values, cursor);
+  return queryFilteredRows(
+    context.db,
+    `${SELECT_SHIPMENTS} ${clauses}
+       AND (${cursorId}::uuid IS NULL
+            OR shipments.creation_order < (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = ${cursorId}))
      ORDER BY shipments.creation_order DESC
-     LIMIT $12 + 1`,
-    [...values, ...patterns],
+     LIMIT ${bindValue(values, limit + 1)}`,
+    values,
   );
+}
+
+/** Stops counting at `maxCount`, so that the cost does not grow with the history. */
+export async function countMatchingShipments(
+  context: RequestContext,
+  criteria: ShipmentCriteria,
+  maxCount: number,
+): Promise<number> {
+  const {clauses, values} = buildFilter(context, criteria);
+  const rows = await queryFilteredRows<{count: number}>(
+    context.db,
+    `SELECT count(*) FROM (SELECT FROM shipments ${clauses} LIMIT ${bindValue(values, maxCount)}) AS matches`,
+    values,
+  );
+  return getElement(rows, 0).count;
+}
+
+/** Returns the index of the first of `ranks` that the shipment matches. */
+export async function findRankIndex(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+  ranks: SearchRank[],
+): Promise<number | undefined> {
+  const values = [companyId, shipmentId];
+  const conditions = ranks.map(rank => buildRankCondition(values, rank));
+  const [row] = await queryFilteredRows<{index: number | null}>(
+    db,
+    `SELECT array_position(ARRAY[${conditions.join(', ')}], true) - 1 AS index
+     FROM shipment_search
+     WHERE company_id = $1 AND creation_order = (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = $2)`,
+    values,
+  );
+  return row?.index ?? undefined;
 }
 
 /** Returns by id when each shipment reached its state, as `YYYY-MM-DD HH:MM` in the company's time zone. */
@@ -66,6 +161,9 @@ export async function listStateTimes(
 
 export interface SearchEntry {
   id: string;
+  codes: string;
+  name: string;
+  /** Everything that can be searched, `codes` and `name` included. */
   text: string;
 }
 
@@ -75,10 +173,10 @@ export function upsertSearchEntries(
 ): Promise<void> {
   return executeStatement(
     db,
-    `INSERT INTO shipment_search (company_id, creation_order, text)
-     SELECT $1::uuid, (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = entry.id), text
-     FROM unnest($2::uuid[], $3::text[]) AS entry (id, text)
-     ON CONFLICT (company_id, creation_order) DO UPDATE SET text = excluded.text`,
-    [companyId, ...extractColumns(entries, ['id', 'text'])],
+    `INSERT INTO shipment_search (company_id, creation_order, codes, name, text)
+     SELECT $1::uuid, (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = entry.id), codes, name, text
+     FROM unnest($2::uuid[], $3::text[], $4::text[], $5::text[]) AS entry (id, codes, name, text)
+     ON CONFLICT (company_id, creation_order) DO UPDATE SET codes = excluded.codes, name = excluded.name, text = excluded.text`,
+    [companyId, ...extractColumns(entries, ['id', 'codes', 'name', 'text'])],
   );
 }

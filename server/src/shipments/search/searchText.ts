@@ -3,9 +3,6 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {getShipment} from '../shipmentQueries.ts';
 import {upsertSearchEntries, type SearchEntry} from './searchQueries.ts';
 
-const MAX_SEARCH_TERM_COUNT = 8;
-const PHONE_NUMBER = /^\+?[\d\s().-]{10,}$/;
-const NATIONAL_NUMBER_LENGTH = 10;
 /** People type it differently in codes, phones and names. */
 const IGNORED_PUNCTUATION = /[().'’-]/g;
 
@@ -19,25 +16,8 @@ type SearchedShipment = Pick<
   | 'postalCode'
 >;
 
-/** Returns the LIKE patterns that a shipment's search text must all match. */
-export function buildSearchPatterns(search: string): string[] {
-  const digits = search.replace(/\D/g, '');
-  // A whole phone number matches however it is punctuated, with or without its country code.
-  const isPhoneNumber =
-    PHONE_NUMBER.test(search) &&
-    digits.length >= NATIONAL_NUMBER_LENGTH &&
-    /^[+(]|^\d{1,3}\D/.test(search);
-  const terms = isPhoneNumber
-    ? [digits.slice(-NATIONAL_NUMBER_LENGTH)]
-    : foldText(search)
-        .split(/[\s,]+/)
-        .filter(Boolean);
-  return terms
-    .slice(0, MAX_SEARCH_TERM_COUNT)
-    .map(
-      term =>
-        `%${term.replace(IGNORED_PUNCTUATION, '').replace(/[\\%_]/g, '\\$&')}%`,
-    );
+export function foldSearchText(text: string): string {
+  return foldText(text).replace(IGNORED_PUNCTUATION, '');
 }
 
 export function buildSearchEntry(
@@ -46,17 +26,22 @@ export function buildSearchEntry(
 ): SearchEntry {
   const {id, trackingCode, recipientName, phone, addressText, postalCode} =
     shipment;
+  const codes = [...new Set([trackingCode, ...boxCodes])].map(code =>
+    code.replaceAll(' ', ''),
+  );
   const values = [
-    trackingCode.replaceAll(' ', ''),
+    ...codes,
     recipientName,
     phone.replaceAll(' ', ''),
     addressText,
     postalCode,
-    ...boxCodes.filter(code => code !== trackingCode),
   ];
+  // With the outer spaces, `% word %` also matches the first and the last word.
   return {
     id,
-    text: foldText(values.join(' ')).replace(IGNORED_PUNCTUATION, ''),
+    codes: foldSearchText(` ${codes.join(' ')} `),
+    name: foldSearchText(` ${recipientName} `),
+    text: foldSearchText(values.join(' ')),
   };
 }
 

@@ -267,3 +267,17 @@ export function deleteStops(
     [companyId, stops.map(stop => stop.id)],
   );
 }
+
+export async function isStopOfDriver(
+  {db, companyId}: CompanyScope,
+  stopId: string,
+  driverId: string,
+): Promise<boolean> {
+  const route = await queryOptionalRow<{driverId: string}>(
+    db,
+    `SELECT driver_id FROM routes
+     WHERE company_id = $1 AND id = (SELECT route_id FROM stops WHERE company_id = $1 AND id = $2)`,
+    [companyId, stopId],
+  );
+  return route?.driverId === driverId;
+}

@@ -1,0 +1,57 @@
+import {listSpellings} from '../../geocoding/parsing/vocabulary.ts';
+import type {SearchPattern, SearchRank} from './searchQueries.ts';
+import {foldSearchText} from './searchText.ts';
+
+const MAX_SEARCH_WORD_COUNT = 8;
+const PHONE_NUMBER = /^\+?(\d{10,13})$/;
+const NATIONAL_NUMBER_LENGTH = 10;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
+
+function matchFragment(
+  column: SearchPattern['column'],
+  fragment: string,
+): SearchPattern {
+  const value = `%${fragment.replace(/[\\%_]/g, '\\$&')}%`;
+  return {column, operator: 'LIKE', value};
+}
+
+/** Matches `fragment` anywhere, or one of `words` as a whole. With any `words`, all must be alphanumeric. */
+function matchText(fragment: string, words: string[]): SearchPattern {
+  if (words.length === 0) {
+    return matchFragment('text', fragment);
+  }
+  const value = `${fragment}|\\m(${words.join('|')})\\M`;
+  return {column: 'text', operator: '~', value};
+}
+
+/** Either the search or the shipment's phone can have a country code that the other lacks. */
+function matchPhoneNumber(digits: string): SearchPattern {
+  return matchText(
+    digits.slice(-NATIONAL_NUMBER_LENGTH),
+    COUNTRY_CODE_LENGTHS.map(length => digits.slice(length)),
+  );
+}
+
+/** Returns the ways in which a shipment can match `search`, best first: by code, by name, then by any text. */
+export function buildSearchRanks(search: string): SearchRank[] {
+  const foldedSearch = foldSearchText(search);
+  const words = foldedSearch
+    .split(/[\s,#/]+/)
+    .filter(Boolean)
+    .slice(0, MAX_SEARCH_WORD_COUNT);
+  if (words.length === 0) {
+    return [];
+  }
+
+  const code = foldedSearch.replace(/\s/g, '');
+  const phoneDigits = PHONE_NUMBER.exec(code)?.[1];
+  return [
+    [matchFragment('codes', ` ${code} `)],
+    [matchFragment('codes', code)],
+    words.map(word => matchFragment('name', ` ${word} `)),
+    words.map(word => matchFragment('name', word)),
+    phoneDigits
+      ? [matchPhoneNumber(phoneDigits)]
+      : words.map(word => matchText(word, listSpellings(word))),
+  ];
+}
