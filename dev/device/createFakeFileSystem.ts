@@ -24,6 +24,7 @@ export function createFakeFileSystem(disk: Map<string, string>): FileSystem {
   return {
     getUri: (directory, fileName) => `file:///${directory}/${fileName}`,
     hasFile: uri => Promise.resolve(uri.startsWith('data:') || disk.has(uri)),
+    getSize: async uri => (await readFile(uri)).length,
     readFile,
     writeFile,
     deleteFile: uri => Promise.resolve(void disk.delete(uri)),

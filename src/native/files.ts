@@ -4,6 +4,7 @@ import {
   exists,
   mkdir,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -20,6 +21,7 @@ export const files: FileSystem = {
   getUri: (directory, fileName) =>
     encodeURI(`file://${DIRECTORY_PATHS[directory]}/${fileName}`),
   hasFile: uri => exists(convertUriToPath(uri)),
+  getSize: async uri => (await stat(convertUriToPath(uri))).size,
   readFile: async uri =>
     toByteArray(await readFile(convertUriToPath(uri), 'base64')),
   async writeFile(uri, bytes) {

@@ -15,9 +15,27 @@ export function dropConnection() {
   );
 }
 
-export async function hangUntilAborted({signal}) {
-  await new Promise(resolve => signal.addEventListener('abort', resolve));
-  return dropConnection();
+function waitFor(durationMs) {
+  return new Promise(resolve => setTimeout(resolve, durationMs));
+}
+
+/** As on Android behind another app, where JavaScript timers stop: only the request's native `timeout` ends it. */
+export function hangUntilTimeout({timeout}) {
+  return timeout ? waitFor(timeout).then(dropConnection) : new Promise(() => {});
+}
+
+/** Returns an interceptor that uploads at `bytesPerSecond`. Like Android, it reports all bytes as sent at once. */
+export function createSlowUplink(bytesPerSecond) {
+  return (config, sendRequest) => {
+    if (config.url !== '/media') {
+      return sendRequest();
+    }
+    config.onUploadProgress?.({progress: 1});
+    const durationMs = (config.data.get('file').size / bytesPerSecond) * 1000;
+    return durationMs > config.timeout
+      ? hangUntilTimeout(config)
+      : waitFor(durationMs).then(sendRequest);
+  };
 }
 
 export function respondWith(config, status, data) {

@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {BOTH_SERVERS} from '../support/screenServers';
 import {
   dropConnection,
-  hangUntilAborted,
+  hangUntilTimeout,
   respondWith,
   respondWithApiError,
 } from './createFaultyPhone';
@@ -55,7 +55,7 @@ describe.each(['/media', '/proofs'])('a request to %s', url => {
     ['429', config => respondWithApiError(config, 429, 'too_many_attempts')],
     ['502', config => respondWith(config, 502, 'Bad Gateway')],
     ["a proxy's 403", config => respondWith(config, 403, 'Forbidden')],
-    ['no answer', hangUntilAborted],
+    ['no answer', hangUntilTimeout],
   ])('is repeated after %s', async (_name, injectFault) => {
     const {phone, ...scenario} = await createUploadScenario(1);
     let remainingFaultCount = 3;
@@ -127,11 +127,25 @@ test('a refused item and one that always gets 500 stay queued while the other ei
   ]);
 });
 
+test("a proxy's 413 needs attention, and the photo is kept", async () => {
+  const {phone, saveCaptures} = await createUploadScenario(1);
+  phone.faults.interceptRequest = config =>
+    respondWith(config, 413, '<h1>Request Entity Too Large</h1>');
+
+  await saveCaptures();
+  await phone.runTimers(10);
+
+  expect(phone.requests).toHaveLength(1);
+  expect(phone.getQueue().items).toMatchObject([
+    {refusal: {code: 'request_too_large', unusableMedia: null}},
+  ]);
+});
+
 test('an item that never gets an answer does not hold up the next', async () => {
   const {phone, captures, ...scenario} = await createUploadScenario(2);
   phone.faults.interceptRequest = (config, sendRequest) =>
     isProofRequest(config, captures[0])
-      ? hangUntilAborted(config)
+      ? hangUntilTimeout(config)
       : sendRequest();
 
   await scenario.saveCaptures();

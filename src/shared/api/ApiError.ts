@@ -64,7 +64,10 @@ export function convertToApiError(error: unknown): ApiError {
     decodeErrorBody(error.response.data, config.responseType === 'arraybuffer'),
   );
   if (!body.success) {
-    return new ApiError('invalid_response');
+    // A proxy's body limit refuses every retry too, unlike its other errors.
+    return status === 413
+      ? new ApiError('request_too_large', status)
+      : new ApiError('invalid_response');
   }
   // A newer server can send a code that this version of the app cannot translate.
   const {code, details} = body.data.error;

@@ -4,12 +4,14 @@ import {
   type EndpointInput,
   type EndpointResponse,
 } from '@tramo/domain';
-import axios from 'axios';
+import axios, {type AxiosResponse} from 'axios';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import type {FileSystem, LocalFile} from '@/shared/device/files';
 import {ApiError, convertToApiError} from './ApiError';
+import {createTransferRunner, REQUEST_TIMEOUT_MS} from './createTransferRunner';
 
-const IDLE_TIMEOUT_MS = 15_000;
+/** The size of a download is unknown when its timeout is set. */
+const ASSUMED_DOWNLOAD_BYTES = 300_000;
 
 export type RequestInput<E extends Endpoint> = EndpointInput<E> &
   (E extends {maxFileBytes: number} ? {file: LocalFile} : unknown);
@@ -66,6 +68,7 @@ export function createTransport(
   {files, httpAdapter}: Pick<DeviceServices, 'files' | 'httpAdapter'>,
 ): Transport {
   const http = axios.create({baseURL: apiUrl, adapter: httpAdapter});
+  const runTransfer = createTransferRunner();
 
   return async (
     endpoint,
@@ -73,20 +76,13 @@ export function createTransport(
     {accessToken, idempotencyKey, onUploadProgress} = {},
   ) => {
     const {params, query, body, file} = input as RequestParts;
+    const url = formatEndpointPath(endpoint, params);
 
-    // axios's own timeout limits the whole call, which would abort a slow upload that is making progress.
-    const abortController = new AbortController();
-    let idleTimer = setTimeout(() => abortController.abort(), IDLE_TIMEOUT_MS);
-    function reportProgress({progress = 0}: {progress?: number}): void {
-      clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => abortController.abort(), IDLE_TIMEOUT_MS);
-      onUploadProgress?.(progress);
-    }
-
-    const response = await http
+    function sendRequest(timeoutMs: number): Promise<AxiosResponse<unknown>> {
+      return http
       .request<unknown>({
         method: endpoint.method,
-        url: formatEndpointPath(endpoint, params),
+        url,
         params: query,
         data: file ? buildFormData(files, file, body) : body,
         headers: {
@@ -94,11 +90,22 @@ export function createTransport(
           'Idempotency-Key': idempotencyKey,
         },
         responseType: endpoint.responseMediaType ? 'arraybuffer' : undefined,
-        signal: abortController.signal,
-        onUploadProgress: file && reportProgress,
+        // Native code enforces this. Android stops JavaScript timers while another app is in front.
+        timeout: timeoutMs,
+        onUploadProgress: onUploadProgress && (({progress = 0}) => onUploadProgress(progress)),
       })
-      .catch((error: unknown) => Promise.reject(convertToApiError(error)))
-      .finally(() => clearTimeout(idleTimer));
+      .catch((error: unknown) => Promise.reject(convertToApiError(error)));
+    }
+
+    let response: AxiosResponse<unknown>;
+    if (file) {
+      const byteCount = await files.getSize(file.uri);
+      response = await runTransfer({key: file.uri, byteCount}, sendRequest);
+    } else if (endpoint.responseMediaType) {
+      response = await runTransfer({key: url, byteCount: ASSUMED_DOWNLOAD_BYTES}, sendRequest);
+    } else {
+      response = await sendRequest(REQUEST_TIMEOUT_MS);
+    }
     return readResponseData(endpoint, response.data) as EndpointResponse<
       typeof endpoint
     >;

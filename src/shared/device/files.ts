@@ -11,6 +11,8 @@ export interface FileSystem {
   /** The directories move when iOS updates the app: store file names, never URIs. */
   getUri(directory: FileDirectory, fileName: string): string;
   hasFile(uri: string): Promise<boolean>;
+  /** In bytes. */
+  getSize(uri: string): Promise<number>;
   readFile(uri: string): Promise<Uint8Array>;
   writeFile(uri: string, bytes: Uint8Array): Promise<void>;
   /** Also succeeds when the file is absent. */
