@@ -23,7 +23,7 @@ async function main(): Promise<void> {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   const device = await createPreviewDevice();
   // A browser has WebSocket too, so the preview gets the real live updates.
-  const App = createApp({
+  const {App} = createApp({
     apiUrl,
     device: {...device, push: createSocketPushGateway(apiUrl)},
   });

@@ -2,7 +2,6 @@ import {focusManager} from '@tanstack/react-query';
 import {LOCALES} from '@tramo/domain';
 import {combineCleanups} from '@/shared/lib/combineCleanups';
 import {subscribeToAppState} from '@/shared/lib/subscribeToAppState';
-import {startLiveUpdates} from '@/shared/live/startLiveUpdates';
 import type {AppServices} from '@/shared/services/AppServices';
 
 /** Loads what the phone has stored. A part that cannot be read starts from its default. */
@@ -37,7 +36,7 @@ function applyLanguage({
 }
 
 /** Connects the stores to each other and to the phone's events. Returns a function that disconnects them. */
-export function connectServices(services: AppServices): () => void {
+function connectServices(services: AppServices): () => void {
   const {
     device,
     queryClient,
@@ -64,6 +63,35 @@ export function connectServices(services: AppServices): () => void {
       connectivityStore.setState({isOnline});
     }),
     offline.startSync(),
-    startLiveUpdates(services),
   ]);
+}
+
+/** Starts the services for the screens and for the background task, which can run alone or together. */
+export interface AppLifecycle {
+  /** Reads the storage once, because a later read could replace a newer session or queue. */
+  restoreState: () => Promise<void>;
+  /** Keeps the services connected until every caller has called the function that it received. */
+  retainServices: () => () => void;
+}
+
+export function createAppLifecycle(services: AppServices): AppLifecycle {
+  let restoration: Promise<void> | undefined;
+  let disconnectServices: (() => void) | undefined;
+  let referenceCount = 0;
+
+  return {
+    restoreState: () => (restoration ??= restoreAppState(services)),
+    retainServices() {
+      referenceCount++;
+      if (referenceCount === 1) {
+        disconnectServices = connectServices(services);
+      }
+      return () => {
+        referenceCount--;
+        if (referenceCount === 0) {
+          disconnectServices?.();
+        }
+      };
+    },
+  };
 }

@@ -21,7 +21,9 @@ function waitFor(durationMs) {
 
 /** As on Android behind another app, where JavaScript timers stop: only the request's native `timeout` ends it. */
 export function hangUntilTimeout({timeout}) {
-  return timeout ? waitFor(timeout).then(dropConnection) : new Promise(() => {});
+  return timeout
+    ? waitFor(timeout).then(dropConnection)
+    : new Promise(() => {});
 }
 
 /** Returns an interceptor that uploads at `bytesPerSecond`. Like Android, it reports all bytes as sent at once. */

@@ -26,14 +26,18 @@ function appendVisibleTexts(error) {
   return error;
 }
 
-/** Starts the whole app, and returns the actions of a user. Each press counts as one tap. */
-export function renderApp(server, device = createTestDevice()) {
+export function createTestApp(server, device) {
   // A finite gcTime leaves timers that keep Jest from exiting.
-  const App = createApp({
+  return createApp({
     apiUrl: server.url,
     device,
     queryClient: createQueryClient(Infinity),
   });
+}
+
+/** Starts the whole app, and returns the actions of a user. Each press counts as one tap. */
+export function renderApp(server, device = createTestDevice()) {
+  const {App} = createTestApp(server, device);
   const {unmount} = render(<App />);
   let tapCount = 0;
 

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import type {AppServices} from '@/shared/services/AppServices';
 import {ToastHost} from '@/shared/ui/ToastHost';
+import type {AppLifecycle} from '../appLifecycle';
 import {ErrorBoundary} from './ErrorBoundary';
 import {LocaleProvider} from './LocaleProvider';
 import {ServicesProvider} from './ServicesProvider';
@@ -20,15 +21,17 @@ const ZERO_METRICS = {
 
 export function AppProviders({
   services,
+  lifecycle,
   children,
 }: {
   services: AppServices;
+  lifecycle: AppLifecycle;
   children: ReactNode;
 }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics ?? ZERO_METRICS}>
-        <ServicesProvider services={services}>
+        <ServicesProvider services={services} lifecycle={lifecycle}>
           <LocaleProvider>
             <ThemeProvider>
               <ErrorBoundary services={services}>

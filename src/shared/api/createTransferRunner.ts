@@ -22,8 +22,14 @@ export function createTransferRunner(): TransferRunner {
   const nextTimeoutsByKey = new Map<string, number>();
 
   return async ({key, byteCount}, sendRequest) => {
-    const firstTimeoutMs = Math.max(REQUEST_TIMEOUT_MS, Math.ceil(byteCount / SLOW_BYTES_PER_MS));
-    const timeoutMs = Math.min(nextTimeoutsByKey.get(key) ?? firstTimeoutMs, MAX_TIMEOUT_MS);
+    const firstTimeoutMs = Math.max(
+      REQUEST_TIMEOUT_MS,
+      Math.ceil(byteCount / SLOW_BYTES_PER_MS),
+    );
+    const timeoutMs = Math.min(
+      nextTimeoutsByKey.get(key) ?? firstTimeoutMs,
+      MAX_TIMEOUT_MS,
+    );
     const startedAt = Date.now();
     try {
       const result = await sendRequest(timeoutMs);

@@ -80,21 +80,23 @@ export function createTransport(
 
     function sendRequest(timeoutMs: number): Promise<AxiosResponse<unknown>> {
       return http
-      .request<unknown>({
-        method: endpoint.method,
-        url,
-        params: query,
-        data: file ? buildFormData(files, file, body) : body,
-        headers: {
-          Authorization: accessToken && `Bearer ${accessToken}`,
-          'Idempotency-Key': idempotencyKey,
-        },
-        responseType: endpoint.responseMediaType ? 'arraybuffer' : undefined,
-        // Native code enforces this. Android stops JavaScript timers while another app is in front.
-        timeout: timeoutMs,
-        onUploadProgress: onUploadProgress && (({progress = 0}) => onUploadProgress(progress)),
-      })
-      .catch((error: unknown) => Promise.reject(convertToApiError(error)));
+        .request<unknown>({
+          method: endpoint.method,
+          url,
+          params: query,
+          data: file ? buildFormData(files, file, body) : body,
+          headers: {
+            Authorization: accessToken && `Bearer ${accessToken}`,
+            'Idempotency-Key': idempotencyKey,
+          },
+          responseType: endpoint.responseMediaType ? 'arraybuffer' : undefined,
+          // Native code enforces this. Android stops JavaScript timers while another app is in front.
+          timeout: timeoutMs,
+          onUploadProgress:
+            onUploadProgress &&
+            (({progress = 0}) => onUploadProgress(progress)),
+        })
+        .catch((error: unknown) => Promise.reject(convertToApiError(error)));
     }
 
     let response: AxiosResponse<unknown>;
@@ -102,7 +104,10 @@ export function createTransport(
       const byteCount = await files.getSize(file.uri);
       response = await runTransfer({key: file.uri, byteCount}, sendRequest);
     } else if (endpoint.responseMediaType) {
-      response = await runTransfer({key: url, byteCount: ASSUMED_DOWNLOAD_BYTES}, sendRequest);
+      response = await runTransfer(
+        {key: url, byteCount: ASSUMED_DOWNLOAD_BYTES},
+        sendRequest,
+      );
     } else {
       response = await sendRequest(REQUEST_TIMEOUT_MS);
     }

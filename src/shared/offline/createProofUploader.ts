@@ -27,6 +27,8 @@ export interface ProofUploader {
   startUploading: () => () => void;
   /** Starts a pass without waiting for the retry timer. A running pass finishes first. */
   requestUpload: () => void;
+  /** Starts a pass unless one is running, and resolves when it ends. */
+  completePass: () => Promise<void>;
 }
 
 export function createProofUploader({
@@ -42,6 +44,7 @@ export function createProofUploader({
   }));
   let isStarted = false;
   let isPassRequested = false;
+  let runningPasses = Promise.resolve();
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -113,13 +116,20 @@ export function createProofUploader({
   function requestPass(): void {
     isPassRequested = queue.store.getState().items.some(isReady);
     if (isPassRequested && !store.getState().isUploading) {
-      void runRequestedPasses();
+      runningPasses = runRequestedPasses();
     }
   }
 
   function requestUpload(): void {
     retryDelayMs = MIN_RETRY_DELAY_MS;
     requestPass();
+  }
+
+  function completePass(): Promise<void> {
+    if (!store.getState().isUploading) {
+      requestUpload();
+    }
+    return runningPasses;
   }
 
   function startUploading(): () => void {
@@ -139,5 +149,5 @@ export function createProofUploader({
     };
   }
 
-  return {store, startUploading, requestUpload};
+  return {store, startUploading, requestUpload, completePass};
 }
