@@ -70,6 +70,31 @@ const BUILT_INS_MISSING_FROM_HERMES = [
   message: 'Hermes does not implement it on both platforms.',
 }));
 
+const FIXED_UNIT_SYNTAX = {
+  selector: String.raw`TemplateElement[value.cooked=/^\s(lb|kg|ft³|m³)(\s|$)/], JSXText[value=/\b(lb|kg|ft³|m³)(\s|$)/], JSXAttribute > Literal[value=/^(lb|kg|ft³|m³)$/]`,
+  message:
+    "Use the company's unit: formatWeight, formatMeasure or formatInUnit.",
+};
+const UNLOCALIZED_SYNTAX = [
+  FIXED_UNIT_SYNTAX,
+  {
+    selector:
+      'CallExpression[callee.name=/^parse(Float|Int|Decimal)$/], JSXOpeningElement[name.name=/TextField$/] > JSXAttribute[value.value=/^decimal(-pad)?$/]',
+    message: 'Read a typed number with NumberField or AmountField.',
+  },
+  {
+    selector:
+      'CallExpression[callee.name="dayjs"][arguments.length=0], MemberExpression[property.name=/^(DateTimeFormat|toLocale(Date|Time)String|getHours)$/]',
+    message:
+      "This uses the phone's time zone. Use useFormatters, getLocalDate or company.today.",
+  },
+  {
+    selector:
+      'CallExpression[callee.property.name="refine"] > CallExpression[callee.name="t"], CallExpression[callee.property.name=/^(refine|addIssue)$/] > ObjectExpression > Property[key.name=/^(message|error)$/]',
+    message: "A form does not show a schema's message. Use createUserMessage.",
+  },
+];
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -167,6 +192,11 @@ export default defineConfig(
       'no-restricted-properties': ['error', ...BUILT_INS_MISSING_FROM_HERMES],
     },
   },
+  {
+    files: ['src/**'],
+    ignores: [...TEST_FILES, '**/i18n/formatters.ts', '**/DecimalField.tsx'],
+    rules: {'no-restricted-syntax': ['error', ...UNLOCALIZED_SYNTAX]},
+  },
   restrictLayerImports('app', ['app', 'features', 'entities', 'shared']),
   restrictLayerImports('features', ['entities', 'shared']),
   restrictLayerImports('entities', ['entities', 'shared']),
@@ -181,6 +211,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
+        FIXED_UNIT_SYNTAX,
         {
           selector:
             'FunctionDeclaration[id.name=/^(insert|update|upsert|delete)[A-Z]/]',
@@ -214,8 +245,10 @@ export default defineConfig(
     ['domain/**'],
     [
       {
-        regex: '^(?!\\.|zod$|big\\.js$)|^(\\.\\./)+(src|server)/',
-        message: 'The domain performs no I/O and imports only zod and big.js.',
+        regex:
+          '^(?!\\.|zod$|big\\.js$|libphonenumber-js$)|^(\\.\\./)+(src|server)/',
+        message:
+          'The domain performs no I/O and imports only zod, big.js and libphonenumber-js.',
       },
     ],
   ),

@@ -68,6 +68,7 @@ function updateCompany({store}, {body}) {
 function getSetup({store}) {
   return summarizeSetup({
     depot: Boolean(store.isDepotConfirmed),
+    region: true,
     client: store.clients.listRecords().length > 0,
     zone: store.zones.listRecords().length > 0,
     driver: store.users.listRecords().some(user => user.role === 'driver'),

@@ -80,7 +80,7 @@ test('a dispatcher calls the recipient of a held shipment from Review', async ()
   await app.pressButton(/The visit failed: Wrong address/);
   await app.pressButton('Call');
 
-  expect(app.phone.getState().openedUrls).toEqual(['tel:7875550100']);
+  expect(app.phone.getState().openedUrls).toEqual(['tel:+17875550100']);
 });
 
 test.each([

@@ -54,7 +54,7 @@ test('the on-my-way message opens prefilled in the messaging app', async () => {
   await app.pressButton('Text that I am on my way');
 
   const [recipient, body] = app.phone.getState().openedUrls[0].split('&');
-  expect(recipient).toBe('sms:7875550142');
+  expect(recipient).toBe('sms:+17875550142');
   expect(decodeURIComponent(body)).toMatch(/Luis Driver.*Sol & Luna #4/);
 });
 

@@ -66,7 +66,7 @@ test('the office can call a driver who has not seen a change', async () => {
   await screen.findByText('Diego Driver has not confirmed stop 1.');
   await app.pressButton('Call');
 
-  expect(app.phone.getState().openedUrls).toEqual(['tel:7875550101']);
+  expect(app.phone.getState().openedUrls).toEqual(['tel:+17875550101']);
 });
 
 test('a pickup is added from a dispatched route as its next stop', async () => {

@@ -209,7 +209,7 @@ test('a zone saved from the checklist marks its step as done', async () => {
 
   await saveForm(app);
 
-  expect(await screen.findByText('3 of 5')).toBeOnTheScreen();
+  expect(await screen.findByText('3 of 6')).toBeOnTheScreen();
 });
 
 test('leaving a changed distance rule asks before discarding it', async () => {

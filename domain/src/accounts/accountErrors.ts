@@ -7,5 +7,7 @@ export const ACCOUNT_ERRORS = {
   last_admin: 409,
   last_failure_reason: 409,
   incorrect_password: 422,
+  invalid_postal_code: 422,
+  invalid_zone_code: 422,
   too_many_attempts: 429,
 } as const;

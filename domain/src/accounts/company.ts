@@ -13,19 +13,10 @@ export const localeQuerySchema = z.object({locale: z.enum(LOCALES).optional()});
 
 export const DISTANCE_MODES = ['warn', 'block'] as const;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', {timeZone});
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export const companySettingsSchema = z.object({
   name: nameSchema,
   homeDepot: latLngSchema,
-  timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
+  timeZone: z.string().max(64),
   country: z
     .string()
     .toUpperCase()

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 export const SETUP_STEPS = [
   'depot',
+  'region',
   'client',
   'driver',
   'zone',

@@ -16,7 +16,7 @@ export const partySchema = partyKeySchema
   .extend({
     partyName: nameSchema,
     active: z.boolean(),
-    /** Null until a rate or a closed settlement sets it. */
+    /** Null until a rate, an adjustment or a closed settlement sets it. */
     currency: companySettingsSchema.shape.currency.nullable(),
     /** The last date of the party's latest closed period. */
     settledThrough: dateSchema.nullable(),

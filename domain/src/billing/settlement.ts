@@ -36,7 +36,7 @@ export const newAdjustmentSchema = z.object({
   amount: moneySchema.max(13).refine(amount => Number(amount) !== 0),
 });
 export type NewAdjustment = z.output<typeof newAdjustmentSchema>;
-export type Adjustment = NewAdjustment & {id: string};
+export type Adjustment = NewAdjustment & {id: string; currency: string};
 
 const adjustmentLineSchema = z.object({
   id: idSchema,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Locale} from '../accounts/company.ts';
+import {getElement} from '../common/collections.ts';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -9,6 +10,7 @@ import {
 } from '../common/schemas.ts';
 import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
+/** The lists are in the same order. */
 export const DEFAULT_FAILURE_REASONS: Record<Locale, string[]> = {
   en: [
     'Nobody home',
@@ -27,6 +29,16 @@ export const DEFAULT_FAILURE_REASONS: Record<Locale, string[]> = {
     'Paquete dañado',
   ],
 };
+
+/** Returns a built-in reason in `locale`, and any other text as it was written. */
+export function translateFailureReason(label: string, locale: Locale): string {
+  const index = Object.values(DEFAULT_FAILURE_REASONS)
+    .find(labels => labels.includes(label))
+    ?.indexOf(label);
+  return index === undefined
+    ? label
+    : getElement(DEFAULT_FAILURE_REASONS[locale], index);
+}
 
 /** What follows a failure: the shipment is routed again, or waits in Review. */
 export const NEXT_STEPS = ['retry', 'hold'] as const;

@@ -3,4 +3,5 @@ export type * from './createRecordEndpoints.ts';
 export * from './failureReason.ts';
 export * from './instruction.ts';
 export * from './postalCodes.ts';
+export * from './postalPatterns.ts';
 export * from './zone.ts';

@@ -12,7 +12,8 @@ import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
 export const postalCodeSchema = createTextSchema(12);
 
-const postalCodesSchema = z.array(postalCodeSchema.min(1)).max(2000);
+/** Each is a code, a range (`06000-06090`) or a prefix (`060*`). */
+const postalCodesSchema = z.array(createTextSchema(25).min(1)).max(2000);
 const polygonSchema = z
   .array(z.tuple([latitudeSchema, longitudeSchema]))
   .min(3)

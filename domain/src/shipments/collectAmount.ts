@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import {z} from 'zod';
 
-/** What the driver collects at the stop, in the company's currency. Null when there is nothing to collect. */
+/** What the driver collects at the stop. Null when there is nothing to collect. */
 export const collectAmountSchema = z
   .string()
   .regex(/^\d{1,9}(\.\d{1,2})?$/)

@@ -12,6 +12,8 @@ export const fieldChangeSchema = z.object({
   field: editableShipmentSchema.keyof(),
   oldValue: fieldValueSchema,
   newValue: fieldValueSchema,
+  /** Set on a change of `collectAmount`. */
+  currency: z.string().nullish(),
 });
 export type FieldChange = z.output<typeof fieldChangeSchema>;
 
@@ -24,5 +26,8 @@ export function listFieldChanges(
     field,
     oldValue: oldShipment[field],
     newValue: newShipment[field],
+    ...(field === 'collectAmount' && {
+      currency: oldShipment.collectCurrency ?? newShipment.collectCurrency,
+    }),
   }));
 }

@@ -132,6 +132,8 @@ export const shipmentSchema = z
     ...shipmentFields,
     /** The code that the client sent, when `trackingCode` adds a prefix or a suffix to it. Scans accept both. */
     originalCode: z.string().nullable(),
+    /** The company's currency when `collectAmount` was set. Null without an amount. */
+    collectCurrency: z.string().nullable(),
     zoneName: z.string().nullable(),
     precision: z.enum(PRECISIONS),
     state: z.enum(SHIPMENT_STATES),

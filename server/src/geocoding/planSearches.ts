@@ -1,5 +1,10 @@
 import {createRequire} from 'node:module';
-import {measureDistanceM, type Address, type LatLng} from '@tramo/domain';
+import {
+  measureDistanceM,
+  usesZipCodes,
+  type Address,
+  type LatLng,
+} from '@tramo/domain';
 import {
   computeCentroid,
   findLocalities,
@@ -10,7 +15,6 @@ import {
 } from './localityQueries.ts';
 import {listCitySplits, type CitySplit} from './parsing/citySplits.ts';
 import {listStreetLines, type StreetLine} from './parsing/listStreetLines.ts';
-import {usesZipCodes} from './parsing/postalCodes.ts';
 import {splitAddressText} from './parsing/segments.ts';
 
 /** A city farther than this from the address's postal code is another city of the same name. */

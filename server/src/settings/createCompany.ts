@@ -4,6 +4,7 @@ import {
   insertCompany,
   type NewCompany,
 } from '../accounts/companies/companyQueries.ts';
+import {getCountryDefaults} from '../accounts/companies/regionalCodes.ts';
 import {hashPassword} from '../accounts/sessions/passwords.ts';
 import {insertUser} from '../accounts/users/userQueries.ts';
 import {runTransaction} from '../platform/db/runTransaction.ts';
@@ -16,8 +17,9 @@ export function storeCompany(
   {name, email}: Pick<NewUser, 'name' | 'email'>,
   passwordHash: string,
 ): Promise<User> {
+  const settings = {...getCountryDefaults(company.country), ...company};
   return runTransaction(pool, async db => {
-    const scope = {db, companyId: await insertCompany(db, company)};
+    const scope = {db, companyId: await insertCompany(db, settings)};
     await insertFailureReasons(scope, DEFAULT_FAILURE_REASONS[company.locale]);
     return insertUser(
       scope,

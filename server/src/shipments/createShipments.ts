@@ -1,6 +1,7 @@
 import {
   applyCodePrefix,
   assertCodesAreAvailable,
+  assertPostalCodeIsValid,
   getBoxBarcodes,
   getElement,
   getReservedCodes,
@@ -78,6 +79,7 @@ export async function createShipment(
   context: CommandContext,
   fields: LocatedShipment,
 ): Promise<string> {
+  assertPostalCodeIsValid(fields.postalCode, context.company.country);
   const {codePrefix} = await getClient(context, fields.clientId);
   const shipment = fields.trackingCode
     ? applyCodePrefix(fields, codePrefix)

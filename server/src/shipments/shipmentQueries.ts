@@ -26,10 +26,14 @@ const FIELD_COLUMNS = `
   client_id, type, tracking_code, recipient_name, phone, address_text, postal_code, lat, lng, precision,
   weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date, window_start, window_end, original_code`;
 
+/** A new amount takes the currency of company `$1`, and an edited one keeps its own. */
+const COLLECT_CURRENCY = `
+  CASE WHEN collect_amount IS NOT NULL THEN coalesce(collect_currency, (SELECT currency FROM companies WHERE id = $1)) END`;
+
 /** Selects `Shipment` rows from `shipments`; append the conditions. */
 export const SELECT_SHIPMENTS = `
   SELECT shipments.id, ${FIELD_COLUMNS}, clients.name AS client_name, zones.name AS zone_name,
-         collect_amount::text, state, attempts, extra_attempts, hold, last_failure_reason,
+         collect_amount::text, collect_currency, state, attempts, extra_attempts, hold, last_failure_reason,
          import_id, created_at
   FROM shipments
   JOIN clients ON clients.company_id = shipments.company_id AND clients.id = client_id
@@ -97,8 +101,8 @@ export async function insertShipments(
 ): Promise<string[]> {
   const rows = await queryRows<{id: string}>(
     db,
-    `INSERT INTO shipments (company_id, created_at, state_changed_at, import_id, has_chosen_zone, collect_amount, ${FIELD_COLUMNS})
-     SELECT $1, $2, $2, $4, has_chosen_zone, collect_amount, ${FIELD_COLUMNS}
+    `INSERT INTO shipments (company_id, created_at, state_changed_at, import_id, has_chosen_zone, collect_amount, ${FIELD_COLUMNS}, collect_currency)
+     SELECT $1, $2, $2, $4, has_chosen_zone, collect_amount, ${FIELD_COLUMNS}, ${COLLECT_CURRENCY}
      FROM json_populate_recordset(NULL::shipments, $3)
      RETURNING id`,
     [companyId, now, serializeRows(shipments), importId],
@@ -118,8 +122,9 @@ export function updateShipment(
   return executeStatement(
     db,
     `UPDATE shipments
-     SET (extra_attempts, collect_amount, ${FIELD_COLUMNS}) = (
-       SELECT extra_attempts, collect_amount, ${FIELD_COLUMNS} FROM json_populate_recordset(NULL::shipments, $3))
+     SET (extra_attempts, collect_amount, collect_currency, ${FIELD_COLUMNS}) = (
+       SELECT extra_attempts, collect_amount, ${COLLECT_CURRENCY}, ${FIELD_COLUMNS}
+       FROM json_populate_recordset(NULL::shipments, $3))
      WHERE company_id = $1 AND id = $2`,
     [companyId, shipment.id, serializeRows([shipment])],
   );

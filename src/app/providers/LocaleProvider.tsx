@@ -1,3 +1,4 @@
+import type {Locale} from '@tramo/domain';
 import {useContext, type ReactElement, type ReactNode} from 'react';
 import {I18nextProvider, useTranslation} from 'react-i18next';
 import {getFormatters} from '@/shared/i18n/formatters';
@@ -16,7 +17,7 @@ export function LocaleProvider({
 
   return (
     <I18nextProvider i18n={i18n}>
-      <FormattersContext value={getFormatters(language, company)}>
+      <FormattersContext value={getFormatters(language as Locale, company)}>
         {children}
       </FormattersContext>
     </I18nextProvider>

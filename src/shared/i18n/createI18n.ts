@@ -1,6 +1,6 @@
 import type {Locale} from '@tramo/domain';
 import {createInstance, type i18n} from 'i18next';
-import {getFormatters, type Region} from './formatters';
+import {getFormatters, type Formatters, type Region} from './formatters';
 import {en} from './locales/en';
 import {es} from './locales/es';
 
@@ -21,9 +21,17 @@ export function createI18n(
     initAsync: false,
     interpolation: {escapeValue: false},
   });
+
+  function getCurrentFormatters(): Formatters {
+    return getFormatters(instance.language as Locale, getRegion());
+  }
+
   // The built-in format knows only the language, and Spanish groups digits differently by country.
   instance.services.formatter?.add('number', (value: number) =>
-    getFormatters(instance.language, getRegion()).formatNumber(value),
+    getCurrentFormatters().formatNumber(value),
+  );
+  instance.services.formatter?.add('failureReason', (reason: string | null) =>
+    getCurrentFormatters().formatFailureReason(reason),
   );
   return instance;
 }

@@ -3,7 +3,9 @@ import {
   formatInUnit,
   MEASURE_UNITS,
   SYSTEM_UNITS,
+  translateFailureReason,
   type Company,
+  type Locale,
   type Measure,
   type UnitSystem,
 } from '@tramo/domain';
@@ -33,6 +35,8 @@ export interface Formatters {
   /** In the company's unit, with every decimal. */
   formatMeasure: (measure: Measure, storedValue: number) => string;
   formatDistance: (distanceM: number) => string;
+  /** Returns '' without a reason. */
+  formatFailureReason: (reason: string | null) => string;
   formatTime: (timestamp: string) => string;
   /** Formats `HH:MM` as it is, without a change of time zone. */
   formatTimeOfDay: (time: string) => string;
@@ -49,7 +53,7 @@ export interface Formatters {
 }
 
 function createFormatters(
-  language: string,
+  language: Locale,
   {country, timeZone, unitSystem, firstWeekday}: Region,
 ): Formatters {
   const localeTag = `${language}-${country}`;
@@ -101,6 +105,8 @@ function createFormatters(
       distanceM < 1000
         ? `${Math.round(distanceM)}\u00a0m`
         : `${numberFormat.format(Math.round(distanceM / 100) / 10)}\u00a0km`,
+    formatFailureReason: reason =>
+      translateFailureReason(reason ?? '', language),
     formatTime: createDateFormatter({hour: 'numeric', minute: '2-digit'}),
     formatTimeOfDay: time =>
       timeOfDayFormat.format(new Date(`2000-01-01T${time}:00Z`)),
@@ -125,7 +131,7 @@ const formattersByKey = new Map<string, Formatters>();
 
 /** Formats follow the user's language as it is written in the company's country. */
 export function getFormatters(
-  language: string,
+  language: Locale,
   region = SIGNED_OUT_REGION,
 ): Formatters {
   const {country, timeZone, unitSystem, firstWeekday} = region;

@@ -1,9 +1,15 @@
 import {foldText} from '@tramo/domain';
 
-/** Ignores accents and letter case. */
+function normalizeText(text: string): string {
+  return foldText(text).replace(/_/g, ' ');
+}
+
+/** Ignores accents and letter case, and reads an underscore as a space. */
 export function matchesSearch(
   texts: (string | undefined)[],
   searchText: string,
 ): boolean {
-  return foldText(texts.join(' ')).includes(foldText(searchText.trim()));
+  return normalizeText(texts.join(' ')).includes(
+    normalizeText(searchText.trim()),
+  );
 }

@@ -4,6 +4,7 @@ import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
 import type {AppServices} from '../services/AppServices';
 import {createQueryRefresher} from './createQueryRefresher';
+import {startCompanySync} from './startCompanySync';
 
 /** Registers the current access token with the gateway while the phone is online. Returns a function that stops. */
 function maintainRegistration({
@@ -64,6 +65,7 @@ export function startLiveUpdates(services: AppServices): () => void {
 
   return combineCleanups([
     services.device.push.onMessage(handleMessage),
+    startCompanySync(services),
     maintainRegistration(services),
     stopRefreshing,
   ]);

@@ -47,7 +47,7 @@ export function getSetupFacts({
 }: CompanyScope): Promise<SetupFacts> {
   return queryRow(
     db,
-    `SELECT is_depot_confirmed AS depot,
+    `SELECT is_depot_confirmed AS depot, is_region_confirmed AS region,
             EXISTS (SELECT FROM clients WHERE company_id = $1 AND active) AS client,
             EXISTS (SELECT FROM zones WHERE company_id = $1 AND active) AS zone,
             EXISTS (SELECT FROM users WHERE company_id = $1 AND active AND role = 'driver') AS driver,
@@ -61,14 +61,34 @@ export function getSetupFacts({
 
 export async function insertCompany(
   db: Database,
-  {name, homeDepot, timeZone, country, locale}: NewCompany,
+  {
+    name,
+    homeDepot,
+    timeZone,
+    country,
+    locale,
+    currency,
+    unitSystem,
+    firstWeekday,
+  }: NewCompany &
+    Pick<CompanySettings, 'currency' | 'unitSystem' | 'firstWeekday'>,
 ): Promise<string> {
   const {id} = await queryRow<{id: string}>(
     db,
-    `INSERT INTO companies (name, depot_lat, depot_lng, time_zone, country, locale)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO companies (name, depot_lat, depot_lng, time_zone, country, locale, currency, unit_system, first_weekday)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      RETURNING id`,
-    [name, homeDepot.lat, homeDepot.lng, timeZone, country, locale],
+    [
+      name,
+      homeDepot.lat,
+      homeDepot.lng,
+      timeZone,
+      country,
+      locale,
+      currency,
+      unitSystem,
+      firstWeekday,
+    ],
   );
   return id;
 }
@@ -109,6 +129,17 @@ export function updateDepotConfirmation({
   return executeStatement(
     db,
     'UPDATE companies SET is_depot_confirmed = true WHERE id = $1',
+    [companyId],
+  );
+}
+
+export function updateRegionConfirmation({
+  db,
+  companyId,
+}: CompanyScope): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE companies SET is_region_confirmed = true WHERE id = $1',
     [companyId],
   );
 }

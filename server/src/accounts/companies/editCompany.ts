@@ -1,18 +1,24 @@
 import type {Company, CompanySettings} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {
-  updateDepotConfirmation,
   getCompany,
   updateCompany,
+  updateDepotConfirmation,
+  updateRegionConfirmation,
 } from './companyQueries.ts';
+import {assertRegionalCodes} from './regionalCodes.ts';
 
 export async function editCompany(
   context: CommandContext,
   changes: Partial<CompanySettings>,
 ): Promise<Company> {
+  assertRegionalCodes(changes);
   // `context.company` was read before the lock, so it can lack a concurrent change.
   const company = await getCompany(context, context.now);
   await updateCompany(context, {...company, ...changes});
+  if (changes.unitSystem && changes.currency) {
+    await updateRegionConfirmation(context);
+  }
   if (changes.homeDepot) {
     await updateDepotConfirmation(context);
   }

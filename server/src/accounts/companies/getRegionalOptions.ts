@@ -1,43 +1,54 @@
 import type {Locale, RegionalOption, RegionalOptions} from '@tramo/domain';
-
-const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-
-/** Groupings and test regions that ICU names, and Puerto Rico, whose addresses are geocoded under US. */
-const EXCLUDED_REGIONS = ['EU', 'EZ', 'QO', 'UN', 'XA', 'XB', 'ZZ', 'PR'];
+import {COUNTRY_CODES} from './regionalCodes.ts';
 
 // Naming the time zones builds several hundred formatters, so each language is built once.
 const optionsByLocale = new Map<Locale, RegionalOptions>();
 
-function listTimeZones(locale: Locale): RegionalOption[] {
-  return Intl.supportedValuesOf('timeZone').map(timeZone => ({
-    value: timeZone,
-    label: timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' '),
-    description: new Intl.DateTimeFormat(locale, {
-      timeZone,
-      timeZoneName: 'longGeneric',
-    })
-      .formatToParts()
-      .find(part => part.type === 'timeZoneName')?.value,
-  }));
+function getTimeZoneName(
+  timeZone: string,
+  localeTag: string,
+  timeZoneName: 'shortGeneric' | 'longGeneric',
+): string {
+  const parts = new Intl.DateTimeFormat(localeTag, {
+    timeZone,
+    timeZoneName,
+  }).formatToParts();
+  return parts.find(part => part.type === 'timeZoneName')?.value ?? timeZone;
 }
 
-/** ICU also names withdrawn codes, which it canonicalizes to their successors. */
+/** An IANA name is English. Intl gives a zone's Spanish location only inside "hora de Nueva York". */
+function getLocationName(timeZone: string, locale: Locale): string {
+  const englishName = timeZone
+    .slice(timeZone.lastIndexOf('/') + 1)
+    .replaceAll('_', ' ');
+  if (locale === 'en') {
+    return englishName;
+  }
+  const genericName = getTimeZoneName(timeZone, 'es-419', 'shortGeneric');
+  return /^hora de (.+)/.exec(genericName)?.[1] ?? englishName;
+}
+
+function listTimeZones(locale: Locale): RegionalOption[] {
+  return [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])].map(
+    timeZone => ({
+      value: timeZone,
+      label: getLocationName(timeZone, locale),
+      description: `${timeZone} · ${getTimeZoneName(timeZone, locale, 'longGeneric')}`,
+    }),
+  );
+}
+
+/** ICU canonicalizes a withdrawn code to its successor. */
 function isCurrentRegion(code: string): boolean {
   return new Intl.Locale(`und-${code}`).region === code;
 }
 
-/** Intl has no list of regions, so this keeps the two-letter codes that it can name. */
+/** Omits Puerto Rico, whose addresses are geocoded under US. */
 function listCountries(locale: Locale): RegionalOption[] {
-  const names = new Intl.DisplayNames(locale, {
-    type: 'region',
-    fallback: 'none',
-  });
-  return LETTERS.flatMap(first => LETTERS.map(second => first + second))
-    .filter(code => isCurrentRegion(code) && !EXCLUDED_REGIONS.includes(code))
-    .flatMap(code => {
-      const label = names.of(code);
-      return label ? [{value: code, label}] : [];
-    });
+  const names = new Intl.DisplayNames(locale, {type: 'region'});
+  return COUNTRY_CODES.filter(
+    code => code !== 'PR' && isCurrentRegion(code),
+  ).map(code => ({value: code, label: names.of(code) ?? code}));
 }
 
 function listCurrencies(locale: Locale): RegionalOption[] {

@@ -1,7 +1,7 @@
 import {parseArgs} from 'node:util';
-import {companySettingsSchema} from '@tramo/domain';
 import type pg from 'pg';
 import {z} from 'zod';
+import {regionalCodesSchema} from '../../accounts/companies/regionalCodes.ts';
 import {importAddressFile} from '../../geocoding/importAddressFile.ts';
 import {
   describeError,
@@ -13,7 +13,7 @@ import {
 const USAGE = 'Usage: npm run addresses:import -- --country US FILE...';
 const POINTS_PER_PROGRESS_LINE = 50_000;
 
-const optionsSchema = z.object({country: companySettingsSchema.shape.country});
+const optionsSchema = z.object({country: regionalCodesSchema.shape.country});
 
 async function importWithProgress(
   pool: pg.Pool,

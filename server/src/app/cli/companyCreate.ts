@@ -7,6 +7,7 @@ import {
   passwordSchema,
 } from '@tramo/domain';
 import {z} from 'zod';
+import {regionalCodesSchema} from '../../accounts/companies/regionalCodes.ts';
 import {generatePassword} from '../../accounts/sessions/passwords.ts';
 import {createCompany} from '../../settings/createCompany.ts';
 import {parseSettings, runScript, runWithDatabase} from './script.ts';
@@ -17,8 +18,8 @@ const optionsSchema = z.object({
   name: settingSchemas.name,
   'admin-email': emailSchema,
   'admin-name': nameSchema.default('Admin'),
-  country: settingSchemas.country,
-  'time-zone': settingSchemas.timeZone,
+  country: regionalCodesSchema.shape.country,
+  'time-zone': regionalCodesSchema.shape.timeZone,
   locale: settingSchemas.locale.default('en'),
   depot: z
     .string()

@@ -7,7 +7,9 @@ export const SELECT_PARTIES = `
   SELECT party.*,
          coalesce(
            last_close.currency,
-           (SELECT currency FROM rates WHERE company_id = $1 AND party_id = party.party_id LIMIT 1)
+           (SELECT currency FROM rates WHERE company_id = $1 AND party_id = party.party_id LIMIT 1),
+           (SELECT adjustments -> 0 ->> 'currency' FROM settlements
+            WHERE company_id = $1 AND party_id = party.party_id AND adjustments <> '[]' LIMIT 1)
          ) AS currency,
          last_close.period_to AS settled_through
   FROM (

@@ -7,6 +7,7 @@ import {
   type RateChanges,
   type RateVersion,
 } from '@tramo/domain';
+import {assertRegionalCodes} from '../../accounts/companies/regionalCodes.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {getParty} from './partyQueries.ts';
 import {
@@ -16,7 +17,7 @@ import {
   listPartyRates,
 } from './rateQueries.ts';
 
-export async function createRate(
+async function storeRate(
   context: CommandContext,
   fields: NewRate,
   id: string = randomUUID(),
@@ -36,6 +37,14 @@ export async function createRate(
   return insertRate(context, rate);
 }
 
+export async function createRate(
+  context: CommandContext,
+  fields: NewRate,
+): Promise<Rate> {
+  assertRegionalCodes({currency: fields.currency});
+  return storeRate(context, fields);
+}
+
 /** Replaces the row, so that the rate is validated against the party's other rates only. */
 export async function editRate(
   context: CommandContext,
@@ -43,7 +52,10 @@ export async function editRate(
   changes: RateChanges,
 ): Promise<Rate> {
   const rate = await deleteRate(context, rateId);
-  return createRate(context, {...rate, ...changes}, rateId);
+  if (changes.currency !== rate.currency) {
+    assertRegionalCodes({currency: changes.currency});
+  }
+  return storeRate(context, {...rate, ...changes}, rateId);
 }
 
 export async function addRateVersion(
@@ -55,5 +67,5 @@ export async function addRateVersion(
   await editRate(context, rateId, {
     effectiveTo: getSupersededRateEnd(rate, version),
   });
-  return createRate(context, {...rate, ...version});
+  return storeRate(context, {...rate, ...version});
 }

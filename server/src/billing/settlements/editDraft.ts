@@ -49,12 +49,14 @@ export function createDraft(
 export function editDraft(
   context: RequestContext,
   settlementId: string,
-  getChanges: (draft: DraftTerms) => Partial<DraftTerms>,
+  getChanges: (draft: DraftTerms, currency: string) => Partial<DraftTerms>,
 ): Promise<Settlement> {
   return runDraftCommand(context, async commandContext => {
     const row = await getSettlementRow(commandContext, settlementId);
     assertSettlementIsDraft(row);
-    const draft = {...row, ...getChanges(row)};
+    const party = await getParty(commandContext, row);
+    const currency = party.currency ?? context.company.currency;
+    const draft = {...row, ...getChanges(row, currency)};
     assertDateOrder(draft.periodFrom, draft.periodTo);
     assertAdjustmentLimit(draft.adjustments);
     await updateDraft(commandContext, draft);
@@ -67,8 +69,8 @@ export function addAdjustment(
   settlementId: string,
   adjustment: NewAdjustment,
 ): Promise<Settlement> {
-  return editDraft(context, settlementId, ({adjustments}) => ({
-    adjustments: [...adjustments, {...adjustment, id: randomUUID()}],
+  return editDraft(context, settlementId, ({adjustments}, currency) => ({
+    adjustments: [...adjustments, {...adjustment, currency, id: randomUUID()}],
   }));
 }
 

@@ -1,10 +1,11 @@
+import {usesZipCodes} from '@tramo/domain';
 import {parseCityName, type CityName} from './citySplits.ts';
 import {
   MAX_STREET_NAME_LENGTH,
   parseStreetName,
   type StreetName,
 } from './parseStreetName.ts';
-import {normalizePostalCode, usesZipCodes} from './postalCodes.ts';
+import {normalizePostalCode} from './postalCodes.ts';
 import {
   createUrbanizationKey,
   isUrbanization,

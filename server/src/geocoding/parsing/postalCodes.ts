@@ -1,13 +1,9 @@
-import {foldText, type Address} from '@tramo/domain';
+import {foldText, usesZipCodes, type Address} from '@tramo/domain';
 
 const POSTAL_CODE_LENGTH = 5;
 const FIVE_DIGIT_PATTERN = /(?:\bc\.?p\.?:? ?)?\b(\d{5})(?:-\d{4})?\b/g;
 const OTHER_NUMBER_LABEL_PATTERN =
   /(#|\b(box|apartado|buzon|no|num|apt|apto|suite|ste|unit))[\s.]*$/;
-
-export function usesZipCodes(country: string): boolean {
-  return country === 'US' || country === 'PR';
-}
 
 /** Removes a ZIP+4 extension, and restores the leading zeros that a spreadsheet drops. */
 export function normalizePostalCode(text: string, country: string): string {

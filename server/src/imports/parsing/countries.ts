@@ -1,6 +1,5 @@
-import {getComparisonKey, LOCALES} from '@tramo/domain';
+import {getComparisonKey, LOCALES, usesZipCodes} from '@tramo/domain';
 import {getRegionalOptions} from '../../accounts/companies/getRegionalOptions.ts';
-import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
 import {US_STATE_CODES} from '../../geocoding/parsing/usStates.ts';
 
 /** The comparison keys in use besides each country's two-letter code and its names in `LOCALES`. */

@@ -1,5 +1,10 @@
-import {foldText, formatCell, getComparisonKey, type Cell} from '@tramo/domain';
-import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
+import {
+  foldText,
+  formatCell,
+  getComparisonKey,
+  usesZipCodes,
+  type Cell,
+} from '@tramo/domain';
 import type {ColumnCells} from './readColumns.ts';
 
 const NEIGHBORHOOD_TYPE =

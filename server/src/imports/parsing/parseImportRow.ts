@@ -5,6 +5,7 @@ import {
   getReservedCodes,
   IMPORT_FIELDS,
   isMeasure,
+  isValidPostalCode,
   isWindowOrdered,
   measureDistanceM,
   newShipmentSchema,
@@ -21,7 +22,6 @@ import {
   type SourceRow,
 } from '@tramo/domain';
 import type {z} from 'zod';
-import {usesZipCodes} from '../../geocoding/parsing/postalCodes.ts';
 import {isAmbiguousDate} from './parseDate.ts';
 import {isAmbiguousNumber, parseQuantity} from './parseQuantity.ts';
 import {readShipmentFields, type ShipmentInput} from './readShipmentFields.ts';
@@ -33,7 +33,6 @@ const SPREADSHEET_ERROR =
 /** Digits that a spreadsheet wrote with an exponent or with thousands separators. */
 const DAMAGED_NUMBER = /^\d([.,]\d+E\+?|E\+)\d+$|^\d{1,3}(,\d{3}){2,}$/i;
 const API_DECIMAL = /^-?\d+\.\d+$/;
-const US_POSTAL_CODE = /^(\d{5}(-\d{4})?)?$/;
 
 export interface RowContext {
   clientId: string;
@@ -102,7 +101,7 @@ function findImplausibleValues(
   if (addressText && !/\p{L}/u.test(addressText)) {
     problems.push({field: 'addressText', code: 'invalid'});
   }
-  if (usesZipCodes(country) && !US_POSTAL_CODE.test(postalCode)) {
+  if (!isValidPostalCode(postalCode, country)) {
     problems.push({field: 'postalCode', code: 'invalid_postal_code'});
   }
   if (

@@ -1,6 +1,7 @@
 import {
   formatCell,
   parseDecimal,
+  usesFiveDigitCodes,
   type Cell,
   type Company,
   type ImportCells,
@@ -11,8 +12,6 @@ import {parseQuantity} from './parseQuantity.ts';
 import {parseWindow} from './parseWindow.ts';
 import type {QuantityField} from './units.ts';
 import {parseType} from './valueWords.ts';
-
-const FIVE_DIGIT_POSTAL_COUNTRIES = ['US', 'PR', 'ES', 'MX'];
 
 type Region = Pick<Company, 'country' | 'currency'>;
 
@@ -57,7 +56,7 @@ function readPostalCode(cell: Cell | undefined, country: string): string {
   const match = /^(\d{3,5})(?:[- ]?(\d{4}))?$/.exec(
     text.replace(/^(\d{1,2})[., ](\d{3})$/, '$1$2'),
   );
-  if (!match || !FIVE_DIGIT_POSTAL_COUNTRIES.includes(country)) {
+  if (!match || !usesFiveDigitCodes(country)) {
     return text;
   }
   const [, code = '', extension] = match;

@@ -2,6 +2,7 @@ import {
   getLocalDate,
   INVENTORY_STATUS_NAMES,
   SHIPMENT_VOCABULARY,
+  translateFailureReason,
   type InventoryFilter,
   type Locale,
 } from '@tramo/domain';
@@ -63,6 +64,9 @@ export async function exportInventory(
   const rows = (await listInventoryItems(context, filter)).map(item => ({
     ...item,
     status: INVENTORY_STATUS_NAMES[locale][item.status],
+    lastFailureReason:
+      item.lastFailureReason &&
+      translateFailureReason(item.lastFailureReason, locale),
     since: getLocalDate(new Date(item.since), timeZone),
   }));
   return createXlsxFile(context, `inventory-${today}`, [

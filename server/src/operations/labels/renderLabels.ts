@@ -130,11 +130,11 @@ function describeTerms(
   {locale, country, currency}: LabelSettings,
 ): string {
   const text = LABEL_TEXT[locale];
-  const {collectAmount} = shipment;
+  const {collectAmount, collectCurrency} = shipment;
   return [
     describeWindow(shipment, text),
     collectAmount &&
-      `${text.collect} ${formatMoney(collectAmount, currency, getLocaleTag(locale, country))}`,
+      `${text.collect} ${formatMoney(collectAmount, collectCurrency ?? currency, getLocaleTag(locale, country))}`,
   ]
     .filter(Boolean)
     .join(' · ');

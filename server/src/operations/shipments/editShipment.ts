@@ -1,6 +1,7 @@
 import {
   assertFieldsAreEditable,
   assertPermission,
+  assertPostalCodeIsValid,
   assertReceivedBoxesRemain,
   assertWindowIsOrdered,
   getAddressKey,
@@ -103,6 +104,9 @@ export async function editShipment(
 
   let editedShipment = {...shipment, ...changes};
   assertWindowIsOrdered(editedShipment);
+  if (changedFields.includes('postalCode')) {
+    assertPostalCodeIsValid(editedShipment.postalCode, context.company.country);
+  }
   if (changedFields.includes('trackingCode')) {
     editedShipment = await changeTrackingCode(
       context,

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {zoneEndpoints} from '@tramo/domain';
+import {assertPostalEntriesCanMatch, zoneEndpoints} from '@tramo/domain';
 import {
   handleCommand,
   handleEndpoint,
@@ -21,11 +21,16 @@ export const zoneRouter = [
     getZone(context, params.id),
   ),
 
-  handleCommand(zoneEndpoints.create, (context, {body}) =>
-    saveZone(context, {...body, id: randomUUID()}),
-  ),
+  handleCommand(zoneEndpoints.create, (context, {body}) => {
+    assertPostalEntriesCanMatch(body.postalCodes, context.company.country);
+    return saveZone(context, {...body, id: randomUUID()});
+  }),
 
   handleCommand(zoneEndpoints.update, async (context, {params, body}) => {
+    assertPostalEntriesCanMatch(
+      body.postalCodes ?? [],
+      context.company.country,
+    );
     const zone = await getZone(context, params.id);
     return saveZone(context, {...zone, ...body});
   }),

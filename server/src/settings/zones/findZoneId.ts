@@ -1,7 +1,7 @@
 import {
+  createPostalMatcher,
   getCoordinates,
   getElement,
-  getPostalCodeKey,
   type LatLng,
   type Shipment,
   type Zone,
@@ -11,7 +11,7 @@ import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 interface ZoneArea {
   /** A closed ring of `[lng, lat]`, as Turf takes it. */
   ring: number[][] | null;
-  postalCodeKeys: Set<string>;
+  hasPostalCode: (postalCode: string) => boolean;
 }
 
 // An import matches thousands of shipments against the same zone objects.
@@ -22,7 +22,7 @@ function buildArea({polygon, postalCodes}: Zone): ZoneArea {
     ring:
       polygon &&
       [...polygon, getElement(polygon, 0)].map(([lat, lng]) => [lng, lat]),
-    postalCodeKeys: new Set(postalCodes.map(getPostalCodeKey).filter(Boolean)),
+    hasPostalCode: createPostalMatcher(postalCodes),
   };
 }
 
@@ -48,9 +48,8 @@ export function findZoneId(
   shipment: Pick<Shipment, 'lat' | 'lng' | 'postalCode'>,
 ): string | null {
   const point = getCoordinates(shipment);
-  const postalCodeKey = getPostalCodeKey(shipment.postalCode);
   const matchingZone =
     zonesByAge.find(zone => point && containsPoint(getArea(zone), point)) ??
-    zonesByAge.find(zone => getArea(zone).postalCodeKeys.has(postalCodeKey));
+    zonesByAge.find(zone => getArea(zone).hasPostalCode(shipment.postalCode));
   return matchingZone?.id ?? null;
 }

@@ -16,9 +16,9 @@ import {listStateTimes} from './searchQueries.ts';
 const MAX_EXPORT_ROW_COUNT = 20_000;
 
 const WORKSHEET_NAMES: Record<Locale, string> = {en: 'Shipments', es: 'Envíos'};
-const STATE_TIME_HEADERS: Record<Locale, string> = {
-  en: 'State since',
-  es: 'Estado desde',
+const EXTRA_HEADERS: Record<Locale, string[]> = {
+  en: ['State since', 'Currency'],
+  es: ['Estado desde', 'Moneda'],
 };
 
 export async function exportShipments(
@@ -62,12 +62,13 @@ export async function exportShipments(
     return [
       ...fields.map(field => cells[field]),
       stateTimes.get(shipment.id) ?? null,
+      shipment.collectCurrency,
     ];
   });
   return createXlsxFile(context, `shipments-${context.company.today}`, [
     {
       name: WORKSHEET_NAMES[locale],
-      rows: [[...headers, STATE_TIME_HEADERS[locale]], ...rows],
+      rows: [[...headers, ...EXTRA_HEADERS[locale]], ...rows],
     },
   ]);
 }

@@ -4,22 +4,18 @@ import {useDevice} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
 import {usePreference} from '@/shared/services/storeHooks';
 import {useUrlOpener} from '@/shared/services/useUrlOpener';
-import {buildCallUrl, buildDirectionsUrl, buildMessageUrl} from './visitLinks';
+import {buildDirectionsUrl} from './visitLinks';
 import type {Visit} from './visits';
 
 interface VisitLinks {
   /** Prefers the coordinates, because the address would lose a manual correction. */
   navigateToPin: () => void;
   navigateToAddress: () => void;
-  callRecipient: () => void;
-  messageRecipient: () => void;
+  onMyWayText: string;
 }
 
-/** Returns the actions that open the phone's map, dialer and messaging apps. */
-export function useVisitLinks({
-  firstStop: {shipment},
-  phone,
-}: Visit): VisitLinks {
+/** Returns the actions that open the phone's map app, and the message for the recipient. */
+export function useVisitLinks({firstStop: {shipment}}: Visit): VisitLinks {
   const {t} = useTranslation();
   const {links} = useDevice();
   const {user, company} = useSession();
@@ -36,14 +32,10 @@ export function useVisitLinks({
   return {
     navigateToPin: () => openDirections(getCoordinates(shipment) ?? address),
     navigateToAddress: () => openDirections(address),
-    callRecipient: () => openUrl(buildCallUrl(phone)),
-    messageRecipient() {
-      const text = t(`visit.onMyWay.${shipment.type}`, {
-        driver: user.name,
-        company: company.name,
-        address: shipment.addressText,
-      });
-      openUrl(buildMessageUrl(phone, text));
-    },
+    onMyWayText: t(`visit.onMyWay.${shipment.type}`, {
+      driver: user.name,
+      company: company.name,
+      address: shipment.addressText,
+    }),
   };
 }

@@ -1,4 +1,4 @@
-import {sumAmounts} from '@tramo/domain';
+import {groupBy, sumAmounts} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {listVisitTexts, type Visit} from './visits';
@@ -12,15 +12,19 @@ interface VisitTerms {
 export function useVisitTerms(visit: Visit): VisitTerms {
   const {t} = useTranslation();
   const {formatWindow, formatAmount} = useTermFormatters();
-  const collections = visit.stops.flatMap(({shipment: {collectAmount}}) =>
-    collectAmount ? {amount: collectAmount} : [],
+  const collections = visit.stops.flatMap(
+    ({shipment: {collectAmount, collectCurrency}}) =>
+      collectAmount ? {amount: collectAmount, collectCurrency} : [],
+  );
+  const totals = [...groupBy(collections, item => item.collectCurrency)].map(
+    ([currency, group]) => formatAmount(sumAmounts(group), currency),
   );
 
   return {
     collectionText:
       collections.length > 0
         ? t('visitTerms.collect', {
-            amount: formatAmount(sumAmounts(collections)),
+            amount: totals.join(' + '),
           })
         : null,
     windowTexts: listVisitTexts(visit, stop => formatWindow(stop.shipment)),

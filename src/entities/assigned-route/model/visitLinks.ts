@@ -2,19 +2,6 @@ import type {LatLng} from '@tramo/domain';
 import {Platform} from 'react-native';
 import type {Preferences} from '@/shared/store/preferenceStore';
 
-function removePhonePunctuation(phone: string): string {
-  return phone.replace(/[^\d+]/g, '');
-}
-
-export function buildCallUrl(phone: string): string {
-  return `tel:${removePhonePunctuation(phone)}`;
-}
-
-export function buildMessageUrl(phone: string, text: string): string {
-  const separator = Platform.OS === 'ios' ? '&' : '?';
-  return `sms:${removePhonePunctuation(phone)}${separator}body=${encodeURIComponent(text)}`;
-}
-
 /** `destination` is a point or an address. Each HTTPS link opens its app when that is installed, and else the browser. */
 export function buildDirectionsUrl(
   mapApp: Preferences['mapApp'],

@@ -16,6 +16,7 @@ export interface Visit {
   stops: Stop[];
   state: Stop['state'] | 'in_review' | 'at_depot';
   /** The first phone number that a shipment has, or an empty string. */
+  /** The phone fields of all the visit's shipments. */
   phone: string;
   boxCount: number;
   weightLb: number;
@@ -47,7 +48,7 @@ export function createVisit(stops: Stop[]): Visit {
     firstStop,
     stops,
     state: getVisitState(firstStop),
-    phone: shipments.find(shipment => shipment.phone)?.phone ?? '',
+    phone: shipments.map(shipment => shipment.phone).join(';'),
     boxCount: sumBy(shipments, shipment => shipment.boxCount),
     weightLb: sumBy(shipments, shipment => shipment.weightLb),
   };

@@ -35,9 +35,10 @@ export function ProofCard({
   children,
 }: ProofCardProps): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
+  const {formatFailureReason, formatDateTime} = useFormatters();
   const {kind, status, isOfficeProof, photoUrl, signatureUrl} = proof;
-  const subject = kind === 'failed' ? proof.reason : proof.receiverName;
+  const subject =
+    kind === 'failed' ? formatFailureReason(proof.reason) : proof.receiverName;
 
   return (
     <Section

@@ -7,14 +7,14 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 interface TermFormatters {
   /** "2:00 PM – 4:00 PM" or "Before 4:00 PM". Null without a window. */
   formatWindow: (window: TimeWindow) => string | null;
-  /** In the company's currency. */
-  formatAmount: (amount: string) => string;
+  /** An amount that is not saved yet has no `currency`, and shows in the company's. */
+  formatAmount: (amount: string, currency?: string | null) => string;
 }
 
 export function useTermFormatters(): TermFormatters {
   const {t} = useTranslation();
   const {formatTimeOfDay, localeTag} = useFormatters();
-  const {currency} = useCompany();
+  const company = useCompany();
 
   return {
     formatWindow({windowStart, windowEnd}) {
@@ -30,6 +30,7 @@ export function useTermFormatters(): TermFormatters {
         ? t('visitTerms.windowUntil', {time: formatTimeOfDay(windowEnd)})
         : null;
     },
-    formatAmount: amount => formatMoney(amount, currency, localeTag),
+    formatAmount: (amount, currency) =>
+      formatMoney(amount, currency ?? company.currency, localeTag),
   };
 }

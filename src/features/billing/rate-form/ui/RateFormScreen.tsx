@@ -1,15 +1,16 @@
 import {listRateUnits} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
+import {CurrencyField} from '@/entities/company/ui/CurrencyField';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
 import {RateDateField} from '@/entities/settlement/ui/RateDateField';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormField, FormTextField} from '@/shared/ui/formFields';
+import {FormField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {SelectField} from '@/shared/ui/SelectField';
 import {useRateForm} from '../model/useRateForm';
@@ -19,7 +20,7 @@ export function RateFormScreen({
 }: ScreenProps<'RateForm'>): ReactElement {
   const {t} = useTranslation();
   const {formatAmount} = useSettlementFormatters();
-  const {unitSystem} = useFormatters();
+  const company = useCompany();
   const form = useRateForm(params);
   const {control} = form;
   const {party, mode} = params;
@@ -49,7 +50,7 @@ export function RateFormScreen({
                 onChange={form.selectUnit}
                 label={t('rateForm.unit')}
                 hint={t(`rateUnit.${field.value}.explanation`)}
-                options={listRateUnits(unitSystem).map(unit => ({
+                options={listRateUnits(company.unitSystem).map(unit => ({
                   value: unit,
                   label: t(`rateUnit.${unit}.name`),
                   description: t(`rateUnit.${unit}.explanation`),
@@ -72,14 +73,24 @@ export function RateFormScreen({
               )}
             </FormField>
             {party.currency === null && (
-              <FormTextField
-                control={control}
-                name="currency"
-                label={t('rateForm.currency')}
-                hint={t('rateForm.currencyHint')}
-                autoCapitalize="characters"
-                autoCorrect={false}
-                maxLength={3}
+              <FormField control={control} name="currency">
+                {field => (
+                  <CurrencyField
+                    {...field}
+                    value={form.currency}
+                    label={t('rateForm.currency')}
+                    hint={t('rateForm.currencyHint')}
+                  />
+                )}
+              </FormField>
+            )}
+            {party.currency !== null && party.currency !== company.currency && (
+              <Banner
+                tone="warning"
+                icon="cash"
+                title={t('errors.rate_currency_mismatch', {
+                  currency: party.currency,
+                })}
               />
             )}
             <FormField control={control} name="effectiveFrom">

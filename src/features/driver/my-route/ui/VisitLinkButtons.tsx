@@ -2,9 +2,25 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useVisitLinks} from '@/entities/assigned-route/model/useVisitLinks';
 import type {Visit} from '@/entities/assigned-route/model/visits';
+import {buildSmsUrl, buildWhatsAppUrl} from '@/entities/phone/model/phoneLinks';
+import {CallIconButton} from '@/entities/phone/ui/CallButton';
+import {PhoneAction} from '@/entities/phone/ui/PhoneAction';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Row} from '@/shared/ui/layout';
+
+const MESSAGE_CHANNELS = [
+  {
+    labelKey: 'visit.sendOnMyWay',
+    icon: 'message-text-fast-outline',
+    buildUrl: buildSmsUrl,
+  },
+  {
+    labelKey: 'visit.sendWhatsApp',
+    icon: 'whatsapp',
+    buildUrl: buildWhatsAppUrl,
+  },
+] as const;
 
 export function VisitLinkButtons({visit}: {visit: Visit}): ReactElement {
   const {t} = useTranslation();
@@ -21,23 +37,16 @@ export function VisitLinkButtons({visit}: {visit: Visit}): ReactElement {
           label={t('visit.navigate')}
           onPress={links.navigateToPin}
         />
-        {visit.phone !== '' && (
-          <>
-            <Button
-              fill
-              variant="soft"
-              icon="phone"
-              label={t('common.call')}
-              onPress={links.callRecipient}
-            />
-            <IconButton
-              variant="outline"
-              icon="message-text-fast-outline"
-              label={t('visit.sendOnMyWay')}
-              onPress={links.messageRecipient}
-            />
-          </>
-        )}
+        <CallIconButton variant="outline" phone={visit.phone} />
+        {MESSAGE_CHANNELS.map(({labelKey, icon, buildUrl}) => (
+          <PhoneAction
+            key={icon}
+            phone={visit.phone}
+            label={t(labelKey)}
+            buildUrl={number => buildUrl(number, links.onMyWayText)}>
+            {action => <IconButton {...action} variant="outline" icon={icon} />}
+          </PhoneAction>
+        ))}
       </Row>
       {(precision === 'area' || precision === 'approximate') && (
         <Button

@@ -1,13 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useVisitLinks} from '@/entities/assigned-route/model/useVisitLinks';
 import type {Visit} from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
 import {StopWarningBanner} from '@/entities/notification/ui/StopWarningBanner';
+import {CallIconButton} from '@/entities/phone/ui/CallButton';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {DriverParams} from '@/shared/navigation/driverParams';
 import {DiscardGuard} from '@/shared/ui/DiscardGuard';
-import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {hasDraftContent} from '../model/draftRules';
@@ -30,7 +29,6 @@ interface ProofFormProps {
 export function ProofForm({visit, params}: ProofFormProps): ReactElement {
   const {t} = useTranslation();
   const proof = useStopProof(params, visit.stops);
-  const {callRecipient} = useVisitLinks(visit);
   const [isSigning, setIsSigning] = useState(false);
   const {seq, shipment} = visit.firstStop;
   const {kind} = proof.draft;
@@ -39,16 +37,7 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
     <Screen
       title={t(`stopProof.title.${kind}`)}
       subtitle={joinDetails(t('route.stopNumber', {seq}), shipment.addressText)}
-      headerRight={
-        visit.phone !== '' && (
-          <IconButton
-            variant="header"
-            icon="phone-outline"
-            label={t('common.call')}
-            onPress={callRecipient}
-          />
-        )
-      }
+      headerRight={<CallIconButton variant="header" phone={visit.phone} />}
       // Saving needs no connection, so the only warning is of a change by the office.
       banner={<StopWarningBanner stops={visit.stops} />}
       footer={<ProofFooter visit={visit} proof={proof} />}>

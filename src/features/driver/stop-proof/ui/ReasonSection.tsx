@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {useFailureReasons} from '../model/useFailureReasons';
@@ -8,6 +9,7 @@ import {InputSection} from './InputSection';
 
 export function ReasonSection({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
+  const {formatFailureReason} = useFormatters();
   const reasons = useFailureReasons();
   return (
     <InputSection
@@ -17,7 +19,7 @@ export function ReasonSection({proof}: {proof: StopProof}): ReactElement {
         {reasons.map(reason => (
           <ListRow
             key={reason}
-            title={reason}
+            title={formatFailureReason(reason)}
             selection={{
               role: 'radio',
               isChecked: reason === proof.draft.reason,

@@ -16,7 +16,7 @@ export function FailedDeliveryRow({
   failure: FailedDelivery;
 }): ReactElement {
   const {t} = useTranslation();
-  const {formatTime, formatShortDate} = useFormatters();
+  const {formatFailureReason, formatTime, formatShortDate} = useFormatters();
   const {today, timeZone} = useCompany();
   const {openShipment} = useDashboardLinks();
   const {icon, tone} = FAILURE_CAUSE_APPEARANCE[failure.cause];
@@ -26,7 +26,8 @@ export function FailedDeliveryRow({
       leading={<Icon name={icon} color={tone} />}
       title={getShipmentTitle(failure)}
       subtitle={joinDetails(
-        failure.reason ?? t(`failureCause.${failure.cause}`),
+        formatFailureReason(failure.reason) ||
+          t(`failureCause.${failure.cause}`),
         failure.driverName,
       )}
       trailing={

@@ -81,7 +81,9 @@ export function ShipmentCountsSection({
           <CountCell
             key={state}
             count={counts[state]}
-            label={t(`shipmentState.${state}`)}
+            label={t(`dashboard.shipmentCount.${state}`, {
+              count: counts[state],
+            })}
             appearance={SHIPMENT_STATE_APPEARANCE[state]}
             columnCount={3}
             onPress={() => openShipments(state)}
@@ -106,7 +108,7 @@ export function RouteCounts({
         <CountCell
           key={state}
           count={counts[state]}
-          label={t(`routeState.${state}`)}
+          label={t(`dashboard.routeCount.${state}`, {count: counts[state]})}
           appearance={ROUTE_STATE_APPEARANCE[state]}
           columnCount={ROUTE_STATES.length}
           onPress={() => openRoutes(state)}

@@ -1,13 +1,12 @@
 import {canHoldForClient, type Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {buildCallUrl} from '@/entities/assigned-route/model/visitLinks';
+import {CallButton} from '@/entities/phone/ui/CallButton';
 import {useHoldCommands} from '@/entities/shipment/model/useHoldCommands';
 import {RescheduleSheet} from '@/entities/shipment/ui/RescheduleSheet';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
-import {useUrlOpener} from '@/shared/services/useUrlOpener';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
 
@@ -19,18 +18,9 @@ export function HoldInquiryButtons({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const openUrl = useUrlOpener();
   return (
     <Row align="stretch">
-      {phone !== '' && (
-        <Button
-          fill
-          variant="soft"
-          icon="phone"
-          label={t('common.call')}
-          onPress={() => openUrl(buildCallUrl(phone))}
-        />
-      )}
+      <CallButton fill variant="soft" phone={phone} />
       <Button
         fill
         variant="soft"

@@ -49,7 +49,7 @@ export function ProofComparison({
   appliedProof,
 }: ProofComparisonProps): ReactElement {
   const {t} = useTranslation();
-  const {formatDateTime, formatDistance} = useFormatters();
+  const {formatFailureReason, formatDateTime, formatDistance} = useFormatters();
   const proofs = [pendingProof, appliedProof];
 
   return (
@@ -99,7 +99,9 @@ export function ProofComparison({
         />
         <ComparisonRow
           label={t('review.comparison.note')}
-          values={proofs.map(({note, reason}) => note ?? reason)}
+          values={proofs.map(
+            ({note, reason}) => note ?? (reason && formatFailureReason(reason)),
+          )}
         />
         <ComparisonRow
           label={t('mediaKind.photo')}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -21,6 +22,7 @@ export function ReturnsCard({
   returnedCount: number;
 }): ReactElement {
   const {t} = useTranslation();
+  const {formatFailureReason} = useFormatters();
   const navigation = useAppNavigation();
   const {isOpen, open, close} = useDisclosure();
   const query = useReturnedShipments(isOpen);
@@ -41,7 +43,7 @@ export function ReturnsCard({
             subtitle={joinDetails(
               shipment.trackingCode,
               shipment.zoneName,
-              shipment.lastFailureReason,
+              formatFailureReason(shipment.lastFailureReason),
             )}
             trailing={t('counts.boxes', {count: shipment.boxCount})}
             onPress={() =>

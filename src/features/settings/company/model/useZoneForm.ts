@@ -1,5 +1,5 @@
 import {
-  getPostalCodeKey,
+  havePostalOverlap,
   newZoneSchema,
   parsePostalCodes,
   zoneEndpoints,
@@ -10,6 +10,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useZones} from '@/entities/company/model/settingsLists';
+import {createUserMessage} from '@/shared/lib/useSchemaForm';
 import {
   formatVertices,
   getZoneVertices,
@@ -48,18 +49,18 @@ function createZoneFormSchema(t: TFunction): z.ZodType<ZoneBody, ZoneValues> {
       .transform(parsePostalCodes)
       .refine(
         codes => shape.postalCodes.safeParse(codes).success,
-        t('records.zone.invalidPostalCodes'),
+        createUserMessage(t('records.zone.invalidPostalCodes')),
       ),
     polygon: z
       .string()
       .refine(
         text => !parseVertices(text).hasInvalidLine,
-        t('polygonEditor.invalidLine'),
+        createUserMessage(t('polygonEditor.invalidLine')),
       )
       .transform(parsePolygon)
       .refine(
         polygon => shape.polygon.safeParse(polygon).success,
-        t('polygonEditor.invalidCount'),
+        createUserMessage(t('polygonEditor.invalidCount')),
       ),
   });
 }
@@ -79,17 +80,15 @@ export function useZoneForm(zone: Zone | undefined): ZoneForm {
   });
 
   const postalCodeText = useWatch({control: form.control, name: 'postalCodes'});
-  const postalCodeKeys = new Set(
-    parsePostalCodes(postalCodeText).map(getPostalCodeKey),
-  );
+  const entries = parsePostalCodes(postalCodeText);
   const otherZones = zones.filter(({id, active}) => active && id !== zone?.id);
 
   return {
     ...form,
-    postalCodeCount: postalCodeKeys.size,
+    postalCodeCount: entries.length,
     otherZones,
     overlappingZones: otherZones.filter(({postalCodes}) =>
-      postalCodes.some(code => postalCodeKeys.has(getPostalCodeKey(code))),
+      havePostalOverlap(entries, postalCodes),
     ),
   };
 }

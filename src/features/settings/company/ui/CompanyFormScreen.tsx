@@ -1,8 +1,17 @@
-import {companySettingsSchema, latLngSchema, LOCALES} from '@tramo/domain';
+import {
+  companySettingsSchema,
+  latLngSchema,
+  LOCALES,
+  UNIT_SYSTEMS,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {
+  getOptionLabel,
+  useRegionalOptions,
+} from '@/entities/company/model/useRegionalOptions';
+import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
 import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
 import {FormCard} from '@/shared/ui/FormCard';
@@ -15,7 +24,6 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Section} from '@/shared/ui/Section';
 import {SelectField} from '@/shared/ui/SelectField';
 import {useCompanyForm} from '../model/useCompanyForm';
-import {getOptionLabel, useRegionalOptions} from '../model/useRegionalOptions';
 import {ReadOnlyField} from './ReadOnlyField';
 import {SettingsFormScreen} from './SettingsFormScreen';
 
@@ -24,8 +32,6 @@ const companyFormSchema = companySettingsSchema
   .extend({
     // The editor holds null while its text is not a point.
     homeDepot: latLngSchema.nullable().pipe(latLngSchema),
-    // Only the server validates the time zone, because Hermes supports fewer of them.
-    timeZone: z.string(),
   });
 
 const REGIONAL_FIELDS = [
@@ -38,6 +44,7 @@ function CompanyDetails(): ReactElement {
   const {t} = useTranslation();
   const company = useCompany();
   const {data: options} = useRegionalOptions();
+  const weekdays = useWeekdayOptions();
   return (
     <>
       <ReadOnlyField label={t('records.name')} value={company.name} />
@@ -52,6 +59,14 @@ function CompanyDetails(): ReactElement {
           value={getOptionLabel(options?.[listName], company[name])}
         />
       ))}
+      <ReadOnlyField
+        label={t('companyForm.unitSystem')}
+        value={t(`companyForm.unitSystems.${company.unitSystem}`)}
+      />
+      <ReadOnlyField
+        label={t('companyForm.firstWeekday')}
+        value={getOptionLabel(weekdays, String(company.firstWeekday))}
+      />
       <ReadOnlyField
         label={t('companyForm.locale')}
         value={t(`settings.languages.${company.locale}`)}
@@ -68,6 +83,7 @@ export function CompanyFormScreen(): ReactElement {
   const {t} = useTranslation();
   const company = useCompany();
   const optionsQuery = useRegionalOptions();
+  const weekdays = useWeekdayOptions();
   const form = useCompanyForm({
     schema: companyFormSchema,
     defaultValues: company,
@@ -114,6 +130,30 @@ export function CompanyFormScreen(): ReactElement {
               ))
             }
           </QueryView>
+          <FormField control={control} name="unitSystem">
+            {field => (
+              <SelectField
+                {...field}
+                label={t('companyForm.unitSystem')}
+                icon="scale"
+                options={UNIT_SYSTEMS.map(value => ({
+                  value,
+                  label: t(`companyForm.unitSystems.${value}`),
+                }))}
+              />
+            )}
+          </FormField>
+          <FormField control={control} name="firstWeekday">
+            {({value, onChange}) => (
+              <SelectField
+                label={t('companyForm.firstWeekday')}
+                icon="calendar-week-begin"
+                options={weekdays}
+                value={String(value)}
+                onChange={weekday => onChange(Number(weekday))}
+              />
+            )}
+          </FormField>
           <FormField control={control} name="locale">
             {field => (
               <SelectField

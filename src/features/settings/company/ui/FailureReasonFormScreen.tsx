@@ -1,6 +1,7 @@
 import {failureReasonEndpoints, NEXT_STEPS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
@@ -14,7 +15,12 @@ export function FailureReasonFormScreen({
   route,
 }: ScreenProps<'FailureReasonForm'>): ReactElement {
   const {t} = useTranslation();
-  const {reason} = route.params;
+  const {formatFailureReason} = useFormatters();
+  const storedReason = route.params.reason;
+  const reason = storedReason && {
+    ...storedReason,
+    label: formatFailureReason(storedReason.label),
+  };
   const form = useRecordForm({
     endpoints: failureReasonEndpoints,
     record: reason,

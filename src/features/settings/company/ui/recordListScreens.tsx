@@ -8,6 +8,7 @@ import {
   useUsers,
   useZones,
 } from '@/entities/company/model/settingsLists';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Avatar} from '@/shared/ui/Avatar';
@@ -101,6 +102,7 @@ export function InstructionListScreen(): ReactElement {
 
 export function FailureReasonListScreen(): ReactElement {
   const {t} = useTranslation();
+  const {formatFailureReason} = useFormatters();
   const navigation = useAppNavigation();
   const query = useFailureReasonRecords();
   return (
@@ -108,7 +110,7 @@ export function FailureReasonListScreen(): ReactElement {
       kind="failureReason"
       query={query}
       getRow={reason => ({
-        title: reason.label,
+        title: formatFailureReason(reason.label),
         subtitle: t(`nextStep.${reason.nextStep}.name`),
       })}
       onOpenForm={reason => navigation.navigate('FailureReasonForm', {reason})}

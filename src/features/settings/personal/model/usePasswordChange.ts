@@ -6,6 +6,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
+import {createUserMessage} from '@/shared/lib/useSchemaForm';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useServices} from '@/shared/services/AppServices';
 
@@ -21,7 +22,7 @@ export function usePasswordChange(): ApiForm<PasswordValues> {
       .extend({repeatedPassword: z.string()})
       .refine(values => values.repeatedPassword === values.newPassword, {
         path: ['repeatedPassword'],
-        message: t('password.mismatch'),
+        ...createUserMessage(t('password.mismatch')),
       }),
     defaultValues: {currentPassword: '', newPassword: '', repeatedPassword: ''},
     endpoint: authEndpoints.changePassword,

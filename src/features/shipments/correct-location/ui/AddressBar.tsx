@@ -1,19 +1,14 @@
 import type {Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {buildCallUrl} from '@/entities/assigned-route/model/visitLinks';
+import {CallIconButton} from '@/entities/phone/ui/CallButton';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {useUrlOpener} from '@/shared/services/useUrlOpener';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
-import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/layout';
 
 export function AddressBar({shipment}: {shipment: Shipment}): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const openUrl = useUrlOpener();
   return (
     <Row style={styles.bar}>
       <Column fill>
@@ -24,14 +19,7 @@ export function AddressBar({shipment}: {shipment: Shipment}): ReactElement {
           {`${shipment.addressText} ${shipment.postalCode}`}
         </AppText>
       </Column>
-      {shipment.phone !== '' && (
-        <IconButton
-          variant="outline"
-          icon="phone-outline"
-          label={t('common.call')}
-          onPress={() => openUrl(buildCallUrl(shipment.phone))}
-        />
-      )}
+      <CallIconButton variant="outline" phone={shipment.phone} />
     </Row>
   );
 }

@@ -31,7 +31,7 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
   }
 
   function formatValue(
-    field: EditableShipmentField,
+    {field, currency}: FieldChange,
     value: FieldChange['oldValue'],
   ): string {
     if (typeof value === 'number') {
@@ -46,7 +46,7 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
       case 'type':
         return t(`shipmentType.${shipmentFields.type.parse(value)}`);
       case 'collectAmount':
-        return formatAmount(value);
+        return formatAmount(value, currency);
       case 'serviceDate':
         return formatShortDate(value);
       case 'windowStart':
@@ -57,11 +57,11 @@ export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
     }
   }
 
-  function describeChange({field, oldValue, newValue}: FieldChange): string {
+  function describeChange(change: FieldChange): string {
     return t('timeline.change', {
-      field: getFieldLabel(field),
-      oldValue: formatValue(field, oldValue),
-      newValue: formatValue(field, newValue),
+      field: getFieldLabel(change.field),
+      oldValue: formatValue(change, change.oldValue),
+      newValue: formatValue(change, change.newValue),
     });
   }
 

@@ -60,7 +60,7 @@ export function ShipmentOverviewCard({
             <Badge
               tone="violet"
               icon="cash"
-              label={formatAmount(collectAmount)}
+              label={formatAmount(collectAmount, shipment.collectCurrency)}
             />
           }
         />

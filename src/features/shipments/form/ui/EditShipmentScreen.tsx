@@ -33,7 +33,10 @@ function ShipmentEditForm({
           canEditField={form.canEditField}
           trackingCodeHint={t('shipmentForm.changedCodeHint')}
         />
-        <ShipmentFields canEditField={form.canEditField} />
+        <ShipmentFields
+          collectCurrency={shipment.collectCurrency}
+          canEditField={form.canEditField}
+        />
       </FormProvider>
       {!(form.canEditField('boxCount') && form.canEditField('addressText')) && (
         <Banner

@@ -2,7 +2,6 @@ import {isWindowOrdered} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {ZoneField} from '@/entities/company/ui/ZoneField';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
 import {FormField} from '@/shared/ui/formFields';
@@ -12,9 +11,8 @@ import {TimeField} from '@/shared/ui/TimeField';
 import type {ShipmentValues} from '../model/useShipmentEditForm';
 
 /** The window, the amount to collect and the zone. It needs a `FormProvider`. */
-export function OptionalFields(): ReactElement {
+export function OptionalFields({currency}: {currency: string}): ReactElement {
   const {t} = useTranslation();
-  const {currency} = useCompany();
   const {control} = useFormContext<ShipmentValues>();
   const [windowStart, windowEnd, collectAmount] = useWatch({
     control,

@@ -2,6 +2,7 @@ import {isMeasure, type EditableShipmentField} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {DateField} from '@/entities/company/ui/DateField';
 import {InstructionField} from '@/entities/company/ui/InstructionField';
 import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
@@ -53,11 +54,14 @@ function VisitFields(): ReactElement {
 /** The fields that creating and editing share. It needs a `FormProvider`. */
 export function ShipmentFields({
   canEditField,
+  collectCurrency,
 }: {
+  collectCurrency?: string | null;
   canEditField: (field: EditableShipmentField) => boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const {control} = useFormContext<ShipmentValues>();
+  const company = useCompany();
 
   return (
     <>
@@ -79,7 +83,9 @@ export function ShipmentFields({
           </Row>
         </FormCard>
       </Section>
-      {canEditField('collectAmount') && <OptionalFields />}
+      {canEditField('collectAmount') && (
+        <OptionalFields currency={collectCurrency ?? company.currency} />
+      )}
     </>
   );
 }

@@ -31,7 +31,7 @@ function describeItem(
   }: InventoryItem,
 ): string {
   if (status === 'on_hold' && lastFailureReason) {
-    return lastFailureReason;
+    return t('hold.lastFailure', {reason: lastFailureReason});
   }
   if (storedBoxCount < boxCount) {
     return t('inventory.boxesOfTotal', {

@@ -2,6 +2,7 @@ import {addDays, getAttemptLimit, type ReceivingResult} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useDueDayFormatter} from '@/entities/company/model/useDueDayFormatter';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import type {Tone} from '@/shared/theme/palettes';
 import {
   getOutcomeAppearance,
@@ -19,6 +20,7 @@ interface Sorting {
 /** Says where a scanned box goes: on hold, with the boxes of a later day, or to its zone. */
 export function useSorting(result: ReceivingResult): Sorting {
   const {t} = useTranslation();
+  const {formatFailureReason} = useFormatters();
   const {today, maxAttempts} = useCompany();
   const formatDueDay = useDueDayFormatter();
   const {outcome, kind, shipment} = result;
@@ -39,7 +41,7 @@ export function useSorting(result: ReceivingResult): Sorting {
   if (hold || attempts >= getAttemptLimit(shipment, maxAttempts)) {
     return {
       tone: 'warning',
-      caption: lastFailureReason,
+      caption: lastFailureReason && formatFailureReason(lastFailureReason),
       title: t(`hold.${hold ?? 'for_office'}.sortingTitle`),
       notice: hold ? t(`hold.${hold}.message`) : sorting.notice,
     };

@@ -45,8 +45,11 @@ export const accounts = {
   setup: {
     title: 'Set up your company',
     done: 'Done',
+    regionMessage: 'These come from your country. Tap one to change it.',
+    confirmRegion: 'They are right',
     steps: {
       depot: 'Confirm the depot',
+      region: 'Confirm units and currency',
       client: 'Add a client',
       zone: 'Add a zone',
       driver: 'Add a driver',
@@ -54,6 +57,7 @@ export const accounts = {
     },
     hints: {
       depot: 'Check its pin on the map and save.',
+      region: 'They come from your country.',
       client: 'A business whose packages you carry.',
       zone: 'Groups packages into routes.',
       driver: 'Signs in to this app to deliver.',
@@ -94,6 +98,9 @@ export const accounts = {
     email_in_use: 'Another user already has this email.',
     name_in_use: '“{{name}}” already exists. Use another name.',
     last_admin: 'The company needs at least one active administrator.',
+    invalid_postal_code: 'A ZIP code has 5 digits, or 5 + 4.',
+    invalid_zone_code:
+      'No postal code matches “{{entry}}”. Enter a code, a range from low to high (06000-06090) or a start (060*).',
     last_failure_reason: 'Drivers need at least one active reason.',
     incorrect_password: 'This is not your current password.',
     too_many_attempts:

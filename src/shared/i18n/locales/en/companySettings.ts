@@ -6,12 +6,19 @@ export const companySettings = {
     country: 'Country',
     timeZone: 'Time zone',
     currency: 'Currency',
+    unitSystem: 'Units',
+    unitSystems: {
+      imperial: 'Pounds and cubic feet',
+      metric: 'Kilograms and cubic meters',
+    },
+    firstWeekday: 'First day of the week',
     locale: 'Company language',
     maxAttempts: 'Maximum attempts',
     hints: {
       country: 'For Puerto Rico, choose United States.',
       timeZone: 'Decides when the working day changes.',
-      currency: 'For new rates.',
+      currency:
+        'Saved amounts keep their currency, and so does each client or driver who has one.',
       locale: 'Each person can choose another on their phone.',
       maxAttempts: 'After this many failed visits, a shipment waits in Review.',
     },
@@ -89,11 +96,12 @@ export const companySettings = {
       activeHint: 'An inactive zone gets no shipments.',
       driver: 'Default driver',
       postalCodes: 'Postal codes',
-      postalCodesHint: 'Paste a list, with commas or one code a line.',
+      postalCodesHint:
+        'Separate them with commas. A range (06000-06090) or a start (060*) also works.',
       postalCodeCount_one: '{{count, number}} postal code',
       postalCodeCount_other: '{{count, number}} postal codes',
       invalidPostalCodes:
-        'Separate the codes with commas: up to 2,000, each of 12 characters at most.',
+        'Separate the codes with commas: up to 2,000, each of 25 characters at most.',
       overlapTitle: 'Shares postal codes with {{names}}',
       overlapMessage: 'Those shipments go to the zone that was created first.',
       area: 'Area on the map',

@@ -51,6 +51,7 @@ export const driver = {
     pickupRequirements: 'Photo and signature',
     navigate: 'Navigate',
     navigateToAddress: 'Navigate by address',
+    sendWhatsApp: 'Send a WhatsApp message',
     sendOnMyWay: 'Text that I am on my way',
     onMyWay: {
       delivery:

@@ -104,7 +104,7 @@ export const inventory = {
   },
   hold: {
     editAddress: 'Edit address',
-    lastFailure: 'Last visit: {{reason}}',
+    lastFailure: 'Last visit: {{reason, failureReason}}',
     for_office: {
       title: 'On hold',
       message: 'It goes on no route until the office decides in Review.',

@@ -113,7 +113,7 @@ export const proofs = {
       box_count_mismatch:
         'The driver did not collect exactly the expected boxes.',
       box_left_behind: 'A box was not found at loading or in a count.',
-      held: 'The visit failed: {{reason}}.',
+      held: 'The visit failed: {{reason, failureReason}}.',
       max_attempts: 'Every allowed attempt has failed.',
       return_not_scanned: 'Not back at the warehouse after 24 hours.',
       pickup_not_scanned: 'Not at the warehouse after 24 hours.',

@@ -21,7 +21,7 @@ export const routes = {
     proof_missing: 'No proof',
   },
   earlierVisit: {
-    failed: '{{driverName}} already tried: {{reason}}',
+    failed: '{{driverName}} already tried: {{reason, failureReason}}',
     inReview: '{{driverName}} already visited; the proof is in review',
   },
   stopsInReview: {

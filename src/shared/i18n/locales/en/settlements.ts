@@ -87,7 +87,7 @@ export const settlements = {
     amountHint: 'Up to 4 decimals. Use 0 for work at no charge.',
     amountInvalid: 'Enter an amount with up to 4 decimals, like 2.50.',
     currency: 'Currency',
-    currencyHint: 'Three letters, like USD. Later rates use the same one.',
+    currencyHint: 'Later rates use the same one.',
     firstDay: 'First day',
     lastDay: 'Last day',
     noEnd: 'No end date',

@@ -45,7 +45,7 @@ export const shipments = {
     shareStatus: 'Share status',
     receivedBy: 'Received by {{name}}',
     handedOverBy: 'Handed over by {{name}}',
-    failureReason: 'Reason: {{reason}}',
+    failureReason: 'Reason: {{reason, failureReason}}',
   },
   boxState: {
     expected: 'Expected',

@@ -45,8 +45,11 @@ export const accounts: typeof en.accounts = {
   setup: {
     title: 'Configura tu empresa',
     done: 'Listo',
+    regionMessage: 'Estos valores vienen de tu país. Toca uno para cambiarlo.',
+    confirmRegion: 'Son correctos',
     steps: {
       depot: 'Confirma el almacén',
+      region: 'Confirma unidades y moneda',
       client: 'Añade un cliente',
       zone: 'Añade una zona',
       driver: 'Añade un chofer',
@@ -54,6 +57,7 @@ export const accounts: typeof en.accounts = {
     },
     hints: {
       depot: 'Revisa su pin en el mapa y guarda.',
+      region: 'Vienen de tu país.',
       client: 'Un negocio cuyos paquetes llevas.',
       zone: 'Agrupa los paquetes en rutas.',
       driver: 'Entra a esta app para entregar.',
@@ -90,6 +94,9 @@ export const accounts: typeof en.accounts = {
     email_in_use: 'Otro usuario ya tiene este correo.',
     name_in_use: '“{{name}}” ya existe. Usa otro nombre.',
     last_admin: 'La empresa necesita al menos un administrador activo.',
+    invalid_postal_code: 'El código postal tiene 5 dígitos, o 5 + 4.',
+    invalid_zone_code:
+      'Ningún código postal coincide con “{{entry}}”. Escribe un código, un rango de menor a mayor (06000-06090) o un inicio (060*).',
     last_failure_reason: 'Los choferes necesitan al menos un motivo activo.',
     incorrect_password: 'Esta no es tu contraseña actual.',
     too_many_attempts:

@@ -8,12 +8,19 @@ export const companySettings: typeof en.companySettings = {
     country: 'País',
     timeZone: 'Zona horaria',
     currency: 'Moneda',
+    unitSystem: 'Unidades',
+    unitSystems: {
+      imperial: 'Libras y pies cúbicos',
+      metric: 'Kilos y metros cúbicos',
+    },
+    firstWeekday: 'Primer día de la semana',
     locale: 'Idioma de la empresa',
     maxAttempts: 'Máximo de intentos',
     hints: {
       country: 'Para Puerto Rico, elige Estados Unidos.',
       timeZone: 'Define cuándo cambia el día de trabajo.',
-      currency: 'Para las tarifas nuevas.',
+      currency:
+        'Los importes guardados conservan su moneda, igual que cada cliente o chofer que ya tiene una.',
       locale: 'Cada persona puede elegir otro en su teléfono.',
       maxAttempts: 'Tras estas visitas fallidas, el envío espera en Revisión.',
     },
@@ -92,11 +99,12 @@ export const companySettings: typeof en.companySettings = {
       activeHint: 'Una zona inactiva no recibe envíos.',
       driver: 'Chofer habitual',
       postalCodes: 'Códigos postales',
-      postalCodesHint: 'Pega una lista, con comas o un código por línea.',
+      postalCodesHint:
+        'Sepáralos con comas. También sirve un rango (06000-06090) o un inicio (060*).',
       postalCodeCount_one: '{{count, number}} código postal',
       postalCodeCount_other: '{{count, number}} códigos postales',
       invalidPostalCodes:
-        'Separa los códigos con comas: hasta 2000, de 12 caracteres como máximo.',
+        'Separa los códigos con comas: hasta 2000, de 25 caracteres como máximo.',
       overlapTitle: 'Comparte códigos postales con {{names}}',
       overlapMessage: 'Esos envíos van a la zona que se creó primero.',
       area: 'Área en el mapa',

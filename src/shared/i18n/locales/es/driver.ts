@@ -53,6 +53,7 @@ export const driver: typeof en.driver = {
     pickupRequirements: 'Foto y firma',
     navigate: 'Navegar',
     navigateToAddress: 'Navegar por dirección',
+    sendWhatsApp: 'Avisar por WhatsApp',
     sendOnMyWay: 'Avisar que voy en camino',
     onMyWay: {
       delivery:

@@ -104,7 +104,7 @@ export const inventory: typeof en.inventory = {
   },
   hold: {
     editAddress: 'Editar dirección',
-    lastFailure: 'Última visita: {{reason}}',
+    lastFailure: 'Última visita: {{reason, failureReason}}',
     for_office: {
       title: 'Retenido',
       message: 'No sale a ruta hasta que la oficina decida en Revisión.',

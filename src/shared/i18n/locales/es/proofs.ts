@@ -119,7 +119,7 @@ export const proofs: typeof en.proofs = {
       box_count_mismatch:
         'El chofer no recogió exactamente las cajas esperadas.',
       box_left_behind: 'Una caja no apareció al cargar o en un conteo.',
-      held: 'La visita falló: {{reason}}.',
+      held: 'La visita falló: {{reason, failureReason}}.',
       max_attempts: 'Fallaron todos los intentos permitidos.',
       return_not_scanned: 'No ha vuelto al almacén en 24 horas.',
       pickup_not_scanned: 'No ha llegado al almacén en 24 horas.',

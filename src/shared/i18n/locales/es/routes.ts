@@ -23,7 +23,7 @@ export const routes: typeof en.routes = {
     proof_missing: 'Sin prueba',
   },
   earlierVisit: {
-    failed: '{{driverName}} ya lo intentó: {{reason}}',
+    failed: '{{driverName}} ya lo intentó: {{reason, failureReason}}',
     inReview: '{{driverName}} ya la visitó; la prueba está en revisión',
   },
   stopsInReview: {

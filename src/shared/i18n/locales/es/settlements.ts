@@ -89,7 +89,7 @@ export const settlements: typeof en.settlements = {
     amountHint: 'Hasta 4 decimales. Usa 0 para trabajo sin cargo.',
     amountInvalid: 'Escribe un importe con hasta 4 decimales, como 2.50.',
     currency: 'Moneda',
-    currencyHint: 'Tres letras, como USD. Sus demás tarifas usan la misma.',
+    currencyHint: 'Sus demás tarifas usan la misma.',
     firstDay: 'Primer día',
     lastDay: 'Último día',
     noEnd: 'Sin fecha final',

@@ -47,7 +47,7 @@ export const shipments: typeof en.shipments = {
     shareStatus: 'Compartir estado',
     receivedBy: 'Recibido por {{name}}',
     handedOverBy: 'Entregado por {{name}}',
-    failureReason: 'Motivo: {{reason}}',
+    failureReason: 'Motivo: {{reason, failureReason}}',
   },
   boxState: {
     expected: 'Por llegar',
