@@ -1,7 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import {describeError} from '@tramo/server/app/cli/script.ts';
+import {migrateDatabase} from '@tramo/server/app/migrateDatabase.ts';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
-import {applyMigrations} from '@tramo/server/platform/db/applyMigrations.ts';
 import {createPool} from '@tramo/server/platform/db/createPool.ts';
 import pg from 'pg';
 import {readDevSettings} from './devSettings.ts';
@@ -70,7 +70,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   if (!(await hasDatabase(databaseUrl))) {
     await createDatabase(databaseUrl);
   }
-  await runWithPool(databaseUrl, applyMigrations);
+  await runWithPool(databaseUrl, migrateDatabase);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
@@ -90,6 +90,6 @@ export async function createTemporaryDatabase(sqlDump = ''): Promise<string> {
   );
   await createDatabase(databaseUrl);
   await runWithPool(databaseUrl, pool => pool.query(sqlDump));
-  await runWithPool(databaseUrl, applyMigrations);
+  await runWithPool(databaseUrl, migrateDatabase);
   return databaseUrl;
 }

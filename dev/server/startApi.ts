@@ -1,11 +1,13 @@
 import {runScript} from '@tramo/server/app/cli/script.ts';
+import {jobs} from '@tramo/server/app/jobs.ts';
+import {startJobRunner} from '@tramo/server/platform/jobs/startJobRunner.ts';
 import {readDevSettings} from './devSettings.ts';
 import {startLocalServer} from './startLocalServer.ts';
 
 runScript(async () => {
   const {DATABASE_URL, MEDIA_DIRECTORY, API_HOST, PORT, METRO_PORT} =
     readDevSettings();
-  await startLocalServer({
+  const {dependencies} = await startLocalServer({
     databaseUrl: DATABASE_URL,
     mediaDirectory: MEDIA_DIRECTORY,
     host: API_HOST,
@@ -14,5 +16,6 @@ runScript(async () => {
       host => `http://${host}:${METRO_PORT}`,
     ),
   });
+  await startJobRunner(dependencies, jobs);
   console.log(`Listening on ${API_HOST}:${PORT}`);
 });

@@ -4,11 +4,17 @@ import {
   closeDependencies,
   createDependencies,
 } from './app/createDependencies.ts';
-import {createExpressApp, createServer} from './app/createServer.ts';
+import {
+  createExpressApp,
+  createServer,
+  type HttpServer,
+} from './app/createServer.ts';
 import {serverEnvironmentSchema} from './app/environment.ts';
-import {scheduleCleanup} from './app/removeExpiredRecords.ts';
+import {jobs} from './app/jobs.ts';
+import {createMetricsServer} from './app/metrics/createMetricsServer.ts';
 import parseManifestTask from './imports/parseManifest.ts';
 import {createLogger} from './platform/createLogger.ts';
+import {startJobRunner} from './platform/jobs/startJobRunner.ts';
 import preloadTask from './platform/workers/preloadTask.ts';
 
 runScript(async () => {
@@ -33,13 +39,24 @@ runScript(async () => {
     once(process, 'SIGTERM'),
     once(process, 'SIGINT'),
   ]);
+  const stopJobRunner = await startJobRunner(dependencies, jobs);
+  let metricsServer: HttpServer | undefined;
+  if (environment.METRICS_PORT !== undefined) {
+    metricsServer = createMetricsServer(dependencies, environment.DATABASE_URL);
+    await metricsServer.startListening(
+      environment.METRICS_HOST,
+      environment.METRICS_PORT,
+    );
+  }
   const port = await server.startListening(environment.HOST, environment.PORT);
   logger.info({host: environment.HOST, port}, 'Tramo API is listening');
-  const stopCleanup = scheduleCleanup(dependencies);
 
   await shutdownSignal;
   logger.info('Shutting down');
-  stopCleanup();
-  await server.stopListening();
+  await Promise.all([
+    server.stopListening(),
+    metricsServer?.stopListening(),
+    stopJobRunner(),
+  ]);
   await closeDependencies(dependencies);
 });

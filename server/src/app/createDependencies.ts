@@ -5,6 +5,7 @@ import type {ServerDependencies} from '../platform/context.ts';
 import {createMediaStore} from '../platform/createMediaStore.ts';
 import {createChangePublisher} from '../platform/db/createChangePublisher.ts';
 import {createPool} from '../platform/db/createPool.ts';
+import {createRequestHistogram} from '../platform/http/requestMetrics.ts';
 import {createWorkerPool} from '../platform/workers/createWorkerPool.ts';
 
 /** Times are in milliseconds. A request that exceeds one gets 503. */
@@ -35,6 +36,7 @@ export function createDependencies({
   return {
     pool,
     logger,
+    requestHistogram: createRequestHistogram(),
     tokenSecret,
     authenticateUser,
     mediaStore: createMediaStore(mediaDirectory),

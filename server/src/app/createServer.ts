@@ -9,6 +9,7 @@ import {
   rejectUnknownPath,
   sendError,
 } from '../platform/http/errorMiddleware.ts';
+import {measureRequests} from '../platform/http/requestMetrics.ts';
 import {startListening} from '../platform/http/startListening.ts';
 import {apiRouter} from './apiRouter.ts';
 import {serveLiveUpdates} from './live/serveLiveUpdates.ts';
@@ -22,7 +23,7 @@ const HTTP_TIMEOUTS_MS = {
 /** Express's names for the loopback and private address ranges. */
 const DEFAULT_PROXY_SUBNETS = ['loopback', 'linklocal', 'uniquelocal'];
 
-interface ApiServer {
+export interface HttpServer {
   /** Resolves with the bound port. */
   startListening(host: string, port: number): Promise<number>;
   /** Resolves when the requests in flight have finished. */
@@ -39,6 +40,7 @@ export function createExpressApp(
   app.set('trust proxy', trustedProxyCount ?? DEFAULT_PROXY_SUBNETS);
   app.use(
     createRequestLogger(dependencies.logger),
+    measureRequests(dependencies.requestHistogram),
     helmet(),
     compression({threshold: '4kb'}),
   );
@@ -55,7 +57,7 @@ export function createExpressApp(
 export function createServer(
   dependencies: ServerDependencies,
   app: Express,
-): ApiServer {
+): HttpServer {
   const server = http.createServer(HTTP_TIMEOUTS_MS, app);
   const stopLiveUpdates = serveLiveUpdates(server, dependencies);
 

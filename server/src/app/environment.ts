@@ -1,6 +1,11 @@
 import {z} from 'zod';
 
 const requiredTextSchema = z.string({error: 'is not set'}).min(1, 'is empty');
+const hostSchema = z.string().min(1).default('127.0.0.1');
+const portSchema = z
+  .string()
+  .regex(/^\d{1,5}$/, 'must be a port number')
+  .transform(Number);
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: requiredTextSchema,
@@ -9,12 +14,10 @@ export const databaseEnvironmentSchema = z.object({
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TOKEN_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
   MEDIA_DIRECTORY: requiredTextSchema,
-  HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z
-    .string()
-    .regex(/^\d{1,5}$/, 'must be a port number')
-    .transform(Number)
-    .default(3000),
+  HOST: hostSchema,
+  PORT: portSchema.default(3000),
+  METRICS_HOST: hostSchema,
+  METRICS_PORT: portSchema.optional(),
   TRUSTED_PROXY_COUNT: z
     .string()
     .regex(/^\d$/, 'must be a number from 0 to 9')

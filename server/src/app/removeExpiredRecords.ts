@@ -2,8 +2,7 @@ import {deleteExpiredRefreshTokens} from '../accounts/sessions/refreshTokenQueri
 import {deleteExpiredImports} from '../imports/importQueries.ts';
 import type {ServerDependencies} from '../platform/context.ts';
 import {deleteExpiredIdempotencyKeys} from '../platform/db/idempotencyKeyQueries.ts';
-
-const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+import type {Job} from '../platform/jobs/job.ts';
 
 /** Works across companies, and is safe in several processes at once. */
 export async function removeExpiredRecords({
@@ -16,15 +15,8 @@ export async function removeExpiredRecords({
   await deleteExpiredImports(pool, now);
 }
 
-/** Deletes expired records now and then hourly. Returns a function that stops it. */
-export function scheduleCleanup(dependencies: ServerDependencies): () => void {
-  function runCleanup(): void {
-    removeExpiredRecords(dependencies).catch((error: unknown) =>
-      dependencies.logger.warn({err: error}, 'Cleanup failed'),
-    );
-  }
-
-  runCleanup();
-  const timer = setInterval(runCleanup, CLEANUP_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
+export const removeExpiredRecordsJob: Job = {
+  name: 'remove-expired-records',
+  intervalSeconds: 3600,
+  run: removeExpiredRecords,
+};

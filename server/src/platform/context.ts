@@ -9,6 +9,7 @@ import type {
 } from '@tramo/domain';
 import type pg from 'pg';
 import type {Logger} from 'pino';
+import type {Histogram} from 'prom-client';
 import type {MediaStore} from './createMediaStore.ts';
 import type {ChangePublisher} from './db/createChangePublisher.ts';
 import type {Database} from './db/query.ts';
@@ -35,6 +36,7 @@ export interface ServerDependencies {
   changePublisher: ChangePublisher;
   clock: Clock;
   logger: Logger;
+  requestHistogram: Histogram;
   tokenSecret: string;
   /** Rejects an access token that is not valid. */
   authenticateUser(

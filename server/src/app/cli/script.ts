@@ -1,9 +1,9 @@
 import type pg from 'pg';
 import type {z} from 'zod';
 import {createLogger} from '../../platform/createLogger.ts';
-import {applyMigrations} from '../../platform/db/applyMigrations.ts';
 import {createPool} from '../../platform/db/createPool.ts';
 import {databaseEnvironmentSchema} from '../environment.ts';
+import {migrateDatabase} from '../migrateDatabase.ts';
 
 export function describeError(error: unknown): string {
   // A refused connection to a host with several addresses is an AggregateError without a message.
@@ -45,7 +45,7 @@ export async function runWithDatabase(
   const {DATABASE_URL} = parseSettings(databaseEnvironmentSchema, process.env);
   const pool = createPool(DATABASE_URL, createLogger('warn'));
   try {
-    await applyMigrations(pool);
+    await migrateDatabase(pool);
     await operation(pool);
   } finally {
     await pool.end();

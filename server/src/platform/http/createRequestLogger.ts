@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {IncomingMessage, ServerResponse} from 'node:http';
-import type {RequestHandler} from 'express';
+import type {Request, RequestHandler, Response} from 'express';
 import type {Logger} from 'pino';
 import {pinoHttp} from 'pino-http';
 import {serializeError} from '../createLogger.ts';
@@ -20,11 +20,24 @@ function assignRequestId(
   return requestId;
 }
 
+interface LogFields {
+  companyId: string;
+  actorId: string;
+}
+
+/** Adds `fields` to the request's log line. */
+export function setLogFields(response: Response, fields: LogFields): void {
+  response.locals.logFields = fields;
+}
+
 /** Logs no other header, no query string and no body: they hold tokens and recipient data. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp({
+  return pinoHttp<Request, Response>({
     logger,
     genReqId: assignRequestId,
+    customProps: (_request, response) => ({
+      ...(response.locals.logFields as LogFields | undefined),
+    }),
     wrapSerializers: false,
     customLogLevel: (_request, response) =>
       response.statusCode >= 500 ? 'error' : 'info',

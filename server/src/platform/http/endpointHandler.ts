@@ -16,6 +16,7 @@ import type {
 } from '../context.ts';
 import {readSnapshot} from '../db/readSnapshot.ts';
 import {runCommand} from '../db/runCommand.ts';
+import {setLogFields} from './createRequestLogger.ts';
 import {
   readBearerToken,
   readRequest,
@@ -73,6 +74,7 @@ export function handleEndpoint<E extends ProtectedEndpoint>(
         dependencies,
         readBearerToken(request),
       );
+      setLogFields(response, {companyId: company.id, actorId: user.id});
       assertPermission(user.role, endpoint.permission);
 
       const parsedRequest = await readRequest(endpoint, request, response);

@@ -8,6 +8,8 @@ export interface WorkerPool {
     task: WorkerTask<Input, Output>,
     input: Input,
   ): Promise<Output>;
+  /** Returns the number of waiting tasks by queue name. */
+  getQueueSizes(): Record<string, number>;
   stopWorkers(): Promise<void>;
 }
 
@@ -35,6 +37,7 @@ export function createWorkerPool(): WorkerPool {
       }
       return response.output as Output;
     },
+    getQueueSizes: () => ({shared: piscina.queueSize}),
     stopWorkers: () => piscina.destroy(),
   };
 }
