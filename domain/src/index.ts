@@ -12,5 +12,6 @@ export * from './review/index.ts';
 export * from './routes/index.ts';
 export * from './settings/index.ts';
 export * from './shipments/index.ts';
+export * from './solver/index.ts';
 export * from './system/index.ts';
 export * from './warehouse/index.ts';

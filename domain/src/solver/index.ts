@@ -1,0 +1,3 @@
+export * from './explainUnassignedStops.ts';
+export * from './planningProblem.ts';
+export * from './planRoutes.ts';
