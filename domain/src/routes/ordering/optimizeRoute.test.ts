@@ -60,11 +60,14 @@ test('starts at startIndex', () => {
   });
 });
 
-test('ends at the other stop nearest returnPoint, the lowest index on a tie', () => {
+test('ends at the other location nearest returnPoint, the lowest index on a tie', () => {
   assertForProblems({maxLength: 20}, problem => {
-    const distances = problem.stops
-      .map(stop => measureDistanceM(stop, problem.returnPoint))
-      .with(problem.startIndex, Infinity);
+    const distances = problem.stops.map(stop =>
+      measureDistanceM(stop, problem.stops[problem.startIndex]) === 0
+        ? Infinity
+        : measureDistanceM(stop, problem.returnPoint),
+    );
+    fc.pre(distances.some(Number.isFinite));
 
     expect(optimizeRoute(problem).at(-1)).toBe(
       distances.indexOf(Math.min(...distances)),
@@ -119,6 +122,14 @@ test('keeps the stops of one building together, in their given order', () => {
   expect(
     optimizeRoute({stops, startIndex: 0, returnPoint: {lat: 1, lng: 0}}),
   ).toEqual([0, 2, 5, 1, 3, 4]);
+});
+
+test('visits the address nearest the depot once, though it has two parcels', () => {
+  const stops = [0.01, 0.03, 0.01, 0.02].map(lat => ({lat, lng: 0}));
+
+  expect(optimizeRoute({stops, startIndex: 0, returnPoint: ORIGIN})).toEqual([
+    0, 2, 1, 3,
+  ]);
 });
 
 test.for([

@@ -10,19 +10,37 @@ import {
 
 const RANDOM_SEED = 1;
 const SEGMENT_COUNT = 3;
+const MAX_SAMPLE_SIZE = 6;
+
+/** Returns the position after the longest of `sampleSize` random edges. Long edges decide the order of the clusters. */
+function chooseCut(
+  {distances}: Graph,
+  {nodes}: Path,
+  sampleSize: number,
+  random: () => number,
+): number {
+  let cut = 1;
+  let longestCm = -1;
+  for (let count = 0; count < sampleSize; count++) {
+    const position = 1 + Math.floor(random() * (nodes.length - 1));
+    const lengthCm = distances[nodes[position - 1]!]![nodes[position]!]!;
+    if (lengthCm > longestCm) {
+      cut = position;
+      longestCm = lengthCm;
+    }
+  }
+  return cut;
+}
 
 /**
  * The double-bridge move: turns random adjacent segments A B C into C B A, which no single move of
  * `improvePath` undoes. Returns the nodes whose edges changed.
  */
-function perturbPath(
-  {distances}: Graph,
-  path: Path,
-  random: () => number,
-): number[] {
-  const cuts = Array.from(
-    {length: SEGMENT_COUNT + 1},
-    () => 1 + Math.floor(random() * (path.nodes.length - 1)),
+function perturbPath(graph: Graph, path: Path, random: () => number): number[] {
+  const {distances} = graph;
+  const sampleSize = 1 + Math.floor(random() * MAX_SAMPLE_SIZE);
+  const cuts = Array.from({length: SEGMENT_COUNT + 1}, () =>
+    chooseCut(graph, path, sampleSize, random),
   ).sort((first, second) => first - second);
   const changedNodes = cuts.flatMap(cut => [
     path.nodes[cut - 1]!,

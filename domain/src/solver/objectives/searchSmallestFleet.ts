@@ -128,7 +128,10 @@ export function searchSmallestFleet(
     }
   }
 
-  const final = searchFleet(listUsedVehicleIndices(best), 1);
+  const final =
+    getProgress(context.budget) < 1
+      ? searchFleet(listUsedVehicleIndices(best), 1)
+      : best;
   return listVisitRoutes(
     final.unassignedStopCount <= best.unassignedStopCount ? final : best,
   );
