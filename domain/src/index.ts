@@ -14,4 +14,5 @@ export * from './settings/index.ts';
 export * from './shipments/index.ts';
 export * from './solver/index.ts';
 export * from './system/index.ts';
+export * from './timing/index.ts';
 export * from './warehouse/index.ts';

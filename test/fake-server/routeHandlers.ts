@@ -8,6 +8,7 @@ import {
   assertStopCountIsAllowed,
   assertTransferTarget,
   assertUserCanDrive,
+  estimateRoutes,
   getAccessScope,
   getDrivingDate,
   getPendingStops,
@@ -17,6 +18,7 @@ import {
   omitReceivedPickups,
   RETURN_STATES,
   routeEndpoints,
+  routeEstimateEndpoints,
   selectStopsToTransfer,
 } from '@tramo/domain';
 import {testClock} from '../support/testClock.ts';
@@ -182,6 +184,13 @@ export const routeHandlers = [
   ],
   [routeEndpoints.create, createRoute],
   [routeEndpoints.get, getRoute],
+  [
+    routeEstimateEndpoints.get,
+    ({store}, {params}) =>
+      estimateRoutes(listRoutes(store), store.company, testClock.now()).get(
+        params.id,
+      ),
+  ],
   [routeEndpoints.reorder, reorderRoute],
   [routeEndpoints.dispatch, dispatchRoute],
   [routeEndpoints.transfer, transferStops],

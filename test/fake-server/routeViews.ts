@@ -1,4 +1,5 @@
 import {
+  DEFAULT_TRAVEL_MODEL,
   getActiveStops,
   getPendingStops,
   getProofRules,
@@ -46,6 +47,8 @@ export function buildRoute(store, routeId) {
     ...route,
     stops,
     boxesToReturn: [],
+    shiftStart: '08:00',
+    travelModel: DEFAULT_TRAVEL_MODEL,
     driverName: driver.name,
     driverPhone: driver.phone,
     unseenNotificationCount: 0,

@@ -177,6 +177,7 @@ const ROWS = [
     {driverId: '{driver}', date: '2099-01-01', shipmentIds: ['{shipment}']},
   ],
   ['GET /routes/{route}', EVERYONE],
+  ['GET /routes/{route}/estimate', EVERYONE],
   ['PATCH /routes/{draft}', OFFICE, {driverId: '{driver}'}],
   ['PUT /routes/{draft}/order', OFFICE, {stopIds: ['{draftStop}']}],
   ['POST /routes/{draft}/stops', OFFICE, {shipmentIds: ['{shipment}']}],

@@ -1,8 +1,14 @@
 import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {latLngSchema} from '../common/geography.ts';
-import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
+import {
+  dateSchema,
+  idSchema,
+  nameSchema,
+  timeOfDaySchema,
+} from '../common/schemas.ts';
 import {UNIT_SYSTEMS} from '../common/units.ts';
+import {travelModelSchema} from '../timing/travelModel.ts';
 import {companySetupSchema} from './companySetup.ts';
 
 export const LOCALES = ['es', 'en'] as const;
@@ -32,6 +38,11 @@ export const companySettingsSchema = z.object({
   maxAttempts: z.int().min(1).max(10),
   distanceMode: z.enum(DISTANCE_MODES),
   distanceLimitM: z.int().min(1).max(100_000),
+  /** With `shiftEnd`, the hours of a driver who has no shift. */
+  shiftStart: timeOfDaySchema,
+  shiftEnd: timeOfDaySchema,
+  /** Applies until the company has a `fittedTravelModel`. */
+  minutesPerStop: z.number().min(0.5).max(120),
 });
 export type CompanySettings = z.output<typeof companySettingsSchema>;
 
@@ -40,6 +51,8 @@ export const companySchema = companySettingsSchema
     id: idSchema,
     /** The current date in `timeZone`, computed by the server. */
     today: dateSchema,
+    /** Fitted to the recent proofs. Null until there are enough. */
+    fittedTravelModel: travelModelSchema.nullable(),
   })
   .meta({id: 'Company'});
 export type Company = z.output<typeof companySchema>;

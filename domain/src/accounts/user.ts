@@ -11,6 +11,7 @@ import {
 } from '../common/schemas.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {createRecordEndpoints} from '../settings/createRecordEndpoints.ts';
+import {driverLimitsSchema} from './driverLimits.ts';
 import {ROLES} from './permissions.ts';
 
 export const MIN_PASSWORD_LENGTH = 10;
@@ -32,6 +33,7 @@ export const userSchema = z
     phone: phoneSchema,
     active: z.boolean(),
     returnPoint: latLngSchema.nullable(),
+    ...driverLimitsSchema.shape,
   })
   .meta({id: 'User'});
 export type User = z.output<typeof userSchema>;
@@ -43,6 +45,7 @@ export const newUserSchema = userSchema
     phone: phoneSchema.default(''),
     active: z.boolean().default(true),
     returnPoint: latLngSchema.nullable().default(null),
+    ...driverLimitsSchema.partial().shape,
   });
 export type NewUser = z.output<typeof newUserSchema>;
 

@@ -1,11 +1,17 @@
 import {z} from 'zod';
 import {latLngSchema} from '../common/geography.ts';
-import {dateSchema, idSchema, timestampSchema} from '../common/schemas.ts';
+import {
+  dateSchema,
+  idSchema,
+  timeOfDaySchema,
+  timestampSchema,
+} from '../common/schemas.ts';
 import {proofRulesSchema} from '../proofs/proofRules.ts';
 import {
   SHIPMENT_TYPES,
   shipmentWithBoxesSchema,
 } from '../shipments/shipment.ts';
+import {travelModelSchema} from '../timing/travelModel.ts';
 import {missingBoxSchema} from '../warehouse/missingBox.ts';
 
 export const ROUTE_STATES = [
@@ -102,6 +108,8 @@ export const routeSummarySchema = z
     nextStopId: idSchema.nullable(),
     /** The driver's return point, or else the depot. */
     endPoint: latLngSchema,
+    /** The earliest departure that estimates assume. */
+    shiftStart: timeOfDaySchema,
     stopCount: z.int(),
     doneStopCount: z.int(),
     failedStopCount: z.int(),
@@ -135,6 +143,7 @@ export const routeSchema = routeSummarySchema
     stops: z.array(stopSchema),
     /** The boxes that the driver holds for no pending stop, from this route or any other. */
     boxesToReturn: z.array(boxToReturnSchema),
+    travelModel: travelModelSchema,
   })
   .meta({id: 'Route'});
 export type Route = z.output<typeof routeSchema>;

@@ -12,4 +12,5 @@ export const ROUTE_ERRORS = {
   service_date_in_past: 422,
   driver_not_available: 422,
   too_many_stops: 422,
+  invalid_shift: 400,
 } as const;

@@ -29,7 +29,10 @@ export function getPendingStop(route: Route, stopId: string): Stop {
 }
 
 /** True until the route departs or, for a delivery that was added later, until its last load scan. */
-export function isStopAtDepot({state, dispatchedProofRules}: Stop): boolean {
+export function isStopAtDepot({
+  state,
+  dispatchedProofRules,
+}: Pick<Stop, 'state' | 'dispatchedProofRules'>): boolean {
   return state === 'pending' && dispatchedProofRules === null;
 }
 

@@ -6,11 +6,20 @@ import {
 import type {Route, Stop, StopPosition} from './route.ts';
 import {isStopAtDepot} from './routeRules.ts';
 
-type OrderedRoute = Pick<Route, 'stops' | 'nextStopId' | 'endPoint'>;
+export type OrderedStop = Pick<
+  Stop,
+  'id' | 'state' | 'visitedAt' | 'dispatchedProofRules'
+>;
+
+interface OrderedRoute<Item> extends Pick<Route, 'nextStopId' | 'endPoint'> {
+  stops: Item[];
+}
 
 /** Of stops that share one proof time, returns the first, whose position their visit has. */
-function findLastVisitedStop(stops: Stop[]): Stop | undefined {
-  let lastStop: Stop | undefined;
+export function findLastVisitedStop<Item extends OrderedStop>(
+  stops: Item[],
+): Item | undefined {
+  let lastStop: Item | undefined;
   let lastTime = -Infinity;
   for (const stop of stops) {
     if (stop.visitedAt && Date.parse(stop.visitedAt) > lastTime) {
@@ -21,12 +30,15 @@ function findLastVisitedStop(stops: Stop[]): Stop | undefined {
   return lastStop;
 }
 
-function isPending({state}: Stop): boolean {
+function isPending({state}: OrderedStop): boolean {
   return state === 'pending';
 }
 
 /** The driver continues at the stop that the office put next, or else after the stop just visited. */
-function getResumeIndex({stops, nextStopId}: OrderedRoute): number {
+function getResumeIndex({
+  stops,
+  nextStopId,
+}: OrderedRoute<OrderedStop>): number {
   const nextIndex = stops.findIndex(
     stop =>
       stop.id === nextStopId &&
@@ -42,12 +54,16 @@ function getResumeIndex({stops, nextStopId}: OrderedRoute): number {
 }
 
 /** Returns the pending stops that the driver has passed. */
-export function listSkippedStops(route: OrderedRoute): Stop[] {
+export function listSkippedStops<Item extends OrderedStop>(
+  route: OrderedRoute<Item>,
+): Item[] {
   return route.stops.slice(0, getResumeIndex(route)).filter(isPending);
 }
 
 /** Returns the pending stops as the driver will visit them: those ahead, then the skipped ones. */
-export function listRemainingStops(route: OrderedRoute): Stop[] {
+export function listRemainingStops<Item extends OrderedStop>(
+  route: OrderedRoute<Item>,
+): Item[] {
   return [
     ...route.stops.slice(getResumeIndex(route)).filter(isPending),
     ...listSkippedStops(route),
@@ -89,7 +105,7 @@ function findCheapestIndex(
  * The other stops keep their order. The cheapest position of a stop without a location is the last.
  */
 export function placeNewStops(
-  route: OrderedRoute,
+  route: OrderedRoute<Stop>,
   newStops: Stop[],
   position: StopPosition,
   depot: LatLng,

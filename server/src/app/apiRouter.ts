@@ -3,6 +3,7 @@ import {authRouter} from '../accounts/sessions/authRouter.ts';
 import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
 import {importRouter} from '../imports/importRouter.ts';
+import {estimateRouter} from '../operations/estimates/estimateRouter.ts';
 import {handoverRouter} from '../operations/handovers/handoverRouter.ts';
 import {holdRouter} from '../operations/holds/holdRouter.ts';
 import {inventoryRouter} from '../operations/inventory/inventoryRouter.ts';
@@ -28,6 +29,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...clientRouter,
   ...companyRouter,
   ...dashboardRouter,
+  ...estimateRouter,
   ...failureReasonRouter,
   ...handoverRouter,
   ...holdRouter,

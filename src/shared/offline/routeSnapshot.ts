@@ -1,4 +1,5 @@
 import {
+  DEFAULT_TRAVEL_MODEL,
   getRouteHolder,
   isStopAtDepot,
   type BoxHolder,
@@ -17,7 +18,12 @@ export interface RouteSnapshot {
 }
 
 /** The fields that the driver's screens need, and that a route stored by version 1.0.0 lacks. */
-type LaterRouteField = 'pickupStopCount' | 'depotStopCount' | 'boxesToReturn';
+type LaterRouteField =
+  | 'pickupStopCount'
+  | 'depotStopCount'
+  | 'boxesToReturn'
+  | 'shiftStart'
+  | 'travelModel';
 
 interface StoredSnapshot extends Omit<
   RouteSnapshot,
@@ -46,6 +52,8 @@ export function parseRouteSnapshot(text: string): RouteSnapshot {
       pickupStopCount: route.type === 'pickup' ? route.stopCount : 0,
       depotStopCount: route.stops.filter(isStopAtDepot).length,
       boxesToReturn: [],
+      shiftStart: '08:00',
+      travelModel: DEFAULT_TRAVEL_MODEL,
       ...route,
       stops: route.stops.map(stop =>
         addBoxHolders(stop, getRouteHolder(route)),

@@ -19,8 +19,15 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-/** The settings that a session of version 1.0.0 lacks, as that version applied them. */
-const COMPANY_DEFAULTS = {unitSystem: 'imperial', firstWeekday: 1};
+/** The settings that a session of version 1.0.0 lacks, with the values that the migrations give them. */
+const COMPANY_DEFAULTS = {
+  unitSystem: 'imperial',
+  firstWeekday: 1,
+  shiftStart: '08:00',
+  shiftEnd: '17:00',
+  minutesPerStop: 3,
+  fittedTravelModel: null,
+};
 
 function parseSession(storedSession: string): Session {
   const session = JSON.parse(storedSession) as Session;

@@ -23,6 +23,8 @@ export const COMPANY_JSON = `json_build_object(
   'id', id, 'name', name, 'homeDepot', to_lat_lng(depot_lat, depot_lng), 'timeZone', time_zone,
   'country', country, 'currency', currency, 'locale', locale, 'maxAttempts', max_attempts,
   'unitSystem', unit_system, 'firstWeekday', first_weekday,
+  'shiftStart', to_char(shift_start, 'HH24:MI'), 'shiftEnd', to_char(shift_end, 'HH24:MI'),
+  'minutesPerStop', minutes_per_stop, 'fittedTravelModel', fitted_travel_model,
   'distanceMode', distance_mode, 'distanceLimitM', distance_limit_m)`;
 
 export function addLocalDate(company: StoredCompany, now: Date): Company {
@@ -102,7 +104,7 @@ export function updateCompany(
     `UPDATE companies
      SET name = $2, depot_lat = $3, depot_lng = $4, time_zone = $5, country = $6, currency = $7,
          locale = $8, max_attempts = $9, distance_mode = $10, distance_limit_m = $11,
-         unit_system = $12, first_weekday = $13
+         unit_system = $12, first_weekday = $13, shift_start = $14, shift_end = $15, minutes_per_stop = $16
      WHERE id = $1`,
     [
       companyId,
@@ -118,7 +120,21 @@ export function updateCompany(
       settings.distanceLimitM,
       settings.unitSystem,
       settings.firstWeekday,
+      settings.shiftStart,
+      settings.shiftEnd,
+      settings.minutesPerStop,
     ],
+  );
+}
+
+export function updateFittedTravelModel(
+  {db, companyId}: CompanyScope,
+  model: Company['fittedTravelModel'],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE companies SET fitted_travel_model = $2 WHERE id = $1 AND fitted_travel_model IS DISTINCT FROM $2',
+    [companyId, model],
   );
 }
 

@@ -1,4 +1,8 @@
-import type {Company, CompanySettings} from '@tramo/domain';
+import {
+  assertShiftIsOrdered,
+  type Company,
+  type CompanySettings,
+} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {
   getCompany,
@@ -15,7 +19,9 @@ export async function editCompany(
   assertRegionalCodes(changes);
   // `context.company` was read before the lock, so it can lack a concurrent change.
   const company = await getCompany(context, context.now);
-  await updateCompany(context, {...company, ...changes});
+  const settings = {...company, ...changes};
+  assertShiftIsOrdered(settings);
+  await updateCompany(context, settings);
   if (changes.unitSystem && changes.currency) {
     await updateRegionConfirmation(context);
   }

@@ -16,6 +16,7 @@ import {
 
 export const USER_COLUMNS = `
   id, company_id, name, email, role, phone, active,
+  shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3,
   to_lat_lng(return_lat, return_lng) AS return_point`;
 
 export function getUser(scope: CompanyScope, userId: string): Promise<User> {
@@ -75,7 +76,20 @@ type UserFields = Omit<NewUser, 'password'>;
 
 function listColumnValues(user: UserFields): unknown[] {
   const {name, email, role, phone, active, returnPoint} = user;
-  return [name, email, role, phone, active, returnPoint?.lat, returnPoint?.lng];
+  return [
+    name,
+    email,
+    role,
+    phone,
+    active,
+    returnPoint?.lat,
+    returnPoint?.lng,
+    user.shiftStart,
+    user.shiftEnd,
+    user.maxStopCount,
+    user.maxWeightLb,
+    user.maxVolumeFt3,
+  ];
 }
 
 /** An email is unique across companies, so the index detects a conflict that the company's lock cannot. */
@@ -98,8 +112,9 @@ export function insertUser(
 ): Promise<User> {
   return queryRow<User>(
     db,
-    `INSERT INTO users (company_id, password_hash, name, email, role, phone, active, return_lat, return_lng)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `INSERT INTO users (company_id, password_hash, name, email, role, phone, active, return_lat, return_lng,
+                        shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
      RETURNING ${USER_COLUMNS}`,
     [companyId, passwordHash, ...listColumnValues(user)],
   ).catch((error: unknown) => rethrowEmailConflict(error, user.email));
@@ -112,7 +127,8 @@ export function updateUser(
   return queryRow<User>(
     db,
     `UPDATE users
-     SET name = $3, email = $4, role = $5, phone = $6, active = $7, return_lat = $8, return_lng = $9
+     SET name = $3, email = $4, role = $5, phone = $6, active = $7, return_lat = $8, return_lng = $9,
+         shift_start = $10, shift_end = $11, max_stop_count = $12, max_weight_lb = $13, max_volume_ft3 = $14
      WHERE company_id = $1 AND id = $2
      RETURNING ${USER_COLUMNS}`,
     [companyId, user.id, ...listColumnValues(user)],

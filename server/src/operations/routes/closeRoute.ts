@@ -10,6 +10,7 @@ import {
 import type {CommandContext} from '../../platform/context.ts';
 import {updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {refitTravelModel} from '../estimates/refitTravelModel.ts';
 import {notifyDriver} from '../notifications/notifyDriver.ts';
 import {publishRouteChange} from './publishRouteChange.ts';
 import {getRoute, getRouteSummary, updateRouteState} from './routeQueries.ts';
@@ -44,6 +45,7 @@ export async function closeRoute(
     failPendingStops ? await getRoute(context, routeId) : route,
   );
   await updateRouteState(context, routeId, 'closed');
+  await refitTravelModel(context);
   publishRouteChange(context, route);
   return getRoute(context, routeId);
 }

@@ -1,5 +1,6 @@
 import {
   getScopedDriverId,
+  getTravelModel,
   groupBy,
   type NewRoute,
   type Page,
@@ -22,13 +23,19 @@ import {listBoxesToReturn} from './heldBoxQueries.ts';
 import {STOP_FAILURE_CAUSE} from './stops/stopOutcomeQueries.ts';
 import {listStopsOfRoutes} from './stops/stopQueries.ts';
 
+// Expressions on a row of `routes` that is joined with its driver and its company.
+export const ROUTE_END_POINT =
+  'to_lat_lng(coalesce(return_lat, depot_lat), coalesce(return_lng, depot_lng))';
+export const ROUTE_SHIFT_START =
+  'coalesce(planned_shift_start, users.shift_start, companies.shift_start)';
+
 /** Selects the `RouteSummary` rows of company $1; append further conditions with AND. */
 export const SELECT_ROUTE_SUMMARIES = `
   SELECT routes.id, number, driver_id, users.name AS driver_name, users.phone AS driver_phone,
          date, routes.type, routes.state, start_stop_id, next_stop_id,
          (SELECT count(*) FROM notifications WHERE company_id = $1 AND route_id = routes.id AND acknowledged_at IS NULL)
            AS unseen_notification_count,
-         to_lat_lng(coalesce(return_lat, depot_lat), coalesce(return_lng, depot_lng)) AS end_point, totals.*
+         ${ROUTE_END_POINT} AS end_point, ${ROUTE_SHIFT_START} AS shift_start, totals.*
   FROM routes
   JOIN users ON users.id = driver_id
   JOIN companies ON companies.id = $1
@@ -84,6 +91,7 @@ export async function getRoute(
     ...route,
     stops: await listStopsOfRoutes(context, [routeId]),
     boxesToReturn: await listBoxesToReturn(context, route.driverId),
+    travelModel: getTravelModel(context.company),
   };
 }
 
@@ -127,6 +135,7 @@ export async function listAssignedRoutes(
     ...route,
     stops: stopsByRouteId.get(route.id) ?? [],
     boxesToReturn,
+    travelModel: getTravelModel(context.company),
   }));
 }
 
@@ -134,11 +143,21 @@ export async function listAssignedRoutes(
 export async function insertRoute(
   scope: CompanyScope,
   {driverId, date, type}: Omit<NewRoute, 'shipmentIds'>,
+  plannedShiftStart: string | null = null,
 ): Promise<Pick<RouteSummary, 'id' | 'number' | 'driverId'>> {
   return queryRow(
     scope.db,
-    'INSERT INTO routes (company_id, number, driver_id, date, type) VALUES ($1, $2, $3, $4, $5) RETURNING id, number, driver_id',
-    [scope.companyId, await updateRouteCounter(scope), driverId, date, type],
+    `INSERT INTO routes (company_id, number, driver_id, date, type, planned_shift_start)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     RETURNING id, number, driver_id`,
+    [
+      scope.companyId,
+      await updateRouteCounter(scope),
+      driverId,
+      date,
+      type,
+      plannedShiftStart,
+    ],
   );
 }
 
@@ -184,7 +203,9 @@ export function updateRouteAssignment(
 ): Promise<void> {
   return executeStatement(
     db,
-    'UPDATE routes SET driver_id = $3, date = $4 WHERE company_id = $1 AND id = $2',
+    `UPDATE routes
+     SET driver_id = $3, date = $4, planned_shift_start = CASE WHEN driver_id = $3 AND date = $4 THEN planned_shift_start END
+     WHERE company_id = $1 AND id = $2`,
     [companyId, id, driverId, date],
   );
 }

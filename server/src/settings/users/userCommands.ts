@@ -1,5 +1,6 @@
 import {
   assertCanResetPassword,
+  assertShiftIsOrdered,
   DomainError,
   type DeletionResult,
   type NewUser,
@@ -34,6 +35,7 @@ async function assertActiveAdminRemains(
 }
 
 async function saveUser(context: CommandContext, user: User): Promise<User> {
+  assertShiftIsOrdered(user);
   const savedUser = await updateUser(context, user);
   await assertActiveAdminRemains(context);
   if (user.role !== 'driver' || !user.active) {
@@ -47,6 +49,7 @@ export async function createUser(
   context: RequestContext,
   {password, ...fields}: NewUser,
 ): Promise<User> {
+  assertShiftIsOrdered(fields);
   const passwordHash = await hashPassword(password);
   return runCommand(context, commandContext => {
     commandContext.publishChange({type: 'settings_changed'});

@@ -24,7 +24,7 @@ import {
 import {getShipments} from '../../../shipments/shipmentQueries.ts';
 import {STOP_EARLIER_VISIT, STOP_FAILURE_CAUSE} from './stopOutcomeQueries.ts';
 import {insertStopVersions} from './stopVersionQueries.ts';
-import {VISIT_ORDER} from './visitOrderQueries.ts';
+import {STOP_VISITED_AT, VISIT_ORDER} from './visitOrderQueries.ts';
 
 const VERSION_LENGTH = 16;
 
@@ -39,9 +39,7 @@ const SELECT_STOPS = `
          ) AS has_proof_in_review,
          ${STOP_FAILURE_CAUSE} AS failure_cause, ${STOP_EARLIER_VISIT} AS earlier_visit,
          ${VISIT_ORDER} AS visit_order,
-         (SELECT max(at) FROM proofs
-          WHERE proofs.company_id = $1 AND stop_id = stops.id
-            AND NOT is_office_proof AND status IN ('applied', 'pending_review')) AS visited_at,
+         ${STOP_VISITED_AT} AS visited_at,
          dispatched_at, instructions.id AS instruction_id, instructions.label AS instruction_label,
          require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature
   FROM stops

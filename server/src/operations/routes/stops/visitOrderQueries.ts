@@ -4,6 +4,14 @@ import {executeStatement} from '../../../platform/db/query.ts';
 /** A row of `stops` has its own visit order only once that differs from the order of the numbers. */
 export const VISIT_ORDER = 'coalesce(stops.visit_order, stops.seq)';
 
+/** Matches the rows of `proofs` that show where and when a driver made a visit. */
+export const VISIT_PROOF_CONDITION =
+  "NOT is_office_proof AND status IN ('applied', 'pending_review')";
+
+/** The `visitedAt` of a row of `stops`. */
+export const STOP_VISITED_AT = `(
+  SELECT max(at) FROM proofs WHERE proofs.company_id = $1 AND stop_id = stops.id AND ${VISIT_PROOF_CONDITION})`;
+
 /** Puts `pendingStopIds` in that order, after the route's other stops. */
 export function updateVisitOrder(
   {db, companyId}: CompanyScope,

@@ -28,7 +28,13 @@ import {ReadOnlyField} from './ReadOnlyField';
 import {SettingsFormScreen} from './SettingsFormScreen';
 
 const companyFormSchema = companySettingsSchema
-  .omit({distanceMode: true, distanceLimitM: true})
+  .omit({
+    distanceMode: true,
+    distanceLimitM: true,
+    shiftStart: true,
+    shiftEnd: true,
+    minutesPerStop: true,
+  })
   .extend({
     // The editor holds null while its text is not a point.
     homeDepot: latLngSchema.nullable().pipe(latLngSchema),

@@ -254,6 +254,7 @@ export const routes = {
       'A proof of {{trackingCode}} is in Review. Accept or reject it first.',
     service_date_in_past: 'Choose today or a later date.',
     driver_not_available: '{{name}} is not an active driver.',
+    invalid_shift: 'The shift must end after it starts, on the same day.',
     too_many_stops: 'A route holds at most {{limit, number}} stops.',
   },
 };

@@ -257,6 +257,7 @@ export const routes: typeof en.routes = {
       'Una prueba de {{trackingCode}} está en Revisión. Primero acéptala o recházala.',
     service_date_in_past: 'Elige hoy o una fecha posterior.',
     driver_not_available: '{{name}} no es un chofer activo.',
+    invalid_shift: 'El turno debe terminar después de empezar, el mismo día.',
     too_many_stops: 'Una ruta admite como máximo {{limit, number}} paradas.',
   },
 };

@@ -1,0 +1,77 @@
+import {
+  getTravelModel,
+  groupBy,
+  type EstimableRoute,
+  type EstimableStop,
+  type RouteState,
+  type TimedPosition,
+  type TripDestination,
+} from '@tramo/domain';
+import type {CompanyScope, RequestContext} from '../../platform/context.ts';
+import {queryRows} from '../../platform/db/query.ts';
+import {ROUTE_END_POINT, ROUTE_SHIFT_START} from '../routes/routeQueries.ts';
+import {
+  STOP_VISITED_AT,
+  VISIT_ORDER,
+  VISIT_PROOF_CONDITION,
+} from '../routes/stops/visitOrderQueries.ts';
+
+const RECENT_PROOF_COUNT = 2000;
+
+export type EstimateScope = CompanyScope &
+  Pick<RequestContext, 'company' | 'now'>;
+
+type StopRow = Omit<EstimableStop, 'shipment'> &
+  TripDestination & {routeId: string};
+
+/** Returns the drivers' routes that are in one of the open `states`, with only the fields that an estimate needs. */
+export async function listEstimableRoutes(
+  {db, company}: EstimateScope,
+  driverIds: string[],
+  states: RouteState[],
+): Promise<EstimableRoute[]> {
+  const routes = await queryRows<Omit<EstimableRoute, 'stops' | 'travelModel'>>(
+    db,
+    `SELECT routes.id, number, driver_id, date, state, next_stop_id,
+            ${ROUTE_END_POINT} AS end_point, ${ROUTE_SHIFT_START} AS shift_start
+     FROM routes
+     JOIN users ON users.id = driver_id
+     JOIN companies ON companies.id = $1
+     WHERE routes.company_id = $1 AND state <> 'closed' AND state = ANY($3) AND driver_id = ANY($2)`,
+    [company.id, driverIds, states],
+  );
+  const rows = await queryRows<StopRow>(
+    db,
+    `SELECT stops.id, route_id, shipment_id, stops.state, dispatched_at, dispatched_proof_rules,
+            ${STOP_VISITED_AT} AS visited_at, lat, lng, address_text, postal_code, window_start, window_end
+     FROM stops
+     JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
+     WHERE stops.company_id = $1 AND route_id = ANY($2) AND stops.state NOT IN ('transferred', 'canceled')
+     ORDER BY ${VISIT_ORDER}, seq`,
+    [company.id, routes.map(route => route.id)],
+  );
+  const rowsByRouteId = groupBy(rows, row => row.routeId);
+  return routes.map(route => ({
+    ...route,
+    travelModel: getTravelModel(company),
+    stops: (rowsByRouteId.get(route.id) ?? []).map(row => ({
+      ...row,
+      shipment: row,
+    })),
+  }));
+}
+
+export function listRecentProofPositions({
+  db,
+  companyId,
+}: CompanyScope): Promise<TimedPosition[]> {
+  return queryRows(
+    db,
+    `SELECT author_id AS driver_id, lat, lng, 1000 * extract(epoch FROM at) AS time_ms
+     FROM proofs
+     WHERE company_id = $1 AND ${VISIT_PROOF_CONDITION} AND lat IS NOT NULL
+     ORDER BY creation_order DESC
+     LIMIT ${RECENT_PROOF_COUNT}`,
+    [companyId],
+  );
+}
