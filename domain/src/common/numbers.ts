@@ -1,15 +1,19 @@
 export type DecimalSeparator = '.' | ',';
 
+/** With an exponent below 100, it keeps every number finite. */
+export const MAX_NUMBER_LENGTH = 100;
+
 const NUMBER_PATTERNS = {
-  '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([, ]\d{3})+)(\.\d*)?(e[-+]?\d+)?$/i,
-  ',': /^[-+]?(?=,?\d)(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?(e[-+]?\d+)?$/i,
+  '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([, ]\d{3})+)(\.\d*)?(e[-+]?0?\d\d?)?$/i,
+  ',': /^[-+]?(?=,?\d)(\d*|[1-9]\d{0,2}([. ]\d{3})+)(,\d*)?(e[-+]?0?\d\d?)?$/i,
 };
 const GROUP_SEPARATORS = {'.': /[, ]/g, ',': /[. ]/g};
 
 /** Returns the decimal separators under which `text` is a well-formed number. */
 export function listPossibleSeparators(text: string): DecimalSeparator[] {
-  return (['.', ','] as const).filter(separator =>
-    NUMBER_PATTERNS[separator].test(text),
+  return (['.', ','] as const).filter(
+    separator =>
+      text.length <= MAX_NUMBER_LENGTH && NUMBER_PATTERNS[separator].test(text),
   );
 }
 

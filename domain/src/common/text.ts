@@ -1,3 +1,5 @@
+import {MAX_NUMBER_LENGTH} from './numbers.ts';
+
 /** Removes accents and letter case, for comparison and search. */
 export function foldText(text: string): string {
   return text
@@ -9,7 +11,8 @@ export function foldText(text: string): string {
 /** Parses a number that cannot have digit grouping, such as a coordinate. Returns NaN for other text. */
 export function parseDecimal(text: string): number {
   const normalizedText = text.trim().replace(',', '.');
-  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)
+  return normalizedText.length <= MAX_NUMBER_LENGTH &&
+    /^[-+]?(\d+(\.\d*)?|\.\d+)$/.test(normalizedText)
     ? Number(normalizedText)
     : NaN;
 }

@@ -5,6 +5,7 @@ import {INVENTORY_ERRORS} from '../inventory/inventoryErrors.ts';
 import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
 import {ROUTE_ERRORS} from '../routes/routeErrors.ts';
 import {SHIPMENT_ERRORS} from '../shipments/shipmentErrors.ts';
+import {USAGE_ERRORS} from '../system/usageErrors.ts';
 import {WAREHOUSE_ERRORS} from '../warehouse/warehouseErrors.ts';
 
 /** Every error code of the API with its HTTP status. The app's catalogs must translate each code. */
@@ -25,6 +26,7 @@ export const ERROR_CATALOG = {
   ...ROUTE_ERRORS,
   ...SETTLEMENT_ERRORS,
   ...SHIPMENT_ERRORS,
+  ...USAGE_ERRORS,
   ...WAREHOUSE_ERRORS,
 } as const;
 

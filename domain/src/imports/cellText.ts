@@ -1,5 +1,6 @@
 import {foldText} from '../common/text.ts';
 import type {Cell} from './importFields.ts';
+import {MAX_CELL_LENGTH} from './importLimits.ts';
 
 /** A spreadsheet keeps 15 significant digits. */
 const MIN_ROUNDED_NUMBER = 1e15;
@@ -7,6 +8,8 @@ const MIN_ROUNDED_NUMBER = 1e15;
 const PLAIN_TEXT = /^[!-~]*$/;
 const INVISIBLE_CHARACTERS =
   /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF\uD800-\uDFFF]/gu;
+/** Normalizing a run of combining marks takes quadratic time. Unicode's stream-safe format allows 30. */
+const EXCESS_MARKS = /(\p{M}{30})\p{M}+/gu;
 const SPACING = /[\s\p{Cc}]+/gu;
 
 /** Composes accents, removes invisible characters, and reduces each run of spacing to one space or line break. */
@@ -14,8 +17,9 @@ export function cleanCellText(text: string): string {
   return PLAIN_TEXT.test(text)
     ? text
     : text
-        .normalize('NFC')
         .replace(INVISIBLE_CHARACTERS, '')
+        .replace(EXCESS_MARKS, '$1')
+        .normalize('NFC')
         .replace(SPACING, spacing => (/[\r\n]/.test(spacing) ? '\n' : ' '))
         .trim();
 }
@@ -40,4 +44,9 @@ export function truncateText(text: string, maxLength: number): string {
   return text.length > maxLength
     ? `${cleanCellText(text.slice(0, maxLength - 1))}…`
     : text;
+}
+
+/** Bounds a file's cell before any parser reads it. A truncated cell is too long for every field, so its row gets an error. */
+export function readCellText(text: string): string {
+  return truncateText(cleanCellText(text), MAX_CELL_LENGTH);
 }

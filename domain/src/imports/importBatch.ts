@@ -15,10 +15,8 @@ import {
 } from '../shipments/shipment.ts';
 import {IMPORT_FIELDS} from './importFields.ts';
 import {importLayoutSchema} from './importLayout.ts';
+import {MAX_CELL_LENGTH} from './importLimits.ts';
 import {rowConflictSchema, rowResolutionSchema} from './rowConflicts.ts';
-
-/** Fits a barcode for every box of the largest shipment. */
-const MAX_CELL_LENGTH = 65_000;
 
 const IMPORT_ROW_ERROR_CODES = [
   'duplicate_in_file',

@@ -6,6 +6,7 @@ export const IMPORT_ERRORS = {
   too_many_columns: 413,
   too_many_boxes_in_file: 413,
   workbook_too_large: 413,
+  too_much_text: 413,
   file_empty: 422,
   file_corrupt: 422,
   file_password_protected: 422,

@@ -33,6 +33,10 @@ function createLookup(
   shipments: ShipmentWithBoxes[],
   listCodes: (shipment: ShipmentWithBoxes) => string[],
 ): (code: string) => ShipmentWithBoxes[] {
+  // An import usually has no earlier shipments, and the keys of its thousands of codes are costly.
+  if (shipments.length === 0) {
+    return () => [];
+  }
   const entries = shipments.flatMap(shipment =>
     [...new Set(listCodes(shipment))]
       .flatMap(getCodeKeys)

@@ -1,1 +1,2 @@
 export * from './systemEndpoints.ts';
+export * from './usageLimits.ts';

@@ -6,9 +6,29 @@ import {geocodeAddresses} from './geocodeAddresses.ts';
 import {findLocationCorrections} from './locationCorrectionQueries.ts';
 
 /** Bounds the memory of a batch, and the time for which it occupies the event loop. */
-const BATCH_SIZE = 250;
+const BATCH_LIMITS = {addressCount: 250, characterCount: 10_000};
 /** Node parses one batch while PostgreSQL searches for the others. */
 const CONCURRENT_BATCH_COUNT = 3;
+
+function splitIntoBatches(addresses: Address[]): Address[][] {
+  const batches: Address[][] = [];
+  let characterCount = 0;
+  for (const address of addresses) {
+    const batch = batches.at(-1);
+    if (
+      batch &&
+      batch.length < BATCH_LIMITS.addressCount &&
+      characterCount < BATCH_LIMITS.characterCount
+    ) {
+      batch.push(address);
+      characterCount += address.addressText.length;
+    } else {
+      batches.push([address]);
+      characterCount = address.addressText.length;
+    }
+  }
+  return batches;
+}
 
 async function locateBatch(
   db: pg.Pool,
@@ -27,13 +47,8 @@ export function createGeocoder(pool: pg.Pool): Geocoder {
   return {
     async locateAddresses(company, addresses) {
       const limitConcurrency = pLimit(CONCURRENT_BATCH_COUNT);
-      const batches = Array.from(
-        {length: Math.ceil(addresses.length / BATCH_SIZE)},
-        (_, index) =>
-          addresses.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-      );
       const locations = await Promise.all(
-        batches.map(batch =>
+        splitIntoBatches(addresses).map(batch =>
           limitConcurrency(() => locateBatch(pool, company, batch)),
         ),
       );

@@ -1,7 +1,10 @@
 import {
   assertImportBoxLimit,
+  assertImportLimit,
+  formatCell,
   hasCodeColumn,
   isLayoutIncomplete,
+  sumBy,
   truncateText,
   type Cell,
   type ImportEdits,
@@ -25,6 +28,7 @@ import {parseImportRow, type RowContext} from './parsing/parseImportRow.ts';
 import type {Table} from './reading/extractTable.ts';
 import {readTable, type ManifestFile} from './reading/readTable.ts';
 import {listFilledCells} from './reading/sheet.ts';
+import {BYTES_PER_MEGABYTE} from './reading/workbookArchive.ts';
 
 const MAX_SAMPLE_LENGTH = 80;
 const MAX_OMITTED_LINE_COUNT = 50;
@@ -96,6 +100,14 @@ function indexEditsByFileRow(
   );
 }
 
+/** A workbook's shared strings and the labels of notes can make the rows far larger than their file. */
+function assertTextSize(lines: FileLine[]): void {
+  const characterCount = sumBy(lines, ({cells}) =>
+    sumBy(Object.values(cells), cell => formatCell(cell).length),
+  );
+  assertImportLimit('textMb', characterCount / BYTES_PER_MEGABYTE);
+}
+
 function addGeneratedCode(line: FileLine): FileLine {
   return {
     ...line,
@@ -144,6 +156,7 @@ export async function parseManifest({
     answers: savedLayout,
     company,
   });
+  assertTextSize(lines);
   const orders = columnMapping.includes('item') ? mergeItemLines(lines) : lines;
 
   const editsByFileRow = indexEditsByFileRow(editedRows, table);

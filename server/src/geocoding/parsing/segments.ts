@@ -10,6 +10,9 @@ export type Segment = string[];
 
 type RewriteRule = [pattern: RegExp, replacement: string];
 
+/** The readings of an address multiply with these counts. A real address has about half as many. */
+const ADDRESS_LIMITS = {segmentCount: 16, wordCount: 64, numberCount: 12};
+
 const LANDMARK_MARKERS =
   'urb|urbanizacion|cond|condominio|res|residencial|edif|edificio|bo|barrio|sector|esq|esquina';
 const STREET_MARKERS =
@@ -148,9 +151,15 @@ export function splitStreetText(street: string): Segment[] {
   return splitSegments(street, STREET_RULES);
 }
 
-/** Splits an address as a person typed it, and drops its unit, kilometer and country. */
+/** Splits an address as a person typed it, and drops its unit, kilometer and country. Text above `ADDRESS_LIMITS` has no segments. */
 export function splitAddressText(addressText: string): Segment[] {
-  return splitSegments(addressText, ADDRESS_RULES);
+  const segments = splitSegments(addressText, ADDRESS_RULES);
+  const words = segments.flat();
+  const exceedsLimits =
+    segments.length > ADDRESS_LIMITS.segmentCount ||
+    words.length > ADDRESS_LIMITS.wordCount ||
+    words.filter(word => /\d/.test(word)).length > ADDRESS_LIMITS.numberCount;
+  return exceedsLimits ? [] : segments;
 }
 
 /** A landmark is a named urbanization, building, ward or corner. */

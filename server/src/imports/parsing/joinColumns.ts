@@ -61,10 +61,10 @@ export function joinAddress(cells: ColumnCells, country: string): string {
   const urbanization = formatCell(cells.urbanization);
   const prefix =
     !urbanization || NEIGHBORHOOD_TYPE.test(urbanization) ? '' : 'Urb. ';
-  const includedKeys = street.split(/[,\n]| - /).map(getComparisonKey);
+  const includedKeys = new Set(street.split(/[,\n]| - /).map(getComparisonKey));
   const otherParts = [...details, prefix + urbanization, city, state].filter(
     part =>
-      part !== '' && !includedKeys.includes(getComparisonKey(formatCell(part))),
+      part !== '' && !includedKeys.has(getComparisonKey(formatCell(part))),
   );
   return joinCells([street, ...otherParts], ', ');
 }

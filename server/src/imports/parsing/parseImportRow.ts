@@ -2,7 +2,9 @@ import {
   classifyIssue,
   cleanCellText,
   formatCell,
+  getElement,
   getReservedCodes,
+  groupBy,
   IMPORT_FIELDS,
   isMeasure,
   isValidPostalCode,
@@ -166,6 +168,13 @@ function convertIssue(issue: z.core.$ZodIssue): RowProblem {
   return isAmbiguous ? {field, code: 'ambiguous_number'} : {field, ...problem};
 }
 
+/** A field shows one problem, whereas a cell of barcodes can have a thousand. */
+function selectFirstProblems(problems: RowProblem[]): RowProblem[] {
+  return [...groupBy(problems, ({field}) => field).values()].map(
+    fieldProblems => getElement(fieldProblems, 0),
+  );
+}
+
 /** Applies the row's edits, then the rules that depend on no other row or record. */
 export function parseImportRow(
   sourceRow: SourceRow,
@@ -203,6 +212,6 @@ export function parseImportRow(
         )
       : [],
     shipment: shipment ? {precision: 'none', ...shipment} : null,
-    problems,
+    problems: selectFirstProblems(problems),
   };
 }

@@ -1,5 +1,6 @@
 import {
   formatCell,
+  MAX_BOX_COUNT,
   parseDecimal,
   usesFiveDigitCodes,
   type Cell,
@@ -110,7 +111,9 @@ export function readShipmentFields(
   const codes = formatCell(cells.barcodes)
     .split(/[,;|\n]/)
     .map(code => readCode(code.trim()))
-    .filter(Boolean);
+    .filter(Boolean)
+    // One code above the limit is enough for the schema to report it.
+    .slice(0, MAX_BOX_COUNT + 1);
   const barcodes = codes.length > 0 ? codes : undefined;
   return {
     trackingCode: readCode(cells.trackingCode),

@@ -1,4 +1,4 @@
-import {cleanCellText, DomainError, IMPORT_LIMITS} from '@tramo/domain';
+import {DomainError, IMPORT_LIMITS, readCellText} from '@tramo/domain';
 import Papa from 'papaparse';
 import {countRecognizedFields} from '../mapping/matchHeader.ts';
 import {
@@ -93,7 +93,7 @@ export function readCsv(fileText: string): Sheet {
         return;
       }
       assertSheetSize(rows.length, data.length);
-      const row = data.map(cleanCellText);
+      const row = data.map(readCellText);
       if (hasContent(row)) {
         rows.push(row);
         rowNumbers.push(rowNumber);

@@ -1,8 +1,17 @@
-import {cleanCellText, DomainError, formatCell, type Cell} from '@tramo/domain';
+import {
+  cleanCellText,
+  DomainError,
+  formatCell,
+  readCellText,
+  truncateText,
+  type Cell,
+} from '@tramo/domain';
 import {findHeaderField} from '../mapping/matchHeader.ts';
 import {assertSheetSize, hasContent, type Sheet} from './sheet.ts';
 
 const MAX_DEPTH = 3;
+/** Every nested value repeats the keys above it. */
+const MAX_PARENT_KEY_LENGTH = 100;
 /** Stands for a structure that has no single value, so that a numeric field reports it. */
 const NESTED_VALUE = '[…]';
 
@@ -17,14 +26,14 @@ function convertScalar(value: unknown): Cell {
     return value;
   }
   if (typeof value === 'string' || typeof value === 'boolean') {
-    return cleanCellText(String(value));
+    return readCellText(String(value));
   }
   return value === null ? '' : NESTED_VALUE;
 }
 
 function convertValue(value: unknown): Cell {
   return Array.isArray(value)
-    ? value.map(convertScalar).map(formatCell).filter(Boolean).join('\n')
+    ? readCellText(value.map(convertScalar).map(formatCell).join('\n'))
     : convertScalar(value);
 }
 
@@ -35,7 +44,10 @@ function flattenObject(
 ): [string, unknown][] {
   return Object.entries(object).flatMap(([key, value]): [string, unknown][] =>
     isObject(value) && path.length < MAX_DEPTH
-      ? flattenObject(value, [...path, key])
+      ? flattenObject(value, [
+          ...path,
+          truncateText(key, MAX_PARENT_KEY_LENGTH),
+        ])
       : [[cleanCellText([...path, key].join('.')), value]],
   );
 }

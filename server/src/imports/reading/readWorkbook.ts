@@ -11,6 +11,7 @@ import {
   cleanCellText,
   DomainError,
   formatCell,
+  readCellText,
   sumBy,
   type Cell,
 } from '@tramo/domain';
@@ -81,7 +82,7 @@ function convertCell(
     return '#ERROR!';
   }
   if (typeof cell?.v !== 'number') {
-    return cleanCellText(String(cell?.v ?? ''));
+    return readCellText(String(cell?.v ?? ''));
   }
   const format = String(cell.z ?? '');
   if (numberFormats.is_date(format)) {
@@ -92,7 +93,7 @@ function convertCell(
     Number.isInteger(cell.v) &&
     !formatCell(cell.v).includes('E') &&
     CODE_FORMAT.test(format);
-  return isCode ? cleanCellText(utils.format_cell(cell)) : cell.v;
+  return isCode ? readCellText(utils.format_cell(cell)) : cell.v;
 }
 
 /** Repeats vertically merged text on each of its rows. A merged quantity stays on one row, since it is their total. */

@@ -95,6 +95,15 @@ export const common = {
     not_found: 'This item no longer exists.',
     idempotency_conflict: 'This was already sent with different information.',
     request_too_large: 'That is too much to send at once.',
+    too_much_text:
+      'The rows hold more than {{limit, number}} MB of text. Shorten the notes, or split the file.',
+    too_many_requests: 'Too much is running at once. Try again in a moment.',
+    too_many_zones:
+      'A company can have at most {{limit, number}} zones. Edit one that you no longer use.',
+    too_many_open_imports:
+      '{{limit, number}} imports are waiting for review. Save or discard some first.',
+    too_many_uncited_media:
+      'Too many photos were sent without their proof. Try again later.',
     file_too_large: 'The file is larger than {{limitMb}} MB.',
   },
 };

@@ -95,6 +95,16 @@ export const common: typeof en.common = {
     not_found: 'Este elemento ya no existe.',
     idempotency_conflict: 'Esto ya se envió con otros datos.',
     request_too_large: 'Es demasiado para enviarlo de una vez.',
+    too_much_text:
+      'Las filas tienen más de {{limit, number}} MB de texto. Acorta las notas o divide el archivo.',
+    too_many_requests:
+      'Hay demasiadas operaciones en curso. Inténtalo en un momento.',
+    too_many_zones:
+      'Una empresa puede tener como máximo {{limit, number}} zonas. Edita una que ya no uses.',
+    too_many_open_imports:
+      'Hay {{limit, number}} importaciones por revisar. Guarda o descarta algunas primero.',
+    too_many_uncited_media:
+      'Se enviaron demasiadas fotos sin su prueba. Inténtalo más tarde.',
     file_too_large: 'El archivo pesa más de {{limitMb}} MB.',
   },
 };
