@@ -13,8 +13,9 @@ const VIBRATION_PATTERNS: Record<
 };
 
 export function createSoundPlayer(): SoundPlayer {
+  const mixWithOthers = true;
   // This category also plays when an iPhone's silent switch is on.
-  Sound.setCategory('Playback');
+  Sound.setCategory('Playback', mixWithOthers);
   const sounds: Record<SoundName, Sound> = {
     accepted: new Sound('scan_accepted.wav', Sound.MAIN_BUNDLE),
     repeated: new Sound('scan_repeated.wav', Sound.MAIN_BUNDLE),
