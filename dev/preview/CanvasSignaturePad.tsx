@@ -6,6 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import type {SignaturePadProps} from '@/shared/device/capture';
+import {isSignature, type Stroke} from '@/shared/lib/isSignature';
 
 export function CanvasSignaturePad({
   ref,
@@ -16,10 +17,12 @@ export function CanvasSignaturePad({
   onChange,
 }: SignaturePadProps): ReactElement {
   const contextRef = useRef<CanvasRenderingContext2D>(null);
+  const strokesRef = useRef<Stroke[]>([]);
   useImperativeHandle(ref, () => ({
     clearSignature() {
       contextRef.current?.reset();
       contextRef.current = null;
+      strokesRef.current = [];
     },
   }));
 
@@ -45,10 +48,13 @@ export function CanvasSignaturePad({
   function startStroke({
     currentTarget: canvas,
     pointerId,
+    nativeEvent: {offsetX: x, offsetY: y},
   }: PointerEvent<HTMLCanvasElement>): void {
     canvas.setPointerCapture(pointerId);
     contextRef.current ??= prepareCanvas(canvas);
     contextRef.current?.beginPath();
+    contextRef.current?.moveTo(x, y);
+    strokesRef.current.push({points: [{x, y}]});
     onDrawingChange(true);
   }
 
@@ -58,7 +64,9 @@ export function CanvasSignaturePad({
     nativeEvent,
   }: PointerEvent<HTMLCanvasElement>): void {
     if (canvas.hasPointerCapture(pointerId)) {
-      contextRef.current?.lineTo(nativeEvent.offsetX, nativeEvent.offsetY);
+      const {offsetX: x, offsetY: y} = nativeEvent;
+      strokesRef.current.at(-1)?.points.push({x, y});
+      contextRef.current?.lineTo(x, y);
       contextRef.current?.stroke();
     }
   }
@@ -67,6 +75,9 @@ export function CanvasSignaturePad({
     currentTarget: canvas,
   }: PointerEvent<HTMLCanvasElement>): void {
     onDrawingChange(false);
+    if (!isSignature(strokesRef.current)) {
+      return;
+    }
     // toBlob waits for idle time, so a quick Save would miss the stroke.
     const dataUrl = canvas.toDataURL();
     onChange(toByteArray(dataUrl.slice(dataUrl.indexOf(',') + 1)));

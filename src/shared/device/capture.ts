@@ -25,6 +25,6 @@ export interface SignaturePadProps {
   paperColor: string;
   /** Lets a parent stop scrolling during a stroke. */
   onDrawingChange: (isDrawing: boolean) => void;
-  /** Called with the whole signature after each stroke. */
+  /** Called with the whole signature after each stroke, once there is more than a dot. */
   onChange: (pngBytes: Uint8Array) => void;
 }
