@@ -13,11 +13,15 @@ export function createFakeLocation(phone: FakePhone): LocationService {
         if (!isLocationServiceOn) {
           onFailure('services_off');
         } else if (position) {
-          onFix({...position, accuracyM: ACCURACY_M, timestamp: Date.now()});
+          onFix({...position, accuracyM: ACCURACY_M});
         }
       }
 
       reportPosition();
+      // As on Android, a watch that starts with location off never subscribes.
+      if (!phone.getState().isLocationServiceOn) {
+        return () => undefined;
+      }
       const timer = setInterval(reportPosition, FIX_INTERVAL_MS);
       const unsubscribe = phone.subscribe(reportPosition);
       return () => {

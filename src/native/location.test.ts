@@ -70,3 +70,17 @@ test.each([
     expect(failures).toEqual(expectedFailures);
   },
 );
+
+test.each([
+  ['iOS ignores a fix that was cached 30 s ago', 'ios', 0],
+  ['Android accepts a fix on a phone whose clock is 30 s fast', 'android', 1],
+])('%s', (_name, platform, expectedFixCount) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const onFix = jest.fn();
+  location.watchPosition(onFix, jest.fn());
+  const [emitPosition] = Geolocation.watchPosition.mock.lastCall;
+
+  emitPosition({coords: {}, timestamp: Date.now() - 30_000});
+
+  expect(onFix).toHaveBeenCalledTimes(expectedFixCount);
+});

@@ -1,8 +1,11 @@
 import Geolocation, {
   type GeolocationError,
 } from '@react-native-community/geolocation';
+import {Platform} from 'react-native';
 import type {LocationFailure, LocationService} from '@/shared/device/location';
 import {checkLocationPermission} from './permissions';
+
+const MAX_CACHE_AGE_MS = 5000;
 
 /**
  * POSITION_UNAVAILABLE also reports a weak signal, so only Android's message shows that location is off.
@@ -18,6 +21,14 @@ function classifyFailure(error: GeolocationError): LocationFailure | null {
   return SERVICES_OFF_MESSAGE.test(error.message) ? 'services_off' : null;
 }
 
+/**
+ * iOS ignores `maximumAge`, and dates a fix by the phone's clock. Android applies `maximumAge`,
+ * and can date a fix by the satellites' clock, which a comparison with the phone's would misjudge.
+ */
+function isOutdated(timestamp: number): boolean {
+  return Platform.OS === 'ios' && Date.now() - timestamp > MAX_CACHE_AGE_MS;
+}
+
 export const location: LocationService = {
   checkPermission: checkLocationPermission,
   watchPosition(onFix, onFailure) {
@@ -27,13 +38,11 @@ export const location: LocationService = {
       locationProvider: 'playServices',
     });
     const watchId = Geolocation.watchPosition(
-      ({coords, timestamp}) =>
-        onFix({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          accuracyM: coords.accuracy,
-          timestamp,
-        }),
+      ({coords, timestamp}) => {
+        if (!isOutdated(timestamp)) {
+          onFix({lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy});
+        }
+      },
       error => {
         const failure = classifyFailure(error);
         if (failure) {
@@ -45,7 +54,7 @@ export const location: LocationService = {
         enableHighAccuracy: true,
         distanceFilter: 0,
         interval: 1000,
-        maximumAge: 5000,
+        maximumAge: MAX_CACHE_AGE_MS,
       },
     );
     return () => Geolocation.clearWatch(watchId);

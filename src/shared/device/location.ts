@@ -10,8 +10,6 @@ export interface Permissions {
 
 export interface PositionFix extends LatLng {
   accuracyM: number;
-  /** Milliseconds since the epoch. The first fix of a watch can be old. */
-  timestamp: number;
 }
 
 export type LocationFailure = 'denied' | 'services_off';
@@ -19,7 +17,7 @@ export type LocationFailure = 'denied' | 'services_off';
 export interface LocationService {
   /** Unlike `requestLocation`, it shows no prompt and never sends an Android app to the background. */
   checkPermission(): Promise<LocationPermission>;
-  /** Reports fixes until the returned function is called. A failure does not end the watch. */
+  /** Reports current fixes until the returned function is called. After `services_off`, only a new watch reports any. */
   watchPosition(
     onFix: (fix: PositionFix) => void,
     onFailure: (failure: LocationFailure) => void,

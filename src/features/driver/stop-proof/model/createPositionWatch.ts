@@ -1,9 +1,11 @@
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import type {LocationFailure, PositionFix} from '@/shared/device/location';
+import {selectBestFix, type RecentFix} from './selectBestFix';
 
 const MAX_FIX_AGE_MS = 30_000;
 const FIX_TIMEOUT_MS = 15_000;
+const RESTART_INTERVAL_MS = 2000;
 
 /** A setting of the phone that prevents every proof. */
 export type LocationProblem = LocationFailure | 'approximate';
@@ -15,7 +17,7 @@ export type Position =
       fix: null;
     };
 
-/** A fix in its store is always under 30 s old. */
+/** A fix in its store arrived less than 30 s ago. */
 export interface PositionWatch {
   store: StoreApi<Position>;
   /** Discards the current fix, also when the watch is already running. */
@@ -39,31 +41,52 @@ export function createPositionWatch({
   let timer: ReturnType<typeof setTimeout> | undefined;
   let cancelSubscription: (() => void) | undefined;
   let hasRequestedPermission = false;
+  let recentFixes: RecentFix[] = [];
 
-  function setPosition(position: Position): void {
+  function replaceTimer(callback: () => void, delayMs: number): void {
     clearTimeout(timer);
-    if (position.fix) {
-      timer = setTimeout(
-        () => setPosition({status: 'searching', fix: null}),
-        position.fix.timestamp + MAX_FIX_AGE_MS - Date.now(),
-      );
-    } else if (position.status === 'searching') {
-      timer = setTimeout(
-        () => setPosition({status: 'timed_out', fix: null}),
-        FIX_TIMEOUT_MS,
-      );
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function clearFixes(status: Exclude<Position['status'], 'ready'>): void {
+    clearTimeout(timer);
+    recentFixes = [];
+    store.setState({status, fix: null});
+  }
+
+  function startSearch(): void {
+    clearFixes('searching');
+    replaceTimer(() => clearFixes('timed_out'), FIX_TIMEOUT_MS);
+  }
+
+  function publishBestFix(): void {
+    recentFixes = recentFixes.filter(({expiresAt}) => expiresAt > Date.now());
+    const best = selectBestFix(recentFixes);
+    if (best) {
+      replaceTimer(publishBestFix, best.expiresAt - Date.now());
+      store.setState({status: 'ready', fix: best.fix});
+    } else {
+      startSearch();
     }
-    store.setState(position);
   }
 
   function acceptFix(fix: PositionFix): void {
-    if (Date.now() - fix.timestamp < MAX_FIX_AGE_MS) {
-      setPosition({status: 'ready', fix});
-    }
+    recentFixes.unshift({fix, expiresAt: Date.now() + MAX_FIX_AGE_MS});
+    publishBestFix();
   }
 
   function reportProblem(status: LocationProblem): void {
-    setPosition({status, fix: null});
+    clearFixes(status);
+    if (status === 'services_off') {
+      replaceTimer(retrySubscription, RESTART_INTERVAL_MS);
+    }
+  }
+
+  /** No event says that location was turned on. It is on when a new subscription reports no failure. */
+  function retrySubscription(): void {
+    replaceTimer(startSearch, RESTART_INTERVAL_MS);
+    cancelSubscription?.();
+    cancelSubscription = subscribeToLocation();
   }
 
   function subscribeToLocation(): () => void {
@@ -95,13 +118,13 @@ export function createPositionWatch({
     store,
     startWatch() {
       cancelSubscription?.();
-      setPosition({status: 'searching', fix: null});
+      startSearch();
       cancelSubscription = subscribeToLocation();
     },
     stopWatch() {
       cancelSubscription?.();
       cancelSubscription = undefined;
-      setPosition({status: 'stopped', fix: null});
+      clearFixes('stopped');
     },
     waitForPosition: () =>
       new Promise(resolve => {
