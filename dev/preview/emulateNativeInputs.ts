@@ -23,10 +23,10 @@ function keepScanInputFocused({key, target}: KeyboardEvent): void {
 export function emulateNativeInputs(): void {
   document.addEventListener('keydown', keepScanInputFocused, {capture: true});
 
-  // A sheet's text input calls these functions, which react-native-web lacks.
+  // Scan fields and a sheet's text input call these functions, which react-native-web lacks.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () =>
-      document.querySelector('input:focus, textarea:focus'),
+      document.querySelector('input:focus, select:focus, textarea:focus'),
   });
   for (const {prototype} of [HTMLInputElement, HTMLTextAreaElement]) {
     Object.assign(prototype, {

@@ -2,9 +2,16 @@ import {act, render, screen} from '@testing-library/react-native';
 import {useBarcodeScannerOutput} from 'react-native-vision-camera-barcode-scanner';
 import {BarcodeCamera} from './BarcodeCamera';
 
-jest.mock('./useBarcodeOutput', () => jest.requireActual('./useBarcodeOutput.ts'));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({useBarcodeScannerOutput: jest.fn()}));
-jest.mock('react-native-vision-camera', () => ({Camera: 'Camera', useCameraDevice: () => ({hasTorch: true})}));
+jest.mock('./useBarcodeOutput', () =>
+  jest.requireActual('./useBarcodeOutput.ts'),
+);
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: jest.fn(),
+}));
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'Camera',
+  useCameraDevice: () => ({hasTorch: true}),
+}));
 
 const onError = jest.fn();
 beforeEach(() => onError.mockClear());

@@ -6,7 +6,12 @@ import {SignaturePad} from './SignaturePad';
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
 
 const DOT = {points: [{x: 10, y: 10}]};
-const LINE = {points: [{x: 10, y: 10}, {x: 90, y: 40}]};
+const LINE = {
+  points: [
+    {x: 10, y: 10},
+    {x: 90, y: 40},
+  ],
+};
 
 function getWebView() {
   return screen.UNSAFE_getByType('WebView');
@@ -23,8 +28,13 @@ function drawStroke(stroke) {
 function renderPad() {
   const injectJavaScript = jest.fn();
   const onDrawingChange = jest.fn();
-  render(<SignaturePad onDrawingChange={onDrawingChange} />, {createNodeMock: () => ({injectJavaScript})});
-  return {onDrawingChange, getScripts: () => injectJavaScript.mock.calls.join()};
+  render(<SignaturePad onDrawingChange={onDrawingChange} />, {
+    createNodeMock: () => ({injectJavaScript}),
+  });
+  return {
+    onDrawingChange,
+    getScripts: () => injectJavaScript.mock.calls.join(),
+  };
 }
 
 test('a line is read as a signature', () => {
@@ -46,7 +56,10 @@ test('one dot is not read as a signature', () => {
 test.each(['pointercancel', 'touchcancel'])('%s ends the stroke', eventType => {
   const {onDrawingChange} = renderPad();
   const document = new EventTarget();
-  runInNewContext(getWebView().props.injectedJavaScript ?? '', {document, window: {ReactNativeWebView: {postMessage}}});
+  runInNewContext(getWebView().props.injectedJavaScript ?? '', {
+    document,
+    window: {ReactNativeWebView: {postMessage}},
+  });
   postMessage('BEGIN');
 
   document.dispatchEvent(new Event(eventType));

@@ -40,7 +40,11 @@ export const location: LocationService = {
     const watchId = Geolocation.watchPosition(
       ({coords, timestamp}) => {
         if (!isOutdated(timestamp)) {
-          onFix({lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy});
+          onFix({
+            lat: coords.latitude,
+            lng: coords.longitude,
+            accuracyM: coords.accuracy,
+          });
         }
       },
       error => {

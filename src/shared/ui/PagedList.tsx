@@ -5,7 +5,7 @@ import {CardList, type VirtualListProps} from './VirtualList';
 
 interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'renderItem' | 'header' | 'emptyState'
+  'renderItem' | 'header' | 'emptyState' | 'keyboardShouldPersistTaps'
 > {
   query: UseInfiniteQueryResult<Item[]>;
 }

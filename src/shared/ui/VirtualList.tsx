@@ -17,6 +17,8 @@ export interface VirtualListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState?: ReactElement;
+  /** `always` keeps a tap on blank space from blurring a scan field. */
+  keyboardShouldPersistTaps?: 'handled' | 'always';
   onRefresh?: RefreshHandler;
   onEndReached?: () => void;
 }
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactElement {
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       {...listProps}
       data={items}
       keyExtractor={getKey}
@@ -57,7 +60,6 @@ export function VirtualList<Item>({
       refreshControl={useRefreshControl(onRefresh)}
       // By default a row added at the top would be scrolled out of view.
       maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -12,6 +12,8 @@ interface ScanFieldProps {
   placeholder?: string;
   /** True while a sheet or a system dialog covers the screen. The field takes the focus back afterwards. */
   isCovered?: boolean;
+  /** When false, the field has the focus only after a tap on it. */
+  keepsFocus?: boolean;
   onScan: (code: string) => void;
 }
 
@@ -19,6 +21,7 @@ interface ScanFieldProps {
 export function ScanField({
   placeholder,
   isCovered = false,
+  keepsFocus = true,
   onScan,
 }: ScanFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -38,7 +41,7 @@ export function ScanField({
         <Column fill>
           <ScanInput
             placeholder={placeholder}
-            isActive={isScreenActive && !isCovered}
+            isActive={isScreenActive && !isCovered && keepsFocus}
             onScan={onScan}
           />
         </Column>

@@ -1,13 +1,14 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {IconButton} from '@/shared/ui/IconButton';
 import {TextField} from '@/shared/ui/TextField';
 import {createWedgeReader} from '../model/createWedgeReader';
+import {useScanFocus} from '../model/useScanFocus';
 
 interface ScanInputProps {
   placeholder?: string;
-  /** The input takes the focus whenever this becomes true. */
+  /** The input keeps the focus while this is true. */
   isActive: boolean;
   onScan: (code: string) => void;
 }
@@ -21,19 +22,17 @@ export function ScanInput({
   const {t} = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [wedgeReader] = useState(createWedgeReader);
-  const [isKeyboardOn, setIsKeyboardOn] = useState(false);
+  const [submissionCount, setSubmissionCount] = useState(0);
+  const {isKeyboardOn, setIsKeyboardOn} = useScanFocus(inputRef, isActive);
 
-  useEffect(() => {
-    if (isActive) {
-      // focus() does nothing while React Native still records the input as focused.
-      inputRef.current?.blur();
-      inputRef.current?.focus();
-    }
-  }, [isActive, isKeyboardOn]);
+  // clear() carries the event count of the last render, so the native input drops one that precedes this render.
+  useLayoutEffect(() => {
+    wedgeReader.requestClear(() => inputRef.current?.clear());
+  }, [wedgeReader, submissionCount]);
 
   // The input is uncontrolled, because React state lags behind a scanner's keystrokes.
   function submitText(text: string): void {
-    inputRef.current?.clear();
+    setSubmissionCount(count => count + 1);
     const code = wedgeReader.readCode(text);
     if (code) {
       onScan(code);

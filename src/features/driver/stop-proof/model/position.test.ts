@@ -86,18 +86,21 @@ test.each([
   [{isLocationServiceOn: true}, 'ready'],
   [{isLocationServiceOn: true, position: null}, 'searching'],
   [{isLocationServiceOn: false}, 'services_off'],
-])('after a start with location off, %j gives the status %s', async (phoneState, expectedStatus) => {
-  const device = createFakeDevice({disk: new Map()});
-  device.phone.setState({isLocationServiceOn: false});
-  const watch = createPositionWatch(device);
-  watch.startWatch();
-  await jest.advanceTimersByTimeAsync(5000);
+])(
+  'after a start with location off, %j gives the status %s',
+  async (phoneState, expectedStatus) => {
+    const device = createFakeDevice({disk: new Map()});
+    device.phone.setState({isLocationServiceOn: false});
+    const watch = createPositionWatch(device);
+    watch.startWatch();
+    await jest.advanceTimersByTimeAsync(5000);
 
-  device.phone.setState(phoneState);
-  await jest.advanceTimersByTimeAsync(5000);
+    device.phone.setState(phoneState);
+    await jest.advanceTimersByTimeAsync(5000);
 
-  expect(watch.store.getState().status).toBe(expectedStatus);
-});
+    expect(watch.store.getState().status).toBe(expectedStatus);
+  },
+);
 
 test('a resumed watch checks the permission without another prompt', async () => {
   const {watch, requestLocation} = await startWatch('approximate');

@@ -12,7 +12,11 @@ import {BoxAssignmentSheet} from './BoxAssignmentSheet';
 import {BoxChecklist} from './BoxChecklist';
 import {InputSection, type ProofPartProps} from './InputSection';
 
-export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
+export function PickupSection({
+  visit,
+  proof,
+  hasStartedSigning,
+}: ProofPartProps & {hasStartedSigning: boolean}): ReactElement {
   const {t} = useTranslation();
   const pickup = usePickupBoxes(visit.stops, proof);
   const collectedCount = proof.draft.collectedBoxes.filter(
@@ -40,7 +44,12 @@ export function PickupSection({visit, proof}: ProofPartProps): ReactElement {
         />
       </Row>
       {isScanning ? (
-        <ScanField isCovered={pickup.isAssigning} onScan={pickup.scanCode} />
+        <ScanField
+          isCovered={pickup.isAssigning}
+          // The pad takes Android's focus, and taking it back would scroll the form between strokes.
+          keepsFocus={!hasStartedSigning}
+          onScan={pickup.scanCode}
+        />
       ) : (
         <Button
           variant="outline"

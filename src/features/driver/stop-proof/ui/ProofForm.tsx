@@ -30,6 +30,10 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
   const {t} = useTranslation();
   const proof = useStopProof(params, visit.stops);
   const [isSigning, setIsSigning] = useState(false);
+  const [hasStartedSigning, setHasStartedSigning] = useState(false);
+  if (isSigning && !hasStartedSigning) {
+    setHasStartedSigning(true);
+  }
   const {seq, shipment} = visit.firstStop;
   const {kind} = proof.draft;
 
@@ -44,7 +48,13 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
       <ScrollBody key={kind} scrollEnabled={!isSigning}>
         <PositionBanner position={proof.position} distance={proof.distance} />
         <VisitNotes visit={visit} />
-        {kind === 'picked' && <PickupSection visit={visit} proof={proof} />}
+        {kind === 'picked' && (
+          <PickupSection
+            visit={visit}
+            proof={proof}
+            hasStartedSigning={hasStartedSigning}
+          />
+        )}
         {kind === 'failed' ? (
           <ReasonSection proof={proof} />
         ) : (

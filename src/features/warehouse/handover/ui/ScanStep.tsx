@@ -112,6 +112,7 @@ export function ScanStep({
         </>
       }>
       <CardList
+        keyboardShouldPersistTaps="always"
         items={selections}
         getKey={({shipment}) => shipment.id}
         header={

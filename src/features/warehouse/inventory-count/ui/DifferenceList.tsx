@@ -73,6 +73,7 @@ export function DifferenceList({
   return (
     <>
       <PagedList
+        keyboardShouldPersistTaps="always"
         query={query}
         header={header}
         renderItem={difference => (

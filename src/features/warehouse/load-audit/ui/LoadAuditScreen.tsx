@@ -70,6 +70,7 @@ export function LoadAuditScreen({
         {audit => (
           <CardList
             ref={listRef}
+            keyboardShouldPersistTaps="always"
             items={audit.missingBoxes}
             getKey={box => box.id}
             onRefresh={query.refetch}
