@@ -99,7 +99,7 @@ test('requires a unit that the file does not state', async () => {
 
   await app.pressControl('radio', 'kg');
 
-  expect(await screen.findByText('22.05')).toBeOnTheScreen();
+  expect(await screen.findByText(/^22.046\slb$/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Looks right'})).toBeEnabled();
 });
 

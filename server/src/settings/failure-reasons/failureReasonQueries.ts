@@ -44,14 +44,17 @@ export async function listFailureReasons(
   return createPage(rows, limit);
 }
 
-/** A proof names its reason by `label`. An inactive reason counts, since an offline phone still offers it. */
+/** A proof names its reason by `label`. An inactive or renamed reason counts, since an offline phone still offers it. */
 export async function findNextStep(
   {db, companyId}: CompanyScope,
   label: string,
 ): Promise<FailureReason['nextStep'] | undefined> {
   const reason = await queryOptionalRow<FailureReason>(
     db,
-    `SELECT ${REASON_COLUMNS} FROM failure_reasons WHERE company_id = $1 AND lower(label) = lower($2)`,
+    `SELECT ${REASON_COLUMNS} FROM failure_reasons
+     WHERE company_id = $1 AND (lower(label) = lower($2) OR $2 = ANY(former_labels))
+     ORDER BY lower(label) = lower($2) DESC
+     LIMIT 1`,
     [companyId, label],
   );
   return reason?.nextStep;
@@ -76,7 +79,9 @@ export function upsertFailureReason(
     db,
     `INSERT INTO failure_reasons (company_id, id, label, active, next_step)
      VALUES ($1, $2, $3, $4, $5)
-     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, active = $4, next_step = $5
+     ON CONFLICT (company_id, id) DO UPDATE
+     SET label = $3, active = $4, next_step = $5,
+         former_labels = array_remove(failure_reasons.former_labels || failure_reasons.label, $3)
      RETURNING ${REASON_COLUMNS}`,
     [companyId, id, label, active, nextStep],
   );

@@ -29,6 +29,7 @@ function describeDetails(
         details.receiverName,
       );
     case 'held':
+      return t('shipmentDetail.failureReason', {reason: details.reason});
     case 'handover_voided':
     case 'office_proof':
     case 'proof_voided':
