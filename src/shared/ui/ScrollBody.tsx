@@ -7,6 +7,8 @@ interface ScrollBodyProps {
   ref?: Ref<ScrollView>;
   onRefresh?: RefreshHandler;
   scrollEnabled?: boolean;
+  /** `always` keeps a tap on blank space from blurring a scan field. */
+  keyboardShouldPersistTaps?: 'handled' | 'always';
   children: ReactNode;
 }
 
@@ -16,9 +18,9 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactElement {
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       {...scrollProps}
       refreshControl={useRefreshControl(onRefresh)}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );
