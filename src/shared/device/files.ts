@@ -27,10 +27,7 @@ export interface DocumentPicker {
 }
 
 export interface Printer {
-  /**
-   * Opens the system print dialog and resolves when it closes; call it for one job at a time.
-   * Android cannot detect a cancellation, and always reports `printed`.
-   */
+  /** Opens the system print dialog and resolves when it closes; call it for one job at a time. */
   printPdf(file: LocalFile): Promise<'printed' | 'canceled'>;
 }
 
