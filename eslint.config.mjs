@@ -19,7 +19,7 @@ const SERVER_IMPORTS = {
 };
 const DEVICE_LIBRARY_IMPORTS = {
   regex:
-    '^(expo|@dr\\.pogodin/|@notifee/|@react-native-(async-storage|community|documents|firebase)/|react-native-(blob-util|image-picker|keychain|maps|pdf|permissions|print|share|signature-canvas|sound|vision-camera|webview))',
+    '^(expo|@dr\\.pogodin/|@notifee/|@react-native-(async-storage|community|documents|firebase)/|react-native-(blob-util|image-picker|keychain|maps|pdf|permissions|print|share|signature-canvas|sound|tcp-socket|vision-camera|webview))',
   message: 'Only src/native imports device libraries; use DeviceServices.',
 };
 const CROSS_SLICE_IMPORTS = {

@@ -1,9 +1,10 @@
 import {registerRootComponent} from 'expo';
 import {createApp} from '@/app/createApp';
+import {defineBackgroundTask} from '@/native/backgroundTask';
 import {createNativeDevice} from '@/native/createNativeDevice';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const {App} = createApp({
+const {App, runBackgroundTask} = createApp({
   apiUrl,
   device: createNativeDevice({
     apiUrl,
@@ -11,4 +12,5 @@ const {App} = createApp({
   }),
 });
 
+defineBackgroundTask(runBackgroundTask);
 registerRootComponent(App);

@@ -4,6 +4,8 @@ import {checkAndroidProject} from './native-checks/checkAndroidProject.ts';
 import {checkAutolinking} from './native-checks/checkAutolinking.ts';
 import {checkCodegen} from './native-checks/checkCodegen.ts';
 import {checkIosProject} from './native-checks/checkIosProject.ts';
+import {checkLibrarySetup} from './native-checks/checkLibrarySetup.ts';
+import {checkPatches} from './native-checks/checkPatches.ts';
 import {checkReleaseBundle} from './native-checks/checkReleaseBundle.ts';
 import {OUTPUT_DIRECTORY, type Platform} from './native-checks/runTool.ts';
 
@@ -17,6 +19,8 @@ async function checkBuildSteps(platform: Platform): Promise<void> {
 runScript(async () => {
   console.log(`android: ${checkAndroidProject('android')}`);
   console.log(`ios: ${checkIosProject('ios')}`);
+  console.log(`libraries: ${checkLibrarySetup('.')}`);
+  console.log(`libraries: ${await checkPatches()}`);
 
   rmSync(OUTPUT_DIRECTORY, {recursive: true, force: true});
   mkdirSync(OUTPUT_DIRECTORY, {recursive: true});

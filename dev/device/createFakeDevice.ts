@@ -17,6 +17,7 @@ import {
   type FakeLocalAlerts,
   type FakePushGateway,
 } from './fakePush';
+import {createFakeTcpClient} from './fakeThermalPrinter';
 import {
   createFakeBarcodeCamera,
   createFakeSignaturePad,
@@ -105,6 +106,7 @@ export function createFakeDevice({
         return phone.getState().printOutcome;
       },
     },
+    tcpClient: createFakeTcpClient(phone),
     sharing: {
       shareFile: async file =>
         recordOutput(phone, 'sharedFiles', await readFakeFile(file)),
@@ -127,6 +129,10 @@ export function createFakeDevice({
     },
     push: createFakePushGateway(),
     alerts: createFakeLocalAlerts(phone),
+    backgroundTask: {
+      setIsScheduled: isBackgroundTaskScheduled =>
+        Promise.resolve(phone.setState({isBackgroundTaskScheduled})),
+    },
     crashReporter: {
       reportError: error => recordOutput(phone, 'reportedErrors', error),
     },

@@ -11,6 +11,17 @@ export interface FakeFile {
   bytes: Uint8Array;
 }
 
+export const PRINTER_CONDITIONS = [
+  'ready',
+  'paper_out',
+  'head_open',
+  'paused',
+  'stalled',
+  'silent',
+  'refusing',
+] as const;
+export type PrinterCondition = (typeof PRINTER_CONDITIONS)[number];
+
 /** What the fakes read from the outside world. */
 interface PhoneInputs {
   isOnline: boolean;
@@ -24,6 +35,8 @@ interface PhoneInputs {
   /** What the document picker returns; null cancels it. */
   pickedFile: FakeFile | null;
   printOutcome: 'printed' | 'canceled';
+  printerCondition: PrinterCondition;
+  isBackgroundTaskScheduled: boolean;
   languageCodes: string[];
 }
 
@@ -53,6 +66,8 @@ export function createFakePhone(): FakePhone {
     visibleCode: null,
     pickedFile: null,
     printOutcome: 'printed',
+    printerCondition: 'ready',
+    isBackgroundTaskScheduled: false,
     languageCodes: ['en'],
     printedFiles: [],
     sharedFiles: [],

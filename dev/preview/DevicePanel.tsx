@@ -2,7 +2,11 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import type {LocationPermission} from '@/shared/device/location';
 import type {FakeDevice} from '../device/createFakeDevice';
-import type {FakeFile} from '../device/fakePhone';
+import {
+  PRINTER_CONDITIONS,
+  type FakeFile,
+  type PrinterCondition,
+} from '../device/fakePhone';
 import {TEST_LOGINS, TEST_PASSWORD} from '../sample/testLogins';
 import {createObjectUrl} from './browserFiles';
 import {moveNearNextStop, showCodeToCamera, signInAs} from './panelActions';
@@ -145,6 +149,19 @@ export function DevicePanel({apiUrl, device}: DevicePanelProps): ReactElement {
             {title}
           </button>
         ))}
+      </fieldset>
+      <fieldset>
+        <legend>Network printer</legend>
+        <select
+          aria-label="Printer condition"
+          value={state.printerCondition}
+          onChange={event =>
+            setState({printerCondition: event.target.value as PrinterCondition})
+          }>
+          {PRINTER_CONDITIONS.map(condition => (
+            <option key={condition}>{condition}</option>
+          ))}
+        </select>
       </fieldset>
       <OutputList title="Printed" files={state.printedFiles} />
       <OutputList

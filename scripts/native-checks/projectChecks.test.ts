@@ -2,6 +2,7 @@ import {
   appendFileSync,
   cpSync,
   mkdtempSync,
+  readFileSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
@@ -10,10 +11,13 @@ import path from 'node:path';
 import {afterEach, beforeEach, expect, test} from 'vitest';
 import {checkAndroidProject} from './checkAndroidProject.ts';
 import {checkIosProject} from './checkIosProject.ts';
+import {checkLibrarySetup, REQUIRED_SETTINGS} from './checkLibrarySetup.ts';
 
-const SOURCE_DIRECTORIES = [
+const SOURCE_PATHS = [
   'android/app/src',
+  'android/build.gradle',
   'assets',
+  'ios/Podfile.properties.json',
   'ios/scripts',
   'ios/Tramo',
   'ios/Tramo.xcodeproj',
@@ -23,8 +27,8 @@ let copyDirectory;
 
 beforeEach(() => {
   copyDirectory = mkdtempSync(path.join(tmpdir(), 'tramo-projects-'));
-  for (const directory of SOURCE_DIRECTORIES) {
-    cpSync(directory, `${copyDirectory}/${directory}`, {recursive: true});
+  for (const sourcePath of SOURCE_PATHS) {
+    cpSync(sourcePath, `${copyDirectory}/${sourcePath}`, {recursive: true});
   }
 });
 
@@ -68,3 +72,15 @@ test('an untranslated usage description fails the check', () => {
 
   expect(checkProjects).toThrow('NSCameraUsageDescription');
 });
+
+test.each(REQUIRED_SETTINGS)(
+  '%s without %s fails the check',
+  (filePath, text) => {
+    writeFileSync(
+      `${copyDirectory}/${filePath}`,
+      readFileSync(filePath, 'utf8').replace(text, ''),
+    );
+
+    expect(() => checkLibrarySetup(copyDirectory)).toThrow(text);
+  },
+);

@@ -2,6 +2,7 @@ import {getLocales} from 'expo-localization';
 import {uuid} from 'expo-modules-core';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import {createSocketPushGateway} from '@/shared/live/createSocketPushGateway';
+import {backgroundTask} from './backgroundTask';
 import {BarcodeCamera} from './BarcodeCamera';
 import {createConnectivity} from './createConnectivity';
 import {createCrashReporter} from './createCrashReporter';
@@ -20,6 +21,7 @@ import {printer} from './printer';
 import {sharing} from './sharing';
 import {SignaturePad} from './SignaturePad';
 import {storage} from './storage';
+import {tcpClient} from './tcpClient';
 import {tokenStorage} from './tokenStorage';
 
 export function createNativeDevice({
@@ -42,12 +44,14 @@ export function createNativeDevice({
     photoCapture,
     documentPicker,
     printer,
+    tcpClient,
     sharing,
     sound: createSoundPlayer(),
     links,
     keepAwake,
     push: createSocketPushGateway(apiUrl),
     alerts: createLocalAlerts(),
+    backgroundTask,
     generateId: () => uuid.v4(),
     getLanguageCodes: () =>
       getLocales().flatMap(locale => locale.languageCode ?? []),

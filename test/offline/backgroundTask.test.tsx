@@ -1,7 +1,11 @@
 import {render, screen} from '@testing-library/react-native';
 import {cancelShipment} from '../support/builders';
 import {deliverToRecipient, startDriverApp} from '../support/driverApp';
-import {createTestApp, interceptRequests} from '../support/renderApp';
+import {
+  createTestApp,
+  interceptRequests,
+  renderAppAs,
+} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
@@ -79,4 +83,15 @@ test('the task and the screens share one refresh of an expired token', async () 
   await taskResult;
 
   expect(urls.filter(url => url === '/auth/refresh')).toHaveLength(1);
+});
+
+test.each([
+  ['driver', true],
+  ['dispatcher', false],
+])("on a %s's phone, isScheduled is %s", async (role, expected) => {
+  const {phone} = await renderAppAs(company[role]);
+
+  await screen.findByRole('button', {name: 'Open menu'});
+
+  expect(phone.getState().isBackgroundTaskScheduled).toBe(expected);
 });

@@ -4,9 +4,11 @@ import {SessionContext} from '@/shared/services/SessionContext';
 import {MenuNavigator} from './MenuNavigator';
 import {Stack} from './navigators';
 import {SCREEN_GROUPS} from './screenGroups';
+import {useBackgroundSchedule} from './useBackgroundSchedule';
 
 export function RootNavigator(): ReactElement {
   const isSignedIn = useContext(SessionContext) !== null;
+  useBackgroundSchedule();
 
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>

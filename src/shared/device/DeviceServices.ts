@@ -17,12 +17,14 @@ import type {MapComponents} from './map';
 import type {LocalAlerts, PushGateway} from './push';
 import type {KeyValueStorage, TokenStorage} from './storage';
 import type {
+  BackgroundTask,
   Connectivity,
   CrashReporter,
   KeepAwake,
   Links,
   SoundPlayer,
 } from './system';
+import type {TcpClient} from './tcp';
 
 /** Everything the app needs from the phone. An entry point hands one implementation to `createApp`. */
 export interface DeviceServices {
@@ -36,12 +38,14 @@ export interface DeviceServices {
   photoCapture: PhotoCapture;
   documentPicker: DocumentPicker;
   printer: Printer;
+  tcpClient: TcpClient;
   sharing: Sharing;
   sound: SoundPlayer;
   links: Links;
   keepAwake: KeepAwake;
   push: PushGateway;
   alerts: LocalAlerts;
+  backgroundTask: BackgroundTask;
   crashReporter: CrashReporter;
   /** Returns a random UUID. */
   generateId: () => string;

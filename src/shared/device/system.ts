@@ -25,3 +25,8 @@ export interface CrashReporter {
   /** Records an error from which the app recovered. It neither throws nor waits for the network. */
   reportError(error: unknown): void;
 }
+
+export interface BackgroundTask {
+  /** The system chooses when a scheduled task runs. The choice outlasts a restart of the app. */
+  setIsScheduled(isScheduled: boolean): Promise<void>;
+}

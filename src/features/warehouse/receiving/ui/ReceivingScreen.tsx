@@ -50,7 +50,10 @@ export function ReceivingScreen(): ReactElement {
           <ReceivingFooter unknownCode={unknownCode} printer={printer} />
         )
       }>
-      <ScrollBody ref={scrollRef} keyboardShouldPersistTaps="always" onRefresh={progressQuery.refetch}>
+      <ScrollBody
+        ref={scrollRef}
+        keyboardShouldPersistTaps="always"
+        onRefresh={progressQuery.refetch}>
         <ScanField
           isCovered={labelSheet.isOpen || printer.isDialogOpen}
           onScan={scanQueue.submitCode}
