@@ -6,6 +6,7 @@ import {
   createExpressApp,
   createServer,
 } from '@tramo/server/app/createServer.ts';
+import {prepareMediaDirectory} from '@tramo/server/app/prepareMediaDirectory.ts';
 import type {ServerDependencies} from '@tramo/server/platform/context.ts';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
 import cors from 'cors';
@@ -43,6 +44,7 @@ export async function startLocalServer({
   clock = {now: () => new Date()},
   ...overrides
 }: LocalServerOptions): Promise<LocalServer> {
+  await prepareMediaDirectory(mediaDirectory);
   let fixedTime: Date | null = null;
   const dependencies: ServerDependencies = {
     ...createDependencies({

@@ -12,13 +12,18 @@ import {
 import {serverEnvironmentSchema} from './app/environment.ts';
 import {jobs} from './app/jobs.ts';
 import {createMetricsServer} from './app/metrics/createMetricsServer.ts';
+import {prepareMediaDirectory} from './app/prepareMediaDirectory.ts';
 import parseManifestTask from './imports/parseManifest.ts';
+import renderLabelsTask from './operations/labels/renderLabels.ts';
 import {createLogger} from './platform/createLogger.ts';
 import {startJobRunner} from './platform/jobs/startJobRunner.ts';
-import preloadTask from './platform/workers/preloadTask.ts';
+
+/** Exceeds the grace period of the requests and jobs in flight. */
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 runScript(async () => {
   const environment = parseSettings(serverEnvironmentSchema, process.env);
+  await prepareMediaDirectory(environment.MEDIA_DIRECTORY);
   // Migrations get a connection of their own, without the timeouts of a request.
   await runWithDatabase(() => Promise.resolve());
 
@@ -29,10 +34,10 @@ runScript(async () => {
     tokenSecret: environment.TOKEN_SECRET,
     logger,
   });
-  await dependencies.workerPool.runTask(
-    preloadTask,
-    parseManifestTask.moduleUrl,
-  );
+  await Promise.all([
+    dependencies.workerPool.loadTask(parseManifestTask),
+    dependencies.workerPool.loadTask(renderLabelsTask),
+  ]);
   const app = createExpressApp(dependencies, environment.TRUSTED_PROXY_COUNT);
   const server = createServer(dependencies, app);
   const shutdownSignal = Promise.race([
@@ -53,6 +58,10 @@ runScript(async () => {
 
   await shutdownSignal;
   logger.info('Shutting down');
+  setTimeout(() => {
+    logger.error(`Shutdown exceeded timeoutMs=${SHUTDOWN_TIMEOUT_MS}`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await Promise.all([
     server.stopListening(),
     metricsServer?.stopListening(),

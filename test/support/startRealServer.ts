@@ -30,6 +30,7 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
   const {pool, clock} = dependencies;
   return {
     ...server,
+    mediaDirectory,
     /** Returns the admin's session. */
     async createCompany(company, admin) {
       const passwordHash = hashAtMinimumCost(admin.password);

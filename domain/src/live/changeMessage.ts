@@ -3,7 +3,11 @@ import type {User} from '../accounts/user.ts';
 
 export const LIVE_PATH = '/live';
 export const LIVE_HEARTBEAT_INTERVAL_MS = 25_000;
-export const LIVE_CLOSE_CODES = {reconnect: 1012, tokenRejected: 4401};
+export const LIVE_CLOSE_CODES = {
+  reconnect: 1012,
+  tokenRejected: 4401,
+  tooManySockets: 4429,
+};
 
 export type RouteChangeType =
   | 'route_changed'

@@ -5,7 +5,8 @@ export const systemEndpoints = {
   getHealth: {
     method: 'get',
     path: '/health',
-    summary: 'Check that the server reaches its database',
+    summary:
+      'Check that the server can write to its database and its media directory',
     permission: 'public',
     response: z.object({status: z.literal('ok')}),
   },

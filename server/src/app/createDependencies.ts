@@ -5,8 +5,10 @@ import type {ServerDependencies} from '../platform/context.ts';
 import {createMediaStore} from '../platform/createMediaStore.ts';
 import {createChangePublisher} from '../platform/db/createChangePublisher.ts';
 import {createPool} from '../platform/db/createPool.ts';
+import {createRequestLimiter} from '../platform/http/createRequestLimiter.ts';
 import {createRequestHistogram} from '../platform/http/requestMetrics.ts';
 import {createWorkerPool} from '../platform/workers/createWorkerPool.ts';
+import {createHealthCheck} from './createHealthCheck.ts';
 
 /** Times are in milliseconds. A request that exceeds one gets 503. */
 const REQUEST_POOL_LIMITS = {
@@ -15,9 +17,13 @@ const REQUEST_POOL_LIMITS = {
   idleTimeoutMillis: 600_000,
   connectionTimeoutMillis: 10_000,
   statement_timeout: 30_000,
+  // pg's own timer, for a database that has stopped answering.
+  query_timeout: 35_000,
   lock_timeout: 10_000,
   idle_in_transaction_session_timeout: 30_000,
 };
+
+const POOL_CLOSE_TIMEOUT_MS = 1000;
 
 interface DependencySettings {
   databaseUrl: string;
@@ -33,13 +39,16 @@ export function createDependencies({
   logger,
 }: DependencySettings): ServerDependencies {
   const pool = createPool(databaseUrl, logger, REQUEST_POOL_LIMITS);
+  const mediaStore = createMediaStore(mediaDirectory);
   return {
     pool,
     logger,
     requestHistogram: createRequestHistogram(),
     tokenSecret,
     authenticateUser,
-    mediaStore: createMediaStore(mediaDirectory),
+    mediaStore,
+    checkHealth: createHealthCheck(pool, mediaStore),
+    requestLimiter: createRequestLimiter(),
     geocoder: createGeocoder(pool),
     workerPool: createWorkerPool(),
     changePublisher: createChangePublisher(pool, logger),
@@ -52,7 +61,9 @@ export async function closeDependencies({
   workerPool,
   pool,
 }: ServerDependencies): Promise<void> {
-  await changePublisher.flushChanges();
   await workerPool.stopWorkers();
+  // A database that has stopped answering completes neither a query nor a close.
+  setTimeout(() => pool.destroyConnections(), POOL_CLOSE_TIMEOUT_MS).unref();
+  await changePublisher.flushChanges();
   await pool.end();
 }

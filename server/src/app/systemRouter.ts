@@ -11,8 +11,8 @@ export function createSystemRouter(
   let openApiDocument: {openapi: string} | undefined;
 
   return [
-    handlePublicEndpoint(systemEndpoints.getHealth, async ({pool}) => {
-      await pool.query('SELECT 1');
+    handlePublicEndpoint(systemEndpoints.getHealth, async dependencies => {
+      await dependencies.checkHealth();
       return {status: 'ok' as const};
     }),
 

@@ -1,9 +1,14 @@
-import type {ImportBatch, NewImport} from '@tramo/domain';
+import {readFile} from 'node:fs/promises';
+import {
+  assertBelowLimit,
+  type ImportBatch,
+  type NewImport,
+} from '@tramo/domain';
 import type {RequestContext} from '../platform/context.ts';
 import {runCommand} from '../platform/db/runCommand.ts';
 import type {UploadedFile} from '../platform/http/readRequest.ts';
 import {getClient} from '../settings/clients/clientQueries.ts';
-import {insertImportBatch} from './importQueries.ts';
+import {countOpenImports, insertImportBatch} from './importQueries.ts';
 import {insertImportRows, listNamedRecords} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import parseManifestTask from './parseManifest.ts';
@@ -13,10 +18,13 @@ import {getImportBatch} from './validateImport.ts';
 export async function createImport(
   context: RequestContext,
   newImport: NewImport,
-  file: UploadedFile,
+  upload: UploadedFile,
 ): Promise<ImportBatch> {
+  assertBelowLimit('openImports', await countOpenImports(context));
+  const file = {name: upload.name, bytes: await readFile(upload.path)};
   const {clientId, sheetName} = newImport;
   const manifest = await context.dependencies.workerPool.runTask(
+    context,
     parseManifestTask,
     {
       file: {...file, sheetName},
@@ -31,6 +39,7 @@ export async function createImport(
 
   return runCommand(context, async commandContext => {
     await getClient(commandContext, clientId);
+    assertBelowLimit('openImports', await countOpenImports(commandContext));
     const batchId = await insertImportBatch(
       commandContext,
       newImport,

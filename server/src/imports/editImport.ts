@@ -38,6 +38,7 @@ async function rereadImport(
   const storedRows = await listStoredRows(context, batchId);
   const bytes = await getImportFileBytes(context, batchId);
   const manifest = await context.dependencies.workerPool.runTask(
+    context,
     parseManifestTask,
     {
       file: {name: fileName, bytes, sheetName},

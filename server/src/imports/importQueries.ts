@@ -19,8 +19,8 @@ import {
   type Database,
 } from '../platform/db/query.ts';
 import {queryRecord} from '../platform/db/queryRecord.ts';
-import type {UploadedFile} from '../platform/http/readRequest.ts';
 import type {Manifest} from './parseManifest.ts';
+import type {ManifestFile} from './reading/readTable.ts';
 
 const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type, service_date, row_count AS rows,
   saved_count, undone_count, created_at, (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name`;
@@ -86,6 +86,18 @@ export async function listImportBatches(
   return createPage(batches, limit);
 }
 
+export async function countOpenImports({
+  db,
+  companyId,
+}: CompanyScope): Promise<number> {
+  const {count} = await queryRow<{count: number}>(
+    db,
+    "SELECT count(*) FROM import_batches WHERE company_id = $1 AND state = 'review'",
+    [companyId],
+  );
+  return count;
+}
+
 export async function insertImportBatch(
   {db, company, now}: RequestContext,
   {
@@ -94,7 +106,7 @@ export async function insertImportBatch(
     defaultType = 'delivery',
     serviceDate = company.today,
   }: NewImport,
-  file: UploadedFile,
+  file: ManifestFile,
   {layout, rows}: Manifest,
 ): Promise<string> {
   const {id} = await queryRow<{id: string}>(

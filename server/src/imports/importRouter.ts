@@ -10,6 +10,7 @@ import {
 import {createImport} from './createImport.ts';
 import {editImport, setColumnMapping} from './editImport.ts';
 import {editImportRow} from './editImportRow.ts';
+import {enqueueImportRequest} from './enqueueImportRequest.ts';
 import {
   getOpenBatch,
   listImportBatches,
@@ -35,31 +36,39 @@ export const importRouter = [
   ),
 
   handleEndpoint(importEndpoints.create, (context, {body, file}) =>
-    createImport(context, body, file),
+    enqueueImportRequest(context, () => createImport(context, body, file)),
   ),
 
   handleEndpoint(importEndpoints.get, (context, {params}) =>
-    getImportBatch(context, params.id),
+    enqueueImportRequest(context, () => getImportBatch(context, params.id)),
   ),
 
   handleEndpoint(importEndpoints.update, (context, {params, body}) =>
-    editImport(context, params.id, body),
+    enqueueImportRequest(context, () => editImport(context, params.id, body)),
   ),
 
   handleEndpoint(importEndpoints.listRows, (context, {params, query}) =>
-    listImportRows(context, params.id, query),
+    enqueueImportRequest(context, () =>
+      listImportRows(context, params.id, query),
+    ),
   ),
 
   handleEndpoint(importEndpoints.getRow, (context, {params}) =>
-    getImportRow(context, params.id, params.row),
+    enqueueImportRequest(context, () =>
+      getImportRow(context, params.id, params.row),
+    ),
   ),
 
   handleEndpoint(importEndpoints.updateRow, (context, {params, body}) =>
-    editImportRow(context, params.id, params.row, body),
+    enqueueImportRequest(context, () =>
+      editImportRow(context, params.id, params.row, body),
+    ),
   ),
 
   handleEndpoint(importEndpoints.setColumnMapping, (context, {params, body}) =>
-    setColumnMapping(context, params.id, body.columnMapping),
+    enqueueImportRequest(context, () =>
+      setColumnMapping(context, params.id, body.columnMapping),
+    ),
   ),
 
   handleCommand(importEndpoints.setCodePrefix, (context, {params, body}) =>
@@ -67,7 +76,9 @@ export const importRouter = [
   ),
 
   handleEndpoint(importEndpoints.save, (context, {params, body}) =>
-    saveImport(context, params.id, body.skipInvalid),
+    enqueueImportRequest(context, () =>
+      saveImport(context, params.id, body.skipInvalid),
+    ),
   ),
 
   handleCommand(importEndpoints.discard, async (context, {params}) => {

@@ -7,12 +7,13 @@ import type {
   ShipmentLocation,
   User,
 } from '@tramo/domain';
-import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {Histogram} from 'prom-client';
 import type {MediaStore} from './createMediaStore.ts';
 import type {ChangePublisher} from './db/createChangePublisher.ts';
+import type {DatabasePool} from './db/createPool.ts';
 import type {Database} from './db/query.ts';
+import type {RequestLimiter} from './http/createRequestLimiter.ts';
 import type {WorkerPool} from './workers/createWorkerPool.ts';
 
 interface Clock {
@@ -29,7 +30,7 @@ export interface Geocoder {
 
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
-  pool: pg.Pool;
+  pool: DatabasePool;
   mediaStore: MediaStore;
   geocoder: Geocoder;
   workerPool: WorkerPool;
@@ -37,7 +38,10 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   requestHistogram: Histogram;
+  requestLimiter: RequestLimiter;
   tokenSecret: string;
+  /** Rejects while the server cannot store a write. */
+  checkHealth(): Promise<void>;
   /** Rejects an access token that is not valid. */
   authenticateUser(
     dependencies: ServerDependencies,
@@ -66,6 +70,8 @@ export interface RequestContext extends CompanyScope {
   company: Company;
   now: Date;
   idempotencyKey: IdempotencyKey | null;
+  /** Aborts when the client leaves before its response. */
+  signal: AbortSignal;
 }
 
 /** A request inside `runCommand`: `db` is the transaction that holds the company's lock. */

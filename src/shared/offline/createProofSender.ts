@@ -113,7 +113,12 @@ export function createProofSender({
       assertIdIsEchoed(proof, fields.id);
       return {proof};
     } catch (error) {
-      return {refusal: convertToRefusal(error, null)};
+      const refusal = convertToRefusal(error, null);
+      // The server deletes media that no proof cites, so a later attempt must send it again.
+      [photo, signature].forEach(
+        media => media && urlsByMediaId.delete(media.id),
+      );
+      return {refusal};
     }
   };
 }

@@ -11,6 +11,8 @@ import {authenticateUser} from '../../accounts/sessions/authenticateUser.ts';
 import type {ServerDependencies} from '../../platform/context.ts';
 import type {CompanyChange} from '../../platform/db/createChangePublisher.ts';
 
+const MAX_SOCKETS_PER_USER = 50;
+
 interface Subscription {
   accessToken: string;
   expiresAtMs: number;
@@ -29,13 +31,23 @@ export function createSubscriptions(
 ): Subscriptions {
   const subscriptions = new Map<WebSocket, Subscription>();
 
+  function countUserSockets(userId: string): number {
+    return [...subscriptions.values()].filter(({user}) => user.id === userId)
+      .length;
+  }
+
   async function authenticateSocket(
     socket: WebSocket,
     accessToken: string,
   ): Promise<void> {
     try {
       const {user} = await authenticateUser(dependencies, accessToken);
-      if (socket.readyState === socket.OPEN) {
+      if (
+        !subscriptions.has(socket) &&
+        countUserSockets(user.id) >= MAX_SOCKETS_PER_USER
+      ) {
+        socket.close(LIVE_CLOSE_CODES.tooManySockets);
+      } else if (socket.readyState === socket.OPEN) {
         subscriptions.set(socket, {
           accessToken,
           user,

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {setTimeout as waitForDelay} from 'node:timers/promises';
+import type pg from 'pg';
 import type {ServerDependencies} from '../../platform/context.ts';
 import {
   CHANGE_CHANNEL,
@@ -7,11 +8,29 @@ import {
 } from '../../platform/db/createChangePublisher.ts';
 
 const RECONNECT_DELAY_MS = 500;
+const PROBE_INTERVAL_MS = 10_000;
 
 interface ChangeListener {
   onChange: (change: CompanyChange) => void;
   /** Called when listening resumes after a failure; changes made in between were missed. */
   onResume: () => void;
+}
+
+/** Calls `onTimeout` when a probe is unanswered at the time of the next. Returns a function that stops it. */
+function startProbing(
+  client: pg.PoolClient,
+  onTimeout: () => void,
+): () => void {
+  let isProbePending = false;
+  const timer = setInterval(() => {
+    if (isProbePending) {
+      onTimeout();
+      return;
+    }
+    isProbePending = true;
+    client.query('SELECT 1', () => (isProbePending = false));
+  }, PROBE_INTERVAL_MS);
+  return () => clearInterval(timer);
 }
 
 /** Holds one connection in LISTEN, and replaces it after a failure, until `signal` aborts. */
@@ -22,6 +41,8 @@ export async function listenForChanges(
 ): Promise<void> {
   async function listenUntilFailure(isResuming: boolean): Promise<void> {
     const client = await pool.connect();
+    // A failover can leave every connection open and silent. Otherwise each would fail a request of its own.
+    const stopProbing = startProbing(client, () => pool.destroyConnections());
     try {
       client.on(
         'notification',
@@ -34,6 +55,7 @@ export async function listenForChanges(
       }
       await once(client, 'end', {signal});
     } finally {
+      stopProbing();
       client.release(true);
     }
   }

@@ -11,6 +11,8 @@ import {listenForChanges} from './listenForChanges.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const MAX_MESSAGE_BYTES = 4096;
+/** Includes the sockets that have not sent a token yet. */
+const MAX_SOCKET_COUNT = 5000;
 
 /** Serves the WebSocket whose first client message is an access token. Returns a function that stops it. */
 export function serveLiveUpdates(
@@ -18,10 +20,12 @@ export function serveLiveUpdates(
   dependencies: ServerDependencies,
 ): () => void {
   const subscriptions = createSubscriptions(dependencies);
-  const socketServer = new WebSocketServer({
+  const socketServer: WebSocketServer = new WebSocketServer({
     noServer: true,
     path: LIVE_PATH,
     maxPayload: MAX_MESSAGE_BYTES,
+    verifyClient: (_client, respond) =>
+      respond(socketServer.clients.size < MAX_SOCKET_COUNT, 429),
   });
 
   server.on('upgrade', (request, connection, head) => {

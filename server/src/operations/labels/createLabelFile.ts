@@ -16,6 +16,7 @@ export async function createLabelFile(
     boxes.map(box => box.shipmentId),
   );
   const bytes = await context.dependencies.workerPool.runTask(
+    context,
     renderLabelsTask,
     {
       ...context.company,

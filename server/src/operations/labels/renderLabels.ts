@@ -264,4 +264,4 @@ export function renderLabels({
   });
 }
 
-export default defineWorkerTask(import.meta.url, renderLabels);
+export default defineWorkerTask(import.meta.url, renderLabels, 'interactive');

@@ -1,9 +1,9 @@
 import {DomainError} from '@tramo/domain';
-import {fileTypeFromBuffer} from 'file-type';
+import {fileTypeFromFile} from 'file-type';
 
 /** Returns the media type of JPEG or PNG content, and refuses any other. */
-export async function detectImageType(bytes: Uint8Array): Promise<string> {
-  const mediaType = (await fileTypeFromBuffer(bytes))?.mime;
+export async function detectImageType(filePath: string): Promise<string> {
+  const mediaType = (await fileTypeFromFile(filePath))?.mime;
   if (mediaType !== 'image/jpeg' && mediaType !== 'image/png') {
     throw new DomainError(
       'unsupported_media_type',

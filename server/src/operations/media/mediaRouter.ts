@@ -5,7 +5,7 @@ import {storeMedia} from './storeMedia.ts';
 
 export const mediaRouter = [
   handleEndpoint(mediaEndpoints.upload, async (context, {body, file}) => {
-    await storeMedia(context, body.id, file.bytes);
+    await storeMedia(context, body.id, file.path);
     return {id: body.id, url: getMediaUrl(body.id)};
   }),
 

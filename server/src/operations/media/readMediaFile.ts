@@ -1,13 +1,19 @@
-import {getScopedDriverId} from '@tramo/domain';
+import {getMediaId, getScopedDriverId, requireRecord} from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
 import {getMedia} from './mediaQueries.ts';
 
+export interface StoredImage {
+  mediaType: string;
+  /** Null when the file is missing from the media directory. */
+  bytes: Uint8Array | null;
+}
+
 /** The office reads all of the company's media, and a driver only their own uploads. */
-export async function readMediaFile(
+async function readStoredImage(
   context: RequestContext,
   mediaId: string,
-): Promise<FileResult> {
+): Promise<StoredImage> {
   const {accessScope, companyId, dependencies} = context;
   const {mediaType, sha256} = await getMedia(
     context,
@@ -15,8 +21,27 @@ export async function readMediaFile(
     getScopedDriverId(accessScope),
   );
   return {
-    name: mediaId,
     mediaType,
     bytes: await dependencies.mediaStore.readMedia(companyId, sha256),
   };
+}
+
+export async function readMediaFile(
+  context: RequestContext,
+  mediaId: string,
+): Promise<FileResult> {
+  const {mediaType, bytes} = await readStoredImage(context, mediaId);
+  return {
+    name: mediaId,
+    mediaType,
+    bytes: requireRecord(bytes ?? undefined, 'media file', mediaId),
+  };
+}
+
+/** Reads an image for a document, which is rendered even when the file is missing. */
+export async function readDocumentImage(
+  context: RequestContext,
+  mediaUrl: string | null,
+): Promise<StoredImage | null> {
+  return mediaUrl ? readStoredImage(context, getMediaId(mediaUrl)) : null;
 }

@@ -1,5 +1,5 @@
 import {DomainError} from '@tramo/domain';
-import {computeSha256} from '../../platform/computeSha256.ts';
+import {computeFileDigest} from '../../platform/computeFileDigest.ts';
 import type {RequestContext} from '../../platform/context.ts';
 import {detectImageType} from './detectImageType.ts';
 import {getMedia, insertMedia} from './mediaQueries.ts';
@@ -8,18 +8,18 @@ import {getMedia, insertMedia} from './mediaQueries.ts';
 export async function storeMedia(
   context: RequestContext,
   mediaId: string,
-  bytes: Uint8Array,
+  temporaryPath: string,
 ): Promise<void> {
   const media = {
     id: mediaId,
     uploaderId: context.actor.id,
-    mediaType: await detectImageType(bytes),
-    sha256: computeSha256(bytes),
+    mediaType: await detectImageType(temporaryPath),
+    sha256: await computeFileDigest(temporaryPath),
   };
-  await context.dependencies.mediaStore.writeMedia(
+  await context.dependencies.mediaStore.saveMedia(
     context.companyId,
     media.sha256,
-    bytes,
+    temporaryPath,
   );
   await insertMedia(context, media);
 

@@ -1,11 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {assertPostalEntriesCanMatch, zoneEndpoints} from '@tramo/domain';
+import {
+  assertBelowLimit,
+  assertPostalEntriesCanMatch,
+  zoneEndpoints,
+} from '@tramo/domain';
 import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
 import {removeRecord} from '../../settings/removeRecord.ts';
 import {
+  countZones,
   deleteZone,
   getZone,
   listZones,
@@ -21,7 +26,8 @@ export const zoneRouter = [
     getZone(context, params.id),
   ),
 
-  handleCommand(zoneEndpoints.create, (context, {body}) => {
+  handleCommand(zoneEndpoints.create, async (context, {body}) => {
+    assertBelowLimit('zones', await countZones(context));
     assertPostalEntriesCanMatch(body.postalCodes, context.company.country);
     return saveZone(context, {...body, id: randomUUID()});
   }),

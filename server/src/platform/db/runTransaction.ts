@@ -1,4 +1,20 @@
 import pg from 'pg';
+import {isDatabaseUnavailable} from './isDatabaseUnavailable.ts';
+
+/** Closes a connection that may be dead or read-only, which also rolls back. Never rejects, so that `error` is the one reported. */
+async function rollBackAndRelease(
+  client: pg.PoolClient,
+  error: unknown,
+): Promise<void> {
+  if (error instanceof Error && isDatabaseUnavailable(error)) {
+    client.release(true);
+    return;
+  }
+  await client.query('ROLLBACK').then(
+    () => client.release(),
+    () => client.release(true),
+  );
+}
 
 /** With `lockKey`, the transaction first waits for the advisory lock of that name. */
 export async function runTransaction<Result>(
@@ -16,11 +32,10 @@ export async function runTransaction<Result>(
     );
     const result = await operation(client);
     await client.query('COMMIT');
+    client.release();
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    await rollBackAndRelease(client, error);
     throw error;
-  } finally {
-    client.release();
   }
 }

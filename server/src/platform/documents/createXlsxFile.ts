@@ -4,13 +4,17 @@ import type {FileResult} from '../http/sendResult.ts';
 import renderXlsxTask, {type Worksheet} from './renderXlsx.ts';
 
 export async function createXlsxFile(
-  {dependencies}: RequestContext,
+  context: RequestContext,
   baseName: string,
   worksheets: Worksheet[],
 ): Promise<FileResult> {
   return {
     name: `${baseName}.xlsx`,
     mediaType: XLSX_MEDIA_TYPE,
-    bytes: await dependencies.workerPool.runTask(renderXlsxTask, worksheets),
+    bytes: await context.dependencies.workerPool.runTask(
+      context,
+      renderXlsxTask,
+      worksheets,
+    ),
   };
 }

@@ -15,6 +15,13 @@ export interface Worksheet {
   rows: WorksheetCell[][];
 }
 
+/** A spreadsheet reads `_x0041_` as the character U+0041, and SheetJS does not escape that underscore. */
+function escapeCell(cell: WorksheetCell): WorksheetCell {
+  return typeof cell === 'string'
+    ? cell.replace(/_(?=x[\da-f]{4})/gi, '_x005F_')
+    : cell;
+}
+
 function measureCellWidth(cell: WorksheetCell = null): number {
   return typeof cell === 'object' ? 0 : String(cell).length;
 }
@@ -35,7 +42,10 @@ export function renderXlsx(worksheets: Worksheet[]): Uint8Array {
     utils.book_append_sheet(
       workbook,
       {
-        ...utils.aoa_to_sheet(worksheet.rows, {dense: true}),
+        ...utils.aoa_to_sheet(
+          worksheet.rows.map(row => row.map(escapeCell)),
+          {dense: true},
+        ),
         '!cols': measureColumnWidths(worksheet),
       },
       worksheet.name,

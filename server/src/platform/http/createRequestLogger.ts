@@ -20,6 +20,19 @@ function assignRequestId(
   return requestId;
 }
 
+/** An unsent response still has the default 200. As in nginx's log, 499 means that the client left. */
+function getLoggedStatus({
+  req,
+  writableEnded,
+  statusCode,
+}: ServerResponse): number {
+  const socketError: NodeJS.ErrnoException | null = req.socket.errored;
+  if (socketError?.code === 'ERR_HTTP_REQUEST_TIMEOUT') {
+    return 408;
+  }
+  return writableEnded ? statusCode : 499;
+}
+
 interface LogFields {
   companyId: string;
   actorId: string;
@@ -47,7 +60,9 @@ export function createRequestLogger(logger: Logger): RequestHandler {
         method,
         path: url?.split('?')[0],
       }),
-      res: ({statusCode}: ServerResponse) => ({statusCode}),
+      res: (response: ServerResponse) => ({
+        statusCode: getLoggedStatus(response),
+      }),
       err: serializeError,
     },
   });

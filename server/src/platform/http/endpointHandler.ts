@@ -8,6 +8,7 @@ import {
 } from '@tramo/domain';
 import type {Request, Response} from 'express';
 import {z} from 'zod';
+import {computeFileDigest} from '../computeFileDigest.ts';
 import type {
   CommandContext,
   IdempotencyKey,
@@ -16,6 +17,7 @@ import type {
 } from '../context.ts';
 import {readSnapshot} from '../db/readSnapshot.ts';
 import {runCommand} from '../db/runCommand.ts';
+import {createDisconnectSignal} from './createDisconnectSignal.ts';
 import {setLogFields} from './createRequestLogger.ts';
 import {
   readBearerToken,
@@ -43,6 +45,36 @@ type Implementation<Context, E extends Endpoint> = (
   request: ParsedRequest<E>,
 ) => Promise<EndpointResult<E>>;
 
+interface IncomingCall {
+  dependencies: ServerDependencies;
+  request: Request;
+  response: Response;
+  /** Whose request limits apply. */
+  callerId: string;
+}
+
+/** Applies the caller's limits, reads the request and sends the result. An upload's temporary file does not outlive it. */
+function serveRequest<E extends Endpoint>(
+  endpoint: E,
+  {
+    dependencies: {requestLimiter, mediaStore},
+    request,
+    response,
+    callerId,
+  }: IncomingCall,
+  computeResult: (request: ParsedRequest<E>) => Promise<EndpointResult<E>>,
+): Promise<void> {
+  return requestLimiter.admitRequest(callerId, async () => {
+    const result = await readRequest(endpoint, request, response, mediaStore)
+      .then(computeResult)
+      .finally(
+        () =>
+          request.file && mediaStore.discardTemporaryFile(request.file.path),
+      );
+    sendResult(endpoint, response, result);
+  });
+}
+
 export function handlePublicEndpoint<
   E extends Endpoint & {permission: 'public'},
 >(
@@ -51,14 +83,12 @@ export function handlePublicEndpoint<
 ): EndpointHandler {
   return {
     endpoint,
-    async handleRequest(dependencies, request, response) {
-      const parsedRequest = await readRequest(endpoint, request, response);
-      sendResult(
+    handleRequest: (dependencies, request, response) =>
+      serveRequest(
         endpoint,
-        response,
-        await implementation(dependencies, parsedRequest),
-      );
-    },
+        {dependencies, request, response, callerId: request.ip ?? ''},
+        parsedRequest => implementation(dependencies, parsedRequest),
+      ),
   };
 }
 
@@ -70,6 +100,7 @@ export function handleEndpoint<E extends ProtectedEndpoint>(
   return {
     endpoint,
     async handleRequest(dependencies, request, response) {
+      const signal = createDisconnectSignal(response);
       const {user, company} = await dependencies.authenticateUser(
         dependencies,
         readBearerToken(request),
@@ -77,26 +108,25 @@ export function handleEndpoint<E extends ProtectedEndpoint>(
       setLogFields(response, {companyId: company.id, actorId: user.id});
       assertPermission(user.role, endpoint.permission);
 
-      const parsedRequest = await readRequest(endpoint, request, response);
-      const context: RequestContext = {
-        dependencies,
-        db: dependencies.pool,
-        companyId: company.id,
-        company,
-        actor: {id: user.id, role: user.role},
-        accessScope: getAccessScope(user),
-        now: dependencies.clock.now(),
-        idempotencyKey: readIdempotencyKey(
-          request,
-          parsedRequest,
-          dependencies.tokenSecret,
-        ),
-      };
-      sendResult(
-        endpoint,
-        response,
-        await implementation(context, parsedRequest),
-      );
+      const call = {dependencies, request, response, callerId: user.id};
+      await serveRequest(endpoint, call, async parsedRequest => {
+        const context: RequestContext = {
+          dependencies,
+          db: dependencies.pool,
+          companyId: company.id,
+          company,
+          actor: {id: user.id, role: user.role},
+          accessScope: getAccessScope(user),
+          now: dependencies.clock.now(),
+          signal,
+          idempotencyKey: await readIdempotencyKey(
+            request,
+            parsedRequest,
+            dependencies.tokenSecret,
+          ),
+        };
+        return implementation(context, parsedRequest);
+      });
     },
   };
 }
@@ -124,11 +154,11 @@ export function handleSnapshotRead<E extends ProtectedEndpoint>(
 }
 
 /** The hash is keyed with `secret`, because a body can hold a password. */
-function readIdempotencyKey(
+async function readIdempotencyKey(
   request: Request,
   {body, file}: {body?: unknown; file?: UploadedFile},
   secret: string,
-): IdempotencyKey | null {
+): Promise<IdempotencyKey | null> {
   const key = parseRequestPart(
     idempotencyKeySchema,
     request.get('Idempotency-Key'),
@@ -137,9 +167,11 @@ function readIdempotencyKey(
   if (key === undefined) {
     return null;
   }
-  const requestHash = createHmac('sha256', secret)
-    .update(JSON.stringify([request.method, request.originalUrl, body]))
-    .update(file?.bytes ?? '')
-    .digest('hex');
+  const hmac = createHmac('sha256', secret).update(
+    JSON.stringify([request.method, request.originalUrl, body]),
+  );
+  const requestHash = file
+    ? await computeFileDigest(file.path, hmac)
+    : hmac.digest('hex');
   return {key, requestHash};
 }

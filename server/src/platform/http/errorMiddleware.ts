@@ -1,6 +1,7 @@
 import {DomainError, ERROR_CATALOG} from '@tramo/domain';
 import type {NextFunction, Request, Response} from 'express';
 import {isDatabaseUnavailable} from '../db/isDatabaseUnavailable.ts';
+import {isStorageUnavailable} from '../isStorageUnavailable.ts';
 
 export function rejectUnknownPath(request: Request): never {
   throw new DomainError(
@@ -16,7 +17,13 @@ function convertToDomainError(error: Error): DomainError {
   if (isDatabaseUnavailable(error)) {
     return new DomainError(
       'service_unavailable',
-      'The database is unreachable or busy; retry the request',
+      'The database is unreachable, read-only or busy; retry the request',
+    );
+  }
+  if (isStorageUnavailable(error)) {
+    return new DomainError(
+      'service_unavailable',
+      'The media directory is full, read-only or absent; retry the request',
     );
   }
   if (error instanceof URIError) {

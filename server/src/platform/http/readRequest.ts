@@ -1,3 +1,4 @@
+import path from 'node:path';
 import {unescape} from 'node:querystring';
 import {promisify} from 'node:util';
 import {
@@ -10,18 +11,21 @@ import {
 import express, {type Request, type Response} from 'express';
 import multer from 'multer';
 import {z} from 'zod';
+import type {MediaStore} from '../createMediaStore.ts';
+import {isStorageUnavailable} from '../isStorageUnavailable.ts';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_JSON_BYTES = BYTES_PER_MEGABYTE;
 
 const fileSchema = z.object({
   name: createTextSchema(255),
-  bytes: z.instanceof(Buffer),
+  path: z.string(),
 });
 
 export interface UploadedFile {
   name: string;
-  bytes: Buffer;
+  /** A temporary file, which exists until the request ends. */
+  path: string;
 }
 
 export type ParsedRequest<E extends Endpoint> = EndpointRequest<E> & {
@@ -37,11 +41,12 @@ export async function readRequest<E extends Endpoint>(
   endpoint: E,
   request: Request,
   response: Response,
+  mediaStore: MediaStore,
 ): Promise<ParsedRequest<E>> {
   const {params, query, body, maxFileBytes} = endpoint;
   let file: UploadedFile | undefined;
   if (maxFileBytes) {
-    file = await readMultipartBody(request, response, maxFileBytes);
+    file = await readMultipartBody(request, response, maxFileBytes, mediaStore);
   } else if (body) {
     await readJsonBody(request, response);
   }
@@ -82,14 +87,25 @@ async function readMultipartBody(
   request: Request,
   response: Response,
   maxFileBytes: number,
+  mediaStore: MediaStore,
 ): Promise<UploadedFile> {
+  const temporaryPath = mediaStore.createTemporaryPath();
   const upload = multer({
+    storage: multer.diskStorage({
+      destination: (_request, _file, done) =>
+        done(null, path.dirname(temporaryPath)),
+      filename: (_request, _file, done) =>
+        done(null, path.basename(temporaryPath)),
+    }),
     defParamCharset: 'utf8',
     limits: {fileSize: maxFileBytes, fields: 20, fieldSize: 10_000},
   });
   try {
     await promisify(upload.single('file'))(request, response);
   } catch (error) {
+    if (isStorageUnavailable(error as Error)) {
+      throw error;
+    }
     throw error instanceof multer.MulterError &&
       error.code === 'LIMIT_FILE_SIZE'
       ? new DomainError(
@@ -106,7 +122,7 @@ async function readMultipartBody(
   // React Native percent-encodes file names.
   const file = request.file && {
     name: unescape(request.file.originalname),
-    bytes: request.file.buffer,
+    path: request.file.path,
   };
   return parseRequestPart(fileSchema, file, 'file');
 }

@@ -1,43 +1,73 @@
 import {DomainError} from '@tramo/domain';
-import {Piscina} from 'piscina';
-import type {WorkerRequest, WorkerResponse, WorkerTask} from './workerTask.ts';
+import {createWorkerQueue, type TaskOwner} from './createWorkerQueue.ts';
+import preloadTask from './preloadTask.ts';
+import type {WorkerTask} from './workerTask.ts';
 
 /** Runs parsing and rendering off the main thread, so that scans never wait for them. */
 export interface WorkerPool {
+  /** A request passes its context as `owner`. */
   runTask<Input, Output>(
+    owner: TaskOwner,
     task: WorkerTask<Input, Output>,
     input: Input,
   ): Promise<Output>;
+  /** Loads the task's module into its queue's ready thread. */
+  loadTask(task: WorkerTask<never, unknown>): Promise<void>;
   /** Returns the number of waiting tasks by queue name. */
   getQueueSizes(): Record<string, number>;
   stopWorkers(): Promise<void>;
 }
 
 export function createWorkerPool(): WorkerPool {
-  const piscina = new Piscina<WorkerRequest, WorkerResponse>({
-    filename: new URL('worker.js', import.meta.url).href,
-    execArgv: [],
-    // Starting a worker takes over a second, so one stays ready.
-    minThreads: 1,
-    maxThreads: 2,
-    idleTimeout: 60_000,
-    // Without a limit, V8 lets the unreachable objects of a few large workbooks double the process's memory.
-    resourceLimits: {maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 8},
-  });
+  const queues = {
+    interactive: createWorkerQueue('interactive', {
+      threadCount: 2,
+      readyThreadCount: 1,
+      maxWaitingCount: 30,
+      timeoutMs: 30_000,
+      // Such a task ends sooner than a new thread starts.
+      cancelsRunningTask: false,
+    }),
+    bulk: createWorkerQueue('bulk', {
+      // The largest workbook takes half of the process's memory.
+      threadCount: 1,
+      readyThreadCount: 1,
+      maxWaitingCount: 10,
+      timeoutMs: 60_000,
+      cancelsRunningTask: true,
+    }),
+  };
 
   return {
     async runTask<Input, Output>(
-      {moduleUrl}: WorkerTask<Input, Output>,
+      owner: TaskOwner,
+      {moduleUrl, queueName}: WorkerTask<Input, Output>,
       input: Input,
     ) {
-      const response = await piscina.run({moduleUrl, input});
+      const response = await queues[queueName].enqueueRequest(
+        {moduleUrl, input},
+        owner,
+      );
       if ('refusal' in response) {
         const {code, message, details} = response.refusal;
         throw new DomainError(code, message, details);
       }
       return response.output as Output;
     },
-    getQueueSizes: () => ({shared: piscina.queueSize}),
-    stopWorkers: () => piscina.destroy(),
+    async loadTask({moduleUrl, queueName}) {
+      await queues[queueName].runRequest({
+        moduleUrl: preloadTask.moduleUrl,
+        input: moduleUrl,
+      });
+    },
+    getQueueSizes: () => ({
+      interactive: queues.interactive.countWaitingRequests(),
+      bulk: queues.bulk.countWaitingRequests(),
+    }),
+    async stopWorkers() {
+      await Promise.all(
+        Object.values(queues).map(queue => queue.stopThreads()),
+      );
+    },
   };
 }

@@ -1,8 +1,12 @@
 import type {DomainError} from '@tramo/domain';
 
+/** `interactive` is for a short task that someone stands waiting for, such as a label. `bulk` is for imports and exports. */
+export type WorkerQueueName = 'interactive' | 'bulk';
+
 /** A function that runs on a worker thread. Its input and output must survive `structuredClone`. */
 export interface WorkerTask<Input, Output> {
   moduleUrl: string;
+  queueName: WorkerQueueName;
   implementation: (input: Input) => Output | Promise<Output>;
 }
 
@@ -10,8 +14,9 @@ export interface WorkerTask<Input, Output> {
 export function defineWorkerTask<Input, Output>(
   moduleUrl: string,
   implementation: (input: Input) => Output | Promise<Output>,
+  queueName: WorkerQueueName = 'bulk',
 ): WorkerTask<Input, Output> {
-  return {moduleUrl, implementation};
+  return {moduleUrl, queueName, implementation};
 }
 
 export interface WorkerRequest {

@@ -51,6 +51,18 @@ export function listActiveZonesByAge({
   );
 }
 
+export async function countZones({
+  db,
+  companyId,
+}: CompanyScope): Promise<number> {
+  const {count} = await queryRow<{count: number}>(
+    db,
+    'SELECT count(*) FROM zones WHERE company_id = $1',
+    [companyId],
+  );
+  return count;
+}
+
 export function upsertZone(
   {db, companyId}: CompanyScope,
   {id, name, postalCodes, polygon, defaultDriverId, active}: Zone,

@@ -36,6 +36,7 @@ export async function exportSettlementPdf(
     name: `${getBaseName(settlement, locale)}.pdf`,
     mediaType: PDF_MEDIA_TYPE,
     bytes: await context.dependencies.workerPool.runTask(
+      context,
       renderSettlementPdfTask,
       {settlement, days, locale, country, unitSystem},
     ),

@@ -1,7 +1,7 @@
-import {getMediaId, PDF_MEDIA_TYPE} from '@tramo/domain';
+import {PDF_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../../../platform/context.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
-import {readMediaFile} from '../../media/readMediaFile.ts';
+import {readDocumentImage} from '../../media/readMediaFile.ts';
 import {getHandover} from '../handoverQueries.ts';
 import renderReceiptTask from './renderReceipt.ts';
 
@@ -12,15 +12,13 @@ export async function createReceiptFile(
 ): Promise<FileResult> {
   const handover = await getHandover(context, handoverId);
   const bytes = await context.dependencies.workerPool.runTask(
+    context,
     renderReceiptTask,
     {
       locale,
       company: context.company,
       handover,
-      signature: await readMediaFile(
-        context,
-        getMediaId(handover.signatureUrl),
-      ),
+      signature: await readDocumentImage(context, handover.signatureUrl),
     },
   );
   return {name: `handover-${handoverId}.pdf`, mediaType: PDF_MEDIA_TYPE, bytes};

@@ -6,8 +6,8 @@ import {
 } from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
-import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
+import type {StoredImage} from '../../media/readMediaFile.ts';
 import {
   buildDetailTable,
   buildImageColumns,
@@ -21,7 +21,7 @@ import {RECEIPT_TEXT} from './receiptText.ts';
 
 interface ReceiptDocument extends EvidenceDocument {
   handover: Handover;
-  signature: FileResult;
+  signature: StoredImage | null;
 }
 
 function describeOutcome(
@@ -99,4 +99,4 @@ async function renderReceipt(document: ReceiptDocument): Promise<Uint8Array> {
   });
 }
 
-export default defineWorkerTask(import.meta.url, renderReceipt);
+export default defineWorkerTask(import.meta.url, renderReceipt, 'interactive');

@@ -1,6 +1,6 @@
 import {inflateSync} from 'node:zlib';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
-import type {FileResult} from '../../../platform/http/sendResult.ts';
+import type {StoredImage} from '../../media/readMediaFile.ts';
 
 const MAX_PNG_PIXEL_COUNT = 16_000_000;
 const MAX_PNG_INFLATED_BYTES = 5 * MAX_PNG_PIXEL_COUNT;
@@ -32,13 +32,16 @@ function assertPngIsBounded(png: Buffer): void {
 }
 
 /**
- * Returns null for an image that is damaged or too large to decode. An upload is checked only for
+ * Returns null for an image that is missing, damaged or too large to decode. An upload is checked only for
  * its type, because refusing it would block the upload of its proof.
  */
 export async function createImageDataUrl({
   mediaType,
   bytes,
-}: FileResult): Promise<string | null> {
+}: StoredImage): Promise<string | null> {
+  if (!bytes) {
+    return null;
+  }
   const buffer = Buffer.from(bytes);
   const dataUrl = `data:${mediaType};base64,${buffer.toString('base64')}`;
   try {

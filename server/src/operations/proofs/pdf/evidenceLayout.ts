@@ -5,7 +5,7 @@ import {
   PDF_COLORS,
 } from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
-import type {FileResult} from '../../../platform/http/sendResult.ts';
+import type {StoredImage} from '../../media/readMediaFile.ts';
 import {createImageDataUrl} from './createImageDataUrl.ts';
 import type {ProofPdfText} from './proofPdfText.ts';
 
@@ -70,7 +70,7 @@ export function buildDetailTable(
 }
 
 export async function buildImageColumns(
-  image: FileResult | null,
+  image: StoredImage | null,
   label: string,
   text: ProofPdfText,
 ): Promise<Content[]> {

@@ -10,8 +10,8 @@ import {
 } from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
 import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
-import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
+import type {StoredImage} from '../../media/readMediaFile.ts';
 import {
   buildDetailTable,
   buildImageColumns,
@@ -25,8 +25,8 @@ type DetailRow = [label: string, value: string | null];
 
 interface ProofDocument extends EvidenceDocument {
   proof: Proof;
-  photo: FileResult | null;
-  signature: FileResult | null;
+  photo: StoredImage | null;
+  signature: StoredImage | null;
 }
 
 function formatCoordinates({lat, lng}: LatLng): string {
@@ -130,4 +130,4 @@ export async function renderProofPdf(
   });
 }
 
-export default defineWorkerTask(import.meta.url, renderProofPdf);
+export default defineWorkerTask(import.meta.url, renderProofPdf, 'interactive');

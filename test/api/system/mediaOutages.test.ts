@@ -1,0 +1,141 @@
+import {readdir, rename, rm, utimes, writeFile} from 'node:fs/promises';
+import path from 'node:path';
+import {getMediaId, mediaEndpoints, proofEndpoints} from '@tramo/domain';
+import {prepareMediaDirectory} from '@tramo/server/app/prepareMediaDirectory.ts';
+import {removeAbandonedMediaJob} from '@tramo/server/operations/media/removeAbandonedMedia.ts';
+import {createLogger} from '@tramo/server/platform/createLogger.ts';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
+import {startStalledUpload} from '../../../bench/support/startStalledUpload.ts';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../../dev/server/databaseAdmin.ts';
+import {
+  createDispatchedStop,
+  recordProof,
+  uploadImage,
+} from '../../support/builders.ts';
+import {extractPdfText} from '../../support/extractPdfText.ts';
+import {startRealServer} from '../../support/startRealServer.ts';
+import {DAY_MS} from '../../support/testClock.ts';
+import {createTestCompany} from '../../support/testCompany.ts';
+
+// These tests damage the media directory and delete media of every company, so they have a server of their own.
+let databaseUrl;
+let server;
+let company;
+
+beforeAll(async () => {
+  databaseUrl = await createTemporaryDatabase();
+  server = await startRealServer({databaseUrl, logger: createLogger('silent')});
+});
+
+beforeEach(async () => {
+  company = await createTestCompany(server);
+});
+
+afterAll(async () => {
+  await server.stopServer();
+  await dropDatabase(databaseUrl);
+});
+
+async function listTemporaryFiles() {
+  return (await readdir(server.mediaDirectory)).filter(name =>
+    name.endsWith('.tmp'),
+  );
+}
+
+async function recordProofWithPhoto() {
+  return recordProof(company.driver, await createDispatchedStop(company), {
+    photoUrl: await uploadImage(company.driver),
+  });
+}
+
+async function getMediaStatus(url) {
+  const {status} = await company.admin.send(mediaEndpoints.get, {
+    params: {id: getMediaId(url)},
+  });
+  return status;
+}
+
+describe('with the media directory absent', () => {
+  beforeEach(async () => {
+    const movedDirectory = `${server.mediaDirectory}-moved`;
+    await rename(server.mediaDirectory, movedDirectory);
+    return () => rename(movedDirectory, server.mediaDirectory);
+  });
+
+  test('an upload gets 503', async () => {
+    await expect(uploadImage(company.driver)).rejects.toThrow('status=503');
+  });
+
+  test('/health answers 503', async () => {
+    expect((await fetch(`${server.url}/health`)).status).toBe(503);
+  });
+});
+
+test.each(['ENOSPC', 'EROFS', 'EACCES'])(
+  'an upload that fails with %s gets 503 and leaves no file',
+  async code => {
+    const saveMedia = vi
+      .spyOn(server.dependencies.mediaStore, 'saveMedia')
+      .mockRejectedValue(Object.assign(new Error(code), {code}));
+    onTestFinished(() => saveMedia.mockRestore());
+
+    await expect(uploadImage(company.driver)).rejects.toThrow('status=503');
+    expect(await listTemporaryFiles()).toEqual([]);
+  },
+);
+
+test('a stalled upload waits on disk, and is removed when its client leaves', async () => {
+  const closeUpload = startStalledUpload(
+    server.url,
+    company.driver.session.accessToken,
+    Buffer.alloc(100_000),
+  );
+  await expect.poll(listTemporaryFiles).toHaveLength(1);
+
+  closeUpload();
+
+  await expect.poll(listTemporaryFiles).toEqual([]);
+});
+
+test('start-up names a media directory that cannot be written', async () => {
+  const directory = path.join(import.meta.filename, 'media');
+
+  await expect(prepareMediaDirectory(directory)).rejects.toThrow(
+    `MEDIA_DIRECTORY: cannot write to ${directory}`,
+  );
+});
+
+describe("with a proof's photo missing", () => {
+  let proof;
+
+  beforeEach(async () => {
+    proof = await recordProofWithPhoto();
+    await rm(path.join(server.mediaDirectory, company.id), {recursive: true});
+  });
+
+  test('its PDF has a notice in its place', async () => {
+    const bytes = await company.admin.request(proofEndpoints.getPdf, {
+      params: proof,
+    });
+
+    expect(await extractPdfText(bytes)).toContain(
+      'The image could not be read.',
+    );
+  });
+
+  test('the photo gets 404', async () => {
+    expect(await getMediaStatus(proof.photoUrl)).toBe(404);
+  });
+});

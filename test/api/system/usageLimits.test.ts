@@ -1,0 +1,130 @@
+import {once} from 'node:events';
+import {readdir} from 'node:fs/promises';
+import {
+  companyEndpoints,
+  getMediaId,
+  importEndpoints,
+  LIVE_CLOSE_CODES,
+  LIVE_PATH,
+  mediaEndpoints,
+  USAGE_LIMITS,
+  zoneEndpoints,
+} from '@tramo/domain';
+import {createRequestLimiter} from '@tramo/server/platform/http/createRequestLimiter.ts';
+import {describe, expect, onTestFinished, vi} from 'vitest';
+import {WebSocket} from 'ws';
+import {startStalledUpload} from '../../../bench/support/startStalledUpload.ts';
+import {test} from '../../support/apiTest.ts';
+import {
+  buildManifest,
+  createDispatchedStop,
+  readSampleImage,
+  recordProof,
+  uploadFile,
+  uploadImage,
+} from '../../support/builders.ts';
+
+describe('requests', () => {
+  async function getStatus(actor) {
+    return (await actor.send(companyEndpoints.get)).status;
+  }
+
+  async function stallRequests(server, actor) {
+    const closers = Array.from(
+      {length: USAGE_LIMITS.concurrentRequests.limit},
+      () =>
+        startStalledUpload(
+          server.url,
+          actor.session.accessToken,
+          Buffer.alloc(10),
+        ),
+    );
+    const closeRequests = () => closers.forEach(closeUpload => closeUpload());
+    onTestFinished(closeRequests);
+    await expect
+      .poll(() =>
+        readdir(server.mediaDirectory).then(
+          names => names.filter(name => name.endsWith('.tmp')).length,
+        ),
+      )
+      .toBeGreaterThanOrEqual(250);
+    await expect.poll(() => getStatus(actor)).toBe(429);
+    return closeRequests;
+  }
+
+  test('a user with 250 in flight gets 429 until they end, and a colleague does not', async ({
+    server,
+    company,
+  }) => {
+    const closeRequests = await stallRequests(server, company.driver);
+
+    expect(await getStatus(company.dispatcher)).toBe(200);
+    closeRequests();
+    await expect.poll(() => getStatus(company.driver)).toBe(200);
+  });
+
+  test('a caller with 30,000 in a minute is refused until the next minute', async () => {
+    const getTime = vi.spyOn(performance, 'now').mockReturnValue(0);
+    onTestFinished(() => getTime.mockRestore());
+    const limiter = createRequestLimiter();
+    const sendRequest = () => limiter.admitRequest('user', async () => {});
+    for (let index = 0; index < 30_000; index++) {
+      await sendRequest();
+    }
+
+    await expect(sendRequest()).rejects.toMatchObject({
+      code: 'too_many_requests',
+    });
+    getTime.mockReturnValue(60_000);
+    await expect(sendRequest()).resolves.toBeUndefined();
+  });
+});
+
+test("a user's 51st socket is closed", async ({server, company}) => {
+  function openSocket() {
+    const socket = new WebSocket(server.url + LIVE_PATH);
+    onTestFinished(() => socket.close());
+    return socket.on('open', () =>
+      socket.send(company.driver.session.accessToken),
+    );
+  }
+  await Promise.all(
+    Array.from({length: 50}, () => once(openSocket(), 'message')),
+  );
+
+  const [closeCode] = await once(openSocket(), 'close');
+
+  expect(closeCode).toBe(LIVE_CLOSE_CODES.tooManySockets);
+});
+
+test('a 101st open import is refused until one is discarded', async ({
+  company,
+}) => {
+  const file = buildManifest('A1');
+  let batch;
+  for (let index = 0; index < 100; index++) {
+    batch = await uploadFile(company, file);
+  }
+
+  await expect(uploadFile(company, file)).rejects.toThrow(
+    /status=429.*too_many_open_imports/,
+  );
+  await company.dispatcher.request(importEndpoints.discard, {params: batch});
+  await expect(uploadFile(company, file)).resolves.toMatchObject({
+    state: 'review',
+  });
+});
+
+test('a 501st zone is refused', async ({server, company}) => {
+  await server.dependencies.pool.query(
+    `INSERT INTO zones (company_id, id, name, postal_codes, active)
+     SELECT $1, gen_random_uuid(), 'Zone ' || number, '{}', true FROM generate_series(1, 500) number`,
+    [company.id],
+  );
+
+  const {status, body} = await company.admin.send(zoneEndpoints.create, {
+    body: {name: 'One more'},
+  });
+
+  expect([status, body.error.code]).toEqual([413, 'too_many_zones']);
+});
