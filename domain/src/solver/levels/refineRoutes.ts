@@ -1,7 +1,7 @@
 import {getElement} from '../../common/collections.ts';
 import {createSolution, listVisitRoutes} from '../model/solution.ts';
 import type {VisitRoutes} from '../model/visit.ts';
-import {insertAtCheapestPosition} from '../search/insertExhaustively.ts';
+import {insertAtCheapestPositions} from '../search/insertExhaustively.ts';
 import type {Level} from './coarsenProblem.ts';
 
 /**
@@ -24,13 +24,8 @@ export function refineRoutes(
     const secondParts = getElement(partsByRoute, route.vehicleIndex).flatMap(
       parts => parts.slice(1),
     );
-    for (const visitIndex of secondParts) {
-      insertAtCheapestPosition(
-        solution,
-        getElement(solution.nodes, visitIndex),
-        [route],
-      );
-    }
+    const nodes = secondParts.map(index => getElement(solution.nodes, index));
+    insertAtCheapestPositions(solution, nodes, [route]);
   }
   return listVisitRoutes(solution);
 }

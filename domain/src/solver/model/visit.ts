@@ -67,6 +67,6 @@ export function mergeVisits(
   };
 }
 
-export function getWindowLengthSeconds(visit: Visit): number {
+export function getWindowLengthSeconds(visit: Pick<Visit, 'windowStartSeconds' | 'windowEndSeconds'>): number {
   return visit.windowEndSeconds - visit.windowStartSeconds;
 }

@@ -4,6 +4,7 @@ import {
   type Solution,
 } from '../model/solution.ts';
 import type {VisitRoutes} from '../model/visit.ts';
+import {isFleetOverloaded} from './isFleetOverloaded.ts';
 import {reinsertNodes} from './reinsertNodes.ts';
 import {removeStrings} from './removeStrings.ts';
 import {sampleUnassignedNodes} from './sampleUnassignedNodes.ts';
@@ -13,6 +14,8 @@ import {undoIteration} from './undoLog.ts';
 
 /** Copying the best routes takes time in proportion to the visits, so a batch between two copies does too. */
 const BATCH_ITERATIONS_PER_VISIT = 0.05;
+/** With room to spare, a detour for one stop displaces no other, so the penalty is high from the start. */
+const SPARE_ROOM_PENALTY = 50;
 
 type Range = readonly [start: number, end: number];
 
@@ -90,6 +93,7 @@ export function annealSolution(
   const batchSize = Math.ceil(
     BATCH_ITERATIONS_PER_VISIT * solution.nodes.length,
   );
+  const minPenalty = isFleetOverloaded(solution) ? 0 : SPARE_ROOM_PENALTY;
   const startProgress = getProgress(budget);
   let best = takeSnapshot(solution);
 
@@ -106,7 +110,7 @@ export function annealSolution(
     // A high penalty accepts any detour that fits one more stop, so it rises late, once the routes are short.
     const unassignedPenalty =
       state.meanWorkSecondsPerStop *
-      interpolateGeometrically(schedule.unassignedPenalty, fraction ** 3);
+      Math.max(minPenalty, interpolateGeometrically(schedule.unassignedPenalty, fraction ** 3));
 
     for (let count = 0; count < batchSize; count++) {
       runIteration(state, temperature, unassignedPenalty);

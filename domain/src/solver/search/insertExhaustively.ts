@@ -1,5 +1,6 @@
 import type {LinkedRoute, RouteNode} from '../model/linkedRoute.ts';
 import {insertNode, type Solution} from '../model/solution.ts';
+import {getWindowLengthSeconds} from '../model/visit.ts';
 import {
   getBaseCost,
   getDetourLimitSeconds,
@@ -46,22 +47,18 @@ export function findCheapestPosition(
   return bestPosition;
 }
 
-/** Leaves `node` unassigned if it fits in none of `routes`. */
-export function insertAtCheapestPosition(
-  solution: Solution,
-  node: RouteNode,
-  routes: LinkedRoute[],
-): void {
-  const position = findCheapestPosition(solution, node, routes);
-  if (position) {
-    insertNode(solution, node, position.route, position.previous);
+/** Inserts the narrowest windows first, before other visits take their time. What fits in none of `routes` stays unassigned. */
+export function insertAtCheapestPositions(solution: Solution, nodes: RouteNode[], routes: LinkedRoute[]): void {
+  const sortedNodes = [...nodes].sort((first, second) => getWindowLengthSeconds(first) - getWindowLengthSeconds(second));
+  for (const node of sortedNodes) {
+    const position = findCheapestPosition(solution, node, routes);
+    if (position) {
+      insertNode(solution, node, position.route, position.previous);
+    }
   }
 }
 
 export function insertUnassignedNodes(solution: Solution): void {
-  for (const node of solution.nodes) {
-    if (!node.route) {
-      insertAtCheapestPosition(solution, node, solution.routes);
-    }
-  }
+  const nodes = solution.nodes.filter(node => !node.route);
+  insertAtCheapestPositions(solution, nodes, solution.routes);
 }

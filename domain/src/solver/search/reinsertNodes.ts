@@ -1,5 +1,5 @@
 import type {RouteNode} from '../model/linkedRoute.ts';
-import {insertAtCheapestPosition} from './insertExhaustively.ts';
+import {insertAtCheapestPositions} from './insertExhaustively.ts';
 import {insertNearNeighbors} from './insertNearNeighbors.ts';
 import type {SearchState} from './searchState.ts';
 import {sortForInsertion} from './sortForInsertion.ts';
@@ -14,7 +14,7 @@ function startRandomEmptyRoute(
   const emptyRoutes = solution.routes.filter(route => route.visitCount === 0);
   const route = emptyRoutes[Math.floor(random() * emptyRoutes.length)];
   if (route) {
-    insertAtCheapestPosition(solution, node, [route]);
+    insertAtCheapestPositions(solution, [node], [route]);
   }
 }
 

@@ -1,5 +1,6 @@
 import type {RouteNode} from '../model/linkedRoute.ts';
 import {getTravelSeconds} from '../model/travelMatrix.ts';
+import {getWindowLengthSeconds} from '../model/visit.ts';
 import type {SearchState} from './searchState.ts';
 
 type GetSortKey = (node: RouteNode, state: SearchState) => number;
@@ -21,7 +22,7 @@ const INSERTION_ORDERS: {frequency: number; getKey: GetSortKey}[] = [
   {frequency: 1, getKey: getDepotSeconds},
   {
     frequency: 2,
-    getKey: node => node.windowEndSeconds - node.windowStartSeconds,
+    getKey: getWindowLengthSeconds,
   },
 ];
 const SORT_KEYS = INSERTION_ORDERS.flatMap(({frequency, getKey}) =>
