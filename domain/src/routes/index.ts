@@ -2,6 +2,7 @@ export * from './dispatchDate.ts';
 export * from './driverWorkload.ts';
 export * from './heldBoxes.ts';
 export * from './locationCorrection.ts';
+export * from './ordering/fitOrderToWindows.ts';
 export * from './ordering/optimizeRoute.ts';
 export * from './parseCoordinates.ts';
 export * from './rescheduling.ts';

@@ -67,6 +67,8 @@ export function mergeVisits(
   };
 }
 
-export function getWindowLengthSeconds(visit: Pick<Visit, 'windowStartSeconds' | 'windowEndSeconds'>): number {
+export function getWindowLengthSeconds(
+  visit: Pick<Visit, 'windowStartSeconds' | 'windowEndSeconds'>,
+): number {
   return visit.windowEndSeconds - visit.windowStartSeconds;
 }

@@ -110,7 +110,10 @@ export function annealSolution(
     // A high penalty accepts any detour that fits one more stop, so it rises late, once the routes are short.
     const unassignedPenalty =
       state.meanWorkSecondsPerStop *
-      Math.max(minPenalty, interpolateGeometrically(schedule.unassignedPenalty, fraction ** 3));
+      Math.max(
+        minPenalty,
+        interpolateGeometrically(schedule.unassignedPenalty, fraction ** 3),
+      );
 
     for (let count = 0; count < batchSize; count++) {
       runIteration(state, temperature, unassignedPenalty);

@@ -48,8 +48,15 @@ export function findCheapestPosition(
 }
 
 /** Inserts the narrowest windows first, before other visits take their time. What fits in none of `routes` stays unassigned. */
-export function insertAtCheapestPositions(solution: Solution, nodes: RouteNode[], routes: LinkedRoute[]): void {
-  const sortedNodes = [...nodes].sort((first, second) => getWindowLengthSeconds(first) - getWindowLengthSeconds(second));
+export function insertAtCheapestPositions(
+  solution: Solution,
+  nodes: RouteNode[],
+  routes: LinkedRoute[],
+): void {
+  const sortedNodes = [...nodes].sort(
+    (first, second) =>
+      getWindowLengthSeconds(first) - getWindowLengthSeconds(second),
+  );
   for (const node of sortedNodes) {
     const position = findCheapestPosition(solution, node, routes);
     if (position) {

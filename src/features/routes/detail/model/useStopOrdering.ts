@@ -1,9 +1,14 @@
 import {
+  createDayClock,
+  fitOrderToWindows,
+  getDrivingDate,
+  getLocalDate,
   getPendingStops,
   listRemainingStops,
   measureStopsLengthM,
   optimizeStopOrder,
   routeEndpoints,
+  routeEstimateEndpoints,
   type Route,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
@@ -27,7 +32,7 @@ export function useStopOrdering(route: Route): StopOrdering {
   const {api, queryClient} = useServices();
   const {formatDistance} = useFormatters();
   const showToast = useToast();
-  const {homeDepot} = useCompany();
+  const {homeDepot, timeZone} = useCompany();
   const params = {id: route.id};
 
   function showRoute(currentRoute: Route): void {
@@ -38,27 +43,56 @@ export function useStopOrdering(route: Route): StopOrdering {
     onSuccess: showRoute,
   });
 
+  /** The server knows when the driver's earlier routes end. */
+  async function fetchDepartureSeconds(currentRoute: Route): Promise<number> {
+    const {departureAt} = await api.request(routeEstimateEndpoints.get, {
+      params,
+    });
+    const date = getDrivingDate(
+      currentRoute,
+      getLocalDate(new Date(), timeZone),
+    );
+    return createDayClock(date, timeZone).getSeconds(departureAt);
+  }
+
   const optimization = useAction(async (onRefused: () => void) => {
     // Right after a location is corrected, the screen can still hold the former coordinates.
     const currentRoute = await api.request(routeEndpoints.get, {params});
     const stops = getPendingStops(currentRoute);
-    const orderedStops = optimizeStopOrder(stops, {
+    const shortestOrder = optimizeStopOrder(stops, {
       startStopId: currentRoute.startStopId,
       depot: homeDepot,
       returnPoint: currentRoute.endPoint,
     });
-    if (!orderedStops) {
+    if (!shortestOrder) {
       showRoute(currentRoute);
       onRefused();
       return;
     }
+    const {stops: orderedStops, lateStopCount} = fitOrderToWindows(
+      shortestOrder,
+      {
+        origin: homeDepot,
+        endPoint: currentRoute.endPoint,
+        departureSeconds: await fetchDepartureSeconds(currentRoute),
+        travelModel: currentRoute.travelModel,
+      },
+    );
     const distances = {
       before: formatDistance(measureStopsLengthM(stops)),
       after: formatDistance(measureStopsLengthM(orderedStops)),
     };
     reordering.mutate(
       {params, body: {stopIds: orderedStops.map(stop => stop.id)}},
-      {onSuccess: () => showToast(t('routeDetail.optimized', distances))},
+      {
+        onSuccess: () =>
+          lateStopCount > 0
+            ? showToast(
+                t('routeDetail.optimizedLate', {count: lateStopCount}),
+                'danger',
+              )
+            : showToast(t('routeDetail.optimized', distances)),
+      },
     );
   });
 

@@ -153,6 +153,8 @@ export const routes = {
     chooseStart: 'Choose start',
     optimize: 'Optimize',
     optimized: 'Optimized: {{before}} before, {{after}} now',
+    optimizedLate_one: 'Optimized, but {{count, number}} stop will be late',
+    optimizedLate_other: 'Optimized, but {{count, number}} stops will be late',
     optimizeRefused:
       'A route can be optimized only when every stop is on the map.',
     openShipment: 'Open shipment',

@@ -155,6 +155,10 @@ export const routes: typeof en.routes = {
     chooseStart: 'Elegir inicio',
     optimize: 'Optimizar',
     optimized: 'Optimizada: antes {{before}}, ahora {{after}}',
+    optimizedLate_one:
+      'Optimizada, pero se llegará tarde a {{count, number}} parada',
+    optimizedLate_other:
+      'Optimizada, pero se llegará tarde a {{count, number}} paradas',
     optimizeRefused:
       'Solo se puede optimizar una ruta con todas sus paradas en el mapa.',
     openShipment: 'Ver envío',
