@@ -1,7 +1,6 @@
 import {
   createDayClock,
   fitOrderToWindows,
-  getDrivingDate,
   getLocalDate,
   getPendingStops,
   listRemainingStops,
@@ -44,14 +43,11 @@ export function useStopOrdering(route: Route): StopOrdering {
   });
 
   /** The server knows when the driver's earlier routes end. */
-  async function fetchDepartureSeconds(currentRoute: Route): Promise<number> {
+  async function fetchDepartureSeconds(): Promise<number> {
     const {departureAt} = await api.request(routeEstimateEndpoints.get, {
       params,
     });
-    const date = getDrivingDate(
-      currentRoute,
-      getLocalDate(new Date(), timeZone),
-    );
+    const date = getLocalDate(new Date(departureAt), timeZone);
     return createDayClock(date, timeZone).getSeconds(departureAt);
   }
 
@@ -74,7 +70,7 @@ export function useStopOrdering(route: Route): StopOrdering {
       {
         origin: homeDepot,
         endPoint: currentRoute.endPoint,
-        departureSeconds: await fetchDepartureSeconds(currentRoute),
+        departureSeconds: await fetchDepartureSeconds(),
         travelModel: currentRoute.travelModel,
       },
     );
