@@ -110,6 +110,23 @@ const VIOLATION_QUERIES = {
       ), shipments.box_count),
       sum(stop_count) * shipments.weight_lb, sum(stop_count) * shipments.volume_ft3))`),
 
+  'a remainder counts no package, and any other shipment one per stop':
+    selectShipments(`EXISTS (
+    SELECT FROM work_entries
+    WHERE company_id = $1 AND shipment_id = shipments.id AND package_count <> stop_count * (remainder_of_id IS NULL)::int)`),
+
+  'a shipment has no box that its applied proof left undelivered': `
+    SELECT id FROM proofs
+    WHERE company_id = $1 AND ${IS_APPLIED_SUCCESS} AND EXISTS (
+      SELECT FROM boxes
+      WHERE company_id = $1 AND shipment_id = proofs.shipment_id
+        AND undelivered_boxes @> jsonb_build_array(jsonb_build_object('boxId', boxes.id)))`,
+
+  'an undone proof is voided and has no remainder': `
+    SELECT id FROM proofs
+    WHERE company_id = $1 AND undo_status = 'undone'
+      AND (status <> 'voided' OR EXISTS (SELECT FROM shipments WHERE company_id = $1 AND split_proof_id = proofs.id))`,
+
   'a pickup stays received while its delivery is not canceled':
     selectShipments(`
     state <> 'received' AND EXISTS (

@@ -35,7 +35,7 @@ const CHECKS = [
        AS line (id text, kind text, unit text, qty numeric, "dateFrom" date, "dateTo" date, "reversedNumber" text),
      LATERAL (
        SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3
-                            WHEN 'kg' THEN weight_kg WHEN 'm3' THEN volume_m3 ELSE stop_count END)
+                            WHEN 'kg' THEN weight_kg WHEN 'm3' THEN volume_m3 WHEN 'package' THEN package_count ELSE stop_count END)
        FROM work_entries
        WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo"
          AND reversed_number IS NOT DISTINCT FROM "reversedNumber"

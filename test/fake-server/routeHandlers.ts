@@ -179,6 +179,7 @@ export const routeHandlers = [
       items: listRoutes(store).filter(
         route => route.driverId === user.id && route.state !== 'closed',
       ),
+      proofs: [],
       notifications: [],
     }),
   ],

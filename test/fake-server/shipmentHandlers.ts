@@ -26,6 +26,7 @@ export function addShipment(store, fields) {
     attempts: 0,
     extraAttempts: 0,
     hold: null,
+    remainderOf: null,
     lastFailureReason: null,
     createdAt: testClock.now().toISOString(),
     boxes: getBoxBarcodes(fields).map((barcode, index) => ({
@@ -54,6 +55,7 @@ export function getShipmentDetail(store, id) {
     ...store.shipments.getRecord(id),
     events: [],
     route: null,
+    remainders: [],
     isSettled: false,
     proofs: store.proofs.listRecords().filter(proof => proof.shipmentId === id),
   };

@@ -106,6 +106,7 @@ function buildLedger(stops, prices) {
         date: formatDay(day),
         routeId: `${day}-${route}`,
         stopCount: 1,
+        packageCount: 1,
         boxCount,
         weightLb: formatScaled(weight, 3),
         volumeFt3: formatScaled(volume, 3),

@@ -7,7 +7,7 @@ import {isRateEffective} from './rateRules.ts';
 
 /** The units that each stop adds to, with the total that holds their quantity. */
 const ADDITIVE_UNITS = [
-  ['package', 'stopCount'],
+  ['package', 'packageCount'],
   ['stop', 'stopCount'],
   ['box', 'boxCount'],
   ['lb', 'weightLb'],

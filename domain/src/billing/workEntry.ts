@@ -5,6 +5,8 @@ import type {Shipment} from '../shipments/shipment.ts';
 /** Each is signed. The decimals are strings, so that their sums are exact. */
 export interface WorkQuantities {
   stopCount: number;
+  /** Counts each shipment that a client sent once, so a remainder has none. */
+  packageCount: number;
   boxCount: number;
   weightLb: string;
   volumeFt3: string;
@@ -36,6 +38,7 @@ export interface WorkEntry
 
 export const NO_WORK: WorkQuantities = {
   stopCount: 0,
+  packageCount: 0,
   boxCount: 0,
   weightLb: '0',
   volumeFt3: '0',
@@ -46,6 +49,7 @@ export const NO_WORK: WorkQuantities = {
 export function getWorkQuantities(shipment: Shipment): WorkQuantities {
   return {
     stopCount: 1,
+    packageCount: shipment.remainderOf ? 0 : 1,
     boxCount: shipment.boxCount,
     weightLb: String(shipment.weightLb),
     volumeFt3: String(shipment.volumeFt3),
@@ -61,6 +65,7 @@ export function subtractQuantities(
 ): WorkQuantities {
   return {
     stopCount: target.stopCount - recorded.stopCount,
+    packageCount: target.packageCount - recorded.packageCount,
     boxCount: target.boxCount - recorded.boxCount,
     weightLb: new Big(target.weightLb).minus(recorded.weightLb).toFixed(),
     volumeFt3: new Big(target.volumeFt3).minus(recorded.volumeFt3).toFixed(),

@@ -17,6 +17,7 @@ const NOTIFICATION_TYPES = [
   'proof_accepted',
   'proof_rejected',
   'proof_voided',
+  'undo_declined',
   'route_closed',
 ] as const;
 

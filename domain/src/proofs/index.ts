@@ -1,3 +1,4 @@
+export * from './deliveredBoxes.ts';
 export * from './foreignLabels.ts';
 export * from './media.ts';
 export * from './pickedBoxes.ts';
@@ -6,5 +7,6 @@ export * from './proofEffects.ts';
 export * from './proofEndpoints.ts';
 export * from './proofOutcome.ts';
 export * from './proofRules.ts';
+export * from './proofUndo.ts';
 export * from './stopSnapshot.ts';
 export * from './stopVersions.ts';

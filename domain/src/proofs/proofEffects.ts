@@ -6,7 +6,8 @@ import type {
   ShipmentState,
   ShipmentWithBoxes,
 } from '../shipments/shipment.ts';
-import type {Proof} from './proof.ts';
+import {isBoxDelivered} from './deliveredBoxes.ts';
+import type {NewProof, Proof} from './proof.ts';
 
 /** A stop, its shipment and the shipment's boxes as they are after a proof is applied. */
 interface ProofEffects {
@@ -42,18 +43,19 @@ function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
 
 /** A success completes its stop in any state; a failure changes only a pending one. */
 export function getProofEffects(
-  {kind, pickedBoxes}: Pick<Proof, 'kind' | 'pickedBoxes'>,
+  proof: Pick<Proof, 'kind' | 'pickedBoxes'> & Pick<NewProof, 'undeliveredBoxes'>,
   currentStopState: Stop['state'],
   {state, boxes}: Pick<ShipmentWithBoxes, 'state' | 'boxes'>,
   holder: BoxHolder,
 ): ProofEffects {
+  const {kind, pickedBoxes} = proof;
   const stopState = getStopStateAfterProof(kind);
   switch (kind) {
     case 'delivered':
       return {
         stopState,
         shipmentState: 'delivered',
-        boxes: boxes.map(box => moveBox(box, 'delivered')),
+        boxes: boxes.map(box => isBoxDelivered(box, proof) ? moveBox(box, 'delivered') : box),
       };
     case 'picked':
       return {

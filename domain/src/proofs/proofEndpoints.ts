@@ -14,6 +14,7 @@ import {
   receiverNameSchema,
   type Proof,
 } from './proof.ts';
+import {isUndoInReview} from './proofUndo.ts';
 
 const proofQuerySchema = pageQuerySchema.extend({
   shipmentId: idSchema.optional(),
@@ -48,6 +49,15 @@ export const proofEndpoints = {
     isDeferred: (proof: Proof) => proof.status === 'pending_review',
     response: proofSchema,
   },
+  undo: {
+    method: 'post',
+    path: '/proofs/:id/undo',
+    summary: "Void the driver's own proof and reopen its stop, or else ask a manager to",
+    permission: 'uploadProof',
+    params: idParamsSchema,
+    isDeferred: (proof: Proof) => isUndoInReview(proof),
+    response: proofSchema,
+  },
   createOfficeProof: {
     method: 'post',
     path: '/shipments/:id/office-proof',
@@ -77,7 +87,7 @@ export const proofEndpoints = {
   void: {
     method: 'post',
     path: '/proofs/:id/void',
-    summary: 'Void the applied proof of a delivery or a pickup',
+    summary: 'Void an applied delivery or pickup, or a failure that its driver asked to undo',
     permission: 'resolveReview',
     params: idParamsSchema,
     body: voidProofSchema,

@@ -11,6 +11,8 @@ export const PROOF_ERRORS = {
   label_of_other_stop: 422,
   label_of_other_shipment: 422,
   proof_kind_mismatch: 422,
+  no_box_delivered: 422,
+  box_not_in_stop: 422,
   box_count_below_received: 422,
   unsupported_media_type: 422,
 } as const;

@@ -2,6 +2,7 @@ import {getCoordinates} from '../common/geography.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {isHandedOver} from '../inventory/handoverRules.ts';
 import type {Stop} from '../routes/route.ts';
+import {assertHasDeliveredBox, assertProofNamesOwnBoxes, getDeliveryDetails, hasDeliveredBox} from './deliveredBoxes.ts';
 import {createForeignLabelError, type ForeignLabel} from './foreignLabels.ts';
 import {identifyAnonymousBoxes} from './pickedBoxes.ts';
 import {
@@ -22,6 +23,7 @@ import {
 /** What happened to a stop's shipment between its dispatch and the proof's upload. */
 export interface ProofConflicts {
   hasAppliedSuccess: boolean;
+  /** Leaves out the boxes that the proof lists as undelivered. */
   hasReceiptAfterDispatch: boolean;
 }
 
@@ -46,7 +48,8 @@ type ProofOutcome = Pick<
   | 'overridden'
   | 'pickedBoxes'
   | 'expectedBoxCount'
->;
+  | 'undoStatus'
+> & ReturnType<typeof getDeliveryDetails>;
 
 function assertKindMatchesShipment({kind}: NewProof, {shipment}: Stop): void {
   if (kind !== 'failed' && kind !== getSuccessKind(shipment.type)) {
@@ -58,7 +61,7 @@ function assertKindMatchesShipment({kind}: NewProof, {shipment}: Stop): void {
 }
 
 function findConflict(
-  {kind}: NewProof,
+  {kind, undeliveredBoxes}: NewProof,
   {shipment}: Stop,
   {hasAppliedSuccess, hasReceiptAfterDispatch}: ProofConflicts,
 ): ReviewReason | null {
@@ -73,6 +76,9 @@ function findConflict(
   }
   if (shipment.state === 'canceled') {
     return 'shipment_canceled';
+  }
+  if (kind === 'delivered' && !hasDeliveredBox(shipment.boxes, {undeliveredBoxes})) {
+    return 'boxes_changed';
   }
   return kind === 'delivered' && hasReceiptAfterDispatch
     ? 'box_scanned_back'
@@ -89,9 +95,20 @@ function identifyPickedBoxes(proof: NewProof, {shipment}: Stop): NewProof {
     : proof;
 }
 
+function getInitialStatus(
+  {isUndone}: NewProof,
+  reviewReason: ReviewReason | null,
+): Pick<Proof, 'status' | 'reviewReason' | 'undoStatus'> {
+  if (isUndone) {
+    return {status: 'voided', reviewReason: null, undoStatus: 'undone'};
+  }
+  const status = reviewReason ? 'pending_review' : 'applied';
+  return {status, reviewReason, undoStatus: null};
+}
+
 /**
  * Decides whether a driver's proof is applied or awaits review. Throws for one that breaks a rule
- * without `requestReview`. The state of the stop refuses nothing, because a proof can arrive days late.
+ * without `requestReview` or `isUndone`. The state of the stop refuses nothing, because a proof can arrive days late.
  */
 export function decideProofOutcome(
   newProof: NewProof,
@@ -108,14 +125,19 @@ export function decideProofOutcome(
     upload.sentVersions,
     getStopVersion(stop),
   );
+  if (proof.kind === 'delivered') {
+    assertProofNamesOwnBoxes(snapshot.boxes, proof);
+    assertHasDeliveredBox(snapshot.boxes, proof);
+  }
+  const mustMeetRules = !proof.requestReview && !proof.isUndone;
   const violation = findRuleViolation(proof, rules);
-  if (violation && !proof.requestReview) {
+  if (violation && mustMeetRules) {
     // The refusal names the current rule, which is what a new proof must meet.
     const {code, message, details} =
       findRuleViolation(proof, stop.proofRules) ?? violation;
     throw new DomainError(code, message, details);
   }
-  if (upload.foreignLabel && !proof.requestReview) {
+  if (upload.foreignLabel && mustMeetRules) {
     throw createForeignLabelError(upload.foreignLabel);
   }
 
@@ -130,8 +152,8 @@ export function decideProofOutcome(
   );
   const isPicked = proof.kind === 'picked';
   return {
-    status: reviewReason ? 'pending_review' : 'applied',
-    reviewReason,
+    ...getInitialStatus(proof, reviewReason),
+    ...getDeliveryDetails(proof),
     flags: listProofFlags(proof, snapshot, stop.shipment, rules.distanceLimitM),
     snapshot,
     occurredAt: clampProofTime(proof.at, stop.dispatchedAt, upload.uploadedAt),

@@ -8,6 +8,7 @@ import {
 } from '../common/geography.ts';
 import type {Instruction} from '../settings/instruction.ts';
 import type {Shipment} from '../shipments/shipment.ts';
+import {getDeliveryDetails, listCheckedBoxIds} from './deliveredBoxes.ts';
 import {hasBoxMismatch} from './pickedBoxes.ts';
 import type {NewProof} from './proof.ts';
 
@@ -15,6 +16,8 @@ export const proofRulesSchema = z
   .object({
     requirePhoto: z.boolean(),
     requireSignature: z.boolean(),
+    /** Each delivered box must be scanned or ticked by hand. Absent from the rules that version 1.0.0 stored. */
+    requireScan: z.boolean().optional(),
     distanceMode: z.enum(DISTANCE_MODES),
     distanceLimitM: z.number(),
     destination: latLngSchema.nullable(),
@@ -29,13 +32,13 @@ type ProofEvidence = Pick<
   NewProof,
   'kind' | 'lat' | 'lng' | 'receiverName' | 'reason'
 > &
-  Partial<Pick<NewProof, 'note' | 'pickedBoxes'>> &
+  Partial<Pick<NewProof, 'note' | 'pickedBoxes' | 'undeliveredBoxes' | 'scannedBoxIds' | 'unreadableBoxIds' | 'isLeftAtDoor'>> &
   Record<'photoUrl' | 'signatureUrl', string | object | null>;
-export type ProofField = Exclude<keyof ProofEvidence, 'kind'>;
+export type ProofField = Exclude<keyof ProofEvidence, 'kind' | 'undeliveredBoxes' | 'unreadableBoxIds' | 'isLeftAtDoor'>;
 
 export function getProofRules(
   shipment: Pick<Shipment, 'type' | 'lat' | 'lng' | 'boxCount'>,
-  instruction: Pick<Instruction, 'requirePhoto' | 'requireSignature'> | null,
+  instruction: Pick<Instruction, 'requirePhoto' | 'requireSignature' | 'requireScan'> | null,
   {
     distanceMode,
     distanceLimitM,
@@ -45,6 +48,7 @@ export function getProofRules(
   return {
     requirePhoto: isPickup || (instruction?.requirePhoto ?? false),
     requireSignature: isPickup || (instruction?.requireSignature ?? false),
+    requireScan: !isPickup && (instruction?.requireScan ?? false),
     distanceMode,
     distanceLimitM,
     destination: getCoordinates(shipment),
@@ -59,8 +63,10 @@ export function findMissingProofFields(
   if (evidence.kind === 'failed') {
     return evidence.reason ? [] : ['reason'];
   }
-  const requiredFields: ProofField[] = ['receiverName', 'lat', 'lng'];
-  if (rules.requirePhoto) {
+  const delivery = getDeliveryDetails(evidence);
+  const needsReceiver = !delivery.isLeftAtDoor || rules.requireSignature;
+  const requiredFields: ProofField[] = needsReceiver ? ['receiverName', 'lat', 'lng'] : ['lat', 'lng'];
+  if (rules.requirePhoto || delivery.isLeftAtDoor) {
     requiredFields.push('photoUrl');
   }
   if (rules.requireSignature) {
@@ -74,9 +80,13 @@ export function findMissingProofFields(
   const missingFields = requiredFields.filter(
     field => (evidence[field] ?? '') === '',
   );
-  return pickedBoxes?.length === 0
-    ? [...missingFields, 'pickedBoxes']
-    : missingFields;
+  if (pickedBoxes?.length === 0) {
+    missingFields.push('pickedBoxes');
+  }
+  if (rules.requireScan && listCheckedBoxIds(delivery).length < rules.boxCount) {
+    missingFields.push('scannedBoxIds');
+  }
+  return missingFields;
 }
 
 export interface DistanceCheck {

@@ -16,10 +16,11 @@ import {
 
 const reviewItemSchema = z
   .object({
-    /** The proof's id for the first three types, otherwise the shipment's. */
+    /** The proof's id for the first four types, otherwise the shipment's. */
     id: idSchema,
     type: z.enum([
       'proof_pending_review',
+      'undo_requested',
       'box_count_mismatch',
       'proof_flagged',
       'pickup_without_proof',
@@ -84,6 +85,14 @@ export const reviewEndpoints = {
     method: 'post',
     path: '/proofs/:id/clear-flags',
     summary: 'Take a flagged proof out of Review; it stays applied',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: proofSchema,
+  },
+  declineUndo: {
+    method: 'post',
+    path: '/proofs/:id/decline-undo',
+    summary: 'Keep a proof that its driver asked to undo',
     permission: 'resolveReview',
     params: idParamsSchema,
     response: proofSchema,

@@ -14,6 +14,7 @@ const instructionSchema = z
     label: nameSchema,
     requirePhoto: z.boolean(),
     requireSignature: z.boolean(),
+    requireScan: z.boolean(),
     active: z.boolean(),
   })
   .meta({id: 'Instruction'});
@@ -23,6 +24,7 @@ const newInstructionSchema = z.object({
   label: nameSchema,
   requirePhoto: z.boolean().default(false),
   requireSignature: z.boolean().default(false),
+  requireScan: z.boolean().default(false),
   active: z.boolean().default(true),
 });
 

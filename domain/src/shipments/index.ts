@@ -6,6 +6,7 @@ export * from './collectAmount.ts';
 export * from './fieldChanges.ts';
 export * from './getAddressKey.ts';
 export * from './originalCodes.ts';
+export * from './remainders.ts';
 export * from './shipment.ts';
 export * from './shipmentCancellation.ts';
 export * from './shipmentEditing.ts';

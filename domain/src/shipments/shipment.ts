@@ -143,6 +143,10 @@ export const shipmentSchema = z
     /** Keeps the shipment off the routes, until the office decides or its client takes it back. */
     hold: z.enum(['for_office', 'for_client']).nullable(),
     lastFailureReason: z.string().nullable(),
+    /** For the undelivered part of an order, the shipment that the client sent. */
+    remainderOf: z
+      .object({id: idSchema, trackingCode: z.string(), originalCode: z.string().nullable()})
+      .nullable(),
     /** The import that created the shipment. Null for one that was entered by hand. */
     importId: idSchema.nullable(),
     createdAt: timestampSchema,

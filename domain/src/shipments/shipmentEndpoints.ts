@@ -26,6 +26,8 @@ const shipmentDetailSchema = shipmentWithBoxesSchema
   .extend({
     events: z.array(shipmentEventSchema),
     proofs: z.array(proofSchema),
+    /** The shipments that took the boxes which `proofs` left undelivered. */
+    remainders: z.array(shipmentSchema.pick({id: true, trackingCode: true, state: true, boxCount: true})),
     /** The route of the pending stop, else of the completed one, else the latest. */
     route: z
       .object({

@@ -41,6 +41,8 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'proof_rejected',
       'proof_checked',
       'proof_waived',
+      'undo_requested',
+      'undo_declined',
       'attempt_granted',
       'restored',
       'held_for_client',
@@ -81,8 +83,12 @@ const eventContentSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.enum(['office_proof', 'proof_voided']),
-    /** A proof that an accepted one replaces is voided without a `reason`. */
-    details: z.object({reason: z.string().optional()}),
+    /** A proof that an accepted one replaces, or that its driver undoes (`isUndo`), is voided without a `reason`. */
+    details: z.object({reason: z.string().optional(), isUndo: z.boolean().optional()}),
+  }),
+  z.object({
+    type: z.literal('remainder_created'),
+    details: z.object({trackingCode: z.string(), boxCount: z.int()}),
   }),
   z.object({
     type: z.literal('pickup_corrected'),

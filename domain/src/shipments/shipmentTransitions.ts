@@ -4,20 +4,21 @@ import type {Shipment, ShipmentState, ShipmentType} from './shipment.ts';
 /**
  * The states that can follow each state; the first is the usual one. The successful state is
  * reachable from most others, because a proof saved offline can arrive at any later time.
+ * A driver's undo leads back to `out`, and a new remainder goes from `manifested` to `returned`.
  */
 const NEXT_STATES: Record<
   ShipmentType,
   Partial<Record<ShipmentState, ShipmentState[]>>
 > = {
   delivery: {
-    manifested: ['received', 'delivered', 'canceled'],
+    manifested: ['received', 'returned', 'delivered', 'canceled'],
     received: ['routed', 'manifested', 'delivered', 'canceled'],
     routed: ['loaded', 'received', 'delivered', 'canceled'],
     loaded: ['out', 'routed', 'received', 'delivered', 'canceled'],
     out: ['delivered', 'failed', 'returned', 'canceled'],
-    failed: ['returned', 'delivered', 'canceled'],
+    failed: ['returned', 'out', 'delivered', 'canceled'],
     returned: ['received', 'delivered', 'canceled'],
-    delivered: ['returned', 'received'],
+    delivered: ['returned', 'received', 'out'],
     canceled: [
       'manifested',
       'received',
@@ -32,8 +33,8 @@ const NEXT_STATES: Record<
     manifested: ['routed', 'picked', 'received', 'canceled'],
     routed: ['out', 'manifested', 'picked', 'received', 'canceled'],
     out: ['picked', 'failed', 'manifested', 'received', 'canceled'],
-    failed: ['manifested', 'picked', 'received', 'canceled'],
-    picked: ['received', 'manifested', 'canceled'],
+    failed: ['manifested', 'out', 'picked', 'received', 'canceled'],
+    picked: ['received', 'manifested', 'out', 'canceled'],
     received: ['manifested'],
     canceled: ['manifested', 'received', 'picked'],
   },

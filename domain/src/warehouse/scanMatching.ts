@@ -1,7 +1,7 @@
 import {getElement} from '../common/collections.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
-import {getOriginalForm} from '../shipments/originalCodes.ts';
+import {getOriginalForm, type TrackingCodes} from '../shipments/originalCodes.ts';
 import type {Box, ShipmentWithBoxes} from '../shipments/shipment.ts';
 import {isAwaitingVisit} from '../shipments/shipmentEditing.ts';
 import {createCandidateMatcher} from './codeCandidates.ts';
@@ -26,13 +26,18 @@ const GONE_BOX_STATES: Box['state'][] = [
 
 type CodePredicate = (code: string) => boolean;
 
+/** The boxes of a remainder carry the labels of the shipment that the client sent. */
+function getLabelCodes(shipment: ShipmentWithBoxes): TrackingCodes {
+  return shipment.remainderOf ?? shipment;
+}
+
 function matchOwnCodes(
   shipments: readonly ShipmentWithBoxes[],
   isMatch: CodePredicate,
 ): ScanMatch[] {
-  return shipments.flatMap((shipment): ScanMatch[] => {
+  const matches = shipments.flatMap((shipment): ScanMatch[] => {
     const isOwnCode: CodePredicate = code =>
-      isMatch(code) || isMatch(getOriginalForm(shipment, code));
+      isMatch(code) || isMatch(getOriginalForm(getLabelCodes(shipment), code));
     const boxes = shipment.boxes.filter(box => isOwnCode(box.barcode));
     if (boxes.length > 0 || !isOwnCode(shipment.trackingCode)) {
       return boxes.map(box => ({shipment, box}));
@@ -40,6 +45,10 @@ function matchOwnCodes(
     const [firstBox = null, ...otherBoxes] = shipment.boxes;
     return [{shipment, box: otherBoxes.length === 0 ? firstBox : null}];
   });
+  // A shipment's tracking code can be the barcode of a box that went to its remainder.
+  return matches.filter(({shipment}) =>
+    matches.every(other => other.shipment.remainderOf?.id !== shipment.id),
+  );
 }
 
 function matchBoundCodes(
@@ -136,7 +145,7 @@ export function resolveScan(
   const matches = listMatches(scannedCode, shipments);
   const matchedShipments = [...new Set(matches.map(match => match.shipment))];
   return matchedShipments.length > 1 &&
-    matchedShipments.some(shipment => shipment.originalCode)
+    matchedShipments.some(shipment => getLabelCodes(shipment).originalCode)
     ? selectOpenMatch(scannedCode, matches)
     : getOnlyMatch(matches);
 }

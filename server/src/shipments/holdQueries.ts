@@ -18,7 +18,7 @@ export function updateHolds(
 export function updateLastFailureReason(
   {db, companyId}: CompanyScope,
   shipmentId: string,
-  reason: string,
+  reason: string | null,
 ): Promise<void> {
   return executeStatement(
     db,

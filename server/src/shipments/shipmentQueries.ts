@@ -34,6 +34,11 @@ const COLLECT_CURRENCY = `
 export const SELECT_SHIPMENTS = `
   SELECT shipments.id, ${FIELD_COLUMNS}, clients.name AS client_name, zones.name AS zone_name,
          collect_amount::text, collect_currency, state, attempts, extra_attempts, hold, last_failure_reason,
+         CASE WHEN remainder_of_id IS NOT NULL THEN (
+           SELECT json_build_object('id', id, 'trackingCode', tracking_code, 'originalCode', original_code)
+           FROM shipments original
+           WHERE company_id = shipments.company_id AND id = shipments.remainder_of_id
+         ) END AS remainder_of,
          import_id, created_at
   FROM shipments
   JOIN clients ON clients.company_id = shipments.company_id AND clients.id = client_id

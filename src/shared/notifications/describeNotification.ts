@@ -69,6 +69,7 @@ function describeInstruction(
     case 'proof_accepted':
       return t('notification.nothingToDo');
     case 'proof_rejected':
+    case 'undo_declined':
       return t('notification.callOffice');
   }
 }

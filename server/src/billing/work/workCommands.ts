@@ -102,7 +102,7 @@ export function reverseWork(
 export function correctWork(
   scope: CompanyScope,
   shipmentId: string,
-  quantities: Partial<Omit<WorkQuantities, 'stopCount'>>,
+  quantities: Partial<Omit<WorkQuantities, 'stopCount' | 'packageCount'>>,
 ): Promise<void> {
   return appendDifference(scope, shipmentId, quantities);
 }

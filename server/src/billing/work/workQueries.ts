@@ -20,7 +20,7 @@ const WORK_COLUMNS = `
   tracking_code, recipient_name, address_text, address_key`;
 
 const QUANTITY_SUMS = `
-  sum(stop_count) AS stop_count, sum(box_count) AS box_count,
+  sum(stop_count) AS stop_count, sum(package_count) AS package_count, sum(box_count) AS box_count,
   sum(weight_lb)::text AS weight_lb, sum(volume_ft3)::text AS volume_ft3,
   sum(weight_kg)::text AS weight_kg, sum(volume_m3)::text AS volume_m3`;
 
@@ -42,7 +42,7 @@ export function insertWorkEntries(
   {db, companyId}: CompanyScope,
   entries: WorkEntry[],
 ): Promise<void> {
-  const columns = `${WORK_COLUMNS}, stop_count, box_count, weight_lb, volume_ft3, weight_kg, volume_m3, reversed_number`;
+  const columns = `${WORK_COLUMNS}, stop_count, package_count, box_count, weight_lb, volume_ft3, weight_kg, volume_m3, reversed_number`;
   return executeStatement(
     db,
     `INSERT INTO work_entries (company_id, ${columns})

@@ -2,6 +2,7 @@ import {
   getProofEffects,
   getRouteHolder,
   hasBoxMismatch,
+  isBoxDelivered,
   type Proof,
   type RouteSummary,
   type Stop,
@@ -25,10 +26,11 @@ import {
   receiveCompletePickup,
 } from './pickupBoxes.ts';
 import {updateBoxReview} from './proofQueries.ts';
+import {splitOffRemainder} from './remainders.ts';
 
 type AppliedProof = Pick<
   Proof,
-  'id' | 'kind' | 'reason' | 'pickedBoxes' | 'snapshot' | 'occurredAt'
+  'id' | 'kind' | 'reason' | 'pickedBoxes' | 'undeliveredBoxes' | 'snapshot' | 'occurredAt'
 >;
 
 /** Brings the stop, its shipment, the boxes and the ledger in line with a proof whose status is `applied`. */
@@ -40,6 +42,9 @@ export async function applyProof(
 ): Promise<void> {
   if (proof.kind === 'picked') {
     await applyPickup(context, proof, stop, route);
+  } else if (stop.shipment.boxes.some(box => !isBoxDelivered(box, proof))) {
+    const shipment = await splitOffRemainder(context, proof, stop, route);
+    await saveProofEffects(context, proof, {...stop, shipment}, route);
   } else {
     await saveProofEffects(context, proof, stop, route);
   }

@@ -4,7 +4,6 @@ import {
   isAppliedSuccess,
   type Proof,
 } from '@tramo/domain';
-import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
@@ -18,6 +17,7 @@ import {
   listProofsOfShipment,
   updateProofStatus,
 } from './proofQueries.ts';
+import {revertProof} from './revertProof.ts';
 
 /** Unlike `voidProof`, it leaves the shipment completed, because another proof replaces it. */
 async function voidReplacedProof(
@@ -30,9 +30,8 @@ async function voidReplacedProof(
     return;
   }
   const route = await getRouteSummary(context, proof.routeId);
-  await updateProofStatus(context, proof.id, 'voided');
+  await revertProof(context, proof);
   await updateStopStates(context, [proof.stopId], 'canceled');
-  await reverseWork(context, shipmentId);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'proof_voided',
     route,

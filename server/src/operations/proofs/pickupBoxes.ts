@@ -4,6 +4,7 @@ import {
   listExtraBoxes,
   type AssignedBox,
   type PickedBox,
+  type Proof,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
 import type {CommandContext, CompanyScope} from '../../platform/context.ts';
@@ -28,6 +29,20 @@ export async function addExtraBoxes(
     shipment: resizedShipment,
     assignedBoxes: assignPickedBoxes(boxes, addedBoxes, pickedBoxes),
   };
+}
+
+/** Gives a pickup the boxes that it had before `proof` and its corrections. */
+export function restoreExpectedBoxes(
+  scope: CompanyScope,
+  shipment: ShipmentWithBoxes,
+  {expectedBoxCount, snapshot}: Proof,
+): Promise<void> {
+  return resizeShipmentBoxes(
+    scope,
+    shipment,
+    expectedBoxCount ?? snapshot.boxCount,
+    snapshot.boxes.map(box => box.barcode),
+  );
 }
 
 /** Binds no label of another shipment, whose box Receiving would then book to this one. */

@@ -2,6 +2,7 @@ import {
   getMediaId,
   getScopedDriverId,
   type Address,
+  type NewProof,
   type Page,
   type Proof,
   type ProofConflicts,
@@ -25,6 +26,7 @@ const SELECT_PROOFS = `
          users.name AS author_name, is_office_proof, kind, status, review_reason, receiver_name,
          '/media/' || photo_id AS photo_url, '/media/' || signature_id AS signature_url,
          lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note,
+         undelivered_boxes, scanned_box_ids, unreadable_box_ids, is_left_at_door, undo_status,
          picked_boxes, expected_box_count, flags, snapshot, at, occurred_at, uploaded_at
   FROM proofs
   JOIN users ON users.id = author_id
@@ -80,6 +82,19 @@ export function listProofsOfShipment(
   return listProofsOfShipments(scope, [shipmentId]);
 }
 
+/** Returns the drivers' proofs of the routes that are applied or in review, in order of arrival. */
+export function listActiveDriverProofs(
+  {db, companyId}: CompanyScope,
+  routeIds: string[],
+): Promise<Proof[]> {
+  return queryRows(
+    db,
+    `${SELECT_PROOFS} AND route_id = ANY($2) AND NOT is_office_proof AND status IN ('applied', 'pending_review')
+     ORDER BY proofs.creation_order`,
+    [companyId, routeIds],
+  );
+}
+
 export async function findProofRequestHash(
   {db, companyId}: CompanyScope,
   proofId: string,
@@ -94,7 +109,7 @@ export async function findProofRequestHash(
 
 export function getProofConflicts(
   {db, companyId}: CompanyScope,
-  stopId: string,
+  {stopId, undeliveredBoxes = []}: NewProof,
 ): Promise<ProofConflicts> {
   return queryRow(
     db,
@@ -105,10 +120,11 @@ export function getProofConflicts(
             EXISTS (
               SELECT FROM boxes
               WHERE company_id = $1 AND shipment_id = stops.shipment_id AND received_at > stops.dispatched_at
+                AND id <> ALL($3)
             ) AS has_receipt_after_dispatch
      FROM stops
      WHERE company_id = $1 AND id = $2`,
-    [companyId, stopId],
+    [companyId, stopId, undeliveredBoxes.map(box => box.boxId)],
   );
 }
 
@@ -154,7 +170,8 @@ export function insertProof(
   const columns = `
     request_hash, id, stop_id, shipment_id, kind, status, review_reason, is_office_proof, receiver_name, photo_id,
     signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note, picked_boxes,
-    expected_box_count, flags, needs_flag_review, snapshot, at, occurred_at`;
+    expected_box_count, flags, needs_flag_review, snapshot, at, occurred_at,
+    undelivered_boxes, scanned_box_ids, unreadable_box_ids, is_left_at_door, undo_status`;
   const row = {
     ...proof,
     requestHash,
@@ -205,5 +222,17 @@ export function updateFlagReview(
     db,
     'UPDATE proofs SET needs_flag_review = $3 WHERE company_id = $1 AND id = $2',
     [companyId, proofId, needsFlagReview],
+  );
+}
+
+export function updateUndoStatus(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+  undoStatus: Proof['undoStatus'],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE proofs SET undo_status = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, proofId, undoStatus],
   );
 }

@@ -6,9 +6,10 @@ import {
 import {assertCanUploadProof} from './assertCanUploadProof.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
-import {listProofs} from './proofQueries.ts';
+import {getProof, listProofs} from './proofQueries.ts';
 import {recordOfficeProof} from './recordOfficeProof.ts';
 import {recordProof} from './recordProof.ts';
+import {undoProof} from './undoProof.ts';
 import {voidProof} from './voidProof.ts';
 
 export const proofRouter = [
@@ -23,6 +24,12 @@ export const proofRouter = [
   handleCommand(proofEndpoints.create, async (context, {body}) => {
     await assertCanUploadProof(context, body.stopId);
     return recordProof(context, body);
+  }),
+
+  handleCommand(proofEndpoints.undo, async (context, {params}) => {
+    const proof = await getProof(context, params.id);
+    await assertCanUploadProof(context, proof.stopId);
+    return undoProof(context, proof);
   }),
 
   handleCommand(proofEndpoints.createOfficeProof, (context, {params, body}) =>

@@ -4,6 +4,7 @@ import {
   createStopSnapshot,
   DomainError,
   getSuccessKind,
+  NO_DELIVERY_DETAILS,
   type OfficeProof,
   type Proof,
 } from '@tramo/domain';
@@ -33,6 +34,7 @@ export async function recordOfficeProof(
   const route = await getRouteSummary(context, stop.routeId);
   const proof = {
     ...officeProof,
+    ...NO_DELIVERY_DETAILS,
     id: randomUUID(),
     stopId: stop.id,
     shipmentId,

@@ -22,8 +22,12 @@ import {
   getProofConflicts,
   insertProof,
 } from './proofQueries.ts';
+import {createUndoEvent, undoProof} from './undoProof.ts';
 
-/** Stored hashes cover these fields in this order. Append a new field only if it is optional and has no default. */
+/**
+ * Stored hashes cover these fields in this order. Append a new field only if it is optional and has no default.
+ * `isUndone` is left out, because a retry can add it.
+ */
 const HASHED_FIELDS: (keyof NewProof)[] = [
   'id',
   'stopId',
@@ -41,6 +45,10 @@ const HASHED_FIELDS: (keyof NewProof)[] = [
   'requestReview',
   'pickedBoxes',
   'stopVersion',
+  'undeliveredBoxes',
+  'scannedBoxIds',
+  'unreadableBoxIds',
+  'isLeftAtDoor',
 ];
 
 /** Stores a driver's proof once. A retry returns the stored proof with its current status. */
@@ -59,7 +67,8 @@ export async function recordProof(
       `Proof id=${newProof.id} already names a different proof`,
     );
   }
-  return getProof(context, newProof.id);
+  const proof = await getProof(context, newProof.id);
+  return newProof.isUndone ? undoProof(context, proof) : proof;
 }
 
 async function storeProof(
@@ -76,7 +85,7 @@ async function storeProof(
     newProof.kind === 'picked' ? (newProof.pickedBoxes ?? []) : [],
   );
   const upload = {
-    ...(await getProofConflicts(context, stop.id)),
+    ...(await getProofConflicts(context, newProof)),
     sentVersions: await listStopVersions(context, stop.id),
     foreignLabel,
     uploadedAt: context.now,
@@ -91,6 +100,10 @@ async function storeProof(
   await assertUserUploadedMedia(context, proof.signatureUrl);
   await insertProof(context, proof, requestHash);
 
+  if (proof.status === 'voided') {
+    await appendShipmentEvents(context, [stop.shipmentId], createUndoEvent(route));
+    return;
+  }
   if (proof.status === 'pending_review') {
     await appendShipmentEvents(context, [stop.shipmentId], {
       type: 'proof_sent_for_review',

@@ -6,31 +6,32 @@ import {
   getVoidEffects,
   type NewShipmentEvent,
   type Proof,
+  type RouteSummary,
 } from '@tramo/domain';
-import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {listPickupDeliveries} from '../../shipments/pickupDeliveryQueries.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {getShipment, updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {releaseHold} from '../holds/holdCommands.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {updateStopStates} from '../routes/stops/stopQueries.ts';
-import {getProof, updateProofStatus} from './proofQueries.ts';
+import {restoreExpectedBoxes} from './pickupBoxes.ts';
+import {getProof} from './proofQueries.ts';
+import {revertProof} from './revertProof.ts';
 
-export async function voidProof(
+async function voidSuccess(
   context: CommandContext,
-  proofId: string,
-  reason?: string,
-): Promise<Proof> {
-  const proof = await getProof(context, proofId);
-  assertProofCanBeVoided(proof);
+  proof: Proof,
+  route: RouteSummary,
+  event: NewShipmentEvent,
+): Promise<void> {
   assertDeliveriesAreCanceled(
     await listPickupDeliveries(context, proof.shipmentId),
   );
-  const route = await getRouteSummary(context, proof.routeId);
+  await revertProof(context, proof);
   const shipment = await getShipment(context, proof.shipmentId);
   const {stopState, shipmentState, boxes} = getVoidEffects(
     shipment,
@@ -40,27 +41,50 @@ export async function voidProof(
     assertIsNotHandedOver(shipment, [proof]);
   }
 
-  await updateProofStatus(context, proofId, 'voided');
   await updateStopStates(context, [proof.stopId], stopState);
   await updateBoxes(context, boxes);
   if (shipmentState === 'manifested') {
-    await resizeShipmentBoxes(
-      context,
-      shipment,
-      proof.expectedBoxCount ?? proof.snapshot.boxCount,
-      proof.snapshot.boxes.map(box => box.barcode),
-    );
+    await restoreExpectedBoxes(context, shipment, proof);
   }
-  await reverseWork(context, shipment.id);
+  if (shipmentState === shipment.state) {
+    await appendShipmentEvents(context, [shipment.id], event);
+  } else {
+    await transitionShipments(context, [shipment], shipmentState, event);
+  }
+}
+
+/** Takes back the failure's attempt and its hold. The boxes stay where they are. */
+async function voidFailure(
+  context: CommandContext,
+  proof: Proof,
+  event: NewShipmentEvent,
+): Promise<void> {
+  const shipment = await getShipment(context, proof.shipmentId);
+  await revertProof(context, proof);
+  await updateAttemptCounts(context, [shipment.id]);
+  await appendShipmentEvents(context, [shipment.id], event);
+  if (shipment.hold === 'for_office' && shipment.lastFailureReason === proof.reason) {
+    await releaseHold(context, shipment);
+  }
+}
+
+export async function voidProof(
+  context: CommandContext,
+  proofId: string,
+  reason?: string,
+): Promise<Proof> {
+  const proof = await getProof(context, proofId);
+  assertProofCanBeVoided(proof);
+  const route = await getRouteSummary(context, proof.routeId);
   const event: NewShipmentEvent = {
     type: 'proof_voided',
     route,
     details: {reason},
   };
-  if (shipmentState === shipment.state) {
-    await appendShipmentEvents(context, [shipment.id], event);
+  if (proof.kind === 'failed') {
+    await voidFailure(context, proof, event);
   } else {
-    await transitionShipments(context, [shipment], shipmentState, event);
+    await voidSuccess(context, proof, route, event);
   }
   await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
   return getProof(context, proofId);

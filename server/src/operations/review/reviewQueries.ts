@@ -30,11 +30,13 @@ function buildReviewItems(maxAttempts: string, now: string): string {
   SELECT id, shipment_id, uploaded_at AS since,
          CASE
            WHEN status = 'pending_review' THEN 'proof_pending_review'
+           WHEN undo_status = 'requested' THEN 'undo_requested'
            WHEN needs_box_review THEN 'box_count_mismatch'
            ELSE 'proof_flagged'
          END AS type
   FROM proofs
-  WHERE company_id = $1 AND (status = 'pending_review' OR (status = 'applied' AND (needs_box_review OR needs_flag_review)))
+  WHERE company_id = $1
+    AND (status = 'pending_review' OR (status = 'applied' AND (needs_box_review OR needs_flag_review OR undo_status = 'requested')))
   UNION ALL
   SELECT id, id, state_changed_at, 'pickup_without_proof'
   FROM shipments

@@ -8,6 +8,7 @@ import {locateShipment} from '../../shipments/locateShipments.ts';
 import {clearProofFlags} from './clearProofFlags.ts';
 import {correctPickup} from './correctPickup.ts';
 import {createPickupDelivery} from './createPickupDelivery.ts';
+import {declineUndo} from './declineUndo.ts';
 import {grantAttempt} from './grantAttempt.ts';
 import {countReviewItems, listReviewItems} from './reviewQueries.ts';
 import {waivePickupProof} from './waivePickupProof.ts';
@@ -27,6 +28,10 @@ export const reviewRouter = [
 
   handleCommand(reviewEndpoints.clearFlags, (context, {params}) =>
     clearProofFlags(context, params.id),
+  ),
+
+  handleCommand(reviewEndpoints.declineUndo, (context, {params}) =>
+    declineUndo(context, params.id),
   ),
 
   handleCommand(reviewEndpoints.waiveProof, (context, {params}) =>

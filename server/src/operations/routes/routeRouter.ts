@@ -9,6 +9,7 @@ import {
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
 import {listOwnNotifications} from '../notifications/notificationQueries.ts';
+import {listActiveDriverProofs} from '../proofs/proofQueries.ts';
 import {addRouteStops} from './addRouteStops.ts';
 import {closeRoute} from './closeRoute.ts';
 import {createRoute} from './createRoute.ts';
@@ -69,7 +70,8 @@ export const routeRouter = [
       context,
       routes.flatMap(route => route.stops),
     );
-    return {items: routes, notifications};
+    const proofs = await listActiveDriverProofs(context, routes.map(route => route.id));
+    return {items: routes, proofs, notifications};
   }),
 
   handleEndpoint(routeEndpoints.get, async (context, {params}) => {

@@ -3,6 +3,7 @@ import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CompanyScope} from '../../platform/context.ts';
 import {findInstructionLabel} from '../../settings/instructions/instructionQueries.ts';
 import {listShipmentEvents} from '../../shipments/eventQueries.ts';
+import {listRemainders} from '../../shipments/remainderQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {listProofsOfShipment} from '../proofs/proofQueries.ts';
 import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
@@ -21,6 +22,7 @@ export async function getShipmentDetail(
       : await findInstructionLabel(scope, shipment),
     events: await listShipmentEvents(scope, shipmentId),
     proofs,
+    remainders: await listRemainders(scope, proofs.map(proof => proof.id)),
     route: (await findCurrentRoute(scope, shipmentId)) ?? null,
     isSettled: await isShipmentSettled(scope, shipmentId),
   };

@@ -12,7 +12,7 @@ import {
 } from '../../platform/db/queryRecord.ts';
 
 const INSTRUCTION_COLUMNS =
-  'id, label, require_photo, require_signature, active';
+  'id, label, require_photo, require_signature, require_scan, active';
 
 export function getInstruction(
   scope: CompanyScope,
@@ -60,15 +60,16 @@ export async function findInstructionLabel(
 
 export function upsertInstruction(
   {db, companyId}: CompanyScope,
-  {id, label, requirePhoto, requireSignature, active}: Instruction,
+  {id, label, requirePhoto, requireSignature, requireScan, active}: Instruction,
 ): Promise<Instruction> {
   return queryRow(
     db,
-    `INSERT INTO instructions (company_id, id, label, require_photo, require_signature, active)
-     VALUES ($1, $2, $3, $4, $5, $6)
-     ON CONFLICT (company_id, id) DO UPDATE SET label = $3, require_photo = $4, require_signature = $5, active = $6
+    `INSERT INTO instructions (company_id, id, label, require_photo, require_signature, require_scan, active)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (company_id, id) DO UPDATE
+     SET label = $3, require_photo = $4, require_signature = $5, require_scan = $6, active = $7
      RETURNING ${INSTRUCTION_COLUMNS}`,
-    [companyId, id, label, requirePhoto, requireSignature, active],
+    [companyId, id, label, requirePhoto, requireSignature, requireScan, active],
   );
 }
 

@@ -1,4 +1,5 @@
 import {
+  MAX_BOX_COUNT,
   requireRecord,
   type Box,
   type BoxHolder,
@@ -151,6 +152,23 @@ export async function updateVehicleDriver(
     [companyId, routeId, driverId],
   );
   return [...new Set(rows.map(row => row.shipmentId))];
+}
+
+/** Numbers `boxes` from 1 in that order, as boxes of `shipmentId`. They must include all that it has. */
+export async function updateBoxShipment(
+  {db, companyId}: CompanyScope,
+  boxes: Box[],
+  shipmentId: string,
+): Promise<void> {
+  // Uniqueness is checked per row, so the numbers pass through an unused range.
+  for (const offset of [MAX_BOX_COUNT, 0]) {
+    await executeStatement(
+      db,
+      `UPDATE boxes SET shipment_id = $3, number = array_position($2::uuid[], id) + $4
+       WHERE company_id = $1 AND id = ANY($2)`,
+      [companyId, boxes.map(box => box.id), shipmentId, offset],
+    );
+  }
 }
 
 export function updateBarcodes(

@@ -4,11 +4,12 @@ import {joinDetails} from '@/shared/lib/joinDetails';
 
 export function describeRequirements(
   t: TFunction,
-  {requirePhoto, requireSignature}: Instruction,
+  {requirePhoto, requireSignature, requireScan}: Instruction,
 ): string {
   return joinDetails(
     t('records.instruction.receiverName'),
     requirePhoto && t('mediaKind.photo'),
     requireSignature && t('mediaKind.signature'),
+    requireScan && t('records.instruction.scan'),
   );
 }

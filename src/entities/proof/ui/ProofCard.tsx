@@ -36,7 +36,7 @@ export function ProofCard({
 }: ProofCardProps): ReactElement {
   const {t} = useTranslation();
   const {formatFailureReason, formatDateTime} = useFormatters();
-  const {kind, status, isOfficeProof, photoUrl, signatureUrl} = proof;
+  const {kind, status, undoStatus, isOfficeProof, photoUrl, signatureUrl} = proof;
   const subject =
     kind === 'failed' ? formatFailureReason(proof.reason) : proof.receiverName;
 
@@ -45,13 +45,16 @@ export function ProofCard({
       title={title ?? t(`proof.title.${kind}`)}
       detail={formatDateTime(proof.at)}>
       <Card>
-        {(status !== 'applied' || isOfficeProof) && (
+        {(status !== 'applied' || undoStatus !== null || isOfficeProof) && (
           <Row wrap>
             {status !== 'applied' && (
               <Badge
                 {...STATUS_APPEARANCE[status]}
                 label={t(`proof.status.${status}`)}
               />
+            )}
+            {undoStatus !== null && (
+              <Badge tone="orange" icon="undo" label={t(`proofUndo.status.${undoStatus}`)} />
             )}
             {isOfficeProof && (
               <Badge
@@ -63,10 +66,10 @@ export function ProofCard({
           </Row>
         )}
         <Column>
-          <AppText>
+          {proof.isLeftAtDoor ? (<AppText weight="bold">{t('building.leftAtDoor')}</AppText>) : (<AppText>
             {t(`proof.subject.${kind}`)}{' '}
             <AppText weight="bold">{subject || t('proof.notGiven')}</AppText>
-          </AppText>
+          </AppText>)}
           <AppText size="small" color="muted">
             {joinDetails(
               proof.authorName,

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {DeliveredBoxLines} from './DeliveredBoxLines';
 import {DetailLine} from './DetailLine';
 import {PickedBoxLines} from './PickedBoxLines';
 
@@ -63,10 +64,7 @@ function SnapshotLines({proof}: {proof: Proof}): ReactElement {
       {proof.pickedBoxes ? (
         <PickedBoxLines pickedBoxes={proof.pickedBoxes} expectedBoxes={boxes} />
       ) : (
-        <DetailLine
-          icon="package-variant-closed"
-          text={t('counts.boxes', {count: proof.snapshot.boxCount})}
-        />
+        <DeliveredBoxLines proof={proof} />
       )}
     </>
   );

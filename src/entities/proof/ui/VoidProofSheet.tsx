@@ -28,11 +28,7 @@ export function VoidProofSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('voidProof.title')}
-      message={t(
-        kind === 'picked'
-          ? 'voidProof.pickupMessage'
-          : 'voidProof.deliveryMessage',
-      )}
+      message={t(`voidProof.message.${kind}`)}
       confirmButton={{
         variant: 'danger',
         label: t('voidProof.action'),

@@ -1,6 +1,6 @@
 // Expressions on a row of `stops` that is joined with its row of `shipments`.
 
-/** The `failureCause` of the stop. A rejected proof explains it only when no other proof does. */
+/** The `failureCause` of the stop. A rejected proof explains it only when no other proof does, and an undone one never. */
 export const STOP_FAILURE_CAUSE = `
   CASE WHEN stops.state = 'failed' THEN coalesce(
     (SELECT CASE status
@@ -10,7 +10,7 @@ export const STOP_FAILURE_CAUSE = `
               WHEN 'rejected' THEN 'proof_rejected'
             END
      FROM proofs
-     WHERE company_id = $1 AND stop_id = stops.id
+     WHERE company_id = $1 AND stop_id = stops.id AND undo_status IS DISTINCT FROM 'undone'
      ORDER BY status = 'rejected', creation_order DESC
      LIMIT 1),
     CASE WHEN shipments.lacks_proof THEN 'proof_missing' ELSE 'not_attempted' END

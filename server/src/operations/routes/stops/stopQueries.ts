@@ -29,7 +29,7 @@ import {STOP_VISITED_AT, VISIT_ORDER} from './visitOrderQueries.ts';
 const VERSION_LENGTH = 16;
 
 type StopRow = Omit<Stop, 'proofRules' | 'shipment' | 'version'> &
-  Pick<Instruction, 'requirePhoto' | 'requireSignature'>;
+  Pick<Instruction, 'requirePhoto' | 'requireSignature' | 'requireScan'>;
 
 /** The shipment's instruction applies, or else its client's default. */
 const SELECT_STOPS = `
@@ -41,7 +41,8 @@ const SELECT_STOPS = `
          ${VISIT_ORDER} AS visit_order,
          ${STOP_VISITED_AT} AS visited_at,
          dispatched_at, instructions.id AS instruction_id, instructions.label AS instruction_label,
-         require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature
+         require_photo IS TRUE AS require_photo, require_signature IS TRUE AS require_signature,
+         require_scan IS TRUE AS require_scan
   FROM stops
   JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
   JOIN clients ON clients.company_id = $1 AND clients.id = client_id
@@ -57,11 +58,11 @@ async function attachShipments(
     context,
     rows.map(row => row.shipmentId),
   );
-  return rows.map(({requirePhoto, requireSignature, ...stop}, index) => {
+  return rows.map(({requirePhoto, requireSignature, requireScan, ...stop}, index) => {
     const shipment = getElement(shipments, index);
     const proofRules = getProofRules(
       shipment,
-      {requirePhoto, requireSignature},
+      {requirePhoto, requireSignature, requireScan},
       context.company,
     );
     const snapshot = createStopSnapshot({...stop, shipment});

@@ -16,6 +16,7 @@ type ReviewCause =
 
 export const REVIEW_TYPE_APPEARANCE: Record<ReviewItem['type'], Appearance> = {
   proof_pending_review: {tone: 'brand', icon: 'file-search-outline'},
+  undo_requested: {tone: 'orange', icon: 'undo'},
   box_count_mismatch: {tone: 'violet', icon: 'plus-minus-variant'},
   proof_flagged: {tone: 'warning', icon: 'map-marker-alert-outline'},
   pickup_without_proof: {tone: 'violet', icon: 'file-question-outline'},

@@ -19,6 +19,7 @@ const ACTION_ICONS = {
   accept: 'check',
   reject: 'close',
   clearFlags: 'check',
+  declineUndo: 'check',
   waiveProof: 'cash-off',
   grantAttempt: 'repeat',
   returnToClient: 'keyboard-return',
@@ -34,6 +35,7 @@ export type ReviewActionName = keyof typeof ACTION_ICONS;
 /** The usual action comes first. A held shipment has its own, in `HoldActions`. */
 const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
   proof_pending_review: ['accept', 'reject'],
+  undo_requested: ['voidProof', 'declineUndo'],
   box_count_mismatch: ['correctPickup', 'voidProof'],
   proof_flagged: ['clearFlags', 'voidProof'],
   pickup_without_proof: ['officeProof', 'waiveProof'],
@@ -53,7 +55,7 @@ function isActionApplicable(name: ReviewActionName, item: ReviewItem): boolean {
   const proofKind = findItemProof(item)?.kind;
   switch (name) {
     case 'voidProof':
-      return proofKind !== 'failed';
+      return proofKind !== 'failed' || item.type === 'undo_requested';
     case 'accept':
       return (
         proofKind !== 'delivered' || !isHandedOver(item.shipment, item.proofs)
@@ -89,6 +91,9 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
   const clearMutation = useApiMutation(reviewEndpoints.clearFlags, {
     onSuccess: () => exitScreen(t('review.flagsCleared')),
   });
+  const declineMutation = useApiMutation(reviewEndpoints.declineUndo, {
+    onSuccess: () => exitScreen(t('proofUndo.status.declined')),
+  });
 
   function startAction(name: ReviewActionName): void {
     switch (name) {
@@ -105,6 +110,8 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
           : sheets.openSheet(name);
       case 'clearFlags':
         return clearMutation.mutate({params: {id}});
+      case 'declineUndo':
+        return declineMutation.mutate({params: {id}});
       default:
         return sheets.openSheet(name);
     }
@@ -121,7 +128,7 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
       })),
     canResolve,
     isBusy:
-      clearMutation.isPending || grantMutation.isPending || holdCommands.isBusy,
+      clearMutation.isPending || declineMutation.isPending || grantMutation.isPending || holdCommands.isBusy,
     sheets,
   };
 }

@@ -1,4 +1,4 @@
-import type {Proof} from '@tramo/domain';
+import {countDeliveredBoxes, type Proof} from '@tramo/domain';
 import {isValidElement, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MediaImage} from '@/entities/proof/ui/MediaImage';
@@ -79,7 +79,7 @@ export function ProofComparison({
         />
         <ComparisonRow
           label={t(`proof.subject.${pendingProof.kind}`)}
-          values={proofs.map(proof => proof.receiverName)}
+          values={proofs.map(proof => proof.isLeftAtDoor ? t('building.leftAtDoor') : proof.receiverName)}
         />
         <ComparisonRow
           label={t('shipmentField.addressText')}
@@ -94,7 +94,7 @@ export function ProofComparison({
         <ComparisonRow
           label={t('shipmentField.boxCount')}
           values={proofs.map(
-            ({pickedBoxes}) => pickedBoxes && String(pickedBoxes.length),
+            proof => String(proof.pickedBoxes?.length ?? countDeliveredBoxes(proof)),
           )}
         />
         <ComparisonRow

@@ -4,6 +4,7 @@ import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
 import type {SheetGroup} from '@/shared/lib/useSheetGroup';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {findItemProof} from '../model/reviewItems';
 import type {ReviewActionName} from '../model/useReviewActions';
 import {PickupCorrectionSheet} from './PickupCorrectionSheet';
 import {ProofDecisionSheet} from './ProofDecisionSheet';
@@ -26,7 +27,7 @@ export function ReviewSheets({
   sheets: {getSheetProps},
 }: ReviewSheetsProps): ReactElement {
   const exitScreen = useScreenExit();
-  const appliedProof = item.proofs.find(isAppliedSuccess);
+  const appliedProof = item.type === 'undo_requested' ? findItemProof(item) : item.proofs.find(isAppliedSuccess);
   return (
     <>
       {DECISIONS.map(decision => (

@@ -22,6 +22,7 @@ export function InstructionFormScreen({
       label: '',
       requirePhoto: false,
       requireSignature: false,
+      requireScan: false,
     },
   });
 
@@ -61,6 +62,7 @@ export function InstructionFormScreen({
           name="requireSignature"
           label={t('records.instruction.requireSignature')}
         />
+        <FormSwitch control={form.control} name="requireScan" label={t('records.instruction.requireScan')} />
         {instruction && (
           <FormSwitch
             control={form.control}

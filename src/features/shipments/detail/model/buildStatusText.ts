@@ -1,4 +1,4 @@
-import {isAppliedSuccess, type Proof, type ShipmentDetail} from '@tramo/domain';
+import {countDeliveredBoxes, isAppliedSuccess, type Proof, type ShipmentDetail} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {Formatters} from '@/shared/i18n/formatters';
 
@@ -23,10 +23,13 @@ function findDecidingProof({
 
 function describeOutcome(
   t: TFunction,
-  {kind, reason, receiverName: name}: Proof,
+  {kind, reason, isLeftAtDoor, receiverName: name}: Proof,
 ): string | null {
   if (kind === 'failed') {
     return t('shipmentDetail.failureReason', {reason});
+  }
+  if (isLeftAtDoor) {
+    return t('building.leftAtDoor');
   }
   return (
     name &&
@@ -55,6 +58,7 @@ export function buildStatusText(
   return [
     `${shipment.trackingCode}: ${t(`shipmentEvent.${shipment.state}`)}`,
     time && formatDateTime(time),
+    proof?.undeliveredBoxes.length && t('partialDelivery.delivered', {count: countDeliveredBoxes(proof), total: proof.snapshot.boxCount}),
     proof && describeOutcome(t, proof),
   ]
     .filter(Boolean)

@@ -23,6 +23,7 @@ import {AssignmentButton} from './AssignmentButton';
 import {BoxesSection} from './BoxesSection';
 import {HandoverSections} from './HandoverSections';
 import {ProofSection} from './ProofSection';
+import {RemainderBanners} from './RemainderBanners';
 import {RestorationBanner} from './RestorationBanner';
 import {ShipmentOverviewCard} from './ShipmentOverviewCard';
 import {TimelineSection} from './TimelineSection';
@@ -81,6 +82,7 @@ function ShipmentDetailContent({
             message={t(`hold.${shipment.hold}.message`)}
           />
         )}
+        <RemainderBanners shipment={shipment} />
         <ShipmentOverviewCard shipment={shipment} />
         <HandoverSections shipment={shipment} />
         {[...shipment.proofs].reverse().map(proof => (

@@ -120,6 +120,8 @@ export const companySettings = {
       label: 'Instruction',
       labelHint: 'The driver reads this at the stop.',
       requirePhoto: 'Require a photo',
+      requireScan: 'Require a scan of each box',
+      scan: 'Scan',
       requireSignature: 'Require a signature',
       requirements: 'Required at delivery',
       receiverName: 'Name',

@@ -96,6 +96,7 @@ export const driver = {
         name: 'note',
         missing: 'Explain the missing or extra boxes.',
       },
+      scannedBoxIds: {name: 'scans', missing: 'Scan each box. If a label is unreadable, tap its box.'},
       pickedBoxes: {
         name: 'boxes',
         missing: 'Scan or tick a box. If there is none to take, tap Failed.',

@@ -4,6 +4,7 @@ import {columnCheck} from './columnCheck';
 import {common} from './common';
 import {companySettings} from './companySettings';
 import {dashboard} from './dashboard';
+import {doorstep} from './doorstep';
 import {driver} from './driver';
 import {importRepairs} from './importRepairs';
 import {imports} from './imports';
@@ -24,6 +25,7 @@ export const en = {
   ...common,
   ...companySettings,
   ...dashboard,
+  ...doorstep,
   ...driver,
   ...importRepairs,
   ...imports,

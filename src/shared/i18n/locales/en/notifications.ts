@@ -15,6 +15,7 @@ export const notifications = {
       stop_returned: 'Stop {{seq}} is back at the warehouse',
       proof_held: 'Proof of stop {{seq}} is in review',
       proof_accepted: 'Proof of stop {{seq}} accepted',
+      undo_declined: 'The office kept the proof of stop {{seq}}',
       proof_rejected: 'Proof of stop {{seq}} rejected',
       proof_voided: 'Proof of stop {{seq}} voided',
       route_closed_one:

@@ -45,10 +45,11 @@ export const proofs = {
   voidProof: {
     action: 'Void proof',
     title: 'Void this proof?',
-    deliveryMessage:
+    message: {delivered:
       'The delivery is no longer billed or paid, and its boxes are awaited at the warehouse. This cannot be undone.',
-    pickupMessage:
+    picked:
       'The pickup is no longer billed or paid, and waits for a route again. This cannot be undone.',
+failed: 'The visit no longer counts as an attempt. This cannot be undone.'},
     reason: 'Reason',
     done: 'Proof voided',
   },
@@ -84,6 +85,7 @@ export const proofs = {
     readOnly: 'A manager or an administrator decides on this item.',
     type: {
       proof_pending_review: 'Proof to review',
+      undo_requested: 'Undo requested',
       box_count_mismatch: 'Missing or extra boxes',
       proof_flagged: 'Location to check',
       pickup_without_proof: 'Pickup without a proof',
@@ -98,6 +100,8 @@ export const proofs = {
       handed_over:
         'The shipment was handed over at the warehouse before the proof arrived.',
       shipment_canceled: 'The shipment was canceled before the proof arrived.',
+      undo_requested: 'The driver says that this proof is a mistake.',
+      boxes_changed: 'The boxes that it delivers no longer belong to the shipment.',
       box_scanned_back: 'A box was scanned back at the warehouse.',
       proof_incomplete: 'It lacks evidence that the stop requires.',
       distance_exceeded: 'It was taken too far from the destination.',
@@ -132,6 +136,7 @@ export const proofs = {
       accept: 'Accept',
       reject: 'Reject',
       clearFlags: 'Mark as checked',
+      declineUndo: 'Keep the proof',
       waiveProof: 'Leave unbilled',
       grantAttempt: 'Grant another attempt',
       returnToClient: 'Return to client',
@@ -184,6 +189,8 @@ export const proofs = {
       'Label {{code}} belongs to shipment {{trackingCode}}.',
     pickup_voided:
       'The pickup of its boxes was voided. Create a new delivery once they are collected again.',
+    no_box_delivered: 'The proof delivers none of the boxes of this shipment.',
+    box_not_in_stop: 'The proof names a box of another stop.',
     proof_kind_mismatch: 'The proof does not match the type of the shipment.',
     box_count_below_received:
       'The warehouse has already received {{receivedBoxCount, number}} boxes of this shipment.',

@@ -123,6 +123,8 @@ export const companySettings: typeof en.companySettings = {
       label: 'Instrucción',
       labelHint: 'El chofer la lee en la parada.',
       requirePhoto: 'Exigir foto',
+      requireScan: 'Exigir escanear cada caja',
+      scan: 'Escaneo',
       requireSignature: 'Exigir firma',
       requirements: 'Se exige al entregar',
       receiverName: 'Nombre',

@@ -17,6 +17,7 @@ export const notifications: typeof en.notifications = {
       stop_returned: 'La parada {{seq}} volvió al almacén',
       proof_held: 'Prueba de la parada {{seq}} en revisión',
       proof_accepted: 'Prueba de la parada {{seq}} aceptada',
+      undo_declined: 'La oficina mantuvo la prueba de la parada {{seq}}',
       proof_rejected: 'Prueba de la parada {{seq}} rechazada',
       proof_voided: 'Prueba de la parada {{seq}} anulada',
       route_closed_one:

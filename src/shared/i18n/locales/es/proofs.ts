@@ -51,10 +51,11 @@ export const proofs: typeof en.proofs = {
   voidProof: {
     action: 'Anular prueba',
     title: '¿Anular esta prueba?',
-    deliveryMessage:
+    message: {delivered:
       'La entrega ya no se cobra ni se paga, y sus cajas se esperan en el almacén. No se puede deshacer.',
-    pickupMessage:
+    picked:
       'La recogida ya no se cobra ni se paga, y vuelve a esperar una ruta. No se puede deshacer.',
+failed: 'La visita ya no cuenta como intento. No se puede deshacer.'},
     reason: 'Motivo',
     done: 'Prueba anulada',
   },
@@ -90,6 +91,7 @@ export const proofs: typeof en.proofs = {
     readOnly: 'Este caso lo decide un gerente o un administrador.',
     type: {
       proof_pending_review: 'Prueba por revisar',
+      undo_requested: 'Anulación solicitada',
       box_count_mismatch: 'Faltan o sobran cajas',
       proof_flagged: 'Ubicación por verificar',
       pickup_without_proof: 'Recogida sin prueba',
@@ -104,6 +106,8 @@ export const proofs: typeof en.proofs = {
       handed_over:
         'El envío se entregó en el almacén antes de que llegara la prueba.',
       shipment_canceled: 'El envío se canceló antes de que llegara la prueba.',
+      undo_requested: 'El chofer dice que esta prueba es un error.',
+      boxes_changed: 'Las cajas que entrega ya no son de este envío.',
       box_scanned_back: 'Una caja se escaneó de vuelta en el almacén.',
       proof_incomplete: 'Le falta evidencia que la parada exige.',
       distance_exceeded: 'Se tomó demasiado lejos del destino.',
@@ -138,6 +142,7 @@ export const proofs: typeof en.proofs = {
       accept: 'Aceptar',
       reject: 'Rechazar',
       clearFlags: 'Marcar como verificada',
+      declineUndo: 'Mantener la prueba',
       waiveProof: 'Dejar sin cobrar',
       grantAttempt: 'Dar otro intento',
       returnToClient: 'Devolver al cliente',
@@ -190,6 +195,8 @@ export const proofs: typeof en.proofs = {
       'La etiqueta {{code}} es del envío {{trackingCode}}.',
     pickup_voided:
       'La recogida de sus cajas se anuló. Crea otra entrega cuando se vuelvan a recoger.',
+    no_box_delivered: 'La prueba no entrega ninguna caja de este envío.',
+    box_not_in_stop: 'La prueba incluye una caja de otra parada.',
     proof_kind_mismatch: 'La prueba no corresponde al tipo de envío.',
     box_count_below_received:
       'El almacén ya recibió {{receivedBoxCount, number}} cajas de este envío.',
