@@ -234,6 +234,8 @@ const ROWS = [
   ['POST /proofs/{proof}/reject', MANAGERS],
   ['POST /proofs/{proof}/void', MANAGERS, {reason: 'Wrong door'}],
   ['POST /proofs/{proof}/clear-flags', MANAGERS],
+  ['POST /proofs/{proof}/undo', DRIVER],
+  ['POST /proofs/{proof}/decline-undo', MANAGERS],
   ['POST /shipments/{pickup}/waive-proof', MANAGERS],
   ['GET /review-items', OFFICE],
   ['GET /review-items/count', OFFICE],

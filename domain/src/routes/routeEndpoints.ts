@@ -8,6 +8,7 @@ import {
   pageQuerySchema,
 } from '../common/schemas.ts';
 import {notificationSchema} from '../notifications/notification.ts';
+import {proofSchema} from '../proofs/proof.ts';
 import {SHIPMENT_TYPES} from '../shipments/shipment.ts';
 import {
   ROUTE_STATES,
@@ -87,10 +88,12 @@ export const routeEndpoints = {
     method: 'get',
     path: '/assigned-routes',
     summary:
-      "List the calling driver's open routes with their stops, and their unacknowledged notifications",
+      "List the calling driver's open routes with their stops and proofs, and their unacknowledged notifications",
     permission: 'recordProof',
     response: z.object({
       items: z.array(routeSchema),
+      /** The driver's own proofs of these routes that are applied or in review, in order of arrival. */
+      proofs: z.array(proofSchema),
       notifications: z.array(notificationSchema),
     }),
   },

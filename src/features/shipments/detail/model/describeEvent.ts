@@ -32,8 +32,11 @@ function describeDetails(
       return t('shipmentDetail.failureReason', {reason: details.reason});
     case 'handover_voided':
     case 'office_proof':
-    case 'proof_voided':
       return details.reason;
+    case 'proof_voided':
+      return details.isUndo ? t('proofUndo.status.undone') : details.reason;
+    case 'remainder_created':
+      return joinDetails(details.trackingCode, t('counts.boxes', {count: details.boxCount}));
     case 'transferred':
       return details.driverName;
     default:
