@@ -95,6 +95,19 @@ export function listActiveDriverProofs(
   );
 }
 
+export async function isProofOfDriver(
+  {db, companyId}: CompanyScope,
+  proofId: string,
+  driverId: string,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    'SELECT id FROM proofs WHERE company_id = $1 AND id = $2 AND author_id = $3 AND NOT is_office_proof',
+    [companyId, proofId, driverId],
+  );
+  return row !== undefined;
+}
+
 export async function findProofRequestHash(
   {db, companyId}: CompanyScope,
   proofId: string,

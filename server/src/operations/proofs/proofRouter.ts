@@ -3,7 +3,7 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
-import {assertCanUploadProof} from './assertCanUploadProof.ts';
+import {assertCanUploadProof, assertCanUploadUndo} from './assertCanUploadProof.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
 import {getProof, listProofs} from './proofQueries.ts';
@@ -27,9 +27,8 @@ export const proofRouter = [
   }),
 
   handleCommand(proofEndpoints.undo, async (context, {params}) => {
-    const proof = await getProof(context, params.id);
-    await assertCanUploadProof(context, proof.stopId);
-    return undoProof(context, proof);
+    await assertCanUploadUndo(context, params.id);
+    return undoProof(context, await getProof(context, params.id));
   }),
 
   handleCommand(proofEndpoints.createOfficeProof, (context, {params, body}) =>
