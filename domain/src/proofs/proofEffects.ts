@@ -43,7 +43,8 @@ function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
 
 /** A success completes its stop in any state; a failure changes only a pending one. */
 export function getProofEffects(
-  proof: Pick<Proof, 'kind' | 'pickedBoxes'> & Pick<NewProof, 'undeliveredBoxes'>,
+  proof: Pick<Proof, 'kind' | 'pickedBoxes'> &
+    Pick<NewProof, 'undeliveredBoxes'>,
   currentStopState: Stop['state'],
   {state, boxes}: Pick<ShipmentWithBoxes, 'state' | 'boxes'>,
   holder: BoxHolder,
@@ -55,7 +56,9 @@ export function getProofEffects(
       return {
         stopState,
         shipmentState: 'delivered',
-        boxes: boxes.map(box => isBoxDelivered(box, proof) ? moveBox(box, 'delivered') : box),
+        boxes: boxes.map(box =>
+          isBoxDelivered(box, proof) ? moveBox(box, 'delivered') : box,
+        ),
       };
     case 'picked':
       return {

@@ -52,7 +52,8 @@ export const proofEndpoints = {
   undo: {
     method: 'post',
     path: '/proofs/:id/undo',
-    summary: "Void the driver's own proof and reopen its stop, or else ask a manager to",
+    summary:
+      "Void the driver's own proof and reopen its stop, or else ask a manager to",
     permission: 'uploadProof',
     params: idParamsSchema,
     isDeferred: (proof: Proof) => isUndoInReview(proof),
@@ -87,7 +88,8 @@ export const proofEndpoints = {
   void: {
     method: 'post',
     path: '/proofs/:id/void',
-    summary: 'Void an applied delivery or pickup, or a failure that its driver asked to undo',
+    summary:
+      'Void an applied delivery or pickup, or a failure that its driver asked to undo',
     permission: 'resolveReview',
     params: idParamsSchema,
     body: voidProofSchema,

@@ -8,6 +8,7 @@ const ID = '00000000-0000-4000-8000-000000000001';
 const DISPATCHED_AT = '2027-01-07T12:00:00Z';
 const DESTINATION = {lat: 18, lng: -66};
 const FAR_POSITION = {lat: 18.01, lng: -66};
+const BOXES = [{id: 'first'}, {id: 'second'}];
 const RULES = {
   requirePhoto: false,
   requireSignature: false,
@@ -38,12 +39,12 @@ function decideOutcome(
     proofRules: {...RULES, ...currentRules},
     dispatchedAt: DISPATCHED_AT,
     version: 'current',
-    shipment: {type: 'delivery', state: 'out', boxes: []},
+    shipment: {type: 'delivery', state: 'out', boxes: BOXES},
   };
   const dispatchedVersion = {
     version: 'dispatched',
     sentAt: DISPATCHED_AT,
-    snapshot: {},
+    snapshot: {boxes: BOXES},
     proofRules: {...RULES, ...dispatchedRules},
   };
   return decideProofOutcome(buildProof(fields), stop, {

@@ -2,7 +2,12 @@ import {getCoordinates} from '../common/geography.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {isHandedOver} from '../inventory/handoverRules.ts';
 import type {Stop} from '../routes/route.ts';
-import {assertHasDeliveredBox, assertProofNamesOwnBoxes, getDeliveryDetails, hasDeliveredBox} from './deliveredBoxes.ts';
+import {
+  assertHasDeliveredBox,
+  assertProofNamesOwnBoxes,
+  getDeliveryDetails,
+  hasDeliveredBox,
+} from './deliveredBoxes.ts';
 import {createForeignLabelError, type ForeignLabel} from './foreignLabels.ts';
 import {identifyAnonymousBoxes} from './pickedBoxes.ts';
 import {
@@ -49,7 +54,8 @@ type ProofOutcome = Pick<
   | 'pickedBoxes'
   | 'expectedBoxCount'
   | 'undoStatus'
-> & ReturnType<typeof getDeliveryDetails>;
+> &
+  ReturnType<typeof getDeliveryDetails>;
 
 function assertKindMatchesShipment({kind}: NewProof, {shipment}: Stop): void {
   if (kind !== 'failed' && kind !== getSuccessKind(shipment.type)) {
@@ -77,7 +83,10 @@ function findConflict(
   if (shipment.state === 'canceled') {
     return 'shipment_canceled';
   }
-  if (kind === 'delivered' && !hasDeliveredBox(shipment.boxes, {undeliveredBoxes})) {
+  if (
+    kind === 'delivered' &&
+    !hasDeliveredBox(shipment.boxes, {undeliveredBoxes})
+  ) {
     return 'boxes_changed';
   }
   return kind === 'delivered' && hasReceiptAfterDispatch

@@ -32,13 +32,29 @@ type ProofEvidence = Pick<
   NewProof,
   'kind' | 'lat' | 'lng' | 'receiverName' | 'reason'
 > &
-  Partial<Pick<NewProof, 'note' | 'pickedBoxes' | 'undeliveredBoxes' | 'scannedBoxIds' | 'unreadableBoxIds' | 'isLeftAtDoor'>> &
+  Partial<
+    Pick<
+      NewProof,
+      | 'note'
+      | 'pickedBoxes'
+      | 'undeliveredBoxes'
+      | 'scannedBoxIds'
+      | 'unreadableBoxIds'
+      | 'isLeftAtDoor'
+    >
+  > &
   Record<'photoUrl' | 'signatureUrl', string | object | null>;
-export type ProofField = Exclude<keyof ProofEvidence, 'kind' | 'undeliveredBoxes' | 'unreadableBoxIds' | 'isLeftAtDoor'>;
+export type ProofField = Exclude<
+  keyof ProofEvidence,
+  'kind' | 'undeliveredBoxes' | 'unreadableBoxIds' | 'isLeftAtDoor'
+>;
 
 export function getProofRules(
   shipment: Pick<Shipment, 'type' | 'lat' | 'lng' | 'boxCount'>,
-  instruction: Pick<Instruction, 'requirePhoto' | 'requireSignature' | 'requireScan'> | null,
+  instruction: Pick<
+    Instruction,
+    'requirePhoto' | 'requireSignature' | 'requireScan'
+  > | null,
   {
     distanceMode,
     distanceLimitM,
@@ -65,7 +81,9 @@ export function findMissingProofFields(
   }
   const delivery = getDeliveryDetails(evidence);
   const needsReceiver = !delivery.isLeftAtDoor || rules.requireSignature;
-  const requiredFields: ProofField[] = needsReceiver ? ['receiverName', 'lat', 'lng'] : ['lat', 'lng'];
+  const requiredFields: ProofField[] = needsReceiver
+    ? ['receiverName', 'lat', 'lng']
+    : ['lat', 'lng'];
   if (rules.requirePhoto || delivery.isLeftAtDoor) {
     requiredFields.push('photoUrl');
   }
@@ -83,7 +101,10 @@ export function findMissingProofFields(
   if (pickedBoxes?.length === 0) {
     missingFields.push('pickedBoxes');
   }
-  if (rules.requireScan && listCheckedBoxIds(delivery).length < rules.boxCount) {
+  if (
+    rules.requireScan &&
+    listCheckedBoxIds(delivery).length < rules.boxCount
+  ) {
     missingFields.push('scannedBoxIds');
   }
   return missingFields;

@@ -1,10 +1,6 @@
 import type {RouteSummary, Stop} from '../routes/route.ts';
 import {moveBox, moveBoxToVehicle} from '../shipments/boxCustody.ts';
-import type {
-  Box,
-  BoxHolder,
-  ShipmentWithBoxes,
-} from '../shipments/shipment.ts';
+import type {Box, BoxHolder, ShipmentWithBoxes} from '../shipments/shipment.ts';
 import type {ShipmentEvent} from '../shipments/shipmentEvent.ts';
 import type {Proof} from './proof.ts';
 

@@ -76,7 +76,8 @@ export function assertProofAwaitsReview({id, status}: Proof): void {
 }
 
 export function assertProofCanBeVoided(proof: Proof): void {
-  const isUndoRequested = proof.status === 'applied' && proof.undoStatus === 'requested';
+  const isUndoRequested =
+    proof.status === 'applied' && proof.undoStatus === 'requested';
   if (!isAppliedSuccess(proof) && !isUndoRequested) {
     throw new DomainError(
       'invalid_proof_status',

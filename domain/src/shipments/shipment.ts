@@ -145,7 +145,11 @@ export const shipmentSchema = z
     lastFailureReason: z.string().nullable(),
     /** For the undelivered part of an order, the shipment that the client sent. */
     remainderOf: z
-      .object({id: idSchema, trackingCode: z.string(), originalCode: z.string().nullable()})
+      .object({
+        id: idSchema,
+        trackingCode: z.string(),
+        originalCode: z.string().nullable(),
+      })
       .nullable(),
     /** The import that created the shipment. Null for one that was entered by hand. */
     importId: idSchema.nullable(),

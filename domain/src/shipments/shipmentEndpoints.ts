@@ -27,7 +27,14 @@ const shipmentDetailSchema = shipmentWithBoxesSchema
     events: z.array(shipmentEventSchema),
     proofs: z.array(proofSchema),
     /** The shipments that took the boxes which `proofs` left undelivered. */
-    remainders: z.array(shipmentSchema.pick({id: true, trackingCode: true, state: true, boxCount: true})),
+    remainders: z.array(
+      shipmentSchema.pick({
+        id: true,
+        trackingCode: true,
+        state: true,
+        boxCount: true,
+      }),
+    ),
     /** The route of the pending stop, else of the completed one, else the latest. */
     route: z
       .object({

@@ -84,7 +84,10 @@ const eventContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum(['office_proof', 'proof_voided']),
     /** A proof that an accepted one replaces, or that its driver undoes (`isUndo`), is voided without a `reason`. */
-    details: z.object({reason: z.string().optional(), isUndo: z.boolean().optional()}),
+    details: z.object({
+      reason: z.string().optional(),
+      isUndo: z.boolean().optional(),
+    }),
   }),
   z.object({
     type: z.literal('remainder_created'),

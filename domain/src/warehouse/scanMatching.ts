@@ -1,7 +1,10 @@
 import {getElement} from '../common/collections.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
-import {getOriginalForm, type TrackingCodes} from '../shipments/originalCodes.ts';
+import {
+  getOriginalForm,
+  type TrackingCodes,
+} from '../shipments/originalCodes.ts';
 import type {Box, ShipmentWithBoxes} from '../shipments/shipment.ts';
 import {isAwaitingVisit} from '../shipments/shipmentEditing.ts';
 import {createCandidateMatcher} from './codeCandidates.ts';
@@ -46,9 +49,10 @@ function matchOwnCodes(
     return [{shipment, box: otherBoxes.length === 0 ? firstBox : null}];
   });
   // A shipment's tracking code can be the barcode of a box that went to its remainder.
-  return matches.filter(({shipment}) =>
-    matches.every(other => other.shipment.remainderOf?.id !== shipment.id),
+  const originalIds = matches.flatMap(
+    ({shipment}) => shipment.remainderOf?.id ?? [],
   );
+  return matches.filter(({shipment}) => !originalIds.includes(shipment.id));
 }
 
 function matchBoundCodes(

@@ -23,12 +23,16 @@ async function listMissingFields(company, stop, fields) {
 test('an instruction can require a scan of every box', async ({company}) => {
   const stop = await createStopWithRule(company, {requireScan: true});
 
-  const fields = await listMissingFields(company, stop, {scannedBoxIds: [stop.shipment.boxes[0].id]});
+  const fields = await listMissingFields(company, stop, {
+    scannedBoxIds: [stop.shipment.boxes[0].id],
+  });
 
   expect(fields).toEqual(['scannedBoxIds']);
 });
 
-test('the proof records which boxes were scanned and which were ticked by hand', async ({company}) => {
+test('the proof records which boxes were scanned and which were ticked by hand', async ({
+  company,
+}) => {
   const stop = await createStopWithRule(company, {requireScan: true});
   const [first, second] = stop.shipment.boxes;
   const fields = {scannedBoxIds: [first.id], unreadableBoxIds: [second.id]};
@@ -42,7 +46,10 @@ test('a delivery left at the door needs no receiver', async ({company}) => {
   const stop = await createDispatchedStop(company);
   const photoUrl = await uploadImage(company.driver);
 
-  const proof = await recordProof(company.driver, stop, {...LEFT_AT_DOOR, photoUrl});
+  const proof = await recordProof(company.driver, stop, {
+    ...LEFT_AT_DOOR,
+    photoUrl,
+  });
 
   expect(proof).toMatchObject({...LEFT_AT_DOOR, status: 'applied'});
 });
@@ -50,14 +57,21 @@ test('a delivery left at the door needs no receiver', async ({company}) => {
 test('a delivery left at the door needs a photo', async ({company}) => {
   const stop = await createDispatchedStop(company);
 
-  expect(await listMissingFields(company, stop, LEFT_AT_DOOR)).toEqual(['photoUrl']);
+  expect(await listMissingFields(company, stop, LEFT_AT_DOOR)).toEqual([
+    'photoUrl',
+  ]);
 });
 
-test('a delivery that needs a signature cannot be left at the door', async ({company}) => {
+test('a delivery that needs a signature cannot be left at the door', async ({
+  company,
+}) => {
   const stop = await createStopWithRule(company, {requireSignature: true});
   const photoUrl = await uploadImage(company.driver);
 
-  const fields = await listMissingFields(company, stop, {...LEFT_AT_DOOR, photoUrl});
+  const fields = await listMissingFields(company, stop, {
+    ...LEFT_AT_DOOR,
+    photoUrl,
+  });
 
   expect(fields).toEqual(['receiverName', 'signatureUrl']);
 });

@@ -37,7 +37,9 @@ async function getBilledQuantity(company, unit) {
   return Number((await createDraftSettlement(company)).lines[0].qty);
 }
 
-test('the shipment keeps the delivered boxes, with their share of its weight', async ({company}) => {
+test('the shipment keeps the delivered boxes, with their share of its weight', async ({
+  company,
+}) => {
   const {stop} = await deliverTwoOfThree(company, {weightLb: 10, volumeFt3: 6});
 
   expect(await getShipment(company, stop.shipment)).toMatchObject({
@@ -51,8 +53,13 @@ test('the shipment keeps the delivered boxes, with their share of its weight', a
   });
 });
 
-test('the refused box continues as a linked remainder with nothing to collect', async ({company}) => {
-  const {stop, remainder} = await deliverTwoOfThree(company, {weightLb: 10, collectAmount: '45.50'});
+test('the refused box continues as a linked remainder with nothing to collect', async ({
+  company,
+}) => {
+  const {stop, remainder} = await deliverTwoOfThree(company, {
+    weightLb: 10,
+    collectAmount: '45.50',
+  });
 
   expect(remainder).toMatchObject({
     trackingCode: 'A1-R',
@@ -73,7 +80,9 @@ test('the driver holds the refused box', async ({company}) => {
   expect(route.boxesToReturn).toMatchObject([{barcode: 'A1-2'}]);
 });
 
-test('Receiving takes the refused box under its own label', async ({company}) => {
+test('Receiving takes the refused box under its own label', async ({
+  company,
+}) => {
   await deliverTwoOfThree(company);
 
   expect(await scanAtReceiving(company, 'A1-2')).toMatchObject({
@@ -83,8 +92,13 @@ test('Receiving takes the refused box under its own label', async ({company}) =>
   });
 });
 
-test("Receiving takes the refused box under the client's label without the prefix", async ({company}) => {
-  await company.admin.request(clientEndpoints.update, {params: company.client, body: {codePrefix: 'AC-'}});
+test("Receiving takes the refused box under the client's label without the prefix", async ({
+  company,
+}) => {
+  await company.admin.request(clientEndpoints.update, {
+    params: company.client,
+    body: {codePrefix: 'AC-'},
+  });
   await deliverTwoOfThree(company);
 
   const {shipment} = await scanAtReceiving(company, 'A1-2');
@@ -92,7 +106,9 @@ test("Receiving takes the refused box under the client's label without the prefi
   expect(shipment).toMatchObject({trackingCode: 'AC-A1-R', state: 'received'});
 });
 
-test('Receiving takes a refused box whose barcode is the tracking code', async ({company}) => {
+test('Receiving takes a refused box whose barcode is the tracking code', async ({
+  company,
+}) => {
   await deliverTwoOfThree(company, {barcodes: ['B1', 'A1', 'B3']});
 
   const {shipment} = await scanAtReceiving(company, 'A1');
@@ -100,7 +116,9 @@ test('Receiving takes a refused box whose barcode is the tracking code', async (
   expect(shipment).toMatchObject({trackingCode: 'A1-R', state: 'received'});
 });
 
-test('a proof that arrives after its refused box was scanned back needs no review', async ({company}) => {
+test('a proof that arrives after its refused box was scanned back needs no review', async ({
+  company,
+}) => {
   const stop = await createDispatchedStop(company, {boxCount: 3});
   await closeRouteOfStop(company, stop);
   await receiveBoxes(company, stop.shipment.boxes.slice(0, 1));
@@ -114,7 +132,9 @@ test('a proof that arrives after its refused box was scanned back needs no revie
   });
 });
 
-test('a reason that holds a shipment holds the remainder', async ({company}) => {
+test('a reason that holds a shipment holds the remainder', async ({
+  company,
+}) => {
   await holdWrongAddresses(company);
 
   const {remainder} = await deliverTwoOfThree(company, {}, 'Wrong address');
@@ -138,31 +158,47 @@ test.for([
   ['box', 2],
   ['lb', 20],
   ['ft3', 4],
-])('per %s, two of three boxes bill %d', async ([unit, quantity], {company}) => {
-  await deliverTwoOfThree(company, {weightLb: 30, volumeFt3: 6});
+])(
+  'per %s, two of three boxes bill %d',
+  async ([unit, quantity], {company}) => {
+    await deliverTwoOfThree(company, {weightLb: 30, volumeFt3: 6});
 
-  expect(await getBilledQuantity(company, unit)).toBe(quantity);
-});
+    expect(await getBilledQuantity(company, unit)).toBe(quantity);
+  },
+);
 
 test.for([
   ['package', 1],
   ['stop', 2],
   ['box', 3],
   ['lb', 30],
-])('per %s, an order delivered in two visits bills %d', async ([unit, quantity], {company}) => {
-  const {remainder} = await deliverTwoOfThree(company, {weightLb: 30});
+])(
+  'per %s, an order delivered in two visits bills %d',
+  async ([unit, quantity], {company}) => {
+    const {remainder} = await deliverTwoOfThree(company, {weightLb: 30});
 
-  await recordProof(company.driver, await dispatchAgain(company, remainder));
+    await recordProof(company.driver, await dispatchAgain(company, remainder));
 
-  expect(await getBilledQuantity(company, unit)).toBe(quantity);
-});
+    expect(await getBilledQuantity(company, unit)).toBe(quantity);
+  },
+);
 
-test('the remainder of a remainder is linked to the first shipment', async ({company}) => {
-  const stop = await createDispatchedStop(company, {trackingCode: 'A1', boxCount: 3});
-  await recordProof(company.driver, stop, {
-    undeliveredBoxes: [0, 1].flatMap(index => buildRefusal(stop, index).undeliveredBoxes),
+test('the remainder of a remainder is linked to the first shipment', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {
+    trackingCode: 'A1',
+    boxCount: 3,
   });
-  const nextStop = await dispatchAgain(company, await getRemainder(company, stop.shipment));
+  await recordProof(company.driver, stop, {
+    undeliveredBoxes: [0, 1].flatMap(
+      index => buildRefusal(stop, index).undeliveredBoxes,
+    ),
+  });
+  const nextStop = await dispatchAgain(
+    company,
+    await getRemainder(company, stop.shipment),
+  );
 
   await recordProof(company.driver, nextStop, buildRefusal(nextStop));
 
@@ -192,13 +228,18 @@ test('a void makes the shipment whole again', async ({company}) => {
   ]);
 });
 
-test('a void leaves a remainder that the warehouse has received', async ({company}) => {
+test('a void leaves a remainder that the warehouse has received', async ({
+  company,
+}) => {
   const {proof, remainder} = await deliverTwoOfThree(company);
   await receiveBoxes(company, remainder.boxes);
 
   await voidProof(company, proof);
 
-  expect(await getShipment(company, remainder)).toMatchObject({state: 'received', boxCount: 1});
+  expect(await getShipment(company, remainder)).toMatchObject({
+    state: 'received',
+    boxCount: 1,
+  });
 });
 
 test('a delivery of no box is refused', async ({company}) => {
@@ -206,7 +247,10 @@ test('a delivery of no box is refused', async ({company}) => {
 
   const response = await sendProof(company.driver, stop, buildRefusal(stop));
 
-  expect(response).toMatchObject({status: 422, body: {error: {code: 'no_box_delivered'}}});
+  expect(response).toMatchObject({
+    status: 422,
+    body: {error: {code: 'no_box_delivered'}},
+  });
 });
 
 test('an undelivered box of another shipment is refused', async ({company}) => {
@@ -216,5 +260,8 @@ test('an undelivered box of another shipment is refused', async ({company}) => {
     undeliveredBoxes: [{boxId: randomUUID(), reason: 'Damaged package'}],
   });
 
-  expect(response).toMatchObject({status: 422, body: {error: {code: 'box_not_in_stop'}}});
+  expect(response).toMatchObject({
+    status: 422,
+    body: {error: {code: 'box_not_in_stop'}},
+  });
 });

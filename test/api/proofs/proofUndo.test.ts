@@ -28,7 +28,10 @@ import {
   WRONG_ADDRESS,
 } from '../../support/builders.ts';
 
-const IN_REVIEW = {status: 202, body: {status: 'applied', undoStatus: 'requested'}};
+const IN_REVIEW = {
+  status: 202,
+  body: {status: 'applied', undoStatus: 'requested'},
+};
 
 async function finishStop(company, fields) {
   const stop = await createDispatchedStop(company);
@@ -41,7 +44,9 @@ async function requestUndoAfterClose(company, fields) {
   return {stop, proof, response: await sendUndo(company.driver, proof)};
 }
 
-test('an undone delivery is pending again, with its box on the vehicle', async ({company}) => {
+test('an undone delivery is pending again, with its box on the vehicle', async ({
+  company,
+}) => {
   const {stop, proof} = await finishStop(company);
 
   await sendUndo(company.driver, proof);
@@ -56,10 +61,15 @@ test('an undone proof stays in the history', async ({company}) => {
 
   const {proofs, events} = await getShipment(company, stop.shipment);
   expect(proofs).toMatchObject([{status: 'voided', undoStatus: 'undone'}]);
-  expect(events.at(-1)).toMatchObject({type: 'proof_voided', details: {isUndo: true}});
+  expect(events.at(-1)).toMatchObject({
+    type: 'proof_voided',
+    details: {isUndo: true},
+  });
 });
 
-test('a stop that is undone and delivered again is billed once', async ({company}) => {
+test('a stop that is undone and delivered again is billed once', async ({
+  company,
+}) => {
   await createRate(company, {unit: 'package', amount: '2.00'});
   const {stop, proof} = await finishStop(company);
 
@@ -80,7 +90,9 @@ test('a repeated undo leaves the next proof alone', async ({company}) => {
   expect((await getStop(company, stop)).state).toBe('done');
 });
 
-test('an undone failure leaves neither a hold nor a reason', async ({company}) => {
+test('an undone failure leaves neither a hold nor a reason', async ({
+  company,
+}) => {
   await holdWrongAddresses(company);
   const {stop, proof} = await finishStop(company, WRONG_ADDRESS);
 
@@ -89,7 +101,9 @@ test('an undone failure leaves neither a hold nor a reason', async ({company}) =
   expect(await getStop(company, stop)).toEqual(stop);
 });
 
-test('an undone pickup loses its extra box and its bound code', async ({company}) => {
+test('an undone pickup loses its extra box and its bound code', async ({
+  company,
+}) => {
   const stop = await createDispatchedStop(company, {type: 'pickup'});
   const proof = await recordPickup(company.driver, stop, [
     {boxId: stop.shipment.boxes[0].id, code: 'OWN-LABEL'},
@@ -101,7 +115,9 @@ test('an undone pickup loses its extra box and its bound code', async ({company}
   expect(await getStop(company, stop)).toEqual(stop);
 });
 
-test('an undone partial delivery is one whole shipment again', async ({company}) => {
+test('an undone partial delivery is one whole shipment again', async ({
+  company,
+}) => {
   const {stop, proof} = await deliverTwoOfThree(company, {weightLb: 10});
 
   await sendUndo(company.driver, proof);
@@ -118,7 +134,9 @@ test('an undone proof leaves Review', async ({company}) => {
   expect(await listReviewTypes(company)).toEqual([]);
 });
 
-test('a stop whose proof was undone counts as not attempted at the close', async ({company}) => {
+test('a stop whose proof was undone counts as not attempted at the close', async ({
+  company,
+}) => {
   const {stop, proof} = await finishStop(company);
   await sendUndo(company.driver, proof);
 
@@ -160,14 +178,18 @@ test('an undo of settled work goes to Review', async ({company}) => {
   expect(await sendUndo(company.driver, proof)).toMatchObject(IN_REVIEW);
 });
 
-test('an undo goes to Review once the refused box is back in the warehouse', async ({company}) => {
+test('an undo goes to Review once the refused box is back in the warehouse', async ({
+  company,
+}) => {
   const {proof, remainder} = await deliverTwoOfThree(company);
   await receiveBoxes(company, remainder.boxes);
 
   expect(await sendUndo(company.driver, proof)).toMatchObject(IN_REVIEW);
 });
 
-test('an undo does not take back a stop that was transferred', async ({company}) => {
+test('an undo does not take back a stop that was transferred', async ({
+  company,
+}) => {
   const stop = await createDispatchedStop(company);
   await transferStop(company, stop);
   const proof = await recordProof(company.driver, stop);
@@ -183,7 +205,9 @@ test('a manager grants an undo by voiding the proof', async ({company}) => {
   expect(await listReviewTypes(company)).toEqual([]);
 });
 
-test('a granted undo of a failure takes back its attempt and its hold', async ({company}) => {
+test('a granted undo of a failure takes back its attempt and its hold', async ({
+  company,
+}) => {
   await holdWrongAddresses(company);
   const {stop, proof} = await requestUndoAfterClose(company, WRONG_ADDRESS);
   await receiveBoxes(company, stop.shipment.boxes);
@@ -204,10 +228,14 @@ test('the driver is told of a declined undo', async ({company}) => {
   await company.admin.request(reviewEndpoints.declineUndo, {params: proof});
 
   expect(await listReviewTypes(company)).toEqual([]);
-  expect(await listNotificationTypes(company.driver)).toEqual(['undo_declined']);
+  expect(await listNotificationTypes(company.driver)).toEqual([
+    'undo_declined',
+  ]);
 });
 
-test("a proof that was undone before its upload does not touch another driver's stop", async ({company}) => {
+test("a proof that was undone before its upload does not touch another driver's stop", async ({
+  company,
+}) => {
   const stop = await createDispatchedStop(company);
   const target = await transferStop(company, stop);
 
@@ -217,23 +245,34 @@ test("a proof that was undone before its upload does not touch another driver's 
   expect(await getStop(company, target.stop)).toEqual(target.stop);
 });
 
-test('a proof that was undone before its upload is kept whichever rule it breaks', async ({company}) => {
-  const {proof} = await finishStop(company, {receiverName: null, isUndone: true});
+test('a proof that was undone before its upload is kept whichever rule it breaks', async ({
+  company,
+}) => {
+  const {proof} = await finishStop(company, {
+    receiverName: null,
+    isUndone: true,
+  });
 
   expect(proof.status).toBe('voided');
 });
 
-test('a retry with isUndone undoes the proof whose response was lost', async ({company}) => {
+test('a retry with isUndone undoes the proof whose response was lost', async ({
+  company,
+}) => {
   const stop = await createDispatchedStop(company);
   const body = buildProof(stop);
   await company.driver.request(proofEndpoints.create, {body});
 
-  await company.driver.request(proofEndpoints.create, {body: {...body, isUndone: true}});
+  await company.driver.request(proofEndpoints.create, {
+    body: {...body, isUndone: true},
+  });
 
   expect(await getStop(company, stop)).toEqual(stop);
 });
 
-test("the driver's routes come with the proofs that are not undone", async ({company}) => {
+test("the driver's routes come with the proofs that are not undone", async ({
+  company,
+}) => {
   const {stop, proof} = await finishStop(company);
   await sendUndo(company.driver, proof);
   const nextProof = await recordProof(company.driver, stop);

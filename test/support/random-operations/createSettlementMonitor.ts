@@ -8,7 +8,7 @@ const SELECT_EXPECTED_TOTALS = `
     SELECT unnest(ARRAY[client_id, driver_id]) AS party_id, routes.date, routes.id AS route_id,
            get_address_key(snapshot ->> 'addressText', snapshot ->> 'postalCode') AS address_key,
            CASE WHEN needs_box_review THEN jsonb_array_length(picked_boxes) ELSE box_count END AS box_count,
-           weight_lb, volume_ft3
+           weight_lb, volume_ft3, remainder_of_id
     FROM proofs
     JOIN shipments ON shipments.company_id = $1 AND shipments.id = proofs.shipment_id
     JOIN stops ON stops.company_id = $1 AND stops.id = proofs.stop_id
@@ -16,7 +16,7 @@ const SELECT_EXPECTED_TOTALS = `
     WHERE proofs.company_id = $1 AND status = 'applied' AND kind <> 'failed'
     UNION ALL
     SELECT client_id, (handovers.at AT TIME ZONE time_zone)::date, NULL, get_address_key(address_text, postal_code),
-           box_count, weight_lb, volume_ft3
+           box_count, weight_lb, volume_ft3, remainder_of_id
     FROM handovers
     JOIN companies ON companies.id = $1
     JOIN handover_items items ON items.company_id = $1 AND handover_id = handovers.id
@@ -25,6 +25,7 @@ const SELECT_EXPECTED_TOTALS = `
   )
   SELECT party_id, sum(amount * (
     SELECT CASE unit
+             WHEN 'package' THEN count(*) FILTER (WHERE remainder_of_id IS NULL)
              WHEN 'box' THEN sum(box_count)
              WHEN 'lb' THEN sum(weight_lb)
              WHEN 'ft3' THEN sum(volume_ft3)

@@ -1,4 +1,9 @@
-import {isAppliedSuccess, isUndoInReview, proofEndpoints, reviewEndpoints} from '@tramo/domain';
+import {
+  isAppliedSuccess,
+  isUndoInReview,
+  proofEndpoints,
+  reviewEndpoints,
+} from '@tramo/domain';
 import {
   buildPickedBoxes,
   FAILURE,
@@ -51,7 +56,9 @@ async function resolveRandomItem({company, pickElement}) {
 
 async function overrideProof({pickShipment, sendCommand}) {
   const shipment = await pickShipment();
-  const proof = shipment?.proofs.find(isUndoInReview) ?? shipment?.proofs.find(isAppliedSuccess);
+  const proof =
+    shipment?.proofs.find(isUndoInReview) ??
+    shipment?.proofs.find(isAppliedSuccess);
   if (proof) {
     await sendCommand(proofEndpoints.void, proof, {reason: 'Wrong door'});
   } else if (shipment) {

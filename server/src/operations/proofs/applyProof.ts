@@ -30,7 +30,13 @@ import {splitOffRemainder} from './remainders.ts';
 
 type AppliedProof = Pick<
   Proof,
-  'id' | 'kind' | 'reason' | 'pickedBoxes' | 'undeliveredBoxes' | 'snapshot' | 'occurredAt'
+  | 'id'
+  | 'kind'
+  | 'reason'
+  | 'pickedBoxes'
+  | 'undeliveredBoxes'
+  | 'snapshot'
+  | 'occurredAt'
 >;
 
 /** Brings the stop, its shipment, the boxes and the ledger in line with a proof whose status is `applied`. */

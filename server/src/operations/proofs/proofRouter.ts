@@ -3,7 +3,10 @@ import {
   handleCommand,
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
-import {assertCanUploadProof, assertCanUploadUndo} from './assertCanUploadProof.ts';
+import {
+  assertCanUploadProof,
+  assertCanUploadUndo,
+} from './assertCanUploadProof.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
 import {getProof, listProofs} from './proofQueries.ts';

@@ -101,7 +101,11 @@ async function storeProof(
   await insertProof(context, proof, requestHash);
 
   if (proof.status === 'voided') {
-    await appendShipmentEvents(context, [stop.shipmentId], createUndoEvent(route));
+    await appendShipmentEvents(
+      context,
+      [stop.shipmentId],
+      createUndoEvent(route),
+    );
     return;
   }
   if (proof.status === 'pending_review') {

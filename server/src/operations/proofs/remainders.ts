@@ -81,7 +81,10 @@ async function createRemainder(
     await insertShipments(context, [fields], source.importId),
     0,
   );
-  await updateRemainderOrigin(context, id, {id: proofId, shipmentId: source.id});
+  await updateRemainderOrigin(context, id, {
+    id: proofId,
+    shipmentId: source.id,
+  });
   await updateBoxShipment(context, boxes, id);
   await insertScanAliases(
     context,
@@ -153,7 +156,10 @@ export async function splitOffRemainder(
     type: 'remainder_created',
     route,
     occurredAt,
-    details: {trackingCode: remainder.trackingCode, boxCount: remainder.boxCount},
+    details: {
+      trackingCode: remainder.trackingCode,
+      boxCount: remainder.boxCount,
+    },
   });
   return getShipment(context, shipment.id);
 }

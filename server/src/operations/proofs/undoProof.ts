@@ -38,7 +38,10 @@ async function reopenStop(
 ): Promise<void> {
   await revertProof(context, proof);
   const shipment = await getShipment(context, proof.shipmentId);
-  await updateBoxes(context, getBoxesAfterUndo(shipment, getRouteHolder(route)));
+  await updateBoxes(
+    context,
+    getBoxesAfterUndo(shipment, getRouteHolder(route)),
+  );
   if (proof.kind === 'picked') {
     await restoreExpectedBoxes(context, shipment, proof);
   }

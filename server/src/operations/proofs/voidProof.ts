@@ -12,7 +12,10 @@ import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {listPickupDeliveries} from '../../shipments/pickupDeliveryQueries.ts';
-import {getShipment, updateAttemptCounts} from '../../shipments/shipmentQueries.ts';
+import {
+  getShipment,
+  updateAttemptCounts,
+} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {releaseHold} from '../holds/holdCommands.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
@@ -63,7 +66,10 @@ async function voidFailure(
   await revertProof(context, proof);
   await updateAttemptCounts(context, [shipment.id]);
   await appendShipmentEvents(context, [shipment.id], event);
-  if (shipment.hold === 'for_office' && shipment.lastFailureReason === proof.reason) {
+  if (
+    shipment.hold === 'for_office' &&
+    shipment.lastFailureReason === proof.reason
+  ) {
     await releaseHold(context, shipment);
   }
 }

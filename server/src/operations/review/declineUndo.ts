@@ -10,8 +10,16 @@ export async function declineUndo(
   context: CommandContext,
   proofId: string,
 ): Promise<Proof> {
-  const {shipmentId, stopId, routeId, routeNumber} = await getProof(context, proofId);
-  await assertShipmentIsInReview(context, shipmentId, ['undo_requested'], proofId);
+  const {shipmentId, stopId, routeId, routeNumber} = await getProof(
+    context,
+    proofId,
+  );
+  await assertShipmentIsInReview(
+    context,
+    shipmentId,
+    ['undo_requested'],
+    proofId,
+  );
 
   await updateUndoStatus(context, proofId, 'declined');
   await appendShipmentEvents(context, [shipmentId], {

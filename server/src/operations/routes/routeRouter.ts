@@ -70,7 +70,10 @@ export const routeRouter = [
       context,
       routes.flatMap(route => route.stops),
     );
-    const proofs = await listActiveDriverProofs(context, routes.map(route => route.id));
+    const proofs = await listActiveDriverProofs(
+      context,
+      routes.map(route => route.id),
+    );
     return {items: routes, proofs, notifications};
   }),
 

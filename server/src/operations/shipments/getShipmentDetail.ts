@@ -22,7 +22,10 @@ export async function getShipmentDetail(
       : await findInstructionLabel(scope, shipment),
     events: await listShipmentEvents(scope, shipmentId),
     proofs,
-    remainders: await listRemainders(scope, proofs.map(proof => proof.id)),
+    remainders: await listRemainders(
+      scope,
+      proofs.map(proof => proof.id),
+    ),
     route: (await findCurrentRoute(scope, shipmentId)) ?? null,
     isSettled: await isShipmentSettled(scope, shipmentId),
   };

@@ -44,7 +44,9 @@ export function DeliveredBoxLines({proof}: {proof: Proof}): ReactElement {
       {scannedBoxIds.length > 0 && (
         <DetailLine
           icon="barcode-scan"
-          text={t('doorScan.scannedBoxes', {codes: joinBarcodes(scannedBoxIds)})}
+          text={t('doorScan.scannedBoxes', {
+            codes: joinBarcodes(scannedBoxIds),
+          })}
         />
       )}
       {unreadableBoxIds.length > 0 && (

@@ -36,7 +36,8 @@ export function ProofCard({
 }: ProofCardProps): ReactElement {
   const {t} = useTranslation();
   const {formatFailureReason, formatDateTime} = useFormatters();
-  const {kind, status, undoStatus, isOfficeProof, photoUrl, signatureUrl} = proof;
+  const {kind, status, undoStatus, isOfficeProof, photoUrl, signatureUrl} =
+    proof;
   const subject =
     kind === 'failed' ? formatFailureReason(proof.reason) : proof.receiverName;
 
@@ -54,7 +55,11 @@ export function ProofCard({
               />
             )}
             {undoStatus !== null && (
-              <Badge tone="orange" icon="undo" label={t(`proofUndo.status.${undoStatus}`)} />
+              <Badge
+                tone="orange"
+                icon="undo"
+                label={t(`proofUndo.status.${undoStatus}`)}
+              />
             )}
             {isOfficeProof && (
               <Badge
@@ -66,10 +71,14 @@ export function ProofCard({
           </Row>
         )}
         <Column>
-          {proof.isLeftAtDoor ? (<AppText weight="bold">{t('building.leftAtDoor')}</AppText>) : (<AppText>
-            {t(`proof.subject.${kind}`)}{' '}
-            <AppText weight="bold">{subject || t('proof.notGiven')}</AppText>
-          </AppText>)}
+          {proof.isLeftAtDoor ? (
+            <AppText weight="bold">{t('building.leftAtDoor')}</AppText>
+          ) : (
+            <AppText>
+              {t(`proof.subject.${kind}`)}{' '}
+              <AppText weight="bold">{subject || t('proof.notGiven')}</AppText>
+            </AppText>
+          )}
           <AppText size="small" color="muted">
             {joinDetails(
               proof.authorName,

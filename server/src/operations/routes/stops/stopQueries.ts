@@ -58,22 +58,24 @@ async function attachShipments(
     context,
     rows.map(row => row.shipmentId),
   );
-  return rows.map(({requirePhoto, requireSignature, requireScan, ...stop}, index) => {
-    const shipment = getElement(shipments, index);
-    const proofRules = getProofRules(
-      shipment,
-      {requirePhoto, requireSignature, requireScan},
-      context.company,
-    );
-    const snapshot = createStopSnapshot({...stop, shipment});
-    const hash = computeSha256(JSON.stringify([snapshot, proofRules]));
-    return {
-      ...stop,
-      shipment,
-      proofRules,
-      version: hash.slice(0, VERSION_LENGTH),
-    };
-  });
+  return rows.map(
+    ({requirePhoto, requireSignature, requireScan, ...stop}, index) => {
+      const shipment = getElement(shipments, index);
+      const proofRules = getProofRules(
+        shipment,
+        {requirePhoto, requireSignature, requireScan},
+        context.company,
+      );
+      const snapshot = createStopSnapshot({...stop, shipment});
+      const hash = computeSha256(JSON.stringify([snapshot, proofRules]));
+      return {
+        ...stop,
+        shipment,
+        proofRules,
+        version: hash.slice(0, VERSION_LENGTH),
+      };
+    },
+  );
 }
 
 export async function listStopsOfRoutes(

@@ -128,7 +128,10 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
       })),
     canResolve,
     isBusy:
-      clearMutation.isPending || declineMutation.isPending || grantMutation.isPending || holdCommands.isBusy,
+      clearMutation.isPending ||
+      declineMutation.isPending ||
+      grantMutation.isPending ||
+      holdCommands.isBusy,
     sheets,
   };
 }

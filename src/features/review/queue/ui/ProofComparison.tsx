@@ -79,7 +79,9 @@ export function ProofComparison({
         />
         <ComparisonRow
           label={t(`proof.subject.${pendingProof.kind}`)}
-          values={proofs.map(proof => proof.isLeftAtDoor ? t('building.leftAtDoor') : proof.receiverName)}
+          values={proofs.map(proof =>
+            proof.isLeftAtDoor ? t('building.leftAtDoor') : proof.receiverName,
+          )}
         />
         <ComparisonRow
           label={t('shipmentField.addressText')}
@@ -93,8 +95,8 @@ export function ProofComparison({
         />
         <ComparisonRow
           label={t('shipmentField.boxCount')}
-          values={proofs.map(
-            proof => String(proof.pickedBoxes?.length ?? countDeliveredBoxes(proof)),
+          values={proofs.map(proof =>
+            String(proof.pickedBoxes?.length ?? countDeliveredBoxes(proof)),
           )}
         />
         <ComparisonRow

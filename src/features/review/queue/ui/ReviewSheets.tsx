@@ -27,7 +27,10 @@ export function ReviewSheets({
   sheets: {getSheetProps},
 }: ReviewSheetsProps): ReactElement {
   const exitScreen = useScreenExit();
-  const appliedProof = item.type === 'undo_requested' ? findItemProof(item) : item.proofs.find(isAppliedSuccess);
+  const appliedProof =
+    item.type === 'undo_requested'
+      ? findItemProof(item)
+      : item.proofs.find(isAppliedSuccess);
   return (
     <>
       {DECISIONS.map(decision => (

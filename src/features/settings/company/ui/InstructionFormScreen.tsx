@@ -62,7 +62,11 @@ export function InstructionFormScreen({
           name="requireSignature"
           label={t('records.instruction.requireSignature')}
         />
-        <FormSwitch control={form.control} name="requireScan" label={t('records.instruction.requireScan')} />
+        <FormSwitch
+          control={form.control}
+          name="requireScan"
+          label={t('records.instruction.requireScan')}
+        />
         {instruction && (
           <FormSwitch
             control={form.control}

@@ -1,4 +1,9 @@
-import {countDeliveredBoxes, isAppliedSuccess, type Proof, type ShipmentDetail} from '@tramo/domain';
+import {
+  countDeliveredBoxes,
+  isAppliedSuccess,
+  type Proof,
+  type ShipmentDetail,
+} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {Formatters} from '@/shared/i18n/formatters';
 
@@ -58,7 +63,11 @@ export function buildStatusText(
   return [
     `${shipment.trackingCode}: ${t(`shipmentEvent.${shipment.state}`)}`,
     time && formatDateTime(time),
-    proof?.undeliveredBoxes.length && t('partialDelivery.delivered', {count: countDeliveredBoxes(proof), total: proof.snapshot.boxCount}),
+    proof?.undeliveredBoxes.length &&
+      t('partialDelivery.delivered', {
+        count: countDeliveredBoxes(proof),
+        total: proof.snapshot.boxCount,
+      }),
     proof && describeOutcome(t, proof),
   ]
     .filter(Boolean)

@@ -36,7 +36,10 @@ function describeDetails(
     case 'proof_voided':
       return details.isUndo ? t('proofUndo.status.undone') : details.reason;
     case 'remainder_created':
-      return joinDetails(details.trackingCode, t('counts.boxes', {count: details.boxCount}));
+      return joinDetails(
+        details.trackingCode,
+        t('counts.boxes', {count: details.boxCount}),
+      );
     case 'transferred':
       return details.driverName;
     default:

@@ -96,7 +96,10 @@ export const driver = {
         name: 'note',
         missing: 'Explain the missing or extra boxes.',
       },
-      scannedBoxIds: {name: 'scans', missing: 'Scan each box. If a label is unreadable, tap its box.'},
+      scannedBoxIds: {
+        name: 'scans',
+        missing: 'Scan each box. If a label is unreadable, tap its box.',
+      },
       pickedBoxes: {
         name: 'boxes',
         missing: 'Scan or tick a box. If there is none to take, tap Failed.',

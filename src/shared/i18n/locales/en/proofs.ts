@@ -45,11 +45,14 @@ export const proofs = {
   voidProof: {
     action: 'Void proof',
     title: 'Void this proof?',
-    message: {delivered:
-      'The delivery is no longer billed or paid, and its boxes are awaited at the warehouse. This cannot be undone.',
-    picked:
-      'The pickup is no longer billed or paid, and waits for a route again. This cannot be undone.',
-failed: 'The visit no longer counts as an attempt. This cannot be undone.'},
+    message: {
+      delivered:
+        'The delivery is no longer billed or paid, and its boxes are awaited at the warehouse. This cannot be undone.',
+      picked:
+        'The pickup is no longer billed or paid, and waits for a route again. This cannot be undone.',
+      failed:
+        'The visit no longer counts as an attempt. This cannot be undone.',
+    },
     reason: 'Reason',
     done: 'Proof voided',
   },
@@ -101,7 +104,8 @@ failed: 'The visit no longer counts as an attempt. This cannot be undone.'},
         'The shipment was handed over at the warehouse before the proof arrived.',
       shipment_canceled: 'The shipment was canceled before the proof arrived.',
       undo_requested: 'The driver says that this proof is a mistake.',
-      boxes_changed: 'The boxes that it delivers no longer belong to the shipment.',
+      boxes_changed:
+        'The boxes that it delivers no longer belong to the shipment.',
       box_scanned_back: 'A box was scanned back at the warehouse.',
       proof_incomplete: 'It lacks evidence that the stop requires.',
       distance_exceeded: 'It was taken too far from the destination.',

@@ -95,7 +95,11 @@ export const driver: typeof en.driver = {
         name: 'nota',
         missing: 'Explica por qué faltan o sobran cajas.',
       },
-      scannedBoxIds: {name: 'escaneo', missing: 'Escanea cada caja. Si una etiqueta es ilegible, toca su caja.'},
+      scannedBoxIds: {
+        name: 'escaneo',
+        missing:
+          'Escanea cada caja. Si una etiqueta es ilegible, toca su caja.',
+      },
       pickedBoxes: {
         name: 'cajas',
         missing:

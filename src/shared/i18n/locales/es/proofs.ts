@@ -51,11 +51,13 @@ export const proofs: typeof en.proofs = {
   voidProof: {
     action: 'Anular prueba',
     title: '¿Anular esta prueba?',
-    message: {delivered:
-      'La entrega ya no se cobra ni se paga, y sus cajas se esperan en el almacén. No se puede deshacer.',
-    picked:
-      'La recogida ya no se cobra ni se paga, y vuelve a esperar una ruta. No se puede deshacer.',
-failed: 'La visita ya no cuenta como intento. No se puede deshacer.'},
+    message: {
+      delivered:
+        'La entrega ya no se cobra ni se paga, y sus cajas se esperan en el almacén. No se puede deshacer.',
+      picked:
+        'La recogida ya no se cobra ni se paga, y vuelve a esperar una ruta. No se puede deshacer.',
+      failed: 'La visita ya no cuenta como intento. No se puede deshacer.',
+    },
     reason: 'Motivo',
     done: 'Prueba anulada',
   },
