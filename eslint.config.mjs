@@ -47,6 +47,7 @@ const QUERY_IMPORTS = {
 const SERVER_MODULES = [
   'app',
   'reports',
+  'retention',
   'imports',
   'operations',
   'billing',

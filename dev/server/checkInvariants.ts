@@ -171,6 +171,10 @@ const VIOLATION_QUERIES = {
     WHERE company_id = $1 AND shipment_id = shipments.id AND settlement_id IS NULL AND reversed_number IS NULL
       AND client_id <> shipments.client_id)`),
 
+  'no proof of an erased shipment has recipient data': selectShipments(
+    `recipient_erased_at IS NOT NULL AND ${hasRow('proofs', "(erased_part IS DISTINCT FROM 'recipient' OR num_nonnulls(photo_id, signature_id, proofs.lat, note) > 0)")}`,
+  ),
+
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 

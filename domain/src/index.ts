@@ -8,6 +8,7 @@ export * from './live/index.ts';
 export * from './notifications/index.ts';
 export * from './proofs/index.ts';
 export * from './reports/index.ts';
+export * from './retention/index.ts';
 export * from './review/index.ts';
 export * from './routes/index.ts';
 export * from './settings/index.ts';

@@ -10,6 +10,7 @@ export * from './builders/imports.ts';
 export * from './builders/inventory.ts';
 export * from './builders/notifications.ts';
 export * from './builders/proofs.ts';
+export * from './builders/retention.ts';
 export * from './builders/routes.ts';
 export * from './builders/settings.ts';
 export * from './builders/settlements.ts';

@@ -21,6 +21,7 @@ import {
   listNotifications,
   readManifestFixture,
   recordProof,
+  setRetention,
   updateCompany,
   uploadFile,
   uploadImage,
@@ -41,6 +42,7 @@ export async function createRecords(company) {
     getClientParty(client),
   );
   const {lines} = await addAdjustment(company, settlement, '1.50');
+  await setRetention(company, {mediaRetentionMonths: 12});
   await countCode(company, 'UNKNOWN');
   const [countScan] = await listCountDifferences(company, 'unexpected');
 

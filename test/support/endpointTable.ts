@@ -37,6 +37,11 @@ const ROWS = [
   ['PATCH /company', ADMIN],
   ['GET /company/setup', OFFICE],
   ['GET /company/regional-options', OFFICE],
+  ['GET /activity', ADMIN],
+  ['GET /retention', ADMIN],
+  ['GET /retention/preview', ADMIN, {recipientRetentionMonths: 12}],
+  ['PATCH /retention', ADMIN, {mediaRetentionMonths: 12}],
+  ['POST /shipments/erase-recipient', ADMIN, {shipmentIds: ['{shipment}']}],
   ['GET /users', OFFICE],
   [
     'POST /users',

@@ -38,7 +38,9 @@ export async function resolveReviewItem(
   if (type === 'proof_pending_review') {
     const proof = proofs.find(other => other.id === id);
     const canAccept =
-      !isHandedOver(shipment, proofs) && hasDeliveredBox(shipment.boxes, proof);
+      !(proof.kind === 'picked' && shipment.recipientErasedAt) &&
+      !isHandedOver(shipment, proofs) &&
+      hasDeliveredBox(shipment.boxes, proof);
     const name = canAccept ? decision : 'reject';
     await admin.request(proofEndpoints[name], {params: {id}});
   } else if (type === 'undo_requested') {

@@ -4,6 +4,7 @@ import {hasDatabase, prepareDatabase, runWithPool} from '../databaseAdmin.ts';
 import type {DevSettings} from '../devSettings.ts';
 import {startLocalServer} from '../startLocalServer.ts';
 import {seedAddressPoints} from './seedAddressPoints.ts';
+import {seedAdministration} from './seedAdministration.ts';
 import {seedCompany} from './seedCompany.ts';
 import {seedCustody} from './seedCustody.ts';
 import {seedExceptions} from './seedExceptions.ts';
@@ -70,6 +71,7 @@ export async function prepareSampleDatabase({
     await seedRouteChanges(company);
     await seedCustody(company);
     await seedImports(company);
+    await seedAdministration(company);
   } finally {
     await server.stopServer();
   }

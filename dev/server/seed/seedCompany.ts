@@ -107,6 +107,8 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
     );
   }
 
+  const clock = createSampleClock(server);
+  clock.setLocalTime('09:00', 30);
   const api = getApi('admin');
   for (const [login, user] of Object.entries(otherLogins)) {
     const {id} = await api.request(userEndpoints.create, {
@@ -130,7 +132,7 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
   }
 
   return {
-    clock: createSampleClock(server),
+    clock,
     clients: await seedClients(api),
     getRandom: createSeededRandom(7),
     getUserId,

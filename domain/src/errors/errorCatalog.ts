@@ -3,6 +3,7 @@ import {SETTLEMENT_ERRORS} from '../billing/settlementErrors.ts';
 import {IMPORT_ERRORS} from '../imports/importErrors.ts';
 import {INVENTORY_ERRORS} from '../inventory/inventoryErrors.ts';
 import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
+import {RETENTION_ERRORS} from '../retention/retentionErrors.ts';
 import {ROUTE_ERRORS} from '../routes/routeErrors.ts';
 import {SHIPMENT_ERRORS} from '../shipments/shipmentErrors.ts';
 import {USAGE_ERRORS} from '../system/usageErrors.ts';
@@ -23,6 +24,7 @@ export const ERROR_CATALOG = {
   ...IMPORT_ERRORS,
   ...INVENTORY_ERRORS,
   ...PROOF_ERRORS,
+  ...RETENTION_ERRORS,
   ...ROUTE_ERRORS,
   ...SETTLEMENT_ERRORS,
   ...SHIPMENT_ERRORS,

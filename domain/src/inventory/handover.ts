@@ -39,6 +39,8 @@ export const handoverSchema = newHandoverSchema
   .omit({boxIds: true})
   .extend({
     id: idSchema,
+    /** Null once it is erased. */
+    signatureUrl: mediaUrlSchema.nullable(),
     authorName: z.string(),
     at: timestampSchema,
     items: z.array(handoverItemSchema),

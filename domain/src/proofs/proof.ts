@@ -111,6 +111,8 @@ export const proofSchema = newProofSchema
     /** `at`, clamped between the stop's dispatch and `uploadedAt`. */
     occurredAt: timestampSchema,
     uploadedAt: timestampSchema,
+    /** What retention or Erase recipient removed. `recipient` includes the photo and the signature. */
+    erasedPart: z.enum(['media', 'recipient']).nullish(),
   })
   .meta({id: 'Proof'});
 export type Proof = z.output<typeof proofSchema>;

@@ -153,6 +153,8 @@ export const shipmentSchema = z
       .nullable(),
     /** The import that created the shipment. Null for one that was entered by hand. */
     importId: idSchema.nullable(),
+    /** Absent from a route that a phone stored under version 1.0.0. */
+    recipientErasedAt: timestampSchema.nullish(),
     createdAt: timestampSchema,
   })
   .meta({id: 'Shipment'});

@@ -47,6 +47,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'restored',
       'held_for_client',
       'hold_released',
+      'recipient_erased',
     ]),
     details: z.object({}),
   }),

@@ -42,8 +42,24 @@ const NEXT_STATES: Record<
 
 export type ShipmentStatus = Pick<
   Shipment,
-  'id' | 'trackingCode' | 'type' | 'state'
+  'id' | 'trackingCode' | 'type' | 'state' | 'recipientErasedAt'
 >;
+
+/** The opposite of the column `is_open`. */
+function isShipmentFinished({
+  type,
+  state,
+}: Pick<Shipment, 'type' | 'state'>): boolean {
+  return (
+    state === 'canceled' ||
+    state === (type === 'pickup' ? 'received' : 'delivered')
+  );
+}
+
+/** The server also refuses a shipment that awaits review. */
+export function canEraseRecipient(shipment: ShipmentStatus): boolean {
+  return isShipmentFinished(shipment) && !shipment.recipientErasedAt;
+}
 
 export function canTransitionShipment(
   {type, state}: Pick<Shipment, 'type' | 'state'>,
@@ -53,7 +69,7 @@ export function canTransitionShipment(
 }
 
 export function assertShipmentTransition(
-  {id, trackingCode, type, state}: ShipmentStatus,
+  {id, trackingCode, type, state, recipientErasedAt}: ShipmentStatus,
   nextState: ShipmentState,
 ): void {
   if (!canTransitionShipment({type, state}, nextState)) {
@@ -61,6 +77,12 @@ export function assertShipmentTransition(
       'invalid_shipment_state',
       `Cannot change ${type} ${id} from state=${state} to state=${nextState}`,
       {trackingCode, state},
+    );
+  }
+  if (recipientErasedAt && !isShipmentFinished({type, state: nextState})) {
+    throw new DomainError(
+      'recipient_erased',
+      `Cannot reopen ${type} ${id}: recipientErasedAt=${recipientErasedAt}`,
     );
   }
 }

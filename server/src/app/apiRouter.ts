@@ -1,3 +1,4 @@
+import {activityRouter} from '../accounts/activity/activityRouter.ts';
 import {companyRouter} from '../accounts/companies/companyRouter.ts';
 import {authRouter} from '../accounts/sessions/authRouter.ts';
 import {rateRouter} from '../billing/rates/rateRouter.ts';
@@ -18,6 +19,7 @@ import {warehouseRouter} from '../operations/warehouse/warehouseRouter.ts';
 import {zoneRouter} from '../operations/zones/zoneRouter.ts';
 import type {EndpointHandler} from '../platform/http/endpointHandler.ts';
 import {dashboardRouter} from '../reports/dashboardRouter.ts';
+import {retentionRouter} from '../retention/retentionRouter.ts';
 import {clientRouter} from '../settings/clients/clientRouter.ts';
 import {failureReasonRouter} from '../settings/failure-reasons/failureReasonRouter.ts';
 import {instructionRouter} from '../settings/instructions/instructionRouter.ts';
@@ -25,6 +27,7 @@ import {userRouter} from '../settings/users/userRouter.ts';
 import {createSystemRouter} from './systemRouter.ts';
 
 const resourceHandlers: EndpointHandler[] = [
+  ...activityRouter,
   ...authRouter,
   ...clientRouter,
   ...companyRouter,
@@ -41,6 +44,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...notificationRouter,
   ...proofRouter,
   ...rateRouter,
+  ...retentionRouter,
   ...reviewRouter,
   ...routeRouter,
   ...settlementRouter,

@@ -1,4 +1,14 @@
+import {removeMediaFilesJob} from '../operations/media/removeUncitedMedia.ts';
 import type {Job} from '../platform/jobs/job.ts';
+import {
+  applyRetentionJob,
+  enqueueRetentionJob,
+} from '../retention/applyRetention.ts';
 import {removeExpiredRecordsJob} from './removeExpiredRecords.ts';
 
-export const jobs: Job[] = [removeExpiredRecordsJob];
+export const jobs: Job[] = [
+  applyRetentionJob,
+  enqueueRetentionJob,
+  removeMediaFilesJob,
+  removeExpiredRecordsJob,
+];

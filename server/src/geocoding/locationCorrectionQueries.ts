@@ -43,3 +43,14 @@ export async function findLocationCorrections(
   const points = new Map(rows.map(row => [row.addressKey, row.point]));
   return addressKeys.map(addressKey => points.get(addressKey) ?? null);
 }
+
+export function deleteLocationCorrections(
+  {db, companyId}: CompanyScope,
+  addresses: Address[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    'DELETE FROM location_corrections WHERE company_id = $1 AND address_key = ANY($2)',
+    [companyId, addresses.map(createCorrectionKey)],
+  );
+}

@@ -55,6 +55,11 @@ export interface CompanyScope {
   companyId: string;
 }
 
+/** For work that runs both in a request and in a job. */
+export interface TimedScope extends CompanyScope {
+  now: Date;
+}
+
 export interface IdempotencyKey {
   key: string;
   requestHash: string;

@@ -35,6 +35,8 @@ export interface MediaStore {
   ): Promise<void>;
   /** Resolves with null for a lost file, and rejects when the whole directory is absent. */
   readMedia(companyId: string, sha256: string): Promise<Buffer | null>;
+  /** Like `readMedia`, it accepts a lost file and rejects an absent directory. */
+  deleteMedia(companyId: string, sha256: string): Promise<void>;
 }
 
 async function flushToDisk(
@@ -110,6 +112,10 @@ export function createMediaStore(mediaDirectory: string): MediaStore {
     async readMedia(companyId, sha256) {
       await access(mediaDirectory);
       return readFile(getFilePath(companyId, sha256)).catch(ignoreAbsentFile);
+    },
+    async deleteMedia(companyId, sha256) {
+      await access(mediaDirectory);
+      await rm(getFilePath(companyId, sha256), {force: true});
     },
   };
 }

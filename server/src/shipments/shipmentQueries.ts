@@ -39,7 +39,7 @@ export const SELECT_SHIPMENTS = `
            FROM shipments original
            WHERE company_id = shipments.company_id AND id = shipments.remainder_of_id
          ) END AS remainder_of,
-         import_id, created_at
+         import_id, recipient_erased_at, created_at
   FROM shipments
   JOIN clients ON clients.company_id = shipments.company_id AND clients.id = client_id
   LEFT JOIN zones ON zones.company_id = shipments.company_id AND zones.id = zone_id`;

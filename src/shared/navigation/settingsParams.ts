@@ -21,4 +21,6 @@ export type SettingsParams = {
   FailureReasonList: undefined;
   FailureReasonForm: {reason?: FailureReason};
   ChangePassword: undefined;
+  Activity: undefined;
+  Retention: undefined;
 };

@@ -4,6 +4,7 @@ import {
   type CompanySettings,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
+import {trackChanges} from '../activity/trackChanges.ts';
 import {
   getCompany,
   updateCompany,
@@ -21,7 +22,9 @@ export async function editCompany(
   const company = await getCompany(context, context.now);
   const settings = {...company, ...changes};
   assertShiftIsOrdered(settings);
-  await updateCompany(context, settings);
+  await trackChanges(context, 'company', [company.id], () =>
+    updateCompany(context, settings),
+  );
   if (changes.unitSystem && changes.currency) {
     await updateRegionConfirmation(context);
   }

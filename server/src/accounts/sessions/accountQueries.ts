@@ -21,7 +21,7 @@ export interface Account {
 
 export interface StoredCredentials extends Pick<
   User,
-  'id' | 'email' | 'active'
+  'id' | 'companyId' | 'email' | 'active'
 > {
   passwordHash: string;
 }
@@ -54,7 +54,7 @@ export function findCredentials(
 ): Promise<StoredCredentials | undefined> {
   return queryOptionalRow(
     db,
-    'SELECT id, email, active, password_hash FROM users WHERE lower(email) = lower($1)',
+    'SELECT id, company_id, email, active, password_hash FROM users WHERE lower(email) = lower($1)',
     [email],
   );
 }

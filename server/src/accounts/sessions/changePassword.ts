@@ -21,15 +21,15 @@ export async function changePassword(
   const passwordHash = await hashPassword(newPassword);
 
   // The refusal is inside the command, so that the retry of a committed change gets its stored result.
-  return runCommand(context, async ({db}) => {
-    if (!match || !(await lockCredentials(db, match))) {
+  return runCommand(context, async commandContext => {
+    if (!match || !(await lockCredentials(commandContext.db, match))) {
       throw new DomainError(
         'incorrect_password',
         `currentPassword is incorrect for user ${user.id}`,
         {fields: ['currentPassword']},
       );
     }
-    await replacePassword(db, user, passwordHash, refreshToken);
+    await replacePassword(commandContext, user, passwordHash, refreshToken);
     return user;
   });
 }

@@ -1,21 +1,25 @@
 import type {User} from '@tramo/domain';
 import {computeSha256} from '../../platform/computeSha256.ts';
-import type {Database} from '../../platform/db/query.ts';
+import type {ActivityScope} from '../activity/activityQueries.ts';
+import {trackChanges} from '../activity/trackChanges.ts';
 import {updatePasswordHash} from './accountQueries.ts';
 import {deleteUserRefreshTokens} from './refreshTokenQueries.ts';
 import {deleteSignInFailures} from './signInFailureQueries.ts';
 
 /**
  * Stores a password, lifts the user's rate limit, and revokes every session but that of
- * `keptRefreshToken`. `db` must be a transaction, in which the update locks the user's row.
+ * `keptRefreshToken`. `scope.db` must be a transaction, in which the update locks the user's row.
  */
 export async function replacePassword(
-  db: Database,
+  scope: ActivityScope,
   {id, email}: Pick<User, 'id' | 'email'>,
   passwordHash: string,
   keptRefreshToken?: string,
 ): Promise<void> {
-  await updatePasswordHash(db, id, passwordHash);
+  const {db} = scope;
+  await trackChanges(scope, 'user', [id], () =>
+    updatePasswordHash(db, id, passwordHash),
+  );
   await deleteUserRefreshTokens(
     db,
     id,

@@ -23,7 +23,13 @@ runScript(async () => {
     }
     const password = generatePassword();
     const passwordHash = await hashPassword(password);
-    await runTransaction(pool, db => replacePassword(db, user, passwordHash));
+    await runTransaction(pool, db =>
+      replacePassword(
+        {db, companyId: user.companyId, actor: null, now: new Date()},
+        user,
+        passwordHash,
+      ),
+    );
 
     if (!user.active) {
       console.warn(

@@ -1,4 +1,5 @@
 import {rateEndpoints} from '@tramo/domain';
+import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import {
   handleCommand,
   handleEndpoint,
@@ -7,6 +8,7 @@ import {copyRates} from './copyRates.ts';
 import {listRatedParties} from './listRatedParties.ts';
 import {deleteRate, getRate, listRates} from './rateQueries.ts';
 import {addRateVersion, createRate, editRate} from './saveRate.ts';
+import {trackRateChanges} from './trackRateChanges.ts';
 
 export const rateRouter = [
   handleEndpoint(rateEndpoints.listParties, async context => ({
@@ -22,23 +24,33 @@ export const rateRouter = [
   ),
 
   handleCommand(rateEndpoints.create, (context, {body}) =>
-    createRate(context, body),
+    trackChanges(context, 'rate', [body.partyId], () =>
+      createRate(context, body),
+    ),
   ),
 
   handleCommand(rateEndpoints.copy, async (context, {body}) => ({
-    items: await copyRates(context, body),
+    items: await trackChanges(context, 'rate', body.targetPartyIds, () =>
+      copyRates(context, body),
+    ),
   })),
 
   handleCommand(rateEndpoints.update, (context, {params, body}) =>
-    editRate(context, params.id, body),
+    trackRateChanges(context, params.id, () =>
+      editRate(context, params.id, body),
+    ),
   ),
 
   handleCommand(rateEndpoints.addVersion, (context, {params, body}) =>
-    addRateVersion(context, params.id, body),
+    trackRateChanges(context, params.id, () =>
+      addRateVersion(context, params.id, body),
+    ),
   ),
 
   handleCommand(rateEndpoints.delete, (context, {params}) => {
     context.publishChange({type: 'settlements_changed'});
-    return deleteRate(context, params.id);
+    return trackRateChanges(context, params.id, () =>
+      deleteRate(context, params.id),
+    );
   }),
 ];

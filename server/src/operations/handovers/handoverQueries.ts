@@ -21,7 +21,7 @@ async function queryHandovers(
   id: string,
 ): Promise<Handover[]> {
   const rows = await queryRows<
-    Omit<Handover, 'signatureUrl'> & {signatureId: string}
+    Omit<Handover, 'signatureUrl'> & {signatureId: string | null}
   >(
     db,
     `SELECT id, recipient_type, receiver_name, signature_id, author_name, at,
@@ -38,7 +38,7 @@ async function queryHandovers(
   );
   return rows.map(({signatureId, ...row}) => ({
     ...row,
-    signatureUrl: getMediaUrl(signatureId),
+    signatureUrl: signatureId && getMediaUrl(signatureId),
   }));
 }
 

@@ -1,6 +1,7 @@
 import {DomainError} from '@tramo/domain';
 import {computeFileDigest} from '../../platform/computeFileDigest.ts';
 import type {RequestContext} from '../../platform/context.ts';
+import {runTransaction} from '../../platform/db/runTransaction.ts';
 import {detectImageType} from './detectImageType.ts';
 import {getMedia, insertMedia} from './mediaQueries.ts';
 
@@ -16,12 +17,20 @@ export async function storeMedia(
     mediaType: await detectImageType(temporaryPath),
     sha256: await computeFileDigest(temporaryPath),
   };
-  await context.dependencies.mediaStore.saveMedia(
-    context.companyId,
+  const {pool, mediaStore} = context.dependencies;
+  // The lock on the hash keeps `removeMediaFilesJob` from deleting the file before it has its record.
+  await runTransaction(
+    pool,
+    async db => {
+      await mediaStore.saveMedia(
+        context.companyId,
+        media.sha256,
+        temporaryPath,
+      );
+      await insertMedia({...context, db}, media);
+    },
     media.sha256,
-    temporaryPath,
   );
-  await insertMedia(context, media);
 
   const storedMedia = await getMedia(context, mediaId, null);
   if (

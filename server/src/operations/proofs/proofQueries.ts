@@ -27,7 +27,7 @@ const SELECT_PROOFS = `
          '/media/' || photo_id AS photo_url, '/media/' || signature_id AS signature_url,
          lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note,
          undelivered_boxes, scanned_box_ids, unreadable_box_ids, is_left_at_door, undo_status,
-         picked_boxes, expected_box_count, flags, snapshot, at, occurred_at, uploaded_at
+         picked_boxes, expected_box_count, flags, snapshot, at, occurred_at, uploaded_at, erased_part
   FROM proofs
   JOIN users ON users.id = author_id
   JOIN stops ON stops.company_id = $1 AND stops.id = stop_id

@@ -9,6 +9,7 @@ import {
 import {computeSha256} from '../../platform/computeSha256.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {updateProofsAsErased} from '../erasure/evidenceErasureQueries.ts';
 import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
@@ -99,6 +100,10 @@ async function storeProof(
   await assertUserUploadedMedia(context, proof.photoUrl);
   await assertUserUploadedMedia(context, proof.signatureUrl);
   await insertProof(context, proof, requestHash);
+  if (stop.shipment.recipientErasedAt) {
+    // Its media is left to the cleanup, because a queued proof of the same visit can still cite it.
+    await updateProofsAsErased(context, [stop.shipmentId]);
+  }
 
   if (proof.status === 'voided') {
     await appendShipmentEvents(

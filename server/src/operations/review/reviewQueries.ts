@@ -20,6 +20,9 @@ import {
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {listProofsOfShipments} from '../proofs/proofQueries.ts';
 
+export const PROOF_IN_REVIEW_CONDITION =
+  "(status = 'pending_review' OR (status = 'applied' AND (needs_box_review OR needs_flag_review OR undo_status = 'requested')))";
+
 /**
  * Items are derived from current states, so whichever command resolves one also removes it. Each branch reads
  * partial indexes, which resolved work is not in. A proof or a shipment has one item at a time, the first of its CASE.
@@ -35,8 +38,7 @@ function buildReviewItems(maxAttempts: string, now: string): string {
            ELSE 'proof_flagged'
          END AS type
   FROM proofs
-  WHERE company_id = $1
-    AND (status = 'pending_review' OR (status = 'applied' AND (needs_box_review OR needs_flag_review OR undo_status = 'requested')))
+  WHERE company_id = $1 AND ${PROOF_IN_REVIEW_CONDITION}
   UNION ALL
   SELECT id, id, state_changed_at, 'pickup_without_proof'
   FROM shipments

@@ -1,4 +1,5 @@
 import {assertUserCanDrive, type Zone} from '@tramo/domain';
+import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import {getUser} from '../../accounts/users/userQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {assertNameIsUnique} from '../../settings/recordNameQueries.ts';
@@ -14,7 +15,9 @@ export async function saveZone(
   }
   await assertNameIsUnique(context, 'zones', zone.id, zone.name);
 
-  const savedZone = await upsertZone(context, zone);
+  const savedZone = await trackChanges(context, 'zone', [zone.id], () =>
+    upsertZone(context, zone),
+  );
   await rezoneShipments(context);
   context.publishChange({type: 'settings_changed'});
   return savedZone;

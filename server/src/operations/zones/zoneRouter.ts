@@ -43,6 +43,6 @@ export const zoneRouter = [
 
   handleCommand(zoneEndpoints.delete, async (context, {params}) => {
     const zone = await getZone(context, params.id);
-    return removeRecord(context, deleteZone, zone, saveZone);
+    return removeRecord(context, 'zone', deleteZone, zone, saveZone);
   }),
 ];

@@ -1,13 +1,15 @@
-import type {IdempotencyKey, RequestContext} from '../context.ts';
+import type {CompanyScope, IdempotencyKey, RequestContext} from '../context.ts';
 import {executeStatement, queryOptionalRow, type Database} from './query.ts';
 
 export function findStoredResult<Result>(
   {db, actor}: RequestContext,
   key: string,
-): Promise<{requestHash: string; result: Result} | undefined> {
+): Promise<
+  {requestHash: string; result: Result; isErased: boolean} | undefined
+> {
   return queryOptionalRow(
     db,
-    'SELECT request_hash, result FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+    'SELECT request_hash, result, is_erased FROM idempotency_keys WHERE user_id = $1 AND key = $2',
     [actor.id, key],
   );
 }
@@ -21,6 +23,19 @@ export function insertIdempotencyKey(
     db,
     'INSERT INTO idempotency_keys (user_id, key, request_hash, result, created_at) VALUES ($1, $2, $3, $4, $5)',
     [actor.id, key, requestHash, JSON.stringify(result), now],
+  );
+}
+
+/** Erases the stored responses that mention one of `recordIds`. The keys stay, so that a retry does not run twice. */
+export function updateResultsAsErased(
+  {db, companyId}: CompanyScope,
+  recordIds: string[],
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE idempotency_keys SET result = NULL, is_erased = true
+     WHERE user_id IN (SELECT id FROM users WHERE company_id = $1) AND result::text ~ array_to_string($2::uuid[], '|')`,
+    [companyId, recordIds],
   );
 }
 

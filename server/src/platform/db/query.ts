@@ -5,7 +5,7 @@ import {runTransaction} from './runTransaction.ts';
 
 export type Database = pg.Pool | pg.PoolClient;
 
-function convertToCamelCase(columnName: string): string {
+export function convertToCamelCase(columnName: string): string {
   return columnName.replace(/_(\w)/g, (_match, letter: string) =>
     letter.toUpperCase(),
   );

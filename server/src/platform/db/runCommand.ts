@@ -54,6 +54,12 @@ async function runIdempotently<Result>(
       `Idempotency-Key=${key} was already used for a different request`,
     );
   }
+  if (stored?.isErased) {
+    throw new DomainError(
+      'recipient_erased',
+      `The command of Idempotency-Key=${key} ran, and its response has been erased`,
+    );
+  }
   if (stored) {
     return stored.result;
   }

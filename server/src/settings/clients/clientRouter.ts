@@ -28,6 +28,6 @@ export const clientRouter = [
 
   handleCommand(clientEndpoints.delete, async (context, {params}) => {
     const client = await getClient(context, params.id);
-    return removeRecord(context, deleteClient, client, saveClient);
+    return removeRecord(context, 'client', deleteClient, client, saveClient);
   }),
 ];

@@ -1,4 +1,5 @@
 import {DomainError, type Client} from '@tramo/domain';
+import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {getInstruction} from '../instructions/instructionQueries.ts';
 import {assertNameIsUnique} from '../recordNameQueries.ts';
@@ -32,5 +33,7 @@ export async function saveClient(
   }
 
   context.publishChange({type: 'settings_changed'});
-  return upsertClient(context, client);
+  return trackChanges(context, 'client', [client.id], () =>
+    upsertClient(context, client),
+  );
 }

@@ -3,6 +3,7 @@ import {
   type DeletionResult,
   type FailureReason,
 } from '@tramo/domain';
+import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {assertNameIsUnique} from '../recordNameQueries.ts';
 import {removeRecord} from '../removeRecord.ts';
@@ -31,7 +32,12 @@ export async function saveFailureReason(
 ): Promise<FailureReason> {
   await assertNameIsUnique(context, 'failure_reasons', reason.id, reason.label);
 
-  const savedReason = await upsertFailureReason(context, reason);
+  const savedReason = await trackChanges(
+    context,
+    'failureReason',
+    [reason.id],
+    () => upsertFailureReason(context, reason),
+  );
   await assertActiveReasonRemains(context);
   context.publishChange({type: 'settings_changed'});
   return savedReason;
@@ -43,6 +49,7 @@ export async function removeFailureReason(
 ): Promise<DeletionResult<FailureReason>> {
   const result = await removeRecord(
     context,
+    'failureReason',
     deleteFailureReason,
     await getFailureReason(context, reasonId),
     saveFailureReason,

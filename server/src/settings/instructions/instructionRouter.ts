@@ -37,6 +37,7 @@ export const instructionRouter = [
     const instruction = await getInstruction(context, params.id);
     return removeRecord(
       context,
+      'instruction',
       deleteInstruction,
       instruction,
       saveInstruction,

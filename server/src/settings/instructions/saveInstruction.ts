@@ -1,4 +1,5 @@
 import type {Instruction} from '@tramo/domain';
+import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {assertNameIsUnique} from '../recordNameQueries.ts';
 import {upsertInstruction} from './instructionQueries.ts';
@@ -11,5 +12,7 @@ export async function saveInstruction(
   await assertNameIsUnique(context, 'instructions', id, label);
 
   context.publishChange({type: 'settings_changed'});
-  return upsertInstruction(context, instruction);
+  return trackChanges(context, 'instruction', [id], () =>
+    upsertInstruction(context, instruction),
+  );
 }

@@ -7,6 +7,10 @@ import {
   type User,
   type UserChanges,
 } from '@tramo/domain';
+import {
+  recordActivity,
+  trackChanges,
+} from '../../accounts/activity/trackChanges.ts';
 import {hashPassword} from '../../accounts/sessions/passwords.ts';
 import {deleteUserRefreshTokens} from '../../accounts/sessions/refreshTokenQueries.ts';
 import {replacePassword} from '../../accounts/sessions/replacePassword.ts';
@@ -20,7 +24,10 @@ import {
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
 import {runCommand} from '../../platform/db/runCommand.ts';
 import {removeRecord} from '../removeRecord.ts';
-import {deleteDefaultDriver} from '../zones/zoneQueries.ts';
+import {
+  deleteDefaultDriver,
+  listZoneIdsOfDriver,
+} from '../zones/zoneQueries.ts';
 
 /** The error rolls the command's write back. */
 async function assertActiveAdminRemains(
@@ -36,10 +43,15 @@ async function assertActiveAdminRemains(
 
 async function saveUser(context: CommandContext, user: User): Promise<User> {
   assertShiftIsOrdered(user);
-  const savedUser = await updateUser(context, user);
+  const savedUser = await trackChanges(context, 'user', [user.id], () =>
+    updateUser(context, user),
+  );
   await assertActiveAdminRemains(context);
   if (user.role !== 'driver' || !user.active) {
-    await deleteDefaultDriver(context, user.id);
+    const zoneIds = await listZoneIdsOfDriver(context, user.id);
+    await trackChanges(context, 'zone', zoneIds, () =>
+      deleteDefaultDriver(context, user.id),
+    );
   }
   context.publishChange({type: 'settings_changed'});
   return savedUser;
@@ -51,9 +63,11 @@ export async function createUser(
 ): Promise<User> {
   assertShiftIsOrdered(fields);
   const passwordHash = await hashPassword(password);
-  return runCommand(context, commandContext => {
+  return runCommand(context, async commandContext => {
+    const user = await insertUser(commandContext, fields, passwordHash);
+    await recordActivity(commandContext, 'user', [user.id]);
     commandContext.publishChange({type: 'settings_changed'});
-    return insertUser(commandContext, fields, passwordHash);
+    return user;
   });
 }
 
@@ -71,7 +85,7 @@ export async function editUser(
       await deleteUserRefreshTokens(commandContext.db, userId);
     }
     if (passwordHash) {
-      await replacePassword(commandContext.db, user, passwordHash);
+      await replacePassword(commandContext, user, passwordHash);
     }
     return saveUser(commandContext, user);
   });
@@ -86,7 +100,7 @@ export async function resetUserPassword(
   return runCommand(context, async commandContext => {
     const user = await getUser(commandContext, userId);
     assertCanResetPassword(context.actor, user);
-    await replacePassword(commandContext.db, user, passwordHash);
+    await replacePassword(commandContext, user, passwordHash);
     return user;
   });
 }
@@ -101,7 +115,13 @@ export async function removeUser(
     const inactiveUser = await saveUser(context, {...user, active: false});
     return {...inactiveUser, deleted: false};
   }
-  const result = await removeRecord(context, deleteUser, user, saveUser);
+  const result = await removeRecord(
+    context,
+    'user',
+    deleteUser,
+    user,
+    saveUser,
+  );
   await assertActiveAdminRemains(context);
   return result;
 }

@@ -79,6 +79,18 @@ export function upsertZone(
   );
 }
 
+export async function listZoneIdsOfDriver(
+  {db, companyId}: CompanyScope,
+  driverId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{id: string}>(
+    db,
+    'SELECT id FROM zones WHERE company_id = $1 AND default_driver_id = $2',
+    [companyId, driverId],
+  );
+  return rows.map(row => row.id);
+}
+
 export function deleteDefaultDriver(
   {db, companyId}: CompanyScope,
   driverId: string,

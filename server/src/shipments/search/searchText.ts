@@ -1,4 +1,4 @@
-import {foldText, type Shipment} from '@tramo/domain';
+import {foldText, type Shipment, type ShipmentWithBoxes} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {getShipment} from '../shipmentQueries.ts';
 import {upsertSearchEntries, type SearchEntry} from './searchQueries.ts';
@@ -45,14 +45,19 @@ export function buildSearchEntry(
   };
 }
 
+export function listSearchedBoxCodes({boxes}: ShipmentWithBoxes): string[] {
+  return boxes.flatMap(({barcode, boundCode}) =>
+    boundCode ? [barcode, boundCode] : barcode,
+  );
+}
+
 /** Call it after changing a shipment's codes, name, phone or address. */
 export async function refreshSearchText(
   scope: CompanyScope,
   shipmentId: string,
 ): Promise<void> {
   const shipment = await getShipment(scope, shipmentId);
-  const boxCodes = shipment.boxes.flatMap(({barcode, boundCode}) =>
-    boundCode ? [barcode, boundCode] : barcode,
-  );
-  await upsertSearchEntries(scope, [buildSearchEntry(shipment, boxCodes)]);
+  await upsertSearchEntries(scope, [
+    buildSearchEntry(shipment, listSearchedBoxCodes(shipment)),
+  ]);
 }

@@ -1,3 +1,4 @@
+import {ActivityScreen} from '@/features/settings/activity/ui/ActivityScreen';
 import {ClientFormScreen} from '@/features/settings/company/ui/ClientFormScreen';
 import {CompanyFormScreen} from '@/features/settings/company/ui/CompanyFormScreen';
 import {DistanceRuleFormScreen} from '@/features/settings/company/ui/DistanceRuleFormScreen';
@@ -14,6 +15,7 @@ import {UserFormScreen} from '@/features/settings/company/ui/UserFormScreen';
 import {ZoneFormScreen} from '@/features/settings/company/ui/ZoneFormScreen';
 import {ChangePasswordScreen} from '@/features/settings/personal/ui/ChangePasswordScreen';
 import {SettingsScreen} from '@/features/settings/personal/ui/SettingsScreen';
+import {RetentionScreen} from '@/features/settings/retention/ui/RetentionScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const settingsScreens: ScreenGroup = {
@@ -49,6 +51,8 @@ export const settingsScreens: ScreenGroup = {
         name="FailureReasonForm"
         component={FailureReasonFormScreen}
       />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
+      <Stack.Screen name="Retention" component={RetentionScreen} />
     </>
   ),
 };

@@ -1,4 +1,5 @@
 import {ShipmentDetailScreen} from '@/features/shipments/detail/ui/ShipmentDetailScreen';
+import {EraseRecipientScreen} from '@/features/shipments/erase-recipient/ui/EraseRecipientScreen';
 import {EditShipmentScreen} from '@/features/shipments/form/ui/EditShipmentScreen';
 import {NewShipmentScreen} from '@/features/shipments/form/ui/NewShipmentScreen';
 import {ShipmentListScreen} from '@/features/shipments/list/ui/ShipmentListScreen';
@@ -20,6 +21,7 @@ export const shipmentScreens: ScreenGroup = {
       <Stack.Screen name="NewShipment" component={NewShipmentScreen} />
       <Stack.Screen name="EditShipment" component={EditShipmentScreen} />
       <Stack.Screen name="Document" component={DocumentScreen} />
+      <Stack.Screen name="EraseRecipient" component={EraseRecipientScreen} />
     </>
   ),
 };

@@ -72,7 +72,7 @@ function SnapshotLines({proof}: {proof: Proof}): ReactElement {
 
 export function ProofDetails({proof}: {proof: Proof}): ReactElement {
   const {t} = useTranslation();
-  const {isOfficeProof, overridden, reason, note} = proof;
+  const {isOfficeProof, overridden, reason, note, erasedPart} = proof;
   return (
     <>
       <SnapshotLines proof={proof} />
@@ -86,6 +86,9 @@ export function ProofDetails({proof}: {proof: Proof}): ReactElement {
         <DetailLine icon="account-check-outline" text={t('proof.overridden')} />
       )}
       {note ? <DetailLine icon="note-text-outline" text={note} /> : null}
+      {erasedPart ? (
+        <DetailLine icon="eraser" text={t(`erasure.part.${erasedPart}`)} />
+      ) : null}
     </>
   );
 }

@@ -42,6 +42,8 @@ const ENGLISH_TEXT = {
   distance: 'Distance to the address',
   photo: 'Photo',
   signature: 'Signature',
+  erased: 'Erased',
+  erasedPart: {media: 'The images', recipient: "The recipient's details"},
   unreadableImage: 'The image could not be read.',
   uploadedAt: 'Received by the server',
 };
@@ -91,6 +93,11 @@ export const PROOF_PDF_TEXT: Record<Locale, ProofPdfText> = {
     distance: 'Distancia a la dirección',
     photo: 'Foto',
     signature: 'Firma',
+    erased: 'Se borró',
+    erasedPart: {
+      media: 'Las imágenes',
+      recipient: 'Los datos del destinatario',
+    },
     unreadableImage: 'No se pudo leer la imagen.',
     uploadedAt: 'Recibida por el servidor',
   },

@@ -100,6 +100,7 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
       proof.reason && translateFailureReason(proof.reason, document.locale),
     ],
     [text.note, proof.note],
+    [text.erased, proof.erasedPart ? text.erasedPart[proof.erasedPart] : null],
     [text.position, formatPosition(proof) ?? text.notRecorded],
     [text.distance, proof.distanceM === null ? null : `${proof.distanceM} m`],
   ]);

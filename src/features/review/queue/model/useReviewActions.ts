@@ -57,6 +57,10 @@ function isActionApplicable(name: ReviewActionName, item: ReviewItem): boolean {
     case 'voidProof':
       return proofKind !== 'failed' || item.type === 'undo_requested';
     case 'accept':
+      // Accepting a collection reopens its pickup, which an erasure rules out.
+      if (proofKind === 'picked' && item.shipment.recipientErasedAt) {
+        return false;
+      }
       return (
         proofKind !== 'delivered' || !isHandedOver(item.shipment, item.proofs)
       );

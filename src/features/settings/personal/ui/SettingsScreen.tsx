@@ -10,6 +10,7 @@ import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {AdministrationSection} from './AdministrationSection';
 import {CompanySection} from './CompanySection';
 import {PreferenceSection} from './PreferenceSection';
 import {SettingsRow} from './SettingsRow';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactElement {
   const {user} = useSession();
   const navigation = useAppNavigation();
   const canReadSettings = usePermission('readSettings');
+  const canEditSettings = usePermission('editSettings');
 
   return (
     <Screen title={t('menu.Settings')}>
@@ -37,6 +39,7 @@ export function SettingsScreen(): ReactElement {
           />
         </RowCard>
         {canReadSettings && <CompanySection />}
+        {canEditSettings && <AdministrationSection />}
         <PreferenceSection />
         <SignOutButton />
         <AppText size="small" color="muted" align="center">

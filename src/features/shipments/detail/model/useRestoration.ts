@@ -22,7 +22,10 @@ export function useRestoration(shipment: ShipmentDetail): Restoration {
   });
 
   return {
-    canRestore: shipment.state === 'canceled' && hasPermission,
+    canRestore:
+      shipment.state === 'canceled' &&
+      !shipment.recipientErasedAt &&
+      hasPermission,
     restoreShipment: () => mutation.mutate({params: {id: shipment.id}}),
     isRestoring: mutation.isPending,
   };

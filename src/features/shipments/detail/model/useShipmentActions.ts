@@ -1,5 +1,6 @@
 import {
   canCreateDelivery,
+  canEraseRecipient,
   canHoldForClient,
   canRecordOfficeProof,
   canRescheduleShipment,
@@ -37,6 +38,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const cancelSheet = useDisclosure();
   const rescheduleSheet = useDisclosure();
   const canResolveReview = usePermission('resolveReview');
+  const canEditSettings = usePermission('editSettings');
   const canCancel = usePermission(
     getCancellationPermission(shipment, useCompany().maxAttempts),
   );
@@ -109,6 +111,13 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
           label: t('cancellation.confirm'),
           isDestructive: true,
           onPress: cancelSheet.open,
+        },
+      canEditSettings &&
+        canEraseRecipient(shipment) && {
+          icon: 'account-remove-outline',
+          label: t('erasure.title'),
+          isDestructive: true,
+          onPress: () => navigation.navigate('EraseRecipient', {shipment}),
         },
     ],
   };

@@ -42,6 +42,7 @@ function HandoverSection({
   );
   const canVoid =
     usePermission('resolveReview') &&
+    !shipment.recipientErasedAt &&
     canVoidHandoverItem(handover, item, shipment);
 
   return (
@@ -63,9 +64,11 @@ function HandoverSection({
             <Badge icon="cancel" label={t('proof.status.voided')} />
           )}
         </Row>
-        <Row>
-          <MediaImage kind="signature" url={signatureUrl} />
-        </Row>
+        {signatureUrl !== null && (
+          <Row>
+            <MediaImage kind="signature" url={signatureUrl} />
+          </Row>
+        )}
         <Row align="stretch">
           <Button
             fill

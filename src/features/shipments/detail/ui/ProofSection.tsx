@@ -18,7 +18,10 @@ export function ProofSection({
 }): ReactElement {
   const {t} = useTranslation();
   const voidSheet = useDisclosure();
-  const canVoid = usePermission('resolveReview') && isAppliedSuccess(proof);
+  const canVoid =
+    usePermission('resolveReview') &&
+    isAppliedSuccess(proof) &&
+    proof.erasedPart !== 'recipient';
   const {openPdf, isOpening} = useProofDocument(proof, trackingCode);
 
   return (

@@ -21,6 +21,7 @@ import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {useShipmentActions} from '../model/useShipmentActions';
 import {AssignmentButton} from './AssignmentButton';
 import {BoxesSection} from './BoxesSection';
+import {ErasureBanner} from './ErasureBanner';
 import {HandoverSections} from './HandoverSections';
 import {ProofSection} from './ProofSection';
 import {RemainderBanners} from './RemainderBanners';
@@ -73,6 +74,9 @@ function ShipmentDetailContent({
         )
       }>
       <ScrollBody onRefresh={onRefresh}>
+        {shipment.recipientErasedAt ? (
+          <ErasureBanner erasedAt={shipment.recipientErasedAt} />
+        ) : null}
         <RestorationBanner shipment={shipment} />
         {shipment.hold && (
           <Banner

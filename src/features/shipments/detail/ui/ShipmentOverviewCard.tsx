@@ -39,7 +39,11 @@ export function ShipmentOverviewCard({
           shipment.zoneName ?? t('shipment.noZone'),
           shipment.postalCode,
         )}
-        trailing={<PrecisionBadge precision={shipment.precision} />}
+        trailing={
+          !shipment.recipientErasedAt && (
+            <PrecisionBadge precision={shipment.precision} />
+          )
+        }
       />
       <ListRow
         title={route ? route.driverName : t('shipmentField.serviceDate')}

@@ -98,6 +98,7 @@ export const shipments = {
     attempt_granted: 'Another attempt granted',
     held: 'Held for the office',
     hold_released: 'Hold released',
+    recipient_erased: 'Recipient erased',
     held_for_client: 'To be returned to the client',
     handed_over: 'Handed over at the warehouse',
     handover_voided: 'Handover voided',

@@ -1,5 +1,6 @@
 import type {en} from '../en';
 import {accounts} from './accounts';
+import {administration} from './administration';
 import {columnCheck} from './columnCheck';
 import {common} from './common';
 import {companySettings} from './companySettings';
@@ -21,6 +22,7 @@ import {warehouse} from './warehouse';
 
 export const es: typeof en = {
   ...accounts,
+  ...administration,
   ...columnCheck,
   ...common,
   ...companySettings,
@@ -41,6 +43,7 @@ export const es: typeof en = {
   ...warehouse,
   errors: {
     ...accounts.errors,
+    ...administration.errors,
     ...common.errors,
     ...importRepairs.errors,
     ...imports.errors,

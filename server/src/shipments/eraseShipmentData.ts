@@ -1,0 +1,66 @@
+import {
+  ERASED_SHIPMENT_FIELDS,
+  eraseEventDetails,
+  groupBy,
+  listKnownAddresses,
+  type EditedShipment,
+} from '@tramo/domain';
+import {deleteLocationCorrections} from '../geocoding/locationCorrectionQueries.ts';
+import type {CompanyScope, TimedScope} from '../platform/context.ts';
+import {upsertSearchEntries} from './search/searchQueries.ts';
+import {buildSearchEntry, listSearchedBoxCodes} from './search/searchText.ts';
+import {
+  listEventDetails,
+  listUnusedAddresses,
+  updateEventDetails,
+  updateShipmentsAsErased,
+} from './shipmentErasureQueries.ts';
+import {getShipments} from './shipmentQueries.ts';
+
+export async function getEditedShipments(
+  scope: CompanyScope,
+  shipmentIds: string[],
+): Promise<EditedShipment[]> {
+  const shipments = await getShipments(scope, shipmentIds);
+  const eventsByShipmentId = groupBy(
+    await listEventDetails(scope, shipmentIds),
+    event => event.shipmentId,
+  );
+  return shipments.map(shipment => ({
+    ...shipment,
+    changes: (eventsByShipmentId.get(shipment.id) ?? []).flatMap(
+      ({details}) => details.changes ?? [],
+    ),
+  }));
+}
+
+/** Erases the recipient from the shipments, their history and the search index. A corrected pin stays while another shipment has its address. */
+export async function eraseShipmentData(
+  scope: TimedScope,
+  shipments: EditedShipment[],
+): Promise<void> {
+  const shipmentIds = shipments.map(shipment => shipment.id);
+  const events = await listEventDetails(scope, shipmentIds);
+
+  await updateShipmentsAsErased(scope, shipmentIds);
+  await updateEventDetails(
+    scope,
+    events.map(event => ({
+      ...event,
+      details: eraseEventDetails(event.type, event.details),
+    })),
+  );
+  await upsertSearchEntries(
+    scope,
+    shipments.map(shipment =>
+      buildSearchEntry(
+        {...shipment, ...ERASED_SHIPMENT_FIELDS},
+        listSearchedBoxCodes(shipment),
+      ),
+    ),
+  );
+  await deleteLocationCorrections(
+    scope,
+    await listUnusedAddresses(scope, shipments.flatMap(listKnownAddresses)),
+  );
+}

@@ -1,0 +1,17 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {Banner} from '@/shared/ui/Banner';
+
+export function ErasureBanner({erasedAt}: {erasedAt: string}): ReactElement {
+  const {t} = useTranslation();
+  const {formatDate} = useSettlementFormatters();
+  return (
+    <Banner
+      tone="neutral"
+      icon="account-remove-outline"
+      title={t('erasure.done')}
+      message={t('erasure.bannerMessage', {date: formatDate(erasedAt)})}
+    />
+  );
+}

@@ -1,0 +1,350 @@
+import {
+  getMediaId,
+  handoverEndpoints,
+  importEndpoints,
+  mediaEndpoints,
+  proofEndpoints,
+  shipmentEndpoints,
+} from '@tramo/domain';
+import {removeMediaFilesJob} from '@tramo/server/operations/media/removeUncitedMedia.ts';
+import {computeSha256} from '@tramo/server/platform/computeSha256.ts';
+import {expect} from 'vitest';
+import {test} from '../../support/apiTest.ts';
+import {
+  ADDRESS,
+  buildCsv,
+  buildManifest,
+  cancelShipment,
+  correctLocation,
+  createClosedSettlement,
+  createConflictingProofs,
+  createDispatchedStop,
+  createDraftSettlement,
+  createRate,
+  createReceivedShipment,
+  createShipment,
+  deliverRoute,
+  eraseRecipients,
+  getSettlement,
+  getShipment,
+  handOverShipments,
+  listItems,
+  PONCE,
+  readSampleImage,
+  recordProof,
+  sendErasure,
+  uploadFile,
+  uploadImage,
+} from '../../support/builders.ts';
+import {extractPdfText} from '../../support/extractPdfText.ts';
+import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
+
+async function deliverWithPhoto(company, fields) {
+  const stop = await createDispatchedStop(company, fields);
+  const proof = await recordProof(company.driver, stop, {
+    photoUrl: await uploadImage(company.driver),
+  });
+  return {shipment: stop.shipment, proof};
+}
+
+async function createCanceledShipment(company, fields) {
+  return cancelShipment(company, await createShipment(company, fields));
+}
+
+async function getMediaStatus(company, url) {
+  return (
+    await company.admin.send(mediaEndpoints.get, {
+      params: {id: getMediaId(url)},
+    })
+  ).status;
+}
+
+test('an erasure keeps the codes, quantities and amount', async ({company}) => {
+  const fields = {
+    trackingCode: 'A-1',
+    boxCount: 2,
+    weightLb: 7.5,
+    collectAmount: '20.00',
+  };
+  const shipment = await createCanceledShipment(company, fields);
+
+  await eraseRecipients(company, shipment);
+
+  expect(await getShipment(company, shipment)).toMatchObject({
+    ...fields,
+    boxes: shipment.boxes,
+    recipientName: '',
+    addressText: '—',
+    lat: null,
+    recipientErasedAt: expect.any(String),
+  });
+});
+
+test('the timeline names who erased, once', async ({company}) => {
+  const shipment = await createCanceledShipment(company);
+
+  const results = [
+    await eraseRecipients(company, shipment, shipment),
+    await eraseRecipients(company, shipment),
+  ];
+
+  const {events} = await getShipment(company, shipment);
+  expect(results).toEqual([{erasedCount: 1}, {erasedCount: 0}]);
+  expect(
+    events.filter(event => event.type === 'recipient_erased'),
+  ).toMatchObject([{userName: 'Alma Admin'}]);
+});
+
+test('a search finds an erased shipment by its code only', async ({
+  company,
+}) => {
+  const shipment = await createCanceledShipment(company);
+
+  await eraseRecipients(company, shipment);
+
+  const search = text =>
+    listItems(company, shipmentEndpoints.list, {search: text});
+  expect(await search(shipment.trackingCode)).toHaveLength(1);
+  expect(await search(shipment.recipientName)).toEqual([]);
+});
+
+test('one open shipment refuses the whole request', async ({company}) => {
+  const finishedShipment = await createCanceledShipment(company);
+  const openShipment = await createShipment(company);
+
+  const {body} = await sendErasure(company, finishedShipment, openShipment);
+
+  expect(body.error).toMatchObject({
+    code: 'shipment_not_finished',
+    details: {trackingCode: openShipment.trackingCode},
+  });
+  expect(
+    (await getShipment(company, finishedShipment)).recipientErasedAt,
+  ).toBeNull();
+});
+
+test('a delivered shipment with a proof in review is refused', async ({
+  company,
+}) => {
+  const {shipment} = await createConflictingProofs(company);
+
+  expect((await sendErasure(company, shipment)).body.error.code).toBe(
+    'shipment_not_finished',
+  );
+});
+
+test('an open import that lists the shipment is named in the refusal', async ({
+  company,
+}) => {
+  const shipment = await createCanceledShipment(company, {
+    trackingCode: 'ab-1',
+  });
+  await uploadFile(company, buildManifest('ab-1'));
+
+  expect((await sendErasure(company, shipment)).body.error).toMatchObject({
+    code: 'recipient_in_open_import',
+    details: {name: 'orders.csv'},
+  });
+});
+
+test("a saved import keeps the other recipients' rows", async ({company}) => {
+  const batch = await uploadFile(
+    company,
+    buildCsv(
+      'Tracking,Recipient,Address',
+      `A1,Ana Sol,${ADDRESS}`,
+      'B1,Beto Mar,9 Calle Sol',
+    ),
+  );
+  await company.admin.request(importEndpoints.save, {params: batch, body: {}});
+  const [shipment] = await listItems(company, shipmentEndpoints.list, {
+    search: 'Ana',
+  });
+
+  await eraseRecipients(company, await cancelShipment(company, shipment));
+
+  const {previewRows} = await company.admin.request(importEndpoints.get, {
+    params: batch,
+  });
+  expect(previewRows.map(row => row.recipientName)).toEqual(['', 'Beto Mar']);
+});
+
+test('the photo leaves the disk', async ({server, company}) => {
+  const {shipment, proof} = await deliverWithPhoto(company);
+
+  await eraseRecipients(company, shipment);
+  await runQueuedJobs(server, company, removeMediaFilesJob);
+
+  expect(await getMediaStatus(company, proof.photoUrl)).toBe(404);
+  await expect(
+    server.dependencies.mediaStore.readMedia(
+      company.id,
+      computeSha256(readSampleImage('doorstep.jpg')),
+    ),
+  ).resolves.toBeNull();
+});
+
+test("another shipment's photo with the same bytes stays readable", async ({
+  server,
+  company,
+}) => {
+  const {shipment} = await deliverWithPhoto(company);
+  const other = await deliverWithPhoto(company);
+
+  await eraseRecipients(company, shipment);
+  await runQueuedJobs(server, company, removeMediaFilesJob);
+
+  expect(await getMediaStatus(company, other.proof.photoUrl)).toBe(200);
+});
+
+test("a handover's signature goes with the last of its shipments", async ({
+  company,
+}) => {
+  const shipments = [
+    await createReceivedShipment(company),
+    await createReceivedShipment(company),
+  ];
+  const {signatureUrl} = await handOverShipments(
+    company,
+    'customer',
+    ...shipments,
+  );
+
+  const statuses = [];
+  for (const shipment of shipments) {
+    await eraseRecipients(company, shipment);
+    statuses.push(await getMediaStatus(company, signatureUrl));
+  }
+
+  expect(statuses).toEqual([200, 404]);
+});
+
+test('the receipt of an erased handover has the code and no name', async ({
+  company,
+}) => {
+  const shipment = await createReceivedShipment(company);
+  const handover = await handOverShipments(company, 'customer', shipment);
+  await eraseRecipients(company, shipment);
+
+  const text = await extractPdfText(
+    await company.admin.request(handoverEndpoints.getPdf, {params: handover}),
+  );
+
+  expect(text).toContain(shipment.trackingCode);
+  expect(text).not.toMatch(/Hugo|Rita/);
+});
+
+test('the PDF of an erased proof says so', async ({company}) => {
+  const {shipment, proof} = await deliverWithPhoto(company);
+  await eraseRecipients(company, shipment);
+
+  const text = await extractPdfText(
+    await company.admin.request(proofEndpoints.getPdf, {params: proof}),
+  );
+
+  expect(text).toContain("The recipient's details");
+  expect(text).not.toMatch(/Rita|Luna/);
+});
+
+test('two parcels for one address still count as one after one is erased', async ({
+  company,
+}) => {
+  await createRate(company, {unit: 'address', amount: '3.00'});
+  const proofs = await deliverRoute(company, {
+    shipments: [{}, {}, {addressText: '9 Calle Sol'}],
+  });
+  const draft = await createDraftSettlement(company);
+
+  await eraseRecipients(company, {id: proofs[0].shipmentId});
+  await eraseRecipients(company, {id: proofs[2].shipmentId});
+
+  expect([draft.total, (await getSettlement(company, draft)).total]).toEqual([
+    '6.00',
+    '6.00',
+  ]);
+});
+
+test('a closed settlement keeps its lines and total', async ({company}) => {
+  await createRate(company);
+  const {shipment} = await deliverWithPhoto(company);
+  const settlement = await createClosedSettlement(company);
+
+  await eraseRecipients(company, shipment);
+
+  expect(await getSettlement(company, settlement)).toEqual(settlement);
+});
+
+test('an erased delivery cannot be voided', async ({company}) => {
+  const {shipment, proof} = await deliverWithPhoto(company);
+  await eraseRecipients(company, shipment);
+
+  const {body} = await company.admin.send(proofEndpoints.void, {
+    params: proof,
+    body: {reason: 'Wrong door'},
+  });
+
+  expect(body.error.code).toBe('recipient_erased');
+});
+
+test('an erased cancellation cannot be restored', async ({company}) => {
+  const shipment = await createCanceledShipment(company);
+  await eraseRecipients(company, shipment);
+
+  const {body} = await company.admin.send(shipmentEndpoints.restore, {
+    params: shipment,
+  });
+
+  expect(body.error.code).toBe('recipient_erased');
+});
+
+test("an offline driver's proof is stored without the recipient", async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company);
+  await eraseRecipients(company, await cancelShipment(company, stop.shipment));
+
+  const proof = await recordProof(company.driver, stop, {
+    photoUrl: await uploadImage(company.driver),
+  });
+
+  expect(proof).toMatchObject({
+    status: 'pending_review',
+    receiverName: '—',
+    photoUrl: null,
+    lat: null,
+    erasedPart: 'recipient',
+  });
+});
+
+test('a retry whose response was erased does not run again', async ({
+  company,
+}) => {
+  const request = {
+    body: {clientId: company.client.id, addressText: ADDRESS},
+    headers: {'Idempotency-Key': 'key-1'},
+  };
+  const shipment = await company.admin.request(
+    shipmentEndpoints.create,
+    request,
+  );
+  await eraseRecipients(company, await cancelShipment(company, shipment));
+
+  const {body} = await company.admin.send(shipmentEndpoints.create, request);
+
+  expect(body.error.code).toBe('recipient_erased');
+  expect(await listItems(company, shipmentEndpoints.list)).toHaveLength(1);
+});
+
+test('a corrected pin stays while another shipment has its address', async ({
+  company,
+}) => {
+  const shipment = await createShipment(company);
+  await createShipment(company);
+  await correctLocation(company, shipment, PONCE.pin);
+
+  await eraseRecipients(company, await cancelShipment(company, shipment));
+
+  expect(await createShipment(company, {lat: null, lng: null})).toMatchObject(
+    PONCE.pin,
+  );
+});

@@ -1,0 +1,91 @@
+import {removeExpiredRecords} from '@tramo/server/app/removeExpiredRecords.ts';
+import {applyRetentionJob} from '@tramo/server/retention/applyRetention.ts';
+import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../../dev/server/databaseAdmin.ts';
+import {eraseRecipients, setRetention} from '../../support/builders.ts';
+import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
+import {startRealServer} from '../../support/startRealServer.ts';
+import {DAY_MS} from '../../support/testClock.ts';
+import {createTestCompany} from '../../support/testCompany.ts';
+import {listColumnsWithValues, spreadRecipientData} from './recipientCopies.ts';
+
+/** A new table is either listed here, or filled by `spreadRecipientData`. */
+const TABLES_WITHOUT_RECIPIENT_DATA = [
+  'activity_entries',
+  'address_points',
+  'boxes',
+  'clients',
+  'companies',
+  'failure_reasons',
+  'import_column_mappings',
+  // Its rows exist only while their import is open, which blocks an erasure.
+  'import_rows',
+  'instructions',
+  'localities',
+  'media',
+  'migrations',
+  'rates',
+  'refresh_tokens',
+  'removed_stops',
+  'routes',
+  'scan_aliases',
+  'settlement_counters',
+  'settlements',
+  'sign_in_failures',
+  'streets',
+  'users',
+  'zones',
+];
+
+// These tests read every row, so they have a database of their own.
+let databaseUrl;
+let server;
+
+beforeAll(async () => {
+  databaseUrl = await createTemporaryDatabase();
+  server = await startRealServer({databaseUrl});
+});
+
+afterAll(async () => {
+  await server.stopServer();
+  await dropDatabase(databaseUrl);
+});
+
+test("the scenario reaches every table that can hold a recipient's data", async () => {
+  const {values} = await spreadRecipientData(await createTestCompany(server));
+
+  const columns = await listColumnsWithValues(server, values);
+
+  const {rows} = await server.dependencies.pool.query(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1)",
+    [columns.map(column => column.split('.')[0])],
+  );
+  expect(rows.map(row => row.tablename).sort()).toEqual(
+    TABLES_WITHOUT_RECIPIENT_DATA.toSorted(),
+  );
+});
+
+test('Erase recipient leaves their data in no column', async () => {
+  const company = await createTestCompany(server);
+  const {shipments, values} = await spreadRecipientData(company);
+
+  await eraseRecipients(company, ...shipments);
+
+  expect(await listColumnsWithValues(server, values)).toEqual([]);
+});
+
+test('retention leaves their data in no column', async () => {
+  const company = await createTestCompany(server);
+  const {values} = await spreadRecipientData(company);
+  await setRetention(company, {recipientRetentionMonths: 1});
+  server.advanceTime(33 * DAY_MS);
+  onTestFinished(server.resetTime);
+
+  await removeExpiredRecords(server.dependencies);
+  await runQueuedJobs(server, company, applyRetentionJob);
+
+  expect(await listColumnsWithValues(server, values)).toEqual([]);
+});
