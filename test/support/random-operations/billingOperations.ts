@@ -13,9 +13,15 @@ import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
 import {createRate, DESTINATION, listItems} from '../builders.ts';
 import {DAY_MS} from '../testClock.ts';
 
-// Amounts are even cents and quantities are halves, so no line is rounded and totals compare exactly.
 const AMOUNTS = ['0', '0.12', '2.50', '10', '45.04'];
+// A converted or prorated measure has up to four decimals. At these rates no line is rounded, so totals compare exactly.
+const MEASURE_AMOUNTS = ['0', '100', '300'];
+const MEASURE_UNITS = ['lb', 'kg', 'ft3', 'm3'];
 const QUANTITIES = [0, 0.5, 3, 12.5];
+
+function getAmounts(unit) {
+  return MEASURE_UNITS.includes(unit) ? MEASURE_AMOUNTS : AMOUNTS;
+}
 
 async function pickRatedParty({company, pickElement}) {
   const {items} = await company.admin.request(rateEndpoints.listParties);
@@ -28,7 +34,7 @@ async function pickRatedParty({company, pickElement}) {
           partyType,
           partyId,
           unit,
-          amount: pickElement(AMOUNTS),
+          amount: pickElement(getAmounts(unit)),
         }),
       );
     }
@@ -49,7 +55,7 @@ async function changeRate(scenario) {
   if (await sendCommand(rateEndpoints.update, rate, {effectiveTo})) {
     await createRate(company, {
       ...rate,
-      amount: pickElement(AMOUNTS),
+      amount: pickElement(getAmounts(unit)),
       effectiveFrom: addDays(effectiveTo, pickElement([1, 1, 2])),
     });
   }

@@ -29,6 +29,8 @@ const SELECT_EXPECTED_TOTALS = `
              WHEN 'box' THEN sum(box_count)
              WHEN 'lb' THEN sum(weight_lb)
              WHEN 'ft3' THEN sum(volume_ft3)
+             WHEN 'kg' THEN sum(round(weight_lb * 0.45359237, 3))
+             WHEN 'm3' THEN sum(round(volume_ft3 * 0.028316846592, 4))
              WHEN 'day' THEN count(DISTINCT date)
              WHEN 'route' THEN count(DISTINCT route_id)
              WHEN 'address' THEN count(DISTINCT (date, route_id, address_key))
