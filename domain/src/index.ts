@@ -6,6 +6,7 @@ export * from './imports/index.ts';
 export * from './inventory/index.ts';
 export * from './live/index.ts';
 export * from './notifications/index.ts';
+export * from './plans/index.ts';
 export * from './proofs/index.ts';
 export * from './reports/index.ts';
 export * from './retention/index.ts';

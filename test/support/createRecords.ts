@@ -26,12 +26,16 @@ import {
   uploadFile,
   uploadImage,
 } from './builders.ts';
+import {createPlan} from './builders/plans.ts';
 
 /** Gives `company` one record of every kind, and returns their ids by the names that the endpoint table uses. */
 export async function createRecords(company) {
   const {admin, driver, client} = company;
   const secondDriver = await company.createActor('driver');
   const shipment = await createReceivedShipment(company);
+  const plan = await createPlan(company, {
+    driverLimits: [{driverId: driver.user.id, shiftEnd: '08:01'}],
+  });
   const draft = await createDraftRoute(company);
   const route = await createDispatchedRoute(company, {shipments: [{}, {}, {}]});
   await recordProof(driver, route.stops[2], {requestReview: true});
@@ -67,6 +71,7 @@ export async function createRecords(company) {
       'client',
       await createReceivedShipment(company),
     ),
+    plan,
     draft,
     draftStop: draft.stops[0],
     route,

@@ -18,7 +18,7 @@ import {
   stopSchema,
 } from './route.ts';
 
-const uniqueIdsSchema = z
+export const uniqueIdsSchema = z
   .array(idSchema)
   .max(5000)
   .refine(ids => new Set(ids).size === ids.length, 'Expected unique ids');

@@ -13,4 +13,6 @@ export const ROUTE_ERRORS = {
   driver_not_available: 422,
   too_many_stops: 422,
   invalid_shift: 400,
+  route_plan_stale: 409,
+  route_plan_too_large: 422,
 } as const;

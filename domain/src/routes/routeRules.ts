@@ -37,7 +37,9 @@ export function isStopAtDepot({
 }
 
 /** Returns the type of a route that is created for `stops`. */
-export function getRouteType(stops: Stop[]): ShipmentType {
+export function getRouteType(
+  stops: {shipment: {type: ShipmentType}}[],
+): ShipmentType {
   return stops.some(({shipment}) => shipment.type === 'delivery')
     ? 'delivery'
     : 'pickup';

@@ -1,3 +1,4 @@
+import {getElement} from '../common/collections.ts';
 import {getCoordinates, type LatLng} from '../common/geography.ts';
 import {getAddressKey} from '../shipments/getAddressKey.ts';
 import type {Shipment} from '../shipments/shipment.ts';
@@ -74,4 +75,14 @@ export function countLateMinutes(
   return windowEnd
     ? Math.max(0, Math.floor((arrivalSeconds - parseTimeOfDay(windowEnd)) / 60))
     : 0;
+}
+
+export function countLateDestinations(
+  destinations: readonly TimeWindow[],
+  {arrivalSeconds}: TripSchedule,
+): number {
+  return destinations.filter(
+    (window, index) =>
+      countLateMinutes(window, getElement(arrivalSeconds, index)) > 0,
+  ).length;
 }

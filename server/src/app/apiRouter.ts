@@ -10,6 +10,7 @@ import {holdRouter} from '../operations/holds/holdRouter.ts';
 import {inventoryRouter} from '../operations/inventory/inventoryRouter.ts';
 import {mediaRouter} from '../operations/media/mediaRouter.ts';
 import {notificationRouter} from '../operations/notifications/notificationRouter.ts';
+import {planRouter} from '../operations/plans/planRouter.ts';
 import {proofRouter} from '../operations/proofs/proofRouter.ts';
 import {reviewRouter} from '../operations/review/reviewRouter.ts';
 import {routeRouter} from '../operations/routes/routeRouter.ts';
@@ -42,6 +43,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...locationRouter,
   ...mediaRouter,
   ...notificationRouter,
+  ...planRouter,
   ...proofRouter,
   ...rateRouter,
   ...retentionRouter,

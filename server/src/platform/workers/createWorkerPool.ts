@@ -36,6 +36,14 @@ export function createWorkerPool(): WorkerPool {
       timeoutMs: 60_000,
       cancelsRunningTask: true,
     }),
+    planning: createWorkerQueue('planning', {
+      // The largest travel matrix takes 100 MB.
+      threadCount: 1,
+      readyThreadCount: 0,
+      maxWaitingCount: 4,
+      timeoutMs: 30_000,
+      cancelsRunningTask: true,
+    }),
   };
 
   return {
@@ -63,6 +71,7 @@ export function createWorkerPool(): WorkerPool {
     getQueueSizes: () => ({
       interactive: queues.interactive.countWaitingRequests(),
       bulk: queues.bulk.countWaitingRequests(),
+      planning: queues.planning.countWaitingRequests(),
     }),
     async stopWorkers() {
       await Promise.all(

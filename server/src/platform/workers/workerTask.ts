@@ -1,7 +1,7 @@
 import type {DomainError} from '@tramo/domain';
 
 /** `interactive` is for a short task that someone stands waiting for, such as a label. `bulk` is for imports and exports. */
-export type WorkerQueueName = 'interactive' | 'bulk';
+export type WorkerQueueName = 'interactive' | 'bulk' | 'planning';
 
 /** A function that runs on a worker thread. Its input and output must survive `structuredClone`. */
 export interface WorkerTask<Input, Output> {

@@ -257,6 +257,10 @@ export const routes = {
     service_date_in_past: 'Choose today or a later date.',
     driver_not_available: '{{name}} is not an active driver.',
     invalid_shift: 'The shift must end after it starts, on the same day.',
+    route_plan_stale:
+      'Shipments or drivers changed after this proposal, so no route was created. Propose the routes again.',
+    route_plan_too_large:
+      'One plan takes up to {{stopLimit, number}} stops and {{driverLimit, number}} drivers. Choose some zones and their drivers, then plan the others.',
     too_many_stops: 'A route holds at most {{limit, number}} stops.',
   },
 };

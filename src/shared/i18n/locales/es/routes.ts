@@ -262,6 +262,10 @@ export const routes: typeof en.routes = {
     service_date_in_past: 'Elige hoy o una fecha posterior.',
     driver_not_available: '{{name}} no es un chofer activo.',
     invalid_shift: 'El turno debe terminar después de empezar, el mismo día.',
+    route_plan_stale:
+      'Hubo cambios en los envíos o los choferes después de esta propuesta y no se creó ninguna ruta. Vuelve a proponer las rutas.',
+    route_plan_too_large:
+      'Un plan admite hasta {{stopLimit, number}} paradas y {{driverLimit, number}} choferes. Elige algunas zonas con sus choferes y luego planifica las demás.',
     too_many_stops: 'Una ruta admite como máximo {{limit, number}} paradas.',
   },
 };

@@ -1,0 +1,4 @@
+import {solveDay} from '@tramo/domain';
+import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
+
+export default defineWorkerTask(import.meta.url, solveDay, 'planning');
