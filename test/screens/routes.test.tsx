@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 function createZone(name, defaultDriverId = company.driver.user.id) {
   return company.admin.request(zoneEndpoints.create, {
-    body: {name, postalCodes: [name], defaultDriverId},
+    body: {name, defaultDriverId},
   });
 }
 

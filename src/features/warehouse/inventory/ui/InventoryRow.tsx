@@ -1,8 +1,14 @@
-import type {InventoryItem, InventoryStatus} from '@tramo/domain';
+import {
+  translateFailureReason,
+  type InventoryItem,
+  type InventoryStatus,
+  type Locale,
+} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDueDayFormatter} from '@/entities/company/model/useDueDayFormatter';
+import {useLocale} from '@/shared/i18n/useLocale';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {Tone} from '@/shared/theme/palettes';
@@ -22,6 +28,7 @@ const STATUS_TONES: Record<InventoryStatus, Tone> = {
 /** Returns the one fact that best explains why the shipment is still here. */
 function describeItem(
   t: TFunction,
+  locale: Locale,
   {
     status,
     lastFailureReason,
@@ -31,7 +38,7 @@ function describeItem(
   }: InventoryItem,
 ): string {
   if (status === 'on_hold' && lastFailureReason) {
-    return t('hold.lastFailure', {reason: lastFailureReason});
+    return translateFailureReason(lastFailureReason, locale);
   }
   if (storedBoxCount < boxCount) {
     return t('inventory.boxesOfTotal', {
@@ -68,6 +75,7 @@ function StatusBadge({
 
 export function InventoryRow({item}: {item: InventoryItem}): ReactElement {
   const {t} = useTranslation();
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const {shipmentId, trackingCode, recipientName, clientName, daysHeld} = item;
   return (
@@ -79,7 +87,7 @@ export function InventoryRow({item}: {item: InventoryItem}): ReactElement {
         />
       }
       title={`${trackingCode}\n${recipientName}`.trim()}
-      subtitle={joinDetails(clientName, describeItem(t, item))}
+      subtitle={joinDetails(clientName, describeItem(t, locale, item))}
       trailing={<StatusBadge item={item} />}
       onPress={() => navigation.navigate('ShipmentDetail', {shipmentId})}
     />
