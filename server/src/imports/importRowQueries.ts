@@ -7,6 +7,9 @@ import {
 import type {CompanyScope} from '../platform/context.ts';
 import {executeStatement, queryRows} from '../platform/db/query.ts';
 
+/** Serializing every row at once would pause the event loop. */
+const INSERT_BATCH_SIZE = 500;
+
 interface StoredRow {
   /** Counts the row's changes. */
   revision: number;
@@ -29,17 +32,19 @@ export function listStoredRows(
   );
 }
 
-export function insertImportRows(
+export async function insertImportRows(
   {db, companyId}: CompanyScope,
   batchId: string,
   rows: ParsedRow[],
 ): Promise<void> {
-  return executeStatement(
-    db,
-    `INSERT INTO import_rows (company_id, batch_id, content, number)
-     SELECT $1, $2, * FROM json_array_elements($3) WITH ORDINALITY`,
-    [companyId, batchId, JSON.stringify(rows)],
-  );
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await executeStatement(
+      db,
+      `INSERT INTO import_rows (company_id, batch_id, content, number)
+       SELECT $1, $2, value, $4::int + ordinality FROM json_array_elements($3) WITH ORDINALITY`,
+      [companyId, batchId, JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE)), offset],
+    );
+  }
 }
 
 /**

@@ -9,7 +9,7 @@ import type {
 
 /** Without a limit, V8 lets the unreachable objects of a few large workbooks double the process's memory. */
 const RESOURCE_LIMITS = {
-  maxOldGenerationSizeMb: 384,
+  maxOldGenerationSizeMb: 256,
   maxYoungGenerationSizeMb: 8,
 };
 
