@@ -1,3 +1,4 @@
+import {removeAbandonedMediaJob} from '../operations/media/removeAbandonedMedia.ts';
 import {removeMediaFilesJob} from '../operations/media/removeUncitedMedia.ts';
 import type {Job} from '../platform/jobs/job.ts';
 import {
@@ -9,6 +10,7 @@ import {removeExpiredRecordsJob} from './removeExpiredRecords.ts';
 export const jobs: Job[] = [
   applyRetentionJob,
   enqueueRetentionJob,
+  removeAbandonedMediaJob,
   removeMediaFilesJob,
   removeExpiredRecordsJob,
 ];

@@ -42,7 +42,12 @@ export async function insertImportRows(
       db,
       `INSERT INTO import_rows (company_id, batch_id, content, number)
        SELECT $1, $2, value, $4::int + ordinality FROM json_array_elements($3) WITH ORDINALITY`,
-      [companyId, batchId, JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE)), offset],
+      [
+        companyId,
+        batchId,
+        JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE)),
+        offset,
+      ],
     );
   }
 }

@@ -1,4 +1,4 @@
-import {readdir, rename, rm, utimes, writeFile} from 'node:fs/promises';
+import {rename, rm, utimes, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {getMediaId, mediaEndpoints, proofEndpoints} from '@tramo/domain';
 import {prepareMediaDirectory} from '@tramo/server/app/prepareMediaDirectory.ts';
@@ -14,7 +14,10 @@ import {
   test,
   vi,
 } from 'vitest';
-import {startStalledUpload} from '../../../bench/support/startStalledUpload.ts';
+import {
+  listTemporaryFiles,
+  startStalledUpload,
+} from '../../../bench/support/startStalledUpload.ts';
 import {
   createTemporaryDatabase,
   dropDatabase,
@@ -47,12 +50,6 @@ afterAll(async () => {
   await server.stopServer();
   await dropDatabase(databaseUrl);
 });
-
-async function listTemporaryFiles() {
-  return (await readdir(server.mediaDirectory)).filter(name =>
-    name.endsWith('.tmp'),
-  );
-}
 
 async function recordProofWithPhoto() {
   return recordProof(company.driver, await createDispatchedStop(company), {
@@ -92,7 +89,7 @@ test.each(['ENOSPC', 'EROFS', 'EACCES'])(
     onTestFinished(() => saveMedia.mockRestore());
 
     await expect(uploadImage(company.driver)).rejects.toThrow('status=503');
-    expect(await listTemporaryFiles()).toEqual([]);
+    expect(await listTemporaryFiles(server)).toEqual([]);
   },
 );
 
@@ -102,11 +99,11 @@ test('a stalled upload waits on disk, and is removed when its client leaves', as
     company.driver.session.accessToken,
     Buffer.alloc(100_000),
   );
-  await expect.poll(listTemporaryFiles).toHaveLength(1);
+  await expect.poll(() => listTemporaryFiles(server)).toHaveLength(1);
 
   closeUpload();
 
-  await expect.poll(listTemporaryFiles).toEqual([]);
+  await expect.poll(() => listTemporaryFiles(server)).toEqual([]);
 });
 
 test('start-up names a media directory that cannot be written', async () => {
@@ -137,5 +134,53 @@ describe("with a proof's photo missing", () => {
 
   test('the photo gets 404', async () => {
     expect(await getMediaStatus(proof.photoUrl)).toBe(404);
+  });
+});
+
+describe('the cleanup', () => {
+  function runCleanup(dayCount) {
+    const {dependencies} = server;
+    const now = new Date(
+      dependencies.clock.now().getTime() + dayCount * DAY_MS,
+    );
+    return removeAbandonedMediaJob.run({
+      ...dependencies,
+      clock: {now: () => now},
+    });
+  }
+
+  test.each([
+    [29, 200],
+    [31, 404],
+  ])(
+    'after %i days leaves an uncited upload with status %i',
+    async (dayCount, expectedStatus) => {
+      const url = await uploadImage(company.driver);
+
+      await runCleanup(dayCount);
+
+      expect(await getMediaStatus(url)).toBe(expectedStatus);
+    },
+  );
+
+  test("keeps a proof's photo", async () => {
+    const {photoUrl} = await recordProofWithPhoto();
+
+    await runCleanup(31);
+
+    expect(await getMediaStatus(photoUrl)).toBe(200);
+  });
+
+  test('removes an old temporary file, and not one in use', async () => {
+    const {mediaStore} = server.dependencies;
+    const oldPath = mediaStore.createTemporaryPath();
+    const newPath = mediaStore.createTemporaryPath();
+    await Promise.all([writeFile(oldPath, ''), writeFile(newPath, '')]);
+    onTestFinished(() => rm(newPath));
+    await utimes(oldPath, 0, 0);
+
+    await runCleanup(0);
+
+    expect(await listTemporaryFiles(server)).toEqual([path.basename(newPath)]);
   });
 });

@@ -1,5 +1,4 @@
 import {once} from 'node:events';
-import {readdir} from 'node:fs/promises';
 import {
   companyEndpoints,
   getMediaId,
@@ -13,7 +12,10 @@ import {
 import {createRequestLimiter} from '@tramo/server/platform/http/createRequestLimiter.ts';
 import {describe, expect, onTestFinished, vi} from 'vitest';
 import {WebSocket} from 'ws';
-import {startStalledUpload} from '../../../bench/support/startStalledUpload.ts';
+import {
+  listTemporaryFiles,
+  startStalledUpload,
+} from '../../../bench/support/startStalledUpload.ts';
 import {test} from '../../support/apiTest.ts';
 import {
   buildManifest,
@@ -42,13 +44,8 @@ describe('requests', () => {
     const closeRequests = () => closers.forEach(closeUpload => closeUpload());
     onTestFinished(closeRequests);
     await expect
-      .poll(() =>
-        readdir(server.mediaDirectory).then(
-          names => names.filter(name => name.endsWith('.tmp')).length,
-        ),
-      )
-      .toBeGreaterThanOrEqual(250);
-    await expect.poll(() => getStatus(actor)).toBe(429);
+      .poll(() => listTemporaryFiles(server))
+      .toHaveLength(closers.length);
     return closeRequests;
   }
 
@@ -58,6 +55,7 @@ describe('requests', () => {
   }) => {
     const closeRequests = await stallRequests(server, company.driver);
 
+    expect(await getStatus(company.driver)).toBe(429);
     expect(await getStatus(company.dispatcher)).toBe(200);
     closeRequests();
     await expect.poll(() => getStatus(company.driver)).toBe(200);
@@ -127,4 +125,45 @@ test('a 501st zone is refused', async ({server, company}) => {
   });
 
   expect([status, body.error.code]).toEqual([413, 'too_many_zones']);
+});
+
+describe('a user with 2,500 uploads that no proof cites', () => {
+  /** Returns the URL of the last upload. */
+  async function reachMediaLimit({dependencies}, {id, driver}) {
+    await dependencies.pool.query(
+      `INSERT INTO media (company_id, id, uploader_id, media_type, sha256, created_at)
+       SELECT $1, gen_random_uuid(), $2, 'image/png', '', $3 FROM generate_series(1, 2499)`,
+      [id, driver.user.id, dependencies.clock.now()],
+    );
+    return uploadImage(driver);
+  }
+
+  test('cannot add another', async ({server, company}) => {
+    await reachMediaLimit(server, company);
+
+    await expect(uploadImage(company.driver)).rejects.toThrow(
+      /status=429.*too_many_uncited_media/,
+    );
+  });
+
+  test('can repeat one of them', async ({server, company}) => {
+    const url = await reachMediaLimit(server, company);
+
+    const {status} = await company.driver.send(mediaEndpoints.upload, {
+      body: {id: getMediaId(url)},
+      file: {name: 'photo.jpg', bytes: readSampleImage('doorstep.jpg')},
+    });
+
+    expect(status).toBe(201);
+  });
+
+  test('can add another once a proof cites one', async ({server, company}) => {
+    const photoUrl = await reachMediaLimit(server, company);
+
+    await recordProof(company.driver, await createDispatchedStop(company), {
+      photoUrl,
+    });
+
+    await expect(uploadImage(company.driver)).resolves.toMatch('/media/');
+  });
 });

@@ -1,9 +1,28 @@
-import {DomainError} from '@tramo/domain';
+import {assertBelowLimit, DomainError, USAGE_LIMITS} from '@tramo/domain';
 import {computeFileDigest} from '../../platform/computeFileDigest.ts';
 import type {RequestContext} from '../../platform/context.ts';
 import {runTransaction} from '../../platform/db/runTransaction.ts';
 import {detectImageType} from './detectImageType.ts';
 import {getMedia, insertMedia} from './mediaQueries.ts';
+import {
+  countOtherUncitedMedia,
+  countRecentUploads,
+} from './uncitedMediaQueries.ts';
+
+async function assertUploadIsAllowed(
+  context: RequestContext,
+  mediaId: string,
+): Promise<void> {
+  // Finding citations takes three lookups per upload, so it waits until the plain count reaches the limit.
+  if (
+    (await countRecentUploads(context)) >= USAGE_LIMITS.uncitedMediaPerDay.limit
+  ) {
+    assertBelowLimit(
+      'uncitedMediaPerDay',
+      await countOtherUncitedMedia(context, mediaId),
+    );
+  }
+}
 
 /** Writes the file before its record, so that a record always has its bytes. A retry succeeds again. */
 export async function storeMedia(
@@ -11,6 +30,7 @@ export async function storeMedia(
   mediaId: string,
   temporaryPath: string,
 ): Promise<void> {
+  await assertUploadIsAllowed(context, mediaId);
   const media = {
     id: mediaId,
     uploaderId: context.actor.id,
