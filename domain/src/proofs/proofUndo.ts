@@ -14,6 +14,7 @@ const DECISION_EVENT_TYPES: ShipmentEvent['type'][] = [
   'held_for_client',
   'box_received',
   'routed',
+  'recipient_erased',
 ];
 
 interface UndoSituation {

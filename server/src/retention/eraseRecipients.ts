@@ -27,7 +27,7 @@ import {
   getEditedShipments,
 } from '../shipments/eraseShipmentData.ts';
 import {appendShipmentEvents} from '../shipments/eventQueries.ts';
-import {findUnfinishedShipment} from './retentionQueries.ts';
+import {findUnfinishedShipment, listOrderPartIds} from './retentionQueries.ts';
 
 /** Erases the recipient from every record of `shipments`. A new table with such data needs a step here. */
 export async function eraseShipmentRecords(
@@ -115,7 +115,7 @@ export async function eraseRecipients(
   context: RequestContext,
   requestedIds: string[],
 ): Promise<{erasedCount: number}> {
-  const shipmentIds = [...new Set(requestedIds)];
+  const shipmentIds = await listOrderPartIds(context, requestedIds);
   const importIds = await listImportIdsWithText(
     context,
     listImportedTexts(await getEditedShipments(context, shipmentIds)),

@@ -87,6 +87,25 @@ export function listOldestShipments(
   );
 }
 
+/** Returns `shipmentIds` with the other parts of their orders, since a remainder copies the recipient. */
+export async function listOrderPartIds(
+  {db, companyId}: CompanyScope,
+  shipmentIds: string[],
+): Promise<string[]> {
+  const rows = await queryFilteredRows<{id: string}>(
+    db,
+    `WITH original AS (SELECT coalesce(remainder_of_id, id) AS id FROM shipments WHERE company_id = $1 AND id = ANY($2))
+     SELECT unnest($2::uuid[]) AS id
+     UNION
+     SELECT id FROM original
+     UNION
+     SELECT id FROM shipments
+     WHERE company_id = $1 AND remainder_of_id IS NOT NULL AND remainder_of_id = ANY(ARRAY(SELECT id FROM original))`,
+    [companyId, shipmentIds],
+  );
+  return rows.map(row => row.id);
+}
+
 export async function findUnfinishedShipment(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],

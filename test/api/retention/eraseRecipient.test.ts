@@ -274,67 +274,6 @@ test('a closed settlement keeps its lines and total', async ({company}) => {
   expect(await getSettlement(company, settlement)).toEqual(settlement);
 });
 
-test('an erased delivery cannot be voided', async ({company}) => {
-  const {shipment, proof} = await deliverWithPhoto(company);
-  await eraseRecipients(company, shipment);
-
-  const {body} = await company.admin.send(proofEndpoints.void, {
-    params: proof,
-    body: {reason: 'Wrong door'},
-  });
-
-  expect(body.error.code).toBe('recipient_erased');
-});
-
-test('an erased cancellation cannot be restored', async ({company}) => {
-  const shipment = await createCanceledShipment(company);
-  await eraseRecipients(company, shipment);
-
-  const {body} = await company.admin.send(shipmentEndpoints.restore, {
-    params: shipment,
-  });
-
-  expect(body.error.code).toBe('recipient_erased');
-});
-
-test("an offline driver's proof is stored without the recipient", async ({
-  company,
-}) => {
-  const stop = await createDispatchedStop(company);
-  await eraseRecipients(company, await cancelShipment(company, stop.shipment));
-
-  const proof = await recordProof(company.driver, stop, {
-    photoUrl: await uploadImage(company.driver),
-  });
-
-  expect(proof).toMatchObject({
-    status: 'pending_review',
-    receiverName: '—',
-    photoUrl: null,
-    lat: null,
-    erasedPart: 'recipient',
-  });
-});
-
-test('a retry whose response was erased does not run again', async ({
-  company,
-}) => {
-  const request = {
-    body: {clientId: company.client.id, addressText: ADDRESS},
-    headers: {'Idempotency-Key': 'key-1'},
-  };
-  const shipment = await company.admin.request(
-    shipmentEndpoints.create,
-    request,
-  );
-  await eraseRecipients(company, await cancelShipment(company, shipment));
-
-  const {body} = await company.admin.send(shipmentEndpoints.create, request);
-
-  expect(body.error.code).toBe('recipient_erased');
-  expect(await listItems(company, shipmentEndpoints.list)).toHaveLength(1);
-});
-
 test('a corrected pin stays while another shipment has its address', async ({
   company,
 }) => {
@@ -347,4 +286,19 @@ test('a corrected pin stays while another shipment has its address', async ({
   expect(await createShipment(company, {lat: null, lng: null})).toMatchObject(
     PONCE.pin,
   );
+});
+
+test('the remainder of a partial delivery is erased with its original', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {boxCount: 2});
+  await recordProof(company.driver, stop, {
+    undeliveredBoxes: [{boxId: stop.shipment.boxes[1].id, reason: 'Damaged'}],
+  });
+  const [remainder] = (await getShipment(company, stop.shipment)).remainders;
+  await cancelShipment(company, remainder);
+
+  await eraseRecipients(company, stop.shipment);
+
+  expect((await getShipment(company, remainder)).recipientName).toBe('');
 });

@@ -55,7 +55,10 @@ function isActionApplicable(name: ReviewActionName, item: ReviewItem): boolean {
   const proofKind = findItemProof(item)?.kind;
   switch (name) {
     case 'voidProof':
-      return proofKind !== 'failed' || item.type === 'undo_requested';
+      return (
+        !item.shipment.recipientErasedAt &&
+        (proofKind !== 'failed' || item.type === 'undo_requested')
+      );
     case 'accept':
       // Accepting a collection reopens its pickup, which an erasure rules out.
       if (proofKind === 'picked' && item.shipment.recipientErasedAt) {
