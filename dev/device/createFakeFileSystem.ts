@@ -28,6 +28,12 @@ export function createFakeFileSystem(disk: Map<string, string>): FileSystem {
     readFile,
     writeFile,
     deleteFile: uri => Promise.resolve(void disk.delete(uri)),
+    clearCache() {
+      [...disk.keys()]
+        .filter(uri => uri.startsWith('file:///cache/'))
+        .forEach(uri => disk.delete(uri));
+      return Promise.resolve();
+    },
     createUploadPart: ({uri, name, mediaType}) =>
       new File([new Uint8Array(readBytes(uri))], name, {type: mediaType}),
   };

@@ -3,6 +3,8 @@ import {LOCALES} from '@tramo/domain';
 import {combineCleanups} from '@/shared/lib/combineCleanups';
 import {subscribeToAppState} from '@/shared/lib/subscribeToAppState';
 import type {AppServices} from '@/shared/services/AppServices';
+import {getAccessKey} from '@/shared/store/getAccessKey';
+import {clearUserData} from './clearUserData';
 
 /** Loads what the phone has stored. A part that cannot be read starts from its default. */
 export async function restoreAppState({
@@ -52,8 +54,11 @@ function connectServices(services: AppServices): () => void {
     preferenceStore.subscribe(() => applyLanguage(services)),
     sessionStore.subscribe(({session}, previous) => {
       applyLanguage(services);
-      if (previous.session && !session) {
-        queryClient.clear();
+      if (
+        previous.session &&
+        getAccessKey(session) !== getAccessKey(previous.session)
+      ) {
+        void clearUserData(services);
       }
     }),
     device.connectivity.subscribe(isOnline => {

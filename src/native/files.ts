@@ -17,6 +17,13 @@ const DIRECTORY_PATHS: Record<FileDirectory, string> = {
   cache: `${CachesDirectoryPath}/tramo`,
 };
 
+/** Deletes a file, or a directory with its content. */
+async function deletePath(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
 export const files: FileSystem = {
   getUri: (directory, fileName) =>
     encodeURI(`file://${DIRECTORY_PATHS[directory]}/${fileName}`),
@@ -32,12 +39,8 @@ export const files: FileSystem = {
     });
     await writeFile(path, fromByteArray(bytes), 'base64');
   },
-  async deleteFile(uri) {
-    const path = convertUriToPath(uri);
-    if (await exists(path)) {
-      await unlink(path);
-    }
-  },
+  deleteFile: uri => deletePath(convertUriToPath(uri)),
+  clearCache: () => deletePath(DIRECTORY_PATHS.cache),
   // React Native's FormData streams a file from this descriptor.
   createUploadPart: ({uri, name, mediaType}) =>
     ({uri, name, type: mediaType}) as unknown as Blob,

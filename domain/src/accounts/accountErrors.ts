@@ -4,6 +4,7 @@ export const ACCOUNT_ERRORS = {
   email_in_use: 409,
   name_in_use: 409,
   code_prefix_in_use: 409,
+  client_inactive: 409,
   last_admin: 409,
   last_failure_reason: 409,
   incorrect_password: 422,

@@ -6,6 +6,7 @@ import {
   nameSchema,
   pageQuerySchema,
 } from '../common/schemas.ts';
+import {DomainError} from '../errors/DomainError.ts';
 import {createRecordEndpoints} from './createRecordEndpoints.ts';
 
 const MAX_CODE_PREFIX_LENGTH = 12;
@@ -61,3 +62,13 @@ export const clientEndpoints = {
     clientSchema.omit({id: true, companyId: true}).partial(),
   ),
 } as const satisfies EndpointGroup;
+
+/** An inactive client's shipments can be finished, but it gets no new ones. */
+export function assertClientIsActive({id, name, active}: Client): void {
+  if (!active) {
+    throw new DomainError('client_inactive', `Client ${id} has active=false`, {
+      fields: ['clientId'],
+      name,
+    });
+  }
+}

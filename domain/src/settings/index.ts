@@ -4,4 +4,5 @@ export * from './failureReason.ts';
 export * from './instruction.ts';
 export * from './postalCodes.ts';
 export * from './postalPatterns.ts';
+export * from './settingEffect.ts';
 export * from './zone.ts';

@@ -5,6 +5,7 @@ import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
 import {importRouter} from '../imports/importRouter.ts';
 import {estimateRouter} from '../operations/estimates/estimateRouter.ts';
+import {companyChangeRouter} from '../operations/company/companyChangeRouter.ts';
 import {handoverRouter} from '../operations/handovers/handoverRouter.ts';
 import {holdRouter} from '../operations/holds/holdRouter.ts';
 import {inventoryRouter} from '../operations/inventory/inventoryRouter.ts';
@@ -31,6 +32,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...activityRouter,
   ...authRouter,
   ...clientRouter,
+  ...companyChangeRouter,
   ...companyRouter,
   ...dashboardRouter,
   ...estimateRouter,

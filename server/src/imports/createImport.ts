@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {
   assertBelowLimit,
+  assertClientIsActive,
   type ImportBatch,
   type NewImport,
 } from '@tramo/domain';
@@ -38,7 +39,7 @@ export async function createImport(
   const rows = await locateImportRows(context, manifest.rows);
 
   return runCommand(context, async commandContext => {
-    await getClient(commandContext, clientId);
+    assertClientIsActive(await getClient(commandContext, clientId));
     assertBelowLimit('openImports', await countOpenImports(commandContext));
     const batchId = await insertImportBatch(
       commandContext,

@@ -16,7 +16,10 @@ export async function editShipmentFromRow(
   row: {cells: ImportCells; shipment: ShipmentPreview},
 ): Promise<void> {
   const changes = getRowChanges(row, await getShipment(context, shipmentId));
-  await editShipment(context, shipmentId, changes);
+  await editShipment(context, shipmentId, {
+    ...changes,
+    fileZoneId: row.shipment.zoneId,
+  });
 
   const {barcodes} = row.shipment;
   if (barcodes) {

@@ -1,5 +1,6 @@
 import {
   applyCodePrefix,
+  assertClientIsActive,
   assertCodesAreAvailable,
   assertPostalCodeIsValid,
   getBoxBarcodes,
@@ -32,12 +33,18 @@ export async function createShipments(
   newShipments: (LocatedShipment & TrackingCodes)[],
   importId: string | null = null,
 ): Promise<string[]> {
+  for (const clientId of new Set(
+    newShipments.map(shipment => shipment.clientId),
+  )) {
+    assertClientIsActive(await getClient(context, clientId));
+  }
   const zones = await listActiveZonesByAge(context);
   const shipmentIds = await insertShipments(
     context,
     newShipments.map(shipment => ({
       ...shipment,
-      hasChosenZone: shipment.zoneId !== null,
+      chosenZoneId: importId ? null : shipment.zoneId,
+      fileZoneId: importId ? shipment.zoneId : null,
       zoneId: shipment.zoneId ?? findZoneId(zones, shipment),
       serviceDate: shipment.serviceDate ?? context.company.today,
     })),

@@ -11,8 +11,8 @@ export function updateRemainderOrigin(
   return executeStatement(
     db,
     `UPDATE shipments
-     SET split_proof_id = $3, (remainder_of_id, has_chosen_zone) = (
-       SELECT coalesce(remainder_of_id, id), has_chosen_zone FROM shipments WHERE company_id = $1 AND id = $4)
+     SET split_proof_id = $3, (remainder_of_id, chosen_zone_id, file_zone_id) = (
+       SELECT coalesce(remainder_of_id, id), chosen_zone_id, file_zone_id FROM shipments WHERE company_id = $1 AND id = $4)
      WHERE company_id = $1 AND id = $2`,
     [companyId, remainderId, proof.id, proof.shipmentId],
   );

@@ -1,31 +1,60 @@
-import {groupBy} from '@tramo/domain';
+import {groupBy, type Zone} from '@tramo/domain';
 import type {CommandContext} from '../platform/context.ts';
 import {findZoneId} from '../settings/zones/findZoneId.ts';
 import {listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
 import {appendShipmentEvents} from './eventQueries.ts';
-import {listRezonableShipments, updateDerivedZone} from './shipmentQueries.ts';
+import {
+  listRezonableShipments,
+  updateShipmentZones,
+  type RezonableShipment,
+} from './shipmentZoneQueries.ts';
 
-/** Derives the zone again for the shipments of `shipmentIds`, or else for all unrouted ones. */
+export interface ZoneMove {
+  shipmentId: string;
+  /** Null leaves the shipment without a zone. */
+  zone: Zone | null;
+}
+
+/** Returns a move for each shipment that belongs elsewhere among the active `zonesByAge`. */
+export function listZoneMoves(
+  zonesByAge: Zone[],
+  shipments: RezonableShipment[],
+): ZoneMove[] {
+  const zonesById = new Map<string | null, Zone>(
+    zonesByAge.map(zone => [zone.id, zone]),
+  );
+  return shipments.flatMap(shipment => {
+    const zoneId =
+      [shipment.chosenZoneId, shipment.fileZoneId].find(id =>
+        zonesById.has(id),
+      ) ?? findZoneId(zonesByAge, shipment);
+    return zoneId === shipment.zoneId
+      ? []
+      : {shipmentId: shipment.id, zone: zonesById.get(zoneId) ?? null};
+  });
+}
+
+export async function applyZoneMoves(
+  context: CommandContext,
+  moves: ZoneMove[],
+): Promise<void> {
+  for (const [zone, zoneMoves] of groupBy(moves, move => move.zone)) {
+    const shipmentIds = zoneMoves.map(move => move.shipmentId);
+    await updateShipmentZones(context, shipmentIds, zone?.id ?? null);
+    await appendShipmentEvents(context, shipmentIds, {
+      type: 'zone_changed',
+      details: {zoneName: zone?.name},
+    });
+  }
+}
+
 export async function rezoneShipments(
   context: CommandContext,
-  shipmentIds?: string[],
+  shipmentIds: string[],
 ): Promise<void> {
-  const zones = await listActiveZonesByAge(context);
-  const shipmentsByZoneId = groupBy(
+  const moves = listZoneMoves(
+    await listActiveZonesByAge(context),
     await listRezonableShipments(context, shipmentIds),
-    shipment => findZoneId(zones, shipment),
   );
-
-  for (const [zoneId, shipments] of shipmentsByZoneId) {
-    const movedIds = shipments
-      .filter(shipment => shipment.zoneId !== zoneId)
-      .map(shipment => shipment.id);
-    if (movedIds.length > 0) {
-      await updateDerivedZone(context, movedIds, zoneId);
-      await appendShipmentEvents(context, movedIds, {
-        type: 'zone_changed',
-        details: {zoneName: zones.find(({id}) => id === zoneId)?.name},
-      });
-    }
-  }
+  await applyZoneMoves(context, moves);
 }

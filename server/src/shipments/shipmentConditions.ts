@@ -6,6 +6,9 @@ import {ROUTABLE_STATES} from '@tramo/domain';
 export const MISSING_BOX_CONDITION = `(
   shipments.id = ANY(ARRAY(SELECT shipment_id FROM boxes WHERE company_id = $1 AND state = 'missing')))`;
 
+/** The shipments that wait for a route, which a change of settings can move. */
+export const WAITING_CONDITION = `(is_open AND state IN ('manifested', 'received', 'returned'))`;
+
 export function buildNoAttemptLeftCondition(maxAttempts: string): string {
   return `(attempts >= ${maxAttempts} + extra_attempts)`;
 }

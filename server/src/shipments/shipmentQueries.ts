@@ -11,12 +11,12 @@ import {
 import type {CompanyScope, RequestContext} from '../platform/context.ts';
 import {
   executeStatement,
-  queryFilteredRows,
   queryRows,
   serializeRows,
   type Database,
 } from '../platform/db/query.ts';
 import {listBoxesOfShipments} from './boxes/boxQueries.ts';
+import type {NamedZones} from './shipmentZoneQueries.ts';
 
 /** From this size on, an insert can multiply the size of a new database's tables. */
 export const BULK_INSERT_ROW_COUNT = 100;
@@ -101,13 +101,13 @@ export async function findUsedCodes(
 /** Returns the new ids, in the order of `shipments`. */
 export async function insertShipments(
   {db, companyId, now}: RequestContext,
-  shipments: (LocatedShipment & TrackingCodes & {hasChosenZone: boolean})[],
+  shipments: (LocatedShipment & TrackingCodes & NamedZones)[],
   importId: string | null,
 ): Promise<string[]> {
   const rows = await queryRows<{id: string}>(
     db,
-    `INSERT INTO shipments (company_id, created_at, state_changed_at, import_id, has_chosen_zone, collect_amount, ${FIELD_COLUMNS}, collect_currency)
-     SELECT $1, $2, $2, $4, has_chosen_zone, collect_amount, ${FIELD_COLUMNS}, ${COLLECT_CURRENCY}
+    `INSERT INTO shipments (company_id, created_at, state_changed_at, import_id, chosen_zone_id, file_zone_id, collect_amount, ${FIELD_COLUMNS}, collect_currency)
+     SELECT $1, $2, $2, $4, chosen_zone_id, file_zone_id, collect_amount, ${FIELD_COLUMNS}, ${COLLECT_CURRENCY}
      FROM json_populate_recordset(NULL::shipments, $3)
      RETURNING id`,
     [companyId, now, serializeRows(shipments), importId],
@@ -188,47 +188,6 @@ export function updateAttemptCounts(
          AND stops.state IN ('failed', 'transferred') AND proofs.kind = 'failed' AND proofs.status = 'applied')
      WHERE company_id = $1 AND id = ANY($2)`,
     [companyId, shipmentIds],
-  );
-}
-
-/** Returns the shipments of `shipmentIds`, or else all unrouted ones, except those with a chosen zone that is active. */
-export function listRezonableShipments(
-  {db, companyId}: CompanyScope,
-  shipmentIds?: string[],
-): Promise<Pick<Shipment, 'id' | 'zoneId' | 'lat' | 'lng' | 'postalCode'>[]> {
-  return queryFilteredRows(
-    db,
-    `SELECT id, zone_id, lat, lng, postal_code
-     FROM shipments
-     WHERE company_id = $1 AND is_open
-       AND (id = ANY($2) OR ($2 IS NULL AND state IN ('manifested', 'received', 'returned')))
-       AND (has_chosen_zone AND zone_id IN (SELECT id FROM zones WHERE company_id = $1 AND active)) IS NOT TRUE`,
-    [companyId, shipmentIds],
-  );
-}
-
-/** A chosen zone outlasts changes of the address and of the zones. */
-export function updateHasChosenZone(
-  {db, companyId}: CompanyScope,
-  shipmentId: string,
-  hasChosenZone: boolean,
-): Promise<void> {
-  return executeStatement(
-    db,
-    'UPDATE shipments SET has_chosen_zone = $3 WHERE company_id = $1 AND id = $2',
-    [companyId, shipmentId, hasChosenZone],
-  );
-}
-
-export function updateDerivedZone(
-  {db, companyId}: CompanyScope,
-  shipmentIds: string[],
-  zoneId: string | null,
-): Promise<void> {
-  return executeStatement(
-    db,
-    'UPDATE shipments SET zone_id = $3, has_chosen_zone = false WHERE company_id = $1 AND id = ANY($2)',
-    [companyId, shipmentIds, zoneId],
   );
 }
 

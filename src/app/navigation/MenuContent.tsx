@@ -50,7 +50,9 @@ export function MenuContent({
               role="menuitem"
               aria-label={t(`menu.${name}`)}
               aria-selected={isCurrent}
-              onPress={() => navigation.navigate(name)}
+              onPress={() =>
+                isCurrent ? navigation.closeDrawer() : navigation.navigate(name)
+              }
               style={[styles.item, isCurrent && styles.current]}>
               <Icon name={icon} color={isCurrent ? 'brand' : 'muted'} />
               <Column fill>

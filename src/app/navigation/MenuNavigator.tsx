@@ -2,6 +2,7 @@ import {hasPermission} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {useQueuedProofs} from '@/entities/assigned-route/model/useQueuedProofs';
 import {useSession} from '@/shared/services/SessionContext';
 import {MenuContent} from './MenuContent';
 import {Drawer} from './navigators';
@@ -16,8 +17,12 @@ export function MenuNavigator(): ReactElement {
   const {user} = useSession();
   const {width} = useWindowDimensions();
   useDriverAlerts();
+  // A former driver keeps Uploads until their last proof has left the phone.
+  const hasQueuedProofs = useQueuedProofs().length > 0;
   const menuItems = SCREEN_GROUPS.flatMap(group => group.menuItems).filter(
-    item => hasPermission(user.role, item.permission),
+    item =>
+      hasPermission(user.role, item.permission) ||
+      (item.name === 'Uploads' && hasQueuedProofs),
   );
 
   return (

@@ -8,6 +8,7 @@ import {
   type AppServices,
 } from '@/shared/services/AppServices';
 import {SessionContext} from '@/shared/services/SessionContext';
+import {getAccessKey} from '@/shared/store/getAccessKey';
 import type {AppLifecycle} from '../appLifecycle';
 
 /** Renders `children` once the stored state is restored, and keeps the services running while mounted. */
@@ -31,11 +32,11 @@ export function ServicesProvider({
     ]);
   }, [services, lifecycle]);
 
-  // The key discards every screen and open sheet when the user changes.
+  // The key discards every screen and open sheet when the user or their role changes.
   return (
     <AppServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
-        <SessionContext key={session?.user.id} value={session}>
+        <SessionContext key={getAccessKey(session)} value={session}>
           {isRestored && children}
         </SessionContext>
       </QueryClientProvider>

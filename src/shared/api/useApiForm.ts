@@ -1,4 +1,5 @@
 import type {Endpoint, EndpointResponse} from '@tramo/domain';
+import {useState} from 'react';
 import type {
   DefaultValues,
   FieldPath,
@@ -8,6 +9,7 @@ import type {
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {translateError} from '../i18n/translateError';
+import {selectChangedFields} from '../lib/selectChangedFields';
 import {useSchemaForm} from '../lib/useSchemaForm';
 import {useToast} from '../services/storeHooks';
 import {ApiError} from './ApiError';
@@ -25,7 +27,8 @@ interface ApiFormOptions<
   E extends Endpoint,
 > extends FormDefinition<Input, Output> {
   endpoint: E;
-  buildRequest: (values: Output) => RequestInput<E>;
+  /** An update sends `changes`, the values that differ from those that the form opened with. */
+  buildRequest: (values: Output, changes: Partial<Output>) => RequestInput<E>;
   onSuccess: (response: EndpointResponse<E>) => void;
 }
 
@@ -41,7 +44,7 @@ export type ApiForm<Input extends FieldValues, Output = Input> = UseFormReturn<
   unknown,
   Output
 > &
-  FormSubmission;
+  FormSubmission & {selectChanges: (values: Output) => Partial<Output>};
 
 /** A form that sends one command. A failure keeps the input, and shows at the field that the server names, or else in a toast. */
 export function useApiForm<
@@ -58,6 +61,14 @@ export function useApiForm<
   const {t} = useTranslation();
   const showToast = useToast();
   const form = useSchemaForm(schema, defaultValues);
+  // Parsed, so that a value which the schema only normalizes does not count as changed.
+  const [initialValues] = useState(
+    () => schema.safeParse(defaultValues).data ?? defaultValues,
+  );
+
+  function selectChanges(values: Output): Partial<Output> {
+    return selectChangedFields(initialValues, values);
+  }
 
   function showError(error: Error): void {
     const message = translateError(t, error);
@@ -83,10 +94,13 @@ export function useApiForm<
 
   return {
     ...form,
+    selectChanges,
     isDirty: form.formState.isDirty,
     isSaving: isPending,
     hasErrors: Object.keys(form.formState.errors).length > 0,
     submitForm: () =>
-      void form.handleSubmit(values => mutate(buildRequest(values)))(),
+      void form.handleSubmit(values =>
+        mutate(buildRequest(values, selectChanges(values))),
+      )(),
   };
 }

@@ -17,6 +17,8 @@ export interface FileSystem {
   writeFile(uri: string, bytes: Uint8Array): Promise<void>;
   /** Also succeeds when the file is absent. */
   deleteFile(uri: string): Promise<void>;
+  /** Deletes every file in `cache`. */
+  clearCache(): Promise<void>;
   /** Returns the value that this platform's `FormData` takes for `file`. */
   createUploadPart(file: LocalFile): Blob;
 }

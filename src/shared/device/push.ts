@@ -1,8 +1,11 @@
 import type {ChangeMessage} from '@tramo/domain';
 
-/** `connected` follows every connection, before which changes may have been missed. */
+/** `connected` follows every connection, before which changes may have been missed. `disconnected` follows every lost or failed one. */
 export type PushMessage =
-  ChangeMessage | {type: 'connected'} | {type: 'token_rejected'};
+  | ChangeMessage
+  | {type: 'connected'}
+  | {type: 'disconnected'}
+  | {type: 'token_rejected'};
 
 export interface PushGateway {
   /** Receives the messages of the access token's user until the returned function is called. */

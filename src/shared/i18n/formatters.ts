@@ -35,6 +35,8 @@ export interface Formatters {
   /** In the company's unit, with every decimal. */
   formatMeasure: (measure: Measure, storedValue: number) => string;
   formatDistance: (distanceM: number) => string;
+  /** Never rounds to kilometers, for a limit and for a distance that is compared with one. */
+  formatMeters: (distanceM: number) => string;
   /** Returns '' without a reason. */
   formatFailureReason: (reason: string | null) => string;
   formatTime: (timestamp: string) => string;
@@ -107,6 +109,8 @@ function createFormatters(
         : `${numberFormat.format(Math.round(distanceM / 100) / 10)}\u00a0km`,
     formatFailureReason: reason =>
       translateFailureReason(reason ?? '', language),
+    formatMeters: distanceM =>
+      `${numberFormat.format(Math.round(distanceM))}\u00a0m`,
     formatTime: createDateFormatter({hour: 'numeric', minute: '2-digit'}),
     formatTimeOfDay: time =>
       timeOfDayFormat.format(new Date(`2000-01-01T${time}:00Z`)),

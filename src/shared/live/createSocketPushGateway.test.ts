@@ -53,6 +53,14 @@ test('reports a rejected token', () => {
   expect(messages).toEqual([{type: 'token_rejected'}]);
 });
 
+test('reports a connection whose heartbeats stop', () => {
+  const {messages} = registerGateway();
+
+  jest.advanceTimersByTime(3 * LIVE_HEARTBEAT_INTERVAL_MS);
+
+  expect(messages).toEqual([{type: 'disconnected'}]);
+});
+
 test('stays closed after unregistering', () => {
   const {sockets, unregister} = registerGateway();
 

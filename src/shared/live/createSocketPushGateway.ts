@@ -36,26 +36,34 @@ function maintainConnection(
     reconnectTimer = setTimeout(openSocket, delayMs);
   }
 
+  function restartHeartbeatTimer(): void {
+    clearTimeout(reconnectTimer);
+    reconnectTimer = setTimeout(handleClose, HEARTBEAT_TIMEOUT_MS);
+  }
+
   function handleMessage(message: LiveMessage): void {
     reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-    scheduleReconnect(HEARTBEAT_TIMEOUT_MS);
+    restartHeartbeatTimer();
     if (message.type !== 'heartbeat') {
       onMessage(message);
     }
   }
 
-  function handleClose(code: number | undefined): void {
+  function handleClose(code?: number): void {
     // The jitter keeps a fleet from reconnecting all at once after a server restart.
     scheduleReconnect(reconnectDelayMs * (0.5 + Math.random() / 2));
     reconnectDelayMs = Math.min(2 * reconnectDelayMs, MAX_RECONNECT_DELAY_MS);
-    if (code === LIVE_CLOSE_CODES.tokenRejected) {
-      onMessage({type: 'token_rejected'});
-    }
+    onMessage({
+      type:
+        code === LIVE_CLOSE_CODES.tokenRejected
+          ? 'token_rejected'
+          : 'disconnected',
+    });
   }
 
   function openSocket(): void {
     closeSocket();
-    scheduleReconnect(HEARTBEAT_TIMEOUT_MS);
+    restartHeartbeatTimer();
     socket = new WebSocket(url);
     socket.onopen = () => socket?.send(token);
     socket.onmessage = event =>

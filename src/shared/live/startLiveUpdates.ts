@@ -1,10 +1,10 @@
-import {companyEndpoints} from '@tramo/domain';
 import type {PushMessage} from '../device/push';
 import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
 import type {AppServices} from '../services/AppServices';
 import {createQueryRefresher} from './createQueryRefresher';
 import {startCompanySync} from './startCompanySync';
+import {startUserSync} from './startUserSync';
 
 /** Registers the current access token with the gateway while the phone is online. Returns a function that stops. */
 function maintainRegistration({
@@ -51,8 +51,11 @@ export function startLiveUpdates(services: AppServices): () => void {
 
   function handleMessage(message: PushMessage): void {
     if (message.type === 'token_rejected') {
-      // Any request renews the token, which registers again, or else signs the user out.
-      services.api.request(companyEndpoints.get, {}).catch(() => undefined);
+      return;
+    }
+    if (message.type === 'disconnected') {
+      // The open screen either gets its data without the socket, or fails and says that it is stale.
+      void services.queryClient.invalidateQueries({}, {cancelRefetch: false});
       return;
     }
     requestRefresh(
@@ -66,6 +69,7 @@ export function startLiveUpdates(services: AppServices): () => void {
   return combineCleanups([
     services.device.push.onMessage(handleMessage),
     startCompanySync(services),
+    startUserSync(services),
     maintainRegistration(services),
     stopRefreshing,
   ]);

@@ -1,9 +1,17 @@
-import type {ReactElement, ReactNode} from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {View} from 'react-native';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {MIN_HEIGHT, RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';
+import {RevealContext} from './RevealContext';
 
 export interface FieldProps {
   label: string;
@@ -14,13 +22,24 @@ export interface FieldProps {
 }
 
 export function FieldError({message}: {message: string}): ReactElement {
+  const viewRef = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+
+  useEffect(() => {
+    if (viewRef.current) {
+      reveal?.revealView(viewRef.current);
+    }
+  }, [reveal]);
+
   return (
-    <Row gap="xs" accessible role="alert">
-      <Icon name="alert-circle" size={16} color="danger" />
-      <AppText size="small" color="danger">
-        {message}
-      </AppText>
-    </Row>
+    <View ref={viewRef} accessible role="alert">
+      <Row gap="xs">
+        <Icon name="alert-circle" size={16} color="danger" />
+        <AppText size="small" color="danger">
+          {message}
+        </AppText>
+      </Row>
+    </View>
   );
 }
 

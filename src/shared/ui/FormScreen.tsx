@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FormSubmission} from '../api/useApiForm';
 import {Button, type ButtonProps} from './Button';
@@ -26,6 +26,12 @@ export function FormScreen({
   ...headerProps
 }: FormScreenProps): ReactElement {
   const {t} = useTranslation();
+  const [submitCount, setSubmitCount] = useState(0);
+
+  function handleSubmit(): void {
+    setSubmitCount(submitCount + 1);
+    submitForm();
+  }
 
   return (
     <Screen
@@ -38,12 +44,12 @@ export function FormScreen({
             icon="check"
             label={t('common.save')}
             isBusy={isSaving}
-            onPress={submitForm}
+            onPress={handleSubmit}
             {...submitButton}
           />
         </>
       }>
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody submitCount={submitCount}>{children}</ScrollBody>
       <DiscardGuard isDirty={isDirty} isSaving={isSaving} />
     </Screen>
   );

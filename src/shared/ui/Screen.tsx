@@ -1,11 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useIsOnline} from '@/shared/services/storeHooks';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
-import {Banner} from './Banner';
+import {ConnectionBanner} from './ConnectionBanner';
 import {Column} from './layout';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
@@ -40,26 +38,13 @@ export function ScreenFrame({
   );
 }
 
-function OfflineBanner(): ReactElement | null {
-  const {t} = useTranslation();
-  return useIsOnline() ? null : (
-    <Banner
-      flush
-      tone="warning"
-      icon="cloud-off-outline"
-      title={t('common.offline')}
-      message={t('common.offlineMessage')}
-    />
-  );
-}
-
 interface ScreenLayoutProps extends ScreenHeaderProps, ScreenFrameProps {
-  /** Replaces the offline banner below the header. */
+  /** Replaces the `ConnectionBanner` below the header. */
   banner?: ReactNode;
 }
 
 export function Screen({
-  banner = <OfflineBanner />,
+  banner = <ConnectionBanner />,
   footer,
   children,
   ...headerProps

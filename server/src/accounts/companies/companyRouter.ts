@@ -1,18 +1,10 @@
 import {companyEndpoints, summarizeSetup} from '@tramo/domain';
-import {
-  handleCommand,
-  handleEndpoint,
-} from '../../platform/http/endpointHandler.ts';
+import {handleEndpoint} from '../../platform/http/endpointHandler.ts';
 import {getSetupFacts} from './companyQueries.ts';
-import {editCompany} from './editCompany.ts';
 import {getRegionalOptions} from './getRegionalOptions.ts';
 
 export const companyRouter = [
   handleEndpoint(companyEndpoints.get, ({company}) => Promise.resolve(company)),
-
-  handleCommand(companyEndpoints.update, (context, {body}) =>
-    editCompany(context, body),
-  ),
 
   handleEndpoint(companyEndpoints.getSetup, async context =>
     summarizeSetup(await getSetupFacts(context)),

@@ -195,8 +195,10 @@ export function insertProof(
   };
   return executeStatement(
     db,
-    `INSERT INTO proofs (company_id, author_id, uploaded_at, ${columns})
-     SELECT $1, $2, $3, ${columns} FROM json_populate_recordset(NULL::proofs, $4)`,
+    `INSERT INTO proofs (company_id, author_id, uploaded_at, ${columns}, failure_reason_id)
+     SELECT $1, $2, $3, ${columns},
+            (SELECT id FROM failure_reasons WHERE company_id = $1 AND label = reason AND kind = 'failed')
+     FROM json_populate_recordset(NULL::proofs, $4)`,
     [companyId, actor.id, now, serializeRows([row])],
   );
 }

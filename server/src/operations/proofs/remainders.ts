@@ -73,7 +73,8 @@ async function createRemainder(
     ...source,
     trackingCode,
     originalCode: null,
-    hasChosenZone: false,
+    chosenZoneId: null,
+    fileZoneId: null,
     // The amount is due once, at the first delivery.
     collectAmount: null,
   };

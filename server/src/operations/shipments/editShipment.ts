@@ -1,4 +1,5 @@
 import {
+  assertClientIsActive,
   assertFieldsAreEditable,
   assertPermission,
   assertPostalCodeIsValid,
@@ -28,11 +29,11 @@ import {changeTrackingCode} from '../../shipments/changeTrackingCode.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
+import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
 import {
-  getShipment,
-  updateHasChosenZone,
-  updateShipment,
-} from '../../shipments/shipmentQueries.ts';
+  updateChosenZone,
+  updateFileZone,
+} from '../../shipments/shipmentZoneQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
@@ -41,7 +42,11 @@ import {appendEditEvent} from './appendEditEvent.ts';
 import {correctCompletedBoxes} from './correctCompletedBoxes.ts';
 import {rescheduleIfPostponed} from './rescheduleShipment.ts';
 
-type LocatedChanges = ShipmentChanges & Partial<ShipmentLocation>;
+type LocatedChanges = ShipmentChanges &
+  Partial<ShipmentLocation> & {
+    /** The zone that a file names for the new address. */
+    fileZoneId?: string | null;
+  };
 
 /** Adds a new location to `changes` when they name another address. Call it outside the company's lock. */
 export async function locateChangedAddress(
@@ -63,12 +68,13 @@ export async function locateChangedAddress(
   });
 }
 
-async function assertReferencesExist(
+async function assertReferencesAreValid(
   context: CommandContext,
+  shipment: ShipmentWithBoxes,
   {clientId, instructionId, zoneId}: ShipmentChanges,
 ): Promise<void> {
-  if (clientId) {
-    await getClient(context, clientId);
+  if (clientId && clientId !== shipment.clientId) {
+    assertClientIsActive(await getClient(context, clientId));
   }
   if (instructionId) {
     await getInstruction(context, instructionId);
@@ -100,7 +106,7 @@ export async function editShipment(
     },
     changedFields,
   );
-  await assertReferencesExist(context, changes);
+  await assertReferencesAreValid(context, shipment, changes);
 
   let editedShipment = {...shipment, ...changes};
   assertWindowIsOrdered(editedShipment);
@@ -125,7 +131,10 @@ export async function editShipment(
     );
   }
   if (changedFields.includes('zoneId')) {
-    await updateHasChosenZone(context, shipmentId, changes.zoneId !== null);
+    await updateChosenZone(context, shipmentId, editedShipment.zoneId);
+  }
+  if (changes.precision) {
+    await updateFileZone(context, shipmentId, changes.fileZoneId ?? null);
   }
   if (changes.precision || changedFields.includes('zoneId')) {
     await rezoneShipments(context, [shipmentId]);

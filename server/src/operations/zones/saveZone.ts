@@ -3,8 +3,9 @@ import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import {getUser} from '../../accounts/users/userQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {assertNameIsUnique} from '../../settings/recordNameQueries.ts';
-import {upsertZone} from '../../settings/zones/zoneQueries.ts';
-import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
+import {findZone, upsertZone} from '../../settings/zones/zoneQueries.ts';
+import {applyZoneMoves} from '../../shipments/rezoneShipments.ts';
+import {planZoneMoves} from './planZoneMoves.ts';
 
 export async function saveZone(
   context: CommandContext,
@@ -15,10 +16,15 @@ export async function saveZone(
   }
   await assertNameIsUnique(context, 'zones', zone.id, zone.name);
 
+  const moves = await planZoneMoves(
+    context,
+    zone,
+    await findZone(context, zone.id),
+  );
   const savedZone = await trackChanges(context, 'zone', [zone.id], () =>
     upsertZone(context, zone),
   );
-  await rezoneShipments(context);
+  await applyZoneMoves(context, moves);
   context.publishChange({type: 'settings_changed'});
   return savedZone;
 }

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   assertBelowLimit,
   assertPostalEntriesCanMatch,
+  settingPreviewEndpoints,
   zoneEndpoints,
 } from '@tramo/domain';
 import {
@@ -15,6 +16,7 @@ import {
   getZone,
   listZones,
 } from '../../settings/zones/zoneQueries.ts';
+import {previewZoneChange} from './planZoneMoves.ts';
 import {saveZone} from './saveZone.ts';
 
 export const zoneRouter = [
@@ -24,6 +26,13 @@ export const zoneRouter = [
 
   handleEndpoint(zoneEndpoints.get, (context, {params}) =>
     getZone(context, params.id),
+  ),
+
+  handleEndpoint(
+    settingPreviewEndpoints.previewZone,
+    async (context, {body}) => ({
+      effects: await previewZoneChange(context, body),
+    }),
   ),
 
   handleCommand(zoneEndpoints.create, async (context, {body}) => {

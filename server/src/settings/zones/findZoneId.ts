@@ -8,20 +8,41 @@ import {
 } from '@tramo/domain';
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 
+/** A GeoJSON polygon. Turf rejects a point outside `bbox` without reading the vertices. */
+interface Boundary {
+  type: 'Polygon';
+  coordinates: number[][][];
+  bbox: [west: number, south: number, east: number, north: number];
+}
+
 interface ZoneArea {
-  /** A closed ring of `[lng, lat]`, as Turf takes it. */
-  ring: number[][] | null;
+  boundary: Boundary | null;
   hasPostalCode: (postalCode: string) => boolean;
 }
 
 // An import matches thousands of shipments against the same zone objects.
 const areasByZone = new WeakMap<Zone, ZoneArea>();
 
+function buildBoundary(polygon: NonNullable<Zone['polygon']>): Boundary {
+  const latitudes = polygon.map(([lat]) => lat);
+  const longitudes = polygon.map(([, lng]) => lng);
+  return {
+    type: 'Polygon',
+    coordinates: [
+      [...polygon, getElement(polygon, 0)].map(([lat, lng]) => [lng, lat]),
+    ],
+    bbox: [
+      Math.min(...longitudes),
+      Math.min(...latitudes),
+      Math.max(...longitudes),
+      Math.max(...latitudes),
+    ],
+  };
+}
+
 function buildArea({polygon, postalCodes}: Zone): ZoneArea {
   return {
-    ring:
-      polygon &&
-      [...polygon, getElement(polygon, 0)].map(([lat, lng]) => [lng, lat]),
+    boundary: polygon && buildBoundary(polygon),
     hasPostalCode: createPostalMatcher(postalCodes),
   };
 }
@@ -32,13 +53,9 @@ function getArea(zone: Zone): ZoneArea {
   return area;
 }
 
-function containsPoint({ring}: ZoneArea, point: LatLng): boolean {
+function containsPoint({boundary}: ZoneArea, point: LatLng): boolean {
   return (
-    ring !== null &&
-    booleanPointInPolygon([point.lng, point.lat], {
-      type: 'Polygon',
-      coordinates: [ring],
-    })
+    boundary !== null && booleanPointInPolygon([point.lng, point.lat], boundary)
   );
 }
 

@@ -3,6 +3,7 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
+  queryOptionalRow,
   queryRow,
   queryRows,
 } from '../../platform/db/query.ts';
@@ -13,14 +14,17 @@ import {
 
 const ZONE_COLUMNS =
   'id, name, postal_codes, polygon, default_driver_id, active';
+const SELECT_ZONE = `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND id = $2`;
 
 export function getZone(scope: CompanyScope, zoneId: string): Promise<Zone> {
-  return queryRecord(
-    scope,
-    'zone',
-    zoneId,
-    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND id = $2`,
-  );
+  return queryRecord(scope, 'zone', zoneId, SELECT_ZONE);
+}
+
+export function findZone(
+  {db, companyId}: CompanyScope,
+  zoneId: string,
+): Promise<Zone | undefined> {
+  return queryOptionalRow(db, SELECT_ZONE, [companyId, zoneId]);
 }
 
 export async function listZones(
@@ -40,14 +44,15 @@ export async function listZones(
   return createPage(rows, limit);
 }
 
-export function listActiveZonesByAge({
-  db,
-  companyId,
-}: CompanyScope): Promise<Zone[]> {
+/** The zone of `includedZoneId` is listed even while inactive. */
+export function listActiveZonesByAge(
+  {db, companyId}: CompanyScope,
+  includedZoneId?: string,
+): Promise<Zone[]> {
   return queryRows(
     db,
-    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND active ORDER BY creation_order`,
-    [companyId],
+    `SELECT ${ZONE_COLUMNS} FROM zones WHERE company_id = $1 AND (active OR id = $2) ORDER BY creation_order`,
+    [companyId, includedZoneId],
   );
 }
 

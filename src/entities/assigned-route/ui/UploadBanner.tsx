@@ -6,6 +6,7 @@ import {useServices} from '@/shared/services/AppServices';
 import {useIsOnline} from '@/shared/services/storeHooks';
 import type {Appearance} from '@/shared/ui/Badge';
 import {Banner} from '@/shared/ui/Banner';
+import {ConnectionBanner} from '@/shared/ui/ConnectionBanner';
 import {Icon} from '@/shared/ui/Icon';
 import {Touchable} from '@/shared/ui/Touchable';
 import {useQueuedProofs} from '../model/useQueuedProofs';
@@ -52,14 +53,10 @@ function useUploadNotice(): UploadNotice | null {
   return null;
 }
 
-export function UploadBanner({
-  onPress,
-}: {
-  onPress?: () => void;
-}): ReactElement | null {
+export function UploadBanner({onPress}: {onPress?: () => void}): ReactElement {
   const notice = useUploadNotice();
   if (!notice) {
-    return null;
+    return <ConnectionBanner />;
   }
   if (!onPress) {
     return <Banner flush {...notice} />;

@@ -2,21 +2,42 @@ import type {ReactElement} from 'react';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
-import {Icon} from '@/shared/ui/Icon';
+import {Icon, type IconName} from '@/shared/ui/Icon';
 import {Row} from '@/shared/ui/layout';
 import {listVisitTexts, type Visit} from '../model/visits';
 
-export function VisitNotes({visit}: {visit: Visit}): ReactElement | null {
+function NoteBlock({
+  icon,
+  texts,
+}: {
+  icon: IconName;
+  texts: string[];
+}): ReactElement | null {
   const styles = useStyles();
-  const notes = listVisitTexts(visit, stop => stop.shipment.notes);
-  if (notes.length === 0) {
+  if (texts.length === 0) {
     return null;
   }
   return (
     <Row align="flex-start" style={styles.notes}>
-      <Icon name="note-text-outline" size={20} />
-      <AppText>{notes.join('\n')}</AppText>
+      <Icon name={icon} size={20} />
+      <AppText>{texts.join('\n')}</AppText>
     </Row>
+  );
+}
+
+/** The delivery instructions and the shipments' notes, in full. */
+export function VisitNotes({visit}: {visit: Visit}): ReactElement {
+  return (
+    <>
+      <NoteBlock
+        icon="clipboard-text-outline"
+        texts={listVisitTexts(visit, stop => stop.instructionLabel)}
+      />
+      <NoteBlock
+        icon="note-text-outline"
+        texts={listVisitTexts(visit, stop => stop.shipment.notes)}
+      />
+    </>
   );
 }
 

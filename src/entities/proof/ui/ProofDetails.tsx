@@ -9,7 +9,7 @@ import {PickedBoxLines} from './PickedBoxLines';
 
 function DistanceLine({proof}: {proof: Proof}): ReactElement {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
+  const {formatMeters} = useFormatters();
   const {lat, distanceM, distanceLimitM} = proof;
   if (distanceM === null || distanceLimitM === null) {
     return (
@@ -24,9 +24,9 @@ function DistanceLine({proof}: {proof: Proof}): ReactElement {
     <DetailLine
       icon={exceedsLimit ? 'map-marker-alert-outline' : 'crosshairs-gps'}
       tone={exceedsLimit ? 'warning' : 'success'}
-      text={t('proof.distance', {distance: formatDistance(distanceM)})}
+      text={t('proof.distance', {distance: formatMeters(distanceM)})}
       trailingText={t('proof.limit', {
-        distance: formatDistance(distanceLimitM),
+        distance: formatMeters(distanceLimitM),
       })}
     />
   );
@@ -34,7 +34,7 @@ function DistanceLine({proof}: {proof: Proof}): ReactElement {
 
 function AccuracyLine({proof}: {proof: Proof}): ReactElement | null {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
+  const {formatMeters} = useFormatters();
   if (proof.accuracyM === null || !proof.flags.includes('low_accuracy')) {
     return null;
   }
@@ -42,7 +42,7 @@ function AccuracyLine({proof}: {proof: Proof}): ReactElement | null {
     <DetailLine
       icon="crosshairs-question"
       tone="warning"
-      text={t('proof.accuracy', {distance: formatDistance(proof.accuracyM)})}
+      text={t('proof.accuracy', {distance: formatMeters(proof.accuracyM)})}
     />
   );
 }

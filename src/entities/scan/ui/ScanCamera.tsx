@@ -1,12 +1,15 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useDevice} from '@/shared/services/AppServices';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {IconButton} from '@/shared/ui/IconButton';
 import {createRepeatFilter} from '../model/createRepeatFilter';
+
+/** In a lower window, the full camera would push a scan's result below the footer. */
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 interface ScanCameraProps {
   onScan: (code: string) => void;
@@ -19,9 +22,10 @@ export function ScanCamera({onScan, onError}: ScanCameraProps): ReactElement {
   const {BarcodeCamera} = useDevice();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isNewCode] = useState(createRepeatFilter);
+  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 
   return (
-    <View style={styles.camera}>
+    <View style={[styles.camera, isCompact && styles.compact]}>
       <BarcodeCamera
         isTorchOn={isTorchOn}
         onCode={code => isNewCode(code) && onScan(code)}
@@ -58,9 +62,10 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.backdrop,
   },
+  compact: {height: 124, gap: SPACING.xs, padding: SPACING.sm},
   viewfinder: {
+    flex: 1,
     width: '62%',
-    height: 136,
     borderWidth: 3,
     borderColor: palette.onHeader,
     borderRadius: RADIUS.control,

@@ -1,6 +1,7 @@
 import {formatMoney, type RateGap} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {createRangeFormatter} from '@/shared/lib/createRangeFormatter';
 
 interface SettlementFormatters {
   formatAmount: (amount: string, currency: string) => string;
@@ -13,15 +14,6 @@ interface SettlementFormatters {
   /** "Dec 28 – Jan 3" */
   formatShortPeriod: (firstDate: string, lastDate: string) => string;
   formatRateGap: (gap: RateGap) => {unit: string; period: string};
-}
-
-function createRangeFormatter(
-  formatDate: (date: string) => string,
-): SettlementFormatters['formatPeriod'] {
-  return (firstDate, lastDate) =>
-    firstDate === lastDate
-      ? formatDate(firstDate)
-      : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
 }
 
 export function useSettlementFormatters(): SettlementFormatters {

@@ -1,12 +1,11 @@
-import type {Period} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
 import {RowCard} from '@/shared/ui/Card';
+import {DateRangePicker} from '@/shared/ui/DateRangePicker';
 import {ListRow} from '@/shared/ui/ListRow';
-import {MonthCalendar} from '@/shared/ui/MonthCalendar';
 import {PickerField} from '@/shared/ui/PickerField';
 import {Sheet} from '@/shared/ui/Sheet';
 import {listPeriodPresets, type PeriodChoice} from '../model/periodPresets';
@@ -15,44 +14,6 @@ import {useSettlementFormatters} from '../model/useSettlementFormatters';
 interface PeriodFieldProps {
   value: PeriodChoice;
   onChange: (choice: PeriodChoice) => void;
-}
-
-/** The first tap starts a range and the second completes it, in either direction. */
-function RangePicker({value, onChange}: PeriodFieldProps): ReactElement {
-  const {t} = useTranslation();
-  const {formatShortPeriod} = useSettlementFormatters();
-  const [anchorDate, setAnchorDate] = useState<string | null>(null);
-  const [range, setRange] = useState<Period>({
-    periodFrom: value.periodFrom ?? value.periodTo,
-    periodTo: value.periodTo,
-  });
-
-  function selectDate(date: string): void {
-    const otherDate = anchorDate ?? date;
-    setRange(
-      date < otherDate
-        ? {periodFrom: date, periodTo: otherDate}
-        : {periodFrom: otherDate, periodTo: date},
-    );
-    setAnchorDate(anchorDate ? null : date);
-  }
-
-  return (
-    <>
-      <MonthCalendar
-        firstDate={range.periodFrom}
-        lastDate={range.periodTo}
-        onSelect={selectDate}
-      />
-      <Button
-        icon="check"
-        label={t('period.apply', {
-          period: formatShortPeriod(range.periodFrom, range.periodTo),
-        })}
-        onPress={() => onChange(range)}
-      />
-    </>
-  );
 }
 
 export function PeriodField({
@@ -103,7 +64,12 @@ export function PeriodField({
         title={t(showsCalendar ? 'period.chooseDates' : 'period.label')}
         message={showsCalendar ? t('period.calendarHint') : undefined}>
         {showsCalendar ? (
-          <RangePicker value={value} onChange={selectPeriod} />
+          <DateRangePicker
+            initialRange={[value.periodFrom ?? value.periodTo, value.periodTo]}
+            onApply={([periodFrom, periodTo]) =>
+              selectPeriod({periodFrom, periodTo})
+            }
+          />
         ) : (
           <>
             <RowCard>

@@ -1,18 +1,30 @@
-import type {ShipmentFilter} from '@tramo/domain';
+import type {ShipmentCount, ShipmentFilter} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
+import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {AppText} from '@/shared/ui/AppText';
 import {EmptyState} from '@/shared/ui/EmptyState';
-import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
-import {getShipmentTitle} from '../model/shipmentAppearance';
-import {useShipmentSearch} from '../model/useShipmentSearch';
-import {ShipmentStateBadge} from './ShipmentBadges';
+import {useShipmentCount, useShipmentSearch} from '../model/useShipmentSearch';
+import {ShipmentRow} from './ShipmentRow';
 
 interface ShipmentListProps {
   filter: ShipmentFilter;
   /** Replaces the default, which suggests another search. */
   emptyState?: ReactElement;
+}
+
+function CountText({count, hasMore}: ShipmentCount): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <AppText size="small" weight="medium" color="muted">
+      {hasMore
+        ? t('shipmentFilters.countAbove', {limit: count})
+        : t('shipmentFilters.count', {count})}
+    </AppText>
+  );
 }
 
 export function ShipmentList({
@@ -22,15 +34,20 @@ export function ShipmentList({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const query = useShipmentSearch(filter);
+  const total = useShipmentCount(filter);
+  const formatRelativeDate = useRelativeDateFormatter();
+  // A new key starts the list at the top.
+  const listKey = useDebouncedValue(JSON.stringify(filter));
 
   return (
     <PagedList
+      key={listKey}
       query={query}
+      header={total && total.count > 0 && <CountText {...total} />}
       renderItem={shipment => (
-        <ListRow
-          title={getShipmentTitle(shipment)}
-          subtitle={`${shipment.trackingCode}\n${shipment.addressText}`}
-          trailing={<ShipmentStateBadge state={shipment.state} />}
+        <ShipmentRow
+          shipment={shipment}
+          dateText={formatRelativeDate(shipment.serviceDate)}
           onPress={() =>
             navigation.navigate('ShipmentDetail', {shipmentId: shipment.id})
           }

@@ -11,6 +11,7 @@ import {useWatch} from 'react-hook-form';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
+import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import type {StackParams} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
@@ -78,7 +79,16 @@ export function useRateForm(params: StackParams['RateForm']): RateForm {
     defaultValues: getInitialValues(params, company),
     endpoint: ENDPOINTS_BY_MODE[params.mode],
     buildRequest: body =>
-      params.mode === 'create' ? {body} : {params: {id: params.rate.id}, body},
+      params.mode === 'create'
+        ? {body}
+        : {
+            params: {id: params.rate.id},
+            // A new version needs every field. The form of an end opens with a date that the rate lacks.
+            body:
+              params.mode === 'change'
+                ? body
+                : selectChangedFields(params.rate, body),
+          },
     onSuccess: () => exitScreen(),
   });
 

@@ -22,7 +22,7 @@ export function DistanceGauge({
   limitM,
 }: DistanceGaugeProps): ReactElement {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
+  const {formatMeters} = useFormatters();
   const palette = usePalette();
   const backgroundColor = palette[tone];
   const excessM = distanceM - limitM;
@@ -34,10 +34,10 @@ export function DistanceGauge({
       style={[styles.panel, {backgroundColor: palette.soft[tone]}]}>
       <Row wrap align="baseline" justify="space-between">
         <AppText size="total" weight="bold" color={tone}>
-          {formatDistance(distanceM)}
+          {formatMeters(distanceM)}
         </AppText>
         <AppText weight="medium" color={tone}>
-          {t('positionWarning.excess', {distance: formatDistance(excessM)})}
+          {t('positionWarning.excess', {distance: formatMeters(excessM)})}
         </AppText>
       </Row>
       <Row gap="xs">
@@ -52,7 +52,7 @@ export function DistanceGauge({
           {t('positionWarning.destination')}
         </AppText>
         <AppText {...labelProps}>
-          {t('positionWarning.limit', {maxDistance: formatDistance(limitM)})}
+          {t('positionWarning.limit', {maxDistance: formatMeters(limitM)})}
         </AppText>
         <AppText {...labelProps} align="right" style={styles.endLabel}>
           {t('positionWarning.driver')}

@@ -17,7 +17,7 @@ export function PositionBanner({
   distance: {distanceM, distanceLimitM, exceedsLimit},
 }: PositionBannerProps): ReactElement {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
+  const {formatMeters} = useFormatters();
 
   if (isLocationProblem(status)) {
     return (
@@ -57,9 +57,9 @@ export function PositionBanner({
     <Banner
       tone={tone}
       icon="crosshairs-gps"
-      title={t('gps.distance', {distance: formatDistance(distanceM)})}
+      title={t('gps.distance', {distance: formatMeters(distanceM)})}
       message={t(exceedsLimit ? 'gps.beyondLimit' : 'gps.withinLimit', {
-        maxDistance: formatDistance(distanceLimitM),
+        maxDistance: formatMeters(distanceLimitM),
       })}
       trailing={
         <Icon

@@ -7,13 +7,46 @@ import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Screen} from '@/shared/ui/Screen';
 import {CardList} from '@/shared/ui/VirtualList';
+import {useOtherUserProofCount} from '../model/useOtherUserProofCount';
 import {useUploads} from '../model/useUploads';
 import {QueuedProofRow} from './QueuedProofRow';
+
+/** Mentions the proofs on this phone that the list does not show. */
+function QueueNotices({
+  unreadableCount,
+  otherUserCount,
+}: {
+  unreadableCount: number;
+  otherUserCount: number;
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      {unreadableCount > 0 && (
+        <Banner
+          tone="danger"
+          icon="file-alert-outline"
+          title={t('uploads.unreadable', {count: unreadableCount})}
+          message={t('uploads.unreadableMessage')}
+        />
+      )}
+      {otherUserCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="account-clock-outline"
+          title={t('otherUploads.title', {count: otherUserCount})}
+          message={t('signIn.queuedProofsMessage')}
+        />
+      )}
+    </>
+  );
+}
 
 export function UploadsScreen(): ReactElement {
   const {t} = useTranslation();
   const uploads = useUploads();
-  const hasUnreadableItems = uploads.unreadableCount > 0;
+  const otherUserCount = useOtherUserProofCount();
+  const hasNotices = uploads.unreadableCount + otherUserCount > 0;
 
   return (
     <Screen
@@ -35,17 +68,15 @@ export function UploadsScreen(): ReactElement {
         getKey={item => item.fields.id}
         renderItem={item => <QueuedProofRow item={item} />}
         header={
-          hasUnreadableItems && (
-            <Banner
-              tone="danger"
-              icon="file-alert-outline"
-              title={t('uploads.unreadable', {count: uploads.unreadableCount})}
-              message={t('uploads.unreadableMessage')}
+          hasNotices && (
+            <QueueNotices
+              unreadableCount={uploads.unreadableCount}
+              otherUserCount={otherUserCount}
             />
           )
         }
         emptyState={
-          hasUnreadableItems ? undefined : (
+          hasNotices ? undefined : (
             <EmptyState
               tone="success"
               icon="cloud-check-outline"

@@ -5,6 +5,7 @@ import {getRouteTitle} from '@/entities/route/model/routeAppearance';
 import {StopPositionChips} from '@/entities/route/ui/StopPositionChips';
 import {ShipmentSearchField} from '@/entities/shipment/ui/ShipmentSearchField';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -27,6 +28,8 @@ export function AddStopsScreen({
     label: t('shipmentForm.createTitle'),
     onPress: () => navigation.navigate('NewShipment', {route, type}),
   } as const;
+  // A new key starts the list at the top.
+  const listKey = useDebouncedValue(addition.search);
 
   return (
     <Screen
@@ -66,6 +69,7 @@ export function AddStopsScreen({
         onChange={addition.setType}
       />
       <PagedList
+        key={listKey}
         query={addition.query}
         renderItem={shipment => (
           <CandidateRow

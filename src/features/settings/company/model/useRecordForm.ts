@@ -8,7 +8,6 @@ import {
   type ApiForm,
   type FormDefinition,
 } from '@/shared/api/useApiForm';
-import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
 export interface SettingsRecord {
@@ -59,9 +58,9 @@ export function useRecordForm<
   const form = useApiForm<Input, Output, SaveEndpoint<Item>>({
     ...definition,
     endpoint: record ? endpoints.update : endpoints.create,
-    buildRequest: values => ({
+    buildRequest: (values, changes) => ({
       params: {id: record?.id},
-      body: record ? selectChangedFields(record, values) : values,
+      body: record ? changes : values,
     }),
     onSuccess(savedRecord) {
       exitScreen(t('common.saved'));

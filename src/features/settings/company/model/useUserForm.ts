@@ -24,6 +24,8 @@ export interface UserForm extends RecordForm<
 > {
   isDriver: boolean;
   isActive: boolean;
+  isOwnAccount: boolean;
+  hasNewRole: boolean;
   endsAtDepot: boolean;
   openRouteCount: number;
 }
@@ -81,6 +83,8 @@ export function useUserForm(user: User | undefined): UserForm {
     ...form,
     isDriver: role === 'driver',
     isActive,
+    isOwnAccount: user?.id === session.user.id,
+    hasNewRole: role !== user?.role,
     endsAtDepot,
     openRouteCount: workload.data?.openRouteCount ?? 0,
   };

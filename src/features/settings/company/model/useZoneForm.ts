@@ -2,7 +2,9 @@ import {
   havePostalOverlap,
   newZoneSchema,
   parsePostalCodes,
+  settingPreviewEndpoints,
   zoneEndpoints,
+  type SettingEffect,
   type Zone,
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
@@ -16,6 +18,11 @@ import {
   getZoneVertices,
   parseVertices,
 } from './polygonVertices';
+import {
+  useEffectConfirmation,
+  type ConfirmedSubmission,
+} from './useEffectConfirmation';
+import {useEffectPreview} from './useEffectPreview';
 import {useRecordForm, type RecordForm} from './useRecordForm';
 
 type ZoneBody = z.output<typeof newZoneSchema>;
@@ -29,7 +36,10 @@ type ZoneValues = Omit<
   polygon: string;
 };
 
-interface ZoneForm extends RecordForm<ZoneValues, ZoneBody> {
+interface ZoneForm
+  extends RecordForm<ZoneValues, ZoneBody>, ConfirmedSubmission {
+  deletionEffects: SettingEffect[];
+  loadDeletionEffects: (onLoaded: () => void) => void;
   postalCodeCount: number;
   otherZones: Zone[];
   /** The other active zones that list one of this zone's postal codes. */
@@ -78,6 +88,15 @@ export function useZoneForm(zone: Zone | undefined): ZoneForm {
       polygon: formatVertices(getZoneVertices(zone)),
     },
   });
+  const {previewZone} = settingPreviewEndpoints;
+  const submission = useEffectConfirmation(
+    form,
+    previewZone,
+    ({postalCodes, polygon, active}) => ({
+      body: {id: zone?.id, postalCodes, polygon, active},
+    }),
+  );
+  const deletionPreview = useEffectPreview(previewZone);
 
   const postalCodeText = useWatch({control: form.control, name: 'postalCodes'});
   const entries = parsePostalCodes(postalCodeText);
@@ -85,6 +104,13 @@ export function useZoneForm(zone: Zone | undefined): ZoneForm {
 
   return {
     ...form,
+    ...submission,
+    deletionEffects: deletionPreview.effects,
+    loadDeletionEffects: onLoaded =>
+      deletionPreview.loadEffects(
+        {body: {id: zone?.id, active: false}},
+        onLoaded,
+      ),
     postalCodeCount: entries.length,
     otherZones,
     overlappingZones: otherZones.filter(({postalCodes}) =>

@@ -1,7 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RecordKind} from '@/entities/company/model/recordIcons';
-import type {FormSubmission} from '@/shared/api/useApiForm';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {IconButton} from '@/shared/ui/IconButton';
@@ -18,8 +17,10 @@ interface RecordFormScreenProps extends Pick<
   kind: RecordKind;
   /** Undefined for a new record. */
   recordName: string | undefined;
-  form: FormSubmission & RecordDeletion;
+  form: SettingsFormScreenProps['form'] & RecordDeletion;
   deletionWarning?: ReactNode;
+  /** Loads what `deletionWarning` shows. The question opens with `onLoaded`. */
+  loadDeletionWarning?: (onLoaded: () => void) => void;
 }
 
 /** The form of one settings record, with Delete in its header. */
@@ -28,6 +29,7 @@ export function RecordFormScreen({
   recordName,
   form,
   deletionWarning,
+  loadDeletionWarning = onLoaded => onLoaded(),
   readOnlyContent,
   children,
 }: RecordFormScreenProps): ReactElement {
@@ -46,7 +48,7 @@ export function RecordFormScreen({
             variant="header"
             icon="trash-can-outline"
             label={t('common.delete')}
-            onPress={sheet.open}
+            onPress={() => loadDeletionWarning(sheet.open)}
           />
         )
       }>

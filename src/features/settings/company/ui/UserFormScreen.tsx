@@ -69,11 +69,27 @@ function ReturnPointSection({form}: {form: UserForm}): ReactElement {
   );
 }
 
+function OwnAccountBanner({
+  change,
+}: {
+  change: 'deactivation' | 'roleChange';
+}): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Banner
+      tone="danger"
+      icon="account-alert-outline"
+      title={t('ownAccount.title')}
+      message={t(`ownAccount.${change}`)}
+    />
+  );
+}
+
 export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
   const {t} = useTranslation();
   const {user} = route.params;
   const form = useUserForm(user);
-  const {control, isDriver, isActive, openRouteCount} = form;
+  const {control, isDriver, isActive, isOwnAccount, openRouteCount} = form;
   const openRouteWarning = openRouteCount > 0 && (
     <Banner
       tone="warning"
@@ -88,7 +104,13 @@ export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
       kind="user"
       recordName={user?.name}
       form={form}
-      deletionWarning={openRouteWarning}
+      deletionWarning={
+        isOwnAccount ? (
+          <OwnAccountBanner change="deactivation" />
+        ) : (
+          openRouteWarning
+        )
+      }
       readOnlyContent={user && <UserDetails user={user} />}>
       <FormCard>
         <FormTextField
@@ -119,6 +141,9 @@ export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
           />
         )}
         {!(isDriver && isActive) && openRouteWarning}
+        {isOwnAccount && (!isActive || form.hasNewRole) && (
+          <OwnAccountBanner change={isActive ? 'roleChange' : 'deactivation'} />
+        )}
         <FormTextField
           control={control}
           name="phone"

@@ -10,6 +10,7 @@ import {Section} from '@/shared/ui/Section';
 import {getZoneVertices} from '../model/polygonVertices';
 import {useDriverNameLookup} from '../model/recordNames';
 import {useZoneForm} from '../model/useZoneForm';
+import {EffectBanners} from './EffectBanners';
 import {PolygonEditor} from './PolygonEditor';
 import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
@@ -58,6 +59,8 @@ export function ZoneFormScreen({route}: ScreenProps<'ZoneForm'>): ReactElement {
       kind="zone"
       recordName={zone?.name}
       form={form}
+      deletionWarning={<EffectBanners effects={form.deletionEffects} />}
+      loadDeletionWarning={form.loadDeletionEffects}
       readOnlyContent={
         zone && <ZoneDetails zone={zone} otherZones={otherZones} />
       }>

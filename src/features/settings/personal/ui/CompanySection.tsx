@@ -20,7 +20,7 @@ const RECORD_LISTS = [
 
 export function CompanySection(): ReactElement {
   const {t} = useTranslation();
-  const {formatDistance} = useFormatters();
+  const {formatMeters} = useFormatters();
   const navigation = useAppNavigation();
   const company = useCompany();
   const canEditBilling = usePermission('editBilling');
@@ -47,7 +47,7 @@ export function CompanySection(): ReactElement {
           title={t('distanceRule.title')}
           subtitle={joinDetails(
             t(`distanceRule.modes.${company.distanceMode}`),
-            formatDistance(company.distanceLimitM),
+            formatMeters(company.distanceLimitM),
           )}
           onPress={() => navigation.navigate('DistanceRuleForm')}
         />

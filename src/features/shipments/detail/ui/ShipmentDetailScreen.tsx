@@ -6,6 +6,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {CallIconButton} from '@/entities/phone/ui/CallButton';
 import {useShipment} from '@/entities/shipment/model/useShipment';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
 import {RescheduleSheet} from '@/entities/shipment/ui/RescheduleSheet';
@@ -51,7 +52,12 @@ function ShipmentDetailContent({
         t(`shipmentType.${shipment.type}`),
         shipment.clientName,
       )}
-      headerRight={<HeaderMenu title={trackingCode} actions={actions} />}
+      headerRight={
+        <>
+          <CallIconButton variant="header" phone={shipment.phone} />
+          <HeaderMenu title={trackingCode} actions={actions} />
+        </>
+      }
       footer={
         (route || canAssign) && (
           <>

@@ -15,7 +15,6 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
-import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
@@ -55,10 +54,10 @@ export function useShipmentEditForm(
     schema: editableShipmentSchema,
     defaultValues: initialShipment,
     endpoint: shipmentEndpoints.update,
-    buildRequest: values => ({
+    buildRequest: (values, changes) => ({
       params: {id: shipment.id},
       body: {
-        ...selectChangedFields(initialShipment, values),
+        ...changes,
         removeReceivedBoxes:
           countRemovedReceivedBoxes(shipment, values.boxCount) > 0,
       },

@@ -1,15 +1,17 @@
-import {SHIPMENT_STATES, type ShipmentFilter} from '@tramo/domain';
+import {PRECISIONS, SHIPMENT_STATES, type ShipmentFilter} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClients, useZones} from '@/entities/company/model/settingsLists';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
+import {createRangeFormatter} from '@/shared/lib/createRangeFormatter';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
-import {DateSheet} from '@/shared/ui/DateSheet';
+import {DateRangePicker} from '@/shared/ui/DateRangePicker';
 import {FilterBar, FilterChip, OptionFilter} from '@/shared/ui/FilterBar';
 import {Row} from '@/shared/ui/layout';
+import {Sheet} from '@/shared/ui/Sheet';
 
 interface ShipmentFilterBarProps {
   filter: ShipmentFilter;
@@ -17,20 +19,25 @@ interface ShipmentFilterBarProps {
 }
 
 function DateFilter({
-  filter: {serviceDate, scope},
+  filter: {dateFrom, dateTo, scope},
   onChange,
 }: ShipmentFilterBarProps): ReactElement {
   const {t} = useTranslation();
   const {today} = useCompany();
-  const formatRelativeDate = useRelativeDateFormatter();
+  const formatRange = createRangeFormatter(useRelativeDateFormatter());
   const sheet = useDisclosure();
   const label = t('shipmentField.serviceDate');
 
   function selectDates(
-    selection: Pick<ShipmentFilter, 'serviceDate' | 'scope'>,
+    selection: Pick<ShipmentFilter, 'dateFrom' | 'dateTo' | 'scope'>,
   ): void {
     sheet.close();
-    onChange({serviceDate: undefined, scope: undefined, ...selection});
+    onChange({
+      dateFrom: undefined,
+      dateTo: undefined,
+      scope: undefined,
+      ...selection,
+    });
   }
 
   return (
@@ -40,16 +47,21 @@ function DateFilter({
         valueText={
           scope
             ? t('shipmentList.todayScope')
-            : serviceDate && formatRelativeDate(serviceDate)
+            : dateFrom && dateTo && formatRange(dateFrom, dateTo)
         }
         onPress={sheet.open}
       />
-      <DateSheet
+      <Sheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}
         title={label}
-        value={serviceDate ?? today}
-        onChange={date => selectDates({serviceDate: date})}>
+        message={t('period.calendarHint')}>
+        <DateRangePicker
+          initialRange={[dateFrom ?? today, dateTo ?? today]}
+          onApply={([firstDate, lastDate]) =>
+            selectDates({dateFrom: firstDate, dateTo: lastDate})
+          }
+        />
         <Row align="stretch">
           <Button
             fill
@@ -64,7 +76,7 @@ function DateFilter({
             onPress={() => selectDates({scope: 'today'})}
           />
         </Row>
-      </DateSheet>
+      </Sheet>
     </>
   );
 }
@@ -97,7 +109,10 @@ export function ShipmentFilterBar({
       />
       <OptionFilter
         label={t('shipmentField.zoneName')}
-        options={zones.map(({id, name}) => ({value: id, label: name}))}
+        options={[
+          {value: 'none', label: t('shipment.noZone')},
+          ...zones.map(({id, name}) => ({value: id, label: name})),
+        ]}
         value={filter.zoneId}
         onChange={zoneId => onChange({zoneId})}
       />
@@ -106,6 +121,19 @@ export function ShipmentFilterBar({
         options={listShipmentTypeOptions(t)}
         value={filter.type}
         onChange={type => onChange({type})}
+      />
+      <OptionFilter
+        label={t('shipmentFilters.location')}
+        options={[
+          {
+            value: 'doubtful',
+            label: t('shipmentFilters.doubtfulLocation'),
+            description: t('shipmentFilters.doubtfulLocationHint'),
+          },
+          ...PRECISIONS.map(value => ({value, label: t(`precision.${value}`)})),
+        ]}
+        value={filter.precision}
+        onChange={precision => onChange({precision})}
       />
     </FilterBar>
   );

@@ -97,6 +97,8 @@ export const accounts = {
     account_disabled: 'Account disabled',
     email_in_use: 'Another user already has this email.',
     name_in_use: '“{{name}}” already exists. Use another name.',
+    client_inactive:
+      '{{name}} is inactive and takes no new shipments. An administrator can activate it in Settings.',
     last_admin: 'The company needs at least one active administrator.',
     invalid_postal_code: 'A ZIP code has 5 digits, or 5 + 4.',
     invalid_zone_code:

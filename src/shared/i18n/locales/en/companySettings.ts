@@ -69,7 +69,7 @@ export const companySettings = {
       openRoutes_one: 'This driver has {{count, number}} open route',
       openRoutes_other: 'This driver has {{count, number}} open routes',
       openRoutesMessage:
-        'They will lose access to their stops, and proofs still on their phone will not upload. Transfer the stops or close the routes first.',
+        'They will lose access to their stops. Proofs still on their phone upload only while the user is active. Transfer the stops or close the routes first.',
     },
     client: {
       listTitle: 'Clients',

@@ -16,9 +16,11 @@ import {recovery} from './recovery';
 import {routeChanges} from './routeChanges';
 import {routes} from './routes';
 import {settlements} from './settlements';
+import {shipmentFilters} from './shipmentFilters';
 import {shipments} from './shipments';
 import {visitTerms} from './visitTerms';
 import {warehouse} from './warehouse';
+import {warnings} from './warnings';
 
 export const en = {
   ...accounts,
@@ -38,9 +40,11 @@ export const en = {
   ...routeChanges,
   ...routes,
   ...settlements,
+  ...shipmentFilters,
   ...shipments,
   ...visitTerms,
   ...warehouse,
+  ...warnings,
   errors: {
     ...accounts.errors,
     ...administration.errors,

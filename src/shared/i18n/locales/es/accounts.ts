@@ -93,6 +93,8 @@ export const accounts: typeof en.accounts = {
     account_disabled: 'Cuenta desactivada',
     email_in_use: 'Otro usuario ya tiene este correo.',
     name_in_use: '“{{name}}” ya existe. Usa otro nombre.',
+    client_inactive:
+      '{{name}} está inactivo y no admite envíos nuevos. Un administrador puede activarlo en Ajustes.',
     last_admin: 'La empresa necesita al menos un administrador activo.',
     invalid_postal_code: 'El código postal tiene 5 dígitos, o 5 + 4.',
     invalid_zone_code:

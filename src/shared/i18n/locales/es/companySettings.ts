@@ -72,7 +72,7 @@ export const companySettings: typeof en.companySettings = {
       openRoutes_one: 'Este chofer tiene {{count, number}} ruta abierta',
       openRoutes_other: 'Este chofer tiene {{count, number}} rutas abiertas',
       openRoutesMessage:
-        'Perderá el acceso a sus paradas y no se subirán las pruebas que queden en su teléfono. Primero transfiere las paradas o cierra las rutas.',
+        'Perderá el acceso a sus paradas. Las pruebas que queden en su teléfono solo se suben mientras el usuario esté activo. Primero transfiere las paradas o cierra las rutas.',
     },
     client: {
       listTitle: 'Clientes',

@@ -1,0 +1,11 @@
+import {createContext} from 'react';
+import type {View} from 'react-native';
+
+interface Reveal {
+  /** Scrolls `view` clear of the header and the footer. */
+  revealView: (view: View) => void;
+  submitCount: number;
+}
+
+/** Provided by `ScrollBody`, so that a field's error can bring itself into view. */
+export const RevealContext = createContext<Reveal | null>(null);
