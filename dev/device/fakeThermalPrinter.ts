@@ -20,7 +20,7 @@ export function buildHostStatus(condition: PrinterCondition): string {
 export function createFakeTcpClient(phone: FakePhone): TcpClient {
   return {
     connect(_address, onText) {
-      function writeText(text: string): void {
+      function writeText(text: string): Promise<void> {
         const {printerCondition} = phone.getState();
         if (text === '~HS' && printerCondition !== 'silent') {
           onText(buildHostStatus(printerCondition));
@@ -31,6 +31,7 @@ export function createFakeTcpClient(phone: FakePhone): TcpClient {
             bytes: new TextEncoder().encode(text),
           });
         }
+        return Promise.resolve();
       }
 
       return phone.getState().printerCondition === 'refusing'

@@ -3,6 +3,12 @@ import type {TcpClient} from '@/shared/device/tcp';
 
 const CONNECT_TIMEOUT_MS = 4000;
 
+function writeText(socket: TcpSocket.Socket, text: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    socket.write(text, 'utf8', error => (error ? reject(error) : resolve()));
+  });
+}
+
 export const tcpClient: TcpClient = {
   connect: (address, onText) =>
     new Promise((resolve, reject) => {
@@ -11,18 +17,13 @@ export const tcpClient: TcpClient = {
         {...address, interface: 'wifi', connectTimeout: CONNECT_TIMEOUT_MS},
         () =>
           resolve({
-            writeText(text) {
-              // On Android, a write to a closed socket throws in native code.
-              if (!socket.destroyed) {
-                socket.write(text);
-              }
-            },
+            writeText: text => writeText(socket, text),
             close: () => socket.destroy(),
           }),
       );
       socket.on('data', data => onText(String(data)));
       socket.on('error', reject);
-      // The library sets `destroyed` after an error, but not when the peer disconnects.
+      // After the peer disconnects, a write would otherwise reach Android's native code and crash there.
       socket.on('end', () => socket.destroy());
       socket.on('close', () => socket.destroy());
     }),

@@ -165,6 +165,7 @@ const ROWS = [
   ['GET /receiving/progress', OFFICE],
   ['GET /receiving/summary', OFFICE],
   ['POST /labels', OFFICE, {boxIds: ['{box}']}],
+  ['POST /labels/zpl', OFFICE, {boxIds: ['{box}'], dpi: 203}],
   ['POST /labels/printed', OFFICE, {boxIds: ['{box}']}],
   ['GET /boxes', OFFICE],
   ['PATCH /boxes/{box}', OFFICE, {labelPrinted: true}],

@@ -10,3 +10,4 @@ export * from './revertReceipt.ts';
 export * from './scanMatching.ts';
 export * from './scanSchemas.ts';
 export * from './warehouseEndpoints.ts';
+export * from './zplLabels.ts';

@@ -19,6 +19,7 @@ import {
   receivingScanSchema,
   unmanifestedPackageSchema,
 } from './scanSchemas.ts';
+import {printerDpiSchema, zplLabelSchema} from './zplLabels.ts';
 
 export const MAX_LABEL_COUNT = 200;
 
@@ -79,6 +80,14 @@ export const warehouseEndpoints = {
     permission: 'runOperations',
     body: labelBatchSchema,
     responseMediaType: PDF_MEDIA_TYPE,
+  },
+  renderZplLabels: {
+    method: 'post',
+    path: '/labels/zpl',
+    summary: 'Render one 4x6 label per box in ZPL, for a thermal printer',
+    permission: 'runOperations',
+    body: labelBatchSchema.extend({dpi: printerDpiSchema}),
+    response: z.object({items: z.array(zplLabelSchema)}),
   },
   markLabelsPrinted: {
     method: 'post',

@@ -4,8 +4,8 @@ export interface TcpAddress {
 }
 
 export interface TcpConnection {
-  /** Buffers `text`, without confirmation that it arrives. It does nothing once the connection has closed. */
-  writeText(text: string): void;
+  /** Resolves when the system has buffered `text`, which does not prove that it arrived. */
+  writeText(text: string): Promise<void>;
   close(): void;
 }
 

@@ -2,6 +2,7 @@ export type WarehouseParams = {
   Handover: undefined;
   InventoryCount: undefined;
   LoadAudit: {routeId: string};
+  NetworkPrinter: undefined;
   ReceivingSummary: undefined;
   UnmanifestedPackage: {scannedCode: string};
 };

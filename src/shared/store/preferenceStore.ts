@@ -1,4 +1,4 @@
-import {LOCALES} from '@tramo/domain';
+import {LOCALES, printerDpiSchema} from '@tramo/domain';
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand';
 import type {KeyValueStorage} from '@/shared/device/storage';
@@ -6,8 +6,17 @@ import type {KeyValueStorage} from '@/shared/device/storage';
 const STORAGE_KEY = 'preferences';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
-export const LABEL_MODES = ['each', 'batch', 'none'] as const;
+export const LABEL_MODES = ['each', 'batch', 'network', 'none'] as const;
 export const MAP_APPS = ['system', 'google', 'waze'] as const;
+
+export const networkPrinterSchema = z.object({
+  /** A host, with an optional `:port`. */
+  address: z.string().trim().min(1),
+  dpi: printerDpiSchema,
+  /** False for a printer that cannot report its status. */
+  confirmsLabels: z.boolean(),
+});
+export type NetworkPrinter = z.output<typeof networkPrinterSchema>;
 
 /** Each `catch` gives the default, also for a value that another version of the app stored. */
 const preferencesSchema = z.object({
@@ -16,6 +25,7 @@ const preferencesSchema = z.object({
   theme: z.enum(THEMES).catch('system'),
   isSoundOn: z.boolean().catch(true),
   labelMode: z.enum(LABEL_MODES).catch('each'),
+  networkPrinter: networkPrinterSchema.nullable().catch(null),
   mapApp: z.enum(MAP_APPS).catch('system'),
 });
 

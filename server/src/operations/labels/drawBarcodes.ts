@@ -1,11 +1,12 @@
-import {getElement, sumBy} from '@tramo/domain';
+import {getElement, sumBy, type PrinterDpi} from '@tramo/domain';
 import bwipjs from 'bwip-js';
 import type {CanvasRect} from 'pdfmake/interfaces.js';
+import {POINTS_PER_INCH} from './labelLayout.ts';
 
-/** One dot of a 203 dpi thermal printer. */
-const DOT_PT = 72 / 203;
-const MIN_DOTS_PER_MODULE = 2;
-const MAX_DOTS_PER_MODULE = 4;
+/** The usual resolution of a thermal printer. */
+const DEFAULT_DPI = 203;
+/** Bars of 0.01 to 0.02 inches. */
+const DOTS_PER_MODULE = {203: {min: 2, max: 4}, 300: {min: 3, max: 6}};
 const QUIET_ZONE_MODULES = 10;
 
 /**
@@ -16,19 +17,21 @@ export function drawCode128(
   code: string,
   widthPt: number,
   heightPt: number,
+  dpi: PrinterDpi = DEFAULT_DPI,
 ): CanvasRect[] {
+  const dotPt = POINTS_PER_INCH / dpi;
   // `sbs` holds the widths of alternating bars and spaces, in modules.
   const {sbs} = getElement(
     bwipjs.raw('code128', code, '') as {sbs: number[]}[],
     0,
   );
   const moduleCount = sumBy(sbs, width => width);
-  const widthDots = Math.floor(widthPt / DOT_PT);
+  const widthDots = Math.floor(widthPt / dotPt);
   const dotsPerModule = Math.min(
-    MAX_DOTS_PER_MODULE,
+    DOTS_PER_MODULE[dpi].max,
     Math.floor(widthDots / (moduleCount + 2 * QUIET_ZONE_MODULES)),
   );
-  if (dotsPerModule < MIN_DOTS_PER_MODULE) {
+  if (dotsPerModule < DOTS_PER_MODULE[dpi].min) {
     return [];
   }
 
@@ -38,9 +41,9 @@ export function drawCode128(
     if (index % 2 === 0) {
       bars.push({
         type: 'rect',
-        x: offsetDots * DOT_PT,
+        x: offsetDots * dotPt,
         y: 0,
-        w: width * dotsPerModule * DOT_PT,
+        w: width * dotsPerModule * dotPt,
         h: heightPt,
         color: 'black',
       });
@@ -54,13 +57,18 @@ export function drawCode128(
  * Returns a QR code of at most `sizePt`, as one rectangle per horizontal run of dark modules.
  * pdfmake's own `qr` node is unreadable when a code fills its symbol exactly, as 34 digits do.
  */
-export function drawQrCode(code: string, sizePt: number): CanvasRect[] {
+export function drawQrCode(
+  code: string,
+  sizePt: number,
+  dpi: PrinterDpi = DEFAULT_DPI,
+): CanvasRect[] {
+  const dotPt = POINTS_PER_INCH / dpi;
   // `pixs` holds a 1 for each dark module, in rows of `pixx`.
   const {pixs, pixx} = getElement(
     bwipjs.raw('qrcode', code, 'eclevel=M') as {pixs: number[]; pixx: number}[],
     0,
   );
-  const modulePt = Math.floor(sizePt / pixx / DOT_PT) * DOT_PT;
+  const modulePt = Math.floor(sizePt / pixx / dotPt) * dotPt;
   const rows = Array.from({length: pixx}, (_, index) =>
     pixs.slice(index * pixx, (index + 1) * pixx).join(''),
   );

@@ -1,17 +1,21 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {pdf} from 'pdf-to-img';
-import {beforeAll, expect, test} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
+import {POINTS_PER_INCH} from './labelLayout.ts';
 import {renderLabels} from './renderLabels.ts';
+import {renderZplLabels} from './renderZplLabels.ts';
+
+const require = createRequire(import.meta.url);
+// An import would make Vite transform this 9 MB bundle.
+const {zplToBase64MultipleAsync} = require('zpl-renderer-js');
 
 const PRINTER_DPI = 203;
-const POINTS_PER_INCH = 72;
+const SETTINGS = {locale: 'es', country: 'US', unitSystem: 'imperial'};
 
 beforeAll(() => {
-  const wasmPath = createRequire(import.meta.url).resolve(
-    'zxing-wasm/reader/zxing_reader.wasm',
-  );
+  const wasmPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
   prepareZXingModule({overrides: {wasmBinary: readFileSync(wasmPath)}});
 });
 
@@ -33,74 +37,90 @@ function buildLabel(barcode, shipmentFields = {}) {
   };
 }
 
-/** Rasterizes the labels as a thermal printer does, and returns each page's codes by format. */
-async function decodeLabels(labels) {
-  const pages = await pdf(
-    await renderLabels({
-      locale: 'es',
-      country: 'US',
-      unitSystem: 'imperial',
-      labels,
-    }),
-    {
-      scale: PRINTER_DPI / POINTS_PER_INCH,
-    },
-  );
-  const decodedPages = [];
-  for await (const page of pages) {
-    const barcodes = await readBarcodes(page);
-    decodedPages.push(
-      Object.fromEntries(barcodes.map(({format, text}) => [format, text])),
-    );
-  }
-  return decodedPages;
+async function rasterizePdf(labels) {
+  return pdf(await renderLabels({...SETTINGS, labels}), {
+    scale: PRINTER_DPI / POINTS_PER_INCH,
+  });
 }
 
-test.each([
-  'A1',
-  'CA-204817-2',
-  '1z 5R8 939 03 5756 7127',
-  '4201002334249200190132607600833457',
-  'ABCDEFGHIJKLMNOPQRSTUVWXYZABCDE',
-  '1234567890'.repeat(6),
-  '^FNC1^065(a)\\"%',
-])('both barcodes of %s decode at 203 dpi', async barcode => {
-  expect(await decodeLabels([buildLabel(barcode)])).toEqual([
-    {Code128: barcode, QRCode: barcode},
-  ]);
-});
+async function rasterizeZpl(labels, dpi) {
+  const zpl = renderZplLabels({...SETTINGS, labels, dpi})
+    .map(label => label.zpl)
+    .join('');
+  const [widthMm, heightMm, dotsPerMm] = [101.6, 152.4, Math.round(dpi / 25.4)];
+  const images = await zplToBase64MultipleAsync(
+    zpl,
+    widthMm,
+    heightMm,
+    dotsPerMm,
+  );
+  return images.map(base64 => Buffer.from(base64, 'base64'));
+}
 
-test('a code that is too wide for Code 128 has the QR code alone', async () => {
-  const barcode = 'Wx'.repeat(30);
+describe.each([
+  ['PDF at 203 dpi', rasterizePdf],
+  ['ZPL at 203 dpi', labels => rasterizeZpl(labels, 203)],
+  ['ZPL at 300 dpi', labels => rasterizeZpl(labels, 300)],
+])('%s', (_name, rasterizeLabels) => {
+  /** Returns each page's codes by format. */
+  async function decodeLabels(labels) {
+    const decodedPages = [];
+    for await (const page of await rasterizeLabels(labels)) {
+      const barcodes = await readBarcodes(page);
+      decodedPages.push(
+        Object.fromEntries(barcodes.map(({format, text}) => [format, text])),
+      );
+    }
+    return decodedPages;
+  }
 
-  expect(await decodeLabels([buildLabel(barcode)])).toEqual([
-    {QRCode: barcode},
-  ]);
-});
-
-test.each([
-  ['accented words', 'Ñandú José Muñoz '],
-  ['one wide word', 'W'],
-  ['line breaks', 'a\n'],
-])(
-  'the longest texts of %s leave one readable page per box',
-  async (_name, text) => {
-    const shipmentFields = {
-      zoneName: ''.padEnd(120, text),
-      clientName: ''.padEnd(120, text),
-      recipientName: ''.padEnd(200, text),
-      addressText: ''.padEnd(300, text),
-      boxCount: 999,
-    };
-
-    const pages = await decodeLabels([
-      buildLabel('AB-1', shipmentFields),
-      buildLabel('AB-2', shipmentFields),
+  test.each([
+    'A1',
+    'CA-204817-2',
+    'A>8_7E~HS^XZ',
+    '1z 5R8 939 03 5756 7127',
+    '4201002334249200190132607600833457',
+    'ABCDEFGHIJKLMNOPQRSTUVWXYZABCDE',
+    '1234567890'.repeat(6),
+    '^FNC1^065(a)\\"%',
+  ])('both barcodes of %s decode', async barcode => {
+    expect(await decodeLabels([buildLabel(barcode)])).toEqual([
+      {Code128: barcode, QRCode: barcode},
     ]);
+  });
 
-    expect(pages).toEqual([
-      {Code128: 'AB-1', QRCode: 'AB-1'},
-      {Code128: 'AB-2', QRCode: 'AB-2'},
+  test('a code that is too wide for Code 128 has the QR code alone', async () => {
+    const barcode = 'Wx'.repeat(30);
+
+    expect(await decodeLabels([buildLabel(barcode)])).toEqual([
+      {QRCode: barcode},
     ]);
-  },
-);
+  });
+
+  test.each([
+    ['accented words', 'Ñandú José Muñoz '],
+    ['one wide word', 'W'],
+    ['line breaks', 'a\n'],
+  ])(
+    'the longest texts of %s leave one readable page per box',
+    async (_name, text) => {
+      const shipmentFields = {
+        zoneName: ''.padEnd(120, text),
+        clientName: ''.padEnd(120, text),
+        recipientName: ''.padEnd(200, text),
+        addressText: ''.padEnd(300, text),
+        boxCount: 999,
+      };
+
+      const pages = await decodeLabels([
+        buildLabel('AB-1', shipmentFields),
+        buildLabel('AB-2', shipmentFields),
+      ]);
+
+      expect(pages).toEqual([
+        {Code128: 'AB-1', QRCode: 'AB-1'},
+        {Code128: 'AB-2', QRCode: 'AB-2'},
+      ]);
+    },
+  );
+});

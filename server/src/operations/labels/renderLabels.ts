@@ -1,33 +1,25 @@
-import {
-  formatInUnit,
-  formatMoney,
-  SYSTEM_UNITS,
-  type Box,
-  type Company,
-  type Shipment,
-} from '@tramo/domain';
 import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
 import {getPrintableText} from '../../platform/documents/pdfFonts.ts';
-import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../platform/documents/renderPdf.ts';
 import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
+import {
+  describeLabel,
+  type Label,
+  type LabelContent,
+  type LabelSettings,
+} from './describeLabel.ts';
 import {drawCode128, drawQrCode} from './drawBarcodes.ts';
+import {
+  BARS_HEIGHT,
+  CONTENT_WIDTH,
+  MARGIN,
+  PAGE_SIZE,
+  QR_SIZE,
+  RULE_HEIGHT,
+  RULE_TOPS,
+  SECTION_TOP,
+} from './labelLayout.ts';
 
-// Lengths are in points.
-
-/** 4 x 6 inches. */
-const PAGE_SIZE = {width: 288, height: 432};
-const MARGIN = 14;
-const CONTENT_WIDTH = PAGE_SIZE.width - 2 * MARGIN;
-const QR_SIZE = 96;
-/** Each section has a fixed position, so that no text can move a barcode or start a second page. */
-const SECTION_TOP = {
-  zone: 12,
-  terms: 61,
-  recipient: 84,
-  box: 202,
-  barcode: 326,
-};
 /** The zone leaves room for the terms on a label that has them. */
 const ZONE_FONT_SIZES = {
   alone: {max: 54, min: 24},
@@ -37,38 +29,6 @@ const ZONE_FONT_SIZES = {
 /** Roboto's line height, and the width of its wider bold capitals, per point of font size. */
 const LINE_HEIGHT_RATIO = 1.18;
 const CAPITAL_WIDTH_RATIO = 0.7;
-
-const LABEL_TEXT = {
-  en: {
-    noZone: 'No zone',
-    pickup: 'Pickup',
-    box: 'Box',
-    of: 'of',
-    from: 'After',
-    until: 'Before',
-    collect: 'Collect',
-  },
-  es: {
-    noZone: 'Sin zona',
-    pickup: 'Recogida',
-    box: 'Caja',
-    of: 'de',
-    from: 'Desde',
-    until: 'Hasta',
-    collect: 'Cobrar',
-  },
-};
-type LabelText = (typeof LABEL_TEXT)['en'];
-
-type LabelSettings = Pick<
-  Company,
-  'locale' | 'country' | 'currency' | 'unitSystem'
->;
-
-interface Label {
-  box: Box;
-  shipment: Shipment;
-}
 
 /** pdfmake drops the lines that exceed `maxHeight`, an option that its type declarations omit. */
 function buildClippedText(
@@ -85,13 +45,10 @@ function buildClippedText(
 
 /** One line as large as fits, or two smaller ones. */
 function buildZoneSection(
-  {type, zoneName}: Shipment,
-  text: LabelText,
+  zone: string,
   fontSizes: {max: number; min: number},
 ): Content {
-  const title = getPrintableText(
-    type === 'pickup' ? text.pickup : (zoneName ?? text.noZone),
-  );
+  const title = getPrintableText(zone);
   const oneLineFontSize = Math.min(
     fontSizes.max,
     CONTENT_WIDTH / (title.length * CAPITAL_WIDTH_RATIO),
@@ -112,46 +69,10 @@ function buildZoneSection(
   });
 }
 
-function describeWindow(
-  {windowStart, windowEnd}: Shipment,
-  text: LabelText,
-): string | null {
-  if (windowStart) {
-    return windowEnd
-      ? `${windowStart}–${windowEnd}`
-      : `${text.from} ${windowStart}`;
-  }
-  return windowEnd && `${text.until} ${windowEnd}`;
-}
-
-/** Returns the window and the amount to collect, or '' for a shipment with neither. */
-function describeTerms(
-  shipment: Shipment,
-  {locale, country, currency}: LabelSettings,
-): string {
-  const text = LABEL_TEXT[locale];
-  const {collectAmount, collectCurrency} = shipment;
-  return [
-    describeWindow(shipment, text),
-    collectAmount &&
-      `${text.collect} ${formatMoney(collectAmount, collectCurrency ?? currency, getLocaleTag(locale, country))}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-function buildRecipientSection({
-  recipientName,
-  addressText,
-  postalCode,
-}: Shipment): Content {
+function buildRecipientSection(label: LabelContent): Content {
   // Transliteration lengthens a text, so it precedes the choice of a font size.
-  const name = getPrintableText(recipientName);
-  const address = getPrintableText(
-    addressText.includes(postalCode)
-      ? addressText
-      : `${addressText} ${postalCode}`,
-  );
+  const name = getPrintableText(label.recipientName);
+  const address = getPrintableText(label.address);
   return {
     marginTop: 6,
     stack: [
@@ -165,17 +86,13 @@ function buildRecipientSection({
   };
 }
 
-function buildBoxSection(
-  {box, shipment}: Label,
-  {locale, country, unitSystem}: LabelSettings,
-): Content {
-  const text = LABEL_TEXT[locale];
-  const weight = formatInUnit(
-    shipment.weightLb,
-    SYSTEM_UNITS[unitSystem].weightLb,
-    getLocaleTag(locale, country),
-  );
-  const boxOfTotal = `${text.box} ${box.number} ${text.of} ${shipment.boxCount}`;
+function buildBoxSection({
+  boxOfTotal,
+  weight,
+  clientName,
+  trackingCode,
+  barcode,
+}: LabelContent): Content {
   return {
     marginTop: 14,
     columnGap: 12,
@@ -185,28 +102,26 @@ function buildBoxSection(
         stack: [
           buildClippedText(boxOfTotal, 1, {fontSize: 19}),
           buildClippedText(weight, 1, {fontSize: 12}),
-          buildClippedText(shipment.clientName, 2, {
+          buildClippedText(clientName, 2, {
             fontSize: 11,
             marginTop: 4,
           }),
-          buildClippedText(shipment.trackingCode, 3, {
+          buildClippedText(trackingCode, 3, {
             fontSize: 10,
           }),
         ],
       },
-      {canvas: drawQrCode(box.barcode, QR_SIZE), alignment: 'right'},
+      {canvas: drawQrCode(barcode, QR_SIZE), alignment: 'right'},
     ],
   };
 }
 
-function buildLabelContent(label: Label, settings: LabelSettings): Content[] {
-  const text = LABEL_TEXT[settings.locale];
-  const terms = describeTerms(label.shipment, settings);
+function buildLabelContent(label: LabelContent): Content[] {
+  const {terms, barcode} = label;
   const zoneFontSizes = ZONE_FONT_SIZES[terms ? 'aboveTerms' : 'alone'];
-  const {barcode} = label.box;
-  const {zone, recipient, box, barcode: barcodeTop} = SECTION_TOP;
+  const {zone, recipient, box} = SECTION_TOP;
   const sections: [top: number, content: Content][] = [
-    [zone, buildZoneSection(label.shipment, text, zoneFontSizes)],
+    [zone, buildZoneSection(label.zone, zoneFontSizes)],
     [
       SECTION_TOP.terms,
       buildClippedText(terms, 1, {
@@ -215,10 +130,10 @@ function buildLabelContent(label: Label, settings: LabelSettings): Content[] {
         noWrap: true,
       }),
     ],
-    [recipient, buildRecipientSection(label.shipment)],
-    [box, buildBoxSection(label, settings)],
+    [recipient, buildRecipientSection(label)],
+    [box, buildBoxSection(label)],
     [
-      barcodeTop + 72,
+      SECTION_TOP.barcodeText,
       buildClippedText(barcode, 2, {
         fontSize: barcode.length > 40 ? 9 : 11,
         alignment: 'center',
@@ -227,19 +142,19 @@ function buildLabelContent(label: Label, settings: LabelSettings): Content[] {
   ];
   return [
     {
-      canvas: [recipient, box, barcodeTop].map(y => ({
+      canvas: RULE_TOPS.map(y => ({
         type: 'rect',
         x: MARGIN,
         y,
         w: CONTENT_WIDTH,
-        h: 1.5,
+        h: RULE_HEIGHT,
         color: 'black',
       })),
       absolutePosition: {x: 0, y: 0},
     },
     {
-      canvas: drawCode128(barcode, PAGE_SIZE.width, 58),
-      absolutePosition: {x: 0, y: barcodeTop + 11},
+      canvas: drawCode128(barcode, PAGE_SIZE.width, BARS_HEIGHT),
+      absolutePosition: {x: 0, y: SECTION_TOP.bars},
     },
     ...sections.map(([y, content]) => ({
       stack: [content],
@@ -258,7 +173,7 @@ export function renderLabels({
     // One weight only: most of a single label's time goes to loading each font.
     defaultStyle: {bold: true},
     content: labels.map((label, index) => ({
-      stack: buildLabelContent(label, settings),
+      stack: buildLabelContent(describeLabel(label, settings)),
       pageBreak: index > 0 ? 'before' : undefined,
     })),
   });

@@ -6,7 +6,7 @@ import {
 import {listBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {setLabelsPrinted} from '../../shipments/boxes/setLabelsPrinted.ts';
 import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
-import {createLabelFile} from '../labels/createLabelFile.ts';
+import {createLabelFile, createZplLabels} from '../labels/createLabels.ts';
 import {leaveStopBehind} from './leaveStopBehind.ts';
 import {getLoadAudit} from './loadAuditQueries.ts';
 import {loadBox} from './loadBox.ts';
@@ -39,6 +39,13 @@ export const warehouseRouter = [
 
   handleEndpoint(warehouseEndpoints.renderLabels, (context, {body}) =>
     createLabelFile(context, body.boxIds),
+  ),
+
+  handleEndpoint(
+    warehouseEndpoints.renderZplLabels,
+    async (context, {body}) => ({
+      items: await createZplLabels(context, body.boxIds, body.dpi),
+    }),
   ),
 
   handleCommand(

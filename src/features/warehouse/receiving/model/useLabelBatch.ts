@@ -3,17 +3,27 @@ import type {LabeledBox} from '@/entities/label/model/useLabelPrinter';
 import {useDevice} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
 
+interface BatchedBox extends LabeledBox {
+  /** Why the label did not print, in the user's words. */
+  failureReason?: string;
+}
+
 export interface LabelBatch {
   /** In scan order, which is the order of the boxes on the floor. */
-  boxes: LabeledBox[];
-  addBoxes: (boxes: LabeledBox[]) => void;
+  boxes: BatchedBox[];
+  addBoxes: (boxes: BatchedBox[]) => void;
   removeBoxes: (boxIds: string[]) => void;
   clearBoxes: () => void;
 }
 
-function removeDuplicates(boxes: LabeledBox[]): LabeledBox[] {
+function removeDuplicates(boxes: BatchedBox[]): BatchedBox[] {
   return [
-    ...new Map(boxes.map(({id, barcode}) => [id, {id, barcode}])).values(),
+    ...new Map(
+      boxes.map(({id, barcode, failureReason}) => [
+        id,
+        {id, barcode, failureReason},
+      ]),
+    ).values(),
   ];
 }
 
@@ -21,12 +31,12 @@ function removeDuplicates(boxes: LabeledBox[]): LabeledBox[] {
 export function useLabelBatch(): LabelBatch {
   const {storage} = useDevice();
   const storageKey = `label-batch:${useSession().user.id}`;
-  const [boxes, setBoxes] = useState<LabeledBox[]>([]);
+  const [boxes, setBoxes] = useState<BatchedBox[]>([]);
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
     void storage.getItem(storageKey).then(json => {
-      const storedBoxes = JSON.parse(json ?? '[]') as LabeledBox[];
+      const storedBoxes = JSON.parse(json ?? '[]') as BatchedBox[];
       setBoxes(currentBoxes =>
         removeDuplicates([...storedBoxes, ...currentBoxes]),
       );

@@ -1,5 +1,7 @@
 import type {Box} from '@tramo/domain';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {translatePrintError} from '@/entities/label/model/PrinterError';
 import {
   useLabelPrinter,
   type LabeledBox,
@@ -11,7 +13,7 @@ import {useLabelBatch, type LabelBatch} from './useLabelBatch';
 
 export interface ReceivingPrinter extends LabelPrinter {
   batch: LabelBatch;
-  /** Kept for a reprint, because Android reports a canceled dialog as printed. */
+  /** Kept for a reprint after a paper jam. */
   lastBatchBoxes: LabeledBox[];
   isLabelPrinted: (box: Box) => boolean;
   /** Prints, collects or skips the label of a received box, as the label mode says. */
@@ -23,6 +25,7 @@ export interface ReceivingPrinter extends LabelPrinter {
 
 /** A label that fails to print joins the batch, so that it is not lost. */
 export function useReceivingPrinter(): ReceivingPrinter {
+  const {t} = useTranslation();
   const {preferenceStore} = useServices();
   const batch = useLabelBatch();
   const [printedBoxIds, setPrintedBoxIds] = useState<string[]>([]);
@@ -33,7 +36,8 @@ export function useReceivingPrinter(): ReceivingPrinter {
       setPrintedBoxIds(ids => [...ids, ...boxIds]);
     },
     onFailed(unprintedBoxes, error) {
-      batch.addBoxes(unprintedBoxes);
+      const failureReason = translatePrintError(t, error);
+      batch.addBoxes(unprintedBoxes.map(box => ({...box, failureReason})));
       if (hasErrorCode(error, 'not_found')) {
         // A box that was deleted since its scan would otherwise block the batch.
         batch.removeBoxes([String(error.details.id)]);

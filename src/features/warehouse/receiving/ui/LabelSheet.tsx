@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Disclosure} from '@/shared/lib/useDisclosure';
+import {useAppNavigation} from '@/shared/navigation/screens';
 import {usePreference} from '@/shared/services/storeHooks';
-import {LABEL_MODES} from '@/shared/store/preferenceStore';
+import {LABEL_MODES, type Preferences} from '@/shared/store/preferenceStore';
 import {Button} from '@/shared/ui/Button';
 import {OptionList} from '@/shared/ui/OptionSheet';
 import {Sheet} from '@/shared/ui/Sheet';
@@ -18,11 +19,25 @@ export function LabelSheet({
   printer: {batch, lastBatchBoxes, printLabels},
 }: LabelSheetProps): ReactElement {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const [networkPrinter] = usePreference('networkPrinter');
   const [labelMode, setLabelMode] = usePreference('labelMode');
 
   function runAction(action: () => void): void {
     sheet.close();
     action();
+  }
+
+  function openPrinterSetup(): void {
+    navigation.navigate('NetworkPrinter');
+  }
+
+  function selectMode(mode: Preferences['labelMode']): void {
+    if (mode === 'network' && !networkPrinter) {
+      openPrinterSetup();
+    } else {
+      setLabelMode(mode);
+    }
   }
 
   return (
@@ -38,8 +53,16 @@ export function LabelSheet({
           description: t(`labels.modeDescriptions.${mode}`),
         }))}
         value={labelMode}
-        onChange={mode => runAction(() => setLabelMode(mode))}
+        onChange={mode => runAction(() => selectMode(mode))}
       />
+      {labelMode === 'network' && (
+        <Button
+          variant="outline"
+          icon="cog-outline"
+          label={t('networkPrinter.configure')}
+          onPress={() => runAction(openPrinterSetup)}
+        />
+      )}
       {lastBatchBoxes.length > 0 && (
         <Button
           variant="outline"

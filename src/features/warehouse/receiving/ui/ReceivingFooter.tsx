@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
 import type {ReceivingPrinter} from '../model/useReceivingPrinter';
+import {LabelFailureBanner} from './LabelFailureBanner';
 
 interface ReceivingFooterProps {
   /** The selected scan's code, when no box matches it. */
@@ -16,24 +17,28 @@ export function ReceivingFooter({
 }: ReceivingFooterProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  if (unknownCode !== null) {
-    return (
-      <Button
-        icon="package-variant-closed-plus"
-        label={t('unmanifested.create')}
-        onPress={() =>
-          navigation.navigate('UnmanifestedPackage', {scannedCode: unknownCode})
-        }
-      />
-    );
-  }
 
   return (
-    <Button
-      icon="printer-outline"
-      label={t('labels.printBatch', {count: batch.boxes.length})}
-      isBusy={isPrinting}
-      onPress={printBatch}
-    />
+    <>
+      <LabelFailureBanner batch={batch} />
+      {unknownCode === null ? (
+        <Button
+          icon="printer-outline"
+          label={t('labels.printBatch', {count: batch.boxes.length})}
+          isBusy={isPrinting}
+          onPress={printBatch}
+        />
+      ) : (
+        <Button
+          icon="package-variant-closed-plus"
+          label={t('unmanifested.create')}
+          onPress={() =>
+            navigation.navigate('UnmanifestedPackage', {
+              scannedCode: unknownCode,
+            })
+          }
+        />
+      )}
+    </>
   );
 }

@@ -75,11 +75,13 @@ export const warehouse = {
     modes: {
       each: 'Label each box',
       batch: 'Labels in a batch',
+      network: 'Network printer',
       none: 'No labels',
     },
     modeDescriptions: {
       each: 'The print dialog opens after every scan.',
       batch: 'Scan without stopping, then print them all at once.',
+      network: 'A thermal printer prints each label, with no dialog.',
       none: 'For boxes that already have a usable label.',
     },
     printed: 'Label printed',
@@ -90,6 +92,35 @@ export const warehouse = {
     discardBatch_one: 'Discard {{count, number}} unprinted label',
     discardBatch_other: 'Discard {{count, number}} unprinted labels',
     printFailed: 'Printing did not finish. {{reason}}',
+    failed_one: 'The label of {{code}} is waiting',
+    failed_other: '{{count, number}} labels are waiting',
+  },
+  networkPrinter: {
+    configure: 'Printer settings',
+    address: 'Printer address',
+    addressHint:
+      'The IP address of a ZPL printer, such as a Zebra, on the same Wi-Fi as this phone.',
+    invalidAddress: "Enter the printer's IP address or network name.",
+    resolution: 'Resolution',
+    confirmsLabels: 'Confirm each label',
+    confirmsLabelsHint:
+      'Turn this off only if the test label prints but is never confirmed.',
+    printTest: 'Print a test label',
+    testSent: 'Test label sent',
+    testSentMessage:
+      "If its frame does not follow the label's edges, choose the other resolution.",
+    testFailed: 'The test did not finish',
+    saved: 'Labels now go to this printer.',
+    failures: {
+      unreachable:
+        "The printer cannot be reached. Check its power and address, and this phone's Wi-Fi.",
+      unconfirmed:
+        'The printer did not confirm. See what came out before you print again.',
+      paper_out: 'The printer is out of labels.',
+      ribbon_out: 'The printer is out of ribbon.',
+      head_open: "The printer's cover is open.",
+      paused: 'The printer is paused.',
+    },
   },
   unmanifested: {
     create: 'Create unmanifested package',

@@ -78,11 +78,13 @@ export const warehouse: typeof en.warehouse = {
     modes: {
       each: 'Una por caja',
       batch: 'En lote',
+      network: 'Impresora de red',
       none: 'Sin etiquetas',
     },
     modeDescriptions: {
       each: 'La ventana de impresión se abre tras cada escaneo.',
       batch: 'Escanea sin parar y luego imprímelas todas juntas.',
+      network: 'Una impresora térmica saca cada etiqueta, sin ventanas.',
       none: 'Para cajas que ya traen una etiqueta que sirve.',
     },
     printed: 'Etiqueta impresa',
@@ -93,6 +95,36 @@ export const warehouse: typeof en.warehouse = {
     discardBatch_one: 'Descartar {{count, number}} etiqueta sin imprimir',
     discardBatch_other: 'Descartar {{count, number}} etiquetas sin imprimir',
     printFailed: 'La impresión no terminó. {{reason}}',
+    failed_one: 'Etiqueta de {{code}} pendiente',
+    failed_other: '{{count, number}} etiquetas pendientes',
+  },
+  networkPrinter: {
+    configure: 'Ajustes de la impresora',
+    address: 'Dirección de la impresora',
+    addressHint:
+      'La dirección IP de una impresora ZPL, como una Zebra, en el mismo Wi-Fi que este teléfono.',
+    invalidAddress:
+      'Escribe la dirección IP o el nombre de red de la impresora.',
+    resolution: 'Resolución',
+    confirmsLabels: 'Confirmar cada etiqueta',
+    confirmsLabelsHint:
+      'Desactívalo solo si la etiqueta de prueba sale pero nunca se confirma.',
+    printTest: 'Imprimir etiqueta de prueba',
+    testSent: 'Etiqueta de prueba enviada',
+    testSentMessage:
+      'Si el marco no sigue los bordes de la etiqueta, elige la otra resolución.',
+    testFailed: 'La prueba no terminó',
+    saved: 'Las etiquetas ahora salen por esta impresora.',
+    failures: {
+      unreachable:
+        'No hay conexión con la impresora. Revisa que esté encendida, su dirección y el Wi-Fi del teléfono.',
+      unconfirmed:
+        'La impresora no confirmó. Mira qué salió antes de volver a imprimir.',
+      paper_out: 'La impresora se quedó sin etiquetas.',
+      ribbon_out: 'La impresora se quedó sin cinta.',
+      head_open: 'La tapa de la impresora está abierta.',
+      paused: 'La impresora está en pausa.',
+    },
   },
   unmanifested: {
     create: 'Crear paquete sin manifiesto',
