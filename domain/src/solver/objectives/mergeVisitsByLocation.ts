@@ -5,6 +5,9 @@ import {getTravelSeconds} from '../model/travelMatrix.ts';
 import {mergeVisits, type Visit, type VisitProblem} from '../model/visit.ts';
 import {findCheapestPosition} from '../search/insertExhaustively.ts';
 
+/** A stop tries only the newest groups, which bounds the work for an address with thousands of stops. */
+const OPEN_GROUP_COUNT = 8;
+
 /** Returns one visit for each location, or more where its windows do not overlap or no vehicle could take it whole. */
 export function mergeVisitsByLocation(problem: VisitProblem): Visit[] {
   const emptySolution = createSolution({...problem, visits: []}, []);
@@ -24,14 +27,14 @@ export function mergeVisitsByLocation(problem: VisitProblem): Visit[] {
       );
       const groups: Visit[] = [];
       for (const visit of visits) {
-        const mergedGroups = groups.map(group =>
-          mergeVisits(group, visit, travelSeconds),
-        );
+        const mergedGroups = groups
+          .slice(0, OPEN_GROUP_COUNT)
+          .map(group => mergeVisits(group, visit, travelSeconds));
         const merged = mergedGroups.find(isServable);
         if (merged) {
           groups[mergedGroups.indexOf(merged)] = merged;
         } else {
-          groups.push(visit);
+          groups.unshift(visit);
         }
       }
       return groups;
