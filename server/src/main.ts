@@ -14,7 +14,6 @@ import {jobs} from './app/jobs.ts';
 import {createMetricsServer} from './app/metrics/createMetricsServer.ts';
 import {prepareMediaDirectory} from './app/prepareMediaDirectory.ts';
 import parseManifestTask from './imports/parseManifest.ts';
-import renderLabelsTask from './operations/labels/renderLabels.ts';
 import {createLogger} from './platform/createLogger.ts';
 import {startJobRunner} from './platform/jobs/startJobRunner.ts';
 
@@ -34,10 +33,7 @@ runScript(async () => {
     tokenSecret: environment.TOKEN_SECRET,
     logger,
   });
-  await Promise.all([
-    dependencies.workerPool.loadTask(parseManifestTask),
-    dependencies.workerPool.loadTask(renderLabelsTask),
-  ]);
+  await dependencies.workerPool.loadTask(parseManifestTask);
   const app = createExpressApp(dependencies, environment.TRUSTED_PROXY_COUNT);
   const server = createServer(dependencies, app);
   const shutdownSignal = Promise.race([

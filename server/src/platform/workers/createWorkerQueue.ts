@@ -62,14 +62,20 @@ export function createWorkerQueue(
     concurrency: threadCount,
     timeoutMs,
   });
-  const piscina = new Piscina<WorkerRequest, WorkerResponse>({
-    filename: new URL('worker.js', import.meta.url).href,
-    execArgv: [],
-    minThreads: readyThreadCount,
-    maxThreads: threadCount,
-    idleTimeout: 60_000,
-    resourceLimits: RESOURCE_LIMITS,
-  });
+  let piscina: Piscina<WorkerRequest, WorkerResponse> | undefined;
+
+  /** A thread takes about 80 MB, so none starts before the queue's first task. */
+  function getThreadPool(): Piscina<WorkerRequest, WorkerResponse> {
+    piscina ??= new Piscina<WorkerRequest, WorkerResponse>({
+      filename: new URL('worker.js', import.meta.url).href,
+      execArgv: [],
+      minThreads: readyThreadCount,
+      maxThreads: threadCount,
+      idleTimeout: 60_000,
+      resourceLimits: RESOURCE_LIMITS,
+    });
+    return piscina;
+  }
 
   async function runRequest(
     request: WorkerRequest,
@@ -82,7 +88,7 @@ export function createWorkerQueue(
         ? AbortSignal.any([deadline, ownerSignal])
         : deadline;
     try {
-      return await piscina.run(request, {signal});
+      return await getThreadPool().run(request, {signal});
     } catch (error) {
       ownerSignal?.throwIfAborted();
       if (deadline.aborted) {
@@ -112,6 +118,8 @@ export function createWorkerQueue(
     countWaitingRequests: () =>
       companyQueue.countWaitingOperations() +
       threadQueue.countWaitingOperations(),
-    stopThreads: () => piscina.destroy(),
+    async stopThreads() {
+      await piscina?.destroy();
+    },
   };
 }
