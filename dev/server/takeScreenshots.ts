@@ -82,7 +82,7 @@ async function captureReceiving(screen: Locator): Promise<void> {
 
 async function captureScreens(browser: Browser): Promise<void> {
   const office = await openPhone(browser, 'admin', 'en');
-  await saveScreenshot(office, 'dashboard', 'Delivered today');
+  await saveScreenshot(office, 'dashboard', 'On the road');
 
   await pressButton(office, new RegExp(TEST_LOGINS.nilda.name));
   await saveScreenshot(office, 'route', 'Optimize');

@@ -46,6 +46,7 @@ function MapView({
   initialPoints,
   colorScheme,
   onPress,
+  onBoundsChange,
   children,
 }: MapViewProps & {provider: Provider}): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
@@ -65,6 +66,13 @@ function MapView({
       userInterfaceStyle={colorScheme}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onRegionChangeComplete={region =>
+        onBoundsChange?.({
+          center: convertToPoint(region),
+          latSpan: region.latitudeDelta,
+          lngSpan: region.longitudeDelta,
+        })
+      }
       onPress={({nativeEvent}) =>
         nativeEvent.action !== 'marker-press' &&
         onPress?.(convertToPoint(nativeEvent.coordinate))

@@ -1,9 +1,12 @@
 import {
   createRecord,
   dashboardEndpoints,
+  estimateRoutes,
+  getRoadStatus,
   ROUTE_STATES,
   SHIPMENT_STATES,
 } from '@tramo/domain';
+import {testClock} from '../support/testClock.ts';
 import {listRoutes} from './routeViews.ts';
 import {getReceivingProgress} from './warehouseHandlers.ts';
 
@@ -16,6 +19,12 @@ function countByState(records, states) {
 
 function getDashboard({store}) {
   const routes = listRoutes(store);
+  const now = testClock.now();
+  const estimates = estimateRoutes(
+    routes.filter(route => route.state === 'dispatched'),
+    store.company,
+    now,
+  );
   const failedProofs = store.proofs
     .listRecords()
     .filter(proof => proof.kind === 'failed');
@@ -27,6 +36,9 @@ function getDashboard({store}) {
     ),
     routeCounts: countByState(routes, ROUTE_STATES),
     routes,
+    roadStatuses: [...estimates.values()].map(estimate =>
+      getRoadStatus(estimate, null, now),
+    ),
     receiving: getReceivingProgress({store}),
     scansByHour: [],
     reviewCount: 0,

@@ -116,9 +116,10 @@ test('planning the day takes 3 taps', async () => {
   await createReceivedShipment(company, {zoneId: zone.id});
   const app = await openScreen('Routes');
 
-  await app.pressButton('Plan all zones');
+  await app.pressButton('Plan the day');
+  await app.pressButton('Propose routes');
   await app.pressButton('Create 1 route');
-  await app.pressButton('Done');
+  await screen.findByText('1 route created');
 
   expect(app.getTapCount()).toBe(3);
 });

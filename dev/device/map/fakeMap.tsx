@@ -1,5 +1,6 @@
 import {
   useContext,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useState,
@@ -13,13 +14,9 @@ import type {
   MapShapeProps,
   MapViewProps,
 } from '@/shared/device/map';
+import {createMapProjection} from '@/shared/lib/createMapProjection';
 import {getMapBounds} from '@/shared/lib/getMapBounds';
-import {
-  createProjection,
-  DEFAULT_MAP_SIZE,
-  movePoint,
-  ProjectionContext,
-} from './projection';
+import {DEFAULT_MAP_SIZE, movePoint, ProjectionContext} from './projection';
 import {StreetLayer} from './StreetLayer';
 import {useDrag} from './useDrag';
 
@@ -33,14 +30,16 @@ function FakeMapView({
   initialPoints,
   colorScheme,
   onPress,
+  onBoundsChange,
   children,
 }: MapViewProps): ReactElement {
   const [size, setSize] = useState(DEFAULT_MAP_SIZE);
   const [bounds, setBounds] = useState(() => getMapBounds(initialPoints));
   const projection = useMemo(
-    () => createProjection(bounds, size),
+    () => createMapProjection(bounds, size),
     [bounds, size],
   );
+  useEffect(() => onBoundsChange?.(bounds), [bounds, onBoundsChange]);
   useImperativeHandle(ref, () => ({
     fitToPoints: points => setBounds(getMapBounds(points)),
   }));

@@ -3,7 +3,7 @@ import type {
   GestureResponderEvent,
   GestureResponderHandlers,
 } from 'react-native';
-import type {Pixel} from './projection';
+import type {Pixel} from '@/shared/lib/createMapProjection';
 
 const MIN_DRAG_DISTANCE_PX = 4;
 const NO_OFFSET = {x: 0, y: 0};

@@ -18,6 +18,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Makes the request multipart, with one part named `file`. */
   maxFileBytes?: number;
+  /** How long the app waits for an operation that is slow by design. */
+  timeoutMs?: number;
   /** The success status, when it is not 200. */
   status?: 201 | 204;
   /** Returns true for a response that is stored but awaits a decision; its status is 202. */

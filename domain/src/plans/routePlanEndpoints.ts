@@ -61,6 +61,7 @@ export const routePlanEndpoints = {
       'Propose routes for the shipments that are due by a date; it creates no route',
     permission: 'runOperations',
     body: planRequestSchema,
+    timeoutMs: 60_000,
     status: 201,
     response: routePlanSchema,
   },

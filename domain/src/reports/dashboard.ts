@@ -8,12 +8,15 @@ import {
 } from '../routes/route.ts';
 import {SHIPMENT_STATES, SHIPMENT_TYPES} from '../shipments/shipment.ts';
 import {receivingProgressSchema} from '../warehouse/warehouseEndpoints.ts';
+import {roadStatusSchema} from './roadStatus.ts';
 
 const failedDeliverySchema = z.object({
   shipmentId: idSchema,
   type: z.enum(SHIPMENT_TYPES),
   trackingCode: z.string(),
   recipientName: z.string(),
+  phone: z.string(),
+  clientName: z.string(),
   driverName: z.string(),
   cause: failureCauseSchema,
   /** Null unless `cause` is `attempt_failed`. */
@@ -28,6 +31,8 @@ const dashboardSchema = z
     shipmentCounts: z.record(z.enum(SHIPMENT_STATES), z.int()),
     routeCounts: z.record(z.enum(ROUTE_STATES), z.int()),
     routes: z.array(routeSummarySchema),
+    /** One per dispatched route, worst first. */
+    roadStatuses: z.array(roadStatusSchema),
     receiving: receivingProgressSchema,
     scansByHour: z.array(z.object({hour: timestampSchema, scanCount: z.int()})),
     reviewCount: z.int(),

@@ -54,10 +54,6 @@ const boardZoneQuerySchema = z.object({
 });
 export type BoardZoneQuery = z.output<typeof boardZoneQuerySchema>;
 
-export function getBoardZoneQuery({type, zoneId}: BoardZone): BoardZoneQuery {
-  return {type, zoneId: zoneId ?? undefined};
-}
-
 export const routeBoardEndpoints = {
   get: {
     method: 'get',

@@ -72,7 +72,8 @@ export function listFailedDeliveries({
 }: RequestContext): Promise<FailedDelivery[]> {
   return queryFilteredRows(
     db,
-    `SELECT shipments.id AS shipment_id, type, tracking_code, recipient_name, driver_name, cause,
+    `SELECT shipments.id AS shipment_id, type, tracking_code, recipient_name, phone, driver_name, cause,
+            (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name,
             CASE cause WHEN 'attempt_failed' THEN reason END AS reason,
             coalesce(occurred_at, state_changed_at) AS at
      FROM shipments

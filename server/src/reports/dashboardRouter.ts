@@ -8,12 +8,14 @@ import {
   listFailedDeliveries,
   listRoutesOfToday,
 } from './dashboardQueries.ts';
+import {listRoadStatuses} from './listRoadStatuses.ts';
 
 export const dashboardRouter = [
   handleEndpoint(dashboardEndpoints.get, async context => {
     const [
       shipmentCounts,
       routes,
+      roadStatuses,
       receiving,
       scansByHour,
       reviewCount,
@@ -21,6 +23,7 @@ export const dashboardRouter = [
     ] = await Promise.all([
       countShipmentsByState(context),
       listRoutesOfToday(context),
+      listRoadStatuses(context),
       getReceivingProgress(context),
       countScansByHour(context),
       countReviewItems(context),
@@ -35,6 +38,7 @@ export const dashboardRouter = [
       shipmentCounts,
       routeCounts,
       routes,
+      roadStatuses,
       receiving,
       scansByHour,
       reviewCount,

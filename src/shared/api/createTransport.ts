@@ -109,7 +109,7 @@ export function createTransport(
         sendRequest,
       );
     } else {
-      response = await sendRequest(REQUEST_TIMEOUT_MS);
+      response = await sendRequest(endpoint.timeoutMs ?? REQUEST_TIMEOUT_MS);
     }
     return readResponseData(endpoint, response.data) as EndpointResponse<
       typeof endpoint

@@ -19,7 +19,9 @@ import {fetchAllItems, fetchPage, type PageItem} from './fetchPages';
 
 interface QueryOptions {
   enabled?: boolean;
-  staleTime?: number;
+  /** `static` also ignores invalidation. */
+  staleTime?: number | 'static';
+  refetchInterval?: number;
   placeholderData?: typeof keepPreviousData;
 }
 

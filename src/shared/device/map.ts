@@ -1,5 +1,6 @@
 import type {LatLng} from '@tramo/domain';
 import type {ComponentType, ReactElement, ReactNode, Ref} from 'react';
+import type {MapBounds} from '../lib/getMapBounds';
 
 export interface MapViewHandle {
   fitToPoints(points: LatLng[]): void;
@@ -13,6 +14,8 @@ export interface MapViewProps {
   initialPoints: LatLng[];
   colorScheme: 'light' | 'dark';
   onPress?: (point: LatLng) => void;
+  /** Called after a pan or a zoom. */
+  onBoundsChange?: (bounds: MapBounds) => void;
   children: ReactNode;
 }
 

@@ -1,4 +1,4 @@
-import type {RouteQuery, RouteSummary, ShipmentType} from '@tramo/domain';
+import type {Route, RouteQuery, RouteSummary} from '@tramo/domain';
 
 export type RouteFilter = Pick<RouteQuery, 'state' | 'scope' | 'date'>;
 
@@ -15,7 +15,13 @@ export type TargetRoute = Pick<
 >;
 
 export type RouteParams = {
-  PlanRoutes: {type: ShipmentType};
+  PlanRoutes: undefined;
+  ProposedRoutes: {planId: string};
+  UnassignedStops: {planId: string};
+  PlanMap: {planId: string};
+  FleetMap: undefined;
+  /** Takes the route itself, so that a driver can open it offline. */
+  RouteMap: {route: Route; selectedStopId?: string | null};
   /** `checkedStopId` opens it with that stop chosen for a transfer or a move. */
   RouteDetail: {routeId: string; checkedStopId?: string};
   AddStops: {route: TargetRoute};

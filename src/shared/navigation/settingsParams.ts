@@ -10,6 +10,7 @@ import type {
 export type SettingsParams = {
   CompanyForm: undefined;
   DistanceRuleForm: undefined;
+  WorkingHoursForm: undefined;
   ClientList: undefined;
   ClientForm: {client?: Client};
   ZoneList: undefined;

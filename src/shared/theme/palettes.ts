@@ -1,3 +1,5 @@
+import {getElement} from '@tramo/domain';
+
 export type Tone =
   'neutral' | 'brand' | 'success' | 'warning' | 'danger' | 'violet' | 'orange';
 
@@ -19,9 +21,14 @@ export interface Palette extends Record<Tone, string> {
   ink: string;
   paper: string;
   soft: Record<Tone, string>;
+  /** Tell the routes on one map apart. */
+  series: string[];
 }
 
-export type ColorName = Exclude<keyof Palette, 'colorScheme' | 'soft'>;
+export type ColorName = Exclude<
+  keyof Palette,
+  'colorScheme' | 'soft' | 'series'
+>;
 
 const FIXED_COLORS = {
   onHeader: '#FFFFFF',
@@ -50,6 +57,18 @@ export const PALETTES: Record<Palette['colorScheme'], Palette> = {
     danger: '#B3172B',
     violet: '#6135B0',
     orange: '#A53E00',
+    series: [
+      '#17488F',
+      '#A53E00',
+      '#6135B0',
+      '#0B7285',
+      '#B02A7A',
+      '#5C7A00',
+      '#B8860B',
+      '#2B8AE0',
+      '#14692F',
+      '#7A4A00',
+    ],
     soft: {
       neutral: '#E8EDF4',
       brand: '#E4ECF9',
@@ -78,6 +97,18 @@ export const PALETTES: Record<Palette['colorScheme'], Palette> = {
     danger: '#FF9AA5',
     violet: '#C4A8FA',
     orange: '#FFB182',
+    series: [
+      '#8DB7F7',
+      '#FFB182',
+      '#C4A8FA',
+      '#5FD4E4',
+      '#F78FCB',
+      '#BBDB5A',
+      '#FFE066',
+      '#4C8DFF',
+      '#74D991',
+      '#C9A27A',
+    ],
     soft: {
       neutral: '#101822',
       brand: '#172C4B',
@@ -89,3 +120,7 @@ export const PALETTES: Record<Palette['colorScheme'], Palette> = {
     },
   },
 };
+
+export function getSeriesColor({series}: Palette, index: number): string {
+  return getElement(series, index % series.length);
+}

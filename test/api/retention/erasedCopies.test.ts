@@ -30,6 +30,7 @@ const TABLES_WITHOUT_RECIPIENT_DATA = [
   'rates',
   'refresh_tokens',
   'removed_stops',
+  'route_plans',
   'routes',
   'scan_aliases',
   'settlement_counters',

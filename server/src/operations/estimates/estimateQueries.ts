@@ -3,6 +3,7 @@ import {
   groupBy,
   type EstimableRoute,
   type EstimableStop,
+  type RoadStatus,
   type RouteState,
   type TimedPosition,
   type TripDestination,
@@ -24,10 +25,10 @@ export type EstimateScope = CompanyScope &
 type StopRow = Omit<EstimableStop, 'shipment'> &
   TripDestination & {routeId: string};
 
-/** Returns the drivers' routes that are in one of the open `states`, with only the fields that an estimate needs. */
+/** Returns the routes in one of the open `states`, with only the fields that an estimate needs. Null is every driver. */
 export async function listEstimableRoutes(
   {db, company}: EstimateScope,
-  driverIds: string[],
+  driverIds: string[] | null,
   states: RouteState[],
 ): Promise<EstimableRoute[]> {
   const routes = await queryRows<Omit<EstimableRoute, 'stops' | 'travelModel'>>(
@@ -37,7 +38,8 @@ export async function listEstimableRoutes(
      FROM routes
      JOIN users ON users.id = driver_id
      JOIN companies ON companies.id = $1
-     WHERE routes.company_id = $1 AND state <> 'closed' AND state = ANY($3) AND driver_id = ANY($2)`,
+     WHERE routes.company_id = $1 AND state <> 'closed' AND state = ANY($3)
+       AND ($2::uuid[] IS NULL OR driver_id = ANY($2))`,
     [company.id, driverIds, states],
   );
   const rows = await queryRows<StopRow>(
@@ -74,4 +76,28 @@ export function listRecentProofPositions({
      LIMIT ${RECENT_PROOF_COUNT}`,
     [companyId],
   );
+}
+
+/** Returns, by route id, the latest proof that a driver took at each of `stopIds`. */
+export async function listLatestProofs(
+  {db, companyId}: CompanyScope,
+  stopIds: string[],
+): Promise<Map<string, RoadStatus['lastProof']>> {
+  const rows = await queryRows<
+    NonNullable<RoadStatus['lastProof']> & {routeId: string}
+  >(
+    db,
+    `SELECT route_id, proof.*
+     FROM stops
+     CROSS JOIN LATERAL (
+       SELECT occurred_at AS at, to_lat_lng(lat, lng) AS point
+       FROM proofs
+       WHERE company_id = $1 AND stop_id = stops.id AND ${VISIT_PROOF_CONDITION}
+       ORDER BY occurred_at DESC
+       LIMIT 1
+     ) proof
+     WHERE company_id = $1 AND id = ANY($2)`,
+    [companyId, stopIds],
+  );
+  return new Map(rows.map(({routeId, ...proof}) => [routeId, proof]));
 }

@@ -1,5 +1,6 @@
 import {DashboardScreen} from '@/features/reports/dashboard/ui/DashboardScreen';
-import type {ScreenGroup} from '../navigators';
+import {FleetMapScreen} from '@/features/reports/dashboard/ui/FleetMapScreen';
+import {Stack, type ScreenGroup} from '../navigators';
 
 export const dashboardScreens: ScreenGroup = {
   menuItems: [
@@ -10,4 +11,5 @@ export const dashboardScreens: ScreenGroup = {
       Screen: DashboardScreen,
     },
   ],
+  stackScreens: <Stack.Screen name="FleetMap" component={FleetMapScreen} />,
 };

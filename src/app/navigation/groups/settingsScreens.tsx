@@ -12,6 +12,7 @@ import {
   ZoneListScreen,
 } from '@/features/settings/company/ui/recordListScreens';
 import {UserFormScreen} from '@/features/settings/company/ui/UserFormScreen';
+import {WorkingHoursFormScreen} from '@/features/settings/company/ui/WorkingHoursFormScreen';
 import {ZoneFormScreen} from '@/features/settings/company/ui/ZoneFormScreen';
 import {ChangePasswordScreen} from '@/features/settings/personal/ui/ChangePasswordScreen';
 import {SettingsScreen} from '@/features/settings/personal/ui/SettingsScreen';
@@ -34,6 +35,10 @@ export const settingsScreens: ScreenGroup = {
       <Stack.Screen
         name="DistanceRuleForm"
         component={DistanceRuleFormScreen}
+      />
+      <Stack.Screen
+        name="WorkingHoursForm"
+        component={WorkingHoursFormScreen}
       />
       <Stack.Screen name="UserList" component={UserListScreen} />
       <Stack.Screen name="UserForm" component={UserFormScreen} />

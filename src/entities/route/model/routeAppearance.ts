@@ -50,3 +50,9 @@ export function getStopAppearance({state, shipment}: Stop): Appearance {
     ? PRECISION_APPEARANCE[shipment.precision]
     : {...STOP_STATE_APPEARANCE[state], tone: 'neutral'};
 }
+
+export function hasDoubtfulPin({shipment: {precision}}: Stop): boolean {
+  return (
+    precision === 'area' || precision === 'approximate' || precision === 'none'
+  );
+}

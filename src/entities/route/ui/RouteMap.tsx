@@ -1,33 +1,20 @@
 import {
   getActiveStops,
   getStopPoints,
+  listRemainingStops,
   measureDistanceM,
-  type LatLng,
   type Route,
 } from '@tramo/domain';
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useCompany} from '@/entities/company/model/useCompany';
-import type {MapViewHandle} from '@/shared/device/map';
-import {getMapBounds} from '@/shared/lib/getMapBounds';
-import {useDevice} from '@/shared/services/AppServices';
+import type {MapComponents} from '@/shared/device/map';
+import type {MapProjection} from '@/shared/lib/createMapProjection';
+import {useAppNavigation} from '@/shared/navigation/screens';
 import {usePalette} from '@/shared/theme/themeHooks';
-import {SPACING} from '@/shared/theme/tokens';
-import {IconButton} from '@/shared/ui/IconButton';
-import {Column} from '@/shared/ui/layout';
+import {selectNumberedStops} from '../model/selectNumberedStops';
+import {DepotMap} from './DepotMap';
 import {SiteMarker, StopMarker} from './RouteMarkers';
-
-const CONTROLS_OFFSET_RATIO = 0.55;
-
-/** Adds a point east of the others, so that a fitted view has no marker under the buttons. */
-function addControlsMargin(points: LatLng[]): LatLng[] {
-  const {center, lngSpan} = getMapBounds(points);
-  return [
-    ...points,
-    {...center, lng: center.lng + lngSpan * CONTROLS_OFFSET_RATIO},
-  ];
-}
 
 interface RouteMapProps {
   route: Route;
@@ -38,44 +25,48 @@ interface RouteMapProps {
   onSelectStop?: (stopId: string) => void;
 }
 
-/** Renders nothing in a build without a map provider. */
 export function RouteMap({
   route,
   height,
   selectedStopId,
   onSelectStop,
-}: RouteMapProps): ReactElement | null {
+}: RouteMapProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
+  const navigation = useAppNavigation();
   const {homeDepot} = useCompany();
-  const {map} = useDevice();
-  const mapRef = useRef<MapViewHandle>(null);
-  if (!map) {
-    return null;
-  }
-
   const {endPoint} = route;
-  const stops = getActiveStops(route);
-  const stopPoints = getStopPoints(stops);
-  const tripPoints = [homeDepot, ...stopPoints, endPoint];
-  const initialPoints = addControlsMargin(
-    stopPoints.length > 0 ? stopPoints : tripPoints,
+  const finishedStops = getActiveStops(route).filter(
+    ({state}) => state !== 'pending',
   );
-  return (
-    <Column fill={height === undefined} style={{height}}>
-      <map.View
-        ref={mapRef}
-        accessibilityLabel={t('route.map')}
-        initialPoints={initialPoints}
-        colorScheme={palette.colorScheme}>
-        <map.Polyline points={tripPoints.slice(0, 2)} color={palette.muted} />
-        <map.Polyline points={tripPoints.slice(-2)} color={palette.muted} />
-        <map.Polyline points={stopPoints} color={palette.brand} />
-        <SiteMarker
-          map={map}
-          point={homeDepot}
-          icon="warehouse"
-          label={t('route.depot')}
+  const remainingStops = listRemainingStops(route);
+  const stops = [...finishedStops, ...remainingStops];
+  const stopPoints = getStopPoints(stops);
+
+  function renderRoute(
+    map: MapComponents,
+    projection: MapProjection,
+  ): ReactElement {
+    const numberedStops = selectNumberedStops(
+      [...remainingStops, ...finishedStops],
+      projection,
+    );
+    return (
+      <>
+        <map.Polyline
+          points={[
+            homeDepot,
+            ...getStopPoints(stops.slice(0, finishedStops.length + 1)),
+          ]}
+          color={palette.muted}
+        />
+        <map.Polyline
+          points={[...stopPoints.slice(-1), endPoint]}
+          color={palette.muted}
+        />
+        <map.Polyline
+          points={getStopPoints(remainingStops)}
+          color={palette.brand}
         />
         {measureDistanceM(homeDepot, endPoint) > 0 && (
           <SiteMarker
@@ -90,31 +81,30 @@ export function RouteMap({
             key={stop.id}
             map={map}
             stop={stop}
+            isNumbered={numberedStops.includes(stop)}
             isSelected={stop.id === selectedStopId}
             onSelect={onSelectStop}
           />
         ))}
-      </map.View>
-      <Column gap="sm" style={styles.controls}>
-        <IconButton
-          variant="outline"
-          icon="warehouse"
-          label={t('route.showDepot')}
-          onPress={() =>
-            mapRef.current?.fitToPoints(addControlsMargin(tripPoints))
-          }
-        />
-        <IconButton
-          variant="outline"
-          icon="fit-to-screen-outline"
-          label={t('route.fitMap')}
-          onPress={() => mapRef.current?.fitToPoints(initialPoints)}
-        />
-      </Column>
-    </Column>
+      </>
+    );
+  }
+
+  return (
+    <DepotMap
+      label={t('route.map')}
+      points={stopPoints}
+      endPoint={endPoint}
+      inset={
+        height
+          ? {
+              height,
+              onExpand: () =>
+                navigation.navigate('RouteMap', {route, selectedStopId}),
+            }
+          : undefined
+      }>
+      {renderRoute}
+    </DepotMap>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: {position: 'absolute', right: SPACING.sm, bottom: SPACING.sm},
-});

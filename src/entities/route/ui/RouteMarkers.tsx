@@ -8,11 +8,18 @@ import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Icon, type IconName} from '@/shared/ui/Icon';
 import {Row} from '@/shared/ui/layout';
-import {getStopAppearance} from '../model/routeAppearance';
+import {getStopAppearance, hasDoubtfulPin} from '../model/routeAppearance';
+
+export function MapDot({color}: {color: string}): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.marker, styles.dot, {backgroundColor: color}]} />;
+}
 
 interface StopMarkerProps {
   map: MapComponents;
   stop: Stop;
+  /** A stop without room for its number is a dot, unless it is selected. */
+  isNumbered: boolean;
   isSelected: boolean;
   onSelect?: (stopId: string) => void;
 }
@@ -21,6 +28,7 @@ interface StopMarkerProps {
 export const StopMarker = memo(function StopMarker({
   map,
   stop,
+  isNumbered,
   isSelected,
   onSelect,
 }: StopMarkerProps): ReactElement | null {
@@ -29,30 +37,45 @@ export const StopMarker = memo(function StopMarker({
   const palette = usePalette();
   const point = getCoordinates(stop.shipment);
   const {tone, icon} = getStopAppearance(stop);
+  const hasIcon =
+    stop.state === 'failed' ||
+    (stop.state === 'pending' && hasDoubtfulPin(stop));
   return (
     point && (
       <map.Marker
-        key={[stop.seq, icon, isSelected, palette.colorScheme].join()}
+        key={[
+          stop.seq,
+          icon,
+          isNumbered,
+          isSelected,
+          palette.colorScheme,
+        ].join()}
         point={point}
-        zIndex={isSelected ? 1 : 0}
+        zIndex={isSelected ? 2 : Number(isNumbered)}
         accessibilityLabel={t('route.stopNumber', {seq: stop.seq})}
         onPress={() => onSelect?.(stop.id)}>
-        <Row
-          style={[
-            styles.marker,
-            styles.stop,
-            isSelected && styles.selected,
-            {backgroundColor: palette[tone]},
-          ]}>
-          <AppText
-            size="caption"
-            weight="bold"
-            color="onSolid"
-            allowFontScaling={false}>
-            {stop.seq}
-          </AppText>
-          <Icon name={icon} size={14} color="onSolid" />
-        </Row>
+        {isNumbered || isSelected ? (
+          <Row
+            style={[
+              styles.marker,
+              styles.stop,
+              isSelected && styles.selected,
+              {backgroundColor: palette[tone]},
+            ]}>
+            <AppText
+              size="caption"
+              weight="bold"
+              color="onSolid"
+              allowFontScaling={false}>
+              {stop.seq}
+            </AppText>
+            {hasIcon && <Icon name={icon} size={14} color="onSolid" />}
+          </Row>
+        ) : (
+          <View style={styles.dotTarget}>
+            <MapDot color={palette[tone]} />
+          </View>
+        )}
       </map.Marker>
     )
   );
@@ -89,6 +112,8 @@ const useStyles = createStyleHook(palette => ({
     borderColor: palette.card,
     borderRadius: RADIUS.pill,
   },
+  dot: {width: 12, height: 12, borderWidth: 1},
+  dotTarget: {padding: 6},
   stop: {gap: 2, paddingHorizontal: 6, paddingVertical: 2},
   selected: {
     paddingHorizontal: SPACING.md,

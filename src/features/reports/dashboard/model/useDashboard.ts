@@ -2,6 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {dashboardEndpoints, type Dashboard} from '@tramo/domain';
 import {useState} from 'react';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import {MINUTE_MS} from '@/shared/lib/useCurrentMinute';
 
 interface DashboardModel {
   query: UseQueryResult<Dashboard>;
@@ -11,5 +12,11 @@ interface DashboardModel {
 
 export function useDashboard(): DashboardModel {
   const [search, setSearch] = useState('');
-  return {query: useApiQuery(dashboardEndpoints.get, {}), search, setSearch};
+  // Estimates and silences change with time alone, which no live update announces.
+  const query = useApiQuery(
+    dashboardEndpoints.get,
+    {},
+    {refetchInterval: MINUTE_MS},
+  );
+  return {query, search, setSearch};
 }

@@ -7,6 +7,7 @@ interface DashboardLinks {
   openRoutes: (state?: RouteState) => void;
   openRoute: (routeId: string) => void;
   openReceivingSummary: () => void;
+  openFleetMap: () => void;
   openReview: () => void;
   openImport: () => void;
 }
@@ -29,6 +30,7 @@ export function useDashboardLinks(): DashboardLinks {
       }),
     openRoute: routeId => navigation.navigate('RouteDetail', {routeId}),
     openReceivingSummary: () => navigation.navigate('ReceivingSummary'),
+    openFleetMap: () => navigation.navigate('FleetMap'),
     openReview: () => navigation.popTo('Main', {screen: 'Review'}),
     openImport: () => navigation.popTo('Main', {screen: 'Import'}),
   };

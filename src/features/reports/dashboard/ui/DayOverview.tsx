@@ -6,16 +6,18 @@ import {SetupChecklist} from '@/entities/company/ui/SetupChecklist';
 import {SPACING} from '@/shared/theme/tokens';
 import {CardSegment} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
-import {Section} from '@/shared/ui/Section';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {VirtualList} from '@/shared/ui/VirtualList';
-import {buildOverviewRows, type OverviewRow} from '../model/overviewRows';
+import {
+  buildOverviewRows,
+  type CardRow,
+  type HeadingRow,
+} from '../model/overviewRows';
 import {useDashboardLinks} from '../model/useDashboardLinks';
 import {DayProgressCard} from './DayProgressCard';
-import {FailedDeliveryRow} from './FailedDeliveryRow';
-import {RouteProgressRow} from './RouteProgressRow';
+import {OverviewCardRow, OverviewHeading} from './OverviewRows';
+import {ReceivingCard} from './ReceivingCard';
 import {ScanRateChart} from './ScanRateChart';
-import {RouteCounts, ShipmentCountsSection} from './StateCounts';
 
 export function DayOverview({
   dashboard,
@@ -25,41 +27,21 @@ export function DayOverview({
   onRefresh: RefreshHandler;
 }): ReactElement {
   const {t} = useTranslation();
-  const {openRoutes, openImport} = useDashboardLinks();
+  const {openImport} = useDashboardLinks();
   const {routes, shipmentCounts, scansByHour} = dashboard;
   const hasWork =
     routes.length > 0 || Object.values(shipmentCounts).some(count => count > 0);
 
-  function renderRow(row: OverviewRow): ReactElement {
-    switch (row.type) {
-      case 'routeCounts':
-        return (
-          <CardSegment isFirst isLast={routes.length === 0}>
-            <RouteCounts counts={dashboard.routeCounts} />
-          </CardSegment>
-        );
-      case 'route':
-        return (
-          <CardSegment isFirst={false} isLast={row.route === routes.at(-1)}>
-            <RouteProgressRow route={row.route} today={dashboard.date} />
-          </CardSegment>
-        );
-      case 'failureHeading':
-        return (
-          <View style={styles.heading}>
-            <Section
-              title={t(`dashboard.failures.${row.shipmentType}`)}
-              detail={t('counts.shipments', {count: row.count})}
-            />
-          </View>
-        );
-      case 'failure':
-        return (
-          <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-            <FailedDeliveryRow failure={row.failure} />
-          </CardSegment>
-        );
-    }
+  function renderRow(row: HeadingRow | CardRow, index: number): ReactElement {
+    return 'isFirst' in row ? (
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+        <OverviewCardRow row={row} dashboard={dashboard} />
+      </CardSegment>
+    ) : (
+      <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+        <OverviewHeading row={row} dashboard={dashboard} />
+      </View>
+    );
   }
 
   return (
@@ -72,21 +54,16 @@ export function DayOverview({
       header={
         <>
           <SetupChecklist />
-          {hasWork && (
-            <>
-              <DayProgressCard dashboard={dashboard} />
-              <ShipmentCountsSection counts={shipmentCounts} />
-              <Section
-                title={t('menu.Routes')}
-                detail={t('dashboard.countToday', {total: routes.length})}
-                onDetailPress={openRoutes}
-              />
-            </>
-          )}
+          {hasWork && <DayProgressCard dashboard={dashboard} />}
         </>
       }
       footer={
-        scansByHour.length > 0 && <ScanRateChart scansByHour={scansByHour} />
+        <>
+          {hasWork && <ReceivingCard receiving={dashboard.receiving} />}
+          {scansByHour.length > 0 && (
+            <ScanRateChart scansByHour={scansByHour} />
+          )}
+        </>
       }
       emptyState={
         <EmptyState
@@ -105,5 +82,6 @@ export function DayOverview({
 }
 
 const styles = StyleSheet.create({
-  heading: {paddingTop: SPACING.md, paddingBottom: SPACING.sm},
+  heading: {paddingBottom: SPACING.sm},
+  laterHeading: {paddingTop: SPACING.md},
 });

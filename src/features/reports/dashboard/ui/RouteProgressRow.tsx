@@ -1,5 +1,5 @@
 import type {RouteSummary} from '@tramo/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getRouteTitle} from '@/entities/route/model/routeAppearance';
@@ -17,9 +17,11 @@ import {useDashboardLinks} from '../model/useDashboardLinks';
 export function RouteProgressRow({
   route,
   today,
+  children,
 }: {
   route: RouteSummary;
   today: string;
+  children?: ReactNode;
 }): ReactElement {
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
@@ -56,6 +58,7 @@ export function RouteProgressRow({
         failedValue={route.failedAttemptCount}
         max={route.stopCount}
       />
+      {children}
     </Touchable>
   );
 }

@@ -78,13 +78,7 @@ export function ZoneList({
       getItemType={row => row.type}
       renderItem={renderRow}
       onRefresh={onRefresh}
-      header={
-        <ZoneListHeader
-          type={type}
-          zones={zones}
-          returnedCount={returnedCount}
-        />
-      }
+      header={<ZoneListHeader zones={zones} returnedCount={returnedCount} />}
       emptyState={
         <EmptyState
           icon="map-marker-path"

@@ -1,4 +1,4 @@
-import type {BoardZone, ShipmentType} from '@tramo/domain';
+import type {BoardZone} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -9,13 +9,11 @@ import {CargoTotals} from './CargoTotals';
 import {ReturnsCard} from './ReturnsCard';
 
 interface ZoneListHeaderProps {
-  type: ShipmentType;
   zones: BoardZone[];
   returnedCount: number;
 }
 
 export function ZoneListHeader({
-  type,
   zones,
   returnedCount,
 }: ZoneListHeaderProps): ReactElement {
@@ -37,7 +35,7 @@ export function ZoneListHeader({
             variant="outline"
             icon="auto-fix"
             label={t('planRoutes.title')}
-            onPress={() => navigation.navigate('PlanRoutes', {type})}
+            onPress={() => navigation.navigate('PlanRoutes')}
           />
         </Row>
       )}

@@ -22,7 +22,7 @@ export function RouteDetailScreen({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const formatRelativeDate = useRelativeDateFormatter();
-  const {query, deletion} = useRouteDetail(params.routeId);
+  const {query, estimate, deletion} = useRouteDetail(params.routeId);
   const route = getExistingData(query);
   const selection = useStopSelection(route, params.checkedStopId);
 
@@ -86,6 +86,7 @@ export function RouteDetailScreen({
         {loadedRoute => (
           <RouteStops
             route={loadedRoute}
+            estimate={estimate}
             selection={selection}
             onAddStops={openStopAddition}
             onRefresh={query.refetch}

@@ -1,14 +1,24 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {isRouteUndispatched, type Route, type Stop} from '@tramo/domain';
+import {
+  isRouteUndispatched,
+  type Route,
+  type RouteEstimate,
+  type Stop,
+} from '@tramo/domain';
 import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {DepotNotice} from '@/entities/route/ui/DepotNotice';
+import {FinishLine} from '@/entities/route/ui/EstimateTexts';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
+import {RowCard} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {Icon} from '@/shared/ui/Icon';
+import {ListRow} from '@/shared/ui/ListRow';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {CardList} from '@/shared/ui/VirtualList';
+import {useStopList} from '../model/useStopList';
 import type {StopSelection} from '../model/useStopSelection';
 import {RouteTotals} from './RouteTotals';
 import {StopRow} from './StopRow';
@@ -19,6 +29,7 @@ const MAP_HEIGHT_RATIO = 0.29;
 
 interface RouteStopsProps {
   route: Route;
+  estimate: RouteEstimate | undefined;
   selection: StopSelection;
   onAddStops: () => void;
   onRefresh: RefreshHandler;
@@ -27,6 +38,7 @@ interface RouteStopsProps {
 /** The map above the stop list. Both highlight the selected stop. */
 export function RouteStops({
   route,
+  estimate,
   selection,
   onAddStops,
   onRefresh,
@@ -39,7 +51,9 @@ export function RouteStops({
   const selectedStop = route.stops.find(stop => stop.id === selectedStopId);
   const hasRouteDeparted = !isRouteUndispatched(route);
   const {isChoosing} = selection;
-  const listedStops = isChoosing ? selection.transferableStops : route.stops;
+  const {stops, nextStop, collapsibleCount, finishedSection} =
+    useStopList(route);
+  const listedStops = isChoosing ? selection.transferableStops : stops;
 
   const revealStop = useCallback(
     (stopId: string) => {
@@ -68,7 +82,9 @@ export function RouteStops({
     ) : (
       <StopRow
         stop={stop}
+        estimate={estimate?.stops.find(({stopId}) => stopId === stop.id)}
         hasRouteDeparted={hasRouteDeparted}
+        isNext={stop === nextStop}
         isStart={
           !hasRouteDeparted &&
           stop.id === route.startStopId &&
@@ -85,7 +101,7 @@ export function RouteStops({
       <RouteMap
         route={route}
         height={height * MAP_HEIGHT_RATIO}
-        selectedStopId={selectedStopId}
+        selectedStopId={selectedStopId ?? nextStop?.id}
         onSelectStop={revealStop}
       />
       <CardList
@@ -99,7 +115,30 @@ export function RouteStops({
               <UnseenChangesBanner route={route} />
             )}
             <RouteTotals route={route} />
+            <FinishLine estimate={estimate} />
             <DepotNotice route={route} />
+            {collapsibleCount > 0 && !isChoosing && (
+              <RowCard>
+                <ListRow
+                  leading={<Icon name="check-all" />}
+                  title={t('routeDetail.finishedCount', {
+                    count: collapsibleCount,
+                  })}
+                  trailing={
+                    <Icon
+                      name={
+                        finishedSection.isOpen ? 'chevron-up' : 'chevron-down'
+                      }
+                    />
+                  }
+                  onPress={
+                    finishedSection.isOpen
+                      ? finishedSection.close
+                      : finishedSection.open
+                  }
+                />
+              </RowCard>
+            )}
           </>
         }
         renderItem={renderStop}

@@ -1,7 +1,16 @@
-import {isAwaitingReview, isStopAtDepot, type Stop} from '@tramo/domain';
+import {
+  isAwaitingReview,
+  isStopAtDepot,
+  type Stop,
+  type StopEstimate,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getStopAppearance} from '@/entities/route/model/routeAppearance';
+import {
+  getStopAppearance,
+  hasDoubtfulPin,
+} from '@/entities/route/model/routeAppearance';
+import {ArrivalTime, LateNotice} from '@/entities/route/ui/EstimateTexts';
 import {StopOutcomeBadge} from '@/entities/route/ui/RouteBadges';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
@@ -18,7 +27,7 @@ import {EarlierVisitNotice} from './EarlierVisitNotice';
 function StopBadge({
   stop,
   hasRouteDeparted,
-}: Pick<StopRowProps, 'stop' | 'hasRouteDeparted'>): ReactElement {
+}: Pick<StopRowProps, 'stop' | 'hasRouteDeparted'>): ReactElement | null {
   const {t} = useTranslation();
   if (stop.hasProofInReview || isAwaitingReview(stop)) {
     return <Badge tone="warning" icon="flag" label={t('common.inReview')} />;
@@ -32,16 +41,19 @@ function StopBadge({
       />
     );
   }
-  return stop.state === 'pending' ? (
+  if (stop.state !== 'pending') {
+    return <StopOutcomeBadge stop={stop} />;
+  }
+  return hasDoubtfulPin(stop) ? (
     <PrecisionBadge precision={stop.shipment.precision} />
-  ) : (
-    <StopOutcomeBadge stop={stop} />
-  );
+  ) : null;
 }
 
 interface StopRowProps {
   stop: Stop;
+  estimate?: StopEstimate;
   hasRouteDeparted?: boolean;
+  isNext?: boolean;
   isStart?: boolean;
   isSelected: boolean;
   isCheckbox?: boolean;
@@ -50,7 +62,9 @@ interface StopRowProps {
 
 export function StopRow({
   stop,
+  estimate,
   hasRouteDeparted,
+  isNext,
   isStart,
   isSelected,
   isCheckbox,
@@ -80,13 +94,16 @@ export function StopRow({
         </Row>
         <AppText size="small" color="muted" numberOfLines={1}>
           {joinDetails(
+            isNext && t('routeDetail.next'),
             shipment.type === 'pickup' && t('shipmentType.pickup'),
             formerSeq !== null && t('routeDetail.formerSeq', {seq: formerSeq}),
             shipment.addressText,
           )}
         </AppText>
+        <LateNotice window={shipment} estimate={estimate} />
         <EarlierVisitNotice stop={stop} />
       </Column>
+      {estimate && <ArrivalTime estimate={estimate} />}
       {isCheckbox && (
         <Icon
           name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -1,87 +1,74 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import {
-  routeBoardEndpoints,
-  type Route,
-  type RouteBoard,
-  type ShipmentType,
+  isPlanTooLarge,
+  routePlanEndpoints,
+  type PlanningObjective,
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {useAction} from '@/shared/api/mutationHooks';
-import {useApiQuery} from '@/shared/api/queryHooks';
+import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useAppNavigation} from '@/shared/navigation/screens';
 import {useServices} from '@/shared/services/AppServices';
-import {createProposedRoutes} from './createProposedRoutes';
-import {buildProposals, type DriverChoices, type Proposal} from './proposals';
-
-export interface PlanProgress {
-  routes: Route[];
-  totalCount: number;
-  isRunning: boolean;
-  error: Error | null;
-}
+import {useDriverChoices, type DriverChoices} from './useDriverChoices';
+import {cachePlan} from './useRoutePlan';
+import {useZoneChoices, type ZoneChoices} from './useZoneChoices';
 
 export interface RoutePlanning {
-  query: UseQueryResult<RouteBoard>;
   date: string;
   setDate: (date: string) => void;
-  proposals: Proposal[];
-  assignedCount: number;
-  chooseDriver: (proposal: Proposal, driverId: string | null) => void;
-  createRoutes: () => void;
-  /** Null until the user confirms the plan. */
-  progress: PlanProgress | null;
-  planRemainder: () => void;
+  objective: PlanningObjective;
+  setObjective: (objective: PlanningObjective) => void;
+  drivers: DriverChoices;
+  zones: ZoneChoices;
+  isTooLarge: boolean;
+  canPropose: boolean;
+  isProposing: boolean;
+  proposeRoutes: () => void;
 }
 
-export function useRoutePlanning(type: ShipmentType): RoutePlanning {
-  const {api, queryClient} = useServices();
-  const {today, homeDepot} = useCompany();
+export function useRoutePlanning(): RoutePlanning {
+  const navigation = useAppNavigation();
+  const {queryClient} = useServices();
+  const {today} = useCompany();
   const [pickedDate, setDate] = useState<string | null>(null);
-  const [driverChoices, setDriverChoices] = useState<DriverChoices>({});
-  const [routesById, setRoutesById] = useState<Record<string, Route>>({});
+  const [objective, setObjective] =
+    useState<PlanningObjective>('even_workload');
   const date = pickedDate ?? today;
-  const query = useApiQuery(routeBoardEndpoints.get, {query: {date}});
-  const proposals = buildProposals(
-    query.data?.zones.filter(zone => zone.type === type) ?? [],
-    driverChoices,
-  );
-  const assignedProposals = proposals.filter(proposal => proposal.driverId);
-
-  const creation = useAction(async (confirmedProposals: Proposal[]) => {
-    try {
-      await createProposedRoutes(api, {
-        proposals: confirmedProposals,
-        date,
-        depot: homeDepot,
-        onRouteSaved: route =>
-          setRoutesById(current => ({...current, [route.id]: route})),
-      });
-    } finally {
-      void queryClient.invalidateQueries();
-    }
+  const drivers = useDriverChoices(date);
+  const zones = useZoneChoices(date);
+  const driverIds = drivers.checkedChoices.map(({driver}) => driver.id);
+  const isTooLarge = isPlanTooLarge({
+    stopCount: zones.stopCount,
+    driverCount: driverIds.length,
   });
 
+  const proposal = useApiMutation(routePlanEndpoints.create, {
+    onSuccess(plan) {
+      cachePlan(queryClient, plan);
+      if (navigation.isFocused()) {
+        navigation.navigate('ProposedRoutes', {planId: plan.id});
+      }
+    },
+  });
+
+  function proposeRoutes(): void {
+    const driverLimits = drivers.checkedChoices
+      .filter(choice => choice.hasEditedLimits)
+      .map(({driver, limits}) => ({...limits, driverId: driver.id}));
+    proposal.mutate({
+      body: {date, objective, driverIds, driverLimits, zoneIds: zones.zoneIds},
+    });
+  }
+
   return {
-    query,
     date,
     setDate,
-    proposals,
-    assignedCount: assignedProposals.length,
-    chooseDriver: ({key}, driverId) =>
-      setDriverChoices({...driverChoices, [key]: {driverId}}),
-    createRoutes: () => creation.mutate(assignedProposals),
-    progress: creation.isIdle
-      ? null
-      : {
-          routes: Object.values(routesById),
-          totalCount: creation.variables.length,
-          isRunning: creation.isPending,
-          error: creation.error,
-        },
-    planRemainder() {
-      setRoutesById({});
-      creation.reset();
-      void query.refetch();
-    },
+    objective,
+    setObjective,
+    drivers,
+    zones,
+    isTooLarge,
+    canPropose: driverIds.length > 0 && zones.stopCount > 0 && !isTooLarge,
+    isProposing: proposal.isPending,
+    proposeRoutes,
   };
 }

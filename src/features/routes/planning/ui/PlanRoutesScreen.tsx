@@ -1,58 +1,50 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
-import {Button, type ButtonProps} from '@/shared/ui/Button';
+import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
+import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {Button} from '@/shared/ui/Button';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useRoutePlanning} from '../model/useRoutePlanning';
-import {PlannedRouteList} from './PlannedRouteList';
-import {ProposalList} from './ProposalList';
+import {PlanForm} from './PlanForm';
 
-export function PlanRoutesScreen({
-  route: {params},
-}: ScreenProps<'PlanRoutes'>): ReactElement {
+export function PlanRoutesScreen(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
-  const planning = useRoutePlanning(params.type);
-  const {progress, assignedCount} = planning;
-
-  function getPrimaryAction(): ButtonProps {
-    if (!progress) {
-      return {
-        icon: 'auto-fix',
-        label: t('planRoutes.create', {count: assignedCount}),
-        disabled: assignedCount === 0,
-        onPress: planning.createRoutes,
-      };
-    }
-    if (progress.error) {
-      return {
-        icon: 'refresh',
-        label: t('planRoutes.planRemainder'),
-        onPress: planning.planRemainder,
-      };
-    }
-    return {
-      icon: 'check',
-      label: t(progress.isRunning ? 'planRoutes.creating' : 'planRoutes.done'),
-      isBusy: progress.isRunning,
-      onPress: () =>
-        navigation.popTo('Main', {screen: 'Routes', params: {routeFilter: {}}}),
-    };
-  }
+  const {formatWeight} = useFormatters();
+  const formatRelativeDate = useRelativeDateFormatter();
+  const planning = useRoutePlanning();
+  const {zones, drivers, isProposing} = planning;
 
   return (
     <Screen
       title={t('planRoutes.title')}
-      subtitle={t(`routesBoard.tabs.${params.type}`)}
-      footer={planning.query.data && <Button {...getPrimaryAction()} />}>
-      {progress ? (
-        <PlannedRouteList progress={progress} />
-      ) : (
-        <QueryView query={planning.query}>
-          {() => <ProposalList planning={planning} />}
-        </QueryView>
-      )}
+      subtitle={
+        zones.query.data &&
+        joinDetails(
+          formatRelativeDate(planning.date),
+          t('counts.stops', {count: zones.stopCount}),
+          formatWeight(zones.weightLb),
+        )
+      }
+      footer={
+        <Button
+          icon="auto-fix"
+          label={t(isProposing ? 'planRoutes.proposing' : 'planRoutes.propose')}
+          disabled={!planning.canPropose}
+          isBusy={isProposing}
+          onPress={planning.proposeRoutes}
+        />
+      }>
+      <QueryView query={zones.query}>
+        {() => (
+          <QueryView query={drivers.query}>
+            {({earliestStart}) => (
+              <PlanForm planning={planning} earliestStart={earliestStart} />
+            )}
+          </QueryView>
+        )}
+      </QueryView>
     </Screen>
   );
 }

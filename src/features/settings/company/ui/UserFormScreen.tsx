@@ -1,9 +1,17 @@
-import {MIN_PASSWORD_LENGTH, ROLES, type User} from '@tramo/domain';
+import {
+  applyDefaultHours,
+  MIN_PASSWORD_LENGTH,
+  ROLES,
+  type User,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
+import {useLimitsFormatter} from '@/entities/party/model/useLimitsFormatter';
+import {DriverLimitFields} from '@/entities/party/ui/DriverLimitFields';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
@@ -18,6 +26,8 @@ import {ResetPasswordButton} from './ResetPasswordButton';
 
 function UserDetails({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
+  const company = useCompany();
+  const formatLimits = useLimitsFormatter();
   return (
     <>
       <ReadOnlyField
@@ -26,6 +36,14 @@ function UserDetails({user}: {user: User}): ReactElement {
       />
       <ReadOnlyField label={t('signIn.email')} value={user.email} />
       <ReadOnlyField label={t('records.user.phone')} value={user.phone} />
+      {user.role === 'driver' && (
+        <ReadOnlyField
+          label={t('driverLimits.title')}
+          value={formatLimits(
+            applyDefaultHours(user, company, company.shiftStart),
+          )}
+        />
+      )}
       {user.role === 'driver' && (
         <ReadOnlyField
           label={t('route.returnPoint')}
@@ -177,6 +195,15 @@ export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
           )}
         </FormCard>
       </Section>
+      {isDriver && (
+        <Section title={t('driverLimits.title')}>
+          <FormCard>
+            <FormProvider {...form}>
+              <DriverLimitFields />
+            </FormProvider>
+          </FormCard>
+        </Section>
+      )}
       {isDriver && <ReturnPointSection form={form} />}
     </RecordFormScreen>
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RECORD_ICONS} from '@/entities/company/model/recordIcons';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useLimitsFormatter} from '@/entities/party/model/useLimitsFormatter';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -21,6 +22,7 @@ const RECORD_LISTS = [
 export function CompanySection(): ReactElement {
   const {t} = useTranslation();
   const {formatMeters} = useFormatters();
+  const formatLimits = useLimitsFormatter();
   const navigation = useAppNavigation();
   const company = useCompany();
   const canEditBilling = usePermission('editBilling');
@@ -50,6 +52,12 @@ export function CompanySection(): ReactElement {
             formatMeters(company.distanceLimitM),
           )}
           onPress={() => navigation.navigate('DistanceRuleForm')}
+        />
+        <SettingsRow
+          icon="clock-outline"
+          title={t('workingHours.title')}
+          subtitle={formatLimits(company)}
+          onPress={() => navigation.navigate('WorkingHoursForm')}
         />
         {canEditBilling && (
           <SettingsRow

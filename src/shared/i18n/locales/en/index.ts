@@ -11,6 +11,7 @@ import {importRepairs} from './importRepairs';
 import {imports} from './imports';
 import {inventory} from './inventory';
 import {notifications} from './notifications';
+import {planning} from './planning';
 import {proofs} from './proofs';
 import {recovery} from './recovery';
 import {routeChanges} from './routeChanges';
@@ -35,6 +36,7 @@ export const en = {
   ...imports,
   ...inventory,
   ...notifications,
+  ...planning,
   ...proofs,
   ...recovery,
   ...routeChanges,

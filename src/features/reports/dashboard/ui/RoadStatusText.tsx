@@ -1,0 +1,48 @@
+import type {RoadStatus} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useEstimateFormatters} from '@/entities/route/model/useEstimateFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {AppText} from '@/shared/ui/AppText';
+import {Column} from '@/shared/ui/layout';
+import {useRecentTimeFormatter} from '../model/useRecentTimeFormatter';
+
+export function RoadStatusText({
+  status: {lastProof, estimatedFinishAt, lateStopCount, silentMinutes},
+}: {
+  status: RoadStatus;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {formatDuration, formatEstimatedTime} = useEstimateFormatters();
+  const formatRecentTime = useRecentTimeFormatter();
+  const warning = joinDetails(
+    lateStopCount > 0 && t('estimate.lateStops', {count: lateStopCount}),
+    silentMinutes > 0 &&
+      t('dashboard.noNews', {duration: formatDuration(silentMinutes)}),
+  );
+
+  return (
+    <Column>
+      {warning ? (
+        <AppText
+          size="small"
+          weight="medium"
+          color={lateStopCount > 0 ? 'danger' : 'warning'}>
+          {warning}
+        </AppText>
+      ) : null}
+      <AppText size="small" color="muted">
+        {joinDetails(
+          lastProof
+            ? t('dashboard.lastStop', {time: formatRecentTime(lastProof.at)})
+            : t('dashboard.noStopYet'),
+          estimatedFinishAt
+            ? t('estimate.finish', {
+                time: formatEstimatedTime(estimatedFinishAt),
+              })
+            : t('dashboard.noStopLeft'),
+        )}
+      </AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,132 @@
+import type * as en from '../en/planning';
+
+export const planning: typeof en.planning = {
+  estimate: {
+    time: 'aprox. {{time}}',
+    arrivalColumn: 'aprox.\n{{time}}',
+    arrival: 'Llegada aprox. {{time}}',
+    finish: 'Termina aprox. {{time}}',
+    late: 'Aprox. {{duration}} de retraso',
+    lateAfterWindow: 'Hasta {{time}} · aprox. {{duration}} de retraso',
+    lateStops_one: '{{count, number}} con retraso',
+    lateStops_other: '{{count, number}} con retraso',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
+    defaultModel:
+      '{{minutes, number}} min por parada, con tiempos de viaje típicos.',
+    fittedModel:
+      '{{minutes, number}} min por parada y tiempos de viaje, medidos con tus visitas recientes.',
+  },
+  driverLimits: {
+    title: 'Turno y límites',
+    shiftStart: 'Empieza',
+    shiftEnd: 'Termina',
+    maxStopCount: 'Máximo de paradas al día',
+    maxWeightLb: 'Límite de peso',
+    maxVolumeFt3: 'Límite de volumen',
+    usualTime: 'Lo habitual',
+    noLimit: 'Sin límite',
+  },
+  workingHours: {
+    title: 'Jornada de trabajo',
+    purpose:
+      'Los planes y las horas de llegada usan esta jornada para los choferes sin turno propio.',
+    minutesPerStop: 'Minutos por parada',
+    minutesHint: 'Se usa hasta que haya suficientes visitas para medirlo.',
+  },
+  planRoutes: {
+    title: 'Planificar el día',
+    zones: 'Zonas',
+    allZones: 'Todas las zonas',
+    zoneCount_one: '{{count, number}} zona',
+    zoneCount_other: '{{count, number}} zonas',
+    emptyMessage: 'Ningún envío está listo para esta fecha.',
+    tooLarge: 'Planifica por grupos de zonas',
+    whoWorks: 'Quién trabaja',
+    off: 'Libre',
+    shiftOver: 'Su turno terminó',
+    sharedZones_one: '{{zones}} se reparte entre los demás',
+    sharedZones_other: '{{zones}} se reparten entre los demás',
+    editLimits: 'Turno y límites de {{name}}',
+    limitsMessage: 'Turno y límites para este plan.',
+    keepLimits: 'Guardar también para otros días',
+    applyLimits: 'Aplicar',
+    noDriversTitle: 'No hay choferes activos',
+    noDriversMessage: 'Un administrador los agrega en Ajustes.',
+    aim: 'Objetivo',
+    objectives: {
+      even_workload: 'Trabajo parejo',
+      fewest_drivers: 'Menos choferes',
+    },
+    objectiveHints: {
+      even_workload: 'Cada chofer marcado recibe una parte similar del día.',
+      fewest_drivers:
+        'Llena turnos completos y libera a los choferes que no hacen falta.',
+    },
+    defaults: 'Este plan supone',
+    defaultHours_one:
+      'La jornada de la empresa ({{hours}}) para {{count, number}} chofer sin turno.',
+    defaultHours_other:
+      'La jornada de la empresa ({{hours}}) para {{count, number}} choferes sin turno.',
+    noCapacity_one:
+      'Sin límite de peso ni volumen para {{count, number}} chofer.',
+    noCapacity_other:
+      'Sin límite de peso ni volumen para {{count, number}} choferes.',
+    propose: 'Proponer rutas',
+    proposing: 'Calculando las rutas',
+  },
+  proposal: {
+    title: 'Rutas propuestas',
+    plannedStops_one: '{{plannedCount, number}} de {{count, number}} parada',
+    plannedStops_other: '{{plannedCount, number}} de {{count, number}} paradas',
+    drivers_one: 'chofer',
+    drivers_other: 'choferes',
+    distance: 'en línea recta',
+    lastFinish: 'fin aprox.',
+    load: '{{load}} de {{capacity}}',
+    priorStops_one: 'Después de {{count, number}} parada ya asignada',
+    priorStops_other: 'Después de {{count, number}} paradas ya asignadas',
+    exceeded: {
+      weight: 'Supera el límite de peso',
+      volume: 'Supera el límite de volumen',
+      stop_count: 'Supera el máximo de paradas',
+      shift: 'Termina después del turno',
+      time_window: 'No cumple un horario',
+    },
+    idleDrivers: 'Sin ruta nueva: {{names}}.',
+    create_one: 'Crear {{count, number}} ruta',
+    create_other: 'Crear {{count, number}} rutas',
+    created_one: '{{count, number}} ruta creada',
+    created_other: '{{count, number}} rutas creadas',
+    planAgain: 'Volver a planificar',
+  },
+  unassigned: {
+    title: 'Paradas que no caben',
+    summary_one: '{{count, number}} parada no cabe',
+    summary_other: '{{count, number}} paradas no caben',
+    reasonCount: '{{reason}}:\u00a0{{count, number}}',
+    reasons: {
+      weight: 'Demasiado peso',
+      volume: 'Demasiado volumen',
+      stop_count: 'Rutas llenas',
+      shift: 'Sin tiempo en los turnos',
+      time_window: 'No se llega en su horario',
+      no_location: 'Sin ubicación',
+    },
+    warnings: {
+      weight: 'Al agregarla, el vehículo puede superar su límite de peso.',
+      volume: 'Al agregarla, el vehículo puede superar su límite de volumen.',
+      stop_count: 'Al agregarla, el chofer puede superar su máximo de paradas.',
+      shift: 'Al agregarla, la ruta puede terminar después del turno.',
+      time_window: 'Al agregarla, esta parada u otras pueden retrasarse.',
+      no_location:
+        'Irá al final, y el chofer solo tendrá la dirección escrita.',
+    },
+    advice:
+      'Siguen esperando ruta. Toca una para dársela a un chofer de todos modos, o vuelve a planificar con más choferes o turnos más largos.',
+    addAnyway: 'Agregar de todos modos',
+    emptyTitle: 'Todas las paradas tienen chofer',
+    emptyMessage: 'Nada se guarda hasta que crees las rutas.',
+    showRoutes: 'Ver las rutas',
+  },
+};
