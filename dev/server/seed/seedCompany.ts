@@ -6,6 +6,7 @@ import {
   userEndpoints,
   zoneEndpoints,
   type Client,
+  type DriverLimits,
 } from '@tramo/domain';
 import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
 import {createCompany} from '@tramo/server/settings/createCompany.ts';
@@ -34,6 +35,13 @@ export const ZONE_DRIVERS: LoginName[] = [
   'nilda',
   'nilda',
 ];
+
+const DRIVER_LIMITS: Record<string, Partial<DriverLimits>> = {
+  luis: {maxWeightLb: 600},
+  marisol: {maxWeightLb: 600, maxVolumeFt3: 120},
+  javier: {maxWeightLb: 1500},
+  nilda: {shiftStart: '08:00', shiftEnd: '19:00', maxWeightLb: 150},
+};
 
 interface SampleClient extends Client {
   initials: string;
@@ -114,6 +122,7 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
     const {id} = await api.request(userEndpoints.create, {
       body: {
         ...user,
+        ...DRIVER_LIMITS[login],
         password: TEST_PASSWORD,
         phone: `787-555-019${userIds.size}`,
       },
