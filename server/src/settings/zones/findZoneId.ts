@@ -22,6 +22,10 @@ interface ZoneArea {
 
 // An import matches thousands of shipments against the same zone objects.
 const areasByZone = new WeakMap<Zone, ZoneArea>();
+const postalMatchesByZoneList = new WeakMap<
+  Zone[],
+  Map<string, Zone | undefined>
+>();
 
 function buildBoundary(polygon: NonNullable<Zone['polygon']>): Boundary {
   const latitudes = polygon.map(([lat]) => lat);
@@ -59,6 +63,19 @@ function containsPoint({boundary}: ZoneArea, point: LatLng): boolean {
   );
 }
 
+function findPostalZone(zones: Zone[], postalCode: string): Zone | undefined {
+  const matches =
+    postalMatchesByZoneList.get(zones) ?? new Map<string, Zone | undefined>();
+  postalMatchesByZoneList.set(zones, matches);
+  if (!matches.has(postalCode)) {
+    matches.set(
+      postalCode,
+      zones.find(zone => getArea(zone).hasPostalCode(postalCode)),
+    );
+  }
+  return matches.get(postalCode);
+}
+
 /** A polygon takes precedence over a postal code; after that, the oldest zone does. */
 export function findZoneId(
   zonesByAge: Zone[],
@@ -67,6 +84,6 @@ export function findZoneId(
   const point = getCoordinates(shipment);
   const matchingZone =
     zonesByAge.find(zone => point && containsPoint(getArea(zone), point)) ??
-    zonesByAge.find(zone => getArea(zone).hasPostalCode(shipment.postalCode));
+    findPostalZone(zonesByAge, shipment.postalCode);
   return matchingZone?.id ?? null;
 }

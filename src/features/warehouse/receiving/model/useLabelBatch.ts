@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {LABEL_BATCH_KEY_PREFIX} from '@/entities/label/model/labelBatchKey';
 import type {LabeledBox} from '@/entities/label/model/useLabelPrinter';
 import {useDevice} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
@@ -30,7 +31,7 @@ function removeDuplicates(boxes: BatchedBox[]): BatchedBox[] {
 /** Holds the boxes whose labels wait for one print job. The list survives a restart of the app. */
 export function useLabelBatch(): LabelBatch {
   const {storage} = useDevice();
-  const storageKey = `label-batch:${useSession().user.id}`;
+  const storageKey = LABEL_BATCH_KEY_PREFIX + useSession().user.id;
   const [boxes, setBoxes] = useState<BatchedBox[]>([]);
   const [isRestored, setIsRestored] = useState(false);
 
