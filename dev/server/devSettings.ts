@@ -8,6 +8,7 @@ const devSettingsSchema = z.object({
     .string()
     .default(fileURLToPath(new URL('../.data/media', import.meta.url))),
   API_HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: z.url().optional(),
   PORT: z.coerce.number().int().default(3000),
   METRO_PORT: z.coerce.number().int().default(8081),
 });

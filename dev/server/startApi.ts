@@ -5,13 +5,20 @@ import {readDevSettings} from './devSettings.ts';
 import {startLocalServer} from './startLocalServer.ts';
 
 runScript(async () => {
-  const {DATABASE_URL, MEDIA_DIRECTORY, API_HOST, PORT, METRO_PORT} =
-    readDevSettings();
+  const {
+    DATABASE_URL,
+    MEDIA_DIRECTORY,
+    API_HOST,
+    PUBLIC_URL,
+    PORT,
+    METRO_PORT,
+  } = readDevSettings();
   const {dependencies} = await startLocalServer({
     databaseUrl: DATABASE_URL,
     mediaDirectory: MEDIA_DIRECTORY,
     host: API_HOST,
     port: PORT,
+    publicUrl: PUBLIC_URL,
     allowedOrigins: ['localhost', '127.0.0.1'].map(
       host => `http://${host}:${METRO_PORT}`,
     ),

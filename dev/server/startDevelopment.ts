@@ -45,7 +45,10 @@ runScript(async () => {
       {
         name: 'api',
         command: 'tsx watch --clear-screen=false dev/server/startApi.ts',
-        env: {API_HOST: lan ? '0.0.0.0' : host},
+        env: {
+          API_HOST: lan ? '0.0.0.0' : host,
+          PUBLIC_URL: settings.PUBLIC_URL ?? apiUrl,
+        },
       },
       getMetroCommand({port: settings.METRO_PORT, apiUrl, lan}),
     ],

@@ -62,8 +62,13 @@ export async function startLocalServer({
     allowedOrigins ? express().use(cors({origin: allowedOrigins}), app) : app,
   );
 
+  const url = `http://127.0.0.1:${await server.startListening(host, port)}`;
+  if (overrides.publicUrl === undefined) {
+    dependencies.publicUrl = url;
+  }
+
   return {
-    url: `http://127.0.0.1:${await server.startListening(host, port)}`,
+    url,
     dependencies,
     setTime(time) {
       fixedTime = time;

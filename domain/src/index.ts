@@ -1,5 +1,6 @@
 export * from './accounts/index.ts';
 export * from './billing/index.ts';
+export * from './clients/index.ts';
 export * from './common/index.ts';
 export * from './errors/index.ts';
 export * from './imports/index.ts';

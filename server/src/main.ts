@@ -31,6 +31,7 @@ runScript(async () => {
     databaseUrl: environment.DATABASE_URL,
     mediaDirectory: environment.MEDIA_DIRECTORY,
     tokenSecret: environment.TOKEN_SECRET,
+    publicUrl: environment.PUBLIC_URL,
     logger,
   });
   await dependencies.workerPool.loadTask(parseManifestTask);

@@ -141,7 +141,7 @@ describe('finding a shipment', () => {
 });
 
 describe("a shipment's actions", () => {
-  test('Share status gives the code, state, time and receiver', async () => {
+  test('Share status gives the code, status, time, receiver and link', async () => {
     const app = await openShipment(await createDeliveredShipment());
 
     await app.pressButton('More actions');
@@ -149,7 +149,7 @@ describe("a shipment's actions", () => {
 
     await waitFor(() =>
       expect(app.phone.getState().sharedTexts[0]).toMatch(
-        /^CA-204817: Delivered\n.+\d:\d\d.+\nReceived by Carmen Delgado$/,
+        /^CA-204817: Delivered\n.+\d:\d\d.+\nReceived by Carmen Delgado\nhttp:\S+\/t\/\S+$/,
       ),
     );
   });

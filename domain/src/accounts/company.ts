@@ -5,6 +5,7 @@ import {
   dateSchema,
   idSchema,
   nameSchema,
+  phoneSchema,
   timeOfDaySchema,
 } from '../common/schemas.ts';
 import {UNIT_SYSTEMS} from '../common/units.ts';
@@ -21,6 +22,8 @@ export const DISTANCE_MODES = ['warn', 'block'] as const;
 
 export const companySettingsSchema = z.object({
   name: nameSchema,
+  /** The number that a tracking page offers to call. */
+  phone: phoneSchema,
   homeDepot: latLngSchema,
   timeZone: z.string().max(64),
   country: z

@@ -8,6 +8,7 @@ const UNTRACKED_FIELDS = [
   'createdAt',
   'passwordVersion',
   'lastRouteNumber',
+  'trackingSecret',
   'isDepotConfirmed',
   'isRegionConfirmed',
   'fittedTravelModel',

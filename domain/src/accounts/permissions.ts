@@ -1,9 +1,15 @@
 import {DomainError} from '../errors/DomainError.ts';
 
-export const ROLES = ['admin', 'manager', 'dispatcher', 'driver'] as const;
+export const ROLES = [
+  'admin',
+  'manager',
+  'dispatcher',
+  'driver',
+  'client',
+] as const;
 export type Role = (typeof ROLES)[number];
 
-/** A role has only the permissions that name it. Its `AccessScope` then limits the records. */
+/** A role has only the permissions that name it. Its `AccessScope` then limits the records. `client` has none: it uses the portal. */
 const ROLES_BY_PERMISSION = {
   useAccount: ['admin', 'manager', 'dispatcher', 'driver'],
   readSettings: ['admin', 'manager', 'dispatcher'],

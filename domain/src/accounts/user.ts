@@ -30,6 +30,8 @@ export const userSchema = z
     name: nameSchema,
     email: emailSchema,
     role: z.enum(ROLES),
+    /** Set exactly for the role `client`. */
+    clientId: idSchema.nullable(),
     phone: phoneSchema,
     active: z.boolean(),
     returnPoint: latLngSchema.nullable(),
@@ -42,6 +44,7 @@ export const newUserSchema = userSchema
   .pick({name: true, email: true, role: true})
   .extend({
     password: passwordSchema,
+    clientId: idSchema.nullish(),
     phone: phoneSchema.default(''),
     active: z.boolean().default(true),
     returnPoint: latLngSchema.nullable().default(null),
@@ -101,6 +104,19 @@ export const userEndpoints = {
     response: userSchema,
   },
 } as const satisfies EndpointGroup;
+
+export function assertClientMatchesRole({
+  role,
+  clientId,
+}: Pick<NewUser, 'role' | 'clientId'>): void {
+  if ((role === 'client') !== Boolean(clientId)) {
+    throw new DomainError(
+      'invalid_request',
+      `Expected a clientId exactly for role=client: role=${role}, clientId=${clientId}`,
+      {fields: ['clientId']},
+    );
+  }
+}
 
 export function canResetPassword(
   actor: Pick<User, 'role'>,

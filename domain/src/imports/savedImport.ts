@@ -14,6 +14,7 @@ export const UNDOABLE_EVENT_TYPES: ShipmentEvent['type'][] = [
   'rescheduled',
   'canceled',
   'restored',
+  'tracking_link_replaced',
 ];
 
 export function assertImportIsSaved({

@@ -32,7 +32,7 @@ export function canReceiveChange(
 ): boolean {
   switch (message.type) {
     case 'settings_changed':
-      return true;
+      return hasPermission(role, 'useAccount');
     case 'sessions_ended':
       return message.userId === id;
     case 'settlements_changed':

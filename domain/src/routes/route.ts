@@ -73,6 +73,8 @@ export const stopSchema = z
     dispatchedAt: timestampSchema.nullable(),
     /** The time of the driver's latest proof that is applied or in review. */
     visitedAt: timestampSchema.nullable(),
+    /** The recipient's page. Only `/assigned-routes` has it. */
+    trackingUrl: z.string().nullish(),
     shipment: shipmentWithBoxesSchema,
   })
   .meta({id: 'Stop'});

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {localeQuerySchema} from '../accounts/company.ts';
+import {CLIENT_STATUSES} from '../clients/clientStatus.ts';
 import {XLSX_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -24,12 +25,17 @@ import {shipmentEventSchema} from './shipmentEvent.ts';
 
 const shipmentDetailSchema = shipmentWithBoxesSchema
   .extend({
+    /** What the client and the recipient are told. */
+    clientStatus: z.enum(CLIENT_STATUSES),
+    /** The recipient's page. Null without PUBLIC_URL, and once the link has ended. */
+    trackingUrl: z.string().nullable(),
     events: z.array(shipmentEventSchema),
     proofs: z.array(proofSchema),
     /** The shipments that took the boxes which `proofs` left undelivered. */
     remainders: z.array(
       shipmentSchema.pick({
         id: true,
+        clientId: true,
         trackingCode: true,
         state: true,
         boxCount: true,

@@ -52,6 +52,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'held_for_client',
       'hold_released',
       'recipient_erased',
+      'tracking_link_replaced',
     ]),
     details: z.object({}),
   }),

@@ -29,6 +29,7 @@ interface DependencySettings {
   databaseUrl: string;
   mediaDirectory: string;
   tokenSecret: string;
+  publicUrl?: string;
   logger: Logger;
 }
 
@@ -36,6 +37,7 @@ export function createDependencies({
   databaseUrl,
   mediaDirectory,
   tokenSecret,
+  publicUrl,
   logger,
 }: DependencySettings): ServerDependencies {
   const pool = createPool(databaseUrl, logger, REQUEST_POOL_LIMITS);
@@ -45,6 +47,7 @@ export function createDependencies({
     logger,
     requestHistogram: createRequestHistogram(),
     tokenSecret,
+    publicUrl: publicUrl ?? null,
     authenticateUser,
     mediaStore,
     checkHealth: createHealthCheck(pool, mediaStore),

@@ -7,6 +7,13 @@ const portSchema = z
   .regex(/^\d{1,5}$/, 'must be a port number')
   .transform(Number);
 
+const ORIGIN_ERROR =
+  'must be an address without a path, such as https://tramo.example.com';
+const originSchema = z
+  .url({error: ORIGIN_ERROR, abort: true})
+  .regex(/^https?:\/\/[^/?#@]+\/?$/i, ORIGIN_ERROR)
+  .transform(url => new URL(url).origin);
+
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: requiredTextSchema,
 });
@@ -14,6 +21,7 @@ export const databaseEnvironmentSchema = z.object({
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TOKEN_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
   MEDIA_DIRECTORY: requiredTextSchema,
+  PUBLIC_URL: originSchema.optional(),
   HOST: hostSchema,
   PORT: portSchema.default(3000),
   METRICS_HOST: hostSchema,

@@ -40,6 +40,8 @@ export interface ServerDependencies {
   requestHistogram: Histogram;
   requestLimiter: RequestLimiter;
   tokenSecret: string;
+  /** The origin at which recipients and clients reach the server. Null turns tracking links off. */
+  publicUrl: string | null;
   /** Rejects while the server cannot store a write. */
   checkHealth(): Promise<void>;
   /** Rejects an access token that is not valid. */
@@ -65,15 +67,18 @@ export interface IdempotencyKey {
   requestHash: string;
 }
 
-/** One authenticated request. */
-export interface RequestContext extends CompanyScope {
+/** What a read needs. A tracking link gives this much, without a user. */
+export interface ReadContext extends TimedScope {
   dependencies: ServerDependencies;
-  /** Writes are attributed to the actor. */
-  actor: Actor;
   /** Reads are limited to this scope. */
   accessScope: AccessScope;
   company: Company;
-  now: Date;
+}
+
+/** One authenticated request. */
+export interface RequestContext extends ReadContext {
+  /** Writes are attributed to the actor. */
+  actor: Actor;
   idempotencyKey: IdempotencyKey | null;
   /** Aborts when the client leaves before its response. */
   signal: AbortSignal;

@@ -24,7 +24,7 @@ export function listRemainders(
 ): Promise<ShipmentDetail['remainders']> {
   return queryRows(
     db,
-    `SELECT id, tracking_code, state, box_count FROM shipments
+    `SELECT id, client_id, tracking_code, state, box_count FROM shipments
      WHERE company_id = $1 AND split_proof_id IS NOT NULL AND split_proof_id = ANY($2)
      ORDER BY tracking_code`,
     [companyId, proofIds],

@@ -9,6 +9,11 @@ export const MISSING_BOX_CONDITION = `(
 /** The shipments that wait for a route, which a change of settings can move. */
 export const WAITING_CONDITION = `(is_open AND state IN ('manifested', 'received', 'returned'))`;
 
+/** Selects as `remainders` what was split off a shipment, directly or through another remainder. */
+export const LATER_REMAINDER_CONDITION = `(
+  remainders.company_id = $1 AND remainders.remainder_of_id = coalesce(shipments.remainder_of_id, shipments.id)
+  AND remainders.creation_order > shipments.creation_order)`;
+
 export function buildNoAttemptLeftCondition(maxAttempts: string): string {
   return `(attempts >= ${maxAttempts} + extra_attempts)`;
 }

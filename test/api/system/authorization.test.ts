@@ -23,6 +23,8 @@ async function createPopulatedCompany(server) {
     ...company,
     disabledAdmin,
     manager: await company.createActor('manager'),
+    // Each role's actor is stored under the role's name.
+    client: await company.createActor('client', {clientId: company.client.id}),
     otherDriver: await company.createActor('driver'),
     records: await createRecords(company),
   };

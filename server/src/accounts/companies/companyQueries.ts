@@ -20,7 +20,7 @@ export type StoredCompany = Omit<Company, 'today'>;
 
 /** One JSON column, so that a query on another table can embed the company. */
 export const COMPANY_JSON = `json_build_object(
-  'id', id, 'name', name, 'homeDepot', to_lat_lng(depot_lat, depot_lng), 'timeZone', time_zone,
+  'id', id, 'name', name, 'phone', phone, 'homeDepot', to_lat_lng(depot_lat, depot_lng), 'timeZone', time_zone,
   'country', country, 'currency', currency, 'locale', locale, 'maxAttempts', max_attempts,
   'unitSystem', unit_system, 'firstWeekday', first_weekday,
   'shiftStart', to_char(shift_start, 'HH24:MI'), 'shiftEnd', to_char(shift_end, 'HH24:MI'),
@@ -104,7 +104,8 @@ export function updateCompany(
     `UPDATE companies
      SET name = $2, depot_lat = $3, depot_lng = $4, time_zone = $5, country = $6, currency = $7,
          locale = $8, max_attempts = $9, distance_mode = $10, distance_limit_m = $11,
-         unit_system = $12, first_weekday = $13, shift_start = $14, shift_end = $15, minutes_per_stop = $16
+         unit_system = $12, first_weekday = $13, shift_start = $14, shift_end = $15, minutes_per_stop = $16,
+         phone = $17
      WHERE id = $1`,
     [
       companyId,
@@ -123,6 +124,7 @@ export function updateCompany(
       settings.shiftStart,
       settings.shiftEnd,
       settings.minutesPerStop,
+      settings.phone,
     ],
   );
 }

@@ -1,5 +1,10 @@
-import {companyEndpoints, summarizeSetup} from '@tramo/domain';
+import {
+  companyEndpoints,
+  publicPageEndpoints,
+  summarizeSetup,
+} from '@tramo/domain';
 import {handleEndpoint} from '../../platform/http/endpointHandler.ts';
+import {getPortalUrl} from '../sessions/assertSignInTarget.ts';
 import {getSetupFacts} from './companyQueries.ts';
 import {getRegionalOptions} from './getRegionalOptions.ts';
 
@@ -8,6 +13,10 @@ export const companyRouter = [
 
   handleEndpoint(companyEndpoints.getSetup, async context =>
     summarizeSetup(await getSetupFacts(context)),
+  ),
+
+  handleEndpoint(publicPageEndpoints.getAddresses, ({dependencies}) =>
+    Promise.resolve({portalUrl: getPortalUrl(dependencies)}),
   ),
 
   handleEndpoint(companyEndpoints.getRegionalOptions, ({company}, {query}) =>

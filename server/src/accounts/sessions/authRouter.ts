@@ -13,7 +13,7 @@ export const authRouter = [
   handlePublicEndpoint(
     authEndpoints.login,
     (dependencies, {body, clientAddress}) =>
-      signIn(dependencies, body, clientAddress),
+      signIn(dependencies, body, clientAddress, 'app'),
   ),
 
   handlePublicEndpoint(authEndpoints.refresh, (dependencies, {body}) =>

@@ -2,6 +2,7 @@ import {DomainError, type Session} from '@tramo/domain';
 import {computeSha256} from '../../platform/computeSha256.ts';
 import type {ServerDependencies} from '../../platform/context.ts';
 import {runTransaction} from '../../platform/db/runTransaction.ts';
+import {assertSignInTarget} from './assertSignInTarget.ts';
 import {issueSession} from './issueSession.ts';
 import {
   deleteRefreshTokenFamily,
@@ -33,7 +34,14 @@ export async function refreshSession(
     if (token.parentHash) {
       await supersedeRefreshToken(db, token.parentHash);
     }
-    return issueSession(dependencies, db, token.userId, token);
+    const nextSession = await issueSession(
+      dependencies,
+      db,
+      token.userId,
+      token,
+    );
+    assertSignInTarget(dependencies, nextSession.user, 'app');
+    return nextSession;
   });
 
   if (!session) {

@@ -2,6 +2,7 @@ import {DomainError, type Credentials, type Session} from '@tramo/domain';
 import type {ServerDependencies} from '../../platform/context.ts';
 import {runTransaction} from '../../platform/db/runTransaction.ts';
 import {lockCredentials} from './accountQueries.ts';
+import {assertSignInTarget, type SignInTarget} from './assertSignInTarget.ts';
 import {issueSession} from './issueSession.ts';
 import {verifyCredentials} from './verifyCredentials.ts';
 
@@ -9,6 +10,7 @@ export async function signIn(
   dependencies: ServerDependencies,
   credentials: Credentials,
   clientAddress: string,
+  target: SignInTarget,
 ): Promise<Session> {
   const match = await verifyCredentials(
     dependencies,
@@ -22,6 +24,8 @@ export async function signIn(
         'The email or the password is incorrect',
       );
     }
-    return issueSession(dependencies, db, match.id);
+    const session = await issueSession(dependencies, db, match.id);
+    assertSignInTarget(dependencies, session.user, target);
+    return session;
   });
 }

@@ -15,7 +15,7 @@ import {
 } from '../../platform/db/queryRecord.ts';
 
 export const USER_COLUMNS = `
-  id, company_id, name, email, role, phone, active,
+  id, company_id, name, email, role, client_id, phone, active,
   shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3,
   to_lat_lng(return_lat, return_lng) AS return_point`;
 
@@ -89,6 +89,7 @@ function listColumnValues(user: UserFields): unknown[] {
     user.maxStopCount,
     user.maxWeightLb,
     user.maxVolumeFt3,
+    user.clientId,
   ];
 }
 
@@ -113,8 +114,8 @@ export function insertUser(
   return queryRow<User>(
     db,
     `INSERT INTO users (company_id, password_hash, name, email, role, phone, active, return_lat, return_lng,
-                        shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+                        shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3, client_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
      RETURNING ${USER_COLUMNS}`,
     [companyId, passwordHash, ...listColumnValues(user)],
   ).catch((error: unknown) => rethrowEmailConflict(error, user.email));
@@ -128,7 +129,8 @@ export function updateUser(
     db,
     `UPDATE users
      SET name = $3, email = $4, role = $5, phone = $6, active = $7, return_lat = $8, return_lng = $9,
-         shift_start = $10, shift_end = $11, max_stop_count = $12, max_weight_lb = $13, max_volume_ft3 = $14
+         shift_start = $10, shift_end = $11, max_stop_count = $12, max_weight_lb = $13, max_volume_ft3 = $14,
+         client_id = $15
      WHERE company_id = $1 AND id = $2
      RETURNING ${USER_COLUMNS}`,
     [companyId, user.id, ...listColumnValues(user)],

@@ -1,6 +1,7 @@
 import {
   assertDateOrder,
   getElement,
+  getScopedClientId,
   getScopedDriverId,
   requireRecord,
   type NewSettlement,
@@ -42,15 +43,19 @@ async function buildSettlements(
   }));
 }
 
-/** To a driver, every settlement but their own closed ones is absent. */
+function getScopedPartyId({accessScope}: RequestContext): string | null {
+  return getScopedClientId(accessScope) ?? getScopedDriverId(accessScope);
+}
+
+/** To a driver or a client, every settlement but their own closed ones is absent. */
 export async function getSettlement(
   context: RequestContext,
   settlementId: string,
 ): Promise<Settlement> {
-  const driverId = getScopedDriverId(context.accessScope);
+  const partyId = getScopedPartyId(context);
   const row = await getSettlementRow(context, settlementId);
   const isVisible =
-    driverId === null || (row.partyId === driverId && row.state === 'closed');
+    partyId === null || (row.partyId === partyId && row.state === 'closed');
   requireRecord(isVisible ? row : undefined, 'settlement', settlementId);
   return getElement(await buildSettlements(context, [row]), 0);
 }
@@ -84,10 +89,10 @@ export async function listSettlements(
   context: RequestContext,
   query: SettlementQuery,
 ): Promise<Page<Settlement>> {
-  const driverId = getScopedDriverId(context.accessScope);
+  const partyId = getScopedPartyId(context);
   const {items, nextCursor} = await listSettlementRows(
     context,
-    driverId ? {...query, partyId: driverId, state: 'closed'} : query,
+    partyId ? {...query, partyId, state: 'closed'} : query,
   );
   return {items: await buildSettlements(context, items), nextCursor};
 }

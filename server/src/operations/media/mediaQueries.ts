@@ -25,6 +25,29 @@ export async function getMedia(
   return requireRecord(media, 'media', mediaId);
 }
 
+/** Reports as absent an image that no valid proof or handover of the client's shipments cites. */
+export async function getClientMedia(
+  {db, companyId}: CompanyScope,
+  mediaId: string,
+  clientId: string,
+): Promise<MediaRecord> {
+  const media = await queryOptionalRow<MediaRecord>(
+    db,
+    `SELECT id, uploader_id, media_type, sha256
+     FROM media
+     WHERE company_id = $1 AND id = $2 AND $3::uuid = ANY(ARRAY(
+       SELECT client_id FROM shipments
+       WHERE company_id = $1 AND id = ANY(ARRAY(
+         SELECT shipment_id FROM proofs WHERE company_id = $1 AND (photo_id = $2 OR signature_id = $2) AND status = 'applied'
+         UNION ALL
+         SELECT shipment_id FROM handover_items
+         WHERE company_id = $1 AND NOT is_voided
+           AND handover_id = ANY(ARRAY(SELECT id FROM handovers WHERE company_id = $1 AND signature_id = $2))))))`,
+    [companyId, mediaId, clientId],
+  );
+  return requireRecord(media, 'media', mediaId);
+}
+
 /** A proof may cite only its author's uploads. */
 export async function assertUserUploadedMedia(
   context: RequestContext,

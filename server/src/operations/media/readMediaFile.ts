@@ -1,7 +1,12 @@
-import {getMediaId, getScopedDriverId, requireRecord} from '@tramo/domain';
-import type {RequestContext} from '../../platform/context.ts';
+import {
+  getMediaId,
+  getScopedClientId,
+  getScopedDriverId,
+  requireRecord,
+} from '@tramo/domain';
+import type {ReadContext} from '../../platform/context.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
-import {getMedia} from './mediaQueries.ts';
+import {getClientMedia, getMedia} from './mediaQueries.ts';
 
 export interface StoredImage {
   mediaType: string;
@@ -9,17 +14,16 @@ export interface StoredImage {
   bytes: Uint8Array | null;
 }
 
-/** The office reads all of the company's media, and a driver only their own uploads. */
+/** The office reads all of the company's media, a driver their own uploads, and a client what its shipments cite. */
 async function readStoredImage(
-  context: RequestContext,
+  context: ReadContext,
   mediaId: string,
 ): Promise<StoredImage> {
   const {accessScope, companyId, dependencies} = context;
-  const {mediaType, sha256} = await getMedia(
-    context,
-    mediaId,
-    getScopedDriverId(accessScope),
-  );
+  const clientId = getScopedClientId(accessScope);
+  const {mediaType, sha256} = clientId
+    ? await getClientMedia(context, mediaId, clientId)
+    : await getMedia(context, mediaId, getScopedDriverId(accessScope));
   return {
     mediaType,
     bytes: await dependencies.mediaStore.readMedia(companyId, sha256),
@@ -27,7 +31,7 @@ async function readStoredImage(
 }
 
 export async function readMediaFile(
-  context: RequestContext,
+  context: ReadContext,
   mediaId: string,
 ): Promise<FileResult> {
   const {mediaType, bytes} = await readStoredImage(context, mediaId);
@@ -40,7 +44,7 @@ export async function readMediaFile(
 
 /** Reads an image for a document, which is rendered even when the file is missing. */
 export async function readDocumentImage(
-  context: RequestContext,
+  context: ReadContext,
   mediaUrl: string | null,
 ): Promise<StoredImage | null> {
   return mediaUrl ? readStoredImage(context, getMediaId(mediaUrl)) : null;

@@ -1,5 +1,6 @@
 import {
   getMediaId,
+  getScopedClientId,
   getScopedDriverId,
   type Address,
   type NewProof,
@@ -47,7 +48,8 @@ export async function listProofs(
   {db, companyId, accessScope}: RequestContext,
   {shipmentId, routeId, cursor, limit}: ProofQuery,
 ): Promise<Page<Proof>> {
-  const authorId = getScopedDriverId(accessScope);
+  const clientId = getScopedClientId(accessScope);
+  const authorId = clientId ? null : getScopedDriverId(accessScope);
   const rows = await queryFilteredRows<Proof>(
     db,
     `${SELECT_PROOFS}
@@ -56,9 +58,11 @@ export async function listProofs(
        AND ($4::uuid IS NULL OR author_id = $4)
        AND ($5::uuid IS NULL
             OR proofs.creation_order > (SELECT creation_order FROM proofs WHERE company_id = $1 AND id = $5))
+       AND ($7::uuid IS NULL OR (status = 'applied'
+            AND (SELECT client_id FROM shipments WHERE company_id = $1 AND id = proofs.shipment_id) = $7))
      ORDER BY proofs.creation_order
      LIMIT $6 + 1`,
-    [companyId, shipmentId, routeId, authorId, cursor, limit],
+    [companyId, shipmentId, routeId, authorId, cursor, limit, clientId],
   );
   return createPage(rows, limit);
 }

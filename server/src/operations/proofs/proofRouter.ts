@@ -9,15 +9,16 @@ import {
 } from './assertCanUploadProof.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
-import {getProof, listProofs} from './proofQueries.ts';
+import {getProof} from './proofQueries.ts';
 import {recordOfficeProof} from './recordOfficeProof.ts';
 import {recordProof} from './recordProof.ts';
 import {undoProof} from './undoProof.ts';
+import {listVisibleProofs} from './visibleProofs.ts';
 import {voidProof} from './voidProof.ts';
 
 export const proofRouter = [
   handleEndpoint(proofEndpoints.list, (context, {query}) =>
-    listProofs(context, query),
+    listVisibleProofs(context, query),
   ),
 
   handleEndpoint(proofEndpoints.getPdf, (context, {params, query}) =>

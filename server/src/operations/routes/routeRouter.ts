@@ -27,6 +27,7 @@ import {
   listRouteCandidates,
 } from './routeBoardQueries.ts';
 import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
+import {attachTrackingUrls} from './stops/attachTrackingUrls.ts';
 import {recordShownStops} from './stops/recordShownStops.ts';
 import {listStops} from './stops/stopQueries.ts';
 import {transferStops} from './transferStops.ts';
@@ -74,7 +75,11 @@ export const routeRouter = [
       context,
       routes.map(route => route.id),
     );
-    return {items: routes, proofs, notifications};
+    return {
+      items: await attachTrackingUrls(context, routes),
+      proofs,
+      notifications,
+    };
   }),
 
   handleEndpoint(routeEndpoints.get, async (context, {params}) => {

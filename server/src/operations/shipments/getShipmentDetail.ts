@@ -1,22 +1,36 @@
-import {isAppliedSuccess, type ShipmentDetail} from '@tramo/domain';
+import {
+  assertShipmentIsVisible,
+  getScopedClientId,
+  isAppliedSuccess,
+  redactShipment,
+  requireRecord,
+  type ShipmentDetail,
+} from '@tramo/domain';
 import {isShipmentSettled} from '../../billing/work/workQueries.ts';
-import type {CompanyScope} from '../../platform/context.ts';
+import type {ReadContext} from '../../platform/context.ts';
 import {findInstructionLabel} from '../../settings/instructions/instructionQueries.ts';
 import {listShipmentEvents} from '../../shipments/eventQueries.ts';
 import {listRemainders} from '../../shipments/remainderQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {attachClientStatuses} from '../../shipments/tracking/clientStatusQueries.ts';
+import {listTrackingUrls} from '../../shipments/tracking/trackingLinks.ts';
 import {listProofsOfShipment} from '../proofs/proofQueries.ts';
 import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 
+/** A client reads only its own shipments, and a redacted form of them. */
 export async function getShipmentDetail(
-  scope: CompanyScope,
+  scope: ReadContext,
   shipmentId: string,
 ): Promise<ShipmentDetail> {
   const shipment = await getShipment(scope, shipmentId);
+  assertShipmentIsVisible(scope.accessScope, shipment);
+  const [shipmentWithStatus] = await attachClientStatuses(scope, [shipment]);
+  const trackingUrls = await listTrackingUrls(scope, [shipmentId]);
   const proofs = await listProofsOfShipment(scope, shipmentId);
   const appliedProof = proofs.find(isAppliedSuccess);
-  return {
-    ...shipment,
+  const detail = {
+    ...requireRecord(shipmentWithStatus, 'shipment', shipmentId),
+    trackingUrl: trackingUrls.get(shipmentId) ?? null,
     instructionLabel: appliedProof
       ? appliedProof.snapshot.instructionLabel
       : await findInstructionLabel(scope, shipment),
@@ -29,4 +43,5 @@ export async function getShipmentDetail(
     route: (await findCurrentRoute(scope, shipmentId)) ?? null,
     isSettled: await isShipmentSettled(scope, shipmentId),
   };
+  return getScopedClientId(scope.accessScope) ? redactShipment(detail) : detail;
 }

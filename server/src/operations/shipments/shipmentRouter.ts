@@ -1,4 +1,4 @@
-import {shipmentEndpoints} from '@tramo/domain';
+import {publicPageEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {runCommand} from '../../platform/db/runCommand.ts';
 import {
   handleCommand,
@@ -12,6 +12,8 @@ import {
   countShipments,
   listShipments,
 } from '../../shipments/search/listShipments.ts';
+import {replaceTrackingLink} from '../../shipments/tracking/trackingLinks.ts';
+import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {cancelShipment} from './cancelShipment.ts';
 import {editShipment, locateChangedAddress} from './editShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
@@ -72,6 +74,15 @@ export const shipmentRouter = [
     await restoreShipment(context, params.id);
     return getShipmentDetail(context, params.id);
   }),
+
+  handleCommand(
+    publicPageEndpoints.replaceTrackingLink,
+    async (context, {params}) => {
+      await replaceTrackingLink(context, params.id);
+      await publishPendingStopChange(context, params.id);
+      return getShipmentDetail(context, params.id);
+    },
+  ),
 
   handleEndpoint(shipmentEndpoints.export, (context, {query}) =>
     exportShipments(context, query, query.locale),

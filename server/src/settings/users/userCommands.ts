@@ -1,5 +1,6 @@
 import {
   assertCanResetPassword,
+  assertClientMatchesRole,
   assertShiftIsOrdered,
   DomainError,
   type DeletionResult,
@@ -23,6 +24,7 @@ import {
 } from '../../accounts/users/userQueries.ts';
 import type {CommandContext, RequestContext} from '../../platform/context.ts';
 import {runCommand} from '../../platform/db/runCommand.ts';
+import {getClient} from '../clients/clientQueries.ts';
 import {removeRecord} from '../removeRecord.ts';
 import {
   deleteDefaultDriver,
@@ -41,8 +43,19 @@ async function assertActiveAdminRemains(
   }
 }
 
+async function assertClientIsValid(
+  context: CommandContext,
+  user: Pick<NewUser, 'role' | 'clientId'>,
+): Promise<void> {
+  assertClientMatchesRole(user);
+  if (user.clientId) {
+    await getClient(context, user.clientId);
+  }
+}
+
 async function saveUser(context: CommandContext, user: User): Promise<User> {
   assertShiftIsOrdered(user);
+  await assertClientIsValid(context, user);
   const savedUser = await trackChanges(context, 'user', [user.id], () =>
     updateUser(context, user),
   );
@@ -64,6 +77,7 @@ export async function createUser(
   assertShiftIsOrdered(fields);
   const passwordHash = await hashPassword(password);
   return runCommand(context, async commandContext => {
+    await assertClientIsValid(commandContext, fields);
     const user = await insertUser(commandContext, fields, passwordHash);
     await recordActivity(commandContext, 'user', [user.id]);
     commandContext.publishChange({type: 'settings_changed'});
@@ -79,9 +93,15 @@ export async function editUser(
   const passwordHash = password && (await hashPassword(password));
   return runCommand(context, async commandContext => {
     const oldUser = await getUser(commandContext, userId);
-    const user = {...oldUser, ...changes};
+    const keepsClient = (changes.role ?? oldUser.role) === 'client';
+    const user = {
+      ...oldUser,
+      clientId: keepsClient ? oldUser.clientId : null,
+      ...changes,
+    };
     // The tokens stay while the user is inactive, so that their phones can say why they were signed out.
-    if (user.active && !oldUser.active) {
+    const isReactivated = user.active && !oldUser.active;
+    if (isReactivated || user.clientId !== oldUser.clientId) {
       await deleteUserRefreshTokens(commandContext.db, userId);
     }
     if (passwordHash) {

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  sumBy,
   type Page,
   type Shipment,
   type ShipmentCount,
@@ -11,9 +12,12 @@ import {createPage} from '../../platform/db/query.ts';
 import {findScanMatch} from '../scans/scanQueries.ts';
 import {buildSearchRanks} from './buildSearchRanks.ts';
 import {
+  countMatchesByStatusFacts,
   countMatchingShipments,
   findRankIndex,
   findShipments,
+  type StatusFilter,
+  type StatusGroup,
 } from './searchQueries.ts';
 
 const MAX_EXACT_COUNT = 10_000;
@@ -75,7 +79,7 @@ async function findRankedShipments(
 
 export async function listShipments(
   context: RequestContext,
-  query: ShipmentQuery,
+  query: ShipmentQuery & StatusFilter,
 ): Promise<Page<Shipment>> {
   const rows = await findRankedShipments(context, query);
   return createPage(
@@ -102,4 +106,18 @@ export async function countShipments(
     count: Math.min(count, MAX_EXACT_COUNT),
     hasMore: count > MAX_EXACT_COUNT,
   };
+}
+
+/** Returns null when the filter matches too many shipments to count. */
+export async function listStatusGroups(
+  context: RequestContext,
+  filter: ShipmentFilter,
+): Promise<StatusGroup[] | null> {
+  const rank = buildSearchRanks(filter.search ?? '').at(-1);
+  const groups = await countMatchesByStatusFacts(
+    context,
+    {...filter, rank},
+    MAX_EXACT_COUNT + 1,
+  );
+  return sumBy(groups, group => group.count) > MAX_EXACT_COUNT ? null : groups;
 }

@@ -1,6 +1,8 @@
 import {
   DOUBTFUL_PRECISIONS,
   getElement,
+  getScopedClientId,
+  type ClientStatusFacts,
   type PageQuery,
   type Shipment,
   type ShipmentFilter,
@@ -14,6 +16,7 @@ import {
 } from '../../platform/db/query.ts';
 import {buildTodayCondition} from '../shipmentConditions.ts';
 import {SELECT_SHIPMENTS} from '../shipmentQueries.ts';
+import {CLIENT_STATUS_FACTS} from '../tracking/clientStatusQueries.ts';
 
 export interface SearchPattern {
   column: Exclude<keyof SearchEntry, 'id'>;
@@ -24,7 +27,18 @@ export interface SearchPattern {
 /** Patterns that must all match. */
 export type SearchRank = SearchPattern[];
 
-export interface ShipmentCriteria extends Omit<ShipmentFilter, 'search'> {
+/** Selects the shipments of some of the groups that `countMatchesByStatusFacts` returns. */
+export interface StatusFilter {
+  statusFacts?: ClientStatusFacts[];
+}
+
+export interface StatusGroup {
+  facts: ClientStatusFacts;
+  count: number;
+}
+
+export interface ShipmentCriteria
+  extends Omit<ShipmentFilter, 'search'>, StatusFilter {
   id?: string;
   rank?: SearchRank;
   excludedRanks?: SearchRank[];
@@ -56,7 +70,7 @@ function buildSearchJoin(
 
 /** Returns the clauses that follow `FROM shipments`, with their values. */
 function buildFilter(
-  {company}: RequestContext,
+  {company, accessScope}: RequestContext,
   criteria: ShipmentCriteria,
 ): {clauses: string; values: unknown[]} {
   const {zoneId, precision} = criteria;
@@ -75,6 +89,8 @@ function buildFilter(
     criteria.dateTo,
     precision === 'doubtful' ? DOUBTFUL_PRECISIONS : precision && [precision],
     criteria.id,
+    getScopedClientId(accessScope),
+    criteria.statusFacts,
   ];
   const clauses = `${buildSearchJoin(values, criteria)}
      WHERE shipments.company_id = $1
@@ -89,7 +105,9 @@ function buildFilter(
        AND ($11::date IS NULL OR service_date >= $11)
        AND ($12::date IS NULL OR service_date <= $12)
        AND ($13::text[] IS NULL OR precision = ANY($13))
-       AND ($14::uuid IS NULL OR shipments.id = $14)`;
+       AND ($14::uuid IS NULL OR shipments.id = $14)
+       AND ($15::uuid IS NULL OR client_id = $15)
+       AND ($16::jsonb[] IS NULL OR ${CLIENT_STATUS_FACTS} = ANY($16))`;
   return {clauses, values};
 }
 
@@ -125,6 +143,22 @@ export async function countMatchingShipments(
     values,
   );
   return getElement(rows, 0).count;
+}
+
+/** Like `countMatchingShipments`, in groups that each have one client status. */
+export function countMatchesByStatusFacts(
+  context: RequestContext,
+  criteria: ShipmentCriteria,
+  maxCount: number,
+): Promise<StatusGroup[]> {
+  const {clauses, values} = buildFilter(context, criteria);
+  return queryFilteredRows(
+    context.db,
+    `SELECT facts, count(*)
+     FROM (SELECT ${CLIENT_STATUS_FACTS} AS facts FROM shipments ${clauses} LIMIT ${bindValue(values, maxCount)}) AS matches
+     GROUP BY facts`,
+    values,
+  );
 }
 
 /** Returns the index of the first of `ranks` that the shipment matches. */

@@ -2,7 +2,7 @@ import {PDF_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../../../platform/context.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {readDocumentImage} from '../../media/readMediaFile.ts';
-import {getHandover} from '../handoverQueries.ts';
+import {getVisibleHandover} from '../getVisibleHandover.ts';
 import renderReceiptTask from './renderReceipt.ts';
 
 export async function createReceiptFile(
@@ -10,7 +10,7 @@ export async function createReceiptFile(
   handoverId: string,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const handover = await getHandover(context, handoverId);
+  const handover = await getVisibleHandover(context, handoverId);
   const bytes = await context.dependencies.workerPool.runTask(
     context,
     renderReceiptTask,

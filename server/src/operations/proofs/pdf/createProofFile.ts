@@ -2,7 +2,7 @@ import {PDF_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../../../platform/context.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {readDocumentImage} from '../../media/readMediaFile.ts';
-import {getProof} from '../proofQueries.ts';
+import {getVisibleProof} from '../visibleProofs.ts';
 import renderProofPdfTask from './renderProofPdf.ts';
 
 export async function createProofFile(
@@ -10,7 +10,7 @@ export async function createProofFile(
   proofId: string,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const proof = await getProof(context, proofId);
+  const proof = await getVisibleProof(context, proofId);
   const bytes = await context.dependencies.workerPool.runTask(
     context,
     renderProofPdfTask,

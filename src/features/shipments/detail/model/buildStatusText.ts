@@ -1,26 +1,23 @@
 import {
+  CLIENT_STATUS_LABELS,
   countDeliveredBoxes,
   isAppliedSuccess,
+  listMilestones,
+  type Locale,
   type Proof,
   type ShipmentDetail,
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {Formatters} from '@/shared/i18n/formatters';
 
-/** Returns the proof that put the shipment in its current state, if one did. */
+/** Returns the proof that gave the shipment its status, if one did. */
 function findDecidingProof({
-  state,
+  clientStatus,
   proofs,
-  route,
 }: ShipmentDetail): Proof | undefined {
-  if (state === 'failed' || state === 'returned') {
+  if (clientStatus === 'attempt_failed' || clientStatus === 'on_hold') {
     return proofs
-      .filter(
-        proof =>
-          proof.kind === 'failed' &&
-          proof.status === 'applied' &&
-          proof.routeId === route?.id,
-      )
+      .filter(({kind, status}) => kind === 'failed' && status === 'applied')
       .at(-1);
   }
   return proofs.find(isAppliedSuccess);
@@ -50,25 +47,24 @@ function describeOutcome(
 /** Returns a short answer to a client who asks about the shipment. */
 export function buildStatusText(
   t: TFunction,
+  locale: Locale,
   {formatDateTime}: Formatters,
   shipment: ShipmentDetail,
 ): string {
   const proof = findDecidingProof(shipment);
-  const time =
-    proof?.occurredAt ??
-    shipment.events.filter(event => event.type === shipment.state).at(-1)
-      ?.occurredAt ??
-    shipment.events.at(-1)?.occurredAt;
+  const time = proof?.occurredAt ?? listMilestones(shipment)[0]?.occurredAt;
 
   return [
-    `${shipment.trackingCode}: ${t(`shipmentEvent.${shipment.state}`)}`,
+    `${shipment.trackingCode}: ${CLIENT_STATUS_LABELS[locale][shipment.clientStatus]}`,
     time && formatDateTime(time),
-    proof?.undeliveredBoxes.length &&
+    shipment.clientStatus === 'partly_delivered' &&
+      proof &&
       t('partialDelivery.delivered', {
         count: countDeliveredBoxes(proof),
         total: proof.snapshot.boxCount,
       }),
     proof && describeOutcome(t, proof),
+    shipment.trackingUrl,
   ]
     .filter(Boolean)
     .join('\n');

@@ -15,6 +15,7 @@ import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
 import {useHoldCommands} from '@/entities/shipment/model/useHoldCommands';
 import {useAction} from '@/shared/api/mutationHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useLocale} from '@/shared/i18n/useLocale';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useDevice} from '@/shared/services/AppServices';
@@ -32,6 +33,7 @@ interface ShipmentActions {
 export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const locale = useLocale();
   const formatters = useFormatters();
   const {sharing} = useDevice();
   const {printLabels} = useLabelPrinter();
@@ -44,7 +46,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   );
   const holdCommands = useHoldCommands(shipment.id, useToast());
   const shareAction = useAction(() =>
-    sharing.shareText(buildStatusText(t, formatters, shipment)),
+    sharing.shareText(buildStatusText(t, locale, formatters, shipment)),
   );
   const {id: shipmentId, importId} = shipment;
 

@@ -4,6 +4,7 @@ export const accounts = {
     manager: 'Manager',
     dispatcher: 'Dispatcher',
     driver: 'Driver',
+    client: 'Client',
   },
   party: {
     client: 'Client',
@@ -21,6 +22,8 @@ export const accounts = {
     email: 'Email',
     password: 'Password',
     forgotPassword: 'Forgot your password? Ask your administrator.',
+    portalWithoutAddress:
+      "This account is for the clients' portal, which opens in a browser. Ask your courier for its address, which ends in /portal.",
     switchLanguage: 'Cambiar a español',
     queuedProofs_one: '{{count, number}} proof is waiting on this phone',
     queuedProofs_other: '{{count, number}} proofs are waiting on this phone',
@@ -95,6 +98,8 @@ export const accounts = {
   errors: {
     invalid_credentials: 'The email or the password is incorrect.',
     account_disabled: 'Account disabled',
+    portal_account:
+      "This account is for the clients' portal. Sign in with a browser at {{portalUrl}}",
     email_in_use: 'Another user already has this email.',
     name_in_use: '“{{name}}” already exists. Use another name.',
     client_inactive:

@@ -30,6 +30,7 @@ export const administration = {
     field: {
       active: 'Active',
       amount: 'Amount',
+      clientId: 'Client',
       codePrefix: 'Code prefix',
       country: 'Country',
       currency: 'Currency',

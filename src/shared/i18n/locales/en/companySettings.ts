@@ -61,6 +61,7 @@ export const companySettings = {
         manager: 'Operations, review, rates and draft settlements',
         dispatcher: 'Imports, receiving and routes',
         driver: 'Only their own routes and statements',
+        client: "Only one client's shipments, in the web portal",
       },
       phone: 'Phone',
       credentials: 'Sign-in',

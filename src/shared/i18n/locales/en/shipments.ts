@@ -102,6 +102,7 @@ export const shipments = {
     attempt_granted: 'Another attempt granted',
     held: 'Held for the office',
     hold_released: 'Hold released',
+    tracking_link_replaced: 'Tracking link replaced',
     recipient_erased: 'Recipient erased',
     held_for_client: 'To be returned to the client',
     handed_over: 'Handed over at the warehouse',

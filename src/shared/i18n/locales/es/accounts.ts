@@ -6,6 +6,7 @@ export const accounts: typeof en.accounts = {
     manager: 'Gerente',
     dispatcher: 'Despachador',
     driver: 'Chofer',
+    client: 'Cliente',
   },
   party: {
     client: 'Cliente',
@@ -21,6 +22,8 @@ export const accounts: typeof en.accounts = {
     email: 'Correo electrónico',
     password: 'Contraseña',
     forgotPassword: '¿Olvidaste tu contraseña? Habla con tu administrador.',
+    portalWithoutAddress:
+      'Esta cuenta es del portal de clientes, que se abre en un navegador. Pide su dirección, que termina en /portal, a tu empresa de reparto.',
     switchLanguage: 'Switch to English',
     queuedProofs_one: '{{count, number}} prueba espera en este teléfono',
     queuedProofs_other: '{{count, number}} pruebas esperan en este teléfono',
@@ -91,6 +94,8 @@ export const accounts: typeof en.accounts = {
   errors: {
     invalid_credentials: 'El correo o la contraseña no son correctos.',
     account_disabled: 'Cuenta desactivada',
+    portal_account:
+      'Esta cuenta es del portal de clientes. Inicia sesión con un navegador en {{portalUrl}}',
     email_in_use: 'Otro usuario ya tiene este correo.',
     name_in_use: '“{{name}}” ya existe. Usa otro nombre.',
     client_inactive:

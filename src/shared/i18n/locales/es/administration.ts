@@ -33,6 +33,7 @@ export const administration: typeof en.administration = {
     field: {
       active: 'Activo',
       amount: 'Importe',
+      clientId: 'Cliente',
       codePrefix: 'Prefijo de códigos',
       country: 'País',
       currency: 'Moneda',

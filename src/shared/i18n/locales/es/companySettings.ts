@@ -63,6 +63,7 @@ export const companySettings: typeof en.companySettings = {
         manager: 'Operación, revisión, tarifas y borradores de liquidación',
         dispatcher: 'Importación, recepción y rutas',
         driver: 'Solo sus rutas y sus liquidaciones',
+        client: 'Solo los envíos de un cliente, en el portal web',
       },
       phone: 'Teléfono',
       credentials: 'Acceso',

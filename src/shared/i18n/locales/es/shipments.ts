@@ -104,6 +104,7 @@ export const shipments: typeof en.shipments = {
     attempt_granted: 'Otro intento autorizado',
     held: 'Retenido para la oficina',
     hold_released: 'Retención levantada',
+    tracking_link_replaced: 'Enlace de rastreo reemplazado',
     recipient_erased: 'Destinatario borrado',
     held_for_client: 'Por devolver al cliente',
     handed_over: 'Entregado en el almacén',
