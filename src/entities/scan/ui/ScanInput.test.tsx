@@ -1,25 +1,28 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
-import {TextField} from '@/shared/ui/TextField';
 import {
   createNativeInput,
   FakeNativeInput,
 } from '../../../../test/support/FakeNativeInput';
 import {ScanInput} from './ScanInput';
 
-jest.mock('@/shared/ui/TextField', () => ({TextField: jest.fn()}));
+jest.mock('react-native/Libraries/Components/TextInput/TextInput', () => ({
+  default: Object.assign(jest.fn(), {
+    State: {currentlyFocusedInput: jest.fn()},
+  }),
+}));
 jest.mock('react-i18next', () => ({useTranslation: () => ({t: String})}));
 jest.useFakeTimers();
 
 function renderInput(isActive = true) {
   const nativeInput = createNativeInput();
   const scannedCodes = [];
-  TextField.mockImplementation(props => (
+  TextInput.mockImplementation(props => (
     <FakeNativeInput {...props} nativeInput={nativeInput} />
   ));
-  jest
-    .spyOn(TextInput.State, 'currentlyFocusedInput')
-    .mockImplementation(() => (nativeInput.isFocused ? nativeInput : null));
+  TextInput.State.currentlyFocusedInput.mockImplementation(() =>
+    nativeInput.isFocused ? nativeInput : null,
+  );
   render(
     <ScanInput isActive={isActive} onScan={code => scannedCodes.push(code)} />,
   );
@@ -27,11 +30,13 @@ function renderInput(isActive = true) {
   function insertText(text) {
     nativeInput.text += text;
     nativeInput.eventCount++;
-    screen.root.props.onChange();
+    screen.UNSAFE_getByType('NativeInput').props.onChange();
   }
 
   function pressEnter() {
-    screen.root.props.onSubmitEditing({nativeEvent: {text: nativeInput.text}});
+    screen
+      .UNSAFE_getByType('NativeInput')
+      .props.onSubmitEditing({nativeEvent: {text: nativeInput.text}});
   }
 
   /** Delivers a scan and its Enter in one batch of events. */
