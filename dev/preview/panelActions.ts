@@ -5,7 +5,7 @@ import {
   type Stop,
 } from '@tramo/domain';
 import {createAppServices} from '@/app/createAppServices';
-import {applyProofOutcomes} from '@/entities/assigned-route/model/applyProofOutcomes';
+import {buildLocalRoutes} from '@/entities/assigned-route/model/buildLocalRoutes';
 import {canTakeProof} from '@/entities/assigned-route/model/visits';
 import type {FakeDevice} from '../device/createFakeDevice';
 import {createHttpClient} from '../http/createHttpClient';
@@ -45,10 +45,7 @@ async function readOpenStops(
   const {snapshot, confirmedOutcomes} = offline.routeCache.store.getState();
   const {items} = offline.proofQueue.store.getState();
   const {draft} = offline.draftStorage.store.getState();
-  const routes = applyProofOutcomes(snapshot?.routes ?? [], [
-    ...confirmedOutcomes,
-    ...items.map(({fields}) => ({...fields, isInReview: false})),
-  ]);
+  const routes = snapshot ? buildLocalRoutes(snapshot, confirmedOutcomes, items) : [];
 
   return draft
     ? routes

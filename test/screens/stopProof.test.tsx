@@ -23,6 +23,9 @@ beforeAll(async () => {
 async function enterNamePhotoAndSignature(app) {
   await app.pressControl('radio', 'Rita Recipient');
   await takePhoto(app);
+  if (!screen.queryByLabelText('Sign with a finger')) {
+    await app.pressButton(/^Signature/);
+  }
   fireEvent.press(screen.getByLabelText('Sign with a finger'));
   await screen.findByText('Signed by Rita Recipient');
 }

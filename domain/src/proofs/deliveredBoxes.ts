@@ -5,7 +5,9 @@ import type {NewProof, Proof} from './proof.ts';
 type DeliveryField =
   'undeliveredBoxes' | 'scannedBoxIds' | 'unreadableBoxIds' | 'isLeftAtDoor';
 
-export const NO_DELIVERY_DETAILS: Pick<Proof, DeliveryField> = {
+export type DeliveryDetails = Pick<Proof, DeliveryField>;
+
+export const NO_DELIVERY_DETAILS: DeliveryDetails = {
   undeliveredBoxes: [],
   scannedBoxIds: [],
   unreadableBoxIds: [],
@@ -19,7 +21,7 @@ export function getDeliveryDetails({
   scannedBoxIds = [],
   unreadableBoxIds = [],
   isLeftAtDoor = false,
-}: Pick<NewProof, 'kind' | DeliveryField>): Pick<Proof, DeliveryField> {
+}: Pick<NewProof, 'kind' | DeliveryField>): DeliveryDetails {
   return kind === 'delivered'
     ? {undeliveredBoxes, scannedBoxIds, unreadableBoxIds, isLeftAtDoor}
     : NO_DELIVERY_DETAILS;
@@ -30,7 +32,7 @@ export function listCheckedBoxIds({
   undeliveredBoxes,
   scannedBoxIds,
   unreadableBoxIds,
-}: Pick<Proof, DeliveryField>): string[] {
+}: DeliveryDetails): string[] {
   return [
     ...new Set([
       ...scannedBoxIds,

@@ -1,4 +1,4 @@
-import type {PickedBox} from '@tramo/domain';
+import {NO_DELIVERY_DETAILS, type DeliveryDetails, type PickedBox} from '@tramo/domain';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
@@ -17,8 +17,10 @@ export interface CollectedBox extends PickedBox {
 }
 
 /** The content of the open proof form. */
-export interface ProofDraft extends Record<MediaKind, Uint8Array | null> {
+export interface ProofDraft extends Record<MediaKind, Uint8Array | null>, DeliveryDetails {
   stopIds: string[];
+  /** The other stops of the building that the driver selected. */
+  addedStopIds: string[];
   kind: ProofFields['kind'];
   receiverName: string;
   reason: string | null;
@@ -26,6 +28,18 @@ export interface ProofDraft extends Record<MediaKind, Uint8Array | null> {
   collectedBoxes: CollectedBox[];
   photoTakenAt: string | null;
 }
+
+export const EMPTY_DRAFT: Omit<ProofDraft, 'stopIds' | 'kind'> = {
+  ...NO_DELIVERY_DETAILS,
+  addedStopIds: [],
+  receiverName: '',
+  reason: null,
+  note: '',
+  collectedBoxes: [],
+  photo: null,
+  photoTakenAt: null,
+  signature: null,
+};
 
 /** Keeps the open form across a restart, since Android may end the app while the camera is open. */
 export interface DraftStorage {
@@ -92,6 +106,8 @@ export function createDraftStorage({
       const storedDraft = await storage.getItem(STORAGE_KEY);
       if (storedDraft) {
         const draft = {
+          // Supplies the fields that a draft of an earlier version lacks.
+          ...EMPTY_DRAFT,
           ...(JSON.parse(storedDraft) as ProofDraft),
           photo: await readMedia('photo'),
           signature: await readMedia('signature'),

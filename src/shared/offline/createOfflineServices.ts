@@ -71,7 +71,7 @@ export function createOfflineServices({
 
   async function handleConfirmedProof(proof: Proof): Promise<void> {
     await routeCache.recordProof(proof);
-    if (proof.status === 'pending_review') {
+    if (proof.status !== 'applied') {
       routeSync.requestSync();
     }
   }

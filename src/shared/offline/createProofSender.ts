@@ -7,6 +7,7 @@ import {
   MEDIA_KINDS,
   type MediaKind,
   type QueuedProof,
+  type QueueItem,
   type Refusal,
 } from './queuedProof';
 
@@ -18,8 +19,8 @@ export interface ProofSenderOptions {
 
 type SendResult = {proof: Proof} | {refusal: Refusal};
 
-/** Sends an item's media, then its proof. Rejects when a later attempt can succeed. */
-type ProofSender = (item: QueuedProof) => Promise<SendResult>;
+/** Sends an undo, or a proof after its media. `isUndone` says that the proof's undo is queued. Rejects when a later attempt can succeed. */
+type ProofSender = (item: QueueItem, isUndone: boolean) => Promise<SendResult>;
 
 /** Rethrows an error that is not a refusal of the item. */
 function convertToRefusal(
@@ -51,7 +52,7 @@ export function createProofSender({
   const urlsByMediaId = new Map<string, string>();
 
   /** `api` uses the session that is current at the call, so no `await` may separate this check from a request. */
-  function assertAuthorIsSignedIn({authorId}: QueuedProof): void {
+  function assertAuthorIsSignedIn({authorId}: QueueItem): void {
     if (getUserId() !== authorId) {
       throw new Error(`The signed-in user is not authorId=${authorId}`);
     }
@@ -92,33 +93,36 @@ export function createProofSender({
     }
   }
 
-  return async item => {
+  function requestProof(item: QueueItem, isUndone: boolean): Promise<Proof> {
+    assertAuthorIsSignedIn(item);
+    if (item.type === 'undo') {
+      return api.request(proofEndpoints.undo, {params: {id: item.fields.id}});
+    }
+    const {fields, photo, signature} = item;
+    return api.request(proofEndpoints.create, {
+      body: {
+        ...fields,
+        isUndone,
+        photoUrl: photo && urlsByMediaId.get(photo.id),
+        signatureUrl: signature && urlsByMediaId.get(signature.id),
+      },
+    });
+  }
+
+  return async (item, isUndone) => {
     for (const kind of MEDIA_KINDS) {
-      const refusal = await sendMedia(item, kind);
+      const refusal = item.type === 'proof' && (await sendMedia(item, kind));
       if (refusal) {
         return {refusal};
       }
     }
 
-    const {fields, photo, signature} = item;
     try {
-      assertAuthorIsSignedIn(item);
-      const proof = await api.request(proofEndpoints.create, {
-        body: {
-          ...fields,
-          photoUrl: photo && urlsByMediaId.get(photo.id),
-          signatureUrl: signature && urlsByMediaId.get(signature.id),
-        },
-      });
-      assertIdIsEchoed(proof, fields.id);
+      const proof = await requestProof(item, isUndone);
+      assertIdIsEchoed(proof, item.fields.id);
       return {proof};
     } catch (error) {
-      const refusal = convertToRefusal(error, null);
-      // The server deletes media that no proof cites, so a later attempt must send it again.
-      [photo, signature].forEach(
-        media => media && urlsByMediaId.delete(media.id),
-      );
-      return {refusal};
+      return {refusal: convertToRefusal(error, null)};
     }
   };
 }

@@ -3,7 +3,7 @@ import {createStore, type StoreApi} from 'zustand';
 import {ApiError} from '@/shared/api/ApiError';
 import type {ProofQueue} from './createProofQueue';
 import {createProofSender, type ProofSenderOptions} from './createProofSender';
-import type {QueuedProof} from './queuedProof';
+import type {QueueItem} from './queuedProof';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
@@ -31,6 +31,16 @@ export interface ProofUploader {
   completePass: () => Promise<void>;
 }
 
+/** An undo follows its proof, and precedes the next proof of that stop. Other items may overtake each other. */
+function mustPrecede(first: QueueItem, second: QueueItem): boolean {
+  if (first.sequenceNumber >= second.sequenceNumber) {
+    return false;
+  }
+  return first.type === 'proof'
+    ? first.fields.id === second.fields.id
+    : first.fields.stopId === second.fields.stopId && !first.refusal;
+}
+
 export function createProofUploader({
   queue,
   onConfirmed,
@@ -48,12 +58,20 @@ export function createProofUploader({
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function isReady({authorId, refusal}: QueuedProof): boolean {
+  function isReady({authorId, refusal}: QueueItem): boolean {
     return isStarted && authorId === getUserId() && !refusal;
   }
 
-  async function uploadItem(item: QueuedProof): Promise<void> {
-    const result = await sendProof(item);
+  function canSend(item: QueueItem): boolean {
+    const {items} = queue.store.getState();
+    return isReady(item) && !items.some(other => mustPrecede(other, item));
+  }
+
+  async function uploadItem(item: QueueItem): Promise<void> {
+    const isUndone = queue.store
+      .getState()
+      .items.some(({type, fields}) => type === 'undo' && fields.id === item.fields.id);
+    const result = await sendProof(item, isUndone);
     if ('refusal' in result) {
       await queue.replaceItem({...item, refusal: result.refusal});
       return;
@@ -78,7 +96,7 @@ export function createProofUploader({
   async function runPass(): Promise<{needsRetry: boolean}> {
     let needsRetry = false;
     for (const item of queue.store.getState().items) {
-      if (!isReady(item)) {
+      if (!canSend(item)) {
         continue;
       }
       try {
@@ -114,7 +132,7 @@ export function createProofUploader({
   }
 
   function requestPass(): void {
-    isPassRequested = queue.store.getState().items.some(isReady);
+    isPassRequested = queue.store.getState().items.some(canSend);
     if (isPassRequested && !store.getState().isUploading) {
       runningPasses = runRequestedPasses();
     }

@@ -24,6 +24,9 @@ export interface ProofOutcome extends Pick<Proof, 'stopId' | 'kind'> {
   // These are absent from the outcomes that version 1.0.0 stored.
   at?: string;
   pickedBoxes?: Proof['pickedBoxes'];
+  undeliveredBoxes?: Proof['undeliveredBoxes'];
+  /** The server's response, which a queued proof lacks too. */
+  proof?: Proof;
 }
 
 interface RouteCacheState {
@@ -78,7 +81,7 @@ export function createRouteCache(
       const requestGeneration = ++generation;
       // Only a proof that was confirmed before the request is certain to show in the response.
       const includedOutcomes = new Set(store.getState().confirmedOutcomes);
-      const [{items: routes, notifications}, failureReasons] =
+      const [{items: routes, proofs, notifications}, failureReasons] =
         await Promise.all([
           api.request(routeEndpoints.listAssigned, {}),
           fetchAllItems(api, failureReasonEndpoints.list, {query: {}}),
@@ -89,7 +92,7 @@ export function createRouteCache(
       storedGeneration = requestGeneration;
 
       const previous = store.getState().snapshot;
-      const snapshot = {userId, routes, notifications, failureReasons};
+      const snapshot = {userId, routes, proofs, notifications, failureReasons};
       const confirmedOutcomes = store
         .getState()
         .confirmedOutcomes.filter(outcome => !includedOutcomes.has(outcome));
@@ -100,12 +103,15 @@ export function createRouteCache(
         .catch(ignoreStorageError);
       return {previous, current: snapshot};
     },
-    async recordProof({stopId, kind, at, pickedBoxes, status}) {
+    async recordProof(proof) {
+      const {stopId, kind, at, pickedBoxes, undeliveredBoxes, status} = proof;
       const outcome = {
         stopId,
         kind,
         at,
         pickedBoxes,
+        undeliveredBoxes,
+        proof,
         isInReview: status === 'pending_review',
       };
       store.setState(({confirmedOutcomes}) => ({

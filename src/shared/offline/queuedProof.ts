@@ -35,6 +35,10 @@ const proofFieldsSchema = z.object({
     )
     .nullish(),
   stopVersion: z.string().optional(),
+  undeliveredBoxes: z.array(z.object({boxId: z.string(), reason: z.string()})).optional(),
+  scannedBoxIds: z.array(z.string()).optional(),
+  unreadableBoxIds: z.array(z.string()).optional(),
+  isLeftAtDoor: z.boolean().optional(),
 });
 export type ProofFields = z.output<typeof proofFieldsSchema>;
 
@@ -48,12 +52,11 @@ const refusalSchema = z.object({
 });
 export type Refusal = z.output<typeof refusalSchema>;
 
-/**
- * The stored form of a proof that the server has not confirmed. Phones hold such items across upgrades,
- * so it shares no schema with the API. See docs/offline.md before changing it.
- */
-export const queuedProofSchema = z.object({
-  schemaVersion: z.literal(1),
+export const QUEUE_SCHEMA_VERSION = 2;
+
+const itemFields = {
+  /** Version 2 added undos, the box fields of a delivery, and files that several items share. */
+  schemaVersion: z.literal([1, QUEUE_SCHEMA_VERSION]),
   sequenceNumber: z.int(),
   authorId: z.string(),
   /** Names the stop in Uploads, also after its route has left the phone. */
@@ -62,10 +65,37 @@ export const queuedProofSchema = z.object({
     addressText: z.string(),
     trackingCode: z.string(),
   }),
+  /** Set when a retry cannot succeed, so that the item needs the driver's attention. */
+  refusal: refusalSchema.nullable(),
+};
+
+const queuedProofSchema = z.object({
+  ...itemFields,
+  /** Absent from the items of version 1. */
+  type: z.literal('proof').default('proof'),
   fields: proofFieldsSchema,
   photo: queuedMediaSchema.nullable(),
   signature: queuedMediaSchema.nullable(),
-  /** Set when a retry cannot succeed, so that the item needs the driver's attention. */
-  refusal: refusalSchema.nullable(),
 });
 export type QueuedProof = z.output<typeof queuedProofSchema>;
+
+const queuedUndoSchema = z.object({
+  ...itemFields,
+  type: z.literal('undo'),
+  /** Those of the proof to undo. */
+  fields: proofFieldsSchema.pick({id: true, stopId: true, kind: true, at: true}),
+});
+export type QueuedUndo = z.output<typeof queuedUndoSchema>;
+
+/**
+ * The stored form of a proof or an undo that the server has not confirmed. Phones hold such items across upgrades,
+ * so it shares no schema with the API. See docs/offline.md before changing it.
+ */
+export const queueItemSchema = z.union([queuedProofSchema, queuedUndoSchema]);
+export type QueueItem = z.output<typeof queueItemSchema>;
+
+/** Returns `item` ready for another upload, without the file that caused its refusal. */
+export function clearRefusal<Item extends QueueItem>(item: Item): Item {
+  const unusableMedia = item.refusal?.unusableMedia;
+  return {...item, ...(unusableMedia && {[unusableMedia]: null}), refusal: null};
+}

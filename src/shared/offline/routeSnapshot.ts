@@ -5,6 +5,7 @@ import {
   type BoxHolder,
   type DriverNotification,
   type FailureReason,
+  type Proof,
   type Route,
   type Stop,
 } from '@tramo/domain';
@@ -12,6 +13,8 @@ import {
 export interface RouteSnapshot {
   userId: string;
   routes: Route[];
+  /** The driver's active proofs of `routes`, oldest first. */
+  proofs: Proof[];
   /** Those that the server lists as unacknowledged, oldest first. */
   notifications: DriverNotification[];
   failureReasons: FailureReason[];
@@ -27,10 +30,11 @@ type LaterRouteField =
 
 interface StoredSnapshot extends Omit<
   RouteSnapshot,
-  'routes' | 'notifications'
+  'routes' | 'proofs' | 'notifications'
 > {
   routes: (Omit<Route, LaterRouteField> &
     Partial<Pick<Route, LaterRouteField>>)[];
+  proofs?: Proof[];
   notifications?: DriverNotification[];
 }
 
@@ -46,6 +50,7 @@ function addBoxHolders(stop: Stop, holder: BoxHolder): Stop {
 export function parseRouteSnapshot(text: string): RouteSnapshot {
   const snapshot = JSON.parse(text) as StoredSnapshot;
   return {
+    proofs: [],
     notifications: [],
     ...snapshot,
     routes: snapshot.routes.map(route => ({

@@ -1,3 +1,4 @@
+import {FinishedStopScreen} from '@/features/driver/finished-stop/ui/FinishedStopScreen';
 import {MyRouteScreen} from '@/features/driver/my-route/ui/MyRouteScreen';
 import {StopProofScreen} from '@/features/driver/stop-proof/ui/StopProofScreen';
 import {UploadCountBadge} from '@/features/driver/uploads/ui/UploadCountBadge';
@@ -20,12 +21,13 @@ export const driverScreens: ScreenGroup = {
       Badge: UploadCountBadge,
     },
   ],
-  // Swiping back is off, because it would compete with a signature stroke.
-  stackScreens: (
+  stackScreens: (<>
+{/* Swiping back is off, because it would compete with a signature stroke. */}
     <Stack.Screen
       name="StopProof"
       component={StopProofScreen}
       options={{gestureEnabled: false}}
     />
+<Stack.Screen name="FinishedStop" component={FinishedStopScreen} /></>
   ),
 };

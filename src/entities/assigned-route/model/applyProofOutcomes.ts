@@ -10,7 +10,7 @@ import type {ProofOutcome} from '@/shared/offline/createRouteCache';
 function applyOutcome(
   route: Route,
   stop: Stop,
-  {kind, at, isInReview, pickedBoxes = null}: ProofOutcome,
+  {kind, at, isInReview, pickedBoxes = null, undeliveredBoxes}: ProofOutcome,
 ): Stop {
   const visitedAt = at ?? stop.visitedAt;
   if (isInReview) {
@@ -21,7 +21,7 @@ function applyOutcome(
     return stop;
   }
   const {stopState, boxes} = getProofEffects(
-    {kind, pickedBoxes},
+    {kind, pickedBoxes, undeliveredBoxes},
     stop.state,
     stop.shipment,
     getRouteHolder(route),

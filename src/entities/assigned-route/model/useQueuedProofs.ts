@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import type {QueuedProof} from '@/shared/offline/queuedProof';
+import type {QueueItem} from '@/shared/offline/queuedProof';
 import {useServices} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
 
-/** Returns the signed-in driver's proofs that the server has not confirmed, oldest first. */
-export function useQueuedProofs(): QueuedProof[] {
+/** Returns the signed-in driver's proofs and undos that the server has not confirmed, oldest first. */
+export function useQueuedProofs(): QueueItem[] {
   const {user} = useSession();
   const {items} = useStore(useServices().offline.proofQueue.store);
   return useMemo(

@@ -22,7 +22,7 @@ export interface Visit {
   weightLb: number;
 }
 
-function getVisitState(stop: Stop): Visit['state'] {
+export function getVisitState(stop: Stop): Visit['state'] {
   if (isStopAtDepot(stop)) {
     return 'at_depot';
   }

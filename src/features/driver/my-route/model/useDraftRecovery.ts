@@ -8,10 +8,14 @@ import {useServices} from '@/shared/services/AppServices';
 
 /** The app can end in the middle of a save, after which some of the draft's stops have their proof. */
 function findUnsavedStopIds(draft: ProofDraft, routes: Route[]): string[] {
-  return routes
+  const openStopIds = routes
     .flatMap(route => route.stops)
-    .filter(stop => draft.stopIds.includes(stop.id) && canTakeProof(stop))
+    .filter(canTakeProof)
     .map(stop => stop.id);
+  const ownStopIds = openStopIds.filter(id => draft.stopIds.includes(id));
+  return ownStopIds.length > 0
+    ? ownStopIds
+    : openStopIds.filter(id => draft.addedStopIds.includes(id));
 }
 
 /** Reopens a draft that is left from before a restart, and discards one whose form the driver has left. */

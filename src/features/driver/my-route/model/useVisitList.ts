@@ -7,14 +7,14 @@ import {
   sumBy,
   type Route,
 } from '@tramo/domain';
-import {useCallback, useMemo, useRef, useState, type Ref} from 'react';
+import {useCallback, useEffect, useMemo, useRef, type Ref} from 'react';
 import {
-  canTakeProof,
   groupIntoVisits,
   type Visit,
 } from '@/entities/assigned-route/model/visits';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {ProofFields} from '@/shared/offline/queuedProof';
+import type {VisitSelection} from './useMyRoute';
 
 const ROAD_SECTIONS = ['skipped', 'atDepot', 'later', 'finished'] as const;
 
@@ -31,7 +31,6 @@ interface VisitList {
   isNextVisitActive: boolean;
   rows: VisitListRow[];
   listRef: Ref<FlashListRef<VisitListRow>>;
-  /** Moves the stop's visit to the card, if it can take a proof. */
   selectStop: (stopId: string) => void;
   openProof: (visit: Visit, kind: ProofFields['kind']) => void;
 }
@@ -77,9 +76,8 @@ function buildRows(route: Route, visits: Visit[]): VisitListRow[] {
   );
 }
 
-export function useVisitList(route: Route): VisitList {
+export function useVisitList(route: Route, {selectedVisit, openStop, clearSelection}: VisitSelection): VisitList {
   const navigation = useAppNavigation();
-  const [selection, setSelection] = useState<Visit>();
   const listRef = useRef<FlashListRef<VisitListRow>>(null);
   const visits = useMemo(() => listVisits(route), [route]);
 
@@ -87,23 +85,20 @@ export function useVisitList(route: Route): VisitList {
   // A proof changes the visit's state, which ends its selection.
   const activeVisit =
     visits.find(
-      ({firstStop, state}) =>
-        firstStop.id === selection?.firstStop.id && state === selection.state,
+      ({stops, state}) => state === selectedVisit?.state && stops.some(({id}) => id === selectedVisit.firstStop.id),
     ) ?? nextVisit;
   const otherVisits = visits.filter(visit => visit !== activeVisit);
 
   const selectStop = useCallback(
-    (stopId: string) => {
-      const visit = visits.find(({stops}) =>
-        stops.some(({id}) => id === stopId),
-      );
-      if (visit && canTakeProof(visit.firstStop)) {
-        setSelection(visit);
-        listRef.current?.scrollToOffset({offset: 0, animated: true});
-      }
-    },
-    [visits],
+    (id: string) => openStop({id, routeId: route.id}),
+    [openStop, route.id],
   );
+
+  useEffect(() => {
+    if (selectedVisit) {
+      listRef.current?.scrollToOffset({offset: 0, animated: true});
+    }
+  }, [selectedVisit]);
 
   return {
     activeVisit,
@@ -114,7 +109,7 @@ export function useVisitList(route: Route): VisitList {
     openProof({stops, state}, kind) {
       // A second failure leaves the state as it is.
       if (state === 'failed') {
-        setSelection(undefined);
+        clearSelection();
       }
       navigation.navigate('StopProof', {
         stopIds: stops.map(stop => stop.id),

@@ -1,3 +1,4 @@
+import type {Stop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {UploadBanner} from '@/entities/assigned-route/ui/UploadBanner';
@@ -10,10 +11,12 @@ import {useAppNavigation} from '@/shared/navigation/screens';
 import {useDevice} from '@/shared/services/AppServices';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {IconButton} from '@/shared/ui/IconButton';
+import {Row} from '@/shared/ui/layout';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useMyRoute} from '../model/useMyRoute';
 import {RouteTabs} from './RouteTabs';
+import {StopScanner} from './StopScanner';
 import {VisitList} from './VisitList';
 
 export function MyRouteScreen(): ReactElement {
@@ -21,8 +24,15 @@ export function MyRouteScreen(): ReactElement {
   const {formatLongDate} = useFormatters();
   const navigation = useAppNavigation();
   const {map} = useDevice();
-  const {query, route, selectRoute} = useMyRoute();
+  const {query, route, selectRoute, selection} = useMyRoute();
   const mapPanel = useDisclosure();
+  const scanPanel = useDisclosure();
+
+  // The camera would leave no room for the card.
+  function openScannedStop(stop: Stop): void {
+    scanPanel.close();
+    selection.openStop(stop);
+  }
 
   return (
     <Screen
@@ -32,15 +42,21 @@ export function MyRouteScreen(): ReactElement {
         joinDetails(getRouteTitle(t, route), formatLongDate(route.date))
       }
       headerRight={
-        route &&
-        map && (
+        route && (<Row gap="xs">
+          <IconButton
+            variant="header"
+            icon={scanPanel.isOpen ? 'barcode-off' : 'barcode-scan'}
+            label={t(scanPanel.isOpen ? 'doorScan.stop' : 'doorScan.findStop')}
+            onPress={scanPanel.isOpen ? scanPanel.close : scanPanel.open}
+          />
+          {map && (
           <IconButton
             variant="header"
             icon={mapPanel.isOpen ? 'format-list-numbered' : 'map-outline'}
             label={t(mapPanel.isOpen ? 'myRoute.hideMap' : 'myRoute.showMap')}
             onPress={mapPanel.isOpen ? mapPanel.close : mapPanel.open}
           />
-        )
+        )}</Row>)
       }
       banner={
         <UploadBanner
@@ -59,9 +75,11 @@ export function MyRouteScreen(): ReactElement {
                   onChange={selectRoute}
                 />
               )}
+              {scanPanel.isOpen && <StopScanner routes={routes} onOpenStop={openScannedStop} />}
               <VisitList
                 key={route.id}
                 route={route}
+                selection={selection}
                 isMapOpen={mapPanel.isOpen}
                 onRefresh={query.refetch}
               />

@@ -1,6 +1,7 @@
 import {getSuccessKind} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useBuildingStops} from '@/entities/assigned-route/model/useBuildingStops';
 import {useVisitTerms} from '@/entities/assigned-route/model/useVisitTerms';
 import {
   listVisitTexts,
@@ -25,17 +26,20 @@ interface VisitCardProps {
   visit: Visit;
   isNext: boolean;
   onOpenProof: (kind: ProofFields['kind']) => void;
+  onOpenSavedProof: () => void;
 }
 
 export function VisitCard({
   visit,
   isNext,
   onOpenProof,
+  onOpenSavedProof,
 }: VisitCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const formatCargo = useCargoFormatter();
   const {collectionText, windowTexts} = useVisitTerms(visit);
+  const buildingStopCount = useBuildingStops(visit).length;
   const mark = useStopMark(visit.stops);
   const {seq, shipment} = visit.firstStop;
   const selectionTitle = t(
@@ -101,6 +105,9 @@ export function VisitCard({
           {listVisitTexts(visit, stop => stop.instructionLabel).map(label => (
             <Badge key={label} icon="clipboard-text-outline" label={label} />
           ))}
+          {buildingStopCount > 0 && (
+            <Badge icon="office-building-outline" label={t('building.otherStops', {count: buildingStopCount})} />
+          )}
           {shipment.type === 'pickup' && (
             <Badge icon="draw" label={t('visit.pickupRequirements')} />
           )}
@@ -118,6 +125,9 @@ export function VisitCard({
           label={t(`visit.failure.${shipment.type}`)}
           onPress={() => onOpenProof('failed')}
         />
+        {visit.state === 'failed' && (
+          <Button variant="text" icon="undo" label={t('proofUndo.openProof')} onPress={onOpenSavedProof} />
+        )}
       </Column>
     </Card>
   );

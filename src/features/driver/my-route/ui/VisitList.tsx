@@ -2,7 +2,6 @@ import {isRouteUndispatched, type Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {canTakeProof} from '@/entities/assigned-route/model/visits';
 import {DepotNotice} from '@/entities/route/ui/DepotNotice';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {SPACING} from '@/shared/theme/tokens';
@@ -10,6 +9,7 @@ import {CardSegment} from '@/shared/ui/Card';
 import {Section} from '@/shared/ui/Section';
 import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {VirtualList} from '@/shared/ui/VirtualList';
+import type {VisitSelection} from '../model/useMyRoute';
 import {useVisitList, type VisitListRow} from '../model/useVisitList';
 import {RouteProgress} from './RouteProgress';
 import {UndispatchedNotice} from './UndispatchedNotice';
@@ -20,18 +20,20 @@ const MAP_HEIGHT_RATIO = 0.38;
 
 interface VisitListProps {
   route: Route;
+  selection: VisitSelection;
   isMapOpen: boolean;
   onRefresh: RefreshHandler;
 }
 
 export function VisitList({
   route,
+  selection,
   isMapOpen,
   onRefresh,
 }: VisitListProps): ReactElement {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const {activeVisit, listRef, ...list} = useVisitList(route);
+  const {activeVisit, listRef, ...list} = useVisitList(route, selection);
   const isUndispatched = isRouteUndispatched(route);
 
   function renderRow(row: VisitListRow, index: number): ReactElement {
@@ -46,7 +48,7 @@ export function VisitList({
       );
     }
     const {firstStop} = row.visit;
-    const canSelect = canTakeProof(firstStop);
+    const canSelect = row.visit.state !== 'at_depot';
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         <VisitRow
@@ -87,6 +89,7 @@ export function VisitList({
                 visit={activeVisit}
                 isNext={list.isNextVisitActive}
                 onOpenProof={kind => list.openProof(activeVisit, kind)}
+                onOpenSavedProof={() => selection.openSavedProof(activeVisit)}
               />
             )}
           </>

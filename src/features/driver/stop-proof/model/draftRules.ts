@@ -9,7 +9,7 @@ import {
 import type {PositionFix} from '@/shared/device/location';
 import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 import type {ProofCapture} from '@/shared/offline/createProofQueue';
-import type {ProofFields} from '@/shared/offline/queuedProof';
+import {getBoxStatus, getEnteredFields, isLeftAtDoor, selectCompletedStops, type BoxStatus} from './draftFields';
 
 export type Distance = DistanceCheck &
   Pick<ProofRules, 'distanceLimitM' | 'distanceMode'>;
@@ -19,32 +19,48 @@ export type SaveMode = 'normal' | 'override' | 'review';
 
 export type ProofInput = Exclude<ProofField, 'lat' | 'lng'>;
 
-type EnteredFields = Pick<
-  ProofFields,
-  'kind' | 'receiverName' | 'reason' | 'note' | 'pickedBoxes'
->;
+interface EvidenceRules extends Pick<ProofRules, 'requirePhoto' | 'requireSignature'> {
+  acceptsSignature: boolean;
+}
 
 export function hasDraftContent(draft: ProofDraft): boolean {
-  const {receiverName, reason, note, photo, signature, collectedBoxes} = draft;
+  const {receiverName, reason, note, photo, signature} = draft;
+  const lists = [
+    draft.addedStopIds,
+    draft.collectedBoxes,
+    draft.undeliveredBoxes,
+    draft.scannedBoxIds,
+    draft.unreadableBoxIds,
+  ];
   return (
     [receiverName, reason, note, photo, signature].some(Boolean) ||
-    collectedBoxes.length > 0
+    lists.some(list => list.length > 0)
   );
 }
 
-/** A draft keeps the fields of both outcomes, so that switching between them loses nothing. */
-function getEnteredFields(draft: ProofDraft, stop: Stop): EnteredFields {
-  const {kind} = draft;
-  const pickedBoxes = draft.collectedBoxes
-    .filter(box => box.stopId === stop.id)
-    .map(({boxId, code}) => ({boxId, code}));
+/** One capture meets the strictest rule among the stops that it completes. */
+export function getEvidenceRules(draft: ProofDraft, stops: Stop[]): EvidenceRules {
+  const rules = selectCompletedStops(draft, stops).map(stop => stop.proofRules);
+  const hasNoReceiver = isLeftAtDoor(draft, stops);
   return {
-    kind,
-    receiverName: kind === 'failed' ? null : draft.receiverName.trim(),
-    reason: kind === 'failed' ? draft.reason : null,
-    note: draft.note.trim() || null,
-    pickedBoxes: kind === 'picked' ? pickedBoxes : null,
+    requirePhoto: rules.some(rule => rule.requirePhoto || hasNoReceiver),
+    requireSignature: rules.some(rule => rule.requireSignature),
+    acceptsSignature: rules.length > 0 && !hasNoReceiver,
   };
+}
+
+function listBoxStatuses(draft: ProofDraft, stops: Stop[]): BoxStatus[] {
+  return stops.flatMap(stop => stop.shipment.boxes.map(box => getBoxStatus(draft, stop, box)));
+}
+
+export function countBoxesToDeliver(draft: ProofDraft, stops: Stop[]): number {
+  return listBoxStatuses(draft, stops).filter(status => status !== 'undelivered').length;
+}
+
+/** A single box that is simply ticked needs no row. */
+export function needsBoxList(draft: ProofDraft, stops: Stop[]): boolean {
+  const statuses = listBoxStatuses(draft, stops);
+  return statuses.length > 1 || statuses.some(status => status !== 'ticked');
 }
 
 /** Of several pickups at one address, one without a collected box stays pending, to be failed with its own reason. */
@@ -65,7 +81,7 @@ export function findMissingInputs(
   const fields = selectProvenStops(draft, stops).flatMap(stop =>
     findMissingProofFields(
       {
-        ...getEnteredFields(draft, stop),
+        ...getEnteredFields(draft, stop, stops),
         photoUrl: draft.photo,
         signatureUrl: draft.signature,
         lat: null,
@@ -97,12 +113,16 @@ export function measureDistance(
 }
 
 export function getSaveMode(
-  {kind}: ProofDraft,
+  draft: ProofDraft,
   stops: Stop[],
   fix: PositionFix | null,
 ): SaveMode {
-  const {exceedsLimit, distanceMode} = measureDistance(fix, stops);
-  if (kind === 'failed' || (fix && !exceedsLimit)) {
+  const completedStops = selectCompletedStops(draft, stops);
+  if (completedStops.length === 0) {
+    return 'normal';
+  }
+  const {exceedsLimit, distanceMode} = measureDistance(fix, completedStops);
+  if (fix && !exceedsLimit) {
     return 'normal';
   }
   return fix && distanceMode === 'warn' ? 'override' : 'review';
@@ -117,13 +137,13 @@ export function buildCapture(
   const {lat = null, lng = null, accuracyM = null} = fix ?? {};
   return {
     photo: draft.photo,
-    signature: draft.kind === 'failed' ? null : draft.signature,
+    signature: getEvidenceRules(draft, stops).acceptsSignature ? draft.signature : null,
     proofs: selectProvenStops(draft, stops).map(stop => {
       const saveMode = getSaveMode(draft, [stop], fix);
       return {
         stop,
         fields: {
-          ...getEnteredFields(draft, stop),
+          ...getEnteredFields(draft, stop, stops),
           at,
           lat,
           lng,

@@ -1,6 +1,6 @@
 import {useStore} from 'zustand';
 import type {DriverParams} from '@/shared/navigation/driverParams';
-import type {ProofDraft} from '@/shared/offline/createDraftStorage';
+import {EMPTY_DRAFT, type ProofDraft} from '@/shared/offline/createDraftStorage';
 import {useServices} from '@/shared/services/AppServices';
 
 export interface DraftEditor {
@@ -17,20 +17,10 @@ export function useProofDraft({
   const {store, saveDraft} = useServices().offline.draftStorage;
 
   function selectDraft({draft}: {draft: ProofDraft | null}): ProofDraft {
-    if (draft && stopIds.every(id => draft.stopIds.includes(id))) {
-      return draft;
-    }
-    return {
-      stopIds,
-      kind,
-      receiverName: '',
-      reason: null,
-      note: '',
-      collectedBoxes: [],
-      photo: null,
-      photoTakenAt: null,
-      signature: null,
-    };
+    const draftStopIds = draft ? [...draft.stopIds, ...draft.addedStopIds] : [];
+    return draft && stopIds.every(id => draftStopIds.includes(id))
+      ? draft
+      : {...EMPTY_DRAFT, stopIds, kind};
   }
 
   function getDraft(): ProofDraft {

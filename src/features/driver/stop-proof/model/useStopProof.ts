@@ -1,7 +1,7 @@
-import type {Stop} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {createVisit, type Visit} from '@/entities/assigned-route/model/visits';
 import type {DriverParams} from '@/shared/navigation/driverParams';
 import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 import {useToast} from '@/shared/services/storeHooks';
@@ -12,12 +12,18 @@ import {
   type Distance,
   type ProofInput,
 } from './draftRules';
+import {useBuilding, type Building} from './useBuilding';
+import {useDeliveryBoxes, type DeliveryBoxes} from './useDeliveryBoxes';
 import {usePhotoCapture, type PhotoCaptureState} from './usePhotoCapture';
 import {usePositionWatch} from './usePositionWatch';
 import {useProofDraft, type DraftEditor} from './useProofDraft';
 import {useProofSave, type ProofSave} from './useProofSave';
 
 export interface StopProof extends DraftEditor, ProofSave {
+  /** The stops that the form was opened for, then those added from their building. */
+  visit: Visit;
+  building: Building;
+  boxes: DeliveryBoxes;
   camera: PhotoCaptureState;
   position: Position;
   distance: Distance;
@@ -29,11 +35,14 @@ export interface StopProof extends DraftEditor, ProofSave {
 
 export function useStopProof(
   params: DriverParams['StopProof'],
-  stops: Stop[],
+  openedVisit: Visit,
 ): StopProof {
   const {t} = useTranslation();
   const showToast = useToast();
   const editor = useProofDraft(params);
+  const building = useBuilding(openedVisit, editor);
+  const boxes = useDeliveryBoxes(editor);
+  const stops = [...openedVisit.stops, ...building.addedStops];
   const camera = usePhotoCapture(editor);
   const watch = usePositionWatch();
   const position = useStore(watch.store);
@@ -64,6 +73,9 @@ export function useStopProof(
   return {
     ...editor,
     ...save,
+    visit: createVisit(stops),
+    building,
+    boxes,
     camera,
     position,
     distance: measureDistance(position.fix, stops),

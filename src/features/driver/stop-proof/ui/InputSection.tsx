@@ -12,6 +12,7 @@ export interface ProofPartProps {
 interface InputSectionProps {
   title: string;
   detail?: string;
+  onDetailPress?: () => void;
   error: string | undefined;
   children: ReactNode;
 }

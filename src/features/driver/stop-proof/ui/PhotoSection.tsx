@@ -10,15 +10,15 @@ import {Card} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {OpenSettingsButton} from '@/shared/ui/OpenSettingsButton';
+import {getEvidenceRules} from '../model/draftRules';
 import {DraftImage} from './DraftImage';
 import {InputSection, type ProofPartProps} from './InputSection';
 
 export function PhotoSection({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
-  const {kind, photo, photoTakenAt} = proof.draft;
-  const isRequired =
-    kind !== 'failed' && visit.stops.some(stop => stop.proofRules.requirePhoto);
+  const {photo, photoTakenAt} = proof.draft;
+  const isRequired = getEvidenceRules(proof.draft, visit.stops).requirePhoto;
   const cameraButton = (
     <Button
       variant="outline"

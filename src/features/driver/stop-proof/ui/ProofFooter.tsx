@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
+import {countBoxesToDeliver} from '../model/draftRules';
 import type {ProofPartProps} from './InputSection';
 
 export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
@@ -10,7 +11,18 @@ export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
   const {type} = visit.firstStop.shipment;
   const isFailure = proof.draft.kind === 'failed';
   const isBusy = proof.status !== 'editing';
+  const boxCount = countBoxesToDeliver(proof.draft, visit.stops);
 
+  if (!isFailure && boxCount > 0 && boxCount < visit.boxCount) {
+    return (
+      <Button
+        icon="check"
+        label={t('partialDelivery.save', {count: boxCount, total: visit.boxCount})}
+        isBusy={isBusy}
+        onPress={proof.saveProof}
+      />
+    );
+  }
   return (
     <Row align="stretch">
       <Button

@@ -9,9 +9,11 @@ import type {DriverParams} from '@/shared/navigation/driverParams';
 import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {selectCompletedStops} from '../model/draftFields';
 import {hasDraftContent} from '../model/draftRules';
 import {useStopProof} from '../model/useStopProof';
-import {NoteSection} from './NoteSection';
+import {BuildingSection} from './BuildingSection';
+import {DeliverySection} from './DeliverySection';
 import {PhotoSection} from './PhotoSection';
 import {PickupSection} from './PickupSection';
 import {PositionBanner} from './PositionBanner';
@@ -19,16 +21,17 @@ import {PositionSheet} from './PositionSheet';
 import {ProofFooter} from './ProofFooter';
 import {ReasonSection} from './ReasonSection';
 import {ReceiverSection} from './ReceiverSection';
-import {SignatureSection} from './SignatureSection';
+import {SignatureAndNote} from './SignatureAndNote';
 
 interface ProofFormProps {
-  visit: Visit;
+  openedVisit: Visit;
   params: DriverParams['StopProof'];
 }
 
-export function ProofForm({visit, params}: ProofFormProps): ReactElement {
+export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
   const {t} = useTranslation();
-  const proof = useStopProof(params, visit.stops);
+  const proof = useStopProof(params, openedVisit);
+  const {visit} = proof;
   const [isSigning, setIsSigning] = useState(false);
   const [hasStartedSigning, setHasStartedSigning] = useState(false);
   if (isSigning && !hasStartedSigning) {
@@ -41,7 +44,7 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
     <Screen
       title={t(`stopProof.title.${kind}`)}
       subtitle={joinDetails(t('route.stopNumber', {seq}), shipment.addressText)}
-      headerRight={<CallIconButton variant="header" phone={visit.phone} />}
+      headerRight={<CallIconButton variant="header" phone={openedVisit.phone} />}
       // Saving needs no connection, so the only warning is of a change by the office.
       banner={<StopWarningBanner stops={visit.stops} />}
       footer={<ProofFooter visit={visit} proof={proof} />}>
@@ -55,20 +58,14 @@ export function ProofForm({visit, params}: ProofFormProps): ReactElement {
             hasStartedSigning={hasStartedSigning}
           />
         )}
-        {kind === 'failed' ? (
-          <ReasonSection proof={proof} />
-        ) : (
+        {kind === 'delivered' && <DeliverySection visit={visit} proof={proof} />}
+        <BuildingSection proof={proof} />
+        {kind === 'failed' && <ReasonSection proof={proof} />}
+        {selectCompletedStops(proof.draft, visit.stops).length > 0 && (
           <ReceiverSection visit={visit} proof={proof} />
         )}
         <PhotoSection visit={visit} proof={proof} />
-        {kind !== 'failed' && (
-          <SignatureSection
-            visit={visit}
-            proof={proof}
-            onDrawingChange={setIsSigning}
-          />
-        )}
-        <NoteSection proof={proof} />
+        <SignatureAndNote visit={visit} proof={proof} onDrawingChange={setIsSigning} />
       </ScrollBody>
       <PositionSheet visit={visit} proof={proof} />
       <DiscardGuard

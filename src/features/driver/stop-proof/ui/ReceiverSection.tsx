@@ -2,10 +2,10 @@ import {receiverNameSchema} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {joinDetails} from '@/shared/lib/joinDetails';
 import {Chip} from '@/shared/ui/Chip';
 import {Row} from '@/shared/ui/layout';
 import {TextField} from '@/shared/ui/TextField';
+import {canLeaveAtDoor, isLeftAtDoor} from '../model/draftFields';
 import {InputSection, type ProofPartProps} from './InputSection';
 
 export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
@@ -16,31 +16,35 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
   const [isOtherPerson, setIsOtherPerson] = useState(
     receiverName !== '' && receiverName !== recipientName,
   );
+  const isAtDoor = isLeftAtDoor(proof.draft, visit.stops);
+  const hasNameField = !isAtDoor && (isOtherPerson || !hasRecipient);
+  const shipmentsText =
+    visit.stops.length > 1 ? t('counts.shipments', {count: visit.stops.length}) : trackingCode;
 
   function selectRecipient(): void {
     setIsOtherPerson(false);
-    proof.updateDraft({receiverName: recipientName});
+    proof.updateDraft({receiverName: recipientName, isLeftAtDoor: false});
   }
 
   function selectOtherPerson(): void {
-    if (!isOtherPerson) {
+    if (!hasNameField) {
       setIsOtherPerson(true);
-      proof.updateDraft({receiverName: ''});
+      proof.updateDraft({receiverName: '', isLeftAtDoor: false});
     }
+  }
+
+  function selectDoor(): void {
+    setIsOtherPerson(false);
+    proof.updateDraft({receiverName: '', isLeftAtDoor: true});
   }
 
   return (
     <InputSection
       title={t(`stopProof.receiver.${type}`)}
-      detail={joinDetails(
-        visit.stops.length > 1
-          ? t('counts.shipments', {count: visit.stops.length})
-          : trackingCode,
-        type === 'delivery' && t('counts.boxes', {count: visit.boxCount}),
-      )}
+      detail={type === 'pickup' ? shipmentsText : undefined}
       error={proof.getInputError('receiverName')}>
-      {hasRecipient && (
-        <Row wrap>
+      <Row wrap>
+        {hasRecipient && (
           <View style={styles.choice}>
             <Chip
               icon="account-outline"
@@ -49,21 +53,33 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
               onPress={selectRecipient}
             />
           </View>
+        )}
+        {(hasRecipient || isAtDoor) && (
           <View style={styles.choice}>
             <Chip
               label={t('stopProof.otherPerson')}
-              isSelected={isOtherPerson}
+              isSelected={hasNameField}
               onPress={selectOtherPerson}
             />
           </View>
-        </Row>
-      )}
-      {(isOtherPerson || !hasRecipient) && (
+        )}
+        {canLeaveAtDoor(proof.draft, visit.stops) && (
+          <View style={styles.choice}>
+            <Chip
+              icon="door"
+              label={t('building.leftAtDoor')}
+              isSelected={isAtDoor}
+              onPress={selectDoor}
+            />
+          </View>
+        )}
+      </Row>
+      {hasNameField && (
         <TextField
           label={t('stopProof.personName')}
           icon="account-outline"
           value={receiverName}
-          onChangeText={name => proof.updateDraft({receiverName: name})}
+          onChangeText={name => proof.updateDraft({receiverName: name, isLeftAtDoor: false})}
           maxLength={receiverNameSchema.maxLength ?? undefined}
           autoCapitalize="words"
           autoCorrect={false}

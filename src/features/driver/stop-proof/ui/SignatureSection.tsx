@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SignatureCard} from '@/entities/proof/ui/SignatureCard';
+import {getEvidenceRules} from '../model/draftRules';
 import {DraftImage} from './DraftImage';
 import {InputSection, type ProofPartProps} from './InputSection';
 
@@ -17,7 +18,7 @@ export function SignatureSection({
   const name = proof.draft.receiverName.trim();
   // A new pad is blank, so a signature that the draft already has shows as an image until it is cleared.
   const [earlierSignature, setEarlierSignature] = useState(signature);
-  const isRequired = visit.stops.some(stop => stop.proofRules.requireSignature);
+  const isRequired = getEvidenceRules(proof.draft, visit.stops).requireSignature;
 
   function changeSignature(pngBytes: Uint8Array | null): void {
     setEarlierSignature(null);

@@ -13,7 +13,7 @@ export function StopProofScreen({
   const visit = useProofVisit(params.stopIds);
 
   if (visit) {
-    return <ProofForm visit={visit} params={params} />;
+    return <ProofForm openedVisit={visit} params={params} />;
   }
   return (
     <Screen title={t(`stopProof.title.${params.kind}`)}>

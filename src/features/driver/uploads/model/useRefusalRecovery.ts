@@ -1,5 +1,5 @@
 import {useAction} from '@/shared/api/mutationHooks';
-import type {QueuedProof, Refusal} from '@/shared/offline/queuedProof';
+import {clearRefusal, type QueueItem, type Refusal} from '@/shared/offline/queuedProof';
 import {useServices} from '@/shared/services/AppServices';
 
 const REVIEWABLE_CODES: Refusal['code'][] = [
@@ -17,7 +17,7 @@ interface RefusalRecovery {
 }
 
 export function useRefusalRecovery(
-  item: QueuedProof,
+  item: QueueItem,
   {code, unusableMedia}: Refusal,
 ): RefusalRecovery {
   const {proofQueue} = useServices().offline;
@@ -25,15 +25,11 @@ export function useRefusalRecovery(
     unusableMedia !== null || REVIEWABLE_CODES.includes(code);
 
   const resendAction = useAction(() =>
-    proofQueue.replaceItem({
-      ...item,
-      ...(unusableMedia && {[unusableMedia]: null}),
-      fields: {
-        ...item.fields,
-        requestReview: item.fields.requestReview || isReviewable,
-      },
-      refusal: null,
-    }),
+    proofQueue.replaceItem(
+      item.type === 'proof' && isReviewable
+        ? {...clearRefusal(item), fields: {...item.fields, requestReview: true}}
+        : clearRefusal(item),
+    ),
   );
 
   return {

@@ -1,11 +1,11 @@
 import {useStore} from 'zustand';
 import {useQueuedProofs} from '@/entities/assigned-route/model/useQueuedProofs';
-import type {QueuedProof} from '@/shared/offline/queuedProof';
+import type {QueueItem} from '@/shared/offline/queuedProof';
 import {useServices} from '@/shared/services/AppServices';
 
 interface Uploads {
   /** Those that need attention come first. */
-  items: QueuedProof[];
+  items: QueueItem[];
   waitingCount: number;
   unreadableCount: number;
   isUploading: boolean;

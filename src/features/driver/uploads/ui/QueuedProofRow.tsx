@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {translateErrorCode} from '@/shared/i18n/translateError';
 import {joinDetails} from '@/shared/lib/joinDetails';
-import type {QueuedProof, Refusal} from '@/shared/offline/queuedProof';
+import type {QueueItem, Refusal} from '@/shared/offline/queuedProof';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
@@ -19,7 +19,7 @@ function RefusalNotice({
   item,
   refusal,
 }: {
-  item: QueuedProof;
+  item: QueueItem;
   refusal: Refusal;
 }): ReactElement {
   const {t} = useTranslation();
@@ -54,11 +54,12 @@ function RefusalNotice({
   );
 }
 
-export function QueuedProofRow({item}: {item: QueuedProof}): ReactElement {
+export function QueuedProofRow({item}: {item: QueueItem}): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const {stop, fields, refusal} = item;
   const outcome = joinDetails(
+    item.type === 'undo' && t('proofUndo.action'),
     t(`shipmentState.${fields.kind}`),
     formatDateTime(fields.at),
   );

@@ -1,0 +1,73 @@
+import {
+  checkProofDistance,
+  createStopSnapshot,
+  getCoordinates,
+  getDeliveryDetails,
+  getMediaUrl,
+  type Proof,
+  type Route,
+} from '@tramo/domain';
+import {useStore} from 'zustand';
+import type {QueuedProof} from '@/shared/offline/queuedProof';
+import {useServices} from '@/shared/services/AppServices';
+import {useSession} from '@/shared/services/SessionContext';
+import {collectUndoneProofIds} from './buildLocalRoutes';
+import {useAssignedRoutes} from './useAssignedRoutes';
+import {useQueuedProofs} from './useQueuedProofs';
+
+/** Returns the proof as the server is expected to store it, or null when its stop has left the phone. */
+function predictProof(
+  {fields, photo, signature}: QueuedProof,
+  routes: Route[],
+  authorName: string,
+): Proof | null {
+  const stop = routes
+    .flatMap(route => route.stops)
+    .find(({id}) => id === fields.stopId);
+  const route = routes.find(({id}) => id === stop?.routeId);
+  if (!stop || !route) {
+    return null;
+  }
+  const {distanceM} = checkProofDistance(getCoordinates(fields), stop.proofRules);
+  return {
+    ...fields,
+    ...getDeliveryDetails(fields),
+    shipmentId: stop.shipmentId,
+    routeId: route.id,
+    routeNumber: route.number,
+    authorName,
+    isOfficeProof: false,
+    status: fields.requestReview ? 'pending_review' : 'applied',
+    reviewReason: null,
+    undoStatus: null,
+    flags: [],
+    snapshot: createStopSnapshot(stop),
+    photoUrl: photo && getMediaUrl(photo.id),
+    signatureUrl: signature && getMediaUrl(signature.id),
+    distanceM,
+    distanceLimitM: stop.proofRules.distanceLimitM,
+    pickedBoxes: fields.pickedBoxes ?? null,
+    expectedBoxCount: null,
+    occurredAt: fields.at,
+    uploadedAt: fields.at,
+  };
+}
+
+/** Returns the driver's proofs of the open routes that are not undone, uploaded or not, oldest first. */
+export function useDriverProofs(): Proof[] {
+  const {user} = useSession();
+  const {snapshot, confirmedOutcomes} = useStore(useServices().offline.routeCache.store);
+  const routes = useAssignedRoutes().data ?? [];
+  const queueItems = useQueuedProofs();
+  const undoneIds = collectUndoneProofIds(confirmedOutcomes, queueItems);
+
+  const proofs = [
+    ...(snapshot?.proofs ?? []),
+    ...confirmedOutcomes.flatMap(({proof}) => proof ?? []),
+    ...queueItems
+      .filter(item => item.type === 'proof')
+      .flatMap(item => predictProof(item, routes, user.name) ?? []),
+  ];
+  const proofsById = new Map(proofs.map(proof => [proof.id, proof]));
+  return [...proofsById.values()].filter(({id}) => !undoneIds.has(id));
+}

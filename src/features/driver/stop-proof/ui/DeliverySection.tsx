@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScanField} from '@/entities/scan/ui/ScanField';
+import {Banner} from '@/shared/ui/Banner';
+import {RowCard} from '@/shared/ui/Card';
+import {countBoxesToDeliver, needsBoxList} from '../model/draftRules';
+import {useDoorScan} from '../model/useDoorScan';
+import {BoxQuestionSheet} from './BoxQuestionSheet';
+import {DeliveryBoxRow} from './DeliveryBoxRow';
+import {InputSection, type ProofPartProps} from './InputSection';
+
+export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
+  const {t} = useTranslation();
+  const {isScanning, toggleScanning, scanNotice, scanCode} = useDoorScan(proof);
+  const ownStops = visit.stops.filter(stop => !proof.building.addedStops.includes(stop));
+
+  return (
+    <InputSection
+      title={
+        visit.boxCount > 1
+          ? t('partialDelivery.boxes', {
+              count: countBoxesToDeliver(proof.draft, visit.stops),
+              total: visit.boxCount,
+            })
+          : visit.firstStop.shipment.trackingCode
+      }
+      detail={t(isScanning ? 'doorScan.stop' : 'doorScan.start')}
+      onDetailPress={toggleScanning}
+      error={proof.getInputError('scannedBoxIds')}>
+      {isScanning && <ScanField isCovered={proof.boxes.isAsking} onScan={scanCode} />}
+      {scanNotice && (
+        <Banner
+          tone={scanNotice.outcome === 'rejected' ? 'danger' : 'warning'}
+          icon="barcode"
+          title={scanNotice.text}
+        />
+      )}
+      {(isScanning || needsBoxList(proof.draft, ownStops)) && (
+        <RowCard>
+          {ownStops.flatMap(stop =>
+            stop.shipment.boxes.map(box => (
+              <DeliveryBoxRow key={box.id} proof={proof} stop={stop} box={box} />
+            )),
+          )}
+        </RowCard>
+      )}
+      <BoxQuestionSheet boxes={proof.boxes} />
+    </InputSection>
+  );
+}
