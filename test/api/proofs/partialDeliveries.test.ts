@@ -25,6 +25,7 @@ import {
   sendProof,
   voidProof,
 } from '../../support/builders.ts';
+import {extractPdfText} from '../../support/extractPdfText.ts';
 
 async function dispatchAgain(company, remainder) {
   await receiveBoxes(company, remainder.boxes);
@@ -78,6 +79,19 @@ test('the driver holds the refused box', async ({company}) => {
   const route = await getRoute(company, {id: stop.routeId});
 
   expect(route.boxesToReturn).toMatchObject([{barcode: 'A1-2'}]);
+});
+
+test('the PDF says 2 of 3, and names the refused box', async ({company}) => {
+  const {proof} = await deliverTwoOfThree(company, {weightLb: 30});
+
+  const text = await extractPdfText(
+    await company.admin.request(proofEndpoints.getPdf, {params: proof, query: {}}),
+  );
+
+  expect(text).toContain('Boxes 2 of 3');
+  expect(text).toContain('Box codes A1-1, A1-3');
+  expect(text).toContain('Not delivered A1-2 (Damaged package)');
+  expect(text).toMatch(/Weight 20\slb/);
 });
 
 test('Receiving takes the refused box under its own label', async ({

@@ -1,7 +1,10 @@
 import {
+  countDeliveredBoxes,
   formatInUnit,
   getCoordinates,
   groupPickedBoxes,
+  isBoxDelivered,
+  prorateMeasure,
   SYSTEM_UNITS,
   translateFailureReason,
   type LatLng,
@@ -34,8 +37,9 @@ function formatCoordinates({lat, lng}: LatLng): string {
 }
 
 function formatWeight({proof, company, locale}: ProofDocument): string {
+  const {weightLb, boxCount} = proof.snapshot;
   return formatInUnit(
-    proof.snapshot.weightLb,
+    prorateMeasure(weightLb, countDeliveredBoxes(proof), boxCount),
     SYSTEM_UNITS[company.unitSystem].weightLb,
     getLocaleTag(locale, company.country),
   );
@@ -49,23 +53,48 @@ function formatPosition({lat, lng, accuracyM}: Proof): string | null {
   return formatCoordinates({lat, lng}) + accuracy;
 }
 
-/** A pickup lists the codes that its driver scanned, and any other proof those of its boxes. */
-function buildBoxRows(
-  {pickedBoxes, snapshot}: Proof,
+function buildDeliveredBoxRows(
+  {proof, locale}: ProofDocument,
+  text: ProofPdfText,
+): DetailRow[] {
+  const {boxes, boxCount} = proof.snapshot;
+  const deliveredBoxes = boxes.filter(box => isBoxDelivered(box, proof));
+
+  function joinBarcodes(boxIds: string[]): string {
+    return boxes
+      .filter(box => boxIds.includes(box.id))
+      .map(box => box.barcode)
+      .join(', ');
+  }
+
+  const refusals = proof.undeliveredBoxes.map(
+    ({boxId, reason}) => `${joinBarcodes([boxId])} (${translateFailureReason(reason, locale)})`,
+  );
+  return [
+    [text.boxes, refusals.length > 0 ? `${countDeliveredBoxes(proof)} ${text.of} ${boxCount}` : String(boxCount)],
+    [text.boxCodes, deliveredBoxes.map(box => box.barcode).join(', ')],
+    [text.undeliveredBoxes, refusals.join(', ')],
+    [text.scannedBoxes, joinBarcodes(proof.scannedBoxIds)],
+    [text.unreadableBoxes, joinBarcodes(proof.unreadableBoxIds)],
+  ];
+}
+
+/** Lists the codes that the driver scanned. */
+function buildPickedBoxRows(
+  pickedBoxes: PickedBox[],
+  snapshot: Proof['snapshot'],
   text: ProofPdfText,
 ): DetailRow[] {
   function joinCodes(boxes: PickedBox[]): string {
     return boxes.map(({code}) => code ?? text.notScanned).join(', ');
   }
 
-  if (!pickedBoxes) {
-    return [[text.boxCodes, snapshot.boxes.map(box => box.barcode).join(', ')]];
-  }
   const {collectedBoxes, extraBoxes, missingBarcodes} = groupPickedBoxes(
     pickedBoxes,
     snapshot.boxes,
   );
   return [
+    [text.boxes, String(pickedBoxes.length)],
     [text.boxCodes, joinCodes(collectedBoxes)],
     [text.extraBoxes, joinCodes(extraBoxes)],
     [text.missingBoxes, missingBarcodes.join(', ')],
@@ -88,10 +117,10 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     ],
     [text.pin, pin && formatCoordinates(pin)],
     [text.instruction, snapshot.instructionLabel],
-    [text.boxes, String(proof.pickedBoxes?.length ?? snapshot.boxCount)],
-    ...buildBoxRows(proof, text),
+    ...(proof.pickedBoxes ? buildPickedBoxRows(proof.pickedBoxes, snapshot, text) : buildDeliveredBoxRows(document, text)),
     [text.weight, snapshot.weightLb > 0 ? formatWeight(document) : null],
     [text.time, formatTimestamp(proof.at, document)],
+    [text.delivery, proof.isLeftAtDoor ? text.leftAtDoor : null],
     [isPickup ? text.handedOverBy : text.receivedBy, proof.receiverName],
     [proof.isOfficeProof ? text.officeAuthor : text.driver, proof.authorName],
     [text.route, String(proof.routeNumber)],

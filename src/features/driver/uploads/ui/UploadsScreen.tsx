@@ -65,7 +65,7 @@ export function UploadsScreen(): ReactElement {
       <NotificationPanel />
       <CardList
         items={uploads.items}
-        getKey={item => item.fields.id}
+        getKey={item => `${item.type}/${item.fields.id}`}
         renderItem={item => <QueuedProofRow item={item} />}
         header={
           hasNotices && (
