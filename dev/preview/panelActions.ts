@@ -45,7 +45,9 @@ async function readOpenStops(
   const {snapshot, confirmedOutcomes} = offline.routeCache.store.getState();
   const {items} = offline.proofQueue.store.getState();
   const {draft} = offline.draftStorage.store.getState();
-  const routes = snapshot ? buildLocalRoutes(snapshot, confirmedOutcomes, items) : [];
+  const routes = snapshot
+    ? buildLocalRoutes(snapshot, confirmedOutcomes, items)
+    : [];
 
   return draft
     ? routes

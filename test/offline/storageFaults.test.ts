@@ -160,7 +160,7 @@ test('a capture of two stops queues neither when its last write fails', async ()
   const {phone, company, captures} = await createUploadScenario(2);
   let writeCount = 0;
   phone.faults.interceptWrite = performWrite =>
-    ++writeCount === 2 * SAVE_STEPS.length
+    ++writeCount === SAVE_STEPS.length + 1
       ? Promise.reject(new Error('ENOSPC'))
       : performWrite();
 
@@ -172,6 +172,27 @@ test('a capture of two stops queues neither when its last write fails', async ()
 
   await expect(saveResult).rejects.toThrow('ENOSPC');
   expect(listKeys(phone, 'proof-queue/')).toEqual([]);
+  expect(listKeys(phone, 'file:')).toEqual([]);
+});
+
+test('a shared photo stays on the phone until the last of its proofs is uploaded', async () => {
+  const {phone, company, captures, listServerProofs} =
+    await createUploadScenario(2);
+  const {interceptRequest} = phone.faults;
+  phone.faults.interceptRequest = (config, sendRequest) =>
+    phone.getQueue().items.length === 2 ? sendRequest() : dropConnection();
+  await phone.getServices().offline.proofQueue.addCapture({
+    ...captures[0],
+    authorId: company.driver.user.id,
+    proofs: captures,
+  });
+  await phone.waitUntilIdle();
+
+  phone.faults.interceptRequest = interceptRequest;
+  await phone.restartApp();
+  await phone.waitUntilIdle();
+
+  expect(await listServerProofs()).toHaveLength(2);
   expect(listKeys(phone, 'file:')).toEqual([]);
 });
 
@@ -196,6 +217,8 @@ test("a route response from before an upload keeps the stop's outcome", async ()
       kind: 'delivered',
       at: captures[0].fields.at,
       pickedBoxes: null,
+      undeliveredBoxes: [],
+      proof: expect.objectContaining({status: 'applied'}),
       isInReview: false,
     },
   ]);

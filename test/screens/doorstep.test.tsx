@@ -1,6 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createInstruction, getRoute} from '../support/builders';
-import {deliverToRecipient, failStop, startDriverApp, takePhoto} from '../support/driverApp';
+import {
+  deliverToRecipient,
+  failStop,
+  startDriverApp,
+  takePhoto,
+} from '../support/driverApp';
 import {interceptRequests} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
@@ -87,7 +92,9 @@ describe('scanning', () => {
 
     await app.scanCode('SECOND');
 
-    expect(await screen.findByText('Wrong box: SECOND is for stop 2')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Wrong box: SECOND is for stop 2'),
+    ).toBeOnTheScreen();
   });
 
   test('where a scan is required, an unreadable label is ticked by hand', async () => {
@@ -110,7 +117,9 @@ describe('scanning', () => {
   });
 
   test('on My route, a scanned box opens its stop', async () => {
-    const {app, route, waitForProofs} = await startDriverApp(company, {shipments: TWO_ADDRESSES});
+    const {app, route, waitForProofs} = await startDriverApp(company, {
+      shipments: TWO_ADDRESSES,
+    });
     await app.pressButton('Scan a box');
 
     await app.scanCode('SECOND');
@@ -144,11 +153,15 @@ describe('a building', () => {
   test("the capture must meet an added stop's stricter instruction", async () => {
     const {id} = await createInstruction(company, {requireSignature: true});
     const [first, second] = buildApartments(2);
-    const {app} = await startDriverApp(company, {shipments: [first, {...second, instructionId: id}]});
+    const {app} = await startDriverApp(company, {
+      shipments: [first, {...second, instructionId: id}],
+    });
 
     await deliverToFrontDesk(app);
 
-    expect(await screen.findByText('Still missing: signature.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Still missing: signature.'),
+    ).toBeOnTheScreen();
     expect(screen.queryByText('Left at the door')).toBeNull();
   });
 
@@ -162,11 +175,15 @@ describe('a building', () => {
     await takePhoto(app);
     await app.pressButton('Save');
 
-    expect(await waitForProofs()).toMatchObject([{isLeftAtDoor: true, receiverName: null}]);
+    expect(await waitForProofs()).toMatchObject([
+      {isLeftAtDoor: true, receiverName: null},
+    ]);
   });
 
   test('Left at the door is absent where a payment is due', async () => {
-    const {app} = await startDriverApp(company, {shipments: [{collectAmount: '45.50'}]});
+    const {app} = await startDriverApp(company, {
+      shipments: [{collectAmount: '45.50'}],
+    });
 
     await app.pressButton('Deliver');
 
@@ -195,7 +212,12 @@ describe('a mistake', () => {
   });
 
   test('an uploaded partial delivery is undone and delivered whole, offline', async () => {
-    const {app: firstApp, route, restartApp, waitForProofs} = await startDriverApp(company, {
+    const {
+      app: firstApp,
+      route,
+      restartApp,
+      waitForProofs,
+    } = await startDriverApp(company, {
       shipments: [{trackingCode: 'A1', boxCount: 3}],
     });
     await deliverWithoutLastBox(firstApp);
@@ -216,7 +238,9 @@ describe('a mistake', () => {
   });
 
   test('the proofs of a building are undone together', async () => {
-    const {app, listProofs, waitForProofs} = await startDriverApp(company, {shipments: buildApartments(2)});
+    const {app, listProofs, waitForProofs} = await startDriverApp(company, {
+      shipments: buildApartments(2),
+    });
     await deliverToFrontDesk(app);
     await waitForProofs(2);
 
@@ -225,7 +249,9 @@ describe('a mistake', () => {
     await app.pressButton('Undo all 2 saved together');
 
     await waitFor(async () =>
-      expect(await listProofs()).toMatchObject(Array(2).fill({status: 'voided'})),
+      expect(await listProofs()).toMatchObject(
+        Array(2).fill({status: 'voided'}),
+      ),
     );
   });
 });

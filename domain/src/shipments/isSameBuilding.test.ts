@@ -33,6 +33,9 @@ test.each([
 
 test('one street address in two postal codes is two buildings', () => {
   expect(
-    isSameBuilding(buildAddress('1 Calle Sol', '00901'), buildAddress('1 Calle Sol', '00730')),
+    isSameBuilding(
+      buildAddress('1 Calle Sol', '00901'),
+      buildAddress('1 Calle Sol', '00730'),
+    ),
   ).toBe(false);
 });

@@ -8,7 +8,10 @@ const UNIT_NUMBER = String.raw`(?:[a-z]{0,2}-?\d[\da-z-]*|[a-z])\b`;
 /** Each pattern matches a way to name a door within a building. A tower or a block is a building of its own. */
 const UNIT_PATTERNS = [
   // Apt. 2B, Suite #300, Piso 4
-  new RegExp(String.raw`\b(?:${UNIT_WORDS})(?![a-z])[\s.#-]*${UNIT_NUMBER}`, 'g'),
+  new RegExp(
+    String.raw`\b(?:${UNIT_WORDS})(?![a-z])[\s.#-]*${UNIT_NUMBER}`,
+    'g',
+  ),
   // 3rd floor, 2do piso
   /\b\d+[a-z]{2,3}\.? (?:floor|piso)\b/g,
   // 3º B
@@ -20,7 +23,8 @@ const BARE_UNIT_PATTERN = new RegExp(
   String.raw`#\s*${UNIT_NUMBER}|,\s*${UNIT_NUMBER}(?=\s*(?:,|$))`,
   'g',
 );
-const BUILDING_PART_PATTERN = /\d|\b(?:torre|tower|edificio|edif|building|bldg|bloque|block|casa)\b/;
+const BUILDING_PART_PATTERN =
+  /\d|\b(?:torre|tower|edificio|edif|building|bldg|bloque|block|casa)\b/;
 const TRAILING_ZIP_PATTERN = /\s\d{5}(?:-\d{4})?\s*$/;
 
 const ABBREVIATIONS = new Map([
@@ -51,7 +55,9 @@ function removeLocality(text: string): string {
     firstPart,
     ...otherParts.map(part => part.replace(TRAILING_ZIP_PATTERN, '')),
   ];
-  const lastIndex = parts.map(part => BUILDING_PART_PATTERN.test(part)).lastIndexOf(true);
+  const lastIndex = parts
+    .map(part => BUILDING_PART_PATTERN.test(part))
+    .lastIndexOf(true);
   return (lastIndex === -1 ? parts : parts.slice(0, lastIndex + 1)).join(' ');
 }
 

@@ -1,4 +1,8 @@
-import {NO_DELIVERY_DETAILS, type DeliveryDetails, type PickedBox} from '@tramo/domain';
+import {
+  NO_DELIVERY_DETAILS,
+  type DeliveryDetails,
+  type PickedBox,
+} from '@tramo/domain';
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
@@ -17,7 +21,8 @@ export interface CollectedBox extends PickedBox {
 }
 
 /** The content of the open proof form. */
-export interface ProofDraft extends Record<MediaKind, Uint8Array | null>, DeliveryDetails {
+export interface ProofDraft
+  extends Record<MediaKind, Uint8Array | null>, DeliveryDetails {
   stopIds: string[];
   /** The other stops of the building that the driver selected. */
   addedStopIds: string[];

@@ -1,4 +1,9 @@
-import {newProofSchema, parseRequestPart, type Proof, type Stop} from '@tramo/domain';
+import {
+  newProofSchema,
+  parseRequestPart,
+  type Proof,
+  type Stop,
+} from '@tramo/domain';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import {
@@ -68,7 +73,9 @@ function isSameItem(first: QueueItem, second: QueueItem): boolean {
 }
 
 function listFileNames(item: QueueItem): string[] {
-  return item.type === 'proof' ? MEDIA_KINDS.flatMap(kind => item[kind]?.fileName ?? []) : [];
+  return item.type === 'proof'
+    ? MEDIA_KINDS.flatMap(kind => item[kind]?.fileName ?? [])
+    : [];
 }
 
 export function createProofQueue({
@@ -93,10 +100,15 @@ export function createProofQueue({
 
   /** The keys go before the files, and a file stays while an item names it, so that a stored item always has its media. */
   async function removeItems(removedItems: QueueItem[]): Promise<void> {
-    await Promise.all(removedItems.map(item => storage.removeItem(getStorageKey(item))));
+    await Promise.all(
+      removedItems.map(item => storage.removeItem(getStorageKey(item))),
+    );
     const items = store
       .getState()
-      .items.filter(item => !removedItems.some(removedItem => isSameItem(item, removedItem)));
+      .items.filter(
+        item =>
+          !removedItems.some(removedItem => isSameItem(item, removedItem)),
+      );
     store.setState({items});
     const usedFileNames = new Set(items.flatMap(listFileNames));
     for (const fileName of new Set(removedItems.flatMap(listFileNames))) {
@@ -106,7 +118,10 @@ export function createProofQueue({
     }
   }
 
-  async function addItems(newItems: QueueItem[], newFiles: CapturedFile[] = []): Promise<void> {
+  async function addItems(
+    newItems: QueueItem[],
+    newFiles: CapturedFile[] = [],
+  ): Promise<void> {
     try {
       for (const {media, bytes} of newFiles) {
         await files.writeFile(files.getUri('documents', media.fileName), bytes);
@@ -123,7 +138,10 @@ export function createProofQueue({
 
   function createFile(kind: MediaKind, bytes: Uint8Array): CapturedFile {
     const id = generateId();
-    return {media: {id, fileName: `${id}.${MEDIA_FORMATS[kind].extension}`}, bytes};
+    return {
+      media: {id, fileName: `${id}.${MEDIA_FORMATS[kind].extension}`},
+      bytes,
+    };
   }
 
   /** `index` is the item's position among those that are added together. */
@@ -145,19 +163,28 @@ export function createProofQueue({
 
   async function addCapture(capture: ProofCapture): Promise<void> {
     const photo = capture.photo && createFile('photo', capture.photo);
-    const signature = capture.signature && createFile('signature', capture.signature);
+    const signature =
+      capture.signature && createFile('signature', capture.signature);
     const items = capture.proofs.map(({stop, fields}, index): QueuedProof => ({
       ...createItemHeader(capture.authorId, stop, index),
       type: 'proof',
       fields: parseRequestPart(
         capturedFieldsSchema,
-        {...fields, id: generateId(), stopId: stop.id, stopVersion: stop.version},
+        {
+          ...fields,
+          id: generateId(),
+          stopId: stop.id,
+          stopVersion: stop.version,
+        },
         'fields',
       ),
       photo: photo && photo.media,
       signature: signature && fields.kind !== 'failed' ? signature.media : null,
     }));
-    await addItems(items, [photo, signature].filter(file => file !== null));
+    await addItems(
+      items,
+      [photo, signature].filter(file => file !== null),
+    );
   }
 
   async function replaceItem(item: QueueItem): Promise<void> {
@@ -167,7 +194,10 @@ export function createProofQueue({
     }));
   }
 
-  async function addUndos(authorId: string, provenStops: ProvenStop[]): Promise<void> {
+  async function addUndos(
+    authorId: string,
+    provenStops: ProvenStop[],
+  ): Promise<void> {
     await addItems(
       provenStops.map(({stop, proof: {id, stopId, kind, at}}, index) => ({
         ...createItemHeader(authorId, stop, index),
@@ -177,7 +207,10 @@ export function createProofQueue({
     );
     // The server stores an undone proof whichever rule it breaks.
     for (const item of store.getState().items) {
-      if (item.refusal && provenStops.some(({proof}) => proof.id === item.fields.id)) {
+      if (
+        item.refusal &&
+        provenStops.some(({proof}) => proof.id === item.fields.id)
+      ) {
         await replaceItem(clearRefusal(item));
       }
     }

@@ -70,7 +70,9 @@ export function createProofUploader({
   async function uploadItem(item: QueueItem): Promise<void> {
     const isUndone = queue.store
       .getState()
-      .items.some(({type, fields}) => type === 'undo' && fields.id === item.fields.id);
+      .items.some(
+        ({type, fields}) => type === 'undo' && fields.id === item.fields.id,
+      );
     const result = await sendProof(item, isUndone);
     if ('refusal' in result) {
       await queue.replaceItem({...item, refusal: result.refusal});

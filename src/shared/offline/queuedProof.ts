@@ -35,7 +35,9 @@ const proofFieldsSchema = z.object({
     )
     .nullish(),
   stopVersion: z.string().optional(),
-  undeliveredBoxes: z.array(z.object({boxId: z.string(), reason: z.string()})).optional(),
+  undeliveredBoxes: z
+    .array(z.object({boxId: z.string(), reason: z.string()}))
+    .optional(),
   scannedBoxIds: z.array(z.string()).optional(),
   unreadableBoxIds: z.array(z.string()).optional(),
   isLeftAtDoor: z.boolean().optional(),
@@ -83,7 +85,12 @@ const queuedUndoSchema = z.object({
   ...itemFields,
   type: z.literal('undo'),
   /** Those of the proof to undo. */
-  fields: proofFieldsSchema.pick({id: true, stopId: true, kind: true, at: true}),
+  fields: proofFieldsSchema.pick({
+    id: true,
+    stopId: true,
+    kind: true,
+    at: true,
+  }),
 });
 export type QueuedUndo = z.output<typeof queuedUndoSchema>;
 
@@ -97,5 +104,9 @@ export type QueueItem = z.output<typeof queueItemSchema>;
 /** Returns `item` ready for another upload, without the file that caused its refusal. */
 export function clearRefusal<Item extends QueueItem>(item: Item): Item {
   const unusableMedia = item.refusal?.unusableMedia;
-  return {...item, ...(unusableMedia && {[unusableMedia]: null}), refusal: null};
+  return {
+    ...item,
+    ...(unusableMedia && {[unusableMedia]: null}),
+    refusal: null,
+  };
 }

@@ -85,7 +85,10 @@ test('the PDF says 2 of 3, and names the refused box', async ({company}) => {
   const {proof} = await deliverTwoOfThree(company, {weightLb: 30});
 
   const text = await extractPdfText(
-    await company.admin.request(proofEndpoints.getPdf, {params: proof, query: {}}),
+    await company.admin.request(proofEndpoints.getPdf, {
+      params: proof,
+      query: {},
+    }),
   );
 
   expect(text).toContain('Boxes 2 of 3');

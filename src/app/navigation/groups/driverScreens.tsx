@@ -21,13 +21,15 @@ export const driverScreens: ScreenGroup = {
       Badge: UploadCountBadge,
     },
   ],
-  stackScreens: (<>
-{/* Swiping back is off, because it would compete with a signature stroke. */}
-    <Stack.Screen
-      name="StopProof"
-      component={StopProofScreen}
-      options={{gestureEnabled: false}}
-    />
-<Stack.Screen name="FinishedStop" component={FinishedStopScreen} /></>
+  stackScreens: (
+    <>
+      {/* Swiping back is off, because it would compete with a signature stroke. */}
+      <Stack.Screen
+        name="StopProof"
+        component={StopProofScreen}
+        options={{gestureEnabled: false}}
+      />
+      <Stack.Screen name="FinishedStop" component={FinishedStopScreen} />
+    </>
   ),
 };

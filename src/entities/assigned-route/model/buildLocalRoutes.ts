@@ -81,10 +81,15 @@ export function buildLocalRoutes(
   }));
 
   return applyProofOutcomes(routes, [
-    ...confirmedOutcomes.filter(({proof}) => !proof || !undoneIds.has(proof.id)),
+    ...confirmedOutcomes.filter(
+      ({proof}) => !proof || !undoneIds.has(proof.id),
+    ),
     ...queueItems
       .filter(item => item.type === 'proof')
       .filter(({fields}) => !undoneIds.has(fields.id))
-      .map(({fields}) => ({...fields, isInReview: fields.requestReview ?? false})),
+      .map(({fields}) => ({
+        ...fields,
+        isInReview: fields.requestReview ?? false,
+      })),
   ]);
 }

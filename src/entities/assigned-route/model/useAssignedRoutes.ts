@@ -28,7 +28,9 @@ export function useAssignedRoutes(): QueryState<Route[]> {
   });
 
   const data = useMemo(
-    () => ownSnapshot && buildLocalRoutes(ownSnapshot, confirmedOutcomes, queuedProofs),
+    () =>
+      ownSnapshot &&
+      buildLocalRoutes(ownSnapshot, confirmedOutcomes, queuedProofs),
     [ownSnapshot, confirmedOutcomes, queuedProofs],
   );
 

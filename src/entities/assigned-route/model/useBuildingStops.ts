@@ -4,7 +4,10 @@ import {useAssignedRoutes} from './useAssignedRoutes';
 import {getVisitState, type Visit} from './visits';
 
 /** Returns the driver's other pending deliveries in the building of a delivery. */
-export function useBuildingStops({firstStop: {shipment}, stops}: Visit): Stop[] {
+export function useBuildingStops({
+  firstStop: {shipment},
+  stops,
+}: Visit): Stop[] {
   const {data: routes} = useAssignedRoutes();
   const buildingStops = useMemo(
     () =>

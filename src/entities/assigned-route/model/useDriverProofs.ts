@@ -28,7 +28,10 @@ function predictProof(
   if (!stop || !route) {
     return null;
   }
-  const {distanceM} = checkProofDistance(getCoordinates(fields), stop.proofRules);
+  const {distanceM} = checkProofDistance(
+    getCoordinates(fields),
+    stop.proofRules,
+  );
   return {
     ...fields,
     ...getDeliveryDetails(fields),
@@ -56,7 +59,9 @@ function predictProof(
 /** Returns the driver's proofs of the open routes that are not undone, uploaded or not, oldest first. */
 export function useDriverProofs(): Proof[] {
   const {user} = useSession();
-  const {snapshot, confirmedOutcomes} = useStore(useServices().offline.routeCache.store);
+  const {snapshot, confirmedOutcomes} = useStore(
+    useServices().offline.routeCache.store,
+  );
   const routes = useAssignedRoutes().data ?? [];
   const queueItems = useQueuedProofs();
   const undoneIds = collectUndoneProofIds(confirmedOutcomes, queueItems);

@@ -18,17 +18,16 @@ export function useMediaUri(
       .items.map(item => (item.type === 'proof' ? item[kind] : null))
       .find(media => media?.id === id);
     return queuedMedia
-      ? device.files.readFile(device.files.getUri('documents', queuedMedia.fileName))
+      ? device.files.readFile(
+          device.files.getUri('documents', queuedMedia.fileName),
+        )
       : api.request(mediaEndpoints.get, {params: {id}});
   }
 
   return useQuery({
     queryKey: [url],
     queryFn: async () =>
-      createDataUri(
-        MEDIA_FORMATS[kind].mediaType,
-        await readBytes(),
-      ),
+      createDataUri(MEDIA_FORMATS[kind].mediaType, await readBytes()),
     // Media never changes, so not even an invalidation refetches it.
     staleTime: 'static',
   });

@@ -68,10 +68,16 @@ function buildDeliveredBoxRows(
   }
 
   const refusals = proof.undeliveredBoxes.map(
-    ({boxId, reason}) => `${joinBarcodes([boxId])} (${translateFailureReason(reason, locale)})`,
+    ({boxId, reason}) =>
+      `${joinBarcodes([boxId])} (${translateFailureReason(reason, locale)})`,
   );
   return [
-    [text.boxes, refusals.length > 0 ? `${countDeliveredBoxes(proof)} ${text.of} ${boxCount}` : String(boxCount)],
+    [
+      text.boxes,
+      refusals.length > 0
+        ? `${countDeliveredBoxes(proof)} ${text.of} ${boxCount}`
+        : String(boxCount),
+    ],
     [text.boxCodes, deliveredBoxes.map(box => box.barcode).join(', ')],
     [text.undeliveredBoxes, refusals.join(', ')],
     [text.scannedBoxes, joinBarcodes(proof.scannedBoxIds)],
@@ -117,7 +123,9 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     ],
     [text.pin, pin && formatCoordinates(pin)],
     [text.instruction, snapshot.instructionLabel],
-    ...(proof.pickedBoxes ? buildPickedBoxRows(proof.pickedBoxes, snapshot, text) : buildDeliveredBoxRows(document, text)),
+    ...(proof.pickedBoxes
+      ? buildPickedBoxRows(proof.pickedBoxes, snapshot, text)
+      : buildDeliveredBoxRows(document, text)),
     [text.weight, snapshot.weightLb > 0 ? formatWeight(document) : null],
     [text.time, formatTimestamp(proof.at, document)],
     [text.delivery, proof.isLeftAtDoor ? text.leftAtDoor : null],

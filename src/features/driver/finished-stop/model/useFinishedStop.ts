@@ -41,7 +41,9 @@ export function useFinishedStop(stopIds: string[]): FinishedStop {
       const proof = latestProofsByStopId.get(stop.id);
       return proof ? {stop, proof} : [];
     });
-  const capture = allProvenStops.filter(({proof}) => proof.at === selectedProof?.at);
+  const capture = allProvenStops.filter(
+    ({proof}) => proof.at === selectedProof?.at,
+  );
 
   async function queueUndos(provenStops: ProvenStop[]): Promise<void> {
     await proofQueue.addUndos(user.id, provenStops);

@@ -18,7 +18,9 @@ export function FinishedStopScreen({
   const {provenStops, ...undo} = useFinishedStop(params.stopIds);
 
   return (
-    <Screen title={t('route.stopNumber', {seq: params.seq})} banner={<UploadBanner />}>
+    <Screen
+      title={t('route.stopNumber', {seq: params.seq})}
+      banner={<UploadBanner />}>
       {provenStops.length === 0 ? (
         <EmptyState
           icon="file-question-outline"
@@ -31,7 +33,10 @@ export function FinishedStopScreen({
             <ProofCard
               key={proof.id}
               proof={proof}
-              title={joinDetails(proof.snapshot.trackingCode, t(`shipmentState.${proof.kind}`))}>
+              title={joinDetails(
+                proof.snapshot.trackingCode,
+                t(`shipmentState.${proof.kind}`),
+              )}>
               {proof.undoStatus === null && (
                 <Button
                   variant="outline"

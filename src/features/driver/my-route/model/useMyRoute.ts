@@ -1,7 +1,12 @@
 import type {Route, Stop} from '@tramo/domain';
 import {useCallback, useState} from 'react';
 import {useAssignedRoutes} from '@/entities/assigned-route/model/useAssignedRoutes';
-import {canTakeProof, countStops, groupIntoVisits, type Visit} from '@/entities/assigned-route/model/visits';
+import {
+  canTakeProof,
+  countStops,
+  groupIntoVisits,
+  type Visit,
+} from '@/entities/assigned-route/model/visits';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {QueryState} from '@/shared/ui/QueryView';
 import {useDraftRecovery} from './useDraftRecovery';
@@ -42,7 +47,10 @@ export function useMyRoute(): MyRoute {
 
   const openSavedProof = useCallback(
     ({stops, firstStop}: Visit) =>
-      navigation.navigate('FinishedStop', {stopIds: stops.map(stop => stop.id), seq: firstStop.seq}),
+      navigation.navigate('FinishedStop', {
+        stopIds: stops.map(stop => stop.id),
+        seq: firstStop.seq,
+      }),
     [navigation],
   );
 
@@ -57,7 +65,9 @@ export function useMyRoute(): MyRoute {
       }
       if (canTakeProof(visit.firstStop)) {
         // The current route stays unselected, so that the next one follows when it is finished.
-        selectRoute(route === findCurrentRoute(query.data ?? []) ? undefined : routeId);
+        selectRoute(
+          route === findCurrentRoute(query.data ?? []) ? undefined : routeId,
+        );
         setSelectedVisit(visit);
       } else {
         setSelectedVisit(undefined);
@@ -72,6 +82,11 @@ export function useMyRoute(): MyRoute {
     route:
       routes.find(({id}) => id === selectedRouteId) ?? findCurrentRoute(routes),
     selectRoute,
-    selection: {selectedVisit, openStop, openSavedProof, clearSelection: () => setSelectedVisit(undefined)},
+    selection: {
+      selectedVisit,
+      openStop,
+      openSavedProof,
+      clearSelection: () => setSelectedVisit(undefined),
+    },
   };
 }

@@ -11,7 +11,10 @@ interface StopScan {
   scanCode: (code: string) => void;
 }
 
-export function useStopScan(routes: Route[], openStop: (stop: Stop) => void): StopScan {
+export function useStopScan(
+  routes: Route[],
+  openStop: (stop: Stop) => void,
+): StopScan {
   const {t} = useTranslation();
   const playFeedback = useScanFeedback();
   const [scanNotice, setScanNotice] = useState<string | null>(null);
@@ -24,7 +27,9 @@ export function useStopScan(routes: Route[], openStop: (stop: Stop) => void): St
       openStop(stop);
     } else {
       setScanNotice(
-        stop ? t('doorScan.notDeparted', {code, seq: stop.seq}) : t('doorScan.unknown', {code}),
+        stop
+          ? t('doorScan.notDeparted', {code, seq: stop.seq})
+          : t('doorScan.unknown', {code}),
       );
       playFeedback('rejected');
     }

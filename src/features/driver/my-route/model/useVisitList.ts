@@ -76,7 +76,10 @@ function buildRows(route: Route, visits: Visit[]): VisitListRow[] {
   );
 }
 
-export function useVisitList(route: Route, {selectedVisit, openStop, clearSelection}: VisitSelection): VisitList {
+export function useVisitList(
+  route: Route,
+  {selectedVisit, openStop, clearSelection}: VisitSelection,
+): VisitList {
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<VisitListRow>>(null);
   const visits = useMemo(() => listVisits(route), [route]);
@@ -85,7 +88,9 @@ export function useVisitList(route: Route, {selectedVisit, openStop, clearSelect
   // A proof changes the visit's state, which ends its selection.
   const activeVisit =
     visits.find(
-      ({stops, state}) => state === selectedVisit?.state && stops.some(({id}) => id === selectedVisit.firstStop.id),
+      ({stops, state}) =>
+        state === selectedVisit?.state &&
+        stops.some(({id}) => id === selectedVisit.firstStop.id),
     ) ?? nextVisit;
   const otherVisits = visits.filter(visit => visit !== activeVisit);
 

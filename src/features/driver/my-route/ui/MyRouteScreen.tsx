@@ -42,21 +42,28 @@ export function MyRouteScreen(): ReactElement {
         joinDetails(getRouteTitle(t, route), formatLongDate(route.date))
       }
       headerRight={
-        route && (<Row gap="xs">
-          <IconButton
-            variant="header"
-            icon={scanPanel.isOpen ? 'barcode-off' : 'barcode-scan'}
-            label={t(scanPanel.isOpen ? 'doorScan.stop' : 'doorScan.findStop')}
-            onPress={scanPanel.isOpen ? scanPanel.close : scanPanel.open}
-          />
-          {map && (
-          <IconButton
-            variant="header"
-            icon={mapPanel.isOpen ? 'format-list-numbered' : 'map-outline'}
-            label={t(mapPanel.isOpen ? 'myRoute.hideMap' : 'myRoute.showMap')}
-            onPress={mapPanel.isOpen ? mapPanel.close : mapPanel.open}
-          />
-        )}</Row>)
+        route && (
+          <Row gap="xs">
+            <IconButton
+              variant="header"
+              icon={scanPanel.isOpen ? 'barcode-off' : 'barcode-scan'}
+              label={t(
+                scanPanel.isOpen ? 'doorScan.stop' : 'doorScan.findStop',
+              )}
+              onPress={scanPanel.isOpen ? scanPanel.close : scanPanel.open}
+            />
+            {map && (
+              <IconButton
+                variant="header"
+                icon={mapPanel.isOpen ? 'format-list-numbered' : 'map-outline'}
+                label={t(
+                  mapPanel.isOpen ? 'myRoute.hideMap' : 'myRoute.showMap',
+                )}
+                onPress={mapPanel.isOpen ? mapPanel.close : mapPanel.open}
+              />
+            )}
+          </Row>
+        )
       }
       banner={
         <UploadBanner
@@ -75,7 +82,9 @@ export function MyRouteScreen(): ReactElement {
                   onChange={selectRoute}
                 />
               )}
-              {scanPanel.isOpen && <StopScanner routes={routes} onOpenStop={openScannedStop} />}
+              {scanPanel.isOpen && (
+                <StopScanner routes={routes} onOpenStop={openScannedStop} />
+              )}
               <VisitList
                 key={route.id}
                 route={route}

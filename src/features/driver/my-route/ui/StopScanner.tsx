@@ -12,12 +12,17 @@ interface StopScannerProps {
   onOpenStop: (stop: Stop) => void;
 }
 
-export function StopScanner({routes, onOpenStop}: StopScannerProps): ReactElement {
+export function StopScanner({
+  routes,
+  onOpenStop,
+}: StopScannerProps): ReactElement {
   const {scanNotice, scanCode} = useStopScan(routes, onOpenStop);
   return (
     <Column gap="sm" style={styles.panel}>
       <ScanField onScan={scanCode} />
-      {scanNotice !== null && <Banner tone="warning" icon="barcode" title={scanNotice} />}
+      {scanNotice !== null && (
+        <Banner tone="warning" icon="barcode" title={scanNotice} />
+      )}
     </Column>
   );
 }

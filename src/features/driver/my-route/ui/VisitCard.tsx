@@ -106,7 +106,10 @@ export function VisitCard({
             <Badge key={label} icon="clipboard-text-outline" label={label} />
           ))}
           {buildingStopCount > 0 && (
-            <Badge icon="office-building-outline" label={t('building.otherStops', {count: buildingStopCount})} />
+            <Badge
+              icon="office-building-outline"
+              label={t('building.otherStops', {count: buildingStopCount})}
+            />
           )}
           {shipment.type === 'pickup' && (
             <Badge icon="draw" label={t('visit.pickupRequirements')} />
@@ -126,7 +129,12 @@ export function VisitCard({
           onPress={() => onOpenProof('failed')}
         />
         {visit.state === 'failed' && (
-          <Button variant="text" icon="undo" label={t('proofUndo.openProof')} onPress={onOpenSavedProof} />
+          <Button
+            variant="text"
+            icon="undo"
+            label={t('proofUndo.openProof')}
+            onPress={onOpenSavedProof}
+          />
         )}
       </Column>
     </Card>

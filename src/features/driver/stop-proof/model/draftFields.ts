@@ -25,7 +25,11 @@ type EnteredFields = Pick<
 >;
 
 /** A box of a delivery starts ticked, unless its stop requires a scan. */
-export function getBoxStatus(draft: ProofDraft, stop: Stop, box: Box): BoxStatus {
+export function getBoxStatus(
+  draft: ProofDraft,
+  stop: Stop,
+  box: Box,
+): BoxStatus {
   if (!isBoxDelivered(box, draft)) {
     return 'undelivered';
   }
@@ -41,7 +45,8 @@ export function getBoxStatus(draft: ProofDraft, stop: Stop, box: Box): BoxStatus
 /** Returns the stops that the draft completes. A delivery whose boxes are all unticked is a failure. */
 export function selectCompletedStops(draft: ProofDraft, stops: Stop[]): Stop[] {
   return stops.filter(
-    stop => draft.kind !== 'failed' && hasDeliveredBox(stop.shipment.boxes, draft),
+    stop =>
+      draft.kind !== 'failed' && hasDeliveredBox(stop.shipment.boxes, draft),
   );
 }
 
@@ -50,7 +55,8 @@ export function canLeaveAtDoor(draft: ProofDraft, stops: Stop[]): boolean {
   return (
     draft.kind === 'delivered' &&
     selectCompletedStops(draft, stops).every(
-      ({proofRules, shipment}) => !proofRules.requireSignature && !shipment.collectAmount,
+      ({proofRules, shipment}) =>
+        !proofRules.requireSignature && !shipment.collectAmount,
     )
   );
 }
@@ -64,14 +70,20 @@ export function isLeftAtDoor(draft: ProofDraft, stops: Stop[]): boolean {
  * Returns the proof fields of `stop`, which is one of the form's `stops`.
  * A draft keeps the fields of both outcomes, so that switching between them loses nothing.
  */
-export function getEnteredFields(draft: ProofDraft, stop: Stop, stops: Stop[]): EnteredFields {
+export function getEnteredFields(
+  draft: ProofDraft,
+  stop: Stop,
+  stops: Stop[],
+): EnteredFields {
   const {kind, reason} = draft;
   const {boxes} = stop.shipment;
   const note = draft.note.trim() || null;
   const receiverName = draft.receiverName.trim() || null;
 
   function listBoxIds(status: BoxStatus): string[] {
-    return boxes.filter(box => getBoxStatus(draft, stop, box) === status).map(box => box.id);
+    return boxes
+      .filter(box => getBoxStatus(draft, stop, box) === status)
+      .map(box => box.id);
   }
 
   if (kind === 'failed') {

@@ -9,7 +9,13 @@ import {
 import type {PositionFix} from '@/shared/device/location';
 import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 import type {ProofCapture} from '@/shared/offline/createProofQueue';
-import {getBoxStatus, getEnteredFields, isLeftAtDoor, selectCompletedStops, type BoxStatus} from './draftFields';
+import {
+  getBoxStatus,
+  getEnteredFields,
+  isLeftAtDoor,
+  selectCompletedStops,
+  type BoxStatus,
+} from './draftFields';
 
 export type Distance = DistanceCheck &
   Pick<ProofRules, 'distanceLimitM' | 'distanceMode'>;
@@ -19,7 +25,10 @@ export type SaveMode = 'normal' | 'override' | 'review';
 
 export type ProofInput = Exclude<ProofField, 'lat' | 'lng'>;
 
-interface EvidenceRules extends Pick<ProofRules, 'requirePhoto' | 'requireSignature'> {
+interface EvidenceRules extends Pick<
+  ProofRules,
+  'requirePhoto' | 'requireSignature'
+> {
   acceptsSignature: boolean;
 }
 
@@ -39,7 +48,10 @@ export function hasDraftContent(draft: ProofDraft): boolean {
 }
 
 /** One capture meets the strictest rule among the stops that it completes. */
-export function getEvidenceRules(draft: ProofDraft, stops: Stop[]): EvidenceRules {
+export function getEvidenceRules(
+  draft: ProofDraft,
+  stops: Stop[],
+): EvidenceRules {
   const rules = selectCompletedStops(draft, stops).map(stop => stop.proofRules);
   const hasNoReceiver = isLeftAtDoor(draft, stops);
   return {
@@ -50,11 +62,15 @@ export function getEvidenceRules(draft: ProofDraft, stops: Stop[]): EvidenceRule
 }
 
 function listBoxStatuses(draft: ProofDraft, stops: Stop[]): BoxStatus[] {
-  return stops.flatMap(stop => stop.shipment.boxes.map(box => getBoxStatus(draft, stop, box)));
+  return stops.flatMap(stop =>
+    stop.shipment.boxes.map(box => getBoxStatus(draft, stop, box)),
+  );
 }
 
 export function countBoxesToDeliver(draft: ProofDraft, stops: Stop[]): number {
-  return listBoxStatuses(draft, stops).filter(status => status !== 'undelivered').length;
+  return listBoxStatuses(draft, stops).filter(
+    status => status !== 'undelivered',
+  ).length;
 }
 
 /** A single box that is simply ticked needs no row. */
@@ -137,7 +153,9 @@ export function buildCapture(
   const {lat = null, lng = null, accuracyM = null} = fix ?? {};
   return {
     photo: draft.photo,
-    signature: getEvidenceRules(draft, stops).acceptsSignature ? draft.signature : null,
+    signature: getEvidenceRules(draft, stops).acceptsSignature
+      ? draft.signature
+      : null,
     proofs: selectProvenStops(draft, stops).map(stop => {
       const saveMode = getSaveMode(draft, [stop], fix);
       return {

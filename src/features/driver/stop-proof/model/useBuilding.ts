@@ -14,7 +14,10 @@ export interface Building {
   removeStop: (stop: Stop) => void;
 }
 
-export function useBuilding(visit: Visit, {draft, getDraft, updateDraft}: DraftEditor): Building {
+export function useBuilding(
+  visit: Visit,
+  {draft, getDraft, updateDraft}: DraftEditor,
+): Building {
   const pendingStops = useBuildingStops(visit);
   const [isListOpen, setIsListOpen] = useState(draft.addedStopIds.length > 0);
   const [selectedStops, setSelectedStops] = useState<Stop[]>([]);
@@ -27,7 +30,8 @@ export function useBuilding(visit: Visit, {draft, getDraft, updateDraft}: DraftE
   const withdrawnStops = selectedStops.filter(
     stop => isAdded(stop) && !pendingStops.some(({id}) => id === stop.id),
   );
-  const offeredStops = draft.kind === 'delivered' ? [...pendingStops, ...withdrawnStops] : [];
+  const offeredStops =
+    draft.kind === 'delivered' ? [...pendingStops, ...withdrawnStops] : [];
 
   function saveSelection(addedStopIds: string[]): void {
     setSelectedStops(offeredStops.filter(({id}) => addedStopIds.includes(id)));
@@ -40,7 +44,10 @@ export function useBuilding(visit: Visit, {draft, getDraft, updateDraft}: DraftE
     isListOpen,
     openList: () => setIsListOpen(true),
     addStops: stops =>
-      saveSelection([...new Set([...getDraft().addedStopIds, ...stops.map(stop => stop.id)])]),
-    removeStop: stop => saveSelection(getDraft().addedStopIds.filter(id => id !== stop.id)),
+      saveSelection([
+        ...new Set([...getDraft().addedStopIds, ...stops.map(stop => stop.id)]),
+      ]),
+    removeStop: stop =>
+      saveSelection(getDraft().addedStopIds.filter(id => id !== stop.id)),
   };
 }

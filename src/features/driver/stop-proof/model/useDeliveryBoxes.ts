@@ -17,7 +17,10 @@ export interface DeliveryBoxes {
   cancelQuestion: () => void;
 }
 
-export function useDeliveryBoxes({getDraft, updateDraft}: DraftEditor): DeliveryBoxes {
+export function useDeliveryBoxes({
+  getDraft,
+  updateDraft,
+}: DraftEditor): DeliveryBoxes {
   const sheet = useDisclosure();
   const [question, setQuestion] = useState<DeliveryBoxes['question']>(null);
 
@@ -50,10 +53,15 @@ export function useDeliveryBoxes({getDraft, updateDraft}: DraftEditor): Delivery
         undeliveredBoxes: listOtherUndeliveredBoxes(box),
       }),
     markUnreadable: () =>
-      answerQuestion(box => ({unreadableBoxIds: [...getDraft().unreadableBoxIds, box.id]})),
+      answerQuestion(box => ({
+        unreadableBoxIds: [...getDraft().unreadableBoxIds, box.id],
+      })),
     markUndelivered: reason =>
       answerQuestion(box => ({
-        undeliveredBoxes: [...listOtherUndeliveredBoxes(box), {boxId: box.id, reason}],
+        undeliveredBoxes: [
+          ...listOtherUndeliveredBoxes(box),
+          {boxId: box.id, reason},
+        ],
       })),
     cancelQuestion: sheet.close,
   };

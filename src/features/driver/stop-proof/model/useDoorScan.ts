@@ -20,14 +20,23 @@ interface DoorScan {
   scanCode: (code: string) => void;
 }
 
-export function useDoorScan({visit, draft, getDraft, camera, building, boxes}: StopProof): DoorScan {
+export function useDoorScan({
+  visit,
+  draft,
+  getDraft,
+  camera,
+  building,
+  boxes,
+}: StopProof): DoorScan {
   const {t} = useTranslation();
   const routes = useAssignedRoutes().data ?? [];
   const playFeedback = useScanFeedback();
   const [scanNotice, setScanNotice] = useState<ScanNotice | null>(null);
   const [isRequested, setIsRequested] = useState<boolean>();
   const hasAwaitedScan = visit.stops.some(stop =>
-    stop.shipment.boxes.some(box => getBoxStatus(draft, stop, box) === 'awaiting_scan'),
+    stop.shipment.boxes.some(
+      box => getBoxStatus(draft, stop, box) === 'awaiting_scan',
+    ),
   );
   // A photo needs the scan field's camera. The field then stays closed, because it would take the focus and scroll the form.
   if (camera.isCapturing && isRequested) {
@@ -43,7 +52,11 @@ export function useDoorScan({visit, draft, getDraft, camera, building, boxes}: S
     const {stop, route} = scanned;
     return route.id === visit.firstStop.routeId
       ? t('doorScan.wrongStop', {code, seq: stop.seq})
-      : t('doorScan.wrongRoute', {code, seq: stop.seq, routeNumber: route.number});
+      : t('doorScan.wrongRoute', {
+          code,
+          seq: stop.seq,
+          routeNumber: route.number,
+        });
   }
 
   function tickBox(stop: Stop, box: Box): ScanNotice | null {
@@ -58,8 +71,16 @@ export function useDoorScan({visit, draft, getDraft, camera, building, boxes}: S
 
   function applyScan(code: string): ScanNotice | null {
     // A neighbor's box is a wrong one, until the driver opens the list of the building.
-    const stops = [...new Set([...visit.stops, ...(building.isListOpen ? building.offeredStops : [])])];
-    const match = matchScan(code, stops.map(stop => stop.shipment));
+    const stops = [
+      ...new Set([
+        ...visit.stops,
+        ...(building.isListOpen ? building.offeredStops : []),
+      ]),
+    ];
+    const match = matchScan(
+      code,
+      stops.map(stop => stop.shipment),
+    );
     const stop = stops.find(({shipment}) => shipment === match?.shipment);
     if (!match || !stop) {
       return {outcome: 'rejected', text: describeWrongBox(code)};

@@ -1,6 +1,9 @@
 import {useStore} from 'zustand';
 import type {DriverParams} from '@/shared/navigation/driverParams';
-import {EMPTY_DRAFT, type ProofDraft} from '@/shared/offline/createDraftStorage';
+import {
+  EMPTY_DRAFT,
+  type ProofDraft,
+} from '@/shared/offline/createDraftStorage';
 import {useServices} from '@/shared/services/AppServices';
 
 export interface DraftEditor {

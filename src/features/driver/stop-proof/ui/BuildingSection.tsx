@@ -15,7 +15,13 @@ import {needsBoxList} from '../model/draftRules';
 import type {StopProof} from '../model/useStopProof';
 import {DeliveryBoxRow} from './DeliveryBoxRow';
 
-function BuildingStopRow({proof, stop}: {proof: StopProof; stop: Stop}): ReactElement {
+function BuildingStopRow({
+  proof,
+  stop,
+}: {
+  proof: StopProof;
+  stop: Stop;
+}): ReactElement {
   const {building, draft} = proof;
   const {addressText, recipientName, trackingCode, boxes} = stop.shipment;
   const {collectionText} = useVisitTerms(createVisit([stop]));
@@ -25,10 +31,17 @@ function BuildingStopRow({proof, stop}: {proof: StopProof; stop: Stop}): ReactEl
     <>
       <ListRow
         title={addressText}
-        subtitle={joinDetails(recipientName, trackingCode, stop.instructionLabel, collectionText)}
+        subtitle={joinDetails(
+          recipientName,
+          trackingCode,
+          stop.instructionLabel,
+          collectionText,
+        )}
         trailing={<Badge tone="brand" label={String(stop.seq)} />}
         selection={{role: 'checkbox', isChecked: isAdded}}
-        onPress={() => (isAdded ? building.removeStop(stop) : building.addStops([stop]))}
+        onPress={() =>
+          isAdded ? building.removeStop(stop) : building.addStops([stop])
+        }
       />
       {isAdded && needsBoxList(draft, [stop]) && (
         <View style={styles.boxes}>
@@ -41,7 +54,11 @@ function BuildingStopRow({proof, stop}: {proof: StopProof; stop: Stop}): ReactEl
   );
 }
 
-export function BuildingSection({proof}: {proof: StopProof}): ReactElement | null {
+export function BuildingSection({
+  proof,
+}: {
+  proof: StopProof;
+}): ReactElement | null {
   const {t} = useTranslation();
   const {offeredStops, isListOpen, openList, addStops} = proof.building;
 
@@ -59,7 +76,10 @@ export function BuildingSection({proof}: {proof: StopProof}): ReactElement | nul
     );
   }
   return (
-    <Section title={t('building.title')} detail={t('building.selectAll')} onDetailPress={() => addStops(offeredStops)}>
+    <Section
+      title={t('building.title')}
+      detail={t('building.selectAll')}
+      onDetailPress={() => addStops(offeredStops)}>
       <RowCard>
         {offeredStops.map(stop => (
           <BuildingStopRow key={stop.id} proof={proof} stop={stop} />

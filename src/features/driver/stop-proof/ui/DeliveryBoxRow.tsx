@@ -12,7 +12,11 @@ interface DeliveryBoxRowProps {
   box: Box;
 }
 
-export function DeliveryBoxRow({proof: {draft, boxes}, stop, box}: DeliveryBoxRowProps): ReactElement {
+export function DeliveryBoxRow({
+  proof: {draft, boxes},
+  stop,
+  box,
+}: DeliveryBoxRowProps): ReactElement {
   const {t} = useTranslation();
   const status = getBoxStatus(draft, stop, box);
 

@@ -12,7 +12,9 @@ import {InputSection, type ProofPartProps} from './InputSection';
 export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
   const {t} = useTranslation();
   const {isScanning, toggleScanning, scanNotice, scanCode} = useDoorScan(proof);
-  const ownStops = visit.stops.filter(stop => !proof.building.addedStops.includes(stop));
+  const ownStops = visit.stops.filter(
+    stop => !proof.building.addedStops.includes(stop),
+  );
 
   return (
     <InputSection
@@ -27,7 +29,9 @@ export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
       detail={t(isScanning ? 'doorScan.stop' : 'doorScan.start')}
       onDetailPress={toggleScanning}
       error={proof.getInputError('scannedBoxIds')}>
-      {isScanning && <ScanField isCovered={proof.boxes.isAsking} onScan={scanCode} />}
+      {isScanning && (
+        <ScanField isCovered={proof.boxes.isAsking} onScan={scanCode} />
+      )}
       {scanNotice && (
         <Banner
           tone={scanNotice.outcome === 'rejected' ? 'danger' : 'warning'}
@@ -39,7 +43,12 @@ export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
         <RowCard>
           {ownStops.flatMap(stop =>
             stop.shipment.boxes.map(box => (
-              <DeliveryBoxRow key={box.id} proof={proof} stop={stop} box={box} />
+              <DeliveryBoxRow
+                key={box.id}
+                proof={proof}
+                stop={stop}
+                box={box}
+              />
             )),
           )}
         </RowCard>

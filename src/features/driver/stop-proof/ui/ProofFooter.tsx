@@ -17,7 +17,10 @@ export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
     return (
       <Button
         icon="check"
-        label={t('partialDelivery.save', {count: boxCount, total: visit.boxCount})}
+        label={t('partialDelivery.save', {
+          count: boxCount,
+          total: visit.boxCount,
+        })}
         isBusy={isBusy}
         onPress={proof.saveProof}
       />

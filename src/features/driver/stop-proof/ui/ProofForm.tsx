@@ -44,7 +44,9 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
     <Screen
       title={t(`stopProof.title.${kind}`)}
       subtitle={joinDetails(t('route.stopNumber', {seq}), shipment.addressText)}
-      headerRight={<CallIconButton variant="header" phone={openedVisit.phone} />}
+      headerRight={
+        <CallIconButton variant="header" phone={openedVisit.phone} />
+      }
       // Saving needs no connection, so the only warning is of a change by the office.
       banner={<StopWarningBanner stops={visit.stops} />}
       footer={<ProofFooter visit={visit} proof={proof} />}>
@@ -58,14 +60,20 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
             hasStartedSigning={hasStartedSigning}
           />
         )}
-        {kind === 'delivered' && <DeliverySection visit={visit} proof={proof} />}
+        {kind === 'delivered' && (
+          <DeliverySection visit={visit} proof={proof} />
+        )}
         <BuildingSection proof={proof} />
         {kind === 'failed' && <ReasonSection proof={proof} />}
         {selectCompletedStops(proof.draft, visit.stops).length > 0 && (
           <ReceiverSection visit={visit} proof={proof} />
         )}
         <PhotoSection visit={visit} proof={proof} />
-        <SignatureAndNote visit={visit} proof={proof} onDrawingChange={setIsSigning} />
+        <SignatureAndNote
+          visit={visit}
+          proof={proof}
+          onDrawingChange={setIsSigning}
+        />
       </ScrollBody>
       <PositionSheet visit={visit} proof={proof} />
       <DiscardGuard

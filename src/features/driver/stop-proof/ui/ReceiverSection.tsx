@@ -19,7 +19,9 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
   const isAtDoor = isLeftAtDoor(proof.draft, visit.stops);
   const hasNameField = !isAtDoor && (isOtherPerson || !hasRecipient);
   const shipmentsText =
-    visit.stops.length > 1 ? t('counts.shipments', {count: visit.stops.length}) : trackingCode;
+    visit.stops.length > 1
+      ? t('counts.shipments', {count: visit.stops.length})
+      : trackingCode;
 
   function selectRecipient(): void {
     setIsOtherPerson(false);
@@ -79,7 +81,9 @@ export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
           label={t('stopProof.personName')}
           icon="account-outline"
           value={receiverName}
-          onChangeText={name => proof.updateDraft({receiverName: name, isLeftAtDoor: false})}
+          onChangeText={name =>
+            proof.updateDraft({receiverName: name, isLeftAtDoor: false})
+          }
           maxLength={receiverNameSchema.maxLength ?? undefined}
           autoCapitalize="words"
           autoCorrect={false}

@@ -18,10 +18,18 @@ export function SignatureAndNote({
 }): ReactElement {
   const {t} = useTranslation();
   const {draft} = proof;
-  const [isSignatureOpened, setIsSignatureOpened] = useState(draft.signature !== null);
-  const [isNoteOpened, setIsNoteOpened] = useState(draft.kind !== 'delivered' || draft.note !== '');
-  const {acceptsSignature, requireSignature} = getEvidenceRules(draft, visit.stops);
-  const isSignatureOpen = isSignatureOpened || requireSignature || draft.signature !== null;
+  const [isSignatureOpened, setIsSignatureOpened] = useState(
+    draft.signature !== null,
+  );
+  const [isNoteOpened, setIsNoteOpened] = useState(
+    draft.kind !== 'delivered' || draft.note !== '',
+  );
+  const {acceptsSignature, requireSignature} = getEvidenceRules(
+    draft,
+    visit.stops,
+  );
+  const isSignatureOpen =
+    isSignatureOpened || requireSignature || draft.signature !== null;
   const hasSignatureRow = acceptsSignature && !isSignatureOpen;
 
   if (!isNoteOpened && proof.getInputError('note')) {
@@ -31,7 +39,11 @@ export function SignatureAndNote({
   return (
     <>
       {acceptsSignature && isSignatureOpen && (
-        <SignatureSection visit={visit} proof={proof} onDrawingChange={onDrawingChange} />
+        <SignatureSection
+          visit={visit}
+          proof={proof}
+          onDrawingChange={onDrawingChange}
+        />
       )}
       {(hasSignatureRow || !isNoteOpened) && (
         <RowCard>

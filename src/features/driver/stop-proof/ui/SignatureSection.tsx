@@ -18,7 +18,10 @@ export function SignatureSection({
   const name = proof.draft.receiverName.trim();
   // A new pad is blank, so a signature that the draft already has shows as an image until it is cleared.
   const [earlierSignature, setEarlierSignature] = useState(signature);
-  const isRequired = getEvidenceRules(proof.draft, visit.stops).requireSignature;
+  const isRequired = getEvidenceRules(
+    proof.draft,
+    visit.stops,
+  ).requireSignature;
 
   function changeSignature(pngBytes: Uint8Array | null): void {
     setEarlierSignature(null);

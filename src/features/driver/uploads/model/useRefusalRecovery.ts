@@ -1,5 +1,9 @@
 import {useAction} from '@/shared/api/mutationHooks';
-import {clearRefusal, type QueueItem, type Refusal} from '@/shared/offline/queuedProof';
+import {
+  clearRefusal,
+  type QueueItem,
+  type Refusal,
+} from '@/shared/offline/queuedProof';
 import {useServices} from '@/shared/services/AppServices';
 
 const REVIEWABLE_CODES: Refusal['code'][] = [
