@@ -7,6 +7,7 @@ import {seedAddressPoints} from './seedAddressPoints.ts';
 import {seedAdministration} from './seedAdministration.ts';
 import {seedCompany} from './seedCompany.ts';
 import {seedCustody} from './seedCustody.ts';
+import {seedDoorstep} from './seedDoorstep.ts';
 import {seedExceptions} from './seedExceptions.ts';
 import {seedImports} from './seedImports.ts';
 import {seedMorning} from './seedMorning.ts';
@@ -68,6 +69,7 @@ export async function prepareSampleDatabase({
     await seedExceptions(company);
     await seedMorning(company);
     await seedPickups(company);
+    await seedDoorstep(company);
     await seedRouteChanges(company);
     await seedCustody(company);
     await seedImports(company);
