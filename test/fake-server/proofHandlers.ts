@@ -21,7 +21,7 @@ async function uploadMedia({store}, {body: {id}, file}) {
   store.media.saveRecord({
     ...file,
     id,
-    mediaType: await detectImageType(file.bytes),
+    mediaType: await detectImageType(file.path),
   });
   return {id, url: getMediaUrl(id)};
 }

@@ -1,5 +1,8 @@
+import {readFile} from 'node:fs/promises';
 import http from 'node:http';
+import {tmpdir} from 'node:os';
 import {assertPermission, systemEndpoints} from '@tramo/domain';
+import {createMediaStore} from '@tramo/server/platform/createMediaStore.ts';
 import {
   rejectUnknownPath,
   sendError,
@@ -43,6 +46,7 @@ const HANDLERS = [
 export async function startFakeServer() {
   const accounts = [];
   const app = express();
+  const mediaStore = createMediaStore(tmpdir());
 
   for (const [endpoint, implementation] of HANDLERS) {
     app[endpoint.method](endpoint.path, async (request, response) => {
@@ -54,14 +58,11 @@ export async function startFakeServer() {
         assertPermission(account.user.role, endpoint.permission);
       }
       const context = {accounts, store: account?.store, user: account?.user};
-      sendResult(
-        endpoint,
-        response,
-        await implementation(
-          context,
-          await readRequest(endpoint, request, response),
-        ),
-      );
+      const {file, ...parts} = await readRequest(endpoint, request, response, mediaStore);
+      const result = await Promise.resolve(file && readFile(file.path))
+        .then(bytes => implementation(context, {...parts, file: {...file, bytes}}))
+        .finally(() => file && mediaStore.discardTemporaryFile(file.path));
+      sendResult(endpoint, response, result);
     });
   }
   app.use(rejectUnknownPath, sendError);
