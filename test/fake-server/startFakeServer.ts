@@ -58,9 +58,16 @@ export async function startFakeServer() {
         assertPermission(account.user.role, endpoint.permission);
       }
       const context = {accounts, store: account?.store, user: account?.user};
-      const {file, ...parts} = await readRequest(endpoint, request, response, mediaStore);
+      const {file, ...parts} = await readRequest(
+        endpoint,
+        request,
+        response,
+        mediaStore,
+      );
       const result = await Promise.resolve(file && readFile(file.path))
-        .then(bytes => implementation(context, {...parts, file: {...file, bytes}}))
+        .then(bytes =>
+          implementation(context, {...parts, file: {...file, bytes}}),
+        )
         .finally(() => file && mediaStore.discardTemporaryFile(file.path));
       sendResult(endpoint, response, result);
     });

@@ -43,7 +43,7 @@ export async function seedRouteChanges(company: SampleCompany): Promise<void> {
   await acknowledgeEarlierChanges(company);
 
   await api.request(shipmentEndpoints.cancel, {
-    params: {id: getElement(getPendingStops(luisRoute), 5).shipmentId},
+    params: {id: getElement(getPendingStops(luisRoute), 14).shipmentId},
     body: {reason: 'withdrawn'},
   });
 

@@ -66,13 +66,17 @@ export function useDriverProofs(): Proof[] {
   const queueItems = useQueuedProofs();
   const undoneIds = collectUndoneProofIds(confirmedOutcomes, queueItems);
 
-  const proofs = [
+  const uploadedProofs = [
     ...(snapshot?.proofs ?? []),
     ...confirmedOutcomes.flatMap(({proof}) => proof ?? []),
-    ...queueItems
-      .filter(item => item.type === 'proof')
-      .flatMap(item => predictProof(item, routes, user.name) ?? []),
   ];
-  const proofsById = new Map(proofs.map(proof => [proof.id, proof]));
-  return [...proofsById.values()].filter(({id}) => !undoneIds.has(id));
+  const proofsById = new Map(uploadedProofs.map(proof => [proof.id, proof]));
+  // After a lost response, a proof is both uploaded and queued.
+  const queuedProofs = queueItems
+    .filter(item => item.type === 'proof')
+    .filter(({fields}) => !proofsById.has(fields.id))
+    .flatMap(item => predictProof(item, routes, user.name) ?? []);
+  return [...proofsById.values(), ...queuedProofs].filter(
+    ({id}) => !undoneIds.has(id),
+  );
 }

@@ -42,6 +42,10 @@ export function getBoxStatus(
   return stop.proofRules.requireScan ? 'awaiting_scan' : 'ticked';
 }
 
+export function isBoxTicked(status: BoxStatus): boolean {
+  return status !== 'undelivered' && status !== 'awaiting_scan';
+}
+
 /** Returns the stops that the draft completes. A delivery whose boxes are all unticked is a failure. */
 export function selectCompletedStops(draft: ProofDraft, stops: Stop[]): Stop[] {
   return stops.filter(

@@ -12,6 +12,7 @@ import type {ProofCapture} from '@/shared/offline/createProofQueue';
 import {
   getBoxStatus,
   getEnteredFields,
+  isBoxTicked,
   isLeftAtDoor,
   selectCompletedStops,
   type BoxStatus,
@@ -71,6 +72,10 @@ export function countBoxesToDeliver(draft: ProofDraft, stops: Stop[]): number {
   return listBoxStatuses(draft, stops).filter(
     status => status !== 'undelivered',
   ).length;
+}
+
+export function countTickedBoxes(draft: ProofDraft, stops: Stop[]): number {
+  return listBoxStatuses(draft, stops).filter(isBoxTicked).length;
 }
 
 /** A single box that is simply ticked needs no row. */

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
-import {getBoxStatus} from '../model/draftFields';
+import {getBoxStatus, isBoxTicked} from '../model/draftFields';
 import type {StopProof} from '../model/useStopProof';
 
 interface DeliveryBoxRowProps {
@@ -41,7 +41,7 @@ export function DeliveryBoxRow({
       }
       selection={{
         role: 'checkbox',
-        isChecked: status !== 'undelivered' && status !== 'awaiting_scan',
+        isChecked: isBoxTicked(status),
       }}
       onPress={() => boxes.toggleBox(stop, box)}
     />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScanField} from '@/entities/scan/ui/ScanField';
 import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
-import {countBoxesToDeliver, needsBoxList} from '../model/draftRules';
+import {countTickedBoxes, needsBoxList} from '../model/draftRules';
 import {useDoorScan} from '../model/useDoorScan';
 import {BoxQuestionSheet} from './BoxQuestionSheet';
 import {DeliveryBoxRow} from './DeliveryBoxRow';
@@ -15,13 +15,17 @@ export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
   const ownStops = visit.stops.filter(
     stop => !proof.building.addedStops.includes(stop),
   );
+  const hasBoxList =
+    isScanning ||
+    proof.building.isListOpen ||
+    needsBoxList(proof.draft, ownStops);
 
   return (
     <InputSection
       title={
         visit.boxCount > 1
           ? t('partialDelivery.boxes', {
-              count: countBoxesToDeliver(proof.draft, visit.stops),
+              count: countTickedBoxes(proof.draft, visit.stops),
               total: visit.boxCount,
             })
           : visit.firstStop.shipment.trackingCode
@@ -39,7 +43,7 @@ export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
           title={scanNotice.text}
         />
       )}
-      {(isScanning || needsBoxList(proof.draft, ownStops)) && (
+      {hasBoxList && (
         <RowCard>
           {ownStops.flatMap(stop =>
             stop.shipment.boxes.map(box => (
