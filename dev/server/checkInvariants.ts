@@ -79,9 +79,9 @@ const VIOLATION_QUERIES = {
     AND (state IN ('delivered', 'picked'))::int
       <> ${hasRow('proofs', IS_APPLIED_SUCCESS)}::int + ${hasRow('handover_items', IS_COUNTER_DELIVERY)}::int`),
 
-  'only a counter handover is billed, once and to its client alone': `
+  'the handover of a delivery is recorded once, and for its client alone': `
     SELECT id FROM handover_items
-    WHERE company_id = $1 AND ((${IS_COUNTER_DELIVERY})::int, 0) <> (
+    WHERE company_id = $1 AND ((type = 'delivery' AND NOT is_voided)::int, 0) <> (
       SELECT coalesce(sum(stop_count), 0), count(*) FILTER (WHERE party_id <> client_id) FROM work_entries
       WHERE company_id = $1 AND handover_item_id = handover_items.id)`,
 
@@ -89,19 +89,21 @@ const VIOLATION_QUERIES = {
     `hold IS NOT NULL AND (NOT is_open OR ${hasRow('stops', "state = 'pending'")})`,
   ),
 
-  'only completed work is billed to its client and paid to its driver, and only once': `
+  'an applied proof is recorded once for its client and for its driver, and no other proof is': `
     SELECT proofs.id FROM proofs
     JOIN shipments ON shipments.company_id = $1 AND shipments.id = proofs.shipment_id
     JOIN stops ON stops.company_id = $1 AND stops.id = stop_id
     JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
     CROSS JOIN LATERAL (VALUES (shipments.client_id), (routes.driver_id)) AS party (id)
-    WHERE proofs.company_id = $1 AND (${IS_APPLIED_SUCCESS})::int <> (
+    WHERE proofs.company_id = $1 AND (proofs.status = 'applied')::int <> (
       SELECT coalesce(sum(stop_count), 0) FROM work_entries
-      WHERE company_id = $1 AND shipment_id = shipments.id AND proof_id = proofs.id AND party_id = party.id)`,
+      WHERE company_id = $1 AND shipment_id = shipments.id AND proof_id = proofs.id
+        -- A settled failure stays with the client that the shipment had then.
+        AND party.id = CASE WHEN outcome = 'failed' AND party_id = client_id THEN shipments.client_id ELSE party_id END)`,
 
-  'recorded work has the quantities of its shipment, or the boxes collected while their count is in review':
+  'completed work has the quantities of its shipment, or the boxes collected while their count is in review':
     selectShipments(`EXISTS (
-    SELECT FROM work_entries WHERE company_id = $1 AND shipment_id = shipments.id
+    SELECT FROM work_entries WHERE company_id = $1 AND shipment_id = shipments.id AND outcome NOT IN ('failed', 'returned')
     GROUP BY proof_id, party_id
     HAVING (sum(box_count), sum(weight_lb), sum(volume_ft3)) <> (
       sum(stop_count) * coalesce((
@@ -110,10 +112,22 @@ const VIOLATION_QUERIES = {
       ), shipments.box_count),
       sum(stop_count) * shipments.weight_lb, sum(stop_count) * shipments.volume_ft3))`),
 
+  'a charge is recorded at most once, always with completed work, and never once it is removed': `
+    SELECT id FROM shipment_charges charge, LATERAL (
+      SELECT coalesce(sum(charge_amount) FILTER (WHERE charge_id = charge.id), 0) AS recorded_amount,
+             sum(stop_count) FILTER (WHERE outcome NOT IN ('failed', 'returned')) > 0 AS is_completed
+      FROM work_entries
+      WHERE company_id = $1 AND shipment_id = charge.shipment_id AND (party_id = client_id) = (party_type = 'client')
+    ) AS work
+    WHERE company_id = $1 AND CASE WHEN is_removed THEN recorded_amount <> 0
+                                   WHEN is_completed THEN recorded_amount <> amount
+                                   ELSE recorded_amount NOT IN (0, amount) END`,
+
   'a remainder counts no package, and any other shipment one per stop':
     selectShipments(`EXISTS (
     SELECT FROM work_entries
-    WHERE company_id = $1 AND shipment_id = shipments.id AND package_count <> stop_count * (remainder_of_id IS NULL)::int)`),
+    WHERE company_id = $1 AND shipment_id = shipments.id AND outcome <> 'returned'
+      AND package_count <> stop_count * (remainder_of_id IS NULL)::int)`),
 
   'a shipment has no box that its applied proof left undelivered': `
     SELECT id FROM proofs

@@ -1,4 +1,11 @@
+import {IS_COMPLETED} from '@tramo/server/billing/pricing/pricedWorkQueries.ts';
 import {queryRows, type Database} from '@tramo/server/platform/db/query.ts';
+
+/** A line of such a party counts only some of the stops of its dates. */
+const SELECT_PARTIES_WITH_CONDITIONS = `
+  SELECT party_id FROM settlements, jsonb_array_elements(settled_rates) AS rate
+  WHERE rate -> 'outcomes' <> '["delivered", "picked", "counter"]'
+     OR NOT rate @> '{"zoneIds": null, "clientId": null, "minWeightLb": null, "maxWeightLb": null, "includedQuantity": null}'`;
 
 /** Each statement returns one `violation` per record that breaks an invariant. */
 const CHECKS = [
@@ -7,6 +14,7 @@ const CHECKS = [
   `SELECT format('Proof %s counts %s times too many for party %s', proof_id, sum(sign), party_id) AS violation
    FROM (
      SELECT coalesce(proof_id, handover_item_id) AS proof_id, party_id, stop_count AS sign FROM work_entries
+     WHERE ${IS_COMPLETED}
      UNION ALL
      SELECT items.id, client_id, -1
      FROM handover_items items
@@ -37,14 +45,21 @@ const CHECKS = [
        SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3
                             WHEN 'kg' THEN weight_kg WHEN 'm3' THEN volume_m3 WHEN 'package' THEN package_count ELSE stop_count END)
        FROM work_entries
-       WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo"
+       WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo" AND ${IS_COMPLETED}
          AND reversed_number IS NOT DISTINCT FROM "reversedNumber"
          AND (reversed_number IS NULL OR (kind = 'reversal') = EXISTS (
            SELECT FROM work_entries reversal
            WHERE reversal.shipment_id = work_entries.shipment_id AND reversal.settlement_id = settlements.id
-             AND reversal.reversed_number = work_entries.reversed_number AND reversal.stop_count = -1))
+             AND reversal.reversed_number = work_entries.reversed_number AND reversal.stop_count = -1 AND ${IS_COMPLETED}))
      ) AS work (work_qty)
-   WHERE unit IN ('package', 'stop', 'box', 'lb', 'kg', 'ft3', 'm3') AND qty IS DISTINCT FROM work_qty`,
+   WHERE unit IN ('package', 'stop', 'box', 'lb', 'kg', 'ft3', 'm3') AND qty IS DISTINCT FROM work_qty
+     AND party_id NOT IN (${SELECT_PARTIES_WITH_CONDITIONS})`,
+
+  `SELECT format('The entries of settlement %s do not add up to its lines', id) AS violation
+   FROM settlements
+   WHERE (SELECT coalesce(sum(settled_amount), 0) FROM work_entries WHERE settlement_id = settlements.id) <> (
+     SELECT coalesce(sum(amount), 0) FROM jsonb_to_recordset(lines) AS line (kind text, amount numeric)
+     WHERE kind NOT IN ('tax', 'adjustment'))`,
 
   `SELECT format('Party %s is charged qty=%s of unit=%s, more than it worked', party_id, sum(qty), unit) AS violation
    FROM settlements, jsonb_to_recordset(lines) AS line (unit text, qty numeric)

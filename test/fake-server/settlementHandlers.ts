@@ -2,11 +2,11 @@ import {
   assertRateIsValid,
   assertSettlementCanClose,
   computeSettlement,
+  DEFAULT_CONDITIONS,
   formatSettlementNumber,
-  getAddressKey,
   getDefaultPeriod,
-  getWorkQuantities,
   isAppliedSuccess,
+  NO_TERMS,
   PDF_MEDIA_TYPE,
   rateEndpoints,
   settlementEndpoints,
@@ -14,7 +14,7 @@ import {
 import {renderSettlementPdf} from '@tramo/server/billing/settlements/documents/renderSettlementPdf.ts';
 import {createFilteredPage} from './store.ts';
 
-// These handlers cover a party's first settlement. Late and voided work need the real server.
+// These handlers cover a party's first settlement at a rate per stop. Other rates, and late and voided work, need the real server.
 
 const DRAFT_FIELDS = {state: 'draft', number: null, closedOn: null};
 
@@ -45,27 +45,36 @@ function listPartyWork(store, partyId) {
     .filter(({route, shipment}) =>
       [route.driverId, shipment.clientId].includes(partyId),
     )
-    .map(({route, shipment}) => ({
-      date: route.date,
-      routeId: route.id,
-      ...getWorkQuantities(shipment),
-      addresses: [{addressKey: getAddressKey(shipment), stopCount: 1}],
+    .map(({route}) => ({date: route.date}));
+}
+
+function buildLedger(store, {partyId, periodFrom, periodTo}) {
+  const rates = listPartyRates(store, partyId);
+  const dates = listPartyWork(store, partyId)
+    .map(work => work.date)
+    .filter(date => date >= periodFrom && date <= periodTo)
+    .sort();
+  return {
+    priceList: {rates, terms: NO_TERMS},
+    rateTotals: (dates.length > 0 ? rates : []).map(rate => ({
+      kind: 'period',
       reversedNumber: null,
-    }));
+      rateId: rate.id,
+      quantity: String(dates.length),
+      dateFrom: dates.at(0),
+      dateTo: dates.at(-1),
+    })),
+    minimumTotals: [],
+    chargeTotals: [],
+    unratedStopCount: rates.length > 0 ? 0 : dates.length,
+  };
 }
 
 function computeDraft(store, draft) {
-  const {name, currency, locale} = store.company;
+  const {name, currency, locale, unitSystem} = store.company;
   const {lines, total, unratedStopCount} = computeSettlement(
-    {
-      rates: listPartyRates(store, draft.partyId),
-      work: listPartyWork(store, draft.partyId).filter(
-        ({date}) => date >= draft.periodFrom && date <= draft.periodTo,
-      ),
-      settledWork: [],
-      ratesByNumber: new Map(),
-    },
-    {...draft, adjustments: [], locale},
+    buildLedger(store, draft),
+    {adjustments: [], locale, localeTag: locale, unitSystem},
   );
   return {
     ...listParties(store).find(party => party.partyId === draft.partyId),
@@ -104,7 +113,13 @@ function listBalances({store}, {query}) {
 }
 
 function createRate({store}, {body}) {
-  const rate = {currency: store.company.currency, ...body};
+  const rate = {
+    ...DEFAULT_CONDITIONS,
+    zoneNames: [],
+    clientName: null,
+    currency: store.company.currency,
+    ...body,
+  };
   const otherRates = listPartyRates(store, rate.partyId);
   assertRateIsValid(rate, otherRates, otherRates[0]?.currency ?? null);
   return store.rates.saveRecord(rate);

@@ -9,6 +9,7 @@ export * from './builders/importRepairs.ts';
 export * from './builders/imports.ts';
 export * from './builders/inventory.ts';
 export * from './builders/notifications.ts';
+export * from './builders/prices.ts';
 export * from './builders/proofs.ts';
 export * from './builders/retention.ts';
 export * from './builders/routes.ts';

@@ -6,6 +6,7 @@ import {
 } from '@tramo/domain';
 import {
   addAdjustment,
+  addCharge,
   countCode,
   createClosedSettlement,
   createDispatchedRoute,
@@ -21,6 +22,7 @@ import {
   listNotifications,
   readManifestFixture,
   recordProof,
+  saveTerms,
   setRetention,
   updateCompany,
   uploadFile,
@@ -46,6 +48,7 @@ export async function createRecords(company) {
     getClientParty(client),
   );
   const {lines} = await addAdjustment(company, settlement, '1.50');
+  await saveTerms(company, {minimumPerShipment: '1'});
   await setRetention(company, {mediaRetentionMonths: 12});
   await countCode(company, 'UNKNOWN');
   const [countScan] = await listCountDifferences(company, 'unexpected');
@@ -80,6 +83,7 @@ export async function createRecords(company) {
     proof: await recordProof(driver, route.stops[1]),
     notification: (await listNotifications(driver))[0],
     rate: await createRate(company),
+    charge: await addCharge(company, shipment.id),
     statement: await createClosedSettlement(company),
     settlement,
     adjustment: lines[0],

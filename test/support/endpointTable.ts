@@ -303,6 +303,16 @@ const ROWS = [
   ['POST /handovers/{handover}/void', MANAGERS, {reason: 'Wrong parcel'}],
 
   ['GET /parties', MANAGERS],
+  ['GET /parties/{driver}/terms', MANAGERS],
+  ['PUT /parties/{driver}/terms', MANAGERS, {minimumPerShipment: '8'}],
+  ['GET /parties/{driver}/quote', MANAGERS, {zoneId: '{zone}'}],
+  ['GET /shipments/{shipment}/charges', MANAGERS],
+  [
+    'POST /shipments/{shipment}/charges',
+    MANAGERS,
+    {partyType: 'client', label: 'Rush', amount: '5'},
+  ],
+  ['DELETE /shipments/{shipment}/charges/{charge}', MANAGERS],
   ['GET /rates', MANAGERS],
   ['POST /rates', MANAGERS, {...PARTY, unit: 'lb', amount: '0.05'}],
   [

@@ -11,6 +11,7 @@ import {
 export const ACTIVITY_RECORD_TYPES = [
   'user',
   'rate',
+  'terms',
   'company',
   'client',
   'zone',
@@ -36,7 +37,7 @@ const activityEntrySchema = z
     action: z.enum(['created', 'changed', 'deleted']),
     recordType: z.enum(ACTIVITY_RECORD_TYPES),
     recordId: idSchema,
-    /** For a rate, the name of its client or driver. */
+    /** For a rate or terms, the name of the client or driver. */
     recordName: z.string(),
     rate: z.object({unit: z.enum(RATE_UNITS), currency: z.string()}).nullable(),
     changes: z.array(activityChangeSchema),

@@ -14,7 +14,7 @@ const UNTRACKED_FIELDS = [
   'fittedTravelModel',
   'formerLabels',
 ];
-/** An entry's `recordName` already names the party of a rate. */
+/** An entry's `recordName` already names the party of a rate or of terms. */
 const PARTY_FIELDS = ['partyType', 'partyId', 'clientId', 'driverId'];
 const SECRET_FIELD = /hash|secret|token/i;
 
@@ -31,7 +31,7 @@ export function listTrackedFields({recordType, fields}: RecordState): string[] {
   return Object.keys(fields).filter(
     field =>
       !UNTRACKED_FIELDS.includes(field) &&
-      !(recordType === 'rate' && PARTY_FIELDS.includes(field)),
+      !('partyId' in fields && PARTY_FIELDS.includes(field)),
   );
 }
 

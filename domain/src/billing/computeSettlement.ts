@@ -1,24 +1,29 @@
 import type {Locale} from '../accounts/company.ts';
-import {getElement, groupBy, sumBy} from '../common/collections.ts';
+import {groupBy} from '../common/collections.ts';
+import type {UnitSystem} from '../common/units.ts';
+import {requireRecord} from '../errors/DomainError.ts';
 import {describeLine} from './describeLine.ts';
-import {getWorkKind, type Ledger} from './ledger.ts';
-import {listCharges, type Charge} from './listCharges.ts';
-import {computeLineAmount, sumAmounts, sumDecimals} from './money.ts';
+import type {Ledger, PriceList, RateTotal} from './ledger.ts';
+import {computeLineAmount, computePercentage, sumAmounts} from './money.ts';
 import {RATE_UNITS} from './rate.ts';
-import {isRateEffective} from './rateRules.ts';
+import {namedConditionsSchema} from './rateConditions.ts';
+import type {Adjustment} from './settlement.ts';
 import {
   WORK_KINDS,
-  type Adjustment,
   type AdjustmentLine,
+  type ChargeLine,
+  type MinimumLine,
+  type PercentageLine,
   type SettlementLine,
   type WorkLine,
-} from './settlement.ts';
+} from './settlementLine.ts';
 
-interface SettlementTerms {
-  periodFrom: string;
+interface SettlementOptions {
   adjustments: Adjustment[];
-  /** The language of each line's `desc`. */
+  /** The language, the number format and the units of each line's `desc`. */
   locale: Locale;
+  localeTag: string;
+  unitSystem: UnitSystem;
 }
 
 interface SettlementAmounts {
@@ -27,37 +32,101 @@ interface SettlementAmounts {
   unratedStopCount: number;
 }
 
+/** A change to settled work is priced as its settlement was, whatever the prices are now. */
+function getPriceList(
+  {priceList, priceListsByNumber}: Ledger,
+  reversedNumber: string | null,
+): PriceList {
+  return reversedNumber === null
+    ? priceList
+    : requireRecord(
+        priceListsByNumber.get(reversedNumber),
+        'settlement',
+        reversedNumber,
+      );
+}
+
+function buildLineId(...parts: (string | number | null)[]): string {
+  return parts.filter(part => part !== null).join(':');
+}
+
 function buildWorkLine(
-  id: string,
-  charges: Charge[],
-  {periodFrom, locale}: SettlementTerms,
-): WorkLine {
-  const {unit, rate, work} = getElement(charges, 0);
-  const subject = {
-    kind: getWorkKind(work, periodFrom),
-    unit,
-    reversedNumber: work.reversedNumber,
-  };
-  const quantity = sumDecimals(charges.map(charge => charge.quantity));
-  const dates = charges.map(charge => charge.work.date).sort();
+  ledger: Ledger,
+  {quantity, ...total}: RateTotal,
+  unitSystem: UnitSystem,
+): Omit<WorkLine, 'desc'> {
+  const {kind, reversedNumber, rateId} = total;
+  const rate = requireRecord(
+    getPriceList(ledger, reversedNumber).rates.find(({id}) => id === rateId),
+    'rate',
+    rateId,
+  );
   return {
-    id,
-    ...subject,
-    desc: describeLine(subject, locale),
+    // The number appears twice, as in the ids of version 1.0.0.
+    id: buildLineId(kind, reversedNumber, reversedNumber, rateId),
+    ...total,
+    unit: rate.unit,
+    conditions: {...namedConditionsSchema.parse(rate), unitSystem},
     qty: Number(quantity),
-    rate,
-    amount: computeLineAmount(quantity, rate),
-    dateFrom: getElement(dates, 0),
-    dateTo: getElement(dates, dates.length - 1),
+    rate: rate.amount,
+    amount: computeLineAmount(quantity, rate.amount),
   };
 }
 
-function compareWorkLines(first: WorkLine, second: WorkLine): number {
+function compareWorkLines(
+  first: Omit<WorkLine, 'desc'>,
+  second: Omit<WorkLine, 'desc'>,
+): number {
   return (
     WORK_KINDS.indexOf(first.kind) - WORK_KINDS.indexOf(second.kind) ||
     RATE_UNITS.indexOf(first.unit) - RATE_UNITS.indexOf(second.unit) ||
-    first.dateFrom.localeCompare(second.dateFrom)
+    first.dateFrom.localeCompare(second.dateFrom) ||
+    second.qty - first.qty ||
+    first.id.localeCompare(second.id)
   );
+}
+
+function buildMinimumLines(ledger: Ledger): Omit<MinimumLine, 'desc'>[] {
+  return ledger.minimumTotals.map(total => ({
+    ...total,
+    id: buildLineId('minimum', total.reversedNumber),
+    kind: 'minimum',
+    unit: 'minimum',
+    amount: computeLineAmount('1', total.amount),
+  }));
+}
+
+function buildChargeLines(ledger: Ledger): Omit<ChargeLine, 'desc'>[] {
+  return ledger.chargeTotals.map(total => ({
+    ...total,
+    id: buildLineId('charge', total.reversedNumber, total.id),
+    kind: 'charge',
+    unit: 'charge',
+  }));
+}
+
+/** Applies each percentage of `kind` to those of `baseLines` that its own price list priced. */
+function buildPercentageLines(
+  ledger: Ledger,
+  kind: PercentageLine['kind'],
+  baseLines: Pick<WorkLine, 'amount' | 'reversedNumber'>[],
+): Omit<PercentageLine, 'desc'>[] {
+  const linesByNumber = groupBy(baseLines, line => line.reversedNumber);
+  return [...linesByNumber].flatMap(([reversedNumber, lines]) => {
+    const {percentageLines} = getPriceList(ledger, reversedNumber).terms;
+    const base = sumAmounts(lines);
+    return percentageLines
+      .filter(percentage => percentage.kind === kind)
+      .map((percentage, index) => ({
+        ...percentage,
+        id: buildLineId(kind, reversedNumber, index),
+        unit: 'percent' as const,
+        reversedNumber,
+        qty: 1,
+        base,
+        amount: computePercentage(base, percentage.percent),
+      }));
+  });
 }
 
 function buildAdjustmentLine({id, desc, amount}: Adjustment): AdjustmentLine {
@@ -71,32 +140,37 @@ function buildAdjustmentLine({id, desc, amount}: Adjustment): AdjustmentLine {
   };
 }
 
-function countUnratedStops({work, rates}: Ledger): number {
-  return sumBy(work, ({date, stopCount, reversedNumber}) =>
-    reversedNumber || rates.some(rate => isRateEffective(rate, date))
-      ? 0
-      : stopCount,
-  );
-}
-
-/** Returns one line per kind of work and rate version, each rounded once, then the adjustments. */
+/** Returns the work, the minimum, the surcharges, the one-off charges, the taxes and the adjustments. Each line is rounded once. */
 export function computeSettlement(
   ledger: Ledger,
-  terms: SettlementTerms,
+  {adjustments, locale, localeTag, unitSystem}: SettlementOptions,
 ): SettlementAmounts {
-  const chargesByLineId = groupBy(
-    listCharges(ledger),
-    ({work, sourceId}) => `${getWorkKind(work, terms.periodFrom)}:${sourceId}`,
-  );
-  const lines = [
-    ...[...chargesByLineId]
-      .map(([id, charges]) => buildWorkLine(id, charges, terms))
+  const surchargedLines = [
+    ...ledger.rateTotals
+      .map(total => buildWorkLine(ledger, total, unitSystem))
       .sort(compareWorkLines),
-    ...terms.adjustments.map(buildAdjustmentLine),
+    ...buildMinimumLines(ledger),
   ];
+  const taxedLines = [
+    ...surchargedLines,
+    ...buildPercentageLines(ledger, 'surcharge', surchargedLines),
+    ...buildChargeLines(ledger),
+  ];
+  const lines = [
+    ...taxedLines,
+    ...buildPercentageLines(ledger, 'tax', taxedLines),
+    ...adjustments.map(buildAdjustmentLine),
+  ].map(line => ({...line, desc: describeLine(line, locale, localeTag)}));
   return {
     lines,
     total: sumAmounts(lines),
-    unratedStopCount: countUnratedStops(ledger),
+    unratedStopCount: ledger.unratedStopCount,
   };
+}
+
+/** Returns what the work itself bills or pays: every line but the taxes and the adjustments. */
+export function sumWorkAmount(lines: SettlementLine[]): string {
+  return sumAmounts(
+    lines.filter(({kind}) => kind !== 'tax' && kind !== 'adjustment'),
+  );
 }

@@ -1,10 +1,24 @@
 import type {Locale} from '../accounts/company.ts';
+import {describeConditions} from './describeConditions.ts';
 import type {RateUnit} from './rate.ts';
-import type {WorkKind, WorkLine} from './settlement.ts';
+import type {
+  AdjustmentLine,
+  ChargeLine,
+  MinimumLine,
+  PercentageLine,
+  WorkKind,
+  WorkLine,
+} from './settlementLine.ts';
+
+type PricedLine =
+  | Omit<WorkLine, 'desc'>
+  | Omit<MinimumLine, 'desc'>
+  | Omit<ChargeLine, 'desc'>
+  | Omit<PercentageLine, 'desc'>;
 
 export const LINE_TEXT: Record<
   Locale,
-  Record<RateUnit | Exclude<WorkKind, 'period'>, string>
+  Record<RateUnit | Exclude<WorkKind, 'period'> | 'minimum', string>
 > = {
   en: {
     package: 'Packages',
@@ -17,6 +31,7 @@ export const LINE_TEXT: Record<
     m3: 'Volume (m³)',
     route: 'Routes',
     day: 'Days',
+    minimum: 'Minimum per shipment',
     prior: 'prior period',
     correction: 'correction of',
     reversal: 'voided from',
@@ -32,28 +47,54 @@ export const LINE_TEXT: Record<
     m3: 'Volumen (m³)',
     route: 'Rutas',
     day: 'Días',
+    minimum: 'Mínimo por envío',
     prior: 'período anterior',
     correction: 'corrección de',
     reversal: 'anulación de',
   },
 };
 
-export function describeLine(
-  {
-    kind,
-    unit,
-    reversedNumber,
-  }: Pick<WorkLine, 'kind' | 'unit' | 'reversedNumber'>,
+/** Returns "8%" for a `percent` of "8". */
+export function formatPercentage(percent: string, localeTag: string): string {
+  return `${Number(percent).toLocaleString(localeTag, {maximumFractionDigits: 4})}%`;
+}
+
+function describeSubject(
+  line: PricedLine,
   locale: Locale,
+  localeTag: string,
 ): string {
-  const text = LINE_TEXT[locale];
-  switch (kind) {
-    case 'period':
-      return text[unit];
-    case 'prior':
-      return `${text[unit]}, ${text.prior}`;
-    case 'correction':
-    case 'reversal':
-      return `${text[unit]}, ${text[kind]} ${reversedNumber}`;
+  switch (line.kind) {
+    case 'minimum':
+      return LINE_TEXT[locale].minimum;
+    case 'charge':
+      return `${line.label} · ${line.trackingCode}`;
+    case 'surcharge':
+    case 'tax':
+      return `${line.label} ${formatPercentage(line.percent, localeTag)}`;
+    default:
+      return [
+        LINE_TEXT[locale][line.unit],
+        ...(line.conditions
+          ? describeConditions(line.conditions, line.unit, locale, localeTag)
+          : []),
+      ].join(' · ');
   }
+}
+
+export function describeLine(
+  line: PricedLine | AdjustmentLine,
+  locale: Locale,
+  localeTag: string,
+): string {
+  if (line.kind === 'adjustment') {
+    return line.desc;
+  }
+  const text = LINE_TEXT[locale];
+  const subject = describeSubject(line, locale, localeTag);
+  if (line.reversedNumber) {
+    const isReversal = line.kind === 'reversal' || line.kind === 'charge';
+    return `${subject}, ${isReversal ? text.reversal : text.correction} ${line.reversedNumber}`;
+  }
+  return line.kind === 'prior' ? `${subject}, ${text.prior}` : subject;
 }

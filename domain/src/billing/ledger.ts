@@ -1,35 +1,46 @@
+import type {PartyTerms} from './partyTerms.ts';
 import type {Period} from './period.ts';
-import type {Price, Rate} from './rate.ts';
-import type {WorkKind} from './settlement.ts';
-import type {WorkEntry, WorkQuantities} from './workEntry.ts';
+import type {Price} from './rate.ts';
+import type {ChargeLine, MinimumLine, WorkLine} from './settlementLine.ts';
 
-/** The sum of a party's entries for one route, one `reversedNumber` and one `WorkKind`. */
-export interface RouteWork
-  extends
-    WorkQuantities,
-    Pick<WorkEntry, 'date' | 'routeId' | 'reversedNumber'> {
-  /** The address and `stopCount` of each entry. May be empty when no `address` rate can apply. */
-  addresses: Pick<WorkEntry, 'addressKey' | 'stopCount'>[];
-}
-
-export interface UnsettledWork extends RouteWork {
+/** A date on which a party has something to settle. */
+export interface UnsettledWork {
+  date: string;
+  /** The stops that were completed, not counting changes to settled ones. */
+  completedStopCount: number;
   /** True when a closed period covers `date`. */
   isLate: boolean;
 }
 
-export interface SettledWork extends RouteWork {
-  settlementNumber: string;
+/** What prices a party's work. A close stores it, for later corrections and reversals. */
+export interface PriceList {
+  rates: Price[];
+  terms: PartyTerms;
+}
+
+/** The signed quantity that one rate charges for one kind of work. */
+export interface RateTotal extends Pick<
+  WorkLine,
+  'kind' | 'reversedNumber' | 'dateFrom' | 'dateTo'
+> {
+  rateId: string;
+  quantity: string;
+}
+
+/** The sums of some work, after each shipment was matched with its rates. No amount is rounded yet. */
+export interface WorkTotals {
+  rateTotals: RateTotal[];
+  minimumTotals: Pick<MinimumLine, 'reversedNumber' | 'qty' | 'amount'>[];
+  chargeTotals: Omit<ChargeLine, 'kind' | 'unit' | 'desc'>[];
+  /** The completed stops that no rate matches. */
+  unratedStopCount: number;
 }
 
 /** Everything that the amounts of one draft depend on. */
-export interface Ledger {
-  rates: Rate[];
-  /** The unsettled work that the draft takes. */
-  work: RouteWork[];
-  /** The settled work of the dates that have late work, in order of closing. */
-  settledWork: SettledWork[];
-  /** The rates that each settlement of `settledWork` was closed with. */
-  ratesByNumber: Map<string, Price[]>;
+export interface Ledger extends WorkTotals {
+  priceList: PriceList;
+  /** The price list of each settlement that a `reversedNumber` names. */
+  priceListsByNumber: Map<string, PriceList>;
 }
 
 /** A draft takes the work of its period, and the late work of the closed periods before it. */
@@ -55,12 +66,11 @@ export function getEarlierWorkPeriod(
     : null;
 }
 
-export function getWorkKind(
-  {date, reversedNumber, stopCount}: RouteWork,
-  periodFrom: string,
-): WorkKind {
-  if (reversedNumber) {
-    return stopCount === 0 ? 'correction' : 'reversal';
-  }
-  return date < periodFrom ? 'prior' : 'period';
+/** Returns the numbers of the closed settlements whose work `totals` change. */
+export function listReversedNumbers(totals: WorkTotals): string[] {
+  return [
+    ...totals.rateTotals,
+    ...totals.minimumTotals,
+    ...totals.chargeTotals,
+  ].flatMap(total => total.reversedNumber ?? []);
 }

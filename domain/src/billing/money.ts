@@ -4,6 +4,7 @@ import {z} from 'zod';
 const MONEY_DECIMALS = 2;
 
 export const moneySchema = z.string().regex(/^-?\d{1,30}(\.\d{1,2})?$/);
+export const priceAmountSchema = z.string().regex(/^\d{1,9}(\.\d{1,2})?$/);
 export const rateAmountSchema = z.string().regex(/^\d{1,9}(\.\d{1,4})?$/);
 
 function roundMoney(value: Big): string {
@@ -21,6 +22,10 @@ export function sumAmounts(lines: readonly {amount: string}[]): string {
 
 export function computeLineAmount(quantity: string, rate: string): string {
   return roundMoney(new Big(quantity).times(rate));
+}
+
+export function computePercentage(base: string, percent: string): string {
+  return roundMoney(new Big(base).times(percent).div(100));
 }
 
 export function isSameAmount(first: string, second: string): boolean {

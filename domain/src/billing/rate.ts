@@ -11,6 +11,8 @@ import {
 import {isMeasureUnit, SYSTEM_UNITS, type UnitSystem} from '../common/units.ts';
 import {rateAmountSchema} from './money.ts';
 import {partyKeySchema, partySchema} from './party.ts';
+import {partyTermsSchema} from './partyTerms.ts';
+import {namedConditionsSchema, rateConditionsSchema} from './rateConditions.ts';
 
 export const RATE_UNITS = [
   'package',
@@ -45,27 +47,31 @@ const rateSchema = partyKeySchema
     /** Both dates are inclusive; null is unbounded. */
     effectiveFrom: dateSchema.nullable(),
     effectiveTo: dateSchema.nullable(),
+    ...rateConditionsSchema.shape,
+    ...namedConditionsSchema.shape,
   })
   .meta({id: 'Rate'});
 export type Rate = z.output<typeof rateSchema>;
 
 /** What prices work. A closed settlement keeps these fields of its party's rates. */
-export type Price = Pick<
-  Rate,
-  'id' | 'unit' | 'amount' | 'effectiveFrom' | 'effectiveTo'
->;
+export type Price = Omit<Rate, 'partyType' | 'partyId' | 'currency'>;
 
-export const newRateSchema = rateSchema
-  .omit({id: true})
-  .partial({currency: true})
-  .extend({
-    effectiveFrom: dateSchema.nullable().default(null),
-    effectiveTo: dateSchema.nullable().default(null),
-  });
+const rateFieldsSchema = rateSchema.omit({
+  id: true,
+  zoneNames: true,
+  clientName: true,
+});
+export type RateFields = z.output<typeof rateFieldsSchema>;
+
+export const newRateSchema = rateFieldsSchema.partial({currency: true}).extend({
+  ...rateConditionsSchema.partial().shape,
+  effectiveFrom: dateSchema.nullable().default(null),
+  effectiveTo: dateSchema.nullable().default(null),
+});
 export type NewRate = z.output<typeof newRateSchema>;
 
-const rateChangesSchema = rateSchema
-  .omit({id: true, partyType: true, partyId: true})
+const rateChangesSchema = rateFieldsSchema
+  .omit({partyType: true, partyId: true})
   .partial();
 export type RateChanges = z.output<typeof rateChangesSchema>;
 
@@ -89,15 +95,20 @@ export type RateCopy = z.output<typeof rateCopySchema>;
 const rateQuerySchema = pageQuerySchema.extend(partyKeySchema.partial().shape);
 export type RateQuery = z.output<typeof rateQuerySchema>;
 
+const ratedPartySchema = partySchema.extend({
+  rates: z.array(rateSchema),
+  terms: partyTermsSchema,
+});
+export type RatedParty = z.output<typeof ratedPartySchema>;
+
 export const rateEndpoints = {
   listParties: {
     method: 'get',
     path: '/parties',
-    summary: 'List the clients and drivers by name, each with its rates',
+    summary:
+      'List the clients and drivers by name, each with its rates and terms',
     permission: 'editBilling',
-    response: z.object({
-      items: z.array(partySchema.extend({rates: z.array(rateSchema)})),
-    }),
+    response: z.object({items: z.array(ratedPartySchema)}),
   },
   list: {
     method: 'get',

@@ -1,12 +1,15 @@
 import {expect, test} from 'vitest';
+import {DEFAULT_CONDITIONS} from './rateConditions.ts';
 import {getGaplessRateDates, listRateGaps} from './rateGaps.ts';
 
 const UNTIL_THIRD = {
+  ...DEFAULT_CONDITIONS,
   unit: 'stop',
   effectiveFrom: null,
   effectiveTo: '2027-01-03',
 };
 const FROM_EIGHTH = {
+  ...DEFAULT_CONDITIONS,
   unit: 'stop',
   effectiveFrom: '2027-01-08',
   effectiveTo: null,
@@ -21,6 +24,7 @@ test('lists the dates between two versions of a unit', () => {
 test.each([
   ['consecutive versions', {effectiveFrom: '2027-01-04'}],
   ['rates of different units', {unit: 'day'}],
+  ['a base rate and a conditional one', {minWeightLb: 50}],
 ])('%s leave no gap', (_title, fields) => {
   expect(listRateGaps([UNTIL_THIRD, {...FROM_EIGHTH, ...fields}])).toEqual([]);
 });

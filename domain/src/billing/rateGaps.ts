@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {dateSchema} from '../common/schemas.ts';
 import {addDays} from './period.ts';
 import {RATE_UNITS, type Rate, type RateUnit} from './rate.ts';
+import {getSpecificity} from './rateConditions.ts';
 
 /** The dates, both inclusive, that lie between two versions of a unit's rate. */
 export const rateGapSchema = z.object({
@@ -11,9 +12,15 @@ export const rateGapSchema = z.object({
 });
 export type RateGap = z.output<typeof rateGapSchema>;
 
+/** Returns the versions of the unit's base rate. Where a conditional rate lapses, the base rate applies. */
 function listVersions(rates: Rate[], unit: RateUnit): Rate[] {
   return rates
-    .filter(rate => rate.unit === unit)
+    .filter(
+      rate =>
+        rate.unit === unit &&
+        getSpecificity(rate) === 0 &&
+        rate.outcomes.includes('delivered'),
+    )
     .sort((first, second) =>
       (first.effectiveFrom ?? '').localeCompare(second.effectiveFrom ?? ''),
     );

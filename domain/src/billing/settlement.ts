@@ -1,35 +1,11 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
-import {moneySchema, rateAmountSchema} from './money.ts';
+import {moneySchema} from './money.ts';
 import {partyKeySchema} from './party.ts';
 import {periodSchema} from './period.ts';
-import {RATE_UNITS} from './rate.ts';
+import {WORK_OUTCOMES} from './rateConditions.ts';
 import {rateGapSchema} from './rateGaps.ts';
-
-/** Work of the period, work that arrived after its own period closed, and settled work that was corrected or voided. */
-export const WORK_KINDS = [
-  'period',
-  'prior',
-  'correction',
-  'reversal',
-] as const;
-export type WorkKind = (typeof WORK_KINDS)[number];
-
-const workLineSchema = z.object({
-  id: z.string(),
-  kind: z.enum(WORK_KINDS),
-  desc: z.string(),
-  qty: z.number(),
-  unit: z.enum(RATE_UNITS),
-  rate: rateAmountSchema,
-  amount: moneySchema,
-  /** The dates of the first and the last work of the line. */
-  dateFrom: dateSchema,
-  dateTo: dateSchema,
-  /** Set on a correction or a reversal: the number of the settlement that holds the work. */
-  reversedNumber: z.string().nullable(),
-});
-export type WorkLine = z.output<typeof workLineSchema>;
+import {settlementLineSchema, WORK_KINDS} from './settlementLine.ts';
 
 export const newAdjustmentSchema = z.object({
   desc: nameSchema,
@@ -37,17 +13,6 @@ export const newAdjustmentSchema = z.object({
 });
 export type NewAdjustment = z.output<typeof newAdjustmentSchema>;
 export type Adjustment = NewAdjustment & {id: string; currency: string};
-
-const adjustmentLineSchema = z.object({
-  id: idSchema,
-  kind: z.literal('adjustment'),
-  desc: z.string(),
-  qty: z.literal(1),
-  unit: z.literal('adjustment'),
-  amount: moneySchema,
-});
-export type AdjustmentLine = z.output<typeof adjustmentLineSchema>;
-export type SettlementLine = WorkLine | AdjustmentLine;
 
 const settlementWarningSchema = z.object({
   code: z.enum([
@@ -71,7 +36,7 @@ const settlementPreviewSchema = partyKeySchema.extend({
   partyName: nameSchema,
   companyName: nameSchema,
   currency: z.string(),
-  lines: z.array(z.union([workLineSchema, adjustmentLineSchema])),
+  lines: z.array(settlementLineSchema),
   total: moneySchema,
   /** The dates of the unsettled work that `earlier_work_unsettled` warns of. */
   earlierWorkPeriod: periodSchema.nullable(),
@@ -116,6 +81,10 @@ export const settlementStopSchema = z.object({
   trackingCode: z.string(),
   recipientName: z.string(),
   addressText: z.string(),
+  zoneName: z.string().nullable(),
+  outcome: z.enum(WORK_OUTCOMES),
+  /** The shipment's own charges with its minimum: signed, not rounded, and before percentages. */
+  price: z.string(),
   /** In a correction, each quantity is the signed difference. In a reversal, it is what is taken back. */
   boxCount: z.int(),
   weightLb: z.number(),

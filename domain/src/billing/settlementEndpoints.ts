@@ -21,8 +21,8 @@ import {
   settlementSchema,
   settlementStopSchema,
   settlementViewSchema,
-  WORK_KINDS,
 } from './settlement.ts';
+import {WORK_KINDS} from './settlementLine.ts';
 
 const newSettlementSchema = partyKeySchema.extend(periodSchema.shape);
 export type NewSettlement = z.output<typeof newSettlementSchema>;
@@ -40,6 +40,7 @@ const stopFilterSchema = z
     dateFrom: dateSchema,
     dateTo: dateSchema,
     reversedNumber: createTextSchema(20),
+    rateId: createTextSchema(100),
   })
   .partial();
 export type SettlementStopFilter = z.output<typeof stopFilterSchema>;

@@ -1,5 +1,11 @@
 export const SETTLEMENT_ERRORS = {
   rate_overlap: 409,
+  rate_measure_overlap: 409,
+  rate_condition_not_allowed: 422,
+  invalid_weight_band: 422,
+  too_many_rates: 429,
+  too_many_charges: 429,
+  charge_without_work: 409,
   rate_currency_mismatch: 422,
   rate_change_out_of_range: 422,
   invalid_date_range: 422,

@@ -1,7 +1,8 @@
 import {sumBy} from '../common/collections.ts';
 import {DomainError} from '../errors/DomainError.ts';
-import type {Ledger} from './ledger.ts';
+import type {UnsettledWork} from './ledger.ts';
 import {isSameAmount} from './money.ts';
+import type {Rate} from './rate.ts';
 import {listRateGaps} from './rateGaps.ts';
 import type {Adjustment, Settlement, SettlementWarning} from './settlement.ts';
 
@@ -19,12 +20,16 @@ export interface PendingActivity {
   hasEarlierWork: boolean;
 }
 
-function listRateGapWarnings({rates, work}: Ledger): SettlementWarning[] {
+/** A party's rates, and the work that its draft takes. */
+interface RatedWork {
+  rates: Rate[];
+  work: UnsettledWork[];
+}
+
+function listRateGapWarnings({rates, work}: RatedWork): SettlementWarning[] {
   return listRateGaps(rates).flatMap(gap => {
-    const count = sumBy(work, ({date, reversedNumber, stopCount}) =>
-      !reversedNumber && gap.dateFrom <= date && date <= gap.dateTo
-        ? stopCount
-        : 0,
+    const count = sumBy(work, ({date, completedStopCount}) =>
+      gap.dateFrom <= date && date <= gap.dateTo ? completedStopCount : 0,
     );
     return count > 0 ? {code: 'rate_gap', count, gap} : [];
   });
@@ -38,13 +43,13 @@ export function listSettlementWarnings(
     unprovenPickupCount,
     hasEarlierWork,
   }: PendingActivity,
-  ledger: Ledger,
+  ratedWork: RatedWork,
   periodTo: string,
   today: string,
 ): SettlementWarning[] {
   const warnings: (SettlementWarning | false)[] = [
     hasEarlierWork && {code: 'earlier_work_unsettled'},
-    ...listRateGapWarnings(ledger),
+    ...listRateGapWarnings(ratedWork),
     openRouteCount > 0 && {code: 'open_routes', count: openRouteCount},
     pendingProofCount > 0 && {
       code: 'proofs_pending_review',

@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import {convertToUnit} from '../common/units.ts';
 import type {Shipment} from '../shipments/shipment.ts';
+import type {PartyType} from './party.ts';
+import type {WorkOutcome} from './rateConditions.ts';
 
 /** Each is signed. The decimals are strings, so that their sums are exact. */
 export interface WorkQuantities {
@@ -13,6 +15,8 @@ export interface WorkQuantities {
   /** Converted per shipment, because a converted sum would add up the rounding of each stored value. */
   weightKg: string;
   volumeM3: string;
+  /** The amount of a one-off charge, whose entry has no other quantity. */
+  chargeAmount: string;
 }
 
 /** One row of the ledger: what a client is billed for, or a driver is paid for, because of a proof or a handover. */
@@ -30,7 +34,9 @@ export interface WorkEntry
   routeId: string | null;
   handoverItemId: string | null;
   date: string;
-  outcome: 'delivered' | 'picked' | 'counter';
+  outcome: WorkOutcome;
+  /** Set on the entry of a one-off charge, which copies the other fields from the work that it goes with. */
+  chargeId: string | null;
   addressKey: string;
   /** Set when the entry changes settled work: the number of that settlement, whose rates apply. */
   reversedNumber: string | null;
@@ -44,9 +50,15 @@ export const NO_WORK: WorkQuantities = {
   volumeFt3: '0',
   weightKg: '0',
   volumeM3: '0',
+  chargeAmount: '0',
 };
 
-export function getWorkQuantities(shipment: Shipment): WorkQuantities {
+export function getWorkQuantities(
+  shipment: Pick<
+    Shipment,
+    'remainderOf' | 'boxCount' | 'weightLb' | 'volumeFt3'
+  >,
+): WorkQuantities {
   return {
     stopCount: 1,
     packageCount: shipment.remainderOf ? 0 : 1,
@@ -55,6 +67,7 @@ export function getWorkQuantities(shipment: Shipment): WorkQuantities {
     volumeFt3: String(shipment.volumeFt3),
     weightKg: String(convertToUnit(shipment.weightLb, 'kg')),
     volumeM3: String(convertToUnit(shipment.volumeFt3, 'm3')),
+    chargeAmount: '0',
   };
 }
 
@@ -71,6 +84,9 @@ export function subtractQuantities(
     volumeFt3: new Big(target.volumeFt3).minus(recorded.volumeFt3).toFixed(),
     weightKg: new Big(target.weightKg).minus(recorded.weightKg).toFixed(),
     volumeM3: new Big(target.volumeM3).minus(recorded.volumeM3).toFixed(),
+    chargeAmount: new Big(target.chargeAmount)
+      .minus(recorded.chargeAmount)
+      .toFixed(),
   };
 }
 
@@ -79,8 +95,13 @@ export function hasQuantity({
   boxCount,
   weightLb,
   volumeFt3,
+  chargeAmount,
 }: WorkQuantities): boolean {
-  return [stopCount, boxCount, weightLb, volumeFt3].some(
+  return [stopCount, boxCount, weightLb, volumeFt3, chargeAmount].some(
     quantity => Number(quantity) !== 0,
   );
+}
+
+export function getEntryPartyType({partyId, clientId}: WorkEntry): PartyType {
+  return partyId === clientId ? 'client' : 'driver';
 }

@@ -121,6 +121,11 @@ const eventContentSchema = z.discriminatedUnion('type', [
     }),
   }),
   z.object({
+    type: z.enum(['charge_added', 'charge_removed']),
+    /** It has no amount, because a dispatcher reads the events. */
+    details: z.object({label: z.string()}),
+  }),
+  z.object({
     type: z.literal('delivery_created'),
     details: z.object({trackingCode: z.string()}),
   }),

@@ -6,6 +6,8 @@ export const USAGE_LIMITS = {
   concurrentRequests: {limit: 250, code: 'too_many_requests'},
   openImports: {limit: 100, code: 'too_many_open_imports'},
   zones: {limit: 500, code: 'too_many_zones'},
+  ratesPerParty: {limit: 2000, code: 'too_many_rates'},
+  chargesPerShipment: {limit: 20, code: 'too_many_charges'},
   uncitedMediaPerDay: {limit: 2500, code: 'too_many_uncited_media'},
 } as const;
 

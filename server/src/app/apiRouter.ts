@@ -1,6 +1,7 @@
 import {activityRouter} from '../accounts/activity/activityRouter.ts';
 import {companyRouter} from '../accounts/companies/companyRouter.ts';
 import {authRouter} from '../accounts/sessions/authRouter.ts';
+import {chargeRouter} from '../billing/charges/chargeRouter.ts';
 import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
 import {importRouter} from '../imports/importRouter.ts';
@@ -48,6 +49,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...planRouter,
   ...proofRouter,
   ...rateRouter,
+  ...chargeRouter,
   ...retentionRouter,
   ...reviewRouter,
   ...routeRouter,

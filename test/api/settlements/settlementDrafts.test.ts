@@ -1,4 +1,8 @@
-import {RATE_UNITS, routeEndpoints, settlementEndpoints} from '@tramo/domain';
+import {
+  listRateUnits,
+  routeEndpoints,
+  settlementEndpoints,
+} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -20,40 +24,45 @@ import {
   recordProof,
 } from '../../support/builders.ts';
 
-test("computes each unit's quantity", async ({company}) => {
-  for (const unit of RATE_UNITS) {
-    await createRate(company, {unit});
-  }
-  await deliverRoute(company, {
-    shipments: [
+test.for([
+  ['imperial', {lb: 0.3, ft3: 1.625}],
+  ['metric', {kg: 0.136, m3: 0.0461}],
+])(
+  "computes each %s unit's quantity",
+  async ([unitSystem, expectedMeasures], {company}) => {
+    for (const unit of listRateUnits(unitSystem)) {
+      await createRate(company, {unit});
+    }
+    await deliverRoute(company, {
+      shipments: [
+        {
+          addressText: '10 Calle Loíza',
+          boxCount: 3,
+          weightLb: 0.1,
+          volumeFt3: 1.125,
+        },
+        {addressText: '10 CALLE LOIZA.', weightLb: 0.2},
+        {addressText: '12 Calle Loíza', volumeFt3: 0.5},
+      ],
+    });
+    await deliverRoute(company, {shipments: [{addressText: '10 Calle Loíza'}]});
+    await deliverRoute(company, {date: getPastDate(company, 1)});
+
+    const {lines} = await createDraftSettlement(company);
+
+    expect(Object.fromEntries(lines.map(({unit, qty}) => [unit, qty]))).toEqual(
       {
-        addressText: '10 Calle Loíza',
-        boxCount: 3,
-        weightLb: 0.1,
-        volumeFt3: 1.125,
+        package: 5,
+        stop: 5,
+        box: 7,
+        address: 4,
+        ...expectedMeasures,
+        route: 3,
+        day: 2,
       },
-      {addressText: '10 CALLE LOIZA.', weightLb: 0.2},
-      {addressText: '12 Calle Loíza', volumeFt3: 0.5},
-    ],
-  });
-  await deliverRoute(company, {shipments: [{addressText: '10 Calle Loíza'}]});
-  await deliverRoute(company, {date: getPastDate(company, 1)});
-
-  const {lines} = await createDraftSettlement(company);
-
-  expect(Object.fromEntries(lines.map(({unit, qty}) => [unit, qty]))).toEqual({
-    package: 5,
-    stop: 5,
-    box: 7,
-    address: 4,
-    lb: 0.3,
-    kg: 0.136,
-    ft3: 1.625,
-    m3: 0.0461,
-    route: 3,
-    day: 2,
-  });
-});
+    );
+  },
+);
 
 test('includes the first and the last date of the period, and no other', async ({
   company,

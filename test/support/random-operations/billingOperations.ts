@@ -1,16 +1,18 @@
 import {
   addDays,
   isAppliedSuccess,
+  listRateUnits,
   locationEndpoints,
   proofEndpoints,
-  RATE_UNITS,
   rateEndpoints,
   reviewEndpoints,
   settlementEndpoints,
+  shipmentChargeEndpoints,
   shipmentEndpoints,
+  UNIT_SYSTEMS,
 } from '@tramo/domain';
 import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
-import {createRate, DESTINATION, listItems} from '../builders.ts';
+import {createRate, DESTINATION, listItems, removeCharge} from '../builders.ts';
 import {DAY_MS} from '../testClock.ts';
 
 const AMOUNTS = ['0', '0.12', '2.50', '10', '45.04'];
@@ -28,7 +30,7 @@ async function pickRatedParty({company, pickElement}) {
   const party = pickElement(items);
   if (party.rates.length === 0) {
     const {partyType, partyId} = party;
-    for (const unit of RATE_UNITS) {
+    for (const unit of listRateUnits(pickElement(UNIT_SYSTEMS))) {
       party.rates.push(
         await createRate(company, {
           partyType,
@@ -38,6 +40,13 @@ async function pickRatedParty({company, pickElement}) {
         }),
       );
     }
+    party.rates.push(
+      await createRate(company, {
+        partyType,
+        partyId,
+        outcomes: ['failed', 'returned'],
+      }),
+    );
   }
   return party;
 }
@@ -46,8 +55,7 @@ async function pickRatedParty({company, pickElement}) {
 async function changeRate(scenario) {
   const {company, pickElement, sendCommand} = scenario;
   const {rates, settledThrough} = await pickRatedParty(scenario);
-  const unit = pickElement(RATE_UNITS);
-  const rate = rates.find(other => other.unit === unit && !other.effectiveTo);
+  const rate = pickElement(rates.filter(other => !other.effectiveTo));
   const effectiveTo = addDays(
     settledThrough ?? addDays(company.today, -2),
     pickElement([0, 1]),
@@ -55,7 +63,7 @@ async function changeRate(scenario) {
   if (await sendCommand(rateEndpoints.update, rate, {effectiveTo})) {
     await createRate(company, {
       ...rate,
-      amount: pickElement(getAmounts(unit)),
+      amount: pickElement(getAmounts(rate.unit)),
       effectiveFrom: addDays(effectiveTo, pickElement([1, 1, 2])),
     });
   }
@@ -106,6 +114,25 @@ async function changeCompletedWork({
   await sendCommand(...pickElement(commands));
 }
 
+async function changeCharges({company, pickElement, sendCommand}) {
+  const shipment = pickElement(
+    await listItems(company, shipmentEndpoints.list),
+  );
+  if (!shipment) {
+    return;
+  }
+  const {items} = await company.admin.request(shipmentChargeEndpoints.list, {
+    params: shipment,
+  });
+  await (items.length > 0
+    ? removeCharge(company, items[0])
+    : sendCommand(shipmentChargeEndpoints.create, shipment, {
+        partyType: pickElement(['client', 'driver']),
+        label: 'Rush',
+        amount: '7.25',
+      }));
+}
+
 async function createPickupDelivery({company, pickElement, sendCommand}) {
   const pickup = pickElement(
     await listItems(company, shipmentEndpoints.list, {
@@ -144,6 +171,7 @@ export const operations = [
   {runOperation: changeRate, weight: 1},
   {runOperation: closeSettlement, weight: 2},
   {runOperation: changeCompletedWork, weight: 3},
+  {runOperation: changeCharges, weight: 1},
   {runOperation: createPickupDelivery, weight: 1},
   {runOperation: advanceDay, weight: 1},
 ];

@@ -40,15 +40,26 @@ const SELECT_EXPECTED_TOTALS = `
     WHERE party_id = rates.party_id AND daterange(effective_from, effective_to, '[]') @> date
   ))::text AS total
   FROM rates
+  WHERE company_id = $1 AND 'delivered' = ANY(outcomes)
+  GROUP BY party_id`;
+
+/** Settled failures, returns and charges stay with a shipment's former client, which only the ledger names. `checkInvariants` checks those entries. */
+const SELECT_OTHER_TOTALS = `
+  SELECT party_id, sum(charge_amount + stop_count * coalesce((
+    SELECT amount FROM rates
+    WHERE party_id = work_entries.party_id AND outcome IN ('failed', 'returned') AND outcome = ANY(outcomes)
+      AND daterange(effective_from, effective_to, '[]') @> date
+  ), 0))::text
+  FROM work_entries
   WHERE company_id = $1
   GROUP BY party_id`;
 
 const ALL_DATES = {periodFrom: '2000-01-01', periodTo: '2099-12-31'};
 
-/** Lists the parties whose closed settlements and draft do not add up to the price of their completed stops. */
+/** Lists the parties whose closed settlements and draft do not add up to the price of their work. */
 async function listWrongTotals({id, admin}, closedSettlements) {
   const {rows} = await admin.server.dependencies.pool.query(
-    SELECT_EXPECTED_TOTALS,
+    `${SELECT_EXPECTED_TOTALS} UNION ALL ${SELECT_OTHER_TOTALS}`,
     [id],
   );
   const {items: drafts} = await admin.request(
@@ -63,7 +74,9 @@ async function listWrongTotals({id, admin}, closedSettlements) {
           .filter(settlement => settlement.partyId === partyId)
           .map(({total}) => total),
       ),
-      expectedTotal: rows.find(row => row.party_id === partyId)?.total ?? '0',
+      expectedTotal: sumDecimals(
+        rows.filter(row => row.party_id === partyId).map(row => row.total),
+      ),
     }))
     .filter(({total, expectedTotal}) => !isSameAmount(total, expectedTotal));
 }

@@ -30,6 +30,10 @@ interface TrackedTable {
   rate?: string;
 }
 
+const PARTY_NAME = `coalesce(
+  (SELECT name FROM clients WHERE company_id = $1 AND id = party_id),
+  (SELECT name FROM users WHERE company_id = $1 AND id = party_id))`;
+
 const TRACKED_TABLES: Record<ActivityRecordType, TrackedTable> = {
   company: {table: 'companies', name: 'name', companyColumn: 'id'},
   user: {table: 'users', name: 'name'},
@@ -37,11 +41,10 @@ const TRACKED_TABLES: Record<ActivityRecordType, TrackedTable> = {
   zone: {table: 'zones', name: 'name'},
   instruction: {table: 'instructions', name: 'label'},
   failureReason: {table: 'failure_reasons', name: 'label'},
+  terms: {table: 'party_terms', name: PARTY_NAME, keyColumn: 'party_id'},
   rate: {
     table: 'rates',
-    name: `coalesce(
-      (SELECT name FROM clients WHERE company_id = $1 AND id = party_id),
-      (SELECT name FROM users WHERE company_id = $1 AND id = party_id))`,
+    name: PARTY_NAME,
     keyColumn: 'party_id',
     rate: "json_build_object('unit', unit, 'currency', currency)",
   },

@@ -20,15 +20,22 @@ async function replaceIdsWithNames(
 ): Promise<NewActivityEntry[]> {
   const ids = entries
     .flatMap(entry => entry.changes)
-    .flatMap(({oldValue, newValue}) => [oldValue, newValue])
+    .flatMap(({oldValue, newValue}) => [oldValue, newValue].flat())
     .flatMap(value => idSchema.safeParse(value).data ?? []);
   const names = await findRecordNames(scope, ids);
+
+  function replaceIds(value: unknown): unknown {
+    return Array.isArray(value)
+      ? value.map(replaceIds)
+      : (names.get(value) ?? value);
+  }
+
   return entries.map(entry => ({
     ...entry,
     changes: entry.changes.map(({field, oldValue, newValue}) => ({
       field,
-      oldValue: names.get(oldValue) ?? oldValue,
-      newValue: names.get(newValue) ?? newValue,
+      oldValue: replaceIds(oldValue),
+      newValue: replaceIds(newValue),
     })),
   }));
 }
@@ -47,7 +54,7 @@ export async function recordActivity(
   await insertActivityEntries(scope, await replaceIdsWithNames(scope, entries));
 }
 
-/** Records in Activity what `write` does to some records. `keys` are their ids or, for rates, those of their parties. */
+/** Records in Activity what `write` does to some records. `keys` are their ids or, for rates and terms, those of their parties. */
 export async function trackChanges<Result>(
   scope: ActivityScope,
   recordType: ActivityRecordType,

@@ -1,6 +1,7 @@
 import {requireRecord, type Party, type PartyKey} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {queryOptionalRow, queryRows} from '../../platform/db/query.ts';
+import {queryRecord} from '../../platform/db/queryRecord.ts';
 
 /** Takes the company id as `$1`. A user who drove and then changed role must still be paid. */
 export const SELECT_PARTIES = `
@@ -42,4 +43,16 @@ export async function getParty(
     [companyId, partyType, partyId],
   );
   return requireRecord(party, partyType, partyId);
+}
+
+export function getPartyById(
+  scope: CompanyScope,
+  partyId: string,
+): Promise<Party> {
+  return queryRecord(
+    scope,
+    'party',
+    partyId,
+    `${SELECT_PARTIES} WHERE party_id = $2`,
+  );
 }

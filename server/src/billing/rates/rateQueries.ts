@@ -1,17 +1,32 @@
-import type {Page, PartyKey, Rate, RateCopy, RateQuery} from '@tramo/domain';
+import type {
+  Page,
+  PartyKey,
+  Rate,
+  RateCopy,
+  RateFields,
+  RateQuery,
+} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
   queryRow,
   queryRows,
+  serializeRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 
 /** An amount has two decimals, or as many more as it needs. */
 const RATE_COLUMNS = `
   id, party_type, party_id, unit, round(amount, greatest(2, min_scale(amount)))::text AS amount,
-  currency, effective_from, effective_to`;
+  currency, effective_from, effective_to, outcomes, zone_ids, min_weight_lb, max_weight_lb, included_quantity,
+  for_client_id AS client_id,
+  (SELECT name FROM clients WHERE company_id = $1 AND id = for_client_id) AS client_name,
+  ARRAY(SELECT name FROM zones WHERE company_id = $1 AND id = ANY(zone_ids) ORDER BY name) AS zone_names`;
+
+/** The columns that a copy keeps. */
+const PRICE_COLUMNS = `
+  party_type, unit, amount, currency, outcomes, zone_ids, min_weight_lb, max_weight_lb, for_client_id, included_quantity`;
 
 export function getRate(scope: CompanyScope, rateId: string): Promise<Rate> {
   return queryRecord(
@@ -52,26 +67,29 @@ export function listPartyRates(
   );
 }
 
+export async function isZoneRated(
+  {db, companyId}: CompanyScope,
+  zoneId: string,
+): Promise<boolean> {
+  const {exists} = await queryRow<{exists: boolean}>(
+    db,
+    'SELECT EXISTS (SELECT FROM rates WHERE company_id = $1 AND $2 = ANY(zone_ids))',
+    [companyId, zoneId],
+  );
+  return exists;
+}
+
 export function insertRate(
   {db, companyId}: CompanyScope,
-  rate: Rate,
+  rate: RateFields & {id: string},
 ): Promise<Rate> {
+  const columns = `id, party_id, effective_from, effective_to, ${PRICE_COLUMNS}`;
   return queryRow(
     db,
-    `INSERT INTO rates (company_id, id, party_type, party_id, unit, amount, currency, effective_from, effective_to)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `INSERT INTO rates (company_id, ${columns})
+     SELECT $1::uuid, ${columns} FROM json_populate_recordset(NULL::rates, $2)
      RETURNING ${RATE_COLUMNS}`,
-    [
-      companyId,
-      rate.id,
-      rate.partyType,
-      rate.partyId,
-      rate.unit,
-      rate.amount,
-      rate.currency,
-      rate.effectiveFrom,
-      rate.effectiveTo,
-    ],
+    [companyId, serializeRows([{...rate, forClientId: rate.clientId}])],
   );
 }
 
@@ -108,10 +126,9 @@ export function insertRateCopies(
 ): Promise<Rate[]> {
   return queryRows(
     db,
-    `INSERT INTO rates (company_id, party_type, party_id, unit, amount, currency, effective_from, effective_to)
-     SELECT DISTINCT company_id, party_type, target_id, unit, amount, currency,
-            greatest(effective_from, $4::date), effective_to
-     FROM rates, unnest($3::uuid[]) AS target_id
+    `INSERT INTO rates (company_id, party_id, effective_from, effective_to, ${PRICE_COLUMNS})
+     SELECT company_id, target_id, greatest(effective_from, $4::date), effective_to, ${PRICE_COLUMNS}
+     FROM rates, (SELECT DISTINCT unnest($3::uuid[])) AS target (target_id)
      WHERE company_id = $1 AND party_id = $2 AND (effective_to < $4) IS NOT TRUE
      RETURNING ${RATE_COLUMNS}`,
     [companyId, partyId, targetPartyIds, effectiveFrom],

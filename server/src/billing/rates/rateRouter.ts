@@ -1,13 +1,18 @@
-import {rateEndpoints} from '@tramo/domain';
+import {priceListEndpoints, rateEndpoints} from '@tramo/domain';
 import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import {
   handleCommand,
   handleEndpoint,
+  handleSnapshotRead,
 } from '../../platform/http/endpointHandler.ts';
+import {quoteShipment} from '../pricing/quoteShipment.ts';
 import {copyRates} from './copyRates.ts';
 import {listRatedParties} from './listRatedParties.ts';
+import {getPartyById} from './partyQueries.ts';
 import {deleteRate, getRate, listRates} from './rateQueries.ts';
+import {savePartyTerms} from './savePartyTerms.ts';
 import {addRateVersion, createRate, editRate} from './saveRate.ts';
+import {getPartyTerms} from './termsQueries.ts';
 import {trackRateChanges} from './trackRateChanges.ts';
 
 export const rateRouter = [
@@ -53,4 +58,16 @@ export const rateRouter = [
       deleteRate(context, params.id),
     );
   }),
+
+  handleEndpoint(priceListEndpoints.getTerms, async (context, {params}) =>
+    getPartyTerms(context, await getPartyById(context, params.id)),
+  ),
+
+  handleCommand(priceListEndpoints.saveTerms, (context, {params, body}) =>
+    savePartyTerms(context, params.id, body),
+  ),
+
+  handleSnapshotRead(priceListEndpoints.getQuote, (context, {params, query}) =>
+    quoteShipment(context, params.id, query),
+  ),
 ];

@@ -1,14 +1,19 @@
 import {randomUUID} from 'node:crypto';
 import {
+  assertBelowLimit,
   assertRateIsValid,
+  DEFAULT_CONDITIONS,
   getSupersededRateEnd,
   type NewRate,
   type Rate,
   type RateChanges,
+  type RateConditions,
   type RateVersion,
 } from '@tramo/domain';
 import {assertRegionalCodes} from '../../accounts/companies/regionalCodes.ts';
 import type {CommandContext} from '../../platform/context.ts';
+import {getClient} from '../../settings/clients/clientQueries.ts';
+import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {getParty} from './partyQueries.ts';
 import {
   deleteRate,
@@ -17,6 +22,18 @@ import {
   listPartyRates,
 } from './rateQueries.ts';
 
+async function assertReferencesExist(
+  context: CommandContext,
+  {clientId, zoneIds}: RateConditions,
+): Promise<void> {
+  if (clientId) {
+    await getClient(context, clientId);
+  }
+  for (const zoneId of zoneIds ?? []) {
+    await getZone(context, zoneId);
+  }
+}
+
 async function storeRate(
   context: CommandContext,
   fields: NewRate,
@@ -24,15 +41,17 @@ async function storeRate(
 ): Promise<Rate> {
   const party = await getParty(context, fields);
   const rate = {
+    ...DEFAULT_CONDITIONS,
     ...fields,
     id,
+    zoneIds: fields.zoneIds?.length ? fields.zoneIds : null,
+    includedQuantity: fields.includedQuantity || null,
     currency: fields.currency ?? party.currency ?? context.company.currency,
   };
-  assertRateIsValid(
-    rate,
-    await listPartyRates(context, [party]),
-    party.currency,
-  );
+  const otherRates = await listPartyRates(context, [party]);
+  assertBelowLimit('ratesPerParty', otherRates.length);
+  assertRateIsValid(rate, otherRates, party.currency);
+  await assertReferencesExist(context, rate);
   context.publishChange({type: 'settlements_changed'});
   return insertRate(context, rate);
 }

@@ -7,8 +7,9 @@ import {
   type SettlementClosing,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
+import {updateWorkSettlement} from '../pricing/workAmountQueries.ts';
 import {listPartyRates} from '../rates/rateQueries.ts';
-import {updateWorkSettlement} from '../work/workQueries.ts';
+import {getPartyTerms} from '../rates/termsQueries.ts';
 import {getSettlement} from './readSettlements.ts';
 import {
   getSettlementRow,
@@ -38,7 +39,10 @@ export async function closeSettlement(
   await updateClosedSettlement(
     context,
     {...draft, number: await updateSettlementCounter(context), closedOn: today},
-    await listPartyRates(context, [draft]),
+    {
+      rates: await listPartyRates(context, [draft]),
+      terms: await getPartyTerms(context, draft),
+    },
   );
   context.publishChange({type: 'settlements_changed'});
   return getSettlement(context, settlementId);

@@ -5,15 +5,34 @@ import {
   groupBy,
   isPeriodStartTooLate,
   isWorkInDraft,
+  listReversedNumbers,
   listSettlementWarnings,
+  NO_TERMS,
+  type Ledger,
+  type PriceList,
   type SettlementPreview,
   type UnsettledWork,
 } from '@tramo/domain';
-import type {RequestContext} from '../../platform/context.ts';
+import type {CompanyScope, RequestContext} from '../../platform/context.ts';
+import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
+import {getDraftTotals} from '../pricing/workTotalQueries.ts';
 import {listPartyRates} from '../rates/rateQueries.ts';
-import {listSettledWork} from '../work/workQueries.ts';
+import {getTermsByPartyId} from '../rates/termsQueries.ts';
 import {listDraftStatuses} from './draftQueries.ts';
-import {getRatesByNumber, type DraftTerms} from './settlementQueries.ts';
+import {getPriceListsByNumber, type DraftTerms} from './settlementQueries.ts';
+
+async function readLedger(
+  scope: CompanyScope,
+  draft: DraftTerms,
+  priceList: PriceList,
+): Promise<Ledger> {
+  const totals = await getDraftTotals(scope, draft);
+  const priceListsByNumber = await getPriceListsByNumber(
+    scope,
+    listReversedNumbers(totals),
+  );
+  return {...totals, priceList, priceListsByNumber};
+}
 
 /** Computes each of `drafts`, in order. `unsettledWork` holds all the unsettled work of their parties. */
 export async function computeDrafts(
@@ -25,28 +44,25 @@ export async function computeDrafts(
     return [];
   }
   const {company} = context;
+  const localeTag = getLocaleTag(company.locale, company.country);
   const statuses = await listDraftStatuses(context, drafts);
-  const rates = await listPartyRates(context, drafts);
-  const lateWork = unsettledWork.filter(work => work.isLate);
-  const settledWork = await listSettledWork(context, lateWork);
-  const ratesByNumber = await getRatesByNumber(
-    context,
-    settledWork.map(work => work.settlementNumber),
+  const ratesByPartyId = groupBy(
+    await listPartyRates(context, drafts),
+    rate => rate.partyId,
   );
+  const termsByPartyId = await getTermsByPartyId(context, drafts);
   const workByPartyId = groupBy(unsettledWork, work => work.partyId);
 
-  return drafts.map((draft, index) => {
-    const {partyType, partyId, periodFrom, periodTo} = draft;
+  const previews: SettlementPreview[] = [];
+  for (const [index, draft] of drafts.entries()) {
+    const {partyType, partyId, periodFrom, periodTo, adjustments} = draft;
     const status = getElement(statuses, index);
     const partyWork = workByPartyId.get(partyId) ?? [];
-    const ledger = {
-      rates: rates.filter(rate => rate.partyId === partyId),
-      work: partyWork.filter(work => isWorkInDraft(work, draft)),
-      settledWork: settledWork.filter(work => work.partyId === partyId),
-      ratesByNumber,
-    };
+    const rates = ratesByPartyId.get(partyId) ?? [];
+    const terms = termsByPartyId.get(partyId) ?? NO_TERMS;
+    const ledger = await readLedger(context, draft, {rates, terms});
     const earlierWorkPeriod = getEarlierWorkPeriod(partyWork, draft);
-    return {
+    previews.push({
       partyType,
       partyId,
       periodFrom,
@@ -54,16 +70,17 @@ export async function computeDrafts(
       partyName: status.partyName,
       companyName: company.name,
       currency: status.currency ?? company.currency,
-      ...computeSettlement(ledger, {...draft, locale: company.locale}),
+      ...computeSettlement(ledger, {...company, localeTag, adjustments}),
       earlierWorkPeriod,
       warnings: listSettlementWarnings(
         {...status, hasEarlierWork: earlierWorkPeriod !== null},
-        ledger,
+        {rates, work: partyWork.filter(work => isWorkInDraft(work, draft))},
         periodTo,
         company.today,
       ),
       overlappedSettlement: status.overlappedSettlement,
       startsTooLate: isPeriodStartTooLate(draft, status, company.today),
-    };
-  });
+    });
+  }
+  return previews;
 }

@@ -1,10 +1,9 @@
 import {
   formatSettlementNumber,
   type Adjustment,
-  type Ledger,
   type NewSettlement,
   type Page,
-  type Price,
+  type PriceList,
   type Settlement,
   type SettlementQuery,
 } from '@tramo/domain';
@@ -70,16 +69,16 @@ export async function listSettlementRows(
   return createPage(rows, limit);
 }
 
-export async function getRatesByNumber(
+export async function getPriceListsByNumber(
   {db, companyId}: CompanyScope,
   numbers: string[],
-): Promise<Ledger['ratesByNumber']> {
-  const rows = await queryRows<{number: string; settledRates: Price[]}>(
+): Promise<Map<string, PriceList>> {
+  const rows = await queryRows<PriceList & {number: string}>(
     db,
-    'SELECT number, settled_rates FROM settlements WHERE company_id = $1 AND number = ANY($2)',
+    'SELECT number, settled_rates AS rates, settled_terms AS terms FROM settlements WHERE company_id = $1 AND number = ANY($2)',
     [companyId, numbers],
   );
-  return new Map(rows.map(({number, settledRates}) => [number, settledRates]));
+  return new Map(rows.map(({number, ...priceList}) => [number, priceList]));
 }
 
 export function insertDraft(
@@ -137,13 +136,13 @@ export async function updateSettlementCounter({
 export function updateClosedSettlement(
   {db, companyId}: CompanyScope,
   settlement: Settlement,
-  rates: Price[],
+  {rates, terms}: PriceList,
 ): Promise<void> {
   return executeStatement(
     db,
     `UPDATE settlements
      SET state = 'closed', number = $3, lines = $4, total = $5, currency = $6, party_name = $7,
-         company_name = $8, closed_on = $9, settled_rates = $10
+         company_name = $8, closed_on = $9, settled_rates = $10, settled_terms = $11
      WHERE company_id = $1 AND id = $2`,
     [
       companyId,
@@ -156,6 +155,7 @@ export function updateClosedSettlement(
       settlement.companyName,
       settlement.closedOn,
       JSON.stringify(rates),
+      JSON.stringify(terms),
     ],
   );
 }

@@ -1,48 +1,22 @@
-import {
-  hasQuantity,
-  type PartyKey,
-  type SettledWork,
-  type Settlement,
-  type UnsettledWork,
-  type WorkEntry,
-} from '@tramo/domain';
+import type {PartyKey, UnsettledWork, WorkEntry} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
-  extractColumns,
-  queryFilteredRows,
   queryRows,
   serializeRows,
 } from '../../platform/db/query.ts';
+import {IS_COMPLETED} from '../pricing/pricedWorkQueries.ts';
+import {buildRateMatch, buildRates} from '../pricing/priceListQueries.ts';
 
 const WORK_COLUMNS = `
   party_id, proof_id, handover_item_id, shipment_id, route_id, date, outcome, client_id, zone_id,
-  tracking_code, recipient_name, address_text, address_key`;
-
-const QUANTITY_SUMS = `
-  sum(stop_count) AS stop_count, sum(package_count) AS package_count, sum(box_count) AS box_count,
-  sum(weight_lb)::text AS weight_lb, sum(volume_ft3)::text AS volume_ft3,
-  sum(weight_kg)::text AS weight_kg, sum(volume_m3)::text AS volume_m3`;
-
-const ADDRESSES =
-  "json_agg(json_build_object('addressKey', address_key, 'stopCount', stop_count))";
-
-/** True for an entry that changes settled work whose proof stands. A void takes in the unsettled corrections. */
-const IS_CORRECTION = `(
-  reversed_number IS NOT NULL AND (
-    SELECT sum(stop_count) FROM work_entries other
-    WHERE company_id = $1 AND other.shipment_id = work_entries.shipment_id
-      AND other.party_id = work_entries.party_id
-      AND coalesce(other.proof_id, other.handover_item_id) = coalesce(work_entries.proof_id, work_entries.handover_item_id)
-  ) > 0)`;
-
-type PartyDate = Pick<WorkEntry, 'partyId' | 'date'>;
+  tracking_code, recipient_name, address_text, address_key, charge_id`;
 
 export function insertWorkEntries(
   {db, companyId}: CompanyScope,
   entries: WorkEntry[],
 ): Promise<void> {
-  const columns = `${WORK_COLUMNS}, stop_count, package_count, box_count, weight_lb, volume_ft3, weight_kg, volume_m3, reversed_number`;
+  const columns = `${WORK_COLUMNS}, stop_count, package_count, box_count, weight_lb, volume_ft3, weight_kg, volume_m3, charge_amount, reversed_number`;
   return executeStatement(
     db,
     `INSERT INTO work_entries (company_id, ${columns})
@@ -51,25 +25,29 @@ export function insertWorkEntries(
   );
 }
 
-/** Returns each party's sum for the proof that is not reversed, with the settlement that holds its first entry. */
+/** Returns, oldest first, each party's sum for each proof, handover or charge that is not reversed, with the settlement of its first entry. */
 export function listRecordedWork(
   {db, companyId}: CompanyScope,
-  shipmentId: string,
+  shipmentIds: string[],
 ): Promise<(WorkEntry & {settlementNumber: string | null})[]> {
   return queryRows(
     db,
-    `SELECT ${WORK_COLUMNS}, ${QUANTITY_SUMS},
+    `SELECT ${WORK_COLUMNS},
+            sum(stop_count) AS stop_count, sum(package_count) AS package_count, sum(box_count) AS box_count,
+            sum(weight_lb)::text AS weight_lb, sum(volume_ft3)::text AS volume_ft3,
+            sum(weight_kg)::text AS weight_kg, sum(volume_m3)::text AS volume_m3, sum(charge_amount)::text AS charge_amount,
             min((SELECT number FROM settlements WHERE company_id = $1 AND id = settlement_id))
-              FILTER (WHERE stop_count = 1) AS settlement_number
+              FILTER (WHERE stop_count = 1 OR charge_amount > 0) AS settlement_number
      FROM work_entries
-     WHERE company_id = $1 AND shipment_id = $2
+     WHERE company_id = $1 AND shipment_id = ANY($2)
      GROUP BY ${WORK_COLUMNS}
-     HAVING sum(stop_count) > 0`,
-    [companyId, shipmentId],
+     HAVING sum(stop_count) > 0 OR sum(charge_amount) > 0
+     ORDER BY min(creation_order)`,
+    [companyId, shipmentIds],
   );
 }
 
-/** Returns those of `shipmentIds` whose work is in a closed settlement of either party, and is not reversed. */
+/** Returns those of `shipmentIds` whose completed work is in a closed settlement of either party, and is not reversed. */
 export async function listSettledShipmentIds(
   {db, companyId}: CompanyScope,
   shipmentIds: string[],
@@ -78,7 +56,7 @@ export async function listSettledShipmentIds(
     db,
     `SELECT DISTINCT shipment_id
      FROM work_entries
-     WHERE company_id = $1 AND shipment_id = ANY($2)
+     WHERE company_id = $1 AND shipment_id = ANY($2) AND ${IS_COMPLETED}
      GROUP BY shipment_id, proof_id, handover_item_id, party_id
      HAVING sum(stop_count) > 0 AND count(settlement_id) > 0`,
     [companyId, shipmentIds],
@@ -108,48 +86,34 @@ export function updateWorkClient(
   );
 }
 
-/** Leaves out the work whose entries add up to nothing. */
+/** Leaves out the work whose entries add up to nothing, and the failed and returned work that is free. */
 export async function listUnsettledWork(
   {db, companyId}: CompanyScope,
   parties: PartyKey[],
-): Promise<(UnsettledWork & PartyDate)[]> {
-  const work = await queryFilteredRows<UnsettledWork & PartyDate>(
-    db,
-    `SELECT party_id, date, route_id, reversed_number, ${QUANTITY_SUMS},
-            coalesce(${ADDRESSES} FILTER (
-              WHERE reversed_number IS NOT NULL
-                 OR party_id IN (SELECT party_id FROM rates WHERE company_id = $1 AND unit = 'address')
-            ), '[]') AS addresses,
-            EXISTS (
-              SELECT FROM settlements
-              WHERE company_id = $1 AND party_id = work_entries.party_id AND state = 'closed'
-                AND date BETWEEN period_from AND period_to
-            ) AS is_late
-     FROM work_entries
-     WHERE company_id = $1 AND party_id = ANY($2) AND settlement_id IS NULL
-     GROUP BY party_id, date, route_id, reversed_number, ${IS_CORRECTION}`,
-    [companyId, parties.map(party => party.partyId)],
-  );
-  return work.filter(hasQuantity);
-}
-
-/** Returns the work in order of closing. The work of a date is in the settlement of its period or in a later one. */
-export function listSettledWork(
-  {db, companyId}: CompanyScope,
-  dates: PartyDate[],
-): Promise<(SettledWork & PartyDate)[]> {
-  return queryFilteredRows(
-    db,
-    `SELECT party_id, date, route_id, reversed_number, number AS settlement_number, ${QUANTITY_SUMS},
-            ${ADDRESSES} AS addresses
-     FROM (SELECT DISTINCT * FROM unnest($2::uuid[], $3::date[])) AS dates (party_id, date)
-     JOIN settlements USING (party_id)
-     JOIN work_entries USING (company_id, party_id, date)
-     WHERE company_id = $1 AND period_to >= date AND settlement_id = settlements.id
-     GROUP BY party_id, date, route_id, reversed_number, number
-     ORDER BY number COLLATE natural_order`,
-    [companyId, ...extractColumns(dates, ['partyId', 'date'])],
-  );
+): Promise<(UnsettledWork & {partyId: string})[]> {
+  const workByParty: (UnsettledWork & {partyId: string})[][] = [];
+  // One statement per party, so that no result is large enough to stall the event loop.
+  for (const partyId of new Set(parties.map(party => party.partyId))) {
+    workByParty.push(
+      await queryRows(
+        db,
+        `SELECT $2::uuid AS party_id, date,
+                coalesce(sum(stop_count) FILTER (WHERE reversed_number IS NULL AND ${IS_COMPLETED}), 0) AS completed_stop_count,
+                EXISTS (
+                  SELECT FROM settlements
+                  WHERE company_id = $1 AND party_id = $2 AND state = 'closed' AND date BETWEEN period_from AND period_to
+                ) AS is_late
+         FROM work_entries entry
+         WHERE company_id = $1 AND party_id = $2 AND settlement_id IS NULL
+           AND (${IS_COMPLETED} OR charge_id IS NOT NULL OR EXISTS (
+             SELECT FROM ${buildRates('$2', "coalesce(reversed_number, '')")} AS rate WHERE ${buildRateMatch('entry')}))
+         GROUP BY date, reversed_number
+         HAVING (sum(stop_count), sum(box_count), sum(weight_lb), sum(volume_ft3), sum(charge_amount)) <> (0, 0, 0, 0, 0)`,
+        [companyId, partyId],
+      ),
+    );
+  }
+  return workByParty.flat();
 }
 
 /** The equivalent of `isWorkInDraft` for a row of `work_entries`. Each argument is an SQL expression. */
@@ -163,17 +127,4 @@ export function buildWorkInDraftCondition(
     AND (date >= ${periodFrom} OR EXISTS (
       SELECT FROM settlements
       WHERE company_id = $1 AND party_id = ${partyId} AND state = 'closed' AND date BETWEEN period_from AND period_to)))`;
-}
-
-/** Sets `settlement_id` on the entries of a draft that is closing. */
-export function updateWorkSettlement(
-  {db, companyId}: CompanyScope,
-  {id, partyId, periodFrom, periodTo}: Settlement,
-): Promise<void> {
-  return executeStatement(
-    db,
-    `UPDATE work_entries SET settlement_id = $2
-     WHERE company_id = $1 AND ${buildWorkInDraftCondition('$3', '$4', '$5')}`,
-    [companyId, id, partyId, periodFrom, periodTo],
-  );
 }

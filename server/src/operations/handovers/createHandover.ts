@@ -8,7 +8,10 @@ import {
   type NewHandover,
   type Shipment,
 } from '@tramo/domain';
-import {recordCounterWork} from '../../billing/work/workCommands.ts';
+import {
+  recordCounterWork,
+  recordReturnWork,
+} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
@@ -43,12 +46,12 @@ async function deliverAtCounter(
   await recordCounterWork(context, items, context.company.today);
 }
 
-function returnToClient(
+async function returnToClient(
   context: CommandContext,
-  {receiverName}: Handover,
+  {items, receiverName}: Handover,
   shipments: Shipment[],
 ): Promise<void> {
-  return transitionShipments(
+  await transitionShipments(
     context,
     shipments.filter(
       shipment => shipment.state !== getStateAfterHandover('client', shipment),
@@ -56,6 +59,7 @@ function returnToClient(
     'canceled',
     {type: 'canceled', details: {reason: 'returned_to_client', receiverName}},
   );
+  await recordReturnWork(context, items, context.company.today);
 }
 
 export async function createHandover(

@@ -42,9 +42,7 @@ async function voidItem(
     await assertPickupIsNotVoided(context, shipment.id);
     await transitionShipments(context, [shipment], state, event);
   }
-  if (handover.recipientType === 'customer') {
-    await reverseWork(context, shipment.id);
-  }
+  await reverseWork(context, item);
 }
 
 export async function voidHandover(

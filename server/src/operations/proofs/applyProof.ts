@@ -119,17 +119,17 @@ async function saveProofEffects(
     if (otherStop) {
       await notifyDriverOfStop(context, otherStop.id, {type: 'stop_completed'});
     }
-    const {recipientName, addressText, postalCode} = proof.snapshot;
-    const visitedShipment = {
-      ...shipment,
-      recipientName,
-      addressText,
-      postalCode,
-      // Without a list, all the boxes were delivered or collected.
-      boxCount: proof.pickedBoxes?.length || shipment.boxCount,
-    };
-    await recordWork(context, proof.id, visitedShipment, route);
   }
+  const {recipientName, addressText, postalCode} = proof.snapshot;
+  const visitedShipment = {
+    ...shipment,
+    recipientName,
+    addressText,
+    postalCode,
+    // Without a list, the visit was for all the boxes.
+    boxCount: proof.pickedBoxes?.length || shipment.boxCount,
+  };
+  await recordWork(context, proof, visitedShipment, route);
   if (shipmentState !== shipment.state) {
     await transitionShipments(context, [shipment], shipmentState, {
       route,

@@ -11,8 +11,8 @@ export async function revertProof(
   proof: Proof,
 ): Promise<void> {
   await updateProofStatus(scope, proof.id, 'voided');
+  await reverseWork(scope, proof);
   if (proof.kind !== 'failed') {
-    await reverseWork(scope, proof.shipmentId);
     await mergeRemainder(scope, proof);
     return;
   }

@@ -5,6 +5,8 @@ import {
   settingPreviewEndpoints,
   zoneEndpoints,
 } from '@tramo/domain';
+import {isZoneRated} from '../../billing/rates/rateQueries.ts';
+import type {CompanyScope} from '../../platform/context.ts';
 import {
   handleCommand,
   handleEndpoint,
@@ -18,6 +20,14 @@ import {
 } from '../../settings/zones/zoneQueries.ts';
 import {previewZoneChange} from './planZoneMoves.ts';
 import {saveZone} from './saveZone.ts';
+
+/** A rate lists its zones in an array, which no foreign key guards. */
+async function deleteUnratedZone(
+  scope: CompanyScope,
+  zoneId: string,
+): Promise<boolean> {
+  return !(await isZoneRated(scope, zoneId)) && deleteZone(scope, zoneId);
+}
 
 export const zoneRouter = [
   handleEndpoint(zoneEndpoints.list, (context, {query}) =>
@@ -52,6 +62,6 @@ export const zoneRouter = [
 
   handleCommand(zoneEndpoints.delete, async (context, {params}) => {
     const zone = await getZone(context, params.id);
-    return removeRecord(context, 'zone', deleteZone, zone, saveZone);
+    return removeRecord(context, 'zone', deleteUnratedZone, zone, saveZone);
   }),
 ];

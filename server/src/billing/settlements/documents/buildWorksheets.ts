@@ -1,8 +1,10 @@
 import {
   convertToUnit,
   describeLine,
+  isWorkLine,
   LINE_TEXT,
   MEASURE_UNITS,
+  OUTCOME_TEXT,
   type Locale,
   type MeasureUnit,
   type SettlementStop,
@@ -16,6 +18,7 @@ import {getSignedQuantity} from './getSignedQuantity.ts';
 export function buildSummaryWorksheet(
   settlement: SettlementView,
   locale: Locale,
+  localeTag: string,
 ): Worksheet {
   const text = DOCUMENT_TEXT[locale];
 
@@ -34,18 +37,19 @@ export function buildSummaryWorksheet(
         text.rate,
         text.amount,
       ],
-      ...settlement.lines.map(line =>
-        line.kind === 'adjustment'
-          ? buildAmountRow(line.desc, line.amount)
-          : [
-              describeLine(line, locale),
+      ...settlement.lines.map(line => {
+        const description = describeLine(line, locale, localeTag);
+        return isWorkLine(line)
+          ? [
+              description,
               line.dateFrom,
               line.dateTo,
               line.qty,
               Number(line.rate),
               Number(line.amount),
-            ],
-      ),
+            ]
+          : buildAmountRow(description, line.amount);
+      }),
       buildAmountRow(text.total[settlement.partyType], settlement.total),
       [],
       [text.company, settlement.companyName],
@@ -76,6 +80,9 @@ export function buildStopWorksheet(
         unitText.box,
         ...units.map(unit => unitText[unit]),
         text.note,
+        text.zone,
+        text.outcome,
+        text.price,
       ],
       ...stops.map(stop => [
         stop.date,
@@ -91,6 +98,9 @@ export function buildStopWorksheet(
           ),
         ),
         text.kind[stop.kind] || null,
+        stop.zoneName,
+        OUTCOME_TEXT[locale][stop.outcome],
+        Number(stop.price),
       ]),
     ],
   };

@@ -5,6 +5,7 @@ import {DOCUMENT_TEXT, type DocumentText} from './documentText.ts';
 /** The words and the number formats of one document. */
 export interface DocumentFormat {
   locale: Locale;
+  localeTag: string;
   text: DocumentText;
   formatAmount: (amount: string) => string;
   formatQuantity: (quantity: number) => string;
@@ -35,6 +36,7 @@ export function createDocumentFormat(
   });
   return {
     locale,
+    localeTag,
     text: DOCUMENT_TEXT[locale],
     formatAmount: amount => formatMoney(amount, currency, localeTag),
     formatQuantity: quantity => quantityFormat.format(quantity),

@@ -2,6 +2,7 @@ import {PDF_MEDIA_TYPE, type Locale, type SettlementView} from '@tramo/domain';
 import type {RequestContext} from '../../../platform/context.ts';
 import {readSnapshot} from '../../../platform/db/readSnapshot.ts';
 import {createXlsxFile} from '../../../platform/documents/createXlsxFile.ts';
+import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {
   listSettlementDays,
@@ -53,7 +54,11 @@ export async function exportSettlementXlsx(
     return {settlement: view, stops: await listSettlementStops(snapshot, view)};
   });
   return createXlsxFile(context, getBaseName(settlement, locale), [
-    buildSummaryWorksheet(settlement, locale),
+    buildSummaryWorksheet(
+      settlement,
+      locale,
+      getLocaleTag(locale, context.company.country),
+    ),
     buildStopWorksheet(
       stops,
       listMeasureUnits(settlement, context.company.unitSystem),

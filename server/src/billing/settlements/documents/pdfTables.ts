@@ -1,6 +1,8 @@
 import {
   describeLine,
+  formatPercentage,
   LINE_TEXT,
+  OUTCOME_TEXT,
   sumBy,
   type MeasureUnit,
   type SettlementLine,
@@ -50,10 +52,40 @@ function buildTable(widths: Size[], body: Content[][]): Content {
   };
 }
 
+/** Returns the description, the dates, the quantity and the rate. */
+function listLineCells(line: SettlementLine, format: DocumentFormat): string[] {
+  const {locale, localeTag, text, formatAmount, formatQuantity} = format;
+  const description = describeLine(line, locale, localeTag);
+  switch (line.kind) {
+    case 'adjustment':
+      return [`${text.adjustment}: ${description}`, '', '', ''];
+    case 'charge':
+      return [description, '', '', ''];
+    case 'minimum':
+      return [description, '', formatQuantity(line.qty), ''];
+    case 'surcharge':
+    case 'tax':
+      return [
+        description,
+        '',
+        formatAmount(line.base),
+        formatPercentage(line.percent, localeTag),
+      ];
+    default:
+      return [
+        description,
+        format.formatDates(line.dateFrom, line.dateTo),
+        formatQuantity(line.qty),
+        formatAmount(line.rate),
+      ];
+  }
+}
+
 export function buildLineTable(
   lines: SettlementLine[],
-  {locale, text, formatAmount, formatQuantity, formatDates}: DocumentFormat,
+  format: DocumentFormat,
 ): Content {
+  const {text, formatAmount} = format;
   const header = [
     text.description,
     text.dates,
@@ -61,18 +93,9 @@ export function buildLineTable(
     text.rate,
     text.amount,
   ];
-  const rows = lines.map(line => {
-    const cells =
-      line.kind === 'adjustment'
-        ? [`${text.adjustment}: ${line.desc}`, '', '', '']
-        : [
-            describeLine(line, locale),
-            formatDates(line.dateFrom, line.dateTo),
-            formatQuantity(line.qty),
-            formatAmount(line.rate),
-          ];
-    return buildRow([...cells, formatAmount(line.amount)]);
-  });
+  const rows = lines.map(line =>
+    buildRow([...listLineCells(line, format), formatAmount(line.amount)]),
+  );
   // A fixed width makes pdfmake wrap a long word instead of widening the table past the page.
   return buildTable(
     [150, '*', 'auto', 'auto', 'auto'],
@@ -85,7 +108,7 @@ export function buildDayTable(
   measureUnits: MeasureUnit[],
   {locale, text, formatQuantity, formatDay}: DocumentFormat,
 ): Content {
-  const periodDays = days.filter(day => day.kind === 'period');
+  const periodDays = days.filter(day => day.kind === 'period' && !day.outcome);
   const units = ['route', 'stop', 'box', ...measureUnits] as const;
   const totalNames = units.map(unit => DAY_TOTAL_NAMES[unit]);
   const header = units.map(unit => LINE_TEXT[locale][unit]);
@@ -99,10 +122,15 @@ export function buildDayTable(
       ...days.map(day =>
         buildRow([
           formatDay(day.date),
-          text.kind[day.kind],
+          [
+            day.outcome && OUTCOME_TEXT[locale][day.outcome],
+            text.kind[day.kind],
+          ]
+            .filter(Boolean)
+            .join(' · '),
           ...totalNames.map(key =>
-            // A late, corrected or voided stop does not add or remove its whole route.
-            key === 'routeCount' && day.kind !== 'period'
+            // A failed, late, corrected or voided stop does not add or remove its whole route.
+            key === 'routeCount' && !periodDays.includes(day)
               ? ''
               : formatQuantity(getSignedQuantity(day.kind, day[key])),
           ),

@@ -1,6 +1,7 @@
 import {
   groupBy,
   isMeasureUnit,
+  isWorkLine,
   MEASURE_UNITS,
   sumAmounts,
   type SettlementView,
@@ -29,7 +30,7 @@ export function WorkSections({
     useSettlementFormatters();
   const source = getSettlementSource(settlement);
   const {currency, unratedStopCount} = settlement;
-  const workLines = settlement.lines.filter(line => line.kind !== 'adjustment');
+  const workLines = settlement.lines.filter(isWorkLine);
 
   function formatCalculation(line: WorkLine): string {
     const needsDates =

@@ -1,4 +1,4 @@
-import {dateSchema} from '@tramo/domain';
+import {dateSchema, formatPercentage, percentageSchema} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
@@ -13,6 +13,7 @@ const VALUE_KEYS: Record<string, (value: string) => string> = {
   distanceMode: value => `distanceRule.modes.${value}`,
   nextStep: value => `nextStep.${value}.name`,
   unitSystem: value => `companyForm.unitSystems.${value}`,
+  outcomes: value => `rateOutcome.${value}`,
   unit: value => `rateUnit.${value}.name`,
 };
 
@@ -77,6 +78,11 @@ export function useValueFormatter(
       return field === 'polygon'
         ? t('polygonEditor.cornerCount', {count: value.length})
         : value.map(item => formatValue(field, item)).join(', ');
+    }
+    const percentage = percentageSchema.safeParse(value).data;
+    if (percentage) {
+      const {label, percent, kind} = percentage;
+      return `${label} ${formatPercentage(percent, localeTag)} (${t(`partyTerms.kind.${kind}`)})`;
     }
     switch (typeof value) {
       case 'boolean':

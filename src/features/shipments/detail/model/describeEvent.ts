@@ -40,6 +40,9 @@ function describeDetails(
         details.trackingCode,
         t('counts.boxes', {count: details.boxCount}),
       );
+    case 'charge_added':
+    case 'charge_removed':
+      return details.label;
     case 'transferred':
       return details.driverName;
     default:

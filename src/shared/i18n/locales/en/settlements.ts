@@ -1,3 +1,5 @@
+import {OUTCOME_TEXT} from '@tramo/domain';
+
 export const settlements = {
   rateUnit: {
     package: {
@@ -91,6 +93,10 @@ export const settlements = {
     firstDay: 'First day',
     lastDay: 'Last day',
     noEnd: 'No end date',
+  },
+  rateOutcome: OUTCOME_TEXT.en,
+  partyTerms: {
+    kind: {surcharge: 'Surcharge', tax: 'Tax'},
   },
   rateCopy: {
     title: 'Copy rates',
@@ -223,7 +229,17 @@ export const settlements = {
   },
   errors: {
     rate_overlap:
-      'A rate of this unit already covers some of these dates. Change or end that rate.',
+      'Another rate of this unit could apply to the same shipment. Change the conditions or the dates of one of them.',
+    rate_measure_overlap:
+      'A rate in the other system of units already charges this weight or volume. End that rate first.',
+    rate_condition_not_allowed:
+      'This kind of rate does not take that condition.',
+    invalid_weight_band: 'The upper weight must be above the lower one.',
+    too_many_rates:
+      'A client or driver has at most {{limit, number}} rates. Delete some that ended.',
+    too_many_charges: 'A shipment takes at most {{limit, number}} charges.',
+    charge_without_work:
+      'This shipment ended with no work to add it to. Use an adjustment in the settlement.',
     rate_currency_mismatch: 'This client or driver is settled in {{currency}}.',
     rate_change_out_of_range:
       'Choose a date within this rate, after its first day, or use Correct rate.',

@@ -93,6 +93,8 @@ export const shipments = {
     undo_requested: 'The driver asked to undo the proof',
     undo_declined: 'Undo declined',
     remainder_created: 'Undelivered boxes split off',
+    charge_added: 'Charge or bonus added',
+    charge_removed: 'Charge or bonus removed',
     proof_waived: 'Left without a proof, not billed',
     proof_voided: 'Proof voided',
     attempt_limit_lowered: 'No attempts left after a change of the limit',

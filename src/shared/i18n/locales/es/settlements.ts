@@ -1,3 +1,4 @@
+import {OUTCOME_TEXT} from '@tramo/domain';
 import type * as en from '../en/settlements';
 
 export const settlements: typeof en.settlements = {
@@ -93,6 +94,10 @@ export const settlements: typeof en.settlements = {
     firstDay: 'Primer día',
     lastDay: 'Último día',
     noEnd: 'Sin fecha final',
+  },
+  rateOutcome: OUTCOME_TEXT.es,
+  partyTerms: {
+    kind: {surcharge: 'Recargo', tax: 'Impuesto'},
   },
   rateCopy: {
     title: 'Copiar tarifas',
@@ -227,7 +232,16 @@ export const settlements: typeof en.settlements = {
   },
   errors: {
     rate_overlap:
-      'Otra tarifa de esta unidad ya cubre algunas de estas fechas. Cámbiala o termínala.',
+      'Otra tarifa de esta unidad podría aplicar al mismo envío. Cambia las condiciones o las fechas de una de ellas.',
+    rate_measure_overlap:
+      'Una tarifa del otro sistema de unidades ya cobra este peso o volumen. Termínala primero.',
+    rate_condition_not_allowed: 'Este tipo de tarifa no admite esa condición.',
+    invalid_weight_band: 'El peso superior debe ser mayor que el inferior.',
+    too_many_rates:
+      'Un cliente o chofer admite hasta {{limit, number}} tarifas. Elimina algunas terminadas.',
+    too_many_charges: 'Un envío admite hasta {{limit, number}} cargos.',
+    charge_without_work:
+      'Este envío terminó sin trabajo al que sumarlo. Usa un ajuste en la liquidación.',
     rate_currency_mismatch: 'Este cliente o chofer se liquida en {{currency}}.',
     rate_change_out_of_range:
       'Elige una fecha dentro de esta tarifa, después de su primer día, o usa Corregir tarifa.',

@@ -95,6 +95,8 @@ export const shipments: typeof en.shipments = {
     undo_requested: 'El chofer pidió anular la prueba',
     undo_declined: 'Anulación denegada',
     remainder_created: 'Cajas sin entregar separadas',
+    charge_added: 'Cargo o bono agregado',
+    charge_removed: 'Cargo o bono eliminado',
     proof_waived: 'Quedó sin prueba y sin cobro',
     proof_voided: 'Prueba anulada',
     attempt_limit_lowered: 'Sin intentos tras un cambio del límite',
