@@ -64,3 +64,11 @@ test('a long JSON key is not copied for each value under it', async () => {
     code: 'too_many_columns',
   });
 });
+
+test('JSON with over 500,000 objects and lists is refused', async () => {
+  const file = buildJson(Array(500_000).fill({}));
+
+  await expect(parseFile(file)).rejects.toMatchObject({
+    code: 'request_too_large',
+  });
+});

@@ -1,4 +1,5 @@
 import {
+  assertImportLimit,
   cleanCellText,
   DomainError,
   formatCell,
@@ -78,7 +79,16 @@ function hasAddressColumn(headers: string[]): boolean {
   return headers.some(header => findHeaderField(header) === 'addressText');
 }
 
+/** `JSON.parse` ignores a worker's heap limit, and 10 MB of empty objects take hundreds of MB. Brackets in strings count too. */
+function assertContainerCount(text: string): void {
+  const openingBracket = /[[{]/g;
+  for (let count = 1; openingBracket.test(text); count++) {
+    assertImportLimit('jsonContainerCount', count);
+  }
+}
+
 function parseJson(text: string): unknown {
+  assertContainerCount(text);
   try {
     return JSON.parse(text);
   } catch (error) {
