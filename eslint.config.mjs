@@ -46,6 +46,7 @@ const QUERY_IMPORTS = {
 /** Each module imports only from those after it. */
 const SERVER_MODULES = [
   'app',
+  'clients',
   'reports',
   'retention',
   'imports',

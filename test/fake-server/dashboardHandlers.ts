@@ -42,6 +42,7 @@ function getDashboard({store}) {
     receiving: getReceivingProgress({store}),
     scansByHour: [],
     reviewCount: 0,
+    openUploads: [],
     failedDeliveries: failedProofs.map(proof => ({
       ...store.shipments.getRecord(proof.shipmentId),
       ...proof,

@@ -2,6 +2,7 @@ export const ACCOUNT_ERRORS = {
   invalid_credentials: 401,
   account_disabled: 403,
   portal_account: 403,
+  app_account: 403,
   email_in_use: 409,
   name_in_use: 409,
   code_prefix_in_use: 409,

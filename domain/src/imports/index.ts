@@ -11,3 +11,4 @@ export type {RowProblem} from './rowErrors.ts';
 export * from './savedImport.ts';
 export * from './summarizeImportRows.ts';
 export * from './importLayout.ts';
+export * from './upload.ts';

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {dateSchema, idSchema, timestampSchema} from '../common/schemas.ts';
+import {openUploadSchema} from '../imports/upload.ts';
 import {
   failureCauseSchema,
   ROUTE_STATES,
@@ -36,6 +37,8 @@ const dashboardSchema = z
     receiving: receivingProgressSchema,
     scansByHour: z.array(z.object({hour: timestampSchema, scanCount: z.int()})),
     reviewCount: z.int(),
+    /** The files that clients sent through the portal, which await the office. */
+    openUploads: z.array(openUploadSchema),
     failedDeliveries: z.array(failedDeliverySchema),
   })
   .meta({id: 'Dashboard'});

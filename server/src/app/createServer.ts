@@ -1,7 +1,11 @@
 import http from 'node:http';
+import {PORTAL_PATH, TRACKING_PATH} from '@tramo/domain';
 import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
+import {serveAssets} from '../clients/pages/sendPage.ts';
+import {createPortalRouter} from '../clients/portal/portalRouter.ts';
+import {createTrackingRouter} from '../clients/tracking/trackingRouter.ts';
 import type {ServerDependencies} from '../platform/context.ts';
 import {closeGracefully} from '../platform/http/closeGracefully.ts';
 import {createRequestLogger} from '../platform/http/createRequestLogger.ts';
@@ -50,6 +54,10 @@ export function createExpressApp(
       handler.handleRequest(dependencies, request, response),
     );
   }
+
+  app.use('/assets', serveAssets);
+  app.use(TRACKING_PATH, createTrackingRouter(dependencies));
+  app.use(PORTAL_PATH, createPortalRouter(dependencies));
 
   return app.use(rejectUnknownPath, sendError);
 }

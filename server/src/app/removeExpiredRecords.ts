@@ -1,5 +1,6 @@
 import {deleteExpiredRefreshTokens} from '../accounts/sessions/refreshTokenQueries.ts';
 import {deleteExpiredImports} from '../imports/importQueries.ts';
+import {updateExpiredUploads} from '../imports/uploadQueries.ts';
 import type {ServerDependencies} from '../platform/context.ts';
 import {deleteExpiredIdempotencyKeys} from '../platform/db/idempotencyKeyQueries.ts';
 import type {Job} from '../platform/jobs/job.ts';
@@ -13,6 +14,7 @@ export async function removeExpiredRecords({
   await deleteExpiredRefreshTokens(pool, now);
   await deleteExpiredIdempotencyKeys(pool, now);
   await deleteExpiredImports(pool, now);
+  await updateExpiredUploads(pool, now);
 }
 
 export const removeExpiredRecordsJob: Job = {

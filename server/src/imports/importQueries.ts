@@ -1,5 +1,6 @@
 import {
   assertImportIsOpen,
+  getScopedClientId,
   requireRecord,
   type ImportLayout,
   type ImportListItem,
@@ -24,6 +25,10 @@ import type {ManifestFile} from './reading/readTable.ts';
 
 const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type, service_date, row_count AS rows,
   saved_count, undone_count, created_at, (SELECT name FROM clients WHERE company_id = $1 AND id = client_id) AS client_name`;
+
+/** `$1` is the current time. */
+export const EXPIRED_IMPORT_CONDITION =
+  "state = 'review' AND created_at < $1::timestamptz - interval '7 days'";
 
 interface StoredBatch extends ImportListItem {
   layout: ImportLayout;
@@ -99,7 +104,7 @@ export async function countOpenImports({
 }
 
 export async function insertImportBatch(
-  {db, company, now}: RequestContext,
+  {db, company, now, accessScope}: RequestContext,
   {
     clientId,
     sheetName,
@@ -113,8 +118,8 @@ export async function insertImportBatch(
     db,
     `INSERT INTO import_batches (
        company_id, client_id, file_name, file_bytes, sheet_name, default_type, service_date, layout, row_count, created_at,
-       file_hash)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, sha256($4))
+       file_hash, uploader_client_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, sha256($4), $11)
      RETURNING id`,
     [
       company.id,
@@ -127,6 +132,7 @@ export async function insertImportBatch(
       layout,
       rows.length,
       now,
+      getScopedClientId(accessScope),
     ],
   );
   return id;
@@ -192,11 +198,11 @@ export function updateImportClient(
   );
 }
 
-/** Deletes the batches that have been open for a week. The foreign key deletes their rows. */
+/** Deletes the office's batches that have been open for a week. The foreign key deletes their rows. */
 export function deleteExpiredImports(db: Database, now: Date): Promise<void> {
   return executeStatement(
     db,
-    "DELETE FROM import_batches WHERE state = 'review' AND created_at < $1::timestamptz - interval '7 days'",
+    `DELETE FROM import_batches WHERE uploader_client_id IS NULL AND ${EXPIRED_IMPORT_CONDITION}`,
     [now],
   );
 }

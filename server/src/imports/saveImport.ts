@@ -1,5 +1,6 @@
 import {
   assertImportHasNoErrors,
+  listUnsavedRows,
   summarizeImportRows,
   type ImportBatch,
   type ImportRow,
@@ -15,6 +16,8 @@ import {
 } from '../shipments/shipmentQueries.ts';
 import {editShipmentFromRow} from './editShipmentFromRow.ts';
 import {getOpenBatch, updateImportState} from './importQueries.ts';
+import {listStoredRows} from './importRowQueries.ts';
+import {isUpload, updateUnsavedRows} from './uploadQueries.ts';
 import {getImportBatch, validateImportRows} from './validateImport.ts';
 
 interface ValidRow extends ImportRow {
@@ -36,6 +39,25 @@ async function applyLocationCorrections(
       ? {...row, shipment: {...row.shipment, ...point, precision: 'manual'}}
       : row;
   });
+}
+
+/** Keeps, for the client who uploaded the file, which of its rows are not saved. */
+async function recordUnsavedRows(
+  context: CommandContext,
+  batchId: string,
+  rows: ImportRow[],
+): Promise<void> {
+  if (await isUpload(context, batchId)) {
+    const storedRows = await listStoredRows(context, batchId);
+    await updateUnsavedRows(
+      context,
+      batchId,
+      listUnsavedRows(
+        rows,
+        storedRows.map(row => row.content),
+      ),
+    );
+  }
 }
 
 /** Creates a shipment for each valid row, or updates the one that the user chose. */
@@ -66,6 +88,7 @@ export async function saveImportRows(
       await editShipmentFromRow(context, row.shipment.updatedShipmentId, row);
     }
   }
+  await recordUnsavedRows(context, batchId, rows);
   await updateImportState(context, batchId, 'saved', summary);
   return getImportBatch(context, batchId);
 }

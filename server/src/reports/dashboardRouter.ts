@@ -1,4 +1,5 @@
 import {createRecord, dashboardEndpoints, ROUTE_STATES} from '@tramo/domain';
+import {listOpenUploads} from '../imports/uploadQueries.ts';
 import {countReviewItems} from '../operations/review/reviewQueries.ts';
 import {getReceivingProgress} from '../operations/warehouse/summarizeReceiving.ts';
 import {handleEndpoint} from '../platform/http/endpointHandler.ts';
@@ -20,6 +21,7 @@ export const dashboardRouter = [
       scansByHour,
       reviewCount,
       failedDeliveries,
+      openUploads,
     ] = await Promise.all([
       countShipmentsByState(context),
       listRoutesOfToday(context),
@@ -28,6 +30,7 @@ export const dashboardRouter = [
       countScansByHour(context),
       countReviewItems(context),
       listFailedDeliveries(context),
+      listOpenUploads(context),
     ]);
     const routeCounts = createRecord(
       ROUTE_STATES,
@@ -43,6 +46,7 @@ export const dashboardRouter = [
       scansByHour,
       reviewCount,
       failedDeliveries,
+      openUploads,
     };
   }),
 ];

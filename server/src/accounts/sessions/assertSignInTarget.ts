@@ -24,7 +24,7 @@ export function assertSignInTarget(
   }
   if (role !== 'client' && target === 'portal') {
     throw new DomainError(
-      'forbidden',
+      'app_account',
       `User ${id} has role=${role}, and signs in to the app`,
     );
   }

@@ -38,6 +38,19 @@ export async function lockRefreshToken(
   );
 }
 
+export async function findRefreshTokenUserId(
+  db: Database,
+  tokenHash: string,
+  now: Date,
+): Promise<string | undefined> {
+  const row = await queryOptionalRow<{userId: string}>(
+    db,
+    'SELECT user_id FROM refresh_tokens WHERE token_hash = $1 AND expires_at > $2',
+    [tokenHash, now],
+  );
+  return row?.userId;
+}
+
 export function insertRefreshToken(
   db: Database,
   {tokenHash, userId, familyId, parentHash}: RefreshTokenRecord,

@@ -11,6 +11,11 @@ interface ManifestCounts extends Omit<ManifestSummary, 'missingBoxes'> {
   shortShipmentIds: string[];
 }
 
+export type ClientManifest = Omit<
+  ManifestCounts,
+  'clientId' | 'clientName' | 'isOfToday'
+>;
+
 export interface ExtraBox extends MissingBox {
   clientId: string;
   clientName: string;
@@ -20,6 +25,26 @@ interface ManifestFilter {
   /** Adds the earlier manifests that lack a box. */
   includeShortages: boolean;
   maxShipmentIdCount?: number;
+}
+
+/** Counts the manifests of `days.client_id` on `days.date`. A remainder's boxes count with the order that they came in. */
+function buildManifestsOfDay(timeZone: string): string {
+  return `
+    SELECT import_id, min(created_at) AS saved_at, greatest(max(created_at), max(last_arrived_at)) AS last_changed_at,
+           sum(received_count) AS received_box_count, sum(missing_count) AS missing_box_count,
+           array_agg(id ORDER BY tracking_code) FILTER (WHERE missing_count > 0) AS shipment_ids
+    FROM shipments
+    CROSS JOIN LATERAL (
+      SELECT count(arrived_at) AS received_count, max(arrived_at) AS last_arrived_at,
+             count(*) FILTER (WHERE boxes.state = 'expected' AND shipments.is_open) AS missing_count
+      FROM boxes
+      WHERE company_id = $1 AND shipment_id = ANY(shipments.id || ARRAY(
+        SELECT id FROM shipments remainders WHERE company_id = $1 AND remainder_of_id = shipments.id))
+    ) box_counts
+    WHERE company_id = $1 AND client_id = days.client_id
+      AND created_at >= ${buildStartOfDay('days.date', timeZone)} AND created_at < ${buildStartOfDay('(days.date + 1)', timeZone)}
+      AND type = 'delivery' AND NOT is_unmanifested AND pickup_id IS NULL AND remainder_of_id IS NULL
+    GROUP BY import_id`;
 }
 
 /**
@@ -49,23 +74,8 @@ export function listManifestCounts(
        UNION
        ${selectClientDays} AND $5 AND state = 'manifested' AND type = 'delivery'
      ) days
-     CROSS JOIN LATERAL (
-       SELECT import_id, min(created_at) AS saved_at,
-              greatest(max(created_at), max(last_arrived_at)) >= ${startOfToday} AS is_of_today,
-              sum(received_count) AS received_box_count, sum(missing_count) AS missing_box_count,
-              array_agg(id ORDER BY tracking_code) FILTER (WHERE missing_count > 0) AS shipment_ids
-       FROM shipments
-       CROSS JOIN LATERAL (
-         SELECT count(arrived_at) AS received_count, max(arrived_at) AS last_arrived_at,
-                count(*) FILTER (WHERE boxes.state = 'expected' AND shipments.is_open) AS missing_count
-         FROM boxes
-         WHERE company_id = $1 AND shipment_id = shipments.id
-       ) box_counts
-       WHERE company_id = $1 AND client_id = days.client_id
-         AND created_at >= ${buildStartOfDay('days.date', '$3')} AND created_at < ${buildStartOfDay('(days.date + 1)', '$3')}
-         AND type = 'delivery' AND NOT is_unmanifested AND pickup_id IS NULL
-       GROUP BY import_id
-     ) manifests
+     CROSS JOIN LATERAL (${buildManifestsOfDay('$3')}) manifests
+     CROSS JOIN LATERAL (SELECT last_changed_at >= ${startOfToday} AS is_of_today) timing
      WHERE (is_of_today AND received_box_count + missing_box_count > 0) OR ($5 AND missing_box_count > 0)
      ORDER BY date DESC, client_name, saved_at`,
     [
@@ -75,6 +85,27 @@ export function listManifestCounts(
       maxShipmentIdCount,
       includeShortages,
     ],
+  );
+}
+
+/** Counts a client's manifests, newest first. A shipment can come from another client's file, whose name is left out. */
+export function listClientManifests(
+  {db, company}: RequestContext,
+  clientId: string,
+  firstDate: string,
+  lastDate: string,
+): Promise<ClientManifest[]> {
+  return queryRows(
+    db,
+    `SELECT date, import_id, received_box_count, missing_box_count,
+            received_box_count + missing_box_count AS expected_box_count, coalesce(shipment_ids, '{}') AS short_shipment_ids,
+            (SELECT file_name FROM import_batches
+             WHERE company_id = $1 AND id = import_id AND coalesce(uploader_client_id, client_id) = $2) AS file_name
+     FROM (SELECT $2::uuid AS client_id, $4::date + generate_series(0, $5::date - $4::date) AS date) days
+     CROSS JOIN LATERAL (${buildManifestsOfDay('$3')}) manifests
+     WHERE received_box_count + missing_box_count > 0
+     ORDER BY saved_at DESC`,
+    [company.id, clientId, company.timeZone, firstDate, lastDate],
   );
 }
 
@@ -93,11 +124,11 @@ export function listExpectedBoxes(
   );
 }
 
-/** Returns the boxes that arrived today on no manifest. */
-export function listExtraBoxes({
-  db,
-  company,
-}: RequestContext): Promise<ExtraBox[]> {
+/** Returns the boxes that arrived on `date` on no manifest. */
+export function listExtraBoxes(
+  {db, company}: RequestContext,
+  date = company.today,
+): Promise<ExtraBox[]> {
   return queryRows(
     db,
     `SELECT ${MISSING_BOX_COLUMNS}, client_id, clients.name AS client_name
@@ -105,8 +136,8 @@ export function listExtraBoxes({
      JOIN boxes ON boxes.company_id = $1 AND boxes.shipment_id = shipments.id
      JOIN clients ON clients.company_id = $1 AND clients.id = client_id
      WHERE shipments.company_id = $1 AND is_unmanifested AND arrived_at IS NOT NULL
-       AND shipments.created_at >= ${buildStartOfDay('$2', '$3')}
+       AND shipments.created_at >= ${buildStartOfDay('$2', '$3')} AND shipments.created_at < ${buildStartOfDay('($2::date + 1)', '$3')}
      ORDER BY tracking_code, boxes.number`,
-    [company.id, company.today, company.timeZone],
+    [company.id, date, company.timeZone],
   );
 }

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import type {IncomingMessage, ServerResponse} from 'node:http';
+import {TRACKING_PATH} from '@tramo/domain';
 import type {Request, RequestHandler, Response} from 'express';
 import type {Logger} from 'pino';
 import {pinoHttp} from 'pino-http';
 import {serializeError} from '../createLogger.ts';
 
 const REQUEST_ID_HEADER = 'x-request-id';
+const TRACKING_TOKEN = new RegExp(`(?<=${TRACKING_PATH}/+)[^/]+`, 'gi');
 
 /** Keeps a proxy's id, so that one id finds the request in both logs. */
 function assignRequestId(
@@ -55,10 +57,10 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     customLogLevel: (_request, response) =>
       response.statusCode >= 500 ? 'error' : 'info',
     serializers: {
-      req: ({id, method, url}: IncomingMessage) => ({
+      req: ({id, method, originalUrl}: Request) => ({
         id,
         method,
-        path: url?.split('?')[0],
+        path: originalUrl.split('?')[0]?.replace(TRACKING_TOKEN, ':token'),
       }),
       res: (response: ServerResponse) => ({
         statusCode: getLoggedStatus(response),

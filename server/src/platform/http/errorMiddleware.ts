@@ -1,5 +1,5 @@
 import {DomainError, ERROR_CATALOG} from '@tramo/domain';
-import type {NextFunction, Request, Response} from 'express';
+import type {ErrorRequestHandler, Request, Response} from 'express';
 import {isDatabaseUnavailable} from '../db/isDatabaseUnavailable.ts';
 import {isStorageUnavailable} from '../isStorageUnavailable.ts';
 
@@ -39,20 +39,27 @@ function convertToDomainError(error: Error): DomainError {
   );
 }
 
-export function sendError(
-  error: Error,
-  _request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  const {code, message, details} = convertToDomainError(error);
-  if (ERROR_CATALOG[code] >= 500) {
-    // pino-http writes this property to the request's log line.
-    response.err = error;
-  }
-  response.status(ERROR_CATALOG[code]).json({error: {code, message, details}});
+/** Sets the status and logs a server error, before `sendBody`. */
+export function createErrorHandler(
+  sendBody: (response: Response, error: DomainError) => void,
+): ErrorRequestHandler {
+  return (error: Error, _request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const domainError = convertToDomainError(error);
+    const status = ERROR_CATALOG[domainError.code];
+    if (status >= 500) {
+      // pino-http writes this property to the request's log line.
+      response.err = error;
+    }
+    sendBody(response.status(status), domainError);
+  };
 }
+
+export const sendError = createErrorHandler(
+  (response, {code, message, details}) => {
+    response.json({error: {code, message, details}});
+  },
+);

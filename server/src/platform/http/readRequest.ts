@@ -83,7 +83,7 @@ async function readJsonBody(
   }
 }
 
-async function readMultipartBody(
+export async function readMultipartBody(
   request: Request,
   response: Response,
   maxFileBytes: number,

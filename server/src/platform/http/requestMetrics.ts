@@ -18,7 +18,7 @@ export function measureRequests(histogram: Histogram): RequestHandler {
       const route = request.route as {path: string} | undefined;
       stopTimer({
         method: request.method,
-        route: route?.path ?? 'unmatched',
+        route: route ? request.baseUrl + route.path : 'unmatched',
         status: response.writableEnded ? response.statusCode : 'aborted',
       });
     });

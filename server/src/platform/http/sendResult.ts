@@ -12,6 +12,13 @@ export type EndpointResult<E extends Endpoint> = EndpointResponse<
   FileResult
 >;
 
+export function sendFile(
+  response: Response,
+  {name, mediaType, bytes}: FileResult,
+): void {
+  response.attachment(name).type(mediaType).send(bytes);
+}
+
 export function sendResult(
   endpoint: Endpoint,
   response: Response,
@@ -20,8 +27,7 @@ export function sendResult(
   const status = endpoint.isDeferred?.(result) ? 202 : (endpoint.status ?? 200);
   response.status(status).set('Cache-Control', 'no-store');
   if (endpoint.responseMediaType) {
-    const {name, mediaType, bytes} = result as FileResult;
-    response.attachment(name).type(mediaType).send(bytes);
+    sendFile(response, result as FileResult);
   } else if (endpoint.response) {
     response.json(result);
   } else {

@@ -1,29 +1,62 @@
 import {
   addUnitToLabel,
+  CLIENT_STATUS_LABELS,
   convertToUnit,
   DomainError,
   SHIPMENT_VOCABULARY,
   SYSTEM_UNITS,
+  translateFailureReason,
   type Locale,
   type ShipmentFilter,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import {createXlsxFile} from '../../platform/documents/createXlsxFile.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
+import {attachClientStatuses} from '../tracking/clientStatusQueries.ts';
+import {listTrackingUrls} from '../tracking/trackingLinks.ts';
 import {listShipments} from './listShipments.ts';
-import {listStateTimes} from './searchQueries.ts';
+import {listOutcomes} from './outcomeQueries.ts';
+import type {StatusFilter} from './searchQueries.ts';
 
 const MAX_EXPORT_ROW_COUNT = 20_000;
 
-const WORKSHEET_NAMES: Record<Locale, string> = {en: 'Shipments', es: 'Envíos'};
-const EXTRA_HEADERS: Record<Locale, string[]> = {
-  en: ['State since', 'Currency'],
-  es: ['Estado desde', 'Moneda'],
+const ENGLISH_TEXT = {
+  worksheet: 'Shipments',
+  leftAtDoor: 'Left at the door',
+  /** These follow the shipment's own fields. */
+  headers: {
+    stateTime: 'State since',
+    collectCurrency: 'Currency',
+    clientStatus: 'Status',
+    completionTime: 'Delivery time',
+    receiverName: 'Received by',
+    driverName: 'Driver',
+    lastFailureReason: 'Last failure reason',
+    trackingUrl: 'Tracking link',
+  },
+};
+
+const EXPORT_TEXT: Record<Locale, typeof ENGLISH_TEXT> = {
+  en: ENGLISH_TEXT,
+  es: {
+    worksheet: 'Envíos',
+    leftAtDoor: 'Dejado en la puerta',
+    headers: {
+      stateTime: 'Estado desde',
+      collectCurrency: 'Moneda',
+      clientStatus: 'Situación',
+      completionTime: 'Hora de entrega',
+      receiverName: 'Recibido por',
+      driverName: 'Chofer',
+      lastFailureReason: 'Motivo del último fallo',
+      trackingUrl: 'Enlace de rastreo',
+    },
+  },
 };
 
 export async function exportShipments(
   context: RequestContext,
-  filter: ShipmentFilter,
+  filter: ShipmentFilter & StatusFilter,
   locale = context.company.locale,
 ): Promise<FileResult> {
   const {items, nextCursor} = await listShipments(context, {
@@ -38,37 +71,43 @@ export async function exportShipments(
     );
   }
 
+  const shipmentIds = items.map(shipment => shipment.id);
+  const shipments = await attachClientStatuses(context, items);
+  const outcomes = await listOutcomes(context, shipmentIds);
+  const trackingUrls = await listTrackingUrls(context, shipmentIds);
+
+  const text = EXPORT_TEXT[locale];
   const {shipmentField, shipmentType, shipmentState} =
     SHIPMENT_VOCABULARY[locale];
-  const fields = Object.keys(shipmentField) as (keyof typeof shipmentField)[];
+  const labels = {...shipmentField, ...text.headers};
+  const fields = Object.keys(labels) as (keyof typeof labels)[];
   const {unitSystem} = context.company;
   const units = SYSTEM_UNITS[unitSystem];
   const headers = fields.map(field =>
-    addUnitToLabel(shipmentField[field], field, unitSystem),
+    addUnitToLabel(labels[field], field, unitSystem),
   );
-  const stateTimes = await listStateTimes(
-    context,
-    items.map(shipment => shipment.id),
-  );
-  const rows = items.map(shipment => {
+  const rows = shipments.map(shipment => {
+    const outcome = outcomes.get(shipment.id);
     const cells = {
       ...shipment,
+      ...outcome,
       type: shipmentType[shipment.type],
       state: shipmentState[shipment.state],
       weightLb: convertToUnit(shipment.weightLb, units.weightLb),
       volumeFt3: convertToUnit(shipment.volumeFt3, units.volumeFt3),
       collectAmount: shipment.collectAmount && Number(shipment.collectAmount),
+      clientStatus: CLIENT_STATUS_LABELS[locale][shipment.clientStatus],
+      receiverName: outcome?.isLeftAtDoor
+        ? text.leftAtDoor
+        : outcome?.receiverName,
+      lastFailureReason:
+        shipment.lastFailureReason &&
+        translateFailureReason(shipment.lastFailureReason, locale),
+      trackingUrl: trackingUrls.get(shipment.id),
     };
-    return [
-      ...fields.map(field => cells[field]),
-      stateTimes.get(shipment.id) ?? null,
-      shipment.collectCurrency,
-    ];
+    return fields.map(field => cells[field] ?? null);
   });
   return createXlsxFile(context, `shipments-${context.company.today}`, [
-    {
-      name: WORKSHEET_NAMES[locale],
-      rows: [[...headers, ...EXTRA_HEADERS[locale]], ...rows],
-    },
+    {name: text.worksheet, rows: [headers, ...rows]},
   ]);
 }

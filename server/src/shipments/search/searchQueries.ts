@@ -12,7 +12,6 @@ import {
   executeStatement,
   extractColumns,
   queryFilteredRows,
-  queryRows,
 } from '../../platform/db/query.ts';
 import {buildTodayCondition} from '../shipmentConditions.ts';
 import {SELECT_SHIPMENTS} from '../shipmentQueries.ts';
@@ -177,20 +176,6 @@ export async function findRankIndex(
     values,
   );
   return row?.index ?? undefined;
-}
-
-/** Returns by id when each shipment reached its state, as `YYYY-MM-DD HH:MM` in the company's time zone. */
-export async function listStateTimes(
-  {db, company}: RequestContext,
-  shipmentIds: string[],
-): Promise<Map<string, string>> {
-  const rows = await queryRows<{id: string; time: string}>(
-    db,
-    `SELECT id, to_char(state_changed_at AT TIME ZONE $3, 'YYYY-MM-DD HH24:MI') AS time
-     FROM shipments WHERE company_id = $1 AND id = ANY($2)`,
-    [company.id, shipmentIds, company.timeZone],
-  );
-  return new Map(rows.map(({id, time}) => [id, time]));
 }
 
 export interface SearchEntry {

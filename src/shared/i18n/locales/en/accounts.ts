@@ -100,6 +100,8 @@ export const accounts = {
     account_disabled: 'Account disabled',
     portal_account:
       "This account is for the clients' portal. Sign in with a browser at {{portalUrl}}",
+    app_account:
+      "This account signs in to the app, not to the clients' portal.",
     email_in_use: 'Another user already has this email.',
     name_in_use: '“{{name}}” already exists. Use another name.',
     client_inactive:

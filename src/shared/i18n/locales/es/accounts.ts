@@ -96,6 +96,8 @@ export const accounts: typeof en.accounts = {
     account_disabled: 'Cuenta desactivada',
     portal_account:
       'Esta cuenta es del portal de clientes. Inicia sesión con un navegador en {{portalUrl}}',
+    app_account:
+      'Esta cuenta inicia sesión en la app, no en el portal de clientes.',
     email_in_use: 'Otro usuario ya tiene este correo.',
     name_in_use: '“{{name}}” ya existe. Usa otro nombre.',
     client_inactive:

@@ -1,0 +1,347 @@
+import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {expect} from 'vitest';
+import yauzl from 'yauzl';
+import {test as apiTest} from '../../support/apiTest.ts';
+import {
+  buildManifest,
+  createClosedSettlement,
+  createDispatchedRoute,
+  createDispatchedStop,
+  createDraftSettlement,
+  createRate,
+  createReceivedShipment,
+  createReturnedStop,
+  createShipment,
+  deliverRoute,
+  buildRefusal,
+  getClientParty,
+  getPastDate,
+  handOverShipments,
+  recordProof,
+  scanAtReceiving,
+  uploadFile,
+  uploadImage,
+  voidProof,
+} from '../../support/builders.ts';
+import {extractPdfText} from '../../support/extractPdfText.ts';
+import {
+  createOtherClient,
+  openPortal,
+  readWorkbookRows,
+} from '../../support/pages.ts';
+import {DAY_MS} from '../../support/testClock.ts';
+
+const test = apiTest
+  .extend('portal', ({company}) => openPortal(company))
+  .extend('otherClient', ({company}) => createOtherClient(company));
+
+async function listArchiveNames(bytes) {
+  const names = [];
+  for await (const entry of (
+    await yauzl.fromBufferPromise(bytes)
+  ).eachEntry()) {
+    names.push(entry.fileName);
+  }
+  return names;
+}
+
+async function saveManifest(company, ...trackingCodes) {
+  const {id} = await uploadFile(company, buildManifest(...trackingCodes));
+  return company.dispatcher.request(importEndpoints.save, {
+    params: {id},
+    body: {},
+  });
+}
+
+function moveShipment(company, {id}, client) {
+  return company.admin.request(shipmentEndpoints.update, {
+    params: {id},
+    body: {clientId: client.id},
+  });
+}
+
+test("the list counts the client's shipments by status", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  await createReturnedStop(company);
+  await createReceivedShipment(company);
+  await createReceivedShipment(company, {clientId: otherClient.id});
+
+  expect((await portal.getPage()).text).toContain(
+    '2 All 1 In our warehouse 1 Failed attempt',
+  );
+});
+
+test('a count lists its shipments', async ({company, portal}) => {
+  const {shipment} = await createReturnedStop(company);
+  await createReceivedShipment(company, {trackingCode: 'ON-SHELF'});
+
+  const {text} = await portal.getPage('?status=attempt_failed');
+
+  expect(text).toContain(shipment.trackingCode);
+  expect(text).not.toContain('ON-SHELF');
+});
+
+test.for([
+  ['', ['NEW-1']],
+  ['?dateFrom=&dateTo=2026-01-31', ['OLD-1']],
+  ['?search=old', ['OLD-1']],
+])(
+  'the list at "%s" has %j',
+  async ([query, expectedCodes], {company, portal}) => {
+    await createShipment(company, {
+      trackingCode: 'OLD-1',
+      serviceDate: '2026-01-15',
+    });
+    await createShipment(company, {trackingCode: 'NEW-1'});
+
+    expect((await portal.getPage(query)).text.match(/(OLD|NEW)-1/g)).toEqual(
+      expectedCodes,
+    );
+  },
+);
+
+test("a search does not find another client's code", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  await createShipment(company, {
+    trackingCode: 'RIVAL1',
+    clientId: otherClient.id,
+  });
+
+  expect((await portal.getPage('?search=RIVAL1')).text).toContain(
+    'No shipment matches',
+  );
+});
+
+test('a date that is not valid gets an error page', async ({portal}) => {
+  expect(await portal.getPage('?dateFrom=tomorrow')).toMatchObject({
+    status: 400,
+    text: expect.stringContaining('not valid'),
+  });
+});
+
+test("the export holds only the client's shipments, whatever it asks for", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  await createShipment(company, {trackingCode: 'OWN1'});
+  await createShipment(company, {clientId: otherClient.id});
+
+  const {bytes} = await portal.getPage(`/export?clientId=${otherClient.id}`);
+
+  expect(readWorkbookRows(bytes)).toMatchObject([{'Tracking code': 'OWN1'}]);
+});
+
+test('a shipment shows its proof and its timeline', async ({
+  company,
+  portal,
+}) => {
+  const stop = await createDispatchedStop(company);
+  await recordProof(company.driver, stop, {receiverName: 'Nora Neighbor'});
+
+  expect((await portal.getPage(`/shipments/${stop.shipmentId}`)).text).toMatch(
+    /Received by Nora Neighbor.+Delivered.+On the way.+Order registered/,
+  );
+});
+
+test('a voided proof and its photo are absent', async ({company, portal}) => {
+  const proof = await recordProof(
+    company.driver,
+    await createDispatchedStop(company),
+    {photoUrl: await uploadImage(company.driver)},
+  );
+
+  await voidProof(company, proof);
+
+  expect((await portal.getPage(`/proofs/${proof.id}/pdf`)).status).toBe(404);
+  expect((await portal.getPage(proof.photoUrl)).status).toBe(404);
+});
+
+test("one photo of two clients' parcels is shown to each, without the other's code", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  const {stops} = await createDispatchedRoute(company, {
+    shipments: [{}, {trackingCode: 'RIVAL1', clientId: otherClient.id}],
+  });
+  const evidence = {
+    photoUrl: await uploadImage(company.driver),
+    note: 'Left with RIVAL1',
+  };
+  const proof = await recordProof(company.driver, stops[0], evidence);
+  await recordProof(company.driver, stops[1], evidence);
+  const otherPortal = await openPortal(company, otherClient);
+
+  expect((await portal.getPage(evidence.photoUrl)).status).toBe(200);
+  expect((await otherPortal.getPage(evidence.photoUrl)).status).toBe(200);
+  expect(
+    await extractPdfText(
+      (await portal.getPage(`/proofs/${proof.id}/pdf`)).bytes,
+    ),
+  ).not.toMatch(/rival/i);
+});
+
+test("a counter receipt for two clients' parcels lists only the reader's", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  const {id} = await handOverShipments(
+    company,
+    'customer',
+    await createReceivedShipment(company, {trackingCode: 'OWN1'}),
+    await createReceivedShipment(company, {
+      trackingCode: 'RIVAL1',
+      clientId: otherClient.id,
+    }),
+  );
+
+  const text = await extractPdfText(
+    (await portal.getPage(`/handovers/${id}/pdf`)).bytes,
+  );
+
+  expect(text).toContain('OWN1');
+  expect(text).not.toMatch(/rival/i);
+});
+
+test("the proof of a shipment that was another client's does not name that client", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  const stop = await createDispatchedStop(company, {clientId: otherClient.id});
+  const proof = await recordProof(company.driver, stop);
+  await moveShipment(company, stop.shipment, company.client);
+
+  expect(
+    await extractPdfText(
+      (await portal.getPage(`/proofs/${proof.id}/pdf`)).bytes,
+    ),
+  ).toContain('Client Acme');
+});
+
+test("a day's archive holds one PDF for each of the client's proofs and handovers", async ({
+  company,
+  portal,
+  otherClient,
+}) => {
+  await deliverRoute(company, {
+    shipments: [{trackingCode: '../A1'}, {clientId: otherClient.id}],
+  });
+  await handOverShipments(
+    company,
+    'customer',
+    await createReceivedShipment(company, {trackingCode: 'B2'}),
+  );
+
+  const {bytes} = await portal.getPage(`/proofs/archive?date=${company.today}`);
+
+  expect(await listArchiveNames(bytes)).toEqual(['1____A1.pdf', '2_B2.pdf']);
+});
+
+test("a day's proofs are those of the company's local day", async ({
+  server,
+  company,
+  portal,
+}) => {
+  server.setTime(new Date('2026-03-10T23:50-04:00'));
+  await deliverRoute(company);
+
+  expect((await portal.getPage('/proofs?date=2026-03-10')).text).toContain(
+    'Download all (1)',
+  );
+  expect((await portal.getPage('/proofs?date=2026-03-11')).text).toContain(
+    'There is no proof',
+  );
+});
+
+test('a closed pre-invoice is listed with its total', async ({
+  company,
+  portal,
+}) => {
+  await createRate(company, {
+    ...getClientParty(company.client),
+    amount: '6.50',
+  });
+  await deliverRoute(company);
+  await createClosedSettlement(company, getClientParty(company.client));
+
+  expect((await portal.getPage('/invoices')).text).toMatch(
+    /2026-0001 .+ \$6\.50/,
+  );
+});
+
+test("a draft and a driver's statement are absent", async ({
+  company,
+  portal,
+}) => {
+  await createRate(company);
+  await deliverRoute(company);
+  const settlements = [
+    await createClosedSettlement(company),
+    await createDraftSettlement(company, getClientParty(company.client)),
+  ];
+
+  expect((await portal.getPage('/invoices')).text).toContain(
+    'will appear here',
+  );
+  for (const {id} of settlements) {
+    expect((await portal.getPage(`/invoices/${id}/pdf`)).status).toBe(404);
+  }
+});
+
+test("a manifest's report counts its boxes and names those that did not arrive", async ({
+  company,
+  portal,
+}) => {
+  const {id} = await saveManifest(company, 'AAA1', 'BBB2');
+  await scanAtReceiving(company, 'AAA1');
+
+  const {text} = await portal.getPage(
+    `/manifests/report?date=${company.today}&importId=${id}`,
+  );
+
+  expect(text).toContain(
+    '2 Boxes expected 1 Received 1 Not received Not received BBB2',
+  );
+});
+
+test('a remainder stays in the manifest of its order', async ({
+  server,
+  company,
+  portal,
+}) => {
+  server.advanceTime(-DAY_MS);
+  const stop = await createDispatchedStop(company, {boxCount: 3});
+  server.resetTime();
+  await recordProof(company.driver, stop, buildRefusal(stop));
+
+  const {html} = await portal.getPage('/manifests');
+
+  expect(html.match(/report\?date=[\d-]+|Boxes received[^<]+/g)).toEqual([
+    `report?date=${getPastDate(company, 1)}`,
+    'Boxes received: 3 of 3',
+  ]);
+});
+
+test("a shipment that came in another client's file does not name that file", async ({
+  company,
+  otherClient,
+}) => {
+  await saveManifest(company, 'AAA1');
+  const {items} = await company.admin.request(shipmentEndpoints.list);
+  await moveShipment(company, items[0], otherClient);
+
+  const {text} = await (
+    await openPortal(company, otherClient)
+  ).getPage('/manifests');
+
+  expect(text).toContain('Orders without a file');
+});
