@@ -3,6 +3,7 @@ import type {i18n} from 'i18next';
 import type {ApiClient} from '@/shared/api/createApiClient';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
 import type {ConnectivityStore} from '@/shared/store/connectivityStore';
+import {getAccessKey} from '@/shared/store/getAccessKey';
 import type {SessionStore} from '@/shared/store/sessionStore';
 import {combineCleanups} from '../lib/combineCleanups';
 import {subscribeToAppState} from '../lib/subscribeToAppState';
@@ -99,7 +100,7 @@ export function createOfflineServices({
         }
       }),
       sessionStore.subscribe(({session}, previous) => {
-        if (session?.user.id === previous.session?.user.id) {
+        if (getAccessKey(session) === getAccessKey(previous.session)) {
           return;
         }
         if (previous.session) {

@@ -22,6 +22,9 @@ export function useAssignedRoutes(): QueryState<Route[]> {
   const {error, isFetching, refetch} = useQuery({
     queryKey: getQueryKey(routeEndpoints.listAssigned, {}),
     queryFn: () => routeSync.syncRoutes().then(() => null),
+    // The phone's copy counts as data of unknown age, which a failed request marks as stale.
+    initialData: ownSnapshot ? null : undefined,
+    initialDataUpdatedAt: 0,
     // One request after the last upload covers them all.
     enabled: !isUploading || !ownSnapshot,
     subscribed: useIsFocused(),

@@ -3,10 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBuildingStops} from '@/entities/assigned-route/model/useBuildingStops';
 import {useVisitTerms} from '@/entities/assigned-route/model/useVisitTerms';
-import {
-  listVisitTexts,
-  type Visit,
-} from '@/entities/assigned-route/model/visits';
+import type {Visit} from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
 import {useStopMark} from '@/entities/notification/model/stopNotifications';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
@@ -102,9 +99,6 @@ export function VisitCard({
             />
           ))}
           <PrecisionBadge precision={shipment.precision} />
-          {listVisitTexts(visit, stop => stop.instructionLabel).map(label => (
-            <Badge key={label} icon="clipboard-text-outline" label={label} />
-          ))}
           {buildingStopCount > 0 && (
             <Badge
               icon="office-building-outline"

@@ -8,6 +8,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import {createUserMessage} from '@/shared/lib/useSchemaForm';
 import {useServices} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
 import {useRecordForm, type RecordForm} from './useRecordForm';
@@ -49,7 +50,7 @@ export function useUserForm(user: User | undefined): UserForm {
           role !== 'driver' || endsAtDepot || returnPoint !== null,
         {
           path: ['returnPoint'],
-          message: t('validation.required'),
+          ...createUserMessage(t('validation.required')),
         },
       )
       .transform(({endsAtDepot, returnPoint, ...fields}): UserBody => ({
