@@ -1,4 +1,5 @@
 export * from './accounts/index.ts';
+export * from './addresses/index.ts';
 export * from './billing/index.ts';
 export * from './clients/index.ts';
 export * from './common/index.ts';

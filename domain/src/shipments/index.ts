@@ -5,7 +5,6 @@ export * from './codeOwners.ts';
 export * from './collectAmount.ts';
 export * from './fieldChanges.ts';
 export * from './getAddressKey.ts';
-export * from './isSameBuilding.ts';
 export * from './originalCodes.ts';
 export * from './remainders.ts';
 export * from './shipment.ts';

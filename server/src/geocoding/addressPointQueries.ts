@@ -1,16 +1,21 @@
-import {getElement, groupBy, type LatLng} from '@tramo/domain';
+import {
+  getElement,
+  groupBy,
+  parseHouseNumber,
+  type HouseNumber,
+  type LatLng,
+} from '@tramo/domain';
 import {
   executeStatement,
   extractColumns,
   queryRows,
   type Database,
 } from '../platform/db/query.ts';
-import {parseHouseNumber, type HouseNumber} from './parsing/houseNumbers.ts';
 import {
   parseStreetRecord,
   type SourceStreet,
   type StreetRecord,
-} from './parsing/parseStreetRecord.ts';
+} from './parseStreetRecord.ts';
 
 export interface AddressPoint extends LatLng, SourceStreet {
   houseNumber: string;

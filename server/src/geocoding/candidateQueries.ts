@@ -1,8 +1,11 @@
-import {getElement, type LatLng} from '@tramo/domain';
+import {
+  getElement,
+  type HouseNumber,
+  type LatLng,
+  type StreetName,
+} from '@tramo/domain';
 import {queryRows, type Database} from '../platform/db/query.ts';
 import type {Locality} from './localityQueries.ts';
-import type {HouseNumber} from './parsing/houseNumbers.ts';
-import type {StreetName} from './parsing/parseStreetName.ts';
 import type {Hypothesis} from './planSearches.ts';
 
 const MAX_EDIT_DISTANCE = 2;

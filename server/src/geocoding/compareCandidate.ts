@@ -1,6 +1,9 @@
+import {
+  createUrbanizationKey,
+  isUrbanization,
+  type StreetName,
+} from '@tramo/domain';
 import type {Candidate} from './candidateQueries.ts';
-import type {StreetName} from './parsing/parseStreetName.ts';
-import {createUrbanizationKey, isUrbanization} from './parsing/segments.ts';
 
 /** In shorter names, one or two edits give another real name: Elm and Elk, Maple and Apple. */
 const MIN_LENGTH_FOR_ONE_EDIT = 4;

@@ -1,6 +1,7 @@
 import {
   getElement,
   groupBy,
+  normalizeAddress,
   type Address,
   type ShipmentLocation,
 } from '@tramo/domain';
@@ -11,7 +12,6 @@ import {
   type NameComparison,
 } from './candidateQueries.ts';
 import {findNearbyLocalities, type CountryScope} from './localityQueries.ts';
-import {normalizeAddress} from './parsing/postalCodes.ts';
 import {
   planSearches,
   type Hypothesis,

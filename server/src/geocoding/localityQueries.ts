@@ -1,10 +1,9 @@
-import {groupBy, sumBy, type LatLng} from '@tramo/domain';
+import {groupBy, sumBy, type CityName, type LatLng} from '@tramo/domain';
 import {
   extractColumns,
   queryRows,
   type Database,
 } from '../platform/db/query.ts';
-import type {CityName} from './parsing/citySplits.ts';
 
 /** A street name that occurs in more localities than this needs a city or a postal code. */
 const MAX_LOCALITIES_PER_STREET = 20;

@@ -1,6 +1,10 @@
-import {getElement, measureDistanceM, type LatLng} from '@tramo/domain';
+import {
+  getElement,
+  measureDistanceM,
+  type HouseNumber,
+  type LatLng,
+} from '@tramo/domain';
 import type {NumberedPoint} from './candidateQueries.ts';
-import type {HouseNumber} from './parsing/houseNumbers.ts';
 
 /** Neighbors farther apart than this can be on two streets of the same name. */
 const MAX_INTERPOLATION_SPAN_M = 1500;

@@ -1,10 +1,12 @@
-import {getAddressKey, type Address, type LatLng} from '@tramo/domain';
-import type {CompanyScope} from '../platform/context.ts';
-import {executeStatement, queryRows} from '../platform/db/query.ts';
 import {
   expandAbbreviations,
+  getAddressKey,
   STREET_TYPE_TRANSLATIONS,
-} from './parsing/vocabulary.ts';
+  type Address,
+  type LatLng,
+} from '@tramo/domain';
+import type {CompanyScope} from '../platform/context.ts';
+import {executeStatement, queryRows} from '../platform/db/query.ts';
 
 /** Extends `getAddressKey` to match across abbreviations, and with or without a ZIP+4 extension. */
 function createCorrectionKey(address: Address): string {

@@ -1,9 +1,14 @@
 import {createRequire} from 'node:module';
 import {
+  listCitySplits,
+  listStreetLines,
   measureDistanceM,
+  splitAddressText,
   usesZipCodes,
   type Address,
+  type CitySplit,
   type LatLng,
+  type StreetLine,
 } from '@tramo/domain';
 import {
   computeCentroid,
@@ -13,9 +18,6 @@ import {
   type LocalitiesByKey,
   type Locality,
 } from './localityQueries.ts';
-import {listCitySplits, type CitySplit} from './parsing/citySplits.ts';
-import {listStreetLines, type StreetLine} from './parsing/listStreetLines.ts';
-import {splitAddressText} from './parsing/segments.ts';
 
 /** A city farther than this from the address's postal code is another city of the same name. */
 const MAX_CITY_DISTANCE_M = 60_000;

@@ -1,10 +1,10 @@
 import {
+  extractPostalCode,
   getCoordinates,
   getElement,
   type NewShipment,
   type ShipmentLocation,
 } from '@tramo/domain';
-import {extractPostalCode} from '../geocoding/parsing/postalCodes.ts';
 import type {RequestContext} from '../platform/context.ts';
 
 type Locatable = Pick<

@@ -3,14 +3,14 @@ import {
   getCodeCandidates,
   IMPORT_FIELDS,
   latLngSchema,
+  listCitySplits,
+  listStreetLines,
   parseCoordinates,
   parseDecimal,
   parseNumberText,
+  splitAddressText,
   sumBy,
 } from '@tramo/domain';
-import {listCitySplits} from '@tramo/server/geocoding/parsing/citySplits.ts';
-import {listStreetLines} from '@tramo/server/geocoding/parsing/listStreetLines.ts';
-import {splitAddressText} from '@tramo/server/geocoding/parsing/segments.ts';
 import {HEADER_NAMES} from '@tramo/server/imports/mapping/headerNames.ts';
 import {matchHeader} from '@tramo/server/imports/mapping/matchHeader.ts';
 import {parseAmounts} from '@tramo/server/imports/parsing/parseAmounts.ts';

@@ -1,6 +1,10 @@
-import {getComparisonKey, LOCALES, usesZipCodes} from '@tramo/domain';
+import {
+  getComparisonKey,
+  LOCALES,
+  US_STATE_CODES,
+  usesZipCodes,
+} from '@tramo/domain';
 import {getRegionalOptions} from '../../accounts/companies/getRegionalOptions.ts';
-import {US_STATE_CODES} from '../../geocoding/parsing/usStates.ts';
 
 /** The comparison keys in use besides each country's two-letter code and its names in `LOCALES`. */
 const OTHER_NAMES = {

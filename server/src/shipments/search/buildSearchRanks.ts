@@ -1,4 +1,4 @@
-import {listSpellings} from '../../geocoding/parsing/vocabulary.ts';
+import {listSpellings} from '@tramo/domain';
 import type {SearchPattern, SearchRank} from './searchQueries.ts';
 import {foldSearchText} from './searchText.ts';
 

@@ -1,5 +1,6 @@
 import {isSameBuilding, type Stop} from '@tramo/domain';
 import {useMemo} from 'react';
+import {useSession} from '@/shared/services/SessionContext';
 import {useAssignedRoutes} from './useAssignedRoutes';
 import {getVisitState, type Visit} from './visits';
 
@@ -9,6 +10,7 @@ export function useBuildingStops({
   stops,
 }: Visit): Stop[] {
   const {data: routes} = useAssignedRoutes();
+  const {country} = useSession().company;
   const buildingStops = useMemo(
     () =>
       (routes ?? [])
@@ -18,9 +20,9 @@ export function useBuildingStops({
             getVisitState(stop) === 'pending' &&
             shipment.type === 'delivery' &&
             stop.shipment.type === 'delivery' &&
-            isSameBuilding(shipment, stop.shipment),
+            isSameBuilding(shipment, stop.shipment, country),
         ),
-    [routes, shipment],
+    [routes, shipment, country],
   );
   return buildingStops.filter(({id}) => !stops.some(stop => stop.id === id));
 }

@@ -1,4 +1,6 @@
-import {foldText, usesZipCodes, type Address} from '@tramo/domain';
+import {foldText} from '../common/text.ts';
+import {usesZipCodes} from '../settings/postalCodes.ts';
+import type {Address} from '../shipments/getAddressKey.ts';
 
 const POSTAL_CODE_LENGTH = 5;
 const FIVE_DIGIT_PATTERN = /(?:\bc\.?p\.?:? ?)?\b(\d{5})(?:-\d{4})?\b/g;
@@ -41,7 +43,8 @@ export function extractPostalCode(
       before: text.slice(0, index),
       after: text.slice(index + matchedText.length),
     }))
-    .findLast(candidate => isPostalCode(candidate, country));
+    .reverse()
+    .find(candidate => isPostalCode(candidate, country));
   return match
     ? {addressText: `${match.before},${match.after}`, postalCode: match.digits}
     : {addressText: text, postalCode: ''};

@@ -55,8 +55,14 @@ function listSuffixSplits(segments: Segment[], maxWordCount: number): Split[] {
     otherSegments:
       startIndex === 0
         ? segments.slice(0, -1)
-        : segments.with(-1, lastSegment.slice(0, startIndex)),
+        : [...segments.slice(0, -1), lastSegment.slice(0, startIndex)],
   }));
+}
+
+export function listStateSplits(segments: Segment[]): Split[] {
+  return listSuffixSplits(segments, MAX_STATE_WORD_COUNT).filter(({words}) =>
+    US_STATE_CODES.has(words.join(' ')),
+  );
 }
 
 /** A city is a whole segment, or the last words of an address that has no comma before them. */
@@ -79,9 +85,7 @@ function listCityPositions(segments: Segment[]): Split[] {
  * "Ct" is Connecticut or Court, and "12 Calle San Juan" names no city.
  */
 export function listCitySplits(segments: Segment[]): CitySplit[] {
-  const stateSplits = listSuffixSplits(segments, MAX_STATE_WORD_COUNT).filter(
-    ({words}) => US_STATE_CODES.has(words.join(' ')),
-  );
+  const stateSplits = listStateSplits(segments);
   return [...stateSplits, {words: [], otherSegments: segments}].flatMap(state =>
     [
       ...listCityPositions(state.otherSegments),

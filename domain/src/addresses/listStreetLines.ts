@@ -27,19 +27,20 @@ export interface StreetLine {
 }
 
 /** A possible street line within a segment. `endIndex` is the index of the first word after it. */
-interface Span {
+export interface Span {
   numberText: string;
   street: StreetName;
+  startIndex: number;
   endIndex: number;
   isPartial: boolean;
 }
 
-function isHouseNumber(word = ''): boolean {
+export function isHouseNumber(word = ''): boolean {
   return /\d/.test(word) && parseHouseNumber(word) !== null;
 }
 
 /** Joins a house number that stands between commas to its street: "Calle Luna, 254" and "151, Morse St". */
-function joinLoneNumbers(segments: Segment[]): Segment[] {
+export function joinLoneNumbers(segments: Segment[]): Segment[] {
   const joinedSegments: Segment[] = [];
   for (const segment of segments) {
     const previous = joinedSegments.at(-1);
@@ -67,9 +68,9 @@ function listNumberFirstSpans(words: Segment): Span[] {
   if (!numberText) {
     return [];
   }
-  const typeIndex = words.findLastIndex(
-    word => TRAILING_STREET_TYPES.has(word) || isHouseNumber(word),
-  );
+  const typeIndex = words
+    .map(word => TRAILING_STREET_TYPES.has(word) || isHouseNumber(word))
+    .lastIndexOf(true);
   const endIndices = new Set([
     words.length,
     skipDirectional(words, typeIndex + 1),
@@ -77,6 +78,7 @@ function listNumberFirstSpans(words: Segment): Span[] {
   const spans = [...endIndices].map(endIndex => ({
     numberText,
     street: parseStreetName(words.slice(numberIndex + 1, endIndex)),
+    startIndex: numberIndex,
     endIndex,
     isPartial: endIndex < words.length,
   }));
@@ -110,12 +112,17 @@ function listNumberLastSpans(words: Segment): Span[] {
         ...words.slice(startIndex, numberIndex),
         ...words.slice(numberEndIndex, endIndex),
       ]),
+      startIndex,
       endIndex,
       isPartial:
         startIndex > 0 ||
         words.slice(endIndex).some(laterWord => isHouseNumber(laterWord)),
     }));
   });
+}
+
+export function listNumberedSpans(words: Segment): Span[] {
+  return [...listNumberFirstSpans(words), ...listNumberLastSpans(words)];
 }
 
 /** "Calle Luna", "Carr 2" and "Currier Park". */
@@ -128,7 +135,15 @@ function listUnnumberedSpans(words: Segment): Span[] {
     ? street.streetType === 'route'
     : street.streetType !== '' || PUBLIC_SPACE_PATTERN.test(street.fullName);
   return isStreet
-    ? [{numberText: '', street, endIndex: words.length, isPartial: false}]
+    ? [
+        {
+          numberText: '',
+          street,
+          startIndex: 0,
+          endIndex: words.length,
+          isPartial: false,
+        },
+      ]
     : [];
 }
 
@@ -139,16 +154,14 @@ export function listStreetLines(segments: Segment[]): StreetLine[] {
     const isLastSegment = joinedSegments
       .slice(segmentIndex + 1)
       .every(isLandmark);
-    return [
-      ...listNumberFirstSpans(words),
-      ...listNumberLastSpans(words),
-      ...listUnnumberedSpans(words),
-    ].map(({numberText, street, endIndex, isPartial}) => ({
-      houseNumber: parseHouseNumber(numberText),
-      street,
-      isPartial,
-      hasTrailingText: endIndex < words.length || !isLastSegment,
-    }));
+    return [...listNumberedSpans(words), ...listUnnumberedSpans(words)].map(
+      ({numberText, street, endIndex, isPartial}) => ({
+        houseNumber: parseHouseNumber(numberText),
+        street,
+        isPartial,
+        hasTrailingText: endIndex < words.length || !isLastSegment,
+      }),
+    );
   });
   return streetLines
     .filter(

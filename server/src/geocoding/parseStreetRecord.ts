@@ -1,18 +1,17 @@
-import {usesZipCodes} from '@tramo/domain';
-import {parseCityName, type CityName} from './citySplits.ts';
-import {
-  MAX_STREET_NAME_LENGTH,
-  parseStreetName,
-  type StreetName,
-} from './parseStreetName.ts';
-import {normalizePostalCode} from './postalCodes.ts';
 import {
   createUrbanizationKey,
   isUrbanization,
+  MAX_STREET_NAME_LENGTH,
+  normalizePostalCode,
+  parseCityName,
+  parseStreetName,
   splitStreetText,
   splitWords,
-} from './segments.ts';
-import {US_STATE_CODES} from './usStates.ts';
+  US_STATE_CODES,
+  usesZipCodes,
+  type CityName,
+  type StreetName,
+} from '@tramo/domain';
 
 /** A street as a source of address points describes it. */
 export interface SourceStreet {

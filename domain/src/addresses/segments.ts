@@ -1,4 +1,5 @@
-import {foldText} from '@tramo/domain';
+import {foldText} from '../common/text.ts';
+import {US_STATE_CODES} from './usStates.ts';
 import {
   createNameKey,
   LEADING_STREET_TYPES,
@@ -18,11 +19,16 @@ const LANDMARK_MARKERS =
 const STREET_MARKERS =
   'calle|callejon|camino|paseo|ave|avenida|carr|carretera|route|rte';
 const UNIT_MARKERS =
-  'apt|apto|apartment|apartamento|unit|suite|ste|floor|fl|piso|planta|puerta|pta|local|oficina|ofic|room|rm|bldg|building|lot|pmb|(?:po )?box';
+  'apt|apto|apartment|apartamento|departamento|depto|dpto|unit|unidad|suite|ste|floor|fl|piso|planta|ph|puerta|pta|local|interior|int|oficina|ofic|office|room|rm|bldg|building|lot|pmb|(?:po )?box';
 const UNIT_IDENTIFIER =
   '(?:[a-z]{0,2}\\d[\\w-]*(?: [a-z](?= *(?:,|$)))?|[a-z])';
 
 const NUMBERED_ROUTE = '(?:route|rte|rt|highway|hwy) \\d+';
+const ROUTE_SYSTEMS = [
+  'us',
+  'states?',
+  ...new Set(US_STATE_CODES.values()),
+].join('|');
 const TRAILING_TYPES = [...TRAILING_STREET_TYPES.keys()].join('|');
 
 const LANDMARK_PATTERN = new RegExp(`^(${LANDMARK_MARKERS})$`);
@@ -74,10 +80,10 @@ const DETAIL_RULES: RewriteRule[] = [
     /(?<=\d[a-z]?[, ]+)(?:\d+º(?: ?(?:\d+º|(?:[a-z]|izq\w*|dcha|derecha)\b))?|(?:bajos?|altos)\b)/g,
     ',',
   ],
-  // After a house number and a street, # marks a unit: 34 Oak St #3B
+  // After a house number and a street, # marks a unit: 34 Oak St #3B. A date is no house number: 5 de Mayo #12
   [
     new RegExp(
-      `(?<=(?:^|,)[ #]*[a-z]?\\d[^ ,]* [^,#]+)(?<!\\b(?:${STREET_MARKERS}) )# ?[\\w-]+`,
+      `(?<=(?:^|,)[ #]*[a-z]?\\d[^ ,]* (?!de )[^,#]+)(?<!\\b(?:${STREET_MARKERS}) )# ?[\\w-]+`,
       'g',
     ),
     ',',
@@ -116,8 +122,12 @@ const ROUTE_ALIAS_RULES: RewriteRule[] = [
     ),
     ',',
   ],
+  // US Highway Route 9 is one name.
   [
-    new RegExp(`(?<=[a-z] (?:${TRAILING_TYPES})) (?=${NUMBERED_ROUTE})`, 'g'),
+    new RegExp(
+      ` (?=${NUMBERED_ROUTE})(?<=[a-z] (?:${TRAILING_TYPES}) )(?<!\\b(?:${ROUTE_SYSTEMS}) (?:highway|hwy|road|rd) )`,
+      'g',
+    ),
     ',',
   ],
 ];
