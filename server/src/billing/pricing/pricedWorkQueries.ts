@@ -1,6 +1,11 @@
 // The one place where a shipment meets its rates. Drafts, closes, stop lists, quotes and reports all build on it.
 // It is SQL, so that a year of work is priced without a row of it reaching Node.
-import {COMPLETED_OUTCOMES, getRateBasis, RATE_UNITS} from '@tramo/domain';
+import {
+  COMPLETED_OUTCOMES,
+  getRateBasis,
+  RATE_UNITS,
+  WORK_OUTCOMES,
+} from '@tramo/domain';
 import {
   buildRateMatch,
   buildRates,
@@ -29,31 +34,32 @@ const CARGO_COLUMNS = [
   'volume_m3',
 ];
 
-/** The columns of a row of work, with their types, besides `party_id`, `price_number` and `outcome`. */
-const MEMBER_COLUMNS = [
+/** The columns of a row of work, with their types. */
+const WORK_COLUMNS = [
+  ['date', 'date'],
+  ['sign', 'integer'],
+  ['is_settled', 'boolean'],
+  ['is_correction', 'boolean'],
   ['entry_id', 'bigint'],
   ['source_id', 'uuid'],
   ['shipment_id', 'uuid'],
   ['client_id', 'uuid'],
   ['zone_id', 'uuid'],
   ['route_id', 'uuid'],
-  ['date', 'date'],
-  ['sign', 'integer'],
-  ['is_settled', 'boolean'],
-  ['is_correction', 'boolean'],
+  ['outcome', 'text'],
+  ['price_number', 'text'],
   ['reversed_number', 'text'],
   ['address_key', 'text'],
   ...CARGO_COLUMNS.map(name => [name, 'numeric']),
 ];
-const MEMBER_DEFINITION = MEMBER_COLUMNS.map(column => column.join(' ')).join();
-
-/** The column definition list of a row of work. */
-export const WORK_DEFINITION = `party_id uuid, price_number text, outcome text, ${MEMBER_DEFINITION}`;
+export const WORK_DEFINITION = WORK_COLUMNS.map(column =>
+  column.join(' '),
+).join();
 
 export const IS_COMPLETED = `outcome = ANY('{${COMPLETED_OUTCOMES.join()}}')`;
 
 const ENTRY_COLUMNS = `
-  party_id, outcome, creation_order AS entry_id, coalesce(proof_id, handover_item_id) AS source_id, shipment_id,
+  outcome, creation_order AS entry_id, coalesce(proof_id, handover_item_id) AS source_id, shipment_id,
   client_id, zone_id, route_id, date, address_key, reversed_number, settlement_id IS NOT NULL AS is_settled,
   CASE WHEN reversed_number IS NOT NULL THEN reversed_number
        WHEN settlement_id IS NULL THEN ''
@@ -90,53 +96,58 @@ export function buildWorkKind(periodFrom: string): string {
                ELSE 'period' END`;
 }
 
-/** Returns the sorted, distinct elements of `array`, an expression over each rate of the row `list`. */
-function buildRateValues(array: string): string {
-  return `ARRAY(
-    SELECT DISTINCT value FROM ${buildRates('list.party_id', 'list.price_number')} AS rate, unnest(${array}) AS value
-    WHERE value IS NOT NULL ORDER BY value)`;
-}
+/** Selects where each price list of `work` can change its answer. Weights have three decimals, so a band starts 0.001 above its bound. */
+function buildPriceLists(rates: string): string {
+  function buildSortedValues(array: string): string {
+    return `ARRAY(
+      SELECT DISTINCT value FROM ${rates} AS rate, unnest(${array}) AS value WHERE value IS NOT NULL ORDER BY value)`;
+  }
 
-/** Where each price list can change its answer. Weights have three decimals, so a band starts 0.001 above its bound. */
-const SELECT_PRICE_LISTS = `
-  SELECT party_id, price_number,
-         ${buildRateValues('ARRAY[effective_from, effective_to + 1]')} AS date_bounds,
-         ${buildRateValues('ARRAY[min_weight_lb + 0.001, max_weight_lb + 0.001]')} AS weight_bounds,
-         ${buildRateValues('zone_ids || for_client_id')} AS named_ids
-  FROM (SELECT DISTINCT party_id, price_number FROM work) AS list`;
+  return `
+    SELECT price_number, row_number() OVER ()::int AS list_index,
+           ${buildSortedValues('ARRAY[effective_from, effective_to + 1]')} AS date_bounds,
+           ${buildSortedValues('ARRAY[min_weight_lb + 0.001, max_weight_lb + 0.001]')} AS weight_bounds,
+           ${buildSortedValues('zone_ids')} AS zone_ids,
+           ${buildSortedValues('ARRAY[for_client_id]')} AS client_ids
+    FROM (SELECT DISTINCT price_number FROM work) AS list`;
+}
 
 /** Groups the work that no rate tells apart, so that rates are matched once per group and not once per shipment. */
 const SELECT_GROUPS = `
-  SELECT party_id, price_number, outcome,
-         CASE WHEN client_id = ANY(named_ids) THEN client_id END AS client_id,
-         CASE WHEN zone_id = ANY(named_ids) THEN zone_id END AS zone_id,
-         min(date) AS date, min(weight_lb) AS weight_lb,
-         array_agg(ROW(${MEMBER_COLUMNS.map(([name]) => name).join()})) AS members
-  FROM work JOIN price_list USING (party_id, price_number)
-  GROUP BY 1, 2, 3, 4, 5, width_bucket(date, date_bounds), width_bucket(weight_lb, weight_bounds)`;
+  SELECT array_agg(member) AS members
+  FROM (
+    SELECT ROW(${WORK_COLUMNS.map(([name]) => name).join()}) AS member, (
+      SELECT ARRAY[
+        list_index, array_position('{${WORK_OUTCOMES.join()}}', outcome),
+        array_position(zone_ids, zone_id), array_position(client_ids, client_id),
+        width_bucket(date, date_bounds), width_bucket(weight_lb, weight_bounds)]
+      FROM price_list WHERE price_number = work.price_number
+    ) AS group_key
+    FROM work
+    OFFSET 0
+  ) AS keyed_work
+  GROUP BY group_key`;
 
 const RATE_BASIS = `CASE unit ${RATE_UNITS.map(unit => `WHEN '${unit}' THEN '${getRateBasis(unit)}'`).join(' ')} END`;
 
-const GROUP_RATES = buildRates(
-  'work_group.party_id',
-  'work_group.price_number',
-);
+const RATES_BY_UNIT = RATE_UNITS.map(
+  unit => `
+    min(id) FILTER (WHERE unit = '${unit}') AS ${unit}_rate_id,
+    min(amount) FILTER (WHERE unit = '${unit}') AS ${unit}_rate,
+    min(coalesce(included_quantity, 0)) FILTER (WHERE unit = '${unit}') AS ${unit}_included`,
+).join();
 
-/** One row with the rate of each unit that applies to `work_group`. */
-const SELECT_MATCHED_RATES = `
-  SELECT count(*) > 0 AS is_rated, array_agg(id) AS rate_ids,
-         ${RATE_UNITS.map(
-           unit => `
-             min(id) FILTER (WHERE unit = '${unit}') AS ${unit}_rate_id,
-             min(amount) FILTER (WHERE unit = '${unit}') AS ${unit}_rate,
-             min(coalesce(included_quantity, 0)) FILTER (WHERE unit = '${unit}') AS ${unit}_included`,
-         ).join()}
-  FROM (
-    SELECT DISTINCT ON (${RATE_BASIS}) *
-    FROM ${GROUP_RATES} AS rate
-    WHERE ${buildRateMatch('work_group')}
-    ORDER BY ${RATE_BASIS}, ${MOST_SPECIFIC_FIRST}
-  ) AS rate`;
+/** Selects one row with the rate of each unit that applies to `first_member`. */
+function buildMatchedRates(rates: string): string {
+  return `
+    SELECT count(*) > 0 AS is_rated, array_agg(id) AS rate_ids, ${RATES_BY_UNIT}
+    FROM (
+      SELECT DISTINCT ON (${RATE_BASIS}) *
+      FROM ${rates} AS rate
+      WHERE ${buildRateMatch('first_member')}
+      ORDER BY ${RATE_BASIS}, ${MOST_SPECIFIC_FIRST}
+    ) AS rate`;
+}
 
 const CHARGED_QUANTITIES = Object.entries(OWN_QUANTITIES)
   .map(
@@ -150,25 +161,30 @@ const OWN_CHARGES = OWN_UNITS.map(
 ).join(' + ');
 
 /**
- * Returns the common table expressions that end in `priced`: each row of `workQuery`, with `<unit>_rate_id`,
+ * Returns the common table expressions that end in `priced`: each row of one party's `workQuery`, with `<unit>_rate_id`,
  * `<unit>_rate` and `<unit>_quantity`, its `own_charges` and the `top_up` to its minimum. None of them has the row's sign.
  * A remainder counts no package, and gets no second minimum.
  */
-export function buildPricedWork(workQuery: string): string {
+export function buildPricedWork(partyId: string, workQuery: string): string {
+  const rates = buildRates(partyId, 'price_number');
+  // OFFSET 0 keeps a subquery from being inlined, which would compute its columns again at each use.
   return `
-    work AS MATERIALIZED (${workQuery}),
-    price_list AS MATERIALIZED (${SELECT_PRICE_LISTS}),
+    work AS NOT MATERIALIZED (${workQuery}),
+    price_list AS MATERIALIZED (${buildPriceLists(rates)}),
     rated_group AS MATERIALIZED (
-      SELECT party_id, price_number, outcome, ${IS_COMPLETED} AS is_completed, matched_rates.*, terms.*,
-             ARRAY(SELECT unit FROM ${GROUP_RATES} AS rate WHERE price_number <> '') AS settled_units, members
+      SELECT ${IS_COMPLETED} AS is_completed, matched_rates.*, terms.*,
+             CASE WHEN price_number <> '' THEN ARRAY(SELECT unit FROM ${rates} AS rate) END AS settled_units, members
       FROM (${SELECT_GROUPS}) AS work_group,
-           LATERAL (${SELECT_MATCHED_RATES}) AS matched_rates,
-           LATERAL ${buildTerms('work_group.party_id', 'work_group.price_number')} AS terms
+           unnest(members[1:1]) AS first_member (${WORK_DEFINITION}),
+           LATERAL (${buildMatchedRates(rates)}) AS matched_rates,
+           LATERAL ${buildTerms(partyId, 'price_number')} AS terms
     ),
     priced AS NOT MATERIALIZED (
       SELECT *, CASE WHEN is_completed AND package_count > 0 THEN greatest(minimum - own_charges, 0) ELSE 0 END AS top_up
-      FROM rated_group, unnest(members) AS member (${MEMBER_DEFINITION}),
-           LATERAL (SELECT ${CHARGED_QUANTITIES}) AS quantities,
-           LATERAL (SELECT ${OWN_CHARGES} AS own_charges) AS charges
+      FROM rated_group, LATERAL (
+        SELECT *, ${OWN_CHARGES} AS own_charges
+        FROM (SELECT *, ${CHARGED_QUANTITIES} FROM unnest(members) AS member (${WORK_DEFINITION}) OFFSET 0) AS member
+        OFFSET 0
+      ) AS member
     )`;
 }

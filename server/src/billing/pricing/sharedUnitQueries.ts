@@ -12,19 +12,20 @@ export const SHARED_UNITS = Object.keys(UNIT_IDENTITIES) as SharedUnit[];
 
 /** True when a row of `priced` counts toward a unit. One that was settled without any such rate is not charged later. */
 function buildUnitCondition(unit: SharedUnit): string {
-  return `(${unit}_rate_id IS NOT NULL OR (price_number <> '' AND is_completed AND '${unit}' <> ALL(settled_units)))`;
+  return `(${unit}_rate_id IS NOT NULL OR (is_completed AND '${unit}' <> ALL(settled_units)))`;
 }
 
 /** Returns the key of the unit that a row of `priced` counts toward, or else null. */
 export function buildUnitKey(unit: SharedUnit): string {
-  return `CASE WHEN ${buildUnitCondition(unit)} THEN ${UNIT_IDENTITIES[unit]} || '${unit}' || party_id END COLLATE "C"`;
+  return `CASE WHEN ${buildUnitCondition(unit)} THEN ${UNIT_IDENTITIES[unit]} || '${unit}' END`;
 }
 
-/** Returns a query of the unsettled work that meets `condition`, and of the settled work whose units it may share. */
-export function buildOpenWork(condition: string): string {
+/** Returns a query of the party's unsettled work that meets `condition`, and of the settled work whose units it may share. */
+export function buildOpenWork(partyId: string, condition: string): string {
   const settledWork = buildLedgerWork(
     'settlement_id = settled_date.closed_id AND date = settled_date.late_date',
   );
+  const isClosed = `company_id = $1 AND party_id = ${partyId} AND state = 'closed'`;
   // The work of a date is in the settlement of its period or in a later one.
   return `
     ${buildLedgerWork(condition)}
@@ -32,22 +33,24 @@ export function buildOpenWork(condition: string): string {
     SELECT settled_work.*
     FROM (
       SELECT id AS closed_id, date AS late_date
-      FROM (SELECT DISTINCT party_id, date FROM work_entries WHERE company_id = $1 AND ${condition}) AS open_date
-      JOIN settlements USING (party_id)
-      WHERE company_id = $1 AND state = 'closed' AND period_to >= date
+      FROM settlements, (
+        SELECT DISTINCT date FROM work_entries
+        WHERE company_id = $1 AND ${condition} AND date <= (SELECT max(period_to) FROM settlements WHERE ${isClosed})
+      ) AS open_date
+      WHERE ${isClosed} AND period_to >= date
     ) AS settled_date, LATERAL (${settledWork}) AS settled_work`;
 }
 
 /** Selects each rate that a stop of a unit has, with the net count of those stops. */
 function buildCandidates(unit: SharedUnit): string {
   return `
-    SELECT '${unit}' AS unit, ${buildUnitKey(unit)} AS key, price_number, is_completed, ${unit}_rate_id AS rate_id,
+    SELECT (${UNIT_IDENTITIES[unit]} || '${unit}') COLLATE "C" AS key, price_number, is_completed, ${unit}_rate_id AS rate_id,
            coalesce(min(${unit}_rate), 0) AS rate, min(surcharge_factor) AS surcharge_factor, min(date) AS date,
            sum(sign) AS stop_count, sum(sign * is_settled::int) AS settled_stop_count,
            count(*) FILTER (WHERE NOT is_settled) AS open_row_count
     FROM priced
     WHERE ${buildUnitCondition(unit)}
-    GROUP BY key, price_number, is_completed, rate_id`;
+    GROUP BY ${UNIT_IDENTITIES[unit]}, price_number, is_completed, rate_id`;
 }
 
 /** Selects the rate of each unit: a completed stop's before any other, then the first that was settled, then the highest. */
@@ -66,7 +69,7 @@ function buildUnitRates(stopCount: string, quantity: number): string {
 export const SHARED_CHARGES = `
   unit_candidate AS MATERIALIZED (${SHARED_UNITS.map(buildCandidates).join(' UNION ALL ')}),
   shared_charge AS (
-    SELECT unit, key, date, rate_id, rate, surcharge_factor, quantity,
+    SELECT key, date, rate_id, rate, surcharge_factor, quantity,
            nullif(price_number, '') AS reversed_number, quantity > 0 AS is_correction
     FROM (
       SELECT *, (sum(quantity) OVER by_key, sum(quantity * rate) OVER by_key) <> (0, 0) AS has_changed

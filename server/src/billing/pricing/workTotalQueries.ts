@@ -24,11 +24,15 @@ type QuotedWork = WorkQuantities &
     zoneId?: string;
   };
 
-/** Returns a statement whose one row is the `PricedTotals` of `workQuery`. `periodFrom` is an SQL expression. */
-function buildTotals(workQuery: string, periodFrom: string): string {
+/** Returns a statement whose one row is the `PricedTotals` of `workQuery`. The other arguments are SQL expressions. */
+function buildTotals(
+  workQuery: string,
+  partyId: string,
+  periodFrom: string,
+): string {
   // Work is summed by date first, so that the dates of a line leave out those whose work was voided.
   return `
-    WITH ${buildPricedWork(workQuery)}, ${SHARED_CHARGES},
+    WITH ${buildPricedWork(partyId, workQuery)}, ${SHARED_CHARGES},
     daily_work AS MATERIALIZED (
       SELECT date, reversed_number, is_correction,
              ${OWN_UNITS.map(unit => `${unit}_rate_id, sum(sign * ${unit}_quantity) FILTER (WHERE ${unit}_rate_id IS NOT NULL) AS ${unit}_quantity`).join()},
@@ -62,10 +66,15 @@ function buildTotals(workQuery: string, periodFrom: string): string {
 
 const IS_IN_DRAFT = buildWorkInDraftCondition('$2', '$3', '$4');
 
-const SELECT_DRAFT_TOTALS = buildTotals(buildOpenWork(IS_IN_DRAFT), '$3');
+const SELECT_DRAFT_TOTALS = buildTotals(
+  buildOpenWork('$2', IS_IN_DRAFT),
+  '$2',
+  '$3',
+);
 
 const SELECT_QUOTE_TOTALS = buildTotals(
-  `SELECT * FROM json_to_recordset($2) AS quoted_work (${WORK_DEFINITION})`,
+  `SELECT * FROM json_to_recordset($4) AS quoted_work (${WORK_DEFINITION})`,
+  '$2',
   '$3',
 );
 
@@ -99,8 +108,9 @@ export async function getQuoteTotals(
   return {
     ...(await queryRow<PricedTotals>(db, SELECT_QUOTE_TOTALS, [
       companyId,
-      serializeRows([row]),
+      work.partyId,
       work.date,
+      serializeRows([row]),
     ])),
     chargeTotals: [],
   };

@@ -57,7 +57,7 @@ function buildStops(
   const work = buildLedgerWork(
     `(settlement_id = ${closedId} OR (${closedId} IS NULL AND ${buildWorkInDraftCondition(partyId, periodFrom, periodTo)}))`,
   );
-  return `${buildPricedWork(work)},
+  return `${buildPricedWork(partyId, work)},
     stops AS (
       SELECT *, ${buildWorkKind(periodFrom)} AS kind
       FROM (
