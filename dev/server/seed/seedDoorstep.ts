@@ -2,7 +2,6 @@ import {
   DEFAULT_FAILURE_REASONS,
   getElement,
   instructionEndpoints,
-  proofEndpoints,
   routeEndpoints,
   type NewShipment,
   type Stop,
