@@ -1,9 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   createDispatchedRoute,
   createDraftRoute,
   recordProof,
 } from '../support/builders';
+import {deliverToRecipient, startDriverApp} from '../support/driverApp';
 import {renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
@@ -37,4 +38,19 @@ test('a dispatched route opens at its next stop', async () => {
 
   expect(await screen.findByText('Nora Next')).toBeOnTheScreen();
   expect(screen.queryByText('Rita Recipient')).toBeNull();
+});
+
+test("a driver's late stops follow a proof that is saved offline", async () => {
+  const {app} = await startDriverApp(company, {
+    shipments: ['1 Calle Sol', '2 Calle Luna'].map(addressText => ({
+      addressText,
+      windowEnd: '00:00',
+    })),
+  });
+  await screen.findByText('2 stops late');
+  act(() => app.phone.setState({isOnline: false}));
+
+  await deliverToRecipient(app);
+
+  expect(await screen.findByText('1 stop late')).toBeOnTheScreen();
 });

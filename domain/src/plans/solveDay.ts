@@ -23,7 +23,7 @@ const MIN_TIME_LIMIT_MS = 1000;
 const MAX_TIME_LIMIT_MS = 10_000;
 const TIME_LIMIT_MS_PER_STOP = 4;
 
-export interface DayToSolve {
+interface DayToSolve {
   shipments: PlanShipment[];
   drivers: PlanDriver[];
   objective: PlanningObjective;

@@ -1,4 +1,10 @@
-import type {FailureCause, RouteState, RouteSummary, Stop} from '@tramo/domain';
+import {
+  DOUBTFUL_PRECISIONS,
+  type FailureCause,
+  type RouteState,
+  type RouteSummary,
+  type Stop,
+} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import {PRECISION_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
 import type {Appearance} from '@/shared/ui/Badge';
@@ -51,8 +57,8 @@ export function getStopAppearance({state, shipment}: Stop): Appearance {
     : {...STOP_STATE_APPEARANCE[state], tone: 'neutral'};
 }
 
-export function hasDoubtfulPin({shipment: {precision}}: Stop): boolean {
-  return (
-    precision === 'area' || precision === 'approximate' || precision === 'none'
+export function hasDoubtfulPin({shipment}: Stop): boolean {
+  return DOUBTFUL_PRECISIONS.some(
+    precision => precision === shipment.precision,
   );
 }

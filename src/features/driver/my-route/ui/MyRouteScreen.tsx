@@ -15,6 +15,7 @@ import {Row} from '@/shared/ui/layout';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useMyRoute} from '../model/useMyRoute';
+import {useRouteEstimates} from '../model/useRouteEstimates';
 import {RouteTabs} from './RouteTabs';
 import {StopScanner} from './StopScanner';
 import {VisitList} from './VisitList';
@@ -25,6 +26,7 @@ export function MyRouteScreen(): ReactElement {
   const navigation = useAppNavigation();
   const {map} = useDevice();
   const {query, route, selectRoute, selection} = useMyRoute();
+  const estimates = useRouteEstimates(query.data);
   const mapPanel = useDisclosure();
   const scanPanel = useDisclosure();
 
@@ -89,6 +91,7 @@ export function MyRouteScreen(): ReactElement {
                 key={route.id}
                 route={route}
                 selection={selection}
+                estimate={estimates.get(route.id)}
                 isMapOpen={mapPanel.isOpen}
                 onRefresh={query.refetch}
               />

@@ -1,4 +1,4 @@
-import {getSuccessKind} from '@tramo/domain';
+import {getSuccessKind, type StopEstimate} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBuildingStops} from '@/entities/assigned-route/model/useBuildingStops';
@@ -6,6 +6,7 @@ import {useVisitTerms} from '@/entities/assigned-route/model/useVisitTerms';
 import type {Visit} from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
 import {useStopMark} from '@/entities/notification/model/stopNotifications';
+import {hasDoubtfulPin} from '@/entities/route/model/routeAppearance';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -17,10 +18,12 @@ import {Badge} from '@/shared/ui/Badge';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Column, Row} from '@/shared/ui/layout';
+import {ArrivalBadge} from './ArrivalBadge';
 import {VisitLinkButtons} from './VisitLinkButtons';
 
 interface VisitCardProps {
   visit: Visit;
+  estimate: StopEstimate | undefined;
   isNext: boolean;
   onOpenProof: (kind: ProofFields['kind']) => void;
   onOpenSavedProof: () => void;
@@ -28,6 +31,7 @@ interface VisitCardProps {
 
 export function VisitCard({
   visit,
+  estimate,
   isNext,
   onOpenProof,
   onOpenSavedProof,
@@ -98,7 +102,10 @@ export function VisitCard({
               label={text}
             />
           ))}
-          <PrecisionBadge precision={shipment.precision} />
+          {estimate && <ArrivalBadge estimate={estimate} />}
+          {hasDoubtfulPin(visit.firstStop) && (
+            <PrecisionBadge precision={shipment.precision} />
+          )}
           {buildingStopCount > 0 && (
             <Badge
               icon="office-building-outline"

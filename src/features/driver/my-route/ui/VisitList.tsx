@@ -1,8 +1,15 @@
-import {isRouteUndispatched, type Route} from '@tramo/domain';
+import {
+  isRouteUndispatched,
+  type Route,
+  type RouteEstimate,
+  type StopEstimate,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {Visit} from '@/entities/assigned-route/model/visits';
 import {DepotNotice} from '@/entities/route/ui/DepotNotice';
+import {FinishLine} from '@/entities/route/ui/EstimateTexts';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {SPACING} from '@/shared/theme/tokens';
 import {CardSegment} from '@/shared/ui/Card';
@@ -18,8 +25,19 @@ import {VisitRow} from './VisitRow';
 
 const MAP_HEIGHT_RATIO = 0.38;
 
+/** A visit is as late as the latest of its parcels. */
+function findVisitEstimate(
+  {stops}: Visit,
+  estimate: RouteEstimate | undefined,
+): StopEstimate | undefined {
+  return estimate?.stops
+    .filter(({stopId}) => stops.some(({id}) => id === stopId))
+    .sort((first, second) => second.lateMinutes - first.lateMinutes)[0];
+}
+
 interface VisitListProps {
   route: Route;
+  estimate: RouteEstimate | undefined;
   selection: VisitSelection;
   isMapOpen: boolean;
   onRefresh: RefreshHandler;
@@ -27,6 +45,7 @@ interface VisitListProps {
 
 export function VisitList({
   route,
+  estimate,
   selection,
   isMapOpen,
   onRefresh,
@@ -53,6 +72,7 @@ export function VisitList({
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
         <VisitRow
           visit={row.visit}
+          estimate={findVisitEstimate(row.visit, estimate)}
           onPress={canSelect ? () => list.selectStop(firstStop.id) : undefined}
         />
       </CardSegment>
@@ -83,10 +103,12 @@ export function VisitList({
             ) : (
               <RouteProgress route={route} />
             )}
+            <FinishLine estimate={estimate} />
             <DepotNotice route={route} />
             {activeVisit && (
               <VisitCard
                 visit={activeVisit}
+                estimate={findVisitEstimate(activeVisit, estimate)}
                 isNext={list.isNextVisitActive}
                 onOpenProof={kind => list.openProof(activeVisit, kind)}
                 onOpenSavedProof={() => selection.openSavedProof(activeVisit)}

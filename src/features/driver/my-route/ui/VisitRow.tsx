@@ -1,3 +1,4 @@
+import type {StopEstimate} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useVisitTerms} from '@/entities/assigned-route/model/useVisitTerms';
@@ -7,6 +8,7 @@ import {
 } from '@/entities/assigned-route/model/visits';
 import {useStopMark} from '@/entities/notification/model/stopNotifications';
 import {STOP_STATE_APPEARANCE} from '@/entities/route/model/routeAppearance';
+import {ArrivalTime} from '@/entities/route/ui/EstimateTexts';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Badge, type Appearance} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
@@ -22,10 +24,15 @@ const VISIT_STATE_APPEARANCE: Record<
 
 interface VisitRowProps {
   visit: Visit;
+  estimate: StopEstimate | undefined;
   onPress?: () => void;
 }
 
-export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
+export function VisitRow({
+  visit,
+  estimate,
+  onPress,
+}: VisitRowProps): ReactElement {
   const {t} = useTranslation();
   const {collectionText, windowTexts} = useVisitTerms(visit);
   const {seq, shipment} = visit.firstStop;
@@ -38,13 +45,14 @@ export function VisitRow({visit, onPress}: VisitRowProps): ReactElement {
     state === 'in_review' ? 'common.inReview' : `stopState.${state}`,
   );
   const instructions = [
+    t('counts.boxes', {count: visit.boxCount}),
     ...windowTexts,
     collectionText,
     ...listVisitTexts(visit, stop => stop.instructionLabel),
     ...listVisitTexts(visit, stop => stop.shipment.notes),
   ];
   const summary = isPending ? (
-    t('counts.boxes', {count: visit.boxCount})
+    estimate && <ArrivalTime estimate={estimate} />
   ) : (
     <Icon name={icon} color={tone} />
   );

@@ -1,11 +1,9 @@
 import type {FailedDelivery} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FAILURE_CAUSE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
-import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {useDashboardLinks} from '../model/useDashboardLinks';
 import {useRecentTimeFormatter} from '../model/useRecentTimeFormatter';
@@ -19,11 +17,9 @@ export function FailedDeliveryRow({
   const {formatFailureReason} = useFormatters();
   const formatRecentTime = useRecentTimeFormatter();
   const {openShipment} = useDashboardLinks();
-  const {icon, tone} = FAILURE_CAUSE_APPEARANCE[failure.cause];
 
   return (
     <ListRow
-      leading={<Icon name={icon} color={tone} />}
       title={joinDetails(getShipmentTitle(failure), failure.clientName)}
       subtitle={joinDetails(
         formatFailureReason(failure.reason) ||

@@ -20,7 +20,7 @@ import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {CardList} from '@/shared/ui/VirtualList';
 import {useStopList} from '../model/useStopList';
 import type {StopSelection} from '../model/useStopSelection';
-import {RouteTotals} from './RouteTotals';
+import {RouteProgress, RouteTotals} from './RouteTotals';
 import {StopRow} from './StopRow';
 import {StopSheets, type StopSheetName} from './StopSheets';
 import {UnseenChangesBanner} from './UnseenChangesBanner';
@@ -114,7 +114,8 @@ export function RouteStops({
             {route.unseenNotificationCount > 0 && (
               <UnseenChangesBanner route={route} />
             )}
-            <RouteTotals route={route} />
+            {!nextStop && <RouteTotals route={route} />}
+            {route.state !== 'draft' && <RouteProgress route={route} />}
             <FinishLine estimate={estimate} />
             <DepotNotice route={route} />
             {collapsibleCount > 0 && !isChoosing && (
@@ -142,6 +143,7 @@ export function RouteStops({
           </>
         }
         renderItem={renderStop}
+        footer={nextStop && <RouteTotals route={route} />}
         emptyState={
           <EmptyState
             icon="map-marker-path"

@@ -53,7 +53,7 @@ function PrecisionLegend({stops}: {stops: Stop[]}): ReactElement {
   );
 }
 
-function RouteProgress({route}: {route: Route}): ReactElement {
+export function RouteProgress({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
   const {
     loadedBoxCount,
@@ -122,7 +122,6 @@ export function RouteTotals({route}: {route: Route}): ReactElement {
         </Column>
         <RouteStateBadge state={route.state} />
       </Row>
-      {route.state !== 'draft' && <RouteProgress route={route} />}
     </Column>
   );
 }

@@ -37,7 +37,7 @@ export const planning: typeof en.planning = {
   planRoutes: {
     title: 'Planificar el día',
     zones: 'Zonas',
-    allZones: 'Todas las zonas',
+    allZones: 'Zonas: todas',
     zoneCount_one: '{{count, number}} zona',
     zoneCount_other: '{{count, number}} zonas',
     emptyMessage: 'Ningún envío está listo para esta fecha.',
@@ -52,7 +52,7 @@ export const planning: typeof en.planning = {
     keepLimits: 'Guardar también para otros días',
     applyLimits: 'Aplicar',
     noDriversTitle: 'No hay choferes activos',
-    noDriversMessage: 'Un administrador los agrega en Ajustes.',
+    noDriversMessage: 'Un administrador los añade en Ajustes.',
     aim: 'Objetivo',
     objectives: {
       even_workload: 'Trabajo parejo',
@@ -114,17 +114,17 @@ export const planning: typeof en.planning = {
       no_location: 'Sin ubicación',
     },
     warnings: {
-      weight: 'Al agregarla, el vehículo puede superar su límite de peso.',
-      volume: 'Al agregarla, el vehículo puede superar su límite de volumen.',
-      stop_count: 'Al agregarla, el chofer puede superar su máximo de paradas.',
-      shift: 'Al agregarla, la ruta puede terminar después del turno.',
-      time_window: 'Al agregarla, esta parada u otras pueden retrasarse.',
+      weight: 'Al añadirla, el vehículo puede superar su límite de peso.',
+      volume: 'Al añadirla, el vehículo puede superar su límite de volumen.',
+      stop_count: 'Al añadirla, el chofer puede superar su máximo de paradas.',
+      shift: 'Al añadirla, la ruta puede terminar después del turno.',
+      time_window: 'Al añadirla, esta parada u otras pueden retrasarse.',
       no_location:
         'Irá al final, y el chofer solo tendrá la dirección escrita.',
     },
     advice:
       'Siguen esperando ruta. Toca una para dársela a un chofer de todos modos, o vuelve a planificar con más choferes o turnos más largos.',
-    addAnyway: 'Agregar de todos modos',
+    addAnyway: 'Añadir de todos modos',
     emptyTitle: 'Todas las paradas tienen chofer',
     emptyMessage: 'Nada se guarda hasta que crees las rutas.',
     showRoutes: 'Ver las rutas',
