@@ -1,5 +1,6 @@
 import type {CompanyScope} from '@tramo/server/platform/context.ts';
 import {queryRows} from '@tramo/server/platform/db/query.ts';
+import {CASH_VIOLATION_QUERIES} from './cashInvariants.ts';
 
 const IS_APPLIED_SUCCESS =
   "proofs.status = 'applied' AND proofs.kind <> 'failed'";
@@ -20,6 +21,8 @@ function selectShipments(condition: string): string {
 
 /** Each statement selects the ids of the records of company $1 that break its invariant. */
 const VIOLATION_QUERIES = {
+  ...CASH_VIOLATION_QUERIES,
+
   'a shipment has at most one pending stop': `
     SELECT shipment_id FROM stops WHERE company_id = $1 AND state = 'pending' GROUP BY shipment_id HAVING count(*) > 1`,
 

@@ -181,6 +181,7 @@ export const routeHandlers = [
       ),
       proofs: [],
       notifications: [],
+      cashBalances: [],
     }),
   ],
   [routeEndpoints.create, createRoute],

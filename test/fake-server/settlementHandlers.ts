@@ -88,6 +88,8 @@ function computeDraft(store, draft) {
     warnings: [],
     overlappedSettlement: null,
     startsTooLate: false,
+    collectionTotals: [],
+    cashShortage: null,
   };
 }
 

@@ -1,5 +1,6 @@
 // Builders reach a state through the API, so they work on the real and the in-memory server.
 
+export * from './builders/cash.ts';
 export * from './builders/doorstep.ts';
 export * from './builders/edits.ts';
 export * from './builders/files.ts';

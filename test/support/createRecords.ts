@@ -21,6 +21,7 @@ import {
   listCountDifferences,
   listNotifications,
   readManifestFixture,
+  recordDeposit,
   recordProof,
   saveTerms,
   setRetention,
@@ -87,6 +88,7 @@ export async function createRecords(company) {
     statement: await createClosedSettlement(company),
     settlement,
     adjustment: lines[0],
+    deposit: await recordDeposit(company, '5.00'),
   };
   return {
     ...Object.fromEntries(

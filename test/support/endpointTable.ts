@@ -348,6 +348,24 @@ const ROWS = [
   ['POST /settlements/{settlement}/close', ADMIN, {expectedTotal: '0.00'}],
   ['DELETE /settlements/{settlement}/adjustments/{adjustment}', MANAGERS],
   ['DELETE /settlements/{settlement}', MANAGERS],
+
+  ['GET /cash-balances', EVERYONE],
+  ['GET /cash-entries', EVERYONE],
+  ['POST /cash-deposits', OFFICE, {driverId: '{driver}', amount: '5.00'}],
+  ['POST /cash-entries/{deposit}/reverse', MANAGERS],
+  [
+    'POST /proofs/{proof}/correct-payment',
+    MANAGERS,
+    {payment: {method: 'cash', amount: '5.00'}, reason: 'Typo'},
+  ],
+  ['GET /routes/{route}/money', OFFICE],
+  [
+    'POST /settlements/{settlement}/cash-deductions',
+    MANAGERS,
+    {amount: '5.00'},
+  ],
+  ['GET /settlements/{settlement}/collections', MANAGERS],
+  ['GET /settlement-preview/collections', MANAGERS, {...PARTY, ...PERIOD}],
 ];
 
 const PLACEHOLDER = /{(\w+)}/g;

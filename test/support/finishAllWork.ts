@@ -47,7 +47,7 @@ export async function resolveReviewItem(
     await admin.request(reviewEndpoints.declineUndo, {params: {id}});
   } else if (type === 'held') {
     await admin.request(holdEndpoints.release, {params: shipment});
-  } else if (type === 'proof_flagged') {
+  } else if (type === 'proof_flagged' || type === 'payment_flagged') {
     await admin.request(reviewEndpoints.clearFlags, {params: {id}});
   } else if (type === 'pickup_without_proof' && decision === 'reject') {
     await admin.request(reviewEndpoints.waiveProof, {params: shipment});

@@ -1,18 +1,22 @@
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {
+  cashEndpoints,
+  getAmountDue,
   getCoordinates,
   getElement,
+  getRemainingAmount,
   mediaEndpoints,
   optimizeStopOrder,
   proofEndpoints,
   routeEndpoints,
   warehouseEndpoints,
+  type EndpointInput,
+  type PaymentMethod,
   type Proof,
   type Route,
   type ShipmentWithBoxes,
   type Stop,
-  type EndpointInput,
 } from '@tramo/domain';
 import type {HttpClient} from '../../http/createHttpClient.ts';
 import {SAMPLE_DEPOT} from '../../sample/streetGrid.ts';
@@ -21,6 +25,17 @@ import type {SampleCompany} from './seedCompany.ts';
 
 /** About 30 m. */
 const MAX_GPS_ERROR_DEGREES = 0.0003;
+
+/** Assigned by stop number. */
+const PAYMENT_METHOD_CYCLE: PaymentMethod[] = [
+  'cash',
+  'cash',
+  'transfer',
+  'cash',
+  'card',
+  'cash',
+  'check',
+];
 
 export async function receiveShipments(
   {getApi, clock}: SampleCompany,
@@ -116,13 +131,18 @@ export async function uploadSampleImage(
 export async function recordSampleProof(
   {getApi, getRandom, clock}: SampleCompany,
   driver: LoginName,
-  {id, shipment, proofRules}: Stop,
+  {id, seq, shipment, proofRules}: Stop,
   overrides: Partial<EndpointInput<typeof proofEndpoints.create>['body']> = {},
 ): Promise<Proof> {
   clock.advanceMinutes(4 + 3 * getRandom());
   const api = getApi(driver);
   const {lat, lng} = getCoordinates(shipment) ?? SAMPLE_DEPOT;
   const isSuccess = overrides.kind !== 'failed';
+  const amount = getAmountDue(shipment);
+  const method = getElement(
+    PAYMENT_METHOD_CYCLE,
+    seq % PAYMENT_METHOD_CYCLE.length,
+  );
   return api.request(proofEndpoints.create, {
     body: {
       id: randomUUID(),
@@ -141,7 +161,24 @@ export async function recordSampleProof(
         isSuccess && proofRules.requireSignature
           ? await uploadSampleImage(api, 'signature.png')
           : null,
+      payment: isSuccess && amount ? {method, amount} : null,
       ...overrides,
     },
   });
+}
+
+/** Closes the route, whose driver hands in all their cash but `shortage`. */
+export async function closeRouteWithDeposit(
+  {getApi}: SampleCompany,
+  id: string,
+  shortage = '0',
+): Promise<void> {
+  const api = getApi('dispatcher');
+  const {balances} = await api.request(cashEndpoints.getRouteMoney, {
+    params: {id},
+  });
+  const deposits = balances
+    .flatMap(({amount}) => getRemainingAmount(amount, shortage) ?? [])
+    .map(amount => ({amount}));
+  await api.request(routeEndpoints.close, {params: {id}, body: {deposits}});
 }

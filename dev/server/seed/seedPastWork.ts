@@ -4,7 +4,6 @@ import {
   getElement,
   proofEndpoints,
   rateEndpoints,
-  routeEndpoints,
   settlementEndpoints,
   shipmentEndpoints,
   type PartyKey,
@@ -13,6 +12,7 @@ import {
 import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import type {LoginName} from '../../sample/testLogins.ts';
 import {
+  closeRouteWithDeposit,
   dispatchShipments,
   receiveShipments,
   recordSampleProof,
@@ -125,9 +125,11 @@ async function completeRoutes(
     for (const stop of stops) {
       await recordSampleProof(company, driver, stop);
     }
-    await company
-      .getApi('dispatcher')
-      .request(routeEndpoints.close, {params: {id}, body: {}});
+    await closeRouteWithDeposit(
+      company,
+      id,
+      driver === 'marisol' ? '12.35' : '0',
+    );
   }
 }
 

@@ -56,6 +56,8 @@ export const companySchema = companySettingsSchema
     today: dateSchema,
     /** Fitted to the recent proofs. Null until there are enough. */
     fittedTravelModel: travelModelSchema.nullable(),
+    /** True from the first payment or deposit. */
+    usesCash: z.boolean(),
   })
   .meta({id: 'Company'});
 export type Company = z.output<typeof companySchema>;

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
+import {collectionTotalSchema} from './cash/cashLedger.ts';
 import {moneySchema} from './money.ts';
 import {partyKeySchema} from './party.ts';
 import {periodSchema} from './period.ts';
@@ -12,7 +13,12 @@ export const newAdjustmentSchema = z.object({
   amount: moneySchema.max(13).refine(amount => Number(amount) !== 0),
 });
 export type NewAdjustment = z.output<typeof newAdjustmentSchema>;
-export type Adjustment = NewAdjustment & {id: string; currency: string};
+export type Adjustment = NewAdjustment & {
+  id: string;
+  currency: string;
+  /** Closing takes the amount off the driver's cash balance. */
+  isCashDeduction?: boolean;
+};
 
 const settlementWarningSchema = z.object({
   code: z.enum([
@@ -38,6 +44,10 @@ const settlementPreviewSchema = partyKeySchema.extend({
   currency: z.string(),
   lines: z.array(settlementLineSchema),
   total: moneySchema,
+  /** What was collected for a client, per currency. It is in neither `lines` nor `total`. */
+  collectionTotals: z.array(collectionTotalSchema),
+  /** The cash that a driver's draft can still deduct. */
+  cashShortage: moneySchema.nullable(),
   /** The dates of the unsettled work that `earlier_work_unsettled` warns of. */
   earlierWorkPeriod: periodSchema.nullable(),
   /** Warnings never block a close; the three fields after them do. */

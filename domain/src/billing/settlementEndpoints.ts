@@ -48,9 +48,11 @@ export type SettlementStopFilter = z.output<typeof stopFilterSchema>;
 const stopQuerySchema = pageQuerySchema.extend(stopFilterSchema.shape);
 
 /** A date that is given replaces the draft's, which another user may have changed. */
-const settlementClosingSchema = periodSchema
-  .partial()
-  .extend({expectedTotal: settlementSchema.shape.total});
+const settlementClosingSchema = periodSchema.partial().extend({
+  expectedTotal: settlementSchema.shape.total,
+  /** The sum of the amounts of `collectionTotals`. */
+  expectedCollectedAmount: settlementSchema.shape.total.optional(),
+});
 export type SettlementClosing = z.output<typeof settlementClosingSchema>;
 
 export const settlementEndpoints = {

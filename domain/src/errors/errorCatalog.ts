@@ -1,4 +1,5 @@
 import {ACCOUNT_ERRORS} from '../accounts/accountErrors.ts';
+import {CASH_ERRORS} from '../billing/cash/cashErrors.ts';
 import {SETTLEMENT_ERRORS} from '../billing/settlementErrors.ts';
 import {IMPORT_ERRORS} from '../imports/importErrors.ts';
 import {INVENTORY_ERRORS} from '../inventory/inventoryErrors.ts';
@@ -21,6 +22,7 @@ export const ERROR_CATALOG = {
   internal_error: 500,
   service_unavailable: 503,
   ...ACCOUNT_ERRORS,
+  ...CASH_ERRORS,
   ...IMPORT_ERRORS,
   ...INVENTORY_ERRORS,
   ...PROOF_ERRORS,

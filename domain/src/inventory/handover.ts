@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {collectionSchema, paymentSchema} from '../billing/cash/payment.ts';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
 import {mediaUrlSchema} from '../proofs/media.ts';
 import {proofReasonSchema, receiverNameSchema} from '../proofs/proof.ts';
@@ -19,6 +20,19 @@ export const newHandoverSchema = z.object({
   boxIds: z.array(idSchema).min(1).max(MAX_HANDOVER_BOX_COUNT),
   receiverName: receiverNameSchema.min(1),
   signatureUrl: mediaUrlSchema,
+  /** What a customer paid for each shipment. */
+  payments: z
+    .array(paymentSchema.extend({shipmentId: idSchema}))
+    .max(MAX_HANDOVER_BOX_COUNT)
+    .refine(
+      payments =>
+        new Set(payments.map(({shipmentId}) => shipmentId)).size ===
+        payments.length,
+      'Expected each shipmentId once',
+    )
+    .optional(),
+  /** Why a payment differs from the amount due. */
+  paymentNote: proofReasonSchema.optional(),
 });
 export type NewHandover = z.output<typeof newHandoverSchema>;
 
@@ -32,11 +46,12 @@ const handoverItemSchema = shipmentSchema
     previousState: shipmentSchema.shape.state,
     previousHold: shipmentSchema.shape.hold,
     isVoided: z.boolean(),
+    collection: collectionSchema.nullable(),
   });
 export type HandoverItem = z.output<typeof handoverItemSchema>;
 
 export const handoverSchema = newHandoverSchema
-  .omit({boxIds: true})
+  .omit({boxIds: true, payments: true, paymentNote: true})
   .extend({
     id: idSchema,
     /** Null once it is erased. */
@@ -58,5 +73,7 @@ export const handoverVoidSchema = z.object({
   reason: proofReasonSchema.min(1),
   /** Voids this shipment's item only. Without it, every item is voided. */
   shipmentId: idSchema.optional(),
+  /** Reverses the payments of the voided items. Otherwise they stand, and are not due again. */
+  isPaymentReturned: z.boolean().optional(),
 });
 export type HandoverVoid = z.output<typeof handoverVoidSchema>;

@@ -19,6 +19,7 @@ export type RouteChangeType =
 /** Announces a committed change. It carries ids only; a receiver reads the data through the API. */
 export type ChangeMessage =
   | {type: RouteChangeType; routeId: string; driverId: string}
+  | {type: 'cash_changed'; driverId: string | null}
   | {type: 'sessions_ended'; userId: string}
   | {type: 'shipments_changed' | 'settings_changed' | 'settlements_changed'};
 

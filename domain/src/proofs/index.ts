@@ -6,6 +6,7 @@ export * from './proof.ts';
 export * from './proofEffects.ts';
 export * from './proofEndpoints.ts';
 export * from './proofOutcome.ts';
+export * from './proofPayment.ts';
 export * from './proofRules.ts';
 export * from './proofUndo.ts';
 export * from './stopSnapshot.ts';

@@ -1,4 +1,9 @@
 import {z} from 'zod';
+import {
+  collectionSchema,
+  PAYMENT_FLAGS,
+  paymentSchema,
+} from '../billing/cash/payment.ts';
 import {latitudeSchema, longitudeSchema} from '../common/geography.ts';
 import {
   createTextSchema,
@@ -54,7 +59,9 @@ export const newProofSchema = z.object({
   unreadableBoxIds: boxIdsSchema.optional(),
   /** Nobody received the delivery, so a photo takes the place of `receiverName`. */
   isLeftAtDoor: z.boolean().optional(),
-  /** The driver undid the proof before its upload was confirmed. A new one is stored as voided, and changes nothing. */
+  /** In the shipment's `collectCurrency`. A different or missing payment is flagged, never refused. */
+  payment: paymentSchema.nullish(),
+  /** The driver undid the proof before its upload was confirmed. A new one without a payment is stored as voided. */
   isUndone: z.boolean().optional(),
 });
 export type NewProof = z.output<typeof newProofSchema>;
@@ -73,6 +80,7 @@ const REVIEW_REASONS = [
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
 
 const PROOF_FLAGS = [
+  ...PAYMENT_FLAGS,
   'address_changed',
   'pin_moved',
   'far_from_pin',
@@ -104,6 +112,13 @@ export const proofSchema = newProofSchema
     scannedBoxIds: boxIdsSchema,
     unreadableBoxIds: boxIdsSchema,
     isLeftAtDoor: z.boolean(),
+    payment: paymentSchema.nullable(),
+    /** What was left to collect when the proof arrived. */
+    amountDue: z.string().nullable(),
+    /** That of `payment` and `amountDue`. Null without either. */
+    currency: z.string().nullable(),
+    /** `payment` after any correction or refund. */
+    collection: collectionSchema.nullable(),
     /** The driver's undo took effect at once, went to Review, or was declined there. */
     undoStatus: z.enum(['undone', 'requested', 'declined']).nullable(),
     /** For a `picked` proof, the shipment's box count on arrival. */

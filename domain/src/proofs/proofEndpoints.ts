@@ -22,11 +22,18 @@ const proofQuerySchema = pageQuerySchema.extend({
 });
 export type ProofQuery = z.output<typeof proofQuerySchema>;
 
-export const voidProofSchema = z.object({reason: proofReasonSchema.min(1)});
+export const voidProofSchema = z.object({
+  reason: proofReasonSchema.min(1),
+  /** Reverses the proof's payment. Otherwise the payment stands, and is not due again. */
+  isPaymentReturned: z.boolean().optional(),
+});
+export type ProofVoid = z.output<typeof voidProofSchema>;
 
 export const officeProofSchema = z.object({
   receiverName: receiverNameSchema.min(1),
   reason: proofReasonSchema.min(1),
+  /** What the route's driver collected. */
+  payment: newProofSchema.shape.payment,
 });
 export type OfficeProof = z.output<typeof officeProofSchema>;
 

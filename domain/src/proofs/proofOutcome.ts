@@ -1,3 +1,4 @@
+import {findPaymentFlag} from '../billing/cash/payment.ts';
 import {getCoordinates} from '../common/geography.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import {isHandedOver} from '../inventory/handoverRules.ts';
@@ -18,6 +19,7 @@ import {
   type ReviewReason,
 } from './proof.ts';
 import {listProofFlags} from './proofFlags.ts';
+import {getProofPayment, type ProofPayment} from './proofPayment.ts';
 import {checkProofDistance, findRuleViolation} from './proofRules.ts';
 import {
   findShownVersion,
@@ -38,6 +40,7 @@ interface ProofUpload extends ProofConflicts {
   /** The first of the proof's scanned codes that is another shipment's label. */
   foreignLabel?: ForeignLabel;
   uploadedAt: Date;
+  companyCurrency: string;
 }
 
 /** The fields of a stored proof that the server decides. */
@@ -55,7 +58,8 @@ type ProofOutcome = Pick<
   | 'expectedBoxCount'
   | 'undoStatus'
 > &
-  ReturnType<typeof getDeliveryDetails>;
+  ReturnType<typeof getDeliveryDetails> &
+  ProofPayment;
 
 function assertKindMatchesShipment({kind}: NewProof, {shipment}: Stop): void {
   if (kind !== 'failed' && kind !== getSuccessKind(shipment.type)) {
@@ -104,11 +108,13 @@ function identifyPickedBoxes(proof: NewProof, {shipment}: Stop): NewProof {
     : proof;
 }
 
+/** Only a manager can void a paid proof. */
 function getInitialStatus(
   {isUndone}: NewProof,
+  {payment}: ProofPayment,
   reviewReason: ReviewReason | null,
 ): Pick<Proof, 'status' | 'reviewReason' | 'undoStatus'> {
-  if (isUndone) {
+  if (isUndone && !payment) {
     return {status: 'voided', reviewReason: null, undoStatus: 'undone'};
   }
   const status = reviewReason ? 'pending_review' : 'applied';
@@ -160,10 +166,26 @@ export function decideProofOutcome(
     rules,
   );
   const isPicked = proof.kind === 'picked';
+  const proofPayment = getProofPayment(
+    proof,
+    stop.shipment,
+    upload.companyCurrency,
+  );
+  const paymentFlag = findPaymentFlag(
+    proofPayment.payment,
+    proofPayment.amountDue,
+  );
+  const locationFlags = listProofFlags(
+    proof,
+    snapshot,
+    stop.shipment,
+    rules.distanceLimitM,
+  );
   return {
-    ...getInitialStatus(proof, reviewReason),
+    ...getInitialStatus(proof, proofPayment, reviewReason),
+    ...proofPayment,
     ...getDeliveryDetails(proof),
-    flags: listProofFlags(proof, snapshot, stop.shipment, rules.distanceLimitM),
+    flags: paymentFlag ? [paymentFlag, ...locationFlags] : locationFlags,
     snapshot,
     occurredAt: clampProofTime(proof.at, stop.dispatchedAt, upload.uploadedAt),
     distanceM,

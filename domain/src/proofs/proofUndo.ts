@@ -43,7 +43,7 @@ export function needsUndoReview(
   proof: Proof,
   {route, stop, events, isSettled, hasHandledRemainder}: UndoSituation,
 ): boolean {
-  if (route.state === 'closed') {
+  if (route.state === 'closed' || proof.collection) {
     return true;
   }
   if (proof.status === 'pending_review') {

@@ -23,6 +23,7 @@ const reviewItemSchema = z
       'undo_requested',
       'box_count_mismatch',
       'proof_flagged',
+      'payment_flagged',
       'pickup_without_proof',
       'box_left_behind',
       'held',

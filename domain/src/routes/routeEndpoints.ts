@@ -1,4 +1,8 @@
 import {z} from 'zod';
+import {
+  cashBalanceSchema,
+  depositAmountSchema,
+} from '../billing/cash/cashLedger.ts';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -75,6 +79,15 @@ const stopQuerySchema = pageQuerySchema.extend({
 });
 export type StopQuery = z.output<typeof stopQuerySchema>;
 
+const MAX_CLOSING_DEPOSITS = 10;
+
+const routeClosingSchema = z.object({
+  failPendingStops: z.boolean().default(false),
+  /** What the driver hands in, per currency. */
+  deposits: z.array(depositAmountSchema).max(MAX_CLOSING_DEPOSITS).default([]),
+});
+export type RouteClosing = z.output<typeof routeClosingSchema>;
+
 export const routeEndpoints = {
   list: {
     method: 'get',
@@ -95,6 +108,7 @@ export const routeEndpoints = {
       /** The driver's own proofs of these routes that are applied or in review, in order of arrival. */
       proofs: z.array(proofSchema),
       notifications: z.array(notificationSchema),
+      cashBalances: z.array(cashBalanceSchema),
     }),
   },
   create: {
@@ -213,7 +227,7 @@ export const routeEndpoints = {
     summary: 'Close a dispatched route and return its failed shipments',
     permission: 'runOperations',
     params: idParamsSchema,
-    body: z.object({failPendingStops: z.boolean().default(false)}),
+    body: routeClosingSchema,
     response: routeSchema,
   },
 } as const satisfies EndpointGroup;

@@ -134,6 +134,8 @@ export const shipmentSchema = z
     originalCode: z.string().nullable(),
     /** The company's currency when `collectAmount` was set. Null without an amount. */
     collectCurrency: z.string().nullable(),
+    /** What has been paid for it and not returned. Null for nothing. */
+    collectedAmount: z.string().nullable(),
     zoneName: z.string().nullable(),
     precision: z.enum(PRECISIONS),
     state: z.enum(SHIPMENT_STATES),

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {paymentSchema} from '../billing/cash/payment.ts';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
 import {RECIPIENT_TYPES} from '../inventory/handover.ts';
 import {fieldChangeSchema} from './fieldChanges.ts';
@@ -19,6 +20,11 @@ const eventFields = {
 
 /** Absent from the events of version 1.0.0. */
 const changesSchema = z.array(fieldChangeSchema).optional();
+
+const paymentDetailsSchema = paymentSchema.extend({
+  currency: z.string(),
+  reason: z.string().optional(),
+});
 
 /** What happened. A step forward is recorded under the name of the new state. */
 const eventContentSchema = z.discriminatedUnion('type', [
@@ -124,6 +130,15 @@ const eventContentSchema = z.discriminatedUnion('type', [
     type: z.enum(['charge_added', 'charge_removed']),
     /** It has no amount, because a dispatcher reads the events. */
     details: z.object({label: z.string()}),
+  }),
+  z.object({
+    type: z.enum(['payment_collected', 'payment_reversed']),
+    details: paymentDetailsSchema,
+  }),
+  z.object({
+    type: z.literal('payment_skipped'),
+    /** `amount` was due at the counter. */
+    details: paymentDetailsSchema.omit({method: true}),
   }),
   z.object({
     type: z.literal('delivery_created'),

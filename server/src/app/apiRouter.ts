@@ -1,6 +1,7 @@
 import {activityRouter} from '../accounts/activity/activityRouter.ts';
 import {companyRouter} from '../accounts/companies/companyRouter.ts';
 import {authRouter} from '../accounts/sessions/authRouter.ts';
+import {cashRouter} from '../billing/cash/cashRouter.ts';
 import {chargeRouter} from '../billing/charges/chargeRouter.ts';
 import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
@@ -32,6 +33,7 @@ import {createSystemRouter} from './systemRouter.ts';
 const resourceHandlers: EndpointHandler[] = [
   ...activityRouter,
   ...authRouter,
+  ...cashRouter,
   ...clientRouter,
   ...companyChangeRouter,
   ...companyRouter,

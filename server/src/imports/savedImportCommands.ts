@@ -4,6 +4,7 @@ import {
   type ImportBatch,
   type ImportedCounts,
 } from '@tramo/domain';
+import {updateCollectionClient} from '../billing/cash/collectionQueries.ts';
 import {
   listSettledShipmentIds,
   updateWorkClient,
@@ -90,6 +91,7 @@ export async function moveImport(
 
   await updateShipmentClients(context, getIds(shipments), clientId);
   await updateWorkClient(context, getIds(shipments), clientId);
+  await updateCollectionClient(context, getIds(shipments), clientId);
   for (const [oldValue, group] of groupBy(
     shipments,
     ({clientName}) => clientName,

@@ -33,7 +33,8 @@ const COLLECT_CURRENCY = `
 /** Selects `Shipment` rows from `shipments`; append the conditions. */
 export const SELECT_SHIPMENTS = `
   SELECT shipments.id, ${FIELD_COLUMNS}, clients.name AS client_name, zones.name AS zone_name,
-         collect_amount::text, collect_currency, state, attempts, extra_attempts, hold, last_failure_reason,
+         collect_amount::text, collect_currency, collected_amount::text,
+         state, attempts, extra_attempts, hold, last_failure_reason,
          CASE WHEN remainder_of_id IS NOT NULL THEN (
            SELECT json_build_object('id', id, 'trackingCode', tracking_code, 'originalCode', original_code)
            FROM shipments original

@@ -14,16 +14,18 @@ const MAX_MENU_WIDTH = 340;
 
 export function MenuNavigator(): ReactElement {
   const {t} = useTranslation();
-  const {user} = useSession();
+  const {user, company} = useSession();
   const {width} = useWindowDimensions();
   useDriverAlerts();
   // A former driver keeps Uploads until their last proof has left the phone.
   const hasQueuedProofs = useQueuedProofs().length > 0;
-  const menuItems = SCREEN_GROUPS.flatMap(group => group.menuItems).filter(
-    item =>
-      hasPermission(user.role, item.permission) ||
-      (item.name === 'Uploads' && hasQueuedProofs),
-  );
+  const menuItems = SCREEN_GROUPS.flatMap(group => group.menuItems)
+    .filter(
+      item =>
+        hasPermission(user.role, item.permission) ||
+        (item.name === 'Uploads' && hasQueuedProofs),
+    )
+    .filter(item => item.name !== 'Cash' || company.usesCash);
 
   return (
     <Drawer.Navigator

@@ -59,7 +59,9 @@ export function startLiveUpdates(services: AppServices): () => void {
       return;
     }
     requestRefresh(
-      message.type === 'shipments_changed' || 'routeId' in message
+      message.type === 'shipments_changed' ||
+        message.type === 'cash_changed' ||
+        'routeId' in message
         ? 'operations'
         : 'all',
     );

@@ -24,6 +24,7 @@ export type DrawerParams = {
   /** With `routeFilter`, it opens on the list of routes. */
   Routes: {routeFilter?: RouteFilter} | undefined;
   Review: undefined;
+  Cash: undefined;
   Settlements: undefined;
   MyRoute: undefined;
   Uploads: undefined;

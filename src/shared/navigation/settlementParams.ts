@@ -11,5 +11,7 @@ export type SettlementParams = {
     | {party: Party; mode: 'change' | 'end' | 'correct'; rate: Rate};
   RateCopy: {party: Party};
   SettlementDetail: SettlementSource;
+  SettlementCollections: {source: SettlementSource; clientName: string};
+  DriverCash: {driverId: string; driverName: string};
   SettlementStops: {source: SettlementSource; line: WorkLine};
 };

@@ -6,6 +6,7 @@ import {
 import pLimit from 'p-limit';
 import {createStore, type StoreApi} from 'zustand';
 import type {DeviceServices} from '@/shared/device/DeviceServices';
+import type {PaymentInput} from '@/shared/lib/paymentInput';
 import {
   MEDIA_FORMATS,
   MEDIA_KINDS,
@@ -31,6 +32,7 @@ export interface ProofDraft
   reason: string | null;
   note: string;
   collectedBoxes: CollectedBox[];
+  paymentsByStopId: Record<string, PaymentInput>;
   photoTakenAt: string | null;
 }
 
@@ -41,6 +43,7 @@ export const EMPTY_DRAFT: Omit<ProofDraft, 'stopIds' | 'kind'> = {
   reason: null,
   note: '',
   collectedBoxes: [],
+  paymentsByStopId: {},
   photo: null,
   photoTakenAt: null,
   signature: null,

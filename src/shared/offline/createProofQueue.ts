@@ -199,11 +199,14 @@ export function createProofQueue({
     provenStops: ProvenStop[],
   ): Promise<void> {
     await addItems(
-      provenStops.map(({stop, proof: {id, stopId, kind, at}}, index) => ({
-        ...createItemHeader(authorId, stop, index),
-        type: 'undo',
-        fields: {id, stopId, kind, at},
-      })),
+      provenStops.map(
+        ({stop, proof: {id, stopId, kind, at, collection}}, index) => ({
+          ...createItemHeader(authorId, stop, index),
+          type: 'undo',
+          isPaid: Boolean(collection),
+          fields: {id, stopId, kind, at},
+        }),
+      ),
     );
     // The server stores an undone proof whichever rule it breaks.
     for (const item of store.getState().items) {

@@ -81,7 +81,7 @@ export function createRouteCache(
       const requestGeneration = ++generation;
       // Only a proof that was confirmed before the request is certain to show in the response.
       const includedOutcomes = new Set(store.getState().confirmedOutcomes);
-      const [{items: routes, proofs, notifications}, failureReasons] =
+      const [{items: routes, ...driverRecords}, failureReasons] =
         await Promise.all([
           api.request(routeEndpoints.listAssigned, {}),
           fetchAllItems(api, failureReasonEndpoints.list, {query: {}}),
@@ -92,7 +92,7 @@ export function createRouteCache(
       storedGeneration = requestGeneration;
 
       const previous = store.getState().snapshot;
-      const snapshot = {userId, routes, proofs, notifications, failureReasons};
+      const snapshot = {userId, routes, ...driverRecords, failureReasons};
       const confirmedOutcomes = store
         .getState()
         .confirmedOutcomes.filter(outcome => !includedOutcomes.has(outcome));

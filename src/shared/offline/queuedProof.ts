@@ -41,6 +41,12 @@ const proofFieldsSchema = z.object({
   scannedBoxIds: z.array(z.string()).optional(),
   unreadableBoxIds: z.array(z.string()).optional(),
   isLeftAtDoor: z.boolean().optional(),
+  payment: z
+    .object({
+      method: z.enum(['cash', 'check', 'card', 'transfer']),
+      amount: z.string(),
+    })
+    .nullish(),
 });
 export type ProofFields = z.output<typeof proofFieldsSchema>;
 
@@ -57,7 +63,7 @@ export type Refusal = z.output<typeof refusalSchema>;
 export const QUEUE_SCHEMA_VERSION = 2;
 
 const itemFields = {
-  /** Version 2 added undos, the box fields of a delivery, and files that several items share. */
+  /** Version 2 added undos, payments, the box fields of a delivery, and files that several items share. */
   schemaVersion: z.literal([1, QUEUE_SCHEMA_VERSION]),
   sequenceNumber: z.int(),
   authorId: z.string(),
@@ -84,6 +90,8 @@ export type QueuedProof = z.output<typeof queuedProofSchema>;
 const queuedUndoSchema = z.object({
   ...itemFields,
   type: z.literal('undo'),
+  /** The proof is paid, so the office decides and its stop stays finished. */
+  isPaid: z.boolean().optional(),
   /** Those of the proof to undo. */
   fields: proofFieldsSchema.pick({
     id: true,

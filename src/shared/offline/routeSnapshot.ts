@@ -3,6 +3,7 @@ import {
   getRouteHolder,
   isStopAtDepot,
   type BoxHolder,
+  type CashBalance,
   type DriverNotification,
   type FailureReason,
   type Proof,
@@ -18,6 +19,7 @@ export interface RouteSnapshot {
   /** Those that the server lists as unacknowledged, oldest first. */
   notifications: DriverNotification[];
   failureReasons: FailureReason[];
+  cashBalances: CashBalance[];
 }
 
 /** The fields that the driver's screens need, and that a route stored by version 1.0.0 lacks. */
@@ -30,12 +32,13 @@ type LaterRouteField =
 
 interface StoredSnapshot extends Omit<
   RouteSnapshot,
-  'routes' | 'proofs' | 'notifications'
+  'routes' | 'proofs' | 'notifications' | 'cashBalances'
 > {
   routes: (Omit<Route, LaterRouteField> &
     Partial<Pick<Route, LaterRouteField>>)[];
   proofs?: Proof[];
   notifications?: DriverNotification[];
+  cashBalances?: CashBalance[];
 }
 
 /** Version 1.0.0 stored no `holder` with a box. */
@@ -52,6 +55,7 @@ export function parseRouteSnapshot(text: string): RouteSnapshot {
   return {
     proofs: [],
     notifications: [],
+    cashBalances: [],
     ...snapshot,
     routes: snapshot.routes.map(route => ({
       pickupStopCount: route.type === 'pickup' ? route.stopCount : 0,

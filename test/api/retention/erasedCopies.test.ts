@@ -17,6 +17,8 @@ const TABLES_WITHOUT_RECIPIENT_DATA = [
   'activity_entries',
   'address_points',
   'boxes',
+  'cash_balances',
+  'cash_entries',
   'clients',
   'companies',
   'failure_reasons',

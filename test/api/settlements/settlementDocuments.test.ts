@@ -72,6 +72,7 @@ test('a second page repeats the table header and has its page number', async ({
 
   const pdf = await renderSettlementPdf({
     unitSystem: 'imperial',
+    collections: [],
     settlement: await createDraftSettlement(company),
     days,
     locale: 'en',

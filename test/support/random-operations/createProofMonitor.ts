@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {proofEndpoints} from '@tramo/domain';
 import {listItems} from '../builders.ts';
 
-/** Returns a function that lists the proofs that differ from when it first read them. Only `status` and `undoStatus` may change. */
+/** Returns a function that lists the proofs that differ from when it first read them. Only `status`, `undoStatus` and `collection` may change. */
 export function createProofMonitor(company) {
   const originalsById = new Map();
 
@@ -17,6 +17,7 @@ export function createProofMonitor(company) {
           ...originalsById.get(proof.id),
           status: proof.status,
           undoStatus: proof.undoStatus,
+          collection: proof.collection,
         }),
     );
   };

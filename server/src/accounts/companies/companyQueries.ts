@@ -25,6 +25,7 @@ export const COMPANY_JSON = `json_build_object(
   'unitSystem', unit_system, 'firstWeekday', first_weekday,
   'shiftStart', to_char(shift_start, 'HH24:MI'), 'shiftEnd', to_char(shift_end, 'HH24:MI'),
   'minutesPerStop', minutes_per_stop, 'fittedTravelModel', fitted_travel_model,
+  'usesCash', EXISTS (SELECT FROM cash_entries WHERE company_id = companies.id),
   'distanceMode', distance_mode, 'distanceLimitM', distance_limit_m)`;
 
 export function addLocalDate(company: StoredCompany, now: Date): Company {

@@ -1,4 +1,5 @@
 import {
+  assertCollectedAmount,
   assertDateOrder,
   assertSettlementCanClose,
   assertSettlementIsDraft,
@@ -7,6 +8,7 @@ import {
   type SettlementClosing,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
+import {settleCash} from '../cash/settleCash.ts';
 import {updateWorkSettlement} from '../pricing/workAmountQueries.ts';
 import {listPartyRates} from '../rates/rateQueries.ts';
 import {getPartyTerms} from '../rates/termsQueries.ts';
@@ -21,7 +23,11 @@ import {
 export async function closeSettlement(
   context: CommandContext,
   settlementId: string,
-  {expectedTotal, ...confirmedPeriod}: SettlementClosing,
+  {
+    expectedTotal,
+    expectedCollectedAmount,
+    ...confirmedPeriod
+  }: SettlementClosing,
 ): Promise<Settlement> {
   const {today} = context.company;
   const row = {
@@ -34,7 +40,11 @@ export async function closeSettlement(
   await updateDraft(context, {...row, ...getClosingPeriod(row, today)});
   const draft = await getSettlement(context, settlementId);
   assertSettlementCanClose(draft, expectedTotal);
+  if (expectedCollectedAmount) {
+    assertCollectedAmount(draft.collectionTotals, expectedCollectedAmount);
+  }
 
+  await settleCash(context, {...draft, adjustments: row.adjustments});
   await updateWorkSettlement(context, draft);
   await updateClosedSettlement(
     context,

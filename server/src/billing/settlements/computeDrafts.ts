@@ -15,6 +15,7 @@ import {
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
+import {computeDraftCash} from '../cash/settleCash.ts';
 import {getDraftTotals} from '../pricing/workTotalQueries.ts';
 import {listPartyRates} from '../rates/rateQueries.ts';
 import {getTermsByPartyId} from '../rates/termsQueries.ts';
@@ -62,6 +63,12 @@ export async function computeDrafts(
     const terms = termsByPartyId.get(partyId) ?? NO_TERMS;
     const ledger = await readLedger(context, draft, {rates, terms});
     const earlierWorkPeriod = getEarlierWorkPeriod(partyWork, draft);
+    const currency = status.currency ?? company.currency;
+    const amounts = computeSettlement(ledger, {
+      ...company,
+      localeTag,
+      adjustments,
+    });
     previews.push({
       partyType,
       partyId,
@@ -69,8 +76,12 @@ export async function computeDrafts(
       periodTo,
       partyName: status.partyName,
       companyName: company.name,
-      currency: status.currency ?? company.currency,
-      ...computeSettlement(ledger, {...company, localeTag, adjustments}),
+      currency,
+      ...amounts,
+      ...(await computeDraftCash(context, draft, {
+        amount: amounts.total,
+        currency,
+      })),
       earlierWorkPeriod,
       warnings: listSettlementWarnings(
         {...status, hasEarlierWork: earlierWorkPeriod !== null},

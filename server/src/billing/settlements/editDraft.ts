@@ -49,14 +49,21 @@ export function createDraft(
 export function editDraft(
   context: RequestContext,
   settlementId: string,
-  getChanges: (draft: DraftTerms, currency: string) => Partial<DraftTerms>,
+  getChanges: (
+    draft: DraftTerms,
+    currency: string,
+    context: CommandContext,
+  ) => Partial<DraftTerms> | Promise<Partial<DraftTerms>>,
 ): Promise<Settlement> {
   return runDraftCommand(context, async commandContext => {
     const row = await getSettlementRow(commandContext, settlementId);
     assertSettlementIsDraft(row);
     const party = await getParty(commandContext, row);
     const currency = party.currency ?? context.company.currency;
-    const draft = {...row, ...getChanges(row, currency)};
+    const draft = {
+      ...row,
+      ...(await getChanges(row, currency, commandContext)),
+    };
     assertDateOrder(draft.periodFrom, draft.periodTo);
     assertAdjustmentLimit(draft.adjustments);
     await updateDraft(commandContext, draft);

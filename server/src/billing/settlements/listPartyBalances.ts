@@ -8,6 +8,7 @@ import {
   type Period,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
+import {listUnsettledCollectionDates} from '../cash/collectionQueries.ts';
 import {listParties} from '../rates/partyQueries.ts';
 import {listUnsettledWork} from '../work/workQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
@@ -22,7 +23,11 @@ export async function listPartyBalances(
   const parties = await listParties(context);
   const storedDrafts = await listCurrentDrafts(context);
   const unsettledWork = await listUnsettledWork(context, parties);
-  const workByPartyId = groupBy(unsettledWork, work => work.partyId);
+  const collectionDates = await listUnsettledCollectionDates(context);
+  const workByPartyId = groupBy(
+    [...unsettledWork, ...collectionDates],
+    work => work.partyId,
+  );
 
   const drafts = parties.flatMap(party => {
     const work = workByPartyId.get(party.partyId) ?? [];

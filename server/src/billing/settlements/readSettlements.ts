@@ -38,6 +38,7 @@ async function buildSettlements(
     unratedStopCount: 0,
     overlappedSettlement: null,
     startsTooLate: false,
+    cashShortage: null,
     ...row,
     ...previews[drafts.findIndex(({id}) => id === row.id)],
   }));

@@ -30,11 +30,12 @@ export type SettlementRow = DraftTerms &
     | 'unratedStopCount'
     | 'overlappedSettlement'
     | 'startsTooLate'
+    | 'cashShortage'
   >;
 
 const SETTLEMENT_COLUMNS = `
   id, party_type, party_id, period_from, period_to, state, adjustments,
-  number, lines, total::text, currency, party_name, company_name, closed_on`;
+  number, lines, total::text, collection_totals, currency, party_name, company_name, closed_on`;
 
 export function getSettlementRow(
   scope: CompanyScope,

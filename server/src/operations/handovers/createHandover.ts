@@ -20,6 +20,10 @@ import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
+import {
+  assertPaymentsMatchHandover,
+  collectAtCounter,
+} from './collectAtCounter.ts';
 import {getHandover, insertHandover} from './handoverQueries.ts';
 
 async function getSelections(
@@ -68,11 +72,12 @@ export async function createHandover(
 ): Promise<Handover> {
   const {recipientType, boxIds, receiverName, signatureUrl} = newHandover;
   const selections = await getSelections(context, boxIds);
+  const shipments = selections.map(({shipment}) => shipment);
   await assertUserUploadedMedia(context, signatureUrl);
   assertHandoverIsAllowed(recipientType, selections);
+  assertPaymentsMatchHandover(newHandover, shipments);
 
   const handoverId = await insertHandover(context, newHandover, selections);
-  const shipments = selections.map(({shipment}) => shipment);
   for (const shipment of shipments.filter(({state}) => state === 'routed')) {
     await notifyDriverOfShipment(context, shipment, {type: 'stop_canceled'});
     await cancelPendingStop(context, shipment.id);
@@ -94,6 +99,7 @@ export async function createHandover(
 
   const handover = await getHandover(context, handoverId);
   if (recipientType === 'customer') {
+    await collectAtCounter(context, handover, shipments, newHandover);
     await deliverAtCounter(context, handover, shipments);
   } else {
     await returnToClient(context, handover, shipments);

@@ -6,6 +6,7 @@ import {
   type HandoverSelection,
   type NewHandover,
 } from '@tramo/domain';
+import {buildCollectionSelect} from '../../billing/cash/cashQueries.ts';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   executeStatement,
@@ -28,7 +29,8 @@ async function queryHandovers(
             (SELECT json_agg(json_build_object(
                       'id', id, 'shipmentId', shipment_id, 'type', type, 'trackingCode', tracking_code,
                       'recipientName', recipient_name, 'clientName', client_name, 'boxes', boxes,
-                      'previousState', previous_state, 'previousHold', previous_hold, 'isVoided', is_voided
+                      'previousState', previous_state, 'previousHold', previous_hold, 'isVoided', is_voided,
+                      'collection', ${buildCollectionSelect('handover_item_id', 'handover_items.id')}
                     ) ORDER BY tracking_code COLLATE natural_order)
              FROM handover_items WHERE company_id = $1 AND handover_id = handovers.id) AS items
      FROM handovers

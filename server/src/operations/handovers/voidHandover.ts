@@ -7,6 +7,7 @@ import {
   type HandoverVoid,
   type NewShipmentEvent,
 } from '@tramo/domain';
+import {reverseCashEntry} from '../../billing/cash/cashCommands.ts';
 import {reverseWork} from '../../billing/work/workCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
@@ -48,7 +49,7 @@ async function voidItem(
 export async function voidHandover(
   context: CommandContext,
   handoverId: string,
-  {reason, shipmentId}: HandoverVoid,
+  {reason, shipmentId, isPaymentReturned}: HandoverVoid,
 ): Promise<Handover> {
   const handover = await getHandover(context, handoverId);
   const items = handover.items.filter(
@@ -63,6 +64,9 @@ export async function voidHandover(
 
   for (const item of items) {
     await voidItem(context, handover, item, reason);
+    if (isPaymentReturned && item.collection) {
+      await reverseCashEntry(context, item.collection.id);
+    }
   }
   await updateHolds(
     context,

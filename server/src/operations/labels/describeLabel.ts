@@ -1,6 +1,7 @@
 import {
   formatInUnit,
   formatMoney,
+  getAmountDue,
   SYSTEM_UNITS,
   type Box,
   type Company,
@@ -71,11 +72,11 @@ function describeTerms(
   {locale, country, currency}: LabelSettings,
 ): string {
   const text = LABEL_TEXT[locale];
-  const {collectAmount, collectCurrency} = shipment;
+  const amountDue = getAmountDue(shipment);
   return [
     describeWindow(shipment, text),
-    collectAmount &&
-      `${text.collect} ${formatMoney(collectAmount, collectCurrency ?? currency, getLocaleTag(locale, country))}`,
+    amountDue &&
+      `${text.collect} ${formatMoney(amountDue, shipment.collectCurrency ?? currency, getLocaleTag(locale, country))}`,
   ]
     .filter(Boolean)
     .join(' · ');

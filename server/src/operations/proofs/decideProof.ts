@@ -1,6 +1,7 @@
 import {
   assertIsNotHandedOver,
   assertProofAwaitsReview,
+  hasPaymentFlag,
   isAppliedSuccess,
   type Proof,
 } from '@tramo/domain';
@@ -15,6 +16,7 @@ import {applyProof} from './applyProof.ts';
 import {
   getProof,
   listProofsOfShipment,
+  updateFlagReview,
   updateProofStatus,
 } from './proofQueries.ts';
 import {revertProof} from './revertProof.ts';
@@ -57,6 +59,8 @@ export async function acceptProof(
 
   const route = await getRouteSummary(context, proof.routeId);
   await updateProofStatus(context, proofId, 'applied');
+  // Accepting decides on the visit. A doubtful payment is a decision of its own.
+  await updateFlagReview(context, proofId, hasPaymentFlag(proof));
   await appendShipmentEvents(context, [proof.shipmentId], {
     type: 'proof_accepted',
     route,

@@ -10,6 +10,7 @@ import {
   type ProofPosition,
   type ProofQuery,
 } from '@tramo/domain';
+import {buildCollectionSelect} from '../../billing/cash/cashQueries.ts';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   createPage,
@@ -28,6 +29,7 @@ const SELECT_PROOFS = `
          '/media/' || photo_id AS photo_url, '/media/' || signature_id AS signature_url,
          lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note,
          undelivered_boxes, scanned_box_ids, unreadable_box_ids, is_left_at_door, undo_status,
+         payment, amount_due::text, proofs.currency, ${buildCollectionSelect('proof_id', 'proofs.id')} AS collection,
          picked_boxes, expected_box_count, flags, snapshot, at, occurred_at, uploaded_at, erased_part
   FROM proofs
   JOIN users ON users.id = author_id
@@ -188,7 +190,7 @@ export function insertProof(
     request_hash, id, stop_id, shipment_id, kind, status, review_reason, is_office_proof, receiver_name, photo_id,
     signature_id, lat, lng, accuracy_m, distance_m, distance_limit_m, overridden, reason, note, picked_boxes,
     expected_box_count, flags, needs_flag_review, snapshot, at, occurred_at,
-    undelivered_boxes, scanned_box_ids, unreadable_box_ids, is_left_at_door, undo_status`;
+    undelivered_boxes, scanned_box_ids, unreadable_box_ids, is_left_at_door, undo_status, payment, amount_due, currency`;
   const row = {
     ...proof,
     requestHash,

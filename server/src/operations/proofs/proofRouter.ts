@@ -1,4 +1,4 @@
-import {proofEndpoints} from '@tramo/domain';
+import {cashEndpoints, proofEndpoints} from '@tramo/domain';
 import {
   handleCommand,
   handleEndpoint,
@@ -9,6 +9,7 @@ import {
 } from './assertCanUploadProof.ts';
 import {acceptProof, rejectProof} from './decideProof.ts';
 import {createProofFile} from './pdf/createProofFile.ts';
+import {correctProofPayment} from './proofPayments.ts';
 import {getProof} from './proofQueries.ts';
 import {recordOfficeProof} from './recordOfficeProof.ts';
 import {recordProof} from './recordProof.ts';
@@ -48,6 +49,10 @@ export const proofRouter = [
   ),
 
   handleCommand(proofEndpoints.void, (context, {params, body}) =>
-    voidProof(context, params.id, body.reason),
+    voidProof(context, params.id, body),
+  ),
+
+  handleCommand(cashEndpoints.correctPayment, (context, {params, body}) =>
+    correctProofPayment(context, params.id, body),
   ),
 ];

@@ -3,6 +3,7 @@ import {
   canRecordOfficeProof,
   createStopSnapshot,
   DomainError,
+  getProofPayment,
   getSuccessKind,
   NO_DELIVERY_DETAILS,
   type OfficeProof,
@@ -15,6 +16,7 @@ import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getLatestDispatchedStop} from '../routes/stops/stopQueries.ts';
 import {getShipmentDetail} from '../shipments/getShipmentDetail.ts';
 import {applyProof} from './applyProof.ts';
+import {recordProofPayment} from './proofPayments.ts';
 import {getProof, insertProof} from './proofQueries.ts';
 
 export async function recordOfficeProof(
@@ -32,13 +34,19 @@ export async function recordOfficeProof(
 
   const stop = await getLatestDispatchedStop(context, shipmentId);
   const route = await getRouteSummary(context, stop.routeId);
+  const kind = getSuccessKind(shipment.type);
   const proof = {
     ...officeProof,
     ...NO_DELIVERY_DETAILS,
+    ...getProofPayment(
+      {...officeProof, kind},
+      shipment,
+      context.company.currency,
+    ),
     id: randomUUID(),
     stopId: stop.id,
     shipmentId,
-    kind: getSuccessKind(shipment.type),
+    kind,
     status: 'applied' as const,
     isOfficeProof: true,
     overridden: false,
@@ -49,6 +57,7 @@ export async function recordOfficeProof(
     occurredAt: context.now.toISOString(),
   };
   await insertProof(context, proof, null);
+  await recordProofPayment(context, proof, shipment, route);
   await appendShipmentEvents(context, [shipmentId], {
     type: 'office_proof',
     route,

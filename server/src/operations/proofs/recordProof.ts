@@ -17,6 +17,7 @@ import {getStop} from '../routes/stops/stopQueries.ts';
 import {listStopVersions} from '../routes/stops/stopVersionQueries.ts';
 import {applyProof} from './applyProof.ts';
 import {listForeignLabels} from './listForeignLabels.ts';
+import {recordProofPayment} from './proofPayments.ts';
 import {
   findProofRequestHash,
   getProof,
@@ -50,6 +51,7 @@ const HASHED_FIELDS: (keyof NewProof)[] = [
   'scannedBoxIds',
   'unreadableBoxIds',
   'isLeftAtDoor',
+  'payment',
 ];
 
 /** Stores a driver's proof once. A retry returns the stored proof with its current status. */
@@ -90,6 +92,7 @@ async function storeProof(
     sentVersions: await listStopVersions(context, stop.id),
     foreignLabel,
     uploadedAt: context.now,
+    companyCurrency: context.company.currency,
   };
   const proof = {
     ...newProof,
@@ -100,6 +103,7 @@ async function storeProof(
   await assertUserUploadedMedia(context, proof.photoUrl);
   await assertUserUploadedMedia(context, proof.signatureUrl);
   await insertProof(context, proof, requestHash);
+  await recordProofPayment(context, proof, stop.shipment, route);
   if (stop.shipment.recipientErasedAt) {
     // Its media is left to the cleanup, because a queued proof of the same visit can still cite it.
     await updateProofsAsErased(context, [stop.shipmentId]);

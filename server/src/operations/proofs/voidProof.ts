@@ -6,8 +6,10 @@ import {
   getVoidEffects,
   type NewShipmentEvent,
   type Proof,
+  type ProofVoid,
   type RouteSummary,
 } from '@tramo/domain';
+import {reverseCashEntry} from '../../billing/cash/cashCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
@@ -77,7 +79,7 @@ async function voidFailure(
 export async function voidProof(
   context: CommandContext,
   proofId: string,
-  reason?: string,
+  {reason, isPaymentReturned}: Partial<ProofVoid> = {},
 ): Promise<Proof> {
   const proof = await getProof(context, proofId);
   assertProofCanBeVoided(proof);
@@ -91,6 +93,9 @@ export async function voidProof(
     await voidFailure(context, proof, event);
   } else {
     await voidSuccess(context, proof, route, event);
+  }
+  if (isPaymentReturned && proof.collection) {
+    await reverseCashEntry(context, proof.collection.id);
   }
   await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
   return getProof(context, proofId);

@@ -13,7 +13,7 @@ export async function clearProofFlags(
   await assertShipmentIsInReview(
     context,
     proof.shipmentId,
-    ['proof_flagged'],
+    ['proof_flagged', 'payment_flagged'],
     proofId,
   );
 

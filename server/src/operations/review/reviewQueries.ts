@@ -35,6 +35,7 @@ function buildReviewItems(maxAttempts: string, now: string): string {
            WHEN status = 'pending_review' THEN 'proof_pending_review'
            WHEN undo_status = 'requested' THEN 'undo_requested'
            WHEN needs_box_review THEN 'box_count_mismatch'
+           WHEN flags && '{payment_missing,payment_differs}' THEN 'payment_flagged'
            ELSE 'proof_flagged'
          END AS type
   FROM proofs

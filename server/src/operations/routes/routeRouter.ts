@@ -1,9 +1,14 @@
 import {
   assertRouteIsVisible,
+  cashEndpoints,
   routeBoardEndpoints,
   routeEndpoints,
   splitIntoParts,
 } from '@tramo/domain';
+import {
+  listCashBalances,
+  listPaymentTotals,
+} from '../../billing/cash/cashQueries.ts';
 import {
   handleCommand,
   handleEndpoint,
@@ -26,7 +31,12 @@ import {
   listRoutableShipments,
   listRouteCandidates,
 } from './routeBoardQueries.ts';
-import {getRoute, listAssignedRoutes, listRoutes} from './routeQueries.ts';
+import {
+  getRoute,
+  getRouteSummary,
+  listAssignedRoutes,
+  listRoutes,
+} from './routeQueries.ts';
 import {attachTrackingUrls} from './stops/attachTrackingUrls.ts';
 import {recordShownStops} from './stops/recordShownStops.ts';
 import {listStops} from './stops/stopQueries.ts';
@@ -75,10 +85,12 @@ export const routeRouter = [
       context,
       routes.map(route => route.id),
     );
+    const cashBalances = await listCashBalances(context, context.actor.id);
     return {
       items: await attachTrackingUrls(context, routes),
       proofs,
       notifications,
+      cashBalances,
     };
   }),
 
@@ -93,6 +105,14 @@ export const routeRouter = [
     const page = await listStops(context, query);
     await recordShownStops(context, page.items);
     return page;
+  }),
+
+  handleEndpoint(cashEndpoints.getRouteMoney, async (context, {params}) => {
+    const {id, driverId} = await getRouteSummary(context, params.id);
+    return {
+      paymentTotals: await listPaymentTotals(context, id),
+      balances: await listCashBalances(context, driverId),
+    };
   }),
 
   handleCommand(routeEndpoints.create, (context, {body}) =>
@@ -136,6 +156,6 @@ export const routeRouter = [
   ),
 
   handleCommand(routeEndpoints.close, (context, {params, body}) =>
-    closeRoute(context, params.id, body.failPendingStops),
+    closeRoute(context, params.id, body),
   ),
 ];

@@ -15,6 +15,7 @@ import {
   type ShipmentLocation,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
+import {updateCollectionClient} from '../../billing/cash/collectionQueries.ts';
 import {correctWork} from '../../billing/work/workCommands.ts';
 import {
   isShipmentSettled,
@@ -141,6 +142,11 @@ export async function editShipment(
   }
   if (changedFields.includes('clientId')) {
     await updateWorkClient(context, [shipmentId], editedShipment.clientId);
+    await updateCollectionClient(
+      context,
+      [shipmentId],
+      editedShipment.clientId,
+    );
   }
   const {stopCount, boxCount, ...measures} = getWorkQuantities(editedShipment);
   await correctWork(context, shipmentId, measures);

@@ -1,3 +1,6 @@
+import {CashScreen} from '@/features/billing/cash/ui/CashScreen';
+import {DriverCashScreen} from '@/features/billing/cash/ui/DriverCashScreen';
+import {SettlementCollectionsScreen} from '@/features/billing/cash/ui/SettlementCollectionsScreen';
 import {MyStatementsScreen} from '@/features/billing/my-statements/ui/MyStatementsScreen';
 import {RateCopyScreen} from '@/features/billing/rate-copy/ui/RateCopyScreen';
 import {RateFormScreen} from '@/features/billing/rate-form/ui/RateFormScreen';
@@ -10,6 +13,12 @@ import {Stack, type ScreenGroup} from '../navigators';
 
 export const settlementScreens: ScreenGroup = {
   menuItems: [
+    {
+      name: 'Cash',
+      icon: 'wallet-outline',
+      permission: 'readRoutes',
+      Screen: CashScreen,
+    },
     {
       name: 'Settlements',
       icon: 'cash-multiple',
@@ -34,6 +43,11 @@ export const settlementScreens: ScreenGroup = {
         component={SettlementDetailScreen}
       />
       <Stack.Screen name="SettlementStops" component={SettlementStopsScreen} />
+      <Stack.Screen
+        name="SettlementCollections"
+        component={SettlementCollectionsScreen}
+      />
+      <Stack.Screen name="DriverCash" component={DriverCashScreen} />
     </>
   ),
 };

@@ -13,7 +13,7 @@ import type {QueueItem} from '@/shared/offline/queuedProof';
 import type {RouteSnapshot} from '@/shared/offline/routeSnapshot';
 import {applyProofOutcomes} from './applyProofOutcomes';
 
-/** Returns the proofs that the server has voided since the snapshot, and those whose undo awaits its upload. */
+/** Returns the proofs that the server has voided since the snapshot, and the unpaid ones whose undo awaits its upload. */
 export function collectUndoneProofIds(
   confirmedOutcomes: ProofOutcome[],
   queueItems: QueueItem[],
@@ -23,7 +23,7 @@ export function collectUndoneProofIds(
       proof && !isProofActive(proof) ? proof.id : [],
     ),
     ...queueItems
-      .filter(({type, refusal}) => type === 'undo' && !refusal)
+      .filter(item => item.type === 'undo' && !item.refusal && !item.isPaid)
       .map(({fields}) => fields.id),
   ]);
 }

@@ -4,8 +4,10 @@ import {
   getCoordinates,
   getDeliveryDetails,
   getMediaUrl,
+  getProofPayment,
   type Proof,
   type Route,
+  type Session,
 } from '@tramo/domain';
 import {useStore} from 'zustand';
 import type {QueuedProof} from '@/shared/offline/queuedProof';
@@ -19,7 +21,7 @@ import {useQueuedProofs} from './useQueuedProofs';
 function predictProof(
   {fields, photo, signature}: QueuedProof,
   routes: Route[],
-  authorName: string,
+  {user, company}: Pick<Session, 'user' | 'company'>,
 ): Proof | null {
   const stop = routes
     .flatMap(route => route.stops)
@@ -32,13 +34,23 @@ function predictProof(
     getCoordinates(fields),
     stop.proofRules,
   );
+  const {payment, amountDue, currency} = getProofPayment(
+    fields,
+    stop.shipment,
+    company.currency,
+  );
   return {
     ...fields,
     ...getDeliveryDetails(fields),
+    payment,
+    amountDue,
+    currency,
+    collection:
+      payment && currency ? {...payment, currency, id: fields.id} : null,
     shipmentId: stop.shipmentId,
     routeId: route.id,
     routeNumber: route.number,
-    authorName,
+    authorName: user.name,
     isOfficeProof: false,
     status: fields.requestReview ? 'pending_review' : 'applied',
     reviewReason: null,
@@ -58,7 +70,7 @@ function predictProof(
 
 /** Returns the driver's proofs of the open routes that are not undone, uploaded or not, oldest first. */
 export function useDriverProofs(): Proof[] {
-  const {user} = useSession();
+  const session = useSession();
   const {snapshot, confirmedOutcomes} = useStore(
     useServices().offline.routeCache.store,
   );
@@ -75,8 +87,15 @@ export function useDriverProofs(): Proof[] {
   const queuedProofs = queueItems
     .filter(item => item.type === 'proof')
     .filter(({fields}) => !proofsById.has(fields.id))
-    .flatMap(item => predictProof(item, routes, user.name) ?? []);
-  return [...proofsById.values(), ...queuedProofs].filter(
-    ({id}) => !undoneIds.has(id),
-  );
+    .flatMap(item => predictProof(item, routes, session) ?? []);
+  const requestedIds = queueItems
+    .filter(item => item.type === 'undo' && item.isPaid)
+    .map(item => item.fields.id);
+  return [...proofsById.values(), ...queuedProofs]
+    .filter(({id}) => !undoneIds.has(id))
+    .map(proof =>
+      requestedIds.includes(proof.id)
+        ? {...proof, undoStatus: 'requested'}
+        : proof,
+    );
 }

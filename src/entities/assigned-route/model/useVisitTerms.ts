@@ -1,4 +1,4 @@
-import {groupBy, sumAmounts} from '@tramo/domain';
+import {getAmountDue, groupBy, sumAmounts} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {listVisitTexts, type Visit} from './visits';
@@ -12,10 +12,10 @@ interface VisitTerms {
 export function useVisitTerms(visit: Visit): VisitTerms {
   const {t} = useTranslation();
   const {formatWindow, formatAmount} = useTermFormatters();
-  const collections = visit.stops.flatMap(
-    ({shipment: {collectAmount, collectCurrency}}) =>
-      collectAmount ? {amount: collectAmount, collectCurrency} : [],
-  );
+  const collections = visit.stops.flatMap(({shipment}) => {
+    const amount = getAmountDue(shipment);
+    return amount ? {amount, collectCurrency: shipment.collectCurrency} : [];
+  });
   const totals = [...groupBy(collections, item => item.collectCurrency)].map(
     ([currency, group]) => formatAmount(sumAmounts(group), currency),
   );

@@ -1,19 +1,27 @@
-import {proofEndpoints, voidProofSchema} from '@tramo/domain';
+import {
+  proofEndpoints,
+  voidProofSchema,
+  type Proof,
+  type ProofVoid,
+} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useToast} from '@/shared/services/storeHooks';
 
 export function useVoidProofForm(
-  proofId: string,
+  {id, collection}: Proof,
   onVoided: () => void,
-): ApiForm<{reason: string}> {
+): ApiForm<ProofVoid> {
   const {t} = useTranslation();
   const showToast = useToast();
   return useApiForm({
-    schema: voidProofSchema,
+    schema: voidProofSchema.refine(
+      ({isPaymentReturned}) => !collection || isPaymentReturned !== undefined,
+      {path: ['isPaymentReturned']},
+    ),
     defaultValues: {reason: ''},
     endpoint: proofEndpoints.void,
-    buildRequest: body => ({params: {id: proofId}, body}),
+    buildRequest: body => ({params: {id}, body}),
     onSuccess() {
       showToast(t('voidProof.done'));
       onVoided();

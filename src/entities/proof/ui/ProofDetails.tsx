@@ -5,6 +5,7 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {DeliveredBoxLines} from './DeliveredBoxLines';
 import {DetailLine} from './DetailLine';
+import {PaymentLines} from './PaymentLines';
 import {PickedBoxLines} from './PickedBoxLines';
 
 function DistanceLine({proof}: {proof: Proof}): ReactElement {
@@ -76,6 +77,7 @@ export function ProofDetails({proof}: {proof: Proof}): ReactElement {
   return (
     <>
       <SnapshotLines proof={proof} />
+      <PaymentLines proof={proof} />
       {isOfficeProof ? (
         <DetailLine icon="information-outline" text={reason ?? ''} />
       ) : (

@@ -1,8 +1,9 @@
 import type {Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RefundChoice} from '@/entities/cash/ui/RefundChoice';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
-import {FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormTextField} from '@/shared/ui/formFields';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useVoidProofForm} from '../model/useVoidProofForm';
 
@@ -12,13 +13,14 @@ interface VoidProofSheetProps extends SheetProps {
 }
 
 export function VoidProofSheet({
-  proof: {id, kind},
+  proof,
   isOpen,
   onClose,
   onVoided,
 }: VoidProofSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {control, isSaving, submitForm} = useVoidProofForm(id, () => {
+  const {kind, collection} = proof;
+  const {control, isSaving, submitForm} = useVoidProofForm(proof, () => {
     onClose();
     onVoided?.();
   });
@@ -40,6 +42,11 @@ export function VoidProofSheet({
         name="reason"
         label={t('voidProof.reason')}
       />
+      {collection && (
+        <FormField control={control} name="isPaymentReturned">
+          {field => <RefundChoice {...field} collections={[collection]} />}
+        </FormField>
+      )}
     </ConfirmSheet>
   );
 }

@@ -11,6 +11,7 @@ import {
   type SettlementView,
 } from '@tramo/domain';
 import type {Worksheet} from '../../../platform/documents/renderXlsx.ts';
+import {listNetLines} from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import {getSignedQuantity} from './getSignedQuantity.ts';
 
@@ -51,6 +52,9 @@ export function buildSummaryWorksheet(
           : buildAmountRow(description, line.amount);
       }),
       buildAmountRow(text.total[settlement.partyType], settlement.total),
+      ...listNetLines(settlement.collectionTotals, locale).map(
+        ({label, amount}) => buildAmountRow(label, amount),
+      ),
       [],
       [text.company, settlement.companyName],
       [text.party[settlement.partyType], settlement.partyName],

@@ -4,11 +4,13 @@ import {readSnapshot} from '../../../platform/db/readSnapshot.ts';
 import {createXlsxFile} from '../../../platform/documents/createXlsxFile.ts';
 import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
+import {listSettlementCollections} from '../../cash/collectionQueries.ts';
 import {
   listSettlementDays,
   listSettlementStops,
 } from '../settlementStopQueries.ts';
 import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
+import {buildCollectionWorksheets} from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import {listMeasureUnits} from './listMeasureUnits.ts';
 import renderSettlementPdfTask from './renderSettlementPdf.ts';
@@ -28,10 +30,17 @@ export async function exportSettlementPdf(
   readSettlement: SettlementReader,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const {settlement, days} = await readSnapshot(context, async snapshot => {
-    const view = await readSettlement(snapshot);
-    return {settlement: view, days: await listSettlementDays(snapshot, view)};
-  });
+  const {settlement, days, collections} = await readSnapshot(
+    context,
+    async snapshot => {
+      const view = await readSettlement(snapshot);
+      return {
+        settlement: view,
+        days: await listSettlementDays(snapshot, view),
+        collections: await listSettlementCollections(snapshot, view),
+      };
+    },
+  );
   const {country, unitSystem} = context.company;
   return {
     name: `${getBaseName(settlement, locale)}.pdf`,
@@ -39,7 +48,7 @@ export async function exportSettlementPdf(
     bytes: await context.dependencies.workerPool.runTask(
       context,
       renderSettlementPdfTask,
-      {settlement, days, locale, country, unitSystem},
+      {settlement, days, collections, locale, country, unitSystem},
     ),
   };
 }
@@ -49,10 +58,17 @@ export async function exportSettlementXlsx(
   readSettlement: SettlementReader,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const {settlement, stops} = await readSnapshot(context, async snapshot => {
-    const view = await readSettlement(snapshot);
-    return {settlement: view, stops: await listSettlementStops(snapshot, view)};
-  });
+  const {settlement, stops, collections} = await readSnapshot(
+    context,
+    async snapshot => {
+      const view = await readSettlement(snapshot);
+      return {
+        settlement: view,
+        stops: await listSettlementStops(snapshot, view),
+        collections: await listSettlementCollections(snapshot, view),
+      };
+    },
+  );
   return createXlsxFile(context, getBaseName(settlement, locale), [
     buildSummaryWorksheet(
       settlement,
@@ -64,5 +80,6 @@ export async function exportSettlementXlsx(
       listMeasureUnits(settlement, context.company.unitSystem),
       locale,
     ),
+    ...buildCollectionWorksheets(collections, locale),
   ]);
 }

@@ -37,7 +37,7 @@ const DAY_TOTAL_NAMES = {
   m3: 'volumeM3',
 } as const;
 
-function buildRow(cells: string[], style?: string): Content[] {
+export function buildRow(cells: string[], style?: string): Content[] {
   return cells.map((text, index) => ({
     text,
     style,
@@ -45,7 +45,7 @@ function buildRow(cells: string[], style?: string): Content[] {
   }));
 }
 
-function buildTable(widths: Size[], body: Content[][]): Content {
+export function buildTable(widths: Size[], body: Content[][]): Content {
   return {
     table: {widths, body, headerRows: 1, dontBreakRows: true},
     layout: TABLE_LAYOUT,

@@ -1,6 +1,7 @@
 import type {
   Locale,
   MeasureUnit,
+  SettlementCollection,
   SettlementView,
   UnitSystem,
 } from '@tramo/domain';
@@ -9,6 +10,7 @@ import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {SettlementDay} from '../settlementStopQueries.ts';
+import {buildCollectionDetail, buildNetSummary} from './collectionSections.ts';
 import {
   createDocumentFormat,
   type DocumentFormat,
@@ -24,6 +26,7 @@ const MAX_HEADING_POSITION = 0.85;
 interface SettlementPdfInput {
   settlement: SettlementView;
   days: SettlementDay[];
+  collections: SettlementCollection[];
   locale: Locale;
   country: string;
   unitSystem: UnitSystem;
@@ -118,6 +121,7 @@ function buildDetail(
 export function renderSettlementPdf({
   settlement,
   days,
+  collections,
   locale,
   country,
   unitSystem,
@@ -141,9 +145,11 @@ export function renderSettlementPdf({
       buildFacts(settlement, format),
       buildLineTable(settlement.lines, format),
       buildTotal(settlement, format),
+      buildNetSummary(settlement.collectionTotals, format),
       days.length > 0
         ? buildDetail(days, listMeasureUnits(settlement, unitSystem), format)
         : [],
+      buildCollectionDetail(collections, format),
     ],
     pageBreakBefore: ({headlineLevel, startPosition}) =>
       headlineLevel === 1 && startPosition.verticalRatio > MAX_HEADING_POSITION,

@@ -5,6 +5,7 @@ import {
   type HandoverItem,
 } from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
+import {CASH_TEXT, describeCollection} from '../../../billing/cash/cashText.ts';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {StoredImage} from '../../media/readMediaFile.ts';
@@ -38,6 +39,15 @@ function describeOutcome(
   return type === 'pickup' ? outcome.picked : outcome.returned;
 }
 
+function describeShipment(
+  {locale, company}: ReceiptDocument,
+  {trackingCode, collection}: HandoverItem,
+): string {
+  return collection
+    ? `${trackingCode}\n${CASH_TEXT[locale].payment}: ${describeCollection(collection, locale, company.country)}`
+    : trackingCode;
+}
+
 function buildItemTable(document: ReceiptDocument): Content {
   const {locale, handover} = document;
   const {trackingCode, recipientName, state} =
@@ -55,7 +65,7 @@ function buildItemTable(document: ReceiptDocument): Content {
       body: [
         headers.map(text => ({text, color: PDF_COLORS.muted})),
         ...handover.items.map(item => [
-          item.trackingCode,
+          describeShipment(document, item),
           item.recipientName,
           item.boxes.map(box => box.barcode).join('\n'),
           describeOutcome(document, item),

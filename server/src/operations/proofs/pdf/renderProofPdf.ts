@@ -12,6 +12,7 @@ import {
   type Proof,
 } from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
+import {CASH_TEXT, describeCollection} from '../../../billing/cash/cashText.ts';
 import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {StoredImage} from '../../media/readMediaFile.ts';
@@ -135,6 +136,15 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
     [
       text.reason,
       proof.reason && translateFailureReason(proof.reason, document.locale),
+    ],
+    [
+      CASH_TEXT[document.locale].payment,
+      proof.collection &&
+        describeCollection(
+          proof.collection,
+          document.locale,
+          document.company.country,
+        ),
     ],
     [text.note, proof.note],
     [text.erased, proof.erasedPart ? text.erasedPart[proof.erasedPart] : null],

@@ -1,6 +1,7 @@
 import {
   getClosingPeriod,
   settlementEndpoints,
+  sumAmounts,
   type Settlement,
   type SettlementView,
 } from '@tramo/domain';
@@ -69,11 +70,16 @@ export function useSettlementClosing(
     confirmedDraft: confirmation.data,
     openConfirmation: () => confirmation.mutate(),
     isOpening: confirmation.isPending,
-    closeSettlement: ({periodFrom, periodTo, total}) =>
+    closeSettlement: ({periodFrom, periodTo, total, collectionTotals}) =>
       storeDraft(id =>
         closing.mutate({
           params: {id},
-          body: {periodFrom, periodTo, expectedTotal: total},
+          body: {
+            periodFrom,
+            periodTo,
+            expectedTotal: total,
+            expectedCollectedAmount: sumAmounts(collectionTotals),
+          },
         }),
       ),
     isClosing: isStoring || closing.isPending,

@@ -6,6 +6,7 @@ import {TotalCard} from '@/entities/settlement/ui/TotalCard';
 import {Banner} from '@/shared/ui/Banner';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SettlementClosingFlow} from '../model/useSettlementClosing';
+import {CollectionCards} from './CollectionCards';
 import {SettlementWarnings} from './SettlementNotices';
 
 interface CloseSettlementSheetProps {
@@ -26,7 +27,9 @@ export function CloseSettlementSheet({
   }
   const {partyType, partyName, periodFrom, periodTo, total, currency} =
     confirmedDraft;
-  const isEmpty = confirmedDraft.lines.length === 0;
+  const isEmpty =
+    confirmedDraft.lines.length === 0 &&
+    confirmedDraft.collectionTotals.length === 0;
 
   return (
     <ConfirmSheet
@@ -44,6 +47,7 @@ export function CloseSettlementSheet({
         onPress: () => closeSettlement(confirmedDraft),
       }}>
       <TotalCard partyType={partyType} amount={total} currency={currency} />
+      <CollectionCards totals={confirmedDraft.collectionTotals} />
       {periodTo < chosenPeriodTo && (
         <Banner
           tone="brand"

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getSettlementSource} from '@/entities/settlement/model/getSettlementSource';
 import {TotalCard} from '@/entities/settlement/ui/TotalCard';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
@@ -7,10 +8,12 @@ import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {useSettlement} from '../model/useSettlement';
 import {AdjustmentSection} from './AdjustmentSection';
+import {CollectionCards} from './CollectionCards';
 import {PartyCard} from './PartyCard';
 import {SettlementFooter} from './SettlementFooter';
 import {SettlementMenu} from './SettlementMenu';
 import {CloseBlockers, SettlementWarnings} from './SettlementNotices';
+import {ShortageBanner} from './ShortageBanner';
 import {WorkSections} from './WorkSections';
 
 export function SettlementDetailScreen({
@@ -47,11 +50,21 @@ export function SettlementDetailScreen({
             />
             <CloseBlockers settlement={settlement} />
             <WorkSections settlement={settlement} />
+            <ShortageBanner settlement={settlement} />
             <AdjustmentSection settlement={settlement} />
             <TotalCard
               partyType={settlement.partyType}
               amount={settlement.total}
               currency={settlement.currency}
+            />
+            <CollectionCards
+              totals={settlement.collectionTotals}
+              onOpenList={() =>
+                navigation.navigate('SettlementCollections', {
+                  source: getSettlementSource(settlement),
+                  clientName: settlement.partyName,
+                })
+              }
             />
             <SettlementWarnings
               settlement={settlement}

@@ -15,6 +15,8 @@ interface FinishedStop {
   /** Each stop that has a proof of the driver's, with the latest one. */
   provenStops: ProvenStop[];
   isConfirming: boolean;
+  /** The proof to undo has a payment, so the office decides. */
+  isPaid: boolean;
   /** The number of proofs that were saved together with the one to undo, itself included. */
   captureSize: number;
   isUndoing: boolean;
@@ -48,7 +50,8 @@ export function useFinishedStop(stopIds: string[]): FinishedStop {
   async function queueUndos(provenStops: ProvenStop[]): Promise<void> {
     await proofQueue.addUndos(user.id, provenStops);
     confirmation.close();
-    showToast(t('proofUndo.done'));
+    const hasPayment = provenStops.some(({proof}) => proof.collection);
+    showToast(t(hasPayment ? 'payment.undoRequested' : 'proofUndo.done'));
   }
 
   const proofUndo = useAction(() =>
@@ -67,6 +70,7 @@ export function useFinishedStop(stopIds: string[]): FinishedStop {
   return {
     provenStops: allProvenStops.filter(({stop}) => stopIds.includes(stop.id)),
     isConfirming: confirmation.isOpen,
+    isPaid: Boolean(selectedProof?.collection),
     captureSize: capture.length,
     isUndoing: proofUndo.isPending || captureUndo.isPending,
     startUndo(proof) {

@@ -53,10 +53,10 @@ export function FinishedStopScreen({
         isOpen={undo.isConfirming}
         onClose={undo.cancelUndo}
         title={t('proofUndo.title')}
-        message={t('proofUndo.message')}
+        message={t(undo.isPaid ? 'payment.undoMessage' : 'proofUndo.message')}
         confirmButton={{
           variant: 'danger',
-          label: t('proofUndo.confirm'),
+          label: t(undo.isPaid ? 'payment.undoAction' : 'proofUndo.confirm'),
           isBusy: undo.isUndoing,
           onPress: undo.undoProof,
         }}>

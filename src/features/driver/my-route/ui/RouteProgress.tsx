@@ -9,6 +9,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {Column, Row} from '@/shared/ui/layout';
 import {Metric} from '@/shared/ui/Metric';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
+import {HeldCashBadge} from './HeldCashBadge';
 
 function getStopTypeName(route: Route): 'delivery' | 'pickup' | 'mixed' {
   if (route.pickupStopCount === 0) {
@@ -72,6 +73,7 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
           failedValue={failedCount}
           max={route.stops.length}
         />
+        <HeldCashBadge />
       </Column>
       {isFinished && (
         <Banner

@@ -1,4 +1,5 @@
 import {
+  getAmountDue,
   getElement,
   hasDeliveredBox,
   isBoxDelivered,
@@ -7,6 +8,7 @@ import {
 } from '@tramo/domain';
 import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 import type {ProofFields} from '@/shared/offline/queuedProof';
+import {parseStopPayment} from './draftPayments';
 
 export type BoxStatus =
   'ticked' | 'scanned' | 'unreadable' | 'awaiting_scan' | 'undelivered';
@@ -22,6 +24,7 @@ type EnteredFields = Pick<
   | 'undeliveredBoxes'
   | 'scannedBoxIds'
   | 'unreadableBoxIds'
+  | 'payment'
 >;
 
 /** A box of a delivery starts ticked, unless its stop requires a scan. */
@@ -60,7 +63,7 @@ export function canLeaveAtDoor(draft: ProofDraft, stops: Stop[]): boolean {
     draft.kind === 'delivered' &&
     selectCompletedStops(draft, stops).every(
       ({proofRules, shipment}) =>
-        !proofRules.requireSignature && !shipment.collectAmount,
+        !proofRules.requireSignature && !getAmountDue(shipment),
     )
   );
 }
@@ -83,6 +86,7 @@ export function getEnteredFields(
   const {boxes} = stop.shipment;
   const note = draft.note.trim() || null;
   const receiverName = draft.receiverName.trim() || null;
+  const {payment} = parseStopPayment(draft, stop);
 
   function listBoxIds(status: BoxStatus): string[] {
     return boxes
@@ -97,7 +101,7 @@ export function getEnteredFields(
     const pickedBoxes = draft.collectedBoxes
       .filter(box => box.stopId === stop.id)
       .map(({boxId, code}) => ({boxId, code}));
-    return {kind, note, receiverName, reason: null, pickedBoxes};
+    return {kind, note, receiverName, reason: null, pickedBoxes, payment};
   }
   const undeliveredBoxes = draft.undeliveredBoxes.filter(({boxId}) =>
     boxes.some(box => box.id === boxId),
@@ -115,5 +119,6 @@ export function getEnteredFields(
     undeliveredBoxes,
     scannedBoxIds: listBoxIds('scanned'),
     unreadableBoxIds: listBoxIds('unreadable'),
+    payment,
   };
 }

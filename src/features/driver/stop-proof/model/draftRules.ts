@@ -17,6 +17,7 @@ import {
   selectCompletedStops,
   type BoxStatus,
 } from './draftFields';
+import {parseStopPayment} from './draftPayments';
 
 export type Distance = DistanceCheck &
   Pick<ProofRules, 'distanceLimitM' | 'distanceMode'>;
@@ -24,7 +25,8 @@ export type Distance = DistanceCheck &
 /** `override` and `review` are the two ways to save a proof whose position is a problem. Each needs a confirmation. */
 export type SaveMode = 'normal' | 'override' | 'review';
 
-export type ProofInput = Exclude<ProofField, 'lat' | 'lng'>;
+export type ProofInput =
+  Exclude<ProofField, 'lat' | 'lng'> | 'payment' | 'paymentNote';
 
 interface EvidenceRules extends Pick<
   ProofRules,
@@ -41,6 +43,7 @@ export function hasDraftContent(draft: ProofDraft): boolean {
     draft.undeliveredBoxes,
     draft.scannedBoxIds,
     draft.unreadableBoxIds,
+    Object.keys(draft.paymentsByStopId),
   ];
   return (
     [receiverName, reason, note, photo, signature].some(Boolean) ||
@@ -94,6 +97,33 @@ function selectProvenStops(draft: ProofDraft, stops: Stop[]): Stop[] {
     : stops;
 }
 
+/** Returns the stops whose amount, if they have one, is due with this capture. */
+export function selectPayingStops(draft: ProofDraft, stops: Stop[]): Stop[] {
+  return selectCompletedStops(draft, selectProvenStops(draft, stops));
+}
+
+export function needsPaymentNote(draft: ProofDraft, stops: Stop[]): boolean {
+  return selectPayingStops(draft, stops).some(
+    stop => parseStopPayment(draft, stop).needsNote,
+  );
+}
+
+function findMissingPaymentInputs(
+  draft: ProofDraft,
+  stops: Stop[],
+): ProofInput[] {
+  if (
+    selectPayingStops(draft, stops).some(
+      stop => parseStopPayment(draft, stop).missingPart,
+    )
+  ) {
+    return ['payment'];
+  }
+  return needsPaymentNote(draft, stops) && draft.note.trim() === ''
+    ? ['paymentNote']
+    : [];
+}
+
 /** Returns what the driver must still enter for any of `stops`. */
 export function findMissingInputs(
   draft: ProofDraft,
@@ -111,7 +141,7 @@ export function findMissingInputs(
       stop.proofRules,
     ),
   );
-  return [...new Set(fields)].filter(
+  return [...new Set(fields), ...findMissingPaymentInputs(draft, stops)].filter(
     field => field !== 'lat' && field !== 'lng',
   );
 }

@@ -10,7 +10,7 @@ export function NoteSection({proof}: {proof: StopProof}): ReactElement {
   return (
     <InputSection
       title={t('stopProof.note')}
-      error={proof.getInputError('note')}>
+      error={proof.getInputError('note') ?? proof.getInputError('paymentNote')}>
       <TextField
         hideLabel
         multiline

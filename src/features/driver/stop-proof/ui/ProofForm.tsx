@@ -14,6 +14,7 @@ import {hasDraftContent} from '../model/draftRules';
 import {useStopProof} from '../model/useStopProof';
 import {BuildingSection} from './BuildingSection';
 import {DeliverySection} from './DeliverySection';
+import {PaymentSections} from './PaymentSections';
 import {PhotoSection} from './PhotoSection';
 import {PickupSection} from './PickupSection';
 import {PositionBanner} from './PositionBanner';
@@ -68,6 +69,7 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
         {selectCompletedStops(proof.draft, visit.stops).length > 0 && (
           <ReceiverSection visit={visit} proof={proof} />
         )}
+        <PaymentSections visit={visit} proof={proof} />
         <PhotoSection visit={visit} proof={proof} />
         <SignatureAndNote
           visit={visit}

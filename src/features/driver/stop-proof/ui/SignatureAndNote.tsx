@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
-import {getEvidenceRules} from '../model/draftRules';
+import {getEvidenceRules, needsPaymentNote} from '../model/draftRules';
 import type {ProofPartProps} from './InputSection';
 import {NoteSection} from './NoteSection';
 import {SignatureSection} from './SignatureSection';
@@ -32,7 +32,7 @@ export function SignatureAndNote({
     isSignatureOpened || requireSignature || draft.signature !== null;
   const hasSignatureRow = acceptsSignature && !isSignatureOpen;
 
-  if (!isNoteOpened && proof.getInputError('note')) {
+  if (!isNoteOpened && needsPaymentNote(draft, visit.stops)) {
     setIsNoteOpened(true);
   }
 

@@ -1,4 +1,5 @@
 import {
+  getAmountDue,
   officeProofSchema,
   proofEndpoints,
   type OfficeProof,
@@ -6,18 +7,31 @@ import {
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
+import {
+  createPaymentInputSchema,
+  EMPTY_PAYMENT_INPUT,
+  type PaymentInput,
+} from '@/shared/lib/paymentInput';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 
-export function useOfficeProofForm({
-  id,
-  recipientName,
-}: Shipment): ApiForm<OfficeProof> {
+type FormValues = Omit<OfficeProof, 'payment'> & {payment: PaymentInput};
+
+export function useOfficeProofForm(
+  shipment: Shipment,
+): ApiForm<FormValues, Required<OfficeProof>> {
+  const {id, recipientName} = shipment;
   const {t} = useTranslation();
   const exitScreen = useScreenExit();
 
   return useApiForm({
-    schema: officeProofSchema,
-    defaultValues: {receiverName: recipientName, reason: ''},
+    schema: officeProofSchema.extend({
+      payment: createPaymentInputSchema(getAmountDue(shipment)),
+    }),
+    defaultValues: {
+      receiverName: recipientName,
+      reason: '',
+      payment: EMPTY_PAYMENT_INPUT,
+    },
     endpoint: proofEndpoints.createOfficeProof,
     buildRequest: body => ({params: {id}, body}),
     onSuccess: () => exitScreen(t('officeProof.done')),

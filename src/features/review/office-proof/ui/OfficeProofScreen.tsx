@@ -1,12 +1,13 @@
 import {getSuccessKind, type Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PaymentSection} from '@/entities/cash/ui/PaymentSection';
 import {useShipment} from '@/entities/shipment/model/useShipment';
 import {ShipmentSummaryCard} from '@/entities/shipment/ui/ShipmentSummaryCard';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
-import {FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormTextField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
 import {useOfficeProofForm} from '../model/useOfficeProofForm';
@@ -35,6 +36,9 @@ function OfficeProofForm({shipment}: {shipment: Shipment}): ReactElement {
           multiline
         />
       </FormCard>
+      <FormField control={form.control} name="payment">
+        {field => <PaymentSection {...field} shipment={shipment} />}
+      </FormField>
       <Banner
         tone="brand"
         icon="information-outline"

@@ -1,5 +1,4 @@
 import {
-  getElement,
   isAppliedSuccess,
   type Proof,
   type ProofFlag,
@@ -12,13 +11,17 @@ import type {Appearance} from '@/shared/ui/Badge';
 type ReviewCause =
   | ReviewReason
   | ProofFlag
-  | Exclude<ReviewItem['type'], 'proof_pending_review' | 'proof_flagged'>;
+  | Exclude<
+      ReviewItem['type'],
+      'proof_pending_review' | 'proof_flagged' | 'payment_flagged'
+    >;
 
 export const REVIEW_TYPE_APPEARANCE: Record<ReviewItem['type'], Appearance> = {
   proof_pending_review: {tone: 'brand', icon: 'file-search-outline'},
   undo_requested: {tone: 'orange', icon: 'undo'},
   box_count_mismatch: {tone: 'violet', icon: 'plus-minus-variant'},
   proof_flagged: {tone: 'warning', icon: 'map-marker-alert-outline'},
+  payment_flagged: {tone: 'violet', icon: 'cash-remove'},
   pickup_without_proof: {tone: 'violet', icon: 'file-question-outline'},
   box_left_behind: {tone: 'orange', icon: 'package-variant-closed-remove'},
   held: {tone: 'warning', icon: 'pause-circle-outline'},
@@ -32,21 +35,24 @@ export function findItemProof({id, proofs}: ReviewItem): Proof | undefined {
   return proofs.find(proof => proof.id === id);
 }
 
-function getReviewCause(item: ReviewItem): ReviewCause {
+function listReviewCauses(item: ReviewItem): ReviewCause[] {
   switch (item.type) {
     case 'proof_pending_review':
-      return findItemProof(item)?.reviewReason ?? 'requested';
+      return [findItemProof(item)?.reviewReason ?? 'requested'];
     case 'proof_flagged':
-      return getElement(findItemProof(item)?.flags ?? [], 0);
+    case 'payment_flagged':
+      return findItemProof(item)?.flags ?? [];
     default:
-      return item.type;
+      return [item.type];
   }
 }
 
 export function describeReviewCause(t: TFunction, item: ReviewItem): string {
-  return t(`review.cause.${getReviewCause(item)}`, {
-    reason: item.shipment.lastFailureReason,
-  });
+  return listReviewCauses(item)
+    .map(cause =>
+      t(`review.cause.${cause}`, {reason: item.shipment.lastFailureReason}),
+    )
+    .join(' ');
 }
 
 /** Returns the applied proof that accepting the item's proof would void. */

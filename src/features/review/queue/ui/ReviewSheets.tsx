@@ -1,5 +1,6 @@
 import {isAppliedSuccess, type ReviewItem} from '@tramo/domain';
 import type {ReactElement} from 'react';
+import {PaymentCorrectionSheet} from '@/entities/proof/ui/PaymentCorrectionSheet';
 import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
 import type {SheetGroup} from '@/shared/lib/useSheetGroup';
@@ -27,9 +28,10 @@ export function ReviewSheets({
   sheets: {getSheetProps},
 }: ReviewSheetsProps): ReactElement {
   const exitScreen = useScreenExit();
+  const itemProof = findItemProof(item);
   const appliedProof =
     item.type === 'undo_requested'
-      ? findItemProof(item)
+      ? itemProof
       : item.proofs.find(isAppliedSuccess);
   return (
     <>
@@ -61,6 +63,13 @@ export function ReviewSheets({
         {...getSheetProps('waiveProof')}
         onWaived={exitScreen}
       />
+      {itemProof && (
+        <PaymentCorrectionSheet
+          proof={itemProof}
+          {...getSheetProps('correctPayment')}
+          onCorrected={exitScreen}
+        />
+      )}
       {appliedProof && (
         <VoidProofSheet
           proof={appliedProof}

@@ -5,8 +5,11 @@ import {BoxListSection} from '@/entities/scan/ui/BoxListSection';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {QueryView} from '@/shared/ui/QueryView';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useRouteClosing} from '../model/useRouteClosing';
+import {useRouteMoney} from '../model/useRouteMoney';
+import {RouteMoneySection} from './RouteMoneySection';
 import {StopsInReviewBanner} from './StopsInReviewBanner';
 
 interface CloseRouteSheetProps extends SheetProps {
@@ -23,7 +26,12 @@ export function CloseRouteSheet({
   const {t} = useTranslation();
   const pendingStopCount = getUnvisitedStops(route).length;
   const failPendingStops = pendingStopCount > 0;
-  const {closeRoute, isClosing} = useRouteClosing(route.id, sheetProps.onClose);
+  const {control, isSaving, submitForm} = useRouteClosing(
+    route.id,
+    failPendingStops,
+    sheetProps.onClose,
+  );
+  const moneyQuery = useRouteMoney(route.id);
   const returnedStops = [
     ...getUnvisitedStops(route),
     ...route.stops.filter(({state}) => state === 'failed'),
@@ -45,8 +53,8 @@ export function CloseRouteSheet({
         label: t(
           failPendingStops ? 'closeRoute.closeAnyway' : 'closeRoute.action',
         ),
-        isBusy: isClosing,
-        onPress: () => closeRoute(failPendingStops),
+        isBusy: isSaving,
+        onPress: submitForm,
       }}>
       {failPendingStops && (
         <Banner
@@ -61,6 +69,11 @@ export function CloseRouteSheet({
         title={t('heldBoxes.officeTitle')}
         boxes={listHeldBoxes(route)}
       />
+      {moneyQuery && (
+        <QueryView query={moneyQuery}>
+          {money => <RouteMoneySection money={money} control={control} />}
+        </QueryView>
+      )}
       {onTransfer && (
         <Button
           variant="soft"

@@ -32,6 +32,9 @@ function describeDetails(
       return t('shipmentDetail.failureReason', {reason: details.reason});
     case 'handover_voided':
     case 'office_proof':
+    case 'payment_collected':
+    case 'payment_reversed':
+    case 'payment_skipped':
       return details.reason;
     case 'proof_voided':
       return details.isUndo ? t('proofUndo.status.undone') : details.reason;

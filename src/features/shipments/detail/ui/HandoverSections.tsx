@@ -18,6 +18,7 @@ import {Card} from '@/shared/ui/Card';
 import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import {useShipmentHandovers} from '../model/useShipmentHandovers';
+import {CounterPayment} from './CounterPayment';
 import {VoidHandoverSheet} from './VoidHandoverSheet';
 
 interface HandoverSectionProps {
@@ -64,6 +65,7 @@ function HandoverSection({
             <Badge icon="cancel" label={t('proof.status.voided')} />
           )}
         </Row>
+        {item.collection && <CounterPayment collection={item.collection} />}
         {signatureUrl !== null && (
           <Row>
             <MediaImage kind="signature" url={signatureUrl} />

@@ -1,6 +1,7 @@
 import {isAppliedSuccess, type Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PaymentCorrectionSheet} from '@/entities/proof/ui/PaymentCorrectionSheet';
 import {ProofCard} from '@/entities/proof/ui/ProofCard';
 import {VoidProofSheet} from '@/entities/proof/ui/VoidProofSheet';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -18,10 +19,12 @@ export function ProofSection({
 }): ReactElement {
   const {t} = useTranslation();
   const voidSheet = useDisclosure();
-  const canVoid =
-    usePermission('resolveReview') &&
-    isAppliedSuccess(proof) &&
-    proof.erasedPart !== 'recipient';
+  const paymentSheet = useDisclosure();
+  const canDecide =
+    usePermission('resolveReview') && proof.erasedPart !== 'recipient';
+  const canVoid = canDecide && isAppliedSuccess(proof);
+  const canCorrectPayment =
+    canDecide && Boolean(proof.payment ?? proof.amountDue);
   const {openPdf, isOpening} = useProofDocument(proof, trackingCode);
 
   return (
@@ -44,6 +47,21 @@ export function ProofSection({
           />
         )}
       </Row>
+      {canCorrectPayment && (
+        <>
+          <Button
+            variant="text"
+            icon="cash-edit"
+            label={t('review.action.correctPayment')}
+            onPress={paymentSheet.open}
+          />
+          <PaymentCorrectionSheet
+            proof={proof}
+            isOpen={paymentSheet.isOpen}
+            onClose={paymentSheet.close}
+          />
+        </>
+      )}
       <VoidProofSheet
         proof={proof}
         isOpen={voidSheet.isOpen}

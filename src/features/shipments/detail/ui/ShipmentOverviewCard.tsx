@@ -23,7 +23,7 @@ export function ShipmentOverviewCard({
   const formatCargo = useCargoFormatter();
   const formatRelativeDate = useRelativeDateFormatter();
   const {formatWindow, formatAmount} = useTermFormatters();
-  const {route, attempts, collectAmount} = shipment;
+  const {route, attempts, collectAmount, collectedAmount} = shipment;
   const windowText = formatWindow(shipment);
 
   return (
@@ -60,6 +60,16 @@ export function ShipmentOverviewCard({
       {collectAmount ? (
         <ListRow
           title={t('shipmentField.collectAmount')}
+          subtitle={
+            collectedAmount
+              ? t('payment.collected', {
+                  amount: formatAmount(
+                    collectedAmount,
+                    shipment.collectCurrency,
+                  ),
+                })
+              : undefined
+          }
           trailing={
             <Badge
               tone="violet"

@@ -13,6 +13,7 @@ import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import {describeEvent} from '../model/describeEvent';
 import {useChangeDescriber} from '../model/useChangeDescriber';
+import {EventPayment} from './EventPayment';
 
 /** A shorter delay is an ordinary upload. */
 const LATE_UPLOAD_MINUTES = 5;
@@ -53,6 +54,7 @@ export function TimelineSection({
                   {formatDateTime(event.occurredAt)}
                 </AppText>
               </Row>
+              <EventPayment event={event} />
               {describeChanges(event).map(change => (
                 <AppText key={change} size="small">
                   {change}

@@ -1,8 +1,9 @@
 import type {Handover} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RefundChoice} from '@/entities/cash/ui/RefundChoice';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
-import {FormSwitch, FormTextField} from '@/shared/ui/formFields';
+import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useVoidHandoverForm} from '../model/useVoidHandoverForm';
 
@@ -12,14 +13,15 @@ interface VoidHandoverSheetProps extends SheetProps {
 }
 
 export function VoidHandoverSheet({
-  handover: {id, recipientType, items},
+  handover,
   shipmentId,
   isOpen,
   onClose,
 }: VoidHandoverSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {control, isSaving, submitForm} = useVoidHandoverForm(
-    id,
+  const {recipientType, items} = handover;
+  const {control, collections, isSaving, submitForm} = useVoidHandoverForm(
+    handover,
     shipmentId,
     onClose,
   );
@@ -48,6 +50,11 @@ export function VoidHandoverSheet({
           name="includesAllItems"
           label={t('voidHandover.allItems', {itemCount})}
         />
+      )}
+      {collections.length > 0 && (
+        <FormField control={control} name="isPaymentReturned">
+          {field => <RefundChoice {...field} collections={collections} />}
+        </FormField>
       )}
     </ConfirmSheet>
   );

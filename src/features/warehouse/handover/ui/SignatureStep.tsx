@@ -12,8 +12,10 @@ import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {Section} from '@/shared/ui/Section';
 import {describeSelections} from '../model/describeSelections';
+import {useCounterPayments} from '../model/useCounterPayments';
 import {useHandoverForm} from '../model/useHandoverForm';
 import type {HandoverScans} from '../model/useHandoverScans';
+import {CounterPaymentFields} from './CounterPaymentFields';
 
 interface SignatureStepProps {
   scans: HandoverScans;
@@ -31,8 +33,13 @@ export function SignatureStep({
   const {t} = useTranslation();
   const {recipientName, clientName} = getElement(selections, 0).shipment;
   const initialName = recipientType === 'customer' ? recipientName : '';
+  const payments = useCounterPayments(
+    recipientType === 'customer'
+      ? selections.map(({shipment}) => shipment)
+      : [],
+  );
   const form = useHandoverForm(
-    {recipientType, boxIds, receiverName: initialName},
+    {recipientType, boxIds, receiverName: initialName, ...payments.fields},
     onSaved,
   );
   const {receiverName = '', signature} = useWatch({control: form.control});
@@ -40,12 +47,19 @@ export function SignatureStep({
   // Back returns to the scanned boxes instead of discarding them.
   usePreventRemove(true, onBack);
 
+  function submitHandover(): void {
+    if (payments.validatePayments()) {
+      form.submitForm();
+    }
+  }
+
   return (
     <Screen
       title={t(`handover.${recipientType}.title`)}
       subtitle={describeSelections(t, selections)}
       footer={
         <>
+          {payments.error ? <FieldError message={payments.error} /> : null}
           {form.isSignatureMissing && (
             <FieldError message={t('handover.signatureRequired')} />
           )}
@@ -53,7 +67,7 @@ export function SignatureStep({
             icon="check"
             label={t('handover.confirm', {count: boxIds.length})}
             isBusy={form.isSaving}
-            onPress={form.submitForm}
+            onPress={submitHandover}
           />
         </>
       }>
@@ -71,6 +85,7 @@ export function SignatureStep({
           autoCapitalize="words"
           autoFocus={initialName === ''}
         />
+        <CounterPaymentFields payments={payments} />
         <Section title={t('mediaKind.signature')}>
           <SignatureCard
             signerName={signature ? receiverName.trim() : null}

@@ -57,6 +57,7 @@ export const common = {
     Inventory: 'In the warehouse',
     Routes: 'Routes',
     Review: 'Review',
+    Cash: 'Cash',
     Settlements: 'Settlements',
     MyRoute: 'My route',
     Uploads: 'Uploads',

@@ -96,6 +96,8 @@ export const driver = {
         name: 'note',
         missing: 'Explain the missing or extra boxes.',
       },
+      payment: {name: 'payment', missing: 'Record each payment.'},
+      paymentNote: {name: 'note', missing: 'Explain why the amount differs.'},
       scannedBoxIds: {
         name: 'scans',
         missing: 'Scan each box. If a label is unreadable, tap its box.',

@@ -90,6 +90,7 @@ export const proofs = {
       proof_pending_review: 'Proof to review',
       undo_requested: 'Undo requested',
       box_count_mismatch: 'Missing or extra boxes',
+      payment_flagged: 'Payment to check',
       proof_flagged: 'Location to check',
       pickup_without_proof: 'Pickup without a proof',
       box_left_behind: 'Missing box',
@@ -113,6 +114,8 @@ export const proofs = {
       address_changed: 'The driver had the address from before it was changed.',
       pin_moved:
         'It was taken far from the pin that the office corrected meanwhile.',
+      payment_missing: 'Nothing was collected, though an amount was due.',
+      payment_differs: 'The payment differs from the amount due.',
       far_from_pin: 'The driver confirmed it far from the pin.',
       low_accuracy: 'The GPS was less accurate than the distance limit.',
       pickup_without_proof:
@@ -139,6 +142,7 @@ export const proofs = {
     action: {
       accept: 'Accept',
       reject: 'Reject',
+      correctPayment: 'Correct the payment',
       clearFlags: 'Mark as checked',
       declineUndo: 'Keep the proof',
       waiveProof: 'Leave unbilled',

@@ -58,6 +58,7 @@ export const common: typeof en.common = {
     Inventory: 'En el almacén',
     Routes: 'Rutas',
     Review: 'Revisión',
+    Cash: 'Efectivo',
     Settlements: 'Liquidaciones',
     MyRoute: 'Mi ruta',
     Uploads: 'Por subir',

@@ -95,6 +95,11 @@ export const driver: typeof en.driver = {
         name: 'nota',
         missing: 'Explica por qué faltan o sobran cajas.',
       },
+      payment: {name: 'pago', missing: 'Registra cada pago.'},
+      paymentNote: {
+        name: 'nota',
+        missing: 'Explica por qué el monto es distinto.',
+      },
       scannedBoxIds: {
         name: 'escaneo',
         missing:

@@ -1,6 +1,7 @@
 import type {en} from '../en';
 import {accounts} from './accounts';
 import {administration} from './administration';
+import {cash} from './cash';
 import {columnCheck} from './columnCheck';
 import {common} from './common';
 import {companySettings} from './companySettings';
@@ -26,6 +27,7 @@ import {warnings} from './warnings';
 export const es: typeof en = {
   ...accounts,
   ...administration,
+  ...cash,
   ...columnCheck,
   ...common,
   ...companySettings,
@@ -50,6 +52,7 @@ export const es: typeof en = {
   errors: {
     ...accounts.errors,
     ...administration.errors,
+    ...cash.errors,
     ...common.errors,
     ...importRepairs.errors,
     ...imports.errors,

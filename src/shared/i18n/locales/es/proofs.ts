@@ -95,6 +95,7 @@ export const proofs: typeof en.proofs = {
       proof_pending_review: 'Prueba por revisar',
       undo_requested: 'Anulación solicitada',
       box_count_mismatch: 'Faltan o sobran cajas',
+      payment_flagged: 'Pago por verificar',
       proof_flagged: 'Ubicación por verificar',
       pickup_without_proof: 'Recogida sin prueba',
       box_left_behind: 'Caja faltante',
@@ -117,6 +118,8 @@ export const proofs: typeof en.proofs = {
       address_changed: 'El chofer tenía la dirección anterior al cambio.',
       pin_moved:
         'Se tomó lejos del punto que la oficina corrigió mientras tanto.',
+      payment_missing: 'Había un monto a cobrar y no se cobró nada.',
+      payment_differs: 'El pago no coincide con el monto a cobrar.',
       far_from_pin: 'El chofer la confirmó lejos del punto.',
       low_accuracy: 'El margen de error del GPS superó el límite de distancia.',
       pickup_without_proof:
@@ -143,6 +146,7 @@ export const proofs: typeof en.proofs = {
     action: {
       accept: 'Aceptar',
       reject: 'Rechazar',
+      correctPayment: 'Corregir el pago',
       clearFlags: 'Marcar como verificada',
       declineUndo: 'Mantener la prueba',
       waiveProof: 'Dejar sin cobrar',

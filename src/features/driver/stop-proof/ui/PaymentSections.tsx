@@ -1,0 +1,30 @@
+import type {Stop} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {PaymentSection} from '@/entities/cash/ui/PaymentSection';
+import type {PaymentInput} from '@/shared/lib/paymentInput';
+import {getPaymentInput} from '../model/draftPayments';
+import {selectPayingStops} from '../model/draftRules';
+import type {ProofPartProps} from './InputSection';
+
+/** Each stop records its own payment, because each can belong to another client. */
+export function PaymentSections({
+  visit,
+  proof,
+}: ProofPartProps): ReactElement[] {
+  function savePayment({id}: Stop, input: PaymentInput): void {
+    proof.updateDraft({
+      paymentsByStopId: {...proof.getDraft().paymentsByStopId, [id]: input},
+    });
+  }
+
+  return selectPayingStops(proof.draft, visit.stops).map(stop => (
+    <PaymentSection
+      key={stop.id}
+      shipment={stop.shipment}
+      isNamed={visit.stops.length > 1}
+      value={getPaymentInput(proof.draft, stop)}
+      onChange={input => savePayment(stop, input)}
+      error={proof.getInputError('payment')}
+    />
+  ));
+}
