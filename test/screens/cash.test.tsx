@@ -154,7 +154,7 @@ describe('the office', () => {
       companyEndpoints.get,
     );
     const app = await openScreen('Cash');
-    await app.pressButton(/^Diego Driver/);
+    await app.pressButton('Diego Driver');
     await app.pressButton('Record a deposit');
     await app.pressButton('All of it: $45.50');
     await app.pressButton('Save');
