@@ -49,6 +49,15 @@ const VIOLATION_QUERIES = {
       "state = 'pending' AND dispatched_at IS NULL AND route_id IN (SELECT id FROM routes WHERE company_id = $1 AND state = 'dispatched')",
     )}`),
 
+  'a learned pin comes from an applied success': `
+    SELECT proof_id FROM learned_pins WHERE company_id = $1 AND NOT EXISTS (
+      SELECT FROM proofs WHERE company_id = $1 AND id = proof_id AND ${IS_APPLIED_SUCCESS} AND lat = learned_pins.lat)`,
+
+  'the learned pin of a shipment is a street pin from an applied success':
+    selectShipments(`
+    pin_proof_id IS NOT NULL AND (precision <> 'street' OR NOT EXISTS (
+      SELECT FROM proofs WHERE company_id = $1 AND id = pin_proof_id AND ${IS_APPLIED_SUCCESS}))`),
+
   'the stops of a route differ in their visit order': `
     SELECT route_id FROM stops WHERE company_id = $1 GROUP BY route_id, coalesce(visit_order, seq) HAVING count(*) > 1`,
 

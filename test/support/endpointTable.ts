@@ -102,6 +102,8 @@ const ROWS = [
   ['PATCH /imports/{batch}', OFFICE],
   ['GET /imports/{batch}/rows', OFFICE],
   ['GET /imports/{batch}/rows/1', OFFICE],
+  ['GET /imports/{batch}/doubtful-pins', OFFICE],
+  ['PUT /imports/{batch}/rows/1/location', OFFICE, DESTINATION],
   ['PATCH /imports/{batch}/rows/1', OFFICE],
   [
     'PUT /imports/{batch}/column-mapping',
@@ -149,6 +151,8 @@ const ROWS = [
   ],
   ['POST /shipments/{shipment}/replace-tracking-link', OFFICE],
   ['POST /shipments/{shipment}/restore', OFFICE],
+  ['GET /doubtful-pins', OFFICE],
+  ['GET /address-coverage', OFFICE],
   ['PUT /shipments/{shipment}/location', OFFICE, DESTINATION],
   ['GET /shipments/{shipment}/proof-position', OFFICE],
   ['POST /shipments/{pickup}/delivery', OFFICE, ADDRESS],

@@ -47,6 +47,8 @@ export function redactShipment(shipment: ShipmentDetail): ShipmentDetail {
   const {events, proofs, remainders, clientId, clientName} = shipment;
   return {
     ...shipment,
+    // The visit can have been for another client.
+    pinVisit: null,
     events: events.filter(({type}) => CLIENT_EVENT_TYPES.includes(type)),
     proofs: proofs
       .filter(isProofVisibleToClient)

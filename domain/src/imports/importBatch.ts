@@ -91,6 +91,7 @@ const shipmentPreviewSchema = z.object({
   ...shipmentFields,
   clientId: idSchema,
   precision: shipmentSchema.shape.precision,
+  pinProofId: shipmentSchema.shape.pinProofId,
   barcodes: z.array(z.string()).optional(),
   originalCode: shipmentSchema.shape.originalCode,
   /** The shipment that Save updates, instead of creating one. */

@@ -24,7 +24,7 @@ const rowNumberSchema = z.coerce
   .int()
   .min(1)
   .max(IMPORT_LIMITS.rowCount.limit);
-const rowParamsSchema = idParamsSchema.extend({row: rowNumberSchema});
+export const rowParamsSchema = idParamsSchema.extend({row: rowNumberSchema});
 
 const importRowQuerySchema = pageQuerySchema.extend({
   cursor: rowNumberSchema.optional(),
@@ -41,12 +41,10 @@ const newImportSchema = importOptionsSchema.partial().extend({
 });
 export type NewImport = z.output<typeof newImportSchema>;
 
-const importChangesSchema = importOptionsSchema
-  .partial()
-  .extend({
-    ...importAnswersSchema.shape,
-    headerRow: headerRowSchema.optional(),
-  });
+const importChangesSchema = importOptionsSchema.partial().extend({
+  ...importAnswersSchema.shape,
+  headerRow: headerRowSchema.optional(),
+});
 export type ImportChanges = z.output<typeof importChangesSchema>;
 
 export const importEndpoints = {

@@ -134,7 +134,7 @@ export function getRowChanges(
   {cells, shipment: row}: RowValues<RowShipment>,
   shipment: Shipment,
 ): ShipmentChanges & Partial<ShipmentLocation> {
-  const {addressText, postalCode, lat, lng, precision} = row;
+  const {addressText, postalCode, lat, lng, precision, pinProofId} = row;
   const {windowStart, windowEnd} =
     row.windowStart || row.windowEnd ? row : shipment;
   const changes = {
@@ -152,7 +152,15 @@ export function getRowChanges(
   };
   return isSameAddress(row, shipment)
     ? changes
-    : {...changes, addressText, postalCode, lat, lng, precision};
+    : {
+        ...changes,
+        addressText,
+        postalCode,
+        lat,
+        lng,
+        precision,
+        pinProofId: pinProofId ?? null,
+      };
 }
 
 /** Gives each of the row's new `barcodes` to an expected box that the row does not list. Returns the changed boxes. */

@@ -1,13 +1,10 @@
 import {getCoordinates} from '../common/geography.ts';
 import {getAddressKey, type Address} from '../shipments/getAddressKey.ts';
-import type {Precision, ShipmentLocation} from '../shipments/shipment.ts';
+import {isPinDoubtful, type ShipmentLocation} from '../shipments/shipment.ts';
 import type {NewProof, ProofFlag} from './proof.ts';
 import {checkProofDistance} from './proofRules.ts';
 
 type Destination = Address & ShipmentLocation;
-
-/** A pin of any other precision can be far from the door. */
-const DOOR_PRECISIONS: Precision[] = ['exact', 'street', 'manual'];
 
 /** Returns what a manager should check about a proof, the most serious first. */
 export function listProofFlags(
@@ -20,7 +17,7 @@ export function listProofFlags(
   function isTooFarFrom(destination: Destination): boolean {
     return (
       proof.kind !== 'failed' &&
-      DOOR_PRECISIONS.includes(destination.precision) &&
+      !isPinDoubtful(destination) &&
       checkProofDistance(getCoordinates(proof), {
         destination: getCoordinates(destination),
         distanceLimitM,
@@ -33,7 +30,11 @@ export function listProofFlags(
     flags.push('address_changed');
   } else if (isTooFarFrom(shownDestination)) {
     flags.push('far_from_pin');
-  } else if (isTooFarFrom(currentDestination)) {
+  } else if (
+    !currentDestination.pinProofId &&
+    isTooFarFrom(currentDestination)
+  ) {
+    // A pin that was learned meanwhile is only another proof's position, and no evidence against this one.
     flags.push('pin_moved');
   }
   if (proof.accuracyM !== null && proof.accuracyM > distanceLimitM) {

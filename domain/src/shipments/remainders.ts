@@ -16,6 +16,10 @@ const AUTOMATIC_EVENT_TYPES: ShipmentEvent['type'][] = [
   'returned',
   'held',
   'zone_changed',
+  'location_corrected',
+  'location_learned',
+  'location_reverted',
+  'location_geocoded',
 ];
 
 type Cargo = Pick<Shipment, 'boxCount' | 'weightLb' | 'volumeFt3'>;

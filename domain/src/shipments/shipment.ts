@@ -43,6 +43,13 @@ export const PRECISIONS = [
 ] as const;
 export type Precision = (typeof PRECISIONS)[number];
 
+/** No pin, or one that may be far from the door. */
+export const DOUBTFUL_PRECISIONS: Precision[] = ['area', 'approximate', 'none'];
+
+export function isPinDoubtful({precision}: {precision: Precision}): boolean {
+  return DOUBTFUL_PRECISIONS.includes(precision);
+}
+
 export const MAX_BOX_COUNT = 999;
 export const MAX_TRACKING_CODE_LENGTH = 40;
 const PRINTABLE_ASCII = /^[ -~]*$/;
@@ -138,6 +145,8 @@ export const shipmentSchema = z
     collectedAmount: z.string().nullable(),
     zoneName: z.string().nullable(),
     precision: z.enum(PRECISIONS),
+    /** For a learned pin, the proof whose position it is. */
+    pinProofId: idSchema.nullish(),
     state: z.enum(SHIPMENT_STATES),
     attempts: z.int(),
     /** Attempts that a manager granted beyond the company's maximum. */
@@ -225,6 +234,9 @@ export const newShipmentSchema = newShipmentFieldsSchema
   .transform(applyDefaultBoxCount);
 export type NewShipment = z.output<typeof newShipmentSchema>;
 
-export type ShipmentLocation = Pick<Shipment, 'lat' | 'lng' | 'precision'>;
+export type ShipmentLocation = Pick<
+  Shipment,
+  'lat' | 'lng' | 'precision' | 'pinProofId'
+>;
 
 export type LocatedShipment = NewShipment & ShipmentLocation;

@@ -9,6 +9,7 @@ import {
   idParamsSchema,
   idSchema,
   pageQuerySchema,
+  timestampSchema,
 } from '../common/schemas.ts';
 import {proofSchema} from '../proofs/proof.ts';
 import {
@@ -54,12 +55,13 @@ const shipmentDetailSchema = shipmentWithBoxesSchema
     /** The instruction of the applied proof; before that the shipment's, or else its client's default. */
     instructionLabel: z.string().nullable(),
     isSettled: z.boolean(),
+    /** The visit that `pinProofId` names. */
+    pinVisit: z
+      .object({occurredAt: timestampSchema, driverName: z.string()})
+      .nullable(),
   })
   .meta({id: 'ShipmentDetail'});
 export type ShipmentDetail = z.output<typeof shipmentDetailSchema>;
-
-/** What the filter `precision=doubtful` selects: no pin, or one that may be far from the door. */
-export const DOUBTFUL_PRECISIONS = ['area', 'approximate', 'none'] as const;
 
 const shipmentFilterSchema = z.object({
   /** A scanned label, or words that all occur in a code, the name, the phone or the address. */

@@ -8,7 +8,8 @@ import {cancellationSchema} from './shipmentCancellation.ts';
 
 const eventFields = {
   id: idSchema,
-  userId: idSchema,
+  /** Null for a change by `addresses:import`, whose `userName` is "Tramo". */
+  userId: idSchema.nullable(),
   userName: z.string(),
   routeId: idSchema.nullable(),
   routeNumber: z.int().nullable(),
@@ -36,6 +37,9 @@ const eventContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.enum([
       'location_corrected',
+      'location_learned',
+      'location_reverted',
+      'location_geocoded',
       'unrouted',
       'left_behind',
       'loading_restarted',

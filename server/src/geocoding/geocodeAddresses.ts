@@ -1,10 +1,13 @@
 import {
   getElement,
   groupBy,
+  isPinDoubtful,
+  isValidPostalCode,
   normalizeAddress,
   type Address,
   type ShipmentLocation,
 } from '@tramo/domain';
+import type {GeocodedLocation} from '../platform/context.ts';
 import type {Database} from '../platform/db/query.ts';
 import {
   findCandidates,
@@ -92,11 +95,27 @@ function getCentroidLocation({
     : {lat: null, lng: null, precision: 'none'};
 }
 
+/** A precise match supplies the postal code that its address lacks. */
+function getMatchLocation(
+  {postalCode, ...location}: Match,
+  plan: SearchPlan,
+  country: string,
+): GeocodedLocation {
+  const suppliesPostalCode =
+    !plan.hasPostalCode &&
+    !isPinDoubtful(location) &&
+    postalCode !== '' &&
+    isValidPostalCode(postalCode, country);
+  return suppliesPostalCode
+    ? {...location, postalCode: postalCode.toUpperCase()}
+    : location;
+}
+
 /** Locates `addresses` from the country's address points and centroids. Returns one location per address. */
 export async function geocodeAddresses(
   scope: CountryScope,
   addresses: Address[],
-): Promise<ShipmentLocation[]> {
+): Promise<GeocodedLocation[]> {
   const plans = await planSearches(
     scope,
     addresses.map(address => normalizeAddress(address, scope.country)),
@@ -116,5 +135,9 @@ export async function geocodeAddresses(
   );
   await addNearbyCandidates(scope, searches.filter(isUnresolved));
 
-  return searches.map(search => search.match ?? getCentroidLocation(search));
+  return searches.map(search =>
+    search.match
+      ? getMatchLocation(search.match, search, scope.country)
+      : getCentroidLocation(search),
+  );
 }

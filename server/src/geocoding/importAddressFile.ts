@@ -12,7 +12,7 @@ interface AddressImportTotals {
   skippedRowCount: number;
 }
 
-/** Loads an OpenAddresses .csv or .csv.gz file in one transaction, so that a damaged file changes nothing. */
+/** Loads an OpenAddresses file in one transaction, so that a damaged file changes nothing. */
 export function importAddressFile(
   pool: pg.Pool,
   country: string,

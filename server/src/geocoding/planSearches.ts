@@ -41,6 +41,7 @@ export interface Hypothesis {
 
 export interface SearchPlan {
   hypotheses: Hypothesis[];
+  hasPostalCode: boolean;
   postalCentroid: LatLng | null;
   cityCentroid: LatLng | null;
 }
@@ -160,6 +161,7 @@ function planSearch(
       : splitsWithoutCity.flatMap(split =>
           listHypotheses(split, [], postalArea),
         ),
+    hasPostalCode: postalArea.postalCode !== '',
     postalCentroid: postalArea.centroid,
     cityCentroid: computeCityCentroid(city?.localities ?? []),
   };

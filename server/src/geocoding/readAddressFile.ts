@@ -1,37 +1,16 @@
-import {createReadStream} from 'node:fs';
-import {pipeline, Readable} from 'node:stream';
-import {createGunzip} from 'node:zlib';
-import {latitudeSchema, longitudeSchema, parseDecimal} from '@tramo/domain';
+import {Readable} from 'node:stream';
+import {parseDecimal} from '@tramo/domain';
 import Papa from 'papaparse';
-import {z} from 'zod';
+import {
+  addressPointSchema,
+  openTextStream,
+  type AddressBatch,
+} from './addressFileFormat.ts';
 import type {AddressPoint} from './addressPointQueries.ts';
+import {readGeoJsonFile} from './readGeoJsonFile.ts';
 
-const CHUNK_BYTES = 256 * 1024;
+const GEOJSON_FILE_PATTERN = /\.(geojson(l|\.ld)?|(nd)?jsonl?)(\.gz)?$/i;
 const REQUIRED_COLUMNS = ['LON', 'LAT', 'NUMBER', 'STREET'];
-
-const cellSchema = z.string().max(200);
-const addressPointSchema = z
-  .object({
-    lat: latitudeSchema,
-    lng: longitudeSchema,
-    houseNumber: cellSchema,
-    street: cellSchema,
-    postalCode: cellSchema,
-    city: cellSchema,
-    district: cellSchema,
-    region: cellSchema,
-  })
-  // Some sources write 0, 0 for an unknown position.
-  .refine(({lat, lng}) => lat !== 0 || lng !== 0);
-
-function openTextStream(filePath: string): Readable {
-  const file = createReadStream(filePath, {highWaterMark: CHUNK_BYTES});
-  // `pipeline` destroys the returned stream with any error, so its callback has nothing to report.
-  const bytes = filePath.toLowerCase().endsWith('.gz')
-    ? pipeline(file, createGunzip({chunkSize: CHUNK_BYTES}), () => undefined)
-    : file;
-  return bytes.setEncoding('utf8');
-}
 
 /** Yields the rows of each chunk of the file. Reading pauses while the consumer is busy. */
 function readCsvChunks(
@@ -65,7 +44,7 @@ function parseHeader(row: string[]): string[] {
   );
   if (missingColumns.length > 0) {
     throw new Error(
-      `expected an OpenAddresses .csv or .csv.gz file, but the header lacks ${missingColumns.join(', ')}`,
+      `expected an OpenAddresses .geojson or .csv file, plain or .gz, but the header lacks ${missingColumns.join(', ')}`,
     );
   }
   return columns;
@@ -91,10 +70,7 @@ function parseRows(rows: string[][], columns: string[]): AddressPoint[] {
   );
 }
 
-/** Streams an OpenAddresses file in batches. `rowCount` includes the invalid rows, which `points` omits. */
-export async function* readAddressFile(
-  filePath: string,
-): AsyncGenerator<{points: AddressPoint[]; rowCount: number}> {
+async function* readCsvFile(filePath: string): AsyncGenerator<AddressBatch> {
   let columns: string[] | undefined;
   let previousRowCount = 0;
   for await (const {data, errors} of readCsvChunks(filePath)) {
@@ -110,4 +86,13 @@ export async function* readAddressFile(
     previousRowCount += data.length;
     yield {points: parseRows(rows, columns), rowCount: rows.length};
   }
+}
+
+/** Streams an OpenAddresses file in batches. Its extension names its format. */
+export function readAddressFile(
+  filePath: string,
+): AsyncGenerator<AddressBatch> {
+  return GEOJSON_FILE_PATTERN.test(filePath)
+    ? readGeoJsonFile(filePath)
+    : readCsvFile(filePath);
 }

@@ -50,9 +50,11 @@ const MAX_PENALTY = 25;
 
 export interface Match extends LatLng {
   precision: MatchPrecision;
+  postalCode: string;
 }
 
 interface ScoredCandidate {
+  postalCode: string;
   positions: LatLng[];
   penalty: number;
   precisions: MatchPrecision[];
@@ -70,6 +72,7 @@ function scoreCandidate(candidate: Candidate): ScoredCandidate | null {
     name => FINDINGS[name],
   );
   return {
+    postalCode: candidate.locality.postalCode,
     positions: house.positions,
     penalty: sumBy(findings, ({penalty}) => penalty),
     precisions: findings.map(({precision}) => precision),
@@ -106,12 +109,14 @@ export function selectBestMatch(candidates: Candidate[]): Match | null {
       measureDistanceM(position, {lat, lng}) > MAX_EQUIVALENT_DISTANCE_M,
   );
   const precisions = bestCandidates.flatMap(candidate => candidate.precisions);
+  const {postalCode} = getElement(bestCandidates, 0);
   if (isAmbiguous || precisions.includes('approximate')) {
-    return {lat, lng, precision: 'approximate'};
+    return {lat, lng, postalCode, precision: 'approximate'};
   }
   return {
     lat,
     lng,
+    postalCode,
     precision: precisions.includes('street') ? 'street' : 'exact',
   };
 }

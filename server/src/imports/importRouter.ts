@@ -1,8 +1,10 @@
 import {
   importEndpoints,
+  pinEndpoints,
   savedImportEndpoints,
   summarizeImportRows,
 } from '@tramo/domain';
+import {runCommand} from '../platform/db/runCommand.ts';
 import {
   handleCommand,
   handleEndpoint,
@@ -11,6 +13,7 @@ import {createImport} from './createImport.ts';
 import {editImport, setColumnMapping} from './editImport.ts';
 import {editImportRow} from './editImportRow.ts';
 import {enqueueImportRequest} from './enqueueImportRequest.ts';
+import {correctRowLocation, listDoubtfulRowPins} from './importPins.ts';
 import {
   getOpenBatch,
   listImportBatches,
@@ -105,4 +108,15 @@ export const importRouter = [
   ),
 
   handleEndpoint(importEndpoints.getTemplate, renderImportTemplate),
+
+  handleEndpoint(pinEndpoints.listDoubtfulRows, (context, {params}) =>
+    listDoubtfulRowPins(context, params.id),
+  ),
+
+  handleEndpoint(pinEndpoints.correctRow, async (context, {params, body}) => {
+    await runCommand(context, commandContext =>
+      correctRowLocation(commandContext, params.id, params.row, body),
+    );
+    return getImportBatch(context, params.id);
+  }),
 ];

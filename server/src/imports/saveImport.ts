@@ -1,15 +1,17 @@
 import {
   assertImportHasNoErrors,
+  getElement,
   listUnsavedRows,
   summarizeImportRows,
   type ImportBatch,
   type ImportRow,
   type ShipmentPreview,
 } from '@tramo/domain';
-import {findLocationCorrections} from '../geocoding/locationCorrectionQueries.ts';
+import {updateCorrectionsAsUsed} from '../geocoding/locationCorrectionQueries.ts';
 import type {CommandContext, RequestContext} from '../platform/context.ts';
 import {runCommand} from '../platform/db/runCommand.ts';
 import {createShipments} from '../shipments/createShipments.ts';
+import {refreshCompanyPins} from '../shipments/locateShipments.ts';
 import {
   analyzeShipmentTables,
   BULK_INSERT_ROW_COUNT,
@@ -24,21 +26,19 @@ interface ValidRow extends ImportRow {
   shipment: ShipmentPreview;
 }
 
-/** Keeps the locations of the preview, except where a user has since corrected an address's pin. */
-async function applyLocationCorrections(
+/** Keeps the locations of the preview, except where a pin has since been corrected, learned or taken back. */
+async function refreshRowPins(
   context: CommandContext,
   rows: ValidRow[],
 ): Promise<ValidRow[]> {
-  const corrections = await findLocationCorrections(
+  const shipments = await refreshCompanyPins(
     context,
     rows.map(row => row.shipment),
   );
-  return rows.map((row, index) => {
-    const point = corrections[index];
-    return point
-      ? {...row, shipment: {...row.shipment, ...point, precision: 'manual'}}
-      : row;
-  });
+  return rows.map((row, index) => ({
+    ...row,
+    shipment: getElement(shipments, index),
+  }));
 }
 
 /** Keeps, for the client who uploaded the file, which of its rows are not saved. */
@@ -75,7 +75,7 @@ export async function saveImportRows(
     assertImportHasNoErrors(summary);
   }
 
-  const validRows = await applyLocationCorrections(
+  const validRows = await refreshRowPins(
     context,
     rows.filter((row): row is ValidRow => row.shipment !== null),
   );
@@ -89,6 +89,12 @@ export async function saveImportRows(
     }
   }
   await recordUnsavedRows(context, batchId, rows);
+  await updateCorrectionsAsUsed(
+    context,
+    validRows
+      .map(row => row.shipment)
+      .filter(shipment => shipment.precision === 'manual'),
+  );
   await updateImportState(context, batchId, 'saved', summary);
   return getImportBatch(context, batchId);
 }

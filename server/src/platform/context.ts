@@ -1,9 +1,9 @@
 import type {
   AccessScope,
   Actor,
-  Address,
   ChangeMessage,
   Company,
+  RecipientAddress,
   ShipmentLocation,
   User,
 } from '@tramo/domain';
@@ -20,12 +20,15 @@ interface Clock {
   now(): Date;
 }
 
+/** `postalCode` is that of the matched address point. */
+export type GeocodedLocation = ShipmentLocation & {postalCode?: string};
+
 export interface Geocoder {
   /** Returns one location per address, in order. */
   locateAddresses(
     company: Pick<Company, 'id' | 'country'>,
-    addresses: Address[],
-  ): Promise<ShipmentLocation[]>;
+    addresses: RecipientAddress[],
+  ): Promise<GeocodedLocation[]>;
 }
 
 /** What an entry point hands to `createServer`. */
@@ -88,4 +91,10 @@ export interface RequestContext extends ReadContext {
 export interface CommandContext extends RequestContext {
   /** Queues a message that is sent after the commit. */
   publishChange: (message: ChangeMessage) => void;
+}
+
+/** What a change needs that a script can make too, under the company's lock. A script has no actor. */
+export interface ChangeContext
+  extends TimedScope, Pick<CommandContext, 'company' | 'publishChange'> {
+  actor: Actor | null;
 }

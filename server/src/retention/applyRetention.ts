@@ -4,6 +4,7 @@ import {
   getRetentionPolicy,
   listCompaniesWithRetention,
 } from '../accounts/companies/retentionPolicyQueries.ts';
+import {deleteCorrectionsOfImports} from '../geocoding/locationCorrectionQueries.ts';
 import {
   listImportSamples,
   updateImportSamples,
@@ -43,6 +44,7 @@ async function eraseExpiredImports(
     cutoff,
     BATCH_SIZES.imports,
   );
+  await deleteCorrectionsOfImports(scope, ids);
   const imports = await listImportSamples(scope, ids);
   await updateImportSamples(
     scope,

@@ -1,10 +1,13 @@
 import {
   ERASED_SHIPMENT_FIELDS,
   eraseEventDetails,
+  getRecipientKey,
   groupBy,
   listKnownAddresses,
+  listRecipientTexts,
   type EditedShipment,
 } from '@tramo/domain';
+import {deleteLearnedPinsOfShipments} from '../geocoding/learnedPinQueries.ts';
 import {deleteLocationCorrections} from '../geocoding/locationCorrectionQueries.ts';
 import type {CompanyScope, TimedScope} from '../platform/context.ts';
 import {upsertSearchEntries} from './search/searchQueries.ts';
@@ -34,7 +37,28 @@ export async function getEditedShipments(
   }));
 }
 
-/** Erases the recipient from the shipments, their history and the search index. A corrected pin stays while another shipment has its address. */
+/** A building's correction stays while another shipment has its address. One that belongs to the recipient does not. */
+async function erasePins(
+  scope: CompanyScope,
+  shipments: EditedShipment[],
+): Promise<void> {
+  const addresses = shipments.flatMap(listKnownAddresses);
+  const recipientKeys = shipments
+    .flatMap(listRecipientTexts)
+    .map(getRecipientKey)
+    .filter(Boolean);
+  await deleteLocationCorrections(
+    scope,
+    await listUnusedAddresses(scope, addresses),
+  );
+  await deleteLocationCorrections(scope, addresses, recipientKeys);
+  await deleteLearnedPinsOfShipments(
+    scope,
+    shipments.map(shipment => shipment.id),
+  );
+}
+
+/** Erases the recipient from the shipments, their history, the search index and the company's pins. */
 export async function eraseShipmentData(
   scope: TimedScope,
   shipments: EditedShipment[],
@@ -59,8 +83,5 @@ export async function eraseShipmentData(
       ),
     ),
   );
-  await deleteLocationCorrections(
-    scope,
-    await listUnusedAddresses(scope, shipments.flatMap(listKnownAddresses)),
-  );
+  await erasePins(scope, shipments);
 }

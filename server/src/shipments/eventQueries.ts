@@ -1,9 +1,9 @@
 import type {NewShipmentEvent, ShipmentEvent} from '@tramo/domain';
-import type {CommandContext, CompanyScope} from '../platform/context.ts';
+import type {ChangeContext, CompanyScope} from '../platform/context.ts';
 import {executeStatement, queryRows} from '../platform/db/query.ts';
 
 export async function appendShipmentEvents(
-  context: CommandContext,
+  context: ChangeContext,
   shipmentIds: string[],
   {type, route, details = {}, occurredAt}: NewShipmentEvent,
 ): Promise<void> {
@@ -16,7 +16,7 @@ export async function appendShipmentEvents(
       companyId,
       shipmentIds,
       type,
-      actor.id,
+      actor?.id,
       route?.id,
       route?.number,
       details,
@@ -34,10 +34,10 @@ export function listShipmentEvents(
 ): Promise<ShipmentEvent[]> {
   return queryRows(
     db,
-    `SELECT shipment_events.id, type, user_id, users.name AS user_name, route_id, route_number, details, at,
+    `SELECT shipment_events.id, type, user_id, coalesce(users.name, 'Tramo') AS user_name, route_id, route_number, details, at,
             coalesce(occurred_at, at) AS occurred_at
      FROM shipment_events
-     JOIN users ON users.id = user_id
+     LEFT JOIN users ON users.id = user_id
      WHERE shipment_events.company_id = $1 AND shipment_id = $2
      ORDER BY creation_order`,
     [companyId, shipmentId],

@@ -3,14 +3,31 @@ import {
   getCoordinates,
   getElement,
   type NewShipment,
+  type RecipientAddress,
   type ShipmentLocation,
 } from '@tramo/domain';
-import type {RequestContext} from '../platform/context.ts';
+import {
+  findCompanyPins,
+  selectCompanyPin,
+  type PinScope,
+} from '../geocoding/companyPins.ts';
+import {geocodeAddresses} from '../geocoding/geocodeAddresses.ts';
+import type {GeocodedLocation, RequestContext} from '../platform/context.ts';
 
-type Locatable = Pick<
-  NewShipment,
-  'addressText' | 'postalCode' | 'lat' | 'lng'
->;
+type Locatable = RecipientAddress & Pick<NewShipment, 'lat' | 'lng'>;
+
+/** Replaces the whole pin of `shipment`. The matched point's postal code fills a blank one. */
+export function applyLocation<Input extends Locatable>(
+  shipment: Input,
+  {postalCode = '', ...location}: GeocodedLocation,
+): Input & ShipmentLocation {
+  return {
+    ...shipment,
+    pinProofId: null,
+    ...location,
+    postalCode: shipment.postalCode || postalCode,
+  };
+}
 
 /**
  * Geocodes `inputs`. Coordinates that came with a shipment are overridden only by the company's manual correction.
@@ -32,9 +49,14 @@ export async function locateShipments<Input extends Locatable>(
   );
   return shipments.map((shipment, index) => {
     const location = getElement(locations, index);
-    return getCoordinates(shipment) && location.precision !== 'manual'
-      ? {...shipment, precision: 'exact'}
-      : {...shipment, ...location};
+    const point = getCoordinates(shipment);
+    return point && location.precision !== 'manual'
+      ? applyLocation(shipment, {
+          ...point,
+          precision: 'exact',
+          postalCode: location.postalCode,
+        })
+      : applyLocation(shipment, location);
   });
 }
 
@@ -43,4 +65,29 @@ export async function locateShipment<Input extends Locatable>(
   input: Input,
 ): Promise<Input & ShipmentLocation> {
   return getElement(await locateShipments(context, [input]), 0);
+}
+
+/** Returns located `shipments` with the corrections and learned pins that the company has now. */
+export async function refreshCompanyPins<
+  Input extends RecipientAddress & ShipmentLocation,
+>(scope: PinScope, shipments: Input[]): Promise<Input[]> {
+  const companyPins = await findCompanyPins(scope, shipments);
+  const pins = shipments.map((shipment, index) =>
+    selectCompanyPin(shipment, getElement(companyPins, index)),
+  );
+  // Geocoding is slow, so only a shipment whose learned pin was taken back starts over.
+  const unpinnedShipments = shipments.filter(
+    (shipment, index) => shipment.pinProofId && !pins[index],
+  );
+  const locations = await geocodeAddresses(
+    {db: scope.db, country: scope.company.country},
+    unpinnedShipments,
+  );
+  return shipments.map((shipment, index) => {
+    const location =
+      pins[index] ?? locations[unpinnedShipments.indexOf(shipment)];
+    return location
+      ? {...applyLocation(shipment, location), postalCode: shipment.postalCode}
+      : shipment;
+  });
 }

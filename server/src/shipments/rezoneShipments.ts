@@ -1,5 +1,5 @@
 import {groupBy, type Zone} from '@tramo/domain';
-import type {CommandContext} from '../platform/context.ts';
+import type {ChangeContext} from '../platform/context.ts';
 import {findZoneId} from '../settings/zones/findZoneId.ts';
 import {listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
 import {appendShipmentEvents} from './eventQueries.ts';
@@ -35,7 +35,7 @@ export function listZoneMoves(
 }
 
 export async function applyZoneMoves(
-  context: CommandContext,
+  context: ChangeContext,
   moves: ZoneMove[],
 ): Promise<void> {
   for (const [zone, zoneMoves] of groupBy(moves, move => move.zone)) {
@@ -49,7 +49,7 @@ export async function applyZoneMoves(
 }
 
 export async function rezoneShipments(
-  context: CommandContext,
+  context: ChangeContext,
   shipmentIds: string[],
 ): Promise<void> {
   const moves = listZoneMoves(

@@ -49,7 +49,7 @@ export function updateShipmentsAsErased(
   shipmentIds: string[],
 ): Promise<void> {
   const columns =
-    'recipient_name, phone, address_text, postal_code, notes, lat, lng, precision';
+    'recipient_name, phone, address_text, postal_code, notes, lat, lng, precision, pin_proof_id';
   return executeStatement(
     db,
     `UPDATE shipments

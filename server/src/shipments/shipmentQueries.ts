@@ -24,7 +24,7 @@ export const BULK_INSERT_ROW_COUNT = 100;
 /** Without `collect_amount`, which is selected as text. */
 const FIELD_COLUMNS = `
   client_id, type, tracking_code, recipient_name, phone, address_text, postal_code, lat, lng, precision,
-  weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date, window_start, window_end, original_code`;
+  weight_lb, volume_ft3, box_count, instruction_id, zone_id, notes, service_date, window_start, window_end, original_code, pin_proof_id`;
 
 /** A new amount takes the currency of company `$1`, and an edited one keeps its own. */
 const COLLECT_CURRENCY = `

@@ -23,11 +23,11 @@ function locateAddresses(addresses, country = 'US') {
 }
 
 async function locateAddress(addressText, postalCode = '', country = 'US') {
-  const [location] = await locateAddresses(
+  const [{lat, lng, precision}] = await locateAddresses(
     [{addressText, postalCode}],
     country,
   );
-  return location;
+  return {lat, lng, precision};
 }
 
 function createLocation({lat, lng}, precision) {

@@ -1,4 +1,4 @@
-import {upsertLocationCorrection} from '@tramo/server/geocoding/locationCorrectionQueries.ts';
+import {saveLocationCorrection} from '@tramo/server/geocoding/companyPins.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {createShipment, createZone} from '../../support/builders.ts';
@@ -9,8 +9,8 @@ const NO_COORDINATES = {lat: null, lng: null};
 const CORRECTED_POINT = {lat: 18.15, lng: -65.44};
 
 function saveCorrection(server, company, point = CORRECTED_POINT) {
-  return upsertLocationCorrection(
-    {db: server.dependencies.pool, companyId: company.id},
+  return saveLocationCorrection(
+    {db: server.dependencies.pool, companyId: company.id, company},
     ADDRESS,
     point,
   );

@@ -3,7 +3,7 @@ import {
   instructionEndpoints,
   shipmentEndpoints,
 } from '@tramo/domain';
-import {upsertLocationCorrection} from '@tramo/server/geocoding/locationCorrectionQueries.ts';
+import {saveLocationCorrection} from '@tramo/server/geocoding/companyPins.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -128,8 +128,8 @@ test('uses a pin that was corrected after the upload', async ({
 }) => {
   const batch = await uploadFile(company, buildManifest('A1'));
   const point = {lat: 18.41, lng: -66.02};
-  await upsertLocationCorrection(
-    {db: server.dependencies.pool, companyId: company.id},
+  await saveLocationCorrection(
+    {db: server.dependencies.pool, companyId: company.id, company},
     {addressText: ADDRESS, postalCode: ''},
     point,
   );

@@ -11,6 +11,7 @@ import {
   correctLocation,
   countCode,
   createClosedSettlement,
+  createDispatchedStop,
   createRate,
   editShipment,
   fetchStop,
@@ -116,6 +117,23 @@ async function deliverAtDoor(company, shipment, recipient) {
   await closeRoute(company, route);
 }
 
+/** Without a house number, the pin is stored under the recipient's name. */
+async function deliverToDoubtfulPin(company, {name, street, lat, lng}) {
+  const stop = await createDispatchedStop(company, {
+    recipientName: name,
+    addressText: `Camino ${street}`,
+    lat: null,
+    lng: null,
+  });
+  await recordProof(company.driver, stop, {
+    lat: Number(lat),
+    lng: Number(lng),
+    accuracyM: 5,
+  });
+  await closeRoute(company, {id: stop.routeId});
+  return stop.shipment;
+}
+
 async function deliverAtCounter({dispatcher}, {boxes}, {receiverName}) {
   return dispatcher.request(handoverEndpoints.create, {
     body: {
@@ -127,7 +145,7 @@ async function deliverAtCounter({dispatcher}, {boxes}, {receiverName}) {
   });
 }
 
-/** Finishes three shipments of one recipient through every feature that copies their data. A new feature adds its step here. */
+/** Finishes the shipments of one recipient through every feature that copies their data. A new feature adds its step here. */
 export async function spreadRecipientData(plainCompany) {
   const company = {
     ...plainCompany,
@@ -148,6 +166,7 @@ export async function spreadRecipientData(plainCompany) {
     params: canceledShipment,
     body: {reason: 'returned_to_client', receiverName: recipient.receiverName},
   });
+  shipments.push(await deliverToDoubtfulPin(company, recipient));
   await createRate(company, getClientParty(company.client));
   await createClosedSettlement(company, getClientParty(company.client));
   return {shipments, values: Object.values(recipient)};

@@ -3,6 +3,9 @@ import type pg from 'pg';
 import {z} from 'zod';
 import {regionalCodesSchema} from '../../accounts/companies/regionalCodes.ts';
 import {importAddressFile} from '../../geocoding/importAddressFile.ts';
+import {relocateDoubtfulShipments} from '../../operations/pins/relocateDoubtfulShipments.ts';
+import {createLogger} from '../../platform/createLogger.ts';
+import {createChangePublisher} from '../../platform/db/createChangePublisher.ts';
 import {
   describeError,
   parseSettings,
@@ -41,6 +44,21 @@ async function importWithProgress(
   }
 }
 
+async function relocateShipments(
+  pool: pg.Pool,
+  country: string,
+): Promise<void> {
+  const changePublisher = createChangePublisher(pool, createLogger('warn'));
+  const {doubtfulCount, preciseCount} = await relocateDoubtfulShipments(
+    pool,
+    changePublisher,
+    country,
+  );
+  console.log(
+    `Doubtful pins of open shipments that are now precise: ${preciseCount} of ${doubtfulCount}`,
+  );
+}
+
 runScript(async () => {
   const {values, positionals: filePaths} = parseArgs({
     options: {country: {type: 'string'}},
@@ -61,6 +79,7 @@ runScript(async () => {
           {cause: error},
         );
       }
+      await relocateShipments(pool, country);
     }
   });
 });

@@ -5,7 +5,11 @@ import {
   type NotifiedStop,
   type RouteSummary,
 } from '@tramo/domain';
-import type {CompanyScope, RequestContext} from '../../platform/context.ts';
+import type {
+  CompanyScope,
+  RequestContext,
+  TimedScope,
+} from '../../platform/context.ts';
 import {
   executeStatement,
   queryOptionalRow,
@@ -58,7 +62,7 @@ export function listNotificationsOfRoute(
 }
 
 export function insertNotification(
-  {db, companyId, now}: RequestContext,
+  {db, companyId, now}: TimedScope,
   route: Pick<RouteSummary, 'id' | 'driverId'>,
   stops: NotifiedStop[],
   {type, changes = [], otherDriverName}: NotificationContent,

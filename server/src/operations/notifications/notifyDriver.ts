@@ -6,7 +6,7 @@ import {
   type Shipment,
   type Stop,
 } from '@tramo/domain';
-import type {CommandContext} from '../../platform/context.ts';
+import type {ChangeContext} from '../../platform/context.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
@@ -19,7 +19,7 @@ import {insertNotification} from './notificationQueries.ts';
 
 /** Writes one notification about `stops`, which share a route. It writes none before that route departs. */
 export async function notifyDriver(
-  context: CommandContext,
+  context: ChangeContext,
   stops: Stop[],
   content: NotificationContent,
 ): Promise<void> {
@@ -41,7 +41,7 @@ export async function notifyDriver(
 }
 
 export async function notifyDriverOfStop(
-  context: CommandContext,
+  context: ChangeContext,
   stopId: string,
   content: NotificationContent,
 ): Promise<void> {
@@ -50,7 +50,7 @@ export async function notifyDriverOfStop(
 
 /** Returns the stop at which a driver can still visit `shipment`: the pending one, or the failed one of an open route. */
 export function findVisitableStop(
-  context: CommandContext,
+  context: ChangeContext,
   {id, state}: Shipment,
 ): Promise<Pick<Stop, 'id'> | undefined> {
   return state === 'failed'
@@ -59,7 +59,7 @@ export function findVisitableStop(
 }
 
 export async function notifyDriverOfShipment(
-  context: CommandContext,
+  context: ChangeContext,
   shipment: Shipment,
   content: NotificationContent,
 ): Promise<void> {
@@ -71,7 +71,7 @@ export async function notifyDriverOfShipment(
 
 /** Call it after the edit is written, with the shipment as it was before. */
 export async function notifyDriverOfEdit(
-  context: CommandContext,
+  context: ChangeContext,
   formerShipment: Shipment,
 ): Promise<void> {
   const shipment = await getShipment(context, formerShipment.id);

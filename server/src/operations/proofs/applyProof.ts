@@ -17,6 +17,7 @@ import {
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {applyFailureReason} from '../holds/holdCommands.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
+import {learnPin} from '../pins/learnPin.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 import {updateStopStates} from '../routes/stops/stopQueries.ts';
@@ -28,6 +29,7 @@ import {
 import {updateBoxReview} from './proofQueries.ts';
 import {splitOffRemainder} from './remainders.ts';
 
+/** An office proof has no position. */
 type AppliedProof = Pick<
   Proof,
   | 'id'
@@ -37,7 +39,8 @@ type AppliedProof = Pick<
   | 'undeliveredBoxes'
   | 'snapshot'
   | 'occurredAt'
->;
+> &
+  Partial<Pick<Proof, 'lat' | 'lng' | 'accuracyM'>>;
 
 /** Brings the stop, its shipment, the boxes and the ledger in line with a proof whose status is `applied`. */
 export async function applyProof(
@@ -60,6 +63,7 @@ export async function applyProof(
   if (proof.kind === 'failed' && proof.reason) {
     await applyFailureReason(context, stop.shipmentId, proof.reason);
   }
+  await learnPin(context, proof, stop);
   publishRouteChange(context, route);
 }
 

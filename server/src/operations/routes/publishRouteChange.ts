@@ -1,8 +1,8 @@
 import type {RouteChangeType, RouteSummary} from '@tramo/domain';
-import type {CommandContext} from '../../platform/context.ts';
+import type {ChangeContext} from '../../platform/context.ts';
 
 export function publishRouteChange(
-  context: CommandContext,
+  context: ChangeContext,
   {id, driverId}: Pick<RouteSummary, 'id' | 'driverId'>,
   type: RouteChangeType = 'route_changed',
 ): void {

@@ -1,15 +1,36 @@
 import {
   assertLocationIsCorrectable,
   type LatLng,
+  type PinKey,
+  type Shipment,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
-import {upsertLocationCorrection} from '../../geocoding/locationCorrectionQueries.ts';
+import {saveLocationCorrection} from '../../geocoding/companyPins.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
-import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
-import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
-import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
-import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
+import {applyLocation} from '../../shipments/locateShipments.ts';
+import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {listShipmentsAtPin, movePins} from '../pins/movePins.ts';
+
+/** Moves `correctedShipment`, and every shipment awaiting a visit that shares the pin of `pinKey`. */
+export async function applyLocationCorrection(
+  context: CommandContext,
+  pinKey: PinKey,
+  point: LatLng,
+  correctedShipment?: Shipment,
+): Promise<void> {
+  const otherShipments = (
+    await listShipmentsAtPin(context, pinKey, ['same'])
+  ).filter(({id}) => id !== correctedShipment?.id);
+  const shipments = otherShipments.concat(correctedShipment ?? []);
+  await movePins(
+    context,
+    shipments,
+    shipments.map(shipment =>
+      applyLocation(shipment, {...point, precision: 'manual'}),
+    ),
+    {type: 'location_corrected'},
+  );
+}
 
 export async function correctLocation(
   context: CommandContext,
@@ -19,14 +40,7 @@ export async function correctLocation(
   const shipment = await getShipment(context, shipmentId);
   assertLocationIsCorrectable(shipment);
 
-  await updateShipment(context, {...shipment, ...point, precision: 'manual'});
-  await upsertLocationCorrection(context, shipment, point);
-  await appendShipmentEvents(context, [shipmentId], {
-    type: 'location_corrected',
-  });
-  await rezoneShipments(context, [shipmentId]);
-
-  await notifyDriverOfEdit(context, shipment);
-  await publishPendingStopChange(context, shipmentId);
+  const pinKey = await saveLocationCorrection(context, shipment, point);
+  await applyLocationCorrection(context, pinKey, point, shipment);
   return getShipment(context, shipmentId);
 }

@@ -5,7 +5,6 @@ import {
   assertPostalCodeIsValid,
   assertReceivedBoxesRemain,
   assertWindowIsOrdered,
-  getAddressKey,
   getBoxRemovalPermission,
   getStateFromBoxes,
   getWorkQuantities,
@@ -21,13 +20,12 @@ import {
   isShipmentSettled,
   updateWorkClient,
 } from '../../billing/work/workQueries.ts';
-import type {CommandContext, RequestContext} from '../../platform/context.ts';
+import type {CommandContext} from '../../platform/context.ts';
 import {getClient} from '../../settings/clients/clientQueries.ts';
 import {getInstruction} from '../../settings/instructions/instructionQueries.ts';
 import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {changeTrackingCode} from '../../shipments/changeTrackingCode.ts';
-import {locateShipment} from '../../shipments/locateShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
@@ -48,26 +46,6 @@ type LocatedChanges = ShipmentChanges &
     /** The zone that a file names for the new address. */
     fileZoneId?: string | null;
   };
-
-/** Adds a new location to `changes` when they name another address. Call it outside the company's lock. */
-export async function locateChangedAddress(
-  context: RequestContext,
-  shipmentId: string,
-  changes: ShipmentChanges,
-): Promise<LocatedChanges> {
-  const shipment = await getShipment(context, shipmentId);
-  const {addressText, postalCode} = {...shipment, ...changes};
-  if (getAddressKey({addressText, postalCode}) === getAddressKey(shipment)) {
-    return changes;
-  }
-  return locateShipment(context, {
-    ...changes,
-    addressText,
-    postalCode,
-    lat: null,
-    lng: null,
-  });
-}
 
 async function assertReferencesAreValid(
   context: CommandContext,
@@ -137,7 +115,11 @@ export async function editShipment(
   if (changes.precision) {
     await updateFileZone(context, shipmentId, changes.fileZoneId ?? null);
   }
-  if (changes.precision || changedFields.includes('zoneId')) {
+  if (
+    changes.precision ||
+    changedFields.includes('zoneId') ||
+    changedFields.includes('postalCode')
+  ) {
     await rezoneShipments(context, [shipmentId]);
   }
   if (changedFields.includes('clientId')) {

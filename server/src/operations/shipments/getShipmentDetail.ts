@@ -10,6 +10,7 @@ import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {ReadContext} from '../../platform/context.ts';
 import {findInstructionLabel} from '../../settings/instructions/instructionQueries.ts';
 import {listShipmentEvents} from '../../shipments/eventQueries.ts';
+import {findPinVisit} from '../../shipments/pinQueries.ts';
 import {listRemainders} from '../../shipments/remainderQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {attachClientStatuses} from '../../shipments/tracking/clientStatusQueries.ts';
@@ -41,6 +42,7 @@ export async function getShipmentDetail(
       proofs.map(proof => proof.id),
     ),
     route: (await findCurrentRoute(scope, shipmentId)) ?? null,
+    pinVisit: await findPinVisit(scope, shipment),
     isSettled: await isShipmentSettled(scope, shipmentId),
   };
   return getScopedClientId(scope.accessScope) ? redactShipment(detail) : detail;

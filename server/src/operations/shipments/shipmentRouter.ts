@@ -15,8 +15,9 @@ import {
 import {replaceTrackingLink} from '../../shipments/tracking/trackingLinks.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {cancelShipment} from './cancelShipment.ts';
-import {editShipment, locateChangedAddress} from './editShipment.ts';
+import {editShipment} from './editShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
+import {locateChangedAddress} from './locateChangedAddress.ts';
 import {rescheduleShipment} from './rescheduleShipment.ts';
 import {restoreShipment} from './restoreShipment.ts';
 

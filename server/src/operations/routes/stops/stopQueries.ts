@@ -28,6 +28,9 @@ import {STOP_VISITED_AT, VISIT_ORDER} from './visitOrderQueries.ts';
 
 const VERSION_LENGTH = 16;
 
+/** A stop's proof rules come from the company's settings. */
+type StopScope = CompanyScope & Pick<RequestContext, 'company'>;
+
 type StopRow = Omit<Stop, 'proofRules' | 'shipment' | 'version'> &
   Pick<Instruction, 'requirePhoto' | 'requireSignature' | 'requireScan'>;
 
@@ -51,7 +54,7 @@ const SELECT_STOPS = `
   WHERE stops.company_id = $1`;
 
 async function attachShipments(
-  context: RequestContext,
+  context: StopScope,
   rows: StopRow[],
 ): Promise<Stop[]> {
   const shipments = await getShipments(
@@ -130,7 +133,7 @@ export async function listSupersededStopIds(
 }
 
 export async function getStop(
-  context: RequestContext,
+  context: StopScope,
   stopId: string,
 ): Promise<Stop> {
   const rows = await queryRows<StopRow>(
@@ -177,7 +180,7 @@ export function findCurrentRoute(
 
 /** Returns the shipment's pending stop if it is dispatched, or else the stop that was dispatched last. */
 export async function getLatestDispatchedStop(
-  context: RequestContext,
+  context: StopScope,
   shipmentId: string,
 ): Promise<Stop> {
   const rows = await queryRows<StopRow>(

@@ -1,0 +1,54 @@
+import {locationEndpoints, pinEndpoints} from '@tramo/domain';
+import {createReceivedShipment, offsetNorth} from '../builders.ts';
+import {LAS_LOMAS, LAS_LOMAS_DOOR, recordDoorProof} from '../builders/pins.ts';
+
+const ADDRESS_TEXTS = [
+  LAS_LOMAS.addressText,
+  'Urb Las Lomas C/ 31 A17 Apto 2, San Juan, PR',
+  'Camino Los Romero, San Juan',
+];
+
+function receiveDoubtfulShipment({company, pickElement}) {
+  return createReceivedShipment(company, {
+    ...LAS_LOMAS,
+    addressText: pickElement(ADDRESS_TEXTS),
+  });
+}
+
+async function deliverAwayFromPin({
+  cachedStops,
+  pickElement,
+  acknowledgedProofIds,
+}) {
+  const entry = pickElement(
+    cachedStops.filter(({stop}) =>
+      ADDRESS_TEXTS.includes(stop.shipment.addressText),
+    ),
+  );
+  if (entry) {
+    const {id} = await recordDoorProof(
+      entry.driver,
+      entry.stop,
+      offsetNorth(LAS_LOMAS_DOOR, pickElement([0, 20, 900])),
+    );
+    acknowledgedProofIds.push(id);
+  }
+}
+
+async function fixDoubtfulPin({company, pickElement, sendCommand}) {
+  const {items} = await company.admin.request(pinEndpoints.listDoubtful);
+  const pin = pickElement(items);
+  if (pin) {
+    await sendCommand(
+      locationEndpoints.correct,
+      {id: pin.shipmentId},
+      LAS_LOMAS_DOOR,
+    );
+  }
+}
+
+export const operations = [
+  {runOperation: receiveDoubtfulShipment, weight: 2},
+  {runOperation: deliverAwayFromPin, weight: 2},
+  {runOperation: fixDoubtfulPin, weight: 1},
+];
