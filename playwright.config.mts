@@ -11,6 +11,7 @@ const previewUrl = `http://localhost:${METRO_PORT + PORT_OFFSET}`;
 export default defineConfig({
   testDir: 'test/e2e',
   reporter: 'list',
+  metadata: {serverUrl: `http://127.0.0.1:${PORT + PORT_OFFSET}`},
   workers: 1,
   timeout: 300_000,
   expect: {timeout: 20_000},

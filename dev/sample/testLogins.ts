@@ -20,4 +20,10 @@ export const TEST_LOGINS = {
   nilda: createLogin('driver', 'Nilda Rosario', 'nilda'),
 };
 
+/** Of the sample client Casa Almendro. */
+export const PORTAL_LOGIN = {
+  name: 'Carla Almendro',
+  email: 'carla@casaalmendro.example',
+};
+
 export type LoginName = keyof typeof TEST_LOGINS;

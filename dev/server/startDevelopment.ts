@@ -1,8 +1,13 @@
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
+import {PORTAL_PATH} from '@tramo/domain';
 import {runScript} from '@tramo/server/app/cli/script.ts';
 import concurrently from 'concurrently';
-import {TEST_LOGINS, TEST_PASSWORD} from '../sample/testLogins.ts';
+import {
+  PORTAL_LOGIN,
+  TEST_LOGINS,
+  TEST_PASSWORD,
+} from '../sample/testLogins.ts';
 import {readDevSettings} from './devSettings.ts';
 import {getMetroCommand} from './getMetroCommand.ts';
 import {prepareSampleDatabase} from './seed/prepareSampleDatabase.ts';
@@ -30,12 +35,14 @@ runScript(async () => {
       `Browser preview  http://localhost:${settings.METRO_PORT}`,
       `Metro (phone)    http://${lan ? host : 'localhost'}:${settings.METRO_PORT}`,
       `API              ${apiUrl}`,
+      `Clients' portal  ${apiUrl}${PORTAL_PATH}`,
       'Files to import  dev/sample/files',
       '',
       `Test logins (password: ${TEST_PASSWORD})`,
       ...Object.values(TEST_LOGINS).map(
         ({role, email}) => `  ${role.padEnd(12)}${email}`,
       ),
+      `  portal      ${PORTAL_LOGIN.email}`,
       '',
     ].join('\n'),
   );

@@ -55,7 +55,9 @@ test('the on-my-way message opens prefilled in the messaging app', async () => {
 
   const [recipient, body] = app.phone.getState().openedUrls[0].split('&');
   expect(recipient).toBe('sms:+17875550142');
-  expect(decodeURIComponent(body)).toMatch(/Luis Driver.*Sol & Luna #4/);
+  expect(decodeURIComponent(body)).toMatch(
+    /Luis Driver.*Sol & Luna #4.* http:\S+\/t\/[\w-]{43}$/,
+  );
 });
 
 test('a later stop can be delivered first', async () => {

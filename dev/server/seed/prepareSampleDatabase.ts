@@ -13,6 +13,7 @@ import {seedImports} from './seedImports.ts';
 import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
 import {seedPickups} from './seedPickups.ts';
+import {seedPortal} from './seedPortal.ts';
 import {seedRouteChanges} from './seedRouteChanges.ts';
 import {seedWarehouse} from './seedWarehouse.ts';
 
@@ -73,6 +74,7 @@ export async function prepareSampleDatabase({
     await seedRouteChanges(company);
     await seedCustody(company);
     await seedImports(company);
+    await seedPortal(company, server.url);
     await seedAdministration(company);
   } finally {
     await server.stopServer();

@@ -2,7 +2,7 @@ import {getElement, importEndpoints, type ImportBatch} from '@tramo/domain';
 import {listGridAddresses, NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
-type Order = [code: string, recipientName: string, boxCount: number];
+export type Order = [code: string, recipientName: string, boxCount: number];
 
 const ORDERS: Order[] = [
   ['#1001', 'Nilda Ferrer', 1],
@@ -19,13 +19,13 @@ const OTHER_SHOP_ORDERS: Order[] = [
   ['#1002', 'Lucía Prado', 1],
 ];
 
-function uploadOrders(
-  {clients, getApi}: SampleCompany,
-  clientIndex: number,
-  fileName: string,
+export function buildOrdersCsv(
+  neighborhoodIndex: number,
   orders: Order[],
-): Promise<ImportBatch> {
-  const addresses = listGridAddresses(getElement(NEIGHBORHOODS, clientIndex));
+): string {
+  const addresses = listGridAddresses(
+    getElement(NEIGHBORHOODS, neighborhoodIndex),
+  );
   const lines = orders.map((order, index) => {
     const {houseNumber, street, postalCode} = getElement(addresses, index);
     return [
@@ -34,13 +34,24 @@ function uploadOrders(
       postalCode,
     ].join();
   });
-  const text = [
+  return [
     'trackingCode,recipientName,boxCount,addressText,postalCode',
     ...lines,
   ].join('\n');
+}
+
+function uploadOrders(
+  {clients, getApi}: SampleCompany,
+  clientIndex: number,
+  fileName: string,
+  orders: Order[],
+): Promise<ImportBatch> {
   return getApi('dispatcher').request(importEndpoints.create, {
     body: {clientId: getElement(clients, clientIndex).id},
-    file: {name: fileName, bytes: Buffer.from(text)},
+    file: {
+      name: fileName,
+      bytes: Buffer.from(buildOrdersCsv(clientIndex, orders)),
+    },
   });
 }
 

@@ -25,7 +25,7 @@ export function isProofVisibleToClient({status}: Proof): boolean {
 }
 
 export function redactProof(proof: Proof, clientName: string): Proof {
-  const {kind, reason, reviewReason, pickedBoxes, snapshot} = proof;
+  const {kind, reason, reviewReason, pickedBoxes, snapshot, collection} = proof;
   return {
     ...proof,
     snapshot: {...snapshot, clientName},
@@ -38,6 +38,11 @@ export function redactProof(proof: Proof, clientName: string): Proof {
       pickedBoxes && reviewReason
         ? pickedBoxes.map(box => ({...box, code: null}))
         : pickedBoxes,
+    // The office may have corrected what the driver typed.
+    payment: collection && {
+      method: collection.method,
+      amount: collection.amount,
+    },
     reviewReason: null,
     flags: [],
   };

@@ -21,6 +21,7 @@ export type SessionStore = StoreApi<SessionState>;
 
 /** The settings that a session of version 1.0.0 lacks, with the values that the migrations give them. */
 const COMPANY_DEFAULTS = {
+  phone: '',
   unitSystem: 'imperial',
   firstWeekday: 1,
   shiftStart: '08:00',

@@ -66,6 +66,20 @@ test("the export has a delivery's time, receiver, driver and link", async ({
   ]);
 });
 
+test('the export has the amount that was collected, not the one that was due', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {collectAmount: '45.50'});
+  await recordProof(company.driver, stop, {
+    payment: {method: 'cash', amount: '40.00'},
+    note: 'No change',
+  });
+
+  expect(await exportRows(company)).toMatchObject([
+    {'Amount to collect': 45.5, 'Amount collected': 40},
+  ]);
+});
+
 test('the export names who collected an order at the counter, and no driver', async ({
   company,
 }) => {

@@ -20,12 +20,27 @@ import {
 } from './portalPage.ts';
 
 function buildRow(
-  {formatDates, formatAmount}: PageFormat,
-  {id, number, periodFrom, periodTo, total, currency}: Settlement,
+  {text, formatDates, formatAmount}: PageFormat,
+  {
+    id,
+    number,
+    periodFrom,
+    periodTo,
+    total,
+    currency,
+    collectionTotals,
+  }: Settlement,
 ): Row {
   return {
     title: number ?? '',
-    details: [formatDates(periodFrom, periodTo), formatAmount(total, currency)],
+    details: [
+      formatDates(periodFrom, periodTo),
+      `${text.invoices.total}: ${formatAmount(total, currency)}`,
+      ...collectionTotals.map(
+        collected =>
+          `${text.invoices.collected}: ${formatAmount(collected.amount, collected.currency)}`,
+      ),
+    ],
     downloads: [
       {label: 'PDF', href: `${PORTAL_PATH}/invoices/${id}/pdf`},
       {label: 'Excel', href: `${PORTAL_PATH}/invoices/${id}/xlsx`},

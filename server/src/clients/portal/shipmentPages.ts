@@ -89,7 +89,7 @@ function describeHandover(
 
 function listFacts(format: PageFormat, shipment: ShipmentDetail): Fact[] {
   const {text, formatDates, formatWeight, formatAmount} = format;
-  const {collectAmount, collectCurrency, weightLb} = shipment;
+  const {collectAmount, collectedAmount, collectCurrency, weightLb} = shipment;
   const labels = text.shipmentField;
   return [
     [labels.recipientName, shipment.recipientName],
@@ -106,6 +106,10 @@ function listFacts(format: PageFormat, shipment: ShipmentDetail): Fact[] {
     [
       labels.collectAmount,
       collectAmount && formatAmount(collectAmount, collectCurrency),
+    ],
+    [
+      text.shipments.collectedAmount,
+      collectedAmount && formatAmount(collectedAmount, collectCurrency),
     ],
     [labels.notes, shipment.notes],
   ];

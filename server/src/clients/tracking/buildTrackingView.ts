@@ -1,5 +1,6 @@
 import {
   countDeliveredBoxes,
+  getAmountDue,
   isAppliedSuccess,
   isAwaitingVisit,
   listMilestones,
@@ -120,9 +121,10 @@ function buildAmountBanner(
   {text, formatAmount}: PageFormat,
   shipment: ShipmentDetail,
 ): Banner | undefined {
-  const {collectAmount, collectCurrency, clientStatus} = shipment;
+  const {collectCurrency, clientStatus} = shipment;
+  const amountDue = getAmountDue(shipment);
   if (
-    !collectAmount ||
+    !amountDue ||
     !isAwaitingVisit(shipment) ||
     clientStatus === 'returning'
   ) {
@@ -132,7 +134,7 @@ function buildAmountBanner(
     tone: 'violet',
     icon: 'cash',
     title: text.tracking.formatAmountDue(
-      formatAmount(collectAmount, collectCurrency),
+      formatAmount(amountDue, collectCurrency),
     ),
     message: text.tracking.amountHint,
   };

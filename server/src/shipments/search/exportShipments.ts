@@ -32,6 +32,7 @@ const ENGLISH_TEXT = {
     receiverName: 'Received by',
     driverName: 'Driver',
     lastFailureReason: 'Last failure reason',
+    collectedAmount: 'Amount collected',
     trackingUrl: 'Tracking link',
   },
 };
@@ -49,6 +50,7 @@ const EXPORT_TEXT: Record<Locale, typeof ENGLISH_TEXT> = {
       receiverName: 'Recibido por',
       driverName: 'Chofer',
       lastFailureReason: 'Motivo del último fallo',
+      collectedAmount: 'Monto cobrado',
       trackingUrl: 'Enlace de rastreo',
     },
   },
@@ -96,6 +98,8 @@ export async function exportShipments(
       weightLb: convertToUnit(shipment.weightLb, units.weightLb),
       volumeFt3: convertToUnit(shipment.volumeFt3, units.volumeFt3),
       collectAmount: shipment.collectAmount && Number(shipment.collectAmount),
+      collectedAmount:
+        shipment.collectedAmount && Number(shipment.collectedAmount),
       clientStatus: CLIENT_STATUS_LABELS[locale][shipment.clientStatus],
       receiverName: outcome?.isLeftAtDoor
         ? text.leftAtDoor

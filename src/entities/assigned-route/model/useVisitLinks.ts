@@ -15,13 +15,20 @@ interface VisitLinks {
 }
 
 /** Returns the actions that open the phone's map app, and the message for the recipient. */
-export function useVisitLinks({firstStop: {shipment}}: Visit): VisitLinks {
+export function useVisitLinks({
+  firstStop: {shipment, trackingUrl},
+}: Visit): VisitLinks {
   const {t} = useTranslation();
   const {links} = useDevice();
   const {user, company} = useSession();
   const [mapApp] = usePreference('mapApp');
   const openUrl = useUrlOpener();
   const address = `${shipment.addressText} ${shipment.postalCode}`.trim();
+  const greeting = t(`visit.onMyWay.${shipment.type}`, {
+    driver: user.name,
+    company: company.name,
+    address: shipment.addressText,
+  });
 
   function openDirections(destination: LatLng | string): void {
     links
@@ -32,10 +39,8 @@ export function useVisitLinks({firstStop: {shipment}}: Visit): VisitLinks {
   return {
     navigateToPin: () => openDirections(getCoordinates(shipment) ?? address),
     navigateToAddress: () => openDirections(address),
-    onMyWayText: t(`visit.onMyWay.${shipment.type}`, {
-      driver: user.name,
-      company: company.name,
-      address: shipment.addressText,
-    }),
+    onMyWayText: trackingUrl
+      ? `${greeting} ${t('trackingLink.invitation', {url: trackingUrl})}`
+      : greeting,
   };
 }

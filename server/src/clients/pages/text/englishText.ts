@@ -80,6 +80,7 @@ export const ENGLISH_TEXT = {
     empty: 'No shipment matches. Try other dates or another search.',
     tooManyToCount: 'There are too many shipments to count. Choose fewer days.',
     details: 'Details',
+    collectedAmount: 'Amount collected',
     downloadPdf: 'Download PDF',
     trackingPage: "Open the recipient's page",
     formatRemainder: (code: string) => `Undelivered boxes: ${code}`,
@@ -95,6 +96,8 @@ export const ENGLISH_TEXT = {
     empty: 'There is no proof for this day. Choose another.',
   },
   invoices: {
+    total: 'Total',
+    collected: 'Collected for you',
     empty: 'Your pre-invoices will appear here when your courier closes them.',
   },
   manifests: {

@@ -83,6 +83,7 @@ export const SPANISH_TEXT: typeof ENGLISH_TEXT = {
     empty: 'Ningún envío coincide. Prueba con otras fechas u otra búsqueda.',
     tooManyToCount: 'Son demasiados envíos para contarlos. Elige menos días.',
     details: 'Detalles',
+    collectedAmount: 'Monto cobrado',
     downloadPdf: 'Descargar PDF',
     trackingPage: 'Abrir la página del destinatario',
     formatRemainder: code => `Cajas sin entregar: ${code}`,
@@ -98,6 +99,8 @@ export const SPANISH_TEXT: typeof ENGLISH_TEXT = {
     empty: 'No hay pruebas de este día. Elige otro.',
   },
   invoices: {
+    total: 'Total',
+    collected: 'Cobrado para ti',
     empty:
       'Tus prefacturas aparecerán aquí cuando tu empresa de reparto las cierre.',
   },

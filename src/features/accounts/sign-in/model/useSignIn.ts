@@ -3,10 +3,12 @@ import {
   credentialsSchema,
   type Credentials,
 } from '@tramo/domain';
+import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {hasErrorCode} from '@/shared/api/ApiError';
 import {translateError} from '@/shared/i18n/translateError';
 import {useLocale} from '@/shared/i18n/useLocale';
 import {useSchemaForm} from '@/shared/lib/useSchemaForm';
@@ -22,6 +24,13 @@ interface SignIn {
   focusPassword: () => void;
   submitForm: () => void;
   switchLanguage: () => void;
+}
+
+function describeFailure(t: TFunction, failure: unknown): string {
+  return hasErrorCode(failure, 'portal_account') &&
+    failure.details.portalUrl === null
+    ? t('signIn.portalWithoutAddress')
+    : translateError(t, failure);
 }
 
 export function useSignIn(): SignIn {
@@ -53,7 +62,7 @@ export function useSignIn(): SignIn {
 
   return {
     control: form.control,
-    errorMessage: failure ? translateError(t, failure) : undefined,
+    errorMessage: failure ? describeFailure(t, failure) : undefined,
     isSubmitting: form.formState.isSubmitting,
     queuedProofCount,
     focusPassword: () => form.setFocus('password'),

@@ -1,4 +1,4 @@
-import type {RouteState, ShipmentState} from '@tramo/domain';
+import type {OpenUpload, RouteState, ShipmentState} from '@tramo/domain';
 import {useAppNavigation} from '@/shared/navigation/screens';
 
 interface DashboardLinks {
@@ -10,6 +10,7 @@ interface DashboardLinks {
   openFleetMap: () => void;
   openReview: () => void;
   openImport: () => void;
+  openUpload: (upload: OpenUpload) => void;
 }
 
 /** Each list opens with the scope that its number was counted in, so the two agree. */
@@ -33,5 +34,10 @@ export function useDashboardLinks(): DashboardLinks {
     openFleetMap: () => navigation.navigate('FleetMap'),
     openReview: () => navigation.popTo('Main', {screen: 'Review'}),
     openImport: () => navigation.popTo('Main', {screen: 'Import'}),
+    openUpload: ({id, needsColumnCheck}) =>
+      navigation.navigate(
+        needsColumnCheck ? 'ImportColumns' : 'ImportValidation',
+        {batchId: id},
+      ),
   };
 }

@@ -15,6 +15,7 @@ import {
 } from '../model/overviewRows';
 import {useDashboardLinks} from '../model/useDashboardLinks';
 import {DayProgressCard} from './DayProgressCard';
+import {OpenUploadsSection} from './OpenUploadsSection';
 import {OverviewCardRow, OverviewHeading} from './OverviewRows';
 import {ReceivingCard} from './ReceivingCard';
 import {ScanRateChart} from './ScanRateChart';
@@ -28,7 +29,7 @@ export function DayOverview({
 }): ReactElement {
   const {t} = useTranslation();
   const {openImport} = useDashboardLinks();
-  const {routes, shipmentCounts, scansByHour} = dashboard;
+  const {routes, shipmentCounts, scansByHour, openUploads} = dashboard;
   const hasWork =
     routes.length > 0 || Object.values(shipmentCounts).some(count => count > 0);
 
@@ -54,6 +55,9 @@ export function DayOverview({
       header={
         <>
           <SetupChecklist />
+          {openUploads.length > 0 && (
+            <OpenUploadsSection uploads={openUploads} />
+          )}
           {hasWork && <DayProgressCard dashboard={dashboard} />}
         </>
       }

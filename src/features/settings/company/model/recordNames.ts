@@ -1,4 +1,5 @@
 import {
+  useClients,
   useDrivers,
   useInstructions,
 } from '@/entities/company/model/settingsLists';
@@ -14,4 +15,9 @@ export function useInstructionLabelLookup(): NameLookup {
 export function useDriverNameLookup(): NameLookup {
   const {data: drivers} = useDrivers();
   return id => drivers?.find(driver => driver.id === id)?.name;
+}
+
+export function useClientNameLookup(): NameLookup {
+  const {data: clients} = useClients();
+  return id => clients?.find(client => client.id === id)?.name;
 }

@@ -24,6 +24,7 @@ export interface UserForm extends RecordForm<
   UserBody
 > {
   isDriver: boolean;
+  isClient: boolean;
   isActive: boolean;
   isOwnAccount: boolean;
   hasNewRole: boolean;
@@ -53,8 +54,13 @@ export function useUserForm(user: User | undefined): UserForm {
           ...createUserMessage(t('validation.required')),
         },
       )
+      .refine(({role, clientId}) => role !== 'client' || Boolean(clientId), {
+        path: ['clientId'],
+        ...createUserMessage(t('party.chooseClient')),
+      })
       .transform(({endsAtDepot, returnPoint, ...fields}): UserBody => ({
         ...fields,
+        clientId: fields.role === 'client' ? fields.clientId : null,
         returnPoint: endsAtDepot ? null : returnPoint,
       })),
     defaultValues: {
@@ -64,6 +70,7 @@ export function useUserForm(user: User | undefined): UserForm {
         phone: '',
         password: '',
         role: 'driver',
+        clientId: null,
         active: true,
         returnPoint: null,
       }),
@@ -83,6 +90,7 @@ export function useUserForm(user: User | undefined): UserForm {
   return {
     ...form,
     isDriver: role === 'driver',
+    isClient: role === 'client',
     isActive,
     isOwnAccount: user?.id === session.user.id,
     hasNewRole: role !== user?.role,

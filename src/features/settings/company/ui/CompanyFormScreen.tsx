@@ -54,6 +54,7 @@ function CompanyDetails(): ReactElement {
   return (
     <>
       <ReadOnlyField label={t('records.name')} value={company.name} />
+      <ReadOnlyField label={t('records.user.phone')} value={company.phone} />
       <ReadOnlyField
         label={t('companyForm.depot')}
         value={formatCoordinates(company.homeDepot)}
@@ -107,6 +108,14 @@ export function CompanyFormScreen(): ReactElement {
           name="name"
           label={t('records.name')}
           autoCapitalize="words"
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('records.user.phone')}
+          hint={t('publicPages.phoneHint')}
+          icon="phone-outline"
+          inputMode="tel"
         />
       </FormCard>
       <Section title={t('companyForm.depot')}>

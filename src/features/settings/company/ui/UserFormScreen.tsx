@@ -12,6 +12,7 @@ import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
 import {useLimitsFormatter} from '@/entities/party/model/useLimitsFormatter';
 import {DriverLimitFields} from '@/entities/party/ui/DriverLimitFields';
+import {ClientField} from '@/entities/party/ui/PartyFields';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
@@ -150,6 +151,11 @@ export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
             />
           )}
         </FormField>
+        {form.isClient && (
+          <FormField control={control} name="clientId">
+            {field => <ClientField {...field} value={field.value ?? null} />}
+          </FormField>
+        )}
         {user && (
           <FormSwitch
             control={control}

@@ -13,6 +13,7 @@ import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Avatar} from '@/shared/ui/Avatar';
 import {
+  useClientNameLookup,
   useDriverNameLookup,
   useInstructionLabelLookup,
 } from '../model/recordNames';
@@ -24,13 +25,18 @@ export function UserListScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const query = useUsers();
+  const getClientName = useClientNameLookup();
   return (
     <RecordListScreen
       kind="user"
       query={query}
       getRow={user => ({
         title: user.name,
-        subtitle: joinDetails(t(`role.${user.role}`), user.phone),
+        subtitle: joinDetails(
+          t(`role.${user.role}`),
+          getClientName(user.clientId),
+          user.phone,
+        ),
         leading: <Avatar name={user.name} />,
         keywords: user.email,
       })}

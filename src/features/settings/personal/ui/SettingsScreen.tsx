@@ -13,6 +13,7 @@ import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {AdministrationSection} from './AdministrationSection';
 import {CompanySection} from './CompanySection';
 import {PreferenceSection} from './PreferenceSection';
+import {PublicPagesSection} from './PublicPagesSection';
 import {SettingsRow} from './SettingsRow';
 import {SignOutButton} from './SignOutButton';
 
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactElement {
           />
         </RowCard>
         {canReadSettings && <CompanySection />}
+        {canReadSettings && <PublicPagesSection />}
         {canEditSettings && <AdministrationSection />}
         <PreferenceSection />
         <SignOutButton />

@@ -28,6 +28,7 @@ interface ShipmentActions {
   actions: (SheetAction | false)[];
   cancelSheet: Disclosure;
   rescheduleSheet: Disclosure;
+  replaceLinkSheet: Disclosure;
 }
 
 export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
@@ -39,6 +40,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const {printLabels} = useLabelPrinter();
   const cancelSheet = useDisclosure();
   const rescheduleSheet = useDisclosure();
+  const replaceLinkSheet = useDisclosure();
   const canResolveReview = usePermission('resolveReview');
   const canEditSettings = usePermission('editSettings');
   const canCancel = usePermission(
@@ -53,6 +55,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   return {
     cancelSheet,
     rescheduleSheet,
+    replaceLinkSheet,
     actions: [
       {
         icon: 'share-variant',
@@ -107,6 +110,11 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
           label: t('officeProof.title'),
           onPress: () => navigation.navigate('OfficeProof', {shipmentId}),
         },
+      shipment.trackingUrl !== null && {
+        icon: 'link-variant-off',
+        label: t('trackingLink.replace'),
+        onPress: replaceLinkSheet.open,
+      },
       canCancel &&
         canTransitionShipment(shipment, 'canceled') && {
           icon: 'cancel',

@@ -26,6 +26,7 @@ import {ErasureBanner} from './ErasureBanner';
 import {HandoverSections} from './HandoverSections';
 import {ProofSection} from './ProofSection';
 import {RemainderBanners} from './RemainderBanners';
+import {ReplaceLinkSheet} from './ReplaceLinkSheet';
 import {RestorationBanner} from './RestorationBanner';
 import {ShipmentOverviewCard} from './ShipmentOverviewCard';
 import {TimelineSection} from './TimelineSection';
@@ -39,7 +40,8 @@ function ShipmentDetailContent({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {actions, cancelSheet, rescheduleSheet} = useShipmentActions(shipment);
+  const {actions, cancelSheet, rescheduleSheet, replaceLinkSheet} =
+    useShipmentActions(shipment);
   const {trackingCode, route} = shipment;
   const {maxAttempts} = useCompany();
   const canAssign =
@@ -109,6 +111,11 @@ function ShipmentDetailContent({
         shipment={shipment}
         isOpen={rescheduleSheet.isOpen}
         onClose={rescheduleSheet.close}
+      />
+      <ReplaceLinkSheet
+        shipmentId={shipment.id}
+        isOpen={replaceLinkSheet.isOpen}
+        onClose={replaceLinkSheet.close}
       />
       <CancelShipmentSheet
         shipment={shipment}

@@ -14,6 +14,7 @@ import {inventory} from './inventory';
 import {notifications} from './notifications';
 import {planning} from './planning';
 import {proofs} from './proofs';
+import {publicPages} from './publicPages';
 import {recovery} from './recovery';
 import {routeChanges} from './routeChanges';
 import {routes} from './routes';
@@ -40,6 +41,7 @@ export const es: typeof en = {
   ...notifications,
   ...planning,
   ...proofs,
+  ...publicPages,
   ...recovery,
   ...routeChanges,
   ...routes,
