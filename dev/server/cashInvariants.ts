@@ -2,7 +2,7 @@ const IS_ELECTRONIC = "method IN ('card', 'transfer')";
 
 /** Each statement selects the ids of the records of company $1 that break its invariant. */
 export const CASH_VIOLATION_QUERIES = {
-  // Cash at the counter is in the office from the start, so it counts as deposited.
+  // An entry without a driver is the office's own cash, so it counts with the deposits.
   'money collected is held, deposited, deducted or paid electronically': `
     SELECT company_id FROM cash_entries entry WHERE company_id = $1
     GROUP BY company_id, currency

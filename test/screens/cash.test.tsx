@@ -190,7 +190,7 @@ describe('the office', () => {
     await app.pressButton('Void proof');
     await screen.findByText('Choose what happened to the money.');
 
-    await app.pressControl('radio', /^Returned, or never collected/);
+    await app.pressControl('radio', /^Returned by the driver/);
     await app.pressButton('Void proof');
     await screen.findByText('The money was returned.');
 

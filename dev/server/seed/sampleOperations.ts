@@ -31,8 +31,8 @@ const PAYMENT_METHOD_CYCLE: PaymentMethod[] = [
   'cash',
   'cash',
   'transfer',
-  'cash',
   'card',
+  'cash',
   'cash',
   'check',
 ];

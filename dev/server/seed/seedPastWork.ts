@@ -125,11 +125,7 @@ async function completeRoutes(
     for (const stop of stops) {
       await recordSampleProof(company, driver, stop);
     }
-    await closeRouteWithDeposit(
-      company,
-      id,
-      driver === 'marisol' ? '12.35' : '0',
-    );
+    await closeRouteWithDeposit(company, id, driver === 'luis' ? '12.35' : '0');
   }
 }
 

@@ -1,5 +1,9 @@
 import {z} from 'zod';
-import {collectionSchema, paymentSchema} from '../billing/cash/payment.ts';
+import {
+  collectionSchema,
+  paymentSchema,
+  refunderSchema,
+} from '../billing/cash/payment.ts';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
 import {mediaUrlSchema} from '../proofs/media.ts';
 import {proofReasonSchema, receiverNameSchema} from '../proofs/proof.ts';
@@ -73,7 +77,7 @@ export const handoverVoidSchema = z.object({
   reason: proofReasonSchema.min(1),
   /** Voids this shipment's item only. Without it, every item is voided. */
   shipmentId: idSchema.optional(),
-  /** Reverses the payments of the voided items. Otherwise they stand, and are not due again. */
-  isPaymentReturned: z.boolean().optional(),
+  /** Reverses the payments of the voided items. Without it, they stand and are not due again. */
+  refundedBy: refunderSchema.extract(['office']).nullish(),
 });
 export type HandoverVoid = z.output<typeof handoverVoidSchema>;

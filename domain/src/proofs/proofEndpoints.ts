@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {localeQuerySchema} from '../accounts/company.ts';
+import {refunderSchema} from '../billing/cash/payment.ts';
 import {PDF_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -24,8 +25,8 @@ export type ProofQuery = z.output<typeof proofQuerySchema>;
 
 export const voidProofSchema = z.object({
   reason: proofReasonSchema.min(1),
-  /** Reverses the proof's payment. Otherwise the payment stands, and is not due again. */
-  isPaymentReturned: z.boolean().optional(),
+  /** Reverses the proof's payment. Without it, the payment stands and is not due again. */
+  refundedBy: refunderSchema.nullish(),
 });
 export type ProofVoid = z.output<typeof voidProofSchema>;
 

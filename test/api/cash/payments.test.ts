@@ -221,17 +221,17 @@ test('a paid proof that was undone before its upload goes to Review', async ({
 });
 
 test.for([
-  {isPaymentReturned: true, balance: '0.00', amountDue: '45.50'},
-  {isPaymentReturned: false, balance: '45.50', amountDue: null},
-  {isPaymentReturned: undefined, balance: '45.50', amountDue: null},
+  {refundedBy: 'driver', balance: '0.00', amountDue: '45.50'},
+  {refundedBy: 'office', balance: '45.50', amountDue: '45.50'},
+  {refundedBy: undefined, balance: '45.50', amountDue: null},
 ])(
-  'a void with isPaymentReturned=$isPaymentReturned leaves $balance with the driver',
-  async ({isPaymentReturned, balance, amountDue}, {company}) => {
+  'a void with refundedBy=$refundedBy leaves $balance with the driver',
+  async ({refundedBy, balance, amountDue}, {company}) => {
     const {shipment, proof} = await deliverForPayment(company);
 
     await company.admin.request(proofEndpoints.void, {
       params: proof,
-      body: {reason: 'Wrong door', isPaymentReturned},
+      body: {reason: 'Wrong door', refundedBy},
     });
 
     expect(await getCashBalance(company)).toBe(balance);
@@ -326,11 +326,11 @@ test('a handover to a client takes no payment', async ({company}) => {
 });
 
 test.for([
-  [true, null],
-  [false, '45.50'],
+  ['office', null],
+  [null, '45.50'],
 ])(
-  'voiding a handover with isPaymentReturned=%s leaves %s collected',
-  async ([isPaymentReturned, collectedAmount], {company}) => {
+  'voiding a handover with refundedBy=%s leaves %s collected',
+  async ([refundedBy, collectedAmount], {company}) => {
     const shipment = await createReceivedShipment(company, DUE);
     const {body: handover} = await sendCounterPayment(
       company,
@@ -338,7 +338,7 @@ test.for([
       CASH_PAYMENT,
     );
 
-    await voidHandover(company, handover, {isPaymentReturned});
+    await voidHandover(company, handover, {refundedBy});
 
     expect(await getShipment(company, shipment)).toMatchObject({
       collectedAmount,

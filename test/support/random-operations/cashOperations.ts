@@ -65,7 +65,7 @@ async function collectAtCounter(scenario) {
   if (status === 201 && getRandom() < 0.5) {
     await sendCommand(handoverEndpoints.void, handover, {
       reason: 'Wrong parcel',
-      isPaymentReturned: pickElement([true, false]),
+      refundedBy: pickElement(['office', null]),
     });
   }
 }
@@ -77,7 +77,7 @@ async function changePayment(scenario) {
   if (proof) {
     const [endpoint, fields] = pickElement([
       [cashEndpoints.correctPayment, {payment: pickPayment(scenario)}],
-      [proofEndpoints.void, {isPaymentReturned: true}],
+      [proofEndpoints.void, {refundedBy: pickElement(['driver', 'office'])}],
     ]);
     await sendCommand(endpoint, proof, {...fields, reason: 'Mistake'});
   }

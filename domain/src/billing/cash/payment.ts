@@ -24,6 +24,10 @@ export const paymentSchema = z.object({
 });
 export type Payment = z.output<typeof paymentSchema>;
 
+/** Who gave a payment back. A refund by the office leaves the driver's balance as it is. */
+export const refunderSchema = z.enum(['driver', 'office']);
+export type Refunder = z.output<typeof refunderSchema>;
+
 /** A payment that the ledger holds, and that is not refunded. `id` is that of its entry. */
 export const collectionSchema = paymentSchema.extend({
   id: idSchema,

@@ -3,7 +3,9 @@ import {
   negateAmount,
   type CashEntry,
   type NewDeposit,
+  type NewShipmentEvent,
   type Payment,
+  type Refunder,
   type Shipment,
 } from '@tramo/domain';
 import {assertRegionalCodes} from '../../accounts/companies/regionalCodes.ts';
@@ -22,7 +24,8 @@ import {
 type CollectionSource = Pick<
   NewCashEntry,
   'date' | 'proofId' | 'routeId' | 'driverId' | 'handoverItemId'
->;
+> &
+  Pick<NewShipmentEvent, 'occurredAt'>;
 
 /** Writes the entry with the totals that follow from it, and returns its id. */
 export async function appendCashEntry(
@@ -44,7 +47,7 @@ export async function recordCollection(
   context: CommandContext,
   shipment: Shipment,
   {method, amount, reason}: Payment & {reason?: string},
-  source: CollectionSource,
+  {occurredAt, ...source}: CollectionSource,
 ): Promise<void> {
   const currency = shipment.collectCurrency ?? context.company.currency;
   await appendCashEntry(context, {
@@ -58,6 +61,7 @@ export async function recordCollection(
   });
   await appendShipmentEvents(context, [shipment.id], {
     type: 'payment_collected',
+    occurredAt,
     details: {method, amount, currency, reason},
   });
 }
@@ -83,7 +87,7 @@ export async function recordDeposit(
 export async function reverseCashEntry(
   context: CommandContext,
   entryId: string,
-  reason?: string,
+  {reason, refundedBy}: {reason?: string; refundedBy?: Refunder} = {},
 ): Promise<CashEntry> {
   const entry = await getCashEntry(context, entryId);
   const {shipmentId, method, amount, currency} = entry;
@@ -91,6 +95,7 @@ export async function reverseCashEntry(
     ...entry,
     ...(await getEntryReferences(context, entryId)),
     type: getReversalType(entry),
+    driverId: refundedBy === 'office' ? null : entry.driverId,
     amount: negateAmount(amount),
     reversedEntryId: entryId,
   });

@@ -12,6 +12,8 @@ const ENGLISH_TEXT = {
   collected: 'Collected on delivery',
   method: 'Method',
   refund: 'Returned',
+  partialList:
+    'These are the first collections. The Excel export lists them all.',
   shortage: 'Cash shortage',
   net: {client: 'Net due to the client', company: 'Net due from the client'},
 };
@@ -24,6 +26,8 @@ export const CASH_TEXT: Record<Locale, typeof ENGLISH_TEXT> = {
     collected: 'Cobrado contra entrega',
     method: 'Forma de pago',
     refund: 'Devuelto',
+    partialList:
+      'Estos son los primeros cobros. El archivo de Excel los incluye todos.',
     shortage: 'Faltante de efectivo',
     net: {
       client: 'Neto a favor del cliente',

@@ -21,10 +21,10 @@ const IS_LATE = `EXISTS (
 
 /** A collection and its refund in one settlement cancel out, and neither is listed. */
 const IS_LISTED = `NOT EXISTS (
-  SELECT FROM cash_entries other
-  WHERE other.company_id = $1 AND other.shipment_id = entry.shipment_id
-    AND other.settlement_id IS NOT DISTINCT FROM entry.settlement_id
-    AND (other.reversed_entry_id = entry.id OR other.id = entry.reversed_entry_id))`;
+    SELECT FROM cash_entries
+    WHERE company_id = $1 AND reversed_entry_id = entry.id AND settlement_id IS NOT DISTINCT FROM entry.settlement_id)
+  AND (entry.type = 'collection' OR entry.settlement_id IS DISTINCT FROM
+    (SELECT settlement_id FROM cash_entries WHERE company_id = $1 AND id = entry.reversed_entry_id))`;
 
 /** Each argument is an SQL expression. */
 function buildDraftCondition(

@@ -49,7 +49,7 @@ async function voidItem(
 export async function voidHandover(
   context: CommandContext,
   handoverId: string,
-  {reason, shipmentId, isPaymentReturned}: HandoverVoid,
+  {reason, shipmentId, refundedBy}: HandoverVoid,
 ): Promise<Handover> {
   const handover = await getHandover(context, handoverId);
   const items = handover.items.filter(
@@ -64,7 +64,7 @@ export async function voidHandover(
 
   for (const item of items) {
     await voidItem(context, handover, item, reason);
-    if (isPaymentReturned && item.collection) {
+    if (refundedBy && item.collection) {
       await reverseCashEntry(context, item.collection.id);
     }
   }

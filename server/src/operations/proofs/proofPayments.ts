@@ -17,10 +17,17 @@ import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getProof, updateFlagReview} from './proofQueries.ts';
 
+interface PaidProof {
+  id: string;
+  /** `reason` explains a correction. */
+  payment: (Payment & {reason?: string}) | null;
+  occurredAt?: string;
+}
+
 /** The route's driver has the money whatever becomes of the proof, so call it on arrival. */
 export async function recordProofPayment(
   context: CommandContext,
-  {id, payment}: {id: string; payment: (Payment & {reason?: string}) | null},
+  {id, payment, occurredAt}: PaidProof,
   shipment: Shipment,
   route: RouteSummary,
 ): Promise<void> {
@@ -30,6 +37,7 @@ export async function recordProofPayment(
       routeId: route.id,
       driverId: route.driverId,
       date: route.date,
+      occurredAt,
     });
   }
 }
@@ -48,7 +56,7 @@ export async function correctProofPayment(
   }
 
   if (collection) {
-    await reverseCashEntry(context, collection.id, reason);
+    await reverseCashEntry(context, collection.id, {reason});
   }
   await recordProofPayment(
     context,

@@ -79,7 +79,7 @@ async function voidFailure(
 export async function voidProof(
   context: CommandContext,
   proofId: string,
-  {reason, isPaymentReturned}: Partial<ProofVoid> = {},
+  {reason, refundedBy}: Partial<ProofVoid> = {},
 ): Promise<Proof> {
   const proof = await getProof(context, proofId);
   assertProofCanBeVoided(proof);
@@ -94,8 +94,8 @@ export async function voidProof(
   } else {
     await voidSuccess(context, proof, route, event);
   }
-  if (isPaymentReturned && proof.collection) {
-    await reverseCashEntry(context, proof.collection.id);
+  if (refundedBy && proof.collection) {
+    await reverseCashEntry(context, proof.collection.id, {refundedBy});
   }
   await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
   return getProof(context, proofId);

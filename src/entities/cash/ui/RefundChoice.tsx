@@ -1,4 +1,4 @@
-import type {Collection} from '@tramo/domain';
+import type {Collection, Refunder} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldError} from '@/shared/ui/Field';
@@ -6,40 +6,37 @@ import {OptionList} from '@/shared/ui/OptionSheet';
 import {Section} from '@/shared/ui/Section';
 import {useCashFormatters} from '../model/useCashFormatters';
 
-const CHOICES = [
-  {name: 'returned', isReturned: true},
-  {name: 'kept', isReturned: false},
-] as const;
-
-interface RefundChoiceProps {
+interface RefundChoiceProps<Value extends Refunder> {
   collections: Collection[];
-  /** Undefined until the user answers. */
-  value: boolean | undefined;
-  onChange: (isReturned: boolean) => void;
+  refunders: Value[];
+  /** Null when the money was not returned, and undefined until the user answers. */
+  value: Value | null | undefined;
+  onChange: (refundedBy: Value | null) => void;
   error: string | undefined;
 }
 
-/** Asks whether the money of a voided delivery was returned. */
-export function RefundChoice({
+/** Asks whether the money of a voided delivery was returned, and by whom. */
+export function RefundChoice<Value extends Refunder>({
   collections,
+  refunders,
   value,
   onChange,
   error,
-}: RefundChoiceProps): ReactElement {
+}: RefundChoiceProps<Value>): ReactElement {
   const {t} = useTranslation();
   const {formatTotal} = useCashFormatters();
+  const options = [...refunders, null].map(refunder => {
+    const name: Refunder | 'nobody' = refunder ?? 'nobody';
+    return {
+      value: refunder,
+      label: t(`refund.${name}.label`),
+      description: t(`refund.${name}.description`),
+    };
+  });
   return (
     <Section title={t('refund.question')} detail={formatTotal(collections)}>
       {error ? <FieldError message={t('refund.missing')} /> : null}
-      <OptionList
-        options={CHOICES.map(({name}) => ({
-          value: name,
-          label: t(`refund.${name}.label`),
-          description: t(`refund.${name}.description`),
-        }))}
-        value={CHOICES.find(({isReturned}) => isReturned === value)?.name}
-        onChange={name => onChange(name === 'returned')}
-      />
+      <OptionList options={options} value={value} onChange={onChange} />
     </Section>
   );
 }

@@ -16,8 +16,8 @@ export function useVoidProofForm(
   const showToast = useToast();
   return useApiForm({
     schema: voidProofSchema.refine(
-      ({isPaymentReturned}) => !collection || isPaymentReturned !== undefined,
-      {path: ['isPaymentReturned']},
+      ({refundedBy}) => !collection || refundedBy !== undefined,
+      {path: ['refundedBy']},
     ),
     defaultValues: {reason: ''},
     endpoint: proofEndpoints.void,

@@ -43,8 +43,14 @@ export function VoidProofSheet({
         label={t('voidProof.reason')}
       />
       {collection && (
-        <FormField control={control} name="isPaymentReturned">
-          {field => <RefundChoice {...field} collections={[collection]} />}
+        <FormField control={control} name="refundedBy">
+          {field => (
+            <RefundChoice
+              {...field}
+              collections={[collection]}
+              refunders={['driver', 'office']}
+            />
+          )}
         </FormField>
       )}
     </ConfirmSheet>

@@ -13,6 +13,9 @@ import type {DocumentFormat} from './createDocumentFormat.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import {buildRow, buildTable} from './pdfTables.ts';
 
+/** About 60 pages. The workbook has no limit. */
+export const MAX_PDF_COLLECTIONS = 2000;
+
 /** Returns what follows a settlement's total: for each currency, the amount collected and the net. */
 export function listNetLines(
   totals: CollectionTotal[],
@@ -76,6 +79,9 @@ export function buildCollectionDetail(
       bold: true,
       margin: [0, 16, 0, 8],
     },
+    collections.length > MAX_PDF_COLLECTIONS
+      ? {text: cashText.partialList, style: 'note', marginBottom: 8}
+      : [],
     buildTable(
       ['auto', '*', 'auto', 'auto'],
       [
@@ -83,14 +89,16 @@ export function buildCollectionDetail(
           [text.date, text.trackingCode, cashText.method, text.amount],
           'tableHeader',
         ),
-        ...collections.map(collection =>
-          buildRow([
-            formatDay(collection.date),
-            collection.trackingCode,
-            describeMethod(collection, locale),
-            formatMoney(collection.amount, collection.currency, localeTag),
-          ]),
-        ),
+        ...collections
+          .slice(0, MAX_PDF_COLLECTIONS)
+          .map(collection =>
+            buildRow([
+              formatDay(collection.date),
+              collection.trackingCode,
+              describeMethod(collection, locale),
+              formatMoney(collection.amount, collection.currency, localeTag),
+            ]),
+          ),
       ],
     ),
   ];

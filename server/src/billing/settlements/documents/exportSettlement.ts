@@ -10,7 +10,10 @@ import {
   listSettlementStops,
 } from '../settlementStopQueries.ts';
 import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
-import {buildCollectionWorksheets} from './collectionSections.ts';
+import {
+  buildCollectionWorksheets,
+  MAX_PDF_COLLECTIONS,
+} from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import {listMeasureUnits} from './listMeasureUnits.ts';
 import renderSettlementPdfTask from './renderSettlementPdf.ts';
@@ -37,7 +40,9 @@ export async function exportSettlementPdf(
       return {
         settlement: view,
         days: await listSettlementDays(snapshot, view),
-        collections: await listSettlementCollections(snapshot, view),
+        collections: await listSettlementCollections(snapshot, view, {
+          limit: MAX_PDF_COLLECTIONS,
+        }),
       };
     },
   );

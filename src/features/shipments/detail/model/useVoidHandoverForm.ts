@@ -11,7 +11,7 @@ import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useToast} from '@/shared/services/storeHooks';
 
 const formSchema = handoverVoidSchema
-  .pick({reason: true, isPaymentReturned: true})
+  .pick({reason: true, refundedBy: true})
   .extend({includesAllItems: z.boolean()});
 
 export function useVoidHandoverForm(
@@ -34,10 +34,10 @@ export function useVoidHandoverForm(
 
   const form = useApiForm({
     schema: formSchema.refine(
-      ({includesAllItems, isPaymentReturned}) =>
+      ({includesAllItems, refundedBy}) =>
         listCollections(includesAllItems).length === 0 ||
-        isPaymentReturned !== undefined,
-      {path: ['isPaymentReturned']},
+        refundedBy !== undefined,
+      {path: ['refundedBy']},
     ),
     defaultValues: {reason: '', includesAllItems: false},
     endpoint: handoverEndpoints.void,

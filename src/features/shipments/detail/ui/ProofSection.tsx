@@ -56,6 +56,7 @@ export function ProofSection({
             onPress={paymentSheet.open}
           />
           <PaymentCorrectionSheet
+            key={proof.collection?.id}
             proof={proof}
             isOpen={paymentSheet.isOpen}
             onClose={paymentSheet.close}

@@ -52,8 +52,14 @@ export function VoidHandoverSheet({
         />
       )}
       {collections.length > 0 && (
-        <FormField control={control} name="isPaymentReturned">
-          {field => <RefundChoice {...field} collections={collections} />}
+        <FormField control={control} name="refundedBy">
+          {field => (
+            <RefundChoice
+              {...field}
+              collections={collections}
+              refunders={['office']}
+            />
+          )}
         </FormField>
       )}
     </ConfirmSheet>

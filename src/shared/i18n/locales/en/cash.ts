@@ -30,11 +30,15 @@ export const cash = {
   refund: {
     question: 'Was the money returned?',
     missing: 'Choose what happened to the money.',
-    returned: {
-      label: 'Returned, or never collected',
-      description: 'The payment is reversed, and is due again.',
+    driver: {
+      label: 'Returned by the driver, or never collected',
+      description: "It leaves the driver's balance, and is due again.",
     },
-    kept: {
+    office: {
+      label: 'Returned by the office',
+      description: "No driver's balance changes, and it is due again.",
+    },
+    nobody: {
       label: 'Not returned',
       description: 'The payment stands, and is not collected again.',
     },

@@ -31,11 +31,15 @@ export const cash: typeof en.cash = {
   refund: {
     question: '¿Se devolvió el dinero?',
     missing: 'Elige qué pasó con el dinero.',
-    returned: {
-      label: 'Se devolvió o nunca se cobró',
-      description: 'El pago se revierte y vuelve a estar por cobrar.',
+    driver: {
+      label: 'Lo devolvió el chofer, o nunca se cobró',
+      description: 'Sale del saldo del chofer y queda por cobrar.',
     },
-    kept: {
+    office: {
+      label: 'Lo devolvió la oficina',
+      description: 'Ningún saldo de chofer cambia y queda por cobrar.',
+    },
+    nobody: {
       label: 'No se devolvió',
       description: 'El pago se mantiene y no se cobra otra vez.',
     },
