@@ -162,6 +162,7 @@ async function getPdf({store}, {params, query}) {
       unitSystem: store.company.unitSystem,
       settlement,
       days: [],
+      collections: [],
       locale,
       country,
       ...query,
