@@ -1,5 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {addDays, getWeekStart} from '@tramo/domain';
 import {
+  closeRouteOfStop,
+  createClientRate,
   createDispatchedRoute,
   createDraftRoute,
   createRate,
@@ -181,6 +184,23 @@ test('settling a party and returning to the overview takes 4 taps', async () => 
   await screen.findByTestId('pdf-viewer');
   await app.pressButton('Back');
   await screen.findByText('Settled');
+
+  expect(app.getTapCount()).toBe(4);
+});
+
+test("closing a week's settlements takes 4 taps", async () => {
+  await createRate(company);
+  await createClientRate(company);
+  const date = addDays(getWeekStart(company.today, company.firstWeekday), -1);
+  const [proof] = await deliverRoute(company, {date});
+  await closeRouteOfStop(company, proof);
+  const app = await openScreen('Settlements');
+
+  await app.pressButton('Period');
+  await app.pressControl('radio', /Last week/);
+  await app.pressButton('Close all');
+  await app.pressButton('Close 2 settlements');
+  await screen.findByText('2 settlements closed');
 
   expect(app.getTapCount()).toBe(4);
 });

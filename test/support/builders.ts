@@ -12,6 +12,7 @@ export * from './builders/inventory.ts';
 export * from './builders/notifications.ts';
 export * from './builders/prices.ts';
 export * from './builders/proofs.ts';
+export * from './builders/reports.ts';
 export * from './builders/retention.ts';
 export * from './builders/routes.ts';
 export * from './builders/settings.ts';

@@ -13,6 +13,7 @@ const EVERYONE = [...OFFICE, ...DRIVER];
 
 const PARTY = {partyType: 'driver', partyId: '{driver}'};
 const PERIOD = {periodFrom: '2099-01-01', periodTo: '2099-01-07'};
+const DATES = {dateFrom: '2099-01-01', dateTo: '2099-01-07'};
 const ADDRESS = {addressText: '254 Calle Luna'};
 
 /**
@@ -36,6 +37,8 @@ const ROWS = [
   ['GET /company', EVERYONE],
   ['PATCH /company', ADMIN],
   ['POST /company/preview', ADMIN, {timeZone: 'Europe/Madrid', maxAttempts: 2}],
+  ['GET /company/billing-details', OFFICE],
+  ['PATCH /company/billing-details', ADMIN],
   ['GET /company/setup', OFFICE],
   ['GET /company/public-pages', OFFICE],
   ['GET /company/regional-options', OFFICE],
@@ -65,6 +68,8 @@ const ROWS = [
   ],
   ['DELETE /users/{secondDriver}', ADMIN],
   ['GET /clients', OFFICE],
+  ['GET /clients/{client}/billing-details', OFFICE],
+  ['PATCH /clients/{client}/billing-details', ADMIN],
   [
     'POST /clients',
     ADMIN,
@@ -333,6 +338,9 @@ const ROWS = [
   ],
   ['DELETE /rates/{rate}', MANAGERS],
   ['GET /settlement-balances', MANAGERS],
+  ['POST /settlement-balances/close', ADMIN, {...PARTY, ...PERIOD, expectedTotal: '0.00'}],
+  ['GET /settlement-estimate', DRIVER],
+  ['GET /settlement-export', MANAGERS, PERIOD],
   ['GET /settlement-preview', MANAGERS, {...PARTY, ...PERIOD}],
   ['GET /settlement-preview/stops', MANAGERS, {...PARTY, ...PERIOD}],
   ['GET /settlement-preview/pdf', MANAGERS, {...PARTY, ...PERIOD}],
@@ -342,6 +350,7 @@ const ROWS = [
   ['GET /settlements/{statement}/stops', MANAGERS_AND_DRIVER],
   ['GET /settlements/{statement}/pdf', MANAGERS_AND_DRIVER],
   ['GET /settlements/{statement}/xlsx', MANAGERS_AND_DRIVER],
+  ['PUT /settlements/{statement}/payment-status', MANAGERS, {isPaid: true}],
   ['POST /settlements', MANAGERS, {...PARTY, ...PERIOD}],
   ['PATCH /settlements/{settlement}', MANAGERS, PERIOD],
   [
@@ -352,6 +361,11 @@ const ROWS = [
   ['POST /settlements/{settlement}/close', ADMIN, {expectedTotal: '0.00'}],
   ['DELETE /settlements/{settlement}/adjustments/{adjustment}', MANAGERS],
   ['DELETE /settlements/{settlement}', MANAGERS],
+
+  ['GET /reports/performance', MANAGERS, DATES],
+  ['GET /reports/performance/xlsx', MANAGERS, DATES],
+  ['GET /reports/performance/shipments', MANAGERS, DATES],
+  ['GET /reports/performance/failed-shipments', MANAGERS, {...DATES, reason: 'Closed'}],
 
   ['GET /cash-balances', EVERYONE],
   ['GET /cash-entries', EVERYONE],

@@ -27,6 +27,7 @@ const ROLES_BY_PERMISSION = {
   editBilling: ['admin', 'manager'],
   closeSettlement: ['admin'],
   readSettlements: ['admin', 'manager', 'driver'],
+  readReports: ['admin', 'manager'],
 } satisfies Record<string, readonly Role[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;

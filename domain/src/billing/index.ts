@@ -1,3 +1,4 @@
+export * from './balanceRules.ts';
 export * from './cash/index.ts';
 export * from './computeSettlement.ts';
 export * from './describeConditions.ts';

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {dateSchema, idSchema, nameSchema} from '../common/schemas.ts';
+import {billingDetailsSchema} from '../settings/billingDetails.ts';
 import {collectionTotalSchema} from './cash/cashLedger.ts';
 import {moneySchema} from './money.ts';
 import {partyKeySchema} from './party.ts';
@@ -41,6 +42,8 @@ const settlementPreviewSchema = partyKeySchema.extend({
   ...periodSchema.shape,
   partyName: nameSchema,
   companyName: nameSchema,
+  partyBillingDetails: billingDetailsSchema.nullable(),
+  companyBillingDetails: billingDetailsSchema.nullable(),
   currency: z.string(),
   lines: z.array(settlementLineSchema),
   total: moneySchema,
@@ -64,6 +67,8 @@ export const settlementSchema = settlementPreviewSchema
     state: z.enum(['draft', 'closed']),
     number: z.string().nullable(),
     closedOn: dateSchema.nullable(),
+    /** The date on which it was marked paid. It alone can change after the close, so the settlement's documents leave it out. */
+    paidOn: dateSchema.nullable(),
   })
   .meta({id: 'Settlement'});
 export type Settlement = z.output<typeof settlementSchema>;
@@ -79,6 +84,10 @@ export const partyBalanceSchema = settlementPreviewSchema.extend({
   draftId: idSchema.nullable(),
 });
 export type PartyBalance = z.output<typeof partyBalanceSchema>;
+
+export const payEstimateSchema = settlementPreviewSchema.pick({
+  periodFrom: true, periodTo: true, currency: true, lines: true, total: true, unratedStopCount: true});
+export type PayEstimate = z.output<typeof payEstimateSchema>;
 
 export const settlementStopSchema = z.object({
   /** The id of the proof, or of the handover's item. */

@@ -18,6 +18,7 @@ import {periodSchema} from './period.ts';
 import {
   newAdjustmentSchema,
   partyBalanceSchema,
+  payEstimateSchema,
   settlementSchema,
   settlementStopSchema,
   settlementViewSchema,
@@ -27,10 +28,12 @@ import {WORK_KINDS} from './settlementLine.ts';
 const newSettlementSchema = partyKeySchema.extend(periodSchema.shape);
 export type NewSettlement = z.output<typeof newSettlementSchema>;
 
-const settlementQuerySchema = pageQuerySchema.extend(
-  settlementSchema.pick({partyType: true, partyId: true, state: true}).partial()
+const settlementQuerySchema = pageQuerySchema.extend({
+...settlementSchema.pick({partyType: true, partyId: true, state: true}).partial()
     .shape,
-);
+/** Selects closed settlements only. */
+paymentStatus: z.enum(['paid', 'unpaid']).optional(),
+});
 export type SettlementQuery = z.output<typeof settlementQuerySchema>;
 
 /** Its fields are those of a line, and select the stops behind that line. */
@@ -55,6 +58,9 @@ const settlementClosingSchema = periodSchema.partial().extend({
 });
 export type SettlementClosing = z.output<typeof settlementClosingSchema>;
 
+const balanceClosingSchema = settlementClosingSchema.extend(newSettlementSchema.shape);
+export type BalanceClosing = z.output<typeof balanceClosingSchema>;
+
 export const settlementEndpoints = {
   listBalances: {
     method: 'get',
@@ -64,6 +70,29 @@ export const settlementEndpoints = {
     permission: 'editBilling',
     query: periodSchema.partial(),
     response: z.object({items: z.array(partyBalanceSchema)}),
+  },
+  closeBalance: {
+    method: 'post',
+    path: '/settlement-balances/close',
+    summary: "Close a party's period if its total is expectedTotal and it has no warning but period_not_ended",
+    permission: 'closeSettlement',
+    body: balanceClosingSchema,
+    response: settlementSchema,
+  },
+  getEstimate: {
+    method: 'get',
+    path: '/settlement-estimate',
+    summary: "Estimate the calling driver's pay since the last close, before adjustments",
+    permission: 'recordProof',
+    response: payEstimateSchema,
+  },
+  exportPeriod: {
+    method: 'get',
+    path: '/settlement-export',
+    summary: 'Export the closed settlements that end in a period, with their lines, as one workbook',
+    permission: 'editBilling',
+    query: localeQuerySchema.extend(periodSchema.shape),
+    responseMediaType: XLSX_MEDIA_TYPE,
   },
   getPreview: {
     method: 'get',
@@ -166,6 +195,15 @@ export const settlementEndpoints = {
     permission: 'closeSettlement',
     params: idParamsSchema,
     body: settlementClosingSchema,
+    response: settlementSchema,
+  },
+  setPaymentStatus: {
+    method: 'put',
+    path: '/settlements/:id/payment-status',
+    summary: 'Mark a closed settlement as paid or unpaid',
+    permission: 'editBilling',
+    params: idParamsSchema,
+    body: z.object({isPaid: z.boolean()}),
     response: settlementSchema,
   },
   listStops: {

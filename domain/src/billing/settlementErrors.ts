@@ -14,5 +14,8 @@ export const SETTLEMENT_ERRORS = {
   settlement_period_not_started: 422,
   settlement_total_changed: 409,
   settlement_has_unrated_work: 422,
+  settlement_has_warnings: 409,
+  settlement_not_closed: 409,
+  too_many_settlements: 422,
   too_many_adjustments: 422,
 } as const;

@@ -82,6 +82,12 @@ export function assertSettlementIsDraft({
   }
 }
 
+export function assertSettlementIsClosed({id, state}: Pick<Settlement, 'id' | 'state'>): void {
+  if (state !== 'closed') {
+    throw new DomainError('settlement_not_closed', `Settlement id=${id} has state=${state}`);
+  }
+}
+
 export function assertAdjustmentLimit(adjustments: Adjustment[]): void {
   if (adjustments.length > MAX_ADJUSTMENTS) {
     throw new DomainError(

@@ -35,6 +35,9 @@ export interface WorkEntry
   handoverItemId: string | null;
   date: string;
   outcome: WorkOutcome;
+  /** With `isOnTime`, what the reports count of a completed visit. Neither affects a price. */
+  isFirstAttempt: boolean;
+  isOnTime: boolean;
   /** Set on the entry of a one-off charge, which copies the other fields from the work that it goes with. */
   chargeId: string | null;
   addressKey: string;

@@ -23,7 +23,9 @@ import {warehouseRouter} from '../operations/warehouse/warehouseRouter.ts';
 import {zoneRouter} from '../operations/zones/zoneRouter.ts';
 import type {EndpointHandler} from '../platform/http/endpointHandler.ts';
 import {dashboardRouter} from '../reports/dashboardRouter.ts';
+import {reportRouter} from '../reports/performance/reportRouter.ts';
 import {retentionRouter} from '../retention/retentionRouter.ts';
+import {billingDetailsRouter} from '../settings/billing-details/billingDetailsRouter.ts';
 import {clientRouter} from '../settings/clients/clientRouter.ts';
 import {failureReasonRouter} from '../settings/failure-reasons/failureReasonRouter.ts';
 import {instructionRouter} from '../settings/instructions/instructionRouter.ts';
@@ -33,6 +35,7 @@ import {createSystemRouter} from './systemRouter.ts';
 const resourceHandlers: EndpointHandler[] = [
   ...activityRouter,
   ...authRouter,
+  ...billingDetailsRouter,
   ...cashRouter,
   ...clientRouter,
   ...companyChangeRouter,
@@ -52,6 +55,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...proofRouter,
   ...rateRouter,
   ...chargeRouter,
+  ...reportRouter,
   ...retentionRouter,
   ...reviewRouter,
   ...routeRouter,

@@ -5,7 +5,7 @@ const MIN_REFRESH_INTERVAL_MS = 600;
 
 /** Queries that scans, routes and proofs leave unchanged, or that are too costly to follow them. */
 const NON_OPERATIONAL_PATH =
-  /^\/(company|users|clients|zones|instructions|failure-reasons|imports|rates|settlement)/;
+  /^\/(company|users|clients|zones|instructions|failure-reasons|imports|rates|reports|settlement)/;
 
 /** `RouteSync` fetches it, also while no screen shows it. */
 const ASSIGNED_ROUTES_PATH = routeEndpoints.listAssigned.path;

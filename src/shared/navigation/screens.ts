@@ -7,6 +7,7 @@ import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import type {ReceivingResult, ShipmentFilter} from '@tramo/domain';
 import type {DriverParams} from './driverParams';
 import type {ImportParams} from './importParams';
+import type {ReportParams} from './reportParams';
 import type {ReviewParams} from './reviewParams';
 import type {RouteFilter, RouteParams} from './routeParams';
 import type {SettingsParams} from './settingsParams';
@@ -26,6 +27,7 @@ export type DrawerParams = {
   Review: undefined;
   Cash: undefined;
   Settlements: undefined;
+  Reports: undefined;
   MyRoute: undefined;
   Uploads: undefined;
   MyStatements: undefined;
@@ -37,6 +39,7 @@ export type StackParams = {
   Main: NavigatorScreenParams<DrawerParams> | undefined;
 } & DriverParams &
   ImportParams &
+  ReportParams &
   ReviewParams &
   RouteParams &
   SettingsParams &

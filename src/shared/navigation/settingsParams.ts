@@ -6,11 +6,14 @@ import type {
   Zone,
 } from '@tramo/domain';
 
+export type BillingOwner = {type: 'company' | 'client'; id: string; name: string};
+
 /** A form starts from the record that its list shows. Without one, it creates a record. */
 export type SettingsParams = {
   CompanyForm: undefined;
   DistanceRuleForm: undefined;
   WorkingHoursForm: undefined;
+  BillingDetailsForm: BillingOwner;
   ClientList: undefined;
   ClientForm: {client?: Client};
   ZoneList: undefined;

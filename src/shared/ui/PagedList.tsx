@@ -5,7 +5,7 @@ import {CardList, type VirtualListProps} from './VirtualList';
 
 interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'renderItem' | 'header' | 'emptyState' | 'keyboardShouldPersistTaps'
+  'renderItem' | 'onRefresh' | 'header' | 'emptyState' | 'keyboardShouldPersistTaps'
 > {
   query: UseInfiniteQueryResult<Item[]>;
 }
@@ -13,6 +13,7 @@ interface PagedListProps<Item> extends Pick<
 /** Shows a `usePagedQuery` with its loading, error and empty states, and loads pages as the user scrolls. */
 export function KeyedPagedList<Item>({
   query,
+  onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item> &
   Pick<VirtualListProps<Item>, 'getKey'>): ReactElement {
@@ -29,7 +30,7 @@ export function KeyedPagedList<Item>({
           {...listProps}
           items={items}
           footer={query.isFetchingNextPage && <LoadingState />}
-          onRefresh={query.refetch}
+          onRefresh={onRefresh}
           onEndReached={loadNextPage}
         />
       )}

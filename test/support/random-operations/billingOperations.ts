@@ -12,7 +12,7 @@ import {
   UNIT_SYSTEMS,
 } from '@tramo/domain';
 import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
-import {createRate, DESTINATION, listItems, removeCharge} from '../builders.ts';
+import {buildBalanceClosing, createRate, DESTINATION, listItems, removeCharge} from '../builders.ts';
 import {DAY_MS} from '../testClock.ts';
 
 const AMOUNTS = ['0', '0.12', '2.50', '10', '45.04'];
@@ -86,6 +86,23 @@ async function closeSettlement(scenario) {
   await sendCommand(settlementEndpoints.close, draft, {
     expectedTotal: draft.total,
   });
+}
+
+async function closeBalance(scenario) {
+  const {company, sendCommand} = scenario;
+  const {partyId} = await pickRatedParty(scenario);
+  const {items} = await company.admin.request(settlementEndpoints.listBalances);
+  const balance = items.find(item => item.partyId === partyId);
+  if (balance) {
+    await sendCommand(settlementEndpoints.closeBalance, {}, buildBalanceClosing(balance));
+  }
+}
+
+async function togglePaymentStatus({company, pickElement, sendCommand}) {
+  const settlement = pickElement(await listItems(company, settlementEndpoints.list));
+  if (settlement) {
+    await sendCommand(settlementEndpoints.setPaymentStatus, settlement, {isPaid: !settlement.paidOn});
+  }
 }
 
 async function changeCompletedWork({
@@ -170,6 +187,8 @@ async function advanceDay({company, drivers}) {
 export const operations = [
   {runOperation: changeRate, weight: 1},
   {runOperation: closeSettlement, weight: 2},
+  {runOperation: closeBalance, weight: 1},
+  {runOperation: togglePaymentStatus, weight: 1},
   {runOperation: changeCompletedWork, weight: 3},
   {runOperation: changeCharges, weight: 1},
   {runOperation: createPickupDelivery, weight: 1},

@@ -1,6 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {isSameAmount, settlementEndpoints, sumDecimals} from '@tramo/domain';
 import {listItems} from '../builders.ts';
+import {listReportViolations} from './listReportViolations.ts';
 
 /** Prices the completed stops from proofs, handovers, shipments and rates. It reads neither the ledger nor a settlement. */
 const SELECT_EXPECTED_TOTALS = `
@@ -57,14 +58,10 @@ const SELECT_OTHER_TOTALS = `
 const ALL_DATES = {periodFrom: '2000-01-01', periodTo: '2099-12-31'};
 
 /** Lists the parties whose closed settlements and draft do not add up to the price of their work. */
-async function listWrongTotals({id, admin}, closedSettlements) {
+async function listWrongTotals({id, admin}, closedSettlements, drafts) {
   const {rows} = await admin.server.dependencies.pool.query(
     `${SELECT_EXPECTED_TOTALS} UNION ALL ${SELECT_OTHER_TOTALS}`,
     [id],
-  );
-  const {items: drafts} = await admin.request(
-    settlementEndpoints.listBalances,
-    {query: ALL_DATES},
   );
   return drafts
     .map(({partyId, partyName}) => ({
@@ -81,11 +78,11 @@ async function listWrongTotals({id, admin}, closedSettlements) {
     .filter(({total, expectedTotal}) => !isSameAmount(total, expectedTotal));
 }
 
-/** Returns a function that lists each wrong total, and each closed settlement that differs from when it first read it. */
+/** Returns a function that lists each wrong total or report, and each closed settlement that differs from when it first read it. */
 export function createSettlementMonitor(company) {
   const originalsById = new Map();
 
-  async function hasChanged(settlement) {
+  async function hasChanged({paidOn, ...settlement}) {
     const stops = await company.admin.request(settlementEndpoints.listStops, {
       params: settlement,
     });
@@ -102,10 +99,12 @@ export function createSettlementMonitor(company) {
     const settlements = await listItems(company, settlementEndpoints.list, {
       state: 'closed',
     });
+    const {items: drafts} = await company.admin.request(settlementEndpoints.listBalances, {query: ALL_DATES});
     const changes = await Promise.all(settlements.map(hasChanged));
     return [
       ...settlements.filter((_, index) => changes[index]),
-      ...(await listWrongTotals(company, settlements)),
+      ...(await listWrongTotals(company, settlements, drafts)),
+...(await listReportViolations(company, [...settlements, ...drafts])),
     ];
   };
 }

@@ -15,7 +15,7 @@ import type {SettlementRow} from './settlementQueries.ts';
 
 type DraftStatus = Omit<PendingActivity, 'hasEarlierWork'> &
   Pick<Party, 'partyName' | 'currency' | 'settledThrough'> &
-  Pick<SettlementPreview, 'overlappedSettlement'>;
+  Pick<SettlementPreview, 'overlappedSettlement' | 'partyBillingDetails' | 'companyBillingDetails'>;
 
 /** Returns the status of each of `drafts`, in order. */
 export function listDraftStatuses(
@@ -50,6 +50,8 @@ export function listDraftStatuses(
        ORDER BY shipments.id, stops.creation_order DESC
      )
      SELECT party.party_name, party.currency, party.settled_through,
+       (SELECT billing_details FROM clients WHERE company_id = $1 AND id = party_id) AS party_billing_details,
+       (SELECT billing_details FROM companies WHERE id = $1) AS company_billing_details,
        (SELECT count(*) FROM open_route
         WHERE party_id = ANY(party_ids) AND date BETWEEN period_from AND period_to) AS open_route_count,
        (SELECT count(*) FROM pending_proof

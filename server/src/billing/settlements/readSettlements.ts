@@ -83,6 +83,7 @@ export async function previewSettlement(
     state: 'draft',
     number: null,
     closedOn: null,
+    paidOn: null,
   };
 }
 

@@ -3,6 +3,7 @@ import {
   type Adjustment,
   type NewSettlement,
   type Page,
+  type Period,
   type PriceList,
   type Settlement,
   type SettlementQuery,
@@ -11,6 +12,7 @@ import type {CommandContext, CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
   executeStatement,
+  queryFilteredRows,
   queryRow,
   queryRows,
 } from '../../platform/db/query.ts';
@@ -35,7 +37,8 @@ export type SettlementRow = DraftTerms &
 
 const SETTLEMENT_COLUMNS = `
   id, party_type, party_id, period_from, period_to, state, adjustments,
-  number, lines, total::text, collection_totals, currency, party_name, company_name, closed_on`;
+  number, lines, total::text, collection_totals, currency, party_name, company_name, closed_on, paid_on,
+  party_billing_details, company_billing_details`;
 
 export function getSettlementRow(
   scope: CompanyScope,
@@ -51,7 +54,7 @@ export function getSettlementRow(
 
 export async function listSettlementRows(
   {db, companyId}: CompanyScope,
-  {partyType, partyId, state, cursor, limit}: SettlementQuery,
+  {partyType, partyId, state, paymentStatus, cursor, limit}: SettlementQuery,
 ): Promise<Page<SettlementRow>> {
   const rows = await queryRows<SettlementRow>(
     db,
@@ -61,13 +64,27 @@ export async function listSettlementRows(
        AND ($2::text IS NULL OR party_type = $2)
        AND ($3::uuid IS NULL OR party_id = $3)
        AND ($4::text IS NULL OR state = $4)
+       AND ($7::text IS NULL OR (state = 'closed' AND (paid_on IS NULL) = ($7 = 'unpaid')))
        AND ($5::uuid IS NULL OR (period_to, creation_order) <
          (SELECT period_to, creation_order FROM settlements WHERE company_id = $1 AND id = $5))
      ORDER BY period_to DESC, creation_order DESC
      LIMIT $6 + 1`,
-    [companyId, partyType, partyId, state, cursor, limit],
+    [companyId, partyType, partyId, state, cursor, limit, paymentStatus],
   );
   return createPage(rows, limit);
+}
+
+/** Returns the closed settlements that end in the period, by number. */
+export function listPeriodSettlementRows({db, companyId}: CompanyScope, {periodFrom, periodTo}: Period, limit: number): Promise<SettlementRow[]> {
+  return queryFilteredRows(
+    db,
+    `SELECT ${SETTLEMENT_COLUMNS}
+     FROM settlements
+     WHERE company_id = $1 AND state = 'closed' AND period_to BETWEEN $2 AND $3
+     ORDER BY number COLLATE natural_order
+     LIMIT $4`,
+    [companyId, periodFrom, periodTo, limit],
+  );
 }
 
 export async function getPriceListsByNumber(
@@ -143,7 +160,8 @@ export function updateClosedSettlement(
     db,
     `UPDATE settlements
      SET state = 'closed', number = $3, lines = $4, total = $5, currency = $6, party_name = $7,
-         company_name = $8, closed_on = $9, settled_rates = $10, settled_terms = $11
+         company_name = $8, closed_on = $9, settled_rates = $10, settled_terms = $11,
+         party_billing_details = $12, company_billing_details = $13
      WHERE company_id = $1 AND id = $2`,
     [
       companyId,
@@ -157,6 +175,12 @@ export function updateClosedSettlement(
       settlement.closedOn,
       JSON.stringify(rates),
       JSON.stringify(terms),
+settlement.partyBillingDetails,
+settlement.companyBillingDetails,
     ],
   );
+}
+
+export function updatePaymentDate({db, companyId}: CompanyScope, settlementId: string, paidOn: string | null): Promise<void> {
+  return executeStatement(db, 'UPDATE settlements SET paid_on = $3 WHERE company_id = $1 AND id = $2', [companyId, settlementId, paidOn]);
 }

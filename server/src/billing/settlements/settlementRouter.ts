@@ -5,7 +5,9 @@ import {
   handleEndpoint,
   handleSnapshotRead,
 } from '../../platform/http/endpointHandler.ts';
+import {closeBalance} from './closeBalance.ts';
 import {closeSettlement} from './closeSettlement.ts';
+import {exportPeriod} from './documents/exportPeriod.ts';
 import {
   exportSettlementPdf,
   exportSettlementXlsx,
@@ -17,12 +19,14 @@ import {
   removeDraft,
   editDraft,
 } from './editDraft.ts';
+import {getPayEstimate} from './getPayEstimate.ts';
 import {listPartyBalances} from './listPartyBalances.ts';
 import {
   getSettlement,
   listSettlements,
   previewSettlement,
 } from './readSettlements.ts';
+import {setPaymentStatus} from './setPaymentStatus.ts';
 import {listSettlementStops} from './settlementStopQueries.ts';
 
 export const settlementRouter = [
@@ -122,4 +126,12 @@ export const settlementRouter = [
   handleCommand(settlementEndpoints.close, (context, {params, body}) =>
     closeSettlement(context, params.id, body),
   ),
+
+  handleCommand(settlementEndpoints.closeBalance, (context, {body}) => closeBalance(context, body)),
+
+  handleCommand(settlementEndpoints.setPaymentStatus, (context, {params, body}) => setPaymentStatus(context, params.id, body.isPaid)),
+
+  handleSnapshotRead(settlementEndpoints.getEstimate, context => getPayEstimate(context, context.actor.id)),
+
+  handleEndpoint(settlementEndpoints.exportPeriod, (context, {query}) => exportPeriod(context, query, query.locale)),
 ];

@@ -5,6 +5,7 @@ import {
   getWorkQuantities,
   hasQuantity,
   isCompletedOutcome,
+  isVisitOnTime,
   NO_WORK,
   splitCargo,
   subtractQuantities,
@@ -15,7 +16,7 @@ import {
   type WorkEntry,
   type WorkQuantities,
 } from '@tramo/domain';
-import type {CompanyScope} from '../../platform/context.ts';
+import type {CommandContext, CompanyScope} from '../../platform/context.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {
   listPendingCharges,
@@ -28,7 +29,7 @@ function createClientEntry(
   shipment: Shipment,
   source: Pick<
     WorkEntry,
-    'proofId' | 'routeId' | 'handoverItemId' | 'date' | 'outcome'
+    'proofId' | 'routeId' | 'handoverItemId' | 'date' | 'outcome' | 'isOnTime'
   >,
 ): WorkEntry {
   return {
@@ -38,6 +39,7 @@ function createClientEntry(
     partyId: shipment.clientId,
     shipmentId: shipment.id,
     addressKey: getAddressKey(shipment),
+    isFirstAttempt: shipment.attempts === 0,
     chargeId: null,
     reversedNumber: null,
   };
@@ -79,8 +81,8 @@ async function recordPendingCharges(
 
 /** Records an applied proof for the shipment's client and for the route's driver. */
 export async function recordWork(
-  scope: CompanyScope,
-  proof: Pick<Proof, 'id' | 'kind'>,
+  context: CommandContext,
+  proof: Pick<Proof, 'id' | 'kind' | 'occurredAt'>,
   shipment: Shipment,
   route: RouteSummary,
 ): Promise<void> {
@@ -90,11 +92,12 @@ export async function recordWork(
     handoverItemId: null,
     date: route.date,
     outcome: proof.kind,
+    isOnTime: isVisitOnTime(shipment, new Date(proof.occurredAt), context.company.timeZone),
   });
   const entries = [entry, {...entry, partyId: route.driverId}];
-  await insertWorkEntries(scope, entries);
+  await insertWorkEntries(context, entries);
   if (isCompletedOutcome(proof.kind)) {
-    await recordPendingCharges(scope, entries);
+    await recordPendingCharges(context, entries);
   }
 }
 
@@ -112,7 +115,7 @@ async function createHandoverEntries(
     const shipment = getElement(shipments, index);
     return createClientEntry(
       {...shipment, ...splitCargo(shipment, item.boxes.length).deliveredCargo},
-      {...source, proofId: null, routeId: null, handoverItemId: item.id},
+      {...source, proofId: null, routeId: null, handoverItemId: item.id, isOnTime: true},
     );
   });
 }

@@ -10,7 +10,7 @@ import {buildRateMatch, buildRates} from '../pricing/priceListQueries.ts';
 
 const WORK_COLUMNS = `
   party_id, proof_id, handover_item_id, shipment_id, route_id, date, outcome, client_id, zone_id,
-  tracking_code, recipient_name, address_text, address_key, charge_id`;
+  tracking_code, recipient_name, address_text, address_key, charge_id, is_first_attempt, is_on_time`;
 
 export function insertWorkEntries(
   {db, companyId}: CompanyScope,

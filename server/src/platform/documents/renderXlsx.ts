@@ -7,7 +7,7 @@ const SAMPLED_ROW_COUNT = 200;
 /** An empty cell that keeps what is typed into it, including leading zeros and more than 15 digits. */
 export const BLANK_TEXT_CELL: CellObject = {t: 'z', z: '@'};
 
-type WorksheetCell = string | number | CellObject | null;
+export type WorksheetCell = string | number | CellObject | null;
 
 export interface Worksheet {
   name: string;

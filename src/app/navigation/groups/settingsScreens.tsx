@@ -1,4 +1,5 @@
 import {ActivityScreen} from '@/features/settings/activity/ui/ActivityScreen';
+import {BillingDetailsFormScreen} from '@/features/settings/company/ui/BillingDetailsFormScreen';
 import {ClientFormScreen} from '@/features/settings/company/ui/ClientFormScreen';
 import {CompanyFormScreen} from '@/features/settings/company/ui/CompanyFormScreen';
 import {DistanceRuleFormScreen} from '@/features/settings/company/ui/DistanceRuleFormScreen';
@@ -40,6 +41,7 @@ export const settingsScreens: ScreenGroup = {
         name="WorkingHoursForm"
         component={WorkingHoursFormScreen}
       />
+<Stack.Screen name="BillingDetailsForm" component={BillingDetailsFormScreen} />
       <Stack.Screen name="UserList" component={UserListScreen} />
       <Stack.Screen name="UserForm" component={UserFormScreen} />
       <Stack.Screen name="ClientList" component={ClientListScreen} />

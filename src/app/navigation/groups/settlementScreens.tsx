@@ -9,6 +9,8 @@ import {RatesScreen} from '@/features/billing/rates/ui/RatesScreen';
 import {SettlementDetailScreen} from '@/features/billing/settlement-detail/ui/SettlementDetailScreen';
 import {SettlementStopsScreen} from '@/features/billing/settlement-stops/ui/SettlementStopsScreen';
 import {SettlementsScreen} from '@/features/billing/settlements/ui/SettlementsScreen';
+import {ReportShipmentsScreen} from '@/features/reports/performance/ui/ReportShipmentsScreen';
+import {ReportsScreen} from '@/features/reports/performance/ui/ReportsScreen';
 import {Stack, type ScreenGroup} from '../navigators';
 
 export const settlementScreens: ScreenGroup = {
@@ -25,6 +27,8 @@ export const settlementScreens: ScreenGroup = {
       permission: 'editBilling',
       Screen: SettlementsScreen,
     },
+{
+name: 'Reports', icon: 'chart-bar', permission: 'readReports', Screen: ReportsScreen},
     {
       name: 'MyStatements',
       icon: 'file-document-outline',
@@ -48,6 +52,7 @@ export const settlementScreens: ScreenGroup = {
         component={SettlementCollectionsScreen}
       />
       <Stack.Screen name="DriverCash" component={DriverCashScreen} />
+<Stack.Screen name="ReportShipments" component={ReportShipmentsScreen} />
     </>
   ),
 };

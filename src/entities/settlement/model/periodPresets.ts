@@ -1,4 +1,4 @@
-import {addDays, getWeekStart} from '@tramo/domain';
+import {addDays, getWeekStart, type Period} from '@tramo/domain';
 import dayjs from 'dayjs';
 
 /** Without `periodFrom`, the period keeps its start: by default, the day after the party's last close. */
@@ -7,13 +7,31 @@ export interface PeriodChoice {
   periodTo: string;
 }
 
-interface PeriodPreset extends PeriodChoice {
+export interface PeriodPreset extends PeriodChoice {
   name:
     | 'untilToday'
     | 'untilYesterday'
     | 'lastWeek'
     | 'lastHalfMonth'
-    | 'lastMonth';
+    | 'lastMonth' | 'lastSevenDays' | 'thisMonth' | 'thisYear' | 'lastYear';
+}
+
+export function getLastSevenDays(lastDate: string): Period {
+  return {periodFrom: addDays(lastDate, -6), periodTo: lastDate};
+}
+
+function getLastWeek(today: string, firstWeekday: number): Period {
+  return getLastSevenDays(addDays(getWeekStart(today, firstWeekday), -1));
+}
+
+/** Returns the month or the year of `date`, up to that date. */
+function getPeriodToDate(date: string, unit: 'month' | 'year'): Period {
+  return {periodFrom: dayjs(date).startOf(unit).format('YYYY-MM-DD'), periodTo: date};
+}
+
+function getPreviousPeriod(today: string, unit: 'month' | 'year'): Period {
+  const {periodFrom} = getPeriodToDate(today, unit);
+  return getPeriodToDate(addDays(periodFrom, -1), unit);
 }
 
 /** A month's first half ends on the 15th. */
@@ -21,9 +39,8 @@ export function listPeriodPresets(
   today: string,
   firstWeekday: number,
 ): PeriodPreset[] {
-  const lastWeekEnd = addDays(getWeekStart(today, firstWeekday), -1);
-  const lastMonthEnd = addDays(today, -dayjs(today).date());
-  const lastMonthStart = addDays(lastMonthEnd, 1 - dayjs(lastMonthEnd).date());
+  const lastMonth = getPreviousPeriod(today, 'month');
+  const {periodFrom: lastMonthStart, periodTo: lastMonthEnd} = lastMonth;
   const lastHalfMonth =
     dayjs(today).date() > 15
       ? {
@@ -34,12 +51,19 @@ export function listPeriodPresets(
   return [
     {name: 'untilToday', periodTo: today},
     {name: 'untilYesterday', periodTo: addDays(today, -1)},
-    {
-      name: 'lastWeek',
-      periodFrom: addDays(lastWeekEnd, -6),
-      periodTo: lastWeekEnd,
-    },
+    {name: 'lastWeek', ...getLastWeek(today, firstWeekday)},
     {name: 'lastHalfMonth', ...lastHalfMonth},
-    {name: 'lastMonth', periodFrom: lastMonthStart, periodTo: lastMonthEnd},
+    {name: 'lastMonth', ...lastMonth},
+  ];
+}
+
+export function listReportPresets(today: string, firstWeekday: number): (PeriodPreset & Period)[] {
+  return [
+    {name: 'lastSevenDays', ...getLastSevenDays(today)},
+    {name: 'lastWeek', ...getLastWeek(today, firstWeekday)},
+    {name: 'thisMonth', ...getPeriodToDate(today, 'month')},
+    {name: 'lastMonth', ...getPreviousPeriod(today, 'month')},
+    {name: 'thisYear', ...getPeriodToDate(today, 'year')},
+    {name: 'lastYear', ...getPreviousPeriod(today, 'year')},
   ];
 }

@@ -1,4 +1,4 @@
-import {formatMoney, type RateGap} from '@tramo/domain';
+import {formatMoney, type RateGap, type SettlementWarning} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {createRangeFormatter} from '@/shared/lib/createRangeFormatter';
@@ -14,6 +14,7 @@ interface SettlementFormatters {
   /** "Dec 28 – Jan 3" */
   formatShortPeriod: (firstDate: string, lastDate: string) => string;
   formatRateGap: (gap: RateGap) => {unit: string; period: string};
+  formatWarning: (warning: SettlementWarning) => string;
 }
 
 export function useSettlementFormatters(): SettlementFormatters {
@@ -29,6 +30,11 @@ export function useSettlementFormatters(): SettlementFormatters {
     });
   }
 
+  function formatRateGap({unit, dateFrom, dateTo}: RateGap): {unit: string; period: string} {
+ return {
+unit: t(`rateUnit.${unit}.name`), period: formatShortPeriod(dateFrom, dateTo)};
+}
+
   return {
     formatAmount: (amount, currency) =>
       formatMoney(amount, currency, localeTag),
@@ -37,9 +43,7 @@ export function useSettlementFormatters(): SettlementFormatters {
     formatDate,
     formatPeriod: createRangeFormatter(formatDate),
     formatShortPeriod,
-    formatRateGap: ({unit, dateFrom, dateTo}) => ({
-      unit: t(`rateUnit.${unit}.name`),
-      period: formatShortPeriod(dateFrom, dateTo),
-    }),
+    formatRateGap,
+    formatWarning: ({code, count = 0, gap}) => t(`settlement.warning.${code}`, {count, ...(gap && formatRateGap(gap))}),
   };
 }

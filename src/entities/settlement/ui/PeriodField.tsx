@@ -1,15 +1,11 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {Button} from '@/shared/ui/Button';
-import {RowCard} from '@/shared/ui/Card';
-import {DateRangePicker} from '@/shared/ui/DateRangePicker';
-import {ListRow} from '@/shared/ui/ListRow';
 import {PickerField} from '@/shared/ui/PickerField';
-import {Sheet} from '@/shared/ui/Sheet';
 import {listPeriodPresets, type PeriodChoice} from '../model/periodPresets';
 import {useSettlementFormatters} from '../model/useSettlementFormatters';
+import {PeriodSheet} from './PeriodSheet';
 
 interface PeriodFieldProps {
   value: PeriodChoice;
@@ -28,20 +24,9 @@ export function PeriodField({
   const {today, firstWeekday} = useCompany();
   const {formatPeriod, formatShortPeriod} = useSettlementFormatters();
   const sheet = useDisclosure();
-  const [showsCalendar, setShowsCalendar] = useState(false);
   const presets = listPeriodPresets(today, firstWeekday)
     .map(preset => ({periodFrom: startDate, ...preset}))
     .filter(({periodFrom, periodTo}) => !periodFrom || periodFrom <= periodTo);
-
-  function selectPeriod(choice: PeriodChoice): void {
-    sheet.close();
-    onChange(choice);
-  }
-
-  function openSheet(): void {
-    setShowsCalendar(false);
-    sheet.open();
-  }
 
   return (
     <>
@@ -56,51 +41,9 @@ export function PeriodField({
                 date: formatShortPeriod(value.periodTo, value.periodTo),
               })
         }
-        onPress={openSheet}
+        onPress={sheet.open}
       />
-      <Sheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t(showsCalendar ? 'period.chooseDates' : 'period.label')}
-        message={showsCalendar ? t('period.calendarHint') : undefined}>
-        {showsCalendar ? (
-          <DateRangePicker
-            initialRange={[value.periodFrom ?? value.periodTo, value.periodTo]}
-            onApply={([periodFrom, periodTo]) =>
-              selectPeriod({periodFrom, periodTo})
-            }
-          />
-        ) : (
-          <>
-            <RowCard>
-              {presets.map(({name, periodFrom, periodTo}) => (
-                <ListRow
-                  key={name}
-                  title={t(`period.preset.${name}`)}
-                  subtitle={
-                    periodFrom
-                      ? formatShortPeriod(periodFrom, periodTo)
-                      : t('period.sinceLastClose')
-                  }
-                  selection={{
-                    role: 'radio',
-                    isChecked:
-                      periodFrom === value.periodFrom &&
-                      periodTo === value.periodTo,
-                  }}
-                  onPress={() => selectPeriod({periodFrom, periodTo})}
-                />
-              ))}
-            </RowCard>
-            <Button
-              variant="outline"
-              icon="calendar-range"
-              label={t('period.chooseDates')}
-              onPress={() => setShowsCalendar(true)}
-            />
-          </>
-        )}
-      </Sheet>
+      <PeriodSheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('period.label')} presets={presets} value={value} onSelect={({periodFrom, periodTo}) => onChange({periodFrom, periodTo})} />
     </>
   );
 }

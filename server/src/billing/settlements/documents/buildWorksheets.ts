@@ -11,6 +11,7 @@ import {
   type SettlementView,
 } from '@tramo/domain';
 import type {Worksheet} from '../../../platform/documents/renderXlsx.ts';
+import {buildBillingRows} from './billingSections.ts';
 import {listNetLines} from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import {getSignedQuantity} from './getSignedQuantity.ts';
@@ -57,7 +58,9 @@ export function buildSummaryWorksheet(
       ),
       [],
       [text.company, settlement.companyName],
+...buildBillingRows(settlement.companyBillingDetails, text),
       [text.party[settlement.partyType], settlement.partyName],
+...buildBillingRows(settlement.partyBillingDetails, text),
       [text.number, settlement.number ?? text.draft],
       [text.period, settlement.periodFrom, settlement.periodTo],
       [text.currency, settlement.currency],

@@ -10,6 +10,7 @@ import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {SettlementDay} from '../settlementStopQueries.ts';
+import {buildBillingBlock} from './billingSections.ts';
 import {buildCollectionDetail, buildNetSummary} from './collectionSections.ts';
 import {
   createDocumentFormat,
@@ -33,41 +34,43 @@ interface SettlementPdfInput {
 }
 
 function buildLetterhead(
-  {companyName, partyType, number}: SettlementView,
+  {companyName, companyBillingDetails, partyType, number}: SettlementView,
   {text}: DocumentFormat,
 ): Content {
   return {
     columns: [
-      {text: companyName, width: 330, fontSize: 22, color: PDF_COLORS.brand},
+      {
+width: 330, stack: [{text: companyName, fontSize: 22, bold: true, color: PDF_COLORS.brand}, buildBillingBlock(companyBillingDetails, text)]},
       {
         stack: [
           {text: text.title[partyType], fontSize: 16},
           {text: number ?? text.draft, fontSize: 13, color: PDF_COLORS.muted},
         ],
         alignment: 'right',
+bold: true,
       },
     ],
-    bold: true,
   };
 }
 
-function buildFact(label: string, value: string, width: number): Column {
+function buildFact(label: string, value: string, width: number, details: Content = []): Column {
   return {
     width,
     stack: [
       {text: label.toUpperCase(), style: 'note', marginBottom: 3},
       {text: value, fontSize: 11, bold: true},
+details,
     ],
   };
 }
 
 function buildFacts(
-  {partyType, partyName, periodFrom, periodTo, closedOn}: SettlementView,
+  {partyType, partyName, partyBillingDetails, periodFrom, periodTo, closedOn}: SettlementView,
   {text, formatDates}: DocumentFormat,
 ): Content {
   return {
     columns: [
-      buildFact(text.party[partyType], partyName, 220),
+      buildFact(text.party[partyType], partyName, 220, buildBillingBlock(partyBillingDetails, text)),
       buildFact(text.period, formatDates(periodFrom, periodTo), 180),
       closedOn ? buildFact(text.closedOn, formatDates(closedOn), 100) : '',
     ],

@@ -2,32 +2,37 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClosedSettlements} from '@/entities/settlement/model/useClosedSettlements';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {AmountText} from '@/entities/settlement/ui/AmountText';
+import {PaymentAmount} from '@/entities/settlement/ui/PaymentAmount';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
+import {usePayEstimate} from '../model/usePayEstimate';
+import {EstimateCard} from './EstimateCard';
 
 export function MyStatementsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatShortPeriod} = useSettlementFormatters();
   const query = useClosedSettlements();
+const estimate = usePayEstimate();
 
   return (
     <Screen title={t('menu.MyStatements')}>
       <PagedList
         query={query}
-        renderItem={({id, number, periodFrom, periodTo, total, currency}) => (
+        onRefresh={() => Promise.all([query.refetch(), estimate.refetch()])}
+header={estimate.data && <EstimateCard estimate={estimate.data} />}
+renderItem={settlement => (
           <ListRow
             leading={<Icon name="file-document-outline" color="brand" />}
-            title={formatShortPeriod(periodFrom, periodTo)}
-            subtitle={t('settlement.numbered', {number})}
-            trailing={<AmountText amount={total} currency={currency} />}
+            title={formatShortPeriod(settlement.periodFrom, settlement.periodTo)}
+            subtitle={t('settlement.numbered', {number: settlement.number})}
+            trailing={<PaymentAmount settlement={settlement} />}
             onPress={() =>
-              navigation.navigate('SettlementDetail', {settlementId: id})
+              navigation.navigate('SettlementDetail', {settlementId: settlement.id})
             }
           />
         )}

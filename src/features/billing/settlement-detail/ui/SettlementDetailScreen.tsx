@@ -9,6 +9,7 @@ import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {useSettlement} from '../model/useSettlement';
 import {AdjustmentSection} from './AdjustmentSection';
 import {CollectionCards} from './CollectionCards';
+import {PaidSwitch} from './PaidSwitch';
 import {PartyCard} from './PartyCard';
 import {SettlementFooter} from './SettlementFooter';
 import {SettlementMenu} from './SettlementMenu';
@@ -48,6 +49,7 @@ export function SettlementDetailScreen({
               isLoadingPeriod={query.isPlaceholderData}
               onPeriodChange={period => navigation.setParams(period)}
             />
+{settlement.id && settlement.state === 'closed' && <PaidSwitch settlementId={settlement.id} paidOn={settlement.paidOn} />}
             <CloseBlockers settlement={settlement} />
             <WorkSections settlement={settlement} />
             <ShortageBanner settlement={settlement} />

@@ -62,13 +62,11 @@ export function SettlementWarnings({
   onShowPeriod?: (period: Period) => void;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const {formatRateGap, formatShortPeriod} = useSettlementFormatters();
+  const {formatWarning, formatShortPeriod} = useSettlementFormatters();
   if (warnings.length === 0) {
     return null;
   }
-  const texts = warnings.map(({code, count = 0, gap}) =>
-    t(`settlement.warning.${code}`, {count, ...(gap && formatRateGap(gap))}),
-  );
+  const texts = warnings.map(formatWarning);
   return (
     <Banner
       tone="warning"

@@ -1,26 +1,30 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClosedSettlements} from '@/entities/settlement/model/useClosedSettlements';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
-import {AmountText} from '@/entities/settlement/ui/AmountText';
+import {PaymentAmount} from '@/entities/settlement/ui/PaymentAmount';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {PagedList} from '@/shared/ui/PagedList';
 
+const FILTERS = ['all', 'unpaid'] as const;
 const PARTY_ICONS = {driver: 'account-outline', client: 'domain'} as const;
 
 export function ClosedSettlementList(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatShortPeriod} = useSettlementFormatters();
-  const query = useClosedSettlements();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const query = useClosedSettlements(filter === 'all' ? undefined : filter);
 
   return (
     <PagedList
       query={query}
+header={<ChipGroup options={FILTERS.map(value => ({value, label: t(`paymentStatus.${value}`)}))} value={filter} onChange={setFilter} />}
       renderItem={settlement => (
         <ListRow
           leading={
@@ -32,10 +36,7 @@ export function ClosedSettlementList(): ReactElement {
             formatShortPeriod(settlement.periodFrom, settlement.periodTo),
           )}
           trailing={
-            <AmountText
-              amount={settlement.total}
-              currency={settlement.currency}
-            />
+            <PaymentAmount showsUnpaid settlement={settlement} />
           }
           onPress={() =>
             navigation.navigate('SettlementDetail', {
@@ -47,8 +48,8 @@ export function ClosedSettlementList(): ReactElement {
       emptyState={
         <EmptyState
           icon="file-check-outline"
-          title={t('settlements.noClosedTitle')}
-          message={t('settlements.noClosedMessage')}
+          title={t(filter === 'all' ? 'settlements.noClosedTitle' : 'paymentStatus.nonePendingTitle')}
+          message={t(filter === 'all' ? 'settlements.noClosedMessage' : 'paymentStatus.nonePendingMessage')}
         />
       }
     />

@@ -6,12 +6,17 @@ import {useCompany} from '@/entities/company/model/useCompany';
 import type {PeriodChoice} from '@/entities/settlement/model/periodPresets';
 import {PeriodField} from '@/entities/settlement/ui/PeriodField';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {usePermission} from '@/shared/services/storeHooks';
 import {SPACING} from '@/shared/theme/tokens';
+import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
 import {Tabs} from '@/shared/ui/Tabs';
+import {useCloseAll} from '../model/useCloseAll';
 import {BalanceList} from './BalanceList';
+import {CloseAllSheet} from './CloseAllSheet';
 import {ClosedSettlementList} from './ClosedSettlementList';
+import {PeriodExportButton} from './PeriodExportButton';
 
 export function SettlementsScreen(): ReactElement {
   const {t} = useTranslation();
@@ -20,18 +25,22 @@ export function SettlementsScreen(): ReactElement {
   const [tab, setTab] = useState<PartyType | 'closed'>('driver');
   const [chosenPeriod, setChosenPeriod] = useState<PeriodChoice>();
   const period = chosenPeriod ?? {periodTo: today};
+  const canClose = usePermission('closeSettlement');
+  const closeAll = useCloseAll(period);
 
   return (
     <Screen
       title={t('menu.Settlements')}
       headerRight={
+<><PeriodExportButton />
         <IconButton
           variant="header"
           icon="tag-outline"
           label={t('rates.title')}
           onPress={() => navigation.navigate('Rates')}
         />
-      }>
+</>}
+ footer={canClose && tab !== 'closed' && closeAll.isAvailable && <Button icon="check-all" label={t('closeAll.open')} onPress={closeAll.openConfirmation} />}>
       <Tabs
         tabs={[...PARTY_TYPES, 'closed' as const].map(value => ({
           value,
@@ -50,6 +59,7 @@ export function SettlementsScreen(): ReactElement {
           <BalanceList partyType={tab} period={period} />
         </>
       )}
+<CloseAllSheet flow={closeAll} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
-import {dateSchema, formatPercentage, percentageSchema} from '@tramo/domain';
+import {BILLING_FIELDS, billingDetailsSchema, dateSchema, formatPercentage, percentageSchema} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
 
 const TIME_OF_DAY = /^\d\d:\d\d(?=:00$)/;
 
@@ -84,6 +85,10 @@ export function useValueFormatter(
       const {label, percent, kind} = percentage;
       return `${label} ${formatPercentage(percent, localeTag)} (${t(`partyTerms.kind.${kind}`)})`;
     }
+    const billingDetails = billingDetailsSchema.safeParse(value).data;
+    if (billingDetails) {
+ return joinDetails(...BILLING_FIELDS.map(name => billingDetails[name]));
+}
     switch (typeof value) {
       case 'boolean':
         return t(value ? 'activity.yes' : 'activity.no');

@@ -8,6 +8,7 @@ import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {MoreOptions} from '@/shared/ui/MoreOptions';
 import {useInstructionLabelLookup} from '../model/recordNames';
 import {useRecordForm} from '../model/useRecordForm';
+import {ClientBillingButton} from './ClientBillingButton';
 import {ReadOnlyField} from './ReadOnlyField';
 import {RecordFormScreen} from './RecordFormScreen';
 
@@ -47,6 +48,7 @@ export function ClientFormScreen({
                 value={client.codePrefix}
               />
             )}
+<ClientBillingButton client={client} />
           </>
         )
       }>
@@ -75,6 +77,7 @@ export function ClientFormScreen({
           />
         )}
       </FormCard>
+{client && <ClientBillingButton client={client} />}
       <MoreOptions isInitiallyOpen={Boolean(client?.codePrefix)}>
         <FormTextField
           control={form.control}

@@ -31,6 +31,7 @@ export const administration = {
     field: {
       active: 'Active',
       amount: 'Amount',
+      billingDetails: 'Billing details',
       clientId: 'Client',
       codePrefix: 'Code prefix',
       country: 'Country',

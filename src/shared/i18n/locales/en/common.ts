@@ -59,6 +59,7 @@ export const common = {
     Review: 'Review',
     Cash: 'Cash',
     Settlements: 'Settlements',
+    Reports: 'Reports',
     MyRoute: 'My route',
     Uploads: 'Uploads',
     MyStatements: 'My statements',

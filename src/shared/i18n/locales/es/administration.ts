@@ -34,6 +34,7 @@ export const administration: typeof en.administration = {
     field: {
       active: 'Activo',
       amount: 'Importe',
+      billingDetails: 'Datos de facturación',
       clientId: 'Cliente',
       codePrefix: 'Prefijo de códigos',
       country: 'País',

@@ -60,6 +60,7 @@ export const common: typeof en.common = {
     Review: 'Revisión',
     Cash: 'Efectivo',
     Settlements: 'Liquidaciones',
+    Reports: 'Reportes',
     MyRoute: 'Mi ruta',
     Uploads: 'Por subir',
     MyStatements: 'Mis liquidaciones',

@@ -1,0 +1,74 @@
+import type {PerformanceItem} from '@tramo/domain';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
+import {SPACING} from '@/shared/theme/tokens';
+import {AppText} from '@/shared/ui/AppText';
+import {Column, Row} from '@/shared/ui/layout';
+import {ProgressBar} from '@/shared/ui/ProgressBar';
+import {Touchable} from '@/shared/ui/Touchable';
+import {useRateFormatter} from '../model/useRateFormatter';
+
+interface MarginRowProps {
+  item: PerformanceItem;
+  name: string;
+  currency: string;
+  /** The largest gain or loss of the list, which fills the bar. */
+  maxMargin: number;
+  onOpenShipments: () => void;
+}
+
+export function MarginRow({item, name, currency, maxMargin, onOpenShipments}: MarginRowProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatAmount} = useSettlementFormatters();
+  const formatRate = useRateFormatter();
+  const margin = Number(item.marginAmount);
+
+  const heading = (
+    <Row align="flex-start">
+      <Column fill>
+        <AppText weight="medium">{name}</AppText>
+      </Column>
+      <AppText weight="bold" color={margin < 0 ? 'danger' : 'text'}>{formatAmount(item.marginAmount, currency)}</AppText>
+    </Row>
+  );
+  const amounts = (
+    <AppText size="small" color="muted">
+      {t('reports.amounts', {billed: formatAmount(item.billedAmount, currency), driverPay: formatAmount(item.driverPayAmount, currency)})}
+    </AppText>
+  );
+
+  if (item.kind === 'adjustments') {
+    return (
+      <View accessible style={styles.row}>
+        {heading}
+        {amounts}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={onOpenShipments} style={styles.row}>
+      {heading}
+      <ProgressBar label={t('reports.margin')} value={Math.abs(margin)} max={maxMargin} tone={margin < 0 ? 'danger' : 'success'} />
+      <Row align="flex-start">
+        <Column fill>{amounts}</Column>
+        {item.marginRate !== null && (
+          <AppText size="small" color="muted">{t('reports.marginRate', {rate: formatRate(item.marginRate)})}</AppText>
+        )}
+      </Row>
+      <AppText size="small" color="muted">
+        {joinDetails(
+          t('reports.completedCount', {count: item.completedStopCount}),
+          item.failedStopCount > 0 && t('reports.failedCount', {count: item.failedStopCount}),
+          item.firstAttemptRate !== null && t('reports.firstAttemptRate', {rate: formatRate(item.firstAttemptRate)}),
+        )}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+});

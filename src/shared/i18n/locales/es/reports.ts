@@ -1,0 +1,28 @@
+import type * as en from '../en/reports';
+
+export const reports: typeof en.reports = {
+  reports: {
+    completed: 'completadas',
+    firstAttempt: 'al primer intento',
+    onTime: 'a tiempo',
+    billed: 'facturado',
+    driverPay: 'pago a choferes',
+    margin: 'margen',
+    stopsPerDay: 'Paradas por día',
+completedCount_one: '{{count, number}} hecha',
+completedCount_other: '{{count, number}} hechas',
+busiestDay: 'Máximo en un día: {{stopCount, number}}',
+    group: {client: 'Clientes', driver: 'Choferes', zone: 'Zonas'},
+    failedCount_one: '{{count, number}} fallida',
+    failedCount_other: '{{count, number}} fallidas',
+    firstAttemptRate: '{{rate}} al primer intento',
+    marginRate: '{{rate}} margen',
+    amounts: 'Facturado {{billed}} · Pago {{driverPay}}',
+    currencyHint: 'Los importes incluyen solo a los clientes y choferes que se liquidan en {{currency}}.',
+    footnote: 'Los importes incluyen recargos y no incluyen impuestos. El trabajo sin liquidar cuenta a las tarifas de hoy.',
+    emptyTitle: 'No hay paradas en este período',
+    emptyMessage: 'El reporte se llena a medida que los choferes terminan sus paradas.',
+    changePeriod: 'Elegir otro período',
+    noShipments: 'Esta fila ya no tiene envíos.',
+  },
+};

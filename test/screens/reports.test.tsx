@@ -1,0 +1,34 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createClientRate, createFailedRoute, createRate, deliverRoute} from '../support/builders';
+import {renderAppAs} from '../support/renderApp';
+import {realServer} from '../support/screenServers';
+import {createTestCompany} from '../support/testCompany';
+
+async function openReports() {
+  const company = await createTestCompany(realServer);
+  await createClientRate(company, {amount: '10'});
+  await createRate(company);
+  await deliverRoute(company, {shipments: [{trackingCode: 'DONE1'}]});
+  await createFailedRoute(company);
+  const app = await renderAppAs(await company.createActor('manager'));
+  await app.openMenuItem('Reports');
+  return app;
+}
+
+test("a driver's row shows the margin, and opens its shipments", async () => {
+  const app = await openReports();
+
+  await app.pressControl('tab', 'Drivers');
+  await app.pressButton(/Diego Driver.*\$8\.00/);
+
+  expect(await screen.findByText('DONE1')).toBeOnTheScreen();
+});
+
+test('the report exports to Excel', async () => {
+  const app = await openReports();
+  await screen.findByText('Nobody home');
+
+  await app.pressButton('Export to Excel');
+
+  await waitFor(() => expect(app.phone.getState().sharedFiles).toHaveLength(1));
+});
