@@ -1,6 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {billingDetailsEndpoints} from '@tramo/domain';
-import {addAdjustment, closeRouteOfStop, createClosedSettlement, createDraftSettlement, createRate, deliverRoute} from '../support/builders';
+import {
+  addAdjustment,
+  closeRouteOfStop,
+  createClosedSettlement,
+  createDraftSettlement,
+  createRate,
+  deliverRoute,
+} from '../support/builders';
 import {renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
@@ -61,5 +68,9 @@ test("an administrator saves a client's billing details", async () => {
   await app.pressButton('Save');
   await screen.findByText(/saved/i);
 
-  expect(await company.admin.request(billingDetailsEndpoints.getForClient, {params: company.client})).toMatchObject({taxNumber: '66-0999999'});
+  expect(
+    await company.admin.request(billingDetailsEndpoints.getForClient, {
+      params: company.client,
+    }),
+  ).toMatchObject({taxNumber: '66-0999999'});
 });

@@ -338,7 +338,11 @@ const ROWS = [
   ],
   ['DELETE /rates/{rate}', MANAGERS],
   ['GET /settlement-balances', MANAGERS],
-  ['POST /settlement-balances/close', ADMIN, {...PARTY, ...PERIOD, expectedTotal: '0.00'}],
+  [
+    'POST /settlement-balances/close',
+    ADMIN,
+    {...PARTY, ...PERIOD, expectedTotal: '0.00'},
+  ],
   ['GET /settlement-estimate', DRIVER],
   ['GET /settlement-export', MANAGERS, PERIOD],
   ['GET /settlement-preview', MANAGERS, {...PARTY, ...PERIOD}],
@@ -365,7 +369,11 @@ const ROWS = [
   ['GET /reports/performance', MANAGERS, DATES],
   ['GET /reports/performance/xlsx', MANAGERS, DATES],
   ['GET /reports/performance/shipments', MANAGERS, DATES],
-  ['GET /reports/performance/failed-shipments', MANAGERS, {...DATES, reason: 'Closed'}],
+  [
+    'GET /reports/performance/failed-shipments',
+    MANAGERS,
+    {...DATES, reason: 'Closed'},
+  ],
 
   ['GET /cash-balances', EVERYONE],
   ['GET /cash-entries', EVERYONE],

@@ -2,7 +2,10 @@ import {billingDetailsEndpoints, getElement} from '@tramo/domain';
 import type {SampleCompany} from './seedCompany.ts';
 
 /** Gives billing details to the company and its first client. */
-export async function seedBillingDetails({getApi, clients}: SampleCompany): Promise<void> {
+export async function seedBillingDetails({
+  getApi,
+  clients,
+}: SampleCompany): Promise<void> {
   const api = getApi('admin');
   const {id, name} = getElement(clients, 0);
   await api.request(billingDetailsEndpoints.updateForCompany, {

@@ -18,6 +18,7 @@ import {
   recordSampleProof,
 } from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
+import {seedBillingDetails} from './seedBillingDetails.ts';
 import {ZONE_DRIVERS, type SampleCompany} from './seedCompany.ts';
 
 type PriceList = [unit: RateUnit, amount: string][];
@@ -147,6 +148,10 @@ async function closeEarlierWeek(
       params: {id},
       body: {expectedTotal: total},
     });
+    await api.request(settlementEndpoints.setPaymentStatus, {
+      params: {id},
+      body: {isPaid: party.partyType === 'driver'},
+    });
   }
 }
 
@@ -166,6 +171,7 @@ export async function seedPastWork(
   // With its own generator, a change here leaves today's shipments as they are.
   const company = {...sampleCompany, getRandom: createSeededRandom(14)};
   const ratedParties = await seedRates(company);
+  await seedBillingDetails(company);
   await completeRoutes(company, SETTLED_ROUTES);
   await closeEarlierWeek(company, ratedParties);
   await correctSettledWeight(company);

@@ -2,19 +2,25 @@ import {DomainError} from '../errors/DomainError.ts';
 import type {SettlementPreview, SettlementWarning} from './settlement.ts';
 
 /** Leaves out `period_not_ended`, which is about the dates that the user chose for every party. */
-export function listPartyWarnings({warnings}: SettlementPreview): SettlementWarning[] {
+export function listPartyWarnings({
+  warnings,
+}: SettlementPreview): SettlementWarning[] {
   return warnings.filter(({code}) => code !== 'period_not_ended');
 }
 
 /** Close all closes a `ready` balance, reports a `flagged` one, and ignores an `empty` one. */
-export function getBalanceStatus(balance: SettlementPreview): 'ready' | 'flagged' | 'empty' {
+export function getBalanceStatus(
+  balance: SettlementPreview,
+): 'ready' | 'flagged' | 'empty' {
   if (balance.unratedStopCount > 0 || listPartyWarnings(balance).length > 0) {
     return 'flagged';
   }
   if (balance.lines.length === 0 && balance.collectionTotals.length === 0) {
     return 'empty';
   }
-  return balance.overlappedSettlement || balance.startsTooLate ? 'flagged' : 'ready';
+  return balance.overlappedSettlement || balance.startsTooLate
+    ? 'flagged'
+    : 'ready';
 }
 
 export function assertNoPartyWarnings(balance: SettlementPreview): void {

@@ -86,7 +86,13 @@ export const partyBalanceSchema = settlementPreviewSchema.extend({
 export type PartyBalance = z.output<typeof partyBalanceSchema>;
 
 export const payEstimateSchema = settlementPreviewSchema.pick({
-  periodFrom: true, periodTo: true, currency: true, lines: true, total: true, unratedStopCount: true});
+  periodFrom: true,
+  periodTo: true,
+  currency: true,
+  lines: true,
+  total: true,
+  unratedStopCount: true,
+});
 export type PayEstimate = z.output<typeof payEstimateSchema>;
 
 export const settlementStopSchema = z.object({

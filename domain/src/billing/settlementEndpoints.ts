@@ -29,10 +29,11 @@ const newSettlementSchema = partyKeySchema.extend(periodSchema.shape);
 export type NewSettlement = z.output<typeof newSettlementSchema>;
 
 const settlementQuerySchema = pageQuerySchema.extend({
-...settlementSchema.pick({partyType: true, partyId: true, state: true}).partial()
-    .shape,
-/** Selects closed settlements only. */
-paymentStatus: z.enum(['paid', 'unpaid']).optional(),
+  ...settlementSchema
+    .pick({partyType: true, partyId: true, state: true})
+    .partial().shape,
+  /** Selects closed settlements only. */
+  paymentStatus: z.enum(['paid', 'unpaid']).optional(),
 });
 export type SettlementQuery = z.output<typeof settlementQuerySchema>;
 
@@ -58,7 +59,9 @@ const settlementClosingSchema = periodSchema.partial().extend({
 });
 export type SettlementClosing = z.output<typeof settlementClosingSchema>;
 
-const balanceClosingSchema = settlementClosingSchema.extend(newSettlementSchema.shape);
+const balanceClosingSchema = settlementClosingSchema.extend(
+  newSettlementSchema.shape,
+);
 export type BalanceClosing = z.output<typeof balanceClosingSchema>;
 
 export const settlementEndpoints = {
@@ -74,7 +77,8 @@ export const settlementEndpoints = {
   closeBalance: {
     method: 'post',
     path: '/settlement-balances/close',
-    summary: "Close a party's period if its total is expectedTotal and it has no warning but period_not_ended",
+    summary:
+      "Close a party's period if its total is expectedTotal and it has no warning but period_not_ended",
     permission: 'closeSettlement',
     body: balanceClosingSchema,
     response: settlementSchema,
@@ -82,14 +86,16 @@ export const settlementEndpoints = {
   getEstimate: {
     method: 'get',
     path: '/settlement-estimate',
-    summary: "Estimate the calling driver's pay since the last close, before adjustments",
+    summary:
+      "Estimate the calling driver's pay since the last close, before adjustments",
     permission: 'recordProof',
     response: payEstimateSchema,
   },
   exportPeriod: {
     method: 'get',
     path: '/settlement-export',
-    summary: 'Export the closed settlements that end in a period, with their lines, as one workbook',
+    summary:
+      'Export the closed settlements that end in a period, with their lines, as one workbook',
     permission: 'editBilling',
     query: localeQuerySchema.extend(periodSchema.shape),
     responseMediaType: XLSX_MEDIA_TYPE,

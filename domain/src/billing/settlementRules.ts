@@ -82,9 +82,15 @@ export function assertSettlementIsDraft({
   }
 }
 
-export function assertSettlementIsClosed({id, state}: Pick<Settlement, 'id' | 'state'>): void {
+export function assertSettlementIsClosed({
+  id,
+  state,
+}: Pick<Settlement, 'id' | 'state'>): void {
   if (state !== 'closed') {
-    throw new DomainError('settlement_not_closed', `Settlement id=${id} has state=${state}`);
+    throw new DomainError(
+      'settlement_not_closed',
+      `Settlement id=${id} has state=${state}`,
+    );
   }
 }
 

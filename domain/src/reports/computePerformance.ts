@@ -4,9 +4,17 @@ import {sumAmounts} from '../billing/money.ts';
 import type {PartyType} from '../billing/party.ts';
 import {getElement, groupBy, sumBy} from '../common/collections.ts';
 import {translateFailureReason} from '../settings/failureReason.ts';
-import type {PerformanceFigures, PerformanceItem, PerformanceReport} from './performanceReport.ts';
+import type {
+  PerformanceFigures,
+  PerformanceItem,
+  PerformanceReport,
+} from './performanceReport.ts';
 
-const ITEM_ORDER: PerformanceItem['kind'][] = ['group', 'unassigned', 'adjustments'];
+const ITEM_ORDER: PerformanceItem['kind'][] = [
+  'group',
+  'unassigned',
+  'adjustments',
+];
 
 interface StopCounts {
   completedStopCount: number;
@@ -18,7 +26,8 @@ interface StopCounts {
 }
 
 /** What the parties of one type and currency add to an item. Several subtotals can have the same keys. */
-export interface ItemSubtotal extends Pick<PerformanceItem, 'kind' | 'id' | 'name'>, Partial<StopCounts> {
+export interface ItemSubtotal
+  extends Pick<PerformanceItem, 'kind' | 'id' | 'name'>, Partial<StopCounts> {
   partyType: PartyType;
   currency: string;
   amount: string;
@@ -28,13 +37,21 @@ function computeRate(part: number, whole: number): number | null {
   return whole > 0 ? part / whole : null;
 }
 
-function computeFigures(subtotals: ItemSubtotal[], currency: string): PerformanceFigures {
+function computeFigures(
+  subtotals: ItemSubtotal[],
+  currency: string,
+): PerformanceFigures {
   function sumCount(name: keyof StopCounts): number {
     return sumBy(subtotals, subtotal => subtotal[name] ?? 0);
   }
 
   function sumAmount(partyType: PartyType): string {
-    return sumAmounts(subtotals.filter(subtotal => subtotal.partyType === partyType && subtotal.currency === currency));
+    return sumAmounts(
+      subtotals.filter(
+        subtotal =>
+          subtotal.partyType === partyType && subtotal.currency === currency,
+      ),
+    );
   }
 
   const visitCount = sumCount('visitCount');
@@ -55,9 +72,12 @@ function computeFigures(subtotals: ItemSubtotal[], currency: string): Performanc
 
 /** False for an item whose work was all voided. */
 function hasFigures(item: PerformanceItem): boolean {
-  return [item.completedStopCount, item.failedStopCount, item.billedAmount, item.driverPayAmount].some(
-    figure => Number(figure) !== 0,
-  );
+  return [
+    item.completedStopCount,
+    item.failedStopCount,
+    item.billedAmount,
+    item.driverPayAmount,
+  ].some(figure => Number(figure) !== 0);
 }
 
 function compareItems(first: PerformanceItem, second: PerformanceItem): number {
@@ -75,12 +95,20 @@ export function computePerformance(
   requestedCurrency?: string,
 ): Omit<PerformanceReport, 'days' | 'failureReasons'> {
   const currencies = [
-    ...new Set(subtotals.filter(({amount}) => Number(amount) !== 0).map(subtotal => subtotal.currency)),
+    ...new Set(
+      subtotals
+        .filter(({amount}) => Number(amount) !== 0)
+        .map(subtotal => subtotal.currency),
+    ),
   ].sort();
-  const defaultCurrency = currencies.includes(companyCurrency) ? companyCurrency : currencies[0];
+  const defaultCurrency = currencies.includes(companyCurrency)
+    ? companyCurrency
+    : currencies[0];
   const currency = requestedCurrency ?? defaultCurrency ?? companyCurrency;
 
-  const items = [...groupBy(subtotals, ({id, kind}) => id ?? kind).values()].map(itemSubtotals => {
+  const items = [
+    ...groupBy(subtotals, ({id, kind}) => id ?? kind).values(),
+  ].map(itemSubtotals => {
     const {kind, id, name} = getElement(itemSubtotals, 0);
     return {kind, id, name, ...computeFigures(itemSubtotals, currency)};
   });
@@ -97,7 +125,12 @@ export function mergeFailureReasons(
   reasons: PerformanceReport['failureReasons'],
   locale: Locale,
 ): PerformanceReport['failureReasons'] {
-  return [...groupBy(reasons, ({reason}) => translateFailureReason(reason, locale))]
-    .map(([reason, group]) => ({reason, count: sumBy(group, ({count}) => count)}))
+  return [
+    ...groupBy(reasons, ({reason}) => translateFailureReason(reason, locale)),
+  ]
+    .map(([reason, group]) => ({
+      reason,
+      count: sumBy(group, ({count}) => count),
+    }))
     .sort((first, second) => second.count - first.count);
 }

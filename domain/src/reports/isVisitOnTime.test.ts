@@ -12,6 +12,12 @@ test.for([
   ([localTime, windowEnd, expected]) => {
     const shipment = {serviceDate: '2027-01-05', windowStart: null, windowEnd};
 
-    expect(isVisitOnTime(shipment, new Date(`${localTime}-04:00`), 'America/Puerto_Rico')).toBe(expected);
+    expect(
+      isVisitOnTime(
+        shipment,
+        new Date(`${localTime}-04:00`),
+        'America/Puerto_Rico',
+      ),
+    ).toBe(expected);
   },
 );

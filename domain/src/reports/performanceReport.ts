@@ -2,7 +2,12 @@ import {z} from 'zod';
 import {companySettingsSchema, localeQuerySchema} from '../accounts/company.ts';
 import {moneySchema} from '../billing/money.ts';
 import {XLSX_MEDIA_TYPE, type EndpointGroup} from '../common/endpoint.ts';
-import {createPageSchema, dateSchema, idSchema, pageQuerySchema} from '../common/schemas.ts';
+import {
+  createPageSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../common/schemas.ts';
 import {proofReasonSchema} from '../proofs/proof.ts';
 import {shipmentSchema} from '../shipments/shipment.ts';
 
@@ -41,7 +46,13 @@ const performanceReportSchema = z.object({
   totals: performanceFiguresSchema,
   items: z.array(performanceItemSchema),
   /** Only the dates with stops, in order. */
-  days: z.array(z.object({date: dateSchema, completedStopCount: z.int(), failedStopCount: z.int()})),
+  days: z.array(
+    z.object({
+      date: dateSchema,
+      completedStopCount: z.int(),
+      failedStopCount: z.int(),
+    }),
+  ),
   failureReasons: z.array(z.object({reason: z.string(), count: z.int()})),
 });
 export type PerformanceReport = z.output<typeof performanceReportSchema>;
@@ -56,11 +67,13 @@ const reportQuerySchema = reportPeriodSchema.extend({
 });
 export type ReportQuery = z.output<typeof reportQuerySchema>;
 
-const groupShipmentQuerySchema = reportQuerySchema.omit({currency: true}).extend({
-  ...pageQuerySchema.shape,
-  /** An item's `id`. Without it, the `unassigned` item. */
-  groupId: idSchema.optional(),
-});
+const groupShipmentQuerySchema = reportQuerySchema
+  .omit({currency: true})
+  .extend({
+    ...pageQuerySchema.shape,
+    /** An item's `id`. Without it, the `unassigned` item. */
+    groupId: idSchema.optional(),
+  });
 export type GroupShipmentQuery = z.output<typeof groupShipmentQuerySchema>;
 
 const failedShipmentQuerySchema = reportPeriodSchema.extend({
@@ -73,7 +86,8 @@ export const reportEndpoints = {
   getPerformance: {
     method: 'get',
     path: '/reports/performance',
-    summary: "Report a period's stops, billing, driver pay and margin by client, driver or zone",
+    summary:
+      "Report a period's stops, billing, driver pay and margin by client, driver or zone",
     permission: 'readReports',
     query: reportQuerySchema,
     response: performanceReportSchema,
@@ -83,7 +97,9 @@ export const reportEndpoints = {
     path: '/reports/performance/xlsx',
     summary: 'Export the report with every grouping as a workbook',
     permission: 'readReports',
-    query: reportQuerySchema.omit({groupBy: true}).extend(localeQuerySchema.shape),
+    query: reportQuerySchema
+      .omit({groupBy: true})
+      .extend(localeQuerySchema.shape),
     responseMediaType: XLSX_MEDIA_TYPE,
   },
   listGroupShipments: {

@@ -1,7 +1,11 @@
 import {z} from 'zod';
 import {emailSchema} from '../accounts/user.ts';
 import type {EndpointGroup} from '../common/endpoint.ts';
-import {createTextSchema, idParamsSchema, phoneSchema} from '../common/schemas.ts';
+import {
+  createTextSchema,
+  idParamsSchema,
+  phoneSchema,
+} from '../common/schemas.ts';
 
 /** What a settlement's documents print about the company or a client. A blank field is not printed. */
 export const billingDetailsSchema = z
@@ -28,7 +32,9 @@ export const NO_BILLING_DETAILS: BillingDetails = {
 };
 
 /** Returns what is stored for `details`: null when every field is blank. */
-export function getStoredBillingDetails(details: BillingDetails): BillingDetails | null {
+export function getStoredBillingDetails(
+  details: BillingDetails,
+): BillingDetails | null {
   return BILLING_FIELDS.some(field => details[field]) ? details : null;
 }
 
@@ -43,7 +49,8 @@ export const billingDetailsEndpoints = {
   updateForCompany: {
     method: 'patch',
     path: '/company/billing-details',
-    summary: "Change the company's billing details; closed settlements keep theirs",
+    summary:
+      "Change the company's billing details; closed settlements keep theirs",
     permission: 'editSettings',
     body: billingDetailsSchema.partial(),
     response: billingDetailsSchema,
@@ -59,7 +66,8 @@ export const billingDetailsEndpoints = {
   updateForClient: {
     method: 'patch',
     path: '/clients/:id/billing-details',
-    summary: "Change a client's billing details; closed settlements keep theirs",
+    summary:
+      "Change a client's billing details; closed settlements keep theirs",
     permission: 'editSettings',
     params: idParamsSchema,
     body: billingDetailsSchema.partial(),

@@ -6,7 +6,11 @@ import type {
   Zone,
 } from '@tramo/domain';
 
-export type BillingOwner = {type: 'company' | 'client'; id: string; name: string};
+export type BillingOwner = {
+  type: 'company' | 'client';
+  id: string;
+  name: string;
+};
 
 /** A form starts from the record that its list shows. Without one, it creates a record. */
 export type SettingsParams = {

@@ -5,7 +5,11 @@ import {CardList, type VirtualListProps} from './VirtualList';
 
 interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'renderItem' | 'onRefresh' | 'header' | 'emptyState' | 'keyboardShouldPersistTaps'
+  | 'renderItem'
+  | 'onRefresh'
+  | 'header'
+  | 'emptyState'
+  | 'keyboardShouldPersistTaps'
 > {
   query: UseInfiniteQueryResult<Item[]>;
 }

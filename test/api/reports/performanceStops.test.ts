@@ -2,15 +2,29 @@ import {reportEndpoints, translateFailureReason} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
-  createDispatchedStop, createFailedRoute, createReturnedStop, createZone, deliverRoute, FAILURE, getPastDate, getReport, getReportPeriod,
-  loadAndDispatchRoute, recordProof, routeShipments,
+  createDispatchedStop,
+  createFailedRoute,
+  createReturnedStop,
+  createZone,
+  deliverRoute,
+  FAILURE,
+  getPastDate,
+  getReport,
+  getReportPeriod,
+  loadAndDispatchRoute,
+  recordProof,
+  routeShipments,
 } from '../../support/builders.ts';
 
 function listShipments(company, endpoint, query) {
-  return company.admin.request(endpoint, {query: {...getReportPeriod(company), ...query}});
+  return company.admin.request(endpoint, {
+    query: {...getReportPeriod(company), ...query},
+  });
 }
 
-test('each day of the period has its completed and failed stops', async ({company}) => {
+test('each day of the period has its completed and failed stops', async ({
+  company,
+}) => {
   const date = getPastDate(company, 6);
   await deliverRoute(company, {date: getPastDate(company, 7)});
   await deliverRoute(company, {date, shipments: [{}, {}]});
@@ -24,7 +38,10 @@ test('each day of the period has its completed and failed stops', async ({compan
 
 test('a delivery after a failure is not a first attempt', async ({company}) => {
   const {shipment} = await createReturnedStop(company);
-  const {stops} = await loadAndDispatchRoute(company, await routeShipments(company, [shipment]));
+  const {stops} = await loadAndDispatchRoute(
+    company,
+    await routeShipments(company, [shipment]),
+  );
   await recordProof(company.driver, stops[0]);
   await deliverRoute(company);
 
@@ -32,12 +49,16 @@ test('a delivery after a failure is not a first attempt', async ({company}) => {
 });
 
 test('a delivery after its service date is not on time', async ({company}) => {
-  await deliverRoute(company, {shipments: [{serviceDate: getPastDate(company, 1)}, {}]});
+  await deliverRoute(company, {
+    shipments: [{serviceDate: getPastDate(company, 1)}, {}],
+  });
 
   expect((await getReport(company)).totals.onTimeRate).toBe(0.5);
 });
 
-test('a default reason in two languages is one row, with the shipments of both', async ({company}) => {
+test('a default reason in two languages is one row, with the shipments of both', async ({
+  company,
+}) => {
   await createFailedRoute(company);
   await recordProof(company.driver, await createDispatchedStop(company), {
     ...FAILURE,
@@ -45,21 +66,34 @@ test('a default reason in two languages is one row, with the shipments of both',
   });
   await deliverRoute(company);
 
-  const {items} = await listShipments(company, reportEndpoints.listFailedShipments, {reason: FAILURE.reason});
+  const {items} = await listShipments(
+    company,
+    reportEndpoints.listFailedShipments,
+    {reason: FAILURE.reason},
+  );
 
-  expect((await getReport(company)).failureReasons).toEqual([{reason: FAILURE.reason, count: 2}]);
+  expect((await getReport(company)).failureReasons).toEqual([
+    {reason: FAILURE.reason, count: 2},
+  ]);
   expect(items).toHaveLength(2);
 });
 
 test('a row lists only its own shipments', async ({company}) => {
   const zone = await createZone(company);
   await deliverRoute(company, {
-    shipments: [{trackingCode: 'INSIDE', postalCode: '00901'}, {trackingCode: 'OUTSIDE', postalCode: '00999'}],
+    shipments: [
+      {trackingCode: 'INSIDE', postalCode: '00901'},
+      {trackingCode: 'OUTSIDE', postalCode: '00999'},
+    ],
   });
   const endpoint = reportEndpoints.listGroupShipments;
 
-  expect(await listShipments(company, endpoint, {groupBy: 'zone', groupId: zone.id})).toMatchObject({items: [{trackingCode: 'INSIDE'}]});
-  expect(await listShipments(company, endpoint, {groupBy: 'zone'})).toMatchObject({items: [{trackingCode: 'OUTSIDE'}]});
+  expect(
+    await listShipments(company, endpoint, {groupBy: 'zone', groupId: zone.id}),
+  ).toMatchObject({items: [{trackingCode: 'INSIDE'}]});
+  expect(
+    await listShipments(company, endpoint, {groupBy: 'zone'}),
+  ).toMatchObject({items: [{trackingCode: 'OUTSIDE'}]});
 });
 
 test("a row's shipments are paged", async ({company}) => {
@@ -68,9 +102,14 @@ test("a row's shipments are paged", async ({company}) => {
   const query = {groupBy: 'driver', groupId: company.driver.user.id, limit: 2};
 
   const firstPage = await listShipments(company, endpoint, query);
-  const lastPage = await listShipments(company, endpoint, {...query, cursor: firstPage.nextCursor});
+  const lastPage = await listShipments(company, endpoint, {
+    ...query,
+    cursor: firstPage.nextCursor,
+  });
 
-  expect([...firstPage.items, ...lastPage.items].map(({id}) => id).sort()).toEqual(proofs.map(proof => proof.shipmentId).sort());
+  expect(
+    [...firstPage.items, ...lastPage.items].map(({id}) => id).sort(),
+  ).toEqual(proofs.map(proof => proof.shipmentId).sort());
 });
 
 test('a period that ends before it starts is refused', async ({company}) => {

@@ -2,8 +2,25 @@ import {settlementEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
-  addAdjustment, buildBalanceClosing, closeClientSettlement, closeRouteOfStop, createClientRate, createClosedSettlement, createDispatchedStop, createDraftSettlement, createRate,
-  deliverRoute, getDriverParty, getPastDate, getPastPeriod, listItems, readWorkbookRecords, recordProof, saveTerms, setPaid, TAX,
+  addAdjustment,
+  buildBalanceClosing,
+  closeClientSettlement,
+  closeRouteOfStop,
+  createClientRate,
+  createClosedSettlement,
+  createDispatchedStop,
+  createDraftSettlement,
+  createRate,
+  deliverRoute,
+  getDriverParty,
+  getPastDate,
+  getPastPeriod,
+  listItems,
+  readWorkbookRecords,
+  recordProof,
+  saveTerms,
+  setPaid,
+  TAX,
 } from '../../support/builders.ts';
 
 async function completeRoute(company, options) {
@@ -18,17 +35,29 @@ function getBalance(company) {
 }
 
 function sendClose(company, balance) {
-  return company.admin.send(settlementEndpoints.closeBalance, {body: buildBalanceClosing(balance)});
+  return company.admin.send(settlementEndpoints.closeBalance, {
+    body: buildBalanceClosing(balance),
+  });
 }
 
 async function exportWeek(company) {
-  return readWorkbookRecords(await company.admin.request(settlementEndpoints.exportPeriod, {query: getPastPeriod(company, 6, 0)}));
+  return readWorkbookRecords(
+    await company.admin.request(settlementEndpoints.exportPeriod, {
+      query: getPastPeriod(company, 6, 0),
+    }),
+  );
 }
 
-test("a balance closes in one request, with its draft's adjustments", async ({company}) => {
+test("a balance closes in one request, with its draft's adjustments", async ({
+  company,
+}) => {
   await createRate(company);
   await completeRoute(company);
-  const {id} = await addAdjustment(company, await createDraftSettlement(company), '5');
+  const {id} = await addAdjustment(
+    company,
+    await createDraftSettlement(company),
+    '5',
+  );
 
   const response = await sendClose(company, await getBalance(company));
 
@@ -41,10 +70,15 @@ test('a balance with a warning is not closed', async ({company}) => {
 
   const response = await sendClose(company, await getBalance(company));
 
-  expect(response.body.error).toMatchObject({code: 'settlement_has_warnings', details: {codes: ['open_routes']}});
+  expect(response.body.error).toMatchObject({
+    code: 'settlement_has_warnings',
+    details: {codes: ['open_routes']},
+  });
 });
 
-test('a balance whose total changed is not closed, and leaves no draft', async ({company}) => {
+test('a balance whose total changed is not closed, and leaves no draft', async ({
+  company,
+}) => {
   await createRate(company);
   const balance = await getBalance(company);
   await completeRoute(company);
@@ -70,8 +104,15 @@ test('a paid settlement leaves the list of unpaid ones', async ({company}) => {
   const {id} = await closeClientSettlement(company);
   await createDraftSettlement(company);
 
-  expect(await setPaid(company, statement)).toEqual({...statement, paidOn: company.today});
-  expect(await listItems(company, settlementEndpoints.list, {paymentStatus: 'unpaid'})).toMatchObject([{id}]);
+  expect(await setPaid(company, statement)).toEqual({
+    ...statement,
+    paidOn: company.today,
+  });
+  expect(
+    await listItems(company, settlementEndpoints.list, {
+      paymentStatus: 'unpaid',
+    }),
+  ).toMatchObject([{id}]);
 });
 
 test('a paid mark can be removed', async ({company}) => {
@@ -82,15 +123,20 @@ test('a paid mark can be removed', async ({company}) => {
 });
 
 test('a draft cannot be marked paid', async ({company}) => {
-  const response = await company.admin.send(settlementEndpoints.setPaymentStatus, {
-    params: await createDraftSettlement(company),
-    body: {isPaid: true},
-  });
+  const response = await company.admin.send(
+    settlementEndpoints.setPaymentStatus,
+    {
+      params: await createDraftSettlement(company),
+      body: {isPaid: true},
+    },
+  );
 
   expect(response.body.error.code).toBe('settlement_not_closed');
 });
 
-test("a driver's estimate has their own work since the last close, without the draft's adjustments", async ({company}) => {
+test("a driver's estimate has their own work since the last close, without the draft's adjustments", async ({
+  company,
+}) => {
   await createRate(company);
   await deliverRoute(company, {date: getPastDate(company, 4)});
   await createClosedSettlement(company, getPastPeriod(company, 6, 3));
@@ -98,16 +144,23 @@ test("a driver's estimate has their own work since the last close, without the d
   await deliverRoute(company, {driver: await company.createActor('driver')});
   await addAdjustment(company, await createDraftSettlement(company), '-1');
 
-  expect(await company.driver.request(settlementEndpoints.getEstimate)).toMatchObject({...getPastPeriod(company, 2, 0), total: '4.00'});
+  expect(
+    await company.driver.request(settlementEndpoints.getEstimate),
+  ).toMatchObject({...getPastPeriod(company, 2, 0), total: '4.00'});
 });
 
-test('one workbook holds the closed settlements that end in a period, and their lines', async ({company}) => {
+test('one workbook holds the closed settlements that end in a period, and their lines', async ({
+  company,
+}) => {
   await createRate(company);
   await createClientRate(company, {amount: '10'});
   await saveTerms(company, {percentageLines: [TAX]});
   await createClosedSettlement(company, getPastPeriod(company, 13, 7));
   await deliverRoute(company);
-  const {number} = await setPaid(company, await createClosedSettlement(company));
+  const {number} = await setPaid(
+    company,
+    await createClosedSettlement(company),
+  );
   await closeClientSettlement(company);
   await createDraftSettlement(company);
 
@@ -124,13 +177,19 @@ test('one workbook holds the closed settlements that end in a period, and their 
   });
 });
 
-test("a period's workbook has what was collected for each client, and the net", async ({company}) => {
+test("a period's workbook has what was collected for each client, and the net", async ({
+  company,
+}) => {
   await createClientRate(company, {amount: '10'});
   const stop = await createDispatchedStop(company, {collectAmount: '45.50'});
-  await recordProof(company.driver, stop, {payment: {method: 'cash', amount: '45.50'}});
+  await recordProof(company.driver, stop, {
+    payment: {method: 'cash', amount: '45.50'},
+  });
   await closeClientSettlement(company);
 
   const [, , collections] = Object.values(await exportWeek(company));
 
-  expect(collections).toMatchObject([{Name: 'Acme', 'Net due from client': -35.5}]);
+  expect(collections).toMatchObject([
+    {Name: 'Acme', 'Net due from client': -35.5},
+  ]);
 });

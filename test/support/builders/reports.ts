@@ -13,15 +13,37 @@ export function getReport(company, query = {}) {
   });
 }
 
-export function buildBalanceClosing({partyType, partyId, periodFrom, periodTo, total, collectionTotals}) {
-  return {partyType, partyId, periodFrom, periodTo, expectedTotal: total, expectedCollectedAmount: sumAmounts(collectionTotals)};
+export function buildBalanceClosing({
+  partyType,
+  partyId,
+  periodFrom,
+  periodTo,
+  total,
+  collectionTotals,
+}) {
+  return {
+    partyType,
+    partyId,
+    periodFrom,
+    periodTo,
+    expectedTotal: total,
+    expectedCollectedAmount: sumAmounts(collectionTotals),
+  };
 }
 
 export function setPaid(company, {id}, isPaid = true) {
-  return company.admin.request(settlementEndpoints.setPaymentStatus, {params: {id}, body: {isPaid}});
+  return company.admin.request(settlementEndpoints.setPaymentStatus, {
+    params: {id},
+    body: {isPaid},
+  });
 }
 
 /** Returns the rows of each worksheet as objects, by worksheet name. */
 export function readWorkbookRecords(bytes) {
-  return Object.fromEntries(Object.entries(read(bytes).Sheets).map(([name, sheet]) => [name, utils.sheet_to_json(sheet)]));
+  return Object.fromEntries(
+    Object.entries(read(bytes).Sheets).map(([name, sheet]) => [
+      name,
+      utils.sheet_to_json(sheet),
+    ]),
+  );
 }

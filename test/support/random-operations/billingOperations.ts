@@ -12,7 +12,13 @@ import {
   UNIT_SYSTEMS,
 } from '@tramo/domain';
 import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
-import {buildBalanceClosing, createRate, DESTINATION, listItems, removeCharge} from '../builders.ts';
+import {
+  buildBalanceClosing,
+  createRate,
+  DESTINATION,
+  listItems,
+  removeCharge,
+} from '../builders.ts';
 import {DAY_MS} from '../testClock.ts';
 
 const AMOUNTS = ['0', '0.12', '2.50', '10', '45.04'];
@@ -94,14 +100,22 @@ async function closeBalance(scenario) {
   const {items} = await company.admin.request(settlementEndpoints.listBalances);
   const balance = items.find(item => item.partyId === partyId);
   if (balance) {
-    await sendCommand(settlementEndpoints.closeBalance, {}, buildBalanceClosing(balance));
+    await sendCommand(
+      settlementEndpoints.closeBalance,
+      {},
+      buildBalanceClosing(balance),
+    );
   }
 }
 
 async function togglePaymentStatus({company, pickElement, sendCommand}) {
-  const settlement = pickElement(await listItems(company, settlementEndpoints.list));
+  const settlement = pickElement(
+    await listItems(company, settlementEndpoints.list),
+  );
   if (settlement) {
-    await sendCommand(settlementEndpoints.setPaymentStatus, settlement, {isPaid: !settlement.paidOn});
+    await sendCommand(settlementEndpoints.setPaymentStatus, settlement, {
+      isPaid: !settlement.paidOn,
+    });
   }
 }
 

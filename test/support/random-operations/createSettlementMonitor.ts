@@ -99,12 +99,15 @@ export function createSettlementMonitor(company) {
     const settlements = await listItems(company, settlementEndpoints.list, {
       state: 'closed',
     });
-    const {items: drafts} = await company.admin.request(settlementEndpoints.listBalances, {query: ALL_DATES});
+    const {items: drafts} = await company.admin.request(
+      settlementEndpoints.listBalances,
+      {query: ALL_DATES},
+    );
     const changes = await Promise.all(settlements.map(hasChanged));
     return [
       ...settlements.filter((_, index) => changes[index]),
       ...(await listWrongTotals(company, settlements, drafts)),
-...(await listReportViolations(company, [...settlements, ...drafts])),
+      ...(await listReportViolations(company, [...settlements, ...drafts])),
     ];
   };
 }

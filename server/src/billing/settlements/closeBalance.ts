@@ -1,11 +1,18 @@
-import {assertNoPartyWarnings, type BalanceClosing, type Settlement} from '@tramo/domain';
+import {
+  assertNoPartyWarnings,
+  type BalanceClosing,
+  type Settlement,
+} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {closeSettlement} from './closeSettlement.ts';
 import {previewSettlement} from './readSettlements.ts';
 import {insertDraft} from './settlementQueries.ts';
 
 /** Closes a party's period in one step. Nobody has read its draft, so a warning refuses the close. */
-export async function closeBalance(context: CommandContext, closing: BalanceClosing): Promise<Settlement> {
+export async function closeBalance(
+  context: CommandContext,
+  closing: BalanceClosing,
+): Promise<Settlement> {
   const preview = await previewSettlement(context, closing);
   assertNoPartyWarnings(preview);
   const draftId = preview.id ?? (await insertDraft(context, closing)).id;

@@ -76,8 +76,8 @@ export async function computeDrafts(
       periodTo,
       partyName: status.partyName,
       companyName: company.name,
-partyBillingDetails: status.partyBillingDetails,
-companyBillingDetails: status.companyBillingDetails,
+      partyBillingDetails: status.partyBillingDetails,
+      companyBillingDetails: status.companyBillingDetails,
       currency,
       ...amounts,
       ...(await computeDraftCash(context, draft, {

@@ -15,7 +15,10 @@ import type {SettlementRow} from './settlementQueries.ts';
 
 type DraftStatus = Omit<PendingActivity, 'hasEarlierWork'> &
   Pick<Party, 'partyName' | 'currency' | 'settledThrough'> &
-  Pick<SettlementPreview, 'overlappedSettlement' | 'partyBillingDetails' | 'companyBillingDetails'>;
+  Pick<
+    SettlementPreview,
+    'overlappedSettlement' | 'partyBillingDetails' | 'companyBillingDetails'
+  >;
 
 /** Returns the status of each of `drafts`, in order. */
 export function listDraftStatuses(

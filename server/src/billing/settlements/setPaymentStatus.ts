@@ -4,11 +4,19 @@ import {getSettlement} from './readSettlements.ts';
 import {getSettlementRow, updatePaymentDate} from './settlementQueries.ts';
 
 /** A settlement that is already paid keeps its date. */
-export async function setPaymentStatus(context: CommandContext, settlementId: string, isPaid: boolean): Promise<Settlement> {
+export async function setPaymentStatus(
+  context: CommandContext,
+  settlementId: string,
+  isPaid: boolean,
+): Promise<Settlement> {
   const row = await getSettlementRow(context, settlementId);
   assertSettlementIsClosed(row);
 
-  await updatePaymentDate(context, settlementId, isPaid ? (row.paidOn ?? context.company.today) : null);
+  await updatePaymentDate(
+    context,
+    settlementId,
+    isPaid ? (row.paidOn ?? context.company.today) : null,
+  );
   context.publishChange({type: 'settlements_changed'});
   return getSettlement(context, settlementId);
 }

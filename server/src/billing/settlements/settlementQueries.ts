@@ -75,7 +75,11 @@ export async function listSettlementRows(
 }
 
 /** Returns the closed settlements that end in the period, by number. */
-export function listPeriodSettlementRows({db, companyId}: CompanyScope, {periodFrom, periodTo}: Period, limit: number): Promise<SettlementRow[]> {
+export function listPeriodSettlementRows(
+  {db, companyId}: CompanyScope,
+  {periodFrom, periodTo}: Period,
+  limit: number,
+): Promise<SettlementRow[]> {
   return queryFilteredRows(
     db,
     `SELECT ${SETTLEMENT_COLUMNS}
@@ -175,12 +179,20 @@ export function updateClosedSettlement(
       settlement.closedOn,
       JSON.stringify(rates),
       JSON.stringify(terms),
-settlement.partyBillingDetails,
-settlement.companyBillingDetails,
+      settlement.partyBillingDetails,
+      settlement.companyBillingDetails,
     ],
   );
 }
 
-export function updatePaymentDate({db, companyId}: CompanyScope, settlementId: string, paidOn: string | null): Promise<void> {
-  return executeStatement(db, 'UPDATE settlements SET paid_on = $3 WHERE company_id = $1 AND id = $2', [companyId, settlementId, paidOn]);
+export function updatePaymentDate(
+  {db, companyId}: CompanyScope,
+  settlementId: string,
+  paidOn: string | null,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE settlements SET paid_on = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, settlementId, paidOn],
+  );
 }

@@ -127,11 +127,21 @@ export const settlementRouter = [
     closeSettlement(context, params.id, body),
   ),
 
-  handleCommand(settlementEndpoints.closeBalance, (context, {body}) => closeBalance(context, body)),
+  handleCommand(settlementEndpoints.closeBalance, (context, {body}) =>
+    closeBalance(context, body),
+  ),
 
-  handleCommand(settlementEndpoints.setPaymentStatus, (context, {params, body}) => setPaymentStatus(context, params.id, body.isPaid)),
+  handleCommand(
+    settlementEndpoints.setPaymentStatus,
+    (context, {params, body}) =>
+      setPaymentStatus(context, params.id, body.isPaid),
+  ),
 
-  handleSnapshotRead(settlementEndpoints.getEstimate, context => getPayEstimate(context, context.actor.id)),
+  handleSnapshotRead(settlementEndpoints.getEstimate, context =>
+    getPayEstimate(context, context.actor.id),
+  ),
 
-  handleEndpoint(settlementEndpoints.exportPeriod, (context, {query}) => exportPeriod(context, query, query.locale)),
+  handleEndpoint(settlementEndpoints.exportPeriod, (context, {query}) =>
+    exportPeriod(context, query, query.locale),
+  ),
 ];

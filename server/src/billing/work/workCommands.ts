@@ -92,7 +92,11 @@ export async function recordWork(
     handoverItemId: null,
     date: route.date,
     outcome: proof.kind,
-    isOnTime: isVisitOnTime(shipment, new Date(proof.occurredAt), context.company.timeZone),
+    isOnTime: isVisitOnTime(
+      shipment,
+      new Date(proof.occurredAt),
+      context.company.timeZone,
+    ),
   });
   const entries = [entry, {...entry, partyId: route.driverId}];
   await insertWorkEntries(context, entries);
@@ -115,7 +119,13 @@ async function createHandoverEntries(
     const shipment = getElement(shipments, index);
     return createClientEntry(
       {...shipment, ...splitCargo(shipment, item.boxes.length).deliveredCargo},
-      {...source, proofId: null, routeId: null, handoverItemId: item.id, isOnTime: true},
+      {
+        ...source,
+        proofId: null,
+        routeId: null,
+        handoverItemId: item.id,
+        isOnTime: true,
+      },
     );
   });
 }

@@ -12,9 +12,15 @@ import {
 import type {RequestContext} from '../../platform/context.ts';
 import {readSnapshot} from '../../platform/db/readSnapshot.ts';
 import {createXlsxFile} from '../../platform/documents/createXlsxFile.ts';
-import type {Worksheet, WorksheetCell} from '../../platform/documents/renderXlsx.ts';
+import type {
+  Worksheet,
+  WorksheetCell,
+} from '../../platform/documents/renderXlsx.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
-import {getGroupedFigures, getPerformanceReport} from './getPerformanceReport.ts';
+import {
+  getGroupedFigures,
+  getPerformanceReport,
+} from './getPerformanceReport.ts';
 import {WORKBOOK_TEXT} from './workbookText.ts';
 
 const NUMBER_FORMATS: Record<keyof PerformanceFigures, string> = {
@@ -27,11 +33,18 @@ const NUMBER_FORMATS: Record<keyof PerformanceFigures, string> = {
   marginAmount: '#,##0.00',
   marginRate: '0.0%',
 };
-const FIGURE_NAMES = Object.keys(NUMBER_FORMATS) as (keyof PerformanceFigures)[];
+const FIGURE_NAMES = Object.keys(
+  NUMBER_FORMATS,
+) as (keyof PerformanceFigures)[];
 
-function buildFigureCell(figures: PerformanceFigures, name: keyof PerformanceFigures): WorksheetCell {
+function buildFigureCell(
+  figures: PerformanceFigures,
+  name: keyof PerformanceFigures,
+): WorksheetCell {
   const value = figures[name];
-  return value === null ? null : {t: 'n', v: Number(value), z: NUMBER_FORMATS[name]};
+  return value === null
+    ? null
+    : {t: 'n', v: Number(value), z: NUMBER_FORMATS[name]};
 }
 
 function buildOverviewWorksheets(
@@ -48,21 +61,35 @@ function buildOverviewWorksheets(
         [text.dateFrom, report.dateFrom],
         [text.dateTo, report.dateTo],
         [text.currency, report.currency],
-        ...FIGURE_NAMES.map(name => [text.figure[name], buildFigureCell(report.totals, name)]),
+        ...FIGURE_NAMES.map(name => [
+          text.figure[name],
+          buildFigureCell(report.totals, name),
+        ]),
       ],
     },
     {
       name: text.days,
       rows: [
-        [text.date, text.figure.completedStopCount, text.figure.failedStopCount],
-        ...report.days.map(day => [day.date, day.completedStopCount, day.failedStopCount]),
+        [
+          text.date,
+          text.figure.completedStopCount,
+          text.figure.failedStopCount,
+        ],
+        ...report.days.map(day => [
+          day.date,
+          day.completedStopCount,
+          day.failedStopCount,
+        ]),
       ],
     },
     {
       name: text.failureReasons,
       rows: [
         [text.reason, text.figure.failedStopCount],
-        ...report.failureReasons.map(({reason, count}) => [translateFailureReason(reason, locale), count]),
+        ...report.failureReasons.map(({reason, count}) => [
+          translateFailureReason(reason, locale),
+          count,
+        ]),
       ],
     },
   ];
@@ -75,7 +102,10 @@ function buildGroupWorksheet(
 ): Worksheet {
   const text = WORKBOOK_TEXT[locale];
 
-  function buildRow(label: string, figures: PerformanceFigures): WorksheetCell[] {
+  function buildRow(
+    label: string,
+    figures: PerformanceFigures,
+  ): WorksheetCell[] {
     return [label, ...FIGURE_NAMES.map(name => buildFigureCell(figures, name))];
   }
 
@@ -83,7 +113,9 @@ function buildGroupWorksheet(
     name: text.groups[groupBy],
     rows: [
       [text.group[groupBy], ...FIGURE_NAMES.map(name => text.figure[name])],
-      ...items.map(item => buildRow(getReportItemName(item, groupBy, locale), item)),
+      ...items.map(item =>
+        buildRow(getReportItemName(item, groupBy, locale), item),
+      ),
       buildRow(text.total, totals),
     ],
   };
@@ -95,13 +127,30 @@ export async function exportPerformanceReport(
   locale = context.company.locale,
 ): Promise<FileResult> {
   const worksheets = await readSnapshot(context, async snapshot => {
-    const report = await getPerformanceReport(snapshot, {...query, groupBy: 'client'});
+    const report = await getPerformanceReport(snapshot, {
+      ...query,
+      groupBy: 'client',
+    });
     const groupWorksheets: Worksheet[] = [];
     for (const groupBy of REPORT_GROUPINGS) {
-      const figures = groupBy === 'client' ? report : await getGroupedFigures(snapshot, {...query, groupBy});
+      const figures =
+        groupBy === 'client'
+          ? report
+          : await getGroupedFigures(snapshot, {...query, groupBy});
       groupWorksheets.push(buildGroupWorksheet(figures, groupBy, locale));
     }
-    return [...buildOverviewWorksheets({...query, ...report}, context.company.name, locale), ...groupWorksheets];
+    return [
+      ...buildOverviewWorksheets(
+        {...query, ...report},
+        context.company.name,
+        locale,
+      ),
+      ...groupWorksheets,
+    ];
   });
-  return createXlsxFile(context, `${WORKBOOK_TEXT[locale].title} ${query.dateFrom} ${query.dateTo}`, worksheets);
+  return createXlsxFile(
+    context,
+    `${WORKBOOK_TEXT[locale].title} ${query.dateFrom} ${query.dateTo}`,
+    worksheets,
+  );
 }

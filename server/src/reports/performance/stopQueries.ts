@@ -17,7 +17,8 @@ import {GROUP_IDS, GROUP_JOINS} from './subtotalQueries.ts';
 const MAX_REASON_COUNT = 100;
 
 const IS_IN_PERIOD = 'work.company_id = $1 AND work.date BETWEEN $2 AND $3';
-const SELECT_REASON = "SELECT coalesce(reason, '') FROM proofs WHERE company_id = $1 AND id = work.proof_id";
+const SELECT_REASON =
+  "SELECT coalesce(reason, '') FROM proofs WHERE company_id = $1 AND id = work.proof_id";
 
 export function listDailyStopCounts(
   {db, companyId}: CompanyScope,
@@ -74,12 +75,23 @@ async function listShipmentIds(
   return createPage(rows, limit);
 }
 
-export function listGroupShipmentIds(scope: CompanyScope, query: GroupShipmentQuery): Promise<Page<{id: string}>> {
+export function listGroupShipmentIds(
+  scope: CompanyScope,
+  query: GroupShipmentQuery,
+): Promise<Page<{id: string}>> {
   const groupId = GROUP_IDS[query.groupBy];
-  return listShipmentIds(scope, query, `${groupId} = $6 OR ($6 IS NULL AND ${groupId} IS NULL)`, query.groupId);
+  return listShipmentIds(
+    scope,
+    query,
+    `${groupId} = $6 OR ($6 IS NULL AND ${groupId} IS NULL)`,
+    query.groupId,
+  );
 }
 
-export function listFailedShipmentIds(scope: CompanyScope, query: FailedShipmentQuery): Promise<Page<{id: string}>> {
+export function listFailedShipmentIds(
+  scope: CompanyScope,
+  query: FailedShipmentQuery,
+): Promise<Page<{id: string}>> {
   return listShipmentIds(
     scope,
     query,

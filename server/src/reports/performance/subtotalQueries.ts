@@ -1,4 +1,9 @@
-import type {ItemSubtotal, ReportGrouping, ReportPeriod, ReportQuery} from '@tramo/domain';
+import type {
+  ItemSubtotal,
+  ReportGrouping,
+  ReportPeriod,
+  ReportQuery,
+} from '@tramo/domain';
 import {IS_COMPLETED} from '../../billing/pricing/pricedWorkQueries.ts';
 import {buildOpenAmounts} from '../../billing/pricing/workAmountQueries.ts';
 import {SELECT_PARTIES} from '../../billing/rates/partyQueries.ts';
@@ -39,7 +44,10 @@ function listSubtotals(
   partyQuery: string,
   countColumns: string[] = [],
 ): Promise<ItemSubtotal[]> {
-  const sums = ['sum(amount)::text AS amount', ...countColumns.map(name => `sum(${name}) AS ${name}`)];
+  const sums = [
+    'sum(amount)::text AS amount',
+    ...countColumns.map(name => `sum(${name}) AS ${name}`),
+  ];
   return queryFilteredRows(
     db,
     `WITH party AS MATERIALIZED (${SELECT_PARTIES}), party_subtotal AS MATERIALIZED (${partyQuery})
@@ -53,9 +61,13 @@ function listSubtotals(
 }
 
 /** Sums the settled amounts, and counts every stop of the period once: by its client's entry. */
-export function listLedgerSubtotals(context: RequestContext, query: ReportQuery): Promise<ItemSubtotal[]> {
+export function listLedgerSubtotals(
+  context: RequestContext,
+  query: ReportQuery,
+): Promise<ItemSubtotal[]> {
   const counts = Object.entries(COUNT_CONDITIONS).map(
-    ([name, condition]) => `coalesce(sum(work.stop_count) FILTER (WHERE party_id = work.client_id AND ${condition}), 0) AS ${name}`,
+    ([name, condition]) =>
+      `coalesce(sum(work.stop_count) FILTER (WHERE party_id = work.client_id AND ${condition}), 0) AS ${name}`,
   );
   return listSubtotals(
     context,
@@ -69,7 +81,10 @@ export function listLedgerSubtotals(context: RequestContext, query: ReportQuery)
 }
 
 /** Prices the unsettled work. A party's running total is what is rounded, so every grouping adds up to the same cents. */
-export function listOpenSubtotals(context: RequestContext, query: ReportQuery): Promise<ItemSubtotal[]> {
+export function listOpenSubtotals(
+  context: RequestContext,
+  query: ReportQuery,
+): Promise<ItemSubtotal[]> {
   // The first rounding drops what a division leaves over, such as that of a day among three stops.
   return listSubtotals(
     context,

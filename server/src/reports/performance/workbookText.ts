@@ -26,8 +26,6 @@ const ENGLISH_TEXT = {
   },
 };
 
-
-
 export const WORKBOOK_TEXT: Record<Locale, typeof ENGLISH_TEXT> = {
   en: ENGLISH_TEXT,
   es: {

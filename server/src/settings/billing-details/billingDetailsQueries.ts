@@ -1,4 +1,8 @@
-import {getStoredBillingDetails, NO_BILLING_DETAILS, type BillingDetails} from '@tramo/domain';
+import {
+  getStoredBillingDetails,
+  NO_BILLING_DETAILS,
+  type BillingDetails,
+} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {executeStatement} from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
@@ -9,9 +13,15 @@ const OWNER_ROWS = {
 };
 export type OwnerType = keyof typeof OWNER_ROWS;
 
-export async function getBillingDetails(scope: CompanyScope, ownerType: OwnerType, ownerId: string): Promise<BillingDetails> {
+export async function getBillingDetails(
+  scope: CompanyScope,
+  ownerType: OwnerType,
+  ownerId: string,
+): Promise<BillingDetails> {
   const {table, condition} = OWNER_ROWS[ownerType];
-  const {billingDetails} = await queryRecord<{billingDetails: BillingDetails | null}>(
+  const {billingDetails} = await queryRecord<{
+    billingDetails: BillingDetails | null;
+  }>(
     scope,
     ownerType,
     ownerId,
@@ -27,9 +37,9 @@ export function updateBillingDetails(
   details: BillingDetails,
 ): Promise<void> {
   const {table, condition} = OWNER_ROWS[ownerType];
-  return executeStatement(db, `UPDATE ${table} SET billing_details = $3 WHERE ${condition}`, [
-    companyId,
-    ownerId,
-    getStoredBillingDetails(details),
-  ]);
+  return executeStatement(
+    db,
+    `UPDATE ${table} SET billing_details = $3 WHERE ${condition}`,
+    [companyId, ownerId, getStoredBillingDetails(details)],
+  );
 }

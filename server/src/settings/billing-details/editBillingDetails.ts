@@ -1,7 +1,11 @@
 import type {BillingDetails} from '@tramo/domain';
 import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {getBillingDetails, updateBillingDetails, type OwnerType} from './billingDetailsQueries.ts';
+import {
+  getBillingDetails,
+  updateBillingDetails,
+  type OwnerType,
+} from './billingDetailsQueries.ts';
 
 export async function editBillingDetails(
   context: CommandContext,
@@ -9,8 +13,13 @@ export async function editBillingDetails(
   ownerId: string,
   changes: Partial<BillingDetails>,
 ): Promise<BillingDetails> {
-  const details = {...(await getBillingDetails(context, ownerType, ownerId)), ...changes};
-  await trackChanges(context, ownerType, [ownerId], () => updateBillingDetails(context, ownerType, ownerId, details));
+  const details = {
+    ...(await getBillingDetails(context, ownerType, ownerId)),
+    ...changes,
+  };
+  await trackChanges(context, ownerType, [ownerId], () =>
+    updateBillingDetails(context, ownerType, ownerId, details),
+  );
   context.publishChange({type: 'settings_changed'});
   return details;
 }

@@ -41,7 +41,10 @@ export const settingsScreens: ScreenGroup = {
         name="WorkingHoursForm"
         component={WorkingHoursFormScreen}
       />
-<Stack.Screen name="BillingDetailsForm" component={BillingDetailsFormScreen} />
+      <Stack.Screen
+        name="BillingDetailsForm"
+        component={BillingDetailsFormScreen}
+      />
       <Stack.Screen name="UserList" component={UserListScreen} />
       <Stack.Screen name="UserForm" component={UserFormScreen} />
       <Stack.Screen name="ClientList" component={ClientListScreen} />

@@ -27,8 +27,12 @@ export const settlementScreens: ScreenGroup = {
       permission: 'editBilling',
       Screen: SettlementsScreen,
     },
-{
-name: 'Reports', icon: 'chart-bar', permission: 'readReports', Screen: ReportsScreen},
+    {
+      name: 'Reports',
+      icon: 'chart-bar',
+      permission: 'readReports',
+      Screen: ReportsScreen,
+    },
     {
       name: 'MyStatements',
       icon: 'file-document-outline',
@@ -52,7 +56,7 @@ name: 'Reports', icon: 'chart-bar', permission: 'readReports', Screen: ReportsSc
         component={SettlementCollectionsScreen}
       />
       <Stack.Screen name="DriverCash" component={DriverCashScreen} />
-<Stack.Screen name="ReportShipments" component={ReportShipmentsScreen} />
+      <Stack.Screen name="ReportShipments" component={ReportShipmentsScreen} />
     </>
   ),
 };

@@ -13,7 +13,11 @@ export interface PeriodPreset extends PeriodChoice {
     | 'untilYesterday'
     | 'lastWeek'
     | 'lastHalfMonth'
-    | 'lastMonth' | 'lastSevenDays' | 'thisMonth' | 'thisYear' | 'lastYear';
+    | 'lastMonth'
+    | 'lastSevenDays'
+    | 'thisMonth'
+    | 'thisYear'
+    | 'lastYear';
 }
 
 export function getLastSevenDays(lastDate: string): Period {
@@ -26,7 +30,10 @@ function getLastWeek(today: string, firstWeekday: number): Period {
 
 /** Returns the month or the year of `date`, up to that date. */
 function getPeriodToDate(date: string, unit: 'month' | 'year'): Period {
-  return {periodFrom: dayjs(date).startOf(unit).format('YYYY-MM-DD'), periodTo: date};
+  return {
+    periodFrom: dayjs(date).startOf(unit).format('YYYY-MM-DD'),
+    periodTo: date,
+  };
 }
 
 function getPreviousPeriod(today: string, unit: 'month' | 'year'): Period {
@@ -57,7 +64,10 @@ export function listPeriodPresets(
   ];
 }
 
-export function listReportPresets(today: string, firstWeekday: number): (PeriodPreset & Period)[] {
+export function listReportPresets(
+  today: string,
+  firstWeekday: number,
+): (PeriodPreset & Period)[] {
   return [
     {name: 'lastSevenDays', ...getLastSevenDays(today)},
     {name: 'lastWeek', ...getLastWeek(today, firstWeekday)},

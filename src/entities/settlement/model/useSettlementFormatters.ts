@@ -30,10 +30,15 @@ export function useSettlementFormatters(): SettlementFormatters {
     });
   }
 
-  function formatRateGap({unit, dateFrom, dateTo}: RateGap): {unit: string; period: string} {
- return {
-unit: t(`rateUnit.${unit}.name`), period: formatShortPeriod(dateFrom, dateTo)};
-}
+  function formatRateGap({unit, dateFrom, dateTo}: RateGap): {
+    unit: string;
+    period: string;
+  } {
+    return {
+      unit: t(`rateUnit.${unit}.name`),
+      period: formatShortPeriod(dateFrom, dateTo),
+    };
+  }
 
   return {
     formatAmount: (amount, currency) =>
@@ -44,6 +49,7 @@ unit: t(`rateUnit.${unit}.name`), period: formatShortPeriod(dateFrom, dateTo)};
     formatPeriod: createRangeFormatter(formatDate),
     formatShortPeriod,
     formatRateGap,
-    formatWarning: ({code, count = 0, gap}) => t(`settlement.warning.${code}`, {count, ...(gap && formatRateGap(gap))}),
+    formatWarning: ({code, count = 0, gap}) =>
+      t(`settlement.warning.${code}`, {count, ...(gap && formatRateGap(gap))}),
   };
 }

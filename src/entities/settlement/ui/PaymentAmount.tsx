@@ -12,7 +12,10 @@ interface PaymentAmountProps {
 }
 
 /** A closed settlement's total, above whether it is paid. */
-export function PaymentAmount({settlement: {total, currency, paidOn}, showsUnpaid}: PaymentAmountProps): ReactElement {
+export function PaymentAmount({
+  settlement: {total, currency, paidOn},
+  showsUnpaid,
+}: PaymentAmountProps): ReactElement {
   const {t} = useTranslation();
   return (
     <Column gap="xs" align="flex-end">
@@ -20,7 +23,9 @@ export function PaymentAmount({settlement: {total, currency, paidOn}, showsUnpai
       {paidOn ? (
         <Badge tone="success" icon="check" label={t('paymentStatus.paid')} />
       ) : (
-        showsUnpaid && <Badge tone="warning" label={t('paymentStatus.unpaid')} />
+        showsUnpaid && (
+          <Badge tone="warning" label={t('paymentStatus.unpaid')} />
+        )
       )}
     </Column>
   );

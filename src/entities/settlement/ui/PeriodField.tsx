@@ -43,7 +43,14 @@ export function PeriodField({
         }
         onPress={sheet.open}
       />
-      <PeriodSheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('period.label')} presets={presets} value={value} onSelect={({periodFrom, periodTo}) => onChange({periodFrom, periodTo})} />
+      <PeriodSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('period.label')}
+        presets={presets}
+        value={value}
+        onSelect={({periodFrom, periodTo}) => onChange({periodFrom, periodTo})}
+      />
     </>
   );
 }

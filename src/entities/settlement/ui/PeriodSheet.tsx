@@ -47,7 +47,9 @@ export function PeriodSheet<Preset extends PeriodPreset>({
       {showsCalendar ? (
         <DateRangePicker
           initialRange={[value.periodFrom ?? value.periodTo, value.periodTo]}
-          onApply={([periodFrom, periodTo]) => selectPeriod({periodFrom, periodTo})}
+          onApply={([periodFrom, periodTo]) =>
+            selectPeriod({periodFrom, periodTo})
+          }
         />
       ) : (
         <>
@@ -56,16 +58,27 @@ export function PeriodSheet<Preset extends PeriodPreset>({
               <ListRow
                 key={preset.name}
                 title={t(`period.preset.${preset.name}`)}
-                subtitle={preset.periodFrom ? formatShortPeriod(preset.periodFrom, preset.periodTo) : t('period.sinceLastClose')}
+                subtitle={
+                  preset.periodFrom
+                    ? formatShortPeriod(preset.periodFrom, preset.periodTo)
+                    : t('period.sinceLastClose')
+                }
                 selection={{
                   role: 'radio',
-                  isChecked: preset.periodFrom === value.periodFrom && preset.periodTo === value.periodTo,
+                  isChecked:
+                    preset.periodFrom === value.periodFrom &&
+                    preset.periodTo === value.periodTo,
                 }}
                 onPress={() => selectPeriod(preset)}
               />
             ))}
           </RowCard>
-          <Button variant="outline" icon="calendar-range" label={t('period.chooseDates')} onPress={() => setShowsCalendar(true)} />
+          <Button
+            variant="outline"
+            icon="calendar-range"
+            label={t('period.chooseDates')}
+            onPress={() => setShowsCalendar(true)}
+          />
         </>
       )}
     </Sheet>

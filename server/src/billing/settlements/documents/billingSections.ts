@@ -6,13 +6,18 @@ import type {DocumentText} from './documentText.ts';
 /** The other fields explain themselves. */
 const LABELED_FIELDS = ['taxNumber', 'terms'];
 
-export function buildBillingBlock(details: BillingDetails | null, text: DocumentText): Content {
+export function buildBillingBlock(
+  details: BillingDetails | null,
+  text: DocumentText,
+): Content {
   if (!details) {
     return [];
   }
   return {
     stack: BILLING_FIELDS.filter(field => details[field]).map(field =>
-      LABELED_FIELDS.includes(field) ? `${text.billing[field]}: ${details[field]}` : details[field],
+      LABELED_FIELDS.includes(field)
+        ? `${text.billing[field]}: ${details[field]}`
+        : details[field],
     ),
     color: PDF_COLORS.muted,
     lineHeight: 1.15,
@@ -21,6 +26,11 @@ export function buildBillingBlock(details: BillingDetails | null, text: Document
 }
 
 /** Returns a worksheet row with the label and the value of each field that is set. */
-export function buildBillingRows(details: BillingDetails | null, text: DocumentText): string[][] {
-  return BILLING_FIELDS.flatMap(field => (details?.[field] ? [[text.billing[field], details[field]]] : []));
+export function buildBillingRows(
+  details: BillingDetails | null,
+  text: DocumentText,
+): string[][] {
+  return BILLING_FIELDS.flatMap(field =>
+    details?.[field] ? [[text.billing[field], details[field]]] : [],
+  );
 }

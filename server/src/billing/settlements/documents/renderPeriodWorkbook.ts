@@ -1,5 +1,16 @@
-import {describeLine, isWorkLine, sumAmounts, sumWorkAmount, type Locale, type SettlementLine} from '@tramo/domain';
-import {renderXlsx, type Worksheet, type WorksheetCell} from '../../../platform/documents/renderXlsx.ts';
+import {
+  describeLine,
+  isWorkLine,
+  sumAmounts,
+  sumWorkAmount,
+  type Locale,
+  type SettlementLine,
+} from '@tramo/domain';
+import {
+  renderXlsx,
+  type Worksheet,
+  type WorksheetCell,
+} from '../../../platform/documents/renderXlsx.ts';
 import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import {CASH_TEXT} from '../../cash/cashText.ts';
 import type {SettlementRow} from '../settlementQueries.ts';
@@ -24,13 +35,21 @@ function buildWorksheet(
     rows: [
       [text.number, text.document, text.name, ...header],
       ...settlements.flatMap(settlement =>
-        buildRows(settlement).map(row => [settlement.number, text.title[settlement.partyType], settlement.partyName, ...row]),
+        buildRows(settlement).map(row => [
+          settlement.number,
+          text.title[settlement.partyType],
+          settlement.partyName,
+          ...row,
+        ]),
       ),
     ],
   };
 }
 
-function sumLines({lines}: SettlementRow, kind: SettlementLine['kind']): number {
+function sumLines(
+  {lines}: SettlementRow,
+  kind: SettlementLine['kind'],
+): number {
   return Number(sumAmounts(lines.filter(line => line.kind === kind)));
 }
 
@@ -68,7 +87,13 @@ function buildSettlementWorksheet(input: PeriodWorkbookInput): Worksheet {
 
 function buildLineWorksheet(input: PeriodWorkbookInput): Worksheet {
   const text = DOCUMENT_TEXT[input.locale];
-  const header = [text.description, text.quantity, text.rate, text.amount, text.currency];
+  const header = [
+    text.description,
+    text.quantity,
+    text.rate,
+    text.amount,
+    text.currency,
+  ];
   return buildWorksheet(input, text.lines, header, ({lines, currency}) =>
     lines.map(line => [
       describeLine(line, input.locale, input.localeTag),
@@ -83,13 +108,23 @@ function buildCollectionWorksheet(input: PeriodWorkbookInput): Worksheet {
   const text = DOCUMENT_TEXT[input.locale];
   const cashText = CASH_TEXT[input.locale];
   const header = [cashText.collected, text.netDue, text.currency];
-  return buildWorksheet(input, cashText.collections, header, ({collectionTotals}) =>
-    collectionTotals.map(({amount, netDue, currency}) => [Number(amount), Number(netDue), currency]),
+  return buildWorksheet(
+    input,
+    cashText.collections,
+    header,
+    ({collectionTotals}) =>
+      collectionTotals.map(({amount, netDue, currency}) => [
+        Number(amount),
+        Number(netDue),
+        currency,
+      ]),
   );
 }
 
 function renderPeriodWorkbook(input: PeriodWorkbookInput): Uint8Array {
-  const hasCollections = input.settlements.some(({collectionTotals}) => collectionTotals.length > 0);
+  const hasCollections = input.settlements.some(
+    ({collectionTotals}) => collectionTotals.length > 0,
+  );
   return renderXlsx([
     buildSettlementWorksheet(input),
     buildLineWorksheet(input),

@@ -40,37 +40,64 @@ function buildLetterhead(
   return {
     columns: [
       {
-width: 330, stack: [{text: companyName, fontSize: 22, bold: true, color: PDF_COLORS.brand}, buildBillingBlock(companyBillingDetails, text)]},
+        width: 330,
+        stack: [
+          {
+            text: companyName,
+            fontSize: 22,
+            bold: true,
+            color: PDF_COLORS.brand,
+          },
+          buildBillingBlock(companyBillingDetails, text),
+        ],
+      },
       {
         stack: [
           {text: text.title[partyType], fontSize: 16},
           {text: number ?? text.draft, fontSize: 13, color: PDF_COLORS.muted},
         ],
         alignment: 'right',
-bold: true,
+        bold: true,
       },
     ],
   };
 }
 
-function buildFact(label: string, value: string, width: number, details: Content = []): Column {
+function buildFact(
+  label: string,
+  value: string,
+  width: number,
+  details: Content = [],
+): Column {
   return {
     width,
     stack: [
       {text: label.toUpperCase(), style: 'note', marginBottom: 3},
       {text: value, fontSize: 11, bold: true},
-details,
+      details,
     ],
   };
 }
 
 function buildFacts(
-  {partyType, partyName, partyBillingDetails, periodFrom, periodTo, closedOn}: SettlementView,
+  {
+    partyType,
+    partyName,
+    partyBillingDetails,
+    periodFrom,
+    periodTo,
+    closedOn,
+  }: SettlementView,
   {text, formatDates}: DocumentFormat,
 ): Content {
   return {
     columns: [
-      buildFact(text.party[partyType], partyName, 220, buildBillingBlock(partyBillingDetails, text)),
+      buildFact(
+        text.party[partyType],
+        partyName,
+        220,
+        buildBillingBlock(partyBillingDetails, text),
+      ),
       buildFact(text.period, formatDates(periodFrom, periodTo), 180),
       closedOn ? buildFact(text.closedOn, formatDates(closedOn), 100) : '',
     ],

@@ -17,22 +17,27 @@ export function MyStatementsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const {formatShortPeriod} = useSettlementFormatters();
   const query = useClosedSettlements();
-const estimate = usePayEstimate();
+  const estimate = usePayEstimate();
 
   return (
     <Screen title={t('menu.MyStatements')}>
       <PagedList
         query={query}
         onRefresh={() => Promise.all([query.refetch(), estimate.refetch()])}
-header={estimate.data && <EstimateCard estimate={estimate.data} />}
-renderItem={settlement => (
+        header={estimate.data && <EstimateCard estimate={estimate.data} />}
+        renderItem={settlement => (
           <ListRow
             leading={<Icon name="file-document-outline" color="brand" />}
-            title={formatShortPeriod(settlement.periodFrom, settlement.periodTo)}
+            title={formatShortPeriod(
+              settlement.periodFrom,
+              settlement.periodTo,
+            )}
             subtitle={t('settlement.numbered', {number: settlement.number})}
             trailing={<PaymentAmount settlement={settlement} />}
             onPress={() =>
-              navigation.navigate('SettlementDetail', {settlementId: settlement.id})
+              navigation.navigate('SettlementDetail', {
+                settlementId: settlement.id,
+              })
             }
           />
         )}

@@ -11,7 +11,10 @@ interface PaidSwitchProps {
   paidOn: string | null;
 }
 
-export function PaidSwitch({settlementId, paidOn}: PaidSwitchProps): ReactElement | null {
+export function PaidSwitch({
+  settlementId,
+  paidOn,
+}: PaidSwitchProps): ReactElement | null {
   const {t} = useTranslation();
   const {formatDate} = useSettlementFormatters();
   const canEdit = usePermission('editBilling');
@@ -23,7 +26,11 @@ export function PaidSwitch({settlementId, paidOn}: PaidSwitchProps): ReactElemen
     <Card>
       <SwitchRow
         label={t('paymentStatus.paid')}
-        hint={paidOn ? t('paymentStatus.paidOn', {date: formatDate(paidOn)}) : t('paymentStatus.unpaidHint')}
+        hint={
+          paidOn
+            ? t('paymentStatus.paidOn', {date: formatDate(paidOn)})
+            : t('paymentStatus.unpaidHint')
+        }
         value={Boolean(paidOn)}
         disabled={isSaving}
         onChange={setPaid}

@@ -49,7 +49,12 @@ export function SettlementDetailScreen({
               isLoadingPeriod={query.isPlaceholderData}
               onPeriodChange={period => navigation.setParams(period)}
             />
-{settlement.id && settlement.state === 'closed' && <PaidSwitch settlementId={settlement.id} paidOn={settlement.paidOn} />}
+            {settlement.id && settlement.state === 'closed' && (
+              <PaidSwitch
+                settlementId={settlement.id}
+                paidOn={settlement.paidOn}
+              />
+            )}
             <CloseBlockers settlement={settlement} />
             <WorkSections settlement={settlement} />
             <ShortageBanner settlement={settlement} />

@@ -1,4 +1,12 @@
-import {getBalanceStatus, listPartyWarnings, settlementEndpoints, sumAmounts, type PartyBalance, type Period, type Settlement} from '@tramo/domain';
+import {
+  getBalanceStatus,
+  listPartyWarnings,
+  settlementEndpoints,
+  sumAmounts,
+  type PartyBalance,
+  type Period,
+  type Settlement,
+} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {PeriodChoice} from '@/entities/settlement/model/periodPresets';
@@ -51,15 +59,21 @@ export function useCloseAll(period: PeriodChoice): CloseAllFlow {
   const {formatWarning} = useSettlementFormatters();
   const {api, queryClient} = useServices();
   const sheet = useDisclosure();
-  const balances = useApiQuery(settlementEndpoints.listBalances, {query: period}).data?.items ?? [];
+  const balances =
+    useApiQuery(settlementEndpoints.listBalances, {query: period}).data
+      ?.items ?? [];
   const [plan, setPlan] = useState<ClosingPlan>({ready: [], flagged: []});
   const [currentIndex, setCurrentIndex] = useState(0);
 
   function describeFlags(balance: PartyBalance): string {
     const {unratedStopCount, overlappedSettlement, startsTooLate} = balance;
     return [
-      unratedStopCount > 0 && t('settlement.unrated', {count: unratedStopCount}),
-      overlappedSettlement && t('errors.settlement_period_overlap', {number: overlappedSettlement.number}),
+      unratedStopCount > 0 &&
+        t('settlement.unrated', {count: unratedStopCount}),
+      overlappedSettlement &&
+        t('errors.settlement_period_overlap', {
+          number: overlappedSettlement.number,
+        }),
       startsTooLate && t('errors.settlement_period_not_started'),
       ...listPartyWarnings(balance).map(formatWarning),
     ]
@@ -67,9 +81,23 @@ export function useCloseAll(period: PeriodChoice): CloseAllFlow {
       .join('\n');
   }
 
-  function closeBalance({partyType, partyId, periodFrom, periodTo, total, collectionTotals}: PartyBalance): Promise<Settlement> {
+  function closeBalance({
+    partyType,
+    partyId,
+    periodFrom,
+    periodTo,
+    total,
+    collectionTotals,
+  }: PartyBalance): Promise<Settlement> {
     return api.request(settlementEndpoints.closeBalance, {
-      body: {partyType, partyId, periodFrom, periodTo, expectedTotal: total, expectedCollectedAmount: sumAmounts(collectionTotals)},
+      body: {
+        partyType,
+        partyId,
+        periodFrom,
+        periodTo,
+        expectedTotal: total,
+        expectedCollectedAmount: sumAmounts(collectionTotals),
+      },
     });
   }
 
@@ -84,7 +112,11 @@ export function useCloseAll(period: PeriodChoice): CloseAllFlow {
       } catch (error) {
         const reason = translateError(t, error);
         if (isTransientError(error)) {
-          refused.push(...plan.ready.slice(index).map(unsent => ({balance: unsent, reason})));
+          refused.push(
+            ...plan.ready
+              .slice(index)
+              .map(unsent => ({balance: unsent, reason})),
+          );
           break;
         }
         refused.push({balance, reason});
@@ -105,7 +137,9 @@ export function useCloseAll(period: PeriodChoice): CloseAllFlow {
     if (!closing.isPending) {
       closing.reset();
       setPlan({
-        ready: balances.filter(balance => getBalanceStatus(balance) === 'ready'),
+        ready: balances.filter(
+          balance => getBalanceStatus(balance) === 'ready',
+        ),
         flagged: balances
           .filter(balance => getBalanceStatus(balance) === 'flagged')
           .map(balance => ({balance, reason: describeFlags(balance)})),
@@ -115,7 +149,9 @@ export function useCloseAll(period: PeriodChoice): CloseAllFlow {
   }
 
   return {
-    isAvailable: balances.some(balance => getBalanceStatus(balance) !== 'empty'),
+    isAvailable: balances.some(
+      balance => getBalanceStatus(balance) !== 'empty',
+    ),
     sheet,
     plan,
     result: closing.data,

@@ -3,10 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {useFileSharing} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
 
-export function usePeriodExport(): {exportPeriod: (period: Period) => void; isExporting: boolean} {
+export function usePeriodExport(): {
+  exportPeriod: (period: Period) => void;
+  isExporting: boolean;
+} {
   const {t} = useTranslation();
   const locale = useLocale();
-  const {shareFile, isSharing} = useFileSharing(settlementEndpoints.exportPeriod);
+  const {shareFile, isSharing} = useFileSharing(
+    settlementEndpoints.exportPeriod,
+  );
   return {
     exportPeriod: ({periodFrom, periodTo}) =>
       shareFile({

@@ -12,18 +12,26 @@ import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {Sheet, type SheetProps} from '@/shared/ui/Sheet';
-import {getExportPeriod, type CloseAllFlow, type FlaggedBalance} from '../model/useCloseAll';
+import {
+  getExportPeriod,
+  type CloseAllFlow,
+  type FlaggedBalance,
+} from '../model/useCloseAll';
 import {usePeriodExport} from '../model/usePeriodExport';
 
 interface FlowProps {
   flow: CloseAllFlow;
 }
 
-function Confirmation({flow: {plan, currentIndex, closeAll}}: FlowProps): ReactElement {
+function Confirmation({
+  flow: {plan, currentIndex, closeAll},
+}: FlowProps): ReactElement {
   const {t} = useTranslation();
   const {formatShortPeriod} = useSettlementFormatters();
   const count = plan.ready.length;
-  const isPeriodOngoing = plan.ready.flatMap(balance => balance.warnings).some(({code}) => code === 'period_not_ended');
+  const isPeriodOngoing = plan.ready
+    .flatMap(balance => balance.warnings)
+    .some(({code}) => code === 'period_not_ended');
   return (
     <>
       <RowCard>
@@ -31,15 +39,30 @@ function Confirmation({flow: {plan, currentIndex, closeAll}}: FlowProps): ReactE
           <ListRow
             key={balance.partyId}
             title={balance.partyName}
-            subtitle={joinDetails(t(`party.${balance.partyType}`), formatShortPeriod(balance.periodFrom, balance.periodTo))}
-            trailing={<AmountText amount={balance.total} currency={balance.currency} />}
+            subtitle={joinDetails(
+              t(`party.${balance.partyType}`),
+              formatShortPeriod(balance.periodFrom, balance.periodTo),
+            )}
+            trailing={
+              <AmountText amount={balance.total} currency={balance.currency} />
+            }
           />
         ))}
       </RowCard>
-      {isPeriodOngoing && <Banner tone="warning" icon="calendar-clock" title={t('settlement.warning.period_not_ended')} />}
+      {isPeriodOngoing && (
+        <Banner
+          tone="warning"
+          icon="calendar-clock"
+          title={t('settlement.warning.period_not_ended')}
+        />
+      )}
       <Button
         icon="file-check-outline"
-        label={currentIndex === null ? t('closeAll.confirm', {count}) : t('closeAll.progress', {position: currentIndex + 1, total: count})}
+        label={
+          currentIndex === null
+            ? t('closeAll.confirm', {count})
+            : t('closeAll.progress', {position: currentIndex + 1, total: count})
+        }
         isBusy={currentIndex !== null}
         onPress={closeAll}
       />
@@ -47,7 +70,13 @@ function Confirmation({flow: {plan, currentIndex, closeAll}}: FlowProps): ReactE
   );
 }
 
-function FlaggedSection({flagged, onOpen}: {flagged: FlaggedBalance[]; onOpen: (balance: PartyBalance) => void}): ReactElement {
+function FlaggedSection({
+  flagged,
+  onOpen,
+}: {
+  flagged: FlaggedBalance[];
+  onOpen: (balance: PartyBalance) => void;
+}): ReactElement {
   const {t} = useTranslation();
   return (
     <Section title={t('closeAll.flagged')}>
@@ -81,22 +110,45 @@ export function CloseAllSheet({flow}: FlowProps): ReactElement {
       return {title: t('closeAll.resultTitle', {count: result.closed.length})};
     }
     return isConfirming
-      ? {title: t('closeAll.title', {count: plan.ready.length}), message: t('closeAll.message')}
-      : {title: t('closeAll.noneReadyTitle'), message: t('closeAll.noneReadyMessage')};
+      ? {
+          title: t('closeAll.title', {count: plan.ready.length}),
+          message: t('closeAll.message'),
+        }
+      : {
+          title: t('closeAll.noneReadyTitle'),
+          message: t('closeAll.noneReadyMessage'),
+        };
   }
 
-  function openDraft({partyType, partyId, periodFrom, periodTo}: PartyBalance): void {
+  function openDraft({
+    partyType,
+    partyId,
+    periodFrom,
+    periodTo,
+  }: PartyBalance): void {
     sheet.close();
-    navigation.navigate('SettlementDetail', {partyType, partyId, periodFrom, periodTo});
+    navigation.navigate('SettlementDetail', {
+      partyType,
+      partyId,
+      periodFrom,
+      periodTo,
+    });
   }
 
   return (
     <Sheet isOpen={sheet.isOpen} onClose={sheet.close} {...getHeading()}>
       {isConfirming && <Confirmation flow={flow} />}
       {closedPeriod && (
-        <Button icon="export-variant" label={t('periodExport.title')} isBusy={isExporting} onPress={() => exportPeriod(closedPeriod)} />
+        <Button
+          icon="export-variant"
+          label={t('periodExport.title')}
+          isBusy={isExporting}
+          onPress={() => exportPeriod(closedPeriod)}
+        />
       )}
-      {flagged.length > 0 && <FlaggedSection flagged={flagged} onOpen={openDraft} />}
+      {flagged.length > 0 && (
+        <FlaggedSection flagged={flagged} onOpen={openDraft} />
+      )}
       <Button
         variant="text"
         label={t(isConfirming ? 'common.cancel' : 'closeAll.done')}

@@ -24,7 +24,16 @@ export function ClosedSettlementList(): ReactElement {
   return (
     <PagedList
       query={query}
-header={<ChipGroup options={FILTERS.map(value => ({value, label: t(`paymentStatus.${value}`)}))} value={filter} onChange={setFilter} />}
+      header={
+        <ChipGroup
+          options={FILTERS.map(value => ({
+            value,
+            label: t(`paymentStatus.${value}`),
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
       renderItem={settlement => (
         <ListRow
           leading={
@@ -35,9 +44,7 @@ header={<ChipGroup options={FILTERS.map(value => ({value, label: t(`paymentStatu
             settlement.number,
             formatShortPeriod(settlement.periodFrom, settlement.periodTo),
           )}
-          trailing={
-            <PaymentAmount showsUnpaid settlement={settlement} />
-          }
+          trailing={<PaymentAmount showsUnpaid settlement={settlement} />}
           onPress={() =>
             navigation.navigate('SettlementDetail', {
               settlementId: settlement.id,
@@ -48,8 +55,16 @@ header={<ChipGroup options={FILTERS.map(value => ({value, label: t(`paymentStatu
       emptyState={
         <EmptyState
           icon="file-check-outline"
-          title={t(filter === 'all' ? 'settlements.noClosedTitle' : 'paymentStatus.nonePendingTitle')}
-          message={t(filter === 'all' ? 'settlements.noClosedMessage' : 'paymentStatus.nonePendingMessage')}
+          title={t(
+            filter === 'all'
+              ? 'settlements.noClosedTitle'
+              : 'paymentStatus.nonePendingTitle',
+          )}
+          message={t(
+            filter === 'all'
+              ? 'settlements.noClosedMessage'
+              : 'paymentStatus.nonePendingMessage',
+          )}
         />
       }
     />

@@ -14,7 +14,13 @@ export function PeriodExportButton(): ReactElement {
   const {exportPeriod, isExporting} = usePeriodExport();
   return (
     <>
-      <IconButton variant="header" icon="export-variant" label={t('periodExport.title')} isBusy={isExporting} onPress={sheet.open} />
+      <IconButton
+        variant="header"
+        icon="export-variant"
+        label={t('periodExport.title')}
+        isBusy={isExporting}
+        onPress={sheet.open}
+      />
       <PeriodSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}

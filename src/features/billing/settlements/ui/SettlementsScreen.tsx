@@ -32,15 +32,27 @@ export function SettlementsScreen(): ReactElement {
     <Screen
       title={t('menu.Settlements')}
       headerRight={
-<><PeriodExportButton />
-        <IconButton
-          variant="header"
-          icon="tag-outline"
-          label={t('rates.title')}
-          onPress={() => navigation.navigate('Rates')}
-        />
-</>}
- footer={canClose && tab !== 'closed' && closeAll.isAvailable && <Button icon="check-all" label={t('closeAll.open')} onPress={closeAll.openConfirmation} />}>
+        <>
+          <PeriodExportButton />
+          <IconButton
+            variant="header"
+            icon="tag-outline"
+            label={t('rates.title')}
+            onPress={() => navigation.navigate('Rates')}
+          />
+        </>
+      }
+      footer={
+        canClose &&
+        tab !== 'closed' &&
+        closeAll.isAvailable && (
+          <Button
+            icon="check-all"
+            label={t('closeAll.open')}
+            onPress={closeAll.openConfirmation}
+          />
+        )
+      }>
       <Tabs
         tabs={[...PARTY_TYPES, 'closed' as const].map(value => ({
           value,
@@ -59,7 +71,7 @@ export function SettlementsScreen(): ReactElement {
           <BalanceList partyType={tab} period={period} />
         </>
       )}
-<CloseAllSheet flow={closeAll} />
+      <CloseAllSheet flow={closeAll} />
     </Screen>
   );
 }

@@ -11,8 +11,14 @@ export interface Bar extends ReportDay {
   failedHeight: number;
 }
 
-export function layOutBars(days: ReportDay[], {dateFrom, dateTo}: ReportPeriod): {bars: Bar[]; dayCount: number; maxStopCount: number} {
-  const maxStopCount = Math.max(0, ...days.map(day => day.completedStopCount + day.failedStopCount));
+export function layOutBars(
+  days: ReportDay[],
+  {dateFrom, dateTo}: ReportPeriod,
+): {bars: Bar[]; dayCount: number; maxStopCount: number} {
+  const maxStopCount = Math.max(
+    0,
+    ...days.map(day => day.completedStopCount + day.failedStopCount),
+  );
   return {
     maxStopCount,
     dayCount: dayjs(dateTo).diff(dateFrom, 'day') + 1,

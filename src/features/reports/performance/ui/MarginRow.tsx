@@ -20,7 +20,13 @@ interface MarginRowProps {
   onOpenShipments: () => void;
 }
 
-export function MarginRow({item, name, currency, maxMargin, onOpenShipments}: MarginRowProps): ReactElement {
+export function MarginRow({
+  item,
+  name,
+  currency,
+  maxMargin,
+  onOpenShipments,
+}: MarginRowProps): ReactElement {
   const {t} = useTranslation();
   const {formatAmount} = useSettlementFormatters();
   const formatRate = useRateFormatter();
@@ -31,12 +37,17 @@ export function MarginRow({item, name, currency, maxMargin, onOpenShipments}: Ma
       <Column fill>
         <AppText weight="medium">{name}</AppText>
       </Column>
-      <AppText weight="bold" color={margin < 0 ? 'danger' : 'text'}>{formatAmount(item.marginAmount, currency)}</AppText>
+      <AppText weight="bold" color={margin < 0 ? 'danger' : 'text'}>
+        {formatAmount(item.marginAmount, currency)}
+      </AppText>
     </Row>
   );
   const amounts = (
     <AppText size="small" color="muted">
-      {t('reports.amounts', {billed: formatAmount(item.billedAmount, currency), driverPay: formatAmount(item.driverPayAmount, currency)})}
+      {t('reports.amounts', {
+        billed: formatAmount(item.billedAmount, currency),
+        driverPay: formatAmount(item.driverPayAmount, currency),
+      })}
     </AppText>
   );
 
@@ -51,18 +62,29 @@ export function MarginRow({item, name, currency, maxMargin, onOpenShipments}: Ma
   return (
     <Touchable onPress={onOpenShipments} style={styles.row}>
       {heading}
-      <ProgressBar label={t('reports.margin')} value={Math.abs(margin)} max={maxMargin} tone={margin < 0 ? 'danger' : 'success'} />
+      <ProgressBar
+        label={t('reports.margin')}
+        value={Math.abs(margin)}
+        max={maxMargin}
+        tone={margin < 0 ? 'danger' : 'success'}
+      />
       <Row align="flex-start">
         <Column fill>{amounts}</Column>
         {item.marginRate !== null && (
-          <AppText size="small" color="muted">{t('reports.marginRate', {rate: formatRate(item.marginRate)})}</AppText>
+          <AppText size="small" color="muted">
+            {t('reports.marginRate', {rate: formatRate(item.marginRate)})}
+          </AppText>
         )}
       </Row>
       <AppText size="small" color="muted">
         {joinDetails(
           t('reports.completedCount', {count: item.completedStopCount}),
-          item.failedStopCount > 0 && t('reports.failedCount', {count: item.failedStopCount}),
-          item.firstAttemptRate !== null && t('reports.firstAttemptRate', {rate: formatRate(item.firstAttemptRate)}),
+          item.failedStopCount > 0 &&
+            t('reports.failedCount', {count: item.failedStopCount}),
+          item.firstAttemptRate !== null &&
+            t('reports.firstAttemptRate', {
+              rate: formatRate(item.firstAttemptRate),
+            }),
         )}
       </AppText>
     </Touchable>
@@ -70,5 +92,9 @@ export function MarginRow({item, name, currency, maxMargin, onOpenShipments}: Ma
 }
 
 const styles = StyleSheet.create({
-  row: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  row: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -1,4 +1,9 @@
-import {getReportItemName, REPORT_GROUPINGS, type PerformanceReport, type ReportQuery} from '@tramo/domain';
+import {
+  getReportItemName,
+  REPORT_GROUPINGS,
+  type PerformanceReport,
+  type ReportQuery,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -17,11 +22,17 @@ import {useReport} from '../model/useReport';
 import {MarginRow} from './MarginRow';
 import {ReportSummary} from './ReportSummary';
 
-interface FailureSectionProps extends Pick<PerformanceReport, 'failureReasons'> {
+interface FailureSectionProps extends Pick<
+  PerformanceReport,
+  'failureReasons'
+> {
   onOpenShipments: (title: string, filter: ReportRowFilter) => void;
 }
 
-function FailureSection({failureReasons, onOpenShipments}: FailureSectionProps): ReactElement {
+function FailureSection({
+  failureReasons,
+  onOpenShipments,
+}: FailureSectionProps): ReactElement {
   const {t} = useTranslation();
   const {formatFailureReason, formatNumber} = useFormatters();
   return (
@@ -29,7 +40,14 @@ function FailureSection({failureReasons, onOpenShipments}: FailureSectionProps):
       <RowCard>
         {failureReasons.map(({reason, count}) => {
           const title = formatFailureReason(reason) || t('records.notSet');
-          return <ListRow key={reason} title={title} trailing={formatNumber(count)} onPress={() => onOpenShipments(title, {reason})} />;
+          return (
+            <ListRow
+              key={reason}
+              title={title}
+              trailing={formatNumber(count)}
+              onPress={() => onOpenShipments(title, {reason})}
+            />
+          );
         })}
       </RowCard>
     </Section>
@@ -42,7 +60,11 @@ interface ReportBodyProps {
   onChoosePeriod: () => void;
 }
 
-export function ReportBody({selection, onChange, onChoosePeriod}: ReportBodyProps): ReactElement {
+export function ReportBody({
+  selection,
+  onChange,
+  onChoosePeriod,
+}: ReportBodyProps): ReactElement {
   const {t} = useTranslation();
   const locale = useLocale();
   const navigation = useAppNavigation();
@@ -50,12 +72,17 @@ export function ReportBody({selection, onChange, onChoosePeriod}: ReportBodyProp
   const {dateFrom, dateTo, groupBy} = selection;
 
   function openShipments(title: string, filter: ReportRowFilter): void {
-    navigation.navigate('ReportShipments', {title, query: {dateFrom, dateTo, ...filter}});
+    navigation.navigate('ReportShipments', {
+      title,
+      query: {dateFrom, dateTo, ...filter},
+    });
   }
 
   function renderReport(report: PerformanceReport): ReactElement {
     const {items, currency, failureReasons} = report;
-    const maxMargin = Math.max(...items.map(item => Math.abs(Number(item.marginAmount))));
+    const maxMargin = Math.max(
+      ...items.map(item => Math.abs(Number(item.marginAmount))),
+    );
     return (
       <CardList
         items={query.isPlaceholderData ? [] : items}
@@ -64,10 +91,17 @@ export function ReportBody({selection, onChange, onChoosePeriod}: ReportBodyProp
         onRefresh={query.refetch}
         header={
           <>
-            <ReportSummary report={report} period={selection} onCurrencyChange={value => onChange({currency: value})} />
+            <ReportSummary
+              report={report}
+              period={selection}
+              onCurrencyChange={value => onChange({currency: value})}
+            />
             <Card flush>
               <Tabs
-                tabs={REPORT_GROUPINGS.map(value => ({value, label: t(`reports.group.${value}`)}))}
+                tabs={REPORT_GROUPINGS.map(value => ({
+                  value,
+                  label: t(`reports.group.${value}`),
+                }))}
                 value={groupBy}
                 onChange={value => onChange({groupBy: value})}
               />
@@ -82,14 +116,23 @@ export function ReportBody({selection, onChange, onChoosePeriod}: ReportBodyProp
               name={name}
               currency={currency}
               maxMargin={maxMargin}
-              onOpenShipments={() => openShipments(name, {groupBy, groupId: item.id ?? undefined})}
+              onOpenShipments={() =>
+                openShipments(name, {groupBy, groupId: item.id ?? undefined})
+              }
             />
           );
         }}
         footer={
           <>
-            <AppText size="small" color="muted">{t('reports.footnote')}</AppText>
-            {failureReasons.length > 0 && <FailureSection failureReasons={failureReasons} onOpenShipments={openShipments} />}
+            <AppText size="small" color="muted">
+              {t('reports.footnote')}
+            </AppText>
+            {failureReasons.length > 0 && (
+              <FailureSection
+                failureReasons={failureReasons}
+                onOpenShipments={openShipments}
+              />
+            )}
           </>
         }
       />
@@ -106,7 +149,11 @@ export function ReportBody({selection, onChange, onChoosePeriod}: ReportBodyProp
             icon="chart-bar"
             title={t('reports.emptyTitle')}
             message={t('reports.emptyMessage')}
-            action={{label: t('reports.changePeriod'), icon: 'calendar-month-outline', onPress: onChoosePeriod}}
+            action={{
+              label: t('reports.changePeriod'),
+              icon: 'calendar-month-outline',
+              onPress: onChoosePeriod,
+            }}
           />
         )
       }

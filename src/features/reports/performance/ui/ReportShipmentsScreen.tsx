@@ -9,7 +9,9 @@ import {PagedList} from '@/shared/ui/PagedList';
 import {Screen} from '@/shared/ui/Screen';
 import {useReportShipments} from '../model/useReportShipments';
 
-export function ReportShipmentsScreen({route: {params}}: ScreenProps<'ReportShipments'>): ReactElement {
+export function ReportShipmentsScreen({
+  route: {params},
+}: ScreenProps<'ReportShipments'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatShortDate} = useFormatters();
@@ -17,17 +19,27 @@ export function ReportShipmentsScreen({route: {params}}: ScreenProps<'ReportShip
   const query = useReportShipments(params.query);
 
   return (
-    <Screen title={params.title} subtitle={formatPeriod(params.query.dateFrom, params.query.dateTo)}>
+    <Screen
+      title={params.title}
+      subtitle={formatPeriod(params.query.dateFrom, params.query.dateTo)}>
       <PagedList
         query={query}
         renderItem={shipment => (
           <ShipmentRow
             shipment={shipment}
             dateText={formatShortDate(shipment.serviceDate)}
-            onPress={() => navigation.navigate('ShipmentDetail', {shipmentId: shipment.id})}
+            onPress={() =>
+              navigation.navigate('ShipmentDetail', {shipmentId: shipment.id})
+            }
           />
         )}
-        emptyState={<EmptyState icon="package-variant" title={t('common.noResults')} message={t('reports.noShipments')} />}
+        emptyState={
+          <EmptyState
+            icon="package-variant"
+            title={t('common.noResults')}
+            message={t('reports.noShipments')}
+          />
+        }
       />
     </Screen>
   );

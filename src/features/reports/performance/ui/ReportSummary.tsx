@@ -18,41 +18,70 @@ interface ReportSummaryProps {
   onCurrencyChange: (currency: string) => void;
 }
 
-export function ReportSummary({report, period, onCurrencyChange}: ReportSummaryProps): ReactElement {
+export function ReportSummary({
+  report,
+  period,
+  onCurrencyChange,
+}: ReportSummaryProps): ReactElement {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const {formatAmount} = useSettlementFormatters();
   const formatRate = useRateFormatter();
   const {totals, currency, currencies} = report;
-  const showsCents = [totals.billedAmount, totals.driverPayAmount].every(amount => Math.abs(Number(amount)) < MIN_WHOLE_AMOUNT);
+  const showsCents = [totals.billedAmount, totals.driverPayAmount].every(
+    amount => Math.abs(Number(amount)) < MIN_WHOLE_AMOUNT,
+  );
 
   function formatTotal(amount: string): string {
-    return formatAmount(showsCents ? amount : Number(amount).toFixed(0), currency);
+    return formatAmount(
+      showsCents ? amount : Number(amount).toFixed(0),
+      currency,
+    );
   }
 
   return (
     <>
       <FigureCard
         figures={[
-          {value: formatNumber(totals.completedStopCount), label: t('reports.completed')},
-          {value: formatRate(totals.firstAttemptRate), label: t('reports.firstAttempt')},
+          {
+            value: formatNumber(totals.completedStopCount),
+            label: t('reports.completed'),
+          },
+          {
+            value: formatRate(totals.firstAttemptRate),
+            label: t('reports.firstAttempt'),
+          },
           {value: formatRate(totals.onTimeRate), label: t('reports.onTime')},
         ]}
       />
       <StopChart report={report} period={period} />
       {currencies.some(other => other !== currency) && (
         <>
-          <ChipGroup options={currencies.map(value => ({value, label: value}))} value={currency} onChange={onCurrencyChange} />
-          <AppText size="small" color="muted">{t('reports.currencyHint', {currency})}</AppText>
+          <ChipGroup
+            options={currencies.map(value => ({value, label: value}))}
+            value={currency}
+            onChange={onCurrencyChange}
+          />
+          <AppText size="small" color="muted">
+            {t('reports.currencyHint', {currency})}
+          </AppText>
         </>
       )}
       <FigureCard
         figures={[
           {value: formatTotal(totals.billedAmount), label: t('reports.billed')},
-          {value: formatTotal(totals.driverPayAmount), label: t('reports.driverPay')},
+          {
+            value: formatTotal(totals.driverPayAmount),
+            label: t('reports.driverPay'),
+          },
           {
             value: formatTotal(totals.marginAmount),
-            label: totals.marginRate === null ? t('reports.margin') : t('reports.marginRate', {rate: formatRate(totals.marginRate)}),
+            label:
+              totals.marginRate === null
+                ? t('reports.margin')
+                : t('reports.marginRate', {
+                    rate: formatRate(totals.marginRate),
+                  }),
             color: Number(totals.marginAmount) < 0 ? 'danger' : undefined,
           },
         ]}

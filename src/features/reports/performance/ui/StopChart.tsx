@@ -1,4 +1,8 @@
-import {addDays, type PerformanceReport, type ReportPeriod} from '@tramo/domain';
+import {
+  addDays,
+  type PerformanceReport,
+  type ReportPeriod,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,11 +21,19 @@ const DAY_WIDTH = 10;
 const BAR_WIDTH = 7;
 const MAX_LABELED_DAY_COUNT = 7;
 
-function LegendItem({color, label}: {color: 'success' | 'danger'; label: string}): ReactElement {
+function LegendItem({
+  color,
+  label,
+}: {
+  color: 'success' | 'danger';
+  label: string;
+}): ReactElement {
   return (
     <Row gap="xs">
       <Icon name="square" size={12} color={color} />
-      <AppText size="caption" color="muted">{label}</AppText>
+      <AppText size="caption" color="muted">
+        {label}
+      </AppText>
     </Row>
   );
 }
@@ -34,13 +46,31 @@ function DayBar({bar}: {bar: Bar}): ReactElement {
   const completedTop = CHART_HEIGHT - completedHeight;
   return (
     <G>
-      <Rect x={x} y={completedTop} width={BAR_WIDTH} height={completedHeight} fill={palette.success} />
-      <Rect x={x} y={completedTop - failedHeight} width={BAR_WIDTH} height={failedHeight} fill={palette.danger} />
+      <Rect
+        x={x}
+        y={completedTop}
+        width={BAR_WIDTH}
+        height={completedHeight}
+        fill={palette.success}
+      />
+      <Rect
+        x={x}
+        y={completedTop - failedHeight}
+        width={BAR_WIDTH}
+        height={failedHeight}
+        fill={palette.danger}
+      />
     </G>
   );
 }
 
-function DayLabel({date, bar}: {date: string; bar: Bar | undefined}): ReactElement {
+function DayLabel({
+  date,
+  bar,
+}: {
+  date: string;
+  bar: Bar | undefined;
+}): ReactElement {
   const {t} = useTranslation();
   const {formatDateParts, formatLongDate, formatNumber} = useFormatters();
   const {completedStopCount = 0, failedStopCount = 0} = bar ?? {};
@@ -54,41 +84,81 @@ function DayLabel({date, bar}: {date: string; bar: Bar | undefined}): ReactEleme
         t('reports.completedCount', {count: completedStopCount}),
         t('reports.failedCount', {count: failedStopCount}),
       ].join(', ')}>
-      <AppText size="caption" color="muted">{formatDateParts(date, {weekday: 'short'})}</AppText>
-      {bar && <AppText size="caption" weight="medium">{formatNumber(completedStopCount + failedStopCount)}</AppText>}
+      <AppText size="caption" color="muted">
+        {formatDateParts(date, {weekday: 'short'})}
+      </AppText>
+      {bar && (
+        <AppText size="caption" weight="medium">
+          {formatNumber(completedStopCount + failedStopCount)}
+        </AppText>
+      )}
     </Column>
   );
 }
 
 /** The first and the last date, around the count that the tallest bar stands for. */
-function RangeLabels({maxStopCount, period}: {maxStopCount: number; period: ReportPeriod}): ReactElement {
+function RangeLabels({
+  maxStopCount,
+  period,
+}: {
+  maxStopCount: number;
+  period: ReportPeriod;
+}): ReactElement {
   const {t} = useTranslation();
   const {formatShortDate} = useFormatters();
   return (
     <Row justify="space-between">
-      <AppText size="caption" color="muted">{formatShortDate(period.dateFrom)}</AppText>
-      <AppText size="caption" weight="medium">{t('reports.busiestDay', {stopCount: maxStopCount})}</AppText>
-      <AppText size="caption" color="muted">{formatShortDate(period.dateTo)}</AppText>
+      <AppText size="caption" color="muted">
+        {formatShortDate(period.dateFrom)}
+      </AppText>
+      <AppText size="caption" weight="medium">
+        {t('reports.busiestDay', {stopCount: maxStopCount})}
+      </AppText>
+      <AppText size="caption" color="muted">
+        {formatShortDate(period.dateTo)}
+      </AppText>
     </Row>
   );
 }
 
-export function StopChart({report: {days, totals}, period}: {report: PerformanceReport; period: ReportPeriod}): ReactElement {
+export function StopChart({
+  report: {days, totals},
+  period,
+}: {
+  report: PerformanceReport;
+  period: ReportPeriod;
+}): ReactElement {
   const {t} = useTranslation();
   const {bars, dayCount, maxStopCount} = layOutBars(days, period);
 
   return (
     <Card>
       <Row wrap justify="space-between">
-        <AppText role="heading" weight="medium">{t('reports.stopsPerDay')}</AppText>
+        <AppText role="heading" weight="medium">
+          {t('reports.stopsPerDay')}
+        </AppText>
         <Row>
-          <LegendItem color="success" label={t('reports.completedCount', {count: totals.completedStopCount})} />
-          <LegendItem color="danger" label={t('reports.failedCount', {count: totals.failedStopCount})} />
+          <LegendItem
+            color="success"
+            label={t('reports.completedCount', {
+              count: totals.completedStopCount,
+            })}
+          />
+          <LegendItem
+            color="danger"
+            label={t('reports.failedCount', {count: totals.failedStopCount})}
+          />
         </Row>
       </Row>
       <Column aria-hidden>
-        <Svg width="100%" height={CHART_HEIGHT} viewBox={`0 0 ${dayCount * DAY_WIDTH} ${CHART_HEIGHT}`} preserveAspectRatio="none">
-          {bars.map(bar => <DayBar key={bar.date} bar={bar} />)}
+        <Svg
+          width="100%"
+          height={CHART_HEIGHT}
+          viewBox={`0 0 ${dayCount * DAY_WIDTH} ${CHART_HEIGHT}`}
+          preserveAspectRatio="none">
+          {bars.map(bar => (
+            <DayBar key={bar.date} bar={bar} />
+          ))}
         </Svg>
         <Divider />
       </Column>
@@ -97,7 +167,11 @@ export function StopChart({report: {days, totals}, period}: {report: Performance
       ) : (
         <View style={styles.dayLabels}>
           {Array.from({length: dayCount}, (_, dayIndex) => (
-            <DayLabel key={dayIndex} date={addDays(period.dateFrom, dayIndex)} bar={bars.find(bar => bar.dayIndex === dayIndex)} />
+            <DayLabel
+              key={dayIndex}
+              date={addDays(period.dateFrom, dayIndex)}
+              bar={bars.find(bar => bar.dayIndex === dayIndex)}
+            />
           ))}
         </View>
       )}

@@ -1,4 +1,10 @@
-import {BILLING_FIELDS, billingDetailsSchema, dateSchema, formatPercentage, percentageSchema} from '@tramo/domain';
+import {
+  BILLING_FIELDS,
+  billingDetailsSchema,
+  dateSchema,
+  formatPercentage,
+  percentageSchema,
+} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
@@ -87,8 +93,8 @@ export function useValueFormatter(
     }
     const billingDetails = billingDetailsSchema.safeParse(value).data;
     if (billingDetails) {
- return joinDetails(...BILLING_FIELDS.map(name => billingDetails[name]));
-}
+      return joinDetails(...BILLING_FIELDS.map(name => billingDetails[name]));
+    }
     switch (typeof value) {
       case 'boolean':
         return t(value ? 'activity.yes' : 'activity.no');

@@ -1,5 +1,9 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {billingDetailsEndpoints, billingDetailsSchema, type BillingDetails} from '@tramo/domain';
+import {
+  billingDetailsEndpoints,
+  billingDetailsSchema,
+  type BillingDetails,
+} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {cacheResponse, useApiQuery} from '@/shared/api/queryHooks';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
@@ -8,15 +12,27 @@ import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useServices} from '@/shared/services/AppServices';
 
 const ENDPOINTS = {
-  company: {get: billingDetailsEndpoints.getForCompany, update: billingDetailsEndpoints.updateForCompany},
-  client: {get: billingDetailsEndpoints.getForClient, update: billingDetailsEndpoints.updateForClient},
+  company: {
+    get: billingDetailsEndpoints.getForCompany,
+    update: billingDetailsEndpoints.updateForCompany,
+  },
+  client: {
+    get: billingDetailsEndpoints.getForClient,
+    update: billingDetailsEndpoints.updateForClient,
+  },
 };
 
-export function useBillingDetails({type, id}: BillingOwner): UseQueryResult<BillingDetails> {
+export function useBillingDetails({
+  type,
+  id,
+}: BillingOwner): UseQueryResult<BillingDetails> {
   return useApiQuery(ENDPOINTS[type].get, {params: {id}});
 }
 
-export function useBillingDetailsForm({type, id}: BillingOwner, details: BillingDetails): ApiForm<BillingDetails> {
+export function useBillingDetailsForm(
+  {type, id}: BillingOwner,
+  details: BillingDetails,
+): ApiForm<BillingDetails> {
   const {t} = useTranslation();
   const {queryClient} = useServices();
   const exitScreen = useScreenExit();
@@ -27,7 +43,12 @@ export function useBillingDetailsForm({type, id}: BillingOwner, details: Billing
     buildRequest: (_values, changes) => ({params: {id}, body: changes}),
     onSuccess(savedDetails) {
       // The form would otherwise open next time with the cached old values.
-      cacheResponse(queryClient, ENDPOINTS[type].get, {params: {id}}, savedDetails);
+      cacheResponse(
+        queryClient,
+        ENDPOINTS[type].get,
+        {params: {id}},
+        savedDetails,
+      );
       exitScreen(t('common.saved'));
     },
   });

@@ -7,7 +7,10 @@ import {AppText} from '@/shared/ui/AppText';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormTextField} from '@/shared/ui/formFields';
 import {QueryScreen} from '@/shared/ui/QueryScreen';
-import {useBillingDetails, useBillingDetailsForm} from '../model/useBillingDetailsForm';
+import {
+  useBillingDetails,
+  useBillingDetailsForm,
+} from '../model/useBillingDetailsForm';
 import {ReadOnlyField} from './ReadOnlyField';
 import {SettingsFormScreen} from './SettingsFormScreen';
 
@@ -20,7 +23,13 @@ const INPUT_PROPS = {
   terms: {multiline: true},
 } as const;
 
-function BillingDetailsForm({owner, details}: {owner: BillingOwner; details: BillingDetails}): ReactElement {
+function BillingDetailsForm({
+  owner,
+  details,
+}: {
+  owner: BillingOwner;
+  details: BillingDetails;
+}): ReactElement {
   const {t} = useTranslation();
   const form = useBillingDetailsForm(owner, details);
   return (
@@ -29,19 +38,33 @@ function BillingDetailsForm({owner, details}: {owner: BillingOwner; details: Bil
       subtitle={owner.name}
       form={form}
       readOnlyContent={BILLING_FIELDS.map(field => (
-        <ReadOnlyField key={field} label={t(`billingDetails.field.${field}`)} value={details[field]} />
+        <ReadOnlyField
+          key={field}
+          label={t(`billingDetails.field.${field}`)}
+          value={details[field]}
+        />
       ))}>
       <FormCard>
-        <AppText color="muted">{t(`billingDetails.purpose.${owner.type}`)}</AppText>
+        <AppText color="muted">
+          {t(`billingDetails.purpose.${owner.type}`)}
+        </AppText>
         {BILLING_FIELDS.map(field => (
-          <FormTextField key={field} control={form.control} name={field} label={t(`billingDetails.field.${field}`)} {...INPUT_PROPS[field]} />
+          <FormTextField
+            key={field}
+            control={form.control}
+            name={field}
+            label={t(`billingDetails.field.${field}`)}
+            {...INPUT_PROPS[field]}
+          />
         ))}
       </FormCard>
     </SettingsFormScreen>
   );
 }
 
-export function BillingDetailsFormScreen({route: {params: owner}}: ScreenProps<'BillingDetailsForm'>): ReactElement {
+export function BillingDetailsFormScreen({
+  route: {params: owner},
+}: ScreenProps<'BillingDetailsForm'>): ReactElement {
   const {t} = useTranslation();
   const query = useBillingDetails(owner);
   return (

@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
 
-export function ClientBillingButton({client: {id, name}}: {client: Client}): ReactElement {
+export function ClientBillingButton({
+  client: {id, name},
+}: {
+  client: Client;
+}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -12,7 +16,9 @@ export function ClientBillingButton({client: {id, name}}: {client: Client}): Rea
       variant="soft"
       icon="card-account-details-outline"
       label={t('billingDetails.title')}
-      onPress={() => navigation.navigate('BillingDetailsForm', {type: 'client', id, name})}
+      onPress={() =>
+        navigation.navigate('BillingDetailsForm', {type: 'client', id, name})
+      }
     />
   );
 }

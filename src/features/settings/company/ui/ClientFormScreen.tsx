@@ -48,7 +48,7 @@ export function ClientFormScreen({
                 value={client.codePrefix}
               />
             )}
-<ClientBillingButton client={client} />
+            <ClientBillingButton client={client} />
           </>
         )
       }>
@@ -77,7 +77,7 @@ export function ClientFormScreen({
           />
         )}
       </FormCard>
-{client && <ClientBillingButton client={client} />}
+      {client && <ClientBillingButton client={client} />}
       <MoreOptions isInitiallyOpen={Boolean(client?.codePrefix)}>
         <FormTextField
           control={form.control}

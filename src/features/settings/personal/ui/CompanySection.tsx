@@ -59,7 +59,17 @@ export function CompanySection(): ReactElement {
           subtitle={formatLimits(company)}
           onPress={() => navigation.navigate('WorkingHoursForm')}
         />
-<SettingsRow icon="card-account-details-outline" title={t('billingDetails.title')} onPress={() => navigation.navigate('BillingDetailsForm', {type: 'company', id: company.id, name: company.name})} />
+        <SettingsRow
+          icon="card-account-details-outline"
+          title={t('billingDetails.title')}
+          onPress={() =>
+            navigation.navigate('BillingDetailsForm', {
+              type: 'company',
+              id: company.id,
+              name: company.name,
+            })
+          }
+        />
         {canEditBilling && (
           <SettingsRow
             icon="cash-multiple"

@@ -3,12 +3,14 @@ export const periodEnd = {
     open: 'Close all',
     title_one: 'Close {{count, number}} settlement?',
     title_other: 'Close {{count, number}} settlements?',
-    message: 'Each closes at the total shown, and cannot be changed or reopened afterwards.',
+    message:
+      'Each closes at the total shown, and cannot be changed or reopened afterwards.',
     confirm_one: 'Close {{count, number}} settlement',
     confirm_other: 'Close {{count, number}} settlements',
     progress: 'Closing {{position, number}} of {{total, number}}',
     noneReadyTitle: 'None is ready to close',
-    noneReadyMessage: 'Open each one to fix it, or to close it with its warning.',
+    noneReadyMessage:
+      'Open each one to fix it, or to close it with its warning.',
     flagged: 'These stay open',
     resultTitle_one: '{{count, number}} settlement closed',
     resultTitle_other: '{{count, number}} settlements closed',
@@ -16,7 +18,8 @@ export const periodEnd = {
   },
   periodExport: {
     title: 'Export for the accountant',
-    message: 'One workbook with the closed settlements that end in the period, and their lines.',
+    message:
+      'One workbook with the closed settlements that end in the period, and their lines.',
   },
   paymentStatus: {
     all: 'All',
@@ -25,7 +28,8 @@ export const periodEnd = {
     paidOn: 'Marked on {{date}}',
     unpaidHint: 'Turn it on once the payment is made.',
     nonePendingTitle: 'Nothing is unpaid',
-    nonePendingMessage: 'A closed settlement stays here until you mark it paid.',
+    nonePendingMessage:
+      'A closed settlement stays here until you mark it paid.',
   },
   payEstimate: {
     title: 'This period so far',
@@ -35,8 +39,10 @@ export const periodEnd = {
   billingDetails: {
     title: 'Billing details',
     purpose: {
-      company: 'Printed on pre-invoices and driver statements. Closed ones do not change.',
-      client: 'Printed on this client’s pre-invoices. Closed ones do not change.',
+      company:
+        'Printed on pre-invoices and driver statements. Closed ones do not change.',
+      client:
+        'Printed on this client’s pre-invoices. Closed ones do not change.',
     },
     field: {
       legalName: 'Legal name',
@@ -50,6 +56,7 @@ export const periodEnd = {
   errors: {
     settlement_has_warnings: 'It has a new warning. Open it to check.',
     settlement_not_closed: 'Close the settlement before you mark it paid.',
-    too_many_settlements: 'A workbook holds at most {{limit, number}} settlements. Choose a shorter period.',
+    too_many_settlements:
+      'A workbook holds at most {{limit, number}} settlements. Choose a shorter period.',
   },
 };

@@ -12,10 +12,12 @@ import {importRepairs} from './importRepairs';
 import {imports} from './imports';
 import {inventory} from './inventory';
 import {notifications} from './notifications';
+import {periodEnd} from './periodEnd';
 import {planning} from './planning';
 import {proofs} from './proofs';
 import {publicPages} from './publicPages';
 import {recovery} from './recovery';
+import {reports} from './reports';
 import {routeChanges} from './routeChanges';
 import {routes} from './routes';
 import {settlements} from './settlements';
@@ -39,10 +41,12 @@ export const es: typeof en = {
   ...imports,
   ...inventory,
   ...notifications,
+  ...periodEnd,
   ...planning,
   ...proofs,
   ...publicPages,
   ...recovery,
+  ...reports,
   ...routeChanges,
   ...routes,
   ...settlements,
@@ -59,6 +63,7 @@ export const es: typeof en = {
     ...importRepairs.errors,
     ...imports.errors,
     ...inventory.errors,
+    ...periodEnd.errors,
     ...proofs.errors,
     ...routes.errors,
     ...settlements.errors,

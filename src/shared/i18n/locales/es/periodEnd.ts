@@ -5,12 +5,14 @@ export const periodEnd: typeof en.periodEnd = {
     open: 'Cerrar todas',
     title_one: '¿Cerrar {{count, number}} liquidación?',
     title_other: '¿Cerrar {{count, number}} liquidaciones?',
-    message: 'Cada una se cierra con el total que ves, y después no se puede cambiar ni reabrir.',
+    message:
+      'Cada una se cierra con el total que ves, y después no se puede cambiar ni reabrir.',
     confirm_one: 'Cerrar {{count, number}} liquidación',
     confirm_other: 'Cerrar {{count, number}} liquidaciones',
     progress: 'Cerrando {{position, number}} de {{total, number}}',
     noneReadyTitle: 'Ninguna está lista para cerrar',
-    noneReadyMessage: 'Abre cada una para corregirla o cerrarla con su advertencia.',
+    noneReadyMessage:
+      'Abre cada una para corregirla o cerrarla con su advertencia.',
     flagged: 'Quedan abiertas',
     resultTitle_one: '{{count, number}} liquidación cerrada',
     resultTitle_other: '{{count, number}} liquidaciones cerradas',
@@ -18,7 +20,8 @@ export const periodEnd: typeof en.periodEnd = {
   },
   periodExport: {
     title: 'Exportar para el contador',
-    message: 'Un solo libro con las liquidaciones cerradas que terminan en el período y sus conceptos.',
+    message:
+      'Un solo libro con las liquidaciones cerradas que terminan en el período y sus conceptos.',
   },
   paymentStatus: {
     all: 'Todas',
@@ -27,7 +30,8 @@ export const periodEnd: typeof en.periodEnd = {
     paidOn: 'Marcada el {{date}}',
     unpaidHint: 'Actívalo cuando se haga el pago.',
     nonePendingTitle: 'No hay nada sin pagar',
-    nonePendingMessage: 'Una liquidación cerrada sigue aquí hasta que la marques como pagada.',
+    nonePendingMessage:
+      'Una liquidación cerrada sigue aquí hasta que la marques como pagada.',
   },
   payEstimate: {
     title: 'Este período hasta hoy',
@@ -37,8 +41,10 @@ export const periodEnd: typeof en.periodEnd = {
   billingDetails: {
     title: 'Datos de facturación',
     purpose: {
-      company: 'Se imprimen en las prefacturas y los estados de cuenta. Los ya cerrados no cambian.',
-      client: 'Se imprimen en las prefacturas de este cliente. Las ya cerradas no cambian.',
+      company:
+        'Se imprimen en las prefacturas y los estados de cuenta. Los ya cerrados no cambian.',
+      client:
+        'Se imprimen en las prefacturas de este cliente. Las ya cerradas no cambian.',
     },
     field: {
       legalName: 'Razón social',
@@ -50,8 +56,11 @@ export const periodEnd: typeof en.periodEnd = {
     },
   },
   errors: {
-    settlement_has_warnings: 'Tiene una advertencia nueva. Ábrela para revisarla.',
-    settlement_not_closed: 'Cierra la liquidación antes de marcarla como pagada.',
-    too_many_settlements: 'Un libro admite hasta {{limit, number}} liquidaciones. Elige un período más corto.',
+    settlement_has_warnings:
+      'Tiene una advertencia nueva. Ábrela para revisarla.',
+    settlement_not_closed:
+      'Cierra la liquidación antes de marcarla como pagada.',
+    too_many_settlements:
+      'Un libro admite hasta {{limit, number}} liquidaciones. Elige un período más corto.',
   },
 };
