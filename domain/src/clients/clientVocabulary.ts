@@ -27,7 +27,7 @@ export const CLIENT_STATUS_LABELS: Record<
     delayed: 'Retrasado',
     attempt_failed: 'Intento fallido',
     on_hold: 'Intento fallido, retenido',
-    returning: 'En devolución al remitente',
+    returning: 'En devolución',
     partly_delivered: 'Entregado en parte',
     delivered: 'Entregado',
     picked_up: 'Recogido',

@@ -138,6 +138,18 @@ test("the export holds only the client's shipments, whatever it asks for", async
   expect(readWorkbookRows(bytes)).toMatchObject([{'Tracking code': 'OWN1'}]);
 });
 
+test("a client's export does not call a failed order received", async ({
+  company,
+  portal,
+}) => {
+  await createReturnedStop(company);
+
+  const [row] = readWorkbookRows((await portal.getPage('/export')).bytes);
+
+  expect(row.Status).toBe('Failed attempt');
+  expect(Object.values(row)).not.toContain('Received');
+});
+
 test('a shipment shows its proof and its timeline', async ({
   company,
   portal,

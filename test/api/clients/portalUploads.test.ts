@@ -75,7 +75,7 @@ test("the Dashboard announces a client's upload, but not the office's own", asyn
       clientName: 'Acme',
       fileName: 'orders.csv',
       rows: 2,
-      needsColumnCheck: expect.any(Boolean),
+      needsColumnCheck: false,
     },
   ]);
 });

@@ -119,7 +119,7 @@ export function listExpectedBoxes(
      FROM shipments
      JOIN boxes ON boxes.company_id = $1 AND boxes.shipment_id = shipments.id
      WHERE shipments.company_id = $1 AND shipments.id = ANY($2) AND boxes.state = 'expected'
-     ORDER BY boxes.number`,
+     ORDER BY tracking_code, boxes.number`,
     [companyId, shipmentIds],
   );
 }

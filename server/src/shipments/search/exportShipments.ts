@@ -3,6 +3,7 @@ import {
   CLIENT_STATUS_LABELS,
   convertToUnit,
   DomainError,
+  getScopedClientId,
   SHIPMENT_VOCABULARY,
   SYSTEM_UNITS,
   translateFailureReason,
@@ -56,6 +57,15 @@ const EXPORT_TEXT: Record<Locale, typeof ENGLISH_TEXT> = {
   },
 };
 
+/** A client's own export has the status in place of the office's state. */
+function selectClientFields<Field extends string>(
+  fields: Field[],
+): (Field | 'clientStatus')[] {
+  return fields
+    .filter(field => field !== 'clientStatus' && field !== 'stateTime')
+    .map(field => (field === 'state' ? 'clientStatus' : field));
+}
+
 export async function exportShipments(
   context: RequestContext,
   filter: ShipmentFilter & StatusFilter,
@@ -82,7 +92,10 @@ export async function exportShipments(
   const {shipmentField, shipmentType, shipmentState} =
     SHIPMENT_VOCABULARY[locale];
   const labels = {...shipmentField, ...text.headers};
-  const fields = Object.keys(labels) as (keyof typeof labels)[];
+  const allFields = Object.keys(labels) as (keyof typeof labels)[];
+  const fields = getScopedClientId(context.accessScope)
+    ? selectClientFields(allFields)
+    : allFields;
   const {unitSystem} = context.company;
   const units = SYSTEM_UNITS[unitSystem];
   const headers = fields.map(field =>

@@ -310,7 +310,7 @@ form.inline {
 }
 label {
   display: grid;
-  flex: 1 1 130px;
+  flex: 100 1 130px;
   gap: 4px;
   font-size: 0.875rem;
   font-weight: 500;
@@ -360,6 +360,12 @@ select {
 }
 .button:is(:hover, :active) {
   filter: brightness(0.93);
+}
+
+@media (max-width: 759px) {
+  .inline > .button {
+    flex-grow: 1;
+  }
 }
 
 @media (min-width: 760px) {

@@ -1,0 +1,26 @@
+import {publicPageEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {expect} from 'vitest';
+import {listItems} from '../builders.ts';
+import {fetchPage} from '../pages.ts';
+
+/** The page must open in whatever state the other commands have left the shipment. */
+async function replaceAndOpenLink({company, pickElement}) {
+  const shipments = await listItems(company, shipmentEndpoints.list);
+  const shipment = pickElement(
+    shipments.filter(({recipientErasedAt}) => !recipientErasedAt),
+  );
+  if (!shipment) {
+    return;
+  }
+  const {trackingUrl} = await company.dispatcher.request(
+    publicPageEndpoints.replaceTrackingLink,
+    {params: shipment},
+  );
+
+  const page = await fetchPage(trackingUrl);
+
+  expect(page.status).toBe(200);
+  expect(page.text).not.toMatch(/undefined|null|Rita/);
+}
+
+export const operations = [{runOperation: replaceAndOpenLink, weight: 1}];
