@@ -19,13 +19,18 @@ import {DAY_MS} from '../../support/testClock.ts';
 
 const ONE_MONTH = {mediaRetentionMonths: 1, recipientRetentionMonths: 1};
 
+/** Returns the shipment without its tracking link, which expires under every policy. */
+async function getStoredShipment(company, shipment) {
+  return {...(await getShipment(company, shipment)), trackingUrl: undefined};
+}
+
 async function visitWithPhoto(company, fields = {}) {
   const stop = await createDispatchedStop(company);
   await recordProof(company.driver, stop, {
     ...fields,
     photoUrl: await uploadImage(company.driver),
   });
-  return getShipment(company, stop.shipment);
+  return getStoredShipment(company, stop.shipment);
 }
 
 /** Renews the sessions, which would expire meanwhile. */
@@ -58,7 +63,7 @@ test('the default keeps everything', async ({server, company}) => {
     mediaRetentionMonths: null,
     recipientRetentionMonths: null,
   });
-  expect(await getShipment(company, shipment)).toEqual(shipment);
+  expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
 test('nothing goes before its period ends', async ({server, company}) => {
@@ -68,7 +73,7 @@ test('nothing goes before its period ends', async ({server, company}) => {
 
   await runHourlyRetention(server, company);
 
-  expect(await getShipment(company, shipment)).toEqual(shipment);
+  expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
 test('an expired photo goes, and the recipient stays', async ({
@@ -85,7 +90,7 @@ test('an expired photo goes, and the recipient stays', async ({
 
   await runHourlyRetention(server, company);
 
-  expect(await getShipment(company, shipment)).toEqual({
+  expect(await getStoredShipment(company, shipment)).toEqual({
     ...shipment,
     proofs: [{...shipment.proofs[0], photoUrl: null, erasedPart: 'media'}],
   });
@@ -101,7 +106,7 @@ test('an open shipment keeps its photo and recipient at any age', async ({
 
   await runHourlyRetention(server, company);
 
-  expect(await getShipment(company, shipment)).toEqual(shipment);
+  expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
 test('the job repeats until a batch is empty', async ({server, company}) => {
@@ -128,7 +133,7 @@ test('a policy that is withdrawn before its job runs erases nothing', async ({
 
   await runQueuedJobs(server, company, applyRetentionJob);
 
-  expect(await getShipment(company, shipment)).toEqual(shipment);
+  expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
 test('the preview shows what would go first, without open shipments', async ({

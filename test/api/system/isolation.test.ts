@@ -8,6 +8,8 @@ import {createTestCompany} from '../../support/testCompany.ts';
 
 /** Their responses hold none of the records. */
 const CONSTANT_TITLES = [
+  'GET /auth/user',
+  'GET /company/public-pages',
   'GET /company/regional-options',
   'GET /import-template',
 ];
@@ -49,9 +51,13 @@ const test = apiTest.extend(
       otherCompany: await createTestCompany(sharedServer),
       otherDriver: await company.createActor('driver'),
     };
+    // A response can hold the time of day, so the clock stands still.
+    sharedServer.advanceTime(0);
     const before = await readResponses(parties);
     await createRecords(company);
-    return {before, after: await readResponses(parties)};
+    const after = await readResponses(parties);
+    sharedServer.resetTime();
+    return {before, after};
   },
 );
 

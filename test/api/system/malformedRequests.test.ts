@@ -1,12 +1,13 @@
 import {createSeededRandom} from '@tramo/domain';
 import {expect} from 'vitest';
 import {z} from 'zod';
-import {test} from '../../support/apiTest.ts';
+import {test as apiTest} from '../../support/apiTest.ts';
 import {createRecords} from '../../support/createRecords.ts';
 import {ENDPOINT_TABLE} from '../../support/endpointTable.ts';
+import {createTestCompany} from '../../support/testCompany.ts';
 
-/** The fraction of all field and value pairs that is sent. MALFORMED_SHARE=1 sends them all. */
-const SAMPLE_RATE = Number(process.env.MALFORMED_SHARE ?? 0.08);
+/** The fraction of all field and value pairs that is sent. MALFORMED_SAMPLE_RATE=1 sends them all. */
+const SAMPLE_RATE = Number(process.env.MALFORMED_SAMPLE_RATE ?? 0.08);
 
 const MALFORMED_VALUES = [
   ...[null, true, [], [null], [[]], {}, {length: 1}, {toString: 1}],
@@ -54,36 +55,59 @@ function convertToText(value) {
 
 const ROWS = ENDPOINT_TABLE.filter(row => listFields(row.endpoint).length > 0);
 
-test.for(ROWS)(
+/** Returns the cases that failed. */
+async function sendMalformedRequests(row, {company, records}) {
+  const {endpoint, roles, buildRequest} = row;
+  const getRandom = createSeededRandom(ROWS.indexOf(row));
+  const cases = listFields(endpoint).flatMap(field =>
+    MALFORMED_VALUES.map(value => ({...field, value, rank: getRandom()})),
+  );
+  const sampledCases = cases
+    .toSorted((first, second) => first.rank - second.rank)
+    .slice(0, Math.ceil(SAMPLE_RATE * cases.length));
+
+  const failures = [];
+  for (const {part, name, value} of sampledCases) {
+    const request = buildRequest(records);
+    request[part] = {
+      ...request[part],
+      [name]: part === 'body' && !request.file ? value : convertToText(value),
+    };
+    const {status} = await company[roles?.[0] ?? 'anonymous'].send(
+      endpoint,
+      request,
+    );
+    // An ended session would keep every value from reaching its handler.
+    if (status >= 500 || (roles && status === 401)) {
+      failures.push(`${part}.${name}=${JSON.stringify(value).slice(0, 40)}`);
+    }
+  }
+
+  return failures;
+}
+
+const test = apiTest.extend(
+  'readOnlyFixture',
+  {scope: 'file'},
+  async ({sharedServer}) => {
+    const company = await createTestCompany(sharedServer);
+    return {company, records: await createRecords(company)};
+  },
+);
+
+test.for(ROWS.filter(({endpoint}) => endpoint.method === 'get'))(
+  '$title gives no 500 for a malformed value',
+  async (row, {readOnlyFixture}) => {
+    expect(await sendMalformedRequests(row, readOnlyFixture)).toEqual([]);
+  },
+);
+
+test.for(ROWS.filter(({endpoint}) => endpoint.method !== 'get'))(
   '$title gives no 500 for a malformed value',
   async (row, {company}) => {
-    const records = await createRecords(company);
-    const {endpoint, roles, buildRequest} = row;
-    const getRandom = createSeededRandom(ROWS.indexOf(row));
-    const cases = listFields(endpoint).flatMap(field =>
-      MALFORMED_VALUES.map(value => ({...field, value, rank: getRandom()})),
-    );
-    const sampledCases = cases
-      .toSorted((first, second) => first.rank - second.rank)
-      .slice(0, Math.ceil(SAMPLE_RATE * cases.length));
+    const records =
+      row.recordNames.length > 0 ? await createRecords(company) : {};
 
-    const failures = [];
-    for (const {part, name, value} of sampledCases) {
-      const request = buildRequest(records);
-      request[part] = {
-        ...request[part],
-        [name]: part === 'body' && !request.file ? value : convertToText(value),
-      };
-      const {status} = await company[roles?.[0] ?? 'anonymous'].send(
-        endpoint,
-        request,
-      );
-      // An ended session would keep every value from reaching its handler.
-      if (status >= 500 || (roles && status === 401)) {
-        failures.push(`${part}.${name}=${JSON.stringify(value).slice(0, 40)}`);
-      }
-    }
-
-    expect(failures).toEqual([]);
+    expect(await sendMalformedRequests(row, {company, records})).toEqual([]);
   },
 );

@@ -110,11 +110,12 @@ test('serves and listens again after its database connections are cut', async ()
 });
 
 test('SIGTERM lets a request in flight finish', async () => {
+  // The process runs on the real clock, so its cleanup job ends the sessions of the test clock.
+  const company = await createTestCompany(server);
   const serverProcess = await startServerProcess({
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: tmpdir(),
   });
-  const company = await createTestCompany(server);
   const {accessToken} = await createHttpClient(serverProcess.url).request(
     authEndpoints.login,
     {body: company.admin.credentials},
