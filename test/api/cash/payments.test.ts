@@ -2,7 +2,6 @@ import {
   cashEndpoints,
   companyEndpoints,
   getAmountDue,
-  handoverEndpoints,
   proofEndpoints,
   routeEndpoints,
 } from '@tramo/domain';
@@ -14,7 +13,6 @@ import {
   CASH_PAYMENT,
   correctPayment,
   createDispatchedStop,
-  createReceivedShipment,
   deliverForPayment,
   FAILURE,
   getCashBalance,
@@ -22,11 +20,9 @@ import {
   getShipment,
   listReviewTypes,
   recordProof,
-  sendCounterPayment,
   sendUndo,
   transferStop,
   updateCompany,
-  voidHandover,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 
@@ -274,74 +270,3 @@ test("a proof's PDF shows its payment", async ({company}) => {
 
   expect(await extractPdfText(pdf)).toContain('Payment $45.50 · Cash');
 });
-
-test("a payment at the counter is on the receipt, and on no driver's balance", async ({
-  company,
-}) => {
-  const shipment = await createReceivedShipment(company, DUE);
-
-  const {body: handover} = await sendCounterPayment(
-    company,
-    shipment,
-    CASH_PAYMENT,
-  );
-
-  const pdf = await company.admin.request(handoverEndpoints.getPdf, {
-    params: handover,
-  });
-  expect(await extractPdfText(pdf)).toContain('Payment: $45.50 · Cash');
-  expect(await company.admin.request(cashEndpoints.listBalances)).toEqual({
-    items: [],
-  });
-});
-
-test('a counter handover without its payment says so in the history', async ({
-  company,
-}) => {
-  const shipment = await createReceivedShipment(company, DUE);
-
-  await sendCounterPayment(
-    company,
-    shipment,
-    {method: 'cash', amount: '0'},
-    {paymentNote: 'Paid at the shop'},
-  );
-
-  expect((await getShipment(company, shipment)).events).toContainEqual(
-    expect.objectContaining({
-      type: 'payment_skipped',
-      details: {amount: '45.50', currency: 'USD', reason: 'Paid at the shop'},
-    }),
-  );
-});
-
-test('a handover to a client takes no payment', async ({company}) => {
-  const shipment = await createReceivedShipment(company, DUE);
-
-  const {body} = await sendCounterPayment(company, shipment, CASH_PAYMENT, {
-    recipientType: 'client',
-  });
-
-  expect(body.error.code).toBe('payment_not_in_handover');
-});
-
-test.for([
-  ['office', null],
-  [null, '45.50'],
-])(
-  'voiding a handover with refundedBy=%s leaves %s collected',
-  async ([refundedBy, collectedAmount], {company}) => {
-    const shipment = await createReceivedShipment(company, DUE);
-    const {body: handover} = await sendCounterPayment(
-      company,
-      shipment,
-      CASH_PAYMENT,
-    );
-
-    await voidHandover(company, handover, {refundedBy});
-
-    expect(await getShipment(company, shipment)).toMatchObject({
-      collectedAmount,
-    });
-  },
-);

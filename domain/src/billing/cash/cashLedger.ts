@@ -15,7 +15,6 @@ export const depositAmountSchema = z.object({
   /** By default, the company's. */
   currency: companySettingsSchema.shape.currency.optional(),
 });
-export type DepositAmount = z.output<typeof depositAmountSchema>;
 
 export const cashEntrySchema = currencyAmountSchema
   .extend({

@@ -4,7 +4,7 @@ import {groupBy} from '../../common/collections.ts';
 import {DomainError} from '../../errors/DomainError.ts';
 import type {CashEntry, CollectionTotal, CurrencyAmount} from './cashLedger.ts';
 
-export function subtractAmounts(minuend: string, subtrahend: string): string {
+function subtractAmounts(minuend: string, subtrahend: string): string {
   return new Big(minuend).minus(subtrahend).toFixed(2);
 }
 
