@@ -201,6 +201,10 @@ const VIOLATION_QUERIES = {
     `recipient_erased_at IS NOT NULL AND ${hasRow('proofs', "(erased_part IS DISTINCT FROM 'recipient' OR num_nonnulls(photo_id, signature_id, proofs.lat, note) > 0)")}`,
   ),
 
+  'a pending webhook delivery has a job': `
+    SELECT id FROM webhook_deliveries WHERE company_id = $1 AND status = 'pending' AND webhook_id::text NOT IN (
+      SELECT data ->> 'webhookId' FROM pgboss.job WHERE name = 'send-webhooks' AND state < 'completed')`,
+
   'boxes are numbered from 1 to the box count': selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 

@@ -3,6 +3,7 @@ import {jobs} from '@tramo/server/app/jobs.ts';
 import {startJobRunner} from '@tramo/server/platform/jobs/startJobRunner.ts';
 import {readDevSettings} from './devSettings.ts';
 import {startLocalServer} from './startLocalServer.ts';
+import {startSampleReceiver} from './startSampleReceiver.ts';
 
 runScript(async () => {
   const {
@@ -23,6 +24,7 @@ runScript(async () => {
       host => `http://${host}:${METRO_PORT}`,
     ),
   });
+  await startSampleReceiver(dependencies.pool);
   await startJobRunner(dependencies, jobs);
   console.log(`Listening on ${API_HOST}:${PORT}`);
 });

@@ -11,6 +11,7 @@ import type {ServerDependencies} from '@tramo/server/platform/context.ts';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
 import cors from 'cors';
 import express from 'express';
+import {RECEIVER_HOST} from './startWebhookReceiver.ts';
 
 const DEV_TOKEN_SECRET = 'development-only-token-secret-000';
 
@@ -52,6 +53,7 @@ export async function startLocalServer({
       mediaDirectory,
       logger,
       tokenSecret: DEV_TOKEN_SECRET,
+      webhookAllowedHosts: [RECEIVER_HOST],
     }),
     clock: {now: () => fixedTime ?? clock.now()},
     ...overrides,

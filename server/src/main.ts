@@ -32,6 +32,7 @@ runScript(async () => {
     mediaDirectory: environment.MEDIA_DIRECTORY,
     tokenSecret: environment.TOKEN_SECRET,
     publicUrl: environment.PUBLIC_URL,
+    webhookAllowedHosts: environment.WEBHOOK_ALLOWED_HOSTS,
     logger,
   });
   await dependencies.workerPool.loadTask(parseManifestTask);

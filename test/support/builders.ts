@@ -8,6 +8,7 @@ export * from './builders/handovers.ts';
 export * from './builders/holds.ts';
 export * from './builders/importRepairs.ts';
 export * from './builders/imports.ts';
+export * from './builders/integrations.ts';
 export * from './builders/inventory.ts';
 export * from './builders/notifications.ts';
 export * from './builders/prices.ts';

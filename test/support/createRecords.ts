@@ -8,13 +8,16 @@ import {
   addAdjustment,
   addCharge,
   countCode,
+  createApiKey,
   createClosedSettlement,
   createDispatchedRoute,
   createDraftRoute,
   createDraftSettlement,
   createRate,
   createReceivedShipment,
+  createWebhook,
   createZone,
+  enqueueTestDelivery,
   getClientParty,
   handOverShipments,
   listBoxes,
@@ -53,6 +56,7 @@ export async function createRecords(company) {
   await setRetention(company, {mediaRetentionMonths: 12});
   await countCode(company, 'UNKNOWN');
   const [countScan] = await listCountDifferences(company, 'unexpected');
+  const webhook = await createWebhook(company);
 
   const records = {
     client,
@@ -88,6 +92,9 @@ export async function createRecords(company) {
     statement: await createClosedSettlement(company),
     settlement,
     adjustment: lines[0],
+    apiKey: await createApiKey(company),
+    webhook,
+    webhookDelivery: await enqueueTestDelivery(company, webhook),
     deposit: await recordDeposit(company, '5.00'),
   };
   return {

@@ -10,6 +10,8 @@ const OFFICE = ['admin', 'manager', 'dispatcher'];
 const DRIVER = ['driver'];
 const MANAGERS_AND_DRIVER = [...MANAGERS, ...DRIVER];
 const EVERYONE = [...OFFICE, ...DRIVER];
+const OFFICE_AND_KEY = [...OFFICE, 'apiKey'];
+const EVERYONE_AND_KEY = [...EVERYONE, 'apiKey'];
 
 const PARTY = {partyType: 'driver', partyId: '{driver}'};
 const PERIOD = {periodFrom: '2099-01-01', periodTo: '2099-01-07'};
@@ -95,6 +97,16 @@ const ROWS = [
   ['PATCH /failure-reasons/{failureReason}', ADMIN],
   ['DELETE /failure-reasons/{failureReason}', ADMIN],
 
+  ['GET /api-keys', ADMIN],
+  ['POST /api-keys', ADMIN, {clientId: '{client}', name: 'Web shop'}],
+  ['DELETE /api-keys/{apiKey}', ADMIN],
+  ['GET /webhooks', ADMIN],
+  ['POST /webhooks', ADMIN, {clientId: '{client}', url: 'https://shop.test'}],
+  ['POST /webhooks/{webhook}/test', ADMIN],
+  ['GET /webhooks/{webhook}/deliveries', ADMIN],
+  ['POST /webhook-deliveries/{webhookDelivery}/resend', ADMIN],
+  ['DELETE /webhooks/{webhook}', ADMIN],
+
   ['GET /import-template', OFFICE],
   ['GET /imports', OFFICE],
   [
@@ -134,12 +146,12 @@ const ROWS = [
   ['POST /imports/{batch}/discard', OFFICE],
 
   ['GET /dashboard', OFFICE],
-  ['GET /shipments', OFFICE],
+  ['GET /shipments', OFFICE_AND_KEY],
   ['GET /shipment-count', OFFICE],
   ['GET /shipment-export', OFFICE],
   [
     'POST /shipments',
-    OFFICE,
+    OFFICE_AND_KEY,
     {
       ...ADDRESS,
       trackingCode: '{unique}',
@@ -148,10 +160,10 @@ const ROWS = [
       zoneId: '{zone}',
     },
   ],
-  ['GET /shipments/{shipment}', OFFICE],
+  ['GET /shipments/{shipment}', OFFICE_AND_KEY],
   [
     'PATCH /shipments/{shipment}',
-    OFFICE,
+    OFFICE_AND_KEY,
     {clientId: '{client}', instructionId: '{instruction}', zoneId: '{zone}'},
   ],
   ['POST /shipments/{shipment}/replace-tracking-link', OFFICE],
@@ -242,8 +254,8 @@ const ROWS = [
     {id: '{unique}'},
     {name: 'photo.jpg', bytes: readSampleImage('doorstep.jpg')},
   ],
-  ['GET /media/{media}', EVERYONE],
-  ['GET /proofs', EVERYONE],
+  ['GET /media/{media}', EVERYONE_AND_KEY],
+  ['GET /proofs', EVERYONE_AND_KEY],
   [
     'POST /proofs',
     DRIVER,
@@ -257,7 +269,7 @@ const ROWS = [
       photoUrl: '/media/{media}',
     },
   ],
-  ['GET /proofs/{proof}/pdf', OFFICE],
+  ['GET /proofs/{proof}/pdf', OFFICE_AND_KEY],
   ['POST /proofs/{proof}/accept', MANAGERS],
   ['POST /proofs/{proof}/reject', MANAGERS],
   ['POST /proofs/{proof}/void', MANAGERS, {reason: 'Wrong door'}],
@@ -283,7 +295,7 @@ const ROWS = [
     OFFICE,
     {serviceDate: '2099-01-01'},
   ],
-  ['POST /shipments/{shipment}/cancel', OFFICE, {reason: 'lost'}],
+  ['POST /shipments/{shipment}/cancel', OFFICE_AND_KEY, {reason: 'lost'}],
 
   ['POST /shipments/{shipment}/hold-for-client', OFFICE],
   ['POST /shipments/{shipment}/release-hold', OFFICE],

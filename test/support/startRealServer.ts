@@ -24,6 +24,8 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
   const server = await startLocalServer({
     mediaDirectory,
     clock: {now: () => new Date(testClock.now().getTime() + timeShiftMs)},
+    // No test looks up a name.
+    resolveHost: async () => [],
     ...options,
   });
   const {dependencies} = server;

@@ -10,6 +10,7 @@ import {seedCustody} from './seedCustody.ts';
 import {seedDoorstep} from './seedDoorstep.ts';
 import {seedExceptions} from './seedExceptions.ts';
 import {seedImports} from './seedImports.ts';
+import {seedIntegrations} from './seedIntegrations.ts';
 import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
 import {seedPickups} from './seedPickups.ts';
@@ -66,6 +67,7 @@ export async function prepareSampleDatabase({
     await seedAddressPoints(server.dependencies.pool);
     const company = await seedCompany(server);
     await seedPastWork(company);
+    await seedIntegrations(company);
     await seedWarehouse(company);
     await seedExceptions(company);
     await seedMorning(company);

@@ -1,8 +1,12 @@
 import {DomainError, requireRecord} from '../errors/DomainError.ts';
+import type {ActorRole} from './permissions.ts';
 import type {User} from './user.ts';
 
-/** Who performs a request. */
-export type Actor = Pick<User, 'id' | 'role'>;
+/** The user or the API key that performs a request. */
+export interface Actor {
+  id: string;
+  role: ActorRole;
+}
 
 /** The part of a company's records that an actor may read. */
 export type AccessScope =

@@ -17,6 +17,8 @@ export const ACTIVITY_RECORD_TYPES = [
   'zone',
   'instruction',
   'failureReason',
+  'apiKey',
+  'webhook',
 ] as const;
 export type ActivityRecordType = (typeof ACTIVITY_RECORD_TYPES)[number];
 
@@ -37,7 +39,7 @@ const activityEntrySchema = z
     action: z.enum(['created', 'changed', 'deleted']),
     recordType: z.enum(ACTIVITY_RECORD_TYPES),
     recordId: idSchema,
-    /** For a rate or terms, the name of the client or driver. */
+    /** For a rate, terms or a webhook, the name of the client or driver. */
     recordName: z.string(),
     rate: z.object({unit: z.enum(RATE_UNITS), currency: z.string()}).nullable(),
     changes: z.array(activityChangeSchema),

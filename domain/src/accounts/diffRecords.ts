@@ -13,6 +13,10 @@ const UNTRACKED_FIELDS = [
   'isRegionConfirmed',
   'fittedTravelModel',
   'formerLabels',
+  'keyHash',
+  'lastUsedAt',
+  'signingSecret',
+  'leasedUntil',
 ];
 /** An entry's `recordName` already names the party of a rate or of terms. */
 const PARTY_FIELDS = ['partyType', 'partyId', 'clientId', 'driverId'];

@@ -12,7 +12,7 @@ import {
 import {DomainError} from '../errors/DomainError.ts';
 import {createRecordEndpoints} from '../settings/createRecordEndpoints.ts';
 import {driverLimitsSchema} from './driverLimits.ts';
-import {ROLES} from './permissions.ts';
+import {ROLES, type ActorRole} from './permissions.ts';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
@@ -119,7 +119,7 @@ export function assertClientMatchesRole({
 }
 
 export function canResetPassword(
-  actor: Pick<User, 'role'>,
+  actor: {role: ActorRole},
   target: User,
 ): boolean {
   return (
@@ -129,7 +129,7 @@ export function canResetPassword(
 }
 
 export function assertCanResetPassword(
-  actor: Pick<User, 'role'>,
+  actor: {role: ActorRole},
   target: User,
 ): void {
   if (!canResetPassword(actor, target)) {

@@ -1,6 +1,7 @@
 import {ACCOUNT_ERRORS} from '../accounts/accountErrors.ts';
 import {CASH_ERRORS} from '../billing/cash/cashErrors.ts';
 import {SETTLEMENT_ERRORS} from '../billing/settlementErrors.ts';
+import {WEBHOOK_ERRORS} from '../clients/webhookErrors.ts';
 import {IMPORT_ERRORS} from '../imports/importErrors.ts';
 import {INVENTORY_ERRORS} from '../inventory/inventoryErrors.ts';
 import {PROOF_ERRORS} from '../proofs/proofErrors.ts';
@@ -32,6 +33,7 @@ export const ERROR_CATALOG = {
   ...SHIPMENT_ERRORS,
   ...USAGE_ERRORS,
   ...WAREHOUSE_ERRORS,
+  ...WEBHOOK_ERRORS,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_CATALOG;

@@ -178,7 +178,8 @@ export type ShipmentWithBoxes = z.output<typeof shipmentWithBoxesSchema>;
 
 const newShipmentFieldsSchema = z
   .object({
-    clientId: idSchema,
+    /** Defaults to the client of an API key. A user must send it. */
+    clientId: idSchema.optional(),
     type: shipmentFields.type.default('delivery'),
     trackingCode: optionalTrackingCodeSchema.default(''),
     ...destinationFields,
@@ -216,21 +217,21 @@ const newShipmentFieldsSchema = z
   });
 type NewShipmentFields = z.output<typeof newShipmentFieldsSchema>;
 
-function applyDefaultBoxCount(
-  shipment: NewShipmentFields,
-): NewShipmentFields & {boxCount: number} {
+function applyDefaultBoxCount<Fields extends NewShipmentFields>(
+  shipment: Fields,
+): Fields & {boxCount: number} {
   return {
     ...shipment,
     boxCount: shipment.boxCount ?? shipment.barcodes?.length ?? 1,
   };
 }
 
-/** A `NewShipment` whose `trackingCode` can be blank. */
+/** A `NewShipment` whose `trackingCode` can be blank, and whose `clientId` can be absent. */
 export const shipmentRequestSchema =
   newShipmentFieldsSchema.transform(applyDefaultBoxCount);
 
 export const newShipmentSchema = newShipmentFieldsSchema
-  .safeExtend({trackingCode: shipmentFields.trackingCode})
+  .safeExtend({clientId: idSchema, trackingCode: shipmentFields.trackingCode})
   .transform(applyDefaultBoxCount);
 export type NewShipment = z.output<typeof newShipmentSchema>;
 

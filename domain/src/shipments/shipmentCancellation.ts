@@ -38,6 +38,6 @@ export function getCancellationPermission(
 ): Permission {
   return isShipmentUnrouted(shipment) &&
     !isShipmentOnHold(shipment, maxAttempts)
-    ? 'runOperations'
+    ? 'manageShipments'
     : 'resolveReview';
 }

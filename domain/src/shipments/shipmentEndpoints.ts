@@ -93,7 +93,7 @@ export const shipmentEndpoints = {
     path: '/shipments',
     summary:
       'List shipments, newest first; a search lists matches of the code, then of the name, then the rest',
-    permission: 'runOperations',
+    permission: 'manageShipments',
     query: shipmentQuerySchema,
     response: createPageSchema(shipmentSchema),
   },
@@ -116,8 +116,9 @@ export const shipmentEndpoints = {
   create: {
     method: 'post',
     path: '/shipments',
-    summary: 'Create a shipment; a blank tracking code is generated',
-    permission: 'runOperations',
+    summary:
+      'Create a shipment; a blank tracking code is generated, and only an API key may omit clientId',
+    permission: 'manageShipments',
     body: shipmentRequestSchema,
     status: 201,
     response: shipmentDetailSchema,
@@ -126,7 +127,7 @@ export const shipmentEndpoints = {
     method: 'get',
     path: '/shipments/:id',
     summary: 'Read a shipment with its boxes, events and proofs',
-    permission: 'runOperations',
+    permission: 'manageShipments',
     params: idParamsSchema,
     response: shipmentDetailSchema,
   },
@@ -135,7 +136,7 @@ export const shipmentEndpoints = {
     path: '/shipments/:id',
     summary:
       'Edit a shipment; a new address is geocoded and zoned again, and a later date reschedules it',
-    permission: 'runOperations',
+    permission: 'manageShipments',
     params: idParamsSchema,
     body: editableShipmentSchema.partial().extend({
       /** Confirms a `boxCount` below the number of received boxes. */
@@ -157,7 +158,7 @@ export const shipmentEndpoints = {
     method: 'post',
     path: '/shipments/:id/cancel',
     summary: 'Cancel a shipment and its pending stop',
-    permission: 'runOperations',
+    permission: 'manageShipments',
     params: idParamsSchema,
     body: cancellationSchema,
     response: shipmentDetailSchema,

@@ -8,7 +8,7 @@ import {cancellationSchema} from './shipmentCancellation.ts';
 
 const eventFields = {
   id: idSchema,
-  /** Null for a change by `addresses:import`, whose `userName` is "Tramo". */
+  /** A user or an API key. Null for a change by `addresses:import`, whose `userName` is "Tramo". */
   userId: idSchema.nullable(),
   userName: z.string(),
   routeId: idSchema.nullable(),

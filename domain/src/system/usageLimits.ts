@@ -6,6 +6,7 @@ export const USAGE_LIMITS = {
   concurrentRequests: {limit: 250, code: 'too_many_requests'},
   openImports: {limit: 100, code: 'too_many_open_imports'},
   zones: {limit: 500, code: 'too_many_zones'},
+  webhooks: {limit: 200, code: 'too_many_webhooks'},
   ratesPerParty: {limit: 2000, code: 'too_many_rates'},
   chargesPerShipment: {limit: 20, code: 'too_many_charges'},
   uncitedMediaPerDay: {limit: 2500, code: 'too_many_uncited_media'},

@@ -5,6 +5,8 @@ import {cashRouter} from '../billing/cash/cashRouter.ts';
 import {chargeRouter} from '../billing/charges/chargeRouter.ts';
 import {rateRouter} from '../billing/rates/rateRouter.ts';
 import {settlementRouter} from '../billing/settlements/settlementRouter.ts';
+import {apiKeyRouter} from '../clients/api-keys/apiKeyRouter.ts';
+import {webhookRouter} from '../clients/webhooks/webhookRouter.ts';
 import {importRouter} from '../imports/importRouter.ts';
 import {estimateRouter} from '../operations/estimates/estimateRouter.ts';
 import {companyChangeRouter} from '../operations/company/companyChangeRouter.ts';
@@ -34,6 +36,7 @@ import {createSystemRouter} from './systemRouter.ts';
 
 const resourceHandlers: EndpointHandler[] = [
   ...activityRouter,
+  ...apiKeyRouter,
   ...authRouter,
   ...billingDetailsRouter,
   ...cashRouter,
@@ -63,6 +66,7 @@ const resourceHandlers: EndpointHandler[] = [
   ...shipmentRouter,
   ...userRouter,
   ...warehouseRouter,
+  ...webhookRouter,
   ...zoneRouter,
 ];
 

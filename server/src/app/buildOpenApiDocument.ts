@@ -5,9 +5,9 @@ import {
   type ZodContentObject,
 } from '@asteasolutions/zod-to-openapi';
 import {
+  ACTOR_ROLES,
   errorResponseSchema,
   hasPermission,
-  ROLES,
   type Endpoint,
 } from '@tramo/domain';
 import {z} from 'zod';
@@ -56,7 +56,7 @@ function describeEndpoint(endpoint: Endpoint): RouteConfig {
     summary,
     tags: path.split('/').slice(1, 2),
     ...(permission !== 'public' && {
-      description: `Roles: ${ROLES.filter(role => hasPermission(role, permission)).join(', ')}.`,
+      description: `Roles: ${ACTOR_ROLES.filter(role => hasPermission(role, permission)).join(', ')}.`,
       security: [{accessToken: []}],
     }),
     request: {

@@ -1,5 +1,5 @@
 import type {Logger} from 'pino';
-import {authenticateUser} from '../accounts/sessions/authenticateUser.ts';
+import {enqueueWebhooks} from '../clients/webhooks/enqueueWebhooks.ts';
 import {createGeocoder} from '../geocoding/createGeocoder.ts';
 import type {ServerDependencies} from '../platform/context.ts';
 import {createMediaStore} from '../platform/createMediaStore.ts';
@@ -7,7 +7,9 @@ import {createChangePublisher} from '../platform/db/createChangePublisher.ts';
 import {createPool} from '../platform/db/createPool.ts';
 import {createRequestLimiter} from '../platform/http/createRequestLimiter.ts';
 import {createRequestHistogram} from '../platform/http/requestMetrics.ts';
+import {resolveHost} from '../platform/resolveHost.ts';
 import {createWorkerPool} from '../platform/workers/createWorkerPool.ts';
+import {authenticateCaller} from './authenticateCaller.ts';
 import {createHealthCheck} from './createHealthCheck.ts';
 
 /** Times are in milliseconds. A request that exceeds one gets 503. */
@@ -30,6 +32,7 @@ interface DependencySettings {
   mediaDirectory: string;
   tokenSecret: string;
   publicUrl?: string;
+  webhookAllowedHosts?: string[];
   logger: Logger;
 }
 
@@ -38,6 +41,7 @@ export function createDependencies({
   mediaDirectory,
   tokenSecret,
   publicUrl,
+  webhookAllowedHosts = [],
   logger,
 }: DependencySettings): ServerDependencies {
   const pool = createPool(databaseUrl, logger, REQUEST_POOL_LIMITS);
@@ -48,7 +52,10 @@ export function createDependencies({
     requestHistogram: createRequestHistogram(),
     tokenSecret,
     publicUrl: publicUrl ?? null,
-    authenticateUser,
+    webhookAllowedHosts,
+    resolveHost,
+    authenticateCaller,
+    enqueueWebhooks,
     mediaStore,
     checkHealth: createHealthCheck(pool, mediaStore),
     requestLimiter: createRequestLimiter(),

@@ -14,6 +14,19 @@ const originSchema = z
   .regex(/^https?:\/\/[^/?#@]+\/?$/i, ORIGIN_ERROR)
   .transform(url => new URL(url).origin);
 
+const hostListSchema = z
+  .string()
+  .regex(
+    /^[^/@*]*$/,
+    'must be hosts separated by commas, such as erp.internal,127.0.0.1',
+  )
+  .transform(text =>
+    text
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  );
+
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: requiredTextSchema,
 });
@@ -22,6 +35,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   TOKEN_SECRET: requiredTextSchema.min(32, 'must have at least 32 characters'),
   MEDIA_DIRECTORY: requiredTextSchema,
   PUBLIC_URL: originSchema.optional(),
+  WEBHOOK_ALLOWED_HOSTS: hostListSchema.optional(),
   HOST: hostSchema,
   PORT: portSchema.default(3000),
   METRICS_HOST: hostSchema,

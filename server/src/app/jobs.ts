@@ -1,3 +1,4 @@
+import {sendWebhooksJob} from '../clients/webhooks/sendWebhooks.ts';
 import {removeAbandonedMediaJob} from '../operations/media/removeAbandonedMedia.ts';
 import {removeMediaFilesJob} from '../operations/media/removeUncitedMedia.ts';
 import type {Job} from '../platform/jobs/job.ts';
@@ -13,4 +14,5 @@ export const jobs: Job[] = [
   removeAbandonedMediaJob,
   removeMediaFilesJob,
   removeExpiredRecordsJob,
+  sendWebhooksJob,
 ];

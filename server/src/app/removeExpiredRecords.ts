@@ -1,4 +1,5 @@
 import {deleteExpiredRefreshTokens} from '../accounts/sessions/refreshTokenQueries.ts';
+import {deleteExpiredDeliveries} from '../clients/webhooks/deliveryQueries.ts';
 import {deleteExpiredImports} from '../imports/importQueries.ts';
 import {updateExpiredUploads} from '../imports/uploadQueries.ts';
 import type {ServerDependencies} from '../platform/context.ts';
@@ -15,6 +16,7 @@ export async function removeExpiredRecords({
   await deleteExpiredIdempotencyKeys(pool, now);
   await deleteExpiredImports(pool, now);
   await updateExpiredUploads(pool, now);
+  await deleteExpiredDeliveries(pool, now);
 }
 
 export const removeExpiredRecordsJob: Job = {

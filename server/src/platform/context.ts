@@ -4,8 +4,8 @@ import type {
   ChangeMessage,
   Company,
   RecipientAddress,
+  NewShipmentEvent,
   ShipmentLocation,
-  User,
 } from '@tramo/domain';
 import type {Logger} from 'pino';
 import type {Histogram} from 'prom-client';
@@ -31,6 +31,13 @@ export interface Geocoder {
   ): Promise<GeocodedLocation[]>;
 }
 
+/** Whom a bearer token stands for. */
+export interface Caller {
+  actor: Actor;
+  accessScope: AccessScope;
+  company: Company;
+}
+
 /** What an entry point hands to `createServer`. */
 export interface ServerDependencies {
   pool: DatabasePool;
@@ -45,13 +52,23 @@ export interface ServerDependencies {
   tokenSecret: string;
   /** The origin at which recipients and clients reach the server. Null turns tracking links off. */
   publicUrl: string | null;
+  /** The hosts that may receive webhooks at a private address, or over plain HTTP. */
+  webhookAllowedHosts: string[];
+  /** Resolves with the addresses of a webhook's host, or with none. It never rejects. */
+  resolveHost: (hostname: string) => Promise<string[]>;
   /** Rejects while the server cannot store a write. */
   checkHealth(): Promise<void>;
-  /** Rejects an access token that is not valid. */
-  authenticateUser(
+  /** Rejects an access token or an API key that is not valid. */
+  authenticateCaller(
     dependencies: ServerDependencies,
-    accessToken: string,
-  ): Promise<{user: User; company: Company}>;
+    bearerToken: string,
+  ): Promise<Caller>;
+  /** Adds an event's webhook deliveries to the command's transaction. */
+  enqueueWebhooks(
+    scope: TimedScope,
+    shipmentIds: string[],
+    event: NewShipmentEvent,
+  ): Promise<void>;
 }
 
 /** What every query takes: a connection, and the company whose rows it may touch, which is $1 of its statement. */
@@ -91,10 +108,14 @@ export interface RequestContext extends ReadContext {
 export interface CommandContext extends RequestContext {
   /** Queues a message that is sent after the commit. */
   publishChange: (message: ChangeMessage) => void;
+  /** Queues an event whose webhooks are enqueued at the end of the transaction, when the shipments are final. */
+  publishEvent: (shipmentIds: string[], event: NewShipmentEvent) => void;
 }
 
 /** What a change needs that a script can make too, under the company's lock. A script has no actor. */
 export interface ChangeContext
-  extends TimedScope, Pick<CommandContext, 'company' | 'publishChange'> {
+  extends
+    TimedScope,
+    Pick<CommandContext, 'company' | 'publishChange' | 'publishEvent'> {
   actor: Actor | null;
 }

@@ -3,6 +3,7 @@ import type {
   FailureReason,
   Instruction,
   User,
+  Webhook,
   Zone,
 } from '@tramo/domain';
 
@@ -29,6 +30,11 @@ export type SettingsParams = {
   FailureReasonList: undefined;
   FailureReasonForm: {reason?: FailureReason};
   ChangePassword: undefined;
+  ApiKeyList: undefined;
+  ApiKeyForm: undefined;
+  WebhookList: undefined;
+  WebhookForm: undefined;
+  WebhookDetail: {webhook: Webhook};
   Activity: undefined;
   Retention: undefined;
 };

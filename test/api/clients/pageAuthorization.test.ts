@@ -4,6 +4,7 @@ import {describe, expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
 import {
   buildManifest,
+  createApiKey,
   createClosedSettlement,
   createDispatchedStop,
   createRate,
@@ -77,6 +78,7 @@ const test = apiTest.extend(
     const company = await createTestCompany(sharedServer);
     const owner = await openPortal(company);
     const {accessToken, refreshToken} = company.admin.session;
+    const {key} = await createApiKey(company);
     return {
       today: company.today,
       records: await createClientRecords(company, owner),
@@ -84,6 +86,10 @@ const test = apiTest.extend(
       otherClient: await openPortal(company, await createOtherClient(company)),
       otherCompany: await openPortal(await createTestCompany(sharedServer)),
       anonymous: createPortalBrowser(sharedServer),
+      apiKey: createPortalBrowser(sharedServer, {
+        Authorization: `Bearer ${key}`,
+        Cookie: `session=${key}`,
+      }),
       admin: createPortalBrowser(sharedServer, {
         Authorization: `Bearer ${accessToken}`,
         Cookie: `session=${refreshToken}`,
@@ -128,7 +134,7 @@ describe.each(PAGE_TABLE)('%s', (title, expectedStatus, recordName) => {
     expect((await requestPage(scenario, 'owner')).status).toBe(expectedStatus);
   });
 
-  test.for(['anonymous', 'admin'])(
+  test.for(['anonymous', 'admin', 'apiKey'])(
     'sends %s to the sign-in',
     async (actorName, {scenario}) => {
       expect((await requestPage(scenario, actorName)).location).toBe(

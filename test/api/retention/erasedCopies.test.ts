@@ -16,6 +16,7 @@ import {listColumnsWithValues, spreadRecipientData} from './recipientCopies.ts';
 const TABLES_WITHOUT_RECIPIENT_DATA = [
   'activity_entries',
   'address_points',
+  'api_keys',
   'boxes',
   'cash_balances',
   'cash_entries',
@@ -42,6 +43,8 @@ const TABLES_WITHOUT_RECIPIENT_DATA = [
   'sign_in_failures',
   'streets',
   'users',
+  'webhook_deliveries',
+  'webhooks',
   'zones',
 ];
 

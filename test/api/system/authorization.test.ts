@@ -1,10 +1,15 @@
-import {ROLES} from '@tramo/domain';
+import {ACTOR_ROLES} from '@tramo/domain';
 import {apiRouter} from '@tramo/server/app/apiRouter.ts';
 import {describe, expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
-import {updateUser} from '../../support/builders.ts';
+import {
+  createApiKey,
+  revokeApiKey,
+  updateUser,
+} from '../../support/builders.ts';
 import {createRecords} from '../../support/createRecords.ts';
 import {ENDPOINT_TABLE, PUBLIC} from '../../support/endpointTable.ts';
+import {createOtherClient} from '../../support/pages.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 /** A list of stops that the route does not hold is refused without saying whether they exist. */
@@ -19,12 +24,20 @@ async function createPopulatedCompany(server) {
   const company = await createTestCompany(server);
   const disabledAdmin = await company.createActor('admin');
   await updateUser(company, disabledAdmin, {active: false});
+  const revokedKey = await createApiKey(company);
+  await revokeApiKey(company, revokedKey);
   return {
     ...company,
     disabledAdmin,
     manager: await company.createActor('manager'),
     // Each role's actor is stored under the role's name.
     client: await company.createActor('client', {clientId: company.client.id}),
+    apiKey: await createApiKey(company),
+    revokedKey,
+    otherClientKey: await createApiKey(
+      company,
+      await createOtherClient(company),
+    ),
     otherDriver: await company.createActor('driver'),
     records: await createRecords(company),
   };
@@ -71,13 +84,19 @@ describe.each(ENDPOINT_TABLE.filter(row => row.roles !== PUBLIC))(
       );
     });
 
+    test('refuses a revoked API key', async ({own}) => {
+      expect(await getErrorCode(own.revokedKey, own.records)).toBe(
+        'invalid_token',
+      );
+    });
+
     test(`admits only: ${roles.join(', ')}`, async ({own}) => {
       const errorCodes = await Promise.all(
-        ROLES.map(role => getErrorCode(own[role])),
+        ACTOR_ROLES.map(role => getErrorCode(own[role])),
       );
 
       expect(errorCodes).toEqual(
-        ROLES.map(role =>
+        ACTOR_ROLES.map(role =>
           roles.includes(role)
             ? expect.toBeOneOf([...ADMITTED_CODES, ...ABSENT_RECORD_CODES])
             : 'forbidden',
@@ -91,6 +110,20 @@ describe.each(ENDPOINT_TABLE.filter(row => row.roles !== PUBLIC))(
 
         expect(await getErrorCode(own[roles[0]], records)).toBeOneOf(
           ABSENT_RECORD_CODES,
+        );
+      });
+    }
+
+    if (roles.includes('apiKey') && recordNames.length > 0) {
+      test("refuses another client's API key", async ({own}) => {
+        expect(await getErrorCode(own.otherClientKey, own.records)).toBe(
+          'not_found',
+        );
+      });
+
+      test("refuses another company's API key", async ({own, foreign}) => {
+        expect(await getErrorCode(foreign.apiKey, own.records)).toBe(
+          'not_found',
         );
       });
     }

@@ -167,7 +167,7 @@ describe('the cleanup', () => {
 
     return {
       idempotencyKeys: await countRows(
-        `idempotency_keys WHERE user_id = '${admin.user.id}'`,
+        `idempotency_keys WHERE actor_id = '${admin.user.id}'`,
       ),
       imports: await countRows(`import_batches WHERE company_id = '${id}'`),
       refreshTokens: await countRows(

@@ -50,6 +50,7 @@ function runInTransaction(operation) {
       ...createRequestContext(server, company),
       db,
       publishChange: () => undefined,
+      publishEvent: () => undefined,
     }),
   );
 }

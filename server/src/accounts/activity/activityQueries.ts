@@ -41,6 +41,11 @@ const TRACKED_TABLES: Record<ActivityRecordType, TrackedTable> = {
   zone: {table: 'zones', name: 'name'},
   instruction: {table: 'instructions', name: 'label'},
   failureReason: {table: 'failure_reasons', name: 'label'},
+  apiKey: {table: 'api_keys', name: 'name'},
+  webhook: {
+    table: 'webhooks',
+    name: '(SELECT name FROM clients WHERE company_id = $1 AND id = client_id)',
+  },
   terms: {table: 'party_terms', name: PARTY_NAME, keyColumn: 'party_id'},
   rate: {
     table: 'rates',

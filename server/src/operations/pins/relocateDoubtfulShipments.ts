@@ -73,6 +73,8 @@ export async function relocateDoubtfulShipments(
               now: new Date(),
               actor: null,
               publishChange: change => changes.push(change),
+              // No webhook reports a new pin or zone.
+              publishEvent: () => undefined,
             },
             shipmentIds.slice(offset, offset + BATCH_SIZE),
           ),

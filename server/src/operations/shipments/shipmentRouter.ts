@@ -1,4 +1,10 @@
-import {publicPageEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {
+  assertClientCanCancel,
+  assertClientCanEdit,
+  getNewShipmentClientId,
+  publicPageEndpoints,
+  shipmentEndpoints,
+} from '@tramo/domain';
 import {runCommand} from '../../platform/db/runCommand.ts';
 import {
   handleCommand,
@@ -16,6 +22,7 @@ import {replaceTrackingLink} from '../../shipments/tracking/trackingLinks.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {cancelShipment} from './cancelShipment.ts';
 import {editShipment} from './editShipment.ts';
+import {getClientShipment} from './getClientShipment.ts';
 import {getShipmentDetail} from './getShipmentDetail.ts';
 import {locateChangedAddress} from './locateChangedAddress.ts';
 import {rescheduleShipment} from './rescheduleShipment.ts';
@@ -35,7 +42,8 @@ export const shipmentRouter = [
   ),
 
   handleEndpoint(shipmentEndpoints.create, async (context, {body}) => {
-    const shipment = await locateShipment(context, body);
+    const clientId = getNewShipmentClientId(context.accessScope, body);
+    const shipment = await locateShipment(context, {...body, clientId});
     return runCommand(context, async commandContext =>
       getShipmentDetail(
         commandContext,
@@ -48,6 +56,10 @@ export const shipmentRouter = [
     const {removeReceivedBoxes, ...fields} = body;
     const changes = await locateChangedAddress(context, params.id, fields);
     return runCommand(context, async commandContext => {
+      if (context.accessScope.type === 'client') {
+        const shipment = await getClientShipment(commandContext, params.id);
+        assertClientCanEdit(context.accessScope, shipment, fields);
+      }
       await editShipment(
         commandContext,
         params.id,
@@ -67,6 +79,10 @@ export const shipmentRouter = [
   ),
 
   handleCommand(shipmentEndpoints.cancel, async (context, {params, body}) => {
+    if (context.accessScope.type === 'client') {
+      const shipment = await getClientShipment(context, params.id);
+      assertClientCanCancel(context.accessScope, shipment, body);
+    }
     await cancelShipment(context, params.id, body);
     return getShipmentDetail(context, params.id);
   }),

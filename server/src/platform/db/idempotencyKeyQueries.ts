@@ -9,20 +9,20 @@ export function findStoredResult<Result>(
 > {
   return queryOptionalRow(
     db,
-    'SELECT request_hash, result, is_erased FROM idempotency_keys WHERE user_id = $1 AND key = $2',
+    'SELECT request_hash, result, is_erased FROM idempotency_keys WHERE actor_id = $1 AND key = $2',
     [actor.id, key],
   );
 }
 
 export function insertIdempotencyKey(
-  {db, actor, now}: RequestContext,
+  {db, companyId, actor, now}: RequestContext,
   {key, requestHash}: IdempotencyKey,
   result: unknown,
 ): Promise<void> {
   return executeStatement(
     db,
-    'INSERT INTO idempotency_keys (user_id, key, request_hash, result, created_at) VALUES ($1, $2, $3, $4, $5)',
-    [actor.id, key, requestHash, JSON.stringify(result), now],
+    'INSERT INTO idempotency_keys (company_id, actor_id, key, request_hash, result, created_at) VALUES ($1, $2, $3, $4, $5, $6)',
+    [companyId, actor.id, key, requestHash, JSON.stringify(result), now],
   );
 }
 
@@ -34,7 +34,7 @@ export function updateResultsAsErased(
   return executeStatement(
     db,
     `UPDATE idempotency_keys SET result = NULL, is_erased = true
-     WHERE user_id IN (SELECT id FROM users WHERE company_id = $1) AND result::text ~ array_to_string($2::uuid[], '|')`,
+     WHERE company_id = $1 AND result::text ~ array_to_string($2::uuid[], '|')`,
     [companyId, recordIds],
   );
 }

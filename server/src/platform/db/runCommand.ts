@@ -1,4 +1,8 @@
-import {DomainError, type ChangeMessage} from '@tramo/domain';
+import {
+  DomainError,
+  type ChangeMessage,
+  type NewShipmentEvent,
+} from '@tramo/domain';
 import type {CommandContext, RequestContext} from '../context.ts';
 import {enqueueCommand} from './enqueueCommand.ts';
 import {
@@ -22,11 +26,27 @@ export async function runCommand<Result>(
   const result = await enqueueCommand(companyId, () =>
     runTransaction(
       dependencies.pool,
-      db =>
-        runIdempotently(
-          {...context, db, publishChange: change => changes.push(change)},
+      async db => {
+        const events: {shipmentIds: string[]; event: NewShipmentEvent}[] = [];
+        const commandResult = await runIdempotently(
+          {
+            ...context,
+            db,
+            publishChange: change => changes.push(change),
+            publishEvent: (shipmentIds, event) =>
+              events.push({shipmentIds, event}),
+          },
           command,
-        ),
+        );
+        for (const {shipmentIds, event} of events) {
+          await dependencies.enqueueWebhooks(
+            {...context, db},
+            shipmentIds,
+            event,
+          );
+        }
+        return commandResult;
+      },
       companyId,
     ),
   );

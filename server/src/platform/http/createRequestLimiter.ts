@@ -2,7 +2,7 @@ import {assertBelowLimit} from '@tramo/domain';
 
 const MINUTE_MS = 60_000;
 
-/** Counts the requests of each caller in this process. A caller is a user or, before sign-in, a client address. */
+/** Counts the requests of each caller in this process. A caller is a user, an API key or, before sign-in, a client address. */
 export interface RequestLimiter {
   /** Runs `handleRequest`, or rejects with 429 when the caller has reached a limit. */
   admitRequest(

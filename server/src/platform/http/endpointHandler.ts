@@ -1,7 +1,6 @@
 import {createHmac} from 'node:crypto';
 import {
   assertPermission,
-  getAccessScope,
   parseRequestPart,
   type Endpoint,
   type Permission,
@@ -101,22 +100,23 @@ export function handleEndpoint<E extends ProtectedEndpoint>(
     endpoint,
     async handleRequest(dependencies, request, response) {
       const signal = createDisconnectSignal(response);
-      const {user, company} = await dependencies.authenticateUser(
-        dependencies,
-        readBearerToken(request),
-      );
-      setLogFields(response, {companyId: company.id, actorId: user.id});
-      assertPermission(user.role, endpoint.permission);
+      const {actor, accessScope, company} =
+        await dependencies.authenticateCaller(
+          dependencies,
+          readBearerToken(request),
+        );
+      setLogFields(response, {companyId: company.id, actorId: actor.id});
+      assertPermission(actor.role, endpoint.permission);
 
-      const call = {dependencies, request, response, callerId: user.id};
+      const call = {dependencies, request, response, callerId: actor.id};
       await serveRequest(endpoint, call, async parsedRequest => {
         const context: RequestContext = {
           dependencies,
           db: dependencies.pool,
           companyId: company.id,
           company,
-          actor: {id: user.id, role: user.role},
-          accessScope: getAccessScope(user),
+          actor,
+          accessScope,
           now: dependencies.clock.now(),
           signal,
           idempotencyKey: await readIdempotencyKey(

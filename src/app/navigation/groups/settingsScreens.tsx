@@ -15,6 +15,11 @@ import {
 import {UserFormScreen} from '@/features/settings/company/ui/UserFormScreen';
 import {WorkingHoursFormScreen} from '@/features/settings/company/ui/WorkingHoursFormScreen';
 import {ZoneFormScreen} from '@/features/settings/company/ui/ZoneFormScreen';
+import {ApiKeyFormScreen} from '@/features/settings/integrations/ui/ApiKeyFormScreen';
+import {ApiKeyListScreen} from '@/features/settings/integrations/ui/ApiKeyListScreen';
+import {WebhookDetailScreen} from '@/features/settings/integrations/ui/WebhookDetailScreen';
+import {WebhookFormScreen} from '@/features/settings/integrations/ui/WebhookFormScreen';
+import {WebhookListScreen} from '@/features/settings/integrations/ui/WebhookListScreen';
 import {ChangePasswordScreen} from '@/features/settings/personal/ui/ChangePasswordScreen';
 import {SettingsScreen} from '@/features/settings/personal/ui/SettingsScreen';
 import {RetentionScreen} from '@/features/settings/retention/ui/RetentionScreen';
@@ -61,6 +66,11 @@ export const settingsScreens: ScreenGroup = {
         name="FailureReasonForm"
         component={FailureReasonFormScreen}
       />
+      <Stack.Screen name="ApiKeyList" component={ApiKeyListScreen} />
+      <Stack.Screen name="ApiKeyForm" component={ApiKeyFormScreen} />
+      <Stack.Screen name="WebhookList" component={WebhookListScreen} />
+      <Stack.Screen name="WebhookForm" component={WebhookFormScreen} />
+      <Stack.Screen name="WebhookDetail" component={WebhookDetailScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Retention" component={RetentionScreen} />
     </>

@@ -12,6 +12,7 @@ import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {AdministrationSection} from './AdministrationSection';
 import {CompanySection} from './CompanySection';
+import {IntegrationSection} from './IntegrationSection';
 import {PreferenceSection} from './PreferenceSection';
 import {PublicPagesSection} from './PublicPagesSection';
 import {SettingsRow} from './SettingsRow';
@@ -41,6 +42,7 @@ export function SettingsScreen(): ReactElement {
         </RowCard>
         {canReadSettings && <CompanySection />}
         {canReadSettings && <PublicPagesSection />}
+        {canEditSettings && <IntegrationSection />}
         {canEditSettings && <AdministrationSection />}
         <PreferenceSection />
         <SignOutButton />
