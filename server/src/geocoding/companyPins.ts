@@ -101,19 +101,12 @@ export function selectCompanyPin(
   return null;
 }
 
-/** Returns false for a pin that would add nothing, and is not stored. */
-export async function saveLearnedPin(
-  scope: CompanyScope,
-  pin: LearnedPin,
-): Promise<boolean> {
-  if (
-    !isPinShareable(pin.pinKey) ||
-    isPinRedundant(pin, await listLearnedPins(scope, listPinTerms(pin.pinKey)))
-  ) {
-    return false;
-  }
-  await insertLearnedPins(scope, [pin]);
-  return true;
+/** Stores those of `pins` that add something, and returns their count. */
+export async function saveLearnedPins(scope: CompanyScope, pins: LearnedPin[]): Promise<number> {
+  const storedPins = await listLearnedPins(scope, pins.flatMap(pin => listPinTerms(pin.pinKey)));
+  const newPins = pins.filter(pin => isPinShareable(pin.pinKey) && !isPinRedundant(pin, storedPins));
+  await insertLearnedPins(scope, newPins);
+  return newPins.length;
 }
 
 /** Stores `point` for the later shipments that share the pin of `address`, and returns their key. */

@@ -7,7 +7,7 @@ import {
   type Proof,
   type Stop,
 } from '@tramo/domain';
-import {saveLearnedPin} from '../../geocoding/companyPins.ts';
+import {saveLearnedPins} from '../../geocoding/companyPins.ts';
 import {deleteLearnedPin} from '../../geocoding/learnedPinQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {refreshCompanyPins} from '../../shipments/locateShipments.ts';
@@ -38,14 +38,8 @@ export async function learnPin(
   }
 
   const pinKey = createPinKey(snapshot, country);
-  if (
-    await saveLearnedPin(context, {
-      ...position,
-      proofId: proof.id,
-      routeId,
-      pinKey,
-    })
-  ) {
+  const pin = {...position, proofId: proof.id, routeId, pinKey};
+  if ((await saveLearnedPins(context, [pin])) > 0) {
     const shipments = (
       await listShipmentsAtPin(context, pinKey, ['same', 'similar'])
     ).filter(acceptsLearnedPin);
