@@ -45,6 +45,7 @@ test.each([
   [LAS_LOMAS, 'Urb. Las Lomas, Calle 32 A-17, San Juan'],
   [LAS_LOMAS, 'Urb. Villa Nevárez, Calle 31 A-17, San Juan'],
   [LAS_LOMAS, 'Calle 31 A-17, San Juan'],
+  ['HC 2 Box 5012, Utuado', 'HC 2 Box 7340, Utuado'],
   ['5 N Union St', '5 S Union St'],
   ['5 Union St', '5 Union Ave'],
   ['12 Pine St', '12 Vine St'],

@@ -29,6 +29,7 @@ export interface StreetLine {
 /** A possible street line within a segment. `endIndex` is the index of the first word after it. */
 export interface Span {
   numberText: string;
+  numberIndex?: number;
   street: StreetName;
   startIndex: number;
   endIndex: number;
@@ -77,6 +78,7 @@ function listNumberFirstSpans(words: Segment): Span[] {
   ]);
   const spans = [...endIndices].map(endIndex => ({
     numberText,
+    numberIndex,
     street: parseStreetName(words.slice(numberIndex + 1, endIndex)),
     startIndex: numberIndex,
     endIndex,
@@ -108,6 +110,7 @@ function listNumberLastSpans(words: Segment): Span[] {
         : skipDirectional(words, numberEndIndex);
     return startIndices.map(startIndex => ({
       numberText,
+      numberIndex,
       street: parseStreetName([
         ...words.slice(startIndex, numberIndex),
         ...words.slice(numberEndIndex, endIndex),

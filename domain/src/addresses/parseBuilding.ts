@@ -26,9 +26,12 @@ import {
 const TOWER_PATTERN = /^(torre|tower|edif|edificio|bloque|block)$/;
 const CONDOMINIUM_PATTERN = /^(cond|condominio)$/;
 const CORNER_PATTERN = /^(esq|esquina)$/;
+const OTHER_NUMBER_PATTERN = /\b(hc|rr|apartado|parada|pda|(county|rural) (road|rd|route)|^carrera|^cra) ?\d\S*$/;
 /** `splitAddressText` drops these, because address points lack them, but they tell buildings apart. */
 const MARKER_PATTERN =
   /\b(?:km|hm|bldg|building)(?![a-z])[ .#]*(\d+(?:[.,]\d\b)?|[a-z]\b)/g;
+/** The same for a box number, where there is no house number. */
+const BOX_PATTERN = /\bbox[ .#]*(\d+)/g;
 
 /** An address without its unit, in normalized parts. An absent part is ''. */
 export interface Building {
@@ -77,14 +80,13 @@ function isTower([firstWord = '']: Segment): boolean {
   return TOWER_PATTERN.test(firstWord);
 }
 
-/** The number of "Calle 31" or "Route 9" names the street. */
-function hasHouseNumber(
-  words: Segment,
-  {street, startIndex, endIndex}: Span,
-): boolean {
+/** The number of "Calle 5 Norte", "Route 9" or "HC 2" names a street or a mail route. */
+function hasHouseNumber(words: Segment, {street, numberIndex = 0, startIndex, endIndex}: Span): boolean {
   return (
     street.baseName !== '' &&
     !LEADING_STREET_TYPES.has(street.fullName) &&
+    !LEADING_STREET_TYPES.has(words.slice(startIndex, numberIndex).join(' ')) &&
+    !OTHER_NUMBER_PATTERN.test(words.slice(0, numberIndex + 1).join(' ')) &&
     parseStreetName(words.slice(startIndex, endIndex)).streetType !== 'route'
   );
 }
@@ -175,7 +177,7 @@ export function parseBuilding(address: Address, country: string): Building {
         : [segment],
     )
     .filter(isArea);
-  const markers = [...addressText.matchAll(MARKER_PATTERN)].map(
+  const markers = [...addressText.matchAll(MARKER_PATTERN), ...(span.numberText ? [] : addressText.matchAll(BOX_PATTERN))].map(
     ([, value = '']) => value.replace(',', '.'),
   );
   const areas = [...markers, ...areaSegments.map(createAreaKey)];

@@ -41,6 +41,7 @@ describe('an exact match', () => {
     ['10 Adams Ct', '05401', 'adams10'],
     ['10 Adams Ct', '5401', 'adams10'],
     ['10 Adams Court', '', 'adams10'],
+    ['900 US Highway Route 127', '05401', 'route127'],
     ['10 Adams Ct. #3B, Burlington, Vermont 05401-1234, USA', '', 'adams10'],
     ['Acme Inc, Suite 200, 10 Adams Ct 2nd floor, Burlington', '', 'adams10'],
     ['5 N. Union St, Burlington', '', 'northUnion'],
