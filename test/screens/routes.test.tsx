@@ -201,7 +201,7 @@ describe('Correct location', () => {
     await app.pressButton('Correct locations');
 
     await app.fillField('Coordinates', '18.41, -66.01');
-    await app.pressButton('Save location');
+    await app.pressButton('Save and next');
     await screen.findByText('Sara Second');
     await app.fillField(
       'Coordinates',

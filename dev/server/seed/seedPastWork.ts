@@ -20,6 +20,7 @@ import {
 import {createSampleShipments} from './sampleShipments.ts';
 import {seedBillingDetails} from './seedBillingDetails.ts';
 import {ZONE_DRIVERS, type SampleCompany} from './seedCompany.ts';
+import {seedLearnedPin} from './seedLearnedPin.ts';
 
 type PriceList = [unit: RateUnit, amount: string][];
 type PastRoute = [daysAgo: number, driver: LoginName, stopCount: number];
@@ -176,4 +177,5 @@ export async function seedPastWork(
   await closeEarlierWeek(company, ratedParties);
   await correctSettledWeight(company);
   await completeRoutes(company, UNSETTLED_ROUTES);
+  await seedLearnedPin(company);
 }

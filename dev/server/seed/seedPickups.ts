@@ -8,6 +8,7 @@ import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import {dispatchShipments, receiveShipments} from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
+import {LEARNED_ADDRESS} from './seedLearnedPin.ts';
 
 const SANTURCE_INDEX = 0;
 const CONDADO_INDEX = 1;
@@ -79,7 +80,7 @@ async function seedImpreciseDeliveries(company: SampleCompany): Promise<void> {
   });
 
   const shipments = [correctedShipment];
-  for (const address of IMPRECISE_ADDRESSES) {
+  for (const address of [...IMPRECISE_ADDRESSES, LEARNED_ADDRESS]) {
     shipments.push(await createShipment(company, SANTURCE_INDEX, address));
   }
   await receiveShipments(company, shipments);

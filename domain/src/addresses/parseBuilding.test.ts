@@ -17,8 +17,16 @@ test.each([
 });
 
 test.each([
-  'Calle Luna, San Juan', 'Calle 31, San Juan', 'Calle 5 Norte, Guayama', 'Ave. 65 de Infantería, San Juan', 'Ave. Ponce de León Pda. 22, San Juan',
-  'Carr. 2 Km 14.4, Bayamón', 'HC 2 Box 5012, Utuado', 'HC-01 Box 5012, Utuado', 'County Road 12, Stowe', 'Carrera 7, Bogotá',
+  'Calle Luna, San Juan',
+  'Calle 31, San Juan',
+  'Calle 5 Norte, Guayama',
+  'Ave. 65 de Infantería, San Juan',
+  'Ave. Ponce de León Pda. 22, San Juan',
+  'Carr. 2 Km 14.4, Bayamón',
+  'HC 2 Box 5012, Utuado',
+  'HC-01 Box 5012, Utuado',
+  'County Road 12, Stowe',
+  'Carrera 7, Bogotá',
 ])('"%s" has no house number', addressText => {
   expect(getHouseNumber(addressText)).toBe('');
 });

@@ -26,7 +26,8 @@ import {
 const TOWER_PATTERN = /^(torre|tower|edif|edificio|bloque|block)$/;
 const CONDOMINIUM_PATTERN = /^(cond|condominio)$/;
 const CORNER_PATTERN = /^(esq|esquina)$/;
-const OTHER_NUMBER_PATTERN = /\b(hc|rr|apartado|parada|pda|(county|rural) (road|rd|route)|^carrera|^cra) ?\d\S*$/;
+const OTHER_NUMBER_PATTERN =
+  /\b(hc|rr|apartado|parada|pda|(county|rural) (road|rd|route)|^carrera|^cra) ?\d\S*$/;
 /** `splitAddressText` drops these, because address points lack them, but they tell buildings apart. */
 const MARKER_PATTERN =
   /\b(?:km|hm|bldg|building)(?![a-z])[ .#]*(\d+(?:[.,]\d\b)?|[a-z]\b)/g;
@@ -81,7 +82,10 @@ function isTower([firstWord = '']: Segment): boolean {
 }
 
 /** The number of "Calle 5 Norte", "Route 9" or "HC 2" names a street or a mail route. */
-function hasHouseNumber(words: Segment, {street, numberIndex = 0, startIndex, endIndex}: Span): boolean {
+function hasHouseNumber(
+  words: Segment,
+  {street, numberIndex = 0, startIndex, endIndex}: Span,
+): boolean {
   return (
     street.baseName !== '' &&
     !LEADING_STREET_TYPES.has(street.fullName) &&
@@ -177,9 +181,10 @@ export function parseBuilding(address: Address, country: string): Building {
         : [segment],
     )
     .filter(isArea);
-  const markers = [...addressText.matchAll(MARKER_PATTERN), ...(span.numberText ? [] : addressText.matchAll(BOX_PATTERN))].map(
-    ([, value = '']) => value.replace(',', '.'),
-  );
+  const markers = [
+    ...addressText.matchAll(MARKER_PATTERN),
+    ...(span.numberText ? [] : addressText.matchAll(BOX_PATTERN)),
+  ].map(([, value = '']) => value.replace(',', '.'));
   const areas = [...markers, ...areaSegments.map(createAreaKey)];
   const streetText =
     streetType === 'route'

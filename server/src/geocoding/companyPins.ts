@@ -102,9 +102,17 @@ export function selectCompanyPin(
 }
 
 /** Stores those of `pins` that add something, and returns their count. */
-export async function saveLearnedPins(scope: CompanyScope, pins: LearnedPin[]): Promise<number> {
-  const storedPins = await listLearnedPins(scope, pins.flatMap(pin => listPinTerms(pin.pinKey)));
-  const newPins = pins.filter(pin => isPinShareable(pin.pinKey) && !isPinRedundant(pin, storedPins));
+export async function saveLearnedPins(
+  scope: CompanyScope,
+  pins: LearnedPin[],
+): Promise<number> {
+  const storedPins = await listLearnedPins(
+    scope,
+    pins.flatMap(pin => listPinTerms(pin.pinKey)),
+  );
+  const newPins = pins.filter(
+    pin => isPinShareable(pin.pinKey) && !isPinRedundant(pin, storedPins),
+  );
   await insertLearnedPins(scope, newPins);
   return newPins.length;
 }

@@ -1,4 +1,4 @@
-import type {Route, RouteQuery, RouteSummary} from '@tramo/domain';
+import type {PinGroup, Route, RouteQuery, RouteSummary} from '@tramo/domain';
 
 export type RouteFilter = Pick<RouteQuery, 'state' | 'scope' | 'date'>;
 
@@ -25,6 +25,6 @@ export type RouteParams = {
   /** `checkedStopId` opens it with that stop chosen for a transfer or a move. */
   RouteDetail: {routeId: string; checkedStopId?: string};
   AddStops: {route: TargetRoute};
-  /** Leads through the shipments one after another. */
-  CorrectLocation: {shipmentIds: string[]; routeId?: string};
+  /** Leads through the pins one after another. Those of an open import's rows need its `batchId`. */
+  CorrectLocation: {pins: PinGroup[]; routeId?: string; batchId?: string};
 };

@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-type ToastTone = 'success' | 'danger';
+type ToastTone = 'success' | 'warning' | 'danger';
 
 export interface ToastState {
   toast: {message: string; tone: ToastTone} | null;

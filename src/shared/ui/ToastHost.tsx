@@ -9,7 +9,7 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Row} from './layout';
 
-const DURATION_MS = {success: 3000, danger: 6000};
+const DURATION_MS = {success: 3000, warning: 6000, danger: 6000};
 
 /** Shows the current toast below the header. Touches pass through it. */
 export function ToastHost(): ReactElement | null {

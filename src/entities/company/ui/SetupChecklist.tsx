@@ -2,6 +2,7 @@ import {SETUP_STEPS, type SetupStep} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {AddressPointsNotice} from '@/entities/location/ui/AddressPointsNotice';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {SPACING} from '@/shared/theme/tokens';
@@ -75,6 +76,7 @@ export function SetupChecklist(): ReactElement | null {
           );
         })}
       </RowCard>
+      <AddressPointsNotice />
       <RegionSheet isOpen={regionSheet.isOpen} onClose={regionSheet.close} />
     </>
   );

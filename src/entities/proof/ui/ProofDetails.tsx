@@ -1,4 +1,4 @@
-import type {Proof} from '@tramo/domain';
+import {isPinDoubtful, type Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -21,6 +21,16 @@ function DistanceLine({proof}: {proof: Proof}): ReactElement {
     );
   }
   const exceedsLimit = distanceM > distanceLimitM;
+  if (exceedsLimit && isPinDoubtful(proof.snapshot) && proof.overridden) {
+    return (
+      <DetailLine
+        icon="map-marker-question"
+        text={t('pins.guess.proofDistance', {
+          distance: formatMeters(distanceM),
+        })}
+      />
+    );
+  }
   return (
     <DetailLine
       icon={exceedsLimit ? 'map-marker-alert-outline' : 'crosshairs-gps'}

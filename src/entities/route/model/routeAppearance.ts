@@ -1,8 +1,13 @@
 import {
   DOUBTFUL_PRECISIONS,
+  getPendingStops,
+  isAwaitingVisit,
+  isPinDoubtful,
   type FailureCause,
+  type Route,
   type RouteState,
   type RouteSummary,
+  type Shipment,
   type Stop,
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
@@ -58,7 +63,11 @@ export function getStopAppearance({state, shipment}: Stop): Appearance {
 }
 
 export function hasDoubtfulPin({shipment}: Stop): boolean {
-  return DOUBTFUL_PRECISIONS.some(
-    precision => precision === shipment.precision,
-  );
+  return isPinDoubtful(shipment);
+}
+
+export function listDoubtfulShipments(route: Route): Shipment[] {
+  return getPendingStops(route)
+    .map(stop => stop.shipment)
+    .filter(shipment => isPinDoubtful(shipment) && isAwaitingVisit(shipment));
 }

@@ -2,8 +2,9 @@ import {addDays, routeEndpoints, type RouteSummary} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useRouteToast} from '@/entities/location/model/doubtfulPinHooks';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useToast} from '@/shared/services/storeHooks';
+import {listDoubtfulShipments} from './routeAppearance';
 
 export interface RouteDispatch {
   /** Set when the route's date is neither today nor tomorrow. */
@@ -29,12 +30,15 @@ export function useRouteDispatch(
   onDispatched: () => void,
 ): RouteDispatch {
   const {t} = useTranslation();
-  const showToast = useToast();
+  const showRouteToast = useRouteToast();
   const {today} = useCompany();
   const [keepDate, setKeepDate] = useState(false);
   const {mutate, isPending} = useApiMutation(routeEndpoints.dispatch, {
-    onSuccess({driverName}) {
-      showToast(t('route.dispatched', {driverName}));
+    onSuccess(route) {
+      showRouteToast(
+        t('route.dispatched', {driverName: route.driverName}),
+        listDoubtfulShipments(route).length,
+      );
       onDispatched();
     },
   });

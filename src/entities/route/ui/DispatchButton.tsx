@@ -5,8 +5,8 @@ import {
 } from '@tramo/domain';
 import type {ComponentType, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCorrectionOpener} from '@/entities/location/model/useCorrectionOpener';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Button, type ButtonProps} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
@@ -27,24 +27,24 @@ export function DispatchButton({
   Control = Button,
 }: DispatchButtonProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const openCorrection = useCorrectionOpener();
   const sheet = useDisclosure();
   const {unlocatedStops, impreciseStops} = getDispatchWarnings(route);
-  const shipmentIds = [...unlocatedStops, ...impreciseStops].map(
-    stop => stop.shipmentId,
+  const shipments = [...unlocatedStops, ...impreciseStops].map(
+    stop => stop.shipment,
   );
   const dispatch = useRouteDispatch(route, () => {
     sheet.close();
     onDispatched?.();
   });
   const {dateConflict, dispatchRoute, isDispatching} = dispatch;
-  const hasLocationWarning = shipmentIds.length > 0;
+  const hasLocationWarning = shipments.length > 0;
   const surplusBoxCount = countBoxesToUnload(route);
   const hasStopWarning = hasLocationWarning || surplusBoxCount > 0;
 
   function correctLocations(): void {
     sheet.close();
-    navigation.navigate('CorrectLocation', {shipmentIds, routeId: route.id});
+    openCorrection(shipments, route.id);
   }
 
   return (

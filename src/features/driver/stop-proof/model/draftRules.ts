@@ -1,6 +1,7 @@
 import {
   checkProofDistance,
   findMissingProofFields,
+  isPinDoubtful,
   type DistanceCheck,
   type ProofField,
   type ProofRules,
@@ -20,7 +21,10 @@ import {
 import {parseStopPayment} from './draftPayments';
 
 export type Distance = DistanceCheck &
-  Pick<ProofRules, 'distanceLimitM' | 'distanceMode'>;
+  Pick<ProofRules, 'distanceLimitM' | 'distanceMode'> & {
+    /** In warn mode, a distance to a doubtful pin says nothing about where the driver is. */
+    isGuess: boolean;
+  };
 
 /** `override` and `review` are the two ways to save a proof whose position is a problem. Each needs a confirmation. */
 export type SaveMode = 'normal' | 'override' | 'review';
@@ -152,7 +156,8 @@ export function measureDistance(
   stops: Stop[],
 ): Distance {
   return stops
-    .map(({proofRules}) => ({
+    .map(({proofRules, shipment}) => ({
+      isGuess: proofRules.distanceMode === 'warn' && isPinDoubtful(shipment),
       ...proofRules,
       ...checkProofDistance(fix, proofRules),
     }))

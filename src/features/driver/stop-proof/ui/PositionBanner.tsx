@@ -14,7 +14,7 @@ interface PositionBannerProps {
 
 export function PositionBanner({
   position: {status},
-  distance: {distanceM, distanceLimitM, exceedsLimit},
+  distance: {distanceM, distanceLimitM, exceedsLimit, isGuess},
 }: PositionBannerProps): ReactElement {
   const {t} = useTranslation();
   const {formatMeters} = useFormatters();
@@ -48,6 +48,16 @@ export function PositionBanner({
         icon="crosshairs-gps"
         title={t('gps.ready')}
         message={t('gps.noDestination')}
+      />
+    );
+  }
+  if (exceedsLimit && isGuess) {
+    return (
+      <Banner
+        tone="brand"
+        icon="map-marker-question"
+        title={t('pins.guess.distance', {distance: formatMeters(distanceM)})}
+        message={t('pins.guess.advice')}
       />
     );
   }

@@ -14,6 +14,7 @@ import {DistanceGauge} from './DistanceGauge';
 import type {ProofPartProps} from './InputSection';
 
 const APPEARANCE = {
+  guess: {tone: 'brand', icon: 'map-marker-question'},
   warn: {tone: 'warning', icon: 'map-marker-alert'},
   block: {tone: 'danger', icon: 'map-marker-remove'},
   no_fix: {tone: 'warning', icon: 'crosshairs-question'},
@@ -27,8 +28,10 @@ function WarningContent({
   const {t} = useTranslation();
   const palette = usePalette();
   const {recipientName, addressText} = visit.firstStop.shipment;
-  const {distanceM, distanceLimitM, distanceMode} = distance;
-  const cause = distanceM === null ? 'no_fix' : distanceMode;
+  const {distanceM, distanceLimitM, distanceMode, isGuess} = distance;
+  const distanceCause = isGuess ? 'guess' : distanceMode;
+  const cause = distanceM === null ? 'no_fix' : distanceCause;
+  const overrideLabel = isGuess ? 'pins.guess.confirm' : 'stopProof.saveAnyway';
   const {tone, icon} = APPEARANCE[cause];
   const isBusy = proof.status !== 'editing';
   const isMeasuring = isBusy && proof.position.status === 'searching';
@@ -46,7 +49,7 @@ function WarningContent({
           {joinDetails(recipientName, addressText)}
         </AppText>
       </Column>
-      {distanceM !== null && (
+      {distanceM !== null && !isGuess && (
         <DistanceGauge
           tone={tone}
           distanceM={distanceM}
@@ -73,9 +76,7 @@ function WarningContent({
         </Row>
         <Button
           label={t(
-            saveMode === 'review'
-              ? 'stopProof.sendForReview'
-              : 'stopProof.saveAnyway',
+            saveMode === 'review' ? 'stopProof.sendForReview' : overrideLabel,
           )}
           disabled={isMeasuring}
           isBusy={isBusy && !isMeasuring}

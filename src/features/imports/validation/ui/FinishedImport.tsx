@@ -1,6 +1,7 @@
 import {isResentRow, type ImportBatch} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ShipmentPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Banner} from '@/shared/ui/Banner';
@@ -59,6 +60,7 @@ export function FinishedImport({batch}: {batch: ImportBatch}): ReactElement {
           )}
           {batch.state === 'saved' && (
             <>
+              <ShipmentPinsBanner filter={{importId: batch.id}} />
               <ImportCountsCard batch={batch} />
               <SavedImportActions batch={batch} />
             </>

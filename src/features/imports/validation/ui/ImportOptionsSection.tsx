@@ -1,10 +1,18 @@
-import {countExcludedRows, type ImportBatch} from '@tramo/domain';
+import {
+  countExcludedRows,
+  DOUBTFUL_PRECISIONS,
+  sumBy,
+  type ImportBatch,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {DateField} from '@/entities/company/ui/DateField';
 import {ColumnsRow} from '@/entities/import/ui/ColumnsRow';
 import {ExcludedRowsLink} from '@/entities/import/ui/ExcludedRowsLink';
+import {usePinQueue} from '@/entities/location/model/doubtfulPinHooks';
+import {AddressPointsNotice} from '@/entities/location/ui/AddressPointsNotice';
+import {DoubtfulPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
@@ -41,6 +49,24 @@ function LocationRow({batch}: {batch: ImportBatch}): ReactElement {
       )}
     />
   );
+}
+
+function LocationAdvice({batch}: {batch: ImportBatch}): ReactElement | null {
+  const {openQueue, isOpening} = usePinQueue({batchId: batch.id});
+  const count = sumBy(
+    DOUBTFUL_PRECISIONS,
+    precision => batch.precisionCounts[precision],
+  );
+  return count > 0 ? (
+    <>
+      <DoubtfulPinsBanner
+        count={count}
+        isBusy={isOpening}
+        onPress={openQueue}
+      />
+      <AddressPointsNotice />
+    </>
+  ) : null;
 }
 
 export function ImportOptionsSection({
@@ -83,6 +109,7 @@ export function ImportOptionsSection({
         {countExcludedRows(batch) > 0 && <ExcludedRowsLink batch={batch} />}
         <ColumnsRow batch={batch} onPress={review.openColumns} />
       </RowCard>
+      <LocationAdvice batch={batch} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import type {BoardZone} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ShipmentPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
@@ -23,6 +24,7 @@ export function ZoneListHeader({
   return (
     <>
       {returnedCount > 0 && <ReturnsCard returnedCount={returnedCount} />}
+      <ShipmentPinsBanner filter={{}} />
       {zones.length > 0 && (
         <Row wrap justify="space-between">
           <Column>

@@ -12,6 +12,8 @@ import {
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useRouteToast} from '@/entities/location/model/doubtfulPinHooks';
+import {listDoubtfulShipments} from '@/entities/route/model/routeAppearance';
 import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
 import {cacheResponse} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
@@ -31,6 +33,7 @@ export function useStopOrdering(route: Route): StopOrdering {
   const {api, queryClient} = useServices();
   const {formatDistance} = useFormatters();
   const showToast = useToast();
+  const showRouteToast = useRouteToast();
   const {homeDepot, timeZone} = useCompany();
   const params = {id: route.id};
 
@@ -87,7 +90,10 @@ export function useStopOrdering(route: Route): StopOrdering {
                 t('routeDetail.optimizedLate', {count: lateStopCount}),
                 'danger',
               )
-            : showToast(t('routeDetail.optimized', distances)),
+            : showRouteToast(
+                t('routeDetail.optimized', distances),
+                listDoubtfulShipments(currentRoute).length,
+              ),
       },
     );
   });

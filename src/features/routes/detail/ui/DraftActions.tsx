@@ -6,8 +6,8 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCorrectionOpener} from '@/entities/location/model/useCorrectionOpener';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
-import {useAppNavigation} from '@/shared/navigation/screens';
 import {Button} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {Row} from '@/shared/ui/layout';
@@ -19,7 +19,7 @@ import {StopPickerSheet} from './StopPickerSheet';
 
 export function DraftActions({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
+  const openCorrection = useCorrectionOpener();
   const {openSheet, closeSheet, getSheetProps} = useSheetGroup<
     'start' | 'correct' | 'refusal'
   >();
@@ -29,10 +29,10 @@ export function DraftActions({route}: {route: Route}): ReactElement {
 
   function correctLocations(stops: Stop[]): void {
     closeSheet();
-    navigation.navigate('CorrectLocation', {
-      shipmentIds: stops.map(stop => stop.shipmentId),
-      routeId: route.id,
-    });
+    openCorrection(
+      stops.map(stop => stop.shipment),
+      route.id,
+    );
   }
 
   return (

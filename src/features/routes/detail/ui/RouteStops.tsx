@@ -8,6 +8,9 @@ import {
 import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {useCorrectionOpener} from '@/entities/location/model/useCorrectionOpener';
+import {DoubtfulPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
+import {listDoubtfulShipments} from '@/entities/route/model/routeAppearance';
 import {DepotNotice} from '@/entities/route/ui/DepotNotice';
 import {FinishLine} from '@/entities/route/ui/EstimateTexts';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
@@ -53,6 +56,8 @@ export function RouteStops({
   const {isChoosing} = selection;
   const {stops, nextStop, collapsibleCount, finishedSection} =
     useStopList(route);
+  const doubtfulShipments = listDoubtfulShipments(route);
+  const openCorrection = useCorrectionOpener();
   const listedStops = isChoosing ? selection.transferableStops : stops;
 
   const revealStop = useCallback(
@@ -117,6 +122,10 @@ export function RouteStops({
             {!nextStop && <RouteTotals route={route} />}
             {route.state !== 'draft' && <RouteProgress route={route} />}
             <FinishLine estimate={estimate} />
+            <DoubtfulPinsBanner
+              count={doubtfulShipments.length}
+              onPress={() => openCorrection(doubtfulShipments, route.id)}
+            />
             <DepotNotice route={route} />
             {collapsibleCount > 0 && !isChoosing && (
               <RowCard>

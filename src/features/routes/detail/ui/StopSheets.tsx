@@ -7,6 +7,7 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCorrectionOpener} from '@/entities/location/model/useCorrectionOpener';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {SheetGroup} from '@/shared/lib/useSheetGroup';
@@ -37,6 +38,7 @@ export function StopSheets({
 }: StopSheetsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const openCorrection = useCorrectionOpener();
   const {moveStop} = useStopOrdering(route);
   const {removeStop, isRemoving} = useStopRemoval(stop, closeSheet);
   const {seq, shipment, shipmentId} = stop;
@@ -70,11 +72,7 @@ export function StopSheets({
           isPending && {
             icon: 'map-marker-radius-outline',
             label: t('correctLocation.title'),
-            onPress: () =>
-              navigation.navigate('CorrectLocation', {
-                shipmentIds: [shipmentId],
-                routeId: route.id,
-              }),
+            onPress: () => openCorrection([stop.shipment], route.id),
           },
           canReorder &&
             stop.id !== firstStopId && {

@@ -1,5 +1,9 @@
 import {routePlanEndpoints} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
+import {
+  useDoubtfulPinCount,
+  useRouteToast,
+} from '@/entities/location/model/doubtfulPinHooks';
 import {hasErrorCode} from '@/shared/api/ApiError';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {translateError} from '@/shared/i18n/translateError';
@@ -16,9 +20,14 @@ export function usePlanAcceptance(id: string): PlanAcceptance {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const showRouteToast = useRouteToast();
+  const doubtfulPinCount = useDoubtfulPinCount({planId: id});
   const {mutate, isPending, error} = useApiMutation(routePlanEndpoints.accept, {
     onSuccess({routes}) {
-      showToast(t('proposal.created', {count: routes.length}));
+      showRouteToast(
+        t('proposal.created', {count: routes.length}),
+        doubtfulPinCount,
+      );
       navigation.popTo('Main', {screen: 'Routes', params: {routeFilter: {}}});
     },
     onError(refusal) {

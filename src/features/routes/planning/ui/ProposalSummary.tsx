@@ -1,6 +1,7 @@
 import {groupBy, sumBy, type RoutePlan} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ShipmentPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
 import {useEstimateFormatters} from '@/entities/route/model/useEstimateFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -69,6 +70,10 @@ export function ProposalSummary({plan}: {plan: RoutePlan}): ReactElement {
         />
       )}
       {plan.unassigned.length > 0 && <UnassignedBanner plan={plan} />}
+      <ShipmentPinsBanner
+        filter={{planId: plan.id}}
+        message={t('pins.fixAndPlanAgain')}
+      />
     </>
   );
 }

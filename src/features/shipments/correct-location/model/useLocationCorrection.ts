@@ -1,15 +1,14 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import {
   getCoordinates,
   getElement,
   getStopPoints,
   locationEndpoints,
+  pinEndpoints,
   routeEndpoints,
-  shipmentEndpoints,
   type LatLng,
+  type PinGroup,
   type ProofPosition,
   type Route,
-  type ShipmentDetail,
 } from '@tramo/domain';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,8 +20,8 @@ import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
 
 export interface LocationCorrection {
-  shipmentIndex: number;
-  query: UseQueryResult<ShipmentDetail>;
+  pinIndex: number;
+  pin: PinGroup;
   proofPosition: ProofPosition | null;
   /** Another stop of the route, where the map opens for a shipment without a location. */
   nearbyPoint: LatLng | undefined;
@@ -33,33 +32,36 @@ export interface LocationCorrection {
   undoChange: () => void;
   saveLocation: () => void;
   isSaving: boolean;
-  /** Leaves the screen after the last shipment. */
-  showNextShipment: () => void;
+  /** Leaves the screen after the last pin. */
+  showNextPin: () => void;
 }
 
 export function useLocationCorrection({
-  shipmentIds,
+  pins,
   routeId,
+  batchId,
 }: RouteParams['CorrectLocation']): LocationCorrection {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {queryClient} = useServices();
   const showToast = useToast();
   const [handledCount, setHandledCount] = useState(0);
-  const isFinished = handledCount >= shipmentIds.length;
-  const shipmentIndex = Math.min(handledCount, shipmentIds.length - 1);
+  const isFinished = handledCount >= pins.length;
+  const pinIndex = Math.min(handledCount, pins.length - 1);
   const [change, setChange] = useState<{point: LatLng | null} | null>(null);
-  const params = {id: getElement(shipmentIds, shipmentIndex)};
-  const query = useApiQuery(shipmentEndpoints.get, {params});
-  const positionQuery = useApiQuery(locationEndpoints.getProofPosition, {
-    params,
-  });
+  const pin = getElement(pins, pinIndex);
+  const {shipmentId, row} = pin;
+  const positionQuery = useApiQuery(
+    locationEndpoints.getProofPosition,
+    {params: {id: shipmentId ?? ''}},
+    {enabled: shipmentId !== null},
+  );
   const route = routeId
     ? queryClient.getQueryData<Route>(
         getQueryKey(routeEndpoints.get, {params: {id: routeId}}),
       )
     : undefined;
-  const storedPoint = query.data ? getCoordinates(query.data) : null;
+  const storedPoint = getCoordinates(pin);
 
   // An effect runs after the render that clears `change`, so the discard guard lets the screen go.
   useEffect(() => {
@@ -68,21 +70,24 @@ export function useLocationCorrection({
     }
   }, [isFinished, navigation]);
 
-  function showNextShipment(): void {
+  function showNextPin(): void {
     setChange(null);
     setHandledCount(handledCount + 1);
   }
 
-  const mutation = useApiMutation(locationEndpoints.correct, {
-    onSuccess() {
-      showToast(t('correctLocation.saved'));
-      showNextShipment();
-    },
+  function onSuccess(): void {
+    showToast(t('correctLocation.saved'));
+    showNextPin();
+  }
+
+  const shipmentMutation = useApiMutation(locationEndpoints.correct, {
+    onSuccess,
   });
+  const rowMutation = useApiMutation(pinEndpoints.correctRow, {onSuccess});
 
   return {
-    shipmentIndex,
-    query,
+    pinIndex,
+    pin,
     proofPosition: positionQuery.data?.position ?? null,
     nearbyPoint: route && getStopPoints(route.stops)[0],
     point: change ? change.point : storedPoint,
@@ -90,11 +95,14 @@ export function useLocationCorrection({
     isChanged: change !== null,
     undoChange: () => setChange(null),
     saveLocation() {
-      if (change?.point) {
-        mutation.mutate({params, body: change.point});
+      const body = change?.point;
+      if (body && shipmentId) {
+        shipmentMutation.mutate({params: {id: shipmentId}, body});
+      } else if (body && batchId && row) {
+        rowMutation.mutate({params: {id: batchId, row}, body});
       }
     },
-    isSaving: mutation.isPending,
-    showNextShipment,
+    isSaving: shipmentMutation.isPending || rowMutation.isPending,
+    showNextPin,
   };
 }

@@ -1,26 +1,44 @@
-import type {Shipment} from '@tramo/domain';
+import type {PinGroup} from '@tramo/domain';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {CallIconButton} from '@/entities/phone/ui/CallButton';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
+import {Button} from '@/shared/ui/Button';
 import {Column, Row} from '@/shared/ui/layout';
+import {useMapSearch} from '../model/useMapSearch';
 
-export function AddressBar({shipment}: {shipment: Shipment}): ReactElement {
+export function AddressBar({pin}: {pin: PinGroup}): ReactElement {
+  const {t} = useTranslation();
   const styles = useStyles();
+  const searchInMaps = useMapSearch(pin);
   return (
-    <Row style={styles.bar}>
-      <Column fill>
-        <AppText size="subtitle" weight="bold" numberOfLines={1}>
-          {getShipmentTitle(shipment)}
-        </AppText>
-        <AppText selectable size="small" color="muted" numberOfLines={3}>
-          {`${shipment.addressText} ${shipment.postalCode}`}
-        </AppText>
-      </Column>
-      <CallIconButton variant="outline" phone={shipment.phone} />
-    </Row>
+    <Column gap="sm" style={styles.bar}>
+      <Row>
+        <Column fill>
+          <AppText size="subtitle" weight="bold" numberOfLines={1}>
+            {getShipmentTitle(pin)}
+          </AppText>
+          <AppText selectable size="small" color="muted" numberOfLines={3}>
+            {`${pin.addressText} ${pin.postalCode}`}
+          </AppText>
+          {pin.shipmentCount > 1 && (
+            <AppText size="small" weight="medium" color="brand">
+              {t('pins.sharedPin', {count: pin.shipmentCount})}
+            </AppText>
+          )}
+        </Column>
+        <CallIconButton variant="outline" phone={pin.phone} />
+      </Row>
+      <Button
+        variant="outline"
+        icon="map-search-outline"
+        label={t('pins.searchInMaps')}
+        onPress={searchInMaps}
+      />
+    </Column>
   );
 }
 

@@ -6,7 +6,6 @@ import {Button} from '@/shared/ui/Button';
 import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/layout';
-import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useLocationCorrection} from '../model/useLocationCorrection';
 import {AddressBar} from './AddressBar';
@@ -18,19 +17,19 @@ export function CorrectLocationScreen({
 }: ScreenProps<'CorrectLocation'>): ReactElement {
   const {t} = useTranslation();
   const correction = useLocationCorrection(params);
-  const {query, isChanged, isSaving} = correction;
-  const total = params.shipmentIds.length;
+  const {pin, pinIndex, isChanged, isSaving} = correction;
+  const total = params.pins.length;
 
   return (
     <Screen
-      title={t('correctLocation.title')}
+      title={t(total > 1 ? 'pins.fixLocations' : 'correctLocation.title')}
       subtitle={joinDetails(
         total > 1 &&
           t('correctLocation.step', {
-            number: correction.shipmentIndex + 1,
+            number: pinIndex + 1,
             total,
           }),
-        query.data?.trackingCode,
+        pin.trackingCode,
       )}
       headerRight={
         isChanged && (
@@ -48,13 +47,17 @@ export function CorrectLocationScreen({
             <Button
               variant="outline"
               label={t('correctLocation.skip')}
-              onPress={correction.showNextShipment}
+              onPress={correction.showNextPin}
             />
           )}
           <Column fill>
             <Button
               icon="check"
-              label={t('correctLocation.save')}
+              label={t(
+                pinIndex < total - 1
+                  ? 'pins.saveAndNext'
+                  : 'correctLocation.save',
+              )}
               disabled={!isChanged || !correction.point}
               isBusy={isSaving}
               onPress={correction.saveLocation}
@@ -62,15 +65,11 @@ export function CorrectLocationScreen({
           </Column>
         </Row>
       }>
-      <QueryView query={query}>
-        {shipment => (
-          <Column fill key={shipment.id}>
-            <AddressBar shipment={shipment} />
-            <CorrectionMap shipment={shipment} correction={correction} />
-            <CorrectionPanel shipment={shipment} correction={correction} />
-          </Column>
-        )}
-      </QueryView>
+      <Column fill key={pinIndex}>
+        <AddressBar pin={pin} />
+        <CorrectionMap correction={correction} />
+        <CorrectionPanel correction={correction} />
+      </Column>
       <DiscardGuard isDirty={isChanged} isSaving={isSaving} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import {getCoordinates, type Shipment} from '@tramo/domain';
+import {getCoordinates} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,19 +11,17 @@ import {Badge} from '@/shared/ui/Badge';
 import type {LocationCorrection} from '../model/useLocationCorrection';
 
 interface CorrectionMapProps {
-  shipment: Shipment;
   correction: LocationCorrection;
 }
 
 export function CorrectionMap({
-  shipment,
-  correction: {point, setPoint, isChanged, nearbyPoint},
+  correction: {pin, point, setPoint, isChanged, nearbyPoint},
 }: CorrectionMapProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
   const {homeDepot} = useCompany();
   const {map} = useDevice();
-  const storedPoint = getCoordinates(shipment);
+  const storedPoint = getCoordinates(pin);
 
   return (
     <PointMap
@@ -42,7 +40,7 @@ export function CorrectionMap({
             accessibilityLabel={t('correctLocation.previous')}>
             <Badge
               solid
-              tone={PRECISION_APPEARANCE[shipment.precision].tone}
+              tone={PRECISION_APPEARANCE[pin.precision].tone}
               label={t('correctLocation.previous')}
             />
           </map.Marker>

@@ -2,7 +2,6 @@ import {
   getCoordinates,
   MAX_PLAUSIBLE_DEPOT_DISTANCE_M,
   measureDistanceM,
-  type Shipment,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,19 +20,17 @@ import {Row} from '@/shared/ui/layout';
 import type {LocationCorrection} from '../model/useLocationCorrection';
 
 interface CorrectionPanelProps {
-  shipment: Shipment;
   correction: LocationCorrection;
 }
 
 export function CorrectionPanel({
-  shipment,
-  correction: {point, setPoint, isChanged, proofPosition},
+  correction: {pin, point, setPoint, isChanged, proofPosition},
 }: CorrectionPanelProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDistance, formatShortDate} = useFormatters();
   const {homeDepot} = useCompany();
-  const storedPoint = getCoordinates(shipment);
+  const storedPoint = getCoordinates(pin);
   const newPoint = isChanged ? point : null;
   const depotDistanceM = point ? measureDistanceM(homeDepot, point) : 0;
 
@@ -53,8 +50,8 @@ export function CorrectionPanel({
             : t('correctLocation.precision')}
         </AppText>
         <Row gap="xs">
-          <PrecisionBadge precision={shipment.precision} />
-          {newPoint && shipment.precision !== 'manual' && (
+          <PrecisionBadge precision={pin.precision} />
+          {newPoint && pin.precision !== 'manual' && (
             <>
               <Icon name="arrow-right" size={18} />
               <PrecisionBadge precision="manual" />

@@ -6,7 +6,6 @@ import {
   canRescheduleShipment,
   canTransitionShipment,
   getCancellationPermission,
-  isAwaitingVisit,
   type ShipmentDetail,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
@@ -71,12 +70,6 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         icon: 'calendar-arrow-right',
         label: t('reschedule.action'),
         onPress: rescheduleSheet.open,
-      },
-      isAwaitingVisit(shipment) && {
-        icon: 'map-marker-radius-outline',
-        label: t('correctLocation.title'),
-        onPress: () =>
-          navigation.navigate('CorrectLocation', {shipmentIds: [shipmentId]}),
       },
       {
         icon: 'printer-outline',

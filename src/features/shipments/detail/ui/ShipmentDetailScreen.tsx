@@ -24,6 +24,7 @@ import {AssignmentButton} from './AssignmentButton';
 import {BoxesSection} from './BoxesSection';
 import {ErasureBanner} from './ErasureBanner';
 import {HandoverSections} from './HandoverSections';
+import {LocationCard} from './LocationCard';
 import {ProofSection} from './ProofSection';
 import {RemainderBanners} from './RemainderBanners';
 import {ReplaceLinkSheet} from './ReplaceLinkSheet';
@@ -104,6 +105,7 @@ function ShipmentDetailContent({
             trackingCode={trackingCode}
           />
         ))}
+        {!shipment.recipientErasedAt && <LocationCard shipment={shipment} />}
         <BoxesSection shipment={shipment} />
         <TimelineSection events={shipment.events} />
       </ScrollBody>

@@ -161,6 +161,11 @@ export const driver = {
     },
   },
   positionWarning: {
+    guess: {
+      title: 'Are you at the address?',
+      message:
+        "This stop's pin is only a guess, so its distance means little. Save only at the door: your position can become the pin for next time.",
+    },
     warn: {
       title: 'You are far from the destination',
       message:

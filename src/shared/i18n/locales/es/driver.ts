@@ -168,6 +168,11 @@ export const driver: typeof en.driver = {
     },
   },
   positionWarning: {
+    guess: {
+      title: '¿Estás en la dirección?',
+      message:
+        'El pin de esta parada es solo estimado, así que la distancia dice poco. Guarda solo en la puerta: tu ubicación puede quedar como pin para la próxima vez.',
+    },
     warn: {
       title: 'Estás lejos del destino',
       message:

@@ -13,6 +13,7 @@ import {imports} from './imports';
 import {inventory} from './inventory';
 import {notifications} from './notifications';
 import {periodEnd} from './periodEnd';
+import {pins} from './pins';
 import {planning} from './planning';
 import {proofs} from './proofs';
 import {publicPages} from './publicPages';
@@ -42,6 +43,7 @@ export const es: typeof en = {
   ...inventory,
   ...notifications,
   ...periodEnd,
+  ...pins,
   ...planning,
   ...proofs,
   ...publicPages,
