@@ -126,16 +126,12 @@ function restrictLayerImports(layer, allowedLayers) {
   ];
 }
 
-function restrictModuleImports(name, index) {
-  const higherModuleImports = SERVER_MODULES.slice(0, index).map(other => ({
-    regex: `^(\\.\\./)+${other}/`,
+function listHigherModuleZones(name, index) {
+  return SERVER_MODULES.slice(0, index).map(other => ({
+    target: `server/src/${name}`,
+    from: `server/src/${other}`,
     message: `server/src/${name} is below ${other}, and must not import it.`,
   }));
-  const patterns = [APP_IMPORTS, ...higherModuleImports];
-  return [
-    restrictImports([`server/src/${name}/**`], [...patterns, QUERY_IMPORTS]),
-    restrictImports([`server/src/${name}/**/{*Queries.ts,db/*}`], patterns),
-  ];
 }
 
 export default defineConfig(
@@ -206,7 +202,8 @@ export default defineConfig(
   restrictLayerImports('native', ['shared']),
   restrictImports(['index.js'], []),
   restrictImports(['server/**'], [APP_IMPORTS]),
-  SERVER_MODULES.map(restrictModuleImports),
+  restrictImports(['server/src/**'], [APP_IMPORTS, QUERY_IMPORTS]),
+  restrictImports(['server/src/**/{*Queries.ts,db/*}'], [APP_IMPORTS]),
   {
     files: ['server/src/**'],
     ignores: [...TEST_FILES, '**/*Queries.ts', '**/db/*'],
@@ -237,6 +234,13 @@ export default defineConfig(
       ],
     },
     rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: SERVER_MODULES.flatMap(listHigherModuleZones),
+        },
+      ],
       'import-x/no-cycle': [
         'error',
         {includeTypes: true, ignoreExternal: true},

@@ -1,7 +1,17 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {signInToPortal, submitPortalForm} from '../../dev/http/portalForms';
-import {buildManifest, createReturnedStop, createShipment, getShipment} from '../support/builders';
-import {createTestDevice, interceptRequests, renderApp, renderAppAs} from '../support/renderApp';
+import {
+  buildManifest,
+  createReturnedStop,
+  createShipment,
+  getShipment,
+} from '../support/builders';
+import {
+  createTestDevice,
+  interceptRequests,
+  renderApp,
+  renderAppAs,
+} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createCredentials, createTestCompany} from '../support/testCompany';
 
@@ -23,11 +33,17 @@ async function openShipmentMenu({trackingCode}) {
 }
 
 test('Share status calls a failed order on the shelf failed', async () => {
-  const app = await openShipmentMenu((await createReturnedStop(company)).shipment);
+  const app = await openShipmentMenu(
+    (await createReturnedStop(company)).shipment,
+  );
 
   await app.pressButton('Share status');
 
-  await waitFor(() => expect(app.phone.getState().sharedTexts[0]).toMatch(/: Failed attempt\n.+\nReason: Nobody home\nhttp/));
+  await waitFor(() =>
+    expect(app.phone.getState().sharedTexts[0]).toMatch(
+      /: Failed attempt\n.+\nReason: Nobody home\nhttp/,
+    ),
+  );
 });
 
 test('the office replaces a tracking link', async () => {
@@ -38,7 +54,9 @@ test('the office replaces a tracking link', async () => {
   await app.pressButton('Replace link');
 
   await screen.findByText('Tracking link replaced');
-  expect((await getShipment(company, shipment)).trackingUrl).not.toBe(shipment.trackingUrl);
+  expect((await getShipment(company, shipment)).trackingUrl).not.toBe(
+    shipment.trackingUrl,
+  );
 });
 
 test("an administrator gives a client's employee a login", async () => {
@@ -66,11 +84,16 @@ test("the sign-in screen tells a client's user where to sign in", async () => {
   await app.fillField('Password', password);
   await app.pressButton('Sign in');
 
-  expect(await screen.findByText(`${realServer.url}/portal`, {exact: false})).toBeVisible();
+  expect(
+    await screen.findByText(`${realServer.url}/portal`, {exact: false}),
+  ).toBeVisible();
 });
 
 test("the Dashboard leads to the review of a client's upload", async () => {
-  const cookie = await signInToPortal(realServer.url, (await createClientLogin()).credentials);
+  const cookie = await signInToPortal(
+    realServer.url,
+    (await createClientLogin()).credentials,
+  );
   const form = new FormData();
   form.append('file', new File([buildManifest('A1').bytes], 'orders.csv'));
   await submitPortalForm(realServer.url, '/uploads', form, cookie);
@@ -83,10 +106,15 @@ test("the Dashboard leads to the review of a client's upload", async () => {
 });
 
 test('Settings says why there are no tracking links', async () => {
-  const device = interceptRequests(createTestDevice(), async (config, sendRequest) => {
-    const response = await sendRequest();
-    return config.url.endsWith('/public-pages') ? {...response, data: {portalUrl: null}} : response;
-  });
+  const device = interceptRequests(
+    createTestDevice(),
+    async (config, sendRequest) => {
+      const response = await sendRequest();
+      return config.url.endsWith('/public-pages')
+        ? {...response, data: {portalUrl: null}}
+        : response;
+    },
+  );
   const app = await renderAppAs(company.admin, device);
 
   await app.openMenuItem('Settings');

@@ -1,9 +1,23 @@
 import {shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
-import {createDispatchedRoute, createDispatchedStop, createReceivedShipment, createReturnedStop, createShipment, handOverShipments, recordProof, uploadImage, voidProof} from '../../support/builders.ts';
+import {
+  createDispatchedRoute,
+  createDispatchedStop,
+  createReceivedShipment,
+  createReturnedStop,
+  createShipment,
+  handOverShipments,
+  recordProof,
+  uploadImage,
+  voidProof,
+} from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
-import {createOtherClient, openPortal, readWorkbookRows} from '../../support/pages.ts';
+import {
+  createOtherClient,
+  openPortal,
+  readWorkbookRows,
+} from '../../support/pages.ts';
 
 const test = apiTest
   .extend('portal', ({company}) => openPortal(company))
@@ -194,4 +208,3 @@ test("the proof of a shipment that was another client's does not name that clien
     ),
   ).toContain('Client Acme');
 });
-

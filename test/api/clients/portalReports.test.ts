@@ -2,7 +2,22 @@ import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import yauzl from 'yauzl';
 import {test as apiTest} from '../../support/apiTest.ts';
-import {buildManifest, createClosedSettlement, createDispatchedStop, createDraftSettlement, createRate, createReceivedShipment, deliverRoute, buildRefusal, getClientParty, getPastDate, handOverShipments, recordProof, scanAtReceiving, uploadFile} from '../../support/builders.ts';
+import {
+  buildManifest,
+  createClosedSettlement,
+  createDispatchedStop,
+  createDraftSettlement,
+  createRate,
+  createReceivedShipment,
+  deliverRoute,
+  buildRefusal,
+  getClientParty,
+  getPastDate,
+  handOverShipments,
+  recordProof,
+  scanAtReceiving,
+  uploadFile,
+} from '../../support/builders.ts';
 import {createOtherClient, openPortal} from '../../support/pages.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 

@@ -2,7 +2,14 @@ import {publicPageEndpoints, routeEndpoints} from '@tramo/domain';
 import {createLogger} from '@tramo/server/platform/createLogger.ts';
 import {expect, inject, onTestFinished, vi} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {cancelShipment, createDispatchedStop, createShipment, deliverTwoOfThree, eraseRecipients, getShipment} from '../../support/builders.ts';
+import {
+  cancelShipment,
+  createDispatchedStop,
+  createShipment,
+  deliverTwoOfThree,
+  eraseRecipients,
+  getShipment,
+} from '../../support/builders.ts';
 import {fetchPage} from '../../support/pages.ts';
 import {startRealServer} from '../../support/startRealServer.ts';
 import {DAY_MS, HOUR_MS} from '../../support/testClock.ts';

@@ -1,6 +1,18 @@
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {cancelShipment, createDispatchedRoute, createDispatchedStop, createShipment, deliverTwoOfThree, getShipment, readSampleImage, recordProof, sendUndo, updateCompany, uploadImage} from '../../support/builders.ts';
+import {
+  cancelShipment,
+  createDispatchedRoute,
+  createDispatchedStop,
+  createShipment,
+  deliverTwoOfThree,
+  getShipment,
+  readSampleImage,
+  recordProof,
+  sendUndo,
+  updateCompany,
+  uploadImage,
+} from '../../support/builders.ts';
 import {fetchPage} from '../../support/pages.ts';
 
 async function openPage(company, shipment, suffix = '') {
@@ -164,4 +176,3 @@ test('with its stylesheet it weighs under 20 KB', async ({server, company}) => {
   expect(stylesheet.status).toBe(200);
   expect(page.bytes.length + stylesheet.bytes.length).toBeLessThan(20_000);
 });
-

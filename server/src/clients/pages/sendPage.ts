@@ -29,7 +29,7 @@ export interface PageView {
   banner?: Banner;
 }
 
-export interface PageFrame {
+interface PageFrame {
   locale: Locale;
   header: {
     title: string;

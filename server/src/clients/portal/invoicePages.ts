@@ -29,6 +29,7 @@ function buildRow(
     total,
     currency,
     collectionTotals,
+    paidOn,
   }: Settlement,
 ): Row {
   return {
@@ -40,6 +41,7 @@ function buildRow(
         collected =>
           `${text.invoices.collected}: ${formatAmount(collected.amount, collected.currency)}`,
       ),
+      paidOn ? text.invoices.formatPayment(formatDates(paidOn)) : '',
     ],
     downloads: [
       {label: 'PDF', href: `${PORTAL_PATH}/invoices/${id}/pdf`},

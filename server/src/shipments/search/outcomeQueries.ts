@@ -2,7 +2,7 @@ import type {RequestContext} from '../../platform/context.ts';
 import {queryRows} from '../../platform/db/query.ts';
 
 /** Times are `YYYY-MM-DD HH:MM` in the company's time zone. */
-export interface Outcome {
+interface Outcome {
   stateTime: string;
   /** The time of the delivery, the pickup or the handover at the counter. */
   completionTime: string | null;

@@ -36,7 +36,7 @@ export interface StatusGroup {
   count: number;
 }
 
-export interface ShipmentCriteria
+interface ShipmentCriteria
   extends Omit<ShipmentFilter, 'search'>, StatusFilter {
   id?: string;
   rank?: SearchRank;

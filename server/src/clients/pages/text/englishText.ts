@@ -97,6 +97,7 @@ export const ENGLISH_TEXT = {
   },
   invoices: {
     total: 'Total',
+    formatPayment: (date: string) => `Paid on ${date}`,
     collected: 'Collected for you',
     empty: 'Your pre-invoices will appear here when your courier closes them.',
   },

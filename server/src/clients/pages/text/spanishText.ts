@@ -100,6 +100,7 @@ export const SPANISH_TEXT: typeof ENGLISH_TEXT = {
   },
   invoices: {
     total: 'Total',
+    formatPayment: date => `Pagada el ${date}`,
     collected: 'Cobrado para ti',
     empty:
       'Tus prefacturas aparecerán aquí cuando tu empresa de reparto las cierre.',
