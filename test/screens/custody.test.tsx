@@ -65,7 +65,7 @@ describe('Load audit', () => {
     expect(screen.queryByText('Loaded for stop')).toBeNull();
   });
 
-  test('offers to put back a box that turns up', async () => {
+  test('offers to put back a box that is found', async () => {
     const {app} = await leaveSecondBoxBehind();
 
     await app.scanCode('A1-2');

@@ -90,7 +90,7 @@ test.each([
   },
 );
 
-test('a label that ran out of paper is sent again only on request', async () => {
+test('a label that failed for lack of paper is sent again only on request', async () => {
   const {app, waitForPrintedBoxes} = await openReceiving();
   printer.blankLabelCount = 0;
   await app.scanCode('A1-1');

@@ -103,7 +103,7 @@ test('Optimize reports the doubtful pins of its route', async () => {
   ).toBeOnTheScreen();
 });
 
-test("a shipment's detail names the visit that taught its pin", async () => {
+test("a shipment's detail names the visit that its pin was learned from", async () => {
   await deliverToLasLomas(company);
   const {trackingCode} = await createShipment(company, LAS_LOMAS);
   const app = await renderAppAs(company.dispatcher);

@@ -32,7 +32,7 @@ async function openShipmentMenu({trackingCode}) {
   return app;
 }
 
-test('Share status calls a failed order on the shelf failed', async () => {
+test('Share status reports a failed order in the warehouse as failed', async () => {
   const app = await openShipmentMenu(
     (await createReturnedStop(company)).shipment,
   );

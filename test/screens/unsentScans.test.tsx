@@ -51,7 +51,7 @@ test('a scan that awaited its response at a restart can be sent afterwards', asy
   abortRequest(new Error('Connection closed'));
 });
 
-test('a discarded scan leaves the phone', async () => {
+test('a discarded scan is deleted from the phone', async () => {
   const company = await createTestCompany(realServer);
   const app = await openReceiving(company, blockScans(createTestDevice()));
   await app.scanCode('A1');

@@ -8,7 +8,7 @@ import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
-/** Leaves a changed setting in Activity, and a canceled shipment whose recipient is erased. */
+/** Seeds a changed setting in Activity, and a canceled shipment whose recipient is erased. */
 export async function seedAdministration(
   sampleCompany: SampleCompany,
 ): Promise<void> {

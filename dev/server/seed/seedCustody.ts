@@ -10,7 +10,7 @@ import {loadStops, receiveShipments} from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
-/** Leaves an earlier shortage, an extra box, and a canceled shipment on the van that is loading. */
+/** Seeds an earlier shortage, an extra box, and a canceled shipment on the van that is loading. */
 export async function seedCustody(sampleCompany: SampleCompany): Promise<void> {
   const company = {...sampleCompany, getRandom: createSeededRandom(5)};
   const api = company.getApi('manager');

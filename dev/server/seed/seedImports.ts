@@ -55,7 +55,7 @@ function uploadOrders(
   });
 }
 
-/** Leaves a saved import, a review of its corrected copy, and a review of another shop's same order numbers. */
+/** Seeds a saved import, a review of its corrected copy, and a review of another shop's same order numbers. */
 export async function seedImports(company: SampleCompany): Promise<void> {
   const {id} = await uploadOrders(company, 0, 'pedidos.csv', ORDERS);
   await company

@@ -16,7 +16,7 @@ export const LEARNED_ADDRESS = {
 };
 const DOOR = {lat: 18.4462, lng: -66.0648};
 
-/** Leaves a past delivery that taught `LEARNED_ADDRESS` its pin. */
+/** Seeds a past delivery from which the pin of `LEARNED_ADDRESS` is learned. */
 export async function seedLearnedPin(
   sampleCompany: SampleCompany,
 ): Promise<void> {

@@ -165,7 +165,7 @@ async function correctSettledWeight({getApi}: SampleCompany): Promise<void> {
   });
 }
 
-/** Leaves rates, one settled week with a later correction, and unsettled work since. */
+/** Seeds rates, one settled week with a later correction, and unsettled work since. */
 export async function seedPastWork(
   sampleCompany: SampleCompany,
 ): Promise<void> {

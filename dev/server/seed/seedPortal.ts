@@ -10,7 +10,7 @@ const ORDERS: Order[] = [
   ['CA-310402', 'Sonia Lugo', 1],
 ];
 
-/** Leaves a portal login of the first client, and a file from it that awaits the office. */
+/** Seeds a portal login of the first client, and a file from it that awaits the office. */
 export async function seedPortal(
   {clients, getApi}: SampleCompany,
   serverUrl: string,

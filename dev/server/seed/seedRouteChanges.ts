@@ -34,7 +34,7 @@ async function acknowledgeEarlierChanges({
   }
 }
 
-/** Leaves changes that their drivers have not seen: a canceled stop for Luis, and a rush delivery and a new note for Marisol. */
+/** Seeds changes that their drivers have not seen: a canceled stop for Luis, and a rush delivery and a new note for Marisol. */
 export async function seedRouteChanges(company: SampleCompany): Promise<void> {
   const api = company.getApi('manager');
   const luisRoute = await getFirstRoute(company, 'luis');

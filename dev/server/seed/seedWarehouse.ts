@@ -70,7 +70,7 @@ async function createReturn(
   return shipment;
 }
 
-/** Leaves two holds, a return for its client, a rescheduled one, one to retry, and a counter handover. */
+/** Seeds two holds, a return for its client, a rescheduled one, one to retry, and a counter handover. */
 export async function seedWarehouse(
   sampleCompany: SampleCompany,
 ): Promise<void> {

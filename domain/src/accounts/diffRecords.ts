@@ -1,6 +1,6 @@
 import type {ActivityChange, NewActivityEntry} from './activity.ts';
 
-/** Keys and bookkeeping, which no user sets. Every other column of a tracked table is recorded. */
+/** Keys and internal columns, which no user sets. Every other column of a tracked table is recorded. */
 const UNTRACKED_FIELDS = [
   'id',
   'companyId',
@@ -71,7 +71,7 @@ function getAction(
   return newState ? 'changed' : 'deleted';
 }
 
-/** Returns one entry for each record that was created, changed or deleted between the two readings. */
+/** Returns one entry for each record that was created, changed or deleted between the two snapshots. */
 export function diffRecords(
   oldStates: RecordState[],
   newStates: RecordState[],

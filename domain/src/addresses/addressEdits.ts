@@ -45,7 +45,7 @@ export function getEditedAddress(
     : {addressText, postalCode: typedCode};
 }
 
-/** A precise pin outlasts an edit that stays in its building, such as an added apartment. */
+/** A precise pin is kept after an edit within the same building, such as an added apartment. */
 export function keepsPinAfterEdit(
   shipment: Address & ShipmentLocation,
   address: Address,

@@ -23,7 +23,7 @@ export interface LearnedPin extends LatLng {
   pinKey: PinKey;
 }
 
-/** A correction, a file's coordinates and a match among the address points outrank what drivers teach. */
+/** A correction, a file's coordinates and a match among the address points take precedence over a learned pin. */
 export function acceptsLearnedPin(location: ShipmentLocation): boolean {
   return isPinDoubtful(location) || Boolean(location.pinProofId);
 }

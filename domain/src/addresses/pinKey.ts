@@ -45,7 +45,7 @@ export function comparePinKeys(
 }
 
 /**
- * Returns the terms under which a pin is indexed and searched. Keys that can match share one: a typo spares either the
+ * Returns the terms under which a pin is indexed and searched. Keys that can match share one: a typo leaves unchanged either the
  * start or the end of the street's name, and a city ends the text even where no comma marks its start.
  */
 export function listPinTerms(key: PinKey): string[] {

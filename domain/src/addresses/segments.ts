@@ -164,11 +164,12 @@ export function splitStreetText(street: string): Segment[] {
 /** Splits an address as a person typed it, and drops its unit, kilometer and country. Text above `ADDRESS_LIMITS` has no segments. */
 export function splitAddressText(addressText: string): Segment[] {
   const segments = splitSegments(addressText, ADDRESS_RULES);
-  const words = segments.flat();
+  const addressWords = segments.flat();
   const exceedsLimits =
     segments.length > ADDRESS_LIMITS.segmentCount ||
-    words.length > ADDRESS_LIMITS.wordCount ||
-    words.filter(word => /\d/.test(word)).length > ADDRESS_LIMITS.numberCount;
+    addressWords.length > ADDRESS_LIMITS.wordCount ||
+    addressWords.filter(word => /\d/.test(word)).length >
+      ADDRESS_LIMITS.numberCount;
   return exceedsLimits ? [] : segments;
 }
 

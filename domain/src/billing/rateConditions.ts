@@ -73,7 +73,7 @@ export function hasDefaultOutcomes({
   );
 }
 
-/** Of the rates that match, the highest applies. Each condition outranks all of the lesser ones together. */
+/** Of the rates that match, the highest applies. Each condition has a greater weight than all of the lesser ones together. */
 export function getSpecificity(conditions: RateConditions): number {
   const {clientId, zoneIds, minWeightLb, maxWeightLb} = conditions;
   const hasWeightBand = minWeightLb !== null || maxWeightLb !== null;

@@ -110,7 +110,7 @@ export const settlementStopSchema = z.object({
   outcome: z.enum(WORK_OUTCOMES),
   /** The shipment's own charges with its minimum: signed, not rounded, and before percentages. */
   price: z.string(),
-  /** In a correction, each quantity is the signed difference. In a reversal, it is what is taken back. */
+  /** In a correction, each quantity is the signed difference. In a reversal, it is the reversed quantity. */
   boxCount: z.int(),
   weightLb: z.number(),
   volumeFt3: z.number(),

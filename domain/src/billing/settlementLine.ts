@@ -43,7 +43,7 @@ const workLineSchema = pricedLineSchema.extend({
 });
 export type WorkLine = z.output<typeof workLineSchema>;
 
-/** `qty` counts the shipments that it tops up. */
+/** `qty` counts the shipments that are raised to the minimum. */
 const minimumLineSchema = pricedLineSchema.extend({
   kind: z.literal('minimum'),
   unit: z.literal('minimum'),

@@ -58,7 +58,7 @@ function getWaitingStatus({
     : 'in_warehouse';
 }
 
-/** Returns what a client or a recipient is told. `state` alone would call a failed order that is back on the shelf received. */
+/** Returns what a client or a recipient is told. `state` alone would call a failed order that is back in the warehouse received. */
 export function getClientStatus(facts: ClientStatusFacts): ClientStatus {
   const {type, state} = facts;
   if (state === 'canceled') {

@@ -55,7 +55,7 @@ function listCurrentOutcome({
     .map(({occurredAt}) => ({type: clientStatus, occurredAt}));
 }
 
-/** Returns the history newest first, without the office's corrections or what they took back. */
+/** Returns the history newest first, without the office's corrections or the events that they reverted. */
 export function listMilestones(shipment: ShipmentDetail): Milestone[] {
   const laterMilestones = [
     ...listSteps(shipment),

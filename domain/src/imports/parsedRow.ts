@@ -9,7 +9,7 @@ export interface SourceRow {
   fileRow?: number;
   sourceColumns?: ImportRow['sourceColumns'];
   cells: ImportCells;
-  /** The user's corrections, kept apart so that they outlast a change of the column mapping. */
+  /** The user's corrections, stored separately so that they persist when the column mapping changes. */
   edits: ImportEdits;
   misalignedText: ImportRow['misalignedText'];
   /** Applies unless `edits.excluded` is set. */

@@ -22,7 +22,7 @@ export const openUploadSchema = importBatchSchema.pick({
 });
 export type OpenUpload = z.output<typeof openUploadSchema>;
 
-/** It outlasts the import's rows, so it holds no recipient's data. */
+/** It persists after the import's rows are deleted, so it holds no recipient's data. */
 export interface UnsavedRow {
   /** The row's number in the client's own file. */
   fileRow: number;
@@ -49,7 +49,7 @@ export function listUnsavedRows(
     }));
 }
 
-/** Keeps one client from using up the company's open imports. */
+/** Keeps one client from exhausting the company's limit of open imports. */
 export function assertCanAddUpload(openUploadCount: number): void {
   if (openUploadCount >= MAX_OPEN_UPLOAD_COUNT) {
     throw new DomainError(

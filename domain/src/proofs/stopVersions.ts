@@ -37,7 +37,7 @@ export function findShownVersion(
   sentVersions: SentStopVersion[],
   currentVersion: StopVersion,
 ): StopVersion {
-  function isSatisfied({proofRules}: StopVersion): boolean {
+  function meetsProofRules({proofRules}: StopVersion): boolean {
     return findRuleViolation(proof, proofRules) === null;
   }
 
@@ -55,8 +55,8 @@ export function findShownVersion(
   const olderVersions = versions.slice(0, lastSentIndex).reverse();
   return (
     versions.find(({version}) => version === proof.stopVersion) ??
-    recentVersions.filter(isSatisfied).find(isAtPin) ??
-    [...recentVersions, ...olderVersions].find(isSatisfied) ??
+    recentVersions.filter(meetsProofRules).find(isAtPin) ??
+    [...recentVersions, ...olderVersions].find(meetsProofRules) ??
     getElement(versions, lastSentIndex)
   );
 }

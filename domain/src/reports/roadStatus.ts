@@ -48,7 +48,7 @@ export function getRoadStatus(
   };
 }
 
-/** Sorts by the most late stops, then the longest silence, then the latest finish. */
+/** Sorts by the most late stops, then the longest time without a proof, then the latest finish. */
 export function compareWorstFirst(
   first: RoadStatus,
   second: RoadStatus,

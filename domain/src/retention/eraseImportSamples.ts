@@ -21,7 +21,7 @@ function eraseError(error: ImportError): ImportError {
 
 /**
  * Erases the listed rows that have one of `texts` as a value, or else all of them.
- * The layout's samples belong to no row, so they always go.
+ * The layout's samples belong to no row, so they are always erased.
  */
 export function eraseImportSamples(
   {id, layout, finalSummary}: ImportSamples,

@@ -8,7 +8,7 @@ export const MAX_ERASURE_SHIPMENT_COUNT = 200;
 
 const monthCountSchema = z.int().min(1).max(120);
 
-/** Null keeps the data for ever. */
+/** Null keeps the data indefinitely. */
 const retentionPolicySchema = z.object({
   /** Photos and signatures, from their upload. */
   mediaRetentionMonths: monthCountSchema.nullable(),
@@ -23,10 +23,10 @@ const monthCountParameterSchema = z.coerce
   .optional();
 
 const expiredDataSchema = z.object({
-  /** What is older than this date goes. */
+  /** Data older than this date is erased. */
   cutoffDate: dateSchema,
   expiredCount: z.int(),
-  /** The date of what goes first, now or once it expires. */
+  /** The date of the oldest data, which is erased first. */
   oldestDate: dateSchema.nullable(),
 });
 export type ExpiredData = z.output<typeof expiredDataSchema>;
@@ -39,7 +39,7 @@ const retainedShipmentSchema = z.object({
 });
 export type RetainedShipment = z.output<typeof retainedShipmentSchema>;
 
-/** A part is null when the policy keeps it for ever. */
+/** A part is null when the policy keeps it indefinitely. */
 const retentionPreviewSchema = z.object({
   media: expiredDataSchema.nullable(),
   recipients: expiredDataSchema

@@ -34,7 +34,7 @@ function joinIds(stops) {
   return stops.map(stop => stop.id).join('');
 }
 
-function placeStop(stops, newStop, position = 'cheapest') {
+function insertStop(stops, newStop, position = 'cheapest') {
   return joinIds(placeNewStops(buildRoute(stops), [newStop], position, DEPOT));
 }
 
@@ -75,11 +75,11 @@ describe('a new stop', () => {
     [7, 'ABCN'],
     [null, 'ABCN'],
   ])('at latitude %s gives the order %s', ([lat, expected]) => {
-    expect(placeStop(stops, buildStop('N', lat))).toBe(expected);
+    expect(insertStop(stops, buildStop('N', lat))).toBe(expected);
   });
 
   test('goes first when it is to be next', () => {
-    expect(placeStop(stops, buildStop('N', 7), 'next')).toBe('NABC');
+    expect(insertStop(stops, buildStop('N', 7), 'next')).toBe('NABC');
   });
 
   test("is measured from the driver's last stop, not from the depot", () => {
@@ -89,6 +89,6 @@ describe('a new stop', () => {
       buildStop('C', 6),
     ];
 
-    expect(placeStop(stopsFromNorth, buildStop('N', 15))).toBe('NBC');
+    expect(insertStop(stopsFromNorth, buildStop('N', 15))).toBe('NBC');
   });
 });

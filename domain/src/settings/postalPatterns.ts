@@ -82,7 +82,7 @@ export function havePostalOverlap(first: string[], second: string[]): boolean {
   );
 }
 
-function canMatch(entry: string, country: string): boolean {
+function canEntryMatch(entry: string, country: string): boolean {
   const pattern = parsePattern(entry);
   const codeFormat = usesFiveDigitCodes(country)
     ? /^\d{3,5}$/
@@ -103,7 +103,7 @@ export function assertPostalEntriesCanMatch(
   entries: string[],
   country: string,
 ): void {
-  const entry = entries.find(other => !canMatch(other, country));
+  const entry = entries.find(other => !canEntryMatch(other, country));
   if (entry !== undefined) {
     throw new DomainError(
       'invalid_zone_code',

@@ -13,7 +13,7 @@ export function countRemovedReceivedBoxes(
     : 0;
 }
 
-/** Like Undo, removing a box corrects a mistaken receipt. Once a box has left the shelf, a manager decides. */
+/** Like Undo, removing a box corrects a mistaken receipt. Once a box has left the warehouse, a manager decides. */
 export function getBoxRemovalPermission({
   attempts,
   boxes,

@@ -20,7 +20,7 @@ export function assertShipmentIsCanceled({
   }
 }
 
-/** Only a manager writes a box off, so only a manager takes that back. */
+/** Only a manager writes a box off, so only a manager reverts a write-off. */
 export function getRestorationPermission({
   boxes,
 }: ShipmentWithBoxes): Permission {

@@ -12,7 +12,7 @@ export const USAGE_LIMITS = {
   uncitedMediaPerDay: {limit: 2500, code: 'too_many_uncited_media'},
 } as const;
 
-/** Throws when `currentCount` leaves no room for one more. */
+/** Throws when `currentCount` has reached the limit. */
 export function assertBelowLimit(
   name: keyof typeof USAGE_LIMITS,
   currentCount: number,

@@ -46,7 +46,7 @@ function createRoute(stops, fields = {}) {
   };
 }
 
-function estimateAt(time, stops, otherRoutes = []) {
+function estimateRouteAt(time, stops, otherRoutes = []) {
   return estimateRoutes(
     [createRoute(stops), ...otherRoutes],
     COMPANY,
@@ -60,12 +60,12 @@ function listArrivalTimes({stops}) {
 
 test('a route leaves the depot when the shift starts', () => {
   expect(
-    listArrivalTimes(estimateAt('06:00', [createStop(1), createStop(2)])),
+    listArrivalTimes(estimateRouteAt('06:00', [createStop(1), createStop(2)])),
   ).toEqual(['08:10', '08:25']);
 });
 
 test('a draft leaves now once the shift has started', () => {
-  expect(listArrivalTimes(estimateAt('10:00', [createStop(1)]))).toEqual([
+  expect(listArrivalTimes(estimateRouteAt('10:00', [createStop(1)]))).toEqual([
     '10:10',
   ]);
 });
@@ -73,11 +73,11 @@ test('a draft leaves now once the shift has started', () => {
 test('a dispatched route left at its dispatch', () => {
   const stop = {...createStop(1), dispatchedAt: getTimestamp('09:56')};
 
-  expect(listArrivalTimes(estimateAt('10:00', [stop]))).toEqual(['10:06']);
+  expect(listArrivalTimes(estimateRouteAt('10:00', [stop]))).toEqual(['10:06']);
 });
 
 test('the finish includes the drive to the end point', () => {
-  expect(estimateAt('08:00', [createStop(1)]).estimatedFinishAt).toBe(
+  expect(estimateRouteAt('08:00', [createStop(1)]).estimatedFinishAt).toBe(
     getTimestamp('08:25'),
   );
 });
@@ -85,7 +85,7 @@ test('the finish includes the drive to the end point', () => {
 test('the estimate continues from the latest proof', () => {
   const stops = [createStop(1, {visitedTime: '09:00'}), createStop(2)];
 
-  expect(listArrivalTimes(estimateAt('09:02', stops))).toEqual(['09:10']);
+  expect(listArrivalTimes(estimateRouteAt('09:02', stops))).toEqual(['09:10']);
 });
 
 test('no arrival is in the past', () => {
@@ -95,7 +95,7 @@ test('no arrival is in the past', () => {
     createStop(3),
   ];
 
-  expect(listArrivalTimes(estimateAt('10:00', stops))).toEqual([
+  expect(listArrivalTimes(estimateRouteAt('10:00', stops))).toEqual([
     '10:00',
     '10:15',
   ]);
@@ -108,16 +108,15 @@ test('a skipped stop comes after those ahead', () => {
     createStop(3),
   ];
 
-  expect(estimateAt('09:00', stops).stops.map(stop => stop.stopId)).toEqual([
-    'stop-3',
-    'stop-1',
-  ]);
+  expect(
+    estimateRouteAt('09:00', stops).stops.map(stop => stop.stopId),
+  ).toEqual(['stop-3', 'stop-1']);
 });
 
 test('a stop whose proof is in review has no estimate', () => {
   const stops = [createStop(1, {visitedTime: '09:00', state: 'pending'})];
 
-  expect(estimateAt('09:00', stops)).toMatchObject({
+  expect(estimateRouteAt('09:00', stops)).toMatchObject({
     stops: [],
     estimatedFinishAt: null,
   });
@@ -126,7 +125,7 @@ test('a stop whose proof is in review has no estimate', () => {
 test('parcels for one address share a visit', () => {
   const stops = [createStop(1), createStop(1), createStop(2)];
 
-  expect(listArrivalTimes(estimateAt('08:00', stops))).toEqual([
+  expect(listArrivalTimes(estimateRouteAt('08:00', stops))).toEqual([
     '08:10',
     '08:10',
     '08:25',
@@ -136,7 +135,7 @@ test('parcels for one address share a visit', () => {
 test('two addresses with one pin take a visit each', () => {
   const stops = [createStop(1), createStop(1, {addressText: '9 Side St'})];
 
-  expect(listArrivalTimes(estimateAt('08:00', stops))).toEqual([
+  expect(listArrivalTimes(estimateRouteAt('08:00', stops))).toEqual([
     '08:10',
     '08:15',
   ]);
@@ -145,7 +144,7 @@ test('two addresses with one pin take a visit each', () => {
 test('an early driver waits for the window', () => {
   const stops = [createStop(1, {windowStart: '09:00'}), createStop(2)];
 
-  expect(listArrivalTimes(estimateAt('08:00', stops))).toEqual([
+  expect(listArrivalTimes(estimateRouteAt('08:00', stops))).toEqual([
     '09:00',
     '09:15',
   ]);
@@ -159,7 +158,8 @@ test.each([
   'an arrival at 08:10 with windowEnd=%s is %i minutes late',
   (windowEnd, expected) => {
     expect(
-      estimateAt('08:00', [createStop(1, {windowEnd})]).stops[0].lateMinutes,
+      estimateRouteAt('08:00', [createStop(1, {windowEnd})]).stops[0]
+        .lateMinutes,
     ).toBe(expected);
   },
 );
@@ -168,7 +168,7 @@ test("a driver's second route leaves after the first", () => {
   const firstRoute = createRoute([createStop(1)], {id: 'first', number: 1});
 
   expect(
-    listArrivalTimes(estimateAt('08:00', [createStop(1)], [firstRoute])),
+    listArrivalTimes(estimateRouteAt('08:00', [createStop(1)], [firstRoute])),
   ).toEqual(['08:35']);
 });
 

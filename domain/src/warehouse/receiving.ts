@@ -32,7 +32,7 @@ export function isAwaitingReturn({type, state}: Shipment): boolean {
 }
 
 /** Removing a stop clears the load scans of its boxes, and leaves them on the vehicle. */
-function isBoxToTakeOff({state}: Shipment, box: Box): boolean {
+function isBoxToUnload({state}: Shipment, box: Box): boolean {
   return (
     box.state === 'on_vehicle' &&
     (state === 'canceled' || box.loadedAt === null)
@@ -43,7 +43,7 @@ function getReceivingKind(shipment: Shipment, box: Box): ReceivingKind {
   if (shipment.type === 'pickup') {
     return 'pickup';
   }
-  if (isAwaitingReturn(shipment) || isBoxToTakeOff(shipment, box)) {
+  if (isAwaitingReturn(shipment) || isBoxToUnload(shipment, box)) {
     return 'return';
   }
   return box.state === 'missing' || box.state === 'written_off'

@@ -26,7 +26,7 @@ const receivingKindSchema = z.enum(['inbound', 'return', 'pickup', 'found']);
 export type ReceivingKind = z.output<typeof receivingKindSchema>;
 
 export const receivingResultSchema = z.object({
-  /** `set_aside` is a box that has left for good, or one of a canceled shipment that no driver held. */
+  /** `set_aside` is a box that has left permanently, or one of a canceled shipment that no driver held. */
   outcome: z.enum([
     'received',
     'already_received',

@@ -3,7 +3,7 @@ import {useStore} from 'zustand';
 import {useServices} from '@/shared/services/AppServices';
 import {usePermission} from '@/shared/services/storeHooks';
 
-/** Schedules the background task while a driver is signed in or a proof waits, so that it never wakes an office phone. */
+/** Schedules the background task while a driver is signed in or a proof waits, so that it never runs on an office phone. */
 export function useBackgroundSchedule(): void {
   const {device, offline} = useServices();
   const isDriver = usePermission('recordProof');

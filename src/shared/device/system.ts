@@ -27,6 +27,6 @@ export interface CrashReporter {
 }
 
 export interface BackgroundTask {
-  /** The system chooses when a scheduled task runs. The choice outlasts a restart of the app. */
+  /** The system chooses when a scheduled task runs. The schedule persists across a restart of the app. */
   setIsScheduled(isScheduled: boolean): Promise<void>;
 }

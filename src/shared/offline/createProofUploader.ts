@@ -31,7 +31,7 @@ export interface ProofUploader {
   completePass: () => Promise<void>;
 }
 
-/** An undo follows its proof, and precedes the next proof of that stop. Other items may overtake each other. */
+/** An undo follows its proof, and precedes the next proof of that stop. Other items may be sent out of order. */
 function mustPrecede(first: QueueItem, second: QueueItem): boolean {
   if (first.sequenceNumber >= second.sequenceNumber) {
     return false;
@@ -62,7 +62,7 @@ export function createProofUploader({
     return isStarted && authorId === getUserId() && !refusal;
   }
 
-  function canSend(item: QueueItem): boolean {
+  function canSendItem(item: QueueItem): boolean {
     const {items} = queue.store.getState();
     return isReady(item) && !items.some(other => mustPrecede(other, item));
   }
@@ -98,7 +98,7 @@ export function createProofUploader({
   async function runPass(): Promise<{needsRetry: boolean}> {
     let needsRetry = false;
     for (const item of queue.store.getState().items) {
-      if (!canSend(item)) {
+      if (!canSendItem(item)) {
         continue;
       }
       try {
@@ -134,7 +134,7 @@ export function createProofUploader({
   }
 
   function requestPass(): void {
-    isPassRequested = queue.store.getState().items.some(canSend);
+    isPassRequested = queue.store.getState().items.some(canSendItem);
     if (isPassRequested && !store.getState().isUploading) {
       runningPasses = runRequestedPasses();
     }

@@ -21,7 +21,7 @@ export interface Palette extends Record<Tone, string> {
   ink: string;
   paper: string;
   soft: Record<Tone, string>;
-  /** Tell the routes on one map apart. */
+  /** Distinguish the routes on one map. */
   series: string[];
 }
 

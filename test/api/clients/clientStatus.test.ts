@@ -32,7 +32,7 @@ async function exportRows(company, query) {
   );
 }
 
-test('the export shows a failed order that is back on the shelf as failed', async ({
+test('the export shows a failed order that is back in the warehouse as failed', async ({
   company,
 }) => {
   await createReturnedStop(company);

@@ -165,7 +165,10 @@ test('it is not indexed, stored or named as a referrer', async ({company}) => {
   });
 });
 
-test('with its stylesheet it weighs under 20 KB', async ({server, company}) => {
+test('with its stylesheet its size is under 20 KB', async ({
+  server,
+  company,
+}) => {
   const {shipment} = await createDispatchedStop(company, {
     collectAmount: '45.50',
   });

@@ -9,7 +9,7 @@ import {startReceiver} from '../../support/webhooks.ts';
 
 const LISTED = {webhookAllowedHosts: [RECEIVER_HOST]};
 
-function postTo(url, dependencies, signal) {
+function postEmptyEvent(url, dependencies, signal) {
   return postWebhook(dependencies, {url, headers: {}, body: '{}'}, signal);
 }
 
@@ -40,7 +40,7 @@ test('a name that resolves to a private address gets no connection', async () =>
   const {port, onConnection} = await startMonitoredReceiver();
   const resolveHost = vi.fn().mockResolvedValue([RECEIVER_HOST]);
 
-  const {failure} = await postTo(`https://shop.test:${port}`, {
+  const {failure} = await postEmptyEvent(`https://shop.test:${port}`, {
     ...LISTED,
     resolveHost,
   });
@@ -53,7 +53,10 @@ test('a name that resolves to a private address gets no connection', async () =>
 test('a name without an address fails to connect', async () => {
   const resolveHost = vi.fn().mockResolvedValue([]);
 
-  const {failure} = await postTo('https://shop.test', {...LISTED, resolveHost});
+  const {failure} = await postEmptyEvent('https://shop.test', {
+    ...LISTED,
+    resolveHost,
+  });
 
   expect(failure).toBe('connection_failed');
 });
@@ -63,9 +66,12 @@ test.for(['http', 'https'])(
   async scheme => {
     const {port, onConnection} = await startMonitoredReceiver();
 
-    const {failure} = await postTo(`${scheme}://${RECEIVER_HOST}:${port}`, {
-      webhookAllowedHosts: [],
-    });
+    const {failure} = await postEmptyEvent(
+      `${scheme}://${RECEIVER_HOST}:${port}`,
+      {
+        webhookAllowedHosts: [],
+      },
+    );
 
     expect(failure).toBe('address_not_allowed');
     expect(onConnection).not.toHaveBeenCalled();
@@ -75,7 +81,9 @@ test.for(['http', 'https'])(
 test('a host can be listed with its port', async () => {
   const {url} = await startReceiver();
 
-  const result = await postTo(url, {webhookAllowedHosts: [new URL(url).host]});
+  const result = await postEmptyEvent(url, {
+    webhookAllowedHosts: [new URL(url).host],
+  });
 
   expect(result).toEqual({responseStatus: 200, failure: null});
 });
@@ -85,7 +93,7 @@ test('a redirect is not followed', async () => {
     response.writeHead(307, {Location: '/moved'}).end(),
   );
 
-  const result = await postTo(url, LISTED);
+  const result = await postEmptyEvent(url, LISTED);
 
   expect(result).toEqual({responseStatus: 307, failure: 'redirect'});
   expect(requests).toHaveLength(1);
@@ -94,7 +102,7 @@ test('a redirect is not followed', async () => {
 test('a receiver that does not answer times out', async () => {
   const {url} = await startReceiver(() => undefined);
 
-  const {failure} = await postTo(url, LISTED, AbortSignal.timeout(50));
+  const {failure} = await postEmptyEvent(url, LISTED, AbortSignal.timeout(50));
 
   expect(failure).toBe('timeout');
 });
@@ -106,5 +114,5 @@ test('a receiver that switches protocols ends the attempt', async () => {
       .end(),
   );
 
-  expect((await postTo(url, LISTED)).failure).toBe('connection_failed');
+  expect((await postEmptyEvent(url, LISTED)).failure).toBe('connection_failed');
 });

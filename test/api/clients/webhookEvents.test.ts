@@ -87,7 +87,7 @@ test('a delivery and its void arrive in order, each with the status of its time'
   ]);
 });
 
-test('a failed order that is back on the shelf keeps its failure', async ({
+test('a failed order that is back in the warehouse keeps its failure', async ({
   company,
   shop,
 }) => {

@@ -128,7 +128,10 @@ describe('a delivery to a doubtful pin', () => {
     });
   });
 
-  test('teaches no other company', async ({server, company}) => {
+  test('does not locate the address for another company', async ({
+    server,
+    company,
+  }) => {
     await deliverToLasLomas(company);
 
     expect(await getNextPrecision(await createTestCompany(server))).toBe(
@@ -168,15 +171,15 @@ describe('nothing is learned from', () => {
   });
 });
 
-describe('a pin learned at a wrong place', () => {
-  test('outlasts one visit elsewhere', async ({company}) => {
+describe('a pin learned at a wrong position', () => {
+  test('is kept after one visit elsewhere', async ({company}) => {
     await deliverToLasLomas(company, WRONG_DOOR);
     await deliverToLasLomas(company);
 
     expect(await createShipment(company, LAS_LOMAS)).toMatchObject(WRONG_DOOR);
   });
 
-  test('gives way to two visits that agree', async ({company}) => {
+  test('is replaced after two visits that agree', async ({company}) => {
     await deliverToLasLomas(company, WRONG_DOOR);
     await deliverToLasLomas(company);
     await deliverToLasLomas(company);
@@ -185,7 +188,7 @@ describe('a pin learned at a wrong place', () => {
   });
 });
 
-describe('taking a pin back', () => {
+describe('reverting a learned pin', () => {
   test.for([
     ['a void', (company, proof) => voidProof(company, proof)],
     ['an undo', (company, proof) => sendUndo(company.driver, proof)],

@@ -205,7 +205,7 @@ test('a manager grants an undo by voiding the proof', async ({company}) => {
   expect(await listReviewTypes(company)).toEqual([]);
 });
 
-test('a granted undo of a failure takes back its attempt and its hold', async ({
+test('a granted undo of a failure reverts its attempt and its hold', async ({
   company,
 }) => {
   await holdWrongAddresses(company);

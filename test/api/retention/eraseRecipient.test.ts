@@ -169,7 +169,7 @@ test("a saved import keeps the other recipients' rows", async ({company}) => {
   expect(previewRows.map(row => row.recipientName)).toEqual(['', 'Beto Mar']);
 });
 
-test('the photo leaves the disk', async ({server, company}) => {
+test('the photo is deleted from the disk', async ({server, company}) => {
   const {shipment, proof} = await deliverWithPhoto(company);
 
   await eraseRecipients(company, shipment);
@@ -197,7 +197,7 @@ test("another shipment's photo with the same bytes stays readable", async ({
   expect(await getMediaStatus(company, other.proof.photoUrl)).toBe(200);
 });
 
-test("a handover's signature goes with the last of its shipments", async ({
+test("a handover's signature is erased with the last of its shipments", async ({
   company,
 }) => {
   const shipments = [

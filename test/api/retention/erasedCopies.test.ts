@@ -10,9 +10,12 @@ import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
 import {startRealServer} from '../../support/startRealServer.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
-import {listColumnsWithValues, spreadRecipientData} from './recipientCopies.ts';
+import {
+  listColumnsWithValues,
+  createRecipientCopies,
+} from './recipientCopies.ts';
 
-/** A new table is either listed here, or filled by `spreadRecipientData`. */
+/** A new table is either listed here, or filled by `createRecipientCopies`. */
 const TABLES_WITHOUT_RECIPIENT_DATA = [
   'activity_entries',
   'address_points',
@@ -63,7 +66,7 @@ afterAll(async () => {
 });
 
 test("the scenario reaches every table that can hold a recipient's data", async () => {
-  const {values} = await spreadRecipientData(await createTestCompany(server));
+  const {values} = await createRecipientCopies(await createTestCompany(server));
 
   const columns = await listColumnsWithValues(server, values);
 
@@ -78,7 +81,7 @@ test("the scenario reaches every table that can hold a recipient's data", async 
 
 test('Erase recipient leaves their data in no column', async () => {
   const company = await createTestCompany(server);
-  const {shipments, values} = await spreadRecipientData(company);
+  const {shipments, values} = await createRecipientCopies(company);
 
   await eraseRecipients(company, ...shipments);
 
@@ -87,7 +90,7 @@ test('Erase recipient leaves their data in no column', async () => {
 
 test('retention leaves their data in no column', async () => {
   const company = await createTestCompany(server);
-  const {values} = await spreadRecipientData(company);
+  const {values} = await createRecipientCopies(company);
   await setRetention(company, {recipientRetentionMonths: 1});
   server.advanceTime(33 * DAY_MS);
   onTestFinished(server.resetTime);

@@ -146,7 +146,7 @@ async function deliverAtCounter({dispatcher}, {boxes}, {receiverName}) {
 }
 
 /** Finishes the shipments of one recipient through every feature that copies their data. A new feature adds its step here. */
-export async function spreadRecipientData(plainCompany) {
+export async function createRecipientCopies(plainCompany) {
   const company = {
     ...plainCompany,
     admin: addIdempotencyKeys(plainCompany.admin),

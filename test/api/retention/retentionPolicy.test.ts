@@ -66,7 +66,7 @@ test('the default keeps everything', async ({server, company}) => {
   expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
-test('nothing goes before its period ends', async ({server, company}) => {
+test('nothing is erased before its period ends', async ({server, company}) => {
   const shipment = await visitWithPhoto(company);
   await setRetention(company, ONE_MONTH);
   await advanceDays(server, company, 28);
@@ -76,7 +76,7 @@ test('nothing goes before its period ends', async ({server, company}) => {
   expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
-test('an expired photo goes, and the recipient stays', async ({
+test('an expired photo is erased, and the recipient is kept', async ({
   server,
   company,
 }) => {
@@ -136,7 +136,7 @@ test('a policy that is withdrawn before its job runs erases nothing', async ({
   expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
-test('the preview shows what would go first, without open shipments', async ({
+test('the preview shows what would be erased first, without open shipments', async ({
   server,
   company,
 }) => {

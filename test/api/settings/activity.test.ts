@@ -175,7 +175,9 @@ test('a zone that loses its deactivated driver records the name', async ({
   ]);
 });
 
-test("an author's entries outlive their deletion", async ({company}) => {
+test("an author's entries are kept after the author is deleted", async ({
+  company,
+}) => {
   const admin = await company.createActor('admin', {name: 'Former Admin'});
   await updateCompany({admin}, {maxAttempts: 5});
 

@@ -47,7 +47,7 @@ test.for([
   },
 );
 
-test('a zone outranks a weight band', async ({company}) => {
+test('a zone takes precedence over a weight band', async ({company}) => {
   const zone = await createZone(company);
   await createRate(company, {amount: '9', minWeightLb: 50});
   await createRate(company, {amount: '3', zoneIds: [zone.id]});
@@ -57,7 +57,9 @@ test('a zone outranks a weight band', async ({company}) => {
   expect(await getDriverTotal(company)).toBe('3.00');
 });
 
-test('a client outranks a zone with a weight band', async ({company}) => {
+test('a client takes precedence over a zone with a weight band', async ({
+  company,
+}) => {
   const zone = await createZone(company);
   await createRate(company, {amount: '9', zoneIds: [zone.id], minWeightLb: 50});
   await createRate(company, {amount: '3', clientId: company.client.id});

@@ -119,7 +119,7 @@ test('a remainder gets no second minimum', async ({company}) => {
   ]);
 });
 
-test('a reversal takes back the minimum and the percentages that were charged', async ({
+test('a reversal credits the minimum and the percentages that were charged', async ({
   company,
 }) => {
   const [lightProof] = await createPricedWork(company);

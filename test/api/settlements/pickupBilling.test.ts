@@ -201,7 +201,9 @@ test('refuses to restore the delivery of a voided pickup', async ({
   ).rejects.toThrow('pickup_voided');
 });
 
-test('restores the delivery of a pickup that stands', async ({company}) => {
+test('restores the delivery of a pickup that is not voided', async ({
+  company,
+}) => {
   const {pickup, collectedBoxes} = await collectTwoOfFive(company);
   await receiveBoxes(company, collectedBoxes);
   const delivery = await cancelShipment(

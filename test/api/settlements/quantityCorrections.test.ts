@@ -136,7 +136,7 @@ test('a void replaces a correction that is not settled yet', async ({
   ]);
 });
 
-test('a void takes back what a settled correction left', async ({company}) => {
+test('a void reverses what a settled correction left', async ({company}) => {
   const {proof, editShipment} = await settleDelivery(company, 'lb', {
     weightLb: 10,
   });

@@ -135,7 +135,7 @@ test('a removed charge is not billed', async ({company}) => {
   expect((await createClientDraft(company)).lines).toEqual([]);
 });
 
-test('a settled charge that is removed is taken back with its tax', async ({
+test('a settled charge that is removed is reversed with its tax', async ({
   company,
 }) => {
   const {shipmentId} = await createDelivery(company);
@@ -151,7 +151,7 @@ test('a settled charge that is removed is taken back with its tax', async ({
   ]);
 });
 
-test('a void takes back the settled charge too', async ({company}) => {
+test('a void reverses the settled charge too', async ({company}) => {
   const proof = await createDelivery(company);
   await addCharge(company, proof.shipmentId);
   await closeClientSettlement(company);

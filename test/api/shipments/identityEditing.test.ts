@@ -140,7 +140,7 @@ describe('zone', () => {
     return editShipment(company, shipment, {zoneId: zone.id});
   }
 
-  test('a chosen zone outlasts a new address', async ({company}) => {
+  test('a chosen zone is kept after an address change', async ({company}) => {
     const shipment = await createShipmentWithChosenZone(company);
 
     const {zoneName} = await editShipment(company, shipment, {

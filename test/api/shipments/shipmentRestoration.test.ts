@@ -94,7 +94,7 @@ test.for(['lost', 'returned_to_client'])(
   },
 );
 
-test('a dispatcher cannot take back a write-off', async ({company}) => {
+test('a dispatcher cannot revert a write-off', async ({company}) => {
   const shipment = await createReceivedShipment(company);
   await cancelWithReason(company, shipment, 'lost');
 

@@ -93,7 +93,7 @@ test.each(['ENOSPC', 'EROFS', 'EACCES'])(
   },
 );
 
-test('a stalled upload waits on disk, and is removed when its client leaves', async () => {
+test('a stalled upload waits on disk, and is removed when its client disconnects', async () => {
   const closeUpload = startStalledUpload(
     server.url,
     company.driver.session.accessToken,

@@ -49,7 +49,7 @@ describe('requests', () => {
     return closeRequests;
   }
 
-  test('a user with 250 in flight gets 429 until they end, and a colleague does not', async ({
+  test('a user with 250 in flight gets 429 until they end, and another user does not', async ({
     server,
     company,
   }) => {

@@ -35,7 +35,7 @@ describe('the worker pool', () => {
     };
   }
 
-  test('stops a running task whose client leaves', async () => {
+  test('stops a running task whose client disconnects', async () => {
     const cancelTask = await startEndlessTask('a');
 
     expect(await cancelTask()).toEqual(new Error('The client left'));

@@ -38,7 +38,7 @@ async function createLoadedStop(company) {
   return route.stops[0];
 }
 
-function cancelAs(actor, {id}, reason) {
+function cancelShipmentAs(actor, {id}, reason) {
   return actor.request(shipmentEndpoints.cancel, {
     params: {id},
     body: {reason, receiverName: 'Carla Client'},
@@ -182,7 +182,7 @@ describe('Receiving', () => {
 
   test('finds a box that was written off', async ({company}) => {
     const shipment = await createReceivedShipment(company);
-    await cancelAs(company.admin, shipment, 'lost');
+    await cancelShipmentAs(company.admin, shipment, 'lost');
 
     const {kind} = await scanAtReceiving(company, shipment.trackingCode);
 
@@ -195,7 +195,7 @@ describe('canceling', () => {
   test('as lost writes off the boxes on the vehicle', async ({company}) => {
     const {shipment} = await createDispatchedStop(company);
 
-    await cancelAs(company.admin, shipment, 'lost');
+    await cancelShipmentAs(company.admin, shipment, 'lost');
 
     expect(await listBoxLocations(company, shipment)).toEqual(['written_off']);
   });
@@ -206,7 +206,7 @@ describe('canceling', () => {
     await loadBoxes(company, route, stop.shipment.boxes.slice(0, 1));
     await leaveStopBehind(company, stop);
 
-    await cancelAs(company.admin, stop.shipment, 'lost');
+    await cancelShipmentAs(company.admin, stop.shipment, 'lost');
 
     expect(await listBoxLocations(company, stop.shipment)).toEqual([
       'Diego Driver',
@@ -217,7 +217,7 @@ describe('canceling', () => {
   test('as lost writes off nothing for a dispatcher', async ({company}) => {
     const shipment = await createReceivedShipment(company);
 
-    await cancelAs(company.dispatcher, shipment, 'lost');
+    await cancelShipmentAs(company.dispatcher, shipment, 'lost');
 
     expect(await listBoxLocations(company, shipment)).toEqual(['in_warehouse']);
   });
@@ -228,7 +228,7 @@ describe('canceling', () => {
     const shipment = await createShipment(company, {boxCount: 2});
     await scanAtReceiving(company, shipment.boxes[0].barcode);
 
-    await cancelAs(company.dispatcher, shipment, 'returned_to_client');
+    await cancelShipmentAs(company.dispatcher, shipment, 'returned_to_client');
 
     expect(await listBoxLocations(company, shipment)).toEqual([
       'handed_over',

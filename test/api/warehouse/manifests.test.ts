@@ -40,7 +40,7 @@ async function scanCodes(company, codes) {
   }
 }
 
-async function runYesterday(server, arrangeState) {
+async function arrangePreviousDay(server, arrangeState) {
   server.setTime(new Date(testClock.now() - DAY_MS));
   await arrangeState();
   server.setTime(null);
@@ -73,16 +73,16 @@ test("a client's file and hand-typed shipments are separate manifests", async ({
 });
 
 describe('on the second day', () => {
-  async function receiveShortTruck(company) {
+  async function receiveIncompleteManifest(company) {
     await saveManifest(company, ['OLD1', 'OLD2', 'OLD3', 'OLD4']);
     await scanCodes(company, ['OLD1', 'OLD2', 'OLD3']);
   }
 
-  test("today's truck is counted apart from yesterday's shortage", async ({
+  test("today's manifest is counted separately from yesterday's shortage", async ({
     server,
     company,
   }) => {
-    await runYesterday(server, () => receiveShortTruck(company));
+    await arrangePreviousDay(server, () => receiveIncompleteManifest(company));
     await saveManifest(company, ['A1', 'A2', 'A3']);
 
     await scanCodes(company, ['A1', 'A2']);
@@ -107,7 +107,7 @@ describe('on the second day', () => {
     server,
     company,
   }) => {
-    await runYesterday(server, () => receiveShortTruck(company));
+    await arrangePreviousDay(server, () => receiveIncompleteManifest(company));
 
     await scanAtReceiving(company, 'OLD4');
 
@@ -121,7 +121,7 @@ describe('on the second day', () => {
     server,
     company,
   }) => {
-    await runYesterday(server, () =>
+    await arrangePreviousDay(server, () =>
       createFailedRoute(company, {shipments: [{trackingCode: 'A1'}]}),
     );
 

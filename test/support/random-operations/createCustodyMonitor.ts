@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 
-/** Scans, proofs, transfers and explicit decisions: the only commands by which a box may change hands. */
+/** Scans, proofs, transfers and explicit decisions: the only commands by which a box's holder may change. */
 const CUSTODY_COMMANDS = new Set([
   '/receiving/scans',
   '/routes/:id/load-scans',

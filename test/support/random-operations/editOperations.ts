@@ -25,7 +25,7 @@ const CANCELLATIONS = [
   {reason: 'returned_to_client', receiverName: 'Carla Client'},
 ];
 
-/** Prefers a shipment that a phone holds, since those are the edits that a proof can cross. */
+/** Prefers a shipment that a phone holds, since those are the edits that can race with a proof. */
 function pickCachedShipment({cachedStops, pickElement, pickShipment}) {
   return pickElement(cachedStops.slice(-6))?.stop.shipment ?? pickShipment();
 }

@@ -22,7 +22,7 @@ async function completeStop(company, stop) {
   await receiveBoxes(company, stop.shipment.boxes);
 }
 
-/** It erases a shipment of its own, so the monitors never see a proof change. Later operations then meet that shipment. */
+/** It erases a shipment of its own, so the monitors never see a proof change. Later operations can then select that shipment. */
 async function finishAndEraseShipment({company, pickElement, cacheStops}) {
   const route = await createDispatchedRoute(company, {
     type: pickElement(['delivery', 'pickup']),

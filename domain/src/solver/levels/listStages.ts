@@ -6,7 +6,7 @@ import type {Level} from './coarsenProblem.ts';
 const MIN_COARSE_STAGE_COUNT = 3;
 const COARSE_END_PROGRESS = 0.35;
 const START_TEMPERATURE = 2.5;
-/** The stage after a coarse one starts this much hotter than that one ended. */
+/** The stage after a coarse one starts at that one's final temperature times this factor. */
 const REHEATING_FACTOR = 2.5;
 const LOW_PENALTY = 1.5;
 

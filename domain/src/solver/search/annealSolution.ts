@@ -14,7 +14,7 @@ import {undoIteration} from './undoLog.ts';
 
 /** Copying the best routes takes time in proportion to the visits, so a batch between two copies does too. */
 const BATCH_ITERATIONS_PER_VISIT = 0.05;
-/** With room to spare, a detour for one stop displaces no other, so the penalty is high from the start. */
+/** With spare capacity, a detour for one stop displaces no other, so the penalty is high from the start. */
 const SPARE_ROOM_PENALTY = 50;
 
 type Range = readonly [start: number, end: number];

@@ -9,7 +9,7 @@ import type {SearchState} from './searchState.ts';
 
 /** Farther neighbors are tried only while no position is feasible. */
 const INSERTION_NEIGHBOR_COUNT = 16;
-/** Overlooking a position now and then varies what greedy insertion builds. */
+/** Skipping a position at random varies the result of greedy insertion. */
 const SKIP_PROBABILITY = 0.01;
 /** The first and last legs of all routes are tried if the best detour costs more mean legs than this. */
 const LONG_DETOUR_LEG_COUNT = 0.5;

@@ -9,7 +9,7 @@ const MAX_STRING_LENGTH = 10;
 const SPLIT_PROBABILITY = 0.5;
 /** The probability that a split string keeps one more visit. */
 const SPLIT_GROWTH_PROBABILITY = 0.9;
-/** A long route can pass the same place twice, and improves only if both passes lose a string. */
+/** A long route can pass the same location twice, and improves only if both passes lose a string. */
 const SAME_ROUTE_PROBABILITY = 0.1;
 
 function chooseKeptCount(maxCount: number, random: () => number): number {

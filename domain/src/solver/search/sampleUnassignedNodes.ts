@@ -4,7 +4,7 @@ import type {SearchState} from './searchState.ts';
 const MAX_UNASSIGNED_CANDIDATE_COUNT = 3;
 const UNASSIGNED_CANDIDATE_PROBABILITY = 0.5;
 
-/** Returns a few of the unassigned visits near `center`, which compete for the room that a removal there frees. */
+/** Returns a few of the unassigned visits near `center`, which compete for the capacity that a removal there frees. */
 export function sampleUnassignedNodes(
   {solution, neighbors, random}: SearchState,
   center: RouteNode,

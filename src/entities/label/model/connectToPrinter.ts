@@ -83,7 +83,7 @@ export async function connectToPrinter(
       );
       status = await checkStatus();
     } while (status?.hasPendingLabels && Date.now() < deadline);
-    // Silence is no success: some printers stop answering when they run out of paper.
+    // A timeout is not a success: some printers stop answering when they run out of paper.
     if (!status || status.hasPendingLabels) {
       throw new PrinterError('unconfirmed');
     }

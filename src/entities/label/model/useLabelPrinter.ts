@@ -45,7 +45,10 @@ export function useLabelPrinter({
   const [enqueueJob] = useState(() => pLimit(1));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  async function recordPrinted(job: PrintJob, boxIds: string[]): Promise<void> {
+  async function recordPrintedLabels(
+    job: PrintJob,
+    boxIds: string[],
+  ): Promise<void> {
     await services.api.request(warehouseEndpoints.markLabelsPrinted, {
       body: {boxIds},
     });
@@ -71,7 +74,7 @@ export function useLabelPrinter({
       .printPdf(file)
       .finally(() => setIsDialogOpen(false));
     if (outcome === 'printed') {
-      await recordPrinted(job, boxIds);
+      await recordPrintedLabels(job, boxIds);
     } else {
       job.isCanceled = true;
     }
@@ -95,7 +98,7 @@ export function useLabelPrinter({
     try {
       for (const {boxId, zpl} of items) {
         await connection.printLabel(zpl);
-        await recordPrinted(job, [boxId]);
+        await recordPrintedLabels(job, [boxId]);
       }
     } finally {
       connection.close();

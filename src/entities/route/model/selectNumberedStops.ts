@@ -6,7 +6,11 @@ const NUMBER_SIZE: Pixel = {x: 34, y: 26};
 /** In a cluster the numbers keep this distance, so that the dots between them show. */
 const CLUSTER_SPACING: Pixel = {x: 60, y: 46};
 
-function isWithin(first: Pixel, second: Pixel, distance: Pixel): boolean {
+function isWithinDistance(
+  first: Pixel,
+  second: Pixel,
+  distance: Pixel,
+): boolean {
   return (
     Math.abs(first.x - second.x) < distance.x &&
     Math.abs(first.y - second.y) < distance.y
@@ -28,11 +32,13 @@ export function selectNumberedStops(
   const numberedMarkers: typeof markers = [];
   for (const marker of markers) {
     const isInCluster = markers.some(
-      other => other !== marker && isWithin(marker, other, NUMBER_SIZE),
+      other => other !== marker && isWithinDistance(marker, other, NUMBER_SIZE),
     );
     if (
       !isInCluster ||
-      !numberedMarkers.some(other => isWithin(marker, other, CLUSTER_SPACING))
+      !numberedMarkers.some(other =>
+        isWithinDistance(marker, other, CLUSTER_SPACING),
+      )
     ) {
       numberedMarkers.push(marker);
     }

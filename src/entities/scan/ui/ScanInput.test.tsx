@@ -116,7 +116,7 @@ test('a clear does not erase the first keystrokes of the next scan', () => {
   expect(scannedCodes).toEqual(['A1-1', 'B2-1']);
 });
 
-test('the input takes back a lost focus', () => {
+test('the input restores a lost focus', () => {
   const {nativeInput} = renderInput();
 
   nativeInput.blur();

@@ -6,7 +6,7 @@ import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
 import type {ScanQueue} from '../model/useScanQueue';
 
-/** It asks in place, since a sheet would take the scanner's focus. Keep replaces Discard, so a double tap loses nothing. */
+/** It asks inline, since a sheet would take the scanner's focus. Keep replaces Discard, so a double tap loses nothing. */
 export function UnsentScansBanner<Result>({
   queue: {unsentScans, retryUnsentScans, discardUnsentScans},
 }: {

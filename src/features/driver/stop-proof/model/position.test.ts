@@ -53,7 +53,7 @@ test('a fix expires 30 s after its arrival', async () => {
   expect(watch.store.getState().fix).toBeNull();
 });
 
-test('an accurate fix is preferred to a later vague one', async () => {
+test('an accurate fix is preferred to a later, less accurate one', async () => {
   const {watch, reportFix} = await startWatch();
 
   reportFix();

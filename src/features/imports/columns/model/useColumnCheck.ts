@@ -36,7 +36,7 @@ export function useColumnCheck(batchId: string): ColumnCheck {
   }
 
   // The server refuses the second of two readings that overlap.
-  async function sendInOrder(
+  async function sendQueuedRequest(
     sendRequest: () => Promise<ImportBatch>,
   ): Promise<void> {
     cacheBatch(await enqueueRequest(sendRequest));
@@ -44,10 +44,12 @@ export function useColumnCheck(batchId: string): ColumnCheck {
   }
 
   const update = useAction((body: ImportChanges) =>
-    sendInOrder(() => api.request(importEndpoints.update, {params, body})),
+    sendQueuedRequest(() =>
+      api.request(importEndpoints.update, {params, body}),
+    ),
   );
   const mappingUpdate = useAction((columnMapping: ColumnMapping) =>
-    sendInOrder(() =>
+    sendQueuedRequest(() =>
       api.request(importEndpoints.setColumnMapping, {
         params,
         body: {columnMapping},

@@ -30,7 +30,7 @@ export interface SampleValue {
   sourceColumns: number[];
 }
 
-function feedsField(
+function isSourceOfField(
   columnField: ColumnField | null | undefined,
   field: ImportField,
 ): boolean {
@@ -92,7 +92,7 @@ export function useSampleValues(
     field,
     text: texts[field] ?? formatReadCell(field),
     sourceColumns: sourceColumns.filter(index =>
-      feedsField(columnMapping[index], field),
+      isSourceOfField(columnMapping[index], field),
     ),
   }));
 }

@@ -5,8 +5,9 @@ const MAX_INITIAL_COUNT = 3;
 
 /** "Isla Shop" gives `IS-`, and "Acme" gives `ACM-`. */
 function suggestCodePrefix(clientName: string): string {
-  const words = foldText(clientName).match(/[a-z]+/g) ?? [];
-  const letters = words.length > 1 ? words.map(word => word.charAt(0)) : words;
+  const nameWords = foldText(clientName).match(/[a-z]+/g) ?? [];
+  const letters =
+    nameWords.length > 1 ? nameWords.map(word => word.charAt(0)) : nameWords;
   const initials = letters.join('').slice(0, MAX_INITIAL_COUNT).toUpperCase();
   return initials && `${initials}-`;
 }

@@ -12,7 +12,7 @@ interface DashboardModel {
 
 export function useDashboard(): DashboardModel {
   const [search, setSearch] = useState('');
-  // Estimates and silences change with time alone, which no live update announces.
+  // Estimates and the time without a proof change with the clock alone, which no live update announces.
   const query = useApiQuery(
     dashboardEndpoints.get,
     {},

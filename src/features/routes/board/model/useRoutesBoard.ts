@@ -50,7 +50,7 @@ export function useRoutesBoard(): RoutesBoardModel {
     delivery: useBoardSelection('delivery', dueDate),
     pickup: useBoardSelection('pickup', dueDate),
   };
-  // The date shows only beside a selection, so it does not outlast one.
+  // The date shows only beside a selection, so it is reset with the selection.
   if (pickedDate !== null && selections[type].shipments.length === 0) {
     setDate(null);
   }

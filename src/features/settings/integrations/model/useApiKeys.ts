@@ -9,7 +9,7 @@ import {useToast} from '@/shared/services/storeHooks';
 
 interface ApiKeys {
   query: UseInfiniteQueryResult<ApiKey[]>;
-  /** The key that `confirmation` asks about. It outlasts the sheet's closing animation. */
+  /** The key that `confirmation` asks about. It is kept during the sheet's closing animation. */
   selectedKey: ApiKey | undefined;
   confirmation: Disclosure;
   askToRevoke: (apiKey: ApiKey) => void;

@@ -12,7 +12,7 @@ import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
 
 export interface RecipientErasure {
-  /** Outlasts a change of the search, since one person can appear under several spellings. */
+  /** Persists when the search changes, since one person can appear under several spellings. */
   selectedShipments: Shipment[];
   isSelected: (shipment: Shipment) => boolean;
   selectShipments: (shipments: Shipment[]) => void;
