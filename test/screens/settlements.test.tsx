@@ -129,7 +129,7 @@ test('a change from today ends the old amount yesterday', async () => {
   const rate = await createRate(company);
   const app = await openDriverRates(company);
 
-  await app.pressButton(/Per stop/);
+  await app.pressButton(/Delivered or picked up/);
   await app.pressButton(/Change from a date/);
   await app.fillField('Amount', '2.25');
   await app.pressButton('Save');

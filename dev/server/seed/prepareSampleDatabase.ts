@@ -15,6 +15,7 @@ import {seedMorning} from './seedMorning.ts';
 import {seedPastWork} from './seedPastWork.ts';
 import {seedPickups} from './seedPickups.ts';
 import {seedPortal} from './seedPortal.ts';
+import {seedPrices} from './seedPrices.ts';
 import {seedRouteChanges} from './seedRouteChanges.ts';
 import {seedWarehouse} from './seedWarehouse.ts';
 
@@ -68,6 +69,7 @@ export async function prepareSampleDatabase({
     const company = await seedCompany(server);
     await seedPastWork(company);
     await seedIntegrations(company);
+    await seedPrices(company);
     await seedWarehouse(company);
     await seedExceptions(company);
     await seedMorning(company);

@@ -1,4 +1,11 @@
-import type {NewSettlement, Party, Rate, WorkLine} from '@tramo/domain';
+import type {
+  NewSettlement,
+  Party,
+  PartyTerms,
+  Rate,
+  ShipmentDetail,
+  WorkLine,
+} from '@tramo/domain';
 
 /** A closed settlement, or a party with the period to preview. The period belongs to the screen, so no other user sees it change. */
 export type SettlementSource = {settlementId: string} | NewSettlement;
@@ -10,6 +17,9 @@ export type SettlementParams = {
     | {party: Party; mode: 'create'; rates: Rate[]}
     | {party: Party; mode: 'change' | 'end' | 'correct'; rate: Rate};
   RateCopy: {party: Party};
+  PartyTerms: {party: Party; terms: PartyTerms; currency: string};
+  ShipmentQuote: {party: Party; rates: Rate[]};
+  ChargeForm: {shipment: ShipmentDetail};
   SettlementDetail: SettlementSource;
   SettlementCollections: {source: SettlementSource; clientName: string};
   DriverCash: {driverId: string; driverName: string};

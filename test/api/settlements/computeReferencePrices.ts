@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-// Prices one shipment at a time, as docs/guide-settlements.md describes it. It shares no code with the product.
+// Prices one shipment at a time, as docs/guide-prices.md describes it. It shares no code with the product.
 
 const COMPLETED_OUTCOMES = ['delivered', 'picked', 'counter'];
 const OWN_UNITS = [['package'], ['stop'], ['box'], ['lb', 'kg'], ['ft3', 'm3']];

@@ -1,7 +1,9 @@
 import {CashScreen} from '@/features/billing/cash/ui/CashScreen';
 import {DriverCashScreen} from '@/features/billing/cash/ui/DriverCashScreen';
 import {SettlementCollectionsScreen} from '@/features/billing/cash/ui/SettlementCollectionsScreen';
+import {ChargeFormScreen} from '@/features/billing/charge-form/ui/ChargeFormScreen';
 import {MyStatementsScreen} from '@/features/billing/my-statements/ui/MyStatementsScreen';
+import {PartyTermsScreen} from '@/features/billing/party-terms/ui/PartyTermsScreen';
 import {RateCopyScreen} from '@/features/billing/rate-copy/ui/RateCopyScreen';
 import {RateFormScreen} from '@/features/billing/rate-form/ui/RateFormScreen';
 import {PartyRatesScreen} from '@/features/billing/rates/ui/PartyRatesScreen';
@@ -9,6 +11,7 @@ import {RatesScreen} from '@/features/billing/rates/ui/RatesScreen';
 import {SettlementDetailScreen} from '@/features/billing/settlement-detail/ui/SettlementDetailScreen';
 import {SettlementStopsScreen} from '@/features/billing/settlement-stops/ui/SettlementStopsScreen';
 import {SettlementsScreen} from '@/features/billing/settlements/ui/SettlementsScreen';
+import {ShipmentQuoteScreen} from '@/features/billing/shipment-quote/ui/ShipmentQuoteScreen';
 import {ReportShipmentsScreen} from '@/features/reports/performance/ui/ReportShipmentsScreen';
 import {ReportsScreen} from '@/features/reports/performance/ui/ReportsScreen';
 import {Stack, type ScreenGroup} from '../navigators';
@@ -46,6 +49,9 @@ export const settlementScreens: ScreenGroup = {
       <Stack.Screen name="PartyRates" component={PartyRatesScreen} />
       <Stack.Screen name="RateForm" component={RateFormScreen} />
       <Stack.Screen name="RateCopy" component={RateCopyScreen} />
+      <Stack.Screen name="PartyTerms" component={PartyTermsScreen} />
+      <Stack.Screen name="ShipmentQuote" component={ShipmentQuoteScreen} />
+      <Stack.Screen name="ChargeForm" component={ChargeFormScreen} />
       <Stack.Screen
         name="SettlementDetail"
         component={SettlementDetailScreen}

@@ -1,7 +1,17 @@
-import {formatMoney, type RateGap, type SettlementWarning} from '@tramo/domain';
+import {
+  describeConditions,
+  formatMoney,
+  type NamedConditions,
+  type RateGap,
+  type RateUnit,
+  type SettlementWarning,
+  type WorkLine,
+} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useLocale} from '@/shared/i18n/useLocale';
 import {createRangeFormatter} from '@/shared/lib/createRangeFormatter';
+import {joinDetails} from '@/shared/lib/joinDetails';
 
 interface SettlementFormatters {
   formatAmount: (amount: string, currency: string) => string;
@@ -15,11 +25,17 @@ interface SettlementFormatters {
   formatShortPeriod: (firstDate: string, lastDate: string) => string;
   formatRateGap: (gap: RateGap) => {unit: string; period: string};
   formatWarning: (warning: SettlementWarning) => string;
+  /** "Caguas · Over 50 lb", or blank for a rate without conditions. */
+  formatConditions: (conditions: NamedConditions, unit: RateUnit) => string;
+  /** "Packages · Over 50 lb" */
+  formatLineTitle: (line: WorkLine) => string;
 }
 
 export function useSettlementFormatters(): SettlementFormatters {
   const {t} = useTranslation();
-  const {localeTag, formatDateParts, formatShortDate} = useFormatters();
+  const locale = useLocale();
+  const {localeTag, unitSystem, formatDateParts, formatShortDate} =
+    useFormatters();
   const formatShortPeriod = createRangeFormatter(formatShortDate);
 
   function formatDate(date: string): string {
@@ -40,7 +56,27 @@ export function useSettlementFormatters(): SettlementFormatters {
     };
   }
 
+  function formatConditions(
+    conditions: NamedConditions,
+    unit: RateUnit,
+  ): string {
+    return joinDetails(
+      ...describeConditions(
+        {unitSystem, ...conditions},
+        unit,
+        locale,
+        localeTag,
+      ),
+    );
+  }
+
   return {
+    formatConditions,
+    formatLineTitle: ({unit, conditions}) =>
+      joinDetails(
+        t(`rateUnit.${unit}.line`),
+        conditions && formatConditions(conditions, unit),
+      ),
     formatAmount: (amount, currency) =>
       formatMoney(amount, currency, localeTag),
     formatQuantity: quantity =>

@@ -1,5 +1,7 @@
 import {
+  DEFAULT_CONDITIONS,
   getGaplessRateDates,
+  listExcludedConditions,
   newRateSchema,
   rateEndpoints,
   type Company,
@@ -10,10 +12,12 @@ import {
 import {useWatch} from 'react-hook-form';
 import type {z} from 'zod';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useZones} from '@/entities/company/model/settingsLists';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import type {StackParams} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import type {Option} from '@/shared/ui/OptionSheet';
 
 type RateFormInput = z.input<typeof newRateSchema>;
 type RateFormOutput = z.output<typeof newRateSchema>;
@@ -27,9 +31,12 @@ const ENDPOINTS_BY_MODE = {
   correct: rateEndpoints.update,
 };
 
-interface RateForm extends ApiForm<RateFormInput, RateFormOutput> {
+export interface RateForm extends ApiForm<RateFormInput, RateFormOutput> {
   currency: string;
-  /** Also moves each date that still has its default to the default of `unit`. */
+  unit: RateUnit;
+  excludedConditions: ReturnType<typeof listExcludedConditions>;
+  zoneOptions: Option<string>[];
+  /** Also clears the conditions that do not carry over, and moves each date that still has its default to that of `unit`. */
   selectUnit: (unit: RateUnit) => void;
 }
 
@@ -54,6 +61,7 @@ function getInitialValues(
   switch (params.mode) {
     case 'create':
       return {
+        ...DEFAULT_CONDITIONS,
         partyType: party.partyType,
         partyId: party.partyId,
         unit: DEFAULT_UNITS[party.partyType],
@@ -92,7 +100,12 @@ export function useRateForm(params: StackParams['RateForm']): RateForm {
     onSuccess: () => exitScreen(),
   });
 
-  const currency = useWatch({control: form.control, name: 'currency'});
+  const [currency, selectedUnit, zoneIds] = useWatch({
+    control: form.control,
+    name: ['currency', 'unit', 'zoneIds'],
+  });
+  const {data: zones = []} = useZones();
+  const {partyType} = params.party;
 
   function selectUnit(unit: RateUnit): void {
     if (params.mode === 'create') {
@@ -108,8 +121,23 @@ export function useRateForm(params: StackParams['RateForm']): RateForm {
         }
       }
     }
+    for (const name of listExcludedConditions({partyType, unit})) {
+      form.setValue(name, null);
+    }
+    if (unit !== selectedUnit) {
+      form.setValue('includedQuantity', null);
+    }
     form.setValue('unit', unit, {shouldDirty: true});
   }
 
-  return {...form, currency: currency ?? company.currency, selectUnit};
+  return {
+    ...form,
+    currency: currency ?? company.currency,
+    unit: selectedUnit,
+    excludedConditions: listExcludedConditions({partyType, unit: selectedUnit}),
+    zoneOptions: zones
+      .filter(zone => zone.active || zoneIds?.includes(zone.id))
+      .map(zone => ({value: zone.id, label: zone.name})),
+    selectUnit,
+  };
 }

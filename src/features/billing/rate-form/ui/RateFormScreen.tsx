@@ -14,12 +14,13 @@ import {FormField} from '@/shared/ui/formFields';
 import {FormScreen} from '@/shared/ui/FormScreen';
 import {SelectField} from '@/shared/ui/SelectField';
 import {useRateForm} from '../model/useRateForm';
+import {ConditionFields} from './ConditionFields';
 
 export function RateFormScreen({
   route: {params},
 }: ScreenProps<'RateForm'>): ReactElement {
   const {t} = useTranslation();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount, formatConditions} = useSettlementFormatters();
   const company = useCompany();
   const form = useRateForm(params);
   const {control} = form;
@@ -36,6 +37,7 @@ export function RateFormScreen({
           icon="tag-outline"
           title={joinDetails(
             t(`rateUnit.${params.rate.unit}.name`),
+            formatConditions(params.rate, params.rate.unit),
             formatAmount(params.rate.amount, params.rate.currency),
           )}
           message={t(`rateForm.effect.${params.mode}`)}
@@ -118,6 +120,9 @@ export function RateFormScreen({
           </FormField>
         )}
       </FormCard>
+      {(mode === 'create' || mode === 'correct') && (
+        <ConditionFields form={form} partyType={party.partyType} />
+      )}
     </FormScreen>
   );
 }

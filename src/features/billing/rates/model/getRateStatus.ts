@@ -1,11 +1,9 @@
 import {isRateEffective, type Rate} from '@tramo/domain';
 
-export const RATE_STATUSES = ['current', 'upcoming', 'ended'] as const;
-
 export function getRateStatus(
   rate: Rate,
   today: string,
-): (typeof RATE_STATUSES)[number] {
+): 'current' | 'upcoming' | 'ended' {
   if (isRateEffective(rate, today)) {
     return 'current';
   }

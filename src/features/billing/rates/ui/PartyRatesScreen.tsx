@@ -1,37 +1,41 @@
-import {groupBy, listRateGaps} from '@tramo/domain';
+import {listRateGaps, NO_TERMS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
-import {RowCard} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {Icon} from '@/shared/ui/Icon';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
-import {Section} from '@/shared/ui/Section';
-import {getRateStatus, RATE_STATUSES} from '../model/getRateStatus';
+import {Touchable} from '@/shared/ui/Touchable';
 import {useRatedParties} from '../model/useRatedParties';
-import {RateRow} from './RateRow';
+import {CurrentRateSections, InactiveRateSection} from './RateSections';
+import {TermsSection} from './TermsSection';
 
 export function PartyRatesScreen({
   route: {params},
 }: ScreenProps<'PartyRates'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {today} = useCompany();
+  const company = useCompany();
   const {formatRateGap} = useSettlementFormatters();
   const query = useRatedParties();
-  const {party, rates = []} =
-    query.data?.find(item => item.party.partyId === params.partyId) ?? {};
-  const ratesByStatus = groupBy(rates, rate => getRateStatus(rate, today));
+  const {
+    party,
+    rates = [],
+    terms = NO_TERMS,
+  } = query.data?.find(item => item.party.partyId === params.partyId) ?? {};
+  const currency = party?.currency ?? company.currency;
 
   return (
     <Screen
-      title={t('rates.title')}
-      subtitle={party?.partyName}
+      title={party?.partyName ?? t('rates.title')}
+      subtitle={party && joinDetails(t('rates.title'), currency)}
       footer={
         party && (
           <Button
@@ -56,17 +60,26 @@ export function PartyRatesScreen({
                   message={t('rates.gapMessage')}
                 />
               ))}
-              {RATE_STATUSES.filter(status => ratesByStatus.has(status)).map(
-                status => (
-                  <Section key={status} title={t(`rates.status.${status}`)}>
-                    <RowCard>
-                      {ratesByStatus.get(status)?.map(rate => (
-                        <RateRow key={rate.id} party={party} rate={rate} />
-                      ))}
-                    </RowCard>
-                  </Section>
-                ),
-              )}
+              <CurrentRateSections party={party} rates={rates} />
+              <InactiveRateSection
+                party={party}
+                rates={rates}
+                status="upcoming"
+              />
+              <TermsSection party={party} terms={terms} currency={currency} />
+              <Touchable
+                onPress={() =>
+                  navigation.navigate('ShipmentQuote', {party, rates})
+                }>
+                <Banner
+                  tone="brand"
+                  icon="calculator-variant-outline"
+                  title={t('shipmentQuote.title')}
+                  message={t('shipmentQuote.hint')}
+                  trailing={<Icon name="chevron-right" color="brand" />}
+                />
+              </Touchable>
+              <InactiveRateSection party={party} rates={rates} status="ended" />
               <Button
                 variant="outline"
                 icon="content-copy"

@@ -1,8 +1,9 @@
-import type {Party, Rate} from '@tramo/domain';
+import {listExcludedConditions, type Party, type Rate} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
+import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {ActionSheet} from '@/shared/ui/ActionSheet';
@@ -19,23 +20,30 @@ const EDIT_ACTIONS = [
 export function RateRow({
   party,
   rate,
+  showUnit = false,
 }: {
   party: Party;
   rate: Rate;
+  showUnit?: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatDate, formatPeriod} = useSettlementFormatters();
+  const {formatConditions, formatDate, formatPeriod} =
+    useSettlementFormatters();
   const actionSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const {deleteRate, isDeleting} = useRateDeletion(rate.id, deleteSheet.close);
   const {unit, effectiveFrom, effectiveTo} = rate;
+  const unitName = t(`rateUnit.${unit}.name`);
+  const conditionText = formatConditions(rate, unit);
+  const isBaseRate =
+    !conditionText && !listExcludedConditions(rate).includes('zoneIds');
 
-  function formatValidity(): string {
+  function formatValidity(): string | null {
     if (!effectiveFrom) {
-      return effectiveTo
-        ? t('rates.untilDate', {date: formatDate(effectiveTo)})
-        : t('rates.allUnsettledWork');
+      return (
+        effectiveTo && t('rates.untilDate', {date: formatDate(effectiveTo)})
+      );
     }
     return effectiveTo
       ? formatPeriod(effectiveFrom, effectiveTo)
@@ -45,16 +53,19 @@ export function RateRow({
   return (
     <>
       <ListRow
-        title={t(`rateUnit.${unit}.name`)}
-        subtitle={formatValidity()}
+        title={conditionText || t('rateConditions.completed')}
+        subtitle={joinDetails(
+          showUnit ? unitName : isBaseRate && t('rateConditions.none'),
+          formatValidity(),
+        )}
         trailing={<AmountText amount={rate.amount} currency={rate.currency} />}
         onPress={actionSheet.open}
       />
       <ActionSheet
         isOpen={actionSheet.isOpen}
         onClose={actionSheet.close}
-        title={t(`rateUnit.${unit}.name`)}
-        message={t(`rateUnit.${unit}.explanation`)}
+        title={unitName}
+        message={conditionText || t(`rateUnit.${unit}.explanation`)}
         actions={[
           ...EDIT_ACTIONS.map(({mode, icon}) => ({
             icon,

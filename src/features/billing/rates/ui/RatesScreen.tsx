@@ -1,4 +1,6 @@
 import {
+  getElement,
+  groupBy,
   isRateEffective,
   PARTY_TYPES,
   type PartyType,
@@ -29,8 +31,11 @@ export function RatesScreen(): ReactElement {
   const query = useRatedParties();
   const [partyType, setPartyType] = useState<PartyType>('driver');
 
-  function formatRate({unit, amount, currency}: Rate): string {
-    return `${formatAmount(amount, currency)} ${t(`rateUnit.${unit}.name`).toLowerCase()}`;
+  /** Shows the first rate of a unit, which is its most general one, and counts the others. */
+  function formatUnitRates(unitRates: Rate[]): string {
+    const {unit, amount, currency} = getElement(unitRates, 0);
+    const text = `${formatAmount(amount, currency)} ${t(`rateUnit.${unit}.name`).toLowerCase()}`;
+    return unitRates.length > 1 ? `${text} (+${unitRates.length - 1})` : text;
   }
 
   return (
@@ -59,13 +64,14 @@ export function RatesScreen(): ReactElement {
               const currentRates = rates.filter(rate =>
                 isRateEffective(rate, today),
               );
+              const ratesByUnit = groupBy(currentRates, rate => rate.unit);
               return (
                 <ListRow
                   leading={<Avatar name={partyName} />}
                   title={partyName}
                   subtitle={joinDetails(
                     !active && t('rates.inactive'),
-                    ...currentRates.map(formatRate),
+                    ...[...ratesByUnit.values()].map(formatUnitRates),
                   )}
                   trailing={
                     active && currentRates.length === 0 ? (

@@ -1,19 +1,18 @@
 import {
   groupBy,
-  isMeasureUnit,
   isWorkLine,
-  MEASURE_UNITS,
   sumAmounts,
+  type SettlementLine,
   type SettlementView,
-  type WorkLine,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getSettlementSource} from '@/entities/settlement/model/getSettlementSource';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {joinDetails} from '@/shared/lib/joinDetails';
+import {LineRow} from '@/entities/settlement/ui/LineRow';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {usePermission} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -26,30 +25,39 @@ export function WorkSections({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatAmount, formatQuantity, formatShortPeriod} =
-    useSettlementFormatters();
+  const canOpenShipments = usePermission('runOperations');
+  const {formatLineTitle} = useSettlementFormatters();
   const source = getSettlementSource(settlement);
   const {currency, unratedStopCount} = settlement;
-  const workLines = settlement.lines.filter(isWorkLine);
+  const linesBySection = groupBy(
+    settlement.lines.filter(line => line.kind !== 'adjustment'),
+    line => (isWorkLine(line) ? line.kind : 'extra'),
+  );
+  const periodLinesByTitle = groupBy(
+    settlement.lines.filter(isWorkLine).filter(line => line.kind === 'period'),
+    formatLineTitle,
+  );
 
-  function formatCalculation(line: WorkLine): string {
-    const needsDates =
+  /** Dates tell apart the versions of a rate, and mark the work of other periods. */
+  function needsDates(line: SettlementLine): boolean {
+    return (
       line.kind !== 'period' ||
-      workLines.some(
-        other =>
-          other !== line && other.kind === 'period' && other.unit === line.unit,
-      );
-    const suffix = isMeasureUnit(line.unit)
-      ? ` ${MEASURE_UNITS[line.unit].symbol}`
-      : '';
-    return joinDetails(
-      `${formatQuantity(line.qty)}${suffix} × ${formatAmount(line.rate, currency)}`,
-      needsDates && formatShortPeriod(line.dateFrom, line.dateTo),
-      line.reversedNumber,
+      periodLinesByTitle.get(formatLineTitle(line))?.length !== 1
     );
   }
 
-  if (workLines.length === 0 && unratedStopCount === 0) {
+  function getPressHandler(line: SettlementLine): (() => void) | undefined {
+    if (isWorkLine(line)) {
+      return () => navigation.navigate('SettlementStops', {source, line});
+    }
+    if (line.kind === 'charge' && canOpenShipments) {
+      const {shipmentId} = line;
+      return () => navigation.navigate('ShipmentDetail', {shipmentId});
+    }
+    return undefined;
+  }
+
+  if (linesBySection.size === 0 && unratedStopCount === 0) {
     return (
       <Banner
         tone="neutral"
@@ -60,33 +68,36 @@ export function WorkSections({
   }
   return (
     <>
-      {[...groupBy(workLines, line => line.kind)].map(([kind, lines]) => (
+      {[...linesBySection].map(([section, lines]) => (
         <Section
-          key={kind}
-          title={t(`settlement.section.${kind}`)}
-          detail={t('settlement.quantityTimesRate')}>
+          key={section}
+          title={t(`settlement.section.${section}`)}
+          detail={
+            section === 'extra' ? undefined : t('settlement.quantityTimesRate')
+          }>
           <RowCard>
             {lines.map(line => (
-              <ListRow
+              <LineRow
                 key={line.id}
-                title={t(`rateUnit.${line.unit}.line`)}
-                subtitle={formatCalculation(line)}
-                trailing={
-                  <AmountText amount={line.amount} currency={currency} />
-                }
-                onPress={() =>
-                  navigation.navigate('SettlementStops', {source, line})
-                }
+                line={line}
+                currency={currency}
+                showDates={needsDates(line)}
+                onPress={getPressHandler(line)}
               />
             ))}
-            {lines.length > 1 && lines.length < settlement.lines.length && (
-              <ListRow
-                title={t('settlement.subtotal')}
-                trailing={
-                  <AmountText amount={sumAmounts(lines)} currency={currency} />
-                }
-              />
-            )}
+            {section !== 'extra' &&
+              lines.length > 1 &&
+              lines.length < settlement.lines.length && (
+                <ListRow
+                  title={t('settlement.subtotal')}
+                  trailing={
+                    <AmountText
+                      amount={sumAmounts(lines)}
+                      currency={currency}
+                    />
+                  }
+                />
+              )}
           </RowCard>
         </Section>
       ))}

@@ -9,12 +9,13 @@ import type {SettlementSource} from '@/shared/navigation/settlementParams';
 
 export function useSettlementStops(
   source: SettlementSource,
-  {kind, dateFrom, dateTo, reversedNumber}: WorkLine,
+  {kind, dateFrom, dateTo, reversedNumber, rateId}: WorkLine,
 ): UseInfiniteQueryResult<SettlementStop[]> {
   const query = {
     kind,
     dateFrom,
     dateTo,
+    rateId,
     reversedNumber: reversedNumber ?? undefined,
   };
   const isClosed = 'settlementId' in source;

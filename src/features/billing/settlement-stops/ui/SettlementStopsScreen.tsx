@@ -24,7 +24,7 @@ export function SettlementStopsScreen({
   const navigation = useAppNavigation();
   const canOpenShipments = usePermission('runOperations');
   const {formatShortDate, localeTag} = useFormatters();
-  const {formatShortPeriod} = useSettlementFormatters();
+  const {formatLineTitle, formatShortPeriod} = useSettlementFormatters();
   const {kind, unit, dateFrom, dateTo} = params.line;
   const query = useSettlementStops(params.source, params.line);
 
@@ -49,7 +49,7 @@ export function SettlementStopsScreen({
 
   return (
     <Screen
-      title={t(`rateUnit.${unit}.line`)}
+      title={formatLineTitle(params.line)}
       subtitle={joinDetails(
         kind !== 'period' && t(`settlement.section.${kind}`),
         formatShortPeriod(dateFrom, dateTo),
@@ -62,9 +62,11 @@ export function SettlementStopsScreen({
             subtitle={[
               joinDetails(
                 formatShortDate(stop.date),
-                stop.routeNumber === null
-                  ? t('handover.customer.title')
-                  : t('route.number', {number: stop.routeNumber}),
+                stop.routeNumber !== null &&
+                  t('route.number', {number: stop.routeNumber}),
+                stop.zoneName,
+                stop.outcome !== 'delivered' &&
+                  t(`rateOutcome.${stop.outcome}`),
               ),
               joinDetails(stop.recipientName, stop.addressText),
             ].join('\n')}

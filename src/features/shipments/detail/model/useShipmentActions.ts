@@ -41,6 +41,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const rescheduleSheet = useDisclosure();
   const replaceLinkSheet = useDisclosure();
   const canResolveReview = usePermission('resolveReview');
+  const canEditBilling = usePermission('editBilling');
   const canEditSettings = usePermission('editSettings');
   const canCancel = usePermission(
     getCancellationPermission(shipment, useCompany().maxAttempts),
@@ -107,6 +108,11 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
         icon: 'link-variant-off',
         label: t('trackingLink.replace'),
         onPress: replaceLinkSheet.open,
+      },
+      canEditBilling && {
+        icon: 'cash-plus',
+        label: t('shipmentCharge.add'),
+        onPress: () => navigation.navigate('ChargeForm', {shipment}),
       },
       canCancel &&
         canTransitionShipment(shipment, 'canceled') && {

@@ -22,6 +22,7 @@ import type {RefreshHandler} from '@/shared/ui/useRefreshControl';
 import {useShipmentActions} from '../model/useShipmentActions';
 import {AssignmentButton} from './AssignmentButton';
 import {BoxesSection} from './BoxesSection';
+import {ChargeSection} from './ChargeSection';
 import {ErasureBanner} from './ErasureBanner';
 import {HandoverSections} from './HandoverSections';
 import {LocationCard} from './LocationCard';
@@ -106,6 +107,7 @@ function ShipmentDetailContent({
           />
         ))}
         {!shipment.recipientErasedAt && <LocationCard shipment={shipment} />}
+        <ChargeSection shipment={shipment} />
         <BoxesSection shipment={shipment} />
         <TimelineSection events={shipment.events} />
       </ScrollBody>

@@ -15,6 +15,7 @@ import {notifications} from './notifications';
 import {periodEnd} from './periodEnd';
 import {pins} from './pins';
 import {planning} from './planning';
+import {prices} from './prices';
 import {proofs} from './proofs';
 import {publicPages} from './publicPages';
 import {recovery} from './recovery';
@@ -45,6 +46,7 @@ export const en = {
   ...periodEnd,
   ...pins,
   ...planning,
+  ...prices,
   ...proofs,
   ...publicPages,
   ...recovery,

@@ -1,5 +1,3 @@
-import {OUTCOME_TEXT} from '@tramo/domain';
-
 export const settlements = {
   rateUnit: {
     package: {
@@ -94,10 +92,6 @@ export const settlements = {
     lastDay: 'Last day',
     noEnd: 'No end date',
   },
-  rateOutcome: OUTCOME_TEXT.en,
-  partyTerms: {
-    kind: {surcharge: 'Surcharge', tax: 'Tax'},
-  },
   rateCopy: {
     title: 'Copy rates',
     open: {driver: 'Copy to other drivers', client: 'Copy to other clients'},
@@ -158,6 +152,7 @@ export const settlements = {
       prior: 'Prior periods',
       correction: 'Corrections',
       reversal: 'Voided proofs',
+      extra: 'Extras and taxes',
       adjustment: 'Adjustments',
     },
     quantityTimesRate: 'Quantity × rate',
@@ -169,7 +164,8 @@ export const settlements = {
     showEarlierWork: 'Show {{period}}',
     unrated_one: '{{count, number}} stop has no rate',
     unrated_other: '{{count, number}} stops have no rate',
-    unratedHint: 'To close, every day worked needs a rate, even a rate of 0.',
+    unratedHint:
+      'To close, every completed stop needs a rate, even a rate of 0.',
     warningTitle: 'Before you close',
     warning: {
       earlier_work_unsettled:
@@ -255,7 +251,7 @@ export const settlements = {
       'A period that starts after tomorrow cannot be closed yet.',
     settlement_total_changed:
       'The total has changed. Check it before you close.',
-    settlement_has_unrated_work: 'Some stops have no rate on their date.',
+    settlement_has_unrated_work: 'No rate applies to some stops.',
     too_many_adjustments:
       'A settlement takes at most {{limit, number}} adjustments.',
   },

@@ -1,4 +1,3 @@
-import {OUTCOME_TEXT} from '@tramo/domain';
 import type * as en from '../en/settlements';
 
 export const settlements: typeof en.settlements = {
@@ -95,10 +94,6 @@ export const settlements: typeof en.settlements = {
     lastDay: 'Último día',
     noEnd: 'Sin fecha final',
   },
-  rateOutcome: OUTCOME_TEXT.es,
-  partyTerms: {
-    kind: {surcharge: 'Recargo', tax: 'Impuesto'},
-  },
   rateCopy: {
     title: 'Copiar tarifas',
     open: {
@@ -162,6 +157,7 @@ export const settlements: typeof en.settlements = {
       prior: 'Períodos anteriores',
       correction: 'Correcciones',
       reversal: 'Pruebas anuladas',
+      extra: 'Extras e impuestos',
       adjustment: 'Ajustes',
     },
     quantityTimesRate: 'Cantidad × tarifa',
@@ -174,7 +170,7 @@ export const settlements: typeof en.settlements = {
     unrated_one: '{{count, number}} parada no tiene tarifa',
     unrated_other: '{{count, number}} paradas no tienen tarifa',
     unratedHint:
-      'Para cerrar, cada día trabajado necesita una tarifa, aunque sea de 0.',
+      'Para cerrar, cada parada hecha necesita una tarifa, aunque sea de 0.',
     warningTitle: 'Antes de cerrar',
     warning: {
       earlier_work_unsettled:
@@ -257,7 +253,7 @@ export const settlements: typeof en.settlements = {
       'Un período que empieza después de mañana aún no se puede cerrar.',
     settlement_total_changed: 'El total cambió. Revísalo antes de cerrar.',
     settlement_has_unrated_work:
-      'Algunas paradas no tienen tarifa en su fecha.',
+      'A algunas paradas no les aplica ninguna tarifa.',
     too_many_adjustments:
       'Una liquidación admite hasta {{limit, number}} ajustes.',
   },

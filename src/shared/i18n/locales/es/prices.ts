@@ -1,0 +1,75 @@
+import {OUTCOME_TEXT} from '@tramo/domain';
+import type * as en from '../en/prices';
+
+export const prices: typeof en.prices = {
+  multiSelect: {done: 'Listo'},
+  rateOutcome: OUTCOME_TEXT.es,
+  rateConditions: {
+    title: 'Condiciones',
+    completed: 'Entregado o recogido',
+    none: 'Cualquier zona y peso',
+    mostSpecific: 'Aplica la más específica',
+    outcomes: 'Aplica a',
+    outcomesMissing: 'Elige al menos uno.',
+    zones: 'Zonas',
+    anyZone: 'Cualquier zona',
+    anyClient: 'Cualquier cliente',
+    minWeight: 'Más de',
+    maxWeight: 'Hasta',
+    anyWeight: 'Cualquier peso',
+    includedBoxes: 'Cajas incluidas por envío',
+    includedMeasure: 'Incluido por envío ({{symbol}})',
+    includedHint: 'Solo cuenta lo que exceda.',
+  },
+  partyTerms: {
+    title: 'Términos',
+    add: 'Añadir mínimo, recargo o impuesto',
+    effect:
+      'Aplican a todo el trabajo sin liquidar. Las liquidaciones cerradas no cambian.',
+    minimum: 'Mínimo por envío',
+    minimumHint:
+      'Completa el importe de un envío hecho si sus tarifas suman menos.',
+    minimumInvalid: 'Escribe un importe con hasta 2 decimales, como 8.00.',
+    kind: {surcharge: 'Recargo', tax: 'Impuesto'},
+    kindHint: {
+      surcharge: 'Sobre el trabajo y el mínimo.',
+      tax: 'Sobre todas las líneas, menos los ajustes.',
+    },
+    addLine: {surcharge: 'Añadir recargo', tax: 'Añadir impuesto'},
+    removeLine: 'Quitar',
+    label: 'Nombre',
+    labelExample: {surcharge: 'Combustible', tax: 'IVA'},
+    percent: 'Porcentaje',
+    percentInvalid: 'Escribe un porcentaje de 0 a 100.',
+    percentOf: '{{percent}} de {{base}}',
+  },
+  shipmentQuote: {
+    title: 'Probar un envío',
+    hint: 'Mira el precio según zona, peso y cajas.',
+    outcome: 'Resultado',
+    boxCount: 'Cajas',
+    invalid: 'Revisa este número.',
+    weightLb: 'Peso',
+    volumeFt3: 'Volumen',
+    result: 'A los precios de hoy',
+    unratedTitle: 'Ninguna tarifa aplica',
+    unratedMessage: 'Un envío así impediría cerrar la liquidación.',
+    sharedNote: 'No incluye las tarifas por día ni por ruta.',
+  },
+  shipmentCharge: {
+    section: 'Cargos y bonos',
+    add: 'Añadir cargo o bono',
+    party: {client: 'Cargo al cliente', driver: 'Bono al chofer'},
+    labelHint: 'Por ejemplo, urgente o escaleras. Aparece en el documento.',
+    pendingNotice: 'Cuenta cuando el envío se complete.',
+    status: {
+      pending: 'Cuenta al completarse',
+      unsettled: 'Sin liquidar',
+      settled: 'Liquidado',
+    },
+    deleteTitle: '¿Eliminar “{{label}}”?',
+    deleteMessage: 'No contará en ninguna liquidación.',
+    deleteSettledMessage:
+      'Ya se liquidó, así que la próxima liquidación lo descuenta.',
+  },
+};
