@@ -10,7 +10,7 @@ export const SPANISH_TEXT: typeof ENGLISH_TEXT = {
   history: 'Historial',
   show: 'Ver',
   showEarlier: 'Ver anteriores',
-  errorTitle: 'No se pudo',
+  errorTitle: 'Algo salió mal',
   backToPortal: 'Volver al portal',
   formatBetween: (start, end) => `entre ${start} y ${end}`,
   formatAfter: time => `desde ${time}`,
@@ -101,14 +101,14 @@ export const SPANISH_TEXT: typeof ENGLISH_TEXT = {
   invoices: {
     total: 'Total',
     formatPayment: date => `Pagada el ${date}`,
-    collected: 'Cobrado para ti',
+    collected: 'Cobrado contra entrega',
     empty:
       'Tus prefacturas aparecerán aquí cuando tu empresa de reparto las cierre.',
   },
   manifests: {
     lastDate: 'Dos semanas hasta el',
     enteredByHand: 'Pedidos sin archivo',
-    report: 'Informe de recepción',
+    report: 'Reporte de recepción',
     formatProgress: (count, total) => `Cajas recibidas: ${count} de ${total}`,
     complete: 'Completo',
     formatShortage: count => `${count} sin recibir`,

@@ -66,7 +66,7 @@ export const PROOF_PDF_TEXT: Record<Locale, ProofPdfText> = {
     recipient: 'Destinatario',
     contact: 'Contacto',
     address: 'Dirección',
-    pin: 'Punto de la dirección',
+    pin: 'Pin de la dirección',
     instruction: 'Instrucción',
     boxes: 'Cajas',
     boxCodes: 'Códigos de las cajas',

@@ -151,7 +151,7 @@ export const administration = {
     create: 'Create key',
     clientHint: "The key reaches only this client's shipments.",
     name: 'Name',
-    nameHint: "A shipment's history shows it, such as “Web shop”.",
+    nameHint: "A shipment's timeline shows it, such as “Web shop”.",
     key: 'API key',
     lastUsed: 'Last used {{time}}',
     neverUsed: 'Never used',

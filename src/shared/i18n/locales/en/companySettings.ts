@@ -34,7 +34,7 @@ export const companySettings = {
       block:
         'More than {{limit, number}} m from the destination, the app shows the distance and does not save. The driver can move closer or send the delivery for review.',
     },
-    note: "A failed stop is never blocked. The distance is measured to the stop's pin, so correct imprecise pins before dispatch.",
+    note: "A failed stop is never blocked. The distance is measured to the stop's pin, so correct doubtful locations before dispatch.",
   },
   records: {
     name: 'Name',

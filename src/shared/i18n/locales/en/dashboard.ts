@@ -7,7 +7,7 @@ export const dashboard = {
     runningLate: 'running late',
     onTheRoad: 'On the road',
     map: 'Map',
-    mapCaption: 'Each van at its last proof',
+    mapCaption: 'Each vehicle at its last proof',
     lastStop: 'Last stop {{time}}',
     noStopYet: 'No stop yet',
     noStopLeft: 'No stop left',

@@ -122,7 +122,7 @@ export const inventory = {
     label: 'What happens next',
     retry: {
       name: 'Try again',
-      description: 'The shipment goes back on the board.',
+      description: 'The shipment is ready for a route again.',
     },
     hold: {
       name: 'Hold for the office',

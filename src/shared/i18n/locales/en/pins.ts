@@ -10,8 +10,8 @@ export const pins = {
     location: 'Location',
     learnedFrom: "Learned from {{driverName}}'s visit on {{date}}.",
     source: {
-      exact: "From the client's coordinates or an address point.",
-      street: 'Placed on its street from nearby address points.',
+      exact: "From the client's coordinates or the address data.",
+      street: 'Placed on its street from nearby addresses.',
       manual: 'Corrected by the office.',
       area: 'Only the center of the postal code.',
       approximate: 'Only a guess from the street or the city.',
@@ -20,7 +20,7 @@ export const pins = {
     noAddressPoints: {
       title: 'No address data for your area',
       message:
-        'Ask whoever runs your Tramo server to load the free address points of OpenAddresses. Meanwhile, Tramo learns each address from its first delivery, or when you fix its location.',
+        'Ask whoever runs your Tramo server to load the free address data of OpenAddresses. Meanwhile, Tramo learns each address from its first delivery, or when you fix its location.',
     },
     guess: {
       distance: 'The pin is only a guess, {{distance}} from here',

@@ -18,7 +18,7 @@ export const planning = {
     title: 'Shift and limits',
     shiftStart: 'Starts',
     shiftEnd: 'Ends',
-    maxStopCount: 'Most stops in a day',
+    maxStopCount: 'Maximum stops per day',
     maxWeightLb: 'Weight limit',
     maxVolumeFt3: 'Volume limit',
     usualTime: 'As usual',

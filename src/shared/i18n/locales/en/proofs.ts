@@ -166,7 +166,7 @@ export const proofs = {
     reject: {
       title: 'Reject this proof?',
       message:
-        'It is neither billed nor paid, and stays in the history. If the route is still open, {{authorName}} gets the stop back.',
+        'It is neither billed nor paid, and stays in the timeline. If the route is still open, {{authorName}} gets the stop back.',
       done: 'Proof rejected',
     },
     waiver: {

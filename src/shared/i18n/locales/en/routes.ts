@@ -50,9 +50,9 @@ export const routes = {
     unlocatedWarning_one: '{{count, number}} stop has no location',
     unlocatedWarning_other: '{{count, number}} stops have no location',
     unlocatedConsequence: 'The driver will have only the written address.',
-    impreciseWarning_one: '{{count, number}} stop has an imprecise location',
+    impreciseWarning_one: '{{count, number}} stop has a doubtful location',
     impreciseWarning_other:
-      '{{count, number}} stops have an imprecise location',
+      '{{count, number}} stops have a doubtful location',
     impreciseConsequence:
       'The pin can be 1 to 3 km off, so the distance rule may block the driver at the right door.',
     correctLocations: 'Correct locations',

@@ -52,7 +52,7 @@ export const warehouse = {
     },
     canceledNotice: 'It goes on no route. Keep it apart for its client.',
     setAsideNotice:
-      'This box should not be here. Tell a manager; the scan is in its history.',
+      'This box should not be here. Tell a manager; the scan is in its timeline.',
     attemptNotice: '{{attempts}} of {{limit, number}} attempts used',
     lastAttemptNotice:
       'No attempts left. Hold it until a manager decides in Review.',

@@ -24,9 +24,9 @@ export const administration: typeof en.administration = {
       webhook: 'Webhook',
     },
     action: {
-      created: 'Añadió: {{name}}',
-      changed: 'Cambió: {{name}}',
-      deleted: 'Eliminó: {{name}}',
+      created: 'Añadido por {{name}}',
+      changed: 'Cambiado por {{name}}',
+      deleted: 'Eliminado por {{name}}',
     },
     yes: 'Sí',
     no: 'No',

@@ -62,7 +62,7 @@ export const cash: typeof en.cash = {
     },
     reversed: 'Revertido',
     counter: 'Mostrador',
-    recordedBy: 'Registró {{name}}',
+    recordedBy: 'Registrado por {{name}}',
     emptyTitle: 'No hay pagos',
     emptyMessage: 'Aquí aparece el dinero cobrado contra entrega.',
   },

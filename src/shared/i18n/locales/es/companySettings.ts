@@ -36,7 +36,7 @@ export const companySettings: typeof en.companySettings = {
       block:
         'A más de {{limit, number}} m del destino, la app muestra la distancia y no guarda. El chofer puede acercarse o enviar la entrega a revisión.',
     },
-    note: 'Una parada fallida nunca se bloquea. La distancia se mide hasta el pin de la parada: corrige las ubicaciones imprecisas antes de despachar.',
+    note: 'Una parada fallida nunca se bloquea. La distancia se mide hasta el pin de la parada: corrige las ubicaciones dudosas antes de despachar.',
   },
   records: {
     name: 'Nombre',

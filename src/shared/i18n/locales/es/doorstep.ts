@@ -23,8 +23,8 @@ export const doorstep: typeof en.doorstep = {
       awaiting_scan: 'Escanea su etiqueta',
     },
     tickByHand: 'Etiqueta ilegible: entregarla',
-    scannedBoxes: 'Con escaneo: {{codes}}',
-    unreadableBoxes: 'Etiqueta ilegible: {{codes}}',
+    scannedBoxes: 'Escaneado: {{codes}}',
+    unreadableBoxes: 'Marcado a mano: {{codes}}',
     wrongStop: 'Caja equivocada: {{code}} es de la parada {{seq}}',
     wrongRoute:
       'Caja equivocada: {{code}} es de la parada {{seq}} de la ruta {{routeNumber}}',

@@ -11,7 +11,7 @@ export const importRepairs: typeof en.importRepairs = {
     updatesShipment: 'Actualiza un envío guardado',
     chooseAgain: 'Elegir de nuevo',
   },
-  rowDrop: {drop: 'Quitar fila {{row}}'},
+  rowDrop: {drop: 'Excluir fila {{row}}'},
   codePrefix: {
     label: 'Prefijo de códigos',
     hint: 'Para un cliente cuyos números de pedido repiten los de otro. Sus etiquetas se escanean igual.',

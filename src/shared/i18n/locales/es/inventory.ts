@@ -73,7 +73,7 @@ export const inventory: typeof en.inventory = {
       name: 'Destinatario',
       title: 'Entrega en mostrador',
       heading: 'Cuenta como una entrega',
-      message: 'Se le cobra al cliente y no se le paga a ningún chofer.',
+      message: 'Se le factura al cliente y no se le paga a ningún chofer.',
     },
     client: {
       name: 'Cliente',
@@ -95,7 +95,7 @@ export const inventory: typeof en.inventory = {
     title: '¿Anular esta entrega?',
     message: {
       customer:
-        'Las cajas vuelven a figurar en el almacén y la entrega ya no se cobra. No se puede deshacer.',
+        'Las cajas vuelven a figurar en el almacén y la entrega ya no se factura. No se puede deshacer.',
       client:
         'Las cajas vuelven a figurar en el almacén y el envío queda como estaba. No se puede deshacer.',
     },

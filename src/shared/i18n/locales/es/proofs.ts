@@ -36,10 +36,10 @@ export const proofs: typeof en.proofs = {
     noDestination: 'La dirección no tiene ubicación para comparar',
   },
   proofMap: {
-    title: 'Mapa del punto y la ubicación del chofer',
+    title: 'Mapa del pin y la ubicación del chofer',
     marker: {
-      pin: 'Punto',
-      currentPin: 'Punto nuevo',
+      pin: 'Pin',
+      currentPin: 'Pin nuevo',
       position: 'Ubicación del chofer',
     },
   },
@@ -53,9 +53,9 @@ export const proofs: typeof en.proofs = {
     title: '¿Anular esta prueba?',
     message: {
       delivered:
-        'La entrega ya no se cobra ni se paga, y sus cajas se esperan en el almacén. No se puede deshacer.',
+        'La entrega ya no se factura ni se paga, y sus cajas se esperan en el almacén. No se puede deshacer.',
       picked:
-        'La recogida ya no se cobra ni se paga, y vuelve a esperar una ruta. No se puede deshacer.',
+        'La recogida ya no se factura ni se paga, y vuelve a esperar una ruta. No se puede deshacer.',
       failed: 'La visita ya no cuenta como intento. No se puede deshacer.',
     },
     reason: 'Motivo',
@@ -68,7 +68,7 @@ export const proofs: typeof en.proofs = {
       pickup: 'Marca el envío como recogido',
     },
     message:
-      'Se le cobra al cliente y se le paga al chofer de su última ruta. La prueba no lleva ubicación e indica que la registró la oficina.',
+      'Se le factura al cliente y se le paga al chofer de su última ruta. La prueba no lleva ubicación e indica que la registró la oficina.',
     reason: 'Por qué no hay prueba del chofer',
     done: 'Prueba de oficina registrada',
   },
@@ -117,13 +117,13 @@ export const proofs: typeof en.proofs = {
       foreign_label: 'El chofer escaneó la etiqueta de otro envío.',
       address_changed: 'El chofer tenía la dirección anterior al cambio.',
       pin_moved:
-        'Se tomó lejos del punto que la oficina corrigió mientras tanto.',
+        'Se tomó lejos del pin que la oficina corrigió mientras tanto.',
       payment_missing: 'Había un monto a cobrar y no se cobró nada.',
       payment_differs: 'El pago no coincide con el monto a cobrar.',
-      far_from_pin: 'El chofer la confirmó lejos del punto.',
+      far_from_pin: 'El chofer la confirmó lejos del pin.',
       low_accuracy: 'El margen de error del GPS superó el límite de distancia.',
       pickup_without_proof:
-        'Las cajas llegaron sin prueba, así que la recogida no se cobra.',
+        'Las cajas llegaron sin prueba, así que la recogida no se factura.',
       requested: 'El chofer pidió una revisión.',
       box_count_mismatch:
         'El chofer no recogió exactamente las cajas esperadas.',
@@ -149,11 +149,11 @@ export const proofs: typeof en.proofs = {
       correctPayment: 'Corregir el pago',
       clearFlags: 'Marcar como verificada',
       declineUndo: 'Mantener la prueba',
-      waiveProof: 'Dejar sin cobrar',
+      waiveProof: 'Dejar sin facturar',
       grantAttempt: 'Dar otro intento',
       returnToClient: 'Devolver al cliente',
       cancel: 'Cancelar el envío',
-      reportLost: 'Cancelar por pérdida',
+      reportLost: 'Cancelar por extravío',
       correctPickup: 'Corregir la recogida',
       officeProof: 'Registrar prueba de oficina',
       voidProof: 'Anular la prueba',
@@ -162,27 +162,27 @@ export const proofs: typeof en.proofs = {
     accept: {
       title: '¿Aceptar esta prueba?',
       message:
-        'Cuenta como cualquier otra prueba de {{authorName}}, también para el cobro y el pago.',
+        'Cuenta como cualquier otra prueba de {{authorName}}, también para la facturación y el pago.',
       replacementMessage:
-        'Reemplaza la prueba de {{authorName}}, que se anula. Al cliente se le cobra una sola vez.',
+        'Reemplaza la prueba de {{authorName}}, que se anula. Al cliente se le factura una sola vez.',
       done: 'Prueba aceptada',
     },
     reject: {
       title: '¿Rechazar esta prueba?',
       message:
-        'No se cobra ni se paga, y queda en el historial. Si la ruta sigue abierta, la parada vuelve a {{authorName}}.',
+        'No se factura ni se paga, y queda en el historial. Si la ruta sigue abierta, la parada vuelve a {{authorName}}.',
       done: 'Prueba rechazada',
     },
     waiver: {
-      title: '¿Dejar esta recogida sin cobrar?',
+      title: '¿Dejar esta recogida sin facturar?',
       message:
-        'Elígelo cuando ningún chofer recogió las cajas. No se le cobra al cliente ni se le paga a ningún chofer.',
-      done: 'La recogida quedó sin cobrar',
+        'Elígelo cuando ningún chofer recogió las cajas. No se le factura al cliente ni se le paga a ningún chofer.',
+      done: 'La recogida quedó sin facturar',
     },
     flagsCleared: 'Prueba verificada',
     attemptGranted: 'El envío puede salir en ruta una vez más',
     correctionMessage:
-      'Al cliente se le cobran estas cantidades, y el almacén espera este número de cajas.',
+      'Al cliente se le facturan estas cantidades, y el almacén espera este número de cajas.',
     pickupCorrected: 'Recogida corregida',
   },
   errors: {

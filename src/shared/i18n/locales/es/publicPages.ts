@@ -5,7 +5,7 @@ export const publicPages: typeof en.publicPages = {
     section: 'Para clientes y destinatarios',
     title: 'Enlaces de rastreo y portal',
     explanation:
-      'Cada envío tiene una página para su destinatario, cuyo enlace va en Compartir estado y en el mensaje del chofer. El personal de un cliente entra al portal: agrégalo en Choferes y usuarios, con el rol Cliente.',
+      'Cada envío tiene una página para su destinatario, cuyo enlace va en Compartir estado y en el mensaje del chofer. El personal de un cliente entra al portal: añádelo en Choferes y usuarios, con el rol Cliente.',
     shareAddress: 'Compartir dirección del portal',
     offTitle: 'No hay enlaces de rastreo',
     offMessage:

@@ -52,9 +52,9 @@ export const routes: typeof en.routes = {
     unlocatedWarning_one: '{{count, number}} parada no tiene ubicación',
     unlocatedWarning_other: '{{count, number}} paradas no tienen ubicación',
     unlocatedConsequence: 'El chofer solo tendrá la dirección escrita.',
-    impreciseWarning_one: '{{count, number}} parada tiene ubicación imprecisa',
+    impreciseWarning_one: '{{count, number}} parada tiene ubicación dudosa',
     impreciseWarning_other:
-      '{{count, number}} paradas tienen ubicación imprecisa',
+      '{{count, number}} paradas tienen ubicación dudosa',
     impreciseConsequence:
       'El pin puede desviarse de 1 a 3 km, y la regla de distancia podría bloquear al chofer en la puerta correcta.',
     correctLocations: 'Corregir ubicaciones',
@@ -145,7 +145,7 @@ export const routes: typeof en.routes = {
       'Optimizada, pero se llegará tarde a {{count, number}} paradas',
     optimizeRefused:
       'Solo se puede optimizar una ruta con todas sus paradas en el mapa.',
-    openShipment: 'Ver envío',
+    openShipment: 'Abrir envío',
     startHere: 'Empezar aquí',
     moveStop: 'Mover parada',
     moveMessage: 'Elige la nueva posición de {{name}}.',
@@ -218,7 +218,7 @@ export const routes: typeof en.routes = {
     precision: 'Precisión',
     moved: 'Movido {{distance}}',
     previous: 'Anterior',
-    useProofPosition: 'Usar el punto de la visita del {{date}}',
+    useProofPosition: 'Usar la ubicación de la visita del {{date}}',
     farFromDepot: 'Está a {{distance}} del almacén',
     farFromDepotAdvice: 'Revisa el signo menos y que la latitud vaya primero.',
     skip: 'Omitir',
@@ -235,7 +235,7 @@ export const routes: typeof en.routes = {
       'Estas paradas no pueden pasar a ese chofer o ruta. Elige otro.',
     invalid_route_state: 'La ruta cambió y ya no permite hacer esto.',
     route_empty: 'La ruta no tiene paradas.',
-    route_not_fully_loaded: 'Faltan cargar {{count, number}} cajas.',
+    route_not_fully_loaded: 'Falta cargar {{count, number}} cajas.',
     route_not_fully_loaded_one: 'Falta cargar 1 caja.',
     route_stops_changed:
       'Las paradas de la ruta cambiaron. Inténtalo de nuevo.',
