@@ -190,6 +190,6 @@ test("a period's workbook has what was collected for each client, and the net", 
   const [, , collections] = Object.values(await exportWeek(company));
 
   expect(collections).toMatchObject([
-    {Name: 'Acme', 'Net due from client': -35.5},
+    {Name: 'Acme', 'Net due from the client': -35.5},
   ]);
 });

@@ -22,7 +22,7 @@ function CountText({count, hasMore}: ShipmentCount): ReactElement {
     <AppText size="small" weight="medium" color="muted">
       {hasMore
         ? t('shipmentFilters.countAbove', {limit: count})
-        : t('shipmentFilters.count', {count})}
+        : t('counts.shipments', {count})}
     </AppText>
   );
 }

@@ -47,7 +47,6 @@ const ENGLISH_TEXT = {
   adjustments: 'Adjustments',
   grandTotal: 'Total',
   paidOn: 'Paid',
-  netDue: 'Net due from client',
   billing: {
     legalName: 'Legal name',
     address: 'Address',
@@ -112,7 +111,6 @@ export const DOCUMENT_TEXT: Record<Locale, DocumentText> = {
     adjustments: 'Ajustes',
     grandTotal: 'Total',
     paidOn: 'Pagada',
-    netDue: 'Neto a cobrar al cliente',
     billing: {
       legalName: 'Razón social',
       address: 'Dirección',

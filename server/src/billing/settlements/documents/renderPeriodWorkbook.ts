@@ -107,7 +107,7 @@ function buildLineWorksheet(input: PeriodWorkbookInput): Worksheet {
 function buildCollectionWorksheet(input: PeriodWorkbookInput): Worksheet {
   const text = DOCUMENT_TEXT[input.locale];
   const cashText = CASH_TEXT[input.locale];
-  const header = [cashText.collected, text.netDue, text.currency];
+  const header = [cashText.collected, cashText.net.company, text.currency];
   return buildWorksheet(
     input,
     cashText.collections,

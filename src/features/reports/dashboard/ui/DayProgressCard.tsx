@@ -26,7 +26,7 @@ export function DayProgressCard({
         {
           value: formatNumber(delivered),
           label: t('dashboard.deliveredOfTotal', {
-            total: delivered + out + failed,
+            count: delivered + out + failed,
           }),
           onPress: () => openShipments('delivered'),
         },

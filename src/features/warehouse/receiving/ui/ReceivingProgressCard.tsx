@@ -18,7 +18,7 @@ export function ReceivingProgressCard({
       <Row wrap align="baseline" justify="space-between">
         <Metric
           value={receivedBoxCount}
-          label={t('receiving.progress', {total: totalBoxCount})}
+          label={t('receiving.progress', {count: totalBoxCount})}
         />
         <AppText size="small" color="muted">
           {t('receiving.remaining', {count: totalBoxCount - receivedBoxCount})}

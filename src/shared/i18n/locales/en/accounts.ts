@@ -23,7 +23,7 @@ export const accounts = {
     password: 'Password',
     forgotPassword: 'Forgot your password? Ask your administrator.',
     portalWithoutAddress:
-      "This account is for the client portal, which opens in a browser. Ask your courier for its address, which ends in /portal.",
+      'This account is for the client portal, which opens in a browser. Ask your courier for its address, which ends in /portal.',
     switchLanguage: 'Cambiar a español',
     queuedProofs_one: '{{count, number}} proof is waiting on this phone',
     queuedProofs_other: '{{count, number}} proofs are waiting on this phone',
@@ -99,9 +99,8 @@ export const accounts = {
     invalid_credentials: 'The email or the password is incorrect.',
     account_disabled: 'Account disabled',
     portal_account:
-      "This account is for the client portal. Sign in with a browser at {{portalUrl}}",
-    app_account:
-      "This account signs in to the app, not to the client portal.",
+      'This account is for the client portal. Sign in with a browser at {{portalUrl}}',
+    app_account: 'This account signs in to the app, not to the client portal.',
     email_in_use: 'Another user already has this email.',
     name_in_use: '“{{name}}” already exists. Use another name.',
     client_inactive:

@@ -1,7 +1,8 @@
 export const dashboard = {
   dashboard: {
     toReview: '{{count, number}} to review',
-    deliveredOfTotal: 'of {{total, number}} delivered',
+    deliveredOfTotal_one: 'of {{count, number}} delivered',
+    deliveredOfTotal_other: 'of {{count, number}} delivered',
     failed_one: 'failed',
     failed_other: 'failed',
     runningLate: 'running late',

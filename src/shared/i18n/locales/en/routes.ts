@@ -51,8 +51,7 @@ export const routes = {
     unlocatedWarning_other: '{{count, number}} stops have no location',
     unlocatedConsequence: 'The driver will have only the written address.',
     impreciseWarning_one: '{{count, number}} stop has a doubtful location',
-    impreciseWarning_other:
-      '{{count, number}} stops have a doubtful location',
+    impreciseWarning_other: '{{count, number}} stops have a doubtful location',
     impreciseConsequence:
       'The pin can be 1 to 3 km off, so the distance rule may block the driver at the right door.',
     correctLocations: 'Correct locations',

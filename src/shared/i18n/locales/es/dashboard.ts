@@ -3,7 +3,8 @@ import type * as en from '../en/dashboard';
 export const dashboard: typeof en.dashboard = {
   dashboard: {
     toReview: '{{count, number}} por revisar',
-    deliveredOfTotal: 'de {{total, number}} entregados',
+    deliveredOfTotal_one: 'de {{count, number}} entregado',
+    deliveredOfTotal_other: 'de {{count, number}} entregados',
     failed_one: 'fallido',
     failed_other: 'fallidos',
     runningLate: 'con retraso',

@@ -140,7 +140,8 @@ export const imports: typeof en.imports = {
     rowErrors: {
       duplicate_in_file: 'La fila {{firstRow}} tiene el mismo código.',
       already_imported: 'Este cliente ya había mandado este envío.',
-      shipment_differs: 'Este cliente ya había mandado este código con otros datos.',
+      shipment_differs:
+        'Este cliente ya había mandado este código con otros datos.',
       code_in_use: 'Un envío de {{clientName}} ya usa este código.',
       damaged_number:
         'La hoja de cálculo lo convirtió en número y pudo perder dígitos. Escríbelo, o pide al cliente que exporte la columna como Texto.',

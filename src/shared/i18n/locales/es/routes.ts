@@ -53,8 +53,7 @@ export const routes: typeof en.routes = {
     unlocatedWarning_other: '{{count, number}} paradas no tienen ubicación',
     unlocatedConsequence: 'El chofer solo tendrá la dirección escrita.',
     impreciseWarning_one: '{{count, number}} parada tiene ubicación dudosa',
-    impreciseWarning_other:
-      '{{count, number}} paradas tienen ubicación dudosa',
+    impreciseWarning_other: '{{count, number}} paradas tienen ubicación dudosa',
     impreciseConsequence:
       'El pin puede desviarse de 1 a 3 km, y la regla de distancia podría bloquear al chofer en la puerta correcta.',
     correctLocations: 'Corregir ubicaciones',
@@ -120,7 +119,7 @@ export const routes: typeof en.routes = {
   routeDetail: {
     title: 'Ruta',
     start: 'Inicio',
-    next: 'Siguiente',
+    next: 'Próxima',
     finishedCount_one: '{{count, number}} terminada',
     finishedCount_other: '{{count, number}} terminadas',
     formerSeq: 'Era la parada {{seq}}',

@@ -2,8 +2,6 @@ import type * as en from '../en/shipmentFilters';
 
 export const shipmentFilters: typeof en.shipmentFilters = {
   shipmentFilters: {
-    count_one: '{{count, number}} envío',
-    count_other: '{{count, number}} envíos',
     countAbove: 'Más de {{limit, number}} envíos',
     location: 'Ubicación',
     doubtfulLocation: 'Ubicación dudosa',
