@@ -35,7 +35,7 @@ runScript(async () => {
       `Browser preview  http://localhost:${settings.METRO_PORT}`,
       `Metro (phone)    http://${lan ? host : 'localhost'}:${settings.METRO_PORT}`,
       `API              ${apiUrl}`,
-      `Clients' portal  ${apiUrl}${PORTAL_PATH}`,
+      `Client portal    ${apiUrl}${PORTAL_PATH}`,
       'Files to import  dev/sample/files',
       '',
       `Test logins (password: ${TEST_PASSWORD})`,
