@@ -34,6 +34,35 @@ function getLabelCodes(shipment: ShipmentWithBoxes): TrackingCodes {
   return shipment.remainderOf ?? shipment;
 }
 
+/** Returns true while a box of the shipment is awaited, or is with the company. */
+function hasBoxToScan(shipment: ShipmentWithBoxes): boolean {
+  return shipment.boxes.some(({state}) =>
+    state === 'expected'
+      ? isAwaitingVisit(shipment)
+      : !GONE_BOX_STATES.includes(state),
+  );
+}
+
+/** A remainder also has its order's tracking code, unless that code can identify a box of another of `shipments`. */
+function listTrackingCodes(
+  shipment: ShipmentWithBoxes,
+  shipments: readonly ShipmentWithBoxes[],
+): string[] {
+  const {id, trackingCode, remainderOf: order} = shipment;
+  if (!order || !hasBoxToScan(shipment)) {
+    return [trackingCode];
+  }
+  const orderCode = normalizeCode(order.trackingCode);
+  const isOrderCodeInUse = shipments
+    .filter(part => part.id !== id && (part.remainderOf ?? part).id === order.id)
+    .some(
+      part =>
+        hasBoxToScan(part) ||
+        part.boxes.some(box => normalizeCode(box.barcode) === orderCode),
+    );
+  return isOrderCodeInUse ? [trackingCode] : [trackingCode, order.trackingCode];
+}
+
 function matchOwnCodes(
   shipments: readonly ShipmentWithBoxes[],
   isMatch: CodePredicate,
@@ -42,13 +71,13 @@ function matchOwnCodes(
     const isOwnCode: CodePredicate = code =>
       isMatch(code) || isMatch(getOriginalForm(getLabelCodes(shipment), code));
     const boxes = shipment.boxes.filter(box => isOwnCode(box.barcode));
-    if (boxes.length > 0 || !isOwnCode(shipment.trackingCode)) {
+    if (boxes.length > 0 || !listTrackingCodes(shipment, shipments).some(isOwnCode)) {
       return boxes.map(box => ({shipment, box}));
     }
     const [firstBox = null, ...otherBoxes] = shipment.boxes;
     return [{shipment, box: otherBoxes.length === 0 ? firstBox : null}];
   });
-  // A shipment's tracking code can be the barcode of a box that went to its remainder.
+  // A shipment's tracking code can identify a box that went to its remainder.
   const originalIds = matches.flatMap(
     ({shipment}) => shipment.remainderOf?.id ?? [],
   );
@@ -80,15 +109,6 @@ function matchCodes(
     matchOwnCodes(shipments, isMatch),
     boundMatches,
   ].find(matches => matches.length > 0);
-}
-
-/** Returns true while a box of the shipment is awaited, or is with the company. */
-function hasBoxToScan(shipment: ShipmentWithBoxes): boolean {
-  return shipment.boxes.some(({state}) =>
-    state === 'expected'
-      ? isAwaitingVisit(shipment)
-      : !GONE_BOX_STATES.includes(state),
-  );
 }
 
 /** Chooses among shipments that were sent under one code: the open one, or else the latest. Throws when several are open. */

@@ -32,6 +32,7 @@ import {
   updateRemainderOrigin,
 } from '../../shipments/remainderQueries.ts';
 import {
+  getCodeAliases,
   getShipmentAliases,
   insertScanAliases,
 } from '../../shipments/scans/scanQueries.ts';
@@ -87,13 +88,14 @@ async function createRemainder(
     shipmentId: source.id,
   });
   await updateBoxShipment(context, boxes, id);
-  await insertScanAliases(
-    context,
-    getShipmentAliases({...original, id}, [
+  await insertScanAliases(context, [
+    ...getCodeAliases(id, original.trackingCode),
+    ...getShipmentAliases({...original, id}, [
       trackingCode,
+      original.trackingCode,
       ...boxes.map(box => box.barcode),
     ]),
-  );
+  ]);
   await refreshSearchText(context, id);
   await appendShipmentEvents(context, [id], {type: 'manifested'});
   return getShipment(context, id);
