@@ -261,6 +261,24 @@ test("an office proof puts its payment on the driver's balance", async ({
   expect(await getCashBalance(company)).toBe('45.50');
 });
 
+test.for([
+  [{method: 'cash', amount: '40'}, ['payment_flagged']],
+  [undefined, ['payment_flagged']],
+  [CASH_PAYMENT, []],
+])(
+  'an office proof with payment %j leaves %j in Review',
+  async ([payment, expected], {company}) => {
+    const {shipment} = await createDispatchedStop(company, DUE);
+
+    await company.admin.request(proofEndpoints.createOfficeProof, {
+      params: shipment,
+      body: {receiverName: 'Rita', reason: 'Phone lost', payment},
+    });
+
+    expect(await listReviewTypes(company)).toEqual(expected);
+  },
+);
+
 test("a proof's PDF shows its payment", async ({company}) => {
   const {proof} = await deliverForPayment(company);
 

@@ -3,6 +3,7 @@ import {
   canRecordOfficeProof,
   createStopSnapshot,
   DomainError,
+  findPaymentFlag,
   getProofPayment,
   getSuccessKind,
   NO_DELIVERY_DETAILS,
@@ -35,14 +36,16 @@ export async function recordOfficeProof(
   const stop = await getLatestDispatchedStop(context, shipmentId);
   const route = await getRouteSummary(context, stop.routeId);
   const kind = getSuccessKind(shipment.type);
+  const proofPayment = getProofPayment(
+    {...officeProof, kind},
+    shipment,
+    context.company.currency,
+  );
+  const paymentFlag = findPaymentFlag(proofPayment.payment, proofPayment.amountDue);
   const proof = {
     ...officeProof,
     ...NO_DELIVERY_DETAILS,
-    ...getProofPayment(
-      {...officeProof, kind},
-      shipment,
-      context.company.currency,
-    ),
+    ...proofPayment,
     id: randomUUID(),
     stopId: stop.id,
     shipmentId,
@@ -51,7 +54,7 @@ export async function recordOfficeProof(
     isOfficeProof: true,
     overridden: false,
     pickedBoxes: null,
-    flags: [],
+    flags: paymentFlag ? [paymentFlag] : [],
     snapshot: createStopSnapshot(stop),
     at: context.now.toISOString(),
     occurredAt: context.now.toISOString(),
