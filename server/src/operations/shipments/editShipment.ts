@@ -26,6 +26,7 @@ import {getInstruction} from '../../settings/instructions/instructionQueries.ts'
 import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {changeTrackingCode} from '../../shipments/changeTrackingCode.ts';
+import {listRemainders} from '../../shipments/remainderQueries.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
@@ -35,6 +36,7 @@ import {
 } from '../../shipments/shipmentZoneQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
+import {listProofsOfShipment} from '../proofs/proofQueries.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 import {appendEditEvent} from './appendEditEvent.ts';
@@ -129,6 +131,7 @@ export async function editShipment(
       [shipmentId],
       editedShipment.clientId,
     );
+    await moveRemainders(context, shipment, editedShipment.clientId);
   }
   const {stopCount, boxCount, ...measures} = getWorkQuantities(editedShipment);
   await correctWork(context, shipmentId, measures);
@@ -136,6 +139,27 @@ export async function editShipment(
 
   await notifyDriverOfEdit(context, shipment);
   await publishPendingStopChange(context, shipmentId);
+}
+
+/** Gives `clientId` the unsettled remainders that belong to the former client of `shipment`. */
+async function moveRemainders(
+  context: CommandContext,
+  shipment: ShipmentWithBoxes,
+  clientId: string,
+): Promise<void> {
+  const proofs = await listProofsOfShipment(context, shipment.id);
+  const remainders = await listRemainders(
+    context,
+    proofs.map(proof => proof.id),
+  );
+  for (const remainder of remainders) {
+    if (
+      remainder.clientId === shipment.clientId &&
+      !(await isShipmentSettled(context, remainder.id))
+    ) {
+      await editShipment(context, remainder.id, {clientId});
+    }
+  }
 }
 
 async function changeBoxCount(
