@@ -18,6 +18,13 @@ export const UNDOABLE_EVENT_TYPES: ShipmentEvent['type'][] = [
   'canceled',
   'restored',
   'tracking_link_replaced',
+  'charge_added',
+  'charge_removed',
+  'held_for_client',
+  'hold_released',
+  'today_moved_forward',
+  'today_moved_back',
+  'recipient_erased',
 ];
 
 export function assertImportIsSaved({

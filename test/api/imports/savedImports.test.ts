@@ -2,10 +2,13 @@ import {savedImportEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
+  addCharge,
   ADDRESS,
   buildCsv,
   buildManifest,
   cancelShipment,
+  CASH_PAYMENT,
+  correctPayment,
   createClient,
   createClosedSettlement,
   createDraftSettlement,
@@ -58,6 +61,15 @@ describe('Undo import', () => {
     expect(
       (await createSavedImport(company, FILE, {clientId})).shipments,
     ).toHaveLength(2);
+  });
+
+  test('deletes a shipment that has a one-off charge', async ({company}) => {
+    const {batch, shipments} = await createSavedImport(company, FILE);
+    await addCharge(company, shipments[0].id);
+
+    await undoImport(company, batch);
+
+    expect(await listTrackingCodes(company)).toEqual([]);
   });
 
   test('keeps a shipment that was scanned', async ({company}) => {
@@ -162,6 +174,20 @@ describe('Move to another client', () => {
 
     expect(await getDraftTotal(company, company.client)).toBe('0.00');
     expect(await getDraftTotal(company, otherClient)).toBe('5.00');
+  });
+
+  test('credits a collection to the new client only', async ({company}) => {
+    const {batch, proof, otherClient} = await createDeliveredImport(company);
+    await correctPayment(company, proof, CASH_PAYMENT);
+
+    await moveImport(company, batch, otherClient);
+
+    expect(
+      await createDraftSettlement(company, getClientParty(company.client)),
+    ).toMatchObject({collectionTotals: []});
+    expect(
+      await createDraftSettlement(company, getClientParty(otherClient)),
+    ).toMatchObject({collectionTotals: [{count: 1, amount: '45.50'}]});
   });
 
   test('there and back bills the first client once', async ({company}) => {
