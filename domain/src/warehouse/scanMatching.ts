@@ -54,7 +54,9 @@ function listTrackingCodes(
   }
   const orderCode = normalizeCode(order.trackingCode);
   const isOrderCodeInUse = shipments
-    .filter(part => part.id !== id && (part.remainderOf ?? part).id === order.id)
+    .filter(
+      part => part.id !== id && (part.remainderOf ?? part).id === order.id,
+    )
     .some(
       part =>
         hasBoxToScan(part) ||
@@ -71,7 +73,10 @@ function matchOwnCodes(
     const isOwnCode: CodePredicate = code =>
       isMatch(code) || isMatch(getOriginalForm(getLabelCodes(shipment), code));
     const boxes = shipment.boxes.filter(box => isOwnCode(box.barcode));
-    if (boxes.length > 0 || !listTrackingCodes(shipment, shipments).some(isOwnCode)) {
+    if (
+      boxes.length > 0 ||
+      !listTrackingCodes(shipment, shipments).some(isOwnCode)
+    ) {
       return boxes.map(box => ({shipment, box}));
     }
     const [firstBox = null, ...otherBoxes] = shipment.boxes;

@@ -23,6 +23,7 @@ import {
   sendUndo,
   transferStop,
   updateCompany,
+  uploadPickupEvidence,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 
@@ -71,6 +72,24 @@ test.for([{}, FAILURE])(
 
     expect(await getCashBalance(company)).toBe('45.50');
     expect(await listReviewTypes(company)).toEqual(['payment_flagged']);
+  },
+);
+
+test.for([
+  {payment: CASH_PAYMENT, balance: '45.50', reviewTypes: []},
+  {payment: undefined, balance: '0.00', reviewTypes: ['payment_flagged']},
+])(
+  'a pickup with payment=$payment leaves $balance with the driver',
+  async ({payment, balance, reviewTypes}, {company}) => {
+    const stop = await createDispatchedStop(company, {...DUE, type: 'pickup'});
+
+    await recordProof(company.driver, stop, {
+      ...(await uploadPickupEvidence(company.driver)),
+      payment,
+    });
+
+    expect(await getCashBalance(company)).toBe(balance);
+    expect(await listReviewTypes(company)).toEqual(reviewTypes);
   },
 );
 

@@ -11,7 +11,9 @@ import {
   voidProof,
 } from '../../support/builders.ts';
 
-test("Receiving takes a refused box under its order's code", async ({company}) => {
+test("Receiving takes a refused box under its order's code", async ({
+  company,
+}) => {
   await deliverTwoOfThree(company);
 
   expect(await scanAtReceiving(company, 'A1')).toMatchObject({
@@ -20,7 +22,9 @@ test("Receiving takes a refused box under its order's code", async ({company}) =
   });
 });
 
-test("the order's code also matches without the client's prefix", async ({company}) => {
+test("the order's code also matches without the client's prefix", async ({
+  company,
+}) => {
   await company.admin.request(clientEndpoints.update, {
     params: company.client,
     body: {codePrefix: 'AC-'},
@@ -44,8 +48,12 @@ test("a remainder is loaded under its order's code", async ({company}) => {
   ]);
 });
 
-test("the order's code identifies the first shipment again after a void", async ({company}) => {
-  const {stop, proof, remainder} = await deliverTwoOfThree(company, {boxCount: 2});
+test("the order's code identifies the first shipment again after a void", async ({
+  company,
+}) => {
+  const {stop, proof, remainder} = await deliverTwoOfThree(company, {
+    boxCount: 2,
+  });
   await receiveBoxes(company, remainder.boxes);
   await voidProof(company, proof);
 
@@ -54,10 +62,16 @@ test("the order's code identifies the first shipment again after a void", async 
   expect(shipment).toMatchObject({id: stop.shipmentId, state: 'received'});
 });
 
-test("a delivered box whose barcode is the order's code does not receive the remainder", async ({company}) => {
-  const {remainder} = await deliverTwoOfThree(company, {barcodes: ['A1', 'B2', 'B3']});
+test("a delivered box whose barcode is the order's code does not receive the remainder", async ({
+  company,
+}) => {
+  const {remainder} = await deliverTwoOfThree(company, {
+    barcodes: ['A1', 'B2', 'B3'],
+  });
 
-  await company.dispatcher.send(warehouseEndpoints.receiveBox, {body: {code: 'A1'}});
+  await company.dispatcher.send(warehouseEndpoints.receiveBox, {
+    body: {code: 'A1'},
+  });
 
   expect((await getShipment(company, remainder)).state).toBe('returned');
 });

@@ -7,7 +7,9 @@ import {
   getShipment,
 } from '../../support/builders.ts';
 
-test('a remainder follows its shipment to another client', async ({company}) => {
+test('a remainder follows its shipment to another client', async ({
+  company,
+}) => {
   const {stop, remainder} = await deliverTwoOfThree(company);
   const {id: clientId} = await createClient(company);
 
@@ -16,7 +18,9 @@ test('a remainder follows its shipment to another client', async ({company}) => 
   expect(await getShipment(company, remainder)).toMatchObject({clientId});
 });
 
-test('a remainder that was moved on its own keeps its client', async ({company}) => {
+test('a remainder that was moved on its own keeps its client', async ({
+  company,
+}) => {
   const {stop, remainder} = await deliverTwoOfThree(company);
   const {id: clientId} = await createClient(company);
   const otherClient = await createClient(company, {name: 'Initech'});

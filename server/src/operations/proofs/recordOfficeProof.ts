@@ -41,7 +41,10 @@ export async function recordOfficeProof(
     shipment,
     context.company.currency,
   );
-  const paymentFlag = findPaymentFlag(proofPayment.payment, proofPayment.amountDue);
+  const paymentFlag = findPaymentFlag(
+    proofPayment.payment,
+    proofPayment.amountDue,
+  );
   const proof = {
     ...officeProof,
     ...NO_DELIVERY_DETAILS,
