@@ -1,4 +1,5 @@
 import {
+  billingDetailsEndpoints,
   clientEndpoints,
   failureReasonEndpoints,
   getMediaId,
@@ -13,6 +14,7 @@ import {
   createDispatchedRoute,
   createDraftRoute,
   createDraftSettlement,
+  createFailedRoute,
   createRate,
   createReceivedShipment,
   createWebhook,
@@ -97,6 +99,10 @@ export async function createRecords(company) {
     webhookDelivery: await enqueueTestDelivery(company, webhook),
     deposit: await recordDeposit(company, '5.00'),
   };
+  // A bonus after the statement's close is what the driver's estimate shows.
+  await addCharge(company, records.proof.shipmentId, {partyType: 'driver'});
+  await createFailedRoute(company, {shipments: [{postalCode: '00999'}]});
+  await company.admin.request(billingDetailsEndpoints.updateForCompany, {body: {legalName: 'Test Courier LLC'}});
   return {
     ...Object.fromEntries(
       Object.entries(records).map(([name, {id}]) => [name, id]),

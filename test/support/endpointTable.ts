@@ -15,7 +15,7 @@ const EVERYONE_AND_KEY = [...EVERYONE, 'apiKey'];
 
 const PARTY = {partyType: 'driver', partyId: '{driver}'};
 const PERIOD = {periodFrom: '2099-01-01', periodTo: '2099-01-07'};
-const DATES = {dateFrom: '2099-01-01', dateTo: '2099-01-07'};
+const DATES = {dateFrom: '2000-01-01', dateTo: '2099-01-07'};
 const ADDRESS = {addressText: '254 Calle Luna'};
 
 /**
@@ -356,7 +356,7 @@ const ROWS = [
     {...PARTY, ...PERIOD, expectedTotal: '0.00'},
   ],
   ['GET /settlement-estimate', DRIVER],
-  ['GET /settlement-export', MANAGERS, PERIOD],
+  ['GET /settlement-export', MANAGERS, {...PERIOD, periodFrom: DATES.dateFrom}],
   ['GET /settlement-preview', MANAGERS, {...PARTY, ...PERIOD}],
   ['GET /settlement-preview/stops', MANAGERS, {...PARTY, ...PERIOD}],
   ['GET /settlement-preview/pdf', MANAGERS, {...PARTY, ...PERIOD}],
@@ -380,11 +380,11 @@ const ROWS = [
 
   ['GET /reports/performance', MANAGERS, DATES],
   ['GET /reports/performance/xlsx', MANAGERS, DATES],
-  ['GET /reports/performance/shipments', MANAGERS, DATES],
+  ['GET /reports/performance/shipments', MANAGERS, {...DATES, groupBy: 'zone'}],
   [
     'GET /reports/performance/failed-shipments',
     MANAGERS,
-    {...DATES, reason: 'Closed'},
+    {...DATES, reason: 'Nobody home'},
   ],
 
   ['GET /cash-balances', EVERYONE],

@@ -1,5 +1,4 @@
 import {
-  getStoredBillingDetails,
   NO_BILLING_DETAILS,
   type BillingDetails,
 } from '@tramo/domain';
@@ -30,16 +29,6 @@ export async function getBillingDetails(
   return billingDetails ?? NO_BILLING_DETAILS;
 }
 
-export function updateBillingDetails(
-  {db, companyId}: CompanyScope,
-  ownerType: OwnerType,
-  ownerId: string,
-  details: BillingDetails,
-): Promise<void> {
-  const {table, condition} = OWNER_ROWS[ownerType];
-  return executeStatement(
-    db,
-    `UPDATE ${table} SET billing_details = $3 WHERE ${condition}`,
-    [companyId, ownerId, getStoredBillingDetails(details)],
-  );
+export function updateClientBillingDetails({db, companyId}: CompanyScope, clientId: string, details: BillingDetails | null): Promise<void> {
+  return executeStatement(db, 'UPDATE clients SET billing_details = $3 WHERE company_id = $1 AND id = $2', [companyId, clientId, details]);
 }

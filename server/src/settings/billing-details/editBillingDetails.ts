@@ -1,9 +1,10 @@
-import type {BillingDetails} from '@tramo/domain';
+import {getStoredBillingDetails, type BillingDetails} from '@tramo/domain';
 import {trackChanges} from '../../accounts/activity/trackChanges.ts';
+import {updateCompanyBillingDetails} from '../../accounts/companies/companyBillingQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {
   getBillingDetails,
-  updateBillingDetails,
+  updateClientBillingDetails,
   type OwnerType,
 } from './billingDetailsQueries.ts';
 
@@ -17,8 +18,9 @@ export async function editBillingDetails(
     ...(await getBillingDetails(context, ownerType, ownerId)),
     ...changes,
   };
+  const storedDetails = getStoredBillingDetails(details);
   await trackChanges(context, ownerType, [ownerId], () =>
-    updateBillingDetails(context, ownerType, ownerId, details),
+    ownerType === 'company' ? updateCompanyBillingDetails(context, storedDetails) : updateClientBillingDetails(context, ownerId, storedDetails),
   );
   context.publishChange({type: 'settings_changed'});
   return details;

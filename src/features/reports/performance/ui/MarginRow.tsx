@@ -62,20 +62,16 @@ export function MarginRow({
   return (
     <Touchable onPress={onOpenShipments} style={styles.row}>
       {heading}
-      <ProgressBar
+      <Row><Column fill aria-hidden><ProgressBar
         label={t('reports.margin')}
         value={Math.abs(margin)}
         max={maxMargin}
         tone={margin < 0 ? 'danger' : 'success'}
-      />
-      <Row align="flex-start">
-        <Column fill>{amounts}</Column>
-        {item.marginRate !== null && (
-          <AppText size="small" color="muted">
-            {t('reports.marginRate', {rate: formatRate(item.marginRate)})}
+      /></Column>
+        <AppText size="small" color="muted" align="right" style={styles.marginRate}>{item.marginRate !== null && t('reports.marginRate', {rate: formatRate(item.marginRate)})}
           </AppText>
-        )}
       </Row>
+{amounts}
       <AppText size="small" color="muted">
         {joinDetails(
           t('reports.completedCount', {count: item.completedStopCount}),
@@ -92,6 +88,8 @@ export function MarginRow({
 }
 
 const styles = StyleSheet.create({
+  // A common width gives the bars of all rows one scale.
+  marginRate: {minWidth: 92},
   row: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

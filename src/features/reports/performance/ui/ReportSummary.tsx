@@ -10,7 +10,7 @@ import {useRateFormatter} from '../model/useRateFormatter';
 import {StopChart} from './StopChart';
 
 /** From this amount on, a third of a small phone's width has no room for cents. */
-const MIN_WHOLE_AMOUNT = 10_000;
+const MIN_WHOLE_AMOUNT = 1000;
 
 interface ReportSummaryProps {
   report: PerformanceReport;

@@ -19,7 +19,7 @@ export const reports = {
     currencyHint:
       'Amounts include only the clients and drivers settled in {{currency}}.',
     footnote:
-      'Amounts include surcharges and exclude tax. Work that is not settled yet counts at today’s rates.',
+      'Amounts include surcharges and exclude tax. Work that is not settled yet counts at today’s rates, or as 0 if it has none.',
     emptyTitle: 'No stops in this period',
     emptyMessage: 'The report fills in as drivers finish their stops.',
     changePeriod: 'Choose another period',
