@@ -18,6 +18,7 @@ import {
   createRate,
   createReceivedShipment,
   createWebhook,
+  createShipment,
   createZone,
   enqueueTestDelivery,
   getClientParty,
@@ -99,10 +100,17 @@ export async function createRecords(company) {
     webhookDelivery: await enqueueTestDelivery(company, webhook),
     deposit: await recordDeposit(company, '5.00'),
   };
+  await createShipment(company, {
+    addressText: 'Sector La Loma',
+    lat: null,
+    lng: null,
+  });
   // A bonus after the statement's close is what the driver's estimate shows.
   await addCharge(company, records.proof.shipmentId, {partyType: 'driver'});
   await createFailedRoute(company, {shipments: [{postalCode: '00999'}]});
-  await company.admin.request(billingDetailsEndpoints.updateForCompany, {body: {legalName: 'Test Courier LLC'}});
+  await company.admin.request(billingDetailsEndpoints.updateForCompany, {
+    body: {legalName: 'Test Courier LLC'},
+  });
   return {
     ...Object.fromEntries(
       Object.entries(records).map(([name, {id}]) => [name, id]),

@@ -8,6 +8,7 @@ import {createTestCompany} from '../../support/testCompany.ts';
 
 /** Their responses hold none of the records. */
 const CONSTANT_TITLES = [
+  'GET /address-coverage',
   'GET /auth/user',
   'GET /company/public-pages',
   'GET /company/regional-options',

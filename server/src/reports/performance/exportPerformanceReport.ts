@@ -23,15 +23,16 @@ import {
 } from './getPerformanceReport.ts';
 import {WORKBOOK_TEXT} from './workbookText.ts';
 
+/** Built-in formats only: SheetJS keeps a custom one, and writes it into every later workbook. */
 const NUMBER_FORMATS: Record<keyof PerformanceFigures, string> = {
   completedStopCount: '#,##0',
   failedStopCount: '#,##0',
-  firstAttemptRate: '0.0%',
-  onTimeRate: '0.0%',
+  firstAttemptRate: '0.00%',
+  onTimeRate: '0.00%',
   billedAmount: '#,##0.00',
   driverPayAmount: '#,##0.00',
   marginAmount: '#,##0.00',
-  marginRate: '0.0%',
+  marginRate: '0.00%',
 };
 const FIGURE_NAMES = Object.keys(
   NUMBER_FORMATS,

@@ -1,7 +1,4 @@
-import {
-  NO_BILLING_DETAILS,
-  type BillingDetails,
-} from '@tramo/domain';
+import {NO_BILLING_DETAILS, type BillingDetails} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {executeStatement} from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
@@ -29,6 +26,14 @@ export async function getBillingDetails(
   return billingDetails ?? NO_BILLING_DETAILS;
 }
 
-export function updateClientBillingDetails({db, companyId}: CompanyScope, clientId: string, details: BillingDetails | null): Promise<void> {
-  return executeStatement(db, 'UPDATE clients SET billing_details = $3 WHERE company_id = $1 AND id = $2', [companyId, clientId, details]);
+export function updateClientBillingDetails(
+  {db, companyId}: CompanyScope,
+  clientId: string,
+  details: BillingDetails | null,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE clients SET billing_details = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, clientId, details],
+  );
 }

@@ -20,7 +20,9 @@ export async function editBillingDetails(
   };
   const storedDetails = getStoredBillingDetails(details);
   await trackChanges(context, ownerType, [ownerId], () =>
-    ownerType === 'company' ? updateCompanyBillingDetails(context, storedDetails) : updateClientBillingDetails(context, ownerId, storedDetails),
+    ownerType === 'company'
+      ? updateCompanyBillingDetails(context, storedDetails)
+      : updateClientBillingDetails(context, ownerId, storedDetails),
   );
   context.publishChange({type: 'settings_changed'});
   return details;

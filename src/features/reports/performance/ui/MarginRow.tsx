@@ -62,16 +62,25 @@ export function MarginRow({
   return (
     <Touchable onPress={onOpenShipments} style={styles.row}>
       {heading}
-      <Row><Column fill aria-hidden><ProgressBar
-        label={t('reports.margin')}
-        value={Math.abs(margin)}
-        max={maxMargin}
-        tone={margin < 0 ? 'danger' : 'success'}
-      /></Column>
-        <AppText size="small" color="muted" align="right" style={styles.marginRate}>{item.marginRate !== null && t('reports.marginRate', {rate: formatRate(item.marginRate)})}
-          </AppText>
+      <Row>
+        <Column fill aria-hidden>
+          <ProgressBar
+            label={t('reports.margin')}
+            value={Math.abs(margin)}
+            max={maxMargin}
+            tone={margin < 0 ? 'danger' : 'success'}
+          />
+        </Column>
+        <AppText
+          size="small"
+          color="muted"
+          align="right"
+          style={styles.marginRate}>
+          {item.marginRate !== null &&
+            t('reports.marginRate', {rate: formatRate(item.marginRate)})}
+        </AppText>
       </Row>
-{amounts}
+      {amounts}
       <AppText size="small" color="muted">
         {joinDetails(
           t('reports.completedCount', {count: item.completedStopCount}),
