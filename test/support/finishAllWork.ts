@@ -49,6 +49,8 @@ export async function resolveReviewItem(
     await admin.request(holdEndpoints.release, {params: shipment});
   } else if (type === 'proof_flagged' || type === 'payment_flagged') {
     await admin.request(reviewEndpoints.clearFlags, {params: {id}});
+  } else if (type === 'counter_payment_flagged') {
+    await admin.request(reviewEndpoints.clearPaymentFlag, {params: shipment});
   } else if (type === 'pickup_without_proof' && decision === 'reject') {
     await admin.request(reviewEndpoints.waiveProof, {params: shipment});
   } else if (type === 'pickup_without_proof') {

@@ -16,7 +16,7 @@ import {
 
 const reviewItemSchema = z
   .object({
-    /** The proof's id for the first four types, otherwise the shipment's. */
+    /** The proof's id for the first five types, otherwise the shipment's. */
     id: idSchema,
     type: z.enum([
       'proof_pending_review',
@@ -24,6 +24,7 @@ const reviewItemSchema = z
       'box_count_mismatch',
       'proof_flagged',
       'payment_flagged',
+      'counter_payment_flagged',
       'pickup_without_proof',
       'box_left_behind',
       'held',
@@ -89,6 +90,14 @@ export const reviewEndpoints = {
     permission: 'resolveReview',
     params: idParamsSchema,
     response: proofSchema,
+  },
+  clearPaymentFlag: {
+    method: 'post',
+    path: '/shipments/:id/clear-payment-flag',
+    summary: 'Take a different or missing counter payment out of Review',
+    permission: 'resolveReview',
+    params: idParamsSchema,
+    response: shipmentWithBoxesSchema,
   },
   declineUndo: {
     method: 'post',

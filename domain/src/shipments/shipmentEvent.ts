@@ -51,6 +51,7 @@ const eventContentSchema = z.discriminatedUnion('type', [
       'proof_rejected',
       'proof_checked',
       'proof_waived',
+      'payment_checked',
       'undo_requested',
       'undo_declined',
       'attempt_granted',

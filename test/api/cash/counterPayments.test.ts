@@ -1,16 +1,18 @@
-import {cashEndpoints, handoverEndpoints} from '@tramo/domain';
+import {cashEndpoints, handoverEndpoints, reviewEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   CASH_PAYMENT,
   createReceivedShipment,
   getShipment,
+  listReviewTypes,
   sendCounterPayment,
   voidHandover,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 
 const DUE = {collectAmount: '45.50'};
+const PARTIAL_PAYMENT = {method: 'cash', amount: '40'};
 
 test("a payment at the counter is on the receipt, and on no driver's balance", async ({
   company,
@@ -50,6 +52,39 @@ test('a counter handover without its payment says so in the history', async ({
       details: {amount: '45.50', currency: 'USD', reason: 'Paid at the shop'},
     }),
   );
+});
+
+test.for([
+  ['45.50', []],
+  ['40', ['counter_payment_flagged']],
+  ['0', ['counter_payment_flagged']],
+])(
+  'a counter payment of %s leaves %j in Review',
+  async ([amount, expected], {company}) => {
+    const shipment = await createReceivedShipment(company, DUE);
+
+    await sendCounterPayment(company, shipment, {method: 'cash', amount});
+
+    expect(await listReviewTypes(company)).toEqual(expected);
+  },
+);
+
+test('a checked counter payment leaves Review', async ({company}) => {
+  const shipment = await createReceivedShipment(company, DUE);
+  await sendCounterPayment(company, shipment, PARTIAL_PAYMENT);
+
+  await company.admin.request(reviewEndpoints.clearPaymentFlag, {params: shipment});
+
+  expect(await listReviewTypes(company)).toEqual([]);
+});
+
+test('the payment of a voided handover leaves Review', async ({company}) => {
+  const shipment = await createReceivedShipment(company, DUE);
+  const {body: handover} = await sendCounterPayment(company, shipment, PARTIAL_PAYMENT);
+
+  await voidHandover(company, handover);
+
+  expect(await listReviewTypes(company)).toEqual([]);
 });
 
 test('a handover to a client takes no payment', async ({company}) => {

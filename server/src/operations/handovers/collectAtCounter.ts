@@ -1,5 +1,6 @@
 import {
   DomainError,
+  findPaymentFlag,
   getAmountDue,
   normalizePayment,
   requireRecord,
@@ -10,6 +11,7 @@ import {
 import {recordCollection} from '../../billing/cash/cashCommands.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
+import {updatePaymentReview} from './handoverQueries.ts';
 
 export function assertPaymentsMatchHandover(
   {recipientType, payments = []}: NewHandover,
@@ -28,7 +30,7 @@ export function assertPaymentsMatchHandover(
   }
 }
 
-/** Records each shipment's payment, or that the amount due was not paid. */
+/** Records each shipment's payment, or that the amount due was not paid. A different or missing payment goes to Review. */
 export async function collectAtCounter(
   context: CommandContext,
   {items}: Handover,
@@ -45,6 +47,9 @@ export async function collectAtCounter(
       payments.find(other => other.shipmentId === shipmentId),
     );
     const amountDue = getAmountDue(shipment);
+    if (findPaymentFlag(payment, amountDue)) {
+      await updatePaymentReview(context, shipmentId, true);
+    }
     if (payment) {
       await recordCollection(
         context,

@@ -111,3 +111,18 @@ export function updateItemsAsVoided(
     [companyId, itemIds],
   );
 }
+
+/** Sets the flag on the item that gave the shipment to its customer, of which at most one is not voided. */
+export function updatePaymentReview(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+  needsReview: boolean,
+): Promise<void> {
+  return executeStatement(
+    db,
+    `UPDATE handover_items SET needs_payment_review = $3
+     WHERE company_id = $1 AND shipment_id = $2 AND NOT is_voided
+       AND (SELECT recipient_type FROM handovers WHERE company_id = $1 AND id = handover_id) = 'customer'`,
+    [companyId, shipmentId, needsReview],
+  );
+}

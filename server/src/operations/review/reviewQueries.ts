@@ -41,6 +41,11 @@ function buildReviewItems(maxAttempts: string, now: string): string {
   FROM proofs
   WHERE company_id = $1 AND ${PROOF_IN_REVIEW_CONDITION}
   UNION ALL
+  SELECT shipment_id, shipment_id, (SELECT at FROM handovers WHERE company_id = $1 AND id = handover_id),
+         'counter_payment_flagged'
+  FROM handover_items
+  WHERE company_id = $1 AND needs_payment_review AND NOT is_voided
+  UNION ALL
   SELECT id, id, state_changed_at, 'pickup_without_proof'
   FROM shipments
   WHERE company_id = $1 AND lacks_proof

@@ -5,6 +5,7 @@ import {
   handleEndpoint,
 } from '../../platform/http/endpointHandler.ts';
 import {locateShipment} from '../../shipments/locateShipments.ts';
+import {clearCounterPaymentFlag} from './clearCounterPaymentFlag.ts';
 import {clearProofFlags} from './clearProofFlags.ts';
 import {correctPickup} from './correctPickup.ts';
 import {createPickupDelivery} from './createPickupDelivery.ts';
@@ -28,6 +29,10 @@ export const reviewRouter = [
 
   handleCommand(reviewEndpoints.clearFlags, (context, {params}) =>
     clearProofFlags(context, params.id),
+  ),
+
+  handleCommand(reviewEndpoints.clearPaymentFlag, (context, {params}) =>
+    clearCounterPaymentFlag(context, params.id),
   ),
 
   handleCommand(reviewEndpoints.declineUndo, (context, {params}) =>

@@ -22,6 +22,7 @@ export const REVIEW_TYPE_APPEARANCE: Record<ReviewItem['type'], Appearance> = {
   box_count_mismatch: {tone: 'violet', icon: 'plus-minus-variant'},
   proof_flagged: {tone: 'warning', icon: 'map-marker-alert-outline'},
   payment_flagged: {tone: 'violet', icon: 'cash-remove'},
+  counter_payment_flagged: {tone: 'violet', icon: 'cash-remove'},
   pickup_without_proof: {tone: 'violet', icon: 'file-question-outline'},
   box_left_behind: {tone: 'orange', icon: 'package-variant-closed-remove'},
   held: {tone: 'warning', icon: 'pause-circle-outline'},

@@ -19,6 +19,7 @@ const ACTION_ICONS = {
   accept: 'check',
   reject: 'close',
   clearFlags: 'check',
+  clearPaymentFlag: 'check',
   declineUndo: 'check',
   waiveProof: 'cash-off',
   grantAttempt: 'repeat',
@@ -40,6 +41,7 @@ const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
   box_count_mismatch: ['correctPickup', 'voidProof'],
   proof_flagged: ['clearFlags', 'voidProof'],
   payment_flagged: ['clearFlags', 'correctPayment', 'voidProof'],
+  counter_payment_flagged: ['clearPaymentFlag'],
   pickup_without_proof: ['officeProof', 'waiveProof'],
   box_left_behind: ['receive', 'reportLost'],
   held: [],
@@ -100,6 +102,9 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
   const clearMutation = useApiMutation(reviewEndpoints.clearFlags, {
     onSuccess: () => exitScreen(t('review.flagsCleared')),
   });
+  const paymentMutation = useApiMutation(reviewEndpoints.clearPaymentFlag, {
+    onSuccess: () => exitScreen(t('review.paymentChecked')),
+  });
   const declineMutation = useApiMutation(reviewEndpoints.declineUndo, {
     onSuccess: () => exitScreen(t('proofUndo.status.declined')),
   });
@@ -119,6 +124,8 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
           : sheets.openSheet(name);
       case 'clearFlags':
         return clearMutation.mutate({params: {id}});
+      case 'clearPaymentFlag':
+        return paymentMutation.mutate({params: {id: shipmentId}});
       case 'declineUndo':
         return declineMutation.mutate({params: {id}});
       default:
@@ -138,6 +145,7 @@ export function useReviewActions(item: ReviewItem): ReviewActions {
     canResolve,
     isBusy:
       clearMutation.isPending ||
+      paymentMutation.isPending ||
       declineMutation.isPending ||
       grantMutation.isPending ||
       holdCommands.isBusy,

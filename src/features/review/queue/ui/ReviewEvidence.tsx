@@ -14,6 +14,7 @@ import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {findConflictingProof, findItemProof} from '../model/reviewItems';
+import {CounterPaymentCard} from './CounterPaymentCard';
 import {ProofComparison} from './ProofComparison';
 
 function AwaitedBoxes({
@@ -54,6 +55,9 @@ function AwaitedBoxes({
 }
 
 export function ReviewEvidence({item}: {item: ReviewItem}): ReactElement {
+  if (item.type === 'counter_payment_flagged') {
+    return <CounterPaymentCard shipment={item.shipment} />;
+  }
   const itemProof = findItemProof(item);
   const conflictingProof = findConflictingProof(item);
   if (itemProof && conflictingProof) {

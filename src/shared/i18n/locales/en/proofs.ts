@@ -91,6 +91,7 @@ export const proofs = {
       undo_requested: 'Undo requested',
       box_count_mismatch: 'Missing or extra boxes',
       payment_flagged: 'Payment to check',
+      counter_payment_flagged: 'Counter payment to check',
       proof_flagged: 'Location to check',
       pickup_without_proof: 'Pickup without a proof',
       box_left_behind: 'Missing box',
@@ -116,6 +117,7 @@ export const proofs = {
         'It was taken far from the pin that the office corrected meanwhile.',
       payment_missing: 'Nothing was collected, though an amount was due.',
       payment_differs: 'The payment differs from the amount due.',
+      counter_payment_flagged: 'The payment at the counter is missing, or differs from the amount due.',
       far_from_pin: 'The driver confirmed it far from the pin.',
       low_accuracy: 'The GPS was less accurate than the distance limit.',
       pickup_without_proof:
@@ -130,6 +132,7 @@ export const proofs = {
       pickup_not_scanned: 'Not at the warehouse after 24 hours.',
     },
     awaitedBoxes: 'Boxes to find',
+    collectedAmount: 'Amount collected',
     comparison: {
       title: 'Compare the proofs',
       pending: 'To review',
@@ -144,6 +147,7 @@ export const proofs = {
       reject: 'Reject',
       correctPayment: 'Correct the payment',
       clearFlags: 'Mark as checked',
+      clearPaymentFlag: 'Mark as checked',
       declineUndo: 'Keep the proof',
       waiveProof: 'Leave unbilled',
       grantAttempt: 'Grant another attempt',
@@ -176,6 +180,7 @@ export const proofs = {
       done: 'Pickup left unbilled',
     },
     flagsCleared: 'Proof checked',
+    paymentChecked: 'Payment checked',
     attemptGranted: 'The shipment can be routed once more',
     correctionMessage:
       'The client is billed for these amounts, and the warehouse awaits this many boxes.',

@@ -96,6 +96,7 @@ export const shipments = {
     undo_requested: 'The driver asked to undo the proof',
     payment_collected: 'Payment collected',
     payment_reversed: 'Payment reversed',
+    payment_checked: 'Payment checked',
     payment_skipped: 'Handed over without payment',
     undo_declined: 'Undo declined',
     remainder_created: 'Undelivered boxes split off',

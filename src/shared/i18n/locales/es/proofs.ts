@@ -96,6 +96,7 @@ export const proofs: typeof en.proofs = {
       undo_requested: 'Anulación solicitada',
       box_count_mismatch: 'Faltan o sobran cajas',
       payment_flagged: 'Pago por verificar',
+      counter_payment_flagged: 'Pago en mostrador por verificar',
       proof_flagged: 'Ubicación por verificar',
       pickup_without_proof: 'Recogida sin prueba',
       box_left_behind: 'Caja faltante',
@@ -120,6 +121,7 @@ export const proofs: typeof en.proofs = {
         'Se tomó lejos del pin que la oficina corrigió mientras tanto.',
       payment_missing: 'Había un monto a cobrar y no se cobró nada.',
       payment_differs: 'El pago no coincide con el monto a cobrar.',
+      counter_payment_flagged: 'En el mostrador no se cobró, o se cobró un monto distinto.',
       far_from_pin: 'El chofer la confirmó lejos del pin.',
       low_accuracy: 'El margen de error del GPS superó el límite de distancia.',
       pickup_without_proof:
@@ -134,6 +136,7 @@ export const proofs: typeof en.proofs = {
       pickup_not_scanned: 'No ha llegado al almacén en 24 horas.',
     },
     awaitedBoxes: 'Cajas por encontrar',
+    collectedAmount: 'Monto cobrado',
     comparison: {
       title: 'Compara las pruebas',
       pending: 'Por revisar',
@@ -148,6 +151,7 @@ export const proofs: typeof en.proofs = {
       reject: 'Rechazar',
       correctPayment: 'Corregir el pago',
       clearFlags: 'Marcar como verificada',
+      clearPaymentFlag: 'Marcar como verificado',
       declineUndo: 'Mantener la prueba',
       waiveProof: 'Dejar sin facturar',
       grantAttempt: 'Dar otro intento',
@@ -180,6 +184,7 @@ export const proofs: typeof en.proofs = {
       done: 'La recogida quedó sin facturar',
     },
     flagsCleared: 'Prueba verificada',
+    paymentChecked: 'Pago verificado',
     attemptGranted: 'El envío puede salir en ruta una vez más',
     correctionMessage:
       'Al cliente se le facturan estas cantidades, y el almacén espera este número de cajas.',

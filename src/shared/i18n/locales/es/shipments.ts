@@ -98,6 +98,7 @@ export const shipments: typeof en.shipments = {
     undo_requested: 'El chofer pidió deshacer la prueba',
     payment_collected: 'Pago cobrado',
     payment_reversed: 'Pago revertido',
+    payment_checked: 'Pago verificado',
     payment_skipped: 'Entregado sin pago',
     undo_declined: 'Anulación denegada',
     remainder_created: 'Cajas sin entregar separadas',
