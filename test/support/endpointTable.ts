@@ -277,6 +277,7 @@ const ROWS = [
   ['POST /proofs/{proof}/undo', DRIVER],
   ['POST /proofs/{proof}/decline-undo', MANAGERS],
   ['POST /shipments/{pickup}/waive-proof', MANAGERS],
+  ['POST /shipments/{shipment}/clear-payment-flag', MANAGERS],
   ['GET /review-items', OFFICE],
   ['GET /review-items/count', OFFICE],
   [

@@ -73,14 +73,20 @@ test('a checked counter payment leaves Review', async ({company}) => {
   const shipment = await createReceivedShipment(company, DUE);
   await sendCounterPayment(company, shipment, PARTIAL_PAYMENT);
 
-  await company.admin.request(reviewEndpoints.clearPaymentFlag, {params: shipment});
+  await company.admin.request(reviewEndpoints.clearPaymentFlag, {
+    params: shipment,
+  });
 
   expect(await listReviewTypes(company)).toEqual([]);
 });
 
 test('the payment of a voided handover leaves Review', async ({company}) => {
   const shipment = await createReceivedShipment(company, DUE);
-  const {body: handover} = await sendCounterPayment(company, shipment, PARTIAL_PAYMENT);
+  const {body: handover} = await sendCounterPayment(
+    company,
+    shipment,
+    PARTIAL_PAYMENT,
+  );
 
   await voidHandover(company, handover);
 

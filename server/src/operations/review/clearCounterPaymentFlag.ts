@@ -11,7 +11,9 @@ export async function clearCounterPaymentFlag(
   shipmentId: string,
 ): Promise<ShipmentWithBoxes> {
   const shipment = await getShipment(context, shipmentId);
-  await assertShipmentIsInReview(context, shipmentId, ['counter_payment_flagged']);
+  await assertShipmentIsInReview(context, shipmentId, [
+    'counter_payment_flagged',
+  ]);
 
   await updatePaymentReview(context, shipmentId, false);
   await appendShipmentEvents(context, [shipmentId], {type: 'payment_checked'});

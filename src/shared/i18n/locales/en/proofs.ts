@@ -117,7 +117,8 @@ export const proofs = {
         'It was taken far from the pin that the office corrected meanwhile.',
       payment_missing: 'Nothing was collected, though an amount was due.',
       payment_differs: 'The payment differs from the amount due.',
-      counter_payment_flagged: 'The payment at the counter is missing, or differs from the amount due.',
+      counter_payment_flagged:
+        'The payment at the counter is missing, or differs from the amount due.',
       far_from_pin: 'The driver confirmed it far from the pin.',
       low_accuracy: 'The GPS was less accurate than the distance limit.',
       pickup_without_proof:

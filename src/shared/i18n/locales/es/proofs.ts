@@ -121,7 +121,8 @@ export const proofs: typeof en.proofs = {
         'Se tomó lejos del pin que la oficina corrigió mientras tanto.',
       payment_missing: 'Había un monto a cobrar y no se cobró nada.',
       payment_differs: 'El pago no coincide con el monto a cobrar.',
-      counter_payment_flagged: 'En el mostrador no se cobró, o se cobró un monto distinto.',
+      counter_payment_flagged:
+        'En el mostrador no se cobró, o se cobró un monto distinto.',
       far_from_pin: 'El chofer la confirmó lejos del pin.',
       low_accuracy: 'El margen de error del GPS superó el límite de distancia.',
       pickup_without_proof:
