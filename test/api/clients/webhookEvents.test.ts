@@ -1,5 +1,6 @@
 import {
   activityEndpoints,
+  proofEndpoints,
   publicPageEndpoints,
   shipmentEndpoints,
   webhookEndpoints,
@@ -22,6 +23,7 @@ import {
   listItems,
   recordPickup,
   recordProof,
+  transferStop,
   voidProof,
 } from '../../support/builders.ts';
 import {createRequestContext} from '../../support/createRequestContext.ts';
@@ -96,6 +98,23 @@ test('a failed order that is back in the warehouse keeps its failure', async ({
   expect(summarizeEvents(await shop.receiveEvents()).slice(2)).toEqual([
     'shipment.failed attempt_failed',
     'shipment.received attempt_failed',
+  ]);
+});
+
+test('a proof that replaces another sends shipment.delivered after the void', async ({
+  company,
+  shop,
+}) => {
+  const stop = await createDispatchedStop(company);
+  const target = await transferStop(company, stop);
+  await recordProof(target.driver, target.stop);
+  const proof = await recordProof(company.driver, stop);
+
+  await company.admin.request(proofEndpoints.accept, {params: proof});
+
+  expect(summarizeEvents(await shop.receiveEvents()).slice(-2)).toEqual([
+    'shipment.proof_voided delivered',
+    'shipment.delivered delivered',
   ]);
 });
 

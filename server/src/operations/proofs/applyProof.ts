@@ -139,5 +139,11 @@ async function saveProofEffects(
       route,
       occurredAt: proof.occurredAt,
     });
+  } else if (proof.kind !== 'failed') {
+    // A proof that replaces another changes no state, and `shipment.proof_voided` must not be the last webhook.
+    context.publishEvent([shipment.id], {
+      type: proof.kind,
+      occurredAt: proof.occurredAt,
+    });
   }
 }
