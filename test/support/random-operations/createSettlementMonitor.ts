@@ -1,5 +1,10 @@
 import {isDeepStrictEqual} from 'node:util';
-import {isSameAmount, settlementEndpoints, sumDecimals} from '@tramo/domain';
+import {
+  isSameAmount,
+  REPORT_GROUPINGS,
+  settlementEndpoints,
+  sumDecimals,
+} from '@tramo/domain';
 import {listItems} from '../builders.ts';
 import {listReportViolations} from './listReportViolations.ts';
 
@@ -81,6 +86,7 @@ async function listWrongTotals({id, admin}, closedSettlements, drafts) {
 /** Returns a function that lists each wrong total or report, and each closed settlement that differs from when it first read it. */
 export function createSettlementMonitor(company) {
   const originalsById = new Map();
+  let checkCount = 0;
 
   async function hasChanged({paidOn, ...settlement}) {
     const stops = await company.admin.request(settlementEndpoints.listStops, {
@@ -103,11 +109,17 @@ export function createSettlementMonitor(company) {
       settlementEndpoints.listBalances,
       {query: ALL_DATES},
     );
+    // The groupings take turns, because each report prices all the open work.
+    const groupBy = REPORT_GROUPINGS[checkCount++ % REPORT_GROUPINGS.length];
     const changes = await Promise.all(settlements.map(hasChanged));
     return [
       ...settlements.filter((_, index) => changes[index]),
       ...(await listWrongTotals(company, settlements, drafts)),
-      ...(await listReportViolations(company, [...settlements, ...drafts])),
+      ...(await listReportViolations(
+        company,
+        [...settlements, ...drafts],
+        groupBy,
+      )),
     ];
   };
 }

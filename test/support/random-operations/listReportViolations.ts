@@ -1,5 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
-import {REPORT_GROUPINGS, sumAmounts, sumBy} from '@tramo/domain';
+import {sumAmounts, sumBy} from '@tramo/domain';
 import {getReport} from '../builders.ts';
 
 const ALL_DATES = {dateFrom: '2000-01-01', dateTo: '2099-12-31'};
@@ -48,16 +48,11 @@ export function sumReportItems(items) {
   };
 }
 
-/** Lists each grouping whose rows or totals differ from the proofs or from `settlements`: the closed ones and every party's draft. */
-export async function listReportViolations(company, settlements) {
+/** Lists how a grouping's rows and totals differ from the proofs and from `settlements`: the closed ones and every party's draft. */
+export async function listReportViolations(company, settlements, groupBy) {
   const expected = await getExpectedTotals(company, settlements);
-  const sums = [];
-  for (const groupBy of REPORT_GROUPINGS) {
-    const {items, totals} = await getReport(company, {...ALL_DATES, groupBy});
-    sums.push(
-      {groupBy, actual: sumReportItems(items), expected},
-      {groupBy, actual: sumReportItems([totals]), expected},
-    );
-  }
-  return sums.filter(({actual}) => !isDeepStrictEqual(actual, expected));
+  const {items, totals} = await getReport(company, {...ALL_DATES, groupBy});
+  return [sumReportItems(items), sumReportItems([totals])]
+    .filter(actual => !isDeepStrictEqual(actual, expected))
+    .map(actual => ({groupBy, actual, expected}));
 }

@@ -98,7 +98,7 @@ export function MarginRow({
 
 const styles = StyleSheet.create({
   // A common width gives the bars of all rows one scale.
-  marginRate: {minWidth: 92},
+  marginRate: {minWidth: 112},
   row: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
