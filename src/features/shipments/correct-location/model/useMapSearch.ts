@@ -1,4 +1,3 @@
-import type {Address} from '@tramo/domain';
 import {Platform} from 'react-native';
 import {usePreference} from '@/shared/services/storeHooks';
 import {useUrlOpener} from '@/shared/services/useUrlOpener';
@@ -19,11 +18,8 @@ function buildSearchUrl(mapApp: Preferences['mapApp'], text: string): string {
 }
 
 /** Returns a function that searches for the address in the phone's map app. */
-export function useMapSearch({addressText, postalCode}: Address): () => void {
+export function useMapSearch(address: string): () => void {
   const [mapApp] = usePreference('mapApp');
   const openUrl = useUrlOpener();
-  const text = addressText.includes(postalCode)
-    ? addressText
-    : `${addressText} ${postalCode}`;
-  return () => openUrl(buildSearchUrl(mapApp, text));
+  return () => openUrl(buildSearchUrl(mapApp, address));
 }

@@ -13,7 +13,11 @@ import {useMapSearch} from '../model/useMapSearch';
 export function AddressBar({pin}: {pin: PinGroup}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const searchInMaps = useMapSearch(pin);
+  const {addressText, postalCode} = pin;
+  const address = addressText.includes(postalCode)
+    ? addressText
+    : `${addressText} ${postalCode}`;
+  const searchInMaps = useMapSearch(address);
   return (
     <Column gap="sm" style={styles.bar}>
       <Row>
@@ -22,7 +26,7 @@ export function AddressBar({pin}: {pin: PinGroup}): ReactElement {
             {getShipmentTitle(pin)}
           </AppText>
           <AppText selectable size="small" color="muted" numberOfLines={3}>
-            {`${pin.addressText} ${pin.postalCode}`}
+            {address}
           </AppText>
           {pin.shipmentCount > 1 && (
             <AppText size="small" weight="medium" color="brand">
