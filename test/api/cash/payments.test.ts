@@ -267,6 +267,17 @@ test('a correction changes the balance and resolves the review, while the proof 
   expect(await listReviewTypes(company)).toEqual([]);
 });
 
+test('a correction leaves a proof with another flag in Review', async ({company}) => {
+  const {proof} = await deliverForPayment(company, {
+    payment: {method: 'cash', amount: '455.00'},
+    accuracyM: 5000,
+  });
+
+  await correctPayment(company, proof, CASH_PAYMENT);
+
+  expect(await listReviewTypes(company)).toHaveLength(1);
+});
+
 test("an office proof puts its payment on the driver's balance", async ({
   company,
 }) => {

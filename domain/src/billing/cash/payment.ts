@@ -83,3 +83,7 @@ export function isSamePayment(
 export function hasPaymentFlag({flags}: {flags: string[]}): boolean {
   return PAYMENT_FLAGS.some(flag => flags.includes(flag));
 }
+
+export function hasOnlyPaymentFlags({flags}: {flags: string[]}): boolean {
+  return flags.every(flag => hasPaymentFlag({flags: [flag]}));
+}

@@ -1,5 +1,5 @@
 import {
-  hasPaymentFlag,
+  hasOnlyPaymentFlags,
   isSamePayment,
   normalizePayment,
   type Payment,
@@ -64,7 +64,7 @@ export async function correctProofPayment(
     await getShipment(context, proof.shipmentId),
     await getRouteSummary(context, proof.routeId),
   );
-  if (hasPaymentFlag(proof)) {
+  if (hasOnlyPaymentFlags(proof)) {
     await updateFlagReview(context, proofId, false);
   }
   return getProof(context, proofId);
