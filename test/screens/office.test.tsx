@@ -95,7 +95,7 @@ describe('live updates', () => {
 
 describe('finding a shipment', () => {
   test('a search on the Dashboard leads to its proof', async () => {
-    const app = await openShipment(await createDeliveredShipment());
+    await openShipment(await createDeliveredShipment());
 
     expect(
       await screen.findByRole('button', {name: 'Photo'}),

@@ -16,6 +16,8 @@ export async function startUpgradedServer(releaseSql = '') {
     databaseUrl,
     initialMediaDirectory: `${RELEASE_DIRECTORY}/media`,
   });
+  // The stored access tokens expire 10 minutes after the test clock's start, so this server's clock starts there.
+  server.shiftTime(-performance.now());
   return {
     ...server,
     async stopServer() {

@@ -31,7 +31,7 @@ export interface RecordState extends Omit<
   fields: Fields;
 }
 
-export function listTrackedFields({recordType, fields}: RecordState): string[] {
+export function listTrackedFields({fields}: RecordState): string[] {
   return Object.keys(fields).filter(
     field =>
       !UNTRACKED_FIELDS.includes(field) &&

@@ -30,7 +30,7 @@ export interface PinScope extends CompanyScope {
 }
 
 /** What the company's office and drivers have found out about one address. */
-export interface CompanyPins {
+interface CompanyPins {
   correction: LatLng | null;
   learnedPin: LearnedPin | null;
 }

@@ -267,7 +267,9 @@ test('a correction changes the balance and resolves the review, while the proof 
   expect(await listReviewTypes(company)).toEqual([]);
 });
 
-test('a correction leaves a proof with another flag in Review', async ({company}) => {
+test('a correction leaves a proof with another flag in Review', async ({
+  company,
+}) => {
   const {proof} = await deliverForPayment(company, {
     payment: {method: 'cash', amount: '455.00'},
     accuracyM: 5000,

@@ -52,7 +52,7 @@ const test = apiTest.extend(
       otherCompany: await createTestCompany(sharedServer),
       otherDriver: await company.createActor('driver'),
     };
-    // A response can hold the time of day, so the clock stands still.
+    // A response can hold the time of day, so the clock is stopped.
     sharedServer.advanceTime(0);
     const before = await readResponses(parties);
     await createRecords(company);

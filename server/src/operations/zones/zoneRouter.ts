@@ -22,7 +22,7 @@ import {previewZoneChange} from './planZoneMoves.ts';
 import {saveZone} from './saveZone.ts';
 
 /** A rate lists its zones in an array, which no foreign key guards. */
-async function deleteUnratedZone(
+async function removeUnratedZone(
   scope: CompanyScope,
   zoneId: string,
 ): Promise<boolean> {
@@ -62,6 +62,6 @@ export const zoneRouter = [
 
   handleCommand(zoneEndpoints.delete, async (context, {params}) => {
     const zone = await getZone(context, params.id);
-    return removeRecord(context, 'zone', deleteUnratedZone, zone, saveZone);
+    return removeRecord(context, 'zone', removeUnratedZone, zone, saveZone);
   }),
 ];

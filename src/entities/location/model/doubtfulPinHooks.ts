@@ -14,7 +14,7 @@ import {useToast} from '@/shared/services/storeHooks';
 export type PinFilter = Omit<DoubtfulPinQuery, 'limit'>;
 
 /** The shipments of a filter, or the rows of an open import. */
-export type PinSource = PinFilter | {batchId: string};
+type PinSource = PinFilter | {batchId: string};
 
 export function useDoubtfulPinCount(filter: PinFilter): number {
   const {data} = useApiQuery(pinEndpoints.listDoubtful, {

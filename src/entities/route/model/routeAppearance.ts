@@ -1,5 +1,4 @@
 import {
-  DOUBTFUL_PRECISIONS,
   getPendingStops,
   isAwaitingVisit,
   isPinDoubtful,

@@ -1,3 +1,4 @@
+import {EMPTY_DRAFT} from '@/shared/offline/createDraftStorage';
 import {createFakeDevice} from '../../../../../dev/device/createFakeDevice';
 import {createPositionWatch} from './createPositionWatch';
 import {buildCapture} from './draftRules';
@@ -118,8 +119,9 @@ test.each([
 ])(
   'without a fix, a %s proof has no coordinates and requestReview=%s',
   (kind, requestReview) => {
-    const draft = {kind, receiverName: 'Rita', note: '', collectedBoxes: []};
+    const draft = {...EMPTY_DRAFT, kind, receiverName: 'Rita'};
     const stop = {
+      shipment: {boxes: [{id: 'box-1'}], collectAmount: null},
       proofRules: {
         destination: POINT,
         distanceMode: 'warn',

@@ -9,7 +9,7 @@ import {AppText} from '@/shared/ui/AppText';
 import {Column, Row} from '@/shared/ui/layout';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 import {Touchable} from '@/shared/ui/Touchable';
-import {useRateFormatter} from '../model/useRateFormatter';
+import {usePercentFormatter} from '../model/usePercentFormatter';
 
 interface MarginRowProps {
   item: PerformanceItem;
@@ -29,7 +29,7 @@ export function MarginRow({
 }: MarginRowProps): ReactElement {
   const {t} = useTranslation();
   const {formatAmount} = useSettlementFormatters();
-  const formatRate = useRateFormatter();
+  const formatRate = usePercentFormatter();
   const margin = Number(item.marginAmount);
 
   const heading = (

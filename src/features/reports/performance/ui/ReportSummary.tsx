@@ -6,7 +6,7 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 import {AppText} from '@/shared/ui/AppText';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {FigureCard} from '@/shared/ui/FigureCard';
-import {useRateFormatter} from '../model/useRateFormatter';
+import {usePercentFormatter} from '../model/usePercentFormatter';
 import {StopChart} from './StopChart';
 
 /** From this amount on, a third of a small phone's width has no room for cents. */
@@ -26,7 +26,7 @@ export function ReportSummary({
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const {formatAmount} = useSettlementFormatters();
-  const formatRate = useRateFormatter();
+  const formatRate = usePercentFormatter();
   const {totals, currency, currencies} = report;
   const showsCents = [totals.billedAmount, totals.driverPayAmount].every(
     amount => Math.abs(Number(amount)) < MIN_WHOLE_AMOUNT,

@@ -1,7 +1,7 @@
 import {useFormatters} from '@/shared/i18n/useFormatters';
 
 /** Returns a function that formats a fraction as a whole percentage, and null as a dash. */
-export function useRateFormatter(): (rate: number | null) => string {
+export function usePercentFormatter(): (rate: number | null) => string {
   const {localeTag} = useFormatters();
   return rate => {
     if (rate === null) {
