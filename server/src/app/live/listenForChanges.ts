@@ -12,6 +12,7 @@ const PROBE_INTERVAL_MS = 10_000;
 
 interface ChangeListener {
   onChange: (change: CompanyChange) => void;
+  onListen: () => void;
   /** Called when listening resumes after a failure; changes made in between were missed. */
   onResume: () => void;
 }
@@ -36,7 +37,7 @@ function startProbing(
 /** Holds one connection in LISTEN, and replaces it after a failure, until `signal` aborts. */
 export async function listenForChanges(
   {pool, logger}: ServerDependencies,
-  {onChange, onResume}: ChangeListener,
+  {onChange, onListen, onResume}: ChangeListener,
   signal: AbortSignal,
 ): Promise<void> {
   async function listenUntilFailure(isResuming: boolean): Promise<void> {
@@ -53,6 +54,7 @@ export async function listenForChanges(
       if (isResuming) {
         onResume();
       }
+      onListen();
       await once(client, 'end', {signal});
     } finally {
       stopProbing();

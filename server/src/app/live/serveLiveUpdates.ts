@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import type {Server} from 'node:http';
 import {
   LIVE_CLOSE_CODES,
@@ -20,6 +21,8 @@ export function serveLiveUpdates(
   dependencies: ServerDependencies,
 ): () => void {
   const subscriptions = createSubscriptions(dependencies);
+  const listenerEvents = new EventEmitter();
+  const firstListen = once(listenerEvents, 'listen');
   const socketServer: WebSocketServer = new WebSocketServer({
     noServer: true,
     path: LIVE_PATH,
@@ -39,7 +42,10 @@ export function serveLiveUpdates(
       );
       socket.once('message', (accessToken: Buffer) => {
         clearTimeout(authenticationTimer);
-        void subscriptions.addSocket(socket, accessToken.toString());
+        // A socket that was subscribed before LISTEN would miss changes without notice.
+        void firstListen.then(() =>
+          subscriptions.addSocket(socket, accessToken.toString()),
+        );
       });
     });
   });
@@ -53,6 +59,7 @@ export function serveLiveUpdates(
     dependencies,
     {
       onChange: change => subscriptions.deliverChange(change),
+      onListen: () => listenerEvents.emit('listen'),
       // A phone refetches when it reconnects, which covers the missed changes.
       onResume: () =>
         socketServer.clients.forEach(socket =>
