@@ -13,7 +13,7 @@ import {serverEnvironmentSchema} from './app/environment.ts';
 import {jobs} from './app/jobs.ts';
 import {createMetricsServer} from './app/metrics/createMetricsServer.ts';
 import {prepareMediaDirectory} from './app/prepareMediaDirectory.ts';
-import parseManifestTask from './imports/parseManifest.ts';
+import parseManifestTask from './imports/parseManifestTask.ts';
 import {createLogger} from './platform/createLogger.ts';
 import {startJobRunner} from './platform/jobs/startJobRunner.ts';
 

@@ -12,7 +12,7 @@ import {getClient} from '../settings/clients/clientQueries.ts';
 import {countOpenImports, insertImportBatch} from './importQueries.ts';
 import {insertImportRows, listNamedRecords} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
-import parseManifestTask from './parseManifest.ts';
+import parseManifestTask from './parseManifestTask.ts';
 import {findSavedChoices} from './savedChoiceQueries.ts';
 import {getImportBatch} from './validateImport.ts';
 

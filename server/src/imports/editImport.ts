@@ -19,7 +19,7 @@ import {
 } from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import {diffMapping, mergeLayouts} from './mapping/savedChoices.ts';
-import parseManifestTask from './parseManifest.ts';
+import parseManifestTask from './parseManifestTask.ts';
 import {findSavedChoices, upsertSavedChoices} from './savedChoiceQueries.ts';
 import {getImportBatch} from './validateImport.ts';
 

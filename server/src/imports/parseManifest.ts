@@ -13,7 +13,6 @@ import {
   type ParsedRow,
   type SourceRow,
 } from '@tramo/domain';
-import {defineWorkerTask} from '../platform/workers/workerTask.ts';
 import {generateTrackingCode} from '../shipments/generateTrackingCode.ts';
 import {detectColumns} from './mapping/detectColumns.ts';
 import {listFileColumns, type FileColumn} from './mapping/fileColumns.ts';
@@ -204,5 +203,3 @@ export async function parseManifest({
     savedLayout,
   };
 }
-
-export default defineWorkerTask(import.meta.url, parseManifest);

@@ -7,7 +7,7 @@ import {
 } from '@tramo/domain';
 import type {RequestContext} from '../platform/context.ts';
 import {createXlsxFile} from '../platform/documents/createXlsxFile.ts';
-import {BLANK_TEXT_CELL} from '../platform/documents/renderXlsx.ts';
+import {BLANK_TEXT_CELL} from '../platform/documents/worksheet.ts';
 import type {FileResult} from '../platform/http/sendResult.ts';
 
 /** A spreadsheet would store these as numbers, and lose digits. */

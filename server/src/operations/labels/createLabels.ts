@@ -9,8 +9,8 @@ import type {FileResult} from '../../platform/http/sendResult.ts';
 import {getBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import type {Label} from './describeLabel.ts';
-import renderLabelsTask from './renderLabels.ts';
-import renderZplLabelsTask from './renderZplLabels.ts';
+import renderLabelsTask from './renderLabelsTask.ts';
+import renderZplLabelsTask from './renderZplLabelsTask.ts';
 
 async function getLabels(
   context: RequestContext,

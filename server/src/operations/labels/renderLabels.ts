@@ -1,7 +1,6 @@
 import type {Content, ContentText, Style} from 'pdfmake/interfaces.js';
 import {getPrintableText} from '../../platform/documents/pdfFonts.ts';
 import {renderPdf} from '../../platform/documents/renderPdf.ts';
-import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
 import {
   describeLabel,
   type Label,
@@ -178,5 +177,3 @@ export function renderLabels({
     })),
   });
 }
-
-export default defineWorkerTask(import.meta.url, renderLabels, 'interactive');

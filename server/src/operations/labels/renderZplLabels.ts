@@ -1,5 +1,4 @@
 import type {PrinterDpi, ZplLabel} from '@tramo/domain';
-import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
 import {
   describeLabel,
   type Label,
@@ -158,9 +157,3 @@ export function renderZplLabels({
     zpl: buildFormat(describeLabel(label, settings), dpi),
   }));
 }
-
-export default defineWorkerTask(
-  import.meta.url,
-  renderZplLabels,
-  'interactive',
-);

@@ -1,4 +1,8 @@
 import {solveDay} from '@tramo/domain';
 import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
 
-export default defineWorkerTask(import.meta.url, solveDay, 'planning');
+export default defineWorkerTask(
+  import.meta.url,
+  () => Promise.resolve(solveDay),
+  'planning',
+);

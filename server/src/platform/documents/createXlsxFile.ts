@@ -1,7 +1,8 @@
 import {XLSX_MEDIA_TYPE} from '@tramo/domain';
 import type {RequestContext} from '../context.ts';
 import type {FileResult} from '../http/sendResult.ts';
-import renderXlsxTask, {type Worksheet} from './renderXlsx.ts';
+import type {Worksheet} from './worksheet.ts';
+import renderXlsxTask from './renderXlsxTask.ts';
 
 export async function createXlsxFile(
   context: RequestContext,

@@ -1,19 +1,8 @@
-import {utils, write, type CellObject} from '@e965/xlsx';
-import {defineWorkerTask} from '../workers/workerTask.ts';
+import {utils, write} from '@e965/xlsx';
+import type {Worksheet, WorksheetCell} from './worksheet.ts';
 
 const MAX_COLUMN_WIDTH = 50;
 const SAMPLED_ROW_COUNT = 200;
-
-/** An empty cell that keeps what is typed into it, including leading zeros and more than 15 digits. */
-export const BLANK_TEXT_CELL: CellObject = {t: 'z', z: '@'};
-
-export type WorksheetCell = string | number | CellObject | null;
-
-export interface Worksheet {
-  name: string;
-  /** The first row is the header. A string becomes a text cell, so a spreadsheet never evaluates it as a formula. */
-  rows: WorksheetCell[][];
-}
 
 /** A spreadsheet reads `_x0041_` as the character U+0041, and SheetJS does not escape that underscore. */
 function escapeCell(cell: WorksheetCell): WorksheetCell {
@@ -58,5 +47,3 @@ export function renderXlsx(worksheets: Worksheet[]): Uint8Array {
     compression: true,
   }) as Buffer;
 }
-
-export default defineWorkerTask(import.meta.url, renderXlsx);

@@ -1,6 +1,10 @@
-import {defineWorkerTask} from './workerTask.ts';
+import {defineWorkerTask, loadTaskImplementation} from './workerTask.ts';
 
-/** Loads another task's module into the ready worker, so that its first request does not wait for it. */
-export default defineWorkerTask(import.meta.url, async (moduleUrl: string) => {
-  await import(moduleUrl);
-});
+/** Loads another task's implementation into the ready worker, so that its first request does not wait for it. */
+async function preloadImplementation(moduleUrl: string): Promise<void> {
+  await loadTaskImplementation(moduleUrl);
+}
+
+export default defineWorkerTask(import.meta.url, () =>
+  Promise.resolve(preloadImplementation),
+);

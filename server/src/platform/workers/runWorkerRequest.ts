@@ -1,15 +1,17 @@
 import {DomainError} from '@tramo/domain';
-import type {WorkerRequest, WorkerResponse, WorkerTask} from './workerTask.ts';
+import {
+  loadTaskImplementation,
+  type WorkerRequest,
+  type WorkerResponse,
+} from './workerTask.ts';
 
 export async function runWorkerRequest({
   moduleUrl,
   input,
 }: WorkerRequest): Promise<WorkerResponse> {
-  const {default: task} = (await import(moduleUrl)) as {
-    default: WorkerTask<unknown, unknown>;
-  };
+  const runImplementation = await loadTaskImplementation(moduleUrl);
   try {
-    return {output: await task.implementation(input)};
+    return {output: await runImplementation(input)};
   } catch (error) {
     if (error instanceof DomainError) {
       const {code, message, details} = error;

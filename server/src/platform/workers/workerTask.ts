@@ -7,16 +7,19 @@ export type WorkerQueueName = 'interactive' | 'bulk' | 'planning';
 export interface WorkerTask<Input, Output> {
   moduleUrl: string;
   queueName: WorkerQueueName;
-  implementation: (input: Input) => Output | Promise<Output>;
+  loadImplementation: () => Promise<(input: Input) => Output | Promise<Output>>;
 }
 
-/** A task is the default export of its module, whose `import.meta.url` is `moduleUrl`. */
+/**
+ * A task is the default export of its module, whose `import.meta.url` is `moduleUrl`.
+ * Only a worker calls `loadImplementation`, so the main thread never loads the task's libraries.
+ */
 export function defineWorkerTask<Input, Output>(
   moduleUrl: string,
-  implementation: (input: Input) => Output | Promise<Output>,
+  loadImplementation: WorkerTask<Input, Output>['loadImplementation'],
   queueName: WorkerQueueName = 'bulk',
 ): WorkerTask<Input, Output> {
-  return {moduleUrl, queueName, implementation};
+  return {moduleUrl, queueName, loadImplementation};
 }
 
 export interface WorkerRequest {
@@ -28,3 +31,12 @@ export interface WorkerRequest {
 export type WorkerResponse =
   | {output: unknown}
   | {refusal: Pick<DomainError, 'code' | 'message' | 'details'>};
+
+export async function loadTaskImplementation(
+  moduleUrl: string,
+): Promise<(input: unknown) => unknown> {
+  const {default: task} = (await import(moduleUrl)) as {
+    default: WorkerTask<unknown, unknown>;
+  };
+  return task.loadImplementation();
+}

@@ -15,7 +15,7 @@ import {createXlsxFile} from '../../platform/documents/createXlsxFile.ts';
 import type {
   Worksheet,
   WorksheetCell,
-} from '../../platform/documents/renderXlsx.ts';
+} from '../../platform/documents/worksheet.ts';
 import type {FileResult} from '../../platform/http/sendResult.ts';
 import {
   getGroupedFigures,

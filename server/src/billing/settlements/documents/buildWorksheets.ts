@@ -10,7 +10,7 @@ import {
   type SettlementStop,
   type SettlementView,
 } from '@tramo/domain';
-import type {Worksheet} from '../../../platform/documents/renderXlsx.ts';
+import type {Worksheet} from '../../../platform/documents/worksheet.ts';
 import {buildBillingRows} from './billingSections.ts';
 import {listNetLines} from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';

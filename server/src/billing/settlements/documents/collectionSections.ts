@@ -7,7 +7,7 @@ import {
   type SettlementCollection,
 } from '@tramo/domain';
 import type {Content} from 'pdfmake/interfaces.js';
-import type {Worksheet} from '../../../platform/documents/renderXlsx.ts';
+import type {Worksheet} from '../../../platform/documents/worksheet.ts';
 import {CASH_TEXT} from '../../cash/cashText.ts';
 import type {DocumentFormat} from './createDocumentFormat.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';

@@ -9,7 +9,7 @@ import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {listPeriodSettlementRows} from '../settlementQueries.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
-import renderPeriodWorkbookTask from './renderPeriodWorkbook.ts';
+import renderPeriodWorkbookTask from './renderPeriodWorkbookTask.ts';
 
 const MAX_SETTLEMENT_COUNT = 1000;
 

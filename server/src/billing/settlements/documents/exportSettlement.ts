@@ -16,7 +16,7 @@ import {
 } from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
 import {listMeasureUnits} from './listMeasureUnits.ts';
-import renderSettlementPdfTask from './renderSettlementPdf.ts';
+import renderSettlementPdfTask from './renderSettlementPdfTask.ts';
 
 type SettlementReader = (context: RequestContext) => Promise<SettlementView>;
 

@@ -6,12 +6,11 @@ import {
   type Locale,
   type SettlementLine,
 } from '@tramo/domain';
-import {
-  renderXlsx,
-  type Worksheet,
-  type WorksheetCell,
-} from '../../../platform/documents/renderXlsx.ts';
-import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
+import {renderXlsx} from '../../../platform/documents/renderXlsx.ts';
+import type {
+  Worksheet,
+  WorksheetCell,
+} from '../../../platform/documents/worksheet.ts';
 import {CASH_TEXT} from '../../cash/cashText.ts';
 import type {SettlementRow} from '../settlementQueries.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
@@ -121,7 +120,7 @@ function buildCollectionWorksheet(input: PeriodWorkbookInput): Worksheet {
   );
 }
 
-function renderPeriodWorkbook(input: PeriodWorkbookInput): Uint8Array {
+export function renderPeriodWorkbook(input: PeriodWorkbookInput): Uint8Array {
   const hasCollections = input.settlements.some(
     ({collectionTotals}) => collectionTotals.length > 0,
   );
@@ -131,5 +130,3 @@ function renderPeriodWorkbook(input: PeriodWorkbookInput): Uint8Array {
     ...(hasCollections ? [buildCollectionWorksheet(input)] : []),
   ]);
 }
-
-export default defineWorkerTask(import.meta.url, renderPeriodWorkbook);

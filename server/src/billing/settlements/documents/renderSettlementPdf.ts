@@ -8,7 +8,6 @@ import type {
 import type {Column, Content} from 'pdfmake/interfaces.js';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
-import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {SettlementDay} from '../settlementStopQueries.ts';
 import {buildBillingBlock} from './billingSections.ts';
 import {buildCollectionDetail, buildNetSummary} from './collectionSections.ts';
@@ -196,5 +195,3 @@ export function renderSettlementPdf({
     }),
   });
 }
-
-export default defineWorkerTask(import.meta.url, renderSettlementPdf);

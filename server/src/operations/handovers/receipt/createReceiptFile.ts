@@ -3,7 +3,7 @@ import type {RequestContext} from '../../../platform/context.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {readDocumentImage} from '../../media/readMediaFile.ts';
 import {getVisibleHandover} from '../getVisibleHandover.ts';
-import renderReceiptTask from './renderReceipt.ts';
+import renderReceiptTask from './renderReceiptTask.ts';
 
 export async function createReceiptFile(
   context: RequestContext,

@@ -7,7 +7,6 @@ import {
 import type {Content} from 'pdfmake/interfaces.js';
 import {CASH_TEXT, describeCollection} from '../../../billing/cash/cashText.ts';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
-import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {StoredImage} from '../../media/readMediaFile.ts';
 import {
   buildDetailTable,
@@ -78,7 +77,9 @@ function buildItemTable(document: ReceiptDocument): Content {
   };
 }
 
-async function renderReceipt(document: ReceiptDocument): Promise<Uint8Array> {
+export async function renderReceipt(
+  document: ReceiptDocument,
+): Promise<Uint8Array> {
   const {locale, handover, signature} = document;
   const {id, recipientType, receiverName, authorName, at, items} = handover;
   const text = RECEIPT_TEXT[locale];
@@ -108,5 +109,3 @@ async function renderReceipt(document: ReceiptDocument): Promise<Uint8Array> {
     footer: id,
   });
 }
-
-export default defineWorkerTask(import.meta.url, renderReceipt, 'interactive');

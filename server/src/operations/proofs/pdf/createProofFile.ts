@@ -3,7 +3,7 @@ import type {RequestContext} from '../../../platform/context.ts';
 import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {readDocumentImage} from '../../media/readMediaFile.ts';
 import {getVisibleProof} from '../visibleProofs.ts';
-import renderProofPdfTask from './renderProofPdf.ts';
+import renderProofPdfTask from './renderProofPdfTask.ts';
 
 export async function createProofFile(
   context: RequestContext,

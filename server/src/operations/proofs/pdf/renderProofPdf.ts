@@ -14,7 +14,6 @@ import {
 import type {Content} from 'pdfmake/interfaces.js';
 import {CASH_TEXT, describeCollection} from '../../../billing/cash/cashText.ts';
 import {getLocaleTag} from '../../../platform/documents/pdfStyle.ts';
-import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
 import type {StoredImage} from '../../media/readMediaFile.ts';
 import {
   buildDetailTable,
@@ -177,5 +176,3 @@ export async function renderProofPdf(
     footer: `${proof.id} · ${text.uploadedAt}: ${formatTimestamp(proof.uploadedAt, document)}`,
   });
 }
-
-export default defineWorkerTask(import.meta.url, renderProofPdf, 'interactive');

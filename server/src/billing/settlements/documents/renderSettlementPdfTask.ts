@@ -1,0 +1,6 @@
+import {defineWorkerTask} from '../../../platform/workers/workerTask.ts';
+
+export default defineWorkerTask(
+  import.meta.url,
+  async () => (await import('./renderSettlementPdf.ts')).renderSettlementPdf,
+);

@@ -1,0 +1,7 @@
+import {defineWorkerTask} from '../../platform/workers/workerTask.ts';
+
+export default defineWorkerTask(
+  import.meta.url,
+  async () => (await import('./renderLabels.ts')).renderLabels,
+  'interactive',
+);
