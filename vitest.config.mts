@@ -10,8 +10,8 @@ export default defineConfig({
     globalSetup: 'test/support/vitestGlobalSetup.ts',
     // No module keeps state, so test files can share one import of the server.
     isolate: false,
-    // Each worker's server has a connection pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // A worker runs up to two servers of 16 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 20_000}},

@@ -30,6 +30,8 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
   });
   const {dependencies} = server;
   const {pool, clock} = dependencies;
+  // All test servers share PostgreSQL's connection limit, so none keeps the connections of a burst.
+  pool.options.idleTimeoutMillis = 2000;
   return {
     ...server,
     mediaDirectory,
