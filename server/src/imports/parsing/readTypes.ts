@@ -26,12 +26,12 @@ export function readTypes(
   const typesByWord = new Map(
     Object.entries(typeWords).map(([word, type]) => [foldText(word), type]),
   );
-  const words = rows.map(readTypeWord);
+  const rowWords = rows.map(readTypeWord);
   const wordsByKey = new Map(
-    [...new Set(words)].map(word => [foldText(word), word]),
+    [...new Set(rowWords)].map(word => [foldText(word), word]),
   );
   return {
-    types: words.map(word => typesByWord.get(foldText(word)) ?? word),
+    types: rowWords.map(word => typesByWord.get(foldText(word)) ?? word),
     ownTypeWords: [...wordsByKey]
       .filter(
         ([, word]) =>

@@ -35,11 +35,11 @@ function matchPhoneNumber(digits: string): SearchPattern {
 /** Returns the ways in which a shipment can match `search`, best first: by code, by name, then by any text. */
 export function buildSearchRanks(search: string): SearchRank[] {
   const foldedSearch = foldSearchText(search);
-  const words = foldedSearch
+  const searchWords = foldedSearch
     .split(/[\s,#/]+/)
     .filter(Boolean)
     .slice(0, MAX_SEARCH_WORD_COUNT);
-  if (words.length === 0) {
+  if (searchWords.length === 0) {
     return [];
   }
 
@@ -48,10 +48,10 @@ export function buildSearchRanks(search: string): SearchRank[] {
   return [
     [matchFragment('codes', ` ${code} `)],
     [matchFragment('codes', code)],
-    words.map(word => matchFragment('name', ` ${word} `)),
-    words.map(word => matchFragment('name', word)),
+    searchWords.map(word => matchFragment('name', ` ${word} `)),
+    searchWords.map(word => matchFragment('name', word)),
     phoneDigits
       ? [matchPhoneNumber(phoneDigits)]
-      : words.map(word => matchText(word, listSpellings(word))),
+      : searchWords.map(word => matchText(word, listSpellings(word))),
   ];
 }
