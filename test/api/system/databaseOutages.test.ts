@@ -77,7 +77,7 @@ describe('after a failover that resets no connection', () => {
   test('the LISTEN probe replaces every connection', async () => {
     vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
     const {proxy, pool} = await connectThroughProxy();
-    const listener = {onChange: vi.fn(), onResume: vi.fn()};
+    const listener = {onChange: vi.fn(), onListen: vi.fn(), onResume: vi.fn()};
     const listening = new AbortController();
     onTestFinished(() => listening.abort());
     void listenForChanges({pool, logger}, listener, listening.signal);
