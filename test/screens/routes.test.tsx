@@ -148,7 +148,9 @@ describe('Route detail', () => {
     await app.pressButton('Dispatch anyway');
 
     expect(
-      await screen.findByText('Route dispatched to Diego Driver'),
+      await screen.findByText(
+        'Route dispatched to Diego Driver · 1 doubtful location',
+      ),
     ).toBeOnTheScreen();
   });
 
