@@ -1,6 +1,6 @@
 import type {Shipment} from '@tramo/domain';
 import type {CompanyScope} from '../platform/context.ts';
-import {executeStatement, queryRow, queryRows} from '../platform/db/query.ts';
+import {executeStatement, queryRows, queryValue} from '../platform/db/query.ts';
 
 /** Records that the delivery took the boxes of the pickup. */
 export function updateDeliveryPickup(
@@ -27,22 +27,21 @@ export function listPickupDeliveries(
 }
 
 /** Returns true when the delivery's pickup was voided after the delivery took its boxes. */
-export async function hasVoidedPickup(
+export function hasVoidedPickup(
   {db, companyId}: CompanyScope,
   deliveryId: string,
 ): Promise<boolean> {
   // A void makes the relabeled boxes expected again, and only a void allows a later delivery.
-  const {isVoided} = await queryRow<{isVoided: boolean}>(
+  return queryValue(
     db,
     `SELECT pickup_id IS NOT NULL AND (
               NOT EXISTS (SELECT FROM boxes WHERE company_id = $1 AND shipment_id = pickup_id AND state = 'relabeled')
               OR EXISTS (
                 SELECT FROM shipments later
                 WHERE company_id = $1 AND pickup_id = shipments.pickup_id AND creation_order > shipments.creation_order)
-            ) AS is_voided
+            )
      FROM shipments
      WHERE company_id = $1 AND id = $2`,
     [companyId, deliveryId],
   );
-  return isVoided;
 }

@@ -1,6 +1,6 @@
 import {ROUTABLE_STATES} from '@tramo/domain';
 
-// Domain rules as conditions on `shipments`, for lists. Each argument is an SQL expression, such as '$2'.
+// Domain rules as SQL conditions, for lists. Each argument is an SQL expression, such as '$2'.
 
 /** With `hold` and `buildNoAttemptLeftCondition`, the equivalent of `isShipmentOnHold`. */
 export const MISSING_BOX_CONDITION = `(
@@ -13,6 +13,10 @@ export const WAITING_CONDITION = `(is_open AND state IN ('manifested', 'received
 export const LATER_REMAINDER_CONDITION = `(
   remainders.company_id = $1 AND remainders.remainder_of_id = coalesce(shipments.remainder_of_id, shipments.id)
   AND remainders.creation_order > shipments.creation_order)`;
+
+/** The equivalent of `isAppliedSuccess`, on `proofs`. */
+export const APPLIED_SUCCESS_CONDITION =
+  "(status = 'applied' AND kind <> 'failed')";
 
 export function buildNoAttemptLeftCondition(maxAttempts: string): string {
   return `(attempts >= ${maxAttempts} + extra_attempts)`;

@@ -1,5 +1,5 @@
 import type {CompanyScope} from '../platform/context.ts';
-import {executeStatement, queryRow} from '../platform/db/query.ts';
+import {executeStatement, queryValue} from '../platform/db/query.ts';
 
 /** Records that Receiving created the shipment for a box on no manifest. */
 export function updateShipmentAsUnmanifested(
@@ -13,14 +13,13 @@ export function updateShipmentAsUnmanifested(
   );
 }
 
-export async function isShipmentUnmanifested(
+export function isShipmentUnmanifested(
   {db, companyId}: CompanyScope,
   shipmentId: string,
 ): Promise<boolean> {
-  const {isUnmanifested} = await queryRow<{isUnmanifested: boolean}>(
+  return queryValue(
     db,
     'SELECT is_unmanifested FROM shipments WHERE company_id = $1 AND id = $2',
     [companyId, shipmentId],
   );
-  return isUnmanifested;
 }

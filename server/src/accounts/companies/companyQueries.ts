@@ -8,6 +8,8 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
   queryRow,
+  queryValue,
+  serializeRows,
   type Database,
 } from '../../platform/db/query.ts';
 
@@ -17,6 +19,9 @@ export type NewCompany = Pick<
 >;
 
 export type StoredCompany = Omit<Company, 'today'>;
+
+const INITIAL_COLUMNS =
+  'name, depot_lat, depot_lng, time_zone, country, locale, currency, unit_system, first_weekday';
 
 /** One JSON column, so that a query on another table can embed the company. */
 export const COMPANY_JSON = `json_build_object(
@@ -62,71 +67,36 @@ export function getSetupFacts({
   );
 }
 
-export async function insertCompany(
+function serializeCompany({homeDepot, ...settings}: NewCompany): string {
+  return serializeRows([
+    {...settings, depotLat: homeDepot.lat, depotLng: homeDepot.lng},
+  ]);
+}
+
+/** Returns the new id. */
+export function insertCompany(
   db: Database,
-  {
-    name,
-    homeDepot,
-    timeZone,
-    country,
-    locale,
-    currency,
-    unitSystem,
-    firstWeekday,
-  }: NewCompany &
+  company: NewCompany &
     Pick<CompanySettings, 'currency' | 'unitSystem' | 'firstWeekday'>,
 ): Promise<string> {
-  const {id} = await queryRow<{id: string}>(
+  return queryValue(
     db,
-    `INSERT INTO companies (name, depot_lat, depot_lng, time_zone, country, locale, currency, unit_system, first_weekday)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     RETURNING id`,
-    [
-      name,
-      homeDepot.lat,
-      homeDepot.lng,
-      timeZone,
-      country,
-      locale,
-      currency,
-      unitSystem,
-      firstWeekday,
-    ],
+    `INSERT INTO companies (${INITIAL_COLUMNS})
+     SELECT ${INITIAL_COLUMNS} FROM json_populate_recordset(NULL::companies, $1) RETURNING id`,
+    [serializeCompany(company)],
   );
-  return id;
 }
 
 export function updateCompany(
   {db, companyId}: CompanyScope,
   settings: CompanySettings,
 ): Promise<void> {
+  const columns = `${INITIAL_COLUMNS}, phone, max_attempts, distance_mode, distance_limit_m, shift_start, shift_end, minutes_per_stop`;
   return executeStatement(
     db,
-    `UPDATE companies
-     SET name = $2, depot_lat = $3, depot_lng = $4, time_zone = $5, country = $6, currency = $7,
-         locale = $8, max_attempts = $9, distance_mode = $10, distance_limit_m = $11,
-         unit_system = $12, first_weekday = $13, shift_start = $14, shift_end = $15, minutes_per_stop = $16,
-         phone = $17
+    `UPDATE companies SET (${columns}) = (SELECT ${columns} FROM json_populate_recordset(NULL::companies, $2))
      WHERE id = $1`,
-    [
-      companyId,
-      settings.name,
-      settings.homeDepot.lat,
-      settings.homeDepot.lng,
-      settings.timeZone,
-      settings.country,
-      settings.currency,
-      settings.locale,
-      settings.maxAttempts,
-      settings.distanceMode,
-      settings.distanceLimitM,
-      settings.unitSystem,
-      settings.firstWeekday,
-      settings.shiftStart,
-      settings.shiftEnd,
-      settings.minutesPerStop,
-      settings.phone,
-    ],
+    [companyId, serializeCompany(settings)],
   );
 }
 
@@ -164,11 +134,13 @@ export function updateRegionConfirmation({
 }
 
 /** Increments the counter, and returns the new route number. */
-export async function updateRouteCounter(scope: CompanyScope): Promise<number> {
-  const {lastRouteNumber} = await queryRow<{lastRouteNumber: number}>(
-    scope.db,
+export function updateRouteCounter({
+  db,
+  companyId,
+}: CompanyScope): Promise<number> {
+  return queryValue(
+    db,
     'UPDATE companies SET last_route_number = last_route_number + 1 WHERE id = $1 RETURNING last_route_number',
-    [scope.companyId],
+    [companyId],
   );
-  return lastRouteNumber;
 }

@@ -11,13 +11,11 @@ import {
   updateDepotConfirmation,
   updateRegionConfirmation,
 } from './companyQueries.ts';
-import {assertRegionalCodes} from './regionalCodes.ts';
 
 export async function editCompany(
   context: CommandContext,
   changes: Partial<CompanySettings>,
 ): Promise<Company> {
-  assertRegionalCodes(changes);
   // `context.company` was read before the lock, so it can lack a concurrent change.
   const company = await getCompany(context, context.now);
   const settings = {...company, ...changes};

@@ -3,6 +3,7 @@ import {CHANGE_CHANNEL} from '../../platform/db/createChangePublisher.ts';
 import {
   executeStatement,
   queryOptionalRow,
+  queryValue,
   type Database,
 } from '../../platform/db/query.ts';
 
@@ -75,16 +76,15 @@ export function supersedeRefreshToken(
   );
 }
 
-export async function hasRefreshTokenFamily(
+export function hasRefreshTokenFamily(
   db: Database,
   familyId: string,
 ): Promise<boolean> {
-  const row = await queryOptionalRow(
+  return queryValue(
     db,
-    'SELECT family_id FROM refresh_tokens WHERE family_id = $1 LIMIT 1',
+    'SELECT EXISTS (SELECT FROM refresh_tokens WHERE family_id = $1)',
     [familyId],
   );
-  return row !== undefined;
 }
 
 /** Makes every server check the user's sockets at the commit. It needs no `ChangePublisher`, which a script lacks. */

@@ -8,16 +8,23 @@ import {
 } from '@tramo/domain';
 import pg from 'pg';
 import type {CompanyScope} from '../../platform/context.ts';
-import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
+import {
+  createPage,
+  queryRow,
+  queryRows,
+  queryValue,
+  serializeRows,
+} from '../../platform/db/query.ts';
 import {
   deleteIfUnreferenced,
   queryRecord,
 } from '../../platform/db/queryRecord.ts';
 
-export const USER_COLUMNS = `
-  id, company_id, name, email, role, client_id, phone, active,
-  shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3,
-  to_lat_lng(return_lat, return_lng) AS return_point`;
+const FIELD_COLUMNS =
+  'name, email, role, client_id, phone, active, shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3';
+const WRITTEN_COLUMNS = `${FIELD_COLUMNS}, return_lat, return_lng`;
+
+export const USER_COLUMNS = `id, company_id, ${FIELD_COLUMNS}, to_lat_lng(return_lat, return_lng) AS return_point`;
 
 export function getUser(scope: CompanyScope, userId: string): Promise<User> {
   return queryRecord(
@@ -60,37 +67,23 @@ export function getWorkload(
   );
 }
 
-export async function hasActiveAdmin({
+export function hasActiveAdmin({
   db,
   companyId,
 }: CompanyScope): Promise<boolean> {
-  const {exists} = await queryRow<{exists: boolean}>(
+  return queryValue(
     db,
     "SELECT EXISTS (SELECT FROM users WHERE company_id = $1 AND role = 'admin' AND active)",
     [companyId],
   );
-  return exists;
 }
 
 type UserFields = Omit<NewUser, 'password'>;
 
-function listColumnValues(user: UserFields): unknown[] {
-  const {name, email, role, phone, active, returnPoint} = user;
-  return [
-    name,
-    email,
-    role,
-    phone,
-    active,
-    returnPoint?.lat,
-    returnPoint?.lng,
-    user.shiftStart,
-    user.shiftEnd,
-    user.maxStopCount,
-    user.maxWeightLb,
-    user.maxVolumeFt3,
-    user.clientId,
-  ];
+function serializeUser({returnPoint, ...user}: UserFields): string {
+  return serializeRows([
+    {...user, returnLat: returnPoint?.lat, returnLng: returnPoint?.lng},
+  ]);
 }
 
 /** An email is unique across companies, so the index detects a conflict that the company's lock cannot. */
@@ -113,11 +106,10 @@ export function insertUser(
 ): Promise<User> {
   return queryRow<User>(
     db,
-    `INSERT INTO users (company_id, password_hash, name, email, role, phone, active, return_lat, return_lng,
-                        shift_start, shift_end, max_stop_count, max_weight_lb, max_volume_ft3, client_id)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)
+    `INSERT INTO users (company_id, password_hash, ${WRITTEN_COLUMNS})
+     SELECT $1, $2, ${WRITTEN_COLUMNS} FROM json_populate_recordset(NULL::users, $3)
      RETURNING ${USER_COLUMNS}`,
-    [companyId, passwordHash, ...listColumnValues(user)],
+    [companyId, passwordHash, serializeUser(user)],
   ).catch((error: unknown) => rethrowEmailConflict(error, user.email));
 }
 
@@ -127,13 +119,10 @@ export function updateUser(
 ): Promise<User> {
   return queryRow<User>(
     db,
-    `UPDATE users
-     SET name = $3, email = $4, role = $5, phone = $6, active = $7, return_lat = $8, return_lng = $9,
-         shift_start = $10, shift_end = $11, max_stop_count = $12, max_weight_lb = $13, max_volume_ft3 = $14,
-         client_id = $15
+    `UPDATE users SET (${WRITTEN_COLUMNS}) = (SELECT ${WRITTEN_COLUMNS} FROM json_populate_recordset(NULL::users, $3))
      WHERE company_id = $1 AND id = $2
      RETURNING ${USER_COLUMNS}`,
-    [companyId, user.id, ...listColumnValues(user)],
+    [companyId, user.id, serializeUser(user)],
   ).catch((error: unknown) => rethrowEmailConflict(error, user.email));
 }
 

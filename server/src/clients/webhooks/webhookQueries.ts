@@ -4,8 +4,8 @@ import {
   createPage,
   executeStatement,
   queryOptionalRow,
-  queryRow,
   queryRows,
+  queryValue,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 
@@ -41,16 +41,10 @@ export async function listWebhooks(
   return createPage(rows, limit);
 }
 
-export async function countWebhooks({
-  db,
-  companyId,
-}: CompanyScope): Promise<number> {
-  const {count} = await queryRow<{count: number}>(
-    db,
-    'SELECT count(*) FROM webhooks WHERE company_id = $1',
-    [companyId],
-  );
-  return count;
+export function countWebhooks({db, companyId}: CompanyScope): Promise<number> {
+  return queryValue(db, 'SELECT count(*) FROM webhooks WHERE company_id = $1', [
+    companyId,
+  ]);
 }
 
 export function insertWebhook(

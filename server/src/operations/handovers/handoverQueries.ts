@@ -10,8 +10,8 @@ import {buildCollectionSelect} from '../../billing/cash/cashQueries.ts';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   executeStatement,
-  queryRow,
   queryRows,
+  queryValue,
   serializeRows,
 } from '../../platform/db/query.ts';
 
@@ -69,7 +69,7 @@ export async function insertHandover(
   {recipientType, receiverName, signatureUrl}: NewHandover,
   selections: HandoverSelection[],
 ): Promise<string> {
-  const {id} = await queryRow<{id: string}>(
+  const id = await queryValue<string>(
     db,
     `INSERT INTO handovers (company_id, recipient_type, receiver_name, signature_id, at, author_id, author_name)
      SELECT $1, $2, $3, $4, $5, id, name FROM users WHERE company_id = $1 AND id = $6

@@ -2,8 +2,8 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
   queryFilteredRows,
-  queryRow,
   queryRows,
+  queryValue,
 } from '../../platform/db/query.ts';
 
 /** Each use of a photo or a signature as the evidence of a shipment. */
@@ -61,14 +61,13 @@ export async function deleteUncitedMedia(
   return rows.map(row => row.sha256);
 }
 
-export async function hasMediaWithHash(
+export function hasMediaWithHash(
   {db, companyId}: CompanyScope,
   sha256: string,
 ): Promise<boolean> {
-  const {exists} = await queryRow<{exists: boolean}>(
+  return queryValue(
     db,
     'SELECT EXISTS (SELECT FROM media WHERE company_id = $1 AND sha256 = $2)',
     [companyId, sha256],
   );
-  return exists;
 }

@@ -1,8 +1,8 @@
 import type {RequestContext, TimedScope} from '../../platform/context.ts';
 import {
   queryFilteredRows,
-  queryRow,
   queryRows,
+  queryValue,
   type Database,
 } from '../../platform/db/query.ts';
 import {MEDIA_CITATIONS} from './mediaRemovalQueries.ts';
@@ -16,30 +16,28 @@ function buildRecentUploads(uploaderId: string, now: string): string {
 }
 
 /** Counts the actor's uploads of the last 24 hours that nothing cites. It omits `mediaId`, so that a retry always fits. */
-export async function countOtherUncitedMedia(
+export function countOtherUncitedMedia(
   {db, companyId, actor, now}: RequestContext,
   mediaId: string,
 ): Promise<number> {
-  const {count} = await queryRow<{count: number}>(
+  return queryValue(
     db,
     `SELECT count(*) FROM ${buildRecentUploads('$2', '$3')} AND id <> $4 AND ${UNCITED_CONDITION}`,
     [companyId, actor.id, now, mediaId],
   );
-  return count;
 }
 
-export async function countRecentUploads({
+export function countRecentUploads({
   db,
   companyId,
   actor,
   now,
 }: RequestContext): Promise<number> {
-  const {count} = await queryRow<{count: number}>(
+  return queryValue(
     db,
     `SELECT count(*) FROM ${buildRecentUploads('$2', '$3')}`,
     [companyId, actor.id, now],
   );
-  return count;
 }
 
 /** Lists the uploads that nothing has cited for 30 days. Earlier runs have checked those over 90 days old. */

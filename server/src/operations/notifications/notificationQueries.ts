@@ -30,7 +30,7 @@ export async function getOwnNotification(
 ): Promise<DriverNotification> {
   const notification = await queryOptionalRow<DriverNotification>(
     db,
-    `${SELECT_NOTIFICATIONS} AND notifications.id = $2 AND routes.driver_id = $3`,
+    `${SELECT_NOTIFICATIONS} AND notifications.id = $2 AND notifications.driver_id = $3`,
     [companyId, notificationId, actor.id],
   );
   return requireRecord(notification, 'notification', notificationId);

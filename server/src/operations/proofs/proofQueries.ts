@@ -19,9 +19,12 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
+  queryValue,
   serializeRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
+import {APPLIED_SUCCESS_CONDITION} from '../../shipments/shipmentConditions.ts';
+import {VISIT_PROOF_CONDITION} from '../routes/stops/visitOrderQueries.ts';
 
 const SELECT_PROOFS = `
   SELECT proofs.id, stop_id, proofs.shipment_id, route_id, routes.number AS route_number,
@@ -95,23 +98,22 @@ export function listActiveDriverProofs(
 ): Promise<Proof[]> {
   return queryRows(
     db,
-    `${SELECT_PROOFS} AND route_id = ANY($2) AND NOT is_office_proof AND status IN ('applied', 'pending_review')
+    `${SELECT_PROOFS} AND route_id = ANY($2) AND ${VISIT_PROOF_CONDITION}
      ORDER BY proofs.creation_order`,
     [companyId, routeIds],
   );
 }
 
-export async function isProofOfDriver(
+export function isProofOfDriver(
   {db, companyId}: CompanyScope,
   proofId: string,
   driverId: string,
 ): Promise<boolean> {
-  const row = await queryOptionalRow(
+  return queryValue(
     db,
-    'SELECT id FROM proofs WHERE company_id = $1 AND id = $2 AND author_id = $3 AND NOT is_office_proof',
+    'SELECT EXISTS (SELECT FROM proofs WHERE company_id = $1 AND id = $2 AND author_id = $3 AND NOT is_office_proof)',
     [companyId, proofId, driverId],
   );
-  return row !== undefined;
 }
 
 export async function findProofRequestHash(
@@ -134,7 +136,7 @@ export function getProofConflicts(
     db,
     `SELECT EXISTS (
               SELECT FROM proofs
-              WHERE company_id = $1 AND shipment_id = stops.shipment_id AND status = 'applied' AND kind <> 'failed'
+              WHERE company_id = $1 AND shipment_id = stops.shipment_id AND ${APPLIED_SUCCESS_CONDITION}
             ) AS has_applied_success,
             EXISTS (
               SELECT FROM boxes
@@ -159,7 +161,7 @@ export function findProofPosition(
      JOIN proofs ON proofs.company_id = $1 AND shipment_id = shipments.id
      WHERE shipments.company_id = $1 AND NOT is_open
        AND get_address_key(address_text, postal_code) = get_address_key($2, $3)
-       AND status = 'applied' AND kind <> 'failed' AND proofs.lat IS NOT NULL AND 'address_changed' <> ALL(flags)
+       AND ${APPLIED_SUCCESS_CONDITION} AND proofs.lat IS NOT NULL AND 'address_changed' <> ALL(flags)
      ORDER BY uploaded_at DESC
      LIMIT 1`,
     [companyId, addressText, postalCode],

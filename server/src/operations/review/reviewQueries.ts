@@ -10,8 +10,8 @@ import type {RequestContext} from '../../platform/context.ts';
 import {
   createPage,
   queryOptionalRow,
-  queryRow,
   queryRows,
+  queryValue,
 } from '../../platform/db/query.ts';
 import {
   buildNoAttemptLeftCondition,
@@ -73,17 +73,16 @@ function buildReviewItems(maxAttempts: string, now: string): string {
 ) items`;
 }
 
-export async function countReviewItems({
+export function countReviewItems({
   db,
   company,
   now,
 }: RequestContext): Promise<number> {
-  const {count} = await queryRow<{count: number}>(
+  return queryValue(
     db,
     `SELECT count(*) FROM ${buildReviewItems('$2', '$3')}`,
     [company.id, company.maxAttempts, now],
   );
-  return count;
 }
 
 export async function listReviewItems(

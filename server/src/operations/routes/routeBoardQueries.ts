@@ -7,7 +7,7 @@ import type {
   Shipment,
 } from '@tramo/domain';
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
-import {createPage, queryRow, queryRows} from '../../platform/db/query.ts';
+import {createPage, queryRows, queryValue} from '../../platform/db/query.ts';
 import {buildRoutableCondition} from '../../shipments/shipmentConditions.ts';
 import {SELECT_SHIPMENTS} from '../../shipments/shipmentQueries.ts';
 
@@ -36,16 +36,15 @@ export function listBoardZones(
   );
 }
 
-export async function countReturnedShipments({
+export function countReturnedShipments({
   db,
   companyId,
 }: CompanyScope): Promise<number> {
-  const {count} = await queryRow<{count: number}>(
+  return queryValue(
     db,
     "SELECT count(*) FROM shipments WHERE company_id = $1 AND state = 'returned'",
     [companyId],
   );
-  return count;
 }
 
 export async function listRoutableShipments(

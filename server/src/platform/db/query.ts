@@ -66,6 +66,16 @@ export async function queryRow<Row>(
   return getElement(await queryRows<Row>(db, text, values), 0);
 }
 
+/** Like `queryRow`, for a statement with one column, such as a count. */
+export async function queryValue<Value>(
+  db: Database,
+  text: string,
+  values: unknown[],
+): Promise<Value> {
+  const row = await queryRow<Record<string, Value>>(db, text, values);
+  return getElement(Object.values(row), 0);
+}
+
 export async function executeStatement(
   db: Database,
   text: string,

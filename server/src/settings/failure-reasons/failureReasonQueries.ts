@@ -6,6 +6,7 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
+  queryValue,
 } from '../../platform/db/query.ts';
 import {
   deleteIfUnreferenced,
@@ -87,16 +88,15 @@ export function upsertFailureReason(
   );
 }
 
-export async function hasActiveFailureReason({
+export function hasActiveFailureReason({
   db,
   companyId,
 }: CompanyScope): Promise<boolean> {
-  const {exists} = await queryRow<{exists: boolean}>(
+  return queryValue(
     db,
     'SELECT EXISTS (SELECT FROM failure_reasons WHERE company_id = $1 AND active)',
     [companyId],
   );
-  return exists;
 }
 
 export function deleteFailureReason(

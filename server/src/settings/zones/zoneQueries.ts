@@ -6,6 +6,7 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
+  queryValue,
 } from '../../platform/db/query.ts';
 import {
   deleteIfUnreferenced,
@@ -56,16 +57,10 @@ export function listActiveZonesByAge(
   );
 }
 
-export async function countZones({
-  db,
-  companyId,
-}: CompanyScope): Promise<number> {
-  const {count} = await queryRow<{count: number}>(
-    db,
-    'SELECT count(*) FROM zones WHERE company_id = $1',
-    [companyId],
-  );
-  return count;
+export function countZones({db, companyId}: CompanyScope): Promise<number> {
+  return queryValue(db, 'SELECT count(*) FROM zones WHERE company_id = $1', [
+    companyId,
+  ]);
 }
 
 export function upsertZone(

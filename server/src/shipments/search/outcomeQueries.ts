@@ -1,5 +1,6 @@
 import type {RequestContext} from '../../platform/context.ts';
 import {queryRows} from '../../platform/db/query.ts';
+import {APPLIED_SUCCESS_CONDITION} from '../shipmentConditions.ts';
 
 /** Times are `YYYY-MM-DD HH:MM` in the company's time zone. */
 interface Outcome {
@@ -33,7 +34,7 @@ export async function listOutcomes(
      FROM shipments
      LEFT JOIN LATERAL (
        SELECT occurred_at, receiver_name, is_left_at_door FROM proofs
-       WHERE company_id = $1 AND shipment_id = shipments.id AND status = 'applied' AND kind <> 'failed'
+       WHERE company_id = $1 AND shipment_id = shipments.id AND ${APPLIED_SUCCESS_CONDITION}
        LIMIT 1
      ) proof ON true
      LEFT JOIN LATERAL (
