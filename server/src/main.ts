@@ -13,7 +13,7 @@ import {serverEnvironmentSchema} from './app/environment.ts';
 import {jobs} from './app/jobs.ts';
 import {createMetricsServer} from './app/metrics/createMetricsServer.ts';
 import {prepareMediaDirectory} from './app/prepareMediaDirectory.ts';
-import parseManifestTask from './imports/parseManifestTask.ts';
+import previewImportTask from './imports/previewImportTask.ts';
 import {createLogger} from './platform/createLogger.ts';
 import {startJobRunner} from './platform/jobs/startJobRunner.ts';
 
@@ -35,7 +35,7 @@ runScript(async () => {
     webhookAllowedHosts: environment.WEBHOOK_ALLOWED_HOSTS,
     logger,
   });
-  await dependencies.workerPool.loadTask(parseManifestTask);
+  await dependencies.workerPool.loadTask(previewImportTask);
   const app = createExpressApp(dependencies, environment.TRUSTED_PROXY_COUNT);
   const server = createServer(dependencies, app);
   const shutdownSignal = Promise.race([

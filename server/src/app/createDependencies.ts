@@ -5,25 +5,13 @@ import type {ServerDependencies} from '../platform/context.ts';
 import {createMediaStore} from '../platform/createMediaStore.ts';
 import {createChangePublisher} from '../platform/db/createChangePublisher.ts';
 import {createPool} from '../platform/db/createPool.ts';
+import {REQUEST_POOL_LIMITS} from '../platform/db/requestPoolLimits.ts';
 import {createRequestLimiter} from '../platform/http/createRequestLimiter.ts';
 import {createRequestHistogram} from '../platform/http/requestMetrics.ts';
 import {resolveHost} from '../platform/resolveHost.ts';
 import {createWorkerPool} from '../platform/workers/createWorkerPool.ts';
 import {authenticateCaller} from './authenticateCaller.ts';
 import {createHealthCheck} from './createHealthCheck.ts';
-
-/** Times are in milliseconds. A request that exceeds one gets 503. */
-const REQUEST_POOL_LIMITS = {
-  max: 16,
-  // A new connection must load its catalog and prepare every statement again.
-  idleTimeoutMillis: 600_000,
-  connectionTimeoutMillis: 10_000,
-  statement_timeout: 30_000,
-  // pg's own timer, for a database that has stopped answering.
-  query_timeout: 35_000,
-  lock_timeout: 10_000,
-  idle_in_transaction_session_timeout: 30_000,
-};
 
 const POOL_CLOSE_TIMEOUT_MS = 1000;
 
@@ -60,7 +48,7 @@ export function createDependencies({
     checkHealth: createHealthCheck(pool, mediaStore),
     requestLimiter: createRequestLimiter(),
     geocoder: createGeocoder(pool),
-    workerPool: createWorkerPool(),
+    workerPool: createWorkerPool({databaseUrl}),
     changePublisher: createChangePublisher(pool, logger),
     clock: {now: () => new Date()},
   };

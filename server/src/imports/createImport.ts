@@ -10,10 +10,8 @@ import {runCommand} from '../platform/db/runCommand.ts';
 import type {UploadedFile} from '../platform/http/readRequest.ts';
 import {getClient} from '../settings/clients/clientQueries.ts';
 import {countOpenImports, insertImportBatch} from './importQueries.ts';
-import {insertImportRows, listNamedRecords} from './importRowQueries.ts';
-import {locateImportRows} from './locateImportRows.ts';
-import parseManifestTask from './parseManifestTask.ts';
-import {findSavedChoices} from './savedChoiceQueries.ts';
+import {upsertImportRows} from './importRowQueries.ts';
+import previewImportTask from './previewImportTask.ts';
 import {getImportBatch} from './validateImport.ts';
 
 export async function createImport(
@@ -22,32 +20,35 @@ export async function createImport(
   upload: UploadedFile,
 ): Promise<ImportBatch> {
   assertBelowLimit('openImports', await countOpenImports(context));
-  const file = {name: upload.name, bytes: await readFile(upload.path)};
-  const {clientId, sheetName} = newImport;
-  const manifest = await context.dependencies.workerPool.runTask(
+  const {company, dependencies} = context;
+  const {
+    clientId,
+    sheetName,
+    defaultType = 'delivery',
+    serviceDate = company.today,
+  } = newImport;
+  const options = {clientId, defaultType, serviceDate};
+  const file = {
+    name: upload.name,
+    bytes: await readFile(upload.path),
+    sheetName,
+  };
+  const preview = await dependencies.workerPool.runTask(
     context,
-    parseManifestTask,
-    {
-      file: {...file, sheetName},
-      clientId,
-      company: context.company,
-      namedRecords: await listNamedRecords(context),
-      savedChoices: await findSavedChoices(context, clientId),
-      choices: newImport,
-    },
+    previewImportTask,
+    {company, options, file, choices: newImport},
   );
-  const rows = await locateImportRows(context, manifest.rows);
 
   return runCommand(context, async commandContext => {
     assertClientIsActive(await getClient(commandContext, clientId));
     assertBelowLimit('openImports', await countOpenImports(commandContext));
     const batchId = await insertImportBatch(
       commandContext,
-      newImport,
+      options,
       file,
-      manifest,
+      preview,
     );
-    await insertImportRows(commandContext, batchId, rows);
-    return getImportBatch(commandContext, batchId);
+    await upsertImportRows(commandContext, batchId, preview.rowChunks);
+    return getImportBatch(commandContext, batchId, preview.summary);
   });
 }

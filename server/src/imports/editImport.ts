@@ -11,16 +11,10 @@ import {
   getOpenBatch,
   updateImportBatch,
 } from './importQueries.ts';
-import {
-  deleteImportRowsAfter,
-  listNamedRecords,
-  listStoredRows,
-  updateImportRows,
-} from './importRowQueries.ts';
-import {locateImportRows} from './locateImportRows.ts';
+import {deleteImportRowsAfter, upsertImportRows} from './importRowQueries.ts';
 import {diffMapping, mergeLayouts} from './mapping/savedChoices.ts';
-import parseManifestTask from './parseManifestTask.ts';
-import {findSavedChoices, upsertSavedChoices} from './savedChoiceQueries.ts';
+import previewImportTask from './previewImportTask.ts';
+import {upsertSavedChoices} from './savedChoiceQueries.ts';
 import {getImportBatch} from './validateImport.ts';
 
 /** Reads the batch's file again with `changes` and `columnMapping`, which also apply to the client's later files. */
@@ -30,44 +24,34 @@ async function rereadImport(
   changes: ImportChanges,
   columnMapping?: ColumnMapping,
 ): Promise<ImportBatch> {
-  const {clientId, fileName, sheetName, layout} = await getOpenBatch(
-    context,
-    batchId,
-  );
+  const batch = await getOpenBatch(context, batchId);
+  const {clientId, fileName, sheetName, layout} = batch;
   const mappingDiff = columnMapping && diffMapping(layout, columnMapping);
-  const storedRows = await listStoredRows(context, batchId);
   const bytes = await getImportFileBytes(context, batchId);
-  const manifest = await context.dependencies.workerPool.runTask(
+  const preview = await context.dependencies.workerPool.runTask(
     context,
-    parseManifestTask,
+    previewImportTask,
     {
-      file: {name: fileName, bytes, sheetName},
-      clientId,
       company: context.company,
-      namedRecords: await listNamedRecords(context),
-      savedChoices: await findSavedChoices(context, clientId),
+      batchId,
+      options: {...batch, ...changes},
+      file: {name: fileName, bytes, sheetName},
       choices: mergeLayouts(layout, {
         ...changes,
         mapping: mappingDiff?.settledMapping,
       }),
       headerRow: changes.headerRow ?? layout.headerRow,
-      editedRows: storedRows.map(({content: {row, fileRow, edits}}) => ({
-        row,
-        fileRow,
-        edits,
-      })),
     },
   );
-  const rows = await locateImportRows(context, manifest.rows);
 
   return runCommand(context, async commandContext => {
     await getOpenBatch(commandContext, batchId);
-    await updateImportRows(commandContext, batchId, storedRows, rows);
-    await deleteImportRowsAfter(commandContext, batchId, rows.length);
+    await upsertImportRows(commandContext, batchId, preview.rowChunks);
+    await deleteImportRowsAfter(commandContext, batchId, preview.rowCount);
     await updateImportBatch(commandContext, batchId, {
       ...changes,
-      layout: manifest.layout,
-      rowCount: rows.length,
+      layout: preview.layout,
+      rowCount: preview.rowCount,
     });
     // Another header row gives another layout key, and the former row must not be found as the header again.
     await upsertSavedChoices(
@@ -75,11 +59,11 @@ async function rereadImport(
       clientId,
       {
         savedMapping: mappingDiff?.changedMapping ?? {},
-        savedLayouts: {[manifest.layout.layoutKey]: manifest.savedLayout},
+        savedLayouts: {[preview.layout.layoutKey]: preview.savedLayout},
       },
       layout.layoutKey,
     );
-    return getImportBatch(commandContext, batchId);
+    return getImportBatch(commandContext, batchId, preview.summary);
   });
 }
 

@@ -2,7 +2,11 @@ import {requireRecord, type ImportBatch, type ImportEdits} from '@tramo/domain';
 import type {RequestContext} from '../platform/context.ts';
 import {runCommand} from '../platform/db/runCommand.ts';
 import {getOpenBatch} from './importQueries.ts';
-import {listStoredRows, updateImportRows} from './importRowQueries.ts';
+import {
+  listStoredRows,
+  serializeImportRows,
+  upsertImportRows,
+} from './importRowQueries.ts';
 import {locateImportRows} from './locateImportRows.ts';
 import {parseImportRow} from './parsing/parseImportRow.ts';
 import {getImportBatch} from './validateImport.ts';
@@ -34,7 +38,11 @@ export async function editImportRow(
 
   return runCommand(context, async commandContext => {
     await getOpenBatch(commandContext, batchId);
-    await updateImportRows(commandContext, batchId, storedRows, rows);
+    await upsertImportRows(
+      commandContext,
+      batchId,
+      serializeImportRows(rows, storedRows),
+    );
     return getImportBatch(commandContext, batchId);
   });
 }

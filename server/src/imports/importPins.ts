@@ -14,7 +14,11 @@ import {saveLocationCorrection} from '../geocoding/companyPins.ts';
 import {applyLocationCorrection} from '../operations/shipments/correctLocation.ts';
 import type {CommandContext, RequestContext} from '../platform/context.ts';
 import {getOpenBatch} from './importQueries.ts';
-import {listStoredRows, updateImportRows} from './importRowQueries.ts';
+import {
+  listStoredRows,
+  serializeImportRows,
+  upsertImportRows,
+} from './importRowQueries.ts';
 import {validateImportRows} from './validateImport.ts';
 
 export async function listDoubtfulRowPins(
@@ -68,24 +72,24 @@ export async function correctRowLocation(
     point,
     batchId,
   );
-  const correctedRows = rows.filter(
+  const rowsAtPin = rows.filter(
     ({content}) =>
       content.row === rowNumber ||
       isRowAtPin(content, pinKey, context.company.country),
   );
-  await updateImportRows(
+  const correctedRows = rowsAtPin.map(({content}): ParsedRow => ({
+    ...content,
+    shipment: content.shipment && {
+      ...content.shipment,
+      ...point,
+      precision: 'manual',
+      pinProofId: null,
+    },
+  }));
+  await upsertImportRows(
     context,
     batchId,
-    correctedRows,
-    correctedRows.map(({content}) => ({
-      ...content,
-      shipment: content.shipment && {
-        ...content.shipment,
-        ...point,
-        precision: 'manual',
-        pinProofId: null,
-      },
-    })),
+    serializeImportRows(correctedRows, rowsAtPin),
   );
   await applyLocationCorrection(context, pinKey, point);
 }

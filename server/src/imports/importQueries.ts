@@ -6,7 +6,6 @@ import {
   type ImportListItem,
   type ImportOptions,
   type ImportSummary,
-  type NewImport,
   type Page,
   type PageQuery,
 } from '@tramo/domain';
@@ -20,7 +19,6 @@ import {
   type Database,
 } from '../platform/db/query.ts';
 import {queryRecord} from '../platform/db/queryRecord.ts';
-import type {Manifest} from './parseManifest.ts';
 import type {ManifestFile} from './reading/readTable.ts';
 
 const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type, service_date, row_count AS rows,
@@ -29,6 +27,8 @@ const BATCH_COLUMNS = `id, client_id, file_name, sheet_name, state, default_type
 /** `$1` is the current time. */
 export const EXPIRED_IMPORT_CONDITION =
   "state = 'review' AND created_at < $1::timestamptz - interval '7 days'";
+
+export type BatchOptions = ImportOptions & {clientId: string};
 
 interface StoredBatch extends ImportListItem {
   layout: ImportLayout;
@@ -105,14 +105,9 @@ export async function countOpenImports({
 
 export async function insertImportBatch(
   {db, company, now, accessScope}: RequestContext,
-  {
-    clientId,
-    sheetName,
-    defaultType = 'delivery',
-    serviceDate = company.today,
-  }: NewImport,
+  {clientId, defaultType, serviceDate}: BatchOptions,
   file: ManifestFile,
-  {layout, rows}: Manifest,
+  {layout, rowCount}: {layout: ImportLayout; rowCount: number},
 ): Promise<string> {
   const {id} = await queryRow<{id: string}>(
     db,
@@ -126,11 +121,11 @@ export async function insertImportBatch(
       clientId,
       file.name,
       file.bytes,
-      sheetName,
+      file.sheetName,
       defaultType,
       serviceDate,
       layout,
-      rows.length,
+      rowCount,
       now,
       getScopedClientId(accessScope),
     ],

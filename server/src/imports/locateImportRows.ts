@@ -1,9 +1,11 @@
 import type {ParsedRow} from '@tramo/domain';
-import type {RequestContext} from '../platform/context.ts';
-import {locateShipments} from '../shipments/locateShipments.ts';
+import {
+  locateShipments,
+  type GeocodingContext,
+} from '../shipments/locateShipments.ts';
 
 export async function locateImportRows(
-  context: RequestContext,
+  context: GeocodingContext,
   rows: ParsedRow[],
 ): Promise<ParsedRow[]> {
   const validRows = rows.filter(row => row.shipment);

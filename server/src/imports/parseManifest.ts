@@ -32,9 +32,11 @@ import {BYTES_PER_MEGABYTE} from './reading/workbookArchive.ts';
 const MAX_SAMPLE_LENGTH = 80;
 const MAX_OMITTED_LINE_COUNT = 50;
 
-type EditedRow = Pick<SourceRow, 'row' | 'fileRow' | 'edits'>;
+export interface EditedRow extends Pick<SourceRow, 'row' | 'edits'> {
+  fileRow: number | null;
+}
 
-interface ManifestRequest extends RowContext {
+export interface ManifestRequest extends RowContext {
   file: ManifestFile;
   namedRecords?: ImportReferences['namedRecords'];
   savedChoices?: SavedChoices;

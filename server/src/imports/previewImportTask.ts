@@ -2,5 +2,5 @@ import {defineWorkerTask} from '../platform/workers/workerTask.ts';
 
 export default defineWorkerTask(
   import.meta.url,
-  async () => (await import('./parseManifest.ts')).parseManifest,
+  async () => (await import('./previewImport.ts')).previewImport,
 );

@@ -7,8 +7,10 @@ import {
   type Client,
   type ImportBatch,
   type ImportListItem,
+  type ImportOptions,
   type ImportRow,
   type ImportRowQuery,
+  type ImportSummary,
   type Page,
   type ParsedRow,
   type ShipmentWithBoxes,
@@ -16,7 +18,11 @@ import {
 import type {CompanyScope} from '../platform/context.ts';
 import {getClient} from '../settings/clients/clientQueries.ts';
 import {listCodeOwners} from '../shipments/scans/scanQueries.ts';
-import {getOpenBatch, getStoredBatch} from './importQueries.ts';
+import {
+  getOpenBatch,
+  getStoredBatch,
+  type BatchOptions,
+} from './importQueries.ts';
 import {listNamedRecords, listStoredRows} from './importRowQueries.ts';
 
 /** The code of a row that is saved as new depends on the owners found so far, and can have an owner too. */
@@ -39,28 +45,44 @@ async function listRowCodeOwners(
     : owners;
 }
 
-/** Validates the batch's rows against the company's current shipments, zones and instructions. */
-export async function validateImportRows(
+/** Validates `rows` against the company's current shipments, zones and instructions. */
+export async function validateParsedRows(
   scope: CompanyScope,
-  batch: ImportListItem,
+  options: BatchOptions,
+  rows: ParsedRow[],
 ): Promise<ImportRow[]> {
-  const rows = (await listStoredRows(scope, batch.id)).map(row => row.content);
   assertImportBoxLimit(rows);
-  const client = await getClient(scope, batch.clientId);
-  return checkImportRows(rows, batch, {
+  const client = await getClient(scope, options.clientId);
+  return checkImportRows(rows, options, {
     codePrefix: client.codePrefix,
     codeOwners: await listRowCodeOwners(scope, rows, client),
     namedRecords: await listNamedRecords(scope),
   });
 }
 
+export async function validateImportRows(
+  scope: CompanyScope,
+  batch: ImportListItem,
+): Promise<ImportRow[]> {
+  const storedRows = await listStoredRows(scope, batch.id);
+  return validateParsedRows(
+    scope,
+    batch,
+    storedRows.map(row => row.content),
+  );
+}
+
+/** Validates every row of an open batch, unless the caller has just done so and passes `knownSummary`. */
 export async function getImportBatch(
   scope: CompanyScope,
   batchId: string,
+  knownSummary?: ImportSummary,
 ): Promise<ImportBatch> {
   const {layout, finalSummary, ...batch} = await getStoredBatch(scope, batchId);
   const summary =
-    finalSummary ?? summarizeImportRows(await validateImportRows(scope, batch));
+    finalSummary ??
+    knownSummary ??
+    summarizeImportRows(await validateImportRows(scope, batch));
   return {...batch, ...layout, ...summary};
 }
 

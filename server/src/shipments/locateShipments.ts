@@ -2,6 +2,7 @@ import {
   extractPostalCode,
   getCoordinates,
   getElement,
+  type Company,
   type NewShipment,
   type RecipientAddress,
   type ShipmentLocation,
@@ -12,9 +13,14 @@ import {
   type PinScope,
 } from '../geocoding/companyPins.ts';
 import {geocodeAddresses} from '../geocoding/geocodeAddresses.ts';
-import type {GeocodedLocation, RequestContext} from '../platform/context.ts';
+import type {GeocodedLocation, Geocoder} from '../platform/context.ts';
 
 type Locatable = RecipientAddress & Pick<NewShipment, 'lat' | 'lng'>;
+
+export interface GeocodingContext {
+  company: Company;
+  dependencies: {geocoder: Geocoder};
+}
 
 /** Replaces the whole pin of `shipment`. The matched point's postal code fills a blank one. */
 export function applyLocation<Input extends Locatable>(
@@ -34,7 +40,7 @@ export function applyLocation<Input extends Locatable>(
  * A blank postal code is filled from the address text, because zones match on it.
  */
 export async function locateShipments<Input extends Locatable>(
-  {dependencies, company}: RequestContext,
+  {dependencies, company}: GeocodingContext,
   inputs: Input[],
 ): Promise<(Input & ShipmentLocation)[]> {
   const shipments = inputs.map(input => ({
@@ -61,7 +67,7 @@ export async function locateShipments<Input extends Locatable>(
 }
 
 export async function locateShipment<Input extends Locatable>(
-  context: RequestContext,
+  context: GeocodingContext,
   input: Input,
 ): Promise<Input & ShipmentLocation> {
   return getElement(await locateShipments(context, [input]), 0);

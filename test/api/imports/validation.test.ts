@@ -1,7 +1,8 @@
 import {clientEndpoints, importEndpoints} from '@tramo/domain';
 import {
   listStoredRows,
-  updateImportRows,
+  serializeImportRows,
+  upsertImportRows,
 } from '@tramo/server/imports/importRowQueries.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -234,6 +235,7 @@ test("hides another company's rows", async ({server, company}) => {
 
   expect(response.status).toBe(404);
 });
+
 test('refuses to overwrite a row that changed after it was read', async ({
   company,
   server,
@@ -247,6 +249,10 @@ test('refuses to overwrite a row that changed after it was read', async ({
   await updateRow(company, batch, 1, {notes: 'Changed'});
 
   await expect(
-    updateImportRows(scope, batch.id, storedRows, [storedRows[0].content]),
+    upsertImportRows(
+      scope,
+      batch.id,
+      serializeImportRows([storedRows[0].content], storedRows),
+    ),
   ).rejects.toMatchObject({code: 'import_changed'});
 });

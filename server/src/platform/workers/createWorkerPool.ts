@@ -1,7 +1,16 @@
-import {DomainError} from '@tramo/domain';
-import {createWorkerQueue, type TaskOwner} from './createWorkerQueue.ts';
+import {createRecord, DomainError} from '@tramo/domain';
+import {
+  createWorkerQueue,
+  type TaskOwner,
+  type WorkerQueueSettings,
+} from './createWorkerQueue.ts';
 import preloadTask from './preloadTask.ts';
-import type {WorkerTask} from './workerTask.ts';
+import {
+  WORKER_QUEUE_NAMES,
+  type WorkerData,
+  type WorkerQueueName,
+  type WorkerTask,
+} from './workerTask.ts';
 
 /** Runs parsing and rendering off the main thread, so that scans never wait for them. */
 export interface WorkerPool {
@@ -18,33 +27,37 @@ export interface WorkerPool {
   stopWorkers(): Promise<void>;
 }
 
-export function createWorkerPool(): WorkerPool {
-  const queues = {
-    interactive: createWorkerQueue('interactive', {
-      threadCount: 2,
-      readyThreadCount: 1,
-      maxWaitingCount: 30,
-      timeoutMs: 30_000,
-      // Such a task ends sooner than a new thread starts.
-      cancelsRunningTask: false,
-    }),
-    bulk: createWorkerQueue('bulk', {
-      // The largest workbook takes half of the process's memory.
-      threadCount: 1,
-      readyThreadCount: 1,
-      maxWaitingCount: 10,
-      timeoutMs: 60_000,
-      cancelsRunningTask: true,
-    }),
-    planning: createWorkerQueue('planning', {
-      // The largest travel matrix takes 100 MB.
-      threadCount: 1,
-      readyThreadCount: 0,
-      maxWaitingCount: 4,
-      timeoutMs: 30_000,
-      cancelsRunningTask: true,
-    }),
-  };
+const QUEUE_SETTINGS: Record<WorkerQueueName, WorkerQueueSettings> = {
+  interactive: {
+    threadCount: 2,
+    readyThreadCount: 1,
+    maxWaitingCount: 30,
+    timeoutMs: 30_000,
+    // Such a task ends sooner than a new thread starts.
+    cancelsRunningTask: false,
+  },
+  bulk: {
+    // The largest workbook takes half of the process's memory.
+    threadCount: 1,
+    readyThreadCount: 1,
+    maxWaitingCount: 10,
+    timeoutMs: 60_000,
+    cancelsRunningTask: true,
+  },
+  planning: {
+    // The largest travel matrix takes 100 MB.
+    threadCount: 1,
+    readyThreadCount: 0,
+    maxWaitingCount: 4,
+    timeoutMs: 30_000,
+    cancelsRunningTask: true,
+  },
+};
+
+export function createWorkerPool(workerData: WorkerData): WorkerPool {
+  const queues = createRecord(WORKER_QUEUE_NAMES, name =>
+    createWorkerQueue(name, QUEUE_SETTINGS[name], workerData),
+  );
 
   return {
     async runTask<Input, Output>(
@@ -68,11 +81,10 @@ export function createWorkerPool(): WorkerPool {
         input: moduleUrl,
       });
     },
-    getQueueSizes: () => ({
-      interactive: queues.interactive.countWaitingRequests(),
-      bulk: queues.bulk.countWaitingRequests(),
-      planning: queues.planning.countWaitingRequests(),
-    }),
+    getQueueSizes: () =>
+      createRecord(WORKER_QUEUE_NAMES, name =>
+        queues[name].countWaitingRequests(),
+      ),
     async stopWorkers() {
       await Promise.all(
         Object.values(queues).map(queue => queue.stopThreads()),

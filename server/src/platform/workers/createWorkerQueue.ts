@@ -2,6 +2,7 @@ import {DomainError} from '@tramo/domain';
 import {Piscina} from 'piscina';
 import {createKeyedQueue} from '../createKeyedQueue.ts';
 import type {
+  WorkerData,
   WorkerQueueName,
   WorkerRequest,
   WorkerResponse,
@@ -13,7 +14,7 @@ const RESOURCE_LIMITS = {
   maxYoungGenerationSizeMb: 8,
 };
 
-interface WorkerQueueSettings {
+export interface WorkerQueueSettings {
   threadCount: number;
   /** The threads that are kept while idle. Starting one takes over a second. */
   readyThreadCount: number;
@@ -51,6 +52,7 @@ export function createWorkerQueue(
     timeoutMs,
     cancelsRunningTask,
   }: WorkerQueueSettings,
+  workerData: WorkerData,
 ): WorkerQueue {
   const companyQueue = createKeyedQueue(`${name} task`, {
     concurrency: 1,
@@ -69,6 +71,9 @@ export function createWorkerQueue(
     piscina ??= new Piscina<WorkerRequest, WorkerResponse>({
       filename: new URL('worker.js', import.meta.url).href,
       execArgv: [],
+      workerData,
+      // By default an idle thread blocks, and would neither close its database connections nor see them fail.
+      atomics: 'disabled',
       minThreads: readyThreadCount,
       maxThreads: threadCount,
       idleTimeout: 60_000,

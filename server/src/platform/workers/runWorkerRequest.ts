@@ -1,4 +1,5 @@
 import {DomainError} from '@tramo/domain';
+import {isDatabaseUnavailable} from '../db/isDatabaseUnavailable.ts';
 import {
   loadTaskImplementation,
   type WorkerRequest,
@@ -16,6 +17,16 @@ export async function runWorkerRequest({
     if (error instanceof DomainError) {
       const {code, message, details} = error;
       return {refusal: {code, message, details}};
+    }
+    // Any other error loses its `code` between threads.
+    if (isDatabaseUnavailable(error as Error)) {
+      return {
+        refusal: {
+          code: 'service_unavailable',
+          message: 'The database is unreachable or busy; retry the request',
+          details: {},
+        },
+      };
     }
     throw error;
   }

@@ -1,7 +1,8 @@
 import type {DomainError} from '@tramo/domain';
 
 /** `interactive` is for a short task that someone stands waiting for, such as a label. `bulk` is for imports and exports. */
-export type WorkerQueueName = 'interactive' | 'bulk' | 'planning';
+export const WORKER_QUEUE_NAMES = ['interactive', 'bulk', 'planning'] as const;
+export type WorkerQueueName = (typeof WORKER_QUEUE_NAMES)[number];
 
 /** A function that runs on a worker thread. Its input and output must survive `structuredClone`. */
 export interface WorkerTask<Input, Output> {
@@ -20,6 +21,11 @@ export function defineWorkerTask<Input, Output>(
   queueName: WorkerQueueName = 'bulk',
 ): WorkerTask<Input, Output> {
   return {moduleUrl, queueName, loadImplementation};
+}
+
+/** What every thread receives when it starts. */
+export interface WorkerData {
+  databaseUrl: string;
 }
 
 export interface WorkerRequest {
