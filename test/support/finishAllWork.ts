@@ -2,6 +2,7 @@ import {
   getPendingStops,
   hasDeliveredBox,
   holdEndpoints,
+  isBlockedByErasure,
   isHandedOver,
   isRouteUndispatched,
   isStopAtDepot,
@@ -38,7 +39,7 @@ export async function resolveReviewItem(
   if (type === 'proof_pending_review') {
     const proof = proofs.find(other => other.id === id);
     const canAccept =
-      !(proof.kind === 'picked' && shipment.recipientErasedAt) &&
+      !isBlockedByErasure(proof, shipment) &&
       !isHandedOver(shipment, proofs) &&
       hasDeliveredBox(shipment.boxes, proof);
     const name = canAccept ? decision : 'reject';

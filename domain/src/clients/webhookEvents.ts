@@ -10,13 +10,20 @@ export const WEBHOOK_EVENT_TYPES = [
   'shipment.picked',
   'shipment.canceled',
   'shipment.proof_voided',
+  'shipment.removed',
   'webhook.test',
 ] as const;
 export type WebhookEventType = (typeof WEBHOOK_EVENT_TYPES)[number];
 
-/** The events of a shipment's history that its client is sent. */
+/** An event of a shipment's history, or `removed`: the shipment is deleted, or moves to another client. */
+export interface PublishedEvent {
+  type: ShipmentEvent['type'] | 'removed';
+  occurredAt?: string;
+}
+
+/** The events that a shipment's client is sent. */
 export const WEBHOOK_TYPES_BY_EVENT: Partial<
-  Record<ShipmentEvent['type'], WebhookEventType>
+  Record<PublishedEvent['type'], WebhookEventType>
 > = {
   received: 'shipment.received',
   out: 'shipment.out',
@@ -27,6 +34,7 @@ export const WEBHOOK_TYPES_BY_EVENT: Partial<
   canceled: 'shipment.canceled',
   proof_voided: 'shipment.proof_voided',
   handover_voided: 'shipment.proof_voided',
+  removed: 'shipment.removed',
 };
 
 /** A shipment as its event left it. It has nothing of the recipient, so a stored copy needs no erasure. */

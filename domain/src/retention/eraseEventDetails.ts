@@ -10,6 +10,8 @@ export interface PersonalEventDetails {
   changes?: FieldChange[];
   receiverName?: string;
   reason?: string;
+  /** Of a one-off charge. */
+  label?: string;
 }
 
 function eraseChange(change: FieldChange): FieldChange {
@@ -22,11 +24,12 @@ export function eraseEventDetails(
   type: ShipmentEvent['type'],
   details: PersonalEventDetails,
 ): PersonalEventDetails {
-  const {changes, receiverName, reason} = details;
+  const {changes, receiverName, reason, label} = details;
   return {
     ...details,
     changes: changes?.map(eraseChange),
     receiverName: receiverName && ERASED_TEXT,
+    label: label && ERASED_TEXT,
     reason: LISTED_REASON_TYPES.includes(type) ? reason : reason && ERASED_TEXT,
   };
 }

@@ -75,6 +75,29 @@ export function assertProofAwaitsReview({id, status}: Proof): void {
   }
 }
 
+/** A collection reopens its pickup, and a partial delivery opens a remainder. Neither can go on without its recipient. */
+export function isBlockedByErasure(
+  {kind, undeliveredBoxes}: Pick<Proof, 'kind' | 'undeliveredBoxes'>,
+  {recipientErasedAt}: Pick<Shipment, 'recipientErasedAt'>,
+): boolean {
+  return (
+    Boolean(recipientErasedAt) &&
+    (kind === 'picked' || undeliveredBoxes.length > 0)
+  );
+}
+
+export function assertIsNotBlockedByErasure(
+  proof: Proof,
+  shipment: Shipment,
+): void {
+  if (isBlockedByErasure(proof, shipment)) {
+    throw new DomainError(
+      'recipient_erased',
+      `Accepting proof ${proof.id} would leave open work: recipientErasedAt=${shipment.recipientErasedAt}`,
+    );
+  }
+}
+
 export function assertProofCanBeVoided(proof: Proof): void {
   const isUndoRequested =
     proof.status === 'applied' && proof.undoStatus === 'requested';

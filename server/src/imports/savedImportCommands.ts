@@ -1,23 +1,21 @@
 import {
+  assertClientIsActive,
   assertImportIsSaved,
   groupBy,
   type ImportBatch,
   type ImportedCounts,
 } from '@tramo/domain';
-import {updateCollectionClient} from '../billing/cash/collectionQueries.ts';
-import {
-  listSettledShipmentIds,
-  updateWorkClient,
-} from '../billing/work/workQueries.ts';
+import {listSettledShipmentIds} from '../billing/work/workQueries.ts';
+import {prepareClientChange} from '../operations/shipments/editShipment.ts';
 import type {CommandContext, CompanyScope} from '../platform/context.ts';
 import {getClient} from '../settings/clients/clientQueries.ts';
 import {appendShipmentEvents} from '../shipments/eventQueries.ts';
 import {
-  deleteShipments,
   listImportedShipments,
   updateShipmentClients,
   type ImportedShipment,
 } from '../shipments/importedShipmentQueries.ts';
+import {removeShipments} from '../shipments/removeShipments.ts';
 import {
   getStoredBatch,
   updateImportClient,
@@ -62,13 +60,12 @@ export async function undoImport(
   const shipments = await listImportedShipments(context, batchId);
   const undoneIds = getIds(shipments.filter(shipment => shipment.isUndoable));
 
-  await deleteShipments(context, undoneIds);
+  await removeShipments(context, undoneIds);
   await updateUndoneCount(
     context,
     batchId,
     batch.undoneCount + undoneIds.length,
   );
-  context.publishChange({type: 'shipments_changed'});
   return getImportBatch(context, batchId);
 }
 
@@ -81,6 +78,7 @@ export async function moveImport(
   const batch = await getStoredBatch(context, batchId);
   const client = await getClient(context, clientId);
   assertImportIsSaved(batch);
+  assertClientIsActive(client);
   const movableShipments = await omitSettledShipments(
     context,
     await listImportedShipments(context, batchId),
@@ -89,9 +87,8 @@ export async function moveImport(
     shipment => shipment.clientId !== clientId,
   );
 
+  await prepareClientChange(context, getIds(shipments), clientId);
   await updateShipmentClients(context, getIds(shipments), clientId);
-  await updateWorkClient(context, getIds(shipments), clientId);
-  await updateCollectionClient(context, getIds(shipments), clientId);
   for (const [oldValue, group] of groupBy(
     shipments,
     ({clientName}) => clientName,

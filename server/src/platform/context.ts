@@ -5,6 +5,7 @@ import type {
   Company,
   RecipientAddress,
   NewShipmentEvent,
+  PublishedEvent,
   ShipmentLocation,
 } from '@tramo/domain';
 import type {Logger} from 'pino';
@@ -67,7 +68,7 @@ export interface ServerDependencies {
   enqueueWebhooks(
     scope: TimedScope,
     shipmentIds: string[],
-    event: NewShipmentEvent,
+    event: PublishedEvent,
   ): Promise<void>;
 }
 

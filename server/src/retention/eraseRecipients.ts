@@ -5,6 +5,7 @@ import {
   listRecipientTexts,
   type EditedShipment,
 } from '@tramo/domain';
+import {updateChargesAsErased} from '../billing/charges/chargeErasureQueries.ts';
 import {updateWorkAsErased} from '../billing/work/workErasureQueries.ts';
 import {
   findOpenImportWithCode,
@@ -38,6 +39,7 @@ export async function eraseShipmentRecords(
   await eraseShipmentData(scope, shipments);
   await eraseEvidence(scope, shipmentIds);
   await updateWorkAsErased(scope, shipmentIds);
+  await updateChargesAsErased(scope, shipmentIds);
   await deleteUnmatchedScans(scope, shipments.flatMap(listRecipientTexts));
 }
 

@@ -3,6 +3,7 @@ import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   ADDRESS,
+  buildRefusal,
   cancelShipment,
   createDispatchedStop,
   createShipment,
@@ -53,6 +54,18 @@ test("an offline driver's proof is stored without the recipient", async ({
     lat: null,
     erasedPart: 'recipient',
   });
+});
+
+test('a late partial delivery cannot be accepted, because its remainder would have no recipient', async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company, {boxCount: 2});
+  await eraseRecipients(company, await cancelShipment(company, stop.shipment));
+  const proof = await recordProof(company.driver, stop, buildRefusal(stop));
+
+  await expect(
+    company.admin.request(proofEndpoints.accept, {params: proof}),
+  ).rejects.toThrow('recipient_erased');
 });
 
 test('a retry whose response was erased does not run again', async ({

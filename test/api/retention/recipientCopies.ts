@@ -6,6 +6,7 @@ import {
   shipmentEndpoints,
 } from '@tramo/domain';
 import {
+  addCharge,
   buildCsv,
   closeRoute,
   correctLocation,
@@ -159,6 +160,9 @@ export async function createRecipientCopies(plainCompany) {
 
   await countCode(company, `${recipient.name} ${recipient.phone}`);
   await deliverAtDoor(company, doorShipment, recipient);
+  await addCharge(company, doorShipment.id, {
+    label: `Stairs at ${recipient.street}`,
+  });
   const handover = await deliverAtCounter(company, counterShipment, recipient);
   await voidHandover(company, handover, {reason: `Not ${recipient.name}`});
   await deliverAtCounter(company, counterShipment, recipient);

@@ -1,17 +1,17 @@
 import {
   getClientStatus,
   WEBHOOK_TYPES_BY_EVENT,
-  type NewShipmentEvent,
+  type PublishedEvent,
 } from '@tramo/domain';
 import type {TimedScope} from '../../platform/context.ts';
 import {insertDeliveries, listSubscribedShipments} from './deliveryQueries.ts';
 import {scheduleSending} from './sendWebhooks.ts';
 
-/** Call it at the command's end: a client's status depends on a hold or a reason that is written after the event. */
+/** Call it when the shipments are final: a client's status depends on a hold or a reason that is written after the event. */
 export async function enqueueWebhooks(
   scope: TimedScope,
   shipmentIds: string[],
-  event: NewShipmentEvent,
+  event: PublishedEvent,
 ): Promise<void> {
   const type = WEBHOOK_TYPES_BY_EVENT[event.type];
   if (!type) {

@@ -1,4 +1,5 @@
 import {
+  assertIsNotBlockedByErasure,
   assertIsNotHandedOver,
   assertProofAwaitsReview,
   hasPaymentFlag,
@@ -47,9 +48,11 @@ export async function acceptProof(
 ): Promise<Proof> {
   const proof = await getProof(context, proofId);
   assertProofAwaitsReview(proof);
+  const shipment = await getShipment(context, proof.shipmentId);
+  assertIsNotBlockedByErasure(proof, shipment);
   if (proof.kind === 'delivered') {
     assertIsNotHandedOver(
-      await getShipment(context, proof.shipmentId),
+      shipment,
       await listProofsOfShipment(context, proof.shipmentId),
     );
   }

@@ -26,11 +26,11 @@ import {
   appendShipmentEvents,
   listShipmentEvents,
 } from '../../shipments/eventQueries.ts';
-import {deleteShipments} from '../../shipments/importedShipmentQueries.ts';
 import {
   listRemainders,
   updateRemainderOrigin,
 } from '../../shipments/remainderQueries.ts';
+import {removeShipments} from '../../shipments/removeShipments.ts';
 import {
   getCodeAliases,
   getShipmentAliases,
@@ -181,10 +181,10 @@ export async function findRemainder(
 
 /** Gives the shipment of a voided proof its undelivered boxes back, unless their remainder has been handled. */
 export async function mergeRemainder(
-  scope: CompanyScope,
+  context: CommandContext,
   {id, shipmentId, snapshot}: Proof,
 ): Promise<void> {
-  const found = await findRemainder(scope, id);
+  const found = await findRemainder(context, id);
   if (!found || found.isHandled) {
     return;
   }
@@ -194,14 +194,14 @@ export async function mergeRemainder(
     return formerBox?.number ?? MAX_BOX_COUNT;
   }
 
-  const shipment = await getShipment(scope, shipmentId);
-  const remainder = await getShipment(scope, found.id);
+  const shipment = await getShipment(context, shipmentId);
+  const remainder = await getShipment(context, found.id);
   await saveShipmentBoxes(
-    scope,
+    context,
     {...shipment, ...addCargo(shipment, remainder)},
     [...shipment.boxes, ...remainder.boxes].sort(
       (first, second) => getFormerNumber(first) - getFormerNumber(second),
     ),
   );
-  await deleteShipments(scope, [remainder.id]);
+  await removeShipments(context, [remainder.id]);
 }

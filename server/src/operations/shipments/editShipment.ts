@@ -26,7 +26,8 @@ import {getInstruction} from '../../settings/instructions/instructionQueries.ts'
 import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {changeTrackingCode} from '../../shipments/changeTrackingCode.ts';
-import {listRemainders} from '../../shipments/remainderQueries.ts';
+import {listDerivedShipmentIds} from '../../shipments/derivedShipmentQueries.ts';
+import {notifyClientsOfRemoval} from '../../shipments/removeShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {getShipment, updateShipment} from '../../shipments/shipmentQueries.ts';
@@ -36,7 +37,6 @@ import {
 } from '../../shipments/shipmentZoneQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
-import {listProofsOfShipment} from '../proofs/proofQueries.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
 import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 import {appendEditEvent} from './appendEditEvent.ts';
@@ -101,6 +101,9 @@ export async function editShipment(
       editedShipment.trackingCode,
     );
   }
+  if (changedFields.includes('clientId')) {
+    await prepareClientChange(context, [shipmentId], editedShipment.clientId);
+  }
   await updateShipment(context, editedShipment);
   await appendEditEvent(context, shipment, changedFields);
   if (changedFields.includes('boxCount')) {
@@ -124,15 +127,6 @@ export async function editShipment(
   ) {
     await rezoneShipments(context, [shipmentId]);
   }
-  if (changedFields.includes('clientId')) {
-    await updateWorkClient(context, [shipmentId], editedShipment.clientId);
-    await updateCollectionClient(
-      context,
-      [shipmentId],
-      editedShipment.clientId,
-    );
-    await moveRemainders(context, shipment, editedShipment.clientId);
-  }
   const {stopCount, boxCount, ...measures} = getWorkQuantities(editedShipment);
   await correctWork(context, shipmentId, measures);
   await refreshSearchText(context, shipmentId);
@@ -141,23 +135,21 @@ export async function editShipment(
   await publishPendingStopChange(context, shipmentId);
 }
 
-/** Gives `clientId` the unsettled remainders that belong to the former client of `shipment`. */
-async function moveRemainders(
+/**
+ * Tells the shipments' current clients, and gives `clientId` their unsettled work, collections, remainders and pickup
+ * deliveries. Call it just before their own client is updated.
+ */
+export async function prepareClientChange(
   context: CommandContext,
-  shipment: ShipmentWithBoxes,
+  shipmentIds: string[],
   clientId: string,
 ): Promise<void> {
-  const proofs = await listProofsOfShipment(context, shipment.id);
-  const remainders = await listRemainders(
-    context,
-    proofs.map(proof => proof.id),
-  );
-  for (const remainder of remainders) {
-    if (
-      remainder.clientId === shipment.clientId &&
-      !(await isShipmentSettled(context, remainder.id))
-    ) {
-      await editShipment(context, remainder.id, {clientId});
+  await notifyClientsOfRemoval(context, shipmentIds);
+  await updateWorkClient(context, shipmentIds, clientId);
+  await updateCollectionClient(context, shipmentIds, clientId);
+  for (const id of await listDerivedShipmentIds(context, shipmentIds)) {
+    if (!shipmentIds.includes(id) && !(await isShipmentSettled(context, id))) {
+      await editShipment(context, id, {clientId});
     }
   }
 }

@@ -10,7 +10,7 @@ import {
   appendShipmentEvents,
   listShipmentEvents,
 } from '../../shipments/eventQueries.ts';
-import {deleteShipments} from '../../shipments/importedShipmentQueries.ts';
+import {removeShipments} from '../../shipments/removeShipments.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {isShipmentUnmanifested} from '../../shipments/unmanifestedQueries.ts';
@@ -32,8 +32,7 @@ export async function undoReceipt(
     shipment.boxCount === 1 &&
     (await isShipmentUnmanifested(context, shipment.id))
   ) {
-    await deleteShipments(context, [shipment.id]);
-    context.publishChange({type: 'shipments_changed'});
+    await removeShipments(context, [shipment.id]);
     return expectedBox;
   }
   await updateBoxes(context, [expectedBox]);

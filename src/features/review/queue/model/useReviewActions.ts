@@ -1,5 +1,6 @@
 import {
   canTransitionShipment,
+  isBlockedByErasure,
   isHandedOver,
   reviewEndpoints,
   type ReviewItem,
@@ -56,20 +57,19 @@ const ACTIONS_BY_TYPE: Record<ReviewItem['type'], ReviewActionName[]> = {
 };
 
 function isActionApplicable(name: ReviewActionName, item: ReviewItem): boolean {
-  const proofKind = findItemProof(item)?.kind;
+  const proof = findItemProof(item);
   switch (name) {
     case 'voidProof':
       return (
         !item.shipment.recipientErasedAt &&
-        (proofKind !== 'failed' || item.type === 'undo_requested')
+        (proof?.kind !== 'failed' || item.type === 'undo_requested')
       );
     case 'accept':
-      // Accepting a collection reopens its pickup, which an erasure rules out.
-      if (proofKind === 'picked' && item.shipment.recipientErasedAt) {
+      if (proof && isBlockedByErasure(proof, item.shipment)) {
         return false;
       }
       return (
-        proofKind !== 'delivered' || !isHandedOver(item.shipment, item.proofs)
+        proof?.kind !== 'delivered' || !isHandedOver(item.shipment, item.proofs)
       );
     case 'reportLost':
       return canTransitionShipment(item.shipment, 'canceled');

@@ -28,6 +28,7 @@ const EVENT_LABEL_KEYS = {
   'shipment.picked': 'webhooks.event.picked',
   'shipment.canceled': 'webhooks.event.canceled',
   'shipment.proof_voided': 'webhooks.event.proof_voided',
+  'shipment.removed': 'webhooks.event.removed',
   'webhook.test': 'webhooks.event.test',
 } as const;
 

@@ -210,6 +210,7 @@ export const administration = {
       picked: 'Picked up',
       canceled: 'Canceled',
       proof_voided: 'Proof voided',
+      removed: 'Deleted or moved to another client',
       test: 'Test',
     },
   },

@@ -215,6 +215,7 @@ export const administration: typeof en.administration = {
       picked: 'Recogido',
       canceled: 'Cancelado',
       proof_voided: 'Prueba anulada',
+      removed: 'Eliminado o movido a otro cliente',
       test: 'Aviso de prueba',
     },
   },
