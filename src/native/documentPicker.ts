@@ -5,18 +5,19 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import type {DocumentPicker} from '@/shared/device/files';
+import {moveToCache} from './files';
 
 /** React Native cannot measure a `content://` stream from a cloud drive, so uploading one fails. */
 async function copyToCache(uri: string): Promise<string> {
-  // The library puts each copy in a new directory.
+  const fileName = `document-${Date.now()}`;
   const [copy] = await keepLocalCopy({
-    files: [{uri, fileName: 'document'}],
+    files: [{uri, fileName}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
   }
-  return copy.localUri;
+  return moveToCache(copy.localUri, fileName);
 }
 
 export const documentPicker: DocumentPicker = {

@@ -3,6 +3,7 @@ import {
   DocumentDirectoryPath,
   exists,
   mkdir,
+  moveFile,
   readFile,
   stat,
   unlink,
@@ -24,6 +25,25 @@ async function deletePath(path: string): Promise<void> {
   }
 }
 
+async function createParentDirectory(path: string): Promise<void> {
+  // Without this attribute, iOS would copy queued photos and signatures to iCloud.
+  await mkdir(path.slice(0, path.lastIndexOf('/')), {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+}
+
+/** Moves a library's file into the directory that `clearCache` empties, and returns its new URI. */
+export async function moveToCache(
+  uri: string,
+  fileName: string,
+): Promise<string> {
+  const cacheUri = files.getUri('cache', fileName);
+  const cachePath = convertUriToPath(cacheUri);
+  await createParentDirectory(cachePath);
+  await moveFile(convertUriToPath(uri), cachePath);
+  return cacheUri;
+}
+
 export const files: FileSystem = {
   getUri: (directory, fileName) =>
     encodeURI(`file://${DIRECTORY_PATHS[directory]}/${fileName}`),
@@ -33,10 +53,7 @@ export const files: FileSystem = {
     toByteArray(await readFile(convertUriToPath(uri), 'base64')),
   async writeFile(uri, bytes) {
     const path = convertUriToPath(uri);
-    // Without this attribute, iOS would copy queued photos and signatures to iCloud.
-    await mkdir(path.slice(0, path.lastIndexOf('/')), {
-      NSURLIsExcludedFromBackupKey: true,
-    });
+    await createParentDirectory(path);
     await writeFile(path, fromByteArray(bytes), 'base64');
   },
   deleteFile: uri => deletePath(convertUriToPath(uri)),

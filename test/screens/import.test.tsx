@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {importEndpoints} from '@tramo/domain';
 import {
   ADDRESS,
@@ -9,7 +9,11 @@ import {
   readManifestFixture,
   uploadFile,
 } from '../support/builders';
-import {renderAppAs} from '../support/renderApp';
+import {
+  createTestDevice,
+  interceptRequests,
+  renderAppAs,
+} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
@@ -26,14 +30,14 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openImport() {
-  const app = await renderAppAs(company.dispatcher);
+async function openImport(device) {
+  const app = await renderAppAs(company.dispatcher, device);
   await app.openMenuItem('Import');
   return app;
 }
 
-async function chooseFile(pickedFile) {
-  const app = await openImport();
+async function chooseFile(pickedFile, device) {
+  const app = await openImport(device);
   app.phone.setState({pickedFile});
   await app.selectOption('Client', 'Acme');
   await app.pressButton('Choose a file');
@@ -48,6 +52,30 @@ test("imports a client's usual file", async () => {
   await app.pressButton('Save valid rows');
 
   expect(await screen.findByText('5 shipments saved')).toBeOnTheScreen();
+});
+
+test('stays on the screen that the user opened during the upload', async () => {
+  let releaseUpload;
+  const uploadGate = new Promise(resolve => (releaseUpload = resolve));
+  let upload;
+  const device = interceptRequests(
+    createTestDevice(),
+    ({method}, sendRequest) => {
+      if (method !== 'post') {
+        return sendRequest();
+      }
+      upload = uploadGate.then(sendRequest);
+      return upload;
+    },
+  );
+  const app = await chooseFile(buildManifest('A1'), device);
+  await waitFor(() => expect(upload).toBeDefined());
+  await app.openMenuItem('Receiving');
+
+  releaseUpload();
+  await act(() => upload);
+
+  expect(screen.getByLabelText('Scan or type a code')).toBeOnTheScreen();
 });
 
 test('enables Save once the last error is corrected in place', async () => {

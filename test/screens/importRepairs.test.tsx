@@ -97,6 +97,24 @@ test('a saved import is undone', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the detail of a shipment that an undo deleted says so', async () => {
+  await createSavedImport(company, buildManifest('A1'));
+  const app = await openScreen('Shipments');
+  await app.pressButton(/A1/);
+  await app.pressButton('More actions');
+  await app.pressButton(/import/i);
+  await app.pressButton('Undo import');
+  await screen.findByText(/is deleted/);
+  await app.pressButton('Undo import');
+  await screen.findByText(/^Import undone/);
+
+  await app.pressButton('Back');
+
+  expect(
+    await screen.findByText('This item no longer exists.'),
+  ).toBeOnTheScreen();
+});
+
 test('a saved import moves to another client', async () => {
   await createClient(company);
   await createSavedImport(company, buildManifest('A1'));
@@ -137,4 +155,20 @@ test('Receiving asks which client a bare code belongs to', async () => {
   await waitFor(async () =>
     expect((await getShipment(company, shipment)).state).toBe('received'),
   );
+});
+
+test("a shipment whose bare code is also another client's is given to a driver", async () => {
+  const {id: clientId} = await createClient(company, {codePrefix: 'GX-'});
+  await createShipment(company, {
+    trackingCode: '#1001',
+    recipientName: 'Nilda',
+  });
+  await createShipment(company, {trackingCode: '#1001', clientId});
+  const app = await openScreen('Shipments');
+  await app.pressButton(/Nilda/);
+
+  await app.selectOption('Give to…', /Diego Driver/);
+  await app.pressButton('Create route');
+
+  expect(await screen.findByText(/^Added to route 1/)).toBeOnTheScreen();
 });

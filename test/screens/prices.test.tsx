@@ -56,6 +56,15 @@ test('adds a surcharge to the terms', async () => {
   expect(await screen.findByText('7.5%')).toBeOnTheScreen();
 });
 
+test('Try a shipment shows a sample price before it is opened', async () => {
+  const company = await createTestCompany(realServer);
+  await createClientRate(company, {unit: 'lb', amount: '0.50'});
+
+  await openClient(company, {showRates: true});
+
+  expect(await screen.findByText('1 box · 10 lb → $5.00')).toBeOnTheScreen();
+});
+
 test('Try a shipment prices the weight that is typed', async () => {
   const company = await createTestCompany(realServer);
   await createClientRate(company, {amount: '14', minWeightLb: 50});

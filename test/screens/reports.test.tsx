@@ -1,5 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {
+  addAdjustment,
+  createClientDraft,
   createClientRate,
   createFailedRoute,
   createRate,
@@ -36,4 +38,15 @@ test('the report exports to Excel', async () => {
   await app.pressButton('Export to Excel');
 
   await waitFor(() => expect(app.phone.getState().sharedFiles).toHaveLength(1));
+});
+
+test('the Adjustments row says why it opens no shipments', async () => {
+  const company = await createTestCompany(realServer);
+  await addAdjustment(company, await createClientDraft(company), '5.00');
+  const app = await renderAppAs(company.admin);
+
+  await app.openMenuItem('Reports');
+
+  expect(await screen.findByText(/have no shipments/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Adjustments/})).toBeNull();
 });

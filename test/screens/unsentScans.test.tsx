@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {countEndpoints} from '@tramo/domain';
 import {createDraftRoute, createShipment} from '../support/builders';
 import {
   createTestDevice,
@@ -76,4 +77,23 @@ test('Load audit keeps an unsent scan after Back', async () => {
   await app.pressButton('Load audit');
 
   expect(await screen.findByText(UNSENT_NOTICE)).toBeOnTheScreen();
+});
+
+test('a count cannot finish while one of its scans is unsent', async () => {
+  const company = await createTestCompany(realServer);
+  await company.dispatcher.request(countEndpoints.countBox, {
+    body: {code: 'A1'},
+  });
+  const app = await renderAppAs(
+    company.dispatcher,
+    blockScans(createTestDevice()),
+  );
+  await app.openMenuItem('In the warehouse');
+  await app.pressButton('Count');
+  await screen.findByText('Unexpected 1');
+
+  await app.scanCode('A2');
+  await screen.findByText(UNSENT_NOTICE);
+
+  expect(screen.getByRole('button', {name: /^Finish/})).toBeDisabled();
 });

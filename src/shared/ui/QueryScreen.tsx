@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {QueryView, type QueryState} from './QueryView';
+import {getExistingData, QueryView, type QueryState} from './QueryView';
 import {Screen} from './Screen';
 
 interface QueryScreenProps<Data> {
@@ -15,8 +15,9 @@ export function QueryScreen<Data>({
   query,
   children,
 }: QueryScreenProps<Data>): ReactElement {
-  if (query.data !== undefined) {
-    return children(query.data);
+  const data = getExistingData(query);
+  if (data !== undefined) {
+    return children(data);
   }
   return (
     <Screen title={title}>

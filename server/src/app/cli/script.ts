@@ -1,3 +1,4 @@
+import {format} from 'node:util';
 import type pg from 'pg';
 import type {z} from 'zod';
 import {createLogger} from '../../platform/createLogger.ts';
@@ -10,7 +11,7 @@ export function describeError(error: unknown): string {
   if (error instanceof AggregateError) {
     return error.errors.map(describeError).join('; ');
   }
-  return error instanceof Error ? error.message : String(error);
+  return error instanceof Error ? error.message : format(error);
 }
 
 /** Runs an entry point. A failure prints its message and exits with status 1. */

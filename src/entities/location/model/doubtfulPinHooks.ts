@@ -42,11 +42,11 @@ export function usePinQueue(source: PinSource): {
 
   const {mutate, isPending} = useAction(fetchPins, {
     onSuccess({items: pins}) {
-      if (pins.length > 0) {
-        navigation.navigate('CorrectLocation', {pins, batchId});
-      } else {
+      if (pins.length === 0) {
         // Another user has fixed them, so the count on the screen is out of date.
         void queryClient.invalidateQueries();
+      } else if (navigation.isFocused()) {
+        navigation.navigate('CorrectLocation', {pins, batchId});
       }
     },
   });

@@ -59,8 +59,10 @@ export function useShipmentAssignment(
     if (type === 'pickup' || expectedBoxes.length === 0) {
       return;
     }
-    for (const {barcode} of expectedBoxes) {
-      await api.request(warehouseEndpoints.receiveBox, {body: {code: barcode}});
+    for (const {barcode, shipmentId} of expectedBoxes) {
+      await api.request(warehouseEndpoints.receiveBox, {
+        body: {code: barcode, shipmentId},
+      });
     }
     printLabels(expectedBoxes);
   }

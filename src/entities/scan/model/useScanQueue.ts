@@ -42,6 +42,8 @@ export interface ScanQueue<Result> {
   /** Scans that the server did not answer, oldest first. They stay until they are sent or discarded. */
   unsentScans: ScanRequest[];
   pendingScanCount: number;
+  /** True while a scan is pending or unsent. */
+  hasUnansweredScans: boolean;
   submitCode: (code: string, answers?: ScanAnswers) => void;
   /** Replaces a scan that matched several shipments with a scan of the chosen one. */
   chooseShipment: (scan: ScanRequest, shipmentId: string) => void;
@@ -139,6 +141,7 @@ export function useScanQueue<Result>({
     selectedScan: recentScans.find(scan => scan.id === selectedScanId),
     unsentScans,
     pendingScanCount,
+    hasUnansweredScans: pendingScanCount + unsentScans.length > 0,
     submitCode: (code, answers) =>
       void processScan(createRequest(code, answers)),
     chooseShipment({id, code}, shipmentId) {

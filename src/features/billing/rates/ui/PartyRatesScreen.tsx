@@ -8,12 +8,11 @@ import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
-import {Icon} from '@/shared/ui/Icon';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
-import {Touchable} from '@/shared/ui/Touchable';
 import {useRatedParties} from '../model/useRatedParties';
+import {QuoteLink} from './QuoteLink';
 import {CurrentRateSections, InactiveRateSection} from './RateSections';
 import {TermsSection} from './TermsSection';
 
@@ -67,18 +66,7 @@ export function PartyRatesScreen({
                 status="upcoming"
               />
               <TermsSection party={party} terms={terms} currency={currency} />
-              <Touchable
-                onPress={() =>
-                  navigation.navigate('ShipmentQuote', {party, rates})
-                }>
-                <Banner
-                  tone="brand"
-                  icon="calculator-variant-outline"
-                  title={t('shipmentQuote.title')}
-                  message={t('shipmentQuote.hint')}
-                  trailing={<Icon name="chevron-right" color="brand" />}
-                />
-              </Touchable>
+              <QuoteLink party={party} rates={rates} />
               <InactiveRateSection party={party} rates={rates} status="ended" />
               <Button
                 variant="outline"

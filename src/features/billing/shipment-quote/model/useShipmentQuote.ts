@@ -3,6 +3,7 @@ import {priceListEndpoints, type Quote, type WorkOutcome} from '@tramo/domain';
 import {useState} from 'react';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {useDebouncedValue} from '@/shared/lib/useDebouncedValue';
+import type {SampleCargo} from '@/shared/navigation/settlementParams';
 
 /** Null is an empty field. */
 interface QuotedShipment {
@@ -22,15 +23,6 @@ interface ShipmentQuote {
   query: UseQueryResult<Quote> | null;
 }
 
-const INITIAL_SHIPMENT: QuotedShipment = {
-  outcome: 'delivered',
-  zoneId: null,
-  clientId: null,
-  weightLb: null,
-  volumeFt3: null,
-  boxCount: 1,
-};
-
 function parseShipment(
   shipment: QuotedShipment,
 ): ReturnType<typeof priceListEndpoints.getQuote.query.safeParse> {
@@ -41,8 +33,17 @@ function parseShipment(
   );
 }
 
-export function useShipmentQuote(partyId: string): ShipmentQuote {
-  const [shipment, setShipment] = useState(INITIAL_SHIPMENT);
+export function useShipmentQuote(
+  partyId: string,
+  initialCargo: SampleCargo,
+): ShipmentQuote {
+  const [shipment, setShipment] = useState<QuotedShipment>({
+    outcome: 'delivered',
+    zoneId: null,
+    clientId: null,
+    volumeFt3: null,
+    ...initialCargo,
+  });
   const {data = {}, error} = parseShipment(useDebouncedValue(shipment));
   const query = useApiQuery(
     priceListEndpoints.getQuote,

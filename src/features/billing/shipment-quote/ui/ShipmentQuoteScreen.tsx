@@ -57,11 +57,12 @@ function QuoteResult({
 export function ShipmentQuoteScreen({
   route,
 }: ScreenProps<'ShipmentQuote'>): ReactElement {
-  const {party, rates} = route.params;
+  const {party, rates, cargo} = route.params;
   const {t} = useTranslation();
   const outcomeOptions = useOutcomeOptions(party.partyType);
   const {shipment, changeShipment, isFieldInvalid, query} = useShipmentQuote(
     party.partyId,
+    cargo,
   );
   const quantityNames = rates.some(({unit}) => unit === 'ft3' || unit === 'm3')
     ? (['weightLb', 'volumeFt3', 'boxCount'] as const)

@@ -60,12 +60,12 @@ export function useImportUpload(): ImportUpload {
           {params: {id: batch.id}},
           batch,
         );
-        navigation.navigate(
-          batch.needsColumnCheck ? 'ImportColumns' : 'ImportValidation',
-          {
-            batchId: batch.id,
-          },
-        );
+        if (navigation.isFocused()) {
+          navigation.navigate(
+            batch.needsColumnCheck ? 'ImportColumns' : 'ImportValidation',
+            {batchId: batch.id},
+          );
+        }
       },
       onError: handleUploadError,
     },

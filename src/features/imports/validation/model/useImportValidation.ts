@@ -37,7 +37,9 @@ export function useImportValidation(batchId: string): ImportValidation {
   const saveMutation = useApiMutation(importEndpoints.save, {
     onSuccess({savedCount}) {
       showToast(t('importValidation.saved', {count: savedCount}));
-      navigation.popTo('Main', {screen: 'Shipments', params: {filter: {}}});
+      if (navigation.isFocused()) {
+        navigation.popTo('Main', {screen: 'Shipments', params: {filter: {}}});
+      }
     },
   });
   // A press on the footer leaves a field focused, so its correction may not have been sent.

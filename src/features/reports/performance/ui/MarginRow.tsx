@@ -1,9 +1,10 @@
 import type {PerformanceItem} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Column, Row} from '@/shared/ui/layout';
@@ -28,6 +29,7 @@ export function MarginRow({
   onOpenShipments,
 }: MarginRowProps): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {formatAmount} = useSettlementFormatters();
   const formatRate = usePercentFormatter();
   const margin = Number(item.marginAmount);
@@ -53,9 +55,12 @@ export function MarginRow({
 
   if (item.kind === 'adjustments') {
     return (
-      <View accessible style={styles.row}>
+      <View accessible style={[styles.row, styles.adjustments]}>
         {heading}
         {amounts}
+        <AppText size="small" color="muted">
+          {t('reports.adjustmentsHint')}
+        </AppText>
       </View>
     );
   }
@@ -96,7 +101,7 @@ export function MarginRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(palette => ({
   // A common width gives the bars of all rows one scale.
   marginRate: {minWidth: 112},
   row: {
@@ -104,4 +109,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-});
+  adjustments: {backgroundColor: palette.inset},
+}));

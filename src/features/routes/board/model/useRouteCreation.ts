@@ -34,7 +34,9 @@ export function useRouteCreation(
 
   function openRoute(route: Route): void {
     clearSelection();
-    navigation.navigate('RouteDetail', {routeId: route.id});
+    if (navigation.isFocused()) {
+      navigation.navigate('RouteDetail', {routeId: route.id});
+    }
   }
 
   const creation = useApiMutation(routeEndpoints.create, {

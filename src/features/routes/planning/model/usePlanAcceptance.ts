@@ -28,7 +28,9 @@ export function usePlanAcceptance(id: string): PlanAcceptance {
         t('proposal.created', {count: routes.length}),
         doubtfulPinCount,
       );
-      navigation.popTo('Main', {screen: 'Routes', params: {routeFilter: {}}});
+      if (navigation.isFocused()) {
+        navigation.popTo('Main', {screen: 'Routes', params: {routeFilter: {}}});
+      }
     },
     onError(refusal) {
       if (!hasErrorCode(refusal, 'route_plan_stale')) {

@@ -83,9 +83,8 @@ export function ScanStep({
   onChoose,
 }: ScanStepProps): ReactElement {
   const {t} = useTranslation();
-  const {selectedScan, pendingScanCount, unsentScans} = scanQueue;
+  const {selectedScan, hasUnansweredScans} = scanQueue;
   const hasBoxes = selections.length > 0;
-  const hasUnansweredScan = pendingScanCount + unsentScans.length > 0;
 
   return (
     <Screen
@@ -104,7 +103,7 @@ export function ScanStep({
                 fill
                 icon={RECIPIENT_ICONS[recipientType]}
                 label={t(`handover.${recipientType}.name`)}
-                disabled={!hasBoxes || hasUnansweredScan}
+                disabled={!hasBoxes || hasUnansweredScans}
                 onPress={() => onChoose(recipientType)}
               />
             ))}

@@ -44,15 +44,16 @@ export function InventoryCountScreen(): ReactElement {
         <Button
           icon="flag-checkered"
           label={t('inventoryCount.finish')}
-          disabled={!count?.startedAt}
+          disabled={!count?.startedAt || scanQueue.hasUnansweredScans}
           onPress={finishSheet.open}
         />
       }>
-      <Column style={styles.scanField}>
+      <Column gap="md" style={styles.scanField}>
         <ScanField
           isCovered={actionSheet.isOpen || finishSheet.isOpen}
           onScan={scanQueue.submitCode}
         />
+        <ScanQueueStatus queue={scanQueue} />
       </Column>
       <DifferenceList
         type={model.differenceType}
@@ -61,7 +62,6 @@ export function InventoryCountScreen(): ReactElement {
         onCount={scanQueue.submitCode}
         header={
           <>
-            <ScanQueueStatus queue={scanQueue} />
             {selectedScan?.result && (
               <CountResultBanner
                 code={selectedScan.code}

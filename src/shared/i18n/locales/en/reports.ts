@@ -16,6 +16,7 @@ export const reports = {
     firstAttemptRate: '{{rate}} first attempt',
     marginRate: '{{rate}} margin',
     amounts: 'Billed {{billed}} · Pay {{driverPay}}',
+    adjustmentsHint: 'Entered in settlements, so they have no shipments.',
     currencyHint:
       'Amounts include only the clients and drivers settled in {{currency}}.',
     footnote:

@@ -18,6 +18,7 @@ export const reports: typeof en.reports = {
     firstAttemptRate: '{{rate}} al primer intento',
     marginRate: '{{rate}} de margen',
     amounts: 'Facturado {{billed}} · Pago {{driverPay}}',
+    adjustmentsHint: 'Se anotan en las liquidaciones y no tienen envíos.',
     currencyHint:
       'Los importes incluyen solo a los clientes y choferes que se liquidan en {{currency}}.',
     footnote:
