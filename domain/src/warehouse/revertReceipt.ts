@@ -1,8 +1,17 @@
 import {DomainError} from '../errors/DomainError.ts';
 import type {Box, Shipment} from '../shipments/shipment.ts';
 
-export function isAwaitingFirstRoute({state, attempts}: Shipment): boolean {
-  return attempts === 0 && (state === 'manifested' || state === 'received');
+/** A remainder has no stop of its own yet, but its boxes have been on a route. */
+export function isAwaitingFirstRoute({
+  state,
+  attempts,
+  remainderOf,
+}: Shipment): boolean {
+  return (
+    attempts === 0 &&
+    !remainderOf &&
+    (state === 'manifested' || state === 'received')
+  );
 }
 
 /**

@@ -5,7 +5,10 @@ import {
   type RetainedShipment,
 } from '@tramo/domain';
 import {MEDIA_CITATIONS} from '../operations/media/mediaRemovalQueries.ts';
-import {PROOF_IN_REVIEW_CONDITION} from '../operations/review/reviewQueries.ts';
+import {
+  HANDOVER_IN_REVIEW_CONDITION,
+  PROOF_IN_REVIEW_CONDITION,
+} from '../operations/review/reviewQueries.ts';
 import type {CompanyScope} from '../platform/context.ts';
 import {queryFilteredRows} from '../platform/db/query.ts';
 import {buildStartOfDay} from '../shipments/shipmentConditions.ts';
@@ -17,6 +20,8 @@ const SELECT_UNFINISHED_IDS = `
   SELECT id FROM shipments WHERE company_id = $1 AND lacks_proof
   UNION
   SELECT shipment_id FROM proofs WHERE company_id = $1 AND ${PROOF_IN_REVIEW_CONDITION}
+  UNION
+  SELECT shipment_id FROM handover_items WHERE company_id = $1 AND ${HANDOVER_IN_REVIEW_CONDITION}
   UNION
   SELECT shipment_id FROM stops
   WHERE company_id = $1 AND state = 'pending'

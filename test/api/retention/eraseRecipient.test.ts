@@ -36,6 +36,7 @@ import {
   uploadFile,
   uploadImage,
 } from '../../support/builders.ts';
+import {sendCounterPayment} from '../../support/builders/cash.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
 
@@ -131,6 +132,19 @@ test('a delivered shipment with a proof in review is refused', async ({
   expect((await sendErasure(company, shipment)).body.error.code).toBe(
     'shipment_not_finished',
   );
+});
+
+test('a shipment whose counter payment is in Review is refused', async ({
+  company,
+}) => {
+  const shipment = await createReceivedShipment(company, {
+    collectAmount: '45.50',
+  });
+  await sendCounterPayment(company, shipment, {method: 'cash', amount: '40'});
+
+  const {body} = await sendErasure(company, shipment);
+
+  expect(body.error.code).toBe('shipment_not_finished');
 });
 
 test('an open import that lists the shipment is named in the refusal', async ({

@@ -7,6 +7,7 @@ import {
   createReceivedShipment,
   getRoute,
   getShipment,
+  leaveStopBehind,
   listBoxes,
   listReviewTypes,
   loadBoxes,
@@ -208,6 +209,21 @@ describe('a stop that is left behind for one of its three boxes', () => {
 
     expect(body.error.code).toBe('shipment_not_routable');
   });
+});
+
+test('a stop that is put back has its former position in the visit order', async ({
+  company,
+}) => {
+  const route = await createDraftRoute(company, {
+    shipments: [{}, {trackingCode: 'B2'}, {}],
+  });
+  await loadBoxes(company, route, [listBoxes(route)[0]]);
+  await leaveStopBehind(company, route.stops[1]);
+
+  await sendCode(company.dispatcher, 'putStopBack', route, 'B2');
+
+  const {stops} = await getRoute(company, route);
+  expect(stops.map(stop => stop.seq)).toEqual([1, 2, 3]);
 });
 
 test('a load scan of a link that merely contains a short code asks first', async ({

@@ -13,6 +13,7 @@ import {
   recordProof,
   scanAtReceiving,
 } from '../../support/builders.ts';
+import {deliverTwoOfThree} from '../../support/builders/doorstep.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 describe('a receiving scan', () => {
@@ -158,6 +159,20 @@ describe('undoing a receipt', () => {
     const {body} = await company.dispatcher.send(
       warehouseEndpoints.undoReceipt,
       {params: box},
+    );
+
+    expect(body.error.code).toBe('receipt_not_reversible');
+  });
+
+  test('is refused for the box that a partial delivery brought back', async ({
+    company,
+  }) => {
+    const {remainder} = await deliverTwoOfThree(company);
+    await scanAtReceiving(company, 'A1-2');
+
+    const {body} = await company.dispatcher.send(
+      warehouseEndpoints.undoReceipt,
+      {params: remainder.boxes[0]},
     );
 
     expect(body.error.code).toBe('receipt_not_reversible');

@@ -22,6 +22,8 @@ import {listProofsOfShipments} from '../proofs/proofQueries.ts';
 
 export const PROOF_IN_REVIEW_CONDITION =
   "(status = 'pending_review' OR (status = 'applied' AND (needs_box_review OR needs_flag_review OR undo_status = 'requested')))";
+export const HANDOVER_IN_REVIEW_CONDITION =
+  '(needs_payment_review AND NOT is_voided)';
 
 /**
  * Items are derived from current states, so whichever command resolves one also removes it. Each branch reads
@@ -44,7 +46,7 @@ function buildReviewItems(maxAttempts: string, now: string): string {
   SELECT shipment_id, shipment_id, (SELECT at FROM handovers WHERE company_id = $1 AND id = handover_id),
          'counter_payment_flagged'
   FROM handover_items
-  WHERE company_id = $1 AND needs_payment_review AND NOT is_voided
+  WHERE company_id = $1 AND ${HANDOVER_IN_REVIEW_CONDITION}
   UNION ALL
   SELECT id, id, state_changed_at, 'pickup_without_proof'
   FROM shipments

@@ -64,17 +64,19 @@ export async function isStopLeftBehind(
   return removal?.isLeftBehind ?? false;
 }
 
-/** Moves the number that the shipment's last removal reserved, if any, to its pending stop. */
+/** Moves the number that the shipment's last removal reserved, if any, to its pending stop, and returns it. */
 export async function updateRestoredStop(
   scope: CompanyScope,
   routeId: string,
   shipmentId: string,
-): Promise<void> {
+): Promise<number | null> {
   const removal = await findLastRemoval(scope, routeId, shipmentId);
+  const seq = removal?.seq ?? null;
   await executeStatement(
     scope.db,
     `WITH deleted AS (DELETE FROM removed_stops WHERE company_id = $1 AND shipment_id = $2 AND route_id = $4 AND seq = $3)
      UPDATE stops SET seq = coalesce($3, seq) WHERE company_id = $1 AND shipment_id = $2 AND state = 'pending'`,
-    [scope.companyId, shipmentId, removal?.seq, routeId],
+    [scope.companyId, shipmentId, seq, routeId],
   );
+  return seq;
 }
