@@ -1,4 +1,8 @@
-import {DomainError, requireRecord} from '../errors/DomainError.ts';
+import {
+  createNotFoundError,
+  DomainError,
+  requireRecord,
+} from '../errors/DomainError.ts';
 import type {ActorRole} from './permissions.ts';
 import type {User} from './user.ts';
 
@@ -37,7 +41,7 @@ export function getAccessScope({
     case 'client':
       return {
         type: 'client',
-        clientId: requireRecord(clientId ?? undefined, 'client of user', id),
+        clientId: requireRecord(clientId, 'client of user', id),
       };
     default:
       return rejectUnhandledCase(role);
@@ -83,6 +87,7 @@ export function assertShipmentIsVisible(
   shipment: {id: string; clientId: string},
 ): void {
   const clientId = getScopedClientId(accessScope);
-  const isVisible = clientId === null || clientId === shipment.clientId;
-  requireRecord(isVisible ? shipment : undefined, 'shipment', shipment.id);
+  if (clientId !== null && clientId !== shipment.clientId) {
+    throw createNotFoundError('shipment', shipment.id);
+  }
 }

@@ -37,10 +37,12 @@ function isSameLocality(first: Building, second: Building): boolean {
 }
 
 /** `similar` is the same building if one of the two has a typo, and another building otherwise. */
+export type BuildingComparison = 'same' | 'similar' | 'different';
+
 export function compareBuildings(
   first: Building,
   second: Building,
-): 'same' | 'similar' | 'different' {
+): BuildingComparison {
   if (
     first.houseNumber !== second.houseNumber ||
     first.streetCode !== second.streetCode ||

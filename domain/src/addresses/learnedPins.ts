@@ -13,7 +13,7 @@ const DEPOT_RADIUS_M = 150;
 const MAX_POSTAL_RADIUS_M = 25_000;
 /** Two visits within this distance confirm each other. */
 const CONFIRMATION_RADIUS_M = 100;
-/** Further visits are not stored, so that a daily customer's pin is as fast to read as any other. */
+/** Further visits are not stored, so that a daily customer's pin does not become slow to read. */
 const MAX_CONFIRMATION_COUNT = 3;
 
 /** Where a driver completed a stop. */

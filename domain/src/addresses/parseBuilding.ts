@@ -28,7 +28,7 @@ const CONDOMINIUM_PATTERN = /^(cond|condominio)$/;
 const CORNER_PATTERN = /^(esq|esquina)$/;
 const OTHER_NUMBER_PATTERN =
   /\b(hc|rr|apartado|parada|pda|(county|rural) (road|rd|route)|^carrera|^cra) ?\d\S*$/;
-/** `splitAddressText` drops these, because address points lack them, but they tell buildings apart. */
+/** `splitAddressText` drops these, because address points lack them, but they distinguish buildings. */
 const MARKER_PATTERN =
   /\b(?:km|hm|bldg|building)(?![a-z])[ .#]*(\d+(?:[.,]\d\b)?|[a-z]\b)/g;
 /** The same for a box number, where there is no house number. */

@@ -1,5 +1,5 @@
 import {getAddressKey, type Address} from '../shipments/getAddressKey.ts';
-import {compareBuildings} from './isSameBuilding.ts';
+import {compareBuildings, type BuildingComparison} from './isSameBuilding.ts';
 import {parseBuilding, type Building} from './parseBuilding.ts';
 
 const NAME_AFFIX_LENGTH = 2;
@@ -38,7 +38,7 @@ export function isPinShareable({houseNumber, recipientKey}: PinKey): boolean {
 export function comparePinKeys(
   first: PinKey,
   second: PinKey,
-): ReturnType<typeof compareBuildings> {
+): BuildingComparison {
   return isPinShareable(first) && first.recipientKey === second.recipientKey
     ? compareBuildings(first, second)
     : 'different';

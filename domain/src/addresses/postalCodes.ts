@@ -17,7 +17,7 @@ export function normalizePostalCode(text: string, country: string): string {
   return digits?.padStart(POSTAL_CODE_LENGTH, '0') ?? code;
 }
 
-/** Tells a postal code from a five-digit house, box or unit number, by the text around it. */
+/** Distinguishes a postal code from a five-digit house, box or unit number, by the text around it. */
 function isPostalCode(
   {digits, before, after}: {digits: string; before: string; after: string},
   country: string,

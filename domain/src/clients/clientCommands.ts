@@ -11,6 +11,7 @@ import {
   listChangedFields,
   type ShipmentChanges,
 } from '../shipments/shipmentEditing.ts';
+import {createShipmentStateError} from '../shipments/shipmentTransitions.ts';
 
 // What a client's API key may write. These rules add to those that apply to the office.
 
@@ -57,12 +58,11 @@ function assertShipmentIsOwnAndUnrouted(
   shipment: ClientShipment,
 ): void {
   assertShipmentIsVisible(accessScope, shipment);
-  const {id, trackingCode, state, hasStop, remainderOf} = shipment;
+  const {hasStop, remainderOf} = shipment;
   if (!isShipmentUnrouted(shipment) || hasStop || remainderOf) {
-    throw new DomainError(
-      'invalid_shipment_state',
-      `An API key cannot change shipment ${id} once it has been routed or has ended: state=${state}`,
-      {trackingCode, state},
+    throw createShipmentStateError(
+      shipment,
+      'An API key cannot change a shipment that has been routed or has ended',
     );
   }
 }

@@ -19,6 +19,10 @@ export function sumBy<Item>(
   return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
 }
 
+export function areUnique(values: readonly unknown[]): boolean {
+  return new Set(values).size === values.length;
+}
+
 /** Equivalent to `Map.groupBy`, which Hermes and Node 20 lack. */
 export function groupBy<Item, Key>(
   items: readonly Item[],

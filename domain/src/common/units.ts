@@ -5,7 +5,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 /** The API and the database hold pounds and cubic feet, with 3 decimals, under either system. */
 export type Measure = 'weightLb' | 'volumeFt3';
-const STORED_DECIMAL_COUNT = 3;
+export const STORED_DECIMAL_COUNT = 3;
 
 /** `factor` converts from the stored unit. A value with up to `decimalCount` decimals survives storage exactly. */
 export const MEASURE_UNITS = {

@@ -28,17 +28,21 @@ export class DomainError extends Error {
   }
 }
 
+export function createNotFoundError(resource: string, id: string): DomainError {
+  return new DomainError('not_found', `No ${resource} with id=${id}`, {
+    resource,
+    id,
+  });
+}
+
 /** Returns `record`, or throws `not_found` when the lookup of `id` returned nothing. */
 export function requireRecord<Value>(
-  record: Value | undefined,
+  record: Value | null | undefined,
   resource: string,
   id: string,
 ): Value {
-  if (record === undefined) {
-    throw new DomainError('not_found', `No ${resource} with id=${id}`, {
-      resource,
-      id,
-    });
+  if (record === undefined || record === null) {
+    throw createNotFoundError(resource, id);
   }
   return record;
 }

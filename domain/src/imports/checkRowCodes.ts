@@ -1,5 +1,5 @@
 import type {Client} from '../settings/client.ts';
-import {getReservedCodes} from '../shipments/barcodes.ts';
+import {appendCodeSuffix, getReservedCodes} from '../shipments/barcodes.ts';
 import {
   createCodeIndex,
   listClaimedCodes,
@@ -11,10 +11,7 @@ import {
   applyCodePrefix,
   replaceTrackingCodes,
 } from '../shipments/originalCodes.ts';
-import {
-  MAX_TRACKING_CODE_LENGTH,
-  type ShipmentWithBoxes,
-} from '../shipments/shipment.ts';
+import type {ShipmentWithBoxes} from '../shipments/shipment.ts';
 import {getCodeKeys} from '../warehouse/codeCandidates.ts';
 import type {ParsedRow} from './parsedRow.ts';
 import {describeConflict, listDifferences} from './rowConflicts.ts';
@@ -34,10 +31,7 @@ interface CodeCheck {
 /** The second shipment sent as `1001` is saved as `1001-R2`, and the third as `1001-R3`. */
 function renameClaim(claim: CodeClaim, {listOwners}: CodeIndex): CodeClaim {
   for (let number = 2; ; number++) {
-    const suffix = `-R${number}`;
-    const trackingCode =
-      claim.trackingCode.slice(0, MAX_TRACKING_CODE_LENGTH - suffix.length) +
-      suffix;
+    const trackingCode = appendCodeSuffix(claim.trackingCode, `-R${number}`);
     if (listOwners(trackingCode).length === 0) {
       return replaceTrackingCodes(claim, {
         trackingCode,

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {areUnique} from '../common/collections.ts';
 
 export const TEMPLATE_FIELDS = [
   'trackingCode',
@@ -94,10 +95,8 @@ export function acceptsSeveralColumns(field: ColumnField | null): boolean {
 export const columnMappingSchema = z
   .array(z.enum(COLUMN_FIELDS).nullable())
   .refine(
-    mapping => {
-      const fields = mapping.filter(field => !acceptsSeveralColumns(field));
-      return new Set(fields).size === fields.length;
-    },
+    mapping =>
+      areUnique(mapping.filter(field => !acceptsSeveralColumns(field))),
     {error: `Only ${MULTI_COLUMN_FIELDS.join(', ')} can have several columns`},
   );
 export type ColumnMapping = z.output<typeof columnMappingSchema>;

@@ -2,18 +2,16 @@ import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {idParamsSchema, idSchema} from '../common/schemas.ts';
 import {DomainError} from '../errors/DomainError.ts';
-import type {ShipmentEvent} from '../shipments/shipmentEvent.ts';
+import {
+  AUTOMATIC_EVENT_TYPES,
+  type ShipmentEvent,
+} from '../shipments/shipmentEvent.ts';
 import {importBatchSchema, type ImportBatch} from './importBatch.ts';
 
 /** A shipment with no other events was never scanned or routed, so undoing its import deletes it. */
 export const UNDOABLE_EVENT_TYPES: ShipmentEvent['type'][] = [
-  'manifested',
+  ...AUTOMATIC_EVENT_TYPES,
   'edited',
-  'zone_changed',
-  'location_corrected',
-  'location_learned',
-  'location_reverted',
-  'location_geocoded',
   'rescheduled',
   'canceled',
   'restored',
@@ -22,8 +20,6 @@ export const UNDOABLE_EVENT_TYPES: ShipmentEvent['type'][] = [
   'charge_removed',
   'held_for_client',
   'hold_released',
-  'today_moved_forward',
-  'today_moved_back',
   'recipient_erased',
 ];
 

@@ -4,6 +4,7 @@ import {
   paymentSchema,
   refunderSchema,
 } from '../billing/cash/payment.ts';
+import {areUnique} from '../common/collections.ts';
 import {idSchema, timestampSchema} from '../common/schemas.ts';
 import {mediaUrlSchema} from '../proofs/media.ts';
 import {proofReasonSchema, receiverNameSchema} from '../proofs/proof.ts';
@@ -29,9 +30,7 @@ export const newHandoverSchema = z.object({
     .array(paymentSchema.extend({shipmentId: idSchema}))
     .max(MAX_HANDOVER_BOX_COUNT)
     .refine(
-      payments =>
-        new Set(payments.map(({shipmentId}) => shipmentId)).size ===
-        payments.length,
+      payments => areUnique(payments.map(({shipmentId}) => shipmentId)),
       'Expected each shipmentId once',
     )
     .optional(),

@@ -2,7 +2,6 @@ import {getElement, groupBy} from '../common/collections.ts';
 import {getCoordinates, type LatLng} from '../common/geography.ts';
 import type {UnitSystem} from '../common/units.ts';
 import {MAX_PENDING_STOP_COUNT} from '../routes/routeRules.ts';
-import {getAddressKey} from '../shipments/getAddressKey.ts';
 import {explainUnassignedStops} from '../solver/explainUnassignedStops.ts';
 import type {
   PlanningObjective,
@@ -10,6 +9,7 @@ import type {
   PlanningVehicle,
 } from '../solver/planningProblem.ts';
 import {planRoutes} from '../solver/planRoutes.ts';
+import {getLocationKey} from '../timing/scheduleTrip.ts';
 import {parseTimeOfDay} from '../timing/secondsOfDay.ts';
 import {
   estimateTravelSeconds,
@@ -68,7 +68,7 @@ function createStops(
       shipmentId: shipment.id,
       locationIndex,
       zoneId: shipment.zoneId,
-      // The last parcel has it, so that all of them start within the window.
+      // Only the last parcel takes time, so that all of them start within the window.
       serviceSeconds: index === visit.length - 1 ? travelModel.stopSeconds : 0,
       weightLb: getLowestLoad(shipment.weightLb, unitSystem),
       volumeFt3: getLowestLoad(shipment.volumeFt3, unitSystem),
@@ -105,11 +105,8 @@ export function solveDay(day: DayToSolve): PlanAssignment {
     Date.now() +
     Math.min(MAX_TIME_LIMIT_MS, TIME_LIMIT_MS_PER_STOP * shipments.length);
 
-  // Different addresses can share a postal code's center, and are then separate locations.
   const addresses = [
-    ...groupBy(shipments.filter(isLocated), shipment =>
-      [shipment.lat, shipment.lng, getAddressKey(shipment)].join(),
-    ).values(),
+    ...groupBy(shipments.filter(isLocated), getLocationKey).values(),
   ];
   const points = [
     ...addresses.map(address => getElement(address, 0)),

@@ -18,7 +18,7 @@ export interface PlanShipment
 
 export type PlanShipments = ReadonlyMap<string, PlanShipment>;
 
-/** A driver as a plan found them. */
+/** A driver at the time of the plan. */
 export interface PlanDriver {
   driverId: string;
   driverName: string;

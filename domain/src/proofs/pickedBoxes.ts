@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {getElement} from '../common/collections.ts';
+import {areUnique, getElement} from '../common/collections.ts';
 import {idSchema} from '../common/schemas.ts';
 import {normalizeCode} from '../shipments/barcodes.ts';
 import {
@@ -25,10 +25,10 @@ export type AssignedBox = PickedBox & {boxId: string};
 export const pickedBoxesSchema = z
   .array(pickedBoxSchema)
   .max(MAX_BOX_COUNT)
-  .refine(pickedBoxes => {
-    const boxIds = pickedBoxes.flatMap(({boxId}) => boxId ?? []);
-    return new Set(boxIds).size === boxIds.length;
-  }, 'Expected each boxId once');
+  .refine(
+    pickedBoxes => areUnique(pickedBoxes.flatMap(({boxId}) => boxId ?? [])),
+    'Expected each boxId once',
+  );
 
 /** Version 1.0.0 let a program list boxes without their ids. Such a list stands for the expected boxes, in order. */
 export function identifyAnonymousBoxes(
@@ -117,7 +117,7 @@ export function hasBoxMismatch(
   );
 }
 
-/** Sorts a pickup's list as its driver marked it. */
+/** Groups a pickup's boxes as its driver marked them. */
 export function groupPickedBoxes(
   pickedBoxes: PickedBox[],
   expectedBoxes: Pick<Box, 'id' | 'barcode'>[],

@@ -4,6 +4,7 @@ import {
   PAYMENT_FLAGS,
   paymentSchema,
 } from '../billing/cash/payment.ts';
+import {areUnique} from '../common/collections.ts';
 import {latitudeSchema, longitudeSchema} from '../common/geography.ts';
 import {
   createTextSchema,
@@ -25,7 +26,7 @@ const undeliveredBoxesSchema = z
   .array(z.object({boxId: idSchema, reason: proofReasonSchema.min(1)}))
   .max(MAX_BOX_COUNT)
   .refine(
-    boxes => new Set(boxes.map(({boxId}) => boxId)).size === boxes.length,
+    boxes => areUnique(boxes.map(({boxId}) => boxId)),
     'Expected each boxId once',
   );
 

@@ -37,10 +37,6 @@ export function collectBoxes(
   });
 }
 
-function getStopStateAfterProof(kind: Proof['kind']): Stop['state'] {
-  return kind === 'failed' ? 'failed' : 'done';
-}
-
 /** A success completes its stop in any state; a failure changes only a pending one. */
 export function getProofEffects(
   proof: Pick<Proof, 'kind' | 'pickedBoxes'> &
@@ -50,7 +46,7 @@ export function getProofEffects(
   holder: BoxHolder,
 ): ProofEffects {
   const {kind, pickedBoxes} = proof;
-  const stopState = getStopStateAfterProof(kind);
+  const stopState = kind === 'failed' ? 'failed' : 'done';
   switch (kind) {
     case 'delivered':
       return {

@@ -8,6 +8,7 @@ import {
   assertProofNamesOwnBoxes,
   getDeliveryDetails,
   hasDeliveredBox,
+  type DeliveryDetails,
 } from './deliveredBoxes.ts';
 import {createForeignLabelError, type ForeignLabel} from './foreignLabels.ts';
 import {identifyAnonymousBoxes} from './pickedBoxes.ts';
@@ -22,7 +23,7 @@ import {listProofFlags} from './proofFlags.ts';
 import {getProofPayment, type ProofPayment} from './proofPayment.ts';
 import {checkProofDistance, findRuleViolation} from './proofRules.ts';
 import {
-  findShownVersion,
+  getShownVersion,
   getStopVersion,
   type SentStopVersion,
 } from './stopVersions.ts';
@@ -58,7 +59,7 @@ type ProofOutcome = Pick<
   | 'expectedBoxCount'
   | 'undoStatus'
 > &
-  ReturnType<typeof getDeliveryDetails> &
+  DeliveryDetails &
   ProofPayment;
 
 function assertKindMatchesShipment({kind}: NewProof, {shipment}: Stop): void {
@@ -135,7 +136,7 @@ export function decideProofOutcome(
   if (!stop.dispatchedAt) {
     throw new DomainError('stop_not_open', `Stop ${stop.id} is not dispatched`);
   }
-  const {snapshot, proofRules: rules} = findShownVersion(
+  const {snapshot, proofRules: rules} = getShownVersion(
     proof,
     upload.sentVersions,
     getStopVersion(stop),

@@ -32,7 +32,7 @@ export function getStopVersion(stop: Stop): StopVersion {
  * A proof that names no version takes the last one sent before its time, unless its evidence fits only another:
  * a response can be lost, a phone's clock can be wrong, and the office can give a new address by phone.
  */
-export function findShownVersion(
+export function getShownVersion(
   proof: NewProof,
   sentVersions: SentStopVersion[],
   currentVersion: StopVersion,

@@ -2,10 +2,12 @@ import {z} from 'zod';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {latLngSchema} from '../common/geography.ts';
 import {idParamsSchema, timestampSchema} from '../common/schemas.ts';
-import {DomainError} from '../errors/DomainError.ts';
 import {shipmentWithBoxesSchema} from '../shipments/shipment.ts';
 import {isAwaitingVisit} from '../shipments/shipmentEditing.ts';
-import type {ShipmentStatus} from '../shipments/shipmentTransitions.ts';
+import {
+  createShipmentStateError,
+  type ShipmentStatus,
+} from '../shipments/shipmentTransitions.ts';
 
 /** Beyond a day's drive from the depot, swapped values or a missing minus sign are the likely cause. */
 export const MAX_PLAUSIBLE_DEPOT_DISTANCE_M = 200_000;
@@ -18,12 +20,7 @@ export type ProofPosition = z.output<typeof proofPositionSchema>;
 
 export function assertLocationIsCorrectable(shipment: ShipmentStatus): void {
   if (!isAwaitingVisit(shipment)) {
-    const {id, trackingCode, state} = shipment;
-    throw new DomainError(
-      'invalid_shipment_state',
-      `Cannot correct the location of shipment ${id}: state=${state}`,
-      {trackingCode, state},
-    );
+    throw createShipmentStateError(shipment, 'Cannot correct the location');
   }
 }
 

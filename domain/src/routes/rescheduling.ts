@@ -2,7 +2,10 @@ import {DomainError} from '../errors/DomainError.ts';
 import type {Proof} from '../proofs/proof.ts';
 import type {Shipment} from '../shipments/shipment.ts';
 import {isAwaitingVisit} from '../shipments/shipmentEditing.ts';
-import type {ShipmentStatus} from '../shipments/shipmentTransitions.ts';
+import {
+  createShipmentStateError,
+  type ShipmentStatus,
+} from '../shipments/shipmentTransitions.ts';
 
 type ReschedulableShipment = ShipmentStatus & {proofs: Proof[]};
 
@@ -39,13 +42,9 @@ export function assertShipmentCanReschedule(
   serviceDate: string,
   today: string,
 ): void {
-  const {id, trackingCode, state} = shipment;
+  const {id, trackingCode} = shipment;
   if (!isAwaitingVisit(shipment)) {
-    throw new DomainError(
-      'invalid_shipment_state',
-      `Cannot reschedule shipment ${id}: state=${state}`,
-      {trackingCode, state},
-    );
+    throw createShipmentStateError(shipment, 'Cannot reschedule');
   }
   if (hasProofInReview(shipment)) {
     throw new DomainError(

@@ -3,6 +3,7 @@ import {
   cashBalanceSchema,
   depositAmountSchema,
 } from '../billing/cash/cashLedger.ts';
+import {areUnique} from '../common/collections.ts';
 import type {EndpointGroup} from '../common/endpoint.ts';
 import {
   createPageSchema,
@@ -25,7 +26,7 @@ import {
 export const uniqueIdsSchema = z
   .array(idSchema)
   .max(5000)
-  .refine(ids => new Set(ids).size === ids.length, 'Expected unique ids');
+  .refine(areUnique, 'Expected unique ids');
 
 const newRouteSchema = z.object({
   driverId: idSchema,

@@ -1,6 +1,10 @@
 import {getScopedDriverId, type AccessScope} from '../accounts/accessScope.ts';
 import type {User} from '../accounts/user.ts';
-import {DomainError, requireRecord} from '../errors/DomainError.ts';
+import {
+  createNotFoundError,
+  DomainError,
+  requireRecord,
+} from '../errors/DomainError.ts';
 import type {ShipmentType, ShipmentWithBoxes} from '../shipments/shipment.ts';
 import {isShipmentOnHold} from '../shipments/shipmentHolds.ts';
 import type {Route, RouteState, RouteSummary, Stop} from './route.ts';
@@ -134,8 +138,9 @@ export function assertRouteIsVisible(
   route: Pick<RouteSummary, 'id' | 'driverId'>,
 ): void {
   const driverId = getScopedDriverId(accessScope);
-  const isVisible = driverId === null || driverId === route.driverId;
-  requireRecord(isVisible ? route : undefined, 'route', route.id);
+  if (driverId !== null && driverId !== route.driverId) {
+    throw createNotFoundError('route', route.id);
+  }
 }
 
 export function assertRouteState(

@@ -2,7 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {
   listRemainingStops,
   listSkippedStops,
-  placeNewStops,
+  positionNewStops,
 } from './visitOrder.ts';
 
 // Every point is on one meridian: the depot at latitude 0, and the end point at 10.
@@ -35,7 +35,9 @@ function joinIds(stops) {
 }
 
 function insertStop(stops, newStop, position = 'cheapest') {
-  return joinIds(placeNewStops(buildRoute(stops), [newStop], position, DEPOT));
+  return joinIds(
+    positionNewStops(buildRoute(stops), [newStop], position, DEPOT),
+  );
 }
 
 describe('after a stop out of order', () => {

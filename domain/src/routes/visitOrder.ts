@@ -104,7 +104,7 @@ function findCheapestIndex(
  * Returns the route's pending stops with `newStops` inserted at `position`.
  * The other stops keep their order. The cheapest position of a stop without a location is the last.
  */
-export function placeNewStops(
+export function positionNewStops(
   route: OrderedRoute<Stop>,
   newStops: Stop[],
   position: StopPosition,

@@ -1,4 +1,4 @@
-import type {NewShipment} from './shipment.ts';
+import {MAX_TRACKING_CODE_LENGTH, type NewShipment} from './shipment.ts';
 
 type ShipmentCodes = Pick<
   NewShipment,
@@ -8,6 +8,13 @@ type ShipmentCodes = Pick<
 /** Returns the form in which tracking codes and barcodes are compared. */
 export function normalizeCode(code: string): string {
   return code.trim().toUpperCase();
+}
+
+/** Truncates `trackingCode` where the result would exceed `MAX_TRACKING_CODE_LENGTH`. */
+export function appendCodeSuffix(trackingCode: string, suffix: string): string {
+  return (
+    trackingCode.slice(0, MAX_TRACKING_CODE_LENGTH - suffix.length) + suffix
+  );
 }
 
 export function getBoxBarcodes({

@@ -1,26 +1,12 @@
 import Big from 'big.js';
+import {STORED_DECIMAL_COUNT} from '../common/units.ts';
+import {appendCodeSuffix} from './barcodes.ts';
 import {moveBoxToVehicle} from './boxCustody.ts';
-import {
-  MAX_TRACKING_CODE_LENGTH,
-  type Box,
-  type BoxHolder,
-  type Shipment,
-} from './shipment.ts';
-import type {ShipmentEvent} from './shipmentEvent.ts';
+import type {Box, BoxHolder, Shipment} from './shipment.ts';
+import {AUTOMATIC_EVENT_TYPES, type ShipmentEvent} from './shipmentEvent.ts';
 
-const MEASURE_DECIMAL_PLACES = 3;
-
-/** The events that a remainder gets without a user's scan or decision. */
-const AUTOMATIC_EVENT_TYPES: ShipmentEvent['type'][] = [
-  'manifested',
-  'returned',
-  'held',
-  'zone_changed',
-  'location_corrected',
-  'location_learned',
-  'location_reverted',
-  'location_geocoded',
-];
+/** The events that its proof gives a remainder. */
+const SPLIT_EVENT_TYPES: ShipmentEvent['type'][] = ['returned', 'held'];
 
 type Cargo = Pick<Shipment, 'boxCount' | 'weightLb' | 'volumeFt3'>;
 
@@ -33,7 +19,7 @@ export function prorateMeasure(
   return new Big(value)
     .times(partCount)
     .div(boxCount)
-    .round(MEASURE_DECIMAL_PLACES)
+    .round(STORED_DECIMAL_COUNT)
     .toNumber();
 }
 
@@ -70,10 +56,7 @@ export function getRemainderTrackingCode(
   trackingCode: string,
   ordinal: number,
 ): string {
-  const suffix = ordinal === 1 ? '-R' : `-R${ordinal}`;
-  return (
-    trackingCode.slice(0, MAX_TRACKING_CODE_LENGTH - suffix.length) + suffix
-  );
+  return appendCodeSuffix(trackingCode, ordinal === 1 ? '-R' : `-R${ordinal}`);
 }
 
 /** An undelivered box is with the proof's driver, unless the warehouse has scanned it since the stop departed. */
@@ -95,5 +78,9 @@ export function locateUndeliveredBox(
 export function isRemainderHandled(
   events: Pick<ShipmentEvent, 'type'>[],
 ): boolean {
-  return events.some(({type}) => !AUTOMATIC_EVENT_TYPES.includes(type));
+  return events.some(
+    ({type}) =>
+      !AUTOMATIC_EVENT_TYPES.includes(type) &&
+      !SPLIT_EVENT_TYPES.includes(type),
+  );
 }

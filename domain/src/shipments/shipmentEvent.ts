@@ -157,6 +157,18 @@ export const shipmentEventSchema = z
   .meta({id: 'ShipmentEvent'});
 export type ShipmentEvent = z.output<typeof shipmentEventSchema>;
 
+/** The events that a shipment gets without a scan of it or a decision on it. */
+export const AUTOMATIC_EVENT_TYPES: ShipmentEvent['type'][] = [
+  'manifested',
+  'zone_changed',
+  'location_corrected',
+  'location_learned',
+  'location_reverted',
+  'location_geocoded',
+  'today_moved_forward',
+  'today_moved_back',
+];
+
 /** Makes `details` optional for the types that require none. */
 type WithOptionalDetails<Content> = Content extends {
   type: infer Type;

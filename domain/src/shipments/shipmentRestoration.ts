@@ -1,22 +1,14 @@
 import type {Permission} from '../accounts/permissions.ts';
-import {DomainError} from '../errors/DomainError.ts';
 import {moveBox, moveBoxToVehicle} from './boxCustody.ts';
 import type {Box, BoxHolder, ShipmentWithBoxes} from './shipment.ts';
 import {getStateFromBoxes} from './shipmentEditing.ts';
+import {createShipmentStateError} from './shipmentTransitions.ts';
 
 type Restoration = Pick<ShipmentWithBoxes, 'state' | 'boxes'>;
 
-export function assertShipmentIsCanceled({
-  id,
-  trackingCode,
-  state,
-}: ShipmentWithBoxes): void {
-  if (state !== 'canceled') {
-    throw new DomainError(
-      'invalid_shipment_state',
-      `Cannot restore shipment ${id}: state=${state}`,
-      {trackingCode, state},
-    );
+export function assertShipmentIsCanceled(shipment: ShipmentWithBoxes): void {
+  if (shipment.state !== 'canceled') {
+    throw createShipmentStateError(shipment, 'Cannot restore');
   }
 }
 

@@ -19,15 +19,7 @@ const NEXT_STATES: Record<
     failed: ['returned', 'out', 'delivered', 'canceled'],
     returned: ['received', 'delivered', 'canceled'],
     delivered: ['returned', 'received', 'out'],
-    canceled: [
-      'manifested',
-      'received',
-      'returned',
-      'delivered',
-      'received',
-      'manifested',
-      'returned',
-    ],
+    canceled: ['manifested', 'received', 'returned', 'delivered'],
   },
   pickup: {
     manifested: ['routed', 'picked', 'received', 'canceled'],
@@ -68,16 +60,25 @@ export function canTransitionShipment(
   return NEXT_STATES[type][state]?.includes(nextState) ?? false;
 }
 
+/** The message starts with `cause`, and ends with the shipment's id, type and state. */
+export function createShipmentStateError(
+  {id, trackingCode, type, state}: ShipmentStatus,
+  cause: string,
+): DomainError {
+  return new DomainError(
+    'invalid_shipment_state',
+    `${cause}: shipmentId=${id}, type=${type}, state=${state}`,
+    {trackingCode, state},
+  );
+}
+
 export function assertShipmentTransition(
-  {id, trackingCode, type, state, recipientErasedAt}: ShipmentStatus,
+  shipment: ShipmentStatus,
   nextState: ShipmentState,
 ): void {
-  if (!canTransitionShipment({type, state}, nextState)) {
-    throw new DomainError(
-      'invalid_shipment_state',
-      `Cannot change ${type} ${id} from state=${state} to state=${nextState}`,
-      {trackingCode, state},
-    );
+  const {id, type, recipientErasedAt} = shipment;
+  if (!canTransitionShipment(shipment, nextState)) {
+    throw createShipmentStateError(shipment, `Cannot become ${nextState}`);
   }
   if (recipientErasedAt && !isShipmentFinished({type, state: nextState})) {
     throw new DomainError(

@@ -26,6 +26,12 @@ export interface TripSchedule {
   finishSeconds: number;
 }
 
+/** Different addresses can share a postal code's center, and are then separate locations. */
+export function getLocationKey(destination: TripDestination): string {
+  return `${destination.lat},${destination.lng},${getAddressKey(destination)}`;
+}
+
+/** Equivalent to comparing `getLocationKey`, but it normalizes addresses only at equal coordinates. */
 function isSameAddress(
   first: TripDestination,
   second: TripDestination,

@@ -21,7 +21,7 @@ export type ScanChoice = Pick<
   'clientId' | 'clientName' | 'trackingCode' | 'recipientName'
 > & {shipmentId: string};
 
-const GONE_BOX_STATES: Box['state'][] = [
+const OUT_OF_CUSTODY_STATES: Box['state'][] = [
   'delivered',
   'handed_over',
   'written_off',
@@ -39,7 +39,7 @@ function hasBoxToScan(shipment: ShipmentWithBoxes): boolean {
   return shipment.boxes.some(({state}) =>
     state === 'expected'
       ? isAwaitingVisit(shipment)
-      : !GONE_BOX_STATES.includes(state),
+      : !OUT_OF_CUSTODY_STATES.includes(state),
   );
 }
 

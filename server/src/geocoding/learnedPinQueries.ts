@@ -34,7 +34,7 @@ export function insertLearnedPins(
   );
 }
 
-/** Returns the deleted pin, if the proof taught one. */
+/** Returns the deleted pin, if one was learned from the proof. */
 export function deleteLearnedPin(
   {db, companyId}: CompanyScope,
   proofId: string,

@@ -69,7 +69,7 @@ function isInRegion(locality: Locality, {region}: CitySplit): boolean {
   return !region || !locality.region || locality.region === region;
 }
 
-/** Tells cities of one name apart: by the state where both sides have one, otherwise by the postal code. */
+/** Distinguishes cities of one name: by the state where both sides have one, otherwise by the postal code. */
 function isIntendedCity(
   locality: Locality,
   split: CitySplit,

@@ -88,7 +88,7 @@ async function eraseExpiredBatch(scope: TimedScope): Promise<number> {
   return erasedCount;
 }
 
-/** Erases one batch, and enqueues itself for the next, so that companies take turns. */
+/** Erases one batch, and enqueues itself for the next, so that the batches of several companies interleave. */
 export const applyRetentionJob: Job<{companyId: string}> = {
   name: 'apply-retention',
   run: ({pool, clock}, {companyId}) =>

@@ -3,7 +3,7 @@ import {deleteUser} from '@tramo/server/accounts/users/userQueries.ts';
 import {saveImportRows} from '@tramo/server/imports/saveImport.ts';
 import {getReceivingProgress} from '@tramo/server/operations/warehouse/summarizeReceiving.ts';
 import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
-import {findScanMatch} from '@tramo/server/shipments/scans/scanQueries.ts';
+import {getScanMatch} from '@tramo/server/shipments/scans/scanQueries.ts';
 import {listShipments} from '@tramo/server/shipments/search/listShipments.ts';
 import {afterEach, beforeEach, expect, test} from 'vitest';
 import {
@@ -71,7 +71,7 @@ test('a scan reads only a few rows of a company that the statistics have not see
   await importRows(company, 'NEW', 500);
 
   const rowCount = await runInTransaction(context =>
-    countRowsRead(context, () => findScanMatch(context, {code: 'NEW250'})),
+    countRowsRead(context, () => getScanMatch(context, {code: 'NEW250'})),
   );
 
   expect(rowCount).toBeLessThan(20);

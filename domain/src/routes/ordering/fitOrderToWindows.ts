@@ -1,12 +1,11 @@
 import {getElement, groupBy} from '../../common/collections.ts';
 import {getCoordinates} from '../../common/geography.ts';
-import {getAddressKey} from '../../shipments/getAddressKey.ts';
 import type {PlanningProblem} from '../../solver/planningProblem.ts';
 import {
-  countLateMinutes,
+  countLateDestinations,
+  getLocationKey,
   scheduleTrip,
   type Trip,
-  type TripDestination,
 } from '../../timing/scheduleTrip.ts';
 import {parseTimeOfDay} from '../../timing/secondsOfDay.ts';
 import {
@@ -28,22 +27,10 @@ interface TimedOrder {
 }
 
 function scheduleOrder(stops: Stop[], timing: RouteTiming): TimedOrder {
-  const schedule = scheduleTrip(
-    {...timing, destinations: stops.map(stop => stop.shipment)},
-    timing.travelModel,
-  );
-  const lateStops = stops.filter(
-    (stop, index) =>
-      countLateMinutes(
-        stop.shipment,
-        getElement(schedule.arrivalSeconds, index),
-      ) > 0,
-  );
-  return {...schedule, stops, lateStopCount: lateStops.length};
-}
-
-function getLocationKey(destination: TripDestination): string {
-  return `${destination.lat},${destination.lng},${getAddressKey(destination)}`;
+  const destinations = stops.map(stop => stop.shipment);
+  const schedule = scheduleTrip({...timing, destinations}, timing.travelModel);
+  const lateStopCount = countLateDestinations(destinations, schedule);
+  return {...schedule, stops, lateStopCount};
 }
 
 /** Groups the stops that share an address and a window. The first stop stays first overall, and the last one last. */

@@ -18,7 +18,7 @@ const LAST_TRIAL_PROGRESS = 0.55;
 /** A smaller fleet is assumed to need at least this share of the first trial's travel. */
 const MIN_TRAVEL_SHARE = 0.8;
 
-/** Returns the share of the work in `solution` that `fleet` has room for, by its tightest limit. */
+/** Returns the share of the work in `solution` that `fleet` has capacity for, by its tightest limit. */
 function getCapacityShare(
   fleet: PlanningVehicle[],
   solution: Solution,

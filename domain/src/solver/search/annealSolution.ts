@@ -15,7 +15,7 @@ import {undoIteration} from './undoLog.ts';
 /** Copying the best routes takes time in proportion to the visits, so a batch between two copies does too. */
 const BATCH_ITERATIONS_PER_VISIT = 0.05;
 /** With spare capacity, a detour for one stop displaces no other, so the penalty is high from the start. */
-const SPARE_ROOM_PENALTY = 50;
+const SPARE_CAPACITY_PENALTY = 50;
 
 type Range = readonly [start: number, end: number];
 
@@ -93,7 +93,7 @@ export function annealSolution(
   const batchSize = Math.ceil(
     BATCH_ITERATIONS_PER_VISIT * solution.nodes.length,
   );
-  const minPenalty = isFleetOverloaded(solution) ? 0 : SPARE_ROOM_PENALTY;
+  const minPenalty = isFleetOverloaded(solution) ? 0 : SPARE_CAPACITY_PENALTY;
   const startProgress = getProgress(budget);
   let best = takeSnapshot(solution);
 

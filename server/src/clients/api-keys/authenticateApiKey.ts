@@ -5,7 +5,7 @@ import type {Caller, ServerDependencies} from '../../platform/context.ts';
 import {getClient} from '../../settings/clients/clientQueries.ts';
 import {findKeyOwner, updateLastUse} from './apiKeyQueries.ts';
 
-/** Tells a key from an access token. */
+/** Distinguishes a key from an access token. */
 export const API_KEY_PREFIX = 'tramo_';
 
 /** Reads the key on every request, so that a revocation or its client's deactivation applies at once. */

@@ -114,7 +114,7 @@ async function showReceivingReport(
   );
   const missingBoxes = await listExpectedBoxes(
     context,
-    manifest.shortShipmentIds,
+    manifest.incompleteShipmentIds,
   );
   const extraBoxes = (await listExtraBoxes(context, date)).filter(
     box => box.clientId === client.id,

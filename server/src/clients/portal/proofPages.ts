@@ -1,5 +1,5 @@
 import {pipeline} from 'node:stream/promises';
-import {PORTAL_PATH, requireRecord} from '@tramo/domain';
+import {createNotFoundError, PORTAL_PATH} from '@tramo/domain';
 import {makeZip} from 'client-zip';
 import {createReceiptFile} from '../../operations/handovers/receipt/createReceiptFile.ts';
 import {createProofFile} from '../../operations/proofs/pdf/createProofFile.ts';
@@ -16,7 +16,7 @@ import {
 } from './portalPage.ts';
 
 const MAX_LISTED_PROOF_COUNT = 200;
-/** A reader that stalls would otherwise keep its client's place in the queue. */
+/** A reader that stalls would otherwise block its client's queue. */
 const ARCHIVE_IDLE_TIMEOUT_MS = 60_000;
 
 function buildRow(
@@ -87,7 +87,9 @@ async function sendArchive(portalRequest: PortalRequest): Promise<void> {
   const {context, client, format, response} = portalRequest;
   const date = readDate(portalRequest);
   const proofs = await listDayProofs(context, client.id, date);
-  requireRecord(proofs[0], 'proof of date', date);
+  if (proofs.length === 0) {
+    throw createNotFoundError('proof of date', date);
+  }
 
   response
     .attachment(`${format.text.tabs.proofs}-${date}.zip`)

@@ -58,7 +58,7 @@ export const sendWebhooksJob: Job<WebhookPayload> = {
     );
     await releaseLease(scope, webhookId);
 
-    // This read follows the release, so it also finds the deliveries of each run that the lease turned away.
+    // This read follows the release, so it also finds the deliveries of each run that could not acquire the lease.
     const [nextDelivery] = await listDueDeliveries(scope, webhookId, 1);
     if (nextDelivery) {
       await scheduleSending(scope, [webhookId]);

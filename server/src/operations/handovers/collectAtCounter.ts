@@ -17,15 +17,15 @@ export function assertPaymentsMatchHandover(
   {recipientType, payments = []}: NewHandover,
   shipments: Shipment[],
 ): void {
-  const strayPayment = payments.find(
+  const unmatchedPayment = payments.find(
     ({shipmentId}) =>
       recipientType !== 'customer' ||
       !shipments.some(({id}) => id === shipmentId),
   );
-  if (strayPayment) {
+  if (unmatchedPayment) {
     throw new DomainError(
       'payment_not_in_handover',
-      `The handover gives no customer shipmentId=${strayPayment.shipmentId}: recipientType=${recipientType}`,
+      `The handover gives no customer shipmentId=${unmatchedPayment.shipmentId}: recipientType=${recipientType}`,
     );
   }
 }

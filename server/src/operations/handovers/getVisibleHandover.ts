@@ -1,7 +1,7 @@
 import {
+  createNotFoundError,
   getScopedClientId,
   redactHandover,
-  requireRecord,
   type Handover,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
@@ -32,6 +32,8 @@ export async function getVisibleHandover(
     ownShipmentIds,
     client.name,
   );
-  requireRecord(redactedHandover.items[0], 'handover', handoverId);
+  if (redactedHandover.items.length === 0) {
+    throw createNotFoundError('handover', handoverId);
+  }
   return redactedHandover;
 }

@@ -1,5 +1,6 @@
 import {
   canVoidHandoverItem,
+  createShipmentStateError,
   DomainError,
   revertHandoverItem,
   type Handover,
@@ -27,11 +28,7 @@ async function voidItem(
 ): Promise<void> {
   const shipment = await getShipment(context, item.shipmentId);
   if (!canVoidHandoverItem(handover, item, shipment)) {
-    throw new DomainError(
-      'invalid_shipment_state',
-      `Shipment ${shipment.id} has changed since its handover: state=${shipment.state}`,
-      {trackingCode: shipment.trackingCode, state: shipment.state},
-    );
+    throw createShipmentStateError(shipment, 'Changed since its handover');
   }
 
   const {state, boxes} = revertHandoverItem(handover, item, shipment);

@@ -1,7 +1,7 @@
 import {
   canHoldForClient,
   canHoldForOffice,
-  DomainError,
+  createShipmentStateError,
   isShipmentAwaitingDispatch,
   type NewShipmentEvent,
   type Shipment,
@@ -58,12 +58,11 @@ export async function holdForClient(
   context: CommandContext,
   shipment: Shipment,
 ): Promise<void> {
-  const {id, trackingCode, type, state, hold} = shipment;
+  const {id, hold} = shipment;
   if (!canHoldForClient(shipment)) {
-    throw new DomainError(
-      'invalid_shipment_state',
-      `Cannot hold ${type} ${id} for its client: state=${state}, hold=${hold}`,
-      {trackingCode, state},
+    throw createShipmentStateError(
+      shipment,
+      `Cannot change hold=${hold} to for_client`,
     );
   }
   await updateHolds(context, [{id, hold: 'for_client'}]);

@@ -38,7 +38,7 @@ export async function readMediaFile(
   return {
     name: mediaId,
     mediaType,
-    bytes: requireRecord(bytes ?? undefined, 'media file', mediaId),
+    bytes: requireRecord(bytes, 'media file', mediaId),
   };
 }
 

@@ -96,7 +96,7 @@ export function updateAcknowledgment(
   );
 }
 
-/** Settles the route's unacknowledged notifications of `type`, which a newer one makes untrue. */
+/** Acknowledges the route's notifications of `type`, because a newer one supersedes them. */
 export function updateSupersededNotifications(
   {db, companyId, now}: RequestContext,
   routeId: string,

@@ -52,7 +52,7 @@ export async function learnPin(
   }
 }
 
-/** Takes back what a voided proof taught. Finished shipments lose it too, because they can be reopened. */
+/** Deletes the pin that was learned from a voided proof. Finished shipments lose it too, because they can be reopened. */
 export async function revertLearnedPin(
   context: CommandContext,
   proof: Proof,

@@ -4,6 +4,7 @@ import {
   groupBy,
   isAwaitingVisit,
   isShipmentUnrouted,
+  type BuildingComparison,
   type PinKey,
   type Shipment,
   type Stop,
@@ -37,7 +38,7 @@ interface PinChange {
 export async function listShipmentsAtPin(
   context: ChangeContext,
   key: PinKey,
-  comparisons: ReturnType<typeof comparePinKeys>[],
+  comparisons: BuildingComparison[],
 ): Promise<Shipment[]> {
   const candidates = await listPinCandidates(context, key);
   return candidates.filter(shipment =>

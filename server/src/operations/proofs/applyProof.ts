@@ -57,7 +57,7 @@ export async function applyProof(
   } else {
     await saveProofEffects(context, proof, stop, route);
   }
-  if (proof.kind === 'failed' && hasNoReturnAhead(stop)) {
+  if (proof.kind === 'failed' && isAttemptCountedNow(stop)) {
     await updateAttemptCounts(context, [stop.shipmentId]);
   }
   if (proof.kind === 'failed' && proof.reason) {
@@ -68,7 +68,7 @@ export async function applyProof(
 }
 
 /** A failure is counted at its stop's return. A transferred stop has none, and a late proof can arrive after it. */
-function hasNoReturnAhead({state, shipment}: Stop): boolean {
+function isAttemptCountedNow({state, shipment}: Stop): boolean {
   return (
     state === 'transferred' ||
     (state === 'failed' &&

@@ -1,8 +1,8 @@
 import {
+  createNotFoundError,
   getScopedClientId,
   isProofVisibleToClient,
   redactProof,
-  requireRecord,
   type Page,
   type Proof,
   type ProofQuery,
@@ -23,9 +23,9 @@ export async function getVisibleProof(
     return proof;
   }
   const shipment = await getShipment(context, proof.shipmentId);
-  const isVisible =
-    shipment.clientId === clientId && isProofVisibleToClient(proof);
-  requireRecord(isVisible ? proof : undefined, 'proof', proofId);
+  if (shipment.clientId !== clientId || !isProofVisibleToClient(proof)) {
+    throw createNotFoundError('proof', proofId);
+  }
   return redactProof(proof, shipment.clientName);
 }
 

@@ -58,7 +58,7 @@ async function voidSuccess(
   }
 }
 
-/** Takes back the failure's attempt and its hold. The boxes stay where they are. */
+/** Reverts the failure's attempt and its hold. The boxes stay where they are. */
 async function voidFailure(
   context: CommandContext,
   proof: Proof,

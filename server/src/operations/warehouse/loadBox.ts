@@ -7,7 +7,7 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
+import {getScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary, updateRouteState} from '../routes/routeQueries.ts';
@@ -24,7 +24,7 @@ export async function loadBox(
   assertRouteIsVisible(context.accessScope, route);
   assertRouteCanLoad(route);
 
-  const match = await findScanMatch(context, scan);
+  const match = await getScanMatch(context, scan);
   const pendingStop = await findPendingStop(context, match.shipment.id);
   const result = applyLoadScan({
     route,

@@ -8,7 +8,7 @@ interface ManifestCounts extends Omit<ManifestSummary, 'missingBoxes'> {
   /** True when it was saved today, or a box arrived for it today. */
   isOfToday: boolean;
   /** The first shipments that lack a box, by tracking code. */
-  shortShipmentIds: string[];
+  incompleteShipmentIds: string[];
 }
 
 export type ClientManifest = Omit<
@@ -62,7 +62,7 @@ export function listManifestCounts(
     db,
     `SELECT client_id, date, import_id, is_of_today, received_box_count, missing_box_count,
             received_box_count + missing_box_count AS expected_box_count,
-            coalesce(shipment_ids[:coalesce($4, cardinality(shipment_ids))], '{}') AS short_shipment_ids,
+            coalesce(shipment_ids[:coalesce($4, cardinality(shipment_ids))], '{}') AS incomplete_shipment_ids,
             (SELECT name FROM clients WHERE company_id = $1 AND id = days.client_id) AS client_name,
             (SELECT file_name FROM import_batches WHERE company_id = $1 AND id = import_id) AS file_name
      FROM (
@@ -98,7 +98,7 @@ export function listClientManifests(
   return queryRows(
     db,
     `SELECT date, import_id, received_box_count, missing_box_count,
-            received_box_count + missing_box_count AS expected_box_count, coalesce(shipment_ids, '{}') AS short_shipment_ids,
+            received_box_count + missing_box_count AS expected_box_count, coalesce(shipment_ids, '{}') AS incomplete_shipment_ids,
             (SELECT file_name FROM import_batches
              WHERE company_id = $1 AND id = import_id AND coalesce(uploader_client_id, client_id) = $2) AS file_name
      FROM (SELECT $2::uuid AS client_id, $4::date + generate_series(0, $5::date - $4::date) AS date) days

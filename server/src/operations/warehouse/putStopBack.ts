@@ -8,7 +8,7 @@ import {
   type LoadScanResult,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
+import {getScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {getRoute, getRouteSummary} from '../routes/routeQueries.ts';
 import {
@@ -38,7 +38,7 @@ async function restoreStop(
   }
 }
 
-/** Returns a stop that was left behind to its route, under its number, and loads the box that turned up. */
+/** Returns a stop that was left behind to its route, under its number, and loads the scanned box. */
 export async function putStopBack(
   context: CommandContext,
   routeId: string,
@@ -47,7 +47,7 @@ export async function putStopBack(
   const route = await getRouteSummary(context, routeId);
   assertRouteIsUndispatched(route);
   assertStopCountIsAllowed(countPendingStops(route) + 1);
-  const match = await findScanMatch(context, scan);
+  const match = await getScanMatch(context, scan);
   const shipmentId = match.shipment.id;
   assertStopCanBePutBack({
     route,

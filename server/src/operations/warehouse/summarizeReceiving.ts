@@ -49,14 +49,14 @@ async function summarizeManifests(
   const boxesByShipmentId = groupBy(
     await listExpectedBoxes(
       context,
-      rows.flatMap(row => row.shortShipmentIds),
+      rows.flatMap(row => row.incompleteShipmentIds),
     ),
     box => box.shipmentId,
   );
   const manifests: ManifestSummary[] = [];
   const earlierShortages: ManifestSummary[] = [];
-  for (const {isOfToday, shortShipmentIds, ...counts} of rows) {
-    const missingBoxes = shortShipmentIds
+  for (const {isOfToday, incompleteShipmentIds, ...counts} of rows) {
+    const missingBoxes = incompleteShipmentIds
       .flatMap(id => boxesByShipmentId.get(id) ?? [])
       .slice(0, maxBoxCount);
     (isOfToday ? manifests : earlierShortages).push({...counts, missingBoxes});

@@ -5,7 +5,7 @@ import {
   type CodeScan,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
+import {getScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {findPendingStop} from '../routes/stops/stopQueries.ts';
 import {receiveBox} from './receiveBox.ts';
@@ -20,7 +20,7 @@ export async function unloadBox(
   assertRouteIsVisible(context.accessScope, route);
   assertRouteIsUndispatched(route);
 
-  const match = await findScanMatch(context, scan);
+  const match = await getScanMatch(context, scan);
   const pendingStop = await findPendingStop(context, match.shipment.id);
   assertBoxCanBeUnloaded({route, match, pendingStop});
   await receiveBox(context, match, {...scan, confirmed: true});

@@ -5,7 +5,7 @@ import {
 } from '../../platform/http/endpointHandler.ts';
 import {listBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {setLabelsPrinted} from '../../shipments/boxes/setLabelsPrinted.ts';
-import {findScanMatch} from '../../shipments/scans/scanQueries.ts';
+import {getScanMatch} from '../../shipments/scans/scanQueries.ts';
 import {createLabelFile, createZplLabels} from '../labels/createLabels.ts';
 import {leaveStopBehind} from './leaveStopBehind.ts';
 import {getLoadAudit} from './loadAuditQueries.ts';
@@ -23,7 +23,7 @@ import {writeOffBox} from './writeOffBox.ts';
 
 export const warehouseRouter = [
   handleCommand(warehouseEndpoints.receiveBox, async (context, {body}) =>
-    receiveBox(context, await findScanMatch(context, body), body),
+    receiveBox(context, await getScanMatch(context, body), body),
   ),
 
   handleEndpoint(

@@ -128,7 +128,7 @@ export async function listScanCandidates(
 }
 
 /** Throws `unknown_code` or `ambiguous_code` unless exactly one box or shipment of the company matches. */
-export async function findScanMatch(
+export async function getScanMatch(
   scope: CompanyScope,
   scan: CodeScan,
 ): Promise<ScanMatch> {

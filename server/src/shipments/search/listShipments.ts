@@ -9,7 +9,7 @@ import {
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import {createPage} from '../../platform/db/query.ts';
-import {findScanMatch} from '../scans/scanQueries.ts';
+import {getScanMatch} from '../scans/scanQueries.ts';
 import {buildSearchRanks} from './buildSearchRanks.ts';
 import {
   countMatchesByStatusFacts,
@@ -31,7 +31,7 @@ async function searchScannedShipment(
     return [];
   }
   try {
-    const {shipment} = await findScanMatch(context, {code: search});
+    const {shipment} = await getScanMatch(context, {code: search});
     return await findShipments(
       context,
       {...filter, id: shipment.id},

@@ -152,7 +152,6 @@ function buildDetails(document: ProofDocument, text: ProofPdfText): Content {
   ]);
 }
 
-/** @public The worker imports it by name. */
 export async function renderProofPdf(
   document: ProofDocument,
 ): Promise<Uint8Array> {

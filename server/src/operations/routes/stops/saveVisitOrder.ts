@@ -1,6 +1,6 @@
 import {
   listRemainingStops,
-  placeNewStops,
+  positionNewStops,
   type Route,
   type Stop,
   type StopPosition,
@@ -42,7 +42,7 @@ export async function saveStopPositions(
     ...route,
     stops: route.stops.filter(stop => !newStops.includes(stop)),
   };
-  const stops = placeNewStops(
+  const stops = positionNewStops(
     formerRoute,
     newStops,
     position,
