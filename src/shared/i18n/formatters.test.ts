@@ -1,7 +1,7 @@
 import {createI18n} from './createI18n';
 import {getFormatters} from './formatters';
 
-const {formatShortDate} = getFormatters('en', {
+const {formatShortDate, formatDateParts} = getFormatters('en', {
   country: 'MX',
   timeZone: 'America/Mexico_City',
 });
@@ -12,6 +12,15 @@ test("a timestamp takes its date from the company's time zone", () => {
 
 test('a date without a time does not move', () => {
   expect(formatShortDate('2027-01-08')).toBe('Jan 8');
+});
+
+test('a date format is created once', () => {
+  formatDateParts('2027-01-08', {weekday: 'short'});
+  const createFormat = jest.spyOn(Intl, 'DateTimeFormat');
+
+  formatDateParts('2027-01-09', {weekday: 'short'});
+
+  expect(createFormat).not.toHaveBeenCalled();
 });
 
 test.each([

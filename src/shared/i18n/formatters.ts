@@ -1,6 +1,7 @@
 import {
   convertToUnit,
   formatInUnit,
+  formatMoney,
   MEASURE_UNITS,
   SYSTEM_UNITS,
   translateFailureReason,
@@ -9,18 +10,23 @@ import {
   type Measure,
   type UnitSystem,
 } from '@tramo/domain';
+import {createRangeFormatter} from '../lib/createRangeFormatter';
 
 export type Region = Pick<
   Company,
-  'country' | 'timeZone' | 'unitSystem' | 'firstWeekday'
+  'country' | 'timeZone' | 'currency' | 'unitSystem' | 'firstWeekday'
 >;
 
 const SIGNED_OUT_REGION: Region = {
   country: 'US',
   timeZone: 'UTC',
+  currency: 'USD',
   unitSystem: 'imperial',
   firstWeekday: 1,
 };
+
+const TIME_PARTS = {hour: 'numeric', minute: '2-digit'} as const;
+const SHORT_DATE_PARTS = {month: 'short', day: 'numeric'} as const;
 
 /** Each date parameter is a `YYYY-MM-DD` date or an ISO timestamp. Times show in the company's time zone. */
 export interface Formatters {
@@ -30,6 +36,8 @@ export interface Formatters {
   localeTag: string;
   decimalSeparator: string;
   formatNumber: (value: number) => string;
+  /** An amount that is not saved yet has no `currency`, and shows in the company's. */
+  formatAmount: (amount: string, currency?: string | null) => string;
   /** In the company's unit, and rounded for a list or a total. */
   formatWeight: (weightLb: number) => string;
   /** In the company's unit, with every decimal. */
@@ -42,10 +50,18 @@ export interface Formatters {
   formatTime: (timestamp: string) => string;
   /** Formats `HH:MM` as it is, without a change of time zone. */
   formatTimeOfDay: (time: string) => string;
+  /** "Jan 7, 2027" */
+  formatDate: (date: string) => string;
   /** "Jan 7" */
   formatShortDate: (date: string) => string;
   /** "Thursday, January 7" */
   formatLongDate: (date: string) => string;
+  /** Capitalized in every language. */
+  formatWeekday: (date: string) => string;
+  /** "Dec 28, 2026 – Jan 3, 2027" */
+  formatPeriod: (firstDate: string, lastDate: string) => string;
+  /** "Dec 28 – Jan 3" */
+  formatShortPeriod: (firstDate: string, lastDate: string) => string;
   /** "Jan 7, 11:51 AM" */
   formatDateTime: (timestamp: string) => string;
   formatDateParts: (
@@ -56,7 +72,7 @@ export interface Formatters {
 
 function createFormatters(
   language: Locale,
-  {country, timeZone, unitSystem, firstWeekday}: Region,
+  {country, timeZone, currency, unitSystem, firstWeekday}: Region,
 ): Formatters {
   const localeTag = `${language}-${country}`;
   const units = SYSTEM_UNITS[unitSystem];
@@ -64,28 +80,28 @@ function createFormatters(
     maximumFractionDigits: 2,
   });
 
-  const timeOfDayFormat = new Intl.DateTimeFormat(localeTag, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
+  // Creating an Intl formatter is slow on Hermes.
+  const dateFormatsByKey = new Map<string, Intl.DateTimeFormat>();
 
-  function createDateFormatter(
-    options: Intl.DateTimeFormatOptions,
-  ): (date: string) => string {
-    const timestampFormat = new Intl.DateTimeFormat(localeTag, {
-      ...options,
-      timeZone,
-    });
+  function formatDateParts(
+    date: string,
+    parts: Intl.DateTimeFormatOptions,
+  ): string {
     // `new Date` reads a date without a time as UTC.
-    const dateFormat = new Intl.DateTimeFormat(localeTag, {
-      ...options,
-      timeZone: 'UTC',
-    });
-    return date =>
-      (date.includes('T') ? timestampFormat : dateFormat).format(
-        new Date(date),
-      );
+    const options = {timeZone: date.includes('T') ? timeZone : 'UTC', ...parts};
+    const key = JSON.stringify(options);
+    const dateFormat =
+      dateFormatsByKey.get(key) ?? new Intl.DateTimeFormat(localeTag, options);
+    dateFormatsByKey.set(key, dateFormat);
+    return dateFormat.format(new Date(date));
+  }
+
+  function formatDate(date: string): string {
+    return formatDateParts(date, {...SHORT_DATE_PARTS, year: 'numeric'});
+  }
+
+  function formatShortDate(date: string): string {
+    return formatDateParts(date, SHORT_DATE_PARTS);
   }
 
   return {
@@ -94,6 +110,8 @@ function createFormatters(
     localeTag,
     decimalSeparator: numberFormat.format(0.5).charAt(1),
     formatNumber: value => numberFormat.format(value),
+    formatAmount: (amount, amountCurrency) =>
+      formatMoney(amount, amountCurrency ?? currency, localeTag),
     formatWeight(weightLb) {
       const weight = convertToUnit(weightLb, units.weightLb);
       const digits = numberFormat.format(
@@ -111,26 +129,28 @@ function createFormatters(
       translateFailureReason(reason ?? '', language),
     formatMeters: distanceM =>
       `${numberFormat.format(Math.round(distanceM))}\u00a0m`,
-    formatTime: createDateFormatter({hour: 'numeric', minute: '2-digit'}),
+    formatTime: timestamp => formatDateParts(timestamp, TIME_PARTS),
     formatTimeOfDay: time =>
-      timeOfDayFormat.format(new Date(`2000-01-01T${time}:00Z`)),
-    formatShortDate: createDateFormatter({month: 'short', day: 'numeric'}),
-    formatLongDate: createDateFormatter({
-      weekday: 'long',
-      month: 'long',
-      day: 'numeric',
-    }),
-    formatDateTime: createDateFormatter({
-      month: 'short',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-    }),
-    formatDateParts: (date, options) => createDateFormatter(options)(date),
+      formatDateParts(`2000-01-01T${time}:00Z`, {
+        ...TIME_PARTS,
+        timeZone: 'UTC',
+      }),
+    formatDate,
+    formatShortDate,
+    formatLongDate: date =>
+      formatDateParts(date, {weekday: 'long', month: 'long', day: 'numeric'}),
+    formatWeekday: date =>
+      formatDateParts(date, {weekday: 'long'}).replace(/^./, letter =>
+        letter.toUpperCase(),
+      ),
+    formatPeriod: createRangeFormatter(formatDate),
+    formatShortPeriod: createRangeFormatter(formatShortDate),
+    formatDateTime: timestamp =>
+      formatDateParts(timestamp, {...SHORT_DATE_PARTS, ...TIME_PARTS}),
+    formatDateParts,
   };
 }
 
-// Creating an Intl formatter is slow on Hermes.
 const formattersByKey = new Map<string, Formatters>();
 
 /** Formats follow the user's language as it is written in the company's country. */
@@ -138,8 +158,15 @@ export function getFormatters(
   language: Locale,
   region = SIGNED_OUT_REGION,
 ): Formatters {
-  const {country, timeZone, unitSystem, firstWeekday} = region;
-  const key = [language, country, timeZone, unitSystem, firstWeekday].join();
+  const {country, timeZone, currency, unitSystem, firstWeekday} = region;
+  const key = [
+    language,
+    country,
+    timeZone,
+    currency,
+    unitSystem,
+    firstWeekday,
+  ].join();
   const formatters =
     formattersByKey.get(key) ?? createFormatters(language, region);
   formattersByKey.set(key, formatters);

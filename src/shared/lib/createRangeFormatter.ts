@@ -1,8 +1,8 @@
 export function createRangeFormatter(
-  formatDate: (date: string) => string,
-): (firstDate: string, lastDate: string) => string {
-  return (firstDate, lastDate) =>
-    firstDate === lastDate
-      ? formatDate(firstDate)
-      : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+  formatValue: (date: string) => string,
+): (start: string, end: string) => string {
+  return (start, end) =>
+    start === end
+      ? formatValue(start)
+      : `${formatValue(start)} – ${formatValue(end)}`;
 }

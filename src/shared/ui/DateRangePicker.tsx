@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {createRangeFormatter} from '@/shared/lib/createRangeFormatter';
 import {Button} from './Button';
 import {MonthCalendar} from './MonthCalendar';
 
@@ -18,7 +17,7 @@ export function DateRangePicker({
   onApply,
 }: DateRangePickerProps): ReactElement {
   const {t} = useTranslation();
-  const formatRange = createRangeFormatter(useFormatters().formatShortDate);
+  const {formatShortPeriod} = useFormatters();
   const [anchorDate, setAnchorDate] = useState<string | null>(null);
   const [range, setRange] = useState(initialRange);
   const [firstDate, lastDate] = range;
@@ -38,7 +37,9 @@ export function DateRangePicker({
       />
       <Button
         icon="check"
-        label={t('period.apply', {period: formatRange(firstDate, lastDate)})}
+        label={t('period.apply', {
+          period: formatShortPeriod(firstDate, lastDate),
+        })}
         onPress={() => onApply(range)}
       />
     </>

@@ -1,6 +1,7 @@
 import {getAmountDue, groupBy, sumAmounts} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useWindowFormatter} from '@/entities/shipment/model/useWindowFormatter';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {listVisitTexts, type Visit} from './visits';
 
 interface VisitTerms {
@@ -11,7 +12,8 @@ interface VisitTerms {
 
 export function useVisitTerms(visit: Visit): VisitTerms {
   const {t} = useTranslation();
-  const {formatWindow, formatAmount} = useTermFormatters();
+  const formatWindow = useWindowFormatter();
+  const {formatAmount} = useFormatters();
   const collections = visit.stops.flatMap(({shipment}) => {
     const amount = getAmountDue(shipment);
     return amount ? {amount, collectCurrency: shipment.collectCurrency} : [];

@@ -1,6 +1,6 @@
 import {sumByCurrency, type CurrencyAmount, type Payment} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 
 interface CashFormatters {
@@ -12,7 +12,7 @@ interface CashFormatters {
 
 export function useCashFormatters(): CashFormatters {
   const {t} = useTranslation();
-  const {formatAmount} = useTermFormatters();
+  const {formatAmount} = useFormatters();
   return {
     formatTotal: amounts =>
       sumByCurrency(amounts)

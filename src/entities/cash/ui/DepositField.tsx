@@ -6,7 +6,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
 import {Chip} from '@/shared/ui/Chip';
 import {Column, Row} from '@/shared/ui/layout';
@@ -26,7 +26,7 @@ export function DepositField({
   error,
 }: DepositFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {formatAmount} = useTermFormatters();
+  const {formatAmount} = useFormatters();
   const isAmount = paymentSchema.shape.amount.safeParse(value).success;
   const shortage = isAmount ? getRemainingAmount(amount, value) : null;
   const surplus = isAmount ? getRemainingAmount(value, amount) : null;

@@ -1,7 +1,7 @@
 import {getAmountDue, type Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {AppText} from '@/shared/ui/AppText';
 import {Section} from '@/shared/ui/Section';
@@ -20,7 +20,7 @@ export function PaymentSection({
   ...inputProps
 }: PaymentSectionProps): ReactElement | null {
   const {t} = useTranslation();
-  const {formatAmount} = useTermFormatters();
+  const {formatAmount} = useFormatters();
   const {value, onChange} = inputProps;
   const {trackingCode, recipientName, collectCurrency} = shipment;
   const amountDue = getAmountDue(shipment);

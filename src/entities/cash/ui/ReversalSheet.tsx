@@ -1,7 +1,7 @@
 import type {CashEntry} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useEntryReversal} from '../model/useEntryReversal';
@@ -18,7 +18,7 @@ export function ReversalSheet({
   ...sheetProps
 }: ReversalSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {formatAmount} = useTermFormatters();
+  const {formatAmount} = useFormatters();
   const {reverseEntry, isReversing} = useEntryReversal(id, sheetProps.onClose);
   return (
     <ConfirmSheet

@@ -7,17 +7,14 @@ const DAYS_PER_WEEK = 7;
 
 /** Returns a function that names a future `YYYY-MM-DD` date: "Tomorrow", "Thursday" or "Jan 21". */
 export function useDueDayFormatter(): (date: string) => string {
-  const {formatDateParts} = useFormatters();
+  const {formatWeekday} = useFormatters();
   const formatRelativeDate = useRelativeDateFormatter();
   const {today} = useCompany();
 
   return date => {
     const dayCount = dayjs(date).diff(today, 'day');
-    if (dayCount <= 1 || dayCount >= DAYS_PER_WEEK) {
-      return formatRelativeDate(date);
-    }
-    return formatDateParts(date, {weekday: 'long'}).replace(/^./, letter =>
-      letter.toUpperCase(),
-    );
+    return dayCount > 1 && dayCount < DAYS_PER_WEEK
+      ? formatWeekday(date)
+      : formatRelativeDate(date);
   };
 }

@@ -5,13 +5,10 @@ const WEEKDAYS = ['1', '2', '3', '4', '5', '6', '7'];
 
 /** Returns the weekdays from Monday, with the values of `firstWeekday`. */
 export function useWeekdayOptions(): Option<string>[] {
-  const {formatDateParts} = useFormatters();
+  const {formatWeekday} = useFormatters();
   return WEEKDAYS.map(value => ({
     value,
     // January 2024 starts on a Monday.
-    label: formatDateParts(`2024-01-0${value}`, {weekday: 'long'}).replace(
-      /^./,
-      letter => letter.toUpperCase(),
-    ),
+    label: formatWeekday(`2024-01-0${value}`),
   }));
 }

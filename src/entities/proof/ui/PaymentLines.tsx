@@ -7,13 +7,13 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCashFormatters} from '@/entities/cash/model/useCashFormatters';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {DetailLine} from './DetailLine';
 
 /** The payment as its author recorded it, and as the office corrected it. */
 export function PaymentLines({proof}: {proof: Proof}): ReactElement | null {
   const {t} = useTranslation();
-  const {formatAmount} = useTermFormatters();
+  const {formatAmount} = useFormatters();
   const {formatPayment} = useCashFormatters();
   const {payment, amountDue, currency, collection} = proof;
   if (!payment && !amountDue && !collection) {

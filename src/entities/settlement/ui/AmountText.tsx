@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {AppText} from '@/shared/ui/AppText';
-import {useSettlementFormatters} from '../model/useSettlementFormatters';
 
 export interface AmountProps {
   amount: string;
@@ -8,7 +8,7 @@ export interface AmountProps {
 }
 
 export function AmountText({amount, currency}: AmountProps): ReactElement {
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
   return (
     <AppText weight="bold" align="right">
       {formatAmount(amount, currency)}

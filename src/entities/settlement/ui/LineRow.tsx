@@ -29,9 +29,8 @@ export function LineRow({
   onPress,
 }: LineRowProps): ReactElement {
   const {t} = useTranslation();
-  const {localeTag} = useFormatters();
-  const {formatAmount, formatLineTitle, formatQuantity, formatShortPeriod} =
-    useSettlementFormatters();
+  const {localeTag, formatAmount, formatShortPeriod} = useFormatters();
+  const {formatLineTitle, formatQuantity} = useSettlementFormatters();
 
   function formatWork({unit, qty, rate, dateFrom, dateTo}: WorkLine): string {
     const suffix = isMeasureUnit(unit) ? ` ${MEASURE_UNITS[unit].symbol}` : '';

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {PickerField} from '@/shared/ui/PickerField';
 import {listPeriodPresets, type PeriodChoice} from '../model/periodPresets';
-import {useSettlementFormatters} from '../model/useSettlementFormatters';
 import {PeriodSheet} from './PeriodSheet';
 
 interface PeriodFieldProps {
@@ -22,7 +22,7 @@ export function PeriodField({
 }): ReactElement {
   const {t} = useTranslation();
   const {today, firstWeekday} = useCompany();
-  const {formatPeriod, formatShortPeriod} = useSettlementFormatters();
+  const {formatPeriod, formatShortDate} = useFormatters();
   const sheet = useDisclosure();
   const presets = listPeriodPresets(today, firstWeekday)
     .map(preset => ({periodFrom: startDate, ...preset}))
@@ -38,7 +38,7 @@ export function PeriodField({
           value.periodFrom
             ? formatPeriod(value.periodFrom, value.periodTo)
             : t('period.lastCloseUntil', {
-                date: formatShortPeriod(value.periodTo, value.periodTo),
+                date: formatShortDate(value.periodTo),
               })
         }
         onPress={sheet.open}

@@ -1,13 +1,13 @@
 import type {Period} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Button} from '@/shared/ui/Button';
 import {RowCard} from '@/shared/ui/Card';
 import {DateRangePicker} from '@/shared/ui/DateRangePicker';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Sheet, type SheetProps} from '@/shared/ui/Sheet';
 import type {PeriodChoice, PeriodPreset} from '../model/periodPresets';
-import {useSettlementFormatters} from '../model/useSettlementFormatters';
 
 interface PeriodSheetProps<Preset> extends SheetProps {
   presets: Preset[];
@@ -25,7 +25,7 @@ export function PeriodSheet<Preset extends PeriodPreset>({
   message,
 }: PeriodSheetProps<Preset>): ReactElement {
   const {t} = useTranslation();
-  const {formatShortPeriod} = useSettlementFormatters();
+  const {formatShortPeriod} = useFormatters();
   const [showsCalendar, setShowsCalendar] = useState(false);
 
   function closeSheet(): void {

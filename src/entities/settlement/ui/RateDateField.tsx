@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useCompany} from '@/entities/company/model/useCompany';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Button} from '@/shared/ui/Button';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import type {FieldProps} from '@/shared/ui/Field';
 import {PickerField} from '@/shared/ui/PickerField';
-import {useSettlementFormatters} from '../model/useSettlementFormatters';
 
 interface RateDateFieldProps extends FieldProps {
   value: string | null | undefined;
@@ -21,7 +21,7 @@ export function RateDateField({
   ...fieldProps
 }: RateDateFieldProps): ReactElement {
   const {today} = useCompany();
-  const {formatDate} = useSettlementFormatters();
+  const {formatDate} = useFormatters();
   const sheet = useDisclosure();
 
   function clearDate(): void {

@@ -1,11 +1,11 @@
 import type {PartyType} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Row} from '@/shared/ui/layout';
-import {useSettlementFormatters} from '../model/useSettlementFormatters';
 import type {AmountProps} from './AmountText';
 
 export function TotalCard({
@@ -15,7 +15,7 @@ export function TotalCard({
 }: AmountProps & {partyType: PartyType}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
   const label = t(`settlement.total.${partyType}`);
   const amountText = formatAmount(amount, currency);
   return (

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ReversalSheet} from '@/entities/cash/ui/ReversalSheet';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -23,8 +22,7 @@ export function CashEntryRow({
 }: CashEntryRowProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatDateTime} = useFormatters();
-  const {formatAmount} = useTermFormatters();
+  const {formatDateTime, formatAmount} = useFormatters();
   const sheet = useDisclosure();
   const {type, method, amount, currency, shipmentId, isReversed} = entry;
   const canOpenShipment = usePermission('runOperations');

@@ -17,9 +17,8 @@ export function EstimateCard({
 }): ReactElement | null {
   const {t} = useTranslation();
   const locale = useLocale();
-  const {localeTag} = useFormatters();
-  const {formatAmount, formatQuantity, formatShortPeriod} =
-    useSettlementFormatters();
+  const {localeTag, formatAmount, formatShortPeriod} = useFormatters();
+  const {formatQuantity} = useSettlementFormatters();
   const {periodFrom, periodTo, currency, lines, total, unratedStopCount} =
     estimate;
   if (lines.length === 0) {

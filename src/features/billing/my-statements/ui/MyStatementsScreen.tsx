@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClosedSettlements} from '@/entities/settlement/model/useClosedSettlements';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {PaymentAmount} from '@/entities/settlement/ui/PaymentAmount';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Icon} from '@/shared/ui/Icon';
@@ -15,7 +15,7 @@ import {EstimateCard} from './EstimateCard';
 export function MyStatementsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatShortPeriod} = useSettlementFormatters();
+  const {formatShortPeriod} = useFormatters();
   const query = useClosedSettlements();
   const estimate = usePayEstimate();
 

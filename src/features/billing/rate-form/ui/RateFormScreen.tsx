@@ -6,6 +6,7 @@ import {CurrencyField} from '@/entities/company/ui/CurrencyField';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
 import {RateDateField} from '@/entities/settlement/ui/RateDateField';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
@@ -20,7 +21,8 @@ export function RateFormScreen({
   route: {params},
 }: ScreenProps<'RateForm'>): ReactElement {
   const {t} = useTranslation();
-  const {formatAmount, formatConditions} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
+  const {formatConditions} = useSettlementFormatters();
   const company = useCompany();
   const form = useRateForm(params);
   const {control} = form;

@@ -1,8 +1,8 @@
 import type {Party, Rate} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Icon} from '@/shared/ui/Icon';
@@ -18,7 +18,7 @@ export function QuoteLink({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
   const formatCargo = useCargoFormatter();
   const {cargo, quote} = useSampleQuote(party.partyId);
   return (

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {useAppNavigation} from '@/shared/navigation/screens';
@@ -28,8 +29,8 @@ export function RateRow({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatConditions, formatDate, formatPeriod} =
-    useSettlementFormatters();
+  const {formatDate, formatPeriod} = useFormatters();
+  const {formatConditions} = useSettlementFormatters();
   const actionSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const {deleteRate, isDeleting} = useRateDeletion(rate.id, deleteSheet.close);

@@ -9,8 +9,8 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {NoPartiesState} from '@/entities/settlement/ui/NoPartiesState';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Avatar} from '@/shared/ui/Avatar';
@@ -27,7 +27,7 @@ export function RatesScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {today} = useCompany();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
   const query = useRatedParties();
   const [partyType, setPartyType] = useState<PartyType>('driver');
 

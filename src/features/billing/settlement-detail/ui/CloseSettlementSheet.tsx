@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {TotalCard} from '@/entities/settlement/ui/TotalCard';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SettlementClosingFlow} from '../model/useSettlementClosing';
@@ -21,7 +21,7 @@ export function CloseSettlementSheet({
 }: CloseSettlementSheetProps): ReactElement | null {
   const {t} = useTranslation();
   const {today} = useCompany();
-  const {formatDate, formatPeriod} = useSettlementFormatters();
+  const {formatDate, formatPeriod} = useFormatters();
   if (!confirmedDraft) {
     return null;
   }

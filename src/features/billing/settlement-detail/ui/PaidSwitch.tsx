@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Card} from '@/shared/ui/Card';
 import {SwitchRow} from '@/shared/ui/SwitchRow';
@@ -16,7 +16,7 @@ export function PaidSwitch({
   paidOn,
 }: PaidSwitchProps): ReactElement | null {
   const {t} = useTranslation();
-  const {formatDate} = useSettlementFormatters();
+  const {formatDate} = useFormatters();
   const canEdit = usePermission('editBilling');
   const {setPaid, isSaving} = usePaymentStatus(settlementId);
   if (!canEdit) {

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import type {PeriodChoice} from '@/entities/settlement/model/periodPresets';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {PeriodField} from '@/entities/settlement/ui/PeriodField';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {AppText} from '@/shared/ui/AppText';
 import {Avatar} from '@/shared/ui/Avatar';
@@ -31,7 +31,7 @@ export function PartyCard({
 }: PartyCardProps): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {formatPeriod} = useSettlementFormatters();
+  const {formatPeriod} = useFormatters();
   const {state, partyType, partyName, periodFrom, periodTo} = settlement;
 
   return (

@@ -2,6 +2,7 @@ import {addDays, type Period, type SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -13,7 +14,7 @@ interface NoticeProps {
 export function CloseBlockers({settlement}: NoticeProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatDate} = useSettlementFormatters();
+  const {formatDate} = useFormatters();
   const {partyId, overlappedSettlement, unratedStopCount} = settlement;
   return (
     <>
@@ -62,7 +63,8 @@ export function SettlementWarnings({
   onShowPeriod?: (period: Period) => void;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const {formatWarning, formatShortPeriod} = useSettlementFormatters();
+  const {formatShortPeriod} = useFormatters();
+  const {formatWarning} = useSettlementFormatters();
   if (warnings.length === 0) {
     return null;
   }

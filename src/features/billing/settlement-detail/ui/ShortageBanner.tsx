@@ -1,7 +1,7 @@
 import type {SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -13,7 +13,7 @@ export function ShortageBanner({
   settlement: SettlementView;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
   const {deductShortage, isDeducting} = useShortageDeduction(settlement);
   const canDeduct = usePermission('editBilling');
   const {cashShortage, currency} = settlement;

@@ -23,8 +23,8 @@ export function SettlementStopsScreen({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const canOpenShipments = usePermission('runOperations');
-  const {formatShortDate, localeTag} = useFormatters();
-  const {formatLineTitle, formatShortPeriod} = useSettlementFormatters();
+  const {formatShortDate, localeTag, formatShortPeriod} = useFormatters();
+  const {formatLineTitle} = useSettlementFormatters();
   const {kind, unit, dateFrom, dateTo} = params.line;
   const query = useSettlementStops(params.source, params.line);
 

@@ -1,8 +1,8 @@
 import type {PartyBalance} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Column} from '@/shared/ui/layout';
@@ -51,7 +51,7 @@ function BalanceFlag({balance}: BalanceProps): ReactElement | null {
 
 export function BalanceRow({balance}: BalanceProps): ReactElement {
   const {t} = useTranslation();
-  const {formatShortPeriod} = useSettlementFormatters();
+  const {formatShortPeriod} = useFormatters();
   const {closedSettlement, remainingPeriod, openBalance} =
     useBalanceOpener(balance);
   const rowProps = {

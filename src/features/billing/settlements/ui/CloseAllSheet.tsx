@@ -1,8 +1,8 @@
 import type {PartyBalance} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountText} from '@/entities/settlement/ui/AmountText';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
@@ -27,7 +27,7 @@ function Confirmation({
   flow: {plan, currentIndex, closeAll},
 }: FlowProps): ReactElement {
   const {t} = useTranslation();
-  const {formatShortPeriod} = useSettlementFormatters();
+  const {formatShortPeriod} = useFormatters();
   const count = plan.ready.length;
   const isPeriodOngoing = plan.ready
     .flatMap(balance => balance.warnings)

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useClosedSettlements} from '@/entities/settlement/model/useClosedSettlements';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {PaymentAmount} from '@/entities/settlement/ui/PaymentAmount';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
@@ -17,7 +17,7 @@ const PARTY_ICONS = {driver: 'account-outline', client: 'domain'} as const;
 export function ClosedSettlementList(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatShortPeriod} = useSettlementFormatters();
+  const {formatShortPeriod} = useFormatters();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const query = useClosedSettlements(filter === 'all' ? undefined : filter);
 

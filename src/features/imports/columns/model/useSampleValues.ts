@@ -12,7 +12,6 @@ import {
   type ShipmentPreview,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 
 /** Shown even when blank, so that a missing column is noticed. */
@@ -47,8 +46,8 @@ export function useSampleValues(
   {cells, shipment, sourceColumns}: ImportRow,
 ): SampleValue[] {
   const {t} = useTranslation();
-  const {formatMeasure, formatDateParts, formatTimeOfDay} = useFormatters();
-  const {formatAmount} = useTermFormatters();
+  const {formatMeasure, formatDateParts, formatTimeOfDay, formatAmount} =
+    useFormatters();
 
   function formatShipment(
     preview: ShipmentPreview,

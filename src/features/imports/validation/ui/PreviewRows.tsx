@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useWindowFormatter} from '@/entities/shipment/model/useWindowFormatter';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -51,8 +51,8 @@ export function PreviewRow({
   onPress,
 }: PreviewRowProps): ReactElement {
   const {t} = useTranslation();
-  const {formatMeasure, formatShortDate} = useFormatters();
-  const {formatWindow, formatAmount} = useTermFormatters();
+  const {formatMeasure, formatShortDate, formatAmount} = useFormatters();
+  const formatWindow = useWindowFormatter();
   const formatCargo = useCargoFormatter();
   return (
     <Touchable onPress={onPress} style={styles.row}>

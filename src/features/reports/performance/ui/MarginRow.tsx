@@ -2,7 +2,7 @@ import type {PerformanceItem} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
@@ -30,7 +30,7 @@ export function MarginRow({
 }: MarginRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatAmount} = useFormatters();
   const formatRate = usePercentFormatter();
   const margin = Number(item.marginAmount);
 

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {ShipmentRow} from '@/entities/shipment/ui/ShipmentRow';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
@@ -14,8 +13,7 @@ export function ReportShipmentsScreen({
 }: ScreenProps<'ReportShipments'>): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {formatShortDate} = useFormatters();
-  const {formatPeriod} = useSettlementFormatters();
+  const {formatShortDate, formatPeriod} = useFormatters();
   const query = useReportShipments(params.query);
 
   return (

@@ -1,7 +1,6 @@
 import type {PerformanceReport, ReportPeriod} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {AppText} from '@/shared/ui/AppText';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
@@ -24,8 +23,7 @@ export function ReportSummary({
   onCurrencyChange,
 }: ReportSummaryProps): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
-  const {formatAmount} = useSettlementFormatters();
+  const {formatNumber, formatAmount} = useFormatters();
   const formatRate = usePercentFormatter();
   const {totals, currency, currencies} = report;
   const showsCents = [totals.billedAmount, totals.driverPayAmount].every(

@@ -6,8 +6,8 @@ import {
   getLastSevenDays,
   listReportPresets,
 } from '@/entities/settlement/model/periodPresets';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {PeriodSheet} from '@/entities/settlement/ui/PeriodSheet';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
@@ -17,7 +17,7 @@ import {ReportBody} from './ReportBody';
 export function ReportsScreen(): ReactElement {
   const {t} = useTranslation();
   const {today, firstWeekday} = useCompany();
-  const {formatPeriod} = useSettlementFormatters();
+  const {formatPeriod} = useFormatters();
   const periodSheet = useDisclosure();
   // Only the user's choices are state, so that the default period follows `today`.
   const [choices, setChoices] = useState<Partial<ReportQuery>>({});

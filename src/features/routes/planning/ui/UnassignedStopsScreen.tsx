@@ -2,7 +2,7 @@ import type {RoutePlan, UnassignedStop} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useWindowFormatter} from '@/entities/shipment/model/useWindowFormatter';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
@@ -21,7 +21,7 @@ function UnassignedStopList({plan}: {plan: RoutePlan}): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {formatWeight} = useFormatters();
-  const {formatWindow} = useTermFormatters();
+  const formatWindow = useWindowFormatter();
   const sheet = useDisclosure();
   const [selectedStop, setSelectedStop] = useState<UnassignedStop>();
 

@@ -7,7 +7,6 @@ import {
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 
@@ -38,8 +37,8 @@ export function useValueFormatter(
 ): (field: string, value: unknown) => string {
   const {t} = useTranslation();
   const weekdays = useWeekdayOptions();
-  const {localeTag, formatMeasure, formatTimeOfDay} = useFormatters();
-  const {formatAmount, formatDate} = useSettlementFormatters();
+  const {localeTag, formatMeasure, formatTimeOfDay, formatAmount, formatDate} =
+    useFormatters();
 
   function formatNumber(field: string, value: number): string {
     if (/amount$/i.test(field) && currency) {

@@ -2,7 +2,6 @@ import type {ActivityEntry} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
@@ -20,8 +19,7 @@ const ACTION_APPEARANCE: Record<ActivityEntry['action'], Appearance> = {
 
 export function ActivityRow({entry}: {entry: ActivityEntry}): ReactElement {
   const {t} = useTranslation();
-  const {formatTime} = useFormatters();
-  const {formatDate} = useSettlementFormatters();
+  const {formatTime, formatDate} = useFormatters();
   const lines = useChangeLines(entry);
   const {action, actorName, recordType, recordName, rate, at} = entry;
   const {icon, tone} = ACTION_APPEARANCE[action];

@@ -1,7 +1,7 @@
 import type {ExpiredData, RetentionPreview} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Badge} from '@/shared/ui/Badge';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -19,7 +19,7 @@ function ExpiredDataRow({
   oldestDate,
 }: ExpiredDataRowProps): ReactElement {
   const {t} = useTranslation();
-  const {formatDate} = useSettlementFormatters();
+  const {formatDate} = useFormatters();
   if (oldestDate === null) {
     return <ListRow title={title} subtitle={t('retention.nothingStored')} />;
   }

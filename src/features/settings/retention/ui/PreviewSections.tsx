@@ -1,8 +1,8 @@
 import type {RetentionPreview} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -14,7 +14,7 @@ export function PreviewSections({
   recipients,
 }: RetentionPreview): ReactElement {
   const {t} = useTranslation();
-  const {formatDate} = useSettlementFormatters();
+  const {formatDate} = useFormatters();
   if (!media && !recipients) {
     return (
       <Banner

@@ -7,15 +7,18 @@ import {
   type ShipmentEvent,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 
 /** Returns a function that gives one line for each field that an event changed. */
 export function useChangeDescriber(): (event: ShipmentEvent) => string[] {
   const {t} = useTranslation();
-  const {formatNumber, formatMeasure, formatShortDate, formatTimeOfDay} =
-    useFormatters();
-  const {formatAmount} = useTermFormatters();
+  const {
+    formatNumber,
+    formatMeasure,
+    formatShortDate,
+    formatTimeOfDay,
+    formatAmount,
+  } = useFormatters();
 
   function getFieldLabel(field: EditableShipmentField): string {
     switch (field) {

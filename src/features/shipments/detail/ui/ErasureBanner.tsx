@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {Banner} from '@/shared/ui/Banner';
 
 export function ErasureBanner({erasedAt}: {erasedAt: string}): ReactElement {
   const {t} = useTranslation();
-  const {formatDate} = useSettlementFormatters();
+  const {formatDate} = useFormatters();
   return (
     <Banner
       tone="neutral"

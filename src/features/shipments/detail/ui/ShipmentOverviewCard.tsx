@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useRelativeDateFormatter} from '@/entities/company/model/useRelativeDateFormatter';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
-import {useTermFormatters} from '@/entities/shipment/model/useTermFormatters';
+import {useWindowFormatter} from '@/entities/shipment/model/useWindowFormatter';
 import {
   PrecisionBadge,
   ShipmentStateBadge,
 } from '@/entities/shipment/ui/ShipmentBadges';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Badge} from '@/shared/ui/Badge';
 import {RowCard} from '@/shared/ui/Card';
@@ -22,7 +23,8 @@ export function ShipmentOverviewCard({
   const {t} = useTranslation();
   const formatCargo = useCargoFormatter();
   const formatRelativeDate = useRelativeDateFormatter();
-  const {formatWindow, formatAmount} = useTermFormatters();
+  const {formatAmount} = useFormatters();
+  const formatWindow = useWindowFormatter();
   const {route, attempts, collectAmount, collectedAmount} = shipment;
   const windowText = formatWindow(shipment);
 

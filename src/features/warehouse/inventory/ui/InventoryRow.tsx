@@ -1,14 +1,10 @@
-import {
-  translateFailureReason,
-  type InventoryItem,
-  type InventoryStatus,
-  type Locale,
-} from '@tramo/domain';
+import type {InventoryItem, InventoryStatus} from '@tramo/domain';
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDueDayFormatter} from '@/entities/company/model/useDueDayFormatter';
-import {useLocale} from '@/shared/i18n/useLocale';
+import type {Formatters} from '@/shared/i18n/formatters';
+import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {Tone} from '@/shared/theme/palettes';
@@ -28,7 +24,7 @@ const STATUS_TONES: Record<InventoryStatus, Tone> = {
 /** Returns the one fact that best explains why the shipment is still here. */
 function describeItem(
   t: TFunction,
-  locale: Locale,
+  {formatFailureReason}: Formatters,
   {
     status,
     lastFailureReason,
@@ -38,7 +34,7 @@ function describeItem(
   }: InventoryItem,
 ): string {
   if (status === 'on_hold' && lastFailureReason) {
-    return translateFailureReason(lastFailureReason, locale);
+    return formatFailureReason(lastFailureReason);
   }
   if (storedBoxCount < boxCount) {
     return t('inventory.boxesOfTotal', {
@@ -75,7 +71,7 @@ function StatusBadge({
 
 export function InventoryRow({item}: {item: InventoryItem}): ReactElement {
   const {t} = useTranslation();
-  const locale = useLocale();
+  const formatters = useFormatters();
   const navigation = useAppNavigation();
   const {shipmentId, trackingCode, recipientName, clientName, daysHeld} = item;
   return (
@@ -87,7 +83,7 @@ export function InventoryRow({item}: {item: InventoryItem}): ReactElement {
         />
       }
       title={`${trackingCode}\n${recipientName}`.trim()}
-      subtitle={joinDetails(clientName, describeItem(t, locale, item))}
+      subtitle={joinDetails(clientName, describeItem(t, formatters, item))}
       trailing={<StatusBadge item={item} />}
       onPress={() => navigation.navigate('ShipmentDetail', {shipmentId})}
     />
