@@ -1,5 +1,6 @@
 import type {Stop} from '../routes/route.ts';
-import type {Box, Shipment} from '../shipments/shipment.ts';
+import {countBoxesInState} from '../shipments/boxCustody.ts';
+import type {Shipment} from '../shipments/shipment.ts';
 import {
   STOP_CHANGES,
   type NotifiedStop,
@@ -30,10 +31,6 @@ export function listStopChanges(
     : changes;
 }
 
-function countBoxes(boxes: Box[], state: Box['state']): number {
-  return boxes.filter(box => box.state === state).length;
-}
-
 export function buildNotifiedStop({id, seq, shipment}: Stop): NotifiedStop {
   const {type, trackingCode, addressText, boxes} = shipment;
   return {
@@ -42,7 +39,8 @@ export function buildNotifiedStop({id, seq, shipment}: Stop): NotifiedStop {
     seq,
     trackingCode,
     addressText,
-    carriedBoxCount: countBoxes(boxes, 'on_vehicle'),
-    depotBoxCount: type === 'delivery' ? countBoxes(boxes, 'in_warehouse') : 0,
+    carriedBoxCount: countBoxesInState(boxes, 'on_vehicle'),
+    depotBoxCount:
+      type === 'delivery' ? countBoxesInState(boxes, 'in_warehouse') : 0,
   };
 }

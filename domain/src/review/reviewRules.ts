@@ -1,10 +1,10 @@
 import {DomainError} from '../errors/DomainError.ts';
 import {isAppliedSuccess, type Proof} from '../proofs/proof.ts';
+import {appendCodeSuffix} from '../shipments/barcodes.ts';
+import {countBoxesInState} from '../shipments/boxCustody.ts';
 import type {Box, Shipment} from '../shipments/shipment.ts';
+import {wasEverDispatched} from '../shipments/shipmentEditing.ts';
 import type {ShipmentEvent} from '../shipments/shipmentEvent.ts';
-
-const DELIVERY_CODE_SUFFIX = '-D';
-const MAX_DELIVERY_CODE_PREFIX_LENGTH = 38;
 
 interface ShipmentHistory extends Pick<Shipment, 'type' | 'state'> {
   boxes: Box[];
@@ -21,7 +21,7 @@ export function canRecordOfficeProof({
   return (
     state !== 'canceled' &&
     state !== 'delivered' &&
-    events.some(event => event.type === 'out') &&
+    wasEverDispatched(events) &&
     !proofs.some(isAppliedSuccess)
   );
 }
@@ -37,7 +37,7 @@ export function canCreateDelivery({
   return (
     type === 'pickup' &&
     state === 'received' &&
-    countReceivedBoxes(boxes) > 0 &&
+    countBoxesInState(boxes, 'in_warehouse') > 0 &&
     eventTypes.lastIndexOf('delivery_created') <=
       eventTypes.lastIndexOf('received')
   );
@@ -60,10 +60,7 @@ export function assertDeliveriesAreCanceled(
 export function getDeliveryTrackingCode({
   trackingCode,
 }: Pick<Shipment, 'trackingCode'>): string {
-  return (
-    trackingCode.slice(0, MAX_DELIVERY_CODE_PREFIX_LENGTH) +
-    DELIVERY_CODE_SUFFIX
-  );
+  return appendCodeSuffix(trackingCode, '-D');
 }
 
 export function assertProofAwaitsReview({id, status}: Proof): void {
@@ -105,24 +102,6 @@ export function assertProofCanBeVoided(proof: Proof): void {
     throw new DomainError(
       'invalid_proof_status',
       `Cannot void proof ${proof.id}: kind=${proof.kind}, status=${proof.status}`,
-    );
-  }
-}
-
-export function countReceivedBoxes(boxes: Box[]): number {
-  return boxes.filter(box => box.state === 'in_warehouse').length;
-}
-
-export function assertReceivedBoxesRemain(
-  boxes: Box[],
-  boxCount: number,
-): void {
-  const receivedBoxCount = boxes.filter(box => box.receivedAt !== null).length;
-  if (boxCount < receivedBoxCount) {
-    throw new DomainError(
-      'box_count_below_received',
-      `boxCount=${boxCount} is below receivedBoxCount=${receivedBoxCount}`,
-      {receivedBoxCount, fields: ['boxCount']},
     );
   }
 }

@@ -5,6 +5,10 @@ import type {Cancellation} from './shipmentCancellation.ts';
 /** Where the lost boxes of a shipment are recorded, likeliest first. */
 const LOSS_STATES: Box['state'][] = ['missing', 'on_vehicle', 'in_warehouse'];
 
+export function countBoxesInState(boxes: Box[], state: Box['state']): number {
+  return boxes.filter(box => box.state === state).length;
+}
+
 export function getRouteHolder({
   id,
   driverId,

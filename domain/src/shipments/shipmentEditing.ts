@@ -38,8 +38,7 @@ type EditableShipment = Pick<
   ShipmentWithBoxes,
   'id' | 'type' | 'state' | 'boxes'
 > & {
-  /** Null for a shipment that has no stop, not even a past one. */
-  route: {id: string} | null;
+  events: {type: string}[];
   isSettled: boolean;
 };
 
@@ -71,6 +70,10 @@ export function isShipmentUnrouted({
   );
 }
 
+export function wasEverDispatched(events: {type: string}[]): boolean {
+  return events.some(event => event.type === 'out');
+}
+
 export function canEditShipmentField(
   shipment: EditableShipment,
   field: EditableShipmentField,
@@ -82,7 +85,7 @@ export function canEditShipmentField(
       // A past stop can still get a late proof, which must fit the type.
       return (
         shipment.state === 'manifested' &&
-        shipment.route === null &&
+        !wasEverDispatched(shipment.events) &&
         shipment.boxes.every(box => box.state === 'expected')
       );
     case 'trackingCode':

@@ -18,11 +18,8 @@ import {getZone, listActiveZonesByAge} from '../settings/zones/zoneQueries.ts';
 import {insertBoxes} from './boxes/boxQueries.ts';
 import {appendShipmentEvents} from './eventQueries.ts';
 import {generateTrackingCode} from './generateTrackingCode.ts';
-import {
-  getShipmentAliases,
-  insertScanAliases,
-  listCodeOwners,
-} from './scans/scanQueries.ts';
+import {getShipmentAliases} from './scans/scanAliases.ts';
+import {insertScanAliases, listCodeOwners} from './scans/scanQueries.ts';
 import {upsertSearchEntries} from './search/searchQueries.ts';
 import {buildSearchEntry} from './search/searchText.ts';
 import {insertShipments} from './shipmentQueries.ts';

@@ -17,6 +17,7 @@ import {
   receiveBoxes,
 } from '../../support/builders.ts';
 import {editShipment} from '../../support/builders/edits.ts';
+import {getTomorrow} from '../../support/builders/estimates.ts';
 
 describe('client', () => {
   test('a delivery is billed to its new client', async ({company}) => {
@@ -68,6 +69,17 @@ describe('type', () => {
 
     await expect(
       editShipment(company, stop.shipment, {type: 'delivery'}),
+    ).rejects.toThrow('shipment_field_locked');
+  });
+
+  test('is locked for a pickup that was rescheduled after its dispatch', async ({
+    company,
+  }) => {
+    const {shipment} = await createDispatchedStop(company, {type: 'pickup'});
+    await editShipment(company, shipment, {serviceDate: getTomorrow(company)});
+
+    await expect(
+      editShipment(company, shipment, {type: 'delivery'}),
     ).rejects.toThrow('shipment_field_locked');
   });
 });

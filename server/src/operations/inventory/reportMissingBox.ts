@@ -1,12 +1,11 @@
 import {
   assertBoxIsInWarehouse,
-  getElement,
   moveBox,
   type Box,
   type NewShipmentEvent,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {getBox, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
@@ -17,7 +16,7 @@ export async function reportMissingBox(
   context: CommandContext,
   boxId: string,
 ): Promise<Box> {
-  const box = getElement(await getBoxes(context, [boxId]), 0);
+  const box = await getBox(context, boxId);
   assertBoxIsInWarehouse(box);
   const shipment = await getShipment(context, box.shipmentId);
 

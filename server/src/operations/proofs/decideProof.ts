@@ -3,7 +3,6 @@ import {
   assertIsNotHandedOver,
   assertProofAwaitsReview,
   hasPaymentFlag,
-  isAppliedSuccess,
   type Proof,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
@@ -15,6 +14,7 @@ import {getRouteSummary} from '../routes/routeQueries.ts';
 import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';
 import {applyProof} from './applyProof.ts';
 import {
+  findAppliedSuccess,
   getProof,
   listProofsOfShipment,
   updateFlagReview,
@@ -27,8 +27,7 @@ async function voidReplacedProof(
   context: CommandContext,
   shipmentId: string,
 ): Promise<void> {
-  const proofs = await listProofsOfShipment(context, shipmentId);
-  const proof = proofs.find(isAppliedSuccess);
+  const proof = await findAppliedSuccess(context, shipmentId);
   if (!proof) {
     return;
   }

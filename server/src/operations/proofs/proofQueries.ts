@@ -91,6 +91,17 @@ export function listProofsOfShipment(
   return listProofsOfShipments(scope, [shipmentId]);
 }
 
+export function findAppliedSuccess(
+  {db, companyId}: CompanyScope,
+  shipmentId: string,
+): Promise<Proof | undefined> {
+  return queryOptionalRow(
+    db,
+    `${SELECT_PROOFS} AND proofs.shipment_id = $2 AND ${APPLIED_SUCCESS_CONDITION}`,
+    [companyId, shipmentId],
+  );
+}
+
 /** Returns the drivers' proofs of the routes that are applied or in review, in order of arrival. */
 export function listActiveDriverProofs(
   {db, companyId}: CompanyScope,

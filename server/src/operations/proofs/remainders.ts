@@ -34,8 +34,8 @@ import {removeShipments} from '../../shipments/removeShipments.ts';
 import {
   getCodeAliases,
   getShipmentAliases,
-  insertScanAliases,
-} from '../../shipments/scans/scanQueries.ts';
+} from '../../shipments/scans/scanAliases.ts';
+import {insertScanAliases} from '../../shipments/scans/scanQueries.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {
   findUsedCodes,

@@ -1,6 +1,6 @@
 import {
   canCreateDelivery,
-  countReceivedBoxes,
+  countBoxesInState,
   DomainError,
   getDeliveryTrackingCode,
   moveBox,
@@ -36,7 +36,7 @@ export async function createPickupDelivery(
     type: 'delivery',
     trackingCode: destination.trackingCode ?? getDeliveryTrackingCode(pickup),
     clientId: pickup.clientId,
-    boxCount: countReceivedBoxes(pickup.boxes),
+    boxCount: countBoxesInState(pickup.boxes, 'in_warehouse'),
     weightLb: pickup.weightLb,
     volumeFt3: pickup.volumeFt3,
     instructionId: null,

@@ -3,7 +3,6 @@ import {
   assertShipmentTransition,
   getCancellationPermission,
   hasPermission,
-  isAppliedSuccess,
   listLostBoxes,
   returnBoxesToClient,
   type Cancellation,
@@ -17,7 +16,7 @@ import {
   findVisitableStop,
   notifyDriverOfStop,
 } from '../notifications/notifyDriver.ts';
-import {listProofsOfShipment} from '../proofs/proofQueries.ts';
+import {findAppliedSuccess} from '../proofs/proofQueries.ts';
 import {voidProof} from '../proofs/voidProof.ts';
 import {cancelPendingStop} from '../routes/stops/cancelPendingStop.ts';
 
@@ -25,8 +24,7 @@ async function voidAppliedProof(
   context: CommandContext,
   shipmentId: string,
 ): Promise<void> {
-  const proofs = await listProofsOfShipment(context, shipmentId);
-  const proof = proofs.find(isAppliedSuccess);
+  const proof = await findAppliedSuccess(context, shipmentId);
   if (proof) {
     await voidProof(context, proof.id);
   }

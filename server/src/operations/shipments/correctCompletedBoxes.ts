@@ -2,8 +2,6 @@ import {
   assertPermission,
   assertReceivedBoxesRemain,
   collectBoxes,
-  getRouteHolder,
-  isAppliedSuccess,
   moveBox,
   type ShipmentWithBoxes,
 } from '@tramo/domain';
@@ -13,8 +11,8 @@ import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {receiveCompletePickup} from '../proofs/pickupBoxes.ts';
-import {listProofsOfShipment, updateBoxReview} from '../proofs/proofQueries.ts';
-import {getRouteSummary} from '../routes/routeQueries.ts';
+import {updateBoxReview} from '../proofs/proofQueries.ts';
+import {findCollector} from './findCollector.ts';
 
 /** Records a manager's decision that `boxCount` boxes were delivered or collected. */
 export async function correctCompletedBoxes(
@@ -29,8 +27,6 @@ export async function correctCompletedBoxes(
   await resizeShipmentBoxes(context, shipment, boxCount);
   await correctWork(context, shipment.id, {boxCount});
 
-  const proofs = await listProofsOfShipment(context, shipment.id);
-  const proof = proofs.find(isAppliedSuccess);
   const {boxes} = await getShipment(context, shipment.id);
   if (shipment.type === 'delivery') {
     await updateBoxes(
@@ -39,11 +35,11 @@ export async function correctCompletedBoxes(
         .filter(box => box.state === 'expected')
         .map(box => moveBox(box, 'delivered')),
     );
-  } else if (proof) {
-    const holder = getRouteHolder(
-      await getRouteSummary(context, proof.routeId),
-    );
-    await updateBoxes(context, collectBoxes(boxes, null, holder));
+    return;
+  }
+  const collector = await findCollector(context, shipment.id);
+  if (collector) {
+    await updateBoxes(context, collectBoxes(boxes, null, collector));
     await updateBoxReview(context, shipment.id, false);
     await receiveCompletePickup(context, shipment.id);
   }

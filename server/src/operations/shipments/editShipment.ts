@@ -27,6 +27,7 @@ import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {resizeShipmentBoxes} from '../../shipments/boxes/resizeShipmentBoxes.ts';
 import {changeTrackingCode} from '../../shipments/changeTrackingCode.ts';
 import {listDerivedShipmentIds} from '../../shipments/derivedShipmentQueries.ts';
+import {listShipmentEvents} from '../../shipments/eventQueries.ts';
 import {notifyClientsOfRemoval} from '../../shipments/removeShipments.ts';
 import {rezoneShipments} from '../../shipments/rezoneShipments.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
@@ -38,7 +39,6 @@ import {
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
 import {notifyDriverOfEdit} from '../notifications/notifyDriver.ts';
 import {publishPendingStopChange} from '../routes/stops/publishPendingStopChange.ts';
-import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 import {appendEditEvent} from './appendEditEvent.ts';
 import {correctCompletedBoxes} from './correctCompletedBoxes.ts';
 import {rescheduleIfPostponed} from './rescheduleShipment.ts';
@@ -82,7 +82,7 @@ export async function editShipment(
   assertFieldsAreEditable(
     {
       ...shipment,
-      route: (await findCurrentRoute(context, shipmentId)) ?? null,
+      events: await listShipmentEvents(context, shipmentId),
       isSettled: await isShipmentSettled(context, shipmentId),
     },
     changedFields,

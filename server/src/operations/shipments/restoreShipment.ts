@@ -4,9 +4,6 @@ import {
   DomainError,
   getRestoration,
   getRestorationPermission,
-  getRouteHolder,
-  isAppliedSuccess,
-  type BoxHolder,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
@@ -16,19 +13,7 @@ import {
   updateAttemptCounts,
 } from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
-import {listProofsOfShipment} from '../proofs/proofQueries.ts';
-import {getRouteSummary} from '../routes/routeQueries.ts';
-
-async function findCollector(
-  context: CommandContext,
-  shipmentId: string,
-): Promise<BoxHolder | null> {
-  const proofs = await listProofsOfShipment(context, shipmentId);
-  const proof = proofs.find(isAppliedSuccess);
-  return proof
-    ? getRouteHolder(await getRouteSummary(context, proof.routeId))
-    : null;
-}
+import {findCollector} from './findCollector.ts';
 
 /** A delivery cannot be opened again once the pickup of its boxes is voided. */
 export async function assertPickupIsNotVoided(

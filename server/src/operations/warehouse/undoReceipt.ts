@@ -1,11 +1,6 @@
-import {
-  getElement,
-  revertReceipt,
-  type Box,
-  type NewShipmentEvent,
-} from '@tramo/domain';
+import {revertReceipt, type Box, type NewShipmentEvent} from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
-import {getBoxes, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
+import {getBox, updateBoxes} from '../../shipments/boxes/boxQueries.ts';
 import {
   appendShipmentEvents,
   listShipmentEvents,
@@ -20,13 +15,10 @@ export async function undoReceipt(
   context: CommandContext,
   boxId: string,
 ): Promise<Box> {
-  const box = getElement(await getBoxes(context, [boxId]), 0);
+  const box = await getBox(context, boxId);
   const shipment = await getShipment(context, box.shipmentId);
   const events = await listShipmentEvents(context, shipment.id);
-  const isFinal = events.some(
-    ({type}) => type === 'routed' || type === 'handed_over',
-  );
-  const expectedBox = revertReceipt(box, shipment, isFinal);
+  const expectedBox = revertReceipt(box, shipment, events);
 
   if (
     shipment.boxCount === 1 &&

@@ -1,5 +1,6 @@
 import type {CompanyScope} from '../../platform/context.ts';
-import {getCodeAliases, insertScanAliases} from '../scans/scanQueries.ts';
+import {getCodeAliases} from '../scans/scanAliases.ts';
+import {insertScanAliases} from '../scans/scanQueries.ts';
 import {refreshSearchText} from '../search/searchText.ts';
 import {updateBoundCodes} from './boxQueries.ts';
 

@@ -1,4 +1,5 @@
 import {
+  getElement,
   MAX_BOX_COUNT,
   requireRecord,
   type Box,
@@ -69,6 +70,10 @@ export async function getBoxes(
   );
   const boxesById = new Map(boxes.map(box => [box.id, box]));
   return boxIds.map(id => requireRecord(boxesById.get(id), 'box', id));
+}
+
+export async function getBox(scope: CompanyScope, boxId: string): Promise<Box> {
+  return getElement(await getBoxes(scope, [boxId]), 0);
 }
 
 export function insertBoxes(

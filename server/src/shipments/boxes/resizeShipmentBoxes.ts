@@ -1,6 +1,7 @@
 import {normalizeCode, type Shipment} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {getBarcodeAliases, insertScanAliases} from '../scans/scanQueries.ts';
+import {getBarcodeAliases} from '../scans/scanAliases.ts';
+import {insertScanAliases} from '../scans/scanQueries.ts';
 import {refreshSearchText} from '../search/searchText.ts';
 import {findUsedCodes, updateShipment} from '../shipmentQueries.ts';
 import {deleteSurplusBoxes, insertBoxes} from './boxQueries.ts';

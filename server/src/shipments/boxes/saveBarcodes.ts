@@ -1,6 +1,7 @@
 import type {Box, Shipment} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {getShipmentAliases, insertScanAliases} from '../scans/scanQueries.ts';
+import {getShipmentAliases} from '../scans/scanAliases.ts';
+import {insertScanAliases} from '../scans/scanQueries.ts';
 import {refreshSearchText} from '../search/searchText.ts';
 import {updateBarcodes} from './boxQueries.ts';
 

@@ -1,4 +1,4 @@
-import {countReceivedBoxes, type ShipmentWithBoxes} from '@tramo/domain';
+import {countBoxesInState, type ShipmentWithBoxes} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -27,7 +27,9 @@ function DeliveryForm({pickup}: {pickup: ShipmentWithBoxes}): ReactElement {
       title={t('createDelivery.title')}
       subtitle={joinDetails(
         pickup.trackingCode,
-        t('counts.boxes', {count: countReceivedBoxes(pickup.boxes)}),
+        t('counts.boxes', {
+          count: countBoxesInState(pickup.boxes, 'in_warehouse'),
+        }),
       )}
       form={form}
       submitButton={{
