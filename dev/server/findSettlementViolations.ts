@@ -1,4 +1,4 @@
-import {IS_COMPLETED} from '@tramo/server/billing/pricing/pricedWorkQueries.ts';
+import {IS_COMPLETED} from '@tramo/server/billing/work/workQueries.ts';
 import {queryRows, type Database} from '@tramo/server/platform/db/query.ts';
 
 /** A line of such a party counts only some of the stops of its dates. */
@@ -55,9 +55,9 @@ const CHECKS = [
    WHERE unit IN ('package', 'stop', 'box', 'lb', 'kg', 'ft3', 'm3') AND qty IS DISTINCT FROM work_qty
      AND party_id NOT IN (${SELECT_PARTIES_WITH_CONDITIONS})`,
 
-  `SELECT format('The entries of settlement %s do not add up to its lines', id) AS violation
+  `SELECT format('The subtotals of settlement %s do not add up to its lines', id) AS violation
    FROM settlements
-   WHERE (SELECT coalesce(sum(settled_amount), 0) FROM work_entries WHERE settlement_id = settlements.id) <> (
+   WHERE (SELECT coalesce(sum(amount), 0) FROM work_subtotals WHERE settlement_id = settlements.id) <> (
      SELECT coalesce(sum(amount), 0) FROM jsonb_to_recordset(lines) AS line (kind text, amount numeric)
      WHERE kind NOT IN ('tax', 'adjustment'))`,
 

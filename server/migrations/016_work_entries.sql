@@ -47,7 +47,6 @@ CROSS JOIN LATERAL (SELECT CASE WHEN reversed_number IS NULL THEN 1 ELSE -1 END 
 
 -- A proof is recorded once and reversed once per party. NULLs never conflict, so corrections can repeat.
 CREATE UNIQUE INDEX work_entries_once ON work_entries (shipment_id, proof_id, party_id, nullif(stop_count, 0));
-CREATE INDEX work_entries_unsettled ON work_entries (party_id, date) WHERE settlement_id IS NULL;
 CREATE INDEX work_entries_settled ON work_entries (settlement_id, date) WHERE settlement_id IS NOT NULL;
 
 ALTER TABLE work_entries

@@ -57,52 +57,13 @@ CREATE TABLE shipment_charges (
 CREATE INDEX ON shipment_charges (company_id, shipment_id);
 ALTER TABLE shipment_charges ALTER company_id SET (n_distinct = 1);
 
--- settled_amount is the entry's part of its settlement's lines, without taxes and adjustments. A close sets it.
 ALTER TABLE work_entries
   DROP CONSTRAINT work_entries_outcome_check,
   ADD CONSTRAINT work_entries_outcome_check CHECK (outcome IN ('delivered', 'picked', 'counter', 'failed', 'returned')),
   ADD charge_id uuid,
   ADD charge_amount numeric(12, 2) NOT NULL DEFAULT 0 CHECK ((charge_amount = 0) = (charge_id IS NULL)),
-  ADD settled_amount numeric NOT NULL DEFAULT 0,
   ADD FOREIGN KEY (company_id, charge_id) REFERENCES shipment_charges;
 CREATE INDEX ON work_entries (charge_id) WHERE charge_id IS NOT NULL;
-CREATE INDEX work_entries_unsettled_changes ON work_entries (party_id, date) WHERE settlement_id IS NULL AND stop_count = 0;
-
--- Spreads the lines of the earlier settlements over their entries. Rounding the running total keeps each sum exact.
-WITH line AS (
-  SELECT settlements.id AS settlement_id, line.*
-  FROM settlements, jsonb_to_recordset(lines) AS line (
-    id text, kind text, unit text, rate numeric, amount numeric, "dateFrom" date, "dateTo" date, "reversedNumber" text)
-  WHERE state = 'closed' AND kind <> 'adjustment'
-),
-entry_line AS (
-  SELECT settlement_id, creation_order, line.id AS line_id, unit, rate, amount, abs(stop_count) AS stop_count,
-         CASE unit WHEN 'package' THEN package_count WHEN 'stop' THEN stop_count WHEN 'box' THEN box_count
-                   WHEN 'lb' THEN weight_lb WHEN 'kg' THEN weight_kg WHEN 'ft3' THEN volume_ft3 WHEN 'm3' THEN volume_m3
-         END AS quantity
-  FROM line JOIN work_entries USING (settlement_id)
-  WHERE date BETWEEN "dateFrom" AND "dateTo" AND reversed_number IS NOT DISTINCT FROM "reversedNumber"
-),
-part AS (
-  SELECT settlement_id, creation_order, min(quantity * rate) AS amount
-  FROM entry_line WHERE quantity IS NOT NULL
-  GROUP BY settlement_id, creation_order, unit
-  UNION ALL
-  SELECT settlement_id, creation_order, amount / count(*) OVER (PARTITION BY settlement_id, line_id)
-  FROM entry_line WHERE quantity IS NULL AND stop_count = 1
-),
-running AS (
-  SELECT settlement_id, creation_order,
-         CASE WHEN lead(creation_order) OVER by_entry IS NULL THEN total ELSE round(sum(sum(amount)) OVER by_entry, 2) END AS total
-  FROM part JOIN (SELECT settlement_id, sum(amount) AS total FROM line GROUP BY settlement_id) AS totals USING (settlement_id)
-  GROUP BY settlement_id, creation_order, totals.total
-  WINDOW by_entry AS (PARTITION BY settlement_id ORDER BY creation_order)
-)
-UPDATE work_entries SET settled_amount = rounded.amount
-FROM (
-  SELECT creation_order, total - lag(total, 1, 0) OVER (PARTITION BY settlement_id ORDER BY creation_order) AS amount FROM running
-) AS rounded
-WHERE rounded.creation_order = work_entries.creation_order;
 
 -- Earlier failed visits and returns. Those of a closed period were free, and belong to its settlement.
 INSERT INTO work_entries (

@@ -15,5 +15,4 @@ FROM (
 WHERE (work_entries.shipment_id, work_entries.proof_id) = (visit.shipment_id, visit.proof_id)
   AND NOT (visit.is_first_attempt AND visit.is_on_time);
 
-CREATE INDEX work_entries_by_date ON work_entries (company_id, date);
 CREATE INDEX work_entries_failed ON work_entries (company_id, date) WHERE outcome = 'failed';

@@ -3,7 +3,7 @@ import {groupBy} from '../common/collections.ts';
 import type {UnitSystem} from '../common/units.ts';
 import {requireRecord} from '../errors/DomainError.ts';
 import {describeLine} from './describeLine.ts';
-import type {Ledger, PriceList, RateTotal} from './ledger.ts';
+import {getPriceList, type Ledger, type RateTotal} from './ledger.ts';
 import {computeLineAmount, computePercentage, sumAmounts} from './money.ts';
 import {RATE_UNITS} from './rate.ts';
 import {namedConditionsSchema} from './rateConditions.ts';
@@ -30,20 +30,6 @@ interface SettlementAmounts {
   lines: SettlementLine[];
   total: string;
   unratedStopCount: number;
-}
-
-/** A change to settled work is priced as its settlement was, whatever the prices are now. */
-function getPriceList(
-  {priceList, priceListsByNumber}: Ledger,
-  reversedNumber: string | null,
-): PriceList {
-  return reversedNumber === null
-    ? priceList
-    : requireRecord(
-        priceListsByNumber.get(reversedNumber),
-        'settlement',
-        reversedNumber,
-      );
 }
 
 function buildLineId(...parts: (string | number | null)[]): string {

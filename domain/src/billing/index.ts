@@ -9,6 +9,7 @@ export * from './party.ts';
 export * from './partyTerms.ts';
 export * from './period.ts';
 export * from './priceListEndpoints.ts';
+export * from './pricing/index.ts';
 export * from './rate.ts';
 export * from './rateConditions.ts';
 export * from './rateGaps.ts';

@@ -1,16 +1,8 @@
+import {requireRecord} from '../errors/DomainError.ts';
 import type {PartyTerms} from './partyTerms.ts';
 import type {Period} from './period.ts';
 import type {Price} from './rate.ts';
 import type {ChargeLine, MinimumLine, WorkLine} from './settlementLine.ts';
-
-/** A date on which a party has something to settle. */
-export interface UnsettledWork {
-  date: string;
-  /** The stops that were completed, not counting changes to settled ones. */
-  completedStopCount: number;
-  /** True when a closed period covers `date`. */
-  isLate: boolean;
-}
 
 /** What prices a party's work. A close stores it, for later corrections and reversals. */
 export interface PriceList {
@@ -36,16 +28,52 @@ export interface WorkTotals {
   unratedStopCount: number;
 }
 
-/** Everything that the amounts of one draft depend on. */
-export interface Ledger extends WorkTotals {
+/** The sums of a party's unsettled work of one date. */
+export interface DayTotals extends Pick<
+  WorkTotals,
+  'minimumTotals' | 'unratedStopCount'
+> {
+  rateTotals: Omit<RateTotal, 'dateFrom' | 'dateTo'>[];
+  /** The stops that were completed, not counting changes to settled ones. */
+  completedStopCount: number;
+  /** False when the work is free, or its entries add up to nothing. */
+  hasWork: boolean;
+}
+
+/** A date on which a party has something to settle. */
+export interface UnsettledWork extends DayTotals {
+  partyId: string;
+  date: string;
+  /** True when a closed period covers `date`. */
+  isLate: boolean;
+}
+
+export interface PartyPriceLists {
   priceList: PriceList;
-  /** The price list of each settlement that a `reversedNumber` names. */
+  /** The price list of each closed settlement whose work is priced. */
   priceListsByNumber: Map<string, PriceList>;
+}
+
+/** Everything that the amounts of one draft depend on. */
+export type Ledger = WorkTotals & PartyPriceLists;
+
+/** Settled work, and each change to it, is priced as its settlement was, whatever the prices are now. */
+export function getPriceList(
+  {priceList, priceListsByNumber}: PartyPriceLists,
+  settlementNumber: string | null,
+): PriceList {
+  return settlementNumber === null
+    ? priceList
+    : requireRecord(
+        priceListsByNumber.get(settlementNumber),
+        'settlement',
+        settlementNumber,
+      );
 }
 
 /** A draft takes the work of its period, and the late work of the closed periods before it. */
 export function isWorkInDraft(
-  {date, isLate}: UnsettledWork,
+  {date, isLate}: Pick<UnsettledWork, 'date' | 'isLate'>,
   {periodFrom, periodTo}: Period,
 ): boolean {
   return date < periodFrom ? isLate : date <= periodTo;

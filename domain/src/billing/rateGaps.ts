@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {dateSchema} from '../common/schemas.ts';
 import {addDays} from './period.ts';
-import {RATE_UNITS, type Rate, type RateUnit} from './rate.ts';
+import {RATE_UNITS, type Price, type RateUnit} from './rate.ts';
 import {getSpecificity} from './rateConditions.ts';
 
 /** The dates, both inclusive, that lie between two versions of a unit's rate. */
@@ -13,7 +13,7 @@ export const rateGapSchema = z.object({
 export type RateGap = z.output<typeof rateGapSchema>;
 
 /** Returns the versions of the unit's base rate. Where a conditional rate lapses, the base rate applies. */
-function listVersions(rates: Rate[], unit: RateUnit): Rate[] {
+function listVersions(rates: Price[], unit: RateUnit): Price[] {
   return rates
     .filter(
       rate =>
@@ -27,7 +27,7 @@ function listVersions(rates: Rate[], unit: RateUnit): Rate[] {
 }
 
 /** `rates` are those of one party. */
-export function listRateGaps(rates: Rate[]): RateGap[] {
+export function listRateGaps(rates: Price[]): RateGap[] {
   return RATE_UNITS.flatMap(unit =>
     listVersions(rates, unit).flatMap(({effectiveTo}, index, versions) => {
       const nextStart = versions[index + 1]?.effectiveFrom;
@@ -44,9 +44,9 @@ export function listRateGaps(rates: Rate[]): RateGap[] {
 
 /** Returns the dates with which a new rate of `unit` leaves no gap, or null when no version of it ends. */
 export function getGaplessRateDates(
-  rates: Rate[],
+  rates: Price[],
   unit: RateUnit,
-): Pick<Rate, 'effectiveFrom' | 'effectiveTo'> | null {
+): Pick<Price, 'effectiveFrom' | 'effectiveTo'> | null {
   const lastDate = listVersions(rates, unit).at(-1)?.effectiveTo;
   if (lastDate) {
     return {effectiveFrom: addDays(lastDate, 1), effectiveTo: null};

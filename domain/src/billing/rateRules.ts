@@ -10,11 +10,13 @@ import {
 
 type OptionalCondition = Exclude<keyof RateConditions, 'outcomes'>;
 
-function endsBefore(rate: RateFields, date: string | null): boolean {
+type RateDates = Pick<Rate, 'effectiveFrom' | 'effectiveTo'>;
+
+function endsBefore(rate: RateDates, date: string | null): boolean {
   return rate.effectiveTo !== null && date !== null && rate.effectiveTo < date;
 }
 
-export function isRateEffective(rate: RateFields, date: string): boolean {
+export function isRateEffective(rate: RateDates, date: string): boolean {
   return (rate.effectiveFrom ?? date) <= date && !endsBefore(rate, date);
 }
 

@@ -2,7 +2,7 @@ import {sumBy} from '../common/collections.ts';
 import {DomainError} from '../errors/DomainError.ts';
 import type {UnsettledWork} from './ledger.ts';
 import {isSameAmount} from './money.ts';
-import type {Rate} from './rate.ts';
+import type {Price} from './rate.ts';
 import {listRateGaps} from './rateGaps.ts';
 import type {Adjustment, Settlement, SettlementWarning} from './settlement.ts';
 
@@ -22,7 +22,7 @@ export interface PendingActivity {
 
 /** A party's rates, and the work that its draft takes. */
 interface RatedWork {
-  rates: Rate[];
+  rates: Price[];
   work: UnsettledWork[];
 }
 

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import type {Locale} from '../accounts/company.ts';
 import {sumAmounts} from '../billing/money.ts';
 import type {PartyType} from '../billing/party.ts';
+import type {StopCounts} from '../billing/pricing/workSubtotals.ts';
 import {getElement, groupBy, sumBy} from '../common/collections.ts';
 import {translateFailureReason} from '../settings/failureReason.ts';
 import type {
@@ -15,15 +16,6 @@ const ITEM_ORDER: PerformanceItem['kind'][] = [
   'unassigned',
   'adjustments',
 ];
-
-interface StopCounts {
-  completedStopCount: number;
-  failedStopCount: number;
-  /** The completed stops that were not at the counter. The next two are counted among them. */
-  visitCount: number;
-  firstAttemptCount: number;
-  onTimeCount: number;
-}
 
 /** What the parties of one type and currency add to an item. Several subtotals can have the same keys. */
 export interface ItemSubtotal

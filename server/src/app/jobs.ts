@@ -1,3 +1,4 @@
+import {priceWorkJob} from '../billing/pricing/storeDayPrices.ts';
 import {sendWebhooksJob} from '../clients/webhooks/sendWebhooks.ts';
 import {removeAbandonedMediaJob} from '../operations/media/removeAbandonedMedia.ts';
 import {removeMediaFilesJob} from '../operations/media/removeUncitedMedia.ts';
@@ -11,6 +12,7 @@ import {removeExpiredRecordsJob} from './removeExpiredRecords.ts';
 export const jobs: Job[] = [
   applyRetentionJob,
   enqueueRetentionJob,
+  priceWorkJob,
   removeAbandonedMediaJob,
   removeMediaFilesJob,
   removeExpiredRecordsJob,

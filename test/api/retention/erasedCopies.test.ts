@@ -33,6 +33,7 @@ const TABLES_WITHOUT_RECIPIENT_DATA = [
   'localities',
   'media',
   'migrations',
+  'open_work_days',
   'party_terms',
   'rates',
   'refresh_tokens',
@@ -46,6 +47,7 @@ const TABLES_WITHOUT_RECIPIENT_DATA = [
   'users',
   'webhook_deliveries',
   'webhooks',
+  'work_subtotals',
   'zones',
 ];
 

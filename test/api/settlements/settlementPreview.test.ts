@@ -1,6 +1,6 @@
 import {settlementEndpoints} from '@tramo/domain';
 import {previewSettlement} from '@tramo/server/billing/settlements/readSettlements.ts';
-import {listSettlementStops} from '@tramo/server/billing/settlements/settlementStopQueries.ts';
+import {listSettlementStops} from '@tramo/server/billing/settlements/listSettlementStops.ts';
 import {readSnapshot} from '@tramo/server/platform/db/readSnapshot.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';

@@ -10,11 +10,13 @@ import {expect, test as baseTest} from 'vitest';
 import {checkInvariants} from '../../../dev/server/checkInvariants.ts';
 import {findSettlementViolations} from '../../../dev/server/findSettlementViolations.ts';
 import {
+  buildBalanceClosing,
   buildClose,
   getSettlement,
   readSampleImage,
 } from '../../support/builders.ts';
 import {finishAllWork} from '../../support/finishAllWork.ts';
+import {listReportViolations} from '../../support/random-operations/listReportViolations.ts';
 import {readReleaseFixture} from '../../support/releaseFixture.ts';
 import {startUpgradedServer} from '../../support/startUpgradedServer.ts';
 import {buildActor} from '../../support/testCompany.ts';
@@ -42,6 +44,32 @@ test('every record and total is what the release returned', async ({
 
     expect(body, path).toMatchObject(expected);
   }
+});
+
+test("Reports agrees with the release's settlements and with those that follow them", async ({
+  company,
+}) => {
+  const balances = await company.admin.request(
+    settlementEndpoints.listBalances,
+    {query: {}},
+  );
+  for (const balance of balances.items.filter(({lines}) => lines.length > 0)) {
+    const draft = balance.draftId
+      ? {id: balance.draftId}
+      : await company.admin.request(settlementEndpoints.create, {
+          body: balance,
+        });
+    await company.admin.request(settlementEndpoints.close, {
+      params: draft,
+      body: buildBalanceClosing(balance),
+    });
+  }
+
+  const {items} = await company.admin.request(settlementEndpoints.list, {
+    query: {},
+  });
+
+  expect(await listReportViolations(company, items, 'driver')).toEqual([]);
 });
 
 test('a stored signature has its bytes', async ({company}) => {

@@ -1,7 +1,11 @@
 import {
   computeSettlement,
-  getWorkQuantities,
+  convertToUnit,
+  priceDay,
   roundStoredValue,
+  sumDayTotals,
+  sumPeriodTotals,
+  type LedgerEntry,
   type Quote,
   type QuoteQuery,
 } from '@tramo/domain';
@@ -9,10 +13,34 @@ import type {RequestContext} from '../../platform/context.ts';
 import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
 import {getClient} from '../../settings/clients/clientQueries.ts';
 import {getZone} from '../../settings/zones/zoneQueries.ts';
+import {loadPriceLists} from '../rates/loadPriceLists.ts';
 import {getPartyById} from '../rates/partyQueries.ts';
-import {listPartyRates} from '../rates/rateQueries.ts';
-import {getPartyTerms} from '../rates/termsQueries.ts';
-import {getQuoteTotals} from './workTotalQueries.ts';
+
+function createQuotedEntry(query: QuoteQuery): LedgerEntry {
+  const weightLb = roundStoredValue(query.weightLb);
+  const volumeFt3 = roundStoredValue(query.volumeFt3);
+  return {
+    outcome: query.outcome,
+    clientId: query.clientId ?? null,
+    zoneId: query.zoneId ?? null,
+    stopCount: 1,
+    packageCount: 1,
+    boxCount: query.boxCount,
+    weightLb,
+    weightKg: convertToUnit(weightLb, 'kg'),
+    volumeFt3,
+    volumeM3: convertToUnit(volumeFt3, 'm3'),
+    chargeAmount: 0,
+    sourceId: '',
+    addressKey: '',
+    routeId: null,
+    driverId: null,
+    isFirstAttempt: true,
+    isOnTime: true,
+    reversedNumber: null,
+    settlementNumber: null,
+  };
+}
 
 /** Computes the settlement of one shipment of today. It is on no route, and a day's amount is not its own. */
 export async function quoteShipment(
@@ -28,27 +56,20 @@ export async function quoteShipment(
   if (query.clientId) {
     await getClient(context, query.clientId);
   }
-  const rates = await listPartyRates(context, [party]);
-  const totals = await getQuoteTotals(context, {
-    ...query,
-    ...getWorkQuantities({
-      remainderOf: null,
-      boxCount: query.boxCount,
-      weightLb: roundStoredValue(query.weightLb),
-      volumeFt3: roundStoredValue(query.volumeFt3),
-    }),
-    partyId,
-    date: company.today,
-  });
+  const getPriceList = await loadPriceLists(context, [party]);
+  const {rates, terms} = getPriceList(partyId);
+  const priceLists = {
+    priceList: {rates: rates.filter(rate => rate.unit !== 'day'), terms},
+    priceListsByNumber: new Map(),
+  };
+  const date = company.today;
+  const day = priceDay({partyId, date}, [createQuotedEntry(query)], priceLists);
 
   const {lines, total, unratedStopCount} = computeSettlement(
     {
-      ...totals,
-      rateTotals: totals.rateTotals.filter(({rateId}) =>
-        rates.some(({id, unit}) => id === rateId && unit !== 'day'),
-      ),
-      priceList: {rates, terms: await getPartyTerms(context, party)},
-      priceListsByNumber: new Map(),
+      ...sumPeriodTotals([{date, ...sumDayTotals(day)}], date),
+      ...priceLists,
+      chargeTotals: [],
     },
     {
       ...company,

@@ -25,6 +25,5 @@ export async function copyRates(
       requireRecord(target, partyType, targetId).currency,
     );
   }
-  context.publishChange({type: 'settlements_changed'});
   return insertRateCopies(context, copy);
 }

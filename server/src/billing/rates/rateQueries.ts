@@ -58,7 +58,7 @@ export async function listRates(
 
 export function listPartyRates(
   {db, companyId}: CompanyScope,
-  parties: PartyKey[],
+  parties: Pick<PartyKey, 'partyId'>[],
 ): Promise<Rate[]> {
   return queryRows(
     db,

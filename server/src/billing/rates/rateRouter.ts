@@ -1,11 +1,11 @@
 import {priceListEndpoints, rateEndpoints} from '@tramo/domain';
-import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import {
   handleCommand,
   handleEndpoint,
   handleSnapshotRead,
 } from '../../platform/http/endpointHandler.ts';
 import {quoteShipment} from '../pricing/quoteShipment.ts';
+import {changePrices, changeRate} from './changePrices.ts';
 import {copyRates} from './copyRates.ts';
 import {listRatedParties} from './listRatedParties.ts';
 import {getPartyById} from './partyQueries.ts';
@@ -13,7 +13,6 @@ import {deleteRate, getRate, listRates} from './rateQueries.ts';
 import {savePartyTerms} from './savePartyTerms.ts';
 import {addRateVersion, createRate, editRate} from './saveRate.ts';
 import {getPartyTerms} from './termsQueries.ts';
-import {trackRateChanges} from './trackRateChanges.ts';
 
 export const rateRouter = [
   handleEndpoint(rateEndpoints.listParties, async context => ({
@@ -29,35 +28,30 @@ export const rateRouter = [
   ),
 
   handleCommand(rateEndpoints.create, (context, {body}) =>
-    trackChanges(context, 'rate', [body.partyId], () =>
+    changePrices(context, 'rate', [body.partyId], () =>
       createRate(context, body),
     ),
   ),
 
   handleCommand(rateEndpoints.copy, async (context, {body}) => ({
-    items: await trackChanges(context, 'rate', body.targetPartyIds, () =>
+    items: await changePrices(context, 'rate', body.targetPartyIds, () =>
       copyRates(context, body),
     ),
   })),
 
   handleCommand(rateEndpoints.update, (context, {params, body}) =>
-    trackRateChanges(context, params.id, () =>
-      editRate(context, params.id, body),
-    ),
+    changeRate(context, params.id, () => editRate(context, params.id, body)),
   ),
 
   handleCommand(rateEndpoints.addVersion, (context, {params, body}) =>
-    trackRateChanges(context, params.id, () =>
+    changeRate(context, params.id, () =>
       addRateVersion(context, params.id, body),
     ),
   ),
 
-  handleCommand(rateEndpoints.delete, (context, {params}) => {
-    context.publishChange({type: 'settlements_changed'});
-    return trackRateChanges(context, params.id, () =>
-      deleteRate(context, params.id),
-    );
-  }),
+  handleCommand(rateEndpoints.delete, (context, {params}) =>
+    changeRate(context, params.id, () => deleteRate(context, params.id)),
+  ),
 
   handleEndpoint(priceListEndpoints.getTerms, async (context, {params}) =>
     getPartyTerms(context, await getPartyById(context, params.id)),

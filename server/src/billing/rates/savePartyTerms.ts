@@ -1,6 +1,6 @@
 import type {PartyTerms} from '@tramo/domain';
-import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import type {CommandContext} from '../../platform/context.ts';
+import {changePrices} from './changePrices.ts';
 import {getPartyById} from './partyQueries.ts';
 import {getPartyTerms, upsertPartyTerms} from './termsQueries.ts';
 
@@ -10,9 +10,8 @@ export async function savePartyTerms(
   terms: PartyTerms,
 ): Promise<PartyTerms> {
   const party = await getPartyById(context, partyId);
-  await trackChanges(context, 'terms', [partyId], () =>
+  await changePrices(context, 'terms', [partyId], () =>
     upsertPartyTerms(context, party, terms),
   );
-  context.publishChange({type: 'settlements_changed'});
   return getPartyTerms(context, party);
 }

@@ -52,7 +52,6 @@ async function storeRate(
   assertBelowLimit('ratesPerParty', otherRates.length);
   assertRateIsValid(rate, otherRates, party.currency);
   await assertReferencesExist(context, rate);
-  context.publishChange({type: 'settlements_changed'});
   return insertRate(context, rate);
 }
 

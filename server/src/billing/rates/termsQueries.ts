@@ -5,7 +5,7 @@ import {executeStatement, queryRows} from '../../platform/db/query.ts';
 /** A party that never saved terms is absent. */
 export async function getTermsByPartyId(
   {db, companyId}: CompanyScope,
-  parties: PartyKey[],
+  parties: Pick<PartyKey, 'partyId'>[],
 ): Promise<Map<string, PartyTerms>> {
   const rows = await queryRows<PartyTerms & {partyId: string}>(
     db,

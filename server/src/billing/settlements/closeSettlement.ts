@@ -9,9 +9,12 @@ import {
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
 import {settleCash} from '../cash/settleCash.ts';
-import {updateWorkSettlement} from '../pricing/workAmountQueries.ts';
-import {listPartyRates} from '../rates/rateQueries.ts';
-import {getPartyTerms} from '../rates/termsQueries.ts';
+import {storePartyPrices} from '../pricing/storeDayPrices.ts';
+import {deleteOpenDays} from '../pricing/workDayQueries.ts';
+import {updateSubtotalSettlement} from '../pricing/workSubtotalQueries.ts';
+import {loadPriceLists} from '../rates/loadPriceLists.ts';
+import {updateWorkSettlement} from '../work/workQueries.ts';
+import {listSettlementDates} from './listSettlementDates.ts';
 import {getSettlement} from './readSettlements.ts';
 import {
   getSettlementRow,
@@ -19,6 +22,16 @@ import {
   updateDraft,
   updateSettlementCounter,
 } from './settlementQueries.ts';
+
+async function settleWork(
+  context: CommandContext,
+  draft: Settlement,
+): Promise<void> {
+  const dates = await listSettlementDates(context, draft);
+  await updateWorkSettlement(context, draft, dates);
+  await updateSubtotalSettlement(context, draft, dates);
+  await deleteOpenDays(context, draft.partyId, dates);
+}
 
 export async function closeSettlement(
   context: CommandContext,
@@ -38,6 +51,7 @@ export async function closeSettlement(
   assertDateOrder(row.periodFrom, row.periodTo);
 
   await updateDraft(context, {...row, ...getClosingPeriod(row, today)});
+  await storePartyPrices(context, row.partyId);
   const draft = await getSettlement(context, settlementId);
   assertSettlementCanClose(draft, expectedTotal);
   if (expectedCollectedAmount) {
@@ -45,14 +59,12 @@ export async function closeSettlement(
   }
 
   await settleCash(context, {...draft, adjustments: row.adjustments});
-  await updateWorkSettlement(context, draft);
+  await settleWork(context, draft);
+  const getPriceList = await loadPriceLists(context, [draft]);
   await updateClosedSettlement(
     context,
     {...draft, number: await updateSettlementCounter(context), closedOn: today},
-    {
-      rates: await listPartyRates(context, [draft]),
-      terms: await getPartyTerms(context, draft),
-    },
+    getPriceList(draft.partyId),
   );
   context.publishChange({type: 'settlements_changed'});
   return getSettlement(context, settlementId);

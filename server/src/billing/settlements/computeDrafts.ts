@@ -7,7 +7,7 @@ import {
   isWorkInDraft,
   listReversedNumbers,
   listSettlementWarnings,
-  NO_TERMS,
+  sumPeriodTotals,
   type Ledger,
   type PriceList,
   type SettlementPreview,
@@ -16,18 +16,25 @@ import {
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
 import {computeDraftCash} from '../cash/settleCash.ts';
-import {getDraftTotals} from '../pricing/workTotalQueries.ts';
-import {listPartyRates} from '../rates/rateQueries.ts';
-import {getTermsByPartyId} from '../rates/termsQueries.ts';
+import {loadPriceLists} from '../rates/loadPriceLists.ts';
+import {listChargeTotals} from '../work/workQueries.ts';
 import {listDraftStatuses} from './draftQueries.ts';
 import {getPriceListsByNumber, type DraftTerms} from './settlementQueries.ts';
 
 async function readLedger(
   scope: CompanyScope,
-  draft: DraftTerms,
+  {partyId, periodFrom}: DraftTerms,
+  work: UnsettledWork[],
   priceList: PriceList,
 ): Promise<Ledger> {
-  const totals = await getDraftTotals(scope, draft);
+  const totals = {
+    ...sumPeriodTotals(work, periodFrom),
+    chargeTotals: await listChargeTotals(
+      scope,
+      partyId,
+      work.map(day => day.date),
+    ),
+  };
   const priceListsByNumber = await getPriceListsByNumber(
     scope,
     listReversedNumbers(totals),
@@ -39,7 +46,7 @@ async function readLedger(
 export async function computeDrafts(
   context: RequestContext,
   drafts: DraftTerms[],
-  unsettledWork: (UnsettledWork & {partyId: string})[],
+  unsettledWork: UnsettledWork[],
 ): Promise<SettlementPreview[]> {
   if (drafts.length === 0) {
     return [];
@@ -47,11 +54,7 @@ export async function computeDrafts(
   const {company} = context;
   const localeTag = getLocaleTag(company.locale, company.country);
   const statuses = await listDraftStatuses(context, drafts);
-  const ratesByPartyId = groupBy(
-    await listPartyRates(context, drafts),
-    rate => rate.partyId,
-  );
-  const termsByPartyId = await getTermsByPartyId(context, drafts);
+  const getPriceList = await loadPriceLists(context, drafts);
   const workByPartyId = groupBy(unsettledWork, work => work.partyId);
 
   const previews: SettlementPreview[] = [];
@@ -59,9 +62,13 @@ export async function computeDrafts(
     const {partyType, partyId, periodFrom, periodTo, adjustments} = draft;
     const status = getElement(statuses, index);
     const partyWork = workByPartyId.get(partyId) ?? [];
-    const rates = ratesByPartyId.get(partyId) ?? [];
-    const terms = termsByPartyId.get(partyId) ?? NO_TERMS;
-    const ledger = await readLedger(context, draft, {rates, terms});
+    const draftWork = partyWork.filter(work => isWorkInDraft(work, draft));
+    const ledger = await readLedger(
+      context,
+      draft,
+      draftWork,
+      getPriceList(partyId),
+    );
     const earlierWorkPeriod = getEarlierWorkPeriod(partyWork, draft);
     const currency = status.currency ?? company.currency;
     const amounts = computeSettlement(ledger, {
@@ -87,7 +94,7 @@ export async function computeDrafts(
       earlierWorkPeriod,
       warnings: listSettlementWarnings(
         {...status, hasEarlierWork: earlierWorkPeriod !== null},
-        {rates, work: partyWork.filter(work => isWorkInDraft(work, draft))},
+        {rates: ledger.priceList.rates, work: draftWork},
         periodTo,
         company.today,
       ),

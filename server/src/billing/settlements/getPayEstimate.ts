@@ -5,8 +5,8 @@ import {
   type PayEstimate,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
+import {listUnsettledWork} from '../pricing/listUnsettledWork.ts';
 import {getParty} from '../rates/partyQueries.ts';
-import {listUnsettledWork} from '../work/workQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
 
 /** Prices a driver's work since their last close. A draft's adjustments stay with the office until it closes. */

@@ -9,8 +9,8 @@ import {
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
 import {listUnsettledCollectionDates} from '../cash/collectionQueries.ts';
+import {listUnsettledWork} from '../pricing/listUnsettledWork.ts';
 import {listParties} from '../rates/partyQueries.ts';
-import {listUnsettledWork} from '../work/workQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
 import {listCurrentDrafts} from './draftQueries.ts';
 

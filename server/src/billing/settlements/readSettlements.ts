@@ -11,8 +11,8 @@ import {
   type SettlementView,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
+import {listUnsettledWork} from '../pricing/listUnsettledWork.ts';
 import {getParty} from '../rates/partyQueries.ts';
-import {listUnsettledWork} from '../work/workQueries.ts';
 import {computeDrafts} from './computeDrafts.ts';
 import {listCurrentDrafts} from './draftQueries.ts';
 import {

@@ -1,5 +1,4 @@
 import {settlementEndpoints} from '@tramo/domain';
-import {createPage} from '../../platform/db/query.ts';
 import {
   handleCommand,
   handleEndpoint,
@@ -21,13 +20,13 @@ import {
 } from './editDraft.ts';
 import {getPayEstimate} from './getPayEstimate.ts';
 import {listPartyBalances} from './listPartyBalances.ts';
+import {getSettlementStopPage} from './listSettlementStops.ts';
 import {
   getSettlement,
   listSettlements,
   previewSettlement,
 } from './readSettlements.ts';
 import {setPaymentStatus} from './setPaymentStatus.ts';
-import {listSettlementStops} from './settlementStopQueries.ts';
 
 export const settlementRouter = [
   handleSnapshotRead(
@@ -45,10 +44,7 @@ export const settlementRouter = [
     settlementEndpoints.listPreviewStops,
     async (context, {query}) => {
       const preview = await previewSettlement(context, query);
-      return createPage(
-        await listSettlementStops(context, preview, query),
-        query.limit,
-      );
+      return getSettlementStopPage(context, preview, query);
     },
   ),
 
@@ -80,10 +76,7 @@ export const settlementRouter = [
     settlementEndpoints.listStops,
     async (context, {params, query}) => {
       const settlement = await getSettlement(context, params.id);
-      return createPage(
-        await listSettlementStops(context, settlement, query),
-        query.limit,
-      );
+      return getSettlementStopPage(context, settlement, query);
     },
   ),
 

@@ -1,28 +1,37 @@
-import type {PartyKey, UnsettledWork, WorkEntry} from '@tramo/domain';
+import {
+  COMPLETED_OUTCOMES,
+  type Settlement,
+  type WorkDayKey,
+  type WorkEntry,
+  type WorkTotals,
+} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
+  queryFilteredRows,
   queryRows,
   serializeRows,
 } from '../../platform/db/query.ts';
-import {IS_COMPLETED} from '../pricing/pricedWorkQueries.ts';
-import {buildRateMatch, buildRates} from '../pricing/priceListQueries.ts';
+import {upsertDaysAsUnpriced} from '../pricing/workDayQueries.ts';
+
+export const IS_COMPLETED = `outcome = ANY('{${COMPLETED_OUTCOMES.join()}}')`;
 
 const WORK_COLUMNS = `
   party_id, proof_id, handover_item_id, shipment_id, route_id, date, outcome, client_id, zone_id,
   tracking_code, recipient_name, address_text, address_key, charge_id, is_first_attempt, is_on_time`;
 
-export function insertWorkEntries(
-  {db, companyId}: CompanyScope,
+export async function insertWorkEntries(
+  scope: CompanyScope,
   entries: WorkEntry[],
 ): Promise<void> {
   const columns = `${WORK_COLUMNS}, stop_count, package_count, box_count, weight_lb, volume_ft3, weight_kg, volume_m3, charge_amount, reversed_number`;
-  return executeStatement(
-    db,
+  await executeStatement(
+    scope.db,
     `INSERT INTO work_entries (company_id, ${columns})
      SELECT $1, ${columns} FROM json_populate_recordset(NULL::work_entries, $2)`,
-    [companyId, serializeRows(entries)],
+    [scope.companyId, serializeRows(entries)],
   );
+  await upsertDaysAsUnpriced(scope, entries);
 }
 
 /** Returns, oldest first, each party's sum for each proof, handover or charge that is not reversed, with the settlement of its first entry. */
@@ -72,59 +81,71 @@ export async function isShipmentSettled(
 }
 
 /** Bills the shipments' unsettled work to `clientId`. A credit for settled work stays with the client that was billed. */
-export function updateWorkClient(
-  {db, companyId}: CompanyScope,
+export async function updateWorkClient(
+  scope: CompanyScope,
   shipmentIds: string[],
   clientId: string,
 ): Promise<void> {
-  return executeStatement(
+  const {db, companyId} = scope;
+  const isMoved =
+    'company_id = $1 AND shipment_id = ANY($2) AND settlement_id IS NULL AND reversed_number IS NULL';
+  const oldDays = await queryRows<WorkDayKey>(
+    db,
+    `SELECT party_id, date FROM work_entries WHERE ${isMoved}`,
+    [companyId, shipmentIds],
+  );
+  const newDays = await queryRows<WorkDayKey>(
     db,
     `UPDATE work_entries
      SET client_id = $3, party_id = CASE party_id WHEN client_id THEN $3 ELSE party_id END
-     WHERE company_id = $1 AND shipment_id = ANY($2) AND settlement_id IS NULL AND reversed_number IS NULL`,
+     WHERE ${isMoved}
+     RETURNING party_id, date`,
     [companyId, shipmentIds, clientId],
+  );
+  await upsertDaysAsUnpriced(scope, [...oldDays, ...newDays]);
+}
+
+/** Sums the party's unsettled one-off charges of `dates`. */
+export function listChargeTotals(
+  {db, companyId}: CompanyScope,
+  partyId: string,
+  dates: string[],
+): Promise<WorkTotals['chargeTotals']> {
+  return queryRows(
+    db,
+    `SELECT charge_id AS id, reversed_number, shipment_id, tracking_code,
+            sum(sign(charge_amount)) AS qty, sum(charge_amount)::text AS amount,
+            (SELECT label FROM shipment_charges WHERE company_id = $1 AND id = charge_id)
+     FROM work_entries
+     WHERE company_id = $1 AND party_id = $2 AND date = ANY($3) AND settlement_id IS NULL AND charge_id IS NOT NULL
+     GROUP BY charge_id, reversed_number, shipment_id, tracking_code
+     HAVING sum(charge_amount) <> 0
+     ORDER BY min(creation_order)`,
+    [companyId, partyId, dates],
   );
 }
 
-/** Leaves out the work whose entries add up to nothing, and the failed and returned work that is free. */
-export async function listUnsettledWork(
+export async function listSettledDates(
   {db, companyId}: CompanyScope,
-  parties: PartyKey[],
-): Promise<(UnsettledWork & {partyId: string})[]> {
-  const workByParty: (UnsettledWork & {partyId: string})[][] = [];
-  // One statement per party, so that no result is large enough to stall the event loop.
-  for (const partyId of new Set(parties.map(party => party.partyId))) {
-    workByParty.push(
-      await queryRows(
-        db,
-        `SELECT $2::uuid AS party_id, date,
-                coalesce(sum(stop_count) FILTER (WHERE reversed_number IS NULL AND ${IS_COMPLETED}), 0) AS completed_stop_count,
-                EXISTS (
-                  SELECT FROM settlements
-                  WHERE company_id = $1 AND party_id = $2 AND state = 'closed' AND date BETWEEN period_from AND period_to
-                ) AS is_late
-         FROM work_entries entry
-         WHERE company_id = $1 AND party_id = $2 AND settlement_id IS NULL
-           AND (${IS_COMPLETED} OR charge_id IS NOT NULL OR EXISTS (
-             SELECT FROM ${buildRates('$2', "coalesce(reversed_number, '')")} AS rate WHERE ${buildRateMatch('entry')}))
-         GROUP BY date, reversed_number
-         HAVING (sum(stop_count), sum(box_count), sum(weight_lb), sum(volume_ft3), sum(charge_amount)) <> (0, 0, 0, 0, 0)`,
-        [companyId, partyId],
-      ),
-    );
-  }
-  return workByParty.flat();
+  settlementId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{date: string}>(
+    db,
+    'SELECT DISTINCT date FROM work_entries WHERE company_id = $1 AND settlement_id = $2 ORDER BY date',
+    [companyId, settlementId],
+  );
+  return rows.map(row => row.date);
 }
 
-/** The equivalent of `isWorkInDraft` for a row of `work_entries`. Each argument is an SQL expression. */
-export function buildWorkInDraftCondition(
-  partyId: string,
-  periodFrom: string,
-  periodTo: string,
-): string {
-  return `(
-    party_id = ${partyId} AND settlement_id IS NULL AND date <= ${periodTo}
-    AND (date >= ${periodFrom} OR EXISTS (
-      SELECT FROM settlements
-      WHERE company_id = $1 AND party_id = ${partyId} AND state = 'closed' AND date BETWEEN period_from AND period_to)))`;
+export async function updateWorkSettlement(
+  {db, companyId}: CompanyScope,
+  {id, partyId}: Settlement,
+  dates: string[],
+): Promise<void> {
+  await queryFilteredRows(
+    db,
+    `UPDATE work_entries SET settlement_id = $2
+     WHERE company_id = $1 AND party_id = $3 AND date = ANY($4) AND settlement_id IS NULL`,
+    [companyId, id, partyId, dates],
+  );
 }

@@ -24,8 +24,10 @@ export async function queryRows<Row>(
     rowMode: 'array',
   });
   const keys = fields.map(field => convertToCamelCase(field.name));
+  // V8 turns an object that gains many computed keys into a hash table, which is several times slower than a copy.
+  const emptyRow = Object.fromEntries(keys.map(key => [key, null]));
   return rows.map(cells => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = {...emptyRow};
     keys.forEach((key, index) => (row[key] = cells[index]));
     return row as Row;
   });

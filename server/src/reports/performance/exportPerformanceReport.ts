@@ -20,6 +20,7 @@ import type {FileResult} from '../../platform/http/sendResult.ts';
 import {
   getGroupedFigures,
   getPerformanceReport,
+  pricePeriod,
 } from './getPerformanceReport.ts';
 import {WORKBOOK_TEXT} from './workbookText.ts';
 
@@ -128,8 +129,9 @@ export async function exportPerformanceReport(
   locale = context.company.locale,
 ): Promise<FileResult> {
   const worksheets = await readSnapshot(context, async snapshot => {
+    const pricedQuery = await pricePeriod(snapshot, query);
     const report = await getPerformanceReport(snapshot, {
-      ...query,
+      ...pricedQuery,
       groupBy: 'client',
     });
     const groupWorksheets: Worksheet[] = [];
@@ -137,7 +139,7 @@ export async function exportPerformanceReport(
       const figures =
         groupBy === 'client'
           ? report
-          : await getGroupedFigures(snapshot, {...query, groupBy});
+          : await getGroupedFigures(snapshot, {...pricedQuery, groupBy});
       groupWorksheets.push(buildGroupWorksheet(figures, groupBy, locale));
     }
     return [

@@ -1,27 +1,44 @@
 import {
   assertDateOrder,
   computePerformance,
+  listWorkSubtotals,
   mergeFailureReasons,
   type PerformanceReport,
+  type ReportPeriod,
   type ReportQuery,
 } from '@tramo/domain';
-import type {RequestContext} from '../../platform/context.ts';
-import {listDailyStopCounts, listFailureCounts} from './stopQueries.ts';
+import {summarizeUnpricedDays} from '../../billing/pricing/priceDays.ts';
+import type {CompanyScope, RequestContext} from '../../platform/context.ts';
+import {serializeRows} from '../../platform/db/query.ts';
+import {listFailureCounts} from './stopQueries.ts';
 import {
   listAdjustmentSubtotals,
-  listLedgerSubtotals,
-  listOpenSubtotals,
+  listDailyStopCounts,
+  listGroupSubtotals,
+  type PricedPeriod,
 } from './subtotalQueries.ts';
 
-// A close moves amounts from one statement to another, so call these functions in `readSnapshot`.
+// A report is read with several statements, so call these functions in one `readSnapshot`.
+
+export async function pricePeriod<Query extends ReportPeriod>(
+  scope: CompanyScope,
+  query: Query,
+): Promise<Query & PricedPeriod> {
+  assertDateOrder(query.dateFrom, query.dateTo);
+  const subtotals = await summarizeUnpricedDays(
+    scope,
+    query,
+    listWorkSubtotals,
+  );
+  return {...query, computedSubtotals: serializeRows(subtotals.flat())};
+}
 
 export async function getGroupedFigures(
   context: RequestContext,
-  query: ReportQuery,
+  query: ReportQuery & PricedPeriod,
 ): Promise<Omit<PerformanceReport, 'days' | 'failureReasons'>> {
   const subtotals = [
-    ...(await listLedgerSubtotals(context, query)),
-    ...(await listOpenSubtotals(context, query)),
+    ...(await listGroupSubtotals(context, query, query.groupBy)),
     ...(await listAdjustmentSubtotals(context, query)),
   ];
   return computePerformance(
@@ -33,9 +50,8 @@ export async function getGroupedFigures(
 
 export async function getPerformanceReport(
   context: RequestContext,
-  query: ReportQuery,
+  query: ReportQuery & PricedPeriod,
 ): Promise<PerformanceReport> {
-  assertDateOrder(query.dateFrom, query.dateTo);
   return {
     ...(await getGroupedFigures(context, query)),
     days: await listDailyStopCounts(context, query),

@@ -6,7 +6,7 @@ import {
 } from '../../platform/http/endpointHandler.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {exportPerformanceReport} from './exportPerformanceReport.ts';
-import {getPerformanceReport} from './getPerformanceReport.ts';
+import {getPerformanceReport, pricePeriod} from './getPerformanceReport.ts';
 import {listFailedShipmentIds, listGroupShipmentIds} from './stopQueries.ts';
 
 async function loadShipmentPage(
@@ -18,8 +18,8 @@ async function loadShipmentPage(
 }
 
 export const reportRouter = [
-  handleSnapshotRead(reportEndpoints.getPerformance, (context, {query}) =>
-    getPerformanceReport(context, query),
+  handleSnapshotRead(reportEndpoints.getPerformance, async (context, {query}) =>
+    getPerformanceReport(context, await pricePeriod(context, query)),
   ),
 
   handleEndpoint(reportEndpoints.getPerformanceXlsx, (context, {query}) =>

@@ -6,12 +6,22 @@ import {
   type Page,
   type PageQuery,
   type PerformanceReport,
+  type ReportGrouping,
   type ReportPeriod,
 } from '@tramo/domain';
-import {IS_COMPLETED} from '../../billing/pricing/pricedWorkQueries.ts';
 import type {CompanyScope} from '../../platform/context.ts';
 import {createPage, queryFilteredRows} from '../../platform/db/query.ts';
-import {GROUP_IDS, GROUP_JOINS} from './subtotalQueries.ts';
+
+/** Follows a relation `work` of ledger entries. PostgreSQL skips a join whose columns are not used. */
+const GROUP_JOINS = `
+  LEFT JOIN routes ON routes.company_id = $1 AND routes.id = work.route_id
+  LEFT JOIN zones ON zones.company_id = $1 AND zones.id = work.zone_id`;
+
+const GROUP_IDS: Record<ReportGrouping, string> = {
+  client: 'work.client_id',
+  driver: 'routes.driver_id',
+  zone: 'zones.id',
+};
 
 /** The API takes any text as a reason. */
 const MAX_REASON_COUNT = 100;
@@ -19,23 +29,6 @@ const MAX_REASON_COUNT = 100;
 const IS_IN_PERIOD = 'work.company_id = $1 AND work.date BETWEEN $2 AND $3';
 const SELECT_REASON =
   "SELECT coalesce(reason, '') FROM proofs WHERE company_id = $1 AND id = work.proof_id";
-
-export function listDailyStopCounts(
-  {db, companyId}: CompanyScope,
-  {dateFrom, dateTo}: ReportPeriod,
-): Promise<PerformanceReport['days']> {
-  return queryFilteredRows(
-    db,
-    `SELECT date, coalesce(sum(stop_count) FILTER (WHERE ${IS_COMPLETED}), 0) AS completed_stop_count,
-            coalesce(sum(stop_count) FILTER (WHERE outcome = 'failed'), 0) AS failed_stop_count
-     FROM work_entries work
-     WHERE ${IS_IN_PERIOD} AND party_id = client_id AND outcome <> 'returned'
-     GROUP BY date
-     HAVING sum(stop_count) > 0
-     ORDER BY date`,
-    [companyId, dateFrom, dateTo],
-  );
-}
 
 export function listFailureCounts(
   {db, companyId}: CompanyScope,

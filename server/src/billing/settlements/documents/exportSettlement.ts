@@ -8,7 +8,7 @@ import {listSettlementCollections} from '../../cash/collectionQueries.ts';
 import {
   listSettlementDays,
   listSettlementStops,
-} from '../settlementStopQueries.ts';
+} from '../listSettlementStops.ts';
 import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
 import {
   buildCollectionWorksheets,

@@ -5,11 +5,11 @@ import {
   OUTCOME_TEXT,
   sumBy,
   type MeasureUnit,
+  type SettlementDay,
   type SettlementLine,
 } from '@tramo/domain';
 import type {Content, CustomTableLayout, Size} from 'pdfmake/interfaces.js';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
-import type {SettlementDay} from '../settlementStopQueries.ts';
 import type {DocumentFormat} from './createDocumentFormat.ts';
 import {getSignedQuantity} from './getSignedQuantity.ts';
 

@@ -2,13 +2,13 @@ import type {
   Locale,
   MeasureUnit,
   SettlementCollection,
+  SettlementDay,
   SettlementView,
   UnitSystem,
 } from '@tramo/domain';
 import type {Column, Content} from 'pdfmake/interfaces.js';
 import {PDF_COLORS} from '../../../platform/documents/pdfStyle.ts';
 import {renderPdf} from '../../../platform/documents/renderPdf.ts';
-import type {SettlementDay} from '../settlementStopQueries.ts';
 import {buildBillingBlock} from './billingSections.ts';
 import {buildCollectionDetail, buildNetSummary} from './collectionSections.ts';
 import {

@@ -1,0 +1,32 @@
+import {groupBy} from '../../common/collections.ts';
+import {getPriceList, type PartyPriceLists} from '../ledger.ts';
+import {getPriceNumber, listWork, type LedgerEntry} from './ledgerEntry.ts';
+import {getDayPrices, priceWork, type PricedWork} from './priceWork.ts';
+import {listUnitChanges, type UnitChange} from './sharedUnits.ts';
+
+/** A party's date. No charge spans two, so each is priced on its own. */
+export interface WorkDayKey {
+  partyId: string;
+  date: string;
+}
+
+export interface PricedDay<Entry = LedgerEntry> extends WorkDayKey {
+  entries: Entry[];
+  work: PricedWork[];
+  unitChanges: UnitChange[];
+}
+
+/** `entries` are all those of the day, settled or not, oldest first. */
+export function priceDay<Entry extends LedgerEntry>(
+  {partyId, date}: WorkDayKey,
+  entries: Entry[],
+  priceLists: PartyPriceLists,
+): PricedDay<Entry> {
+  const work = [
+    ...groupBy(listWork(entries), ({entry}) => getPriceNumber(entry)),
+  ].flatMap(([priceNumber, items]) => {
+    const prices = getDayPrices(getPriceList(priceLists, priceNumber), date);
+    return items.map(item => priceWork(item, prices));
+  });
+  return {partyId, date, entries, work, unitChanges: listUnitChanges(work)};
+}

@@ -1,0 +1,147 @@
+import {groupBy, sumBy} from '../../common/collections.ts';
+import {isCompletedOutcome} from '../rateConditions.ts';
+import {
+  getPriceNumber,
+  isEntrySettled,
+  type LedgerEntry,
+} from './ledgerEntry.ts';
+import type {ParsedRate, PricedWork} from './priceWork.ts';
+
+// An address, a route and a day are shared by several stops, and each is charged once.
+
+const SHARED_UNITS = ['address', 'route', 'day'] as const;
+type SharedUnit = (typeof SHARED_UNITS)[number];
+
+/** One unit at the rate that `work` has for it. It is taken back when `sign` is -1. */
+interface UnitCharge {
+  work: PricedWork;
+  rate: ParsedRate;
+  sign: number;
+}
+
+/** What the unsettled work of an address, a route or a day changes about its charge. */
+export interface UnitChange {
+  charges: UnitCharge[];
+  openWork: PricedWork[];
+}
+
+/** Tells the units of one date apart. Work at the counter is on no route, so its addresses are shared within the day. */
+function getUnitKey(entry: LedgerEntry, unit: SharedUnit): string | null {
+  switch (unit) {
+    case 'address':
+      return `${entry.routeId} ${entry.addressKey}`;
+    case 'route':
+      return entry.routeId;
+    case 'day':
+      return '';
+  }
+}
+
+function findUnitRate(
+  work: PricedWork,
+  unit: SharedUnit,
+): ParsedRate | undefined {
+  return work.rates.find(rate => rate.unit === unit);
+}
+
+function getUnitAmount(work: PricedWork, unit: SharedUnit): bigint {
+  return findUnitRate(work, unit)?.amount ?? 0n;
+}
+
+/** A stop that was settled without any rate of the unit counts at zero, so that a later rate does not charge it. */
+function countsTowardUnit(work: PricedWork, unit: SharedUnit): boolean {
+  return (
+    findUnitRate(work, unit) !== undefined ||
+    (getPriceNumber(work.entry) !== null &&
+      isCompletedOutcome(work.entry.outcome) &&
+      !work.prices.ratedUnits.includes(unit))
+  );
+}
+
+/** Returns the last version of each stop that was not voided. */
+function getStandingWork(work: PricedWork[]): Set<PricedWork | undefined> {
+  return new Set(
+    [...groupBy(work, ({entry}) => entry.sourceId).values()]
+      .filter(versions => sumBy(versions, version => version.sign) > 0)
+      .map(versions => versions.at(-1)),
+  );
+}
+
+/** Sorts settlement numbers from the oldest, and null last. */
+function comparePriceNumbers(
+  first: string | null,
+  second: string | null,
+): number {
+  return first === second || first === null || second === null
+    ? Number(first === null) - Number(second === null)
+    : first.localeCompare(second, 'en', {numeric: true});
+}
+
+/** Returns the stop whose rate a unit has: a completed one before any other, then the first settled, then the highest rate. */
+function findDecidingWork(
+  work: PricedWork[],
+  unit: SharedUnit,
+): PricedWork | undefined {
+  return work.sort(
+    (first, second) =>
+      Number(isCompletedOutcome(second.entry.outcome)) -
+        Number(isCompletedOutcome(first.entry.outcome)) ||
+      comparePriceNumbers(
+        getPriceNumber(first.entry),
+        getPriceNumber(second.entry),
+      ) ||
+      Number(getUnitAmount(second, unit) - getUnitAmount(first, unit)),
+  )[0];
+}
+
+function listUnitCharges(
+  work: PricedWork | undefined,
+  unit: SharedUnit,
+  sign: number,
+): UnitCharge[] {
+  const rate = work && findUnitRate(work, unit);
+  return rate ? [{work, rate, sign}] : [];
+}
+
+/**
+ * Charges each unit of one date as it stands, less the unit as it was settled.
+ * So a unit is added by its first stop, and reversed with its last.
+ */
+export function listUnitChanges(work: PricedWork[]): UnitChange[] {
+  const standingWork = getStandingWork(work);
+  const settledWork = getStandingWork(
+    work.filter(({entry}) => isEntrySettled(entry)),
+  );
+
+  const changes: UnitChange[] = [];
+  for (const unit of SHARED_UNITS) {
+    const workByKey = groupBy(
+      work.filter(item => countsTowardUnit(item, unit)),
+      ({entry}) => getUnitKey(entry, unit),
+    );
+    workByKey.delete(null);
+    for (const unitWork of workByKey.values()) {
+      const current = findDecidingWork(
+        unitWork.filter(item => standingWork.has(item)),
+        unit,
+      );
+      const settled = findDecidingWork(
+        unitWork.filter(item => settledWork.has(item)),
+        unit,
+      );
+      if (
+        (current && getUnitAmount(current, unit)) !==
+        (settled && getUnitAmount(settled, unit))
+      ) {
+        changes.push({
+          charges: [
+            ...listUnitCharges(current, unit, 1),
+            ...listUnitCharges(settled, unit, -1),
+          ],
+          openWork: unitWork.filter(({entry}) => !isEntrySettled(entry)),
+        });
+      }
+    }
+  }
+  return changes;
+}

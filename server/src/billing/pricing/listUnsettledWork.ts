@@ -1,0 +1,44 @@
+import {
+  requireRecord,
+  sumDayTotals,
+  type PartyKey,
+  type UnsettledWork,
+  type WorkDayKey,
+} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {summarizeUnpricedDays} from './priceDays.ts';
+import {listOpenDays} from './workDayQueries.ts';
+
+function formatDayKey({partyId, date}: WorkDayKey): string {
+  return `${partyId} ${date}`;
+}
+
+/** Returns, by party and date, the days on which `parties` have something to settle, at today's prices. */
+export async function listUnsettledWork(
+  scope: CompanyScope,
+  parties: PartyKey[],
+): Promise<UnsettledWork[]> {
+  if (parties.length === 0) {
+    return [];
+  }
+  const partyIds = [...new Set(parties.map(party => party.partyId))];
+  const computedTotals = new Map(
+    await summarizeUnpricedDays(
+      scope,
+      {partyIds},
+      day => [formatDayKey(day), sumDayTotals(day)] as const,
+    ),
+  );
+
+  const work: UnsettledWork[] = [];
+  // One statement per party, so that no result is large enough to stall the event loop.
+  for (const partyId of partyIds) {
+    for (const day of await listOpenDays(scope, partyId)) {
+      const key = formatDayKey(day);
+      const totals =
+        day.totals ?? requireRecord(computedTotals.get(key), 'work day', key);
+      work.push({partyId, date: day.date, isLate: day.isLate, ...totals});
+    }
+  }
+  return work.filter(day => day.hasWork);
+}

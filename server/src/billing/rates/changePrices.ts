@@ -1,0 +1,26 @@
+import {trackChanges} from '../../accounts/activity/trackChanges.ts';
+import type {CommandContext} from '../../platform/context.ts';
+import {updatePartyDaysAsUnpriced} from '../pricing/workDayQueries.ts';
+import {getRate} from './rateQueries.ts';
+
+/** Wraps every write to the parties' rates or terms: it records the change in Activity, and has their open work priced again. */
+export async function changePrices<Result>(
+  context: CommandContext,
+  recordType: 'rate' | 'terms',
+  partyIds: string[],
+  write: () => Promise<Result>,
+): Promise<Result> {
+  await updatePartyDaysAsUnpriced(context, partyIds);
+  context.publishChange({type: 'settlements_changed'});
+  return trackChanges(context, recordType, partyIds, write);
+}
+
+/** Calls `changePrices` for the party of a rate. */
+export async function changeRate<Result>(
+  context: CommandContext,
+  rateId: string,
+  write: () => Promise<Result>,
+): Promise<Result> {
+  const {partyId} = await getRate(context, rateId);
+  return changePrices(context, 'rate', [partyId], write);
+}

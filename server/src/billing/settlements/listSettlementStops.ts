@@ -1,0 +1,76 @@
+import {
+  listDayStops,
+  summarizeDayStops,
+  type DescribedEntry,
+  type Page,
+  type PageQuery,
+  type PricedDay,
+  type SettlementDay,
+  type SettlementStop,
+  type SettlementStopFilter,
+  type SettlementView,
+} from '@tramo/domain';
+import type {CompanyScope} from '../../platform/context.ts';
+import {createPage} from '../../platform/db/query.ts';
+import {getDescribedDay} from '../pricing/dayEntryQueries.ts';
+import {priceDays} from '../pricing/priceDays.ts';
+import {listSettlementDates} from './listSettlementDates.ts';
+
+/** Prices one day at a time, so that a page reads no further than it needs. */
+async function* readPricedDays(
+  scope: CompanyScope,
+  settlement: SettlementView,
+  {dateFrom, dateTo}: SettlementStopFilter = {},
+): AsyncGenerator<PricedDay<DescribedEntry>> {
+  const {partyId} = settlement;
+  for (const date of await listSettlementDates(scope, settlement)) {
+    if ((dateFrom ?? date) <= date && date <= (dateTo ?? date)) {
+      yield* await priceDays(scope, [
+        await getDescribedDay(scope, {partyId, date}),
+      ]);
+    }
+  }
+}
+
+export async function listSettlementStops(
+  scope: CompanyScope,
+  settlement: SettlementView,
+): Promise<SettlementStop[]> {
+  const stopsByDay: SettlementStop[][] = [];
+  for await (const day of readPricedDays(scope, settlement)) {
+    stopsByDay.push(listDayStops(day, settlement, {}));
+  }
+  return stopsByDay.flat();
+}
+
+export async function getSettlementStopPage(
+  scope: CompanyScope,
+  settlement: SettlementView,
+  {cursor, limit, ...filter}: SettlementStopFilter & PageQuery,
+): Promise<Page<SettlementStop>> {
+  const stops: SettlementStop[] = [];
+  let isPastCursor = !cursor;
+  for await (const day of readPricedDays(scope, settlement, filter)) {
+    for (const stop of listDayStops(day, settlement, filter)) {
+      if (isPastCursor) {
+        stops.push(stop);
+      }
+      isPastCursor ||= stop.id === cursor;
+    }
+    if (stops.length > limit) {
+      break;
+    }
+  }
+  return createPage(stops, limit);
+}
+
+export async function listSettlementDays(
+  scope: CompanyScope,
+  settlement: SettlementView,
+): Promise<SettlementDay[]> {
+  const days: SettlementDay[] = [];
+  for await (const day of readPricedDays(scope, settlement)) {
+    days.push(...summarizeDayStops(day, settlement));
+  }
+  return days;
+}
