@@ -20,5 +20,5 @@ export interface MenuItem {
 /** The screens of one area of the app: those in the drawer, and those pushed over it. */
 export interface ScreenGroup {
   menuItems: MenuItem[];
-  stackScreens?: ReactNode;
+  stackScreens: ReactNode;
 }

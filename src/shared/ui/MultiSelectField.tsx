@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toggleItem} from '../lib/toggleItem';
 import {useDisclosure} from '../lib/useDisclosure';
 import {Button} from './Button';
 import {RowCard} from './Card';
@@ -29,11 +30,7 @@ export function MultiSelectField<Value extends string>({
   /** A value without an option is dropped, since the user cannot see it. */
   function toggleValue(toggled: Value): void {
     const visibleValues = selectedOptions.map(option => option.value);
-    onChange(
-      value.includes(toggled)
-        ? visibleValues.filter(other => other !== toggled)
-        : [...visibleValues, toggled],
-    );
+    onChange(toggleItem(visibleValues, toggled));
   }
 
   return (

@@ -1,5 +1,6 @@
 import {getCoordinates, type LatLng} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
+import {formatFullAddress} from '@/entities/location/model/formatFullAddress';
 import {useDevice} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
 import {usePreference} from '@/shared/services/storeHooks';
@@ -23,7 +24,7 @@ export function useVisitLinks({
   const {user, company} = useSession();
   const [mapApp] = usePreference('mapApp');
   const openUrl = useUrlOpener();
-  const address = `${shipment.addressText} ${shipment.postalCode}`.trim();
+  const address = formatFullAddress(shipment);
   const greeting = t(`visit.onMyWay.${shipment.type}`, {
     driver: user.name,
     company: company.name,

@@ -1,7 +1,8 @@
-import {getAmountDue, groupBy, sumAmounts} from '@tramo/domain';
+import {getAmountDue} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
+import {useCashFormatters} from '@/entities/cash/model/useCashFormatters';
 import {useWindowFormatter} from '@/entities/shipment/model/useWindowFormatter';
-import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useSession} from '@/shared/services/SessionContext';
 import {listVisitTexts, type Visit} from './visits';
 
 interface VisitTerms {
@@ -13,21 +14,18 @@ interface VisitTerms {
 export function useVisitTerms(visit: Visit): VisitTerms {
   const {t} = useTranslation();
   const formatWindow = useWindowFormatter();
-  const {formatAmount} = useFormatters();
+  const {formatTotal} = useCashFormatters();
+  const {company} = useSession();
   const collections = visit.stops.flatMap(({shipment}) => {
     const amount = getAmountDue(shipment);
-    return amount ? {amount, collectCurrency: shipment.collectCurrency} : [];
+    const currency = shipment.collectCurrency ?? company.currency;
+    return amount ? {amount, currency} : [];
   });
-  const totals = [...groupBy(collections, item => item.collectCurrency)].map(
-    ([currency, group]) => formatAmount(sumAmounts(group), currency),
-  );
 
   return {
     collectionText:
       collections.length > 0
-        ? t('visitTerms.collect', {
-            amount: totals.join(' + '),
-          })
+        ? t('visitTerms.collect', {amount: formatTotal(collections)})
         : null,
     windowTexts: listVisitTexts(visit, stop => formatWindow(stop.shipment)),
   };

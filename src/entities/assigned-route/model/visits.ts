@@ -15,7 +15,6 @@ export interface Visit {
   firstStop: Stop;
   stops: Stop[];
   state: Stop['state'] | 'in_review' | 'at_depot';
-  /** The first phone number that a shipment has, or an empty string. */
   /** The phone fields of all the visit's shipments. */
   phone: string;
   boxCount: number;

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {Button} from '@/shared/ui/Button';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import type {FieldProps} from '@/shared/ui/Field';
 import {PickerField} from '@/shared/ui/PickerField';
@@ -10,23 +11,35 @@ interface DateFieldProps extends FieldProps {
   value: string | null;
   placeholder?: string;
   onChange: (date: string) => void;
+  /** Adds a button, named by `placeholder`, that selects no date. */
+  onClear?: () => void;
+  /** By default, a date is named relative to today. */
+  formatValue?: (date: string) => string;
 }
 
 export function DateField({
   value,
   onChange,
+  onClear,
+  formatValue,
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const sheet = useDisclosure();
   const {today} = useCompany();
   const formatRelativeDate = useRelativeDateFormatter();
+  const formatDate = formatValue ?? formatRelativeDate;
+
+  function clearDate(): void {
+    sheet.close();
+    onClear?.();
+  }
 
   return (
     <>
       <PickerField
         {...fieldProps}
         icon="calendar"
-        valueText={value ? formatRelativeDate(value) : undefined}
+        valueText={value ? formatDate(value) : undefined}
         onPress={sheet.open}
       />
       <DateSheet
@@ -34,8 +47,15 @@ export function DateField({
         onClose={sheet.close}
         title={fieldProps.label}
         value={value ?? today}
-        onChange={onChange}
-      />
+        onChange={onChange}>
+        {onClear && fieldProps.placeholder ? (
+          <Button
+            variant="outline"
+            label={fieldProps.placeholder}
+            onPress={clearDate}
+          />
+        ) : null}
+      </DateSheet>
     </>
   );
 }

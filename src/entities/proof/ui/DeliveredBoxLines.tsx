@@ -1,6 +1,7 @@
-import {countDeliveredBoxes, type Proof} from '@tramo/domain';
+import type {Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {describePartialDelivery} from '../model/describePartialDelivery';
 import {DetailLine} from './DetailLine';
 
 /** How many boxes were delivered, which were not and why, and which were scanned. */
@@ -23,10 +24,7 @@ export function DeliveredBoxLines({proof}: {proof: Proof}): ReactElement {
         tone={isPartial ? 'warning' : undefined}
         text={
           isPartial
-            ? t('partialDelivery.delivered', {
-                count: countDeliveredBoxes(proof),
-                total: snapshot.boxCount,
-              })
+            ? describePartialDelivery(t, proof)
             : t('counts.boxes', {count: snapshot.boxCount})
         }
       />

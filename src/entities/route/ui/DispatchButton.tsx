@@ -12,6 +12,7 @@ import {Button, type ButtonProps} from '@/shared/ui/Button';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {useRouteDispatch} from '../model/useRouteDispatch';
 import {DispatchDateNotice} from './DispatchDateNotice';
+import {UnloadBanner} from './UnloadBanner';
 
 interface DispatchButtonProps {
   route: Route;
@@ -74,14 +75,10 @@ export function DispatchButton({
           onPress: dispatchRoute,
         }}>
         <DispatchDateNotice routeDate={route.date} dispatch={dispatch} />
-        {surplusBoxCount > 0 && (
-          <Banner
-            tone="warning"
-            icon="dolly"
-            title={t('routeDetail.unloadBoxes', {count: surplusBoxCount})}
-            message={t('heldBoxes.dispatchConsequence')}
-          />
-        )}
+        <UnloadBanner
+          boxCount={surplusBoxCount}
+          message={t('heldBoxes.dispatchConsequence')}
+        />
         {unlocatedStops.length > 0 && (
           <Banner
             tone="warning"

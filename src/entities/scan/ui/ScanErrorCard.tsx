@@ -11,12 +11,14 @@ import {AppText} from '@/shared/ui/AppText';
 import {Icon} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Column, Row} from '@/shared/ui/layout';
-import type {Scan, ScanQueue} from '../model/useScanQueue';
+import type {ScanQueue} from '../model/useScanQueue';
 import {ScanChoiceCard} from './ScanChoiceCard';
 
 interface ScanErrorCardProps {
-  scan: Scan<unknown>;
-  queue: Pick<ScanQueue<unknown>, 'selectScan' | 'chooseShipment'>;
+  queue: Pick<
+    ScanQueue<unknown>,
+    'selectedScan' | 'selectScan' | 'chooseShipment'
+  >;
 }
 
 function getErrorTitle(t: TFunction, error: unknown): string {
@@ -30,9 +32,16 @@ function getErrorTitle(t: TFunction, error: unknown): string {
   );
 }
 
-export function ScanErrorCard({scan, queue}: ScanErrorCardProps): ReactElement {
+/** Renders nothing unless the server refused the selected scan. */
+export function ScanErrorCard({
+  queue,
+}: ScanErrorCardProps): ReactElement | null {
   const {t} = useTranslation();
   const styles = useStyles();
+  const scan = queue.selectedScan;
+  if (!scan || scan.result) {
+    return null;
+  }
   const {code, error} = scan;
 
   function dismissScan(): void {

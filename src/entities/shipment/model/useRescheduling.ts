@@ -1,5 +1,4 @@
-import {shipmentEndpoints} from '@tramo/domain';
-import dayjs from 'dayjs';
+import {addDays, shipmentEndpoints} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
@@ -25,8 +24,7 @@ export function useRescheduling(
   const showToast = useToast();
   const {today} = useCompany();
   const [pickedDate, setServiceDate] = useState<string>();
-  const serviceDate =
-    pickedDate ?? dayjs(today).add(1, 'day').format('YYYY-MM-DD');
+  const serviceDate = pickedDate ?? addDays(today, 1);
   const {mutate, isPending} = useApiMutation(shipmentEndpoints.reschedule, {
     onSuccess(shipment) {
       showToast(

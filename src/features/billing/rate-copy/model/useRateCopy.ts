@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import {toggleItem} from '@/shared/lib/toggleItem';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import type {QueryState} from '@/shared/ui/QueryView';
 
@@ -50,12 +51,7 @@ export function useRateCopy({partyType, partyId}: Party): RateCopyForm {
     candidates,
     targetIds,
     areAllSelected,
-    toggleTarget: targetId =>
-      setTargetIds(ids =>
-        ids.includes(targetId)
-          ? ids.filter(id => id !== targetId)
-          : [...ids, targetId],
-      ),
+    toggleTarget: targetId => setTargetIds(ids => toggleItem(ids, targetId)),
     toggleAllTargets: () =>
       setTargetIds(
         areAllSelected ? [] : candidates.map(party => party.partyId),

@@ -1,8 +1,8 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
-  groupBy,
   settlementEndpoints,
-  sumAmounts,
+  sumByCurrency,
+  type CurrencyAmount,
   type PartyBalance,
   type PartyType,
 } from '@tramo/domain';
@@ -13,7 +13,7 @@ interface Balances {
   query: UseQueryResult;
   balances: PartyBalance[];
   /** One per currency. */
-  totals: {amount: string; currency: string}[];
+  totals: CurrencyAmount[];
 }
 
 export function useBalances(
@@ -24,11 +24,8 @@ export function useBalances(
   const balances = (query.data?.items ?? []).filter(
     balance => balance.partyType === partyType,
   );
-  const totals = [...groupBy(balances, balance => balance.currency)].map(
-    ([currency, group]) => ({
-      currency,
-      amount: sumAmounts(group.flatMap(balance => balance.lines)),
-    }),
+  const totals = sumByCurrency(
+    balances.map(({total, currency}) => ({amount: total, currency})),
   );
   return {query, balances, totals};
 }

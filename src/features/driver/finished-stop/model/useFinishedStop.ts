@@ -1,11 +1,11 @@
 import type {Proof} from '@tramo/domain';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAssignedRoutes} from '@/entities/assigned-route/model/useAssignedRoutes';
 import {useDriverProofs} from '@/entities/assigned-route/model/useDriverProofs';
 import {useAction} from '@/shared/api/mutationHooks';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import {useExitAfterRender} from '@/shared/navigation/useExitAfterRender';
 import type {ProvenStop} from '@/shared/offline/createProofQueue';
 import {useServices} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
@@ -30,7 +30,6 @@ export function useFinishedStop(stopIds: string[]): FinishedStop {
   const {t} = useTranslation();
   const {user} = useSession();
   const {proofQueue} = useServices().offline;
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const confirmation = useDisclosure();
   const [selectedProof, setSelectedProof] = useState<Proof>();
@@ -58,14 +57,7 @@ export function useFinishedStop(stopIds: string[]): FinishedStop {
     queueUndos(capture.filter(({proof}) => proof.id === selectedProof?.id)),
   );
   const captureUndo = useAction(() => queueUndos(capture));
-  const isUndone = proofUndo.isSuccess || captureUndo.isSuccess;
-
-  // Exits after the render that closes the sheet.
-  useEffect(() => {
-    if (isUndone) {
-      navigation.goBack();
-    }
-  }, [isUndone, navigation]);
+  useExitAfterRender(proofUndo.isSuccess || captureUndo.isSuccess);
 
   return {
     provenStops: allProvenStops.filter(({stop}) => stopIds.includes(stop.id)),

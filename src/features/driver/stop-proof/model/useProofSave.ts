@@ -1,9 +1,9 @@
 import {DomainError, type Stop} from '@tramo/domain';
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {translateError} from '@/shared/i18n/translateError';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import {useExitAfterRender} from '@/shared/navigation/useExitAfterRender';
 import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 import {useServices} from '@/shared/services/AppServices';
 import {useSession} from '@/shared/services/SessionContext';
@@ -41,7 +41,6 @@ export function useProofSave(
   const {t} = useTranslation();
   const {proofQueue} = useServices().offline;
   const {user} = useSession();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const warningSheet = useDisclosure();
   const [warning, setWarning] = useState<PositionWarning | null>(null);
@@ -49,12 +48,7 @@ export function useProofSave(
   // A second tap can arrive before the render that disables the button.
   const isSaveStarted = useRef(false);
 
-  // Exits after the render, when the discard guard has the saved state.
-  useEffect(() => {
-    if (status === 'saved') {
-      navigation.goBack();
-    }
-  }, [status, navigation]);
+  useExitAfterRender(status === 'saved');
 
   async function queueDraft(confirmedMode: SaveMode): Promise<boolean> {
     const {status: positionStatus, fix} = await watch.waitForPosition();

@@ -8,13 +8,15 @@ interface Uploads {
   items: QueueItem[];
   waitingCount: number;
   unreadableCount: number;
+  /** The proofs that other users of this phone left waiting. */
+  otherUserCount: number;
   isUploading: boolean;
   requestUpload: () => void;
 }
 
 export function useUploads(): Uploads {
   const {proofQueue, uploader} = useServices().offline;
-  const {unreadableCount} = useStore(proofQueue.store);
+  const {items: allItems, unreadableCount} = useStore(proofQueue.store);
   const {isUploading} = useStore(uploader.store);
   const items = useQueuedProofs();
   const waitingItems = items.filter(item => !item.refusal);
@@ -23,6 +25,7 @@ export function useUploads(): Uploads {
     items: [...items.filter(item => item.refusal), ...waitingItems],
     waitingCount: waitingItems.length,
     unreadableCount,
+    otherUserCount: allItems.length - items.length,
     isUploading,
     requestUpload: uploader.requestUpload,
   };

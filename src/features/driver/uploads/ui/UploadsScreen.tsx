@@ -7,7 +7,6 @@ import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Screen} from '@/shared/ui/Screen';
 import {CardList} from '@/shared/ui/VirtualList';
-import {useOtherUserProofCount} from '../model/useOtherUserProofCount';
 import {useUploads} from '../model/useUploads';
 import {QueuedProofRow} from './QueuedProofRow';
 
@@ -45,8 +44,7 @@ function QueueNotices({
 export function UploadsScreen(): ReactElement {
   const {t} = useTranslation();
   const uploads = useUploads();
-  const otherUserCount = useOtherUserProofCount();
-  const hasNotices = uploads.unreadableCount + otherUserCount > 0;
+  const hasNotices = uploads.unreadableCount + uploads.otherUserCount > 0;
 
   return (
     <Screen
@@ -67,14 +65,7 @@ export function UploadsScreen(): ReactElement {
         items={uploads.items}
         getKey={item => `${item.type}/${item.fields.id}`}
         renderItem={item => <QueuedProofRow item={item} />}
-        header={
-          hasNotices && (
-            <QueueNotices
-              unreadableCount={uploads.unreadableCount}
-              otherUserCount={otherUserCount}
-            />
-          )
-        }
+        header={hasNotices && <QueueNotices {...uploads} />}
         emptyState={
           hasNotices ? undefined : (
             <EmptyState

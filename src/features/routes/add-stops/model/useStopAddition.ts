@@ -12,6 +12,7 @@ import {useShipmentSearch} from '@/entities/shipment/model/useShipmentSearch';
 import {hasErrorCode} from '@/shared/api/ApiError';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {translateError} from '@/shared/i18n/translateError';
+import {toggleItem} from '@/shared/lib/toggleItem';
 import type {RouteParams} from '@/shared/navigation/routeParams';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {useToast} from '@/shared/services/storeHooks';
@@ -45,17 +46,15 @@ export function useStopAddition({
   const [position, setPosition] = useState<StopPosition>('cheapest');
   const query = useShipmentSearch({type, state: ROUTABLE_STATES[type], search});
 
-  function deselectShipment(shipmentId: unknown): void {
-    setShipmentIds(ids => ids.filter(id => id !== shipmentId));
-  }
-
   const {mutate, isPending} = useApiMutation(routeEndpoints.addStops, {
     onSuccess: () =>
       exitScreen(t('addStops.done', {count: shipmentIds.length})),
     onError(error) {
-      // Another user has routed it, so it is no longer listed for this one to untick.
+      // Another user has routed it, so it is no longer listed for this one to deselect.
       if (hasErrorCode(error, 'shipment_not_routable')) {
-        deselectShipment(error.details.shipmentId);
+        setShipmentIds(ids =>
+          ids.filter(id => id !== error.details.shipmentId),
+        );
       }
       showToast(translateError(t, error), 'danger');
     },
@@ -69,9 +68,7 @@ export function useStopAddition({
     setSearch,
     shipmentIds,
     toggleShipment: shipmentId =>
-      shipmentIds.includes(shipmentId)
-        ? deselectShipment(shipmentId)
-        : setShipmentIds([...shipmentIds, shipmentId]),
+      setShipmentIds(ids => toggleItem(ids, shipmentId)),
     position,
     setPosition,
     addStops: () =>

@@ -1,5 +1,6 @@
 import {getTransferableStops, type Route, type Stop} from '@tramo/domain';
 import {useMemo, useState} from 'react';
+import {toggleItem} from '@/shared/lib/toggleItem';
 
 /** The stops to transfer or, before dispatch, to move. */
 export interface StopSelection {
@@ -38,11 +39,6 @@ export function useStopSelection(
     startChoosing: stops =>
       setCheckedIds(stops?.map(stop => stop.id) ?? currentIds),
     stopChoosing: () => setCheckedIds(null),
-    toggleStop: stopId =>
-      setCheckedIds(
-        currentIds.includes(stopId)
-          ? currentIds.filter(id => id !== stopId)
-          : [...currentIds, stopId],
-      ),
+    toggleStop: stopId => setCheckedIds(toggleItem(currentIds, stopId)),
   };
 }

@@ -2,10 +2,10 @@ import type {Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoveStopsSheet} from '@/entities/route/ui/MoveStopsSheet';
+import {UnloadBanner} from '@/entities/route/ui/UnloadBanner';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {StopSelection} from '../model/useStopSelection';
 import {SelectionButtons} from './SelectionButtons';
-import {UnloadBanner} from './UnloadBanner';
 
 interface MoveActionsProps {
   route: Route;
@@ -31,9 +31,7 @@ export function MoveActions({
         onMoved={selection.stopChoosing}
         source={route}
         stopIds={selection.stops.map(stop => stop.id)}>
-        <UnloadBanner
-          loadedBoxCount={boxes.filter(box => box.loadedAt).length}
-        />
+        <UnloadBanner boxCount={boxes.filter(box => box.loadedAt).length} />
       </MoveStopsSheet>
     </>
   );

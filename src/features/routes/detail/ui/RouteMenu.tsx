@@ -2,6 +2,7 @@ import type {Route} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDriverOptions} from '@/entities/party/model/useDriverOptions';
+import {UnloadBanner} from '@/entities/route/ui/UnloadBanner';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
@@ -11,7 +12,6 @@ import {DateSheet} from '@/shared/ui/DateSheet';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
 import type {RouteDeletion} from '../model/useRouteDetail';
 import {useRouteEditing} from '../model/useRouteEditing';
-import {UnloadBanner} from './UnloadBanner';
 
 interface RouteMenuProps {
   route: Route;
@@ -120,7 +120,7 @@ export function RouteMenu({
           isBusy: deletion.isDeleting,
           onPress: () => deletion.deleteRoute(leaveDeletedRoute),
         }}>
-        <UnloadBanner loadedBoxCount={route.loadedBoxCount} />
+        <UnloadBanner boxCount={route.loadedBoxCount} />
       </ConfirmSheet>
     </>
   );

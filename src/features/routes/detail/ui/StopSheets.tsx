@@ -8,6 +8,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useCorrectionOpener} from '@/entities/location/model/useCorrectionOpener';
+import {UnloadBanner} from '@/entities/route/ui/UnloadBanner';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {SheetGroup} from '@/shared/lib/useSheetGroup';
@@ -18,7 +19,6 @@ import {useStopOrdering} from '../model/useStopOrdering';
 import {useStopRemoval} from '../model/useStopRemoval';
 import type {StopSelection} from '../model/useStopSelection';
 import {StopPickerSheet} from './StopPickerSheet';
-import {UnloadBanner} from './UnloadBanner';
 
 export type StopSheetName = 'actions' | 'move' | 'remove';
 
@@ -134,7 +134,7 @@ export function StopSheets({
           onPress: removeStop,
         }}>
         <UnloadBanner
-          loadedBoxCount={shipment.boxes.filter(box => box.loadedAt).length}
+          boxCount={shipment.boxes.filter(box => box.loadedAt).length}
         />
       </ConfirmSheet>
     </>

@@ -9,6 +9,7 @@ import {
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import {toggleItem} from '@/shared/lib/toggleItem';
 
 /** A zone's due deliveries and pickups together. */
 interface ZoneChoice extends Pick<BoardZone, 'zoneId' | 'zoneName'> {
@@ -54,12 +55,7 @@ export function useZoneChoices(date: string): ZoneChoices {
     zoneIds,
     stopCount: sumBy(plannedZones, zone => zone.shipmentCount),
     weightLb: sumBy(plannedZones, zone => zone.weightLb),
-    toggleZone: ({zoneId, isChecked}) =>
-      setCheckedIds(
-        isChecked
-          ? checkedIds.filter(id => id !== zoneId)
-          : [...checkedIds, zoneId],
-      ),
+    toggleZone: ({zoneId}) => setCheckedIds(ids => toggleItem(ids, zoneId)),
     clearZones: () => setCheckedIds([]),
   };
 }

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useTextSharing} from '@/shared/services/useTextSharing';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
-import {useSecretSharing} from '../model/useSecretSharing';
 
 interface SecretScreenProps {
   title: string;
@@ -23,7 +23,7 @@ export function SecretScreen({
 }: SecretScreenProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const shareSecret = useSecretSharing(secret);
+  const shareText = useTextSharing();
 
   return (
     <Screen
@@ -34,7 +34,7 @@ export function SecretScreen({
           <Button
             icon="share-variant"
             label={t('common.share')}
-            onPress={shareSecret}
+            onPress={() => shareText(secret)}
           />
           <Button
             variant="outline"

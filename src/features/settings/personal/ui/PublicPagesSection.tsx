@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useTextSharing} from '@/shared/services/useTextSharing';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -12,7 +13,8 @@ import {SettingsRow} from './SettingsRow';
 
 export function PublicPagesSection(): ReactElement | null {
   const {t} = useTranslation();
-  const {portalUrl, shareUrl} = usePortalAddress();
+  const portalUrl = usePortalAddress();
+  const shareText = useTextSharing();
   const sheet = useDisclosure();
 
   if (portalUrl === undefined) {
@@ -46,7 +48,7 @@ export function PublicPagesSection(): ReactElement | null {
             <Button
               icon="share-variant"
               label={t('publicPages.shareAddress')}
-              onPress={() => shareUrl(portalUrl)}
+              onPress={() => shareText(portalUrl)}
             />
           </Sheet>
         </>

@@ -10,12 +10,12 @@ import {
   type ProofPosition,
   type Route,
 } from '@tramo/domain';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {getQueryKey, useApiQuery} from '@/shared/api/queryHooks';
 import type {RouteParams} from '@/shared/navigation/routeParams';
-import {useAppNavigation} from '@/shared/navigation/screens';
+import {useExitAfterRender} from '@/shared/navigation/useExitAfterRender';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
 
@@ -42,11 +42,9 @@ export function useLocationCorrection({
   batchId,
 }: RouteParams['CorrectLocation']): LocationCorrection {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const {queryClient} = useServices();
   const showToast = useToast();
   const [handledCount, setHandledCount] = useState(0);
-  const isFinished = handledCount >= pins.length;
   const pinIndex = Math.min(handledCount, pins.length - 1);
   const [change, setChange] = useState<{point: LatLng | null} | null>(null);
   const pin = getElement(pins, pinIndex);
@@ -63,12 +61,7 @@ export function useLocationCorrection({
     : undefined;
   const storedPoint = getCoordinates(pin);
 
-  // An effect runs after the render that clears `change`, so the discard guard lets the screen go.
-  useEffect(() => {
-    if (isFinished) {
-      navigation.goBack();
-    }
-  }, [isFinished, navigation]);
+  useExitAfterRender(handledCount >= pins.length);
 
   function showNextPin(): void {
     setChange(null);

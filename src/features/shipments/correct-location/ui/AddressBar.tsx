@@ -1,6 +1,7 @@
 import type {PinGroup} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatFullAddress} from '@/entities/location/model/formatFullAddress';
 import {CallIconButton} from '@/entities/phone/ui/CallButton';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {createStyleHook} from '@/shared/theme/themeHooks';
@@ -13,10 +14,7 @@ import {useMapSearch} from '../model/useMapSearch';
 export function AddressBar({pin}: {pin: PinGroup}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {addressText, postalCode} = pin;
-  const address = addressText.includes(postalCode)
-    ? addressText
-    : `${addressText} ${postalCode}`;
+  const address = formatFullAddress(pin);
   const searchInMaps = useMapSearch(address);
   return (
     <Column gap="sm" style={styles.bar}>

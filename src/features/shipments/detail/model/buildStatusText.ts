@@ -1,6 +1,5 @@
 import {
   CLIENT_STATUS_LABELS,
-  countDeliveredBoxes,
   isAppliedSuccess,
   listMilestones,
   type Locale,
@@ -8,6 +7,7 @@ import {
   type ShipmentDetail,
 } from '@tramo/domain';
 import type {TFunction} from 'i18next';
+import {describePartialDelivery} from '@/entities/proof/model/describePartialDelivery';
 import type {Formatters} from '@/shared/i18n/formatters';
 
 /** Returns the proof that gave the shipment its status, if one did. */
@@ -59,10 +59,7 @@ export function buildStatusText(
     time && formatDateTime(time),
     shipment.clientStatus === 'partly_delivered' &&
       proof &&
-      t('partialDelivery.delivered', {
-        count: countDeliveredBoxes(proof),
-        total: proof.snapshot.boxCount,
-      }),
+      describePartialDelivery(t, proof),
     proof && describeOutcome(t, proof),
     shipment.trackingUrl,
   ]

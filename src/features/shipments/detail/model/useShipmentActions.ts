@@ -12,22 +12,21 @@ import {useTranslation} from 'react-i18next';
 import {useCompany} from '@/entities/company/model/useCompany';
 import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
 import {useHoldCommands} from '@/entities/shipment/model/useHoldCommands';
-import {useAction} from '@/shared/api/mutationHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useLocale} from '@/shared/i18n/useLocale';
-import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
+import {useSheetGroup, type SheetGroup} from '@/shared/lib/useSheetGroup';
 import {useAppNavigation} from '@/shared/navigation/screens';
-import {useDevice} from '@/shared/services/AppServices';
 import {usePermission, useToast} from '@/shared/services/storeHooks';
+import {useTextSharing} from '@/shared/services/useTextSharing';
 import type {SheetAction} from '@/shared/ui/ActionSheet';
 import {buildStatusText} from './buildStatusText';
+
+type SheetName = 'cancel' | 'reschedule' | 'replaceLink';
 
 interface ShipmentActions {
   /** The actions that the shipment's state and the user's role allow. */
   actions: (SheetAction | false)[];
-  cancelSheet: Disclosure;
-  rescheduleSheet: Disclosure;
-  replaceLinkSheet: Disclosure;
+  sheets: SheetGroup<SheetName>;
 }
 
 export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
@@ -35,11 +34,9 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const formatters = useFormatters();
-  const {sharing} = useDevice();
+  const shareText = useTextSharing();
   const {printLabels} = useLabelPrinter();
-  const cancelSheet = useDisclosure();
-  const rescheduleSheet = useDisclosure();
-  const replaceLinkSheet = useDisclosure();
+  const sheets = useSheetGroup<SheetName>();
   const canResolveReview = usePermission('resolveReview');
   const canEditBilling = usePermission('editBilling');
   const canEditSettings = usePermission('editSettings');
@@ -47,20 +44,16 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
     getCancellationPermission(shipment, useCompany().maxAttempts),
   );
   const holdCommands = useHoldCommands(shipment.id, useToast());
-  const shareAction = useAction(() =>
-    sharing.shareText(buildStatusText(t, locale, formatters, shipment)),
-  );
   const {id: shipmentId, importId} = shipment;
 
   return {
-    cancelSheet,
-    rescheduleSheet,
-    replaceLinkSheet,
+    sheets,
     actions: [
       {
         icon: 'share-variant',
         label: t('shipmentDetail.shareStatus'),
-        onPress: shareAction.mutate,
+        onPress: () =>
+          shareText(buildStatusText(t, locale, formatters, shipment)),
       },
       {
         icon: 'pencil-outline',
@@ -70,7 +63,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
       canRescheduleShipment(shipment) && {
         icon: 'calendar-arrow-right',
         label: t('reschedule.action'),
-        onPress: rescheduleSheet.open,
+        onPress: () => sheets.openSheet('reschedule'),
       },
       {
         icon: 'printer-outline',
@@ -107,7 +100,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
       shipment.trackingUrl !== null && {
         icon: 'link-variant-off',
         label: t('trackingLink.replace'),
-        onPress: replaceLinkSheet.open,
+        onPress: () => sheets.openSheet('replaceLink'),
       },
       canEditBilling && {
         icon: 'cash-plus',
@@ -119,7 +112,7 @@ export function useShipmentActions(shipment: ShipmentDetail): ShipmentActions {
           icon: 'cancel',
           label: t('cancellation.confirm'),
           isDestructive: true,
-          onPress: cancelSheet.open,
+          onPress: () => sheets.openSheet('cancel'),
         },
       canEditSettings &&
         canEraseRecipient(shipment) && {

@@ -1,11 +1,11 @@
 import {
-  countDeliveredBoxes,
   isAppliedSuccess,
   type Shipment,
   type ShipmentDetail,
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {describePartialDelivery} from '@/entities/proof/model/describePartialDelivery';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -45,10 +45,7 @@ export function RemainderBanners({
           icon="package-variant-closed-remove"
           title={
             partialProof
-              ? t('partialDelivery.delivered', {
-                  count: countDeliveredBoxes(partialProof),
-                  total: partialProof.snapshot.boxCount,
-                })
+              ? describePartialDelivery(t, partialProof)
               : t('shipmentEvent.remainder_created')
           }
           message={remainders

@@ -42,8 +42,7 @@ function ShipmentDetailContent({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {actions, cancelSheet, rescheduleSheet, replaceLinkSheet} =
-    useShipmentActions(shipment);
+  const {actions, sheets} = useShipmentActions(shipment);
   const {trackingCode, route} = shipment;
   const {maxAttempts} = useCompany();
   const canAssign =
@@ -113,18 +112,15 @@ function ShipmentDetailContent({
       </ScrollBody>
       <RescheduleSheet
         shipment={shipment}
-        isOpen={rescheduleSheet.isOpen}
-        onClose={rescheduleSheet.close}
+        {...sheets.getSheetProps('reschedule')}
       />
       <ReplaceLinkSheet
         shipmentId={shipment.id}
-        isOpen={replaceLinkSheet.isOpen}
-        onClose={replaceLinkSheet.close}
+        {...sheets.getSheetProps('replaceLink')}
       />
       <CancelShipmentSheet
         shipment={shipment}
-        isOpen={cancelSheet.isOpen}
-        onClose={cancelSheet.close}
+        {...sheets.getSheetProps('cancel')}
       />
     </Screen>
   );

@@ -126,9 +126,7 @@ export function ScanStep({
                 message={selectedScan.result.barcode}
               />
             )}
-            {selectedScan && !selectedScan.result && (
-              <ScanErrorCard scan={selectedScan} queue={scanQueue} />
-            )}
+            <ScanErrorCard queue={scanQueue} />
           </>
         }
         renderItem={selection => (

@@ -68,9 +68,7 @@ export function InventoryCountScreen(): ReactElement {
                 result={selectedScan.result}
               />
             )}
-            {selectedScan && !selectedScan.result && (
-              <ScanErrorCard scan={selectedScan} queue={scanQueue} />
-            )}
+            <ScanErrorCard queue={scanQueue} />
             {count && <CountProgressCard count={count} />}
             <ChipGroup
               options={COUNT_DIFFERENCE_TYPES.map(type => ({

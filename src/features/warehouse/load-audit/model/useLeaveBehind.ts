@@ -2,6 +2,7 @@ import {warehouseEndpoints, type UnloadedBox} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '@/shared/api/mutationHooks';
+import {toggleItem} from '@/shared/lib/toggleItem';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useToast} from '@/shared/services/storeHooks';
 
@@ -44,10 +45,7 @@ export function useLeaveBehind(
       setMissingBoxIds([selectedBox.id]);
       sheet.open();
     },
-    toggleBox: boxId =>
-      setMissingBoxIds(ids =>
-        ids.includes(boxId) ? ids.filter(id => id !== boxId) : [...ids, boxId],
-      ),
+    toggleBox: boxId => setMissingBoxIds(ids => toggleItem(ids, boxId)),
     leaveStopBehind: stopId =>
       mutation.mutate({
         params: {id: routeId},

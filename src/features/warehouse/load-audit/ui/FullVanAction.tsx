@@ -2,8 +2,8 @@ import {getElement, groupBy, sumBy, type LoadAudit} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MoveStopsSheet} from '@/entities/route/ui/MoveStopsSheet';
+import {UnloadBanner} from '@/entities/route/ui/UnloadBanner';
 import type {Disclosure} from '@/shared/lib/useDisclosure';
-import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 
 interface FullVanActionProps {
@@ -41,13 +41,7 @@ export function FullVanAction({
         message={t('fullVan.message', {count: stopIds.length})}
         source={audit}
         stopIds={stopIds}>
-        {loadedBoxCount > 0 && (
-          <Banner
-            tone="warning"
-            icon="dolly"
-            title={t('routeDetail.unloadBoxes', {count: loadedBoxCount})}
-          />
-        )}
+        <UnloadBanner boxCount={loadedBoxCount} />
       </MoveStopsSheet>
     </>
   );

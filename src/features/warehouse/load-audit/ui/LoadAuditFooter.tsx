@@ -6,6 +6,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DispatchButton} from '@/entities/route/ui/DispatchButton';
+import {UnloadBanner} from '@/entities/route/ui/UnloadBanner';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
 import {usePermission} from '@/shared/services/storeHooks';
 import {Banner} from '@/shared/ui/Banner';
@@ -58,15 +59,7 @@ export function LoadAuditFooter({route}: {route: LoadAudit}): ReactElement {
     );
   }
   if (!canDispatch && route.boxesToUnload.length > 0) {
-    return (
-      <Banner
-        tone="warning"
-        icon="dolly"
-        title={t('routeDetail.unloadBoxes', {
-          count: route.boxesToUnload.length,
-        })}
-      />
-    );
+    return <UnloadBanner boxCount={route.boxesToUnload.length} />;
   }
   if (!canDispatch) {
     return missingBoxCount > 0 ? (

@@ -83,9 +83,10 @@ export function LoadAuditScreen({
                 />
                 <ScanQueueStatus queue={scanQueue} />
                 {currentResult && <LoadResultCard result={currentResult} />}
-                {correction && <LoadCorrectionCard correction={correction} />}
-                {selectedScan && !selectedScan.result && !correction && (
-                  <ScanErrorCard scan={selectedScan} queue={scanQueue} />
+                {correction ? (
+                  <LoadCorrectionCard correction={correction} />
+                ) : (
+                  <ScanErrorCard queue={scanQueue} />
                 )}
                 <LoadProgressCard route={audit} />
                 <UnloadSection boxes={audit.boxesToUnload} />

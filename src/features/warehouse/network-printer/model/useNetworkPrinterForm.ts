@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {connectToPrinter} from '@/entities/label/model/connectToPrinter';
@@ -6,7 +6,7 @@ import {parsePrinterAddress} from '@/entities/label/model/parsePrinterAddress';
 import {useAction} from '@/shared/api/mutationHooks';
 import type {FormSubmission} from '@/shared/api/useApiForm';
 import {createUserMessage, useSchemaForm} from '@/shared/lib/useSchemaForm';
-import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {useExitAfterRender} from '@/shared/navigation/useExitAfterRender';
 import {useServices} from '@/shared/services/AppServices';
 import {usePreference} from '@/shared/services/storeHooks';
 import {
@@ -31,7 +31,6 @@ interface NetworkPrinterForm extends FormSubmission {
 export function useNetworkPrinterForm(): NetworkPrinterForm {
   const {t} = useTranslation();
   const {device, preferenceStore} = useServices();
-  const exitScreen = useScreenExit();
   const [savedPrinter] = usePreference('networkPrinter');
   const [isSaved, setIsSaved] = useState(false);
   const {control, handleSubmit, formState} = useSchemaForm(
@@ -64,15 +63,7 @@ export function useNetworkPrinterForm(): NetworkPrinterForm {
     setIsSaved(true);
   }
 
-  // The screen closes after the render that turns off its question about unsaved changes.
-  const leaveScreen = useEffectEvent(() =>
-    exitScreen(t('networkPrinter.saved')),
-  );
-  useEffect(() => {
-    if (isSaved) {
-      leaveScreen();
-    }
-  }, [isSaved]);
+  useExitAfterRender(isSaved, t('networkPrinter.saved'));
 
   return {
     control,

@@ -65,9 +65,7 @@ export function ReceivingScreen(): ReactElement {
             receiving={receiving}
           />
         )}
-        {selectedScan && !selectedScan.result && (
-          <ScanErrorCard scan={selectedScan} queue={scanQueue} />
-        )}
+        <ScanErrorCard queue={scanQueue} />
         {progressQuery.data && (
           <ReceivingProgressCard progress={progressQuery.data} />
         )}

@@ -3,16 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '@/shared/ui/Banner';
 
 export function UnloadBanner({
-  loadedBoxCount,
+  boxCount,
+  message,
 }: {
-  loadedBoxCount: number;
+  boxCount: number;
+  message?: string;
 }): ReactElement | null {
   const {t} = useTranslation();
-  return loadedBoxCount === 0 ? null : (
+  return boxCount === 0 ? null : (
     <Banner
       tone="warning"
       icon="dolly"
-      title={t('routeDetail.unloadBoxes', {count: loadedBoxCount})}
+      title={t('routeDetail.unloadBoxes', {count: boxCount})}
+      message={message}
     />
   );
 }
