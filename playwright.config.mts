@@ -6,12 +6,13 @@ import {getChromiumOptions} from './dev/server/getChromiumOptions.ts';
 // The test runs `npm run dev` on its own database and ports, so a running instance is left alone.
 const PORT_OFFSET = 1000;
 const {DATABASE_URL, PORT, METRO_PORT} = readDevSettings();
+const serverUrl = `http://127.0.0.1:${PORT + PORT_OFFSET}`;
 const previewUrl = `http://localhost:${METRO_PORT + PORT_OFFSET}`;
 
 export default defineConfig({
   testDir: 'test/e2e',
   reporter: 'list',
-  metadata: {serverUrl: `http://127.0.0.1:${PORT + PORT_OFFSET}`},
+  metadata: {serverUrl},
   workers: 1,
   timeout: 300_000,
   expect: {timeout: 20_000},
@@ -23,8 +24,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: 'npm run db:reset && npm run dev',
-    url: `${previewUrl}/status`,
+    command: 'npm run db:reset -- --no-seed && npm run dev',
+    url: `${serverUrl}/health`,
     timeout: 300_000,
     gracefulShutdown: {signal: 'SIGTERM', timeout: 5000},
     env: {

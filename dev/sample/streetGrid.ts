@@ -91,7 +91,7 @@ export const NEIGHBORHOODS: Neighborhood[] = [
     ],
   },
   {
-    name: 'Río Piedras',
+    name: 'Río Piedras, Santa Rita y Universidad',
     postalCode: '00925',
     northWest: {lat: 18.4035, lng: -66.056},
     firstHouseNumber: 10,

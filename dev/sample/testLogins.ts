@@ -18,6 +18,14 @@ export const TEST_LOGINS = {
   marisol: createLogin('driver', 'Marisol Vega', 'marisol'),
   javier: createLogin('driver', 'Javier Colón', 'javier'),
   nilda: createLogin('driver', 'Nilda Rosario', 'nilda'),
+  yadira: createLogin('driver', 'Yadira Cruz', 'yadira'),
+  carlos: createLogin('driver', 'Carlos Negrón', 'carlos'),
+  wilfredo: createLogin('driver', 'Wilfredo Acevedo', 'wilfredo'),
+  angeles: createLogin(
+    'driver',
+    'María de los Ángeles Santiago Berríos',
+    'angeles',
+  ),
 };
 
 /** Of the sample client Casa Almendro. */

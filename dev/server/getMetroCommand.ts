@@ -1,4 +1,5 @@
 import {execFileSync} from 'node:child_process';
+import {availableParallelism} from 'node:os';
 import type {ConcurrentlyCommandInput} from 'concurrently';
 
 const OFFLINE_EXPO_ENVIRONMENT = {
@@ -31,7 +32,8 @@ export function getMetroCommand({
 }: MetroOptions): ConcurrentlyCommandInput {
   return {
     name: 'metro',
-    command: `expo start dev --web --port ${port} ${lan ? '--lan' : '--localhost'}`,
+    // By default Metro uses only one of two cores.
+    command: `expo start dev --web --port ${port} --max-workers ${availableParallelism()} ${lan ? '--lan' : '--localhost'}`,
     env: {
       ...OFFLINE_EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: apiUrl,

@@ -1,12 +1,11 @@
+import {parseArgs} from 'node:util';
 import {runScript} from '@tramo/server/app/cli/script.ts';
-import {dropDatabase} from './databaseAdmin.ts';
+import {dropDatabase, prepareDatabase} from './databaseAdmin.ts';
 import {readDevSettings} from './devSettings.ts';
-import {
-  inspectDatabase,
-  prepareSampleDatabase,
-} from './seed/prepareSampleDatabase.ts';
+import {inspectDatabase, seedEmptyDatabase} from './seed/seedEmptyDatabase.ts';
 
 runScript(async () => {
+  const {values} = parseArgs({options: {'no-seed': {type: 'boolean'}}});
   const settings = readDevSettings();
   if ((await inspectDatabase(settings.DATABASE_URL)) === 'foreign') {
     throw new Error(
@@ -14,5 +13,8 @@ runScript(async () => {
     );
   }
   await dropDatabase(settings.DATABASE_URL);
-  await prepareSampleDatabase(settings);
+  await prepareDatabase(settings.DATABASE_URL);
+  if (!values['no-seed']) {
+    await seedEmptyDatabase(settings);
+  }
 });

@@ -1,6 +1,5 @@
 import {networkInterfaces} from 'node:os';
 import {parseArgs} from 'node:util';
-import {PORTAL_PATH} from '@tramo/domain';
 import {runScript} from '@tramo/server/app/cli/script.ts';
 import concurrently from 'concurrently';
 import {
@@ -8,9 +7,10 @@ import {
   TEST_LOGINS,
   TEST_PASSWORD,
 } from '../sample/testLogins.ts';
+import {buildPreviewBundle} from './buildPreviewBundle.ts';
+import {prepareDatabase} from './databaseAdmin.ts';
 import {readDevSettings} from './devSettings.ts';
 import {getMetroCommand} from './getMetroCommand.ts';
-import {prepareSampleDatabase} from './seed/prepareSampleDatabase.ts';
 
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -25,17 +25,17 @@ function findLanAddress(): string {
 runScript(async () => {
   const {lan} = parseArgs({options: {lan: {type: 'boolean'}}}).values;
   const settings = readDevSettings();
-  await prepareSampleDatabase(settings);
+  await prepareDatabase(settings.DATABASE_URL);
 
   const host = lan ? findLanAddress() : '127.0.0.1';
   const apiUrl = `http://${host}:${settings.PORT}`;
+  const previewUrl = `http://localhost:${settings.METRO_PORT}`;
   console.log(
     [
       '',
-      `Browser preview  http://localhost:${settings.METRO_PORT}`,
+      `Browser preview  ${previewUrl}`,
       `Metro (phone)    http://${lan ? host : 'localhost'}:${settings.METRO_PORT}`,
       `API              ${apiUrl}`,
-      `Client portal    ${apiUrl}${PORTAL_PATH}`,
       'Files to import  dev/sample/files',
       '',
       `Test logins (password: ${TEST_PASSWORD})`,
@@ -61,6 +61,7 @@ runScript(async () => {
     ],
     {killOthersOn: ['failure', 'success']},
   );
+  void buildPreviewBundle(previewUrl);
   // A failed process has already printed its own error.
   await result.catch(() => process.exit(1));
 });

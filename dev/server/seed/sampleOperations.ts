@@ -2,29 +2,34 @@ import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {
   cashEndpoints,
+  DEFAULT_FAILURE_REASONS,
   getAmountDue,
   getCoordinates,
   getElement,
   getRemainingAmount,
   mediaEndpoints,
+  newProofSchema,
   optimizeStopOrder,
-  proofEndpoints,
   routeEndpoints,
   warehouseEndpoints,
-  type EndpointInput,
+  type NewProof,
   type PaymentMethod,
   type Proof,
   type Route,
   type ShipmentWithBoxes,
   type Stop,
 } from '@tramo/domain';
+import {recordProof} from '@tramo/server/operations/proofs/recordProof.ts';
 import type {HttpClient} from '../../http/createHttpClient.ts';
 import {SAMPLE_DEPOT} from '../../sample/streetGrid.ts';
 import type {LoginName} from '../../sample/testLogins.ts';
+import {loadInBulk} from './bulkScans.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
 /** About 30 m. */
 const MAX_GPS_ERROR_DEGREES = 0.0003;
+const FAILURE_RATE = 0.05;
+const NOBODY_HOME = getElement(DEFAULT_FAILURE_REASONS.es, 0);
 
 /** Assigned by stop number. */
 const PAYMENT_METHOD_CYCLE: PaymentMethod[] = [
@@ -49,7 +54,11 @@ export async function receiveShipments(
   }
 }
 
-/** Creates an optimized draft route for the clock's current date. */
+function hasAfternoonWindow({shipment: {windowStart}}: Stop): boolean {
+  return windowStart !== null && windowStart >= '12:00';
+}
+
+/** Creates a draft route for the clock's current date, in the shortest order with the afternoon windows last. */
 export async function planRoute(
   {getApi, getUserId, clock}: SampleCompany,
   driver: LoginName,
@@ -72,7 +81,12 @@ export async function planRoute(
     }) ?? stops;
   return api.request(routeEndpoints.reorder, {
     params: {id},
-    body: {stopIds: orderedStops.map(stop => stop.id)},
+    body: {
+      stopIds: [
+        ...orderedStops.filter(stop => !hasAfternoonWindow(stop)),
+        ...orderedStops.filter(hasAfternoonWindow),
+      ].map(stop => stop.id),
+    },
   });
 }
 
@@ -95,7 +109,7 @@ export async function loadAndDispatchRoute(
   company: SampleCompany,
   route: Route,
 ): Promise<Route> {
-  await loadStops(company, route.type === 'delivery' ? route.stops : []);
+  await loadInBulk(company, route);
   return company
     .getApi('dispatcher')
     .request(routeEndpoints.dispatch, {params: {id: route.id}, body: {}});
@@ -129,12 +143,12 @@ export async function uploadSampleImage(
 
 /** Records a delivery at the stop's address with the media that it requires, a few minutes after the previous event. */
 export async function recordSampleProof(
-  {getApi, getRandom, clock}: SampleCompany,
+  {getApi, getRandom, clock, runCommandAs}: SampleCompany,
   driver: LoginName,
   {id, seq, shipment, proofRules}: Stop,
-  overrides: Partial<EndpointInput<typeof proofEndpoints.create>['body']> = {},
+  overrides: Partial<NewProof> = {},
 ): Promise<Proof> {
-  clock.advanceMinutes(4 + 3 * getRandom());
+  clock.advanceMinutes(2 + 3 * getRandom());
   const api = getApi(driver);
   const {lat, lng} = getCoordinates(shipment) ?? SAMPLE_DEPOT;
   const isSuccess = overrides.kind !== 'failed';
@@ -143,28 +157,45 @@ export async function recordSampleProof(
     PAYMENT_METHOD_CYCLE,
     seq % PAYMENT_METHOD_CYCLE.length,
   );
-  return api.request(proofEndpoints.create, {
-    body: {
-      id: randomUUID(),
-      stopId: id,
-      kind: 'delivered',
-      at: clock.getTime().toISOString(),
-      lat: lat + getRandom() * MAX_GPS_ERROR_DEGREES,
-      lng,
-      accuracyM: 8,
-      receiverName: isSuccess ? shipment.recipientName : null,
-      photoUrl:
-        isSuccess && proofRules.requirePhoto
-          ? await uploadSampleImage(api, 'doorstep.jpg')
-          : null,
-      signatureUrl:
-        isSuccess && proofRules.requireSignature
-          ? await uploadSampleImage(api, 'signature.png')
-          : null,
-      payment: isSuccess && amount ? {method, amount} : null,
-      ...overrides,
-    },
+  const proof = newProofSchema.parse({
+    id: randomUUID(),
+    stopId: id,
+    kind: 'delivered',
+    at: clock.getTime().toISOString(),
+    lat: lat + getRandom() * MAX_GPS_ERROR_DEGREES,
+    lng,
+    accuracyM: 8,
+    receiverName: isSuccess ? shipment.recipientName : null,
+    photoUrl:
+      isSuccess && proofRules.requirePhoto
+        ? await uploadSampleImage(api, 'doorstep.jpg')
+        : null,
+    signatureUrl:
+      isSuccess && proofRules.requireSignature
+        ? await uploadSampleImage(api, 'signature.png')
+        : null,
+    payment: isSuccess && amount ? {method, amount} : null,
+    ...overrides,
   });
+  return runCommandAs(driver, context => recordProof(context, proof));
+}
+
+/** Records a proof for each stop, and returns the few stops whose visit fails. */
+export async function visitStops(
+  company: SampleCompany,
+  driver: LoginName,
+  stops: Stop[],
+): Promise<Stop[]> {
+  const failedStops = stops.filter(() => company.getRandom() < FAILURE_RATE);
+  for (const stop of stops) {
+    await recordSampleProof(
+      company,
+      driver,
+      stop,
+      failedStops.includes(stop) ? {kind: 'failed', reason: NOBODY_HOME} : {},
+    );
+  }
+  return failedStops;
 }
 
 /** Closes the route, whose driver hands in all their cash but `shortage`. */

@@ -6,9 +6,11 @@ import {
   userEndpoints,
   zoneEndpoints,
   type Client,
-  type DriverLimits,
 } from '@tramo/domain';
 import {signAccessToken} from '@tramo/server/accounts/sessions/accessTokens.ts';
+import type {CommandContext} from '@tramo/server/platform/context.ts';
+import type {Database} from '@tramo/server/platform/db/query.ts';
+import {runCommand} from '@tramo/server/platform/db/runCommand.ts';
 import {createCompany} from '@tramo/server/settings/createCompany.ts';
 import {
   createHttpClient,
@@ -26,22 +28,7 @@ import {
   SAMPLE_TIME_ZONE,
   type SampleClock,
 } from './sampleClock.ts';
-
-/** The default driver of each of `NEIGHBORHOODS`. */
-export const ZONE_DRIVERS: LoginName[] = [
-  'luis',
-  'marisol',
-  'javier',
-  'nilda',
-  'nilda',
-];
-
-const DRIVER_LIMITS: Record<string, Partial<DriverLimits>> = {
-  luis: {maxWeightLb: 600},
-  marisol: {maxWeightLb: 600, maxVolumeFt3: 120},
-  javier: {maxWeightLb: 1500},
-  nilda: {shiftStart: '08:00', shiftEnd: '19:00', maxWeightLb: 150},
-};
+import {DRIVER_LIMITS, DRIVERS} from './sampleDrivers.ts';
 
 interface SampleClient extends Client {
   initials: string;
@@ -49,11 +36,17 @@ interface SampleClient extends Client {
 
 /** What each seeding step works with. */
 export interface SampleCompany {
+  db: Database;
   clock: SampleClock;
   clients: SampleClient[];
   getRandom: () => number;
   getUserId: (login: LoginName) => string;
   getApi: (login: LoginName) => HttpClient;
+  /** Runs the server's commands in one transaction. It is for scans and proofs, where HTTP would take most of the time. */
+  runCommandAs: <Result>(
+    login: LoginName,
+    command: (context: CommandContext) => Promise<Result>,
+  ) => Promise<Result>;
 }
 
 async function seedClients(api: HttpClient): Promise<SampleClient[]> {
@@ -71,11 +64,8 @@ async function seedClients(api: HttpClient): Promise<SampleClient[]> {
       defaultInstructionId: signature.id,
     },
     {name: 'Librería Coquí', initials: 'LC'},
-    {
-      name: 'Tecno Caribe',
-      initials: 'TC',
-      defaultInstructionId: signature.id,
-    },
+    {name: 'Tecno Caribe', initials: 'TC'},
+    {name: 'Distribuidora de Efectos Escolares del Atlántico', initials: 'DA'},
   ];
   return Promise.all(
     clients.map(async ({initials, ...body}) => ({
@@ -87,9 +77,10 @@ async function seedClients(api: HttpClient): Promise<SampleClient[]> {
 
 /** Creates the company with its users, zones, instructions and clients. */
 export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
+  const {dependencies} = server;
   const {admin, ...otherLogins} = TEST_LOGINS;
   const adminUser = await createCompany(
-    server.dependencies.pool,
+    dependencies.pool,
     {
       name: 'Reparto Ceiba',
       homeDepot: SAMPLE_DEPOT,
@@ -106,12 +97,36 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
   }
 
   // A token is signed per request, because the sample's clock jumps past a token's lifetime.
+  function signToken(login: LoginName): Promise<string> {
+    return signAccessToken(dependencies, {
+      userId: getUserId(login),
+      passwordVersion: 0,
+    });
+  }
+
   function getApi(login: LoginName): HttpClient {
-    return createHttpClient(server.url, () =>
-      signAccessToken(server.dependencies, {
-        userId: getUserId(login),
-        passwordVersion: 0,
-      }),
+    return createHttpClient(server.url, () => signToken(login));
+  }
+
+  async function runCommandAs<Result>(
+    login: LoginName,
+    command: (context: CommandContext) => Promise<Result>,
+  ): Promise<Result> {
+    const caller = await dependencies.authenticateCaller(
+      dependencies,
+      await signToken(login),
+    );
+    return runCommand(
+      {
+        ...caller,
+        dependencies,
+        db: dependencies.pool,
+        companyId: caller.company.id,
+        now: dependencies.clock.now(),
+        idempotencyKey: null,
+        signal: new AbortController().signal,
+      },
+      command,
     );
   }
 
@@ -124,13 +139,13 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
         ...user,
         ...DRIVER_LIMITS[login],
         password: TEST_PASSWORD,
-        phone: `787-555-019${userIds.size}`,
+        phone: `787-555-0${185 + userIds.size}`,
       },
     });
     userIds.set(login, id);
   }
   for (const [index, {name, postalCode}] of NEIGHBORHOODS.entries()) {
-    const driver = ZONE_DRIVERS[index];
+    const driver = DRIVERS[index];
     await api.request(zoneEndpoints.create, {
       body: {
         name,
@@ -141,10 +156,12 @@ export async function seedCompany(server: LocalServer): Promise<SampleCompany> {
   }
 
   return {
+    db: dependencies.pool,
     clock,
     clients: await seedClients(api),
     getRandom: createSeededRandom(7),
     getUserId,
     getApi,
+    runCommandAs,
   };
 }

@@ -18,6 +18,11 @@ import type {SampleCompany} from './seedCompany.ts';
 const SANTURCE = getElement(NEIGHBORHOODS, 0);
 const APARTMENTS = ['2B', '3A', '4C', '5C', '6A', '7B', '9A', '12D'];
 const DAMAGED_REASON = getElement(DEFAULT_FAILURE_REASONS.es, 5);
+const LONG_RECIPIENT = {
+  recipientName: 'María Concepción Villafañe de Carrasquillo',
+  addressText:
+    '1412 Ave. Fernández Juncos, Condominio Torres del Parque Central, Torre Norte, Apt. 1204, San Juan',
+};
 
 /** Puts a loaded delivery next on Luis's route for each of `overrides`, and returns the stops in that order. */
 async function addDeliveries(
@@ -70,7 +75,7 @@ export async function seedDoorstep(company: SampleCompany): Promise<void> {
       boxCount: 1,
       notes: '',
     })),
-    {boxCount: 3, instructionId: instruction.id},
+    {...LONG_RECIPIENT, boxCount: 3, instructionId: instruction.id},
   ]);
 
   const partialStop = getElement(stops, 0);

@@ -3,142 +3,79 @@ import {
   createSeededRandom,
   getElement,
   proofEndpoints,
-  rateEndpoints,
   settlementEndpoints,
   shipmentEndpoints,
   type PartyKey,
-  type RateUnit,
 } from '@tramo/domain';
-import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
-import type {LoginName} from '../../sample/testLogins.ts';
+import {receiveInBulk} from './bulkScans.ts';
+import {DRIVERS, getNeighborhood, type DriverName} from './sampleDrivers.ts';
 import {
   closeRouteWithDeposit,
   dispatchShipments,
-  receiveShipments,
   recordSampleProof,
+  visitStops,
 } from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import {seedBillingDetails} from './seedBillingDetails.ts';
-import {ZONE_DRIVERS, type SampleCompany} from './seedCompany.ts';
+import type {SampleCompany} from './seedCompany.ts';
 import {seedLearnedPin} from './seedLearnedPin.ts';
+import {seedRates} from './seedRates.ts';
 
-type PriceList = [unit: RateUnit, amount: string][];
-type PastRoute = [daysAgo: number, driver: LoginName, stopCount: number];
+const PAST_DAY_COUNT = 28;
+/** The work of these last days is not settled. */
+const OPEN_DAY_COUNT = 7;
+const ROUTES_PER_DAY = 2;
+/** The tables grow faster than autovacuum updates the planner's statistics. */
+const DAYS_PER_ANALYZE = 11;
+/** The stops of a route, from Sunday to Saturday. Past days are lighter than today, because each stop delays the first start. */
+const STOP_COUNTS_BY_WEEKDAY = [0, 17, 14, 12, 13, 16, 6];
 
-/** Nilda has none, so that the overview shows work without a rate. */
-const DRIVER_RATES: [LoginName, PriceList][] = [
-  [
-    'luis',
-    [
-      ['stop', '2.00'],
-      ['lb', '0.05'],
-      ['day', '45.00'],
-    ],
-  ],
-  [
-    'marisol',
-    [
-      ['stop', '2.00'],
-      ['day', '45.00'],
-    ],
-  ],
-  [
-    'javier',
-    [
-      ['address', '2.75'],
-      ['route', '30.00'],
-    ],
-  ],
-];
-
-/** In the order of the company's clients. */
-const CLIENT_RATES: PriceList[] = [
-  [
-    ['package', '18.50'],
-    ['ft3', '2.25'],
-  ],
-  [['package', '24.00']],
-  [['box', '12.75']],
-  [
-    ['package', '19.00'],
-    ['lb', '0.125'],
-  ],
-];
-
-const SETTLED_ROUTES: PastRoute[] = [
-  [14, 'luis', 4],
-  [13, 'marisol', 4],
-  [11, 'javier', 3],
-  [9, 'luis', 4],
-];
-const UNSETTLED_ROUTES: PastRoute[] = [
-  [6, 'luis', 5],
-  [5, 'marisol', 4],
-  [4, 'javier', 4],
-  [4, 'nilda', 3],
-  [3, 'luis', 4],
-];
-
-async function seedRates({
-  getApi,
-  getUserId,
-  clients,
-}: SampleCompany): Promise<PartyKey[]> {
-  const priceLists = [
-    ...DRIVER_RATES.map(([driver, prices]) => ({
-      party: {partyType: 'driver', partyId: getUserId(driver)} as const,
-      prices,
-    })),
-    ...CLIENT_RATES.map((prices, index) => ({
-      party: {
-        partyType: 'client',
-        partyId: getElement(clients, index).id,
-      } as const,
-      prices,
-    })),
-  ];
-  for (const {party, prices} of priceLists) {
-    for (const [unit, amount] of prices) {
-      await getApi('manager').request(rateEndpoints.create, {
-        body: {...party, unit, amount},
-      });
-    }
-  }
-  return priceLists.map(({party}) => party);
-}
-
-async function completeRoutes(
+async function completeRoute(
   company: SampleCompany,
-  pastRoutes: PastRoute[],
+  driver: DriverName,
+  stopCount: number,
 ): Promise<void> {
-  for (const [daysAgo, driver, stopCount] of pastRoutes) {
-    company.clock.setLocalTime('08:00', daysAgo);
-    const neighborhood = getElement(
-      NEIGHBORHOODS,
-      ZONE_DRIVERS.indexOf(driver),
+  const shipments = await createSampleShipments(
+    company,
+    getNeighborhood(driver),
+    stopCount,
+  );
+  await receiveInBulk(company, shipments);
+  const {id, stops} = await dispatchShipments(company, driver, shipments);
+  const failedStops = await visitStops(company, driver, stops);
+  for (const stop of failedStops) {
+    await recordSampleProof(company, driver, stop);
+  }
+  await closeRouteWithDeposit(company, id, driver === 'luis' ? '12.35' : '0');
+}
+
+/** The drivers take turns. */
+async function completeDay(
+  company: SampleCompany,
+  daysAgo: number,
+): Promise<void> {
+  const {clock, getRandom} = company;
+  for (let index = 0; index < ROUTES_PER_DAY; index++) {
+    clock.setLocalTime('13:30', daysAgo);
+    const weekday = new Date(clock.getDate()).getUTCDay();
+    const stopCount = Math.round(
+      getElement(STOP_COUNTS_BY_WEEKDAY, weekday) * (0.8 + 0.4 * getRandom()),
     );
-    const shipments = await createSampleShipments(
-      company,
-      neighborhood,
-      stopCount,
-    );
-    await receiveShipments(company, shipments);
-    const {id, stops} = await dispatchShipments(company, driver, shipments);
-    for (const stop of stops) {
-      await recordSampleProof(company, driver, stop);
+    const turn = (daysAgo * ROUTES_PER_DAY + index) % DRIVERS.length;
+    if (stopCount > 0) {
+      await completeRoute(company, getElement(DRIVERS, turn), stopCount);
     }
-    await closeRouteWithDeposit(company, id, driver === 'luis' ? '12.35' : '0');
   }
 }
 
-async function closeEarlierWeek(
+async function settleEarlierWeeks(
   {getApi, clock}: SampleCompany,
   parties: PartyKey[],
 ): Promise<void> {
-  clock.setLocalTime('16:00', 7);
+  clock.setLocalTime('09:00', OPEN_DAY_COUNT);
   const api = getApi('admin');
   const period = {
-    periodFrom: addDays(clock.getDate(), -7),
+    periodFrom: addDays(clock.getDate(), OPEN_DAY_COUNT - PAST_DAY_COUNT),
     periodTo: addDays(clock.getDate(), -1),
   };
   for (const party of parties) {
@@ -165,7 +102,7 @@ async function correctSettledWeight({getApi}: SampleCompany): Promise<void> {
   });
 }
 
-/** Seeds rates, one settled week with a later correction, and unsettled work since. */
+/** Seeds rates and four weeks of routes. The first three are settled, and have a later correction. */
 export async function seedPastWork(
   sampleCompany: SampleCompany,
 ): Promise<void> {
@@ -173,9 +110,15 @@ export async function seedPastWork(
   const company = {...sampleCompany, getRandom: createSeededRandom(14)};
   const ratedParties = await seedRates(company);
   await seedBillingDetails(company);
-  await completeRoutes(company, SETTLED_ROUTES);
-  await closeEarlierWeek(company, ratedParties);
-  await correctSettledWeight(company);
-  await completeRoutes(company, UNSETTLED_ROUTES);
-  await seedLearnedPin(company);
+  for (let daysAgo = PAST_DAY_COUNT; daysAgo > 0; daysAgo--) {
+    if (daysAgo === OPEN_DAY_COUNT) {
+      await settleEarlierWeeks(company, ratedParties);
+      await correctSettledWeight(company);
+      await seedLearnedPin(company);
+    }
+    await completeDay(company, daysAgo);
+    if (daysAgo % DAYS_PER_ANALYZE === 1) {
+      await company.db.query('ANALYZE');
+    }
+  }
 }

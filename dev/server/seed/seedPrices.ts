@@ -7,9 +7,10 @@ import {
   zoneEndpoints,
   type NewRate,
 } from '@tramo/domain';
+import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
-const DISTANT_ZONE_NAMES = ['Río Piedras', 'Viejo San Juan'];
+const DISTANT_ZONE_NAMES = NEIGHBORHOODS.slice(-2).map(({name}) => name);
 
 /** Grows the second client's one rate into a full price list, and puts a charge on one of its deliveries. */
 export async function seedPrices({

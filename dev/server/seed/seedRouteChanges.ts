@@ -8,12 +8,12 @@ import {
 } from '@tramo/domain';
 import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import type {LoginName} from '../../sample/testLogins.ts';
+import {DRIVERS} from './sampleDrivers.ts';
 import {receiveShipments} from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
 const CONDADO_INDEX = 1;
-const DRIVERS: LoginName[] = ['luis', 'marisol', 'javier', 'nilda'];
 
 async function getFirstRoute(
   {getApi}: SampleCompany,

@@ -1,6 +1,6 @@
 import {queryRow} from '@tramo/server/platform/db/query.ts';
 import {TEST_LOGINS} from '../../sample/testLogins.ts';
-import {hasDatabase, prepareDatabase, runWithPool} from '../databaseAdmin.ts';
+import {hasDatabase, runWithPool} from '../databaseAdmin.ts';
 import type {DevSettings} from '../devSettings.ts';
 import {startLocalServer} from '../startLocalServer.ts';
 import {seedAddressPoints} from './seedAddressPoints.ts';
@@ -49,12 +49,11 @@ export async function inspectDatabase(
   });
 }
 
-/** Creates and migrates the database, and seeds it through the real API when it is empty. */
-export async function prepareSampleDatabase({
+/** Creates the sample company in a migrated database, unless it has users. */
+export async function seedEmptyDatabase({
   DATABASE_URL,
   MEDIA_DIRECTORY,
 }: DevSettings): Promise<void> {
-  await prepareDatabase(DATABASE_URL);
   if ((await inspectDatabase(DATABASE_URL)) !== 'empty') {
     return;
   }
