@@ -5,12 +5,12 @@ import {
 } from '@tramo/domain';
 import {isAxiosError} from 'axios';
 
-/** `invalid_response` is an answer that did not come from the API, such as a proxy's or a captive portal's page. */
+/** `invalid_response` is a response that did not come from the API, such as a proxy's or a captive portal's page. */
 export type ApiErrorCode = ErrorCode | 'network_error' | 'invalid_response';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
-  /** The API's HTTP status; null when the API did not answer. */
+  /** The API's HTTP status; null when the API did not respond. */
   readonly status: number | null;
   readonly details: Record<string, unknown>;
 

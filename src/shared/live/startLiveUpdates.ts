@@ -14,7 +14,7 @@ function maintainRegistration({
 }: AppServices): () => void {
   let unregister: (() => void) | undefined;
 
-  function registerAgain(): void {
+  function updateRegistration(): void {
     unregister?.();
     const {session} = sessionStore.getState();
     unregister =
@@ -23,17 +23,18 @@ function maintainRegistration({
         : undefined;
   }
 
-  registerAgain();
+  updateRegistration();
   // The socket stays open in the background for alerts, but the system may have dropped it silently.
   const unsubscribeFromAppState = subscribeToAppState(
-    state => state === 'active' && registerAgain(),
+    state => state === 'active' && updateRegistration(),
   );
   const unsubscribeFromSession = sessionStore.subscribe(
     ({session}, previous) =>
-      session?.accessToken !== previous.session?.accessToken && registerAgain(),
+      session?.accessToken !== previous.session?.accessToken &&
+      updateRegistration(),
   );
   const unsubscribeFromConnectivity =
-    connectivityStore.subscribe(registerAgain);
+    connectivityStore.subscribe(updateRegistration);
 
   return () => {
     unsubscribeFromAppState();

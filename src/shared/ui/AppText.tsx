@@ -25,7 +25,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  // Text that already reads from afar would not fit the screen at a large system font scale.
+  // Text that is larger than a heading would not fit the screen at a large system font scale.
   const maxScale =
     TEXT_SIZE[size].fontSize > TEXT_SIZE.heading.fontSize ? 1.2 : 2;
 

@@ -5,7 +5,7 @@ import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useIsOnline} from '@/shared/services/storeHooks';
 import {Banner} from './Banner';
 
-/** Says that the phone is offline or that the server does not answer, and how old the screen's data is. */
+/** Says that the phone is offline or that the server does not respond, and how old the screen's data is. */
 export function ConnectionBanner(): ReactElement | null {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();

@@ -15,7 +15,7 @@ interface PrinterConnection {
 }
 
 /** Resolves with null when `promise` does not settle within `timeoutMs`. */
-function limitWait<Result>(
+function waitWithTimeout<Result>(
   promise: Promise<Result>,
   timeoutMs: number,
 ): Promise<Result | null> {
@@ -33,7 +33,7 @@ export async function connectToPrinter(
   tcpClient: TcpClient,
   printer: NetworkPrinter,
 ): Promise<PrinterConnection> {
-  // A printer answers in order, so a late answer is not taken for that of a later query.
+  // A printer responds in order, so a late response is not taken for that of a later query.
   const statusResolvers: ((status: HostStatus) => void)[] = [];
   let receivedText = '';
   const connection = await tcpClient
@@ -49,7 +49,7 @@ export async function connectToPrinter(
     .catch(throwUnreachable);
 
   async function writeText(text: string): Promise<void> {
-    const isWritten = await limitWait(
+    const isWritten = await waitWithTimeout(
       connection.writeText(text).then(
         () => true,
         () => false,
@@ -61,13 +61,13 @@ export async function connectToPrinter(
     }
   }
 
-  /** Throws the failure that the printer reports. Returns null when it does not answer. */
+  /** Throws the failure that the printer reports. Returns null when it does not respond. */
   async function checkStatus(): Promise<HostStatus | null> {
-    const answer = new Promise<HostStatus>(resolve =>
+    const response = new Promise<HostStatus>(resolve =>
       statusResolvers.push(resolve),
     );
     await writeText('~HS');
-    const status = await limitWait(answer, STATUS_TIMEOUT_MS);
+    const status = await waitWithTimeout(response, STATUS_TIMEOUT_MS);
     if (status?.failure) {
       throw new PrinterError(status.failure);
     }
@@ -83,7 +83,7 @@ export async function connectToPrinter(
       );
       status = await checkStatus();
     } while (status?.hasPendingLabels && Date.now() < deadline);
-    // A timeout is not a success: some printers stop answering when they run out of paper.
+    // A timeout is not a success: some printers stop responseing when they run out of paper.
     if (!status || status.hasPendingLabels) {
       throw new PrinterError('unconfirmed');
     }

@@ -45,7 +45,7 @@ function parseHostStatus([
   };
 }
 
-/** Returns each complete answer to `~HS` in the text that a printer has sent, oldest first. */
+/** Returns each complete response to `~HS` in the text that a printer has sent, oldest first. */
 export function parseHostStatuses(text: string): HostStatus[] {
   const lines = text.split(END_OF_TEXT).slice(0, -1);
   return Array.from(

@@ -35,15 +35,15 @@ interface ScanQueueOptions<Result> {
 }
 
 export interface ScanQueue<Result> {
-  /** The latest scans that the server answered, newest first. */
+  /** The latest scans that have a response, newest first. */
   recentScans: Scan<Result>[];
   /** The last scan, or the recent scan that the user selected since. */
   selectedScan: Scan<Result> | undefined;
-  /** Scans that the server did not answer, oldest first. They stay until they are sent or discarded. */
+  /** Scans that got no response, oldest first. They stay until they are sent or discarded. */
   unsentScans: ScanRequest[];
   pendingScanCount: number;
   /** True while a scan is pending or unsent. */
-  hasUnansweredScans: boolean;
+  hasOutstandingScans: boolean;
   submitCode: (code: string, answers?: ScanAnswers) => void;
   /** Replaces a scan that matched several shipments with a scan of the chosen one. */
   chooseShipment: (scan: ScanRequest, shipmentId: string) => void;
@@ -141,7 +141,7 @@ export function useScanQueue<Result>({
     selectedScan: recentScans.find(scan => scan.id === selectedScanId),
     unsentScans,
     pendingScanCount,
-    hasUnansweredScans: pendingScanCount + unsentScans.length > 0,
+    hasOutstandingScans: pendingScanCount + unsentScans.length > 0,
     submitCode: (code, answers) =>
       void processScan(createRequest(code, answers)),
     chooseShipment({id, code}, shipmentId) {

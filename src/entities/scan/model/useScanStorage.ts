@@ -42,7 +42,7 @@ function createScanStorage<Scan extends StoredScan>(
   };
 }
 
-/** Holds the user's unanswered scans, each under its own key, so that they persist after their screen closes and across a restart. */
+/** Holds the user's outstanding scans, each under its own key, so that they persist after their screen closes and across a restart. */
 export function useScanStorage<Scan extends StoredScan>(
   storageKey: string,
 ): ScanStorage<Scan> {

@@ -11,7 +11,7 @@ import type {ProofFields} from '@/shared/offline/queuedProof';
 import {parseStopPayment} from './draftPayments';
 
 export type BoxStatus =
-  'ticked' | 'scanned' | 'unreadable' | 'awaiting_scan' | 'undelivered';
+  'checked' | 'scanned' | 'unreadable' | 'awaiting_scan' | 'undelivered';
 
 type EnteredFields = Pick<
   ProofFields,
@@ -27,7 +27,7 @@ type EnteredFields = Pick<
   | 'payment'
 >;
 
-/** A box of a delivery starts ticked, unless its stop requires a scan. */
+/** A box of a delivery starts checked, unless its stop requires a scan. */
 export function getBoxStatus(
   draft: ProofDraft,
   stop: Stop,
@@ -42,14 +42,14 @@ export function getBoxStatus(
   if (draft.unreadableBoxIds.includes(box.id)) {
     return 'unreadable';
   }
-  return stop.proofRules.requireScan ? 'awaiting_scan' : 'ticked';
+  return stop.proofRules.requireScan ? 'awaiting_scan' : 'checked';
 }
 
-export function isBoxTicked(status: BoxStatus): boolean {
+export function isBoxChecked(status: BoxStatus): boolean {
   return status !== 'undelivered' && status !== 'awaiting_scan';
 }
 
-/** Returns the stops that the draft completes. A delivery whose boxes are all unticked is a failure. */
+/** Returns the stops that the draft completes. A delivery whose boxes are all unchecked is a failure. */
 export function selectCompletedStops(draft: ProofDraft, stops: Stop[]): Stop[] {
   return stops.filter(
     stop =>

@@ -13,7 +13,7 @@ import type {ProofCapture} from '@/shared/offline/createProofQueue';
 import {
   getBoxStatus,
   getEnteredFields,
-  isBoxTicked,
+  isBoxChecked,
   isLeftAtDoor,
   selectCompletedStops,
   type BoxStatus,
@@ -81,14 +81,14 @@ export function countBoxesToDeliver(draft: ProofDraft, stops: Stop[]): number {
   ).length;
 }
 
-export function countTickedBoxes(draft: ProofDraft, stops: Stop[]): number {
-  return listBoxStatuses(draft, stops).filter(isBoxTicked).length;
+export function countCheckedBoxes(draft: ProofDraft, stops: Stop[]): number {
+  return listBoxStatuses(draft, stops).filter(isBoxChecked).length;
 }
 
-/** A single box that is simply ticked needs no row. */
+/** A single box that is simply checked needs no row. */
 export function needsBoxList(draft: ProofDraft, stops: Stop[]): boolean {
   const statuses = listBoxStatuses(draft, stops);
-  return statuses.length > 1 || statuses.some(status => status !== 'ticked');
+  return statuses.length > 1 || statuses.some(status => status !== 'checked');
 }
 
 /** Of several pickups at one address, one without a collected box stays pending, to be failed with its own reason. */

@@ -9,7 +9,7 @@ export interface DeliveryBoxes {
   /** The box that the sheet asks about. */
   question: {box: Box; status: BoxStatus} | null;
   isAsking: boolean;
-  /** Ticks an undelivered box again, and asks about any other. */
+  /** Checks an undelivered box again, and asks about any other. */
   toggleBox: (stop: Stop, box: Box) => void;
   markScanned: (box: Box) => void;
   markUnreadable: () => void;

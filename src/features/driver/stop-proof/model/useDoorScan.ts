@@ -15,7 +15,7 @@ interface ScanNotice {
 interface DoorScan {
   isScanning: boolean;
   toggleScanning: () => void;
-  /** Why the last scan ticked no box. */
+  /** Why the last scan checked no box. */
   scanNotice: ScanNotice | null;
   scanCode: (code: string) => void;
 }
@@ -59,7 +59,7 @@ export function useDoorScan({
         });
   }
 
-  function tickBox(stop: Stop, box: Box): ScanNotice | null {
+  function recordBoxScan(stop: Stop, box: Box): ScanNotice | null {
     if (!visit.stops.includes(stop)) {
       building.addStops([stop]);
     } else if (getBoxStatus(getDraft(), stop, box) === 'scanned') {
@@ -86,7 +86,7 @@ export function useDoorScan({
       return {outcome: 'rejected', text: describeWrongBox(code)};
     }
     return match.box
-      ? tickBox(stop, match.box)
+      ? recordBoxScan(stop, match.box)
       : {outcome: 'rejected', text: t('doorScan.sharedCode', {code})};
   }
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
-import {getBoxStatus, isBoxTicked} from '../model/draftFields';
+import {getBoxStatus, isBoxChecked} from '../model/draftFields';
 import type {StopProof} from '../model/useStopProof';
 
 interface DeliveryBoxRowProps {
@@ -25,7 +25,7 @@ export function DeliveryBoxRow({
       const entry = draft.undeliveredBoxes.find(({boxId}) => boxId === box.id);
       return t('partialDelivery.returns', {reason: entry?.reason});
     }
-    return status === 'ticked' ? undefined : t(`doorScan.status.${status}`);
+    return status === 'checked' ? undefined : t(`doorScan.status.${status}`);
   }
 
   return (
@@ -41,7 +41,7 @@ export function DeliveryBoxRow({
       }
       selection={{
         role: 'checkbox',
-        isChecked: isBoxTicked(status),
+        isChecked: isBoxChecked(status),
       }}
       onPress={() => boxes.toggleBox(stop, box)}
     />

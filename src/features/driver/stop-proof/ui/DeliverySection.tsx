@@ -3,14 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {ScanField} from '@/entities/scan/ui/ScanField';
 import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
-import {countTickedBoxes, needsBoxList} from '../model/draftRules';
+import {countCheckedBoxes, needsBoxList} from '../model/draftRules';
 import {useDoorScan} from '../model/useDoorScan';
+import type {StopProof} from '../model/useStopProof';
 import {BoxQuestionSheet} from './BoxQuestionSheet';
 import {DeliveryBoxRow} from './DeliveryBoxRow';
-import {InputSection, type ProofPartProps} from './InputSection';
+import {InputSection} from './InputSection';
 
-export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
+export function DeliverySection({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
+  const {visit} = proof;
   const {isScanning, toggleScanning, scanNotice, scanCode} = useDoorScan(proof);
   const ownStops = visit.stops.filter(
     stop => !proof.building.addedStops.includes(stop),
@@ -25,7 +27,7 @@ export function DeliverySection({visit, proof}: ProofPartProps): ReactElement {
       title={
         visit.boxCount > 1
           ? t('partialDelivery.boxes', {
-              count: countTickedBoxes(proof.draft, visit.stops),
+              count: countCheckedBoxes(proof.draft, visit.stops),
               total: visit.boxCount,
             })
           : visit.firstStop.shipment.trackingCode

@@ -1,13 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Visit} from '@/entities/assigned-route/model/visits';
 import {FieldError} from '@/shared/ui/Field';
 import {Section} from '@/shared/ui/Section';
-import type {StopProof} from '../model/useStopProof';
-
-export interface ProofPartProps {
-  visit: Visit;
-  proof: StopProof;
-}
 
 interface InputSectionProps {
   title: string;

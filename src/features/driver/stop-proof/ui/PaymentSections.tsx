@@ -4,24 +4,21 @@ import {PaymentSection} from '@/entities/cash/ui/PaymentSection';
 import type {PaymentInput} from '@/shared/lib/paymentInput';
 import {getPaymentInput} from '../model/draftPayments';
 import {selectPayingStops} from '../model/draftRules';
-import type {ProofPartProps} from './InputSection';
+import type {StopProof} from '../model/useStopProof';
 
 /** Each stop records its own payment, because each can belong to another client. */
-export function PaymentSections({
-  visit,
-  proof,
-}: ProofPartProps): ReactElement[] {
+export function PaymentSections({proof}: {proof: StopProof}): ReactElement[] {
   function savePayment({id}: Stop, input: PaymentInput): void {
     proof.updateDraft({
       paymentsByStopId: {...proof.getDraft().paymentsByStopId, [id]: input},
     });
   }
 
-  return selectPayingStops(proof.draft, visit.stops).map(stop => (
+  return selectPayingStops(proof.draft, proof.visit.stops).map(stop => (
     <PaymentSection
       key={stop.id}
       shipment={stop.shipment}
-      isNamed={visit.stops.length > 1}
+      isNamed={proof.visit.stops.length > 1}
       value={getPaymentInput(proof.draft, stop)}
       onChange={input => savePayment(stop, input)}
       error={proof.getInputError('payment')}

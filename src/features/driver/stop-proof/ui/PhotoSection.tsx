@@ -11,14 +11,18 @@ import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {OpenSettingsButton} from '@/shared/ui/OpenSettingsButton';
 import {getEvidenceRules} from '../model/draftRules';
+import type {StopProof} from '../model/useStopProof';
 import {DraftImage} from './DraftImage';
-import {InputSection, type ProofPartProps} from './InputSection';
+import {InputSection} from './InputSection';
 
-export function PhotoSection({visit, proof}: ProofPartProps): ReactElement {
+export function PhotoSection({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
   const {photo, photoTakenAt} = proof.draft;
-  const isRequired = getEvidenceRules(proof.draft, visit.stops).requirePhoto;
+  const isRequired = getEvidenceRules(
+    proof.draft,
+    proof.visit.stops,
+  ).requirePhoto;
   const cameraButton = (
     <Button
       variant="outline"

@@ -8,16 +8,20 @@ import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
 import {usePickupBoxes} from '../model/usePickupBoxes';
+import type {StopProof} from '../model/useStopProof';
 import {BoxAssignmentSheet} from './BoxAssignmentSheet';
 import {BoxChecklist} from './BoxChecklist';
-import {InputSection, type ProofPartProps} from './InputSection';
+import {InputSection} from './InputSection';
 
 export function PickupSection({
-  visit,
   proof,
   hasStartedSigning,
-}: ProofPartProps & {hasStartedSigning: boolean}): ReactElement {
+}: {
+  proof: StopProof;
+  hasStartedSigning: boolean;
+}): ReactElement {
   const {t} = useTranslation();
+  const {visit} = proof;
   const pickup = usePickupBoxes(visit.stops, proof);
   const collectedCount = proof.draft.collectedBoxes.filter(
     ({boxId}) => boxId !== null,

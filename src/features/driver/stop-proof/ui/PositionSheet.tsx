@@ -10,8 +10,8 @@ import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {Sheet} from '@/shared/ui/Sheet';
 import type {PositionWarning} from '../model/useProofSave';
+import type {StopProof} from '../model/useStopProof';
 import {DistanceGauge} from './DistanceGauge';
-import type {ProofPartProps} from './InputSection';
 
 const APPEARANCE = {
   guess: {tone: 'brand', icon: 'map-marker-question'},
@@ -21,13 +21,15 @@ const APPEARANCE = {
 } as const;
 
 function WarningContent({
-  visit,
   proof,
   warning: {saveMode, distance},
-}: ProofPartProps & {warning: PositionWarning}): ReactElement {
+}: {
+  proof: StopProof;
+  warning: PositionWarning;
+}): ReactElement {
   const {t} = useTranslation();
   const palette = usePalette();
-  const {recipientName, addressText} = visit.firstStop.shipment;
+  const {recipientName, addressText} = proof.visit.firstStop.shipment;
   const {distanceM, distanceLimitM, distanceMode, isGuess} = distance;
   const distanceCause = isGuess ? 'guess' : distanceMode;
   const cause = distanceM === null ? 'no_fix' : distanceCause;
@@ -87,11 +89,11 @@ function WarningContent({
   );
 }
 
-export function PositionSheet({visit, proof}: ProofPartProps): ReactElement {
+export function PositionSheet({proof}: {proof: StopProof}): ReactElement {
   return (
     <Sheet isOpen={proof.isWarningOpen} onClose={proof.closeWarning}>
       {proof.warning && (
-        <WarningContent visit={visit} proof={proof} warning={proof.warning} />
+        <WarningContent proof={proof} warning={proof.warning} />
       )}
     </Sheet>
   );

@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/shared/ui/Button';
 import {Row} from '@/shared/ui/layout';
 import {countBoxesToDeliver} from '../model/draftRules';
-import type {ProofPartProps} from './InputSection';
+import type {StopProof} from '../model/useStopProof';
 
-export function ProofFooter({visit, proof}: ProofPartProps): ReactElement {
+export function ProofFooter({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
+  const {visit} = proof;
   const {type} = visit.firstStop.shipment;
   const isFailure = proof.draft.kind === 'failed';
   const isBusy = proof.status !== 'editing';

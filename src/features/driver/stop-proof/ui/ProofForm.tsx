@@ -50,34 +50,24 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
       }
       // Saving needs no connection, so the only warning is of a change by the office.
       banner={<StopWarningBanner stops={visit.stops} />}
-      footer={<ProofFooter visit={visit} proof={proof} />}>
+      footer={<ProofFooter proof={proof} />}>
       <ScrollBody key={kind} scrollEnabled={!isSigning}>
         <PositionBanner position={proof.position} distance={proof.distance} />
         <VisitNotes visit={visit} />
         {kind === 'picked' && (
-          <PickupSection
-            visit={visit}
-            proof={proof}
-            hasStartedSigning={hasStartedSigning}
-          />
+          <PickupSection proof={proof} hasStartedSigning={hasStartedSigning} />
         )}
-        {kind === 'delivered' && (
-          <DeliverySection visit={visit} proof={proof} />
-        )}
+        {kind === 'delivered' && <DeliverySection proof={proof} />}
         <BuildingSection proof={proof} />
         {kind === 'failed' && <ReasonSection proof={proof} />}
         {selectCompletedStops(proof.draft, visit.stops).length > 0 && (
-          <ReceiverSection visit={visit} proof={proof} />
+          <ReceiverSection proof={proof} />
         )}
-        <PaymentSections visit={visit} proof={proof} />
-        <PhotoSection visit={visit} proof={proof} />
-        <SignatureAndNote
-          visit={visit}
-          proof={proof}
-          onDrawingChange={setIsSigning}
-        />
+        <PaymentSections proof={proof} />
+        <PhotoSection proof={proof} />
+        <SignatureAndNote proof={proof} onDrawingChange={setIsSigning} />
       </ScrollBody>
-      <PositionSheet visit={visit} proof={proof} />
+      <PositionSheet proof={proof} />
       <DiscardGuard
         isDirty={hasDraftContent(proof.draft)}
         isSaving={proof.status === 'saved'}

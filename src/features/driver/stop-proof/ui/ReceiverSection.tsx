@@ -6,10 +6,12 @@ import {Chip} from '@/shared/ui/Chip';
 import {Row} from '@/shared/ui/layout';
 import {TextField} from '@/shared/ui/TextField';
 import {canLeaveAtDoor, isLeftAtDoor} from '../model/draftFields';
-import {InputSection, type ProofPartProps} from './InputSection';
+import type {StopProof} from '../model/useStopProof';
+import {InputSection} from './InputSection';
 
-export function ReceiverSection({visit, proof}: ProofPartProps): ReactElement {
+export function ReceiverSection({proof}: {proof: StopProof}): ReactElement {
   const {t} = useTranslation();
+  const {visit} = proof;
   const {recipientName, trackingCode, type} = visit.firstStop.shipment;
   const {receiverName} = proof.draft;
   const hasRecipient = recipientName !== '';

@@ -4,16 +4,16 @@ import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
 import {getEvidenceRules, needsPaymentNote} from '../model/draftRules';
-import type {ProofPartProps} from './InputSection';
+import type {StopProof} from '../model/useStopProof';
 import {NoteSection} from './NoteSection';
 import {SignatureSection} from './SignatureSection';
 
 /** The signature and the note. On a delivery, each is a collapsed row until it is required or opened. */
 export function SignatureAndNote({
-  visit,
   proof,
   onDrawingChange,
-}: ProofPartProps & {
+}: {
+  proof: StopProof;
   onDrawingChange: (isDrawing: boolean) => void;
 }): ReactElement {
   const {t} = useTranslation();
@@ -26,24 +26,20 @@ export function SignatureAndNote({
   );
   const {acceptsSignature, requireSignature} = getEvidenceRules(
     draft,
-    visit.stops,
+    proof.visit.stops,
   );
   const isSignatureOpen =
     isSignatureOpened || requireSignature || draft.signature !== null;
   const hasSignatureRow = acceptsSignature && !isSignatureOpen;
 
-  if (!isNoteOpened && needsPaymentNote(draft, visit.stops)) {
+  if (!isNoteOpened && needsPaymentNote(draft, proof.visit.stops)) {
     setIsNoteOpened(true);
   }
 
   return (
     <>
       {acceptsSignature && isSignatureOpen && (
-        <SignatureSection
-          visit={visit}
-          proof={proof}
-          onDrawingChange={onDrawingChange}
-        />
+        <SignatureSection proof={proof} onDrawingChange={onDrawingChange} />
       )}
       {(hasSignatureRow || !isNoteOpened) && (
         <RowCard>

@@ -3,14 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SignatureCard} from '@/entities/proof/ui/SignatureCard';
 import {getEvidenceRules} from '../model/draftRules';
+import type {StopProof} from '../model/useStopProof';
 import {DraftImage} from './DraftImage';
-import {InputSection, type ProofPartProps} from './InputSection';
+import {InputSection} from './InputSection';
 
 export function SignatureSection({
-  visit,
   proof,
   onDrawingChange,
-}: ProofPartProps & {
+}: {
+  proof: StopProof;
   onDrawingChange: (isDrawing: boolean) => void;
 }): ReactElement {
   const {t} = useTranslation();
@@ -20,7 +21,7 @@ export function SignatureSection({
   const [earlierSignature, setEarlierSignature] = useState(signature);
   const isRequired = getEvidenceRules(
     proof.draft,
-    visit.stops,
+    proof.visit.stops,
   ).requireSignature;
 
   function changeSignature(pngBytes: Uint8Array | null): void {

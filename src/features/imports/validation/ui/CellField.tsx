@@ -6,7 +6,7 @@ import {DateField} from '@/entities/company/ui/DateField';
 import type {FieldProps} from '@/shared/ui/Field';
 import {SelectField} from '@/shared/ui/SelectField';
 import {TextField} from '@/shared/ui/TextField';
-import {useChoices, type ChoiceField} from '../model/useChoices';
+import {useCellChoices, type ChoiceField} from '../model/useCellChoices';
 
 /** Has letters and a minus sign, for units and coordinates. */
 const NUMBER_INPUT: TextInputProps = {
@@ -51,7 +51,7 @@ function ChoiceCellField({
   field: ChoiceField;
 }): ReactElement {
   const {t} = useTranslation();
-  const choices = useChoices(field);
+  const choices = useCellChoices(field);
   return (
     <SelectField
       {...selectProps}

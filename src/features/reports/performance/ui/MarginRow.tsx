@@ -31,7 +31,7 @@ export function MarginRow({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatAmount} = useFormatters();
-  const formatRate = usePercentFormatter();
+  const formatPercent = usePercentFormatter();
   const margin = Number(item.marginAmount);
 
   const heading = (
@@ -82,7 +82,7 @@ export function MarginRow({
           align="right"
           style={styles.marginRate}>
           {item.marginRate !== null &&
-            t('reports.marginRate', {rate: formatRate(item.marginRate)})}
+            t('reports.marginRate', {rate: formatPercent(item.marginRate)})}
         </AppText>
       </Row>
       {amounts}
@@ -93,7 +93,7 @@ export function MarginRow({
             t('reports.failedCount', {count: item.failedStopCount}),
           item.firstAttemptRate !== null &&
             t('reports.firstAttemptRate', {
-              rate: formatRate(item.firstAttemptRate),
+              rate: formatPercent(item.firstAttemptRate),
             }),
         )}
       </AppText>

@@ -24,7 +24,7 @@ export function ReportSummary({
 }: ReportSummaryProps): ReactElement {
   const {t} = useTranslation();
   const {formatNumber, formatAmount} = useFormatters();
-  const formatRate = usePercentFormatter();
+  const formatPercent = usePercentFormatter();
   const {totals, currency, currencies} = report;
   const showsCents = [totals.billedAmount, totals.driverPayAmount].every(
     amount => Math.abs(Number(amount)) < MIN_WHOLE_AMOUNT,
@@ -46,10 +46,10 @@ export function ReportSummary({
             label: t('reports.completed'),
           },
           {
-            value: formatRate(totals.firstAttemptRate),
+            value: formatPercent(totals.firstAttemptRate),
             label: t('reports.firstAttempt'),
           },
-          {value: formatRate(totals.onTimeRate), label: t('reports.onTime')},
+          {value: formatPercent(totals.onTimeRate), label: t('reports.onTime')},
         ]}
       />
       <StopChart report={report} period={period} />
@@ -78,7 +78,7 @@ export function ReportSummary({
               totals.marginRate === null
                 ? t('reports.margin')
                 : t('reports.marginRate', {
-                    rate: formatRate(totals.marginRate),
+                    rate: formatPercent(totals.marginRate),
                   }),
             color: Number(totals.marginAmount) < 0 ? 'danger' : undefined,
           },

@@ -24,7 +24,7 @@ export interface BoardSelection {
   clearSelection: () => void;
 }
 
-/** Keeps only what the user ticked. The shipments follow from what is routable now and due by `dueDate`. */
+/** Keeps only what the user selected. The shipments follow from what is routable now and due by `dueDate`. */
 export function useBoardSelection(
   type: ShipmentType,
   dueDate: string,
@@ -55,7 +55,7 @@ export function useBoardSelection(
   }));
   const shipments = zones.flatMap(zone => zone.shipments);
 
-  // A zone that has emptied loses its tick, which would otherwise select the next shipment to arrive.
+  // A zone that has emptied is deselected, or it would select the next shipment to arrive.
   const remainingZones = zones.filter(
     zone => zone.isLoading || zone.shipments.length > 0,
   );

@@ -1,10 +1,10 @@
 import {splitIntoParts, type PartShipment} from '@tramo/domain';
 
-/** What the user ticked in one zone. */
+/** What the user selected in one zone. */
 export interface ZoneChoice {
   zoneId: string | null;
   isWholeZone: boolean;
-  /** By id, the shipments that were ticked or unticked one by one. */
+  /** By id, the shipments that were selected or deselected one by one. */
   overrides: Record<string, boolean>;
 }
 

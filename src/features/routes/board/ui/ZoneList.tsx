@@ -11,7 +11,7 @@ import {buildBoardRows, type BoardRow} from '../model/boardRows';
 import type {BoardSelection} from '../model/useBoardSelection';
 import {useZoneExpansion} from '../model/useZoneExpansion';
 import {ZoneListHeader} from './ZoneListHeader';
-import {ShipmentRow, ZoneRow} from './ZoneListRows';
+import {ZoneShipmentRow, ZoneRow} from './ZoneListRows';
 
 /** The screen that brings shipments of each type to the board. */
 const SOURCES = {
@@ -53,7 +53,7 @@ export function ZoneList({
         );
       case 'shipment':
         return (
-          <ShipmentRow
+          <ZoneShipmentRow
             shipment={row.shipment}
             selection={selection}
             today={today}

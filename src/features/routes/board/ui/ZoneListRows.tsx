@@ -66,17 +66,17 @@ export function ZoneRow({
   );
 }
 
-interface ShipmentRowProps {
+interface ZoneShipmentRowProps {
   shipment: Shipment;
   selection: BoardSelection;
   today: string;
 }
 
-export function ShipmentRow({
+export function ZoneShipmentRow({
   shipment,
   selection,
   today,
-}: ShipmentRowProps): ReactElement {
+}: ZoneShipmentRowProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatShortDate, formatWeight} = useFormatters();

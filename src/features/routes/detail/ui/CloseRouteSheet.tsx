@@ -24,8 +24,8 @@ export function CloseRouteSheet({
   ...sheetProps
 }: CloseRouteSheetProps): ReactElement {
   const {t} = useTranslation();
-  const pendingStopCount = getUnvisitedStops(route).length;
-  const failPendingStops = pendingStopCount > 0;
+  const unvisitedStops = getUnvisitedStops(route);
+  const failPendingStops = unvisitedStops.length > 0;
   const {control, isSaving, submitForm} = useRouteClosing(
     route.id,
     failPendingStops,
@@ -33,7 +33,7 @@ export function CloseRouteSheet({
   );
   const moneyQuery = useRouteMoney(route.id);
   const returnedStops = [
-    ...getUnvisitedStops(route),
+    ...unvisitedStops,
     ...route.stops.filter(({state}) => state === 'failed'),
   ];
   const returnTypes = [
@@ -60,7 +60,7 @@ export function CloseRouteSheet({
         <Banner
           tone="warning"
           icon="clock-outline"
-          title={t('closeRoute.pendingStops', {count: pendingStopCount})}
+          title={t('closeRoute.pendingStops', {count: unvisitedStops.length})}
           message={t('closeRoute.pendingConsequence')}
         />
       )}

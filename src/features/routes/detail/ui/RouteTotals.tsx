@@ -2,7 +2,6 @@ import {
   getActiveStops,
   getPendingStops,
   groupBy,
-  isRouteUndispatched,
   measureStopsLengthM,
   PRECISIONS,
   type Route,
@@ -22,7 +21,6 @@ import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
-import {ProgressBar} from '@/shared/ui/ProgressBar';
 
 /** Names the marker colors that occur among `stops`. */
 function PrecisionLegend({stops}: {stops: Stop[]}): ReactElement {
@@ -49,51 +47,6 @@ function PrecisionLegend({stops}: {stops: Stop[]}): ReactElement {
           );
         },
       )}
-    </Row>
-  );
-}
-
-export function RouteProgress({route}: {route: Route}): ReactElement {
-  const {t} = useTranslation();
-  const {
-    loadedBoxCount,
-    totalBoxCount,
-    doneStopCount,
-    failedStopCount,
-    failedAttemptCount,
-    stopCount,
-  } = route;
-  const incompleteCount = failedStopCount - failedAttemptCount;
-  const progress = isRouteUndispatched(route)
-    ? {
-        label: t('routeDetail.loadProgress', {
-          loadedBoxCount,
-          count: totalBoxCount,
-        }),
-        value: loadedBoxCount,
-        max: totalBoxCount,
-      }
-    : {
-        label: joinDetails(
-          t('routeDetail.doneCount', {count: doneStopCount}),
-          failedAttemptCount > 0 &&
-            t('routeDetail.failedCount', {count: failedAttemptCount}),
-          incompleteCount > 0 &&
-            t('routeDetail.incompleteCount', {count: incompleteCount}),
-        ),
-        tone: 'success' as const,
-        value: doneStopCount,
-        failedValue: failedAttemptCount,
-        max: stopCount,
-      };
-  return (
-    <Row wrap>
-      <Column fill style={styles.progressBar}>
-        <ProgressBar {...progress} />
-      </Column>
-      <AppText size="small" color="muted">
-        {progress.label}
-      </AppText>
     </Row>
   );
 }
@@ -128,6 +81,5 @@ export function RouteTotals({route}: {route: Route}): ReactElement {
 
 const styles = StyleSheet.create({
   legend: {columnGap: SPACING.md, rowGap: SPACING.xs},
-  progressBar: {minWidth: 96},
   swatch: {padding: 2, borderRadius: RADIUS.pill},
 });

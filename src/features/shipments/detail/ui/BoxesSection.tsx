@@ -48,7 +48,7 @@ export function BoxesSection({
 }): ReactElement {
   const {t} = useTranslation();
   const {formatMeasure} = useFormatters();
-  const isManager = usePermission('resolveReview');
+  const canWriteOff = usePermission('resolveReview');
   const fullList = useDisclosure();
   const visibleBoxes = fullList.isOpen
     ? boxes
@@ -94,7 +94,7 @@ export function BoxesSection({
         )}
       </RowCard>
       {visibleBoxes
-        .filter(box => isManager && canWriteOffBox(box, {type, state}))
+        .filter(box => canWriteOff && canWriteOffBox(box, {type, state}))
         .map(box => (
           <WriteOffButton key={box.id} box={box} />
         ))}

@@ -83,7 +83,7 @@ export function ScanStep({
   onChoose,
 }: ScanStepProps): ReactElement {
   const {t} = useTranslation();
-  const {selectedScan, hasUnansweredScans} = scanQueue;
+  const {selectedScan, hasOutstandingScans} = scanQueue;
   const hasBoxes = selections.length > 0;
 
   return (
@@ -103,7 +103,7 @@ export function ScanStep({
                 fill
                 icon={RECIPIENT_ICONS[recipientType]}
                 label={t(`handover.${recipientType}.name`)}
-                disabled={!hasBoxes || hasUnansweredScans}
+                disabled={!hasBoxes || hasOutstandingScans}
                 onPress={() => onChoose(recipientType)}
               />
             ))}

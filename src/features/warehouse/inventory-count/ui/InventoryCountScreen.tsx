@@ -44,7 +44,7 @@ export function InventoryCountScreen(): ReactElement {
         <Button
           icon="flag-checkered"
           label={t('inventoryCount.finish')}
-          disabled={!count?.startedAt || scanQueue.hasUnansweredScans}
+          disabled={!count?.startedAt || scanQueue.hasOutstandingScans}
           onPress={finishSheet.open}
         />
       }>

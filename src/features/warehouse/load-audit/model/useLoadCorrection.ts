@@ -24,13 +24,13 @@ export function useLoadCorrection(
 ): OfferedCorrection | null {
   const {t} = useTranslation();
   const showToast = useToast();
-  const unloading = useApiMutation(warehouseEndpoints.unloadBox, {
+  const unloadMutation = useApiMutation(warehouseEndpoints.unloadBox, {
     onSuccess() {
       selectScan(null);
       showToast(t('loadAudit.unloaded'));
     },
   });
-  const puttingBack = useApiMutation(warehouseEndpoints.putStopBack, {
+  const putBackMutation = useApiMutation(warehouseEndpoints.putStopBack, {
     onSuccess: result => addResult(result.box.barcode, result),
   });
 
@@ -43,14 +43,14 @@ export function useLoadCorrection(
   const shipmentId = selectedScan?.shipmentId;
   const request = {params: {id: routeId}, body: {code: barcode, shipmentId}};
   const actions: Record<LoadCorrection, () => void> = {
-    unload: () => unloading.mutate(request),
-    put_back: () => puttingBack.mutate(request),
+    unload: () => unloadMutation.mutate(request),
+    put_back: () => putBackMutation.mutate(request),
     confirm: () => submitCode(barcode, {shipmentId}),
   };
   return {
     type,
     barcode,
-    isSaving: unloading.isPending || puttingBack.isPending,
+    isSaving: unloadMutation.isPending || putBackMutation.isPending,
     applyCorrection: actions[type],
     dismissCorrection: () => selectScan(null),
   };

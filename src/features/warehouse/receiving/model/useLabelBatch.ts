@@ -28,7 +28,7 @@ function removeDuplicates(boxes: BatchedBox[]): BatchedBox[] {
   ];
 }
 
-/** Holds the boxes whose labels wait for one print job. The list survives a restart of the app. */
+/** Holds the boxes whose labels wait for one print job. The list persists across a restart of the app. */
 export function useLabelBatch(): LabelBatch {
   const {storage} = useDevice();
   const storageKey = LABEL_BATCH_KEY_PREFIX + useSession().user.id;

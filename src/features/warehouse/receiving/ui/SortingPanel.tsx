@@ -13,7 +13,7 @@ const MAX_BOX_ICON_COUNT = 6;
 /** A longer word does not fit a small phone at the `display` size. */
 const LONG_WORD = /\S{10}/;
 
-/** The part of a result that reads from afar: where the box goes, and which of its shipment's boxes it is. */
+/** The part of a result in large type: where the box goes, and which of its shipment's boxes it is. */
 export function SortingPanel({
   result,
 }: {

@@ -8,7 +8,7 @@ import type {Option} from '@/shared/ui/OptionSheet';
 
 export type ChoiceField = 'type' | 'zone' | 'instruction';
 
-export function useChoices(field: ChoiceField): Option<string>[] {
+export function useCellChoices(field: ChoiceField): Option<string>[] {
   const {t} = useTranslation();
   const zones = useZones(field === 'zone');
   const instructions = useInstructions(field === 'instruction');
