@@ -100,7 +100,8 @@ export const shipmentEndpoints = {
   count: {
     method: 'get',
     path: '/shipment-count',
-    summary: 'Count the filtered shipments, up to 10,000',
+    summary:
+      'Count the filtered shipments, up to 10,000, or 1,000 with a search',
     permission: 'runOperations',
     query: shipmentFilterSchema,
     response: shipmentCountSchema,

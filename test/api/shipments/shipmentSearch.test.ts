@@ -73,6 +73,20 @@ test('ranks the code, then the name, then the rest', async ({company}) => {
   );
 });
 
+test('ranks two characters of a code above those of a name', async ({
+  company,
+}) => {
+  await createShipment(company, {trackingCode: 'ZU1'});
+  await createShipment(company, {trackingCode: '1ZU'});
+  await createShipment(company, {trackingCode: 'NAME', recipientName: 'Zulma'});
+
+  expect(await listTrackingCodes(company, {search: 'zu'})).toEqual([
+    '1ZU',
+    'ZU1',
+    'NAME',
+  ]);
+});
+
 test('the pages of a search continue across its ranks', async ({company}) => {
   await createShipment(company, {
     trackingCode: 'OLDEST',
@@ -197,18 +211,36 @@ test('the export keeps codes and formula-like names as text', async ({
   ]);
 });
 
+async function createShipmentWithCopies(server, company, copyCount) {
+  const {id} = await createShipment(company);
+  const columns = `company_id, client_id, type, recipient_name, phone, address_text, postal_code, lat, lng, precision,
+    weight_lb, volume_ft3, box_count, notes, service_date, created_at, state_changed_at`;
+  await server.dependencies.pool.query(
+    `WITH copies AS (
+       INSERT INTO shipments (tracking_code, ${columns})
+       SELECT 'COPY' || generate_series(1, $2), ${columns} FROM shipments WHERE id = $1
+       RETURNING company_id, creation_order
+     )
+     INSERT INTO shipment_search (company_id, creation_order, codes, name, text) SELECT *, '', '', 'copy' FROM copies`,
+    [id, copyCount],
+  );
+}
+
+test('counts at most 1,000 matches of a search', async ({company, server}) => {
+  await createShipmentWithCopies(server, company, 1001);
+
+  const result = await company.dispatcher.request(shipmentEndpoints.count, {
+    query: {search: 'copy'},
+  });
+
+  expect(result).toEqual({count: 1000, hasMore: true});
+});
+
 test('the export refuses more than 20,000 shipments', async ({
   company,
   server,
 }) => {
-  const {id} = await createShipment(company);
-  const columns = `company_id, client_id, type, recipient_name, phone, address_text, postal_code, lat, lng, precision,
-    weight_lb, volume_ft3, box_count, notes, service_date, created_at,  state_changed_at`;
-  await server.dependencies.pool.query(
-    `INSERT INTO shipments (tracking_code, ${columns})
-     SELECT 'COPY' || generate_series(1, 20000), ${columns} FROM shipments WHERE id = $1`,
-    [id],
-  );
+  await createShipmentWithCopies(server, company, 20_000);
 
   const {body} = await company.dispatcher.send(shipmentEndpoints.export);
 

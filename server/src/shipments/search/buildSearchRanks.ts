@@ -15,6 +15,13 @@ function matchFragment(
   return {column, operator: 'LIKE', value};
 }
 
+/** The index holds trigrams, so a fragment of two characters is matched together with the character before it. */
+function matchCodeFragment(fragment: string): SearchPattern {
+  return /^[a-z\d]{2}$/.test(fragment)
+    ? {column: 'codes', operator: '~', value: `[ -~]${fragment}`}
+    : matchFragment('codes', fragment);
+}
+
 /** Matches `fragment` anywhere, or one of `words` as a whole. With any `words`, all must be alphanumeric. */
 function matchText(fragment: string, words: string[]): SearchPattern {
   if (words.length === 0) {
@@ -47,7 +54,7 @@ export function buildSearchRanks(search: string): SearchRank[] {
   const phoneDigits = PHONE_NUMBER.exec(code)?.[1];
   return [
     [matchFragment('codes', ` ${code} `)],
-    [matchFragment('codes', code)],
+    [matchCodeFragment(code)],
     searchWords.map(word => matchFragment('name', ` ${word} `)),
     searchWords.map(word => matchFragment('name', word)),
     phoneDigits

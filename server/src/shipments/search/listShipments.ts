@@ -20,7 +20,9 @@ import {
   type StatusGroup,
 } from './searchQueries.ts';
 
-const MAX_EXACT_COUNT = 10_000;
+const MAX_FILTER_COUNT = 10_000;
+/** Each match of a common word takes many rows to find, and a search is counted at every keystroke. */
+const MAX_SEARCH_COUNT = 1000;
 
 /** A carrier's label holds more than the tracking code, so as text it matches nothing. */
 async function searchScannedShipment(
@@ -96,15 +98,13 @@ export async function countShipments(
 ): Promise<ShipmentCount> {
   // The last rank includes the matches of the others.
   const rank = buildSearchRanks(filter.search ?? '').at(-1);
+  const maxCount = rank ? MAX_SEARCH_COUNT : MAX_FILTER_COUNT;
   const count =
-    (await countMatchingShipments(
-      context,
-      {...filter, rank},
-      MAX_EXACT_COUNT + 1,
-    )) || (await searchScannedShipment(context, filter)).length;
+    (await countMatchingShipments(context, {...filter, rank}, maxCount + 1)) ||
+    (await searchScannedShipment(context, filter)).length;
   return {
-    count: Math.min(count, MAX_EXACT_COUNT),
-    hasMore: count > MAX_EXACT_COUNT,
+    count: Math.min(count, maxCount),
+    hasMore: count > maxCount,
   };
 }
 
@@ -114,10 +114,11 @@ export async function listStatusGroups(
   filter: ShipmentFilter,
 ): Promise<StatusGroup[] | null> {
   const rank = buildSearchRanks(filter.search ?? '').at(-1);
+  const maxCount = rank ? MAX_SEARCH_COUNT : MAX_FILTER_COUNT;
   const groups = await countMatchesByStatusFacts(
     context,
     {...filter, rank},
-    MAX_EXACT_COUNT + 1,
+    maxCount + 1,
   );
-  return sumBy(groups, group => group.count) > MAX_EXACT_COUNT ? null : groups;
+  return sumBy(groups, group => group.count) > maxCount ? null : groups;
 }

@@ -3,6 +3,7 @@ import {
   getElement,
   getScopedClientId,
   type ClientStatusFacts,
+  type Company,
   type PageQuery,
   type Shipment,
   type ShipmentFilter,
@@ -67,17 +68,26 @@ function buildSearchJoin(
     : '';
 }
 
-/** Returns the clauses that follow `FROM shipments`, with their values. */
+/** `OFFSET 0` makes the planner find today's shipments first, instead of filtering the history in a list's order. */
+function buildShipmentsOfToday(
+  values: unknown[],
+  {today, timeZone}: Company,
+): string {
+  const condition = buildTodayCondition(
+    bindValue(values, today),
+    bindValue(values, timeZone),
+  );
+  return `(SELECT * FROM shipments WHERE company_id = $1 AND ${condition} OFFSET 0) shipments`;
+}
+
+/** Returns the FROM and WHERE clauses that select the matching `shipments`, with their values. */
 function buildFilter(
   {company, accessScope}: RequestContext,
   criteria: ShipmentCriteria,
 ): {clauses: string; values: unknown[]} {
-  const {zoneId, precision} = criteria;
+  const {scope, zoneId, precision} = criteria;
   const values = [
     company.id,
-    company.today,
-    company.timeZone,
-    criteria.scope,
     criteria.state,
     criteria.type,
     criteria.clientId,
@@ -91,26 +101,26 @@ function buildFilter(
     getScopedClientId(accessScope),
     criteria.statusFacts,
   ];
-  const clauses = `${buildSearchJoin(values, criteria)}
+  const clauses = `
+     FROM ${scope === 'today' ? buildShipmentsOfToday(values, company) : 'shipments'}
+     ${buildSearchJoin(values, criteria)}
      WHERE shipments.company_id = $1
-       AND ($4::text IS NULL OR shipments.creation_order = ANY(ARRAY(
-              SELECT creation_order FROM shipments WHERE company_id = $1 AND ${buildTodayCondition('$2', '$3')})))
-       AND ($5::text IS NULL OR state = $5)
-       AND ($6::text IS NULL OR type = $6)
-       AND ($7::uuid IS NULL OR client_id = $7)
-       AND ($8::uuid IS NULL OR zone_id = $8)
-       AND (NOT $9 OR zone_id IS NULL)
-       AND ($10::date IS NULL OR service_date = $10)
-       AND ($11::date IS NULL OR service_date >= $11)
-       AND ($12::date IS NULL OR service_date <= $12)
-       AND ($13::text[] IS NULL OR precision = ANY($13))
-       AND ($14::uuid IS NULL OR shipments.id = $14)
-       AND ($15::uuid IS NULL OR client_id = $15)
-       AND ($16::jsonb[] IS NULL OR ${CLIENT_STATUS_FACTS} = ANY($16))`;
+       AND ($2::text IS NULL OR state = $2)
+       AND ($3::text IS NULL OR type = $3)
+       AND ($4::uuid IS NULL OR client_id = $4)
+       AND ($5::uuid IS NULL OR zone_id = $5)
+       AND (NOT $6 OR zone_id IS NULL)
+       AND ($7::date IS NULL OR service_date = $7)
+       AND ($8::date IS NULL OR service_date >= $8)
+       AND ($9::date IS NULL OR service_date <= $9)
+       AND ($10::text[] IS NULL OR precision = ANY($10))
+       AND ($11::uuid IS NULL OR shipments.id = $11)
+       AND ($12::uuid IS NULL OR client_id = $12)
+       AND ($13::jsonb[] IS NULL OR ${CLIENT_STATUS_FACTS} = ANY($13))`;
   return {clauses, values};
 }
 
-/** Returns the rows for `createPage`, newest first. */
+/** Returns the rows for `createPage`, newest first. Only those of the page are joined with their client and zone. */
 export function findShipments(
   context: RequestContext,
   criteria: ShipmentCriteria,
@@ -120,11 +130,14 @@ export function findShipments(
   const cursorId = bindValue(values, cursor);
   return queryFilteredRows(
     context.db,
-    `${SELECT_SHIPMENTS} ${clauses}
-       AND (${cursorId}::uuid IS NULL
-            OR shipments.creation_order < (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = ${cursorId}))
-     ORDER BY shipments.creation_order DESC
-     LIMIT ${bindValue(values, limit + 1)}`,
+    `${SELECT_SHIPMENTS}
+     WHERE shipments.company_id = $1 AND shipments.creation_order = ANY(ARRAY(
+       SELECT shipments.creation_order ${clauses}
+         AND (${cursorId}::uuid IS NULL
+              OR shipments.creation_order < (SELECT creation_order FROM shipments WHERE company_id = $1 AND id = ${cursorId}))
+       ORDER BY shipments.creation_order DESC
+       LIMIT ${bindValue(values, limit + 1)}))
+     ORDER BY shipments.creation_order DESC`,
     values,
   );
 }
@@ -138,7 +151,7 @@ export async function countMatchingShipments(
   const {clauses, values} = buildFilter(context, criteria);
   const rows = await queryFilteredRows<{count: number}>(
     context.db,
-    `SELECT count(*) FROM (SELECT FROM shipments ${clauses} LIMIT ${bindValue(values, maxCount)}) AS matches`,
+    `SELECT count(*) FROM (SELECT ${clauses} LIMIT ${bindValue(values, maxCount)}) AS matches`,
     values,
   );
   return getElement(rows, 0).count;
@@ -154,7 +167,7 @@ export function countMatchesByStatusFacts(
   return queryFilteredRows(
     context.db,
     `SELECT facts, count(*)
-     FROM (SELECT ${CLIENT_STATUS_FACTS} AS facts FROM shipments ${clauses} LIMIT ${bindValue(values, maxCount)}) AS matches
+     FROM (SELECT ${CLIENT_STATUS_FACTS} AS facts ${clauses} LIMIT ${bindValue(values, maxCount)}) AS matches
      GROUP BY facts`,
     values,
   );
