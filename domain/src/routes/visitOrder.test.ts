@@ -13,7 +13,7 @@ function buildStop(id, lat, fields = {}) {
     id,
     state: 'pending',
     visitedAt: null,
-    dispatchedProofRules: {},
+    dispatchedAt: '2026-03-11T08:00:00.000Z',
     shipment: {lat, lng: 0},
     ...fields,
   };

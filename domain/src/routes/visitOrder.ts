@@ -4,11 +4,10 @@ import {
   type LatLng,
 } from '../common/geography.ts';
 import type {Route, Stop, StopPosition} from './route.ts';
-import {isStopAtDepot} from './routeRules.ts';
 
 export type OrderedStop = Pick<
   Stop,
-  'id' | 'state' | 'visitedAt' | 'dispatchedProofRules'
+  'id' | 'state' | 'visitedAt' | 'dispatchedAt'
 >;
 
 interface OrderedRoute<Item> extends Pick<Route, 'nextStopId' | 'endPoint'> {
@@ -44,7 +43,7 @@ function getResumeIndex({
       stop.id === nextStopId &&
       isPending(stop) &&
       !stop.visitedAt &&
-      !isStopAtDepot(stop),
+      stop.dispatchedAt !== null,
   );
   if (nextIndex !== -1) {
     return nextIndex;

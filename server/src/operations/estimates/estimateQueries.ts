@@ -44,12 +44,12 @@ export async function listEstimableRoutes(
   );
   const rows = await queryRows<StopRow>(
     db,
-    `SELECT stops.id, route_id, shipment_id, stops.state, dispatched_at, dispatched_proof_rules,
+    `SELECT stops.id, route_id, shipment_id, stops.state, dispatched_at,
             ${STOP_VISITED_AT} AS visited_at, lat, lng, address_text, postal_code, window_start, window_end
      FROM stops
      JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
      WHERE stops.company_id = $1 AND route_id = ANY($2) AND stops.state NOT IN ('transferred', 'canceled')
-     ORDER BY ${VISIT_ORDER}, seq`,
+     ORDER BY route_id, ${VISIT_ORDER}, seq`,
     [company.id, routes.map(route => route.id)],
   );
   const rowsByRouteId = groupBy(rows, row => row.routeId);
@@ -57,23 +57,26 @@ export async function listEstimableRoutes(
     ...route,
     travelModel: getTravelModel(company),
     stops: (rowsByRouteId.get(route.id) ?? []).map(row => ({
-      ...row,
+      id: row.id,
+      state: row.state,
+      shipmentId: row.shipmentId,
+      dispatchedAt: row.dispatchedAt,
+      visitedAt: row.visitedAt,
       shipment: row,
     })),
   }));
 }
 
+/** The limit applies before the filter, so that proofs without a position never make it read the whole history. */
 export function listRecentProofPositions({
   db,
   companyId,
 }: CompanyScope): Promise<TimedPosition[]> {
   return queryRows(
     db,
-    `SELECT author_id AS driver_id, lat, lng, 1000 * extract(epoch FROM at) AS time_ms
-     FROM proofs
-     WHERE company_id = $1 AND ${VISIT_PROOF_CONDITION} AND lat IS NOT NULL
-     ORDER BY creation_order DESC
-     LIMIT ${RECENT_PROOF_COUNT}`,
+    `SELECT author_id AS driver_id, lat, lng, 1000 * date_part('epoch', at) AS time_ms
+     FROM (SELECT * FROM proofs WHERE company_id = $1 ORDER BY creation_order DESC LIMIT ${RECENT_PROOF_COUNT}) proofs
+     WHERE ${VISIT_PROOF_CONDITION} AND lat IS NOT NULL`,
     [companyId],
   );
 }

@@ -60,17 +60,22 @@ export function listManifestCounts(
     SELECT client_id, (created_at AT TIME ZONE $3)::date AS date FROM shipments WHERE company_id = $1`;
   return queryRows(
     db,
-    `SELECT client_id, date, import_id, is_of_today, received_box_count, missing_box_count,
+    `WITH new_shipments AS (
+       SELECT id, client_id FROM shipments
+       WHERE client_id = ANY(ARRAY(SELECT id FROM clients WHERE company_id = $1)) AND created_at >= ${startOfToday}
+     )
+     SELECT client_id, date, import_id, is_of_today, received_box_count, missing_box_count,
             received_box_count + missing_box_count AS expected_box_count,
             coalesce(shipment_ids[:coalesce($4, cardinality(shipment_ids))], '{}') AS incomplete_shipment_ids,
             (SELECT name FROM clients WHERE company_id = $1 AND id = days.client_id) AS client_name,
             (SELECT file_name FROM import_batches WHERE company_id = $1 AND id = import_id) AS file_name
      FROM (
-       ${selectClientDays}
-         AND client_id = ANY(ARRAY(SELECT id FROM clients WHERE company_id = $1)) AND created_at >= ${startOfToday}
+       SELECT DISTINCT client_id, $2::date AS date FROM new_shipments
        UNION
-       ${selectClientDays}
-         AND id = ANY(ARRAY(SELECT shipment_id FROM boxes WHERE company_id = $1 AND arrived_at >= ${startOfToday}))
+       ${selectClientDays} AND id = ANY(ARRAY(
+         SELECT shipment_id FROM boxes WHERE company_id = $1 AND arrived_at >= ${startOfToday}
+         EXCEPT
+         SELECT id FROM new_shipments))
        UNION
        ${selectClientDays} AND $5 AND state = 'manifested' AND type = 'delivery'
      ) days
