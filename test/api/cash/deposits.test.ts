@@ -10,6 +10,7 @@ import {
   deliverForPayment,
   getCashBalance,
   getClientParty,
+  getReport,
   recordDeposit,
   recordProof,
 } from '../../support/builders.ts';
@@ -138,6 +139,17 @@ test('a deduction leaves the balance when its settlement closes', async ({
   await company.admin.request(settlementEndpoints.close, buildClose(draft));
 
   expect(await getCashBalance(company)).toBe('0.00');
+});
+
+test('a deducted shortage lowers no driver pay in Reports', async ({
+  company,
+}) => {
+  const draft = await createDraftWithShortage(company);
+
+  const {body} = await sendDeduction(company, draft, '5.50');
+
+  expect(body.total).toBe('14.50');
+  expect((await getReport(company)).totals.driverPayAmount).toBe('20.00');
 });
 
 test('a shortage is not deducted twice', async ({company}) => {
