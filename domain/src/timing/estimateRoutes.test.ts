@@ -164,6 +164,13 @@ test.each([
   },
 );
 
+test('an arrival within the last minute of its window is not late', () => {
+  // It arrives about 20 seconds after 08:10.
+  const stop = createStop(1.05, {windowEnd: '08:10'});
+
+  expect(estimateRouteAt('08:00', [stop]).stops[0].lateMinutes).toBe(0);
+});
+
 test("a driver's second route leaves after the first", () => {
   const firstRoute = createRoute([createStop(1)], {id: 'first', number: 1});
 

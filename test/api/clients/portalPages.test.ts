@@ -145,24 +145,33 @@ test('a voided proof and its photo are absent', async ({company, portal}) => {
   expect((await portal.getPage(proof.photoUrl)).status).toBe(404);
 });
 
-test("one photo of two clients' parcels is shown to each, without the other's code", async ({
+test("one photo of two clients' parcels is shown to each", async ({
   company,
   portal,
   otherClient,
 }) => {
   const {stops} = await createDispatchedRoute(company, {
-    shipments: [{}, {trackingCode: 'RIVAL1', clientId: otherClient.id}],
+    shipments: [{}, {clientId: otherClient.id}],
   });
-  const evidence = {
-    photoUrl: await uploadImage(company.driver),
-    note: 'Left with RIVAL1',
-  };
-  const proof = await recordProof(company.driver, stops[0], evidence);
+  const evidence = {photoUrl: await uploadImage(company.driver)};
+  await recordProof(company.driver, stops[0], evidence);
   await recordProof(company.driver, stops[1], evidence);
   const otherPortal = await openPortal(company, otherClient);
 
   expect((await portal.getPage(evidence.photoUrl)).status).toBe(200);
   expect((await otherPortal.getPage(evidence.photoUrl)).status).toBe(200);
+});
+
+test("a client sees no note of a driver, which can name another client's parcel", async ({
+  company,
+  portal,
+}) => {
+  const stop = await createDispatchedStop(company);
+
+  const proof = await recordProof(company.driver, stop, {
+    note: 'Left with RIVAL1',
+  });
+
   expect(
     await extractPdfText(
       (await portal.getPage(`/proofs/${proof.id}/pdf`)).bytes,

@@ -202,7 +202,7 @@ test.for([
   [29, 1],
   [31, 0],
 ])(
-  'after %i days, %i finished deliveries remain',
+  'a finished delivery is kept for 30 days: after %i days, %i remain',
   async ([dayCount, expectedCount]) => {
     const {webhook} = await enqueueFailingDelivery(0);
     await sendDueDeliveries(server, company);
