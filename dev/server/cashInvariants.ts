@@ -3,7 +3,7 @@ const IS_ELECTRONIC = "method IN ('card', 'transfer')";
 /** Each statement selects the ids of the records of company $1 that break its invariant. */
 export const CASH_VIOLATION_QUERIES = {
   // An entry without a driver is the office's own cash, so it counts with the deposits.
-  'money collected is held, deposited, deducted or paid electronically': `
+  'money collected is held, deposited, taken at the counter, deducted or paid electronically': `
     SELECT company_id FROM cash_entries entry WHERE company_id = $1
     GROUP BY company_id, currency
     HAVING coalesce(sum(amount) FILTER (WHERE type IN ('collection', 'refund')), 0) <>

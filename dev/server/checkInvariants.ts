@@ -1,3 +1,4 @@
+import {ERASED_TEXT} from '@tramo/domain';
 import type {CompanyScope} from '@tramo/server/platform/context.ts';
 import {queryRows} from '@tramo/server/platform/db/query.ts';
 import {CASH_VIOLATION_QUERIES} from './cashInvariants.ts';
@@ -19,7 +20,7 @@ function selectShipments(condition: string): string {
   return `SELECT id FROM shipments WHERE company_id = $1 AND (${condition})`;
 }
 
-/** Each statement selects the ids of the records of company $1 that break its invariant. */
+/** Each statement selects the ids of the records of company $1 that break its invariant, a sentence of docs/business-rules.md. */
 const VIOLATION_QUERIES = {
   ...CASH_VIOLATION_QUERIES,
 
@@ -27,7 +28,7 @@ const VIOLATION_QUERIES = {
     SELECT shipment_id FROM stops WHERE company_id = $1 AND state = 'pending' GROUP BY shipment_id HAVING count(*) > 1`,
 
   // Receiving can finish a pickup before its proof completes the stop.
-  'a shipment has a pending stop exactly while it is on a route':
+  'a shipment other than a received pickup has a pending stop exactly while it is on a route':
     selectShipments(`
     NOT (type = 'pickup' AND state = 'received')
     AND (state IN ('routed', 'loaded', 'out')) <> ${hasRow('stops', "state = 'pending'")}`),
@@ -69,7 +70,8 @@ const VIOLATION_QUERIES = {
         AND type IN ('stops_transferred_out', 'stop_canceled', 'stop_rescheduled', 'stop_completed', 'proof_voided')
         AND notifications.stops @> jsonb_build_array(jsonb_build_object('id', stops.id)))`,
 
-  'a pickup that lacks its proof is received and has none': selectShipments(`
+  'a pickup that is listed without a proof is received, and has no applied success':
+    selectShipments(`
     lacks_proof AND (state <> 'received' OR ${hasRow('proofs', IS_APPLIED_SUCCESS)})`),
 
   'a proof occurred between its dispatch and its upload': `
@@ -85,7 +87,7 @@ const VIOLATION_QUERIES = {
     WHERE company_id = $1 AND (state = 'done') <> EXISTS (
       SELECT FROM proofs WHERE company_id = $1 AND stop_id = stops.id AND ${IS_APPLIED_SUCCESS})`,
 
-  'a shipment is completed exactly when it has either an applied success or a counter handover':
+  'a delivery or an open pickup is completed exactly when it has either an applied success or a counter handover':
     selectShipments(`
     (type = 'delivery' OR is_open)
     AND (state IN ('delivered', 'picked'))::int
@@ -124,7 +126,7 @@ const VIOLATION_QUERIES = {
       ), shipments.box_count),
       sum(stop_count) * shipments.weight_lb, sum(stop_count) * shipments.volume_ft3))`),
 
-  'a charge is recorded at most once, always with completed work, and never once it is removed': `
+  'a one-off charge is recorded at most once: always with completed work, and never after it is deleted': `
     SELECT id FROM shipment_charges charge, LATERAL (
       SELECT coalesce(sum(charge_amount) FILTER (WHERE charge_id = charge.id), 0) AS recorded_amount,
              sum(stop_count) FILTER (WHERE outcome NOT IN ('failed', 'returned')) > 0 AS is_completed
@@ -174,7 +176,7 @@ const VIOLATION_QUERIES = {
   ),
 
   // A check constraint ties `on_vehicle` to a driver.
-  'a box that was received is accounted for, and one in the warehouse was received': `
+  'a box that was received is no longer expected, and one in the warehouse was received': `
     SELECT id FROM boxes
     WHERE company_id = $1 AND state IN ('expected', 'in_warehouse') AND (state = 'expected') <> (received_at IS NULL)`,
 
@@ -201,17 +203,33 @@ const VIOLATION_QUERIES = {
     `recipient_erased_at IS NOT NULL AND ${hasRow('proofs', "(erased_part IS DISTINCT FROM 'recipient' OR num_nonnulls(photo_id, signature_id, proofs.lat, note) > 0)")}`,
   ),
 
+  'no open shipment has an erased recipient': selectShipments(
+    `is_open AND (recipient_erased_at IS NOT NULL OR address_text = '${ERASED_TEXT}')`,
+  ),
+
+  'the last webhook about a shipment that its client no longer has is its removal': `
+    SELECT id FROM (
+      SELECT DISTINCT ON (webhook_id, shipment_id) id, webhook_id, type, (shipment ->> 'shipmentId')::uuid AS shipment_id
+      FROM webhook_deliveries WHERE company_id = $1 AND shipment IS NOT NULL
+      ORDER BY webhook_id, shipment_id, creation_order DESC
+    ) AS last_delivery
+    WHERE type <> 'shipment.removed' AND (SELECT client_id FROM webhooks WHERE company_id = $1 AND id = webhook_id)
+      IS DISTINCT FROM (SELECT client_id FROM shipments WHERE company_id = $1 AND id = shipment_id)`,
+
   'a pending webhook delivery has a job': `
     SELECT id FROM webhook_deliveries WHERE company_id = $1 AND status = 'pending' AND webhook_id::text NOT IN (
       SELECT data ->> 'webhookId' FROM pgboss.job WHERE name = 'send-webhooks' AND state < 'completed')`,
 
-  'boxes are numbered from 1 to the box count': selectShipments(`
+  'the boxes of a shipment are numbered from 1 to its box count':
+    selectShipments(`
     (box_count, box_count) <> (SELECT count(*), max(number) FROM boxes WHERE company_id = $1 AND shipment_id = shipments.id)`),
 
   'the first event of a shipment is its creation': selectShipments(`
     (SELECT type FROM shipment_events WHERE company_id = $1 AND shipment_id = shipments.id ORDER BY creation_order LIMIT 1)
       IS DISTINCT FROM 'manifested'`),
 };
+
+export const QUERIED_INVARIANTS = Object.keys(VIOLATION_QUERIES);
 
 interface InvariantViolation {
   invariant: keyof typeof VIOLATION_QUERIES;

@@ -7,9 +7,11 @@ import {
   getPastDate,
   recordProof,
 } from '../../support/builders.ts';
-import {operations} from '../../support/random-operations/billingOperations.ts';
+import {operations as billingOperations} from '../../support/random-operations/billingOperations.ts';
 import {createScenario} from '../../support/random-operations/createScenario.ts';
 import {createSettlementMonitor} from '../../support/random-operations/createSettlementMonitor.ts';
+import {operations as rateOperations} from '../../support/random-operations/rateOperations.ts';
+import {runRandomOperation} from '../../support/random-operations/runRandomOperation.ts';
 import {SEEDS} from '../../support/random-operations/seeds.ts';
 
 // The run of all commands completes few stops. This one has enough of them to change settled work many times.
@@ -38,9 +40,10 @@ async function completeRoute({company, drivers, pickElement}) {
 }
 
 const BILLING_OPERATIONS = [
-  ...operations,
-  {runOperation: completeRoute, weight: 1},
-].flatMap(({runOperation, weight}) => Array(weight).fill(runOperation));
+  ...billingOperations,
+  ...rateOperations,
+  {runOperation: completeRoute, weight: 2},
+];
 
 test.for(SEEDS)(
   'settlements follow the facts after each random billing operation of seed %i',
@@ -49,7 +52,7 @@ test.for(SEEDS)(
     const listSettlementViolations = createSettlementMonitor(company);
 
     for (let index = 0; index < OPERATION_COUNT; index++) {
-      await scenario.pickElement(BILLING_OPERATIONS)(scenario);
+      await runRandomOperation(scenario, BILLING_OPERATIONS);
 
       expect(
         await listSettlementViolations(),

@@ -8,9 +8,10 @@ import {
   shipmentEndpoints,
 } from '@tramo/domain';
 import {
+  CASH_PAYMENT,
+  closeRouteOfStop,
   listItems,
   recordDeposit,
-  recordProof,
   sendCounterPayment,
 } from '../builders.ts';
 
@@ -24,39 +25,25 @@ function pickPayment({pickElement}, amountDue) {
 }
 
 async function deliverWithPayment(scenario) {
-  const {
-    acknowledgedProofIds,
-    cachedStops,
-    getRandom,
-    pickElement,
-    sendCommand,
-  } = scenario;
-  const {driver, stop} =
-    pickElement(
-      cachedStops
-        .filter(({stop: {shipment}}) => shipment.type === 'delivery')
-        .slice(-6),
-    ) ?? {};
-  if (stop) {
-    await sendCommand(shipmentEndpoints.update, stop.shipment, {
-      collectAmount: pickElement(AMOUNTS),
-    });
-    const {id} = await recordProof(driver, stop, {
-      payment: pickPayment(scenario, getAmountDue(stop.shipment)),
-      stopVersion: stop.version,
-      requestReview: getRandom() < 0.2,
-      isUndone: getRandom() < 0.2,
-    });
-    acknowledgedProofIds.push(id);
-  }
+  const {getRandom, pickCachedStop, pickElement, sendCommand} = scenario;
+  const entry = await pickCachedStop({type: 'delivery'});
+  const {shipment} = entry.stop;
+  await sendCommand(shipmentEndpoints.update, shipment, {
+    collectAmount: pickElement(AMOUNTS),
+  });
+  return scenario.uploadProof(entry, {
+    payment: pickPayment(scenario, getAmountDue(shipment)),
+    requestReview: getRandom() < 0.2,
+    isUndone: getRandom() < 0.2,
+  });
 }
 
 async function collectAtCounter(scenario) {
   const {company, getRandom, pickElement, sendCommand} = scenario;
-  const shipment = await scenario.pickShipment();
-  if (shipment?.state !== 'received') {
-    return;
-  }
+  const shipment = await scenario.pickShipment({
+    type: 'delivery',
+    state: 'received',
+  });
   const {status, body: handover} = await sendCounterPayment(
     company,
     shipment,
@@ -73,14 +60,14 @@ async function collectAtCounter(scenario) {
 async function changePayment(scenario) {
   const {company, pickElement, sendCommand} = scenario;
   const proofs = await listItems(company, proofEndpoints.list);
-  const proof = pickElement(proofs.filter(({payment}) => payment));
-  if (proof) {
-    const [endpoint, fields] = pickElement([
-      [cashEndpoints.correctPayment, {payment: pickPayment(scenario)}],
-      [proofEndpoints.void, {refundedBy: pickElement(['driver', 'office'])}],
-    ]);
-    await sendCommand(endpoint, proof, {...fields, reason: 'Mistake'});
-  }
+  const proof =
+    pickElement(proofs.filter(({payment}) => payment)) ??
+    (await deliverWithPayment(scenario));
+  const [endpoint, fields] = pickElement([
+    [cashEndpoints.correctPayment, {payment: pickPayment(scenario)}],
+    [proofEndpoints.void, {refundedBy: pickElement(['driver', 'office'])}],
+  ]);
+  await sendCommand(endpoint, proof, {...fields, reason: 'Mistake'});
 }
 
 async function depositOrReverse({
@@ -100,25 +87,45 @@ async function depositOrReverse({
   }
 }
 
-async function deductShortage({company, sendCommand}) {
-  const {items} = await company.admin.request(
-    settlementEndpoints.listBalances,
-    {query: {}},
-  );
+async function closeRouteWithShortage({company, dispatchStop, uploadProof}) {
+  const entry = await dispatchStop({collectAmount: CASH_PAYMENT.amount});
+  await uploadProof(entry, {payment: CASH_PAYMENT});
+  await closeRouteOfStop(company, entry.stop);
+}
+
+async function deductShortage(scenario) {
+  const {company, getRandom, sendCommand} = scenario;
+  const {items} = await company.admin.request(settlementEndpoints.listBalances);
   const balance = items.find(({cashShortage}) => cashShortage);
-  if (balance) {
-    const draft = await sendCommand(settlementEndpoints.create, {}, balance);
-    const {total} = await sendCommand(cashEndpoints.deductShortage, draft, {
-      amount: draft.cashShortage,
-    });
+  if (!balance) {
+    await closeRouteWithShortage(scenario);
+    return;
+  }
+  const draft = await sendCommand(settlementEndpoints.create, {}, balance);
+  const {total} = await sendCommand(cashEndpoints.deductShortage, draft, {
+    amount: draft.cashShortage,
+  });
+  if (getRandom() < 0.7) {
     await sendCommand(settlementEndpoints.close, draft, {expectedTotal: total});
   }
 }
 
 export const operations = [
-  {runOperation: deliverWithPayment, weight: 3},
-  {runOperation: collectAtCounter, weight: 1},
-  {runOperation: changePayment, weight: 1},
-  {runOperation: depositOrReverse, weight: 1},
-  {runOperation: deductShortage, weight: 1},
+  {runOperation: deliverWithPayment, weight: 3, endpoints: []},
+  {runOperation: collectAtCounter, weight: 1, endpoints: []},
+  {
+    runOperation: changePayment,
+    weight: 1,
+    endpoints: [cashEndpoints.correctPayment],
+  },
+  {
+    runOperation: depositOrReverse,
+    weight: 1,
+    endpoints: [cashEndpoints.createDeposit, cashEndpoints.reverseEntry],
+  },
+  {
+    runOperation: deductShortage,
+    weight: 2,
+    endpoints: [cashEndpoints.deductShortage],
+  },
 ];

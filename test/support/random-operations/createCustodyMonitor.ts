@@ -35,8 +35,9 @@ function canMoveBox({path}, body, {state}) {
   }
 }
 
-/** Watches the office's commands, and returns a growing list of the boxes that one moved as a side effect. */
-export function createCustodyMonitor(pool, company) {
+/** Watches the office's commands, and returns a function that lists the boxes that one moved as a side effect. */
+export function createCustodyMonitor(company) {
+  const {pool} = company.admin.server.dependencies;
   const violations = [];
 
   async function listEnteredBoxes() {
@@ -69,5 +70,5 @@ export function createCustodyMonitor(pool, company) {
     actor.send = watchRequests(actor.send);
     actor.request = watchRequests(actor.request);
   }
-  return violations;
+  return () => violations;
 }

@@ -1,6 +1,6 @@
-import {isDeepStrictEqual} from 'node:util';
 import {
   isSameAmount,
+  isWorkLine,
   REPORT_GROUPINGS,
   settlementEndpoints,
   sumDecimals,
@@ -8,11 +8,17 @@ import {
 import {listItems} from '../builders.ts';
 import {listReportViolations} from './listReportViolations.ts';
 
-/** Prices the completed stops from proofs, handovers, shipments and rates. It reads neither the ledger nor a settlement. */
+/** Once an address is erased, only its random key in the ledger tells which stops shared it. */
+function selectErasedKey(condition) {
+  return `(SELECT min(address_key) FROM work_entries WHERE company_id = $1 AND ${condition} AND address_key ~ '^[0-9a-f-]{36}$')`;
+}
+
+/** Prices the completed stops from proofs, handovers, shipments and rates. It reads no quantity or amount of the ledger. */
 const SELECT_EXPECTED_TOTALS = `
   WITH completed_stop AS (
     SELECT unnest(ARRAY[client_id, driver_id]) AS party_id, routes.date, routes.id AS route_id,
-           get_address_key(snapshot ->> 'addressText', snapshot ->> 'postalCode') AS address_key,
+           coalesce(${selectErasedKey('proof_id = proofs.id')},
+                    get_address_key(snapshot ->> 'addressText', snapshot ->> 'postalCode')) AS address_key,
            CASE WHEN needs_box_review THEN jsonb_array_length(picked_boxes) ELSE box_count END AS box_count,
            weight_lb, volume_ft3, remainder_of_id
     FROM proofs
@@ -21,7 +27,8 @@ const SELECT_EXPECTED_TOTALS = `
     JOIN routes ON routes.company_id = $1 AND routes.id = stops.route_id
     WHERE proofs.company_id = $1 AND status = 'applied' AND kind <> 'failed'
     UNION ALL
-    SELECT client_id, (handovers.at AT TIME ZONE time_zone)::date, NULL, get_address_key(address_text, postal_code),
+    SELECT client_id, (handovers.at AT TIME ZONE time_zone)::date, NULL,
+           coalesce(${selectErasedKey('handover_item_id = items.id')}, get_address_key(address_text, postal_code)),
            box_count, weight_lb, volume_ft3, remainder_of_id
     FROM handovers
     JOIN companies ON companies.id = $1
@@ -62,7 +69,16 @@ const SELECT_OTHER_TOTALS = `
 
 const ALL_DATES = {periodFrom: '2000-01-01', periodTo: '2099-12-31'};
 
-/** Lists the parties whose closed settlements and draft do not add up to the price of their work. */
+/** A payment or an erasure changes these. */
+const MUTABLE_FIELDS = [
+  'paidOn',
+  'recipientName',
+  'addressText',
+  'label',
+  'desc',
+];
+
+/** Lists the parties whose closed settlements and draft do not add up to the price of their work. `randomPrices.test.ts` checks the lines of their terms. */
 async function listWrongTotals({id, admin}, closedSettlements, drafts) {
   const {rows} = await admin.server.dependencies.pool.query(
     `${SELECT_EXPECTED_TOTALS} UNION ALL ${SELECT_OTHER_TOTALS}`,
@@ -74,7 +90,9 @@ async function listWrongTotals({id, admin}, closedSettlements, drafts) {
       total: sumDecimals(
         [...closedSettlements, ...drafts]
           .filter(settlement => settlement.partyId === partyId)
-          .map(({total}) => total),
+          .flatMap(({lines}) => lines)
+          .filter(line => isWorkLine(line) || line.kind === 'charge')
+          .map(({amount}) => amount),
       ),
       expectedTotal: sumDecimals(
         rows.filter(row => row.party_id === partyId).map(row => row.total),
@@ -88,17 +106,17 @@ export function createSettlementMonitor(company) {
   const originalsById = new Map();
   let checkCount = 0;
 
-  async function hasChanged({paidOn, ...settlement}) {
+  async function hasChanged(settlement) {
     const stops = await company.admin.request(settlementEndpoints.listStops, {
       params: settlement,
     });
-    if (!originalsById.has(settlement.id)) {
-      originalsById.set(settlement.id, {settlement, stops});
-    }
-    return !isDeepStrictEqual(
-      {settlement, stops},
-      originalsById.get(settlement.id),
+    const content = JSON.stringify({settlement, stops}, (key, value) =>
+      MUTABLE_FIELDS.includes(key) ? undefined : value,
     );
+    if (!originalsById.has(settlement.id)) {
+      originalsById.set(settlement.id, content);
+    }
+    return content !== originalsById.get(settlement.id);
   }
 
   return async function listSettlementViolations() {

@@ -1,31 +1,24 @@
 import {
-  getPendingStops,
   routeEndpoints,
   shipmentEndpoints,
   warehouseEndpoints,
 } from '@tramo/domain';
+import {createDraftRoute} from '../builders.ts';
 
-/** Loads most of a stop's boxes, changes the route under them, and scans some of them at the van again. */
+/** Loads one of a stop's two boxes, leaves the stop behind, changes the route, and scans the boxes at the van again. */
 async function interruptLoading({
+  company,
   drivers,
   pickElement,
   pickMost,
-  pickRoute,
   sendCommand,
 }) {
-  const route = await pickRoute('draft', 'loading');
-  const stop = route && pickElement(getPendingStops(route));
-  if (stop?.shipment.type !== 'delivery') {
-    return;
-  }
-  const {id: stopId, shipment} = stop;
-  for (const {barcode} of pickMost(shipment.boxes)) {
-    await sendCommand(warehouseEndpoints.loadBox, route, {code: barcode});
-  }
-  await sendCommand(warehouseEndpoints.leaveStopBehind, route, {
-    stopId,
-    boxIds: [pickElement(shipment.boxes).id],
+  const route = await createDraftRoute(company, {shipments: [{boxCount: 2}]});
+  const [{id: stopId, shipment}] = route.stops;
+  await sendCommand(warehouseEndpoints.loadBox, route, {
+    code: pickElement(shipment.boxes).barcode,
   });
+  await sendCommand(warehouseEndpoints.leaveStopBehind, route, {stopId});
   await sendCommand(
     ...pickElement([
       [shipmentEndpoints.cancel, shipment, {reason: 'withdrawn'}],
@@ -45,36 +38,56 @@ async function interruptLoading({
   }
 }
 
-async function withdrawShipment({pickElement, pickShipment, sendCommand}) {
-  const shipment = await pickShipment();
-  if (shipment) {
-    await sendCommand(shipmentEndpoints.cancel, shipment, {
-      reason: pickElement(['withdrawn', 'returned_to_client']),
-      receiverName: 'Carla Client',
-    });
-  }
+/** Scans, undoes or marks a box of any shipment, finished ones included. */
+async function changeBox({pickElement, pickShipment, sendCommand}) {
+  const box = pickElement((await pickShipment()).boxes);
+  await sendCommand(
+    ...pickElement([
+      [warehouseEndpoints.receiveBox, {}, {code: box.barcode, confirmed: true}],
+      [warehouseEndpoints.undoReceipt, box],
+      [warehouseEndpoints.updateBox, box, {labelPrinted: !box.labelPrinted}],
+      [warehouseEndpoints.markLabelsPrinted, {}, {boxIds: [box.id]}],
+    ]),
+  );
 }
 
-/** Scans, undoes or writes off a box of any shipment, finished ones included. */
-async function changeBox({pickElement, pickShipment, sendCommand}) {
-  const box = pickElement((await pickShipment())?.boxes ?? []);
-  if (box) {
+async function writeOffBox({pickCachedStop, pickElement, sendCommand}) {
+  const {stop} = await pickCachedStop();
+  const shipment = await sendCommand(shipmentEndpoints.cancel, stop.shipment, {
+    reason: 'withdrawn',
+  });
+  if (shipment) {
     await sendCommand(
-      ...pickElement([
-        [
-          warehouseEndpoints.receiveBox,
-          {},
-          {code: box.barcode, confirmed: true},
-        ],
-        [warehouseEndpoints.undoReceipt, box],
-        [warehouseEndpoints.writeOffBox, box],
-      ]),
+      warehouseEndpoints.writeOffBox,
+      pickElement(shipment.boxes),
     );
   }
 }
 
 export const operations = [
-  {runOperation: interruptLoading, weight: 2},
-  {runOperation: withdrawShipment, weight: 1},
-  {runOperation: changeBox, weight: 1},
+  {
+    runOperation: interruptLoading,
+    weight: 2,
+    endpoints: [
+      warehouseEndpoints.leaveStopBehind,
+      warehouseEndpoints.unloadBox,
+      warehouseEndpoints.putStopBack,
+      routeEndpoints.restartLoading,
+      routeEndpoints.update,
+    ],
+  },
+  {
+    runOperation: changeBox,
+    weight: 2,
+    endpoints: [
+      warehouseEndpoints.undoReceipt,
+      warehouseEndpoints.updateBox,
+      warehouseEndpoints.markLabelsPrinted,
+    ],
+  },
+  {
+    runOperation: writeOffBox,
+    weight: 1,
+    endpoints: [warehouseEndpoints.writeOffBox],
+  },
 ];

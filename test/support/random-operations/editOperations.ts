@@ -1,17 +1,5 @@
-import {
-  clientEndpoints,
-  companyEndpoints,
-  instructionEndpoints,
-  locationEndpoints,
-  shipmentEndpoints,
-} from '@tramo/domain';
-import {
-  DESTINATION,
-  fetchStop,
-  listItems,
-  offsetNorth,
-  PONCE,
-} from '../builders.ts';
+import {locationEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {DESTINATION, fetchStop, offsetNorth, PONCE} from '../builders.ts';
 
 const EDITS = [
   {addressText: PONCE.addressText},
@@ -22,23 +10,18 @@ const EDITS = [
 
 const CANCELLATIONS = [
   {reason: 'withdrawn'},
+  {reason: 'lost'},
   {reason: 'returned_to_client', receiverName: 'Carla Client'},
 ];
 
-/** Prefers a shipment that a phone holds, since those are the edits that can race with a proof. */
-function pickCachedShipment({cachedStops, pickElement, pickShipment}) {
-  return pickElement(cachedStops.slice(-6))?.stop.shipment ?? pickShipment();
-}
-
+/** Half of the commands go to a shipment that a phone holds, since those can race with a proof. */
 async function sendShipmentCommand(scenario, endpoint, bodies) {
-  const shipment = await pickCachedShipment(scenario);
-  if (shipment) {
-    await scenario.sendCommand(
-      endpoint,
-      shipment,
-      scenario.pickElement(bodies),
-    );
-  }
+  const {getRandom, pickCachedStop, pickElement, pickShipment} = scenario;
+  const shipment =
+    getRandom() < 0.5
+      ? (await pickCachedStop()).stop.shipment
+      : await pickShipment();
+  return scenario.sendCommand(endpoint, shipment, pickElement(bodies));
 }
 
 function editShipment(scenario) {
@@ -57,46 +40,42 @@ function cancelShipment(scenario) {
   return sendShipmentCommand(scenario, shipmentEndpoints.cancel, CANCELLATIONS);
 }
 
-async function changeSettings({company, pickElement, sendCommand}) {
-  const instruction =
-    pickElement(await listItems(company, instructionEndpoints.list)) ??
-    (await sendCommand(instructionEndpoints.create, {}, {label: 'Knock'}));
-  const rules = {
-    distanceMode: pickElement(['warn', 'block']),
-    distanceLimitM: pickElement([50, 200, 1000]),
-    maxAttempts: pickElement([1, 1, 2]),
-  };
-  await sendCommand(
-    ...pickElement([
-      [companyEndpoints.update, {}, rules],
-      [
-        clientEndpoints.update,
-        company.client,
-        {defaultInstructionId: instruction.id},
-      ],
-      [
-        instructionEndpoints.update,
-        instruction,
-        {label: pickElement(['Ring twice', 'Call first'])},
-      ],
-      [instructionEndpoints.delete, instruction],
-    ]),
-  );
-}
-
-/** A phone that has signal replaces its copy of a stop. */
-async function refreshCachedStop({cachedStops, pickElement}) {
-  const entry = pickElement(cachedStops.slice(-6));
-  if (entry) {
-    const stop = await fetchStop(entry.driver, entry.stop);
-    entry.stop = stop?.state === 'pending' ? stop : entry.stop;
+async function restoreShipment(scenario) {
+  const shipment =
+    (await scenario.pickItem(shipmentEndpoints.list, {state: 'canceled'})) ??
+    (await cancelShipment(scenario));
+  if (shipment) {
+    await scenario.sendCommand(shipmentEndpoints.restore, shipment);
   }
 }
 
+/** A phone that has signal replaces its copy of a stop. */
+async function refreshCachedStop({pickCachedStop}) {
+  const entry = await pickCachedStop();
+  const stop = await fetchStop(entry.driver, entry.stop);
+  entry.stop = stop?.state === 'pending' ? stop : entry.stop;
+}
+
 export const operations = [
-  {runOperation: editShipment, weight: 1},
-  {runOperation: correctLocation, weight: 1},
-  {runOperation: cancelShipment, weight: 1},
-  {runOperation: changeSettings, weight: 1},
-  {runOperation: refreshCachedStop, weight: 1},
+  {
+    runOperation: editShipment,
+    weight: 2,
+    endpoints: [shipmentEndpoints.update],
+  },
+  {
+    runOperation: correctLocation,
+    weight: 1,
+    endpoints: [locationEndpoints.correct],
+  },
+  {
+    runOperation: cancelShipment,
+    weight: 3,
+    endpoints: [shipmentEndpoints.cancel],
+  },
+  {
+    runOperation: restoreShipment,
+    weight: 2,
+    endpoints: [shipmentEndpoints.restore],
+  },
+  {runOperation: refreshCachedStop, weight: 1, endpoints: []},
 ];

@@ -1,26 +1,29 @@
 import {
   countEndpoints,
-  failureReasonEndpoints,
   handoverEndpoints,
   holdEndpoints,
+  inventoryEndpoints,
+  mediaEndpoints,
   RECIPIENT_TYPES,
 } from '@tramo/domain';
 import {
-  FAILURE,
+  countCode,
+  createReceivedShipment,
   getShipment,
-  listInventory,
-  listItems,
+  listCountDifferences,
   listOpenShipments,
   uploadImage,
 } from '../builders.ts';
 
-async function handOverShipment({company, pickElement, sendCommand}) {
-  const item = pickElement(await listInventory(company));
-  if (!item) {
-    return;
-  }
-  const {boxes} = await getShipment(company, item);
-  await sendCommand(
+async function pickStoredShipment({company, pickItem}) {
+  const item = await pickItem(inventoryEndpoints.list);
+  return item ? getShipment(company, item) : createReceivedShipment(company);
+}
+
+async function handOverShipment(scenario) {
+  const {company, handovers, pickElement, sendCommand} = scenario;
+  const {boxes} = await pickStoredShipment(scenario);
+  const handover = await sendCommand(
     handoverEndpoints.create,
     {},
     {
@@ -32,54 +35,79 @@ async function handOverShipment({company, pickElement, sendCommand}) {
       signatureUrl: await uploadImage(company.admin, 'signature.png'),
     },
   );
-}
-
-async function voidHandover({company, pickElement, pickShipment, sendCommand}) {
-  const shipment = await pickShipment();
-  if (!shipment) {
-    return;
-  }
-  const {items} = await company.admin.request(
-    handoverEndpoints.listOfShipment,
-    {params: shipment},
-  );
-  if (items.length > 0) {
-    await sendCommand(handoverEndpoints.void, pickElement(items), {
-      reason: 'Wrong parcel',
-    });
+  if (handover) {
+    handovers.push(handover);
   }
 }
 
-async function changeNextStep({company, pickElement, sendCommand}) {
-  const reasons = await listItems(company, failureReasonEndpoints.list);
+async function voidRandomHandover(scenario) {
+  const handover = scenario.pickElement(scenario.handovers);
+  await (handover
+    ? scenario.sendCommand(handoverEndpoints.void, handover, {
+        reason: 'Wrong parcel',
+      })
+    : handOverShipment(scenario));
+}
+
+async function changeHold(scenario) {
+  const {company, pickElement, sendCommand} = scenario;
+  const shipment =
+    pickElement(await listOpenShipments(company)) ??
+    (await pickStoredShipment(scenario));
   await sendCommand(
-    failureReasonEndpoints.update,
-    reasons.find(({label}) => label === FAILURE.reason),
-    {
-      nextStep: pickElement(['hold', 'hold', 'retry']),
-    },
+    shipment.hold ? holdEndpoints.release : holdEndpoints.holdForClient,
+    shipment,
   );
 }
 
-async function changeHold({company, pickElement, sendCommand}) {
-  const shipment = pickElement(await listOpenShipments(company));
-  if (shipment) {
-    await sendCommand(pickElement(Object.values(holdEndpoints)), shipment);
-  }
+async function reportMissingBox(scenario) {
+  const {boxes} = await pickStoredShipment(scenario);
+  await scenario.sendCommand(
+    countEndpoints.reportMissingBox,
+    scenario.pickElement(boxes),
+  );
 }
 
-async function reportMissingBox({company, pickElement, sendCommand}) {
-  const item = pickElement(await listInventory(company));
-  if (item) {
-    const {boxes} = await getShipment(company, item);
-    await sendCommand(countEndpoints.reportMissingBox, pickElement(boxes));
-  }
+async function countBoxes({company, pickElement, pickShipment, sendCommand}) {
+  await countCode(company, pickElement((await pickShipment()).boxes).barcode);
+  await countCode(company, 'UNKNOWN-1');
+  const [scan] = await listCountDifferences(company, 'unexpected');
+  await sendCommand(
+    ...pickElement([
+      [countEndpoints.deleteScan, scan],
+      [countEndpoints.finish],
+    ]),
+  );
 }
 
 export const operations = [
-  {runOperation: handOverShipment, weight: 1},
-  {runOperation: voidHandover, weight: 1},
-  {runOperation: changeNextStep, weight: 1},
-  {runOperation: changeHold, weight: 1},
-  {runOperation: reportMissingBox, weight: 1},
+  {
+    runOperation: handOverShipment,
+    weight: 1,
+    endpoints: [handoverEndpoints.create, mediaEndpoints.upload],
+  },
+  {
+    runOperation: voidRandomHandover,
+    weight: 1,
+    endpoints: [handoverEndpoints.void],
+  },
+  {
+    runOperation: changeHold,
+    weight: 1,
+    endpoints: [holdEndpoints.holdForClient, holdEndpoints.release],
+  },
+  {
+    runOperation: reportMissingBox,
+    weight: 1,
+    endpoints: [countEndpoints.reportMissingBox],
+  },
+  {
+    runOperation: countBoxes,
+    weight: 1,
+    endpoints: [
+      countEndpoints.countBox,
+      countEndpoints.deleteScan,
+      countEndpoints.finish,
+    ],
+  },
 ];

@@ -1,6 +1,6 @@
 import {locationEndpoints, pinEndpoints} from '@tramo/domain';
 import {createReceivedShipment, offsetNorth} from '../builders.ts';
-import {LAS_LOMAS, LAS_LOMAS_DOOR, recordDoorProof} from '../builders/pins.ts';
+import {LAS_LOMAS, LAS_LOMAS_DOOR} from '../builders/pins.ts';
 
 const ADDRESS_TEXTS = [
   LAS_LOMAS.addressText,
@@ -15,24 +15,17 @@ function receiveDoubtfulShipment({company, pickElement}) {
   });
 }
 
-async function deliverAwayFromPin({
-  cachedStops,
-  pickElement,
-  acknowledgedProofIds,
-}) {
-  const entry = pickElement(
-    cachedStops.filter(({stop}) =>
-      ADDRESS_TEXTS.includes(stop.shipment.addressText),
-    ),
-  );
-  if (entry) {
-    const {id} = await recordDoorProof(
-      entry.driver,
-      entry.stop,
-      offsetNorth(LAS_LOMAS_DOOR, pickElement([0, 20, 900])),
-    );
-    acknowledgedProofIds.push(id);
-  }
+async function deliverAwayFromPin({dispatchStop, pickElement, uploadProof}) {
+  const entry = await dispatchStop({
+    ...LAS_LOMAS,
+    addressText: pickElement(ADDRESS_TEXTS),
+  });
+  await uploadProof(entry, {
+    ...offsetNorth(LAS_LOMAS_DOOR, pickElement([0, 20, 900])),
+    accuracyM: 5,
+    overridden: true,
+    requestReview: entry.stop.proofRules.distanceMode === 'block',
+  });
 }
 
 async function fixDoubtfulPin({company, pickElement, sendCommand}) {
@@ -48,7 +41,7 @@ async function fixDoubtfulPin({company, pickElement, sendCommand}) {
 }
 
 export const operations = [
-  {runOperation: receiveDoubtfulShipment, weight: 2},
-  {runOperation: deliverAwayFromPin, weight: 2},
-  {runOperation: fixDoubtfulPin, weight: 1},
+  {runOperation: receiveDoubtfulShipment, weight: 2, endpoints: []},
+  {runOperation: deliverAwayFromPin, weight: 2, endpoints: []},
+  {runOperation: fixDoubtfulPin, weight: 1, endpoints: []},
 ];

@@ -1,14 +1,16 @@
 import {routePlanEndpoints} from '@tramo/domain';
+import {createReceivedShipment} from '../builders.ts';
 
 async function proposePlan(scenario) {
   const {company, drivers, sendCommand} = scenario;
+  await createReceivedShipment(company);
   const driverIds = drivers.map(driver => driver.user.id);
   const plan = await sendCommand(routePlanEndpoints.create, undefined, {
     date: company.today,
     driverIds,
-    driverLimits: driverIds.map(driverId => ({driverId, maxStopCount: 4})),
+    driverLimits: driverIds.map(driverId => ({driverId, maxStopCount: 2})),
   });
-  const [stop] = plan?.unassigned ?? [];
+  const [stop] = plan.unassigned;
   if (stop) {
     await sendCommand(routePlanEndpoints.addStop, plan, {
       shipmentId: stop.shipmentId,
@@ -18,14 +20,24 @@ async function proposePlan(scenario) {
   scenario.latestPlan = plan;
 }
 
-/** Other commands have run since the proposal, so the plan is often stale. */
-async function acceptLatestPlan({latestPlan, sendCommand}) {
-  if (latestPlan) {
-    await sendCommand(routePlanEndpoints.accept, latestPlan);
+/** Other commands can have run since the proposal, so the plan is often stale. */
+async function acceptLatestPlan(scenario) {
+  if (!scenario.latestPlan) {
+    await proposePlan(scenario);
   }
+  await scenario.sendCommand(routePlanEndpoints.accept, scenario.latestPlan);
+  scenario.latestPlan = null;
 }
 
 export const operations = [
-  {runOperation: proposePlan, weight: 1},
-  {runOperation: acceptLatestPlan, weight: 3},
+  {
+    runOperation: proposePlan,
+    weight: 1,
+    endpoints: [routePlanEndpoints.create, routePlanEndpoints.addStop],
+  },
+  {
+    runOperation: acceptLatestPlan,
+    weight: 1,
+    endpoints: [routePlanEndpoints.accept],
+  },
 ];

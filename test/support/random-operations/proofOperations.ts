@@ -1,16 +1,5 @@
-import {
-  isAppliedSuccess,
-  isUndoInReview,
-  proofEndpoints,
-  reviewEndpoints,
-} from '@tramo/domain';
-import {
-  buildPickedBoxes,
-  FAILURE,
-  listItems,
-  recordProof,
-} from '../builders.ts';
-import {resolveReviewItem} from '../finishAllWork.ts';
+import {isAppliedSuccess, isUndoInReview, proofEndpoints} from '@tramo/domain';
+import {buildPickedBoxes, FAILURE, getShipment} from '../builders.ts';
 
 function pickProofFields({getRandom, pickElement}, driver, {type, boxes}) {
   if (getRandom() < 0.45) {
@@ -23,45 +12,32 @@ function pickProofFields({getRandom, pickElement}, driver, {type, boxes}) {
   return type === 'pickup' ? {...driver.pickupEvidence, pickedBoxes} : {};
 }
 
-/** The proof is valid on the phone, so `recordProof` rejects if the server refuses it. */
-async function uploadProof(scenario) {
-  const {acknowledgedProofIds, cachedStops, getRandom, pickElement} = scenario;
-  const {driver, stop} = pickElement(cachedStops.slice(-6)) ?? {};
-  if (stop) {
-    const {id} = await recordProof(driver, stop, {
+async function visitStop(scenario) {
+  const {getRandom, pickCachedStop, pickElement, uploadProof} = scenario;
+  const {driver, stop} = await pickCachedStop({
+    type: pickElement(['delivery', 'delivery', 'pickup']),
+  });
+  await uploadProof(
+    {driver, stop},
+    {
       ...pickProofFields(scenario, driver, stop.shipment),
       accuracyM: pickElement([8, 8, 8, 300]),
       // A phone of version 1.0.0 sends none.
       stopVersion: pickElement([stop.version, undefined]),
       requestReview: getRandom() < 0.15,
-    });
-    acknowledgedProofIds.push(id);
-  }
-}
-
-async function resolveRandomItem({company, pickElement}) {
-  const items = await listItems(company, reviewEndpoints.list);
-  // Items of one shipment are ordered by a random id, which would make the run irreproducible.
-  const item = pickElement(
-    items.sort(
-      (first, second) =>
-        first.since.localeCompare(second.since) ||
-        first.type.localeCompare(second.type),
-    ),
+    },
   );
-  if (item) {
-    await resolveReviewItem(company, item, pickElement(['accept', 'reject']));
-  }
 }
 
-async function overrideProof({pickShipment, sendCommand}) {
-  const shipment = await pickShipment();
+async function overrideProof({company, pickCachedStop, sendCommand}) {
+  const {stop} = await pickCachedStop();
+  const shipment = await getShipment(company, stop.shipment);
   const proof =
-    shipment?.proofs.find(isUndoInReview) ??
-    shipment?.proofs.find(isAppliedSuccess);
+    shipment.proofs.find(isUndoInReview) ??
+    shipment.proofs.find(isAppliedSuccess);
   if (proof) {
     await sendCommand(proofEndpoints.void, proof, {reason: 'Wrong door'});
-  } else if (shipment) {
+  } else {
     await sendCommand(proofEndpoints.createOfficeProof, shipment, {
       receiverName: 'Rita',
       reason: 'Confirmed by phone',
@@ -70,7 +46,10 @@ async function overrideProof({pickShipment, sendCommand}) {
 }
 
 export const operations = [
-  {runOperation: uploadProof, weight: 4},
-  {runOperation: resolveRandomItem, weight: 2},
-  {runOperation: overrideProof, weight: 2},
+  {runOperation: visitStop, weight: 6, endpoints: [proofEndpoints.create]},
+  {
+    runOperation: overrideProof,
+    weight: 2,
+    endpoints: [proofEndpoints.createOfficeProof],
+  },
 ];

@@ -1,6 +1,8 @@
 import {
+  addDays,
   getPendingStops,
   isStopAtDepot,
+  notificationEndpoints,
   OPEN_STATES,
   ROUTABLE_STATES,
   routeEndpoints,
@@ -10,37 +12,36 @@ import {
   UNDISPATCHED_STATES,
   warehouseEndpoints,
 } from '@tramo/domain';
-import dayjs from 'dayjs';
 import {
   acknowledgeNotification,
   getRoute,
-  listItems,
   listNotifications,
 } from '../builders.ts';
 
 async function addStop(scenario) {
-  const {cacheStops, company, pickElement, pickRoute, sendCommand} = scenario;
+  const {cacheStops, pickElement, pickRoute, pickShipment} = scenario;
   const route = await pickRoute(...OPEN_STATES);
   const type = pickElement(SHIPMENT_TYPES);
-  const shipment = pickElement(
-    await listItems(company, shipmentEndpoints.list, {
-      type,
-      state: ROUTABLE_STATES[type],
-    }),
-  );
-  if (route && shipment) {
-    const body = {
-      shipmentIds: [shipment.id],
-      position: pickElement(STOP_POSITIONS),
-    };
-    cacheStops(await sendCommand(routeEndpoints.addStops, route, body));
-  }
+  const shipment = await pickShipment({type, state: ROUTABLE_STATES[type]});
+  const body = {
+    shipmentIds: [shipment.id],
+    position: pickElement(STOP_POSITIONS),
+  };
+  cacheStops(await scenario.sendCommand(routeEndpoints.addStops, route, body));
+}
+
+async function removeStop({pickElement, pickRoute, sendCommand}) {
+  const route = await pickRoute(...OPEN_STATES);
+  const stop = pickElement(getPendingStops(route));
+  await (stop
+    ? sendCommand(routeEndpoints.removeStop, {id: route.id, stopId: stop.id})
+    : sendCommand(routeEndpoints.delete, route));
 }
 
 async function loadAddedStops(scenario) {
   const {cacheStops, company, pickMost, pickRoute, sendCommand} = scenario;
   const route = await pickRoute('dispatched');
-  if (!route?.depotStopCount) {
+  if (!route.depotStopCount) {
     return;
   }
   const boxes = route.stops
@@ -54,18 +55,16 @@ async function loadAddedStops(scenario) {
 
 async function reverseStopOrder({pickRoute, sendCommand}) {
   const route = await pickRoute(...OPEN_STATES);
-  if (route) {
-    const stopIds = getPendingStops(route)
-      .map(stop => stop.id)
-      .reverse();
-    await sendCommand(routeEndpoints.reorder, route, {stopIds});
-  }
+  const stopIds = getPendingStops(route)
+    .map(stop => stop.id)
+    .reverse();
+  await sendCommand(routeEndpoints.reorder, route, {stopIds});
 }
 
 async function moveStop({pickElement, pickRoute, sendCommand}) {
   const source = await pickRoute(...UNDISPATCHED_STATES);
   const target = await pickRoute(...UNDISPATCHED_STATES);
-  const stop = source && pickElement(getPendingStops(source));
+  const stop = pickElement(getPendingStops(source));
   if (stop) {
     await sendCommand(routeEndpoints.moveStops, source, {
       stopIds: [stop.id],
@@ -79,10 +78,8 @@ async function moveStop({pickElement, pickRoute, sendCommand}) {
 async function transferToExistingRoute({cacheStops, pickRoute, sendCommand}) {
   const source = await pickRoute('dispatched');
   const target = await pickRoute('dispatched');
-  if (source) {
-    const body = {driverId: target.driverId, targetRouteId: target.id};
-    cacheStops(await sendCommand(routeEndpoints.transfer, source, body));
-  }
+  const body = {driverId: target.driverId, targetRouteId: target.id};
+  cacheStops(await sendCommand(routeEndpoints.transfer, source, body));
 }
 
 async function rescheduleShipment({
@@ -96,27 +93,43 @@ async function rescheduleShipment({
     shipmentEndpoints.reschedule,
     shipmentEndpoints.update,
   ]);
-  const serviceDate = dayjs(company.today)
-    .add(pickElement([0, 1, 2]), 'day')
-    .format('YYYY-MM-DD');
-  if (shipment) {
-    await sendCommand(endpoint, shipment, {serviceDate});
-  }
+  const serviceDate = addDays(company.today, pickElement([0, 1, 2]));
+  await sendCommand(endpoint, shipment, {serviceDate});
 }
 
-async function acknowledgeNotifications({drivers, pickElement}) {
-  const driver = pickElement(drivers);
+async function editAndAcknowledge({pickCachedStop, sendCommand}) {
+  const {driver, stop} = await pickCachedStop();
+  await sendCommand(shipmentEndpoints.update, stop.shipment, {
+    windowEnd: '15:00',
+  });
   for (const notification of await listNotifications(driver)) {
     await acknowledgeNotification(driver, notification);
   }
 }
 
 export const operations = [
-  {runOperation: addStop, weight: 2},
-  {runOperation: loadAddedStops, weight: 2},
-  {runOperation: reverseStopOrder, weight: 1},
-  {runOperation: moveStop, weight: 1},
-  {runOperation: transferToExistingRoute, weight: 1},
-  {runOperation: rescheduleShipment, weight: 1},
-  {runOperation: acknowledgeNotifications, weight: 1},
+  {runOperation: addStop, weight: 3, endpoints: [routeEndpoints.addStops]},
+  {
+    runOperation: removeStop,
+    weight: 1,
+    endpoints: [routeEndpoints.removeStop, routeEndpoints.delete],
+  },
+  {runOperation: loadAddedStops, weight: 2, endpoints: []},
+  {
+    runOperation: reverseStopOrder,
+    weight: 1,
+    endpoints: [routeEndpoints.reorder],
+  },
+  {runOperation: moveStop, weight: 1, endpoints: [routeEndpoints.moveStops]},
+  {runOperation: transferToExistingRoute, weight: 1, endpoints: []},
+  {
+    runOperation: rescheduleShipment,
+    weight: 1,
+    endpoints: [shipmentEndpoints.reschedule],
+  },
+  {
+    runOperation: editAndAcknowledge,
+    weight: 1,
+    endpoints: [notificationEndpoints.acknowledge],
+  },
 ];

@@ -31,9 +31,6 @@ async function createRoute(scenario) {
 async function loadAndDispatchRoute(scenario) {
   const {cacheStops, getRandom, pickMost, pickRoute, sendCommand} = scenario;
   const route = await pickRoute('draft', 'loading');
-  if (!route) {
-    return;
-  }
   const deliveryStops = getPendingStops(route).filter(
     ({shipment}) => shipment.type === 'delivery',
   );
@@ -60,24 +57,33 @@ async function loadAndDispatchRoute(scenario) {
 
 async function transferStops({cacheStops, drivers, pickRoute, sendCommand}) {
   const route = await pickRoute('dispatched');
-  if (route) {
-    const {user} = drivers.find(driver => driver.user.id !== route.driverId);
-    cacheStops(
-      await sendCommand(routeEndpoints.transfer, route, {driverId: user.id}),
-    );
-  }
+  const {user} = drivers.find(driver => driver.user.id !== route.driverId);
+  cacheStops(
+    await sendCommand(routeEndpoints.transfer, route, {driverId: user.id}),
+  );
 }
 
 async function closeDispatchedRoute({company, pickRoute}) {
-  const route = await pickRoute('dispatched');
-  if (route) {
-    await closeRoute(company, route, {failPendingStops: true});
-  }
+  await closeRoute(company, await pickRoute('dispatched'), {
+    failPendingStops: true,
+  });
 }
 
 export const operations = [
-  {runOperation: createRoute, weight: 4},
-  {runOperation: loadAndDispatchRoute, weight: 4},
-  {runOperation: transferStops, weight: 1},
-  {runOperation: closeDispatchedRoute, weight: 1},
+  {runOperation: createRoute, weight: 3, endpoints: [routeEndpoints.create]},
+  {
+    runOperation: loadAndDispatchRoute,
+    weight: 4,
+    endpoints: [warehouseEndpoints.loadBox, routeEndpoints.dispatch],
+  },
+  {
+    runOperation: transferStops,
+    weight: 2,
+    endpoints: [routeEndpoints.transfer],
+  },
+  {
+    runOperation: closeDispatchedRoute,
+    weight: 3,
+    endpoints: [routeEndpoints.close],
+  },
 ];

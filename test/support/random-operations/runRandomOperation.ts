@@ -1,12 +1,15 @@
 const modules = import.meta.glob('./*Operations.ts', {eager: true});
 
-/** Each operation occurs `weight` times. */
-const WEIGHTED_OPERATIONS = Object.values(modules)
-  .flatMap(({operations}) => operations)
-  .flatMap(({runOperation, weight}) => Array(weight).fill(runOperation));
+/** An operation's `endpoints` are the commands that it covers: repeated in a new company, it must succeed with each. */
+export const OPERATIONS = Object.values(modules).flatMap(
+  ({operations}) => operations,
+);
 
-/** Runs one command of a working day, in any order and on any record. */
-export function runRandomOperation(scenario) {
-  const runOperation = scenario.pickElement(WEIGHTED_OPERATIONS);
-  return runOperation(scenario);
+/** Runs one of `operations`, chosen by `weight`, in any order and on any record. Returns its name. */
+export async function runRandomOperation(scenario, operations = OPERATIONS) {
+  const {runOperation} = scenario.pickElement(
+    operations.flatMap(operation => Array(operation.weight).fill(operation)),
+  );
+  await runOperation(scenario);
+  return runOperation.name;
 }

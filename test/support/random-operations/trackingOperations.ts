@@ -1,15 +1,11 @@
-import {publicPageEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {publicPageEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
-import {listItems} from '../builders.ts';
 import {fetchPage} from '../pages.ts';
 
 /** The page must open in whatever state the other commands have left the shipment. */
-async function replaceAndOpenLink({company, pickElement}) {
-  const shipments = await listItems(company, shipmentEndpoints.list);
-  const shipment = pickElement(
-    shipments.filter(({recipientErasedAt}) => !recipientErasedAt),
-  );
-  if (!shipment) {
+async function replaceAndOpenLink({company, pickShipment}) {
+  const shipment = await pickShipment();
+  if (!shipment.trackingUrl) {
     return;
   }
   const {trackingUrl} = await company.dispatcher.request(
@@ -23,4 +19,10 @@ async function replaceAndOpenLink({company, pickElement}) {
   expect(page.text).not.toMatch(/undefined|null|Rita/);
 }
 
-export const operations = [{runOperation: replaceAndOpenLink, weight: 1}];
+export const operations = [
+  {
+    runOperation: replaceAndOpenLink,
+    weight: 1,
+    endpoints: [publicPageEndpoints.replaceTrackingLink],
+  },
+];

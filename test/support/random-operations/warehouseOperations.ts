@@ -1,5 +1,10 @@
-import {warehouseEndpoints} from '@tramo/domain';
-import {createShipment, getShipment, listOpenShipments} from '../builders.ts';
+import {shipmentEndpoints, warehouseEndpoints} from '@tramo/domain';
+import {
+  ADDRESS,
+  createShipment,
+  getShipment,
+  listOpenShipments,
+} from '../builders.ts';
 
 const MAX_OPEN_SHIPMENT_COUNT = 4;
 
@@ -18,4 +23,29 @@ async function scanShipment({company, pickElement, pickMost, sendCommand}) {
   }
 }
 
-export const operations = [{runOperation: scanShipment, weight: 4}];
+function receiveUnmanifestedPackage({company, pickElement, sendCommand}) {
+  const code = pickElement(['STRAY1', 'STRAY2', '#1001']);
+  return sendCommand(
+    warehouseEndpoints.receiveUnmanifestedPackage,
+    {},
+    {
+      scannedCode: code,
+      trackingCode: code,
+      clientId: company.client.id,
+      addressText: ADDRESS,
+    },
+  );
+}
+
+export const operations = [
+  {
+    runOperation: scanShipment,
+    weight: 4,
+    endpoints: [shipmentEndpoints.create, warehouseEndpoints.receiveBox],
+  },
+  {
+    runOperation: receiveUnmanifestedPackage,
+    weight: 1,
+    endpoints: [warehouseEndpoints.receiveUnmanifestedPackage],
+  },
+];
