@@ -16,8 +16,8 @@ import {createShipmentStateError} from '../shipments/shipmentTransitions.ts';
 // What a client's API key may write. These rules add to those that apply to the office.
 
 export interface ClientShipment extends Shipment {
-  /** Also true for a past stop, whose work may already be billed. */
-  hasStop: boolean;
+  /** A past stop can have billed work, or still get a proof. */
+  wasDispatched: boolean;
 }
 
 function rejectField(field: string): never {
@@ -58,8 +58,8 @@ function assertShipmentIsOwnAndUnrouted(
   shipment: ClientShipment,
 ): void {
   assertShipmentIsVisible(accessScope, shipment);
-  const {hasStop, remainderOf} = shipment;
-  if (!isShipmentUnrouted(shipment) || hasStop || remainderOf) {
+  const {wasDispatched, remainderOf} = shipment;
+  if (!isShipmentUnrouted(shipment) || wasDispatched || remainderOf) {
     throw createShipmentStateError(
       shipment,
       'An API key cannot change a shipment that has been routed or has ended',

@@ -4,6 +4,7 @@ import {DomainError} from '../errors/DomainError.ts';
 import {collectAmountInputSchema} from './collectAmount.ts';
 import {
   shipmentFields,
+  type Box,
   type Shipment,
   type ShipmentState,
   type ShipmentWithBoxes,
@@ -128,8 +129,8 @@ export function assertFieldsAreEditable(
   }
 }
 
-/** Returns the state of an unrouted shipment after its box count has changed. */
-export function getStateFromBoxes({boxes}: ShipmentWithBoxes): ShipmentState {
+/** Returns the state of an unrouted shipment that has `boxes`. */
+export function getStateFromBoxes(boxes: Box[]): ShipmentState {
   return boxes.some(box => box.state === 'expected')
     ? 'manifested'
     : 'received';

@@ -30,15 +30,13 @@ function expectBoxes(boxes: Box[], states: Box['state'][]): Box[] {
   );
 }
 
-function hasBoxInState(boxes: Box[], state: Box['state']): boolean {
-  return boxes.some(box => box.state === state);
+function hasBoxOnVehicle(boxes: Box[]): boolean {
+  return boxes.some(box => box.state === 'on_vehicle');
 }
 
 function restoreDelivery(shipment: ShipmentWithBoxes): Restoration {
   const boxes = expectBoxes(shipment.boxes, ['handed_over', 'written_off']);
-  const state = hasBoxInState(boxes, 'on_vehicle')
-    ? 'returned'
-    : getStateFromBoxes({...shipment, boxes});
+  const state = hasBoxOnVehicle(boxes) ? 'returned' : getStateFromBoxes(boxes);
   return {state, boxes};
 }
 
@@ -48,7 +46,7 @@ function restoreUncollectedPickup(shipment: ShipmentWithBoxes): Restoration {
     'written_off',
     'on_vehicle',
   ]);
-  return {state: getStateFromBoxes({...shipment, boxes}), boxes};
+  return {state: getStateFromBoxes(boxes), boxes};
 }
 
 function restoreCollectedPickup(
@@ -59,7 +57,7 @@ function restoreCollectedPickup(
     box.state === 'written_off' ? moveBoxToVehicle(box, collector) : box,
   );
   return {
-    state: hasBoxInState(boxes, 'on_vehicle') ? 'picked' : 'received',
+    state: hasBoxOnVehicle(boxes) ? 'picked' : 'received',
     boxes,
   };
 }

@@ -10,7 +10,6 @@ import {
   queryOptionalRow,
   queryRows,
   serializeRows,
-  type Database,
 } from '../platform/db/query.ts';
 import {SELECT_SHIPMENTS} from './shipmentQueries.ts';
 
@@ -75,18 +74,6 @@ export function listCorrectedShipments({
      ORDER BY correction_order`,
     [companyId],
   );
-}
-
-export async function listCompanyIdsOfCountry(
-  db: Database,
-  country: string,
-): Promise<string[]> {
-  const rows = await queryRows<{id: string}>(
-    db,
-    'SELECT id FROM companies WHERE country = $1',
-    [country],
-  );
-  return rows.map(row => row.id);
 }
 
 export async function findPinVisit(

@@ -18,6 +18,7 @@ import {
   createReturnedStop,
   createShipment,
   createZone,
+  editShipment,
   eraseRecipients,
   getShipment,
   listItems,
@@ -25,6 +26,7 @@ import {
   revokeApiKey,
   uploadImage,
 } from '../../support/builders.ts';
+import {getTomorrow} from '../../support/builders/estimates.ts';
 import {createOtherClient} from '../../support/pages.ts';
 
 const ORDER = {recipientName: 'Rita', addressText: '254 Calle Luna'};
@@ -241,6 +243,15 @@ describe.for([
     ],
     ['out', createDispatchedStop],
     ['back after a failed visit', createReturnedStop],
+    [
+      'rescheduled after its dispatch',
+      async company => {
+        const stop = await createDispatchedStop(company, {type: 'pickup'});
+        const serviceDate = getTomorrow(company);
+        await editShipment(company, stop.shipment, {serviceDate});
+        return stop;
+      },
+    ],
   ])(
     'is refused for a shipment that is %s',
     async ([, createStop], {company, apiKey}) => {

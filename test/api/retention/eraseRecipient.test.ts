@@ -32,11 +32,11 @@ import {
   PONCE,
   readSampleImage,
   recordProof,
+  sendCounterPayment,
   sendErasure,
   uploadFile,
   uploadImage,
 } from '../../support/builders.ts';
-import {sendCounterPayment} from '../../support/builders/cash.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
 

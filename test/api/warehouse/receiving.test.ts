@@ -7,13 +7,13 @@ import {
   createDraftRoute,
   createReceivedShipment,
   createShipment,
+  deliverTwoOfThree,
   getShipment,
   listBoxes,
   loadBoxes,
   recordProof,
   scanAtReceiving,
 } from '../../support/builders.ts';
-import {deliverTwoOfThree} from '../../support/builders/doorstep.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 describe('a receiving scan', () => {

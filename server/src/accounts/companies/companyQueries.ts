@@ -1,5 +1,6 @@
 import {
   getLocalDate,
+  type BillingDetails,
   type Company,
   type CompanySettings,
   type SetupFacts,
@@ -8,6 +9,7 @@ import type {CompanyScope} from '../../platform/context.ts';
 import {
   executeStatement,
   queryRow,
+  queryRows,
   queryValue,
   serializeRows,
   type Database,
@@ -47,6 +49,18 @@ export async function getCompany(
     [companyId],
   );
   return addLocalDate(company, now);
+}
+
+export async function listCompanyIdsOfCountry(
+  db: Database,
+  country: string,
+): Promise<string[]> {
+  const rows = await queryRows<{id: string}>(
+    db,
+    'SELECT id FROM companies WHERE country = $1',
+    [country],
+  );
+  return rows.map(row => row.id);
 }
 
 export function getSetupFacts({
@@ -97,6 +111,17 @@ export function updateCompany(
     `UPDATE companies SET (${columns}) = (SELECT ${columns} FROM json_populate_recordset(NULL::companies, $2))
      WHERE id = $1`,
     [companyId, serializeCompany(settings)],
+  );
+}
+
+export function updateCompanyBillingDetails(
+  {db, companyId}: CompanyScope,
+  details: BillingDetails | null,
+): Promise<void> {
+  return executeStatement(
+    db,
+    'UPDATE companies SET billing_details = $2 WHERE id = $1',
+    [companyId, details],
   );
 }
 

@@ -2,8 +2,6 @@ import {
   canHoldForClient,
   canHoldForOffice,
   createShipmentStateError,
-  isShipmentAwaitingDispatch,
-  type NewShipmentEvent,
   type Shipment,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
@@ -14,8 +12,7 @@ import {
   updateLastFailureReason,
 } from '../../shipments/holdQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
-import {notifyDriverOfShipment} from '../notifications/notifyDriver.ts';
-import {withdrawShipment} from '../routes/stops/withdrawShipment.ts';
+import {withdrawIfAwaitingDispatch} from '../routes/stops/withdrawShipment.ts';
 
 /** Records why a visit failed, and holds the shipment for the office when that reason's `nextStep` is `hold`. */
 export async function applyFailureReason(
@@ -32,14 +29,11 @@ export async function applyFailureReason(
     return;
   }
 
-  const event: NewShipmentEvent = {type: 'held', details: {reason}};
   // A failure that was saved offline can arrive after the shipment has joined its next route.
-  if (isShipmentAwaitingDispatch(shipment)) {
-    await notifyDriverOfShipment(context, shipment, {type: 'stop_canceled'});
-    await withdrawShipment(context, shipment, event);
-  } else {
-    await appendShipmentEvents(context, [shipmentId], event);
-  }
+  await withdrawIfAwaitingDispatch(context, shipment, {
+    type: 'held',
+    details: {reason},
+  });
   await updateHolds(context, [{id: shipmentId, hold: 'for_office'}]);
 }
 

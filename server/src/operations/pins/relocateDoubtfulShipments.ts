@@ -6,16 +6,16 @@ import {
   type ChangeMessage,
 } from '@tramo/domain';
 import type pg from 'pg';
-import {getCompany} from '../../accounts/companies/companyQueries.ts';
+import {
+  getCompany,
+  listCompanyIdsOfCountry,
+} from '../../accounts/companies/companyQueries.ts';
 import {locateAddressBatch} from '../../geocoding/createGeocoder.ts';
 import type {ChangeContext} from '../../platform/context.ts';
 import type {ChangePublisher} from '../../platform/db/createChangePublisher.ts';
 import {runTransaction} from '../../platform/db/runTransaction.ts';
 import {applyLocation} from '../../shipments/locateShipments.ts';
-import {
-  listCompanyIdsOfCountry,
-  listDoubtfulShipmentIds,
-} from '../../shipments/pinQueries.ts';
+import {listDoubtfulShipmentIds} from '../../shipments/pinQueries.ts';
 import {refreshSearchText} from '../../shipments/search/searchText.ts';
 import {getShipments} from '../../shipments/shipmentQueries.ts';
 import {movePins} from './movePins.ts';

@@ -170,7 +170,8 @@ async function changeBoxCount(
     assertReceivedBoxesRemain(shipment.boxes, boxCount);
   }
   await resizeShipmentBoxes(context, shipment, boxCount);
-  const nextState = getStateFromBoxes(await getShipment(context, shipment.id));
+  const {boxes} = await getShipment(context, shipment.id);
+  const nextState = getStateFromBoxes(boxes);
   if (nextState !== shipment.state) {
     await transitionShipments(context, [shipment], nextState);
   }

@@ -1,7 +1,7 @@
-import type {ClientShipment} from '@tramo/domain';
+import {wasEverDispatched, type ClientShipment} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
+import {listShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
-import {findCurrentRoute} from '../routes/stops/stopQueries.ts';
 
 /** Reads what decides whether a client may change a shipment. */
 export async function getClientShipment(
@@ -10,6 +10,8 @@ export async function getClientShipment(
 ): Promise<ClientShipment> {
   return {
     ...(await getShipment(scope, shipmentId)),
-    hasStop: (await findCurrentRoute(scope, shipmentId)) !== undefined,
+    wasDispatched: wasEverDispatched(
+      await listShipmentEvents(scope, shipmentId),
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import {getStoredBillingDetails, type BillingDetails} from '@tramo/domain';
 import {trackChanges} from '../../accounts/activity/trackChanges.ts';
-import {updateCompanyBillingDetails} from '../../accounts/companies/companyBillingQueries.ts';
+import {updateCompanyBillingDetails} from '../../accounts/companies/companyQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
 import {
   getBillingDetails,

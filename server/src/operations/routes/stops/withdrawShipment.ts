@@ -1,11 +1,15 @@
 import {
-  ROUTABLE_STATES,
+  isShipmentAwaitingDispatch,
   RETURN_STATES,
+  ROUTABLE_STATES,
   type NewShipmentEvent,
+  type Shipment,
   type ShipmentStatus,
 } from '@tramo/domain';
 import type {CommandContext} from '../../../platform/context.ts';
+import {appendShipmentEvents} from '../../../shipments/eventQueries.ts';
 import {transitionShipments} from '../../../shipments/transitionShipments.ts';
+import {notifyDriverOfShipment} from '../../notifications/notifyDriver.ts';
 import {cancelPendingStop} from './cancelPendingStop.ts';
 
 /**
@@ -25,4 +29,18 @@ export async function withdrawShipment(
     nextStates[shipment.type],
     event,
   );
+}
+
+/** Records an `event` that makes the shipment unroutable, and cancels its stop if that has not departed. */
+export async function withdrawIfAwaitingDispatch(
+  context: CommandContext,
+  shipment: Shipment,
+  event: NewShipmentEvent,
+): Promise<void> {
+  if (isShipmentAwaitingDispatch(shipment)) {
+    await notifyDriverOfShipment(context, shipment, {type: 'stop_canceled'});
+    await withdrawShipment(context, shipment, event);
+  } else {
+    await appendShipmentEvents(context, [shipment.id], event);
+  }
 }
