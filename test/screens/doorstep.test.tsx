@@ -1,4 +1,5 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {ScanInput} from '@/entities/scan/ui/ScanInput';
 import {createInstruction, getRoute} from '../support/builders';
 import {
   deliverToRecipient,
@@ -26,14 +27,14 @@ function buildApartments(count) {
   }));
 }
 
-async function untickBox(app, barcode) {
+async function uncheckBox(app, barcode) {
   await app.pressControl('checkbox', barcode);
   await app.pressControl('radio', 'Damaged package');
 }
 
 async function deliverWithoutLastBox(app) {
   await app.pressButton('Deliver');
-  await untickBox(app, 'A1-3');
+  await uncheckBox(app, 'A1-3');
   await app.pressControl('radio', 'Rita Recipient');
   await app.pressButton('Deliver 2 of 3 boxes');
 }
@@ -54,7 +55,7 @@ async function undoOpenProof(app) {
 }
 
 describe('part of an order', () => {
-  test('an unticked box is sent with its reason', async () => {
+  test('an unchecked box is sent with its reason', async () => {
     const {app, route, waitForProofs} = await startDriverApp(company, {
       shipments: [{trackingCode: 'A1', boxCount: 3}],
     });
@@ -73,7 +74,7 @@ describe('part of an order', () => {
     });
 
     await app.pressButton('Deliver');
-    await untickBox(app, 'B2');
+    await uncheckBox(app, 'B2');
     await app.pressControl('radio', 'Rita Recipient');
     await app.pressButton('Deliver 1 of 2 boxes');
 
@@ -97,7 +98,7 @@ describe('scanning', () => {
     ).toBeOnTheScreen();
   });
 
-  test('where a scan is required, an unreadable label is ticked by hand', async () => {
+  test('where a scan is required, an unreadable label is checked by hand', async () => {
     const {id} = await createInstruction(company, {requireScan: true});
     const {app, route, waitForProofs} = await startDriverApp(company, {
       shipments: [{trackingCode: 'A1', boxCount: 2, instructionId: id}],
@@ -114,6 +115,32 @@ describe('scanning', () => {
     expect(await waitForProofs()).toMatchObject([
       {scannedBoxIds: [first.id], unreadableBoxIds: [second.id]},
     ]);
+  });
+
+  test("a delivery's scan field stops taking the focus once the receiver signs", async () => {
+    const {app} = await startDriverApp(company);
+    await app.pressButton('Deliver');
+    await app.pressButton('Scan');
+    await app.pressButton(/^Signature/);
+
+    fireEvent(
+      screen.getByLabelText('Sign with a finger'),
+      'drawingChange',
+      true,
+    );
+
+    expect(screen.UNSAFE_getByType(ScanInput).props.isActive).toBe(false);
+  });
+
+  test('no scroll view spends a tap on blurring the scan field', async () => {
+    const {app} = await startDriverApp(company);
+
+    await app.pressButton('Scan a box');
+
+    const tapModes = screen
+      .UNSAFE_getAllByType('RCTScrollView')
+      .map(({props}) => props.keyboardShouldPersistTaps);
+    expect(tapModes).not.toContain(undefined);
   });
 
   test('on My route, a scanned box opens its stop', async () => {

@@ -134,6 +134,16 @@ test('a handover needs a signature, also after one is cleared', async () => {
   expect(await screen.findByText(/has to sign/)).toBeOnTheScreen();
 });
 
+test("swiping back is off on the handover's signature pad", async () => {
+  const {trackingCode} = await createReceivedShipment(company);
+
+  await startCounterHandover(trackingCode);
+
+  expect(
+    screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled,
+  ).toBe(false);
+});
+
 test('a handover whose response was lost succeeds when it is sent again', async () => {
   const shipment = await createReceivedShipment(company);
   let isResponseLost = false;

@@ -41,7 +41,11 @@ export function MenuContent({
           </AppText>
         </Column>
       </Row>
-      <ScrollView role="menu" contentContainerStyle={styles.items}>
+      <ScrollView
+        role="menu"
+        // Before Android 11, the default spends every tap on blurring a scan field, which takes the focus back.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.items}>
         {menuItems.map(({name, icon, Badge}) => {
           const isCurrent = state.routes[state.index]?.name === name;
           return (

@@ -8,6 +8,9 @@ import type {IconName} from '@/shared/ui/Icon';
 export const Stack = createNativeStackNavigator<StackParams>();
 export const Drawer = createDrawerNavigator<DrawerParams>();
 
+/** Swiping back would compete with a signature stroke. */
+export const SIGNATURE_SCREEN_OPTIONS = {gestureEnabled: false};
+
 export interface MenuItem {
   name: keyof DrawerParams;
   icon: IconName;

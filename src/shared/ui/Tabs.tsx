@@ -23,6 +23,7 @@ export function Tabs<Value extends string>({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         {tabs.map(tab => {
           const isSelected = tab.value === value;

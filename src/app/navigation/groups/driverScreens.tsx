@@ -3,7 +3,7 @@ import {MyRouteScreen} from '@/features/driver/my-route/ui/MyRouteScreen';
 import {StopProofScreen} from '@/features/driver/stop-proof/ui/StopProofScreen';
 import {UploadCountBadge} from '@/features/driver/uploads/ui/UploadCountBadge';
 import {UploadsScreen} from '@/features/driver/uploads/ui/UploadsScreen';
-import {Stack, type ScreenGroup} from '../navigators';
+import {SIGNATURE_SCREEN_OPTIONS, Stack, type ScreenGroup} from '../navigators';
 
 export const driverScreens: ScreenGroup = {
   menuItems: [
@@ -23,11 +23,10 @@ export const driverScreens: ScreenGroup = {
   ],
   stackScreens: (
     <>
-      {/* Swiping back is off, because it would compete with a signature stroke. */}
       <Stack.Screen
         name="StopProof"
         component={StopProofScreen}
-        options={{gestureEnabled: false}}
+        options={SIGNATURE_SCREEN_OPTIONS}
       />
       <Stack.Screen name="FinishedStop" component={FinishedStopScreen} />
     </>

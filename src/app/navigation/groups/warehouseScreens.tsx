@@ -6,7 +6,7 @@ import {NetworkPrinterScreen} from '@/features/warehouse/network-printer/ui/Netw
 import {ReceivingSummaryScreen} from '@/features/warehouse/receiving-summary/ui/ReceivingSummaryScreen';
 import {ReceivingScreen} from '@/features/warehouse/receiving/ui/ReceivingScreen';
 import {UnmanifestedPackageScreen} from '@/features/warehouse/unmanifested-package/ui/UnmanifestedPackageScreen';
-import {Stack, type ScreenGroup} from '../navigators';
+import {SIGNATURE_SCREEN_OPTIONS, Stack, type ScreenGroup} from '../navigators';
 
 export const warehouseScreens: ScreenGroup = {
   menuItems: [
@@ -25,7 +25,11 @@ export const warehouseScreens: ScreenGroup = {
   ],
   stackScreens: (
     <>
-      <Stack.Screen name="Handover" component={HandoverScreen} />
+      <Stack.Screen
+        name="Handover"
+        component={HandoverScreen}
+        options={SIGNATURE_SCREEN_OPTIONS}
+      />
       <Stack.Screen name="InventoryCount" component={InventoryCountScreen} />
       <Stack.Screen name="LoadAudit" component={LoadAuditScreen} />
       <Stack.Screen name="NetworkPrinter" component={NetworkPrinterScreen} />

@@ -19,7 +19,9 @@ export function NotificationPanel(): ReactElement | null {
 
   return (
     <Column gap="sm" style={styles.panel}>
-      <ScrollView contentContainerStyle={styles.list}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}>
         {unacknowledged.map(notification => (
           <NotificationBanner
             key={notification.id}

@@ -22,8 +22,6 @@ export function CashEntryList({
   return (
     <PagedList
       query={query}
-      // A sheet of the header has a field, and its button must take the first tap.
-      keyboardShouldPersistTaps="handled"
       header={
         <Column gap="lg">
           {children}

@@ -10,7 +10,13 @@ import {BoxQuestionSheet} from './BoxQuestionSheet';
 import {DeliveryBoxRow} from './DeliveryBoxRow';
 import {InputSection} from './InputSection';
 
-export function DeliverySection({proof}: {proof: StopProof}): ReactElement {
+export function DeliverySection({
+  proof,
+  keepsFocus,
+}: {
+  proof: StopProof;
+  keepsFocus: boolean;
+}): ReactElement {
   const {t} = useTranslation();
   const {visit} = proof;
   const {isScanning, toggleScanning, scanNotice, scanCode} = useDoorScan(proof);
@@ -36,7 +42,11 @@ export function DeliverySection({proof}: {proof: StopProof}): ReactElement {
       onDetailPress={toggleScanning}
       error={proof.getInputError('scannedBoxIds')}>
       {isScanning && (
-        <ScanField isCovered={proof.boxes.isAsking} onScan={scanCode} />
+        <ScanField
+          isCovered={proof.boxes.isAsking}
+          keepsFocus={keepsFocus}
+          onScan={scanCode}
+        />
       )}
       {scanNotice && (
         <Banner

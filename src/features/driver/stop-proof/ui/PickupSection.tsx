@@ -15,10 +15,10 @@ import {InputSection} from './InputSection';
 
 export function PickupSection({
   proof,
-  hasStartedSigning,
+  keepsFocus,
 }: {
   proof: StopProof;
-  hasStartedSigning: boolean;
+  keepsFocus: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const {visit} = proof;
@@ -50,8 +50,7 @@ export function PickupSection({
       {isScanning ? (
         <ScanField
           isCovered={pickup.isAssigning}
-          // The pad takes Android's focus, and taking it back would scroll the form between strokes.
-          keepsFocus={!hasStartedSigning}
+          keepsFocus={keepsFocus}
           onScan={pickup.scanCode}
         />
       ) : (

@@ -34,12 +34,15 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
   const proof = useStopProof(params, openedVisit);
   const {visit} = proof;
   const [isSigning, setIsSigning] = useState(false);
-  const [hasStartedSigning, setHasStartedSigning] = useState(false);
-  if (isSigning && !hasStartedSigning) {
-    setHasStartedSigning(true);
-  }
+  // The pad takes Android's focus, and a scan field that took it back would scroll the form between strokes.
+  const [keepsScanFocus, setKeepsScanFocus] = useState(true);
   const {seq, shipment} = visit.firstStop;
   const {kind} = proof.draft;
+
+  function handleDrawingChange(isDrawing: boolean): void {
+    setIsSigning(isDrawing);
+    setKeepsScanFocus(false);
+  }
 
   return (
     <Screen
@@ -55,9 +58,11 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
         <PositionBanner position={proof.position} distance={proof.distance} />
         <VisitNotes visit={visit} />
         {kind === 'picked' && (
-          <PickupSection proof={proof} hasStartedSigning={hasStartedSigning} />
+          <PickupSection proof={proof} keepsFocus={keepsScanFocus} />
         )}
-        {kind === 'delivered' && <DeliverySection proof={proof} />}
+        {kind === 'delivered' && (
+          <DeliverySection proof={proof} keepsFocus={keepsScanFocus} />
+        )}
         <BuildingSection proof={proof} />
         {kind === 'failed' && <ReasonSection proof={proof} />}
         {selectCompletedStops(proof.draft, visit.stops).length > 0 && (
@@ -65,7 +70,7 @@ export function ProofForm({openedVisit, params}: ProofFormProps): ReactElement {
         )}
         <PaymentSections proof={proof} />
         <PhotoSection proof={proof} />
-        <SignatureAndNote proof={proof} onDrawingChange={setIsSigning} />
+        <SignatureAndNote proof={proof} onDrawingChange={handleDrawingChange} />
       </ScrollBody>
       <PositionSheet proof={proof} />
       <DiscardGuard
