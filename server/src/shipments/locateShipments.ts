@@ -81,7 +81,7 @@ export async function refreshCompanyPins<
   const pins = shipments.map((shipment, index) =>
     selectCompanyPin(shipment, getElement(companyPins, index)),
   );
-  // Geocoding is slow, so only a shipment whose learned pin was taken back starts over.
+  // Geocoding is slow, so it runs only for a shipment whose learned pin was deleted.
   const unpinnedShipments = shipments.filter(
     (shipment, index) => shipment.pinProofId && !pins[index],
   );
@@ -89,9 +89,11 @@ export async function refreshCompanyPins<
     {db: scope.db, country: scope.company.country},
     unpinnedShipments,
   );
+  const locationsByShipment = new Map(
+    unpinnedShipments.map((shipment, index) => [shipment, locations[index]]),
+  );
   return shipments.map((shipment, index) => {
-    const location =
-      pins[index] ?? locations[unpinnedShipments.indexOf(shipment)];
+    const location = pins[index] ?? locationsByShipment.get(shipment);
     return location
       ? {...applyLocation(shipment, location), postalCode: shipment.postalCode}
       : shipment;
