@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {unescape} from 'node:querystring';
+import type {Readable, Writable} from 'node:stream';
 import {promisify} from 'node:util';
 import {
   createTextSchema,
@@ -13,6 +14,14 @@ import multer from 'multer';
 import {z} from 'zod';
 import type {MediaStore} from '../createMediaStore.ts';
 import {isStorageUnavailable} from '../isStorageUnavailable.ts';
+import {pipeWithRoundRobin} from './pipeWithRoundRobin.ts';
+
+declare module 'multer' {
+  /** The type definitions lag behind multer's documented options. */
+  interface Options {
+    streamHandler?: (request: Readable, parser: Writable) => void;
+  }
+}
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_JSON_BYTES = BYTES_PER_MEGABYTE;
@@ -97,6 +106,7 @@ export async function readMultipartBody(
       filename: (_request, _file, done) =>
         done(null, path.basename(temporaryPath)),
     }),
+    streamHandler: pipeWithRoundRobin,
     defParamCharset: 'utf8',
     limits: {fileSize: maxFileBytes, fields: 20, fieldSize: 10_000},
   });
