@@ -74,8 +74,12 @@ export const importRouter = [
     ),
   ),
 
-  handleCommand(importEndpoints.setCodePrefix, (context, {params, body}) =>
-    setCodePrefix(context, params.id, body.codePrefix),
+  handleEndpoint(importEndpoints.setCodePrefix, (context, {params, body}) =>
+    enqueueImportRequest(context, () =>
+      runCommand(context, commandContext =>
+        setCodePrefix(commandContext, params.id, body.codePrefix),
+      ),
+    ),
   ),
 
   handleEndpoint(importEndpoints.save, (context, {params, body}) =>
@@ -110,13 +114,17 @@ export const importRouter = [
   handleEndpoint(importEndpoints.getTemplate, renderImportTemplate),
 
   handleEndpoint(pinEndpoints.listDoubtfulRows, (context, {params}) =>
-    listDoubtfulRowPins(context, params.id),
+    enqueueImportRequest(context, () =>
+      listDoubtfulRowPins(context, params.id),
+    ),
   ),
 
-  handleEndpoint(pinEndpoints.correctRow, async (context, {params, body}) => {
-    await runCommand(context, commandContext =>
-      correctRowLocation(commandContext, params.id, params.row, body),
-    );
-    return getImportBatch(context, params.id);
-  }),
+  handleEndpoint(pinEndpoints.correctRow, (context, {params, body}) =>
+    enqueueImportRequest(context, async () => {
+      await runCommand(context, commandContext =>
+        correctRowLocation(commandContext, params.id, params.row, body),
+      );
+      return getImportBatch(context, params.id);
+    }),
+  ),
 ];
