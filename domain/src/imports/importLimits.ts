@@ -9,6 +9,7 @@ export const IMPORT_LIMITS = {
   columnCount: {limit: 300, code: 'too_many_columns'},
   boxCount: {limit: 20_000, code: 'too_many_boxes_in_file'},
   inflatedMb: {limit: 32, code: 'workbook_too_large'},
+  workbookCellCount: {limit: 1_600_000, code: 'request_too_large'},
   textMb: {limit: 10, code: 'too_much_text'},
   jsonContainerCount: {limit: 500_000, code: 'request_too_large'},
 } as const;

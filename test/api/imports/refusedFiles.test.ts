@@ -70,6 +70,14 @@ test.each([
     () => buildContainer('zip', {'xl/sheet.xml': Buffer.alloc(33 * 2 ** 20)}),
   ],
   [
+    'two million blank cells',
+    'request_too_large',
+    () =>
+      buildContainer('zip', {
+        'xl/sheet.xml': Buffer.from('<c/>'.repeat(2_000_000)),
+      }),
+  ],
+  [
     'one long string in many cells',
     'workbook_too_large',
     () => buildWorkbook({Orders: Array(1200).fill(['x'.repeat(30_000)])}),

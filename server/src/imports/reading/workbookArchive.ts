@@ -1,4 +1,4 @@
-import {finished} from 'node:stream/promises';
+import type {Readable} from 'node:stream';
 import {CFB} from '@e965/xlsx';
 import {assertImportLimit, DomainError} from '@tramo/domain';
 import {fromBufferPromise} from 'yauzl';
@@ -9,6 +9,7 @@ const WORKBOOK_ENTRY = /^xl\/|(^|\/)workbook\.xml$/;
 /** SheetJS reads an archive with one of these entries as OpenDocument or Numbers. */
 const OTHER_FORMAT_ENTRY =
   /^(META-INF\/manifest\.xml|objectdata\.xml)$|\.iwa$/i;
+const CELL_TAG = /<(\w+:)?c[\s/>]/g;
 
 interface Archive {
   FileIndex: {name: string; content: Uint8Array; size: number}[];
@@ -19,10 +20,20 @@ const archives = CFB as {
   write(archive: Archive, options: {type: 'buffer'; fileType: 'zip'}): Buffer;
 };
 
-/** Bounds the size of an .xlsx archive before SheetJS, which has no limit, inflates it. */
+/** It can miss a tag that spans two chunks, which is exact enough for a limit. */
+async function countCells(entryStream: Readable): Promise<number> {
+  let cellCount = 0;
+  for await (const chunk of entryStream.setEncoding('latin1')) {
+    cellCount += (chunk as string).match(CELL_TAG)?.length ?? 0;
+  }
+  return cellCount;
+}
+
+/** Bounds an .xlsx archive before SheetJS, which has no limit, inflates it and creates an object for each cell. */
 async function listWorkbookEntries(bytes: Buffer): Promise<string[]> {
   const entryNames: string[] = [];
   let inflatedBytes = 0;
+  let cellCount = 0;
   try {
     const archive = await fromBufferPromise(bytes);
     for await (const entry of archive.eachEntry()) {
@@ -30,7 +41,8 @@ async function listWorkbookEntries(bytes: Buffer): Promise<string[]> {
       inflatedBytes += entry.uncompressedSize;
       assertImportLimit('inflatedMb', inflatedBytes / BYTES_PER_MEGABYTE);
       // The stream fails when an entry is larger than it declares.
-      await finished((await archive.openReadStreamPromise(entry)).resume());
+      cellCount += await countCells(await archive.openReadStreamPromise(entry));
+      assertImportLimit('workbookCellCount', cellCount);
     }
   } catch (error) {
     throw error instanceof DomainError ? error : convertReadError(error);

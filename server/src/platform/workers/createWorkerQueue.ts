@@ -8,10 +8,11 @@ import type {
   WorkerResponse,
 } from './workerTask.ts';
 
-/** Without a limit, V8 lets the unreachable objects of a few large workbooks double the process's memory. */
+/** Without a limit, V8 lets a task's garbage double the process's memory. The heap flags of `server:start` override these with the same sizes. */
 const RESOURCE_LIMITS = {
-  maxOldGenerationSizeMb: 256,
-  maxYoungGenerationSizeMb: 8,
+  maxOldGenerationSizeMb: 512,
+  // Three semi-spaces.
+  maxYoungGenerationSizeMb: 12,
 };
 
 export interface WorkerQueueSettings {
