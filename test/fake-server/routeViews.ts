@@ -59,7 +59,9 @@ export function buildRoute(store, routeId) {
     failedStopCount: stops.filter(stop => stop.state === 'failed').length,
     pickupStopCount: shipments.length - deliveries.length,
     depotStopCount: stops.filter(isStopAtDepot).length,
-    outDeliveryCount: deliveries.filter(({state}) => state === 'out').length,
+    undeliveredCount: deliveries.filter(
+      ({state}) => state === 'out' || state === 'failed',
+    ).length,
     failedDeliveryCount: deliveries.filter(({state}) => state === 'failed')
       .length,
     pendingWeightLb: sumBy(

@@ -6,11 +6,14 @@ import {
   cancelShipment,
   closeRoute,
   createDispatchedRoute,
+  createDispatchedStop,
   createReceivedShipment,
   getRoute,
+  recordFailure,
+  transferStop,
 } from '../support/builders';
 import {deliverToRecipient, startDriverApp} from '../support/driverApp';
-import {createTestDevice} from '../support/renderApp';
+import {createTestDevice, renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
@@ -144,7 +147,7 @@ test('an added delivery is at the depot until the driver scans it', async () => 
   await app.scanCode(shipment.trackingCode);
   await screen.findByLabelText('Loaded for stop 2');
 
-  expect((await getRoute(company, route)).outDeliveryCount).toBe(2);
+  expect((await getRoute(company, route)).undeliveredCount).toBe(2);
 });
 
 test('after a stop out of order, the route continues from it and lists the skipped one', async () => {
@@ -157,4 +160,16 @@ test('after a stop out of order, the route continues from it and lists the skipp
   expect(screen.getByRole('button', {name: /1 Calle Sol/})).toBeOnTheScreen();
   expect(screen.getByText('3 Calle Mar')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /3 Calle Mar/})).toBeNull();
+});
+
+test("a transferred stop's card names the former driver's failure", async () => {
+  const stop = await createDispatchedStop(company);
+  const {driver} = await transferStop(company, stop);
+  await recordFailure(company.driver, stop);
+
+  await renderAppAs(driver);
+
+  expect(
+    await screen.findByText(/^Diego Driver already tried/),
+  ).toBeOnTheScreen();
 });

@@ -24,6 +24,12 @@ export const NO_DRIVER_LIMITS: DriverLimits = {
   maxVolumeFt3: null,
 };
 
+export function hasOwnLimits(limits: DriverLimits): boolean {
+  return driverLimitsSchema
+    .keyof()
+    .options.some(field => limits[field] !== null);
+}
+
 type OptionalShift = Partial<Pick<DriverLimits, 'shiftStart' | 'shiftEnd'>>;
 
 export function isShiftOrdered({shiftStart, shiftEnd}: OptionalShift): boolean {

@@ -120,7 +120,8 @@ export const routeSummarySchema = z
     pickupStopCount: z.int(),
     /** The pending stops that have not departed. On a dispatched route they await their load scans. */
     depotStopCount: z.int(),
-    outDeliveryCount: z.int(),
+    /** The deliveries that departed, and are pending, failed or not completed. */
+    undeliveredCount: z.int(),
     failedDeliveryCount: z.int(),
     /** The boxes to deliver or, on a route without a delivery, the boxes to collect. */
     totalBoxCount: z.int(),

@@ -53,11 +53,13 @@ export function hasDeliveries(route: RouteSummary): boolean {
   return route.pickupStopCount < route.stopCount;
 }
 
+export function isStopActive({state}: Pick<Stop, 'state'>): boolean {
+  return state !== 'transferred' && state !== 'canceled';
+}
+
 /** Returns the stops that the route's totals count. */
 export function getActiveStops(route: Route): Stop[] {
-  return route.stops.filter(
-    ({state}) => state !== 'transferred' && state !== 'canceled',
-  );
+  return route.stops.filter(isStopActive);
 }
 
 /** Such a stop has been visited, so only a manager's decision on its proof can finish it or hand it back. */

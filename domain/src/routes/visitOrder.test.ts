@@ -56,6 +56,19 @@ describe('after a stop out of order', () => {
   });
 });
 
+test.each(['transferred', 'canceled'])(
+  'a late proof of a %s stop skips no stop',
+  state => {
+    const route = buildRoute([
+      buildStop('A', 1),
+      {...buildDoneStop('B', 2), state},
+      buildStop('C', 3),
+    ]);
+
+    expect(joinIds(listRemainingStops(route))).toBe('AC');
+  },
+);
+
 test('a driver who goes back continues from there', () => {
   const route = buildRoute([
     buildDoneStop('A', 1, '11:00'),

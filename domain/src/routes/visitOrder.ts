@@ -4,6 +4,7 @@ import {
   type LatLng,
 } from '../common/geography.ts';
 import type {Route, Stop, StopPosition} from './route.ts';
+import {isStopActive} from './routeRules.ts';
 
 export type OrderedStop = Pick<
   Stop,
@@ -14,13 +15,16 @@ interface OrderedRoute<Item> extends Pick<Route, 'nextStopId' | 'endPoint'> {
   stops: Item[];
 }
 
-/** Of stops that share one proof time, returns the first, whose position their visit has. */
+/**
+ * Of stops that share one proof time, returns the first, whose position their visit has.
+ * It ignores a stop that has left the route, which the driver's copy lacks.
+ */
 export function findLastVisitedStop<Item extends OrderedStop>(
   stops: Item[],
 ): Item | undefined {
   let lastStop: Item | undefined;
   let lastTime = -Infinity;
-  for (const stop of stops) {
+  for (const stop of stops.filter(isStopActive)) {
     if (stop.visitedAt && Date.parse(stop.visitedAt) > lastTime) {
       lastStop = stop;
       lastTime = Date.parse(stop.visitedAt);

@@ -4,6 +4,7 @@ import {expect} from 'vitest';
 import {createHttpClient} from '../../../dev/http/createHttpClient.ts';
 import {test} from '../../support/apiTest.ts';
 import {
+  closeRouteOfStop,
   createDispatchedRoute,
   createDispatchedStop,
   createReceivedShipment,
@@ -57,6 +58,18 @@ test("the next day keeps open work and drops yesterday's deliveries", async ({
     shipmentCounts: {out: 1, delivered: 0},
     routeCounts: {dispatched: 1},
   });
+});
+
+test("a delivery that is closed as not attempted stays in the day's total", async ({
+  company,
+}) => {
+  const stop = await createDispatchedStop(company);
+
+  await closeRouteOfStop(company, stop);
+
+  expect((await getDashboard(company)).routes).toMatchObject([
+    {undeliveredCount: 1, failedDeliveryCount: 0},
+  ]);
 });
 
 test('lists a failed delivery with its reason and driver', async ({

@@ -5,7 +5,10 @@ import {WebSocket} from 'ws';
 import {test} from '../../support/apiTest.ts';
 import {
   createDispatchedRoute,
+  createDispatchedStop,
   createShipment,
+  recordFailure,
+  transferStop,
   updateUser,
 } from '../../support/builders.ts';
 import {startRealServer} from '../../support/startRealServer.ts';
@@ -64,6 +67,28 @@ test('a driver hears of their own route only', async ({server, company}) => {
         type === 'shipments_changed' || (routeId && routeId !== route.id),
     ),
   ).toEqual([]);
+});
+
+test("a driver hears of the former driver's visit to a transferred stop", async ({
+  server,
+  company,
+}) => {
+  const stop = await createDispatchedStop(company);
+  const target = await transferStop(company, stop);
+  const {messages} = await connectSocket(
+    server,
+    target.driver.session.accessToken,
+  );
+
+  await recordFailure(company.driver, stop);
+
+  await expect
+    .poll(() => messages)
+    .toContainEqual({
+      type: 'route_changed',
+      routeId: target.stop.routeId,
+      driverId: target.driver.user.id,
+    });
 });
 
 test("an admin hears nothing of another company's routes", async ({

@@ -12,8 +12,9 @@ import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {updateProofsAsErased} from '../erasure/evidenceErasureQueries.ts';
 import {assertUserUploadedMedia} from '../media/mediaQueries.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
+import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
-import {getStop} from '../routes/stops/stopQueries.ts';
+import {findPendingStop, getStop} from '../routes/stops/stopQueries.ts';
 import {listStopVersions} from '../routes/stops/stopVersionQueries.ts';
 import {applyProof} from './applyProof.ts';
 import {listForeignLabels} from './listForeignLabels.ts';
@@ -74,6 +75,17 @@ export async function recordProof(
   return newProof.isUndone ? undoProof(context, proof) : proof;
 }
 
+/** The stop that a transfer created shows a proof of the former stop as its `earlierVisit`. */
+async function publishEarlierVisit(
+  context: CommandContext,
+  shipmentId: string,
+): Promise<void> {
+  const stop = await findPendingStop(context, shipmentId);
+  if (stop) {
+    publishRouteChange(context, {id: stop.routeId, driverId: stop.driverId});
+  }
+}
+
 async function storeProof(
   context: CommandContext,
   newProof: NewProof,
@@ -107,6 +119,9 @@ async function storeProof(
   if (stop.shipment.recipientErasedAt) {
     // Its media is left to the cleanup, because a queued proof of the same visit can still cite it.
     await updateProofsAsErased(context, [stop.shipmentId]);
+  }
+  if (stop.state === 'transferred') {
+    await publishEarlierVisit(context, stop.shipmentId);
   }
 
   if (proof.status === 'voided') {

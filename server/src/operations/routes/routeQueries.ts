@@ -47,7 +47,7 @@ export const SELECT_ROUTE_SUMMARIES = `
            count(*) FILTER (WHERE ${STOP_FAILURE_CAUSE} = 'attempt_failed') AS failed_attempt_count,
            count(*) FILTER (WHERE shipments.type = 'pickup') AS pickup_stop_count,
            count(*) FILTER (WHERE dispatched_at IS NULL) AS depot_stop_count,
-           count(dispatched_at) FILTER (WHERE shipments.type = 'delivery' AND stops.state = 'pending') AS out_delivery_count,
+           count(dispatched_at) FILTER (WHERE shipments.type = 'delivery' AND stops.state <> 'done') AS undelivered_count,
            count(*) FILTER (WHERE shipments.type = 'delivery' AND ${STOP_FAILURE_CAUSE} = 'attempt_failed') AS failed_delivery_count,
            coalesce(sum(box_count) FILTER (WHERE shipments.type = 'delivery'), sum(box_count), 0) AS total_box_count,
            coalesce(sum(

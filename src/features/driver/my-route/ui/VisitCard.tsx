@@ -7,6 +7,7 @@ import type {Visit} from '@/entities/assigned-route/model/visits';
 import {VisitNotes} from '@/entities/assigned-route/ui/VisitNotes';
 import {useStopMark} from '@/entities/notification/model/stopNotifications';
 import {hasDoubtfulPin} from '@/entities/route/model/routeAppearance';
+import {EarlierVisitNotice} from '@/entities/route/ui/EarlierVisitNotice';
 import {useCargoFormatter} from '@/entities/shipment/model/useCargoFormatter';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {joinDetails} from '@/shared/lib/joinDetails';
@@ -116,6 +117,9 @@ export function VisitCard({
             <Badge icon="draw" label={t('visit.pickupRequirements')} />
           )}
         </Row>
+        {visit.stops.map(stop => (
+          <EarlierVisitNotice key={stop.id} stop={stop} />
+        ))}
         <VisitNotes visit={visit} />
         <VisitLinkButtons visit={visit} />
         <Button

@@ -2,13 +2,13 @@ import {sumBy, type Dashboard} from '@tramo/domain';
 
 interface DeliveryProgress {
   delivered: number;
-  out: number;
   failed: number;
+  total: number;
 }
 
 /**
- * `out` and `failed` count stops, because the shipment counts include pickups and lose a failure
- * when its route closes.
+ * The undelivered ones are counted as stops, because the shipment counts include pickups
+ * and lose a failure when its route closes.
  */
 export function getDeliveryProgress({
   shipmentCounts,
@@ -16,7 +16,8 @@ export function getDeliveryProgress({
 }: Dashboard): DeliveryProgress {
   return {
     delivered: shipmentCounts.delivered,
-    out: sumBy(routes, route => route.outDeliveryCount),
     failed: sumBy(routes, route => route.failedDeliveryCount),
+    total:
+      shipmentCounts.delivered + sumBy(routes, route => route.undeliveredCount),
   };
 }

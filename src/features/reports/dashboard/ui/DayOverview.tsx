@@ -29,7 +29,8 @@ export function DayOverview({
 }): ReactElement {
   const {t} = useTranslation();
   const {openImport} = useDashboardLinks();
-  const {routes, shipmentCounts, scansByHour, openUploads} = dashboard;
+  const {routes, shipmentCounts, receiving, scansByHour, openUploads} =
+    dashboard;
   const hasWork =
     routes.length > 0 || Object.values(shipmentCounts).some(count => count > 0);
 
@@ -63,7 +64,9 @@ export function DayOverview({
       }
       footer={
         <>
-          {hasWork && <ReceivingCard receiving={dashboard.receiving} />}
+          {receiving.totalBoxCount > 0 && (
+            <ReceivingCard receiving={receiving} />
+          )}
           {scansByHour.length > 0 && (
             <ScanRateChart scansByHour={scansByHour} />
           )}

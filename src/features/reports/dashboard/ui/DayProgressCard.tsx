@@ -14,11 +14,16 @@ export function DayProgressCard({
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const {openShipments} = useDashboardLinks();
-  const {delivered, out, failed} = getDeliveryProgress(dashboard);
+  const {delivered, failed, total} = getDeliveryProgress(dashboard);
   const lateStopCount = sumBy(
     dashboard.roadStatuses,
     status => status.lateStopCount,
   );
+  const lateFigure = {
+    value: formatNumber(lateStopCount),
+    label: t('dashboard.runningLate'),
+    color: 'danger',
+  } as const;
 
   return (
     <FigureCard
@@ -26,7 +31,7 @@ export function DayProgressCard({
         {
           value: formatNumber(delivered),
           label: t('dashboard.deliveredOfTotal', {
-            count: delivered + out + failed,
+            count: total,
           }),
           onPress: () => openShipments('delivered'),
         },
@@ -34,11 +39,7 @@ export function DayProgressCard({
           value: formatNumber(failed),
           label: t('dashboard.failed', {count: failed}),
         },
-        {
-          value: formatNumber(lateStopCount),
-          label: t('dashboard.runningLate'),
-          color: lateStopCount > 0 ? 'danger' : 'text',
-        },
+        ...(lateStopCount > 0 ? [lateFigure] : []),
       ]}
     />
   );

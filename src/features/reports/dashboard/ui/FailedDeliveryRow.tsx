@@ -1,12 +1,12 @@
 import type {FailedDelivery} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRecentTimeFormatter} from '@/entities/company/model/useRecentTimeFormatter';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {ListRow} from '@/shared/ui/ListRow';
 import {useDashboardLinks} from '../model/useDashboardLinks';
-import {useRecentTimeFormatter} from '../model/useRecentTimeFormatter';
 
 export function FailedDeliveryRow({
   failure,

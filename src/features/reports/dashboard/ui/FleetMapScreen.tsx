@@ -1,6 +1,7 @@
 import type {Dashboard, RoadStatus} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRecentTimeFormatter} from '@/entities/company/model/useRecentTimeFormatter';
 import {DepotMap} from '@/entities/route/ui/DepotMap';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {Tone} from '@/shared/theme/palettes';
@@ -11,7 +12,6 @@ import {Screen} from '@/shared/ui/Screen';
 import {listVanPositions} from '../model/roadRoutes';
 import {useDashboard} from '../model/useDashboard';
 import {useDashboardLinks} from '../model/useDashboardLinks';
-import {useRecentTimeFormatter} from '../model/useRecentTimeFormatter';
 
 function getStatusTone({lateStopCount, silentMinutes}: RoadStatus): Tone {
   if (lateStopCount > 0) {

@@ -15,9 +15,7 @@ export function ReceivingCard({
   const {t} = useTranslation();
   const {openReceivingSummary} = useDashboardLinks();
   const label = t('dashboard.boxesReceived');
-  const percent = Math.floor(
-    (100 * receivedBoxCount) / Math.max(totalBoxCount, 1),
-  );
+  const percent = Math.floor((100 * receivedBoxCount) / totalBoxCount);
 
   return (
     <Touchable onPress={openReceivingSummary}>

@@ -1,11 +1,11 @@
 import type {RoadStatus} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRecentTimeFormatter} from '@/entities/company/model/useRecentTimeFormatter';
 import {useEstimateFormatters} from '@/entities/route/model/useEstimateFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {AppText} from '@/shared/ui/AppText';
 import {Column} from '@/shared/ui/layout';
-import {useRecentTimeFormatter} from '../model/useRecentTimeFormatter';
 
 export function RoadStatusText({
   status: {lastProof, estimatedFinishAt, lateStopCount, silentMinutes},

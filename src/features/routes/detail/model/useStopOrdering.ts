@@ -19,6 +19,7 @@ import {cacheResponse} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
+import {getOptimizationGoal} from './getOptimizationGoal';
 
 interface StopOrdering {
   /** The stop at `targetIndex` 0 becomes the start stop, or after dispatch the next one. */
@@ -77,10 +78,13 @@ export function useStopOrdering(route: Route): StopOrdering {
         travelModel: currentRoute.travelModel,
       },
     );
-    const distances = {
-      before: formatDistance(measureStopsLengthM(stops)),
-      after: formatDistance(measureStopsLengthM(orderedStops)),
-    };
+    const message = t(
+      `routeDetail.optimized.${getOptimizationGoal(stops, shortestOrder, orderedStops)}`,
+      {
+        before: formatDistance(measureStopsLengthM(stops)),
+        after: formatDistance(measureStopsLengthM(orderedStops)),
+      },
+    );
     reordering.mutate(
       {params, body: {stopIds: orderedStops.map(stop => stop.id)}},
       {
@@ -91,7 +95,7 @@ export function useStopOrdering(route: Route): StopOrdering {
                 'danger',
               )
             : showRouteToast(
-                t('routeDetail.optimized', distances),
+                message,
                 listDoubtfulShipments(currentRoute).length,
               ),
       },

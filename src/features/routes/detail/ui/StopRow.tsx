@@ -10,6 +10,7 @@ import {
   getStopAppearance,
   hasDoubtfulPin,
 } from '@/entities/route/model/routeAppearance';
+import {EarlierVisitNotice} from '@/entities/route/ui/EarlierVisitNotice';
 import {ArrivalTime, LateNotice} from '@/entities/route/ui/EstimateTexts';
 import {StopOutcomeBadge} from '@/entities/route/ui/RouteBadges';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
@@ -22,7 +23,6 @@ import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {Touchable} from '@/shared/ui/Touchable';
-import {EarlierVisitNotice} from './EarlierVisitNotice';
 
 function StopBadge({
   stop,

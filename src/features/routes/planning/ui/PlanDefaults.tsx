@@ -33,7 +33,10 @@ export function PlanDefaults({
   const sentences = [
     noShiftCount > 0 &&
       t('planRoutes.defaultHours', {count: noShiftCount, hours}),
-    noCapacityCount > 0 && t('planRoutes.noCapacity', {count: noCapacityCount}),
+    // A fleet without any vehicle limit is not reminded of them.
+    noCapacityCount > 0 &&
+      noCapacityCount < choices.length &&
+      t('planRoutes.noCapacity', {count: noCapacityCount}),
     describeTravelModel(t, company),
   ];
 

@@ -1,5 +1,6 @@
 import {
   applyDefaultHours,
+  hasOwnLimits,
   MIN_PASSWORD_LENGTH,
   ROLES,
   type User,
@@ -18,6 +19,7 @@ import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';
 import {FormPasswordField} from '@/shared/ui/FormPasswordField';
+import {MoreOptions} from '@/shared/ui/MoreOptions';
 import {Section} from '@/shared/ui/Section';
 import {SelectField} from '@/shared/ui/SelectField';
 import {useUserForm, type UserForm} from '../model/useUserForm';
@@ -201,16 +203,16 @@ export function UserFormScreen({route}: ScreenProps<'UserForm'>): ReactElement {
           )}
         </FormCard>
       </Section>
-      {isDriver && (
-        <Section title={t('driverLimits.title')}>
-          <FormCard>
-            <FormProvider {...form}>
-              <DriverLimitFields />
-            </FormProvider>
-          </FormCard>
-        </Section>
-      )}
       {isDriver && <ReturnPointSection form={form} />}
+      {isDriver && (
+        <MoreOptions
+          title={t('driverLimits.title')}
+          isInitiallyOpen={user !== undefined && hasOwnLimits(user)}>
+          <FormProvider {...form}>
+            <DriverLimitFields />
+          </FormProvider>
+        </MoreOptions>
+      )}
     </RecordFormScreen>
   );
 }

@@ -1,9 +1,9 @@
 import type {ReceivingResult} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useRecentTimeFormatter} from '@/entities/company/model/useRecentTimeFormatter';
 import type {Scan} from '@/entities/scan/model/useScanQueue';
 import {hasErrorCode} from '@/shared/api/ApiError';
-import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Badge} from '@/shared/ui/Badge';
 import {RowCard} from '@/shared/ui/Card';
@@ -30,7 +30,8 @@ function RecentScanRow({
   onPress,
 }: RecentScanRowProps): ReactElement {
   const {t} = useTranslation();
-  const time = useFormatters().formatTime(scannedAt);
+  const formatRecentTime = useRecentTimeFormatter();
+  const time = formatRecentTime(scannedAt);
   if (!result) {
     return (
       <ListRow

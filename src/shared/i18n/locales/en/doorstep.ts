@@ -45,7 +45,7 @@ export const doorstep = {
     action: 'Undo',
     title: 'Undo this proof?',
     message:
-      'The proof is voided and the stop is pending again. If money was collected or the office has acted on it, a manager decides.',
+      'The proof is voided and the stop is pending again. If the office has acted on it, a manager decides.',
     confirm: 'Undo the proof',
     confirmAll: 'Undo all {{count, number}} saved together',
     done: 'Undo saved',

@@ -135,7 +135,12 @@ export const routes = {
     addStops: 'Add stops',
     chooseStart: 'Choose start',
     optimize: 'Optimize',
-    optimized: 'Optimized: {{before}} before, {{after}} now',
+    optimized: {
+      distance: 'Optimized: {{before}} before, {{after}} now',
+      windows: 'Optimized to meet the time windows: {{after}}',
+      fixedEnds:
+        'Optimized from the start stop toward the return point: {{after}}',
+    },
     optimizedLate_one: 'Optimized, but {{count, number}} stop will be late',
     optimizedLate_other: 'Optimized, but {{count, number}} stops will be late',
     optimizeRefused:

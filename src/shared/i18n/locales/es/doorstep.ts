@@ -47,7 +47,7 @@ export const doorstep: typeof en.doorstep = {
     action: 'Deshacer',
     title: '¿Deshacer esta prueba?',
     message:
-      'La prueba se anula y la parada vuelve a quedar pendiente. Si se cobró dinero o la oficina ya actuó, decide un gerente.',
+      'La prueba se anula y la parada vuelve a quedar pendiente. Si la oficina ya actuó, decide un gerente.',
     confirm: 'Deshacer la prueba',
     confirmAll: 'Deshacer las {{count, number}} guardadas juntas',
     done: 'Anulación guardada',

@@ -137,7 +137,12 @@ export const routes: typeof en.routes = {
     addStops: 'Añadir paradas',
     chooseStart: 'Elegir inicio',
     optimize: 'Optimizar',
-    optimized: 'Optimizada: antes {{before}}, ahora {{after}}',
+    optimized: {
+      distance: 'Optimizada: antes {{before}}, ahora {{after}}',
+      windows: 'Optimizada para cumplir los horarios: {{after}}',
+      fixedEnds:
+        'Optimizada desde el inicio hacia el punto de regreso: {{after}}',
+    },
     optimizedLate_one:
       'Optimizada, pero se llegará tarde a {{count, number}} parada',
     optimizedLate_other:

@@ -1,6 +1,6 @@
 import {getLocalDate} from '@tramo/domain';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useCompany} from './useCompany';
 
 /** Returns a function that gives the time of one of today's timestamps, and the date of any other. */
 export function useRecentTimeFormatter(): (timestamp: string) => string {
