@@ -166,6 +166,29 @@ describe('the office', () => {
     expect(await getCashBalance(company)).toBe('45.50');
   });
 
+  test('sees the drivers beyond the first 20 on request', async () => {
+    for (let number = 1; number <= 21; number++) {
+      const driver = await company.createActor('driver', {
+        name: `Driver ${number}`,
+      });
+      await deliverForPayment(
+        {...company, driver},
+        {},
+        {trackingCode: `A${number}`},
+      );
+    }
+    company.admin.session.company = await company.admin.request(
+      companyEndpoints.get,
+    );
+    const app = await openScreen('Cash');
+
+    await app.pressButton('Show all drivers');
+
+    expect(
+      await screen.findByRole('button', {name: 'Driver 21'}),
+    ).toBeOnTheScreen();
+  });
+
   test('corrects a missing payment in Review', async () => {
     await deliverForPayment(company, {payment: null});
     const app = await openScreen('Review');

@@ -51,6 +51,7 @@ export const cash = {
     negativeBalance:
       'More was handed in than collected. It counts toward the next payments.',
     withDrivers: 'With drivers',
+    showAllDrivers: 'Show all drivers',
     entries: 'Transactions',
     entry: {
       collection: 'Payment',

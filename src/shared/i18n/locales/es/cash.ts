@@ -52,6 +52,7 @@ export const cash: typeof en.cash = {
     negativeBalance:
       'Se depositó más de lo cobrado. Se abona a los próximos pagos.',
     withDrivers: 'Con los choferes',
+    showAllDrivers: 'Ver todos los choferes',
     entries: 'Movimientos',
     entry: {
       collection: 'Pago',
