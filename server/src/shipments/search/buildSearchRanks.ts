@@ -7,6 +7,13 @@ const PHONE_NUMBER = /^\+?(\d{10,13})$/;
 const NATIONAL_NUMBER_LENGTH = 10;
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 
+/** The predicate of the index `shipment_search_two_letter_names`, which only a statement that repeats it can use. */
+const TWO_LETTER_NAME_PATTERN: SearchPattern = {
+  column: 'name',
+  operator: 'LIKE',
+  value: '% __ %',
+};
+
 function matchFragment(
   column: SearchPattern['column'],
   fragment: string,
@@ -20,6 +27,13 @@ function matchCodeFragment(fragment: string): SearchPattern {
   return /^[a-z\d]{2}$/.test(fragment)
     ? {column: 'codes', operator: '~', value: `[ -~]${fragment}`}
     : matchFragment('codes', fragment);
+}
+
+function matchNameWords(words: string[]): SearchRank {
+  const patterns = words.map(word => matchFragment('name', ` ${word} `));
+  return words.some(word => /^\w{2}$/.test(word))
+    ? [...patterns, TWO_LETTER_NAME_PATTERN]
+    : patterns;
 }
 
 /** Matches `fragment` anywhere, or one of `words` as a whole. With any `words`, all must be alphanumeric. */
@@ -55,7 +69,7 @@ export function buildSearchRanks(search: string): SearchRank[] {
   return [
     [matchFragment('codes', ` ${code} `)],
     [matchCodeFragment(code)],
-    searchWords.map(word => matchFragment('name', ` ${word} `)),
+    matchNameWords(searchWords),
     searchWords.map(word => matchFragment('name', word)),
     phoneDigits
       ? [matchPhoneNumber(phoneDigits)]
