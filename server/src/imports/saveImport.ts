@@ -12,10 +12,7 @@ import type {CommandContext, RequestContext} from '../platform/context.ts';
 import {runCommand} from '../platform/db/runCommand.ts';
 import {createShipments} from '../shipments/createShipments.ts';
 import {refreshCompanyPins} from '../shipments/locateShipments.ts';
-import {
-  analyzeShipmentTables,
-  BULK_INSERT_ROW_COUNT,
-} from '../shipments/shipmentQueries.ts';
+import {refreshStatistics} from '../shipments/refreshStatistics.ts';
 import {editShipmentFromRow} from './editShipmentFromRow.ts';
 import {getOpenBatch, updateImportState} from './importQueries.ts';
 import {listStoredRows} from './importRowQueries.ts';
@@ -108,10 +105,8 @@ export async function saveImport(
     saveImportRows(commandContext, batchId, skipInvalid),
   );
   // Receiving starts at once, while autovacuum can take a minute.
-  if (batch.savedCount >= BULK_INSERT_ROW_COUNT) {
-    analyzeShipmentTables(context.db).catch((error: unknown) =>
-      context.dependencies.logger.warn({err: error}, 'ANALYZE failed'),
-    );
-  }
+  refreshStatistics(context, batch.savedCount).catch((error: unknown) =>
+    context.dependencies.logger.warn({err: error}, 'ANALYZE failed'),
+  );
   return batch;
 }

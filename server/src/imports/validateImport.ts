@@ -60,11 +60,13 @@ export async function validateParsedRows(
   });
 }
 
+/** No row's result depends on a later row, so a caller can stop at `lastRow`. */
 export async function validateImportRows(
   scope: CompanyScope,
   batch: ImportListItem,
+  lastRow?: number,
 ): Promise<ImportRow[]> {
-  const storedRows = await listStoredRows(scope, batch.id);
+  const storedRows = await listStoredRows(scope, batch.id, 1, lastRow);
   return validateParsedRows(
     scope,
     batch,
@@ -92,7 +94,7 @@ export async function getImportRow(
   rowNumber: number,
 ): Promise<ImportRow> {
   const batch = await getOpenBatch(scope, batchId);
-  const rows = await validateImportRows(scope, batch);
+  const rows = await validateImportRows(scope, batch, rowNumber);
   return requireRecord(rows[rowNumber - 1], 'import row', String(rowNumber));
 }
 
@@ -111,7 +113,8 @@ export async function listImportRows(
   {status, cursor = 0, limit}: ImportRowQuery,
 ): Promise<Page<ImportRow>> {
   const batch = await getStoredBatch(scope, batchId);
-  const matchingRows = (await validateImportRows(scope, batch))
+  const lastRow = status ? batch.rows : cursor + limit + 1;
+  const matchingRows = (await validateImportRows(scope, batch, lastRow))
     .slice(cursor)
     .filter(row => !status || hasStatus(row, status));
   const items = matchingRows.slice(0, limit);

@@ -11,6 +11,7 @@ import {
 import type {CompanyScope, RequestContext} from '../platform/context.ts';
 import {
   executeStatement,
+  queryOptionalRow,
   queryRows,
   serializeRows,
   type Database,
@@ -190,6 +191,18 @@ export function updateAttemptCounts(
      WHERE company_id = $1 AND id = ANY($2)`,
     [companyId, shipmentIds],
   );
+}
+
+export async function hasMoreShipmentsThan(
+  {db, companyId}: CompanyScope,
+  shipmentCount: number,
+): Promise<boolean> {
+  const row = await queryOptionalRow(
+    db,
+    'SELECT id FROM shipments WHERE company_id = $1 ORDER BY id OFFSET $2 LIMIT 1',
+    [companyId, shipmentCount],
+  );
+  return row !== undefined;
 }
 
 export async function analyzeShipmentTables(db: Database): Promise<void> {

@@ -208,6 +208,25 @@ test('pages through the valid rows', async ({company}) => {
   expect(page).toMatchObject({items: [{row: 6}, {row: 8}], nextCursor: '8'});
 });
 
+test("a later page reports a duplicate of an earlier page's row", async ({
+  company,
+}) => {
+  const batch = await uploadFile(
+    company,
+    buildManifest('A1', 'A1', 'A3', 'A4'),
+  );
+
+  const page = await company.dispatcher.request(importEndpoints.listRows, {
+    params: batch,
+    query: {cursor: '1', limit: 1},
+  });
+
+  expect(page).toMatchObject({
+    items: [{row: 2, errors: [{code: 'duplicate_in_file'}]}],
+    nextCursor: '2',
+  });
+});
+
 test('lists batches newest first, without the discarded ones', async ({
   company,
 }) => {

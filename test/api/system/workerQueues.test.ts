@@ -1,7 +1,17 @@
+import previewImportTask from '@tramo/server/imports/previewImportTask.ts';
 import {createKeyedQueue} from '@tramo/server/platform/createKeyedQueue.ts';
 import {createWorkerPool} from '@tramo/server/platform/workers/createWorkerPool.ts';
 import {createWorkerQueue} from '@tramo/server/platform/workers/createWorkerQueue.ts';
-import {afterAll, describe, expect, onTestFinished, test, vi} from 'vitest';
+import {
+  afterAll,
+  describe,
+  expect,
+  inject,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
+import {startDatabaseProxy} from '../../../bench/faults/startDatabaseProxy.ts';
 import blockingTask from '../../support/blockingTask.ts';
 
 function buildInput(durationMs) {
@@ -73,6 +83,21 @@ test('a task is stopped at its deadline', async () => {
     queue.runRequest({
       moduleUrl: blockingTask.moduleUrl,
       input: buildInput(Infinity),
+    }),
+  ).rejects.toMatchObject({code: 'service_unavailable'});
+});
+
+test('a task that loses its database connection gets 503', async () => {
+  const proxy = await startDatabaseProxy(inject('databaseUrl'));
+  onTestFinished(proxy.stopProxy);
+  proxy.watchRequests((_bytes, socket) => socket.destroy());
+  const workerPool = createWorkerPool({databaseUrl: proxy.databaseUrl});
+  onTestFinished(workerPool.stopWorkers);
+
+  await expect(
+    workerPool.runTask({companyId: 'a'}, previewImportTask, {
+      company: {id: 'a'},
+      options: {},
     }),
   ).rejects.toMatchObject({code: 'service_unavailable'});
 });
