@@ -1,6 +1,6 @@
 import {settlementEndpoints} from '@tramo/domain';
 import {previewSettlement} from '@tramo/server/billing/settlements/readSettlements.ts';
-import {listSettlementStops} from '@tramo/server/billing/settlements/listSettlementStops.ts';
+import {mapSettlementStops} from '@tramo/server/billing/settlements/listSettlementStops.ts';
 import {readSnapshot} from '@tramo/server/platform/db/readSnapshot.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -104,7 +104,10 @@ test('a proof that arrives while a draft is read is in neither its lines nor its
     async snapshot => {
       const preview = await previewSettlement(snapshot, buildQuery(company));
       await deliverRoute(company);
-      return {...preview, stops: await listSettlementStops(snapshot, preview)};
+      return {
+        ...preview,
+        stops: await mapSettlementStops(snapshot, preview, stop => stop),
+      };
     },
   );
 

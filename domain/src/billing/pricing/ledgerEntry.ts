@@ -42,6 +42,10 @@ export interface Work {
   cargo: WorkCargo;
   /** False for a correction of work that was voided later, which counts as a part of the reversal. */
   isCorrection: boolean;
+  /** True when this is the shipment as it stands. */
+  isCurrentVersion: boolean;
+  /** True when this is the shipment as the closed settlements left it. */
+  isSettledVersion: boolean;
 }
 
 export function isEntrySettled(entry: LedgerEntry): boolean {
@@ -73,29 +77,51 @@ function sumCargo(entries: LedgerEntry[]): WorkCargo {
   );
 }
 
-/**
- * Returns the work of one party's entries, which are oldest first. A weight band or a minimum cannot price a
- * difference, so a correction takes the shipment back as it was, and adds it as it is.
- */
+/** Returns the last entry of a stop, unless the stop was voided. */
+function findStandingEntry(history: LedgerEntry[]): LedgerEntry | undefined {
+  return sumBy(history, entry => entry.stopCount) > 0
+    ? history.at(-1)
+    : undefined;
+}
+
+/** A weight band or a minimum cannot price a difference, so a correction takes the shipment back as it was, and adds it as it is. */
+function listVersions(
+  history: LedgerEntry[],
+  entry: LedgerEntry,
+): Pick<Work, 'sign' | 'cargo'>[] {
+  if (entry.stopCount > 0) {
+    return [{sign: 1, cargo: entry}];
+  }
+  if (entry.stopCount < 0) {
+    return [{sign: -1, cargo: sumCargo([entry])}];
+  }
+  const earlierEntries = history.slice(0, history.indexOf(entry));
+  return [
+    {sign: -1, cargo: sumCargo(earlierEntries)},
+    {sign: 1, cargo: sumCargo([...earlierEntries, entry])},
+  ];
+}
+
+/** Returns the work of one party's entries, which are oldest first. */
 export function listWork(entries: LedgerEntry[]): Work[] {
-  const shipmentEntries = entries.filter(entry => entry.chargeAmount === 0);
-  const work: Work[] = [];
-  for (const history of groupBy(
-    shipmentEntries,
+  const histories = groupBy(
+    entries.filter(entry => entry.chargeAmount === 0),
     entry => entry.sourceId,
-  ).values()) {
-    for (const [index, entry] of history.entries()) {
-      if (entry.stopCount === 0) {
-        const isCorrection = sumEntryField(history, 'stopCount') > 0;
-        const oldCargo = sumCargo(history.slice(0, index));
-        const newCargo = sumCargo(history.slice(0, index + 1));
-        work.push(
-          {entry, sign: -1, cargo: oldCargo, isCorrection},
-          {entry, sign: 1, cargo: newCargo, isCorrection},
-        );
-      } else {
-        const cargo = entry.stopCount > 0 ? entry : sumCargo([entry]);
-        work.push({entry, sign: entry.stopCount, cargo, isCorrection: false});
+  );
+  const work: Work[] = [];
+  for (const history of histories.values()) {
+    const currentEntry = findStandingEntry(history);
+    const settledEntry = findStandingEntry(history.filter(isEntrySettled));
+    for (const entry of history) {
+      for (const {sign, cargo} of listVersions(history, entry)) {
+        work.push({
+          entry,
+          sign,
+          cargo,
+          isCorrection: entry.stopCount === 0 && currentEntry !== undefined,
+          isCurrentVersion: sign > 0 && entry === currentEntry,
+          isSettledVersion: sign > 0 && entry === settledEntry,
+        });
       }
     }
   }

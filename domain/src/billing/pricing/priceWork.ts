@@ -108,7 +108,7 @@ function getOwnQuantity(cargo: WorkCargo, unit: RateUnit): number | null {
 
 /** The one function in which a shipment meets its rates. */
 export function priceWork(work: Work, prices: DayPrices): PricedWork {
-  const {entry, sign, cargo, isCorrection} = work;
+  const {entry, sign, cargo} = work;
   const signFactor = BigInt(sign);
   const rates = prices.rateGroups
     .map(group => group.find(rate => matchesWork(rate, work)))
@@ -136,7 +136,9 @@ export function priceWork(work: Work, prices: DayPrices): PricedWork {
     entry,
     sign,
     cargo,
-    isCorrection,
+    isCorrection: work.isCorrection,
+    isCurrentVersion: work.isCurrentVersion,
+    isSettledVersion: work.isSettledVersion,
     prices,
     rates,
     ownCharges,

@@ -1,4 +1,4 @@
-import {groupBy, sumBy} from '../../common/collections.ts';
+import {groupBy} from '../../common/collections.ts';
 import {isCompletedOutcome} from '../rateConditions.ts';
 import {
   getPriceNumber,
@@ -58,15 +58,6 @@ function countsTowardUnit(work: PricedWork, unit: SharedUnit): boolean {
   );
 }
 
-/** Returns the last version of each stop that was not voided. */
-function getStandingWork(work: PricedWork[]): Set<PricedWork | undefined> {
-  return new Set(
-    [...groupBy(work, ({entry}) => entry.sourceId).values()]
-      .filter(versions => sumBy(versions, version => version.sign) > 0)
-      .map(versions => versions.at(-1)),
-  );
-}
-
 /** Sorts settlement numbers from the oldest, and null last. */
 function comparePriceNumbers(
   first: string | null,
@@ -108,11 +99,6 @@ function listUnitCharges(
  * So a unit is added by its first stop, and reversed with its last.
  */
 export function listUnitChanges(work: PricedWork[]): UnitChange[] {
-  const standingWork = getStandingWork(work);
-  const settledWork = getStandingWork(
-    work.filter(({entry}) => isEntrySettled(entry)),
-  );
-
   const changes: UnitChange[] = [];
   for (const unit of SHARED_UNITS) {
     const workByKey = groupBy(
@@ -122,11 +108,11 @@ export function listUnitChanges(work: PricedWork[]): UnitChange[] {
     workByKey.delete(null);
     for (const unitWork of workByKey.values()) {
       const current = findDecidingWork(
-        unitWork.filter(item => standingWork.has(item)),
+        unitWork.filter(item => item.isCurrentVersion),
         unit,
       );
       const settled = findDecidingWork(
-        unitWork.filter(item => settledWork.has(item)),
+        unitWork.filter(item => item.isSettledVersion),
         unit,
       );
       if (

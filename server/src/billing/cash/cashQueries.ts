@@ -11,8 +11,8 @@ import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {
   createPage,
   queryFilteredRows,
-  queryRow,
   queryRows,
+  queryValue,
   serializeRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
@@ -55,14 +55,14 @@ export function buildCollectionSelect(
 }
 
 /** Also adds the entry to its driver's balance. Returns its id. */
-export async function insertCashEntry(
+export function insertCashEntry(
   {db, companyId, actor, now}: RequestContext,
   entry: NewCashEntry,
 ): Promise<string> {
   const columns = `
     type, amount, currency, method, driver_id, route_id, client_id, shipment_id, proof_id, handover_item_id,
     reversed_entry_id, settlement_id, date`;
-  const {id} = await queryRow<{id: string}>(
+  return queryValue(
     db,
     `WITH entry AS (
        INSERT INTO cash_entries (company_id, author_id, at, ${columns})
@@ -79,7 +79,6 @@ export async function insertCashEntry(
      SELECT id FROM entry`,
     [companyId, actor.id, now, serializeRows([entry]), HELD_METHODS],
   );
-  return id;
 }
 
 export function getCashEntry(

@@ -14,8 +14,10 @@ import {
   type Database,
 } from '../../platform/db/query.ts';
 
-/** Pricing this many entries pauses the event loop for about 10 ms. A day is never split. */
-const BATCH_ENTRY_COUNT = 2000;
+/** Pricing this many entries pauses the event loop for about 3 ms. A day is never split. */
+const BATCH_ENTRY_COUNT = 400;
+/** What a day costs to price besides its entries, as a number of entries. */
+const DAY_OVERHEAD = 10;
 
 export type WorkDayFilter = Partial<ReportPeriod> & {partyIds?: string[]};
 
@@ -50,7 +52,7 @@ export async function listUnpricedBatches(
 ): Promise<WorkDayKey[][]> {
   const days = await queryFilteredRows<WorkDayKey & {batchIndex: number}>(
     db,
-    `SELECT party_id, date, div(sum(entry_count) OVER (ORDER BY party_id, date), ${BATCH_ENTRY_COUNT}) AS batch_index
+    `SELECT party_id, date, div(sum(entry_count + ${DAY_OVERHEAD}) OVER (ORDER BY party_id, date), ${BATCH_ENTRY_COUNT}) AS batch_index
      FROM open_work_days day, LATERAL (
        SELECT count(*) AS entry_count FROM work_entries WHERE company_id = $1 AND date = day.date AND party_id = day.party_id
      ) AS entries

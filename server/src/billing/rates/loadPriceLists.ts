@@ -1,4 +1,4 @@
-import {groupBy, NO_TERMS, type PartyKey, type PriceList} from '@tramo/domain';
+import {groupBy, NO_TERMS, type PartyKey, type RatedParty} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {listPartyRates} from './rateQueries.ts';
 import {getTermsByPartyId} from './termsQueries.ts';
@@ -7,7 +7,7 @@ import {getTermsByPartyId} from './termsQueries.ts';
 export async function loadPriceLists(
   scope: CompanyScope,
   parties: Pick<PartyKey, 'partyId'>[],
-): Promise<(partyId: string) => PriceList> {
+): Promise<(partyId: string) => Pick<RatedParty, 'rates' | 'terms'>> {
   const ratesByPartyId = groupBy(
     await listPartyRates(scope, parties),
     rate => rate.partyId,

@@ -12,6 +12,7 @@ import {
   executeStatement,
   queryRow,
   queryRows,
+  queryValue,
   serializeRows,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
@@ -67,16 +68,15 @@ export function listPartyRates(
   );
 }
 
-export async function isZoneRated(
+export function isZoneRated(
   {db, companyId}: CompanyScope,
   zoneId: string,
 ): Promise<boolean> {
-  const {exists} = await queryRow<{exists: boolean}>(
+  return queryValue(
     db,
     'SELECT EXISTS (SELECT FROM rates WHERE company_id = $1 AND $2 = ANY(zone_ids))',
     [companyId, zoneId],
   );
-  return exists;
 }
 
 export function insertRate(

@@ -32,15 +32,19 @@ async function* readPricedDays(
   }
 }
 
-export async function listSettlementStops(
+/** Applies `formatStop` to a day's stops at a time, so that a long settlement does not pause the event loop. */
+export async function mapSettlementStops<Row>(
   scope: CompanyScope,
   settlement: SettlementView,
-): Promise<SettlementStop[]> {
-  const stopsByDay: SettlementStop[][] = [];
+  formatStop: (stop: SettlementStop) => Row,
+): Promise<Row[]> {
+  const rows: Row[] = [];
   for await (const day of readPricedDays(scope, settlement)) {
-    stopsByDay.push(listDayStops(day, settlement, {}));
+    for (const stop of listDayStops(day, settlement, {})) {
+      rows.push(formatStop(stop));
+    }
   }
-  return stopsByDay.flat();
+  return rows;
 }
 
 export async function getSettlementStopPage(

@@ -1,9 +1,9 @@
 import {
   assertDateOrder,
+  createNotFoundError,
   getElement,
   getScopedClientId,
   getScopedDriverId,
-  requireRecord,
   type NewSettlement,
   type Page,
   type Settlement,
@@ -57,7 +57,9 @@ export async function getSettlement(
   const row = await getSettlementRow(context, settlementId);
   const isVisible =
     partyId === null || (row.partyId === partyId && row.state === 'closed');
-  requireRecord(isVisible ? row : undefined, 'settlement', settlementId);
+  if (!isVisible) {
+    throw createNotFoundError('settlement', settlementId);
+  }
   return getElement(await buildSettlements(context, [row]), 0);
 }
 

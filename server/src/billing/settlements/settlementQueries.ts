@@ -15,6 +15,7 @@ import {
   queryFilteredRows,
   queryRow,
   queryRows,
+  queryValue,
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 
@@ -145,7 +146,7 @@ export async function updateSettlementCounter({
   company,
 }: CommandContext): Promise<string> {
   const year = company.today.slice(0, 4);
-  const {lastNumber} = await queryRow<{lastNumber: number}>(
+  const lastNumber = await queryValue<number>(
     db,
     `INSERT INTO settlement_counters (company_id, year, last_number) VALUES ($1, $2, 1)
      ON CONFLICT (company_id, year) DO UPDATE SET last_number = settlement_counters.last_number + 1

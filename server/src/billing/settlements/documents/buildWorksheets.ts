@@ -10,7 +10,10 @@ import {
   type SettlementStop,
   type SettlementView,
 } from '@tramo/domain';
-import type {Worksheet} from '../../../platform/documents/worksheet.ts';
+import type {
+  Worksheet,
+  WorksheetCell,
+} from '../../../platform/documents/worksheet.ts';
 import {buildBillingRows} from './billingSections.ts';
 import {listNetLines} from './collectionSections.ts';
 import {DOCUMENT_TEXT} from './documentText.ts';
@@ -24,7 +27,7 @@ export function buildSummaryWorksheet(
 ): Worksheet {
   const text = DOCUMENT_TEXT[locale];
 
-  function buildAmountRow(label: string, amount: string): Worksheet['rows'][0] {
+  function buildAmountRow(label: string, amount: string): WorksheetCell[] {
     return [label, null, null, null, null, Number(amount)];
   }
 
@@ -68,8 +71,33 @@ export function buildSummaryWorksheet(
   };
 }
 
+export function buildStopRow(
+  stop: SettlementStop,
+  units: MeasureUnit[],
+  locale: Locale,
+): WorksheetCell[] {
+  return [
+    stop.date,
+    stop.routeNumber,
+    stop.trackingCode,
+    stop.recipientName,
+    stop.addressText,
+    getSignedQuantity(stop.kind, stop.boxCount),
+    ...units.map(unit =>
+      getSignedQuantity(
+        stop.kind,
+        convertToUnit(stop[MEASURE_UNITS[unit].measure], unit),
+      ),
+    ),
+    DOCUMENT_TEXT[locale].kind[stop.kind] || null,
+    stop.zoneName,
+    OUTCOME_TEXT[locale][stop.outcome],
+    Number(stop.price),
+  ];
+}
+
 export function buildStopWorksheet(
-  stops: SettlementStop[],
+  stopRows: WorksheetCell[][],
   units: MeasureUnit[],
   locale: Locale,
 ): Worksheet {
@@ -91,24 +119,7 @@ export function buildStopWorksheet(
         text.outcome,
         text.price,
       ],
-      ...stops.map(stop => [
-        stop.date,
-        stop.routeNumber,
-        stop.trackingCode,
-        stop.recipientName,
-        stop.addressText,
-        getSignedQuantity(stop.kind, stop.boxCount),
-        ...units.map(unit =>
-          getSignedQuantity(
-            stop.kind,
-            convertToUnit(stop[MEASURE_UNITS[unit].measure], unit),
-          ),
-        ),
-        text.kind[stop.kind] || null,
-        stop.zoneName,
-        OUTCOME_TEXT[locale][stop.outcome],
-        Number(stop.price),
-      ]),
+      ...stopRows,
     ],
   };
 }

@@ -7,9 +7,13 @@ import type {FileResult} from '../../../platform/http/sendResult.ts';
 import {listSettlementCollections} from '../../cash/collectionQueries.ts';
 import {
   listSettlementDays,
-  listSettlementStops,
+  mapSettlementStops,
 } from '../listSettlementStops.ts';
-import {buildStopWorksheet, buildSummaryWorksheet} from './buildWorksheets.ts';
+import {
+  buildStopRow,
+  buildStopWorksheet,
+  buildSummaryWorksheet,
+} from './buildWorksheets.ts';
 import {
   buildCollectionWorksheets,
   MAX_PDF_COLLECTIONS,
@@ -63,28 +67,26 @@ export async function exportSettlementXlsx(
   readSettlement: SettlementReader,
   locale = context.company.locale,
 ): Promise<FileResult> {
-  const {settlement, stops, collections} = await readSnapshot(
-    context,
-    async snapshot => {
-      const view = await readSettlement(snapshot);
-      return {
-        settlement: view,
-        stops: await listSettlementStops(snapshot, view),
-        collections: await listSettlementCollections(snapshot, view),
-      };
-    },
-  );
-  return createXlsxFile(context, getBaseName(settlement, locale), [
-    buildSummaryWorksheet(
-      settlement,
-      locale,
-      getLocaleTag(locale, context.company.country),
-    ),
-    buildStopWorksheet(
-      stops,
-      listMeasureUnits(settlement, context.company.unitSystem),
-      locale,
-    ),
-    ...buildCollectionWorksheets(collections, locale),
-  ]);
+  const {country, unitSystem} = context.company;
+  const {baseName, worksheets} = await readSnapshot(context, async snapshot => {
+    const settlement = await readSettlement(snapshot);
+    const units = listMeasureUnits(settlement, unitSystem);
+    const stopRows = await mapSettlementStops(snapshot, settlement, stop =>
+      buildStopRow(stop, units, locale),
+    );
+    const collections = await listSettlementCollections(snapshot, settlement);
+    return {
+      baseName: getBaseName(settlement, locale),
+      worksheets: [
+        buildSummaryWorksheet(
+          settlement,
+          locale,
+          getLocaleTag(locale, country),
+        ),
+        buildStopWorksheet(stopRows, units, locale),
+        ...buildCollectionWorksheets(collections, locale),
+      ],
+    };
+  });
+  return createXlsxFile(context, baseName, worksheets);
 }
