@@ -109,6 +109,19 @@ test('an open shipment keeps its photo and recipient at any age', async ({
   expect(await getStoredShipment(company, shipment)).toEqual(shipment);
 });
 
+test('a delivery whose proof is in Review keeps its photo and recipient at any age', async ({
+  server,
+  company,
+}) => {
+  const shipment = await visitWithPhoto(company, {accuracyM: 2000});
+  await setRetention(company, ONE_MONTH);
+  await advanceDays(server, company, 400);
+
+  await runHourlyRetention(server, company);
+
+  expect(await getStoredShipment(company, shipment)).toEqual(shipment);
+});
+
 test('the job repeats until a batch is empty', async ({server, company}) => {
   await visitWithPhoto(company);
   await advanceDays(server, company, 33);

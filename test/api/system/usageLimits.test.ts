@@ -18,8 +18,12 @@ import {
 } from '../../../bench/support/startStalledUpload.ts';
 import {test} from '../../support/apiTest.ts';
 import {
+  addCharge,
   buildManifest,
   createDispatchedStop,
+  createRate,
+  createShipment,
+  createWebhook,
   readSampleImage,
   recordProof,
   uploadFile,
@@ -111,6 +115,38 @@ test('a 101st open import is refused until one is discarded', async ({
   await expect(uploadFile(company, file)).resolves.toMatchObject({
     state: 'review',
   });
+});
+
+test("a shipment's 21st one-off charge is refused", async ({company}) => {
+  const {id} = await createShipment(company);
+  for (let index = 0; index < 20; index++) {
+    await addCharge(company, id);
+  }
+
+  await expect(addCharge(company, id)).rejects.toThrow('too_many_charges');
+});
+
+test("a party's 2,001st rate is refused", async ({server, company}) => {
+  await server.dependencies.pool.query(
+    `INSERT INTO rates (company_id, party_type, party_id, unit, amount, currency, outcomes, effective_from, effective_to)
+     SELECT $1, 'driver', $2, 'day', 1, 'USD', '{delivered}', date '2000-01-01' + number, date '2000-01-01' + number
+     FROM generate_series(1, 2000) number`,
+    [company.id, company.driver.user.id],
+  );
+
+  await expect(createRate(company)).rejects.toThrow('too_many_rates');
+});
+
+test('a 201st webhook is refused', async ({server, company}) => {
+  const {id} = await createWebhook(company);
+  await server.dependencies.pool.query(
+    `INSERT INTO webhooks (company_id, id, client_id, url, signing_secret, created_at)
+     SELECT company_id, gen_random_uuid(), client_id, url, signing_secret, created_at
+     FROM webhooks, generate_series(2, 200) WHERE company_id = $1 AND id = $2`,
+    [company.id, id],
+  );
+
+  await expect(createWebhook(company)).rejects.toThrow('too_many_webhooks');
 });
 
 test('a 501st zone is refused', async ({server, company}) => {
