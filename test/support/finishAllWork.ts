@@ -1,4 +1,5 @@
 import {
+  getAmountDue,
   getPendingStops,
   hasDeliveredBox,
   holdEndpoints,
@@ -86,6 +87,17 @@ async function resolveReviewItems(company) {
   }
 }
 
+function recordSuccess(driver, stop) {
+  const amount = getAmountDue(stop.shipment);
+  return stop.shipment.type === 'pickup'
+    ? recordPickup(driver, stop)
+    : recordProof(
+        driver,
+        stop,
+        amount ? {payment: {method: 'cash', amount}} : {},
+      );
+}
+
 async function completeRoute(company, driver, route) {
   const stops = getPendingStops(route);
   if (isRouteUndispatched(route) && stops.length === 0) {
@@ -105,8 +117,6 @@ async function completeRoute(company, driver, route) {
     await company.admin.request(routeEndpoints.dispatch, {params: route});
   }
   for (const stop of stops) {
-    const recordSuccess =
-      stop.shipment.type === 'pickup' ? recordPickup : recordProof;
     await recordSuccess(driver, stop);
   }
   await closeRoute(company, route);

@@ -55,11 +55,22 @@ async function loadAndDispatchRoute(scenario) {
   }
 }
 
-async function transferStops({cacheStops, drivers, pickRoute, sendCommand}) {
-  const route = await pickRoute('dispatched');
-  const {user} = drivers.find(driver => driver.user.id !== route.driverId);
+async function transferStops(scenario) {
+  const {cacheStops, company, drivers, pickElement, sendCommand} = scenario;
+  const {driver, stop} = await scenario.pickCachedStop();
+  const driverId = drivers.find(other => other !== driver).user.id;
+  const routes = await listItems(company, routeEndpoints.list);
+  const targetRouteIds = routes
+    .filter(
+      route => route.state === 'dispatched' && route.driverId === driverId,
+    )
+    .map(route => route.id);
+  const body = {
+    driverId,
+    targetRouteId: pickElement([undefined, ...targetRouteIds]),
+  };
   cacheStops(
-    await sendCommand(routeEndpoints.transfer, route, {driverId: user.id}),
+    await sendCommand(routeEndpoints.transfer, {id: stop.routeId}, body),
   );
 }
 

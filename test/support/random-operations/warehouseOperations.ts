@@ -37,7 +37,17 @@ function receiveUnmanifestedPackage({company, pickElement, sendCommand}) {
   );
 }
 
+async function undoReceipt({pickElement, pickShipment, sendCommand}) {
+  const {boxes} = await pickShipment({state: 'received'});
+  await sendCommand(warehouseEndpoints.undoReceipt, pickElement(boxes));
+}
+
 export const operations = [
+  {
+    runOperation: undoReceipt,
+    weight: 1,
+    endpoints: [warehouseEndpoints.undoReceipt],
+  },
   {
     runOperation: scanShipment,
     weight: 4,
