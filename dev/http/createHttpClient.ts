@@ -37,11 +37,9 @@ export interface HttpClient {
   ): Promise<EndpointResponse<E>>;
 }
 
-function encodeBody({body, file}: RequestParts): FormData | Blob | undefined {
+function encodeBody({body, file}: RequestParts): FormData | string | undefined {
   if (!file) {
-    return body === undefined
-      ? undefined
-      : new Blob([JSON.stringify(body)], {type: 'application/json'});
+    return JSON.stringify(body);
   }
   const formData = new FormData();
   Object.entries(body ?? {}).forEach(([name, value]) =>
@@ -65,6 +63,7 @@ export function createHttpClient(
         (entry): entry is [string, string] => entry[1] !== undefined,
       ),
     );
+    const body = encodeBody(input);
     const response = await fetch(
       `${apiUrl}${formatEndpointPath(endpoint, params)}?${search.toString()}`,
       {
@@ -73,9 +72,12 @@ export function createHttpClient(
           ...(getAccessToken && {
             Authorization: `Bearer ${await getAccessToken()}`,
           }),
+          ...(typeof body === 'string' && {'Content-Type': 'application/json'}),
           ...headers,
         },
-        body: encodeBody(input),
+        body,
+        // The API never redirects, and fetch copies each request that might be redirected.
+        redirect: 'error',
       },
     );
     const isJson = response.headers

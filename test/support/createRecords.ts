@@ -1,27 +1,28 @@
 import {
   billingDetailsEndpoints,
-  clientEndpoints,
   failureReasonEndpoints,
   getMediaId,
-  instructionEndpoints,
 } from '@tramo/domain';
 import {
   addAdjustment,
   addCharge,
+  cancelShipment,
   countCode,
   createApiKey,
+  createClient,
+  createClientDraft,
   createClosedSettlement,
   createDispatchedRoute,
+  createDispatchedStop,
   createDraftRoute,
-  createDraftSettlement,
   createFailedRoute,
+  createInstruction,
   createRate,
   createReceivedShipment,
-  createWebhook,
   createShipment,
+  createWebhook,
   createZone,
   enqueueTestDelivery,
-  getClientParty,
   handOverShipments,
   listBoxes,
   listCountDifferences,
@@ -37,86 +38,122 @@ import {
 } from './builders.ts';
 import {createPlan} from './builders/plans.ts';
 
-/** Gives `company` one record of every kind, and returns their ids by the names that the endpoint table uses. */
-export async function createRecords(company) {
-  const {admin, driver, client} = company;
-  const secondDriver = await company.createActor('driver');
-  const shipment = await createReceivedShipment(company);
-  const plan = await createPlan(company, {
-    driverLimits: [{driverId: driver.user.id, shiftEnd: '08:01'}],
-  });
-  const draft = await createDraftRoute(company);
-  const route = await createDispatchedRoute(company, {shipments: [{}, {}, {}]});
-  await recordProof(driver, route.stops[2], {requestReview: true});
-  await updateCompany(company, {name: 'Populated Courier'});
-  await admin.request(clientEndpoints.create, {body: {name: 'Second client'}});
-  const settlement = await createDraftSettlement(
-    company,
-    getClientParty(client),
-  );
-  const {lines} = await addAdjustment(company, settlement, '1.50');
-  await saveTerms(company, {minimumPerShipment: '1'});
-  await setRetention(company, {mediaRetentionMonths: 12});
-  await countCode(company, 'UNKNOWN');
-  const [countScan] = await listCountDifferences(company, 'unexpected');
-  const webhook = await createWebhook(company);
+/** Holds a builder for each record name of the endpoint table. `getRecord` builds a record on its first use. */
+const RECORD_BUILDERS = {
+  client: company => company.client,
+  driver: company => company.driver.user,
+  secondDriver: async company => (await company.createActor('driver')).user,
+  shipment: company => createReceivedShipment(company),
+  box: async (_company, getRecord) => (await getRecord('shipment')).boxes[0],
+  async plan(company, getRecord) {
+    await getRecord('shipment');
+    return createPlan(company, {
+      driverLimits: [{driverId: company.driver.user.id, shiftEnd: '08:01'}],
+    });
+  },
+  draft: company => createDraftRoute(company),
+  draftStop: async (_company, getRecord) => (await getRecord('draft')).stops[0],
+  barcode: async (_company, getRecord) => ({
+    id: listBoxes(await getRecord('draft'))[0].barcode,
+  }),
+  route: company => createDispatchedRoute(company, {shipments: [{}, {}]}),
+  stop: async (_company, getRecord) => (await getRecord('route')).stops[0],
+  secondRoute: async (company, getRecord) =>
+    createDispatchedRoute(company, {
+      driver: {user: await getRecord('secondDriver')},
+    }),
+  proof: async (company, getRecord) =>
+    recordProof(company.driver, (await getRecord('route')).stops[1]),
+  async notification(company) {
+    const {shipment} = await createDispatchedStop(company);
+    await cancelShipment(company, shipment);
+    return (await listNotifications(company.driver))[0];
+  },
+  pickup: company => createReceivedShipment(company, {type: 'pickup'}),
+  async countScan(company) {
+    await countCode(company, 'UNKNOWN');
+    return (await listCountDifferences(company, 'unexpected'))[0];
+  },
+  handover: async company =>
+    handOverShipments(company, 'client', await createReceivedShipment(company)),
+  signature: async ({admin}) => ({
+    id: getMediaId(await uploadImage(admin, 'signature.png')),
+  }),
+  media: async ({driver}) => ({id: getMediaId(await uploadImage(driver))}),
+  batch: company => uploadFile(company, readManifestFixture('clean.csv')),
 
-  const records = {
-    client,
-    driver: driver.user,
-    secondDriver: secondDriver.user,
-    zone: await createZone(company),
-    instruction: await admin.request(instructionEndpoints.create, {
-      body: {label: 'Instruction'},
-    }),
-    failureReason: await admin.request(failureReasonEndpoints.create, {
-      body: {label: 'Reason'},
-    }),
-    batch: await uploadFile(company, readManifestFixture('clean.csv')),
-    shipment,
-    box: shipment.boxes[0],
-    pickup: await createReceivedShipment(company, {type: 'pickup'}),
-    countScan,
-    handover: await handOverShipments(
-      company,
-      'client',
-      await createReceivedShipment(company),
-    ),
-    plan,
-    draft,
-    draftStop: draft.stops[0],
-    route,
-    stop: route.stops[0],
-    secondRoute: await createDispatchedRoute(company, {driver: secondDriver}),
-    proof: await recordProof(driver, route.stops[1]),
-    notification: (await listNotifications(driver))[0],
-    rate: await createRate(company),
-    charge: await addCharge(company, shipment.id),
-    statement: await createClosedSettlement(company),
-    settlement,
-    adjustment: lines[0],
-    apiKey: await createApiKey(company),
-    webhook,
-    webhookDelivery: await enqueueTestDelivery(company, webhook),
-    deposit: await recordDeposit(company, '5.00'),
+  zone: company => createZone(company),
+  instruction: company => createInstruction(company),
+  failureReason: ({admin}) =>
+    admin.request(failureReasonEndpoints.create, {body: {label: 'Reason'}}),
+  apiKey: company => createApiKey(company),
+  webhook: company => createWebhook(company),
+  webhookDelivery: async (company, getRecord) =>
+    enqueueTestDelivery(company, await getRecord('webhook')),
+
+  rate: company => createRate(company),
+  charge: async (company, getRecord) =>
+    addCharge(company, (await getRecord('shipment')).id),
+  async settlement(company, getRecord) {
+    await getRecord('proof');
+    return createClientDraft(company);
+  },
+  adjustment: async (company, getRecord) =>
+    (await addAdjustment(company, await getRecord('settlement'), '1.50'))
+      .lines[0],
+  async statement(company, getRecord) {
+    await getRecord('proof');
+    await getRecord('rate');
+    return createClosedSettlement(company);
+  },
+  deposit: company => recordDeposit(company, '5.00'),
+};
+
+function createRecordGetter(company) {
+  const records = {};
+  return async function getRecord(name) {
+    records[name] ??= await RECORD_BUILDERS[name](company, getRecord);
+    return records[name];
   };
+}
+
+async function getRecordIds(getRecord, names) {
+  const ids = {};
+  for (const name of names) {
+    ids[name] = (await getRecord(name)).id;
+  }
+  return ids;
+}
+
+/** Gives `company` the records of `names` and those that they need, and returns their ids by name. */
+export function createNamedRecords(company, names) {
+  return getRecordIds(createRecordGetter(company), names);
+}
+
+/** Gives `company` a record of every name and an item in every list, and returns the records' ids by name. */
+export async function createRecords(company) {
+  const getRecord = createRecordGetter(company);
+  const ids = await getRecordIds(getRecord, Object.keys(RECORD_BUILDERS));
+
+  await recordProof(company.driver, await createDispatchedStop(company), {
+    requestReview: true,
+  });
+  await createFailedRoute(company, {shipments: [{postalCode: '00999'}]});
   await createShipment(company, {
     addressText: 'Sector La Loma',
     lat: null,
     lng: null,
   });
   // A bonus after the statement's close is what the driver's estimate shows.
-  await addCharge(company, records.proof.shipmentId, {partyType: 'driver'});
-  await createFailedRoute(company, {shipments: [{postalCode: '00999'}]});
+  await addCharge(company, (await getRecord('proof')).shipmentId, {
+    partyType: 'driver',
+  });
+  await saveTerms(company, {minimumPerShipment: '1'});
+  await createClient(company);
+  await updateCompany(company, {name: 'Populated Courier'});
+  await setRetention(company, {mediaRetentionMonths: 12});
   await company.admin.request(billingDetailsEndpoints.updateForCompany, {
     body: {legalName: 'Test Courier LLC'},
   });
-  return {
-    ...Object.fromEntries(
-      Object.entries(records).map(([name, {id}]) => [name, id]),
-    ),
-    barcode: listBoxes(draft)[0].barcode,
-    signature: getMediaId(await uploadImage(admin, 'signature.png')),
-    media: getMediaId(await uploadImage(driver)),
-  };
+  return ids;
 }

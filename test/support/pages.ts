@@ -1,5 +1,4 @@
 import {randomInt} from 'node:crypto';
-import {read, utils} from '@e965/xlsx';
 import {clientEndpoints} from '@tramo/domain';
 
 function extractText(html) {
@@ -26,11 +25,6 @@ export async function fetchPage(url, {headers, ...options} = {}) {
     html,
     text: extractText(html),
   };
-}
-
-/** Returns the rows of a workbook's first sheet, as objects by header. */
-export function readWorkbookRows(bytes) {
-  return utils.sheet_to_json(Object.values(read(bytes).Sheets)[0]);
 }
 
 /** Acts as an English browser on the portal. Paths are relative to /portal. */

@@ -31,7 +31,8 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
   const {dependencies} = server;
   const {pool, clock} = dependencies;
   // All test servers share PostgreSQL's connection limit, so none keeps the connections of a burst.
-  pool.options.idleTimeoutMillis = 2000;
+  // It keeps `min` of them, because a new connection plans every statement again.
+  Object.assign(pool.options, {idleTimeoutMillis: 2000, min: 6});
   return {
     ...server,
     mediaDirectory,

@@ -1,4 +1,4 @@
-import {useContext, type ReactElement} from 'react';
+import {memo, useContext, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {PALETTES, type Palette} from '@/shared/theme/palettes';
@@ -13,7 +13,7 @@ import {ProjectionContext} from './projection';
 const MIN_LABELED_LENGTH_PX = 240;
 
 /** Draws the sample street grid in place of map tiles. */
-export function StreetLayer({
+export const StreetLayer = memo(function StreetLayer({
   colorScheme,
 }: Pick<Palette, 'colorScheme'>): ReactElement {
   const {projectPoint} = useContext(ProjectionContext);
@@ -56,4 +56,4 @@ export function StreetLayer({
       ))}
     </Svg>
   );
-}
+});

@@ -1,4 +1,3 @@
-import {read, utils} from '@e965/xlsx';
 import {
   cashEndpoints,
   clientEndpoints,
@@ -21,6 +20,7 @@ import {
   updateCompany,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function createRatedClient(company, amount = '6.50') {
   const party = getClientParty(company.client);
@@ -205,13 +205,13 @@ test('the pre-invoice lists the collections and the net', async ({company}) => {
 test('the workbook has a sheet of collections', async ({company}) => {
   const {settlement} = await settlePastPayment(company);
 
-  const {Sheets} = read(
+  const workbook = readWorkbookRecords(
     await company.admin.request(settlementEndpoints.getXlsx, {
       params: settlement,
     }),
   );
 
-  expect(utils.sheet_to_json(Sheets.Collections)).toMatchObject([
+  expect(workbook.Collections).toMatchObject([
     {'Tracking code': 'A1', Method: 'Cash', Amount: 45.5},
   ]);
 });

@@ -20,16 +20,16 @@ import {
   sendUndo,
   voidProof,
 } from '../../support/builders.ts';
-import {readWorkbookRows} from '../../support/pages.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function getStatus(company, shipment) {
   return (await getShipment(company, shipment)).clientStatus;
 }
 
 async function exportRows(company, query) {
-  return readWorkbookRows(
+  return readWorkbookRecords(
     await company.dispatcher.request(shipmentEndpoints.export, {query}),
-  );
+  ).Shipments;
 }
 
 test('the export shows a failed order that is back in the warehouse as failed', async ({

@@ -13,11 +13,8 @@ import {
   voidProof,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
-import {
-  createOtherClient,
-  openPortal,
-  readWorkbookRows,
-} from '../../support/pages.ts';
+import {createOtherClient, openPortal} from '../../support/pages.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 const test = apiTest
   .extend('portal', ({company}) => openPortal(company))
@@ -105,7 +102,9 @@ test("the export holds only the client's shipments, whatever it asks for", async
 
   const {bytes} = await portal.getPage(`/export?clientId=${otherClient.id}`);
 
-  expect(readWorkbookRows(bytes)).toMatchObject([{'Tracking code': 'OWN1'}]);
+  expect(readWorkbookRecords(bytes).Shipments).toMatchObject([
+    {'Tracking code': 'OWN1'},
+  ]);
 });
 
 test("a client's export does not call a failed order received", async ({
@@ -114,7 +113,9 @@ test("a client's export does not call a failed order received", async ({
 }) => {
   await createReturnedStop(company);
 
-  const [row] = readWorkbookRows((await portal.getPage('/export')).bytes);
+  const [row] = readWorkbookRecords(
+    (await portal.getPage('/export')).bytes,
+  ).Shipments;
 
   expect(row.Status).toBe('Failed attempt');
   expect(Object.values(row)).not.toContain('Received');

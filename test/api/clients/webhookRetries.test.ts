@@ -12,10 +12,6 @@ import {
   test,
 } from 'vitest';
 import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
-import {
   createReceivedShipment,
   createWebhook,
   enqueueTestDelivery,
@@ -23,7 +19,7 @@ import {
   listItems,
 } from '../../support/builders.ts';
 import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
-import {startRealServer} from '../../support/startRealServer.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 import {sendDueDeliveries, startReceiver} from '../../support/webhooks.ts';
@@ -31,13 +27,11 @@ import {sendDueDeliveries, startReceiver} from '../../support/webhooks.ts';
 const POLL_OPTIONS = {timeout: 8000};
 
 // A job runner takes the jobs of every company, so these tests have a database of their own.
-let databaseUrl;
 let server;
 let company;
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
-  server = await startRealServer({databaseUrl});
+  server = await startIsolatedServer();
 });
 
 beforeEach(async () => {
@@ -47,10 +41,7 @@ beforeEach(async () => {
   company = await createTestCompany(server);
 });
 
-afterAll(async () => {
-  await server.stopServer();
-  await dropDatabase(databaseUrl);
-});
+afterAll(() => server.stopServer());
 
 /** Enqueues a delivery to a receiver that answers its first `failureCount` requests with 500. */
 async function enqueueFailingDelivery(failureCount) {

@@ -1,4 +1,3 @@
-import {read, utils} from '@e965/xlsx';
 import {
   dashboardEndpoints,
   proofEndpoints,
@@ -11,6 +10,7 @@ import {
   getShipment,
   recordProof,
 } from '../../support/builders.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 /** 6 PM, 11:50 PM and 3:58 AM in the company's time zone. */
 const DISPATCHED_AT = '2026-03-10T22:00:00.000Z';
@@ -66,7 +66,7 @@ test("the export gives a delivery its proof's local time", async ({
 
   const bytes = await company.dispatcher.request(shipmentEndpoints.export);
 
-  expect(utils.sheet_to_json(read(bytes).Sheets.Shipments)).toMatchObject([
+  expect(readWorkbookRecords(bytes).Shipments).toMatchObject([
     {State: 'Delivered', 'State since': '2026-03-10 23:50'},
   ]);
 });

@@ -24,12 +24,12 @@ import {
   getReport,
   getReportPeriod,
   handOverShipments,
-  readWorkbookRecords,
   saveTerms,
   TAX,
   voidProof,
 } from '../../support/builders.ts';
 import {sumReportItems} from '../../support/random-operations/listReportViolations.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 function createClient(company, name) {
   return company.admin.request(clientEndpoints.create, {body: {name}});

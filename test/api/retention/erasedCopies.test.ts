@@ -1,13 +1,9 @@
 import {removeExpiredRecords} from '@tramo/server/app/removeExpiredRecords.ts';
 import {applyRetentionJob} from '@tramo/server/retention/applyRetention.ts';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
 import {eraseRecipients, setRetention} from '../../support/builders.ts';
 import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
-import {startRealServer} from '../../support/startRealServer.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 import {
@@ -52,18 +48,13 @@ const TABLES_WITHOUT_RECIPIENT_DATA = [
 ];
 
 // These tests read every row, so they have a database of their own.
-let databaseUrl;
 let server;
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
-  server = await startRealServer({databaseUrl});
+  server = await startIsolatedServer();
 });
 
-afterAll(async () => {
-  await server.stopServer();
-  await dropDatabase(databaseUrl);
-});
+afterAll(() => server.stopServer());
 
 test("the scenario reaches every table that can hold a recipient's data", async () => {
   const {values} = await createRecipientCopies(await createTestCompany(server));

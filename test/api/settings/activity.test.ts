@@ -13,10 +13,6 @@ import {
 import {listRecordStates} from '@tramo/server/accounts/activity/activityQueries.ts';
 import {expect, onTestFinished} from 'vitest';
 import {trackChanges} from '@tramo/server/accounts/activity/trackChanges.ts';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
 import {administration} from '../../../src/shared/i18n/locales/en/administration.ts';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -30,7 +26,7 @@ import {
 import {createRecords} from '../../support/createRecords.ts';
 import {createRequestContext} from '../../support/createRequestContext.ts';
 import {runNpmScript} from '../../support/runNpmScript.ts';
-import {startRealServer} from '../../support/startRealServer.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {
   createCredentials,
   createTestCompany,
@@ -192,9 +188,7 @@ test("an author's entries are kept after the author is deleted", async ({
 });
 
 test('a new column is recorded without new code', async () => {
-  const databaseUrl = await createTemporaryDatabase();
-  onTestFinished(() => dropDatabase(databaseUrl));
-  const server = await startRealServer({databaseUrl});
+  const server = await startIsolatedServer();
   onTestFinished(server.stopServer);
   const company = await createTestCompany(server);
   const context = createRequestContext(server, company);

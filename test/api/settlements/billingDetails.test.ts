@@ -8,9 +8,9 @@ import {test} from '../../support/apiTest.ts';
 import {
   closeClientSettlement,
   createClientDraft,
-  readWorkbookRecords,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 const COMPANY_DETAILS = {
   legalName: 'Ceiba Logistics LLC',

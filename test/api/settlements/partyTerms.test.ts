@@ -1,4 +1,3 @@
-import {read, utils} from '@e965/xlsx';
 import {
   activityEndpoints,
   priceListEndpoints,
@@ -26,6 +25,7 @@ import {
   voidProof,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function createPriceList(company) {
   for (const fields of [
@@ -171,7 +171,7 @@ test("each stop's row in the workbook has its zone, outcome and settled price", 
     params,
   });
 
-  expect(utils.sheet_to_json(read(bytes).Sheets.Stops)).toMatchObject([
+  expect(readWorkbookRecords(bytes).Stops).toMatchObject([
     {Zone: 'Caguas', Outcome: 'Delivered', Price: 8},
     {Zone: 'Caguas', Outcome: 'Delivered', Price: 16.4},
     {Zone: 'Caguas', Outcome: 'Failed attempt', Price: 3.25},

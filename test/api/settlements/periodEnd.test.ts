@@ -16,12 +16,12 @@ import {
   getPastDate,
   getPastPeriod,
   listItems,
-  readWorkbookRecords,
   recordProof,
   saveTerms,
   setPaid,
   TAX,
 } from '../../support/builders.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function completeRoute(company, options) {
   const [proof] = await deliverRoute(company, options);

@@ -1,4 +1,3 @@
-import {read, utils} from '@e965/xlsx';
 import {shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -7,6 +6,7 @@ import {
   createShipment,
   createZone,
 } from '../../support/builders.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function listTrackingCodes({dispatcher}, query) {
   const {items} = await dispatcher.request(shipmentEndpoints.list, {query});
@@ -201,7 +201,7 @@ test('the export keeps codes and formula-like names as text', async ({
     query: {locale: 'es'},
   });
 
-  expect(utils.sheet_to_json(read(bytes).Sheets['Envíos'])).toMatchObject([
+  expect(readWorkbookRecords(bytes)['Envíos']).toMatchObject([
     {
       'Número de rastreo': '0000012345',
       Destinatario: '=1+1',

@@ -8,7 +8,8 @@ import {
   updateUser,
 } from '../../support/builders.ts';
 import {createRecords} from '../../support/createRecords.ts';
-import {ENDPOINT_TABLE, PUBLIC} from '../../support/endpointTable.ts';
+import {PUBLIC} from '../../support/endpoint-rows/roles.ts';
+import {ENDPOINT_TABLE} from '../../support/endpointTable.ts';
 import {createOtherClient} from '../../support/pages.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 

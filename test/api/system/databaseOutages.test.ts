@@ -26,10 +26,7 @@ import {
   makeDatabaseWritable,
 } from '../../../bench/faults/readOnlyDatabase.ts';
 import {startDatabaseProxy} from '../../../bench/faults/startDatabaseProxy.ts';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {startRealServer} from '../../support/startRealServer.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
@@ -104,18 +101,16 @@ describe('after a failover that resets no connection', () => {
 });
 
 test('a read-only database gives 503 until it is writable again', async () => {
-  const databaseUrl = await createTemporaryDatabase();
-  onTestFinished(() => dropDatabase(databaseUrl));
-  const server = await startRealServer({databaseUrl, logger});
+  const server = await startIsolatedServer({logger});
   onTestFinished(server.stopServer);
   const {admin} = await createTestCompany(server);
   const getStatuses = () =>
     Promise.all([getWriteStatus(admin), getHealthStatus(admin)]);
 
-  await makeDatabaseReadOnly(databaseUrl);
+  await makeDatabaseReadOnly(server.databaseUrl);
   expect(await getStatuses()).toEqual([503, 503]);
 
-  await makeDatabaseWritable(databaseUrl);
+  await makeDatabaseWritable(server.databaseUrl);
   await expect.poll(getStatuses).toEqual([201, 200]);
 });
 

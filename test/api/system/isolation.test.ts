@@ -1,7 +1,8 @@
 import {describe, expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
 import {createRecords} from '../../support/createRecords.ts';
-import {ENDPOINT_TABLE, PUBLIC} from '../../support/endpointTable.ts';
+import {PUBLIC} from '../../support/endpoint-rows/roles.ts';
+import {ENDPOINT_TABLE} from '../../support/endpointTable.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 // A leak is any effect of one party's records on another's response, so counts and workbooks are covered too.

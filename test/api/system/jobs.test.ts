@@ -9,27 +9,18 @@ import {
 } from '@tramo/server/platform/jobs/jobQueries.ts';
 import {startJobRunner} from '@tramo/server/platform/jobs/startJobRunner.ts';
 import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
-import {startRealServer} from '../../support/startRealServer.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 
 // Creating a queue locks the job table, so these tests have a database of their own.
-let databaseUrl;
 let server;
 let pool;
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
-  server = await startRealServer({databaseUrl, logger: createLogger('silent')});
+  server = await startIsolatedServer({logger: createLogger('silent')});
   pool = server.dependencies.pool;
 });
 
-afterAll(async () => {
-  await server.stopServer();
-  await dropDatabase(databaseUrl);
-});
+afterAll(() => server.stopServer());
 
 async function createJob(fields = {}) {
   const job = {name: randomUUID(), run: vi.fn(), ...fields};

@@ -2,7 +2,10 @@ import {createSeededRandom} from '@tramo/domain';
 import {expect} from 'vitest';
 import {z} from 'zod';
 import {test as apiTest} from '../../support/apiTest.ts';
-import {createRecords} from '../../support/createRecords.ts';
+import {
+  createNamedRecords,
+  createRecords,
+} from '../../support/createRecords.ts';
 import {ENDPOINT_TABLE} from '../../support/endpointTable.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
@@ -105,8 +108,7 @@ test.for(ROWS.filter(({endpoint}) => endpoint.method === 'get'))(
 test.for(ROWS.filter(({endpoint}) => endpoint.method !== 'get'))(
   '$title gives no 500 for a malformed value',
   async (row, {company}) => {
-    const records =
-      row.recordNames.length > 0 ? await createRecords(company) : {};
+    const records = await createNamedRecords(company, row.recordNames);
 
     expect(await sendMalformedRequests(row, {company, records})).toEqual([]);
   },

@@ -19,37 +19,28 @@ import {
   startStalledUpload,
 } from '../../../bench/support/startStalledUpload.ts';
 import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
-import {
   createDispatchedStop,
   recordProof,
   uploadImage,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
-import {startRealServer} from '../../support/startRealServer.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 // These tests damage the media directory and delete media of every company, so they have a server of their own.
-let databaseUrl;
 let server;
 let company;
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
-  server = await startRealServer({databaseUrl, logger: createLogger('silent')});
+  server = await startIsolatedServer({logger: createLogger('silent')});
 });
 
 beforeEach(async () => {
   company = await createTestCompany(server);
 });
 
-afterAll(async () => {
-  await server.stopServer();
-  await dropDatabase(databaseUrl);
-});
+afterAll(() => server.stopServer());
 
 async function recordProofWithPhoto() {
   return recordProof(company.driver, await createDispatchedStop(company), {

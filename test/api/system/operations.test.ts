@@ -23,29 +23,21 @@ import {
 import {WebSocket} from 'ws';
 import {startServerProcess} from '../../../bench/support/startServerProcess.ts';
 import {createHttpClient} from '../../../dev/http/createHttpClient.ts';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-  runWithPool,
-} from '../../../dev/server/databaseAdmin.ts';
+import {runWithPool} from '../../../dev/server/databaseAdmin.ts';
 import {readManifestFixture} from '../../support/builders.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {startRealServer} from '../../support/startRealServer.ts';
 import {DAY_MS, testClock} from '../../support/testClock.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 // These tests cut connections and delete rows of every company, so they have a database of their own.
-let databaseUrl;
 let server;
 
 beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase();
-  server = await startRealServer({databaseUrl, logger: createLogger('silent')});
+  server = await startIsolatedServer({logger: createLogger('silent')});
 });
 
-afterAll(async () => {
-  await server.stopServer();
-  await dropDatabase(databaseUrl);
-});
+afterAll(() => server.stopServer());
 
 async function countRows(source) {
   const {rows} = await server.dependencies.pool.query(
@@ -96,7 +88,7 @@ test('serves and listens again after its database connections are cut', async ()
   await once(socket, 'message');
   const socketClose = once(socket, 'close');
 
-  await runWithPool(databaseUrl, pool =>
+  await runWithPool(server.databaseUrl, pool =>
     pool.query(
       'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()',
     ),
@@ -113,7 +105,7 @@ test('SIGTERM lets a request in flight finish', async () => {
   // The process runs on the real clock, so its cleanup job ends the sessions of the test clock.
   const company = await createTestCompany(server);
   const serverProcess = await startServerProcess({
-    DATABASE_URL: databaseUrl,
+    DATABASE_URL: server.databaseUrl,
     MEDIA_DIRECTORY: tmpdir(),
   });
   const {accessToken} = await createHttpClient(serverProcess.url).request(
@@ -187,7 +179,9 @@ describe('the cleanup', () => {
 });
 
 test('an unreachable database gives 503 without its error text', async () => {
-  const stoppedServer = await startRealServer({databaseUrl});
+  const stoppedServer = await startRealServer({
+    databaseUrl: server.databaseUrl,
+  });
   await stoppedServer.stopServer();
   const unreachableUrl = `postgres://${new URL(stoppedServer.url).host}/tramo`;
   const {url, stopServer} = await startRealServer({

@@ -5,31 +5,28 @@ import {getReceivingProgress} from '@tramo/server/operations/warehouse/summarize
 import {runTransaction} from '@tramo/server/platform/db/runTransaction.ts';
 import {getScanMatch} from '@tramo/server/shipments/scans/scanQueries.ts';
 import {listShipments} from '@tramo/server/shipments/search/listShipments.ts';
-import {afterEach, beforeEach, expect, test} from 'vitest';
-import {
-  createTemporaryDatabase,
-  dropDatabase,
-} from '../../../dev/server/databaseAdmin.ts';
+import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
 import {buildManifest, uploadFile} from '../../support/builders.ts';
 import {createRequestContext} from '../../support/createRequestContext.ts';
-import {startRealServer} from '../../support/startRealServer.ts';
+import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
-// Plans depend on the statistics of the whole database, so each test has a database of its own.
-let databaseUrl;
+// Plans depend on the statistics of the whole database, so each test starts on empty tables.
 let server;
 let company;
 
+beforeAll(async () => {
+  server = await startIsolatedServer();
+});
+
 beforeEach(async () => {
-  databaseUrl = await createTemporaryDatabase();
-  server = await startRealServer({databaseUrl});
+  await server.dependencies.pool.query(
+    'TRUNCATE companies RESTART IDENTITY CASCADE',
+  );
   company = await createTestCompany(server);
 });
 
-afterEach(async () => {
-  await server.stopServer();
-  await dropDatabase(databaseUrl);
-});
+afterAll(() => server.stopServer());
 
 function uploadRows(owner, codePrefix, rowCount) {
   const codes = Array.from(

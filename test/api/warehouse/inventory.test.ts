@@ -1,4 +1,3 @@
-import {read, utils} from '@e965/xlsx';
 import {
   addDays,
   clientEndpoints,
@@ -23,6 +22,7 @@ import {
   receiveBoxes,
   routeShipments,
 } from '../../support/builders.ts';
+import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 /** Each case reaches one state, and names the fields of its only item. */
 const STATUS_CASES = {
@@ -207,9 +207,7 @@ test('exports the filtered items in the requested language', async ({
     query: {status: 'on_hold', locale: 'es'},
   });
 
-  expect(
-    utils.sheet_to_json(read(bytes).Sheets['En el almacén']),
-  ).toMatchObject([
+  expect(readWorkbookRecords(bytes)['En el almacén']).toMatchObject([
     {
       'Número de rastreo': '0012',
       Destinatario: '=1+1',

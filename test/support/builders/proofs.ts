@@ -85,6 +85,14 @@ export async function deliverRoute(company, options = {}) {
   return proofs;
 }
 
+export async function deliverWithPhoto(company, fields) {
+  const stop = await createDispatchedStop(company, fields);
+  const proof = await recordProof(company.driver, stop, {
+    photoUrl: await uploadImage(company.driver),
+  });
+  return {shipment: stop.shipment, proof};
+}
+
 /** Returns a dispatched route whose first stop has a failed proof. */
 export async function createFailedRoute(company, options = {}) {
   const route = await createDispatchedRoute(company, options);

@@ -1,4 +1,3 @@
-import {read, utils} from '@e965/xlsx';
 import {reportEndpoints, settlementEndpoints, sumAmounts} from '@tramo/domain';
 import {getPastDate} from './settlements.ts';
 
@@ -36,14 +35,4 @@ export function setPaid(company, {id}, isPaid = true) {
     params: {id},
     body: {isPaid},
   });
-}
-
-/** Returns the rows of each worksheet as objects, by worksheet name. */
-export function readWorkbookRecords(bytes) {
-  return Object.fromEntries(
-    Object.entries(read(bytes).Sheets).map(([name, sheet]) => [
-      name,
-      utils.sheet_to_json(sheet),
-    ]),
-  );
 }

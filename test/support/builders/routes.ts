@@ -1,5 +1,5 @@
 import {routeEndpoints, warehouseEndpoints} from '@tramo/domain';
-import {createReceivedShipment, createShipment} from './shipments.ts';
+import {createShipment, receiveBoxes} from './shipments.ts';
 
 export function getRoute(company, {id}) {
   return company.dispatcher.request(routeEndpoints.get, {params: {id}});
@@ -31,13 +31,13 @@ export async function createDraftRoute(
   company,
   {shipments = [{}], type = 'delivery', ...options} = {},
 ) {
-  const createRoutableShipment =
-    type === 'delivery' ? createReceivedShipment : createShipment;
   const routableShipments = [];
   for (const fields of shipments) {
-    routableShipments.push(
-      await createRoutableShipment(company, {type, ...fields}),
-    );
+    const shipment = await createShipment(company, {type, ...fields});
+    if (type === 'delivery') {
+      await receiveBoxes(company, shipment.boxes, {confirmed: true});
+    }
+    routableShipments.push(shipment);
   }
   return routeShipments(company, routableShipments, {type, ...options});
 }

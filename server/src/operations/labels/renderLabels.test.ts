@@ -14,6 +14,21 @@ const {zplToBase64MultipleAsync} = require('zpl-renderer-js');
 const PRINTER_DPI = 203;
 const SETTINGS = {locale: 'es', country: 'US', unitSystem: 'imperial'};
 
+const CODES_BY_WIDTH = [
+  'A1',
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZABCDE',
+  '1234567890'.repeat(6),
+];
+/** Adds codes that need escaping or a change of code set, which no resolution affects. */
+const ALL_CODES = [
+  ...CODES_BY_WIDTH,
+  'CA-204817-2',
+  'A>8_7E~HS^XZ',
+  '1z 5R8 939 03 5756 7127',
+  '4201002334249200190132607600833457',
+  '^FNC1^065(a)\\"%',
+];
+
 beforeAll(() => {
   const wasmPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
   prepareZXingModule({overrides: {wasmBinary: readFileSync(wasmPath)}});
@@ -58,15 +73,18 @@ async function rasterizeZpl(labels, dpi) {
 }
 
 describe.each([
-  ['PDF at 203 dpi', rasterizePdf],
-  ['ZPL at 203 dpi', labels => rasterizeZpl(labels, 203)],
-  ['ZPL at 300 dpi', labels => rasterizeZpl(labels, 300)],
-])('%s', (_name, rasterizeLabels) => {
+  ['PDF at 203 dpi', rasterizePdf, ALL_CODES],
+  ['ZPL at 203 dpi', labels => rasterizeZpl(labels, 203), ALL_CODES],
+  ['ZPL at 300 dpi', labels => rasterizeZpl(labels, 300), CODES_BY_WIDTH],
+])('%s', (_name, rasterizeLabels, codes) => {
   /** Returns each page's codes by format. */
   async function decodeLabels(labels) {
     const decodedPages = [];
     for await (const page of await rasterizeLabels(labels)) {
-      const barcodes = await readBarcodes(page);
+      const barcodes = await readBarcodes(page, {
+        formats: ['Code128', 'QRCode'],
+        tryInvert: false,
+      });
       decodedPages.push(
         Object.fromEntries(barcodes.map(({format, text}) => [format, text])),
       );
@@ -74,16 +92,7 @@ describe.each([
     return decodedPages;
   }
 
-  test.each([
-    'A1',
-    'CA-204817-2',
-    'A>8_7E~HS^XZ',
-    '1z 5R8 939 03 5756 7127',
-    '4201002334249200190132607600833457',
-    'ABCDEFGHIJKLMNOPQRSTUVWXYZABCDE',
-    '1234567890'.repeat(6),
-    '^FNC1^065(a)\\"%',
-  ])('both barcodes of %s decode', async barcode => {
+  test.each(codes)('both barcodes of %s decode', async barcode => {
     expect(await decodeLabels([buildLabel(barcode)])).toEqual([
       {Code128: barcode, QRCode: barcode},
     ]);
@@ -97,30 +106,21 @@ describe.each([
     ]);
   });
 
-  test.each([
-    ['accented words', 'Ñandú José Muñoz '],
-    ['one wide word', 'W'],
-    ['line breaks', 'a\n'],
-  ])(
-    'the longest texts of %s leave one readable page per box',
-    async (_name, text) => {
-      const shipmentFields = {
+  test('the longest texts leave one readable page per box', async () => {
+    const labels = ['Ñandú José Muñoz ', 'W', 'a\n'].map((text, index) =>
+      buildLabel(`AB-${index + 1}`, {
         zoneName: ''.padEnd(120, text),
         clientName: ''.padEnd(120, text),
         recipientName: ''.padEnd(200, text),
         addressText: ''.padEnd(300, text),
         boxCount: 999,
-      };
+      }),
+    );
 
-      const pages = await decodeLabels([
-        buildLabel('AB-1', shipmentFields),
-        buildLabel('AB-2', shipmentFields),
-      ]);
-
-      expect(pages).toEqual([
-        {Code128: 'AB-1', QRCode: 'AB-1'},
-        {Code128: 'AB-2', QRCode: 'AB-2'},
-      ]);
-    },
-  );
+    expect(await decodeLabels(labels)).toEqual([
+      {Code128: 'AB-1', QRCode: 'AB-1'},
+      {Code128: 'AB-2', QRCode: 'AB-2'},
+      {Code128: 'AB-3', QRCode: 'AB-3'},
+    ]);
+  });
 });

@@ -1,0 +1,9 @@
+export const PUBLIC = null;
+export const ADMIN = ['admin'];
+export const MANAGERS = ['admin', 'manager'];
+export const OFFICE = ['admin', 'manager', 'dispatcher'];
+export const DRIVER = ['driver'];
+export const MANAGERS_AND_DRIVER = [...MANAGERS, ...DRIVER];
+export const EVERYONE = [...OFFICE, ...DRIVER];
+export const OFFICE_AND_KEY = [...OFFICE, 'apiKey'];
+export const EVERYONE_AND_KEY = [...EVERYONE, 'apiKey'];
