@@ -45,7 +45,8 @@ const CHECKS = [
        SELECT sum(CASE unit WHEN 'box' THEN box_count WHEN 'lb' THEN weight_lb WHEN 'ft3' THEN volume_ft3
                             WHEN 'kg' THEN weight_kg WHEN 'm3' THEN volume_m3 WHEN 'package' THEN package_count ELSE stop_count END)
        FROM work_entries
-       WHERE settlement_id = settlements.id AND date BETWEEN "dateFrom" AND "dateTo" AND ${IS_COMPLETED}
+       WHERE company_id = settlements.company_id AND settlement_id = settlements.id
+         AND date BETWEEN "dateFrom" AND "dateTo" AND ${IS_COMPLETED}
          AND reversed_number IS NOT DISTINCT FROM "reversedNumber"
          AND (reversed_number IS NULL OR (kind = 'reversal') = EXISTS (
            SELECT FROM work_entries reversal

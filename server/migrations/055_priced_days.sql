@@ -1,3 +1,7 @@
+-- A close would pay for this reference and its index once per entry, so work_subtotals has them instead.
+ALTER TABLE work_entries DROP CONSTRAINT work_entries_company_id_settlement_id_fkey;
+DROP INDEX work_entries_settled;
+
 CREATE INDEX work_entries_by_day ON work_entries (company_id, date, party_id);
 CREATE INDEX work_entries_unsettled_charges ON work_entries (company_id, party_id, date)
   WHERE settlement_id IS NULL AND charge_id IS NOT NULL;

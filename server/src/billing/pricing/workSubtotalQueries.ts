@@ -9,6 +9,7 @@ import {
   executeStatement,
   extractColumns,
   queryFilteredRows,
+  queryRows,
   serializeRows,
 } from '../../platform/db/query.ts';
 
@@ -19,6 +20,18 @@ export const STOP_COUNT_COLUMNS = [
   'first_attempt_count',
   'on_time_count',
 ];
+
+export async function listSettledDates(
+  {db, companyId}: CompanyScope,
+  settlementId: string,
+): Promise<string[]> {
+  const rows = await queryRows<{date: string}>(
+    db,
+    'SELECT DISTINCT date FROM work_subtotals WHERE company_id = $1 AND settlement_id = $2 ORDER BY date',
+    [companyId, settlementId],
+  );
+  return rows.map(row => row.date);
+}
 
 export async function deleteOpenSubtotals(
   {db, companyId}: CompanyScope,

@@ -31,7 +31,7 @@ export function listDraftStatuses(
        SELECT date, driver_id || ARRAY(
          SELECT DISTINCT client_id FROM stops
          JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
-         WHERE stops.company_id = $1 AND route_id = routes.id
+         WHERE stops.company_id = $1 AND route_id = routes.id AND 'client' = ANY($5)
        ) AS party_ids
        FROM routes
        WHERE company_id = $1 AND state <> 'closed' AND date <= ANY($4::date[])
@@ -73,7 +73,12 @@ export function listDraftStatuses(
      ORDER BY ordinality`,
     [
       companyId,
-      ...extractColumns(drafts, ['partyId', 'periodFrom', 'periodTo']),
+      ...extractColumns(drafts, [
+        'partyId',
+        'periodFrom',
+        'periodTo',
+        'partyType',
+      ]),
     ],
   );
 }

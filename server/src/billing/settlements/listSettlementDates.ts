@@ -1,7 +1,7 @@
 import {isWorkInDraft, type SettlementView} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {listOpenDays} from '../pricing/workDayQueries.ts';
-import {listSettledDates} from '../work/workQueries.ts';
+import {listSettledDates} from '../pricing/workSubtotalQueries.ts';
 
 /** Returns, in order, the dates of the entries that a closed settlement holds, or that a draft would take. */
 export async function listSettlementDates(

@@ -125,18 +125,6 @@ export function listChargeTotals(
   );
 }
 
-export async function listSettledDates(
-  {db, companyId}: CompanyScope,
-  settlementId: string,
-): Promise<string[]> {
-  const rows = await queryRows<{date: string}>(
-    db,
-    'SELECT DISTINCT date FROM work_entries WHERE company_id = $1 AND settlement_id = $2 ORDER BY date',
-    [companyId, settlementId],
-  );
-  return rows.map(row => row.date);
-}
-
 export async function updateWorkSettlement(
   {db, companyId}: CompanyScope,
   {id, partyId}: Settlement,
