@@ -17,6 +17,8 @@ const NOTIFICATION_TYPES = [
   'proof_accepted',
   'proof_rejected',
   'proof_voided',
+  /** The stop is pending again. */
+  'undo_granted',
   'undo_declined',
   'route_closed',
 ] as const;
@@ -41,7 +43,7 @@ const notifiedStopSchema = z.object({
   seq: z.int(),
   trackingCode: z.string(),
   addressText: z.string(),
-  /** The boxes on a vehicle, which the driver has to bring back, hand over or take over. */
+  /** The boxes that are still on a vehicle, which the driver has to bring back, hand over or take over. */
   carriedBoxCount: z.int(),
   /** The boxes of a delivery that are in the warehouse. */
   depotBoxCount: z.int(),

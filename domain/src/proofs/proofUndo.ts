@@ -17,7 +17,7 @@ const DECISION_EVENT_TYPES: ShipmentEvent['type'][] = [
   'recipient_erased',
 ];
 
-interface UndoSituation {
+export interface UndoSituation {
   route: Pick<RouteSummary, 'state'>;
   stop: Pick<Stop, 'state' | 'shipment'>;
   /** The history of the stop's shipment. */
@@ -38,17 +38,11 @@ export function isUndoInReview(
   return proof.undoStatus === 'requested' && isProofActive(proof);
 }
 
-/** Returns true when a manager must decide on the driver's undo of `proof`, which is active. */
-export function needsUndoReview(
+/** Returns true when nothing has happened since the applied `proof` that reopening its stop would overrule. */
+export function canReopenStop(
   proof: Proof,
   {route, stop, events, isSettled, hasHandledRemainder}: UndoSituation,
 ): boolean {
-  if (route.state === 'closed' || proof.collection) {
-    return true;
-  }
-  if (proof.status === 'pending_review') {
-    return false;
-  }
   const hasLaterDecision = events.some(
     ({type, at}) =>
       DECISION_EVENT_TYPES.includes(type) &&
@@ -59,8 +53,23 @@ export function needsUndoReview(
     stop.shipment.state === proof.kind &&
     (stop.state === 'done' || stop.state === 'failed');
   return (
-    isSettled || hasHandledRemainder || hasLaterDecision || !isCurrentOutcome
+    route.state !== 'closed' &&
+    isCurrentOutcome &&
+    !isSettled &&
+    !hasHandledRemainder &&
+    !hasLaterDecision
   );
+}
+
+/** Returns true when a manager must decide on the driver's undo of `proof`, which is active. */
+export function needsUndoReview(
+  proof: Proof,
+  situation: UndoSituation,
+): boolean {
+  if (situation.route.state === 'closed' || proof.collection) {
+    return true;
+  }
+  return proof.status === 'applied' && !canReopenStop(proof, situation);
 }
 
 /** Returns the boxes as they were before the visit. The codes that a pickup bound may belong to another stop. */

@@ -68,6 +68,8 @@ function describeInstruction(
       return t('notification.awaitDecision');
     case 'proof_accepted':
       return t('notification.nothingToDo');
+    case 'undo_granted':
+      return t('notification.visitAgain');
     case 'proof_rejected':
     case 'undo_declined':
       return t('notification.callOffice');

@@ -56,6 +56,22 @@ describe('a change of a dispatched route', () => {
     ]);
   });
 
+  test('a closing does not ask for a box that a late proof delivered', async ({
+    company,
+  }) => {
+    const route = await createDispatchedRoute(company, {shipments: [{}, {}]});
+    await closeRoute(company, route, {failPendingStops: true});
+
+    await recordProof(company.driver, route.stops[0]);
+
+    expect(await listNotifications(company.driver)).toMatchObject([
+      {
+        type: 'route_closed',
+        stops: [{carriedBoxCount: 0}, {carriedBoxCount: 1}],
+      },
+    ]);
+  });
+
   test('a cancellation reaches the driver who could retry the failed stop', async ({
     company,
   }) => {

@@ -16,9 +16,21 @@ import {
   queryRows,
 } from '../../platform/db/query.ts';
 
+/** The stored `stops`, less the carried boxes that have since been delivered or scanned back. */
+const CURRENT_STOPS = `(
+  SELECT jsonb_agg(
+           stop || jsonb_build_object('carriedBoxCount', least((stop ->> 'carriedBoxCount')::int, carried.box_count))
+           ORDER BY stop_index)
+  FROM jsonb_array_elements(notifications.stops) WITH ORDINALITY AS notified (stop, stop_index)
+  CROSS JOIN LATERAL (
+    SELECT count(*) AS box_count FROM boxes
+    WHERE company_id = $1 AND shipment_id = (stop ->> 'shipmentId')::uuid AND state = 'on_vehicle'
+  ) carried)`;
+
 const SELECT_NOTIFICATIONS = `
   SELECT notifications.id, notifications.type, route_id, routes.number AS route_number,
-         stops -> 0 ->> 'shipmentId' AS shipment_id, stops, changes, other_driver_name, notifications.created_at
+         stops -> 0 ->> 'shipmentId' AS shipment_id, ${CURRENT_STOPS} AS stops,
+         changes, other_driver_name, notifications.created_at
   FROM notifications
   JOIN routes ON routes.company_id = $1 AND routes.id = route_id
   WHERE notifications.company_id = $1`;

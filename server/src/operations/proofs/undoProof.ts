@@ -1,7 +1,5 @@
 import {
   DomainError,
-  getBoxesAfterUndo,
-  getRouteHolder,
   isProofActive,
   needsUndoReview,
   type NewShipmentEvent,
@@ -9,44 +7,16 @@ import {
   type RouteSummary,
   assertRouteIsVisible,
 } from '@tramo/domain';
-import {isShipmentSettled} from '../../billing/work/workQueries.ts';
 import type {CommandContext} from '../../platform/context.ts';
-import {updateBoxes} from '../../shipments/boxes/boxQueries.ts';
-import {
-  appendShipmentEvents,
-  listShipmentEvents,
-} from '../../shipments/eventQueries.ts';
-import {getShipment} from '../../shipments/shipmentQueries.ts';
-import {transitionShipments} from '../../shipments/transitionShipments.ts';
+import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {resumeRouteClosing} from '../routes/closeRoute.ts';
 import {publishRouteChange} from '../routes/publishRouteChange.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
-import {getStop, updateStopStates} from '../routes/stops/stopQueries.ts';
-import {restoreExpectedBoxes} from './pickupBoxes.ts';
 import {getProof, updateProofStatus, updateUndoStatus} from './proofQueries.ts';
-import {findRemainder} from './remainders.ts';
-import {revertProof} from './revertProof.ts';
+import {getUndoSituation, reopenStop} from './reopenStop.ts';
 
 export function createUndoEvent(route: RouteSummary): NewShipmentEvent {
   return {type: 'proof_voided', route, details: {isUndo: true}};
-}
-
-async function reopenStop(
-  context: CommandContext,
-  proof: Proof,
-  route: RouteSummary,
-): Promise<void> {
-  await revertProof(context, proof);
-  const shipment = await getShipment(context, proof.shipmentId);
-  await updateBoxes(
-    context,
-    getBoxesAfterUndo(shipment, getRouteHolder(route)),
-  );
-  if (proof.kind === 'picked') {
-    await restoreExpectedBoxes(context, shipment, proof);
-  }
-  await updateStopStates(context, [proof.stopId], 'pending');
-  await transitionShipments(context, [shipment], 'out', createUndoEvent(route));
 }
 
 /** A proof that awaits review has changed nothing, so it only leaves Review. */
@@ -78,13 +48,10 @@ export async function undoProof(
     return proof;
   }
 
-  const needsReview = needsUndoReview(proof, {
-    route,
-    stop: await getStop(context, proof.stopId),
-    events: await listShipmentEvents(context, shipmentId),
-    isSettled: await isShipmentSettled(context, shipmentId),
-    hasHandledRemainder: (await findRemainder(context, id))?.isHandled ?? false,
-  });
+  const needsReview = needsUndoReview(
+    proof,
+    await getUndoSituation(context, proof, route),
+  );
   await updateUndoStatus(context, id, needsReview ? 'requested' : 'undone');
   if (needsReview) {
     await appendShipmentEvents(context, [shipmentId], {
@@ -92,7 +59,7 @@ export async function undoProof(
       route,
     });
   } else if (proof.status === 'applied') {
-    await reopenStop(context, proof, route);
+    await reopenStop(context, proof, route, createUndoEvent(route));
   } else {
     await withdrawProof(context, proof, route);
   }

@@ -2,8 +2,10 @@ import {
   assertDeliveriesAreCanceled,
   assertIsNotHandedOver,
   assertProofCanBeVoided,
+  canReopenStop,
   getRouteHolder,
   getVoidEffects,
+  isUndoInReview,
   type NewShipmentEvent,
   type Proof,
   type ProofVoid,
@@ -24,7 +26,8 @@ import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
 import {updateStopStates} from '../routes/stops/stopQueries.ts';
 import {restoreExpectedBoxes} from './pickupBoxes.ts';
-import {getProof} from './proofQueries.ts';
+import {getProof, updateUndoStatus} from './proofQueries.ts';
+import {getUndoSituation, reopenStop} from './reopenStop.ts';
 import {revertProof} from './revertProof.ts';
 
 async function voidSuccess(
@@ -89,7 +92,13 @@ export async function voidProof(
     route,
     details: {reason},
   };
-  if (proof.kind === 'failed') {
+  const isUndoGranted =
+    isUndoInReview(proof) &&
+    canReopenStop(proof, await getUndoSituation(context, proof, route));
+  if (isUndoGranted) {
+    await updateUndoStatus(context, proofId, 'undone');
+    await reopenStop(context, proof, route, event);
+  } else if (proof.kind === 'failed') {
     await voidFailure(context, proof, event);
   } else {
     await voidSuccess(context, proof, route, event);
@@ -97,6 +106,8 @@ export async function voidProof(
   if (refundedBy && proof.collection) {
     await reverseCashEntry(context, proof.collection.id, {refundedBy});
   }
-  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
+  await notifyDriverOfStop(context, proof.stopId, {
+    type: isUndoGranted ? 'undo_granted' : 'proof_voided',
+  });
   return getProof(context, proofId);
 }

@@ -1,4 +1,4 @@
-import type {Proof} from '@tramo/domain';
+import {isUndoInReview, type Proof} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefundChoice} from '@/entities/cash/ui/RefundChoice';
@@ -20,6 +20,7 @@ export function VoidProofSheet({
 }: VoidProofSheetProps): ReactElement {
   const {t} = useTranslation();
   const {kind, collection} = proof;
+  const messageKey = collection && isUndoInReview(proof) ? 'paidUndo' : kind;
   const {control, isSaving, submitForm} = useVoidProofForm(proof, () => {
     onClose();
     onVoided?.();
@@ -30,7 +31,7 @@ export function VoidProofSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('voidProof.title')}
-      message={t(`voidProof.message.${kind}`)}
+      message={t(`voidProof.message.${messageKey}`)}
       confirmButton={{
         variant: 'danger',
         label: t('voidProof.action'),

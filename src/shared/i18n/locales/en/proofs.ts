@@ -52,6 +52,8 @@ export const proofs = {
         'The pickup is no longer billed or paid, and waits for a route again. This cannot be undone.',
       failed:
         'The visit no longer counts as an attempt. This cannot be undone.',
+      paidUndo:
+        'The stop goes back to its driver, unless its route is closed or the office has acted on it. It is no longer billed or paid.',
     },
     reason: 'Reason',
     done: 'Proof voided',

@@ -57,6 +57,8 @@ export const proofs: typeof en.proofs = {
       picked:
         'La recogida ya no se factura ni se paga, y vuelve a esperar una ruta. No se puede deshacer.',
       failed: 'La visita ya no cuenta como intento. No se puede deshacer.',
+      paidUndo:
+        'La parada vuelve a su chofer, salvo que la ruta esté cerrada o la oficina ya haya actuado. Ya no se factura ni se paga.',
     },
     reason: 'Motivo',
     done: 'Prueba anulada',
