@@ -1,6 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {failureReasonEndpoints} from '@tramo/domain';
-import {createDraftRoute} from '../support/builders';
+import {
+  closeRouteOfStop,
+  createDraftRoute,
+  deliverForPayment,
+} from '../support/builders';
 import {
   deliverToRecipient,
   failStop,
@@ -173,4 +177,14 @@ test('Uploads explains a lost photo, and sends the proof for review without it',
     {status: 'pending_review', photoUrl: null},
   ]);
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+});
+
+test('shows the cash to hand in after the route is closed', async () => {
+  const cashCompany = await createTestCompany(realServer);
+  const {stop} = await deliverForPayment(cashCompany);
+  await closeRouteOfStop(cashCompany, stop);
+
+  await renderAppAs(cashCompany.driver);
+
+  expect(await screen.findByText('$45.50 to hand in')).toBeOnTheScreen();
 });

@@ -11,3 +11,13 @@ test.for([
     ROLES.filter(role => canReceiveChange({id: 'user', role}, {type})),
   ).toEqual(expectedRoles);
 });
+
+test('a closed settlement reaches its own driver, and no other', () => {
+  const message = {type: 'settlements_changed', partyId: 'diego'};
+
+  expect(
+    ['diego', 'elena'].filter(id =>
+      canReceiveChange({id, role: 'driver'}, message),
+    ),
+  ).toEqual(['diego']);
+});

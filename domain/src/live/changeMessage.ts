@@ -21,7 +21,9 @@ export type ChangeMessage =
   | {type: RouteChangeType; routeId: string; driverId: string}
   | {type: 'cash_changed'; driverId: string | null}
   | {type: 'sessions_ended'; userId: string}
-  | {type: 'shipments_changed' | 'settings_changed' | 'settlements_changed'};
+  /** `partyId` is set for a closed settlement, which its driver can read. */
+  | {type: 'settlements_changed'; partyId?: string}
+  | {type: 'shipments_changed' | 'settings_changed'};
 
 /** What the server sends over the WebSocket. */
 export type LiveMessage =
@@ -37,7 +39,7 @@ export function canReceiveChange(
     case 'sessions_ended':
       return message.userId === id;
     case 'settlements_changed':
-      return hasPermission(role, 'editBilling');
+      return hasPermission(role, 'editBilling') || message.partyId === id;
     case 'shipments_changed':
       return hasPermission(role, 'runOperations');
     default:

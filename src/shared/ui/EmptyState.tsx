@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Tone} from '@/shared/theme/palettes';
 import {usePalette} from '@/shared/theme/themeHooks';
@@ -14,6 +14,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps;
+  /** Between the message and the action. */
+  children?: ReactNode;
 }
 
 export function EmptyState({
@@ -22,6 +24,7 @@ export function EmptyState({
   title,
   message,
   action,
+  children,
 }: EmptyStateProps): ReactElement {
   const palette = usePalette();
   return (
@@ -37,6 +40,7 @@ export function EmptyState({
           {message}
         </AppText>
       </Column>
+      {children}
       {action && <Button variant="soft" {...action} />}
     </Column>
   );

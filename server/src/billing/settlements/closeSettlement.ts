@@ -66,6 +66,6 @@ export async function closeSettlement(
     {...draft, number: await updateSettlementCounter(context), closedOn: today},
     getPriceList(draft.partyId),
   );
-  context.publishChange({type: 'settlements_changed'});
+  context.publishChange({type: 'settlements_changed', partyId: row.partyId});
   return getSettlement(context, settlementId);
 }

@@ -17,6 +17,6 @@ export async function setPaymentStatus(
     settlementId,
     isPaid ? (row.paidOn ?? context.company.today) : null,
   );
-  context.publishChange({type: 'settlements_changed'});
+  context.publishChange({type: 'settlements_changed', partyId: row.partyId});
   return getSettlement(context, settlementId);
 }

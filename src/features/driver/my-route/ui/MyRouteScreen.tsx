@@ -16,6 +16,7 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {useMyRoute} from '../model/useMyRoute';
 import {useRouteEstimates} from '../model/useRouteEstimates';
+import {HeldCashBadge} from './HeldCashBadge';
 import {RouteTabs} from './RouteTabs';
 import {StopScanner} from './StopScanner';
 import {VisitList} from './VisitList';
@@ -106,8 +107,9 @@ export function MyRouteScreen(): ReactElement {
                 icon: 'refresh',
                 isBusy: query.isFetching,
                 onPress: () => void query.refetch(),
-              }}
-            />
+              }}>
+              <HeldCashBadge />
+            </EmptyState>
           )
         }
       </QueryView>

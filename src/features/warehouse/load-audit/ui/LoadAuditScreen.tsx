@@ -14,7 +14,7 @@ import type {ScreenProps} from '@/shared/navigation/screens';
 import {usePermission} from '@/shared/services/storeHooks';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
-import {QueryView} from '@/shared/ui/QueryView';
+import {getExistingData, QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {Section} from '@/shared/ui/Section';
 import {CardList} from '@/shared/ui/VirtualList';
@@ -42,6 +42,7 @@ export function LoadAuditScreen({
   const fullVanSheet = useDisclosure();
   const listRef = useRef<FlashListRef<UnloadedBox>>(null);
   const {selectedScan} = scanQueue;
+  const existingAudit = getExistingData(query);
 
   function submitCode(code: string): void {
     listRef.current?.scrollToTop();
@@ -52,17 +53,17 @@ export function LoadAuditScreen({
     <Screen
       title={t('loadAudit.title')}
       subtitle={
-        query.data &&
-        joinDetails(getRouteTitle(t, query.data), query.data.driverName)
+        existingAudit &&
+        joinDetails(getRouteTitle(t, existingAudit), existingAudit.driverName)
       }
       headerRight={<SoundToggle />}
       footer={
-        query.data && (
+        existingAudit && (
           <>
             {canLeaveBehind && (
-              <FullVanAction audit={query.data} sheet={fullVanSheet} />
+              <FullVanAction audit={existingAudit} sheet={fullVanSheet} />
             )}
-            <LoadAuditFooter route={query.data} />
+            <LoadAuditFooter route={existingAudit} />
           </>
         )
       }>
@@ -120,7 +121,7 @@ export function LoadAuditScreen({
       </QueryView>
       <LeaveBehindSheet
         leaveBehind={leaveBehind}
-        missingBoxes={query.data?.missingBoxes ?? []}
+        missingBoxes={existingAudit?.missingBoxes ?? []}
       />
     </Screen>
   );
