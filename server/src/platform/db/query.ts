@@ -96,15 +96,18 @@ export function extractColumns<Row>(
 
 /** Returns `rows` as the parameter of `json_populate_recordset`, with snake_case keys. */
 export function serializeRows(rows: readonly object[]): string {
+  const columnNames = new Map<string, string>();
   return JSON.stringify(
-    rows.map(row =>
-      Object.fromEntries(
-        Object.entries(row).map(([key, value]) => [
-          key.replace(/[A-Z]/g, '_$&').toLowerCase(),
-          value,
-        ]),
-      ),
-    ),
+    rows.map(row => {
+      const record: Record<string, unknown> = {};
+      for (const [key, value] of Object.entries(row)) {
+        const columnName =
+          columnNames.get(key) ?? key.replace(/[A-Z]/g, '_$&').toLowerCase();
+        columnNames.set(key, columnName);
+        record[columnName] = value;
+      }
+      return record;
+    }),
   );
 }
 
