@@ -141,7 +141,7 @@ test("a proxy's 413 needs attention, and the photo is kept", async () => {
   ]);
 });
 
-test('an item that never gets an answer does not hold up the next', async () => {
+test('an item that never gets a response does not block the next', async () => {
   const {phone, captures, ...scenario} = await createUploadScenario(2);
   phone.faults.interceptRequest = (config, sendRequest) =>
     isProofRequest(config, captures[0])

@@ -45,7 +45,7 @@ async function openShipment({trackingCode}) {
   return app;
 }
 
-async function tickZone() {
+async function selectZone() {
   const app = await renderAppAs(company.dispatcher);
   await app.openMenuItem('Routes');
   await app.pressControl('checkbox', /No zone/);
@@ -192,7 +192,7 @@ describe("the board's selection", () => {
   test('drops a shipment that another dispatcher has routed', async () => {
     const takenShipment = await createReceivedShipment(company);
     await createReceivedShipment(company);
-    const app = await tickZone();
+    const app = await selectZone();
 
     await routeShipments(company, [takenShipment]);
     app.device.push.emitMessage({type: 'shipments_changed'});
@@ -206,7 +206,7 @@ describe("the board's selection", () => {
     await createReceivedShipment(company, {
       serviceDate: tomorrow.format('YYYY-MM-DD'),
     });
-    const app = await tickZone();
+    const app = await selectZone();
 
     await app.pressButton('Date');
     await app.pressButton(tomorrow.format('dddd, MMMM D'));

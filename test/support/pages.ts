@@ -1,5 +1,4 @@
 import {randomInt} from 'node:crypto';
-import {clientEndpoints} from '@tramo/domain';
 
 function extractText(html) {
   return html
@@ -60,12 +59,6 @@ export function createPortalBrowser(server, defaultHeaders = {}) {
       return {...page, id: page.location?.split('/').at(-1)};
     },
   };
-}
-
-export function createOtherClient(company) {
-  return company.admin.request(clientEndpoints.create, {
-    body: {name: 'Rival Shop'},
-  });
 }
 
 export function createClientLogin(company, client = company.client) {

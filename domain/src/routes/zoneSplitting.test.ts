@@ -52,7 +52,7 @@ test('gives each of four towns its own part', () => {
   ]);
 });
 
-test('gathers the unlocated shipments in the last part, so that the others can be ordered', () => {
+test('groups the unlocated shipments in the last part, so that the others can be ordered', () => {
   const unlocatedShipments = [
     {lat: null, lng: null},
     {lat: null, lng: null},

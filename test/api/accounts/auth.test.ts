@@ -84,7 +84,7 @@ test('signing out revokes the refresh token', async ({company}) => {
   expect((await sendRefresh(company, refreshToken)).status).toBe(401);
 });
 
-test('an unknown email gets the same answer as a wrong password', async ({
+test('an unknown email gets the same response as a wrong password', async ({
   company,
 }) => {
   const [wrongPassword] = await guessPasswords(company, company.driver.user, 1);

@@ -9,6 +9,7 @@ import {test as apiTest} from '../../support/apiTest.ts';
 import {
   cancelShipment,
   createApiKey,
+  createClient,
   createDispatchedStop,
   createDraftRoute,
   createReceivedShipment,
@@ -22,7 +23,6 @@ import {
   listItems,
 } from '../../support/builders.ts';
 import {getTomorrow} from '../../support/builders/estimates.ts';
-import {createOtherClient} from '../../support/pages.ts';
 
 const ORDER = {recipientName: 'Rita', addressText: '254 Calle Luna'};
 const RETRY_HEADERS = {'Idempotency-Key': 'request-1'};
@@ -81,7 +81,7 @@ describe('creating a shipment', () => {
     company,
     apiKey,
   }) => {
-    const otherClient = await createOtherClient(company);
+    const otherClient = await createClient(company);
     await createShipment(company, {
       clientId: otherClient.id,
       trackingCode: 'A-1',
@@ -100,7 +100,7 @@ describe('creating a shipment', () => {
 
 describe.for([
   ['zoneId', createZone, 'forbidden'],
-  ['clientId', createOtherClient, 'not_found'],
+  ['clientId', createClient, 'not_found'],
 ])('a key cannot choose %s', ([field, createRecord, creationErrorCode]) => {
   test('of a new shipment', async ({company, apiKey}) => {
     const {id} = await createRecord(company);
@@ -201,10 +201,7 @@ describe('reading', () => {
     "$path has only the records of the key's client",
     async (endpoint, {company, apiKey}) => {
       await deliverWithPhoto(company);
-      const otherKey = await createApiKey(
-        company,
-        await createOtherClient(company),
-      );
+      const otherKey = await createApiKey(company, await createClient(company));
       const query = {clientId: company.client.id};
 
       expect((await apiKey.request(endpoint)).items).toHaveLength(1);
@@ -216,7 +213,7 @@ describe('reading', () => {
     company,
     apiKey,
   }) => {
-    const {id: clientId} = await createOtherClient(company);
+    const {id: clientId} = await createClient(company);
     const {trackingCode} = await createShipment(company, {clientId});
 
     const {items} = await apiKey.request(shipmentEndpoints.list, {
@@ -231,10 +228,7 @@ describe('reading', () => {
     apiKey,
   }) => {
     const {proof} = await deliverWithPhoto(company);
-    const otherKey = await createApiKey(
-      company,
-      await createOtherClient(company),
-    );
+    const otherKey = await createApiKey(company, await createClient(company));
     const params = {id: getMediaId(proof.photoUrl)};
 
     expect((await apiKey.send(mediaEndpoints.get, {params})).status).toBe(200);

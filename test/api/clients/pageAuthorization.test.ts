@@ -5,6 +5,7 @@ import {test as apiTest} from '../../support/apiTest.ts';
 import {
   buildManifest,
   createApiKey,
+  createClient,
   createClosedSettlement,
   createDispatchedStop,
   createRate,
@@ -14,11 +15,7 @@ import {
   recordProof,
   uploadImage,
 } from '../../support/builders.ts';
-import {
-  createOtherClient,
-  createPortalBrowser,
-  openPortal,
-} from '../../support/pages.ts';
+import {createPortalBrowser, openPortal} from '../../support/pages.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 /** Each row holds a page, the status that its client gets, and the record that it names. A form is sent empty. */
@@ -83,7 +80,7 @@ const test = apiTest.extend(
       today: company.today,
       records: await createClientRecords(company, owner),
       owner,
-      otherClient: await openPortal(company, await createOtherClient(company)),
+      otherClient: await openPortal(company, await createClient(company)),
       otherCompany: await openPortal(await createTestCompany(sharedServer)),
       anonymous: createPortalBrowser(sharedServer),
       apiKey: createPortalBrowser(sharedServer, {

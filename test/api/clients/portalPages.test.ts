@@ -1,31 +1,25 @@
-import {shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
 import {
+  createClient,
   createDispatchedRoute,
   createDispatchedStop,
   createReceivedShipment,
   createReturnedStop,
   createShipment,
+  editShipment,
   handOverShipments,
   recordProof,
   uploadImage,
   voidProof,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
-import {createOtherClient, openPortal} from '../../support/pages.ts';
+import {openPortal} from '../../support/pages.ts';
 import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 const test = apiTest
   .extend('portal', ({company}) => openPortal(company))
-  .extend('otherClient', ({company}) => createOtherClient(company));
-
-function moveShipment(company, {id}, client) {
-  return company.admin.request(shipmentEndpoints.update, {
-    params: {id},
-    body: {clientId: client.id},
-  });
-}
+  .extend('otherClient', ({company}) => createClient(company));
 
 test("the list counts the client's shipments by status", async ({
   company,
@@ -210,7 +204,7 @@ test("the proof of a shipment that was another client's does not name that clien
 }) => {
   const stop = await createDispatchedStop(company, {clientId: otherClient.id});
   const proof = await recordProof(company.driver, stop);
-  await moveShipment(company, stop.shipment, company.client);
+  await editShipment(company, stop.shipment, {clientId: company.client.id});
 
   expect(
     await extractPdfText(

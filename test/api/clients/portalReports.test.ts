@@ -4,13 +4,15 @@ import yauzl from 'yauzl';
 import {test as apiTest} from '../../support/apiTest.ts';
 import {
   buildManifest,
+  buildRefusal,
+  createClient,
   createClosedSettlement,
   createDispatchedStop,
   createDraftSettlement,
   createRate,
   createReceivedShipment,
   deliverRoute,
-  buildRefusal,
+  editShipment,
   getClientParty,
   getPastDate,
   handOverShipments,
@@ -18,12 +20,12 @@ import {
   scanAtReceiving,
   uploadFile,
 } from '../../support/builders.ts';
-import {createOtherClient, openPortal} from '../../support/pages.ts';
+import {openPortal} from '../../support/pages.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 
 const test = apiTest
   .extend('portal', ({company}) => openPortal(company))
-  .extend('otherClient', ({company}) => createOtherClient(company));
+  .extend('otherClient', ({company}) => createClient(company));
 
 async function listArchiveNames(bytes) {
   const names = [];
@@ -40,13 +42,6 @@ async function saveManifest(company, ...trackingCodes) {
   return company.dispatcher.request(importEndpoints.save, {
     params: {id},
     body: {},
-  });
-}
-
-function moveShipment(company, {id}, client) {
-  return company.admin.request(shipmentEndpoints.update, {
-    params: {id},
-    body: {clientId: client.id},
   });
 }
 
@@ -160,7 +155,7 @@ test("a shipment that came in another client's file does not name that file", as
 }) => {
   await saveManifest(company, 'AAA1');
   const {items} = await company.admin.request(shipmentEndpoints.list);
-  await moveShipment(company, items[0], otherClient);
+  await editShipment(company, items[0], {clientId: otherClient.id});
 
   const {text} = await (
     await openPortal(company, otherClient)

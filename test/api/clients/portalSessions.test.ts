@@ -1,10 +1,9 @@
 import {authEndpoints, clientEndpoints, userEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {updateUser} from '../../support/builders.ts';
+import {createClient, updateUser} from '../../support/builders.ts';
 import {
   createClientLogin,
-  createOtherClient,
   createPortalBrowser,
   openPortal,
 } from '../../support/pages.ts';
@@ -162,7 +161,7 @@ test('moving a login to another client ends its session', async ({company}) => {
   const portal = await openPortal(company);
 
   await updateUser(company, portal.actor, {
-    clientId: (await createOtherClient(company)).id,
+    clientId: (await createClient(company)).id,
   });
 
   expect(await isSignedIn(portal)).toBe(false);

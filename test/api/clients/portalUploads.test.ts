@@ -12,11 +12,12 @@ import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  createClient,
   createShipment,
   listItems,
   uploadFile,
 } from '../../support/builders.ts';
-import {createOtherClient, openPortal} from '../../support/pages.ts';
+import {openPortal} from '../../support/pages.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 
 const test = apiTest.extend('portal', ({company}) => openPortal(company));
@@ -52,7 +53,7 @@ test("an upload becomes an import in review for the user's own client", async ({
   portal,
 }) => {
   await portal.uploadFile(buildManifest('A1'), {
-    clientId: (await createOtherClient(company)).id,
+    clientId: (await createClient(company)).id,
     serviceDate: '2026-03-13',
   });
 
@@ -101,7 +102,7 @@ test("the client sees each unsaved row by its number in the file, without anothe
 }) => {
   await createShipment(company, {
     trackingCode: 'TAKEN1',
-    clientId: (await createOtherClient(company)).id,
+    clientId: (await createClient(company)).id,
   });
   const upload = await portal.uploadFile(
     buildCsv(
@@ -124,7 +125,7 @@ test("the client sees each unsaved row by its number in the file, without anothe
   expect(text).toContain(
     'Row 3 A2 Address: missing Row 4 TAKEN1 This code is not available Row 5 A4 Your courier left it out',
   );
-  expect(text).not.toContain('Rival');
+  expect(text).not.toContain('Globex');
 });
 
 test('a file that cannot be read is refused with the reason', async ({
@@ -181,7 +182,7 @@ test('an upload that the office moves to another client stays hidden from that c
   company,
   portal,
 }) => {
-  const otherClient = await createOtherClient(company);
+  const otherClient = await createClient(company);
   const {id} = await saveUpload(
     company,
     await portal.uploadFile(buildManifest('A1')),

@@ -99,7 +99,7 @@ test('a redirect is not followed', async () => {
   expect(requests).toHaveLength(1);
 });
 
-test('a receiver that does not answer times out', async () => {
+test('a receiver that does not respond times out', async () => {
   const {url} = await startReceiver(() => undefined);
 
   const {failure} = await postEmptyEvent(url, LISTED, AbortSignal.timeout(50));

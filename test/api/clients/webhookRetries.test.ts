@@ -164,7 +164,7 @@ test('an event that occurs while its receiver is busy is sent afterwards', async
   ]);
 });
 
-test('a receiver that does not answer delays no other, however many jobs it has', async () => {
+test('a receiver that does not respond delays no other, however many jobs it has', async () => {
   const stopJobRunner = await startJobRunner(server.dependencies, [
     {...sendWebhooksJob, concurrency: 2},
   ]);

@@ -134,9 +134,7 @@ test('a column that was empty at the check is used, and checked, once it is fill
   });
 });
 
-test("remembers the meaning of the client's own type words", async ({
-  company,
-}) => {
+test("stores the meaning of the client's own type words", async ({company}) => {
   const file = buildFile('Tipo', 'E', 'r');
   const batch = await confirmColumns(company, await uploadFile(company, file), [
     'trackingCode',

@@ -5,6 +5,7 @@ import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  saveBatch,
   uploadFile,
 } from '../../support/builders.ts';
 
@@ -15,10 +16,6 @@ function setExcluded({dispatcher}, {id}, row, excluded) {
   });
 }
 
-function saveImport({dispatcher}, batch) {
-  return dispatcher.request(importEndpoints.save, {params: batch, body: {}});
-}
-
 test('saves a file whose only invalid row was dropped', async ({company}) => {
   const batch = await uploadFile(
     company,
@@ -26,7 +23,7 @@ test('saves a file whose only invalid row was dropped', async ({company}) => {
   );
   await setExcluded(company, batch, 2, true);
 
-  expect(await saveImport(company, batch)).toMatchObject({
+  expect(await saveBatch(company, batch)).toMatchObject({
     savedCount: 1,
     excludedCounts: {dropped: 1},
   });

@@ -46,7 +46,7 @@ describe('item lines', () => {
     expect(errors).toEqual([[2, 'trackingCode', 'duplicate_in_file']]);
   });
 
-  test('do not absorb another order that lacks its address', async () => {
+  test('do not merge with another order that lacks its address', async () => {
     const {errors} = await parseItems(`1001,Mug,${ADDRESS},`, '1002,Tea,,');
 
     expect(errors).toEqual([[2, 'addressText', 'required']]);

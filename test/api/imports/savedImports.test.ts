@@ -226,7 +226,7 @@ describe('Move to another client', () => {
     );
   });
 
-  test('the counts tell what an undo and a move would change', async ({
+  test('the counts report what an undo and a move would change', async ({
     company,
   }) => {
     const {batch} = await createDeliveredImport(company);

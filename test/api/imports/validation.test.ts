@@ -1,4 +1,4 @@
-import {clientEndpoints, importEndpoints} from '@tramo/domain';
+import {importEndpoints} from '@tramo/domain';
 import {
   listStoredRows,
   serializeImportRows,
@@ -10,6 +10,7 @@ import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  createClient,
   createShipment,
   readManifestFixture,
   uploadFile,
@@ -30,10 +31,6 @@ function sendMapping({dispatcher}, batch, columnMapping) {
     params: batch,
     body: {columnMapping},
   });
-}
-
-function createOtherClient({admin}) {
-  return admin.request(clientEndpoints.create, {body: {name: 'Globex'}});
 }
 
 test('counts the valid rows by precision', async ({company}) => {
@@ -84,7 +81,7 @@ test('reports only that a resent row was already imported', async ({
 });
 
 test('names the other client that uses a code', async ({company}) => {
-  const client = await createOtherClient(company);
+  const client = await createClient(company);
   await createShipment(company, {trackingCode: 'A1', clientId: client.id});
 
   const {errors} = await uploadFile(company, buildManifest('A1'));
@@ -166,12 +163,12 @@ test('keeps corrections when the mapping changes', async ({company}) => {
   expect(body.previewRows[0].boxCount).toBe(3);
 });
 
-test('remembers a mapping for its client only', async ({company}) => {
+test('stores a mapping for its client only', async ({company}) => {
   await sendMapping(company, await uploadFile(company, UNKNOWN_HEADERS_FILE), [
     'trackingCode',
     'addressText',
   ]);
-  const otherClient = await createOtherClient(company);
+  const otherClient = await createClient(company);
   const file = buildCsv('ORIGEN,CLAVE', `${ADDRESS},A2`);
 
   const batches = [

@@ -13,20 +13,13 @@ import {
   moveShipment,
   offsetNorth,
   PONCE,
+  recordDelivery,
   recordProof,
   routeShipments,
   voidProof,
 } from '../../support/builders.ts';
 
 const FAR_POSITION = {...offsetNorth(DESTINATION, 500), overridden: true};
-
-async function recordDelivery(company, fields) {
-  return recordProof(
-    company.driver,
-    await createDispatchedStop(company),
-    fields,
-  );
-}
 
 function sendClear(company, proof) {
   return company.admin.send(reviewEndpoints.clearFlags, {params: proof});

@@ -130,7 +130,9 @@ test('waiving the proof resolves the item and records none', async ({
   expect((await getShipment(company, shipment)).proofs).toEqual([]);
 });
 
-test('an extra box does not stand in for a missing one', async ({company}) => {
+test('an extra box does not substitute for a missing one', async ({
+  company,
+}) => {
   const {body: proof} = await sendSwappedBox(company);
 
   expect(
@@ -154,7 +156,7 @@ test('a pickup with one missing and one extra box needs a note', async ({
   });
 });
 
-test("a phone's extra box does not stand in for a pickup's only box", async ({
+test("a phone's extra box does not substitute for a pickup's only box", async ({
   company,
 }) => {
   const stop = await createDispatchedStop(company, {type: 'pickup'});
@@ -167,7 +169,7 @@ test("a phone's extra box does not stand in for a pickup's only box", async ({
   expect(await listReviewTypes(company)).toEqual(['box_count_mismatch']);
 });
 
-test("a program's list without box ids stands for the expected boxes", async ({
+test("a program's list without box ids matches the expected boxes", async ({
   company,
 }) => {
   const stop = await createDispatchedStop(company, {

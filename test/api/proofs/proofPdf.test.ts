@@ -5,8 +5,8 @@ import {test} from '../../support/apiTest.ts';
 import {
   createDispatchedStop,
   readSampleImage,
+  recordDelivery,
   recordPickup,
-  recordProof,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 
@@ -18,14 +18,6 @@ function fetchPdf(company, proof, query = {}) {
     params: proof,
     query,
   });
-}
-
-async function recordDelivery(company, fields) {
-  return recordProof(
-    company.driver,
-    await createDispatchedStop(company),
-    fields,
-  );
 }
 
 test("states the receiver, the position and the time in the company's zone", async ({

@@ -74,10 +74,10 @@ test('a search finds an erased shipment by its code only', async ({
 
   await eraseRecipients(company, shipment);
 
-  const search = text =>
+  const searchShipments = text =>
     listItems(company, shipmentEndpoints.list, {search: text});
-  expect(await search(shipment.trackingCode)).toHaveLength(1);
-  expect(await search(shipment.recipientName)).toEqual([]);
+  expect(await searchShipments(shipment.trackingCode)).toHaveLength(1);
+  expect(await searchShipments(shipment.recipientName)).toEqual([]);
 });
 
 test('one open shipment refuses the whole request', async ({company}) => {

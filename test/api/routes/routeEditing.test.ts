@@ -206,7 +206,7 @@ describe('deleting a route', () => {
     });
   });
 
-  test('answers with the deleted route', async ({company}) => {
+  test('returns the deleted route', async ({company}) => {
     const route = await createDraftRoute(company);
 
     const response = await company.dispatcher.send(routeEndpoints.delete, {

@@ -1,14 +1,11 @@
-import {
-  routeEndpoints,
-  routePlanEndpoints,
-  shipmentEndpoints,
-} from '@tramo/domain';
+import {routeEndpoints, routePlanEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   cancelShipment,
   createDraftRoute,
   createShipment,
+  editShipment,
   getRoute,
   getShipment,
   listItems,
@@ -26,10 +23,6 @@ import {
   createPlan,
   listShipmentIds,
 } from '../../support/builders/plans.ts';
-
-function editShipment(company, {id}, body) {
-  return company.admin.request(shipmentEndpoints.update, {params: {id}, body});
-}
 
 function sendAcceptance(company, {id}) {
   return company.dispatcher.send(routePlanEndpoints.accept, {params: {id}});

@@ -78,7 +78,7 @@ test.for([
   ['instruction', instructionEndpoints, {label: 'Uno'}],
   ['failureReason', failureReasonEndpoints, {label: 'Uno'}],
 ])(
-  'the creation, change and deletion of a %s are recorded',
+  'the creation, change and deletion of each %s are recorded',
   async ([recordType, endpoints, body], {company}) => {
     const params = await company.admin.request(endpoints.create, {body});
     await company.admin.request(endpoints.update, {

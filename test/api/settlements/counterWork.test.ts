@@ -2,6 +2,8 @@ import {settlementEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
+  createClientDraft,
+  createClientRate,
   createClosedSettlement,
   createDraftSettlement,
   createHeldShipment,
@@ -12,17 +14,6 @@ import {
   handOverShipments,
   voidHandover,
 } from '../../support/builders.ts';
-
-function createClientRate(company, unit, amount) {
-  return createRate(company, {...getClientParty(company.client), unit, amount});
-}
-
-function createClientDraft(company, fields = {}) {
-  return createDraftSettlement(company, {
-    ...getClientParty(company.client),
-    ...fields,
-  });
-}
 
 async function deliverAtCounter(company, fields = {}) {
   return handOverShipments(
@@ -43,7 +34,7 @@ test.for([
 ])(
   'a counter handover at 1.00 per %s bills the client %s',
   async ([unit, expectedTotal], {company}) => {
-    await createClientRate(company, unit, '1.00');
+    await createClientRate(company, {unit, amount: '1.00'});
 
     await deliverAtCounter(company, {boxCount: 2, weightLb: 12.5});
 
@@ -68,7 +59,7 @@ test('a counter handover does not pay the driver who attempted the delivery', as
 });
 
 test('a return to the client is not billed', async ({company}) => {
-  await createClientRate(company, 'package', '5.00');
+  await createClientRate(company, {unit: 'package', amount: '5.00'});
 
   await handOverShipments(
     company,
@@ -102,7 +93,7 @@ test('a settlement lists each shipment of a counter handover, without a route', 
 test('a corrected weight changes the bill of a counter handover', async ({
   company,
 }) => {
-  await createClientRate(company, 'lb', '1.00');
+  await createClientRate(company, {unit: 'lb', amount: '1.00'});
   const {items} = await deliverAtCounter(company, {weightLb: 10});
 
   await company.admin.request(shipmentEndpoints.update, {
@@ -116,7 +107,7 @@ test('a corrected weight changes the bill of a counter handover', async ({
 test('a shipment that is handed over again after a void is billed once', async ({
   company,
 }) => {
-  await createClientRate(company, 'package', '5.00');
+  await createClientRate(company, {unit: 'package', amount: '5.00'});
   const shipment = await createReceivedShipment(company);
   await voidHandover(
     company,
@@ -131,7 +122,7 @@ test('a shipment that is handed over again after a void is billed once', async (
 test('voiding a settled counter handover credits the next settlement', async ({
   company,
 }) => {
-  await createClientRate(company, 'package', '5.00');
+  await createClientRate(company, {unit: 'package', amount: '5.00'});
   const handover = await deliverAtCounter(company);
   await createClosedSettlement(company, getClientParty(company.client));
 

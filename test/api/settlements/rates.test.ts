@@ -170,7 +170,7 @@ test("refuses a copy to another company's driver", async ({
   expect((await sendCopy(company, driver)).status).toBe(404);
 });
 
-test('a deletion answers with the deleted rate', async ({company}) => {
+test('a deletion returns the deleted rate', async ({company}) => {
   const rate = await createRate(company);
 
   const response = await company.admin.send(rateEndpoints.delete, {

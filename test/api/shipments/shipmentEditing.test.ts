@@ -18,11 +18,8 @@ import {
   getRoute,
   receiveBoxes,
   recordProof,
+  sendEdit,
 } from '../../support/builders.ts';
-
-function sendEdit({dispatcher}, shipment, body) {
-  return dispatcher.send(shipmentEndpoints.update, {params: shipment, body});
-}
 
 function sendCancellation(actor, shipment, body = {reason: 'withdrawn'}) {
   return actor.send(shipmentEndpoints.cancel, {params: shipment, body});

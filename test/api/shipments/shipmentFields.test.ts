@@ -9,16 +9,13 @@ import {
   buildManifest,
   createShipment,
   listItems,
+  sendEdit,
   uploadFile,
 } from '../../support/builders.ts';
 import {extractPdfText} from '../../support/extractPdfText.ts';
 
 const AFTERNOON = {windowStart: '14:00', windowEnd: '16:00'};
 const ABSENT_FIELDS = {windowStart: null, windowEnd: null, collectAmount: null};
-
-function sendEdit({dispatcher}, shipment, body) {
-  return dispatcher.send(shipmentEndpoints.update, {params: shipment, body});
-}
 
 test('stores a window and an amount to collect', async ({company}) => {
   const shipment = await createShipment(company, {

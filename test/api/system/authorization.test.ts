@@ -4,13 +4,13 @@ import {describe, expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
 import {
   createApiKey,
+  createClient,
   revokeApiKey,
   updateUser,
 } from '../../support/builders.ts';
 import {createRecords} from '../../support/createRecords.ts';
 import {PUBLIC} from '../../support/endpoint-rows/roles.ts';
 import {ENDPOINT_TABLE} from '../../support/endpointTable.ts';
-import {createOtherClient} from '../../support/pages.ts';
 import {createTestCompany} from '../../support/testCompany.ts';
 
 /** A list of stops that the route does not hold is refused without saying whether they exist. */
@@ -35,10 +35,7 @@ async function createPopulatedCompany(server) {
     client: await company.createActor('client', {clientId: company.client.id}),
     apiKey: await createApiKey(company),
     revokedKey,
-    otherClientKey: await createApiKey(
-      company,
-      await createOtherClient(company),
-    ),
+    otherClientKey: await createApiKey(company, await createClient(company)),
     otherDriver: await company.createActor('driver'),
     records: await createRecords(company),
   };

@@ -44,7 +44,10 @@ test('a change reaches a phone that is connected to another server', async ({
   await expect.poll(() => messages).toContainEqual({type: 'shipments_changed'});
 });
 
-test('a driver hears of their own route only', async ({server, company}) => {
+test('a driver receives the changes of their own route only', async ({
+  server,
+  company,
+}) => {
   const otherDriver = await company.createActor('driver');
   const {messages} = await connectSocket(
     server,
@@ -91,7 +94,7 @@ test("a driver hears of the former driver's visit to a transferred stop", async 
     });
 });
 
-test("an admin hears nothing of another company's routes", async ({
+test("an admin receives no change of another company's routes", async ({
   server,
   company,
 }) => {

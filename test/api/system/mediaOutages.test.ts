@@ -66,7 +66,7 @@ describe('with the media directory absent', () => {
     await expect(uploadImage(company.driver)).rejects.toThrow('status=503');
   });
 
-  test('/health answers 503', async () => {
+  test('/health returns 503', async () => {
     expect((await fetch(`${server.url}/health`)).status).toBe(503);
   });
 });

@@ -45,3 +45,7 @@ export async function fetchStop(driver, {id}) {
   const {items} = await driver.request(routeEndpoints.listAssigned);
   return items.flatMap(route => route.stops).find(stop => stop.id === id);
 }
+
+export function sendEdit({dispatcher}, shipment, body) {
+  return dispatcher.send(shipmentEndpoints.update, {params: shipment, body});
+}

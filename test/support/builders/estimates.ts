@@ -1,12 +1,11 @@
-import {getLocalTime, routeEstimateEndpoints} from '@tramo/domain';
-import dayjs from 'dayjs';
+import {addDays, getLocalTime, routeEstimateEndpoints} from '@tramo/domain';
 
 export function getRouteEstimate(company, {id}) {
   return company.dispatcher.request(routeEstimateEndpoints.get, {params: {id}});
 }
 
 export function getTomorrow(company) {
-  return dayjs(company.today).add(1, 'day').format('YYYY-MM-DD');
+  return addDays(company.today, 1);
 }
 
 export function listArrivalTimes(company, {stops}) {

@@ -1,16 +1,6 @@
-import {
-  clientEndpoints,
-  importEndpoints,
-  shipmentEndpoints,
-} from '@tramo/domain';
+import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {uploadFile} from './imports.ts';
 import {getShipment, listItems} from './shipments.ts';
-
-export function createClient(company, fields = {}) {
-  return company.admin.request(clientEndpoints.create, {
-    body: {name: 'Globex', ...fields},
-  });
-}
 
 export function editImportRow(company, {id}, row, body) {
   return company.dispatcher.request(importEndpoints.updateRow, {

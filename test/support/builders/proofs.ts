@@ -123,3 +123,11 @@ export async function listReviewTypes(company) {
   const {items} = await company.dispatcher.request(reviewEndpoints.list);
   return items.map(item => item.type);
 }
+
+export async function recordDelivery(company, fields) {
+  return recordProof(
+    company.driver,
+    await createDispatchedStop(company),
+    fields,
+  );
+}

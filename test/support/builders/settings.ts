@@ -1,4 +1,9 @@
-import {companyEndpoints, userEndpoints, zoneEndpoints} from '@tramo/domain';
+import {
+  clientEndpoints,
+  companyEndpoints,
+  userEndpoints,
+  zoneEndpoints,
+} from '@tramo/domain';
 
 export function updateCompany(company, body) {
   return company.admin.request(companyEndpoints.update, {body});
@@ -15,5 +20,11 @@ export function updateUser(company, {user}, body) {
 export function createZone(company, fields = {}) {
   return company.admin.request(zoneEndpoints.create, {
     body: {name: 'Old San Juan', postalCodes: ['00901'], ...fields},
+  });
+}
+
+export function createClient(company, fields = {}) {
+  return company.admin.request(clientEndpoints.create, {
+    body: {name: 'Globex', ...fields},
   });
 }

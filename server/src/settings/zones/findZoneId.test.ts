@@ -50,7 +50,7 @@ test("a polygon takes precedence over an older zone's postal code", () => {
   expect(findZoneId(zones, buildShipment('00901'))).toBe('drawn');
 });
 
-test('the oldest of two overlapping polygons wins', () => {
+test('the oldest of two overlapping polygons takes precedence', () => {
   const zones = [
     buildZone('older', {polygon: TRIANGLE}),
     buildZone('newer', {polygon: TRIANGLE}),
