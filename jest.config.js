@@ -23,6 +23,8 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify/flash-list|standard-navigation|p-limit|yocto-queue))',
   ],
+  // Reading a global is slow inside Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,

@@ -7,12 +7,11 @@ import {useCompany} from '@/entities/company/model/useCompany';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useSession} from '@/shared/services/SessionContext';
 import {createStyleHook} from '@/shared/theme/themeHooks';
-import {MIN_HEIGHT, RADIUS, SPACING} from '@/shared/theme/tokens';
+import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
-import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
 import {Logo} from '@/shared/ui/Logo';
-import {Touchable} from '@/shared/ui/Touchable';
+import {MenuRow} from './MenuRow';
 import type {MenuItem} from './navigators';
 
 export function MenuContent({
@@ -46,28 +45,14 @@ export function MenuContent({
         // Before Android 11, the default spends every tap on blurring a scan field, which takes the focus back.
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.items}>
-        {menuItems.map(({name, icon, Badge}) => {
-          const isCurrent = state.routes[state.index]?.name === name;
-          return (
-            <Touchable
-              key={name}
-              role="menuitem"
-              aria-label={t(`menu.${name}`)}
-              aria-selected={isCurrent}
-              onPress={() =>
-                isCurrent ? navigation.closeDrawer() : navigation.navigate(name)
-              }
-              style={[styles.item, isCurrent && styles.current]}>
-              <Icon name={icon} color={isCurrent ? 'brand' : 'muted'} />
-              <Column fill>
-                <AppText weight="medium" color={isCurrent ? 'brand' : 'text'}>
-                  {t(`menu.${name}`)}
-                </AppText>
-              </Column>
-              {Badge && <Badge />}
-            </Touchable>
-          );
-        })}
+        {menuItems.map(item => (
+          <MenuRow
+            key={item.name}
+            item={item}
+            isCurrent={state.routes[state.index]?.name === item.name}
+            navigation={navigation}
+          />
+        ))}
       </ScrollView>
     </Column>
   );
@@ -80,13 +65,4 @@ const useStyles = createStyleHook(palette => ({
     backgroundColor: palette.header,
   },
   items: {padding: SPACING.md},
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    minHeight: MIN_HEIGHT.primaryAction,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.control,
-  },
-  current: {backgroundColor: palette.soft.brand},
 }));
