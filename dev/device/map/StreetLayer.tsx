@@ -12,10 +12,17 @@ import {ProjectionContext} from './projection';
 
 const MIN_LABELED_LENGTH_PX = 240;
 
+interface StreetLayerProps extends Pick<Palette, 'colorScheme'> {
+  width: number;
+  height: number;
+}
+
 /** Draws the sample street grid in place of map tiles. */
 export const StreetLayer = memo(function StreetLayer({
   colorScheme,
-}: Pick<Palette, 'colorScheme'>): ReactElement {
+  width,
+  height,
+}: StreetLayerProps): ReactElement {
   const {projectPoint} = useContext(ProjectionContext);
   const palette = PALETTES[colorScheme];
   const streets = [DEPOT_GRID, ...NEIGHBORHOODS]
@@ -25,8 +32,11 @@ export const StreetLayer = memo(function StreetLayer({
       from: projectPoint(from),
       to: projectPoint(to),
     }));
-  const labeledStreets = streets.filter(
+  const longStreets = streets.filter(
     ({from, to}) => to.x - from.x > MIN_LABELED_LENGTH_PX,
+  );
+  const labeledStreets = longStreets.filter(
+    ({from, to}) => from.x < width && to.x > 0 && from.y > 0 && from.y < height,
   );
 
   return (
@@ -39,7 +49,7 @@ export const StreetLayer = memo(function StreetLayer({
           .map(({from, to}) => `M${from.x} ${from.y}L${to.x} ${to.y}`)
           .join('')}
         stroke={colorScheme === 'dark' ? palette.border : palette.card}
-        strokeWidth={labeledStreets.length > 0 ? 8 : 2}
+        strokeWidth={longStreets.length > 0 ? 8 : 2}
         strokeLinecap="square"
       />
       {labeledStreets.map(({name, from, to}) => (

@@ -78,7 +78,11 @@ function FakeMapView({
           {transform: [{translateX: offset.x}, {translateY: offset.y}]},
         ]}>
         <ProjectionContext value={projection}>
-          <StreetLayer colorScheme={colorScheme} />
+          <StreetLayer
+            colorScheme={colorScheme}
+            width={size.width}
+            height={size.height}
+          />
           {children}
         </ProjectionContext>
       </View>
