@@ -71,7 +71,7 @@ export async function resolveReviewItem(
       body: {...shipment, boxCount},
     });
   } else {
-    await receiveBoxes(company, shipment.boxes);
+    await receiveBoxes(company, shipment.boxes, {confirmed: true});
   }
 }
 
