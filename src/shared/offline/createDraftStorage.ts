@@ -32,7 +32,8 @@ export interface ProofDraft
   reason: string | null;
   note: string;
   collectedBoxes: CollectedBox[];
-  paymentsByStopId: Record<string, PaymentInput>;
+  /** `amountDue` is the amount that the form showed at the input. */
+  paymentsByStopId: Record<string, PaymentInput & {amountDue: string | null}>;
   photoTakenAt: string | null;
 }
 

@@ -220,7 +220,7 @@ describe('a proof', () => {
     ['accept', 'proof_accepted'],
     ['reject', 'proof_rejected'],
   ])(
-    'that a manager decides to %s says so',
+    'that a manager decides to %s says only that',
     async ([decision, type], {company}) => {
       const stop = await createDispatchedStop(company);
       const proof = await recordProof(company.driver, stop, {
@@ -229,12 +229,26 @@ describe('a proof', () => {
 
       await company.admin.request(proofEndpoints[decision], {params: proof});
 
-      expect(await listNotificationTypes(company.driver)).toEqual([
-        'proof_held',
-        type,
-      ]);
+      expect(await listNotificationTypes(company.driver)).toEqual([type]);
     },
   );
+
+  test("that is decided leaves another stop's notice of its review", async ({
+    company,
+  }) => {
+    const {stops} = await createDispatchedRoute(company, {shipments: [{}, {}]});
+    const proof = await recordProof(company.driver, stops[0], {
+      requestReview: true,
+    });
+    await recordProof(company.driver, stops[1], {requestReview: true});
+
+    await company.admin.request(proofEndpoints.accept, {params: proof});
+
+    expect(await listNotifications(company.driver)).toMatchObject([
+      {type: 'proof_held', stops: [{seq: 2}]},
+      {type: 'proof_accepted', stops: [{seq: 1}]},
+    ]);
+  });
 
   test('that is voided says so', async ({company}) => {
     const proof = await recordProof(

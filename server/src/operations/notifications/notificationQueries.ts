@@ -108,16 +108,18 @@ export function updateAcknowledgment(
   );
 }
 
-/** Acknowledges the route's notifications of `type`, because a newer one supersedes them. */
+/** Acknowledges the route's notifications of `type`, or only those about `stopId`, because a newer one supersedes them. */
 export function updateSupersededNotifications(
   {db, companyId, now}: RequestContext,
   routeId: string,
   type: DriverNotification['type'],
+  stopId?: string,
 ): Promise<void> {
   return executeStatement(
     db,
     `UPDATE notifications SET acknowledged_at = $4
-     WHERE company_id = $1 AND route_id = $2 AND type = $3 AND acknowledged_at IS NULL`,
-    [companyId, routeId, type, now],
+     WHERE company_id = $1 AND route_id = $2 AND type = $3 AND acknowledged_at IS NULL
+       AND ($5::text IS NULL OR stops -> 0 ->> 'id' = $5)`,
+    [companyId, routeId, type, now, stopId],
   );
 }

@@ -8,6 +8,7 @@ import {
 import type {CommandContext} from '../../platform/context.ts';
 import {appendShipmentEvents} from '../../shipments/eventQueries.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
+import {updateSupersededNotifications} from '../notifications/notificationQueries.ts';
 import {notifyDriverOfStop} from '../notifications/notifyDriver.ts';
 import {resumeRouteClosing} from '../routes/closeRoute.ts';
 import {getRouteSummary} from '../routes/routeQueries.ts';
@@ -41,6 +42,16 @@ async function voidReplacedProof(
   await notifyDriverOfStop(context, proof.stopId, {type: 'proof_voided'});
 }
 
+/** The decision replaces an unseen notification that the proof is in review. */
+async function notifyDriverOfDecision(
+  context: CommandContext,
+  {routeId, stopId}: Proof,
+  type: 'proof_accepted' | 'proof_rejected',
+): Promise<void> {
+  await updateSupersededNotifications(context, routeId, 'proof_held', stopId);
+  await notifyDriverOfStop(context, stopId, {type});
+}
+
 export async function acceptProof(
   context: CommandContext,
   proofId: string,
@@ -68,7 +79,7 @@ export async function acceptProof(
     route,
   });
   await applyProof(context, proof, await getStop(context, proof.stopId), route);
-  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_accepted'});
+  await notifyDriverOfDecision(context, proof, 'proof_accepted');
   await resumeRouteClosing(context, proof.shipmentId);
   return getProof(context, proofId);
 }
@@ -87,7 +98,7 @@ export async function rejectProof(
     type: 'proof_rejected',
     route,
   });
-  await notifyDriverOfStop(context, proof.stopId, {type: 'proof_rejected'});
+  await notifyDriverOfDecision(context, proof, 'proof_rejected');
   await resumeRouteClosing(context, proof.shipmentId);
   return getProof(context, proofId);
 }

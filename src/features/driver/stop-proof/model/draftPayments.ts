@@ -7,8 +7,13 @@ import {
 } from '@/shared/lib/paymentInput';
 import type {ProofDraft} from '@/shared/offline/createDraftStorage';
 
+/** A payment keeps the amount that it was entered for, also when the office then changes the amount due. */
 export function getPaymentInput(draft: ProofDraft, stop: Stop): PaymentInput {
-  return draft.paymentsByStopId[stop.id] ?? EMPTY_PAYMENT_INPUT;
+  const input = draft.paymentsByStopId[stop.id];
+  if (input?.method && input.amountDue !== getAmountDue(stop.shipment)) {
+    return {...input, otherAmount: input.otherAmount ?? input.amountDue};
+  }
+  return input ?? EMPTY_PAYMENT_INPUT;
 }
 
 /** The form has no payment fields once the office removes the amount, so their input no longer counts. */

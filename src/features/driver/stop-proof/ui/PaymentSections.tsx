@@ -1,4 +1,4 @@
-import type {Stop} from '@tramo/domain';
+import {getAmountDue, type Stop} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {PaymentSection} from '@/entities/cash/ui/PaymentSection';
 import type {PaymentInput} from '@/shared/lib/paymentInput';
@@ -8,9 +8,12 @@ import type {StopProof} from '../model/useStopProof';
 
 /** Each stop records its own payment, because each can belong to another client. */
 export function PaymentSections({proof}: {proof: StopProof}): ReactElement[] {
-  function savePayment({id}: Stop, input: PaymentInput): void {
+  function savePayment({id, shipment}: Stop, input: PaymentInput): void {
     proof.updateDraft({
-      paymentsByStopId: {...proof.getDraft().paymentsByStopId, [id]: input},
+      paymentsByStopId: {
+        ...proof.getDraft().paymentsByStopId,
+        [id]: {...input, amountDue: getAmountDue(shipment)},
+      },
     });
   }
 
