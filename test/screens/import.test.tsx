@@ -6,6 +6,7 @@ import {
   buildJson,
   buildManifest,
   createShipment,
+  getPastDate,
   readManifestFixture,
   uploadFile,
 } from '../support/builders';
@@ -193,6 +194,17 @@ test('names the cause when a file is refused', async () => {
   await chooseFile(buildManifest());
 
   expect(await screen.findByText('The file has no rows.')).toBeOnTheScreen();
+});
+
+test('warns that the service date of a reopened review has passed', async () => {
+  await uploadFile(company, buildCsv('Tracking,Address', `A1,${ADDRESS}`), {
+    serviceDate: getPastDate(company, 1),
+  });
+  const app = await openImport();
+
+  await app.pressButton('In review');
+
+  expect(await screen.findByText('This date has passed')).toBeOnTheScreen();
 });
 
 test('discards a reopened review', async () => {

@@ -7,6 +7,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useCompany} from '@/entities/company/model/useCompany';
 import {DateField} from '@/entities/company/ui/DateField';
 import {ColumnsRow} from '@/entities/import/ui/ColumnsRow';
 import {ExcludedRowsLink} from '@/entities/import/ui/ExcludedRowsLink';
@@ -16,6 +17,7 @@ import {DoubtfulPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {SPACING} from '@/shared/theme/tokens';
+import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
 import {Icon} from '@/shared/ui/Icon';
 import {Column, Row} from '@/shared/ui/layout';
@@ -77,6 +79,7 @@ export function ImportOptionsSection({
   review: ImportValidation;
 }): ReactElement {
   const {t} = useTranslation();
+  const {today} = useCompany();
   return (
     <Column gap="md" style={styles.section}>
       <Row align="flex-end">
@@ -104,6 +107,14 @@ export function ImportOptionsSection({
           />
         </Column>
       </Row>
+      {batch.serviceDate < today && (
+        <Banner
+          tone="warning"
+          icon="calendar-alert"
+          title={t('importValidation.pastDate')}
+          message={t('importValidation.pastDateMessage')}
+        />
+      )}
       <RowCard>
         {batch.validRowCount > 0 && <LocationRow batch={batch} />}
         {countExcludedRows(batch) > 0 && <ExcludedRowsLink batch={batch} />}

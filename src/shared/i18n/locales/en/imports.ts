@@ -114,6 +114,8 @@ export const imports = {
     needsMapping: 'The address column was not recognized',
     chooseColumns: 'Choose columns',
     defaultDate: 'Date when blank',
+    pastDate: 'This date has passed',
+    pastDateMessage: 'Shipments that keep it will not count as on time.',
     defaultType: 'Type when blank',
     located_one: '{{count, number}} of {{total, number}} located precisely',
     located_other: '{{count, number}} of {{total, number}} located precisely',

@@ -115,6 +115,8 @@ export const imports: typeof en.imports = {
     needsMapping: 'No se reconoció la columna de dirección',
     chooseColumns: 'Elegir columnas',
     defaultDate: 'Fecha si falta',
+    pastDate: 'Esta fecha ya pasó',
+    pastDateMessage: 'Los envíos que la conserven no contarán como a tiempo.',
     defaultType: 'Tipo si falta',
     located_one: '{{count, number}} de {{total, number}} ubicada con precisión',
     located_other:
