@@ -11,21 +11,31 @@ interface DiscardGuardProps {
   isDirty: boolean;
   /** True while a save or a delete is in flight, whose success leaves the screen without a question. */
   isSaving: boolean;
+  /** For a step within a screen. It runs instead of leaving the screen. */
+  onBack?: () => void;
 }
 
 /** Asks before the user leaves a screen with unsaved changes. */
 export function DiscardGuard({
   isDirty,
   isSaving,
+  onBack,
 }: DiscardGuardProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(isDirty && !isSaving, ({data}) =>
-    setBlockedAction(data.action),
+  const needsConfirmation = isDirty && !isSaving;
+  usePreventRemove(needsConfirmation || onBack !== undefined, ({data}) =>
+    needsConfirmation ? setBlockedAction(data.action) : onBack?.(),
   );
+
+  function leaveScreen(): void {
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
 
   return (
     <ConfirmSheet
@@ -37,7 +47,7 @@ export function DiscardGuard({
       confirmButton={{
         variant: 'danger',
         label: t('common.discard'),
-        onPress: () => blockedAction && navigation.dispatch(blockedAction),
+        onPress: onBack ?? leaveScreen,
       }}
     />
   );

@@ -11,6 +11,7 @@ export interface CounterPayments {
   shipments: Shipment[];
   getInput: (shipment: Shipment) => PaymentInput;
   setInput: (shipment: Shipment, input: PaymentInput) => void;
+  isDirty: boolean;
   needsNote: boolean;
   note: string;
   setNote: (note: string) => void;
@@ -53,6 +54,7 @@ export function useCounterPayments(shipments: Shipment[]): CounterPayments {
     getInput,
     setInput: ({id}, input) =>
       setInputsById(inputs => ({...inputs, [id]: input})),
+    isDirty: Object.keys(inputsById).length > 0,
     needsNote,
     note,
     setNote,

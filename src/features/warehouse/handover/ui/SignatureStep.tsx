@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {getElement, type Handover, type RecipientType} from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -6,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {SignatureCard} from '@/entities/proof/ui/SignatureCard';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
+import {DiscardGuard} from '@/shared/ui/DiscardGuard';
 import {FieldError} from '@/shared/ui/Field';
 import {FormTextField} from '@/shared/ui/formFields';
 import {Screen} from '@/shared/ui/Screen';
@@ -44,8 +44,8 @@ export function SignatureStep({
   );
   const {receiverName = '', signature} = useWatch({control: form.control});
   const [isDrawing, setIsDrawing] = useState(false);
-  // Back returns to the scanned boxes instead of discarding them.
-  usePreventRemove(true, onBack);
+  const isDirty =
+    receiverName !== initialName || signature !== undefined || payments.isDirty;
 
   function submitHandover(): void {
     if (payments.validatePayments()) {
@@ -94,6 +94,7 @@ export function SignatureStep({
           />
         </Section>
       </ScrollBody>
+      <DiscardGuard isDirty={isDirty} isSaving={false} onBack={onBack} />
     </Screen>
   );
 }
