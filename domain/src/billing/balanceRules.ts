@@ -1,5 +1,6 @@
 import {DomainError} from '../errors/DomainError.ts';
 import type {SettlementPreview, SettlementWarning} from './settlement.ts';
+import {findCloseBlocker} from './settlementRules.ts';
 
 /** Leaves out `period_not_ended`, which is about the dates that the user chose for every party. */
 export function listPartyWarnings({
@@ -18,9 +19,7 @@ export function getBalanceStatus(
   if (balance.lines.length === 0 && balance.collectionTotals.length === 0) {
     return 'empty';
   }
-  return balance.overlappedSettlement || balance.startsTooLate
-    ? 'flagged'
-    : 'ready';
+  return findCloseBlocker(balance) ? 'flagged' : 'ready';
 }
 
 export function assertNoPartyWarnings(balance: SettlementPreview): void {

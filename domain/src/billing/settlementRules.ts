@@ -104,33 +104,50 @@ export function assertAdjustmentLimit(adjustments: Adjustment[]): void {
   }
 }
 
+/** Returns the error of a draft that cannot close at any total, or null. */
+export function findCloseBlocker({
+  periodFrom,
+  overlappedSettlement,
+  startsTooLate,
+  unratedStopCount,
+}: Pick<
+  Settlement,
+  'periodFrom' | 'overlappedSettlement' | 'startsTooLate' | 'unratedStopCount'
+>): DomainError | null {
+  if (overlappedSettlement) {
+    const {number} = overlappedSettlement;
+    return new DomainError(
+      'settlement_period_overlap',
+      `Cannot close the settlement: its period overlaps number=${number}`,
+      {number},
+    );
+  }
+  if (startsTooLate) {
+    return new DomainError(
+      'settlement_period_not_started',
+      `Cannot close the settlement: periodFrom=${periodFrom} is after tomorrow`,
+    );
+  }
+  if (unratedStopCount > 0) {
+    return new DomainError(
+      'settlement_has_unrated_work',
+      `Cannot close the settlement: unratedStopCount=${unratedStopCount}`,
+      {count: unratedStopCount},
+    );
+  }
+  return null;
+}
+
 export function assertSettlementCanClose(
   settlement: Settlement,
   expectedTotal: string,
 ): void {
   assertSettlementIsDraft(settlement);
-  const {id, overlappedSettlement, unratedStopCount, total} = settlement;
-  if (overlappedSettlement) {
-    const {number} = overlappedSettlement;
-    throw new DomainError(
-      'settlement_period_overlap',
-      `Cannot close settlement ${id}: its period overlaps number=${number}`,
-      {number},
-    );
+  const blocker = findCloseBlocker(settlement);
+  if (blocker) {
+    throw blocker;
   }
-  if (settlement.startsTooLate) {
-    throw new DomainError(
-      'settlement_period_not_started',
-      `Cannot close settlement ${id}: periodFrom=${settlement.periodFrom} is after tomorrow`,
-    );
-  }
-  if (unratedStopCount > 0) {
-    throw new DomainError(
-      'settlement_has_unrated_work',
-      `Cannot close settlement ${id}: unratedStopCount=${unratedStopCount}`,
-      {count: unratedStopCount},
-    );
-  }
+  const {id, total} = settlement;
   if (!isSameAmount(total, expectedTotal)) {
     throw new DomainError(
       'settlement_total_changed',

@@ -1,4 +1,4 @@
-import type {SettlementView} from '@tramo/domain';
+import {findCloseBlocker, type SettlementView} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePermission} from '@/shared/services/storeHooks';
@@ -25,10 +25,6 @@ export function SettlementFooter({
     openPdf({settlement: closedSettlement, replacesScreen: true});
   });
   const {state, partyType} = settlement;
-  const isBlocked =
-    settlement.overlappedSettlement !== null ||
-    settlement.startsTooLate ||
-    settlement.unratedStopCount > 0;
 
   return (
     <>
@@ -41,7 +37,7 @@ export function SettlementFooter({
         <Button
           icon="file-check-outline"
           label={t('settlement.close')}
-          disabled={isBlocked}
+          disabled={findCloseBlocker(settlement) !== null}
           isBusy={closing.isOpening || isOpeningPdf}
           onPress={closing.openConfirmation}
         />
