@@ -15,11 +15,18 @@ export function isAwaitingFirstRoute({
   );
 }
 
-/** Returns `box` as it was before its first receipt. `events` is the history of `shipment`. */
+interface BoxHistory {
+  /** The events of the box's shipment. */
+  events: ShipmentEvent[];
+  /** True when a delivery took the box from a pickup, so that there is no scan to undo. */
+  isFromPickup: boolean;
+}
+
+/** Returns `box` as it was before its first receipt. */
 export function revertReceipt(
   box: Box,
   shipment: Shipment,
-  events: ShipmentEvent[],
+  {events, isFromPickup}: BoxHistory,
 ): Box {
   const wasRoutedOrHandedOver = events.some(
     ({type}) => type === 'routed' || type === 'handed_over',
@@ -27,11 +34,12 @@ export function revertReceipt(
   if (
     box.state !== 'in_warehouse' ||
     wasRoutedOrHandedOver ||
+    isFromPickup ||
     !isAwaitingFirstRoute(shipment)
   ) {
     throw new DomainError(
       'receipt_not_reversible',
-      `Cannot undo the receipt of box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}, wasRoutedOrHandedOver=${wasRoutedOrHandedOver}`,
+      `Cannot undo the receipt of box ${box.id}: boxState=${box.state}, shipmentState=${shipment.state}, wasRoutedOrHandedOver=${wasRoutedOrHandedOver}, isFromPickup=${isFromPickup}`,
     );
   }
   return {...box, state: 'expected', receivedAt: null, labelPrinted: false};

@@ -26,6 +26,21 @@ export function listPickupDeliveries(
   );
 }
 
+/** Such a box was received by the creation of its delivery, and by no scan. */
+export function isBoxFromPickup(
+  {db, companyId}: CompanyScope,
+  boxId: string,
+): Promise<boolean> {
+  return queryValue(
+    db,
+    `SELECT EXISTS (
+       SELECT FROM boxes
+       JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
+       WHERE boxes.company_id = $1 AND boxes.id = $2 AND pickup_id IS NOT NULL AND received_at = shipments.created_at)`,
+    [companyId, boxId],
+  );
+}
+
 /** Returns true when the delivery's pickup was voided after the delivery took its boxes. */
 export function hasVoidedPickup(
   {db, companyId}: CompanyScope,

@@ -1,4 +1,4 @@
-import {warehouseEndpoints} from '@tramo/domain';
+import {reviewEndpoints, warehouseEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -8,6 +8,7 @@ import {
   createReceivedShipment,
   createShipment,
   deliverTwoOfThree,
+  editShipment,
   getShipment,
   listBoxes,
   loadBoxes,
@@ -124,14 +125,25 @@ describe('a receiving scan', () => {
 });
 
 describe('undoing a receipt', () => {
+  function sendReceiptUndo(company, box) {
+    return company.dispatcher.send(warehouseEndpoints.undoReceipt, {
+      params: box,
+    });
+  }
+
+  async function createPickupDelivery(company) {
+    return company.dispatcher.request(reviewEndpoints.createDelivery, {
+      params: await createReceivedShipment(company, {type: 'pickup'}),
+      body: {addressText: '10 Calle Sol'},
+    });
+  }
+
   test('makes the box expected and its shipment manifested', async ({
     company,
   }) => {
     const shipment = await createReceivedShipment(company);
 
-    await company.dispatcher.request(warehouseEndpoints.undoReceipt, {
-      params: shipment.boxes[0],
-    });
+    await sendReceiptUndo(company, shipment.boxes[0]);
 
     expect(await getShipment(company, shipment)).toMatchObject({
       state: 'manifested',
@@ -142,10 +154,7 @@ describe('undoing a receipt', () => {
   test('is refused for a routed shipment', async ({company}) => {
     const [box] = listBoxes(await createDraftRoute(company));
 
-    const {body} = await company.dispatcher.send(
-      warehouseEndpoints.undoReceipt,
-      {params: box},
-    );
+    const {body} = await sendReceiptUndo(company, box);
 
     expect(body.error.code).toBe('receipt_not_reversible');
   });
@@ -156,10 +165,7 @@ describe('undoing a receipt', () => {
     const [box] = listBoxes(await createDispatchedRoute(company));
     await scanAtReceiving(company, box.barcode, {confirmed: true});
 
-    const {body} = await company.dispatcher.send(
-      warehouseEndpoints.undoReceipt,
-      {params: box},
-    );
+    const {body} = await sendReceiptUndo(company, box);
 
     expect(body.error.code).toBe('receipt_not_reversible');
   });
@@ -170,12 +176,31 @@ describe('undoing a receipt', () => {
     const {remainder} = await deliverTwoOfThree(company);
     await scanAtReceiving(company, 'A1-2');
 
-    const {body} = await company.dispatcher.send(
-      warehouseEndpoints.undoReceipt,
-      {params: remainder.boxes[0]},
-    );
+    const {body} = await sendReceiptUndo(company, remainder.boxes[0]);
 
     expect(body.error.code).toBe('receipt_not_reversible');
+  });
+
+  test('is refused for a box that a delivery took from its pickup', async ({
+    company,
+  }) => {
+    const {boxes} = await createPickupDelivery(company);
+
+    const {body} = await sendReceiptUndo(company, boxes[0]);
+
+    expect(body.error.code).toBe('receipt_not_reversible');
+  });
+
+  test("is accepted for a scanned box that was added to a pickup's delivery", async ({
+    company,
+  }) => {
+    const delivery = await createPickupDelivery(company);
+    const {boxes} = await editShipment(company, delivery, {boxCount: 2});
+    await scanAtReceiving(company, boxes[1].barcode);
+
+    const {body} = await sendReceiptUndo(company, boxes[1]);
+
+    expect(body.state).toBe('expected');
   });
 });
 

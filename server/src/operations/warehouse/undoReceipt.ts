@@ -5,6 +5,7 @@ import {
   appendShipmentEvents,
   listShipmentEvents,
 } from '../../shipments/eventQueries.ts';
+import {isBoxFromPickup} from '../../shipments/pickupDeliveryQueries.ts';
 import {removeShipments} from '../../shipments/removeShipments.ts';
 import {getShipment} from '../../shipments/shipmentQueries.ts';
 import {transitionShipments} from '../../shipments/transitionShipments.ts';
@@ -17,8 +18,10 @@ export async function undoReceipt(
 ): Promise<Box> {
   const box = await getBox(context, boxId);
   const shipment = await getShipment(context, box.shipmentId);
-  const events = await listShipmentEvents(context, shipment.id);
-  const expectedBox = revertReceipt(box, shipment, events);
+  const expectedBox = revertReceipt(box, shipment, {
+    events: await listShipmentEvents(context, shipment.id),
+    isFromPickup: await isBoxFromPickup(context, boxId),
+  });
 
   if (
     shipment.boxCount === 1 &&
