@@ -2,12 +2,15 @@ import {
   getAddressKey,
   isShipmentOnHold,
   isShipmentRoutable,
+  isStopActive,
   reviewEndpoints,
   routeBoardEndpoints,
   SHIPMENT_STATES,
   SHIPMENT_TYPES,
   isShipmentUnrouted,
+  stopSchema,
 } from '@tramo/domain';
+import {ACTIVE_STOP_CONDITION} from '@tramo/server/operations/routes/stops/stopOutcomeQueries.ts';
 import fc from 'fast-check';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -89,6 +92,19 @@ test('Review lists exactly the unrouted shipments that are on hold', async ({
         .filter(shipment => isShipmentOnHold(shipment, company.maxAttempts)),
     ),
   );
+});
+
+test('ACTIVE_STOP_CONDITION matches the states of isStopActive', async ({
+  server,
+}) => {
+  const states = stopSchema.shape.state.options;
+
+  const {rows} = await server.dependencies.pool.query(
+    `SELECT state FROM unnest($1::text[]) AS stops (state) WHERE ${ACTIVE_STOP_CONDITION}`,
+    [states],
+  );
+
+  expect(rows).toEqual(states.map(state => ({state})).filter(isStopActive));
 });
 
 test('get_address_key returns the key of getAddressKey', async ({server}) => {

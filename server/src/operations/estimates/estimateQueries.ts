@@ -11,6 +11,7 @@ import {
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {queryRows} from '../../platform/db/query.ts';
 import {ROUTE_END_POINT, ROUTE_SHIFT_START} from '../routes/routeQueries.ts';
+import {ACTIVE_STOP_CONDITION} from '../routes/stops/stopOutcomeQueries.ts';
 import {
   STOP_VISITED_AT,
   VISIT_ORDER,
@@ -48,7 +49,7 @@ export async function listEstimableRoutes(
             ${STOP_VISITED_AT} AS visited_at, lat, lng, address_text, postal_code, window_start, window_end
      FROM stops
      JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
-     WHERE stops.company_id = $1 AND route_id = ANY($2) AND stops.state NOT IN ('transferred', 'canceled')
+     WHERE stops.company_id = $1 AND route_id = ANY($2) AND ${ACTIVE_STOP_CONDITION}
      ORDER BY route_id, ${VISIT_ORDER}, seq`,
     [company.id, routes.map(route => route.id)],
   );

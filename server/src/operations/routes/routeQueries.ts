@@ -20,7 +20,10 @@ import {
 } from '../../platform/db/query.ts';
 import {queryRecord} from '../../platform/db/queryRecord.ts';
 import {listBoxesToReturn} from './heldBoxQueries.ts';
-import {STOP_FAILURE_CAUSE} from './stops/stopOutcomeQueries.ts';
+import {
+  ACTIVE_STOP_CONDITION,
+  STOP_FAILURE_CAUSE,
+} from './stops/stopOutcomeQueries.ts';
 import {listStopsOfRoutes} from './stops/stopQueries.ts';
 
 // Expressions on a row of `routes` that is joined with its driver and its company.
@@ -60,7 +63,7 @@ export const SELECT_ROUTE_SUMMARIES = `
     FROM stops
     JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
     LEFT JOIN zones ON zones.company_id = $1 AND zones.id = zone_id
-    WHERE stops.company_id = $1 AND route_id = routes.id AND stops.state NOT IN ('transferred', 'canceled')
+    WHERE stops.company_id = $1 AND route_id = routes.id AND ${ACTIVE_STOP_CONDITION}
   ) totals
   WHERE routes.company_id = $1`;
 

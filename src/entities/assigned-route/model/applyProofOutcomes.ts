@@ -2,6 +2,7 @@ import {
   getProofEffects,
   getRouteHolder,
   groupBy,
+  isStopActive,
   type Route,
   type Stop,
 } from '@tramo/domain';
@@ -50,6 +51,6 @@ export function applyProofOutcomes(
           stop,
         ),
       )
-      .filter(({state}) => state !== 'transferred' && state !== 'canceled'),
+      .filter(isStopActive),
   }));
 }

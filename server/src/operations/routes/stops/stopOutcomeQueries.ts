@@ -1,5 +1,9 @@
 // Expressions on a row of `stops` that is joined with its row of `shipments`.
 
+/** The SQL form of `isStopActive`. */
+export const ACTIVE_STOP_CONDITION =
+  "stops.state NOT IN ('transferred', 'canceled')";
+
 /** The `failureCause` of the stop. A rejected proof explains it only when no other proof does, and an undone one never. */
 export const STOP_FAILURE_CAUSE = `
   CASE WHEN stops.state = 'failed' THEN coalesce(
