@@ -28,7 +28,7 @@ export function createFakeBarcodeCamera(
       const timer = setInterval(() => onCode(visibleCode), FRAME_INTERVAL_MS);
       return () => clearInterval(timer);
     }, [visibleCode, onCode]);
-    return <View testID="barcode-camera" style={StyleSheet.absoluteFill} />;
+    return <View style={StyleSheet.absoluteFill} />;
   };
 }
 

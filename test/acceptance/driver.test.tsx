@@ -1,11 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {companyEndpoints, instructionEndpoints} from '@tramo/domain';
 import {
-  createDispatchedRoute,
+  createDispatchedStop,
+  createInstruction,
   DESTINATION,
   getShipment,
   offsetNorth,
-  recordProof,
+  recordFailure,
+  updateCompany,
 } from '../support/builders';
 import {deliverToRecipient, startDriverApp} from '../support/driverApp';
 import {renderAppAs} from '../support/renderApp';
@@ -15,9 +16,7 @@ import {createTestCompany} from '../support/testCompany';
 describe.each(BOTH_SERVERS)('on the $name server', server => {
   test('distance block: a delivery 500 m away is refused with the measured distance', async () => {
     const company = await createTestCompany(server);
-    await company.admin.request(companyEndpoints.update, {
-      body: {distanceMode: 'block', distanceLimitM: 200},
-    });
+    await updateCompany(company, {distanceMode: 'block', distanceLimitM: 200});
     const {app, listProofs} = await startDriverApp(company, {
       phoneState: {position: offsetNorth(DESTINATION, 500)},
     });
@@ -33,12 +32,11 @@ describe.each(BOTH_SERVERS)('on the $name server', server => {
 
   test('instruction requirements: saving without the required signature shows an error', async () => {
     const company = await createTestCompany(server);
-    const instruction = await company.admin.request(
-      instructionEndpoints.create,
-      {
-        body: {label: 'Signed', requirePhoto: false, requireSignature: true},
-      },
-    );
+    const instruction = await createInstruction(company, {
+      label: 'Signed',
+      requirePhoto: false,
+      requireSignature: true,
+    });
     const {app, listProofs} = await startDriverApp(company, {
       shipments: [{instructionId: instruction.id}],
     });
@@ -53,11 +51,8 @@ describe.each(BOTH_SERVERS)('on the $name server', server => {
 
   test('failed delivery return: closing returns the shipment, and its scan receives it with one attempt', async () => {
     const company = await createTestCompany(server);
-    const [stop] = (await createDispatchedRoute(company)).stops;
-    await recordProof(company.driver, stop, {
-      kind: 'failed',
-      reason: 'Nobody home',
-    });
+    const stop = await createDispatchedStop(company);
+    await recordFailure(company.driver, stop);
     const app = await renderAppAs(company.dispatcher);
 
     await app.pressButton(/^Diego Driver/);

@@ -15,14 +15,14 @@ export function dropConnection() {
   );
 }
 
-function waitFor(durationMs) {
+function waitForDelay(durationMs) {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }
 
 /** As on Android behind another app, where JavaScript timers stop: only the request's native `timeout` ends it. */
 export function hangUntilTimeout({timeout}) {
   return timeout
-    ? waitFor(timeout).then(dropConnection)
+    ? waitForDelay(timeout).then(dropConnection)
     : new Promise(() => {});
 }
 
@@ -36,7 +36,7 @@ export function createSlowUplink(bytesPerSecond) {
     const durationMs = (config.data.get('file').size / bytesPerSecond) * 1000;
     return durationMs > config.timeout
       ? hangUntilTimeout(config)
-      : waitFor(durationMs).then(sendRequest);
+      : waitForDelay(durationMs).then(sendRequest);
   };
 }
 

@@ -4,9 +4,9 @@ import {
   createDispatchedRoute,
   createDraftRoute,
   createReceivedShipment,
-  FAILURE,
   getShipment,
   loadBoxes,
+  recordFailure,
   recordProof,
 } from '../support/builders';
 import {renderAppAs} from '../support/renderApp';
@@ -84,7 +84,7 @@ describe('the boxes that a driver still holds', () => {
       })),
     });
     await recordProof(company.driver, stops[0]);
-    await recordProof(company.driver, stops[1], FAILURE);
+    await recordFailure(company.driver, stops[1]);
     await cancelShipment(company, stops[2].shipment);
     return company;
   }

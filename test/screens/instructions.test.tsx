@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {instructionEndpoints} from '@tramo/domain';
+import {createInstruction} from '../support/builders';
 import {startDriverApp} from '../support/driverApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
@@ -9,9 +9,7 @@ const LABEL =
 
 test("a long instruction shows in full on the driver's card and on the proof form", async () => {
   const company = await createTestCompany(realServer);
-  const {id} = await company.admin.request(instructionEndpoints.create, {
-    body: {label: LABEL},
-  });
+  const {id} = await createInstruction(company, {label: LABEL});
   const {app} = await startDriverApp(company, {
     shipments: [{instructionId: id}],
   });

@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {shipmentEndpoints} from '@tramo/domain';
 import {
   createDispatchedRoute,
+  createDispatchedStop,
   createShipment,
   getShipment,
   recordProof,
@@ -52,7 +53,7 @@ async function createShipmentByHand(trackingCode) {
 
 describe('live updates', () => {
   test('an open Dashboard shows a delivery when it is announced', async () => {
-    const [stop] = (await createDispatchedRoute(company)).stops;
+    const stop = await createDispatchedStop(company);
     const app = await renderAppAs(company.dispatcher);
     await screen.findByText('0 Delivered');
 

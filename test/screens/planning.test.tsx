@@ -18,7 +18,7 @@ async function openPlanForm() {
   return app;
 }
 
-test('gives no route to a driver who is unticked', async () => {
+test('gives no route to a driver who is deselected', async () => {
   await company.createActor('driver', {name: 'Olga Off'});
   await createDueShipments(company, [{}, {}]);
   const app = await openPlanForm();

@@ -52,10 +52,11 @@ test("the timeline shows the company's time", async () => {
 });
 
 test('an open screen follows a change of units', async () => {
-  await openShipment({weightLb: 22.046});
+  const app = await openShipment({weightLb: 22.046});
   await screen.findByText(/10\skg/);
 
-  await act(() => updateCompany(company, {unitSystem: 'imperial'}));
+  await updateCompany(company, {unitSystem: 'imperial'});
+  act(() => app.device.push.emitMessage({type: 'settings_changed'}));
 
   expect(await screen.findByText(/22.05\slb/)).toBeOnTheScreen();
 });

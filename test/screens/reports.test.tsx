@@ -37,7 +37,11 @@ test('the report exports to Excel', async () => {
 
   await app.pressButton('Export to Excel');
 
-  await waitFor(() => expect(app.phone.getState().sharedFiles).toHaveLength(1));
+  await waitFor(() =>
+    expect(app.phone.getState().sharedFiles).toMatchObject([
+      {name: expect.stringMatching(/\.xlsx$/)},
+    ]),
+  );
 });
 
 test('the Adjustments row says why it opens no shipments', async () => {

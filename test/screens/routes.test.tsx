@@ -1,12 +1,14 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {routeEndpoints, zoneEndpoints} from '@tramo/domain';
+import {routeEndpoints} from '@tramo/domain';
 import {
   createDispatchedRoute,
   createDraftRoute,
   createReceivedShipment,
+  createZone,
   DESTINATION,
   getRoute,
   getShipment,
+  listItems,
   offsetNorth,
   recordProof,
 } from '../support/builders';
@@ -21,19 +23,8 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-function createZone(name, defaultDriverId = company.driver.user.id) {
-  return company.admin.request(zoneEndpoints.create, {
-    body: {name, defaultDriverId},
-  });
-}
-
 function createNamedShipments(letters) {
   return [...letters].map(letter => ({recipientName: `Customer ${letter}`}));
-}
-
-async function listRoutes() {
-  return (await company.dispatcher.request(routeEndpoints.list, {query: {}}))
-    .items;
 }
 
 async function openBoard() {
@@ -50,7 +41,11 @@ async function openRoute(device = createTestDevice()) {
 
 describe('Routes board', () => {
   test("creates a selected zone's route for its default driver", async () => {
-    const zone = await createZone('North');
+    const zone = await createZone(company, {
+      name: 'North',
+      postalCodes: [],
+      defaultDriverId: company.driver.user.id,
+    });
     await createReceivedShipment(company, {zoneId: zone.id});
     await createReceivedShipment(company);
     const app = await openBoard();
@@ -59,7 +54,7 @@ describe('Routes board', () => {
     await app.pressButton('Create route');
     await screen.findByText('Optimize');
 
-    expect(await listRoutes()).toMatchObject([
+    expect(await listItems(company, routeEndpoints.list)).toMatchObject([
       {zoneName: 'North', driverName: 'Diego Driver', stopCount: 1},
     ]);
   });
@@ -105,7 +100,7 @@ describe('Route detail', () => {
     await app.pressButton('Delete route');
 
     expect(await screen.findByText('1 Received')).toBeOnTheScreen();
-    expect(await listRoutes()).toEqual([]);
+    expect(await listItems(company, routeEndpoints.list)).toEqual([]);
   });
 
   test('offers no action once another user deletes the route', async () => {

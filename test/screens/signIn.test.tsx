@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {userEndpoints} from '@tramo/domain';
 import {createProofQueue} from '@/shared/offline/createProofQueue';
-import {buildProof, createDispatchedRoute} from '../support/builders';
+import {buildProof, createDispatchedStop} from '../support/builders';
 import {createTestDevice, renderApp, renderAppAs} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
@@ -20,7 +20,7 @@ async function openSignOutSheet(app) {
 
 /** Returns an offline phone that holds one proof of the company's driver. */
 async function createDeviceWithQueuedProof(company) {
-  const [stop] = (await createDispatchedRoute(company)).stops;
+  const stop = await createDispatchedStop(company);
   const device = createTestDevice();
   device.phone.setState({isOnline: false});
   await createProofQueue(device).addCapture({

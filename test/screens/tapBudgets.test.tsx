@@ -86,8 +86,7 @@ test('delivering with a photo takes 4 taps', async () => {
   await app.pressControl('radio', 'Rita Recipient');
   await takePhoto(app);
   await app.pressButton('Save');
-  await waitForProofs();
-
+  expect(await waitForProofs()).toMatchObject([{photoUrl: expect.any(String)}]);
   expect(app.getTapCount()).toBe(4);
 });
 

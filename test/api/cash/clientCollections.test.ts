@@ -1,6 +1,5 @@
 import {
   cashEndpoints,
-  clientEndpoints,
   proofEndpoints,
   settlementEndpoints,
 } from '@tramo/domain';
@@ -8,6 +7,7 @@ import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   correctPayment,
+  createClient,
   createClosedSettlement,
   createDraftSettlement,
   createRate,
@@ -159,9 +159,7 @@ test('an unsettled payment follows its shipment to another client', async ({
   company,
 }) => {
   const {shipment} = await deliverForPayment(company);
-  const client = await company.admin.request(clientEndpoints.create, {
-    body: {name: 'Other'},
-  });
+  const client = await createClient(company, {name: 'Other'});
 
   await editShipment(company, shipment, {clientId: client.id});
 

@@ -1,4 +1,4 @@
-import {importEndpoints, pinEndpoints} from '@tramo/domain';
+import {pinEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -6,6 +6,7 @@ import {
   cancelShipment,
   createShipment,
   getShipment,
+  saveBatch,
   uploadFile,
 } from '../../support/builders.ts';
 import {
@@ -46,10 +47,7 @@ describe('the queue of doubtful pins', () => {
   test('can be limited to a saved import', async ({company}) => {
     await createShipment(company, CALLE_LUNA);
     const batch = await uploadBuildingRows(company);
-    await company.admin.request(importEndpoints.save, {
-      params: batch,
-      body: {},
-    });
+    await saveBatch(company, batch);
 
     const {items} = await company.dispatcher.request(
       pinEndpoints.listDoubtful,

@@ -1,4 +1,4 @@
-import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {shipmentEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -8,6 +8,7 @@ import {
   eraseRecipients,
   getShipment,
   listItems,
+  saveBatch,
   sendUndo,
   uploadFile,
   voidProof,
@@ -62,10 +63,7 @@ describe('reverting a learned pin', () => {
     );
     await voidProof(company, proof);
 
-    await company.admin.request(importEndpoints.save, {
-      params: batch,
-      body: {},
-    });
+    await saveBatch(company, batch);
 
     expect(batch.precisionCounts.street).toBe(1);
     expect((await listItems(company, shipmentEndpoints.list))[0]).toMatchObject(

@@ -1,12 +1,8 @@
 import {readFileSync} from 'node:fs';
-import {
-  companyEndpoints,
-  importEndpoints,
-  shipmentEndpoints,
-} from '@tramo/domain';
+import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {uploadFile} from '../../support/builders.ts';
+import {saveBatch, updateCompany, uploadFile} from '../../support/builders.ts';
 
 function readExport(name) {
   return {name, bytes: readFileSync(`test/fixtures/client-exports/${name}`)};
@@ -18,17 +14,14 @@ test.for(Object.keys(EXPECTED))(
   '%s saves the expected shipments',
   async (name, {company}) => {
     const {country, options = {}, shipments} = EXPECTED[name];
-    await company.admin.request(companyEndpoints.update, {body: {country}});
+    await updateCompany(company, {country});
     const batch = await uploadFile(company, readExport(name));
     await company.dispatcher.request(importEndpoints.update, {
       params: batch,
       body: options,
     });
 
-    await company.dispatcher.request(importEndpoints.save, {
-      params: batch,
-      body: {},
-    });
+    await saveBatch(company, batch);
 
     const {items} = await company.dispatcher.request(shipmentEndpoints.list);
     expect(items.reverse()).toMatchObject(shipments);

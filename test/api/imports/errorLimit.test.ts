@@ -1,7 +1,6 @@
-import {importEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {buildManifest, uploadFile} from '../../support/builders.ts';
+import {buildManifest, saveBatch, uploadFile} from '../../support/builders.ts';
 
 test('lists the first 200 errors, and counts all of them', async ({
   company,
@@ -18,10 +17,7 @@ test('lists the first 200 errors, and counts all of them', async ({
 
 test('lists an error that follows 200 resent rows', async ({company}) => {
   const codes = Array.from({length: 200}, (_, index) => `A${index}`);
-  await company.dispatcher.request(importEndpoints.save, {
-    params: await uploadFile(company, buildManifest(...codes)),
-    body: {},
-  });
+  await saveBatch(company, await uploadFile(company, buildManifest(...codes)));
 
   const {errors, resentRowCount} = await uploadFile(
     company,

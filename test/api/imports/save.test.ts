@@ -1,8 +1,4 @@
-import {
-  importEndpoints,
-  instructionEndpoints,
-  shipmentEndpoints,
-} from '@tramo/domain';
+import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
 import {saveLocationCorrection} from '@tramo/server/geocoding/companyPins.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -10,6 +6,7 @@ import {
   ADDRESS,
   buildCsv,
   buildManifest,
+  createInstruction,
   createShipment,
   createZone,
   readManifestFixture,
@@ -111,9 +108,7 @@ test('finds a zone and an instruction that were created after the upload', async
     name: 'Río Piedras',
     postalCodes: ['00925'],
   });
-  const instruction = await company.admin.request(instructionEndpoints.create, {
-    body: {label: 'Frágil'},
-  });
+  const instruction = await createInstruction(company, {label: 'Frágil'});
 
   await sendSave(company, batch);
 

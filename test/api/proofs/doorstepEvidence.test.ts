@@ -30,7 +30,7 @@ test('an instruction can require a scan of every box', async ({company}) => {
   expect(fields).toEqual(['scannedBoxIds']);
 });
 
-test('the proof records which boxes were scanned and which were ticked by hand', async ({
+test('the proof records which boxes were scanned and which had an unreadable label', async ({
   company,
 }) => {
   const stop = await createStopWithRule(company, {requireScan: true});

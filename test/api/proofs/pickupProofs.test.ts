@@ -1,4 +1,4 @@
-import {reviewEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {reviewEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -6,6 +6,7 @@ import {
   closeRouteOfStop,
   createDispatchedStop,
   createShipment,
+  editShipment,
   getShipment,
   getStop,
   listReviewTypes,
@@ -103,10 +104,7 @@ test('a collected box that the office deleted meanwhile is added again', async (
 }) => {
   const stop = await createPickupStop(company);
   await closeRouteOfStop(company, stop);
-  await company.dispatcher.request(shipmentEndpoints.update, {
-    params: stop.shipment,
-    body: {boxCount: 1},
-  });
+  await editShipment(company, stop.shipment, {boxCount: 1});
 
   await recordPickup(
     company.driver,

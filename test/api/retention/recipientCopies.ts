@@ -23,6 +23,7 @@ import {
   receiveBoxes,
   recordProof,
   routeShipments,
+  saveBatch,
   uploadFile,
   uploadImage,
   voidHandover,
@@ -66,10 +67,7 @@ async function importShipments(company, {name, street, phone, note, lat, lng}) {
       [code, name, `7 Calle ${street}`, phone, note, lat, lng].join(),
     ),
   );
-  await company.admin.request(importEndpoints.save, {
-    params: await uploadFile(company, file),
-    body: {},
-  });
+  await saveBatch(company, await uploadFile(company, file));
   await company.admin.request(importEndpoints.discard, {
     params: await uploadFile(company, file),
   });

@@ -12,6 +12,7 @@ import {test} from '../../support/apiTest.ts';
 import {
   buildCsv,
   buildManifest,
+  createClient,
   createFailedRoute,
   createReturnedStop,
   createShipment,
@@ -19,6 +20,7 @@ import {
   editShipment,
   getShipment,
   listItems,
+  saveBatch,
   updateCompany,
   uploadFile,
 } from '../../support/builders.ts';
@@ -42,7 +44,7 @@ async function importIntoNamedZone(company) {
     company,
     buildCsv('Tracking,Address,Zone', 'A1,254 Calle Luna,North'),
   );
-  await company.admin.request(importEndpoints.save, {params: batch, body: {}});
+  await saveBatch(company, batch);
   const [shipment] = await listItems(company, shipmentEndpoints.list);
   return {zone, shipment};
 }
@@ -214,9 +216,7 @@ describe('an inactive client', () => {
   });
 
   test("takes no other client's shipment", async ({company}) => {
-    const {id} = await company.admin.request(clientEndpoints.create, {
-      body: {name: 'Former', active: false},
-    });
+    const {id} = await createClient(company, {name: 'Former', active: false});
     const shipment = await createShipment(company);
 
     await expect(

@@ -111,12 +111,24 @@ test('a more specific rate per kilogram replaces the rate per pound', async ({
 });
 
 test.for([
-  [{unit: 'day', minWeightLb: 5}, 'rate_condition_not_allowed'],
-  [{unit: 'route', zoneIds: [randomUUID()]}, 'rate_condition_not_allowed'],
-  [{minWeightLb: 5, maxWeightLb: 5}, 'invalid_weight_band'],
-  [{zoneIds: [randomUUID()]}, 'not_found'],
-  [{clientId: randomUUID()}, 'not_found'],
-])('refuses invalid conditions, case %#', async ([fields, code], {company}) => {
+  [
+    'a weight band per day',
+    {unit: 'day', minWeightLb: 5},
+    'rate_condition_not_allowed',
+  ],
+  [
+    'a zone per route',
+    {unit: 'route', zoneIds: [randomUUID()]},
+    'rate_condition_not_allowed',
+  ],
+  [
+    'an empty weight band',
+    {minWeightLb: 5, maxWeightLb: 5},
+    'invalid_weight_band',
+  ],
+  ['an unknown zone', {zoneIds: [randomUUID()]}, 'not_found'],
+  ['an unknown client', {clientId: randomUUID()}, 'not_found'],
+])('refuses a rate with %s', async ([, fields, code], {company}) => {
   await expect(createRate(company, fields)).rejects.toThrow(code);
 });
 

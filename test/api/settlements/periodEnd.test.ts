@@ -187,9 +187,7 @@ test("a period's workbook has what was collected for each client, and the net", 
   });
   await closeClientSettlement(company);
 
-  const [, , collections] = Object.values(await exportWeek(company));
-
-  expect(collections).toMatchObject([
+  expect((await exportWeek(company)).Collections).toMatchObject([
     {Name: 'Acme', 'Net due from the client': -35.5},
   ]);
 });

@@ -1,8 +1,7 @@
-import {importEndpoints} from '@tramo/domain';
 import {refreshStatistics} from '@tramo/server/shipments/refreshStatistics.ts';
 import {expect, vi} from 'vitest';
 import {test} from '../../support/apiTest.ts';
-import {buildManifest, uploadFile} from '../../support/builders.ts';
+import {buildManifest, saveBatch, uploadFile} from '../../support/builders.ts';
 
 async function runsAnalyze({dependencies: {pool}}, company, newShipmentCount) {
   const query = vi.fn(statement => pool.query(statement));
@@ -27,10 +26,7 @@ test("leaves less than a tenth of a company's shipments to autovacuum", async ({
   company,
 }) => {
   const codes = Array.from({length: 1001}, (_, index) => `A${index}`);
-  await company.dispatcher.request(importEndpoints.save, {
-    params: await uploadFile(company, buildManifest(...codes)),
-    body: {},
-  });
+  await saveBatch(company, await uploadFile(company, buildManifest(...codes)));
 
   expect(await runsAnalyze(server, company, 100)).toBe(false);
 });

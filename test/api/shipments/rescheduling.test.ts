@@ -1,11 +1,11 @@
-import {shipmentEndpoints} from '@tramo/domain';
-import dayjs from 'dayjs';
+import {addDays, shipmentEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   createDispatchedStop,
   createDraftRoute,
   createShipment,
+  editShipment,
   getRoute,
   getShipment,
   getStop,
@@ -15,10 +15,7 @@ import {
   recordFailure,
   recordProof,
 } from '../../support/builders.ts';
-
-function getDateAfter({today}, dayCount) {
-  return dayjs(today).add(dayCount, 'day').format('YYYY-MM-DD');
-}
+import {getTomorrow} from '../../support/builders/estimates.ts';
 
 function sendServiceDate(
   company,
@@ -27,7 +24,7 @@ function sendServiceDate(
 ) {
   return company.dispatcher.send(shipmentEndpoints[command], {
     params: {id},
-    body: {serviceDate: getDateAfter(company, dayCount)},
+    body: {serviceDate: addDays(company.today, dayCount)},
   });
 }
 
@@ -41,7 +38,7 @@ describe.for(['reschedule', 'update'])('a later date sent to %s', command => {
 
     expect(body).toMatchObject({
       state: 'returned',
-      serviceDate: getDateAfter(company, 1),
+      serviceDate: getTomorrow(company),
       boxes: [{state: 'on_vehicle'}, {state: 'on_vehicle'}],
     });
     expect((await getStop(company, stop)).state).toBe('canceled');
@@ -65,7 +62,7 @@ describe.for(['reschedule', 'update'])('a later date sent to %s', command => {
     company,
   }) => {
     const route = await createDraftRoute(company, {
-      date: getDateAfter(company, 1),
+      date: getTomorrow(company),
     });
 
     const {body} = await sendServiceDate(company, route.stops[0].shipment, {
@@ -81,9 +78,9 @@ test('an edit of the date and the address is one notification', async ({
 }) => {
   const stop = await createDispatchedStop(company);
 
-  await company.dispatcher.request(shipmentEndpoints.update, {
-    params: stop.shipment,
-    body: {serviceDate: getDateAfter(company, 1), addressText: '9 Calle Sol'},
+  await editShipment(company, stop.shipment, {
+    serviceDate: getTomorrow(company),
+    addressText: '9 Calle Sol',
   });
 
   expect(await listNotificationTypes(company.driver)).toEqual([

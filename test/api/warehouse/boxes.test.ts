@@ -1,9 +1,10 @@
-import {shipmentEndpoints, warehouseEndpoints} from '@tramo/domain';
+import {warehouseEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   createDraftRoute,
   createShipment,
+  editShipment,
   getShipment,
   listBoxes,
 } from '../../support/builders.ts';
@@ -57,10 +58,7 @@ test('gives an added box the next barcode that is not in use', async ({
   await createShipment(company, {trackingCode: 'A1-2'});
   const shipment = await createShipment(company, {trackingCode: 'A1'});
 
-  const {boxes} = await company.dispatcher.request(shipmentEndpoints.update, {
-    params: shipment,
-    body: {boxCount: 3},
-  });
+  const {boxes} = await editShipment(company, shipment, {boxCount: 3});
 
   expect(boxes.map(box => box.barcode)).toEqual(['A1', 'A1-3', 'A1-4']);
 });

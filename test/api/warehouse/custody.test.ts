@@ -13,11 +13,11 @@ import {
   createDraftRoute,
   createReceivedShipment,
   createShipment,
-  FAILURE,
   getRoute,
   getShipment,
   leaveStopBehind,
   loadBoxes,
+  recordFailure,
   recordPickup,
   recordProof,
   routeShipments,
@@ -276,7 +276,7 @@ describe('the box of a shipment that was canceled on the road', () => {
       shipments: [{}, {trackingCode: 'FAILED'}, {trackingCode: 'PENDING'}],
     });
     await recordProof(company.driver, route.stops[0]);
-    await recordProof(company.driver, route.stops[1], FAILURE);
+    await recordFailure(company.driver, route.stops[1]);
 
     const boxes = listHeldBoxes(await getRoute(company, route));
 

@@ -7,6 +7,7 @@ import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   cancelShipment,
+  createClient,
   createDispatchedStop,
   createDraftRoute,
   createHeldShipment,
@@ -157,9 +158,7 @@ describe('a handover to a client', () => {
   });
 
   test("refuses another client's boxes, and moves none", async ({company}) => {
-    const {id: clientId} = await company.admin.request(clientEndpoints.create, {
-      body: {name: 'Other'},
-    });
+    const {id: clientId} = await createClient(company, {name: 'Other'});
     const shipments = [
       await createReceivedShipment(company),
       await createReceivedShipment(company, {clientId}),

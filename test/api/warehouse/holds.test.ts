@@ -13,6 +13,7 @@ import {
   createDispatchedStop,
   createHeldShipment,
   createReturnedStop,
+  editShipment,
   getRoute,
   getShipment,
   holdWrongAddresses,
@@ -156,6 +157,23 @@ describe('a failure whose next step is hold', () => {
   });
 });
 
+test('a reason that was renamed while the phone was offline still holds the shipment', async ({
+  company,
+}) => {
+  const {id} = await holdWrongAddresses(company);
+  const stop = await createDispatchedStop(company);
+  await company.admin.request(failureReasonEndpoints.update, {
+    params: {id},
+    body: {label: 'Bad address'},
+  });
+
+  await recordProof(company.driver, stop, WRONG_ADDRESS);
+
+  expect(await getShipment(company, stop.shipment)).toMatchObject({
+    hold: 'for_office',
+  });
+});
+
 describe('a held shipment', () => {
   test('returns to the board when it is released', async ({company}) => {
     const shipment = await createHeldShipment(company);
@@ -189,10 +207,7 @@ describe('a held shipment', () => {
   test('stays held when its address is edited', async ({company}) => {
     const shipment = await createHeldShipment(company);
 
-    await company.dispatcher.request(shipmentEndpoints.update, {
-      params: shipment,
-      body: {addressText: '10 Calle Sol'},
-    });
+    await editShipment(company, shipment, {addressText: '10 Calle Sol'});
 
     expect(await listReviewTypes(company)).toEqual(['held']);
   });

@@ -1,4 +1,4 @@
-import {importEndpoints, warehouseEndpoints} from '@tramo/domain';
+import {warehouseEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -7,6 +7,7 @@ import {
   createFailedRoute,
   createReceivedShipment,
   createShipment,
+  saveBatch,
   scanAtReceiving,
   uploadFile,
 } from '../../support/builders.ts';
@@ -28,10 +29,7 @@ async function saveManifest(company, trackingCodes, fields = {}) {
     buildManifest(...trackingCodes),
     fields,
   );
-  await company.dispatcher.request(importEndpoints.save, {
-    params: batch,
-    body: {},
-  });
+  await saveBatch(company, batch);
 }
 
 async function scanCodes(company, codes) {
