@@ -159,6 +159,21 @@ describe('Receiving', () => {
     await waitForPrintedFiles(app, ['A1-2.pdf']);
   });
 
+  test('does not record the label of a canceled print dialog as printed', async () => {
+    const {app, company, shipment} = await openReceiving();
+    app.phone.setState({printOutcome: 'canceled'});
+    await app.scanCode('A1-1');
+    await waitForPrintedFiles(app, ['A1-1.pdf']);
+
+    app.phone.setState({printOutcome: 'printed'});
+    await app.scanCode('A1-2');
+
+    await waitFor(async () => {
+      const {boxes} = await getShipment(company, shipment);
+      expect(boxes.map(box => box.labelPrinted)).toEqual([false, true, false]);
+    });
+  });
+
   test('undoes a mistaken receipt', async () => {
     const {app, company, shipment} = await openReceiving();
     await app.scanCode('A1-1');

@@ -1,4 +1,4 @@
-import {importEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {shipmentEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import yauzl from 'yauzl';
 import {test as apiTest} from '../../support/apiTest.ts';
@@ -17,6 +17,7 @@ import {
   getPastDate,
   handOverShipments,
   recordProof,
+  saveBatch,
   scanAtReceiving,
   uploadFile,
 } from '../../support/builders.ts';
@@ -38,11 +39,10 @@ async function listArchiveNames(bytes) {
 }
 
 async function saveManifest(company, ...trackingCodes) {
-  const {id} = await uploadFile(company, buildManifest(...trackingCodes));
-  return company.dispatcher.request(importEndpoints.save, {
-    params: {id},
-    body: {},
-  });
+  return saveBatch(
+    company,
+    await uploadFile(company, buildManifest(...trackingCodes)),
+  );
 }
 
 test("a day's archive holds one PDF for each of the client's proofs and handovers", async ({

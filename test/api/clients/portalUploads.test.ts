@@ -1,4 +1,3 @@
-import {utils, write} from '@e965/xlsx';
 import {
   dashboardEndpoints,
   importEndpoints,
@@ -14,9 +13,11 @@ import {
   buildManifest,
   createClient,
   createShipment,
+  editImportRow,
   listItems,
   uploadFile,
 } from '../../support/builders.ts';
+import {buildWorkbook} from '../../support/manifestParsing.ts';
 import {openPortal} from '../../support/pages.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 
@@ -31,21 +32,6 @@ function saveUpload({dispatcher}, {id}) {
 
 async function listAnnouncedUploads({dispatcher}) {
   return (await dispatcher.request(dashboardEndpoints.get)).openUploads;
-}
-
-function buildWorkbook(...sheetNames) {
-  const workbook = utils.book_new();
-  for (const name of sheetNames) {
-    utils.book_append_sheet(
-      workbook,
-      utils.aoa_to_sheet([
-        ['Tracking', 'Address'],
-        [`${name}1`, ADDRESS],
-      ]),
-      name,
-    );
-  }
-  return {name: 'orders.xlsx', bytes: write(workbook, {type: 'buffer'})};
 }
 
 test("an upload becomes an import in review for the user's own client", async ({
@@ -113,10 +99,7 @@ test("the client sees each unsaved row by its number in the file, without anothe
       `A4,${ADDRESS}`,
     ),
   );
-  await company.dispatcher.request(importEndpoints.updateRow, {
-    params: {id: upload.id, row: 4},
-    body: {excluded: true},
-  });
+  await editImportRow(company, upload, 4, {excluded: true});
   await saveUpload(company, upload);
 
   const {text} = await portal.getPage(`/uploads/${upload.id}`);
@@ -141,7 +124,11 @@ test('a workbook with several sheets asks for one, and then takes it', async ({
   company,
   portal,
 }) => {
-  const workbook = buildWorkbook('Monday', 'Tuesday');
+  const rows = [
+    ['Tracking', 'Address'],
+    ['A1', ADDRESS],
+  ];
+  const workbook = buildWorkbook({Monday: rows, Tuesday: rows});
 
   const {text} = await portal.uploadFile(workbook);
   await portal.uploadFile(workbook, {sheetName: 'Tuesday'});

@@ -1,10 +1,13 @@
-import {clientEndpoints, importEndpoints} from '@tramo/domain';
+import {importEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   ADDRESS,
   buildCsv,
+  createClient,
+  editImportRow,
   readManifestFixture,
+  saveBatch,
   uploadFile,
 } from '../../support/builders.ts';
 
@@ -85,9 +88,7 @@ test('asks another client again', async ({company}) => {
   await updateImport(company, await uploadFile(company, UNITLESS_FILE), {
     weightUnit: 'kg',
   });
-  const client = await company.admin.request(clientEndpoints.create, {
-    body: {name: 'Globex'},
-  });
+  const client = await createClient(company, {name: 'Globex'});
 
   const batch = await uploadFile(company, UNITLESS_FILE, {clientId: client.id});
 
@@ -183,10 +184,7 @@ test('keeps a correction on its order when item lines are merged', async ({
       `1002,${ADDRESS},Mug`,
     ),
   );
-  await company.dispatcher.request(importEndpoints.updateRow, {
-    params: {id: batch.id, row: 3},
-    body: {boxCount: 4},
-  });
+  await editImportRow(company, batch, 3, {boxCount: 4});
 
   expect(
     await confirmColumns(company, batch, [
@@ -204,10 +202,7 @@ test('keeps a correction on its order when item lines are merged', async ({
 test('includes a canceled order by hand', async ({company}) => {
   const batch = await uploadFile(company, buildFile('Status', 'Cancelled'));
 
-  const result = await company.dispatcher.request(importEndpoints.updateRow, {
-    params: {id: batch.id, row: 1},
-    body: {excluded: false},
-  });
+  const result = await editImportRow(company, batch, 1, {excluded: false});
 
   expect([batch.validRowCount, result.validRowCount]).toEqual([0, 1]);
 });
@@ -216,10 +211,10 @@ test('recognizes a file that was saved before, and not one that was only uploade
   company,
 }) => {
   await uploadFile(company, CODELESS_FILE);
-  const savedBatch = await company.dispatcher.request(importEndpoints.save, {
-    params: await uploadFile(company, CODELESS_FILE),
-    body: {},
-  });
+  const savedBatch = await saveBatch(
+    company,
+    await uploadFile(company, CODELESS_FILE),
+  );
 
   const batch = await uploadFile(company, CODELESS_FILE);
 

@@ -22,6 +22,7 @@ import {
   listItems,
   PONCE,
   recordProof,
+  saveBatch,
   sendCounterPayment,
   sendErasure,
   uploadFile,
@@ -141,7 +142,7 @@ test("a saved import keeps the other recipients' rows", async ({company}) => {
       'B1,Beto Mar,9 Calle Sol',
     ),
   );
-  await company.admin.request(importEndpoints.save, {params: batch, body: {}});
+  await saveBatch(company, batch);
   const [shipment] = await listItems(company, shipmentEndpoints.list, {
     search: 'Ana',
   });

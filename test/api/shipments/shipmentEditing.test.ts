@@ -1,8 +1,4 @@
-import {
-  clientEndpoints,
-  instructionEndpoints,
-  shipmentEndpoints,
-} from '@tramo/domain';
+import {shipmentEndpoints} from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
@@ -19,6 +15,7 @@ import {
   receiveBoxes,
   recordProof,
   sendEdit,
+  setDefaultInstruction,
 } from '../../support/builders.ts';
 
 function sendCancellation(actor, shipment, body = {reason: 'withdrawn'}) {
@@ -38,13 +35,7 @@ test("refuses a tracking code that equals another shipment's box barcode", async
 test("a shipment without an instruction shows its client's default", async ({
   company,
 }) => {
-  const {id} = await company.admin.request(instructionEndpoints.create, {
-    body: {label: 'Photo at the door'},
-  });
-  await company.admin.request(clientEndpoints.update, {
-    params: company.client,
-    body: {defaultInstructionId: id},
-  });
+  await setDefaultInstruction(company, 'Photo at the door');
 
   expect((await createShipment(company)).instructionLabel).toBe(
     'Photo at the door',

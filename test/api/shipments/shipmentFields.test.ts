@@ -1,14 +1,11 @@
-import {
-  importEndpoints,
-  shipmentEndpoints,
-  warehouseEndpoints,
-} from '@tramo/domain';
+import {shipmentEndpoints, warehouseEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   buildManifest,
   createShipment,
   listItems,
+  saveBatch,
   sendEdit,
   uploadFile,
 } from '../../support/builders.ts';
@@ -82,10 +79,7 @@ test.for([undefined, ' '])(
 test('an imported shipment names its import', async ({company}) => {
   const batch = await uploadFile(company, buildManifest('A1'));
 
-  await company.dispatcher.request(importEndpoints.save, {
-    params: batch,
-    body: {},
-  });
+  await saveBatch(company, batch);
 
   expect(await listItems(company, shipmentEndpoints.list)).toMatchObject([
     {trackingCode: 'A1', importId: batch.id},
