@@ -21,17 +21,15 @@ export function createSampleClock({setTime}: LocalServer): SampleClock {
   const startOfToday = Date.parse(
     `${getLocalDate(new Date(), SAMPLE_TIME_ZONE)}T00:00${UTC_OFFSET}`,
   );
-  // Before 11:00 the morning is compressed, so that no event lies in the future.
-  const todayScale = Math.min(
-    1,
-    (Date.now() - startOfToday) / (SAMPLE_END_MINUTE * MINUTE_MS),
-  );
+  // The morning ends now: before 11:00 it is compressed, and afterwards it is delayed.
+  const currentMinute = (Date.now() - startOfToday) / MINUTE_MS;
+  const todayScale = Math.min(1, currentMinute / SAMPLE_END_MINUTE);
+  const delayMinutes = Math.max(0, currentMinute - SAMPLE_END_MINUTE);
   let minute = 0;
 
   function getTime(): Date {
-    return new Date(
-      startOfToday + minute * MINUTE_MS * (minute > 0 ? todayScale : 1),
-    );
+    const realMinute = minute > 0 ? minute * todayScale + delayMinutes : minute;
+    return new Date(startOfToday + realMinute * MINUTE_MS);
   }
 
   function setMinute(nextMinute: number): void {

@@ -28,7 +28,9 @@ import type {SampleCompany} from './seedCompany.ts';
 
 /** About 30 m. */
 const MAX_GPS_ERROR_DEGREES = 0.0003;
-const FAILURE_RATE = 0.05;
+/** The average. */
+export const MINUTES_PER_VISIT = 3.5;
+const FAILURE_RATE = 0.03;
 const NOBODY_HOME = getElement(DEFAULT_FAILURE_REASONS.es, 0);
 
 /** Assigned by stop number. */
@@ -148,7 +150,7 @@ export async function recordSampleProof(
   {id, seq, shipment, proofRules}: Stop,
   overrides: Partial<NewProof> = {},
 ): Promise<Proof> {
-  clock.advanceMinutes(2 + 3 * getRandom());
+  clock.advanceMinutes(MINUTES_PER_VISIT * (0.5 + getRandom()));
   const api = getApi(driver);
   const {lat, lng} = getCoordinates(shipment) ?? SAMPLE_DEPOT;
   const isSuccess = overrides.kind !== 'failed';
@@ -180,12 +182,12 @@ export async function recordSampleProof(
   return runCommandAs(driver, context => recordProof(context, proof));
 }
 
-/** Records a proof for each stop, and returns the few stops whose visit fails. */
+/** Records a proof for each stop, and returns the shipments of the few visits that fail. */
 export async function visitStops(
   company: SampleCompany,
   driver: LoginName,
   stops: Stop[],
-): Promise<Stop[]> {
+): Promise<ShipmentWithBoxes[]> {
   const failedStops = stops.filter(() => company.getRandom() < FAILURE_RATE);
   for (const stop of stops) {
     await recordSampleProof(
@@ -195,7 +197,7 @@ export async function visitStops(
       failedStops.includes(stop) ? {kind: 'failed', reason: NOBODY_HOME} : {},
     );
   }
-  return failedStops;
+  return failedStops.map(stop => stop.shipment);
 }
 
 /** Closes the route, whose driver hands in all their cash but `shortage`. */

@@ -69,6 +69,7 @@ export async function seedEmptyDatabase({
     await seedPastWork(company);
     await seedIntegrations(company);
     await seedPrices(company);
+    await seedAdministration(company);
     await seedWarehouse(company);
     await seedExceptions(company);
     await seedMorning(company);
@@ -78,7 +79,6 @@ export async function seedEmptyDatabase({
     await seedCustody(company);
     await seedImports(company);
     await seedPortal(company, server.url);
-    await seedAdministration(company);
   } finally {
     await server.stopServer();
   }

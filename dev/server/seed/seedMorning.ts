@@ -2,7 +2,12 @@ import type {ShipmentWithBoxes} from '@tramo/domain';
 import {NEIGHBORHOODS} from '../../sample/streetGrid.ts';
 import {loadInBulk, receiveInBulk} from './bulkScans.ts';
 import {getNeighborhood, type DriverName} from './sampleDrivers.ts';
-import {dispatchShipments, planRoute, visitStops} from './sampleOperations.ts';
+import {
+  dispatchShipments,
+  MINUTES_PER_VISIT,
+  planRoute,
+  visitStops,
+} from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
 import type {SampleCompany} from './seedCompany.ts';
 
@@ -38,8 +43,11 @@ async function createReceivedShipments(
 export async function seedMorning(company: SampleCompany): Promise<void> {
   for (const [driver, stopCount, visitedStopCount] of DISPATCHED_ROUTES) {
     const shipments = await createReceivedShipments(company, driver, stopCount);
-    company.clock.setLocalTime('08:45');
+    company.clock.setLocalTime('09:10');
     const {stops} = await dispatchShipments(company, driver, shipments);
+    // Each driver's latest visit is at about 10:30.
+    company.clock.setLocalTime('10:30');
+    company.clock.advanceMinutes(-visitedStopCount * MINUTES_PER_VISIT);
     await visitStops(company, driver, stops.slice(0, visitedStopCount));
   }
 

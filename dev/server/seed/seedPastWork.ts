@@ -6,13 +6,14 @@ import {
   settlementEndpoints,
   shipmentEndpoints,
   type PartyKey,
+  type ShipmentWithBoxes,
 } from '@tramo/domain';
 import {receiveInBulk} from './bulkScans.ts';
 import {DRIVERS, getNeighborhood, type DriverName} from './sampleDrivers.ts';
 import {
   closeRouteWithDeposit,
   dispatchShipments,
-  recordSampleProof,
+  receiveShipments,
   visitStops,
 } from './sampleOperations.ts';
 import {createSampleShipments} from './sampleShipments.ts';
@@ -30,23 +31,20 @@ const DAYS_PER_ANALYZE = 11;
 /** The stops of a route, from Sunday to Saturday. Past days are lighter than today, because each stop delays the first start. */
 const STOP_COUNTS_BY_WEEKDAY = [0, 17, 14, 12, 13, 16, 6];
 
-async function completeRoute(
+/** Sends the shipments out, and those that come back again, until all are delivered. */
+async function deliverShipments(
   company: SampleCompany,
   driver: DriverName,
-  stopCount: number,
+  shipments: ShipmentWithBoxes[],
 ): Promise<void> {
-  const shipments = await createSampleShipments(
-    company,
-    getNeighborhood(driver),
-    stopCount,
-  );
-  await receiveInBulk(company, shipments);
   const {id, stops} = await dispatchShipments(company, driver, shipments);
-  const failedStops = await visitStops(company, driver, stops);
-  for (const stop of failedStops) {
-    await recordSampleProof(company, driver, stop);
-  }
+  const failedShipments = await visitStops(company, driver, stops);
   await closeRouteWithDeposit(company, id, driver === 'luis' ? '12.35' : '0');
+  if (failedShipments.length > 0) {
+    company.clock.advanceMinutes(150);
+    await receiveShipments(company, failedShipments);
+    await deliverShipments(company, driver, failedShipments);
+  }
 }
 
 /** The drivers take turns. */
@@ -56,14 +54,21 @@ async function completeDay(
 ): Promise<void> {
   const {clock, getRandom} = company;
   for (let index = 0; index < ROUTES_PER_DAY; index++) {
-    clock.setLocalTime('13:30', daysAgo);
+    clock.setLocalTime('14:20', daysAgo);
     const weekday = new Date(clock.getDate()).getUTCDay();
     const stopCount = Math.round(
       getElement(STOP_COUNTS_BY_WEEKDAY, weekday) * (0.8 + 0.4 * getRandom()),
     );
     const turn = (daysAgo * ROUTES_PER_DAY + index) % DRIVERS.length;
     if (stopCount > 0) {
-      await completeRoute(company, getElement(DRIVERS, turn), stopCount);
+      const driver = getElement(DRIVERS, turn);
+      const shipments = await createSampleShipments(
+        company,
+        getNeighborhood(driver),
+        stopCount,
+      );
+      await receiveInBulk(company, shipments);
+      await deliverShipments(company, driver, shipments);
     }
   }
 }

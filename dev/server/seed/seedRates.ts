@@ -50,6 +50,7 @@ const CLIENT_RATES: PriceList[] = [
     ['package', '19.00'],
     ['lb', '0.125'],
   ],
+  [['package', '11.00']],
 ];
 
 /** Gives the drivers and the clients their basic rates, and returns those parties. */
