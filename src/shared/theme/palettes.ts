@@ -10,6 +10,8 @@ export interface Palette extends Record<Tone, string> {
   card: string;
   inset: string;
   border: string;
+  /** An empty field shows only by its border, which needs a contrast of 3:1. */
+  fieldBorder: string;
   text: string;
   muted: string;
   header: string;
@@ -46,6 +48,7 @@ export const PALETTES: Record<Palette['colorScheme'], Palette> = {
     card: '#FFFFFF',
     inset: '#E8EDF4',
     border: '#D9E1EB',
+    fieldBorder: '#828F9E',
     text: '#1C2A36',
     muted: '#566470',
     header: '#17488F',
@@ -86,6 +89,7 @@ export const PALETTES: Record<Palette['colorScheme'], Palette> = {
     card: '#17202B',
     inset: '#101822',
     border: '#2B3948',
+    fieldBorder: '#5E7085',
     text: '#F1F4F8',
     muted: '#9AA8B5',
     header: '#14305C',

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {PixelRatio, Text, type TextProps} from 'react-native';
 import type {ColorName} from '@/shared/theme/palettes';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {
@@ -21,6 +21,7 @@ export function AppText({
   weight = 'regular',
   color = 'text',
   align,
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -32,6 +33,11 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
+      // Enlarged text gets more lines, so that as much of it shows.
+      numberOfLines={
+        numberOfLines &&
+        Math.ceil(numberOfLines * Math.min(PixelRatio.getFontScale(), maxScale))
+      }
       {...textProps}
       style={[
         TEXT_SIZE[size],

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_HEIGHT.badge,
     paddingHorizontal: SPACING.sm + 2,
-    borderRadius: RADIUS.pill,
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
   },
 });

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
+import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import type {ColorName} from '@/shared/theme/palettes';
 import {createStyleHook, usePalette} from '@/shared/theme/themeHooks';
 import {MIN_HEIGHT, RADIUS, SPACING} from '@/shared/theme/tokens';
@@ -15,7 +16,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shows progress in place of the icon, and ignores presses. */
   isBusy?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a row equally with its siblings. Enlarged text then takes the icon's room. */
   fill?: boolean;
 }
 
@@ -33,6 +34,7 @@ export function Button({
   const isSolid = variant === 'primary' || variant === 'danger';
   const enabledColor: ColorName = isSolid ? 'onSolid' : 'brand';
   const color = disabled ? 'muted' : enabledColor;
+  const visibleIcon = fill && isTextEnlarged() ? undefined : icon;
 
   return (
     <Touchable
@@ -49,7 +51,9 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={palette[color]} />
       ) : (
-        icon && <Icon name={icon} size={isSolid ? 24 : 20} color={color} />
+        visibleIcon && (
+          <Icon name={visibleIcon} size={isSolid ? 24 : 20} color={color} />
+        )
       )}
       <AppText
         size={isSolid ? 'subtitle' : 'body'}

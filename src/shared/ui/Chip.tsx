@@ -44,6 +44,7 @@ const useStyles = createStyleHook(palette => ({
     maxWidth: '100%',
     minHeight: MIN_HEIGHT.control,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderColor: palette.border,
     borderRadius: RADIUS.pill,

@@ -77,7 +77,7 @@ export const useFieldStyles = createStyleHook(palette => ({
     minHeight: MIN_HEIGHT.control,
     paddingHorizontal: SPACING.md,
     borderWidth: 1,
-    borderColor: palette.border,
+    borderColor: palette.fieldBorder,
     borderRadius: RADIUS.control,
     backgroundColor: palette.card,
   },

@@ -1,4 +1,6 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
@@ -33,7 +35,7 @@ export function PickerField({
           Boolean(fieldProps.error) && fieldStyles.invalid,
         ]}>
         {icon && <Icon name={icon} size={22} />}
-        <Column fill>
+        <Column fill style={styles.value}>
           <AppText color={valueText ? 'text' : 'muted'} numberOfLines={1}>
             {valueText ?? placeholder ?? fieldProps.label}
           </AppText>
@@ -43,3 +45,5 @@ export function PickerField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({value: {paddingVertical: SPACING.xs}});

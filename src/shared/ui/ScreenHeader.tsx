@@ -9,6 +9,9 @@ import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Column, Row} from './layout';
 
+/** The header does not scroll, so its growth would take the content's room. */
+const MAX_FONT_SCALE = 1.15;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -47,17 +50,22 @@ export function ScreenHeader({
             onPress={() => navigation.goBack()}
           />
         )}
-        <Column fill>
+        <Column fill style={styles.titles}>
           <AppText
             role="heading"
             size="title"
             weight="bold"
             color="onHeader"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             numberOfLines={1}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText size="small" color="onHeader" numberOfLines={1}>
+            <AppText
+              size="small"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              numberOfLines={1}>
               {subtitle}
             </AppText>
           ) : null}
@@ -72,5 +80,6 @@ export function ScreenHeader({
 const useStyles = createStyleHook(palette => ({
   header: {backgroundColor: palette.header},
   bar: {minHeight: MIN_HEIGHT.header, paddingHorizontal: SPACING.xs},
+  titles: {paddingVertical: SPACING.xs, paddingRight: SPACING.xs},
   bottom: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
 }));

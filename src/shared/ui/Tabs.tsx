@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
+import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {MIN_HEIGHT, SPACING} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
@@ -34,7 +35,11 @@ export function Tabs<Value extends string>({
               aria-label={tab.label}
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              style={[styles.tab, isSelected && styles.selected]}>
+              style={[
+                styles.tab,
+                isTextEnlarged() && styles.stacked,
+                isSelected && styles.selected,
+              ]}>
               <AppText weight="medium" color={isSelected ? 'brand' : 'muted'}>
                 {tab.label}
               </AppText>
@@ -70,5 +75,6 @@ const useStyles = createStyleHook(palette => ({
     borderBottomWidth: 3,
     borderColor: palette.card,
   },
+  stacked: {flexDirection: 'column', gap: 0, paddingVertical: SPACING.xs},
   selected: {borderColor: palette.brand},
 }));

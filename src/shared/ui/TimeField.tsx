@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {RADIUS} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
@@ -42,7 +43,11 @@ function ChoiceGrid({
             role="radio"
             aria-checked={choice === value}
             onPress={() => onChange(choice)}
-            style={[styles.cell, choice === value && styles.selectedCell]}>
+            style={[
+              styles.cell,
+              isTextEnlarged() && styles.wideCell,
+              choice === value && styles.selectedCell,
+            ]}>
             <AppText
               size="small"
               weight="medium"
@@ -132,5 +137,7 @@ const useStyles = createStyleHook(palette => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.inset,
   },
+  // Three cells per row.
+  wideCell: {flexBasis: '30%'},
   selectedCell: {backgroundColor: palette.brand},
 }));

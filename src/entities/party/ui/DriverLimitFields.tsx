@@ -2,8 +2,8 @@ import type {DriverLimits} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormField, FormNumberField} from '@/shared/ui/formFields';
-import {Column, Row} from '@/shared/ui/layout';
 import {TimeField} from '@/shared/ui/TimeField';
 
 const SHIFT_FIELDS = ['shiftStart', 'shiftEnd'] as const;
@@ -23,21 +23,19 @@ export function ShiftFields({
   const {t} = useTranslation();
   const {control} = useFormContext<DriverLimits>();
   return (
-    <Row align="flex-start">
+    <FieldRow>
       {SHIFT_FIELDS.map(name => (
-        <Column key={name} fill>
-          <FormField control={control} name={name}>
-            {field => (
-              <TimeField
-                {...field}
-                label={t(`driverLimits.${name}`)}
-                placeholder={placeholder}
-              />
-            )}
-          </FormField>
-        </Column>
+        <FormField key={name} control={control} name={name}>
+          {field => (
+            <TimeField
+              {...field}
+              label={t(`driverLimits.${name}`)}
+              placeholder={placeholder}
+            />
+          )}
+        </FormField>
       ))}
-    </Row>
+    </FieldRow>
   );
 }
 

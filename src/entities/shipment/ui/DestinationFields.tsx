@@ -2,8 +2,8 @@ import type {Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormTextField} from '@/shared/ui/formFields';
-import {Column, Row} from '@/shared/ui/layout';
 
 type Destination = Pick<
   Shipment,
@@ -29,24 +29,20 @@ export function DestinationFields(): ReactElement {
         placeholder={t('shipmentForm.addressHint')}
         autoCapitalize="words"
       />
-      <Row align="flex-start">
-        <Column fill>
-          <FormTextField
-            control={control}
-            name="postalCode"
-            label={t('shipmentField.postalCode')}
-            autoCapitalize="characters"
-          />
-        </Column>
-        <Column fill>
-          <FormTextField
-            control={control}
-            name="phone"
-            label={t('shipmentField.phone')}
-            inputMode="tel"
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="postalCode"
+          label={t('shipmentField.postalCode')}
+          autoCapitalize="characters"
+        />
+        <FormTextField
+          control={control}
+          name="phone"
+          label={t('shipmentField.phone')}
+          inputMode="tel"
+        />
+      </FieldRow>
     </>
   );
 }

@@ -183,7 +183,7 @@ main,
   align-items: center;
 }
 .inline > .lines {
-  flex-basis: 200px;
+  flex-basis: 12.5rem;
 }
 .columns {
   display: grid;
@@ -261,6 +261,13 @@ main,
   color: inherit;
   text-decoration: none;
 }
+.row:has(> .end) {
+  flex-wrap: wrap;
+  row-gap: 4px;
+}
+.cells {
+  flex-basis: 9rem;
+}
 .end {
   display: flex;
   flex: none;
@@ -276,7 +283,7 @@ dd {
 
 .figures {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(104px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(6.5rem, 1fr));
   gap: 8px;
 }
 .figure {
@@ -310,7 +317,7 @@ form.inline {
 }
 label {
   display: grid;
-  flex: 100 1 130px;
+  flex: 100 1 8.125rem;
   gap: 4px;
   font-size: 0.875rem;
   font-weight: 500;

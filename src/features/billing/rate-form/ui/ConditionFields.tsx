@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {RECORD_ICONS} from '@/entities/company/model/recordIcons';
 import {useOutcomeOptions} from '@/entities/settlement/model/useOutcomeOptions';
 import {ClientField} from '@/entities/party/ui/PartyFields';
+import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormNumberField} from '@/shared/ui/formFields';
-import {Column, Row} from '@/shared/ui/layout';
 import {MultiSelectField} from '@/shared/ui/MultiSelectField';
 import {Section} from '@/shared/ui/Section';
 import type {RateForm} from '../model/useRateForm';
@@ -63,19 +63,18 @@ export function ConditionFields({
           </FormField>
         )}
         {!excludedConditions.includes('minWeightLb') && (
-          <Row align="flex-start">
+          <FieldRow>
             {WEIGHT_BOUNDS.map(bound => (
-              <Column key={bound} fill>
-                <FormNumberField
-                  control={control}
-                  name={`${bound}Lb`}
-                  measure="weightLb"
-                  label={t(`rateConditions.${bound}`)}
-                  placeholder={t('rateConditions.anyWeight')}
-                />
-              </Column>
+              <FormNumberField
+                key={bound}
+                control={control}
+                name={`${bound}Lb`}
+                measure="weightLb"
+                label={t(`rateConditions.${bound}`)}
+                placeholder={t('rateConditions.anyWeight')}
+              />
             ))}
-          </Row>
+          </FieldRow>
         )}
         {(unit === 'box' || isMeasureUnit(unit)) && (
           <FormNumberField

@@ -1,11 +1,8 @@
 import {COLUMN_FIELDS, type ColumnField} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import {Badge} from '@/shared/ui/Badge';
-import {Icon} from '@/shared/ui/Icon';
-import {Row} from '@/shared/ui/layout';
 import {ListRow} from '@/shared/ui/ListRow';
 import {OptionSheet} from '@/shared/ui/OptionSheet';
 
@@ -35,15 +32,10 @@ export function ColumnRow({
         title={header}
         subtitle={sample}
         trailing={
-          <Row gap="xs" style={styles.field}>
-            <View style={styles.badge}>
-              <Badge
-                tone={field ? 'brand' : 'neutral'}
-                label={getFieldLabel(field)}
-              />
-            </View>
-            <Icon name="menu-down" />
-          </Row>
+          <Badge
+            tone={field ? 'brand' : 'neutral'}
+            label={getFieldLabel(field)}
+          />
         }
         onPress={sheet.open}
       />
@@ -62,8 +54,3 @@ export function ColumnRow({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {maxWidth: '100%'},
-  badge: {flexShrink: 1},
-});

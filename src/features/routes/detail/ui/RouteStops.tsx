@@ -15,6 +15,7 @@ import {DepotNotice} from '@/entities/route/ui/DepotNotice';
 import {FinishLine} from '@/entities/route/ui/EstimateTexts';
 import {RouteMap} from '@/entities/route/ui/RouteMap';
 import {useSheetGroup} from '@/shared/lib/useSheetGroup';
+import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import {RowCard} from '@/shared/ui/Card';
 import {EmptyState} from '@/shared/ui/EmptyState';
 import {Icon} from '@/shared/ui/Icon';
@@ -30,6 +31,8 @@ import {StopSheets, type StopSheetName} from './StopSheets';
 import {UnseenChangesBanner} from './UnseenChangesBanner';
 
 const MAP_HEIGHT_RATIO = 0.29;
+/** With enlarged text, the footer and the rows need more of the screen. */
+const SHORT_MAP_HEIGHT_RATIO = 0.2;
 
 interface RouteStopsProps {
   route: Route;
@@ -106,7 +109,10 @@ export function RouteStops({
     <>
       <RouteMap
         route={route}
-        height={height * MAP_HEIGHT_RATIO}
+        height={
+          height *
+          (isTextEnlarged() ? SHORT_MAP_HEIGHT_RATIO : MAP_HEIGHT_RATIO)
+        }
         selectedStopId={selectedStopId ?? nextStop?.id}
         onSelectStop={revealStop}
       />

@@ -11,16 +11,14 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {createStyleHook} from '@/shared/theme/themeHooks';
-import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {CollapsingOptionList} from '@/shared/ui/CollapsingOptionList';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
+import {FigureCard} from '@/shared/ui/FigureCard';
 import {Icon} from '@/shared/ui/Icon';
-import {Divider, Row} from '@/shared/ui/layout';
-import {Metric} from '@/shared/ui/Metric';
+import {Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import type {SheetProps} from '@/shared/ui/Sheet';
 import {useTransfer} from '../model/useTransfer';
@@ -31,27 +29,27 @@ const PLACEMENTS = [...STOP_POSITIONS, 'newRoute'] as const;
 
 function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const weightUnit = SYSTEM_UNITS[useFormatters().unitSystem].weightLb;
+  const {formatNumber, unitSystem} = useFormatters();
+  const weightUnit = SYSTEM_UNITS[unitSystem].weightLb;
   const weightLb = sumBy(stops, stop => stop.shipment.weightLb);
   const boxCount = sumBy(stops, stop => stop.shipment.boxCount);
   return (
-    <Row justify="space-evenly" style={styles.totals}>
-      <Metric
-        value={stops.length}
-        label={t('transfer.stopUnit', {count: stops.length})}
-      />
-      <Divider vertical />
-      <Metric
-        value={boxCount}
-        label={t('transfer.boxUnit', {count: boxCount})}
-      />
-      <Divider vertical />
-      <Metric
-        value={Math.round(convertToUnit(weightLb, weightUnit))}
-        label={MEASURE_UNITS[weightUnit].symbol}
-      />
-    </Row>
+    <FigureCard
+      figures={[
+        {
+          value: formatNumber(stops.length),
+          label: t('transfer.stopUnit', {count: stops.length}),
+        },
+        {
+          value: formatNumber(boxCount),
+          label: t('transfer.boxUnit', {count: boxCount}),
+        },
+        {
+          value: formatNumber(Math.round(convertToUnit(weightLb, weightUnit))),
+          label: MEASURE_UNITS[weightUnit].symbol,
+        },
+      ]}
+    />
   );
 }
 
@@ -138,11 +136,3 @@ export function TransferSheet({
     </ConfirmSheet>
   );
 }
-
-const useStyles = createStyleHook(palette => ({
-  totals: {
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.inset,
-  },
-}));

@@ -4,8 +4,8 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ZoneField} from '@/entities/company/ui/ZoneField';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
+import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormField} from '@/shared/ui/formFields';
-import {Column, Row} from '@/shared/ui/layout';
 import {MoreOptions} from '@/shared/ui/MoreOptions';
 import {TimeField} from '@/shared/ui/TimeField';
 import type {ShipmentValues} from '../model/useShipmentEditForm';
@@ -22,35 +22,31 @@ export function OptionalFields({currency}: {currency: string}): ReactElement {
   return (
     <MoreOptions
       isInitiallyOpen={Boolean(windowStart ?? windowEnd ?? collectAmount)}>
-      <Row align="flex-start">
-        <Column fill>
-          <FormField control={control} name="windowStart">
-            {field => (
-              <TimeField
-                {...field}
-                label={t('shipmentField.windowStart')}
-                placeholder={t('visitTerms.anyTime')}
-              />
-            )}
-          </FormField>
-        </Column>
-        <Column fill>
-          <FormField control={control} name="windowEnd">
-            {field => (
-              <TimeField
-                {...field}
-                label={t('shipmentField.windowEnd')}
-                placeholder={t('visitTerms.anyTime')}
-                error={
-                  isWindowOrdered({windowStart, windowEnd})
-                    ? field.error
-                    : t('visitTerms.reversedWindow')
-                }
-              />
-            )}
-          </FormField>
-        </Column>
-      </Row>
+      <FieldRow>
+        <FormField control={control} name="windowStart">
+          {field => (
+            <TimeField
+              {...field}
+              label={t('shipmentField.windowStart')}
+              placeholder={t('visitTerms.anyTime')}
+            />
+          )}
+        </FormField>
+        <FormField control={control} name="windowEnd">
+          {field => (
+            <TimeField
+              {...field}
+              label={t('shipmentField.windowEnd')}
+              placeholder={t('visitTerms.anyTime')}
+              error={
+                isWindowOrdered({windowStart, windowEnd})
+                  ? field.error
+                  : t('visitTerms.reversedWindow')
+              }
+            />
+          )}
+        </FormField>
+      </FieldRow>
       <FormField control={control} name="collectAmount">
         {field => (
           <AmountField
