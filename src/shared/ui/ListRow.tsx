@@ -1,16 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {PixelRatio, View} from 'react-native';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {MIN_HEIGHT, SPACING} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
-import {Column} from './layout';
 import {Touchable} from './Touchable';
 
 const SELECTION_ICONS = {
   checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
   radio: {checked: 'radiobox-marked', unchecked: 'radiobox-blank'},
 } as const;
+
+/** At a font scale of 1. A `trailing` that leaves the text less goes below it. */
+const MIN_TEXT_WIDTH = 108;
 
 interface ListRowProps {
   title: string;
@@ -46,27 +48,33 @@ export function ListRow({
         />
       )}
       {leading}
-      <Column fill>
-        <AppText weight="medium" numberOfLines={onPress && 2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText size="small" color="muted" numberOfLines={onPress && 3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View
+          style={[
+            styles.texts,
+            {flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale()},
+          ]}>
+          <AppText weight="medium" numberOfLines={onPress && 2}>
+            {title}
           </AppText>
-        ) : null}
-      </Column>
-      {trailing ? (
-        <View style={styles.trailing}>
-          {typeof trailing === 'string' ? (
-            <AppText size="small" color="muted" align="right">
-              {trailing}
+          {subtitle ? (
+            <AppText size="small" color="muted" numberOfLines={onPress && 3}>
+              {subtitle}
             </AppText>
-          ) : (
-            trailing
-          )}
+          ) : null}
         </View>
-      ) : null}
+        {trailing ? (
+          <View style={styles.trailing}>
+            {typeof trailing === 'string' ? (
+              <AppText size="small" color="muted" align="right">
+                {trailing}
+              </AppText>
+            ) : (
+              trailing
+            )}
+          </View>
+        ) : null}
+      </View>
     </>
   );
 
@@ -100,6 +108,15 @@ const useStyles = createStyleHook(palette => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  trailing: {maxWidth: '45%', alignItems: 'flex-end'},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  texts: {flexGrow: 1, flexShrink: 1},
+  trailing: {maxWidth: '50%', alignItems: 'flex-end'},
   selected: {backgroundColor: palette.soft.brand},
 }));

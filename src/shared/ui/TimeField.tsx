@@ -2,9 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import {createStyleHook} from '@/shared/theme/themeHooks';
-import {RADIUS} from '@/shared/theme/tokens';
+import {RADIUS, SPACING} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Row} from './layout';
@@ -43,11 +42,7 @@ function ChoiceGrid({
             role="radio"
             aria-checked={choice === value}
             onPress={() => onChange(choice)}
-            style={[
-              styles.cell,
-              isTextEnlarged() && styles.wideCell,
-              choice === value && styles.selectedCell,
-            ]}>
+            style={[styles.cell, choice === value && styles.selectedCell]}>
             <AppText
               size="small"
               weight="medium"
@@ -128,16 +123,15 @@ export function TimeField({
 }
 
 const useStyles = createStyleHook(palette => ({
-  // Four cells per row.
+  // Four cells per row, or fewer with enlarged text.
   cell: {
-    flexBasis: '22%',
+    minWidth: '22%',
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: 44,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: palette.inset,
   },
-  // Three cells per row.
-  wideCell: {flexBasis: '30%'},
   selectedCell: {backgroundColor: palette.brand},
 }));
