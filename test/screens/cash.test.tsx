@@ -225,7 +225,7 @@ describe('the office', () => {
     const app = await openScreen('In the warehouse');
     await app.pressButton('Hand over');
     await app.scanCode(shipment.trackingCode);
-    await app.pressButton('Customer');
+    await app.pressButton('Recipient');
 
     await app.pressControl('radio', 'Card');
     fireEvent.press(await screen.findByLabelText('Sign with a finger'));

@@ -52,7 +52,7 @@ test('an error card names its code, and drops its row', async () => {
   );
   await screen.findByText('A2');
 
-  await app.pressButton('Drop row 2');
+  await app.pressButton('Leave out row 2');
   await app.pressButton('Save valid rows');
 
   expect(await screen.findByText('1 shipment saved')).toBeOnTheScreen();

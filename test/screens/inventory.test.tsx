@@ -32,7 +32,7 @@ async function startCounterHandover(code, device) {
   const app = await openScreen('In the warehouse', company.dispatcher, device);
   await app.pressButton('Hand over');
   await app.scanCode(code);
-  await app.pressButton('Customer');
+  await app.pressButton('Recipient');
   return app;
 }
 

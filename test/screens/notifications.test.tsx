@@ -131,7 +131,7 @@ test('services without a screen raise an alert once for each notification', asyn
   expect(listAlertTitles(device)).toEqual(['Stop 1 canceled']);
 });
 
-test('an added delivery is at the depot until the driver scans it', async () => {
+test('an added delivery is at the warehouse until the driver scans it', async () => {
   const {app, route} = await startRoute();
   const shipment = await createReceivedShipment(company, {
     addressText: '9 Calle Prisa',
@@ -141,7 +141,7 @@ test('an added delivery is at the depot until the driver scans it', async () => 
     body: {shipmentIds: [shipment.id]},
   });
   announceChange(app, route);
-  await screen.findByText('1 delivery is still at the depot');
+  await screen.findByText('1 delivery is still at the warehouse');
 
   await app.pressButton('Load');
   await app.scanCode(shipment.trackingCode);

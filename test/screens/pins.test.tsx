@@ -23,7 +23,7 @@ beforeEach(async () => {
 async function openQueueFromBoard() {
   const app = await renderAppAs(company.dispatcher);
   await app.openMenuItem('Routes');
-  await app.pressButton(/Fix locations/);
+  await app.pressButton(/Correct locations/);
   return app;
 }
 
@@ -82,7 +82,7 @@ test("an import's review gives advice, and fixes a row before it is saved", asyn
   await app.pressButton('Choose a file');
   await screen.findByText('No address data for your area');
 
-  await app.pressButton(/Fix locations/);
+  await app.pressButton(/Correct locations/);
   await app.fillField('Coordinates', '18.41, -66.01');
   await app.pressButton('Save location');
 

@@ -119,5 +119,7 @@ test('Settings says why there are no tracking links', async () => {
 
   await app.openMenuItem('Settings');
 
-  expect(await screen.findByText(/set PUBLIC_URL/)).toBeVisible();
+  expect(
+    await screen.findByText(/does not know its public address/),
+  ).toBeVisible();
 });

@@ -41,7 +41,7 @@ export const SHIPMENT_VOCABULARY: Record<Locale, typeof ENGLISH_VOCABULARY> = {
   en: ENGLISH_VOCABULARY,
   es: {
     shipmentField: {
-      trackingCode: 'Número de rastreo',
+      trackingCode: 'Código de rastreo',
       clientName: 'Cliente',
       type: 'Tipo',
       state: 'Estado',

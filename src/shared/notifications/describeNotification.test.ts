@@ -45,7 +45,7 @@ test.each([
   ],
   [
     'Stop 9 added',
-    '1 Calle Sol · Load 3 boxes at the depot.',
+    '1 Calle Sol · Load 3 boxes at the warehouse.',
     {type: 'stops_added', stops: buildStops([9], {depotBoxCount: 3})},
   ],
   [

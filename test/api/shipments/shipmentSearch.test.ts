@@ -203,7 +203,7 @@ test('the export keeps codes and formula-like names as text', async ({
 
   expect(readWorkbookRecords(bytes)['Envíos']).toMatchObject([
     {
-      'Número de rastreo': '0000012345',
+      'Código de rastreo': '0000012345',
       Destinatario: '=1+1',
       Estado: 'Registrado',
       'Peso (lb)': 2.5,

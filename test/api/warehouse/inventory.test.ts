@@ -209,7 +209,7 @@ test('exports the filtered items in the requested language', async ({
 
   expect(readWorkbookRecords(bytes)['En el almacén']).toMatchObject([
     {
-      'Número de rastreo': '0012',
+      'Código de rastreo': '0012',
       Destinatario: '=1+1',
       'Por qué está aquí': 'Retenido',
       'Días aquí': 0,

@@ -18,7 +18,7 @@ interface DoubtfulPinsBannerProps {
   onPress: () => void;
 }
 
-/** Leads to Fix locations. Renders nothing for a `count` of 0. */
+/** Leads to Correct locations. Renders nothing for a `count` of 0. */
 export function DoubtfulPinsBanner({
   count,
   message,
@@ -36,7 +36,7 @@ export function DoubtfulPinsBanner({
         tone="warning"
         icon="map-marker-alert"
         title={t('pins.doubtfulCount', {count})}
-        message={message ?? t('pins.fixLocations')}
+        message={message ?? t('route.correctLocations')}
         trailing={
           isBusy ? (
             <ActivityIndicator color={palette.warning} />

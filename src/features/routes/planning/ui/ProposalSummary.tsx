@@ -72,7 +72,7 @@ export function ProposalSummary({plan}: {plan: RoutePlan}): ReactElement {
       {plan.unassigned.length > 0 && <UnassignedBanner plan={plan} />}
       <ShipmentPinsBanner
         filter={{planId: plan.id}}
-        message={t('pins.fixAndPlanAgain')}
+        message={t('pins.correctAndPlanAgain')}
       />
     </>
   );

@@ -22,7 +22,7 @@ export function CorrectLocationScreen({
 
   return (
     <Screen
-      title={t(total > 1 ? 'pins.fixLocations' : 'correctLocation.title')}
+      title={t(total > 1 ? 'route.correctLocations' : 'correctLocation.title')}
       subtitle={joinDetails(
         total > 1 &&
           t('correctLocation.step', {

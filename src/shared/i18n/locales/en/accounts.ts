@@ -61,8 +61,8 @@ export const accounts = {
     hints: {
       depot: 'Check its pin on the map and save.',
       region: 'They come from your country.',
-      client: 'A business whose packages you carry.',
-      zone: 'Groups packages into routes.',
+      client: 'A business whose shipments you carry.',
+      zone: 'Groups shipments into routes.',
       driver: 'Signs in to this app to deliver.',
       import: "Your client's Excel, CSV or JSON.",
     },

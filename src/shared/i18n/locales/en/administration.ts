@@ -179,7 +179,7 @@ export const administration = {
     deleteMessage:
       '{{clientName}} gets no more events at this URL, not even those still waiting.',
     deleted: 'Webhook deleted',
-    deliveries: 'Recent deliveries',
+    deliveries: 'Recent events',
     noDeliveriesTitle: 'Nothing sent yet',
     noDeliveriesMessage: 'Send a test to check the connection.',
     sendTest: 'Send a test',

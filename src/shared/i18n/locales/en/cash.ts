@@ -47,7 +47,7 @@ export const cash = {
     money: 'Money',
     carried: '{{amount}} to hand in',
     toHandIn: 'Cash and checks to hand in',
-    electronic: 'Paid by phone or card',
+    electronic: 'Paid by mobile or card',
     negativeBalance:
       'More was handed in than collected. It counts toward the next payments.',
     withDrivers: 'With drivers',
@@ -86,13 +86,13 @@ export const cash = {
     deposit: {
       title: 'Reverse this deposit?',
       message:
-        "{{amount}} goes back on the driver's balance. Both entries stay in the history.",
+        "{{amount}} goes back on the driver's balance. Both transactions stay in the history.",
       action: 'Reverse the deposit',
     },
     collection: {
       title: 'Was this payment returned?',
       message:
-        "{{amount}} is taken off the client's collections. Both entries stay in the history.",
+        "{{amount}} is taken off the client's collections. Both transactions stay in the history.",
       action: 'Record a refund',
     },
   },
@@ -107,12 +107,13 @@ export const cash = {
     net: {client: 'Net due to the client', company: 'Net due from the client'},
   },
   errors: {
-    cash_entry_not_reversible: 'This entry is already reversed, or cannot be.',
+    cash_entry_not_reversible:
+      'This transaction is already reversed, or cannot be.',
     cash_deduction_too_large:
       'The cash deduction is more than the driver owes now. Delete it from the adjustments, and deduct again.',
     settlement_collections_changed:
       'The collections have changed. Check them, and close again.',
     payment_not_in_handover:
-      'A payment is for a shipment that this customer is not taking.',
+      'A payment is for a shipment that this recipient is not taking.',
   },
 };

@@ -78,7 +78,7 @@ export const companySettings = {
       newTitle: 'New client',
       emptyTitle: 'No clients yet',
       emptyMessage:
-        'A client is a business whose packages you deliver or pick up.',
+        'A client is a business whose shipments you deliver or pick up.',
       active: 'Active',
       inactive: 'Inactive',
       activeHint: 'An inactive client is not offered for new shipments.',
@@ -91,7 +91,7 @@ export const companySettings = {
       newTitle: 'New zone',
       emptyTitle: 'No zones yet',
       emptyMessage:
-        'Zones group packages into routes, by postal code or by an area on the map.',
+        'Zones group shipments into routes, by postal code or by an area on the map.',
       active: 'Active',
       inactive: 'Inactive',
       activeHint: 'An inactive zone gets no shipments.',

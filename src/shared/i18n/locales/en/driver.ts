@@ -16,7 +16,7 @@ export const driver = {
     section: {
       planned: 'Stops',
       skipped: 'Skipped',
-      atDepot: 'At the depot',
+      atDepot: 'At the warehouse',
       later: 'Later',
       finished: 'Finished',
     },
@@ -39,8 +39,8 @@ export const driver = {
     refresh: 'Check again',
   },
   depotNotice: {
-    title_one: '{{count, number}} delivery is still at the depot',
-    title_other: '{{count, number}} deliveries are still at the depot',
+    title_one: '{{count, number}} delivery is still at the warehouse',
+    title_other: '{{count, number}} deliveries are still at the warehouse',
     load: 'Load',
   },
   visit: {

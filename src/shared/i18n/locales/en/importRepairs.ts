@@ -9,7 +9,7 @@ export const importRepairs = {
     updatesShipment: 'Updates a saved shipment',
     chooseAgain: 'Choose again',
   },
-  rowDrop: {drop: 'Drop row {{row}}'},
+  rowDrop: {drop: 'Leave out row {{row}}'},
   codePrefix: {
     label: 'Code prefix',
     hint: 'For a client whose order numbers repeat those of another. Its own labels still scan.',

@@ -65,12 +65,12 @@ export const inventory = {
     title: 'Hand over',
     emptyTitle: 'Scan the boxes that leave',
     emptyMessage:
-      'For a customer at the counter, or a client who takes returns and pickups.',
+      'For a recipient at the counter, or a client who takes returns and pickups.',
     alreadyScanned: 'Already scanned',
     remove: 'Remove {{trackingCode}}',
     recipientQuestion: 'Who takes them?',
     customer: {
-      name: 'Customer',
+      name: 'Recipient',
       title: 'Counter delivery',
       heading: 'This counts as a delivery',
       message: 'The client is billed, and no driver is paid.',

@@ -1,9 +1,8 @@
 export const pins = {
   pins: {
-    fixLocations: 'Fix locations',
     doubtfulCount_one: '{{count, number}} doubtful location',
     doubtfulCount_other: '{{count, number}} doubtful locations',
-    fixAndPlanAgain: 'Fix locations, then plan again',
+    correctAndPlanAgain: 'Correct locations, then plan again',
     searchInMaps: 'Search in Maps',
     saveAndNext: 'Save and next',
     sharedPin: 'This pin is for {{count, number}} shipments at this address',
@@ -20,7 +19,7 @@ export const pins = {
     noAddressPoints: {
       title: 'No address data for your area',
       message:
-        'Ask whoever runs your Tramo server to load the free address data of OpenAddresses. Meanwhile, Tramo learns each address from its first delivery, or when you fix its location.',
+        'Ask whoever runs your Tramo server to load the free address data of OpenAddresses. Meanwhile, Tramo learns each address from its first delivery, or when you correct its location.',
     },
     guess: {
       distance: 'The pin is only a guess, {{distance}} from here',

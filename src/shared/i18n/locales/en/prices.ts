@@ -16,8 +16,8 @@ export const prices = {
     minWeight: 'Over',
     maxWeight: 'Up to',
     anyWeight: 'Any weight',
-    includedBoxes: 'Free boxes per shipment',
-    includedMeasure: 'Free per shipment ({{symbol}})',
+    includedBoxes: 'Boxes included per shipment',
+    includedMeasure: 'Included per shipment ({{symbol}})',
     includedHint: 'Only what exceeds it counts.',
   },
   partyTerms: {

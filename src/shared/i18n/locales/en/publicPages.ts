@@ -7,7 +7,7 @@ export const publicPages = {
     shareAddress: "Share the portal's address",
     offTitle: 'Tracking links are off',
     offMessage:
-      'The server does not know its public address. Ask whoever runs it to set PUBLIC_URL.',
+      'The server does not know its public address. Ask whoever runs your Tramo server to set it.',
     phoneHint: 'Recipients can call it from their tracking page.',
   },
   trackingLink: {

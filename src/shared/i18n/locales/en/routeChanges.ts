@@ -21,11 +21,11 @@ export const routeChanges = {
     outcome: {
       pickup: 'It joins route {{number}} at once, and the driver is notified.',
       delivery:
-        'It joins route {{number}}, and goes out once the driver loads it at the depot.',
+        'It joins route {{number}}, and goes out once the driver loads it at the warehouse.',
       undispatched: 'It joins route {{number}}, which has not left yet.',
       newRoute: 'The driver gets a new route, which you then dispatch.',
     },
-    receiptTitle: 'Its boxes must be at the depot',
+    receiptTitle: 'Its boxes must be at the warehouse',
     receiptMessage:
       'They are marked as received, and their labels are printed.',
     done: 'Added to route {{number}}, with {{driverName}}',

@@ -61,8 +61,8 @@ export const accounts: typeof en.accounts = {
     hints: {
       depot: 'Revisa su pin en el mapa y guarda.',
       region: 'Vienen de tu país.',
-      client: 'Un negocio cuyos paquetes llevas.',
-      zone: 'Agrupa los paquetes en rutas.',
+      client: 'Un negocio cuyos envíos llevas.',
+      zone: 'Agrupa los envíos en rutas.',
       driver: 'Entra a esta app para entregar.',
       import: 'El Excel, CSV o JSON de tu cliente.',
     },

@@ -35,7 +35,7 @@ export const administration: typeof en.administration = {
     removedItems: 'se quitó {{items}}',
     field: {
       active: 'Activo',
-      amount: 'Importe',
+      amount: 'Monto',
       billingDetails: 'Datos de facturación',
       clientId: 'Cliente',
       codePrefix: 'Prefijo de códigos',
@@ -109,7 +109,7 @@ export const administration: typeof en.administration = {
     mediaCount_one: '{{count, number}}\u00a0imagen',
     mediaCount_other: '{{count, number}}\u00a0imágenes',
     oldestShipments: 'Envíos más antiguos',
-    note: 'Los códigos, las cantidades y los importes siempre se conservan. No se borra nada de un envío abierto o con una prueba en Revisión.',
+    note: 'Los códigos, las cantidades y los montos siempre se conservan. No se borra nada de un envío abierto o con una prueba en Revisión.',
     confirmTitle: '¿Borrar lo que ya venció?',
     confirmMessage: 'El borrado empieza ahora y no se puede deshacer.',
     confirm: 'Guardar y borrar',
@@ -129,11 +129,11 @@ export const administration: typeof en.administration = {
     action_other: 'Borrar de {{count, number}} envíos',
     confirmTitle: '¿Borrar los datos del destinatario?',
     confirmMessage:
-      'El nombre, el teléfono, la dirección, las notas, las fotos y las firmas se borran para siempre, también de pruebas y liquidaciones. Quedan los códigos, las cantidades y los importes. Estos envíos ya no se podrán reabrir.',
+      'El nombre, el teléfono, la dirección, las notas, las fotos y las firmas se borran para siempre, también de pruebas y liquidaciones. Quedan los códigos, las cantidades y los montos. Estos envíos ya no se podrán reabrir.',
     confirm: 'Borrar para siempre',
     done: 'Destinatario borrado',
     bannerMessage:
-      'Desde el {{date}}. Se conservan los códigos, las cantidades y los importes.',
+      'Desde el {{date}}. Se conservan los códigos, las cantidades y los montos.',
     part: {
       media: 'Sus imágenes se borraron.',
       recipient: 'Se borraron los datos del destinatario.',

@@ -53,7 +53,7 @@ export const columnCheck: typeof en.columnCheck = {
     confirm: 'Está correcto',
   },
   generatedCodes: {
-    title: 'El archivo no trae números de rastreo',
+    title: 'El archivo no trae códigos de rastreo',
     message: 'Tramo crea uno para cada envío.',
     sameFile: 'Este archivo ya se importó',
     sameFileMessage:

@@ -20,7 +20,7 @@ export const companySettings: typeof en.companySettings = {
       country: 'Para Puerto Rico, elige Estados Unidos.',
       timeZone: 'Define cuándo cambia el día de trabajo.',
       currency:
-        'Los importes guardados conservan su moneda, igual que cada cliente o chofer que ya tiene una.',
+        'Los montos guardados conservan su moneda, igual que cada cliente o chofer que ya tiene una.',
       locale: 'Cada persona puede elegir otro en su teléfono.',
       maxAttempts: 'Tras estas visitas fallidas, el envío espera en Revisión.',
     },
@@ -80,8 +80,7 @@ export const companySettings: typeof en.companySettings = {
       add: 'Añadir cliente',
       newTitle: 'Nuevo cliente',
       emptyTitle: 'Aún no hay clientes',
-      emptyMessage:
-        'Un cliente es un negocio cuyos paquetes entregas o recoges.',
+      emptyMessage: 'Un cliente es un negocio cuyos envíos entregas o recoges.',
       active: 'Activo',
       inactive: 'Inactivo',
       activeHint: 'Un cliente inactivo no aparece para envíos nuevos.',
@@ -94,7 +93,7 @@ export const companySettings: typeof en.companySettings = {
       newTitle: 'Nueva zona',
       emptyTitle: 'Aún no hay zonas',
       emptyMessage:
-        'Las zonas agrupan los paquetes en rutas, por código postal o por un área en el mapa.',
+        'Las zonas agrupan los envíos en rutas, por código postal o por un área en el mapa.',
       active: 'Activa',
       inactive: 'Inactiva',
       activeHint: 'Una zona inactiva no recibe envíos.',

@@ -2,10 +2,9 @@ import type * as en from '../en/pins';
 
 export const pins: typeof en.pins = {
   pins: {
-    fixLocations: 'Corregir ubicaciones',
     doubtfulCount_one: '{{count, number}} ubicación dudosa',
     doubtfulCount_other: '{{count, number}} ubicaciones dudosas',
-    fixAndPlanAgain: 'Corrige las ubicaciones y vuelve a planificar',
+    correctAndPlanAgain: 'Corrige las ubicaciones y vuelve a planificar',
     searchInMaps: 'Buscar en Mapas',
     saveAndNext: 'Guardar y seguir',
     sharedPin: 'Este pin es para {{count, number}} envíos en esta dirección',

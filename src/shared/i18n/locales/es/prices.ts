@@ -28,8 +28,8 @@ export const prices: typeof en.prices = {
       'Aplican a todo el trabajo sin liquidar. Las liquidaciones cerradas no cambian.',
     minimum: 'Mínimo por envío',
     minimumHint:
-      'Completa el importe de un envío hecho si sus tarifas suman menos.',
-    minimumInvalid: 'Escribe un importe con hasta 2 decimales, como 8.00.',
+      'Completa el monto de un envío completado si sus tarifas suman menos.',
+    minimumInvalid: 'Escribe un monto con hasta 2 decimales, como 8.00.',
     kind: {surcharge: 'Recargo', tax: 'Impuesto'},
     kindHint: {
       surcharge: 'Sobre el trabajo y el mínimo.',

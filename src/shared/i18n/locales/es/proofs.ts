@@ -163,7 +163,7 @@ export const proofs: typeof en.proofs = {
       reportLost: 'Cancelar por extravío',
       correctPickup: 'Corregir la recogida',
       officeProof: 'Registrar prueba de oficina',
-      voidProof: 'Anular la prueba',
+      voidProof: 'Anular prueba',
       receive: 'Escanear en Recepción',
     },
     accept: {

@@ -9,7 +9,7 @@ export const publicPages: typeof en.publicPages = {
     shareAddress: 'Compartir dirección del portal',
     offTitle: 'No hay enlaces de rastreo',
     offMessage:
-      'El servidor no conoce su dirección pública. Pide a quien lo administra que configure PUBLIC_URL.',
+      'El servidor no conoce su dirección pública. Pide a quien administra tu servidor de Tramo que la configure.',
     phoneHint: 'Los destinatarios pueden llamar desde su página de rastreo.',
   },
   trackingLink: {

@@ -20,9 +20,9 @@ export const reports: typeof en.reports = {
     amounts: 'Facturado {{billed}} · Pago {{driverPay}}',
     adjustmentsHint: 'Se anotan en las liquidaciones y no tienen envíos.',
     currencyHint:
-      'Los importes incluyen solo a los clientes y choferes que se liquidan en {{currency}}.',
+      'Los montos incluyen solo a los clientes y choferes que se liquidan en {{currency}}.',
     footnote:
-      'Los importes incluyen recargos y no incluyen impuestos. El trabajo sin liquidar cuenta a las tarifas de hoy, o como 0 si no tiene ninguna.',
+      'Los montos incluyen recargos y no incluyen impuestos. El trabajo sin liquidar cuenta a las tarifas de hoy, o como 0 si no tiene ninguna.',
     emptyTitle: 'No hay paradas en este período',
     emptyMessage:
       'El reporte se llena a medida que los choferes terminan sus paradas.',

@@ -18,7 +18,7 @@ export const routeChanges: typeof en.routeChanges = {
   },
   assignment: {
     action: 'Asignar a…',
-    title: 'Asignar {{trackingCode}} a',
+    title: 'Asignar {{trackingCode}}',
     nobody: 'Nadie por ahora',
     outcome: {
       pickup: 'Entra de inmediato en la ruta {{number}}, y se avisa al chofer.',

@@ -10,7 +10,7 @@ export const settlements: typeof en.settlements = {
     stop: {
       name: 'Por parada',
       line: 'Paradas',
-      explanation: 'Cada parada hecha: una por envío.',
+      explanation: 'Cada parada completada: una por envío.',
     },
     box: {
       name: 'Por caja',
@@ -45,12 +45,12 @@ export const settlements: typeof en.settlements = {
     route: {
       name: 'Por ruta',
       line: 'Rutas',
-      explanation: 'Cada ruta con alguna parada hecha.',
+      explanation: 'Cada ruta con alguna parada completada.',
     },
     day: {
       name: 'Por día',
       line: 'Días trabajados',
-      explanation: 'Cada día con alguna parada hecha.',
+      explanation: 'Cada día con alguna parada completada.',
     },
   },
   rates: {
@@ -80,14 +80,14 @@ export const settlements: typeof en.settlements = {
       correct: 'Corregir tarifa',
     },
     effect: {
-      change: 'El trabajo anterior conserva el importe actual.',
+      change: 'El trabajo anterior conserva el monto actual.',
       end: 'No se aplica después de su último día.',
       correct: 'Recalcula su trabajo sin liquidar.',
     },
     unit: 'Unidad',
-    amount: 'Importe',
+    amount: 'Monto',
     amountHint: 'Hasta 4 decimales. Usa 0 para trabajo sin cargo.',
-    amountInvalid: 'Escribe un importe con hasta 4 decimales, como 2.50.',
+    amountInvalid: 'Escribe un monto con hasta 4 decimales, como 2.50.',
     currency: 'Moneda',
     currencyHint: 'Sus demás tarifas usan la misma.',
     firstDay: 'Primer día',
@@ -170,7 +170,7 @@ export const settlements: typeof en.settlements = {
     unrated_one: '{{count, number}} parada no tiene tarifa',
     unrated_other: '{{count, number}} paradas no tienen tarifa',
     unratedHint:
-      'Para cerrar, cada parada hecha necesita una tarifa, aunque sea de 0.',
+      'Para cerrar, cada parada completada necesita una tarifa, aunque sea de 0.',
     warningTitle: 'Antes de cerrar',
     warning: {
       earlier_work_unsettled:
@@ -219,8 +219,8 @@ export const settlements: typeof en.settlements = {
   adjustment: {
     add: 'Añadir ajuste',
     sign: {plus: 'Sumar', minus: 'Descontar'},
-    amount: 'Importe',
-    amountInvalid: 'Escribe un importe mayor que 0, como 14.50.',
+    amount: 'Monto',
+    amountInvalid: 'Escribe un monto mayor que 0, como 14.50.',
     description: 'Descripción',
     descriptionHint: 'Aparece en el documento.',
     deleteTitle: '¿Eliminar este ajuste?',

@@ -18,7 +18,7 @@ export const shipments: typeof en.shipments = {
     boxOfTotal: 'Caja {{number}} de {{total, number}}',
   },
   shipmentSearch: {
-    placeholder: 'Código, nombre o dirección',
+    placeholder: 'Código, nombre o calle',
     scan: 'Buscar con la cámara',
     emptyTitle: 'Ningún envío coincide',
     emptyMessage:
