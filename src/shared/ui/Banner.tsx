@@ -6,6 +6,7 @@ import {AppText} from './AppText';
 import type {Appearance} from './Badge';
 import {Icon} from './Icon';
 import {Column, Row} from './layout';
+import {TrailingRow} from './TrailingRow';
 
 interface BannerProps extends Appearance {
   title: string;
@@ -37,21 +38,21 @@ export function Banner({
       ]}>
       <Row gap="md">
         <Icon name={icon} color={tone} />
-        <Column
-          fill
-          accessible
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite">
-          <AppText weight="bold" color={tone}>
-            {title}
-          </AppText>
-          {message ? (
-            <AppText size="small" color={tone}>
-              {message}
+        <TrailingRow trailing={trailing}>
+          <Column
+            accessible
+            role={tone === 'danger' ? 'alert' : undefined}
+            aria-live="polite">
+            <AppText weight="bold" color={tone}>
+              {title}
             </AppText>
-          ) : null}
-        </Column>
-        {trailing}
+            {message ? (
+              <AppText size="small" color={tone}>
+                {message}
+              </AppText>
+            ) : null}
+          </Column>
+        </TrailingRow>
       </Row>
       {children}
     </Column>

@@ -1,18 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
-import {PixelRatio, View} from 'react-native';
+import {View} from 'react-native';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {MIN_HEIGHT, SPACING} from '@/shared/theme/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+import {TrailingRow} from './TrailingRow';
 
 const SELECTION_ICONS = {
   checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
   radio: {checked: 'radiobox-marked', unchecked: 'radiobox-blank'},
 } as const;
-
-/** At a font scale of 1. A `trailing` that leaves the text less goes below it. */
-const MIN_TEXT_WIDTH = 108;
 
 interface ListRowProps {
   title: string;
@@ -34,6 +32,17 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const trailingView = trailing ? (
+    <View style={styles.trailing}>
+      {typeof trailing === 'string' ? (
+        <AppText size="small" color="muted" align="right">
+          {trailing}
+        </AppText>
+      ) : (
+        trailing
+      )}
+    </View>
+  ) : null;
   // A row that opens nothing is the only way to read its text, so it is not truncated.
   const content = (
     <>
@@ -48,33 +57,16 @@ export function ListRow({
         />
       )}
       {leading}
-      <View style={styles.body}>
-        <View
-          style={[
-            styles.texts,
-            {flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale()},
-          ]}>
-          <AppText weight="medium" numberOfLines={onPress && 2}>
-            {title}
+      <TrailingRow trailing={trailingView}>
+        <AppText weight="medium" numberOfLines={onPress && 2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText size="small" color="muted" numberOfLines={onPress && 3}>
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText size="small" color="muted" numberOfLines={onPress && 3}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </View>
-        {trailing ? (
-          <View style={styles.trailing}>
-            {typeof trailing === 'string' ? (
-              <AppText size="small" color="muted" align="right">
-                {trailing}
-              </AppText>
-            ) : (
-              trailing
-            )}
-          </View>
         ) : null}
-      </View>
+      </TrailingRow>
     </>
   );
 
@@ -108,15 +100,6 @@ const useStyles = createStyleHook(palette => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.xs,
-  },
-  texts: {flexGrow: 1, flexShrink: 1},
   trailing: {maxWidth: '50%', alignItems: 'flex-end'},
   selected: {backgroundColor: palette.soft.brand},
 }));

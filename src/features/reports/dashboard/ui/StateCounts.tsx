@@ -10,6 +10,7 @@ import {StyleSheet, View} from 'react-native';
 import {ROUTE_STATE_APPEARANCE} from '@/entities/route/model/routeAppearance';
 import {SHIPMENT_STATE_APPEARANCE} from '@/entities/shipment/model/shipmentAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import type {ColorName} from '@/shared/theme/palettes';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -110,7 +111,7 @@ export function RouteCounts({
           count={counts[state]}
           label={t(`dashboard.routeCount.${state}`, {count: counts[state]})}
           appearance={ROUTE_STATE_APPEARANCE[state]}
-          columnCount={ROUTE_STATES.length}
+          columnCount={isTextEnlarged() ? 2 : ROUTE_STATES.length}
           onPress={() => openRoutes(state)}
         />
       ))}
