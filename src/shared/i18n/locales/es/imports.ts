@@ -136,7 +136,7 @@ export const imports: typeof en.imports = {
     discardMessage: 'No se guardará ningún envío de este archivo.',
     discarded: 'Esta importación se descartó',
     missingValue: {
-      trackingCode: 'Falta el número de rastreo.',
+      trackingCode: 'Falta el código de rastreo.',
       addressText: 'Falta la dirección.',
     },
     rowErrors: {
