@@ -43,10 +43,11 @@ export async function listEstimableRoutes(
        AND ($2::uuid[] IS NULL OR driver_id = ANY($2))`,
     [company.id, driverIds, states],
   );
+  // `to_json` returns ISO timestamps, whose conversion in the pool would be a third of the time to read the rows.
   const rows = await queryRows<StopRow>(
     db,
-    `SELECT stops.id, route_id, shipment_id, stops.state, dispatched_at,
-            ${STOP_VISITED_AT} AS visited_at, lat, lng, address_text, postal_code, window_start, window_end
+    `SELECT stops.id, route_id, shipment_id, stops.state, lat, lng, address_text, postal_code, window_start, window_end,
+            to_json(dispatched_at) AS dispatched_at, to_json(${STOP_VISITED_AT}) AS visited_at
      FROM stops
      JOIN shipments ON shipments.company_id = $1 AND shipments.id = shipment_id
      WHERE stops.company_id = $1 AND route_id = ANY($2) AND ${ACTIVE_STOP_CONDITION}
