@@ -134,6 +134,17 @@ test('a handover needs a signature, also after one is cleared', async () => {
   expect(await screen.findByText(/has to sign/)).toBeOnTheScreen();
 });
 
+test('Back asks before it discards a signature, and keeps the scanned boxes', async () => {
+  const {trackingCode} = await createReceivedShipment(company);
+  const app = await startCounterHandover(trackingCode);
+  fireEvent.press(await screen.findByLabelText('Sign with a finger'));
+
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+
+  expect(await screen.findByRole('button', {name: 'Recipient'})).toBeEnabled();
+});
+
 test("swiping back is off on the handover's signature pad", async () => {
   const {trackingCode} = await createReceivedShipment(company);
 

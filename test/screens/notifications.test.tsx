@@ -1,5 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {routeEndpoints, shipmentEndpoints} from '@tramo/domain';
+import {routeEndpoints} from '@tramo/domain';
 import {restoreAppState} from '@/app/appLifecycle';
 import {createAppServices} from '@/app/createAppServices';
 import {
@@ -8,6 +8,7 @@ import {
   createDispatchedRoute,
   createDispatchedStop,
   createReceivedShipment,
+  editShipment,
   getRoute,
   recordFailure,
   transferStop,
@@ -102,9 +103,8 @@ test('an open proof form warns of a change of its stop', async () => {
 
 test('a changed stop stays marked after the acknowledgment', async () => {
   const {app, route} = await startRoute(THREE_ADDRESSES);
-  await company.dispatcher.request(shipmentEndpoints.update, {
-    params: route.stops[1].shipment,
-    body: {notes: 'Use the side gate'},
+  await editShipment(company, route.stops[1].shipment, {
+    notes: 'Use the side gate',
   });
   announceChange(app, route);
 

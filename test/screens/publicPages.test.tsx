@@ -6,6 +6,7 @@ import {
   createShipment,
   getShipment,
 } from '../support/builders';
+import {createClientLogin} from '../support/pages';
 import {
   createTestDevice,
   interceptRequests,
@@ -19,10 +20,6 @@ let company;
 beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
-
-function createClientLogin() {
-  return company.createActor('client', {clientId: company.client.id});
-}
 
 async function openShipmentMenu({trackingCode}) {
   const app = await renderAppAs(company.dispatcher);
@@ -77,7 +74,7 @@ test("an administrator gives a client's employee a login", async () => {
 });
 
 test("the sign-in screen tells a client's user where to sign in", async () => {
-  const {email, password} = (await createClientLogin()).credentials;
+  const {email, password} = (await createClientLogin(company)).credentials;
   const app = renderApp(realServer);
 
   await app.fillField('Email', email);
@@ -92,7 +89,7 @@ test("the sign-in screen tells a client's user where to sign in", async () => {
 test("the Dashboard leads to the review of a client's upload", async () => {
   const cookie = await signInToPortal(
     realServer.url,
-    (await createClientLogin()).credentials,
+    (await createClientLogin(company)).credentials,
   );
   const form = new FormData();
   form.append('file', new File([buildManifest('A1').bytes], 'orders.csv'));

@@ -1,7 +1,7 @@
 import {createI18n} from '../i18n/createI18n';
 import {describeNotification} from './describeNotification';
 
-const {t} = createI18n('en', () => 'US');
+const {t} = createI18n('en', () => ({country: 'US'}));
 
 function buildStops(numbers, fields) {
   return numbers.map(seq => ({

@@ -2,7 +2,6 @@ import {
   locationEndpoints,
   notificationEndpoints,
   proofEndpoints,
-  shipmentEndpoints,
 } from '@tramo/domain';
 import {describe, expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
@@ -15,6 +14,7 @@ import {
   createDispatchedStop,
   createDraftRoute,
   DESTINATION,
+  editShipment,
   getRoute,
   listNotifications,
   listNotificationTypes,
@@ -25,13 +25,6 @@ import {
   transferStop,
   voidProof,
 } from '../../support/builders.ts';
-
-function editShipment(company, {id}, body) {
-  return company.dispatcher.request(shipmentEndpoints.update, {
-    params: {id},
-    body,
-  });
-}
 
 async function createNotification(company) {
   const stop = await createDispatchedStop(company);

@@ -5,6 +5,7 @@ import {
   createReceivedShipment,
   createShipment,
   createZone,
+  editShipment,
 } from '../../support/builders.ts';
 import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
@@ -147,10 +148,7 @@ test.for(['%', '_', '\\'])(
 test('finds a shipment by its edited name', async ({company}) => {
   const shipment = await createShipment(company);
 
-  await company.dispatcher.request(shipmentEndpoints.update, {
-    params: shipment,
-    body: {recipientName: 'Noemí Pagán'},
-  });
+  await editShipment(company, shipment, {recipientName: 'Noemí Pagán'});
 
   expect(await listTrackingCodes(company, {search: 'pagan'})).toEqual([
     shipment.trackingCode,

@@ -1,6 +1,5 @@
 import {
   addDays,
-  clientEndpoints,
   holdEndpoints,
   inventoryEndpoints,
   reviewEndpoints,
@@ -10,6 +9,7 @@ import {test} from '../../support/apiTest.ts';
 import {
   allowOneAttempt,
   cancelShipment,
+  createClient,
   createDispatchedStop,
   createDraftRoute,
   createHeldShipment,
@@ -168,9 +168,7 @@ test('filters by status', async ({company}) => {
 });
 
 test('filters by client', async ({company}) => {
-  const {id: clientId} = await company.admin.request(clientEndpoints.create, {
-    body: {name: 'Other'},
-  });
+  const {id: clientId} = await createClient(company, {name: 'Other'});
   await createReceivedShipment(company);
   await createReceivedShipment(company, {clientId});
 
