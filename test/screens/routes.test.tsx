@@ -195,6 +195,7 @@ describe('Correct location', () => {
     });
     const app = await openRoute({...createTestDevice(), map: null});
     await app.pressButton('Optimize');
+    await screen.findByText('2 stops have no location');
     await app.pressButton('Correct locations');
 
     await app.fillField('Coordinates', '18.41, -66.01');
