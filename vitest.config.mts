@@ -10,7 +10,7 @@ export default defineConfig({
     globalSetup: 'test/support/vitestGlobalSetup.ts',
     // No module keeps state, so test files can share one import of the server.
     isolate: false,
-    // A worker's two servers hold up to 22 connections, another suite runs beside them, and PostgreSQL allows 100 by default.
+    // A worker's two servers hold up to 20 connections, another suite runs beside them, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -149,7 +149,7 @@ export async function createRecords(company) {
     partyType: 'driver',
   });
   await saveTerms(company, {minimumPerShipment: '1'});
-  await createClient(company);
+  await createClient(company, {name: 'Second Client'});
   await updateCompany(company, {name: 'Populated Courier'});
   await setRetention(company, {mediaRetentionMonths: 12});
   await company.admin.request(billingDetailsEndpoints.updateForCompany, {

@@ -7,7 +7,6 @@ import {
   type Client,
   type ImportBatch,
   type ImportListItem,
-  type ImportOptions,
   type ImportRow,
   type ImportRowQuery,
   type ImportSummary,

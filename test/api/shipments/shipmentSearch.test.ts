@@ -88,6 +88,21 @@ test('ranks two characters of a code above those of a name', async ({
   ]);
 });
 
+test('ranks a two-letter name above those that contain it', async ({
+  company,
+}) => {
+  await createShipment(company, {
+    trackingCode: 'WORD',
+    recipientName: 'Wei Li',
+  });
+  await createShipment(company, {trackingCode: 'PART', recipientName: 'Lisa'});
+
+  expect(await listTrackingCodes(company, {search: 'li'})).toEqual([
+    'WORD',
+    'PART',
+  ]);
+});
+
 test('the pages of a search continue across its ranks', async ({company}) => {
   await createShipment(company, {
     trackingCode: 'OLDEST',

@@ -44,7 +44,7 @@ function isCurrentRegion(code: string): boolean {
 }
 
 /** Omits Puerto Rico, whose addresses are geocoded under US. */
-function listCountries(locale: Locale): RegionalOption[] {
+export function listCountries(locale: Locale): RegionalOption[] {
   const names = new Intl.DisplayNames(locale, {type: 'region'});
   return COUNTRY_CODES.filter(
     code => code !== 'PR' && isCurrentRegion(code),

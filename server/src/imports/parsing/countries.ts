@@ -4,7 +4,7 @@ import {
   US_STATE_CODES,
   usesZipCodes,
 } from '@tramo/domain';
-import {getRegionalOptions} from '../../accounts/companies/getRegionalOptions.ts';
+import {listCountries} from '../../accounts/companies/getRegionalOptions.ts';
 
 /** The comparison keys in use besides each country's two-letter code and its names in `LOCALES`. */
 const OTHER_NAMES = {
@@ -40,9 +40,8 @@ const NAME_AFTER_POSTAL_CODE = /,[^,]*(?:\d{4}|\d[A-Z][A-Z\d]), ?([^,]{4,})$/;
 const ENGLISH_NAMES = new Intl.DisplayNames('en', {type: 'region'});
 
 const CODES_BY_KEY = new Map([
-  ...LOCALES.flatMap(locale => getRegionalOptions(locale).countries).flatMap(
-    ({value, label}) =>
-      [value, label].map(name => [getComparisonKey(name), value] as const),
+  ...LOCALES.flatMap(listCountries).flatMap(({value, label}) =>
+    [value, label].map(name => [getComparisonKey(name), value] as const),
   ),
   ...Object.entries(OTHER_NAMES).flatMap(([code, keys]) =>
     keys.split(' ').map(key => [key, code] as const),

@@ -41,7 +41,6 @@ export function LoadAuditScreen({
   const canLeaveBehind = usePermission('runOperations');
   const fullVanSheet = useDisclosure();
   const listRef = useRef<FlashListRef<UnloadedBox>>(null);
-  const {selectedScan} = scanQueue;
   const existingAudit = getExistingData(query);
 
   function submitCode(code: string): void {
