@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {PRECISIONS} from '../shipments/shipment.ts';
-import {getDispatchWarnings} from './routeRules.ts';
+import {countRouteBoxes, getDispatchWarnings} from './routeRules.ts';
 
 test.each([
   ['warn', ['none']],
@@ -23,3 +23,12 @@ test.each([
     ).toEqual(expectedPrecisions);
   },
 );
+
+test.each([
+  [['delivery', 'pickup'], 2],
+  [['pickup', 'pickup'], 4],
+])('the stops %j of 2 boxes each count %i boxes', (types, expectedCount) => {
+  const stops = types.map(type => ({shipment: {type, boxCount: 2}}));
+
+  expect(countRouteBoxes(stops)).toBe(expectedCount);
+});

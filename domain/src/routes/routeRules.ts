@@ -1,5 +1,6 @@
 import {getScopedDriverId, type AccessScope} from '../accounts/accessScope.ts';
 import type {User} from '../accounts/user.ts';
+import {sumBy} from '../common/collections.ts';
 import {
   createNotFoundError,
   DomainError,
@@ -47,6 +48,14 @@ export function getRouteType(
   return stops.some(({shipment}) => shipment.type === 'delivery')
     ? 'delivery'
     : 'pickup';
+}
+
+/** Equals the `totalBoxCount` of a route with `stops`: pickups count only where there is no delivery. */
+export function countRouteBoxes(stops: Stop[]): number {
+  const routeType = getRouteType(stops);
+  return sumBy(stops, ({shipment}) =>
+    shipment.type === routeType ? shipment.boxCount : 0,
+  );
 }
 
 export function hasDeliveries(route: RouteSummary): boolean {

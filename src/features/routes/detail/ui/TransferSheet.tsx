@@ -1,5 +1,6 @@
 import {
   convertToUnit,
+  countRouteBoxes,
   getRouteType,
   MEASURE_UNITS,
   STOP_POSITIONS,
@@ -32,7 +33,7 @@ function TransferTotals({stops}: {stops: Stop[]}): ReactElement {
   const {formatNumber, unitSystem} = useFormatters();
   const weightUnit = SYSTEM_UNITS[unitSystem].weightLb;
   const weightLb = sumBy(stops, stop => stop.shipment.weightLb);
-  const boxCount = sumBy(stops, stop => stop.shipment.boxCount);
+  const boxCount = countRouteBoxes(stops);
   return (
     <FigureCard
       figures={[
