@@ -4,6 +4,8 @@ import {
   closeRouteOfStop,
   createDraftRoute,
   deliverForPayment,
+  recordDelivery,
+  voidProof,
 } from '../support/builders';
 import {
   deliverToRecipient,
@@ -110,6 +112,18 @@ test("a cold start offline has the route and the company's failure reasons", asy
   await app.pressButton('Save');
 
   expect(await screen.findByText('0 delivered · 1 failed')).toBeOnTheScreen();
+});
+
+test('a stop whose proof was voided is not shown as failed', async () => {
+  const ownCompany = await createTestCompany(realServer);
+  await voidProof(ownCompany, await recordDelivery(ownCompany));
+
+  await renderAppAs(ownCompany.driver);
+
+  expect(
+    await screen.findByText('0 delivered · 1 without proof'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/ · Proof voided$/)).toBeOnTheScreen();
 });
 
 test('an uploaded stop stays done after a restart, before any new route response', async () => {

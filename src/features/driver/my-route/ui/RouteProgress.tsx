@@ -1,7 +1,15 @@
-import {hasDeliveries, listHeldBoxes, type Route} from '@tramo/domain';
+import {
+  hasDeliveries,
+  listHeldBoxes,
+  type Route,
+  type Stop,
+} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {countStops} from '@/entities/assigned-route/model/visits';
+import {
+  countStops,
+  getVisitState,
+} from '@/entities/assigned-route/model/visits';
 import {BoxListSection} from '@/entities/scan/ui/BoxListSection';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {AppText} from '@/shared/ui/AppText';
@@ -18,10 +26,20 @@ function getStopTypeName(route: Route): 'delivery' | 'pickup' | 'mixed' {
   return hasDeliveries(route) ? 'mixed' : 'pickup';
 }
 
+function isProofDiscarded(stop: Stop): boolean {
+  return (
+    getVisitState(stop) === 'failed' &&
+    (stop.failureCause === 'proof_voided' ||
+      stop.failureCause === 'proof_rejected')
+  );
+}
+
 export function RouteProgress({route}: {route: Route}): ReactElement {
   const {t} = useTranslation();
   const doneCount = countStops(route, 'done');
   const failedCount = countStops(route, 'failed');
+  const unprovenCount = route.stops.filter(isProofDiscarded).length;
+  const failedAttemptCount = failedCount - unprovenCount;
   const reviewCount = countStops(route, 'in_review');
   const hasReturns = route.stops.some(
     ({state, shipment}) => state === 'failed' && shipment.type === 'delivery',
@@ -61,7 +79,10 @@ export function RouteProgress({route}: {route: Route}): ReactElement {
               t(`myRoute.doneCount.${getStopTypeName(route)}`, {
                 count: doneCount,
               }),
-              failedCount > 0 && t('myRoute.failedCount', {count: failedCount}),
+              failedAttemptCount > 0 &&
+                t('myRoute.failedCount', {count: failedAttemptCount}),
+              unprovenCount > 0 &&
+                t('myRoute.unprovenCount', {count: unprovenCount}),
               reviewCount > 0 && t('myRoute.reviewCount', {count: reviewCount}),
             )}
           </AppText>

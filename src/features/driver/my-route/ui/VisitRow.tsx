@@ -7,7 +7,10 @@ import {
   type Visit,
 } from '@/entities/assigned-route/model/visits';
 import {useStopMark} from '@/entities/notification/model/stopNotifications';
-import {STOP_STATE_APPEARANCE} from '@/entities/route/model/routeAppearance';
+import {
+  FAILURE_CAUSE_APPEARANCE,
+  STOP_STATE_APPEARANCE,
+} from '@/entities/route/model/routeAppearance';
 import {ArrivalTime} from '@/entities/route/ui/EstimateTexts';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {Badge, type Appearance} from '@/shared/ui/Badge';
@@ -40,10 +43,13 @@ export function VisitRow({
   const mark = useStopMark(visit.stops);
   const state = visit.state === 'at_depot' ? 'pending' : visit.state;
   const isPending = state === 'pending';
-  const {tone, icon} = VISIT_STATE_APPEARANCE[state];
-  const stateName = t(
-    state === 'in_review' ? 'common.inReview' : `stopState.${state}`,
-  );
+  const failureCause = state === 'failed' && visit.firstStop.failureCause;
+  const {tone, icon} = failureCause
+    ? FAILURE_CAUSE_APPEARANCE[failureCause]
+    : VISIT_STATE_APPEARANCE[state];
+  const stateName = failureCause
+    ? t(`failureCause.${failureCause}`)
+    : t(state === 'in_review' ? 'common.inReview' : `stopState.${state}`);
   const instructions = [
     t('counts.boxes', {count: visit.boxCount}),
     ...windowTexts,

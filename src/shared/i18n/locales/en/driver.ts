@@ -12,6 +12,7 @@ export const driver = {
     },
     failedCount_one: '{{count, number}} failed',
     failedCount_other: '{{count, number}} failed',
+    unprovenCount: '{{count, number}} without proof',
     reviewCount: '{{count, number}} in review',
     section: {
       planned: 'Stops',

@@ -14,6 +14,7 @@ export const driver: typeof en.driver = {
     },
     failedCount_one: '{{count, number}} fallida',
     failedCount_other: '{{count, number}} fallidas',
+    unprovenCount: '{{count, number}} sin prueba',
     reviewCount: '{{count, number}} en revisión',
     section: {
       planned: 'Paradas',
