@@ -11,7 +11,7 @@ const ENGLISH_TEXT = {
   collections: 'Collections',
   collected: 'Collected on delivery',
   method: 'Method',
-  refund: 'Returned',
+  refund: 'Reversal',
   partialList:
     'These are the first collections. The Excel export lists them all.',
   shortage: 'Cash shortage',
@@ -25,7 +25,7 @@ export const CASH_TEXT: Record<Locale, typeof ENGLISH_TEXT> = {
     collections: 'Cobros',
     collected: 'Cobrado contra entrega',
     method: 'Forma de pago',
-    refund: 'Devuelto',
+    refund: 'Reversión',
     partialList:
       'Estos son los primeros cobros. El archivo de Excel los incluye todos.',
     shortage: 'Faltante de efectivo',

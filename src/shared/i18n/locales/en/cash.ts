@@ -55,7 +55,7 @@ export const cash = {
     entries: 'Transactions',
     entry: {
       collection: 'Payment',
-      refund: 'Refund',
+      refund: 'Payment reversal',
       deposit: 'Deposit',
       deposit_reversal: 'Deposit reversal',
       deduction: 'Deducted from pay',

@@ -56,7 +56,7 @@ export const cash: typeof en.cash = {
     entries: 'Movimientos',
     entry: {
       collection: 'Pago',
-      refund: 'Reembolso',
+      refund: 'Reversión de pago',
       deposit: 'Depósito',
       deposit_reversal: 'Reversión de depósito',
       deduction: 'Descontado en liquidación',
