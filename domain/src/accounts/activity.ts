@@ -41,7 +41,10 @@ const activityEntrySchema = z
     recordId: idSchema,
     /** For a rate, terms or a webhook, the name of the client or driver. */
     recordName: z.string(),
-    rate: z.object({unit: z.enum(RATE_UNITS), currency: z.string()}).nullable(),
+    /** Set for a rate, and for terms, which have no `unit`. */
+    rate: z
+      .object({unit: z.enum(RATE_UNITS).nullable(), currency: z.string()})
+      .nullable(),
     changes: z.array(activityChangeSchema),
     at: timestampSchema,
   })

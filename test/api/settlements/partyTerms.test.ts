@@ -227,6 +227,7 @@ test('Activity records a change of terms', async ({company}) => {
 
   expect(items[0]).toMatchObject({
     recordName: company.client.name,
+    rate: {currency: 'USD'},
     changes: [{field: 'minimumPerShipment', oldValue: 8, newValue: 9}],
   });
 });

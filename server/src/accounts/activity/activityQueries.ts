@@ -34,6 +34,10 @@ const PARTY_NAME = `coalesce(
   (SELECT name FROM clients WHERE company_id = $1 AND id = party_id),
   (SELECT name FROM users WHERE company_id = $1 AND id = party_id))`;
 
+const TERMS_CURRENCY = `coalesce(
+  (SELECT currency FROM rates WHERE company_id = $1 AND party_id = party_terms.party_id LIMIT 1),
+  (SELECT currency FROM companies WHERE id = $1))`;
+
 const TRACKED_TABLES: Record<ActivityRecordType, TrackedTable> = {
   company: {table: 'companies', name: 'name', companyColumn: 'id'},
   user: {table: 'users', name: 'name'},
@@ -46,7 +50,12 @@ const TRACKED_TABLES: Record<ActivityRecordType, TrackedTable> = {
     table: 'webhooks',
     name: '(SELECT name FROM clients WHERE company_id = $1 AND id = client_id)',
   },
-  terms: {table: 'party_terms', name: PARTY_NAME, keyColumn: 'party_id'},
+  terms: {
+    table: 'party_terms',
+    name: PARTY_NAME,
+    keyColumn: 'party_id',
+    rate: `json_build_object('unit', NULL, 'currency', ${TERMS_CURRENCY})`,
+  },
   rate: {
     table: 'rates',
     name: PARTY_NAME,

@@ -10,6 +10,7 @@ import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 
+const MONEY_FIELD = /amount$|^minimumPerShipment$/i;
 const TIME_OF_DAY = /^\d\d:\d\d(?=:00$)/;
 
 /** The catalog key that names each value of a field with a fixed set of values. */
@@ -31,7 +32,7 @@ export function isEmpty(value: unknown): boolean {
   );
 }
 
-/** Returns a function that formats any recorded value. `currency` is that of a rate. */
+/** Returns a function that formats any recorded value. `currency` is that of a rate or of terms. */
 export function useValueFormatter(
   currency?: string,
 ): (field: string, value: unknown) => string {
@@ -41,7 +42,7 @@ export function useValueFormatter(
     useFormatters();
 
   function formatNumber(field: string, value: number): string {
-    if (/amount$/i.test(field) && currency) {
+    if (MONEY_FIELD.test(field) && currency) {
       // A rate has two decimals, or as many more as it needs.
       return formatAmount(value.toFixed(4).replace(/0{1,2}$/, ''), currency);
     }

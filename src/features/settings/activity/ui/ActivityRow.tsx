@@ -32,7 +32,7 @@ export function ActivityRow({entry}: {entry: ActivityEntry}): ReactElement {
           {joinDetails(
             t(`activity.type.${recordType}`),
             recordName,
-            rate && t(`rateUnit.${rate.unit}.name`),
+            rate?.unit && t(`rateUnit.${rate.unit}.name`),
           )}
         </AppText>
         <Column>
