@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {translateError} from '@/shared/i18n/translateError';
 import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
+import type {ToastState} from '@/shared/store/toastStore';
 import type {RequestInput} from './createTransport';
 
 interface ActionOptions<Result> {
@@ -17,18 +18,31 @@ interface ActionOptions<Result> {
   onError?: (error: Error) => void;
 }
 
-/** Tracks asynchronous work that a control starts, and shows its failure. */
+/** Tracks asynchronous work that a control starts, and shows its failure until a retry succeeds. */
 export function useAction<Input = void, Result = void>(
   performAction: (input: Input) => Promise<Result>,
   {onSuccess, onError}: ActionOptions<Result> = {},
 ): UseMutationResult<Result, Error, Input> {
   const {t} = useTranslation();
   const showToast = useToast();
+  const {toastStore} = useServices();
+  const errorToast = useRef<ToastState['toast']>(null);
+  const showError =
+    onError ?? (error => showToast(translateError(t, error), 'danger'));
+
   return useMutation({
     mutationFn: performAction,
-    onSuccess,
-    onError:
-      onError ?? (error => showToast(translateError(t, error), 'danger')),
+    onSuccess(result) {
+      const {toast, hideToast} = toastStore.getState();
+      if (toast && toast === errorToast.current) {
+        hideToast();
+      }
+      return onSuccess?.(result);
+    },
+    onError(error) {
+      showError(error);
+      errorToast.current = toastStore.getState().toast;
+    },
   });
 }
 
