@@ -12,7 +12,7 @@ CREATE TABLE open_work_days (
   party_id uuid NOT NULL,
   date date NOT NULL,
   -- The domain's DayTotals. A change to the day's entries or to the party's prices sets it to NULL.
-  totals json,
+  totals jsonb,
   PRIMARY KEY (company_id, party_id, date)
 );
 ALTER TABLE open_work_days ALTER company_id SET (n_distinct = 1);

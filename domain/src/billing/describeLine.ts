@@ -1,4 +1,5 @@
 import type {Locale} from '../accounts/company.ts';
+import {formatNumber} from '../common/formatNumber.ts';
 import {describeConditions} from './describeConditions.ts';
 import type {RateUnit} from './rate.ts';
 import type {
@@ -56,7 +57,7 @@ export const LINE_TEXT: Record<
 
 /** Returns "8%" for a `percent` of "8". */
 export function formatPercentage(percent: string, localeTag: string): string {
-  return `${Number(percent).toLocaleString(localeTag, {maximumFractionDigits: 4})}%`;
+  return `${formatNumber(Number(percent), localeTag, {maximumFractionDigits: 4})}%`;
 }
 
 function describeSubject(

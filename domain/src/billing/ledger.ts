@@ -41,11 +41,13 @@ export interface DayTotals extends Pick<
 }
 
 /** A date on which a party has something to settle. */
-export interface UnsettledWork extends DayTotals {
+export interface UnsettledWork extends Pick<DayTotals, 'completedStopCount'> {
   partyId: string;
   date: string;
   /** True when a closed period covers `date`. */
   isLate: boolean;
+  /** Set when the day has no stored totals. */
+  computedTotals?: DayTotals;
 }
 
 export interface PartyPriceLists {

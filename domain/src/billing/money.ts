@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {z} from 'zod';
+import {formatNumber} from '../common/formatNumber.ts';
 
 const MONEY_DECIMALS = 2;
 
@@ -39,10 +40,10 @@ export function formatMoney(
   localeTag: string,
 ): string {
   const decimalCount = amount.split('.')[1]?.length ?? 0;
-  return new Intl.NumberFormat(localeTag, {
+  return formatNumber(Number(amount), localeTag, {
     style: 'currency',
     currency,
     minimumFractionDigits: decimalCount,
     maximumFractionDigits: decimalCount,
-  }).format(Number(amount));
+  });
 }

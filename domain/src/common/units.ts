@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {formatNumber} from './formatNumber.ts';
 
 export const UNIT_SYSTEMS = ['imperial', 'metric'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -72,7 +73,7 @@ export function formatInUnit(
   localeTag: string,
 ): string {
   const {symbol, decimalCount} = MEASURE_UNITS[unit];
-  const digits = convertToUnit(storedValue, unit).toLocaleString(localeTag, {
+  const digits = formatNumber(convertToUnit(storedValue, unit), localeTag, {
     maximumFractionDigits: decimalCount,
   });
   return `${digits}\u00a0${symbol}`;

@@ -19,7 +19,7 @@ interface ChargeSet {
   charges: PricedWork['ownCharges'];
 }
 
-/** Never returns `prior`, which depends on the period: see `getKindInPeriod`. */
+/** Never returns `prior`, which depends on the settlement's period. */
 export function getWorkKind(
   reversedNumber: string | null,
   isCorrection: boolean,

@@ -20,7 +20,6 @@ import {
   sumEntryField,
   type LedgerEntry,
 } from './ledgerEntry.ts';
-import {getKindInPeriod} from './periodTotals.ts';
 import type {PricedDay} from './priceDay.ts';
 import {isBillable, type PricedWork} from './priceWork.ts';
 
@@ -80,7 +79,7 @@ function listPricedStops(
       const isCorrection = sumEntryField(entries, 'stopCount') === 0;
       const kind = getWorkKind(firstEntry.reversedNumber, isCorrection);
       return {
-        kind: getKindInPeriod(kind, day.date, periodFrom),
+        kind: kind === 'period' && day.date < periodFrom ? 'prior' : kind,
         firstEntry,
         entries,
         work: entries.flatMap(entry => workByEntry.get(entry) ?? []),

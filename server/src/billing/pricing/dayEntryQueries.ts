@@ -5,7 +5,7 @@ import {
   type WorkDayKey,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {extractColumns, queryFilteredRows} from '../../platform/db/query.ts';
+import {extractColumns, queryRows} from '../../platform/db/query.ts';
 
 export interface LedgerDay<Entry> extends WorkDayKey {
   entries: Entry[];
@@ -24,7 +24,7 @@ export async function listLedgerDays(
   {db, companyId}: CompanyScope,
   days: WorkDayKey[],
 ): Promise<LedgerDay<LedgerEntry>[]> {
-  const entries = await queryFilteredRows<LedgerEntry & {dayIndex: number}>(
+  const entries = await queryRows<LedgerEntry & {dayIndex: number}>(
     db,
     `SELECT ordinality - 1 AS day_index, ${ENTRY_COLUMNS}
      FROM unnest($2::uuid[], $3::date[]) WITH ORDINALITY AS day (party_id, date)
@@ -45,7 +45,7 @@ export async function getDescribedDay(
   {db, companyId}: CompanyScope,
   day: WorkDayKey,
 ): Promise<LedgerDay<DescribedEntry>> {
-  const entries = await queryFilteredRows<DescribedEntry>(
+  const entries = await queryRows<DescribedEntry>(
     db,
     `SELECT ${ENTRY_COLUMNS}, shipment_id, tracking_code, recipient_name, address_text,
             routes.number AS route_number, zones.name AS zone_name

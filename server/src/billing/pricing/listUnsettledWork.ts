@@ -1,5 +1,4 @@
 import {
-  requireRecord,
   sumDayTotals,
   type PartyKey,
   type UnsettledWork,
@@ -22,7 +21,7 @@ export async function listUnsettledWork(
     return [];
   }
   const partyIds = [...new Set(parties.map(party => party.partyId))];
-  const computedTotals = new Map(
+  const totalsByKey = new Map(
     await summarizeUnpricedDays(
       scope,
       {partyIds},
@@ -34,11 +33,18 @@ export async function listUnsettledWork(
   // One statement per party, so that no result is large enough to stall the event loop.
   for (const partyId of partyIds) {
     for (const day of await listOpenDays(scope, partyId)) {
-      const key = formatDayKey(day);
-      const totals =
-        day.totals ?? requireRecord(computedTotals.get(key), 'work day', key);
-      work.push({partyId, date: day.date, isLate: day.isLate, ...totals});
+      const computedTotals = totalsByKey.get(formatDayKey(day));
+      const {hasWork, completedStopCount} = computedTotals ?? day;
+      if (hasWork) {
+        work.push({
+          partyId,
+          date: day.date,
+          isLate: day.isLate,
+          completedStopCount: completedStopCount ?? 0,
+          computedTotals,
+        });
+      }
     }
   }
-  return work.filter(day => day.hasWork);
+  return work;
 }

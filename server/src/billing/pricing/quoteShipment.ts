@@ -4,7 +4,6 @@ import {
   priceDay,
   roundStoredValue,
   sumDayTotals,
-  sumPeriodTotals,
   type LedgerEntry,
   type Quote,
   type QuoteQuery,
@@ -15,6 +14,7 @@ import {getClient} from '../../settings/clients/clientQueries.ts';
 import {getZone} from '../../settings/zones/zoneQueries.ts';
 import {loadPriceLists} from '../rates/loadPriceLists.ts';
 import {getPartyById} from '../rates/partyQueries.ts';
+import {getPeriodTotals} from './periodTotalQueries.ts';
 
 function createQuotedEntry(query: QuoteQuery): LedgerEntry {
   const weightLb = roundStoredValue(query.weightLb);
@@ -64,13 +64,12 @@ export async function quoteShipment(
   };
   const date = company.today;
   const day = priceDay({partyId, date}, [createQuotedEntry(query)], priceLists);
+  const totals = await getPeriodTotals(context, {partyId, periodFrom: date}, [
+    {date, computedTotals: sumDayTotals(day)},
+  ]);
 
   const {lines, total, unratedStopCount} = computeSettlement(
-    {
-      ...sumPeriodTotals([{date, ...sumDayTotals(day)}], date),
-      ...priceLists,
-      chargeTotals: [],
-    },
+    {...totals, ...priceLists, chargeTotals: []},
     {
       ...company,
       localeTag: getLocaleTag(company.locale, company.country),

@@ -21,10 +21,11 @@ const DAY_OVERHEAD = 10;
 
 export type WorkDayFilter = Partial<ReportPeriod> & {partyIds?: string[]};
 
+/** `hasWork` and `completedStopCount` are null for a day without totals. */
 interface OpenDay extends WorkDayKey {
   isLate: boolean;
-  /** Null when its entries or its prices have changed since it was last priced. */
-  totals: DayTotals | null;
+  hasWork: boolean | null;
+  completedStopCount: number | null;
 }
 
 /** Returns the party's days that have unsettled entries, by date. */
@@ -34,7 +35,8 @@ export function listOpenDays(
 ): Promise<OpenDay[]> {
   return queryRows(
     db,
-    `SELECT party_id, date, totals, EXISTS (
+    `SELECT party_id, date, (totals -> 'hasWork')::boolean AS has_work, (totals -> 'completedStopCount')::int AS completed_stop_count,
+            EXISTS (
               SELECT FROM settlements
               WHERE company_id = $1 AND party_id = $2 AND state = 'closed' AND date BETWEEN period_from AND period_to
             ) AS is_late

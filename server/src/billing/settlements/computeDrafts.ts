@@ -7,7 +7,6 @@ import {
   isWorkInDraft,
   listReversedNumbers,
   listSettlementWarnings,
-  sumPeriodTotals,
   type Ledger,
   type PriceList,
   type SettlementPreview,
@@ -16,6 +15,7 @@ import {
 import type {CompanyScope, RequestContext} from '../../platform/context.ts';
 import {getLocaleTag} from '../../platform/documents/pdfStyle.ts';
 import {computeDraftCash} from '../cash/settleCash.ts';
+import {getPeriodTotals} from '../pricing/periodTotalQueries.ts';
 import {loadPriceLists} from '../rates/loadPriceLists.ts';
 import {listChargeTotals} from '../work/workQueries.ts';
 import {listDraftStatuses} from './draftQueries.ts';
@@ -23,15 +23,15 @@ import {getPriceListsByNumber, type DraftTerms} from './settlementQueries.ts';
 
 async function readLedger(
   scope: CompanyScope,
-  {partyId, periodFrom}: DraftTerms,
+  draft: DraftTerms,
   work: UnsettledWork[],
   priceList: PriceList,
 ): Promise<Ledger> {
   const totals = {
-    ...sumPeriodTotals(work, periodFrom),
+    ...(await getPeriodTotals(scope, draft, work)),
     chargeTotals: await listChargeTotals(
       scope,
-      partyId,
+      draft.partyId,
       work.map(day => day.date),
     ),
   };
