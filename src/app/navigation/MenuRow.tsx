@@ -25,7 +25,6 @@ export const MenuRow = memo(function MenuRow({
 
   return (
     <Touchable
-      key={name}
       role="menuitem"
       aria-label={t(`menu.${name}`)}
       aria-selected={isCurrent}

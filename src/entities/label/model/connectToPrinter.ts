@@ -83,7 +83,7 @@ export async function connectToPrinter(
       );
       status = await checkStatus();
     } while (status?.hasPendingLabels && Date.now() < deadline);
-    // A timeout is not a success: some printers stop responseing when they run out of paper.
+    // A timeout is not a success: some printers stop responding when they run out of paper.
     if (!status || status.hasPendingLabels) {
       throw new PrinterError('unconfirmed');
     }
