@@ -96,6 +96,9 @@ export async function getPriceListsByNumber(
   {db, companyId}: CompanyScope,
   numbers: string[],
 ): Promise<Map<string, PriceList>> {
+  if (numbers.length === 0) {
+    return new Map();
+  }
   const rows = await queryRows<PriceList & {number: string}>(
     db,
     'SELECT number, settled_rates AS rates, settled_terms AS terms FROM settlements WHERE company_id = $1 AND number = ANY($2)',
