@@ -14,7 +14,7 @@ import {
   type Database,
 } from '../../platform/db/query.ts';
 
-/** Pricing this many entries pauses the event loop for about 3 ms. A day is never split. */
+/** Pricing this many entries pauses the event loop for only a few milliseconds. A day is never split. */
 const BATCH_ENTRY_COUNT = 400;
 /** What a day costs to price besides its entries, as a number of entries. */
 const DAY_OVERHEAD = 10;
