@@ -56,7 +56,7 @@ line AS (
   WHERE state = 'closed' AND kind <> 'adjustment'
 ),
 part AS (
-  SELECT position, unit, CASE
+  SELECT position, CASE
            WHEN unit IN ('package', 'stop') THEN stop_count * rate
            WHEN unit = 'box' THEN box_count * rate
            WHEN unit = 'lb' THEN weight_lb * rate

@@ -63,9 +63,13 @@ function comparePriceNumbers(
   first: string | null,
   second: string | null,
 ): number {
-  return first === second || first === null || second === null
-    ? Number(first === null) - Number(second === null)
-    : first.localeCompare(second, 'en', {numeric: true});
+  if (first === second) {
+    return 0;
+  }
+  if (first === null || second === null) {
+    return first === null ? 1 : -1;
+  }
+  return first.localeCompare(second, 'en', {numeric: true});
 }
 
 /** Returns the stop whose rate a unit has: a completed one before any other, then the first settled, then the highest rate. */

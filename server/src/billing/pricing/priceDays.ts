@@ -21,10 +21,10 @@ export async function priceDays<Entry extends LedgerEntry>(
     scope,
     [...priceNumbers].filter(number => number !== null),
   );
-  const getPriceList = await loadPriceLists(scope, days);
+  const getPartyPriceList = await loadPriceLists(scope, days);
   return days.map(day =>
     priceDay(day, day.entries, {
-      priceList: getPriceList(day.partyId),
+      priceList: getPartyPriceList(day.partyId),
       priceListsByNumber,
     }),
   );

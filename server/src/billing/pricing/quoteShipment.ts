@@ -56,8 +56,8 @@ export async function quoteShipment(
   if (query.clientId) {
     await getClient(context, query.clientId);
   }
-  const getPriceList = await loadPriceLists(context, [party]);
-  const {rates, terms} = getPriceList(partyId);
+  const getPartyPriceList = await loadPriceLists(context, [party]);
+  const {rates, terms} = getPartyPriceList(partyId);
   const priceLists = {
     priceList: {rates: rates.filter(rate => rate.unit !== 'day'), terms},
     priceListsByNumber: new Map(),

@@ -7,6 +7,9 @@ export async function listRatedParties(
   scope: CompanyScope,
 ): Promise<RatedParty[]> {
   const parties = await listParties(scope);
-  const getPriceList = await loadPriceLists(scope, parties);
-  return parties.map(party => ({...party, ...getPriceList(party.partyId)}));
+  const getPartyPriceList = await loadPriceLists(scope, parties);
+  return parties.map(party => ({
+    ...party,
+    ...getPartyPriceList(party.partyId),
+  }));
 }

@@ -4,6 +4,7 @@ import {
   type Settlement,
 } from '@tramo/domain';
 import type {CommandContext} from '../../platform/context.ts';
+import {storePartyPrices} from '../pricing/storeDayPrices.ts';
 import {closeSettlement} from './closeSettlement.ts';
 import {previewSettlement} from './readSettlements.ts';
 import {insertDraft} from './settlementQueries.ts';
@@ -13,6 +14,8 @@ export async function closeBalance(
   context: CommandContext,
   closing: BalanceClosing,
 ): Promise<Settlement> {
+  // Otherwise the preview and the close would each price the same days.
+  await storePartyPrices(context, closing.partyId);
   const preview = await previewSettlement(context, closing);
   assertNoPartyWarnings(preview);
   const draftId = preview.id ?? (await insertDraft(context, closing)).id;

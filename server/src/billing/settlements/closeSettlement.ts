@@ -60,11 +60,11 @@ export async function closeSettlement(
 
   await settleCash(context, {...draft, adjustments: row.adjustments});
   await settleWork(context, draft);
-  const getPriceList = await loadPriceLists(context, [draft]);
+  const getPartyPriceList = await loadPriceLists(context, [draft]);
   await updateClosedSettlement(
     context,
     {...draft, number: await updateSettlementCounter(context), closedOn: today},
-    getPriceList(draft.partyId),
+    getPartyPriceList(draft.partyId),
   );
   context.publishChange({type: 'settlements_changed', partyId: row.partyId});
   return getSettlement(context, settlementId);

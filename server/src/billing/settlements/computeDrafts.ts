@@ -54,7 +54,7 @@ export async function computeDrafts(
   const {company} = context;
   const localeTag = getLocaleTag(company.locale, company.country);
   const statuses = await listDraftStatuses(context, drafts);
-  const getPriceList = await loadPriceLists(context, drafts);
+  const getPartyPriceList = await loadPriceLists(context, drafts);
   const workByPartyId = groupBy(unsettledWork, work => work.partyId);
 
   const previews: SettlementPreview[] = [];
@@ -67,7 +67,7 @@ export async function computeDrafts(
       context,
       draft,
       draftWork,
-      getPriceList(partyId),
+      getPartyPriceList(partyId),
     );
     const earlierWorkPeriod = getEarlierWorkPeriod(partyWork, draft);
     const currency = status.currency ?? company.currency;

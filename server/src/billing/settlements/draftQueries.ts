@@ -20,7 +20,7 @@ type DraftStatus = Omit<PendingActivity, 'hasEarlierWork'> &
     'overlappedSettlement' | 'partyBillingDetails' | 'companyBillingDetails'
   >;
 
-/** Returns the status of each of `drafts`, in order. */
+/** Returns the status of each of `drafts`, in order. It reads the stops of open routes only when a draft is a client's. */
 export function listDraftStatuses(
   {db, companyId}: CompanyScope,
   drafts: NewSettlement[],
