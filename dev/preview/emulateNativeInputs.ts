@@ -1,27 +1,24 @@
-import {TextInput} from 'react-native';
-import {en} from '@/shared/i18n/locales/en';
-import {es} from '@/shared/i18n/locales/es';
+import type {ForwardRefRenderFunction} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
 
-const SCAN_INPUT_LABELS: unknown[] = [en.scan.placeholder, es.scan.placeholder];
-
-/** react-native-web ignores `submitBehavior`, and blurs an input on Enter. */
-function keepScanInputFocused({key, target}: KeyboardEvent): void {
-  if (
-    key === 'Enter' &&
-    target instanceof HTMLInputElement &&
-    SCAN_INPUT_LABELS.includes(target.ariaLabel)
-  ) {
-    target.addEventListener(
-      'blur',
-      () => queueMicrotask(() => target.focus()),
-      {once: true},
+/** react-native-web knows only the older `blurOnSubmit`. Its blur after Enter would lose the keystrokes of the next scan. */
+function supportSubmitBehavior(): void {
+  const webInput = TextInput as unknown as {
+    render: ForwardRefRenderFunction<TextInput, TextInputProps>;
+  };
+  const {render} = webInput;
+  webInput.render = (props, ref) =>
+    render(
+      props.submitBehavior === 'submit'
+        ? {...props, blurOnSubmit: false}
+        : props,
+      ref,
     );
-  }
 }
 
 /** Gives the browser's text inputs the parts of a phone's that the app relies on. */
 export function emulateNativeInputs(): void {
-  document.addEventListener('keydown', keepScanInputFocused, {capture: true});
+  supportSubmitBehavior();
 
   // Scan fields and a sheet's text input call these functions, which react-native-web lacks.
   Object.assign(TextInput.State, {

@@ -1,9 +1,13 @@
 import {expect} from '@playwright/test';
-import {fillCredentials} from '../../dev/server/previewActions.ts';
+import {
+  BUNDLE_TIMEOUT_MS,
+  fillCredentials,
+} from '../../dev/server/previewActions.ts';
 
 /** Returns the actions of a user on the preview's phone, in English. */
 export function createPreviewPhone(page) {
   const screen = page.getByTestId('phone');
+  const scanField = screen.getByRole('textbox', {name: 'Scan or type a code'});
 
   function pressControl(role, name) {
     return screen.getByRole(role, {name, exact: true}).click();
@@ -16,6 +20,7 @@ export function createPreviewPhone(page) {
 
   return {
     screen,
+    scanField,
     panel: page.getByRole('complementary'),
     pressControl,
     openMenuItem,
@@ -24,6 +29,12 @@ export function createPreviewPhone(page) {
       expect(
         screen.getByText(text).filter({visible: true}).first(),
       ).toBeVisible(),
+    async openInEnglish() {
+      await page.goto('/', {timeout: BUNDLE_TIMEOUT_MS});
+      // An explicit choice of English overrides the sample company's Spanish.
+      await pressControl('button', 'Cambiar a español');
+      await pressControl('button', 'Switch to English');
+    },
     async selectOption(fieldName, optionName) {
       await pressControl('button', fieldName);
       await pressControl('radio', optionName);
@@ -42,9 +53,7 @@ export function createPreviewPhone(page) {
     },
     /** Types into the focused element, as a keyboard-wedge scanner does. */
     async scanCodes(codes) {
-      await expect(
-        screen.getByRole('textbox', {name: 'Scan or type a code'}),
-      ).toBeFocused();
+      await expect(scanField).toBeFocused();
       for (const code of codes) {
         await page.keyboard.type(`${code}\n`);
       }

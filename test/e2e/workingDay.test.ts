@@ -18,10 +18,7 @@ test('a delivery runs from manifest to proof', async ({page}) => {
     name: /^\d+ Delivered$/,
   });
 
-  await page.goto('/', {timeout: 240_000});
-  // An explicit choice of English overrides the sample company's Spanish.
-  await phone.pressButton('Cambiar a español');
-  await phone.pressButton('Switch to English');
+  await phone.openInEnglish();
   await phone.signIn(TEST_LOGINS.dispatcher);
   const initialDeliveredCount = parseInt(await deliveredCount.innerText());
 
