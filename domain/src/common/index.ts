@@ -1,6 +1,7 @@
 export * from './collections.ts';
 export * from './dates.ts';
 export * from './endpoint.ts';
+export * from './formatNumber.ts';
 export * from './geography.ts';
 export * from './numbers.ts';
 export * from './phoneNumbers.ts';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useQueuedProofs} from '@/entities/assigned-route/model/useQueuedProofs';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany, useSession} from '@/shared/services/SessionContext';
 import {MenuContent} from './MenuContent';
 import {Drawer} from './navigators';
 import {SCREEN_GROUPS} from './screenGroups';
@@ -14,7 +14,8 @@ const MAX_MENU_WIDTH = 340;
 
 export function MenuNavigator(): ReactElement {
   const {t} = useTranslation();
-  const {user, company} = useSession();
+  const {user} = useSession();
+  const company = useCompany();
   const {width} = useWindowDimensions();
   useDriverAlerts();
   // A former driver keeps Uploads until their last proof has left the phone.

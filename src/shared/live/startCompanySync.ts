@@ -1,12 +1,19 @@
 import {companyEndpoints, getLocalDate} from '@tramo/domain';
+import type {PushMessage} from '../device/push';
 import {combineCleanups} from '../lib/combineCleanups';
 import type {AppServices} from '../services/AppServices';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
+/** While the socket cannot connect, each failed attempt stands in for the messages. */
+const TRIGGER_TYPES: PushMessage['type'][] = [
+  'connected',
+  'disconnected',
+  'settings_changed',
+];
 
 /**
- * Keeps the session's company, which the formatters read, equal to the server's, and refreshes the
- * open screen when the company's date changes. Returns a function that stops.
+ * Keeps the session's company equal to the server's, and refreshes the open screen
+ * when the company's date changes. Returns a function that stops.
  */
 export function startCompanySync({
   api,
@@ -51,7 +58,7 @@ export function startCompanySync({
   return combineCleanups([
     () => clearInterval(timer),
     device.push.onMessage(({type}) => {
-      if (type === 'connected' || type === 'settings_changed') {
+      if (TRIGGER_TYPES.includes(type)) {
         requestSync();
       }
     }),

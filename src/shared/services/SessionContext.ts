@@ -1,4 +1,4 @@
-import type {Session} from '@tramo/domain';
+import type {Company, Session} from '@tramo/domain';
 import {createContext, useContext} from 'react';
 
 /** Provided around the signed-in screens, so that they never render without a session. */
@@ -10,4 +10,9 @@ export function useSession(): Pick<Session, 'user' | 'company'> {
     throw new Error('useSession requires a signed-in user');
   }
   return session;
+}
+
+/** Returns the session's copy, which `startCompanySync` keeps current and which is there offline too. */
+export function useCompany(): Company {
+  return useSession().company;
 }

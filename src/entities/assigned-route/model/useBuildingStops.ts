@@ -1,6 +1,6 @@
 import {isSameBuilding, type Stop} from '@tramo/domain';
 import {useMemo} from 'react';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useAssignedRoutes} from './useAssignedRoutes';
 import {getVisitState, type Visit} from './visits';
 
@@ -10,7 +10,7 @@ export function useBuildingStops({
   stops,
 }: Visit): Stop[] {
   const {data: routes} = useAssignedRoutes();
-  const {country} = useSession().company;
+  const {country} = useCompany();
   const buildingStops = useMemo(
     () =>
       (routes ?? [])

@@ -1,12 +1,13 @@
 import {HELD_METHODS, sumByCurrency, type CurrencyAmount} from '@tramo/domain';
 import {useStore} from 'zustand';
 import {useServices} from '@/shared/services/AppServices';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany, useSession} from '@/shared/services/SessionContext';
 import {useQueuedProofs} from './useQueuedProofs';
 
 /** Returns the driver's balances other than zero, with the payments that the phone has saved since it last read them. */
 export function useHeldCash(): CurrencyAmount[] {
-  const {user, company} = useSession();
+  const {user} = useSession();
+  const company = useCompany();
   const {snapshot, confirmedOutcomes} = useStore(
     useServices().offline.routeCache.store,
   );

@@ -2,7 +2,7 @@ import {getCoordinates, type LatLng} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {formatFullAddress} from '@/entities/location/model/formatFullAddress';
 import {useDevice} from '@/shared/services/AppServices';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany, useSession} from '@/shared/services/SessionContext';
 import {usePreference} from '@/shared/services/storeHooks';
 import {useUrlOpener} from '@/shared/services/useUrlOpener';
 import {buildDirectionsUrl} from './visitLinks';
@@ -21,7 +21,8 @@ export function useVisitLinks({
 }: Visit): VisitLinks {
   const {t} = useTranslation();
   const {links} = useDevice();
-  const {user, company} = useSession();
+  const {user} = useSession();
+  const company = useCompany();
   const [mapApp] = usePreference('mapApp');
   const openUrl = useUrlOpener();
   const address = formatFullAddress(shipment);

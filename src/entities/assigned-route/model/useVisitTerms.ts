@@ -2,7 +2,7 @@ import {getAmountDue} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
 import {useCashFormatters} from '@/entities/cash/model/useCashFormatters';
 import {useWindowFormatter} from '@/entities/shipment/model/useWindowFormatter';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany} from '@/shared/services/SessionContext';
 import {listVisitTexts, type Visit} from './visits';
 
 interface VisitTerms {
@@ -15,7 +15,7 @@ export function useVisitTerms(visit: Visit): VisitTerms {
   const {t} = useTranslation();
   const formatWindow = useWindowFormatter();
   const {formatTotal} = useCashFormatters();
-  const {company} = useSession();
+  const company = useCompany();
   const collections = visit.stops.flatMap(({shipment}) => {
     const amount = getAmountDue(shipment);
     const currency = shipment.collectCurrency ?? company.currency;

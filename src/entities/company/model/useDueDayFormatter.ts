@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {useCompany} from './useCompany';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useRelativeDateFormatter} from './useRelativeDateFormatter';
 
 const DAYS_PER_WEEK = 7;

@@ -1,6 +1,6 @@
 import {companyEndpoints} from '@tramo/domain';
 import {useApiMutation} from '@/shared/api/mutationHooks';
-import {useCompany} from './useCompany';
+import {useCompany} from '@/shared/services/SessionContext';
 
 export function useRegionConfirmation(onConfirmed: () => void): {
   confirmRegion: () => void;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '@/shared/i18n/useFormatters';
-import {useCompany} from './useCompany';
+import {useCompany} from '@/shared/services/SessionContext';
 
 /** Returns a function that names a `YYYY-MM-DD` date relative to the company's current date. */
 export function useRelativeDateFormatter(): (date: string) => string {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Button} from '@/shared/ui/Button';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import type {FieldProps} from '@/shared/ui/Field';
 import {PickerField} from '@/shared/ui/PickerField';
-import {useCompany} from '../model/useCompany';
 import {useRelativeDateFormatter} from '../model/useRelativeDateFormatter';
 
 interface DateFieldProps extends FieldProps {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {RowCard} from '@/shared/ui/Card';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import {ListRow} from '@/shared/ui/ListRow';
 import type {SheetProps} from '@/shared/ui/Sheet';
-import {useCompany} from '../model/useCompany';
 import {getOptionLabel, useRegionalOptions} from '../model/useRegionalOptions';
 import {useRegionConfirmation} from '../model/useRegionConfirmation';
 import {useWeekdayOptions} from '../model/useWeekdayOptions';

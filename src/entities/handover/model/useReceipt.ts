@@ -1,8 +1,8 @@
 import {getLocalDate, handoverEndpoints, type Handover} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useDocumentViewer, useFileSharing} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
+import {useCompany} from '@/shared/services/SessionContext';
 
 interface ReceiptModel {
   openReceipt: () => void;

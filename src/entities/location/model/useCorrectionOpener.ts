@@ -1,6 +1,6 @@
 import {listPinGroups, type Shipment} from '@tramo/domain';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 
 /** Returns a function that opens the correction of `shipments`, with one step per building. */
 export function useCorrectionOpener(): (

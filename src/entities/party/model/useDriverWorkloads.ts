@@ -7,10 +7,10 @@ import {
   type RouteSummary,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useListQuery} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {useCompany} from '@/shared/services/SessionContext';
 
 export interface WorkloadOptions {
   /** Defaults to today, which also replaces a past date. */

@@ -1,7 +1,7 @@
 import {listPhoneNumbers, type PhoneNumber} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useUrlOpener} from '@/shared/services/useUrlOpener';
 import {RowCard} from '@/shared/ui/Card';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -22,7 +22,7 @@ export function PhoneAction({
   buildUrl,
   children,
 }: PhoneActionProps): ReactElement | null {
-  const {company} = useSession();
+  const company = useCompany();
   const openUrl = useUrlOpener();
   const sheet = useDisclosure();
   const numbers = listPhoneNumbers(phone, company.country);

@@ -1,9 +1,9 @@
 import {addDays, routeEndpoints, type RouteSummary} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useRouteToast} from '@/entities/location/model/doubtfulPinHooks';
 import {useApiMutation} from '@/shared/api/mutationHooks';
+import {useCompany} from '@/shared/services/SessionContext';
 import {listDoubtfulShipments} from './routeAppearance';
 
 export interface RouteDispatch {

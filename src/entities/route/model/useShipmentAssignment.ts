@@ -10,7 +10,6 @@ import {
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
 import {
   useDriverOptions,
@@ -18,6 +17,7 @@ import {
 } from '@/entities/party/model/useDriverOptions';
 import {useAction} from '@/shared/api/mutationHooks';
 import {useServices} from '@/shared/services/AppServices';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useToast} from '@/shared/services/storeHooks';
 
 export interface ShipmentAssignment {

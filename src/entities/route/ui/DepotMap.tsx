@@ -2,7 +2,6 @@ import type {LatLng} from '@tramo/domain';
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useCompany} from '@/entities/company/model/useCompany';
 import type {MapComponents, MapViewHandle} from '@/shared/device/map';
 import {
   createMapProjection,
@@ -10,6 +9,7 @@ import {
 } from '@/shared/lib/createMapProjection';
 import {getMapBounds} from '@/shared/lib/getMapBounds';
 import {useDevice} from '@/shared/services/AppServices';
+import {useCompany} from '@/shared/services/SessionContext';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {IconButton} from '@/shared/ui/IconButton';

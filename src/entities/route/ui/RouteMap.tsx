@@ -7,10 +7,10 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import type {MapComponents} from '@/shared/device/map';
 import type {MapProjection} from '@/shared/lib/createMapProjection';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {usePalette} from '@/shared/theme/themeHooks';
 import {selectNumberedStops} from '../model/selectNumberedStops';
 import {DepotMap} from './DepotMap';

@@ -1,5 +1,6 @@
 import {
   describeConditions,
+  formatNumber,
   type NamedConditions,
   type RateGap,
   type RateUnit,
@@ -59,7 +60,7 @@ export function useSettlementFormatters(): SettlementFormatters {
         conditions && formatConditions(conditions, unit),
       ),
     formatQuantity: quantity =>
-      quantity.toLocaleString(localeTag, {maximumFractionDigits: 4}),
+      formatNumber(quantity, localeTag, {maximumFractionDigits: 4}),
     formatRateGap,
     formatWarning: ({code, count = 0, gap}) =>
       t(`settlement.warning.${code}`, {count, ...(gap && formatRateGap(gap))}),

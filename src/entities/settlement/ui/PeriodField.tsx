@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useCompany} from '@/shared/services/SessionContext';
 import {PickerField} from '@/shared/ui/PickerField';
 import {listPeriodPresets, type PeriodChoice} from '../model/periodPresets';
 import {PeriodSheet} from './PeriodSheet';

@@ -1,9 +1,9 @@
 import {addDays, shipmentEndpoints} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useToast} from '@/shared/services/storeHooks';
 
 interface Rescheduling {

@@ -7,10 +7,10 @@ import {
   type ShipmentDetail,
 } from '@tramo/domain';
 import {useWatch} from 'react-hook-form';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {useCompany} from '@/shared/services/SessionContext';
 
 export function useChargeForm({
   id,

@@ -1,11 +1,11 @@
 import {rateEndpoints, type Party} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {toggleItem} from '@/shared/lib/toggleItem';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {useCompany} from '@/shared/services/SessionContext';
 import type {QueryState} from '@/shared/ui/QueryView';
 
 interface RateCopyForm {

@@ -11,12 +11,12 @@ import {
 } from '@tramo/domain';
 import {useWatch} from 'react-hook-form';
 import type {z} from 'zod';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useZones} from '@/entities/company/model/settingsLists';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {selectChangedFields} from '@/shared/lib/selectChangedFields';
 import type {StackParams} from '@/shared/navigation/screens';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {useCompany} from '@/shared/services/SessionContext';
 import type {Option} from '@/shared/ui/OptionSheet';
 
 type RateFormInput = z.input<typeof newRateSchema>;

@@ -1,7 +1,6 @@
 import {listRateUnits} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {CurrencyField} from '@/entities/company/ui/CurrencyField';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {AmountField} from '@/entities/settlement/ui/AmountField';
@@ -9,6 +8,7 @@ import {RateDateField} from '@/entities/settlement/ui/RateDateField';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import type {ScreenProps} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormField} from '@/shared/ui/formFields';

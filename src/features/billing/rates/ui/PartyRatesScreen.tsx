@@ -1,10 +1,10 @@
 import {listRateGaps, NO_TERMS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useSettlementFormatters} from '@/entities/settlement/model/useSettlementFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';

@@ -1,7 +1,7 @@
 import {groupBy, type Party, type Rate} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
+import {useCompany} from '@/shared/services/SessionContext';
 import {RowCard} from '@/shared/ui/Card';
 import {Section} from '@/shared/ui/Section';
 import {getRateStatus} from '../model/getRateStatus';

@@ -8,11 +8,11 @@ import {
 } from '@tramo/domain';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {NoPartiesState} from '@/entities/settlement/ui/NoPartiesState';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Avatar} from '@/shared/ui/Avatar';
 import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';

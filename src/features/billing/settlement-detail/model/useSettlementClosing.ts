@@ -6,13 +6,13 @@ import {
   type SettlementView,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {isTransientError} from '@/shared/api/ApiError';
 import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
 import {cacheResponse} from '@/shared/api/queryHooks';
 import {translateError} from '@/shared/i18n/translateError';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useServices} from '@/shared/services/AppServices';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useToast} from '@/shared/services/storeHooks';
 import {useStoredDraft} from './useStoredDraft';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {TotalCard} from '@/entities/settlement/ui/TotalCard';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Banner} from '@/shared/ui/Banner';
 import {ConfirmSheet} from '@/shared/ui/ConfirmSheet';
 import type {SettlementClosingFlow} from '../model/useSettlementClosing';

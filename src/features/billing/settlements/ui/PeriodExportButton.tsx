@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {listReportPresets} from '@/entities/settlement/model/periodPresets';
 import {PeriodSheet} from '@/entities/settlement/ui/PeriodSheet';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useCompany} from '@/shared/services/SessionContext';
 import {IconButton} from '@/shared/ui/IconButton';
 import {usePeriodExport} from '../model/usePeriodExport';
 

@@ -1,11 +1,11 @@
 import {DEFAULT_FAILURE_REASONS} from '@tramo/domain';
 import {useStore} from 'zustand';
 import {useServices} from '@/shared/services/AppServices';
-import {useSession} from '@/shared/services/SessionContext';
+import {useCompany} from '@/shared/services/SessionContext';
 
 /** Returns the active reasons' labels, or the default ones if there is none, so that a stop can always be failed. */
 export function useFailureReasons(): string[] {
-  const {company} = useSession();
+  const company = useCompany();
   const {snapshot} = useStore(useServices().offline.routeCache.store);
   const labels = (snapshot?.failureReasons ?? [])
     .filter(reason => reason.active)

@@ -7,7 +7,6 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {DateField} from '@/entities/company/ui/DateField';
 import {ColumnsRow} from '@/entities/import/ui/ColumnsRow';
 import {ExcludedRowsLink} from '@/entities/import/ui/ExcludedRowsLink';
@@ -16,6 +15,7 @@ import {AddressPointsNotice} from '@/entities/location/ui/AddressPointsNotice';
 import {DoubtfulPinsBanner} from '@/entities/location/ui/DoubtfulPinsBanner';
 import {listShipmentTypeOptions} from '@/entities/shipment/model/shipmentAppearance';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {useCompany} from '@/shared/services/SessionContext';
 import {SPACING} from '@/shared/theme/tokens';
 import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';

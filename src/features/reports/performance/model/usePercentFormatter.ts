@@ -1,3 +1,4 @@
+import {formatNumber} from '@tramo/domain';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 
 /** Returns a function that formats a fraction as a whole percentage, and null as a dash. */
@@ -9,6 +10,6 @@ export function usePercentFormatter(): (rate: number | null) => string {
     }
     // One late stop in a thousand must not read as 100%.
     const shownRate = rate < 1 ? Math.min(rate, 0.99) : rate;
-    return shownRate.toLocaleString(localeTag, {style: 'percent'});
+    return formatNumber(shownRate, localeTag, {style: 'percent'});
   };
 }

@@ -1,7 +1,7 @@
 import type {ReportQuery} from '@tramo/domain';
 import {useState} from 'react';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {getLastSevenDays} from '@/entities/settlement/model/periodPresets';
+import {useCompany} from '@/shared/services/SessionContext';
 
 /** Only the user's choices are state, so that the default period follows the company's date. */
 export function useReportSelection(): {

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {listReportPresets} from '@/entities/settlement/model/periodPresets';
 import {PeriodSheet} from '@/entities/settlement/ui/PeriodSheet';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
+import {useCompany} from '@/shared/services/SessionContext';
 import {IconButton} from '@/shared/ui/IconButton';
 import {Screen} from '@/shared/ui/Screen';
 import {useReportExport} from '../model/useReport';

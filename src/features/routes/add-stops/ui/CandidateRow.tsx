@@ -1,10 +1,10 @@
 import {isShipmentOnHold, type Shipment} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {getShipmentTitle} from '@/entities/shipment/model/shipmentAppearance';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Badge} from '@/shared/ui/Badge';
 import {ListRow} from '@/shared/ui/ListRow';
 

@@ -12,10 +12,10 @@ import {
   type ShipmentType,
 } from '@tramo/domain';
 import {useState} from 'react';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import type {RouteFilter} from '@/shared/navigation/routeParams';
 import type {DrawerParams, ScreenProps} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useBoardSelection, type BoardSelection} from './useBoardSelection';
 
 interface RoutesBoardModel {

@@ -1,10 +1,10 @@
 import {ROUTE_STATES} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useDisclosure} from '@/shared/lib/useDisclosure';
 import type {RouteFilter} from '@/shared/navigation/routeParams';
+import {useCompany} from '@/shared/services/SessionContext';
 import {DateSheet} from '@/shared/ui/DateSheet';
 import {FilterBar, OptionFilter} from '@/shared/ui/FilterBar';
 

@@ -1,6 +1,6 @@
 import {cashEndpoints, type RouteMoney} from '@tramo/domain';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import {useCompany} from '@/shared/services/SessionContext';
 import type {QueryState} from '@/shared/ui/QueryView';
 
 /** Returns null for a company that uses no cash. */

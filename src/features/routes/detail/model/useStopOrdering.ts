@@ -11,13 +11,13 @@ import {
   type Route,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useRouteToast} from '@/entities/location/model/doubtfulPinHooks';
 import {listDoubtfulShipments} from '@/entities/route/model/routeAppearance';
 import {useAction, useApiMutation} from '@/shared/api/mutationHooks';
 import {cacheResponse} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useServices} from '@/shared/services/AppServices';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useToast} from '@/shared/services/storeHooks';
 import {getOptimizationGoal} from './getOptimizationGoal';
 

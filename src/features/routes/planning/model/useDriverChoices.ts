@@ -9,8 +9,8 @@ import {
   type PlanOptions,
 } from '@tramo/domain';
 import {useState} from 'react';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiQuery} from '@/shared/api/queryHooks';
+import {useCompany} from '@/shared/services/SessionContext';
 
 export interface DriverChoice {
   driver: DriverOption;

@@ -4,10 +4,10 @@ import {
   type PlanningObjective,
 } from '@tramo/domain';
 import {useState} from 'react';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiMutation} from '@/shared/api/mutationHooks';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import {useServices} from '@/shared/services/AppServices';
+import {useCompany} from '@/shared/services/SessionContext';
 import {useDriverChoices, type DriverChoices} from './useDriverChoices';
 import {cachePlan} from './useRoutePlan';
 import {useZoneChoices, type ZoneChoices} from './useZoneChoices';

@@ -1,9 +1,9 @@
 import {applyDefaultHours, NO_DRIVER_LIMITS} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useLimitsFormatter} from '@/entities/party/model/useLimitsFormatter';
 import {describeTravelModel} from '@/entities/route/model/describeTravelModel';
+import {useCompany} from '@/shared/services/SessionContext';
 import {AppText} from '@/shared/ui/AppText';
 import {Section} from '@/shared/ui/Section';
 import type {DriverChoice} from '../model/useDriverChoices';

@@ -6,7 +6,6 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {
   getOptionLabel,
   useRegionalOptions,
@@ -14,6 +13,7 @@ import {
 import {useWeekdayOptions} from '@/entities/company/model/useWeekdayOptions';
 import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
+import {useCompany} from '@/shared/services/SessionContext';
 import {FormCard} from '@/shared/ui/FormCard';
 import {
   FormField,

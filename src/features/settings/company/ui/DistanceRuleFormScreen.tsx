@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
-import {useCompany} from '@/entities/company/model/useCompany';
+import {useCompany} from '@/shared/services/SessionContext';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';

@@ -8,13 +8,13 @@ import {
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {formatCoordinates} from '@/entities/location/model/formatCoordinates';
 import {PointEditor} from '@/entities/location/ui/PointEditor';
 import {useLimitsFormatter} from '@/entities/party/model/useLimitsFormatter';
 import {DriverLimitFields} from '@/entities/party/ui/DriverLimitFields';
 import {ClientField} from '@/entities/party/ui/PartyFields';
 import type {ScreenProps} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {Banner} from '@/shared/ui/Banner';
 import {FormCard} from '@/shared/ui/FormCard';
 import {FormField, FormSwitch, FormTextField} from '@/shared/ui/formFields';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RECORD_ICONS} from '@/entities/company/model/recordIcons';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useLimitsFormatter} from '@/entities/party/model/useLimitsFormatter';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {usePermission} from '@/shared/services/storeHooks';
 import {RowCard} from '@/shared/ui/Card';
 import {Section} from '@/shared/ui/Section';

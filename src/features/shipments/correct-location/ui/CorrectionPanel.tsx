@@ -6,10 +6,10 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {CoordinatesField} from '@/entities/location/ui/CoordinatesField';
 import {PrecisionBadge} from '@/entities/shipment/ui/ShipmentBadges';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useCompany} from '@/shared/services/SessionContext';
 import {createStyleHook} from '@/shared/theme/themeHooks';
 import {SPACING} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';

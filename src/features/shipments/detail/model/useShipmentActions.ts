@@ -9,13 +9,13 @@ import {
   type ShipmentDetail,
 } from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useLabelPrinter} from '@/entities/label/model/useLabelPrinter';
 import {useHoldCommands} from '@/entities/shipment/model/useHoldCommands';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {useLocale} from '@/shared/i18n/useLocale';
 import {useSheetGroup, type SheetGroup} from '@/shared/lib/useSheetGroup';
 import {useAppNavigation} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {usePermission, useToast} from '@/shared/services/storeHooks';
 import {useTextSharing} from '@/shared/services/useTextSharing';
 import type {SheetAction} from '@/shared/ui/ActionSheet';

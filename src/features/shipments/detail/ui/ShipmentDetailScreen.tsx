@@ -5,13 +5,13 @@ import {
 } from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {CallIconButton} from '@/entities/phone/ui/CallButton';
 import {useShipment} from '@/entities/shipment/model/useShipment';
 import {CancelShipmentSheet} from '@/entities/shipment/ui/CancelShipmentSheet';
 import {RescheduleSheet} from '@/entities/shipment/ui/RescheduleSheet';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useAppNavigation, type ScreenProps} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 import {HeaderMenu} from '@/shared/ui/ActionSheet';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';

@@ -8,7 +8,6 @@ import {
 } from '@tramo/domain';
 import {useWatch} from 'react-hook-form';
 import type {z} from 'zod';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {
   useShipmentAssignment,
   type ShipmentAssignment,
@@ -16,6 +15,7 @@ import {
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useAppNavigation} from '@/shared/navigation/screens';
 import type {ShipmentParams} from '@/shared/navigation/shipmentParams';
+import {useCompany} from '@/shared/services/SessionContext';
 
 const creationSchema = editableShipmentSchema.extend({
   trackingCode: optionalTrackingCodeSchema,

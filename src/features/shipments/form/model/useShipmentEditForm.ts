@@ -13,10 +13,10 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useApiForm, type ApiForm} from '@/shared/api/useApiForm';
 import {useDisclosure, type Disclosure} from '@/shared/lib/useDisclosure';
 import {useScreenExit} from '@/shared/navigation/useScreenExit';
+import {useCompany} from '@/shared/services/SessionContext';
 import {usePermission} from '@/shared/services/storeHooks';
 import {useRouteAreaCheck} from './useRouteAreaCheck';
 

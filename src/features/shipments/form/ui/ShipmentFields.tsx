@@ -2,10 +2,10 @@ import {isMeasure, type EditableShipmentField} from '@tramo/domain';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {DateField} from '@/entities/company/ui/DateField';
 import {InstructionField} from '@/entities/company/ui/InstructionField';
 import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
+import {useCompany} from '@/shared/services/SessionContext';
 import {FormCard} from '@/shared/ui/FormCard';
 import {
   FormField,

@@ -2,10 +2,10 @@ import {useRoute} from '@react-navigation/native';
 import {shipmentEndpoints, type ShipmentFilter} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useFileSharing} from '@/shared/api/fileHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
 import type {ScreenProps} from '@/shared/navigation/screens';
+import {useCompany} from '@/shared/services/SessionContext';
 
 interface ShipmentListModel {
   filter: ShipmentFilter;

@@ -7,10 +7,10 @@ import {
 } from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useFileSharing} from '@/shared/api/fileHooks';
 import {useApiQuery, usePagedQuery} from '@/shared/api/queryHooks';
 import {useLocale} from '@/shared/i18n/useLocale';
+import {useCompany} from '@/shared/services/SessionContext';
 
 export interface InventoryModel {
   query: UseInfiniteQueryResult<InventoryItem[]>;

@@ -2,12 +2,12 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {warehouseEndpoints, type ReceivingSummary} from '@tramo/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useAction} from '@/shared/api/mutationHooks';
 import {useApiQuery} from '@/shared/api/queryHooks';
 import {useFormatters} from '@/shared/i18n/useFormatters';
 import {joinDetails} from '@/shared/lib/joinDetails';
 import {useServices} from '@/shared/services/AppServices';
+import {useCompany} from '@/shared/services/SessionContext';
 import {buildSummaryRows, type SummaryRow} from './summaryRows';
 import {
   buildSummarySections,

@@ -1,8 +1,8 @@
 import {addDays, getAttemptLimit, type ReceivingResult} from '@tramo/domain';
 import {useTranslation} from 'react-i18next';
-import {useCompany} from '@/entities/company/model/useCompany';
 import {useDueDayFormatter} from '@/entities/company/model/useDueDayFormatter';
 import {useFormatters} from '@/shared/i18n/useFormatters';
+import {useCompany} from '@/shared/services/SessionContext';
 import type {Tone} from '@/shared/theme/palettes';
 import {
   getOutcomeAppearance,
