@@ -81,6 +81,14 @@ export function isWorkInDraft(
   return date < periodFrom ? isLate : date <= periodTo;
 }
 
+/** Returns the kind of a settlement's work of `date` that changes no settled work. */
+export function getNewWorkKind(
+  date: string,
+  {periodFrom}: Pick<Period, 'periodFrom'>,
+): 'period' | 'prior' {
+  return date < periodFrom ? 'prior' : 'period';
+}
+
 /** Returns the dates of the work before a draft that no settlement takes unless its period covers them. */
 export function getEarlierWorkPeriod(
   work: UnsettledWork[],

@@ -79,6 +79,12 @@ export const settlementViewSchema = settlementSchema.extend({
 });
 export type SettlementView = z.output<typeof settlementViewSchema>;
 
+/** What selects the stops and the collections of a settlement. */
+export type SettlementSelector = Pick<
+  SettlementView,
+  'id' | 'state' | 'number' | 'partyId' | 'periodFrom' | 'periodTo'
+>;
+
 export const partyBalanceSchema = settlementPreviewSchema.extend({
   /** The party's draft, whose adjustments the balance includes. */
   draftId: idSchema.nullable(),

@@ -1,4 +1,7 @@
-import {priceWorkJob} from '../billing/pricing/storeDayPrices.ts';
+import {
+  enqueuePricingJob,
+  storePricesJob,
+} from '../billing/pricing/storeDayPrices.ts';
 import {sendWebhooksJob} from '../clients/webhooks/sendWebhooks.ts';
 import {removeAbandonedMediaJob} from '../operations/media/removeAbandonedMedia.ts';
 import {removeMediaFilesJob} from '../operations/media/removeUncitedMedia.ts';
@@ -11,10 +14,11 @@ import {removeExpiredRecordsJob} from './removeExpiredRecords.ts';
 
 export const jobs: Job[] = [
   applyRetentionJob,
+  enqueuePricingJob,
   enqueueRetentionJob,
-  priceWorkJob,
   removeAbandonedMediaJob,
   removeMediaFilesJob,
   removeExpiredRecordsJob,
   sendWebhooksJob,
+  storePricesJob,
 ];

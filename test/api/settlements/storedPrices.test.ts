@@ -1,5 +1,8 @@
 import {rateEndpoints, shipmentEndpoints} from '@tramo/domain';
-import {storeCompanyPrices} from '@tramo/server/billing/pricing/storeDayPrices.ts';
+import {
+  storeCompanyPrices,
+  storePricesJob,
+} from '@tramo/server/billing/pricing/storeDayPrices.ts';
 import {listUnpricedBatches} from '@tramo/server/billing/pricing/workDayQueries.ts';
 import {expect} from 'vitest';
 import {test as apiTest} from '../../support/apiTest.ts';
@@ -18,6 +21,7 @@ import {
   saveTerms,
   voidProof,
 } from '../../support/builders.ts';
+import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
 
 function storePrices({id, admin}) {
   return storeCompanyPrices(admin.server.dependencies.pool, id);
@@ -140,6 +144,19 @@ test('a day with stored prices is not priced again', async ({
   delivery,
 }) => {
   const scope = {db: server.dependencies.pool, companyId: delivery.company.id};
+
+  expect(await listUnpricedBatches(scope, {})).toEqual([]);
+});
+
+test('a price change enqueues the job that stores the new prices', async ({
+  server,
+  delivery: {company},
+}) => {
+  const scope = {db: server.dependencies.pool, companyId: company.id};
+  await runQueuedJobs(server, company, storePricesJob);
+  await saveTerms(company, {percentageLines: [FUEL]});
+
+  await runQueuedJobs(server, company, storePricesJob);
 
   expect(await listUnpricedBatches(scope, {})).toEqual([]);
 });

@@ -180,7 +180,7 @@ function advanceDay({advanceDays}) {
   return advanceDays(1);
 }
 
-/** Does the work of `priceWorkJob`, so that a command that fails to clear a stored price gives a wrong total. */
+/** Does the work of `storePricesJob`, so that a command that fails to clear a stored price gives a wrong total. */
 function storePrices({company}) {
   return storeCompanyPrices(company.admin.server.dependencies.pool, company.id);
 }

@@ -5,8 +5,9 @@ import {
   groupBy,
   sumBy,
 } from '../../common/collections.ts';
+import {getNewWorkKind} from '../ledger.ts';
 import {isCompletedOutcome, type WorkOutcome} from '../rateConditions.ts';
-import type {SettlementStop, SettlementView} from '../settlement.ts';
+import type {SettlementStop, SettlementSelector} from '../settlement.ts';
 import type {SettlementStopFilter} from '../settlementEndpoints.ts';
 import type {WorkKind} from '../settlementLine.ts';
 import {getWorkKind} from './dayTotals.ts';
@@ -66,11 +67,12 @@ export interface SettlementDay extends Record<
 /** A draft has no number, so it takes the unsettled entries. */
 function listPricedStops(
   day: PricedDay<DescribedEntry>,
-  {number, periodFrom}: SettlementView,
+  settlement: SettlementSelector,
 ): PricedStop[] {
   const workByEntry = groupBy(day.work.filter(isBillable), ({entry}) => entry);
   const ownEntries = day.entries.filter(
-    entry => entry.settlementNumber === number && workByEntry.has(entry),
+    entry =>
+      entry.settlementNumber === settlement.number && workByEntry.has(entry),
   );
   return [...groupBy(ownEntries, entry => entry.sourceId).values()]
     .filter(hasNetQuantity)
@@ -79,7 +81,7 @@ function listPricedStops(
       const isCorrection = sumEntryField(entries, 'stopCount') === 0;
       const kind = getWorkKind(firstEntry.reversedNumber, isCorrection);
       return {
-        kind: kind === 'period' && day.date < periodFrom ? 'prior' : kind,
+        kind: kind === 'period' ? getNewWorkKind(day.date, settlement) : kind,
         firstEntry,
         entries,
         work: entries.flatMap(entry => workByEntry.get(entry) ?? []),
@@ -120,7 +122,7 @@ function formatPrice(price: FixedPoint): string {
 /** Returns the stops that `settlement` has on a day, in the order of their entries. */
 export function listDayStops(
   day: PricedDay<DescribedEntry>,
-  settlement: SettlementView,
+  settlement: SettlementSelector,
   filter: Pick<SettlementStopFilter, 'kind' | 'reversedNumber' | 'rateId'>,
 ): SettlementStop[] {
   return listPricedStops(day, settlement)
@@ -150,7 +152,7 @@ export function listDayStops(
 /** Returns the rows of a settlement's table of days: one for each kind of the day's completed, failed and returned work. */
 export function summarizeDayStops(
   day: PricedDay<DescribedEntry>,
-  settlement: SettlementView,
+  settlement: SettlementSelector,
 ): SettlementDay[] {
   function getOutcome({firstEntry}: PricedStop): WorkOutcome | null {
     return isCompletedOutcome(firstEntry.outcome) ? null : firstEntry.outcome;

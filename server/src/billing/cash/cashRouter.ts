@@ -6,8 +6,8 @@ import {
   handleSnapshotRead,
 } from '../../platform/http/endpointHandler.ts';
 import {
-  getSettlement,
-  previewSettlement,
+  getUnstoredDraft,
+  getVisibleSettlementRow,
 } from '../settlements/readSettlements.ts';
 import {recordDeposit, reverseCashEntry} from './cashCommands.ts';
 import {listCashBalances, listCashEntries} from './cashQueries.ts';
@@ -41,7 +41,7 @@ export const cashRouter = [
   handleSnapshotRead(
     cashEndpoints.listCollections,
     async (context, {params, query}) => {
-      const settlement = await getSettlement(context, params.id);
+      const settlement = await getVisibleSettlementRow(context, params.id);
       return createPage(
         await listSettlementCollections(context, settlement, query),
         query.limit,
@@ -52,9 +52,9 @@ export const cashRouter = [
   handleSnapshotRead(
     cashEndpoints.listPreviewCollections,
     async (context, {query}) => {
-      const preview = await previewSettlement(context, query);
+      const draft = await getUnstoredDraft(context, query);
       return createPage(
-        await listSettlementCollections(context, preview, query),
+        await listSettlementCollections(context, draft, query),
         query.limit,
       );
     },

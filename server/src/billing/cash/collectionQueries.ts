@@ -4,7 +4,7 @@ import type {
   PageQuery,
   Settlement,
   SettlementCollection,
-  SettlementView,
+  SettlementSelector,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
@@ -54,7 +54,7 @@ export function listDraftCollectionTotals(
 /** With a `limit`, returns one more row, as `createPage` expects. */
 export function listSettlementCollections(
   {db, companyId}: CompanyScope,
-  {id, state, partyId, periodFrom, periodTo}: SettlementView,
+  {id, state, partyId, periodFrom, periodTo}: SettlementSelector,
   {cursor, limit}: Partial<PageQuery> = {},
 ): Promise<SettlementCollection[]> {
   return queryFilteredRows(

@@ -5,7 +5,11 @@ import {
   type WorkDayKey,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
-import {extractColumns, queryRows} from '../../platform/db/query.ts';
+import {
+  extractColumns,
+  queryRows,
+  queryValue,
+} from '../../platform/db/query.ts';
 
 export interface LedgerDay<Entry> extends WorkDayKey {
   entries: Entry[];
@@ -55,4 +59,23 @@ export async function getDescribedDay(
     [companyId, day.partyId, day.date],
   );
   return {...day, entries};
+}
+
+/** Returns the first date on which a party has an entry of a proof or a handover item, or null. */
+export function findSourceDate(
+  {db, companyId}: CompanyScope,
+  partyId: string,
+  sourceId: string,
+): Promise<string | null> {
+  return queryValue(
+    db,
+    `SELECT min(date) FROM (
+       SELECT date FROM work_entries WHERE company_id = $1 AND party_id = $2 AND handover_item_id = $3
+       UNION ALL
+       SELECT date FROM work_entries
+       WHERE company_id = $1 AND party_id = $2 AND proof_id = $3
+         AND shipment_id = (SELECT shipment_id FROM proofs WHERE company_id = $1 AND id = $3)
+     ) AS entry`,
+    [companyId, partyId, sourceId],
+  );
 }

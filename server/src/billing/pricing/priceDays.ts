@@ -2,6 +2,7 @@ import {
   getPriceNumber,
   priceDay,
   type LedgerEntry,
+  type PartyPriceLists,
   type PricedDay,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
@@ -10,10 +11,14 @@ import {getPriceListsByNumber} from '../settlements/settlementQueries.ts';
 import {listLedgerDays, type LedgerDay} from './dayEntryQueries.ts';
 import {listUnpricedBatches, type WorkDayFilter} from './workDayQueries.ts';
 
-export async function priceDays<Entry extends LedgerEntry>(
+interface LoadedDay<Entry = LedgerEntry> extends LedgerDay<Entry> {
+  priceLists: PartyPriceLists;
+}
+
+async function addPriceLists<Entry extends LedgerEntry>(
   scope: CompanyScope,
   days: LedgerDay<Entry>[],
-): Promise<PricedDay<Entry>[]> {
+): Promise<LoadedDay<Entry>[]> {
   const priceNumbers = new Set(
     days.flatMap(day => day.entries.map(getPriceNumber)),
   );
@@ -22,12 +27,23 @@ export async function priceDays<Entry extends LedgerEntry>(
     [...priceNumbers].filter(number => number !== null),
   );
   const getPartyPriceList = await loadPriceLists(scope, days);
-  return days.map(day =>
-    priceDay(day, day.entries, {
-      priceList: getPartyPriceList(day.partyId),
-      priceListsByNumber,
-    }),
-  );
+  return days.map(day => ({
+    ...day,
+    priceLists: {priceList: getPartyPriceList(day.partyId), priceListsByNumber},
+  }));
+}
+
+function priceLoadedDay<Entry extends LedgerEntry>(
+  day: LoadedDay<Entry>,
+): PricedDay<Entry> {
+  return priceDay(day, day.entries, day.priceLists);
+}
+
+export async function priceDays<Entry extends LedgerEntry>(
+  scope: CompanyScope,
+  days: LedgerDay<Entry>[],
+): Promise<PricedDay<Entry>[]> {
+  return (await addPriceLists(scope, days)).map(priceLoadedDay);
 }
 
 /** Prices the days that have no stored totals, a batch at a time, and keeps only what `summarizeDay` returns. */
@@ -37,9 +53,20 @@ export async function summarizeUnpricedDays<Summary>(
   summarizeDay: (day: PricedDay) => Summary,
 ): Promise<Summary[]> {
   const summaries: Summary[] = [];
-  for (const batch of await listUnpricedBatches(scope, filter)) {
-    const days = await priceDays(scope, await listLedgerDays(scope, batch));
-    summaries.push(...days.map(summarizeDay));
+
+  function summarizeDays(days: LoadedDay[]): void {
+    summaries.push(...days.map(day => summarizeDay(priceLoadedDay(day))));
   }
+
+  let loadedDays: LoadedDay[] = [];
+  for (const batch of await listUnpricedBatches(scope, filter)) {
+    // PostgreSQL reads this batch while the previous one is priced.
+    const [days] = await Promise.all([
+      listLedgerDays(scope, batch),
+      Promise.resolve(loadedDays).then(summarizeDays),
+    ]);
+    loadedDays = await addPriceLists(scope, days);
+  }
+  summarizeDays(loadedDays);
   return summaries;
 }

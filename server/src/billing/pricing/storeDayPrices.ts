@@ -3,6 +3,7 @@ import type pg from 'pg';
 import type {CommandContext, CompanyScope} from '../../platform/context.ts';
 import {runTransaction} from '../../platform/db/runTransaction.ts';
 import type {Job} from '../../platform/jobs/job.ts';
+import {enqueueJobs} from '../../platform/jobs/jobQueries.ts';
 import {listLedgerDays} from './dayEntryQueries.ts';
 import {priceDays} from './priceDays.ts';
 import {
@@ -59,12 +60,19 @@ export async function storeCompanyPrices(
 }
 
 /** Only saves time: a read prices the days that this job has not reached. */
-export const priceWorkJob: Job = {
-  name: 'price-work',
+export const storePricesJob: Job<{companyId: string}> = {
+  name: 'store-prices',
+  run: ({pool}, {companyId}) => storeCompanyPrices(pool, companyId),
+};
+
+/** Proofs are too frequent to enqueue a run each, as a price change does. */
+export const enqueuePricingJob: Job = {
+  name: 'enqueue-pricing',
   intervalSeconds: 300,
-  async run({pool}) {
-    for (const {companyId} of await listCompaniesWithUnpricedDays(pool)) {
-      await storeCompanyPrices(pool, companyId);
-    }
-  },
+  run: async ({pool}) =>
+    enqueueJobs(
+      pool,
+      storePricesJob,
+      await listCompaniesWithUnpricedDays(pool),
+    ),
 };

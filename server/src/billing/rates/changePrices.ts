@@ -1,5 +1,7 @@
 import {trackChanges} from '../../accounts/activity/trackChanges.ts';
 import type {CommandContext} from '../../platform/context.ts';
+import {enqueueJobs} from '../../platform/jobs/jobQueries.ts';
+import {storePricesJob} from '../pricing/storeDayPrices.ts';
 import {updatePartyDaysAsUnpriced} from '../pricing/workDayQueries.ts';
 import {getRate} from './rateQueries.ts';
 
@@ -11,6 +13,9 @@ export async function changePrices<Result>(
   write: () => Promise<Result>,
 ): Promise<Result> {
   await updatePartyDaysAsUnpriced(context, partyIds);
+  await enqueueJobs(context.db, storePricesJob, [
+    {companyId: context.companyId},
+  ]);
   context.publishChange({type: 'settlements_changed'});
   return trackChanges(context, recordType, partyIds, write);
 }

@@ -1,4 +1,4 @@
-import {isWorkInDraft, type SettlementView} from '@tramo/domain';
+import {isWorkInDraft, type SettlementSelector} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {listOpenDays} from '../pricing/workDayQueries.ts';
 import {listSettledDates} from '../pricing/workSubtotalQueries.ts';
@@ -6,7 +6,7 @@ import {listSettledDates} from '../pricing/workSubtotalQueries.ts';
 /** Returns, in order, the dates of the entries that a closed settlement holds, or that a draft would take. */
 export async function listSettlementDates(
   scope: CompanyScope,
-  settlement: SettlementView,
+  settlement: SettlementSelector,
 ): Promise<string[]> {
   if (settlement.id && settlement.state === 'closed') {
     return listSettledDates(scope, settlement.id);

@@ -8,23 +8,23 @@ import {
   type SettlementDay,
   type SettlementStop,
   type SettlementStopFilter,
-  type SettlementView,
+  type SettlementSelector,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {createPage} from '../../platform/db/query.ts';
-import {getDescribedDay} from '../pricing/dayEntryQueries.ts';
+import {findSourceDate, getDescribedDay} from '../pricing/dayEntryQueries.ts';
 import {priceDays} from '../pricing/priceDays.ts';
 import {listSettlementDates} from './listSettlementDates.ts';
 
 /** Prices one day at a time, so that a page reads no further than it needs. */
 async function* readPricedDays(
   scope: CompanyScope,
-  settlement: SettlementView,
-  {dateFrom, dateTo}: SettlementStopFilter = {},
+  settlement: SettlementSelector,
+  isDateIncluded: (date: string) => boolean = () => true,
 ): AsyncGenerator<PricedDay<DescribedEntry>> {
   const {partyId} = settlement;
   for (const date of await listSettlementDates(scope, settlement)) {
-    if ((dateFrom ?? date) <= date && date <= (dateTo ?? date)) {
+    if (isDateIncluded(date)) {
       yield* await priceDays(scope, [
         await getDescribedDay(scope, {partyId, date}),
       ]);
@@ -35,7 +35,7 @@ async function* readPricedDays(
 /** Applies `formatStop` to a day's stops at a time, so that a long settlement does not pause the event loop. */
 export async function mapSettlementStops<Row>(
   scope: CompanyScope,
-  settlement: SettlementView,
+  settlement: SettlementSelector,
   formatStop: (stop: SettlementStop) => Row,
 ): Promise<Row[]> {
   const rows: Row[] = [];
@@ -49,12 +49,23 @@ export async function mapSettlementStops<Row>(
 
 export async function getSettlementStopPage(
   scope: CompanyScope,
-  settlement: SettlementView,
+  settlement: SettlementSelector,
   {cursor, limit, ...filter}: SettlementStopFilter & PageQuery,
 ): Promise<Page<SettlementStop>> {
+  const cursorDate =
+    cursor && (await findSourceDate(scope, settlement.partyId, cursor));
+
+  function isDateIncluded(date: string): boolean {
+    return (
+      (cursorDate ?? date) <= date &&
+      (filter.dateFrom ?? date) <= date &&
+      date <= (filter.dateTo ?? date)
+    );
+  }
+
   const stops: SettlementStop[] = [];
   let isPastCursor = !cursor;
-  for await (const day of readPricedDays(scope, settlement, filter)) {
+  for await (const day of readPricedDays(scope, settlement, isDateIncluded)) {
     for (const stop of listDayStops(day, settlement, filter)) {
       if (isPastCursor) {
         stops.push(stop);
@@ -70,7 +81,7 @@ export async function getSettlementStopPage(
 
 export async function listSettlementDays(
   scope: CompanyScope,
-  settlement: SettlementView,
+  settlement: SettlementSelector,
 ): Promise<SettlementDay[]> {
   const days: SettlementDay[] = [];
   for await (const day of readPricedDays(scope, settlement)) {

@@ -8,6 +8,7 @@ import {
   type Page,
   type Settlement,
   type SettlementQuery,
+  type SettlementSelector,
   type SettlementView,
 } from '@tramo/domain';
 import type {RequestContext} from '../../platform/context.ts';
@@ -49,10 +50,10 @@ function getScopedPartyId({accessScope}: RequestContext): string | null {
 }
 
 /** To a driver or a client, every settlement but their own closed ones is absent. */
-export async function getSettlement(
+export async function getVisibleSettlementRow(
   context: RequestContext,
   settlementId: string,
-): Promise<Settlement> {
+): Promise<SettlementRow> {
   const partyId = getScopedPartyId(context);
   const row = await getSettlementRow(context, settlementId);
   const isVisible =
@@ -60,7 +61,25 @@ export async function getSettlement(
   if (!isVisible) {
     throw createNotFoundError('settlement', settlementId);
   }
+  return row;
+}
+
+export async function getSettlement(
+  context: RequestContext,
+  settlementId: string,
+): Promise<Settlement> {
+  const row = await getVisibleSettlementRow(context, settlementId);
   return getElement(await buildSettlements(context, [row]), 0);
+}
+
+/** Returns the draft that `terms` would create, without its amounts. */
+export async function getUnstoredDraft(
+  context: RequestContext,
+  terms: NewSettlement,
+): Promise<SettlementSelector & NewSettlement> {
+  await getParty(context, terms);
+  assertDateOrder(terms.periodFrom, terms.periodTo);
+  return {...terms, id: null, state: 'draft', number: null};
 }
 
 /** Computes the period of `terms`, with the adjustments of the party's stored draft. */
@@ -68,15 +87,14 @@ export async function previewSettlement(
   context: RequestContext,
   terms: NewSettlement,
 ): Promise<SettlementView> {
-  const party = await getParty(context, terms);
-  assertDateOrder(terms.periodFrom, terms.periodTo);
+  const draft = await getUnstoredDraft(context, terms);
   const storedDrafts = await listCurrentDrafts(context);
   const {id = null, adjustments = []} =
-    storedDrafts.find(draft => draft.partyId === party.partyId) ?? {};
-  const work = await listUnsettledWork(context, [party]);
+    storedDrafts.find(({partyId}) => partyId === draft.partyId) ?? {};
+  const work = await listUnsettledWork(context, [draft]);
   const previews = await computeDrafts(
     context,
-    [{...terms, ...party, adjustments}],
+    [{...draft, adjustments}],
     work,
   );
   return {

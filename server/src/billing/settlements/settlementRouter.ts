@@ -23,6 +23,8 @@ import {listPartyBalances} from './listPartyBalances.ts';
 import {getSettlementStopPage} from './listSettlementStops.ts';
 import {
   getSettlement,
+  getUnstoredDraft,
+  getVisibleSettlementRow,
   listSettlements,
   previewSettlement,
 } from './readSettlements.ts';
@@ -43,8 +45,8 @@ export const settlementRouter = [
   handleSnapshotRead(
     settlementEndpoints.listPreviewStops,
     async (context, {query}) => {
-      const preview = await previewSettlement(context, query);
-      return getSettlementStopPage(context, preview, query);
+      const draft = await getUnstoredDraft(context, query);
+      return getSettlementStopPage(context, draft, query);
     },
   ),
 
@@ -75,7 +77,7 @@ export const settlementRouter = [
   handleSnapshotRead(
     settlementEndpoints.listStops,
     async (context, {params, query}) => {
-      const settlement = await getSettlement(context, params.id);
+      const settlement = await getVisibleSettlementRow(context, params.id);
       return getSettlementStopPage(context, settlement, query);
     },
   ),

@@ -16,6 +16,7 @@ import {
   countMatchingShipments,
   findRankIndex,
   findShipments,
+  type SearchRank,
   type StatusFilter,
   type StatusGroup,
 } from './searchQueries.ts';
@@ -92,13 +93,20 @@ export async function listShipments(
   );
 }
 
+/** The last rank includes the matches of the others. */
+function getCountScope({search = ''}: ShipmentFilter): {
+  rank: SearchRank | undefined;
+  maxCount: number;
+} {
+  const rank = buildSearchRanks(search).at(-1);
+  return {rank, maxCount: rank ? MAX_SEARCH_COUNT : MAX_FILTER_COUNT};
+}
+
 export async function countShipments(
   context: RequestContext,
   filter: ShipmentFilter,
 ): Promise<ShipmentCount> {
-  // The last rank includes the matches of the others.
-  const rank = buildSearchRanks(filter.search ?? '').at(-1);
-  const maxCount = rank ? MAX_SEARCH_COUNT : MAX_FILTER_COUNT;
+  const {rank, maxCount} = getCountScope(filter);
   const count =
     (await countMatchingShipments(context, {...filter, rank}, maxCount + 1)) ||
     (await searchScannedShipment(context, filter)).length;
@@ -113,8 +121,7 @@ export async function listStatusGroups(
   context: RequestContext,
   filter: ShipmentFilter,
 ): Promise<StatusGroup[] | null> {
-  const rank = buildSearchRanks(filter.search ?? '').at(-1);
-  const maxCount = rank ? MAX_SEARCH_COUNT : MAX_FILTER_COUNT;
+  const {rank, maxCount} = getCountScope(filter);
   const groups = await countMatchesByStatusFacts(
     context,
     {...filter, rank},
