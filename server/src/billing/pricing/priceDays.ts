@@ -1,9 +1,11 @@
+import {setImmediate} from 'node:timers/promises';
 import {
   getPriceNumber,
   priceDay,
   type LedgerEntry,
   type PartyPriceLists,
   type PricedDay,
+  type PriceList,
 } from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {loadPriceLists} from '../rates/loadPriceLists.ts';
@@ -18,6 +20,7 @@ interface LoadedDay<Entry = LedgerEntry> extends LedgerDay<Entry> {
 async function addPriceLists<Entry extends LedgerEntry>(
   scope: CompanyScope,
   days: LedgerDay<Entry>[],
+  getPartyPriceList: (partyId: string) => PriceList,
 ): Promise<LoadedDay<Entry>[]> {
   const priceNumbers = new Set(
     days.flatMap(day => day.entries.map(getPriceNumber)),
@@ -26,7 +29,6 @@ async function addPriceLists<Entry extends LedgerEntry>(
     scope,
     [...priceNumbers].filter(number => number !== null),
   );
-  const getPartyPriceList = await loadPriceLists(scope, days);
   return days.map(day => ({
     ...day,
     priceLists: {priceList: getPartyPriceList(day.partyId), priceListsByNumber},
@@ -43,7 +45,9 @@ export async function priceDays<Entry extends LedgerEntry>(
   scope: CompanyScope,
   days: LedgerDay<Entry>[],
 ): Promise<PricedDay<Entry>[]> {
-  return (await addPriceLists(scope, days)).map(priceLoadedDay);
+  const getPartyPriceList = await loadPriceLists(scope, days);
+  const loadedDays = await addPriceLists(scope, days, getPartyPriceList);
+  return loadedDays.map(priceLoadedDay);
 }
 
 /** Prices the days that have no stored totals, a batch at a time, and keeps only what `summarizeDay` returns. */
@@ -52,21 +56,30 @@ export async function summarizeUnpricedDays<Summary>(
   filter: WorkDayFilter,
   summarizeDay: (day: PricedDay) => Summary,
 ): Promise<Summary[]> {
+  const batches = await listUnpricedBatches(scope, filter);
+  if (batches.length === 0) {
+    return [];
+  }
+  const getPartyPriceList = await loadPriceLists(scope, batches.flat());
   const summaries: Summary[] = [];
 
-  function summarizeDays(days: LoadedDay[]): void {
-    summaries.push(...days.map(day => summarizeDay(priceLoadedDay(day))));
+  async function summarizeDays(days: LoadedDay[]): Promise<void> {
+    for (const day of days) {
+      // Other requests run between two days.
+      await setImmediate();
+      summaries.push(summarizeDay(priceLoadedDay(day)));
+    }
   }
 
   let loadedDays: LoadedDay[] = [];
-  for (const batch of await listUnpricedBatches(scope, filter)) {
+  for (const batch of batches) {
     // PostgreSQL reads this batch while the previous one is priced.
     const [days] = await Promise.all([
       listLedgerDays(scope, batch),
-      Promise.resolve(loadedDays).then(summarizeDays),
+      summarizeDays(loadedDays),
     ]);
-    loadedDays = await addPriceLists(scope, days);
+    loadedDays = await addPriceLists(scope, days, getPartyPriceList);
   }
-  summarizeDays(loadedDays);
+  await summarizeDays(loadedDays);
   return summaries;
 }

@@ -8,11 +8,12 @@ export async function loadPriceLists(
   scope: CompanyScope,
   parties: Pick<PartyKey, 'partyId'>[],
 ): Promise<(partyId: string) => Pick<RatedParty, 'rates' | 'terms'>> {
+  const partyIds = [...new Set(parties.map(party => party.partyId))];
   const ratesByPartyId = groupBy(
-    await listPartyRates(scope, parties),
+    await listPartyRates(scope, partyIds),
     rate => rate.partyId,
   );
-  const termsByPartyId = await getTermsByPartyId(scope, parties);
+  const termsByPartyId = await getTermsByPartyId(scope, partyIds);
   return partyId => ({
     rates: ratesByPartyId.get(partyId) ?? [],
     terms: termsByPartyId.get(partyId) ?? NO_TERMS,

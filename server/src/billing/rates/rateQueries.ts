@@ -59,12 +59,12 @@ export async function listRates(
 
 export function listPartyRates(
   {db, companyId}: CompanyScope,
-  parties: Pick<PartyKey, 'partyId'>[],
+  partyIds: string[],
 ): Promise<Rate[]> {
   return queryRows(
     db,
     `SELECT ${RATE_COLUMNS} FROM rates WHERE company_id = $1 AND party_id = ANY($2)`,
-    [companyId, parties.map(party => party.partyId)],
+    [companyId, partyIds],
   );
 }
 

@@ -48,7 +48,7 @@ async function storeRate(
     includedQuantity: fields.includedQuantity || null,
     currency: fields.currency ?? party.currency ?? context.company.currency,
   };
-  const otherRates = await listPartyRates(context, [party]);
+  const otherRates = await listPartyRates(context, [party.partyId]);
   assertBelowLimit('ratesPerParty', otherRates.length);
   assertRateIsValid(rate, otherRates, party.currency);
   await assertReferencesExist(context, rate);

@@ -5,13 +5,13 @@ import {executeStatement, queryRows} from '../../platform/db/query.ts';
 /** A party that never saved terms is absent. */
 export async function getTermsByPartyId(
   {db, companyId}: CompanyScope,
-  parties: Pick<PartyKey, 'partyId'>[],
+  partyIds: string[],
 ): Promise<Map<string, PartyTerms>> {
   const rows = await queryRows<PartyTerms & {partyId: string}>(
     db,
     `SELECT party_id, minimum_per_shipment::text, percentage_lines
      FROM party_terms WHERE company_id = $1 AND party_id = ANY($2)`,
-    [companyId, parties.map(party => party.partyId)],
+    [companyId, partyIds],
   );
   return new Map(rows.map(({partyId, ...terms}) => [partyId, terms]));
 }
@@ -20,7 +20,7 @@ export async function getPartyTerms(
   scope: CompanyScope,
   party: PartyKey,
 ): Promise<PartyTerms> {
-  const termsByPartyId = await getTermsByPartyId(scope, [party]);
+  const termsByPartyId = await getTermsByPartyId(scope, [party.partyId]);
   return termsByPartyId.get(party.partyId) ?? NO_TERMS;
 }
 
