@@ -19,7 +19,7 @@ import {
   getSettlement,
   updateCompany,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function createRatedClient(company, amount = '6.50') {

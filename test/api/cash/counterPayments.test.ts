@@ -9,7 +9,7 @@ import {
   sendCounterPayment,
   voidHandover,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 const DUE = {collectAmount: '45.50'};
 const PARTIAL_PAYMENT = {method: 'cash', amount: '40'};

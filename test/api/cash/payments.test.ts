@@ -21,7 +21,7 @@ import {
   updateCompany,
   uploadPickupEvidence,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 const DUE = {collectAmount: '45.50'};
 

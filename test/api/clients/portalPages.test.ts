@@ -13,7 +13,7 @@ import {
   uploadImage,
   voidProof,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 import {openPortal} from '../../support/pages.ts';
 import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 

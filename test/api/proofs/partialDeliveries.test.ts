@@ -25,7 +25,7 @@ import {
   sendProof,
   voidProof,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 async function dispatchAgain(company, remainder) {
   await receiveBoxes(company, remainder.boxes);

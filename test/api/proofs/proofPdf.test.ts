@@ -8,7 +8,7 @@ import {
   recordDelivery,
   recordPickup,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 const SIGNATURE = readSampleImage('signature.png');
 const UNREADABLE_NOTICE = 'The image could not be read.';

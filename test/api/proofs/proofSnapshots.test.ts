@@ -15,7 +15,7 @@ import {
   recordProof,
   setDefaultInstruction,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 const OLD_ADDRESS = '254 Calle Luna, San Juan';
 const CAGUAS = {

@@ -15,7 +15,7 @@ import {
   handOverShipments,
   readSampleImage,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 import {runQueuedJobs} from '../../support/runQueuedJobs.ts';
 
 async function getMediaStatus(company, url) {

@@ -9,7 +9,7 @@ import {
   closeClientSettlement,
   createClientDraft,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 const COMPANY_DETAILS = {

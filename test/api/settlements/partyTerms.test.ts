@@ -24,7 +24,7 @@ import {
   TAX,
   voidProof,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 import {readWorkbookRecords} from '../../support/readWorkbookRecords.ts';
 
 async function createPriceList(company) {

@@ -10,7 +10,7 @@ import {
   deliverRoute,
   getClientParty,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 async function exportWorksheets(company, shipments) {
   await createRate(company);

@@ -15,7 +15,7 @@ import {
   listItems,
 } from '../../support/builders.ts';
 import {createRequestContext} from '../../support/createRequestContext.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 function buildQuery(company) {
   return {...getDriverParty(company.driver), ...getPastPeriod(company, 9, 0)};

@@ -9,7 +9,7 @@ import {
   sendEdit,
   uploadFile,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 const AFTERNOON = {windowStart: '14:00', windowEnd: '16:00'};
 const ABSENT_FIELDS = {windowStart: null, windowEnd: null, collectAmount: null};

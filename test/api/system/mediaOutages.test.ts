@@ -23,7 +23,7 @@ import {
   recordProof,
   uploadImage,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 import {startIsolatedServer} from '../../support/startIsolatedServer.ts';
 import {DAY_MS} from '../../support/testClock.ts';
 import {createTestCompany} from '../../support/testCompany.ts';

@@ -24,7 +24,7 @@ import {
   sendHandover,
   voidHandover,
 } from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 async function getRefusal(company, recipientType, boxes) {
   const {status, body} = await sendHandover(company, recipientType, boxes);

@@ -3,7 +3,7 @@ import {renderPdf} from '@tramo/server/platform/documents/renderPdf.ts';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {createShipment} from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 test.for([
   ['王小明 Muñoz', 'WangXiaoMing Muñoz'],

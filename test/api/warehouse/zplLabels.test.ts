@@ -2,7 +2,7 @@ import {warehouseEndpoints} from '@tramo/domain';
 import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {createShipment} from '../../support/builders.ts';
-import {extractPdfText} from '../../support/extractPdfText.ts';
+import {extractPdfText} from '../../support/readPdf.ts';
 
 async function renderZpl(company, {boxes}, dpi = 203) {
   const {items} = await company.dispatcher.request(

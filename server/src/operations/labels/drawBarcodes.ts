@@ -8,6 +8,8 @@ const DEFAULT_DPI = 203;
 /** Bars of 0.01 to 0.02 inches. */
 const DOTS_PER_MODULE = {203: {min: 2, max: 4}, 300: {min: 3, max: 6}};
 const QUIET_ZONE_MODULES = 10;
+/** PDFium rounds a rectangle up to whole dots, so a floating-point error would otherwise widen a bar by one. */
+const BAR_INSET_DOTS = 0.01;
 
 /**
  * Returns bars centered in `widthPt`, each a whole number of printer dots wide, since scaled bars
@@ -41,9 +43,9 @@ export function drawCode128(
     if (index % 2 === 0) {
       bars.push({
         type: 'rect',
-        x: offsetDots * dotPt,
+        x: (offsetDots + BAR_INSET_DOTS) * dotPt,
         y: 0,
-        w: width * dotsPerModule * dotPt,
+        w: (width * dotsPerModule - 2 * BAR_INSET_DOTS) * dotPt,
         h: heightPt,
         color: 'black',
       });

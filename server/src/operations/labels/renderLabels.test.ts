@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {pdf} from 'pdf-to-img';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
+import {rasterizePdf} from '../../../../test/support/readPdf.ts';
 import {POINTS_PER_INCH} from './labelLayout.ts';
 import {renderLabels} from './renderLabels.ts';
 import {renderZplLabels} from './renderZplLabels.ts';
@@ -52,13 +52,14 @@ function buildLabel(barcode, shipmentFields = {}) {
   };
 }
 
-async function rasterizePdf(labels) {
-  return pdf(await renderLabels({...SETTINGS, labels}), {
-    scale: PRINTER_DPI / POINTS_PER_INCH,
-  });
+async function rasterizePdfLabels(labels) {
+  return rasterizePdf(
+    await renderLabels({...SETTINGS, labels}),
+    PRINTER_DPI / POINTS_PER_INCH,
+  );
 }
 
-async function rasterizeZpl(labels, dpi) {
+async function rasterizeZplLabels(labels, dpi) {
   const zpl = renderZplLabels({...SETTINGS, labels, dpi})
     .map(label => label.zpl)
     .join('');
@@ -73,14 +74,14 @@ async function rasterizeZpl(labels, dpi) {
 }
 
 describe.each([
-  ['PDF at 203 dpi', rasterizePdf, ALL_CODES],
-  ['ZPL at 203 dpi', labels => rasterizeZpl(labels, 203), ALL_CODES],
-  ['ZPL at 300 dpi', labels => rasterizeZpl(labels, 300), CODES_BY_WIDTH],
+  ['PDF at 203 dpi', rasterizePdfLabels, ALL_CODES],
+  ['ZPL at 203 dpi', labels => rasterizeZplLabels(labels, 203), ALL_CODES],
+  ['ZPL at 300 dpi', labels => rasterizeZplLabels(labels, 300), CODES_BY_WIDTH],
 ])('%s', (_name, rasterizeLabels, codes) => {
   /** Returns each page's codes by format. */
   async function decodeLabels(labels) {
     const decodedPages = [];
-    for await (const page of await rasterizeLabels(labels)) {
+    for (const page of await rasterizeLabels(labels)) {
       const barcodes = await readBarcodes(page, {
         formats: ['Code128', 'QRCode'],
         tryInvert: false,
