@@ -3,7 +3,11 @@ const {availableParallelism} = require('node:os');
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'test'],
-  testPathIgnorePatterns: ['<rootDir>/test/(api|e2e)/'],
+  testPathIgnorePatterns: [
+    '<rootDir>/test/(api|e2e)/',
+    // test/screens/NAME.test.ts runs the files of the directory NAME.
+    '<rootDir>/test/screens/.+/',
+  ],
   resolver: './test/support/jest/resolver.cjs',
   globalSetup: './test/support/jest/globalSetup.cjs',
   globalTeardown: './test/support/jest/globalTeardown.cjs',
