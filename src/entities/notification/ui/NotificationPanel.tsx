@@ -1,13 +1,33 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {isTextEnlarged} from '@/shared/theme/isTextEnlarged';
 import {SPACING} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
+import {IconButton} from '@/shared/ui/IconButton';
 import {Column} from '@/shared/ui/layout';
 import {useNotifications} from '../model/useNotifications';
 import {NotificationBanner} from './NotificationBanner';
 
 const MIN_BULK_ACKNOWLEDGMENT_COUNT = 3;
+
+/** Beside enlarged text, a label would leave the message only half of the width. */
+function AcknowledgeButton({onPress}: {onPress: () => void}): ReactElement {
+  const {t} = useTranslation();
+  const label = t('notification.acknowledge');
+  return isTextEnlarged() ? (
+    <IconButton
+      variant="outline"
+      icon="check"
+      label={label}
+      onPress={onPress}
+    />
+  ) : (
+    <View style={styles.action}>
+      <Button variant="text" label={label} onPress={onPress} />
+    </View>
+  );
+}
 
 /** The notifications that the driver has not acknowledged. It stays in view above a screen's scrolling body. */
 export function NotificationPanel(): ReactElement | null {
@@ -27,13 +47,9 @@ export function NotificationPanel(): ReactElement | null {
             key={notification.id}
             notification={notification}
             trailing={
-              <View style={styles.action}>
-                <Button
-                  variant="text"
-                  label={t('notification.acknowledge')}
-                  onPress={() => acknowledgeNotifications([notification])}
-                />
-              </View>
+              <AcknowledgeButton
+                onPress={() => acknowledgeNotifications([notification])}
+              />
             }
           />
         ))}

@@ -10,8 +10,8 @@ import type {ScreenProps} from '@/shared/navigation/screens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {RowCard} from '@/shared/ui/Card';
+import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormCard} from '@/shared/ui/FormCard';
-import {Column, Row} from '@/shared/ui/layout';
 import {NumberField} from '@/shared/ui/NumberField';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
@@ -93,23 +93,20 @@ export function ShipmentQuoteScreen({
             clearLabel={t('shipment.noZone')}
             onChange={zoneId => changeShipment({zoneId})}
           />
-          <Row align="flex-start">
+          <FieldRow>
             {quantityNames.map(name => (
-              <Column key={name} fill>
-                <NumberField
-                  label={t(`shipmentQuote.${name}`)}
-                  measure={name === 'boxCount' ? undefined : name}
-                  value={shipment[name]}
-                  onChange={value => changeShipment({[name]: value})}
-                  error={
-                    isFieldInvalid(name)
-                      ? t('shipmentQuote.invalid')
-                      : undefined
-                  }
-                />
-              </Column>
+              <NumberField
+                key={name}
+                label={t(`shipmentQuote.${name}`)}
+                measure={name === 'boxCount' ? undefined : name}
+                value={shipment[name]}
+                onChange={value => changeShipment({[name]: value})}
+                error={
+                  isFieldInvalid(name) ? t('shipmentQuote.invalid') : undefined
+                }
+              />
             ))}
-          </Row>
+          </FieldRow>
         </FormCard>
         {query && (
           <QueryView query={query}>

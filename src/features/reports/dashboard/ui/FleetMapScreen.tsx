@@ -3,15 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecentTimeFormatter} from '@/entities/company/model/useRecentTimeFormatter';
 import {DepotMap} from '@/entities/route/ui/DepotMap';
-import {joinDetails} from '@/shared/lib/joinDetails';
 import type {Tone} from '@/shared/theme/palettes';
 import {usePalette} from '@/shared/theme/themeHooks';
-import {Badge} from '@/shared/ui/Badge';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {listVanPositions} from '../model/roadRoutes';
 import {useDashboard} from '../model/useDashboard';
 import {useDashboardLinks} from '../model/useDashboardLinks';
+import {VanLabel} from './VanLabel';
 
 function getStatusTone({lateStopCount, silentMinutes}: RoadStatus): Tone {
   if (lateStopCount > 0) {
@@ -33,17 +32,17 @@ function FleetMap({dashboard}: {dashboard: Dashboard}): ReactElement {
       points={positions.map(position => position.point)}>
       {map =>
         positions.map(({route, point, at}) => {
-          const [firstName] = route.driverName.split(' ');
-          const label = joinDetails(firstName, formatRecentTime(at));
+          const [firstName = ''] = route.driverName.split(' ');
+          const time = formatRecentTime(at);
           const tone = getStatusTone(route);
           return (
             <map.Marker
-              key={[route.id, label, tone, colorScheme].join()}
+              key={[route.id, firstName, time, tone, colorScheme].join()}
               point={point}
               zIndex={1}
               accessibilityLabel={route.driverName}
               onPress={() => openRoute(route.id)}>
-              <Badge solid tone={tone} icon="truck-outline" label={label} />
+              <VanLabel name={firstName} time={time} tone={tone} />
             </map.Marker>
           );
         })

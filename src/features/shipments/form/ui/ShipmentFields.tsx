@@ -6,13 +6,13 @@ import {DateField} from '@/entities/company/ui/DateField';
 import {InstructionField} from '@/entities/company/ui/InstructionField';
 import {DestinationFields} from '@/entities/shipment/ui/DestinationFields';
 import {useCompany} from '@/shared/services/SessionContext';
+import {FieldRow} from '@/shared/ui/FieldRow';
 import {FormCard} from '@/shared/ui/FormCard';
 import {
   FormField,
   FormNumberField,
   FormTextField,
 } from '@/shared/ui/formFields';
-import {Column, Row} from '@/shared/ui/layout';
 import {Section} from '@/shared/ui/Section';
 import type {ShipmentValues} from '../model/useShipmentEditForm';
 import {OptionalFields} from './OptionalFields';
@@ -68,19 +68,18 @@ export function ShipmentFields({
       {canEditField('addressText') && <VisitFields />}
       <Section title={t('shipmentForm.cargo')}>
         <FormCard>
-          <Row align="flex-start">
+          <FieldRow>
             {CARGO_FIELDS.filter(canEditField).map(name => (
-              <Column key={name} fill>
-                <FormNumberField
-                  control={control}
-                  name={name}
-                  measure={isMeasure(name) ? name : undefined}
-                  label={t(`shipmentField.${name}`)}
-                  selectTextOnFocus
-                />
-              </Column>
+              <FormNumberField
+                key={name}
+                control={control}
+                name={name}
+                measure={isMeasure(name) ? name : undefined}
+                label={t(`shipmentField.${name}`)}
+                selectTextOnFocus
+              />
             ))}
-          </Row>
+          </FieldRow>
         </FormCard>
       </Section>
       {canEditField('collectAmount') && (

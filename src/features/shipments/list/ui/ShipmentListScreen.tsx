@@ -22,7 +22,7 @@ export function ShipmentListScreen(): ReactElement {
         <>
           <IconButton
             variant="header"
-            icon="tray-arrow-down"
+            icon="export-variant"
             label={t('common.exportXlsx')}
             isBusy={isExporting}
             onPress={exportShipments}

@@ -37,7 +37,7 @@ export function InventoryScreen(): ReactElement {
       headerRight={
         <IconButton
           variant="header"
-          icon="tray-arrow-down"
+          icon="export-variant"
           label={t('common.exportXlsx')}
           isBusy={inventory.isExporting}
           onPress={inventory.exportInventory}

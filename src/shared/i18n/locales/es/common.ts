@@ -22,7 +22,7 @@ export const common: typeof en.common = {
     moreActions: 'Más acciones',
     discard: 'Descartar',
     discardTitle: '¿Descartar los cambios?',
-    discardMessage: 'Lo que escribiste aquí no se ha guardado.',
+    discardMessage: 'Lo que ingresaste aquí no se ha guardado.',
     keepEditing: 'Seguir editando',
     documentFailed: 'Aún puedes imprimir o compartir el documento.',
     retry: 'Reintentar',
