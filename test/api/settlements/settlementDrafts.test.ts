@@ -282,3 +282,26 @@ test('a draft can change its period', async ({company}) => {
 
   expect(await getSettlement(company, draft)).toMatchObject(period);
 });
+
+test("the page after a stop continues on that stop's date, and then on the later ones", async ({
+  company,
+}) => {
+  await createRate(company);
+  await deliverRoute(company, {
+    date: getPastDate(company, 1),
+    shipments: ['C3', 'D4'].map(trackingCode => ({trackingCode})),
+  });
+  await deliverRoute(company, {shipments: [{trackingCode: 'A1'}]});
+  const {id} = await createDraftSettlement(company);
+  const {nextCursor} = await company.admin.request(
+    settlementEndpoints.listStops,
+    {params: {id}, query: {limit: 1}},
+  );
+
+  const {items} = await company.admin.request(settlementEndpoints.listStops, {
+    params: {id},
+    query: {cursor: nextCursor},
+  });
+
+  expect(items.map(stop => stop.trackingCode)).toEqual(['D4', 'A1']);
+});

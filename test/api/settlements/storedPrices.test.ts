@@ -160,3 +160,14 @@ test('a price change enqueues the job that stores the new prices', async ({
 
   expect(await listUnpricedBatches(scope, {})).toEqual([]);
 });
+
+test('several price changes enqueue one run of the job', async ({
+  server,
+  delivery: {company},
+}) => {
+  await saveTerms(company, {percentageLines: [FUEL]});
+
+  await createClientRate(company);
+
+  expect(await runQueuedJobs(server, company, storePricesJob)).toBe(1);
+});

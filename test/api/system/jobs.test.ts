@@ -73,6 +73,18 @@ test('a delayed job is not due before its delay', async () => {
   expect(await createJobClient(pool).fetch(job.name)).toEqual([]);
 });
 
+test('a coalesced job has one waiting run for each company', async () => {
+  const job = await createJob({isCoalesced: true});
+
+  await enqueueJobs(pool, job, [
+    {companyId: 'a'},
+    {companyId: 'a'},
+    {companyId: 'b'},
+  ]);
+
+  expect(await listStates(job)).toEqual(['created', 'created']);
+});
+
 test('a failed run is retried', async () => {
   const job = await createJob();
   job.run.mockRejectedValueOnce(new Error('failed'));

@@ -62,6 +62,7 @@ export async function storeCompanyPrices(
 /** Only saves time: a read prices the days that this job has not reached. */
 export const storePricesJob: Job<{companyId: string}> = {
   name: 'store-prices',
+  isCoalesced: true,
   run: ({pool}, {companyId}) => storeCompanyPrices(pool, companyId),
 };
 

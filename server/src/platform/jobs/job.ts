@@ -14,6 +14,8 @@ export interface Job<Payload extends JobPayload = JobPayload> {
   run(dependencies: ServerDependencies, payload: Payload): Promise<void>;
   /** Makes the job periodic: one process runs it in each interval, with an empty payload. At most 12 hours. */
   intervalSeconds?: number;
+  /** Drops a new run while another of the same company waits to start. */
+  isCoalesced?: boolean;
   /** The number of simultaneous runs in one process. The default is 1. */
   concurrency?: number;
   /** By default a job is retried twice, and a run whose process died counts as failed after 15 minutes. */

@@ -26,8 +26,11 @@ export async function createJobQueues(
   await runTransaction(
     pool,
     async db => {
-      for (const {name} of jobs) {
-        await createJobClient(db).createQueue(name);
+      for (const {name, isCoalesced} of jobs) {
+        await createJobClient(db).createQueue(name, {
+          name,
+          policy: isCoalesced ? 'short' : 'standard',
+        });
       }
     },
     'job-queues',
@@ -46,6 +49,8 @@ export async function enqueueJobs<Payload extends JobPayload>(
       ...options,
       name,
       data,
+      // Only the queue of a coalesced job compares it.
+      singletonKey: data.companyId,
       startAfter: `${delaySeconds} seconds`,
     })),
   );
