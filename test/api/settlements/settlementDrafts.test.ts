@@ -7,16 +7,20 @@ import {expect} from 'vitest';
 import {test} from '../../support/apiTest.ts';
 import {
   addAdjustment,
+  createClientDraft,
+  createClientRate,
   createClosedSettlement,
   createDispatchedRoute,
   createDraftSettlement,
   createRate,
+  createReceivedShipment,
   deliverRoute,
   getClientParty,
   getDriverParty,
   getPastDate,
   getPastPeriod,
   getSettlement,
+  handOverShipments,
   listBoxes,
   receiveBoxes,
   recordFailure,
@@ -304,4 +308,27 @@ test("the page after a stop continues on that stop's date, and then on the later
   });
 
   expect(items.map(stop => stop.trackingCode)).toEqual(['D4', 'A1']);
+});
+
+test('a page of stops can end at a handover', async ({company}) => {
+  await createClientRate(company);
+  for (const trackingCode of ['A1', 'B2']) {
+    await handOverShipments(
+      company,
+      'customer',
+      await createReceivedShipment(company, {trackingCode}),
+    );
+  }
+  const {id} = await createClientDraft(company);
+  const {nextCursor} = await company.admin.request(
+    settlementEndpoints.listStops,
+    {params: {id}, query: {limit: 1}},
+  );
+
+  const {items} = await company.admin.request(settlementEndpoints.listStops, {
+    params: {id},
+    query: {cursor: nextCursor},
+  });
+
+  expect(items.map(stop => stop.trackingCode)).toEqual(['B2']);
 });
