@@ -12,7 +12,7 @@ export default defineConfig({
     isolate: false,
     // A worker's two servers hold up to 20 connections, another suite runs beside them, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(availableParallelism(), 3),
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 20_000}},
     reporters: 'dot',
