@@ -6,7 +6,6 @@ import type {
   Page,
   RecordState,
 } from '@tramo/domain';
-import {SELECT_PARTIES} from '../../billing/rates/partyQueries.ts';
 import type {CompanyScope, TimedScope} from '../../platform/context.ts';
 import {
   convertToCamelCase,
@@ -36,7 +35,7 @@ const PARTY_NAME = `coalesce(
   (SELECT name FROM users WHERE company_id = $1 AND id = party_id))`;
 
 const TERMS_CURRENCY = `coalesce(
-  (SELECT currency FROM (${SELECT_PARTIES}) AS party WHERE party.party_id = party_terms.party_id),
+  (SELECT currency FROM rates WHERE company_id = $1 AND party_id = party_terms.party_id LIMIT 1),
   (SELECT currency FROM companies WHERE id = $1))`;
 
 const TRACKED_TABLES: Record<ActivityRecordType, TrackedTable> = {

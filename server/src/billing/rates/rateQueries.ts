@@ -1,11 +1,4 @@
-import type {
-  Page,
-  PartyKey,
-  Rate,
-  RateCopy,
-  RateFields,
-  RateQuery,
-} from '@tramo/domain';
+import type {Page, Rate, RateCopy, RateFields, RateQuery} from '@tramo/domain';
 import type {CompanyScope} from '../../platform/context.ts';
 import {
   createPage,
