@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {renderAppAs} from '../support/renderApp';
+import {renderMenuScreen} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
@@ -8,8 +8,7 @@ test("Android's back button closes an open sheet and keeps its screen", async ()
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const company = await createTestCompany(realServer);
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Settings');
+  const app = await renderMenuScreen(company.dispatcher, 'Settings');
   await app.pressButton('Sign out');
   // On Android a sheet is transparent until its animation starts, which Jest does not run.
   const sheet = await screen.findByLabelText('Sign out?', {

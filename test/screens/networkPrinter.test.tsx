@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {tcpClient} from '@/native/tcpClient';
 import {createShipment, getShipment} from '../support/builders';
-import {createTestDevice, renderAppAs} from '../support/renderApp';
+import {createTestDevice, renderMenuScreen} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {startPrinterStandIn} from '../support/startPrinterStandIn';
 import {createTestCompany} from '../support/testCompany';
@@ -34,8 +34,7 @@ async function openReceiving({hasPrinter = true} = {}) {
       JSON.stringify({labelMode: 'network', networkPrinter}),
     );
   }
-  const app = await renderAppAs(company.dispatcher, device);
-  await app.openMenuItem('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving', device);
 
   function waitForPrintedBoxes(expectedCodes) {
     return waitFor(async () => {

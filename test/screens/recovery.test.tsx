@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {createTestDevice, renderAppAs} from '../support/renderApp';
+import {createTestDevice, renderMenuScreen} from '../support/renderApp';
 import {realServer} from '../support/screenServers';
 import {createTestCompany} from '../support/testCompany';
 
@@ -11,8 +11,7 @@ async function renderFailedScreen() {
   device.keepAwake.acquireLock = () => {
     throw SCREEN_ERROR;
   };
-  const app = await renderAppAs(company.dispatcher, device);
-  await app.openMenuItem('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving', device);
   await screen.findByText('This screen stopped working');
   return app;
 }

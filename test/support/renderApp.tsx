@@ -115,3 +115,19 @@ export async function renderAppAs(actor, device = createTestDevice()) {
   await device.tokenStorage.writeValue(JSON.stringify(actor.session));
   return renderApp(actor.server, device);
 }
+
+/** Like `renderAppAs`, and then opens a screen of the menu. */
+export async function renderMenuScreen(actor, menuItemName, device) {
+  const app = await renderAppAs(actor, device);
+  await app.openMenuItem(menuItemName);
+  return app;
+}
+
+/** Opens Settings, and presses each of `buttonNames`. */
+export async function openSettings(actor, buttonNames, device) {
+  const app = await renderMenuScreen(actor, 'Settings', device);
+  for (const name of buttonNames) {
+    await app.pressButton(name);
+  }
+  return app;
+}

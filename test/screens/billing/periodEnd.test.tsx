@@ -8,7 +8,7 @@ import {
   createRate,
   deliverRoute,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -21,8 +21,7 @@ beforeEach(async () => {
 });
 
 test('Close all reports a total that changed, and a party without a rate', async () => {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settlements');
+  const app = await renderMenuScreen(company.admin, 'Settlements');
   await app.pressButton('Close all');
   await addAdjustment(company, await createDraftSettlement(company), '5');
 
@@ -35,8 +34,7 @@ test('Close all reports a total that changed, and a party without a rate', async
 
 test('a settlement that is marked paid leaves Unpaid', async () => {
   await createClosedSettlement(company);
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settlements');
+  const app = await renderMenuScreen(company.admin, 'Settlements');
   await app.pressControl('tab', 'Closed');
   await app.pressControl('radio', 'Unpaid');
   await app.pressButton(/Diego Driver/);
@@ -49,17 +47,14 @@ test('a settlement that is marked paid leaves Unpaid', async () => {
 });
 
 test('a driver sees this period so far, marked as an estimate', async () => {
-  const app = await renderAppAs(company.driver);
-
-  await app.openMenuItem('My statements');
+  await renderMenuScreen(company.driver, 'My statements');
 
   expect(await screen.findByText('Estimate')).toBeOnTheScreen();
   expect(screen.getByText('Stops · 1 × $2.00')).toBeOnTheScreen();
 });
 
 test("an administrator saves a client's billing details", async () => {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settings');
+  const app = await renderMenuScreen(company.admin, 'Settings');
   await app.pressButton('Clients');
   await app.pressButton(/Acme/);
   await app.pressButton('Billing details');

@@ -9,13 +9,12 @@ import {
   FUEL,
   saveTerms,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
 async function openClient(company, {showRates}) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settlements');
+  const app = await renderMenuScreen(company.admin, 'Settlements');
   if (showRates) {
     await app.pressButton('Rates');
   }

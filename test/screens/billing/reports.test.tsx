@@ -7,7 +7,7 @@ import {
   createRate,
   deliverRoute,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -47,9 +47,7 @@ test('the report exports to Excel', async () => {
 test('the Adjustments row says why it opens no shipments', async () => {
   const company = await createTestCompany(realServer);
   await addAdjustment(company, await createClientDraft(company), '5.00');
-  const app = await renderAppAs(company.admin);
-
-  await app.openMenuItem('Reports');
+  await renderMenuScreen(company.admin, 'Reports');
 
   expect(await screen.findByText(/have no shipments/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /Adjustments/})).toBeNull();

@@ -10,7 +10,7 @@ import {
   getPastPeriod,
   listItems,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -20,10 +20,8 @@ async function createRatedCompany(rateFields) {
   return company;
 }
 
-async function openSettlements(company) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settlements');
-  return app;
+function openSettlements(company) {
+  return renderMenuScreen(company.admin, 'Settlements');
 }
 
 test("opening a party and its stops leaves the party's draft as it was", async () => {

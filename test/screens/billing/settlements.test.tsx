@@ -9,7 +9,7 @@ import {
   getPastDate,
   getPastPeriod,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -21,16 +21,14 @@ async function createCompanyWithWork(options = {}) {
 }
 
 async function openDriverDraft(actor) {
-  const app = await renderAppAs(actor);
-  await app.openMenuItem('Settlements');
+  const app = await renderMenuScreen(actor, 'Settlements');
   await app.pressButton(/Diego Driver/);
   await screen.findByText('Draft');
   return app;
 }
 
 async function openDriverRates(company) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settlements');
+  const app = await renderMenuScreen(company.admin, 'Settlements');
   await app.pressButton('Rates');
   await app.pressButton(/Diego Driver/);
   return app;
@@ -150,8 +148,7 @@ describe('a driver', () => {
       shipments: [{trackingCode: 'AB100'}],
     });
     const {number} = await createClosedSettlement(company);
-    const app = await renderAppAs(company.driver);
-    await app.openMenuItem('My statements');
+    const app = await renderMenuScreen(company.driver, 'My statements');
     await app.pressButton(new RegExp(number));
     return {app, number};
   }

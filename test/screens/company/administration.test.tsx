@@ -6,7 +6,7 @@ import {
   getShipment,
   updateUser,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {openSettings} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -15,17 +15,10 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openSettingsRow(name) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settings');
-  await app.pressButton(name);
-  return app;
-}
-
 test('Activity shows who changed a role, from what to what', async () => {
   await updateUser(company, company.dispatcher, {role: 'manager'});
 
-  await openSettingsRow(/^Activity/);
+  await openSettings(company.admin, [/^Activity/]);
 
   expect(
     await screen.findByText('Role: Dispatcher → Manager'),
@@ -35,7 +28,7 @@ test('Activity shows who changed a role, from what to what', async () => {
 
 test('Retention names the oldest shipment before the period is saved', async () => {
   const shipment = await cancelShipment(company, await createShipment(company));
-  const app = await openSettingsRow(/^Retention/);
+  const app = await openSettings(company.admin, [/^Retention/]);
 
   await app.pressButton("Keep recipients' details");
   await app.pressControl('radio', '6 months');
@@ -52,7 +45,7 @@ test('Retention names the oldest shipment before the period is saved', async () 
 test('Erase recipient offers only finished shipments, and erases after a confirmation', async () => {
   const shipment = await cancelShipment(company, await createShipment(company));
   await createShipment(company);
-  const app = await openSettingsRow(/^Erase recipient/);
+  const app = await openSettings(company.admin, [/^Erase recipient/]);
 
   fireEvent.changeText(
     await screen.findByLabelText('Tracking code, name or address'),

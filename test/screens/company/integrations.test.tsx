@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {shipmentEndpoints} from '@tramo/domain';
 import {createHttpClient} from '../../../dev/http/createHttpClient';
 import {createApiKey, createWebhook} from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {openSettings} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -11,15 +11,8 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openSettingsRow(name) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settings');
-  await app.pressButton(name);
-  return app;
-}
-
 test('the key that a creation shows is accepted by the API', async () => {
-  const app = await openSettingsRow(/^API keys/);
+  const app = await openSettings(company.admin, [/^API keys/]);
   await app.pressButton('New API key');
   await app.selectOption('Client', /^Acme/);
   await app.fillField('Name', 'Web shop');
@@ -33,7 +26,7 @@ test('the key that a creation shows is accepted by the API', async () => {
 
 test('a key is revoked after a confirmation', async () => {
   const apiKey = await createApiKey(company);
-  const app = await openSettingsRow(/^API keys/);
+  const app = await openSettings(company.admin, [/^API keys/]);
 
   await app.pressButton(/^Web shop/);
   await screen.findByText('Revoke “Web shop”?');
@@ -44,7 +37,7 @@ test('a key is revoked after a confirmation', async () => {
 });
 
 test('a URL that is not HTTPS gets its explanation', async () => {
-  const app = await openSettingsRow(/^Webhooks/);
+  const app = await openSettings(company.admin, [/^Webhooks/]);
   await app.pressButton('New webhook');
   await app.selectOption('Client', /^Acme/);
   await app.fillField('URL', 'http://shop.test');
@@ -56,7 +49,7 @@ test('a URL that is not HTTPS gets its explanation', async () => {
 
 test('Send a test adds a delivery to the list', async () => {
   await createWebhook(company);
-  const app = await openSettingsRow(/^Webhooks/);
+  const app = await openSettings(company.admin, [/^Webhooks/]);
   await app.pressButton(/^Acme/);
 
   await app.pressButton('Send a test');

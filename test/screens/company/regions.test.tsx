@@ -6,7 +6,7 @@ import {
   updateCompany,
 } from '../../support/builders';
 import {startDriverApp} from '../../support/driverApp';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -21,15 +21,13 @@ beforeEach(async () => {
 
 async function openShipment(fields) {
   await createShipment(company, {recipientName: 'Ana Ruiz', ...fields});
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.admin, 'Shipments');
   await app.pressButton(/Ana Ruiz/);
   return app;
 }
 
 test('a weight of 1,200 is saved in kilograms once the user picks its reading', async () => {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton('New shipment');
   await app.selectOption('Client', 'Acme');
   await app.fillField('Address', 'Reforma 222');

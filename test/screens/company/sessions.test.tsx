@@ -2,7 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {userEndpoints} from '@tramo/domain';
 import {updateUser} from '../../support/builders';
 import {deliverToRecipient, startDriverApp} from '../../support/driverApp';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -22,8 +22,7 @@ async function queueProof() {
 
 test('a manager who becomes a driver leaves Settlements for My route', async () => {
   const manager = await company.createActor('manager');
-  const app = await renderAppAs(manager);
-  await app.openMenuItem('Settlements');
+  const app = await renderMenuScreen(manager, 'Settlements');
   await screen.findByText('Diego Driver');
 
   await updateUser(company, manager, {role: 'driver'});
@@ -36,8 +35,7 @@ test('a manager who becomes a driver leaves Settlements for My route', async () 
 });
 
 test('a password reset signs an open phone out', async () => {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Settings');
+  const app = await renderMenuScreen(company.dispatcher, 'Settings');
 
   await company.admin.request(userEndpoints.resetPassword, {
     params: company.dispatcher.user,

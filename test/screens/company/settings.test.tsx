@@ -8,7 +8,11 @@ import {
   zoneEndpoints,
 } from '@tramo/domain';
 import {createDraftRoute, createShipment} from '../../support/builders';
-import {createTestDevice, renderAppAs} from '../../support/renderApp';
+import {
+  createTestDevice,
+  openSettings,
+  renderAppAs,
+} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createCredentials, createTestCompany} from '../../support/testCompany';
 
@@ -26,15 +30,6 @@ beforeEach(async () => {
 });
 
 /** Opens Settings, then presses each of `buttonNames`. */
-async function openSettings(actor, buttonNames, device) {
-  const app = await renderAppAs(actor, device);
-  await app.openMenuItem('Settings');
-  for (const name of buttonNames) {
-    await app.pressButton(name);
-  }
-  return app;
-}
-
 async function saveForm(app, confirmation = 'Saved') {
   await app.pressButton('Save');
   await screen.findByText(confirmation);

@@ -20,7 +20,7 @@ import {
   startDriverApp,
   takePhoto,
 } from '../../support/driverApp';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -31,8 +31,7 @@ beforeEach(async () => {
 
 /** Opens a screen of the menu as the admin. The taps are counted from there. */
 async function openScreen(name) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem(name);
+  const app = await renderMenuScreen(company.admin, name);
   app.resetTapCount();
   return app;
 }

@@ -5,7 +5,7 @@ import {
   createZone,
   recordProof,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -80,8 +80,7 @@ describe('a company without cash, windows, vehicle limits or portal users sees n
 });
 
 test("a driver's form keeps the vehicle limits behind one button", async () => {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settings');
+  const app = await renderMenuScreen(company.admin, 'Settings');
   await app.pressButton('Drivers and users');
   await app.pressButton(/Diego Driver/);
   await screen.findByText('Shift and limits');

@@ -5,7 +5,7 @@ import {
   createRate,
   recordPickup,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -19,8 +19,7 @@ test('a collected pickup that is canceled without its charge is not paid', async
       trackingCode: 'AB100',
     }),
   );
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.admin, 'Shipments');
   await app.pressButton(/AB100/);
   await screen.findByRole('heading', {name: 'AB100'});
   await app.pressButton('More actions');

@@ -15,7 +15,7 @@ import {
   transferStop,
 } from '../../support/builders';
 import {deliverToRecipient, startDriverApp} from '../../support/driverApp';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -26,8 +26,7 @@ beforeEach(async () => {
 });
 
 async function openReviewItem(name) {
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Review');
+  const app = await renderMenuScreen(company.admin, 'Review');
   await app.pressButton(name);
   return app;
 }

@@ -12,6 +12,7 @@ import {
   createTestDevice,
   interceptRequests,
   renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -42,8 +43,7 @@ async function createDeliveredShipment() {
 }
 
 async function createShipmentByHand(trackingCode) {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton('New shipment');
   await app.selectOption('Client', 'Acme');
   await app.fillField('Tracking code', trackingCode);
@@ -82,8 +82,7 @@ describe('live updates', () => {
   });
 
   test('tapping an alert opens My route', async () => {
-    const app = await renderAppAs(company.driver);
-    await app.openMenuItem('Settings');
+    const app = await renderMenuScreen(company.driver, 'Settings');
     await screen.findByRole('heading', {name: 'Settings'});
 
     act(() => app.device.alerts.pressAlert());
@@ -128,8 +127,7 @@ describe('finding a shipment', () => {
   });
 
   test('the list is shared as a workbook', async () => {
-    const app = await renderAppAs(company.dispatcher);
-    await app.openMenuItem('Shipments');
+    const app = await renderMenuScreen(company.dispatcher, 'Shipments');
 
     await app.pressButton('Export to Excel');
 

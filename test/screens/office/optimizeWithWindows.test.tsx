@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createDraftRoute, getRoute, offsetNorth} from '../../support/builders';
 import {getTomorrow} from '../../support/builders/estimates';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -16,8 +16,7 @@ async function optimizeRouteWithWindow(windowEnd) {
       windowEnd: distanceKm === 4 ? windowEnd : null,
     })),
   });
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Routes');
+  const app = await renderMenuScreen(company.dispatcher, 'Routes');
   await app.pressControl('tab', /^Routes/);
   await app.pressButton(/Diego Driver/);
   await app.pressButton('Optimize');

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {routeEndpoints} from '@tramo/domain';
 import {cancelShipment, listItems} from '../../support/builders';
 import {createDueShipments} from '../../support/builders/plans';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -12,8 +12,7 @@ beforeEach(async () => {
 });
 
 async function openPlanForm() {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Routes');
+  const app = await renderMenuScreen(company.dispatcher, 'Routes');
   await app.pressButton('Plan the day');
   return app;
 }

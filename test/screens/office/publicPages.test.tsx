@@ -12,6 +12,7 @@ import {
   interceptRequests,
   renderApp,
   renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createCredentials, createTestCompany} from '../../support/testCompany';
@@ -58,8 +59,7 @@ test('the office replaces a tracking link', async () => {
 
 test("an administrator gives a client's employee a login", async () => {
   const {email, password} = createCredentials();
-  const app = await renderAppAs(company.admin);
-  await app.openMenuItem('Settings');
+  const app = await renderMenuScreen(company.admin, 'Settings');
   await app.pressButton('Drivers and users');
   await app.pressButton(/user$/);
 
@@ -112,9 +112,7 @@ test('Settings says why there are no tracking links', async () => {
         : response;
     },
   );
-  const app = await renderAppAs(company.admin, device);
-
-  await app.openMenuItem('Settings');
+  await renderMenuScreen(company.admin, 'Settings', device);
 
   expect(
     await screen.findByText(/does not know its public address/),

@@ -10,7 +10,7 @@ import {
   recordPickup,
   recordProof,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -21,8 +21,7 @@ beforeEach(async () => {
 });
 
 async function openReviewItem(actor, name) {
-  const app = await renderAppAs(actor);
-  await app.openMenuItem('Review');
+  const app = await renderMenuScreen(actor, 'Review');
   await app.pressButton(name);
   return app;
 }
@@ -118,8 +117,7 @@ test('a delivery created from a received pickup prints its own label', async () 
     trackingCode: 'P1',
   });
   await receiveBoxes(company, pickup.boxes, {confirmed: true});
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton(/Rita Recipient/);
   await app.pressButton('More actions');
   await app.pressButton(/Create delivery/);

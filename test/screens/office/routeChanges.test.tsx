@@ -19,6 +19,7 @@ import {
   createTestDevice,
   interceptRequests,
   renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -46,8 +47,7 @@ async function openShipment({trackingCode}) {
 }
 
 async function selectZone() {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Routes');
+  const app = await renderMenuScreen(company.dispatcher, 'Routes');
   await app.pressControl('checkbox', /No zone/);
   await screen.findByText('Create route');
   return app;

@@ -12,7 +12,11 @@ import {
   offsetNorth,
   recordProof,
 } from '../../support/builders';
-import {createTestDevice, renderAppAs} from '../../support/renderApp';
+import {
+  createTestDevice,
+  renderAppAs,
+  renderMenuScreen,
+} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -27,10 +31,8 @@ function createNamedShipments(letters) {
   return [...letters].map(letter => ({recipientName: `Customer ${letter}`}));
 }
 
-async function openBoard() {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Routes');
-  return app;
+function openBoard() {
+  return renderMenuScreen(company.dispatcher, 'Routes');
 }
 
 async function openRoute(device = createTestDevice()) {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {startDriverApp} from '../../support/driverApp';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -11,8 +11,7 @@ beforeEach(async () => {
 });
 
 test('More options saves a window and an amount, which the detail shows', async () => {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton('New shipment');
   await app.selectOption('Client', 'Acme');
   await app.fillField('Address', '254 Calle Luna, San Juan');

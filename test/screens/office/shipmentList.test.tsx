@@ -5,7 +5,7 @@ import {createShipment, createZone} from '../../support/builders';
 import {
   createTestDevice,
   interceptRequests,
-  renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -23,8 +23,7 @@ beforeEach(async () => {
 });
 
 async function openShipments(device) {
-  const app = await renderAppAs(company.dispatcher, device);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments', device);
   await screen.findByText('2 shipments');
   return app;
 }

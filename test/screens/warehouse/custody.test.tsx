@@ -9,7 +9,7 @@ import {
   recordFailure,
   recordProof,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderAppAs, renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -107,8 +107,7 @@ describe('the boxes that a driver still holds', () => {
 test('"Already received" offers no Undo', async () => {
   const company = await createTestCompany(realServer);
   await createReceivedShipment(company, {trackingCode: 'A1'});
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving');
 
   await app.scanCode('A1');
 
@@ -119,8 +118,7 @@ test('"Already received" offers no Undo', async () => {
 test('lowering the box count asks before it removes received boxes', async () => {
   const company = await createTestCompany(realServer);
   const shipment = await createReceivedShipment(company, {boxCount: 3});
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton(/Rita Recipient/);
   await app.pressButton('More actions');
   await app.pressButton('Edit shipment');

@@ -12,7 +12,7 @@ import {
 import {
   createTestDevice,
   interceptRequests,
-  renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -30,10 +30,8 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openImport(device) {
-  const app = await renderAppAs(company.dispatcher, device);
-  await app.openMenuItem('Import');
-  return app;
+function openImport(device) {
+  return renderMenuScreen(company.dispatcher, 'Import', device);
 }
 
 async function chooseFile(pickedFile, device) {

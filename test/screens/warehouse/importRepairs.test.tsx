@@ -9,7 +9,7 @@ import {
   createShipment,
   getShipment,
 } from '../../support/builders';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -19,14 +19,8 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openScreen(menuItem) {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem(menuItem);
-  return app;
-}
-
 async function chooseFile(pickedFile) {
-  const app = await openScreen('Import');
+  const app = await renderMenuScreen(company.dispatcher, 'Import');
   app.phone.setState({pickedFile});
   await app.selectOption('Client', 'Acme');
   await app.pressButton('Choose a file');
@@ -83,7 +77,7 @@ test('the next import starts without a client', async () => {
 
 test('a saved import is undone', async () => {
   await createSavedImport(company, buildManifest('A1', 'A2'));
-  const app = await openScreen('Import');
+  const app = await renderMenuScreen(company.dispatcher, 'Import');
 
   await app.pressButton('2 of 2');
   await app.pressButton('Undo import');
@@ -99,7 +93,7 @@ test('a saved import is undone', async () => {
 
 test('the detail of a shipment that an undo deleted says so', async () => {
   await createSavedImport(company, buildManifest('A1'));
-  const app = await openScreen('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton(/A1/);
   await app.pressButton('More actions');
   await app.pressButton(/import/i);
@@ -118,7 +112,7 @@ test('the detail of a shipment that an undo deleted says so', async () => {
 test('a saved import moves to another client', async () => {
   await createClient(company);
   await createSavedImport(company, buildManifest('A1'));
-  const app = await openScreen('Import');
+  const app = await renderMenuScreen(company.dispatcher, 'Import');
 
   await app.pressButton('1 of 1');
   await app.pressButton('Move to another client');
@@ -132,7 +126,7 @@ test('a saved import moves to another client', async () => {
 
 test('a canceled shipment is restored from its detail', async () => {
   await cancelShipment(company, await createShipment(company));
-  const app = await openScreen('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
 
   await app.pressButton(/Rita Recipient/);
   await app.pressButton('Restore shipment');
@@ -147,7 +141,7 @@ test('Receiving asks which client a bare code belongs to', async () => {
     trackingCode: '#1001',
     clientId,
   });
-  const app = await openScreen('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving');
 
   await app.scanCode('#1001');
   await app.pressButton(/GX-#1001/);
@@ -164,7 +158,7 @@ test("a shipment whose bare code is also another client's is given to a driver",
     recipientName: 'Nilda',
   });
   await createShipment(company, {trackingCode: '#1001', clientId});
-  const app = await openScreen('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton(/Nilda/);
 
   await app.selectOption('Give to…', /Diego Driver/);

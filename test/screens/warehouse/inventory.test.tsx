@@ -12,7 +12,7 @@ import {
 import {
   createTestDevice,
   interceptRequests,
-  renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -22,14 +22,12 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-async function openScreen(name, actor = company.dispatcher, device) {
-  const app = await renderAppAs(actor, device);
-  await app.openMenuItem(name);
-  return app;
-}
-
 async function startCounterHandover(code, device) {
-  const app = await openScreen('In the warehouse', company.dispatcher, device);
+  const app = await renderMenuScreen(
+    company.dispatcher,
+    'In the warehouse',
+    device,
+  );
   await app.pressButton('Hand over');
   await app.scanCode(code);
   await app.pressButton('Recipient');
@@ -39,7 +37,7 @@ async function startCounterHandover(code, device) {
 test('a status filter leaves the held shipments, with their reason', async () => {
   await createReceivedShipment(company, {trackingCode: 'READY'});
   await createHeldShipment(company);
-  const app = await openScreen('In the warehouse');
+  const app = await renderMenuScreen(company.dispatcher, 'In the warehouse');
   await screen.findByText(/^READY/);
 
   await app.pressControl('radio', 'On hold 1');
@@ -50,7 +48,7 @@ test('a status filter leaves the held shipments, with their reason', async () =>
 
 test("a held shipment's scan shows Hold in place of its zone", async () => {
   const {trackingCode} = await createHeldShipment(company);
-  const app = await openScreen('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving');
 
   await app.scanCode(trackingCode);
 
@@ -62,7 +60,7 @@ test("a held shipment's scan shows Hold in place of its zone", async () => {
 test('the scan of a shipment for a later day shows that day', async () => {
   const serviceDate = addDays(company.today, 3);
   const {trackingCode} = await createShipment(company, {serviceDate});
-  const app = await openScreen('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving');
 
   await app.scanCode(trackingCode);
 
@@ -75,7 +73,7 @@ test('the scan of a shipment for a later day shows that day', async () => {
 
 test('a dispatcher calls the recipient of a held shipment from Review', async () => {
   await createHeldShipment(company, {phone: '787-555-0100'});
-  const app = await openScreen('Review');
+  const app = await renderMenuScreen(company.dispatcher, 'Review');
 
   await app.pressButton(/The visit failed: Wrong address/);
   await app.pressButton('Call');
@@ -88,7 +86,7 @@ test.each([
   ['Return to client', 'to_client'],
 ])('"%s" takes a held shipment out of Review', async (label, status) => {
   await createHeldShipment(company);
-  const app = await openScreen('Review');
+  const app = await renderMenuScreen(company.dispatcher, 'Review');
 
   await app.pressButton(/The visit failed/);
   await app.pressButton(label);
@@ -100,7 +98,7 @@ test.each([
 test('a count reports a missing box and receives an unexpected one', async () => {
   await createReceivedShipment(company, {trackingCode: 'LOST'});
   await createShipment(company, {trackingCode: 'EXTRA'});
-  const app = await openScreen('In the warehouse');
+  const app = await renderMenuScreen(company.dispatcher, 'In the warehouse');
   await app.pressButton('Count');
 
   await app.scanCode('EXTRA');
@@ -184,7 +182,7 @@ test('a handover whose response was lost succeeds when it is sent again', async 
 test('a manager voids a mistaken handover from its shipment', async () => {
   const shipment = await createReceivedShipment(company);
   await handOverShipments(company, 'customer', shipment);
-  const app = await openScreen('Shipments', company.admin);
+  const app = await renderMenuScreen(company.admin, 'Shipments');
 
   await app.pressButton(/^Rita Recipient/);
   await app.pressButton('Void handover');

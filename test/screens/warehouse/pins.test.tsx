@@ -11,7 +11,7 @@ import {
   LAS_LOMAS_DOOR,
 } from '../../support/builders/pins';
 import {deliverToRecipient, startDriverApp} from '../../support/driverApp';
-import {renderAppAs} from '../../support/renderApp';
+import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
@@ -21,8 +21,7 @@ beforeEach(async () => {
 });
 
 async function openQueueFromBoard() {
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Routes');
+  const app = await renderMenuScreen(company.dispatcher, 'Routes');
   await app.pressButton(/Correct locations/);
   return app;
 }
@@ -73,8 +72,7 @@ test("Search in Maps opens the phone's map app with the address", async () => {
 test("an import's review gives advice, and fixes a row before it is saved", async () => {
   // No test loads address points for this country.
   const {dispatcher} = await createTestCompany(realServer, {country: 'DO'});
-  const app = await renderAppAs(dispatcher);
-  await app.openMenuItem('Import');
+  const app = await renderMenuScreen(dispatcher, 'Import');
   app.phone.setState({
     pickedFile: buildCsv('Tracking,Address', 'A1,7 Calle Amapola'),
   });
@@ -91,8 +89,7 @@ test("an import's review gives advice, and fixes a row before it is saved", asyn
 
 test('Optimize reports the doubtful pins of its route', async () => {
   const {stops} = await createDraftRoute(company, {shipments: [LAS_LOMAS, {}]});
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
   await app.pressButton(new RegExp(stops[0].shipment.trackingCode));
   await app.pressButton('Open route');
 
@@ -106,8 +103,7 @@ test('Optimize reports the doubtful pins of its route', async () => {
 test("a shipment's detail names the visit that its pin was learned from", async () => {
   await deliverToLasLomas(company);
   const {trackingCode} = await createShipment(company, LAS_LOMAS);
-  const app = await renderAppAs(company.dispatcher);
-  await app.openMenuItem('Shipments');
+  const app = await renderMenuScreen(company.dispatcher, 'Shipments');
 
   await app.pressButton(new RegExp(trackingCode));
 

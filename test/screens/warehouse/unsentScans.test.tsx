@@ -5,6 +5,7 @@ import {
   createTestDevice,
   interceptRequests,
   renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -21,10 +22,8 @@ function blockScans(
   );
 }
 
-async function openReceiving(company, device) {
-  const app = await renderAppAs(company.dispatcher, device);
-  await app.openMenuItem('Receiving');
-  return app;
+function openReceiving(company, device) {
+  return renderMenuScreen(company.dispatcher, 'Receiving', device);
 }
 
 test('a scan that awaited its response at a restart can be sent afterwards', async () => {

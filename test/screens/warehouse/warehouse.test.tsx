@@ -8,6 +8,7 @@ import {
   createTestDevice,
   interceptRequests,
   renderAppAs,
+  renderMenuScreen,
 } from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
@@ -19,8 +20,7 @@ async function openReceiving(device = createTestDevice()) {
     trackingCode: 'A1',
     boxCount: 3,
   });
-  const app = await renderAppAs(company.dispatcher, device);
-  await app.openMenuItem('Receiving');
+  const app = await renderMenuScreen(company.dispatcher, 'Receiving', device);
   return {app, company, shipment};
 }
 
