@@ -4,7 +4,7 @@ import {combineCleanups} from '../lib/combineCleanups';
 import type {AppServices} from '../services/AppServices';
 
 const DATE_CHECK_INTERVAL_MS = 15_000;
-/** While the socket cannot connect, each failed attempt stands in for the messages. */
+/** No `settings_changed` arrives without a socket, so each failed connection attempt also requests a sync. */
 const TRIGGER_TYPES: PushMessage['type'][] = [
   'connected',
   'disconnected',
