@@ -22,8 +22,9 @@ CREATE TABLE work_entries (
   volume_ft3 numeric(10, 3) NOT NULL,
   -- Set when the entry changes settled work: the number of that settlement, whose rates apply.
   reversed_number text,
+  -- A close sets it on many rows. With free space in each page and no index on it, that writes to no index.
   settlement_id uuid
-);
+) WITH (fillfactor = 85);
 
 INSERT INTO work_entries (
   company_id, party_id, proof_id, shipment_id, route_id, date, outcome, client_id, zone_id,

@@ -3,8 +3,7 @@ ALTER TABLE work_entries DROP CONSTRAINT work_entries_company_id_settlement_id_f
 DROP INDEX work_entries_settled;
 
 CREATE INDEX work_entries_by_day ON work_entries (company_id, date, party_id);
-CREATE INDEX work_entries_unsettled_charges ON work_entries (company_id, party_id, date)
-  WHERE settlement_id IS NULL AND charge_id IS NOT NULL;
+CREATE INDEX work_entries_charges ON work_entries (company_id, party_id, date) WHERE charge_id IS NOT NULL;
 
 -- Each date on which a party has unsettled entries.
 CREATE TABLE open_work_days (

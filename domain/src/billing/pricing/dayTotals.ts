@@ -4,9 +4,10 @@ import {isCompletedOutcome} from '../rateConditions.ts';
 import type {WorkKind} from '../settlementLine.ts';
 import {
   formatFixedPoint,
-  parseFixedPoint,
+  formatQuantity,
+  parseQuantity,
   sumFixedPoint,
-  type FixedPoint,
+  type FixedQuantity,
 } from './fixedPoint.ts';
 import {getPriceNumber, hasNetQuantity, isEntrySettled} from './ledgerEntry.ts';
 import type {PricedDay} from './priceDay.ts';
@@ -43,11 +44,11 @@ function createChargeSet(
   };
 }
 
-function sumQuantitiesByRateId(sets: ChargeSet[]): Map<string, FixedPoint> {
-  const quantities = new Map<string, FixedPoint>();
+function sumQuantitiesByRateId(sets: ChargeSet[]): Map<string, FixedQuantity> {
+  const quantities = new Map<string, FixedQuantity>();
   for (const {charges} of sets) {
     for (const {rate, quantity} of charges) {
-      quantities.set(rate.id, (quantities.get(rate.id) ?? 0n) + quantity);
+      quantities.set(rate.id, (quantities.get(rate.id) ?? 0) + quantity);
     }
   }
   return quantities;
@@ -58,12 +59,12 @@ function listRateTotals(sets: ChargeSet[]): DayTotals['rateTotals'] {
     ([reversedNumber, numberSets]) =>
       [...groupBy(numberSets, set => set.kind)].flatMap(([kind, kindSets]) =>
         [...sumQuantitiesByRateId(kindSets)]
-          .filter(([, quantity]) => quantity !== 0n)
+          .filter(([, quantity]) => quantity !== 0)
           .map(([rateId, quantity]) => ({
             kind,
             reversedNumber,
             rateId,
-            quantity: formatFixedPoint(quantity),
+            quantity: formatQuantity(quantity),
           })),
       ),
   );
@@ -106,7 +107,7 @@ export function sumDayTotals({
         .flatMap(change => change.charges)
         .map(({work: item, rate, sign}) =>
           createChargeSet(item, sign > 0, [
-            {rate, quantity: parseFixedPoint(sign)},
+            {rate, quantity: parseQuantity(sign)},
           ]),
         ),
     ]),

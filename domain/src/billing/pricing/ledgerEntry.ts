@@ -1,5 +1,6 @@
 import {createRecord, groupBy, sumBy} from '../../common/collections.ts';
 import type {WorkEntry} from '../workEntry.ts';
+import {parseQuantity, QUANTITY_ONE} from './fixedPoint.ts';
 
 const WORK_CARGO_FIELDS = [
   'packageCount',
@@ -62,7 +63,7 @@ export function sumEntryField(
   entries: LedgerEntry[],
   field: keyof WorkCargo | 'stopCount' | 'chargeAmount',
 ): number {
-  return sumBy(entries, entry => Math.round(entry[field] * 10_000)) / 10_000;
+  return sumBy(entries, entry => parseQuantity(entry[field])) / QUANTITY_ONE;
 }
 
 export function hasNetQuantity(entries: LedgerEntry[]): boolean {

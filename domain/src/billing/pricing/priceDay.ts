@@ -1,7 +1,11 @@
-import {groupBy} from '../../common/collections.ts';
 import {getPriceList, type PartyPriceLists} from '../ledger.ts';
 import {getPriceNumber, listWork, type LedgerEntry} from './ledgerEntry.ts';
-import {getDayPrices, priceWork, type PricedWork} from './priceWork.ts';
+import {
+  getDayPrices,
+  priceWork,
+  type DayPrices,
+  type PricedWork,
+} from './priceWork.ts';
 import {listUnitChanges, type UnitChange} from './sharedUnits.ts';
 
 /** A party's date. No charge spans two, so each is priced on its own. */
@@ -22,11 +26,14 @@ export function priceDay<Entry extends LedgerEntry>(
   entries: Entry[],
   priceLists: PartyPriceLists,
 ): PricedDay<Entry> {
-  const work = [
-    ...groupBy(listWork(entries), ({entry}) => getPriceNumber(entry)),
-  ].flatMap(([priceNumber, items]) => {
-    const prices = getDayPrices(getPriceList(priceLists, priceNumber), date);
-    return items.map(item => priceWork(item, prices));
+  const pricesByNumber = new Map<string | null, DayPrices>();
+  const work = listWork(entries).map(item => {
+    const priceNumber = getPriceNumber(item.entry);
+    const prices =
+      pricesByNumber.get(priceNumber) ??
+      getDayPrices(getPriceList(priceLists, priceNumber), date);
+    pricesByNumber.set(priceNumber, prices);
+    return priceWork(item, prices);
   });
   return {partyId, date, entries, work, unitChanges: listUnitChanges(work)};
 }

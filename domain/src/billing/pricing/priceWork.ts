@@ -4,11 +4,12 @@ import type {Price, RateUnit} from '../rate.ts';
 import {getSpecificity, isCompletedOutcome} from '../rateConditions.ts';
 import {getRateBasis, isRateEffective} from '../rateRules.ts';
 import {
-  getExcess,
-  multiplyFixedPoint,
+  multiplyByQuantity,
   parseFixedPoint,
+  parseQuantity,
   sumFixedPoint,
   type FixedPoint,
+  type FixedQuantity,
 } from './fixedPoint.ts';
 import type {Work, WorkCargo} from './ledgerEntry.ts';
 
@@ -17,7 +18,7 @@ export interface ParsedRate {
   unit: RateUnit;
   conditions: Price;
   amount: FixedPoint;
-  includedQuantity: FixedPoint;
+  includedQuantity: FixedQuantity;
 }
 
 /** A price list as it stands on one date. */
@@ -35,7 +36,7 @@ export interface PricedWork extends Work {
   prices: DayPrices;
   /** The rate that applies for each unit that has one. */
   rates: ParsedRate[];
-  ownCharges: {rate: ParsedRate; quantity: FixedPoint}[];
+  ownCharges: {rate: ParsedRate; quantity: FixedQuantity}[];
   /** What raises `ownCharges` to the minimum. */
   topUp: FixedPoint;
   /** The sum of `ownCharges` and `topUp`. */
@@ -55,7 +56,7 @@ export function getDayPrices(
       unit: rate.unit,
       conditions: rate,
       amount: parseFixedPoint(rate.amount),
-      includedQuantity: parseFixedPoint(rate.includedQuantity ?? 0),
+      includedQuantity: parseQuantity(rate.includedQuantity ?? 0),
     }));
   const surchargePercent = sumFixedPoint(
     terms.percentageLines.filter(line => line.kind === 'surcharge'),
@@ -82,8 +83,8 @@ function matchesWork({conditions}: ParsedRate, {entry, cargo}: Work): boolean {
   );
 }
 
-/** Returns null for a unit that several shipments share. */
-function getOwnQuantity(cargo: WorkCargo, unit: RateUnit): number | null {
+/** Returns 0 for a unit that several shipments share. */
+function getOwnQuantity(cargo: WorkCargo, unit: RateUnit): number {
   switch (unit) {
     case 'stop':
       return 1;
@@ -102,14 +103,13 @@ function getOwnQuantity(cargo: WorkCargo, unit: RateUnit): number | null {
     case 'address':
     case 'route':
     case 'day':
-      return null;
+      return 0;
   }
 }
 
 /** The one function in which a shipment meets its rates. */
 export function priceWork(work: Work, prices: DayPrices): PricedWork {
   const {entry, sign, cargo} = work;
-  const signFactor = BigInt(sign);
   const rates = prices.rateGroups
     .map(group => group.find(rate => matchesWork(rate, work)))
     .filter(rate => rate !== undefined);
@@ -118,20 +118,18 @@ export function priceWork(work: Work, prices: DayPrices): PricedWork {
   let ownAmount = 0n;
   for (const rate of rates) {
     const ownQuantity = getOwnQuantity(cargo, rate.unit);
-    if (ownQuantity !== null) {
-      const quantity = getExcess(
-        parseFixedPoint(ownQuantity),
-        rate.includedQuantity,
-      );
-      ownCharges.push({rate, quantity: signFactor * quantity});
-      ownAmount += multiplyFixedPoint(quantity, rate.amount);
+    const quantity = parseQuantity(ownQuantity) - rate.includedQuantity;
+    if (quantity > 0) {
+      ownCharges.push({rate, quantity: sign * quantity});
+      ownAmount += multiplyByQuantity(rate.amount, quantity);
     }
   }
 
   // A remainder counts no package, and gets no second minimum.
   const hasMinimum =
     isCompletedOutcome(entry.outcome) && cargo.packageCount > 0;
-  const topUp = hasMinimum ? getExcess(prices.minimum, ownAmount) : 0n;
+  const amount =
+    hasMinimum && ownAmount < prices.minimum ? prices.minimum : ownAmount;
   return {
     entry,
     sign,
@@ -142,8 +140,8 @@ export function priceWork(work: Work, prices: DayPrices): PricedWork {
     prices,
     rates,
     ownCharges,
-    topUp: signFactor * topUp,
-    amount: signFactor * (ownAmount + topUp),
+    topUp: sign > 0 ? amount - ownAmount : ownAmount - amount,
+    amount: sign > 0 ? amount : -amount,
   };
 }
 

@@ -1,10 +1,6 @@
 import {groupBy} from '../../common/collections.ts';
 import {isCompletedOutcome} from '../rateConditions.ts';
-import {
-  getPriceNumber,
-  isEntrySettled,
-  type LedgerEntry,
-} from './ledgerEntry.ts';
+import {getPriceNumber, type LedgerEntry} from './ledgerEntry.ts';
 import type {ParsedRate, PricedWork} from './priceWork.ts';
 
 // An address, a route and a day are shared by several stops, and each is charged once.
@@ -22,7 +18,7 @@ interface UnitCharge {
 /** What the unsettled work of an address, a route or a day changes about its charge. */
 export interface UnitChange {
   charges: UnitCharge[];
-  openWork: PricedWork[];
+  work: PricedWork[];
 }
 
 /** Tells the units of one date apart. Work at the counter is on no route, so its addresses are shared within the day. */
@@ -72,21 +68,36 @@ function comparePriceNumbers(
   return first.localeCompare(second, 'en', {numeric: true});
 }
 
-/** Returns the stop whose rate a unit has: a completed one before any other, then the first settled, then the highest rate. */
+/** A completed stop comes before any other, then the first settled, then the highest rate. */
+function compareWork(
+  first: PricedWork,
+  second: PricedWork,
+  unit: SharedUnit,
+): number {
+  return (
+    Number(isCompletedOutcome(second.entry.outcome)) -
+      Number(isCompletedOutcome(first.entry.outcome)) ||
+    comparePriceNumbers(
+      getPriceNumber(first.entry),
+      getPriceNumber(second.entry),
+    ) ||
+    Number(getUnitAmount(second, unit) - getUnitAmount(first, unit))
+  );
+}
+
+/** Returns the stop whose rate a unit has. */
 function findDecidingWork(
   work: PricedWork[],
   unit: SharedUnit,
+  version: 'isCurrentVersion' | 'isSettledVersion',
 ): PricedWork | undefined {
-  return work.sort(
-    (first, second) =>
-      Number(isCompletedOutcome(second.entry.outcome)) -
-        Number(isCompletedOutcome(first.entry.outcome)) ||
-      comparePriceNumbers(
-        getPriceNumber(first.entry),
-        getPriceNumber(second.entry),
-      ) ||
-      Number(getUnitAmount(second, unit) - getUnitAmount(first, unit)),
-  )[0];
+  let deciding: PricedWork | undefined;
+  for (const item of work) {
+    if (item[version] && (!deciding || compareWork(item, deciding, unit) < 0)) {
+      deciding = item;
+    }
+  }
+  return deciding;
 }
 
 function listUnitCharges(
@@ -111,24 +122,17 @@ export function listUnitChanges(work: PricedWork[]): UnitChange[] {
     );
     workByKey.delete(null);
     for (const unitWork of workByKey.values()) {
-      const current = findDecidingWork(
-        unitWork.filter(item => item.isCurrentVersion),
-        unit,
-      );
-      const settled = findDecidingWork(
-        unitWork.filter(item => item.isSettledVersion),
-        unit,
-      );
+      const current = findDecidingWork(unitWork, unit, 'isCurrentVersion');
+      const settled = findDecidingWork(unitWork, unit, 'isSettledVersion');
       if (
         (current && getUnitAmount(current, unit)) !==
         (settled && getUnitAmount(settled, unit))
       ) {
         changes.push({
-          charges: [
-            ...listUnitCharges(current, unit, 1),
-            ...listUnitCharges(settled, unit, -1),
-          ],
-          openWork: unitWork.filter(({entry}) => !isEntrySettled(entry)),
+          charges: listUnitCharges(current, unit, 1).concat(
+            listUnitCharges(settled, unit, -1),
+          ),
+          work: unitWork,
         });
       }
     }

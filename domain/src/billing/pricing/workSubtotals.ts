@@ -49,7 +49,8 @@ function listShareWeights(work: PricedWork[]): number[] {
 }
 
 /** The running total is what is truncated, so the shares add up exactly. */
-function listShares({charges, openWork}: UnitChange): Share[] {
+function listShares({charges, work: unitWork}: UnitChange): Share[] {
+  const openWork = unitWork.filter(({entry}) => !isEntrySettled(entry));
   const weights = listShareWeights(openWork);
   const totalWeight = BigInt(sumBy(weights, Number));
   const totalAmount = sumFixedPoint(

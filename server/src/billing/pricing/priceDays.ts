@@ -1,6 +1,5 @@
 import {setImmediate} from 'node:timers/promises';
 import {
-  getPriceNumber,
   priceDay,
   type LedgerEntry,
   type PartyPriceLists,
@@ -22,12 +21,9 @@ async function addPriceLists<Entry extends LedgerEntry>(
   days: LedgerDay<Entry>[],
   getPartyPriceList: (partyId: string) => PriceList,
 ): Promise<LoadedDay<Entry>[]> {
-  const priceNumbers = new Set(
-    days.flatMap(day => day.entries.map(getPriceNumber)),
-  );
   const priceListsByNumber = await getPriceListsByNumber(
     scope,
-    [...priceNumbers].filter(number => number !== null),
+    days.flatMap(day => day.settlementNumbers),
   );
   return days.map(day => ({
     ...day,
@@ -38,7 +34,7 @@ async function addPriceLists<Entry extends LedgerEntry>(
 function priceLoadedDay<Entry extends LedgerEntry>(
   day: LoadedDay<Entry>,
 ): PricedDay<Entry> {
-  return priceDay(day, day.entries, day.priceLists);
+  return priceDay(day, day.decodeEntries(), day.priceLists);
 }
 
 export async function priceDays<Entry extends LedgerEntry>(
