@@ -5,8 +5,8 @@ module.exports = {
   roots: ['src', 'test'],
   testPathIgnorePatterns: [
     '<rootDir>/test/(api|e2e)/',
-    // test/screens/NAME.test.ts runs the files of the directory NAME.
-    '<rootDir>/test/screens/.+/',
+    // NAME.test.ts runs the files of each such directory NAME.
+    '<rootDir>/test/(acceptance|screens/.+)/',
   ],
   resolver: './test/support/jest/resolver.cjs',
   globalSetup: './test/support/jest/globalSetup.cjs',

@@ -10,7 +10,7 @@ const LIBRARY_WARNINGS = [
 configure({asyncUtilTimeout: 20_000});
 
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 4;
 // The preset's version is a mock that records each of the React scheduler's calls.
 performance.now = Date.now;
 

@@ -1,10 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {tcpClient} from '@/native/tcpClient';
-import {createShipment, getShipment} from '../support/builders';
-import {createTestDevice, renderMenuScreen} from '../support/renderApp';
-import {realServer} from '../support/screenServers';
-import {startPrinterStandIn} from '../support/startPrinterStandIn';
-import {createTestCompany} from '../support/testCompany';
+import {createShipment, getShipment} from '../../support/builders';
+import {createTestDevice, renderMenuScreen} from '../../support/renderApp';
+import {realServer} from '../../support/screenServers';
+import {startPrinterStandIn} from '../../support/startPrinterStandIn';
+import {createTestCompany} from '../../support/testCompany';
 
 // The library has the API of node:net, so the phone's adapter runs here on real sockets.
 jest.mock('react-native-tcp-socket', () => jest.requireActual('node:net'));

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {createTestDevice, renderMenuScreen} from '../support/renderApp';
-import {realServer} from '../support/screenServers';
-import {createTestCompany} from '../support/testCompany';
+import {createTestDevice, renderMenuScreen} from '../../support/renderApp';
+import {realServer} from '../../support/screenServers';
+import {createTestCompany} from '../../support/testCompany';
 
 const SCREEN_ERROR = new Error('acquireLock failed');
 

@@ -1,13 +1,13 @@
 import {render, screen} from '@testing-library/react-native';
-import {cancelShipment} from '../support/builders';
-import {deliverToRecipient, startDriverApp} from '../support/driverApp';
+import {cancelShipment} from '../../support/builders';
+import {deliverToRecipient, startDriverApp} from '../../support/driverApp';
 import {
   createTestApp,
   interceptRequests,
   renderAppAs,
-} from '../support/renderApp';
-import {realServer} from '../support/screenServers';
-import {createTestCompany} from '../support/testCompany';
+} from '../../support/renderApp';
+import {realServer} from '../../support/screenServers';
+import {createTestCompany} from '../../support/testCompany';
 
 let company;
 beforeAll(async () => {

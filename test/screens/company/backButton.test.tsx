@@ -1,12 +1,21 @@
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {renderMenuScreen} from '../support/renderApp';
-import {realServer} from '../support/screenServers';
-import {createTestCompany} from '../support/testCompany';
+import {renderMenuScreen} from '../../support/renderApp';
+import {realServer} from '../../support/screenServers';
+import {createTestCompany} from '../../support/testCompany';
+
+let platformName;
+let addEventListener;
+beforeEach(() => {
+  platformName = jest.replaceProperty(Platform, 'OS', 'android');
+  addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+});
+afterEach(() => {
+  platformName.restore();
+  addEventListener.mockRestore();
+});
 
 test("Android's back button closes an open sheet and keeps its screen", async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const company = await createTestCompany(realServer);
   const app = await renderMenuScreen(company.dispatcher, 'Settings');
   await app.pressButton('Sign out');

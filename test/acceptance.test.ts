@@ -1,0 +1,3 @@
+import {includeTestFiles} from './support/jest/includeTestFiles';
+
+includeTestFiles(`${__dirname}/acceptance`);
