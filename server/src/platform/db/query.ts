@@ -5,11 +5,24 @@ import {runTransaction} from './runTransaction.ts';
 
 export type Database = pg.Pool | pg.PoolClient;
 
-export function convertToCamelCase(columnName: string): string {
-  return columnName.replace(/_(\w)/g, (_match, letter: string) =>
-    letter.toUpperCase(),
-  );
+/** The returned function keeps every result, so it must get a bounded set of texts. */
+function memoizeText(
+  convertText: (text: string) => string,
+): (text: string) => string {
+  const results = new Map<string, string>();
+  return text => {
+    const result = results.get(text) ?? convertText(text);
+    results.set(text, result);
+    return result;
+  };
 }
+
+export const convertToCamelCase = memoizeText(columnName =>
+  columnName.replace(/_(\w)/g, (_match, letter: string) =>
+    letter.toUpperCase(),
+  ),
+);
+const getStatementName = memoizeText(text => hash('sha1', text));
 
 /** Runs a statement and returns its rows with camelCase keys. Each connection plans a given `text` once. */
 export async function queryRows<Row>(
@@ -18,7 +31,7 @@ export async function queryRows<Row>(
   values: unknown[],
 ): Promise<Row[]> {
   const {fields, rows} = await db.query<unknown[]>({
-    name: hash('sha1', text),
+    name: getStatementName(text),
     text,
     values,
     rowMode: 'array',
@@ -96,15 +109,14 @@ export function extractColumns<Row>(
 
 /** Returns `rows` as the parameter of `json_populate_recordset`, with snake_case keys. */
 export function serializeRows(rows: readonly object[]): string {
-  const columnNames = new Map<string, string>();
+  const convertToSnakeCase = memoizeText(key =>
+    key.replace(/[A-Z]/g, '_$&').toLowerCase(),
+  );
   return JSON.stringify(
     rows.map(row => {
       const record: Record<string, unknown> = {};
       for (const [key, value] of Object.entries(row)) {
-        const columnName =
-          columnNames.get(key) ?? key.replace(/[A-Z]/g, '_$&').toLowerCase();
-        columnNames.set(key, columnName);
-        record[columnName] = value;
+        record[convertToSnakeCase(key)] = value;
       }
       return record;
     }),
