@@ -31,19 +31,30 @@ async function expectFinishedPage(page, locale) {
   await expect(page.locator('script')).toHaveCount(0);
 }
 
-test.beforeEach(async ({page}, {config}) => {
-  await page.goto(`${config.metadata.serverUrl}/portal`);
+function openPortal(page) {
+  return page.goto(`${test.info().config.metadata.serverUrl}/portal`);
+}
+
+async function signIn(page) {
+  await openPortal(page);
   await page.getByLabel(/Email|Correo/).fill(PORTAL_LOGIN.email);
   await page.getByLabel(/Password|Contraseña/).fill(TEST_PASSWORD);
   await page.getByRole('button').click();
   await page.getByRole('navigation').waitFor();
-});
+}
 
 for (const {name, locale, viewport} of LAYOUTS) {
   test.describe(name, () => {
-    test.use({locale, viewport});
+    // Chromium takes longer to open a window than these tests take, so they share one.
+    let page;
+    test.beforeAll(async ({browser}) => {
+      page = await browser.newPage({locale, viewport});
+      await signIn(page);
+    });
+    test.beforeEach(() => openPortal(page));
+    test.afterAll(() => page.close());
 
-    test('every tab of the portal fits the screen', async ({page}) => {
+    test('every tab of the portal fits the screen', async () => {
       for (const tab of await page
         .getByRole('navigation')
         .getByRole('link')
@@ -55,9 +66,7 @@ for (const {name, locale, viewport} of LAYOUTS) {
       }
     });
 
-    test("a shipment on the way leads to its recipient's arrival range", async ({
-      page,
-    }) => {
+    test("a shipment on the way leads to its recipient's arrival range", async () => {
       await page
         .getByRole('link', {name: /^\d+ (On the way|En camino)$/})
         .click();
@@ -71,7 +80,7 @@ for (const {name, locale, viewport} of LAYOUTS) {
       await expectFinishedPage(page, locale);
     });
 
-    test("a day's proofs download as one file", async ({page}) => {
+    test("a day's proofs download as one file", async () => {
       await page.getByRole('link', {name: /^(Proofs|Pruebas)$/}).click();
       const download = page.waitForEvent('download');
       await page
@@ -81,7 +90,7 @@ for (const {name, locale, viewport} of LAYOUTS) {
       expect(await (await download).failure()).toBeNull();
     });
 
-    test('an uploaded file is in review', async ({page}) => {
+    test('an uploaded file is in review', async () => {
       await page
         .getByRole('link', {name: /Upload a file|Subir archivo/})
         .click();
@@ -101,6 +110,7 @@ for (const {name, locale, viewport} of LAYOUTS) {
 }
 
 test('the chosen language stays on the next page', async ({page}) => {
+  await signIn(page);
   await page.getByRole('link', {name: 'Español'}).click();
   await page.getByRole('link', {name: 'Prefacturas'}).click();
 

@@ -30,9 +30,8 @@ export async function startRealServer({initialMediaDirectory, ...options}) {
   });
   const {dependencies} = server;
   const {pool, clock} = dependencies;
-  // All test servers share PostgreSQL's connection limit, so each has a small pool and closes the connections of a burst.
-  // It keeps `min` of them, because a new connection plans every statement again.
-  Object.assign(pool.options, {idleTimeoutMillis: 2000, min: 4, max: 8});
+  // All test servers share PostgreSQL's connection limit, so each has a small pool.
+  pool.options.max = 6;
   return {
     ...server,
     mediaDirectory,

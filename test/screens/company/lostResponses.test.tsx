@@ -74,7 +74,9 @@ test('saving a form again after its response was lost creates one record', async
 
   await app.pressButton('Save');
 
-  await waitFor(() => expect(screen.queryByLabelText('Amount')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Amount')).not.toBeOnTheScreen(),
+  );
   expect(await listItems(company, settlementEndpoints.list)).toMatchObject([
     {total: '5.00'},
   ]);

@@ -69,7 +69,9 @@ test("a zone's corners can be moved and removed", async () => {
 
   fireEvent.press(await screen.findByLabelText('Corner 4'));
   await app.pressButton('Remove corner');
-  await waitFor(() => expect(screen.queryByLabelText('Corner 4')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Corner 4')).not.toBeOnTheScreen(),
+  );
   fireEvent(screen.getByLabelText('Corner 1'), 'dragEnd', {
     lat: 18.3,
     lng: -66.2,

@@ -183,7 +183,7 @@ describe('Transfer', () => {
     await screen.findByText('Those stops have already left this route.');
 
     await waitFor(() =>
-      expect(screen.queryByText('Transfer 0 stops')).toBeNull(),
+      expect(screen.queryByText('Transfer 0 stops')).not.toBeOnTheScreen(),
     );
   });
 });

@@ -62,5 +62,7 @@ test('a screen says that its data is stale for as long as the server is down', a
 
   isServerDown = false;
   act(() => device.push.emitMessage({type: 'connected'}));
-  await waitFor(() => expect(screen.queryByText(/Last updated/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/Last updated/)).not.toBeOnTheScreen(),
+  );
 });

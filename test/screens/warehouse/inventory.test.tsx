@@ -42,7 +42,7 @@ test('a status filter leaves the held shipments, with their reason', async () =>
 
   await app.pressControl('radio', 'On hold 1');
 
-  await waitFor(() => expect(screen.queryAllByText(/^READY/)).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText(/^READY/).length).toBe(0));
   expect(screen.getByText('Acme · Wrong address')).toBeOnTheScreen();
 });
 
