@@ -8,9 +8,9 @@ export default defineConfig({
       'test/api/**/*.test.ts',
     ],
     globalSetup: 'test/support/vitestGlobalSetup.ts',
-    // No module keeps state, so test files can share one import of the server.
+    // No module keeps a test's state, so test files can share one import of the server.
     isolate: false,
-    // A worker's two servers hold up to 20 connections, another suite runs beside them, and PostgreSQL allows 100 by default.
+    // A worker's two servers hold about 20 connections, another suite runs beside them, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 120_000,
     hookTimeout: 60_000,
