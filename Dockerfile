@@ -16,4 +16,4 @@ RUN install -d -o node -g node "$MEDIA_DIRECTORY"
 VOLUME /var/lib/tramo/media
 USER node
 EXPOSE 3000
-CMD ["node", "--max-old-space-size=512", "--import", "tsx", "server/src/main.ts"]
+CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=4", "--import", "tsx", "server/src/main.ts"]

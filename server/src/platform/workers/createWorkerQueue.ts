@@ -8,7 +8,7 @@ import type {
   WorkerResponse,
 } from './workerTask.ts';
 
-/** Without a limit, V8 lets a task's garbage double the process's memory. The heap flag of `server:start` overrides the first with the same size. */
+/** Without a limit, V8 lets a task's garbage double the process's memory. The heap flags of `server:start` override these with the same sizes. */
 const RESOURCE_LIMITS = {
   maxOldGenerationSizeMb: 512,
   // Three semi-spaces.
