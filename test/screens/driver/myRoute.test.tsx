@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {failureReasonEndpoints} from '@tramo/domain';
+import {ScrollView} from 'react-native';
 import {
   closeRouteOfStop,
   createDraftRoute,
@@ -199,4 +200,18 @@ test('shows the cash to hand in after the route is closed', async () => {
   await renderAppAs(cashCompany.driver);
 
   expect(await screen.findByText('$45.50 to hand in')).toBeOnTheScreen();
+});
+
+test("the list scrolls to the next stop's address after a proof", async () => {
+  const {app} = await startDriverApp(company, {shipments: TWO_ADDRESSES});
+  await screen.findByText('Next stop');
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await deliverToRecipient(app);
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(
+      expect.objectContaining({y: 0}),
+    ),
+  );
 });

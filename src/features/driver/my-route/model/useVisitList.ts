@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {
   groupBy,
@@ -104,6 +105,17 @@ export function useVisitList(
       listRef.current?.scrollToOffset({offset: 0, animated: true});
     }
   }, [selectedVisit]);
+
+  // On a small screen the driver scrolls to the card's buttons, which hides the next stop's address.
+  const nextStopId = nextVisit?.firstStop.id;
+  const shownStopIdRef = useRef(nextStopId);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && nextStopId !== shownStopIdRef.current) {
+      shownStopIdRef.current = nextStopId;
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [isFocused, nextStopId]);
 
   return {
     activeVisit,
