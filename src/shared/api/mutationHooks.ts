@@ -11,6 +11,7 @@ import {useServices} from '@/shared/services/AppServices';
 import {useToast} from '@/shared/services/storeHooks';
 import type {ToastState} from '@/shared/store/toastStore';
 import type {RequestInput} from './createTransport';
+import {runSuccessHandler} from './successHandler';
 
 interface ActionOptions<Result> {
   onSuccess?: (result: Result) => void;
@@ -37,7 +38,7 @@ export function useAction<Input = void, Result = void>(
       if (toast && toast === errorToast.current) {
         hideToast();
       }
-      return onSuccess?.(result);
+      runSuccessHandler(() => onSuccess?.(result));
     },
     onError(error) {
       showError(error);

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isSuccessHandlerRunning} from '../api/successHandler';
 import {ConfirmSheet} from './ConfirmSheet';
 
 interface DiscardGuardProps {
@@ -27,9 +28,15 @@ export function DiscardGuard({
     null,
   );
   const needsConfirmation = isDirty && !isSaving;
-  usePreventRemove(needsConfirmation || onBack !== undefined, ({data}) =>
-    needsConfirmation ? setBlockedAction(data.action) : onBack?.(),
-  );
+  usePreventRemove(needsConfirmation || onBack !== undefined, ({data}) => {
+    if (needsConfirmation && !isSuccessHandlerRunning()) {
+      setBlockedAction(data.action);
+    } else if (onBack) {
+      onBack();
+    } else {
+      navigation.dispatch(data.action);
+    }
+  });
 
   function leaveScreen(): void {
     if (blockedAction) {

@@ -10,6 +10,7 @@ import {
 import {createDraftRoute, createShipment} from '../../support/builders';
 import {
   createTestDevice,
+  interceptRequests,
   openSettings,
   renderAppAs,
 } from '../../support/renderApp';
@@ -29,7 +30,6 @@ beforeEach(async () => {
   company = await createTestCompany(realServer);
 });
 
-/** Opens Settings, then presses each of `buttonNames`. */
 async function saveForm(app, confirmation = 'Saved') {
   await app.pressButton('Save');
   await screen.findByText(confirmation);
@@ -248,4 +248,28 @@ test('saving a user keeps a deactivation made while the form was open', async ()
   expect(
     await admin.request(userEndpoints.get, {params: driver.user}),
   ).toMatchObject({phone: '787-555-0100', active: false});
+});
+
+test('a save that succeeds before the next render closes its form without a question', async () => {
+  const device = interceptRequests(createTestDevice(), (config, sendRequest) =>
+    config.method === 'post' && config.url === clientEndpoints.create.path
+      ? Promise.resolve({
+          status: 201,
+          headers: {},
+          config,
+          data: JSON.stringify(company.client),
+        })
+      : sendRequest(),
+  );
+  const app = await openSettings(
+    company.admin,
+    ['Clients', 'Add client'],
+    device,
+  );
+  await app.fillField('Name', 'Globex');
+
+  await saveForm(app);
+
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
 });
