@@ -18,6 +18,7 @@ interface UnitCharge {
 /** What the unsettled work of an address, a route or a day changes about its charge. */
 export interface UnitChange {
   charges: UnitCharge[];
+  /** All the unit's work, settled or not. */
   work: PricedWork[];
 }
 
