@@ -1,10 +1,10 @@
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+import {memoize} from './memoize.ts';
+
+const getDateFormat = memoize(
+  (timeZone: string) => new Intl.DateTimeFormat('sv-SE', {timeZone}),
+);
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date, timeZone: string): string {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', {timeZone});
-  formatsByTimeZone.set(timeZone, format);
-  return format.format(instant);
+  return getDateFormat(timeZone).format(instant);
 }

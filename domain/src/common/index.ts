@@ -3,6 +3,7 @@ export * from './dates.ts';
 export * from './endpoint.ts';
 export * from './formatNumber.ts';
 export * from './geography.ts';
+export * from './memoize.ts';
 export * from './numbers.ts';
 export * from './phoneNumbers.ts';
 export * from './random.ts';

@@ -4,14 +4,14 @@ import {renderMenuScreen} from '../../support/renderApp';
 import {realServer} from '../../support/screenServers';
 import {createTestCompany} from '../../support/testCompany';
 
-let platformName;
+let platformReplacement;
 let addEventListener;
 beforeEach(() => {
-  platformName = jest.replaceProperty(Platform, 'OS', 'android');
+  platformReplacement = jest.replaceProperty(Platform, 'OS', 'android');
   addEventListener = jest.spyOn(BackHandler, 'addEventListener');
 });
 afterEach(() => {
-  platformName.restore();
+  platformReplacement.restore();
   addEventListener.mockRestore();
 });
 

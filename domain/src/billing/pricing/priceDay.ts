@@ -1,11 +1,7 @@
+import {memoize} from '../../common/memoize.ts';
 import {getPriceList, type PartyPriceLists} from '../ledger.ts';
 import {getPriceNumber, listWork, type LedgerEntry} from './ledgerEntry.ts';
-import {
-  getDayPrices,
-  priceWork,
-  type DayPrices,
-  type PricedWork,
-} from './priceWork.ts';
+import {getDayPrices, priceWork, type PricedWork} from './priceWork.ts';
 import {listUnitChanges, type UnitChange} from './sharedUnits.ts';
 
 /** A party's date. No charge spans two, so each is priced on its own. */
@@ -26,14 +22,11 @@ export function priceDay<Entry extends LedgerEntry>(
   entries: Entry[],
   priceLists: PartyPriceLists,
 ): PricedDay<Entry> {
-  const pricesByNumber = new Map<string | null, DayPrices>();
-  const work = listWork(entries).map(item => {
-    const priceNumber = getPriceNumber(item.entry);
-    const prices =
-      pricesByNumber.get(priceNumber) ??
-      getDayPrices(getPriceList(priceLists, priceNumber), date);
-    pricesByNumber.set(priceNumber, prices);
-    return priceWork(item, prices);
-  });
+  const getPrices = memoize((priceNumber: string | null) =>
+    getDayPrices(getPriceList(priceLists, priceNumber), date),
+  );
+  const work = listWork(entries).map(item =>
+    priceWork(item, getPrices(getPriceNumber(item.entry))),
+  );
   return {partyId, date, entries, work, unitChanges: listUnitChanges(work)};
 }

@@ -1,8 +1,10 @@
-import type {Locale, RegionalOption, RegionalOptions} from '@tramo/domain';
+import {
+  memoize,
+  type Locale,
+  type RegionalOption,
+  type RegionalOptions,
+} from '@tramo/domain';
 import {COUNTRY_CODES} from './regionalCodes.ts';
-
-// Naming the time zones builds several hundred formatters, so each language is built once.
-const optionsByLocale = new Map<Locale, RegionalOptions>();
 
 function getTimeZoneName(
   timeZone: string,
@@ -78,9 +80,8 @@ function buildRegionalOptions(locale: Locale): RegionalOptions {
   };
 }
 
-/** The server supplies these lists because Hermes lacks `Intl.supportedValuesOf` and `Intl.DisplayNames`. */
-export function getRegionalOptions(locale: Locale): RegionalOptions {
-  const options = optionsByLocale.get(locale) ?? buildRegionalOptions(locale);
-  optionsByLocale.set(locale, options);
-  return options;
-}
+/**
+ * The server supplies these lists because Hermes lacks `Intl.supportedValuesOf` and `Intl.DisplayNames`.
+ * Naming the time zones builds several hundred formatters, so each language is built once.
+ */
+export const getRegionalOptions = memoize(buildRegionalOptions);

@@ -1,5 +1,5 @@
-import {subtle, type webcrypto} from 'node:crypto';
-import {DomainError} from '@tramo/domain';
+import {subtle} from 'node:crypto';
+import {DomainError, memoize} from '@tramo/domain';
 import {jwtVerify, SignJWT} from 'jose';
 import type {ServerDependencies} from '../../platform/context.ts';
 
@@ -16,21 +16,15 @@ interface AccessClaims {
 }
 
 // Given the secret's bytes, jose would import the key again for every token.
-const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
-
-function getSigningKey(tokenSecret: string): Promise<webcrypto.CryptoKey> {
-  const key =
-    keysBySecret.get(tokenSecret) ??
-    subtle.importKey(
-      'raw',
-      Buffer.from(tokenSecret),
-      {name: 'HMAC', hash: 'SHA-256'},
-      false,
-      ['sign', 'verify'],
-    );
-  keysBySecret.set(tokenSecret, key);
-  return key;
-}
+const getSigningKey = memoize((tokenSecret: string) =>
+  subtle.importKey(
+    'raw',
+    Buffer.from(tokenSecret),
+    {name: 'HMAC', hash: 'SHA-256'},
+    false,
+    ['sign', 'verify'],
+  ),
+);
 
 export async function signAccessToken(
   {tokenSecret, clock}: TokenDependencies,

@@ -1,28 +1,16 @@
 import {hash} from 'node:crypto';
-import {getElement, type Page} from '@tramo/domain';
+import {getElement, memoize, type Page} from '@tramo/domain';
 import pg from 'pg';
 import {runTransaction} from './runTransaction.ts';
 
 export type Database = pg.Pool | pg.PoolClient;
 
-/** The returned function keeps every result, so it must get a bounded set of texts. */
-function memoizeText(
-  convertText: (text: string) => string,
-): (text: string) => string {
-  const results = new Map<string, string>();
-  return text => {
-    const result = results.get(text) ?? convertText(text);
-    results.set(text, result);
-    return result;
-  };
-}
-
-export const convertToCamelCase = memoizeText(columnName =>
+export const convertToCamelCase = memoize((columnName: string) =>
   columnName.replace(/_(\w)/g, (_match, letter: string) =>
     letter.toUpperCase(),
   ),
 );
-const getStatementName = memoizeText(text => hash('sha1', text));
+const getStatementName = memoize((text: string) => hash('sha1', text));
 
 /** Runs a statement and returns its rows with camelCase keys. Each connection plans a given `text` once. */
 export async function queryRows<Row>(
@@ -109,7 +97,7 @@ export function extractColumns<Row>(
 
 /** Returns `rows` as the parameter of `json_populate_recordset`, with snake_case keys. */
 export function serializeRows(rows: readonly object[]): string {
-  const convertToSnakeCase = memoizeText(key =>
+  const convertToSnakeCase = memoize((key: string) =>
     key.replace(/[A-Z]/g, '_$&').toLowerCase(),
   );
   return JSON.stringify(
